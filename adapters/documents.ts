@@ -1,0 +1,15 @@
+export interface PickedDocument {
+  name: string;
+  /** Null when the file's provider does not report it. */
+  sizeBytes: number | null;
+  /** Copies the document to a `FileAdapter` path, so that its size can be checked first. */
+  copyTo(path: string): Promise<void>;
+}
+
+/** The system file picker and share sheet. */
+export interface DocumentAdapter {
+  /** Null when the user cancels. */
+  pick(): Promise<PickedDocument | null>;
+  /** Offers the file at a `FileAdapter` path under `exports/`; false when the user cancels. */
+  share(path: string, mimeType: string): Promise<boolean>;
+}

@@ -1,0 +1,43 @@
+import type {DocumentAdapter} from './documents';
+import type {HttpAdapter} from './http';
+import type {OnlineMapAdapter} from './map';
+import type {FileAdapter, KeyValueAdapter, SqliteAdapter} from './storage';
+import type {
+  AppStateAdapter,
+  BuildConfig,
+  ClipboardAdapter,
+  HapticAdapter,
+  KeepAwakeAdapter,
+  LocationAdapter,
+  NetworkAdapter,
+  PermissionAdapter,
+  PhoneProfile,
+  SystemSettingsAdapter,
+} from './system';
+import type {BleAdapter, TcpAdapter, UdpAdapter} from './transport';
+
+/** Everything that the app needs from the phone. An entry point creates these and hands them to `App`. */
+export interface Adapters {
+  ble: BleAdapter;
+  tcp: TcpAdapter;
+  udp: UdpAdapter;
+  sqlite: SqliteAdapter;
+  files: FileAdapter;
+  keyValue: KeyValueAdapter;
+  documents: DocumentAdapter;
+  http: HttpAdapter;
+  location: LocationAdapter;
+  permissions: PermissionAdapter;
+  clipboard: ClipboardAdapter;
+  keepAwake: KeepAwakeAdapter;
+  haptics: HapticAdapter;
+  appState: AppStateAdapter;
+  network: NetworkAdapter;
+  systemSettings: SystemSettingsAdapter;
+  /** Null in a build without a map API key. */
+  onlineMap: OnlineMapAdapter | null;
+  phone: PhoneProfile;
+  config: BuildConfig;
+}
+
+export type TransportAdapters = Pick<Adapters, 'ble' | 'tcp' | 'udp'>;

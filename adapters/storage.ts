@@ -1,0 +1,44 @@
+export type SqlValue = string | number | Uint8Array | null;
+
+export interface SqlConnection {
+  /** Runs statements without parameters. */
+  execute(sql: string): Promise<void>;
+  /** Runs one statement and returns its rows, if any. */
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface SqliteAdapter {
+  open(name: string): Promise<SqlConnection>;
+}
+
+export class DiskFullError extends Error {}
+
+/**
+ * Paths are relative to the app's data directory and use `/`.
+ * Writes create parent directories and reject with `DiskFullError` when storage is exhausted.
+ */
+export interface FileAdapter {
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates the file if it is missing. Call it serially per file. */
+  append(path: string, bytes: Uint8Array): Promise<void>;
+  /** Returns fewer than `length` bytes at the end of the file. Rejects when the file is missing. */
+  read(path: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Null when the file is missing. */
+  getSize(path: string): Promise<number | null>;
+  /** Lower-case hexadecimal. */
+  computeSha256(path: string): Promise<string>;
+  /** Names of the files directly in `directory`; empty when it is missing. */
+  list(directory: string): Promise<string[]>;
+  /** Moves a file, replacing `toPath`. */
+  move(fromPath: string, toPath: string): Promise<void>;
+  /** Removes a file or a directory tree; a missing path is not an error. */
+  remove(path: string): Promise<void>;
+}
+
+export interface KeyValueAdapter {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  clear(): Promise<void>;
+}

@@ -1,0 +1,107 @@
+export type DeviceKind = 'boat' | 'sonar';
+export type ProtocolId = 'leadline' | 'mavlink' | 'nmea' | 'kogger';
+
+export interface BleEndpoint {
+  type: 'ble';
+  /** Assigned by the operating system; on iOS it differs between phones. */
+  peripheralId: string;
+}
+
+export interface NetworkEndpoint {
+  type: 'tcp' | 'udp';
+  host: string;
+  port: number;
+}
+
+export interface DeviceAddress {
+  protocol: ProtocolId;
+  endpoint: BleEndpoint | NetworkEndpoint;
+}
+
+export type Capability =
+  /** Reports depth. */
+  | 'sonar'
+  /** Frames carry echo columns. */
+  | 'echo'
+  | 'fish'
+  | 'gps'
+  | 'battery'
+  | 'joystick'
+  | 'hopper'
+  | 'lights'
+  | 'autopilot'
+  | 'activation'
+  | 'firmwareUpdate'
+  /** The motors must be armed before they run. */
+  | 'arming'
+  /** The lost-link failsafe is a setting that can be off. */
+  | 'failsafe'
+  /** Hoppers and lights are wired to channels that the user chooses. */
+  | 'outputChannels';
+
+export interface Entitlements {
+  sonar: 'locked' | 'active';
+  autopilot: 'locked' | 'active' | 'unsupported';
+}
+
+export type Feature = keyof Entitlements;
+export type FeatureAccess = 'active' | 'locked' | 'unsupported';
+
+/** What a device reports about itself. */
+export interface DeviceInfo {
+  /** Hardware ID. */
+  id: string;
+  kind: DeviceKind;
+  model: string;
+  /** Empty when the protocol reports no version. */
+  firmware: string;
+  capabilities: Capability[];
+  entitlements: Entitlements;
+  batteryLayout: 'single' | 'dual';
+  hopperCount: number;
+  /** Longest mission that the device stores; 0 without autopilot. */
+  maxWaypointCount: number;
+}
+
+export type PositionSource = 'own' | 'boat' | 'phone';
+
+export interface OutputChannels {
+  /** Servo output number of each hopper. */
+  hopperServos: number[];
+  lightRelay: number | null;
+}
+
+/** One entry per pack, left first; null is a missing reading. */
+export interface BatteryReading {
+  batteryV: (number | null)[];
+  batteryPct: (number | null)[];
+}
+
+export interface Device extends DeviceInfo {
+  name: string;
+  transport: 'ble' | 'wifi';
+  address: DeviceAddress;
+  lastConnectedAt: string;
+  lastBattery: BatteryReading | null;
+  positionSource: PositionSource;
+  /** Depth of the transducer below the surface. */
+  transducerOffsetM: number;
+  /** Null until the user sets them. */
+  outputChannels: OutputChannels | null;
+}
+
+export function hasCapability(
+  device: DeviceInfo,
+  capability: Capability,
+): boolean {
+  return device.capabilities.includes(capability);
+}
+
+export function getFeatureAccess(
+  device: DeviceInfo,
+  feature: Feature,
+): FeatureAccess {
+  return hasCapability(device, feature)
+    ? device.entitlements[feature]
+    : 'unsupported';
+}

@@ -1,0 +1,56 @@
+import type {Position} from './position';
+
+export interface MissionWaypoint extends Position {
+  /** Hopper that the boat releases on arrival. */
+  hopperIndex: number | null;
+}
+
+export type DeviceCommand =
+  /** Both axes are in [-1, 1]; positive is forward and right. Zero never changes the autopilot state. */
+  | {type: 'joystick'; throttle: number; steering: number}
+  /** The app left the foreground during manual driving; the boat must stay stopped without further commands. */
+  | {type: 'suspendDriving'}
+  | {type: 'releaseHopper'; hopperIndex: number}
+  | {type: 'setLights'; lightsOn: boolean}
+  | {type: 'uploadRoute'; waypoints: MissionWaypoint[]}
+  | {type: 'go'}
+  | {type: 'pause'}
+  | {type: 'resume'}
+  | {type: 'abort'}
+  | {type: 'setArmed'; armed: boolean}
+  | {type: 'enableFailsafe'}
+  /** `code` is 16 upper-case letters and digits. */
+  | {type: 'activate'; code: string}
+  | {type: 'firmwareBegin'; version: string; sizeBytes: number; sha256: string}
+  /** `bytes` holds at most `FIRMWARE_CHUNK_BYTES`. Several chunks may be unacknowledged at once. */
+  | {type: 'firmwareChunk'; offset: number; bytes: Uint8Array}
+  /** The device verifies the image, acknowledges, and restarts, which closes the link. */
+  | {type: 'firmwareCommit'};
+
+export const FIRMWARE_CHUNK_BYTES = 512;
+
+export type RefusalReason =
+  | 'unsupported'
+  | 'locked'
+  | 'busy'
+  | 'noFix'
+  | 'lowBattery'
+  | 'notArmed'
+  | 'noRoute'
+  | 'invalidArgument'
+  | 'invalidCode'
+  | 'codeUsed'
+  | 'invalidImage'
+  | 'other';
+
+export type CommandFailure = RefusalReason | 'timeout' | 'disconnected';
+
+export class CommandError extends Error {
+  constructor(
+    readonly failure: CommandFailure,
+    /** The device's own explanation, where its protocol carries text. */
+    readonly deviceMessage: string | null = null,
+  ) {
+    super(`Command failed: ${failure}`);
+  }
+}

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export function getRecordingPath(relativePath) {
+  return path.join(process.env.RECORDINGS_DIRECTORY, relativePath);
+}
