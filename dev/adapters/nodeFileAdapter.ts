@@ -1,0 +1,53 @@
+import {createHash} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import type {FileAdapter} from '../../adapters/storage';
+
+/** Files under `rootDirectory`, for command-line tools and benchmarks. */
+export function createNodeFileAdapter(rootDirectory: string): FileAdapter {
+  const resolvePath = (relativePath: string): string =>
+    path.join(rootDirectory, relativePath);
+
+  function prepareWritePath(relativePath: string): string {
+    const absolutePath = resolvePath(relativePath);
+    fs.mkdirSync(path.dirname(absolutePath), {recursive: true});
+    return absolutePath;
+  }
+
+  return {
+    write: async (filePath, bytes) =>
+      fs.writeFileSync(prepareWritePath(filePath), bytes),
+    append: async (filePath, bytes) =>
+      fs.appendFileSync(prepareWritePath(filePath), bytes),
+    read: async (filePath, offset, length) => {
+      const descriptor = fs.openSync(resolvePath(filePath), 'r');
+      try {
+        const bytes = new Uint8Array(
+          Math.max(0, Math.min(length, fs.fstatSync(descriptor).size - offset)),
+        );
+        fs.readSync(descriptor, bytes, 0, bytes.length, offset);
+        return bytes;
+      } finally {
+        fs.closeSync(descriptor);
+      }
+    },
+    getSize: async filePath =>
+      fs.statSync(resolvePath(filePath), {throwIfNoEntry: false})?.size ?? null,
+    computeSha256: async filePath =>
+      createHash('sha256')
+        .update(fs.readFileSync(resolvePath(filePath)))
+        .digest('hex'),
+    list: async directory =>
+      fs.existsSync(resolvePath(directory))
+        ? fs
+            .readdirSync(resolvePath(directory), {withFileTypes: true})
+            .filter(entry => entry.isFile())
+            .map(entry => entry.name)
+        : [],
+    move: async (fromPath, toPath) =>
+      fs.renameSync(resolvePath(fromPath), prepareWritePath(toPath)),
+    remove: async filePath =>
+      fs.rmSync(resolvePath(filePath), {recursive: true, force: true}),
+  };
+}

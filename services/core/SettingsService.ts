@@ -1,0 +1,48 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+
+import type {Adapters} from '../../adapters';
+import {Emitter} from '../../models/emitter';
+import {
+  getDefaultSettings,
+  type Settings,
+  settingsSchema,
+} from '../../models/settings';
+
+const STORAGE_KEY = 'settings';
+
+export class SettingsService {
+  readonly store: StoreApi<Settings>;
+  private readonly saveFailures = new Emitter();
+  readonly onSaveFailure = this.saveFailures.subscribe;
+
+  constructor(private readonly adapters: Pick<Adapters, 'keyValue' | 'phone'>) {
+    this.store = createStore(() =>
+      getDefaultSettings(adapters.phone.regionCode),
+    );
+  }
+
+  async load(): Promise<void> {
+    const stored = await this.adapters.keyValue.getItem(STORAGE_KEY);
+    if (stored !== null) {
+      this.store.setState(settingsSchema.parse(JSON.parse(stored)));
+    }
+  }
+
+  /** Applies at once; a failed write is reported through `onSaveFailure`. */
+  async update(changes: Partial<Settings>): Promise<void> {
+    this.store.setState(changes);
+    try {
+      await this.adapters.keyValue.setItem(
+        STORAGE_KEY,
+        JSON.stringify(this.store.getState()),
+      );
+    } catch {
+      this.saveFailures.emit();
+    }
+  }
+
+  async reset(): Promise<void> {
+    await this.adapters.keyValue.removeItem(STORAGE_KEY);
+    this.store.setState(getDefaultSettings(this.adapters.phone.regionCode));
+  }
+}

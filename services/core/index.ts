@@ -1,0 +1,56 @@
+import type {Adapters} from '../../adapters';
+import {openDatabase} from '../database/openDatabase';
+import {createRecords, type Records} from '../database/Records';
+import {CurrentWaterService} from './CurrentWaterService';
+import {Disposer} from './Disposer';
+import {LocationService} from './LocationService';
+import {SettingsService} from './SettingsService';
+import {SharedResource} from './SharedResource';
+
+export interface CoreServices {
+  adapters: Adapters;
+  disposer: Disposer;
+  settings: SettingsService;
+  records: Records;
+  keepAwake: SharedResource;
+  location: LocationService;
+  currentWater: CurrentWaterService;
+}
+
+/** Rejects with a `DatabaseOpenError` when the records cannot be opened. */
+export async function createCoreServices(
+  adapters: Adapters,
+): Promise<CoreServices> {
+  const disposer = new Disposer();
+  const settings = new SettingsService(adapters);
+  await settings.load();
+
+  const database = await openDatabase(adapters.sqlite);
+  disposer.add(() => database.close());
+  const records = createRecords(database);
+
+  const currentWater = new CurrentWaterService(records, adapters.keyValue);
+  await currentWater.load();
+  disposer.add(
+    records.onChange(tableName => {
+      if (tableName === 'waters') {
+        currentWater.clearIfDeleted();
+      }
+    }),
+  );
+
+  const keepAwake = new SharedResource(() => {
+    adapters.keepAwake.setEnabled(true);
+    return () => adapters.keepAwake.setEnabled(false);
+  });
+  const location = new LocationService(adapters);
+  return {
+    adapters,
+    disposer,
+    settings,
+    records,
+    keepAwake,
+    location,
+    currentWater,
+  };
+}

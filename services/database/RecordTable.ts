@@ -1,0 +1,164 @@
+import type {SqlValue} from '../../adapters/storage';
+import type {SqlSession, TableName} from './Database';
+
+export type RecordSort = 'newest' | 'name' | 'depth';
+
+export interface RecordFilter {
+  search?: string;
+  /** Null selects the unassigned records. */
+  waterId?: string | null;
+}
+
+export interface RecordQuery extends RecordFilter {
+  sort?: RecordSort;
+  limit?: number;
+  offset?: number;
+}
+
+export interface TableDefinition<Model, Row> {
+  name: TableName;
+  /** This table and those that its foreign keys and triggers update. */
+  affectedTables: TableName[];
+  /** A sort that a table lacks falls back to `newest`. */
+  sortColumns: {newest: string; name?: string; depth?: string};
+  /** Result columns beside the table's own. */
+  extraColumns?: string;
+  toColumns(model: Model): Record<string, SqlValue>;
+  fromRow(row: Row): Model;
+}
+
+/** SQLite folds case for ASCII only, so searching and sorting use this stored form. */
+export function toSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** The statements that all tables share. Identifiers come from the definition; values are always bound. */
+export class RecordTable<Model extends {id: string}, Row> {
+  constructor(
+    protected readonly session: SqlSession,
+    private readonly definition: TableDefinition<Model, Row>,
+  ) {}
+
+  async get(id: string): Promise<Model | null> {
+    const [model] = await this.select('WHERE id = ?', [id]);
+    return model ?? null;
+  }
+
+  list(query: RecordQuery = {}): Promise<Model[]> {
+    const {where, parameters} = this.buildFilter(query);
+    return this.select(
+      `${where} ${this.buildOrder(query.sort)} LIMIT ? OFFSET ?`,
+      [...parameters, query.limit ?? -1, query.offset ?? 0],
+    );
+  }
+
+  async listIds(query: RecordQuery = {}): Promise<string[]> {
+    const {where, parameters} = this.buildFilter(query);
+    const rows = await this.session.read<{id: string}>(
+      `SELECT id FROM ${this.definition.name} ${where} ${this.buildOrder(query.sort)}`,
+      parameters,
+    );
+    return rows.map(row => row.id);
+  }
+
+  async count(filter: RecordFilter = {}): Promise<number> {
+    const {where, parameters} = this.buildFilter(filter);
+    const [{rowCount}] = await this.session.read<{rowCount: number}>(
+      `SELECT COUNT(*) AS rowCount FROM ${this.definition.name} ${where}`,
+      parameters,
+    );
+    return rowCount;
+  }
+
+  /** Inserts or updates. It avoids REPLACE, which would run the delete cascades. */
+  save(model: Model): Promise<void> {
+    return this.upsert(this.session, model);
+  }
+
+  /** Changes only the given fields, and returns null when the record no longer exists. */
+  update(id: string, changes: Partial<Model>): Promise<Model | null> {
+    return this.session.transaction(async session => {
+      const [stored] = await this.select('WHERE id = ?', [id], session);
+      if (!stored) {
+        return null;
+      }
+      const updated = {...stored, ...changes};
+      await this.upsert(session, updated);
+      return updated;
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    const {affectedTables, name} = this.definition;
+    return this.session.write(
+      affectedTables,
+      `DELETE FROM ${name} WHERE id = ?`,
+      [id],
+    );
+  }
+
+  removeAll(): Promise<void> {
+    const {affectedTables, name} = this.definition;
+    return this.session.write(affectedTables, `DELETE FROM ${name}`);
+  }
+
+  protected async select(
+    clauses: string,
+    parameters: SqlValue[],
+    session: SqlSession = this.session,
+  ): Promise<Model[]> {
+    const {name, extraColumns, fromRow} = this.definition;
+    const columns = extraColumns ? `*, ${extraColumns}` : '*';
+    const rows = await session.read<Row>(
+      `SELECT ${columns} FROM ${name} ${clauses}`,
+      parameters,
+    );
+    return rows.map(fromRow);
+  }
+
+  protected upsert(session: SqlSession, model: Model): Promise<void> {
+    const {affectedTables, name, toColumns} = this.definition;
+    const values = toColumns(model);
+    const columns = Object.keys(values);
+    return session.write(
+      affectedTables,
+      `INSERT INTO ${name} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+       ON CONFLICT (id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`).join()}`,
+      Object.values(values),
+    );
+  }
+
+  protected buildFilter({search, waterId}: RecordFilter): {
+    where: string;
+    parameters: SqlValue[];
+  } {
+    const conditions: string[] = [];
+    const parameters: SqlValue[] = [];
+    const searchText = toSearchText(search?.trim() ?? '');
+    if (searchText !== '') {
+      const waterIdColumn =
+        this.definition.name === 'waters' ? 'id' : 'waterId';
+      conditions.push(
+        `(instr(searchText, ?) OR ${waterIdColumn} IN (SELECT id FROM waters WHERE instr(searchText, ?)))`,
+      );
+      parameters.push(searchText, searchText);
+    }
+    if (waterId !== undefined) {
+      conditions.push('waterId IS ?');
+      parameters.push(waterId);
+    }
+    return {
+      where: conditions.length > 0 ? `WHERE ${conditions.join(' AND ')}` : '',
+      parameters,
+    };
+  }
+
+  private buildOrder(sort: RecordSort = 'newest'): string {
+    const {sortColumns} = this.definition;
+    const direction = sort === 'name' ? 'ASC' : 'DESC';
+    return `ORDER BY ${sortColumns[sort] ?? sortColumns.newest} ${direction}, id ${direction}`;
+  }
+}

@@ -1,0 +1,83 @@
+import {v4 as createUuid} from 'uuid';
+
+import type {Route, RouteFields, Waypoint} from '../../models/route';
+import type {SqlSession} from './Database';
+import {RecordTable, toSearchText} from './RecordTable';
+
+type RouteRow = Omit<Route, 'waypoints'> & {
+  searchText: string;
+  waypointsJson: string;
+};
+
+// SQLite prints a REAL with 15 digits in JSON; the `!.17g` format keeps the exact value.
+const WAYPOINTS_COLUMN = `(
+  SELECT json_group_array(
+    json_object('lat', json(format('%!.17g', lat)), 'lon', json(format('%!.17g', lon)), 'spotId', spotId)
+    ORDER BY waypointIndex
+  ) FROM waypoints WHERE routeId = routes.id
+) AS waypointsJson`;
+
+export class RouteTable extends RecordTable<Route, RouteRow> {
+  constructor(session: SqlSession) {
+    super(session, {
+      name: 'routes',
+      affectedTables: ['routes'],
+      sortColumns: {newest: 'createdAt', name: 'searchText'},
+      extraColumns: WAYPOINTS_COLUMN,
+      toColumns: ({id, name, waterId, createdAt}) => ({
+        id,
+        name,
+        searchText: toSearchText(name),
+        waterId,
+        createdAt,
+      }),
+      fromRow: ({searchText, waypointsJson, ...route}) => ({
+        ...route,
+        waypoints: JSON.parse(waypointsJson) as Waypoint[],
+      }),
+    });
+  }
+
+  async create(fields: RouteFields): Promise<Route> {
+    const route = {
+      ...fields,
+      id: createUuid(),
+      createdAt: new Date().toISOString(),
+    };
+    await this.save(route);
+    return route;
+  }
+
+  listBySpot(spotId: string): Promise<Route[]> {
+    return this.select(
+      'WHERE id IN (SELECT routeId FROM waypoints WHERE spotId = ?) ORDER BY searchText',
+      [spotId],
+    );
+  }
+
+  protected override upsert(
+    outerSession: SqlSession,
+    route: Route,
+  ): Promise<void> {
+    return outerSession.transaction(async session => {
+      await super.upsert(session, route);
+      await session.write(
+        ['routes'],
+        'DELETE FROM waypoints WHERE routeId = ?',
+        [route.id],
+      );
+      for (const [
+        waypointIndex,
+        {lat, lon, spotId},
+      ] of route.waypoints.entries()) {
+        // The subquery turns a spot that was deleted while the route was being drawn into a plain waypoint.
+        await session.write(
+          ['routes'],
+          `INSERT INTO waypoints (routeId, waypointIndex, lat, lon, spotId)
+           VALUES (?, ?, ?, ?, (SELECT id FROM spots WHERE id = ?))`,
+          [route.id, waypointIndex, lat, lon, spotId],
+        );
+      }
+    });
+  }
+}

@@ -1,0 +1,50 @@
+import {v4 as createUuid} from 'uuid';
+
+import {type Spot, type SpotFields, spotFieldsSchema} from '../../models/spot';
+import type {SqlSession} from './Database';
+import {RecordTable, toSearchText} from './RecordTable';
+
+type SpotRow = Spot & {searchText: string};
+
+export class SpotTable extends RecordTable<Spot, SpotRow> {
+  constructor(session: SqlSession) {
+    super(session, {
+      name: 'spots',
+      affectedTables: ['spots', 'routes'],
+      sortColumns: {newest: 'createdAt', name: 'searchText', depth: 'depthM'},
+      toColumns: spot => ({
+        id: spot.id,
+        name: spot.name,
+        searchText: toSearchText(`${spot.name}\n${spot.notes}`),
+        lat: spot.lat,
+        lon: spot.lon,
+        depthM: spot.depthM,
+        bottomType: spot.bottomType,
+        notes: spot.notes,
+        waterId: spot.waterId,
+        createdAt: spot.createdAt,
+        updatedAt: spot.updatedAt,
+      }),
+      fromRow: ({searchText, ...spot}) => spot,
+    });
+  }
+
+  async create(fields: SpotFields): Promise<Spot> {
+    const now = new Date().toISOString();
+    const spot = {
+      ...spotFieldsSchema.parse(fields),
+      id: createUuid(),
+      createdAt: now,
+      updatedAt: now,
+    };
+    await this.save(spot);
+    return spot;
+  }
+
+  override update(
+    id: string,
+    changes: Partial<SpotFields>,
+  ): Promise<Spot | null> {
+    return super.update(id, {...changes, updatedAt: new Date().toISOString()});
+  }
+}

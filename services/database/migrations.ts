@@ -1,0 +1,84 @@
+/** Entry `n` upgrades `user_version` from `n` to `n + 1`. Never edit a released entry; append a new one. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE devices (
+    id TEXT PRIMARY KEY,
+    lastConnectedAt TEXT NOT NULL,
+    json TEXT NOT NULL
+  );
+
+  CREATE TABLE waters (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    lat REAL,
+    lon REAL,
+    createdAt TEXT NOT NULL
+  );
+
+  CREATE TABLE spots (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    depthM REAL,
+    bottomType TEXT,
+    notes TEXT NOT NULL,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  );
+  CREATE INDEX spotsByDate ON spots (createdAt, id);
+  CREATE INDEX spotsByName ON spots (searchText, id);
+  CREATE INDEX spotsByDepth ON spots (depthM, id);
+  CREATE INDEX spotsByWater ON spots (waterId);
+
+  CREATE TABLE routes (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    createdAt TEXT NOT NULL
+  );
+  CREATE INDEX routesByWater ON routes (waterId);
+
+  CREATE TABLE waypoints (
+    routeId TEXT NOT NULL REFERENCES routes ON DELETE CASCADE,
+    waypointIndex INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    spotId TEXT REFERENCES spots ON DELETE CASCADE,
+    PRIMARY KEY (routeId, waypointIndex)
+  );
+  CREATE INDEX waypointsBySpot ON waypoints (spotId);
+
+  CREATE TRIGGER moveSpotWaypoints AFTER UPDATE OF lat, lon ON spots BEGIN
+    UPDATE waypoints SET lat = new.lat, lon = new.lon WHERE spotId = new.id;
+  END;
+
+  CREATE TABLE scans (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    deviceId TEXT,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    startedAt TEXT NOT NULL,
+    endedAt TEXT,
+    frameCount INTEGER NOT NULL,
+    minDepthM REAL,
+    maxDepthM REAL,
+    avgDepthM REAL,
+    filePath TEXT NOT NULL,
+    hasEcho INTEGER NOT NULL,
+    levelOffsetM REAL NOT NULL,
+    transducerOffsetM REAL NOT NULL,
+    thumbnailDepthsM TEXT NOT NULL,
+    importKey TEXT
+  );
+  CREATE INDEX scansByDate ON scans (startedAt, id);
+  CREATE INDEX scansByWater ON scans (waterId);
+  CREATE INDEX scansByImportKey ON scans (importKey);
+  CREATE INDEX unfinishedScans ON scans (id) WHERE endedAt IS NULL;
+  `,
+];
