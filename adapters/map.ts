@@ -1,6 +1,115 @@
+import type {ComponentType} from 'react';
+
+import type {Insets, MapCamera} from '../models/mapCamera';
+import type {Position} from '../models/position';
+
+export type MapLayer = 'map' | 'satellite';
+
+/** A square picture that the app has drawn in the current theme. */
+export interface MapIcon {
+  /** A PNG data URI, `sizePx` wide and high. */
+  uri: string;
+  sizePx: number;
+  sizeDp: number;
+  /** The point that sits on the position, as fractions of the size. */
+  anchor: {x: number; y: number};
+}
+
+/** A spot, cluster, waypoint, Home or any other marker. The app draws its text and detects taps on it. */
+export interface MapPin {
+  id: string;
+  position: Position;
+  icon: MapIcon;
+  /** Clockwise about the anchor. */
+  rotationDeg: number;
+  /** Order among the pins, from 0; all pins lie above all shapes. */
+  zIndex: number;
+}
+
+export interface MapLine {
+  id: string;
+  points: Position[];
+  color: string;
+  widthDp: number;
+  /** Length of each dash and gap; 0 for a solid line. */
+  dashDp: number;
+}
+
+export interface MapPolygon {
+  id: string;
+  points: Position[];
+  holes: Position[][];
+  color: string;
+}
+
+/** Drawn in array order, polygons below lines. */
+export interface MapShapes {
+  polygons: MapPolygon[];
+  lines: MapLine[];
+}
+
+export interface MapBoat {
+  pin: MapPin;
+  trail: MapShapes;
+}
+
+export interface CameraRequest {
+  camera: MapCamera;
+  isAnimated: boolean;
+}
+
+export interface CameraChange {
+  camera: MapCamera;
+  /** True when the user moved the map, false for a `CameraRequest`. */
+  isGesture: boolean;
+}
+
+export interface MapViewProps {
+  /** Where the map opens. The map moves again each time that this object is replaced. */
+  cameraRequest: CameraRequest;
+  isDark: boolean;
+  /** False disables pan and zoom. Rotation and tilt are always off. */
+  isInteractive: boolean;
+  /** What the app's controls cover; the provider's logo stays inside the rest. */
+  insets: Insets;
+  /** Fires on each frame of a movement. */
+  onCameraChange(change: CameraChange): void;
+  onCameraIdle(camera: MapCamera): void;
+  /** Fires for taps on pins and shapes too. */
+  onPress(position: Position): void;
+  onLongPress(position: Position): void;
+}
+
+/** The layers from bottom to top are depth map, track, range rings, route, the boat's trail, pins and boat. */
+export interface MapContentSetters<DepthLayer> {
+  /** Replaces a pin with the same `id`. */
+  addPin(pin: MapPin): void;
+  removePin(id: string): void;
+  setTrack(track: MapShapes): void;
+  setBoat(boat: MapBoat | null): void;
+  setLayer(layer: MapLayer): void;
+  setRangeRings(rangeRings: MapShapes): void;
+  /** A route, a mission's path or a survey area. */
+  setRoute(route: MapShapes): void;
+  setDepthMap(depthMap: DepthLayer | null): void;
+}
+
+/**
+ * One map on the screen. `MapView` fills its parent, and the setters work before it mounts.
+ * An online renderer receives only the visible area, already simplified and capped in object count.
+ */
+export interface MapRenderer<
+  DepthLayer = MapShapes,
+  ViewProps = MapViewProps,
+> extends MapContentSetters<DepthLayer> {
+  MapView: ComponentType<ViewProps>;
+}
+
 export interface OnlineMapAdapter {
   /** Yandex opens satellite imagery only to keys that it has approved. */
   hasSatellite: boolean;
   /** Starts the map SDK, which contacts its provider. Call it only with the user's consent. */
   initialize(): Promise<void>;
+  /** Call it only after `initialize` has resolved. */
+  createRenderer(): MapRenderer;
 }

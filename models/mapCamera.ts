@@ -1,0 +1,166 @@
+import {METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Point} from './geometry';
+import {clamp} from './math';
+import type {Bounds, Position} from './position';
+
+export const MIN_ZOOM = 3;
+export const MAX_ZOOM = 21;
+/** Shows a swim: about 150 m across a phone. */
+export const DEFAULT_ZOOM = 18;
+
+const MAX_FIT_ZOOM = 19.5;
+const MAX_MERCATOR_LAT = 85;
+const WORLD_SIZE_DP = 256;
+
+/** The centre of a north-up Mercator map that is `256 * 2 ** zoom` dp wide. */
+export interface MapCamera extends Position {
+  zoom: number;
+}
+
+/** In dp. */
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The margins of a viewport that controls cover, in dp. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** Mercator coordinates in dp at zoom 0; y grows southwards, as on the screen. */
+export function toWorld({lat, lon}: Position): Point {
+  'worklet';
+  const sine = Math.sin(
+    clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE,
+  );
+  return {
+    x: (lon / 360) * WORLD_SIZE_DP,
+    y: (-Math.atanh(sine) / (2 * Math.PI)) * WORLD_SIZE_DP,
+  };
+}
+
+export function fromWorld({x, y}: Point): Position {
+  'worklet';
+  const lat =
+    Math.atan(Math.sinh((-y / WORLD_SIZE_DP) * 2 * Math.PI)) /
+    RADIANS_PER_DEGREE;
+  return {
+    lat: clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT),
+    lon: clamp((x / WORLD_SIZE_DP) * 360, -180, 180),
+  };
+}
+
+export function getMetresPerDp({lat, zoom}: MapCamera): number {
+  'worklet';
+  const parallelLengthM =
+    360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+  return parallelLengthM / (WORLD_SIZE_DP * 2 ** zoom);
+}
+
+/** Where `position` appears, in dp from the centre of the viewport. */
+export function toScreenOffset(camera: MapCamera, position: Position): Point {
+  'worklet';
+  const centre = toWorld(camera);
+  const {x, y} = toWorld(position);
+  const scale = 2 ** camera.zoom;
+  return {x: (x - centre.x) * scale, y: (y - centre.y) * scale};
+}
+
+export function fromScreenOffset(camera: MapCamera, offset: Point): Position {
+  'worklet';
+  const centre = toWorld(camera);
+  const scale = 2 ** camera.zoom;
+  return fromWorld({
+    x: centre.x + offset.x / scale,
+    y: centre.y + offset.y / scale,
+  });
+}
+
+/** The camera at `zoom` in which `position` appears at `offset` from the centre. */
+export function anchorCamera(
+  position: Position,
+  offset: Point,
+  zoom: number,
+): MapCamera {
+  'worklet';
+  const clampedZoom = clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+  const {lat, lon} = fromScreenOffset(
+    {lat: position.lat, lon: position.lon, zoom: clampedZoom},
+    {x: -offset.x, y: -offset.y},
+  );
+  return {lat, lon, zoom: clampedZoom};
+}
+
+/** Changes the zoom and keeps the position at `focalOffset` where it is. */
+export function zoomCamera(
+  camera: MapCamera,
+  zoomDelta: number,
+  focalOffset: Point,
+): MapCamera {
+  'worklet';
+  return anchorCamera(
+    fromScreenOffset(camera, focalOffset),
+    focalOffset,
+    camera.zoom + zoomDelta,
+  );
+}
+
+/** Moves the map's content by `delta` dp. */
+export function panCamera(camera: MapCamera, delta: Point): MapCamera {
+  'worklet';
+  return anchorCamera(camera, delta, camera.zoom);
+}
+
+/** Centres `position` in the part of the viewport that `insets` leave free. */
+export function centreCamera(
+  position: Position,
+  zoom: number,
+  {top, right, bottom, left}: Insets,
+): MapCamera {
+  return anchorCamera(
+    position,
+    {x: (left - right) / 2, y: (top - bottom) / 2},
+    zoom,
+  );
+}
+
+export function fitCamera(
+  {south, west, north, east}: Bounds,
+  size: Size,
+  insets: Insets,
+): MapCamera {
+  const topLeft = toWorld({lat: north, lon: west});
+  const bottomRight = toWorld({lat: south, lon: east});
+  const freeWidth = Math.max(1, size.width - insets.left - insets.right);
+  const freeHeight = Math.max(1, size.height - insets.top - insets.bottom);
+  const scale = Math.min(
+    freeWidth / (bottomRight.x - topLeft.x),
+    freeHeight / (bottomRight.y - topLeft.y),
+  );
+  return centreCamera(
+    fromWorld({
+      x: (topLeft.x + bottomRight.x) / 2,
+      y: (topLeft.y + bottomRight.y) / 2,
+    }),
+    Number.isFinite(scale)
+      ? Math.min(Math.log2(scale), MAX_FIT_ZOOM)
+      : DEFAULT_ZOOM,
+    insets,
+  );
+}
+
+export function getVisibleBounds(camera: MapCamera, size: Size): Bounds {
+  const x = size.width / 2;
+  const y = size.height / 2;
+  const northWest = fromScreenOffset(camera, {x: -x, y: -y});
+  const southEast = fromScreenOffset(camera, {x, y});
+  return {
+    south: southEast.lat,
+    west: northWest.lon,
+    north: northWest.lat,
+    east: southEast.lon,
+  };
+}
