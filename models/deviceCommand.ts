@@ -43,7 +43,12 @@ export type RefusalReason =
   | 'invalidImage'
   | 'other';
 
-export type CommandFailure = RefusalReason | 'timeout' | 'disconnected';
+export type CommandFailure =
+  | RefusalReason
+  | 'timeout'
+  | 'disconnected'
+  /** An abort overtook the command. */
+  | 'cancelled';
 
 export class CommandError extends Error {
   constructor(
