@@ -22,3 +22,8 @@ export function createSoundings(count: number): Soundings {
     hardness: new Float32Array(count).fill(NaN),
   };
 }
+
+/** Converts a column value to the nullable form that frames use. */
+export function toNullable(value: number): number | null {
+  return Number.isNaN(value) ? null : value;
+}
