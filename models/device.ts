@@ -1,4 +1,6 @@
-export type DeviceKind = 'boat' | 'sonar';
+export const DEVICE_KINDS = ['boat', 'sonar'] as const;
+
+export type DeviceKind = (typeof DEVICE_KINDS)[number];
 export type ProtocolId = 'leadline' | 'mavlink' | 'nmea' | 'kogger';
 
 export interface BleEndpoint {
@@ -104,4 +106,54 @@ export function getFeatureAccess(
   return hasCapability(device, feature)
     ? device.entitlements[feature]
     : 'unsupported';
+}
+
+export const MAX_TRANSDUCER_OFFSET_M = 5;
+
+/** The fields that the user edits; a reconnection keeps them. */
+export type DeviceSettings = Pick<
+  Device,
+  'name' | 'positionSource' | 'transducerOffsetM' | 'outputChannels'
+>;
+
+function getDefaultSettings(info: DeviceInfo): DeviceSettings {
+  const usesOwnPosition = info.kind === 'boat' || hasCapability(info, 'gps');
+  return {
+    name: info.model,
+    positionSource: usesOwnPosition ? 'own' : 'boat',
+    transducerOffsetM: 0,
+    outputChannels: null,
+  };
+}
+
+/** The record of a device that has just answered at `address`. */
+export function createDevice(
+  info: DeviceInfo,
+  address: DeviceAddress,
+  savedDevice: Device | null,
+): Device {
+  return {
+    ...(savedDevice ?? {...getDefaultSettings(info), lastBattery: null}),
+    ...info,
+    address,
+    transport: address.endpoint.type === 'ble' ? 'ble' : 'wifi',
+    lastConnectedAt: new Date().toISOString(),
+  };
+}
+
+export function formatEndpoint(endpoint: DeviceAddress['endpoint']): string {
+  return endpoint.type === 'ble'
+    ? endpoint.peripheralId
+    : `${endpoint.host}:${endpoint.port}`;
+}
+
+export function isSameAddress(
+  first: DeviceAddress,
+  second: DeviceAddress,
+): boolean {
+  return (
+    first.protocol === second.protocol &&
+    first.endpoint.type === second.endpoint.type &&
+    formatEndpoint(first.endpoint) === formatEndpoint(second.endpoint)
+  );
 }

@@ -1,0 +1,218 @@
+import type {BoatStatus} from '../../models/boatStatus';
+import {
+  ConnectionError,
+  type ConnectionFailure,
+} from '../../models/connectionError';
+import {createDevice, type Device, type ProtocolId} from '../../models/device';
+import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
+import type {SonarFrame} from '../../models/sonarFrame';
+import {getConnectionFailure} from './getConnectionFailure';
+import type {MonitoredLink} from './MonitoredLink';
+import {RetrySchedule} from './RetrySchedule';
+import type {Connection} from './types';
+
+export interface SessionDependencies {
+  createLink(protocol: ProtocolId): MonitoredLink;
+  isForeground(): boolean;
+  saveDevice(device: Device): void;
+  onChange(connection: Connection): void;
+  onFrame(frame: SonarFrame): void;
+  onStatus(status: BoatStatus): void;
+  onLost(): void;
+}
+
+interface Attempt {
+  link: MonitoredLink;
+  result: Promise<void>;
+}
+
+/**
+ * The state machine of one device: disconnected → connecting → connected → lost,
+ * then connected after a successful retry or disconnected after the last one.
+ *
+ * No timer runs in the background. Android suspends timers there and fires the overdue ones on return,
+ * which would mark a working link lost and use up the retries.
+ */
+export class ConnectionSession {
+  connection: Connection;
+  wasLost = false;
+
+  private link: MonitoredLink | null = null;
+  private attempt: Attempt | null = null;
+  private readonly retrySchedule = new RetrySchedule(
+    () => this.retry(),
+    () => this.stopConnecting('unreachable'),
+  );
+
+  constructor(
+    device: Device,
+    private readonly dependencies: SessionDependencies,
+  ) {
+    this.connection = {
+      device,
+      state: 'disconnected',
+      status: null,
+      failure: null,
+    };
+  }
+
+  /** Rejects with a `ConnectionError`, as `requirePermission` may. During `lost` it is one extra retry. */
+  async connect(requirePermission?: () => Promise<void>): Promise<void> {
+    if (this.connection.state === 'connected') {
+      return;
+    }
+    if (this.connection.state === 'disconnected') {
+      this.update({state: 'connecting', failure: null});
+    }
+    if (!this.attempt) {
+      const link = this.dependencies.createLink(
+        this.connection.device.address.protocol,
+      );
+      this.attempt = {link, result: this.runAttempt(link, requirePermission)};
+    }
+    await this.attempt.result;
+  }
+
+  /** Takes over a connected `link` to `device`. */
+  attach(link: MonitoredLink, device: Device): void {
+    this.release();
+    this.link = link;
+    link.observe({
+      onFrame: this.dependencies.onFrame,
+      onStatus: status => this.handleStatus(status),
+      onInfo: info => this.updateDevice(info),
+      onStatusStale: () => this.update({status: this.getStaleStatus()}),
+      onLost: () => this.handleLoss(),
+    });
+    link.setMonitoring(this.dependencies.isForeground());
+    this.update({device, state: 'connected', failure: null});
+    this.dependencies.saveDevice(device);
+    if (link.latestStatus) {
+      this.handleStatus(link.latestStatus);
+    }
+  }
+
+  send(command: DeviceCommand): Promise<void> {
+    return this.link
+      ? this.link.send(command)
+      : Promise.reject(new CommandError('disconnected'));
+  }
+
+  updateDevice(fields: Partial<Device>): void {
+    this.update({device: {...this.connection.device, ...fields}});
+    this.dependencies.saveDevice(this.connection.device);
+  }
+
+  enterBackground(): void {
+    this.retrySchedule.stop();
+    this.link?.setMonitoring(false);
+    this.saveLastReading();
+  }
+
+  enterForeground(): void {
+    // The age of the last status is unknown, so it is stale until the next one arrives.
+    this.update({status: this.getStaleStatus()});
+    this.link?.setMonitoring(true);
+    if (this.connection.state === 'lost') {
+      this.retrySchedule.restart();
+      this.retry();
+    }
+  }
+
+  /** Ends the retries and any attempt in progress. `failure` applies unless an attempt gave a reason. */
+  stopConnecting(failure: ConnectionFailure): void {
+    this.release();
+    this.update({
+      state: 'disconnected',
+      failure: this.connection.failure ?? failure,
+    });
+  }
+
+  /** Stores the time and the battery level that Device Detail shows without a link. */
+  saveLastReading(): void {
+    const {state, status, device} = this.connection;
+    if (state === 'connected') {
+      this.updateDevice({
+        lastConnectedAt: new Date().toISOString(),
+        lastBattery: status
+          ? {batteryV: status.batteryV, batteryPct: status.batteryPct}
+          : device.lastBattery,
+      });
+    }
+  }
+
+  /** Closes the link and stops every timer, without a state change. */
+  release(): void {
+    this.retrySchedule.stop();
+    this.attempt?.link.close();
+    this.attempt = null;
+    this.link?.close();
+    this.link = null;
+  }
+
+  private async runAttempt(
+    link: MonitoredLink,
+    requirePermission?: () => Promise<void>,
+  ): Promise<void> {
+    const {id, address} = this.connection.device;
+    try {
+      await requirePermission?.();
+      const info = await link.connect({
+        endpoint: address.endpoint,
+        getOutputChannels: () => this.connection.device.outputChannels,
+      });
+      if (link.isClosed) {
+        throw new ConnectionError('unreachable');
+      }
+      if (info.id !== id) {
+        throw new ConnectionError('differentDevice');
+      }
+      this.attempt = null;
+      this.attach(link, createDevice(info, address, this.connection.device));
+    } catch (error) {
+      if (this.attempt?.link === link) {
+        link.close();
+        this.attempt = null;
+        const state =
+          this.connection.state === 'lost' ? 'lost' : 'disconnected';
+        this.update({state, failure: getConnectionFailure(error)});
+      }
+      throw error;
+    }
+  }
+
+  private retry(): void {
+    // `connection.failure` records the reason, and the schedule decides what follows.
+    this.connect().catch(() => undefined);
+  }
+
+  private handleStatus(status: BoatStatus): void {
+    const isFirstStatus = this.connection.status === null;
+    this.update({status});
+    this.dependencies.onStatus(status);
+    if (isFirstStatus) {
+      this.saveLastReading();
+    }
+  }
+
+  private handleLoss(): void {
+    this.saveLastReading();
+    this.release();
+    this.wasLost = true;
+    if (this.dependencies.isForeground()) {
+      this.retrySchedule.restart();
+    }
+    this.update({state: 'lost', status: this.getStaleStatus()});
+    this.dependencies.onLost();
+  }
+
+  private getStaleStatus(): BoatStatus | null {
+    const {status} = this.connection;
+    return status && {...status, connected: false};
+  }
+
+  private update(fields: Partial<Connection>): void {
+    this.connection = {...this.connection, ...fields};
+    this.dependencies.onChange(this.connection);
+  }
+}

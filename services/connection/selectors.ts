@@ -1,0 +1,44 @@
+import {getLowestBatteryPct} from '../../models/battery';
+import type {BoatStatus} from '../../models/boatStatus';
+import {toPosition, type Position} from '../../models/position';
+import type {Connection, Connections} from './types';
+
+export function isConnected(connection: Connection | null): boolean {
+  return connection?.state === 'connected';
+}
+
+export function hasConnectedDevice({boat, sonar}: Connections): boolean {
+  return isConnected(boat) || isConnected(sonar);
+}
+
+export function findConnection(
+  {boat, sonar}: Connections,
+  deviceId: string,
+): Connection | null {
+  return [boat, sonar].find(entry => entry?.device.id === deviceId) ?? null;
+}
+
+/** Null when the status is stale or the link is down. */
+export function getFreshStatus(
+  connection: Connection | null,
+): BoatStatus | null {
+  return connection?.status?.connected ? connection.status : null;
+}
+
+/** Returns a new object on each call, so a `useStore` selector needs `useShallow`. */
+export function getFreshPosition(
+  connection: Connection | null,
+): Position | null {
+  const status = getFreshStatus(connection);
+  return status && toPosition(status);
+}
+
+/** The level of the lower pack; null when it is unknown or stale. */
+export function getFreshBatteryPct(
+  connection: Connection | null,
+): number | null {
+  return (
+    connection &&
+    getLowestBatteryPct(connection.device, getFreshStatus(connection))
+  );
+}
