@@ -1,0 +1,18 @@
+import type {NetworkEndpoint} from '../../models/device';
+
+/** The port registered for NMEA 0183, on both UDP and TCP. */
+export const NMEA_PORT = 10110;
+
+/** The models that send NMEA; the START, PRO and first PRO+ do not. */
+export const DEEPER_MODELS = ['PRO+ 2', 'CHIRP+', 'CHIRP+ 2'] as const;
+
+export const DEEPER_ENDPOINT: NetworkEndpoint = {
+  type: 'udp',
+  host: '192.168.10.1',
+  port: NMEA_PORT,
+};
+
+export const DEEPER_RANGE_EXTENDER_ENDPOINT: NetworkEndpoint = {
+  ...DEEPER_ENDPOINT,
+  host: '192.168.12.1',
+};
