@@ -1,0 +1,89 @@
+import type {ReactElement, ReactNode} from 'react';
+import {type AccessibilityRole, StyleSheet, View} from 'react-native';
+
+import {createThemedStyles, SPACING} from '../../stylesheets';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
+
+const MIN_ROW_HEIGHT = 56;
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  tone?: 'accent' | 'danger';
+  disabled?: boolean;
+  accessibilityRole?: AccessibilityRole;
+  accessibilityLabel?: string;
+  /** For the radio, checkbox and switch roles. */
+  checked?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  tone = 'accent',
+  disabled,
+  accessibilityRole = 'button',
+  accessibilityLabel = title,
+  checked,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={tone} /> : leading}
+      <View style={styles.text}>
+        <AppText variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-right" color="secondaryText" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      accessibilityRole={accessibilityRole}
+      accessibilityLabel={accessibilityLabel}
+      accessibilityHint={subtitle}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {
+    minHeight: MIN_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+  text: {flex: 1},
+}));

@@ -1,0 +1,97 @@
+import {type ReactElement, useState} from 'react';
+import {
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+  TYPOGRAPHY,
+  useTheme,
+} from '../../stylesheets';
+import {AppText} from './AppText';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  hint?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const {colors, isDark} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.container, containerStyle]}>
+      <AppText variant="label" color="accent" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        accessibilityLabel={label}
+        placeholderTextColor={colors.secondaryText}
+        selectionColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+      {Boolean(error ?? hint) && (
+        <AppText
+          variant="caption"
+          color={error ? 'danger' : 'secondaryText'}
+          accessibilityRole={error ? 'alert' : 'text'}>
+          {error ?? hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {gap: SPACING.xs},
+  input: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {minHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top'},
+  focused: {borderColor: colors.accent},
+  invalid: {borderColor: colors.danger},
+}));

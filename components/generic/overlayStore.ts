@@ -1,0 +1,45 @@
+import {createContext, useContext} from 'react';
+import {createStore, type StoreApi} from 'zustand';
+
+import type {Position} from '../../models/position';
+
+export interface Toast {
+  message: string;
+  action?: {label: string; onPress(): void};
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export interface SpotDraft {
+  position: Position;
+  depthM: number | null;
+  /** Where the position came from; the sheet names it. */
+  source: 'boat' | 'sonar' | 'phone' | 'map' | 'ping';
+}
+
+/** The app-wide overlays that any component can open. */
+export interface OverlayState {
+  toast: (Toast & {id: number}) | null;
+  confirmation: (Confirmation & {resolve(isConfirmed: boolean): void}) | null;
+  spotDraft: SpotDraft | null;
+}
+
+export function createOverlayStore(): StoreApi<OverlayState> {
+  return createStore<OverlayState>(() => ({
+    toast: null,
+    confirmation: null,
+    spotDraft: null,
+  }));
+}
+
+export const OverlayContext = createContext(createOverlayStore());
+
+export function useOverlayStore(): StoreApi<OverlayState> {
+  return useContext(OverlayContext);
+}

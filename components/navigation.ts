@@ -1,0 +1,73 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {DeviceKind, Feature} from '../models/device';
+
+export type RecordKind = 'spots' | 'scans' | 'routes' | 'waters';
+
+export type LiveStackParams = {
+  LiveOverview: undefined;
+};
+
+export type MapStackParams = {
+  MapOverview:
+    | {waterId?: string; spotId?: string; scanId?: string; routeId?: string}
+    | undefined;
+};
+
+/** `siblingIds` are the records that a swipe moves between, in list order. */
+export type RecordDetailParams = {id: string; siblingIds?: string[]};
+
+export type RecordsStackParams = {
+  RecordList: {kind?: RecordKind; waterId?: string} | undefined;
+  SpotDetail: RecordDetailParams;
+  ScanDetail: RecordDetailParams;
+  RouteDetail: RecordDetailParams;
+  WaterDetail: RecordDetailParams;
+  SpotEdit: {id: string};
+  ScanEdit: {id: string};
+};
+
+export type DevicesStackParams = {
+  DeviceList: undefined;
+  DeviceDetail: {deviceId: string};
+};
+
+export type SettingsStackParams = {
+  SettingsOverview: undefined;
+  About: undefined;
+  Licenses: undefined;
+};
+
+export type TabParams = {
+  LiveTab: NavigatorScreenParams<LiveStackParams> | undefined;
+  MapTab: NavigatorScreenParams<MapStackParams> | undefined;
+  RecordsTab: NavigatorScreenParams<RecordsStackParams> | undefined;
+  DevicesTab: NavigatorScreenParams<DevicesStackParams> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Connect: {kind?: DeviceKind} | undefined;
+  Activation: {deviceId: string; feature: Feature};
+  FirmwareUpdate: {deviceId: string};
+  Playback: {scanId: string};
+  ScanProfile: {scanId: string};
+  Compare: {scanIds: [string, string]};
+  Import: undefined;
+  Backup: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+export type RecordsScreenProps<Name extends keyof RecordsStackParams> =
+  NativeStackScreenProps<RecordsStackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its default types here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- The interface exists to be merged.
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,3 @@
+import {en, type Translation} from './en';
+
+export const TRANSLATIONS: Record<string, Translation> = {en};
