@@ -1,4 +1,4 @@
-import type {Position} from './position';
+import {toPosition, type Position} from './position';
 import type {SonarFrame} from './sonarFrame';
 
 /** A frame as the app keeps it: `t` never decreases, and the position is that of the sonar's position source. */
@@ -7,10 +7,30 @@ export interface Ping extends SonarFrame {
   hardness: number | null;
 }
 
+/** Pings by their index in a scan or a live session. */
+export interface PingSequence {
+  /** Undefined for a ping that is not in memory. */
+  get(index: number): Ping | undefined;
+}
+
 /** What a readout shows and a spot saves. */
 export interface SonarReading {
   /** Below the surface: the transducer offset is included. */
   depthM: number | null;
   tempC: number | null;
   position: Position | null;
+}
+
+export function getReading(
+  ping: Ping | undefined,
+  transducerOffsetM: number,
+): SonarReading {
+  if (!ping) {
+    return {depthM: null, tempC: null, position: null};
+  }
+  return {
+    depthM: ping.depthM === null ? null : ping.depthM + transducerOffsetM,
+    tempC: ping.tempC,
+    position: toPosition(ping),
+  };
 }

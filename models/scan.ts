@@ -33,3 +33,8 @@ export function getDepthOffsetM(
 ): number {
   return scan.transducerOffsetM - scan.levelOffsetM;
 }
+
+/** Derived from the duration, so that a change of the phone's clock cannot end a scan before its start. */
+export function getEndedAt(startedAt: string, durationMs: number): string {
+  return new Date(Date.parse(startedAt) + durationMs).toISOString();
+}

@@ -1,0 +1,183 @@
+import {shallow} from 'zustand/vanilla/shallow';
+import {createStore} from 'zustand/vanilla';
+
+import {Emitter, type Unsubscribe} from '../../models/emitter';
+import {estimateHardness} from '../../models/hardness';
+import {getReading, type Ping, type SonarReading} from '../../models/ping';
+import {toPosition, type Position} from '../../models/position';
+import type {SonarFrame} from '../../models/sonarFrame';
+import type {ConnectionManager} from '../connection/ConnectionManager';
+import {getFreshPosition, getFreshStatus} from '../connection/selectors';
+import type {FrameEvent} from '../connection/types';
+import type {LocationService} from '../core/LocationService';
+import {LiveHistory} from './LiveHistory';
+import {PingClock} from './PingClock';
+import {isSourceLive, selectSonarSource, type SonarSource} from './sonarSource';
+
+export const READOUT_INTERVAL_MS = 250;
+export const MAX_PING_AGE_MS = 3000;
+
+export interface SonarState {
+  /** Null when no connected device has a sonar. It keeps its identity while unchanged. */
+  source: SonarSource | null;
+  /** False when the last ping is stale; the readouts are then null. */
+  isReceiving: boolean;
+  /** Below the surface: the transducer offset is included. */
+  depthM: number | null;
+  tempC: number | null;
+  speedMps: number | null;
+  hasPosition: boolean;
+}
+
+interface Dependencies {
+  connections: Pick<ConnectionManager, 'store' | 'onFrame'>;
+  location: Pick<LocationService, 'acquire' | 'getPosition'>;
+}
+
+/** Turns the frames of the active sonar into pings, and publishes readouts a few times a second. */
+export class SonarService {
+  readonly store = createStore<SonarState>(() => ({
+    source: null,
+    isReceiving: false,
+    depthM: null,
+    tempC: null,
+    speedMps: null,
+    hasPosition: false,
+  }));
+  readonly history = new LiveHistory();
+
+  private readonly pings = new Emitter<Ping>();
+  readonly onPing = this.pings.subscribe;
+
+  private readonly clock = new PingClock();
+  private readonly subscriptions: Unsubscribe[];
+  private latestPing: Ping | undefined;
+  private latestArrivalMs = 0;
+  private readoutTimer: ReturnType<typeof setInterval> | null = null;
+  private releaseLocation: Unsubscribe | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const {connections} = dependencies;
+    this.subscriptions = [
+      connections.store.subscribe(() => this.updateSource()),
+      connections.onFrame(event => this.handleFrame(event)),
+    ];
+    this.updateSource();
+  }
+
+  /** The newest ping's values; all null when it is stale. */
+  getReading(): SonarReading {
+    const {source} = this.store.getState();
+    return getReading(this.getFreshPing(), source?.transducerOffsetM ?? 0);
+  }
+
+  dispose(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.stopReadoutTimer();
+    this.releaseLocation?.();
+  }
+
+  private getFreshPing(): Ping | undefined {
+    return performance.now() - this.latestArrivalMs <= MAX_PING_AGE_MS
+      ? this.latestPing
+      : undefined;
+  }
+
+  private updateSource(): void {
+    const {connections, location} = this.dependencies;
+    const source = selectSonarSource(connections.store.getState());
+    const previous = this.store.getState().source;
+    if (shallow(source, previous)) {
+      return;
+    }
+    const isSameDevice = source?.deviceId === previous?.deviceId;
+    if (!isSameDevice) {
+      this.history.clear();
+    }
+    if (!isSameDevice || !isSourceLive(source)) {
+      this.latestPing = undefined;
+    }
+    this.releaseLocation?.();
+    this.releaseLocation =
+      isSourceLive(source) && source?.positionSource === 'phone'
+        ? location.acquire()
+        : null;
+    this.store.setState({source});
+    this.publishReadouts();
+  }
+
+  private handleFrame({kind, frame}: FrameEvent): void {
+    const {source} = this.store.getState();
+    if (source?.kind !== kind || !isSourceLive(source)) {
+      return;
+    }
+    const position = this.getPosition(source, frame);
+    this.latestArrivalMs = performance.now();
+    const ping: Ping = {
+      ...frame,
+      t: this.clock.advance(frame.t, this.latestArrivalMs),
+      lat: position?.lat ?? null,
+      lon: position?.lon ?? null,
+      hardness: estimateHardness(frame),
+    };
+    this.latestPing = ping;
+    this.history.push(ping);
+    this.pings.emit(ping);
+    if (this.readoutTimer === null) {
+      this.readoutTimer = setInterval(
+        () => this.publishReadouts(),
+        READOUT_INTERVAL_MS,
+      );
+      this.publishReadouts();
+    }
+  }
+
+  private getPosition(
+    {kind, positionSource}: SonarSource,
+    frame: SonarFrame,
+  ): Position | null {
+    const {connections, location} = this.dependencies;
+    if (positionSource === 'phone') {
+      return location.getPosition();
+    }
+    const receiverKind = positionSource === 'boat' ? 'boat' : kind;
+    const framePosition = receiverKind === kind ? toPosition(frame) : null;
+    return (
+      framePosition ??
+      getFreshPosition(connections.store.getState()[receiverKind])
+    );
+  }
+
+  private getSpeedMps(): number | null {
+    const {source} = this.store.getState();
+    if (!source) {
+      return null;
+    }
+    const receiverKind =
+      source.positionSource === 'boat' ? 'boat' : source.kind;
+    const connections = this.dependencies.connections.store.getState();
+    return getFreshStatus(connections[receiverKind])?.speedMps ?? null;
+  }
+
+  private publishReadouts(): void {
+    const isReceiving = this.getFreshPing() !== undefined;
+    const {depthM, tempC, position} = this.getReading();
+    this.store.setState({
+      isReceiving,
+      depthM,
+      tempC,
+      speedMps: isReceiving ? this.getSpeedMps() : null,
+      hasPosition: position !== null,
+    });
+    if (!isReceiving) {
+      this.stopReadoutTimer();
+    }
+  }
+
+  private stopReadoutTimer(): void {
+    if (this.readoutTimer !== null) {
+      clearInterval(this.readoutTimer);
+      this.readoutTimer = null;
+    }
+  }
+}

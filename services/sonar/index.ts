@@ -1,0 +1,37 @@
+import type {DeviceServices} from '../connection';
+import type {CoreServices} from '../core';
+import {ScanLibrary} from './ScanLibrary';
+import {ScanRecorder} from './ScanRecorder';
+import {SonarService} from './SonarService';
+
+export interface SonarServices {
+  sonar: SonarService;
+  recorder: ScanRecorder;
+  scanLibrary: ScanLibrary;
+}
+
+export function createSonarServices({
+  adapters: {files, appState},
+  connections,
+  currentWater,
+  disposer,
+  keepAwake,
+  location,
+  records: {scans},
+  settings,
+}: CoreServices & DeviceServices): SonarServices {
+  const sonar = new SonarService({connections, location});
+  const recorder = new ScanRecorder({
+    sonar,
+    files,
+    scans,
+    currentWater,
+    settings,
+    keepAwake,
+    appState,
+  });
+  const scanLibrary = new ScanLibrary({files, scans, recorder});
+  disposer.add(() => sonar.dispose());
+  disposer.add(() => recorder.stop());
+  return {sonar, recorder, scanLibrary};
+}
