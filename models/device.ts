@@ -63,6 +63,8 @@ export interface DeviceInfo {
   hopperCount: number;
   /** Longest mission that the device stores; 0 without autopilot. */
   maxWaypointCount: number;
+  /** An offset set on the device itself. Frames exclude it; it is the initial `transducerOffsetM`. */
+  reportedTransducerOffsetM?: number;
 }
 
 export type PositionSource = 'own' | 'boat' | 'phone';
@@ -121,7 +123,7 @@ function getDefaultSettings(info: DeviceInfo): DeviceSettings {
   return {
     name: info.model,
     positionSource: usesOwnPosition ? 'own' : 'boat',
-    transducerOffsetM: 0,
+    transducerOffsetM: info.reportedTransducerOffsetM ?? 0,
     outputChannels: null,
   };
 }

@@ -1,0 +1,37 @@
+import {hasCapability} from '../../models/device';
+import {
+  MIN_FIRMWARE_BATTERY_PCT,
+  type FirmwareBlocker,
+} from '../../models/firmware';
+import {findConnection, getFreshBatteryPct} from '../connection/selectors';
+import type {Connections} from '../connection/types';
+
+/** Null when an installation on `deviceId` may start. */
+export function getFirmwareBlocker(
+  connections: Connections,
+  deviceId: string,
+  isRecording: boolean,
+): FirmwareBlocker | null {
+  const connection = findConnection(connections, deviceId);
+  if (connection?.state !== 'connected') {
+    return 'notConnected';
+  }
+  if (isRecording) {
+    return 'recording';
+  }
+  // A stale status counts while the app is retrying: the boat continues its mission without a link.
+  const {boat} = connections;
+  const autopilotState =
+    boat?.state === 'disconnected' ? null : boat?.status?.autopilotState;
+  if (autopilotState === 'running' || autopilotState === 'paused') {
+    return 'autopilot';
+  }
+  if (!hasCapability(connection.device, 'battery')) {
+    return null;
+  }
+  const batteryPct = getFreshBatteryPct(connection);
+  if (batteryPct === null) {
+    return 'batteryUnknown';
+  }
+  return batteryPct < MIN_FIRMWARE_BATTERY_PCT ? 'lowBattery' : null;
+}
