@@ -6,20 +6,25 @@ import type {DeviceAddress} from '../models/device';
 export interface TransportOptions {
   /** Omitted by a protocol that does not run over Bluetooth. */
   bleProfile?: BleProfile;
-  udpLocalPort?: number;
+  /** For devices that send to their own port number instead of the sender's. */
+  bindsRemoteUdpPort?: boolean;
 }
 
 /** Rejects with a `ConnectionError`. */
 export async function openTransport(
   endpoint: DeviceAddress['endpoint'],
   adapters: TransportAdapters,
-  {bleProfile, udpLocalPort}: TransportOptions = {},
+  {bleProfile, bindsRemoteUdpPort}: TransportOptions = {},
 ): Promise<ByteTransport> {
   switch (endpoint.type) {
     case 'tcp':
       return adapters.tcp.connect(endpoint.host, endpoint.port);
     case 'udp':
-      return adapters.udp.connect(endpoint.host, endpoint.port, udpLocalPort);
+      return adapters.udp.connect(
+        endpoint.host,
+        endpoint.port,
+        bindsRemoteUdpPort ? endpoint.port : undefined,
+      );
     case 'ble':
       if (!bleProfile) {
         throw new ConnectionError('incompatible');

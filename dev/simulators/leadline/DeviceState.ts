@@ -1,0 +1,67 @@
+import {
+  type BatteryReading,
+  type DeviceInfo,
+  hasCapability,
+} from '../../../models/device';
+import type {DeviceCommand} from '../../../models/deviceCommand';
+import type {Position} from '../../../models/position';
+import type {ReportedStatus} from '../../../protocols/leadline/messages';
+import type {SimulationContext} from '../SimulatedDevice';
+import type {DeviceModel} from './deviceModels';
+import {FirmwareReceiver} from './FirmwareReceiver';
+import {SimulatedBoat} from './SimulatedBoat';
+import {SimulatedSonar} from './SimulatedSonar';
+
+/** What a device is and measures, apart from its connection. */
+export class DeviceState {
+  info: DeviceInfo;
+  readonly boat: SimulatedBoat;
+  readonly sonar: SimulatedSonar;
+  readonly firmware = new FirmwareReceiver();
+  /** In order of arrival, refused ones included. A route appears once it is complete. */
+  readonly receivedCommands: DeviceCommand[] = [];
+  private battery: BatteryReading;
+
+  constructor(
+    protected readonly model: DeviceModel,
+    protected readonly context: SimulationContext,
+  ) {
+    this.info = model.info;
+    this.battery = model.battery;
+    this.boat = new SimulatedBoat(model.info, context);
+    this.sonar = new SimulatedSonar(model.sonar, this.boat.physics, context);
+  }
+
+  /** Without `batteryPct` the device reports voltages only. Shows in the next status. */
+  setBattery(
+    batteryV: BatteryReading['batteryV'],
+    batteryPct: BatteryReading['batteryPct'] = batteryV.map(() => null),
+  ): void {
+    this.battery = {batteryV, batteryPct};
+  }
+
+  /** Also ends a cruise. Shows in the next status. */
+  setPosition(position: Position): void {
+    this.boat.stopMotors();
+    this.boat.physics.position = position;
+    this.boat.physics.speedMps = 0;
+  }
+
+  getStatus(): ReportedStatus {
+    const {gpsLoss, lowBattery} = this.context.failures.getState();
+    const {physics, autopilot, hopperOpen, lightsOn} = this.boat;
+    const hasFix = hasCapability(this.info, 'gps') && !gpsLoss;
+    return {
+      lat: hasFix ? physics.position.lat : null,
+      lon: hasFix ? physics.position.lon : null,
+      headingDeg: hasFix ? physics.headingDeg : null,
+      speedMps: hasFix ? Math.abs(physics.speedMps) : null,
+      ...(lowBattery ? this.model.lowBattery : this.battery),
+      hopperOpen,
+      lightsOn,
+      autopilotState: autopilot.state,
+      waypointIndex: autopilot.waypointIndex,
+      failsafe: this.info.kind === 'boat' ? 'stop' : 'unknown',
+    };
+  }
+}

@@ -1,0 +1,169 @@
+import {ConnectionError} from '../../models/connectionError';
+import type {DeviceInfo} from '../../models/device';
+import {
+  CommandError,
+  type DeviceCommand,
+  type MissionWaypoint,
+} from '../../models/deviceCommand';
+import {clamp} from '../../models/math';
+import {type OptionalPosition, toPosition} from '../../models/position';
+import {AcknowledgementTracker} from '../AcknowledgementTracker';
+import type {ProtocolSession, SessionContext} from '../TransportLink';
+import {WriteQueue} from '../WriteQueue';
+import {decodeMessage, encodeMessage} from './codec';
+import type {Message} from './messages';
+import {type Packet, PROTOCOL_VERSION} from './packet';
+import {PacketDecoder} from './PacketDecoder';
+import {REQUEST_POLICIES, type RequestType} from './requestPolicies';
+
+const HELLO_SEQUENCE = 1;
+const MAX_SEQUENCE = 0xffff;
+/** Keeps each write short, because an abort waits for the write in flight. */
+const ROUTE_CHUNK_WAYPOINT_COUNT = 8;
+const NO_FIX: OptionalPosition = {lat: null, lon: null};
+
+function encodeCommand(message: Message, sequence?: number): Uint8Array {
+  try {
+    return encodeMessage(message, sequence);
+  } catch {
+    throw new CommandError('invalidArgument');
+  }
+}
+
+function normalizeFix(position: OptionalPosition): OptionalPosition {
+  return toPosition(position) ?? NO_FIX;
+}
+
+/** The app's side of the Leadline protocol. */
+export class LeadlineSession implements ProtocolSession {
+  private readonly decoder = new PacketDecoder();
+  private readonly writeQueue: WriteQueue;
+  private readonly tracker: AcknowledgementTracker;
+  private info: DeviceInfo | null = null;
+  private nextSequence = HELLO_SEQUENCE;
+  private abortCount = 0;
+  private isClosed = false;
+
+  constructor(private readonly context: SessionContext) {
+    this.writeQueue = new WriteQueue(context.transport);
+    this.tracker = new AcknowledgementTracker(this.writeQueue);
+  }
+
+  async start(): Promise<DeviceInfo> {
+    await this.sendRequest({type: 'hello'});
+    if (!this.info) {
+      throw new ConnectionError('incompatible');
+    }
+    return this.info;
+  }
+
+  receive(bytes: Uint8Array): void {
+    for (const packet of this.decoder.decodeChunk(bytes)) {
+      // A listener may have disconnected on the previous packet.
+      if (!this.isClosed) {
+        this.handlePacket(packet);
+      }
+    }
+  }
+
+  async send(command: DeviceCommand): Promise<void> {
+    switch (command.type) {
+      case 'joystick':
+        return this.sendJoystick(command.throttle, command.steering);
+      case 'suspendDriving':
+        // The boat's joystick timeout keeps it stopped.
+        return this.sendJoystick(0, 0);
+      case 'uploadRoute':
+        return this.uploadRoute(command.waypoints);
+      case 'abort':
+        this.abortCount++;
+        return this.sendRequest(command);
+      case 'setArmed':
+      case 'enableFailsafe':
+        throw new CommandError('unsupported');
+      default:
+        return this.sendRequest(command);
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.tracker.close();
+  }
+
+  private sendJoystick(throttle: number, steering: number): Promise<void> {
+    return this.writeQueue.writeLatest(
+      encodeCommand({
+        type: 'joystick',
+        throttle: clamp(throttle, -1, 1),
+        steering: clamp(steering, -1, 1),
+      }),
+    );
+  }
+
+  private async uploadRoute(waypoints: MissionWaypoint[]): Promise<void> {
+    const {abortCount} = this;
+    let startIndex = 0;
+    do {
+      const endIndex = startIndex + ROUTE_CHUNK_WAYPOINT_COUNT;
+      await this.sendRequest({
+        type: 'routeChunk',
+        totalCount: waypoints.length,
+        startIndex,
+        waypoints: waypoints.slice(startIndex, endIndex),
+      });
+      // The tracker cannot cancel between two chunks, when no request is pending.
+      if (this.abortCount !== abortCount) {
+        throw new CommandError('cancelled');
+      }
+      startIndex = endIndex;
+    } while (startIndex < waypoints.length);
+  }
+
+  private sendRequest(message: Message<RequestType>): Promise<void> {
+    const sequence = this.nextSequence;
+    this.nextSequence = (sequence % MAX_SEQUENCE) + 1;
+    return this.tracker.request({
+      key: sequence,
+      bytes: encodeCommand(message, sequence),
+      ...REQUEST_POLICIES[message.type],
+    });
+  }
+
+  private handlePacket(packet: Packet): void {
+    const message = decodeMessage(packet);
+    if (this.info) {
+      this.handleMessage(message, packet.sequence);
+    } else if (packet.version !== PROTOCOL_VERSION) {
+      this.tracker.reject(HELLO_SEQUENCE, new ConnectionError('incompatible'));
+    } else if (message?.type === 'info') {
+      this.info = message.info;
+      this.tracker.resolve(HELLO_SEQUENCE);
+    }
+  }
+
+  private handleMessage(message: Message | null, sequence: number): void {
+    const {emitFrame, emitStatus, emitInfo, transport} = this.context;
+    switch (message?.type) {
+      case 'frame':
+        return emitFrame({...message.frame, ...normalizeFix(message.frame)});
+      case 'status':
+        return emitStatus({
+          ...message.status,
+          ...normalizeFix(message.status),
+          connected: true,
+          armed: null,
+          rssi: transport.getRssi(),
+        });
+      case 'info':
+        return emitInfo(message.info);
+      case 'acknowledgement':
+        return this.tracker.resolve(sequence);
+      case 'refusal':
+        return this.tracker.reject(
+          sequence,
+          new CommandError(message.reason, message.text || null),
+        );
+    }
+  }
+}
