@@ -1,0 +1,188 @@
+import {sum} from 'd3-array';
+import {shallow} from 'zustand/vanilla/shallow';
+import {createStore} from 'zustand/vanilla';
+
+import type {DepthMap} from '../../models/depthMap';
+import type {Position} from '../../models/position';
+import type {Scan} from '../../models/scan';
+import type {SettingsService} from '../core/SettingsService';
+import {yieldToEventLoop} from '../core/yieldToEventLoop';
+import type {ScanTable} from '../database/ScanTable';
+import type {SoundingsEvent} from '../sonar/Recording';
+import type {ScanLibrary} from '../sonar/ScanLibrary';
+import type {BuildOptions, DepthMapBuilder} from './DepthMapBuilder';
+import {WaterSoundings} from './WaterSoundings';
+
+/** Steps run back to back for this long, because each yield costs up to a frame. */
+const TIME_SLICE_MS = 10;
+/** Part of the progress bar that reading the scans takes. */
+const READING_SHARE = 0.3;
+/** Progress is published in steps of this size, to spare renders. */
+const PROGRESS_STEP = 0.05;
+
+export interface DepthMapState {
+  /** A live recording extends a `ready` map without a `building` phase. */
+  status: 'building' | 'ready' | 'failed';
+  progress: number;
+  /** Null when nothing is surveyed. While `building`, the previous map. */
+  map: DepthMap | null;
+}
+
+export const INITIAL_STATE: DepthMapState = {
+  status: 'building',
+  progress: 0,
+  map: null,
+};
+
+export interface DepthMapDependencies {
+  scans: Pick<ScanTable, 'list'>;
+  scanLibrary: Pick<ScanLibrary, 'open'>;
+  settings: Pick<SettingsService, 'store'>;
+}
+
+class UpdateCancelledError extends Error {}
+
+/** Keeps one water's map in step with its scans and the settings, one update at a time. */
+export class WaterDepthMap {
+  readonly store = createStore<DepthMapState>(() => INITIAL_STATE);
+
+  private soundings: WaterSoundings;
+  /** What the published map was built from. */
+  private published: {
+    builder: DepthMapBuilder;
+    revision: number;
+    options: BuildOptions;
+  } | null = null;
+  private scans: Scan[] = [];
+  private areScansStale = true;
+  private liveEvents: SoundingsEvent[] = [];
+  private isUpdateRequested = false;
+  private runningUpdates: Promise<void> | null = null;
+  private sliceStartMs = 0;
+  private isDisposed = false;
+
+  constructor(
+    private readonly waterId: string,
+    private readonly dependencies: DepthMapDependencies,
+  ) {
+    this.soundings = new WaterSoundings(dependencies.scanLibrary);
+  }
+
+  getDepthM(position: Position): number | null {
+    return this.published?.builder.getDepthM(position) ?? null;
+  }
+
+  getHardness(position: Position): number | null {
+    return this.published?.builder.getHardness(position) ?? null;
+  }
+
+  /** Compares the map with the stored scans. Resolves when it is up to date or has failed. */
+  reloadScans(): Promise<void> {
+    this.areScansStale = true;
+    return this.requestUpdate();
+  }
+
+  addLiveSoundings(event: SoundingsEvent): void {
+    if (this.scans.some(scan => scan.id === event.scan.id)) {
+      this.liveEvents.push(event);
+      void this.requestUpdate();
+    }
+  }
+
+  requestUpdate(): Promise<void> {
+    this.isUpdateRequested = true;
+    this.runningUpdates ??= this.runUpdates();
+    return this.runningUpdates;
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+  }
+
+  private async runUpdates(): Promise<void> {
+    do {
+      this.isUpdateRequested = false;
+      try {
+        await this.update();
+      } catch {
+        // The builder may have stopped half way, so the next update starts afresh.
+        this.soundings = new WaterSoundings(this.dependencies.scanLibrary);
+        this.areScansStale = true;
+        this.store.setState({status: 'failed'});
+      }
+    } while (this.isUpdateRequested && !this.isDisposed);
+    this.runningUpdates = null;
+  }
+
+  private async update(): Promise<void> {
+    this.sliceStartMs = performance.now();
+    for (const event of this.liveEvents.splice(0)) {
+      this.areScansStale ||= !this.soundings.addLive(event);
+    }
+    if (this.areScansStale) {
+      this.areScansStale = false;
+      await this.readScans();
+    }
+    await this.buildMap();
+  }
+
+  private async readScans(): Promise<void> {
+    const {scans, scanLibrary} = this.dependencies;
+    // Oldest first, which is the order in which a live map receives them.
+    this.scans = (await scans.list({waterId: this.waterId})).reverse();
+    if (!this.soundings.canExtendTo(this.scans)) {
+      this.soundings = new WaterSoundings(scanLibrary);
+    }
+    const unreadCount = sum(this.scans, scan =>
+      this.soundings.getUnreadCount(scan),
+    );
+    if (unreadCount > 0) {
+      this.store.setState({status: 'building', progress: 0});
+    }
+    let readCount = 0;
+    for (const scan of this.scans) {
+      await this.soundings.read(scan, batchCount => {
+        readCount += batchCount;
+        return this.endStep(
+          READING_SHARE * Math.min(1, readCount / unreadCount),
+        );
+      });
+    }
+  }
+
+  private async buildMap(): Promise<void> {
+    const {depthUnit, depthOverlay} =
+      this.dependencies.settings.store.getState();
+    const options = {depthUnit, includeHardness: depthOverlay === 'hardness'};
+    const {builder, revision} = this.soundings;
+    if (
+      this.published?.builder === builder &&
+      this.published.revision === revision &&
+      shallow(this.published.options, options)
+    ) {
+      return;
+    }
+    const steps = builder.build(options);
+    let step = steps.next();
+    for (; !step.done; step = steps.next()) {
+      await this.endStep(READING_SHARE + (1 - READING_SHARE) * step.value);
+    }
+    this.published = {builder, revision, options};
+    this.store.setState({status: 'ready', progress: 1, map: step.value});
+  }
+
+  /** The joystick shares this thread, so a long build yields to it. */
+  private async endStep(progress: number): Promise<void> {
+    if (this.isDisposed) {
+      throw new UpdateCancelledError();
+    }
+    if (performance.now() - this.sliceStartMs < TIME_SLICE_MS) {
+      return;
+    }
+    if (progress >= this.store.getState().progress + PROGRESS_STEP) {
+      this.store.setState({progress});
+    }
+    await yieldToEventLoop();
+    this.sliceStartMs = performance.now();
+  }
+}

@@ -1,0 +1,104 @@
+import type {Rectangle} from '../../../models/depthMap';
+import type {Point} from '../../../models/geometry';
+import {interpolate} from '../../../models/math';
+import {
+  createEmptyRectangle,
+  type Field,
+  getTileRectangle,
+  includePoint,
+  NODE_SPACING_M,
+  TILE_NODE_COUNT,
+  type TileAddress,
+} from './grid';
+import {SMOOTH_NODE_COUNT} from './smoothField';
+
+/** A smoothed field and the statistics of its painted nodes. Immutable. */
+export interface SurfaceTile {
+  address: TileAddress;
+  field: Field;
+  paintedArea: Rectangle;
+  paintedNodeCount: number;
+  minValue: number;
+  maxValue: number;
+  maxPoint: Point;
+}
+
+/** Null when no node is painted. */
+export function createSurfaceTile(
+  address: TileAddress,
+  field: Field,
+): SurfaceTile | null {
+  const {values, coverage} = field;
+  const {minX, minY} = getTileRectangle(address);
+  const paintedArea = createEmptyRectangle();
+  let paintedNodeCount = 0;
+  let minValue = Infinity;
+  let maxValue = -Infinity;
+  let maxPoint = {x: minX, y: minY};
+  for (let row = 0, node = 0; row < SMOOTH_NODE_COUNT; row++) {
+    const y = minY + row * NODE_SPACING_M;
+    let firstColumn = -1;
+    let lastColumn = -1;
+    for (let column = 0; column < SMOOTH_NODE_COUNT; column++, node++) {
+      if (coverage[node] <= 0) {
+        continue;
+      }
+      firstColumn = firstColumn < 0 ? column : firstColumn;
+      lastColumn = column;
+      // The last row and column count towards the neighbouring tiles.
+      if (row < TILE_NODE_COUNT && column < TILE_NODE_COUNT) {
+        paintedNodeCount++;
+      }
+      const value = values[node];
+      if (value < minValue) {
+        minValue = value;
+      }
+      if (value > maxValue) {
+        maxValue = value;
+        maxPoint = {x: minX + column * NODE_SPACING_M, y};
+      }
+    }
+    if (firstColumn >= 0) {
+      includePoint(paintedArea, minX + firstColumn * NODE_SPACING_M, y);
+      includePoint(paintedArea, minX + lastColumn * NODE_SPACING_M, y);
+    }
+  }
+  if (minValue > maxValue) {
+    return null;
+  }
+  return {
+    address,
+    field,
+    paintedArea,
+    paintedNodeCount,
+    minValue,
+    maxValue,
+    maxPoint,
+  };
+}
+
+function sampleBilinear(nodes: Float32Array, x: number, y: number): number {
+  const column = Math.min(Math.floor(x), TILE_NODE_COUNT - 1);
+  const row = Math.min(Math.floor(y), TILE_NODE_COUNT - 1);
+  const south = row * SMOOTH_NODE_COUNT + column;
+  const north = south + SMOOTH_NODE_COUNT;
+  return interpolate(
+    interpolate(nodes[south], nodes[south + 1], x - column),
+    interpolate(nodes[north], nodes[north + 1], x - column),
+    y - row,
+  );
+}
+
+/** The value at a point of the tile; null where unpainted. */
+export function sampleTile(
+  {address, field}: SurfaceTile,
+  x: number,
+  y: number,
+): number | null {
+  const {minX, minY} = getTileRectangle(address);
+  const column = (x - minX) / NODE_SPACING_M;
+  const row = (y - minY) / NODE_SPACING_M;
+  const value = sampleBilinear(field.values, column, row);
+  const isPainted = sampleBilinear(field.coverage, column, row) > 0;
+  return isPainted && !Number.isNaN(value) ? value : null;
+}
