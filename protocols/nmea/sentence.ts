@@ -104,12 +104,14 @@ function parseDateMs(field = ''): number | null {
   return Date.UTC(2000 + year, month - 1, day);
 }
 
-/** The depth in metres, else in feet, else in fathoms. */
+/** In metres, else feet, else fathoms. A value without its unit was cut short. */
 function parseDbtDepthM(fields: string[]): number | null {
   return (
-    parseNumber(fields[2]) ??
-    parseNumber(fields[0], fromDepthUnit(1, 'ft')) ??
-    parseNumber(fields[4], METRES_PER_FATHOM)
+    (fields[3] === 'M' ? parseNumber(fields[2]) : null) ??
+    (fields[1] === 'f'
+      ? parseNumber(fields[0], fromDepthUnit(1, 'ft'))
+      : null) ??
+    (fields[5] === 'F' ? parseNumber(fields[4], METRES_PER_FATHOM) : null)
   );
 }
 

@@ -1,0 +1,165 @@
+import crc16kermit from 'crc/calculators/crc16kermit';
+
+import {FrameScanner} from '../FrameScanner';
+import type {Field} from './fields';
+import {
+  MESSAGES,
+  type Message,
+  type MessageName,
+  type OutgoingMessage,
+  type Sender,
+} from './messages';
+
+/** `UNKNOWN` is a valid message of a type that the app does not use. */
+export type DecodedMessage = Message | {name: 'UNKNOWN'; sender: Sender};
+
+const V1_START_BYTE = 0xfe;
+const V2_START_BYTE = 0xfd;
+const V1_HEADER_BYTE_COUNT = 6;
+const V2_HEADER_BYTE_COUNT = 10;
+const CHECKSUM_BYTE_COUNT = 2;
+const SIGNATURE_BYTE_COUNT = 13;
+const SIGNED_FLAG = 1;
+const MAX_PAYLOAD_BYTE_COUNT = 255;
+/** MAVLink's CRC-16/MCRF4XX is CRC-16/KERMIT with this initial value. */
+const INITIAL_CRC = 0xffff;
+
+const MESSAGE_NAMES_BY_ID = new Map(
+  Object.entries(MESSAGES).map(([name, {id}]) => [id, name as MessageName]),
+);
+
+/** The 256 values that a CRC's last byte can contribute to it. */
+const CRC_CONTRIBUTIONS = new Set(
+  Array.from({length: 256}, (_, byte) => crc16kermit(Uint8Array.of(byte), 0)),
+);
+
+function getFields(name: MessageName): [string, Field<unknown>][] {
+  return Object.entries(MESSAGES[name].fields);
+}
+
+/** `bytes` is a frame up to its checksum. */
+function getFrameCrc(bytes: Uint8Array): number {
+  return crc16kermit(bytes.subarray(1), INITIAL_CRC);
+}
+
+/** The checksum ends with a byte that is specific to the message type. */
+function getChecksum(frameCrc: number, name: MessageName): number {
+  return crc16kermit(Uint8Array.of(MESSAGES[name].crcExtra), frameCrc);
+}
+
+/** An unknown type's last checksum byte is unknown, so this accepts any; noise passes once in 256. */
+function isPossibleChecksum(frameCrc: number, checksum: number): boolean {
+  return CRC_CONTRIBUTIONS.has(checksum ^ (frameCrc >> 8));
+}
+
+function decodePayload(
+  name: MessageName,
+  sender: Sender,
+  payload: Uint8Array,
+): Message {
+  // MAVLink 2 drops trailing zeros, and MAVLink 1 has no extension fields.
+  const paddedPayload = new Uint8Array(MAX_PAYLOAD_BYTE_COUNT);
+  paddedPayload.set(payload);
+  const view = new DataView(paddedPayload.buffer);
+  const message: Record<string, unknown> = {name, sender};
+  let offset = 0;
+  for (const [key, field] of getFields(name)) {
+    message[key] = field.read(view, offset);
+    offset += field.byteCount;
+  }
+  return message as Message;
+}
+
+function encodePayload(message: OutgoingMessage): Uint8Array {
+  const payload = new Uint8Array(MAX_PAYLOAD_BYTE_COUNT);
+  const view = new DataView(payload.buffer);
+  const values: Record<string, unknown> = message;
+  let offset = 0;
+  for (const [key, field] of getFields(message.name)) {
+    if (values[key] !== undefined) {
+      field.write(view, offset, values[key]);
+    }
+    offset += field.byteCount;
+  }
+  while (offset > 1 && payload[offset - 1] === 0) {
+    offset--;
+  }
+  return payload.subarray(0, offset);
+}
+
+function isStartByte(byte: number): boolean {
+  return byte === V1_START_BYTE || byte === V2_START_BYTE;
+}
+
+/** Null when `header` starts no frame that this codec can read. */
+export function getFrameByteCount(header: Uint8Array): number | null {
+  const [startByte, payloadByteCount, flags] = header;
+  if (startByte === V1_START_BYTE) {
+    return V1_HEADER_BYTE_COUNT + payloadByteCount + CHECKSUM_BYTE_COUNT;
+  }
+  if (startByte !== V2_START_BYTE || flags > SIGNED_FLAG) {
+    return null;
+  }
+  const signatureByteCount = flags === SIGNED_FLAG ? SIGNATURE_BYTE_COUNT : 0;
+  return (
+    V2_HEADER_BYTE_COUNT +
+    payloadByteCount +
+    CHECKSUM_BYTE_COUNT +
+    signatureByteCount
+  );
+}
+
+function parseFrame(bytes: Uint8Array): DecodedMessage | null {
+  const isV1 = bytes[0] === V1_START_BYTE;
+  const payloadStart = isV1 ? V1_HEADER_BYTE_COUNT : V2_HEADER_BYTE_COUNT;
+  const payloadEnd = payloadStart + bytes[1];
+  const sender = isV1
+    ? {systemId: bytes[3], componentId: bytes[4]}
+    : {systemId: bytes[5], componentId: bytes[6]};
+  const id = isV1 ? bytes[5] : bytes[7] | (bytes[8] << 8) | (bytes[9] << 16);
+  const checksum = bytes[payloadEnd] | (bytes[payloadEnd + 1] << 8);
+  const frameCrc = getFrameCrc(bytes.subarray(0, payloadEnd));
+
+  const name = MESSAGE_NAMES_BY_ID.get(id);
+  if (!name) {
+    return isPossibleChecksum(frameCrc, checksum)
+      ? {name: 'UNKNOWN', sender}
+      : null;
+  }
+  return checksum === getChecksum(frameCrc, name)
+    ? decodePayload(name, sender, bytes.subarray(payloadStart, payloadEnd))
+    : null;
+}
+
+/** Reads MAVLink 1 and 2. Signatures are skipped, not verified. */
+export function createMavlinkDecoder(): FrameScanner<DecodedMessage> {
+  return new FrameScanner({
+    isStartByte,
+    headerByteCount: 3,
+    getFrameByteCount,
+    parseFrame,
+  });
+}
+
+/** Writes unsigned MAVLink 2 frames from one sender. */
+export class MavlinkEncoder {
+  private sequence = 0;
+
+  constructor(private readonly sender: Sender) {}
+
+  encode(message: OutgoingMessage): Uint8Array {
+    const {id} = MESSAGES[message.name];
+    const {systemId, componentId} = this.sender;
+    const payload = encodePayload(message);
+    const payloadEnd = V2_HEADER_BYTE_COUNT + payload.length;
+    const frame = new Uint8Array(payloadEnd + CHECKSUM_BYTE_COUNT);
+    frame.set([V2_START_BYTE, payload.length, 0, 0, this.sequence]);
+    frame.set([systemId, componentId, id, id >> 8, id >> 16], 5);
+    frame.set(payload, V2_HEADER_BYTE_COUNT);
+    const frameCrc = getFrameCrc(frame.subarray(0, payloadEnd));
+    const checksum = getChecksum(frameCrc, message.name);
+    frame.set([checksum, checksum >> 8], payloadEnd);
+    this.sequence = (this.sequence + 1) % 256;
+    return frame;
+  }
+}

@@ -1,0 +1,63 @@
+import type {OutputChannels} from '../../models/device';
+import type {MissionWaypoint} from '../../models/deviceCommand';
+import type {Position} from '../../models/position';
+import {COORDINATE_SCALE, MAV_CMD} from './constants';
+import type {MessageFields} from './messages';
+import {getReleaseParams, HOPPER_OPEN_DURATION_S} from './Outputs';
+
+export type MissionItem = Pick<
+  MessageFields<'MISSION_ITEM_INT'>,
+  'command' | 'params' | 'x' | 'y' | 'frame'
+>;
+
+const FRAME_MISSION = 2;
+const FRAME_GLOBAL_RELATIVE_ALT = 3;
+/** Without a delay the boat cuts the corner instead of stopping at the waypoint. */
+const SETTLE_DELAY_S = 2;
+
+function createWaypointItem({lat, lon}: Position, delayS = 0): MissionItem {
+  return {
+    command: MAV_CMD.NAV_WAYPOINT,
+    params: [delayS],
+    x: Math.round(lat * COORDINATE_SCALE),
+    y: Math.round(lon * COORDINATE_SCALE),
+    frame: FRAME_GLOBAL_RELATIVE_ALT,
+  };
+}
+
+/** A release takes three items: stop at the waypoint, open the hopper, and stay there until it has closed. */
+export function createMissionItems(
+  waypoints: MissionWaypoint[],
+  channels: OutputChannels | null,
+): MissionItem[] {
+  const items = waypoints.flatMap(waypoint =>
+    waypoint.hopperIndex === null
+      ? [createWaypointItem(waypoint)]
+      : [
+          createWaypointItem(waypoint, SETTLE_DELAY_S),
+          {
+            command: MAV_CMD.DO_REPEAT_SERVO,
+            params: getReleaseParams(channels, waypoint.hopperIndex),
+            x: 0,
+            y: 0,
+            frame: FRAME_MISSION,
+          },
+          createWaypointItem(waypoint, HOPPER_OPEN_DURATION_S + 1),
+        ],
+  );
+  // Item 0 stands for the boat's own home position, which the boat keeps.
+  return [createWaypointItem(waypoints[0]), ...items];
+}
+
+/** For each item, the index of the waypoint that `createMissionItems` made it from. */
+export function getWaypointIndexes(items: MissionItem[]): number[] {
+  let waypointIndex = -1;
+  return items.map(({command}, seq) => {
+    const startsWaypoint =
+      seq > 0 &&
+      command === MAV_CMD.NAV_WAYPOINT &&
+      items[seq - 1].command !== MAV_CMD.DO_REPEAT_SERVO;
+    waypointIndex += startsWaypoint ? 1 : 0;
+    return Math.max(0, waypointIndex);
+  });
+}

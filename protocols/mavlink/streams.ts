@@ -1,0 +1,38 @@
+import {MAV_CMD} from './constants';
+import {MESSAGES, type Message, type MessageName} from './messages';
+import type {VehicleChannel} from './VehicleChannel';
+
+/** About 700 bytes a second in all, which Bluetooth and a 57,600 baud radio carry. */
+const STREAM_INTERVALS_MS: [MessageName, number][] = [
+  ['GPS_RAW_INT', 1000],
+  ['GLOBAL_POSITION_INT', 500],
+  ['MISSION_CURRENT', 500],
+  // Each message is of one battery, in turn.
+  ['BATTERY_STATUS', 500],
+  ['SERVO_OUTPUT_RAW', 500],
+  ['RELAY_STATUS', 1000],
+  ['WATER_DEPTH', 200],
+  ['DISTANCE_SENSOR', 500],
+];
+
+/** A boat sends little more than heartbeats until asked, and refuses a message that its build lacks. */
+export async function requestStreams(channel: VehicleChannel): Promise<void> {
+  for (const [name, intervalMs] of STREAM_INTERVALS_MS) {
+    await channel.offerCommand(MAV_CMD.SET_MESSAGE_INTERVAL, [
+      MESSAGES[name].id,
+      intervalMs * 1000,
+    ]);
+  }
+}
+
+/** The session resolves the request with the next message of that name. */
+export function requestMessage<Name extends MessageName>(
+  channel: VehicleChannel,
+  name: Name,
+): Promise<Message<Name>> {
+  return channel.request(name, {
+    name: 'COMMAND_LONG',
+    command: MAV_CMD.REQUEST_MESSAGE,
+    params: [MESSAGES[name].id],
+  });
+}
