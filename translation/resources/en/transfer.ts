@@ -1,1 +1,259 @@
-export const transfer = {};
+export const transfer = {
+  counts: {
+    spots_one: '{{count, number}} spot',
+    spots_other: '{{count, number}} spots',
+    routes_one: '{{count, number}} route',
+    routes_other: '{{count, number}} routes',
+    scans_one: '{{count, number}} scan',
+    scans_other: '{{count, number}} scans',
+    waters_one: '{{count, number}} water',
+    waters_other: '{{count, number}} waters',
+    devices_one: '{{count, number}} device',
+    devices_other: '{{count, number}} devices',
+    soundings_one: '{{count, number}} depth reading',
+    soundings_other: '{{count, number}} depth readings',
+  },
+  labels: {
+    spots: 'Spots',
+    routes: 'Routes',
+    scans: 'Scans',
+    waters: 'Waters',
+    soundings: 'Depth readings',
+    depthRange: 'Depth',
+  },
+  percent: '{{value}}%',
+  cancelling: 'Cancelling…',
+
+  import: {
+    title: 'Import',
+    introTitle: 'Bring your spots and depths',
+    intro: 'You see what a file holds before anything is added.',
+    waypointFormats: 'GPX and KML',
+    waypointFormatsHint:
+      'Spots, routes and depth tracks from chart plotters, Navionics or Google Earth',
+    csvFormat: 'CSV',
+    csvFormatHint:
+      'Deeper exports, or any table with latitude, longitude and depth',
+    nmeaFormat: 'NMEA log',
+    nmeaFormatHint: 'Depths and positions logged from a sounder',
+    sizeLimit: 'Files can be up to {{megabytes}} MB.',
+    chooseFile: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    reading: 'Reading the file…',
+    importing: 'Importing…',
+    refusedTitle: 'This file cannot be imported',
+    failedTitle: 'Nothing was imported',
+    nothingNew:
+      'There is nothing new in this file. You have imported it before.',
+    interpolated_one:
+      '{{count, number}} reading had no GPS fix and is placed between the fixes around it.',
+    interpolated_other:
+      '{{count, number}} readings had no GPS fix and are placed between the fixes around them.',
+    undated: 'The file has no clear date, so its scan gets today’s.',
+    unitTitle: 'Depths in this file are in',
+    unitHint: 'The file does not say. Check the depths above.',
+    metres: 'Metres',
+    feet: 'Feet',
+    longRoutesTitle_one: '{{count, number}} route has over {{max}} points',
+    longRoutesTitle_other: '{{count, number}} routes have over {{max}} points',
+    split: 'Split',
+    splitHint:
+      'Keeps every point, in {{partCount, number}} routes that follow on',
+    simplify: 'Simplify',
+    simplifyHint:
+      'Keeps up to {{max}} points and cuts corners by up to {{distance}}',
+    waterTitle: 'Add to',
+    nearestWater: 'The nearest water',
+    nearestWaterHint: 'Anything over 1 km from your waters stays unassigned',
+    noWater: 'No water',
+    noWaterHint: 'You can assign them later',
+    changeWater: 'Tap to choose another water',
+    newWater: 'A new water',
+    waterName: 'Name of the water',
+    otherWater: 'One of your waters',
+    skippedTitle: 'Left out',
+    changesTitle: 'Shortened to fit',
+    lines_one: 'Line {{lines}}',
+    lines_other: 'Lines {{lines}}',
+    submit: 'Import',
+    doneTitle: 'Import finished',
+    done: 'Added: {{records}}',
+    showOnMap: 'Show on the map',
+    showRecords: 'Show in Records',
+    importAnother: 'Import another file',
+  },
+
+  skipped: {
+    unreadableValue_one:
+      '{{count, number}} row whose position or depth is not a number',
+    unreadableValue_other:
+      '{{count, number}} rows whose position or depth is not a number',
+    extraCells_one: '{{count, number}} row with more values than columns',
+    extraCells_other: '{{count, number}} rows with more values than columns',
+    invalidSentence_one: '{{count, number}} garbled line',
+    invalidSentence_other: '{{count, number}} garbled lines',
+    positionOutOfRange_one:
+      '{{count, number}} row with an impossible latitude or longitude',
+    positionOutOfRange_other:
+      '{{count, number}} rows with an impossible latitude or longitude',
+    noPosition_one: '{{count, number}} reading too far from any GPS fix',
+    noPosition_other: '{{count, number}} readings too far from any GPS fix',
+    noDepth_one: '{{count, number}} reading without a depth',
+    noDepth_other: '{{count, number}} readings without a depth',
+    depthOutOfRange_one: '{{count, number}} reading with an impossible depth',
+    depthOutOfRange_other:
+      '{{count, number}} readings with an impossible depth',
+    oppositeSign_one: '{{count, number}} reading above the surface',
+    oppositeSign_other: '{{count, number}} readings above the surface',
+    spotWithoutPosition_one: '{{count, number}} spot without a valid position',
+    spotWithoutPosition_other:
+      '{{count, number}} spots without a valid position',
+    trackWithoutDepth_one: '{{count, number}} track without depths',
+    trackWithoutDepth_other: '{{count, number}} tracks without depths',
+    routeTooShort_one: '{{count, number}} route with fewer than 2 points',
+    routeTooShort_other: '{{count, number}} routes with fewer than 2 points',
+    routeTooLong_one:
+      '{{count, number}} route with over {{maxPoints, number}} points',
+    routeTooLong_other:
+      '{{count, number}} routes with over {{maxPoints, number}} points',
+    routeWithInvalidPoint_one: '{{count, number}} route with an invalid point',
+    routeWithInvalidPoint_other:
+      '{{count, number}} routes with an invalid point',
+    unsupportedShape_one: '{{count, number}} area or other shape',
+    unsupportedShape_other: '{{count, number}} areas or other shapes',
+    duplicateSpot_one: '{{count, number}} spot that you already have',
+    duplicateSpot_other: '{{count, number}} spots that you already have',
+    duplicateRoute_one: '{{count, number}} route that you already have',
+    duplicateRoute_other: '{{count, number}} routes that you already have',
+    duplicateScan_one: '{{count, number}} scan that you already have',
+    duplicateScan_other: '{{count, number}} scans that you already have',
+  },
+
+  textChanges: {
+    spotNameShortened_one:
+      '{{count, number}} long spot name, kept in full in its notes',
+    spotNameShortened_other:
+      '{{count, number}} long spot names, kept in full in their notes',
+    spotNotesShortened_one:
+      '{{count, number}} note, cut to {{maxNotes}} characters',
+    spotNotesShortened_other:
+      '{{count, number}} notes, cut to {{maxNotes}} characters',
+    nameShortened_one:
+      '{{count, number}} route or track name, cut to {{maxName}} characters',
+    nameShortened_other:
+      '{{count, number}} route or track names, cut to {{maxName}} characters',
+    routeNotesDropped_one:
+      '{{count, number}} route description, as routes have no notes',
+    routeNotesDropped_other:
+      '{{count, number}} route descriptions, as routes have no notes',
+  },
+
+  export: {
+    title: 'Export',
+    gpx: 'Spots and routes (GPX)',
+    csv: 'Depth readings (CSV)',
+    geojson: 'Depth contours (GeoJSON)',
+    gpxHint: 'For chart plotters and map apps: {{records}}',
+    csvHint: 'For spreadsheets and mapping software: {{records}}',
+    geojsonHint: 'This water’s contour lines, for mapping software',
+    noSpots: 'There are no spots or valid routes to export',
+    noScans: 'There is no finished scan with depths to export',
+    writing: 'Preparing the file…',
+    unreadableScans_one:
+      '{{count, number}} scan was left out because its file is damaged.',
+    unreadableScans_other:
+      '{{count, number}} scans were left out because their files are damaged.',
+  },
+
+  backup: {
+    title: 'Backup',
+    createTitle: 'Back up this phone',
+    createMessage:
+      'Your records are only on this phone, and its cloud backup leaves them out. Save one file with all your spots, scans, routes, waters, devices and settings somewhere safe.',
+    create: 'Back up',
+    writing: 'Writing the backup…',
+    created: 'The backup file was handed to the app that you chose.',
+    restoreTitle: 'Restore a backup',
+    restoreMessage:
+      'A backup replaces everything on this phone. The file is checked first, and nothing changes if it is damaged.',
+    restore: 'Choose a backup',
+    checking: 'Checking the backup…',
+    restoring: 'Restoring…',
+    confirmTitle: 'Restore the backup of {{date}}?',
+    confirmContents: 'In the backup: {{records}}.',
+    confirmLoss:
+      'What is on this phone now will be deleted: {{records}}. Your settings are replaced, and devices disconnect.',
+    confirmSettings: 'Your settings are replaced.',
+    settingsOnly: 'settings only',
+    confirm: 'Restore',
+    restored: 'Your backup has been restored.',
+    restoreFailedTitle: 'Nothing was changed',
+  },
+
+  deleteAll: {
+    title: 'Delete all data',
+    subtitle: 'Records, devices and settings on this phone',
+    confirmTitle: 'Delete all data?',
+    confirmMessage:
+      'This deletes for good: {{records}}. Settings and downloaded updates go too, and devices disconnect. Only a backup can bring your records back.',
+    confirmEmptyMessage: 'This resets your settings. You have no records.',
+    confirm: 'Delete everything',
+    done: 'All data deleted',
+  },
+
+  columns: {lat: 'latitude', lon: 'longitude', depth: 'depth'},
+  errors: {
+    fileTooLarge:
+      'The file is over the {{megabytes}} MB limit. Export it in smaller parts.',
+    tooManySoundings:
+      'The file has over {{limit, number}} depth readings. Export it in smaller parts.',
+    tooManyRecords:
+      'The file has over {{limit, number}} spots, routes and tracks. Export it in smaller parts.',
+    emptyFile: 'The file is empty.',
+    notUtf8:
+      'The file is not UTF-8 text. Save it again as UTF-8 (in Excel, “CSV UTF-8”).',
+    archive:
+      'This is a packed file, such as ZIP, KMZ or an Excel workbook. Unpack it, or save it as GPX, KML or CSV.',
+    unknownFormat:
+      'This is not a GPX, KML or NMEA file, or a table with latitude, longitude and depth columns.',
+    missingHeader:
+      'The table has no headings that say which column is which. Add a first row such as lat,lon,depth.',
+    missingColumn:
+      'The table has no {{column}} column. Name its columns lat, lon and depth.',
+    duplicateColumn:
+      'The columns “{{first}}” and “{{second}}” could both be meant. Remove or rename one.',
+    unknownDepthUnit:
+      'The unit of the column “{{header}}” is unclear. Name it depth_m or depth_ft.',
+    projectedCoordinates:
+      'The column “{{header}}” holds distances on a grid. Export positions as latitude and longitude in degrees (WGS 84).',
+    malformedXml:
+      'The file is damaged or cut short at line {{line}}. Export it again.',
+    unclosedQuote:
+      'A quotation mark in line {{line}} is never closed, or the line is too long. Correct that line.',
+    mixedDepthSigns:
+      'The depths are partly positive ({{positiveCount, number}}) and partly negative ({{negativeCount, number}}), so it is unclear which are under water. Remove the others.',
+    nothingFound: 'The file has no spots, routes or depth readings.',
+    nothingUsable: 'Nothing in the file can be used. It has {{skipped}}.',
+    decimalCommas:
+      'From line {{line}}, rows have more values than columns. If the numbers have decimal commas, save the file with semicolons between the columns.',
+    notDegrees:
+      'From line {{line}}, the positions are not degrees of latitude and longitude, or the two are swapped. Export them in WGS 84.',
+    backupFile:
+      'This is a Leadline backup. Restore it under Backup in Settings.',
+    nothingToExport: 'There is nothing to export in this format.',
+    notBackup:
+      'This is not a Leadline backup. Choose a file that ends in .leadline.',
+    newerBackup:
+      'This backup is from a newer Leadline. Update the app to restore it.',
+    truncatedBackup:
+      'The backup is incomplete. Let it finish downloading, or copy it again.',
+    corruptBackup:
+      'The backup is damaged. Try another copy or an older backup.',
+    recording: 'A scan is being recorded. Stop the recording first.',
+    mission: 'The boat is on autopilot. Stop it or let it arrive first.',
+    firmwareUpdate: 'A device is being updated. Let the update finish first.',
+    diskFull: 'Your phone’s storage is full. Free up some space and try again.',
+    other:
+      'The file could not be read or written. Check your phone’s free storage and try again.',
+  },
+};

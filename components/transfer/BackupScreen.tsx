@@ -1,0 +1,188 @@
+import type {TFunction} from 'i18next';
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import type {RestorePreview} from '../../services/transfer/backup/BackupService';
+import {SPACING} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Banner} from '../generic/Banner';
+import {Button} from '../generic/Button';
+import {Icon, type IconName} from '../generic/Icon';
+import {Screen} from '../generic/Screen';
+import {useConfirm} from '../generic/useConfirm';
+import {useFormat} from '../generic/useFormat';
+import {useServices} from '../generic/useServices';
+import {RecordTotals} from './RecordTotals';
+import {TaskProgress} from './TaskProgress';
+import {getCountsText} from './transferText';
+import {useDataBlocker} from './useDataBlocker';
+import {useTransferTask} from './useTransferTask';
+
+const MIN_COLUMN_WIDTH = 280;
+
+export function BackupScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {adapters, backups, recorder} = useServices();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const blocker = useDataBlocker();
+  const isRecording = useStore(recorder.store, state => state.scanId !== null);
+  const [stage, setStage] = useState<'checking' | 'confirming' | 'restoring'>(
+    'checking',
+  );
+
+  const confirmRestore = async (preview: RestorePreview): Promise<boolean> => {
+    setStage('confirming');
+    const isConfirmed = await confirm({
+      title: t('transfer.backup.confirmTitle', {
+        date: format.dateTime(preview.createdAt),
+      }),
+      message: getConfirmationText(t, preview),
+      confirmLabel: t('transfer.backup.confirm'),
+      destructive: true,
+    });
+    setStage(isConfirmed ? 'restoring' : 'confirming');
+    return isConfirmed;
+  };
+  const backup = useTransferTask(startTask => backups.share(startTask()));
+  const restore = useTransferTask(async startTask => {
+    const document = await adapters.documents.pick();
+    setStage('checking');
+    return (
+      document !== null &&
+      backups.restore(document, confirmRestore, startTask())
+    );
+  });
+
+  if (backup.status) {
+    return (
+      <Screen>
+        <TaskProgress
+          label={t('transfer.backup.writing')}
+          status={backup.status}
+        />
+      </Screen>
+    );
+  }
+  if (restore.status && stage !== 'confirming') {
+    return (
+      <Screen>
+        <TaskProgress
+          label={t(`transfer.backup.${stage}`)}
+          status={restore.status}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      {blocker && (
+        <Banner tone="warning" message={t(`transfer.errors.${blocker}`)} />
+      )}
+      {backup.result && (
+        <Banner tone="success" message={t('transfer.backup.created')} />
+      )}
+      {backup.errorText && <Banner tone="danger" message={backup.errorText} />}
+      {restore.result && (
+        <Banner tone="success" message={t('transfer.backup.restored')} />
+      )}
+      {restore.errorText && (
+        <Banner
+          tone="danger"
+          title={t('transfer.backup.restoreFailedTitle')}
+          message={restore.errorText}
+        />
+      )}
+      <RecordTotals />
+      <View style={styles.columns}>
+        <BackupAction
+          icon="shield-check-outline"
+          title={t('transfer.backup.createTitle')}
+          message={t('transfer.backup.createMessage')}>
+          <Button
+            icon="tray-arrow-up"
+            label={t('transfer.backup.create')}
+            disabled={isRecording}
+            onPress={() => {
+              restore.reset();
+              backup.start();
+            }}
+          />
+        </BackupAction>
+        <BackupAction
+          icon="backup-restore"
+          title={t('transfer.backup.restoreTitle')}
+          message={t('transfer.backup.restoreMessage')}>
+          <Button
+            variant="secondary"
+            icon="folder-open-outline"
+            label={t('transfer.backup.restore')}
+            disabled={blocker !== null}
+            onPress={() => {
+              backup.reset();
+              restore.start();
+            }}
+          />
+        </BackupAction>
+      </View>
+    </Screen>
+  );
+}
+
+function getConfirmationText(t: TFunction, preview: RestorePreview): string {
+  const currentRecords = getCountsText(t, preview.currentCounts);
+  const backupRecords =
+    getCountsText(t, preview.backupCounts) || t('transfer.backup.settingsOnly');
+  return [
+    t('transfer.backup.confirmContents', {records: backupRecords}),
+    currentRecords
+      ? t('transfer.backup.confirmLoss', {records: currentRecords})
+      : t('transfer.backup.confirmSettings'),
+  ].join('\n\n');
+}
+
+interface BackupActionProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+function BackupAction({
+  icon,
+  title,
+  message,
+  children,
+}: PropsWithChildren<BackupActionProps>): ReactElement {
+  return (
+    <View style={styles.action}>
+      <View style={styles.heading}>
+        <Icon name={icon} color="accent" />
+        <AppText
+          variant="heading"
+          accessibilityRole="header"
+          style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText color="secondaryText" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xl},
+  action: {
+    flexGrow: 1,
+    flexBasis: MIN_COLUMN_WIDTH,
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+  },
+  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  title: {flex: 1},
+  message: {flexGrow: 1, marginBottom: SPACING.sm},
+});

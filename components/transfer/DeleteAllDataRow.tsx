@@ -1,0 +1,59 @@
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native-paper';
+
+import {countRecords} from '../../services/transfer/countRecords';
+import {ListRow} from '../generic/ListRow';
+import {useConfirm} from '../generic/useConfirm';
+import {useServices} from '../generic/useServices';
+import {useToast} from '../generic/useToast';
+import {getCountsText, getTransferErrorText} from './transferText';
+import {useDataBlocker} from './useDataBlocker';
+
+export function DeleteAllDataRow(): ReactElement {
+  const {t} = useTranslation();
+  const {backups, records} = useServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const blocker = useDataBlocker();
+  const onError = (error: unknown): void =>
+    showToast(getTransferErrorText(t, error));
+
+  const deletion = useMutation({
+    mutationFn: () => backups.deleteAll(),
+    onSuccess: () => showToast(t('transfer.deleteAll.done')),
+    onError,
+  });
+  const confirmation = useMutation({
+    mutationFn: async () => {
+      const recordsText = getCountsText(t, await countRecords(records));
+      return confirm({
+        title: t('transfer.deleteAll.confirmTitle'),
+        message: recordsText
+          ? t('transfer.deleteAll.confirmMessage', {records: recordsText})
+          : t('transfer.deleteAll.confirmEmptyMessage'),
+        confirmLabel: t('transfer.deleteAll.confirm'),
+        destructive: true,
+      });
+    },
+    onSuccess: isConfirmed => isConfirmed && deletion.mutate(),
+    onError,
+  });
+
+  return (
+    <ListRow
+      icon="delete-outline"
+      tone="danger"
+      title={t('transfer.deleteAll.title')}
+      subtitle={
+        blocker
+          ? t(`transfer.errors.${blocker}`)
+          : t('transfer.deleteAll.subtitle')
+      }
+      disabled={blocker !== null || deletion.isPending}
+      trailing={deletion.isPending ? <ActivityIndicator size={20} /> : null}
+      onPress={confirmation.mutate}
+    />
+  );
+}

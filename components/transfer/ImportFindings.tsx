@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {DepthUnit} from '../../models/settings';
+import {fromDepthUnit} from '../../models/units';
+import type {ImportPlan} from '../../services/transfer/import/planImport';
+import {summarizeTracks} from '../../services/transfer/import/summarizeFile';
+import {AppText} from '../generic/AppText';
+import {StatRow} from '../generic/StatRow';
+import {useFormat} from '../generic/useFormat';
+
+interface ImportFindingsProps {
+  plan: ImportPlan;
+  /** The unit that the file's depths are taken to be in. */
+  depthUnit: DepthUnit;
+}
+
+/** What an import would add. */
+export function ImportFindings({
+  plan,
+  depthUnit,
+}: ImportFindingsProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {soundingCount, interpolatedCount, minDepthM, maxDepthM} =
+    summarizeTracks(plan.tracks);
+
+  const counts = [
+    {kind: 'spots', count: plan.spots.length},
+    {kind: 'routes', count: plan.routes.length},
+    {kind: 'soundings', count: soundingCount + interpolatedCount},
+  ] as const;
+  const stats = counts
+    .filter(({count}) => count > 0)
+    .map(({kind, count}) => ({
+      label: t(`transfer.labels.${kind}`) as string,
+      value: format.number(count),
+    }));
+  if (minDepthM !== null && maxDepthM !== null) {
+    stats.push({
+      label: t('transfer.labels.depthRange'),
+      value: `${format.depthValue(fromDepthUnit(minDepthM, depthUnit))}–${format.depth(fromDepthUnit(maxDepthM, depthUnit))}`,
+    });
+  }
+
+  const notes = [
+    interpolatedCount > 0 &&
+      t('transfer.import.interpolated', {count: interpolatedCount}),
+    plan.tracks.some(track => track.startedAt === null) &&
+      t('transfer.import.undated'),
+  ].filter(Boolean);
+  return (
+    <>
+      <StatRow stats={stats} />
+      {notes.length > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {notes.join('\n')}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {DepthUnit} from '../../models/settings';
+import {nameSchema} from '../../models/spot';
+import type {ImportOptions} from '../../services/transfer/import/commitImport';
+import type {ImportPreview} from '../../services/transfer/import/ImportService';
+import {SPACING} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Banner} from '../generic/Banner';
+import {Button} from '../generic/Button';
+import {ButtonRow} from '../generic/ButtonRow';
+import {Icon} from '../generic/Icon';
+import {Screen} from '../generic/Screen';
+import {Section} from '../generic/Section';
+import {SegmentedControl} from '../generic/SegmentedControl';
+import {useServices} from '../generic/useServices';
+import {ImportFindings} from './ImportFindings';
+import {ImportOmissions} from './ImportOmissions';
+import {ImportResultPage} from './ImportResultPage';
+import {LongRouteChoice} from './LongRouteChoice';
+import {TaskProgress} from './TaskProgress';
+import {useTransferTask} from './useTransferTask';
+import {WaterChoice} from './WaterChoice';
+
+interface ImportPreviewPageProps {
+  preview: ImportPreview;
+  onChooseFile(): void;
+}
+
+/** The choices survive a cancelled or failed import, so that a retry is one tap. */
+export function ImportPreviewPage({
+  preview,
+  onChooseFile,
+}: ImportPreviewPageProps): ReactElement {
+  const {t} = useTranslation();
+  const {importer} = useServices();
+  const [options, setOptions] = useState<ImportOptions>({
+    water: preview.suggestedWater,
+    longRoutes: 'split',
+    depthUnit: 'm',
+  });
+  const updateOptions = (changes: Partial<ImportOptions>): void =>
+    setOptions({...options, ...changes});
+  const importing = useTransferTask(startTask =>
+    importer.commit(preview, options, startTask()),
+  );
+
+  if (importing.status) {
+    return (
+      <Screen>
+        <TaskProgress
+          label={t('transfer.import.importing')}
+          status={importing.status}
+        />
+      </Screen>
+    );
+  }
+  if (importing.result) {
+    return (
+      <ImportResultPage result={importing.result} onChooseFile={onChooseFile} />
+    );
+  }
+
+  const {fileName, spots, routes, tracks} = preview;
+  const hasNewRecords = spots.length + routes.length + tracks.length > 0;
+  const isWaterValid =
+    options.water.type !== 'new' ||
+    nameSchema.safeParse(options.water.name).success;
+  const footer = (
+    <>
+      {importing.errorText && (
+        <Banner
+          tone="danger"
+          title={t('transfer.import.failedTitle')}
+          message={importing.errorText}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant={hasNewRecords ? 'secondary' : 'primary'}
+          label={t('transfer.import.chooseAnother')}
+          onPress={onChooseFile}
+        />
+        {hasNewRecords && (
+          <Button
+            label={t('transfer.import.submit')}
+            disabled={!isWaterValid}
+            onPress={importing.start}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <View style={styles.file}>
+        <Icon name="file-outline" color="accent" />
+        <AppText
+          variant="heading"
+          accessibilityRole="header"
+          numberOfLines={2}
+          style={styles.fileName}>
+          {fileName}
+        </AppText>
+      </View>
+      {hasNewRecords ? (
+        <ImportFindings plan={preview} depthUnit={options.depthUnit} />
+      ) : (
+        <Banner message={t('transfer.import.nothingNew')} />
+      )}
+      {hasNewRecords && preview.isDepthUnitAssumed && (
+        <Section title={t('transfer.import.unitTitle')}>
+          <SegmentedControl<DepthUnit>
+            accessibilityLabel={t('transfer.import.unitTitle')}
+            options={[
+              {value: 'm', label: t('transfer.import.metres')},
+              {value: 'ft', label: t('transfer.import.feet')},
+            ]}
+            value={options.depthUnit}
+            onChange={depthUnit => updateOptions({depthUnit})}
+          />
+          <AppText variant="caption" color="secondaryText" style={styles.hint}>
+            {t('transfer.import.unitHint')}
+          </AppText>
+        </Section>
+      )}
+      <ImportOmissions plan={preview} />
+      <LongRouteChoice
+        routes={routes}
+        value={options.longRoutes}
+        onChange={longRoutes => updateOptions({longRoutes})}
+      />
+      {hasNewRecords && (
+        <WaterChoice
+          preview={preview}
+          value={options.water}
+          onChange={water => updateOptions({water})}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  fileName: {flex: 1},
+  hint: {marginTop: SPACING.xs},
+});

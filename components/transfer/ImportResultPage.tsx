@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ImportResult} from '../../services/transfer/import/commitImport';
+import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {Screen} from '../generic/Screen';
+import {useOpenTab} from '../generic/useOpenTab';
+import {getCountsText} from './transferText';
+
+interface ImportResultPageProps {
+  result: ImportResult;
+  onChooseFile(): void;
+}
+
+export function ImportResultPage({
+  result,
+  onChooseFile,
+}: ImportResultPageProps): ReactElement {
+  const {t} = useTranslation();
+  const openTab = useOpenTab();
+  const {spotCount, routeCount, soundingCount, waterId} = result;
+  const records = getCountsText(t, {
+    spots: spotCount,
+    routes: routeCount,
+    soundings: soundingCount,
+  });
+  const action = waterId
+    ? {
+        label: t('transfer.import.showOnMap'),
+        onPress: () =>
+          openTab('MapTab', {screen: 'MapOverview', params: {waterId}}),
+      }
+    : {
+        label: t('transfer.import.showRecords'),
+        onPress: () =>
+          openTab('RecordsTab', {
+            screen: 'RecordList',
+            params: {kind: spotCount > 0 ? 'spots' : 'routes'},
+          }),
+      };
+  return (
+    <Screen>
+      <EmptyState
+        icon="check"
+        title={t('transfer.import.doneTitle')}
+        message={t('transfer.import.done', {records})}
+        action={action}>
+        <Button
+          variant="text"
+          label={t('transfer.import.importAnother')}
+          onPress={onChooseFile}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

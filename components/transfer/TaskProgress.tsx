@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {ProgressBar} from '../generic/ProgressBar';
+import type {TaskStatus} from './useTransferTask';
+
+const MAX_WIDTH = 400;
+
+interface TaskProgressProps {
+  label: string;
+  status: TaskStatus;
+}
+
+export function TaskProgress({label, status}: TaskProgressProps): ReactElement {
+  const {t} = useTranslation();
+  const {progress, isCancelling, cancel} = status;
+  return (
+    <View style={styles.container}>
+      <AppText variant="title" color="accent" align="center" aria-hidden>
+        {t('transfer.percent', {value: Math.round(progress * 100)})}
+      </AppText>
+      <ProgressBar progress={progress} accessibilityLabel={label} />
+      <AppText
+        color="secondaryText"
+        align="center"
+        accessibilityLiveRegion="polite">
+        {isCancelling ? t('transfer.cancelling') : label}
+      </AppText>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        disabled={isCancelling}
+        onPress={cancel}
+        style={styles.cancel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+  cancel: {marginTop: SPACING.sm, alignSelf: 'center', minWidth: 200},
+});

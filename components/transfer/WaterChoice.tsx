@@ -1,0 +1,114 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {MAX_NAME_LENGTH, nameSchema} from '../../models/spot';
+import type {WaterTarget} from '../../services/transfer/import/commitImport';
+import type {ImportPreview} from '../../services/transfer/import/ImportService';
+import {SPACING} from '../../stylesheets';
+import {ChoiceRow} from '../generic/ChoiceRow';
+import {Section} from '../generic/Section';
+import {Sheet} from '../generic/Sheet';
+import {TextField} from '../generic/TextField';
+import {useRecordQuery} from '../generic/useRecordQuery';
+
+interface WaterChoiceProps {
+  preview: ImportPreview;
+  value: WaterTarget;
+  onChange(value: WaterTarget): void;
+}
+
+export function WaterChoice({
+  preview,
+  value,
+  onChange,
+}: WaterChoiceProps): ReactElement {
+  const {t} = useTranslation();
+  const [isListVisible, setIsListVisible] = useState(false);
+  const [name, setName] = useState(preview.suggestedWaterName);
+  const {data: waters = []} = useRecordQuery(
+    'waters',
+    ['importTargets'],
+    records => records.waters.list({sort: 'name'}),
+  );
+  const selectedWater = waters.find(
+    ({id}) => value.type === 'existing' && id === value.waterId,
+  );
+  const selectNewWater = (newName: string): void => {
+    setName(newName);
+    onChange({type: 'new', name: newName});
+  };
+
+  return (
+    <Section title={t('transfer.import.waterTitle')}>
+      {/* Soundings without a water would appear on no depth map. */}
+      {preview.tracks.length === 0 && (
+        <ChoiceRow
+          icon="map-marker-radius-outline"
+          title={t(
+            waters.length > 0
+              ? 'transfer.import.nearestWater'
+              : 'transfer.import.noWater',
+          )}
+          subtitle={t(
+            waters.length > 0
+              ? 'transfer.import.nearestWaterHint'
+              : 'transfer.import.noWaterHint',
+          )}
+          selected={value.type === 'nearest'}
+          onPress={() => onChange({type: 'nearest'})}
+        />
+      )}
+      {waters.length > 0 && (
+        <ChoiceRow
+          icon="waves"
+          title={selectedWater?.name ?? t('transfer.import.otherWater')}
+          subtitle={selectedWater && t('transfer.import.changeWater')}
+          selected={value.type === 'existing'}
+          onPress={() => setIsListVisible(true)}
+        />
+      )}
+      <ChoiceRow
+        icon="plus"
+        title={t('transfer.import.newWater')}
+        selected={value.type === 'new'}
+        onPress={() => selectNewWater(name)}
+      />
+      {value.type === 'new' && (
+        <TextField
+          label={t('transfer.import.waterName')}
+          value={value.name}
+          onChangeText={selectNewWater}
+          error={
+            nameSchema.safeParse(value.name).success
+              ? null
+              : t('common.nameError', {max: MAX_NAME_LENGTH})
+          }
+          selectTextOnFocus
+          returnKeyType="done"
+          containerStyle={styles.name}
+        />
+      )}
+      <Sheet
+        visible={isListVisible}
+        title={t('transfer.import.waterTitle')}
+        onClose={() => setIsListVisible(false)}>
+        <Section>
+          {waters.map(water => (
+            <ChoiceRow
+              key={water.id}
+              title={water.name}
+              selected={water === selectedWater}
+              onPress={() => {
+                onChange({type: 'existing', waterId: water.id});
+                setIsListVisible(false);
+              }}
+            />
+          ))}
+        </Section>
+      </Sheet>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({name: {marginTop: SPACING.md}});

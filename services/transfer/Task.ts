@@ -1,0 +1,70 @@
+import {yieldToEventLoop} from '../core/yieldToEventLoop';
+
+const TIME_SLICE_MS = 12;
+const BATCH_SIZE = 250;
+
+export class TaskCancelledError extends Error {}
+
+/** One long operation: it shares the thread, reports progress and can be cancelled. */
+export class Task {
+  private isCancelled = false;
+  private sliceStartMs = performance.now();
+  private progress = 0;
+
+  constructor(private readonly onProgress?: (fraction: number) => void) {}
+
+  cancel(): void {
+    this.isCancelled = true;
+  }
+
+  /** Reports whole percents only, since each report renders the screen. */
+  setProgress(fraction: number): void {
+    const progress = Math.floor(fraction * 100) / 100;
+    if (progress !== this.progress && Number.isFinite(progress)) {
+      this.progress = progress;
+      this.onProgress?.(progress);
+    }
+  }
+
+  /** Starts a stage of `total` units of work, and returns the function that adds the completed ones. */
+  trackProgress(total: number): (amount: number) => void {
+    let completed = 0;
+    this.setProgress(0);
+    return amount => {
+      completed += amount;
+      this.setProgress(completed / total);
+    };
+  }
+
+  /** Yields when the time slice is used up, and rejects with `TaskCancelledError` after `cancel`. */
+  async checkpoint(): Promise<void> {
+    if (performance.now() - this.sliceStartMs >= TIME_SLICE_MS) {
+      await yieldToEventLoop();
+      this.sliceStartMs = performance.now();
+    }
+    if (this.isCancelled) {
+      throw new TaskCancelledError('The task was cancelled');
+    }
+  }
+
+  /** Calls `visit` for consecutive ranges `[start, end)` of `count` items, with a checkpoint before each. */
+  async forEachBatch(
+    count: number,
+    visit: (start: number, end: number) => void | Promise<void>,
+    batchSize = BATCH_SIZE,
+  ): Promise<void> {
+    for (let start = 0; start < count; start += batchSize) {
+      await this.checkpoint();
+      await visit(start, Math.min(count, start + batchSize));
+    }
+  }
+
+  /** For loop bodies that are too cheap for a checkpoint each. */
+  forEachIndex(count: number, visit: (index: number) => void): Promise<void> {
+    return this.forEachBatch(count, (start, end) => {
+      for (let index = start; index < end; index++) {
+        visit(index);
+      }
+    });
+  }
+}

@@ -1,0 +1,40 @@
+import type {SkippedItems} from './import/SkipLog';
+
+export type ColumnName = 'lat' | 'lon' | 'depth';
+
+/** Why a file or an operation was refused, with the values that the message names. */
+export type Refusal =
+  | {reason: 'fileTooLarge'; limitBytes: number}
+  | {reason: 'tooManySoundings' | 'tooManyRecords'; limit: number}
+  | {reason: 'missingColumn'; column: ColumnName}
+  | {reason: 'duplicateColumn'; first: string; second: string}
+  | {reason: 'unknownDepthUnit' | 'projectedCoordinates'; header: string}
+  | {reason: 'malformedXml' | 'unclosedQuote'; line: number}
+  | {reason: 'mixedDepthSigns'; positiveCount: number; negativeCount: number}
+  | {reason: 'nothingFound'; skipped: SkippedItems | null}
+  | {
+      reason:
+        | 'emptyFile'
+        | 'notUtf8'
+        | 'archive'
+        | 'unknownFormat'
+        | 'missingHeader'
+        | 'backupFile'
+        | 'nothingToExport'
+        | 'notBackup'
+        | 'newerBackup'
+        | 'truncatedBackup'
+        | 'corruptBackup'
+        | 'recording'
+        | 'mission'
+        | 'firmwareUpdate';
+    };
+
+export class TransferError extends Error {
+  constructor(
+    readonly refusal: Refusal,
+    options?: ErrorOptions,
+  ) {
+    super(`Transfer refused: ${JSON.stringify(refusal)}`, options);
+  }
+}

@@ -1,0 +1,81 @@
+import type {PickedDocument} from '../../adapters/documents';
+import type {CoreServices} from '../core';
+import {SerialQueue} from '../core/SerialQueue';
+import {ScanFileJournal} from './ScanFileJournal';
+
+export const STAGING_DIRECTORY = 'staging';
+const EXPORT_DIRECTORY = 'exports';
+const MAX_FILE_NAME_LENGTH = 60;
+
+/** Runs one transfer at a time, and owns the temporary files of all of them. */
+export class Workspace {
+  readonly journal: ScanFileJournal;
+  private readonly queue = new SerialQueue();
+
+  constructor(private readonly core: CoreServices) {
+    this.journal = new ScanFileJournal(core.adapters, core.records);
+  }
+
+  /** Keeps the screen awake during `work`, and empties the staging directory after it. */
+  run<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.queue.run(async () => {
+      const releaseKeepAwake = this.core.keepAwake.acquire();
+      try {
+        return await work();
+      } finally {
+        releaseKeepAwake();
+        await this.removeDirectory(STAGING_DIRECTORY);
+      }
+    });
+  }
+
+  /** Copies a picked document into the staging directory and returns its path. */
+  async stage(document: PickedDocument): Promise<string> {
+    const path = `${STAGING_DIRECTORY}/document`;
+    await document.copyTo(path);
+    return path;
+  }
+
+  /**
+   * Has `write` create a file, then opens the share sheet; false when the user cancels that.
+   * The file stays until the next export or launch, because the receiving app may read it later.
+   */
+  async share(
+    file: {title: string; extension: string; mimeType: string},
+    write: (path: string) => Promise<void>,
+  ): Promise<boolean> {
+    const path = `${EXPORT_DIRECTORY}/${toFileName(file.title)}.${file.extension}`;
+    await this.run(async () => {
+      await this.core.adapters.files.remove(EXPORT_DIRECTORY);
+      try {
+        await write(path);
+      } catch (error) {
+        await this.removeDirectory(EXPORT_DIRECTORY);
+        throw error;
+      }
+    });
+    return this.core.adapters.documents.share(path, file.mimeType);
+  }
+
+  /** Removes what earlier transfers left behind, including those that a crash cut off. */
+  async clear(): Promise<void> {
+    await this.journal.settle();
+    await this.removeDirectory(STAGING_DIRECTORY);
+    await this.removeDirectory(EXPORT_DIRECTORY);
+  }
+
+  /** A leftover file must not turn a finished transfer into a failed one. */
+  private async removeDirectory(directory: string): Promise<void> {
+    try {
+      await this.core.adapters.files.remove(directory);
+    } catch (error) {
+      console.warn(`Failed to remove directory ${directory}`, error);
+    }
+  }
+}
+
+/** Keeps letters and digits only, which every file system and share target accepts. */
+function toFileName(title: string): string {
+  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Leadline'];
+  return [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+}

@@ -1,0 +1,173 @@
+import type {PickedDocument} from '../../../adapters/documents';
+import type {BoatServices} from '../../boat';
+import type {DeviceServices} from '../../connection';
+import type {CoreServices} from '../../core';
+import type {FirmwareServices} from '../../firmware';
+import {FIRMWARE_DIRECTORY} from '../../firmware/FirmwareCache';
+import {SCAN_DIRECTORY} from '../../scans/scanFiles';
+import type {SonarServices} from '../../sonar';
+import {countRecords, type RecordCounts} from '../countRecords';
+import {listAll} from '../listAll';
+import {Task} from '../Task';
+import {TransferError} from '../TransferError';
+import type {Workspace} from '../Workspace';
+import {listAllRecords, removeAllRecords} from './backupRecords';
+import {extractBackup, type ExtractedBackup} from './extractBackup';
+import {replaceRecords} from './replaceRecords';
+import {writeBackup} from './writeBackup';
+
+/** An activity that replacing or deleting the data would cut off. */
+export type DataBlocker = 'recording' | 'mission' | 'firmwareUpdate';
+
+export interface RestorePreview {
+  createdAt: string;
+  backupCounts: RecordCounts;
+  currentCounts: RecordCounts;
+}
+
+export type BackupDependencies = CoreServices &
+  DeviceServices &
+  SonarServices &
+  BoatServices &
+  FirmwareServices;
+
+/** The operations on all of the user's data at once. Each rejects with a `TransferError` when it is refused. */
+export class BackupService {
+  constructor(
+    private readonly dependencies: BackupDependencies & {workspace: Workspace},
+  ) {}
+
+  getBlocker(): DataBlocker | null {
+    const {autopilot, firmware} = this.dependencies;
+    if (autopilot.store.getState().mission) {
+      return 'mission';
+    }
+    if (this.isRecording()) {
+      return 'recording';
+    }
+    const {phase} = firmware.store.getState();
+    return phase === 'installing' ? 'firmwareUpdate' : null;
+  }
+
+  /** Writes a backup and opens the share sheet; false when the user cancels that. */
+  share(task: Task): Promise<boolean> {
+    const {adapters, recorder, records, settings, workspace} =
+      this.dependencies;
+    const file = {
+      title: `Leadline ${new Date().toISOString().slice(0, 10)}`,
+      extension: 'leadline',
+      mimeType: 'application/octet-stream',
+    };
+    return workspace.share(file, async path => {
+      // A file that is still growing would not match its checksum.
+      if (this.isRecording()) {
+        throw new TransferError({reason: 'recording'});
+      }
+      await recorder.waitUntilSaved();
+      const lists = await records.transaction(tables =>
+        listAllRecords(tables, task),
+      );
+      const contents = {...lists, settings: settings.store.getState()};
+      await writeBackup(adapters.files, contents, path, task);
+    });
+  }
+
+  /** Validates the whole backup, asks `confirm`, then replaces all data. False when the answer is no. */
+  restore(
+    document: PickedDocument,
+    confirm: (preview: RestorePreview) => Promise<boolean>,
+    task: Task,
+  ): Promise<boolean> {
+    const {adapters, currentWater, records, settings, workspace} =
+      this.dependencies;
+    const {files} = adapters;
+    return workspace.run(async () => {
+      this.assertIdle();
+      const path = await workspace.stage(document);
+      const backup = await extractBackup(files, path, task);
+      await files.remove(path);
+      if (!(await confirm(await this.createPreview(backup)))) {
+        return false;
+      }
+
+      await task.checkpoint();
+      await this.releaseDevices();
+      const {journal} = workspace;
+      await replaceRecords({files, records, journal}, backup, task);
+      await settings.update(backup.contents.settings);
+      await currentWater.load();
+      return true;
+    });
+  }
+
+  /** Returns the app to the state of a fresh install. */
+  deleteAll(): Promise<void> {
+    const {
+      adapters,
+      currentWater,
+      firmware,
+      home,
+      records,
+      settings,
+      workspace,
+    } = this.dependencies;
+    const {files, keyValue} = adapters;
+    return workspace.run(async () => {
+      await this.releaseDevices();
+      firmware.cancel();
+      // Removing these first frees space that the database may need on a full disk.
+      await workspace.clear();
+      await files.remove(FIRMWARE_DIRECTORY);
+
+      const scans = await listAll(records.scans, new Task());
+      await workspace.journal.run(
+        scans.map(scan => scan.filePath),
+        () => records.transaction(removeAllRecords),
+      );
+      for (const fileName of await files.list(SCAN_DIRECTORY)) {
+        await files.remove(`${SCAN_DIRECTORY}/${fileName}`);
+      }
+      home.clear();
+      await currentWater.select(null);
+      await settings.reset();
+      await keyValue.clear();
+    });
+  }
+
+  private isRecording(): boolean {
+    return this.dependencies.recorder.store.getState().scanId !== null;
+  }
+
+  private assertIdle(): void {
+    const blocker = this.getBlocker();
+    if (blocker) {
+      throw new TransferError({reason: blocker});
+    }
+  }
+
+  /** A connected device would write its own record back. */
+  private async releaseDevices(): Promise<void> {
+    const {connections, recorder} = this.dependencies;
+    this.assertIdle();
+    connections.disconnect('boat');
+    connections.disconnect('sonar');
+    await recorder.waitUntilSaved();
+  }
+
+  private async createPreview({
+    createdAt,
+    contents,
+  }: ExtractedBackup): Promise<RestorePreview> {
+    return {
+      createdAt,
+      backupCounts: {
+        spots: contents.spots.length,
+        scans: contents.scans.length,
+        routes: contents.routes.length,
+        waters: contents.waters.length,
+        devices: contents.devices.length,
+      },
+      currentCounts: await countRecords(this.dependencies.records),
+    };
+  }
+}

@@ -1,0 +1,122 @@
+import {sum} from 'd3-array';
+
+import type {Scan} from '../../../models/scan';
+import type {CoreServices} from '../../core';
+import type {DepthMapServices} from '../../depthMap';
+import {getContourPaths} from '../../depthMap/getContourPaths';
+import {ScanFileError} from '../../scans/ScanFileError';
+import type {SonarServices} from '../../sonar';
+import {Task} from '../Task';
+import {TextFileWriter} from '../TextFileWriter';
+import {TransferError} from '../TransferError';
+import type {Workspace} from '../Workspace';
+import {loadScope, type ExportScope, type ScopeContents} from './loadScope';
+import {writeContoursGeoJson} from './writeContoursGeoJson';
+import {writeGpx} from './writeGpx';
+import {CSV_HEADER, writeSoundingsCsv} from './writeSoundingsCsv';
+
+const MIME_TYPES = {
+  gpx: 'application/gpx+xml',
+  csv: 'text/csv',
+  geojson: 'application/geo+json',
+};
+
+export type ExportFormat = keyof typeof MIME_TYPES;
+
+export const EXPORT_FORMATS: Record<ExportScope['type'], ExportFormat[]> = {
+  all: ['gpx', 'csv'],
+  spot: ['gpx'],
+  route: ['gpx'],
+  scan: ['csv'],
+  water: ['gpx', 'csv', 'geojson'],
+};
+
+export interface ExportResult {
+  /** False when the user closed the share sheet. */
+  isShared: boolean;
+  /** Scans that were left out because their file is missing or damaged. */
+  unreadableScanCount: number;
+}
+
+export type ExportDependencies = CoreServices &
+  SonarServices &
+  DepthMapServices;
+
+/** Writes records in formats that other apps read, and offers them through the share sheet. */
+export class ExportService {
+  constructor(
+    private readonly dependencies: ExportDependencies & {workspace: Workspace},
+  ) {}
+
+  loadScope(scope: ExportScope): Promise<ScopeContents> {
+    return loadScope(this.dependencies.records, scope, new Task());
+  }
+
+  async share(
+    scope: ExportScope,
+    format: ExportFormat,
+    task: Task,
+  ): Promise<ExportResult> {
+    const {adapters, records, workspace} = this.dependencies;
+    const {title, spots, routes, scans} = await loadScope(records, scope, task);
+    const file = {title, extension: format, mimeType: MIME_TYPES[format]};
+    let unreadableScanCount = 0;
+    const isShared = await workspace.share(file, async path => {
+      const writer = new TextFileWriter(adapters.files, path, task);
+      if (format === 'gpx') {
+        assertHasItems(spots.length + routes.length);
+        await writeGpx(writer, spots, routes);
+      } else if (format === 'csv') {
+        unreadableScanCount = await this.writeScans(writer, scans, task);
+        assertHasItems(scans.length - unreadableScanCount);
+      } else {
+        await this.writeContours(writer, scope, task);
+      }
+      await writer.flush();
+    });
+    return {isShared, unreadableScanCount};
+  }
+
+  /** Returns how many scans could not be read. */
+  private async writeScans(
+    writer: TextFileWriter,
+    scans: Scan[],
+    task: Task,
+  ): Promise<number> {
+    const addProgress = task.trackProgress(sum(scans, scan => scan.frameCount));
+    let unreadableScanCount = 0;
+    await writer.write(CSV_HEADER);
+    for (const scan of scans) {
+      try {
+        const reader = await this.dependencies.scanLibrary.open(scan);
+        await writeSoundingsCsv(writer, scan, reader, addProgress);
+      } catch (error) {
+        if (!(error instanceof ScanFileError)) {
+          throw error;
+        }
+        unreadableScanCount++;
+      }
+    }
+    return unreadableScanCount;
+  }
+
+  private async writeContours(
+    writer: TextFileWriter,
+    scope: ExportScope,
+    task: Task,
+  ): Promise<void> {
+    const map =
+      scope.type === 'water'
+        ? await this.dependencies.depthMaps.load(scope.id)
+        : null;
+    const contours = map ? await getContourPaths(map) : [];
+    assertHasItems(contours.length);
+    await writeContoursGeoJson(writer, contours, task);
+  }
+}
+
+function assertHasItems(itemCount: number): void {
+  if (itemCount === 0) {
+    throw new TransferError({reason: 'nothingToExport'});
+  }
+}

@@ -1,0 +1,72 @@
+import type {PickedDocument} from '../../../adapters/documents';
+import type {CoreServices} from '../../core';
+import type {Task} from '../Task';
+import type {Workspace} from '../Workspace';
+import {
+  commitImport,
+  type ImportOptions,
+  type ImportResult,
+  type WaterTarget,
+} from './commitImport';
+import {fitName, getBaseName} from './fitText';
+import {assertImportSize, parseFile} from './parseFile';
+import {getFirstPosition, planImport, type ImportPlan} from './planImport';
+
+export interface ImportPreview extends ImportPlan {
+  suggestedWater: WaterTarget;
+  suggestedWaterName: string;
+}
+
+/** Imports a file in two steps: a preview that changes nothing, then one transaction. */
+export class ImportService {
+  constructor(
+    private readonly dependencies: CoreServices & {workspace: Workspace},
+  ) {}
+
+  /** Rejects with a `TransferError` when the file is refused. */
+  async preview(document: PickedDocument, task: Task): Promise<ImportPreview> {
+    const {adapters, records, workspace} = this.dependencies;
+    assertImportSize(document.sizeBytes);
+    const file = await workspace.run(async () =>
+      parseFile(adapters.files, await workspace.stage(document), task),
+    );
+    const plan = await planImport(records, file, document.name, task);
+    const suggestedWaterName = fitName(getBaseName(document.name));
+    return {
+      ...plan,
+      suggestedWaterName,
+      suggestedWater: await this.suggestWater(plan, suggestedWaterName),
+    };
+  }
+
+  commit(
+    plan: ImportPlan,
+    options: ImportOptions,
+    task: Task,
+  ): Promise<ImportResult> {
+    const {adapters, records, workspace} = this.dependencies;
+    const {journal} = workspace;
+    return workspace.run(() =>
+      commitImport(
+        {files: adapters.files, records, journal},
+        plan,
+        options,
+        task,
+      ),
+    );
+  }
+
+  /** Soundings need a water to show on a depth map; a collection of spots may span many. */
+  private async suggestWater(
+    plan: ImportPlan,
+    name: string,
+  ): Promise<WaterTarget> {
+    const position = getFirstPosition(plan);
+    if (plan.tracks.length === 0 || !position) {
+      return {type: 'nearest'};
+    }
+    const [waterId] =
+      await this.dependencies.records.waters.findNearbyIds(position);
+    return waterId ? {type: 'existing', waterId} : {type: 'new', name};
+  }
+}

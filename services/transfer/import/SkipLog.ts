@@ -1,0 +1,72 @@
+const ROW_REASONS = [
+  'unreadableValue',
+  'extraCells',
+  'invalidSentence',
+  'positionOutOfRange',
+  'noPosition',
+  'noDepth',
+  'depthOutOfRange',
+  'oppositeSign',
+  'spotWithoutPosition',
+] as const;
+
+const MAX_EXAMPLE_COUNT = 3;
+
+export type SkipReason =
+  | (typeof ROW_REASONS)[number]
+  | 'trackWithoutDepth'
+  | 'routeTooShort'
+  | 'routeTooLong'
+  | 'routeWithInvalidPoint'
+  | 'unsupportedShape'
+  | 'duplicateSpot'
+  | 'duplicateRoute'
+  | 'duplicateScan';
+
+/** Items that share a reason, with the first few line numbers or names. */
+export interface ItemGroup<Reason> {
+  reason: Reason;
+  count: number;
+  lines: number[];
+  names: string[];
+}
+
+export type SkippedItems = ItemGroup<SkipReason>;
+
+/** Counts items by reason in bounded memory. */
+export class ItemLog<Reason> {
+  private readonly groups = new Map<Reason, ItemGroup<Reason>>();
+
+  /** `example` is a line number or a name. */
+  add(reason: Reason, example?: number | string): void {
+    const group = this.groups.get(reason) ?? {
+      reason,
+      count: 0,
+      lines: [],
+      names: [],
+    };
+    this.groups.set(reason, group);
+    group.count++;
+    if (example && group.count <= MAX_EXAMPLE_COUNT) {
+      if (typeof example === 'number') {
+        group.lines.push(example);
+      } else {
+        group.names.push(example);
+      }
+    }
+  }
+
+  /** The largest group comes first. */
+  list(): ItemGroup<Reason>[] {
+    return [...this.groups.values()].sort((a, b) => b.count - a.count);
+  }
+}
+
+export class SkipLog extends ItemLog<SkipReason> {}
+
+/** Counts single rows and points, as opposed to whole routes and tracks. */
+export function countSkippedRows(skipped: SkippedItems[]): number {
+  return skipped
+    .filter(({reason}) => ROW_REASONS.some(rowReason => rowReason === reason))
+    .reduce((sum, {count}) => sum + count, 0);
+}

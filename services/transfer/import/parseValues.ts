@@ -1,0 +1,58 @@
+import {FEET_PER_METRE, parseDecimal} from '../../../models/units';
+
+const EXPONENT_PATTERN = /^(.+)e([+-]?\d+)$/i;
+const DEGREES_PATTERN =
+  /^([nsew+-]?)\s*([\d.,]+)\s*(?:°\s*(?:([\d.,]+)\s*['′’]?\s*(?:([\d.,]+)\s*(?:["″”]|'')?)?)?)?\s*([nsew]?)$/;
+
+/** Metres per unit, by the lower-case names that files use. */
+const DEPTH_UNITS: [RegExp, number][] = [
+  [/^(m|met(er|re|ro|ri)[sn]?)$/, 1],
+  [/^(ft|feet|foot)$/, 1 / FEET_PER_METRE],
+  [/^dm$/, 0.1],
+  [/^cm$/, 0.01],
+  [/^mm$/, 0.001],
+  [/^(fm|ftm|fathoms?)$/, 6 / FEET_PER_METRE],
+];
+
+export function findMetresPerUnit(unit: string): number | null {
+  return DEPTH_UNITS.find(([pattern]) => pattern.test(unit))?.[1] ?? null;
+}
+
+/** Accepts a decimal point or comma and an exponent. NaN when `text` is not a number. */
+export function parseNumber(text: string): number {
+  // Nearly every value is a plain decimal, which the engine parses fastest.
+  if (/^-?\d+(\.\d+)?$/.test(text)) {
+    return Number(text);
+  }
+  const [, mantissa = text, exponent = '0'] =
+    EXPONENT_PATTERN.exec(text.trim()) ?? [];
+  return Number(`${parseDecimal(mantissa)}e${exponent}`);
+}
+
+/** Accepts `-4.5`, `4.5° W`, `W 4° 30'` and `4° 30' 0" W`. NaN for anything else. */
+export function parseDegrees(text: string): number {
+  const decimal = parseNumber(text);
+  const match = Number.isNaN(decimal)
+    ? DEGREES_PATTERN.exec(text.trim().toLowerCase())
+    : null;
+  if (!match) {
+    return decimal;
+  }
+  const [, prefix, degrees, minutes = '0', seconds = '0', suffix] = match;
+  const magnitude =
+    parseNumber(degrees) +
+    parseNumber(minutes) / 60 +
+    parseNumber(seconds) / 3600;
+  return /[sw-]/.test(prefix + suffix) ? -magnitude : magnitude;
+}
+
+/** A unit after the number overrides `metresPerUnit`. NaN when `text` is not a depth. */
+export function parseDepthM(text: string, metresPerUnit: number): number {
+  const value = parseNumber(text);
+  if (!Number.isNaN(value)) {
+    return value * metresPerUnit;
+  }
+  const [, number = '', unit = ''] =
+    /^([^a-z]+)([a-z]+)$/.exec(text.trim().toLowerCase()) ?? [];
+  return parseNumber(number) * (findMetresPerUnit(unit) ?? NaN);
+}

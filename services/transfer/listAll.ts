@@ -1,0 +1,22 @@
+import type {RecordFilter, RecordQuery} from '../database/RecordTable';
+import type {Task} from './Task';
+
+const PAGE_SIZE = 200;
+
+interface ListableTable<Model> {
+  list(query: RecordQuery): Promise<Model[]>;
+}
+
+/** Reads a table in pages, because thousands of rows in one result block the thread. */
+export async function listAll<Model>(
+  table: ListableTable<Model>,
+  task: Task,
+  filter: RecordFilter = {},
+): Promise<Model[]> {
+  const models: Model[] = [];
+  for (let offset = 0; models.length === offset; offset += PAGE_SIZE) {
+    await task.checkpoint();
+    models.push(...(await table.list({...filter, limit: PAGE_SIZE, offset})));
+  }
+  return models;
+}
