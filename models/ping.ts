@@ -22,7 +22,7 @@ export interface SonarReading {
 }
 
 export function getReading(
-  ping: Ping | undefined,
+  ping: Ping | null | undefined,
   transducerOffsetM: number,
 ): SonarReading {
   if (!ping) {

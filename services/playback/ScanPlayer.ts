@@ -12,6 +12,8 @@ export const PLAYBACK_SPEEDS = [1, 2, 4, 8, 16] as const;
 export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
 
 const TICK_INTERVAL_MS = 50;
+/** Timers stop in the background; that time is not played. */
+const MAX_TICK_MS = 1000;
 const PUBLISH_INTERVAL_MS = 200;
 /** A longer silence, such as the break between two imported tracks, is skipped. */
 const MAX_GAP_MS = 5000;
@@ -92,6 +94,10 @@ export class ScanPlayer implements EchogramSource {
   seekToTime(timeMs: number): Promise<void> {
     this.dragIndex = null;
     return this.seek(() => this.reader.findFrameIndex(timeMs));
+  }
+
+  skip(durationMs: number): Promise<void> {
+    return this.seekToTime(this.timeMs + durationMs);
   }
 
   seekToFrame(index: number): Promise<void> {
@@ -182,7 +188,7 @@ export class ScanPlayer implements EchogramSource {
 
   private tick(): void {
     const nowMs = performance.now();
-    const elapsedMs = nowMs - this.lastTickMs;
+    const elapsedMs = Math.min(nowMs - this.lastTickMs, MAX_TICK_MS);
     this.lastTickMs = nowMs;
     if (this.pendingSeek) {
       return;

@@ -8,6 +8,8 @@ import {PingRingBuffer} from './PingRingBuffer';
 
 /** Nine minutes at 15 pings a second. */
 export const HISTORY_PING_COUNT = 8192;
+/** Of the width of the view. */
+const CURSOR_STEP_FRACTION = 0.08;
 
 interface LiveHistoryState {
   isEmpty: boolean;
@@ -90,6 +92,23 @@ export class LiveHistory implements EchogramSource {
       endIndex,
     );
     this.moveCursor(this.cursorIndex + Math.round(targetIndex) - previousIndex);
+  }
+
+  /** Moves the cursor one step earlier (-1) or later (1), and scrolls when it would leave the view. */
+  stepCursor(direction: -1 | 1): void {
+    if (this.cursorIndex === null) {
+      return;
+    }
+    const step = direction * Math.ceil(this.columnCount * CURSOR_STEP_FRACTION);
+    const index = this.cursorIndex + step;
+    if (
+      index < this.scrollIndex - this.columnCount ||
+      index >= this.scrollIndex
+    ) {
+      this.scrollBy(step);
+    } else {
+      this.moveCursor(index);
+    }
   }
 
   /** Applies only while paused, and keeps the cursor on a visible ping. */

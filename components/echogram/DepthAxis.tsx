@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {G, Line, Rect, Text} from 'react-native-svg';
+import {useStore} from 'zustand';
+
+import {getDepthTicks} from '../../models/depthTicks';
+import {getDepthY} from '../../models/depthWindow';
+import {useTheme} from '../../stylesheets';
+import {useFormat} from '../generic/useFormat';
+import type {DepthViewport} from './DepthViewport';
+import {HARDNESS_STRIP_HEIGHT, type EchogramLayout} from './echogramLayout';
+
+const TICK_SPACING = 80;
+/** Leaves room for the bottom pointer between a chip and the A-scope. */
+const TICK_LENGTH = 12;
+const CHIP_HEIGHT = 20;
+const CHIP_PADDING = 6;
+const FONT_SIZE = 12;
+const CHARACTER_WIDTH = 6.6;
+
+interface DepthAxisProps {
+  viewport: DepthViewport;
+  layout: EchogramLayout;
+}
+
+export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
+  const {plotWidth, height, hasEcho} = layout;
+  const {colors} = useTheme();
+  const format = useFormat();
+  const depthWindow = useStore(viewport.store, state => state.depthWindow);
+  const {ticks, fractionDigits} = getDepthTicks(
+    depthWindow.topM,
+    depthWindow.bottomM,
+    format.depthUnit,
+    Math.max(3, height / TICK_SPACING),
+  );
+  const chips = ticks
+    .map(({depthM}) => ({
+      label: format.depth(depthM, fractionDigits),
+      y: getDepthY(depthWindow, depthM, height),
+    }))
+    .filter(
+      ({y}) =>
+        y > CHIP_HEIGHT / 2 &&
+        y < height - HARDNESS_STRIP_HEIGHT - CHIP_HEIGHT / 2,
+    );
+  return (
+    <View aria-hidden style={styles.axis}>
+      <Svg width={layout.width} height={height}>
+        {hasEcho && (
+          <Line
+            x1={plotWidth}
+            x2={plotWidth}
+            y1={0}
+            y2={height}
+            stroke={colors.overlay}
+          />
+        )}
+        {chips.map(({label, y}) => {
+          const width = label.length * CHARACTER_WIDTH + 2 * CHIP_PADDING;
+          const left = plotWidth - TICK_LENGTH - width;
+          return (
+            <G key={label}>
+              <Line
+                x1={plotWidth - TICK_LENGTH}
+                x2={plotWidth}
+                y1={y}
+                y2={y}
+                stroke={colors.text}
+                strokeOpacity={0.8}
+              />
+              <Rect
+                x={left}
+                y={y - CHIP_HEIGHT / 2}
+                width={width}
+                height={CHIP_HEIGHT}
+                rx={CHIP_HEIGHT / 2}
+                fill={colors.overlay}
+              />
+              <Text
+                x={left + width / 2}
+                y={y + FONT_SIZE * 0.36}
+                textAnchor="middle"
+                fontSize={FONT_SIZE}
+                fontWeight="600"
+                fill={colors.text}>
+                {label}
+              </Text>
+            </G>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Text, TSpan} from 'react-native-svg';
+
+import {useTheme} from '../../stylesheets';
+import {useFormat} from '../generic/useFormat';
+
+// Proportions of the whole number's font size.
+const DECIMAL_SCALE = 0.62;
+const UNIT_SCALE = 0.34;
+const OUTLINE_SCALE = 0.09;
+const BASELINE_SCALE = 0.84;
+const WIDTH_SCALE = 3.4;
+
+interface DepthFigureProps {
+  depthM: number | null;
+  fontSize: number;
+}
+
+/** The large depth, outlined so that it reads on any part of the picture. */
+export function DepthFigure({
+  depthM,
+  fontSize,
+}: DepthFigureProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const format = useFormat();
+  const text = format.depthValue(depthM);
+  // The last two characters are the decimal separator and one digit.
+  const wholeLength = depthM === null ? text.length : text.length - 2;
+  const outlineWidth = fontSize * OUTLINE_SCALE;
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={
+        depthM === null
+          ? t('sonar.noDepth')
+          : t('sonar.depth', {depth: format.depth(depthM)})
+      }>
+      <Svg aria-hidden width={fontSize * WIDTH_SCALE} height={fontSize}>
+        {[outlineWidth, 0].map(strokeWidth => (
+          <Text
+            key={strokeWidth}
+            x={outlineWidth / 2}
+            y={fontSize * BASELINE_SCALE}
+            fontWeight="800"
+            fill={colors.text}
+            stroke={colors.background}
+            strokeWidth={strokeWidth}
+            strokeLinejoin="round">
+            <TSpan fontSize={fontSize}>{text.slice(0, wholeLength)}</TSpan>
+            <TSpan fontSize={fontSize * DECIMAL_SCALE}>
+              {text.slice(wholeLength)}
+            </TSpan>
+            <TSpan dx={outlineWidth} fontSize={fontSize * UNIT_SCALE}>
+              {format.depthUnit}
+            </TSpan>
+          </Text>
+        ))}
+      </Svg>
+    </View>
+  );
+}

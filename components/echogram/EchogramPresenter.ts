@@ -1,0 +1,140 @@
+import type {Unsubscribe} from '../../models/emitter';
+import {interpolate} from '../../models/math';
+import type {EchogramSource} from '../../services/sonar/EchogramSource';
+import type {DepthViewport} from './DepthViewport';
+import {
+  EchogramRenderer,
+  type EchogramLayers,
+} from './drawing/EchogramRenderer';
+import type {EchogramAppearance} from './drawing/scene';
+
+const FRAME_INTERVAL_MS = 16;
+const MAX_PING_INTERVAL_MS = 1500;
+const INTERVAL_SMOOTHING = 0.3;
+/** The scroll runs this far behind the pings, so that it keeps moving when one is late. */
+const SCROLL_SLACK_MS = 120;
+
+export interface EchogramFrame {
+  layers: EchogramLayers;
+  /** The ping index at the right edge of `layers.scrolling`. */
+  scrollIndex: number;
+  columnWidth: number;
+  /** Time in which to reach `scrollIndex`; 0 jumps, and null leaves the running animation alone. */
+  scrollDurationMs: number | null;
+}
+
+/** Records new pictures when the source or the viewport changes, at most once per display frame and outside React. */
+export class EchogramPresenter {
+  private readonly renderer = new EchogramRenderer();
+  private readonly subscriptions: Unsubscribe[];
+  private appearance: EchogramAppearance | null = null;
+  private frameRequest: number | null = null;
+  private lastFrameMs = 0;
+  private hasJumped = true;
+  private scrollIndex = 0;
+  private lastAdvanceMs = 0;
+  private advanceIntervalMs = 0;
+
+  constructor(
+    private readonly source: EchogramSource,
+    private readonly viewport: DepthViewport,
+    private readonly showFrame: (frame: EchogramFrame) => void,
+  ) {
+    this.subscriptions = [
+      source.onChange(change => {
+        this.hasJumped ||= change === 'jump';
+        this.requestFrame();
+      }),
+      viewport.store.subscribe(() => this.requestFrame()),
+    ];
+  }
+
+  setAppearance(appearance: EchogramAppearance): void {
+    if (appearance.layout !== this.appearance?.layout) {
+      this.hasJumped = true;
+      this.source.setColumnCount(appearance.layout.columnCount);
+    }
+    this.appearance = appearance;
+    this.requestFrame();
+  }
+
+  dispose(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    if (this.frameRequest !== null) {
+      cancelAnimationFrame(this.frameRequest);
+    }
+    this.renderer.dispose();
+  }
+
+  private requestFrame(): void {
+    if (this.frameRequest === null) {
+      this.lastFrameMs = performance.now();
+      this.frameRequest = requestAnimationFrame(() => {
+        this.frameRequest = null;
+        if (this.appearance) {
+          this.drawFrame(this.appearance);
+        }
+      });
+    }
+  }
+
+  private drawFrame(appearance: EchogramAppearance): void {
+    const {pings, scrollIndex, cursorIndex} = this.source;
+    this.viewport.followBottom(
+      this.getVisibleDepthsM(appearance),
+      Math.max(FRAME_INTERVAL_MS, performance.now() - this.lastFrameMs),
+    );
+    const {depthWindow} = this.viewport.store.getState();
+    this.showFrame({
+      layers: this.renderer.record({
+        ...appearance,
+        pings,
+        scrollIndex,
+        cursorIndex,
+        depthWindow,
+      }),
+      scrollIndex,
+      columnWidth: appearance.layout.columnWidth,
+      scrollDurationMs: this.updateScroll(scrollIndex),
+    });
+  }
+
+  private getVisibleDepthsM({
+    layout,
+    transducerOffsetM,
+  }: EchogramAppearance): number[] {
+    const {pings, scrollIndex} = this.source;
+    const endIndex = Math.ceil(scrollIndex);
+    const depthsM: number[] = [];
+    for (let index = endIndex - layout.columnCount; index < endIndex; index++) {
+      const depthM = pings.get(index)?.depthM ?? null;
+      if (depthM !== null) {
+        depthsM.push(depthM + transducerOffsetM);
+      }
+    }
+    return depthsM;
+  }
+
+  private updateScroll(scrollIndex: number): number | null {
+    const {hasJumped} = this;
+    const hasAdvanced = scrollIndex !== this.scrollIndex;
+    this.hasJumped = false;
+    this.scrollIndex = scrollIndex;
+    if (hasJumped) {
+      return 0;
+    }
+    if (!hasAdvanced) {
+      return null;
+    }
+    const nowMs = performance.now();
+    if (nowMs - this.lastAdvanceMs <= MAX_PING_INTERVAL_MS) {
+      this.advanceIntervalMs = interpolate(
+        this.advanceIntervalMs,
+        nowMs - this.lastAdvanceMs,
+        INTERVAL_SMOOTHING,
+      );
+    }
+    this.lastAdvanceMs = nowMs;
+    return this.advanceIntervalMs + SCROLL_SLACK_MS;
+  }
+}

@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {createThemedStyles, SPACING, type ThemeColors} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Icon, type IconName} from '../generic/Icon';
+
+interface ReadoutChipProps {
+  icon: IconName;
+  text: string;
+  accessibilityLabel?: string;
+  color?: keyof ThemeColors;
+}
+
+export function ReadoutChip({
+  icon,
+  text,
+  accessibilityLabel = text,
+  color = 'text',
+}: ReadoutChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      style={styles.chip}>
+      <Icon name={icon} size={15} color={color} />
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: 6,
+    paddingRight: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: SPACING.md,
+    backgroundColor: colors.overlay,
+  },
+  text: {flexShrink: 1, fontVariant: ['tabular-nums']},
+}));

@@ -1,0 +1,83 @@
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {clamp} from '../../models/math';
+import {SPACING} from '../../stylesheets';
+import {useFormat} from '../generic/useFormat';
+import {DepthFigure} from './DepthFigure';
+import {AXIS_WIDTH} from './echogramLayout';
+import {ReadoutChip} from './ReadoutChip';
+
+const FONT_SIZE_PER_HEIGHT = 0.21;
+const MIN_FONT_SIZE = 48;
+const MAX_FONT_SIZE = 96;
+
+interface ReadoutsProps {
+  depthM: number | null;
+  tempC: number | null;
+  speedMps?: number | null;
+}
+
+/** The figures at the top left of an echogram, sized to its height. `children` are further chips. */
+export function Readouts({
+  depthM,
+  tempC,
+  speedMps = null,
+  children,
+}: PropsWithChildren<ReadoutsProps>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [height, setHeight] = useState(0);
+  const temperature = format.temperature(tempC);
+  const speed = format.speed(speedMps);
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={styles.readouts}>
+      <DepthFigure
+        depthM={depthM}
+        fontSize={clamp(
+          height * FONT_SIZE_PER_HEIGHT,
+          MIN_FONT_SIZE,
+          MAX_FONT_SIZE,
+        )}
+      />
+      <View style={styles.chips}>
+        {tempC !== null && (
+          <ReadoutChip
+            icon="thermometer"
+            text={temperature}
+            accessibilityLabel={t('sonar.temperature', {temperature})}
+          />
+        )}
+        {speedMps !== null && (
+          <ReadoutChip
+            icon="speedometer"
+            text={speed}
+            accessibilityLabel={t('sonar.speed', {speed})}
+          />
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readouts: {
+    position: 'absolute',
+    top: SPACING.sm,
+    bottom: 0,
+    left: SPACING.md,
+    right: AXIS_WIDTH,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+  },
+});

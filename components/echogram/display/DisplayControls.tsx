@@ -1,0 +1,73 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {Sheet} from '../../generic/Sheet';
+import {SwitchRow} from '../../generic/SwitchRow';
+import {useServices} from '../../generic/useServices';
+import {useSettings} from '../../generic/useSettings';
+import type {DepthViewport} from '../DepthViewport';
+import {EchogramButton} from '../EchogramButtons';
+import {LevelRow} from './LevelRow';
+import {PalettePicker} from './PalettePicker';
+import {RangeRow} from './RangeRow';
+
+interface DisplayControlsProps {
+  viewport: DepthViewport;
+  hasEcho: boolean;
+  hasFish: boolean;
+}
+
+function FishIconRow(): ReactElement {
+  const {t} = useTranslation();
+  const {settings} = useServices();
+  return (
+    <SwitchRow
+      title={t('sonar.display.fishIcons')}
+      value={useSettings(state => state.fishIcons)}
+      onChange={fishIcons => settings.update({fishIcons})}
+    />
+  );
+}
+
+/** The Display button with its sheet, and the way back to the automatic range after a zoom. */
+export function DisplayControls({
+  viewport,
+  hasEcho,
+  hasFish,
+}: DisplayControlsProps): ReactElement {
+  const {t} = useTranslation();
+  const [isSheetVisible, setSheetVisible] = useState(false);
+  const isAuto = useStore(viewport.store, state => state.isAuto);
+  return (
+    <>
+      <EchogramButton
+        icon="tune-variant"
+        accessibilityLabel={t('sonar.display.title')}
+        onPress={() => setSheetVisible(true)}
+      />
+      {!isAuto && !isSheetVisible && (
+        <EchogramButton
+          icon="arrow-expand-vertical"
+          color="accent"
+          accessibilityLabel={t('sonar.display.autoRange')}
+          onPress={() => viewport.setAuto(true)}
+        />
+      )}
+      <Sheet
+        low
+        visible={isSheetVisible}
+        title={t('sonar.display.title')}
+        onClose={() => setSheetVisible(false)}>
+        <PalettePicker />
+        <View>
+          {hasEcho && <LevelRow name="gain" />}
+          {hasEcho && <LevelRow name="noiseFilter" />}
+          <RangeRow viewport={viewport} />
+          {hasFish && <FishIconRow />}
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+
+interface DisplayRowProps {
+  label: string;
+  value: string;
+}
+
+/** A setting's name and value beside its controls. */
+export function DisplayRow({
+  label,
+  value,
+  children,
+}: PropsWithChildren<DisplayRowProps>): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="caption" color="secondaryText" style={styles.value}>
+          {value}
+        </AppText>
+      </View>
+      <View style={styles.controls}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  text: {minWidth: 88, paddingRight: SPACING.xs},
+  value: {fontVariant: ['tabular-nums']},
+  controls: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+});

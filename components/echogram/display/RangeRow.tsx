@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {RoundButton} from '../../generic/RoundButton';
+import {useFormat} from '../../generic/useFormat';
+import type {DepthViewport} from '../DepthViewport';
+import {DisplayRow} from './DisplayRow';
+
+const ZOOM_STEP = 1.4;
+const PAN_STEP = 0.25;
+
+/** The buttons that stand in for pinching and two-finger panning. */
+export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {depthWindow, isAuto} = useStore(viewport.store);
+  const {topM, bottomM} = depthWindow;
+  return (
+    <DisplayRow
+      label={t('sonar.display.range')}
+      value={
+        isAuto
+          ? t('sonar.display.auto')
+          : t('sonar.display.rangeValue', {
+              top: format.depthValue(topM),
+              bottom: format.depth(bottomM),
+            })
+      }>
+      <RoundButton
+        icon="alpha-a"
+        accessibilityLabel={t('sonar.display.autoRange')}
+        selected={isAuto}
+        onPress={() => viewport.setAuto(!isAuto)}
+      />
+      <RoundButton
+        icon="magnify-minus-outline"
+        variant="plain"
+        accessibilityLabel={t('sonar.display.zoomOut')}
+        onPress={() => viewport.zoom(1 / ZOOM_STEP, 0.5)}
+      />
+      <RoundButton
+        icon="magnify-plus-outline"
+        variant="plain"
+        accessibilityLabel={t('sonar.display.zoomIn')}
+        onPress={() => viewport.zoom(ZOOM_STEP, 0.5)}
+      />
+      <RoundButton
+        icon="arrow-up"
+        variant="plain"
+        accessibilityLabel={t('sonar.display.shallower')}
+        disabled={topM === 0}
+        onPress={() => viewport.pan(-PAN_STEP)}
+      />
+      <RoundButton
+        icon="arrow-down"
+        variant="plain"
+        accessibilityLabel={t('sonar.display.deeper')}
+        onPress={() => viewport.pan(PAN_STEP)}
+      />
+    </DisplayRow>
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkShader,
+} from '@shopify/react-native-skia';
+
+import type {Ping, PingSequence} from '../../../models/ping';
+import {
+  TILE_BYTES,
+  TILE_PING_COUNT,
+  TILE_ROW_BYTES,
+  TILE_ROW_COUNT,
+  writeEchoTile,
+} from '../../../services/sonar/echoTile';
+
+interface Tile {
+  shader: SkShader;
+  /** The ping of each row, to detect a change. */
+  rowPings: (Ping | undefined)[];
+}
+
+function getRowPings(pings: PingSequence, tileIndex: number): Tile['rowPings'] {
+  const rowPings = [];
+  for (let row = 0; row < TILE_ROW_COUNT; row++) {
+    rowPings.push(pings.get(tileIndex * TILE_PING_COUNT - 1 + row));
+  }
+  return rowPings;
+}
+
+/** The textures of the visible tiles. A tile is uploaded again only when its pings change. */
+export class TileTextures {
+  private readonly tiles = new Map<number, Tile>();
+  /** Skia copies the whole underlying buffer, so this must not be a view of a larger one. */
+  private readonly bytes = new Uint8Array(TILE_BYTES);
+
+  getShader(pings: PingSequence, tileIndex: number): SkShader {
+    const rowPings = getRowPings(pings, tileIndex);
+    const tile = this.tiles.get(tileIndex);
+    if (tile?.rowPings.every((ping, row) => ping === rowPings[row])) {
+      return tile.shader;
+    }
+    writeEchoTile(pings, tileIndex, this.bytes);
+    const shader = this.createShader();
+    tile?.shader.dispose();
+    this.tiles.set(tileIndex, {shader, rowPings});
+    return shader;
+  }
+
+  retain(firstTileIndex: number, lastTileIndex: number): void {
+    this.tiles.forEach((tile, tileIndex) => {
+      if (tileIndex < firstTileIndex || tileIndex > lastTileIndex) {
+        tile.shader.dispose();
+        this.tiles.delete(tileIndex);
+      }
+    });
+  }
+
+  dispose(): void {
+    this.tiles.forEach(tile => tile.shader.dispose());
+    this.tiles.clear();
+  }
+
+  private createShader(): SkShader {
+    const data = Skia.Data.fromBytes(this.bytes);
+    const image = Skia.Image.MakeImage(
+      {
+        width: TILE_ROW_BYTES,
+        height: TILE_ROW_COUNT,
+        colorType: ColorType.Gray_8,
+        alphaType: AlphaType.Opaque,
+      },
+      data,
+      TILE_ROW_BYTES,
+    );
+    data.dispose();
+    if (!image) {
+      throw new Error(
+        `Cannot create a ${TILE_ROW_BYTES}×${TILE_ROW_COUNT} Gray_8 image`,
+      );
+    }
+    const shader = image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      FilterMode.Linear,
+      MipmapMode.None,
+    );
+    image.dispose();
+    return shader;
+  }
+}

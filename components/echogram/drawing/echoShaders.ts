@@ -1,0 +1,92 @@
+// Coordinates and decoded fields are `float` (highp): `half` cannot hold a sample index or a 16-bit field on a phone.
+// The texture is grey, which passes unchanged through a conversion between sRGB and Display P3.
+import {
+  HARDNESS_OFFSET,
+  RANGE_CM_OFFSET,
+  SAMPLE_COUNT_OFFSET,
+  SAMPLES_OFFSET,
+} from '../../../services/sonar/echoTile';
+
+const COMMON_SKSL = `
+uniform shader tile;
+// Both ramps span x from 0 to 1.
+uniform shader ramp;
+uniform shader hardnessRamp;
+uniform float4 background;
+// Below the transducer, at y = 0.
+uniform float topM;
+uniform float metresPerDp;
+uniform float gainFactor;
+uniform float noiseLevel;
+
+float readTexel(float x, float row) {
+  return float(tile.eval(float2(x, row + 0.5)).r);
+}
+
+float readByte(float offset, float row) {
+  return floor(readTexel(offset + 0.5, row) * 255.0 + 0.5);
+}
+
+float readUint16(float offset, float row) {
+  return readByte(offset, row) * 256.0 + readByte(offset + 1.0, row);
+}
+
+// Returns the echo level at y, and the coverage, which fades to 0 at the end of the ping's own range.
+float2 readEcho(float row, float y) {
+  float rangeM = readUint16(${RANGE_CM_OFFSET}.0, row) * 0.01;
+  float sampleCount = readUint16(${SAMPLE_COUNT_OFFSET}.0, row);
+  float fraction = (topM + y * metresPerDp) / max(rangeM, 0.01);
+  float position = fraction * sampleCount;
+  float last = max(sampleCount - 0.5, 0.5);
+  // Two filtered reads average the neighbouring samples, which calms speckle and aliasing.
+  float level = 0.5 * (
+    readTexel(${SAMPLES_OFFSET}.0 + clamp(position - 0.5, 0.5, last), row) +
+    readTexel(${SAMPLES_OFFSET}.0 + clamp(position + 0.5, 0.5, last), row));
+  float coverage = step(0.5, sampleCount) * step(0.0, fraction) * (1.0 - smoothstep(0.9, 1.0, fraction));
+  return float2(level, coverage);
+}
+
+float adjustLevel(float level) {
+  float passFraction = smoothstep(noiseLevel - 0.1, noiseLevel + 0.1, level);
+  return level * gainFactor * mix(0.45, 1.0, passFraction);
+}
+`;
+
+/** x is 0 at the left edge of the tile's first ping. */
+export const COLUMNS_SKSL = `${COMMON_SKSL}
+uniform float columnWidth;
+uniform float stripTop;
+
+half4 main(float2 point) {
+  float column = point.x / columnWidth;
+  float row = floor(column);
+  if (point.y >= stripTop) {
+    float hardness = readByte(${HARDNESS_OFFSET}.0, row + 1.0);
+    return hardness < 0.5 || point.y < stripTop + 1.0
+      ? half4(background)
+      : hardnessRamp.eval(float2((hardness - 1.0) / 254.0, 0.0));
+  }
+  // Each of the two pings is placed by its own range before they are blended.
+  float2 previous = readEcho(row, point.y);
+  float2 current = readEcho(row + 1.0, point.y);
+  float2 weights = float2(previous.y, current.y) * float2(1.0 - fract(column), fract(column));
+  float coverage = weights.x + weights.y;
+  float level = dot(float2(previous.x, current.x), weights) / max(coverage, 0.001);
+  half4 color = ramp.eval(float2(adjustLevel(level), 0.0));
+  return mix(half4(background), color, half(coverage));
+}
+`;
+
+/** One ping, as wide at each depth as its echo is strong. x is 0 at the centre line. */
+export const SCOPE_SKSL = `${COMMON_SKSL}
+uniform float halfWidth;
+uniform float pingRow;
+
+half4 main(float2 point) {
+  float2 echo = readEcho(pingRow, point.y);
+  float level = adjustLevel(echo.x);
+  float extent = smoothstep(0.1, 0.75, level) * halfWidth;
+  float coverage = echo.y * clamp(extent - abs(point.x) + 0.5, 0.0, 1.0);
+  return mix(half4(background), ramp.eval(float2(level, 0.0)), half(coverage));
+}
+`;

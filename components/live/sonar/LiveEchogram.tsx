@@ -1,0 +1,115 @@
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import type {SonarSource} from '../../../services/sonar/sonarSource';
+import {DepthViewport} from '../../echogram/DepthViewport';
+import {DisplayControls} from '../../echogram/display/DisplayControls';
+import {Echogram} from '../../echogram/Echogram';
+import {
+  EchogramButton,
+  EchogramButtonRow,
+} from '../../echogram/EchogramButtons';
+import {useSavePingSpot} from '../../echogram/useSavePingSpot';
+import {useServices} from '../../generic/useServices';
+import {LiveReadouts, PausedReadouts} from './LiveReadouts';
+import {RecordButton} from './RecordButton';
+import {SignalNotice} from './SignalNotice';
+
+interface LiveEchogramProps {
+  source: SonarSource;
+  onSaveSpot(): void;
+}
+
+export function LiveEchogram({
+  source,
+  onSaveSpot,
+}: LiveEchogramProps): ReactElement {
+  const {hasEcho, hasFish, transducerOffsetM} = source;
+  const {t} = useTranslation();
+  const {history} = useServices().sonar;
+  const [viewport] = useState(() => new DepthViewport());
+  const isPaused = useStore(history.store, state => state.isPaused);
+  const isEmpty = useStore(history.store, state => state.isEmpty);
+  const savePingSpot = useSavePingSpot(transducerOffsetM);
+
+  // A panel that appears again must not show an old picture.
+  useEffect(() => () => history.resume(), [history]);
+
+  const saveSpotAt = useCallback(
+    (index: number) => {
+      const ping = history.pings.get(index);
+      if (ping) {
+        history.moveCursor(index);
+        savePingSpot(ping);
+      }
+    },
+    [history, savePingSpot],
+  );
+
+  return (
+    <>
+      <Echogram
+        source={history}
+        viewport={viewport}
+        hasEcho={hasEcho}
+        transducerOffsetM={transducerOffsetM}
+        onSelectPing={isPaused ? saveSpotAt : undefined}
+      />
+      {isPaused ? (
+        <>
+          <PausedReadouts transducerOffsetM={transducerOffsetM} />
+          <EchogramButtonRow>
+            <RecordButton />
+            <EchogramButton
+              isActive
+              icon="play"
+              color="accent"
+              accessibilityLabel={t('sonar.resume')}
+              onPress={() => history.resume()}
+            />
+            <EchogramButton
+              icon="map-marker-plus"
+              accessibilityLabel={t('sonar.savePausedSpot')}
+              onPress={() => savePingSpot(history.store.getState().cursorPing)}
+            />
+            <EchogramButton
+              icon="chevron-left"
+              accessibilityLabel={t('sonar.earlier')}
+              onPress={() => history.stepCursor(-1)}
+            />
+            <EchogramButton
+              icon="chevron-right"
+              accessibilityLabel={t('sonar.later')}
+              onPress={() => history.stepCursor(1)}
+            />
+          </EchogramButtonRow>
+        </>
+      ) : (
+        <>
+          <SignalNotice source={source} />
+          <LiveReadouts />
+          <EchogramButtonRow>
+            <RecordButton />
+            <EchogramButton
+              icon="pause"
+              accessibilityLabel={t('sonar.pause')}
+              disabled={isEmpty}
+              onPress={() => history.pause()}
+            />
+            <EchogramButton
+              icon="map-marker-plus"
+              accessibilityLabel={t('sonar.saveSpot')}
+              onPress={onSaveSpot}
+            />
+            <DisplayControls
+              viewport={viewport}
+              hasEcho={hasEcho}
+              hasFish={hasFish}
+            />
+          </EchogramButtonRow>
+        </>
+      )}
+    </>
+  );
+}
