@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+
+import {
+  createThemedStyles,
+  DRIVING_TOUCH_TARGET,
+  RADIUS,
+  SPACING,
+} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {GestureTouchable} from '../generic/GestureTouchable';
+import {Icon, type IconName} from '../generic/Icon';
+
+interface BarButtonProps {
+  label: string;
+  icon?: IconName;
+  /** Leaves `label` to the screen reader. */
+  isIconOnly?: boolean;
+  isDanger?: boolean;
+  onPress(): void;
+}
+
+export function BarButton({
+  label,
+  icon,
+  isIconOnly = false,
+  isDanger = false,
+  onPress,
+}: BarButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isDanger ? 'onAccent' : 'text';
+  return (
+    <GestureTouchable
+      accessibilityLabel={label}
+      onPress={onPress}
+      containerStyle={!isIconOnly && styles.wideContainer}
+      style={[styles.button, isDanger && styles.dangerButton]}>
+      {icon && <Icon name={icon} size={28} color={color} />}
+      {!isIconOnly && (
+        <AppText variant="strong" color={color} maxFontSizeMultiplier={1.3}>
+          {label}
+        </AppText>
+      )}
+    </GestureTouchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  wideContainer: {flexGrow: 1},
+  button: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    minWidth: DRIVING_TOUCH_TARGET,
+    minHeight: DRIVING_TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS,
+    backgroundColor: colors.raisedSurface,
+  },
+  dangerButton: {paddingRight: SPACING.lg, backgroundColor: colors.danger},
+}));

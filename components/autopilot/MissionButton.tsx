@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {MissionBlocker, MissionKind} from '../../models/mission';
+import {SPACING} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Button, type ButtonProps} from '../generic/Button';
+import {LockBadge} from '../generic/LockBadge';
+import {useBoat} from './useBoat';
+import {useMissionBlocker} from './useMissionBlocker';
+
+interface MissionButtonProps extends Omit<ButtonProps, 'style'> {
+  kind: MissionKind;
+  /** A reason that lies in the mission itself, rather than in the boat's state. */
+  ownBlocker?: MissionBlocker | null;
+}
+
+/** Starts a mission, or says why it cannot. A locked Autopilot leads to Activation. */
+export function MissionButton({
+  kind,
+  ownBlocker,
+  disabled,
+  ...buttonProps
+}: MissionButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const deviceId = useBoat(boat => boat?.device.id);
+  const boatBlocker = useMissionBlocker(kind);
+  const blocker = ownBlocker ?? boatBlocker;
+  if (blocker === 'locked' && deviceId) {
+    return (
+      <LockBadge
+        deviceId={deviceId}
+        feature="autopilot"
+        label={buttonProps.label}
+      />
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <Button {...buttonProps} disabled={disabled || blocker !== null} />
+      {blocker && (
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t(`autopilot.blockers.${blocker}`)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({container: {gap: SPACING.xs}});

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {MissionButton} from './MissionButton';
+import {useReturnHome} from './useReturnHome';
+
+export function ReturnButton(): ReactElement {
+  const {t} = useTranslation();
+  const {requestReturn, confirmationSheet} = useReturnHome();
+  return (
+    <>
+      <MissionButton
+        kind="return"
+        variant="secondary"
+        icon="home-import-outline"
+        label={t('autopilot.return.action')}
+        accessibilityLabel={t('autopilot.return.accessibilityLabel')}
+        onPress={requestReturn}
+      />
+      {confirmationSheet}
+    </>
+  );
+}

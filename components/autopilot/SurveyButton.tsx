@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {SurveyPlan} from '../../models/survey';
+import {useServices} from '../generic/useServices';
+import {MissionButton} from './MissionButton';
+import {useBoatCommand} from './useBoatCommand';
+
+interface SurveyButtonProps {
+  /** Null disables the button; the caller says why. */
+  plan: SurveyPlan | null;
+  onStarted?(): void;
+}
+
+export function SurveyButton({
+  plan,
+  onStarted,
+}: SurveyButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const {missions} = useServices();
+  const runCommand = useBoatCommand();
+  return (
+    <MissionButton
+      kind="survey"
+      icon="play"
+      label={t('autopilot.startSurvey')}
+      disabled={!plan}
+      onPress={() =>
+        plan && runCommand(() => missions.survey(plan).then(onStarted))
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {CommandError} from '../../models/deviceCommand';
+import {MissionError} from '../../models/mission';
+import {getCommandErrorText} from '../generic/getCommandErrorText';
+import {useToast} from '../generic/useToast';
+
+/** The returned function runs `action` and shows why it failed, if it does. */
+export function useBoatCommand(): (action: () => Promise<void>) => void {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  return useCallback(
+    action => {
+      action().catch((error: unknown) => {
+        if (error instanceof MissionError) {
+          showToast(t(`autopilot.blockers.${error.blocker}`));
+        } else if (!(
+          error instanceof CommandError && error.failure === 'cancelled'
+        )) {
+          showToast(getCommandErrorText(t, error));
+        }
+      });
+    },
+    [showToast, t],
+  );
+}

@@ -1,0 +1,94 @@
+import {useFocusEffect} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {type ReactElement, useCallback, useLayoutEffect} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+
+import {createThemedStyles, InstrumentTheme} from '../../stylesheets';
+import {useLayout} from '../generic/useLayout';
+import {useServices} from '../generic/useServices';
+import {useSettings} from '../generic/useSettings';
+import type {LiveStackParams} from '../navigation';
+import {type LiveLayout, LivePanels} from './LivePanels';
+import {LiveNotices} from './status/LiveNotices';
+import {StatusStrip} from './status/StatusStrip';
+import {
+  LayoutButton,
+  NightThemeButton,
+  useNightThemeToggle,
+} from './ViewControls';
+
+type LiveScreenProps = NativeStackScreenProps<LiveStackParams, 'LiveOverview'>;
+
+export function LiveScreen(props: LiveScreenProps): ReactElement {
+  useKeepAwakeSetting();
+  return (
+    <InstrumentTheme>
+      <LiveContent {...props} />
+    </InstrumentTheme>
+  );
+}
+
+function useKeepAwakeSetting(): void {
+  const {keepAwake} = useServices();
+  const isEnabled = useSettings(settings => settings.keepAwake);
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? keepAwake.acquire() : undefined),
+      [isEnabled, keepAwake],
+    ),
+  );
+}
+
+function useLiveLayout(): LiveLayout {
+  const {sonar} = useServices();
+  const sonarMode = useSettings(settings => settings.sonarMode);
+  const liveLayout = useSettings(settings => settings.liveLayout);
+  const hasSonar = useStore(
+    sonar.store,
+    state => state.source?.access === 'active',
+  );
+  return sonarMode && hasSonar ? liveLayout : 'boat';
+}
+
+function LiveContent({navigation}: LiveScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {isLandscape} = useLayout();
+  const layout = useLiveLayout();
+  const toggleNightTheme = useNightThemeToggle();
+  const hasSonar = layout !== 'boat';
+
+  // Landscape gives up the header for height; its buttons move to the status strip.
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerShown: !isLandscape,
+      headerLeft: () => <NightThemeButton onPress={toggleNightTheme} />,
+      headerRight: hasSonar ? () => <LayoutButton /> : undefined,
+    });
+  }, [hasSonar, isLandscape, navigation, toggleNightTheme]);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: isLandscape ? insets.top : 0,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <StatusStrip>
+        {isLandscape && <NightThemeButton onPress={toggleNightTheme} />}
+        {isLandscape && hasSonar && <LayoutButton />}
+      </StatusStrip>
+      <LiveNotices />
+      <LivePanels layout={layout} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+}));

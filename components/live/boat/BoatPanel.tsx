@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
+
+import {createThemedStyles, SPACING} from '../../../stylesheets';
+import {useBoat} from '../../autopilot/useBoat';
+import {useFormat} from '../../generic/useFormat';
+import {ConnectBoatButton} from './ConnectBoatButton';
+import {ControlGrid} from './ControlGrid';
+import {Joystick} from './Joystick';
+import {Readout} from './Readout';
+import {useBoatReadings} from './useBoatReadings';
+import {useJoystickRowStyle} from './useJoystickRowStyle';
+
+/** The compact controls that share the screen with the sonar. */
+export function BoatPanel({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const rowStyle = useJoystickRowStyle();
+  const hasBoat = useBoat(boat => boat !== null);
+  return (
+    <View
+      accessibilityLabel={t('live.boat.panel')}
+      style={[styles.panel, rowStyle, style]}>
+      <ControlGrid preferredRowCount={2} hasSaveSpot={false}>
+        {hasBoat ? <CompactReadouts /> : <ConnectBoatButton />}
+      </ControlGrid>
+      <Joystick />
+    </View>
+  );
+}
+
+function CompactReadouts(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const {headingDeg, homeDistanceM} = useBoatReadings();
+  return (
+    <View style={styles.readouts}>
+      <Readout
+        align="center"
+        label={t('live.boat.heading')}
+        value={format.bearing(headingDeg)}
+      />
+      <Readout
+        align="center"
+        label={t('live.boat.fromHome')}
+        value={format.distance(homeDistanceM)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  panel: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+  readouts: {flexDirection: 'row', gap: SPACING.sm},
+}));

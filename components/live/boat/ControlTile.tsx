@@ -1,0 +1,92 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {
+  createThemedStyles,
+  DRIVING_TOUCH_TARGET,
+  RADIUS,
+  SPACING,
+} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {
+  GestureTouchable,
+  type GestureTouchableProps,
+} from '../../generic/GestureTouchable';
+import {Icon, type IconName} from '../../generic/Icon';
+
+export interface ControlTileProps extends Omit<
+  GestureTouchableProps,
+  'children' | 'style' | 'containerStyle'
+> {
+  icon: IconName;
+  label: string;
+  /** Fills the tile: the lights are on, the hopper is open, the motors are armed. */
+  fillColor?: 'accent' | 'warning' | null;
+  /** Looks unavailable but takes a press, which says why. */
+  isMuted?: boolean;
+  badgeIcon?: IconName;
+  renderBackground?(isPressed: boolean): ReactNode;
+}
+
+export function ControlTile({
+  icon,
+  label,
+  fillColor,
+  isMuted = false,
+  badgeIcon,
+  renderBackground,
+  ...touchableProps
+}: ControlTileProps): ReactElement {
+  const styles = useStyles();
+  const mutedColor = isMuted ? 'secondaryText' : null;
+  const fixedColor = fillColor ? 'onAccent' : mutedColor;
+  return (
+    <GestureTouchable
+      containerStyle={styles.container}
+      style={[
+        styles.tile,
+        isMuted && styles.muted,
+        fillColor && styles[fillColor],
+      ]}
+      {...touchableProps}>
+      {isPressed => (
+        <>
+          {renderBackground?.(isPressed)}
+          <Icon name={icon} size={26} color={fixedColor ?? 'accent'} />
+          <AppText
+            variant="label"
+            color={fixedColor ?? 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}>
+            {label}
+          </AppText>
+          {badgeIcon && (
+            <View style={styles.badge}>
+              <Icon name={badgeIcon} size={14} color="secondaryText" />
+            </View>
+          )}
+        </>
+      )}
+    </GestureTouchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {flex: 1},
+  tile: {
+    minHeight: DRIVING_TOUCH_TARGET,
+    gap: 2,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.raisedSurface,
+    overflow: 'hidden',
+  },
+  muted: {backgroundColor: colors.surface},
+  accent: {backgroundColor: colors.accent, borderColor: colors.accent},
+  warning: {backgroundColor: colors.warning, borderColor: colors.warning},
+  label: {fontSize: 13, paddingHorizontal: 2},
+  badge: {position: 'absolute', top: SPACING.xs, right: SPACING.xs},
+}));

@@ -1,0 +1,124 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type AccessibilityActionEvent, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+
+import {getBoatControls} from '../../../models/boatControls';
+import {type JoystickInput, NEUTRAL_INPUT} from '../../../models/joystick';
+import {isConnected} from '../../../services/connection/selectors';
+import {
+  createThemedStyles,
+  DISABLED_OPACITY,
+  DRIVING_TOUCH_TARGET,
+  SPACING,
+  withOpacity,
+} from '../../../stylesheets';
+import {useBoat} from '../../autopilot/useBoat';
+import {AppText} from '../../generic/AppText';
+import {useServices} from '../../generic/useServices';
+import {JoystickDial} from './JoystickDial';
+import {SquareFrame} from './SquareFrame';
+import {useJoystickGesture} from './useJoystickGesture';
+
+const MIN_SIZE = 124;
+const MAX_SIZE = 260;
+const KNOB_FRACTION = 0.38;
+
+const ACTION_NAMES = ['forward', 'reverse', 'left', 'right', 'stop'] as const;
+const ACTION_INPUTS: Record<string, JoystickInput> = {
+  forward: {throttle: 0.6, steering: 0},
+  reverse: {throttle: -0.6, steering: 0},
+  left: {throttle: 0.3, steering: -0.6},
+  right: {throttle: 0.3, steering: 0.6},
+};
+
+/** Fills the space that it is given; absent on a boat that cannot be driven from the app. */
+export function Joystick(): ReactElement | null {
+  const {hasJoystick} = useBoat(boat => getBoatControls(boat?.device));
+  return hasJoystick ? (
+    <SquareFrame minSize={MIN_SIZE} maxSize={MAX_SIZE}>
+      {size => <JoystickPad size={size} />}
+    </SquareFrame>
+  ) : null;
+}
+
+function JoystickPad({size}: {size: number}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {driving} = useServices();
+  const isDriving = useStore(driving.store, state => state.isDriving);
+  const isLinked = useBoat(isConnected);
+  const isDisarmed = useBoat(boat => boat?.status?.armed === false);
+  const isEnabled = isLinked && !isDisarmed;
+
+  const knobSize = Math.max(DRIVING_TOUCH_TARGET, size * KNOB_FRACTION);
+  const travel = (size - knobSize) / 2;
+  const {gesture, knobOffset} = useJoystickGesture({size, travel, isEnabled});
+  const knobStyle = useAnimatedStyle(() => {
+    const {x, y} = knobOffset.get();
+    return {transform: [{translateX: x}, {translateY: y}]};
+  });
+
+  const runAction = ({nativeEvent}: AccessibilityActionEvent): void => {
+    if (isEnabled) {
+      driving.nudge(ACTION_INPUTS[nativeEvent.actionName] ?? NEUTRAL_INPUT);
+    }
+  };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        collapsable={false}
+        accessibilityRole="adjustable"
+        accessibilityLabel={t('live.joystick.label')}
+        accessibilityHint={t('live.joystick.hint')}
+        accessibilityActions={ACTION_NAMES.map(name => ({
+          name,
+          label: t(`live.joystick.${name}`),
+        }))}
+        onAccessibilityAction={runAction}
+        aria-disabled={!isEnabled}
+        style={[styles.pad, {width: size, height: size}]}>
+        <JoystickDial size={size} isActive={isDriving} />
+        <Animated.View
+          testID="joystickKnob"
+          style={[
+            styles.knob,
+            {width: knobSize, height: knobSize, borderRadius: knobSize / 2},
+            !isEnabled && styles.disabledKnob,
+            knobStyle,
+          ]}>
+          <View style={[styles.grip, {borderRadius: knobSize / 2}]} />
+        </Animated.View>
+        {isLinked && isDisarmed && (
+          <AppText
+            variant="label"
+            color="warning"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.disarmedLabel}>
+            {t('live.joystick.disarmed')}
+          </AppText>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  pad: {alignItems: 'center', justifyContent: 'center'},
+  knob: {padding: SPACING.md, backgroundColor: colors.accent},
+  disabledKnob: {
+    backgroundColor: colors.separator,
+    opacity: DISABLED_OPACITY,
+  },
+  grip: {
+    flex: 1,
+    borderWidth: 2,
+    borderColor: withOpacity(colors.onAccent, 0.25),
+  },
+  disarmedLabel: {position: 'absolute', width: '64%'},
+}));

@@ -1,0 +1,20 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+
+import {BRANDED_HEADER_OPTIONS, STACK_OPTIONS} from '../generic/stackOptions';
+import type {LiveStackParams} from '../navigation';
+import {LiveScreen} from './LiveScreen';
+
+const Stack = createNativeStackNavigator<LiveStackParams>();
+
+export function LiveStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen
+        name="LiveOverview"
+        component={LiveScreen}
+        options={BRANDED_HEADER_OPTIONS}
+      />
+    </Stack.Navigator>
+  );
+}

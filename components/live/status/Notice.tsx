@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  SPACING,
+  TOUCH_TARGET,
+  useTheme,
+  withOpacity,
+} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {Button, type ButtonProps} from '../../generic/Button';
+import {Icon, type IconName} from '../../generic/Icon';
+
+interface NoticeProps {
+  icon: IconName;
+  tone: 'accent' | 'warning' | 'danger';
+  message: string;
+  action?: Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'onPress'>;
+}
+
+/** A banner that is only one touch target high, because Live has no height to spare. */
+export function Notice({
+  icon,
+  tone,
+  message,
+  action,
+}: NoticeProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[
+        styles.notice,
+        {backgroundColor: withOpacity(colors[tone], 0.14)},
+      ]}>
+      <Icon name={icon} size={20} color={tone} />
+      <AppText
+        variant="caption"
+        accessibilityRole="alert"
+        accessibilityLiveRegion="polite"
+        style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="text" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACING.md,
+  },
+  message: {flex: 1, paddingVertical: SPACING.xs},
+  action: {maxWidth: '45%', paddingHorizontal: SPACING.md},
+});

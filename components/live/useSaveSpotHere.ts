@@ -1,0 +1,25 @@
+import {useCallback} from 'react';
+
+import type {DeviceKind} from '../../models/device';
+import {readDeviceSpot} from '../../services/boat/readDeviceSpot';
+import {useRequestPosition} from '../generic/useRequestPosition';
+import {useSaveSpot} from '../generic/useSaveSpot';
+import {useServices} from '../generic/useServices';
+
+/** The returned function takes position and depth at once, and falls back to the phone's position. */
+export function useSaveSpotHere(preferredKind: DeviceKind): () => void {
+  const {connections, sonar} = useServices();
+  const saveSpot = useSaveSpot();
+  const requestPosition = useRequestPosition();
+  return useCallback(async () => {
+    const deviceSpot = readDeviceSpot({connections, sonar}, preferredKind);
+    if (deviceSpot) {
+      saveSpot(deviceSpot);
+      return;
+    }
+    const position = await requestPosition();
+    if (position) {
+      saveSpot({position, depthM: null, source: 'phone'});
+    }
+  }, [connections, preferredKind, requestPosition, saveSpot, sonar]);
+}

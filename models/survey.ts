@@ -1,0 +1,152 @@
+import {max, min, range, sort} from 'd3-array';
+
+import {createProjection, getPathLengthM, type Point} from './geometry';
+import {interpolate} from './math';
+import type {Position} from './position';
+
+export const SURVEY_SPACINGS_M = [3, 5, 10, 20] as const;
+const MIN_PASS_LENGTH_M = 3;
+/** The boat's own position, and the leg back to the start of the first pass. */
+const EXTRA_WAYPOINT_COUNT = 2;
+
+export interface SurveyPlan {
+  /** The ends of the passes in driving order, without the boat's position. */
+  waypoints: Position[];
+  passCount: number;
+  spacingM: number;
+  lengthM: number;
+}
+
+export type SurveyResult =
+  | {problem: null; plan: SurveyPlan}
+  /** `tooSmall` includes fewer than three corners; `irregular` means that a pass would leave the area. */
+  | {problem: 'tooSmall' | 'irregular'; plan: null}
+  /** `minSpacingM` is the closest spacing, in whole metres, that fits the boat's limit. */
+  | {problem: 'tooManyWaypoints'; plan: null; minSpacingM: number};
+
+/** The area rotated by `-angle`, so that passes run along x. */
+interface Orientation {
+  angle: number;
+  corners: Point[];
+  minY: number;
+  widthM: number;
+}
+
+function rotatePoint({x, y}: Point, angle: number): Point {
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  return {x: x * cos - y * sin, y: x * sin + y * cos};
+}
+
+function getEdges(corners: Point[]): [Point, Point][] {
+  return corners.map((corner, index) => [
+    corner,
+    corners[(index + 1) % corners.length],
+  ]);
+}
+
+/** One orientation per edge, starting with the one that needs the fewest passes. */
+function getOrientations(polygon: Point[]): Orientation[] {
+  const orientations = getEdges(polygon).map(([from, to]) => {
+    const angle = Math.atan2(to.y - from.y, to.x - from.x);
+    const corners = polygon.map(corner => rotatePoint(corner, -angle));
+    const minY = min(corners, corner => corner.y) ?? 0;
+    const maxY = max(corners, corner => corner.y) ?? 0;
+    return {angle, corners, minY, widthM: maxY - minY};
+  });
+  return sort(orientations, orientation => orientation.widthM);
+}
+
+/** Where the horizontal line at `y` crosses the outline, from left to right. */
+function findCrossings(corners: Point[], y: number): Point[] {
+  const crossings = getEdges(corners)
+    .filter(([from, to]) => from.y <= y !== to.y <= y)
+    .map(([from, to]) => ({
+      x: interpolate(from.x, to.x, (y - from.y) / (to.y - from.y)),
+      y,
+    }));
+  return sort(crossings, crossing => crossing.x);
+}
+
+function isConvex(polygon: Point[]): boolean {
+  const turns = getEdges(polygon).map(([from, to], index) => {
+    const next = polygon[(index + 2) % polygon.length];
+    return (
+      (to.x - from.x) * (next.y - to.y) - (to.y - from.y) * (next.x - to.x)
+    );
+  });
+  return turns.every(turn => turn >= 0) || turns.every(turn => turn <= 0);
+}
+
+/** The number of crossings changes only at a corner, so one line between each two corners decides. */
+function hasUnbrokenPasses({corners}: Orientation): boolean {
+  const levels = sort(corners.map(corner => corner.y));
+  return levels
+    .slice(1)
+    .every(
+      (level, index) =>
+        level - levels[index] < 0.01 ||
+        findCrossings(corners, (level + levels[index]) / 2).length === 2,
+    );
+}
+
+function createPasses(
+  {angle, corners, minY, widthM}: Orientation,
+  lineCount: number,
+  spacingM: number,
+): Point[][] {
+  const firstY = minY + (widthM - (lineCount - 1) * spacingM) / 2;
+  return range(lineCount)
+    .map(index => findCrossings(corners, firstY + index * spacingM))
+    .filter(
+      ends => ends.length === 2 && ends[1].x - ends[0].x >= MIN_PASS_LENGTH_M,
+    )
+    .map((ends, index) => (index % 2 === 0 ? ends : ends.reverse()))
+    .map(ends => ends.map(end => rotatePoint(end, angle)));
+}
+
+/** Covers the polygon `area` with parallel passes. `maxWaypointCount` is the boat's limit for a whole mission. */
+export function planSurvey(
+  area: readonly Position[],
+  spacingM: number,
+  maxWaypointCount: number,
+): SurveyResult {
+  if (area.length < 3) {
+    return {problem: 'tooSmall', plan: null};
+  }
+  const {project, unproject} = createProjection(area[0]);
+  const polygon = area.map(project);
+  const orientation = getOrientations(polygon).find(hasUnbrokenPasses);
+  if (!orientation) {
+    return {problem: 'irregular', plan: null};
+  }
+
+  const lineCount = Math.max(1, Math.round(orientation.widthM / spacingM));
+  const maxPassCount = Math.max(
+    1,
+    Math.floor((maxWaypointCount - EXTRA_WAYPOINT_COUNT) / 2),
+  );
+  if (lineCount > maxPassCount) {
+    const minSpacingM = Math.floor(orientation.widthM / (maxPassCount + 0.5));
+    return {
+      problem: 'tooManyWaypoints',
+      plan: null,
+      minSpacingM: minSpacingM + 1,
+    };
+  }
+
+  const passes = createPasses(orientation, lineCount, spacingM);
+  if (passes.length === 0) {
+    return {problem: 'tooSmall', plan: null};
+  }
+  const waypoints = passes.flat().map(unproject);
+  // Ending where the passes began spares Return from retracing all of them.
+  // Only in a convex area is that leg sure to stay inside.
+  if (passes.length > 1 && isConvex(polygon)) {
+    waypoints.push(waypoints[0]);
+  }
+  const lengthM = getPathLengthM(waypoints);
+  return {
+    problem: null,
+    plan: {waypoints, passCount: passes.length, spacingM, lengthM},
+  };
+}

@@ -1,0 +1,82 @@
+import {minIndex, pairs} from 'd3-array';
+import simplify from 'simplify-js';
+
+import {createProjection, getDistanceM, getPathLengthM} from './geometry';
+import type {Position} from './position';
+
+export const MAX_TRAIL_POINT_COUNT = 5000;
+const MIN_POINT_SPACING_M = 1;
+// A cut loop leaves the travelled path by at most half this radius. Together
+// with the tolerance below, that keeps Return within 2 m of it.
+const LOOP_RADIUS_M = 1.5;
+const RETURN_TOLERANCE_M = 1.25;
+/** A longer step between points means that fixes were missed, so the path between them is unknown. */
+const MAX_STEP_M = 8;
+
+export interface ReturnPlan {
+  /** From the boat to Home. */
+  path: Position[];
+  lengthM: number;
+  /** Why the path may leave the water that the boat crossed; the angler must then confirm it. */
+  warning: 'gaps' | 'simplified' | null;
+}
+
+/** Adds a fix to the outbound trail. When the boat meets its own trail, the loop since then is cut. */
+export function extendTrail(trail: Position[], position: Position): Position[] {
+  const lastPoint = trail.at(-1);
+  if (lastPoint && getDistanceM(lastPoint, position) < MIN_POINT_SPACING_M) {
+    return trail;
+  }
+  const loopIndex = trail.findIndex(
+    point => getDistanceM(point, position) <= LOOP_RADIUS_M,
+  );
+  const keptPoints = loopIndex < 0 ? trail : trail.slice(0, loopIndex + 1);
+  return [...keptPoints, position].slice(-MAX_TRAIL_POINT_COUNT);
+}
+
+/** Drops the start of the trail when Home has been moved to a later point on it. */
+function trimTrail(trail: Position[], homePosition: Position): Position[] {
+  const nearestIndex = minIndex(trail, point =>
+    getDistanceM(point, homePosition),
+  );
+  const isHomeOnTrail =
+    nearestIndex >= 0 &&
+    getDistanceM(trail[nearestIndex], homePosition) <= MAX_STEP_M;
+  return isHomeOnTrail ? trail.slice(nearestIndex) : trail;
+}
+
+function simplifyPath(path: Position[], toleranceM: number): Position[] {
+  const {project} = createProjection(path[0]);
+  const points = path.map(project);
+  const keptPoints = new Set(simplify(points, toleranceM, true));
+  return path.filter((_, index) => keptPoints.has(points[index]));
+}
+
+/** Retraces `trail` with at most `maxWaypointCount` points, both ends included. */
+export function planReturnPath(options: {
+  trail: Position[];
+  boatPosition: Position;
+  homePosition: Position;
+  maxWaypointCount: number;
+}): ReturnPlan {
+  const {trail, boatPosition, homePosition, maxWaypointCount} = options;
+  const fullPath = [
+    homePosition,
+    ...trimTrail(trail, homePosition),
+    boatPosition,
+  ].reverse();
+
+  let toleranceM = RETURN_TOLERANCE_M;
+  let path = simplifyPath(fullPath, toleranceM);
+  while (path.length > Math.max(2, maxWaypointCount)) {
+    toleranceM *= 1.5;
+    path = simplifyPath(fullPath, toleranceM);
+  }
+
+  const lengthM = getPathLengthM(path);
+  if (pairs(fullPath, getDistanceM).some(stepM => stepM > MAX_STEP_M)) {
+    return {path, lengthM, warning: 'gaps'};
+  }
+  const warning = toleranceM > RETURN_TOLERANCE_M ? 'simplified' : null;
+  return {path, lengthM, warning};
+}

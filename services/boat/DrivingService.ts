@@ -1,0 +1,183 @@
+import {createStore} from 'zustand/vanilla';
+
+import type {DeviceCommand} from '../../models/deviceCommand';
+import {Emitter} from '../../models/emitter';
+import {
+  isNeutral,
+  NEUTRAL_INPUT,
+  type JoystickInput,
+} from '../../models/joystick';
+import type {DeviceServices} from '../connection';
+import {isConnected} from '../connection/selectors';
+import type {CoreServices} from '../core';
+import type {AutopilotService} from './AutopilotService';
+
+export const JOYSTICK_INTERVAL_MS = 100;
+export const AUTOPILOT_OVERRIDE_MS = 300;
+const NUDGE_DURATION_MS = 1000;
+/** Zero has no acknowledgement, so it is repeated in case one copy is corrupted. */
+const ZERO_REPEAT_COUNT = 2;
+
+interface Dependencies extends CoreServices, DeviceServices {
+  autopilot: AutopilotService;
+}
+
+/** Manual driving. The motors get a non-zero value only between `beginTouch` and the next `release`. */
+export class DrivingService {
+  readonly store = createStore(() => ({isDriving: false}));
+  private readonly overrides = new Emitter();
+  /** Fires when holding the joystick has paused the autopilot. */
+  readonly onAutopilotOverride = this.overrides.subscribe;
+
+  private input = NEUTRAL_INPUT;
+  private remainingZeroCount = 0;
+  private sendTimer: ReturnType<typeof setInterval> | undefined;
+  private nudgeTimer: ReturnType<typeof setTimeout> | undefined;
+  private overrideTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const {adapters, autopilot, connections, disposer} = dependencies;
+    disposer.add(
+      connections.onDisconnected(({kind}) => {
+        if (kind === 'boat') {
+          this.endTouch();
+        }
+      }),
+    );
+    disposer.add(
+      adapters.appState.onChange(isForeground => {
+        if (!isForeground) {
+          this.suspend();
+        }
+      }),
+    );
+    disposer.add(
+      autopilot.store.subscribe(({phase}, previous) => {
+        // A finger left on the joystick must not undo Go, Resume or Stop.
+        if (phase !== previous.phase && !this.hasManualControl()) {
+          this.release();
+        }
+      }),
+    );
+    disposer.add(() => {
+      this.release();
+      this.endTouch();
+    });
+  }
+
+  beginTouch(): void {
+    const {adapters, connections} = this.dependencies;
+    const {boat} = connections.store.getState();
+    if (!isConnected(boat) || !adapters.appState.isForeground()) {
+      return;
+    }
+    this.endTouch();
+    this.store.setState({isDriving: true});
+    this.sendTimer = setInterval(() => this.sendInput(), JOYSTICK_INTERVAL_MS);
+  }
+
+  /** Ignored after `release`, so that driving again needs a new touch. */
+  move(input: JoystickInput): void {
+    if (!this.store.getState().isDriving) {
+      return;
+    }
+    this.input = input;
+    if (isNeutral(input)) {
+      this.cancelOverride();
+    } else {
+      this.scheduleOverride();
+    }
+  }
+
+  /** One short touch, for a screen reader's actions. */
+  nudge(input: JoystickInput): void {
+    this.beginTouch();
+    this.move(input);
+    this.nudgeTimer = setTimeout(() => this.release(), NUDGE_DURATION_MS);
+  }
+
+  /** Sends zero at once. Does nothing when nobody is driving. */
+  release(): void {
+    if (!this.store.getState().isDriving) {
+      return;
+    }
+    this.endTouch();
+    this.sendJoystick(NEUTRAL_INPUT);
+    this.remainingZeroCount = ZERO_REPEAT_COUNT;
+    this.sendTimer = setInterval(() => this.repeatZero(), JOYSTICK_INTERVAL_MS);
+  }
+
+  private suspend(): void {
+    // Timers stop in the background, so the repeats of a recent zero will not be sent either.
+    const wasDriving =
+      this.store.getState().isDriving || this.remainingZeroCount > 0;
+    this.release();
+    this.endTouch();
+    if (wasDriving && this.hasManualControl()) {
+      this.send({type: 'suspendDriving'});
+    }
+  }
+
+  private endTouch(): void {
+    clearInterval(this.sendTimer);
+    clearTimeout(this.nudgeTimer);
+    this.cancelOverride();
+    this.input = NEUTRAL_INPUT;
+    this.remainingZeroCount = 0;
+    this.store.setState({isDriving: false});
+  }
+
+  private hasManualControl(): boolean {
+    const {phase} = this.dependencies.autopilot.store.getState();
+    return phase === 'idle' || phase === 'paused';
+  }
+
+  private sendInput(): void {
+    if (this.hasManualControl()) {
+      this.sendJoystick(this.input);
+    } else if (!isNeutral(this.input)) {
+      this.scheduleOverride();
+    }
+  }
+
+  private repeatZero(): void {
+    this.sendJoystick(NEUTRAL_INPUT);
+    if (--this.remainingZeroCount === 0) {
+      clearInterval(this.sendTimer);
+    }
+  }
+
+  private scheduleOverride(): void {
+    const {phase} = this.dependencies.autopilot.store.getState();
+    if (phase === 'running') {
+      this.overrideTimer ??= setTimeout(
+        () => this.overrideAutopilot(),
+        AUTOPILOT_OVERRIDE_MS,
+      );
+    }
+  }
+
+  private async overrideAutopilot(): Promise<void> {
+    const {autopilot} = this.dependencies;
+    // After a failure the next tick schedules another attempt, as long as the stick is held.
+    await autopilot.pause().catch(() => undefined);
+    this.cancelOverride();
+    if (autopilot.store.getState().phase === 'paused') {
+      this.overrides.emit();
+    }
+  }
+
+  private cancelOverride(): void {
+    clearTimeout(this.overrideTimer);
+    this.overrideTimer = undefined;
+  }
+
+  private sendJoystick(input: JoystickInput): void {
+    this.send({type: 'joystick', ...input});
+  }
+
+  private send(command: DeviceCommand): void {
+    // A failed write means a lost link, which `onDisconnected` reports.
+    this.dependencies.connections.send('boat', command).catch(() => undefined);
+  }
+}

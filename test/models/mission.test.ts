@@ -1,0 +1,37 @@
+import {computeProgress} from '../../models/mission';
+import {getPosition} from './localPositions';
+
+const WAYPOINTS = [getPosition(0, 0), getPosition(60, 0), getPosition(60, 40)];
+const BOAT = {position: getPosition(20, 0), waypointIndex: 1, speedMps: 2};
+
+describe('computeProgress', () => {
+  it('measures what is left along the waypoints', () => {
+    expect(computeProgress(WAYPOINTS, BOAT)).toEqual({
+      waypointIndex: 1,
+      remainingM: expect.closeTo(80, 1),
+      remainingMs: expect.closeTo(40_000, -2),
+      fraction: expect.closeTo(0.2, 2),
+    });
+  });
+
+  it('gives no time for a stationary boat', () => {
+    const progress = computeProgress(WAYPOINTS, {...BOAT, speedMps: 0});
+    expect(progress.remainingMs).toBeNull();
+  });
+
+  it.each([
+    [null, 1],
+    [0, 1],
+    [9, 2],
+  ])(
+    'maps the reported index %s to waypoint %s',
+    (waypointIndex, expectedIndex) => {
+      const progress = computeProgress(WAYPOINTS, {...BOAT, waypointIndex});
+      expect(progress.waypointIndex).toBe(expectedIndex);
+    },
+  );
+
+  it('returns null without waypoints', () => {
+    expect(computeProgress([], BOAT)).toBeNull();
+  });
+});
