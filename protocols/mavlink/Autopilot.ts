@@ -38,6 +38,7 @@ export class Autopilot {
   ) {
     this.modes = new ModeControl(channel);
     this.transfer = new MissionTransfer(channel);
+    this.updateStopCause();
   }
 
   get state(): AutopilotState {
@@ -64,10 +65,7 @@ export class Autopilot {
       this.progress = message;
     } else if (message.name === 'HEARTBEAT') {
       this.heartbeat = message;
-      if (this.state === 'running' && !this.modes.isHoldPending) {
-        this.stopCause = 'interruption';
-        this.resumeMode = message.customMode;
-      }
+      this.updateStopCause();
     }
   }
 
@@ -83,10 +81,8 @@ export class Autopilot {
     }
   }
 
+  /** Stops a running mission first: the boat replaces its items one by one. */
   async uploadMission(items: MissionItem[]): Promise<void> {
-    if (this.state === 'running') {
-      throw new CommandError('busy');
-    }
     const throwIfStopped = this.createStopGuard();
     this.stopCause = 'upload';
     this.waypointIndexes = null;
@@ -127,7 +123,6 @@ export class Autopilot {
 
   async pause(): Promise<void> {
     if (this.state === 'running') {
-      this.stopCause = this.stopCause === 'abort' ? 'abort' : 'interruption';
       await this.modes.hold();
     }
   }
@@ -142,7 +137,10 @@ export class Autopilot {
 
   async abort(): Promise<void> {
     this.stopCount++;
-    this.stopCause = 'abort';
+    this.waypointIndexes = null;
+    if (this.state !== 'idle') {
+      this.stopCause = 'abort';
+    }
     await this.modes.hold();
     // The boat has stopped, so a failed rewind is not a failed abort.
     await this.channel
@@ -173,8 +171,6 @@ export class Autopilot {
       // Armed in AUTO, the boat would set off at once.
       await this.leaveAutonomousMode();
       throwIfStopped();
-      this.stopCause =
-        this.stopCause === 'interruption' ? 'abort' : this.stopCause;
       await this.modes.setArmed(true);
     }
   }
@@ -182,6 +178,19 @@ export class Autopilot {
   disarm(): Promise<void> {
     this.stopCount++;
     return this.modes.setArmed(false);
+  }
+
+  /** Follows what a failsafe or a transmitter does to the mission too. */
+  private updateStopCause(): void {
+    const {state} = this;
+    if (state === 'running' && !this.modes.isHoldPending) {
+      this.stopCause = 'interruption';
+      this.resumeMode = this.heartbeat.customMode;
+    } else if (state === 'aborted') {
+      this.stopCause = 'abort';
+    } else if (state === 'arrived') {
+      this.stopCause = 'unknown';
+    }
   }
 
   private async leaveAutonomousMode(): Promise<void> {

@@ -52,7 +52,7 @@ export class MissionTransfer {
       if (reply.name === 'MISSION_ACK' || reply.seq >= items.length) {
         throw new CommandError('other');
       }
-      const {seq} = reply;
+      const seq: number = reply.seq;
       message = {name: 'MISSION_ITEM_INT', seq, autocontinue: 1, ...items[seq]};
       isLastItem = seq === items.length - 1;
     }

@@ -58,7 +58,7 @@ export class VehicleChannel {
   }
 
   /** Resolves with the reply that is passed to `resolve` under `key`. */
-  request<Reply extends Message>(
+  request<Reply = Message>(
     key: RequestKey,
     message: OutgoingMessage,
     policy = IDEMPOTENT_POLICY,

@@ -3,6 +3,7 @@ import crc16kermit from 'crc/calculators/crc16kermit';
 import {FrameScanner} from '../FrameScanner';
 import type {Field} from './fields';
 import {
+  MESSAGE_NAMES_BY_ID,
   MESSAGES,
   type Message,
   type MessageName,
@@ -23,10 +24,6 @@ const SIGNED_FLAG = 1;
 const MAX_PAYLOAD_BYTE_COUNT = 255;
 /** MAVLink's CRC-16/MCRF4XX is CRC-16/KERMIT with this initial value. */
 const INITIAL_CRC = 0xffff;
-
-const MESSAGE_NAMES_BY_ID = new Map(
-  Object.entries(MESSAGES).map(([name, {id}]) => [id, name as MessageName]),
-);
 
 /** The 256 values that a CRC's last byte can contribute to it. */
 const CRC_CONTRIBUTIONS = new Set(

@@ -247,6 +247,10 @@ export const MESSAGES = {
 
 export type MessageName = keyof typeof MESSAGES;
 
+export const MESSAGE_NAMES_BY_ID = new Map(
+  Object.entries(MESSAGES).map(([name, {id}]) => [id, name as MessageName]),
+);
+
 type FieldValues<Fields> = {
   [Key in keyof Fields]: Fields[Key] extends Field<infer Value> ? Value : never;
 };

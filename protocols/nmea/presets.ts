@@ -1,16 +1,10 @@
-import type {NetworkEndpoint} from '../../models/device';
 import type {DevicePreset} from '../../models/devicePreset';
 import {
   DEEPER_ENDPOINT,
   DEEPER_RANGE_EXTENDER_ENDPOINT,
-  NMEA_PORT,
+  GATEWAY_TCP_ENDPOINT,
+  GATEWAY_UDP_ENDPOINT,
 } from './endpoints';
-
-/** Gateways have no common address; this is the default of the ESP modules in many of them. */
-const GATEWAY_ADDRESS: Omit<NetworkEndpoint, 'type'> = {
-  host: '192.168.4.1',
-  port: NMEA_PORT,
-};
 
 export const NMEA_PRESETS: DevicePreset[] = [
   {
@@ -27,8 +21,8 @@ export const NMEA_PRESETS: DevicePreset[] = [
     kind: 'sonar',
     protocol: 'nmea',
     options: [
-      {id: 'udp', endpoint: {type: 'udp', ...GATEWAY_ADDRESS}},
-      {id: 'tcp', endpoint: {type: 'tcp', ...GATEWAY_ADDRESS}},
+      {id: 'udp', endpoint: GATEWAY_UDP_ENDPOINT},
+      {id: 'tcp', endpoint: GATEWAY_TCP_ENDPOINT},
     ],
   },
 ];
