@@ -1,4 +1,7 @@
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {DeviceKind, Feature} from '../models/device';
@@ -19,7 +22,7 @@ export type MapStackParams = {
 export type RecordDetailParams = {id: string; siblingIds?: string[]};
 
 export type RecordsStackParams = {
-  RecordList: {kind?: RecordKind; waterId?: string} | undefined;
+  RecordList: {kind?: RecordKind; waterId?: string | null} | undefined;
   SpotDetail: RecordDetailParams;
   ScanDetail: RecordDetailParams;
   RouteDetail: RecordDetailParams;
@@ -62,7 +65,15 @@ export type RootStackParams = {
 export type RootScreenProps<Name extends keyof RootStackParams> =
   NativeStackScreenProps<RootStackParams, Name>;
 export type RecordsScreenProps<Name extends keyof RecordsStackParams> =
-  NativeStackScreenProps<RecordsStackParams, Name>;
+  CompositeScreenProps<
+    NativeStackScreenProps<RecordsStackParams, Name>,
+    NativeStackScreenProps<RootStackParams>
+  >;
+export type SettingsScreenProps<Name extends keyof SettingsStackParams> =
+  CompositeScreenProps<
+    NativeStackScreenProps<SettingsStackParams, Name>,
+    NativeStackScreenProps<RootStackParams>
+  >;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its default types here.

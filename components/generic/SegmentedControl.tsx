@@ -20,9 +20,9 @@ export interface Option<Value> {
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
-  options: readonly Option<Value>[];
+  options: readonly Option<NoInfer<Value>>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 
 import type {TabParams} from '../navigation';
@@ -15,10 +15,12 @@ export function useOpenTab(): OpenTab {
     (tabName, params) => {
       // `initial: false` keeps the stack's first screen beneath the opened one, so that Back works.
       const screenParams = params && {...params, initial: false, pop: true};
-      navigation.navigate(
-        'Tabs',
-        {screen: tabName, params: screenParams},
-        {pop: true},
+      navigation.dispatch(
+        CommonActions.navigate(
+          'Tabs',
+          {screen: tabName, params: screenParams},
+          {pop: true},
+        ),
       );
     },
     [navigation],

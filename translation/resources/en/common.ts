@@ -48,6 +48,7 @@ export const common = {
     invalidImage: 'The device rejected the update file.',
     other: 'The device refused.',
     timeout: 'The device did not answer. Move closer and try again.',
+    cancelled: 'Stopped before it started.',
     disconnected: 'The device is not connected.',
     deviceMessage: 'The device refused: {{message}}',
   },

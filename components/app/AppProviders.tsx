@@ -1,0 +1,77 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useColorScheme} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import {useStore} from 'zustand';
+
+import type {Services} from '../../services/createServices';
+import {PAPER_THEMES} from '../../stylesheets';
+import {Formatter} from '../../translation/formatter';
+import {createOverlayStore, OverlayContext} from '../generic/overlayStore';
+import {FormatterContext} from '../generic/useFormat';
+import {createRecordQueryClient} from '../generic/useRecordQuery';
+import {ServicesContext} from '../generic/useServices';
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{services: Services}>): ReactElement {
+  const {t, i18n} = useTranslation();
+  const [overlayStore] = useState(createOverlayStore);
+
+  const [queryClient] = useState(createRecordQueryClient);
+  useEffect(() => {
+    const unsubscribe = services.records.onChange(tableName =>
+      queryClient.invalidateQueries({queryKey: [tableName]}),
+    );
+    return () => {
+      unsubscribe();
+      queryClient.clear();
+    };
+  }, [queryClient, services]);
+
+  const depthUnit = useStore(
+    services.settings.store,
+    settings => settings.depthUnit,
+  );
+  const tempUnit = useStore(
+    services.settings.store,
+    settings => settings.tempUnit,
+  );
+  const formatter = useMemo(
+    () => new Formatter(t, i18n.language, depthUnit, tempUnit),
+    [t, i18n.language, depthUnit, tempUnit],
+  );
+
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const chosenTheme = useStore(
+    services.settings.store,
+    settings => settings.theme,
+  );
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <FormatterContext value={formatter}>
+          <OverlayContext value={overlayStore}>
+            <PaperProvider
+              theme={
+                PAPER_THEMES[
+                  chosenTheme === 'system' ? systemTheme : chosenTheme
+                ]
+              }>
+              {children}
+            </PaperProvider>
+          </OverlayContext>
+        </FormatterContext>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

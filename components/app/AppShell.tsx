@@ -1,0 +1,82 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {type ReactElement, useEffect, useMemo} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, StatusBar} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {createThemedStyles, useTheme} from '../../stylesheets';
+import {createNavigationTheme} from '../../stylesheets/libraryThemes';
+import {RootNavigator} from '..';
+import {AutopilotBar} from '../autopilot/AutopilotBar';
+import {BoatOverlay} from '../autopilot/BoatOverlay';
+import {EmptyState} from '../generic/EmptyState';
+import {Screen} from '../generic/Screen';
+import {ConfirmationHost} from '../generic/useConfirm';
+import {useServices} from '../generic/useServices';
+import {ToastHost, useToast} from '../generic/useToast';
+import {RecordingOverlay} from '../live/RecordingOverlay';
+import {SaveSpotHost} from '../records/spots/SaveSpotHost';
+
+/** The autopilot bar is outside the navigator, its sheets and its error boundary, so Stop is always reachable. */
+export function AppShell(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const {driving, settings} = useServices();
+  const showToast = useToast();
+
+  useEffect(
+    () => settings.onSaveFailure(() => showToast(t('common.saveFailed'))),
+    [settings, showToast, t],
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.shell}>
+      <StatusBar barStyle="light-content" />
+      {/* This provider measures the area above the bar, which has no bottom inset while the bar shows. */}
+      <SafeAreaProvider>
+        <ErrorBoundary
+          FallbackComponent={RecoveryScreen}
+          onError={() => driving.release()}>
+          <NavigationContainer
+            theme={navigationTheme}
+            documentTitle={{enabled: false}}>
+            <Portal.Host>
+              <RootNavigator />
+              <BoatOverlay />
+              <RecordingOverlay />
+              <SaveSpotHost />
+              <ConfirmationHost />
+              <ToastHost />
+            </Portal.Host>
+          </NavigationContainer>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+      <AutopilotBar />
+    </KeyboardAvoidingView>
+  );
+}
+
+function RecoveryScreen({resetErrorBoundary}: FallbackProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        icon="lifebuoy"
+        title={t('common.recovery.crashTitle')}
+        message={t('common.recovery.crashMessage')}
+        action={{
+          label: t('common.recovery.reload'),
+          onPress: resetErrorBoundary,
+        }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  shell: {flex: 1, backgroundColor: colors.background},
+}));

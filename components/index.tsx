@@ -1,0 +1,60 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+
+import {TabBar} from './app/TabBar';
+import {DevicesStack} from './devices';
+import {ActivationScreen} from './devices/ActivationScreen';
+import {ConnectFlow} from './devices/connect';
+import {FirmwareUpdateScreen} from './devices/FirmwareUpdateScreen';
+import {STACK_OPTIONS} from './generic/stackOptions';
+import {useServices} from './generic/useServices';
+import {LiveStack} from './live';
+import {MapStack} from './map';
+import type {RootStackParams, TabParams} from './navigation';
+import {RecordsStack} from './records';
+import {CompareScreen} from './records/scans/CompareScreen';
+import {PlaybackScreen} from './records/scans/PlaybackScreen';
+import {ScanProfileScreen} from './records/scans/ScanProfileScreen';
+import {SettingsStack} from './settings';
+import {BackupScreen} from './transfer/BackupScreen';
+import {ImportScreen} from './transfer/ImportScreen';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const Root = createNativeStackNavigator<RootStackParams>();
+
+const NO_HEADER = {headerShown: false};
+
+function TabNavigator(): ReactElement {
+  const {boat, sonar} = useServices().connections.store.getState();
+  return (
+    <Tabs.Navigator
+      initialRouteName={boat || sonar ? 'LiveTab' : 'DevicesTab'}
+      backBehavior="history"
+      screenOptions={NO_HEADER}
+      tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="LiveTab" component={LiveStack} />
+      <Tabs.Screen name="MapTab" component={MapStack} />
+      <Tabs.Screen name="RecordsTab" component={RecordsStack} />
+      <Tabs.Screen name="DevicesTab" component={DevicesStack} />
+      <Tabs.Screen name="SettingsTab" component={SettingsStack} />
+    </Tabs.Navigator>
+  );
+}
+
+/** Full-screen views sit on the root stack, above the tabs. */
+export function RootNavigator(): ReactElement {
+  return (
+    <Root.Navigator screenOptions={{...STACK_OPTIONS, title: ''}}>
+      <Root.Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />
+      <Root.Screen name="Connect" component={ConnectFlow} options={NO_HEADER} />
+      <Root.Screen name="Activation" component={ActivationScreen} />
+      <Root.Screen name="FirmwareUpdate" component={FirmwareUpdateScreen} />
+      <Root.Screen name="Playback" component={PlaybackScreen} />
+      <Root.Screen name="ScanProfile" component={ScanProfileScreen} />
+      <Root.Screen name="Compare" component={CompareScreen} />
+      <Root.Screen name="Import" component={ImportScreen} />
+      <Root.Screen name="Backup" component={BackupScreen} />
+    </Root.Navigator>
+  );
+}

@@ -1,0 +1,57 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../generic/Banner';
+import {Button} from '../generic/Button';
+import {Screen} from '../generic/Screen';
+import {useConfirmDiscard} from '../generic/useConfirmDiscard';
+
+interface EditScreenProps {
+  isChanged: boolean;
+  /** Null while a field is invalid. */
+  onSave: (() => Promise<unknown>) | null;
+}
+
+/** A form that goes back after saving, and asks before its changes are lost. */
+export function EditScreen({
+  isChanged,
+  onSave,
+  children,
+}: PropsWithChildren<EditScreenProps>): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const save = useMutation({mutationFn: async () => onSave?.()});
+
+  usePreventRemove(isChanged && !save.isSuccess, async ({data}) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+  useEffect(() => {
+    if (save.isSuccess) {
+      navigation.goBack();
+    }
+  }, [navigation, save.isSuccess]);
+
+  return (
+    <Screen
+      footer={
+        <>
+          {save.isError && (
+            <Banner tone="danger" message={t('common.saveFailed')} />
+          )}
+          <Button
+            label={onSave ? t('common.save') : t('records.fixFields')}
+            disabled={!onSave}
+            loading={save.isPending}
+            onPress={save.mutate}
+          />
+        </>
+      }>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ListRow} from '../generic/ListRow';
+import {useConfirm} from '../generic/useConfirm';
+import {useToast} from '../generic/useToast';
+import {ExportSheet} from '../transfer/ExportSheet';
+
+interface RecordActionsProps {
+  name: string;
+  exportScope: Parameters<typeof ExportSheet>[0]['scope'];
+  /** Says what goes with the record. */
+  deleteMessage: string;
+  onDelete(): Promise<void>;
+}
+
+/** The rows that end every detail screen; `children` go first. */
+export function RecordActions({
+  name,
+  exportScope,
+  deleteMessage,
+  onDelete,
+  children,
+}: PropsWithChildren<RecordActionsProps>): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [isExporting, setIsExporting] = useState(false);
+
+  const deleteRecord = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('records.deleteTitle', {name}),
+      message: deleteMessage,
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await onDelete().then(navigation.goBack, () =>
+        showToast(t('records.deleteFailed')),
+      );
+    }
+  };
+
+  return (
+    <View>
+      {children}
+      <ListRow
+        icon="export-variant"
+        title={t('records.export')}
+        onPress={() => setIsExporting(true)}
+      />
+      <ListRow
+        icon="trash-can-outline"
+        tone="danger"
+        title={t('common.delete')}
+        trailing={null}
+        onPress={deleteRecord}
+      />
+      <ExportSheet
+        scope={exportScope}
+        visible={isExporting}
+        onClose={() => setIsExporting(false)}
+      />
+    </View>
+  );
+}

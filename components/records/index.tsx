@@ -1,0 +1,58 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {BRANDED_HEADER_OPTIONS, STACK_OPTIONS} from '../generic/stackOptions';
+import type {RecordsStackParams} from '../navigation';
+import {RecordListScreen} from './list/RecordListScreen';
+import {RouteDetailScreen} from './routes/RouteDetailScreen';
+import {ScanDetailScreen} from './scans/ScanDetailScreen';
+import {ScanEditScreen} from './scans/ScanEditScreen';
+import {SpotDetailScreen} from './spots/SpotDetailScreen';
+import {SpotEditScreen} from './spots/SpotEditScreen';
+import {WaterDetailScreen} from './waters/WaterDetailScreen';
+
+const Stack = createNativeStackNavigator<RecordsStackParams>();
+
+export function RecordsStack(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen
+        name="RecordList"
+        component={RecordListScreen}
+        options={{...BRANDED_HEADER_OPTIONS, title: t('records.title')}}
+      />
+      <Stack.Screen
+        name="SpotDetail"
+        component={SpotDetailScreen}
+        options={{title: t('records.kinds.spots')}}
+      />
+      <Stack.Screen
+        name="ScanDetail"
+        component={ScanDetailScreen}
+        options={{title: t('records.kinds.scans')}}
+      />
+      <Stack.Screen
+        name="RouteDetail"
+        component={RouteDetailScreen}
+        options={{title: t('records.kinds.routes')}}
+      />
+      <Stack.Screen
+        name="WaterDetail"
+        component={WaterDetailScreen}
+        options={{title: t('records.kinds.waters')}}
+      />
+      <Stack.Screen
+        name="SpotEdit"
+        component={SpotEditScreen}
+        options={{title: t('records.spot.edit')}}
+      />
+      <Stack.Screen
+        name="ScanEdit"
+        component={ScanEditScreen}
+        options={{title: t('records.scan.edit')}}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {RecordQuery} from '../../../services/database/RecordTable';
+import {ChoiceRow} from '../../generic/ChoiceRow';
+import {Section} from '../../generic/Section';
+import {SegmentedControl} from '../../generic/SegmentedControl';
+import {Sheet} from '../../generic/Sheet';
+import type {RecordKind} from '../../navigation';
+import {RECORD_KINDS} from '../recordKinds';
+import {useWaters} from '../useWaters';
+
+interface FilterSheetProps {
+  kind: RecordKind;
+  query: RecordQuery;
+  onChange(changes: RecordQuery): void;
+  onClose(): void;
+}
+
+export function FilterSheet({
+  kind,
+  query,
+  onChange,
+  onClose,
+}: FilterSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const waterOptions = [
+    {id: undefined, name: t('records.allWaters')},
+    ...useWaters(),
+    {id: null, name: t('records.noWater')},
+  ];
+  return (
+    <Sheet visible title={t('records.sortAndFilter')} onClose={onClose}>
+      <Section title={t('records.sortBy')}>
+        <SegmentedControl
+          accessibilityLabel={t('records.sortBy')}
+          options={RECORD_KINDS[kind].sorts.map(sort => ({
+            value: sort,
+            label: t(`records.sorts.${sort}`),
+          }))}
+          value={query.sort}
+          onChange={sort => onChange({sort})}
+        />
+      </Section>
+      {kind !== 'waters' && (
+        <Section title={t('records.water')}>
+          {waterOptions.map(({id, name}) => (
+            <ChoiceRow
+              key={String(id)}
+              title={name}
+              selected={id === query.waterId}
+              onPress={() => {
+                onChange({waterId: id});
+                onClose();
+              }}
+            />
+          ))}
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,123 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {RecordQuery} from '../../../services/database/RecordTable';
+import {SPACING} from '../../../stylesheets';
+import {Button} from '../../generic/Button';
+import {RoundButton} from '../../generic/RoundButton';
+import {PageTitle} from '../../generic/Screen';
+import {SegmentedControl} from '../../generic/SegmentedControl';
+import {useLayout} from '../../generic/useLayout';
+import type {RecordKind} from '../../navigation';
+import {ExportSheet} from '../../transfer/ExportSheet';
+import {RECORD_KINDS} from '../recordKinds';
+import {useWaterName} from '../useWaters';
+import {FilterSheet} from './FilterSheet';
+import {SearchField} from './SearchField';
+
+interface RecordListHeaderProps {
+  kind: RecordKind;
+  query: RecordQuery;
+  onKindChange(kind: RecordKind): void;
+  onQueryChange(changes: RecordQuery): void;
+}
+
+export function RecordListHeader({
+  kind,
+  query,
+  onKindChange,
+  onQueryChange,
+}: RecordListHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isShort} = useLayout();
+  const waterName = useWaterName(query.waterId);
+  const [openSheet, setOpenSheet] = useState<'filter' | 'export' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const fileButtons = (
+    <>
+      <RoundButton
+        icon="tray-arrow-down"
+        variant="plain"
+        color="accent"
+        accessibilityLabel={t('records.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <RoundButton
+        icon="export-variant"
+        variant="plain"
+        color="accent"
+        accessibilityLabel={t('records.export')}
+        onPress={() => setOpenSheet('export')}
+      />
+    </>
+  );
+
+  return (
+    <View style={styles.header}>
+      {!isShort && (
+        <PageTitle title={t('records.title')}>{fileButtons}</PageTitle>
+      )}
+      <View style={[styles.controls, isShort && styles.row]}>
+        <SegmentedControl
+          accessibilityLabel={t('records.title')}
+          options={(Object.keys(RECORD_KINDS) as RecordKind[]).map(value => ({
+            value,
+            label: t(`records.kinds.${value}`),
+          }))}
+          value={kind}
+          onChange={onKindChange}
+          style={isShort && styles.fill}
+        />
+        <View style={[styles.row, isShort && styles.fill]}>
+          <SearchField
+            value={query.search ?? ''}
+            onChange={search => onQueryChange({search})}
+          />
+          <RoundButton
+            icon="tune-variant"
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('records.sortAndFilter')}
+            onPress={() => setOpenSheet('filter')}
+          />
+          {isShort && fileButtons}
+        </View>
+      </View>
+      {query.waterId !== undefined && (
+        <Button
+          variant="secondary"
+          icon="close"
+          label={waterName ?? t('records.noWater')}
+          accessibilityLabel={t('records.allWaters')}
+          onPress={() => onQueryChange({waterId: undefined})}
+          style={styles.filterChip}
+        />
+      )}
+      {openSheet === 'filter' && (
+        <FilterSheet
+          kind={kind}
+          query={query}
+          onChange={onQueryChange}
+          onClose={closeSheet}
+        />
+      )}
+      <ExportSheet
+        scope={{type: 'all'}}
+        visible={openSheet === 'export'}
+        onClose={closeSheet}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: SPACING.md},
+  controls: {gap: SPACING.md},
+  row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs},
+  fill: {flex: 1},
+  filterChip: {alignSelf: 'flex-start'},
+});

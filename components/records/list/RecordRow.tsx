@@ -1,0 +1,198 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {getPathLengthM} from '../../../models/geometry';
+import {isRouteValid, type Route} from '../../../models/route';
+import type {Scan} from '../../../models/scan';
+import type {Spot} from '../../../models/spot';
+import type {Water} from '../../../models/water';
+import {AppText} from '../../generic/AppText';
+import {Icon} from '../../generic/Icon';
+import {ListRow} from '../../generic/ListRow';
+import {Pill} from '../../generic/Pill';
+import {useFormat} from '../../generic/useFormat';
+import {useServices} from '../../generic/useServices';
+import type {AnyRecord} from '../recordKinds';
+import {getScanDurationMs, getScanTitle} from '../scans/scanText';
+import {useWaterName} from '../useWaters';
+import {useWaterCounts} from '../waters/useWaterCounts';
+import {IconThumbnail, ProfileThumbnail, RouteThumbnail} from './thumbnails';
+
+interface RowProps<Model> {
+  record: Model;
+  /** Set while the list is picking records. */
+  checked?: boolean;
+  onPress(): void;
+}
+
+export function RecordRow({
+  record,
+  ...rowProps
+}: RowProps<AnyRecord>): ReactElement {
+  if ('filePath' in record) {
+    return <ScanRow record={record} {...rowProps} />;
+  }
+  if ('waypoints' in record) {
+    return <RouteRow record={record} {...rowProps} />;
+  }
+  return 'notes' in record ? (
+    <SpotRow record={record} {...rowProps} />
+  ) : (
+    <WaterRow record={record} {...rowProps} />
+  );
+}
+
+function joinDetails(...details: (string | null | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function RowFigures({
+  value,
+  detail,
+}: {
+  value: string;
+  detail?: string | null;
+}): ReactElement {
+  return (
+    <View style={styles.figures}>
+      <AppText variant="strong" style={styles.digits}>
+        {value}
+      </AppText>
+      {detail && (
+        <AppText variant="caption" color="secondaryText" style={styles.digits}>
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <ListRow
+      title={spot.name}
+      subtitle={joinDetails(
+        format.date(spot.createdAt),
+        useWaterName(spot.waterId),
+      )}
+      leading={<IconThumbnail icon="map-marker" />}
+      trailing={
+        <RowFigures
+          value={format.depth(spot.depthM)}
+          detail={
+            spot.bottomType && t(`records.spot.bottomTypes.${spot.bottomType}`)
+          }
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function ScanRow({
+  record: scan,
+  checked,
+  onPress,
+}: RowProps<Scan>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const durationMs = getScanDurationMs(scan);
+  const figures =
+    scan.endedAt === null ? (
+      <Pill tone="danger" icon="record" label={t('records.scan.recording')} />
+    ) : (
+      <RowFigures
+        value={format.depth(scan.maxDepthM)}
+        detail={
+          durationMs > 0
+            ? format.duration(durationMs)
+            : t('records.scan.imported')
+        }
+      />
+    );
+  return (
+    <ListRow
+      title={getScanTitle(format, scan)}
+      subtitle={joinDetails(
+        scan.name !== '' && format.date(scan.startedAt),
+        useWaterName(scan.waterId),
+      )}
+      leading={<ProfileThumbnail depthsM={scan.thumbnailDepthsM} />}
+      trailing={
+        checked === undefined ? (
+          figures
+        ) : (
+          <Icon
+            name={
+              checked
+                ? 'checkbox-marked-circle'
+                : 'checkbox-blank-circle-outline'
+            }
+            color="accent"
+          />
+        )
+      }
+      accessibilityRole={checked === undefined ? 'button' : 'checkbox'}
+      checked={checked}
+      onPress={onPress}
+    />
+  );
+}
+
+function RouteRow({record: route, onPress}: RowProps<Route>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <ListRow
+      title={route.name}
+      subtitle={joinDetails(
+        t('records.route.waypointCount', {count: route.waypoints.length}),
+        useWaterName(route.waterId),
+      )}
+      leading={<RouteThumbnail path={route.waypoints} />}
+      trailing={
+        isRouteValid(route) ? (
+          <RowFigures
+            value={format.distance(getPathLengthM(route.waypoints))}
+          />
+        ) : (
+          <Pill tone="danger" icon="alert" label={t('records.route.invalid')} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function WaterRow({record: water, onPress}: RowProps<Water>): ReactElement {
+  const {t} = useTranslation();
+  const isCurrent = useStore(
+    useServices().currentWater.store,
+    ({waterId}) => waterId === water.id,
+  );
+  const counts = useWaterCounts(water.id);
+  return (
+    <ListRow
+      title={water.name}
+      subtitle={joinDetails(
+        t('records.totals.spots', {count: counts.spots}),
+        t('records.totals.scans', {count: counts.scans}),
+        t('records.totals.routes', {count: counts.routes}),
+      )}
+      leading={<IconThumbnail icon="waves" />}
+      trailing={
+        isCurrent ? <Pill label={t('records.waters.current')} /> : undefined
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {alignItems: 'flex-end'},
+  digits: {fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,155 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getDistanceM, getPathLengthM} from '../../../models/geometry';
+import {isRouteValid, type Route} from '../../../models/route';
+import {GoButton} from '../../autopilot/GoButton';
+import {AppText} from '../../generic/AppText';
+import {Banner} from '../../generic/Banner';
+import {ListRow} from '../../generic/ListRow';
+import {NameSheet} from '../../generic/NameSheet';
+import {Pill} from '../../generic/Pill';
+import {RoundButton} from '../../generic/RoundButton';
+import {Screen} from '../../generic/Screen';
+import {Section} from '../../generic/Section';
+import {StatRow} from '../../generic/StatRow';
+import {useFormat} from '../../generic/useFormat';
+import {useOpenTab} from '../../generic/useOpenTab';
+import {useRecordQuery} from '../../generic/useRecordQuery';
+import {useServices} from '../../generic/useServices';
+import {useToast} from '../../generic/useToast';
+import type {RecordsScreenProps} from '../../navigation';
+import {MapCard} from '../MapCard';
+import {RecordActions} from '../RecordActions';
+import {RecordLoader} from '../RecordLoader';
+import {RecordPager} from '../RecordPager';
+import {WaterField} from '../WaterPicker';
+
+export function RouteDetailScreen({
+  route: {params},
+}: RecordsScreenProps<'RouteDetail'>): ReactElement {
+  return (
+    <RecordPager {...params}>
+      <RecordLoader kind="routes" id={params.id}>
+        {route => <RouteDetail route={route} />}
+      </RecordLoader>
+    </RecordPager>
+  );
+}
+
+function RouteDetail({route}: {route: Route}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const openTab = useOpenTab();
+  const showToast = useToast();
+  const {routes} = useServices().records;
+  const [isRenaming, setIsRenaming] = useState(false);
+  const {id, name, waypoints, waterId} = route;
+  const isValid = isRouteValid(route);
+  const openOnMap = (): void =>
+    openTab('MapTab', {screen: 'MapOverview', params: {routeId: id}});
+
+  return (
+    <Screen
+      title={name}
+      actions={
+        <RoundButton
+          icon="pencil-outline"
+          variant="plain"
+          color="accent"
+          accessibilityLabel={t('records.rename')}
+          onPress={() => setIsRenaming(true)}
+        />
+      }
+      footer={
+        isValid && (
+          <GoButton route={route} onStarted={() => openTab('MapTab')} />
+        )
+      }>
+      {!isValid && (
+        <Banner tone="danger" message={t('records.route.invalidMessage')} />
+      )}
+      {waypoints.length > 0 && (
+        <MapCard waterId={waterId} route={route} target={{routeId: id}} />
+      )}
+      <StatRow
+        stats={[
+          {
+            label: t('records.route.length'),
+            value: format.distance(getPathLengthM(waypoints)),
+          },
+          {
+            label: t('records.route.waypoints'),
+            value: format.number(waypoints.length),
+          },
+          {
+            label: t('records.route.state'),
+            value: t(isValid ? 'records.route.valid' : 'records.route.invalid'),
+          },
+        ]}
+      />
+      <Section>
+        {waypoints.map((_, index) => (
+          <WaypointRow key={index} waypoints={waypoints} index={index} />
+        ))}
+      </Section>
+      <RecordActions
+        name={name}
+        exportScope={{type: 'route', id}}
+        deleteMessage={t('records.route.deleteMessage')}
+        onDelete={() => routes.remove(id)}>
+        <WaterField
+          waterId={waterId}
+          position={waypoints[0]}
+          onChange={nextWaterId =>
+            routes
+              .update(id, {waterId: nextWaterId})
+              .catch(() => showToast(t('common.saveFailed')))
+          }
+        />
+        <ListRow
+          icon="vector-polyline-edit"
+          title={t('records.route.editOnMap')}
+          onPress={openOnMap}
+        />
+      </RecordActions>
+      {isRenaming && (
+        <NameSheet
+          title={t('records.rename')}
+          initialName={name}
+          onSave={nextName => routes.update(id, {name: nextName})}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function WaypointRow({
+  waypoints,
+  index,
+}: Pick<Route, 'waypoints'> & {index: number}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const waypoint = waypoints[index];
+  const {spotId} = waypoint;
+  const {data: spot} = useRecordQuery(
+    'spots',
+    ['get', spotId],
+    async records => (spotId ? records.spots.get(spotId) : null),
+  );
+  return (
+    <ListRow
+      title={spot?.name ?? t('records.route.waypoint', {number: index + 1})}
+      subtitle={format.coordinates(waypoint)}
+      leading={<Pill label={format.number(index + 1)} />}
+      trailing={
+        index > 0 && (
+          <AppText color="secondaryText">
+            {format.distance(getDistanceM(waypoints[index - 1], waypoint))}
+          </AppText>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type {Scan} from '../../../models/scan';
+import type {Formatter} from '../../../translation/formatter';
+
+export function getScanTitle(format: Formatter, scan: Scan): string {
+  return scan.name || format.dateTime(scan.startedAt);
+}
+
+/** Zero while recording, and for imported soundings without times. */
+export function getScanDurationMs({startedAt, endedAt}: Scan): number {
+  return Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
+}

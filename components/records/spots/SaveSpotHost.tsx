@@ -1,0 +1,101 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AppText} from '../../generic/AppText';
+import {ListRow} from '../../generic/ListRow';
+import {NameSheet} from '../../generic/NameSheet';
+import {type SpotDraft, useOverlayStore} from '../../generic/overlayStore';
+import {useFormat} from '../../generic/useFormat';
+import {useRecordQuery} from '../../generic/useRecordQuery';
+import {useServices} from '../../generic/useServices';
+import {useToast} from '../../generic/useToast';
+import {WaterField} from '../WaterPicker';
+
+/** Shows the sheet that `useSaveSpot` opens. */
+export function SaveSpotHost(): ReactElement | null {
+  const store = useOverlayStore();
+  const draft = useStore(store, state => state.spotDraft);
+  return (
+    draft && (
+      <SaveSpotSheet
+        draft={draft}
+        onClose={() => store.setState({spotDraft: null})}
+      />
+    )
+  );
+}
+
+function SaveSpotSheet({
+  draft,
+  onClose,
+}: {
+  draft: SpotDraft;
+  onClose(): void;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const showToast = useToast();
+  const {records, currentWater, adapters} = useServices();
+  const {position, depthM, source} = draft;
+  /** Undefined until the user picks a water. */
+  const [chosenWaterId, setChosenWaterId] = useState<string | null>();
+  // Keyed by this opening, so that the suggested name is never one from a cached count.
+  const [openedAt] = useState(() => performance.now());
+  const defaults = useRecordQuery('spots', ['draft', openedAt], async () => ({
+    spotCount: await records.spots.count(),
+    waterId: await currentWater.findWaterId(position),
+  }));
+  if (defaults.isPending) {
+    return null;
+  }
+  const waterId =
+    chosenWaterId === undefined
+      ? (defaults.data?.waterId ?? null)
+      : chosenWaterId;
+
+  const saveSpot = async (name: string): Promise<void> => {
+    await records.spots.create({
+      ...position,
+      name,
+      depthM,
+      bottomType: null,
+      notes: '',
+      waterId,
+    });
+    adapters.haptics.trigger('success');
+    showToast(t('records.spot.savedToast', {name}));
+    if (currentWater.store.getState().waterId === null) {
+      await currentWater.select(waterId);
+    }
+  };
+
+  return (
+    <NameSheet
+      title={t('records.spot.save')}
+      initialName={t('records.spot.defaultName', {
+        number: (defaults.data?.spotCount ?? 0) + 1,
+      })}
+      onSave={saveSpot}
+      onClose={onClose}>
+      <View>
+        <ListRow
+          icon="map-marker"
+          title={t(`records.spot.sources.${source}`)}
+          subtitle={format.coordinates(position)}
+          trailing={
+            depthM !== null && (
+              <AppText variant="reading">{format.depth(depthM)}</AppText>
+            )
+          }
+        />
+        <WaterField
+          waterId={waterId}
+          position={position}
+          onChange={setChosenWaterId}
+        />
+      </View>
+    </NameSheet>
+  );
+}

@@ -1,0 +1,172 @@
+import type {TFunction} from 'i18next';
+import {type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {getDistanceM} from '../../../models/geometry';
+import {isRouteValid, type Route} from '../../../models/route';
+import type {Spot} from '../../../models/spot';
+import {toWraps} from '../../../models/units';
+import {MISSING_VALUE} from '../../../translation/formatter';
+import {SendBoatButton} from '../../autopilot/SendBoatButton';
+import {RoundButton} from '../../generic/RoundButton';
+import {Screen} from '../../generic/Screen';
+import {Section} from '../../generic/Section';
+import {StatRow} from '../../generic/StatRow';
+import {useFormat} from '../../generic/useFormat';
+import {useRecordQuery} from '../../generic/useRecordQuery';
+import {useServices} from '../../generic/useServices';
+import {useToast} from '../../generic/useToast';
+import {ValueRow} from '../../generic/ValueRow';
+import type {RecordsScreenProps} from '../../navigation';
+import {MapCard} from '../MapCard';
+import {RecordActions} from '../RecordActions';
+import {RecordLoader} from '../RecordLoader';
+import {RecordPager} from '../RecordPager';
+import {useWaterName} from '../useWaters';
+
+export function SpotDetailScreen({
+  navigation,
+  route: {params},
+}: RecordsScreenProps<'SpotDetail'>): ReactElement {
+  return (
+    <RecordPager {...params}>
+      <RecordLoader kind="spots" id={params.id}>
+        {spot => (
+          <SpotDetail
+            spot={spot}
+            onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
+          />
+        )}
+      </RecordLoader>
+    </RecordPager>
+  );
+}
+
+function getDeleteMessage(
+  t: TFunction,
+  spotId: string,
+  routes: Route[],
+): string {
+  const joinNames = (list: Route[]): string =>
+    list.map(route => route.name).join(', ');
+  const invalidated = routes.filter(
+    route =>
+      !isRouteValid({
+        waypoints: route.waypoints.filter(
+          waypoint => waypoint.spotId !== spotId,
+        ),
+      }),
+  );
+  return [
+    t('records.spot.deleteMessage'),
+    routes.length > 0 &&
+      t('records.spot.deleteFromRoutes', {routes: joinNames(routes)}),
+    invalidated.length > 0 &&
+      t('records.spot.invalidatesRoutes', {routes: joinNames(invalidated)}),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function SpotDetail({
+  spot,
+  onEdit,
+}: {
+  spot: Spot;
+  onEdit(): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const showToast = useToast();
+  const {records, home, adapters} = useServices();
+  const waterName = useWaterName(spot.waterId);
+  const homePosition = useStore(home.store, state => state.homePosition);
+  const {data: routes = []} = useRecordQuery(
+    'routes',
+    ['withSpot', spot.id],
+    () => records.routes.listBySpot(spot.id),
+  );
+  const spots = useMemo(() => [spot], [spot]);
+  const homeDistanceM = homePosition && getDistanceM(homePosition, spot);
+
+  const copyCoordinates = (): void => {
+    adapters.clipboard.setText(format.coordinates(spot));
+    showToast(t('common.copied'));
+  };
+
+  return (
+    <Screen
+      title={spot.name}
+      actions={
+        <RoundButton
+          icon="pencil-outline"
+          variant="plain"
+          color="accent"
+          accessibilityLabel={t('common.edit')}
+          onPress={onEdit}
+        />
+      }
+      footer={<SendBoatButton spot={spot} />}>
+      <MapCard
+        waterId={spot.waterId}
+        spots={spots}
+        target={{spotId: spot.id}}
+      />
+      <StatRow
+        stats={[
+          {label: t('records.depth'), value: format.depth(spot.depthM)},
+          {
+            label: t('records.spot.fromHome'),
+            value: format.distance(homeDistanceM),
+          },
+          {
+            label: t('records.spot.wraps'),
+            value:
+              homeDistanceM === null
+                ? MISSING_VALUE
+                : format.number(toWraps(homeDistanceM), 1),
+          },
+        ]}
+      />
+      <Section>
+        {spot.notes !== '' && (
+          <ValueRow label={t('records.spot.notes')} value={spot.notes} />
+        )}
+        <ValueRow
+          label={t('records.spot.bottom')}
+          value={
+            spot.bottomType
+              ? t(`records.spot.bottomTypes.${spot.bottomType}`)
+              : MISSING_VALUE
+          }
+        />
+        <ValueRow
+          label={t('records.spot.coordinates')}
+          value={format.coordinates(spot)}>
+          <RoundButton
+            icon="content-copy"
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('records.spot.copyCoordinates')}
+            onPress={copyCoordinates}
+          />
+        </ValueRow>
+        <ValueRow
+          label={t('records.water')}
+          value={waterName ?? t('records.noWater')}
+        />
+        <ValueRow
+          label={t('records.saved')}
+          value={format.dateTime(spot.createdAt)}
+        />
+      </Section>
+      <RecordActions
+        name={spot.name}
+        exportScope={{type: 'spot', id: spot.id}}
+        deleteMessage={getDeleteMessage(t, spot.id, routes)}
+        onDelete={() => records.spots.remove(spot.id)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Wordmark} from '../../assets/brand/Wordmark';
+import {SPACING, useTheme} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Banner} from '../generic/Banner';
+import {ListRow} from '../generic/ListRow';
+import {Screen} from '../generic/Screen';
+import {Section} from '../generic/Section';
+import {useServices} from '../generic/useServices';
+import type {SettingsScreenProps} from '../navigation';
+
+export function AboutScreen({
+  navigation,
+}: SettingsScreenProps<'About'>): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {appVersion} = useServices().adapters.config;
+  return (
+    <Screen>
+      <View style={styles.brand}>
+        <Wordmark height={48} color={colors.accent} />
+        <AppText variant="strong">
+          {t('settings.about.version', {version: appVersion})}
+        </AppText>
+        <AppText color="secondaryText" align="center">
+          {t('settings.about.tagline')}
+        </AppText>
+      </View>
+      <Section title={t('settings.about.privacy')}>
+        <View style={styles.statements}>
+          <Banner
+            icon="shield-check-outline"
+            message={t('settings.about.privacyLocal')}
+          />
+          <Banner icon="earth" message={t('settings.about.privacyMap')} />
+          <Banner icon="update" message={t('settings.about.privacyFirmware')} />
+        </View>
+      </Section>
+      <ListRow
+        icon="license"
+        title={t('settings.about.licenses')}
+        onPress={() => navigation.navigate('Licenses')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl},
+  statements: {gap: SPACING.sm},
+});

@@ -1,0 +1,135 @@
+import type {Adapters} from '../../adapters';
+import type {FileAdapter} from '../../adapters/storage';
+import type {HapticEffect} from '../../adapters/system';
+import {Emitter} from '../../models/emitter';
+import type {Position} from '../../models/position';
+import type {FailureStore} from '../simulators/failures';
+
+const FIX_INTERVAL_MS = 1000;
+
+export interface DocumentFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+type SystemAdapters = Pick<
+  Adapters,
+  | 'appState'
+  | 'clipboard'
+  | 'documents'
+  | 'haptics'
+  | 'keepAwake'
+  | 'location'
+  | 'network'
+  | 'permissions'
+  | 'systemSettings'
+>;
+
+/** Stands in for the phone's system services, and records what the app asked of them. */
+export class SimulatedPhone {
+  clipboardText = '';
+  isKeptAwake = false;
+  readonly hapticEffects: HapticEffect[] = [];
+  readonly openedSettings: ('app' | 'wifi' | 'bluetooth')[] = [];
+  readonly sharedFiles: DocumentFile[] = [];
+  /** What the user chooses in the file picker; by default the file shared last. */
+  pickFile = async (): Promise<DocumentFile | null> =>
+    this.sharedFiles.at(-1) ?? null;
+
+  private isForeground = true;
+  private readonly foregroundChanges = new Emitter<boolean>();
+  private readonly shares = new Emitter<DocumentFile>();
+  readonly onShare = this.shares.subscribe;
+
+  constructor(
+    private readonly failures: FailureStore,
+    /** Null is no fix. */
+    public position: Position | null,
+  ) {}
+
+  setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
+    this.foregroundChanges.emit(isForeground);
+  }
+
+  createAdapters(files: FileAdapter): SystemAdapters {
+    const isGranted = async (): Promise<boolean> =>
+      !this.failures.getState().permissionDenied;
+    return {
+      appState: {
+        isForeground: () => this.isForeground,
+        onChange: this.foregroundChanges.subscribe,
+      },
+      clipboard: {
+        setText: text => {
+          this.clipboardText = text;
+        },
+      },
+      documents: this.createDocumentAdapter(files),
+      haptics: {trigger: effect => this.hapticEffects.push(effect)},
+      keepAwake: {
+        setEnabled: enabled => {
+          this.isKeptAwake = enabled;
+        },
+      },
+      location: {
+        watch: listener => {
+          const timer = setInterval(
+            () => this.position && listener({...this.position, accuracyM: 4}),
+            FIX_INTERVAL_MS,
+          );
+          return () => clearInterval(timer);
+        },
+      },
+      network: {
+        isOnline: () => !this.failures.getState().offline,
+        onChange: listener =>
+          this.failures.subscribe(({offline}, previous) => {
+            if (offline !== previous.offline) {
+              listener(!offline);
+            }
+          }),
+      },
+      permissions: {isGranted, request: isGranted},
+      systemSettings: {
+        canOpenRadioSettings: true,
+        openAppSettings: () => this.openSettings('app'),
+        openWifiSettings: () => this.openSettings('wifi'),
+        openBluetoothSettings: () => this.openSettings('bluetooth'),
+      },
+    };
+  }
+
+  /** The user leaves the app for the system settings, and comes back a moment later. */
+  private async openSettings(
+    page: SimulatedPhone['openedSettings'][number],
+  ): Promise<void> {
+    this.openedSettings.push(page);
+    this.setForeground(false);
+    setTimeout(() => this.setForeground(true), 500);
+  }
+
+  private createDocumentAdapter(files: FileAdapter): Adapters['documents'] {
+    return {
+      pick: async () => {
+        const file = await this.pickFile();
+        return (
+          file && {
+            name: file.name,
+            sizeBytes: file.bytes.length,
+            copyTo: path => files.write(path, file.bytes),
+          }
+        );
+      },
+      share: async path => {
+        const file = {
+          name: path.slice(path.lastIndexOf('/') + 1),
+          bytes: await files.read(path, 0, Infinity),
+        };
+        this.sharedFiles.push(file);
+        this.shares.emit(file);
+        return true;
+      },
+    };
+  }
+}

@@ -1,0 +1,112 @@
+import type {Browser, Locator, Page} from 'playwright-core';
+
+import type {DevControls} from '../devControls';
+
+const LOAD_TIMEOUT_MS = 600_000;
+const ACTION_TIMEOUT_MS = 60_000;
+
+export const VIEWPORTS = {
+  phone: {width: 390, height: 844},
+  small: {width: 360, height: 640},
+  landscape: {width: 844, height: 390},
+  tablet: {width: 1180, height: 820},
+};
+
+export interface PreviewOptions {
+  languageTag?: string;
+  deviceScaleFactor?: number;
+}
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** A fresh install of the app in the preview at `PREVIEW_URL`, without the frame. */
+export class PreviewPage {
+  /** Uncaught errors. */
+  readonly errors: Error[] = [];
+
+  private constructor(readonly page: Page) {
+    page.on('pageerror', error => this.errors.push(error));
+  }
+
+  static async open(
+    browser: Browser,
+    {languageTag = 'en-DE', deviceScaleFactor = 1}: PreviewOptions = {},
+  ): Promise<PreviewPage> {
+    const page = await browser.newPage({
+      viewport: VIEWPORTS.phone,
+      deviceScaleFactor,
+    });
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    // Without Metro's sockets, an edit cannot reload the page in the middle of a run.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    // tsx wraps named functions in this helper, also those that are passed to the page.
+    await page.addInitScript('globalThis.__name = value => value');
+    const preview = new PreviewPage(page);
+    await preview.loadApp(() =>
+      page.goto(`${process.env.PREVIEW_URL}/?app&language=${languageTag}`, {
+        timeout: LOAD_TIMEOUT_MS,
+      }),
+    );
+    return preview;
+  }
+
+  /** Restarts the app; its stored data stays. */
+  reload(): Promise<void> {
+    return this.loadApp(() => this.page.reload({timeout: LOAD_TIMEOUT_MS}));
+  }
+
+  /** Runs `task` in the page, so it can use only its parameters. */
+  async evaluate<Result, Argument = undefined>(
+    task: (
+      controls: DevControls,
+      argument: Argument,
+    ) => Result | Promise<Result>,
+    argument?: Argument,
+  ): Promise<Result> {
+    return this.page.evaluate(
+      `(${task})(leadlineDev, ${JSON.stringify(argument)})`,
+    );
+  }
+
+  getByRole(role: Role, name: string | RegExp): Locator {
+    return this.page
+      .getByRole(role, {name, exact: true})
+      .filter({visible: true})
+      .last();
+  }
+
+  getByText(text: string | RegExp): Locator {
+    return this.page
+      .getByText(text, {exact: true})
+      .filter({visible: true})
+      .last();
+  }
+
+  press(name: string | RegExp, role: Role = 'button'): Promise<void> {
+    return this.getByRole(role, name).click();
+  }
+
+  openTab(name: string): Promise<void> {
+    return this.press(name, 'tab');
+  }
+
+  fillField(label: string, text: string): Promise<void> {
+    return this.getByRole('textbox', label).fill(text);
+  }
+
+  waitForText(text: string | RegExp): Promise<void> {
+    return this.getByText(text).waitFor();
+  }
+
+  private async loadApp(navigate: () => Promise<unknown>): Promise<void> {
+    const failure = this.page
+      .waitForEvent('pageerror', {timeout: 0})
+      .then(error => Promise.reject(error));
+    const ready = navigate().then(() =>
+      this.page.waitForFunction('globalThis.leadlineDev !== undefined', null, {
+        timeout: LOAD_TIMEOUT_MS,
+      }),
+    );
+    await Promise.race([ready, failure]);
+  }
+}

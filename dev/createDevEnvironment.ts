@@ -1,0 +1,44 @@
+import type {Adapters} from '../adapters';
+import {version} from '../package.json';
+import {createHttpAdapter} from './adapters/httpAdapter';
+import {SimulatedPhone} from './adapters/SimulatedPhone';
+import {SqlFileAdapter} from './adapters/SqlFileAdapter';
+import {
+  FIRMWARE_SERVER_PORT,
+  getFirmwareUrlTemplate,
+} from './firmwareServer/firmwareServerApi';
+import {createSimulation, type Simulation} from './simulators/createSimulation';
+import {LANDMARKS} from './simulators/lake/lake';
+
+export const FIRMWARE_SERVER_ORIGIN = `http://127.0.0.1:${FIRMWARE_SERVER_PORT}`;
+
+export interface DevEnvironment {
+  adapters: Adapters;
+  simulation: Simulation;
+  phone: SimulatedPhone;
+  files: SqlFileAdapter;
+}
+
+/** The stand-ins that the dev entries and the tests hand to `App`, around the storage that each of them has. */
+export async function createDevEnvironment(
+  host: Pick<Adapters, 'sqlite' | 'keyValue' | 'phone'>,
+): Promise<DevEnvironment> {
+  const simulation = createSimulation();
+  const phone = new SimulatedPhone(simulation.failures, LANDMARKS.launch);
+  const files = await SqlFileAdapter.create(
+    await host.sqlite.open('dev-files.db'),
+  );
+  const adapters: Adapters = {
+    ...simulation.adapters,
+    ...phone.createAdapters(files),
+    files,
+    http: createHttpAdapter(files),
+    onlineMap: null,
+    config: {
+      appVersion: version,
+      firmwareUrlTemplate: getFirmwareUrlTemplate(FIRMWARE_SERVER_ORIGIN),
+    },
+    ...host,
+  };
+  return {adapters, simulation, phone, files};
+}

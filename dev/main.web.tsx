@@ -1,0 +1,24 @@
+import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
+import {registerRootComponent} from 'expo';
+
+import {PreviewFrame} from './preview/PreviewFrame';
+import {publishControls} from './preview/publishControls';
+
+const parameters = new URLSearchParams(location.search);
+
+async function startApp(): Promise<void> {
+  // Skia's modules read CanvasKit when they are imported.
+  await LoadSkiaWeb({locateFile: () => '/canvaskit.wasm'});
+  const {DevApp} = await import('./DevApp');
+  const languageTag = parameters.get('language') ?? navigator.language;
+  registerRootComponent(() => (
+    <DevApp languageTag={languageTag} onReady={publishControls} />
+  ));
+}
+
+// The frame shows the app in an iframe, which gives it a window of the device's size.
+if (parameters.has('app')) {
+  startApp();
+} else {
+  registerRootComponent(PreviewFrame);
+}

@@ -1,0 +1,37 @@
+import type {DocumentFile} from '../adapters/SimulatedPhone';
+import type {DevControls} from '../devControls';
+
+export const READY_EVENT = 'leadlineReady';
+
+function pickBrowserFile(): Promise<DocumentFile | null> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.oncancel = () => resolve(null);
+    input.onchange = async () => {
+      const file = input.files?.[0];
+      resolve(
+        file
+          ? {name: file.name, bytes: new Uint8Array(await file.arrayBuffer())}
+          : null,
+      );
+    };
+    input.click();
+  });
+}
+
+function downloadFile({name, bytes}: DocumentFile): void {
+  const link = document.createElement('a');
+  link.download = name;
+  link.href = URL.createObjectURL(new Blob([bytes.slice()]));
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Connects the picker and the share sheet to the browser, and hands the controls to the frame. */
+export function publishControls(controls: DevControls): void {
+  controls.phone.pickFile = pickBrowserFile;
+  controls.phone.onShare(downloadFile);
+  globalThis.leadlineDev = controls;
+  window.parent.dispatchEvent(new CustomEvent(READY_EVENT, {detail: controls}));
+}

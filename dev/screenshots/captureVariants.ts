@@ -1,0 +1,66 @@
+import path from 'node:path';
+
+import {type PreviewPage, VIEWPORTS} from '../browser/PreviewPage';
+import type {ThemeName} from '../../stylesheets/themes';
+
+/** Time for layout, and for Skia to draw at the new size. */
+const SETTLE_TIME_MS = 700;
+
+export interface CaptureOptions {
+  outputDirectory: string;
+  viewports: (keyof typeof VIEWPORTS)[];
+  themes: ThemeName[];
+  textScale: number;
+}
+
+async function applyTheme(
+  preview: PreviewPage,
+  theme: ThemeName,
+): Promise<void> {
+  await preview.page.emulateMedia({
+    colorScheme: theme === 'light' ? 'light' : 'dark',
+  });
+  await preview.evaluate(
+    ({services}, setting) => services.settings.update({theme: setting}),
+    theme === 'night' ? theme : ('system' as const),
+  );
+}
+
+/** A browser has no system text size, so this scales the text as a phone would. Icons keep their size. */
+function scaleText(preview: PreviewPage, textScale: number): Promise<void> {
+  return preview.page.evaluate(scale => {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      'div[dir="auto"], h1, input, textarea',
+    )) {
+      if (
+        !getComputedStyle(element).fontFamily.includes('MaterialDesignIcons')
+      ) {
+        element.style.zoom = String(scale);
+      }
+    }
+  }, textScale);
+}
+
+export async function captureVariants(
+  preview: PreviewPage,
+  name: string,
+  {outputDirectory, viewports, themes, textScale}: CaptureOptions,
+): Promise<void> {
+  const {page} = preview;
+  for (const viewport of viewports) {
+    await page.setViewportSize(VIEWPORTS[viewport]);
+    for (const theme of themes) {
+      await applyTheme(preview, theme);
+      await page.waitForTimeout(SETTLE_TIME_MS);
+      if (textScale !== 1) {
+        await scaleText(preview, textScale);
+        await page.waitForTimeout(SETTLE_TIME_MS);
+      }
+      await page.screenshot({
+        path: path.join(outputDirectory, `${name}.${viewport}.${theme}.png`),
+      });
+    }
+  }
+  await page.setViewportSize(VIEWPORTS.phone);
+  await applyTheme(preview, 'light');
+}

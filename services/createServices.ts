@@ -1,0 +1,63 @@
+import type {Adapters} from '../adapters';
+import {toPosition} from '../models/position';
+import {type BoatServices, createBoatServices} from './boat';
+import {createDeviceServices, type DeviceServices} from './connection';
+import {type CoreServices, createCoreServices} from './core';
+import {createDepthMapServices, type DepthMapServices} from './depthMap';
+import {createFirmwareServices, type FirmwareServices} from './firmware';
+import {createMapServices, type MapServices} from './map';
+import {createSonarServices, type SonarServices} from './sonar';
+import {createTransferServices, type TransferServices} from './transfer';
+
+export type Services = CoreServices &
+  DeviceServices &
+  SonarServices &
+  BoatServices &
+  FirmwareServices &
+  DepthMapServices &
+  MapServices &
+  TransferServices;
+
+/** Builds every service, each area on the ones before it, and recovers what the last run left unfinished. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const core = await createCoreServices(adapters);
+  try {
+    const services = addFeatureServices(core);
+    followDevicePosition(services);
+    await services.transferWorkspace.clear();
+    await services.scanLibrary.recover();
+    await services.boatSession.restore();
+    return services;
+  } catch (error) {
+    await core.disposer.dispose();
+    throw error;
+  }
+}
+
+function addFeatureServices(core: CoreServices): Services {
+  const withDevices = {...core, ...createDeviceServices(core)};
+  const withSonar = {...withDevices, ...createSonarServices(withDevices)};
+  const features = {
+    ...withSonar,
+    ...createBoatServices(withSonar),
+    ...createFirmwareServices(withSonar),
+    ...createDepthMapServices(withSonar),
+    ...createMapServices(withSonar),
+  };
+  return {...features, ...createTransferServices(features)};
+}
+
+function followDevicePosition({
+  connections,
+  currentWater,
+  disposer,
+}: Services): void {
+  disposer.add(
+    connections.onStatus(({status}) => {
+      const position = toPosition(status);
+      if (position) {
+        currentWater.reportPosition(position);
+      }
+    }),
+  );
+}

@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+
+import {launchBrowser} from '../../dev/browser/launchBrowser';
+import {PreviewPage} from '../../dev/browser/PreviewPage';
+
+/** Runs `task` on a fresh install, and also fails on any uncaught error in the page. */
+export function testInPreview(
+  name: string,
+  task: (preview: PreviewPage) => Promise<void>,
+) {
+  test(name, async context => {
+    const browser = await launchBrowser();
+    context.after(() => browser.close());
+    const preview = await PreviewPage.open(browser);
+    await task(preview);
+    assert.deepEqual(preview.errors, []);
+  });
+}

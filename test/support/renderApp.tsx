@@ -1,0 +1,91 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+
+import {App} from '../../App';
+import {addCleanup} from './cleanup';
+import {createTestEnvironment} from './createTestEnvironment';
+
+export const PORTRAIT = {width: 390, height: 844};
+export const LANDSCAPE = {width: 844, height: 390};
+
+const SETTLE_TIME_MS = 50;
+
+/** Advances the fake timers, and lets promises and renders finish. */
+export function advanceTime(durationMs = SETTLE_TIME_MS) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Calls services from a test, advancing the fake timers until `task` settles. */
+export async function runInApp(task) {
+  let result;
+  let isSettled = false;
+  await act(async () => {
+    result = Promise.resolve(task());
+    const markSettled = () => (isSettled = true);
+    result.then(markSettled, markSettled);
+  });
+  do {
+    await advanceTime();
+  } while (!isSettled);
+  return result;
+}
+
+export function setWindowSize(size) {
+  const dimensions = {...size, scale: 2, fontScale: 1};
+  return runInApp(() =>
+    Dimensions.set({window: dimensions, screen: dimensions}),
+  );
+}
+
+export async function press(name, role = 'button') {
+  const element = (await screen.findAllByRole(role, {name})).at(-1);
+  await runInApp(() => fireEvent.press(element));
+}
+
+export function openTab(name) {
+  return press(name, 'tab');
+}
+
+export async function fillField(label, text) {
+  const element = await screen.findByLabelText(label);
+  await runInApp(() => fireEvent.changeText(element, text));
+}
+
+/**
+ * Renders the real App on a simulated phone, with fake timers. Pass an earlier result as `environment`
+ * to start on its stored data; `restart()` does so after closing the app.
+ */
+export async function renderApp({
+  adapters = {},
+  environment = undefined,
+  windowSize = PORTRAIT,
+} = {}) {
+  environment ??= await createTestEnvironment(adapters);
+  if (!setTimeout.clock) {
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
+    addCleanup(() => jest.useRealTimers());
+  }
+  await setWindowSize(windowSize);
+
+  const {promise: ready, resolve: onReady} = createDeferred();
+  const {unmount} = render(
+    <App adapters={environment.adapters} onReady={onReady} />,
+  );
+  const closeApp = () => runInApp(unmount);
+  addCleanup(closeApp);
+  const services = await runInApp(() => ready);
+
+  const restart = async () => {
+    await closeApp();
+    return renderApp({environment, windowSize});
+  };
+  return {...environment, services, restart};
+}
+
+function createDeferred() {
+  let resolve;
+  const promise = new Promise(resolvePromise => (resolve = resolvePromise));
+  return {promise, resolve};
+}
