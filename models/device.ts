@@ -110,6 +110,22 @@ export function getFeatureAccess(
     : 'unsupported';
 }
 
+export function getSupportedFeatures(device: DeviceInfo): Feature[] {
+  return (['sonar', 'autopilot'] as const).filter(
+    feature => getFeatureAccess(device, feature) !== 'unsupported',
+  );
+}
+
+/** The first is the default. A boat's built-in sonar is always where the boat is. */
+export function getPositionSources(device: DeviceInfo): PositionSource[] {
+  if (device.kind === 'boat') {
+    return ['own'];
+  }
+  return hasCapability(device, 'gps')
+    ? ['own', 'boat', 'phone']
+    : ['boat', 'phone'];
+}
+
 export const MAX_TRANSDUCER_OFFSET_M = 5;
 
 /** The fields that the user edits; a reconnection keeps them. */
@@ -119,13 +135,18 @@ export type DeviceSettings = Pick<
 >;
 
 function getDefaultSettings(info: DeviceInfo): DeviceSettings {
-  const usesOwnPosition = info.kind === 'boat' || hasCapability(info, 'gps');
   return {
     name: info.model,
-    positionSource: usesOwnPosition ? 'own' : 'boat',
+    positionSource: getPositionSources(info)[0],
     transducerOffsetM: info.reportedTransducerOffsetM ?? 0,
     outputChannels: null,
   };
+}
+
+export function getTransport(
+  endpointType: DeviceAddress['endpoint']['type'],
+): Device['transport'] {
+  return endpointType === 'ble' ? 'ble' : 'wifi';
 }
 
 /** The record of a device that has just answered at `address`. */
@@ -138,7 +159,7 @@ export function createDevice(
     ...(savedDevice ?? {...getDefaultSettings(info), lastBattery: null}),
     ...info,
     address,
-    transport: address.endpoint.type === 'ble' ? 'ble' : 'wifi',
+    transport: getTransport(address.endpoint.type),
     lastConnectedAt: new Date().toISOString(),
   };
 }

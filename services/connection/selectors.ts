@@ -42,3 +42,12 @@ export function getFreshBatteryPct(
     getLowestBatteryPct(connection.device, getFreshStatus(connection))
   );
 }
+
+/** A stale status counts while the app is retrying, because the boat continues its mission without a link. */
+export function isOnMission(connection: Connection | null): boolean {
+  const autopilotState = connection?.status?.autopilotState;
+  return (
+    connection?.state !== 'disconnected' &&
+    (autopilotState === 'running' || autopilotState === 'paused')
+  );
+}

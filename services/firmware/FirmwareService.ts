@@ -9,6 +9,7 @@ import {
   FirmwareError,
   getOverallProgress,
   isNewerVersion,
+  type FirmwareBlocker,
   type FirmwareFailure,
   type FirmwareInfo,
   type FirmwareStage,
@@ -139,6 +140,14 @@ export class FirmwareService {
     );
   }
 
+  /** Installs `info` again if that is possible and still necessary; otherwise a new check shows what is missing. */
+  retry(device: Device, info: FirmwareInfo | null): Promise<void> {
+    const isNeeded = info && isNewerVersion(info.version, device.firmware);
+    return isNeeded && !this.getBlocker(device)
+      ? this.install(device, info)
+      : this.check(device);
+  }
+
   /** An image that has not been committed leaves the device on its previous firmware. */
   cancel(): void {
     this.controller?.abort();
@@ -202,13 +211,17 @@ export class FirmwareService {
     }
   }
 
-  private requireInstallable(device: Device): void {
+  private getBlocker(device: Device): FirmwareBlocker | null {
     const {connections, isRecording} = this.dependencies;
-    const blocker = getFirmwareBlocker(
+    return getFirmwareBlocker(
       connections.store.getState(),
       device.id,
       isRecording(),
     );
+  }
+
+  private requireInstallable(device: Device): void {
+    const blocker = this.getBlocker(device);
     if (blocker) {
       throw new FirmwareError(blocker);
     }

@@ -3,7 +3,11 @@ import {
   MIN_FIRMWARE_BATTERY_PCT,
   type FirmwareBlocker,
 } from '../../models/firmware';
-import {findConnection, getFreshBatteryPct} from '../connection/selectors';
+import {
+  findConnection,
+  getFreshBatteryPct,
+  isOnMission,
+} from '../connection/selectors';
 import type {Connections} from '../connection/types';
 
 /** Null when an installation on `deviceId` may start. */
@@ -19,11 +23,7 @@ export function getFirmwareBlocker(
   if (isRecording) {
     return 'recording';
   }
-  // A stale status counts while the app is retrying: the boat continues its mission without a link.
-  const {boat} = connections;
-  const autopilotState =
-    boat?.state === 'disconnected' ? null : boat?.status?.autopilotState;
-  if (autopilotState === 'running' || autopilotState === 'paused') {
+  if (isOnMission(connections.boat)) {
     return 'autopilot';
   }
   if (!hasCapability(connection.device, 'battery')) {

@@ -1,0 +1,131 @@
+import {useMutation} from '@tanstack/react-query';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  ACTIVATION_CODE_LENGTH,
+  findActivationCodeProblem,
+  formatActivationCode,
+  normalizeActivationCode,
+} from '../../models/activationCode';
+import type {Device, Feature} from '../../models/device';
+import {isConnected} from '../../services/connection/selectors';
+import {SPACING} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {getCommandErrorText} from '../generic/getCommandErrorText';
+import {TextField} from '../generic/TextField';
+import {useServices} from '../generic/useServices';
+import {ConnectPrompt} from './ConnectPrompt';
+import {HardwareIdRow} from './HardwareIdRow';
+import {IllustratedPage} from './IllustratedPage';
+import {useConnection} from './useDevice';
+
+const CODE_PLACEHOLDER = formatActivationCode(
+  'X'.repeat(ACTIVATION_CODE_LENGTH),
+);
+
+interface ActivationFormProps {
+  device: Device;
+  feature: Feature;
+}
+
+export function ActivationForm({
+  device,
+  feature,
+}: ActivationFormProps): ReactElement {
+  const {t} = useTranslation();
+  const {connections} = useServices();
+  const canSend = isConnected(useConnection(device.id));
+  const [code, setCode] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const activation = useMutation({
+    mutationFn: () => connections.send(device.kind, {type: 'activate', code}),
+  });
+  const featureName = t(`common.features.${feature}`);
+  const problem = findActivationCodeProblem(code);
+  const counts = {entered: code.length, total: ACTIVATION_CODE_LENGTH};
+
+  const submitCode = (): void => {
+    setIsSubmitted(true);
+    if (canSend && !problem && !activation.isPending) {
+      activation.mutate();
+    }
+  };
+
+  const getErrorText = (): string | null => {
+    if (activation.isError) {
+      return getCommandErrorText(t, activation.error);
+    }
+    // The screen replaces this form as soon as `feature` is active.
+    if (activation.isSuccess) {
+      return t('devices.activation.otherFeature', {feature: featureName});
+    }
+    return problem && (isSubmitted || problem !== 'incomplete')
+      ? t(`devices.activation.problems.${problem}`, counts)
+      : null;
+  };
+
+  return (
+    <IllustratedPage
+      shape={device.kind}
+      link="locked"
+      title={t('devices.activation.heading', {feature: featureName})}
+      message={t(`devices.activation.benefits.${feature}`)}
+      footer={
+        <Button
+          icon="lock-open-variant-outline"
+          label={t(
+            activation.isPending
+              ? 'devices.activation.sending'
+              : 'devices.activation.submit',
+          )}
+          loading={activation.isPending}
+          disabled={!canSend}
+          onPress={submitCode}
+        />
+      }>
+      <ConnectPrompt
+        device={device}
+        message={t('devices.activation.notConnected', {name: device.name})}
+      />
+      <TextField
+        label={t('devices.activation.code')}
+        placeholder={CODE_PLACEHOLDER}
+        value={formatActivationCode(code)}
+        onChangeText={text => {
+          setCode(normalizeActivationCode(text));
+          setIsSubmitted(false);
+          activation.reset();
+        }}
+        hint={t('devices.activation.codeCount', counts)}
+        error={getErrorText()}
+        readOnly={activation.isPending}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={submitCode}
+        maxFontSizeMultiplier={1.1}
+        style={styles.code}
+      />
+      <View>
+        <AppText variant="caption" color="secondaryText">
+          {t('devices.activation.source')}
+        </AppText>
+        <HardwareIdRow id={device.id} />
+      </View>
+    </IllustratedPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    paddingVertical: SPACING.md,
+    fontSize: 20,
+    fontWeight: '600',
+    letterSpacing: 1,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,130 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path, Rect} from 'react-native-svg';
+
+import {
+  type BatteryPack,
+  getBatteryPacks,
+  isBatteryLow,
+} from '../../models/battery';
+import type {BatteryReading, DeviceInfo} from '../../models/device';
+import {SPACING, useTheme} from '../../stylesheets';
+import {MISSING_VALUE} from '../../translation/formatter';
+import {AppText} from '../generic/AppText';
+import {useFormat} from '../generic/useFormat';
+import {useSettings} from '../generic/useSettings';
+
+const FULL_BAR_WIDTH = 15;
+const SIDES = ['left', 'right'] as const;
+
+interface BatteryBadgeProps {
+  device: Pick<DeviceInfo, 'model' | 'batteryLayout'>;
+  reading: BatteryReading | null;
+  /** Greys out a reading that is no longer live. */
+  isStale?: boolean;
+}
+
+/** One pack, or L and R, in the user's unit. */
+export function BatteryBadge({
+  device,
+  reading,
+  isStale = false,
+}: BatteryBadgeProps): ReactElement {
+  const packs = getBatteryPacks(device, reading);
+  return (
+    <View style={styles.badge}>
+      {packs.map((pack, index) => (
+        <PackReading
+          key={SIDES[index]}
+          pack={pack}
+          side={packs.length > 1 ? SIDES[index] : null}
+          isStale={isStale}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Falls back to the other unit when the device gives only that one. */
+function usePackText({percentage, voltageV}: BatteryPack): string {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const unit = useSettings(settings => settings.batteryUnit);
+  if (voltageV !== null && (unit === 'V' || percentage === null)) {
+    return t('devices.battery.voltage', {value: format.number(voltageV, 1)});
+  }
+  return percentage === null
+    ? MISSING_VALUE
+    : t('devices.battery.percentage', {value: format.number(percentage)});
+}
+
+interface PackReadingProps {
+  pack: BatteryPack;
+  side: (typeof SIDES)[number] | null;
+  isStale: boolean;
+}
+
+function PackReading({pack, side, isStale}: PackReadingProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const value = usePackText(pack);
+  const text = side ? t(`devices.battery.${side}`, {value}) : value;
+  const isLow = isBatteryLow(pack.percentage);
+  const liveColor = isLow ? 'danger' : 'text';
+  const color = isStale ? 'secondaryText' : liveColor;
+  return (
+    <View
+      accessible
+      accessibilityLabel={t(
+        isLow ? 'devices.battery.lowLabel' : 'devices.battery.label',
+        {value: text},
+      )}
+      style={styles.pack}>
+      <Svg width={23} height={13} viewBox="0 0 23 13">
+        <Rect
+          x={0.75}
+          y={0.75}
+          width={18.5}
+          height={11.5}
+          rx={3}
+          stroke={colors[color]}
+          strokeWidth={1.5}
+          fill="none"
+        />
+        <Rect
+          x={20.5}
+          y={4.5}
+          width={2}
+          height={4}
+          rx={1}
+          fill={colors[color]}
+        />
+        <Rect
+          x={2.5}
+          y={2.5}
+          width={(FULL_BAR_WIDTH * (pack.percentage ?? 0)) / 100}
+          height={8}
+          rx={1.5}
+          fill={colors[color]}
+        />
+        {isLow && (
+          <Path
+            d="M10 3v4.2M10 8.4V10"
+            stroke={colors[color]}
+            strokeWidth={1.8}
+          />
+        )}
+      </Svg>
+      <AppText variant="label" color={color} style={styles.value}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
+  pack: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  value: {fontVariant: ['tabular-nums']},
+});

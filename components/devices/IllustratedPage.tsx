@@ -1,0 +1,79 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Screen} from '../generic/Screen';
+import {useLayout} from '../generic/useLayout';
+import type {ShapeName} from './artwork/DeviceShape';
+import {LakeScene, type LinkState} from './artwork/LakeScene';
+
+const MAX_COLUMN_WIDTH = 480;
+
+interface IllustratedPageProps {
+  shape: ShapeName;
+  link: LinkState;
+  title: string;
+  message?: string;
+  /** The page's buttons. */
+  footer?: ReactNode;
+  /** For a page with little content, which sits in the middle of the screen. */
+  centered?: boolean;
+}
+
+/** A step or a result under the lake scene. A phone in landscape has the scene beside it, and no fixed footer. */
+export function IllustratedPage({
+  shape,
+  link,
+  title,
+  message,
+  footer,
+  centered = false,
+  children,
+}: PropsWithChildren<IllustratedPageProps>): ReactElement {
+  const {isShort, isTablet} = useLayout();
+  const isFooterInline = isShort || isTablet;
+  const align = centered && !isShort ? 'center' : 'left';
+  return (
+    <Screen footer={isFooterInline ? undefined : footer}>
+      <View
+        style={[
+          isShort ? styles.row : styles.column,
+          (centered || isTablet) && styles.centered,
+        ]}>
+        <View style={isShort && styles.sideScene}>
+          <LakeScene shape={shape} link={link} />
+        </View>
+        <View style={[styles.content, isShort && styles.sideContent]}>
+          <View style={styles.heading} accessibilityLiveRegion="polite">
+            <AppText variant="heading" align={align} accessibilityRole="header">
+              {title}
+            </AppText>
+            {message !== undefined && (
+              <AppText color="secondaryText" align={align}>
+                {message}
+              </AppText>
+            )}
+          </View>
+          {children}
+          {isFooterInline && footer}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.xl,
+  },
+  row: {flexDirection: 'row', gap: SPACING.xl},
+  centered: {marginVertical: 'auto'},
+  sideScene: {flex: 2},
+  sideContent: {flex: 3},
+  content: {gap: SPACING.lg},
+  heading: {gap: SPACING.xs},
+});

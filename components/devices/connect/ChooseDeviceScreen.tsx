@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {DEVICE_KINDS} from '../../../models/device';
+import type {DevicePreset} from '../../../models/devicePreset';
+import {DEVICE_PRESETS} from '../../../services/connection/devicePresets';
+import {ListRow} from '../../generic/ListRow';
+import {Screen} from '../../generic/Screen';
+import {Section} from '../../generic/Section';
+import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
+import {useConnectionActions} from '../useConnectionActions';
+import type {ConnectScreenProps} from './navigation';
+import {PRESET_SHAPES} from './presetShapes';
+
+export function ChooseDeviceScreen({
+  navigation,
+  route,
+}: ConnectScreenProps<'ChooseDevice'>): ReactElement {
+  const {t} = useTranslation();
+  const {confirmInterruption} = useConnectionActions();
+  const kinds = route.params.kind ? [route.params.kind] : DEVICE_KINDS;
+
+  const selectPreset = async (preset: DevicePreset): Promise<void> => {
+    if (await confirmInterruption(preset.kind)) {
+      const isBluetoothOnly = preset.options.every(
+        option => option.endpoint.type === 'ble',
+      );
+      navigation.navigate(isBluetoothOnly ? 'BluetoothScan' : 'NetworkSetup', {
+        preset,
+      });
+    }
+  };
+
+  return (
+    <Screen title={t('devices.flow.choose')}>
+      {kinds.map(kind => (
+        <Section key={kind} title={t(`devices.kindGroups.${kind}`)}>
+          {DEVICE_PRESETS.filter(preset => preset.kind === kind).map(preset => (
+            <ListRow
+              key={preset.id}
+              leading={
+                <DeviceThumbnail shape={PRESET_SHAPES[preset.id]} size={60} />
+              }
+              title={t(`devices.presets.${preset.id}.title`)}
+              subtitle={t(`devices.presets.${preset.id}.description`)}
+              onPress={() => selectPreset(preset)}
+            />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ConnectionFailure} from '../../../models/connectionError';
+import {formatEndpoint} from '../../../models/device';
+import {getConnectionFailure} from '../../../services/connection/getConnectionFailure';
+import {Button} from '../../generic/Button';
+import {LoadingState} from '../../generic/LoadingState';
+import {useServices} from '../../generic/useServices';
+import {IllustratedPage} from '../IllustratedPage';
+import {FailurePage} from './FailurePage';
+import type {ConnectScreenProps} from './navigation';
+import {PRESET_SHAPES} from './presetShapes';
+
+export function ConnectingScreen({
+  navigation,
+  route,
+}: ConnectScreenProps<'Connecting'>): ReactElement {
+  const {t} = useTranslation();
+  const {connections} = useServices();
+  const {preset, address} = route.params;
+  const [failure, setFailure] = useState<ConnectionFailure | null>(null);
+
+  // Clearing `failure` starts the next attempt; leaving the screen cancels it.
+  useEffect(() => {
+    if (failure) {
+      return;
+    }
+    const controller = new AbortController();
+    connections.connect(address, controller.signal).then(
+      device =>
+        navigation.reset({
+          routes: [{name: 'Connected', params: {preset, deviceId: device.id}}],
+        }),
+      error => {
+        if (!controller.signal.aborted) {
+          setFailure(getConnectionFailure(error));
+        }
+      },
+    );
+    return () => controller.abort();
+  }, [address, connections, failure, navigation, preset]);
+
+  const {endpoint} = address;
+  if (failure) {
+    return (
+      <FailurePage
+        presetId={preset.id}
+        endpointType={endpoint.type}
+        failure={failure}
+        onRetry={() => setFailure(null)}
+      />
+    );
+  }
+  return (
+    <IllustratedPage
+      centered
+      shape={PRESET_SHAPES[preset.id]}
+      link="searching"
+      title={t('devices.states.connecting')}
+      message={
+        endpoint.type === 'ble'
+          ? t('devices.flow.pairingHint')
+          : t('devices.flow.waitingHint', {address: formatEndpoint(endpoint)})
+      }
+      footer={
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={navigation.goBack}
+        />
+      }>
+      <LoadingState />
+    </IllustratedPage>
+  );
+}

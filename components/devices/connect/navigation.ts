@@ -1,0 +1,15 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {DeviceAddress, DeviceKind} from '../../../models/device';
+import type {DevicePreset} from '../../../models/devicePreset';
+
+export type ConnectStackParams = {
+  ChooseDevice: {kind?: DeviceKind};
+  NetworkSetup: {preset: DevicePreset};
+  BluetoothScan: {preset: DevicePreset};
+  Connecting: {preset: DevicePreset; address: DeviceAddress};
+  Connected: {preset: DevicePreset; deviceId: string};
+};
+
+export type ConnectScreenProps<Name extends keyof ConnectStackParams> =
+  NativeStackScreenProps<ConnectStackParams, Name>;

@@ -1,0 +1,80 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Device} from '../../../models/device';
+import {SPACING} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {Button} from '../../generic/Button';
+import {useFormat} from '../../generic/useFormat';
+import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
+import {ConnectionPill} from '../ConnectionPill';
+import {DeviceBattery} from '../DeviceBattery';
+import {FailureBanner} from '../FailureBanner';
+import {useConnectionActions} from '../useConnectionActions';
+import {useConnection} from '../useDevice';
+
+export function ConnectionSummary({device}: {device: Device}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const connection = useConnection(device.id);
+  const {connect, disconnect} = useConnectionActions();
+  const state = connection?.state ?? 'disconnected';
+  return (
+    <>
+      <View style={styles.summary}>
+        <View style={styles.identity}>
+          <DeviceThumbnail shape={device.kind} size={96} />
+          <View style={styles.state}>
+            <ConnectionPill state={state} />
+            <DeviceBattery device={device} connection={connection} />
+            {state !== 'connected' && (
+              <AppText variant="caption" color="secondaryText">
+                {t('devices.lastSeen', {
+                  date: format.dateTime(device.lastConnectedAt),
+                })}
+              </AppText>
+            )}
+          </View>
+        </View>
+        {state === 'disconnected' ? (
+          <Button
+            label={t(connection ? 'devices.reconnect' : 'devices.connect')}
+            onPress={() => connect(device)}
+            style={styles.action}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t(
+              state === 'connecting' ? 'common.cancel' : 'devices.disconnect',
+            )}
+            onPress={() => disconnect(device.kind)}
+            style={styles.action}
+          />
+        )}
+      </View>
+      {state === 'disconnected' && connection?.failure && (
+        <FailureBanner device={device} failure={connection.failure} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.lg,
+  },
+  identity: {
+    flexGrow: 4,
+    flexBasis: 300,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+  },
+  state: {flex: 1, alignItems: 'flex-start', gap: SPACING.sm},
+  action: {flexGrow: 1},
+});

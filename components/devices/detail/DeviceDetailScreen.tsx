@@ -1,0 +1,151 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useMutation} from '@tanstack/react-query';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  type Device,
+  formatEndpoint,
+  getSupportedFeatures,
+  hasCapability,
+} from '../../../models/device';
+import {ListRow} from '../../generic/ListRow';
+import {NameSheet} from '../../generic/NameSheet';
+import {RoundButton} from '../../generic/RoundButton';
+import {Screen} from '../../generic/Screen';
+import {Section} from '../../generic/Section';
+import {useConfirm} from '../../generic/useConfirm';
+import {useServices} from '../../generic/useServices';
+import {useToast} from '../../generic/useToast';
+import {ValueRow} from '../../generic/ValueRow';
+import type {DevicesStackParams} from '../../navigation';
+import {FeatureRows} from '../FeatureRows';
+import {HardwareIdRow} from '../HardwareIdRow';
+import {useConnectionActions} from '../useConnectionActions';
+import {WithDevice} from '../WithDevice';
+import {ConnectionSummary} from './ConnectionSummary';
+import {OutputChannelsSection} from './OutputChannelsSection';
+import {SonarSetup} from './SonarSetup';
+
+function AboutSection({device}: {device: Device}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t(`devices.kinds.${device.kind}`)}>
+      <ValueRow label={t('devices.detail.model')} value={device.model} />
+      <HardwareIdRow id={device.id} />
+      <ValueRow
+        label={t('devices.detail.connection')}
+        value={
+          device.transport === 'ble'
+            ? t('devices.flow.options.bluetooth')
+            : t('devices.detail.wifiAddress', {
+                address: formatEndpoint(device.address.endpoint),
+              })
+        }
+      />
+      {device.firmware !== '' && (
+        <ValueRow
+          label={t('devices.detail.firmware')}
+          value={device.firmware}
+        />
+      )}
+      {hasCapability(device, 'firmwareUpdate') && (
+        <ListRow
+          icon="update"
+          title={t('devices.detail.checkForUpdate')}
+          onPress={() =>
+            navigation.navigate('FirmwareUpdate', {deviceId: device.id})
+          }
+        />
+      )}
+    </Section>
+  );
+}
+
+function ForgetRow({device}: {device: Device}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {connections} = useServices();
+  const {confirmInterruption} = useConnectionActions();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const forget = useMutation({
+    mutationFn: () => connections.forget(device.id),
+    onSuccess: () => navigation.goBack(),
+    onError: () => showToast(t('common.saveFailed')),
+  });
+  const requestForget = async (): Promise<void> => {
+    const isInUse =
+      connections.store.getState()[device.kind]?.device.id === device.id;
+    const isConfirmed = await confirm({
+      title: t('devices.detail.forgetTitle', {name: device.name}),
+      message: t('devices.detail.forgetMessage'),
+      confirmLabel: t('devices.detail.forgetConfirm'),
+      destructive: true,
+    });
+    if (isConfirmed && (!isInUse || (await confirmInterruption(device.kind)))) {
+      forget.mutate();
+    }
+  };
+  return (
+    <ListRow
+      icon="trash-can-outline"
+      tone="danger"
+      title={t('devices.detail.forget')}
+      trailing={null}
+      onPress={requestForget}
+    />
+  );
+}
+
+function DeviceDetail({device}: {device: Device}): ReactElement {
+  const {t} = useTranslation();
+  const {connections} = useServices();
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <Screen
+      title={device.name}
+      actions={
+        <RoundButton
+          icon="pencil-outline"
+          variant="plain"
+          color="accent"
+          accessibilityLabel={t('devices.detail.rename')}
+          onPress={() => setIsRenaming(true)}
+        />
+      }>
+      <ConnectionSummary device={device} />
+      <AboutSection device={device} />
+      {getSupportedFeatures(device).length > 0 && (
+        <Section title={t('devices.detail.features')}>
+          <FeatureRows device={device} />
+        </Section>
+      )}
+      {hasCapability(device, 'outputChannels') && (
+        <OutputChannelsSection device={device} />
+      )}
+      {hasCapability(device, 'sonar') && <SonarSetup device={device} />}
+      <ForgetRow device={device} />
+      {isRenaming && (
+        <NameSheet
+          title={t('devices.detail.rename')}
+          initialName={device.name}
+          onSave={name => connections.updateDevice(device.id, {name})}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function DeviceDetailScreen({
+  route,
+}: NativeStackScreenProps<DevicesStackParams, 'DeviceDetail'>): ReactElement {
+  return (
+    <WithDevice deviceId={route.params.deviceId}>
+      {device => <DeviceDetail device={device} />}
+    </WithDevice>
+  );
+}

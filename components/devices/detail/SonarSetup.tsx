@@ -1,0 +1,85 @@
+import {useMutation} from '@tanstack/react-query';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  type Device,
+  getPositionSources,
+  type PositionSource,
+} from '../../../models/device';
+import {AppText} from '../../generic/AppText';
+import {ChoiceRow} from '../../generic/ChoiceRow';
+import {Icon} from '../../generic/Icon';
+import {ListRow} from '../../generic/ListRow';
+import {Section} from '../../generic/Section';
+import {useFormat} from '../../generic/useFormat';
+import {useServices} from '../../generic/useServices';
+import {useToast} from '../../generic/useToast';
+import {TransducerOffsetSheet} from './TransducerOffsetSheet';
+
+function PositionSourceSection({device}: {device: Device}): ReactElement {
+  const {t} = useTranslation();
+  const {adapters, connections} = useServices();
+  const showToast = useToast();
+  const select = useMutation({
+    mutationFn: async (positionSource: PositionSource) => {
+      if (
+        positionSource !== 'phone' ||
+        (await adapters.permissions.request('location'))
+      ) {
+        await connections.updateDevice(device.id, {positionSource});
+      } else {
+        showToast(t('common.locationErrors.permissionDenied'), {
+          label: t('common.openSettings'),
+          onPress: () => adapters.systemSettings.openAppSettings(),
+        });
+      }
+    },
+    onError: () => showToast(t('common.saveFailed')),
+  });
+  return (
+    <Section title={t('devices.detail.positionSource')}>
+      {getPositionSources(device).map(source => (
+        <ChoiceRow
+          key={source}
+          title={t(`devices.detail.positionSources.${source}.title`)}
+          subtitle={t(`devices.detail.positionSources.${source}.subtitle`)}
+          selected={device.positionSource === source}
+          onPress={() => select.mutate(source)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function SonarSetup({device}: {device: Device}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [isEditingOffset, setIsEditingOffset] = useState(false);
+  return (
+    <>
+      {getPositionSources(device).length > 1 && (
+        <PositionSourceSection device={device} />
+      )}
+      <Section title={t('devices.detail.sonar')}>
+        <ListRow
+          title={t('devices.detail.transducerOffset')}
+          subtitle={t('devices.detail.transducerOffsetSubtitle')}
+          trailing={
+            <>
+              <AppText>{format.depth(device.transducerOffsetM, 2)}</AppText>
+              <Icon name="chevron-right" color="secondaryText" />
+            </>
+          }
+          onPress={() => setIsEditingOffset(true)}
+        />
+      </Section>
+      {isEditingOffset && (
+        <TransducerOffsetSheet
+          device={device}
+          onClose={() => setIsEditingOffset(false)}
+        />
+      )}
+    </>
+  );
+}

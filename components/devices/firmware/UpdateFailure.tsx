@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Device} from '../../../models/device';
+import type {FirmwareState} from '../../../services/firmware/FirmwareService';
+import {Button} from '../../generic/Button';
+import {ButtonRow} from '../../generic/ButtonRow';
+import {useServices} from '../../generic/useServices';
+import {IllustratedPage} from '../IllustratedPage';
+import {useFailureText} from './useFailureText';
+
+interface UpdateFailureProps {
+  device: Device;
+  state: Extract<FirmwareState, {phase: 'failed'}>;
+  onBack(): void;
+}
+
+export function UpdateFailure({
+  device,
+  state: {failure, info},
+  onBack,
+}: UpdateFailureProps): ReactElement {
+  const {t} = useTranslation();
+  const {firmware} = useServices();
+  const getFailureText = useFailureText();
+  return (
+    <IllustratedPage
+      centered
+      shape={device.kind}
+      link="failed"
+      {...getFailureText(failure)}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('firmware.back')}
+            onPress={onBack}
+          />
+          {failure !== 'noUpdateAddress' && (
+            <Button
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => firmware.retry(device, info)}
+            />
+          )}
+        </ButtonRow>
+      }
+    />
+  );
+}

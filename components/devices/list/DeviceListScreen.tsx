@@ -1,0 +1,114 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {DEVICE_KINDS} from '../../../models/device';
+import {hasConnectedDevice} from '../../../services/connection/selectors';
+import {AppText} from '../../generic/AppText';
+import {Button} from '../../generic/Button';
+import {EmptyState} from '../../generic/EmptyState';
+import {LoadingState} from '../../generic/LoadingState';
+import {Screen} from '../../generic/Screen';
+import {Section} from '../../generic/Section';
+import {useOpenTab} from '../../generic/useOpenTab';
+import {useRecordQuery} from '../../generic/useRecordQuery';
+import {useServices} from '../../generic/useServices';
+import type {DevicesStackParams} from '../../navigation';
+import {LakeScene} from '../artwork/LakeScene';
+import {DeviceRow} from './DeviceRow';
+
+export function DeviceListScreen({
+  navigation,
+}: NativeStackScreenProps<DevicesStackParams, 'DeviceList'>): ReactElement {
+  const {t} = useTranslation();
+  const rootNavigation = useNavigation();
+  const openTab = useOpenTab();
+  const isLive = useStore(useServices().connections.store, hasConnectedDevice);
+  const query = useRecordQuery('devices', ['listByName'], async records =>
+    // A stable order, so that a row does not move when its device connects.
+    (await records.devices.list()).sort(
+      (first, second) =>
+        first.name.localeCompare(second.name) ||
+        first.id.localeCompare(second.id),
+    ),
+  );
+  const openConnectFlow = (): void => rootNavigation.navigate('Connect');
+  const devices = query.data ?? [];
+
+  if (devices.length === 0) {
+    return (
+      <Screen title={t('devices.title')}>
+        {query.isPending && <LoadingState />}
+        {query.isError && (
+          <EmptyState
+            icon="alert-outline"
+            message={t('common.loadFailed')}
+            action={{label: t('common.retry'), onPress: query.refetch}}
+          />
+        )}
+        {query.isSuccess && (
+          <EmptyState
+            illustration={
+              <View style={styles.scene}>
+                <LakeScene shape="boat" link="searching" />
+              </View>
+            }
+            title={t('devices.emptyTitle')}
+            message={t('devices.emptyMessage')}
+            action={{
+              label: t('devices.connectDevice'),
+              icon: 'plus',
+              onPress: openConnectFlow,
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const groups = DEVICE_KINDS.map(kind => ({
+    kind,
+    members: devices.filter(device => device.kind === kind),
+  })).filter(group => group.members.length > 0);
+  return (
+    <Screen
+      title={t('devices.title')}
+      actions={
+        <Button
+          variant="secondary"
+          icon="radar"
+          label={t('devices.scan')}
+          onPress={openConnectFlow}
+        />
+      }>
+      {groups.map(({kind, members}) => (
+        <Section key={kind} title={t(`devices.kindGroups.${kind}`)}>
+          {members.map(device => (
+            <DeviceRow
+              key={device.id}
+              device={device}
+              onOpenDetail={() =>
+                navigation.navigate('DeviceDetail', {deviceId: device.id})
+              }
+            />
+          ))}
+        </Section>
+      ))}
+      {isLive ? (
+        <Button
+          label={t('devices.openLive')}
+          onPress={() => openTab('LiveTab')}
+        />
+      ) : (
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t('devices.listHint')}
+        </AppText>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({scene: {width: 300, maxWidth: '100%'}});

@@ -1,0 +1,127 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Device} from '../../../models/device';
+import {createThemedStyles, SPACING} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {Button} from '../../generic/Button';
+import {Icon} from '../../generic/Icon';
+import {RoundButton} from '../../generic/RoundButton';
+import {Touchable} from '../../generic/Touchable';
+import {useFormat} from '../../generic/useFormat';
+import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
+import {ConnectionPill} from '../ConnectionPill';
+import {DeviceBattery} from '../DeviceBattery';
+import {FailureBanner} from '../FailureBanner';
+import {useConnectionActions} from '../useConnectionActions';
+import {useConnection} from '../useDevice';
+
+interface DeviceRowProps {
+  device: Device;
+  onOpenDetail(): void;
+}
+
+/** A tap connects the device, or opens its details if it is connected. */
+export function DeviceRow({
+  device,
+  onOpenDetail,
+}: DeviceRowProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const connection = useConnection(device.id);
+  const {connect, disconnect} = useConnectionActions();
+  const state = connection?.state ?? 'disconnected';
+  const isConnected = state === 'connected';
+  const {name, model, firmware} = device;
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityLabel={
+            isConnected ? name : t('devices.connectNamed', {name})
+          }
+          accessibilityHint={t(`devices.states.${state}`)}
+          onPress={isConnected ? onOpenDetail : () => connect(device)}
+          style={styles.summary}>
+          <DeviceThumbnail shape={device.kind} size={76} />
+          <View style={styles.text}>
+            <View style={styles.line}>
+              <AppText variant="strong" style={styles.name}>
+                {name}
+              </AppText>
+              <Icon
+                name={device.transport === 'ble' ? 'bluetooth' : 'wifi'}
+                size={16}
+                color="secondaryText"
+              />
+            </View>
+            <AppText variant="caption" color="secondaryText">
+              {firmware
+                ? t('devices.modelAndFirmware', {model, firmware})
+                : model}
+            </AppText>
+            {!isConnected && (
+              <AppText variant="caption" color="secondaryText">
+                {t('devices.lastSeen', {
+                  date: format.dateTime(device.lastConnectedAt),
+                })}
+              </AppText>
+            )}
+            {isConnected && (
+              <DeviceBattery device={device} connection={connection} />
+            )}
+            <ConnectionPill state={state} />
+          </View>
+        </Touchable>
+        {state === 'connecting' ? (
+          <RoundButton
+            icon="close"
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('common.cancel')}
+            onPress={() => disconnect(device.kind)}
+          />
+        ) : (
+          <RoundButton
+            icon="information-outline"
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('devices.detailsOf', {name})}
+            onPress={onOpenDetail}
+          />
+        )}
+      </View>
+      {state === 'disconnected' && connection?.failure && (
+        <>
+          <FailureBanner device={device} failure={connection.failure} />
+          <Button
+            icon="refresh"
+            label={t('devices.reconnect')}
+            onPress={() => connect(device)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+  row: {flexDirection: 'row', alignItems: 'center'},
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  text: {flex: 1, alignItems: 'flex-start', gap: 2},
+  line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  name: {flexShrink: 1},
+}));

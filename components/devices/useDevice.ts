@@ -1,0 +1,27 @@
+import {useStore} from 'zustand';
+
+import type {Device} from '../../models/device';
+import {findConnection} from '../../services/connection/selectors';
+import type {Connection} from '../../services/connection/types';
+import {useRecordQuery} from '../generic/useRecordQuery';
+import {useServices} from '../generic/useServices';
+
+export function useConnection(deviceId: string): Connection | null {
+  return useStore(useServices().connections.store, connections =>
+    findConnection(connections, deviceId),
+  );
+}
+
+/** Undefined while loading, and null when no such device is saved. */
+export function useDevice(deviceId: string): Device | null | undefined {
+  const connectedDevice = useStore(
+    useServices().connections.store,
+    connections => findConnection(connections, deviceId)?.device,
+  );
+  const {data, isError} = useRecordQuery(
+    'devices',
+    ['get', deviceId],
+    records => records.devices.get(deviceId),
+  );
+  return connectedDevice ?? (isError ? null : data);
+}
