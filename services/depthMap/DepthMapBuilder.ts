@@ -17,6 +17,7 @@ import {DepthFilter} from './filters/DepthFilter';
 import {PositionFilter} from './filters/PositionFilter';
 import {PositionInterpolator} from './filters/PositionInterpolator';
 import type {Sample, SampleSink} from './filters/Sample';
+import {TrackDensifier} from './filters/TrackDensifier';
 import {
   createEmptyRectangle,
   includePoint,
@@ -31,6 +32,7 @@ export const SOUNDING_BATCH_SIZE = 4096;
 /** Keeps a hardness of 1 inside the last band. */
 const MAX_HARDNESS = HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - 1e-3;
 const MIN_DEPTH_M = 0.01;
+const ORIGIN_SOUNDING_COUNT = 200;
 
 /** Takes one scan's soundings, in order. */
 export interface ScanInput {
@@ -44,10 +46,15 @@ export interface BuildOptions {
 }
 
 /** A median, so that a wild first fix cannot distort the projection. */
-function findOrigin(soundings: Soundings): Position | null {
-  const lat = median(soundings.lat);
-  const lon = median(soundings.lon);
-  return lat === undefined || lon === undefined ? null : {lat, lon};
+function findOrigin({lat, lon}: Soundings): Position | null {
+  const start = lat.findIndex(value => !Number.isNaN(value));
+  if (start === -1) {
+    return null;
+  }
+  const getMedian = (values: Float64Array): number =>
+    median(values.subarray(start, start + ORIGIN_SOUNDING_COUNT)) ??
+    values[start];
+  return {lat: getMedian(lat), lon: getMedian(lon)};
 }
 
 function getPaintedBounds(
@@ -85,6 +92,8 @@ function* scaleProgress<Result>(
 /** Builds one depth map from soundings, incrementally. It does no I/O and sets no timer. */
 export class DepthMapBuilder {
   private projection: Projection | null = null;
+  /** Of the last build. */
+  private intervalM = 1;
   private readonly depth = new Surface();
   private readonly hardness = new Surface();
   private readonly depthContours = new ContourCache();
@@ -94,10 +103,12 @@ export class DepthMapBuilder {
   addScan(depthOffsetM: number): ScanInput {
     const filter = new PositionFilter(
       new PositionInterpolator(
-        new DepthFilter({
-          add: sample => this.addSample(sample, depthOffsetM),
-          finish: () => {},
-        }),
+        new DepthFilter(
+          new TrackDensifier({
+            add: sample => this.addSample(sample, depthOffsetM),
+            finish: () => {},
+          }),
+        ),
       ),
     );
     return {
@@ -128,6 +139,7 @@ export class DepthMapBuilder {
       0.7,
       0.9,
     );
+    this.intervalM = scale.interval;
     return {
       origin: projection.origin,
       bounds: getPaintedBounds(surfaceTiles, projection),
@@ -150,7 +162,8 @@ export class DepthMapBuilder {
   /** Null where the map is unpainted. */
   getDepthM(position: Position): number | null {
     return (
-      this.projection && this.depth.getValue(this.projection.project(position))
+      this.projection &&
+      this.depth.getValue(this.projection.project(position), this.intervalM)
     );
   }
 
@@ -158,7 +171,10 @@ export class DepthMapBuilder {
   getHardness(position: Position): number | null {
     return (
       this.projection &&
-      this.hardness.getValue(this.projection.project(position))
+      this.hardness.getValue(
+        this.projection.project(position),
+        HARDNESS_SCALE.interval,
+      )
     );
   }
 

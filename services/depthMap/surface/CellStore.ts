@@ -2,17 +2,16 @@ import type {Rectangle} from '../../../models/depthMap';
 import {
   expandRectangle,
   getTileKey,
-  getTileRectangle,
   listTilesIn,
   TILE_SIZE_M,
   type TileAddress,
 } from './grid';
 
-const CELL_SIZE_M = 4;
+const CELL_SIZE_M = 3;
 const CELLS_PER_TILE = TILE_SIZE_M / CELL_SIZE_M;
 /** Cells per side of a block. */
-const BLOCK_SIZE = 3;
-/** Beyond this distance from a tile, one cell per block stands for the rest. */
+const BLOCK_SIZE = 4;
+/** Beyond this distance from the area being triangulated, one cell per block stands for the rest. */
 const DETAIL_MARGIN_M = 8;
 /** A smaller drift of a cell's mean is not worth rebuilding its tile. */
 const MIN_VALUE_CHANGE = 0.02;
@@ -103,9 +102,8 @@ export class CellStore {
     return this.touchedTiles.size;
   }
 
-  /** The cells of a tile and, thinned out with distance, those within `marginM` of it. */
-  listCellsAround(address: TileAddress, marginM: number): Cell[] {
-    const rectangle = getTileRectangle(address);
+  /** The cells in `rectangle` and, thinned out with distance, those within `marginM` of it. */
+  listCellsAround(rectangle: Rectangle, marginM: number): Cell[] {
     const detailArea = expandRectangle(rectangle, DETAIL_MARGIN_M);
     const area = expandRectangle(rectangle, marginM);
     const cells: Cell[] = [];

@@ -1,5 +1,6 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
+import {clamp} from '../../../models/math';
 import {type Cell, CellStore} from './CellStore';
 import {
   createEmptyRectangle,
@@ -21,23 +22,26 @@ import {APRON_NODE_COUNT, smoothField} from './smoothField';
 import {createSurfaceTile, sampleTile, type SurfaceTile} from './SurfaceTile';
 import {MAX_GAP_M, type Mesh, triangulate} from './triangulate';
 
+/** A band excludes its upper limit. */
+const MAX_BAND_FRACTION = 0.99;
 const EMPTY_RASTER = createField(TILE_NODE_COUNT);
 
-/** Bounds of the shapes, of `size` cells each, that have a changed cell. */
+/** Grows `bounds` by the shapes, of `size` cells each, that have a changed cell. */
 function includeChangedShapes(
   bounds: Rectangle,
   cells: Cell[],
   size: number,
   changedCells: Set<Cell>,
 ): void {
-  cells.forEach((cell, index) => {
-    if (changedCells.has(cell)) {
-      const start = index - (index % size);
-      for (let member = start; member < start + size; member++) {
+  for (let index = 0; index < cells.length; index++) {
+    if (changedCells.has(cells[index])) {
+      const end = index - (index % size) + size;
+      for (let member = end - size; member < end; member++) {
         includePoint(bounds, cells[member].x, cells[member].y);
       }
+      index = end - 1;
     }
-  });
+  }
 }
 
 function findChangedNodes(
@@ -91,7 +95,7 @@ export class Surface {
     const staleTiles: TileSet = new Map();
 
     for (const {address, cells} of this.cells.takeChanges()) {
-      const mesh = this.triangulateTile(address);
+      const mesh = this.triangulateArea(getTileRectangle(address));
       const progress = (0.7 * rasterizedKeys.size) / touchedCount;
       yield progress;
       this.rasterizeTile(address, mesh, staleTiles);
@@ -105,7 +109,11 @@ export class Surface {
 
     for (const [key, address] of influencedTiles) {
       if (!rasterizedKeys.has(key)) {
-        this.rasterizeTile(address, this.triangulateTile(address), staleTiles);
+        this.rasterizeTile(
+          address,
+          this.triangulateArea(getTileRectangle(address)),
+          staleTiles,
+        );
         yield 0.7;
       }
     }
@@ -125,16 +133,31 @@ export class Surface {
     }
   }
 
-  /** Reads the same nodes that the contours are traced from. Null where unpainted. */
-  getValue({x, y}: Point): number | null {
+  /**
+   * Null where unpainted. Smoothing rounds off small features, so the value comes
+   * from the triangulation itself, limited to the band of width `interval` that
+   * is drawn at `point`.
+   */
+  getValue({x, y}: Point, interval: number): number | null {
     const tile = this.tiles.get(getTileKey(getTileAddress(x, y)));
-    return tile ? sampleTile(tile, x, y) : null;
+    const drawnValue = tile ? sampleTile(tile, x, y) : null;
+    if (drawnValue === null) {
+      return null;
+    }
+    const point = {minX: x, minY: y, maxX: x, maxY: y};
+    const mesh = this.triangulateArea(expandRectangle(point, VALUE_BUFFER_M));
+    // The first node of a raster is at the corner of its rectangle.
+    const [value] = rasterize(mesh, point).values;
+    const level = Math.floor(drawnValue / interval) * interval;
+    return Number.isNaN(value)
+      ? drawnValue
+      : clamp(value, level, level + MAX_BAND_FRACTION * interval);
   }
 
-  private triangulateTile(address: TileAddress): Mesh {
+  private triangulateArea(rectangle: Rectangle): Mesh {
     return triangulate(
-      this.cells.listCellsAround(address, MAX_GAP_M),
-      expandRectangle(getTileRectangle(address), VALUE_BUFFER_M),
+      this.cells.listCellsAround(rectangle, MAX_GAP_M),
+      expandRectangle(rectangle, VALUE_BUFFER_M),
     );
   }
 

@@ -7,7 +7,7 @@ export const TILE_NODE_COUNT = 40;
 export const TILE_SIZE_M = TILE_NODE_COUNT * NODE_SPACING_M;
 
 /** Water is painted this far beyond the outermost soundings, which makes a single track a ribbon. */
-export const EDGE_BUFFER_M = 4;
+export const EDGE_BUFFER_M = 5;
 /** Values extend past the painted edge, so that the grid squares on it have four. */
 export const VALUE_BUFFER_M = EDGE_BUFFER_M + 1.5 * NODE_SPACING_M;
 
@@ -83,8 +83,16 @@ export function createEmptyRectangle(): Rectangle {
 }
 
 export function includePoint(rectangle: Rectangle, x: number, y: number): void {
-  rectangle.minX = Math.min(rectangle.minX, x);
-  rectangle.minY = Math.min(rectangle.minY, y);
-  rectangle.maxX = Math.max(rectangle.maxX, x);
-  rectangle.maxY = Math.max(rectangle.maxY, y);
+  if (x < rectangle.minX) {
+    rectangle.minX = x;
+  }
+  if (x > rectangle.maxX) {
+    rectangle.maxX = x;
+  }
+  if (y < rectangle.minY) {
+    rectangle.minY = y;
+  }
+  if (y > rectangle.maxY) {
+    rectangle.maxY = y;
+  }
 }

@@ -7,7 +7,7 @@ import {
   type TileAddress,
 } from './grid';
 
-const PASS_COUNT = Number(process.env.PC ?? 2);
+const PASS_COUNT = 2;
 /** Nodes of the neighbouring tiles that a tile depends on: one per pass, and the shared border. */
 export const APRON_NODE_COUNT = PASS_COUNT + 1;
 /** Nodes per side of a smoothed field, which shares its border nodes with its neighbours. */
