@@ -1,21 +1,22 @@
 import type {TransportAdapters} from '../adapters';
-import {ConnectionError} from '../models/connectionError';
 import type {ProtocolId} from '../models/device';
 import type {DeviceLink} from './DeviceLink';
+import {KOGGER_PROTOCOL} from './kogger';
 import {LEADLINE_PROTOCOL} from './leadline';
+import {MAVLINK_PROTOCOL} from './mavlink';
+import {NMEA_PROTOCOL} from './nmea';
 import {type ProtocolDefinition, TransportLink} from './TransportLink';
 
-const PROTOCOLS: Partial<Record<ProtocolId, ProtocolDefinition>> = {
+const PROTOCOLS: Record<ProtocolId, ProtocolDefinition> = {
   leadline: LEADLINE_PROTOCOL,
+  mavlink: MAVLINK_PROTOCOL,
+  nmea: NMEA_PROTOCOL,
+  kogger: KOGGER_PROTOCOL,
 };
 
 export function createDeviceLink(
   protocol: ProtocolId,
   adapters: TransportAdapters,
 ): DeviceLink {
-  const definition = PROTOCOLS[protocol];
-  if (!definition) {
-    throw new ConnectionError('incompatible');
-  }
-  return new TransportLink(definition, adapters);
+  return new TransportLink(PROTOCOLS[protocol], adapters);
 }

@@ -4,6 +4,7 @@ import {
   type FailureName,
   type FailureStore,
 } from './failures';
+import {createHardwareDevices, type HardwareDevices} from './hardware';
 import {
   BASIC_BOAT,
   FULL_BOAT,
@@ -16,7 +17,7 @@ import {SimulationClock} from './SimulationClock';
 import {createBleStandIn} from './transport/createBleStandIn';
 import {createNetworkStandIn} from './transport/createNetworkStandIn';
 
-export interface SimulatedDevices {
+export interface SimulatedDevices extends HardwareDevices {
   fullBoat: LeadlineDevice;
   basicBoat: LeadlineDevice;
   lockedBoat: LeadlineDevice;
@@ -43,6 +44,7 @@ export function createSimulation(): Simulation {
     basicBoat: new LeadlineDevice(BASIC_BOAT, context),
     lockedBoat: new LeadlineDevice(LOCKED_BOAT, context),
     wifiSonar: new LeadlineDevice(WIFI_SONAR, context),
+    ...createHardwareDevices(context),
   };
   // The sonar has no controls, so it moves by itself.
   devices.wifiSonar.boat.startCruise();

@@ -12,8 +12,7 @@ import type {ProtocolSession, SessionContext} from '../TransportLink';
 import {WriteQueue} from '../WriteQueue';
 import {decodeMessage, encodeMessage} from './codec';
 import type {Message} from './messages';
-import {type Packet, PROTOCOL_VERSION} from './packet';
-import {PacketDecoder} from './PacketDecoder';
+import {createPacketScanner, type Packet, PROTOCOL_VERSION} from './packet';
 import {REQUEST_POLICIES, type RequestType} from './requestPolicies';
 
 const HELLO_SEQUENCE = 1;
@@ -36,7 +35,7 @@ function normalizeFix(position: OptionalPosition): OptionalPosition {
 
 /** The app's side of the Leadline protocol. */
 export class LeadlineSession implements ProtocolSession {
-  private readonly decoder = new PacketDecoder();
+  private readonly scanner = createPacketScanner();
   private readonly writeQueue: WriteQueue;
   private readonly tracker: AcknowledgementTracker;
   private info: DeviceInfo | null = null;
@@ -58,7 +57,7 @@ export class LeadlineSession implements ProtocolSession {
   }
 
   receive(bytes: Uint8Array): void {
-    for (const packet of this.decoder.decodeChunk(bytes)) {
+    for (const packet of this.scanner.push(bytes)) {
       // A listener may have disconnected on the previous packet.
       if (!this.isClosed) {
         this.handlePacket(packet);

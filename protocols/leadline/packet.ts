@@ -1,19 +1,17 @@
 import {buf as computeCrc32} from 'crc-32';
+import {FrameScanner} from '../FrameScanner';
 
 export const PROTOCOL_VERSION = 1;
-export const SYNC_BYTES = [0xa5, 0x5a] as const;
-
-export const VERSION_OFFSET = 2;
-export const TYPE_OFFSET = 3;
-export const SEQUENCE_OFFSET = 4;
-export const LENGTH_OFFSET = 6;
-export const HEADER_CHECK_OFFSET = 8;
-export const HEADER_BYTES = 9;
-export const CHECKSUM_BYTES = 4;
-
 export const MAX_PAYLOAD_BYTES = 1280;
-export const MAX_PACKET_BYTES =
-  HEADER_BYTES + MAX_PAYLOAD_BYTES + CHECKSUM_BYTES;
+
+const SYNC_BYTES = [0xa5, 0x5a];
+const VERSION_OFFSET = 2;
+const TYPE_OFFSET = 3;
+const SEQUENCE_OFFSET = 4;
+const LENGTH_OFFSET = 6;
+const HEADER_CHECK_OFFSET = 8;
+const HEADER_BYTES = 9;
+const CHECKSUM_BYTES = 4;
 
 /** The envelope of a message, which is the same in every protocol version. */
 export interface Packet {
@@ -23,31 +21,63 @@ export interface Packet {
   payload: Uint8Array;
 }
 
-/** Protects the length, so that a damaged one is not waited for. */
-export function computeHeaderCheck(bytes: Uint8Array, start: number): number {
-  return computeChecksum(bytes, start, start + HEADER_CHECK_OFFSET) & 0xff;
+function createView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
-export function computeChecksum(
-  bytes: Uint8Array,
-  start: number,
-  end: number,
-): number {
-  return computeCrc32(bytes.subarray(start, end)) >>> 0;
+function computeChecksum(bytes: Uint8Array, byteCount: number): number {
+  return computeCrc32(bytes.subarray(0, byteCount)) >>> 0;
+}
+
+/** Protects the length, so that a damaged one is not waited for. */
+function computeHeaderCheck(header: Uint8Array): number {
+  return computeChecksum(header, HEADER_CHECK_OFFSET) & 0xff;
+}
+
+function getPacketByteCount(header: Uint8Array): number | null {
+  const payloadByteCount = createView(header).getUint16(LENGTH_OFFSET, true);
+  const isValid =
+    header[1] === SYNC_BYTES[1] &&
+    header[HEADER_CHECK_OFFSET] === computeHeaderCheck(header) &&
+    payloadByteCount <= MAX_PAYLOAD_BYTES;
+  return isValid ? HEADER_BYTES + payloadByteCount + CHECKSUM_BYTES : null;
+}
+
+function parsePacket(bytes: Uint8Array): Packet | null {
+  const view = createView(bytes);
+  const checksumOffset = bytes.length - CHECKSUM_BYTES;
+  const checksum = view.getUint32(checksumOffset, true);
+  if (checksum !== computeChecksum(bytes, checksumOffset)) {
+    return null;
+  }
+  return {
+    version: bytes[VERSION_OFFSET],
+    typeCode: bytes[TYPE_OFFSET],
+    sequence: view.getUint16(SEQUENCE_OFFSET, true),
+    payload: bytes.subarray(HEADER_BYTES, checksumOffset),
+  };
+}
+
+export function createPacketScanner(): FrameScanner<Packet> {
+  return new FrameScanner({
+    isStartByte: byte => byte === SYNC_BYTES[0],
+    headerByteCount: HEADER_BYTES,
+    getFrameByteCount: getPacketByteCount,
+    parseFrame: parsePacket,
+  });
 }
 
 export function encodePacket(packet: Packet): Uint8Array {
   const checksumOffset = HEADER_BYTES + packet.payload.length;
   const bytes = new Uint8Array(checksumOffset + CHECKSUM_BYTES);
-  const view = new DataView(bytes.buffer);
+  const view = createView(bytes);
   bytes.set(SYNC_BYTES);
   bytes[VERSION_OFFSET] = packet.version;
   bytes[TYPE_OFFSET] = packet.typeCode;
   view.setUint16(SEQUENCE_OFFSET, packet.sequence, true);
   view.setUint16(LENGTH_OFFSET, packet.payload.length, true);
-  bytes[HEADER_CHECK_OFFSET] = computeHeaderCheck(bytes, 0);
+  bytes[HEADER_CHECK_OFFSET] = computeHeaderCheck(bytes);
   bytes.set(packet.payload, HEADER_BYTES);
-  const checksum = computeChecksum(bytes, 0, checksumOffset);
-  view.setUint32(checksumOffset, checksum, true);
+  view.setUint32(checksumOffset, computeChecksum(bytes, checksumOffset), true);
   return bytes;
 }

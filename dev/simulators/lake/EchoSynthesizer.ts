@@ -131,7 +131,7 @@ export class EchoSynthesizer {
       timeMs,
     )) {
       const fishDepthM = relativeDepth * bottomDepthM;
-      const beamRadiusM = Math.min(0.3 + 0.42 * fishDepthM, MAX_BEAM_RADIUS_M);
+      const beamRadiusM = Math.min(0.7 + 0.4 * fishDepthM, MAX_BEAM_RADIUS_M);
       const distanceM = Math.hypot(x - point.x, y - point.y);
       const offAxis = distanceM / beamRadiusM;
       if (offAxis > 1) {

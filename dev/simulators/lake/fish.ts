@@ -5,7 +5,7 @@ import {getValueNoise, hashToUnit} from './noise';
 /** Fish are generated per cell, so finding those near a point visits nine cells. */
 const CELL_SIZE_M = 6;
 const SWIM_RADIUS_M = 2;
-const SINGLE_FISH_PROBABILITY = 0.55;
+const MAX_SCATTERED_FISH_COUNT = 2;
 const MAX_SHOAL_FISH_COUNT = 9;
 
 export interface Fish extends Point {
@@ -18,10 +18,8 @@ export interface Fish extends Point {
 function getFishCount(column: number, row: number): number {
   const value = hashToUnit(column, row);
   const isShoal = getValueNoise(column / 1.5, row / 1.5, 8) > 0.5;
-  if (isShoal) {
-    return Math.ceil(value * MAX_SHOAL_FISH_COUNT);
-  }
-  return value < SINGLE_FISH_PROBABILITY ? 1 : 0;
+  const maxCount = isShoal ? MAX_SHOAL_FISH_COUNT : MAX_SCATTERED_FISH_COUNT;
+  return Math.round(value * maxCount);
 }
 
 /** Each fish circles slowly, so some also pass under a sonar that lies still. */

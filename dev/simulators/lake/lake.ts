@@ -85,12 +85,13 @@ export function getBottom(position: Position): Bottom {
   };
   const gravel = getCoverage(point, GRAVEL_BAR);
   const silt = getCoverage(point, SILT_BED);
-  const dropOff = getSmoothStep(point.y - DROP_OFF_Y_M, -8, 8);
+  const dropOffYM = DROP_OFF_Y_M + 20 * Math.sin(x / 38) + (x / 32) ** 2;
+  const dropOff = getSmoothStep(point.y - dropOffYM, -8, 8);
   const basinDepthM = SHELF_DEPTH_M + DROP_OFF_HEIGHT_M * dropOff + 1.8 * silt;
   const reliefM =
     0.35 * getValueNoise(x / 24, y / 24, 3) +
     0.1 * (1 - silt) * getValueNoise(x / 5, y / 5, 4) +
-    0.05 * gravel * getValueNoise(x / 0.8, y / 0.8, 5);
+    (0.025 + 0.04 * gravel) * getValueNoise(x / 0.8, y / 0.8, 5);
   const openWaterDepthM =
     interpolate(basinDepthM, GRAVEL_BAR_DEPTH_M, gravel) + reliefM;
   const weedDensity = 0.65 + 0.35 * getValueNoise(x / 1.3, y / 1.3, 6);

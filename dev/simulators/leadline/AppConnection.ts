@@ -3,7 +3,7 @@ import type {Unsubscribe} from '../../../models/emitter';
 import type {SonarFrame} from '../../../models/sonarFrame';
 import {decodeMessage, encodeMessage} from '../../../protocols/leadline/codec';
 import type {Message} from '../../../protocols/leadline/messages';
-import {PacketDecoder} from '../../../protocols/leadline/PacketDecoder';
+import {createPacketScanner} from '../../../protocols/leadline/packet';
 import {WriteQueue} from '../../../protocols/WriteQueue';
 
 /** A write fails only on a closed link, which `onClose` already reports. */
@@ -11,7 +11,7 @@ function ignoreClosedLink(): void {}
 
 /** The device's end of a connection. */
 export class AppConnection {
-  private readonly decoder = new PacketDecoder();
+  private readonly scanner = createPacketScanner();
   private readonly writeQueue: WriteQueue;
   private readonly cleanups: Unsubscribe[] = [];
   private isClosed = false;
@@ -24,7 +24,7 @@ export class AppConnection {
     this.addCleanup(transport.onClose(() => this.close()));
     this.addCleanup(
       transport.onData(bytes => {
-        for (const packet of this.decoder.decodeChunk(bytes)) {
+        for (const packet of this.scanner.push(bytes)) {
           const message = decodeMessage(packet);
           if (message && !this.isClosed) {
             handleMessage(message, packet.sequence);

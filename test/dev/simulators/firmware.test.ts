@@ -1,0 +1,78 @@
+import {createHash} from 'node:crypto';
+import {FIRMWARE_CHUNK_BYTES} from '../../../models/deviceCommand';
+import {advanceTime, getOutcome, setUpSimulation} from './setUpSimulation';
+
+const fixture = setUpSimulation();
+const CHUNK_COUNT = 16;
+const IMAGE = Uint8Array.from(
+  {length: CHUNK_COUNT * FIRMWARE_CHUNK_BYTES - 5},
+  (_, index) => (index * index) % 251,
+);
+const BEGIN_COMMAND = {
+  type: 'firmwareBegin',
+  version: '2.0.0',
+  sizeBytes: IMAGE.length,
+  sha256: createHash('sha256').update(IMAGE).digest('hex'),
+};
+
+/** Sends every chunk without waiting for acknowledgements. */
+async function transferImage(link, image) {
+  await link.send(BEGIN_COMMAND);
+  await Promise.all(
+    Array.from({length: CHUNK_COUNT}, (_, index) => {
+      const offset = index * FIRMWARE_CHUNK_BYTES;
+      const bytes = image.subarray(offset, offset + FIRMWARE_CHUNK_BYTES);
+      return link.send({type: 'firmwareChunk', offset, bytes});
+    }),
+  );
+  await link.send({type: 'firmwareCommit'});
+}
+
+async function installImage(link, image = IMAGE) {
+  const outcome = getOutcome(transferImage(link, image));
+  await advanceTime(6000);
+  return outcome;
+}
+
+test('installs the image, restarts and reports the new version', async () => {
+  const boat = await fixture.connectDevice('basicBoat');
+  expect(await installImage(boat.link)).toBe('accepted');
+  expect(boat.device.firmware.installedImage.bytes).toEqual(IMAGE);
+  expect(boat.closeCount).toBe(1);
+  const {info} = await fixture.connectDevice('basicBoat');
+  expect(info.firmware).toBe('2.0.0');
+});
+
+test('a lost chunk acknowledgement does not fail the update', async () => {
+  const {link, device} = await fixture.connectDevice('basicBoat');
+  device.dropAcknowledgement('firmwareChunk');
+  expect(await installImage(link)).toBe('accepted');
+});
+
+test('refuses an image whose hash differs', async () => {
+  const {link, device, info} = await fixture.connectDevice('basicBoat');
+  expect(await installImage(link, IMAGE.slice().reverse())).toBe(
+    'invalidImage',
+  );
+  expect(device.info.firmware).toBe(info.firmware);
+});
+
+test.each([0, CHUNK_COUNT / 2, CHUNK_COUNT - 1])(
+  'a disconnect at chunk %i keeps the previous version, and a retry succeeds',
+  async chunkIndex => {
+    const {link, device, info} = await fixture.connectDevice('basicBoat');
+    device.disconnectOnCommand(
+      ({offset}) => offset === chunkIndex * FIRMWARE_CHUNK_BYTES,
+    );
+    expect(await installImage(link)).toBe('disconnected');
+    const retry = await fixture.connectDevice('basicBoat');
+    expect(retry.info.firmware).toBe(info.firmware);
+    expect(await installImage(retry.link)).toBe('accepted');
+  },
+);
+
+test('refuses to begin on a low battery', async () => {
+  const {link} = await fixture.connectDevice('fullBoat');
+  fixture.simulation.setFailure('lowBattery', true);
+  expect(await getOutcome(link.send(BEGIN_COMMAND))).toBe('lowBattery');
+});

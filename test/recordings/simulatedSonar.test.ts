@@ -1,0 +1,48 @@
+import {readFileSync} from 'node:fs';
+import {quantileSorted} from 'd3-array';
+import {parseRecording} from '../../dev/simulators/parseRecording';
+import {advanceTime, setUpSimulation} from '../dev/simulators/setUpSimulation';
+import {getRecordingPath} from './getRecordingPath';
+
+const fixture = setUpSimulation();
+
+function readRecording(name) {
+  return parseRecording(
+    readFileSync(getRecordingPath(`echo/${name}.csv`), 'utf8'),
+    readFileSync(getRecordingPath(`echo/${name}.u8`)),
+  );
+}
+
+function sortIntensities(frames) {
+  return new Uint8Array(Buffer.concat(frames.map(({echo}) => echo))).sort();
+}
+
+async function streamFrames(durationMs) {
+  const {frames} = await fixture.connectDevice('wifiSonar');
+  fixture.simulation.clock.timeScale = 100;
+  await advanceTime(durationMs / 100);
+  return frames;
+}
+
+test.each([
+  ['sweden_dropoff', 2000],
+  ['denmark_arches', 1281],
+])('every value of %s survives the codec', async (name, frameCount) => {
+  const recording = readRecording(name);
+  fixture.simulation.devices.wifiSonar.sonar.loadRecording(recording);
+  const frames = await streamFrames(recording.at(-1).t + 5000);
+  const toComparable = frame => ({...frame, echo: frame.echo.join()});
+  expect(frames).toHaveLength(frameCount);
+  expect(frames.map(toComparable)).toEqual(recording.map(toComparable));
+});
+
+test('simulated intensities are distributed like those of a real sounder', async () => {
+  const recorded = sortIntensities(readRecording('sweden_dropoff'));
+  const simulated = sortIntensities(await streamFrames(170_000));
+  const differences = [0.05, 0.25, 0.5, 0.75, 0.95].map(fraction =>
+    Math.abs(
+      quantileSorted(simulated, fraction) - quantileSorted(recorded, fraction),
+    ),
+  );
+  expect(Math.max(...differences)).toBeLessThan(25);
+});
