@@ -7,7 +7,8 @@ export const MAX_ZOOM = 21;
 /** Shows a swim: about 150 m across a phone. */
 export const DEFAULT_ZOOM = 18;
 
-const MAX_FIT_ZOOM = 19.5;
+const MAX_FIT_ZOOM = 19;
+const MIN_FREE_SIZE_DP = 48;
 const MAX_MERCATOR_LAT = 85;
 const WORLD_SIZE_DP = 256;
 
@@ -114,17 +115,26 @@ export function panCamera(camera: MapCamera, delta: Point): MapCamera {
   return anchorCamera(camera, delta, camera.zoom);
 }
 
-/** Centres `position` in the part of the viewport that `insets` leave free. */
-export function centreCamera(
-  position: Position,
-  zoom: number,
+export function padInsets(insets: Insets, paddingDp: number): Insets {
+  return {
+    top: insets.top + paddingDp,
+    right: insets.right + paddingDp,
+    bottom: insets.bottom + paddingDp,
+    left: insets.left + paddingDp,
+  };
+}
+
+/** The part of the viewport that `insets` leave free, with its centre in dp from the viewport's. */
+export function getFreeArea(
+  {width, height}: Size,
   {top, right, bottom, left}: Insets,
-): MapCamera {
-  return anchorCamera(
-    position,
-    {x: (left - right) / 2, y: (top - bottom) / 2},
-    zoom,
-  );
+): Point & Size {
+  return {
+    x: (left - right) / 2,
+    y: (top - bottom) / 2,
+    width: Math.max(MIN_FREE_SIZE_DP, width - left - right),
+    height: Math.max(MIN_FREE_SIZE_DP, height - top - bottom),
+  };
 }
 
 export function fitCamera(
@@ -134,21 +144,20 @@ export function fitCamera(
 ): MapCamera {
   const topLeft = toWorld({lat: north, lon: west});
   const bottomRight = toWorld({lat: south, lon: east});
-  const freeWidth = Math.max(1, size.width - insets.left - insets.right);
-  const freeHeight = Math.max(1, size.height - insets.top - insets.bottom);
+  const area = getFreeArea(size, insets);
   const scale = Math.min(
-    freeWidth / (bottomRight.x - topLeft.x),
-    freeHeight / (bottomRight.y - topLeft.y),
+    area.width / (bottomRight.x - topLeft.x),
+    area.height / (bottomRight.y - topLeft.y),
   );
-  return centreCamera(
+  return anchorCamera(
     fromWorld({
       x: (topLeft.x + bottomRight.x) / 2,
       y: (topLeft.y + bottomRight.y) / 2,
     }),
+    area,
     Number.isFinite(scale)
       ? Math.min(Math.log2(scale), MAX_FIT_ZOOM)
       : DEFAULT_ZOOM,
-    insets,
   );
 }
 

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
+
+import {useServices} from '../generic/useServices';
+import {useDepthMap} from '../records/scans/useDepthMap';
+import {useAddSpot} from './content/useAddSpot';
+import {useDepthOverlay} from './content/useDepthOverlay';
+import {useLiveContent} from './content/useLiveContent';
+import {useRecord} from './content/useRecord';
+import {useSpots} from './content/useSpots';
+import {useWaterBounds} from './content/useWaterBounds';
+import {ButtonColumn, FollowButton, ZoomButtons} from './view/CameraButtons';
+import {MapPlaceholder} from './view/MapPlaceholder';
+import {MapView} from './view/MapView';
+import {useMapViewport} from './view/useMapViewport';
+
+/** The current water, following the boat. It fills its parent. */
+export function LiveMap(): ReactElement {
+  const {currentWater} = useServices();
+  const waterId = useStore(currentWater.store, state => state.waterId);
+  const water = useRecord('waters', waterId);
+  const depthMap = useDepthMap(waterId);
+  const {spots, isPending} = useSpots();
+  const {boat, homePosition, missionShapes} = useLiveContent();
+  const {map} = depthMap;
+  const viewport = useMapViewport({
+    initialFocus: 'boat',
+    contentBounds: useWaterBounds({water, map, spots, homePosition}),
+    boatPosition: boat?.marker.position,
+  });
+  return (
+    <MapView
+      viewport={viewport}
+      overlay={useDepthOverlay(map)}
+      spots={spots}
+      boat={boat}
+      homePosition={homePosition}
+      route={missionShapes}
+      onLongPress={useAddSpot(depthMap)}
+      placeholder={<MapPlaceholder isLoading={isPending} />}>
+      <ButtonColumn>
+        <FollowButton viewport={viewport} />
+        <ZoomButtons viewport={viewport} />
+      </ButtonColumn>
+    </MapView>
+  );
+}

@@ -1,0 +1,101 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {getBounds} from '../../models/geometry';
+import type {Position} from '../../models/position';
+import {MAX_ROUTE_WAYPOINT_COUNT} from '../../models/route';
+import type {Scan} from '../../models/scan';
+import type {Spot} from '../../models/spot';
+import {useDepthMap} from '../records/scans/useDepthMap';
+import {
+  createCursorMarker,
+  createPointMarkers,
+} from './content/createPointMarkers';
+import {getCorners} from './content/getCorners';
+import type {MapMarker} from './content/mapMarker';
+import {createRouteShapes} from './content/shapes';
+import {useDepthOverlay} from './content/useDepthOverlay';
+import {useRecord} from './content/useRecord';
+import {useScanTrack} from './content/useScanTrack';
+import {NO_SPOTS} from './content/useSpots';
+import {useWaterBounds} from './content/useWaterBounds';
+import {useMapColors} from './useMapColors';
+import {MapPlaceholder} from './view/MapPlaceholder';
+import {MapView} from './view/MapView';
+import {useMapViewport} from './view/useMapViewport';
+
+const INSETS = {top: 8, right: 0, bottom: 8, left: 0};
+
+interface RecordMapProps {
+  /** Whose depth map lies under the record. */
+  waterId?: string | null;
+  spots?: readonly Spot[];
+  route?: {waypoints: readonly Position[]};
+  scan?: Scan;
+  cursorPosition?: Position | null;
+}
+
+/** A still picture of a scan, a route, one spot or a whole water. It fills its parent and lets touches through. */
+export function RecordMap({
+  waterId = null,
+  spots = NO_SPOTS,
+  route,
+  scan,
+  cursorPosition,
+}: RecordMapProps): ReactElement {
+  const {t} = useTranslation();
+  const colors = useMapColors();
+  const water = useRecord('waters', waterId);
+  const {map, status} = useDepthMap(waterId);
+  const overlay = useDepthOverlay(map);
+  const track = useScanTrack(scan ?? null, overlay);
+  const waypoints = route?.waypoints;
+  const singleSpot = spots.length === 1 ? spots[0] : null;
+
+  const waterBounds = useWaterBounds({water, map, spots});
+  const subject = waypoints ?? (singleSpot && !scan ? [singleSpot] : []);
+  const viewport = useMapViewport({
+    initialFocus: 'content',
+    insets: INSETS,
+    contentBounds:
+      getBounds([...subject, ...getCorners(track?.bounds)]) ??
+      (scan ? null : waterBounds),
+  });
+
+  const routeShapes = useMemo(
+    () => createRouteShapes(waypoints ?? [], colors),
+    [waypoints, colors],
+  );
+  const markers = useMemo((): MapMarker[] => {
+    // A longer path, such as a retraced trail, would vanish under its numbers.
+    const isNumbered =
+      waypoints && waypoints.length <= MAX_ROUTE_WAYPOINT_COUNT;
+    const points = createPointMarkers(isNumbered ? waypoints : [], {
+      getLabel: number => t('map.markers.waypoint', {number}),
+    });
+    return cursorPosition
+      ? [...points, createCursorMarker(cursorPosition, t('map.markers.point'))]
+      : points;
+  }, [waypoints, cursorPosition, t]);
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        viewport={viewport}
+        isInteractive={false}
+        overlay={overlay}
+        spots={spots}
+        selectedSpotId={singleSpot?.id}
+        markers={markers}
+        route={routeShapes}
+        track={track?.shapes}
+        placeholder={
+          <MapPlaceholder isLoading={scan ? !track : status === 'building'} />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({container: {flex: 1, pointerEvents: 'none'}});

@@ -1,0 +1,42 @@
+import {interpolateColor} from 'react-native-reanimated';
+
+import {
+  isInRange,
+  type BandRange,
+  type BandScale,
+} from '../../../models/depthLayer';
+import {HARDNESS_LEVELS, HARDNESS_SCALE} from '../../../models/depthMap';
+import type {MapColors} from '../../../stylesheets/mapColors';
+
+function sampleRamp(ramp: string[], count: number): string[] {
+  const stops = ramp.map((_, index) => index / (ramp.length - 1));
+  return Array.from({length: count}, (_, index) =>
+    interpolateColor(count > 1 ? index / (count - 1) : 0.5, stops, ramp),
+  );
+}
+
+/** With a `highlight`, the other bands turn grey so that it stands out. */
+export function createDepthScale(
+  {levels, interval}: Pick<BandScale, 'levels' | 'interval'>,
+  highlight: BandRange | null,
+  colors: MapColors,
+): BandScale {
+  const ramp = highlight ? colors.mutedRamp : colors.depthRamp;
+  return {
+    levels,
+    interval,
+    highlight,
+    colors: sampleRamp(ramp, levels.length).map((color, index) =>
+      isInRange(highlight, index) ? colors.highlight : color,
+    ),
+  };
+}
+
+export function createHardnessScale(colors: MapColors): BandScale {
+  return {
+    levels: HARDNESS_LEVELS,
+    interval: HARDNESS_SCALE.interval,
+    highlight: null,
+    colors: sampleRamp(colors.hardnessRamp, HARDNESS_LEVELS.length),
+  };
+}

@@ -1,0 +1,85 @@
+import type {MapColors} from '../../../stylesheets/mapColors';
+
+export type MarkerColor = {
+  [Name in keyof MapColors]: MapColors[Name] extends string ? Name : never;
+}[keyof MapColors];
+
+/** SVG paths are in dp about the marker's position. */
+export interface MarkerShape {
+  /** The side of the square picture, which includes the outline and the shadow. */
+  sizeDp: number;
+  /** How far the picture's centre lies above the position. */
+  liftDp: number;
+  /** The side of the square that labels keep clear. */
+  extentDp: number;
+  body: {path: string; color: MarkerColor};
+  glyph?: {path: string; color: MarkerColor};
+  halo?: {path: string; color: MarkerColor};
+}
+
+function describeCircle(radius: number, centreY = 0): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${-radius} ${centreY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}
+
+function createPinShape(radius: number, color: MarkerColor): MarkerShape {
+  const centreY = -1.8 * radius;
+  const control = `${0.45 * radius} ${-0.55 * radius}`;
+  const path =
+    `M0 -1C-${control} ${-radius} ${-1.1 * radius} ${-radius} ${centreY}` +
+    `a${radius} ${radius} 0 1 1 ${2 * radius} 0` +
+    `C${radius} ${-1.1 * radius} ${control} 0 -1Z`;
+  return {
+    sizeDp: Math.ceil(2.8 * radius) + 12,
+    liftDp: 1.4 * radius,
+    extentDp: 2.8 * radius,
+    body: {path, color},
+    glyph: {path: describeCircle(0.38 * radius, centreY), color: 'onMarker'},
+  };
+}
+
+function createDiscShape(radius: number, color: MarkerColor): MarkerShape {
+  return {
+    sizeDp: 2 * radius + 12,
+    liftDp: 0,
+    extentDp: 2 * radius + 2,
+    body: {path: describeCircle(radius), color},
+  };
+}
+
+function createBoatShape(color: MarkerColor): MarkerShape {
+  return {
+    ...createDiscShape(16, color),
+    body: {path: 'M0 -15L10.5 12L0 6.5L-10.5 12Z', color},
+  };
+}
+
+/** From bottom to top. */
+export const MARKER_SHAPES = {
+  phone: {
+    ...createDiscShape(6, 'phone'),
+    sizeDp: 36,
+    halo: {path: describeCircle(16), color: 'phoneHalo'},
+  },
+  home: {
+    ...createDiscShape(12, 'home'),
+    glyph: {
+      path: 'M0 -7L8 0H5.5V6H1.7V1.5H-1.7V6H-5.5V0H-8Z',
+      color: 'onMarker',
+    },
+  },
+  spot: createPinShape(9, 'spot'),
+  cluster: createDiscShape(14, 'spot'),
+  waypoint: createDiscShape(11, 'route'),
+  selectedWaypoint: createDiscShape(15, 'selection'),
+  selectedSpot: createPinShape(12, 'selection'),
+  cursor: createDiscShape(6, 'selection'),
+  boat: createBoatShape('boat'),
+  boatWithoutHeading: createDiscShape(9, 'boat'),
+  staleBoat: {
+    ...createBoatShape('staleBoat'),
+    glyph: {path: 'M0 -7L5.5 6.5L0 3.5L-5.5 6.5Z', color: 'onMarker'},
+  },
+} satisfies Record<string, MarkerShape>;
+
+export type MarkerKind = keyof typeof MARKER_SHAPES;

@@ -1,0 +1,16 @@
+import type {Position} from '../../../models/position';
+import {useSaveSpot} from '../../generic/useSaveSpot';
+import {useServices} from '../../generic/useServices';
+import type {DepthMapView} from '../../records/scans/useDepthMap';
+
+/** The returned function offers to save a spot at a position, with the depth that the map has there. */
+export function useAddSpot({
+  getDepthM,
+}: DepthMapView): (position: Position) => void {
+  const {adapters} = useServices();
+  const saveSpot = useSaveSpot();
+  return position => {
+    adapters.haptics.trigger('selection');
+    saveSpot({position, depthM: getDepthM(position), source: 'map'});
+  };
+}

@@ -1,0 +1,75 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+
+import type {MapShapes} from '../../../adapters/map';
+import {toPosition, type Position} from '../../../models/position';
+import type {Connections} from '../../../services/connection/types';
+import {useServices} from '../../generic/useServices';
+import {useMapColors} from '../useMapColors';
+import type {MapMarker} from './mapMarker';
+import {createRouteShapes, createTrailShapes} from './shapes';
+
+export interface BoatContent {
+  marker: MapMarker;
+  trail: MapShapes;
+}
+
+export interface LiveContent {
+  boat: BoatContent | null;
+  homePosition: Position | null;
+  /** The path of the running mission. */
+  missionShapes: MapShapes;
+}
+
+interface BoatPose extends Position {
+  headingDeg: number | null;
+  isStale: boolean;
+}
+
+/** Without a boat, a sonar that has its own GPS takes its place. */
+function selectPose({boat, sonar}: Connections): BoatPose | null {
+  const status = (boat ?? sonar)?.status;
+  const position = status && toPosition(status);
+  return position
+    ? {...position, headingDeg: status.headingDeg, isStale: !status.connected}
+    : null;
+}
+
+export function useLiveContent(): LiveContent {
+  const {t} = useTranslation();
+  const colors = useMapColors();
+  const {autopilot, connections, home} = useServices();
+  const pose = useStore(connections.store, useShallow(selectPose));
+  const {homePosition, trail} = useStore(home.store);
+  const waypoints = useStore(
+    autopilot.store,
+    state => state.mission?.waypoints,
+  );
+
+  const boat = useMemo((): BoatContent | null => {
+    if (pose === null) {
+      return null;
+    }
+    const {lat, lon, headingDeg, isStale} = pose;
+    const liveKind = headingDeg === null ? 'boatWithoutHeading' : 'boat';
+    const label = t(isStale ? 'map.markers.staleBoat' : 'map.markers.boat');
+    return {
+      marker: {
+        id: 'boat',
+        kind: isStale ? 'staleBoat' : liveKind,
+        position: {lat, lon},
+        rotationDeg: headingDeg ?? 0,
+        accessibilityLabel: label,
+        caption: isStale ? label : undefined,
+      },
+      trail: createTrailShapes(trail, colors),
+    };
+  }, [pose, trail, colors, t]);
+  const missionShapes = useMemo(
+    () => createRouteShapes(waypoints ?? [], colors),
+    [waypoints, colors],
+  );
+  return {boat, homePosition, missionShapes};
+}

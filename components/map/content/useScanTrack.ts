@@ -1,0 +1,49 @@
+import {useMemo} from 'react';
+
+import type {MapShapes} from '../../../adapters/map';
+import type {BandScale} from '../../../models/depthLayer';
+import {chooseDepthScale, listLevels} from '../../../models/depthMap';
+import {getBounds} from '../../../models/geometry';
+import type {Bounds} from '../../../models/position';
+import {getDepthOffsetM, type Scan} from '../../../models/scan';
+import {useSettings} from '../../generic/useSettings';
+import {useScanSeries} from '../../records/scans/useScanSeries';
+import {useMapColors} from '../useMapColors';
+import {createDepthScale} from './bandScales';
+import {createTrackShapes} from './shapes';
+import type {DepthOverlay} from './useDepthOverlay';
+
+export interface ScanTrack {
+  shapes: MapShapes;
+  scale: BandScale | null;
+  /** Null when the scan has no positions. */
+  bounds: Bounds | null;
+}
+
+/** Over a depth map the track takes that map's colours, so that one legend explains both. */
+export function useScanTrack(
+  scan: Scan | null,
+  overlay: DepthOverlay | null,
+): ScanTrack | null {
+  const colors = useMapColors();
+  const depthUnit = useSettings(settings => settings.depthUnit);
+  const track = useScanSeries(scan).data?.track;
+  const mapScale = overlay?.kind === 'depth' ? overlay.layer.scale : null;
+  const bounds = useMemo(() => getBounds(track ?? []), [track]);
+
+  return useMemo(() => {
+    if (!scan || !track) {
+      return null;
+    }
+    const {minDepthM, maxDepthM} = scan;
+    const depthOffsetM = mapScale ? getDepthOffsetM(scan) : 0;
+    let scale = mapScale;
+    if (!scale && minDepthM !== null && maxDepthM !== null) {
+      const {interval} = chooseDepthScale(maxDepthM - minDepthM, depthUnit);
+      const levels = listLevels(minDepthM, maxDepthM, interval);
+      scale = createDepthScale({levels, interval}, null, colors);
+    }
+    const shapes = createTrackShapes(track, {scale, depthOffsetM}, colors);
+    return {shapes, scale, bounds};
+  }, [scan, track, bounds, mapScale, depthUnit, colors]);
+}

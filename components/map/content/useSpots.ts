@@ -1,0 +1,16 @@
+import type {Spot} from '../../../models/spot';
+import {useRecordQuery} from '../../generic/useRecordQuery';
+
+export const NO_SPOTS: readonly Spot[] = [];
+
+/** The spots of all waters, so that a spot shows wherever it lies. */
+export function useSpots(): {
+  spots: readonly Spot[];
+  isPending: boolean;
+  isError: boolean;
+} {
+  const {data, isPending, isError} = useRecordQuery('spots', ['map'], records =>
+    records.spots.list(),
+  );
+  return {spots: data ?? NO_SPOTS, isPending, isError};
+}

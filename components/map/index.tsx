@@ -1,0 +1,22 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+
+import {BRANDED_HEADER_OPTIONS, STACK_OPTIONS} from '../generic/stackOptions';
+import {useLayout} from '../generic/useLayout';
+import type {MapStackParams} from '../navigation';
+import {MapScreen} from './overview/MapScreen';
+
+const Stack = createNativeStackNavigator<MapStackParams>();
+
+export function MapStack(): ReactElement {
+  const {isShort} = useLayout();
+  return (
+    <Stack.Navigator screenOptions={{...STACK_OPTIONS, headerShown: !isShort}}>
+      <Stack.Screen
+        name="MapOverview"
+        component={MapScreen}
+        options={BRANDED_HEADER_OPTIONS}
+      />
+    </Stack.Navigator>
+  );
+}

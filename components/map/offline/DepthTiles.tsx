@@ -1,0 +1,66 @@
+import {Group, Path, Picture} from '@shopify/react-native-skia';
+import {memo, type ReactElement} from 'react';
+import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
+
+import type {DepthLayer} from '../../../models/depthLayer';
+import type {MapCamera} from '../../../models/mapCamera';
+import {clamp} from '../../../models/math';
+import {useChartSpace} from './chartSpace';
+import type {TileDrawing} from './DepthDrawing';
+
+const MINOR_CONTOUR_WIDTH_DP = 0.7;
+const MAJOR_CONTOUR_WIDTH_DP = 1;
+/** Zoomed out beyond this scale, contours get thinner so that they do not bury the bands. */
+const FULL_WIDTH_METRES_PER_DP = 1.5;
+const MIN_WIDTH_FRACTION = 0.3;
+
+interface Props {
+  camera: SharedValue<MapCamera>;
+  layer: DepthLayer;
+  tiles: TileDrawing[];
+}
+
+export const DepthTiles = memo(function DepthTiles({
+  camera,
+  layer,
+  tiles,
+}: Props): ReactElement {
+  const {transform, unitsPerDp} = useChartSpace(camera, layer.origin);
+  const widthUnit = useDerivedValue(
+    () =>
+      unitsPerDp.get() *
+      clamp(FULL_WIDTH_METRES_PER_DP / unitsPerDp.get(), MIN_WIDTH_FRACTION, 1),
+  );
+  const minorWidth = useDerivedValue(
+    () => widthUnit.get() * MINOR_CONTOUR_WIDTH_DP,
+  );
+  const majorWidth = useDerivedValue(
+    () => widthUnit.get() * MAJOR_CONTOUR_WIDTH_DP,
+  );
+
+  return (
+    <Group transform={transform}>
+      {tiles.map(({key, bandsPicture}) => (
+        <Picture key={key} picture={bandsPicture} />
+      ))}
+      <Group
+        style="stroke"
+        strokeJoin="bevel"
+        strokeWidth={minorWidth}
+        color={layer.minorContourColor}>
+        {tiles.map(({key, paths}) => (
+          <Path key={key} path={paths.minorContours} />
+        ))}
+      </Group>
+      <Group
+        style="stroke"
+        strokeJoin="bevel"
+        strokeWidth={majorWidth}
+        color={layer.majorContourColor}>
+        {tiles.map(({key, paths}) => (
+          <Path key={key} path={paths.majorContours} />
+        ))}
+      </Group>
+    </Group>
+  );
+});

@@ -1,0 +1,46 @@
+import {
+  PathVerb,
+  Skia,
+  type PathCommand,
+  type SkPath,
+} from '@shopify/react-native-skia';
+
+import type {Coordinates} from '../../../models/depthMap';
+
+const DISPOSAL_DELAY_MS = 1000;
+
+export interface SkiaResource {
+  dispose(): void;
+}
+
+/** A frame that is already queued may still draw a replaced resource. */
+export function disposeLater(resources: SkiaResource[]): void {
+  if (resources.length > 0) {
+    setTimeout(
+      () => resources.forEach(resource => resource.dispose()),
+      DISPOSAL_DELAY_MS,
+    );
+  }
+}
+
+/** Makes one native call, however many vertices `polylines` have. */
+export function createPath(
+  polylines: Coordinates[],
+  convertY: (y: number) => number = y => y,
+): SkPath {
+  const commands: PathCommand[] = [];
+  for (const polyline of polylines) {
+    for (let index = 0; index < polyline.length; index += 2) {
+      commands.push([
+        index === 0 ? PathVerb.Move : PathVerb.Line,
+        polyline[index],
+        convertY(polyline[index + 1]),
+      ]);
+    }
+  }
+  const path = Skia.Path.MakeFromCmds(commands);
+  if (path === null) {
+    throw new Error(`Skia rejected a path of ${commands.length} commands`);
+  }
+  return path;
+}

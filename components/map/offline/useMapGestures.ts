@@ -1,0 +1,117 @@
+import {useMemo} from 'react';
+import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  Easing,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+
+import type {MapViewProps} from '../../../adapters/map';
+import type {Point} from '../../../models/geometry';
+import {
+  fromScreenOffset,
+  panCamera,
+  zoomCamera,
+  type MapCamera,
+  type Size,
+} from '../../../models/mapCamera';
+
+const FLING_TIMING = {duration: 450, easing: Easing.out(Easing.cubic)};
+/** A cubic ease-out starts at the release velocity when it covers a third of velocity × duration. */
+const FLING_DISTANCE_S = FLING_TIMING.duration / 1000 / 3;
+const MIN_FLING_SPEED_DP_PER_S = 200;
+const MAX_TAP_DISTANCE_DP = 10;
+
+export interface GestureOptions extends Pick<
+  MapViewProps,
+  'isInteractive' | 'onCameraIdle' | 'onPress' | 'onLongPress'
+> {
+  camera: SharedValue<MapCamera>;
+  size: Size;
+  onGestureStart(): void;
+}
+
+/** Pan and pinch change only the shared camera; React hears of them when they start and end. */
+export function useMapGestures({
+  camera,
+  size: {width, height},
+  isInteractive,
+  onGestureStart,
+  onCameraIdle,
+  onPress,
+  onLongPress,
+}: GestureOptions): ComposedGesture {
+  return useMemo(() => {
+    const toOffset = (x: number, y: number): Point => {
+      'worklet';
+      return {x: x - width / 2, y: y - height / 2};
+    };
+
+    const takeCamera = (): void => {
+      'worklet';
+      cancelAnimation(camera);
+      scheduleOnRN(onGestureStart);
+    };
+
+    const pan = Gesture.Pan()
+      .withTestId('map-pan')
+      .enabled(isInteractive)
+      .averageTouches(true)
+      .onStart(takeCamera)
+      .onChange(({changeX, changeY}) => {
+        camera.set(panCamera(camera.get(), {x: changeX, y: changeY}));
+      })
+      .onEnd(({velocityX, velocityY}) => {
+        let target = camera.get();
+        if (Math.hypot(velocityX, velocityY) >= MIN_FLING_SPEED_DP_PER_S) {
+          target = panCamera(target, {
+            x: velocityX * FLING_DISTANCE_S,
+            y: velocityY * FLING_DISTANCE_S,
+          });
+          camera.set(withTiming({...target}, FLING_TIMING));
+        }
+        scheduleOnRN(onCameraIdle, target);
+      });
+
+    const pinch = Gesture.Pinch()
+      .withTestId('map-pinch')
+      .enabled(isInteractive)
+      .onStart(takeCamera)
+      .onChange(({scaleChange, focalX, focalY}) => {
+        const focalOffset = toOffset(focalX, focalY);
+        camera.set(
+          zoomCamera(camera.get(), Math.log2(scaleChange), focalOffset),
+        );
+      })
+      .onEnd(() => scheduleOnRN(onCameraIdle, camera.get()));
+
+    const tap = Gesture.Tap()
+      .withTestId('map-tap')
+      .enabled(isInteractive)
+      .maxDistance(MAX_TAP_DISTANCE_DP)
+      .onStart(({x, y}) => {
+        scheduleOnRN(onPress, fromScreenOffset(camera.get(), toOffset(x, y)));
+      });
+
+    const longPress = Gesture.LongPress()
+      .withTestId('map-long-press')
+      .enabled(isInteractive)
+      .onStart(({x, y}) => {
+        const position = fromScreenOffset(camera.get(), toOffset(x, y));
+        scheduleOnRN(onLongPress, position);
+      });
+
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
+  }, [
+    camera,
+    width,
+    height,
+    isInteractive,
+    onGestureStart,
+    onCameraIdle,
+    onPress,
+    onLongPress,
+  ]);
+}

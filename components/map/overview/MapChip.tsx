@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {createThemedStyles, SPACING, TOUCH_TARGET} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {Icon, type IconName} from '../../generic/Icon';
+import {Touchable} from '../../generic/Touchable';
+import {MAX_LABEL_FONT_SCALE} from '../view/labelMetrics';
+
+interface MapChipProps {
+  icon: IconName;
+  label: string;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
+/** A labelled button that floats over the map. */
+export function MapChip({
+  icon,
+  label,
+  trailingIcon,
+  accessibilityLabel = label,
+  onPress,
+}: MapChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.chip}>
+      <Icon name={icon} size={20} color="accent" />
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={18} color="secondaryText" />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  chip: {
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACING.md,
+    paddingRight: 14,
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.overlay,
+  },
+  label: {flexShrink: 1},
+}));

@@ -1,0 +1,162 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {EmptyState} from '../../generic/EmptyState';
+import {LoadingState} from '../../generic/LoadingState';
+import {useFormat} from '../../generic/useFormat';
+import {useServices} from '../../generic/useServices';
+import {useAddSpot} from '../content/useAddSpot';
+import {LayersSheet} from '../layers/LayersSheet';
+import {ConsentCard} from '../panels/ConsentCard';
+import {OpenPanel} from '../panels/OpenPanel';
+import {MapLegend} from '../view/MapLegend';
+import {MapView} from '../view/MapView';
+import {useMapViewport} from '../view/useMapViewport';
+import {useStableCallback} from '../view/useStableCallback';
+import {Crosshair} from './Crosshair';
+import {MapButtons} from './MapButtons';
+import {MapChip} from './MapChip';
+import {MapChrome} from './MapChrome';
+import {MapEmptyState} from './MapEmptyState';
+import {MapNotice} from './MapNotice';
+import {getDraft} from './mapPanel';
+import {MapTools} from './MapTools';
+import {PanButtons} from './PanButtons';
+import {useMapContent} from './useMapContent';
+import {useMapFrame} from './useMapFrame';
+import {useMapPanel} from './useMapPanel';
+import {useMapParams} from './useMapParams';
+import {usePanelContent} from './usePanelContent';
+import {WaterChip} from './WaterChip';
+
+export function MapScreen(): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const content = useMapContent();
+  const {boat, depthMap, homePosition, overlay, phoneMarker, scan, track} =
+    content;
+  const viewport = useMapViewport({
+    initialFocus: 'content',
+    contentBounds: content.bounds,
+    boatPosition: boat?.marker.position,
+  });
+  const controls = useMapPanel(viewport);
+  const panelContent = usePanelContent(controls, content.spots);
+  const {panel} = panelContent;
+  const needsConsent =
+    useStore(useServices().onlineMap.store).status === 'unasked';
+  const hasPanel = panel !== null || needsConsent;
+  const frame = useMapFrame(viewport, hasPanel);
+  const [isLayersOpen, setIsLayersOpen] = useState(false);
+  const addSpot = useAddSpot(depthMap);
+  const selectScan = (scanId: string | null): void =>
+    content.updateSelection({scanId});
+  useMapParams({viewport, controls, selectScan});
+
+  const isDrafting = getDraft(panel) !== null;
+  const markers = useMemo(
+    () => [...(phoneMarker ? [phoneMarker] : []), ...panelContent.markers],
+    [phoneMarker, panelContent.markers],
+  );
+  const selectHome = useStableCallback(() => {
+    if (homePosition) {
+      controls.selectHome(homePosition);
+    }
+  });
+  const legendScale = overlay?.layer.scale ?? track?.scale;
+  const {top, ...footerInsets} = frame.controlInsets;
+  const scanName = scan && (scan.name || format.dateTime(scan.startedAt));
+  const showWater = (): void => {
+    content.updateSelection({scanId: null, highlight: null});
+    viewport.setFocus({type: 'content'});
+  };
+  const waterChip = <WaterChip viewport={viewport} onSwitch={showWater} />;
+
+  const renderPlaceholder = (): ReactElement => {
+    if (content.isFailed) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          message={t('common.loadFailed')}
+        />
+      );
+    }
+    return content.isLoading ? (
+      <LoadingState />
+    ) : (
+      <MapEmptyState viewport={viewport}>{waterChip}</MapEmptyState>
+    );
+  };
+  const renderPanel = (): ReactElement | null => {
+    if (panel === null) {
+      return needsConsent ? <ConsentCard /> : null;
+    }
+    return (
+      <OpenPanel {...{panel, controls, content, panelContent, viewport}} />
+    );
+  };
+
+  return (
+    <MapView
+      viewport={viewport}
+      overlay={overlay}
+      spots={content.spots}
+      selectedSpotId={panel?.type === 'spot' ? panel.spotId : null}
+      markers={markers}
+      boat={boat}
+      homePosition={homePosition}
+      track={track?.shapes}
+      route={panelContent.shapes ?? content.missionShapes}
+      legend={
+        legendScale && (
+          <MapLegend kind={overlay?.kind ?? 'depth'} scale={legendScale} />
+        )
+      }
+      footerInsets={footerInsets}
+      placeholder={renderPlaceholder()}
+      onSpotPress={controls.selectSpot}
+      onHomePress={selectHome}
+      onPress={position =>
+        panel?.type === 'spot' || panel?.type === 'route'
+          ? controls.setPanel(null)
+          : controls.selectPosition(position)
+      }
+      onLongPress={isDrafting ? controls.selectPosition : addSpot}>
+      {isDrafting && <Crosshair viewport={viewport} />}
+      <MapChrome
+        frame={frame}
+        waterChip={waterChip}
+        notices={
+          <>
+            {scanName && (
+              <MapChip
+                icon="chart-timeline-variant"
+                label={scanName}
+                trailingIcon="close"
+                accessibilityLabel={t('map.water.hideTrack', {name: scanName})}
+                onPress={() => selectScan(null)}
+              />
+            )}
+            <MapNotice depthMap={depthMap} />
+            {content.selection.hasPanButtons && (
+              <PanButtons viewport={viewport} />
+            )}
+          </>
+        }
+        buttons={
+          <MapButtons
+            viewport={viewport}
+            isCompact={hasPanel && !frame.isWide}
+            onLayersPress={() => setIsLayersOpen(true)}
+          />
+        }
+        tools={<MapTools viewport={viewport} controls={controls} />}
+        panel={renderPanel()}
+      />
+      {isLayersOpen && (
+        <LayersSheet content={content} onClose={() => setIsLayersOpen(false)} />
+      )}
+    </MapView>
+  );
+}

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../../stylesheets';
+import type {IconName} from '../../generic/Icon';
+import {useSettings} from '../../generic/useSettings';
+import type {MapViewport} from '../view/MapViewport';
+import {MapChip} from './MapChip';
+import {
+  createRouteEditorPanel,
+  createSurveyPanel,
+  type MapPanel,
+} from './mapPanel';
+import {useAutopilotBoat} from './useAutopilotBoat';
+import type {MapPanelControls} from './useMapPanel';
+
+interface MapToolsProps {
+  viewport: MapViewport;
+  controls: MapPanelControls;
+}
+
+/** Add spot, and the two tools that need Autopilot. A locked one leads to Activation. */
+export function MapTools({viewport, controls}: MapToolsProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const boat = useAutopilotBoat();
+  const sonarMode = useSettings(settings => settings.sonarMode);
+
+  const renderTool = (
+    label: string,
+    icon: IconName,
+    createPanel: () => MapPanel,
+  ): ReactElement =>
+    boat?.access === 'locked' ? (
+      <MapChip
+        icon="lock"
+        label={label}
+        accessibilityLabel={t('common.unlockFeature', {feature: label})}
+        onPress={() =>
+          navigation.navigate('Activation', {
+            deviceId: boat.device.id,
+            feature: 'autopilot',
+          })
+        }
+      />
+    ) : (
+      <MapChip
+        icon={icon}
+        label={label}
+        onPress={() => {
+          viewport.releaseFocus();
+          controls.setPanel(createPanel());
+        }}
+      />
+    );
+
+  return (
+    <View style={styles.tools}>
+      <MapChip
+        icon="map-marker-plus"
+        label={t('map.tools.spot')}
+        onPress={controls.selectCentre}
+      />
+      {boat &&
+        renderTool(t('map.tools.route'), 'map-marker-path', () =>
+          createRouteEditorPanel(null),
+        )}
+      {boat &&
+        sonarMode &&
+        renderTool(t('map.tools.survey'), 'radar', createSurveyPanel)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Position} from '../../../models/position';
+import {nameWater} from '../../../services/map/nameWater';
+import {AppText} from '../../generic/AppText';
+import {NameSheet} from '../../generic/NameSheet';
+import {useServices} from '../../generic/useServices';
+
+interface NewWaterSheetProps {
+  position: Position;
+  onClose(): void;
+}
+
+export function NewWaterSheet({
+  position,
+  onClose,
+}: NewWaterSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const services = useServices();
+  return (
+    <NameSheet
+      title={t('map.water.create')}
+      initialName=""
+      onSave={name => nameWater(services, name, position)}
+      onClose={onClose}>
+      <AppText color="secondaryText">{t('map.water.createHint')}</AppText>
+    </NameSheet>
+  );
+}

@@ -1,0 +1,119 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Platform} from 'react-native';
+
+import {
+  canPlacePoint,
+  reducePointDraft,
+  type PointDraftAction,
+} from '../../../models/pointDraft';
+import type {Position} from '../../../models/position';
+import type {Spot} from '../../../models/spot';
+import {useConfirm} from '../../generic/useConfirm';
+import {useToast} from '../../generic/useToast';
+import type {MapViewport} from '../view/MapViewport';
+import {useStableCallback} from '../view/useStableCallback';
+import {getDraft, type MapPanel} from './mapPanel';
+
+export interface MapPanelControls {
+  panel: MapPanel | null;
+  setPanel(panel: MapPanel | null): void;
+  /** Asks before it discards marked points; false if the user keeps them. */
+  replacePanel(panel: MapPanel | null): Promise<boolean>;
+  editDraft(action: PointDraftAction): void;
+  selectPosition(position: Position): void;
+  /** The button equivalent of a tap. */
+  selectCentre(): void;
+  selectSpot(spot: Spot): void;
+  selectHome(homePosition: Position): void;
+}
+
+export function useMapPanel(viewport: MapViewport): MapPanelControls {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [panel, setPanel] = useState<MapPanel | null>(null);
+  const draft = getDraft(panel);
+
+  const replacePanel = async (nextPanel: MapPanel | null): Promise<boolean> => {
+    const isEdited =
+      draft && draft.history.length > 0 && draft.points.length > 0;
+    const canReplace =
+      !isEdited ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        message: t('map.draft.discardMessage'),
+        confirmLabel: t('common.discard'),
+        destructive: true,
+      }));
+    if (canReplace) {
+      setPanel(nextPanel);
+    }
+    return canReplace;
+  };
+
+  const editDraft = useCallback((action: PointDraftAction) => {
+    setPanel(current =>
+      current && 'draft' in current
+        ? {...current, draft: reducePointDraft(current.draft, action)}
+        : current,
+    );
+  }, []);
+
+  /** While a tool is open, any selection marks a point instead of opening `card`. */
+  const select = (
+    {lat, lon}: Position,
+    card: MapPanel,
+    spotId: string | null = null,
+  ): void => {
+    if (draft === null) {
+      viewport.setFocus({type: 'position', position: {lat, lon}});
+      setPanel(card);
+    } else if (canPlacePoint(draft)) {
+      viewport.releaseFocus();
+      editDraft({type: 'place', point: {lat, lon, spotId}});
+    } else {
+      showToast(t('map.draft.full', {max: draft.maxPointCount}));
+    }
+  };
+
+  const selectPosition = (position: Position): void =>
+    select(position, {type: 'point', position});
+
+  useBackButton(panel !== null, () => void replacePanel(null));
+
+  return {
+    panel,
+    setPanel,
+    replacePanel,
+    editDraft,
+    selectPosition,
+    selectCentre: () => {
+      const centre = viewport.getCentre();
+      if (centre) {
+        selectPosition(centre);
+      }
+    },
+    selectSpot: useStableCallback((spot: Spot) =>
+      select(spot, {type: 'spot', spotId: spot.id}, spot.id),
+    ),
+    selectHome: homePosition => select(homePosition, {type: 'home'}),
+  };
+}
+
+function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const handlePress = useStableCallback(onPress);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        handlePress();
+        return true;
+      });
+      return () => listener.remove();
+    }, [isEnabled, handlePress]),
+  );
+}

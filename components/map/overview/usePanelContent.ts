@@ -1,0 +1,80 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {MapShapes} from '../../../adapters/map';
+import type {Route} from '../../../models/route';
+import type {Spot} from '../../../models/spot';
+import {planSurvey, type SurveyResult} from '../../../models/survey';
+import {
+  createCursorMarker,
+  createPointMarkers,
+} from '../content/createPointMarkers';
+import type {MapMarker} from '../content/mapMarker';
+import {createRouteShapes, createSurveyShapes} from '../content/shapes';
+import {useRecord} from '../content/useRecord';
+import {useMapColors} from '../useMapColors';
+import {getDraft, type MapPanel} from './mapPanel';
+import {useAutopilotBoat} from './useAutopilotBoat';
+import type {MapPanelControls} from './useMapPanel';
+
+export interface PanelContent {
+  /** Null also when the record that the panel shows has been deleted. */
+  panel: MapPanel | null;
+  markers: MapMarker[];
+  /** Null when the panel draws no route or area. */
+  shapes: MapShapes | null;
+  route: Route | null;
+  survey: SurveyResult | null;
+}
+
+/** What the open panel adds to the map. */
+export function usePanelContent(
+  {panel, editDraft}: MapPanelControls,
+  spots: readonly Spot[],
+): PanelContent {
+  const {t} = useTranslation();
+  const colors = useMapColors();
+  const maxWaypointCount = useAutopilotBoat()?.device.maxWaypointCount ?? 0;
+  const route = useRecord(
+    'routes',
+    panel?.type === 'route' ? panel.routeId : null,
+  );
+
+  const isRecordMissing =
+    (panel?.type === 'route' && route === null) ||
+    (panel?.type === 'spot' && !spots.some(({id}) => id === panel.spotId));
+
+  return useMemo(() => {
+    const content = {panel, markers: [], shapes: null, route, survey: null};
+    if (isRecordMissing) {
+      return {...content, panel: null};
+    }
+    if (panel?.type === 'point') {
+      const marker = createCursorMarker(panel.position, t('map.markers.point'));
+      return {...content, markers: [marker]};
+    }
+    const draft = getDraft(panel);
+    const points = draft?.points ?? route?.waypoints;
+    if (!points) {
+      return content;
+    }
+    const pointName = panel?.type === 'survey' ? 'corner' : 'waypoint';
+    const toggleSelection = (index: number): void =>
+      editDraft({
+        type: 'select',
+        index: index === draft?.selectedIndex ? null : index,
+      });
+    const markers = createPointMarkers(points, {
+      getLabel: number => t(`map.markers.${pointName}`, {number}),
+      selectedIndex: draft?.selectedIndex,
+      onPress: draft ? toggleSelection : undefined,
+    });
+    if (panel?.type !== 'survey') {
+      return {...content, markers, shapes: createRouteShapes(points, colors)};
+    }
+    const survey = planSurvey(points, panel.spacingM, maxWaypointCount);
+    const passes = survey.plan?.waypoints ?? [];
+    const shapes = createSurveyShapes(points, passes, colors);
+    return {...content, markers, shapes, survey};
+  }, [panel, route, isRecordMissing, maxWaypointCount, editDraft, colors, t]);
+}

@@ -1,0 +1,79 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {MAX_ZOOM, MIN_ZOOM} from '../../../models/mapCamera';
+import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
+import {RoundButton} from '../../generic/RoundButton';
+import type {MapViewport} from './MapViewport';
+
+/** What one column of buttons covers of the map. */
+export const BUTTON_COLUMN_WIDTH_DP = TOUCH_TARGET + SPACING.sm;
+/** What the scale bar and the legend cover of the map. */
+export const FOOTER_HEIGHT_DP = 44;
+
+/** Buttons down the right edge, which continue in a second column when the height runs out. */
+export function ButtonColumn({children}: PropsWithChildren): ReactElement {
+  return <View style={styles.column}>{children}</View>;
+}
+
+export function ZoomButtons({viewport}: {viewport: MapViewport}): ReactElement {
+  const {t} = useTranslation();
+  const zoom = useStore(viewport.store, state => state.camera?.zoom);
+  return (
+    <View style={styles.group}>
+      <RoundButton
+        icon="plus"
+        accessibilityLabel={t('map.controls.zoomIn')}
+        disabled={zoom === MAX_ZOOM}
+        onPress={() => viewport.zoomBy(1)}
+      />
+      <RoundButton
+        icon="minus"
+        accessibilityLabel={t('map.controls.zoomOut')}
+        disabled={zoom === MIN_ZOOM}
+        onPress={() => viewport.zoomBy(-1)}
+      />
+    </View>
+  );
+}
+
+export function FollowButton({
+  viewport,
+}: {
+  viewport: MapViewport;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const hasBoat = useStore(
+    viewport.store,
+    state => state.boatPosition !== null,
+  );
+  const isFollowing = useStore(
+    viewport.store,
+    state => state.focus.type === 'boat',
+  );
+  return hasBoat ? (
+    <RoundButton
+      icon="navigation-variant"
+      accessibilityLabel={t('map.controls.follow')}
+      selected={isFollowing}
+      onPress={() =>
+        isFollowing ? viewport.releaseFocus() : viewport.followBoat()
+      }
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  column: {
+    ...StyleSheet.absoluteFill,
+    bottom: FOOTER_HEIGHT_DP,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  group: {gap: SPACING.sm, pointerEvents: 'box-none'},
+});

@@ -1,0 +1,203 @@
+import {shallow} from 'zustand/shallow';
+import {createStore} from 'zustand/vanilla';
+
+import type {CameraRequest} from '../../../adapters/map';
+import {getBounds, type Point} from '../../../models/geometry';
+import {
+  anchorCamera,
+  DEFAULT_ZOOM,
+  fitCamera,
+  fromScreenOffset,
+  getFreeArea,
+  padInsets,
+  panCamera,
+  toScreenOffset,
+  zoomCamera,
+  type Insets,
+  type MapCamera,
+  type Size,
+} from '../../../models/mapCamera';
+import type {Bounds, Position} from '../../../models/position';
+
+export const NO_INSETS: Insets = {top: 0, right: 0, bottom: 0, left: 0};
+
+const FIT_PADDING_DP = 24;
+/** A followed or selected position may stray this far from the centre, as a fraction of the free area. */
+const MAX_BOAT_OFFSET = 0.25;
+const MAX_SELECTION_OFFSET = 0.42;
+/** Further out than this, centring on a position also zooms in. */
+const MIN_CENTRING_ZOOM = 15.5;
+/** Smaller corrections are skipped, so that a growing depth map does not keep the camera moving. */
+const MIN_FIT_SHIFT_DP = 10;
+const MIN_FIT_ZOOM_CHANGE = 0.06;
+
+/** What the camera keeps in view until the user moves the map. */
+export type MapFocus =
+  | {type: 'content' | 'boat' | 'none'}
+  | {type: 'bounds'; bounds: Bounds}
+  | {type: 'position'; position: Position};
+
+export interface ViewportLayout {
+  size: Size | null;
+  insets: Insets;
+  contentBounds: Bounds | null;
+  boatPosition: Position | null;
+}
+
+interface ViewportState extends ViewportLayout {
+  focus: MapFocus;
+  /** Where the camera rests or is heading; null until there is something to show. */
+  camera: MapCamera | null;
+  request: CameraRequest | null;
+}
+
+/** Decides where a map's camera goes, whichever renderer draws it. */
+export class MapViewport {
+  readonly store = createStore<ViewportState>(() => ({
+    size: null,
+    insets: NO_INSETS,
+    contentBounds: null,
+    boatPosition: null,
+    focus: {type: 'content'},
+    camera: null,
+    request: null,
+  }));
+
+  constructor(focus: MapFocus, insets = NO_INSETS) {
+    this.store.setState({focus, insets});
+  }
+
+  setLayout<Key extends keyof ViewportLayout>(
+    key: Key,
+    value: ViewportLayout[Key],
+  ): void {
+    if (!shallow(this.store.getState()[key], value)) {
+      this.store.setState({[key]: value});
+      this.applyFocus();
+    }
+  }
+
+  setFocus(focus: MapFocus): void {
+    this.store.setState({focus});
+    this.applyFocus();
+  }
+
+  readonly releaseFocus = (): void => {
+    if (this.store.getState().focus.type !== 'none') {
+      this.setFocus({type: 'none'});
+    }
+  };
+
+  /** Reports where a gesture or an animation has left the camera. */
+  readonly settle = (camera: MapCamera): void => {
+    this.store.setState({camera});
+  };
+
+  /** Falls back to the content when `positions` is empty. */
+  fitPositions(positions: readonly Position[]): void {
+    const bounds = getBounds(positions);
+    this.setFocus(bounds ? {type: 'bounds', bounds} : {type: 'content'});
+  }
+
+  centreOn(position: Position): void {
+    this.store.setState({focus: {type: 'position', position}});
+    this.keepInView(position, 0);
+  }
+
+  followBoat(): void {
+    const {boatPosition} = this.store.getState();
+    this.store.setState({focus: {type: 'boat'}});
+    if (boatPosition) {
+      this.keepInView(boatPosition, 0);
+    }
+  }
+
+  zoomBy(zoomDelta: number): void {
+    const {camera, size, insets, focus} = this.store.getState();
+    if (camera && size) {
+      this.moveTo(zoomCamera(camera, zoomDelta, getFreeArea(size, insets)));
+      this.setFocus(focus.type === 'boat' ? focus : {type: 'none'});
+    }
+  }
+
+  /** Fits `bounds`, but always zooms in by at least one step. */
+  zoomInto(bounds: Bounds): void {
+    const {camera, size, insets} = this.store.getState();
+    if (camera && size) {
+      const fitted = fitCamera(bounds, size, padInsets(insets, FIT_PADDING_DP));
+      const zoomDelta = Math.max(0, camera.zoom + 1 - fitted.zoom);
+      this.releaseFocus();
+      this.moveTo(zoomCamera(fitted, zoomDelta, getFreeArea(size, insets)));
+    }
+  }
+
+  panBy(delta: Point): void {
+    const {camera} = this.store.getState();
+    if (camera) {
+      this.releaseFocus();
+      this.moveTo(panCamera(camera, delta));
+    }
+  }
+
+  /** The position in the middle of the area that the controls leave free. */
+  getCentre(): Position | null {
+    const {camera, size, insets} = this.store.getState();
+    return (
+      camera && size && fromScreenOffset(camera, getFreeArea(size, insets))
+    );
+  }
+
+  private applyFocus(): void {
+    const {focus, camera, contentBounds, boatPosition} = this.store.getState();
+    if (focus.type === 'bounds') {
+      this.fit(focus.bounds);
+    } else if (focus.type === 'position') {
+      this.keepInView(focus.position, MAX_SELECTION_OFFSET);
+    } else if (focus.type === 'boat' && boatPosition) {
+      this.keepInView(boatPosition, MAX_BOAT_OFFSET);
+    } else if (contentBounds && (focus.type === 'content' || !camera)) {
+      this.fit(contentBounds);
+    }
+  }
+
+  private fit(bounds: Bounds): void {
+    const {camera, size, insets} = this.store.getState();
+    if (!size) {
+      return;
+    }
+    const target = fitCamera(bounds, size, padInsets(insets, FIT_PADDING_DP));
+    const {x, y} = toScreenOffset(target, camera ?? target);
+    if (
+      !camera ||
+      Math.hypot(x, y) > MIN_FIT_SHIFT_DP ||
+      Math.abs(camera.zoom - target.zoom) > MIN_FIT_ZOOM_CHANGE
+    ) {
+      this.moveTo(target);
+    }
+  }
+
+  private keepInView(position: Position, maxOffset: number): void {
+    const {camera, size, insets} = this.store.getState();
+    if (!size) {
+      return;
+    }
+    const area = getFreeArea(size, insets);
+    if (camera) {
+      const {x, y} = toScreenOffset(camera, position);
+      if (
+        Math.abs(x - area.x) < area.width * maxOffset &&
+        Math.abs(y - area.y) < area.height * maxOffset
+      ) {
+        return;
+      }
+    }
+    const zoom =
+      camera && camera.zoom >= MIN_CENTRING_ZOOM ? camera.zoom : DEFAULT_ZOOM;
+    this.moveTo(anchorCamera(position, area, zoom));
+  }
+
+  private moveTo(camera: MapCamera): void {
+    const isAnimated = this.store.getState().camera !== null;
+    this.store.setState({camera, request: {camera, isAnimated}});
+  }
+}

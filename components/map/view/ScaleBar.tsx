@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import {getMetresPerDp, type MapCamera} from '../../../models/mapCamera';
+import {getScaleDistanceM} from '../../../models/mapScale';
+import {createThemedStyles, SPACING} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {Icon} from '../../generic/Icon';
+import {useFormat} from '../../generic/useFormat';
+import {MAX_LABEL_FONT_SCALE} from './labelMetrics';
+
+/** Zoomed in past this width during a pinch, the bar hides until the gesture ends. */
+const MAX_BAR_WIDTH_DP = 130;
+
+interface ScaleBarProps {
+  camera: SharedValue<MapCamera>;
+  settledCamera: MapCamera;
+}
+
+/** The north mark and the scale. */
+export function ScaleBar({camera, settledCamera}: ScaleBarProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const distanceM = getScaleDistanceM(settledCamera);
+  const distance = useFormat().distance(distanceM);
+  const barStyle = useAnimatedStyle(() => {
+    const width = distanceM / getMetresPerDp(camera.get());
+    return {
+      width: Math.min(width, MAX_BAR_WIDTH_DP),
+      opacity: width > MAX_BAR_WIDTH_DP ? 0 : 1,
+    };
+  });
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={t('map.controls.scale', {distance})}
+      style={styles.container}>
+      <View style={styles.north}>
+        <Icon name="navigation" size={12} />
+        <AppText allowFontScaling={false} style={styles.text}>
+          {t('map.controls.north')}
+        </AppText>
+      </View>
+      <View>
+        <AppText
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.text}>
+          {distance}
+        </AppText>
+        <Animated.View style={[styles.bar, barStyle]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: SPACING.sm,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+  north: {alignItems: 'center'},
+  text: {fontSize: 11, lineHeight: 13, fontWeight: '600'},
+  bar: {
+    height: 6,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.text,
+  },
+}));

@@ -1,0 +1,38 @@
+import {PixelRatio} from 'react-native';
+
+import {estimateTextWidth} from '../../../models/labelLayout';
+import type {Size} from '../../../models/mapCamera';
+
+/** Larger text would hide the map; screen readers and the cards give the same facts. */
+export const MAX_LABEL_FONT_SCALE = 1.3;
+const MAX_LABEL_WIDTH_DP = 150;
+
+export interface LabelStyle {
+  fontSize: number;
+  lineHeight: number;
+  paddingHorizontal: number;
+}
+
+export const CAPTION_STYLE = {
+  fontSize: 12,
+  lineHeight: 17,
+  paddingHorizontal: 5,
+};
+export const FIGURE_STYLE = {
+  fontSize: 11,
+  lineHeight: 13,
+  paddingHorizontal: 3,
+};
+
+export function estimateLabelSize(text: string, style: LabelStyle): Size {
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_LABEL_FONT_SCALE);
+  // One spare character keeps short labels of wide letters from being cut.
+  const textWidth = estimateTextWidth(`${text} `, style.fontSize * fontScale);
+  return {
+    width: Math.min(
+      textWidth + 2 * style.paddingHorizontal,
+      MAX_LABEL_WIDTH_DP,
+    ),
+    height: style.lineHeight * fontScale,
+  };
+}

@@ -1,0 +1,124 @@
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import type {SharedValue} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+
+import type {
+  CameraRequest,
+  MapViewProps,
+  OnlineMapAdapter,
+} from '../../../adapters/map';
+import type {DepthLayer} from '../../../models/depthLayer';
+import {
+  getMetresPerDp,
+  getVisibleBounds,
+  type MapCamera,
+  type Size,
+} from '../../../models/mapCamera';
+import {getScaleDistanceM} from '../../../models/mapScale';
+import {
+  filterVisibleShapes,
+  simplifyDepthLayer,
+} from '../../../services/map/simplifyShapes';
+import {useTheme} from '../../../stylesheets';
+import {useSettings} from '../../generic/useSettings';
+import {OfflineMapRenderer} from '../offline/OfflineMapRenderer';
+import {useMapColors} from '../useMapColors';
+import type {MapViewport} from './MapViewport';
+import {useRendererContent, type RendererContent} from './useRendererContent';
+
+export interface SurfaceProps extends Pick<
+  MapViewProps,
+  'isInteractive' | 'onPress' | 'onLongPress'
+> {
+  viewport: MapViewport;
+  camera: SharedValue<MapCamera>;
+  settledCamera: MapCamera;
+  content: RendererContent<DepthLayer>;
+}
+
+/** A renderer that takes over starts where the other one was, not at the last request. */
+function useCameraRequest(
+  viewport: MapViewport,
+  settledCamera: MapCamera,
+): CameraRequest {
+  const request = useStore(viewport.store, state => state.request);
+  const [initial] = useState({
+    outdatedRequest: request,
+    request: {camera: settledCamera, isAnimated: false},
+  });
+  return request && request !== initial.outdatedRequest
+    ? request
+    : initial.request;
+}
+
+export function OfflineSurface({
+  viewport,
+  settledCamera,
+  content,
+  ...viewProps
+}: SurfaceProps & {size: Size}): ReactElement {
+  const [renderer] = useState(() => new OfflineMapRenderer());
+  useRendererContent(renderer, content);
+  return (
+    <renderer.MapView
+      {...viewProps}
+      cameraRequest={useCameraRequest(viewport, settledCamera)}
+      colors={useMapColors()}
+      gridSpacingM={getScaleDistanceM(settledCamera)}
+      onGestureStart={viewport.releaseFocus}
+      onCameraIdle={viewport.settle}
+    />
+  );
+}
+
+export function OnlineSurface({
+  adapter,
+  viewport,
+  camera,
+  settledCamera,
+  loadedSize,
+  content,
+  ...viewProps
+}: SurfaceProps & {adapter: OnlineMapAdapter; loadedSize: Size}): ReactElement {
+  const [renderer] = useState(() => adapter.createRenderer());
+  const layer = useSettings(({mapLayer}) =>
+    adapter.hasSatellite ? mapLayer : 'map',
+  );
+  useEffect(() => renderer.setLayer(layer), [renderer, layer]);
+
+  const area = useMemo(
+    () => ({
+      bounds: getVisibleBounds(settledCamera, loadedSize),
+      metresPerDp: getMetresPerDp(settledCamera),
+    }),
+    [settledCamera, loadedSize],
+  );
+  const depthMap = useMemo(
+    () => content.depthMap && simplifyDepthLayer(content.depthMap, area),
+    [content.depthMap, area],
+  );
+  const track = useMemo(
+    () => filterVisibleShapes(content.track, area.bounds),
+    [content.track, area],
+  );
+  useRendererContent(renderer, {...content, depthMap, track});
+
+  return (
+    <renderer.MapView
+      {...viewProps}
+      cameraRequest={useCameraRequest(viewport, settledCamera)}
+      isDark={useTheme().isDark}
+      insets={useStore(viewport.store, state => state.insets)}
+      onCameraChange={change => {
+        camera.set(change.camera);
+        if (change.isGesture) {
+          viewport.releaseFocus();
+        }
+      }}
+      onCameraIdle={idleCamera => {
+        camera.set(idleCamera);
+        viewport.settle(idleCamera);
+      }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {MapShapes} from '../../../adapters/map';
+import {NO_SHAPES} from '../../../adapters/mapContent';
+import {createProjection} from '../../../models/geometry';
+import type {MapCamera} from '../../../models/mapCamera';
+import {listRingRadiiM} from '../../../models/mapScale';
+import type {Position} from '../../../models/position';
+import {useFormat} from '../../generic/useFormat';
+import type {MapMarker} from '../content/mapMarker';
+import {createRingShapes} from '../content/shapes';
+import {useMapColors} from '../useMapColors';
+import {createFigureLabel, type FigureLabel} from './layOutLabels';
+
+export interface HomeOptions {
+  homePosition?: Position | null;
+  onHomePress?(): void;
+}
+
+interface HomeContent {
+  markers: MapMarker[];
+  rings: MapShapes;
+  figures: FigureLabel[];
+}
+
+const NO_HOME: HomeContent = {markers: [], rings: NO_SHAPES, figures: []};
+/** Closer to the middle of the view than this, Home gives no useful direction for the ring labels. */
+const MIN_LABEL_DIRECTION_M = 5;
+
+/** Home's marker and range rings, which are labelled on the side that faces the middle of the view. */
+export function useHomeContent(
+  {homePosition, onHomePress}: HomeOptions,
+  camera: MapCamera,
+): HomeContent {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const colors = useMapColors();
+  return useMemo(() => {
+    if (!homePosition) {
+      return NO_HOME;
+    }
+    const radiiM = listRingRadiiM(camera);
+    const {project, unproject} = createProjection(homePosition);
+    const {x, y} = project(camera);
+    const angle =
+      Math.hypot(x, y) < MIN_LABEL_DIRECTION_M ? Math.PI / 2 : Math.atan2(y, x);
+    const figures = radiiM.map(radiusM => {
+      const position = unproject({
+        x: radiusM * Math.cos(angle),
+        y: radiusM * Math.sin(angle),
+      });
+      const text = format.distance(radiusM);
+      return createFigureLabel({id: `ring/${radiusM}`, text, position}, camera);
+    });
+    const marker: MapMarker = {
+      id: 'home',
+      kind: 'home',
+      position: homePosition,
+      accessibilityLabel: t('map.markers.home'),
+      onPress: onHomePress,
+    };
+    const rings = createRingShapes(homePosition, radiiM, colors);
+    return {markers: [marker], rings, figures};
+  }, [homePosition, onHomePress, camera, colors, format, t]);
+}

@@ -1,0 +1,29 @@
+import {useEffect, useState} from 'react';
+
+import type {Insets} from '../../../models/mapCamera';
+import type {Bounds, Position} from '../../../models/position';
+import {MapViewport} from './MapViewport';
+
+interface Options {
+  initialFocus: 'content' | 'boat';
+  contentBounds: Bounds | null;
+  /** For a map whose controls never move. */
+  insets?: Insets;
+  boatPosition?: Position | null;
+}
+
+export function useMapViewport({
+  initialFocus,
+  contentBounds,
+  insets,
+  boatPosition = null,
+}: Options): MapViewport {
+  const [viewport] = useState(
+    () => new MapViewport({type: initialFocus}, insets),
+  );
+  useEffect(() => {
+    viewport.setLayout('boatPosition', boatPosition);
+    viewport.setLayout('contentBounds', contentBounds);
+  }, [viewport, boatPosition, contentBounds]);
+  return viewport;
+}

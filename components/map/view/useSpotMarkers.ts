@@ -1,0 +1,93 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getBounds} from '../../../models/geometry';
+import {MAX_ZOOM, type MapCamera, type Size} from '../../../models/mapCamera';
+import type {Spot} from '../../../models/spot';
+import {clusterSpots} from '../../../models/spotClusters';
+import {useFormat} from '../../generic/useFormat';
+import type {MapMarker} from '../content/mapMarker';
+import type {MapViewport} from './MapViewport';
+
+const MAX_BADGE_COUNT = 999;
+
+export interface SpotOptions {
+  spots: readonly Spot[];
+  selectedSpotId?: string | null;
+  onSpotPress?(spot: Spot): void;
+}
+
+/** Pins and clusters for the spots in view. The selected spot is never part of a cluster. */
+export function useSpotMarkers(
+  {spots, selectedSpotId, onSpotPress}: SpotOptions,
+  viewport: MapViewport,
+  camera: MapCamera,
+  size: Size,
+): MapMarker[] {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const clusters = useMemo(
+    () =>
+      clusterSpots(
+        spots.filter(spot => spot.id !== selectedSpotId),
+        camera,
+        size,
+      ),
+    [spots, selectedSpotId, camera, size],
+  );
+
+  return useMemo(() => {
+    const toSpotMarker = (spot: Spot): MapMarker => ({
+      id: `spot/${spot.id}`,
+      kind: spot.id === selectedSpotId ? 'selectedSpot' : 'spot',
+      position: spot,
+      caption: spot.name,
+      accessibilityLabel:
+        spot.depthM === null
+          ? spot.name
+          : t('map.markers.spot', {
+              name: spot.name,
+              depth: format.depth(spot.depthM),
+            }),
+      onPress: onSpotPress && (() => onSpotPress(spot)),
+    });
+    // Spots that no zoom separates come out of their cluster one by one.
+    const openCluster = (members: Spot[]): void => {
+      const bounds = getBounds(members);
+      if (bounds && camera.zoom < MAX_ZOOM) {
+        viewport.zoomInto(bounds);
+      } else {
+        const selectedIndex = spots.findIndex(({id}) => id === selectedSpotId);
+        const next = members.find(spot => spots.indexOf(spot) > selectedIndex);
+        onSpotPress?.(next ?? members[0]);
+      }
+    };
+    const markers = clusters.map(({position, spots: members}): MapMarker => {
+      const count = members.length;
+      return count === 1
+        ? toSpotMarker(members[0])
+        : {
+            id: `cluster/${members[0].id}`,
+            kind: 'cluster',
+            position,
+            badge:
+              count > MAX_BADGE_COUNT
+                ? `${Math.floor(count / 1000)}k`
+                : String(count),
+            accessibilityLabel: t('map.markers.cluster', {count}),
+            onPress: () => openCluster(members),
+          };
+    });
+    const selectedSpot = spots.find(spot => spot.id === selectedSpotId);
+    return selectedSpot ? [...markers, toSpotMarker(selectedSpot)] : markers;
+  }, [
+    clusters,
+    spots,
+    selectedSpotId,
+    onSpotPress,
+    viewport,
+    camera,
+    format,
+    t,
+  ]);
+}

@@ -1,0 +1,46 @@
+import type {MapTile} from './depthMap';
+import {clamp} from './math';
+import type {Position} from './position';
+
+/** Inclusive indexes into `BandScale.levels`. */
+export interface BandRange {
+  fromIndex: number;
+  toIndex: number;
+}
+
+/** The colour of each band of a depth or hardness map. */
+export interface BandScale {
+  /** Lower limit of each band, ascending by `interval`. */
+  levels: number[];
+  interval: number;
+  colors: string[];
+  highlight: BandRange | null;
+}
+
+/** A depth map with its colours, as both renderers draw it. */
+export interface DepthLayer {
+  origin: Position;
+  tiles: MapTile[];
+  scale: BandScale;
+  minorContourColor: string;
+  majorContourColor: string;
+}
+
+/** Keeps a value that equals a level, within rounding error, in the band that starts there. */
+const LEVEL_TOLERANCE = 1e-6;
+
+export function findBandIndex(
+  {levels, interval}: Pick<BandScale, 'levels' | 'interval'>,
+  value: number,
+): number {
+  const index = Math.floor((value - levels[0]) / interval + LEVEL_TOLERANCE);
+  return clamp(index, 0, levels.length - 1);
+}
+
+export function getBandColor(scale: BandScale, value: number): string {
+  return scale.colors[findBandIndex(scale, value)];
+}
+
+export function isInRange(range: BandRange | null, index: number): boolean {
+  return range !== null && index >= range.fromIndex && index <= range.toIndex;
+}

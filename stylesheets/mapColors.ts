@@ -1,0 +1,129 @@
+export interface MapColors {
+  background: string;
+  minorGridLine: string;
+  majorGridLine: string;
+  /** Shallow to deep. */
+  depthRamp: string[];
+  /** Soft to hard. */
+  hardnessRamp: string[];
+  /** Bands outside a highlighted range, shallow to deep. */
+  mutedRamp: string[];
+  highlight: string;
+  minorContour: string;
+  majorContour: string;
+  labelText: string;
+  labelBackground: string;
+  /** Separates markers and lines from whatever lies under them. */
+  outline: string;
+  shadow: string;
+  spot: string;
+  selection: string;
+  /** Text and glyphs on a `spot`, `route` or `home` fill. */
+  onMarker: string;
+  trackCasing: string;
+  route: string;
+  surveyArea: string;
+  home: string;
+  rangeRing: string;
+  boat: string;
+  staleBoat: string;
+  phone: string;
+  phoneHalo: string;
+}
+
+const light: MapColors = {
+  background: '#E9F1F5',
+  minorGridLine: '#DAE5EC',
+  majorGridLine: '#C3D3DE',
+  depthRamp: [
+    '#F08A4B',
+    '#F9C459',
+    '#EDE67A',
+    '#9BD77F',
+    '#4CC6A8',
+    '#35B2D6',
+    '#2685C7',
+    '#1F55A3',
+    '#16296B',
+  ],
+  hardnessRamp: ['#4A3728', '#86603C', '#C08F4C', '#E6C274', '#FBF0C0'],
+  mutedRamp: ['#DCE3E7', '#8495A3'],
+  highlight: '#F5459B',
+  minorContour: '#0C1B2640',
+  majorContour: '#0C1B2699',
+  labelText: '#0C1B26',
+  labelBackground: '#FFFFFFD9',
+  outline: '#FFFFFF',
+  shadow: '#0C1B2666',
+  spot: '#12324A',
+  selection: '#D92B20',
+  onMarker: '#FFFFFF',
+  trackCasing: '#0C1B26',
+  route: '#B5179E',
+  surveyArea: '#B5179E26',
+  home: '#17784A',
+  rangeRing: '#0C1B2680',
+  boat: '#E8480C',
+  staleBoat: '#6B7C89',
+  phone: '#1668E3',
+  phoneHalo: '#1668E338',
+};
+
+const dark: MapColors = {
+  ...light,
+  background: '#0A151E',
+  minorGridLine: '#12222F',
+  majorGridLine: '#1D3446',
+  depthRamp: [
+    '#D9763C',
+    '#DDAA48',
+    '#C9C561',
+    '#7DBB68',
+    '#38A98F',
+    '#2797BA',
+    '#1F70AE',
+    '#1C4A92',
+    '#182C70',
+  ],
+  hardnessRamp: ['#43322A', '#785638', '#AD8045', '#D2AF68', '#EBDFAE'],
+  mutedRamp: ['#4A5A67', '#1C2A36'],
+  minorContour: '#04101A4D',
+  majorContour: '#04101AB3',
+  labelText: '#EAF2F8',
+  labelBackground: '#070D12CC',
+  shadow: '#00000099',
+  trackCasing: '#DCE8F0',
+  surveyArea: '#E05ACB33',
+  rangeRing: '#EAF2F880',
+};
+
+/** Red only, to keep night vision; brightness carries the depth. */
+const night: MapColors = {
+  background: '#000000',
+  minorGridLine: '#140403',
+  majorGridLine: '#260806',
+  depthRamp: ['#A83A26', '#7D2216', '#52120C', '#260605'],
+  hardnessRamp: ['#260605', '#66190F', '#A83A26'],
+  mutedRamp: ['#2E0A07', '#140403'],
+  highlight: '#B8402B',
+  minorContour: '#00000066',
+  majorContour: '#000000CC',
+  labelText: '#E8705F',
+  labelBackground: '#000000D9',
+  outline: '#000000',
+  shadow: '#00000099',
+  spot: '#D9604F',
+  selection: '#FF7A66',
+  onMarker: '#000000',
+  trackCasing: '#D9604F',
+  route: '#F0533F',
+  surveyArea: '#F0533F26',
+  home: '#D9604F',
+  rangeRing: '#E8705F73',
+  boat: '#FF7A66',
+  staleBoat: '#8F3D32',
+  phone: '#F0533F',
+  phoneHalo: '#F0533F38',
+};
+
+export const MAP_COLORS = {light, dark, night};
