@@ -1,5 +1,5 @@
 import type {BoatStatus} from '../../models/boatStatus';
-import type {DeviceInfo, Entitlements} from '../../models/device';
+import type {Capability, DeviceInfo, Entitlements} from '../../models/device';
 import {
   FIRMWARE_CHUNK_BYTES,
   type MissionWaypoint,
@@ -34,6 +34,20 @@ import {
 /** The part of a status that the device knows. */
 export type ReportedStatus = Omit<BoatStatus, 'connected' | 'armed' | 'rssi'>;
 
+export const LEADLINE_CAPABILITIES: Capability[] = [
+  'sonar',
+  'echo',
+  'fish',
+  'gps',
+  'battery',
+  'joystick',
+  'hopper',
+  'lights',
+  'autopilot',
+  'activation',
+  'firmwareUpdate',
+];
+
 const AXIS = defineScaled(INT8, 100);
 const COORDINATE = defineScaled(INT32, 1e7);
 const DISTANCE = defineScaled(UINT32, 1000);
@@ -49,19 +63,7 @@ const INFO = defineStruct<Omit<DeviceInfo, 'reportedTransducerOffsetM'>>({
   kind: defineEnum(['boat', 'sonar']),
   model: TEXT,
   firmware: TEXT,
-  capabilities: defineFlags([
-    'sonar',
-    'echo',
-    'fish',
-    'gps',
-    'battery',
-    'joystick',
-    'hopper',
-    'lights',
-    'autopilot',
-    'activation',
-    'firmwareUpdate',
-  ]),
+  capabilities: defineFlags(LEADLINE_CAPABILITIES),
   entitlements: defineStruct<Entitlements>({
     sonar: defineEnum(['locked', 'active']),
     autopilot: defineEnum(['locked', 'active', 'unsupported']),

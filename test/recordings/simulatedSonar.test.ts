@@ -1,5 +1,4 @@
 import {readFileSync} from 'node:fs';
-import {quantileSorted} from 'd3-array';
 import {parseRecording} from '../../dev/simulators/parseRecording';
 import {advanceTime, setUpSimulation} from '../dev/simulators/setUpSimulation';
 import {getRecordingPath} from './getRecordingPath';
@@ -15,6 +14,10 @@ function readRecording(name) {
 
 function sortIntensities(frames) {
   return new Uint8Array(Buffer.concat(frames.map(({echo}) => echo))).sort();
+}
+
+function getQuantile(sortedValues, fraction) {
+  return sortedValues[Math.floor(fraction * sortedValues.length)];
 }
 
 async function streamFrames(durationMs) {
@@ -41,7 +44,7 @@ test('simulated intensities are distributed like those of a real sounder', async
   const simulated = sortIntensities(await streamFrames(170_000));
   const differences = [0.05, 0.25, 0.5, 0.75, 0.95].map(fraction =>
     Math.abs(
-      quantileSorted(simulated, fraction) - quantileSorted(recorded, fraction),
+      getQuantile(simulated, fraction) - getQuantile(recorded, fraction),
     ),
   );
   expect(Math.max(...differences)).toBeLessThan(25);

@@ -102,7 +102,7 @@ export class EchoSynthesizer {
     });
     column.addReflection({
       depthM: 2 * peakDepthM,
-      peak: 0.45 * peak + 30 + 52 * hardness,
+      peak: 0.45 * peak + 26 + 64 * hardness,
       risePerM: 160,
       decayPerM: 40,
     });

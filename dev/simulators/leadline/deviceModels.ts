@@ -1,12 +1,9 @@
-import type {
-  BatteryReading,
-  Capability,
-  DeviceInfo,
-} from '../../../models/device';
+import type {BatteryReading, DeviceInfo} from '../../../models/device';
 import {
   LEADLINE_BLE_PROFILE,
   LEADLINE_SONAR_ENDPOINT,
 } from '../../../protocols/leadline/endpoints';
+import {LEADLINE_CAPABILITIES} from '../../../protocols/leadline/messages';
 import type {BleAdvertisement, SimulatedDevice} from '../SimulatedDevice';
 
 export interface SonarModel {
@@ -25,20 +22,6 @@ export interface DeviceModel {
 
 const BOAT_SONAR: SonarModel = {sampleCount: 240, frameIntervalMs: 100};
 
-const ALL_CAPABILITIES: Capability[] = [
-  'sonar',
-  'echo',
-  'fish',
-  'gps',
-  'battery',
-  'joystick',
-  'hopper',
-  'lights',
-  'autopilot',
-  'activation',
-  'firmwareUpdate',
-];
-
 function createAdvertisement(
   peripheralId: string,
   name: string,
@@ -54,7 +37,7 @@ export const FULL_BOAT: DeviceModel = {
     kind: 'boat',
     model: 'BB-2',
     firmware: '1.9.2',
-    capabilities: ALL_CAPABILITIES,
+    capabilities: LEADLINE_CAPABILITIES,
     entitlements: {sonar: 'active', autopilot: 'active'},
     batteryLayout: 'dual',
     hopperCount: 2,
@@ -90,7 +73,7 @@ export const LOCKED_BOAT: DeviceModel = {
     kind: 'boat',
     model: 'BB-2 Lite',
     firmware: '1.9.2',
-    capabilities: ALL_CAPABILITIES,
+    capabilities: LEADLINE_CAPABILITIES,
     entitlements: {sonar: 'locked', autopilot: 'locked'},
     batteryLayout: 'single',
     hopperCount: 1,

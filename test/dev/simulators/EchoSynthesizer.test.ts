@@ -1,4 +1,3 @@
-import {mean} from 'd3-array';
 import {EchoSynthesizer} from '../../../dev/simulators/lake/EchoSynthesizer';
 import {
   getBottom,
@@ -6,6 +5,12 @@ import {
   LANDMARKS,
 } from '../../../dev/simulators/lake/lake';
 import {estimateHardness} from '../../../models/hardness';
+
+function getMean(frames, getValue) {
+  return (
+    frames.reduce((sum, frame) => sum + getValue(frame), 0) / frames.length
+  );
+}
 
 function createFrames(getPosition, frameCount = 20) {
   const synthesizer = new EchoSynthesizer(480);
@@ -23,7 +28,7 @@ function createTransect() {
 
 /** Mean intensity at `depthM` over `frames`. */
 function getIntensity(frames, depthM) {
-  return mean(
+  return getMean(
     frames,
     ({echo, rangeM}) => echo[Math.floor((depthM / rangeM) * echo.length)],
   );
@@ -56,7 +61,7 @@ test('weed shows above the bottom', () => {
 
 test('the app reads gravel as hard and silt as soft', () => {
   const getHardness = position =>
-    mean(
+    getMean(
       createFrames(() => position),
       estimateHardness,
     );
