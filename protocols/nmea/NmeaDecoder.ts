@@ -18,7 +18,7 @@ export class NmeaDecoder {
     // One extra character is kept, so that an overlong line is still recognised.
     this.partialLine = (lines.pop() ?? '').slice(0, MAX_LINE_LENGTH + 1);
     return lines
-      .filter(line => line.length > 0)
+      .filter(line => line.length > MAX_LINE_LENGTH || line.trim() !== '')
       .map(line =>
         line.length > MAX_LINE_LENGTH ? {type: 'invalid'} : parseSentence(line),
       );

@@ -25,6 +25,7 @@ import {MissionServer} from './MissionServer';
 import {SimulatedRover} from './SimulatedRover';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
+const REQUEST_INTERVAL_MS = 1000;
 const ADVERTISEMENT: BleAdvertisement = {
   type: 'ble',
   peripheralId: 'simulated-dronebridge',
@@ -42,7 +43,7 @@ export class ArduPilotBoat extends HardwareDevice {
     () => false;
 
   private readonly encoder = new MavlinkEncoder({systemId: 1, componentId: 1});
-  private readonly missionServer = new MissionServer(this.rover.mission);
+  private missionServer = new MissionServer(this.rover.mission);
   private readonly streamedNames = new Set<MessageName>();
   private cancelPhysics: Unsubscribe | null = null;
 
@@ -61,6 +62,11 @@ export class ArduPilotBoat extends HardwareDevice {
 
   protected startSession(): (bytes: Uint8Array) => void {
     const decoder = createMavlinkDecoder();
+    this.missionServer = new MissionServer(this.rover.mission);
+    this.scheduleInterval(
+      () => this.send(this.missionServer.getRepeatedRequests()),
+      REQUEST_INTERVAL_MS,
+    );
     this.streamedNames.clear();
     this.startStream('HEARTBEAT', HEARTBEAT_INTERVAL_MS);
     this.cancelPhysics ??= this.context.clock.scheduleInterval(

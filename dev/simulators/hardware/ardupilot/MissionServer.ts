@@ -16,6 +16,13 @@ export class MissionServer {
 
   constructor(private readonly mission: RoverMission) {}
 
+  /** The firmware asks again for an item that has not come. */
+  getRepeatedRequests(): OutgoingMessage[] {
+    return this.requestedSeq < this.itemCount
+      ? [{name: 'MISSION_REQUEST', seq: this.requestedSeq}]
+      : [];
+  }
+
   answer(message: MissionMessage): OutgoingMessage {
     const {items} = this.mission;
     if (message.name === 'MISSION_REQUEST_INT') {

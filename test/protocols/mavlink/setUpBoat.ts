@@ -1,0 +1,55 @@
+import {LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
+import {MavlinkEncoder} from '../../../protocols/mavlink/codec';
+import {advanceTime, setUpHardware} from '../setUpHardware';
+
+export const OUTPUT_CHANNELS = {hopperServos: [9, 10], lightRelay: 0};
+
+/** A waypoint `northM` north of where the boat starts. */
+export function createWaypoint(northM, hopperIndex = null) {
+  return {...LAKE_PROJECTION.unproject({x: 0, y: northM - 132}), hopperIndex};
+}
+
+export function setUpBoat() {
+  const fixture = setUpHardware();
+
+  async function connectBoat(options = {}) {
+    const client = await fixture.connect('ardupilotBoat', {
+      outputChannels: OUTPUT_CHANNELS,
+      ...options,
+    });
+    await advanceTime(1100);
+    const {device} = client;
+    return Object.assign(client, {
+      rover: device.rover,
+      findMessages: name =>
+        device.receivedMessages.filter(message => message.name === name),
+      findCommands: command =>
+        device.receivedMessages.filter(
+          message =>
+            message.name === 'COMMAND_LONG' && message.command === command,
+        ),
+      /** Sends `message` to the app as if from `sender`. */
+      async injectMessage(message, sender = {systemId: 1, componentId: 1}) {
+        device.write(new MavlinkEncoder(sender).encode(message));
+        await advanceTime(0);
+      },
+    });
+  }
+
+  async function connectArmedBoat() {
+    const boat = await connectBoat();
+    await boat.send({type: 'setArmed', armed: true});
+    return boat;
+  }
+
+  async function startMission(
+    waypoints = [0, 20, 40, 60].map(northM => createWaypoint(northM)),
+  ) {
+    const boat = await connectArmedBoat();
+    await boat.send({type: 'uploadRoute', waypoints});
+    await boat.send({type: 'go'});
+    return boat;
+  }
+
+  return Object.assign(fixture, {connectBoat, connectArmedBoat, startMission});
+}

@@ -1,0 +1,71 @@
+import {createDeviceLink} from '../../protocols/createDeviceLink';
+import {advanceTime, setUpSimulation} from '../dev/simulators/setUpSimulation';
+import {addCleanup} from '../support/cleanup';
+
+export {advanceTime, getOutcome} from '../dev/simulators/setUpSimulation';
+
+export async function advanceUntil(predicate, timeoutMs = 120_000) {
+  for (let elapsedMs = 0; !predicate(); elapsedMs += 50) {
+    if (elapsedMs >= timeoutMs) {
+      throw new Error(`${predicate} is still false after ${timeoutMs} ms`);
+    }
+    await advanceTime(50);
+  }
+}
+
+/** Runs the fake timers until `promise` settles. */
+export async function settle(promise) {
+  let isSettled = false;
+  const markSettled = () => (isSettled = true);
+  promise.then(markSettled, markSettled);
+  await advanceTime(0);
+  await advanceUntil(() => isSettled);
+  return promise;
+}
+
+/** Connects a link and records its events. */
+export async function connectLink(
+  adapters,
+  {protocol, endpoint},
+  outputChannels = null,
+) {
+  const link = createDeviceLink(protocol, adapters);
+  addCleanup(() => link.disconnect());
+  const client = {
+    link,
+    outputChannels,
+    info: null,
+    frames: [],
+    statuses: [],
+    get status() {
+      return this.statuses.at(-1);
+    },
+    send: command => settle(link.send(command)),
+  };
+  link.onFrame(frame => client.frames.push(frame));
+  link.onStatus(status => client.statuses.push(status));
+  link.onInfo(info => (client.info = info));
+  client.info = await settle(
+    link.connect({endpoint, getOutputChannels: () => client.outputChannels}),
+  );
+  return client;
+}
+
+/** Gives each test of the calling file a new simulation, and `connect` for its third-party devices. */
+export function setUpHardware() {
+  const fixture = setUpSimulation();
+  return Object.assign(fixture, {
+    async connect(deviceName, {endpointIndex = 0, outputChannels = null} = {}) {
+      const {adapters, devices} = fixture.simulation;
+      const device = devices[deviceName];
+      const address = {
+        ...device.address,
+        endpoint: device.endpoints[endpointIndex],
+      };
+      return Object.assign(
+        await connectLink(adapters, address, outputChannels),
+        {device},
+      );
+    },
+  });
+}
