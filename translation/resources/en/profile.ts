@@ -1,1 +1,33 @@
-export const profile = {};
+export const profile = {
+  title: 'Depth profile',
+  chart: 'Depth profile',
+  noDepths: 'The sonar found no bottom in this scan.',
+  unreadable: 'This scan could not be read.',
+  stepBack: 'Move cursor back',
+  stepForward: 'Move cursor forward',
+  distance: 'Distance',
+  time: 'Time',
+  temperature: 'Water',
+  noPosition: 'A spot needs a GPS position, and this ping has none.',
+  noDepth: 'No bottom',
+  compare: {
+    title: 'Compare',
+    chart: 'Depth profiles of both scans',
+    cursorAt: {
+      distanceM: '{{value}} from the start',
+      timeMs: '{{value}} into the scans',
+      frameIndex: 'At ping {{value}}',
+    },
+    meanDifference: 'Average difference',
+    secondDeeper: 'B is {{depth}} deeper',
+    secondShallower: 'B is {{depth}} shallower',
+    sameDepth: 'Same depth',
+    noOverlap: 'Nothing to compare',
+    reverse: 'Reverse B',
+    reverseHint: 'For a line that you ran in the other direction.',
+    byTime: 'Shown by time, because a scan has no GPS track.',
+    byPing:
+      'Shown ping by ping, because the scans share neither a track nor times.',
+    levelCorrected: 'Depths are corrected to the usual water level.',
+  },
+};

@@ -1,0 +1,138 @@
+import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {clamp} from '../../../models/math';
+import {findNearestIndex} from '../../../models/profile';
+import type {Scan} from '../../../models/scan';
+import type {ScanSeries} from '../../../models/scanSeries';
+import {RADIUS} from '../../../stylesheets';
+import {AppText} from '../../generic/AppText';
+import {Button} from '../../generic/Button';
+import {type Stat, StatRow} from '../../generic/StatRow';
+import {useFormat} from '../../generic/useFormat';
+import {useSaveSpot} from '../../generic/useSaveSpot';
+import {RecordMap} from '../../map/RecordMap';
+import type {RootScreenProps} from '../../navigation';
+import {ChartPage} from './profile/ChartPage';
+import {CursorControls} from './profile/CursorControls';
+import {ProfileChart} from './profile/ProfileChart';
+import {ScanSeriesLoader} from './profile/ScanSeriesLoader';
+import {useProfile} from './profile/useProfile';
+
+/** Presses of a step button from one end of the profile to the other. */
+const STEP_COUNT = 200;
+const MIN_MAP_HEIGHT = 110;
+
+export function ScanProfileScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ScanProfile'>): ReactElement {
+  const {t} = useTranslation();
+  useLayoutEffect(() => {
+    navigation.setOptions({title: t('profile.title')});
+  }, [navigation, t]);
+  return (
+    <ScanSeriesLoader scanId={route.params.scanId}>
+      {(scan, series) => <ScanProfile scan={scan} series={series} />}
+    </ScanSeriesLoader>
+  );
+}
+
+function ScanProfile({
+  scan,
+  series,
+}: {
+  scan: Scan;
+  series: ScanSeries;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const saveSpot = useSaveSpot();
+  const {axis, profiles} = useProfile(scan, series);
+  const [samples] = profiles;
+  const [selectedIndex, setSelectedIndex] = useState(
+    Math.floor(samples.length / 2),
+  );
+  const index = clamp(selectedIndex, 0, samples.length - 1);
+  const {x, depthM, point} = samples[index];
+  const {position} = point;
+  const stepSize = Math.ceil(samples.length / STEP_COUNT);
+
+  const stats: Stat[] = [
+    {
+      label: t('profile.time'),
+      value: format.duration(point.timeMs),
+      isRecorded: series.durationMs > 0,
+    },
+    {
+      label: t('profile.distance'),
+      value: format.distance(point.distanceM),
+      isRecorded: series.lengthM > 0,
+    },
+    {
+      label: t('profile.temperature'),
+      value: format.temperature(point.tempC),
+      isRecorded: true,
+    },
+  ].filter(stat => stat.isRecorded);
+
+  return (
+    <ChartPage
+      chart={
+        <ProfileChart
+          profiles={profiles}
+          axis={axis}
+          accessibilityLabel={t('profile.chart')}
+          cursorX={x}
+          onCursorMove={value =>
+            setSelectedIndex(findNearestIndex(samples, value))
+          }
+        />
+      }
+      footer={
+        <>
+          {!position && (
+            <AppText variant="caption" color="secondaryText" align="center">
+              {t('profile.noPosition')}
+            </AppText>
+          )}
+          <Button
+            icon="map-marker-plus"
+            label={t('records.spot.save')}
+            disabled={!position}
+            onPress={() =>
+              position && saveSpot({position, depthM, source: 'ping'})
+            }
+          />
+        </>
+      }>
+      <CursorControls
+        onStep={direction => setSelectedIndex(index + direction * stepSize)}>
+        <AppText variant="title" style={styles.depth}>
+          {depthM === null ? t('profile.noDepth') : format.depth(depthM)}
+        </AppText>
+      </CursorControls>
+      <StatRow stats={stats} />
+      {series.track.length > 0 && (
+        <View style={styles.map}>
+          <RecordMap
+            waterId={scan.waterId}
+            scan={scan}
+            cursorPosition={position}
+          />
+        </View>
+      )}
+    </ChartPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  depth: {fontVariant: ['tabular-nums']},
+  map: {
+    flex: 1,
+    minHeight: MIN_MAP_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+  },
+});

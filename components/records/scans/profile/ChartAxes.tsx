@@ -1,0 +1,101 @@
+import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
+import {G, Line, Text} from 'react-native-svg';
+
+import {getDepthTicks} from '../../../../models/depthTicks';
+import type {ProfileAxis} from '../../../../models/profile';
+import {useTheme} from '../../../../stylesheets';
+import {useFormat} from '../../../generic/useFormat';
+import {
+  type ChartScale,
+  formatAxisValue,
+  getAxisTicks,
+  toChartX,
+  toChartY,
+} from './chartScale';
+
+const FONT_SIZE = 12;
+const FONT_FAMILY = Platform.select({ios: 'System', default: 'sans-serif'});
+const DEPTH_TICK_SPACING = 48;
+const AXIS_TICK_SPACING = 76;
+const LABEL_GAP = 6;
+/** A label nearer than this to the right edge would be cut off. */
+const HALF_LABEL_WIDTH = 12;
+
+interface ChartAxesProps {
+  scale: ChartScale;
+  axis: ProfileAxis;
+}
+
+export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
+  const format = useFormat();
+  const {colors} = useTheme();
+  const right = scale.left + scale.width;
+  const bottom = scale.top + scale.height;
+  const {ticks, fractionDigits} = getDepthTicks(
+    0,
+    scale.maxDepthM,
+    format.depthUnit,
+    Math.round(scale.height / DEPTH_TICK_SPACING),
+  );
+  const axisTicks = getAxisTicks(
+    axis,
+    scale.endX,
+    Math.max(2, Math.floor(scale.width / AXIS_TICK_SPACING)),
+  ).filter(value => toChartX(scale, value) <= right - HALF_LABEL_WIDTH);
+  const textProps = {
+    fill: colors.secondaryText,
+    fontSize: FONT_SIZE,
+    fontFamily: FONT_FAMILY,
+  };
+
+  return (
+    <G>
+      {ticks.map(({depthM, value}) => {
+        const y = toChartY(scale, depthM);
+        return (
+          <G key={value}>
+            <Line
+              x1={scale.left}
+              x2={right}
+              y1={y}
+              y2={y}
+              stroke={colors.separator}
+            />
+            <Text
+              {...textProps}
+              x={scale.left - LABEL_GAP}
+              y={y + FONT_SIZE / 3}
+              textAnchor="end">
+              {value === 0
+                ? format.depth(0, 0)
+                : format.number(value, fractionDigits)}
+            </Text>
+          </G>
+        );
+      })}
+      {axisTicks.map(value => {
+        const x = toChartX(scale, value);
+        return (
+          <G key={value}>
+            <Line
+              x1={x}
+              x2={x}
+              y1={scale.top}
+              y2={bottom}
+              stroke={colors.separator}
+              strokeOpacity={0.6}
+            />
+            <Text
+              {...textProps}
+              x={x}
+              y={bottom + FONT_SIZE + LABEL_GAP / 2}
+              textAnchor={value === 0 ? 'start' : 'middle'}>
+              {formatAxisValue(format, axis, value)}
+            </Text>
+          </G>
+        );
+      })}
+    </G>
+  );
+}

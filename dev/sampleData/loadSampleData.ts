@@ -1,0 +1,81 @@
+import {v4 as createUuid} from 'uuid';
+
+import type {Waypoint} from '../../models/route';
+import type {Scan} from '../../models/scan';
+import type {Spot} from '../../models/spot';
+import type {CoreServices} from '../../services/core';
+import type {Tables} from '../../services/database/Records';
+import {getBottom, LANDMARKS} from '../simulators/lake/lake';
+import {
+  createSampleScans,
+  getPastDate,
+  SAMPLE_ROUTES,
+  SAMPLE_SPOTS,
+  SAMPLE_WATER_NAME,
+} from './sampleRecords';
+import {writeSampleScan} from './writeSampleScan';
+
+function createSpots(waterId: string): Spot[] {
+  return SAMPLE_SPOTS.map(({position, ageDays, ...fields}) => ({
+    ...fields,
+    ...position,
+    id: createUuid(),
+    depthM: Math.round(10 * getBottom(position).depthM) / 10,
+    waterId,
+    createdAt: getPastDate(ageDays, 18),
+    updatedAt: getPastDate(ageDays, 18),
+  }));
+}
+
+function findWaypoint(spots: Spot[], name: string): Waypoint {
+  const spot = spots.find(candidate => candidate.name === name);
+  if (!spot) {
+    throw new Error(`A sample route names the unknown spot "${name}"`);
+  }
+  return {lat: spot.lat, lon: spot.lon, spotId: spot.id};
+}
+
+/** Returns the new water's ID. */
+async function saveRecords(
+  tables: Tables,
+  scans: Omit<Scan, 'waterId'>[],
+): Promise<string> {
+  const {id: waterId} = await tables.waters.create(
+    SAMPLE_WATER_NAME,
+    LANDMARKS.launch,
+  );
+  const spots = createSpots(waterId);
+  for (const spot of spots) {
+    await tables.spots.save(spot);
+  }
+  for (const {name, stops} of SAMPLE_ROUTES) {
+    const waypoints = stops.map(stop =>
+      typeof stop === 'string'
+        ? findWaypoint(spots, stop)
+        : {...stop, spotId: null},
+    );
+    await tables.routes.create({name, waypoints, waterId});
+  }
+  for (const scan of scans) {
+    await tables.scans.save({...scan, waterId});
+  }
+  return waterId;
+}
+
+/** Adds the simulators' lake, surveyed, with spots and routes. Does nothing when it is already there. */
+export async function loadSampleData({
+  adapters,
+  currentWater,
+  records,
+}: CoreServices): Promise<void> {
+  if ((await records.waters.count({search: SAMPLE_WATER_NAME})) > 0) {
+    return;
+  }
+  const scans: Omit<Scan, 'waterId'>[] = [];
+  for (const sampleScan of createSampleScans()) {
+    scans.push(await writeSampleScan(adapters.files, sampleScan));
+  }
+  await currentWater.select(
+    await records.transaction(tables => saveRecords(tables, scans)),
+  );
+}
