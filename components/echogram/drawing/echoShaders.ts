@@ -72,6 +72,9 @@ half4 main(float2 point) {
   float2 weights = float2(previous.y, current.y) * float2(1.0 - fract(column), fract(column));
   float coverage = weights.x + weights.y;
   float level = dot(float2(previous.x, current.x), weights) / max(coverage, 0.001);
+  // Interference lasts one ping, so the noise filter leans towards the weaker of the two.
+  float rejection = min(1.0, 3.0 * noiseLevel) * previous.y * current.y;
+  level = mix(level, min(previous.x, current.x), rejection);
   half4 color = ramp.eval(float2(adjustLevel(level), 0.0));
   return mix(half4(background), color, half(coverage));
 }

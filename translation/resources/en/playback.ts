@@ -1,5 +1,4 @@
 export const playback = {
-  title: 'Playback',
   play: 'Play',
   pause: 'Pause',
   position: 'Playback position',
@@ -7,10 +6,8 @@ export const playback = {
   speedValue: '{{speed}}×',
   back: 'Back 10 seconds',
   forward: 'Forward 10 seconds',
-  stats: {minDepthM: 'Shallowest', avgDepthM: 'Average', maxDepthM: 'Deepest'},
   failedTitle: 'This scan cannot be played',
   failures: {
-    deleted: 'It has been deleted.',
     missing:
       'Its file is no longer on this phone. Restore a backup to get it back. Your other scans are not affected.',
     corrupt:

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  useLayoutEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import type {Scan} from '../../../models/scan';
+import {ScanPlayer} from '../../../services/playback/ScanPlayer';
+import {ScanFileError} from '../../../services/scans/ScanFileError';
+import type {ScanReader} from '../../../services/scans/ScanReader';
+import {createThemedStyles, InstrumentTheme} from '../../../stylesheets';
+import {LoadingState} from '../../generic/LoadingState';
+import {useFormat} from '../../generic/useFormat';
+import type {RootScreenProps} from '../../navigation';
+import {RecordLoader} from '../RecordLoader';
+import {PlaybackFailure} from './playback/PlaybackFailure';
+import {PlaybackView} from './playback/PlaybackView';
+import {useScanReader} from './playback/useScanReader';
+import {getScanTitle} from './scanText';
+
+export function PlaybackScreen({
+  route,
+}: RootScreenProps<'Playback'>): ReactElement {
+  return (
+    <InstrumentTheme>
+      <Background>
+        <RecordLoader kind="scans" id={route.params.scanId}>
+          {scan => <ScanPlayback scan={scan} />}
+        </RecordLoader>
+      </Background>
+    </InstrumentTheme>
+  );
+}
+
+function Background({children}: PropsWithChildren): ReactElement {
+  return <View style={useStyles().background}>{children}</View>;
+}
+
+function ScanPlayback({scan}: {scan: Scan}): ReactElement {
+  const navigation = useNavigation();
+  const title = getScanTitle(useFormat(), scan);
+  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
+
+  const {data: reader, error, refetch} = useScanReader(scan);
+  if (error) {
+    return error instanceof ScanFileError ? (
+      <PlaybackFailure reason={error.failure} />
+    ) : (
+      <PlaybackFailure reason="unreadable" onRetry={refetch} />
+    );
+  }
+  if (!reader) {
+    return <LoadingState />;
+  }
+  return reader.frameCount === 0 ? (
+    <PlaybackFailure reason="empty" />
+  ) : (
+    <OpenedScan scan={scan} reader={reader} onRetry={refetch} />
+  );
+}
+
+interface OpenedScanProps {
+  scan: Scan;
+  reader: ScanReader;
+  onRetry(): void;
+}
+
+function OpenedScan({scan, reader, onRetry}: OpenedScanProps): ReactElement {
+  const player = useMemo(() => new ScanPlayer(reader), [reader]);
+  const hasFailed = useStore(player.store, state => state.hasFailed);
+  return hasFailed ? (
+    <PlaybackFailure reason="unreadable" onRetry={onRetry} />
+  ) : (
+    <PlaybackView scan={scan} player={player} />
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  background: {flex: 1, backgroundColor: colors.background},
+}));

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Scan} from '../../../models/scan';
+import {StatRow} from '../../generic/StatRow';
+import {useFormat} from '../../generic/useFormat';
+
+/** Depths below the surface on the day of the scan, as the readout showed them. */
+export function ScanStats({scan}: {scan: Scan}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const formatDepth = (rawDepthM: number | null): string =>
+    format.depth(
+      rawDepthM === null ? null : rawDepthM + scan.transducerOffsetM,
+    );
+  return (
+    <StatRow
+      stats={[
+        {label: t('records.scan.min'), value: formatDepth(scan.minDepthM)},
+        {label: t('records.scan.average'), value: formatDepth(scan.avgDepthM)},
+        {label: t('records.scan.max'), value: formatDepth(scan.maxDepthM)},
+      ]}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {Scan} from '../../../../models/scan';
+import type {ScanPlayer} from '../../../../services/playback/ScanPlayer';
+import {useLayout} from '../../../generic/useLayout';
+import {PlaybackEchogram} from './PlaybackEchogram';
+import {ScanOverview} from './ScanOverview';
+import {TransportBar} from './TransportBar';
+
+interface PlaybackViewProps {
+  scan: Scan;
+  player: ScanPlayer;
+}
+
+/** Starts playing when it appears, and pauses when another screen covers it. */
+export function PlaybackView({scan, player}: PlaybackViewProps): ReactElement {
+  const {isLandscape} = useLayout();
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    player.seekToFrame(0);
+    player.play();
+  }, [player]);
+  useFocusEffect(useCallback(() => () => player.pause(), [player]));
+  return (
+    <View
+      style={[
+        styles.fill,
+        isLandscape && styles.row,
+        {
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+        },
+      ]}>
+      <View style={styles.fill}>
+        <View style={styles.fill}>
+          <PlaybackEchogram scan={scan} player={player} />
+        </View>
+        <TransportBar player={player} />
+      </View>
+      <ScanOverview scan={scan} player={player} isSidebar={isLandscape} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+});

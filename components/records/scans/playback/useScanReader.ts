@@ -1,0 +1,15 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+
+import type {Scan} from '../../../../models/scan';
+import type {ScanReader} from '../../../../services/scans/ScanReader';
+import {useServices} from '../../../generic/useServices';
+
+/** Opens the scan's files anew for each screen. */
+export function useScanReader(scan: Scan): UseQueryResult<ScanReader> {
+  const {scanLibrary} = useServices();
+  return useQuery({
+    queryKey: ['scanReader', scan.id],
+    queryFn: () => scanLibrary.open(scan),
+    gcTime: 0,
+  });
+}

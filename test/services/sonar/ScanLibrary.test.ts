@@ -1,0 +1,165 @@
+import {getIndexPath, getScanFilePath} from '../../../services/scans/scanFiles';
+import {createFrames} from '../../support/createFrames';
+import {createTestServices} from '../../support/createTestServices';
+import {editFile, writeScan} from '../scans/scanTestFiles';
+import {startSonar} from './startSonar';
+
+const STARTED_AT = '2026-06-01T05:00:00.000Z';
+
+/** Stores a scan whose depths are 1, 2, 3… m, as a crash leaves it unless `isFinished`. */
+async function storeScan(
+  {files, services},
+  id,
+  frameCount,
+  isFinished = false,
+) {
+  const filePath = getScanFilePath(id);
+  const {writer} = await writeScan(
+    createFrames(frameCount, index => ({depthM: index + 1})),
+    files,
+    filePath,
+  );
+  const scan = {
+    ...writer.getSummary(),
+    ...(!isFinished && {
+      frameCount: 0,
+      minDepthM: null,
+      maxDepthM: null,
+      avgDepthM: null,
+      thumbnailDepthsM: [],
+    }),
+    id,
+    filePath,
+    name: '',
+    deviceId: null,
+    waterId: null,
+    startedAt: STARTED_AT,
+    endedAt: isFinished ? STARTED_AT : null,
+    levelOffsetM: 0,
+    transducerOffsetM: 0,
+    importKey: null,
+  };
+  await services.records.scans.save(scan);
+  return scan;
+}
+
+async function relaunch(environment) {
+  return (await createTestServices({environment})).services;
+}
+
+describe('the next launch', () => {
+  test('recovers a scan that a crash cut off in the middle of a frame', async () => {
+    const environment = await createTestServices();
+    const {filePath} = await storeScan(environment, 'crashed', 22);
+    await editFile(environment.files, filePath, bytes => bytes.subarray(0, -5));
+    await editFile(environment.files, getIndexPath(filePath), bytes =>
+      bytes.subarray(0, 300),
+    );
+    const {records, scanLibrary} = await relaunch(environment);
+    expect(await records.scans.get('crashed')).toMatchObject({
+      frameCount: 21,
+      minDepthM: 1,
+      maxDepthM: 21,
+      avgDepthM: 11,
+      endedAt: '2026-06-01T05:00:02.000Z',
+    });
+    expect(scanLibrary.store.getState().recoveredCount).toBe(1);
+  });
+
+  test('discards an interrupted scan of under 10 frames', async () => {
+    const environment = await createTestServices();
+    await storeScan(environment, 'short', 9);
+    const {records} = await relaunch(environment);
+    expect([
+      await records.scans.count(),
+      await environment.files.list('scans'),
+    ]).toEqual([0, []]);
+  });
+
+  test('is not held up by a corrupt or missing file', async () => {
+    const environment = await createTestServices();
+    const corrupt = await storeScan(environment, 'corrupt', 20);
+    await editFile(environment.files, corrupt.filePath, bytes => bytes.fill(9));
+    await environment.files.remove(
+      (await storeScan(environment, 'missing', 20)).filePath,
+    );
+    await storeScan(environment, 'intact', 20);
+    const {records} = await relaunch(environment);
+    expect(await records.scans.listUnfinished()).toEqual([]);
+    expect((await records.scans.listIds()).sort()).toEqual([
+      'corrupt',
+      'intact',
+    ]);
+  });
+
+  test('keeps a scan whose index cannot be rebuilt on a full disk, and opens it whole later', async () => {
+    const environment = await createTestServices();
+    const {filePath} = await storeScan(environment, 'crashed', 20);
+    await environment.files.remove(getIndexPath(filePath));
+    environment.files.isDiskFull = true;
+    const {records, scanLibrary} = await relaunch(environment);
+    environment.files.isDiskFull = false;
+    expect(
+      (await scanLibrary.open(await records.scans.get('crashed'))).frameCount,
+    ).toBe(20);
+  });
+});
+
+test('opening a scan that was cut short corrects its statistics', async () => {
+  const environment = await createTestServices();
+  const {records, scanLibrary} = environment.services;
+  const scan = await storeScan(environment, 'cut', 20, true);
+  await editFile(environment.files, scan.filePath, bytes =>
+    bytes.subarray(0, -1),
+  );
+  await scanLibrary.open(scan);
+  expect(await records.scans.get('cut')).toMatchObject({
+    frameCount: 19,
+    maxDepthM: 19,
+  });
+});
+
+test('several readers can open a scan without an index at once', async () => {
+  const environment = await createTestServices();
+  const scan = await storeScan(environment, 'restored', 20, true);
+  await environment.files.remove(getIndexPath(scan.filePath));
+  const readers = await Promise.all(
+    [1, 2, 3].map(() => environment.services.scanLibrary.open(scan)),
+  );
+  expect(readers.map(reader => reader.frameCount)).toEqual([20, 20, 20]);
+});
+
+test('removing a scan removes only its own row and files', async () => {
+  const environment = await createTestServices();
+  const {records, scanLibrary} = environment.services;
+  await storeScan(environment, 'first', 20, true);
+  await storeScan(environment, 'second', 20, true);
+  await scanLibrary.remove('first');
+  expect(await records.scans.listIds()).toEqual(['second']);
+  expect((await environment.files.list('scans')).sort()).toEqual([
+    'second.scan',
+    'second.scan.index',
+  ]);
+});
+
+test('opening the scan being recorded leaves it unfinished', async () => {
+  const {recorder, records, scanLibrary, sendFrames} = await startSonar();
+  recorder.start();
+  await sendFrames(createFrames(20));
+  const [scan] = await records.scans.list();
+  expect((await scanLibrary.open(scan)).frameCount).toBe(20);
+  expect(await records.scans.listUnfinished()).toHaveLength(1);
+});
+
+test('removing the scan being recorded stops the recording', async () => {
+  const {recorder, records, files, scanLibrary, sendFrames} =
+    await startSonar();
+  recorder.start();
+  await sendFrames(createFrames(15));
+  await scanLibrary.remove(recorder.store.getState().scanId);
+  await sendFrames(createFrames(15));
+  expect([await records.scans.count(), await files.list('scans')]).toEqual([
+    0,
+    [],
+  ]);
+});

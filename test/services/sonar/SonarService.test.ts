@@ -1,0 +1,137 @@
+import {createFrame, createFrames} from '../../support/createFrames';
+import {advanceTime, startSonar} from './startSonar';
+
+const OWN_POSITION = {lat: 52.5, lon: 13.25};
+
+test('readings add the transducer offset once, and pings stay raw', async () => {
+  const {sonar, sendFrames} = await startSonar({transducerOffsetM: 0.25});
+  await sendFrames([createFrame({depthM: 3})]);
+  expect(sonar.getReading()).toEqual({
+    depthM: 3.25,
+    tempC: 12.5,
+    position: OWN_POSITION,
+  });
+  expect(sonar.store.getState().depthM).toBe(3.25);
+  expect(sonar.history.pings.get(0).depthM).toBe(3);
+});
+
+test('a ping without a bottom lock has no depth', async () => {
+  const {sonar, sendFrames} = await startSonar();
+  await sendFrames(createFrames(6, index => ({depthM: index < 3 ? 3 : null})));
+  expect(sonar.store.getState()).toMatchObject({
+    isReceiving: true,
+    depthM: null,
+  });
+});
+
+test('readings go stale when the pings stop', async () => {
+  const {sonar, sendFrames} = await startSonar();
+  await sendFrames([createFrame()]);
+  await advanceTime(3300);
+  expect(sonar.store.getState()).toMatchObject({
+    isReceiving: false,
+    depthM: null,
+    tempC: null,
+    speedMps: null,
+  });
+  expect(sonar.getReading()).toEqual({
+    depthM: null,
+    tempC: null,
+    position: null,
+  });
+});
+
+test('readouts update four times a second, however many pings arrive', async () => {
+  const {sonar, sendFrames} = await startSonar();
+  await sendFrames([createFrame()]);
+  const listener = jest.fn();
+  sonar.store.subscribe(listener);
+  await sendFrames(createFrames(50, index => ({depthM: 1 + index / 10})));
+  expect(listener).toHaveBeenCalledTimes(20);
+});
+
+describe('the source', () => {
+  test('is the standalone sonar when the boat has one too', async () => {
+    const {sonar, connectDevice, sendFrames} = await startSonar();
+    await connectDevice('fullBoat');
+    await sendFrames([createFrame()], 'fullBoat');
+    expect(sonar.store.getState()).toMatchObject({
+      source: {kind: 'sonar'},
+      isReceiving: false,
+    });
+  });
+
+  test('falls back to the boat, with a fresh picture', async () => {
+    const {sonar, connections, connectDevice, sendFrames} = await startSonar();
+    await connectDevice('fullBoat');
+    await sendFrames(createFrames(5));
+    connections.disconnect('sonar');
+    await sendFrames([createFrame({depthM: 5})], 'fullBoat');
+    expect(sonar.store.getState()).toMatchObject({
+      source: {kind: 'boat'},
+      depthM: 5,
+    });
+    expect(sonar.history.scrollIndex).toBe(1);
+  });
+
+  test('is locked on a boat whose sonar is not activated', async () => {
+    const {sonar, connections, connectDevice} = await startSonar();
+    connections.disconnect('sonar');
+    await connectDevice('lockedBoat');
+    expect(sonar.store.getState().source.access).toBe('locked');
+  });
+});
+
+describe('a ping’s position', () => {
+  test('is never the phone’s unless that is the position source', async () => {
+    const {sonar, location, simulation, sendFrames} = await startSonar();
+    location.acquire();
+    simulation.setFailure('gpsLoss', true);
+    await advanceTime(2000);
+    await sendFrames([createFrame({lat: null, lon: null})]);
+    expect(location.getPosition()).not.toBeNull();
+    expect(sonar.getReading().position).toBeNull();
+  });
+
+  test('is the phone’s when the angler is afloat with the sonar', async () => {
+    const {sonar, phone, sendFrames} = await startSonar({
+      positionSource: 'phone',
+    });
+    await advanceTime(1500);
+    await sendFrames([createFrame()]);
+    expect(sonar.getReading().position).toEqual({
+      lat: phone.position.lat,
+      lon: phone.position.lon,
+    });
+  });
+
+  test('is missing when the phone’s fix is stale', async () => {
+    const {sonar, phone, sendFrames} = await startSonar({
+      positionSource: 'phone',
+    });
+    await advanceTime(1500);
+    phone.position = null;
+    await advanceTime(3100);
+    await sendFrames([createFrame()]);
+    expect(sonar.getReading()).toMatchObject({depthM: 3, position: null});
+  });
+
+  test('is the boat’s when the sonar rides on it', async () => {
+    const {sonar, connections, connectDevice, sendFrames} = await startSonar({
+      positionSource: 'boat',
+    });
+    await connectDevice('fullBoat');
+    await sendFrames([createFrame()]);
+    const {lat, lon} = connections.store.getState().boat.status;
+    expect(sonar.getReading().position).toEqual({
+      lat: expect.closeTo(lat, 5),
+      lon: expect.closeTo(lon, 5),
+    });
+  });
+
+  test('is missing when that boat is not connected', async () => {
+    const {sonar, sendFrames} = await startSonar({positionSource: 'boat'});
+    await sendFrames([createFrame()]);
+    expect(sonar.getReading()).toMatchObject({depthM: 3, position: null});
+  });
+});
