@@ -10,7 +10,7 @@ import {ChoiceRow} from '../generic/ChoiceRow';
 import {Section} from '../generic/Section';
 import {Sheet} from '../generic/Sheet';
 import {TextField} from '../generic/TextField';
-import {useRecordQuery} from '../generic/useRecordQuery';
+import {useWaters} from '../records/useWaters';
 
 interface WaterChoiceProps {
   preview: ImportPreview;
@@ -26,11 +26,7 @@ export function WaterChoice({
   const {t} = useTranslation();
   const [isListVisible, setIsListVisible] = useState(false);
   const [name, setName] = useState(preview.suggestedWaterName);
-  const {data: waters = []} = useRecordQuery(
-    'waters',
-    ['importTargets'],
-    records => records.waters.list({sort: 'name'}),
-  );
+  const waters = useWaters();
   const selectedWater = waters.find(
     ({id}) => value.type === 'existing' && id === value.waterId,
   );

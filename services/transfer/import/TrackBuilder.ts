@@ -1,4 +1,3 @@
-import {createSoundings, type Soundings} from '../../../models/soundings';
 import type {Task} from '../Task';
 import {TransferError} from '../TransferError';
 import {computeImportKey} from './computeImportKey';
@@ -7,6 +6,7 @@ import {MAX_DEPTH_M, MAX_SOUNDING_COUNT} from './limits';
 import type {ParsedTrack} from './parsedFile';
 import {isEpochTime} from './parseTime';
 import type {SkipLog, SkipReason} from './SkipLog';
+import {allocateColumns, growColumns, trimColumns} from './trackColumns';
 
 const INITIAL_CAPACITY = 16;
 /** Stands in for missing or implausible times, because playback needs a time axis. */
@@ -26,7 +26,7 @@ export interface TrackRow {
 
 /** Turns a file's rows into one track: settles the depth sign, fills in positions and drops unusable rows. */
 export class TrackBuilder {
-  private rows = createSoundings(INITIAL_CAPACITY);
+  private rows = allocateColumns(INITIAL_CAPACITY);
   private rowCount = 0;
   private positiveCount = 0;
   private negativeCount = 0;
@@ -46,7 +46,7 @@ export class TrackBuilder {
       });
     }
     if (this.rowCount === this.rows.count) {
-      this.rows = resizeSoundings(this.rows, this.rowCount * 2);
+      this.rows = growColumns(this.rows);
     }
     const index = this.rowCount++;
     this.rows.lat[index] = lat;
@@ -97,7 +97,7 @@ export class TrackBuilder {
       return null;
     }
 
-    const soundings = resizeSoundings(rows, count);
+    const soundings = trimColumns(rows, count);
     const startMs = soundings.timeMs[0];
     await convertToElapsedTime(soundings.timeMs, task);
     return {
@@ -142,14 +142,6 @@ function getSkipReason(lat: number, depthM: number): SkipReason | null {
     return 'oppositeSign';
   }
   return Number.isNaN(lat) ? 'noPosition' : null;
-}
-
-function resizeSoundings(soundings: Soundings, count: number): Soundings {
-  const resized = createSoundings(count);
-  for (const column of ['timeMs', 'lat', 'lon', 'depthM', 'tempC'] as const) {
-    resized[column].set(soundings[column].subarray(0, count));
-  }
-  return resized;
 }
 
 /** Rewrites the file's times as a series that starts at 0 and never decreases. */

@@ -1,13 +1,13 @@
 import CRC32 from 'crc-32';
 
-import type {Soundings} from '../../../models/soundings';
 import type {Task} from '../Task';
+import type {TrackColumns} from './trackColumns';
 
 const BATCH_BYTES = 16 * 1024;
 
 /** Identifies soundings by their values, so that a renamed or re-saved file is still recognised. */
 export async function computeImportKey(
-  {count, lat, lon, depthM}: Soundings,
+  {count, lat, lon, depthM}: TrackColumns,
   task: Task,
 ): Promise<string> {
   const parts = [count];

@@ -1,14 +1,14 @@
 import {interpolate} from '../../../models/math';
-import type {Soundings} from '../../../models/soundings';
 import type {Task} from '../Task';
 import {MAX_INTERPOLATION_GAP_MS} from './limits';
+import type {TrackColumns} from './trackColumns';
 
 /**
  * Gives each timed row between two fixes the position that its time implies.
  * Returns 1 for each row that got one, else 0.
  */
 export async function interpolatePositions(
-  {lat, lon, timeMs}: Soundings,
+  {lat, lon, timeMs}: TrackColumns,
   rowCount: number,
   task: Task,
 ): Promise<Uint8Array> {

@@ -1,5 +1,5 @@
 export const MAX_IMPORT_FILE_BYTES = 100_000_000;
-/** Per file, rows without a position included. */
+/** Per track, rows without a position included. */
 export const MAX_SOUNDING_COUNT = 2_000_000;
 /** Spots, routes and tracks together, per file. */
 export const MAX_RECORD_COUNT = 20_000;

@@ -1,6 +1,10 @@
 import {FEET_PER_METRE, parseDecimal} from '../../../models/units';
 
+const METRES_PER_MILLIMETRE = 0.001;
 const EXPONENT_PATTERN = /^(.+)e([+-]?\d+)$/i;
+/** Such as `1,234,567` or `1 234,5`: the groups share a separator, and the decimals have another. */
+const GROUPED_PATTERN =
+  /^(-?\d{1,3}([,.'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const DEGREES_PATTERN =
   /^([nsew+-]?)\s*([\d.,]+)\s*(?:°\s*(?:([\d.,]+)\s*['′’]?\s*(?:([\d.,]+)\s*(?:["″”]|'')?)?)?)?\s*([nsew]?)$/;
 
@@ -10,7 +14,7 @@ const DEPTH_UNITS: [RegExp, number][] = [
   [/^(ft|feet|foot)$/, 1 / FEET_PER_METRE],
   [/^dm$/, 0.1],
   [/^cm$/, 0.01],
-  [/^mm$/, 0.001],
+  [/^mm$/, METRES_PER_MILLIMETRE],
   [/^(fm|ftm|fathoms?)$/, 6 / FEET_PER_METRE],
 ];
 
@@ -27,6 +31,21 @@ export function parseNumber(text: string): number {
   const [, mantissa = text, exponent = '0'] =
     EXPONENT_PATTERN.exec(text.trim()) ?? [];
   return Number(`${parseDecimal(mantissa)}e${exponent}`);
+}
+
+/**
+ * Also accepts thousands separators. `1,234` alone could be either, and is a decimal
+ * unless `isWhole` says that the column has no fractions.
+ */
+export function parseGroupedNumber(text: string, isWhole: boolean): number {
+  const value = parseNumber(text);
+  const match =
+    isWhole || Number.isNaN(value) ? GROUPED_PATTERN.exec(text.trim()) : null;
+  if (!match) {
+    return value;
+  }
+  const [, groups, , decimals = '0'] = match;
+  return Number(`${groups.replace(/[^\d-]/g, '')}.${decimals}`);
 }
 
 /** Accepts `-4.5`, `4.5° W`, `W 4° 30'` and `4° 30' 0" W`. NaN for anything else. */
@@ -48,7 +67,10 @@ export function parseDegrees(text: string): number {
 
 /** A unit after the number overrides `metresPerUnit`. NaN when `text` is not a depth. */
 export function parseDepthM(text: string, metresPerUnit: number): number {
-  const value = parseNumber(text);
+  const value = parseGroupedNumber(
+    text,
+    metresPerUnit <= METRES_PER_MILLIMETRE,
+  );
   if (!Number.isNaN(value)) {
     return value * metresPerUnit;
   }

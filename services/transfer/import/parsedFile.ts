@@ -1,8 +1,8 @@
 import type {Position} from '../../../models/position';
-import type {Soundings} from '../../../models/soundings';
 import type {BottomType} from '../../../models/spot';
 import type {Task} from '../Task';
 import type {SkippedItems} from './SkipLog';
+import type {TrackColumns} from './trackColumns';
 
 export type FileFormat = 'gpx' | 'kml' | 'csv' | 'nmea';
 
@@ -24,7 +24,7 @@ export interface ParsedRoute {
 export interface ParsedTrack {
   name: string;
   /** At least one; each has a position and a positive depth. */
-  soundings: Soundings;
+  soundings: TrackColumns;
   interpolatedCount: number;
   minDepthM: number;
   maxDepthM: number;

@@ -8,6 +8,8 @@ import {normalizeCells, type CsvLayout} from './csvLayout';
 import {CsvRowReader} from './CsvRowReader';
 import {parseTimeCell} from './parseTimeCell';
 
+/** Spreadsheet errors such as #REF! and #N/A are not comments. */
+const COMMENT_PATTERN = /^\s*#(?![A-Z0-9/]+[!?]?\s*$)/;
 const MISSING_VALUE_PATTERN = /^\s*(|-|nan|#?n\/?a|null|none)\s*$/i;
 
 /** Reads a table of soundings as one track. */
@@ -44,7 +46,7 @@ export class CsvParser implements FormatParser {
 
   private addRow(cells: string[], line: number): void {
     const {columns, cellCount, metresPerUnit} = this.layout;
-    if (cells.every(isBlank) || /^\s*#(?!n\/a)/i.test(cells[0])) {
+    if (cells.every(isBlank) || COMMENT_PATTERN.test(cells[0])) {
       return;
     }
     if (cells.length > cellCount && !cells.slice(cellCount).every(isBlank)) {

@@ -1,0 +1,108 @@
+import {screen} from '@testing-library/react-native';
+
+import {connectDevice} from '../../support/connectDevice';
+import {createSpot} from '../../support/createRecord';
+import {
+  advanceTime,
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+} from '../../support/renderApp';
+import {openSettingsRow, setPickedFile} from './support';
+
+let app;
+let records;
+
+beforeEach(async () => {
+  app = await renderApp();
+  records = app.services.records;
+  await runInApp(() => createSpot(records));
+});
+
+async function startRecording() {
+  await connectDevice(app, 'wifiSonar');
+  await advanceTime(500);
+  await runInApp(() => app.services.recorder.start());
+}
+
+describe('Backup', () => {
+  beforeEach(() => openSettingsRow('Back up and restore'));
+
+  test('Back up shares one file', async () => {
+    await press('Back up');
+    expect(app.phone.sharedFiles).toMatchObject([
+      {name: expect.stringMatching(/^Leadline-[\d-]+\.leadline$/)},
+    ]);
+  });
+
+  test('a restore names what comes and what goes, then replaces the records', async () => {
+    await press('Back up');
+    await runInApp(() => createSpot(records, {name: 'Newer'}));
+    await press('Choose a backup');
+    expect(
+      screen.getByText(/In the backup: 1 spot\..*will be deleted: 2 spots/s),
+    ).toBeOnTheScreen();
+    await press('Restore');
+    expect(
+      screen.getByText('Your backup has been restored.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spots: 1')).toBeOnTheScreen();
+  });
+
+  test('declining the restore keeps the records', async () => {
+    await press('Back up');
+    await runInApp(() => createSpot(records, {name: 'Newer'}));
+    await press('Choose a backup');
+    await press('Cancel');
+    expect(screen.getByLabelText('Spots: 2')).toBeOnTheScreen();
+  });
+
+  test('an incomplete backup is refused with its cause', async () => {
+    await press('Back up');
+    setPickedFile(
+      app,
+      'a.leadline',
+      app.phone.sharedFiles[0].bytes.subarray(0, -1),
+    );
+    await press('Choose a backup');
+    expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
+    expect(screen.getByText(/The backup is incomplete/)).toBeOnTheScreen();
+  });
+
+  test('both actions are disabled during a recording, with the reason', async () => {
+    await startRecording();
+    expect(screen.getByText(/Stop the recording first/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Back up'})).toBeDisabled();
+    expect(
+      screen.getByRole('button', {name: 'Choose a backup'}),
+    ).toBeDisabled();
+  });
+});
+
+describe('Delete all data', () => {
+  test('names what goes, then deletes it', async () => {
+    await openSettingsRow('Delete all data');
+    expect(
+      screen.getByText(/This deletes for good: 1 spot\./),
+    ).toBeOnTheScreen();
+    await press('Delete everything');
+    expect(screen.getByText('All data deleted')).toBeOnTheScreen();
+    expect(await records.spots.count()).toBe(0);
+  });
+
+  test('deletes nothing when the user declines', async () => {
+    await openSettingsRow('Delete all data');
+    await press('Cancel');
+    expect(await records.spots.count()).toBe(1);
+  });
+
+  test('is disabled during a recording, with the reason', async () => {
+    await startRecording();
+    await openTab('Settings');
+    expect(
+      screen.getByRole('button', {name: 'Delete all data'}),
+    ).toBeDisabled();
+    expect(screen.getByText(/Stop the recording first/)).toBeOnTheScreen();
+  });
+});

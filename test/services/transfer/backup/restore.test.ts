@@ -1,0 +1,259 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import {range} from 'd3-array';
+
+import {TaskCancelledError} from '../../../../services/transfer/Task';
+import {createSpot} from '../../../support/createRecord';
+import {createTestServices} from '../../../support/createTestServices';
+import {
+  createBowlCsv,
+  createCancellingTask,
+  getRefusal,
+  importContent,
+  takeSnapshot,
+} from '../support';
+import {
+  createBackup,
+  createFilledApp,
+  editBackup,
+  restoreBackup,
+} from './support';
+
+let source;
+let sourceSnapshot;
+let backup;
+
+beforeEach(async () => {
+  source = await createFilledApp();
+  sourceSnapshot = await takeSnapshot(source);
+  backup = await createBackup(source);
+});
+
+async function createUsedApp() {
+  const app = await createTestServices();
+  await importContent(app, 'Old lake.csv', createBowlCsv(5));
+  await createSpot(app.services.records, {name: 'Old spot'});
+  return app;
+}
+
+test('backup, delete all and restore return identical records, settings and scan bytes', async () => {
+  expect(sourceSnapshot.devices).toHaveLength(1);
+  expect(sourceSnapshot.scans.map(scan => scan.hasEcho).sort()).toEqual([
+    false,
+    true,
+  ]);
+  await source.services.backups.deleteAll();
+  await restoreBackup(source, backup);
+  expect(await takeSnapshot(source)).toEqual(sourceSnapshot);
+});
+
+test('restoring replaces the records and scan files of another phone', async () => {
+  const app = await createUsedApp();
+  await restoreBackup(app, backup);
+  expect(await takeSnapshot(app)).toEqual(sourceSnapshot);
+  expect(await app.files.list('staging')).toEqual([]);
+});
+
+test('restoring selects one of the restored waters', async () => {
+  const app = await createUsedApp();
+  await restoreBackup(app, backup);
+  expect(app.services.currentWater.store.getState().waterId).toBe(
+    sourceSnapshot.waters[0].id,
+  );
+});
+
+test('restoring over the same data changes nothing', async () => {
+  await restoreBackup(source, backup);
+  expect(await takeSnapshot(source)).toEqual(sourceSnapshot);
+});
+
+test('restoring repairs a scan whose file was damaged', async () => {
+  const [{id, filePath}] = sourceSnapshot.scans;
+  const expectedHash = await source.files.computeSha256(filePath);
+  await source.files.write(filePath, Uint8Array.of(1, 2, 3));
+  await restoreBackup(source, backup);
+  const scan = await source.services.records.scans.get(id);
+  expect(await source.files.computeSha256(scan.filePath)).toBe(expectedHash);
+  expect(await source.files.list('scans')).toHaveLength(4);
+});
+
+test('a scan whose file is missing does not prevent a backup or its restore', async () => {
+  await source.files.remove(sourceSnapshot.scans[0].filePath);
+  const app = await createTestServices();
+  await restoreBackup(app, await createBackup(source));
+  expect(await takeSnapshot(app)).toEqual(await takeSnapshot(source));
+});
+
+test('no read or write grows with the size of a scan', async () => {
+  await source.files.append(
+    sourceSnapshot.scans[0].filePath,
+    new Uint8Array(2_000_000),
+  );
+  const largeBackup = await createBackup(source);
+  const app = await createTestServices();
+  const read = jest.spyOn(app.files, 'read');
+  await restoreBackup(app, largeBackup);
+  const append = jest.spyOn(app.files, 'append');
+  const lengths = read.mock.calls.map(([, , length]) => length);
+  await createBackup(app);
+  lengths.push(...append.mock.calls.map(([, bytes]) => bytes.length));
+  expect(Math.max(...lengths.filter(Number.isFinite))).toBe(128 * 1024);
+});
+
+test('the backup fixture of format version 1 restores', async () => {
+  const app = await createTestServices();
+  await restoreBackup(
+    app,
+    fs.readFileSync(
+      path.join(__dirname, '../../../fixtures/backup-v1.leadline'),
+    ),
+  );
+  const {records, scanLibrary, settings} = app.services;
+  expect(await takeSnapshot(app)).toMatchObject({
+    devices: [{model: 'BB-2'}],
+    waters: [{name: 'Mill pond'}],
+    routes: [{name: 'Margins', waypoints: [{}, {}]}],
+  });
+  expect(
+    (await records.spots.list({sort: 'name'})).map(spot => spot.name),
+  ).toEqual(['Reed bed', 'Щука & 🐟']);
+  expect(settings.store.getState().depthUnit).toBe('ft');
+  const recorded = (await records.scans.list()).find(scan => scan.hasEcho);
+  const frames = await (await scanLibrary.open(recorded)).readFrames(0, 100);
+  expect(frames.filter(frame => frame.echo.length > 0)).toHaveLength(11);
+});
+
+describe('existing data stays whole', () => {
+  let app;
+  let snapshot;
+
+  beforeEach(async () => {
+    app = await createUsedApp();
+    snapshot = await takeSnapshot(app);
+  });
+
+  async function expectRefusal(bytes, reason) {
+    const confirm = jest.fn();
+    expect(await getRefusal(restoreBackup(app, bytes, {confirm}))).toEqual({
+      reason,
+    });
+    expect(confirm).not.toHaveBeenCalled();
+    expect(await takeSnapshot(app)).toEqual(snapshot);
+  }
+
+  test('when the backup is cut at any point', async () => {
+    for (const length of [
+      17,
+      ...range(20, backup.length, 397),
+      backup.length - 1,
+    ]) {
+      await expectRefusal(backup.subarray(0, length), 'truncatedBackup');
+    }
+  });
+
+  test('when a byte of the records or of a scan is changed', async () => {
+    const dataStart = Buffer.from(backup).indexOf('{"type":"settings"');
+    for (const index of range(dataStart, backup.length, 997)) {
+      const damaged = backup.slice();
+      damaged[index] ^= 1;
+      await expectRefusal(damaged, 'corruptBackup');
+    }
+  });
+
+  test.each(['../', '/', 'scans/../../', 'firmware/', 'scans\\..\\'])(
+    'when a scan lies under %s',
+    async directory => {
+      const editPath = text => text.replace('scans/', directory);
+      const editRecords = text =>
+        text.replaceAll('scans/', JSON.stringify(directory).slice(1, -1));
+      await expectRefusal(editBackup(backup, {editPath}), 'corruptBackup');
+      await expectRefusal(
+        editBackup(backup, {editPath, editRecords}),
+        'corruptBackup',
+      );
+    },
+  );
+
+  test.each([
+    [
+      'an invalid record',
+      text => text.replace(/"lat":[\d.]+/, '"lat":"north"'),
+    ],
+    ['a missing water', text => text.replace(/.*"type":"waters".*\n/, '')],
+    ['no settings', text => text.replace(/.*\n/, '')],
+  ])('when the backup has %s', async (_, editRecords) => {
+    await expectRefusal(editBackup(backup, {editRecords}), 'corruptBackup');
+  });
+
+  test('when the backup is from a newer version', () =>
+    expectRefusal('LEADLINE-BACKUP 2 other fields\n', 'newerBackup'));
+
+  test('when the file is not a backup', () =>
+    expectRefusal(createBowlCsv(3), 'notBackup'));
+
+  test('when the user declines', async () => {
+    expect(await restoreBackup(app, backup, {confirm: async () => false})).toBe(
+      false,
+    );
+    expect(await takeSnapshot(app)).toEqual(snapshot);
+  });
+
+  test('when the user cancels while it is checked', async () => {
+    await expect(
+      restoreBackup(app, backup, {task: createCancellingTask(0.3)}),
+    ).rejects.toThrow(TaskCancelledError);
+    expect(await takeSnapshot(app)).toEqual(snapshot);
+  });
+
+  test('when the database fails after the old rows are deleted', async () => {
+    const {records} = app.services;
+    const {transaction} = records;
+    jest.spyOn(records, 'transaction').mockImplementation(work =>
+      transaction(async tables => {
+        await work(tables);
+        throw new Error('Commit failed');
+      }),
+    );
+    await expect(restoreBackup(app, backup)).rejects.toThrow('Commit failed');
+    expect(await takeSnapshot(app)).toEqual(snapshot);
+  });
+});
+
+test('after a crash at any file operation, the next launch has all of the old or all of the new data', async () => {
+  const outcomes = new Set();
+  for (let crashIndex = 0; ; crashIndex++) {
+    const app = await createUsedApp();
+    const {settings: oldSettings, ...oldData} = await takeSnapshot(app);
+    const {settings: newSettings, ...newData} = sourceSnapshot;
+
+    // An operation that never settles stands for the end of the process.
+    let operationCount = 0;
+    const crash = new Promise(resolve => {
+      for (const method of ['append', 'move', 'remove']) {
+        const original = app.files[method].bind(app.files);
+        jest
+          .spyOn(app.files, method)
+          .mockImplementation((...parameters) =>
+            operationCount++ === crashIndex
+              ? new Promise(() => resolve('crashed'))
+              : original(...parameters),
+          );
+      }
+    });
+    if (
+      (await Promise.race([crash, restoreBackup(app, backup)])) !== 'crashed'
+    ) {
+      break;
+    }
+
+    const {settings, ...data} = await takeSnapshot(
+      await createTestServices({environment: app}),
+    );
+    const isOld = data.waters[0].name === 'Old lake';
+    expect(data).toEqual(isOld ? oldData : newData);
+    expect(await app.files.list('staging')).toEqual([]);
+    outcomes.add(isOld);
+  }
+  expect(outcomes).toEqual(new Set([true, false]));
+});

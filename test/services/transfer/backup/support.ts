@@ -1,0 +1,96 @@
+import {createHash} from 'node:crypto';
+
+import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
+import {Task} from '../../../../services/transfer/Task';
+import {
+  createRoute,
+  createSpot,
+  getLakePosition,
+} from '../../../support/createRecord';
+import {createTestServices} from '../../../support/createTestServices';
+import {createBowlCsv, createDocument, importContent} from '../support';
+
+/** A phone with one of everything: a device, a recorded scan, an imported scan, spots, a route and settings. */
+export async function createFilledApp() {
+  const app = await createTestServices();
+  const {connections, recorder, records, settings} = app.services;
+  const {waterId} = await importContent(app, 'Mill pond.csv', createBowlCsv(4));
+  const spots = [
+    await createSpot(records, {
+      name: 'Щука & 🐟',
+      notes: 'Line 1\nLine 2',
+      waterId,
+    }),
+    await createSpot(records, {
+      ...getLakePosition(10, 40),
+      bottomType: 'gravel',
+    }),
+  ];
+  await createRoute(records, spots, {waterId});
+  await settings.update({depthUnit: 'ft', palette: 'night'});
+
+  await connectSimulatedDevice(app.services, app.simulation, 'fullBoat');
+  const {sonar} = app.simulation.devices.fullBoat;
+  sonar.stop();
+  await flushPromises();
+  recorder.start();
+  sonar.start(12);
+  for (let index = 0; index < 20; index++) {
+    app.simulation.clock.advance(100);
+    await flushPromises();
+  }
+  await recorder.stop();
+  expect(await records.scans.count()).toBe(2);
+  connections.disconnect('boat');
+  await flushPromises();
+  return app;
+}
+
+export function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}
+
+export async function createBackup({services, phone}) {
+  await services.backups.share(new Task());
+  return phone.sharedFiles.at(-1).bytes;
+}
+
+export function restoreBackup(
+  app,
+  bytes,
+  {task = new Task(), confirm = async () => true} = {},
+) {
+  return app.services.backups.restore(
+    createDocument(app, 'a.leadline', bytes),
+    confirm,
+    task,
+  );
+}
+
+/** Applies `edit` to the text of every entry's path and of the records, and repairs the checksums. */
+export function editBackup(
+  bytes,
+  {editPath = path => path, editRecords = text => text},
+) {
+  const buffer = Buffer.from(bytes);
+  const manifestStart = buffer.indexOf('\n') + 1;
+  const dataStart = buffer.indexOf('\n', manifestStart) + 1;
+  const manifest = JSON.parse(
+    buffer.toString('utf8', manifestStart, dataStart),
+  );
+  const [recordsEntry, ...scanEntries] = manifest.entries;
+  const recordsEnd = dataStart + recordsEntry.sizeBytes;
+
+  const records = Buffer.from(
+    editRecords(buffer.toString('utf8', dataStart, recordsEnd)),
+  );
+  recordsEntry.sizeBytes = records.length;
+  recordsEntry.sha256 = createHash('sha256').update(records).digest('hex');
+  scanEntries.forEach(entry => (entry.path = editPath(entry.path)));
+  const manifestText = `${JSON.stringify(manifest)}\n`;
+  return Buffer.concat([
+    Buffer.from(`LEADLINE-BACKUP 1 ${manifestText.length}\n${manifestText}`),
+    records,
+    buffer.subarray(recordsEnd),
+  ]);
+}

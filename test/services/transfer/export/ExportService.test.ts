@@ -1,0 +1,168 @@
+import {Task} from '../../../../services/transfer/Task';
+import {
+  createRoute,
+  createSpot,
+  getLakePosition,
+} from '../../../support/createRecord';
+import {createTestServices} from '../../../support/createTestServices';
+import {
+  createBowlCsv,
+  exportText,
+  getRefusal,
+  importContent,
+  parseContent,
+} from '../support';
+
+const ALL = {type: 'all'};
+const NAMES = [
+  '<b>Tom & "Jerry"</b>',
+  "O'Neill’s ]]>",
+  'Щучья яма',
+  '🎣 gravel 🐟',
+  '&amp;',
+];
+
+let app;
+let records;
+
+beforeEach(async () => {
+  app = await createTestServices();
+  records = app.services.records;
+});
+
+describe('GPX', () => {
+  test('imports as the same spots and routes on another phone', async () => {
+    const spots = [];
+    for (const [index, name] of NAMES.entries()) {
+      const notes = index > 0 ? `${name}\r\nsecond line` : name;
+      spots.push(
+        await createSpot(records, {
+          ...getLakePosition(index, 7),
+          name,
+          notes,
+          bottomType: 'silt',
+        }),
+      );
+    }
+    await createSpot(records, {
+      name: 'Greenwich',
+      lat: 51.5,
+      lon: 2e-7,
+      depthM: null,
+    });
+    await createRoute(records, spots, {name: NAMES[0]});
+
+    const other = await createTestServices();
+    await importContent(other, 'a.gpx', await exportText(app, ALL, 'gpx'));
+
+    const listSpots = async ({services}) =>
+      (await services.records.spots.list({sort: 'name'})).map(
+        ({id, updatedAt, ...fields}) => fields,
+      );
+    expect(await listSpots(other)).toEqual(await listSpots(app));
+    expect(await other.services.records.routes.list()).toMatchObject([
+      {
+        name: NAMES[0],
+        waypoints: spots.map(({lat, lon}) => ({
+          lat,
+          lon,
+          spotId: expect.any(String),
+        })),
+      },
+    ]);
+  });
+
+  test('stays well-formed with control characters in a note', async () => {
+    await createSpot(records, {notes: 'a\u0001b\u000Bc'});
+    const {spots} = await parseContent(await exportText(app, ALL, 'gpx'));
+    expect(spots[0].notes).toBe('abc');
+  });
+
+  test('of a water holds only its records', async () => {
+    const water = await records.waters.create('Mill pond', null);
+    await createSpot(records, {name: 'In', waterId: water.id});
+    await createSpot(records, {name: 'Out'});
+    const {spots} = await parseContent(
+      await exportText(app, {type: 'water', id: water.id}, 'gpx'),
+    );
+    expect(spots.map(spot => spot.name)).toEqual(['In']);
+  });
+
+  test('is refused when there is nothing in the scope', async () => {
+    expect(await getRefusal(exportText(app, ALL, 'gpx'))).toEqual({
+      reason: 'nothingToExport',
+    });
+  });
+
+  test.each([
+    ['../Süd: bank/2', 'Süd-bank-2.gpx'],
+    ['🐟', 'Leadline.gpx'],
+  ])('of the spot %s is named %s', async (name, fileName) => {
+    const {id} = await createSpot(records, {name});
+    await exportText(app, {type: 'spot', id}, 'gpx');
+    expect(app.phone.sharedFiles[0].name).toBe(fileName);
+  });
+});
+
+describe('CSV', () => {
+  const CSV =
+    'lat,lon,depth_m,temp,time\n-33.5,-70.25,2.5,11.5,2024-03-15T10:00:00Z\n-33.6,-70.26,3,,2024-03-15T10:00:02Z';
+
+  test('holds each sounding with the offsets applied', async () => {
+    await importContent(app, 'a.csv', CSV);
+    const [{id}] = await records.scans.list();
+    await records.scans.update(id, {
+      transducerOffsetM: 0.25,
+      levelOffsetM: 0.5,
+    });
+    expect(
+      (await exportText(app, {type: 'scan', id}, 'csv')).split('\r\n'),
+    ).toEqual([
+      'lat,lon,depth_m,temperature_c,hardness,time',
+      '-33.5000000,-70.2500000,2.250,11.5,,2024-03-15T10:00:00.000Z',
+      '-33.6000000,-70.2600000,2.750,,,2024-03-15T10:00:02.000Z',
+      '',
+    ]);
+  });
+
+  test('has no cell that can run as a formula', async () => {
+    await importContent(app, '=cmd|calc;@SUM(A1).csv', CSV);
+    const cells = (await exportText(app, ALL, 'csv')).split(/[,;\t\r\n]/);
+    expect(
+      cells.filter(
+        cell => /^\s*[=+@-]/.test(cell) && Number.isNaN(Number(cell)),
+      ),
+    ).toEqual([]);
+  });
+
+  test('leaves out a scan whose file is missing, and reports it', async () => {
+    await importContent(app, 'a.csv', CSV);
+    await app.files.remove((await records.scans.list())[0].filePath);
+    await importContent(app, 'b.csv', createBowlCsv(3));
+    expect(await app.services.exporter.share(ALL, 'csv', new Task())).toEqual({
+      isShared: true,
+      unreadableScanCount: 1,
+    });
+    expect(
+      (await parseContent(app.phone.sharedFiles[0].bytes)).tracks[0].soundings
+        .count,
+    ).toBe(9);
+  });
+});
+
+test('GeoJSON holds the contours of a water, longitude first', async () => {
+  const {waterId} = await importContent(app, 'a.csv', createBowlCsv(41));
+  const {type, features} = JSON.parse(
+    await exportText(app, {type: 'water', id: waterId}, 'geojson'),
+  );
+  expect(type).toBe('FeatureCollection');
+
+  // The bowl is 4 m deep at 0.707 of its 40 m radius.
+  const {geometry} = features.find(feature => feature.properties.depth_m === 4);
+  expect(geometry.type).toBe('LineString');
+  for (const [lon, lat] of geometry.coordinates) {
+    expect(
+      Math.hypot((lon - 13) / 58e-5 - 1, (lat - 52) / 36e-5 - 1),
+    ).toBeCloseTo(0.707, 1);
+  }
+});
