@@ -8,8 +8,8 @@ export const MAX_TRAIL_POINT_COUNT = 5000;
 const MIN_POINT_SPACING_M = 1;
 // A cut loop leaves the travelled path by at most half this radius. Together
 // with the tolerance below, that keeps Return within 2 m of it.
-const LOOP_RADIUS_M = 1.5;
-const RETURN_TOLERANCE_M = 1.25;
+const LOOP_RADIUS_M = 2;
+const RETURN_TOLERANCE_M = 1;
 /** A longer step between points means that fixes were missed, so the path between them is unknown. */
 const MAX_STEP_M = 8;
 
@@ -21,17 +21,21 @@ export interface ReturnPlan {
   warning: 'gaps' | 'simplified' | null;
 }
 
-/** Adds a fix to the outbound trail. When the boat meets its own trail, the loop since then is cut. */
+/** Where `position` meets the trail, drops everything that the boat travelled since. */
+function cutLoop(trail: Position[], position: Position): Position[] {
+  const loopIndex = trail.findIndex(
+    point => getDistanceM(point, position) <= LOOP_RADIUS_M,
+  );
+  return loopIndex < 0 ? trail : trail.slice(0, loopIndex + 1);
+}
+
+/** Returns `trail` itself when the boat has not moved far enough for a new point. */
 export function extendTrail(trail: Position[], position: Position): Position[] {
   const lastPoint = trail.at(-1);
   if (lastPoint && getDistanceM(lastPoint, position) < MIN_POINT_SPACING_M) {
     return trail;
   }
-  const loopIndex = trail.findIndex(
-    point => getDistanceM(point, position) <= LOOP_RADIUS_M,
-  );
-  const keptPoints = loopIndex < 0 ? trail : trail.slice(0, loopIndex + 1);
-  return [...keptPoints, position].slice(-MAX_TRAIL_POINT_COUNT);
+  return [...cutLoop(trail, position), position].slice(-MAX_TRAIL_POINT_COUNT);
 }
 
 /** Drops the start of the trail when Home has been moved to a later point on it. */
@@ -62,7 +66,7 @@ export function planReturnPath(options: {
   const {trail, boatPosition, homePosition, maxWaypointCount} = options;
   const fullPath = [
     homePosition,
-    ...trimTrail(trail, homePosition),
+    ...cutLoop(trimTrail(trail, homePosition), boatPosition),
     boatPosition,
   ].reverse();
 

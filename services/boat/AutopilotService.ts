@@ -123,13 +123,12 @@ export class AutopilotService {
       if (!isStarting()) {
         return;
       }
-      // Without an answer to `go` the boat may be under way, so Stop must stay on screen.
-      if (isGoSent && isUnanswered(error)) {
-        this.store.setState({phase: 'checking'});
-      } else {
+      if (!isGoSent || !isUnanswered(error)) {
         this.dismiss();
+        throw error;
       }
-      throw error;
+      // Without an answer to `go` the boat may be under way: Stop stays on screen, and the next status decides.
+      this.store.setState({phase: 'checking'});
     }
   }
 

@@ -70,16 +70,20 @@ describe('planSurvey', () => {
   });
 
   it('refuses an area that every pass direction would leave', () => {
-    const star = createArea(
+    const notchedSquare = createArea(
       [0, 0],
-      [50, 40],
       [100, 0],
-      [60, 50],
+      [100, 40],
+      [70, 40],
+      [70, 60],
+      [100, 60],
       [100, 100],
-      [50, 60],
+      [50, 100],
+      [50, 70],
+      [30, 70],
+      [30, 100],
       [0, 100],
-      [40, 50],
     );
-    expect(planSurvey(star, 5, 100).problem).toBe('irregular');
+    expect(planSurvey(notchedSquare, 5, 100).problem).toBe('irregular');
   });
 });

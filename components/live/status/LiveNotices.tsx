@@ -7,6 +7,7 @@ import {type DeviceKind, hasCapability} from '../../../models/device';
 import {isConnected} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
+import {useConnectionActions} from '../../devices/useConnectionActions';
 import {useConfirm} from '../../generic/useConfirm';
 import {useServices} from '../../generic/useServices';
 import {useSettings} from '../../generic/useSettings';
@@ -37,6 +38,7 @@ export function LiveNotices(): ReactElement {
 function LinkNotice({kind}: {kind: DeviceKind}): ReactElement | null {
   const {t} = useTranslation();
   const {connections} = useServices();
+  const {connect} = useConnectionActions();
   const connection = useStore(connections.store, ({[kind]: entry}) =>
     isConnected(entry) ? null : entry,
   );
@@ -46,8 +48,7 @@ function LinkNotice({kind}: {kind: DeviceKind}): ReactElement | null {
   const {state, device} = connection;
   const reconnect = {
     label: t('live.notices.reconnect'),
-    // A failure brings this notice back.
-    onPress: () => connections.connect(device).catch(() => undefined),
+    onPress: () => connect(device),
   };
   return (
     <Notice

@@ -55,7 +55,8 @@ export const autopilot = {
     returned: 'The boat is back.',
     surveyed: 'Survey finished.',
     stopped: 'Autopilot stopped.',
-    interrupted: 'The boat ended the trip early. Check where it is.',
+    interrupted:
+      'Autopilot is off, and the trip is not finished. Check where the boat is.',
   },
   overridden: 'Autopilot paused. You are steering.',
   lowBattery: '{{name}} battery is down to {{percentage}}%.',

@@ -1,0 +1,157 @@
+import type {Route} from '../../../models/route';
+import type {Settings} from '../../../models/settings';
+import type {SimulatedDevices} from '../../simulators/createSimulation';
+import type {FailureName} from '../../simulators/failures';
+import {LAKE_PROJECTION, LANDMARKS} from '../../simulators/lake/lake';
+import type {Scene, SceneContext} from '../Scene';
+
+const ROUTE: Pick<Route, 'name' | 'waypoints'> = {
+  name: 'Gravel bar run',
+  waypoints: [
+    LANDMARKS.gravelBar,
+    LANDMARKS.dropOff,
+    LANDMARKS.weedBed,
+    LANDMARKS.siltBed,
+  ].map(position => ({...position, spotId: null})),
+};
+
+async function openLive(
+  {preview, t}: SceneContext,
+  ...deviceNames: (keyof SimulatedDevices)[]
+): Promise<void> {
+  for (const deviceName of deviceNames) {
+    await preview.evaluate(
+      ({connectDevice}, name) => connectDevice(name),
+      deviceName,
+    );
+  }
+  await preview.openTab(t('common.tabs.live'));
+}
+
+function updateSettings(
+  {preview}: SceneContext,
+  settings: Partial<Settings>,
+): Promise<void> {
+  return preview.evaluate(
+    ({services}, fields) => services.settings.update(fields),
+    settings,
+  );
+}
+
+function enableFailure(
+  {preview}: SceneContext,
+  failure: FailureName,
+): Promise<void> {
+  return preview.evaluate(
+    ({simulation}, name) => simulation.setFailure(name, true),
+    failure,
+  );
+}
+
+/** Starts the route and skips ahead, so that the sonar picture and the trail are filled. */
+function runRoute({preview}: SceneContext): Promise<void> {
+  return preview.evaluate(async ({services, setTimeScale}, route) => {
+    await services.missions.runRoute(route);
+    setTimeScale(15);
+    await new Promise(resolve => setTimeout(resolve, 5000));
+    setTimeScale(1);
+  }, ROUTE);
+}
+
+export const scenes: Record<string, Scene> = {
+  async sonarAndBoat(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    await runRoute(context);
+    await capture('live-autopilot', {night: true});
+    await preview.press(t('autopilot.stop'));
+    await preview.press(t('live.boat.lights'), 'switch');
+    await preview
+      .getByText(t('autopilot.outcomes.stopped'))
+      .waitFor({state: 'hidden'});
+    await capture('live', {night: true});
+    await updateSettings(context, {sonarMode: false});
+    await capture('live-sonar-mode-off', {night: true});
+  },
+
+  async layouts(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat', 'wifiSonar');
+    await runRoute(context);
+    await updateSettings(context, {joystickSide: 'left', batteryUnit: 'V'});
+    await capture('live-left-handed');
+    await preview.press(t('live.view.title'));
+    await capture('live-view-sheet');
+    await preview.press(t('live.view.sonarAndMap'), 'radio');
+    await capture('live-sonar-and-map');
+    await updateSettings(context, {liveLayout: 'sonar'});
+    await capture('live-sonar-full-screen');
+  },
+
+  async noBoat(context) {
+    await openLive(context);
+    await context.capture('live-nothing-connected');
+    await openLive(context, 'wifiSonar');
+    await context.capture('live-sonar-only');
+  },
+
+  async otherBoats(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'lockedBoat');
+    await capture('live-locked');
+    await openLive(context, 'basicBoat');
+    await enableFailure(context, 'lowBattery');
+    await capture('live-basic-boat');
+    await enableFailure(context, 'signalLoss');
+    await preview.getByRole('button', t('live.notices.reconnect')).waitFor();
+    await capture('live-connection-lost');
+  },
+
+  async arming(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'ardupilotBoat');
+    await capture('live-disarmed');
+    await preview.press(t('live.failsafe.enable'));
+    await capture('live-failsafe-sheet');
+    await preview.press(t('live.failsafe.confirm'));
+    await preview.evaluate(async ({services: {boatControls, connections}}) => {
+      await connections.updateDevice(
+        connections.store.getState().boat?.device.id ?? '',
+        {outputChannels: {hopperServos: [9, 10], lightRelay: 0}},
+      );
+      await boatControls.setArmed(true);
+    });
+    await capture('live-armed');
+  },
+
+  async lostDuringMission(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    await runRoute(context);
+    await enableFailure(context, 'signalLoss');
+    await preview.waitForText(t('autopilot.lost.failsafe'));
+    await capture('autopilot-connection-lost', {night: true});
+    await preview.press(t('autopilot.stop'));
+    await preview.evaluate(({services}) =>
+      services.connections.disconnect('boat'),
+    );
+    await capture('autopilot-stop-undelivered');
+  },
+
+  async distantBoat(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    await preview.evaluate(
+      async ({services, simulation, connectDevice}, position) => {
+        services.connections.disconnect('boat');
+        simulation.devices.fullBoat.setPosition(position);
+        await connectDevice('fullBoat');
+      },
+      LAKE_PROJECTION.unproject({x: 0, y: 90}),
+    );
+    await capture('home-confirmation');
+    await preview.press(t('autopilot.home.keep'));
+    await preview.press(t('autopilot.return.accessibilityLabel'));
+    await capture('return-confirmation');
+  },
+};

@@ -1,0 +1,98 @@
+import {screen} from '@testing-library/react-native';
+
+import {getLakePosition, LONG_ROUTE} from '../../services/boat/boatHarness';
+import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {openLive} from '../live/liveHelpers';
+
+async function startRoute(deviceName = 'fullBoat') {
+  const app = await openLive(deviceName);
+  if (deviceName === 'ardupilotBoat') {
+    await runInApp(() => app.services.boatControls.setArmed(true));
+    await advanceTime(1000);
+  }
+  await runInApp(() => app.services.missions.runRoute(LONG_ROUTE));
+  await advanceTime(4000);
+  return app;
+}
+
+async function loseLink({simulation}) {
+  simulation.setFailure('signalLoss', true);
+  await advanceTime(3500);
+}
+
+it('shows the distance and time left', async () => {
+  await startRoute();
+  expect(screen.getByText('Following Far margin')).toBeOnTheScreen();
+  expect(screen.getByText(/^21\d m · 2:2\d left$/)).toBeOnTheScreen();
+});
+
+it('has Stop on every tab', async () => {
+  await startRoute();
+  for (const tabName of ['Map', 'Records', 'Devices', 'Settings']) {
+    await openTab(tabName);
+    expect(screen.getByRole('button', {name: 'Stop'})).toBeEnabled();
+  }
+});
+
+it('pauses and resumes', async () => {
+  const {device} = await startRoute();
+  await press('Pause autopilot');
+  expect(device.boat.autopilot.state).toBe('paused');
+  await press('Resume autopilot');
+  expect(device.boat.autopilot.state).toBe('running');
+});
+
+it("shows the boat's last position when the link is lost", async () => {
+  await loseLink(await startRoute());
+  expect(
+    screen.getByText('Connection lost — boat follows its failsafe'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Last seen \d m from Home, bearing 0°$/),
+  ).toBeOnTheScreen();
+});
+
+it('claims no failsafe for a boat that has it turned off', async () => {
+  await loseLink(await startRoute('ardupilotBoat'));
+  expect(screen.getByText(/no failsafe and keeps going/)).toBeOnTheScreen();
+});
+
+it('says that Stop is not delivered while the link is lost', async () => {
+  await loseLink(await startRoute());
+  await press('Stop');
+  expect(
+    screen.getByText(/Stop has not reached the boat yet/),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Stopping…'})).toBeEnabled();
+});
+
+it('reopens on Live with Stop after a restart', async () => {
+  const app = await startRoute();
+  await app.restart();
+  await advanceTime(2000);
+  expect(screen.getByText('Following Far margin')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Joystick')).toBeOnTheScreen();
+});
+
+it('announces the arrival', async () => {
+  const {services, phone} = await openLive();
+  const target = {...getLakePosition(0, 5), name: 'Reed bed'};
+  await runInApp(() =>
+    services.missions.sendBoat({target, hopperIndex: null, returnAfter: false}),
+  );
+  await advanceTime(6000);
+  expect(
+    screen.getByText('The boat has arrived at Reed bed.'),
+  ).toBeOnTheScreen();
+  expect(phone.hapticEffects).toEqual(['success']);
+});
+
+it('asks before a Return whose trail has gaps', async () => {
+  const {device} = await openLive();
+  device.setPosition(getLakePosition(0, 50));
+  await advanceTime(1000);
+  await press('Return to Home');
+  expect(device.boat.autopilot.state).toBe('idle');
+  await press('Return this way (50 m)');
+  expect(device.boat.autopilot.state).toBe('running');
+});

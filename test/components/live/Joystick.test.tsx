@@ -1,0 +1,79 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
+
+import {
+  advanceTime,
+  LANDSCAPE,
+  openTab,
+  press,
+  runInApp,
+  setWindowSize,
+} from '../../support/renderApp';
+import {openLive, pushJoystick} from './liveHelpers';
+
+let app;
+let physics;
+
+beforeEach(async () => {
+  app = await openLive();
+  ({physics} = app.device.boat);
+});
+
+function getKnobTransform() {
+  return getAnimatedStyle(screen.getByTestId('joystickKnob')).transform;
+}
+
+describe('while driving', () => {
+  let finger;
+
+  beforeEach(async () => {
+    finger = await pushJoystick();
+    expect(physics.throttle).toBe(1);
+  });
+
+  it('sends zero when the gesture is cancelled', async () => {
+    await finger.cancel();
+    expect(physics.throttle).toBe(0);
+  });
+
+  it('sends zero on leaving Live', async () => {
+    await openTab('Records');
+    expect(physics.throttle).toBe(0);
+  });
+
+  it('sends zero on rotation, and then needs a new touch', async () => {
+    await setWindowSize(LANDSCAPE);
+    await finger.moveAgain();
+    await advanceTime(300);
+    expect(physics.throttle).toBe(0);
+  });
+
+  it('is centred after rotation', async () => {
+    expect(getKnobTransform()[1].translateY).toBeLessThan(0);
+    await setWindowSize(LANDSCAPE);
+    await advanceTime(300);
+    expect(getKnobTransform()).toEqual([{translateX: 0}, {translateY: 0}]);
+  });
+
+  it('sends zero when Sonar Mode replaces the panel', async () => {
+    await press('Sonar Mode', 'switch');
+    expect(physics.throttle).toBe(0);
+  });
+
+  it('keeps driving while the lights are switched on', async () => {
+    await press('Lights', 'switch');
+    await advanceTime(1000);
+    expect(app.device.boat.lightsOn).toBe(true);
+    expect(physics.throttle).toBe(1);
+  });
+});
+
+it('drives from an accessibility action', async () => {
+  await runInApp(() =>
+    fireEvent(screen.getByLabelText('Joystick'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'left'},
+    }),
+  );
+  await advanceTime(200);
+  expect(physics.steering).toBeLessThan(0);
+});

@@ -1,0 +1,154 @@
+import {screen} from '@testing-library/react-native';
+
+import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {holdButton, openLive} from './liveHelpers';
+
+describe('bait release', () => {
+  it('needs a hold, and says so after a tap', async () => {
+    const {device} = await openLive();
+    await holdButton('Release left hopper', 400);
+    await advanceTime(2000);
+    expect(device.boat.releaseCounts).toEqual([0, 0]);
+    expect(
+      screen.getByText('Press and hold to release the bait.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('happens once for a long hold', async () => {
+    const {device, phone} = await openLive();
+    await holdButton('Release right hopper', 2500);
+    expect(device.boat.releaseCounts).toEqual([0, 1]);
+    expect(screen.getByText('Bait released.')).toBeOnTheScreen();
+    expect(phone.hapticEffects).toContain('success');
+  });
+});
+
+describe('controls by capability', () => {
+  it('shows one hopper and no Return on the basic boat', async () => {
+    await openLive('basicBoat');
+    expect(screen.getByRole('button', {name: 'Release bait'})).toBeEnabled();
+    expect(screen.queryByText('Return')).toBeNull();
+    expect(screen.queryByText('Arm')).toBeNull();
+  });
+
+  it.each(['Sonar', 'Autopilot'])(
+    'leads from locked %s to Activation',
+    async feature => {
+      await openLive('lockedBoat');
+      await press(`${feature} is locked. Activate it`);
+      expect(screen.getByLabelText('Activation code')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('a boat that needs arming', () => {
+  it('arms on a hold', async () => {
+    const {device} = await openLive('ardupilotBoat');
+    expect(screen.getByLabelText('Joystick')).toBeDisabled();
+    await holdButton('Arm motors');
+    await advanceTime(1000);
+    expect(device.rover.isArmed).toBe(true);
+    expect(screen.getByLabelText('Joystick')).toBeEnabled();
+  });
+
+  it('disarms on one tap', async () => {
+    const {device, services} = await openLive('ardupilotBoat');
+    await runInApp(() => services.boatControls.setArmed(true));
+    await advanceTime(1000);
+    await press('Disarm motors');
+    expect(device.rover.isArmed).toBe(false);
+  });
+
+  it("shows the boat's own reason for a refusal", async () => {
+    const {simulation} = await openLive('ardupilotBoat');
+    simulation.setFailure('refusal', true);
+    await holdButton('Arm motors');
+    await advanceTime(1500);
+    expect(screen.getByText(/Compass not calibrated/)).toBeOnTheScreen();
+  });
+
+  it('offers to turn on the failsafe', async () => {
+    const {device} = await openLive('ardupilotBoat');
+    await press('Turn on');
+    expect(screen.getByText(/when your phone locks/)).toBeOnTheScreen();
+    await press('Turn on failsafe');
+    await advanceTime(1500);
+    expect(device.rover.parameters.get('FS_GCS_ENABLE')).toBe(1);
+    expect(screen.queryByText(/Failsafe is off/)).toBeNull();
+  });
+});
+
+describe('without a link', () => {
+  it('disables the controls and shows no stale reading', async () => {
+    const {simulation} = await openLive();
+    simulation.setFailure('signalLoss', true);
+    await advanceTime(3500);
+    expect(screen.getByText(/Connection to BB-2 lost/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Joystick')).toBeDisabled();
+    expect(screen.getByLabelText('Heading: –')).toBeOnTheScreen();
+  });
+
+  it('reconnects on a tap after the retries have ended', async () => {
+    const {simulation} = await openLive('basicBoat');
+    simulation.setFailure('signalLoss', true);
+    await advanceTime(65_000);
+    expect(screen.getByText('BB-1 is disconnected.')).toBeOnTheScreen();
+    simulation.setFailure('signalLoss', false);
+    await press('Reconnect');
+    expect(screen.getByLabelText('Joystick')).toBeEnabled();
+  });
+});
+
+describe('Save spot', () => {
+  it("names the boat's position", async () => {
+    await openLive();
+    await press('Save spot');
+    expect(screen.getByText(/Boat position/)).toBeOnTheScreen();
+  });
+
+  it("falls back to the phone's position", async () => {
+    await openLive('basicBoat');
+    await press('Save spot here');
+    await advanceTime(1500);
+    expect(screen.getByText(/Your position/)).toBeOnTheScreen();
+  });
+});
+
+it('warns about a low battery', async () => {
+  const {simulation, phone} = await openLive('basicBoat');
+  simulation.setFailure('lowBattery', true);
+  await advanceTime(7000);
+  expect(screen.getByText(/BB-1 battery is down to/)).toBeOnTheScreen();
+  expect(phone.hapticEffects).toEqual(['warning']);
+});
+
+it('hides the boat controls in sonar full screen', async () => {
+  await openLive();
+  await press('View');
+  await press('Sonar full screen', 'radio');
+  expect(screen.queryByLabelText('Joystick')).toBeNull();
+});
+
+it('returns from the night theme to the previous one', async () => {
+  const {services} = await openLive();
+  await runInApp(() => services.settings.update({theme: 'dark'}));
+  await press('Night theme');
+  expect(services.settings.store.getState().theme).toBe('night');
+  await press('Day theme');
+  expect(services.settings.store.getState().theme).toBe('dark');
+});
+
+describe('the keepAwake setting', () => {
+  it('keeps the screen on while Live is open', async () => {
+    const {phone} = await openLive();
+    expect(phone.isKeptAwake).toBe(true);
+    await openTab('Records');
+    expect(phone.isKeptAwake).toBe(false);
+  });
+
+  it('lets the screen sleep when it is off', async () => {
+    const {phone, services} = await openLive();
+    await runInApp(() => services.settings.update({keepAwake: false}));
+    expect(phone.isKeptAwake).toBe(false);
+  });
+});

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+
+import {testInPreview} from './testInPreview';
+
+const BOAT = 'leadlineDev.simulation.devices.fullBoat.boat';
+
+async function getCenter(locator) {
+  const {x, y, width, height} = await locator.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+}
+
+testInPreview(
+  'connect, drive, record, save a spot, reload, and find both in Records',
+  async preview => {
+    const {page} = preview;
+    await preview.press('Connect a device');
+    await preview.press('Bluetooth bait boat');
+    await preview.press('BB-2');
+    await preview.press('Done');
+    await preview.openTab('Live');
+
+    await preview.press('Record');
+    const {x, y} = await getCenter(preview.getByRole('slider', 'Joystick'));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y - 100, {steps: 4});
+    await page.getByLabel(/^From Home: ([5-9]|\d\d) m$/).waitFor();
+    await page.mouse.up();
+    await page.waitForFunction(`${BOAT}.physics.throttle === 0`);
+    await preview.press(/^Stop recording/);
+    await preview.waitForText('Scan saved');
+
+    await preview.press('Save spot');
+    await preview.fillField('Name', 'Reed bed');
+    await preview.press('Save');
+    await preview.waitForText('“Reed bed” saved');
+
+    await preview.reload();
+    await preview.openTab('Records');
+    await preview.waitForText('Reed bed');
+    await preview.press(/^Scans/, 'radio');
+    await preview.waitForText(/^1 scan/);
+  },
+);
+
+testInPreview(
+  'the joystick holds full throttle at the screen edge while a second finger uses other controls',
+  async preview => {
+    const {page} = preview;
+    await preview.evaluate(({connectDevice}) => connectDevice('fullBoat'));
+    await preview.openTab('Live');
+    const session = await page.context().newCDPSession(page);
+    const dispatchTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', {type, touchPoints});
+
+    const joystick = preview.getByRole('slider', 'Joystick');
+    await joystick.hover();
+    const center = await getCenter(joystick);
+    const thumb = {id: 0, x: page.viewportSize().width - 1, y: center.y - 70};
+    await dispatchTouch('touchStart', [{id: 0, ...center}]);
+    await dispatchTouch('touchMove', [
+      {id: 0, x: center.x + 20, y: center.y - 20},
+    ]);
+    await dispatchTouch('touchMove', [thumb]);
+    await page.waitForFunction(
+      `${BOAT}.physics.throttle === 1 && ${BOAT}.physics.steering === 1`,
+    );
+
+    const lightsFinger = {
+      id: 1,
+      ...(await getCenter(preview.getByRole('switch', 'Lights'))),
+    };
+    await dispatchTouch('touchStart', [thumb, lightsFinger]);
+    await dispatchTouch('touchEnd', [lightsFinger]);
+    await page.waitForFunction(`${BOAT}.lightsOn`);
+
+    const hopperFinger = {
+      id: 1,
+      ...(await getCenter(preview.getByRole('button', 'Release left hopper'))),
+    };
+    await dispatchTouch('touchStart', [thumb, hopperFinger]);
+    await preview.waitForText('Bait released.');
+    await dispatchTouch('touchEnd', [hopperFinger]);
+    await page.waitForFunction(`${BOAT}.physics.throttle === 1`);
+    assert.deepEqual(await page.evaluate(`${BOAT}.releaseCounts`), [1, 0]);
+
+    await dispatchTouch('touchEnd', []);
+    await page.waitForFunction(`${BOAT}.physics.throttle === 0`);
+  },
+);

@@ -1,0 +1,57 @@
+import {
+  advanceTime,
+  connectBoat,
+  FULL_AHEAD,
+  shiftWallClock,
+} from './boatHarness';
+
+let harness;
+
+beforeEach(async () => {
+  harness = await connectBoat();
+});
+
+function getThrottles() {
+  return harness.boat.device.receivedCommands
+    .filter(({type}) => type === 'joystick')
+    .map(({throttle}) => throttle);
+}
+
+it('sends the joystick at 10 Hz, however often it moves', async () => {
+  harness.drive();
+  for (let index = 0; index < 200; index++) {
+    harness.services.driving.move(FULL_AHEAD);
+    await advanceTime(10);
+  }
+  expect(getThrottles()).toEqual(Array(20).fill(1));
+});
+
+it('keeps that rate when the clock jumps backwards', async () => {
+  harness.drive();
+  shiftWallClock(-3_600_000);
+  await advanceTime(1000);
+  expect(getThrottles()).toHaveLength(10);
+});
+
+it('sends zero on release without waiting for a timer', async () => {
+  harness.drive();
+  await advanceTime(150);
+  harness.services.driving.release();
+  await advanceTime(0);
+  expect(getThrottles()).toEqual([1, 0]);
+});
+
+it('goes quiet after release', async () => {
+  harness.drive();
+  harness.services.driving.release();
+  await advanceTime(5000);
+  expect(getThrottles()).toEqual([0, 0, 0]);
+});
+
+it('ends a nudge after one second', async () => {
+  harness.services.driving.nudge(FULL_AHEAD);
+  await advanceTime(900);
+  expect(harness.boat.physics.throttle).toBe(1);
+  await advanceTime(100);
+  expect(harness.boat.physics.throttle).toBe(0);
+});

@@ -1,0 +1,125 @@
+import {LANDMARKS} from '../../../dev/simulators/lake/lake';
+import {getDistanceM} from '../../../models/geometry';
+import {
+  advanceTime,
+  connectBoat,
+  getLakePosition,
+  shiftWallClock,
+  waitUntil,
+} from './boatHarness';
+
+const HOUR_MS = 60 * 60 * 1000;
+const NEAR = getLakePosition(0, 60);
+const FAR = getLakePosition(0, 230);
+
+let harness;
+
+beforeEach(async () => {
+  harness = await connectBoat();
+});
+
+function expectHomeAt(position) {
+  expect(getDistanceM(harness.getHome().homePosition, position)).toBeLessThan(
+    0.1,
+  );
+}
+
+async function restartAndConnectAt(position, elapsedMs) {
+  await harness.restartApp(() => shiftWallClock(elapsedMs));
+  harness.boat.device.setPosition(position);
+  await harness.connect();
+}
+
+it('takes the first fix, however late it comes', async () => {
+  harness.simulation.setFailure('gpsLoss', true);
+  await restartAndConnectAt(NEAR, 13 * HOUR_MS);
+  expect(harness.getHome().homePosition).toBeNull();
+  harness.simulation.setFailure('gpsLoss', false);
+  await advanceTime(1000);
+  expectHomeAt(NEAR);
+});
+
+it('is kept across a restart within 12 hours', async () => {
+  await restartAndConnectAt(NEAR, 11 * HOUR_MS);
+  expectHomeAt(LANDMARKS.launch);
+  expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+});
+
+it('is set anew when the clock was put back by days', async () => {
+  await restartAndConnectAt(NEAR, -72 * HOUR_MS);
+  expectHomeAt(NEAR);
+});
+
+it('is set anew when the app stayed in memory for a week', async () => {
+  await harness.loseLink();
+  shiftWallClock(7 * 24 * HOUR_MS);
+  harness.boat.device.setPosition(NEAR);
+  await harness.restoreLink();
+  expectHomeAt(NEAR);
+});
+
+it('does not move onto the lake when it expires during a trip', async () => {
+  await restartAndConnectAt(NEAR, 12 * HOUR_MS - 30_000);
+  await advanceTime(40_000);
+  await harness.loseLink();
+  await harness.restoreLink();
+  expectHomeAt(LANDMARKS.launch);
+});
+
+it('keeps a moved position across a restart', async () => {
+  harness.services.home.move(NEAR);
+  await harness.restartApp();
+  expectHomeAt(NEAR);
+});
+
+it('keeps the trail across a restart', async () => {
+  harness.drive();
+  await advanceTime(15_000);
+  harness.phone.setForeground(false);
+  const {trail} = harness.getHome();
+  await harness.restartApp();
+  expect(trail.length).toBeGreaterThan(10);
+  expect(harness.getHome().trail).toEqual(trail);
+});
+
+it('is removed when its boat is forgotten', async () => {
+  await harness.services.connections.forget(harness.getConnection().device.id);
+  await advanceTime(100);
+  expect(harness.getHome().homePosition).toBeNull();
+});
+
+it('starts without a Home when the stored one is unreadable', async () => {
+  const {keyValue} = harness.services.adapters;
+  await harness.restartApp(() => keyValue.setItem('home', '{"home":'));
+  expect(harness.getHome().homePosition).toBeNull();
+});
+
+describe('when the boat connects over 200 m away', () => {
+  it('blocks Return until the angler answers', async () => {
+    await restartAndConnectAt(FAR, HOUR_MS);
+    expect(harness.getHome().unconfirmedDistanceM).toBeCloseTo(230, 0);
+    expect(harness.services.missions.getBlocker('return')).toBe('noHome');
+    harness.services.home.confirm();
+    expect(harness.services.missions.getBlocker('return')).toBeNull();
+  });
+
+  it('can be moved to the boat', async () => {
+    await restartAndConnectAt(FAR, HOUR_MS);
+    harness.services.home.moveToBoat();
+    expectHomeAt(FAR);
+  });
+
+  it('asks nothing during a mission', async () => {
+    await harness.startRoute();
+    await harness.restartApp(() => (harness.boat.physics.position = FAR));
+    await waitUntil(() => harness.getPhase() === 'running');
+    expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+  });
+
+  it('asks nothing after a short loss of the link', async () => {
+    harness.boat.device.setPosition(FAR);
+    await harness.loseLink();
+    await harness.restoreLink();
+    expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+  });
+});

@@ -1,0 +1,239 @@
+import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
+import {getDistanceM} from '../../../models/geometry';
+import {planSurvey} from '../../../models/survey';
+import {samplePath} from '../../models/localPositions';
+import {
+  advanceTime,
+  collectEvents,
+  connectBoat,
+  createRoute,
+  getLakePosition,
+  LONG_ROUTE,
+  settle,
+  shiftWallClock,
+  waitUntil,
+} from './boatHarness';
+
+const SURVEY_AREA = createRoute(
+  [-10, 10],
+  [10, 10],
+  [10, 20],
+  [-10, 20],
+).waypoints;
+
+let harness;
+let missions;
+
+beforeEach(async () => {
+  harness = await connectBoat();
+  ({missions} = harness.services);
+});
+
+async function setBatteryPct(batteryPct) {
+  harness.boat.device.setBattery([null, null], batteryPct);
+  await advanceTime(1000);
+}
+
+function crossesLand(path) {
+  return samplePath(path, 1).some(position => getBottom(position).depthM <= 0);
+}
+
+describe('preconditions', () => {
+  it.each([
+    [[90, 21], null],
+    [[90, 20], 'lowBattery'],
+    [[null, null], 'batteryUnknown'],
+  ])('with packs at %j the blocker is %s', async (batteryPct, blocker) => {
+    await setBatteryPct(batteryPct);
+    expect(missions.getBlocker('route')).toBe(blocker);
+  });
+
+  it.each([
+    ['lockedBoat', 'locked'],
+    ['basicBoat', 'unsupported'],
+  ])('on %s the blocker is %s', async (name, blocker) => {
+    const {address} = harness.simulation.devices[name];
+    await settle(harness.services.connections.connect(address));
+    expect(missions.getBlocker('sendBoat')).toBe(blocker);
+  });
+
+  it('needs an armed boat', async () => {
+    const {address} = harness.simulation.devices.ardupilotBoat;
+    await settle(harness.services.connections.connect(address));
+    await advanceTime(2000);
+    expect(missions.getBlocker('route')).toBe('notArmed');
+  });
+
+  it('refuses a route with one waypoint', async () => {
+    await expect(missions.runRoute(createRoute([0, 20]))).rejects.toMatchObject(
+      {blocker: 'invalidRoute'},
+    );
+  });
+
+  it('refuses a second mission', async () => {
+    await harness.startRoute();
+    expect(missions.getBlocker('route')).toBe('missionActive');
+  });
+
+  it('refuses Return at Home', () => {
+    expect(missions.getBlocker('return')).toBe('atHome');
+  });
+});
+
+describe('starting', () => {
+  it("uploads the boat's position as the first waypoint", async () => {
+    await harness.startRoute();
+    const {waypoints} = harness.boat.device.boat.autopilot;
+    expect(waypoints).toHaveLength(3);
+    expect(getDistanceM(waypoints[0], LANDMARKS.launch)).toBeLessThan(0.1);
+  });
+
+  it('is idle again after a refusal', async () => {
+    harness.simulation.setFailure('refusal', true);
+    await expect(settle(missions.runRoute(LONG_ROUTE))).rejects.toMatchObject({
+      failure: 'busy',
+    });
+    expect(harness.getPhase()).toBe('idle');
+  });
+
+  it('follows the mission when the acknowledgement of go is lost', async () => {
+    harness.boat.dropAcknowledgement('go');
+    await harness.startRoute();
+    expect(harness.services.autopilot.store.getState()).toMatchObject({
+      phase: 'running',
+      mission: {name: LONG_ROUTE.name},
+    });
+  });
+});
+
+describe('at launch', () => {
+  it('does not reconnect without a mission', async () => {
+    await harness.restartApp();
+    await advanceTime(5000);
+    expect(harness.getConnection()).toBeNull();
+  });
+
+  it('does not reconnect for a mission from last week', async () => {
+    await harness.startRoute();
+    await harness.restartApp(() => shiftWallClock(7 * 24 * 60 * 60 * 1000));
+    await advanceTime(5000);
+    expect(harness.getConnection()).toBeNull();
+  });
+
+  it('ends a mission that the boat finished in the meantime', async () => {
+    await harness.startRoute(createRoute([0, 10], [5, 10]));
+    await harness.restartApp(() => advanceTime(30_000));
+    await advanceTime(2000);
+    expect(harness.getConnection().status.autopilotState).toBe('arrived');
+    expect(harness.getPhase()).toBe('idle');
+  });
+
+  it('offers Stop for a mission that it has no record of', async () => {
+    await harness.startRoute();
+    await harness.restartApp(() => harness.services.adapters.keyValue.clear());
+    await harness.connect();
+    expect(harness.services.autopilot.store.getState()).toMatchObject({
+      phase: 'running',
+      mission: {kind: 'unknown'},
+    });
+  });
+});
+
+it('keeps a pending abort for its own boat', async () => {
+  const {autopilot, connections} = harness.services;
+  const {basicBoat} = harness.simulation.devices;
+  await harness.startRoute();
+  connections.disconnect('boat');
+  autopilot.stop();
+  await settle(connections.connect(basicBoat.address));
+  await advanceTime(2000);
+  expect(basicBoat.receivedCommands).toEqual([]);
+  await harness.connect();
+  expect(harness.boat.isOnAutopilot()).toBe(false);
+});
+
+describe('Return', () => {
+  beforeEach(() => harness.boat.device.sonar.stop());
+
+  it('goes back around the island', async () => {
+    const corner = {...getLakePosition(30, 145), spotId: null};
+    await harness.startRoute({
+      name: 'Around',
+      waypoints: [corner, LANDMARKS.behindIsland],
+    });
+    await waitUntil(() => harness.getPhase() === 'idle', 300_000);
+    expect(crossesLand([harness.boat.physics.position, LANDMARKS.launch])).toBe(
+      true,
+    );
+
+    const plan = missions.planReturn();
+    expect(plan.warning).toBeNull();
+    expect(crossesLand(plan.path)).toBe(false);
+    await settle(missions.returnHome(plan));
+    await waitUntil(() => harness.getPhase() === 'idle', 300_000);
+    expect(
+      getDistanceM(harness.boat.physics.position, LANDMARKS.launch),
+    ).toBeLessThan(2);
+  });
+
+  it('warns when the link was lost on the way out', async () => {
+    await harness.startRoute(createRoute([0, 20], [20, 20]));
+    await harness.loseLink();
+    await advanceTime(15_000);
+    await harness.restoreLink();
+    await waitUntil(() => harness.getPhase() === 'idle');
+    expect(missions.planReturn().warning).toBe('gaps');
+  });
+
+  it('refuses a plan from which the boat has drifted', async () => {
+    harness.boat.device.setPosition(getLakePosition(0, 40));
+    await advanceTime(1000);
+    const plan = missions.planReturn();
+    harness.boat.device.setPosition(getLakePosition(10, 40));
+    await advanceTime(1000);
+    await expect(missions.returnHome(plan)).rejects.toMatchObject({
+      blocker: 'boatMoved',
+    });
+  });
+});
+
+describe('Survey', () => {
+  function startSurvey() {
+    return settle(missions.survey(planSurvey(SURVEY_AREA, 5, 50).plan));
+  }
+
+  async function finishSurvey() {
+    await waitUntil(() => harness.getPhase() === 'idle', 120_000);
+    await advanceTime(1000);
+  }
+
+  it('is recorded as one scan', async () => {
+    const stops = collectEvents(harness.services.recorder.onStop);
+    await startSurvey();
+    await finishSurvey();
+    expect(stops).toMatchObject([{outcome: 'saved'}]);
+    expect(stops[0].scan.frameCount).toBeGreaterThan(300);
+  });
+
+  it('continues in a second scan after a lost link', async () => {
+    await startSurvey();
+    await advanceTime(5000);
+    await harness.loseLink();
+    await harness.restoreLink();
+    await finishSurvey();
+    expect(await harness.services.records.scans.list()).toHaveLength(2);
+  });
+
+  it("leaves the angler's own recording running", async () => {
+    harness.services.recorder.start();
+    await startSurvey();
+    await finishSurvey();
+    expect(harness.services.recorder.store.getState().scanId).not.toBeNull();
+  });
+
+  it('leaves a short way Home', async () => {
+    await startSurvey();
+    await finishSurvey();
+    expect(missions.planReturn().lengthM).toBeLessThan(30);
+  });
+});

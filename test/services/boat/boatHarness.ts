@@ -1,0 +1,167 @@
+import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
+import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
+import {addCleanup} from '../../support/cleanup';
+import {createTestServices} from '../../support/createTestServices';
+
+const POLL_INTERVAL_MS = 50;
+
+export const FULL_AHEAD = {throttle: 1, steering: 0};
+
+/** The position `eastM` and `northM` from where the simulated boats start. */
+export function getLakePosition(eastM, northM) {
+  const {x, y} = LAKE_PROJECTION.project(LANDMARKS.launch);
+  return LAKE_PROJECTION.unproject({x: x + eastM, y: y + northM});
+}
+
+export function createRoute(...offsets) {
+  const waypoints = offsets.map(([eastM, northM]) => ({
+    ...getLakePosition(eastM, northM),
+    spotId: null,
+  }));
+  return {name: 'Far margin', waypoints};
+}
+
+export const LONG_ROUTE = createRoute([0, 120], [10, 220]);
+
+export function advanceTime(durationMs) {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+export async function waitUntil(condition, timeoutMs = 30_000) {
+  for (let elapsedMs = 0; !condition(); elapsedMs += POLL_INTERVAL_MS) {
+    if (elapsedMs >= timeoutMs) {
+      throw new Error(`Not true within ${timeoutMs} ms: ${condition}`);
+    }
+    await advanceTime(POLL_INTERVAL_MS);
+  }
+}
+
+/** Advances the fake timers until `promise` settles. */
+export async function settle(promise) {
+  let isSettled = false;
+  const markSettled = () => (isSettled = true);
+  promise.then(markSettled, markSettled);
+  await waitUntil(() => isSettled, 120_000);
+  return promise;
+}
+
+function getMavlinkCommandType({name, command, params}) {
+  if (name === 'MANUAL_CONTROL') {
+    return 'joystick';
+  }
+  if (name === 'MISSION_COUNT') {
+    return 'uploadRoute';
+  }
+  if (command === MAV_CMD.DO_SET_MODE) {
+    return params[1] === ROVER_MODE.HOLD ? 'abort' : 'setMode';
+  }
+  return command === MAV_CMD.DO_REPEAT_SERVO ? 'releaseHopper' : null;
+}
+
+/** One view of each protocol's simulated boat, so that a test can run against both. */
+const BOAT_PROBES = {
+  leadline: ({fullBoat: device}) => ({
+    device,
+    physics: device.boat.physics,
+    isOnAutopilot: () => device.boat.autopilot.state === 'running',
+    getReleaseCounts: () => device.boat.releaseCounts,
+    getCommandTypes: () => device.receivedCommands.map(({type}) => type),
+    dropAcknowledgement: type => device.dropAcknowledgement(type),
+    prepare: async () => {},
+  }),
+  mavlink: ({ardupilotBoat: device}) => ({
+    device,
+    physics: device.rover.physics,
+    isOnAutopilot: () =>
+      device.rover.mode === ROVER_MODE.AUTO && !device.rover.mission.isComplete,
+    getReleaseCounts: () =>
+      [9, 10].map(
+        servo => device.rover.releasedServos.filter(s => s === servo).length,
+      ),
+    getCommandTypes: () =>
+      device.receivedMessages.map(getMavlinkCommandType).filter(Boolean),
+    dropAcknowledgement: () => {
+      device.shouldDropMessage = ({name}) => {
+        if (name === 'COMMAND_ACK') {
+          device.shouldDropMessage = () => false;
+        }
+        return name === 'COMMAND_ACK';
+      };
+    },
+    prepare: async ({boatControls, connections}) => {
+      await connections.updateDevice(
+        connections.store.getState().boat.device.id,
+        {
+          outputChannels: {hopperServos: [9, 10], lightRelay: 0},
+        },
+      );
+      await boatControls.setArmed(true);
+    },
+  }),
+};
+
+export const PROTOCOLS = Object.keys(BOAT_PROBES);
+
+/** All services on fake timers, connected to a boat that is ready to drive. */
+export async function connectBoat(protocol = 'leadline') {
+  let environment = await createTestServices();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+  addCleanup(() => jest.useRealTimers());
+  const {simulation, phone} = environment;
+  const boat = BOAT_PROBES[protocol](simulation.devices);
+
+  const harness = {
+    boat,
+    phone,
+    simulation,
+    get services() {
+      return environment.services;
+    },
+    getConnection: () => harness.services.connections.store.getState().boat,
+    getPhase: () => harness.services.autopilot.store.getState().phase,
+    getHome: () => harness.services.home.store.getState(),
+    async connect() {
+      await settle(harness.services.connections.connect(boat.device.address));
+      await advanceTime(2000);
+    },
+    async startRoute(route = LONG_ROUTE) {
+      await settle(harness.services.missions.runRoute(route));
+      await advanceTime(3000);
+    },
+    drive(input = FULL_AHEAD) {
+      harness.services.driving.beginTouch();
+      harness.services.driving.move(input);
+    },
+    async loseLink() {
+      simulation.setFailure('signalLoss', true);
+      await waitUntil(() => harness.getConnection().state === 'lost');
+    },
+    async restoreLink() {
+      simulation.setFailure('signalLoss', false);
+      await waitUntil(() => harness.getConnection().status?.connected);
+    },
+    /** Closes the app, runs `whileClosed`, and launches it on the same stored data. */
+    async restartApp(whileClosed = () => {}) {
+      await settle(harness.services.disposer.dispose());
+      await whileClosed();
+      environment = await settle(createTestServices({environment}));
+    },
+  };
+  await harness.connect();
+  await settle(boat.prepare(harness.services));
+  await advanceTime(2000);
+  return harness;
+}
+
+export function shiftWallClock(offsetMs) {
+  jest.setSystemTime(Date.now() + offsetMs);
+}
+
+/** Collects the values of an event. */
+export function collectEvents(subscribe) {
+  const events = [];
+  subscribe(event => events.push(event));
+  return events;
+}

@@ -1,0 +1,44 @@
+import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
+import {getDistanceM} from '../../../models/geometry';
+import {readDeviceSpot} from '../../../services/boat/readDeviceSpot';
+import {advanceTime, connectBoat, settle} from './boatHarness';
+
+let harness;
+
+beforeEach(async () => {
+  harness = await connectBoat();
+});
+
+async function connectSonar() {
+  const {address} = harness.simulation.devices.wifiSonar;
+  await settle(harness.services.connections.connect(address));
+  await advanceTime(2000);
+}
+
+it("gives the boat's position with the depth under it", () => {
+  const spot = readDeviceSpot(harness.services, 'boat');
+  expect(spot.source).toBe('boat');
+  expect(getDistanceM(spot.position, LANDMARKS.launch)).toBeLessThan(0.1);
+  expect(spot.depthM).toBeCloseTo(getBottom(LANDMARKS.launch).depthM, 0);
+});
+
+it("gives a standalone sonar's own position", async () => {
+  await connectSonar();
+  expect(readDeviceSpot(harness.services, 'sonar')).toMatchObject({
+    source: 'sonar',
+    depthM: expect.any(Number),
+  });
+});
+
+it("does not attach a distant sonar's depth to the boat's position", async () => {
+  await connectSonar();
+  expect(readDeviceSpot(harness.services, 'boat')).toMatchObject({
+    source: 'boat',
+    depthM: null,
+  });
+});
+
+it('gives nothing from a stale fix', async () => {
+  await harness.loseLink();
+  expect(readDeviceSpot(harness.services, 'boat')).toBeNull();
+});
