@@ -49,7 +49,7 @@ export class DepthMapService {
         if (!isReleased) {
           isReleased = true;
           entry.userCount--;
-          this.evictIdleMaps();
+          this.evictIdleMaps(MAX_IDLE_MAP_COUNT);
         }
       },
     };
@@ -88,6 +88,11 @@ export class DepthMapService {
     this.listActiveMaps().forEach(waterMap => waterMap.addLiveSoundings(event));
   }
 
+  /** Drops the maps that are not in use. */
+  clearCache(): void {
+    this.evictIdleMaps(0);
+  }
+
   dispose(): void {
     this.entries.forEach(({waterMap}) => waterMap.dispose());
     this.entries.clear();
@@ -99,14 +104,12 @@ export class DepthMapService {
       .map(({waterMap}) => waterMap);
   }
 
-  private evictIdleMaps(): void {
+  private evictIdleMaps(keptCount: number): void {
     const idleEntries = [...this.entries].filter(
       ([, {userCount}]) => userCount === 0,
     );
-    for (const [waterId, {waterMap}] of idleEntries.slice(
-      0,
-      -MAX_IDLE_MAP_COUNT,
-    )) {
+    const evictedCount = Math.max(0, idleEntries.length - keptCount);
+    for (const [waterId, {waterMap}] of idleEntries.slice(0, evictedCount)) {
       waterMap.dispose();
       this.entries.delete(waterId);
     }

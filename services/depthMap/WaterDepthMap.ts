@@ -6,18 +6,16 @@ import type {DepthMap} from '../../models/depthMap';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import type {SettingsService} from '../core/SettingsService';
-import {yieldToEventLoop} from '../core/yieldToEventLoop';
 import type {ScanTable} from '../database/ScanTable';
 import type {SoundingsEvent} from '../sonar/Recording';
 import type {ScanLibrary} from '../sonar/ScanLibrary';
+import {Task} from '../transfer/Task';
 import type {BuildOptions, DepthMapBuilder} from './DepthMapBuilder';
 import {WaterSoundings} from './WaterSoundings';
 
-/** Steps run back to back for this long, because each yield costs up to a frame. */
-const TIME_SLICE_MS = 10;
 /** Part of the progress bar that reading the scans takes. */
 const READING_SHARE = 0.3;
-/** Progress is published in steps of this size, to spare renders. */
+/** Each report renders the map's screen. */
 const PROGRESS_STEP = 0.05;
 
 export interface DepthMapState {
@@ -40,8 +38,6 @@ export interface DepthMapDependencies {
   settings: Pick<SettingsService, 'store'>;
 }
 
-class UpdateCancelledError extends Error {}
-
 /** Keeps one water's map in step with its scans and the settings, one update at a time. */
 export class WaterDepthMap {
   readonly store = createStore<DepthMapState>(() => INITIAL_STATE);
@@ -58,7 +54,7 @@ export class WaterDepthMap {
   private liveEvents: SoundingsEvent[] = [];
   private isUpdateRequested = false;
   private runningUpdates: Promise<void> | null = null;
-  private sliceStartMs = 0;
+  private task = new Task();
   private isDisposed = false;
 
   constructor(
@@ -79,6 +75,9 @@ export class WaterDepthMap {
   /** Compares the map with the stored scans. Resolves when it is up to date or has failed. */
   reloadScans(): Promise<void> {
     this.areScansStale = true;
+    if (this.store.getState().status === 'failed') {
+      this.store.setState({status: 'building', progress: 0});
+    }
     return this.requestUpdate();
   }
 
@@ -97,6 +96,7 @@ export class WaterDepthMap {
 
   dispose(): void {
     this.isDisposed = true;
+    this.task.cancel();
   }
 
   private async runUpdates(): Promise<void> {
@@ -115,7 +115,7 @@ export class WaterDepthMap {
   }
 
   private async update(): Promise<void> {
-    this.sliceStartMs = performance.now();
+    this.task = new Task(progress => this.reportProgress(progress));
     for (const event of this.liveEvents.splice(0)) {
       this.areScansStale ||= !this.soundings.addLive(event);
     }
@@ -172,17 +172,18 @@ export class WaterDepthMap {
   }
 
   /** The joystick shares this thread, so a long build yields to it. */
-  private async endStep(progress: number): Promise<void> {
-    if (this.isDisposed) {
-      throw new UpdateCancelledError();
-    }
-    if (performance.now() - this.sliceStartMs < TIME_SLICE_MS) {
-      return;
-    }
-    if (progress >= this.store.getState().progress + PROGRESS_STEP) {
+  private endStep(progress: number): Promise<void> {
+    this.task.setProgress(progress);
+    return this.task.checkpoint();
+  }
+
+  private reportProgress(progress: number): void {
+    const state = this.store.getState();
+    if (
+      state.status === 'building' &&
+      progress >= state.progress + PROGRESS_STEP
+    ) {
       this.store.setState({progress});
     }
-    await yieldToEventLoop();
-    this.sliceStartMs = performance.now();
   }
 }

@@ -129,8 +129,8 @@ export function Comparison({
           value={getDifferenceText(meanDifferenceM)}
         />
         <SwitchRow
-          label={t('profile.compare.reverse')}
-          description={t('profile.compare.reverseHint')}
+          title={t('profile.compare.reverse')}
+          subtitle={t('profile.compare.reverseHint')}
           value={isReversed}
           onChange={setIsReversed}
         />
