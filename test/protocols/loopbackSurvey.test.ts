@@ -1,0 +1,93 @@
+import dgram from 'node:dgram';
+import net from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
+
+import {createTcpAdapter} from '../../adapters/native/tcp';
+import {createUdpAdapter} from '../../adapters/native/udp';
+import {getBottom, LAKE_PROJECTION} from '../../dev/simulators/lake/lake';
+import {
+  LOOPBACK_HOST,
+  serveTcp,
+  serveUdp,
+} from '../../dev/simulators/transport/serveOnLoopback';
+import {planSurvey} from '../../models/survey';
+import {addCleanup} from '../support/cleanup';
+import {createTestServices} from '../support/createTestServices';
+
+const SERVERS = {tcp: serveTcp, udp: serveUdp};
+const AREA = [
+  {x: -15, y: -125},
+  {x: 15, y: -125},
+  {x: 15, y: -90},
+  {x: -15, y: -90},
+].map(LAKE_PROJECTION.unproject);
+
+/** Binds a free loopback port: on one host, the app cannot share the simulator's port number. */
+function createLoopbackSocket(options) {
+  const socket = dgram.createSocket(options);
+  const bind = socket.bind.bind(socket);
+  return Object.assign(socket, {bind: () => bind(0, LOOPBACK_HOST)});
+}
+
+async function serveDevice(device, type) {
+  const {port, close} = await SERVERS[type](device);
+  addCleanup(close);
+  return {...device.address, endpoint: {type, host: LOOPBACK_HOST, port}};
+}
+
+async function waitUntil(predicate) {
+  while (!predicate()) {
+    await sleep(20);
+  }
+}
+
+test.each(['tcp', 'udp'])(
+  'a survey by an ArduPilot boat on %s with a Deeper produces a depth map',
+  async type => {
+    jest.useRealTimers();
+    const {services, simulation} = await createTestServices({
+      adapters: {
+        tcp: createTcpAdapter(net),
+        udp: createUdpAdapter({createSocket: createLoopbackSocket}),
+      },
+    });
+    const {
+      autopilot,
+      boatControls,
+      connections,
+      currentWater,
+      depthMaps,
+      missions,
+      recorder,
+    } = services;
+    const {ardupilotBoat, deeperSonar} = simulation.devices;
+    simulation.clock.timeScale = 30;
+    const water = await currentWater.create('Test lake', AREA[0]);
+
+    const boat = await connections.connect(
+      await serveDevice(ardupilotBoat, type),
+    );
+    await connections.connect(await serveDevice(deeperSonar, 'udp'));
+    await boatControls.setArmed(true);
+    await waitUntil(() => missions.getBlocker('survey') === null);
+    const recordingStopped = new Promise(recorder.onStop);
+    await missions.survey(planSurvey(AREA, 5, boat.maxWaypointCount).plan);
+    await recordingStopped;
+
+    expect(autopilot.store.getState().mission).toBeNull();
+    const {store, getDepthM, release} = depthMaps.acquire(water.id);
+    addCleanup(release);
+    await waitUntil(() => store.getState().status !== 'building');
+    expect(store.getState().map.areaM2).toBeGreaterThan(800);
+    for (const point of [
+      {x: -9, y: -118},
+      {x: 0, y: -108},
+      {x: 8, y: -96},
+    ]) {
+      const position = LAKE_PROJECTION.unproject(point);
+      expect(
+        Math.abs(getDepthM(position) - getBottom(position).depthM),
+      ).toBeLessThan(0.2);
+    }
+  },
+);
