@@ -1,20 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {
   type Device,
   getFeatureAccess,
   getSupportedFeatures,
 } from '../../models/device';
-import {SPACING} from '../../stylesheets';
-import {LockBadge} from '../generic/LockBadge';
+import {AppText} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
 import {Pill} from '../generic/Pill';
+import {Touchable} from '../generic/Touchable';
 import {ValueRow} from '../generic/ValueRow';
 
 /** The entitlement of each feature that the device supports. */
 export function FeatureRows({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   return (
     <>
       {getSupportedFeatures(device).map(feature => {
@@ -28,19 +31,28 @@ export function FeatureRows({device}: {device: Device}): ReactElement {
             />
           </ValueRow>
         ) : (
-          <ValueRow key={feature} label={label} value={t('common.locked')}>
-            <View style={styles.badge}>
-              <LockBadge
-                deviceId={device.id}
-                feature={feature}
-                label={t('devices.detail.activate')}
-              />
-            </View>
-          </ValueRow>
+          <Touchable
+            key={feature}
+            accessibilityLabel={t('common.unlockFeature', {feature: label})}
+            onPress={() =>
+              navigation.navigate('Activation', {deviceId: device.id, feature})
+            }>
+            <ValueRow label={label}>
+              <Pill tone="warning" icon="lock" label={t('common.locked')} />
+              <AppText
+                variant="label"
+                color="accent"
+                align="right"
+                style={styles.action}>
+                {t('devices.detail.activate')}
+              </AppText>
+              <Icon name="chevron-right" color="secondaryText" />
+            </ValueRow>
+          </Touchable>
         );
       })}
     </>
   );
 }
 
-const styles = StyleSheet.create({badge: {paddingVertical: SPACING.xs}});
+const styles = StyleSheet.create({action: {flex: 1}});

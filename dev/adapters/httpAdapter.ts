@@ -1,14 +1,14 @@
 import {concatBytes} from '@noble/hashes/utils.js';
 
-import type {HttpAdapter} from '../../adapters/http';
+import type {DownloadOptions, HttpAdapter} from '../../adapters/http';
 import type {FileAdapter} from '../../adapters/storage';
-import type {Listener} from '../../models/emitter';
+import {throwIfAborted} from '../../services/firmware/throwIfAborted';
 
 const LOOPBACK_URL_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost):\d+\//;
 
 async function readBody(
   response: Response,
-  onProgress: Listener<number>,
+  {onProgress, signal}: DownloadOptions,
 ): Promise<Uint8Array> {
   const reader = response.body?.getReader();
   const chunks: Uint8Array[] = [];
@@ -21,6 +21,8 @@ async function readBody(
     chunks.push(result.value);
     byteCount += result.value.length;
     onProgress(byteCount);
+    // A body that was received whole never settles another read after an abort.
+    throwIfAborted(signal);
   }
   return concatBytes(...chunks);
 }
@@ -44,9 +46,9 @@ export function createHttpAdapter(
       const response = await sendRequest(url, signal);
       return {status: response.status, body: await response.text()};
     },
-    download: async (url, path, {onProgress, signal}) => {
-      const response = await sendRequest(url, signal);
-      await files.write(path, await readBody(response, onProgress));
+    download: async (url, path, options) => {
+      const response = await sendRequest(url, options.signal);
+      await files.write(path, await readBody(response, options));
       return {status: response.status};
     },
   };

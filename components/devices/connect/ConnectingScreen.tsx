@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ConnectionFailure} from '../../../models/connectionError';
 import {formatEndpoint} from '../../../models/device';
 import {getConnectionFailure} from '../../../services/connection/getConnectionFailure';
+import {probeAddress} from '../../../services/connection/probeAddress';
 import {Button} from '../../generic/Button';
 import {LoadingState} from '../../generic/LoadingState';
 import {useServices} from '../../generic/useServices';
@@ -27,7 +28,7 @@ export function ConnectingScreen({
       return;
     }
     const controller = new AbortController();
-    connections.connect(address, controller.signal).then(
+    probeAddress(connections, address, controller.signal).then(
       device =>
         navigation.reset({
           routes: [{name: 'Connected', params: {preset, deviceId: device.id}}],

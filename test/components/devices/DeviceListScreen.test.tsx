@@ -1,0 +1,37 @@
+import {screen} from '@testing-library/react-native';
+
+import {connectDevice} from '../../support/connectDevice';
+import {getLakePosition} from '../../support/createRecord';
+import {advanceTime, press, renderApp, runInApp} from '../../support/renderApp';
+
+it('shows a lost link, then Reconnect when the retries end', async () => {
+  const app = await renderApp();
+  await connectDevice(app, 'basicBoat');
+
+  app.simulation.setFailure('signalLoss', true);
+  await advanceTime(4000);
+  expect(screen.getByText('Lost, retrying…')).toBeOnTheScreen();
+
+  await advanceTime(60_000);
+  app.simulation.setFailure('signalLoss', false);
+  await press('Reconnect');
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+});
+
+it('asks before another boat replaces one that is on a mission', async () => {
+  const app = await renderApp();
+  await connectDevice(app, 'basicBoat');
+  await connectDevice(app, 'fullBoat');
+  await runInApp(() =>
+    app.services.missions.runRoute({
+      name: 'Margins',
+      waypoints: [getLakePosition(0, 30), getLakePosition(10, 40)],
+    }),
+  );
+
+  await press('Connect BB-1');
+  expect(screen.getByText('Disconnect BB-2?')).toBeOnTheScreen();
+
+  await press('Cancel');
+  expect(app.simulation.devices.fullBoat.isConnected).toBe(true);
+});

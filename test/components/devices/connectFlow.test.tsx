@@ -1,0 +1,127 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  fillField,
+  press,
+  renderApp,
+} from '../../support/renderApp';
+
+let app;
+
+beforeEach(async () => {
+  app = await renderApp();
+  await press('Connect a device');
+});
+
+describe('Bluetooth', () => {
+  it('explains a denied permission, and scans on return from the settings', async () => {
+    app.simulation.setFailure('permissionDenied', true);
+    await press('Bluetooth bait boat');
+    expect(
+      screen.getByText('Leadline may not use Bluetooth'),
+    ).toBeOnTheScreen();
+
+    await press('Open settings');
+    app.simulation.setFailure('permissionDenied', false);
+    await advanceTime(1000);
+
+    expect(app.phone.openedSettings).toEqual(['app']);
+    expect(screen.getByRole('button', {name: 'BB-2'})).toBeOnTheScreen();
+  });
+
+  it('says that Bluetooth is off', async () => {
+    app.simulation.setFailure('bluetoothOff', true);
+    await press('Bluetooth bait boat');
+
+    expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+  });
+
+  it('offers Help when 15 s find nothing', async () => {
+    app.simulation.setFailure('signalLoss', true);
+    await press('Bluetooth bait boat');
+    await advanceTime(15_000);
+    expect(screen.getByText('No boat found')).toBeOnTheScreen();
+
+    await press('Help');
+    expect(screen.getByText(/one phone at a time/)).toBeOnTheScreen();
+  });
+
+  it('shows a declined pairing, and connects on Retry', async () => {
+    app.simulation.setFailure('declinedPairing', true);
+    await press('Bluetooth bait boat');
+    await press('BB-1');
+    expect(screen.getByText('Pairing did not finish')).toBeOnTheScreen();
+
+    app.simulation.setFailure('declinedPairing', false);
+    await press('Retry');
+    expect(await screen.findByText('BB-1 is connected')).toBeOnTheScreen();
+  });
+});
+
+describe('Wi-Fi', () => {
+  it('probes the address on return from the Wi-Fi settings', async () => {
+    await press('Wi-Fi sonar');
+    await press('Open Wi-Fi settings');
+    await advanceTime(1000);
+
+    expect(app.phone.openedSettings).toEqual(['wifi']);
+    expect(await screen.findByText('WS-1 is connected')).toBeOnTheScreen();
+  });
+
+  it('offers Retry and Help when nothing answers', async () => {
+    app.simulation.setFailure('signalLoss', true);
+    await press('Wi-Fi sonar');
+    await press('Connect');
+    await advanceTime(15_000);
+
+    expect(screen.getByText('No answer')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Help'})).toBeOnTheScreen();
+  });
+
+  it('connects to an edited address, typed with commas', async () => {
+    const connect = jest.spyOn(app.adapters.tcp, 'connect');
+    await press('Wi-Fi sonar');
+    await fillField('IP address', '127,0,0,1');
+    await fillField('Port', '9000');
+    await press('Connect');
+
+    expect(connect).toHaveBeenCalledWith('127.0.0.1', 9000);
+  });
+
+  it('shows the error beside an invalid port', async () => {
+    await press('Wi-Fi sonar');
+    await fillField('Port', '70000');
+    await press('Connect');
+
+    expect(screen.getByText('Enter 1 to 65535.')).toBeOnTheScreen();
+  });
+
+  it('connects nothing after Cancel', async () => {
+    app.simulation.setFailure('signalLoss', true);
+    await press('Wi-Fi sonar');
+    await press('Connect');
+    await press('Cancel');
+    app.simulation.setFailure('signalLoss', false);
+    await advanceTime(10_000);
+
+    expect(app.simulation.devices.wifiSonar.isConnected).toBe(false);
+  });
+
+  it.each([
+    ['ArduPilot boat', 'boat', 'mavlink'],
+    ['Deeper', 'sonar', 'nmea'],
+    ['Another echo sounder', 'sonar', 'nmea'],
+    ['Kogger', 'sonar', 'kogger'],
+  ])('connects %s with its preset', async (title, kind, protocol) => {
+    await press(title);
+    await press('Connect');
+    await advanceTime(5000);
+
+    expect(await screen.findByText(/ is connected$/)).toBeOnTheScreen();
+    expect(
+      app.services.connections.store.getState()[kind].device.address.protocol,
+    ).toBe(protocol);
+  });
+});
