@@ -1,7 +1,7 @@
 import type {Point} from './geometry';
 import type {Size} from './mapCamera';
 
-const NARROW_CHARACTER_EM = 0.6;
+const NARROW_CHARACTER_EM = 0.58;
 const WIDE_CHARACTER_EM = 1.1;
 /** CJK scripts and emoji start here. */
 const FIRST_WIDE_CODE_POINT = 0x2e80;
@@ -28,18 +28,14 @@ export function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-/** Keeps, in order and up to `maxCount`, each candidate that overlaps no obstacle and no kept candidate. */
+/** Keeps, in order, each candidate that overlaps no obstacle and no kept candidate. */
 export function selectFreeLabels<Label extends {box: Box}>(
-  candidates: Iterable<Label>,
-  obstacles: readonly Box[],
-  maxCount: number,
+  candidates: readonly Label[],
+  obstacles: readonly Box[] = [],
 ): Label[] {
   const occupied = [...obstacles];
   const selected: Label[] = [];
   for (const candidate of candidates) {
-    if (selected.length === maxCount) {
-      break;
-    }
     if (!occupied.some(box => areOverlapping(box, candidate.box))) {
       occupied.push(candidate.box);
       selected.push(candidate);

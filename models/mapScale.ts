@@ -4,8 +4,8 @@ const ROUND_MANTISSAS = [5, 2, 1];
 const MAX_SCALE_BAR_DP = 90;
 const RING_COUNT = 4;
 const MIN_RING_STEP_M = 10;
-const MAX_RING_STEP_M = 100;
-const MAX_RING_STEP_DP = 170;
+const MAX_RING_STEP_M = 50;
+const MAX_RING_STEP_DP = 130;
 
 /** The largest of 1, 2, 5, 10, 20, 50... that does not exceed `value`. */
 function floorToRoundNumber(value: number): number {

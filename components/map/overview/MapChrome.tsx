@@ -18,7 +18,7 @@ interface MapChromeProps {
 
 /** Arranges the controls over the map. Touches between them reach the map. */
 export function MapChrome({
-  frame: {isWide, safeInsets, controlInsets, onDockLayout},
+  frame: {isWide, isShort, safeInsets, controlInsets, onDockLayout},
   waterChip,
   notices,
   buttons,
@@ -28,7 +28,7 @@ export function MapChrome({
   return (
     <>
       <View style={[styles.layer, controlInsets]}>
-        <View style={[styles.header, isWide && styles.wideHeader]}>
+        <View style={[styles.header, isShort && styles.shortHeader]}>
           <View style={styles.chips}>
             {waterChip}
             {notices}
@@ -37,7 +37,7 @@ export function MapChrome({
         </View>
         {buttons}
       </View>
-      <View style={[styles.layer, safeInsets, styles.dockLayer]}>
+      <View style={[styles.layer, safeInsets, !isWide && styles.bottomLayer]}>
         <View
           onLayout={onDockLayout}
           style={isWide ? styles.sideDock : styles.bottomDock}>
@@ -60,14 +60,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // The buttons can need a second column.
-  wideHeader: {marginRight: 2 * BUTTON_COLUMN_WIDTH_DP},
+  shortHeader: {marginRight: 2 * BUTTON_COLUMN_WIDTH_DP},
   chips: {
     flex: 1,
     alignItems: 'flex-start',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  dockLayer: {justifyContent: 'flex-end'},
+  bottomLayer: {justifyContent: 'flex-end'},
   bottomDock: {
     maxHeight: '62%',
     paddingHorizontal: SPACING.sm,

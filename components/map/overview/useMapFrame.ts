@@ -14,6 +14,7 @@ const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
 export interface MapFrame {
   /** Panels stand at the left of a wide screen, and lie along the bottom of a narrow one. */
   isWide: boolean;
+  isShort: boolean;
   safeInsets: Insets;
   /** The safe area less the dock, which holds the panel or the tools. */
   controlInsets: Insets;
@@ -45,6 +46,7 @@ export function useMapFrame(
   });
   return {
     isWide,
+    isShort,
     safeInsets,
     controlInsets,
     onDockLayout: event => setDockHeight(event.nativeEvent.layout.height),

@@ -1,46 +1,70 @@
-import {memo, useMemo, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
+import {areOverlapping} from '../../../models/labelLayout';
 import type {MapCamera} from '../../../models/mapCamera';
 import {createThemedStyles, TOUCH_TARGET} from '../../../stylesheets';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
-import type {MapMarker} from '../content/mapMarker';
+import {getMarkerBox, type MapMarker} from '../content/mapMarker';
 import {MARKER_SHAPES} from '../content/markerShapes';
 import {AnchoredView} from './AnchoredView';
 import {
   CAPTION_STYLE,
-  estimateLabelSize,
   FIGURE_STYLE,
   MAX_LABEL_FONT_SCALE,
 } from './labelMetrics';
-import {CAPTION_GAP_DP, layOutLabels, type FigureLabel} from './layOutLabels';
+import {
+  getCaptionBox,
+  type CaptionBox,
+  type FigureLabel,
+  type LabelLayout,
+} from './layOutLabels';
 
 const ACTIVATE_ACTIONS = [{name: 'activate'}];
+
+function Caption({text, box}: {text: string; box: CaptionBox}): ReactElement {
+  const styles = useStyles();
+  // The box is only an estimate of the text, which must stay next to its marker.
+  const alignItems = (['flex-end', 'center', 'flex-start'] as const)[
+    box.side.x + 1
+  ];
+  const frame = {
+    left: TOUCH_TARGET / 2 + box.x - box.width / 2,
+    top: TOUCH_TARGET / 2 + box.y - box.height / 2,
+    width: box.width,
+    alignItems,
+  };
+  return (
+    <View style={[styles.captionFrame, frame]}>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={[styles.label, styles.caption]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 const MarkerLabel = memo(function MarkerLabel({
   camera,
   marker,
-  hasCaption,
+  captionBox,
 }: {
   camera: SharedValue<MapCamera>;
   marker: MapMarker;
-  hasCaption: boolean;
+  captionBox: CaptionBox | undefined;
 }): ReactElement {
   const styles = useStyles();
-  const {kind, position, badge, caption = '', onPress} = marker;
-  const {liftDp, extentDp} = MARKER_SHAPES[kind];
-  const captionFrame = {
-    top: (TOUCH_TARGET + extentDp) / 2 + CAPTION_GAP_DP,
-    width: estimateLabelSize(caption, CAPTION_STYLE).width,
-  };
+  const {kind, position, badge, caption, onPress} = marker;
   return (
     <AnchoredView
       camera={camera}
       position={position}
       width={TOUCH_TARGET}
       height={TOUCH_TARGET}
-      liftDp={liftDp}
+      liftDp={MARKER_SHAPES[kind].liftDp}
       accessible
       accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={marker.accessibilityLabel}
@@ -51,15 +75,8 @@ const MarkerLabel = memo(function MarkerLabel({
           {badge}
         </Text>
       )}
-      {hasCaption && (
-        <View style={[styles.captionFrame, captionFrame]}>
-          <Text
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            style={[styles.label, styles.caption]}>
-            {caption}
-          </Text>
-        </View>
+      {caption !== undefined && captionBox && (
+        <Caption text={caption} box={captionBox} />
       )}
     </AnchoredView>
   );
@@ -95,7 +112,9 @@ interface LabelOverlayProps {
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
   markers: MapMarker[];
-  figures: FigureLabel[];
+  /** Left out of `layout`, so that the labels stay still as it moves. */
+  boat: MapMarker | undefined;
+  layout: LabelLayout;
 }
 
 /**
@@ -106,26 +125,38 @@ export function LabelOverlay({
   camera,
   settledCamera,
   markers,
-  figures,
+  boat,
+  layout,
 }: LabelOverlayProps): ReactElement {
   const styles = useStyles();
-  const layout = useMemo(
-    () => layOutLabels(markers, figures, settledCamera),
-    [markers, figures, settledCamera],
+  const boatBox = boat && getMarkerBox(boat, settledCamera);
+  const figures = layout.figures.filter(
+    ({box}) => !boatBox || !areOverlapping(box, boatBox),
   );
   return (
     <View style={styles.overlay}>
-      {layout.figures.map(label => (
-        <Figure key={label.id} camera={camera} label={label} />
+      {figures.map(label => (
+        <Figure
+          key={`${label.position.lat},${label.position.lon}`}
+          camera={camera}
+          label={label}
+        />
       ))}
       {markers.map(marker => (
         <MarkerLabel
           key={marker.id}
           camera={camera}
           marker={marker}
-          hasCaption={layout.captionedIds.has(marker.id)}
+          captionBox={layout.captions.get(marker.id)}
         />
       ))}
+      {boat && boatBox && (
+        <MarkerLabel
+          camera={camera}
+          marker={boat}
+          captionBox={getCaptionBox(boatBox, boat.caption ?? '')}
+        />
+      )}
     </View>
   );
 }
@@ -133,8 +164,9 @@ export function LabelOverlay({
 const useStyles = createThemedStyles(({name}) => ({
   overlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   badge: {fontSize: 12, fontWeight: '700', color: MAP_COLORS[name].onMarker},
-  captionFrame: {position: 'absolute', alignItems: 'center'},
+  captionFrame: {position: 'absolute'},
   label: {
+    maxWidth: '100%',
     overflow: 'hidden',
     fontWeight: '600',
     color: MAP_COLORS[name].labelText,

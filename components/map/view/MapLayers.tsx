@@ -17,7 +17,7 @@ import type {BoatContent} from '../content/useLiveContent';
 import {useMapColors} from '../useMapColors';
 import {findPressedMarker} from './findPressedMarker';
 import {LabelOverlay} from './LabelOverlay';
-import {pickContourLabels} from './layOutLabels';
+import {layOutLabels} from './layOutLabels';
 import {OfflineSurface, OnlineSurface} from './mapSurfaces';
 import type {MapViewport} from './MapViewport';
 import {ScaleBar} from './ScaleBar';
@@ -71,17 +71,19 @@ export function MapLayers({
     () => [...home.markers, ...spots, ...(sceneMarkers ?? [])],
     [home, spots, sceneMarkers],
   );
-  const figures = useMemo(() => {
-    const contourLabels =
+  const labelLayout = useMemo(() => {
+    const contours =
       overlay?.kind === 'depth'
-        ? pickContourLabels(
-            overlay.layer,
-            {camera: settledCamera, size: loadedSize},
-            level => formatLevel(level, format),
-          )
-        : [];
-    return [...home.figures, ...contourLabels];
-  }, [home, overlay, settledCamera, loadedSize, format]);
+        ? {
+            layer: overlay.layer,
+            formatLevel: (level: number) => formatLevel(level, format),
+          }
+        : null;
+    return layOutLabels(
+      {markers, figures: home.figures, contours},
+      {camera: settledCamera, size: loadedSize},
+    );
+  }, [markers, home, overlay, settledCamera, loadedSize, format]);
 
   const surfaceProps = {
     viewport,
@@ -130,8 +132,9 @@ export function MapLayers({
       <LabelOverlay
         camera={camera}
         settledCamera={settledCamera}
-        markers={boat ? [...markers, boat.marker] : markers}
-        figures={figures}
+        markers={markers}
+        boat={boat?.marker}
+        layout={labelLayout}
       />
       <View style={[styles.footer, scene.footerInsets]}>
         <ScaleBar camera={camera} settledCamera={settledCamera} />

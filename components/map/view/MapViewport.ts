@@ -21,7 +21,7 @@ import type {Bounds, Position} from '../../../models/position';
 
 export const NO_INSETS: Insets = {top: 0, right: 0, bottom: 0, left: 0};
 
-const FIT_PADDING_DP = 24;
+const FIT_PADDING_DP = 18;
 /** A followed or selected position may stray this far from the centre, as a fraction of the free area. */
 const MAX_BOAT_OFFSET = 0.25;
 const MAX_SELECTION_OFFSET = 0.42;
@@ -112,11 +112,19 @@ export class MapViewport {
     }
   }
 
+  /** Zooms about the selected position or the followed boat, else about the centre. */
   zoomBy(zoomDelta: number): void {
-    const {camera, size, insets, focus} = this.store.getState();
-    if (camera && size) {
+    const {camera, size, insets, focus, boatPosition} = this.store.getState();
+    if (!camera || !size) {
+      return;
+    }
+    const followed = focus.type === 'boat' ? boatPosition : null;
+    const pivot = focus.type === 'position' ? focus.position : followed;
+    if (pivot) {
+      this.moveTo(zoomCamera(camera, zoomDelta, toScreenOffset(camera, pivot)));
+    } else {
+      this.releaseFocus();
       this.moveTo(zoomCamera(camera, zoomDelta, getFreeArea(size, insets)));
-      this.setFocus(focus.type === 'boat' ? focus : {type: 'none'});
     }
   }
 

@@ -1,118 +1,120 @@
 import {sort} from 'd3-array';
 
 import type {DepthLayer} from '../../../models/depthLayer';
-import {createProjection} from '../../../models/geometry';
-import {selectFreeLabels, type Box} from '../../../models/labelLayout';
+import type {Point} from '../../../models/geometry';
 import {
-  getMetresPerDp,
-  toScreenOffset,
-  type MapCamera,
-  type Size,
-} from '../../../models/mapCamera';
+  areOverlapping,
+  selectFreeLabels,
+  type Box,
+} from '../../../models/labelLayout';
+import {toScreenOffset, type MapCamera} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
 import {getMarkerBox, getZIndex, type MapMarker} from '../content/mapMarker';
 import {CAPTION_STYLE, estimateLabelSize, FIGURE_STYLE} from './labelMetrics';
+import {pickContourLabels, type LabelView} from './pickContourLabels';
 
-export const CAPTION_GAP_DP = 3;
+const CAPTION_GAP_DP = 2;
 const MAX_CAPTION_COUNT = 40;
-const MAX_FIGURE_COUNT = 50;
-const MIN_FIGURE_SPACING_DP = 52;
-/** Further out than this, the contours lie too close together to label. */
-const MAX_LABELLED_METRES_PER_DP = 8;
+
+/** The sides of a marker where its caption may go, in order of preference. */
+const CAPTION_SIDES: Point[] = [
+  {x: 0, y: 1},
+  {x: 1, y: 0},
+  {x: -1, y: 0},
+  {x: 0, y: -1},
+];
 
 /** A number on the map: the depth of a contour, or the radius of a range ring. */
-export interface FigureLabel {
-  id: string;
+export interface Figure {
   text: string;
   position: Position;
+}
+
+export interface FigureLabel extends Figure {
   box: Box;
 }
 
-export function createFigureLabel(
-  label: Omit<FigureLabel, 'box'>,
-  camera: MapCamera,
-): FigureLabel {
-  const size = estimateLabelSize(label.text, FIGURE_STYLE);
-  return {...label, box: {...toScreenOffset(camera, label.position), ...size}};
+/** About the centre of its marker. */
+export interface CaptionBox extends Box {
+  side: Point;
 }
 
-/** Picks evenly spread contour labels inside `size`, major contours first. */
-export function pickContourLabels(
-  layer: DepthLayer,
-  {camera, size}: {camera: MapCamera; size: Size},
-  formatLevel: (level: number) => string,
-): FigureLabel[] {
-  const metresPerDp = getMetresPerDp(camera);
-  if (metresPerDp > MAX_LABELLED_METRES_PER_DP) {
-    return [];
-  }
-  const {project, unproject} = createProjection(layer.origin);
-  const centre = project(camera);
-  const spacingDp = Math.max(
-    MIN_FIGURE_SPACING_DP,
-    Math.sqrt((size.width * size.height) / MAX_FIGURE_COUNT / 1.6),
-  );
-  const candidates = layer.tiles
-    .flatMap(tile => tile.labels)
-    .map(anchor => ({
-      anchor,
-      box: {
-        x: (anchor.x - centre.x) / metresPerDp,
-        y: (anchor.y - centre.y) / metresPerDp,
-        width: spacingDp,
-        height: spacingDp * 0.8,
-      },
-    }))
-    .filter(
-      ({box}) =>
-        Math.abs(box.x) * 2 < size.width && Math.abs(box.y) * 2 < size.height,
-    );
-  const majorFirst = sort(candidates, ({anchor}) => (anchor.isMajor ? 0 : 1));
-  return selectFreeLabels(majorFirst, [], Infinity).map(({anchor}) =>
-    createFigureLabel(
-      {
-        id: `${anchor.level}/${anchor.x}/${anchor.y}`,
-        text: formatLevel(anchor.level),
-        position: unproject(anchor),
-      },
-      camera,
-    ),
-  );
+export interface LabelContent {
+  markers: MapMarker[];
+  figures: Figure[];
+  /** The layer whose contours get labels. */
+  contours: {layer: DepthLayer; formatLevel(level: number): string} | null;
 }
 
 export interface LabelLayout {
-  captionedIds: Set<string>;
+  captions: Map<string, CaptionBox>;
   figures: FigureLabel[];
+}
+
+export function getCaptionBox(
+  markerBox: Box,
+  caption: string,
+  side = CAPTION_SIDES[0],
+): CaptionBox {
+  const {width, height} = estimateLabelSize(caption, CAPTION_STYLE);
+  return {
+    x: side.x * ((markerBox.width + width) / 2 + CAPTION_GAP_DP),
+    y: side.y * ((markerBox.height + height) / 2 + CAPTION_GAP_DP),
+    width,
+    height,
+    side,
+  };
+}
+
+/** Adds the box of each placed caption to `obstacles`. */
+function placeCaptions(
+  markers: MapMarker[],
+  camera: MapCamera,
+  obstacles: Box[],
+): LabelLayout['captions'] {
+  const captions: LabelLayout['captions'] = new Map();
+  const ordered = sort(
+    markers.map(marker => ({marker, box: getMarkerBox(marker, camera)})),
+    ({marker}) => -getZIndex(marker),
+    ({box}) => Math.hypot(box.x, box.y),
+  );
+  for (const {marker, box} of ordered) {
+    const {id, caption} = marker;
+    if (caption === undefined || captions.size === MAX_CAPTION_COUNT) {
+      continue;
+    }
+    for (const side of CAPTION_SIDES) {
+      const offset = getCaptionBox(box, caption, side);
+      const placed = {...offset, x: box.x + offset.x, y: box.y + offset.y};
+      if (!obstacles.some(obstacle => areOverlapping(obstacle, placed))) {
+        obstacles.push(placed);
+        captions.set(id, offset);
+        break;
+      }
+    }
+  }
+  return captions;
 }
 
 /** Markers take precedence over captions, and captions over figures. */
 export function layOutLabels(
-  markers: MapMarker[],
-  figures: FigureLabel[],
-  camera: MapCamera,
+  {markers, figures, contours}: LabelContent,
+  view: LabelView,
 ): LabelLayout {
-  const markerBoxes = markers.map(marker => getMarkerBox(marker, camera));
-  const candidates = markers.flatMap((marker, index) => {
-    if (marker.caption === undefined) {
-      return [];
-    }
-    const {x, y, height} = markerBoxes[index];
-    const size = estimateLabelSize(marker.caption, CAPTION_STYLE);
-    const captionY = y + height / 2 + CAPTION_GAP_DP + size.height / 2;
-    return {marker, box: {x, y: captionY, ...size}};
-  });
-  const captions = selectFreeLabels(
-    sort(
-      candidates,
-      ({marker}) => -getZIndex(marker),
-      ({box}) => Math.hypot(box.x, box.y),
-    ),
-    markerBoxes,
-    MAX_CAPTION_COUNT,
-  );
-  const obstacles = [...markerBoxes, ...captions.map(({box}) => box)];
-  return {
-    captionedIds: new Set(captions.map(({marker}) => marker.id)),
-    figures: selectFreeLabels(figures, obstacles, Infinity),
-  };
+  const {camera} = view;
+  const obstacles = markers.map(marker => getMarkerBox(marker, camera));
+  const captions = placeCaptions(markers, camera, obstacles);
+  const contourFigures = contours
+    ? pickContourLabels(contours.layer, view, obstacles).map(
+        ({level, position}) => ({text: contours.formatLevel(level), position}),
+      )
+    : [];
+  const candidates = [...figures, ...contourFigures].map(figure => ({
+    ...figure,
+    box: {
+      ...toScreenOffset(camera, figure.position),
+      ...estimateLabelSize(figure.text, FIGURE_STYLE),
+    },
+  }));
+  return {captions, figures: selectFreeLabels(candidates, obstacles)};
 }

@@ -11,7 +11,7 @@ import {useFormat} from '../../generic/useFormat';
 import type {MapMarker} from '../content/mapMarker';
 import {createRingShapes} from '../content/shapes';
 import {useMapColors} from '../useMapColors';
-import {createFigureLabel, type FigureLabel} from './layOutLabels';
+import type {Figure} from './layOutLabels';
 
 export interface HomeOptions {
   homePosition?: Position | null;
@@ -21,7 +21,7 @@ export interface HomeOptions {
 interface HomeContent {
   markers: MapMarker[];
   rings: MapShapes;
-  figures: FigureLabel[];
+  figures: Figure[];
 }
 
 const NO_HOME: HomeContent = {markers: [], rings: NO_SHAPES, figures: []};
@@ -50,8 +50,7 @@ export function useHomeContent(
         x: radiusM * Math.cos(angle),
         y: radiusM * Math.sin(angle),
       });
-      const text = format.distance(radiusM);
-      return createFigureLabel({id: `ring/${radiusM}`, text, position}, camera);
+      return {text: format.distance(radiusM), position};
     });
     const marker: MapMarker = {
       id: 'home',

@@ -1,0 +1,128 @@
+import {groups, sort} from 'd3-array';
+
+import type {DepthLayer} from '../../../models/depthLayer';
+import type {ContourLabel, MapTile} from '../../../models/depthMap';
+import {createProjection} from '../../../models/geometry';
+import {
+  areOverlapping,
+  selectFreeLabels,
+  type Box,
+} from '../../../models/labelLayout';
+import {
+  getMetresPerDp,
+  type MapCamera,
+  type Size,
+} from '../../../models/mapCamera';
+import type {Position} from '../../../models/position';
+
+const MAX_LABEL_COUNT = 60;
+const MIN_SPACING_DP = 46;
+const SPACING_GROWTH = 1.3;
+const TYPICAL_LABEL_SIZE = {width: 24, height: 14};
+/** A label closer than this to another contour could be read as that one's. */
+const MIN_CLEARANCE_DP = 2.5;
+const AMPLE_CLEARANCE_DP = 10;
+/** How many labels of its level a major contour gets before a minor one gets its first. */
+const MAJOR_HEAD_START = 3;
+
+interface Anchor extends ContourLabel {
+  /** Distance to the nearest contour of another level, or to the edge of the map. */
+  clearanceM: number;
+}
+
+const anchorsByTile = new WeakMap<MapTile, Anchor[]>();
+
+function measureClearanceM({x, y, level}: ContourLabel, tile: MapTile): number {
+  const otherLines = tile.contours.flatMap(contour =>
+    contour.level === level ? [] : contour.lines,
+  );
+  let minSquare = Infinity;
+  for (const line of [...otherLines, ...tile.outlines]) {
+    for (let index = 0; index < line.length; index += 2) {
+      const dx = line[index] - x;
+      const dy = line[index + 1] - y;
+      minSquare = Math.min(minSquare, dx * dx + dy * dy);
+    }
+  }
+  return Math.sqrt(minSquare);
+}
+
+function getAnchors(tile: MapTile): Anchor[] {
+  const anchors =
+    anchorsByTile.get(tile) ??
+    tile.labels.map(label => ({
+      ...label,
+      clearanceM: measureClearanceM(label, tile),
+    }));
+  anchorsByTile.set(tile, anchors);
+  return anchors;
+}
+
+/** Widens the spacing until few enough labels remain. */
+function spreadLabels<Label extends {box: Box}>(
+  labels: Label[],
+  spacingDp: number,
+): Label[] {
+  const selected = selectFreeLabels(
+    labels.map(label => ({
+      ...label,
+      box: {...label.box, width: spacingDp, height: spacingDp * 0.75},
+    })),
+  );
+  return selected.length > MAX_LABEL_COUNT
+    ? spreadLabels(selected, spacingDp * SPACING_GROWTH)
+    : selected;
+}
+
+export interface LabelView {
+  camera: MapCamera;
+  size: Size;
+}
+
+/** Spreads labels evenly over the view and over the levels, on stretches where contours lie apart. */
+export function pickContourLabels(
+  {origin, tiles}: DepthLayer,
+  {camera, size}: LabelView,
+  obstacles: Box[],
+): {level: number; position: Position}[] {
+  const metresPerDp = getMetresPerDp(camera);
+  const {project, unproject} = createProjection(origin);
+  const centre = project(camera);
+  const viewBox = {x: 0, y: 0, ...size};
+
+  const candidates = tiles
+    .flatMap(getAnchors)
+    .filter(anchor => anchor.clearanceM >= MIN_CLEARANCE_DP * metresPerDp)
+    .map(anchor => ({
+      anchor,
+      box: {
+        x: (anchor.x - centre.x) / metresPerDp,
+        y: (centre.y - anchor.y) / metresPerDp,
+        ...TYPICAL_LABEL_SIZE,
+      },
+    }))
+    .filter(
+      ({box}) =>
+        areOverlapping(box, viewBox) &&
+        !obstacles.some(obstacle => areOverlapping(box, obstacle)),
+    );
+
+  const ranked = groups(candidates, ({anchor}) => anchor.level).flatMap(
+    ([, group]) =>
+      sort(group, ({anchor}) => -anchor.clearanceM).map((candidate, index) => ({
+        ...candidate,
+        isCramped:
+          candidate.anchor.clearanceM < AMPLE_CLEARANCE_DP * metresPerDp,
+        rank: candidate.anchor.isMajor ? index - MAJOR_HEAD_START : index,
+      })),
+  );
+  // In cramped places only the heavier major contours can be told apart.
+  const ordered = sort(
+    ranked.filter(({anchor, isCramped}) => anchor.isMajor || !isCramped),
+    ({rank}) => rank,
+  );
+  return spreadLabels(ordered, MIN_SPACING_DP).map(({anchor}) => ({
+    level: anchor.level,
+    position: unproject(anchor),
+  }));
+}

@@ -1,0 +1,103 @@
+import {getContourLabels, tapMap} from '../../browser/mapActions';
+import {SAMPLE_ROUTES, SAMPLE_SPOTS} from '../../sampleData/sampleRecords';
+import type {SimulatedDeviceName} from '../../simulators/createSimulation';
+import type {Scene, SceneContext} from '../Scene';
+
+async function openSampleLake(
+  {preview, t}: SceneContext,
+  deviceName: SimulatedDeviceName = 'fullBoat',
+): Promise<void> {
+  await preview.evaluate(async ({loadSampleData, connectDevice}, name) => {
+    await loadSampleData();
+    await connectDevice(name);
+  }, deviceName);
+  await preview.openTab(t('common.tabs.map'));
+  await getContourLabels(preview).first().waitFor();
+}
+
+/** Each offset is in px from Home. */
+async function tapNearHome(
+  {preview, t}: SceneContext,
+  ...offsets: [number, number][]
+): Promise<void> {
+  const home = preview.getByRole('button', t('map.markers.home'));
+  for (const [x, y] of offsets) {
+    await tapMap(preview, home, {x, y});
+  }
+}
+
+export const scenes: Record<string, Scene> = {
+  async empty({preview, t, capture}) {
+    await preview.openTab(t('common.tabs.map'));
+    await preview.waitForText(t('map.empty.title'));
+    await capture('map-empty');
+    await preview.evaluate(({connectDevice}) => connectDevice('lockedBoat'));
+    await preview.waitForText(t('map.water.create'));
+    await capture('map-locked');
+  },
+
+  async cards(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await capture('map', {night: true});
+    const spotName = new RegExp(`^${SAMPLE_SPOTS[0].name}`);
+    await tapMap(preview, preview.getByRole('button', spotName));
+    await preview.press(t('map.controls.zoomIn'));
+    await capture('map-spot', {night: true});
+    await preview.press(t('common.close'));
+    await preview.press(t('map.controls.fit'));
+    await preview.press(t('map.tools.spot'));
+    await capture('map-point');
+    await tapNearHome(context, [0, 0]);
+    await capture('map-home');
+  },
+
+  async layers(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.press(t('map.controls.layers'));
+    await preview.press(t('map.layers.highlight'), 'switch');
+    await capture('map-layers');
+    await preview.press(t('common.close'));
+    await capture('map-highlight', {night: true});
+    await preview.press(t('map.controls.layers'));
+    await preview.press(t('map.layers.hardness'), 'radio');
+    await preview.press(t('common.close'));
+    await capture('map-hardness');
+    await preview.press(t('map.controls.layers'));
+    await preview.press(t('map.layers.off'), 'radio');
+    await preview.press(t('map.layers.panButtons'), 'switch');
+    await preview.press('Whole lake', 'radio');
+    await preview.press(t('common.close'));
+    await capture('map-track');
+  },
+
+  async route(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.press(t('map.tools.route'));
+    await capture('map-route-new');
+    await preview.press(t('map.route.saved'));
+    await preview.press(SAMPLE_ROUTES[0].name);
+    await capture('map-route');
+    await preview.press(t('common.edit'));
+    await preview.press(t('map.markers.waypoint', {number: 2}), 'radio');
+    await capture('map-route-edit');
+    await preview.press(t('map.markers.waypoint', {number: 2}), 'radio');
+    await preview.press(t('map.route.save'));
+    await preview.press(t('common.save'));
+    await preview.press(t('autopilot.go'));
+    await preview.waitForText(t('autopilot.stop'));
+    await preview.evaluate(({simulation}) => simulation.clock.advance(60_000));
+    await capture('map-autopilot', {night: true});
+  },
+
+  async survey(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.press(t('map.tools.survey'));
+    await tapNearHome(context, [-50, -25], [25, -25], [20, -85], [-55, -85]);
+    await preview.waitForText(t('autopilot.startSurvey'));
+    await capture('map-survey');
+  },
+};
