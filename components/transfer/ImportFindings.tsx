@@ -6,7 +6,7 @@ import {fromDepthUnit} from '../../models/units';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
 import {summarizeTracks} from '../../services/transfer/import/summarizeFile';
 import {AppText} from '../generic/AppText';
-import {StatRow} from '../generic/StatRow';
+import {StatRow, type Stat} from '../generic/StatRow';
 import {useFormat} from '../generic/useFormat';
 
 interface ImportFindingsProps {
@@ -30,10 +30,10 @@ export function ImportFindings({
     {kind: 'routes', count: plan.routes.length},
     {kind: 'soundings', count: soundingCount + interpolatedCount},
   ] as const;
-  const stats = counts
+  const stats: Stat[] = counts
     .filter(({count}) => count > 0)
     .map(({kind, count}) => ({
-      label: t(`transfer.labels.${kind}`) as string,
+      label: t(`transfer.labels.${kind}`, {count}),
       value: format.number(count),
     }));
   if (minDepthM !== null && maxDepthM !== null) {

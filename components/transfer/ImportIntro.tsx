@@ -8,6 +8,7 @@ import {EmptyState} from '../generic/EmptyState';
 import {ListRow} from '../generic/ListRow';
 import {Screen} from '../generic/Screen';
 import {Section} from '../generic/Section';
+import {useLayout} from '../generic/useLayout';
 import {BYTES_PER_MEGABYTE} from './transferText';
 
 const FORMATS = [
@@ -22,6 +23,7 @@ export function ImportIntro({
   onChooseFile(): void;
 }): ReactElement {
   const {t} = useTranslation();
+  const {isShort} = useLayout();
   return (
     <Screen
       footer={
@@ -31,11 +33,13 @@ export function ImportIntro({
           onPress={onChooseFile}
         />
       }>
-      <EmptyState
-        icon="tray-arrow-down"
-        title={t('transfer.import.introTitle')}
-        message={t('transfer.import.intro')}
-      />
+      {!isShort && (
+        <EmptyState
+          icon="tray-arrow-down"
+          title={t('transfer.import.introTitle')}
+          message={t('transfer.import.intro')}
+        />
+      )}
       <Section>
         {FORMATS.map(({key, icon}) => (
           <ListRow

@@ -15,6 +15,7 @@ import {Icon} from '../generic/Icon';
 import {Screen} from '../generic/Screen';
 import {Section} from '../generic/Section';
 import {SegmentedControl} from '../generic/SegmentedControl';
+import {useLayout} from '../generic/useLayout';
 import {useServices} from '../generic/useServices';
 import {ImportFindings} from './ImportFindings';
 import {ImportOmissions} from './ImportOmissions';
@@ -36,6 +37,7 @@ export function ImportPreviewPage({
 }: ImportPreviewPageProps): ReactElement {
   const {t} = useTranslation();
   const {importer} = useServices();
+  const {isShort} = useLayout();
   const [options, setOptions] = useState<ImportOptions>({
     water: preview.suggestedWater,
     longRoutes: 'split',
@@ -80,7 +82,7 @@ export function ImportPreviewPage({
       <ButtonRow>
         <Button
           variant={hasNewRecords ? 'secondary' : 'primary'}
-          label={t('transfer.import.chooseAnother')}
+          label={t('transfer.import.changeFile')}
           onPress={onChooseFile}
         />
         {hasNewRecords && (
@@ -94,8 +96,9 @@ export function ImportPreviewPage({
     </>
   );
 
+  // On a short screen the buttons follow the choices, which a fixed footer would hide.
   return (
-    <Screen footer={footer}>
+    <Screen footer={isShort ? null : footer}>
       <View style={styles.file}>
         <Icon name="file-outline" color="accent" />
         <AppText
@@ -140,6 +143,7 @@ export function ImportPreviewPage({
           onChange={water => updateOptions({water})}
         />
       )}
+      {isShort && footer}
     </Screen>
   );
 }

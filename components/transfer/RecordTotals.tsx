@@ -25,7 +25,7 @@ function useTotal(kind: RecordKind): Stat {
     records[kind].count(),
   );
   return {
-    label: t(`transfer.labels.${kind}`),
+    label: t(`transfer.labels.${kind}`, {count: count ?? 0}),
     value: count === undefined ? MISSING_VALUE : format.number(count),
   };
 }

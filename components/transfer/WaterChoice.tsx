@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {MAX_NAME_LENGTH, nameSchema} from '../../models/spot';
-import type {WaterTarget} from '../../services/transfer/import/commitImport';
+import type {WaterTarget} from '../../services/transfer/import/saveRecords';
 import type {ImportPreview} from '../../services/transfer/import/ImportService';
 import {SPACING} from '../../stylesheets';
 import {ChoiceRow} from '../generic/ChoiceRow';

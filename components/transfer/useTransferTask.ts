@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Task, TaskCancelledError} from '../../services/transfer/Task';
+import {Task, TaskCancelledError} from '../../services/core/Task';
 import {getTransferErrorText} from './transferText';
 
 export interface TaskStatus {

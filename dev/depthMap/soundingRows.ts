@@ -3,7 +3,7 @@ import path from 'node:path';
 import type {Position} from '../../models/position';
 import {createSoundings, type Soundings} from '../../models/soundings';
 import {parseFile} from '../../services/transfer/import/parseFile';
-import {Task} from '../../services/transfer/Task';
+import {Task} from '../../services/core/Task';
 import {createNodeFileAdapter} from '../adapters/nodeFileAdapter';
 
 /** One sounding; rows are easier to filter and slice than `Soundings`. */

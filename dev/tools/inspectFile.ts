@@ -6,7 +6,7 @@ import path from 'node:path';
 import {getTransferErrorText} from '../../components/transfer/transferText';
 import {parseFile} from '../../services/transfer/import/parseFile';
 import {summarizeFile} from '../../services/transfer/import/summarizeFile';
-import {Task} from '../../services/transfer/Task';
+import {Task} from '../../services/core/Task';
 import {TransferError} from '../../services/transfer/TransferError';
 import {createTranslator} from '../../translation';
 import {createNodeFileAdapter} from '../adapters/nodeFileAdapter';

@@ -9,7 +9,7 @@ import type {SettingsService} from '../core/SettingsService';
 import type {ScanTable} from '../database/ScanTable';
 import type {SoundingsEvent} from '../sonar/Recording';
 import type {ScanLibrary} from '../sonar/ScanLibrary';
-import {Task} from '../transfer/Task';
+import {Task} from '../core/Task';
 import type {BuildOptions, DepthMapBuilder} from './DepthMapBuilder';
 import {WaterSoundings} from './WaterSoundings';
 

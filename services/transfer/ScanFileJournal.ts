@@ -2,7 +2,7 @@ import type {Adapters} from '../../adapters';
 import type {Records} from '../database/Records';
 import {removeScanFiles} from '../scans/scanFiles';
 import {listAll} from './listAll';
-import {Task} from './Task';
+import {Task} from '../core/Task';
 
 const STORAGE_KEY = 'unsettledScanFiles';
 

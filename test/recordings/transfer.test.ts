@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import {createNodeFileAdapter} from '../../dev/adapters/nodeFileAdapter';
 import {parseFile} from '../../services/transfer/import/parseFile';
 import {summarizeFile} from '../../services/transfer/import/summarizeFile';
-import {Task} from '../../services/transfer/Task';
+import {Task} from '../../services/core/Task';
 import {TextFileWriter} from '../../services/transfer/TextFileWriter';
 import {writeGpx} from '../../services/transfer/export/writeGpx';
 import {getRecordingPath} from './getRecordingPath';

@@ -90,7 +90,7 @@ export const scenes: Record<string, Scene> = {
     await capture('import-duplicate');
 
     await setPickedFile(preview, 'Mill pond.csv', createCsv());
-    await preview.press(t('transfer.import.chooseAnother'));
+    await preview.press(t('transfer.import.changeFile'));
     await preview.waitForText(t('transfer.import.feet'));
     await capture('import-preview-soundings');
 
@@ -107,7 +107,7 @@ export const scenes: Record<string, Scene> = {
     await preview.waitForText(t('transfer.export.gpx'));
     await capture('export');
 
-    await stallWrites(preview, 2);
+    await stallWrites(preview, 6);
     await preview.press(t('transfer.export.csv'));
     await preview.waitForText(t('transfer.export.writing'));
     await capture('export-progress');
@@ -126,6 +126,9 @@ export const scenes: Record<string, Scene> = {
 
     await preview.press(t('transfer.backup.create'));
     await preview.waitForText(t('transfer.backup.created'));
+    await preview.evaluate(({phone}) => {
+      phone.pickFile = async () => phone.sharedFiles[0];
+    });
     await preview.press(t('transfer.backup.restore'));
     await preview.waitForText(t('transfer.backup.confirm'));
     await capture('restore-confirm');

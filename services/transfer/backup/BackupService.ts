@@ -2,13 +2,14 @@ import type {PickedDocument} from '../../../adapters/documents';
 import type {BoatServices} from '../../boat';
 import type {DeviceServices} from '../../connection';
 import type {CoreServices} from '../../core';
+import type {DepthMapServices} from '../../depthMap';
 import type {FirmwareServices} from '../../firmware';
 import {FIRMWARE_DIRECTORY} from '../../firmware/FirmwareCache';
 import {SCAN_DIRECTORY} from '../../scans/scanFiles';
 import type {SonarServices} from '../../sonar';
 import {countRecords, type RecordCounts} from '../countRecords';
 import {listAll} from '../listAll';
-import {Task} from '../Task';
+import {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import type {Workspace} from '../Workspace';
 import {listAllRecords, removeAllRecords} from './backupRecords';
@@ -29,7 +30,8 @@ export type BackupDependencies = CoreServices &
   DeviceServices &
   SonarServices &
   BoatServices &
-  FirmwareServices;
+  FirmwareServices &
+  DepthMapServices;
 
 /** The operations on all of the user's data at once. Each rejects with a `TransferError` when it is refused. */
 export class BackupService {
@@ -96,6 +98,7 @@ export class BackupService {
       await replaceRecords({files, records, journal}, backup, task);
       await settings.update(backup.contents.settings);
       await currentWater.load();
+      this.dependencies.depthMaps.clearCache();
       return true;
     });
   }
@@ -127,6 +130,7 @@ export class BackupService {
       for (const fileName of await files.list(SCAN_DIRECTORY)) {
         await files.remove(`${SCAN_DIRECTORY}/${fileName}`);
       }
+      this.dependencies.depthMaps.clearCache();
       home.clear();
       await currentWater.select(null);
       await settings.reset();

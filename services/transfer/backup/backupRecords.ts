@@ -8,7 +8,7 @@ import {BOTTOM_TYPES, type Spot} from '../../../models/spot';
 import type {Water} from '../../../models/water';
 import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {scanPathSchema} from './backupFormat';
 
 // These schemas check structure, not the forms' limits: whatever the app stored must be restorable.

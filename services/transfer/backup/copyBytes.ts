@@ -1,5 +1,5 @@
 import type {FileAdapter} from '../../../adapters/storage';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 
 /** The phone passes file data as base64, and converting more than this at once blocks the thread. */
 const CHUNK_BYTES = 128 * 1024;

@@ -4,7 +4,7 @@ import type {FileAdapter} from '../../../adapters/storage';
 import type {Settings} from '../../../models/settings';
 import {getIndexPath} from '../../scans/scanFiles';
 import {readText} from '../readText';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {STAGING_DIRECTORY} from '../Workspace';
 import type {BackupEntry} from './backupFormat';

@@ -2,7 +2,7 @@ import {sum} from 'd3-array';
 import {z} from 'zod';
 
 import type {FileAdapter} from '../../../adapters/storage';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {
   BACKUP_FORMAT_VERSION,

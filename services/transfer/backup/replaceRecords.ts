@@ -6,7 +6,7 @@ import type {Records} from '../../database/Records';
 import {getIndexPath, getScanFilePath} from '../../scans/scanFiles';
 import {listAll} from '../listAll';
 import type {ScanFileJournal} from '../ScanFileJournal';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {removeAllRecords} from './backupRecords';
 import type {ExtractedBackup} from './extractBackup';
 

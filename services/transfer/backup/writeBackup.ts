@@ -2,7 +2,7 @@ import {sum} from 'd3-array';
 
 import type {FileAdapter} from '../../../adapters/storage';
 import {getIndexPath} from '../../scans/scanFiles';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {TextFileWriter} from '../TextFileWriter';
 import {STAGING_DIRECTORY} from '../Workspace';
 import {

@@ -6,7 +6,7 @@ import type {DepthMapServices} from '../../depthMap';
 import {getContourPaths} from '../../depthMap/getContourPaths';
 import {ScanFileError} from '../../scans/ScanFileError';
 import type {SonarServices} from '../../sonar';
-import {Task} from '../Task';
+import {Task} from '../../core/Task';
 import {TextFileWriter} from '../TextFileWriter';
 import {TransferError} from '../TransferError';
 import type {Workspace} from '../Workspace';
@@ -109,7 +109,7 @@ export class ExportService {
       scope.type === 'water'
         ? await this.dependencies.depthMaps.load(scope.id)
         : null;
-    const contours = map ? await getContourPaths(map) : [];
+    const contours = map ? getContourPaths(map) : [];
     assertHasItems(contours.length);
     await writeContoursGeoJson(writer, contours, task);
   }

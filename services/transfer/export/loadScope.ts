@@ -3,7 +3,7 @@ import type {Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
 import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 
 export type ExportScope =
   {type: 'all'} | {type: 'spot' | 'route' | 'scan' | 'water'; id: string};

@@ -1,18 +1,14 @@
 import type {Position} from '../../../models/position';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
+import type {ContourPaths} from '../../depthMap/getContourPaths';
 import type {TextFileWriter} from '../TextFileWriter';
 
 const POINTS_PER_WRITE = 250;
 
-interface Contour {
-  depthM: number;
-  paths: Position[][];
-}
-
 /** Writes an RFC 7946 feature collection with one line string for each contour path. */
 export async function writeContoursGeoJson(
   writer: TextFileWriter,
-  contours: Contour[],
+  contours: ContourPaths[],
   task: Task,
 ): Promise<void> {
   const lines = contours.flatMap(({depthM, paths}) =>

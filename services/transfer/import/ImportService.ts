@@ -1,16 +1,17 @@
 import type {PickedDocument} from '../../../adapters/documents';
 import type {CoreServices} from '../../core';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import type {Workspace} from '../Workspace';
 import {
   commitImport,
   type ImportOptions,
   type ImportResult,
-  type WaterTarget,
 } from './commitImport';
 import {fitName, getBaseName} from './fitText';
 import {assertImportSize, parseFile} from './parseFile';
-import {getFirstPosition, planImport, type ImportPlan} from './planImport';
+import {planImport, type ImportPlan} from './planImport';
+import type {WaterTarget} from './saveRecords';
+import {getStartPosition} from './trackColumns';
 
 export interface ImportPreview extends ImportPlan {
   suggestedWater: WaterTarget;
@@ -61,10 +62,10 @@ export class ImportService {
     plan: ImportPlan,
     name: string,
   ): Promise<WaterTarget> {
-    const position = getFirstPosition(plan);
-    if (plan.tracks.length === 0 || !position) {
+    if (plan.tracks.length === 0) {
       return {type: 'nearest'};
     }
+    const position = getStartPosition(plan.tracks[0].soundings);
     const [waterId] =
       await this.dependencies.records.waters.findNearbyIds(position);
     return waterId ? {type: 'existing', waterId} : {type: 'new', name};

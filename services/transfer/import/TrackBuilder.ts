@@ -1,4 +1,4 @@
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {computeImportKey} from './computeImportKey';
 import {interpolatePositions} from './interpolatePositions';

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import type {TrackColumns} from './trackColumns';
 
 const BATCH_BYTES = 16 * 1024;

@@ -4,7 +4,7 @@ import simplify from 'simplify-js';
 import {createProjection, getPathLengthM} from '../../../models/geometry';
 import type {Position} from '../../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 
 const MIN_TOLERANCE_M = 0.01;
 const TOLERANCE_PRECISION = 1.02;

@@ -1,6 +1,6 @@
 import type {Position} from '../../../models/position';
 import type {BottomType} from '../../../models/spot';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import type {SkippedItems} from './SkipLog';
 import type {TrackColumns} from './trackColumns';
 

@@ -3,7 +3,7 @@ import {MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
 import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../../../models/spot';
 import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import {simplifyRoute, splitRoute, type SimplifiedRoute} from './fitRoute';
 import {
   collapseWhitespace,
@@ -47,13 +47,6 @@ export interface ImportPlan {
 /** Equal for positions within about 10 cm, which is what survives a trip through other apps. */
 export function getPositionKey({lat, lon}: Position): string {
   return `${Math.round(lat * 1e6)},${Math.round(lon * 1e6)}`;
-}
-
-export function getFirstPosition(plan: ImportPlan): Position | null {
-  const soundings = plan.tracks.at(0)?.soundings;
-  return soundings
-    ? {lat: soundings.lat[0], lon: soundings.lon[0]}
-    : (plan.spots.at(0) ?? plan.routes.at(0)?.parts[0][0] ?? null);
 }
 
 export async function planImport(

@@ -1,3 +1,4 @@
+import type {Position} from '../../../models/position';
 import type {Soundings} from '../../../models/soundings';
 
 /** Imported files have no echoes to derive a hardness from. */
@@ -37,4 +38,8 @@ export function trimColumns(
     depthM: columns.depthM.subarray(0, count),
     tempC: columns.tempC.subarray(0, count),
   };
+}
+
+export function getStartPosition({lat, lon}: TrackColumns): Position {
+  return {lat: lat[0], lon: lon[0]};
 }

@@ -3,7 +3,7 @@ import {getEndedAt, type Scan} from '../../../models/scan';
 import {toNullable} from '../../../models/soundings';
 import {getScanFilePath} from '../../scans/scanFiles';
 import {ScanWriter} from '../../scans/ScanWriter';
-import type {Task} from '../Task';
+import type {Task} from '../../core/Task';
 import type {ParsedTrack} from './parsedFile';
 
 const FLUSH_ROW_COUNT = 1000;

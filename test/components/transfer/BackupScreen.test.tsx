@@ -47,7 +47,7 @@ describe('Backup', () => {
     expect(
       screen.getByText('Your backup has been restored.'),
     ).toBeOnTheScreen();
-    expect(screen.getByLabelText('Spots: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spot: 1')).toBeOnTheScreen();
   });
 
   test('declining the restore keeps the records', async () => {

@@ -34,8 +34,8 @@ test('cancelling the picker leaves the introduction', async () => {
 
 test('the preview shows what was found, and what is left out and why', async () => {
   await chooseFile('plotter.gpx', GPX);
-  expect(screen.getByLabelText('Spots: 1')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Routes: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Spot: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Route: 1')).toBeOnTheScreen();
   expect(screen.getByText('1 track without depths')).toBeOnTheScreen();
   expect(screen.getByText('Walk')).toBeOnTheScreen();
 });

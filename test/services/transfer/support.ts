@@ -4,7 +4,7 @@ import {SqlFileAdapter} from '../../../dev/adapters/SqlFileAdapter';
 import {createSqlJsAdapter} from '../../../dev/adapters/sqlJsAdapter';
 import {listAllRecords} from '../../../services/transfer/backup/backupRecords';
 import {parseFile} from '../../../services/transfer/import/parseFile';
-import {Task} from '../../../services/transfer/Task';
+import {Task} from '../../../services/core/Task';
 
 export function toBytes(content) {
   return typeof content === 'string'

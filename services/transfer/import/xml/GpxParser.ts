@@ -1,6 +1,6 @@
 import type {Position} from '../../../../models/position';
 import {BOTTOM_TYPES} from '../../../../models/spot';
-import type {Task} from '../../Task';
+import type {Task} from '../../../core/Task';
 import {MAX_DEPTH_M} from '../limits';
 import type {FileContents, FormatParser, ParsedTrack} from '../parsedFile';
 import {isEpochTime, parseDateTime} from '../parseTime';

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {range} from 'd3-array';
 
-import {TaskCancelledError} from '../../../../services/transfer/Task';
+import {TaskCancelledError} from '../../../../services/core/Task';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
 import {
@@ -224,8 +224,7 @@ test('after a crash at any file operation, the next launch has all of the old or
   const outcomes = new Set();
   for (let crashIndex = 0; ; crashIndex++) {
     const app = await createUsedApp();
-    const {settings: oldSettings, ...oldData} = await takeSnapshot(app);
-    const {settings: newSettings, ...newData} = sourceSnapshot;
+    const oldSnapshot = await takeSnapshot(app);
 
     // An operation that never settles stands for the end of the process.
     let operationCount = 0;
@@ -251,7 +250,10 @@ test('after a crash at any file operation, the next launch has all of the old or
       await createTestServices({environment: app}),
     );
     const isOld = data.waters[0].name === 'Old lake';
-    expect(data).toEqual(isOld ? oldData : newData);
+    expect({...data, settings}).toEqual({
+      ...(isOld ? oldSnapshot : sourceSnapshot),
+      settings,
+    });
     expect(await app.files.list('staging')).toEqual([]);
     outcomes.add(isOld);
   }

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 
 import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
-import {Task} from '../../../../services/transfer/Task';
+import {Task} from '../../../../services/core/Task';
 import {
   createRoute,
   createSpot,

@@ -1,4 +1,4 @@
-import {Task} from '../../../../services/transfer/Task';
+import {Task} from '../../../../services/core/Task';
 import {
   createRoute,
   createSpot,

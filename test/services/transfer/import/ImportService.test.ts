@@ -1,6 +1,6 @@
 import {DiskFullError} from '../../../../adapters/storage';
 import {MAX_IMPORT_FILE_BYTES} from '../../../../services/transfer/import/limits';
-import {Task, TaskCancelledError} from '../../../../services/transfer/Task';
+import {Task, TaskCancelledError} from '../../../../services/core/Task';
 import {createTestServices} from '../../../support/createTestServices';
 import {
   createBowlCsv,
@@ -99,6 +99,15 @@ describe('spots and routes', () => {
     );
     const spots = await records.spots.list({sort: 'name'});
     expect(spots.map(spot => spot.waterId)).toEqual([water.id, null]);
+  });
+
+  test('do not extend a water along a chain of them', async () => {
+    const water = await records.waters.create('Near', {lat: 52, lon: 13});
+    const waypoints = [52.008, 52.016, 52.024].map(
+      lat => `<wpt lat="${lat}" lon="13"/>`,
+    );
+    await importContent(app, 'a.gpx', createGpx(waypoints.join('')));
+    expect(await records.spots.count({waterId: water.id})).toBe(1);
   });
 
   test('without a name are named after the file', async () => {

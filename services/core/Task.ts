@@ -1,4 +1,4 @@
-import {yieldToEventLoop} from '../core/yieldToEventLoop';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
 const TIME_SLICE_MS = 12;
 const BATCH_SIZE = 250;

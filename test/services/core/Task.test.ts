@@ -1,4 +1,4 @@
-import {Task, TaskCancelledError} from '../../../services/transfer/Task';
+import {Task, TaskCancelledError} from '../../../services/core/Task';
 
 test('a checkpoint lets timers run once the time slice is used up', async () => {
   const task = new Task();

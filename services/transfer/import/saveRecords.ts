@@ -1,0 +1,115 @@
+import {v4 as createUuid} from 'uuid';
+
+import type {Position} from '../../../models/position';
+import type {Scan} from '../../../models/scan';
+import type {Task} from '../../core/Task';
+import type {Tables} from '../../database/Records';
+import type {ParsedSpot} from './parsedFile';
+import {getPositionKey} from './planImport';
+
+export type WaterTarget =
+  /** Each record goes to the water in range of it, or stays unassigned. */
+  | {type: 'nearest'}
+  | {type: 'existing'; waterId: string}
+  | {type: 'new'; name: string};
+
+export interface NewRecords {
+  spots: ParsedSpot[];
+  routes: {name: string; points: Position[]}[];
+  scans: {scan: Omit<Scan, 'waterId'>; position: Position}[];
+}
+
+/** Call it inside a transaction. Returns the water that got all records, if one did. */
+export async function saveRecords(
+  tables: Tables,
+  {spots, routes, scans}: NewRecords,
+  {target, onRecordSaved}: {target: WaterTarget; onRecordSaved(): void},
+  task: Task,
+): Promise<string | null> {
+  const positions = [
+    ...scans.map(({position}) => position),
+    ...spots,
+    ...routes.map(({points}) => points[0]),
+  ];
+  const targetId = await prepareWater(tables, target, positions.at(0));
+  const nearestIds = await findNearestWaters(
+    tables,
+    targetId ? [] : positions,
+    task,
+  );
+  const getWaterId = (position: Position): string | null =>
+    targetId ?? nearestIds.get(getCellKey(position)) ?? null;
+  const finishRecord = (): Promise<void> => {
+    onRecordSaved();
+    return task.checkpoint();
+  };
+
+  const now = new Date().toISOString();
+  const spotIds = new Map<string, string>();
+  for (const spot of spots) {
+    const id = createUuid();
+    await tables.spots.save({
+      ...spot,
+      id,
+      waterId: getWaterId(spot),
+      createdAt: spot.createdAt ?? now,
+      updatedAt: now,
+    });
+    spotIds.set(getPositionKey(spot), id);
+    await finishRecord();
+  }
+  for (const {name, points} of routes) {
+    await tables.routes.create({
+      name,
+      waterId: getWaterId(points[0]),
+      waypoints: points.map(point => ({
+        ...point,
+        spotId: spotIds.get(getPositionKey(point)) ?? null,
+      })),
+    });
+    await finishRecord();
+  }
+  for (const {scan, position} of scans) {
+    await tables.scans.save({...scan, waterId: getWaterId(position)});
+    await finishRecord();
+  }
+  return targetId;
+}
+
+/** Creates the target water if it is new; null when records are assigned by position. */
+async function prepareWater(
+  {waters}: Tables,
+  target: WaterTarget,
+  position: Position | undefined,
+): Promise<string | null> {
+  if (target.type === 'nearest' || !position) {
+    return null;
+  }
+  if (target.type === 'new') {
+    return (await waters.create(target.name, position)).id;
+  }
+  await waters.setMissingPosition(target.waterId, position);
+  return target.waterId;
+}
+
+/** Positions in a cell of about 50 m share one query. */
+function getCellKey({lat, lon}: Position): string {
+  return `${Math.round(lat * 2000)},${Math.round(lon * 2000)}`;
+}
+
+/** Runs before any spot is saved: spots extend their water, which would otherwise creep along a chain of them. */
+async function findNearestWaters(
+  {waters}: Tables,
+  positions: Position[],
+  task: Task,
+): Promise<Map<string, string | undefined>> {
+  const waterIds = new Map<string, string | undefined>();
+  for (const position of positions) {
+    await task.checkpoint();
+    const key = getCellKey(position);
+    if (!waterIds.has(key)) {
+      waterIds.set(key, (await waters.findNearbyIds(position)).at(0));
+    }
+  }
+  return waterIds;
+}
