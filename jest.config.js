@@ -3,7 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native.*',
   '@react-native.*',
   'expo.*',
-  '@expo',
+  '@expo.*',
   '@react-navigation',
   'standard-navigation',
   '@shopify/react-native-skia',

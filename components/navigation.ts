@@ -5,6 +5,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {DeviceKind, Feature} from '../models/device';
+import type {RecordQuery} from '../services/database/RecordTable';
 
 export type RecordKind = 'spots' | 'scans' | 'routes' | 'waters';
 
@@ -18,8 +19,8 @@ export type MapStackParams = {
     | undefined;
 };
 
-/** `siblingIds` are the records that a swipe moves between, in list order. */
-export type RecordDetailParams = {id: string; siblingIds?: string[]};
+/** A swipe moves between the records that `query` lists. */
+export type RecordDetailParams = {id: string; query?: RecordQuery};
 
 export type RecordsStackParams = {
   RecordList: {kind?: RecordKind; waterId?: string | null} | undefined;

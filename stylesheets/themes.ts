@@ -87,7 +87,7 @@ export const THEMES: Record<ThemeName, Theme> = {
       onAccent: '#000000',
       background: '#000000',
       surface: '#1A0605',
-      raisedSurface: '#240907',
+      raisedSurface: '#1F0706',
       overlay: '#120303D9',
       backdrop: '#000000B3',
       separator: '#44130E',

@@ -2,7 +2,7 @@
 export const LINE_PATH = 'M6 12q4.5-5 9 0t9 0 9 0 9 0M24 3v18';
 export const LINE_WIDTH = 3.4;
 export const LEAD_PATH =
-  'M21.2 19.5h5.6l5.6 13.2a3 3 0 0 1-.5 3.2l-6.8 9a1.4 1.4 0 0 1-2.2 0l-6.8-9a3 3 0 0 1-.5-3.2z';
+  'M24 20c2 0 3.2 2 4.6 5.5 1.7 4.2 4.4 8 4.4 12a9 9 0 0 1-18 0c0-4 2.7-7.8 4.4-12C20.8 22 22 20 24 20z';
 
 /** "leadline" as stroked letters, to the right of the mark. */
 export const LETTERS_PATH = [

@@ -38,11 +38,18 @@ export function ListRow({
   checked,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const titleColor = tone === 'danger' ? 'danger' : 'text';
   const content = (
     <>
-      {icon ? <Icon name={icon} color={tone} /> : leading}
+      {icon ? (
+        <Icon name={icon} color={disabled ? 'secondaryText' : tone} />
+      ) : (
+        leading
+      )}
       <View style={styles.text}>
-        <AppText variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
+        <AppText
+          variant="strong"
+          color={disabled ? 'secondaryText' : titleColor}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -69,7 +76,7 @@ export function ListRow({
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.row}>
+      style={[styles.row, disabled && styles.disabledRow]}>
       {content}
     </Touchable>
   );
@@ -85,5 +92,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.separator,
   },
+  // The subtitle says why the row is disabled, so it stays readable.
+  disabledRow: {opacity: 1},
   text: {flex: 1},
 }));

@@ -9,7 +9,7 @@ export function LoadingState({message}: {message?: string}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <View style={styles.container}>
+    <View testID="loadingState" style={styles.container}>
       <ActivityIndicator
         size="large"
         color={colors.accent}

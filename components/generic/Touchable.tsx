@@ -25,9 +25,9 @@ export function Touchable({
       accessibilityRole="button"
       disabled={disabled}
       style={({pressed}) => [
-        style,
         pressed && styles.pressed,
         disabled && styles.disabled,
+        style,
       ]}
       {...pressableProps}
     />

@@ -1,17 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  useCallback,
-  useLayoutEffect,
-} from 'react';
+import {type ReactElement, useCallback, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {RoundButton} from '../generic/RoundButton';
-import type {RecordDetailParams, RecordsStackParams} from '../navigation';
+import {useRecordQuery} from '../generic/useRecordQuery';
+import type {
+  RecordDetailParams,
+  RecordKind,
+  RecordsStackParams,
+} from '../navigation';
+import {getTable, type RecordModels} from './recordKinds';
+import {RecordLoader} from './RecordLoader';
 
 const SWIPE_DISTANCE = 60;
 const SCROLL_DISTANCE = 16;
@@ -23,14 +25,25 @@ type DetailNavigation = NativeStackNavigationProp<
   'SpotDetail' | 'ScanDetail' | 'RouteDetail' | 'WaterDetail'
 >;
 
-/** Moves between the records of a list, by a swipe or by buttons in the header. */
-export function RecordPager({
-  id,
-  siblingIds = [],
+interface RecordPagerProps<Kind extends RecordKind> {
+  kind: Kind;
+  params: RecordDetailParams;
+  children(record: RecordModels[Kind]): ReactElement;
+}
+
+/** Shows one record of a list and moves to its neighbours, by a swipe or by buttons in the header. */
+export function RecordPager<Kind extends RecordKind>({
+  kind,
+  params: {id, query},
   children,
-}: PropsWithChildren<RecordDetailParams>): ReactElement {
+}: RecordPagerProps<Kind>): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<DetailNavigation>();
+  const {data: siblingIds = []} = useRecordQuery(
+    kind,
+    ['ids', query],
+    async records => (query ? getTable(records, kind).listIds(query) : []),
+  );
   const index = siblingIds.indexOf(id);
   const previousId: string | undefined = siblingIds[index - 1];
   const nextId: string | undefined = siblingIds[index + 1];
@@ -81,7 +94,11 @@ export function RecordPager({
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View style={styles.page}>{children}</View>
+      <View style={styles.page}>
+        <RecordLoader kind={kind} id={id}>
+          {children}
+        </RecordLoader>
+      </View>
     </GestureDetector>
   );
 }

@@ -48,7 +48,7 @@ export const RECORD_KINDS = {
 type ReadableTables = {
   [Kind in RecordKind]: Pick<
     RecordTable<RecordModels[Kind], unknown>,
-    'get' | 'list' | 'count'
+    'get' | 'readPage' | 'listIds'
   >;
 };
 

@@ -30,7 +30,7 @@ export class PreviewPage {
 
   static async open(
     browser: Browser,
-    {languageTag = 'en-DE', deviceScaleFactor = 1}: PreviewOptions = {},
+    {languageTag = 'en-NZ', deviceScaleFactor = 1}: PreviewOptions = {},
   ): Promise<PreviewPage> {
     const page = await browser.newPage({
       viewport: VIEWPORTS.phone,

@@ -5,6 +5,8 @@ import type {ThemeName} from '../../stylesheets/themes';
 
 /** Time for layout, and for Skia to draw at the new size. */
 const SETTLE_TIME_MS = 700;
+/** After this time, the loading state is what the scene shows. */
+const LOADING_TIMEOUT_MS = 5000;
 
 export interface CaptureOptions {
   outputDirectory: string;
@@ -41,6 +43,15 @@ function scaleText(preview: PreviewPage, textScale: number): Promise<void> {
   }, textScale);
 }
 
+function waitUntilLoaded({page}: PreviewPage): Promise<void> {
+  return page
+    .getByTestId('loadingState')
+    .filter({visible: true})
+    .first()
+    .waitFor({state: 'hidden', timeout: LOADING_TIMEOUT_MS})
+    .catch(() => undefined);
+}
+
 export async function captureVariants(
   preview: PreviewPage,
   name: string,
@@ -52,6 +63,7 @@ export async function captureVariants(
     for (const theme of themes) {
       await applyTheme(preview, theme);
       await page.waitForTimeout(SETTLE_TIME_MS);
+      await waitUntilLoaded(preview);
       if (textScale !== 1) {
         await scaleText(preview, textScale);
         await page.waitForTimeout(SETTLE_TIME_MS);

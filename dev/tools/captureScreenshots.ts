@@ -23,7 +23,7 @@ const {values: flags, positionals} = parseArgs({
     scenes: {type: 'string', default: ''},
     viewports: {type: 'string', default: 'phone,landscape,tablet'},
     themes: {type: 'string', default: 'light,dark,night'},
-    language: {type: 'string', default: 'en-DE'},
+    language: {type: 'string', default: 'en-NZ'},
     'text-scale': {type: 'string', default: '1'},
     'pixel-ratio': {type: 'string', default: '1'},
   },

@@ -15,6 +15,17 @@ export interface RecordQuery extends RecordFilter {
   offset?: number;
 }
 
+export interface RecordPage<Model> {
+  items: Model[];
+  totalCount: number;
+  /** Null on the last page. */
+  nextOffset: number | null;
+}
+
+/** The first page is one screenful, so that a list opens equally fast at any length. */
+const FIRST_PAGE_SIZE = 12;
+const PAGE_SIZE = 60;
+
 export interface TableDefinition<Model, Row> {
   name: TableName;
   /** This table and those that its foreign keys and triggers update. */
@@ -53,6 +64,20 @@ export class RecordTable<Model extends {id: string}, Row> {
       `${where} ${this.buildOrder(query.sort)} LIMIT ? OFFSET ?`,
       [...parameters, query.limit ?? -1, query.offset ?? 0],
     );
+  }
+
+  async readPage(
+    query: RecordQuery,
+    offset: number,
+  ): Promise<RecordPage<Model>> {
+    const limit = offset === 0 ? FIRST_PAGE_SIZE : PAGE_SIZE;
+    const items = await this.list({...query, offset, limit});
+    const totalCount = await this.count(query);
+    return {
+      items,
+      totalCount,
+      nextOffset: offset + limit < totalCount ? offset + limit : null,
+    };
   }
 
   async listIds(query: RecordQuery = {}): Promise<string[]> {

@@ -32,7 +32,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX spotsByDate ON spots (createdAt, id);
   CREATE INDEX spotsByName ON spots (searchText, id);
   CREATE INDEX spotsByDepth ON spots (depthM, id);
-  CREATE INDEX spotsByWater ON spots (waterId);
+  CREATE INDEX spotsByWater ON spots (waterId, createdAt, id);
 
   CREATE TABLE routes (
     id TEXT PRIMARY KEY,
@@ -77,7 +77,9 @@ export const MIGRATIONS: readonly string[] = [
     importKey TEXT
   );
   CREATE INDEX scansByDate ON scans (startedAt, id);
-  CREATE INDEX scansByWater ON scans (waterId);
+  CREATE INDEX scansByName ON scans (searchText, id);
+  CREATE INDEX scansByDepth ON scans (maxDepthM, id);
+  CREATE INDEX scansByWater ON scans (waterId, startedAt, id);
   CREATE INDEX scansByImportKey ON scans (importKey);
   CREATE INDEX unfinishedScans ON scans (id) WHERE endedAt IS NULL;
   `,

@@ -9,6 +9,7 @@ export const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
 const SETTLE_TIME_MS = 50;
+const TASK_TIMEOUT_MS = 120_000;
 
 /** Advances the fake timers, and lets promises and renders finish. */
 export function advanceTime(durationMs = SETTLE_TIME_MS) {
@@ -24,10 +25,19 @@ export async function runInApp(task) {
     const markSettled = () => (isSettled = true);
     result.then(markSettled, markSettled);
   });
-  do {
+  for (
+    let elapsedMs = 0;
+    elapsedMs < TASK_TIMEOUT_MS;
+    elapsedMs += SETTLE_TIME_MS
+  ) {
     await advanceTime();
-  } while (!isSettled);
-  return result;
+    if (isSettled) {
+      return result;
+    }
+  }
+  throw new Error(
+    `task did not settle within ${TASK_TIMEOUT_MS} ms of simulated time`,
+  );
 }
 
 export function setWindowSize(size) {
@@ -39,7 +49,8 @@ export function setWindowSize(size) {
 
 export async function press(name, role = 'button') {
   const element = (await screen.findAllByRole(role, {name})).at(-1);
-  await runInApp(() => fireEvent.press(element));
+  // fireEvent returns the handler's promise, which may be waiting for the next press.
+  await runInApp(() => void fireEvent.press(element));
 }
 
 export function openTab(name) {

@@ -63,7 +63,7 @@ export function RecordListScreen({
     if (comparedIds === null) {
       navigation.navigate(RECORD_KINDS[kind].detailScreen, {
         id,
-        siblingIds: items.map(item => item.id),
+        query,
       });
     } else if (comparedIds.length === 0 || comparedIds[0] === id) {
       setComparedIds(comparedIds.length === 0 ? [id] : []);

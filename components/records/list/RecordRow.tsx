@@ -106,7 +106,11 @@ function ScanRow({
       <Pill tone="danger" icon="record" label={t('records.scan.recording')} />
     ) : (
       <RowFigures
-        value={format.depth(scan.maxDepthM)}
+        value={format.depth(
+          scan.maxDepthM === null
+            ? null
+            : scan.maxDepthM + scan.transducerOffsetM,
+        )}
         detail={
           durationMs > 0
             ? format.duration(durationMs)

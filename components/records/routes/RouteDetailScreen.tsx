@@ -21,7 +21,6 @@ import {useToast} from '../../generic/useToast';
 import type {RecordsScreenProps} from '../../navigation';
 import {MapCard} from '../MapCard';
 import {RecordActions} from '../RecordActions';
-import {RecordLoader} from '../RecordLoader';
 import {RecordPager} from '../RecordPager';
 import {WaterField} from '../WaterPicker';
 
@@ -29,10 +28,8 @@ export function RouteDetailScreen({
   route: {params},
 }: RecordsScreenProps<'RouteDetail'>): ReactElement {
   return (
-    <RecordPager {...params}>
-      <RecordLoader kind="routes" id={params.id}>
-        {route => <RouteDetail route={route} />}
-      </RecordLoader>
+    <RecordPager kind="routes" params={params}>
+      {route => <RouteDetail route={route} />}
     </RecordPager>
   );
 }

@@ -10,7 +10,6 @@ import {ListRow} from '../../generic/ListRow';
 import {RoundButton} from '../../generic/RoundButton';
 import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
-import {StatRow} from '../../generic/StatRow';
 import {Touchable} from '../../generic/Touchable';
 import {useFormat} from '../../generic/useFormat';
 import {useOpenTab} from '../../generic/useOpenTab';
@@ -19,10 +18,10 @@ import {ValueRow} from '../../generic/ValueRow';
 import type {RecordsScreenProps} from '../../navigation';
 import {MapCard} from '../MapCard';
 import {RecordActions} from '../RecordActions';
-import {RecordLoader} from '../RecordLoader';
 import {RecordPager} from '../RecordPager';
 import {useWaterName} from '../useWaters';
 import {DepthProfileChart} from './DepthProfileChart';
+import {ScanStats} from './ScanStats';
 import {getScanDurationMs, getScanTitle} from './scanText';
 import {useScanSeries} from './useScanSeries';
 
@@ -33,15 +32,13 @@ export function ScanDetailScreen({
   route: {params},
 }: RecordsScreenProps<'ScanDetail'>): ReactElement {
   return (
-    <RecordPager {...params}>
-      <RecordLoader kind="scans" id={params.id}>
-        {scan => (
-          <ScanDetail
-            scan={scan}
-            onEdit={() => navigation.navigate('ScanEdit', {id: scan.id})}
-          />
-        )}
-      </RecordLoader>
+    <RecordPager kind="scans" params={params}>
+      {scan => (
+        <ScanDetail
+          scan={scan}
+          onEdit={() => navigation.navigate('ScanEdit', {id: scan.id})}
+        />
+      )}
     </RecordPager>
   );
 }
@@ -109,16 +106,7 @@ function ScanDetail({
           <DepthProfileChart scan={scan} />
         </View>
       </Touchable>
-      <StatRow
-        stats={[
-          {label: t('records.scan.min'), value: format.depth(scan.minDepthM)},
-          {
-            label: t('records.scan.average'),
-            value: format.depth(scan.avgDepthM),
-          },
-          {label: t('records.scan.max'), value: format.depth(scan.maxDepthM)},
-        ]}
-      />
+      <ScanStats scan={scan} />
       {series && series.lengthM > 0 && (
         <MapCard waterId={scan.waterId} scan={scan} target={{scanId}} />
       )}

@@ -21,7 +21,6 @@ import {ValueRow} from '../../generic/ValueRow';
 import type {RecordsScreenProps} from '../../navigation';
 import {MapCard} from '../MapCard';
 import {RecordActions} from '../RecordActions';
-import {RecordLoader} from '../RecordLoader';
 import {RecordPager} from '../RecordPager';
 import {useWaterName} from '../useWaters';
 
@@ -30,15 +29,13 @@ export function SpotDetailScreen({
   route: {params},
 }: RecordsScreenProps<'SpotDetail'>): ReactElement {
   return (
-    <RecordPager {...params}>
-      <RecordLoader kind="spots" id={params.id}>
-        {spot => (
-          <SpotDetail
-            spot={spot}
-            onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
-          />
-        )}
-      </RecordLoader>
+    <RecordPager kind="spots" params={params}>
+      {spot => (
+        <SpotDetail
+          spot={spot}
+          onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
+        />
+      )}
     </RecordPager>
   );
 }

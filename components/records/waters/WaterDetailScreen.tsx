@@ -19,7 +19,6 @@ import type {RecordsScreenProps} from '../../navigation';
 import {MapCard} from '../MapCard';
 import {RecordActions} from '../RecordActions';
 import {RECORD_KINDS} from '../recordKinds';
-import {RecordLoader} from '../RecordLoader';
 import {RecordPager} from '../RecordPager';
 import {useDepthMap} from '../scans/useDepthMap';
 import {useWaterCounts, WATER_CONTENT_KINDS} from './useWaterCounts';
@@ -28,10 +27,8 @@ export function WaterDetailScreen({
   route: {params},
 }: RecordsScreenProps<'WaterDetail'>): ReactElement {
   return (
-    <RecordPager {...params}>
-      <RecordLoader kind="waters" id={params.id}>
-        {water => <WaterDetail water={water} />}
-      </RecordLoader>
+    <RecordPager kind="waters" params={params}>
+      {water => <WaterDetail water={water} />}
     </RecordPager>
   );
 }

@@ -1,0 +1,96 @@
+import type {Scene, SceneContext} from '../Scene';
+
+async function openSampleRecords(
+  {preview, t}: SceneContext,
+  kind: string,
+): Promise<void> {
+  await preview.evaluate(async ({loadSampleData, services}) => {
+    await loadSampleData();
+    const [water] = await services.records.waters.list();
+    await services.depthMaps.load(water.id);
+  });
+  await preview.openTab(t('common.tabs.records'));
+  await preview.press(t(`records.kinds.${kind}`), 'radio');
+}
+
+async function openFirstRecord(
+  {preview}: SceneContext,
+  kind: 'spots' | 'scans' | 'routes' | 'waters',
+): Promise<void> {
+  const name = await preview.evaluate(
+    async ({services}, table) =>
+      (await services.records[table].list({limit: 1}))[0].name,
+    kind,
+  );
+  await preview.press(name);
+}
+
+export const scenes: Record<string, Scene> = {
+  empty: async ({preview, t, capture}) => {
+    await preview.openTab(t('common.tabs.records'));
+    for (const kind of ['spots', 'scans', 'routes', 'waters']) {
+      await preview.press(t(`records.kinds.${kind}`), 'radio');
+      await capture(`records-${kind}-empty`);
+    }
+  },
+
+  spots: async context => {
+    const {preview, t, capture} = context;
+    await openSampleRecords(context, 'spots');
+    await capture('records-spots');
+    await preview.press(t('records.sortAndFilter'));
+    await capture('records-filter');
+    await preview.press(t('common.close'));
+    await preview.fillField(t('records.search'), 'zander');
+    await capture('records-no-matches');
+    await preview.press(t('records.showAll'));
+    await preview.evaluate(controls => controls.connectDevice('fullBoat'));
+    await openFirstRecord(context, 'spots');
+    await capture('spot-detail');
+    await preview.press(t('common.delete'));
+    await capture('spot-delete');
+    await preview.press(t('common.close'));
+    await preview.press(t('common.edit'));
+    await capture('spot-edit');
+    await preview.fillField(t('records.spot.latitude'), '95');
+    await capture('spot-edit-invalid');
+  },
+
+  scans: async context => {
+    const {preview, t, capture} = context;
+    await openSampleRecords(context, 'scans');
+    await capture('records-scans');
+    await preview.press(t('records.scan.compare'));
+    await capture('records-pick-scans');
+    await preview.press(t('common.cancel'));
+    await openFirstRecord(context, 'scans');
+    await capture('scan-detail');
+    await preview.press(t('common.edit'));
+    await capture('scan-edit');
+  },
+
+  routes: async context => {
+    const {preview, t, capture} = context;
+    await openSampleRecords(context, 'routes');
+    await capture('records-routes');
+    await openFirstRecord(context, 'routes');
+    await capture('route-detail');
+    await preview.press(t('records.water'));
+    await capture('water-picker');
+    await preview.press(t('common.close'));
+    await preview.evaluate(async ({services: {records}}) => {
+      const [route] = await records.routes.list({limit: 1});
+      await records.routes.update(route.id, {
+        waypoints: route.waypoints.slice(0, 1),
+      });
+    });
+    await capture('route-invalid');
+  },
+
+  waters: async context => {
+    await openSampleRecords(context, 'waters');
+    await context.capture('records-waters');
+    await openFirstRecord(context, 'waters');
+    await context.capture('water-detail');
+  },
+};

@@ -1,0 +1,25 @@
+import {render, screen} from '@testing-library/react-native';
+
+import {App} from '../../../App';
+import {DATABASE_NAME} from '../../../services/database/openDatabase';
+import {createTestEnvironment} from '../../support/createTestEnvironment';
+
+async function renderAppOnDatabase(sql) {
+  const {adapters} = await createTestEnvironment();
+  await (await adapters.sqlite.open(DATABASE_NAME)).execute(sql);
+  render(<App adapters={adapters} />);
+}
+
+test('a database from a newer version asks for an update', async () => {
+  await renderAppOnDatabase('PRAGMA user_version = 999');
+  expect(
+    await screen.findByText(/saved by a newer Leadline/, {}, {timeout: 30_000}),
+  ).toBeOnTheScreen();
+});
+
+test('a failed migration says that nothing was changed', async () => {
+  await renderAppOnDatabase('CREATE TABLE scans (conflicting TEXT)');
+  expect(
+    await screen.findByText(/^Nothing was changed/, {}, {timeout: 30_000}),
+  ).toBeOnTheScreen();
+});

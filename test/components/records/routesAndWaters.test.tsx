@@ -1,0 +1,85 @@
+import {screen} from '@testing-library/react-native';
+
+import {createRoute, createSpot} from '../../support/createRecord';
+import {
+  fillField,
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+} from '../../support/renderApp';
+
+let records;
+
+beforeEach(async () => {
+  ({records} = (await renderApp()).services);
+  await openTab('Records');
+});
+
+test.each(['Spots', 'Scans', 'Routes', 'Waters'])(
+  '%s has an empty state',
+  async kind => {
+    await press(kind, 'radio');
+    expect(
+      screen.getByText(new RegExp(`^No ${kind.toLowerCase()} yet`)),
+    ).toBeOnTheScreen();
+  },
+);
+
+test('an invalid route says so and offers no Go', async () => {
+  await runInApp(async () =>
+    createRoute(records, [await createSpot(records)], {name: 'Margins'}),
+  );
+  await press('Routes', 'radio');
+  await press('Margins');
+  expect(screen.getByText(/cannot run/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Go'})).toBeNull();
+});
+
+test('a route can be reassigned to another water', async () => {
+  const water = await runInApp(() => records.waters.create('Mill Pond', null));
+  const route = await runInApp(async () =>
+    createRoute(records, [await createSpot(records)], {name: 'Margins'}),
+  );
+  await press('Routes', 'radio');
+  await press('Margins');
+  await press('Water');
+  await press('Mill Pond', 'radio');
+  expect(await records.routes.get(route.id)).toEqual({
+    ...route,
+    waterId: water.id,
+  });
+});
+
+test('a new water is listed as the current one', async () => {
+  await press('Waters', 'radio');
+  await press('New water');
+  await fillField('Name', 'Mill Pond');
+  await press('Save');
+  expect(screen.getByRole('button', {name: 'Mill Pond'})).toHaveTextContent(
+    /Current/,
+  );
+});
+
+test('a water can be renamed', async () => {
+  await runInApp(() => records.waters.create('Mill Pond', null));
+  await press('Waters', 'radio');
+  await press('Mill Pond');
+  await press('Rename');
+  await fillField('Name', 'Top Lake');
+  await press('Save');
+  expect(screen.getByRole('header', {name: 'Top Lake'})).toBeOnTheScreen();
+});
+
+test('a water leads to its own spots', async () => {
+  const water = await runInApp(() => records.waters.create('Mill Pond', null));
+  await runInApp(() =>
+    createSpot(records, {name: 'Inside', waterId: water.id}),
+  );
+  await runInApp(() => createSpot(records, {name: 'Outside'}));
+  await press('Waters', 'radio');
+  await press('Mill Pond');
+  await press('1 spot');
+  expect(screen.getByRole('button', {name: 'Inside'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Outside'})).toBeNull();
+});

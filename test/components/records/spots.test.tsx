@@ -1,0 +1,140 @@
+import {screen} from '@testing-library/react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import {createRoute, createSpot} from '../../support/createRecord';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+} from '../../support/renderApp';
+
+let app;
+let records;
+let spots;
+
+beforeEach(async () => {
+  app = await renderApp();
+  records = app.services.records;
+  const older = await runInApp(() =>
+    createSpot(records, {
+      name: 'Gravel bar',
+      lat: 52.12345678,
+      lon: 13.5,
+      depthM: 1.234,
+    }),
+  );
+  spots = [
+    older,
+    await runInApp(() => createSpot(records, {name: 'Reed bed'})),
+  ];
+  await openTab('Records');
+});
+
+async function openEditor() {
+  await press('Gravel bar');
+  await press('Edit');
+}
+
+test('search narrows the list and its total', async () => {
+  await fillField('Search', 'reed');
+  expect(screen.queryByText('Gravel bar')).toBeNull();
+  expect(screen.getByText('1 spot')).toBeOnTheScreen();
+});
+
+test('the water filter hides the spots of other waters', async () => {
+  const water = await runInApp(() => records.waters.create('Mill Pond', null));
+  await runInApp(() => records.spots.update(spots[0].id, {waterId: water.id}));
+  await press('Sort and filter');
+  await press('Mill Pond', 'radio');
+  expect(screen.getByText('Gravel bar')).toBeOnTheScreen();
+  expect(screen.queryByText('Reed bed')).toBeNull();
+});
+
+test('a swipe shows the next spot', async () => {
+  await press('Reed bed');
+  await runInApp(() =>
+    fireGestureHandler(getByGestureTestId('recordSwipe'), [
+      {state: State.BEGAN},
+      {state: State.ACTIVE},
+      {state: State.END, translationX: -120},
+    ]),
+  );
+  expect(screen.getByRole('header', {name: 'Gravel bar'})).toBeOnTheScreen();
+});
+
+test('coordinates are copied with decimal points', async () => {
+  await press('Gravel bar');
+  await press('Copy coordinates');
+  expect(app.phone.clipboardText).toBe('52.123457, 13.500000');
+});
+
+test('a coordinate can be typed with a decimal comma', async () => {
+  await openEditor();
+  await fillField('Longitude', '-1,25');
+  await press('Save');
+  expect(await screen.findByText('52.123457, -1.250000')).toBeOnTheScreen();
+});
+
+test('renaming keeps the exact depth and position', async () => {
+  await openEditor();
+  await fillField('Name', 'The bar');
+  await press('Save');
+  expect(await records.spots.get(spots[0].id)).toMatchObject({
+    name: 'The bar',
+    lat: 52.12345678,
+    depthM: 1.234,
+  });
+});
+
+test('a latitude out of range shows its error and cannot be saved', async () => {
+  await openEditor();
+  await fillField('Latitude', '91');
+  expect(
+    screen.getByText('Enter degrees between −90 and 90.'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Correct the marked fields to save'}),
+  ).toBeDisabled();
+});
+
+test('a failed save keeps the typed text', async () => {
+  await openEditor();
+  await fillField('Notes', 'Two rod lengths out');
+  jest.spyOn(records.spots, 'update').mockRejectedValue(new Error('disk full'));
+  await press('Save');
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Two rod lengths out')).toBeOnTheScreen();
+});
+
+test('leaving with changes asks first', async () => {
+  await openEditor();
+  await fillField('Notes', 'Two rod lengths out');
+  await openTab('Records');
+  await advanceTime();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('deleting a spot names the routes that it changes', async () => {
+  await runInApp(() => createRoute(records, spots, {name: 'Margins'}));
+  await press('Gravel bar');
+  await press('Delete');
+  expect(
+    screen.getByText(
+      /removed from these routes: Margins\. These are left too short to run: Margins\./,
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a deleted spot leaves the list', async () => {
+  await press('Gravel bar');
+  await press('Delete');
+  await press('Delete');
+  expect(await screen.findByText('1 spot')).toBeOnTheScreen();
+});

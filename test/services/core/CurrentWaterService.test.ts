@@ -1,0 +1,58 @@
+import {createSpot, getLakePosition} from '../../support/createRecord';
+import {createTestServices} from '../../support/createTestServices';
+
+let environment;
+let records;
+let currentWater;
+
+beforeEach(async () => {
+  environment = await createTestServices();
+  ({records, currentWater} = environment.services);
+});
+
+const getWaterId = () => currentWater.store.getState().waterId;
+
+test('the nearest water within 1 km becomes current', async () => {
+  await records.waters.create('Far', getLakePosition(900, 0));
+  const expected = await records.waters.create('Near', getLakePosition(0, 200));
+  await currentWater.reportPosition(getLakePosition(0, 0));
+  expect(getWaterId()).toBe(expected.id);
+});
+
+test('no water is current over 1 km from all of them', async () => {
+  await currentWater.create('Last trip', getLakePosition(1100, 0));
+  await currentWater.reportPosition(getLakePosition(0, 0));
+  expect(getWaterId()).toBeNull();
+});
+
+test('a water extends as far as its spots', async () => {
+  const water = await records.waters.create(
+    'Reservoir',
+    getLakePosition(3000, 0),
+  );
+  await createSpot(records, {waterId: water.id});
+  expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(water.id);
+});
+
+test('the chosen water wins over a nearer neighbour', async () => {
+  await records.waters.create('Neighbour', getLakePosition(0, 10));
+  const expected = await currentWater.create('Chosen', getLakePosition(0, 400));
+  expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(
+    expected.id,
+  );
+});
+
+test('a water without a location takes the first position reported', async () => {
+  const water = await currentWater.create('New lake', null);
+  await currentWater.reportPosition(getLakePosition(5, 5));
+  expect(await records.waters.get(water.id)).toMatchObject(
+    getLakePosition(5, 5),
+  );
+});
+
+test('the choice survives a restart', async () => {
+  const expected = await currentWater.create('Chosen', null);
+  await records.waters.create('Newer', null);
+  const {services} = await createTestServices({environment});
+  expect(services.currentWater.store.getState().waterId).toBe(expected.id);
+});
