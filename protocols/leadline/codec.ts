@@ -1,4 +1,4 @@
-import {Cursor, type Field} from './fields';
+import {Cursor, type Field} from '../fields';
 import {type Message, MESSAGE_DEFINITIONS, type MessageType} from './messages';
 import {
   encodePacket,

@@ -27,7 +27,7 @@ import {
   UINT16,
   UINT32,
   UINT8,
-} from './fields';
+} from '../fields';
 
 // The order of keys and of enumeration values is the wire format; see docs/device-protocol.md.
 

@@ -1,7 +1,7 @@
 import type {AutopilotState} from '../../models/boatStatus';
 import {CommandError} from '../../models/deviceCommand';
+import type {Position} from '../../models/position';
 import {
-  FIRST_ITEM_SEQ,
   getAutopilotState,
   type MissionProgress,
   type StopCause,
@@ -9,7 +9,7 @@ import {
 import {MAV_CMD, MISSION_STATE, ROVER_MODE} from './constants';
 import {isArmed, isAutonomous, type Heartbeat} from './heartbeat';
 import type {Message} from './messages';
-import {getWaypointIndexes, type MissionItem} from './missionItems';
+import {getStartSeq, getWaypointIndex, type MissionItem} from './missionItems';
 import {MissionTransfer} from './MissionTransfer';
 import {ModeControl, MOTION_POLICY} from './ModeControl';
 import type {VehicleChannel} from './VehicleChannel';
@@ -29,7 +29,7 @@ export class Autopilot {
   /** The mode that a pause interrupted; a failsafe or a transmitter can start one other than AUTO. */
   private resumeMode = ROVER_MODE.AUTO;
   /** Null until this link has uploaded or downloaded the whole mission. */
-  private waypointIndexes: number[] | null = null;
+  private items: MissionItem[] | null = null;
   private stopCount = 0;
 
   constructor(
@@ -50,8 +50,10 @@ export class Autopilot {
   }
 
   get waypointIndex(): number | null {
-    return this.isMissionActive && this.resumeMode === ROVER_MODE.AUTO
-      ? (this.waypointIndexes?.[this.progress.seq] ?? null)
+    return this.items &&
+      this.isMissionActive &&
+      this.resumeMode === ROVER_MODE.AUTO
+      ? getWaypointIndex(this.items, this.progress.seq)
       : null;
   }
 
@@ -72,9 +74,9 @@ export class Autopilot {
   /** Reads a mission that an earlier link started, to number its waypoints. */
   async downloadMission(): Promise<void> {
     const items: MissionItem[] = [];
-    while (this.isMissionActive && !this.waypointIndexes) {
+    while (this.isMissionActive && !this.items) {
       if (items.length > this.progress.total) {
-        this.waypointIndexes = getWaypointIndexes(items);
+        this.items = items;
       } else {
         items.push(await this.transfer.downloadItem(items.length));
       }
@@ -85,7 +87,7 @@ export class Autopilot {
   async uploadMission(items: MissionItem[]): Promise<void> {
     const throwIfStopped = this.createStopGuard();
     this.stopCause = 'upload';
-    this.waypointIndexes = null;
+    this.items = null;
     await this.leaveAutonomousMode();
     // A half-replaced mission must not look paused after a reconnection.
     await this.channel.offerCommand(
@@ -94,28 +96,29 @@ export class Autopilot {
       MOTION_POLICY,
     );
     await this.transfer.upload(items, throwIfStopped);
-    this.waypointIndexes = getWaypointIndexes(items);
+    this.items = items;
   }
 
-  async startMission(): Promise<void> {
+  async startMission(position: Position | null): Promise<void> {
     if (this.state === 'running') {
       throw new CommandError('busy');
     }
-    if (!this.waypointIndexes) {
+    if (!this.items) {
       throw new CommandError('noRoute');
     }
     this.throwIfDisarmed();
+    const seq = getStartSeq(this.items, position);
     const throwIfStopped = this.createStopGuard();
     await this.leaveAutonomousMode();
     await this.channel.sendCommand(
       MAV_CMD.DO_SET_MISSION_CURRENT,
-      [0],
+      [seq],
       MOTION_POLICY,
     );
     throwIfStopped();
     this.progress = {
       ...this.progress,
-      seq: FIRST_ITEM_SEQ,
+      seq,
       missionState: MISSION_STATE.NOT_STARTED,
     };
     await this.modes.enterMode(ROVER_MODE.AUTO);
@@ -137,7 +140,7 @@ export class Autopilot {
 
   async abort(): Promise<void> {
     this.stopCount++;
-    this.waypointIndexes = null;
+    this.items = null;
     if (this.state !== 'idle') {
       this.stopCause = 'abort';
     }

@@ -129,7 +129,7 @@ export class Rover {
       case 'uploadRoute':
         return this.uploadRoute(command.waypoints);
       case 'go':
-        return this.autopilot.startMission();
+        return this.autopilot.startMission(this.telemetry.getPosition());
       case 'pause':
         return this.autopilot.pause();
       case 'resume':

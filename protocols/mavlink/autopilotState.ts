@@ -2,17 +2,16 @@ import type {AutopilotState} from '../../models/boatStatus';
 import {MISSION_STATE, ROVER_MODE} from './constants';
 import {isArmed, isAutonomous, type Heartbeat} from './heartbeat';
 import type {MessageFields} from './messages';
+import {FIRST_ITEM_SEQ} from './missionItems';
 
 export type MissionProgress = MessageFields<'MISSION_CURRENT'>;
 
 /** Why the boat is not running a mission; `unknown` on a new link. */
 export type StopCause = 'unknown' | 'upload' | 'interruption' | 'abort';
 
-export const FIRST_ITEM_SEQ = 1;
-
 /**
  * A paused and an aborted mission are both HOLD to the boat. An abort therefore also rewinds the mission, and a new link
- * tells them apart by the current item: the first is the boat's own position, which a started mission passes at once.
+ * tells them apart by the current item: the first is the boat's own position, which a started mission has left behind.
  */
 export function getAutopilotState(
   heartbeat: Heartbeat,

@@ -1,7 +1,7 @@
 import crc16kermit from 'crc/calculators/crc16kermit';
 
+import {Cursor, type Field} from '../fields';
 import {FrameScanner} from '../FrameScanner';
-import type {Field} from './fields';
 import {
   MESSAGE_NAMES_BY_ID,
   MESSAGES,
@@ -57,31 +57,30 @@ function decodePayload(
   // MAVLink 2 drops trailing zeros, and MAVLink 1 has no extension fields.
   const paddedPayload = new Uint8Array(MAX_PAYLOAD_BYTE_COUNT);
   paddedPayload.set(payload);
-  const view = new DataView(paddedPayload.buffer);
+  const cursor = new Cursor(paddedPayload);
   const message: Record<string, unknown> = {name, sender};
-  let offset = 0;
   for (const [key, field] of getFields(name)) {
-    message[key] = field.read(view, offset);
-    offset += field.byteCount;
+    message[key] = field.read(cursor);
   }
   return message as Message;
 }
 
 function encodePayload(message: OutgoingMessage): Uint8Array {
-  const payload = new Uint8Array(MAX_PAYLOAD_BYTE_COUNT);
-  const view = new DataView(payload.buffer);
+  const cursor = new Cursor(new Uint8Array(MAX_PAYLOAD_BYTE_COUNT));
   const values: Record<string, unknown> = message;
-  let offset = 0;
   for (const [key, field] of getFields(message.name)) {
-    if (values[key] !== undefined) {
-      field.write(view, offset, values[key]);
+    if (values[key] === undefined) {
+      // Reading moves past the field, which stays zero.
+      field.read(cursor);
+    } else {
+      field.write(cursor, values[key]);
     }
-    offset += field.byteCount;
   }
-  while (offset > 1 && payload[offset - 1] === 0) {
-    offset--;
+  let byteCount = cursor.offset;
+  while (byteCount > 1 && cursor.bytes[byteCount - 1] === 0) {
+    byteCount--;
   }
-  return payload.subarray(0, offset);
+  return cursor.bytes.subarray(0, byteCount);
 }
 
 function isStartByte(byte: number): boolean {

@@ -1,19 +1,9 @@
-import {
-  createArrayField,
-  createTextField,
-  FLOAT,
-  INT16,
-  INT32,
-  INT8,
-  UINT16,
-  UINT32,
-  UINT8,
-  type Field,
-} from './fields';
+import {INT16, INT32, INT8, UINT16, UINT32, UINT8, type Field} from '../fields';
+import {defineArray, defineText, FLOAT} from './fields';
 
 /** As bytes, because the app never computes with one. */
-const UINT64 = createArrayField(UINT8, 8);
-const PARAM_ID = createTextField(16);
+const UINT64 = defineArray(UINT8, 8);
+const PARAM_ID = defineText(16);
 const TARGET_FIELDS = {targetSystem: UINT8, targetComponent: UINT8};
 const MISSION_REQUEST_FIELDS = {
   seq: UINT16,
@@ -96,9 +86,9 @@ export const MESSAGES = {
     crcExtra: 222,
     fields: {
       timeUsec: UINT32,
-      servos1To8: createArrayField(UINT16, 8),
+      servos1To8: defineArray(UINT16, 8),
       port: UINT8,
-      servos9To16: createArrayField(UINT16, 8),
+      servos9To16: defineArray(UINT16, 8),
     },
   },
   MISSION_REQUEST: {id: 40, crcExtra: 230, fields: MISSION_REQUEST_FIELDS},
@@ -134,7 +124,7 @@ export const MESSAGES = {
     id: 73,
     crcExtra: 38,
     fields: {
-      params: createArrayField(FLOAT, 4),
+      params: defineArray(FLOAT, 4),
       x: INT32,
       y: INT32,
       z: FLOAT,
@@ -151,7 +141,7 @@ export const MESSAGES = {
     id: 76,
     crcExtra: 152,
     fields: {
-      params: createArrayField(FLOAT, 7),
+      params: defineArray(FLOAT, 7),
       command: UINT16,
       ...TARGET_FIELDS,
     },
@@ -187,7 +177,7 @@ export const MESSAGES = {
       currentConsumed: INT32,
       energyConsumed: INT32,
       temperature: INT16,
-      voltages: createArrayField(UINT16, 10),
+      voltages: defineArray(UINT16, 10),
       currentBattery: INT16,
       id: UINT8,
       batteryFunction: UINT8,
@@ -207,8 +197,8 @@ export const MESSAGES = {
       boardVersion: UINT32,
       vendorId: UINT16,
       productId: UINT16,
-      customVersions: createArrayField(UINT8, 24),
-      uid2: createArrayField(UINT8, 18),
+      customVersions: defineArray(UINT8, 24),
+      uid2: defineArray(UINT8, 18),
     },
   },
   STATUSTEXT: {
@@ -216,7 +206,7 @@ export const MESSAGES = {
     crcExtra: 83,
     fields: {
       severity: UINT8,
-      text: createTextField(50),
+      text: defineText(50),
       id: UINT16,
       chunkSeq: UINT8,
     },

@@ -1,5 +1,6 @@
 import type {OutputChannels} from '../../models/device';
 import type {MissionWaypoint} from '../../models/deviceCommand';
+import {getDistanceM} from '../../models/geometry';
 import type {Position} from '../../models/position';
 import {COORDINATE_SCALE, MAV_CMD} from './constants';
 import type {MessageFields} from './messages';
@@ -10,6 +11,9 @@ export type MissionItem = Pick<
   'command' | 'params' | 'x' | 'y' | 'frame'
 >;
 
+export const FIRST_ITEM_SEQ = 1;
+
+const START_RADIUS_M = 5;
 const FRAME_MISSION = 2;
 const FRAME_GLOBAL_RELATIVE_ALT = 3;
 /** Without a delay the boat cuts the corner instead of stopping at the waypoint. */
@@ -49,15 +53,29 @@ export function createMissionItems(
   return [createWaypointItem(waypoints[0]), ...items];
 }
 
-/** For each item, the index of the waypoint that `createMissionItems` made it from. */
-export function getWaypointIndexes(items: MissionItem[]): number[] {
-  let waypointIndex = -1;
-  return items.map(({command}, seq) => {
-    const startsWaypoint =
-      seq > 0 &&
-      command === MAV_CMD.NAV_WAYPOINT &&
-      items[seq - 1].command !== MAV_CMD.DO_REPEAT_SERVO;
-    waypointIndex += startsWaypoint ? 1 : 0;
-    return Math.max(0, waypointIndex);
-  });
+/** The first waypoint is where the boat lay. It is skipped, because a boat that has drifted would circle back to it. */
+export function getStartSeq(
+  items: MissionItem[],
+  position: Position | null,
+): number {
+  const {x, y} = items[FIRST_ITEM_SEQ];
+  const firstWaypoint = {lat: x / COORDINATE_SCALE, lon: y / COORDINATE_SCALE};
+  const isAtStart =
+    position !== null &&
+    getDistanceM(position, firstWaypoint) <= START_RADIUS_M;
+  const isNextAWaypoint =
+    items[FIRST_ITEM_SEQ + 1]?.command === MAV_CMD.NAV_WAYPOINT;
+  return isAtStart && isNextAWaypoint ? FIRST_ITEM_SEQ + 1 : FIRST_ITEM_SEQ;
+}
+
+/** The index of the waypoint from which `createMissionItems` made item `seq`. */
+export function getWaypointIndex(items: MissionItem[], seq: number): number {
+  const laterWaypoints = items
+    .slice(FIRST_ITEM_SEQ + 1, seq + 1)
+    .filter(
+      ({command}, index) =>
+        command === MAV_CMD.NAV_WAYPOINT &&
+        items[FIRST_ITEM_SEQ + index].command !== MAV_CMD.DO_REPEAT_SERVO,
+    );
+  return laterWaypoints.length;
 }

@@ -2,9 +2,10 @@ import {MAV_CMD} from './constants';
 import {MESSAGES, type Message, type MessageName} from './messages';
 import type {VehicleChannel} from './VehicleChannel';
 
-/** About 700 bytes a second in all, which Bluetooth and a 57,600 baud radio carry. */
+/** Under 800 bytes a second in all, which Bluetooth and a 57,600 baud radio carry. */
 const STREAM_INTERVALS_MS: [MessageName, number][] = [
-  ['GPS_RAW_INT', 1000],
+  // The boat sends four times more slowly during a mission upload, and the fix must not expire then.
+  ['GPS_RAW_INT', 500],
   ['GLOBAL_POSITION_INT', 500],
   ['MISSION_CURRENT', 500],
   // Each message is of one battery, in turn.
