@@ -1,5 +1,6 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
+import {fromByteArray, toByteArray} from 'base64-js';
 
 import {
   DiskFullError,
@@ -10,7 +11,10 @@ import {
 // expo-sqlite's browser build passes each result through a fixed-size buffer.
 const MAX_CHUNK_BYTES = 256 * 1024;
 
-/** Files as chunks in a database, which persists in a browser, on a phone and under Jest alike. */
+/**
+ * Files as chunks in a database, which persists in a browser, on a phone and under Jest alike.
+ * The chunks are text: expo-sqlite's browser build returns blobs as views of memory that the next row overwrites.
+ */
 export class SqlFileAdapter implements FileAdapter {
   /** While true, every write fails as on a full disk. */
   isDiskFull = false;
@@ -19,7 +23,7 @@ export class SqlFileAdapter implements FileAdapter {
 
   static async create(connection: SqlConnection): Promise<SqlFileAdapter> {
     await connection.execute(
-      'CREATE TABLE IF NOT EXISTS chunks (path TEXT, start INTEGER, end INTEGER, bytes BLOB); CREATE INDEX IF NOT EXISTS chunksByEnd ON chunks (path, end)',
+      'CREATE TABLE IF NOT EXISTS chunks (path TEXT, start INTEGER, end INTEGER, base64 TEXT); CREATE INDEX IF NOT EXISTS chunksByEnd ON chunks (path, end)',
     );
     return new SqlFileAdapter(connection);
   }
@@ -45,7 +49,7 @@ export class SqlFileAdapter implements FileAdapter {
         path,
         start,
         start + chunk.length,
-        chunk,
+        fromByteArray(chunk),
       ]);
     }
   }
@@ -62,14 +66,14 @@ export class SqlFileAdapter implements FileAdapter {
     }
     const chunks = await this.connection.query<{
       start: number;
-      bytes: Uint8Array;
+      base64: string;
     }>(
-      'SELECT start, bytes FROM chunks WHERE path = ? AND end > ? AND end < ? AND start < MIN(end, ?)',
+      'SELECT start, base64 FROM chunks WHERE path = ? AND end > ? AND end < ? AND start < MIN(end, ?)',
       [path, offset, end + MAX_CHUNK_BYTES, end],
     );
-    for (const {start, bytes} of chunks) {
+    for (const {start, base64} of chunks) {
       result.set(
-        bytes.subarray(Math.max(0, offset - start), end - start),
+        toByteArray(base64).subarray(Math.max(0, offset - start), end - start),
         Math.max(0, start - offset),
       );
     }
