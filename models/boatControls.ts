@@ -2,6 +2,7 @@ import {getFeatureAccess, hasCapability, type DeviceInfo} from './device';
 
 export interface BoatControls {
   hopperCount: number;
+  hasGps: boolean;
   hasJoystick: boolean;
   hasLights: boolean;
   hasArming: boolean;
@@ -14,6 +15,7 @@ export interface BoatControls {
 /** Shown, disabled, while there is no boat. */
 const TYPICAL_CONTROLS: BoatControls = {
   hopperCount: 1,
+  hasGps: true,
   hasJoystick: true,
   hasLights: true,
   hasArming: false,
@@ -29,6 +31,7 @@ export function getBoatControls(device: DeviceInfo | undefined): BoatControls {
   const hasLights = hasCapability(device, 'lights');
   return {
     hopperCount,
+    hasGps: hasCapability(device, 'gps'),
     hasJoystick: hasCapability(device, 'joystick'),
     hasLights,
     hasArming: hasCapability(device, 'arming'),

@@ -165,7 +165,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   summary: {flex: 1, gap: SPACING.xs},
   // The message takes the spare width beside the buttons, or a row of its own on a narrow screen.
-  lostSummary: {flexGrow: 99, flexBasis: 300},
+  lostSummary: {flexGrow: 99, flexBasis: 180},
   actions: {flexDirection: 'row', gap: SPACING.sm},
   lostActions: {flexGrow: 1},
 }));

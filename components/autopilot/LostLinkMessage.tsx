@@ -6,6 +6,7 @@ import type {BoatStatus, FailsafeAction} from '../../models/boatStatus';
 import {getBearingDeg, getDistanceM} from '../../models/geometry';
 import {toPosition} from '../../models/position';
 import {AppText} from '../generic/AppText';
+import {useAnnouncement} from '../generic/useAnnouncement';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
 
@@ -31,10 +32,16 @@ export function LostLinkMessage({
   const {homePosition, trail} = useStore(useServices().home.store);
   // After a restart of the app, only the stored trail knows where the boat was.
   const position = (lastStatus && toPosition(lastStatus)) ?? trail.at(-1);
+  const message = t(MESSAGE_KEYS[lastStatus?.failsafe ?? 'unknown']);
+  const stopMessage = isStopPending
+    ? t('autopilot.lost.stopUndelivered')
+    : null;
+  useAnnouncement(message);
+  useAnnouncement(stopMessage);
   return (
     <>
       <AppText variant="label" color="warning" accessibilityRole="alert">
-        {t(MESSAGE_KEYS[lastStatus?.failsafe ?? 'unknown'])}
+        {message}
       </AppText>
       {position && homePosition && (
         <AppText variant="caption">
@@ -49,9 +56,9 @@ export function LostLinkMessage({
           {format.coordinates(position)}
         </AppText>
       )}
-      {isStopPending && (
+      {stopMessage && (
         <AppText variant="caption" color="danger" accessibilityRole="alert">
-          {t('autopilot.lost.stopUndelivered')}
+          {stopMessage}
         </AppText>
       )}
     </>

@@ -1,9 +1,9 @@
 import {useCallback, useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {MissionBlocker, MissionKind} from '../../models/mission';
 import {useServices} from '../generic/useServices';
 
+/** Why a mission of `kind` cannot start now; null when it can. */
 export function useMissionBlocker(kind: MissionKind): MissionBlocker | null {
   const {autopilot, connections, home, missions} = useServices();
   const subscribe = useCallback(
@@ -16,11 +16,4 @@ export function useMissionBlocker(kind: MissionKind): MissionBlocker | null {
     [autopilot, connections, home],
   );
   return useSyncExternalStore(subscribe, () => missions.getBlocker(kind));
-}
-
-/** Why a mission of `kind` cannot start now; null when it can. */
-export function useMissionBlockerText(kind: MissionKind): string | null {
-  const {t} = useTranslation();
-  const blocker = useMissionBlocker(kind);
-  return blocker && t(`autopilot.blockers.${blocker}`);
 }

@@ -1,6 +1,7 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import type {ReturnPlan} from '../../models/trail';
 import {RADIUS} from '../../stylesheets';
@@ -66,13 +67,13 @@ function ReturnSheet({
   const {t} = useTranslation();
   const format = useFormat();
   const {height} = useLayout();
-  const [route] = useState(() => ({
-    waypoints: plan.path.map(position => ({...position, spotId: null})),
-  }));
+  const {currentWater} = useServices();
+  const waterId = useStore(currentWater.store, state => state.waterId);
+  const route = useMemo(() => ({waypoints: plan.path}), [plan]);
   return (
     <Sheet visible title={t('autopilot.return.title')} onClose={onClose}>
       <View style={[styles.map, {height: height * MAP_HEIGHT_FRACTION}]}>
-        <RecordMap route={route} />
+        <RecordMap waterId={waterId} route={route} />
       </View>
       {plan.warning && (
         <Banner

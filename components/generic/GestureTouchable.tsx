@@ -10,7 +10,7 @@ export interface GestureTouchableProps extends Pick<
 > {
   accessibilityLabel: string;
   onPress(): void;
-  /** Makes it a switch. */
+  /** Makes it a toggle button. */
   checked?: boolean;
   disabled?: boolean;
   /** Size and position; `style` draws the button. */
@@ -34,10 +34,9 @@ export function GestureTouchable({
 }: GestureTouchableProps): ReactElement {
   return (
     <Pressable
-      accessibilityRole={checked === undefined ? 'button' : 'switch'}
+      accessibilityRole="button"
       // The native button is no View, so nothing converts its aria props to this one.
       accessibilityState={{checked, disabled}}
-      aria-checked={checked}
       aria-disabled={disabled}
       disabled={disabled}
       onPress={() => onPress()}

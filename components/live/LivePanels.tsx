@@ -13,7 +13,7 @@ import {useSaveSpotHere} from './useSaveSpotHere';
 /** `boat` is the layout without a sonar, or with Sonar Mode off. */
 export type LiveLayout = Settings['liveLayout'] | 'boat';
 
-const PHONE_PANEL_WIDTH = 368;
+const PHONE_PANEL_WIDTH = 392;
 const TABLET_PANEL_WIDTH = 440;
 const TABLET_PANEL_HEIGHT = 240;
 /** Of the window's height; the panel's content sets a minimum. */
@@ -44,8 +44,7 @@ export function LivePanels({layout}: {layout: LiveLayout}): ReactElement {
         </View>
       )}
       {layout === 'boat' && (
-        <View
-          style={isLandscape ? styles.tabletColumn : styles.tabletDashboard}>
+        <View style={isLandscape ? styles.fill : styles.tabletDashboard}>
           <BoatDashboard />
         </View>
       )}
@@ -83,7 +82,7 @@ function TabletSidePanel(): ReactElement {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   map: {flex: 0.85},
-  phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '55%'},
+  phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '58%'},
   tabletColumn: {width: TABLET_PANEL_WIDTH},
   tabletRow: {minHeight: 300},
   tabletPanel: {width: TABLET_PANEL_WIDTH, minHeight: TABLET_PANEL_HEIGHT},

@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import {type ReactElement, useCallback, useLayoutEffect} from 'react';
+import {type ReactElement, useCallback, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -10,14 +10,12 @@ import {useLayout} from '../generic/useLayout';
 import {useServices} from '../generic/useServices';
 import {useSettings} from '../generic/useSettings';
 import type {LiveStackParams} from '../navigation';
+import {LiveLayoutSheet} from './LiveLayoutSheet';
 import {type LiveLayout, LivePanels} from './LivePanels';
 import {LiveNotices} from './status/LiveNotices';
 import {StatusStrip} from './status/StatusStrip';
-import {
-  LayoutButton,
-  NightThemeButton,
-  useNightThemeToggle,
-} from './ViewControls';
+import {useNightThemeToggle} from './useNightThemeToggle';
+import {LayoutButton, NightThemeButton} from './ViewControls';
 
 type LiveScreenProps = NativeStackScreenProps<LiveStackParams, 'LiveOverview'>;
 
@@ -58,6 +56,7 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
   const {isLandscape} = useLayout();
   const layout = useLiveLayout();
   const toggleNightTheme = useNightThemeToggle();
+  const [isSheetVisible, setSheetVisible] = useState(false);
   const hasSonar = layout !== 'boat';
 
   // Landscape gives up the header for height; its buttons move to the status strip.
@@ -65,7 +64,9 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
     navigation.setOptions({
       headerShown: !isLandscape,
       headerLeft: () => <NightThemeButton onPress={toggleNightTheme} />,
-      headerRight: hasSonar ? () => <LayoutButton /> : undefined,
+      headerRight: hasSonar
+        ? () => <LayoutButton onPress={() => setSheetVisible(true)} />
+        : undefined,
     });
   }, [hasSonar, isLandscape, navigation, toggleNightTheme]);
 
@@ -81,10 +82,16 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
       ]}>
       <StatusStrip>
         {isLandscape && <NightThemeButton onPress={toggleNightTheme} />}
-        {isLandscape && hasSonar && <LayoutButton />}
+        {isLandscape && hasSonar && (
+          <LayoutButton onPress={() => setSheetVisible(true)} />
+        )}
       </StatusStrip>
       <LiveNotices />
       <LivePanels layout={layout} />
+      <LiveLayoutSheet
+        visible={isSheetVisible}
+        onClose={() => setSheetVisible(false)}
+      />
     </View>
   );
 }

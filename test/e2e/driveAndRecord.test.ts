@@ -68,7 +68,7 @@ testInPreview(
 
     const lightsFinger = {
       id: 1,
-      ...(await getCenter(preview.getByRole('switch', 'Lights'))),
+      ...(await getCenter(preview.getByRole('button', 'Lights'))),
     };
     await dispatchTouch('touchStart', [thumb, lightsFinger]);
     await dispatchTouch('touchEnd', [lightsFinger]);

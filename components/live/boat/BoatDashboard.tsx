@@ -1,76 +1,77 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useStore} from 'zustand';
 
+import {getBoatControls} from '../../../models/boatControls';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
 import {AppText} from '../../generic/AppText';
 import {Illustration} from '../../generic/Illustration';
-import {useFormat} from '../../generic/useFormat';
 import {useLayout} from '../../generic/useLayout';
-import {Compass} from './Compass';
+import {useServices} from '../../generic/useServices';
 import {ConnectBoatButton} from './ConnectBoatButton';
 import {ControlGrid} from './ControlGrid';
 import {Joystick} from './Joystick';
-import {Readout} from './Readout';
-import {SquareFrame} from './SquareFrame';
-import {useBoatReadings} from './useBoatReadings';
+import {MainDial} from './MainDial';
+import {ReadoutRow} from './ReadoutRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
-const MIN_COMPASS_SIZE = 120;
-const MAX_COMPASS_SIZE = 420;
-const MIN_ILLUSTRATED_HEIGHT = 760;
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 
 /** The boat's controls with the whole screen to themselves. */
 export function BoatDashboard(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const rowStyle = useJoystickRowStyle();
   const {isShort} = useLayout();
-  const hasBoat = useBoat(boat => boat !== null);
-  const instruments = hasBoat ? <Instruments /> : <ConnectPrompt />;
+  const {autopilot} = useServices();
+  // During a mission the autopilot bar offers to reconnect.
+  const hasMission = useStore(autopilot.store, state => state.mission !== null);
+  const hasBoat = useBoat(boat => boat !== null) || hasMission;
   return (
-    <View accessibilityLabel={t('live.boat.panel')} style={styles.dashboard}>
-      {!isShort && instruments}
-      <View
-        style={[
-          styles.deck,
-          isShort ? styles.wideDeck : styles.lowDeck,
-          rowStyle,
-        ]}>
-        <ControlGrid preferredRowCount={isShort ? 2 : 3} hasSaveSpot />
-        {isShort && instruments}
-        <Joystick />
-      </View>
+    <View accessibilityLabel={t('live.boat.panel')} style={styles.fill}>
+      {isShort ? (
+        <RowDashboard hasBoat={hasBoat} />
+      ) : (
+        <ColumnDashboard hasBoat={hasBoat} />
+      )}
     </View>
   );
 }
 
-function Instruments(): ReactElement {
-  const {t} = useTranslation();
+function RowDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   const styles = useStyles();
-  const format = useFormat();
-  const readings = useBoatReadings();
+  const rowStyle = useJoystickRowStyle();
   return (
-    <View style={styles.instruments}>
-      <View style={styles.readouts}>
-        <Readout
-          label={t('live.boat.heading')}
-          value={format.bearing(readings.headingDeg)}
-        />
-        <Readout
-          align="right"
-          label={t('live.boat.speed')}
-          value={format.speed(readings.speedMps)}
-        />
-      </View>
-      <SquareFrame
-        minSize={MIN_COMPASS_SIZE}
-        maxSize={MAX_COMPASS_SIZE}
-        style={styles.compass}>
-        {size => <Compass size={size} readings={readings} />}
-      </SquareFrame>
+    <View style={[styles.fill, styles.wideControls, rowStyle]}>
+      <ControlGrid preferredRowCount={2} hasSaveSpot>
+        {hasBoat && <ReadoutRow names={['heading', 'speed']} />}
+      </ControlGrid>
+      {hasBoat ? <MainDial /> : <ConnectPrompt />}
+      <Joystick />
     </View>
+  );
+}
+
+function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
+  const styles = useStyles();
+  const rowStyle = useJoystickRowStyle();
+  const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  return (
+    <>
+      {hasBoat ? (
+        <View style={styles.instruments}>
+          <ReadoutRow names={['heading', 'speed']} isSpread />
+          <MainDial style={hasGps && styles.raisedDial} />
+        </View>
+      ) : (
+        <ConnectPrompt />
+      )}
+      <View style={[styles.controls, rowStyle]}>
+        <ControlGrid preferredRowCount={3} hasSaveSpot />
+        <Joystick />
+      </View>
+    </>
   );
 }
 
@@ -80,7 +81,7 @@ function ConnectPrompt(): ReactElement {
   const {height} = useLayout();
   return (
     <View style={styles.prompt}>
-      {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration icon="ferry" />}
+      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration icon="ferry" />}
       <AppText color="secondaryText" align="center">
         {t('live.connectBoatMessage')}
       </AppText>
@@ -90,21 +91,25 @@ function ConnectPrompt(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  dashboard: {flex: 1},
-  deck: {gap: SPACING.md, padding: SPACING.md},
-  lowDeck: {
-    flexBasis: '40%',
+  fill: {flex: 1},
+  wideControls: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  controls: {
+    flexBasis: '38%',
     minHeight: 220,
     maxHeight: 304,
+    gap: SPACING.md,
+    padding: SPACING.md,
     backgroundColor: colors.surface,
   },
-  wideDeck: {flex: 1},
-  instruments: {flex: 1.2, margin: SPACING.md},
-  readouts: {flexDirection: 'row'},
-  // The round compass reaches up between the two readouts.
-  compass: {marginTop: -SPACING.lg},
+  instruments: {flex: 1, padding: SPACING.md, overflow: 'hidden'},
+  // The round dial reaches up between the two readouts.
+  raisedDial: {marginTop: -SPACING.xl},
   prompt: {
-    flex: 1.2,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,

@@ -4,12 +4,10 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
-import {useFormat} from '../../generic/useFormat';
 import {ConnectBoatButton} from './ConnectBoatButton';
 import {ControlGrid} from './ControlGrid';
 import {Joystick} from './Joystick';
-import {Readout} from './Readout';
-import {useBoatReadings} from './useBoatReadings';
+import {ReadoutRow} from './ReadoutRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
 /** The compact controls that share the screen with the sonar. */
@@ -27,30 +25,13 @@ export function BoatPanel({
       accessibilityLabel={t('live.boat.panel')}
       style={[styles.panel, rowStyle, style]}>
       <ControlGrid preferredRowCount={2} hasSaveSpot={false}>
-        {hasBoat ? <CompactReadouts /> : <ConnectBoatButton />}
+        {hasBoat ? (
+          <ReadoutRow names={['heading', 'fromHome']} />
+        ) : (
+          <ConnectBoatButton />
+        )}
       </ControlGrid>
       <Joystick />
-    </View>
-  );
-}
-
-function CompactReadouts(): ReactElement {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const format = useFormat();
-  const {headingDeg, homeDistanceM} = useBoatReadings();
-  return (
-    <View style={styles.readouts}>
-      <Readout
-        align="center"
-        label={t('live.boat.heading')}
-        value={format.bearing(headingDeg)}
-      />
-      <Readout
-        align="center"
-        label={t('live.boat.fromHome')}
-        value={format.distance(homeDistanceM)}
-      />
     </View>
   );
 }
@@ -62,5 +43,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,
   },
-  readouts: {flexDirection: 'row', gap: SPACING.sm},
 }));

@@ -15,15 +15,13 @@ import {
   DISABLED_OPACITY,
   useTheme,
 } from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
 import {Icon} from '../../generic/Icon';
 import {useFormat} from '../../generic/useFormat';
 import {CompassCard} from './CompassCard';
-import type {BoatReadings} from './useBoatReadings';
+import {DialReading} from './DialReading';
+import {useBoatReadings} from './useBoatReadings';
 
 const TURN_DURATION_MS = 600;
-/** A smaller compass has room for the distance only. */
-const MIN_DETAILED_SIZE = 190;
 const HOME_MARKER_SIZE = 28;
 
 /** Follows `angleDeg` the short way round. */
@@ -38,32 +36,21 @@ function useAnimatedAngle(angleDeg: number): SharedValue<number> {
   return angle;
 }
 
-interface CompassProps {
-  size: number;
-  readings: BoatReadings;
-}
-
 /** The bow is at the top, so the Home marker shows which way to steer. */
-export function Compass({size, readings}: CompassProps): ReactElement {
+export function Compass({size}: {size: number}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const format = useFormat();
-  const {headingDeg, homeDistanceM, homeBearingDeg} = readings;
+  const {headingDeg, homeDistanceM, homeBearingDeg} = useBoatReadings();
   const cardAngle = useAnimatedAngle(-(headingDeg ?? 0));
   const cardStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${cardAngle.get()}deg`}],
   }));
 
-  const distance = format.distance(homeDistanceM);
-  const isDetailed = size >= MIN_DETAILED_SIZE;
   const isAway = homeDistanceM !== null && homeDistanceM > AT_HOME_DISTANCE_M;
-  const fontSize = Math.round(size * 0.15);
   return (
-    <View
-      accessible
-      accessibilityLabel={`${t('live.boat.fromHome')}: ${distance}`}
-      style={[styles.compass, {width: size, height: size}]}>
+    <View style={[styles.compass, {width: size, height: size}]}>
       <Animated.View
         style={[styles.layer, headingDeg === null && styles.stale, cardStyle]}>
         <CompassCard size={size} />
@@ -81,20 +68,12 @@ export function Compass({size, readings}: CompassProps): ReactElement {
           radius={size * 0.43}
         />
       )}
-      <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
-        {t('live.boat.fromHome')}
-      </AppText>
-      <AppText
-        variant="reading"
-        allowFontScaling={false}
-        style={{fontSize, lineHeight: fontSize * 1.2}}>
-        {distance}
-      </AppText>
-      {isDetailed && homeDistanceM !== null && (
-        <AppText variant="label" color="accent" allowFontScaling={false}>
-          {format.wraps(homeDistanceM)}
-        </AppText>
-      )}
+      <DialReading
+        dialSize={size}
+        label={t('live.boat.fromHome')}
+        value={format.distance(homeDistanceM)}
+        detail={homeDistanceM === null ? null : format.wraps(homeDistanceM)}
+      />
     </View>
   );
 }

@@ -56,7 +56,11 @@ export function ControlGrid({
     hasSaveSpot && <SaveSpotTile key="saveSpot" />,
   ].filter(Boolean);
 
-  const columnCount = clamp(Math.ceil(tiles.length / preferredRowCount), 2, 3);
+  const columnCount = clamp(
+    Math.ceil(tiles.length / preferredRowCount),
+    tiles.length > 2 ? 2 : 1,
+    3,
+  );
   const minWidth =
     columnCount * (DRIVING_TOUCH_TARGET + SPACING.sm) - SPACING.sm;
   return (

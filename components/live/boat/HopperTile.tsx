@@ -39,10 +39,9 @@ export function HopperTile({
 
   const name = getHopperName(index, hopperCount);
   const number = index + 1;
-  const idleIcon = isOpen ? 'package-variant' : 'tray-arrow-down';
   return (
     <HoldTile
-      icon={isReleasing ? 'timer-sand' : idleIcon}
+      icon={isReleasing ? 'timer-sand' : 'scatter-plot'}
       label={
         isOpen
           ? t('live.hopper.open')

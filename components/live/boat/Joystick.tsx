@@ -10,7 +10,6 @@ import {type JoystickInput, NEUTRAL_INPUT} from '../../../models/joystick';
 import {isConnected} from '../../../services/connection/selectors';
 import {
   createThemedStyles,
-  DISABLED_OPACITY,
   DRIVING_TOUCH_TARGET,
   SPACING,
   withOpacity,
@@ -82,7 +81,7 @@ function JoystickPad({size}: {size: number}): ReactElement {
         onAccessibilityAction={runAction}
         aria-disabled={!isEnabled}
         style={[styles.pad, {width: size, height: size}]}>
-        <JoystickDial size={size} isActive={isDriving} />
+        <JoystickDial size={size} isActive={isDriving} isEnabled={isEnabled} />
         <Animated.View
           testID="joystickKnob"
           style={[
@@ -91,7 +90,9 @@ function JoystickPad({size}: {size: number}): ReactElement {
             !isEnabled && styles.disabledKnob,
             knobStyle,
           ]}>
-          <View style={[styles.grip, {borderRadius: knobSize / 2}]} />
+          {isEnabled && (
+            <View style={[styles.grip, {borderRadius: knobSize / 2}]} />
+          )}
         </Animated.View>
         {isLinked && isDisarmed && (
           <AppText
@@ -111,14 +112,11 @@ function JoystickPad({size}: {size: number}): ReactElement {
 const useStyles = createThemedStyles(({colors}) => ({
   pad: {alignItems: 'center', justifyContent: 'center'},
   knob: {padding: SPACING.md, backgroundColor: colors.accent},
-  disabledKnob: {
-    backgroundColor: colors.separator,
-    opacity: DISABLED_OPACITY,
-  },
+  disabledKnob: {backgroundColor: colors.raisedSurface},
   grip: {
     flex: 1,
     borderWidth: 2,
     borderColor: withOpacity(colors.onAccent, 0.25),
   },
-  disarmedLabel: {position: 'absolute', width: '64%'},
+  disarmedLabel: {position: 'absolute', width: '50%'},
 }));

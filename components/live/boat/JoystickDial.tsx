@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Circle, G, Line, Path} from 'react-native-svg';
 
-import {useTheme} from '../../../stylesheets';
+import {DISABLED_OPACITY, useTheme} from '../../../stylesheets';
 
 const TICK_STEP_DEG = 15;
 
@@ -11,9 +11,11 @@ const TICK_STEP_DEG = 15;
 export const JoystickDial = memo(function JoystickDial({
   size,
   isActive,
+  isEnabled,
 }: {
   size: number;
   isActive: boolean;
+  isEnabled: boolean;
 }): ReactElement {
   const {colors} = useTheme();
   return (
@@ -36,6 +38,7 @@ export const JoystickDial = memo(function JoystickDial({
               d="M-9 -75l9 -9l9 9"
               fill="none"
               stroke={angleDeg === 0 ? colors.accent : colors.secondaryText}
+              opacity={isEnabled ? 1 : DISABLED_OPACITY}
               strokeWidth={3.5}
               strokeLinecap="round"
               strokeLinejoin="round"

@@ -30,7 +30,7 @@ export function SquareFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: {flex: 1},
+  frame: {flex: 1.2},
   content: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -19,12 +19,12 @@ const STATE_ICONS = {
 
 interface LinkIndicatorProps {
   connection: Connection;
-  hasName: boolean;
+  hasName?: boolean;
 }
 
 export function LinkIndicator({
   connection,
-  hasName,
+  hasName = false,
 }: LinkIndicatorProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();

@@ -10,6 +10,7 @@ import {
 import {AppText} from '../../generic/AppText';
 import {Button, type ButtonProps} from '../../generic/Button';
 import {Icon, type IconName} from '../../generic/Icon';
+import {useAnnouncement} from '../../generic/useAnnouncement';
 
 interface NoticeProps {
   icon: IconName;
@@ -26,6 +27,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const {colors} = useTheme();
+  useAnnouncement(message);
   return (
     <View
       style={[
@@ -36,7 +38,6 @@ export function Notice({
       <AppText
         variant="caption"
         accessibilityRole="alert"
-        accessibilityLiveRegion="polite"
         style={styles.message}>
         {message}
       </AppText>

@@ -74,8 +74,8 @@ export const autopilot = {
   },
   hoppers: {
     single: 'Bait',
-    left: 'Left',
-    right: 'Right',
+    left: 'Bait L',
+    right: 'Bait R',
     numbered: 'Bait {{number}}',
   },
   return: {

@@ -39,13 +39,14 @@ export const live = {
     confirm: 'Turn on failsafe',
     title: 'Turn on the failsafe?',
     message:
-      'The boat will stop or return by itself when it loses the link. That also ends a trip when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
+      'The boat will stop or return by itself when it loses the link. That also stops a trip when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
     enabled: 'Failsafe is on.',
   },
   boat: {
     panel: 'Boat controls',
     heading: 'Heading',
     speed: 'Speed',
+    battery: 'Battery',
     fromHome: 'From Home',
     lights: 'Lights',
     saveSpot: 'Save spot',

@@ -1,0 +1,74 @@
+import {least, range} from 'd3-array';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Svg, {Circle, Line} from 'react-native-svg';
+
+import {getBatteryPacks, isBatteryLow} from '../../../models/battery';
+import {getFreshStatus} from '../../../services/connection/selectors';
+import {useTheme} from '../../../stylesheets';
+import {MISSING_VALUE} from '../../../translation/formatter';
+import {useBoat} from '../../autopilot/useBoat';
+import {useFormat} from '../../generic/useFormat';
+import {useSettings} from '../../generic/useSettings';
+import {DialReading} from './DialReading';
+
+const SEGMENT_COUNT = 40;
+const SWEEP_DEG = 280;
+
+/** The level of the lower pack. */
+export function BatteryGauge({size}: {size: number}): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const format = useFormat();
+  const unit = useSettings(settings => settings.batteryUnit);
+  const {percentage = null, voltageV = null} = useBoat(boat => {
+    const packs = boat
+      ? getBatteryPacks(boat.device, getFreshStatus(boat))
+      : [];
+    return {...least(packs, pack => pack.percentage ?? Infinity)};
+  });
+
+  const readings = [
+    percentage !== null &&
+      t('devices.battery.percentage', {value: format.number(percentage)}),
+    voltageV !== null &&
+      t('devices.battery.voltage', {value: format.number(voltageV, 1)}),
+  ].filter(text => text !== false);
+  const [value = MISSING_VALUE, detail = null] =
+    unit === 'V' ? readings.reverse() : readings;
+  const filledCount = ((percentage ?? 0) / 100) * SEGMENT_COUNT;
+  const fillColor = isBatteryLow(percentage) ? colors.danger : colors.success;
+
+  return (
+    <>
+      <Svg
+        width={size}
+        height={size}
+        viewBox="-100 -100 200 200"
+        style={styles.dial}>
+        <Circle r={91} fill={colors.surface} stroke={colors.separator} />
+        <Circle r={58} fill={colors.background} stroke={colors.separator} />
+        {range(SEGMENT_COUNT).map(index => (
+          <Line
+            key={index}
+            transform={`rotate(${SWEEP_DEG * (index / (SEGMENT_COUNT - 1) - 0.5)})`}
+            y1={-81}
+            y2={-68}
+            stroke={index < filledCount ? fillColor : colors.separator}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        ))}
+      </Svg>
+      <DialReading
+        dialSize={size}
+        label={t('live.boat.battery')}
+        value={value}
+        detail={detail}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({dial: {position: 'absolute'}});

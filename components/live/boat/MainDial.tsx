@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+import {getBoatControls} from '../../../models/boatControls';
+import {useBoat} from '../../autopilot/useBoat';
+import {BatteryGauge} from './BatteryGauge';
+import {Compass} from './Compass';
+import {SquareFrame} from './SquareFrame';
+
+const MIN_LEGIBLE_SIZE = 120;
+const MAX_SIZE = 420;
+
+/** The compass, or the battery on a boat without GPS. It gives way when the controls need the space. */
+export function MainDial({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
+  const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  const Dial = hasGps ? Compass : BatteryGauge;
+  return (
+    <SquareFrame minSize={0} maxSize={MAX_SIZE} style={style}>
+      {size => size >= MIN_LEGIBLE_SIZE && <Dial size={size} />}
+    </SquareFrame>
+  );
+}
