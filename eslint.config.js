@@ -81,7 +81,13 @@ const PHONE_LIBRARIES = [
 
 function restrictImports(paths) {
   return {
-    'no-restricted-imports': ['error', {paths, patterns: ['node:*', '**/App']}],
+    'no-restricted-imports': [
+      'error',
+      {
+        paths,
+        patterns: [{regex: '^node:'}, {regex: '/App$', caseSensitive: true}],
+      },
+    ],
   };
 }
 
