@@ -11,6 +11,9 @@ export interface MapColors {
   highlight: string;
   minorContour: string;
   majorContour: string;
+  /** Contours that also cross unpainted background. */
+  minorBareContour: string;
+  majorBareContour: string;
   labelText: string;
   labelBackground: string;
   /** Separates markers and lines from whatever lies under them. */
@@ -51,6 +54,8 @@ const light: MapColors = {
   highlight: '#F5459B',
   minorContour: '#0C1B2640',
   majorContour: '#0C1B2699',
+  minorBareContour: '#0C1B2626',
+  majorBareContour: '#0C1B2673',
   labelText: '#0C1B26',
   labelBackground: '#FFFFFFD9',
   outline: '#FFFFFF',
@@ -89,6 +94,8 @@ const dark: MapColors = {
   mutedRamp: ['#4A5A67', '#1C2A36'],
   minorContour: '#04101A4D',
   majorContour: '#04101AB3',
+  minorBareContour: '#EAF2F81F',
+  majorBareContour: '#EAF2F866',
   labelText: '#EAF2F8',
   labelBackground: '#070D12CC',
   shadow: '#00000099',
@@ -108,6 +115,8 @@ const night: MapColors = {
   highlight: '#B8402B',
   minorContour: '#00000066',
   majorContour: '#000000CC',
+  minorBareContour: '#E8705F1F',
+  majorBareContour: '#E8705F66',
   labelText: '#E8705F',
   labelBackground: '#000000D9',
   outline: '#000000',

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import {findBandIndex, type DepthLayer} from '../../../models/depthLayer';
-import type {DepthMap} from '../../../models/depthMap';
+import type {DepthMap, MapTile} from '../../../models/depthMap';
 import type {Settings} from '../../../models/settings';
 import {useSettings} from '../../generic/useSettings';
 import {useMapColors} from '../useMapColors';
@@ -16,6 +16,35 @@ export interface DepthHighlight {
 export interface DepthOverlay {
   kind: Exclude<Settings['depthOverlay'], 'off'>;
   layer: DepthLayer;
+}
+
+const bandTiles = new WeakMap<MapTile, MapTile>();
+const contourTiles = new WeakMap<MapTile, MapTile>();
+
+/** A derived tile keeps its identity as long as its source, so that it is converted once. */
+function deriveTile(
+  cache: WeakMap<MapTile, MapTile>,
+  tile: MapTile,
+  changes: Partial<MapTile>,
+): MapTile {
+  const derived = cache.get(tile) ?? {...tile, ...changes};
+  cache.set(tile, derived);
+  return derived;
+}
+
+/** Hardness bands under the depth contours, which show where on the lake bed they lie. */
+function listHardnessTiles({hardnessTiles, tiles}: DepthMap): MapTile[] {
+  return [
+    ...hardnessTiles.map(tile =>
+      deriveTile(bandTiles, tile, {
+        key: `hardness:${tile.key}`,
+        contours: [],
+        outlines: [],
+        labels: [],
+      }),
+    ),
+    ...tiles.map(tile => deriveTile(contourTiles, tile, {bands: []})),
+  ];
 }
 
 /** The layer that the settings select; null with Sonar Mode off. A water without hardness shows its depth. */
@@ -39,9 +68,10 @@ export function useDepthOverlay(
     if (selection === 'hardness' && map.hasHardness) {
       const layer = {
         ...base,
-        tiles: map.hardnessTiles,
+        tiles: listHardnessTiles(map),
         scale: createHardnessScale(colors),
-        majorContourColor: colors.minorContour,
+        minorContourColor: colors.minorBareContour,
+        majorContourColor: colors.majorBareContour,
       };
       return {kind: 'hardness', layer};
     }

@@ -1,12 +1,13 @@
 import {Group, Path, Picture} from '@shopify/react-native-skia';
 import {memo, type ReactElement} from 'react';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
+import {useStore} from 'zustand';
 
 import type {DepthLayer} from '../../../models/depthLayer';
 import type {MapCamera} from '../../../models/mapCamera';
 import {clamp} from '../../../models/math';
 import {useChartSpace} from './chartSpace';
-import type {TileDrawing} from './DepthDrawing';
+import type {DepthDrawing, TileDrawing} from './DepthDrawing';
 
 const MINOR_CONTOUR_WIDTH_DP = 0.7;
 const MAJOR_CONTOUR_WIDTH_DP = 1;
@@ -20,11 +21,7 @@ interface Props {
   tiles: TileDrawing[];
 }
 
-export const DepthTiles = memo(function DepthTiles({
-  camera,
-  layer,
-  tiles,
-}: Props): ReactElement {
+function TileGroup({camera, layer, tiles}: Props): ReactElement {
   const {transform, unitsPerDp} = useChartSpace(camera, layer.origin);
   const widthUnit = useDerivedValue(
     () =>
@@ -63,4 +60,15 @@ export const DepthTiles = memo(function DepthTiles({
       </Group>
     </Group>
   );
+}
+
+export const DepthTiles = memo(function DepthTiles({
+  camera,
+  drawing,
+}: {
+  camera: SharedValue<MapCamera>;
+  drawing: DepthDrawing;
+}): ReactElement | null {
+  const {layer, tiles} = useStore(drawing.store);
+  return layer && <TileGroup camera={camera} layer={layer} tiles={tiles} />;
 });

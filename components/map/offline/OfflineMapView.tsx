@@ -41,7 +41,6 @@ export function OfflineMapView({
 }: OfflineMapViewProps & {drawings: OfflineMapDrawings}): ReactElement {
   const {camera, size} = gestureOptions;
   const gesture = useMapGestures(gestureOptions);
-  const {layer, tiles} = useStore(drawings.depth.store);
   const {pins, boat} = useStore(drawings.content);
 
   useLayoutEffect(() => {
@@ -65,9 +64,7 @@ export function OfflineMapView({
               spacingM={gridSpacingM}
               colors={colors}
             />
-            {layer && (
-              <DepthTiles camera={camera} layer={layer} tiles={tiles} />
-            )}
+            <DepthTiles camera={camera} drawing={drawings.depth} />
             {Object.entries(drawings.shapes).map(([name, drawing]) => (
               <ShapeLayer key={name} camera={camera} drawing={drawing} />
             ))}

@@ -7,19 +7,21 @@ import {
 
 import type {Coordinates} from '../../../models/depthMap';
 
-const DISPOSAL_DELAY_MS = 1000;
+const DISPOSAL_DELAY_FRAME_COUNT = 10;
 
 export interface SkiaResource {
   dispose(): void;
 }
 
-/** A frame that is already queued may still draw a replaced resource. */
-export function disposeLater(resources: SkiaResource[]): void {
-  if (resources.length > 0) {
-    setTimeout(
-      () => resources.forEach(resource => resource.dispose()),
-      DISPOSAL_DELAY_MS,
-    );
+/** Frames that are already queued still draw a replaced resource, however late they run, so the delay counts frames. */
+export function disposeLater(
+  resources: SkiaResource[],
+  frameCount = DISPOSAL_DELAY_FRAME_COUNT,
+): void {
+  if (frameCount === 0) {
+    resources.forEach(resource => resource.dispose());
+  } else if (resources.length > 0) {
+    requestAnimationFrame(() => disposeLater(resources, frameCount - 1));
   }
 }
 

@@ -47,8 +47,8 @@ export function MapScreen(): ReactElement {
   const needsConsent =
     useStore(useServices().onlineMap.store).status === 'unasked';
   const hasPanel = panel !== null || needsConsent;
-  const frame = useMapFrame(viewport, hasPanel);
   const [isLayersOpen, setIsLayersOpen] = useState(false);
+  const frame = useMapFrame(viewport, {hasPanel, hasSheet: isLayersOpen});
   const addSpot = useAddSpot(depthMap);
   const selectScan = (scanId: string | null): void =>
     content.updateSelection({scanId});

@@ -9,6 +9,8 @@ import {BUTTON_COLUMN_WIDTH_DP, FOOTER_HEIGHT_DP} from '../view/CameraButtons';
 import type {MapViewport} from '../view/MapViewport';
 
 export const SIDE_DOCK_WIDTH_DP = 352;
+/** How much of the window's height a low sheet covers above the tab bar. */
+const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
 
 export interface MapFrame {
@@ -24,9 +26,9 @@ export interface MapFrame {
 /** Divides the screen, and tells the viewport which part of the map stays uncovered. */
 export function useMapFrame(
   viewport: MapViewport,
-  hasPanel: boolean,
+  {hasPanel, hasSheet}: {hasPanel: boolean; hasSheet: boolean},
 ): MapFrame {
-  const {isLandscape: isWide, isShort} = useLayout();
+  const {isLandscape: isWide, isShort, height} = useLayout();
   const {top, left, right} = useSafeAreaInsets();
   const [dockHeight, setDockHeight] = useState(CHIP_ROW_HEIGHT_DP);
   // The header, where there is one, and the tab bar cover the other two edges.
@@ -36,12 +38,14 @@ export function useMapFrame(
     left: left + (isWide && hasPanel ? SIDE_DOCK_WIDTH_DP : 0),
     bottom: isWide ? 0 : dockHeight,
   };
+  // The user watches the map change while the layers sheet is open.
+  const sheetHeight = hasSheet && !isShort ? height * SHEET_HEIGHT_FRACTION : 0;
   useEffect(() => {
     viewport.setLayout('insets', {
       top: controlInsets.top + CHIP_ROW_HEIGHT_DP,
       left: controlInsets.left,
       right: controlInsets.right + BUTTON_COLUMN_WIDTH_DP,
-      bottom: controlInsets.bottom + FOOTER_HEIGHT_DP,
+      bottom: Math.max(controlInsets.bottom + FOOTER_HEIGHT_DP, sheetHeight),
     });
   });
   return {

@@ -72,13 +72,12 @@ export function MapLayers({
     [home, spots, sceneMarkers],
   );
   const labelLayout = useMemo(() => {
-    const contours =
-      overlay?.kind === 'depth'
-        ? {
-            layer: overlay.layer,
-            formatLevel: (level: number) => formatLevel(level, format),
-          }
-        : null;
+    const contours = overlay
+      ? {
+          layer: overlay.layer,
+          formatLevel: (level: number) => formatLevel(level, format),
+        }
+      : null;
     return layOutLabels(
       {markers, figures: home.figures, contours},
       {camera: settledCamera, size: loadedSize},

@@ -28,10 +28,16 @@ async function tapNearHome(
 
 export const scenes: Record<string, Scene> = {
   async empty({preview, t, capture}) {
+    await preview.evaluate(({simulation}) =>
+      simulation.setFailure('permissionDenied', true),
+    );
     await preview.openTab(t('common.tabs.map'));
     await preview.waitForText(t('map.empty.title'));
     await capture('map-empty');
-    await preview.evaluate(({connectDevice}) => connectDevice('lockedBoat'));
+    await preview.evaluate(({simulation, connectDevice}) => {
+      simulation.setFailure('permissionDenied', false);
+      return connectDevice('lockedBoat');
+    });
     await preview.waitForText(t('map.water.create'));
     await capture('map-locked');
   },
@@ -69,6 +75,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.layers.panButtons'), 'switch');
     await preview.press('Whole lake', 'radio');
     await preview.press(t('common.close'));
+    await preview.waitForText('m');
     await capture('map-track');
   },
 

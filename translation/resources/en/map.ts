@@ -1,7 +1,7 @@
 export const map = {
   empty: {
     title: 'Nothing on the map yet',
-    message: 'Show where you are, or connect a boat to see it on the water.',
+    message: 'Your spots, your scans and a boat with a GPS fix appear here.',
     showPosition: 'Show my position',
     noPosition: 'No position to show yet',
   },

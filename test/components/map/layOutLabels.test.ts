@@ -1,0 +1,97 @@
+import {layOutLabels} from '../../../components/map/view/layOutLabels';
+import {areOverlapping} from '../../../models/labelLayout';
+import {fromScreenOffset} from '../../../models/mapCamera';
+import {
+  createDepthLayer,
+  createTile,
+  LAYER_ORIGIN,
+} from '../../fakes/createDepthLayer';
+
+const camera = {...LAYER_ORIGIN, zoom: 18};
+const view = {camera, size: {width: 400, height: 800}};
+
+function createMarker(id, x, y, kind = 'spot') {
+  const position = fromScreenOffset(camera, {x, y});
+  return {
+    id,
+    kind,
+    position,
+    caption: 'A long spot name',
+    accessibilityLabel: id,
+  };
+}
+
+function layOut({markers = [], figures = [], tiles = []}) {
+  const contours = {layer: createDepthLayer(tiles), formatLevel: String};
+  return layOutLabels({markers, figures, contours}, view);
+}
+
+test('of two captions that collide, the selected spot keeps the place below', () => {
+  const markers = [
+    createMarker('plain', 0, 0),
+    createMarker('selected', 50, 0, 'selectedSpot'),
+  ];
+
+  const {captions} = layOut({markers});
+
+  expect(captions.get('selected').side).toEqual({x: 0, y: 1});
+  expect(captions.get('plain').side).toEqual({x: -1, y: 0});
+});
+
+test('a caption with no free side is dropped', () => {
+  const neighbours = [
+    [0, 35],
+    [0, -35],
+    [40, 0],
+    [-40, 0],
+  ].map(([x, y]) => createMarker(`${x},${y}`, x, y));
+
+  const {captions} = layOut({
+    markers: [createMarker('enclosed', 0, 0), ...neighbours],
+  });
+
+  expect(captions.has('enclosed')).toBe(false);
+});
+
+test('figures give way to pins, captions and each other', () => {
+  const figures = [
+    [0, -12],
+    [40, 12],
+    [0, 80],
+    [5, 85],
+  ].map(([x, y], index) => ({
+    text: String(index),
+    position: fromScreenOffset(camera, {x, y}),
+  }));
+
+  const layout = layOut({markers: [createMarker('spot', 0, 0)], figures});
+
+  expect(layout.figures.map(figure => figure.text)).toEqual(['2']);
+});
+
+test('contour labels do not overlap', () => {
+  const labels = Array.from({length: 40}, (_, x) => ({
+    x,
+    y: 25,
+    level: 0,
+    isMajor: true,
+  }));
+
+  const {figures} = layOut({tiles: [{...createTile(0, 0, 1), labels}]});
+
+  const boxes = figures.map(figure => figure.box);
+  expect(boxes.length).toBeGreaterThan(1);
+  expect(
+    boxes.filter(box =>
+      boxes.some(other => other !== box && areOverlapping(box, other)),
+    ),
+  ).toEqual([]);
+});
+
+test('a contour is not labelled where another one runs through the label', () => {
+  const tile = createTile(0, 0, 2);
+  const [x, y] = tile.contours[1].lines[0];
+  const labels = [{x: x - 0.2, y, level: 0, isMajor: true}];
+
+  expect(layOut({tiles: [{...tile, labels}]}).figures).toEqual([]);
+});
