@@ -1,8 +1,10 @@
 import {ConnectionError} from '../../models/connectionError';
-import type {TcpAdapter} from '../transport';
+import type {ByteTransport, TcpAdapter} from '../transport';
 import {ManagedTransport} from './ManagedTransport';
 
+// iOS rounds this down to whole seconds.
 const CONNECT_TIMEOUT_MS = 4000;
+const FLUSH_TIMEOUT_MS = 500;
 
 interface TcpSocket {
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
@@ -30,24 +32,39 @@ export interface TcpModule {
   ): TcpSocket;
 }
 
+function createTransport(socket: TcpSocket): ManagedTransport {
+  let lastWrite = Promise.resolve();
+  return new ManagedTransport({
+    write: bytes => {
+      lastWrite = new Promise((resolve, reject) =>
+        socket.write(bytes, undefined, error =>
+          error ? reject(error) : resolve(),
+        ),
+      );
+      return lastWrite;
+    },
+    // `destroy` discards a write in flight, which may be the command that stops the motors.
+    release: () => {
+      const destroySocket = (): void => {
+        clearTimeout(timer);
+        socket.destroy();
+      };
+      const timer = setTimeout(destroySocket, FLUSH_TIMEOUT_MS);
+      lastWrite.then(destroySocket, destroySocket);
+    },
+  });
+}
+
 export function createTcpAdapter(sockets: TcpModule): TcpAdapter {
   return {
     connect: (host, port) =>
-      new Promise((resolve, reject) => {
-        // Without `interface`, Android bypasses a Wi-Fi network that has no internet.
+      new Promise<ByteTransport>((resolve, reject) => {
+        // Without `interface`, Android bypasses a Wi-Fi network that has no internet. iOS ignores it, and routes by subnet.
         const socket = sockets.createConnection(
           {host, port, interface: 'wifi', connectTimeout: CONNECT_TIMEOUT_MS},
           () => resolve(transport),
         );
-        const transport = new ManagedTransport({
-          write: bytes =>
-            new Promise((resolveWrite, rejectWrite) =>
-              socket.write(bytes, undefined, error =>
-                error ? rejectWrite(error) : resolveWrite(),
-              ),
-            ),
-          release: () => socket.destroy(),
-        });
+        const transport = createTransport(socket);
         // `error` can come without `close`, so the first of the three ends the connection.
         const handleEnd = (cause?: Error): void => {
           reject(new ConnectionError('unreachable', {cause}));

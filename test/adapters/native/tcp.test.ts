@@ -85,3 +85,24 @@ test('a write whose callback never comes rejects at the close', async () => {
   transport.close();
   await expect(write).rejects.toThrow('closed');
 });
+
+test('close() lets a write in flight finish first', async () => {
+  const {transport, socket} = await connectOverLoopback();
+  const write = jest.spyOn(socket, 'write').mockReturnValue(true);
+  transport.write(Uint8Array.of(1)).catch(() => null);
+  transport.close();
+  await new Promise(setImmediate);
+  expect(socket.destroyed).toBe(false);
+  write.mock.lastCall[2]();
+  await new Promise(setImmediate);
+  expect(socket.destroyed).toBe(true);
+});
+
+test('close() destroys the socket although a write never finishes', async () => {
+  const {transport, socket} = await connectOverLoopback();
+  socket.write = () => true;
+  transport.write(Uint8Array.of(1)).catch(() => null);
+  transport.close();
+  await once(socket, 'close');
+  expect(socket.destroyed).toBe(true);
+});

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import TcpSockets from 'react-native-tcp-socket';
+import UdpSockets from 'react-native-udp';
+
+import type {Adapters} from '..';
+import {appStateAdapter} from './appState';
+import {NativeBleAdapter} from './ble/NativeBleAdapter';
+import {readBuildConfig, readYandexSettings} from './buildSettings';
+import {clipboardAdapter} from './clipboard';
+import {documentAdapter} from './documents';
+import {fileAdapter} from './files';
+import {hapticAdapter} from './haptics';
+import {httpAdapter} from './http';
+import {keepAwakeAdapter} from './keepAwake';
+import {locationAdapter} from './location';
+import {createNetworkAdapter} from './network';
+import {permissionAdapter} from './permissions';
+import {phoneProfile} from './phoneProfile';
+import {sqliteAdapter} from './sqlite';
+import {createSystemSettingsAdapter} from './systemSettings';
+import {createTcpAdapter} from './tcp';
+import {createUdpAdapter} from './udp';
+import {createYandexAdapter} from './yandex/createYandexAdapter';
+
+export function createNativeAdapters(): Adapters {
+  const yandexSettings = readYandexSettings();
+  return {
+    ble: new NativeBleAdapter(),
+    tcp: createTcpAdapter(TcpSockets),
+    udp: createUdpAdapter(UdpSockets),
+    sqlite: sqliteAdapter,
+    files: fileAdapter,
+    keyValue: AsyncStorage,
+    documents: documentAdapter,
+    http: httpAdapter,
+    location: locationAdapter,
+    permissions: permissionAdapter,
+    clipboard: clipboardAdapter,
+    keepAwake: keepAwakeAdapter,
+    haptics: hapticAdapter,
+    appState: appStateAdapter,
+    network: createNetworkAdapter(),
+    systemSettings: createSystemSettingsAdapter(),
+    onlineMap: yandexSettings && createYandexAdapter(yandexSettings),
+    phone: phoneProfile,
+    config: readBuildConfig(),
+  };
+}

@@ -1,0 +1,66 @@
+import {unlink} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+
+import type {DocumentAdapter} from '../documents';
+import {getParentPath, toAbsolutePath, writeToPath} from './filePaths';
+import {fileAdapter, moveReplacing} from './files';
+
+const FILE_SCHEME = 'file://';
+
+async function copyDocument(uri: string, targetPath: string): Promise<void> {
+  // The library copies only into a new directory of its own.
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'document'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Copying ${uri} failed: ${copy.copyError}`);
+  }
+  const copyPath = decodeURIComponent(copy.localUri.slice(FILE_SCHEME.length));
+  try {
+    await moveReplacing(copyPath, targetPath);
+  } finally {
+    await unlink(getParentPath(copyPath));
+  }
+}
+
+export const documentAdapter: DocumentAdapter = {
+  pick: async () => {
+    try {
+      // No type filter: providers disagree on the media types of GPX, CSV and backup files.
+      const [{uri, name, size}] = await pick({mode: 'import'});
+      return {
+        name: name ?? '',
+        sizeBytes: size,
+        // On Android the library treats copying an empty file as an error.
+        copyTo: path =>
+          size === 0
+            ? fileAdapter.write(path, new Uint8Array(0))
+            : writeToPath(path, targetPath => copyDocument(uri, targetPath)),
+      };
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
+        return null;
+      }
+      throw error;
+    }
+  },
+
+  share: async (path, mimeType) => {
+    const {success} = await Share.open({
+      url: FILE_SCHEME + encodeURI(toAbsolutePath(path)),
+      type: mimeType,
+      failOnCancel: false,
+    });
+    return success;
+  },
+};

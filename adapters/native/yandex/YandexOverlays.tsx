@@ -1,0 +1,111 @@
+import {memo, type ReactElement} from 'react';
+import {PixelRatio} from 'react-native';
+import {Marker, Polygon, Polyline} from 'react-native-yamap-plus';
+import {type StoreApi, useStore} from 'zustand';
+
+import type {MapPin, MapShapes} from '../../map';
+import {type MapContent, NO_SHAPES} from '../../mapContent';
+
+const LAYERS = [
+  'depthMap',
+  'track',
+  'rangeRings',
+  'route',
+  'trail',
+  'pins',
+  'boat',
+] as const;
+type LayerName = (typeof LAYERS)[number];
+
+/** More than any layer holds, and small enough for exact 32-bit floats. */
+const Z_INDEXES_PER_LAYER = 100_000;
+
+/** Never 0, which the iOS views take for "unchanged". */
+function getZIndex(layer: LayerName, index: number): number {
+  return (LAYERS.indexOf(layer) + 1) * Z_INDEXES_PER_LAYER + index;
+}
+
+// `handled={false}` passes taps on to the map, because the app does its own hit testing.
+
+const Shapes = memo(function Shapes({
+  layer,
+  shapes: {polygons, lines},
+}: {
+  layer: LayerName;
+  shapes: MapShapes;
+}): ReactElement {
+  return (
+    <>
+      {polygons.map(({id, points, holes, color}, index) => (
+        <Polygon
+          key={id}
+          points={points}
+          innerRings={holes}
+          fillColor={color}
+          strokeWidth={0}
+          zIndex={getZIndex(layer, index)}
+          handled={false}
+        />
+      ))}
+      {lines
+        .filter(line => line.points.length > 1)
+        .map(({id, points, color, widthDp, dashDp}, index) => (
+          <Polyline
+            // iOS ignores a change of the dashes back to 0.
+            key={`${id}:${dashDp}`}
+            points={points}
+            strokeColor={color}
+            strokeWidth={widthDp}
+            dashLength={dashDp}
+            gapLength={dashDp}
+            zIndex={getZIndex(layer, polygons.length + index)}
+            handled={false}
+          />
+        ))}
+    </>
+  );
+});
+
+const Pin = memo(function Pin({
+  layer,
+  pin: {position, icon, rotationDeg, zIndex},
+}: {
+  layer: LayerName;
+  pin: MapPin;
+}): ReactElement {
+  return (
+    <Marker
+      point={position}
+      source={{uri: icon.uri}}
+      // MapKit draws one image pixel per screen pixel.
+      scale={(icon.sizeDp * PixelRatio.get()) / icon.sizePx}
+      anchor={icon.anchor}
+      rotated
+      heading={rotationDeg}
+      zIndex={getZIndex(layer, zIndex)}
+      handled={false}
+    />
+  );
+});
+
+/** Renders no wrapper view, because the native map accepts shapes only as its direct children. */
+export const YandexOverlays = memo(function YandexOverlays({
+  store,
+}: {
+  store: StoreApi<MapContent>;
+}): ReactElement {
+  const {depthMap, track, rangeRings, route, pins, boat} = useStore(store);
+  return (
+    <>
+      <Shapes layer="depthMap" shapes={depthMap ?? NO_SHAPES} />
+      <Shapes layer="track" shapes={track} />
+      <Shapes layer="rangeRings" shapes={rangeRings} />
+      <Shapes layer="route" shapes={route} />
+      <Shapes layer="trail" shapes={boat?.trail ?? NO_SHAPES} />
+      {pins.map(pin => (
+        <Pin key={pin.id} layer="pins" pin={pin} />
+      ))}
+      {boat && <Pin layer="boat" pin={boat.pin} />}
+    </>
+  );
+});

@@ -1,0 +1,104 @@
+import fs from 'node:fs';
+
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+
+import {documentAdapter} from '../../../adapters/native/documents';
+import {fileAdapter} from '../../../adapters/native/files';
+import {DiskFullError} from '../../../adapters/storage';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('./fakes/reactNativeFs'),
+);
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  isErrorWithCode: error => 'code' in error,
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+}));
+
+function pickDocument(contents) {
+  pick.mockResolvedValue([
+    {uri: 'content://documents/7', name: 'Lake.gpx', size: contents.length},
+  ]);
+  keepLocalCopy.mockImplementation(async ({files: [{fileName}]}) => {
+    if (contents === '') {
+      return [{status: 'error', copyError: 'No data was copied'}];
+    }
+    const directory = `${CachesDirectoryPath}/unique directory`;
+    fs.mkdirSync(directory, {recursive: true});
+    fs.writeFileSync(`${directory}/${fileName}`, contents);
+    return [
+      {
+        status: 'success',
+        localUri: encodeURI(`file://${directory}/${fileName}`),
+      },
+    ];
+  });
+  return documentAdapter.pick();
+}
+
+test('a picked document has its name and size', async () => {
+  expect(await pickDocument('abc')).toMatchObject({
+    name: 'Lake.gpx',
+    sizeBytes: 3,
+  });
+});
+
+test('copyTo creates the directory and the file', async () => {
+  await (await pickDocument('abc')).copyTo('staging/document');
+  expect(await fileAdapter.read('staging/document', 0, 10)).toEqual(
+    Uint8Array.of(97, 98, 99),
+  );
+});
+
+test("copyTo removes the library's temporary directory", async () => {
+  await (await pickDocument('abc')).copyTo('staging/document');
+  expect(fs.readdirSync(CachesDirectoryPath)).toEqual([]);
+});
+
+test('an empty document is copied', async () => {
+  await (await pickDocument('')).copyTo('staging/document');
+  expect(await fileAdapter.getSize('staging/document')).toBe(0);
+});
+
+test('a copy that resolves with ENOSPC rejects as a full disk', async () => {
+  const document = await pickDocument('abc');
+  keepLocalCopy.mockResolvedValue([
+    {status: 'error', copyError: 'write failed: ENOSPC'},
+  ]);
+  await expect(document.copyTo('staging/document')).rejects.toThrow(
+    DiskFullError,
+  );
+});
+
+test('cancelling the picker gives null', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await documentAdapter.pick()).toBeNull();
+});
+
+test('another picker error rejects', async () => {
+  pick.mockRejectedValue({code: 'NULL_PRESENTER'});
+  await expect(documentAdapter.pick()).rejects.toEqual({
+    code: 'NULL_PRESENTER',
+  });
+});
+
+test('a shared file is offered by its encoded URL and type', async () => {
+  Share.open.mockResolvedValue({success: true});
+  expect(await documentAdapter.share('exports/Étang.csv', 'text/csv')).toBe(
+    true,
+  );
+  expect(Share.open).toHaveBeenLastCalledWith({
+    url: `file://${CachesDirectoryPath}/exports/%C3%89tang.csv`,
+    type: 'text/csv',
+    failOnCancel: false,
+  });
+});
+
+test('dismissing the share sheet gives false', async () => {
+  Share.open.mockResolvedValue({success: false, dismissedAction: true});
+  expect(await documentAdapter.share('exports/a.csv', 'text/csv')).toBe(false);
+});
