@@ -1,12 +1,11 @@
 import {type ReactElement, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {clamp} from '../../../models/math';
 import {findNearestIndex} from '../../../models/profile';
 import type {Scan} from '../../../models/scan';
 import type {ScanSeries} from '../../../models/scanSeries';
-import {RADIUS} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {Button} from '../../generic/Button';
 import {type Stat, StatRow} from '../../generic/StatRow';
@@ -22,7 +21,6 @@ import {useProfile} from './profile/useProfile';
 
 /** Presses of a step button from one end of the profile to the other. */
 const STEP_COUNT = 200;
-const MIN_MAP_HEIGHT = 110;
 
 export function ScanProfileScreen({
   navigation,
@@ -90,6 +88,15 @@ function ScanProfile({
           }
         />
       }
+      map={
+        series.track.length > 0 && (
+          <RecordMap
+            waterId={scan.waterId}
+            scan={scan}
+            cursorPosition={position}
+          />
+        )
+      }
       footer={
         <>
           {!position && (
@@ -114,25 +121,10 @@ function ScanProfile({
         </AppText>
       </CursorControls>
       <StatRow stats={stats} />
-      {series.track.length > 0 && (
-        <View style={styles.map}>
-          <RecordMap
-            waterId={scan.waterId}
-            scan={scan}
-            cursorPosition={position}
-          />
-        </View>
-      )}
     </ChartPage>
   );
 }
 
 const styles = StyleSheet.create({
   depth: {fontVariant: ['tabular-nums']},
-  map: {
-    flex: 1,
-    minHeight: MIN_MAP_HEIGHT,
-    overflow: 'hidden',
-    borderRadius: RADIUS,
-  },
 });

@@ -1,7 +1,11 @@
 import type {Scene, SceneContext} from '../Scene';
 
 async function openSampleScans({preview, t}: SceneContext): Promise<void> {
-  await preview.evaluate(controls => controls.loadSampleData());
+  await preview.evaluate(async ({loadSampleData, services}) => {
+    await loadSampleData();
+    const [water] = await services.records.waters.list();
+    await services.depthMaps.load(water.id);
+  });
   await preview.openTab(t('common.tabs.records'));
   await preview.press(t('records.kinds.scans'), 'radio');
 }

@@ -11,7 +11,7 @@ const MAX_RELATED_DISTANCE_M = 60;
 /** Fish, weed and false locks end within this distance; a real ledge does not. */
 const CONFIRMATION_DISTANCE_M = 12;
 /** A sonar out of the water reports a flat bottom, far deeper than this. */
-const MIN_FALSE_BOTTOM_DEPTH_M = 15;
+export const MIN_FALSE_BOTTOM_DEPTH_M = 15;
 /** Relief that proves a deep bottom real: at the start of a track, and after a jump as a ratio of its depth. */
 const MIN_RELIEF_M = 0.05;
 const MIN_RELIEF_RATIO = 0.06;

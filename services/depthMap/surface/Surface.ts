@@ -17,10 +17,11 @@ import {
   type TileAddress,
   VALUE_BUFFER_M,
 } from './grid';
+import {MAX_GAP_M} from './isWater';
 import {rasterize} from './rasterize';
 import {APRON_NODE_COUNT, smoothField} from './smoothField';
 import {createSurfaceTile, sampleTile, type SurfaceTile} from './SurfaceTile';
-import {MAX_GAP_M, type Mesh, triangulate} from './triangulate';
+import {type Mesh, triangulate} from './triangulate';
 
 /** A band excludes its upper limit. */
 const MAX_BAND_FRACTION = 0.99;

@@ -2,14 +2,11 @@ import Delaunator from 'delaunator';
 
 import type {Rectangle} from '../../../models/depthMap';
 import type {Cell} from './CellStore';
+import {findSpikes} from './findSpikes';
 import {expandRectangle} from './grid';
+import {isWater, MAX_GAP_M} from './isWater';
+import {getNextEdge} from './Triangulation';
 
-/** Diameter of the widest circle without soundings that is painted: passes 50 m apart, with GPS wander. */
-export const MAX_GAP_M = 60;
-/** A narrower gap is never taken for an island. */
-const MIN_ISLAND_RADIUS_M = 8;
-/** A gap whose rim is deeper than this slope allows is never taken for an island. */
-const MAX_SHORE_SLOPE = 0.3;
 /** Soundings up to this far apart are joined even when they form no triangle. */
 const MAX_TRACK_STEP_M = 25;
 
@@ -18,16 +15,6 @@ export interface Mesh {
   triangles: Cell[];
   /** The rim of the painted triangles and the tracks outside them, two cells each. */
   edges: Cell[];
-}
-
-interface Triangulation {
-  vertices: Cell[];
-  triangles: Uint32Array;
-  halfedges: Int32Array;
-}
-
-function getNextEdge(edge: number): number {
-  return edge % 3 === 2 ? edge - 2 : edge + 1;
 }
 
 /** Far corners that make every cell an interior vertex, even on a straight track. */
@@ -39,77 +26,6 @@ function createFrame(area: Rectangle): Cell[] {
     [maxX, maxY],
     [minX, maxY],
   ].map(([x, y]) => ({x, y, value: NaN, depthM: NaN, count: 0, built: null}));
-}
-
-/** Continues the bottom behind the start vertex of `firstEdge` to the centre of a gap. */
-function extrapolateDepthM(
-  {vertices, triangles, halfedges}: Triangulation,
-  firstEdge: number,
-  centreX: number,
-  centreY: number,
-): number {
-  const vertex = vertices[triangles[firstEdge]];
-  const outwardX = vertex.x - centreX;
-  const outwardY = vertex.y - centreY;
-  const radiusSquared = outwardX ** 2 + outwardY ** 2;
-  // Least-squares slope over the neighbours behind the vertex, with distance in radii.
-  let sumOfProducts = 0;
-  let sumOfSquares = 0;
-  let edge = firstEdge;
-  do {
-    const neighbour = vertices[triangles[getNextEdge(edge)]];
-    const dx = neighbour.x - vertex.x;
-    const dy = neighbour.y - vertex.y;
-    const distance = (dx * outwardX + dy * outwardY) / radiusSquared;
-    const isBehind =
-      distance > 0 && 2 * distance ** 2 * radiusSquared > dx * dx + dy * dy;
-    if (isBehind && neighbour.count > 0) {
-      sumOfProducts += distance * (neighbour.depthM - vertex.depthM);
-      sumOfSquares += distance ** 2;
-    }
-    edge = getNextEdge(halfedges[edge]);
-  } while (edge !== firstEdge);
-  return vertex.depthM - (sumOfSquares > 0 ? sumOfProducts / sumOfSquares : 0);
-}
-
-/**
- * A Delaunay triangle's circumcircle holds no sounding. It is water unless it is
- * too wide, or the bottom around it rises towards it steeply enough to surface.
- */
-function isWater(triangulation: Triangulation, firstEdge: number): boolean {
-  const {vertices, triangles} = triangulation;
-  const a = vertices[triangles[firstEdge]];
-  const b = vertices[triangles[firstEdge + 1]];
-  const c = vertices[triangles[firstEdge + 2]];
-  const bx = b.x - a.x;
-  const by = b.y - a.y;
-  const cx = c.x - a.x;
-  const cy = c.y - a.y;
-  const bSquared = bx * bx + by * by;
-  const cSquared = cx * cx + cy * cy;
-  const scale = 0.5 / (bx * cy - by * cx);
-  const centreX = (cy * bSquared - by * cSquared) * scale;
-  const centreY = (bx * cSquared - cx * bSquared) * scale;
-  const radiusM = Math.sqrt(centreX * centreX + centreY * centreY);
-  if (!(radiusM <= MAX_GAP_M / 2)) {
-    return false;
-  }
-  if (
-    radiusM < MIN_ISLAND_RADIUS_M ||
-    Math.max(a.depthM, b.depthM, c.depthM) > MAX_SHORE_SLOPE * radiusM
-  ) {
-    return true;
-  }
-  let depthSumM = 0;
-  for (let edge = firstEdge; edge < firstEdge + 3; edge++) {
-    depthSumM += extrapolateDepthM(
-      triangulation,
-      edge,
-      a.x + centreX,
-      a.y + centreY,
-    );
-  }
-  return depthSumM > 0;
 }
 
 /** Cohen–Sutherland outcode: shapes whose vertices share a bit lie outside `area`. */
@@ -132,6 +48,13 @@ export function triangulate(cells: Cell[], area: Rectangle): Mesh {
   });
   const {triangles, halfedges} = new Delaunator(coordinates);
   const triangulation = {vertices, triangles, halfedges};
+  const spikes = findSpikes(triangulation);
+  if (spikes.size > 0) {
+    return triangulate(
+      cells.filter(cell => !spikes.has(cell)),
+      area,
+    );
+  }
 
   const mesh: Mesh = {triangles: [], edges: []};
   const isUnpainted = new Uint8Array(triangles.length);

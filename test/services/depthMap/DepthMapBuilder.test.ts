@@ -115,6 +115,19 @@ describe('summary', () => {
   });
 });
 
+test('rejects a 45 m reading among soundings in no order', () => {
+  // Stepping through a 20 × 20 grid by 127 visits each node once, far from the one before.
+  const rows = range(400)
+    .map(index => (127 * index) % 400)
+    .map(node => ({
+      ...toLakePosition(20 * (node % 20), 20 * Math.floor(node / 20)),
+      depthM: node === 210 ? 45 : 3.1,
+    }));
+  const {map, getDepthM} = buildSurveyMap([rows]);
+  expect(map.levelsM).toEqual([3]);
+  expect(getDepthM(200, 200)).toBeCloseTo(3.1);
+});
+
 test('uses round levels in feet', () => {
   const {map} = buildSurveyMap([createSurvey(100, 20, getSlopeDepthM)], {
     depthUnit: 'ft',

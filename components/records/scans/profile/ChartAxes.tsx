@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {G, Line, Text} from 'react-native-svg';
 
 import {getDepthTicks} from '../../../../models/depthTicks';
+import {clamp} from '../../../../models/math';
 import type {ProfileAxis} from '../../../../models/profile';
 import {useTheme} from '../../../../stylesheets';
 import {useFormat} from '../../../generic/useFormat';
@@ -16,8 +17,10 @@ import {
 
 const FONT_SIZE = 12;
 const FONT_FAMILY = Platform.select({ios: 'System', default: 'sans-serif'});
-const DEPTH_TICK_SPACING = 48;
+const DEPTH_TICK_SPACING = 60;
 const AXIS_TICK_SPACING = 76;
+/** Keeps the steps of a track over 1 km at the 0.1 km that its labels show. */
+const MAX_AXIS_TICK_COUNT = 10;
 const LABEL_GAP = 6;
 /** A label nearer than this to the right edge would be cut off. */
 const HALF_LABEL_WIDTH = 12;
@@ -41,7 +44,7 @@ export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
   const axisTicks = getAxisTicks(
     axis,
     scale.endX,
-    Math.max(2, Math.floor(scale.width / AXIS_TICK_SPACING)),
+    clamp(Math.floor(scale.width / AXIS_TICK_SPACING), 2, MAX_AXIS_TICK_COUNT),
   ).filter(value => toChartX(scale, value) <= right - HALF_LABEL_WIDTH);
   const textProps = {
     fill: colors.secondaryText,

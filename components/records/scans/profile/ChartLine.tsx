@@ -1,4 +1,4 @@
-import {area} from 'd3-shape';
+import {type Area, area} from 'd3-shape';
 import {type ReactElement, useId} from 'react';
 import {Defs, G, LinearGradient, Path, Stop} from 'react-native-svg';
 
@@ -22,19 +22,23 @@ interface ChartLineProps {
   scale: ChartScale;
 }
 
-/** The bottom, and the water above it. */
+/** The bottom, with the water above it and the ground below. */
 export function ChartLine({
   samples,
   lineStyle: {color, dashes},
   scale,
 }: ChartLineProps): ReactElement {
-  const stroke = useTheme().colors[color];
+  const {colors} = useTheme();
+  const stroke = colors[color];
   const gradientId = useId();
-  const water = area<ProfileSample>()
-    .defined(sample => sample.depthM !== null)
-    .x(sample => toChartX(scale, sample.x))
-    .y0(scale.top)
-    .y1(sample => toChartY(scale, sample.depthM ?? 0));
+  const createArea = (baseY: number): Area<ProfileSample> =>
+    area<ProfileSample>()
+      .defined(sample => sample.depthM !== null)
+      .x(sample => toChartX(scale, sample.x))
+      .y0(baseY)
+      .y1(sample => toChartY(scale, sample.depthM ?? 0));
+  const water = createArea(scale.top);
+  const ground = createArea(scale.top + scale.height);
   return (
     <G>
       {!dashes && (
@@ -45,6 +49,11 @@ export function ChartLine({
               <Stop offset={1} stopColor={stroke} stopOpacity={0.45} />
             </LinearGradient>
           </Defs>
+          <Path
+            d={ground(samples) ?? ''}
+            fill={colors.warning}
+            fillOpacity={0.12}
+          />
           <Path d={water(samples) ?? ''} fill={`url(#${gradientId})`} />
         </>
       )}

@@ -6,6 +6,7 @@ import {clamp} from '../../../../models/math';
 import {
   chooseComparisonAxis,
   createProfileSamples,
+  findNearestIndex,
   getDifferenceM,
   getMeanDifferenceM,
   getProfileEnd,
@@ -18,7 +19,9 @@ import {SPACING} from '../../../../stylesheets';
 import {AppText} from '../../../generic/AppText';
 import {SwitchRow} from '../../../generic/SwitchRow';
 import {useFormat} from '../../../generic/useFormat';
+import {useLayout} from '../../../generic/useLayout';
 import {ValueRow} from '../../../generic/ValueRow';
+import {RecordMap} from '../../../map/RecordMap';
 import {FIRST_LINE_STYLE, SECOND_LINE_STYLE} from './ChartLine';
 import {ChartPage} from './ChartPage';
 import {formatAxisValue} from './chartScale';
@@ -62,6 +65,7 @@ export function Comparison({
 }: ComparisonProps): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const {isTablet} = useLayout();
   const getDifferenceText = useDifferenceText();
   const [isReversed, setIsReversed] = useState(false);
   const axis = chooseComparisonAxis([firstSeries, secondSeries]);
@@ -87,6 +91,18 @@ export function Comparison({
 
   return (
     <ChartPage
+      map={
+        isTablet &&
+        firstSeries.track.length > 0 && (
+          <RecordMap
+            waterId={firstScan.waterId}
+            scan={firstScan}
+            cursorPosition={
+              first[findNearestIndex(first, cursorX)].point.position
+            }
+          />
+        )
+      }
       chart={
         <ProfileChart
           profiles={profiles}
