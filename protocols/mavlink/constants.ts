@@ -26,6 +26,7 @@ export const MISSION_STATE = {
 
 export const MAV_CMD = {
   NAV_WAYPOINT: 16,
+  NAV_DELAY: 93,
   DO_SET_MODE: 176,
   DO_SET_RELAY: 181,
   DO_REPEAT_SERVO: 184,

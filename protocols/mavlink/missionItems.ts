@@ -29,6 +29,10 @@ function createWaypointItem({lat, lon}: Position, delayS = 0): MissionItem {
   };
 }
 
+function createCommandItem(command: number, params: number[]): MissionItem {
+  return {command, params, x: 0, y: 0, frame: FRAME_MISSION};
+}
+
 /** A release takes three items: stop at the waypoint, open the hopper, and stay there until it has closed. */
 export function createMissionItems(
   waypoints: MissionWaypoint[],
@@ -39,14 +43,11 @@ export function createMissionItems(
       ? [createWaypointItem(waypoint)]
       : [
           createWaypointItem(waypoint, SETTLE_DELAY_S),
-          {
-            command: MAV_CMD.DO_REPEAT_SERVO,
-            params: getReleaseParams(channels, waypoint.hopperIndex),
-            x: 0,
-            y: 0,
-            frame: FRAME_MISSION,
-          },
-          createWaypointItem(waypoint, HOPPER_OPEN_DURATION_S + 1),
+          createCommandItem(
+            MAV_CMD.DO_REPEAT_SERVO,
+            getReleaseParams(channels, waypoint.hopperIndex),
+          ),
+          createCommandItem(MAV_CMD.NAV_DELAY, [HOPPER_OPEN_DURATION_S + 1]),
         ],
   );
   // Item 0 stands for the boat's own home position, which the boat keeps.
@@ -70,12 +71,7 @@ export function getStartSeq(
 
 /** The index of the waypoint from which `createMissionItems` made item `seq`. */
 export function getWaypointIndex(items: MissionItem[], seq: number): number {
-  const laterWaypoints = items
+  return items
     .slice(FIRST_ITEM_SEQ + 1, seq + 1)
-    .filter(
-      ({command}, index) =>
-        command === MAV_CMD.NAV_WAYPOINT &&
-        items[FIRST_ITEM_SEQ + index].command !== MAV_CMD.DO_REPEAT_SERVO,
-    );
-  return laterWaypoints.length;
+    .filter(({command}) => command === MAV_CMD.NAV_WAYPOINT).length;
 }

@@ -14,8 +14,8 @@ import {createDeviceInfo} from './deviceInfo';
 import {NmeaDecoder} from './NmeaDecoder';
 import {formatSentence, type Motion, type NmeaSentence} from './sentence';
 
-export const DEEPER_START_SENTENCE = formatSentence('DEEP230,1');
-export const DEEPER_STOP_SENTENCE = formatSentence('DEEP230,0');
+const DEEPER_START_SENTENCE = formatSentence('DEEP230,1');
+const DEEPER_STOP_SENTENCE = formatSentence('DEEP230,0');
 
 const START_INTERVAL_MS = 2000;
 const FIRST_SENTENCE_TIMEOUT_MS = 5000;

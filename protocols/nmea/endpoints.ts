@@ -1,10 +1,7 @@
 import type {NetworkEndpoint} from '../../models/device';
 
 /** The port registered for NMEA 0183, on both UDP and TCP. */
-export const NMEA_PORT = 10110;
-
-/** The models that send NMEA; the START, PRO and first PRO+ do not. */
-export const DEEPER_MODELS = ['PRO+ 2', 'CHIRP+', 'CHIRP+ 2'] as const;
+const NMEA_PORT = 10110;
 
 export const DEEPER_ENDPOINT: NetworkEndpoint = {
   type: 'udp',

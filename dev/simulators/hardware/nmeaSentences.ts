@@ -12,7 +12,7 @@ export interface SounderState {
   hasFix: boolean;
 }
 
-export const GATEWAY_TRANSDUCER_OFFSET_M = 0.2;
+const GATEWAY_TRANSDUCER_OFFSET_M = 0.2;
 
 function formatCoordinate(degrees: number, degreeDigitCount: number): string {
   const wholeDegrees = Math.floor(degrees);

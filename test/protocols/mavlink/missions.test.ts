@@ -109,7 +109,7 @@ describe('upload', () => {
     dropOnce(boat.device, predicate);
     await boat.send(UPLOAD);
     expect(boat.rover.mission.items.map(({command}) => command)).toEqual([
-      16, 16, 16, 184, 16, 16, 16,
+      16, 16, 16, 184, 93, 16, 16,
     ]);
   });
 

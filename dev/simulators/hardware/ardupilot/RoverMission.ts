@@ -46,6 +46,7 @@ export class RoverMission {
       repeatServo(params);
       this.advance();
     } else if (
+      command === MAV_CMD.NAV_DELAY ||
       physics.steerTowards({
         lat: x / COORDINATE_SCALE,
         lon: y / COORDINATE_SCALE,

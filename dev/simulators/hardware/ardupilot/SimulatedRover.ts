@@ -7,7 +7,7 @@ import {BoatPhysics, PHYSICS_STEP_MS} from '../../BoatPhysics';
 import {LANDMARKS} from '../../lake/lake';
 import {RoverMission} from './RoverMission';
 
-export const SERVO_TRIM_US = 1500;
+const SERVO_TRIM_US = 1500;
 /** FS_GCS_TIMEOUT plus FS_TIMEOUT, at their defaults. */
 const FAILSAFE_DELAY_MS = 6500;
 const FAILSAFE_MODES = new Map([
