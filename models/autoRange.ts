@@ -1,5 +1,5 @@
 export const DEFAULT_RANGE_M = 6;
-export const RANGE_STEPS_M = [
+const RANGE_STEPS_M = [
   1.5, 2, 3, 4, 5, 6, 8, 10, 12, 15, 18, 22, 26, 32, 40, 50, 65, 80, 100, 150,
   200, 300,
 ];
@@ -14,7 +14,7 @@ const JUMP_RATIO = 2;
 const JUMP_M = 2;
 const MIN_RUN_LENGTH = 5;
 /** Out of the water, a sonar repeats a depth near its limit. */
-const AIR_MIN_DEPTH_M = 30;
+const AIR_MIN_DEPTH_M = 40;
 const AIR_MAX_SPREAD_M = 1;
 
 interface DepthRun {

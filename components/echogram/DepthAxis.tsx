@@ -5,12 +5,17 @@ import {useStore} from 'zustand';
 
 import {getDepthTicks} from '../../models/depthTicks';
 import {getDepthY} from '../../models/depthWindow';
+import {clamp} from '../../models/math';
 import {useTheme} from '../../stylesheets';
+import {PALETTES} from '../../stylesheets/palettes';
 import {useFormat} from '../generic/useFormat';
 import type {DepthViewport} from './DepthViewport';
 import {HARDNESS_STRIP_HEIGHT, type EchogramLayout} from './echogramLayout';
+import {usePaletteName} from './usePaletteName';
 
-const TICK_SPACING = 80;
+const TICK_SPACING = 70;
+const MIN_TICK_COUNT = 4;
+const MAX_TICK_COUNT = 6;
 /** Leaves room for the bottom pointer between a chip and the A-scope. */
 const TICK_LENGTH = 12;
 const CHIP_HEIGHT = 20;
@@ -26,13 +31,14 @@ interface DepthAxisProps {
 export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
   const {plotWidth, height, hasEcho} = layout;
   const {colors} = useTheme();
+  const palette = PALETTES[usePaletteName()];
   const format = useFormat();
   const depthWindow = useStore(viewport.store, state => state.depthWindow);
   const {ticks, fractionDigits} = getDepthTicks(
     depthWindow.topM,
     depthWindow.bottomM,
     format.depthUnit,
-    Math.max(3, height / TICK_SPACING),
+    clamp(height / TICK_SPACING, MIN_TICK_COUNT, MAX_TICK_COUNT),
   );
   const chips = ticks
     .map(({depthM}) => ({
@@ -66,7 +72,7 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
                 x2={plotWidth}
                 y1={y}
                 y2={y}
-                stroke={colors.text}
+                stroke={palette.marker}
                 strokeOpacity={0.8}
               />
               <Rect

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Text, TSpan} from 'react-native-svg';
 
-import {useTheme} from '../../stylesheets';
+import {PALETTES} from '../../stylesheets/palettes';
 import {useFormat} from '../generic/useFormat';
+import {usePaletteName} from './usePaletteName';
 
 // Proportions of the whole number's font size.
 const DECIMAL_SCALE = 0.62;
@@ -24,7 +25,7 @@ export function DepthFigure({
   fontSize,
 }: DepthFigureProps): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const palette = PALETTES[usePaletteName()];
   const format = useFormat();
   const text = format.depthValue(depthM);
   // The last two characters are the decimal separator and one digit.
@@ -46,8 +47,8 @@ export function DepthFigure({
             x={outlineWidth / 2}
             y={fontSize * BASELINE_SCALE}
             fontWeight="800"
-            fill={colors.text}
-            stroke={colors.background}
+            fill={palette.marker}
+            stroke={palette.markerOutline}
             strokeWidth={strokeWidth}
             strokeLinejoin="round">
             <TSpan fontSize={fontSize}>{text.slice(0, wholeLength)}</TSpan>

@@ -171,20 +171,33 @@ export function getRecordEnd(entry: Uint8Array): number {
   return createView(entry).getFloat64(RECORD_END_OFFSET, true);
 }
 
+/**
+ * An entry in a damaged stretch of the index decodes as a ping without values, so that it cannot distort a depth map.
+ * Damage shows in the record ends on either side of the entry's fields, which must be whole file positions.
+ */
 export function decodeSoundings(entries: Uint8Array): Soundings {
   const view = createView(entries);
   const soundings = createSoundings(
     Math.floor(entries.length / INDEX_ENTRY_BYTES),
   );
   const {count, timeMs, lat, lon, depthM, tempC, hardness} = soundings;
+  let isPreviousEndValid = true;
   for (let index = 0; index < count; index++) {
     const offset = index * INDEX_ENTRY_BYTES;
-    timeMs[index] = view.getFloat64(offset + TIME_OFFSET, true);
-    lat[index] = view.getFloat64(offset + LAT_OFFSET, true);
-    lon[index] = view.getFloat64(offset + LON_OFFSET, true);
-    depthM[index] = view.getFloat32(offset + DEPTH_OFFSET, true);
-    tempC[index] = view.getFloat32(offset + TEMP_OFFSET, true);
-    hardness[index] = view.getFloat32(offset + HARDNESS_OFFSET, true);
+    const recordEnd = view.getFloat64(offset + RECORD_END_OFFSET, true);
+    const isEndValid =
+      Number.isSafeInteger(recordEnd) && recordEnd > HEADER_BYTES;
+    if (isEndValid && isPreviousEndValid) {
+      timeMs[index] = view.getFloat64(offset + TIME_OFFSET, true);
+      lat[index] = view.getFloat64(offset + LAT_OFFSET, true);
+      lon[index] = view.getFloat64(offset + LON_OFFSET, true);
+      depthM[index] = view.getFloat32(offset + DEPTH_OFFSET, true);
+      tempC[index] = view.getFloat32(offset + TEMP_OFFSET, true);
+      hardness[index] = view.getFloat32(offset + HARDNESS_OFFSET, true);
+    } else if (index > 0) {
+      timeMs[index] = timeMs[index - 1];
+    }
+    isPreviousEndValid = isEndValid;
   }
   return soundings;
 }

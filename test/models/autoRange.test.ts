@@ -43,6 +43,10 @@ test('a cast into much deeper water is followed', () => {
   );
 });
 
+test('a cast onto a flat bottom at 35 m is followed', () => {
+  expect(getAutoRangeM(repeatDepth(35, 100), 2)).toBe(50);
+});
+
 test('really deep water is followed', () => {
   expect(getAutoRangeM(createSlope(43, 45, 100), 6)).toBe(65);
 });

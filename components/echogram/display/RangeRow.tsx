@@ -28,7 +28,7 @@ export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
             })
       }>
       <RoundButton
-        icon="alpha-a"
+        icon="arrow-expand-vertical"
         accessibilityLabel={t('sonar.display.autoRange')}
         selected={isAuto}
         onPress={() => viewport.setAuto(!isAuto)}

@@ -31,8 +31,8 @@ float readUint16(float offset, float row) {
   return readByte(offset, row) * 256.0 + readByte(offset + 1.0, row);
 }
 
-// Returns the echo level at y, and the coverage, which fades to 0 at the end of the ping's own range.
-float2 readEcho(float row, float y) {
+// Returns the echo level at y, the coverage (0 outside the ping's own range) and the sample count.
+float3 readEcho(float row, float y) {
   float rangeM = readUint16(${RANGE_CM_OFFSET}.0, row) * 0.01;
   float sampleCount = readUint16(${SAMPLE_COUNT_OFFSET}.0, row);
   float fraction = (topM + y * metresPerDp) / max(rangeM, 0.01);
@@ -42,8 +42,9 @@ float2 readEcho(float row, float y) {
   float level = 0.5 * (
     readTexel(${SAMPLES_OFFSET}.0 + clamp(position - 0.5, 0.5, last), row) +
     readTexel(${SAMPLES_OFFSET}.0 + clamp(position + 0.5, 0.5, last), row));
-  float coverage = step(0.5, sampleCount) * step(0.0, fraction) * (1.0 - smoothstep(0.9, 1.0, fraction));
-  return float2(level, coverage);
+  float coverage = step(0.5, sampleCount) * step(0.0, fraction) * step(fraction, 1.0);
+  // The echo dies away over the end of the range instead of stopping at a hard edge.
+  return float3(level * (1.0 - 0.75 * smoothstep(0.88, 1.0, fraction)), coverage, sampleCount);
 }
 
 float adjustLevel(float level) {
@@ -67,8 +68,8 @@ half4 main(float2 point) {
       : hardnessRamp.eval(float2((hardness - 1.0) / 254.0, 0.0));
   }
   // Each of the two pings is placed by its own range before they are blended.
-  float2 previous = readEcho(row, point.y);
-  float2 current = readEcho(row + 1.0, point.y);
+  float3 previous = readEcho(row, point.y);
+  float3 current = readEcho(row + 1.0, point.y);
   float2 weights = float2(previous.y, current.y) * float2(1.0 - fract(column), fract(column));
   float coverage = weights.x + weights.y;
   float level = dot(float2(previous.x, current.x), weights) / max(coverage, 0.001);
@@ -76,7 +77,11 @@ half4 main(float2 point) {
   float rejection = min(1.0, 3.0 * noiseLevel) * previous.y * current.y;
   level = mix(level, min(previous.x, current.x), rejection);
   half4 color = ramp.eval(float2(adjustLevel(level), 0.0));
-  return mix(half4(background), color, half(coverage));
+  // Hatching marks what the sonar did not measure. Its period divides the width of a tile.
+  float hatch = 1.0 - smoothstep(0.4, 1.0, abs(mod(point.x + point.y, 8.0) - 4.0));
+  float isPinged = step(0.5, current.z);
+  half4 blank = mix(half4(background), ramp.eval(float2(0.3, 0.0)), half(0.3 * hatch * isPinged));
+  return mix(blank, color, half(coverage));
 }
 `;
 
@@ -86,7 +91,7 @@ uniform float halfWidth;
 uniform float pingRow;
 
 half4 main(float2 point) {
-  float2 echo = readEcho(pingRow, point.y);
+  float3 echo = readEcho(pingRow, point.y);
   float level = adjustLevel(echo.x);
   float extent = smoothstep(0.1, 0.75, level) * halfWidth;
   float coverage = echo.y * clamp(extent - abs(point.x) + 0.5, 0.0, 1.0);

@@ -87,7 +87,7 @@ export function LiveEchogram({
         </>
       ) : (
         <>
-          <SignalNotice source={source} />
+          <SignalNotice isConnected={source.state === 'connected'} />
           <LiveReadouts />
           <EchogramButtonRow>
             <RecordButton />

@@ -3,16 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import type {SonarSource} from '../../../services/sonar/sonarSource';
 import {createThemedStyles, SPACING, withOpacity} from '../../../stylesheets';
 import {ReadoutChip} from '../../echogram/ReadoutChip';
 import {useServices} from '../../generic/useServices';
 
 /** Dims a picture that has stopped, so that it never looks live, and says why it stopped. */
 export function SignalNotice({
-  source: {state, deviceName},
+  isConnected,
 }: {
-  source: SonarSource;
+  isConnected: boolean;
 }): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -23,15 +22,12 @@ export function SignalNotice({
   if (isReceiving) {
     return null;
   }
-  const isConnected = state === 'connected';
   return (
     <View accessibilityLiveRegion="polite" style={styles.notice}>
       <ReadoutChip
         icon={isConnected ? 'waves' : 'access-point-off'}
         color={isConnected ? 'text' : 'warning'}
-        text={t(`sonar.states.${isConnected ? 'waiting' : state}`, {
-          name: deviceName,
-        })}
+        text={t(isConnected ? 'sonar.states.waiting' : 'sonar.states.noSignal')}
       />
     </View>
   );

@@ -69,12 +69,20 @@ test('the transducer offset lowers the picture once', () => {
   expect(findBottomY(getPixel, 100)).toBe(70);
 });
 
-test('nothing is drawn below a ping’s range or before the first ping', () => {
+test('nothing is drawn before the first ping', () => {
   const {getPixel} = renderScene(createScene(createPings(100)));
-  expect([getPixel(200, 165), getPixel(100, 100)]).toEqual([
-    BACKGROUND,
-    BACKGROUND,
-  ]);
+  expect(getPixel(100, 100)).toEqual(BACKGROUND);
+});
+
+test('the water below a ping’s range is hatched, and shows no echo', () => {
+  const {getPixel} = renderScene(createScene(createPings(100)));
+  const levels = Array.from(
+    {length: 8},
+    (_, offset) => getPixel(200, 165 + offset)[0],
+  );
+  expect(Math.min(...levels)).toBe(0);
+  expect(Math.max(...levels)).toBeGreaterThan(0);
+  expect(Math.max(...levels)).toBeLessThan(30);
 });
 
 test('gain raises and lowers the levels', () => {

@@ -1,10 +1,13 @@
+import path from 'node:path';
+
 import fc from 'fast-check';
 
+import {createNodeFileAdapter} from '../../../dev/adapters/nodeFileAdapter';
 import {rebuildScanIndex} from '../../../services/scans/rebuildScanIndex';
 import {getIndexPath} from '../../../services/scans/scanFiles';
 import {encodeRecord, HEADER_BYTES} from '../../../services/scans/scanFormat';
 import {ScanReader} from '../../../services/scans/ScanReader';
-import {createFrames} from '../../support/createFrames';
+import {createFrame, createFrames} from '../../support/createFrames';
 import {
   createFiles,
   editFile,
@@ -30,7 +33,7 @@ test('soundings come from the index alone', async () => {
   const read = jest.spyOn(files, 'read');
   const soundings = await reader.readSoundings(17, 10);
   expect([...soundings.depthM]).toEqual([17, 18, 19]);
-  expect(read.mock.calls.map(([path]) => path)).toEqual([INDEX_PATH]);
+  expect(read.mock.calls.map(([filePath]) => filePath)).toEqual([INDEX_PATH]);
 });
 
 test('the frame at any time is found, however uneven the pings', async () => {
@@ -139,6 +142,42 @@ test.each([0x00, 0x41, 0xff])(
     expect([reader.frameCount, reader.durationMs]).toEqual([20, 1900]);
   },
 );
+
+test.each([0x00, 0x41, 0x9c])(
+  'a stretch of the index overwritten with byte %d gives no false soundings',
+  async byte => {
+    const {files} = await writeScan(createFrames(600));
+    await editFile(files, INDEX_PATH, bytes => bytes.fill(byte, 1000, 1512));
+    const {depthM, lat} = await (
+      await openRepaired(files)
+    ).readSoundings(0, 600);
+    expect(new Set(depthM)).toEqual(new Set([3, NaN]));
+    expect(new Set(lat)).toEqual(new Set([52.5, NaN]));
+  },
+);
+
+test('the committed version 1 scan opens', async () => {
+  const reader = await ScanReader.open(
+    createNodeFileAdapter(path.join(__dirname, '../../fixtures')),
+    'scan-v1.scan',
+  );
+  expect(reader).toMatchObject({
+    frameCount: 12,
+    durationMs: 1100,
+    isIndexComplete: true,
+  });
+  expect(await reader.readFrames(5, 1)).toEqual([
+    {
+      ...createFrame({
+        t: 500,
+        depthM: 3.25,
+        sampleCount: 32,
+        fish: [{depthM: 1.5, size: 2}],
+      }),
+      hardness: expect.closeTo(2 / 3),
+    },
+  ]);
+});
 
 test('a damaged record costs only its own echo', async () => {
   const frames = createFrames(3);

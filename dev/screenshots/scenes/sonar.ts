@@ -1,0 +1,120 @@
+import type {PreviewPage} from '../../browser/PreviewPage';
+import type {SimulatedDeviceName} from '../../simulators/createSimulation';
+import type {Scene, SceneContext} from '../Scene';
+
+const SCAN_NAME = 'North bank';
+const FAST_TIME_SCALE = 20;
+/** Enough to fill a tablet's width. */
+const ECHO_PING_COUNT = 700;
+const PROFILE_PING_COUNT = 150;
+
+/** Speeds the simulation up until the sonar has sent `pingCount` pings. */
+async function fillHistory(
+  preview: PreviewPage,
+  pingCount: number,
+): Promise<void> {
+  await preview.evaluate(
+    ({services: {sonar}, simulation: {clock}}, {count, timeScale}) =>
+      new Promise<void>(resolve => {
+        clock.timeScale = timeScale;
+        const unsubscribe = sonar.onPing(() => {
+          if (sonar.history.scrollIndex >= count) {
+            clock.timeScale = 1;
+            unsubscribe();
+            resolve();
+          }
+        });
+      }),
+    {count: pingCount, timeScale: FAST_TIME_SCALE},
+  );
+}
+
+/** Records from the first ping, and opens Live when the picture is full. */
+async function openLive(
+  {preview, t}: SceneContext,
+  deviceName: SimulatedDeviceName,
+  pingCount: number,
+): Promise<void> {
+  await preview.evaluate(async ({connectDevice, services}, name) => {
+    await connectDevice(name);
+    await services.settings.update({liveLayout: 'sonar'});
+    services.recorder.start();
+  }, deviceName);
+  await fillHistory(preview, pingCount);
+  await preview.openTab(t('common.tabs.live'));
+}
+
+async function openPlayback({preview, t}: SceneContext): Promise<void> {
+  await preview.evaluate(async ({services: {recorder, records}}, name) => {
+    await recorder.stop();
+    const [scan] = await records.scans.list();
+    await records.scans.update(scan.id, {name});
+  }, SCAN_NAME);
+  await preview.openTab(t('common.tabs.records'));
+  await preview.press(t('records.kinds.scans'), 'radio');
+  await preview.press(SCAN_NAME);
+  await preview.press(t('records.scan.play'));
+}
+
+async function skipAhead({preview, t}: SceneContext): Promise<void> {
+  await preview.press(t('playback.pause'));
+  await preview.press(t('playback.forward'));
+  await preview
+    .getByText(t('sonar.recording.saved'))
+    .waitFor({state: 'hidden'});
+}
+
+export const scenes: Record<string, Scene> = {
+  async live(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'wifiSonar', ECHO_PING_COUNT);
+    await capture('sonar-recording', {night: true});
+    await preview.press(t('sonar.display.title'));
+    await capture('sonar-display', {night: true});
+    await preview.press(t('sonar.display.palettes.day'), 'radio');
+    await preview.press(t('sonar.display.zoomIn'));
+    await preview.press(t('common.close'));
+    await capture('sonar-day-palette-zoomed');
+    await preview.evaluate(({services}) =>
+      services.settings.update({palette: 'classic'}),
+    );
+    await preview.press(t('sonar.display.autoRange'));
+    await preview.press(t('sonar.pause'));
+    await preview.press(t('sonar.earlier'));
+    await preview.press(t('sonar.earlier'));
+    await capture('sonar-paused');
+    await preview.press(t('sonar.resume'));
+    await preview.evaluate(({simulation}) =>
+      simulation.setFailure('signalLoss', true),
+    );
+    await preview.waitForText(t('sonar.states.noSignal'));
+    await capture('sonar-lost');
+  },
+
+  async playback(context) {
+    await openLive(context, 'wifiSonar', ECHO_PING_COUNT);
+    await openPlayback(context);
+    await skipAhead(context);
+    await context.capture('playback', {night: true});
+  },
+
+  async bottomProfile(context) {
+    await openLive(context, 'deeperSonar', PROFILE_PING_COUNT);
+    await context.capture('sonar-bottom-profile', {night: true});
+    await openPlayback(context);
+    await skipAhead(context);
+    await context.capture('playback-bottom-profile');
+  },
+
+  async missingFile(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'wifiSonar', PROFILE_PING_COUNT);
+    await preview.evaluate(async ({services, files}) => {
+      await services.recorder.stop();
+      await files.remove('scans');
+    });
+    await openPlayback(context);
+    await preview.waitForText(t('playback.failedTitle'));
+    await capture('playback-missing-file');
+  },
+};
