@@ -6,7 +6,9 @@ import {AppText} from '../generic/AppText';
 import {Screen} from '../generic/Screen';
 import {useLayout} from '../generic/useLayout';
 import type {ShapeName} from './artwork/DeviceShape';
-import {LakeScene, type LinkState} from './artwork/LakeScene';
+import {LakeScene} from './artwork/LakeScene';
+import type {LinkState} from './artwork/LinkShape';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const MAX_COLUMN_WIDTH = 480;
 
@@ -21,7 +23,7 @@ interface IllustratedPageProps {
   centered?: boolean;
 }
 
-/** A step or a result under the lake scene. A phone in landscape has the scene beside it, and no fixed footer. */
+/** A step or a result under the lake scene. A phone in landscape has the scene and the buttons beside the content. */
 export function IllustratedPage({
   shape,
   link,
@@ -32,19 +34,28 @@ export function IllustratedPage({
   children,
 }: PropsWithChildren<IllustratedPageProps>): ReactElement {
   const {isShort, isTablet} = useLayout();
-  const isFooterInline = isShort || isTablet;
+  // The keyboard leaves no room for the scene above a text field.
+  const isSceneHidden = useIsKeyboardVisible() && !isShort;
   const align = centered && !isShort ? 'center' : 'left';
   return (
-    <Screen footer={isFooterInline ? undefined : footer}>
+    <Screen footer={isShort || isTablet ? undefined : footer}>
       <View
         style={[
           isShort ? styles.row : styles.column,
           (centered || isTablet) && styles.centered,
         ]}>
-        <View style={isShort && styles.sideScene}>
-          <LakeScene shape={shape} link={link} />
-        </View>
-        <View style={[styles.content, isShort && styles.sideContent]}>
+        {!isSceneHidden && (
+          <View style={isShort && styles.sideScene}>
+            <LakeScene shape={shape} link={link} />
+            {isShort && footer}
+          </View>
+        )}
+        <View
+          style={[
+            styles.content,
+            isShort && styles.sideContent,
+            isShort && centered && styles.centered,
+          ]}>
           <View style={styles.heading} accessibilityLiveRegion="polite">
             <AppText variant="heading" align={align} accessibilityRole="header">
               {title}
@@ -56,7 +67,7 @@ export function IllustratedPage({
             )}
           </View>
           {children}
-          {isFooterInline && footer}
+          {isTablet && footer}
         </View>
       </View>
     </Screen>
@@ -72,8 +83,8 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', gap: SPACING.xl},
   centered: {marginVertical: 'auto'},
-  sideScene: {flex: 2},
-  sideContent: {flex: 3},
+  sideScene: {flex: 5, gap: SPACING.lg},
+  sideContent: {flex: 6},
   content: {gap: SPACING.lg},
   heading: {gap: SPACING.xs},
 });

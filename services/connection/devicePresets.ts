@@ -27,8 +27,8 @@ const LEADLINE_PRESETS: DevicePreset[] = [
 export const DEVICE_PRESETS: readonly DevicePreset[] = [
   ...LEADLINE_PRESETS,
   ...MAVLINK_PRESETS,
-  ...NMEA_PRESETS,
   ...KOGGER_PRESETS,
+  ...NMEA_PRESETS,
 ];
 
 /** The channel numbers that a device with the `outputChannels` capability accepts. */

@@ -57,18 +57,22 @@ function AutopilotBoat({colors}: ShapeProps): ReactElement {
 function Sonar({colors}: ShapeProps): ReactElement {
   return (
     <G>
-      <Circle
-        cx={-15}
-        cy={-19}
-        r={3.5}
-        stroke={colors.text}
-        strokeWidth={2}
+      <Path
+        d="M-18-5C-30-3-40-10-50-24"
+        stroke={colors.secondaryText}
+        strokeWidth={1}
         fill="none"
       />
       <Circle cy={-5} r={17} fill={colors.text} />
       <Path d="M-17-5a17 17 0 0 1 34 0z" fill={colors.accent} />
       <Rect x={-19} y={-7} width={38} height={4} rx={2} fill={colors.text} />
-      <Circle cx={4} cy={-14} r={2.2} fill={colors.surface} />
+      <Path
+        d="M-9-13a12 12 0 0 1 8-4.5"
+        stroke={colors.surface}
+        strokeWidth={2}
+        strokeLinecap="round"
+        fill="none"
+      />
     </G>
   );
 }

@@ -1,20 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import Svg, {G, Path, Rect} from 'react-native-svg';
 
 import {createThemedStyles, RADIUS, useTheme} from '../../../stylesheets';
 import {DeviceShape, hasSonarBeam, type ShapeName} from './DeviceShape';
+import {LinkShape, type LinkState} from './LinkShape';
 
-export type LinkState = 'searching' | 'connected' | 'failed' | 'locked';
-
-const LINK_PATH = 'M72 52Q140 4 204 50';
 const FISH_PATH = 'M-9 0q8-7 16-1l5-4v10l-5-4q-8 6-16-1z';
-
-const LINK_MARKS = {
-  connected: {color: 'success', path: 'M-6 0l4 4 8-8'},
-  failed: {color: 'danger', path: 'M-5-5L5 5M5-5L-5 5'},
-  locked: {color: 'accent', path: 'M-5-1H5v7H-5zM-3-1v-3a3 3 0 0 1 6 0v3'},
-} as const;
 
 function Bank(): ReactElement {
   const {colors} = useTheme();
@@ -43,44 +35,6 @@ function Bank(): ReactElement {
         d="M38 66c6 0 7 8 12 8s6-4 11-4v11q0 3-3 3H41q-3 0-3-3z"
         fill={colors.accent}
       />
-    </G>
-  );
-}
-
-function Link({state}: {state: LinkState}): ReactElement {
-  const {colors} = useTheme();
-  if (state === 'searching') {
-    return (
-      <G
-        stroke={colors.accent}
-        strokeWidth={3}
-        strokeLinecap="round"
-        fill="none">
-        <Path d="M76 44q6 10 0 20" />
-        <Path d="M88 37q10 17 0 34" opacity={0.7} />
-        <Path d="M100 30q14 24 0 48" opacity={0.45} />
-        <Path d="M113 24q17 30 0 60" opacity={0.2} />
-      </G>
-    );
-  }
-  const mark = LINK_MARKS[state];
-  return (
-    <G strokeLinecap="round" strokeLinejoin="round" fill="none">
-      <Path
-        d={LINK_PATH}
-        stroke={colors[mark.color]}
-        strokeWidth={2.5}
-        strokeDasharray={state === 'connected' ? undefined : '1 7'}
-      />
-      <G transform="translate(139 28)">
-        <Circle
-          r={15}
-          fill={colors[mark.color]}
-          stroke={colors.surface}
-          strokeWidth={4}
-        />
-        <Path d={mark.path} stroke={colors.onAccent} strokeWidth={2.4} />
-      </G>
     </G>
   );
 }
@@ -119,7 +73,7 @@ export function LakeScene({shape, link}: LakeSceneProps): ReactElement {
           <Path d={FISH_PATH} transform="translate(290 121) scale(-0.8 0.8)" />
         </G>
         <Bank />
-        <Link state={link} />
+        <LinkShape state={link} />
       </Svg>
     </View>
   );

@@ -6,8 +6,8 @@ import type {DevicePreset} from '../../../models/devicePreset';
 import {DEVICE_PRESETS} from '../../../services/connection/devicePresets';
 import {ListRow} from '../../generic/ListRow';
 import {Screen} from '../../generic/Screen';
-import {Section} from '../../generic/Section';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
+import {KindSections} from '../KindSections';
 import {useConnectionActions} from '../useConnectionActions';
 import type {ConnectScreenProps} from './navigation';
 import {PRESET_SHAPES} from './presetShapes';
@@ -33,9 +33,10 @@ export function ChooseDeviceScreen({
 
   return (
     <Screen title={t('devices.flow.choose')}>
-      {kinds.map(kind => (
-        <Section key={kind} title={t(`devices.kindGroups.${kind}`)}>
-          {DEVICE_PRESETS.filter(preset => preset.kind === kind).map(preset => (
+      <KindSections
+        kinds={kinds}
+        renderRows={kind =>
+          DEVICE_PRESETS.filter(preset => preset.kind === kind).map(preset => (
             <ListRow
               key={preset.id}
               leading={
@@ -45,9 +46,9 @@ export function ChooseDeviceScreen({
               subtitle={t(`devices.presets.${preset.id}.description`)}
               onPress={() => selectPreset(preset)}
             />
-          ))}
-        </Section>
-      ))}
+          ))
+        }
+      />
     </Screen>
   );
 }

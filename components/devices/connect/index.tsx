@@ -11,6 +11,7 @@ import {BluetoothScanScreen} from './BluetoothScanScreen';
 import {ChooseDeviceScreen} from './ChooseDeviceScreen';
 import {ConnectedScreen} from './ConnectedScreen';
 import {ConnectingScreen} from './ConnectingScreen';
+import {HelpScreen} from './HelpScreen';
 import type {ConnectStackParams} from './navigation';
 import {NetworkSetupScreen} from './NetworkSetupScreen';
 
@@ -69,6 +70,11 @@ export function ConnectFlow({route}: RootScreenProps<'Connect'>): ReactElement {
         name="Connected"
         component={ConnectedScreen}
         options={firstScreenOptions}
+      />
+      <Stack.Screen
+        name="Help"
+        component={HelpScreen}
+        options={{title: t('common.help')}}
       />
     </Stack.Navigator>
   );

@@ -2,12 +2,23 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../../models/device';
+import type {FirmwareFailure} from '../../../models/firmware';
 import type {FirmwareState} from '../../../services/firmware/FirmwareService';
 import {Button} from '../../generic/Button';
 import {ButtonRow} from '../../generic/ButtonRow';
 import {useServices} from '../../generic/useServices';
 import {IllustratedPage} from '../IllustratedPage';
 import {useFailureText} from './useFailureText';
+
+const SERVER_FAILURES: FirmwareFailure[] = [
+  'noUpdateAddress',
+  'offline',
+  'serverError',
+  'invalidRecord',
+  'imageTooLarge',
+  'downloadStalled',
+  'hashMismatch',
+];
 
 interface UpdateFailureProps {
   device: Device;
@@ -27,7 +38,7 @@ export function UpdateFailure({
     <IllustratedPage
       centered
       shape={device.kind}
-      link="failed"
+      link={SERVER_FAILURES.includes(failure) ? 'serverFailed' : 'failed'}
       {...getFailureText(failure)}
       footer={
         <ButtonRow>

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import type {Device} from '../../../models/device';
 import {
-  BYTES_PER_MEGABYTE,
   type FirmwareInfo,
   MIN_FIRMWARE_BATTERY_PCT,
 } from '../../../models/firmware';
@@ -15,12 +14,10 @@ import {AppText} from '../../generic/AppText';
 import {Banner} from '../../generic/Banner';
 import {Button} from '../../generic/Button';
 import {ButtonRow} from '../../generic/ButtonRow';
-import {Pill} from '../../generic/Pill';
-import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
-import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
 import {ConnectPrompt} from '../ConnectPrompt';
+import {IllustratedPage} from '../IllustratedPage';
 import {useFailureText} from './useFailureText';
 import {VersionCard} from './VersionCard';
 
@@ -36,7 +33,6 @@ export function UpdateOffer({
   isDownloaded,
 }: UpdateOfferProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
   const getFailureText = useFailureText();
   const {connections, firmware, recorder} = useServices();
   const isRecording = useStore(recorder.store, state => state.scanId !== null);
@@ -46,8 +42,15 @@ export function UpdateOffer({
   const noteLines = info.notes.split('\n').filter(line => line.trim() !== '');
   const needsDownloadFirst = device.transport === 'wifi' && !isDownloaded;
   return (
-    <Screen
-      title={t('firmware.availableTitle')}
+    <IllustratedPage
+      shape={device.kind}
+      link="updating"
+      title={t('firmware.availableTitle', {name: device.name})}
+      message={
+        blocker
+          ? undefined
+          : t('firmware.installHint', {percentage: MIN_FIRMWARE_BATTERY_PCT})
+      }
       footer={
         <ButtonRow>
           {blocker && !isDownloaded && (
@@ -65,19 +68,6 @@ export function UpdateOffer({
           />
         </ButtonRow>
       }>
-      <View style={styles.labels}>
-        <AppText variant="strong">{device.name}</AppText>
-        <Pill
-          tone="secondaryText"
-          label={t('firmware.size', {
-            size: format.number(info.sizeBytes / BYTES_PER_MEGABYTE, 1),
-          })}
-        />
-        {isDownloaded && (
-          <Pill tone="success" icon="check" label={t('firmware.downloaded')} />
-        )}
-      </View>
-      <VersionCard device={device} availableVersion={info.version} />
       <ConnectPrompt
         device={device}
         message={
@@ -89,6 +79,7 @@ export function UpdateOffer({
       {blocker && blocker !== 'notConnected' && (
         <Banner tone="warning" {...getFailureText(blocker)} />
       )}
+      <VersionCard device={device} info={info} isDownloaded={isDownloaded} />
       {noteLines.length > 0 && (
         <Section title={t('firmware.notes')}>
           {noteLines.map((line, index) => (
@@ -98,24 +89,10 @@ export function UpdateOffer({
           ))}
         </Section>
       )}
-      {!blocker && (
-        <Banner
-          icon="battery-charging-medium"
-          message={t('firmware.installHint', {
-            percentage: MIN_FIRMWARE_BATTERY_PCT,
-          })}
-        />
-      )}
-    </Screen>
+    </IllustratedPage>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
   note: {paddingVertical: SPACING.xs},
 });

@@ -69,7 +69,7 @@ export function UpdateProgress({
   return (
     <IllustratedPage
       shape={device.kind}
-      link="searching"
+      link="updating"
       title={t(`firmware.${state.phase}Title`, {version: state.info.version})}
       message={isInstalling ? t('firmware.keepOpen') : undefined}
       footer={

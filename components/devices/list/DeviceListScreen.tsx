@@ -5,19 +5,23 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {DEVICE_KINDS} from '../../../models/device';
+import {
+  type Device,
+  DEVICE_KINDS,
+  type DeviceKind,
+} from '../../../models/device';
 import {hasConnectedDevice} from '../../../services/connection/selectors';
 import {AppText} from '../../generic/AppText';
 import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {LoadingState} from '../../generic/LoadingState';
 import {Screen} from '../../generic/Screen';
-import {Section} from '../../generic/Section';
 import {useOpenTab} from '../../generic/useOpenTab';
 import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
 import type {DevicesStackParams} from '../../navigation';
 import {LakeScene} from '../artwork/LakeScene';
+import {KindSections} from '../KindSections';
 import {DeviceRow} from './DeviceRow';
 
 export function DeviceListScreen({
@@ -69,10 +73,8 @@ export function DeviceListScreen({
     );
   }
 
-  const groups = DEVICE_KINDS.map(kind => ({
-    kind,
-    members: devices.filter(device => device.kind === kind),
-  })).filter(group => group.members.length > 0);
+  const getDevices = (kind: DeviceKind): Device[] =>
+    devices.filter(device => device.kind === kind);
   return (
     <Screen
       title={t('devices.title')}
@@ -84,9 +86,10 @@ export function DeviceListScreen({
           onPress={openConnectFlow}
         />
       }>
-      {groups.map(({kind, members}) => (
-        <Section key={kind} title={t(`devices.kindGroups.${kind}`)}>
-          {members.map(device => (
+      <KindSections
+        kinds={DEVICE_KINDS.filter(kind => getDevices(kind).length > 0)}
+        renderRows={kind =>
+          getDevices(kind).map(device => (
             <DeviceRow
               key={device.id}
               device={device}
@@ -94,9 +97,9 @@ export function DeviceListScreen({
                 navigation.navigate('DeviceDetail', {deviceId: device.id})
               }
             />
-          ))}
-        </Section>
-      ))}
+          ))
+        }
+      />
       {isLive ? (
         <Button
           label={t('devices.openLive')}

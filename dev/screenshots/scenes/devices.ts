@@ -101,16 +101,23 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('devices.connect'));
     await captureState(
       context,
-      'connect-connecting',
-      'devices.states.connecting',
-    );
-    await captureState(
-      context,
       'connect-no-answer',
       'devices.failures.unreachableWifi.title',
     );
     await preview.press(t('common.help'));
     await captureState(context, 'connect-help', 'devices.flow.helpTitle');
+    await preview.press(t('common.done'));
+
+    // An attempt that never ends outlasts the capture.
+    await preview.evaluate(({adapters}) => {
+      adapters.udp.connect = () => new Promise(() => undefined);
+    });
+    await preview.press(t('common.retry'));
+    await captureState(
+      context,
+      'connect-connecting',
+      'devices.states.connecting',
+    );
   },
 
   async outputs(context) {
@@ -238,11 +245,7 @@ export const scenes: Record<string, Scene> = {
     await captureFailure('firmware-server-error', 'serverError');
     server.setMode('corrupt');
     await preview.press(t('common.retry'));
-    await captureState(
-      context,
-      'firmware-available',
-      'firmware.availableTitle',
-    );
+    await captureState(context, 'firmware-available', 'firmware.notes');
     await setFailure(context, 'lowBattery', true);
     await captureFailure('firmware-low-battery', 'lowBattery');
     await setFailure(context, 'lowBattery', false);

@@ -18,9 +18,7 @@ describe('Bluetooth', () => {
   it('explains a denied permission, and scans on return from the settings', async () => {
     app.simulation.setFailure('permissionDenied', true);
     await press('Bluetooth bait boat');
-    expect(
-      screen.getByText('Leadline may not use Bluetooth'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Bluetooth permission needed')).toBeOnTheScreen();
 
     await press('Open settings');
     app.simulation.setFailure('permissionDenied', false);

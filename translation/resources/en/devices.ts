@@ -41,7 +41,7 @@ export const devices = {
   },
   failures: {
     permissionDenied: {
-      title: 'Leadline may not use Bluetooth',
+      title: 'Bluetooth permission needed',
       message:
         'Allow Bluetooth and location for Leadline in your phone’s settings. Phones ask for both before an app can look for a boat.',
     },
@@ -107,7 +107,7 @@ export const devices = {
     hostError: 'Enter four numbers with dots, like {{example}}.',
     port: 'Port',
     portError: 'Enter 1 to 65535.',
-    addressHint: 'Change these only if you changed them on the device.',
+    addressHint: 'These are the usual values. They must match your device.',
     waitingHint: 'Waiting for an answer from {{address}}.',
     connectedTitle: '{{name}} is connected',
     connectedMessage: 'Next time, just tap it in Devices.',

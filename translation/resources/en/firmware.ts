@@ -3,11 +3,12 @@ export const firmware = {
   checking: 'Checking for an update…',
   upToDateTitle: 'Up to date',
   upToDateMessage: '{{name}} has the latest firmware, {{version}}.',
-  availableTitle: 'Update available',
+  availableTitle: 'Update for {{name}}',
   installedVersion: 'Installed',
   availableVersion: 'Available',
   notes: 'What’s new',
   size: '{{size}} MB',
+  toDownload: 'Download',
   downloaded: 'Downloaded',
   install: 'Install',
   installHint:

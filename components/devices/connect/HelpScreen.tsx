@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../generic/Button';
+import {IllustratedPage} from '../IllustratedPage';
+import type {ConnectScreenProps} from './navigation';
+import {NumberedList} from './NumberedList';
+import {PRESET_SHAPES} from './presetShapes';
+
+const PRESET_TIPS = ['firstTip', 'secondTip', 'thirdTip'] as const;
+const ENDPOINT_TIPS = {
+  ble: [],
+  tcp: ['wifiTip'],
+  udp: ['wifiTip', 'udpTip'],
+} as const;
+
+export function HelpScreen({
+  navigation,
+  route,
+}: ConnectScreenProps<'Help'>): ReactElement {
+  const {t} = useTranslation();
+  const {presetId, endpointType} = route.params;
+  return (
+    <IllustratedPage
+      shape={PRESET_SHAPES[presetId]}
+      link="searching"
+      title={t('devices.flow.helpTitle')}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+      <NumberedList
+        items={[
+          ...PRESET_TIPS.map(tip => t(`devices.presets.${presetId}.${tip}`)),
+          ...ENDPOINT_TIPS[endpointType].map(tip => t(`devices.flow.${tip}`)),
+        ]}
+      />
+    </IllustratedPage>
+  );
+}
