@@ -67,7 +67,7 @@ export function toMissionWaypoint({lat, lon}: Position): MissionWaypoint {
   return {lat, lon, hopperIndex: null};
 }
 
-/** Returns null for a mission whose waypoints are not known. */
+/** Returns null when the waypoints are not known, or the boat is not following them, as under a failsafe. */
 export function computeProgress(
   waypoints: readonly Position[],
   boat: {
@@ -76,11 +76,11 @@ export function computeProgress(
     speedMps: number | null;
   },
 ): MissionProgress | null {
-  if (waypoints.length < 2) {
+  if (waypoints.length < 2 || boat.waypointIndex === null) {
     return null;
   }
   // Waypoint 0 is where the boat started, so it is never the one being approached.
-  const waypointIndex = clamp(boat.waypointIndex ?? 1, 1, waypoints.length - 1);
+  const waypointIndex = clamp(boat.waypointIndex, 1, waypoints.length - 1);
   const remainingM =
     getDistanceM(boat.position, waypoints[waypointIndex]) +
     getPathLengthM(waypoints.slice(waypointIndex));

@@ -19,11 +19,14 @@ export function getMissionTitle(
   if (phase !== 'running' && phase !== 'idle') {
     return t(`autopilot.titles.${phase}`);
   }
+  // Without progress the boat may be under its failsafe, and going somewhere else.
+  if (!progress) {
+    return t('autopilot.titles.unknown');
+  }
+  if (kind === 'sendBoat' && progress.waypointIndex > SPOT_WAYPOINT_INDEX) {
+    return t('autopilot.titles.comingBack');
+  }
   if (kind === 'route' || kind === 'sendBoat') {
-    const isPastSpot = (progress?.waypointIndex ?? 0) > SPOT_WAYPOINT_INDEX;
-    if (kind === 'sendBoat' && isPastSpot) {
-      return t('autopilot.titles.comingBack');
-    }
     return name
       ? t(`autopilot.titles.${kind}`, {name})
       : t('autopilot.titles.unknown');

@@ -1,16 +1,25 @@
-import type {ReactElement, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {Pressable, type PressableProps} from 'react-native-gesture-handler';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {
+  type AccessibilityActionEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {DISABLED_OPACITY, PRESSED_OPACITY} from '../../stylesheets';
 
-export interface GestureTouchableProps extends Pick<
-  PressableProps,
-  'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'
-> {
+/** A slow press with cold hands is still a press. */
+const MAX_PRESS_DURATION_MS = 60_000;
+
+export interface GestureTouchableProps {
   accessibilityLabel: string;
+  accessibilityHint?: string;
   onPress(): void;
-  /** Makes it a toggle button. */
+  /** The screen reader's equivalent of holding the button. */
+  onAccessibilityLongPress?(): void;
+  /** Makes it a switch. */
   checked?: boolean;
   disabled?: boolean;
   /** Size and position; `style` draws the button. */
@@ -20,40 +29,72 @@ export interface GestureTouchableProps extends Pick<
 }
 
 /**
- * A button that takes a second finger while the first is on the joystick.
- * React Native's own buttons cannot: an active gesture cancels all their touches.
+ * A button that takes a second finger while the first is on the joystick. An active gesture
+ * cancels the touches of React Native's buttons, and it can interrupt gesture-handler's own.
  */
 export function GestureTouchable({
+  accessibilityLabel,
+  accessibilityHint,
   onPress,
+  onAccessibilityLongPress,
   checked,
   disabled = false,
   containerStyle,
   style,
   children,
-  ...accessibilityProps
 }: GestureTouchableProps): ReactElement {
+  const [isPressed, setPressed] = useState(false);
+  const gesture = Gesture.Tap()
+    .withTestId(accessibilityLabel)
+    .runOnJS(true)
+    .enabled(!disabled)
+    .maxDuration(MAX_PRESS_DURATION_MS)
+    .onBegin(() => setPressed(true))
+    .onStart(() => onPress())
+    .onFinalize(() => setPressed(false));
+
+  const actions = [
+    {name: 'activate'},
+    ...(onAccessibilityLongPress
+      ? [{name: 'longpress', label: accessibilityLabel}]
+      : []),
+  ];
+  const runAction = ({nativeEvent}: AccessibilityActionEvent): void => {
+    const action =
+      nativeEvent.actionName === 'longpress'
+        ? onAccessibilityLongPress
+        : onPress;
+    if (!disabled) {
+      action?.();
+    }
+  };
+
   return (
-    <Pressable
-      accessibilityRole="button"
-      // The native button is no View, so nothing converts its aria props to this one.
-      accessibilityState={{checked, disabled}}
-      aria-disabled={disabled}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={containerStyle}
-      {...accessibilityProps}>
-      {({pressed}) => (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        collapsable={false}
+        accessibilityRole={checked === undefined ? 'button' : 'switch'}
+        accessibilityLabel={accessibilityLabel}
+        accessibilityHint={accessibilityHint}
+        accessibilityActions={actions}
+        onAccessibilityAction={runAction}
+        aria-checked={checked}
+        aria-disabled={disabled}
+        style={containerStyle}>
         <View
           style={[
             styles.content,
             style,
-            pressed && styles.pressed,
+            isPressed && styles.pressed,
             disabled && styles.disabled,
           ]}>
-          {typeof children === 'function' ? children(pressed) : children}
+          {typeof children === 'function'
+            ? children(isPressed && !disabled)
+            : children}
         </View>
-      )}
-    </Pressable>
+      </View>
+    </GestureDetector>
   );
 }
 

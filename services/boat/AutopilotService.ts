@@ -105,7 +105,12 @@ export class AutopilotService {
       const current = this.store.getState();
       return current.mission === mission && current.phase === 'starting';
     };
-    this.store.setState({mission, phase: 'starting', progress: null});
+    const progress = computeProgress(waypoints, {
+      position: waypoints[0],
+      waypointIndex: 1,
+      speedMps: null,
+    });
+    this.store.setState({mission, phase: 'starting', progress});
     let isGoSent = false;
     try {
       await Promise.all([

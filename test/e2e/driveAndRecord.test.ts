@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import {interpolate} from '../../models/math';
 import {testInPreview} from './testInPreview';
 
 const BOAT = 'leadlineDev.simulation.devices.fullBoat.boat';
@@ -58,17 +59,18 @@ testInPreview(
     const center = await getCenter(joystick);
     const thumb = {id: 0, x: page.viewportSize().width - 1, y: center.y - 70};
     await dispatchTouch('touchStart', [{id: 0, ...center}]);
-    await dispatchTouch('touchMove', [
-      {id: 0, x: center.x + 20, y: center.y - 20},
-    ]);
-    await dispatchTouch('touchMove', [thumb]);
+    for (const fraction of [0.3, 0.6, 0.9, 0.95, 1]) {
+      const x = interpolate(center.x, thumb.x, fraction);
+      const y = interpolate(center.y, thumb.y, fraction);
+      await dispatchTouch('touchMove', [{id: 0, x, y}]);
+    }
     await page.waitForFunction(
       `${BOAT}.physics.throttle === 1 && ${BOAT}.physics.steering === 1`,
     );
 
     const lightsFinger = {
       id: 1,
-      ...(await getCenter(preview.getByRole('button', 'Lights'))),
+      ...(await getCenter(preview.getByRole('switch', 'Lights'))),
     };
     await dispatchTouch('touchStart', [thumb, lightsFinger]);
     await dispatchTouch('touchEnd', [lightsFinger]);

@@ -27,17 +27,14 @@ export function HoldTile({
 }: HoldTileProps): ReactElement {
   const showToast = useToast();
   const hasCompletedRef = useRef(false);
-  const {accessibilityLabel, disabled} = tileProps;
   return (
     <ControlTile
       badgeIcon="gesture-tap-hold"
       accessibilityHint={hint}
-      accessibilityActions={[{name: 'longpress', label: accessibilityLabel}]}
-      onAccessibilityAction={() => !disabled && onHold()}
+      onAccessibilityLongPress={onHold}
       onPress={() => !hasCompletedRef.current && showToast(hint)}
       renderBackground={isPressed =>
-        isPressed &&
-        !disabled && (
+        isPressed && (
           <HoldProgress
             onStart={() => (hasCompletedRef.current = false)}
             onComplete={() => {

@@ -65,7 +65,7 @@ export const scenes: Record<string, Scene> = {
     await runRoute(context);
     await capture('live-autopilot', {night: true});
     await preview.press(t('autopilot.stop'));
-    await preview.press(t('live.boat.lights'));
+    await preview.press(t('live.boat.lights'), 'switch');
     await preview
       .getByText(t('autopilot.outcomes.stopped'))
       .waitFor({state: 'hidden'});

@@ -61,7 +61,7 @@ describe('while driving', () => {
   });
 
   it('keeps driving while the lights are switched on', async () => {
-    await press('Lights');
+    await press('Lights', 'switch');
     await advanceTime(1000);
     expect(app.device.boat.lightsOn).toBe(true);
     expect(physics.throttle).toBe(1);

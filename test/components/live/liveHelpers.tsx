@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
@@ -19,22 +19,22 @@ export async function openLive(deviceName = 'fullBoat', options = {}) {
   return {...app, device: app.simulation.devices[deviceName]};
 }
 
-export async function holdButton(name, durationMs = 1000) {
-  const user = userEvent.setup({advanceTimers: advanceTime});
-  await user.longPress(screen.getByRole('button', {name}), {
-    duration: durationMs,
-  });
-  await advanceTime();
-}
-
 /**
- * Calls a callback of the joystick's gesture. The library's `fireGestureHandler` always
+ * Calls one callback of a gesture. The library's `fireGestureHandler` always
  * finishes the gesture, so it cannot keep a finger down.
  */
-function fireJoystick(callbackName, event) {
+function fireGesture(testId, callbackName, event = {}) {
   return runInApp(() =>
-    getByGestureTestId('joystick').handlers[callbackName](event),
+    getByGestureTestId(testId).handlers[callbackName](event),
   );
+}
+
+export async function holdButton(name, durationMs = 1000) {
+  expect(screen.getByRole('button', {name})).toBeEnabled();
+  await fireGesture(name, 'onBegin');
+  await advanceTime(durationMs);
+  await fireGesture(name, 'onStart');
+  await fireGesture(name, 'onFinalize');
 }
 
 /** Puts a finger on the top edge of the pad. */
@@ -42,10 +42,11 @@ export async function pushJoystick() {
   const {width} = StyleSheet.flatten(
     screen.getByLabelText('Joystick').props.style,
   );
-  await fireJoystick('onBegin', {x: width / 2, y: 0});
+  await fireGesture('joystick', 'onBegin', {x: width / 2, y: 0});
   await advanceTime(300);
   return {
-    moveAgain: () => fireJoystick('onUpdate', {x: width / 2, y: 1}),
-    cancel: () => fireJoystick('onFinalize', {state: State.CANCELLED}),
+    moveAgain: () => fireGesture('joystick', 'onUpdate', {x: width / 2, y: 1}),
+    cancel: () =>
+      fireGesture('joystick', 'onFinalize', {state: State.CANCELLED}),
   };
 }
