@@ -53,7 +53,13 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: DRIVING_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.raisedSurface,
   },
-  dangerButton: {paddingRight: SPACING.lg, backgroundColor: colors.danger},
+  dangerButton: {
+    paddingRight: SPACING.lg,
+    borderColor: colors.danger,
+    backgroundColor: colors.danger,
+  },
 }));

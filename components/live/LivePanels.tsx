@@ -8,6 +8,7 @@ import {BoatDashboard} from './boat/BoatDashboard';
 import {BoatPanel} from './boat/BoatPanel';
 import {useJoystickRowStyle} from './boat/useJoystickRowStyle';
 import {SonarPanel} from './SonarPanel';
+import {LiveNotices} from './status/LiveNotices';
 import {useSaveSpotHere} from './useSaveSpotHere';
 
 /** `boat` is the layout without a sonar, or with Sonar Mode off. */
@@ -19,17 +20,23 @@ const TABLET_PANEL_HEIGHT = 240;
 /** Of the window's height; the panel's content sets a minimum. */
 const PHONE_PANEL_HEIGHT_FRACTION = 0.26;
 
-/** The main panel keeps its place in the tree, so rotation does not remount the echogram or the map. */
+/** The main panel keeps its position in the tree, so rotation does not remount the echogram or the map. */
 export function LivePanels({layout}: {layout: LiveLayout}): ReactElement {
   const {isLandscape, isTablet} = useLayout();
   const rowStyle = useJoystickRowStyle();
   const saveSpotHere = useSaveSpotHere('sonar');
   if (layout === 'boat' && !isTablet) {
-    return <BoatDashboard />;
+    return (
+      <>
+        <LiveNotices />
+        <BoatDashboard />
+      </>
+    );
   }
   return (
     <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>
       <View style={styles.fill}>
+        <LiveNotices />
         {layout === 'boat' ? (
           <LiveMap />
         ) : (

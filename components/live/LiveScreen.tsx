@@ -12,7 +12,6 @@ import {useSettings} from '../generic/useSettings';
 import type {LiveStackParams} from '../navigation';
 import {LiveLayoutSheet} from './LiveLayoutSheet';
 import {type LiveLayout, LivePanels} from './LivePanels';
-import {LiveNotices} from './status/LiveNotices';
 import {StatusStrip} from './status/StatusStrip';
 import {useNightThemeToggle} from './useNightThemeToggle';
 import {LayoutButton, NightThemeButton} from './ViewControls';
@@ -86,7 +85,6 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
           <LayoutButton onPress={() => setSheetVisible(true)} />
         )}
       </StatusStrip>
-      <LiveNotices />
       <LivePanels layout={layout} />
       <LiveLayoutSheet
         visible={isSheetVisible}

@@ -78,6 +78,7 @@ function Readout({label, value, align}: ReadoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  // On a very short screen the readouts give way to the buttons.
+  row: {flexDirection: 'row', flexShrink: 1, overflow: 'hidden'},
   readout: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},
 });

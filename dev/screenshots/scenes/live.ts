@@ -138,6 +138,31 @@ export const scenes: Record<string, Scene> = {
     await capture('autopilot-stop-undelivered');
   },
 
+  async sendBoat(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    await preview.evaluate(
+      ({services}, position) =>
+        services.records.spots.create({
+          ...position,
+          name: 'Gravel bar',
+          depthM: 1.6,
+          bottomType: 'gravel',
+          notes: '',
+          waterId: null,
+        }),
+      LANDMARKS.gravelBar,
+    );
+    await preview.openTab(t('common.tabs.records'));
+    await preview.press(/^Gravel bar/);
+    await preview.press(t('autopilot.sendBoat.action'));
+    await preview.press(t('autopilot.hoppers.left'), 'radio');
+    await capture('send-boat');
+    await preview.press(t('autopilot.sendBoat.confirm'));
+    await preview.press(t('autopilot.pause'));
+    await capture('autopilot-paused');
+  },
+
   async distantBoat(context) {
     const {preview, t, capture} = context;
     await openLive(context, 'fullBoat');

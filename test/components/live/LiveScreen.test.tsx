@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
-import {holdButton, openLive} from './liveHelpers';
+import {holdButton, openLive, touchButton} from './liveHelpers';
 
 describe('bait release', () => {
   it('needs a hold, and says so after a tap', async () => {
@@ -45,8 +45,8 @@ describe('a boat that needs arming', () => {
   it('arms on a hold', async () => {
     const {device} = await openLive('ardupilotBoat');
     expect(screen.getByLabelText('Joystick')).toBeDisabled();
-    await holdButton('Arm motors');
-    await advanceTime(1000);
+    await touchButton('Arm motors');
+    await advanceTime(2000);
     expect(device.rover.isArmed).toBe(true);
     expect(screen.getByLabelText('Joystick')).toBeEnabled();
   });

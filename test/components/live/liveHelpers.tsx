@@ -29,9 +29,13 @@ function fireGesture(testId, callbackName, event = {}) {
   );
 }
 
-export async function holdButton(name, durationMs = 1000) {
+export async function touchButton(name) {
   expect(screen.getByRole('button', {name})).toBeEnabled();
   await fireGesture(name, 'onBegin');
+}
+
+export async function holdButton(name, durationMs = 1000) {
+  await touchButton(name);
   await advanceTime(durationMs);
   await fireGesture(name, 'onStart');
   await fireGesture(name, 'onFinalize');
