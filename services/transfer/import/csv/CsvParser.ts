@@ -100,8 +100,9 @@ function getCell(cells: string[], index: number | undefined): string {
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
+/** Dashes alone are a rule or a placeholder. */
 function isBlank(cell: string): boolean {
-  return cell.trim() === '';
+  return /^[\s-]*$/.test(cell);
 }
 
 function isUnreadable(value: number, text: string): boolean {

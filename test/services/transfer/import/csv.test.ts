@@ -31,6 +31,7 @@ describe('a file as users save it', () => {
     ['CR', CLEAN.replace(/\n/g, '\r')],
     ['title rows', `Survey; 3 May, 2024\nExported by "Plotter\n\n${CLEAN}`],
     ['empty rows', CLEAN.replace(/\n/g, '\n\n,,\n  \n')],
+    ['a rule under the header', CLEAN.replace('\n', '\n---,---,-\n')],
     ['comment rows', `${CLEAN}# end of survey\n`],
     ['upper-case headers', CLEAN.toUpperCase()],
     ['trailing separators', CLEAN.replace(/\n/g, ',\n')],
