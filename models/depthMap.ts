@@ -42,8 +42,6 @@ export interface Contour {
 export interface ContourLabel extends Point {
   level: number;
   isMajor: boolean;
-  /** Direction of the contour, counterclockwise from east, in [-90, 90] so that text is upright. */
-  angleDeg: number;
 }
 
 /** Immutable. A tile keeps its identity until its content changes. */
