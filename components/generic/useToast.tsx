@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 
 import {useTheme} from '../../stylesheets';
 import {type Toast, useOverlayStore} from './overlayStore';
+import {useAnnouncement} from './useAnnouncement';
 
 const MIN_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
@@ -29,6 +30,7 @@ export function ToastHost(): ReactElement | null {
   const store = useOverlayStore();
   const toast = useStore(store, state => state.toast);
   const theme = useTheme();
+  useAnnouncement(toast?.message ?? null);
   if (!toast) {
     return null;
   }
@@ -37,6 +39,7 @@ export function ToastHost(): ReactElement | null {
       <Snackbar
         visible
         accessibilityRole="alert"
+        accessibilityLiveRegion="none"
         action={
           toast.action && {
             ...toast.action,
