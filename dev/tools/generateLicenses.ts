@@ -1,25 +1,19 @@
 import fs from 'node:fs';
-import path from 'node:path';
 
-import {dependencies} from '../../package.json';
+import {bundleEntry, RELEASE_ENTRY} from './native/bundleEntry';
+import {createLicenseEntries, LICENSES_PATH} from './native/licenses';
+import {PLATFORMS} from './native/runCommand';
+import {withTemporaryDirectory} from './native/withTemporaryDirectory';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
+async function generateLicenses(outputDirectory: string): Promise<void> {
+  const modulePaths: string[] = [];
+  for (const platform of PLATFORMS) {
+    const bundle = await bundleEntry(RELEASE_ENTRY, platform, outputDirectory);
+    modulePaths.push(...bundle.modulePaths);
+  }
+  const entries = createLicenseEntries(modulePaths);
+  fs.writeFileSync(LICENSES_PATH, `${JSON.stringify(entries, null, 2)}\n`);
+  console.log(`Wrote ${entries.length} entries to ${LICENSES_PATH}`);
+}
 
-const entries = Object.keys(dependencies).map(name => {
-  const directory = path.join(ROOT_DIRECTORY, 'node_modules', name);
-  const {version, license} = JSON.parse(
-    fs.readFileSync(path.join(directory, 'package.json'), 'utf8'),
-  );
-  const fileName = fs
-    .readdirSync(directory)
-    .find(entry => /^licen[cs]e/i.test(entry));
-  const text = fileName
-    ? fs.readFileSync(path.join(directory, fileName), 'utf8').trim()
-    : license;
-  return {name, version, license, text};
-});
-
-fs.writeFileSync(
-  path.join(ROOT_DIRECTORY, 'assets/licenses.json'),
-  `${JSON.stringify(entries, null, 2)}\n`,
-);
+withTemporaryDirectory(generateLicenses);

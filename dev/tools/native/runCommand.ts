@@ -12,10 +12,9 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 export async function runCommand(
   command: string,
   commandArguments: string[],
-  directory = ROOT_DIRECTORY,
 ): Promise<string> {
   const {stdout} = await promisify(execFile)(command, commandArguments, {
-    cwd: directory,
+    cwd: ROOT_DIRECTORY,
     env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
     maxBuffer: MAX_OUTPUT_BYTES,
   });
@@ -25,11 +24,9 @@ export async function runCommand(
 export function runNodeScript(
   scriptModule: string,
   scriptArguments: string[],
-  directory?: string,
 ): Promise<string> {
-  return runCommand(
-    process.execPath,
-    [require.resolve(scriptModule), ...scriptArguments],
-    directory,
-  );
+  return runCommand(process.execPath, [
+    require.resolve(scriptModule),
+    ...scriptArguments,
+  ]);
 }
