@@ -1,5 +1,6 @@
 import type {Point} from './geometry';
 import type {Size} from './mapCamera';
+import {clamp} from './math';
 
 const NARROW_CHARACTER_EM = 0.58;
 const WIDE_CHARACTER_EM = 1.1;
@@ -28,6 +29,10 @@ export function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
+export function isClear(box: Box, obstacles: readonly Box[]): boolean {
+  return !obstacles.some(obstacle => areOverlapping(obstacle, box));
+}
+
 /** Keeps, in order, each candidate that overlaps no obstacle and no kept candidate. */
 export function selectFreeLabels<Label extends {box: Box}>(
   candidates: readonly Label[],
@@ -36,10 +41,30 @@ export function selectFreeLabels<Label extends {box: Box}>(
   const occupied = [...obstacles];
   const selected: Label[] = [];
   for (const candidate of candidates) {
-    if (!occupied.some(box => areOverlapping(box, candidate.box))) {
+    if (isClear(candidate.box, occupied)) {
       occupied.push(candidate.box);
       selected.push(candidate);
     }
   }
   return selected;
+}
+
+export function isInside(inner: Box, outer: Box): boolean {
+  return (
+    Math.abs(inner.x - outer.x) * 2 + inner.width <= outer.width &&
+    Math.abs(inner.y - outer.y) * 2 + inner.height <= outer.height
+  );
+}
+
+/** Tests the point of each segment that is nearest to the box's centre. */
+export function isCrossedBy(box: Box, polyline: readonly Point[]): boolean {
+  return polyline.slice(1).some((to, index) => {
+    const from = polyline[index];
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
+    const projection = (box.x - from.x) * dx + (box.y - from.y) * dy;
+    const fraction = clamp(projection / (dx * dx + dy * dy || 1), 0, 1);
+    const nearest = {x: from.x + fraction * dx, y: from.y + fraction * dy};
+    return areOverlapping(box, {...nearest, width: 0, height: 0});
+  });
 }

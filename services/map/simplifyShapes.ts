@@ -14,13 +14,18 @@ import {
   type Rectangle,
 } from '../../models/depthMap';
 import {createProjection, getBounds, type Point} from '../../models/geometry';
-import type {Bounds} from '../../models/position';
+import type {Bounds, Position} from '../../models/position';
 
 /** Each polygon and line of an online map is a native view. */
 export const MAX_DEPTH_OBJECT_COUNT = 600;
-const TOLERANCE_DP = 0.75;
+const TOLERANCE_DP = 1;
 const MIN_SHAPE_SIZE_DP = 6;
 const BORDER_TOLERANCE_M = 1e-3;
+
+const simplifiedPaths = new WeakMap<
+  Coordinates,
+  {toleranceM: number; positions: Position[]}
+>();
 
 export interface VisibleArea {
   bounds: Bounds;
@@ -143,12 +148,18 @@ export function simplifyDepthLayer(
     ({rectangle: {minX, maxX, minY, maxY}}) =>
       maxX >= min.x && minX <= max.x && maxY >= min.y && minY <= max.y,
   );
-  const toPositions = ({tile, paths}: TileShape): MapPolygon['holes'] =>
-    paths.map(path =>
-      simplifyInTile(path, tile.rectangle, TOLERANCE_DP * metresPerDp).map(
-        unproject,
-      ),
-    );
+  // Whole powers of two let a pan, or a new tile while recording, reuse the other tiles' work.
+  const toleranceM = 2 ** Math.floor(Math.log2(TOLERANCE_DP * metresPerDp));
+  const toPositions = ({tile, paths}: TileShape): Position[][] =>
+    paths.map(path => {
+      let entry = simplifiedPaths.get(path);
+      if (entry?.toleranceM !== toleranceM) {
+        const points = simplifyInTile(path, tile.rectangle, toleranceM);
+        entry = {toleranceM, positions: points.map(unproject)};
+        simplifiedPaths.set(path, entry);
+      }
+      return entry.positions;
+    });
 
   const polygons = listPolygons(tiles, layer, MIN_SHAPE_SIZE_DP * metresPerDp);
   const major = listContours(tiles, true, layer.majorContourColor);

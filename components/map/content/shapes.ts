@@ -9,7 +9,9 @@ import type {TrackPoint} from '../../../models/scanSeries';
 import type {MapColors} from '../../../stylesheets/mapColors';
 
 /** A polyline has one colour, and on an online map each one is a native view. */
-export const MAX_TRACK_SECTION_COUNT = 200;
+const MAX_TRACK_SECTION_COUNT = 200;
+/** The trail is redrawn with each fix; its points are at least a metre apart. */
+const MAX_TRAIL_POINT_COUNT = 600;
 const RING_VERTEX_COUNT = 96;
 const CASING_WIDTH_DP = 2;
 
@@ -52,6 +54,16 @@ export function createRouteShapes(
   };
 }
 
+/** The straight leg that the boat would take to the first waypoint. */
+export function createApproachLines(
+  boatPosition: Position,
+  target: Position,
+  colors: MapColors,
+): MapLine[] {
+  const style = {color: colors.route, widthDp: 2, dashDp: 5};
+  return [createLine('approach', [boatPosition, target], style)];
+}
+
 export function createSurveyShapes(
   corners: readonly Position[],
   passes: readonly Position[],
@@ -71,7 +83,7 @@ export function createSurveyShapes(
     holes: [],
     color: colors.surveyArea,
   };
-  const passStyle = {color: colors.route, widthDp: 2};
+  const passStyle = {color: colors.route, widthDp: 1.5};
   return {
     polygons: corners.length > 2 ? [area] : [],
     lines: [border, ...createCasedLine('passes', passes, passStyle, colors)],
@@ -83,7 +95,15 @@ export function createTrailShapes(
   colors: MapColors,
 ): MapShapes {
   const style = {color: colors.boat, widthDp: 2};
-  return {polygons: [], lines: createCasedLine('trail', trail, style, colors)};
+  return {
+    polygons: [],
+    lines: createCasedLine(
+      'trail',
+      trail.slice(-MAX_TRAIL_POINT_COUNT),
+      style,
+      colors,
+    ),
+  };
 }
 
 export function createRingShapes(

@@ -8,12 +8,9 @@ import {createStore} from 'zustand/vanilla';
 
 import {getBandColor, type DepthLayer} from '../../../models/depthLayer';
 import type {MapTile} from '../../../models/depthMap';
-import {yieldToEventLoop} from '../../../services/core/yieldToEventLoop';
+import {Task} from '../../../services/core/Task';
 import {createNorthingConverter} from './chartSpace';
 import {createPath, disposeLater, type SkiaResource} from './skiaResources';
-
-/** The joystick shares this thread, so a whole lake is converted in slices. */
-const SLICE_DURATION_MS = 12;
 
 interface TilePaths {
   bounds: SkRect;
@@ -82,23 +79,21 @@ export class DepthDrawing {
   private drawings = new Map<MapTile, TileDrawing>();
   /** Replaced in `drawings`, but on screen until the next publication. */
   private replacedResources: SkiaResource[] = [];
-  private updateCount = 0;
+  private latestTask: Task | null = null;
 
+  /** Works in time slices, because the joystick shares the thread. A later call supersedes it. */
   async update(layer: DepthLayer | null): Promise<void> {
-    const updateIndex = ++this.updateCount;
+    const task = new Task();
+    this.latestTask = task;
     if (layer === null) {
       this.publish(null, new Map());
       return;
     }
     const drawings = new Map<MapTile, TileDrawing>();
-    let sliceStartMs = performance.now();
     for (const tile of layer.tiles) {
-      if (performance.now() - sliceStartMs > SLICE_DURATION_MS) {
-        await yieldToEventLoop();
-        if (updateIndex !== this.updateCount) {
-          return;
-        }
-        sliceStartMs = performance.now();
+      await task.checkpoint();
+      if (task !== this.latestTask) {
+        return;
       }
       drawings.set(tile, this.drawTile(tile, layer));
     }

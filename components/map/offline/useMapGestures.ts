@@ -64,15 +64,23 @@ export function useMapGestures({
         camera.set(panCamera(camera.get(), {x: changeX, y: changeY}));
       })
       .onEnd(({velocityX, velocityY}) => {
-        let target = camera.get();
-        if (Math.hypot(velocityX, velocityY) >= MIN_FLING_SPEED_DP_PER_S) {
-          target = panCamera(target, {
-            x: velocityX * FLING_DISTANCE_S,
-            y: velocityY * FLING_DISTANCE_S,
-          });
-          camera.set(withTiming({...target}, FLING_TIMING));
+        if (Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED_DP_PER_S) {
+          scheduleOnRN(onCameraIdle, camera.get());
+          return;
         }
+        const target = panCamera(camera.get(), {
+          x: velocityX * FLING_DISTANCE_S,
+          y: velocityY * FLING_DISTANCE_S,
+        });
+        // Reported now, so that the labels are ready, and at the end, in case a pinch reported in between.
         scheduleOnRN(onCameraIdle, target);
+        camera.set(
+          withTiming({...target}, FLING_TIMING, isFinished => {
+            if (isFinished) {
+              scheduleOnRN(onCameraIdle, target);
+            }
+          }),
+        );
       });
 
     const pinch = Gesture.Pinch()

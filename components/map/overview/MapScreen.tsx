@@ -23,6 +23,7 @@ import {MapNotice} from './MapNotice';
 import {getDraft} from './mapPanel';
 import {MapTools} from './MapTools';
 import {PanButtons} from './PanButtons';
+import {useBoatApproach} from './useBoatApproach';
 import {useMapContent} from './useMapContent';
 import {useMapFrame} from './useMapFrame';
 import {useMapPanel} from './useMapPanel';
@@ -54,6 +55,7 @@ export function MapScreen(): ReactElement {
     content.updateSelection({scanId});
   useMapParams({viewport, controls, selectScan});
 
+  const boatWithApproach = useBoatApproach(boat, panelContent.target);
   const isDrafting = getDraft(panel) !== null;
   const markers = useMemo(
     () => [...(phoneMarker ? [phoneMarker] : []), ...panelContent.markers],
@@ -102,9 +104,9 @@ export function MapScreen(): ReactElement {
       viewport={viewport}
       overlay={overlay}
       spots={content.spots}
-      selectedSpotId={panel?.type === 'spot' ? panel.spotId : null}
+      selectedSpotId={panelContent.spot?.id}
       markers={markers}
-      boat={boat}
+      boat={boatWithApproach}
       homePosition={homePosition}
       track={track?.shapes}
       route={panelContent.shapes ?? content.missionShapes}
@@ -151,7 +153,7 @@ export function MapScreen(): ReactElement {
             onLayersPress={() => setIsLayersOpen(true)}
           />
         }
-        tools={<MapTools viewport={viewport} controls={controls} />}
+        tools={<MapTools controls={controls} />}
         panel={renderPanel()}
       />
       {isLayersOpen && (

@@ -6,7 +6,6 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../stylesheets';
 import type {IconName} from '../../generic/Icon';
 import {useSettings} from '../../generic/useSettings';
-import type {MapViewport} from '../view/MapViewport';
 import {MapChip} from './MapChip';
 import {
   createRouteEditorPanel,
@@ -17,12 +16,11 @@ import {useAutopilotBoat} from './useAutopilotBoat';
 import type {MapPanelControls} from './useMapPanel';
 
 interface MapToolsProps {
-  viewport: MapViewport;
   controls: MapPanelControls;
 }
 
 /** Add spot, and the two tools that need Autopilot. A locked one leads to Activation. */
-export function MapTools({viewport, controls}: MapToolsProps): ReactElement {
+export function MapTools({controls}: MapToolsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const boat = useAutopilotBoat();
@@ -49,10 +47,7 @@ export function MapTools({viewport, controls}: MapToolsProps): ReactElement {
       <MapChip
         icon={icon}
         label={label}
-        onPress={() => {
-          viewport.releaseFocus();
-          controls.setPanel(createPanel());
-        }}
+        onPress={() => controls.setPanel(createPanel())}
       />
     );
 

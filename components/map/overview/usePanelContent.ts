@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {MapShapes} from '../../../adapters/map';
+import type {Position} from '../../../models/position';
 import type {Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
 import {planSurvey, type SurveyResult} from '../../../models/survey';
@@ -23,7 +24,10 @@ export interface PanelContent {
   markers: MapMarker[];
   /** Null when the panel draws no route or area. */
   shapes: MapShapes | null;
+  /** Where the boat would head first. */
+  target: Position | null;
   route: Route | null;
+  spot: Spot | null;
   survey: SurveyResult | null;
 }
 
@@ -40,14 +44,27 @@ export function usePanelContent(
     panel?.type === 'route' ? panel.routeId : null,
   );
 
+  const spotId = panel?.type === 'spot' ? panel.spotId : null;
+  const spot = spots.find(({id}) => id === spotId) ?? null;
   const isRecordMissing =
     (panel?.type === 'route' && route === null) ||
-    (panel?.type === 'spot' && !spots.some(({id}) => id === panel.spotId));
+    (panel?.type === 'spot' && spot === null);
 
   return useMemo(() => {
-    const content = {panel, markers: [], shapes: null, route, survey: null};
+    const content = {
+      panel,
+      markers: [],
+      shapes: null,
+      target: null,
+      spot,
+      route,
+      survey: null,
+    };
     if (isRecordMissing) {
       return {...content, panel: null};
+    }
+    if (panel?.type === 'spot') {
+      return {...content, target: spot};
     }
     if (panel?.type === 'point') {
       const marker = createCursorMarker(panel.position, t('map.markers.point'));
@@ -70,11 +87,21 @@ export function usePanelContent(
       onPress: draft ? toggleSelection : undefined,
     });
     if (panel?.type !== 'survey') {
-      return {...content, markers, shapes: createRouteShapes(points, colors)};
+      const shapes = createRouteShapes(points, colors);
+      return {...content, markers, shapes, target: points.at(0) ?? null};
     }
     const survey = planSurvey(points, panel.spacingM, maxWaypointCount);
     const passes = survey.plan?.waypoints ?? [];
     const shapes = createSurveyShapes(points, passes, colors);
-    return {...content, markers, shapes, survey};
-  }, [panel, route, isRecordMissing, maxWaypointCount, editDraft, colors, t]);
+    return {...content, markers, shapes, survey, target: passes.at(0) ?? null};
+  }, [
+    panel,
+    spot,
+    route,
+    isRecordMissing,
+    maxWaypointCount,
+    editDraft,
+    colors,
+    t,
+  ]);
 }

@@ -79,6 +79,11 @@ export function DraftPoints({
         )}
         onPress={onPlaceAtCrosshair}
       />
+      {points.length === 0 && (
+        <View aria-hidden style={styles.hint}>
+          <PanelText>{t('map.draft.add')}</PanelText>
+        </View>
+      )}
     </View>
   );
 }

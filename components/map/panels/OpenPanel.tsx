@@ -28,7 +28,7 @@ export function OpenPanel({
   panel,
   controls,
   content,
-  panelContent: {route, survey},
+  panelContent: {route, spot, survey},
   viewport,
 }: OpenPanelProps): ReactElement | null {
   const {setPanel} = controls;
@@ -45,16 +45,16 @@ export function OpenPanel({
   });
 
   switch (panel.type) {
-    case 'spot': {
-      const spot = content.spots.find(({id}) => id === panel.spotId);
-      return spot ? (
-        <SpotCard
-          spot={spot}
-          mapDepthM={content.depthMap.getDepthM(spot)}
-          onClose={closePanel}
-        />
-      ) : null;
-    }
+    case 'spot':
+      return (
+        spot && (
+          <SpotCard
+            spot={spot}
+            mapDepthM={content.depthMap.getDepthM(spot)}
+            onClose={closePanel}
+          />
+        )
+      );
     case 'point':
       return (
         <PointCard

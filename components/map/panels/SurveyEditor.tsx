@@ -50,7 +50,7 @@ export function SurveyEditor({
       distance: format.distance(survey.plan.lengthM),
     });
   const renderStart = (): ReactElement => {
-    if (survey.problem !== null) {
+    if (hasArea && survey.problem !== null) {
       const minSpacingM = 'minSpacingM' in survey ? survey.minSpacingM : null;
       const spacing = format.distance(minSpacingM);
       return (
@@ -59,7 +59,7 @@ export function SurveyEditor({
         </PanelText>
       );
     }
-    return hasWater ? (
+    return hasWater || !hasArea ? (
       <SurveyButton plan={survey.plan} onStarted={onStarted} />
     ) : (
       <>
@@ -84,7 +84,7 @@ export function SurveyEditor({
       {selectedIndex !== null && (
         <SelectedPointActions {...draftProps} index={selectedIndex} />
       )}
-      {selectedIndex === null && hasArea && (
+      {selectedIndex === null && (
         <>
           <SegmentedControl
             accessibilityLabel={t('map.survey.spacing')}

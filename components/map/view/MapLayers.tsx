@@ -5,23 +5,26 @@ import {useStore} from 'zustand';
 
 import type {MapShapes} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
-import type {Insets, MapCamera, Size} from '../../../models/mapCamera';
+import {
+  getFreeArea,
+  type Insets,
+  type MapCamera,
+  type Size,
+} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
 import {SPACING} from '../../../stylesheets';
-import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
-import {formatLevel} from '../content/formatLevel';
 import {toPin, type MapMarker} from '../content/mapMarker';
 import type {DepthOverlay} from '../content/useDepthOverlay';
 import type {BoatContent} from '../content/useLiveContent';
 import {useMapColors} from '../useMapColors';
 import {findPressedMarker} from './findPressedMarker';
 import {LabelOverlay} from './LabelOverlay';
-import {layOutLabels} from './layOutLabels';
 import {OfflineSurface, OnlineSurface} from './mapSurfaces';
 import type {MapViewport} from './MapViewport';
 import {ScaleBar} from './ScaleBar';
 import {useHomeContent, type HomeOptions} from './useHomeContent';
+import {useLabelLayout} from './useLabelLayout';
 import {useSpotMarkers, type SpotOptions} from './useSpotMarkers';
 import {useStableCallback} from './useStableCallback';
 
@@ -53,7 +56,6 @@ export function MapLayers({
   const {viewport, overlay, boat, markers: sceneMarkers} = scene;
   const {adapters, onlineMap} = useServices();
   const colors = useMapColors();
-  const format = useFormat();
   const camera = useSharedValue(settledCamera);
   const status = useStore(onlineMap.store, state => state.status);
   useEffect(() => onlineMap.acquire(), [onlineMap]);
@@ -65,24 +67,19 @@ export function MapLayers({
     }),
     [size],
   );
-  const home = useHomeContent(scene, settledCamera);
+  const insets = useStore(viewport.store, state => state.insets);
+  const freeArea = useMemo(() => getFreeArea(size, insets), [size, insets]);
+  const home = useHomeContent(scene, settledCamera, freeArea);
   const spots = useSpotMarkers(scene, viewport, settledCamera, loadedSize);
   const markers = useMemo(
     () => [...home.markers, ...spots, ...(sceneMarkers ?? [])],
     [home, spots, sceneMarkers],
   );
-  const labelLayout = useMemo(() => {
-    const contours = overlay
-      ? {
-          layer: overlay.layer,
-          formatLevel: (level: number) => formatLevel(level, format),
-        }
-      : null;
-    return layOutLabels(
-      {markers, figures: home.figures, contours},
-      {camera: settledCamera, size: loadedSize},
-    );
-  }, [markers, home, overlay, settledCamera, loadedSize, format]);
+  const route = scene.route ?? NO_SHAPES;
+  const labelLayout = useLabelLayout(
+    {markers, figures: home.figures, overlay, route},
+    {camera: settledCamera, size: loadedSize, freeArea},
+  );
 
   const surfaceProps = {
     viewport,
@@ -93,7 +90,7 @@ export function MapLayers({
       depthMap: overlay?.layer ?? null,
       track: scene.track ?? NO_SHAPES,
       rangeRings: home.rings,
-      route: scene.route ?? NO_SHAPES,
+      route,
       pins: useMemo(
         () => markers.map(marker => toPin(marker, colors)),
         [markers, colors],

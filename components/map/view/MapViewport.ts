@@ -19,7 +19,7 @@ import {
 } from '../../../models/mapCamera';
 import type {Bounds, Position} from '../../../models/position';
 
-export const NO_INSETS: Insets = {top: 0, right: 0, bottom: 0, left: 0};
+const NO_INSETS: Insets = {top: 0, right: 0, bottom: 0, left: 0};
 
 const FIT_PADDING_DP = 18;
 /** A followed or selected position may stray this far from the centre, as a fraction of the free area. */
@@ -90,7 +90,9 @@ export class MapViewport {
 
   /** Reports where a gesture or an animation has left the camera. */
   readonly settle = (camera: MapCamera): void => {
-    this.store.setState({camera});
+    if (!shallow(this.store.getState().camera, camera)) {
+      this.store.setState({camera});
+    }
   };
 
   /** Falls back to the content when `positions` is empty. */

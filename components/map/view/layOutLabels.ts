@@ -1,13 +1,15 @@
-import {sort} from 'd3-array';
+import {least, sort} from 'd3-array';
 
 import type {DepthLayer} from '../../../models/depthLayer';
 import type {Point} from '../../../models/geometry';
 import {
-  areOverlapping,
+  isClear,
+  isCrossedBy,
+  isInside,
   selectFreeLabels,
   type Box,
 } from '../../../models/labelLayout';
-import {toScreenOffset, type MapCamera} from '../../../models/mapCamera';
+import {toScreenOffset} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
 import {getMarkerBox, getZIndex, type MapMarker} from '../content/mapMarker';
 import {CAPTION_STYLE, estimateLabelSize, FIGURE_STYLE} from './labelMetrics';
@@ -42,6 +44,8 @@ export interface CaptionBox extends Box {
 export interface LabelContent {
   markers: MapMarker[];
   figures: Figure[];
+  /** Contour labels keep off these, where they would read as waypoint numbers. */
+  routeLines: Position[][];
   /** The layer whose contours get labels. */
   contours: {layer: DepthLayer; formatLevel(level: number): string} | null;
 }
@@ -69,7 +73,7 @@ export function getCaptionBox(
 /** Adds the box of each placed caption to `obstacles`. */
 function placeCaptions(
   markers: MapMarker[],
-  camera: MapCamera,
+  {camera, freeArea}: LabelView,
   obstacles: Box[],
 ): LabelLayout['captions'] {
   const captions: LabelLayout['captions'] = new Map();
@@ -83,14 +87,21 @@ function placeCaptions(
     if (caption === undefined || captions.size === MAX_CAPTION_COUNT) {
       continue;
     }
-    for (const side of CAPTION_SIDES) {
+    const options = CAPTION_SIDES.map(side => {
       const offset = getCaptionBox(box, caption, side);
-      const placed = {...offset, x: box.x + offset.x, y: box.y + offset.y};
-      if (!obstacles.some(obstacle => areOverlapping(obstacle, placed))) {
-        obstacles.push(placed);
-        captions.set(id, offset);
-        break;
-      }
+      return {
+        offset,
+        placed: {...offset, x: box.x + offset.x, y: box.y + offset.y},
+      };
+    }).filter(({placed}) => isClear(placed, obstacles));
+    const best =
+      options.find(({placed}) => isInside(placed, freeArea)) ??
+      least(options, ({placed}) =>
+        Math.hypot(placed.x - freeArea.x, placed.y - freeArea.y),
+      );
+    if (best) {
+      obstacles.push(best.placed);
+      captions.set(id, best.offset);
     }
   }
   return captions;
@@ -98,14 +109,19 @@ function placeCaptions(
 
 /** Markers take precedence over captions, and captions over figures. */
 export function layOutLabels(
-  {markers, figures, contours}: LabelContent,
+  {markers, figures, routeLines, contours}: LabelContent,
   view: LabelView,
 ): LabelLayout {
   const {camera} = view;
   const obstacles = markers.map(marker => getMarkerBox(marker, camera));
-  const captions = placeCaptions(markers, camera, obstacles);
+  const captions = placeCaptions(markers, view, obstacles);
+  const polylines = routeLines.map(line =>
+    line.map(position => toScreenOffset(camera, position)),
+  );
+  const isFree = (box: Box): boolean =>
+    isClear(box, obstacles) && !polylines.some(line => isCrossedBy(box, line));
   const contourFigures = contours
-    ? pickContourLabels(contours.layer, view, obstacles).map(
+    ? pickContourLabels(contours.layer, view, isFree).map(
         ({level, position}) => ({text: contours.formatLevel(level), position}),
       )
     : [];

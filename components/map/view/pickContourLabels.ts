@@ -76,14 +76,17 @@ function spreadLabels<Label extends {box: Box}>(
 
 export interface LabelView {
   camera: MapCamera;
+  /** The area to label, which extends beyond the screen. */
   size: Size;
+  /** The part of the screen that no control covers. */
+  freeArea: Box;
 }
 
 /** Spreads labels evenly over the view and over the levels, on stretches where contours lie apart. */
 export function pickContourLabels(
   {origin, tiles}: DepthLayer,
   {camera, size}: LabelView,
-  obstacles: Box[],
+  isFree: (box: Box) => boolean,
 ): {level: number; position: Position}[] {
   const metresPerDp = getMetresPerDp(camera);
   const {project, unproject} = createProjection(origin);
@@ -101,11 +104,7 @@ export function pickContourLabels(
         ...TYPICAL_LABEL_SIZE,
       },
     }))
-    .filter(
-      ({box}) =>
-        areOverlapping(box, viewBox) &&
-        !obstacles.some(obstacle => areOverlapping(box, obstacle)),
-    );
+    .filter(({box}) => areOverlapping(box, viewBox) && isFree(box));
 
   const ranked = groups(candidates, ({anchor}) => anchor.level).flatMap(
     ([, group]) =>

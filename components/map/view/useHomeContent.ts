@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import type {MapShapes} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
-import {createProjection} from '../../../models/geometry';
-import type {MapCamera} from '../../../models/mapCamera';
+import {createProjection, type Point} from '../../../models/geometry';
+import {fromScreenOffset, type MapCamera} from '../../../models/mapCamera';
 import {listRingRadiiM} from '../../../models/mapScale';
 import type {Position} from '../../../models/position';
 import {useFormat} from '../../generic/useFormat';
@@ -32,6 +32,7 @@ const MIN_LABEL_DIRECTION_M = 5;
 export function useHomeContent(
   {homePosition, onHomePress}: HomeOptions,
   camera: MapCamera,
+  freeArea: Point,
 ): HomeContent {
   const {t} = useTranslation();
   const format = useFormat();
@@ -42,7 +43,7 @@ export function useHomeContent(
     }
     const radiiM = listRingRadiiM(camera);
     const {project, unproject} = createProjection(homePosition);
-    const {x, y} = project(camera);
+    const {x, y} = project(fromScreenOffset(camera, freeArea));
     const angle =
       Math.hypot(x, y) < MIN_LABEL_DIRECTION_M ? Math.PI / 2 : Math.atan2(y, x);
     const figures = radiiM.map(radiusM => {
@@ -61,5 +62,5 @@ export function useHomeContent(
     };
     const rings = createRingShapes(homePosition, radiiM, colors);
     return {markers: [marker], rings, figures};
-  }, [homePosition, onHomePress, camera, colors, format, t]);
+  }, [homePosition, onHomePress, camera, freeArea, colors, format, t]);
 }

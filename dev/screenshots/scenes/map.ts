@@ -1,16 +1,12 @@
 import {getContourLabels, tapMap} from '../../browser/mapActions';
 import {SAMPLE_ROUTES, SAMPLE_SPOTS} from '../../sampleData/sampleRecords';
-import type {SimulatedDeviceName} from '../../simulators/createSimulation';
 import type {Scene, SceneContext} from '../Scene';
 
-async function openSampleLake(
-  {preview, t}: SceneContext,
-  deviceName: SimulatedDeviceName = 'fullBoat',
-): Promise<void> {
-  await preview.evaluate(async ({loadSampleData, connectDevice}, name) => {
+async function openSampleLake({preview, t}: SceneContext): Promise<void> {
+  await preview.evaluate(async ({loadSampleData, connectDevice}) => {
     await loadSampleData();
-    await connectDevice(name);
-  }, deviceName);
+    await connectDevice('fullBoat');
+  });
   await preview.openTab(t('common.tabs.map'));
   await getContourLabels(preview).first().waitFor();
 }
@@ -97,6 +93,27 @@ export const scenes: Record<string, Scene> = {
     await preview.waitForText(t('autopilot.stop'));
     await preview.evaluate(({simulation}) => simulation.clock.advance(60_000));
     await capture('map-autopilot', {night: true});
+  },
+
+  async consent(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.evaluate(({services}) => {
+      // The preview has no map SDK, so this stands in for one that fails to start.
+      const throwError = (): never => {
+        throw new Error('The preview has no map SDK');
+      };
+      services.adapters.onlineMap = {
+        hasSatellite: false,
+        initialize: throwError,
+        createRenderer: throwError,
+      };
+      return services.settings.update({onlineMap: 'unasked'});
+    });
+    await capture('map-consent');
+    await preview.press(t('map.consent.allow'));
+    await preview.waitForText(t('map.notices.failed'));
+    await capture('map-online-failed');
   },
 
   async survey(context) {

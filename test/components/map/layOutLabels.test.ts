@@ -8,7 +8,8 @@ import {
 } from '../../fakes/createDepthLayer';
 
 const camera = {...LAYER_ORIGIN, zoom: 18};
-const view = {camera, size: {width: 400, height: 800}};
+const size = {width: 400, height: 800};
+const view = {camera, size, freeArea: {x: 0, y: 0, ...size}};
 
 function createMarker(id, x, y, kind = 'spot') {
   const position = fromScreenOffset(camera, {x, y});
@@ -21,9 +22,9 @@ function createMarker(id, x, y, kind = 'spot') {
   };
 }
 
-function layOut({markers = [], figures = [], tiles = []}) {
+function layOut({markers = [], figures = [], routeLines = [], tiles = []}) {
   const contours = {layer: createDepthLayer(tiles), formatLevel: String};
-  return layOutLabels({markers, figures, contours}, view);
+  return layOutLabels({markers, figures, routeLines, contours}, view);
 }
 
 test('of two captions that collide, the selected spot keeps the place below', () => {
@@ -36,6 +37,23 @@ test('of two captions that collide, the selected spot keeps the place below', ()
 
   expect(captions.get('selected').side).toEqual({x: 0, y: 1});
   expect(captions.get('plain').side).toEqual({x: -1, y: 0});
+});
+
+test('a caption at the edge of the screen goes to the inner side', () => {
+  const {captions} = layOut({markers: [createMarker('edge', 180, 0)]});
+
+  expect(captions.get('edge').side).toEqual({x: -1, y: 0});
+});
+
+test('a contour label keeps off a route', () => {
+  const tiles = [
+    {...createTile(0, 0, 1), labels: [{x: 0, y: 25, level: 0, isMajor: true}]},
+  ];
+  const createLine = x =>
+    [200, -200].map(y => fromScreenOffset(camera, {x, y}));
+
+  expect(layOut({tiles, routeLines: [createLine(40)]}).figures).toHaveLength(1);
+  expect(layOut({tiles, routeLines: [createLine(5)]}).figures).toHaveLength(0);
 });
 
 test('a caption with no free side is dropped', () => {

@@ -19,7 +19,9 @@ export function finishCameraMove() {
 
 /** Jest computes no layout, so this reports the size of each map. */
 export async function layOutMaps() {
-  for (const map of await screen.findAllByTestId('map')) {
+  for (const map of await screen.findAllByTestId('map', {
+    includeHiddenElements: true,
+  })) {
     await runInApp(() =>
       fireEvent(map, 'layout', {nativeEvent: {layout: MAP_SIZE}}),
     );

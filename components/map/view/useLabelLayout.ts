@@ -1,0 +1,35 @@
+import {useMemo} from 'react';
+
+import type {MapShapes} from '../../../adapters/map';
+import {useFormat} from '../../generic/useFormat';
+import {formatLevel} from '../content/formatLevel';
+import type {DepthOverlay} from '../content/useDepthOverlay';
+import {
+  layOutLabels,
+  type LabelContent,
+  type LabelLayout,
+} from './layOutLabels';
+import type {LabelView} from './pickContourLabels';
+
+interface Content extends Pick<LabelContent, 'markers' | 'figures'> {
+  overlay: DepthOverlay | null;
+  route: MapShapes;
+}
+
+export function useLabelLayout(
+  {markers, figures, overlay, route}: Content,
+  {camera, size, freeArea}: LabelView,
+): LabelLayout {
+  const format = useFormat();
+  return useMemo(() => {
+    const contours = overlay && {
+      layer: overlay.layer,
+      formatLevel: (level: number) => formatLevel(level, format),
+    };
+    const routeLines = route.lines.map(line => line.points);
+    return layOutLabels(
+      {markers, figures, routeLines, contours},
+      {camera, size, freeArea},
+    );
+  }, [markers, figures, overlay, route, camera, size, freeArea, format]);
+}

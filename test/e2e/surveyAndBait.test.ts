@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+
+import {getContourLabels, tapMap} from '../../dev/browser/mapActions';
+import type {PreviewPage} from '../../dev/browser/PreviewPage';
+import {getDistanceM} from '../../models/geometry';
+import {AT_HOME_DISTANCE_M} from '../../models/home';
+import {testInPreview} from './testInPreview';
+
+const TIME_STEP_MS = 2000;
+const MAX_MISSION_DURATION_MS = 15 * 60 * 1000;
+
+/** In px from Home; at the opening zoom this is about 50 m by 30 m. */
+const SURVEY_CORNERS = [
+  {x: -70, y: -45},
+  {x: 70, y: -45},
+  {x: 70, y: -130},
+  {x: -70, y: -130},
+];
+
+/** Runs the simulated time ahead until the autopilot bar closes. */
+async function finishMission(preview: PreviewPage) {
+  await preview.getByRole('button', 'Pause autopilot').waitFor();
+  await preview.evaluate(
+    async ({services, simulation}, {stepMs, maxDurationMs}) => {
+      for (let timeMs = 0; timeMs < maxDurationMs; timeMs += stepMs) {
+        if (services.autopilot.store.getState().mission === null) {
+          return;
+        }
+        simulation.clock.advance(stepMs);
+        await new Promise(resolve => setTimeout(resolve, 20));
+      }
+      throw new Error(`The mission did not end within ${maxDurationMs} ms`);
+    },
+    {stepMs: TIME_STEP_MS, maxDurationMs: MAX_MISSION_DURATION_MS},
+  );
+}
+
+function readBoat(preview: PreviewPage) {
+  return preview.evaluate(async ({services, simulation}) => {
+    const {physics, releaseCounts} = simulation.devices.fullBoat.boat;
+    const [spot] = await services.records.spots.list();
+    const {homePosition} = services.home.store.getState();
+    return {position: physics.position, releaseCounts, spot, homePosition};
+  });
+}
+
+testInPreview(
+  'survey, see contours, save a spot, send the boat, release, return',
+  async preview => {
+    await preview.evaluate(({connectDevice}) => connectDevice('fullBoat'));
+    await preview.openTab('Map');
+    await preview.press('Name this water');
+    await preview.fillField('Name', 'Mill Pond');
+    await preview.press('Save');
+
+    await preview.press('Survey');
+    const home = preview.getByRole('button', 'Home');
+    for (const corner of SURVEY_CORNERS) {
+      await tapMap(preview, home, corner);
+    }
+    await preview.press('10 m', 'radio');
+    await preview.waitForText(/^3 passes, 10 m apart/);
+    assert.equal(await getContourLabels(preview).count(), 0);
+    await preview.press('Start survey');
+    await finishMission(preview);
+
+    await tapMap(preview, getContourLabels(preview).first());
+    await preview.waitForText(/^[\d.,]+ m deep$/);
+    await preview.press('Save spot');
+    await preview.fillField('Name', 'Ledge');
+    await preview.press('Save');
+
+    await tapMap(preview, preview.getByRole('button', /^Ledge, .* deep$/));
+    await preview.press('Send boat');
+    await preview.press('Bait L', 'radio');
+    await preview.press('Send');
+    await finishMission(preview);
+    const atSpot = await readBoat(preview);
+    assert.ok(getDistanceM(atSpot.position, atSpot.spot) < 3);
+    assert.deepEqual(atSpot.releaseCounts, [1, 0]);
+
+    await preview.press('Close');
+    await preview.press('Fit to water');
+    await tapMap(preview, home);
+    await preview.press('Return to Home');
+    await finishMission(preview);
+    const {position, homePosition} = await readBoat(preview);
+    assert.ok(getDistanceM(position, homePosition) <= AT_HOME_DISTANCE_M);
+  },
+);
