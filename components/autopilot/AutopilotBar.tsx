@@ -167,5 +167,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   // The message takes the spare width beside the buttons, or a row of its own on a narrow screen.
   lostSummary: {flexGrow: 99, flexBasis: 180},
   actions: {flexDirection: 'row', gap: SPACING.sm},
-  lostActions: {flexGrow: 1},
+  lostActions: {flexGrow: 1, maxWidth: '100%'},
 }));

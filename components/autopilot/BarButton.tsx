@@ -32,11 +32,20 @@ export function BarButton({
     <GestureTouchable
       accessibilityLabel={label}
       onPress={onPress}
-      containerStyle={!isIconOnly && styles.wideContainer}
+      containerStyle={
+        !isIconOnly && (isDanger ? styles.growing : styles.flexible)
+      }
       style={[styles.button, isDanger && styles.dangerButton]}>
       {icon && <Icon name={icon} size={28} color={color} />}
       {!isIconOnly && (
-        <AppText variant="strong" color={color} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant={isDanger ? 'strong' : 'label'}
+          color={color}
+          align="center"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+          style={styles.label}>
           {label}
         </AppText>
       )}
@@ -45,7 +54,10 @@ export function BarButton({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  wideContainer: {flexGrow: 1},
+  // Stop keeps its width; a button beside it wraps its label instead.
+  growing: {flexGrow: 1},
+  flexible: {flexGrow: 1, flexShrink: 1},
+  label: {flexShrink: 1},
   button: {
     flexDirection: 'row',
     gap: SPACING.xs,

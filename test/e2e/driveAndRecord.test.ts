@@ -25,7 +25,7 @@ testInPreview(
     await page.mouse.move(x, y);
     await page.mouse.down();
     await page.mouse.move(x, y - 100, {steps: 4});
-    await page.getByLabel(/^From Home: ([5-9]|\d\d) m$/).waitFor();
+    await page.getByLabel(/^Home: ([5-9]|\d\d) m$/).waitFor();
     await page.mouse.up();
     await page.waitForFunction(`${BOAT}.physics.throttle === 0`);
     await preview.press(/^Stop recording/);

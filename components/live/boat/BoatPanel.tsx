@@ -26,7 +26,7 @@ export function BoatPanel({
       style={[styles.panel, rowStyle, style]}>
       <ControlGrid preferredRowCount={2} hasSaveSpot={false}>
         {hasBoat ? (
-          <ReadoutRow names={['heading', 'fromHome']} />
+          <ReadoutRow names={['heading', 'home']} />
         ) : (
           <ConnectBoatButton />
         )}

@@ -20,6 +20,7 @@ export interface ControlTileProps extends Omit<
 > {
   icon: IconName;
   label: string;
+  labelLineCount?: number;
   /** Fills the tile: the lights are on, the hopper is open, the motors are armed. */
   fillColor?: 'accent' | 'warning' | null;
   /** Looks unavailable but takes a press, which says why. */
@@ -31,6 +32,7 @@ export interface ControlTileProps extends Omit<
 export function ControlTile({
   icon,
   label,
+  labelLineCount = 1,
   fillColor,
   isMuted = false,
   badgeIcon,
@@ -56,7 +58,8 @@ export function ControlTile({
           <AppText
             variant="label"
             color={fixedColor ?? 'text'}
-            numberOfLines={1}
+            numberOfLines={labelLineCount}
+            align="center"
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.2}
             style={styles.label}>

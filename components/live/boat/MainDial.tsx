@@ -7,7 +7,7 @@ import {BatteryGauge} from './BatteryGauge';
 import {Compass} from './Compass';
 import {SquareFrame} from './SquareFrame';
 
-const MIN_LEGIBLE_SIZE = 120;
+const MIN_LEGIBLE_SIZE = 128;
 const MAX_SIZE = 420;
 
 /** The compass, or the battery on a boat without GPS. It gives way when the controls need the space. */

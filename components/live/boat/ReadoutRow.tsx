@@ -8,7 +8,7 @@ import {AppText} from '../../generic/AppText';
 import {useFormat} from '../../generic/useFormat';
 import {useBoatReadings} from './useBoatReadings';
 
-type ReadoutName = 'heading' | 'speed' | 'fromHome';
+type ReadoutName = 'heading' | 'speed' | 'home';
 
 const EDGE_ALIGNMENTS = ['left', 'right'] as const;
 
@@ -33,7 +33,7 @@ export function ReadoutRow({
   const values = {
     heading: format.bearing(headingDeg),
     speed: format.speed(speedMps),
-    fromHome: format.distance(homeDistanceM),
+    home: format.distance(homeDistanceM),
   };
   return (
     <View style={styles.row}>

@@ -111,6 +111,7 @@ export function SaveSpotTile(): ReactElement {
     <ControlTile
       icon="map-marker-plus-outline"
       label={t('live.boat.saveSpot')}
+      labelLineCount={2}
       accessibilityLabel={t('live.boat.saveSpotHere')}
       onPress={saveSpotHere}
     />

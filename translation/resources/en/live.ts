@@ -47,6 +47,7 @@ export const live = {
     heading: 'Heading',
     speed: 'Speed',
     battery: 'Battery',
+    home: 'Home',
     fromHome: 'From Home',
     lights: 'Lights',
     saveSpot: 'Save spot',
