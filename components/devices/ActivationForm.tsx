@@ -107,7 +107,7 @@ export function ActivationForm({
         autoCorrect={false}
         returnKeyType="send"
         onSubmitEditing={submitCode}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1.3}
         style={styles.code}
       />
       <View>
@@ -123,9 +123,9 @@ export function ActivationForm({
 const styles = StyleSheet.create({
   code: {
     paddingVertical: SPACING.md,
-    fontSize: 20,
+    fontSize: 18,
     fontWeight: '600',
-    letterSpacing: 1,
+    letterSpacing: 0.5,
     textAlign: 'center',
   },
 });

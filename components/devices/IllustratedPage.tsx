@@ -23,7 +23,7 @@ interface IllustratedPageProps {
   centered?: boolean;
 }
 
-/** A step or a result under the lake scene. A phone in landscape has the scene and the buttons beside the content. */
+/** A step or a result under the lake scene. Where height is scarce, the scene and the buttons are beside the content. */
 export function IllustratedPage({
   shape,
   link,
@@ -33,28 +33,29 @@ export function IllustratedPage({
   centered = false,
   children,
 }: PropsWithChildren<IllustratedPageProps>): ReactElement {
-  const {isShort, isTablet} = useLayout();
+  const {isLandscape, isShort, isTablet} = useLayout();
+  const isSideBySide = isShort || (isLandscape && !centered);
   // The keyboard leaves no room for the scene above a text field.
-  const isSceneHidden = useIsKeyboardVisible() && !isShort;
-  const align = centered && !isShort ? 'center' : 'left';
+  const isSceneHidden = useIsKeyboardVisible() && !isSideBySide;
+  const align = centered && !isSideBySide ? 'center' : 'left';
   return (
-    <Screen footer={isShort || isTablet ? undefined : footer}>
+    <Screen footer={isSideBySide || isTablet ? undefined : footer}>
       <View
         style={[
-          isShort ? styles.row : styles.column,
+          isSideBySide ? styles.row : styles.column,
           (centered || isTablet) && styles.centered,
         ]}>
         {!isSceneHidden && (
-          <View style={isShort && styles.sideScene}>
+          <View style={isSideBySide && styles.sideScene}>
             <LakeScene shape={shape} link={link} />
-            {isShort && footer}
+            {isSideBySide && footer}
           </View>
         )}
         <View
           style={[
             styles.content,
-            isShort && styles.sideContent,
-            isShort && centered && styles.centered,
+            isSideBySide && styles.sideContent,
+            isSideBySide && centered && styles.centered,
           ]}>
           <View style={styles.heading} accessibilityLiveRegion="polite">
             <AppText variant="heading" align={align} accessibilityRole="header">
@@ -67,7 +68,7 @@ export function IllustratedPage({
             )}
           </View>
           {children}
-          {isTablet && footer}
+          {isTablet && !isSideBySide && footer}
         </View>
       </View>
     </Screen>

@@ -3,12 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import type {BlePeripheral} from '../../../adapters/transport';
 import {formatEndpoint} from '../../../models/device';
+import {getSignalLevel} from '../../../models/signal';
 import {Icon, type IconName} from '../../generic/Icon';
 import {ListRow} from '../../generic/ListRow';
 import {useRecordQuery} from '../../generic/useRecordQuery';
-
-const STRONG_SIGNAL_DBM = -65;
-const FAIR_SIGNAL_DBM = -80;
 
 const SIGNAL_ICONS = {
   strong: 'signal-cellular-3',
@@ -16,12 +14,8 @@ const SIGNAL_ICONS = {
   weak: 'signal-cellular-1',
 } satisfies Record<string, IconName>;
 
-function getSignalLevel(rssi: number): keyof typeof SIGNAL_ICONS {
-  if (rssi >= STRONG_SIGNAL_DBM) {
-    return 'strong';
-  }
-  return rssi >= FAIR_SIGNAL_DBM ? 'fair' : 'weak';
-}
+/** By signal level, from 1. */
+const SIGNAL_STRENGTHS = ['weak', 'fair', 'fair', 'strong'] as const;
 
 interface PeripheralRowProps {
   peripheral: BlePeripheral;
@@ -39,8 +33,11 @@ export function PeripheralRow({
   const savedDevice = devices?.find(
     device => formatEndpoint(device.address.endpoint) === peripheralId,
   );
-  const level = rssi === null ? null : getSignalLevel(rssi);
-  const signalText = level ? t(`devices.flow.signal.${level}`) : undefined;
+  const strength =
+    rssi === null ? null : SIGNAL_STRENGTHS[getSignalLevel(rssi) - 1];
+  const signalText = strength
+    ? t(`devices.flow.signal.${strength}`)
+    : undefined;
   return (
     <ListRow
       icon="bluetooth"
@@ -48,8 +45,12 @@ export function PeripheralRow({
       subtitle={savedDevice ? t('devices.flow.saved') : signalText}
       trailing={
         <>
-          {level && (
-            <Icon name={SIGNAL_ICONS[level]} color="secondaryText" size={20} />
+          {strength && (
+            <Icon
+              name={SIGNAL_ICONS[strength]}
+              color="secondaryText"
+              size={20}
+            />
           )}
           <Icon name="chevron-right" color="secondaryText" />
         </>

@@ -43,7 +43,7 @@ export const devices = {
     permissionDenied: {
       title: 'Bluetooth permission needed',
       message:
-        'Allow Bluetooth and location for Leadline in your phone’s settings. Phones ask for both before an app can look for a boat.',
+        'Allow Bluetooth and location for Leadline in your phone’s settings. On older Android phones, location must also be switched on.',
     },
     bluetoothOff: {
       title: 'Bluetooth is off',
@@ -181,7 +181,7 @@ export const devices = {
       powerStep: 'Switch the sounder on and turn on its NMEA 0183 output.',
       joinStep: 'Join the Wi-Fi of the sounder or its gateway.',
       firstTip:
-        'Its manual or network settings give the address, the port, and whether it uses UDP or TCP.',
+        'Its manual or network settings give the address, the port, and whether it uses UDP or TCP. Choose TCP if it has both: an iPhone cannot receive UDP broadcasts.',
       secondTip:
         'It must send depth as DBT or DPT. For depth maps it also needs a position, its own or your phone’s.',
       thirdTip: 'NMEA carries no echoes. Leadline draws the bottom as a line.',
