@@ -2,7 +2,7 @@ export interface PickedDocument {
   name: string;
   /** Null when the file's provider does not report it. */
   sizeBytes: number | null;
-  /** Copies the document to a `FileAdapter` path, so that its size can be checked first. */
+  /** Copies the document to a `FileAdapter` path, so that its size can be checked first. Call it once: iOS moves the picked copy. */
   copyTo(path: string): Promise<void>;
 }
 
