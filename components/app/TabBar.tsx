@@ -87,7 +87,11 @@ export function TabBar({
             onPress={openTab}
             style={[styles.tab, isLandscape && styles.landscapeTab]}>
             <View
-              style={[styles.indicator, isFocused && styles.focusedIndicator]}>
+              style={[
+                styles.indicator,
+                isLandscape && styles.landscapeIndicator,
+                isFocused && styles.focusedIndicator,
+              ]}>
               <Icon name={isFocused ? focusedIcon : icon} color={color} />
             </View>
             <AppText
@@ -117,7 +121,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: 2,
     paddingVertical: 6,
   },
-  landscapeTab: {flexDirection: 'row', gap: SPACING.sm},
+  landscapeTab: {flexDirection: 'row', gap: SPACING.xs},
+  landscapeIndicator: {paddingHorizontal: SPACING.sm},
   indicator: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: 2,
