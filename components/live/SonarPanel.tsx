@@ -5,13 +5,12 @@ import {useStore} from 'zustand';
 import {createThemedStyles} from '../../stylesheets';
 import {useServices} from '../generic/useServices';
 import {LiveEchogram} from './sonar/LiveEchogram';
-import {SonarUnavailable} from './sonar/SonarUnavailable';
 
 interface SonarPanelProps {
   onSaveSpot(): void;
 }
 
-/** The live sonar with its readouts and buttons. It fills its parent. */
+/** The live sonar with its readouts and buttons. It fills its parent, and is empty without an active sonar. */
 export const SonarPanel = memo(function SonarPanel({
   onSaveSpot,
 }: SonarPanelProps): ReactElement {
@@ -19,14 +18,12 @@ export const SonarPanel = memo(function SonarPanel({
   const source = useStore(useServices().sonar.store, state => state.source);
   return (
     <View style={styles.panel}>
-      {source?.access === 'active' ? (
+      {source?.access === 'active' && (
         <LiveEchogram
           key={source.deviceId}
           source={source}
           onSaveSpot={onSaveSpot}
         />
-      ) : (
-        <SonarUnavailable lockedSource={source} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../../stylesheets';
+import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 
 interface DisplayRowProps {
@@ -30,10 +30,11 @@ export function DisplayRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  text: {minWidth: 88, paddingRight: SPACING.xs},
+  text: {minWidth: 84, paddingRight: SPACING.xs},
   value: {fontVariant: ['tabular-nums']},
   controls: {
-    flexGrow: 1,
+    flex: 1,
+    minWidth: 5 * TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -8,6 +8,8 @@ import type {DepthViewport} from '../DepthViewport';
 import {DisplayRow} from './DisplayRow';
 
 const ZOOM_STEP = 1.4;
+/** Where the automatic range puts the bottom, so that zooming keeps it in view. */
+const ZOOM_FOCUS_FRACTION = 0.7;
 const PAN_STEP = 0.25;
 
 /** The buttons that stand in for pinching and two-finger panning. */
@@ -37,13 +39,13 @@ export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
         icon="magnify-minus-outline"
         variant="plain"
         accessibilityLabel={t('sonar.display.zoomOut')}
-        onPress={() => viewport.zoom(1 / ZOOM_STEP, 0.5)}
+        onPress={() => viewport.zoom(1 / ZOOM_STEP, ZOOM_FOCUS_FRACTION)}
       />
       <RoundButton
         icon="magnify-plus-outline"
         variant="plain"
         accessibilityLabel={t('sonar.display.zoomIn')}
-        onPress={() => viewport.zoom(ZOOM_STEP, 0.5)}
+        onPress={() => viewport.zoom(ZOOM_STEP, ZOOM_FOCUS_FRACTION)}
       />
       <RoundButton
         icon="arrow-up"

@@ -1,5 +1,5 @@
 import type {PreviewPage} from '../../browser/PreviewPage';
-import type {SimulatedDeviceName} from '../../simulators/createSimulation';
+import type {SimulatedDevices} from '../../simulators/createSimulation';
 import type {Scene, SceneContext} from '../Scene';
 
 const SCAN_NAME = 'North bank';
@@ -32,7 +32,7 @@ async function fillHistory(
 /** Records from the first ping, and opens Live when the picture is full. */
 async function openLive(
   {preview, t}: SceneContext,
-  deviceName: SimulatedDeviceName,
+  deviceName: keyof SimulatedDevices,
   pingCount: number,
 ): Promise<void> {
   await preview.evaluate(async ({connectDevice, services}, name) => {
