@@ -56,20 +56,21 @@ export function BarButton({
 const useStyles = createThemedStyles(({colors}) => ({
   // Stop keeps its width; a button beside it wraps its label instead.
   growing: {flexGrow: 1},
-  flexible: {flexGrow: 1, flexShrink: 1},
+  flexible: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
   label: {flexShrink: 1},
   button: {
     flexDirection: 'row',
     gap: SPACING.xs,
     minWidth: DRIVING_TOUCH_TARGET,
     minHeight: DRIVING_TOUCH_TARGET,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.raisedSurface,
   },
   dangerButton: {
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderColor: colors.danger,
     backgroundColor: colors.danger,
