@@ -30,6 +30,8 @@ const INSETS = {top: 8, right: 0, bottom: 8, left: 0};
 interface RecordMapProps {
   /** Whose depth map lies under the record. */
   waterId?: string | null;
+  /** Without it, a single spot is the subject and fills the picture. */
+  isWholeWater?: boolean;
   spots?: readonly Spot[];
   route?: {waypoints: readonly Position[]};
   scan?: Scan;
@@ -39,6 +41,7 @@ interface RecordMapProps {
 /** A still picture of a scan, a route, one spot or a whole water. It fills its parent and lets touches through. */
 export function RecordMap({
   waterId = null,
+  isWholeWater = false,
   spots = NO_SPOTS,
   route,
   scan,
@@ -51,7 +54,7 @@ export function RecordMap({
   const overlay = useDepthOverlay(map);
   const track = useScanTrack(scan ?? null, overlay);
   const waypoints = route?.waypoints;
-  const singleSpot = spots.length === 1 ? spots[0] : null;
+  const singleSpot = spots.length === 1 && !isWholeWater ? spots[0] : null;
 
   const waterBounds = useWaterBounds({water, map, spots});
   const subject = waypoints ?? (singleSpot && !scan ? [singleSpot] : []);

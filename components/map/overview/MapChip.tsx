@@ -12,6 +12,8 @@ interface MapChipProps {
   label: string;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
+  /** Puts the icon above the label, so that several fit across a phone. */
+  isStacked?: boolean;
   onPress(): void;
 }
 
@@ -21,6 +23,7 @@ export function MapChip({
   label,
   trailingIcon,
   accessibilityLabel = label,
+  isStacked = false,
   onPress,
 }: MapChipProps): ReactElement {
   const styles = useStyles();
@@ -28,13 +31,13 @@ export function MapChip({
     <Touchable
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
-      style={styles.chip}>
+      style={[styles.chip, isStacked && styles.stackedChip]}>
       <Icon name={icon} size={20} color="accent" />
       <AppText
         variant="label"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={styles.label}>
+        style={[styles.label, isStacked && styles.stackedLabel]}>
         {label}
       </AppText>
       {trailingIcon && (
@@ -59,5 +62,16 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.separator,
     backgroundColor: colors.overlay,
   },
+  stackedChip: {
+    minWidth: 96,
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    paddingVertical: 5,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.sm,
+    borderRadius: SPACING.lg,
+  },
   label: {flexShrink: 1},
+  stackedLabel: {fontSize: 13, lineHeight: 17},
 }));

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
 import type {IconName} from '../../generic/Icon';
+import {useLayout} from '../../generic/useLayout';
 import {useSettings} from '../../generic/useSettings';
 import {MapChip} from './MapChip';
 import {
@@ -23,6 +24,7 @@ interface MapToolsProps {
 export function MapTools({controls}: MapToolsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isLandscape} = useLayout();
   const boat = useAutopilotBoat();
   const sonarMode = useSettings(settings => settings.sonarMode);
 
@@ -33,6 +35,7 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
   ): ReactElement =>
     boat?.access === 'locked' ? (
       <MapChip
+        isStacked={!isLandscape}
         icon="lock"
         label={label}
         accessibilityLabel={t('common.unlockFeature', {feature: label})}
@@ -45,6 +48,7 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
       />
     ) : (
       <MapChip
+        isStacked={!isLandscape}
         icon={icon}
         label={label}
         onPress={() => controls.setPanel(createPanel())}
@@ -54,6 +58,7 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
   return (
     <View style={styles.tools}>
       <MapChip
+        isStacked={!isLandscape}
         icon="map-marker-plus"
         label={t('map.tools.spot')}
         onPress={controls.selectCentre}
@@ -72,7 +77,6 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
 const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',

@@ -13,6 +13,7 @@ import {
   CAPTION_STYLE,
   FIGURE_STYLE,
   MAX_LABEL_FONT_SCALE,
+  MAX_LABEL_WIDTH_DP,
 } from './labelMetrics';
 import {
   getCaptionBox,
@@ -25,14 +26,14 @@ const ACTIVATE_ACTIONS = [{name: 'activate'}];
 
 function Caption({text, box}: {text: string; box: CaptionBox}): ReactElement {
   const styles = useStyles();
-  // The box is only an estimate of the text, which must stay next to its marker.
+  // The box is only an estimate, so the frame has spare width on the side away from the marker.
+  const centreX = box.x + (box.side.x * (MAX_LABEL_WIDTH_DP - box.width)) / 2;
   const alignItems = (['flex-end', 'center', 'flex-start'] as const)[
     box.side.x + 1
   ];
   const frame = {
-    left: TOUCH_TARGET / 2 + box.x - box.width / 2,
+    left: TOUCH_TARGET / 2 + centreX - MAX_LABEL_WIDTH_DP / 2,
     top: TOUCH_TARGET / 2 + box.y - box.height / 2,
-    width: box.width,
     alignItems,
   };
   return (
@@ -94,7 +95,7 @@ const Figure = memo(function Figure({
     <AnchoredView
       camera={camera}
       position={position}
-      width={box.width}
+      width={2 * box.width}
       height={box.height}
       aria-hidden>
       <Text
@@ -164,7 +165,7 @@ export function LabelOverlay({
 const useStyles = createThemedStyles(({name}) => ({
   overlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   badge: {fontSize: 12, fontWeight: '700', color: MAP_COLORS[name].onMarker},
-  captionFrame: {position: 'absolute'},
+  captionFrame: {position: 'absolute', width: MAX_LABEL_WIDTH_DP},
   label: {
     maxWidth: '100%',
     overflow: 'hidden',

@@ -33,7 +33,7 @@ export function MapView({
         // A hidden tab reports no size, and must keep its camera.
         if (layout.width > 0 && layout.height > 0) {
           const {width, height} = layout;
-          viewport.setLayout('size', {width, height});
+          viewport.resize({width, height});
         }
       }}>
       {camera && size ? (

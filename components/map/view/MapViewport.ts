@@ -9,6 +9,7 @@ import {
   fitCamera,
   fromScreenOffset,
   getFreeArea,
+  getVisibleBounds,
   padInsets,
   panCamera,
   toScreenOffset,
@@ -75,6 +76,23 @@ export class MapViewport {
       this.store.setState({[key]: value});
       this.applyFocus();
     }
+  }
+
+  /** After a rotation, the area that the user had moved to stays in view. */
+  resize(newSize: Size): void {
+    const {camera, size, insets, focus} = this.store.getState();
+    if (
+      camera &&
+      size &&
+      size.width !== newSize.width &&
+      focus.type === 'none'
+    ) {
+      const area = getFreeArea(size, padInsets(insets, FIT_PADDING_DP));
+      const centre = {...fromScreenOffset(camera, area), zoom: camera.zoom};
+      const bounds = getVisibleBounds(centre, area);
+      this.store.setState({focus: {type: 'bounds', bounds}});
+    }
+    this.setLayout('size', newSize);
   }
 
   setFocus(focus: MapFocus): void {

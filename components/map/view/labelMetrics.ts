@@ -5,7 +5,7 @@ import type {Size} from '../../../models/mapCamera';
 
 /** Larger text would hide the map; screen readers and the cards give the same facts. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
-const MAX_LABEL_WIDTH_DP = 150;
+export const MAX_LABEL_WIDTH_DP = 150;
 
 export interface LabelStyle {
   fontSize: number;
@@ -26,7 +26,7 @@ export const FIGURE_STYLE = {
 
 export function estimateLabelSize(text: string, style: LabelStyle): Size {
   const fontScale = Math.min(PixelRatio.getFontScale(), MAX_LABEL_FONT_SCALE);
-  // One spare character keeps short labels of wide letters from being cut.
+  // One spare character allows for short labels of wide letters.
   const textWidth = estimateTextWidth(`${text} `, style.fontSize * fontScale);
   return {
     width: Math.min(

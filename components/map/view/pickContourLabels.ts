@@ -16,7 +16,7 @@ import {
 import type {Position} from '../../../models/position';
 
 const MAX_LABEL_COUNT = 60;
-const MIN_SPACING_DP = 46;
+const MIN_SPACING_DP = 54;
 const SPACING_GROWTH = 1.3;
 const TYPICAL_LABEL_SIZE = {width: 24, height: 14};
 /** A label closer than this to another contour could be read as that one's. */

@@ -18,9 +18,9 @@ import {activateMarker, openMap, tapMap} from './mapDriver';
 
 const {project} = createProjection(getLakePosition(0, 0));
 
-async function openTool(name, prepare = async _services => {}) {
+async function openTool(name, prepare?) {
   const app = await renderApp();
-  await runInApp(() => prepare(app.services));
+  await runInApp(() => prepare?.(app.services));
   await connectDevice(app, 'fullBoat');
   await openMap();
   await press(name);

@@ -135,8 +135,8 @@ export const map = {
     title: 'Survey',
     hint: 'Tap three or more corners around the water to survey.',
     spacing: 'Distance between passes',
-    summary_one: '{{count}} pass · {{distance}} in all',
-    summary_other: '{{count}} passes, {{spacing}} apart · {{distance}} in all',
+    summary_one: '{{count}} pass · {{distance}}',
+    summary_other: '{{count}} passes, {{spacing}} apart · {{distance}}',
     tooSmall: 'This area is too small for a pass. Move the corners apart.',
     irregular:
       'A pass would leave this area. Mark a simpler shape, with the corners in order.',

@@ -1,0 +1,58 @@
+import {MapViewport} from '../../../components/map/view/MapViewport';
+import {createProjection, getBounds} from '../../../models/geometry';
+import {toScreenOffset} from '../../../models/mapCamera';
+
+const {unproject} = createProjection({lat: 52, lon: 13});
+
+function createBounds(radiusM) {
+  return getBounds([
+    unproject({x: -radiusM, y: -radiusM}),
+    unproject({x: radiusM, y: radiusM}),
+  ]);
+}
+
+function createViewport() {
+  const viewport = new MapViewport({type: 'content'});
+  viewport.resize({width: 400, height: 800});
+  viewport.setLayout('contentBounds', createBounds(100));
+  return {viewport, getCamera: () => viewport.store.getState().camera};
+}
+
+test('the camera follows growing content', () => {
+  const {viewport, getCamera} = createViewport();
+  const {zoom} = getCamera();
+
+  viewport.setLayout('contentBounds', createBounds(200));
+
+  expect(getCamera().zoom).toBeCloseTo(zoom - 1);
+});
+
+test('once the user has moved the map, growing content leaves it alone', () => {
+  const {viewport, getCamera} = createViewport();
+  viewport.panBy({x: 50, y: 0});
+  const camera = getCamera();
+
+  viewport.setLayout('contentBounds', createBounds(200));
+
+  expect(getCamera()).toBe(camera);
+});
+
+test('a selected position moves out from under a panel', () => {
+  const {viewport, getCamera} = createViewport();
+  const position = unproject({x: 0, y: -90});
+  viewport.setFocus({type: 'position', position});
+
+  viewport.setLayout('insets', {top: 0, right: 0, bottom: 300, left: 0});
+
+  expect(toScreenOffset(getCamera(), position).y).toBeCloseTo(-150);
+});
+
+test('a rotation keeps the viewed area on the screen', () => {
+  const {viewport, getCamera} = createViewport();
+  viewport.releaseFocus();
+
+  viewport.resize({width: 800, height: 400});
+
+  const {y} = toScreenOffset(getCamera(), unproject({x: 0, y: 200}));
+  expect(Math.abs(y)).toBeLessThan(200);
+});
