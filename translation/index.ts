@@ -12,6 +12,25 @@ declare module 'i18next' {
   }
 }
 
+interface TextTree {
+  [key: string]: string | TextTree;
+}
+
+/**
+ * Copies each `_other` text to `_many`. French, Italian and Spanish select `_many` for
+ * exact millions, and i18next falls back to English when that key is missing.
+ */
+function addManyPlurals(tree: TextTree): TextTree {
+  const result: TextTree = {};
+  for (const [key, value] of Object.entries(tree)) {
+    result[key] = typeof value === 'string' ? value : addManyPlurals(value);
+    if (key.endsWith('_other')) {
+      result[key.replace(/_other$/, '_many')] = value;
+    }
+  }
+  return result;
+}
+
 /** Uses the first of the phone's languages that the app has; its full tag also selects number and date formats. */
 export function createTranslator(languageTags: readonly string[]): i18n {
   const translator = createInstance();
@@ -21,7 +40,7 @@ export function createTranslator(languageTags: readonly string[]): i18n {
     resources: Object.fromEntries(
       Object.entries(TRANSLATIONS).map(([language, translation]) => [
         language,
-        {translation},
+        {translation: addManyPlurals(translation)},
       ]),
     ),
     initAsync: false,

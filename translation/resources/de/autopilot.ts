@@ -1,0 +1,101 @@
+import type {Translation} from '../en';
+
+export const autopilot: Translation['autopilot'] = {
+  go: 'Los',
+  startSurvey: 'Vermessung starten',
+  pause: 'Autopilot pausieren',
+  resume: 'Autopilot fortsetzen',
+  stop: 'Stopp',
+  stopping: 'Stoppt…',
+  reconnect: 'Neu verbinden',
+  blockers: {
+    noBoat: 'Verbinde zuerst ein Boot.',
+    unsupported: 'Dieses Boot hat keinen Autopiloten.',
+    locked: 'Der Autopilot ist auf diesem Boot gesperrt.',
+    missionActive: 'Der Autopilot läuft schon. Stoppe ihn zuerst.',
+    noFix: 'Das Boot hat noch keinen GPS-Fix.',
+    batteryUnknown: 'Das Boot hat seinen Akkustand nicht gemeldet.',
+    lowBattery: 'Das Boot braucht mehr als 20\u00A0% Akku.',
+    notArmed: 'Entsichere zuerst unter Live die Motoren.',
+    noHome: 'Lege zuerst Home fest.',
+    atHome: 'Das Boot ist schon am Homepunkt.',
+    noSonar: 'Zum Vermessen muss ein Echolot verbunden sein.',
+    invalidRoute: 'Eine Route braucht 2 bis 20 Wegpunkte.',
+    tooManyWaypoints: 'So viele Wegpunkte kann dieses Boot nicht speichern.',
+    boatMoved:
+      'Das Boot ist inzwischen abgetrieben. Tippe erneut auf „Zurück“.',
+  },
+  titles: {
+    route: 'Folgt {{name}}',
+    sendBoat: 'Fährt zu {{name}}',
+    comingBack: 'Kommt zurück',
+    return: 'Zurück zu Home',
+    survey: 'Vermessung läuft',
+    unknown: 'Autopilot läuft',
+    starting: 'Autopilot startet…',
+    checking: 'Boot wird geprüft…',
+    paused: 'Autopilot pausiert',
+    stopping: 'Boot wird gestoppt…',
+  },
+  progress: 'Fortschritt des Autopiloten',
+  distanceLeft: 'Noch {{distance}}',
+  distanceAndTimeLeft: 'Noch {{distance}} · {{time}}',
+  lost: {
+    failsafe: 'Verbindung verloren – Boot folgt seinem Failsafe',
+    noFailsafe:
+      'Verbindung verloren – das Boot hat kein Failsafe und fährt weiter',
+    unknownFailsafe: 'Verbindung verloren – das Boot fährt vielleicht noch',
+    lastSeen: 'Zuletzt {{distance}} von Home entfernt, Peilung {{bearing}}',
+    stopUndelivered:
+      'Der Stopp hat das Boot noch nicht erreicht. Er wird gesendet, sobald die Verbindung wieder steht.',
+    dismiss: 'Ausblenden',
+    dismissTitle: 'Autopilot-Leiste ausblenden?',
+    dismissMessage:
+      'Das stoppt das Boot nicht. Fährt es beim nächsten Verbinden noch, erscheint die Leiste wieder.',
+  },
+  outcomes: {
+    arrived: 'Das Boot ist angekommen.',
+    arrivedAt: 'Das Boot hat {{name}} erreicht.',
+    returned: 'Das Boot ist zurück.',
+    surveyed: 'Vermessung abgeschlossen.',
+    stopped: 'Autopilot gestoppt.',
+    interrupted:
+      'Der Autopilot ist aus, die Fahrt aber nicht beendet. Sieh nach, wo das Boot ist.',
+  },
+  overridden: 'Autopilot pausiert. Du steuerst.',
+  lowBattery: 'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%.',
+  lowBoatBattery:
+    'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%. Hol das Boot zurück.',
+  sendBoat: {
+    action: 'Boot schicken',
+    title: 'Boot zu {{name}} schicken',
+    summary:
+      'Das Boot fährt {{distance}} geradeaus. Prüfe, ob der Weg frei ist.',
+    bait: 'Am Ziel Futter abwerfen',
+    noRelease: 'Nein',
+    returnAfter: 'Danach zurückkommen',
+    confirm: 'Losschicken',
+  },
+  hoppers: {
+    single: 'Futter',
+    left: 'Luke L',
+    right: 'Luke R',
+    numbered: 'Luke {{number}}',
+  },
+  return: {
+    action: 'Zurück',
+    accessibilityLabel: 'Zurück zu Home',
+    title: 'Rückweg prüfen',
+    gaps: 'Ein Teil des Hinwegs wurde nicht aufgezeichnet. Dort fährt das Boot geradeaus.',
+    simplified:
+      'Der Hinweg hat mehr Kurven, als das Boot speichern kann. Es kürzt deshalb einige ab.',
+    confirm: 'So zurückfahren ({{distance}})',
+  },
+  home: {
+    title: 'Hat sich Home geändert?',
+    message:
+      'Das Boot ist {{distance}} von Home entfernt. Wenn du den Angelplatz gewechselt hast, setze Home auf die jetzige Bootsposition.',
+    move: 'Home hier setzen',
+    keep: 'Home behalten',
+  },
+};

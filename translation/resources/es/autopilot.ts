@@ -1,0 +1,101 @@
+import type {Translation} from '../en';
+
+export const autopilot: Translation['autopilot'] = {
+  go: 'Iniciar',
+  startSurvey: 'Iniciar mapeo',
+  pause: 'Pausar el autopiloto',
+  resume: 'Reanudar el autopiloto',
+  stop: 'Parar',
+  stopping: 'Parando…',
+  reconnect: 'Reconectar',
+  blockers: {
+    noBoat: 'Conecta primero un barco.',
+    unsupported: 'Este barco no tiene autopiloto.',
+    locked: 'El autopiloto está bloqueado en este barco.',
+    missionActive: 'El autopiloto ya está en marcha. Páralo primero.',
+    noFix: 'El barco aún no tiene señal GPS.',
+    batteryUnknown: 'El barco no ha indicado su nivel de batería.',
+    lowBattery: 'El barco necesita más del 20\u00A0% de batería.',
+    notArmed: 'Arma primero los motores en Directo.',
+    noHome: 'Fija primero la base.',
+    atHome: 'El barco ya está en la base.',
+    noSonar: 'Para mapear hace falta una sonda conectada.',
+    invalidRoute: 'Una ruta necesita de 2 a 20 waypoints.',
+    tooManyWaypoints: 'Este barco no puede guardar tantos waypoints.',
+    boatMoved: 'El barco ha derivado desde entonces. Toca Volver otra vez.',
+  },
+  titles: {
+    route: 'Siguiendo {{name}}',
+    sendBoat: 'Rumbo a {{name}}',
+    comingBack: 'De vuelta',
+    return: 'Volviendo a la base',
+    survey: 'Mapeando',
+    unknown: 'Autopiloto en marcha',
+    starting: 'Iniciando el autopiloto…',
+    checking: 'Comprobando el barco…',
+    paused: 'Autopiloto en pausa',
+    stopping: 'Parando el barco…',
+  },
+  progress: 'Progreso del autopiloto',
+  distanceLeft: 'Faltan {{distance}}',
+  distanceAndTimeLeft: 'Faltan {{distance}} · {{time}}',
+  lost: {
+    failsafe: 'Conexión perdida: el barco sigue su failsafe',
+    noFailsafe:
+      'Conexión perdida: el barco no tiene failsafe y sigue navegando',
+    unknownFailsafe: 'Conexión perdida: puede que el barco siga en marcha',
+    lastSeen:
+      'Visto por última vez a {{distance}} de la base, dirección {{bearing}}',
+    stopUndelivered:
+      'La orden de parar aún no ha llegado al barco. Saldrá en cuanto vuelva la conexión.',
+    dismiss: 'Ocultar',
+    dismissTitle: '¿Ocultar la barra del autopiloto?',
+    dismissMessage:
+      'Esto no para el barco. Si sigue navegando cuando reconectes, la barra vuelve a aparecer.',
+  },
+  outcomes: {
+    arrived: 'El barco ha llegado.',
+    arrivedAt: 'El barco ha llegado a {{name}}.',
+    returned: 'El barco ha vuelto.',
+    surveyed: 'Mapeo terminado.',
+    stopped: 'Autopiloto parado.',
+    interrupted:
+      'El autopiloto está apagado y el trayecto no ha terminado. Mira dónde está el barco.',
+  },
+  overridden: 'Autopiloto en pausa. Pilotas tú.',
+  lowBattery: 'La batería de {{name}} ha bajado al {{percentage}}\u00A0%.',
+  lowBoatBattery:
+    'La batería de {{name}} ha bajado al {{percentage}}\u00A0%. Trae el barco de vuelta.',
+  sendBoat: {
+    action: 'Enviar barco',
+    title: 'Enviar el barco a {{name}}',
+    summary:
+      'El barco recorre {{distance}} en línea recta. Comprueba que el camino esté libre.',
+    bait: 'Soltar el cebo al llegar',
+    noRelease: 'No',
+    returnAfter: 'Volver después',
+    confirm: 'Enviar',
+  },
+  hoppers: {
+    single: 'Cebo',
+    left: 'Cebo I',
+    right: 'Cebo D',
+    numbered: 'Cebo {{number}}',
+  },
+  return: {
+    action: 'Volver',
+    accessibilityLabel: 'Volver a la base',
+    title: 'Revisa el camino de vuelta',
+    gaps: 'Parte de la ida no se grabó, así que el barco la cruzará en línea recta.',
+    simplified:
+      'La ida tiene más giros de los que el barco puede guardar, así que recortará algunos.',
+    confirm: 'Volver por aquí ({{distance}})',
+  },
+  home: {
+    title: '¿Ha cambiado la base?',
+    message:
+      'El barco está a {{distance}} de la base. Si has cambiado de puesto, fija la base donde está ahora el barco.',
+    move: 'Fijar la base aquí',
+    keep: 'Mantener la base',
+  },
+};

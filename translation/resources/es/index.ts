@@ -1,0 +1,28 @@
+import type {Translation} from '../en';
+import {autopilot} from './autopilot';
+import {common} from './common';
+import {devices} from './devices';
+import {firmware} from './firmware';
+import {live} from './live';
+import {map} from './map';
+import {playback} from './playback';
+import {profile} from './profile';
+import {records} from './records';
+import {settings} from './settings';
+import {sonar} from './sonar';
+import {transfer} from './transfer';
+
+export const es: Translation = {
+  autopilot,
+  common,
+  devices,
+  firmware,
+  live,
+  map,
+  playback,
+  profile,
+  records,
+  settings,
+  sonar,
+  transfer,
+};

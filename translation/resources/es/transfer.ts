@@ -1,0 +1,267 @@
+import type {Translation} from '../en';
+
+export const transfer: Translation['transfer'] = {
+  counts: {
+    spots_one: '{{count, number}}\u00A0punto',
+    spots_other: '{{count, number}}\u00A0puntos',
+    routes_one: '{{count, number}}\u00A0ruta',
+    routes_other: '{{count, number}}\u00A0rutas',
+    scans_one: '{{count, number}}\u00A0sondeo',
+    scans_other: '{{count, number}}\u00A0sondeos',
+    waters_one: '{{count, number}}\u00A0lago',
+    waters_other: '{{count, number}}\u00A0lagos',
+    devices_one: '{{count, number}}\u00A0equipo',
+    devices_other: '{{count, number}}\u00A0equipos',
+    soundings_one: '{{count, number}}\u00A0lectura de profundidad',
+    soundings_other: '{{count, number}}\u00A0lecturas de profundidad',
+  },
+  labels: {
+    spots_one: 'Punto',
+    spots_other: 'Puntos',
+    routes_one: 'Ruta',
+    routes_other: 'Rutas',
+    scans_one: 'Sondeo',
+    scans_other: 'Sondeos',
+    waters_one: 'Lago',
+    waters_other: 'Lagos',
+    soundings_one: 'Lectura',
+    soundings_other: 'Lecturas',
+    depthRange: 'Profundidad',
+  },
+  percent: '{{value}}\u00A0%',
+  cancelling: 'Cancelando…',
+  import: {
+    title: 'Importar',
+    introTitle: 'Trae tus puntos y profundidades',
+    intro: 'Verás una vista previa antes de añadir nada.',
+    waypointFormats: 'GPX y KML',
+    waypointFormatsHint:
+      'Puntos, rutas y recorridos con profundidad de plóteres, Navionics o Google Earth',
+    csvFormat: 'CSV',
+    csvFormatHint:
+      'Exportaciones de Deeper o cualquier tabla con latitud, longitud y profundidad',
+    nmeaFormat: 'Registro NMEA',
+    nmeaFormatHint: 'Profundidades y posiciones registradas por una sonda',
+    sizeLimit: 'Los archivos pueden ocupar hasta {{megabytes}} MB.',
+    chooseFile: 'Elegir un archivo',
+    changeFile: 'Cambiar archivo',
+    chooseAnother: 'Elegir otro archivo',
+    reading: 'Leyendo el archivo…',
+    importing: 'Importando…',
+    refusedTitle: 'No se puede importar este archivo',
+    failedTitle: 'No se ha importado nada',
+    nothingNew: 'No hay nada nuevo en este archivo. Ya lo habías importado.',
+    interpolated_one:
+      '{{count, number}} lectura no tenía señal GPS y se sitúa entre las posiciones vecinas.',
+    interpolated_other:
+      '{{count, number}} lecturas no tenían señal GPS y se sitúan entre las posiciones vecinas.',
+    undated:
+      'El archivo no tiene una fecha clara, así que su sondeo lleva la de hoy.',
+    unitTitle: 'Las profundidades del archivo están en',
+    unitHint: 'El archivo no lo indica. Comprueba las profundidades de arriba.',
+    metres: 'Metros',
+    feet: 'Pies',
+    longRoutesTitle_one: '{{count, number}} ruta tiene más de {{max}} puntos',
+    longRoutesTitle_other:
+      '{{count, number}} rutas tienen más de {{max}} puntos',
+    split: 'Dividir',
+    splitHint:
+      'Conserva todos los puntos, en {{partCount, number}} rutas consecutivas',
+    simplify: 'Simplificar',
+    simplifyHint:
+      'Recorta los giros hasta {{distance}} para caber en {{max}} puntos',
+    waterTitle: 'Añadir a',
+    nearestWater: 'El lago más cercano',
+    nearestWaterHint:
+      'Lo que esté a más de 1 km de tus lagos queda sin asignar',
+    noWater: 'Sin lago',
+    noWaterHint: 'Puedes asignarlos más tarde',
+    changeWater: 'Toca para elegir otro lago',
+    newWater: 'Un lago nuevo',
+    waterName: 'Nombre del lago',
+    otherWater: 'Uno de tus lagos',
+    skippedTitle: 'Omitido',
+    changesTitle: 'Acortado',
+    lines_one: 'Línea {{lines}}',
+    lines_other: 'Líneas {{lines}}',
+    submit: 'Importar',
+    doneTitle: 'Importación terminada',
+    done: 'Añadido: {{records}}',
+    showOnMap: 'Ver en el mapa',
+    showRecords: 'Ver en el Diario',
+    importAnother: 'Importar otro archivo',
+  },
+  skipped: {
+    unreadableValue_one:
+      '{{count, number}} fila cuya posición o profundidad no es un número',
+    unreadableValue_other:
+      '{{count, number}} filas cuya posición o profundidad no es un número',
+    extraCells_one: '{{count, number}} fila con más valores que columnas',
+    extraCells_other: '{{count, number}} filas con más valores que columnas',
+    invalidSentence_one: '{{count, number}} línea ilegible',
+    invalidSentence_other: '{{count, number}} líneas ilegibles',
+    positionOutOfRange_one:
+      '{{count, number}} fila con una latitud o longitud imposible',
+    positionOutOfRange_other:
+      '{{count, number}} filas con una latitud o longitud imposible',
+    noPosition_one:
+      '{{count, number}} lectura demasiado lejos de una posición GPS',
+    noPosition_other:
+      '{{count, number}} lecturas demasiado lejos de una posición GPS',
+    noDepth_one: '{{count, number}} lectura sin profundidad',
+    noDepth_other: '{{count, number}} lecturas sin profundidad',
+    depthOutOfRange_one:
+      '{{count, number}} lectura con una profundidad imposible',
+    depthOutOfRange_other:
+      '{{count, number}} lecturas con una profundidad imposible',
+    oppositeSign_one: '{{count, number}} lectura por encima de la superficie',
+    oppositeSign_other:
+      '{{count, number}} lecturas por encima de la superficie',
+    spotWithoutPosition_one: '{{count, number}} punto sin posición válida',
+    spotWithoutPosition_other: '{{count, number}} puntos sin posición válida',
+    trackWithoutDepth_one: '{{count, number}} recorrido sin profundidades',
+    trackWithoutDepth_other: '{{count, number}} recorridos sin profundidades',
+    routeTooShort_one: '{{count, number}} ruta con menos de 2 puntos',
+    routeTooShort_other: '{{count, number}} rutas con menos de 2 puntos',
+    routeTooLong_one:
+      '{{count, number}} ruta con más de {{maxPoints, number}} puntos',
+    routeTooLong_other:
+      '{{count, number}} rutas con más de {{maxPoints, number}} puntos',
+    routeWithInvalidPoint_one: '{{count, number}} ruta con un punto no válido',
+    routeWithInvalidPoint_other:
+      '{{count, number}} rutas con un punto no válido',
+    unsupportedShape_one: '{{count, number}} área u otra forma',
+    unsupportedShape_other: '{{count, number}} áreas u otras formas',
+    duplicateSpot_one: '{{count, number}} punto que ya tienes',
+    duplicateSpot_other: '{{count, number}} puntos que ya tienes',
+    duplicateRoute_one: '{{count, number}} ruta que ya tienes',
+    duplicateRoute_other: '{{count, number}} rutas que ya tienes',
+    duplicateScan_one: '{{count, number}} sondeo que ya tienes',
+    duplicateScan_other: '{{count, number}} sondeos que ya tienes',
+  },
+  textChanges: {
+    spotNameShortened_one:
+      '{{count, number}} nombre de punto largo, guardado entero en las notas',
+    spotNameShortened_other:
+      '{{count, number}} nombres de punto largos, guardados enteros en las notas',
+    spotNotesShortened_one:
+      '{{count, number}} nota recortada a {{maxNotes}} caracteres',
+    spotNotesShortened_other:
+      '{{count, number}} notas recortadas a {{maxNotes}} caracteres',
+    nameShortened_one:
+      '{{count, number}} nombre de ruta o recorrido recortado a {{maxName}} caracteres',
+    nameShortened_other:
+      '{{count, number}} nombres de ruta o recorrido recortados a {{maxName}} caracteres',
+    routeNotesDropped_one:
+      '{{count, number}} descripción de ruta, porque las rutas no tienen notas',
+    routeNotesDropped_other:
+      '{{count, number}} descripciones de ruta, porque las rutas no tienen notas',
+  },
+  export: {
+    title: 'Exportar',
+    gpx: 'Puntos y rutas (GPX)',
+    csv: 'Lecturas de profundidad (CSV)',
+    geojson: 'Curvas de profundidad (GeoJSON)',
+    gpxHint: '{{records}} para plóteres y apps de mapas',
+    csvHint: '{{records}} para hojas de cálculo y cartografía',
+    geojsonHint: 'Las curvas de este lago, para programas de cartografía',
+    noSpots: 'No hay puntos ni rutas válidas que exportar',
+    noScans: 'No hay ningún sondeo terminado con profundidades que exportar',
+    writing: 'Preparando el archivo…',
+    unreadableScans_one:
+      'Se ha omitido {{count, number}} sondeo porque su archivo está dañado.',
+    unreadableScans_other:
+      'Se han omitido {{count, number}} sondeos porque sus archivos están dañados.',
+  },
+  backup: {
+    title: 'Copia de seguridad',
+    createTitle: 'Hacer una copia de este móvil',
+    createMessage:
+      'Tu diario solo está en este móvil, no en su copia en la nube. Guarda en un lugar seguro un archivo con todas tus entradas, sondeos y ajustes.',
+    create: 'Crear copia',
+    writing: 'Escribiendo la copia…',
+    created: 'Copia creada. Guarda el archivo fuera de este móvil.',
+    restoreTitle: 'Restaurar una copia',
+    restoreMessage:
+      'Una copia sustituye todos los datos de Leadline de este móvil. Primero se comprueba el archivo y, si está dañado, no cambia nada.',
+    restore: 'Elegir una copia',
+    checking: 'Comprobando la copia…',
+    restoring: 'Restaurando…',
+    confirmTitle: '¿Restaurar la copia del {{date}}?',
+    confirmContents: 'En la copia: {{records}}.',
+    confirmLoss:
+      'Se eliminarán los datos actuales: {{records}}. Tus ajustes se sustituyen y los equipos se desconectan.',
+    confirmSettings: 'Tus ajustes se sustituyen.',
+    settingsOnly: 'solo ajustes',
+    confirm: 'Restaurar',
+    restored: 'Tu copia se ha restaurado.',
+    restoreFailedTitle: 'No se ha cambiado nada',
+  },
+  deleteAll: {
+    title: 'Eliminar todos los datos',
+    subtitle: 'Diario, equipos y ajustes de este móvil',
+    confirmTitle: '¿Eliminar todos los datos?',
+    confirmMessage:
+      'Esto elimina para siempre: {{records}}. También se borran los ajustes y las actualizaciones descargadas, y los equipos se desconectan. Solo una copia puede devolverte tu diario.',
+    confirmEmptyMessage: 'Esto restablece tus ajustes. Tu diario está vacío.',
+    confirm: 'Eliminar todo',
+    done: 'Todos los datos eliminados',
+  },
+  columns: {lat: 'latitud', lon: 'longitud', depth: 'profundidad'},
+  errors: {
+    fileTooLarge:
+      'El archivo supera el límite de {{megabytes}} MB. Expórtalo en partes más pequeñas.',
+    tooManySoundings:
+      'El archivo tiene más de {{limit, number}} lecturas de profundidad. Expórtalo en partes más pequeñas.',
+    tooManyRecords:
+      'El archivo tiene más de {{limit, number}} puntos, rutas y recorridos. Expórtalo en partes más pequeñas.',
+    emptyFile: 'El archivo está vacío.',
+    notUtf8:
+      'El archivo no es texto UTF-8. Guárdalo de nuevo como UTF-8 (en Excel, «CSV UTF-8»).',
+    archive:
+      'Es un archivo comprimido, como ZIP, KMZ o un libro de Excel. Descomprímelo o guárdalo como GPX, KML o CSV.',
+    unknownFormat:
+      'No es un archivo GPX, KML o NMEA, ni una tabla con columnas de latitud, longitud y profundidad.',
+    missingHeader:
+      'La tabla no tiene encabezados de columna. Añade una primera fila como lat,lon,depth.',
+    missingColumn:
+      'La tabla no tiene columna de {{column}}. Llama a sus columnas lat, lon y depth.',
+    duplicateColumn:
+      'Las columnas «{{first}}» y «{{second}}» podrían valer las dos. Quita o renombra una.',
+    unknownDepthUnit:
+      'La unidad de la columna «{{header}}» no está clara. Llámala depth_m o depth_ft.',
+    projectedCoordinates:
+      'La columna «{{header}}» contiene coordenadas proyectadas. Exporta las posiciones en grados de latitud y longitud (WGS 84).',
+    malformedXml:
+      'El archivo está dañado o cortado en la línea {{line}}. Expórtalo de nuevo.',
+    unclosedQuote:
+      'En la línea {{line}} hay unas comillas sin cerrar, o la línea es demasiado larga. Corrígela.',
+    mixedDepthSigns:
+      'Las profundidades son en parte positivas ({{positiveCount, number}}) y en parte negativas ({{negativeCount, number}}), así que no está claro cuáles están bajo el agua. Quita las demás.',
+    nothingFound:
+      'El archivo no tiene puntos, rutas ni lecturas de profundidad.',
+    nothingUsable: 'No se puede usar nada del archivo. Contiene {{skipped}}.',
+    decimalCommas:
+      'Desde la línea {{line}} hay más valores que columnas. Si los números llevan coma decimal, guarda el archivo con punto y coma entre las columnas.',
+    notDegrees:
+      'Desde la línea {{line}}, las posiciones no son grados de latitud y longitud, o están intercambiadas. Expórtalas en WGS 84.',
+    backupFile:
+      'Es una copia de Leadline. Restáurala desde Copia de seguridad, en Ajustes.',
+    nothingToExport: 'No hay nada que exportar en este formato.',
+    notBackup:
+      'No es una copia de Leadline. Elige un archivo que termine en .leadline.',
+    newerBackup:
+      'Esta copia es de una versión más reciente de Leadline. Actualiza la app para restaurarla.',
+    truncatedBackup:
+      'La copia está incompleta. Deja que termine de descargarse o cópiala de nuevo.',
+    corruptBackup:
+      'La copia está dañada. Prueba con otra o con una más antigua.',
+    recording: 'Se está grabando un sondeo. Detén primero la grabación.',
+    mission: 'El barco va con autopiloto. Páralo o deja que llegue primero.',
+    firmwareUpdate: 'Se está actualizando un equipo. Deja que termine primero.',
+    diskFull:
+      'El almacenamiento del móvil está lleno. Libera espacio y vuelve a intentarlo.',
+    other:
+      'No se pudo leer o escribir el archivo. Comprueba el espacio libre del móvil y vuelve a intentarlo.',
+  },
+};

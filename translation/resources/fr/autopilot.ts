@@ -1,0 +1,99 @@
+import type {Translation} from '../en';
+
+export const autopilot: Translation['autopilot'] = {
+  go: 'Lancer',
+  startSurvey: 'Lancer le relevé',
+  pause: 'Mettre le pilote auto en pause',
+  resume: 'Relancer le pilote auto',
+  stop: 'Stop',
+  stopping: 'Arrêt…',
+  reconnect: 'Reconnecter',
+  blockers: {
+    noBoat: 'Connectez d’abord un bateau.',
+    unsupported: 'Ce bateau n’a pas de pilote auto.',
+    locked: 'Le pilote auto est verrouillé sur ce bateau.',
+    missionActive: 'Le pilote auto est déjà en marche. Arrêtez-le d’abord.',
+    noFix: 'Le bateau n’a pas encore de position GPS.',
+    batteryUnknown: 'Le bateau n’a pas indiqué son niveau de batterie.',
+    lowBattery: 'Le bateau doit avoir plus de 20\u00A0% de batterie.',
+    notArmed: 'Armez d’abord les moteurs dans Direct.',
+    noHome: 'Définissez d’abord la base.',
+    atHome: 'Le bateau est déjà à la base.',
+    noSonar: 'Un relevé nécessite un sondeur connecté.',
+    invalidRoute: 'Un parcours doit compter de 2 à 20 étapes.',
+    tooManyWaypoints: 'Ce bateau ne peut pas mémoriser autant d’étapes.',
+    boatMoved: 'Le bateau a dérivé depuis. Touchez à nouveau Retour.',
+  },
+  titles: {
+    route: 'Suit {{name}}',
+    sendBoat: 'En route vers {{name}}',
+    comingBack: 'Sur le retour',
+    return: 'Retour à la base',
+    survey: 'Relevé en cours',
+    unknown: 'Pilote auto en marche',
+    starting: 'Démarrage du pilote auto…',
+    checking: 'Vérification du bateau…',
+    paused: 'Pilote auto en pause',
+    stopping: 'Arrêt du bateau…',
+  },
+  progress: 'Progression du pilote auto',
+  distanceLeft: 'Encore {{distance}}',
+  distanceAndTimeLeft: 'Encore {{distance}} · {{time}}',
+  lost: {
+    failsafe: 'Connexion perdue – le bateau suit son failsafe',
+    noFailsafe: 'Connexion perdue – sans failsafe, le bateau continue',
+    unknownFailsafe: 'Connexion perdue – le bateau avance peut-être encore',
+    lastSeen: 'Vu en dernier à {{distance}} de la base, relèvement {{bearing}}',
+    stopUndelivered:
+      'Le stop n’a pas encore atteint le bateau. Il partira dès le retour de la connexion.',
+    dismiss: 'Masquer',
+    dismissTitle: 'Masquer la barre du pilote auto\u00A0?',
+    dismissMessage:
+      'Cela n’arrête pas le bateau. S’il navigue encore à la reconnexion, la barre réapparaît.',
+  },
+  outcomes: {
+    arrived: 'Le bateau est arrivé.',
+    arrivedAt: 'Le bateau a atteint {{name}}.',
+    returned: 'Le bateau est de retour.',
+    surveyed: 'Relevé terminé.',
+    stopped: 'Pilote auto arrêté.',
+    interrupted:
+      'Le pilote auto est coupé et le trajet n’est pas terminé. Vérifiez où est le bateau.',
+  },
+  overridden: 'Pilote auto en pause. Vous avez la barre.',
+  lowBattery: 'La batterie de {{name}} n’est plus qu’à {{percentage}}\u00A0%.',
+  lowBoatBattery:
+    'La batterie de {{name}} n’est plus qu’à {{percentage}}\u00A0%. Ramenez le bateau.',
+  sendBoat: {
+    action: 'Envoyer le bateau',
+    title: 'Envoyer le bateau vers {{name}}',
+    summary:
+      'Le bateau parcourt {{distance}} en ligne droite. Vérifiez que la voie est libre.',
+    bait: 'Larguer l’amorce à l’arrivée',
+    noRelease: 'Non',
+    returnAfter: 'Revenir ensuite',
+    confirm: 'Envoyer',
+  },
+  hoppers: {
+    single: 'Amorce',
+    left: 'Trémie G',
+    right: 'Trémie D',
+    numbered: 'Trémie {{number}}',
+  },
+  return: {
+    action: 'Retour',
+    accessibilityLabel: 'Retour à la base',
+    title: 'Vérifiez le trajet de retour',
+    gaps: 'Une partie de l’aller n’a pas été enregistrée\u00A0: le bateau la franchira en ligne droite.',
+    simplified:
+      'L’aller compte plus de virages que le bateau ne peut en mémoriser\u00A0: il en coupera certains.',
+    confirm: 'Revenir par là ({{distance}})',
+  },
+  home: {
+    title: 'La base a-t-elle changé\u00A0?',
+    message:
+      'Le bateau est à {{distance}} de la base. Si vous avez changé de poste, placez la base là où il se trouve.',
+    move: 'Placer la base ici',
+    keep: 'Garder la base',
+  },
+};

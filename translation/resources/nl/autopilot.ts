@@ -1,0 +1,99 @@
+import type {Translation} from '../en';
+
+export const autopilot: Translation['autopilot'] = {
+  go: 'Start',
+  startSurvey: 'Inmeten starten',
+  pause: 'Autopiloot pauzeren',
+  resume: 'Autopiloot hervatten',
+  stop: 'Stop',
+  stopping: 'Stopt…',
+  reconnect: 'Herverbinden',
+  blockers: {
+    noBoat: 'Verbind eerst een boot.',
+    unsupported: 'Deze boot heeft geen autopiloot.',
+    locked: 'De autopiloot is op deze boot vergrendeld.',
+    missionActive: 'De autopiloot staat al aan. Stop hem eerst.',
+    noFix: 'De boot heeft nog geen gps-fix.',
+    batteryUnknown: 'De boot heeft zijn accuniveau niet gemeld.',
+    lowBattery: 'De boot heeft meer dan 20% accu nodig.',
+    notArmed: 'Geef eerst de motoren vrij in Live.',
+    noHome: 'Stel eerst Home in.',
+    atHome: 'De boot is al bij Home.',
+    noSonar: 'Voor inmeten moet een fishfinder verbonden zijn.',
+    invalidRoute: 'Een route heeft 2 tot 20 waypoints nodig.',
+    tooManyWaypoints: 'Zoveel waypoints kan deze boot niet opslaan.',
+    boatMoved: 'De boot is intussen afgedreven. Tik opnieuw op Terug.',
+  },
+  titles: {
+    route: 'Volgt {{name}}',
+    sendBoat: 'Vaart naar {{name}}',
+    comingBack: 'Komt terug',
+    return: 'Terug naar Home',
+    survey: 'Aan het inmeten',
+    unknown: 'Autopiloot actief',
+    starting: 'Autopiloot starten…',
+    checking: 'Boot controleren…',
+    paused: 'Autopiloot gepauzeerd',
+    stopping: 'Boot stoppen…',
+  },
+  progress: 'Voortgang autopiloot',
+  distanceLeft: 'Nog {{distance}}',
+  distanceAndTimeLeft: 'Nog {{distance}} · {{time}}',
+  lost: {
+    failsafe: 'Verbinding weg – de boot volgt zijn failsafe',
+    noFailsafe: 'Verbinding weg – de boot heeft geen failsafe en vaart door',
+    unknownFailsafe: 'Verbinding weg – de boot vaart misschien nog',
+    lastSeen: 'Laatst gezien op {{distance}} van Home, peiling {{bearing}}',
+    stopUndelivered:
+      'Stop heeft de boot nog niet bereikt. Het wordt verstuurd zodra de verbinding terug is.',
+    dismiss: 'Verbergen',
+    dismissTitle: 'Autopilootbalk verbergen?',
+    dismissMessage:
+      'Dit stopt de boot niet. Vaart hij nog als je weer verbindt, dan komt de balk terug.',
+  },
+  outcomes: {
+    arrived: 'De boot is aangekomen.',
+    arrivedAt: 'De boot is aangekomen bij {{name}}.',
+    returned: 'De boot is terug.',
+    surveyed: 'Klaar met inmeten.',
+    stopped: 'Autopiloot gestopt.',
+    interrupted:
+      'De autopiloot staat uit, maar de vaart is niet voltooid. Kijk waar de boot is.',
+  },
+  overridden: 'Autopiloot gepauzeerd. Jij stuurt.',
+  lowBattery: 'De accu van {{name}} heeft nog maar {{percentage}}%.',
+  lowBoatBattery:
+    'De accu van {{name}} heeft nog maar {{percentage}}%. Haal de boot terug.',
+  sendBoat: {
+    action: 'Boot sturen',
+    title: 'Boot naar {{name}} sturen',
+    summary:
+      'De boot vaart {{distance}} in een rechte lijn. Controleer of de weg vrij is.',
+    bait: 'Voer lossen bij aankomst',
+    noRelease: 'Nee',
+    returnAfter: 'Daarna terugkomen',
+    confirm: 'Sturen',
+  },
+  hoppers: {
+    single: 'Voer',
+    left: 'Voer L',
+    right: 'Voer R',
+    numbered: 'Voer {{number}}',
+  },
+  return: {
+    action: 'Terug',
+    accessibilityLabel: 'Terug naar Home',
+    title: 'Controleer de terugweg',
+    gaps: 'Een deel van de heenweg is niet vastgelegd. Daar vaart de boot in een rechte lijn.',
+    simplified:
+      'De heenweg heeft meer bochten dan de boot kan opslaan, dus hij snijdt er een paar af.',
+    confirm: 'Zo terugvaren ({{distance}})',
+  },
+  home: {
+    title: 'Is Home verplaatst?',
+    message:
+      'De boot ligt {{distance}} van Home. Zit je op een andere visplek, zet Home dan waar de boot nu ligt.',
+    move: 'Home hier zetten',
+    keep: 'Home behouden',
+  },
+};
