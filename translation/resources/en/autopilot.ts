@@ -43,7 +43,7 @@ export const autopilot = {
     unknownFailsafe: 'Connection lost — the boat may still be moving',
     lastSeen: 'Last seen {{distance}} from Home, bearing {{bearing}}',
     stopUndelivered:
-      'Stop has not reached the boat yet. It goes out as soon as the link is back.',
+      'Stop has not reached the boat yet. It goes out as soon as the connection is back.',
     dismiss: 'Hide',
     dismissTitle: 'Hide the autopilot bar?',
     dismissMessage:

@@ -34,12 +34,12 @@ export const live = {
     activate: 'Activate',
   },
   failsafe: {
-    notice: 'Failsafe is off: the boat keeps going if the link drops.',
+    notice: 'Failsafe is off: the boat keeps going if the connection drops.',
     enable: 'Turn on',
     confirm: 'Turn on failsafe',
     title: 'Turn on the failsafe?',
     message:
-      'The boat will stop or return by itself when it loses the link. That also stops a trip when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
+      'The boat will stop or return by itself when it loses the connection. That also stops a trip when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
     enabled: 'Failsafe is on.',
   },
   boat: {

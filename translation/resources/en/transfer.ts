@@ -83,7 +83,7 @@ export const transfer = {
     submit: 'Import',
     doneTitle: 'Import finished',
     done: 'Added: {{records}}',
-    showOnMap: 'Show on the map',
+    showOnMap: 'Show on map',
     showRecords: 'Show in Records',
     importAnother: 'Import another file',
   },
@@ -180,7 +180,7 @@ export const transfer = {
     created: 'Backup made. Keep the file somewhere other than this phone.',
     restoreTitle: 'Restore a backup',
     restoreMessage:
-      'A backup replaces everything on this phone. The file is checked first, and nothing changes if it is damaged.',
+      'A backup replaces all Leadline data on this phone. The file is checked first, and nothing changes if it is damaged.',
     restore: 'Choose a backup',
     checking: 'Checking the backup…',
     restoring: 'Restoring…',
@@ -244,7 +244,7 @@ export const transfer = {
     notDegrees:
       'From line {{line}}, the positions are not degrees of latitude and longitude, or the two are swapped. Export them in WGS 84.',
     backupFile:
-      'This is a Leadline backup. Restore it under Backup in Settings.',
+      'This is a Leadline backup. Restore it under “Back up and restore” in Settings.',
     nothingToExport: 'There is nothing to export in this format.',
     notBackup:
       'This is not a Leadline backup. Choose a file that ends in .leadline.',
