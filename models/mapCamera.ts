@@ -149,15 +149,15 @@ export function fitCamera(
     area.width / (bottomRight.x - topLeft.x),
     area.height / (bottomRight.y - topLeft.y),
   );
+  const zoom = Math.log2(scale);
   return anchorCamera(
     fromWorld({
       x: (topLeft.x + bottomRight.x) / 2,
       y: (topLeft.y + bottomRight.y) / 2,
     }),
     area,
-    Number.isFinite(scale)
-      ? Math.min(Math.log2(scale), MAX_FIT_ZOOM)
-      : DEFAULT_ZOOM,
+    // Bounds of a few metres are one position, whose surroundings matter more.
+    zoom > MAX_ZOOM ? DEFAULT_ZOOM : Math.min(zoom, MAX_FIT_ZOOM),
   );
 }
 

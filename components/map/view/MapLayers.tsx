@@ -30,6 +30,8 @@ import {useStableCallback} from './useStableCallback';
 
 /** Pins and labels are prepared this far beyond each edge, so that a pan finds them in place. */
 const PRELOAD_MARGIN_DP = 100;
+/** On a lower map the scale bar would cover the subject. */
+const MIN_HEIGHT_FOR_FOOTER_DP = 160;
 
 export interface MapScene extends SpotOptions, HomeOptions {
   viewport: MapViewport;
@@ -132,10 +134,12 @@ export function MapLayers({
         boat={boat?.marker}
         layout={labelLayout}
       />
-      <View style={[styles.footer, scene.footerInsets]}>
-        <ScaleBar camera={camera} settledCamera={settledCamera} />
-        {scene.legend}
-      </View>
+      {size.height >= MIN_HEIGHT_FOR_FOOTER_DP && (
+        <View style={[styles.footer, scene.footerInsets]}>
+          <ScaleBar camera={camera} settledCamera={settledCamera} />
+          {scene.legend}
+        </View>
+      )}
     </>
   );
 }
