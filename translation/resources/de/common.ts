@@ -44,7 +44,7 @@ export const common: Translation['common'] = {
     busy: 'Das Gerät ist beschäftigt. Versuche es gleich noch einmal.',
     noFix: 'Das Boot hat noch keinen GPS-Fix.',
     lowBattery: 'Der Akku ist zu schwach.',
-    notArmed: 'Entsichere zuerst die Motoren.',
+    notArmed: 'Gib zuerst die Motoren frei.',
     noRoute: 'Das Boot hat keine Route, der es folgen kann.',
     invalidArgument: 'Das Gerät hat diesen Wert nicht angenommen.',
     invalidCode: 'Dieser Code gilt nicht für dieses Gerät.',

@@ -21,7 +21,7 @@ export const records: Translation['records'] = {
       'Noch keine Scans – tippe unter Live auf „Aufnahme“, während das Echolot läuft',
     routes: 'Noch keine Routen – zeichne eine auf der Karte mit „Route“',
     waters:
-      'Noch keine Gewässer – lege einen See an, um seine Spots, Scans und Tiefenkarte zu sammeln',
+      'Noch keine Gewässer – lege eins an für Spots, Scans und Tiefenkarte',
   },
   openLive: 'Live öffnen',
   openMap: 'Karte öffnen',
@@ -43,7 +43,7 @@ export const records: Translation['records'] = {
   deleteTitle: '„{{name}}“ löschen?',
   deleteFailed: 'Löschen fehlgeschlagen. Versuche es erneut.',
   rename: 'Umbenennen',
-  fixFields: 'Korrigiere zum Speichern die markierten Felder',
+  fixFields: 'Markierte Felder korrigieren',
   depth: 'Tiefe',
   saved: 'Gespeichert',
   spot: {
@@ -100,7 +100,7 @@ export const records: Translation['records'] = {
     levelOffset: 'Wasserstand',
     levelOffsetField: 'Wasserstand ({{unit}})',
     levelOffsetHint:
-      'Wie weit das Wasser an dem Tag über oder unter dem normalen Stand lag. Die Tiefenkarte wird darum korrigiert.',
+      'Wie weit das Wasser an dem Tag über oder unter dem normalen Stand lag. Die Tiefenkarte wird entsprechend korrigiert.',
     levelOffsetError: 'Gib einen Wert zwischen 0 und {{max}} ein.',
     levelHigher: 'Über normal',
     levelLower: 'Unter normal',

@@ -42,7 +42,7 @@ export const records: Translation['records'] = {
   deleteTitle: '¿Eliminar «{{name}}»?',
   deleteFailed: 'No se pudo eliminar. Vuelve a intentarlo.',
   rename: 'Renombrar',
-  fixFields: 'Corrige los campos marcados para guardar',
+  fixFields: 'Corrige los campos marcados',
   depth: 'Profundidad',
   saved: 'Guardado',
   spot: {

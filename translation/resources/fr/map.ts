@@ -103,7 +103,7 @@ export const map: Translation['map'] = {
     details: 'Détails',
     depthReading: '{{depth}} de fond',
     notSurveyed: 'Zone non sondée',
-    saveSpot: 'Marquer spot',
+    saveSpot: 'Marquer un spot',
   },
   home: {
     moveHere: 'Placer la base ici',

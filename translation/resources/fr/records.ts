@@ -43,7 +43,7 @@ export const records: Translation['records'] = {
   deleteTitle: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
   deleteFailed: 'Suppression impossible. Réessayez.',
   rename: 'Renommer',
-  fixFields: 'Corrigez les champs signalés pour enregistrer',
+  fixFields: 'Corrigez les champs signalés',
   depth: 'Profondeur',
   saved: 'Enregistré',
   spot: {

@@ -44,7 +44,7 @@ export const records: Translation['records'] = {
   deleteTitle: 'Eliminare “{{name}}”?',
   deleteFailed: 'Impossibile eliminare. Riprova.',
   rename: 'Rinomina',
-  fixFields: 'Correggi i campi segnalati per salvare',
+  fixFields: 'Correggi i campi segnalati',
   depth: 'Profondità',
   saved: 'Salvato',
   spot: {

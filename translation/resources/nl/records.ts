@@ -48,7 +48,7 @@ export const records: Translation['records'] = {
   deleteTitle: '‘{{name}}’ verwijderen?',
   deleteFailed: 'Verwijderen is mislukt. Probeer het opnieuw.',
   rename: 'Naam wijzigen',
-  fixFields: 'Verbeter de gemarkeerde velden om op te slaan',
+  fixFields: 'Verbeter de gemarkeerde velden',
   depth: 'Diepte',
   saved: 'Opgeslagen',
   spot: {
