@@ -9,6 +9,7 @@ import {findConnection} from '../../services/connection/selectors';
 import {createThemedStyles, InstrumentTheme, SPACING} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {ProgressBar} from '../generic/ProgressBar';
+import {useAnnouncement} from '../generic/useAnnouncement';
 import {useConfirm} from '../generic/useConfirm';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
@@ -82,13 +83,12 @@ function MissionSummary({mission}: {mission: Mission}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const {phase, progress} = useStore(useServices().autopilot.store);
+  const title = getMissionTitle(t, mission, phase, progress);
+  useAnnouncement(title);
   return (
     <>
-      <AppText
-        variant="label"
-        numberOfLines={progress ? 1 : 2}
-        accessibilityLiveRegion="polite">
-        {getMissionTitle(t, mission, phase, progress)}
+      <AppText variant="label" numberOfLines={progress ? 1 : 2}>
+        {title}
       </AppText>
       {progress && (
         <>

@@ -13,11 +13,11 @@ export function useBoatCommand(): (action: () => Promise<void>) => void {
   return useCallback(
     action => {
       action().catch((error: unknown) => {
+        const isCancelled =
+          error instanceof CommandError && error.failure === 'cancelled';
         if (error instanceof MissionError) {
           showToast(t(`autopilot.blockers.${error.blocker}`));
-        } else if (!(
-          error instanceof CommandError && error.failure === 'cancelled'
-        )) {
+        } else if (!isCancelled) {
           showToast(getCommandErrorText(t, error));
         }
       });

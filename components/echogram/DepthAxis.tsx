@@ -22,6 +22,8 @@ const CHIP_HEIGHT = 20;
 const CHIP_PADDING = 6;
 const FONT_SIZE = 12;
 const CHARACTER_WIDTH = 6.6;
+/** Android redraws an SVG into a bitmap on each step of a zoom, so it is only as wide as the longest chip. */
+const SVG_WIDTH = 104;
 
 interface DepthAxisProps {
   viewport: DepthViewport;
@@ -30,6 +32,7 @@ interface DepthAxisProps {
 
 export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
   const {plotWidth, height, hasEcho} = layout;
+  const edgeX = SVG_WIDTH - (layout.width - plotWidth);
   const {colors} = useTheme();
   const palette = PALETTES[usePaletteName()];
   const format = useFormat();
@@ -52,11 +55,11 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
     );
   return (
     <View aria-hidden style={styles.axis}>
-      <Svg width={layout.width} height={height}>
+      <Svg width={SVG_WIDTH} height={height}>
         {hasEcho && (
           <Line
-            x1={plotWidth}
-            x2={plotWidth}
+            x1={edgeX}
+            x2={edgeX}
             y1={0}
             y2={height}
             stroke={colors.overlay}
@@ -64,12 +67,12 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
         )}
         {chips.map(({label, y}) => {
           const width = label.length * CHARACTER_WIDTH + 2 * CHIP_PADDING;
-          const left = plotWidth - TICK_LENGTH - width;
+          const left = edgeX - TICK_LENGTH - width;
           return (
             <G key={label}>
               <Line
-                x1={plotWidth - TICK_LENGTH}
-                x2={plotWidth}
+                x1={edgeX - TICK_LENGTH}
+                x2={edgeX}
                 y1={y}
                 y2={y}
                 stroke={palette.marker}
@@ -101,5 +104,5 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  axis: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  axis: {position: 'absolute', top: 0, right: 0, pointerEvents: 'none'},
 });

@@ -43,6 +43,7 @@ export function useEchogramGestures({
     const tap = Gesture.Tap()
       .withTestId('echogramTap')
       .runOnJS(true)
+      .enabled(onSelectPing !== undefined)
       .maxDistance(DRAG_THRESHOLD)
       .onEnd(({x}, isSuccessful) => {
         if (isSuccessful) {

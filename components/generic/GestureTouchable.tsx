@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {
   type AccessibilityActionEvent,
+  Platform,
   type StyleProp,
   StyleSheet,
   View,
@@ -54,7 +55,8 @@ export function GestureTouchable({
     .onFinalize(() => setPressed(false));
 
   const actions = [
-    {name: 'activate'},
+    // VoiceOver sends a touch instead, and would read out the action's English name.
+    ...(Platform.OS === 'android' ? [{name: 'activate'}] : []),
     ...(onAccessibilityLongPress
       ? [{name: 'longpress', label: accessibilityLabel}]
       : []),

@@ -6,6 +6,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import {TILE_PING_COUNT} from '../../../services/sonar/echoTile';
+import type {Palette} from '../../../stylesheets/palettes';
 import {HARDNESS_STRIP_HEIGHT} from '../echogramLayout';
 import {DrawingScope} from './DrawingScope';
 import {COLUMNS_SKSL, SCOPE_SKSL} from './echoShaders';
@@ -13,7 +14,6 @@ import {
   getDrawnRange,
   getFocusIndex,
   getSceneX,
-  type EchogramAppearance,
   type EchogramScene,
 } from './scene';
 import {TileTextures} from './TileTextures';
@@ -54,7 +54,7 @@ export class EchoPainter {
 
   private readonly rampScope = this.resources.add(new DrawingScope());
   private ramps: {
-    palette: EchogramAppearance['palette'];
+    palette: Palette;
     shaders: SkShader[];
   } | null = null;
 
@@ -139,6 +139,9 @@ export class EchoPainter {
       ];
       this.ramps = {palette, shaders};
     }
-    return [this.textures.getShader(pings, tileIndex), ...this.ramps.shaders];
+    return [
+      ...this.textures.getShaders(pings, tileIndex),
+      ...this.ramps.shaders,
+    ];
   }
 }

@@ -18,9 +18,14 @@ import {
 } from '../../../services/sonar/echoTile';
 
 interface Tile {
-  shader: SkShader;
+  /** With linear, then with nearest filtering. */
+  shaders: SkShader[];
   /** The ping of each row, to detect a change. */
   rowPings: (Ping | undefined)[];
+}
+
+function disposeTile(tile: Tile): void {
+  tile.shaders.forEach(shader => shader.dispose());
 }
 
 function getRowPings(pings: PingSequence, tileIndex: number): Tile['rowPings'] {
@@ -37,34 +42,36 @@ export class TileTextures {
   /** Skia copies the whole underlying buffer, so this must not be a view of a larger one. */
   private readonly bytes = new Uint8Array(TILE_BYTES);
 
-  getShader(pings: PingSequence, tileIndex: number): SkShader {
+  getShaders(pings: PingSequence, tileIndex: number): SkShader[] {
     const rowPings = getRowPings(pings, tileIndex);
     const tile = this.tiles.get(tileIndex);
     if (tile?.rowPings.every((ping, row) => ping === rowPings[row])) {
-      return tile.shader;
+      return tile.shaders;
     }
     writeEchoTile(pings, tileIndex, this.bytes);
-    const shader = this.createShader();
-    tile?.shader.dispose();
-    this.tiles.set(tileIndex, {shader, rowPings});
-    return shader;
+    const shaders = this.createShaders();
+    if (tile) {
+      disposeTile(tile);
+    }
+    this.tiles.set(tileIndex, {shaders, rowPings});
+    return shaders;
   }
 
   retain(firstTileIndex: number, lastTileIndex: number): void {
     this.tiles.forEach((tile, tileIndex) => {
       if (tileIndex < firstTileIndex || tileIndex > lastTileIndex) {
-        tile.shader.dispose();
+        disposeTile(tile);
         this.tiles.delete(tileIndex);
       }
     });
   }
 
   dispose(): void {
-    this.tiles.forEach(tile => tile.shader.dispose());
+    this.tiles.forEach(disposeTile);
     this.tiles.clear();
   }
 
-  private createShader(): SkShader {
+  private createShaders(): SkShader[] {
     const data = Skia.Data.fromBytes(this.bytes);
     const image = Skia.Image.MakeImage(
       {
@@ -82,13 +89,15 @@ export class TileTextures {
         `Cannot create a ${TILE_ROW_BYTES}×${TILE_ROW_COUNT} Gray_8 image`,
       );
     }
-    const shader = image.makeShaderOptions(
-      TileMode.Clamp,
-      TileMode.Clamp,
-      FilterMode.Linear,
-      MipmapMode.None,
+    const shaders = [FilterMode.Linear, FilterMode.Nearest].map(filterMode =>
+      image.makeShaderOptions(
+        TileMode.Clamp,
+        TileMode.Clamp,
+        filterMode,
+        MipmapMode.None,
+      ),
     );
     image.dispose();
-    return shader;
+    return shaders;
   }
 }

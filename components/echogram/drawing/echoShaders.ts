@@ -8,7 +8,9 @@ import {
 } from '../../../services/sonar/echoTile';
 
 const COMMON_SKSL = `
-uniform shader tile;
+// One texture, with linear and with nearest filtering: a GPU's linear filter can add part of the next byte.
+uniform shader linearTile;
+uniform shader nearestTile;
 // Both ramps span x from 0 to 1.
 uniform shader ramp;
 uniform shader hardnessRamp;
@@ -19,12 +21,12 @@ uniform float metresPerDp;
 uniform float gainFactor;
 uniform float noiseLevel;
 
-float readTexel(float x, float row) {
-  return float(tile.eval(float2(x, row + 0.5)).r);
+float readSample(float position, float row) {
+  return float(linearTile.eval(float2(${SAMPLES_OFFSET}.0 + position, row + 0.5)).r);
 }
 
 float readByte(float offset, float row) {
-  return floor(readTexel(offset + 0.5, row) * 255.0 + 0.5);
+  return floor(float(nearestTile.eval(float2(offset, row) + 0.5).r) * 255.0 + 0.5);
 }
 
 float readUint16(float offset, float row) {
@@ -40,8 +42,8 @@ float3 readEcho(float row, float y) {
   float last = max(sampleCount - 0.5, 0.5);
   // Two filtered reads average the neighbouring samples, which calms speckle and aliasing.
   float level = 0.5 * (
-    readTexel(${SAMPLES_OFFSET}.0 + clamp(position - 0.5, 0.5, last), row) +
-    readTexel(${SAMPLES_OFFSET}.0 + clamp(position + 0.5, 0.5, last), row));
+    readSample(clamp(position - 0.5, 0.5, last), row) +
+    readSample(clamp(position + 0.5, 0.5, last), row));
   float coverage = step(0.5, sampleCount) * step(0.0, fraction) * step(fraction, 1.0);
   // The echo dies away over the end of the range instead of stopping at a hard edge.
   return float3(level * (1.0 - 0.75 * smoothstep(0.88, 1.0, fraction)), coverage, sampleCount);

@@ -39,7 +39,6 @@ export const CompassCard = memo(function CompassCard({
           <Text
             y={-64}
             fill={name === 'north' ? colors.danger : colors.text}
-            fontFamily="sans-serif"
             fontSize={13}
             fontWeight="700"
             textAnchor="middle">

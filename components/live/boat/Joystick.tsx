@@ -6,7 +6,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
 import {getBoatControls} from '../../../models/boatControls';
-import {type JoystickInput, NEUTRAL_INPUT} from '../../../models/joystick';
+import {NEUTRAL_INPUT} from '../../../models/joystick';
 import {isConnected} from '../../../services/connection/selectors';
 import {
   createThemedStyles,
@@ -25,13 +25,18 @@ const MIN_SIZE = 124;
 const MAX_SIZE = 260;
 const KNOB_FRACTION = 0.38;
 
-const ACTION_NAMES = ['forward', 'reverse', 'left', 'right', 'stop'] as const;
-const ACTION_INPUTS: Record<string, JoystickInput> = {
-  forward: {throttle: 0.6, steering: 0},
-  reverse: {throttle: -0.6, steering: 0},
-  left: {throttle: 0.3, steering: -0.6},
-  right: {throttle: 0.3, steering: 0.6},
-};
+/** A screen reader's swipe up and down on an adjustable control are `increment` and `decrement`. */
+const ACTIONS = [
+  {name: 'increment', labelKey: 'forward', input: {throttle: 0.6, steering: 0}},
+  {
+    name: 'decrement',
+    labelKey: 'reverse',
+    input: {throttle: -0.6, steering: 0},
+  },
+  {name: 'left', labelKey: 'left', input: {throttle: 0.3, steering: -0.6}},
+  {name: 'right', labelKey: 'right', input: {throttle: 0.3, steering: 0.6}},
+  {name: 'stop', labelKey: 'stop', input: NEUTRAL_INPUT},
+] as const;
 
 /** Fills the space that it is given; absent on a boat that cannot be driven from the app. */
 export function Joystick(): ReactElement | null {
@@ -61,8 +66,9 @@ function JoystickPad({size}: {size: number}): ReactElement {
   });
 
   const runAction = ({nativeEvent}: AccessibilityActionEvent): void => {
-    if (isEnabled) {
-      driving.nudge(ACTION_INPUTS[nativeEvent.actionName] ?? NEUTRAL_INPUT);
+    const action = ACTIONS.find(({name}) => name === nativeEvent.actionName);
+    if (isEnabled && action) {
+      driving.nudge(action.input);
     }
   };
 
@@ -74,9 +80,9 @@ function JoystickPad({size}: {size: number}): ReactElement {
         accessibilityRole="adjustable"
         accessibilityLabel={t('live.joystick.label')}
         accessibilityHint={t('live.joystick.hint')}
-        accessibilityActions={ACTION_NAMES.map(name => ({
+        accessibilityActions={ACTIONS.map(({name, labelKey}) => ({
           name,
-          label: t(`live.joystick.${name}`),
+          label: t(`live.joystick.${labelKey}`),
         }))}
         onAccessibilityAction={runAction}
         aria-disabled={!isEnabled}

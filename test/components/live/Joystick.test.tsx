@@ -68,12 +68,26 @@ describe('while driving', () => {
   });
 });
 
-it('drives from an accessibility action', async () => {
-  await runInApp(() =>
-    fireEvent(screen.getByLabelText('Joystick'), 'accessibilityAction', {
-      nativeEvent: {actionName: 'left'},
-    }),
-  );
-  await advanceTime(200);
-  expect(physics.steering).toBeLessThan(0);
+describe('an accessibility action', () => {
+  async function runAction(actionName) {
+    await runInApp(() =>
+      fireEvent(screen.getByLabelText('Joystick'), 'accessibilityAction', {
+        nativeEvent: {actionName},
+      }),
+    );
+    await advanceTime(200);
+  }
+
+  it('steers', async () => {
+    await runAction('left');
+    expect(physics.steering).toBeLessThan(0);
+  });
+
+  it.each([
+    ['increment', 1],
+    ['decrement', -1],
+  ])('sets the throttle on %s', async (actionName, sign) => {
+    await runAction(actionName);
+    expect(Math.sign(physics.throttle)).toBe(sign);
+  });
 });
