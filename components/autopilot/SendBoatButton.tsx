@@ -1,21 +1,18 @@
-import {range} from 'd3-array';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {getBoatControls} from '../../models/boatControls';
 import {getDistanceM} from '../../models/geometry';
 import type {Spot} from '../../models/spot';
 import {getFreshPosition} from '../../services/connection/selectors';
-import {SPACING} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
-import {SegmentedControl} from '../generic/SegmentedControl';
+import {useOverlayStore} from '../generic/overlayStore';
 import {Sheet} from '../generic/Sheet';
 import {SwitchRow} from '../generic/SwitchRow';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
-import {getHopperName} from './getHopperName';
+import {HopperField} from './HopperField';
 import {MissionButton} from './MissionButton';
 import {useBoat} from './useBoat';
 import {useBoatCommand} from './useBoatCommand';
@@ -56,20 +53,25 @@ function SendBoatForm({
   const runCommand = useBoatCommand();
   const position = useBoat(getFreshPosition);
   const {hopperCount} = useBoat(boat => getBoatControls(boat?.device));
-  const [hopperIndex, setHopperIndex] = useState<number | null>(null);
-  const [returnAfter, setReturnAfter] = useState(false);
+  const overlayStore = useOverlayStore();
+  const [draft, setDraft] = useState(overlayStore.getState().sendBoatDraft);
+  const {returnAfter} = draft;
+  // The draft can be from a boat with more hoppers.
+  const hopperIndex =
+    draft.hopperIndex !== null && draft.hopperIndex < hopperCount
+      ? draft.hopperIndex
+      : null;
 
-  const hopperOptions = range(hopperCount).map(index => ({
-    value: index,
-    label: t(`autopilot.hoppers.${getHopperName(index, hopperCount)}`, {
-      number: index + 1,
-    }),
-  }));
   const sendBoat = (): void => {
     onSubmit();
-    runCommand(() =>
-      missions.sendBoat({target: spot, hopperIndex, returnAfter}),
-    );
+    runCommand(async () => {
+      await missions.sendBoat({target: spot, hopperIndex, returnAfter});
+      const nextHopperIndex =
+        hopperIndex === null ? null : (hopperIndex + 1) % hopperCount;
+      overlayStore.setState({
+        sendBoatDraft: {hopperIndex: nextHopperIndex, returnAfter},
+      });
+    });
   };
 
   return (
@@ -80,23 +82,16 @@ function SendBoatForm({
         })}
       </AppText>
       {hopperCount > 0 && (
-        <View style={styles.field}>
-          <AppText variant="strong">{t('autopilot.sendBoat.bait')}</AppText>
-          <SegmentedControl
-            accessibilityLabel={t('autopilot.sendBoat.bait')}
-            options={[
-              {value: null, label: t('autopilot.sendBoat.noRelease')},
-              ...hopperOptions,
-            ]}
-            value={hopperIndex}
-            onChange={setHopperIndex}
-          />
-        </View>
+        <HopperField
+          hopperCount={hopperCount}
+          hopperIndex={hopperIndex}
+          onChange={index => setDraft({...draft, hopperIndex: index})}
+        />
       )}
       <SwitchRow
         title={t('autopilot.sendBoat.returnAfter')}
         value={returnAfter}
-        onChange={setReturnAfter}
+        onChange={isOn => setDraft({...draft, returnAfter: isOn})}
       />
       <Button
         icon="navigation-variant"
@@ -106,5 +101,3 @@ function SendBoatForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({field: {gap: SPACING.sm}});

@@ -12,7 +12,9 @@ const DECIMAL_SCALE = 0.62;
 const UNIT_SCALE = 0.34;
 const OUTLINE_SCALE = 0.09;
 const BASELINE_SCALE = 0.84;
-const WIDTH_SCALE = 3.4;
+const DIGIT_WIDTH_SCALE = 0.66;
+/** Of the decimal and the unit together. */
+const SUFFIX_WIDTH_SCALE = 1.2;
 
 interface DepthFigureProps {
   depthM: number | null;
@@ -31,6 +33,8 @@ export function DepthFigure({
   // The last two characters are the decimal separator and one digit.
   const wholeLength = depthM === null ? text.length : text.length - 2;
   const outlineWidth = fontSize * OUTLINE_SCALE;
+  const width =
+    fontSize * (wholeLength * DIGIT_WIDTH_SCALE + SUFFIX_WIDTH_SCALE);
   return (
     <View
       accessible
@@ -40,7 +44,7 @@ export function DepthFigure({
           ? t('sonar.noDepth')
           : t('sonar.depth', {depth: format.depth(depthM)})
       }>
-      <Svg aria-hidden width={fontSize * WIDTH_SCALE} height={fontSize}>
+      <Svg aria-hidden width={width} height={fontSize}>
         {[outlineWidth, 0].map(strokeWidth => (
           <Text
             key={strokeWidth}

@@ -15,20 +15,20 @@ import {HARDNESS_STRIP_HEIGHT} from './echogramLayout';
 
 interface EchogramButtonProps {
   icon: IconName;
+  /** One short word under the icon. */
+  caption: string;
   accessibilityLabel: string;
   onPress(): void;
-  /** Shown beside the icon. */
-  text?: string;
   color?: keyof ThemeColors;
   /** Fills the button with `color`. */
   isActive?: boolean;
   disabled?: boolean;
 }
 
-/** A round translucent button that also works while a finger is on the joystick. */
+/** A translucent button that also works while a finger is on the joystick. */
 export function EchogramButton({
   icon,
-  text,
+  caption,
   color = 'text',
   isActive = false,
   ...touchableProps
@@ -40,16 +40,15 @@ export function EchogramButton({
     <GestureTouchable
       style={[styles.button, isActive && {backgroundColor: colors[color]}]}
       {...touchableProps}>
-      <Icon name={icon} color={contentColor} />
-      {text !== undefined && (
-        <AppText
-          variant="strong"
-          color={contentColor}
-          maxFontSizeMultiplier={1.2}
-          style={styles.text}>
-          {text}
-        </AppText>
-      )}
+      <Icon name={icon} size={22} color={contentColor} />
+      <AppText
+        variant="label"
+        color={isActive ? 'onAccent' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.caption}>
+        {caption}
+      </AppText>
     </GestureTouchable>
   );
 }
@@ -67,19 +66,17 @@ const useStyles = createThemedStyles(({colors}) => ({
     bottom: HARDNESS_STRIP_HEIGHT + SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
   button: {
-    minWidth: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET + SPACING.xs,
     height: TOUCH_TARGET,
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: TOUCH_TARGET / 2,
+    paddingHorizontal: 6,
+    borderRadius: SPACING.lg,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
     backgroundColor: colors.overlay,
   },
-  text: {paddingRight: SPACING.sm, fontVariant: ['tabular-nums']},
+  caption: {fontSize: 11, lineHeight: 14, fontVariant: ['tabular-nums']},
 }));

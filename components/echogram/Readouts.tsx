@@ -12,6 +12,8 @@ import {ReadoutChip} from './ReadoutChip';
 const FONT_SIZE_PER_HEIGHT = 0.21;
 const MIN_FONT_SIZE = 48;
 const MAX_FONT_SIZE = 96;
+/** In a lower picture the chips go beside the depth, clear of the buttons. */
+const MIN_STACKED_HEIGHT = 160;
 
 interface ReadoutsProps {
   depthM: number | null;
@@ -29,12 +31,13 @@ export function Readouts({
   const {t} = useTranslation();
   const format = useFormat();
   const [height, setHeight] = useState(0);
+  const isRow = height > 0 && height < MIN_STACKED_HEIGHT;
   const temperature = format.temperature(tempC);
   const speed = format.speed(speedMps);
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={styles.readouts}>
+      style={[styles.readouts, isRow && styles.row]}>
       <DepthFigure
         depthM={depthM}
         fontSize={clamp(
@@ -43,7 +46,7 @@ export function Readouts({
           MAX_FONT_SIZE,
         )}
       />
-      <View style={styles.chips}>
+      <View style={[styles.chips, isRow && styles.rowChips]}>
         {tempC !== null && (
           <ReadoutChip
             icon="thermometer"
@@ -74,6 +77,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },
+  row: {flexDirection: 'row'},
+  rowChips: {flex: 1},
   chips: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -28,6 +28,10 @@ export interface OverlayState {
   toast: (Toast & {id: number}) | null;
   confirmation: (Confirmation & {resolve(isConfirmed: boolean): void}) | null;
   spotDraft: SpotDraft | null;
+  /** The choices that the Send boat sheet opens with. */
+  sendBoatDraft: {hopperIndex: number | null; returnAfter: boolean};
+  /** The open sheets, from the lowest to the topmost. */
+  sheetIds: string[];
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
@@ -35,6 +39,8 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     toast: null,
     confirmation: null,
     spotDraft: null,
+    sendBoatDraft: {hopperIndex: null, returnAfter: false},
+    sheetIds: [],
   }));
 }
 

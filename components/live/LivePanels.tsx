@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {Settings} from '../../models/settings';
 import {useLayout} from '../generic/useLayout';
 import {LiveMap} from '../map/LiveMap';
 import {BoatDashboard} from './boat/BoatDashboard';
@@ -9,10 +8,8 @@ import {BoatPanel} from './boat/BoatPanel';
 import {useJoystickRowStyle} from './boat/useJoystickRowStyle';
 import {SonarPanel} from './SonarPanel';
 import {LiveNotices} from './status/LiveNotices';
+import {useLiveLayout} from './useLiveLayout';
 import {useSaveSpotHere} from './useSaveSpotHere';
-
-/** `boat` is the layout without a sonar, or with Sonar Mode off. */
-export type LiveLayout = Settings['liveLayout'] | 'boat';
 
 const PHONE_PANEL_WIDTH = 392;
 const TABLET_PANEL_WIDTH = 440;
@@ -21,15 +18,16 @@ const TABLET_PANEL_HEIGHT = 240;
 const PHONE_PANEL_HEIGHT_FRACTION = 0.26;
 
 /** The main panel keeps its position in the tree, so rotation does not remount the echogram or the map. */
-export function LivePanels({layout}: {layout: LiveLayout}): ReactElement {
-  const {isLandscape, isTablet} = useLayout();
+export function LivePanels(): ReactElement {
+  const layout = useLiveLayout();
+  const {isLandscape} = useLayout();
   const rowStyle = useJoystickRowStyle();
   const saveSpotHere = useSaveSpotHere('sonar');
-  if (layout === 'boat' && !isTablet) {
+  if (layout === 'boat') {
     return (
       <>
         <LiveNotices />
-        <BoatDashboard />
+        <BoatDashboard isRow={isLandscape} />
       </>
     );
   }
@@ -37,51 +35,44 @@ export function LivePanels({layout}: {layout: LiveLayout}): ReactElement {
     <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>
       <View style={styles.fill}>
         <LiveNotices />
-        {layout === 'boat' ? (
+        {layout === 'map' || layout === 'boatAndMap' ? (
           <LiveMap />
         ) : (
           <SonarPanel onSaveSpot={saveSpotHere} />
         )}
       </View>
-      {layout === 'sonarAndBoat' &&
-        (isTablet ? <TabletSidePanel /> : <PhoneBoatPanel />)}
+      {layout === 'sonarAndBoat' && <SidePanel />}
       {layout === 'sonarAndMap' && (
         <View style={styles.map}>
           <LiveMap />
         </View>
       )}
-      {layout === 'boat' && (
+      {layout === 'boatAndMap' && (
         <View style={isLandscape ? styles.fill : styles.tabletDashboard}>
-          <BoatDashboard />
+          <BoatDashboard isRow={false} />
         </View>
       )}
     </View>
   );
 }
 
-function PhoneBoatPanel(): ReactElement {
-  const {isLandscape, height} = useLayout();
-  return (
-    <BoatPanel
-      style={
-        isLandscape
-          ? styles.phoneColumn
-          : {minHeight: height * PHONE_PANEL_HEIGHT_FRACTION}
-      }
-    />
-  );
-}
-
-function TabletSidePanel(): ReactElement {
-  const {isLandscape} = useLayout();
+/** A tablet has a map beside the controls. */
+function SidePanel(): ReactElement {
+  const {isLandscape, isTablet, height} = useLayout();
   const rowStyle = useJoystickRowStyle();
+  const tabletStyle = isLandscape ? styles.tabletColumn : styles.tabletRow;
+  const phoneStyle = isLandscape
+    ? styles.phoneColumn
+    : {minHeight: height * PHONE_PANEL_HEIGHT_FRACTION};
   return (
     <View
-      style={isLandscape ? styles.tabletColumn : [rowStyle, styles.tabletRow]}>
-      <View style={styles.fill}>
-        <LiveMap />
-      </View>
-      <BoatPanel style={styles.tabletPanel} />
+      style={isTablet ? [tabletStyle, !isLandscape && rowStyle] : phoneStyle}>
+      {isTablet && (
+        <View style={styles.fill}>
+          <LiveMap />
+        </View>
+      )}
+      <BoatPanel style={isTablet ? styles.tabletPanel : styles.phonePanel} />
     </View>
   );
 }
@@ -89,6 +80,7 @@ function TabletSidePanel(): ReactElement {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   map: {flex: 0.85},
+  phonePanel: {flexGrow: 1, flexShrink: 1},
   phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '58%'},
   tabletColumn: {width: TABLET_PANEL_WIDTH},
   tabletRow: {minHeight: 300},

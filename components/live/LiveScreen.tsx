@@ -3,7 +3,6 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {type ReactElement, useCallback, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStore} from 'zustand';
 
 import {createThemedStyles, InstrumentTheme} from '../../stylesheets';
 import {useLayout} from '../generic/useLayout';
@@ -11,8 +10,9 @@ import {useServices} from '../generic/useServices';
 import {useSettings} from '../generic/useSettings';
 import type {LiveStackParams} from '../navigation';
 import {LiveLayoutSheet} from './LiveLayoutSheet';
-import {type LiveLayout, LivePanels} from './LivePanels';
+import {LivePanels} from './LivePanels';
 import {StatusStrip} from './status/StatusStrip';
+import {useIsSonarShown} from './useLiveLayout';
 import {useNightThemeToggle} from './useNightThemeToggle';
 import {LayoutButton, NightThemeButton} from './ViewControls';
 
@@ -38,25 +38,13 @@ function useKeepAwakeSetting(): void {
   );
 }
 
-function useLiveLayout(): LiveLayout {
-  const {sonar} = useServices();
-  const sonarMode = useSettings(settings => settings.sonarMode);
-  const liveLayout = useSettings(settings => settings.liveLayout);
-  const hasSonar = useStore(
-    sonar.store,
-    state => state.source?.access === 'active',
-  );
-  return sonarMode && hasSonar ? liveLayout : 'boat';
-}
-
 function LiveContent({navigation}: LiveScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {isLandscape} = useLayout();
-  const layout = useLiveLayout();
+  const hasSonar = useIsSonarShown();
   const toggleNightTheme = useNightThemeToggle();
   const [isSheetVisible, setSheetVisible] = useState(false);
-  const hasSonar = layout !== 'boat';
 
   // Landscape gives up the header for height; its buttons move to the status strip.
   useLayoutEffect(() => {
@@ -85,7 +73,7 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
           <LayoutButton onPress={() => setSheetVisible(true)} />
         )}
       </StatusStrip>
-      <LivePanels layout={layout} />
+      <LivePanels />
       <LiveLayoutSheet
         visible={isSheetVisible}
         onClose={() => setSheetVisible(false)}

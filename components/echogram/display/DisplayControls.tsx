@@ -44,6 +44,7 @@ export function DisplayControls({
     <>
       <EchogramButton
         icon="tune-variant"
+        caption={t('sonar.display.title')}
         accessibilityLabel={t('sonar.display.title')}
         onPress={() => setSheetVisible(true)}
       />
@@ -51,6 +52,7 @@ export function DisplayControls({
         <EchogramButton
           icon="arrow-expand-vertical"
           color="accent"
+          caption={t('sonar.display.auto')}
           accessibilityLabel={t('sonar.display.autoRange')}
           onPress={() => viewport.setAuto(true)}
         />

@@ -1,15 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useStore} from 'zustand';
 
 import {getBoatControls} from '../../../models/boatControls';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
+import {useHasMission} from '../../autopilot/useHasMission';
 import {AppText} from '../../generic/AppText';
 import {Illustration} from '../../generic/Illustration';
 import {useLayout} from '../../generic/useLayout';
-import {useServices} from '../../generic/useServices';
 import {ConnectBoatButton} from './ConnectBoatButton';
 import {ControlGrid} from './ControlGrid';
 import {Joystick} from './Joystick';
@@ -20,17 +19,15 @@ import {useJoystickRowStyle} from './useJoystickRowStyle';
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 
 /** The boat's controls with the whole screen to themselves. */
-export function BoatDashboard(): ReactElement {
+export function BoatDashboard({isRow}: {isRow: boolean}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isShort} = useLayout();
-  const {autopilot} = useServices();
   // During a mission the autopilot bar offers to reconnect.
-  const hasMission = useStore(autopilot.store, state => state.mission !== null);
+  const hasMission = useHasMission();
   const hasBoat = useBoat(boat => boat !== null) || hasMission;
   return (
     <View accessibilityLabel={t('live.boat.panel')} style={styles.fill}>
-      {isShort ? (
+      {isRow ? (
         <RowDashboard hasBoat={hasBoat} />
       ) : (
         <ColumnDashboard hasBoat={hasBoat} />

@@ -21,6 +21,8 @@ export interface ControlTileProps extends Omit<
   icon: IconName;
   label: string;
   labelLineCount?: number;
+  /** A small second line. */
+  caption?: string;
   /** Fills the tile: the lights are on, the hopper is open, the motors are armed. */
   fillColor?: 'accent' | 'warning' | null;
   /** Looks unavailable but takes a press, which says why. */
@@ -33,6 +35,7 @@ export function ControlTile({
   icon,
   label,
   labelLineCount = 1,
+  caption,
   fillColor,
   isMuted = false,
   badgeIcon,
@@ -54,7 +57,11 @@ export function ControlTile({
       {isPressed => (
         <>
           {renderBackground?.(isPressed)}
-          <Icon name={icon} size={26} color={fixedColor ?? 'accent'} />
+          <Icon
+            name={icon}
+            size={caption ? 22 : 26}
+            color={fixedColor ?? 'accent'}
+          />
           <AppText
             variant="label"
             color={fixedColor ?? 'text'}
@@ -65,6 +72,17 @@ export function ControlTile({
             style={styles.label}>
             {label}
           </AppText>
+          {caption && (
+            <AppText
+              variant="caption"
+              color={fixedColor ?? 'secondaryText'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+              style={styles.caption}>
+              {caption}
+            </AppText>
+          )}
           {badgeIcon && (
             <View style={styles.badge}>
               <Icon name={badgeIcon} size={14} color="secondaryText" />
@@ -80,7 +98,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   container: {flex: 1},
   tile: {
     minHeight: DRIVING_TOUCH_TARGET,
-    gap: 2,
+    paddingVertical: 1,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.separator,
@@ -90,6 +108,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   muted: {backgroundColor: colors.surface},
   accent: {backgroundColor: colors.accent, borderColor: colors.accent},
   warning: {backgroundColor: colors.warning, borderColor: colors.warning},
-  label: {fontSize: 13, paddingHorizontal: 2},
+  label: {fontSize: 13, lineHeight: 17, paddingHorizontal: 2},
+  caption: {fontSize: 11, lineHeight: 13},
   badge: {position: 'absolute', top: SPACING.xs, right: SPACING.xs},
 }));

@@ -1,4 +1,5 @@
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -11,7 +12,7 @@ import {createThemedStyles, withOpacity} from '../../../stylesheets';
 import {useToast} from '../../generic/useToast';
 import {ControlTile, type ControlTileProps} from './ControlTile';
 
-export const HOLD_DURATION_MS = 800;
+const HOLD_DURATION_MS = 800;
 
 interface HoldTileProps extends Omit<ControlTileProps, 'onPress'> {
   /** Shown after a press that was too short. */
@@ -25,23 +26,30 @@ export function HoldTile({
   onHold,
   ...tileProps
 }: HoldTileProps): ReactElement {
+  const {t} = useTranslation();
   const showToast = useToast();
   const hasCompletedRef = useRef(false);
+  const resetHold = (): void => {
+    hasCompletedRef.current = false;
+  };
+  const completeHold = (): void => {
+    hasCompletedRef.current = true;
+    onHold();
+  };
+  const explainShortPress = (): void => {
+    if (!hasCompletedRef.current) {
+      showToast(hint);
+    }
+  };
   return (
     <ControlTile
-      badgeIcon="gesture-tap-hold"
+      caption={t('live.boat.hold')}
       accessibilityHint={hint}
       onAccessibilityLongPress={onHold}
-      onPress={() => !hasCompletedRef.current && showToast(hint)}
+      onPress={explainShortPress}
       renderBackground={isPressed =>
         isPressed && (
-          <HoldProgress
-            onStart={() => (hasCompletedRef.current = false)}
-            onComplete={() => {
-              hasCompletedRef.current = true;
-              onHold();
-            }}
-          />
+          <HoldProgress onStart={resetHold} onComplete={completeHold} />
         )
       }
       {...tileProps}

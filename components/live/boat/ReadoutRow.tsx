@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {getBoatControls} from '../../../models/boatControls';
 import {useBoat} from '../../autopilot/useBoat';
@@ -10,6 +10,9 @@ import {useBoatReadings} from './useBoatReadings';
 
 type ReadoutName = 'heading' | 'speed' | 'home';
 
+const MAX_FONT_SCALE = 1.2;
+/** Of the two lines at the default text size, without the spacing below the value. */
+const MIN_LEGIBLE_HEIGHT = 40;
 const EDGE_ALIGNMENTS = ['left', 'right'] as const;
 
 interface ReadoutRowProps {
@@ -27,6 +30,9 @@ export function ReadoutRow({
   const format = useFormat();
   const {headingDeg, speedMps, homeDistanceM} = useBoatReadings();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [height, setHeight] = useState(Infinity);
+  const isClipped = height < MIN_LEGIBLE_HEIGHT * fontScale;
   if (!hasGps) {
     return null;
   }
@@ -36,7 +42,9 @@ export function ReadoutRow({
     home: format.distance(homeDistanceM),
   };
   return (
-    <View style={styles.row}>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.row, isClipped && styles.hidden]}>
       {names.map((name, index) => (
         <Readout
           key={name}
@@ -60,7 +68,7 @@ function Readout({label, value, align}: ReadoutProps): ReactElement {
     align,
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: 1.2,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
   };
   return (
     <View
@@ -80,5 +88,6 @@ function Readout({label, value, align}: ReadoutProps): ReactElement {
 const styles = StyleSheet.create({
   // On a very short screen the readouts give way to the buttons.
   row: {flexDirection: 'row', flexShrink: 1, overflow: 'hidden'},
+  hidden: {opacity: 0},
   readout: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},
 });

@@ -14,7 +14,6 @@ import {useSavePingSpot} from '../../echogram/useSavePingSpot';
 import {useServices} from '../../generic/useServices';
 import {LiveReadouts, PausedReadouts} from './LiveReadouts';
 import {RecordButton} from './RecordButton';
-import {SignalNotice} from './SignalNotice';
 
 interface LiveEchogramProps {
   source: SonarSource;
@@ -64,22 +63,26 @@ export function LiveEchogram({
             <EchogramButton
               isActive
               icon="play"
+              caption={t('sonar.captions.resume')}
               color="accent"
               accessibilityLabel={t('sonar.resume')}
               onPress={() => history.resume()}
             />
             <EchogramButton
               icon="map-marker-plus"
+              caption={t('sonar.captions.saveSpot')}
               accessibilityLabel={t('sonar.savePausedSpot')}
               onPress={() => savePingSpot(history.store.getState().cursorPing)}
             />
             <EchogramButton
               icon="chevron-left"
+              caption={t('sonar.captions.earlier')}
               accessibilityLabel={t('sonar.earlier')}
               onPress={() => history.stepCursor(-1)}
             />
             <EchogramButton
               icon="chevron-right"
+              caption={t('sonar.captions.later')}
               accessibilityLabel={t('sonar.later')}
               onPress={() => history.stepCursor(1)}
             />
@@ -87,18 +90,19 @@ export function LiveEchogram({
         </>
       ) : (
         <>
-          <SignalNotice isConnected={source.state === 'connected'} />
-          <LiveReadouts />
+          <LiveReadouts isConnected={source.state === 'connected'} />
           <EchogramButtonRow>
             <RecordButton />
             <EchogramButton
               icon="pause"
+              caption={t('sonar.captions.pause')}
               accessibilityLabel={t('sonar.pause')}
               disabled={isEmpty}
               onPress={() => history.pause()}
             />
             <EchogramButton
               icon="map-marker-plus"
+              caption={t('sonar.captions.saveSpot')}
               accessibilityLabel={t('sonar.saveSpot')}
               onPress={onSaveSpot}
             />

@@ -1,25 +1,54 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {getReading} from '../../../models/ping';
+import {createThemedStyles, withOpacity} from '../../../stylesheets';
 import {ReadoutChip} from '../../echogram/ReadoutChip';
 import {Readouts} from '../../echogram/Readouts';
+import {useAnnouncement} from '../../generic/useAnnouncement';
 import {useServices} from '../../generic/useServices';
 import {useDepthAnnouncements} from './useDepthAnnouncements';
 
-export function LiveReadouts(): ReactElement {
+/** Dims a picture that has stopped, so that it never looks live. */
+export function LiveReadouts({
+  isConnected,
+}: {
+  isConnected: boolean;
+}): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {depthM, tempC, speedMps, isReceiving} = useStore(
     useServices().sonar.store,
   );
   useDepthAnnouncements(depthM);
   return (
-    <Readouts depthM={depthM} tempC={tempC} speedMps={speedMps}>
-      {isReceiving && depthM === null && (
-        <ReadoutChip icon="magnify" text={t('sonar.noBottom')} />
-      )}
-    </Readouts>
+    <>
+      {!isReceiving && <View style={styles.scrim} />}
+      <Readouts depthM={depthM} tempC={tempC} speedMps={speedMps}>
+        {!isReceiving && <NoSignalChip isConnected={isConnected} />}
+        {isReceiving && depthM === null && (
+          <ReadoutChip icon="magnify" text={t('sonar.noBottom')} />
+        )}
+      </Readouts>
+    </>
+  );
+}
+
+function NoSignalChip({isConnected}: {isConnected: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const text = t(
+    isConnected ? 'sonar.states.waiting' : 'sonar.states.noSignal',
+  );
+  useAnnouncement(useIsFocused() ? text : null);
+  return (
+    <ReadoutChip
+      icon={isConnected ? 'waves' : 'access-point-off'}
+      color={isConnected ? 'text' : 'warning'}
+      text={text}
+    />
   );
 }
 
@@ -41,3 +70,12 @@ export function PausedReadouts({
     </Readouts>
   );
 }
+
+const useStyles = createThemedStyles(({colors}) => ({
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: withOpacity(colors.background, 0.68),
+    pointerEvents: 'none',
+  },
+}));

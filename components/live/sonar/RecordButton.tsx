@@ -27,6 +27,7 @@ export function RecordButton(): ReactElement {
   return scanId === null ? (
     <EchogramButton
       icon="record-circle-outline"
+      caption={t('sonar.captions.record')}
       color="danger"
       accessibilityLabel={t('sonar.record')}
       disabled={!isLive}
@@ -37,7 +38,7 @@ export function RecordButton(): ReactElement {
       isActive
       icon="stop"
       color="danger"
-      text={format.duration(elapsedMs)}
+      caption={format.duration(elapsedMs)}
       accessibilityLabel={t('sonar.stopRecording')}
       onPress={() => recorder.stop()}
     />

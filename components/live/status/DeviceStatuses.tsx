@@ -98,7 +98,7 @@ function Battery({connection}: {connection: Connection}): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  fill: {flex: 1, paddingVertical: 2},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,6 +7,7 @@ import {type DeviceKind, hasCapability} from '../../../models/device';
 import {isConnected} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
+import {useHasMission} from '../../autopilot/useHasMission';
 import {useConnectionActions} from '../../devices/useConnectionActions';
 import {useConfirm} from '../../generic/useConfirm';
 import {useServices} from '../../generic/useServices';
@@ -21,10 +22,9 @@ const LINK_STYLES = {
 } as const;
 
 export function LiveNotices(): ReactElement {
-  const {autopilot} = useServices();
   const sonarMode = useSettings(settings => settings.sonarMode);
   // During a mission the autopilot bar reports the boat's link.
-  const hasMission = useStore(autopilot.store, state => state.mission !== null);
+  const hasMission = useHasMission();
   return (
     <>
       {!hasMission && <LinkNotice kind="boat" />}

@@ -3,6 +3,7 @@ import type {Settings} from '../../../models/settings';
 import type {SimulatedDevices} from '../../simulators/createSimulation';
 import type {FailureName} from '../../simulators/failures';
 import {LAKE_PROJECTION, LANDMARKS} from '../../simulators/lake/lake';
+import {ECHO_PING_COUNT, fillSonarHistory} from '../fillSonarHistory';
 import type {Scene, SceneContext} from '../Scene';
 
 const ROUTE: Pick<Route, 'name' | 'waypoints'> = {
@@ -92,6 +93,7 @@ export const scenes: Record<string, Scene> = {
     await openLive(context);
     await context.capture('live-nothing-connected');
     await openLive(context, 'wifiSonar');
+    await fillSonarHistory(context.preview, ECHO_PING_COUNT);
     await context.capture('live-sonar-only');
   },
 

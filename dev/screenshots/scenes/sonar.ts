@@ -1,33 +1,9 @@
-import type {PreviewPage} from '../../browser/PreviewPage';
 import type {SimulatedDevices} from '../../simulators/createSimulation';
+import {ECHO_PING_COUNT, fillSonarHistory} from '../fillSonarHistory';
 import type {Scene, SceneContext} from '../Scene';
 
 const SCAN_NAME = 'North bank';
-const FAST_TIME_SCALE = 20;
-/** Enough to fill a tablet's width. */
-const ECHO_PING_COUNT = 700;
 const PROFILE_PING_COUNT = 150;
-
-/** Speeds the simulation up until the sonar has sent `pingCount` pings. */
-async function fillHistory(
-  preview: PreviewPage,
-  pingCount: number,
-): Promise<void> {
-  await preview.evaluate(
-    ({services: {sonar}, simulation: {clock}}, {count, timeScale}) =>
-      new Promise<void>(resolve => {
-        clock.timeScale = timeScale;
-        const unsubscribe = sonar.onPing(() => {
-          if (sonar.history.scrollIndex >= count) {
-            clock.timeScale = 1;
-            unsubscribe();
-            resolve();
-          }
-        });
-      }),
-    {count: pingCount, timeScale: FAST_TIME_SCALE},
-  );
-}
 
 /** Records from the first ping, and opens Live when the picture is full. */
 async function openLive(
@@ -40,7 +16,7 @@ async function openLive(
     await services.settings.update({liveLayout: 'sonar'});
     services.recorder.start();
   }, deviceName);
-  await fillHistory(preview, pingCount);
+  await fillSonarHistory(preview, pingCount);
   await preview.openTab(t('common.tabs.live'));
 }
 

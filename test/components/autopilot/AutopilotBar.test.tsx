@@ -1,8 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
-import {getLakePosition, LONG_ROUTE} from '../../services/boat/boatHarness';
-import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
-import {openLive} from '../live/liveHelpers';
+import {LONG_ROUTE} from '../../services/boat/boatHarness';
+import {getLakePosition} from '../../support/createRecord';
+import {
+  advanceTime,
+  openTab,
+  press,
+  runInApp,
+  setWindowSize,
+} from '../../support/renderApp';
+import {loseLink, openLive} from '../live/liveHelpers';
 
 async function startRoute(deviceName = 'fullBoat') {
   const app = await openLive(deviceName);
@@ -13,11 +20,6 @@ async function startRoute(deviceName = 'fullBoat') {
   await runInApp(() => app.services.missions.runRoute(LONG_ROUTE));
   await advanceTime(4000);
   return app;
-}
-
-async function loseLink({simulation}) {
-  simulation.setFailure('signalLoss', true);
-  await advanceTime(3500);
 }
 
 it('shows the distance and time left', async () => {
@@ -34,10 +36,15 @@ it('has Stop on every tab', async () => {
   }
 });
 
-it('pauses and resumes', async () => {
+it('pauses', async () => {
   const {device} = await startRoute();
   await press('Pause autopilot');
   expect(device.boat.autopilot.state).toBe('paused');
+});
+
+it('resumes after a pause', async () => {
+  const {device} = await startRoute();
+  await press('Pause autopilot');
   await press('Resume autopilot');
   expect(device.boat.autopilot.state).toBe('running');
 });
@@ -50,6 +57,26 @@ it("shows the boat's last position when the link is lost", async () => {
   expect(
     screen.getByText(/^Last seen \d m from Home, bearing 0°$/),
   ).toBeOnTheScreen();
+});
+
+describe('on a small phone', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await startRoute();
+    await setWindowSize({width: 360, height: 640});
+    await loseLink(app);
+  });
+
+  it('takes the space of the disabled controls while the link is lost', () => {
+    expect(screen.queryByLabelText('Joystick')).toBeNull();
+  });
+
+  it('gives the controls back with the link', async () => {
+    app.simulation.setFailure('signalLoss', false);
+    await advanceTime(7000);
+    expect(screen.getByLabelText('Joystick')).toBeEnabled();
+  });
 });
 
 it('claims no failsafe for a boat that has it turned off', async () => {

@@ -1,14 +1,26 @@
 import {screen} from '@testing-library/react-native';
 
 import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
-import {holdButton, openLive, touchButton} from './liveHelpers';
+import {holdButton, loseLink, openLive, touchButton} from './liveHelpers';
 
 describe('bait release', () => {
-  it('needs a hold, and says so after a tap', async () => {
+  it('says on each tile that it needs a hold', async () => {
+    await openLive();
+    expect(
+      screen.getByRole('button', {name: 'Release left hopper'}),
+    ).toHaveTextContent(/Hold/);
+  });
+
+  it('does not happen after a short press', async () => {
     const {device} = await openLive();
     await holdButton('Release left hopper', 400);
     await advanceTime(2000);
     expect(device.boat.releaseCounts).toEqual([0, 0]);
+  });
+
+  it('is explained after a short press', async () => {
+    await openLive();
+    await holdButton('Release left hopper', 400);
     expect(
       screen.getByText('Press and hold to release the bait.'),
     ).toBeOnTheScreen();
@@ -79,12 +91,18 @@ describe('a boat that needs arming', () => {
 });
 
 describe('without a link', () => {
-  it('disables the controls and shows no stale reading', async () => {
-    const {simulation} = await openLive();
-    simulation.setFailure('signalLoss', true);
-    await advanceTime(3500);
+  it('says that the connection is lost', async () => {
+    await loseLink(await openLive());
     expect(screen.getByText(/Connection to BB-2 lost/)).toBeOnTheScreen();
+  });
+
+  it('disables the joystick', async () => {
+    await loseLink(await openLive());
     expect(screen.getByLabelText('Joystick')).toBeDisabled();
+  });
+
+  it('shows no stale reading', async () => {
+    await loseLink(await openLive());
     expect(screen.getByLabelText('Heading: –')).toBeOnTheScreen();
   });
 

@@ -13,28 +13,16 @@ import * as echogramModule from '../../../components/echogram/Echogram';
 import * as readoutsModule from '../../../components/echogram/Readouts';
 import * as panelsModule from '../../../components/live/LivePanels';
 import * as liveEchogramModule from '../../../components/live/sonar/LiveEchogram';
-import {connectDevice} from '../../support/connectDevice';
 import {createFrames} from '../../support/createFrames';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {openLiveWithIdleSonar} from './liveHelpers';
 
 // The plot is 300 dp wide, which is 200 pings.
 const LAYOUT = {x: 0, y: 0, width: 320, height: 400};
 
 async function openLive(deviceSettings = {}) {
-  const app = await renderApp();
-  const {sonar} = app.simulation.devices.wifiSonar;
-  sonar.stop();
-  const device = await connectDevice(app, 'wifiSonar');
-  await runInApp(() =>
-    app.services.connections.updateDevice(device.id, deviceSettings),
-  );
-  await openTab('Live');
+  const app = await openLiveWithIdleSonar(deviceSettings);
+  const {sonar} = app;
   const record = jest.spyOn(EchogramRenderer.prototype, 'record');
   await runInApp(() =>
     fireEvent(screen.getByLabelText('Sonar picture'), 'layout', {
@@ -47,7 +35,6 @@ async function openLive(deviceSettings = {}) {
   }
   return {
     ...app,
-    sonar,
     sendFrames,
     record,
     getScene: () => record.mock.lastCall[0],
@@ -111,6 +98,15 @@ it('replaces a stale depth with a notice', async () => {
   ).toBeOnTheScreen();
 });
 
+it('announces the loss of the signal', async () => {
+  const {sendFrames, simulation} = await openLive();
+  await sendFrames(createFrames(5));
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  simulation.setFailure('signalLoss', true);
+  await advanceTime(4000);
+  expect(announce).toHaveBeenCalledWith('No sonar signal');
+});
+
 it('keeps its range while the sonar is lifted out of the water', async () => {
   const {sendFrames, getScene} = await openLive();
   await sendFrames(createFrames(50));
@@ -156,12 +152,19 @@ describe('the depth range', () => {
     expect(getScene().depthWindow).toEqual({topM: 1, bottomM: 5});
   });
 
-  it('zooms with a button, and returns to automatic', async () => {
+  it('zooms with a button', async () => {
     const {sendFrames, getScene} = await openLive();
     await sendFrames(createFrames(10));
     await press('Display');
     await press('Zoom in');
     expect(getScene().depthWindow.topM).toBeGreaterThan(0);
+  });
+
+  it('returns to automatic after a zoom', async () => {
+    const {sendFrames, getScene} = await openLive();
+    await sendFrames(createFrames(10));
+    await press('Display');
+    await press('Zoom in');
     await press('Close');
     await press('Automatic range');
     await advanceTime(1000);

@@ -19,11 +19,24 @@ export async function openLive(deviceName = 'fullBoat', options = {}) {
   return {...app, device: app.simulation.devices[deviceName]};
 }
 
+/** Opens Live with a Wi-Fi sonar that sends only the frames that the test gives it. */
+export async function openLiveWithIdleSonar(deviceSettings = {}) {
+  const app = await renderApp();
+  const {sonar} = app.simulation.devices.wifiSonar;
+  sonar.stop();
+  const device = await connectDevice(app, 'wifiSonar');
+  await runInApp(() =>
+    app.services.connections.updateDevice(device.id, deviceSettings),
+  );
+  await openTab('Live');
+  return {...app, sonar};
+}
+
 /**
  * Calls one callback of a gesture. The library's `fireGestureHandler` always
  * finishes the gesture, so it cannot keep a finger down.
  */
-function fireGesture(testId, callbackName, event = {}) {
+function callGestureCallback(testId, callbackName, event = {}) {
   return runInApp(() =>
     getByGestureTestId(testId).handlers[callbackName](event),
   );
@@ -31,14 +44,14 @@ function fireGesture(testId, callbackName, event = {}) {
 
 export async function touchButton(name) {
   expect(screen.getByRole('button', {name})).toBeEnabled();
-  await fireGesture(name, 'onBegin');
+  await callGestureCallback(name, 'onBegin');
 }
 
 export async function holdButton(name, durationMs = 1000) {
   await touchButton(name);
   await advanceTime(durationMs);
-  await fireGesture(name, 'onStart');
-  await fireGesture(name, 'onFinalize');
+  await callGestureCallback(name, 'onStart');
+  await callGestureCallback(name, 'onFinalize');
 }
 
 /** Puts a finger on the top edge of the pad. */
@@ -46,11 +59,17 @@ export async function pushJoystick() {
   const {width} = StyleSheet.flatten(
     screen.getByLabelText('Joystick').props.style,
   );
-  await fireGesture('joystick', 'onBegin', {x: width / 2, y: 0});
+  await callGestureCallback('joystick', 'onBegin', {x: width / 2, y: 0});
   await advanceTime(300);
   return {
-    moveAgain: () => fireGesture('joystick', 'onUpdate', {x: width / 2, y: 1}),
+    moveAgain: () =>
+      callGestureCallback('joystick', 'onUpdate', {x: width / 2, y: 1}),
     cancel: () =>
-      fireGesture('joystick', 'onFinalize', {state: State.CANCELLED}),
+      callGestureCallback('joystick', 'onFinalize', {state: State.CANCELLED}),
   };
+}
+
+export async function loseLink({simulation}) {
+  simulation.setFailure('signalLoss', true);
+  await advanceTime(3500);
 }

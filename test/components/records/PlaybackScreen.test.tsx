@@ -1,25 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {connectDevice} from '../../support/connectDevice';
 import {createFrames} from '../../support/createFrames';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {openLiveWithIdleSonar} from '../live/liveHelpers';
 
 /** Records one minute, down a slope from 1 m to 7 m, and leaves the "Scan saved" notice on the screen. */
 async function recordScan(deviceSettings = {}) {
-  const app = await renderApp();
-  const {sonar} = app.simulation.devices.wifiSonar;
-  sonar.stop();
-  const device = await connectDevice(app, 'wifiSonar');
-  await runInApp(() =>
-    app.services.connections.updateDevice(device.id, deviceSettings),
-  );
-  await openTab('Live');
+  const app = await openLiveWithIdleSonar(deviceSettings);
+  const {sonar} = app;
   await press('Record');
   createFrames(61, index => ({
     t: index * 1000,

@@ -19,6 +19,14 @@ export const sonar: Translation['sonar'] = {
   saveSpot: 'Spot merken',
   savePausedSpot: 'Spot an der Markierung merken',
   noPingPosition: 'In diesem Moment gab es keine GPS-Position.',
+  captions: {
+    record: 'Aufnahme',
+    pause: 'Pause',
+    resume: 'Live',
+    saveSpot: 'Spot',
+    earlier: 'Früher',
+    later: 'Später',
+  },
   states: {
     noSignal: 'Kein Echolotsignal',
     waiting: 'Keine Messungen. Ist das Echolot im Wasser?',

@@ -52,6 +52,7 @@ export const live = {
     lights: 'Lights',
     saveSpot: 'Save spot',
     saveSpotHere: 'Save spot here',
+    hold: 'Hold',
     setUpOutputs: 'Set up',
     setUpOutputsLabel: 'Set up hoppers and lights',
   },

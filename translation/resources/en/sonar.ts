@@ -17,6 +17,14 @@ export const sonar = {
   saveSpot: 'Save spot',
   savePausedSpot: 'Save spot at the marker',
   noPingPosition: 'There was no GPS position at that moment.',
+  captions: {
+    record: 'Record',
+    pause: 'Pause',
+    resume: 'Live',
+    saveSpot: 'Spot',
+    earlier: 'Earlier',
+    later: 'Later',
+  },
   states: {
     noSignal: 'No sonar signal',
     waiting: 'No readings. Is the sonar in the water?',

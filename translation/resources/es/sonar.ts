@@ -19,6 +19,14 @@ export const sonar: Translation['sonar'] = {
   saveSpot: 'Marcar punto',
   savePausedSpot: 'Marcar punto en el indicador',
   noPingPosition: 'En ese momento no había posición GPS.',
+  captions: {
+    record: 'Grabar',
+    pause: 'Pausar',
+    resume: 'Directo',
+    saveSpot: 'Punto',
+    earlier: 'Antes',
+    later: 'Después',
+  },
   states: {
     noSignal: 'Sin señal de la sonda',
     waiting: 'No hay lecturas. ¿Está la sonda en el agua?',

@@ -16,9 +16,17 @@ export const sonar: Translation['sonar'] = {
   pausedHint: 'Touchez pour marquer un spot',
   earlier: 'Voir plus tôt',
   later: 'Voir plus tard',
-  saveSpot: 'Marquer spot',
+  saveSpot: 'Marquer un spot',
   savePausedSpot: 'Marquer un spot au repère',
   noPingPosition: 'Il n’y avait pas de position GPS à ce moment-là.',
+  captions: {
+    record: 'Enreg.',
+    pause: 'Figer',
+    resume: 'Direct',
+    saveSpot: 'Spot',
+    earlier: 'Avant',
+    later: 'Après',
+  },
   states: {
     noSignal: 'Aucun signal du sondeur',
     waiting: 'Aucune mesure. Le sondeur est-il dans l’eau\u00A0?',

@@ -54,6 +54,7 @@ export const live: Translation['live'] = {
     lights: 'Luci',
     saveSpot: 'Salva spot',
     saveSpotHere: 'Salva spot qui',
+    hold: 'Tieni',
     setUpOutputs: 'Imposta',
     setUpOutputsLabel: 'Imposta vasche e luci',
   },

@@ -19,6 +19,14 @@ export const sonar: Translation['sonar'] = {
   saveSpot: 'Salva spot',
   savePausedSpot: 'Salva spot sul segno',
   noPingPosition: 'In quel momento non c’era posizione GPS.',
+  captions: {
+    record: 'Registra',
+    pause: 'Ferma',
+    resume: 'Live',
+    saveSpot: 'Spot',
+    earlier: 'Prima',
+    later: 'Dopo',
+  },
   states: {
     noSignal: 'Nessun segnale eco',
     waiting: 'Nessuna lettura. L’ecoscandaglio è in acqua?',

@@ -52,8 +52,9 @@ export const live: Translation['live'] = {
     home: 'Home',
     fromHome: 'Van Home',
     lights: 'Licht',
-    saveSpot: 'Stek opslaan',
+    saveSpot: 'Stek',
     saveSpotHere: 'Stek hier opslaan',
+    hold: 'Houd vast',
     setUpOutputs: 'Instellen',
     setUpOutputsLabel: 'Voerbakken en licht instellen',
   },
@@ -80,10 +81,10 @@ export const live: Translation['live'] = {
       'De boot heeft het lossen niet bevestigd. Het voer kan toch gevallen zijn.',
   },
   arming: {
-    arm: 'Vrijgeven',
+    arm: 'Vrijgave',
     armLabel: 'Motoren vrijgeven',
     hint: 'Blijf uit de buurt van de schroeven en houd ingedrukt om vrij te geven.',
-    armed: 'Vaarklaar',
+    armed: 'Gereed',
     disarmLabel: 'Motoren blokkeren',
   },
 };

@@ -19,6 +19,14 @@ export const sonar: Translation['sonar'] = {
   saveSpot: 'Stek opslaan',
   savePausedSpot: 'Stek opslaan bij de markering',
   noPingPosition: 'Op dat moment was er geen gps-positie.',
+  captions: {
+    record: 'Opnemen',
+    pause: 'Pauze',
+    resume: 'Live',
+    saveSpot: 'Stek',
+    earlier: 'Eerder',
+    later: 'Later',
+  },
   states: {
     noSignal: 'Geen sonarsignaal',
     waiting: 'Geen metingen. Ligt de fishfinder in het water?',

@@ -63,16 +63,19 @@ export function PlaybackEchogram({
       <EchogramButtonRow>
         <EchogramButton
           icon="rewind-10"
+          caption={t('sonar.captions.earlier')}
           accessibilityLabel={t('playback.back')}
           onPress={() => player.skip(-SKIP_MS)}
         />
         <EchogramButton
           icon="fast-forward-10"
+          caption={t('sonar.captions.later')}
           accessibilityLabel={t('playback.forward')}
           onPress={() => player.skip(SKIP_MS)}
         />
         <EchogramButton
           icon="map-marker-plus"
+          caption={t('sonar.captions.saveSpot')}
           accessibilityLabel={t('sonar.savePausedSpot')}
           onPress={saveSpot}
         />

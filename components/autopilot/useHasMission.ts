@@ -1,0 +1,9 @@
+import {useStore} from 'zustand';
+
+import {useServices} from '../generic/useServices';
+
+/** True while the autopilot bar is shown. */
+export function useHasMission(): boolean {
+  const {autopilot} = useServices();
+  return useStore(autopilot.store, state => state.mission !== null);
+}

@@ -1,0 +1,49 @@
+import {useStore} from 'zustand';
+
+import {getBoatControls} from '../../models/boatControls';
+import type {Settings} from '../../models/settings';
+import {isConnected} from '../../services/connection/selectors';
+import {useBoat} from '../autopilot/useBoat';
+import {useHasMission} from '../autopilot/useHasMission';
+import {useLayout} from '../generic/useLayout';
+import {useServices} from '../generic/useServices';
+import {useSettings} from '../generic/useSettings';
+
+/** A lower portrait window cannot hold both the boat's controls and the autopilot bar's lost link message. */
+const MIN_WINDOW_HEIGHT_FOR_LOST_LINK = 800;
+
+export type LiveLayout = Settings['liveLayout'] | 'boat' | 'boatAndMap' | 'map';
+
+export function useIsSonarShown(): boolean {
+  const sonarMode = useSettings(settings => settings.sonarMode);
+  const isActive = useStore(
+    useServices().sonar.store,
+    state => state.source?.access === 'active',
+  );
+  return sonarMode && isActive;
+}
+
+export function useLiveLayout(): LiveLayout {
+  const {height, isLandscape, isTablet} = useLayout();
+  const liveLayout = useSettings(settings => settings.liveLayout);
+  const isSonarShown = useIsSonarShown();
+  const hasMission = useHasMission();
+  const isLinked = useBoat(isConnected);
+  const hasGps = useBoat(
+    boat => boat !== null && getBoatControls(boat.device).hasGps,
+  );
+
+  // The controls are disabled without a link, so they give way.
+  if (
+    hasMission &&
+    !isLinked &&
+    !isLandscape &&
+    height < MIN_WINDOW_HEIGHT_FOR_LOST_LINK
+  ) {
+    return isSonarShown ? 'sonar' : 'map';
+  }
+  if (isSonarShown) {
+    return liveLayout;
+  }
+  return isTablet && (hasGps || hasMission) ? 'boatAndMap' : 'boat';
+}

@@ -1,0 +1,55 @@
+import {screen} from '@testing-library/react-native';
+
+import {getLakePosition} from '../../support/createRecord';
+import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {openLive} from '../live/liveHelpers';
+
+async function openSendBoatSheet({services}) {
+  await runInApp(() =>
+    services.records.spots.create({
+      ...getLakePosition(0, 10),
+      name: 'Reed bed',
+      depthM: null,
+      bottomType: null,
+      notes: '',
+      waterId: null,
+    }),
+  );
+  await openTab('Records');
+  await press(/^Reed bed/);
+  await press('Send boat');
+}
+
+describe('after a trip with the left hopper and a return', () => {
+  beforeEach(async () => {
+    await openSendBoatSheet(await openLive());
+    await press('Bait L', 'radio');
+    await press('Come back afterwards', 'switch');
+    await press('Send');
+    await advanceTime(60_000);
+    await press('Send boat');
+  });
+
+  it('offers the right hopper', () => {
+    expect(screen.getByRole('radio', {name: 'Bait R'})).toBeChecked();
+  });
+
+  it('offers to come back again', () => {
+    expect(
+      screen.getByRole('switch', {name: 'Come back afterwards'}),
+    ).toBeChecked();
+  });
+});
+
+it('releases the only hopper of a boat by a switch', async () => {
+  const app = await openLive();
+  const {id} = app.services.connections.store.getState().boat.device;
+  await runInApp(() =>
+    app.services.connections.updateDevice(id, {hopperCount: 1}),
+  );
+  await openSendBoatSheet(app);
+  await press('Release bait on arrival', 'switch');
+  await press('Send');
+  await advanceTime(30_000);
+  expect(app.device.boat.releaseCounts).toEqual([1, 0]);
+});
