@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
+import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -27,6 +28,7 @@ export function App({adapters, onReady}: AppProps): ReactElement {
   const {services, error, retry} = useStartup(adapters, onReady);
   return (
     <GestureHandlerRootView>
+      <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={translator}>
           {services ? (

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {TabBar} from './app/TabBar';
 import {DevicesStack} from './devices';
@@ -15,7 +16,9 @@ import type {RootStackParams, TabParams} from './navigation';
 import {RecordsStack} from './records';
 import {CompareScreen} from './records/scans/CompareScreen';
 import {PlaybackScreen} from './records/scans/PlaybackScreen';
+import {ScanEditScreen} from './records/scans/ScanEditScreen';
 import {ScanProfileScreen} from './records/scans/ScanProfileScreen';
+import {SpotEditScreen} from './records/spots/SpotEditScreen';
 import {SettingsStack} from './settings';
 import {BackupScreen} from './transfer/BackupScreen';
 import {ImportScreen} from './transfer/ImportScreen';
@@ -42,19 +45,53 @@ function TabNavigator(): ReactElement {
   );
 }
 
-/** Full-screen views sit on the root stack, above the tabs. */
+/**
+ * Full-screen views sit on the root stack, above the tabs. So do forms: a link from
+ * another tab pops a tab's stack without `beforeRemove`, which would lose typed text.
+ */
 export function RootNavigator(): ReactElement {
+  const {t} = useTranslation();
   return (
     <Root.Navigator screenOptions={{...STACK_OPTIONS, title: ''}}>
       <Root.Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />
       <Root.Screen name="Connect" component={ConnectFlow} options={NO_HEADER} />
-      <Root.Screen name="Activation" component={ActivationScreen} />
-      <Root.Screen name="FirmwareUpdate" component={FirmwareUpdateScreen} />
+      <Root.Screen
+        name="Activation"
+        component={ActivationScreen}
+        options={{title: t('devices.activation.title')}}
+      />
+      <Root.Screen
+        name="FirmwareUpdate"
+        component={FirmwareUpdateScreen}
+        options={{title: t('firmware.title')}}
+      />
+      <Root.Screen
+        name="SpotEdit"
+        component={SpotEditScreen}
+        options={{title: t('records.spot.edit')}}
+      />
+      <Root.Screen
+        name="ScanEdit"
+        component={ScanEditScreen}
+        options={{title: t('records.scan.edit')}}
+      />
       <Root.Screen name="Playback" component={PlaybackScreen} />
       <Root.Screen name="ScanProfile" component={ScanProfileScreen} />
-      <Root.Screen name="Compare" component={CompareScreen} />
-      <Root.Screen name="Import" component={ImportScreen} />
-      <Root.Screen name="Backup" component={BackupScreen} />
+      <Root.Screen
+        name="Compare"
+        component={CompareScreen}
+        options={{title: t('profile.compare.title')}}
+      />
+      <Root.Screen
+        name="Import"
+        component={ImportScreen}
+        options={{title: t('transfer.import.title')}}
+      />
+      <Root.Screen
+        name="Backup"
+        component={BackupScreen}
+        options={{title: t('transfer.backup.title')}}
+      />
     </Root.Navigator>
   );
 }

@@ -28,8 +28,6 @@ export type RecordsStackParams = {
   ScanDetail: RecordDetailParams;
   RouteDetail: RecordDetailParams;
   WaterDetail: RecordDetailParams;
-  SpotEdit: {id: string};
-  ScanEdit: {id: string};
 };
 
 export type DevicesStackParams = {
@@ -56,6 +54,8 @@ export type RootStackParams = {
   Connect: {kind?: DeviceKind} | undefined;
   Activation: {deviceId: string; feature: Feature};
   FirmwareUpdate: {deviceId: string};
+  SpotEdit: {id: string};
+  ScanEdit: {id: string};
   Playback: {scanId: string};
   ScanProfile: {scanId: string};
   Compare: {scanIds: [string, string]};

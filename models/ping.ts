@@ -1,4 +1,5 @@
 import {toPosition, type Position} from './position';
+import {getSurfaceDepthM} from './scan';
 import type {SonarFrame} from './sonarFrame';
 
 /** A frame as the app keeps it: `t` never decreases, and the position is that of the sonar's position source. */
@@ -29,7 +30,7 @@ export function getReading(
     return {depthM: null, tempC: null, position: null};
   }
   return {
-    depthM: ping.depthM === null ? null : ping.depthM + transducerOffsetM,
+    depthM: getSurfaceDepthM(ping.depthM, transducerOffsetM),
     tempC: ping.tempC,
     position: toPosition(ping),
   };

@@ -34,6 +34,14 @@ export function getDepthOffsetM(
   return scan.transducerOffsetM - scan.levelOffsetM;
 }
 
+/** The depth below the surface on the day of the reading, as the readout shows it. */
+export function getSurfaceDepthM(
+  rawDepthM: number | null,
+  transducerOffsetM: number,
+): number | null {
+  return rawDepthM === null ? null : rawDepthM + transducerOffsetM;
+}
+
 /** Derived from the duration, so that a change of the phone's clock cannot end a scan before its start. */
 export function getEndedAt(startedAt: string, durationMs: number): string {
   return new Date(Date.parse(startedAt) + durationMs).toISOString();

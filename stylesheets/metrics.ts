@@ -6,6 +6,8 @@ export const TOUCH_TARGET = 48;
 export const DRIVING_TOUCH_TARGET = 60;
 /** Keeps lines readable on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 720;
+/** For a page with two columns. */
+export const MAX_WIDE_CONTENT_WIDTH = 1120;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;
 

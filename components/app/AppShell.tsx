@@ -2,7 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {type ReactElement, useEffect, useMemo} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StatusBar} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -11,13 +11,13 @@ import {createNavigationTheme} from '../../stylesheets/libraryThemes';
 import {RootNavigator} from '..';
 import {AutopilotBar} from '../autopilot/AutopilotBar';
 import {BoatOverlay} from '../autopilot/BoatOverlay';
-import {EmptyState} from '../generic/EmptyState';
-import {Screen} from '../generic/Screen';
+import {AccessibilityLayer} from '../generic/AccessibilityLayer';
 import {ConfirmationHost} from '../generic/useConfirm';
 import {useServices} from '../generic/useServices';
 import {ToastHost, useToast} from '../generic/useToast';
 import {RecordingOverlay} from '../live/RecordingOverlay';
 import {SaveSpotHost} from '../records/spots/SaveSpotHost';
+import {FailureScreen} from './FailureScreen';
 
 /** The autopilot bar is outside the navigator, its sheets and its error boundary, so Stop is always reachable. */
 export function AppShell(): ReactElement {
@@ -35,7 +35,6 @@ export function AppShell(): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.shell}>
-      <StatusBar barStyle="light-content" />
       {/* This provider measures the area above the bar, which has no bottom inset while the bar shows. */}
       <SafeAreaProvider>
         <ErrorBoundary
@@ -45,13 +44,15 @@ export function AppShell(): ReactElement {
             theme={navigationTheme}
             documentTitle={{enabled: false}}>
             <Portal.Host>
-              <RootNavigator />
+              <AccessibilityLayer style={styles.shell}>
+                <RootNavigator />
+              </AccessibilityLayer>
               <BoatOverlay />
               <RecordingOverlay />
               <SaveSpotHost />
               <ConfirmationHost />
-              <ToastHost />
             </Portal.Host>
+            <ToastHost />
           </NavigationContainer>
         </ErrorBoundary>
       </SafeAreaProvider>
@@ -63,17 +64,15 @@ export function AppShell(): ReactElement {
 function RecoveryScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Screen>
-      <EmptyState
-        icon="lifebuoy"
-        title={t('common.recovery.crashTitle')}
-        message={t('common.recovery.crashMessage')}
-        action={{
-          label: t('common.recovery.reload'),
-          onPress: resetErrorBoundary,
-        }}
-      />
-    </Screen>
+    <FailureScreen
+      icon="lifebuoy"
+      title={t('common.recovery.crashTitle')}
+      message={t('common.recovery.crashMessage')}
+      action={{
+        label: t('common.recovery.reload'),
+        onPress: resetErrorBoundary,
+      }}
+    />
   );
 }
 

@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+import {StyleSheet, useColorScheme, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 
 import {Logo} from '../../assets/brand/Logo';
 import {DatabaseOpenError} from '../../services/database/openDatabase';
 import {PAPER_THEMES, THEMES} from '../../stylesheets';
-import {EmptyState} from '../generic/EmptyState';
-import {Screen} from '../generic/Screen';
+import {FailureScreen} from './FailureScreen';
 
 interface StartupScreenProps {
   error: Error | null;
@@ -25,7 +24,6 @@ export function StartupScreen({
   if (!error) {
     return (
       <View style={[styles.splash, {backgroundColor: colors.navigationBar}]}>
-        <StatusBar barStyle="light-content" />
         <Logo size={120} color={colors.onNavigationBar} />
       </View>
     );
@@ -34,18 +32,16 @@ export function StartupScreen({
     error instanceof DatabaseOpenError && error.failure === 'newerVersion';
   return (
     <ThemeProvider theme={PAPER_THEMES[themeName]}>
-      <Screen>
-        <EmptyState
-          icon="database-alert-outline"
-          title={t('common.recovery.startTitle')}
-          message={t(
-            isNewerVersion
-              ? 'common.recovery.newerVersion'
-              : 'common.recovery.startFailed',
-          )}
-          action={{label: t('common.retry'), onPress: onRetry}}
-        />
-      </Screen>
+      <FailureScreen
+        icon="database-alert-outline"
+        title={t('common.recovery.startTitle')}
+        message={t(
+          isNewerVersion
+            ? 'common.recovery.newerVersion'
+            : 'common.recovery.startFailed',
+        )}
+        action={{label: t('common.retry'), onPress: onRetry}}
+      />
     </ThemeProvider>
   );
 }

@@ -15,6 +15,7 @@ import {
 import {AppText} from '../generic/AppText';
 import {Icon, type IconName} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import {useLayout} from '../generic/useLayout';
 import type {TabParams} from '../navigation';
 
@@ -46,11 +47,16 @@ export function TabBar({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: BottomTabBarProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isLandscape} = useLayout();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The whole app moves above the keyboard, where the bar would only take height from the form.
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <View
       accessibilityRole="tablist"

@@ -1,4 +1,4 @@
-import {type ReactElement, useLayoutEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getFeatureAccess} from '../../models/device';
@@ -14,9 +14,6 @@ export function ActivationScreen({
 }: RootScreenProps<'Activation'>): ReactElement {
   const {t} = useTranslation();
   const {deviceId, feature} = route.params;
-  useLayoutEffect(() => {
-    navigation.setOptions({title: t('devices.activation.title')});
-  }, [navigation, t]);
   return (
     <WithDevice deviceId={deviceId}>
       {device =>

@@ -1,10 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {
-  type ReactElement,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-} from 'react';
+import {type ReactElement, useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -97,13 +92,8 @@ function FirmwareUpdate({device}: {device: Device}): ReactElement {
 }
 
 export function FirmwareUpdateScreen({
-  navigation,
   route,
 }: RootScreenProps<'FirmwareUpdate'>): ReactElement {
-  const {t} = useTranslation();
-  useLayoutEffect(() => {
-    navigation.setOptions({title: t('firmware.title')});
-  }, [navigation, t]);
   return (
     <WithDevice deviceId={route.params.deviceId}>
       {device => <FirmwareUpdate device={device} />}

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Screen} from '../generic/Screen';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import {useLayout} from '../generic/useLayout';
 import type {ShapeName} from './artwork/DeviceShape';
 import {LakeScene} from './artwork/LakeScene';
 import type {LinkState} from './artwork/LinkShape';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const MAX_COLUMN_WIDTH = 480;
 
@@ -23,7 +23,7 @@ interface IllustratedPageProps {
   centered?: boolean;
 }
 
-/** A step or a result under the lake scene. Where height is scarce, the scene and the buttons are beside the content. */
+/** A step or a result under the lake scene. In landscape the scene is beside the content. */
 export function IllustratedPage({
   shape,
   link,
@@ -34,31 +34,34 @@ export function IllustratedPage({
   children,
 }: PropsWithChildren<IllustratedPageProps>): ReactElement {
   const {isLandscape, isShort, isTablet} = useLayout();
-  const isSideBySide = isShort || (isLandscape && !centered);
   // The keyboard leaves no room for the scene above a text field.
-  const isSceneHidden = useIsKeyboardVisible() && !isSideBySide;
-  const align = centered && !isSideBySide ? 'center' : 'left';
+  const isSceneHidden = useIsKeyboardVisible() && !isLandscape;
+  const align = centered && !isLandscape ? 'center' : 'left';
   return (
-    <Screen footer={isSideBySide || isTablet ? undefined : footer}>
+    <Screen wide footer={isShort || isTablet ? undefined : footer}>
       <View
         style={[
-          isSideBySide ? styles.row : styles.column,
+          isLandscape ? styles.row : styles.column,
           (centered || isTablet) && styles.centered,
+          isLandscape && isTablet && styles.tabletRow,
         ]}>
         {!isSceneHidden && (
-          <View style={isSideBySide && styles.sideScene}>
+          <View style={[styles.content, isLandscape && styles.sideScene]}>
             <LakeScene shape={shape} link={link} />
-            {isSideBySide && footer}
+            {isShort && footer}
           </View>
         )}
         <View
           style={[
             styles.content,
-            isSideBySide && styles.sideContent,
-            isSideBySide && centered && styles.centered,
+            isLandscape && styles.sideContent,
+            isLandscape && centered && styles.centered,
           ]}>
           <View style={styles.heading} accessibilityLiveRegion="polite">
-            <AppText variant="heading" align={align} accessibilityRole="header">
+            <AppText
+              variant={isTablet ? 'title' : 'heading'}
+              align={align}
+              accessibilityRole="header">
               {title}
             </AppText>
             {message !== undefined && (
@@ -68,7 +71,7 @@ export function IllustratedPage({
             )}
           </View>
           {children}
-          {isTablet && !isSideBySide && footer}
+          {isTablet && footer}
         </View>
       </View>
     </Screen>
@@ -83,8 +86,9 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
   },
   row: {flexDirection: 'row', gap: SPACING.xl},
+  tabletRow: {alignItems: 'center', gap: 2 * SPACING.xl},
   centered: {marginVertical: 'auto'},
-  sideScene: {flex: 5, gap: SPACING.lg},
+  sideScene: {flex: 5},
   sideContent: {flex: 6},
   content: {gap: SPACING.lg},
   heading: {gap: SPACING.xs},

@@ -1,11 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {DeviceKind} from '../../models/device';
-import {SPACING} from '../../stylesheets';
+import {Columns} from '../generic/Columns';
 import {Section} from '../generic/Section';
-import {useLayout} from '../generic/useLayout';
 
 interface KindSectionsProps {
   kinds: readonly DeviceKind[];
@@ -18,22 +16,13 @@ export function KindSections({
   renderRows,
 }: KindSectionsProps): ReactElement {
   const {t} = useTranslation();
-  const {isLandscape} = useLayout();
   return (
-    <View style={isLandscape ? styles.row : styles.column}>
+    <Columns>
       {kinds.map(kind => (
-        <View key={kind} style={isLandscape && styles.cell}>
-          <Section title={t(`devices.kindGroups.${kind}`)}>
-            {renderRows(kind)}
-          </Section>
-        </View>
+        <Section key={kind} title={t(`devices.kindGroups.${kind}`)}>
+          {renderRows(kind)}
+        </Section>
       ))}
-    </View>
+    </Columns>
   );
 }
-
-const styles = StyleSheet.create({
-  column: {gap: SPACING.lg},
-  row: {flexDirection: 'row', gap: SPACING.xl},
-  cell: {flex: 1},
-});

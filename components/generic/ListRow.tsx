@@ -20,6 +20,8 @@ interface ListRowProps {
   disabled?: boolean;
   accessibilityRole?: AccessibilityRole;
   accessibilityLabel?: string;
+  /** What `trailing` shows, for screen readers, which read the row as one element. */
+  valueText?: string;
   /** For the radio, checkbox and switch roles. */
   checked?: boolean;
 }
@@ -35,6 +37,7 @@ export function ListRow({
   disabled,
   accessibilityRole = 'button',
   accessibilityLabel = title,
+  valueText,
   checked,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -73,6 +76,7 @@ export function ListRow({
       accessibilityRole={accessibilityRole}
       accessibilityLabel={accessibilityLabel}
       accessibilityHint={subtitle}
+      aria-valuetext={valueText}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}

@@ -5,15 +5,20 @@ import {
   type ReactNode,
   useContext,
 } from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
   createThemedStyles,
   MAX_CONTENT_WIDTH,
+  MAX_WIDE_CONTENT_WIDTH,
   SPACING,
 } from '../../stylesheets';
 import {AppText} from './AppText';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+
+/** In a lower window, the header, the footer and the keyboard leave no room for the focused field. */
+const MIN_HEIGHT_FOR_FOOTER_WITH_KEYBOARD = 480;
 
 interface ScreenProps {
   /** The large page title. */
@@ -24,6 +29,10 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scrollable?: boolean;
+  /** For content in two columns. */
+  wide?: boolean;
+  /** Fills the right half of the screen and does not scroll. */
+  aside?: ReactNode;
 }
 
 /** A page: padded, clear of the safe areas, and limited to a readable width. */
@@ -32,11 +41,17 @@ export function Screen({
   actions,
   footer,
   scrollable = true,
+  wide = false,
+  aside,
   children,
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const {width, height} = useWindowDimensions();
+  const isFooterHidden =
+    useIsKeyboardVisible() && height < MIN_HEIGHT_FOR_FOOTER_WITH_KEYBOARD;
+  const column = [styles.column, wide && width > height && styles.wideColumn];
   const content = (
     <>
       {title !== undefined && <PageTitle title={title}>{actions}</PageTitle>}
@@ -53,20 +68,23 @@ export function Screen({
           paddingBottom: isInTab ? 0 : insets.bottom,
         },
       ]}>
-      {scrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.scrollContent]}>
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={[styles.column, styles.fixedContent]}>{content}</View>
-      )}
-      {footer && (
-        <View style={styles.footer}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
-        </View>
-      )}
+      <View style={styles.pane}>
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.scrollContent]}>
+            {content}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.pane]}>{content}</View>
+        )}
+        {footer && !isFooterHidden && (
+          <View style={styles.footer}>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </View>
+      {aside && <View style={styles.pane}>{aside}</View>}
     </View>
   );
 }
@@ -91,20 +109,21 @@ export function PageTitle({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  screen: {flex: 1, backgroundColor: colors.background},
+  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.background},
+  pane: {flex: 1},
   column: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
   },
+  wideColumn: {maxWidth: MAX_WIDE_CONTENT_WIDTH},
   scrollContent: {
     flexGrow: 1,
     gap: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xl,
   },
-  fixedContent: {flex: 1, gap: SPACING.md, paddingTop: SPACING.lg},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   title: {flex: 1},
   footer: {

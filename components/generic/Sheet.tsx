@@ -1,17 +1,31 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useId,
+  useLayoutEffect,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
+import {AccessibilityLayer} from './AccessibilityLayer';
 import {AppText} from './AppText';
+import {useOverlayStore} from './overlayStore';
 import {RoundButton} from './RoundButton';
 
 const MAX_SHEET_WIDTH = 560;
 const CLEAR_BACKDROP_THEME = {colors: {backdrop: 'transparent'}};
 
-interface SheetProps {
+interface SheetProps extends PropsWithChildren {
   visible: boolean;
   title: string;
   onClose(): void;
@@ -20,22 +34,44 @@ interface SheetProps {
 }
 
 /**
- * A bottom sheet that closes on Back and never covers the autopilot bar.
+ * A bottom sheet that closes on Back, shows only while its screen has focus, and never covers the autopilot bar.
  * Keep a text field's state in a component inside it: Paper's Portal passes props on one render late, which moves the caret.
  */
-export function Sheet({
-  visible,
+export function Sheet({visible, ...props}: SheetProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  return visible && isFocused ? <OpenSheet {...props} /> : null;
+}
+
+/** Lists the sheet in the overlay store while it is mounted. */
+function useSheetId(): string {
+  const sheetId = useId();
+  const store = useOverlayStore();
+  useLayoutEffect(() => {
+    store.setState(({sheetIds}) => ({sheetIds: [...sheetIds, sheetId]}));
+    return () =>
+      store.setState(({sheetIds}) => ({
+        sheetIds: sheetIds.filter(id => id !== sheetId),
+      }));
+  }, [sheetId, store]);
+  return sheetId;
+}
+
+function OpenSheet({
   title,
   onClose,
   low = false,
   children,
-}: PropsWithChildren<SheetProps>): ReactElement | null {
+}: Omit<SheetProps, 'visible'>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!visible) {
-    return null;
-  }
+  const sideInset = Math.max(insets.left, insets.right);
+  const safeWidth = useWindowDimensions().width - 2 * sideInset;
+  const sheetId = useSheetId();
+
+  // A field behind the sheet would keep the keyboard. This runs before the Portal mounts the sheet's own fields.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <Modal
@@ -43,42 +79,49 @@ export function Sheet({
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.cancel')}
         theme={low ? CLEAR_BACKDROP_THEME : undefined}
-        style={styles.container}
-        contentContainerStyle={[styles.sheet, low && styles.lowSheet]}>
-        <View style={styles.header}>
-          <AppText
-            variant="heading"
-            accessibilityRole="header"
-            style={styles.title}>
-            {title}
-          </AppText>
-          <RoundButton
-            icon="close"
-            variant="plain"
-            color="secondaryText"
-            accessibilityLabel={t('common.close')}
-            onPress={onClose}
-          />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            {paddingBottom: SPACING.lg + insets.bottom},
-          ]}>
-          {children}
-        </ScrollView>
+        style={[styles.container, low && styles.lowContainer]}
+        contentContainerStyle={[
+          styles.sheet,
+          {width: Math.min(MAX_SHEET_WIDTH, safeWidth)},
+        ]}>
+        <AccessibilityLayer sheetId={sheetId} style={styles.layer}>
+          <View style={styles.header}>
+            <AppText
+              variant="heading"
+              accessibilityRole="header"
+              style={styles.title}>
+              {title}
+            </AppText>
+            <RoundButton
+              icon="close"
+              variant="plain"
+              color="secondaryText"
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[
+              styles.content,
+              {paddingBottom: SPACING.lg + insets.bottom},
+            ]}>
+            {children}
+          </ScrollView>
+        </AccessibilityLayer>
       </Modal>
     </Portal>
   );
 }
 
+// On iOS, Paper's Surface is two nested views, and `maxWidth` and `maxHeight` limit only the inner one.
+// The sheet therefore has a computed width, and its container limits its height.
 const useStyles = createThemedStyles(({colors}) => ({
-  container: {justifyContent: 'flex-end', marginBottom: 0},
+  container: {top: SPACING.lg, justifyContent: 'flex-end', marginBottom: 0},
+  lowContainer: {top: '50%', marginTop: 0},
   sheet: {
-    width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
-    maxHeight: '94%',
+    maxHeight: '100%',
     alignSelf: 'center',
     backgroundColor: colors.background,
     borderTopLeftRadius: 2 * RADIUS,
@@ -87,7 +130,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderBottomWidth: 0,
     borderColor: colors.separator,
   },
-  lowSheet: {maxHeight: '50%'},
+  layer: {flexShrink: 1},
   header: {
     flexDirection: 'row',
     alignItems: 'center',

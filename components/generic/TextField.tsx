@@ -13,9 +13,10 @@ import {
   SPACING,
   TOUCH_TARGET,
   TYPOGRAPHY,
-  useTheme,
 } from '../../stylesheets';
 import {AppText} from './AppText';
+import {useAnnouncement} from './useAnnouncement';
+import {useTextInputTheme} from './useTextInputTheme';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -35,8 +36,9 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const {colors, isDark} = useTheme();
+  const inputTheme = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error ?? null);
   return (
     <View style={[styles.container, containerStyle]}>
       <AppText variant="label" color="accent" aria-hidden>
@@ -44,9 +46,7 @@ export function TextField({
       </AppText>
       <TextInput
         accessibilityLabel={label}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputTheme}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Wordmark} from '../../assets/brand/Wordmark';
 import {useTheme} from '../../stylesheets';
 
-function HeaderWordmark(): ReactElement {
+export function HeaderWordmark(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
@@ -24,6 +24,8 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerTitleAlign: 'center',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // From iOS 26, any drag to the right goes back by default, which takes it from chart cursors and record swipes.
+  fullScreenGestureEnabled: false,
 };
 
 /** `options` of each tab's first screen. */

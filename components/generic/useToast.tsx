@@ -1,16 +1,15 @@
 import {type ReactElement, useCallback} from 'react';
-import {StyleSheet} from 'react-native';
-import {Portal, Snackbar} from 'react-native-paper';
+import {StyleSheet, View} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
-import {useTheme} from '../../stylesheets';
+import {TOUCH_TARGET, useTheme} from '../../stylesheets';
 import {type Toast, useOverlayStore} from './overlayStore';
 import {useAnnouncement} from './useAnnouncement';
 
 const MIN_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
-/** Toasts sit at the top, below the header, where they cover neither the joystick nor a sheet's buttons. */
-const TOP_OFFSET = 96;
 
 export function useToast(): (
   message: string,
@@ -26,17 +25,20 @@ export function useToast(): (
   );
 }
 
+/** Toasts sit over the header, where they cover no reading and no control. Mount it after the portal host, above every sheet. */
 export function ToastHost(): ReactElement | null {
   const store = useOverlayStore();
   const toast = useStore(store, state => state.toast);
   const theme = useTheme();
+  const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message ?? null);
   if (!toast) {
     return null;
   }
   return (
-    <Portal key={toast.id}>
+    <View style={[styles.container, {top: insets.top}]}>
       <Snackbar
+        key={toast.id}
         visible
         accessibilityRole="alert"
         accessibilityLiveRegion="none"
@@ -52,19 +54,27 @@ export function ToastHost(): ReactElement | null {
           MIN_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS
         }
         onDismiss={() => store.setState({toast: null})}
-        wrapperStyle={styles.wrapper}>
+        wrapperStyle={[styles.wrapper, !toast.action && styles.narrowWrapper]}>
         {toast.message}
       </Snackbar>
-    </Portal>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: {
-    top: TOP_OFFSET,
-    bottom: 'auto',
-    maxWidth: 480,
-    alignSelf: 'center',
-    paddingBottom: 0,
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
+  wrapper: {
+    position: 'relative',
+    maxWidth: 480,
+    paddingBottom: 0,
+    paddingHorizontal: 0,
+  },
+  // Leaves the header's Back button free.
+  narrowWrapper: {paddingHorizontal: TOUCH_TARGET},
 });

@@ -13,30 +13,29 @@ import type {MapStackParams} from '../navigation';
 const MAX_HEIGHT = 320;
 const WINDOW_HEIGHT_FRACTION = 0.28;
 
-type MapCardProps = ComponentProps<typeof RecordMap> & {
+export type MapCardProps = ComponentProps<typeof RecordMap> & {
   /** What the Map tab shows after a tap. */
   target: MapStackParams['MapOverview'];
+  /** Fills its parent from edge to edge. */
+  isPane?: boolean;
 };
 
 /** A still map, so that a drag across it scrolls the page. */
-export function MapCard({target, ...mapProps}: MapCardProps): ReactElement {
+export function MapCard({
+  target,
+  isPane = false,
+  ...mapProps
+}: MapCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const openTab = useOpenTab();
-  const {width, height} = useLayout();
+  const {height} = useLayout();
+  const cardHeight = Math.min(MAX_HEIGHT, height * WINDOW_HEIGHT_FRACTION);
   return (
     <Touchable
       accessibilityLabel={t('records.showOnMap')}
       onPress={() => openTab('MapTab', {screen: 'MapOverview', params: target})}
-      style={[
-        styles.card,
-        {
-          height: Math.min(
-            MAX_HEIGHT,
-            Math.max(width, height) * WINDOW_HEIGHT_FRACTION,
-          ),
-        },
-      ]}>
+      style={isPane ? styles.pane : [styles.card, {height: cardHeight}]}>
       <View style={styles.map} aria-hidden>
         <RecordMap {...mapProps} />
       </View>
@@ -52,6 +51,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     overflow: 'hidden',
     borderRadius: RADIUS,
     borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
+  pane: {
+    flex: 1,
+    overflow: 'hidden',
+    borderLeftWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
   },
   map: {flex: 1, pointerEvents: 'none'},

@@ -7,9 +7,7 @@ import type {RecordsStackParams} from '../navigation';
 import {RecordListScreen} from './list/RecordListScreen';
 import {RouteDetailScreen} from './routes/RouteDetailScreen';
 import {ScanDetailScreen} from './scans/ScanDetailScreen';
-import {ScanEditScreen} from './scans/ScanEditScreen';
 import {SpotDetailScreen} from './spots/SpotDetailScreen';
-import {SpotEditScreen} from './spots/SpotEditScreen';
 import {WaterDetailScreen} from './waters/WaterDetailScreen';
 
 const Stack = createNativeStackNavigator<RecordsStackParams>();
@@ -42,16 +40,6 @@ export function RecordsStack(): ReactElement {
         name="WaterDetail"
         component={WaterDetailScreen}
         options={{title: t('records.kinds.waters')}}
-      />
-      <Stack.Screen
-        name="SpotEdit"
-        component={SpotEditScreen}
-        options={{title: t('records.spot.edit')}}
-      />
-      <Stack.Screen
-        name="ScanEdit"
-        component={ScanEditScreen}
-        options={{title: t('records.scan.edit')}}
       />
     </Stack.Navigator>
   );

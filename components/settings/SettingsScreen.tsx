@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import type {Settings} from '../../models/settings';
+import {Columns} from '../generic/Columns';
 import type {IconName} from '../generic/Icon';
 import {ListRow} from '../generic/ListRow';
 import {Screen} from '../generic/Screen';
@@ -23,122 +24,128 @@ export function SettingsScreen({
   const {sonarMode, keepAwake, theme, onlineMap} = useStore(settings.store);
   const hasOnlineMap = adapters.onlineMap !== null;
   return (
-    <Screen title={t('settings.title')}>
-      <Section title={t('settings.onTheWater')}>
-        <SwitchRow
-          icon="radar"
-          title={t('settings.sonarMode')}
-          subtitle={t('settings.sonarModeHint')}
-          value={sonarMode}
-          onChange={value => settings.update({sonarMode: value})}
-        />
-        <SwitchRow
-          icon="cellphone"
-          title={t('settings.keepAwake')}
-          subtitle={t('settings.keepAwakeHint')}
-          value={keepAwake}
-          onChange={value => settings.update({keepAwake: value})}
-        />
-        <OptionRow
-          name="joystickSide"
-          icon="gamepad-circle-outline"
-          title={t('settings.joystickSide')}
-          options={[
-            {value: 'left', label: t('settings.sides.left')},
-            {value: 'right', label: t('settings.sides.right')},
-          ]}
-        />
-      </Section>
-      <Section title={t('settings.units')}>
-        <OptionRow
-          name="depthUnit"
-          icon="ruler"
-          title={t('settings.depthUnit')}
-          options={[
-            {value: 'm', label: 'm'},
-            {value: 'ft', label: 'ft'},
-          ]}
-        />
-        <OptionRow
-          name="tempUnit"
-          icon="thermometer"
-          title={t('settings.tempUnit')}
-          options={[
-            {value: 'C', label: '°C'},
-            {value: 'F', label: '°F'},
-          ]}
-        />
-        <OptionRow
-          name="batteryUnit"
-          icon="battery-70"
-          title={t('settings.batteryUnit')}
-          options={[
-            {value: '%', label: t('settings.batteryUnits.percent')},
-            {value: 'V', label: t('settings.batteryUnits.volts')},
-          ]}
-        />
-      </Section>
-      <Section title={t('settings.theme')}>
-        <SegmentedControl
-          accessibilityLabel={t('settings.theme')}
-          options={[
-            {
-              value: 'system',
-              icon: 'theme-light-dark',
-              label: t('settings.themes.system'),
-            },
-            {
-              value: 'light',
-              icon: 'white-balance-sunny',
-              label: t('settings.themes.light'),
-            },
-            {
-              value: 'dark',
-              icon: 'circle-half-full',
-              label: t('settings.themes.dark'),
-            },
-            {
-              value: 'night',
-              icon: 'weather-night',
-              label: t('settings.themes.night'),
-            },
-          ]}
-          value={theme}
-          onChange={value => settings.update({theme: value})}
-        />
-      </Section>
-      <Section title={t('settings.data')}>
-        <SwitchRow
-          icon="earth"
-          title={t('settings.onlineMap')}
-          subtitle={t(
-            hasOnlineMap
-              ? 'settings.onlineMapHint'
-              : 'settings.onlineMapUnavailable',
-          )}
-          disabled={!hasOnlineMap}
-          value={hasOnlineMap && onlineMap === 'allowed'}
-          onChange={isAllowed =>
-            settings.update({onlineMap: isAllowed ? 'allowed' : 'declined'})
-          }
-        />
-        <ListRow
-          icon="backup-restore"
-          title={t('settings.backup')}
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <ListRow
-          icon="tray-arrow-down"
-          title={t('settings.import')}
-          onPress={() => navigation.navigate('Import')}
-        />
-        <ListRow
-          icon="information-outline"
-          title={t('settings.about.title')}
-          onPress={() => navigation.navigate('About')}
-        />
-        <DeleteAllDataRow />
-      </Section>
+    <Screen wide title={t('settings.title')}>
+      <Columns>
+        <>
+          <Section title={t('settings.onTheWater')}>
+            <SwitchRow
+              icon="radar"
+              title={t('settings.sonarMode')}
+              subtitle={t('settings.sonarModeHint')}
+              value={sonarMode}
+              onChange={value => settings.update({sonarMode: value})}
+            />
+            <SwitchRow
+              icon="cellphone"
+              title={t('settings.keepAwake')}
+              subtitle={t('settings.keepAwakeHint')}
+              value={keepAwake}
+              onChange={value => settings.update({keepAwake: value})}
+            />
+            <OptionRow
+              name="joystickSide"
+              icon="gamepad-circle-outline"
+              title={t('settings.joystickSide')}
+              options={[
+                {value: 'left', label: t('settings.sides.left')},
+                {value: 'right', label: t('settings.sides.right')},
+              ]}
+            />
+          </Section>
+          <Section title={t('settings.units')}>
+            <OptionRow
+              name="depthUnit"
+              icon="ruler"
+              title={t('settings.depthUnit')}
+              options={[
+                {value: 'm', label: 'm'},
+                {value: 'ft', label: 'ft'},
+              ]}
+            />
+            <OptionRow
+              name="tempUnit"
+              icon="thermometer"
+              title={t('settings.tempUnit')}
+              options={[
+                {value: 'C', label: '°C'},
+                {value: 'F', label: '°F'},
+              ]}
+            />
+            <OptionRow
+              name="batteryUnit"
+              icon="battery-70"
+              title={t('settings.batteryUnit')}
+              options={[
+                {value: '%', label: t('settings.batteryUnits.percent')},
+                {value: 'V', label: t('settings.batteryUnits.volts')},
+              ]}
+            />
+          </Section>
+        </>
+        <>
+          <Section title={t('settings.theme')}>
+            <SegmentedControl
+              accessibilityLabel={t('settings.theme')}
+              options={[
+                {
+                  value: 'system',
+                  icon: 'theme-light-dark',
+                  label: t('settings.themes.system'),
+                },
+                {
+                  value: 'light',
+                  icon: 'white-balance-sunny',
+                  label: t('settings.themes.light'),
+                },
+                {
+                  value: 'dark',
+                  icon: 'circle-half-full',
+                  label: t('settings.themes.dark'),
+                },
+                {
+                  value: 'night',
+                  icon: 'weather-night',
+                  label: t('settings.themes.night'),
+                },
+              ]}
+              value={theme}
+              onChange={value => settings.update({theme: value})}
+            />
+          </Section>
+          <Section title={t('settings.data')}>
+            <SwitchRow
+              icon="earth"
+              title={t('settings.onlineMap')}
+              subtitle={t(
+                hasOnlineMap
+                  ? 'settings.onlineMapHint'
+                  : 'settings.onlineMapUnavailable',
+              )}
+              disabled={!hasOnlineMap}
+              value={hasOnlineMap && onlineMap === 'allowed'}
+              onChange={isAllowed =>
+                settings.update({onlineMap: isAllowed ? 'allowed' : 'declined'})
+              }
+            />
+            <ListRow
+              icon="backup-restore"
+              title={t('settings.backup')}
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <ListRow
+              icon="tray-arrow-down"
+              title={t('settings.import')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <ListRow
+              icon="information-outline"
+              title={t('settings.about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+            <DeleteAllDataRow />
+          </Section>
+        </>
+      </Columns>
     </Screen>
   );
 }

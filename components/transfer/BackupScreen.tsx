@@ -1,10 +1,5 @@
 import type {TFunction} from 'i18next';
-import {
-  useLayoutEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -19,7 +14,6 @@ import {Screen} from '../generic/Screen';
 import {useConfirm} from '../generic/useConfirm';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
-import type {RootScreenProps} from '../navigation';
 import {RecordTotals} from './RecordTotals';
 import {TaskProgress} from './TaskProgress';
 import {getCountsText} from './transferText';
@@ -28,13 +22,8 @@ import {useTransferTask} from './useTransferTask';
 
 const MIN_COLUMN_WIDTH = 280;
 
-export function BackupScreen({
-  navigation,
-}: RootScreenProps<'Backup'>): ReactElement {
+export function BackupScreen(): ReactElement {
   const {t} = useTranslation();
-  useLayoutEffect(() => {
-    navigation.setOptions({title: t('transfer.backup.title')});
-  }, [navigation, t]);
   const {adapters, backups, recorder} = useServices();
   const format = useFormat();
   const confirm = useConfirm();

@@ -1,22 +1,16 @@
-import {useLayoutEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../generic/EmptyState';
 import {Screen} from '../generic/Screen';
 import {useServices} from '../generic/useServices';
-import type {RootScreenProps} from '../navigation';
 import {ImportIntro} from './ImportIntro';
 import {ImportPreviewPage} from './ImportPreviewPage';
 import {TaskProgress} from './TaskProgress';
 import {useTransferTask} from './useTransferTask';
 
-export function ImportScreen({
-  navigation,
-}: RootScreenProps<'Import'>): ReactElement {
+export function ImportScreen(): ReactElement {
   const {t} = useTranslation();
-  useLayoutEffect(() => {
-    navigation.setOptions({title: t('transfer.import.title')});
-  }, [navigation, t]);
   const {adapters, importer} = useServices();
   const reading = useTransferTask(async startTask => {
     const document = await adapters.documents.pick();

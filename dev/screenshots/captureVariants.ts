@@ -22,8 +22,10 @@ async function applyTheme(
   await preview.page.emulateMedia({
     colorScheme: theme === 'light' ? 'light' : 'dark',
   });
-  await preview.evaluate(
-    ({services}, setting) => services.settings.update({theme: setting}),
+  // The controls are missing after a failed start-up, whose screen follows the system theme.
+  await preview.page.evaluate(
+    setting =>
+      globalThis.leadlineDev?.services.settings.update({theme: setting}),
     theme === 'night' ? theme : ('system' as const),
   );
 }

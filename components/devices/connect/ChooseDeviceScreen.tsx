@@ -6,6 +6,7 @@ import type {DevicePreset} from '../../../models/devicePreset';
 import {DEVICE_PRESETS} from '../../../services/connection/devicePresets';
 import {ListRow} from '../../generic/ListRow';
 import {Screen} from '../../generic/Screen';
+import {useLayout} from '../../generic/useLayout';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {KindSections} from '../KindSections';
 import {useConnectionActions} from '../useConnectionActions';
@@ -18,6 +19,7 @@ export function ChooseDeviceScreen({
 }: ConnectScreenProps<'ChooseDevice'>): ReactElement {
   const {t} = useTranslation();
   const {confirmInterruption} = useConnectionActions();
+  const {isTablet} = useLayout();
   const kinds = route.params.kind ? [route.params.kind] : DEVICE_KINDS;
 
   const selectPreset = async (preset: DevicePreset): Promise<void> => {
@@ -32,7 +34,7 @@ export function ChooseDeviceScreen({
   };
 
   return (
-    <Screen title={t('devices.flow.choose')}>
+    <Screen wide={kinds.length > 1} title={t('devices.flow.choose')}>
       <KindSections
         kinds={kinds}
         renderRows={kind =>
@@ -40,7 +42,10 @@ export function ChooseDeviceScreen({
             <ListRow
               key={preset.id}
               leading={
-                <DeviceThumbnail shape={PRESET_SHAPES[preset.id]} size={60} />
+                <DeviceThumbnail
+                  shape={PRESET_SHAPES[preset.id]}
+                  size={isTablet ? 112 : 60}
+                />
               }
               title={t(`devices.presets.${preset.id}.title`)}
               subtitle={t(`devices.presets.${preset.id}.description`)}

@@ -10,9 +10,10 @@ import {
   getSupportedFeatures,
   hasCapability,
 } from '../../../models/device';
+import {Columns} from '../../generic/Columns';
+import {EditButton} from '../../generic/EditButton';
 import {ListRow} from '../../generic/ListRow';
 import {NameSheet} from '../../generic/NameSheet';
-import {RoundButton} from '../../generic/RoundButton';
 import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
 import {useConfirm} from '../../generic/useConfirm';
@@ -106,28 +107,32 @@ function DeviceDetail({device}: {device: Device}): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <Screen
+      wide
       title={device.name}
       actions={
-        <RoundButton
-          icon="pencil-outline"
-          variant="plain"
-          color="accent"
+        <EditButton
           accessibilityLabel={t('devices.detail.rename')}
           onPress={() => setIsRenaming(true)}
         />
       }>
-      <ConnectionSummary device={device} />
-      <AboutSection device={device} />
-      {getSupportedFeatures(device).length > 0 && (
-        <Section title={t('devices.detail.features')}>
-          <FeatureRows device={device} />
-        </Section>
-      )}
-      {hasCapability(device, 'outputChannels') && (
-        <OutputChannelsSection device={device} />
-      )}
-      {hasCapability(device, 'sonar') && <SonarSetup device={device} />}
-      <ForgetRow device={device} />
+      <Columns>
+        <>
+          <ConnectionSummary device={device} />
+          <AboutSection device={device} />
+        </>
+        <>
+          {getSupportedFeatures(device).length > 0 && (
+            <Section title={t('devices.detail.features')}>
+              <FeatureRows device={device} />
+            </Section>
+          )}
+          {hasCapability(device, 'outputChannels') && (
+            <OutputChannelsSection device={device} />
+          )}
+          {hasCapability(device, 'sonar') && <SonarSetup device={device} />}
+          <ForgetRow device={device} />
+        </>
+      </Columns>
       {isRenaming && (
         <NameSheet
           title={t('devices.detail.rename')}

@@ -56,6 +56,7 @@ export function SonarSetup({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const [isEditingOffset, setIsEditingOffset] = useState(false);
+  const offsetText = format.depth(device.transducerOffsetM, 2);
   return (
     <>
       {getPositionSources(device).length > 1 && (
@@ -65,9 +66,10 @@ export function SonarSetup({device}: {device: Device}): ReactElement {
         <ListRow
           title={t('devices.detail.transducerOffset')}
           subtitle={t('devices.detail.transducerOffsetSubtitle')}
+          valueText={offsetText}
           trailing={
             <>
-              <AppText>{format.depth(device.transducerOffsetM, 2)}</AppText>
+              <AppText>{offsetText}</AppText>
               <Icon name="chevron-right" color="secondaryText" />
             </>
           }

@@ -16,6 +16,7 @@ import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {LoadingState} from '../../generic/LoadingState';
 import {Screen} from '../../generic/Screen';
+import {useLayout} from '../../generic/useLayout';
 import {useOpenTab} from '../../generic/useOpenTab';
 import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
@@ -29,6 +30,7 @@ export function DeviceListScreen({
 }: NativeStackScreenProps<DevicesStackParams, 'DeviceList'>): ReactElement {
   const {t} = useTranslation();
   const rootNavigation = useNavigation();
+  const {isTablet} = useLayout();
   const openTab = useOpenTab();
   const isLive = useStore(useServices().connections.store, hasConnectedDevice);
   const query = useRecordQuery('devices', ['listByName'], async records =>
@@ -44,7 +46,7 @@ export function DeviceListScreen({
 
   if (devices.length === 0) {
     return (
-      <Screen title={t('devices.title')}>
+      <Screen wide title={t('devices.title')}>
         {query.isPending && <LoadingState />}
         {query.isError && (
           <EmptyState
@@ -56,7 +58,7 @@ export function DeviceListScreen({
         {query.isSuccess && (
           <EmptyState
             illustration={
-              <View style={styles.scene}>
+              <View style={[styles.scene, isTablet && styles.tabletScene]}>
                 <LakeScene shape="boat" link="searching" />
               </View>
             }
@@ -77,6 +79,7 @@ export function DeviceListScreen({
     devices.filter(device => device.kind === kind);
   return (
     <Screen
+      wide
       title={t('devices.title')}
       actions={
         <Button
@@ -104,6 +107,7 @@ export function DeviceListScreen({
         <Button
           label={t('devices.openLive')}
           onPress={() => openTab('LiveTab')}
+          style={styles.liveButton}
         />
       ) : (
         <AppText variant="caption" color="secondaryText" align="center">
@@ -114,4 +118,8 @@ export function DeviceListScreen({
   );
 }
 
-const styles = StyleSheet.create({scene: {width: 300, maxWidth: '100%'}});
+const styles = StyleSheet.create({
+  scene: {width: 300, maxWidth: '100%'},
+  tabletScene: {width: 480},
+  liveButton: {width: '100%', maxWidth: 400, alignSelf: 'center'},
+});

@@ -10,6 +10,7 @@ import {Icon} from '../../generic/Icon';
 import {RoundButton} from '../../generic/RoundButton';
 import {Touchable} from '../../generic/Touchable';
 import {useFormat} from '../../generic/useFormat';
+import {useLayout} from '../../generic/useLayout';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {ConnectionPill} from '../ConnectionPill';
 import {DeviceBattery} from '../DeviceBattery';
@@ -30,6 +31,7 @@ export function DeviceRow({
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const {isTablet} = useLayout();
   const connection = useConnection(device.id);
   const {connect, disconnect} = useConnectionActions();
   const state = connection?.state ?? 'disconnected';
@@ -45,7 +47,7 @@ export function DeviceRow({
           accessibilityHint={t(`devices.states.${state}`)}
           onPress={isConnected ? onOpenDetail : () => connect(device)}
           style={styles.summary}>
-          <DeviceThumbnail shape={device.kind} size={76} />
+          <DeviceThumbnail shape={device.kind} size={isTablet ? 112 : 76} />
           <View style={styles.text}>
             <View style={styles.line}>
               <AppText variant="strong" style={styles.name}>

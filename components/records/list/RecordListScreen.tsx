@@ -1,27 +1,26 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 
-import type {
-  RecordQuery,
-  RecordSort,
-} from '../../../services/database/RecordTable';
+import type {RecordQuery} from '../../../services/database/RecordTable';
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {LoadingState} from '../../generic/LoadingState';
 import {NameSheet} from '../../generic/NameSheet';
 import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
 import {useFormat} from '../../generic/useFormat';
+import {useLayout} from '../../generic/useLayout';
 import {useServices} from '../../generic/useServices';
-import type {RecordKind, RecordsScreenProps} from '../../navigation';
+import type {RecordsScreenProps} from '../../navigation';
 import {type AnyRecord, RECORD_KINDS} from '../recordKinds';
 import {RecordListEmpty} from './RecordListEmpty';
+import {RecordListFooter} from './RecordListFooter';
 import {RecordListHeader} from './RecordListHeader';
 import {RecordRow} from './RecordRow';
+import {useListState} from './useListState';
 import {useRecordPages} from './useRecordPages';
+import {WaterMapPane} from './WaterMapPane';
 
 export function RecordListScreen({
   navigation,
@@ -30,11 +29,10 @@ export function RecordListScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const {currentWater} = useServices();
-  const {kind = 'spots', waterId} = route.params ?? {};
-  const [search, setSearch] = useState('');
-  const [sort, setSort] = useState<RecordSort>('newest');
-  /** Null unless the user is picking scans to compare. */
-  const [comparedIds, setComparedIds] = useState<string[] | null>(null);
+  const {isTablet, isLandscape} = useLayout();
+  const [{kind, waterId, search, sort, comparedIds}, updateList] = useListState(
+    route.params,
+  );
   const [isCreatingWater, setIsCreatingWater] = useState(false);
 
   const query: RecordQuery = {
@@ -47,18 +45,6 @@ export function RecordListScreen({
     query,
   );
 
-  const changeQuery = (changes: RecordQuery): void => {
-    setSearch(changes.search ?? search);
-    setSort(changes.sort ?? sort);
-    if ('waterId' in changes) {
-      navigation.setParams({waterId: changes.waterId});
-    }
-  };
-  const changeKind = (nextKind: RecordKind): void => {
-    setSort('newest');
-    setComparedIds(null);
-    navigation.setParams({kind: nextKind});
-  };
   const selectRecord = (id: string): void => {
     if (comparedIds === null) {
       navigation.navigate(RECORD_KINDS[kind].detailScreen, {
@@ -66,9 +52,9 @@ export function RecordListScreen({
         query,
       });
     } else if (comparedIds.length === 0 || comparedIds[0] === id) {
-      setComparedIds(comparedIds.length === 0 ? [id] : []);
+      updateList({comparedIds: comparedIds.length === 0 ? [id] : []});
     } else {
-      setComparedIds(null);
+      updateList({comparedIds: null});
       navigation.navigate('Compare', {scanIds: [comparedIds[0], id]});
     }
   };
@@ -93,40 +79,31 @@ export function RecordListScreen({
       <RecordListEmpty
         kind={kind}
         isFiltered={search !== '' || query.waterId !== undefined}
-        onClearFilter={() => changeQuery({search: '', waterId: undefined})}
+        onClearFilter={() => updateList({search: '', waterId: undefined})}
         onCreateWater={() => setIsCreatingWater(true)}
       />
     ),
   };
 
   const footer = totalCount > 0 && (
-    <View style={styles.footer}>
-      <AppText variant="label" color="secondaryText" style={styles.total}>
-        {comparedIds
-          ? t('records.scan.compareHint')
-          : t(`records.totals.${kind}`, {count: totalCount})}
-      </AppText>
-      {kind === 'scans' && totalCount > 1 && (
-        <Button
-          variant="secondary"
-          icon={comparedIds ? 'close' : 'compare-horizontal'}
-          label={t(comparedIds ? 'common.cancel' : 'records.scan.compare')}
-          onPress={() => setComparedIds(comparedIds ? null : [])}
-        />
-      )}
-      {kind === 'waters' && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('records.waters.create')}
-          onPress={() => setIsCreatingWater(true)}
-        />
-      )}
-    </View>
+    <RecordListFooter
+      kind={kind}
+      totalCount={totalCount}
+      isComparing={comparedIds !== null}
+      onToggleComparing={() =>
+        updateList({comparedIds: comparedIds ? null : []})
+      }
+      onCreateWater={() => setIsCreatingWater(true)}
+    />
   );
 
   return (
-    <Screen scrollable={false} footer={footer}>
+    <Screen
+      scrollable={false}
+      footer={footer}
+      aside={
+        isTablet && isLandscape && <WaterMapPane waterId={query.waterId} />
+      }>
       <FlatList
         data={items}
         keyExtractor={item => item.id}
@@ -153,8 +130,10 @@ export function RecordListScreen({
           <RecordListHeader
             kind={kind}
             query={query}
-            onKindChange={changeKind}
-            onQueryChange={changeQuery}
+            onKindChange={nextKind =>
+              updateList({kind: nextKind, sort: 'newest', comparedIds: null})
+            }
+            onQueryChange={updateList}
           />
         }
         ListEmptyComponent={emptyStates[status]}
@@ -172,8 +151,6 @@ export function RecordListScreen({
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingBottom: SPACING.lg},
+  content: {flexGrow: 1, paddingVertical: SPACING.lg},
   header: {paddingBottom: SPACING.sm},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  total: {flex: 1},
 });

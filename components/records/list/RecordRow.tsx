@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 
 import {getPathLengthM} from '../../../models/geometry';
 import {isRouteValid, type Route} from '../../../models/route';
-import type {Scan} from '../../../models/scan';
+import {getSurfaceDepthM, type Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
 import type {Water} from '../../../models/water';
 import {AppText} from '../../generic/AppText';
@@ -79,6 +79,7 @@ function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
         format.date(spot.createdAt),
         useWaterName(spot.waterId),
       )}
+      valueText={format.depth(spot.depthM)}
       leading={<IconThumbnail icon="map-marker" />}
       trailing={
         <RowFigures
@@ -101,16 +102,15 @@ function ScanRow({
   const {t} = useTranslation();
   const format = useFormat();
   const durationMs = getScanDurationMs(scan);
+  const depthText = format.depth(
+    getSurfaceDepthM(scan.maxDepthM, scan.transducerOffsetM),
+  );
   const figures =
     scan.endedAt === null ? (
       <Pill tone="danger" icon="record" label={t('records.scan.recording')} />
     ) : (
       <RowFigures
-        value={format.depth(
-          scan.maxDepthM === null
-            ? null
-            : scan.maxDepthM + scan.transducerOffsetM,
-        )}
+        value={depthText}
         detail={
           durationMs > 0
             ? format.duration(durationMs)
@@ -125,6 +125,9 @@ function ScanRow({
         scan.name !== '' && format.date(scan.startedAt),
         useWaterName(scan.waterId),
       )}
+      valueText={
+        scan.endedAt === null ? t('records.scan.recording') : depthText
+      }
       leading={<ProfileThumbnail depthsM={scan.thumbnailDepthsM} />}
       trailing={
         checked === undefined ? (
@@ -150,6 +153,8 @@ function ScanRow({
 function RouteRow({record: route, onPress}: RowProps<Route>): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const isValid = isRouteValid(route);
+  const lengthText = format.distance(getPathLengthM(route.waypoints));
   return (
     <ListRow
       title={route.name}
@@ -157,12 +162,11 @@ function RouteRow({record: route, onPress}: RowProps<Route>): ReactElement {
         t('records.route.waypointCount', {count: route.waypoints.length}),
         useWaterName(route.waterId),
       )}
+      valueText={isValid ? lengthText : t('records.route.invalid')}
       leading={<RouteThumbnail path={route.waypoints} />}
       trailing={
-        isRouteValid(route) ? (
-          <RowFigures
-            value={format.distance(getPathLengthM(route.waypoints))}
-          />
+        isValid ? (
+          <RowFigures value={lengthText} />
         ) : (
           <Pill tone="danger" icon="alert" label={t('records.route.invalid')} />
         )
@@ -187,6 +191,7 @@ function WaterRow({record: water, onPress}: RowProps<Water>): ReactElement {
         t('records.totals.scans', {count: counts.scans}),
         t('records.totals.routes', {count: counts.routes}),
       )}
+      valueText={isCurrent ? t('records.waters.current') : undefined}
       leading={<IconThumbnail icon="waves" />}
       trailing={
         isCurrent ? <Pill label={t('records.waters.current')} /> : undefined

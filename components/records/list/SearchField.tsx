@@ -8,10 +8,10 @@ import {
   SPACING,
   TOUCH_TARGET,
   TYPOGRAPHY,
-  useTheme,
 } from '../../../stylesheets';
 import {Icon} from '../../generic/Icon';
 import {RoundButton} from '../../generic/RoundButton';
+import {useTextInputTheme} from '../../generic/useTextInputTheme';
 
 interface SearchFieldProps {
   value: string;
@@ -21,15 +21,14 @@ interface SearchFieldProps {
 export function SearchField({value, onChange}: SearchFieldProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {colors, isDark} = useTheme();
+  const inputTheme = useTextInputTheme();
   return (
     <View style={styles.field}>
       <Icon name="magnify" color="secondaryText" />
       <TextInput
         accessibilityLabel={t('records.search')}
         placeholder={t('records.search')}
-        placeholderTextColor={colors.secondaryText}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputTheme}
         returnKeyType="search"
         autoCorrect={false}
         value={value}

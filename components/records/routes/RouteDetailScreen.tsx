@@ -9,8 +9,6 @@ import {Banner} from '../../generic/Banner';
 import {ListRow} from '../../generic/ListRow';
 import {NameSheet} from '../../generic/NameSheet';
 import {Pill} from '../../generic/Pill';
-import {RoundButton} from '../../generic/RoundButton';
-import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
 import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
@@ -19,7 +17,7 @@ import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 import type {RecordsScreenProps} from '../../navigation';
-import {MapCard} from '../MapCard';
+import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
 import {WaterField} from '../WaterPicker';
@@ -47,28 +45,23 @@ function RouteDetail({route}: {route: Route}): ReactElement {
     openTab('MapTab', {screen: 'MapOverview', params: {routeId: id}});
 
   return (
-    <Screen
+    <DetailScreen
       title={name}
-      actions={
-        <RoundButton
-          icon="pencil-outline"
-          variant="plain"
-          color="accent"
-          accessibilityLabel={t('records.rename')}
-          onPress={() => setIsRenaming(true)}
-        />
+      editLabel={t('records.rename')}
+      onEdit={() => setIsRenaming(true)}
+      header={
+        !isValid && (
+          <Banner tone="danger" message={t('records.route.invalidMessage')} />
+        )
+      }
+      map={
+        waypoints.length > 0 ? {waterId, route, target: {routeId: id}} : null
       }
       footer={
         isValid && (
           <GoButton route={route} onStarted={() => openTab('MapTab')} />
         )
       }>
-      {!isValid && (
-        <Banner tone="danger" message={t('records.route.invalidMessage')} />
-      )}
-      {waypoints.length > 0 && (
-        <MapCard waterId={waterId} route={route} target={{routeId: id}} />
-      )}
       <StatRow
         stats={[
           {
@@ -118,7 +111,7 @@ function RouteDetail({route}: {route: Route}): ReactElement {
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </Screen>
+    </DetailScreen>
   );
 }
 

@@ -7,7 +7,6 @@ import type {Scan} from '../../../models/scan';
 import {Banner} from '../../generic/Banner';
 import {Button} from '../../generic/Button';
 import {ListRow} from '../../generic/ListRow';
-import {RoundButton} from '../../generic/RoundButton';
 import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
 import {Touchable} from '../../generic/Touchable';
@@ -16,7 +15,7 @@ import {useOpenTab} from '../../generic/useOpenTab';
 import {useServices} from '../../generic/useServices';
 import {ValueRow} from '../../generic/ValueRow';
 import type {RecordsScreenProps} from '../../navigation';
-import {MapCard} from '../MapCard';
+import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
 import {useWaterName} from '../useWaters';
@@ -28,28 +27,16 @@ import {useScanSeries} from './useScanSeries';
 const PROFILE_HEIGHT = 180;
 
 export function ScanDetailScreen({
-  navigation,
   route: {params},
 }: RecordsScreenProps<'ScanDetail'>): ReactElement {
   return (
     <RecordPager kind="scans" params={params}>
-      {scan => (
-        <ScanDetail
-          scan={scan}
-          onEdit={() => navigation.navigate('ScanEdit', {id: scan.id})}
-        />
-      )}
+      {scan => <ScanDetail scan={scan} />}
     </RecordPager>
   );
 }
 
-function ScanDetail({
-  scan,
-  onEdit,
-}: {
-  scan: Scan;
-  onEdit(): void;
-}): ReactElement {
+function ScanDetail({scan}: {scan: Scan}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -57,7 +44,9 @@ function ScanDetail({
   const {scanLibrary} = useServices();
   const waterName = useWaterName(scan.waterId);
   const isRecording = scan.endedAt === null;
-  const {data: series} = useScanSeries(isRecording ? null : scan);
+  const {data: series, isPending} = useScanSeries(isRecording ? null : scan);
+  // Most scans have a track, so the map keeps its space while the series loads.
+  const hasTrack = series ? series.lengthM > 0 : isPending;
   const scanId = scan.id;
   const title = getScanTitle(format, scan);
   const durationMs = getScanDurationMs(scan);
@@ -79,17 +68,23 @@ function ScanDetail({
     );
   }
   return (
-    <Screen
+    <DetailScreen
       title={title}
-      actions={
-        <RoundButton
-          icon="pencil-outline"
-          variant="plain"
-          color="accent"
-          accessibilityLabel={t('common.edit')}
-          onPress={onEdit}
-        />
+      editLabel={t('common.edit')}
+      onEdit={() => navigation.navigate('ScanEdit', {id: scanId})}
+      header={
+        <>
+          <Touchable
+            accessibilityLabel={t('records.scan.profile')}
+            onPress={openProfile}>
+            <View style={styles.profile}>
+              <DepthProfileChart scan={scan} />
+            </View>
+          </Touchable>
+          <ScanStats scan={scan} />
+        </>
       }
+      map={hasTrack ? {waterId: scan.waterId, scan, target: {scanId}} : null}
       footer={
         durationMs > 0 && (
           <Button
@@ -99,17 +94,6 @@ function ScanDetail({
           />
         )
       }>
-      <Touchable
-        accessibilityLabel={t('records.scan.profile')}
-        onPress={openProfile}>
-        <View style={styles.profile}>
-          <DepthProfileChart scan={scan} />
-        </View>
-      </Touchable>
-      <ScanStats scan={scan} />
-      {series && series.lengthM > 0 && (
-        <MapCard waterId={scan.waterId} scan={scan} target={{scanId}} />
-      )}
       <Section>
         <ValueRow
           label={t('records.scan.started')}
@@ -149,7 +133,7 @@ function ScanDetail({
           onPress={openProfile}
         />
       </RecordActions>
-    </Screen>
+    </DetailScreen>
   );
 }
 

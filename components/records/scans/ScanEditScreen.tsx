@@ -9,7 +9,7 @@ import {SegmentedControl} from '../../generic/SegmentedControl';
 import {TextField} from '../../generic/TextField';
 import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
-import type {RecordsScreenProps} from '../../navigation';
+import type {RootScreenProps} from '../../navigation';
 import {EditScreen} from '../EditScreen';
 import {RecordLoader} from '../RecordLoader';
 import {WaterField} from '../WaterPicker';
@@ -19,7 +19,7 @@ const MAX_LEVEL_OFFSET_M = 50;
 
 export function ScanEditScreen({
   route: {params},
-}: RecordsScreenProps<'ScanEdit'>): ReactElement {
+}: RootScreenProps<'ScanEdit'>): ReactElement {
   return (
     <RecordLoader kind="scans" id={params.id}>
       {scan => <ScanForm scan={scan} />}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Scan} from '../../../models/scan';
+import {getSurfaceDepthM, type Scan} from '../../../models/scan';
 import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
 
@@ -10,9 +10,7 @@ export function ScanStats({scan}: {scan: Scan}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const formatDepth = (rawDepthM: number | null): string =>
-    format.depth(
-      rawDepthM === null ? null : rawDepthM + scan.transducerOffsetM,
-    );
+    format.depth(getSurfaceDepthM(rawDepthM, scan.transducerOffsetM));
   return (
     <StatRow
       stats={[

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +11,6 @@ import {toWraps} from '../../../models/units';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {RoundButton} from '../../generic/RoundButton';
-import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
 import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
@@ -19,23 +19,17 @@ import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 import {ValueRow} from '../../generic/ValueRow';
 import type {RecordsScreenProps} from '../../navigation';
-import {MapCard} from '../MapCard';
+import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
 import {useWaterName} from '../useWaters';
 
 export function SpotDetailScreen({
-  navigation,
   route: {params},
 }: RecordsScreenProps<'SpotDetail'>): ReactElement {
   return (
     <RecordPager kind="spots" params={params}>
-      {spot => (
-        <SpotDetail
-          spot={spot}
-          onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
-        />
-      )}
+      {spot => <SpotDetail spot={spot} />}
     </RecordPager>
   );
 }
@@ -66,14 +60,9 @@ function getDeleteMessage(
     .join(' ');
 }
 
-function SpotDetail({
-  spot,
-  onEdit,
-}: {
-  spot: Spot;
-  onEdit(): void;
-}): ReactElement {
+function SpotDetail({spot}: {spot: Spot}): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const showToast = useToast();
   const {records, home, adapters} = useServices();
@@ -93,23 +82,12 @@ function SpotDetail({
   };
 
   return (
-    <Screen
+    <DetailScreen
       title={spot.name}
-      actions={
-        <RoundButton
-          icon="pencil-outline"
-          variant="plain"
-          color="accent"
-          accessibilityLabel={t('common.edit')}
-          onPress={onEdit}
-        />
-      }
+      editLabel={t('common.edit')}
+      onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
+      map={{waterId: spot.waterId, spots, target: {spotId: spot.id}}}
       footer={<SendBoatButton spot={spot} />}>
-      <MapCard
-        waterId={spot.waterId}
-        spots={spots}
-        target={{spotId: spot.id}}
-      />
       <StatRow
         stats={[
           {label: t('records.depth'), value: format.depth(spot.depthM)},
@@ -164,6 +142,6 @@ function SpotDetail({
         deleteMessage={getDeleteMessage(t, spot.id, routes)}
         onDelete={() => records.spots.remove(spot.id)}
       />
-    </Screen>
+    </DetailScreen>
   );
 }

@@ -14,7 +14,7 @@ import {SPACING} from '../../../stylesheets';
 import {TextField} from '../../generic/TextField';
 import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
-import type {RecordsScreenProps} from '../../navigation';
+import type {RootScreenProps} from '../../navigation';
 import {EditScreen} from '../EditScreen';
 import {RecordLoader} from '../RecordLoader';
 import {WaterField} from '../WaterPicker';
@@ -22,7 +22,7 @@ import {BottomTypeField} from './BottomTypeField';
 
 export function SpotEditScreen({
   route: {params},
-}: RecordsScreenProps<'SpotEdit'>): ReactElement {
+}: RootScreenProps<'SpotEdit'>): ReactElement {
   return (
     <RecordLoader kind="spots" id={params.id}>
       {spot => <SpotForm spot={spot} />}

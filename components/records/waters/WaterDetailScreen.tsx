@@ -1,27 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Water} from '../../../models/water';
-import {MISSING_VALUE} from '../../../translation/formatter';
-import {Banner} from '../../generic/Banner';
 import {ListRow} from '../../generic/ListRow';
 import {NameSheet} from '../../generic/NameSheet';
 import {Pill} from '../../generic/Pill';
-import {RoundButton} from '../../generic/RoundButton';
-import {Screen} from '../../generic/Screen';
-import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
-import {useOpenTab} from '../../generic/useOpenTab';
-import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
 import type {RecordsScreenProps} from '../../navigation';
-import {MapCard} from '../MapCard';
+import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RECORD_KINDS} from '../recordKinds';
 import {RecordPager} from '../RecordPager';
-import {useDepthMap} from '../scans/useDepthMap';
+import {SurveySummary} from './SurveySummary';
 import {useWaterCounts, WATER_CONTENT_KINDS} from './useWaterCounts';
+import {useWaterMap} from './useWaterMap';
 
 export function WaterDetailScreen({
   route: {params},
@@ -36,7 +31,8 @@ export function WaterDetailScreen({
 function WaterDetail({water}: {water: Water}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const openTab = useOpenTab();
+  const navigation =
+    useNavigation<RecordsScreenProps<'WaterDetail'>['navigation']>();
   const {records, currentWater} = useServices();
   const waterId = water.id;
   const isCurrent = useStore(
@@ -44,43 +40,16 @@ function WaterDetail({water}: {water: Water}): ReactElement {
     state => state.waterId === waterId,
   );
   const counts = useWaterCounts(waterId);
-  const {map, status} = useDepthMap(waterId);
-  const {data: spots = []} = useRecordQuery('spots', ['ofWater', waterId], () =>
-    records.spots.list({waterId}),
-  );
+  const map = useWaterMap(waterId);
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
-    <Screen
+    <DetailScreen
       title={water.name}
-      actions={
-        <RoundButton
-          icon="pencil-outline"
-          variant="plain"
-          color="accent"
-          accessibilityLabel={t('records.rename')}
-          onPress={() => setIsRenaming(true)}
-        />
-      }>
-      {(counts.scans > 0 || spots.length > 0) && (
-        <MapCard waterId={waterId} spots={spots} target={{waterId}} />
-      )}
-      {status === 'ready' && !map ? (
-        <Banner icon="radar" message={t('records.waters.notSurveyed')} />
-      ) : (
-        <StatRow
-          stats={[
-            {
-              label: t('records.waters.area'),
-              value: map ? format.area(map.areaM2) : MISSING_VALUE,
-            },
-            {
-              label: t('records.waters.deepest'),
-              value: format.depth(map?.deepestPoint.depthM ?? null),
-            },
-          ]}
-        />
-      )}
+      editLabel={t('records.rename')}
+      onEdit={() => setIsRenaming(true)}
+      map={map}>
+      <SurveySummary waterId={waterId} />
       <RecordActions
         name={water.name}
         exportScope={{type: 'water', id: waterId}}
@@ -95,12 +64,7 @@ function WaterDetail({water}: {water: Water}): ReactElement {
               count: counts[kind],
             })}
             trailing={<Pill label={format.number(counts[kind])} />}
-            onPress={() =>
-              openTab('RecordsTab', {
-                screen: 'RecordList',
-                params: {kind, waterId},
-              })
-            }
+            onPress={() => navigation.push('RecordList', {kind, waterId})}
           />
         ))}
         {!isCurrent && (
@@ -120,6 +84,6 @@ function WaterDetail({water}: {water: Water}): ReactElement {
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </Screen>
+    </DetailScreen>
   );
 }

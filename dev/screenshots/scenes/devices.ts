@@ -284,4 +284,25 @@ export const scenes: Record<string, Scene> = {
       'firmware.upToDateTitle',
     );
   },
+
+  // These need another build, or a device that misbehaves at one exact moment, so the scene sets the state.
+  async firmwareFailures(context) {
+    const {preview, t} = context;
+    await routeFirmwareRequests(preview);
+    await connectDevice(context, 'fullBoat');
+    await preview.press(t('devices.detailsOf', {name: 'BB-2'}));
+    await preview.press(t('devices.detail.checkForUpdate'));
+    await preview.waitForText(t('firmware.notes'));
+    for (const [name, failure] of [
+      ['firmware-no-update-address', 'noUpdateAddress'],
+      ['firmware-device-busy', 'deviceBusy'],
+      ['firmware-unconfirmed', 'unconfirmed'],
+    ] as const) {
+      await preview.evaluate(
+        ({services}, state) => services.firmware.store.setState(state, true),
+        {phase: 'failed', info: null, failure} as const,
+      );
+      await captureState(context, name, `firmware.failures.${failure}.title`);
+    }
+  },
 };

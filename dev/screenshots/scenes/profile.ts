@@ -1,14 +1,5 @@
+import {openSampleRecords} from '../openSampleRecords';
 import type {Scene, SceneContext} from '../Scene';
-
-async function openSampleScans({preview, t}: SceneContext): Promise<void> {
-  await preview.evaluate(async ({loadSampleData, services}) => {
-    await loadSampleData();
-    const [water] = await services.records.waters.list();
-    await services.depthMaps.load(water.id);
-  });
-  await preview.openTab(t('common.tabs.records'));
-  await preview.press(t('records.kinds.scans'), 'radio');
-}
 
 async function openProfile(
   {preview, t}: SceneContext,
@@ -21,7 +12,7 @@ async function openProfile(
 export const scenes: Record<string, Scene> = {
   profile: async context => {
     const {preview, t, capture} = context;
-    await openSampleScans(context);
+    await openSampleRecords(context, 'scans');
     await openProfile(context, 'Bar line');
     await preview
       .getByRole('img', t('profile.chart'))
@@ -33,7 +24,7 @@ export const scenes: Record<string, Scene> = {
 
   unreadable: async context => {
     const {preview, t, capture} = context;
-    await openSampleScans(context);
+    await openSampleRecords(context, 'scans');
     await preview.evaluate(({adapters}) => adapters.files.remove('scans'));
     await openProfile(context, 'Margins');
     await preview.waitForText(t('common.retry'));
@@ -42,7 +33,7 @@ export const scenes: Record<string, Scene> = {
 
   compare: async context => {
     const {preview, t, capture} = context;
-    await openSampleScans(context);
+    await openSampleRecords(context, 'scans');
     await preview.press(t('records.scan.compare'));
     await preview.press('Bar line', 'checkbox');
     await preview.press('Bar line after rain', 'checkbox');

@@ -1,21 +1,10 @@
+import type {RecordKind} from '../../../components/navigation';
+import {openSampleRecords} from '../openSampleRecords';
 import type {Scene, SceneContext} from '../Scene';
-
-async function openSampleRecords(
-  {preview, t}: SceneContext,
-  kind: string,
-): Promise<void> {
-  await preview.evaluate(async ({loadSampleData, services}) => {
-    await loadSampleData();
-    const [water] = await services.records.waters.list();
-    await services.depthMaps.load(water.id);
-  });
-  await preview.openTab(t('common.tabs.records'));
-  await preview.press(t(`records.kinds.${kind}`), 'radio');
-}
 
 async function openFirstRecord(
   {preview}: SceneContext,
-  kind: 'spots' | 'scans' | 'routes' | 'waters',
+  kind: RecordKind,
 ): Promise<void> {
   const name = await preview.evaluate(
     async ({services}, table) =>
@@ -47,6 +36,8 @@ export const scenes: Record<string, Scene> = {
     await preview.evaluate(controls => controls.connectDevice('fullBoat'));
     await openFirstRecord(context, 'spots');
     await capture('spot-detail');
+    await preview.press(t('records.spot.copyCoordinates'));
+    await capture('spot-copied');
     await preview.press(t('common.delete'));
     await capture('spot-delete');
     await preview.press(t('common.close'));
@@ -92,5 +83,14 @@ export const scenes: Record<string, Scene> = {
     await context.capture('records-waters');
     await openFirstRecord(context, 'waters');
     await context.capture('water-detail');
+    for (const status of ['building', 'failed'] as const) {
+      await context.preview.evaluate(async ({services}, nextStatus) => {
+        const [water] = await services.records.waters.list();
+        services.depthMaps
+          .find(water.id)
+          ?.store.setState({status: nextStatus, progress: 0.4, map: null});
+      }, status);
+      await context.capture(`water-detail-${status}`);
+    }
   },
 };

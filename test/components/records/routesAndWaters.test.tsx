@@ -10,9 +10,10 @@ import {
 } from '../../support/renderApp';
 
 let records;
+let depthMaps;
 
 beforeEach(async () => {
-  ({records} = (await renderApp()).services);
+  ({records, depthMaps} = (await renderApp()).services);
   await openTab('Records');
 });
 
@@ -82,4 +83,41 @@ test('a water leads to its own spots', async () => {
   await press('1 spot');
   expect(screen.getByRole('button', {name: 'Inside'})).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Outside'})).toBeNull();
+});
+
+test('a water shows the progress of its depth map', async () => {
+  const water = await runInApp(() => records.waters.create('Mill Pond', null));
+  await press('Waters', 'radio');
+  await press('Mill Pond');
+  await runInApp(() =>
+    depthMaps
+      .find(water.id)
+      .store.setState({status: 'building', progress: 0.4}),
+  );
+  expect(screen.getByText('Drawing the depth map… 40%')).toBeOnTheScreen();
+});
+
+test('a failed depth map can be retried', async () => {
+  await runInApp(() => records.waters.create('Mill Pond', null));
+  await press('Waters', 'radio');
+  const listScans = jest
+    .spyOn(records.scans, 'list')
+    .mockRejectedValue(new Error('read error'));
+  await press('Mill Pond');
+  await screen.findByText('The depth map could not be drawn');
+  listScans.mockRestore();
+  await press('Retry');
+  expect(
+    await screen.findByText(/^Record a scan with a GPS fix/),
+  ).toBeOnTheScreen();
+});
+
+test('a deleted water leaves its spots unassigned', async () => {
+  const water = await runInApp(() => records.waters.create('Mill Pond', null));
+  const spot = await runInApp(() => createSpot(records, {waterId: water.id}));
+  await press('Waters', 'radio');
+  await press('Mill Pond');
+  await press('Delete');
+  await press('Delete');
+  expect((await records.spots.get(spot.id)).waterId).toBeNull();
 });

@@ -1,13 +1,19 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import {createRoute, createSpot} from '../../support/createRecord';
+import {connectDevice} from '../../support/connectDevice';
 import {
-  advanceTime,
+  createRoute,
+  createSpot,
+  getLakePosition,
+} from '../../support/createRecord';
+import {mockBackButton} from '../../support/mockBackButton';
+import {
   fillField,
   openTab,
   press,
@@ -18,8 +24,10 @@ import {
 let app;
 let records;
 let spots;
+let pressBack;
 
 beforeEach(async () => {
+  pressBack = mockBackButton();
   app = await renderApp();
   records = app.services.records;
   const older = await runInApp(() =>
@@ -116,8 +124,7 @@ test('a failed save keeps the typed text', async () => {
 test('leaving with changes asks first', async () => {
   await openEditor();
   await fillField('Notes', 'Two rod lengths out');
-  await openTab('Records');
-  await advanceTime();
+  await pressBack();
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
@@ -137,4 +144,43 @@ test('a deleted spot leaves the list', async () => {
   await press('Delete');
   await press('Delete');
   expect(await screen.findByText('1 spot')).toBeOnTheScreen();
+});
+
+test('the depth sort puts the deepest spot first', async () => {
+  await runInApp(() => records.spots.update(spots[0].id, {depthM: 9}));
+  await press('Sort and filter');
+  await press('Deepest', 'radio');
+  await press('Close');
+  expect(screen.getAllByText(/^(Gravel bar|Reed bed)$/)[0]).toHaveTextContent(
+    'Gravel bar',
+  );
+});
+
+test('the end of the list loads the next page', async () => {
+  for (let number = 1; number <= 11; number++) {
+    await runInApp(() => createSpot(records, {name: `Spot ${number}`}));
+  }
+  const getNames = () =>
+    screen.UNSAFE_getByType(FlatList).props.data.map(spot => spot.name);
+  expect(getNames()).not.toContain('Gravel bar');
+  await runInApp(() =>
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'),
+  );
+  expect(getNames()).toHaveLength(13);
+  expect(getNames().at(-1)).toBe('Gravel bar');
+});
+
+test('the bottom type can be chosen', async () => {
+  await openEditor();
+  await press('Silt', 'radio');
+  await press('Save');
+  expect((await records.spots.get(spots[0].id)).bottomType).toBe('silt');
+});
+
+test('the detail shows the distance from Home in metres and wraps', async () => {
+  await connectDevice(app, 'fullBoat');
+  await runInApp(() => app.services.home.move(getLakePosition(0, 0)));
+  await press('Reed bed');
+  expect(screen.getByLabelText(/^From Home: 30\sm$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wraps: 8.2')).toBeOnTheScreen();
 });

@@ -1,0 +1,32 @@
+import {useState} from 'react';
+
+import type {RecordQuery} from '../../../services/database/RecordTable';
+import type {RecordKind, RecordsStackParams} from '../../navigation';
+
+type ListParams = RecordsStackParams['RecordList'];
+
+export interface ListState extends RecordQuery {
+  kind: RecordKind;
+  /** Null unless the user is picking scans to compare. */
+  comparedIds: string[] | null;
+}
+
+function createListState({
+  kind = 'spots',
+  waterId,
+}: ListParams = {}): ListState {
+  return {kind, waterId, search: '', sort: 'newest', comparedIds: null};
+}
+
+/** New `params` reset the state, so that an earlier search cannot hide the records that a link leads to. */
+export function useListState(
+  params: ListParams,
+): [ListState, (changes: Partial<ListState>) => void] {
+  const [state, setState] = useState(() => createListState(params));
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    setState(createListState(params));
+  }
+  return [state, changes => setState(current => ({...current, ...changes}))];
+}

@@ -1,0 +1,51 @@
+import {screen} from '@testing-library/react-native';
+
+import {connectDevice} from '../../support/connectDevice';
+import {getLakePosition} from '../../support/createRecord';
+import {
+  fillField,
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+} from '../../support/renderApp';
+
+let records;
+
+beforeEach(async () => {
+  const app = await renderApp();
+  records = app.services.records;
+  await connectDevice(app, 'basicBoat');
+  await openTab('Live');
+});
+
+test('a spot gets the water that it lies in', async () => {
+  const water = await runInApp(() =>
+    records.waters.create('Mill Pond', getLakePosition(0, 50)),
+  );
+  await press(/^Save spot/);
+  await press('Save');
+  expect(await records.spots.list()).toMatchObject([
+    {name: 'Spot 1', waterId: water.id},
+  ]);
+});
+
+test('a water can be created for the spot', async () => {
+  await press(/^Save spot/);
+  await press('Water');
+  await press('New water');
+  await fillField('Name', 'Mill Pond');
+  await press('Save');
+  await press('Save');
+  const [water] = await records.waters.list();
+  expect(water.name).toBe('Mill Pond');
+  expect(await records.spots.list()).toMatchObject([{waterId: water.id}]);
+});
+
+test('choosing a water keeps the typed name', async () => {
+  await press(/^Save spot/);
+  await fillField('Name', 'Reed bed');
+  await press('Water');
+  await press('No water', 'radio');
+  expect(screen.getByDisplayValue('Reed bed')).toBeOnTheScreen();
+});
