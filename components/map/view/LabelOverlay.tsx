@@ -16,7 +16,6 @@ import {
   MAX_LABEL_WIDTH_DP,
 } from './labelMetrics';
 import {
-  getCaptionBox,
   type CaptionBox,
   type FigureLabel,
   type LabelLayout,
@@ -113,7 +112,7 @@ interface LabelOverlayProps {
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
   markers: MapMarker[];
-  /** Left out of `layout`, so that the labels stay still as it moves. */
+  /** Left out of `layout` while it moves, so that the labels stay still. */
   boat: MapMarker | undefined;
   layout: LabelLayout;
 }
@@ -151,11 +150,11 @@ export function LabelOverlay({
           captionBox={layout.captions.get(marker.id)}
         />
       ))}
-      {boat && boatBox && (
+      {boat && (
         <MarkerLabel
           camera={camera}
           marker={boat}
-          captionBox={getCaptionBox(boatBox, boat.caption ?? '')}
+          captionBox={layout.captions.get(boat.id)}
         />
       )}
     </View>

@@ -78,8 +78,14 @@ export function MapLayers({
     [home, spots, sceneMarkers],
   );
   const route = scene.route ?? NO_SHAPES;
+  // A boat has a caption only while it stands still at its last position.
+  const stillBoat = boat?.marker.caption === undefined ? null : boat.marker;
+  const labelledMarkers = useMemo(
+    () => (stillBoat ? [...markers, stillBoat] : markers),
+    [markers, stillBoat],
+  );
   const labelLayout = useLabelLayout(
-    {markers, figures: home.figures, overlay, route},
+    {markers: labelledMarkers, figures: home.figures, overlay, route},
     {camera: settledCamera, size: loadedSize, freeArea},
   );
 

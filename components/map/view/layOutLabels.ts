@@ -55,10 +55,10 @@ export interface LabelLayout {
   figures: FigureLabel[];
 }
 
-export function getCaptionBox(
+function getCaptionBox(
   markerBox: Box,
   caption: string,
-  side = CAPTION_SIDES[0],
+  side: Point,
 ): CaptionBox {
   const {width, height} = estimateLabelSize(caption, CAPTION_STYLE);
   return {
