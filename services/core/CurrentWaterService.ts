@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
 import type {KeyValueAdapter} from '../../adapters/storage';
@@ -5,6 +6,7 @@ import {getDistanceM} from '../../models/geometry';
 import type {Position} from '../../models/position';
 import type {Water} from '../../models/water';
 import type {Records} from '../database/Records';
+import {StoredValue} from './StoredValue';
 
 const STORAGE_KEY = 'currentWaterId';
 /** The user's choice of water holds until the boat has moved this far. */
@@ -17,27 +19,30 @@ interface CurrentWaterState {
 /** The water that new spots, scans and routes are assigned to. */
 export class CurrentWaterService {
   readonly store = createStore<CurrentWaterState>(() => ({waterId: null}));
+  private readonly storedId: StoredValue<string>;
   private evaluatedPosition: Position | null = null;
 
   constructor(
     private readonly records: Records,
-    private readonly keyValue: KeyValueAdapter,
-  ) {}
+    keyValue: KeyValueAdapter,
+  ) {
+    this.storedId = new StoredValue(keyValue, STORAGE_KEY, z.string());
+  }
 
   /** Restores the last choice, or the newest water when that one no longer exists. */
   async load(): Promise<void> {
-    const storedId = await this.keyValue.getItem(STORAGE_KEY);
+    const storedId = await this.storedId.load();
     const stored =
       storedId === null ? null : await this.records.waters.get(storedId);
     const [newest] = await this.records.waters.list({limit: 1});
+    this.evaluatedPosition = null;
     this.store.setState({waterId: (stored ?? newest)?.id ?? null});
   }
 
-  async select(waterId: string | null): Promise<void> {
+  /** Never rejects: after a failed write, the choice holds until the app closes. */
+  select(waterId: string | null): Promise<void> {
     this.store.setState({waterId});
-    await (waterId === null
-      ? this.keyValue.removeItem(STORAGE_KEY)
-      : this.keyValue.setItem(STORAGE_KEY, waterId));
+    return this.storedId.save(waterId);
   }
 
   /** Creates a water and makes it the current one. */
@@ -64,7 +69,7 @@ export class CurrentWaterService {
     return nearbyIds[0] ?? null;
   }
 
-  /** Follows the position of the boat or sonar. */
+  /** Follows the position of the boat or sonar. Never rejects. */
   async reportPosition(position: Position): Promise<void> {
     if (
       this.evaluatedPosition &&
@@ -73,18 +78,27 @@ export class CurrentWaterService {
       return;
     }
     this.evaluatedPosition = position;
-    const waterId = await this.findWaterId(position);
-    await this.select(waterId);
-    if (waterId !== null) {
-      await this.records.waters.setMissingPosition(waterId, position);
+    try {
+      const waterId = await this.findWaterId(position);
+      await this.select(waterId);
+      if (waterId !== null) {
+        await this.records.waters.setMissingPosition(waterId, position);
+      }
+    } catch (error) {
+      console.warn('Failed to update the current water', error);
     }
   }
 
+  /** Never rejects. */
   async clearIfDeleted(): Promise<void> {
     const {waterId} = this.store.getState();
-    if (waterId !== null && !(await this.records.waters.get(waterId))) {
-      this.evaluatedPosition = null;
-      await this.select(null);
+    try {
+      if (waterId !== null && !(await this.records.waters.get(waterId))) {
+        this.evaluatedPosition = null;
+        await this.select(null);
+      }
+    } catch (error) {
+      console.warn(`Failed to check that water ${waterId} exists`, error);
     }
   }
 }

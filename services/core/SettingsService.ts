@@ -7,6 +7,7 @@ import {
   type Settings,
   settingsSchema,
 } from '../../models/settings';
+import {StoredValue} from './StoredValue';
 
 const STORAGE_KEY = 'settings';
 
@@ -21,10 +22,16 @@ export class SettingsService {
     );
   }
 
+  /** Unreadable settings leave the defaults. */
   async load(): Promise<void> {
-    const stored = await this.adapters.keyValue.getItem(STORAGE_KEY);
+    const {keyValue} = this.adapters;
+    const stored = await new StoredValue(
+      keyValue,
+      STORAGE_KEY,
+      settingsSchema,
+    ).load();
     if (stored !== null) {
-      this.store.setState(settingsSchema.parse(JSON.parse(stored)));
+      this.store.setState(stored);
     }
   }
 

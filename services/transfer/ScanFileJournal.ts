@@ -1,10 +1,14 @@
+import {z} from 'zod';
+
 import type {Adapters} from '../../adapters';
+import {StoredValue} from '../core/StoredValue';
+import {Task} from '../core/Task';
 import type {Records} from '../database/Records';
 import {removeScanFiles} from '../scans/scanFiles';
 import {listAll} from './listAll';
-import {Task} from '../core/Task';
 
 const STORAGE_KEY = 'unsettledScanFiles';
+const FILE_PATHS_SCHEMA = z.array(z.string());
 
 /**
  * Keeps scan files in step with a database transaction. New files are written before the commit
@@ -51,7 +55,8 @@ export class ScanFileJournal {
   }
 
   private async load(): Promise<string[]> {
-    const text = await this.adapters.keyValue.getItem(STORAGE_KEY);
-    return text === null ? [] : JSON.parse(text);
+    const {keyValue} = this.adapters;
+    const filePaths = new StoredValue(keyValue, STORAGE_KEY, FILE_PATHS_SCHEMA);
+    return (await filePaths.load()) ?? [];
   }
 }

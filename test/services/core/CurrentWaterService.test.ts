@@ -56,3 +56,39 @@ test('the choice survives a restart', async () => {
   const {services} = await createTestServices({environment});
   expect(services.currentWater.store.getState().waterId).toBe(expected.id);
 });
+
+test('reloading evaluates the next position, even when it is unchanged', async () => {
+  await currentWater.reportPosition(getLakePosition(0, 0));
+  const expected = await records.waters.create('Here', getLakePosition(0, 0));
+  await currentWater.select(
+    (await records.waters.create('Far', getLakePosition(5000, 0))).id,
+  );
+  await currentWater.load();
+  await currentWater.reportPosition(getLakePosition(0, 0));
+  expect(getWaterId()).toBe(expected.id);
+});
+
+describe('a failed write', () => {
+  const error = new Error('disk full');
+
+  beforeEach(() => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+
+  test('keeps the selection for this run', async () => {
+    const water = await records.waters.create('Chosen', null);
+    jest
+      .spyOn(environment.adapters.keyValue, 'setItem')
+      .mockRejectedValue(error);
+    await currentWater.select(water.id);
+    expect(getWaterId()).toBe(water.id);
+  });
+
+  test('does not reject a position report', async () => {
+    await currentWater.create('New lake', null);
+    jest.spyOn(records.waters, 'setMissingPosition').mockRejectedValue(error);
+    await expect(
+      currentWater.reportPosition(getLakePosition(0, 0)),
+    ).resolves.toBeUndefined();
+  });
+});

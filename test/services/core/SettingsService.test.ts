@@ -48,3 +48,13 @@ test('a failed write is reported', async () => {
   await settings.update({sonarMode: false});
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test.each(['{"depthUnit":', 'null'])(
+  'the unreadable stored text %s gives the defaults of the region',
+  async text => {
+    const keyValue = createMemoryKeyValueAdapter();
+    await keyValue.setItem('settings', text);
+    const settings = await loadSettings({keyValue, regionCode: 'US'});
+    expect(settings.store.getState().depthUnit).toBe('ft');
+  },
+);

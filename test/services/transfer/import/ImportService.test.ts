@@ -259,3 +259,10 @@ describe('a file over the size limit', () => {
     expect(read).not.toHaveBeenCalled();
   });
 });
+
+test('an unreadable scan file journal does not block an import', async () => {
+  const app = await createTestServices();
+  await app.adapters.keyValue.setItem('unsettledScanFiles', '["scans/');
+  const result = await importContent(app, 'bowl.csv', createBowlCsv(4));
+  expect(result.soundingCount).toBe(16);
+});

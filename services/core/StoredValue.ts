@@ -1,0 +1,33 @@
+import type {z} from 'zod';
+
+import type {KeyValueAdapter} from '../../adapters/storage';
+
+/** One JSON value that survives a restart. A storage failure never interrupts the caller. */
+export class StoredValue<Value> {
+  constructor(
+    private readonly keyValue: KeyValueAdapter,
+    private readonly key: string,
+    private readonly schema: z.ZodType<Value>,
+  ) {}
+
+  /** Null when the value is missing or unreadable. */
+  async load(): Promise<Value | null> {
+    try {
+      const text = await this.keyValue.getItem(this.key);
+      return text === null ? null : this.schema.parse(JSON.parse(text));
+    } catch {
+      return null;
+    }
+  }
+
+  /** Null removes the value. Never rejects. */
+  async save(value: Value | null): Promise<void> {
+    try {
+      await (value === null
+        ? this.keyValue.removeItem(this.key)
+        : this.keyValue.setItem(this.key, JSON.stringify(value)));
+    } catch (error) {
+      console.warn(`Failed to save key ${this.key}`, error);
+    }
+  }
+}
