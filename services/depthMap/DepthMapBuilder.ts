@@ -13,11 +13,8 @@ import type {Bounds, Position} from '../../models/position';
 import type {DepthUnit} from '../../models/settings';
 import type {Soundings} from '../../models/soundings';
 import {ContourCache} from './contours/ContourCache';
-import {DepthFilter} from './filters/DepthFilter';
-import {PositionFilter} from './filters/PositionFilter';
-import {PositionInterpolator} from './filters/PositionInterpolator';
-import type {Sample, SampleSink} from './filters/Sample';
-import {TrackDensifier} from './filters/TrackDensifier';
+import type {Sample} from './filters/Sample';
+import {ScanFilter} from './filters/ScanFilter';
 import {
   createEmptyRectangle,
   includePoint,
@@ -100,16 +97,10 @@ export class DepthMapBuilder {
   private readonly hardnessContours = new ContourCache();
 
   /** `depthOffsetM` is added to each of the scan's depths. */
-  addScan(depthOffsetM: number): ScanInput {
-    const filter = new PositionFilter(
-      new PositionInterpolator(
-        new DepthFilter(
-          new TrackDensifier({
-            add: sample => this.addSample(sample, depthOffsetM),
-            finish: () => {},
-          }),
-        ),
-      ),
+  addScan(depthOffsetM: number, {isRecording = false} = {}): ScanInput {
+    const filter = new ScanFilter(
+      sample => this.addSample(sample, depthOffsetM),
+      isRecording,
     );
     return {
       add: soundings => this.projectSoundings(soundings, filter),
@@ -187,7 +178,7 @@ export class DepthMapBuilder {
     );
   }
 
-  private projectSoundings(soundings: Soundings, filter: SampleSink): void {
+  private projectSoundings(soundings: Soundings, filter: ScanFilter): void {
     if (!this.projection) {
       const origin = findOrigin(soundings);
       if (!origin) {
@@ -197,15 +188,20 @@ export class DepthMapBuilder {
     }
     const {project} = this.projection;
     const {count, lat, lon, timeMs, depthM, hardness} = soundings;
-    for (let index = 0; index < count; index++) {
-      const {x, y} = project({lat: lat[index], lon: lon[index]});
-      filter.add({
-        x,
-        y,
-        timeMs: timeMs[index],
-        depthM: depthM[index],
-        hardness: hardness[index],
-      });
+    for (let start = 0; start < count; start += SOUNDING_BATCH_SIZE) {
+      const end = Math.min(count, start + SOUNDING_BATCH_SIZE);
+      const samples: Sample[] = [];
+      for (let index = start; index < end; index++) {
+        const {x, y} = project({lat: lat[index], lon: lon[index]});
+        samples.push({
+          x,
+          y,
+          timeMs: timeMs[index],
+          depthM: depthM[index],
+          hardness: hardness[index],
+        });
+      }
+      filter.addBatch(samples);
     }
   }
 

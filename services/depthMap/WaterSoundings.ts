@@ -65,7 +65,9 @@ export class WaterSoundings {
   ): Promise<void> {
     const added = this.addedScans.get(scan.id) ?? {
       scan,
-      input: this.builder.addScan(getDepthOffsetM(scan)),
+      input: this.builder.addScan(getDepthOffsetM(scan), {
+        isRecording: scan.deviceId !== null,
+      }),
       readCount: 0,
       isFinished: false,
     };

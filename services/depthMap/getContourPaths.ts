@@ -1,8 +1,9 @@
-import {group} from 'd3-array';
+import {group, sort} from 'd3-array';
 
 import {type Coordinates, type DepthMap, toPoints} from '../../models/depthMap';
 import {createProjection} from '../../models/geometry';
 import type {Position} from '../../models/position';
+import type {Task} from '../core/Task';
 
 export interface ContourPaths {
   depthM: number;
@@ -42,18 +43,23 @@ function joinLines(lines: Coordinates[]): Coordinates[] {
 }
 
 /** The map's contours joined across its tiles, from the shallowest to the deepest. */
-export function getContourPaths(map: DepthMap): ContourPaths[] {
+export async function getContourPaths(
+  map: DepthMap,
+  task: Task,
+): Promise<ContourPaths[]> {
   const {unproject} = createProjection(map.origin);
   const contoursByLevel = group(
     map.tiles.flatMap(tile => tile.contours),
     contour => contour.level,
   );
-  return [...contoursByLevel]
-    .sort(([first], [second]) => first - second)
-    .map(([depthM, contours]) => ({
-      depthM,
-      paths: joinLines(contours.flatMap(contour => contour.lines)).map(line =>
-        toPoints(line).map(unproject),
-      ),
-    }));
+  const levels: ContourPaths[] = [];
+  for (const [depthM, contours] of sort(contoursByLevel, ([level]) => level)) {
+    const paths: Position[][] = [];
+    for (const line of joinLines(contours.flatMap(contour => contour.lines))) {
+      await task.checkpoint();
+      paths.push(toPoints(line).map(unproject));
+    }
+    levels.push({depthM, paths});
+  }
+  return levels;
 }

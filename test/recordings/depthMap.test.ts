@@ -1,4 +1,4 @@
-import {mean, median} from 'd3-array';
+import {mean, median, sort} from 'd3-array';
 
 import {buildDepthMap} from '../../dev/depthMap/buildDepthMap';
 import {readSoundingRows, toSoundings} from '../../dev/depthMap/soundingRows';
@@ -95,3 +95,12 @@ test('stretches of 45 m readings leave the map of Lake Caputh intact', async () 
   expect(map.levelsM).toEqual(expected.levelsM);
   expect(map.areaM2 / expected.areaM2).toBeGreaterThan(0.95);
 });
+
+test.each(['lat', 'lon', 'depthM'])(
+  'sorting a track by %s leaves all of its soundings painted',
+  async key => {
+    const rows = await readRows(SWEDEN);
+    const {builder} = buildFromRows(sort(rows, row => row[key]));
+    expect(rows.filter(row => builder.getDepthM(row) === null)).toEqual([]);
+  },
+);

@@ -24,6 +24,10 @@ interface Run {
   maxDepthM: number;
 }
 
+export function hasMappableDepth({depthM}: Sample): boolean {
+  return depthM > 0 && depthM <= MAX_MAPPED_DEPTH_M;
+}
+
 function isContinuous(from: Sample, to: Sample): boolean {
   const stepM = Math.abs(to.depthM - from.depthM);
   return (
@@ -44,7 +48,7 @@ export class DepthFilter implements SampleSink {
   constructor(private readonly output: SampleSink) {}
 
   add(sample: Sample): void {
-    if (!(sample.depthM > 0 && sample.depthM <= MAX_MAPPED_DEPTH_M)) {
+    if (!hasMappableDepth(sample)) {
       return;
     }
     const {previous} = this;

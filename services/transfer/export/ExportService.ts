@@ -109,7 +109,7 @@ export class ExportService {
       scope.type === 'water'
         ? await this.dependencies.depthMaps.load(scope.id)
         : null;
-    const contours = map ? getContourPaths(map) : [];
+    const contours = map ? await getContourPaths(map, task) : [];
     assertHasItems(contours.length);
     await writeContoursGeoJson(writer, contours, task);
   }

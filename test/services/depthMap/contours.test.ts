@@ -2,6 +2,7 @@ import {range} from 'd3-array';
 
 import {createProjection} from '../../../models/geometry';
 import {isInsideRing} from '../../../services/depthMap/contours/rings';
+import {Task} from '../../../services/core/Task';
 import {getContourPaths} from '../../../services/depthMap/getContourPaths';
 import {
   buildSurveyMap,
@@ -48,7 +49,12 @@ describe('a bowl across several tiles', () => {
   const getBowlDepthM = ({x, y}) => 9.2 - 0.04 * Math.hypot(x - 150, y - 150);
   const {map} = buildSurveyMap([createSurvey(300, 15, getBowlDepthM)]);
   const {project} = createProjection(toLakePosition(150, 150));
-  const {paths} = getContourPaths(map).find(({depthM}) => depthM === 4);
+  let paths;
+
+  beforeAll(async () => {
+    const levels = await getContourPaths(map, new Task());
+    ({paths} = levels.find(({depthM}) => depthM === 4));
+  });
 
   test('has a contour that closes across the tile borders', () => {
     expect(paths).toHaveLength(1);
