@@ -1,6 +1,5 @@
 import {
   formatEndpoint,
-  MAX_TRANSDUCER_OFFSET_M,
   type DeviceAddress,
   type DeviceInfo,
 } from '../../models/device';
@@ -18,8 +17,6 @@ export function createDeviceInfo(
   transducerOffsetM: number | null,
 ): DeviceInfo {
   const isDeeper = DEEPER_ADDRESSES.includes(formatEndpoint(endpoint));
-  const hasOffset =
-    transducerOffsetM !== null && transducerOffsetM <= MAX_TRANSDUCER_OFFSET_M;
   return {
     // With and without its range extender, a Deeper is the same device.
     id: getEndpointId({
@@ -34,6 +31,8 @@ export function createDeviceInfo(
     batteryLayout: 'single',
     hopperCount: 0,
     maxWaypointCount: 0,
-    ...(hasOffset && {reportedTransducerOffsetM: transducerOffsetM}),
+    ...(transducerOffsetM !== null && {
+      reportedTransducerOffsetM: transducerOffsetM,
+    }),
   };
 }

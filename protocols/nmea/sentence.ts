@@ -1,3 +1,4 @@
+import {MAX_TRANSDUCER_OFFSET_M} from '../../models/device';
 import {toPosition, type Position} from '../../models/position';
 import {fromDepthUnit} from '../../models/units';
 
@@ -69,6 +70,14 @@ function toPositive(value: number | null): number | null {
   return value !== null && value > 0 ? value : null;
 }
 
+/** A negative offset is the distance to the keel, not to the surface. */
+function parseTransducerOffsetM(field = ''): number | null {
+  const offsetM = toPositive(parseNumber(field));
+  return offsetM !== null && offsetM <= MAX_TRANSDUCER_OFFSET_M
+    ? offsetM
+    : null;
+}
+
 /** `field` is degrees and decimal minutes, as in 5310.8115. */
 function parseCoordinate(field = '', hemisphere = ''): number | null {
   const match = /^(\d{1,3})([0-5]\d(?:\.\d*)?)$/.exec(field);
@@ -129,8 +138,7 @@ function parseFields(formatter: string, fields: string[]): NmeaSentence {
         type: 'depth',
         source: formatter,
         depthM: toPositive(parseNumber(fields[0])),
-        // A negative offset is the distance to the keel, not to the surface.
-        transducerOffsetM: toPositive(parseNumber(fields[1])),
+        transducerOffsetM: parseTransducerOffsetM(fields[1]),
       };
     case 'MTW':
       return {

@@ -1,6 +1,7 @@
 import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {computeImportKey} from './computeImportKey';
+import {convertToElapsedTime} from './convertToElapsedTime';
 import {interpolatePositions} from './interpolatePositions';
 import {MAX_DEPTH_M, MAX_SOUNDING_COUNT} from './limits';
 import type {ParsedTrack} from './parsedFile';
@@ -9,9 +10,6 @@ import type {SkipLog, SkipReason} from './SkipLog';
 import {allocateColumns, growColumns, trimColumns} from './trackColumns';
 
 const INITIAL_CAPACITY = 16;
-/** Stands in for missing or implausible times, because playback needs a time axis. */
-const NOMINAL_INTERVAL_MS = 100;
-const MAX_INTERVAL_MS = 24 * 3_600_000;
 /** Above this share, depths of the rarer sign cannot be dismissed as error codes or land. */
 const MAX_OPPOSITE_SIGN_SHARE = 0.1;
 
@@ -98,8 +96,7 @@ export class TrackBuilder {
     }
 
     const soundings = trimColumns(rows, count);
-    const startMs = soundings.timeMs[0];
-    await convertToElapsedTime(soundings.timeMs, task);
+    const startMs = await convertToElapsedTime(soundings.timeMs, task);
     return {
       name,
       soundings,
@@ -142,20 +139,4 @@ function getSkipReason(lat: number, depthM: number): SkipReason | null {
     return 'oppositeSign';
   }
   return Number.isNaN(lat) ? 'noPosition' : null;
-}
-
-/** Rewrites the file's times as a series that starts at 0 and never decreases. */
-async function convertToElapsedTime(
-  timeMs: Float64Array,
-  task: Task,
-): Promise<void> {
-  let previousMs = timeMs[0];
-  timeMs[0] = 0;
-  await task.forEachIndex(timeMs.length - 1, index => {
-    const intervalMs = timeMs[index + 1] - previousMs;
-    previousMs = timeMs[index + 1];
-    const isPlausible = intervalMs >= 0 && intervalMs <= MAX_INTERVAL_MS;
-    timeMs[index + 1] =
-      timeMs[index] + (isPlausible ? intervalMs : NOMINAL_INTERVAL_MS);
-  });
 }

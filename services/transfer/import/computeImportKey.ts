@@ -1,4 +1,4 @@
-import CRC32 from 'crc-32';
+import crc32 from 'crc/calculators/crc32';
 
 import type {Task} from '../../core/Task';
 import type {TrackColumns} from './trackColumns';
@@ -13,15 +13,15 @@ export async function computeImportKey(
   const parts = [count];
   for (const {buffer, byteOffset, byteLength} of [lat, lon, depthM]) {
     const bytes = new Uint8Array(buffer, byteOffset, byteLength);
-    let checksum = 0;
+    let checksum: number | undefined;
     await task.forEachBatch(
       bytes.length,
       (start, end) => {
-        checksum = CRC32.buf(bytes.subarray(start, end), checksum);
+        checksum = crc32(bytes.subarray(start, end), checksum);
       },
       BATCH_BYTES,
     );
-    parts.push(checksum >>> 0);
+    parts.push((checksum ?? 0) >>> 0);
   }
   return parts.map(part => part.toString(16)).join('-');
 }

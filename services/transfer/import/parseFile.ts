@@ -14,6 +14,7 @@ import {KmlParser} from './xml/KmlParser';
 
 const HEAD_BYTES = 8 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const XML_ROOT_PATTERN = /<(?:\w+:)?(gpx|kml)[\s>]/i;
 const NMEA_SENTENCE_PATTERN = /[$!][A-Z]{5},/;
 
 /** Null is a size that is not known yet. */
@@ -67,11 +68,9 @@ function detectFormat(head: string): FileFormat {
   if (head.startsWith(ZIP_SIGNATURE)) {
     throw new TransferError({reason: 'archive'});
   }
-  if (/<(\w+:)?gpx[\s>]/i.test(head)) {
-    return 'gpx';
-  }
-  if (/<(\w+:)?kml[\s>]/i.test(head)) {
-    return 'kml';
+  const rootName = XML_ROOT_PATTERN.exec(head)?.[1].toLowerCase();
+  if (rootName === 'gpx' || rootName === 'kml') {
+    return rootName;
   }
   if (NMEA_SENTENCE_PATTERN.test(head)) {
     return 'nmea';

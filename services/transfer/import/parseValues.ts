@@ -28,8 +28,10 @@ export function parseNumber(text: string): number {
   if (/^-?\d+(\.\d+)?$/.test(text)) {
     return Number(text);
   }
-  const [, mantissa = text, exponent = '0'] =
-    EXPONENT_PATTERN.exec(text.trim()) ?? [];
+  // A CSV parser keeps the quotes of a cell that follows a space.
+  const unquoted = text.trim().replace(/^"(.*)"$/, '$1');
+  const [, mantissa = unquoted, exponent = '0'] =
+    EXPONENT_PATTERN.exec(unquoted) ?? [];
   return Number(`${parseDecimal(mantissa)}e${exponent}`);
 }
 

@@ -57,8 +57,8 @@ export class CsvParser implements FormatParser {
     const latText = cells[columns.lat] ?? '';
     const lonText = cells[columns.lon] ?? '';
     const depthText = cells[columns.depth] ?? '';
-    const lat = parseDegrees(latText);
-    const lon = parseDegrees(lonText);
+    const lat = parseDegrees(latText + getCell(cells, columns.latHemisphere));
+    const lon = parseDegrees(lonText + getCell(cells, columns.lonHemisphere));
     const depthM = parseDepthM(depthText, metresPerUnit ?? 1);
     if (
       isUnreadable(lat, latText) ||

@@ -25,27 +25,44 @@ export class CsvRowReader {
   private readRows(text: string, isLast: boolean): void {
     // A carriage return at the very end may be half of a CRLF.
     const input = text.replace(/\r\n|\r(?!$)/g, '\n');
+    const end = isLast ? input.length : input.lastIndexOf('\n') + 1;
     let cursor = 0;
-    Papa.parse<string[]>(input, {
-      delimiter: this.delimiter,
-      newline: '\n',
-      step: ({data, errors, meta}) => {
-        // The last row may continue in the next piece.
-        if (meta.cursor === input.length && !isLast) {
-          return;
-        }
-        if (errors.some(({code}) => code === 'MissingQuotes')) {
-          throw new TransferError({reason: 'unclosedQuote', line: this.line});
-        }
-        this.onRow(data, this.line);
-        this.line += countLineBreaks(input, cursor, meta.cursor);
-        cursor = meta.cursor;
-      },
-    });
+    while (cursor < end) {
+      const {length, errorCode} = this.readValidRows(input.slice(cursor, end));
+      cursor += length;
+      if (errorCode !== 'InvalidQuotes') {
+        break;
+      }
+      // Read as an opening quote, the one in `"big" fish` would swallow the rows up to the next quote.
+      const [lineText] = input.slice(cursor, end).split('\n', 1);
+      this.onRow(lineText.split(this.delimiter), this.line++);
+      cursor += lineText.length + 1;
+    }
     this.pendingText = input.slice(cursor);
-    if (this.pendingText.length > MAX_ROW_LENGTH) {
+    if (this.pendingText.length > (isLast ? 0 : MAX_ROW_LENGTH)) {
       throw new TransferError({reason: 'unclosedQuote', line: this.line});
     }
+  }
+
+  /** Reads up to the first row with a quoting error, and returns the length of the text before it. */
+  private readValidRows(text: string): {length: number; errorCode?: string} {
+    let length = 0;
+    let errorCode: string | undefined;
+    Papa.parse<string[]>(text, {
+      delimiter: this.delimiter,
+      newline: '\n',
+      step: ({data, errors, meta}, parser) => {
+        if (errors.length > 0) {
+          errorCode = errors[0].code;
+          parser.abort();
+          return;
+        }
+        this.onRow(data, this.line);
+        this.line += countLineBreaks(text, length, meta.cursor);
+        length = meta.cursor;
+      },
+    });
+    return errorCode ? {length, errorCode} : {length: text.length};
   }
 }
 

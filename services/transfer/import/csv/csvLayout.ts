@@ -2,6 +2,9 @@ export interface ColumnIndexes {
   lat: number;
   lon: number;
   depth: number;
+  /** Columns of N or S, and of E or W. */
+  latHemisphere?: number;
+  lonHemisphere?: number;
   temperature?: number;
   date?: number;
   time?: number;

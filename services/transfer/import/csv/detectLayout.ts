@@ -45,8 +45,10 @@ export function detectLayout(head: string): CsvLayout {
         const missingColumns = findMissingColumns(cells);
         if (missingColumns.length === 0) {
           const firstLine = line.number + 1;
-          const layout = {...parseHeader(cells), delimiter, firstLine};
-          return applyUnitsRow(layout, lines.at(index + 1));
+          const nextLine = lines.at(index + 1);
+          const header = removeCommentMarker(cells, delimiter, nextLine);
+          const layout = {...parseHeader(header), delimiter, firstLine};
+          return applyUnitsRow(layout, nextLine);
         }
         if (missingColumns.length === 1) {
           missingColumn = missingColumns[0];
@@ -68,6 +70,19 @@ function splitLine({text}: Line, delimiter: string): string[] {
     Papa.parse<string[]>(text, {delimiter}).data[0],
     delimiter,
   );
+}
+
+/** In `# lon lat depth` the first cell is no column, unless the rows have a cell for it. */
+function removeCommentMarker(
+  cells: string[],
+  delimiter: string,
+  nextLine: Line | undefined,
+): string[] {
+  const isMarker =
+    cells[0] === '#' &&
+    nextLine !== undefined &&
+    splitLine(nextLine, delimiter).length < cells.length;
+  return isMarker ? cells.slice(1) : cells;
 }
 
 function isNumber(cell: string): boolean {

@@ -27,6 +27,14 @@ const HEADER_PATTERNS: [Role, RegExp][] = [
   ['lon', /^x(|deg|degrees|lon|longitude|m|ft)$/],
   ['depth', /^z(?:depth)?(.{0,6})$/],
   [
+    'latHemisphere',
+    /^(?:ns|lat(?:itude)?(?:ns|hemisphere|hem|direction|dir|ref))$/,
+  ],
+  [
+    'lonHemisphere',
+    /^(?:ew|lon(?:g|gitude)?(?:ew|hemisphere|hem|direction|dir|ref))$/,
+  ],
+  [
     'temperature',
     /^(?:water|wasser)?temp(?:eratur[ea]?)?(?:deg)?(|c|f|celsius|fahrenheit)$/,
   ],
@@ -70,6 +78,8 @@ export function parseHeader(cells: string[]): ColumnLayout {
       lat: lat.index,
       lon: lon.index,
       depth: depth.index,
+      latHemisphere: findAll('latHemisphere').at(0)?.index,
+      lonHemisphere: findAll('lonHemisphere').at(0)?.index,
       temperature: temperature?.index,
       date: findAll('date').at(0)?.index,
       time: time?.index,
@@ -92,7 +102,9 @@ function matchColumns(cells: string[]): Column[] {
     keys.flatMap((key, index) => {
       const match = pattern.exec(key);
       const header = cells[index].trim();
-      return match ? [{role, header, index, unit: match[1], patternIndex}] : [];
+      return match
+        ? [{role, header, index, unit: match[1] ?? '', patternIndex}]
+        : [];
     }),
   );
 }

@@ -9,7 +9,6 @@ export interface XmlElement {
   attributes: Record<string, string>;
   /** The element's own text; complete only once it has closed. */
   text: string;
-  line: number;
 }
 
 export interface XmlHandler {
@@ -38,7 +37,6 @@ export class XmlReader {
         parent: this.element,
         attributes,
         text: '',
-        line: parser.line,
       };
       handler.onOpen(this.element);
     });

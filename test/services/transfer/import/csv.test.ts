@@ -23,6 +23,20 @@ describe('a file as users save it', () => {
       'quoted decimal commas',
       'lat,lon,depth\n"52,1","-1,5","2,5"\n"52,2","-1,6","3,25"',
     ],
+    [
+      'quoted cells after spaces',
+      '"lat", "lon", "depth"\n"52.1", "-1.5", "2.5"\n"52.2", "-1.6", "3.25"',
+    ],
+    [
+      'stray quotes in a notes column',
+      'lat,lon,depth,note\n52.1,-1.5,2.5,"big" fish\n52.2,-1.6,3.25,"ok"\n',
+    ],
+    ['a title that starts with a quote', `"Heron" lake\n${CLEAN}`],
+    ['a commented header', `# ${CLEAN.replace(/,/g, ' ')}`],
+    [
+      'hemisphere columns',
+      'lat,N/S,lon,E/W,depth\n52.1,N,1.5,W,2.5\n52.2,N,1.6,W,3.25',
+    ],
     ['tabs', CLEAN.replace(/,/g, '\t')],
     ['aligned spaces', CLEAN.replace(/,/g, '   ')],
     ['spaces after the commas', CLEAN.replace(/,/g, ', ')],
@@ -226,5 +240,25 @@ describe('an ambiguous or unusable file', () => {
   test('UTF-16 is refused with its cause', async () => {
     const bytes = Buffer.from(`\uFEFF${CLEAN}`, 'utf16le');
     expect(await getRefusal(parseContent(bytes))).toEqual({reason: 'notUtf8'});
+  });
+});
+
+describe('a file that is sorted by depth instead of time', () => {
+  const text = ['lat,lon,depth,time']
+    .concat(
+      [7200, 0, 3600, 60, 9000, 30].map(
+        (timeS, index) => `52.1,13,${index + 1},${EPOCH_MS + timeS * 1000}`,
+      ),
+    )
+    .join('\n');
+
+  test('gets evenly spaced times', async () => {
+    const {soundings} = (await parseContent(text)).tracks[0];
+    expect([...soundings.timeMs]).toEqual([0, 100, 200, 300, 400, 500]);
+  });
+
+  test('starts at its earliest time', async () => {
+    const {startedAt} = (await parseContent(text)).tracks[0];
+    expect(startedAt).toBe(new Date(EPOCH_MS).toISOString());
   });
 });

@@ -69,3 +69,10 @@ test('a sentence with a wrong checksum is reported', async () => {
   const {skipped} = await parseContent(`${log}$SDDPT,9.9,0.0*00\r\n`);
   expect(skipped).toMatchObject([{reason: 'invalidSentence', count: 1}]);
 });
+
+test('an implausible transducer offset is ignored', async () => {
+  const {tracks} = await parseLog(formatFix('100000', '06.0000'), [
+    'SDDPT,2.5,99.0',
+  ]);
+  expect(tracks[0].transducerOffsetM).toBe(0);
+});

@@ -171,3 +171,11 @@ describe('KML', () => {
     });
   });
 });
+
+test('a KML file that mentions a GPX element is read as KML', async () => {
+  const {spots} = await parseContent(
+    createKml(`<Placemark><description><![CDATA[From a <gpx> file]]></description>
+      <Point><coordinates>13,52</coordinates></Point></Placemark>`),
+  );
+  expect(spots).toHaveLength(1);
+});
