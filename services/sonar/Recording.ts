@@ -20,7 +20,7 @@ export interface SoundingsEvent {
 
 export interface RecordingDependencies {
   files: FileAdapter;
-  scans: Pick<ScanTable, 'save' | 'update' | 'remove'>;
+  scans: Pick<ScanTable, 'get' | 'save' | 'update' | 'remove'>;
   currentWater: Pick<CurrentWaterService, 'findWaterId'>;
 }
 
@@ -31,6 +31,10 @@ export class Recording {
   private readonly writer: ScanWriter;
   /** The row exists before the files do, so recovery finds whatever a crash leaves. */
   private readonly savedScan: Promise<Scan>;
+  /** False until the scan has a water that a position confirms. */
+  private isWaterConfirmed = false;
+  private assignedWaterId: string | null = null;
+  private waterUpdate: Promise<void> | null = null;
   private flushedCount = 0;
   private flushedDurationMs = 0;
 
@@ -54,6 +58,12 @@ export class Recording {
   async flush(): Promise<SoundingsEvent> {
     const scan = await this.savedScan;
     const soundings = await this.writer.flush();
+    // Not awaited, so that a busy database delays no flush. After a failure, the next flush tries again.
+    this.waterUpdate ??= this.updateWater()
+      .catch(() => {})
+      .finally(() => {
+        this.waterUpdate = null;
+      });
     const startIndex = this.flushedCount;
     this.flushedCount += soundings.count;
     this.flushedDurationMs = soundings.timeMs.at(-1) ?? this.flushedDurationMs;
@@ -62,7 +72,7 @@ export class Recording {
 
   /** Completes the row from the flushed frames. Resolves with null after discarding a scan that is too short. */
   async finish(): Promise<Scan | null> {
-    const {files, scans, currentWater} = this.dependencies;
+    const {files, scans} = this.dependencies;
     const summary = this.writer.getSummary();
     if (summary.frameCount < MIN_SCAN_FRAME_COUNT) {
       await removeScanFiles(files, this.writer.filePath);
@@ -70,16 +80,33 @@ export class Recording {
       return null;
     }
     const {startedAt} = await this.savedScan;
-    const scan = await scans.update(this.scanId, {
+    await this.waterUpdate;
+    await this.updateWater();
+    return scans.update(this.scanId, {
       ...summary,
       endedAt: getEndedAt(startedAt, this.flushedDurationMs),
     });
-    // The user may have created the water during the recording.
-    return scan?.waterId === null
-      ? scans.update(scan.id, {
-          waterId: await currentWater.findWaterId(this.position),
-        })
-      : scan;
+  }
+
+  /** The first fix may arrive, and the user may create the water, during the recording. */
+  private async updateWater(): Promise<void> {
+    if (this.isWaterConfirmed) {
+      return;
+    }
+    const {scans, currentWater} = this.dependencies;
+    const {position} = this;
+    const waterId = await currentWater.findWaterId(position);
+    const stored = await scans.get(this.scanId);
+    if (stored?.waterId !== this.assignedWaterId) {
+      // The user has chosen a water.
+      this.isWaterConfirmed = true;
+      return;
+    }
+    if (waterId !== stored.waterId && (position || !stored.waterId)) {
+      await scans.update(this.scanId, {waterId});
+      this.assignedWaterId = waterId;
+    }
+    this.isWaterConfirmed = position !== null && waterId !== null;
   }
 
   private async saveNewScan(): Promise<Scan> {
@@ -99,6 +126,7 @@ export class Recording {
       waterId: await currentWater.findWaterId(this.position),
     };
     await scans.save(scan);
+    this.assignedWaterId = scan.waterId;
     return scan;
   }
 }

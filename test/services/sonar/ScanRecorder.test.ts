@@ -126,6 +126,25 @@ test('a scan joins a water that was created during the recording', async () => {
   expect((await getScan()).waterId).toBe(water.id);
 });
 
+test('a scan joins a new water before the recording ends', async () => {
+  const {currentWater, getScan, sendFrames} = await startRecording(
+    createFrames(12),
+  );
+  const water = await currentWater.create('Mill Pond', {lat: 52.5, lon: 13.25});
+  await sendFrames(createFrames(20));
+  expect(await getScan()).toMatchObject({waterId: water.id, endedAt: null});
+});
+
+test('a scan that started before the first fix leaves the water of the last trip', async () => {
+  const {recorder, records, currentWater, sendFrames} = await startSonar();
+  await currentWater.create('Last trip', {lat: 48, lon: 11});
+  recorder.start();
+  await advanceTime(0);
+  await sendFrames(createFrames(12));
+  await recorder.stop();
+  expect(await records.scans.list()).toMatchObject([{waterId: null}]);
+});
+
 describe('a full disk', () => {
   test('stops the recording and keeps what was written', async () => {
     const {files, stopEvents, sendFrames, openReader} = await startRecording(
