@@ -1,4 +1,5 @@
-import {buf as computeCrc32} from 'crc-32';
+import crc32 from 'crc/calculators/crc32';
+
 import {FrameScanner} from '../FrameScanner';
 
 export const PROTOCOL_VERSION = 1;
@@ -26,7 +27,7 @@ function createView(bytes: Uint8Array): DataView {
 }
 
 function computeChecksum(bytes: Uint8Array, byteCount: number): number {
-  return computeCrc32(bytes.subarray(0, byteCount)) >>> 0;
+  return crc32(bytes.subarray(0, byteCount)) >>> 0;
 }
 
 /** Protects the length, so that a damaged one is not waited for. */

@@ -110,6 +110,7 @@ export class Autopilot {
     const seq = getStartSeq(this.items, position);
     const throwIfStopped = this.createStopGuard();
     await this.leaveAutonomousMode();
+    throwIfStopped();
     await this.channel.sendCommand(
       MAV_CMD.DO_SET_MISSION_CURRENT,
       [seq],

@@ -26,15 +26,20 @@ function createFixture({start = async () => ({id: 'A'}), ...protocol} = {}) {
   return {link, udp, transport, session, received, closed, handleClose};
 }
 
-test('disconnect releases everything and fires no close event', async () => {
-  const {link, transport, session, received, closed, handleClose} =
-    createFixture();
+test('disconnect releases everything once', async () => {
+  const {link, transport, session, received, closed} = createFixture();
   await link.connect(OPTIONS);
   link.disconnect();
   link.disconnect();
   expect(session.close).toHaveBeenCalledTimes(1);
   expect(transport.close).toHaveBeenCalledTimes(1);
   expect(received.listenerCount + closed.listenerCount).toBe(0);
+});
+
+test('disconnect fires no close event', async () => {
+  const {link, handleClose} = createFixture();
+  await link.connect(OPTIONS);
+  link.disconnect();
   expect(handleClose).not.toHaveBeenCalled();
 });
 

@@ -217,3 +217,14 @@ describe('a new link', () => {
     expect(boat.rover.releasedServos).toEqual([10]);
   });
 });
+
+test('an abort cancels a start that is waiting for HOLD', async () => {
+  const boat = await fixture.connectArmedBoat();
+  await boat.send(UPLOAD);
+  const [, start] = await settle(
+    Promise.allSettled(
+      ['suspendDriving', 'go', 'abort'].map(type => boat.link.send({type})),
+    ),
+  );
+  expect(start.reason.failure).toBe('cancelled');
+});
