@@ -5,7 +5,7 @@ import {
   DepthMapBuilder,
 } from '../../services/depthMap/DepthMapBuilder';
 
-export const METRIC_OPTIONS: BuildOptions = {
+const METRIC_OPTIONS: BuildOptions = {
   depthUnit: 'm',
   includeHardness: false,
 };

@@ -1,10 +1,6 @@
-import path from 'node:path';
-
 import type {Position} from '../../models/position';
 import {createSoundings, type Soundings} from '../../models/soundings';
-import {parseFile} from '../../services/transfer/import/parseFile';
-import {Task} from '../../services/core/Task';
-import {createNodeFileAdapter} from '../adapters/nodeFileAdapter';
+import {parseLocalFile} from '../adapters/parseLocalFile';
 
 /** One sounding; rows are easier to filter and slice than `Soundings`. */
 export interface SoundingRow extends Position {
@@ -29,8 +25,7 @@ export function toSoundings(rows: SoundingRow[]): Soundings {
 export async function readSoundingRows(
   filePath: string,
 ): Promise<SoundingRow[]> {
-  const files = createNodeFileAdapter(path.dirname(filePath));
-  const {tracks} = await parseFile(files, path.basename(filePath), new Task());
+  const {tracks} = await parseLocalFile(filePath);
   return tracks.flatMap(({soundings: {count, lat, lon, depthM, timeMs}}) =>
     Array.from({length: count}, (_, index) => ({
       lat: lat[index],

@@ -7,7 +7,7 @@ import {clamp} from '../../models/math';
 import type {Position} from '../../models/position';
 import {getBottom, LAKE_PROJECTION, LANDMARKS} from './lake/lake';
 
-export const MAX_SPEED_MPS = 1.5;
+const MAX_SPEED_MPS = 1.5;
 /** Longer steps make `steerTowards` oscillate. */
 export const PHYSICS_STEP_MS = 100;
 

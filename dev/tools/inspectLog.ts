@@ -1,27 +1,22 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
+// Feeds a log through the app's decoder and prints what it found as JSON.
+import {readFile} from 'node:fs/promises';
 
 import {summarizeMavlinkLog, summarizeNmeaLog} from './logs/summarizeLog';
+import {reportFailure} from './reportFailure';
+import {resolveFile} from './resolveFile';
 
 const SUMMARIZERS = new Map([
   ['mavlink', summarizeMavlinkLog],
   ['nmea', summarizeNmeaLog],
 ]);
 
-const [protocol, filePath] = process.argv.slice(2);
-const summarizeLog = SUMMARIZERS.get(protocol);
-if (!summarizeLog || !filePath) {
-  console.error('Usage: npm run -s inspect-log -- mavlink|nmea FILE');
-  process.exit(2);
+async function inspectLog([protocol, filePath]: string[]): Promise<void> {
+  const summarizeLog = SUMMARIZERS.get(protocol);
+  if (!summarizeLog || !filePath) {
+    throw new Error('Usage: npm run -s inspect-log -- mavlink|nmea FILE');
+  }
+  const bytes = await readFile(resolveFile(filePath));
+  console.log(JSON.stringify(summarizeLog(bytes)));
 }
 
-try {
-  // npm runs scripts in the package's directory, and keeps the caller's in INIT_CWD.
-  const bytes = readFileSync(
-    path.resolve(process.env.INIT_CWD ?? '', filePath),
-  );
-  console.log(JSON.stringify(summarizeLog(bytes)));
-} catch (error) {
-  console.error(`Cannot inspect ${filePath}: ${String(error)}`);
-  process.exit(1);
-}
+inspectLog(process.argv.slice(2)).catch(reportFailure);

@@ -1,29 +1,18 @@
 // Prints the app's depth at each query point, in metres, or an empty line where the map is unpainted.
 import fs from 'node:fs';
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import Papa from 'papaparse';
 
-import {getTransferErrorText} from '../../components/transfer/transferText';
 import type {Position} from '../../models/position';
 import {parseDecimal} from '../../models/units';
-import {TransferError} from '../../services/transfer/TransferError';
-import {createTranslator} from '../../translation';
 import {buildDepthMap} from '../depthMap/buildDepthMap';
 import {readSoundingRows, toSoundings} from '../depthMap/soundingRows';
+import {reportFailure} from './reportFailure';
+import {resolveFile} from './resolveFile';
 
 const USAGE =
   'Usage: npm run -s query-depth-map -- SOUNDINGS.csv --query POINTS.csv';
-
-function resolveFile(argument: string): string {
-  // npm runs scripts in the package's directory, and keeps the caller's in INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', argument);
-  if (!fs.statSync(filePath, {throwIfNoEntry: false})?.isFile()) {
-    throw new Error(`No such file: ${filePath}`);
-  }
-  return filePath;
-}
 
 function readQueryPoints(filePath: string): Position[] {
   const {data} = Papa.parse<Partial<Record<keyof Position, string>>>(
@@ -64,11 +53,4 @@ async function queryDepthMap(): Promise<void> {
   );
 }
 
-queryDepthMap().catch((error: Error) => {
-  console.error(
-    error instanceof TransferError
-      ? getTransferErrorText(createTranslator(['en']).t, error)
-      : error.message,
-  );
-  process.exitCode = 1;
-});
+queryDepthMap().catch(reportFailure);

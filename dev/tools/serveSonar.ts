@@ -5,6 +5,7 @@ import {LEADLINE_SONAR_ENDPOINT} from '../../protocols/leadline/endpoints';
 import {createSimulation} from '../simulators/createSimulation';
 import {parseRecording} from '../simulators/parseRecording';
 import {LOOPBACK_HOST, serveTcp} from '../simulators/transport/serveOnLoopback';
+import {resolveFile} from './resolveFile';
 
 const USAGE =
   'Usage: npm run serve-sonar -- [--port PORT] [--speed FACTOR] [--recording NAME]\n' +
@@ -41,8 +42,8 @@ async function serveSonar(): Promise<void> {
   const {clock, devices} = createSimulation();
   clock.timeScale = speed;
   if (recording) {
-    const csvText = await readFile(`${recording}.csv`, 'utf8');
-    const echoBytes = await readFile(`${recording}.u8`);
+    const csvText = await readFile(resolveFile(`${recording}.csv`), 'utf8');
+    const echoBytes = await readFile(resolveFile(`${recording}.u8`));
     devices.wifiSonar.sonar.loadRecording(parseRecording(csvText, echoBytes));
   }
   const server = await serveTcp(devices.wifiSonar, port);

@@ -1,4 +1,4 @@
-import {interpolate} from '../../../models/math';
+import {clamp, interpolate} from '../../../models/math';
 
 /** A repeatable pseudo-random value in [0, 1) for three integers. */
 export function hashToUnit(first: number, second: number, seed = 0): number {
@@ -13,7 +13,7 @@ export function hashToUnit(first: number, second: number, seed = 0): number {
 
 /** Rises smoothly from 0 at `from` to 1 at `to`. */
 export function getSmoothStep(value: number, from: number, to: number): number {
-  const fraction = Math.min(1, Math.max(0, (value - from) / (to - from)));
+  const fraction = clamp((value - from) / (to - from), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
 

@@ -32,10 +32,14 @@ test('cancelling the picker leaves the introduction', async () => {
   expect(screen.getByText('Bring your spots and depths')).toBeOnTheScreen();
 });
 
-test('the preview shows what was found, and what is left out and why', async () => {
+test('the preview shows what was found', async () => {
   await chooseFile('plotter.gpx', GPX);
   expect(screen.getByLabelText('Spot: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Route: 1')).toBeOnTheScreen();
+});
+
+test('the preview shows what is left out and why', async () => {
+  await chooseFile('plotter.gpx', GPX);
   expect(screen.getByText('1 track without depths')).toBeOnTheScreen();
   expect(screen.getByText('Walk')).toBeOnTheScreen();
 });

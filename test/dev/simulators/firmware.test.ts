@@ -34,10 +34,15 @@ async function installImage(link, image = IMAGE) {
   return outcome;
 }
 
-test('installs the image, restarts and reports the new version', async () => {
+test('installs the image', async () => {
   const boat = await fixture.connectDevice('basicBoat');
   expect(await installImage(boat.link)).toBe('accepted');
   expect(boat.device.firmware.installedImage.bytes).toEqual(IMAGE);
+});
+
+test('restarts with the new version after an installation', async () => {
+  const boat = await fixture.connectDevice('basicBoat');
+  await installImage(boat.link);
   expect(boat.closeCount).toBe(1);
   const {info} = await fixture.connectDevice('basicBoat');
   expect(info.firmware).toBe('2.0.0');
