@@ -1,5 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {type PropsWithChildren, type ReactElement, useState} from 'react';
+import {
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactElement,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,7 +15,7 @@ import {ExportSheet} from '../transfer/ExportSheet';
 
 interface RecordActionsProps {
   name: string;
-  exportScope: Parameters<typeof ExportSheet>[0]['scope'];
+  exportScope: ComponentProps<typeof ExportSheet>['scope'];
   /** Says what goes with the record. */
   deleteMessage: string;
   onDelete(): Promise<void>;

@@ -30,7 +30,7 @@ export function DeviceListScreen({
 }: NativeStackScreenProps<DevicesStackParams, 'DeviceList'>): ReactElement {
   const {t} = useTranslation();
   const rootNavigation = useNavigation();
-  const {isTablet} = useLayout();
+  const {isShort, isTablet} = useLayout();
   const openTab = useOpenTab();
   const isLive = useStore(useServices().connections.store, hasConnectedDevice);
   const query = useRecordQuery('devices', ['listByName'], async records =>
@@ -75,11 +75,19 @@ export function DeviceListScreen({
     );
   }
 
+  const liveButton = isLive && (
+    <Button
+      label={t('devices.openLive')}
+      onPress={() => openTab('LiveTab')}
+      style={styles.liveButton}
+    />
+  );
   const getDevices = (kind: DeviceKind): Device[] =>
     devices.filter(device => device.kind === kind);
   return (
     <Screen
       wide
+      footer={!isShort && liveButton}
       title={t('devices.title')}
       actions={
         <Button
@@ -103,13 +111,8 @@ export function DeviceListScreen({
           ))
         }
       />
-      {isLive ? (
-        <Button
-          label={t('devices.openLive')}
-          onPress={() => openTab('LiveTab')}
-          style={styles.liveButton}
-        />
-      ) : (
+      {isShort && liveButton}
+      {!isLive && (
         <AppText variant="caption" color="secondaryText" align="center">
           {t('devices.listHint')}
         </AppText>

@@ -5,7 +5,7 @@ import type {RecordKind, RecordsStackParams} from '../../navigation';
 
 type ListParams = RecordsStackParams['RecordList'];
 
-export interface ListState extends RecordQuery {
+interface ListState extends RecordQuery {
   kind: RecordKind;
   /** Null unless the user is picking scans to compare. */
   comparedIds: string[] | null;

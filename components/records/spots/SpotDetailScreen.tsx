@@ -10,13 +10,12 @@ import type {Spot} from '../../../models/spot';
 import {toWraps} from '../../../models/units';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
-import {RoundButton} from '../../generic/RoundButton';
+import {CopyableRow} from '../../generic/CopyableRow';
 import {Section} from '../../generic/Section';
 import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
 import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
 import {ValueRow} from '../../generic/ValueRow';
 import type {RecordsScreenProps} from '../../navigation';
 import {DetailScreen} from '../DetailScreen';
@@ -64,8 +63,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const showToast = useToast();
-  const {records, home, adapters} = useServices();
+  const {records, home} = useServices();
   const waterName = useWaterName(spot.waterId);
   const homePosition = useStore(home.store, state => state.homePosition);
   const {data: routes = []} = useRecordQuery(
@@ -75,11 +73,6 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
   );
   const spots = useMemo(() => [spot], [spot]);
   const homeDistanceM = homePosition && getDistanceM(homePosition, spot);
-
-  const copyCoordinates = (): void => {
-    adapters.clipboard.setText(format.coordinates(spot));
-    showToast(t('common.copied'));
-  };
 
   return (
     <DetailScreen
@@ -116,17 +109,11 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
               : MISSING_VALUE
           }
         />
-        <ValueRow
+        <CopyableRow
           label={t('records.spot.coordinates')}
-          value={format.coordinates(spot)}>
-          <RoundButton
-            icon="content-copy"
-            variant="plain"
-            color="accent"
-            accessibilityLabel={t('records.spot.copyCoordinates')}
-            onPress={copyCoordinates}
-          />
-        </ValueRow>
+          value={format.coordinates(spot)}
+          copyLabel={t('records.spot.copyCoordinates')}
+        />
         <ValueRow
           label={t('records.water')}
           value={waterName ?? t('records.noWater')}

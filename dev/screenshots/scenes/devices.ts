@@ -159,6 +159,9 @@ export const scenes: Record<string, Scene> = {
       'devices.detail.transducerOffsetHint',
     );
     await preview.press(t('common.close'));
+    await preview
+      .getByRole('button', t('devices.detail.forget'))
+      .scrollIntoViewIfNeeded();
     await capture('device-detail-sonar-setup');
     await preview.press(t('devices.detail.forget'));
     await captureState(

@@ -35,9 +35,13 @@ it('shows a pasted code in upper-case groups of four', async () => {
   expect(screen.getByDisplayValue('AB12-CD34-EF56-GH78')).toBeOnTheScreen();
 });
 
-it('unlocks the feature, which stays active after a restart', async () => {
+it('unlocks the feature', async () => {
   await submitCode(ACTIVATION_CODES.autopilot.toLowerCase());
   expect(screen.getByText('Autopilot is active')).toBeOnTheScreen();
+});
+
+it('keeps the feature active after a restart', async () => {
+  await submitCode(ACTIVATION_CODES.autopilot.toLowerCase());
 
   const {services} = await app.restart();
   const device = await services.records.devices.get(boat.info.id);
