@@ -10,6 +10,7 @@ import {
   decodeRecord,
   decodeSounding,
   decodeSoundings,
+  findRecordOffset,
   FRAME_FILE_HEADER,
   getEntry,
   getEntryTimeMs,
@@ -20,6 +21,7 @@ import {
   MAGIC_BYTES,
   MAX_RECORD_BYTES,
   readRecord,
+  RECORD_SEARCH_BYTES,
   SCAN_FORMAT_VERSION,
 } from './scanFormat';
 
@@ -114,7 +116,7 @@ export class ScanReader {
       this.frameCount,
     );
     const indexedEnd = await this.readRecordStart(this.frameCount);
-    if (!(indexedEnd >= HEADER_BYTES)) {
+    if (!Number.isSafeInteger(indexedEnd) || indexedEnd < HEADER_BYTES) {
       this.frameCount = 0;
       this.isIndexComplete = false;
       return;
@@ -128,9 +130,9 @@ export class ScanReader {
       const tail = await this.files.read(
         this.filePath,
         indexedEnd,
-        MAX_RECORD_BYTES,
+        RECORD_SEARCH_BYTES,
       );
-      this.isIndexComplete = readRecord(tail, 0) === null;
+      this.isIndexComplete = findRecordOffset(tail) === null;
     }
   }
 

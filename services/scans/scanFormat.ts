@@ -1,5 +1,5 @@
 // Byte layout of a scan's two files; docs/data-formats.md describes it. All numbers are little-endian.
-import CRC32 from 'crc-32';
+import crc32 from 'crc/calculators/crc32';
 
 import type {Ping} from '../../models/ping';
 import {MAX_ECHO_SAMPLE_COUNT, type FishTarget} from '../../models/sonarFrame';
@@ -41,6 +41,9 @@ export const MAX_RECORD_BYTES = getRecordLength(
   MAX_ECHO_SAMPLE_COUNT,
 );
 
+/** How far past damage the next record is looked for: several storage blocks. */
+export const RECORD_SEARCH_BYTES = 32 * 1024;
+
 function createHeader(magic: number[]): Uint8Array {
   return Uint8Array.of(...magic, SCAN_FORMAT_VERSION, 0, 0, 0);
 }
@@ -79,7 +82,7 @@ export function encodeRecord(ping: Ping): Uint8Array {
   }
   record.set(echo, offset);
   offset += echo.length;
-  view.setInt32(offset, CRC32.buf(record.subarray(0, offset)), true);
+  view.setInt32(offset, crc32(record.subarray(0, offset)), true);
   return record;
 }
 
@@ -93,18 +96,26 @@ export function readRecord(
     return null;
   }
   const view = createView(remainder);
-  const length = getRecordLength(
-    view.getUint8(FISH_COUNT_OFFSET),
-    view.getUint16(SAMPLE_COUNT_OFFSET, true),
-  );
-  if (length > remainder.length) {
+  const sampleCount = view.getUint16(SAMPLE_COUNT_OFFSET, true);
+  const length = getRecordLength(view.getUint8(FISH_COUNT_OFFSET), sampleCount);
+  if (sampleCount > MAX_ECHO_SAMPLE_COUNT || length > remainder.length) {
     return null;
   }
   const checksumOffset = length - CHECKSUM_BYTES;
-  return CRC32.buf(remainder.subarray(0, checksumOffset)) ===
+  return crc32(remainder.subarray(0, checksumOffset)) ===
     view.getInt32(checksumOffset, true)
     ? remainder.subarray(0, length)
     : null;
+}
+
+/** The offset of the first intact record in `bytes`; null when there is none. */
+export function findRecordOffset(bytes: Uint8Array): number | null {
+  for (let offset = 0; offset < bytes.length; offset++) {
+    if (readRecord(bytes, offset)) {
+      return offset;
+    }
+  }
+  return null;
 }
 
 /** Decodes the sounding fields of a record or an index entry as a ping without an echo. */
@@ -155,6 +166,23 @@ export function encodeIndexEntries(
     view.setFloat64(offset + RECORD_END_OFFSET, recordEnd, true);
   });
   return entries;
+}
+
+/** The entry of a damaged stretch of the frame file that ends at `endOffset`: a ping without values. */
+export function encodeDamagedEntry(
+  timeMs: number,
+  endOffset: number,
+): Uint8Array {
+  const entry = new Uint8Array(INDEX_ENTRY_BYTES);
+  const view = createView(entry);
+  view.setFloat64(TIME_OFFSET, timeMs, true);
+  view.setFloat64(LAT_OFFSET, NaN, true);
+  view.setFloat64(LON_OFFSET, NaN, true);
+  view.setFloat32(DEPTH_OFFSET, NaN, true);
+  view.setFloat32(TEMP_OFFSET, NaN, true);
+  view.setFloat32(HARDNESS_OFFSET, NaN, true);
+  view.setFloat64(RECORD_END_OFFSET, endOffset, true);
+  return entry;
 }
 
 export function getEntry(entries: Uint8Array, index: number): Uint8Array {

@@ -109,7 +109,7 @@ export class ScanLibrary {
       return reader;
     }
     try {
-      await rebuildScanIndex(files, filePath);
+      await rebuildScanIndex(files, filePath, reader.frameCount);
     } catch (error) {
       // The frames that are already indexed stay readable on a full disk.
       if (error instanceof DiskFullError) {

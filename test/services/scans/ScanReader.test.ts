@@ -23,7 +23,7 @@ async function openRepaired(files) {
   if (reader.isIndexComplete) {
     return reader;
   }
-  await rebuildScanIndex(files, FILE_PATH);
+  await rebuildScanIndex(files, FILE_PATH, reader.frameCount);
   return ScanReader.open(files, FILE_PATH);
 }
 
@@ -188,6 +188,19 @@ test('a damaged record costs only its own echo', async () => {
     frames[0],
     {t: 100, depthM: 3, echo: new Uint8Array(0)},
     frames[2],
+  ]);
+});
+
+test('a rebuilt index continues after a damaged stretch of several records', async () => {
+  const frames = createFrames(30, index => ({depthM: 1 + index / 4}));
+  const {files} = await writeScan(frames);
+  await editFile(files, FILE_PATH, bytes => bytes.fill(0, 400, 4496));
+  await files.remove(INDEX_PATH);
+  const reader = await openRepaired(files);
+  expect(await reader.readFrames(0, 30)).toMatchObject([
+    frames[0],
+    {t: 0, depthM: null, lat: null, echo: new Uint8Array(0)},
+    ...frames.slice(16),
   ]);
 });
 

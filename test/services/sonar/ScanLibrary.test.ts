@@ -1,4 +1,5 @@
 import {getIndexPath, getScanFilePath} from '../../../services/scans/scanFiles';
+import {INDEX_ENTRY_BYTES} from '../../../services/scans/scanFormat';
 import {createFrames} from '../../support/createFrames';
 import {createTestServices} from '../../support/createTestServices';
 import {editFile, writeScan} from '../scans/scanTestFiles';
@@ -64,6 +65,44 @@ describe('the next launch', () => {
       endedAt: '2026-06-01T05:00:02.000Z',
     });
     expect(scanLibrary.store.getState().recoveredCount).toBe(1);
+  });
+
+  test.each([
+    ['first', 20],
+    ['fifth', 1200],
+  ])(
+    'recovers the frames after a damaged %s record without an index',
+    async (_, offset) => {
+      const environment = await createTestServices();
+      const {filePath} = await storeScan(environment, 'crashed', 30);
+      await editFile(environment.files, filePath, bytes =>
+        bytes.fill(7, offset, offset + 10),
+      );
+      await environment.files.remove(getIndexPath(filePath));
+      const {records} = await relaunch(environment);
+      expect(await records.scans.get('crashed')).toMatchObject({
+        frameCount: 30,
+        maxDepthM: 30,
+      });
+    },
+  );
+
+  test('reads only the unindexed end of a long scan', async () => {
+    const environment = await createTestServices();
+    const {files} = environment;
+    const {filePath} = await storeScan(environment, 'crashed', 3000);
+    await editFile(files, getIndexPath(filePath), bytes =>
+      bytes.subarray(0, -15 * INDEX_ENTRY_BYTES),
+    );
+    const read = jest.spyOn(files, 'read');
+    const {records} = await relaunch(environment);
+    const offsets = read.mock.calls
+      .filter(([path, offset]) => path === filePath && offset > 0)
+      .map(([, offset]) => offset);
+    expect((await records.scans.get('crashed')).frameCount).toBe(3000);
+    expect(Math.min(...offsets)).toBeGreaterThan(
+      0.99 * (await files.getSize(filePath)),
+    );
   });
 
   test('discards an interrupted scan of under 10 frames', async () => {
