@@ -7,6 +7,7 @@ import {
   type DepthWindow,
 } from '../../models/depthWindow';
 import {interpolate} from '../../models/math';
+import type {Ping} from '../../models/ping';
 
 const EASING_TIME_CONSTANT_MS = 110;
 /** The easing ends when both edges are within this share of the span. */
@@ -44,10 +45,18 @@ export class DepthViewport {
     this.store.setState({isAuto});
   }
 
-  /** Eases the automatic range towards `visibleDepthsM`. Each step updates the store, until it has settled. */
-  followBottom(visibleDepthsM: readonly number[], elapsedMs: number): void {
+  /** Eases the automatic range towards the depths of `visiblePings`. Each step updates the store, until it has settled. */
+  followBottom(
+    visiblePings: readonly Ping[],
+    transducerOffsetM: number,
+    elapsedMs: number,
+  ): void {
     const isFirstRange = this.autoRangeM === null;
-    this.autoRangeM = getAutoRangeM(visibleDepthsM, this.autoRangeM);
+    this.autoRangeM = getAutoRangeM(
+      visiblePings,
+      this.autoRangeM,
+      transducerOffsetM,
+    );
     const bottomM = this.autoRangeM ?? DEFAULT_RANGE_M;
     const {depthWindow, isAuto} = this.store.getState();
     const distanceM = Math.max(

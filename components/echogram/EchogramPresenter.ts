@@ -1,5 +1,8 @@
+import {range} from 'd3-array';
+
 import type {Unsubscribe} from '../../models/emitter';
 import {interpolate} from '../../models/math';
+import type {Ping} from '../../models/ping';
 import type {EchogramSource} from '../../services/sonar/EchogramSource';
 import type {DepthViewport} from './DepthViewport';
 import {
@@ -81,7 +84,8 @@ export class EchogramPresenter {
   private drawFrame(appearance: EchogramAppearance): void {
     const {pings, scrollIndex, cursorIndex} = this.source;
     this.viewport.followBottom(
-      this.getVisibleDepthsM(appearance),
+      this.getVisiblePings(appearance.layout.columnCount),
+      appearance.transducerOffsetM,
       Math.max(FRAME_INTERVAL_MS, performance.now() - this.lastFrameMs),
     );
     const {depthWindow} = this.viewport.store.getState();
@@ -99,20 +103,12 @@ export class EchogramPresenter {
     });
   }
 
-  private getVisibleDepthsM({
-    layout,
-    transducerOffsetM,
-  }: EchogramAppearance): number[] {
+  private getVisiblePings(columnCount: number): Ping[] {
     const {pings, scrollIndex} = this.source;
     const endIndex = Math.ceil(scrollIndex);
-    const depthsM: number[] = [];
-    for (let index = endIndex - layout.columnCount; index < endIndex; index++) {
-      const depthM = pings.get(index)?.depthM ?? null;
-      if (depthM !== null) {
-        depthsM.push(depthM + transducerOffsetM);
-      }
-    }
-    return depthsM;
+    return range(endIndex - columnCount, endIndex)
+      .map(index => pings.get(index))
+      .filter(ping => ping !== undefined);
   }
 
   private updateScroll(scrollIndex: number): number | null {

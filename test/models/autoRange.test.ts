@@ -1,18 +1,24 @@
 import {getAutoRangeM} from '../../models/autoRange';
+import {createFrame, createFrames} from '../support/createFrames';
 
-const repeatDepth = (depthM, count) => Array(count).fill(depthM);
+const createDepthFrame = depthM => createFrame({depthM, sampleCount: 0});
+const repeatDepth = (depthM, count) =>
+  Array(count).fill(createDepthFrame(depthM));
 const createSlope = (fromM, toM, count) =>
-  Array.from(
-    {length: count},
-    (_, index) => fromM + ((toM - fromM) * index) / (count - 1),
+  Array.from({length: count}, (_, index) =>
+    createDepthFrame(fromM + ((toM - fromM) * index) / (count - 1)),
   );
 
 test('the range leaves room below the deepest visible bottom', () => {
   expect(getAutoRangeM(createSlope(2, 4, 100), null)).toBe(6);
 });
 
+test('the range includes the transducer offset', () => {
+  expect(getAutoRangeM(repeatDepth(3, 100), null, 1)).toBe(6);
+});
+
 test('the first depth sets the range', () => {
-  expect(getAutoRangeM([9], null)).toBe(12);
+  expect(getAutoRangeM(repeatDepth(9, 1), null)).toBe(12);
 });
 
 test('the range follows a drop-off', () => {
@@ -33,7 +39,10 @@ test('a bottom that wavers at a step does not change the range back and forth', 
 
 test('a single false depth is ignored', () => {
   expect(
-    getAutoRangeM([...repeatDepth(2, 50), 19, ...repeatDepth(2, 50)], 3),
+    getAutoRangeM(
+      [...repeatDepth(2, 50), createDepthFrame(19), ...repeatDepth(2, 50)],
+      3,
+    ),
   ).toBe(3);
 });
 
@@ -51,9 +60,26 @@ test('really deep water is followed', () => {
   expect(getAutoRangeM(createSlope(43, 45, 100), 6)).toBe(65);
 });
 
+describe('a steady 45 m', () => {
+  const frames = createFrames(100, () => ({depthM: 45, rangeM: 60}));
+
+  test('is followed when the echo shows a bottom there', () => {
+    expect(getAutoRangeM(frames, 3)).toBe(65);
+  });
+
+  test.each([
+    ['shows no bottom', new Uint8Array(240).fill(20)],
+    ['is saturated', new Uint8Array(240).fill(255)],
+    ['is missing', new Uint8Array(0)],
+  ])('is ignored when the echo %s', (_, echo) => {
+    const airFrames = frames.map(frame => ({...frame, echo}));
+    expect(getAutoRangeM(airFrames, 3)).toBe(3);
+  });
+});
+
 describe('a sonar lifted out of the water keeps the range', () => {
   test.each([
-    ['while it reports nothing', []],
+    ['while it reports nothing', repeatDepth(null, 100)],
     [
       'when it starts to report 45 m',
       [...repeatDepth(2, 100), ...repeatDepth(45, 100)],
@@ -63,8 +89,8 @@ describe('a sonar lifted out of the water keeps the range', () => {
       'when it is back in the water',
       [...repeatDepth(45, 200), ...repeatDepth(2, 10)],
     ],
-  ])('%s', (_, depthsM) => {
-    expect(getAutoRangeM(depthsM, 3)).toBe(3);
+  ])('%s', (_, frames) => {
+    expect(getAutoRangeM(frames, 3)).toBe(3);
   });
 });
 
