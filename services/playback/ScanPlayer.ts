@@ -97,7 +97,15 @@ export class ScanPlayer implements EchogramSource {
   }
 
   skip(durationMs: number): Promise<void> {
-    return this.seekToTime(this.timeMs + durationMs);
+    // Set now, so that a second skip adds to one whose pings are still being read.
+    const timeMs = clamp(this.timeMs + durationMs, 0, this.durationMs);
+    this.timeMs = timeMs;
+    this.dragIndex = null;
+    // Without this, a silence longer than `durationMs` could not be crossed forwards.
+    const minIndex = durationMs > 0 ? this.cursorIndex + 1 : 0;
+    return this.seek(async () =>
+      Math.max(minIndex, await this.reader.findFrameIndex(timeMs)),
+    );
   }
 
   seekToFrame(index: number): Promise<void> {

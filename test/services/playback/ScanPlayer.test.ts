@@ -110,3 +110,17 @@ test('a file that disappears stops playback with a failure', async () => {
     hasFailed: true,
   });
 });
+
+test('two quick skips add up', async () => {
+  const {player} = await createPlayer(500);
+  await Promise.all([player.skip(10_000), player.skip(10_000)]);
+  expect(player.cursorIndex).toBe(200);
+});
+
+test('a skip forwards crosses a silence that is longer than the skip', async () => {
+  const {player} = await createPlayer(20, index => ({
+    t: index * 100 + (index >= 1 ? 3_600_000 : 0),
+  }));
+  await player.skip(10_000);
+  expect(player.cursorIndex).toBe(1);
+});
