@@ -1,5 +1,5 @@
 export const ACTIVATION_CODE_LENGTH = 16;
-export const ACTIVATION_GROUP_LENGTH = 4;
+const ACTIVATION_GROUP_LENGTH = 4;
 
 /**
  * Drops separators and converts to upper case. It does not truncate,

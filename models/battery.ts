@@ -2,7 +2,7 @@ import type {BatteryReading, DeviceInfo} from './device';
 import {clamp} from './math';
 
 /** At or below this level the badge turns red and the app warns once. */
-export const LOW_BATTERY_PCT = 15;
+const LOW_BATTERY_PCT = 15;
 
 interface VoltageRange {
   minV: number;

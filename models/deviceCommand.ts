@@ -59,3 +59,11 @@ export class CommandError extends Error {
     super(`Command failed: ${failure}`);
   }
 }
+
+/** True when the device neither acknowledged nor refused a command, and so may have carried it out. */
+export function isUnanswered(error: unknown): boolean {
+  return (
+    error instanceof CommandError &&
+    (error.failure === 'timeout' || error.failure === 'disconnected')
+  );
+}

@@ -12,6 +12,8 @@ export interface Home {
   position: Position;
   /** Epoch milliseconds, because the age must survive a restart. */
   setAtMs: number;
+  /** The boat's outbound path, oldest point first, with loops cut. */
+  trail: Position[];
 }
 
 /** A time far in the future means that the clock was changed, which makes the age unknown. */

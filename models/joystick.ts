@@ -1,7 +1,7 @@
 import {clamp} from './math';
 
 /** Fraction of the stick's travel that is ignored around the centre. */
-export const JOYSTICK_DEAD_ZONE = 0.12;
+const JOYSTICK_DEAD_ZONE = 0.12;
 
 /** Both axes are in [-1, 1]; positive is forward and right. */
 export interface JoystickInput {

@@ -31,6 +31,8 @@ export type MissionBlocker =
   | 'missionActive'
   | 'noFix'
   | 'batteryUnknown'
+  /** The boat sends no percentage, and its pack's voltage range is unknown. */
+  | 'voltageOnly'
   | 'lowBattery'
   | 'notArmed'
   | 'noHome'
@@ -38,6 +40,7 @@ export type MissionBlocker =
   | 'noSonar'
   | 'invalidRoute'
   | 'tooManyWaypoints'
+  | 'tooFar'
   /** The boat has left the start of a Return path that was planned earlier. */
   | 'boatMoved';
 

@@ -4,7 +4,7 @@ import {Emitter} from '../../models/emitter';
 import type {DeviceServices} from '../connection';
 import {isConnected} from '../connection/selectors';
 import type {CoreServices} from '../core';
-import {StoredValue} from './StoredValue';
+import {StoredValue} from '../core/StoredValue';
 
 const RESEND_DELAY_MS = 200;
 

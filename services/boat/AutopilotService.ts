@@ -1,35 +1,24 @@
-import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
 import type {AutopilotState, BoatStatus} from '../../models/boatStatus';
+import {isUnanswered} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
 import {isSessionExpired} from '../../models/home';
 import {
   computeProgress,
   isAutopilotActive,
-  MISSION_KINDS,
   type Mission,
   type MissionProgress,
 } from '../../models/mission';
 import {toPosition} from '../../models/position';
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
+import {StoredValue} from '../core/StoredValue';
 import {AbortSender} from './AbortSender';
-import {isUnanswered} from './isUnanswered';
-import {positionSchema, StoredValue} from './StoredValue';
+import {missionSchema} from './storedSchemas';
 
 /** A status can be older than the acknowledgement before it, so one that contradicts it is ignored this long. */
 const STATUS_LAG_MS = 2500;
-
-const missionSchema: z.ZodType<Mission> = z.object({
-  deviceId: z.string(),
-  kind: z.enum([...MISSION_KINDS, 'unknown']),
-  name: z.string().nullable(),
-  waypoints: z.array(
-    positionSchema.extend({hopperIndex: z.number().nullable()}),
-  ),
-  startedAtMs: z.number(),
-});
 
 /** `stopping` lasts until the boat acknowledges abort; `checking`, until its state is known. */
 export type MissionPhase =
@@ -61,6 +50,8 @@ export class AutopilotService {
   private readonly abortSender: AbortSender;
   private readonly storedMission: StoredValue<Mission>;
   private expectation: {state: AutopilotState; untilMs: number} | null = null;
+  /** True while `arrived` may still be the result of the previous mission. */
+  private isArrivalStale = false;
 
   constructor(private readonly dependencies: CoreServices & DeviceServices) {
     const {adapters, connections, disposer} = dependencies;
@@ -100,6 +91,7 @@ export class AutopilotService {
 
   /** Uploads and starts `mission`. Rejects with a `CommandError`; a Stop in between cancels it. */
   async start(mission: Mission): Promise<void> {
+    const {connections} = this.dependencies;
     const {waypoints} = mission;
     const isStarting = (): boolean => {
       const current = this.store.getState();
@@ -111,18 +103,18 @@ export class AutopilotService {
       speedMps: null,
     });
     this.store.setState({mission, phase: 'starting', progress});
+    this.isArrivalStale =
+      connections.store.getState().boat?.status?.autopilotState === 'arrived';
     let isGoSent = false;
     try {
       await Promise.all([
-        this.dependencies.connections.send('boat', {
-          type: 'uploadRoute',
-          waypoints,
-        }),
+        connections.send('boat', {type: 'uploadRoute', waypoints}),
         this.storedMission.save(mission),
       ]);
       if (isStarting()) {
         isGoSent = true;
         await this.sendTransition(mission, 'go', 'running');
+        this.isArrivalStale = false;
       }
     } catch (error) {
       if (!isStarting()) {
@@ -219,9 +211,11 @@ export class AutopilotService {
       return;
     }
     if (isAutopilotActive(state)) {
+      this.isArrivalStale = false;
       this.followMission(deviceId, state, status);
     } else {
-      this.endMission(state === 'arrived' ? 'arrived' : 'interrupted');
+      const hasArrived = state === 'arrived' && !this.isArrivalStale;
+      this.endMission(hasArrived ? 'arrived' : 'interrupted');
     }
   }
 

@@ -6,7 +6,7 @@ import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
 
 /** A shorter dip is voltage sag under load. */
-export const LOW_BATTERY_DURATION_MS = 5000;
+const LOW_BATTERY_DURATION_MS = 5000;
 /** A flat pack recovers a little at rest; only a changed or charged one reaches this level. */
 const CHANGED_BATTERY_PCT = 50;
 

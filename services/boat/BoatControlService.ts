@@ -1,10 +1,13 @@
 import {createStore} from 'zustand/vanilla';
 
-import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
+import {
+  CommandError,
+  isUnanswered,
+  type DeviceCommand,
+} from '../../models/deviceCommand';
 import type {DeviceServices} from '../connection';
 import {getFreshStatus} from '../connection/selectors';
 import type {DrivingService} from './DrivingService';
-import {isUnanswered} from './isUnanswered';
 
 /** `unconfirmed` means that the bait may or may not have dropped. */
 export type ReleaseResult = 'released' | 'unconfirmed';

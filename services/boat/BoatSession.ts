@@ -22,7 +22,9 @@ export class BoatSession {
     disposer.add(
       records.onChange(tableName => {
         if (tableName === 'devices') {
-          this.clearForgottenBoat();
+          this.clearForgottenBoats().catch(error =>
+            console.warn('Failed to clear a forgotten boat', error),
+          );
         }
       }),
     );
@@ -30,16 +32,17 @@ export class BoatSession {
 
   /** Call once at launch. If the app was closed during a mission, it starts to reconnect and does not wait. */
   async restore(): Promise<void> {
-    const {autopilot, home} = this.dependencies;
+    const {autopilot, connections, home, records} = this.dependencies;
     const mission = await autopilot.restore();
-    await home.restore(mission !== null);
-    await this.clearForgottenBoat();
-    if (autopilot.store.getState().mission) {
-      this.reconnect();
+    await home.restore(mission?.deviceId ?? null);
+    await this.clearForgottenBoats();
+    const device = mission && (await records.devices.get(mission.deviceId));
+    if (device) {
+      connections.resume(device);
     }
   }
 
-  /** Connects the mission's boat, or else the last one. Never rejects: the connection's state shows a failure. */
+  /** Connects the mission's boat, or else the last one. The connection's state shows a failure. */
   async reconnect(): Promise<void> {
     const {autopilot, connections, records} = this.dependencies;
     const deviceId =
@@ -64,13 +67,15 @@ export class BoatSession {
     }
   }
 
-  private async clearForgottenBoat(): Promise<void> {
+  private async clearForgottenBoats(): Promise<void> {
     const {autopilot, home} = this.dependencies;
     if (await this.isForgotten(autopilot.store.getState().mission?.deviceId)) {
       autopilot.dismiss();
     }
-    if (await this.isForgotten(home.deviceId)) {
-      home.clear();
+    for (const deviceId of home.deviceIds) {
+      if (await this.isForgotten(deviceId)) {
+        home.remove(deviceId);
+      }
     }
   }
 

@@ -12,8 +12,8 @@ import {isConnected} from '../connection/selectors';
 import type {CoreServices} from '../core';
 import type {AutopilotService} from './AutopilotService';
 
-export const JOYSTICK_INTERVAL_MS = 100;
-export const AUTOPILOT_OVERRIDE_MS = 300;
+const JOYSTICK_INTERVAL_MS = 100;
+const AUTOPILOT_OVERRIDE_MS = 300;
 const NUDGE_DURATION_MS = 1000;
 /** Zero has no acknowledgement, so it is repeated in case one copy is corrupted. */
 const ZERO_REPEAT_COUNT = 2;
@@ -93,7 +93,9 @@ export class DrivingService {
   nudge(input: JoystickInput): void {
     this.beginTouch();
     this.move(input);
-    this.nudgeTimer = setTimeout(() => this.release(), NUDGE_DURATION_MS);
+    if (this.store.getState().isDriving) {
+      this.nudgeTimer = setTimeout(() => this.release(), NUDGE_DURATION_MS);
+    }
   }
 
   /** Sends zero at once. Does nothing when nobody is driving. */

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
 import {getDistanceM} from '../../models/geometry';
@@ -7,13 +6,14 @@ import {
   isSessionExpired,
   type Home,
 } from '../../models/home';
+import {isAutopilotActive, type Mission} from '../../models/mission';
 import {toPosition, type Position} from '../../models/position';
 import {extendTrail} from '../../models/trail';
 import type {DeviceServices} from '../connection';
 import {getFreshPosition} from '../connection/selectors';
 import type {CoreServices} from '../core';
 import type {AutopilotService} from './AutopilotService';
-import {positionSchema, StoredValue} from './StoredValue';
+import {HomeStorage} from './HomeStorage';
 
 const TRAIL_SAVE_INTERVAL_MS = 5000;
 /** A link that comes back within this time continues the same trip. */
@@ -21,18 +21,8 @@ const MAX_TRIP_INTERRUPTION_MS = 10 * 60 * 1000;
 /** During a trip an expired Home is renewed only this close to it, never out on the lake. */
 const RENEWAL_DISTANCE_M = 10;
 
-const storedHomeSchema = z.object({
-  home: z.object({
-    deviceId: z.string(),
-    position: positionSchema,
-    setAtMs: z.number(),
-  }),
-  trail: z.array(positionSchema),
-});
-
-export interface HomeState {
+interface HomeState {
   homePosition: Position | null;
-  /** The boat's outbound path, oldest point first, with loops cut. */
   trail: Position[];
   /** Set when the boat connected far from Home, until `move` or `confirm` answers it. */
   unconfirmedDistanceM: number | null;
@@ -42,7 +32,7 @@ interface Dependencies extends CoreServices, DeviceServices {
   autopilot: AutopilotService;
 }
 
-/** Home and the trail that leads back to it. */
+/** Home of the boat that was connected last, and the trail that leads back to it. */
 export class HomeService {
   readonly store = createStore<HomeState>(() => ({
     homePosition: null,
@@ -50,21 +40,25 @@ export class HomeService {
     unconfirmedDistanceM: null,
   }));
 
-  private home: Home | null = null;
+  private readonly storage: HomeStorage;
+  private deviceId: string | null = null;
+  /** Epoch milliseconds, because `performance.now()` stands still while the phone sleeps. */
   private lastFixAtMs: number | null = null;
   private lastSaveTimeMs = -Infinity;
-  private readonly storedHome: StoredValue<z.infer<typeof storedHomeSchema>>;
+  /** A mission that has ended since the last fix. */
+  private endedMission: Mission | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    const {adapters, connections, disposer} = dependencies;
-    this.storedHome = new StoredValue(
-      adapters.keyValue,
-      'home',
-      storedHomeSchema,
-    );
+    const {adapters, autopilot, connections, disposer} = dependencies;
+    this.storage = new HomeStorage(adapters.keyValue);
     disposer.add(
       connections.onConnected(({kind, isReconnection}) => {
-        if (kind === 'boat' && !isReconnection) {
+        const {boat} = connections.store.getState();
+        if (kind !== 'boat' || !boat) {
+          return;
+        }
+        this.selectBoat(boat.device.id);
+        if (!isReconnection) {
           this.lastFixAtMs = null;
         }
       }),
@@ -73,44 +67,40 @@ export class HomeService {
       connections.onStatus(({kind, status}) => {
         const position = toPosition(status);
         if (kind === 'boat' && position) {
-          this.handleFix(position);
+          this.handleFix(position, isAutopilotActive(status.autopilotState));
         }
+      }),
+    );
+    disposer.add(
+      autopilot.onMissionEnd(({mission}) => {
+        this.endedMission = mission;
       }),
     );
     disposer.add(adapters.appState.onChange(() => this.save()));
   }
 
-  get deviceId(): string | undefined {
-    return this.home?.deviceId;
+  /** The boats that have a Home. */
+  get deviceIds(): string[] {
+    return this.storage.deviceIds;
   }
 
-  /** An expired Home is restored only for a mission that started from it and may still be running. */
-  async restore(hasMission: boolean): Promise<void> {
-    const stored = await this.storedHome.load();
-    if (stored && (hasMission || !isSessionExpired(stored.home.setAtMs))) {
-      this.home = stored.home;
-      this.store.setState({
-        homePosition: stored.home.position,
-        trail: stored.trail,
-      });
-    }
+  /** An expired Home is restored only for the boat whose mission may still be running. */
+  async restore(missionDeviceId: string | null): Promise<void> {
+    await this.storage.load(missionDeviceId);
+    this.selectBoat(missionDeviceId ?? this.deviceIds.at(-1) ?? null);
   }
 
   /** Does nothing before a boat has been connected. */
   move(position: Position): void {
-    const {boat} = this.dependencies.connections.store.getState();
-    const deviceId = boat?.device.id ?? this.deviceId;
-    if (deviceId) {
-      this.setHome(deviceId, position, this.store.getState().trail);
-    }
+    this.setHome(position, this.store.getState().trail);
   }
 
   /** Starts afresh at the boat's position; does nothing without a fix. */
   moveToBoat(): void {
     const {boat} = this.dependencies.connections.store.getState();
     const position = getFreshPosition(boat);
-    if (boat && position) {
-      this.setHome(boat.device.id, position, [position]);
+    if (position) {
+      this.setHome(position, [position]);
     }
   }
 
@@ -118,72 +108,104 @@ export class HomeService {
     this.store.setState({unconfirmedDistanceM: null});
   }
 
-  clear(): void {
-    this.home = null;
-    this.store.setState(this.store.getInitialState());
-    this.storedHome.save(null);
+  remove(deviceId: string): void {
+    this.storage.remove(deviceId);
+    this.storage.save();
+    if (deviceId === this.deviceId) {
+      this.publishHome();
+    }
   }
 
-  private handleFix(position: Position): void {
+  clear(): void {
+    this.deviceIds.forEach(deviceId => this.remove(deviceId));
+  }
+
+  private selectBoat(deviceId: string | null): void {
+    if (deviceId !== this.deviceId) {
+      this.deviceId = deviceId;
+      this.publishHome();
+    }
+  }
+
+  private handleFix(position: Position, isOnMission: boolean): void {
     const nowMs = Date.now();
     const isNewTrip =
       this.lastFixAtMs === null ||
       Math.abs(nowMs - this.lastFixAtMs) > MAX_TRIP_INTERRUPTION_MS;
+    const hasLeftFromHome = this.hasRecentMission();
     this.lastFixAtMs = nowMs;
+    this.endedMission = null;
 
-    const {boat} = this.dependencies.connections.store.getState();
-    if (!this.home || this.home.deviceId !== boat?.device.id) {
+    const home = this.storage.get(this.deviceId);
+    if (!home) {
       this.moveToBoat();
       return;
     }
-    const distanceM = getDistanceM(this.home.position, position);
-    const {mission} = this.dependencies.autopilot.store.getState();
-    const hasLeftFromHome = mission !== null && mission.kind !== 'unknown';
+    const distanceM = getDistanceM(home.position, position);
     const canRenew = isNewTrip || distanceM <= RENEWAL_DISTANCE_M;
-    if (!hasLeftFromHome && canRenew && isSessionExpired(this.home.setAtMs)) {
+    if (!hasLeftFromHome && canRenew && isSessionExpired(home.setAtMs)) {
       this.moveToBoat();
       return;
     }
     if (isNewTrip) {
       const isFar = distanceM > HOME_CONFIRMATION_DISTANCE_M;
       this.store.setState({
-        unconfirmedDistanceM: isFar && !mission ? distanceM : null,
+        unconfirmedDistanceM: isFar && !isOnMission ? distanceM : null,
       });
     }
-    this.recordPosition(position);
+    this.recordPosition(home, position);
   }
 
-  private recordPosition(position: Position): void {
-    const {trail} = this.store.getState();
-    const extendedTrail = extendTrail(trail, position);
-    if (extendedTrail === trail) {
+  /** True when this app sent the boat out in this session, so that it may be on the lake. */
+  private hasRecentMission(): boolean {
+    const mission =
+      this.dependencies.autopilot.store.getState().mission ?? this.endedMission;
+    return (
+      mission?.deviceId === this.deviceId &&
+      mission.kind !== 'unknown' &&
+      !isSessionExpired(mission.startedAtMs)
+    );
+  }
+
+  private recordPosition(home: Home, position: Position): void {
+    const trail = extendTrail(home.trail, position);
+    if (trail === home.trail) {
       return;
     }
-    this.store.setState({trail: extendedTrail});
+    this.storage.set({...home, trail});
+    this.store.setState({trail});
     if (performance.now() - this.lastSaveTimeMs >= TRAIL_SAVE_INTERVAL_MS) {
       this.save();
     }
   }
 
-  private setHome(
-    deviceId: string,
-    {lat, lon}: Position,
-    trail: Position[],
-  ): void {
-    this.home = {deviceId, position: {lat, lon}, setAtMs: Date.now()};
+  private setHome({lat, lon}: Position, trail: Position[]): void {
+    if (this.deviceId !== null) {
+      this.storage.set({
+        deviceId: this.deviceId,
+        position: {lat, lon},
+        setAtMs: Date.now(),
+        trail,
+      });
+      this.publishHome();
+      this.save();
+    }
+  }
+
+  private publishHome(): void {
+    const home = this.storage.get(this.deviceId);
     this.store.setState({
-      homePosition: this.home.position,
-      trail,
+      homePosition: home?.position ?? null,
+      trail: home?.trail ?? [],
       unconfirmedDistanceM: null,
     });
-    this.save();
   }
 
   private save(): void {
-    if (this.home) {
+    // Before `restore` there is nothing to save, and saving would erase the stored value.
+    if (this.deviceId !== null) {
       this.lastSaveTimeMs = performance.now();
-      const {trail} = this.store.getState();
-      this.storedHome.save({home: this.home, trail});
+      this.storage.save();
     }
   }
 }

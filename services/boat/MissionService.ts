@@ -1,3 +1,5 @@
+import {pairs} from 'd3-array';
+
 import {getFeatureAccess} from '../../models/device';
 import type {MissionWaypoint} from '../../models/deviceCommand';
 import {getDistanceM} from '../../models/geometry';
@@ -25,6 +27,8 @@ import type {HomeService} from './HomeService';
 
 /** How far the boat may drift while the angler looks at a planned Return. */
 const MAX_PLAN_DRIFT_M = 5;
+/** A longer leg leads to a spot or route of another water, and so into the bank. */
+const MAX_LEG_M = 2000;
 
 export interface SendBoatOptions {
   target: Position & {name?: string};
@@ -127,7 +131,10 @@ export class MissionService {
   ): MissionBlocker | null {
     const batteryPct = getFreshBatteryPct(boat);
     if (batteryPct === null) {
-      return 'batteryUnknown';
+      const hasVoltage = boat.status?.batteryV.some(
+        voltageV => voltageV !== null,
+      );
+      return hasVoltage ? 'voltageOnly' : 'batteryUnknown';
     }
     if (batteryPct <= MIN_MISSION_BATTERY_PCT) {
       return 'lowBattery';
@@ -183,6 +190,12 @@ export class MissionService {
     const waypoints = [toMissionWaypoint(position), ...targets];
     if (waypoints.length > boat.device.maxWaypointCount) {
       throw new MissionError('tooManyWaypoints');
+    }
+    const isTooFar = pairs(waypoints, getDistanceM).some(
+      legM => legM > MAX_LEG_M,
+    );
+    if (isTooFar && kind !== 'return') {
+      throw new MissionError('tooFar');
     }
     await this.dependencies.autopilot.start({
       deviceId: boat.device.id,

@@ -1,40 +1,45 @@
-import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
 import type {SonarServices} from '../sonar';
 import type {AutopilotService} from './AutopilotService';
 
-interface Dependencies extends CoreServices, DeviceServices, SonarServices {
+interface Dependencies extends CoreServices, SonarServices {
   autopilot: AutopilotService;
 }
 
-/** Records while a survey runs. A recording that the angler started or stopped is left alone. */
+/**
+ * Records while a survey runs. A lost sonar ends the scan, and the rest of the survey goes into a new one.
+ * A recording that the angler started or stopped is left alone.
+ */
 export function recordSurveys(dependencies: Dependencies): void {
-  const {autopilot, connections, disposer, recorder} = dependencies;
-  let shouldStart = true;
-  let isOwnRecording = false;
+  const {autopilot, disposer, recorder} = dependencies;
+  const getScanId = (): string | null => recorder.store.getState().scanId;
+  let ownScanId: string | null = null;
+  let canStart = true;
 
   disposer.add(
-    autopilot.store.subscribe(({mission, phase}) => {
-      const isRecording = recorder.store.getState().scanId !== null;
-      if (mission?.kind === 'survey' && phase === 'running' && shouldStart) {
-        shouldStart = false;
-        if (!isRecording) {
-          isOwnRecording = true;
-          recorder.start();
-        }
-      } else if (!mission) {
-        shouldStart = true;
-        if (isOwnRecording) {
-          isOwnRecording = false;
-          recorder.stop();
-        }
+    recorder.store.subscribe(({stopReason}) => {
+      if (stopReason !== null && autopilot.store.getState().mission) {
+        canStart = stopReason === 'disconnected';
       }
     }),
   );
-  // A lost link ends the scan, so the rest of the survey goes into a new one.
   disposer.add(
-    connections.onConnected(() => {
-      shouldStart = true;
+    autopilot.store.subscribe(({mission, phase}) => {
+      if (!mission) {
+        canStart = true;
+        if (ownScanId !== null && ownScanId === getScanId()) {
+          recorder.stop();
+        }
+      } else if (
+        mission.kind === 'survey' &&
+        phase === 'running' &&
+        canStart &&
+        getScanId() === null
+      ) {
+        // Without a live sonar this does nothing, and the next status tries again.
+        recorder.start();
+        ownScanId = getScanId();
+      }
     }),
   );
 }

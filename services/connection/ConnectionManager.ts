@@ -81,6 +81,11 @@ export class ConnectionManager {
       : this.connectAddress(target, signal);
   }
 
+  /** Treats the link to `device` as just lost: retries now, and then on the usual schedule. */
+  resume(device: Device): void {
+    this.getOrCreateSession(device).resume();
+  }
+
   disconnect(kind: DeviceKind): void {
     const session = this.sessions.get(kind);
     if (!session) {

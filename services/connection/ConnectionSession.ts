@@ -73,6 +73,15 @@ export class ConnectionSession {
     await this.attempt.result;
   }
 
+  /** Enters `lost` without having had a link. */
+  resume(): void {
+    if (this.connection.state === 'disconnected') {
+      this.wasLost = true;
+      this.update({state: 'lost', failure: null});
+      this.startRetries();
+    }
+  }
+
   /** Takes over a connected `link` to `device`. */
   attach(link: MonitoredLink, device: Device): void {
     this.release();
@@ -114,8 +123,7 @@ export class ConnectionSession {
     this.update({status: this.getStaleStatus()});
     this.link?.setMonitoring(true);
     if (this.connection.state === 'lost') {
-      this.retrySchedule.restart();
-      this.retry();
+      this.startRetries();
     }
   }
 
@@ -178,6 +186,13 @@ export class ConnectionSession {
         this.update({state, failure: getConnectionFailure(error)});
       }
       throw error;
+    }
+  }
+
+  private startRetries(): void {
+    if (this.dependencies.isForeground()) {
+      this.retrySchedule.restart();
+      this.retry();
     }
   }
 

@@ -8,7 +8,7 @@ import type {DeviceLink} from '../../protocols/DeviceLink';
 import {getConnectionFailure} from './getConnectionFailure';
 import {requireBluetoothPermission} from './requireBluetoothPermission';
 
-export const SCAN_DURATION_MS = 15_000;
+const SCAN_DURATION_MS = 15_000;
 
 export interface DiscoveryState {
   phase: 'idle' | 'scanning' | 'finished' | 'failed';

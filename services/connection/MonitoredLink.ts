@@ -8,7 +8,7 @@ import type {SonarFrame} from '../../models/sonarFrame';
 import type {ConnectOptions, DeviceLink} from '../../protocols/DeviceLink';
 import {Watchdog} from './Watchdog';
 
-export const SILENCE_TIMEOUT_MS = 3000;
+const SILENCE_TIMEOUT_MS = 3000;
 
 export interface LinkObserver {
   onFrame(frame: SonarFrame): void;

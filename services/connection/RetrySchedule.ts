@@ -1,5 +1,5 @@
-export const RETRY_INTERVAL_MS = 5000;
-export const RETRY_DURATION_MS = 60_000;
+const RETRY_INTERVAL_MS = 5000;
+const RETRY_DURATION_MS = 60_000;
 
 /** Calls `onRetry` every `RETRY_INTERVAL_MS`, then `onExpired` after `RETRY_DURATION_MS`. */
 export class RetrySchedule {

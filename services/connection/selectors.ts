@@ -1,5 +1,6 @@
 import {getLowestBatteryPct} from '../../models/battery';
 import type {BoatStatus} from '../../models/boatStatus';
+import {isAutopilotActive} from '../../models/mission';
 import {toPosition, type Position} from '../../models/position';
 import type {Connection, Connections} from './types';
 
@@ -45,9 +46,8 @@ export function getFreshBatteryPct(
 
 /** A stale status counts while the app is retrying, because the boat continues its mission without a link. */
 export function isOnMission(connection: Connection | null): boolean {
-  const autopilotState = connection?.status?.autopilotState;
   return (
     connection?.state !== 'disconnected' &&
-    (autopilotState === 'running' || autopilotState === 'paused')
+    isAutopilotActive(connection?.status?.autopilotState ?? 'idle')
   );
 }

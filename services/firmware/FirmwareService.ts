@@ -16,11 +16,11 @@ import {
 } from '../../models/firmware';
 import type {ConnectionManager} from '../connection/ConnectionManager';
 import {SerialQueue} from '../core/SerialQueue';
-import {throwIfAborted} from './throwIfAborted';
 import {commitImage} from './commitImage';
 import {FirmwareCache} from './FirmwareCache';
 import {FirmwareSource} from './FirmwareSource';
 import {getFirmwareBlocker} from './getFirmwareBlocker';
+import {throwIfAborted} from './throwIfAborted';
 import {transferImage} from './transferImage';
 
 export type FirmwareState =

@@ -11,8 +11,8 @@ import {
 import {Watchdog} from '../connection/Watchdog';
 import {throwIfAborted} from './throwIfAborted';
 
-export const RECORD_TIMEOUT_MS = 15_000;
-export const DOWNLOAD_STALL_TIMEOUT_MS = 20_000;
+const RECORD_TIMEOUT_MS = 15_000;
+const DOWNLOAD_STALL_TIMEOUT_MS = 20_000;
 const HTTP_OK = 200;
 
 interface RequestControl {

@@ -1,18 +1,11 @@
 import type {Device} from '../../models/device';
-import {CommandError} from '../../models/deviceCommand';
+import {isUnanswered} from '../../models/deviceCommand';
 import {FirmwareError, isNewerVersion} from '../../models/firmware';
 import type {ConnectionManager} from '../connection/ConnectionManager';
 import {findConnection} from '../connection/selectors';
 
 /** Longer than the connection's retries, which normally end the wait. */
-export const RESTART_TIMEOUT_MS = 90_000;
-
-function isAcknowledgementLost(error: unknown): boolean {
-  return (
-    error instanceof CommandError &&
-    (error.failure === 'timeout' || error.failure === 'disconnected')
-  );
-}
+const RESTART_TIMEOUT_MS = 90_000;
 
 /** Has the device install the transferred image, and resolves only when it reports `version`. */
 export async function commitImage(
@@ -46,7 +39,7 @@ export async function commitImage(
       );
       // Without an acknowledgement the device may still have installed the image; its version decides.
       connections.send(device.kind, {type: 'firmwareCommit'}).catch(error => {
-        if (!isAcknowledgementLost(error)) {
+        if (!isUnanswered(error)) {
           reject(error);
         }
       });

@@ -5,11 +5,11 @@ import {
 } from '../../models/deviceCommand';
 import type {Listener} from '../../models/emitter';
 import type {FirmwareInfo} from '../../models/firmware';
-import {throwIfAborted} from './throwIfAborted';
 import {getImagePath} from './FirmwareCache';
+import {throwIfAborted} from './throwIfAborted';
 
 /** Waiting for each acknowledgement would leave the link idle for a round trip per chunk. */
-export const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 8;
+const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 8;
 const READ_BLOCK_BYTES = 64 * FIRMWARE_CHUNK_BYTES;
 
 interface TransferOptions {

@@ -15,7 +15,7 @@ import {
 import type {SonarService} from './SonarService';
 import {isSourceLive} from './sonarSource';
 
-export const FLUSH_INTERVAL_MS = 1000;
+const FLUSH_INTERVAL_MS = 1000;
 
 export type StopReason = 'user' | 'disconnected' | 'diskFull' | 'writeFailed';
 
@@ -30,6 +30,8 @@ interface RecorderState {
   /** Null when not recording. */
   scanId: string | null;
   elapsedMs: number;
+  /** Why the last recording stopped; null during a recording. */
+  stopReason: StopReason | null;
 }
 
 interface Dependencies extends RecordingDependencies {
@@ -48,6 +50,7 @@ export class ScanRecorder {
   readonly store = createStore<RecorderState>(() => ({
     scanId: null,
     elapsedMs: 0,
+    stopReason: null,
   }));
 
   private readonly soundings = new Emitter<SoundingsEvent>();
@@ -91,14 +94,18 @@ export class ScanRecorder {
         }
       }),
       // Turning Sonar Mode off hides the Record button.
-      settings.store.subscribe(({sonarMode}) => {
-        if (!sonarMode) {
+      settings.store.subscribe(({sonarMode}, previous) => {
+        if (previous.sonarMode && !sonarMode) {
           this.stop();
         }
       }),
       appState.onChange(() => this.flush(recording)),
     ];
-    this.store.setState({scanId: recording.scanId, elapsedMs: 0});
+    this.store.setState({
+      scanId: recording.scanId,
+      elapsedMs: 0,
+      stopReason: null,
+    });
     this.flush(recording);
   }
 
@@ -108,8 +115,8 @@ export class ScanRecorder {
     if (recording) {
       this.recording = null;
       this.cleanups.splice(0).forEach(cleanup => cleanup());
-      this.store.setState({scanId: null, elapsedMs: 0});
       this.stopping = this.stopping.then(() => this.finish(recording, reason));
+      this.store.setState({scanId: null, elapsedMs: 0, stopReason: reason});
     }
     return this.stopping;
   }

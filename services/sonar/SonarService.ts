@@ -1,21 +1,24 @@
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 
+import type {AppStateAdapter} from '../../adapters/system';
+import type {BoatStatus} from '../../models/boatStatus';
+import type {DeviceKind} from '../../models/device';
 import {Emitter, type Unsubscribe} from '../../models/emitter';
 import {estimateHardness} from '../../models/hardness';
 import {getReading, type Ping, type SonarReading} from '../../models/ping';
-import {toPosition, type Position} from '../../models/position';
+import {MAX_FIX_AGE_MS, toPosition, type Position} from '../../models/position';
 import type {SonarFrame} from '../../models/sonarFrame';
 import type {ConnectionManager} from '../connection/ConnectionManager';
-import {getFreshPosition, getFreshStatus} from '../connection/selectors';
+import {getFreshStatus} from '../connection/selectors';
 import type {FrameEvent} from '../connection/types';
 import type {LocationService} from '../core/LocationService';
 import {LiveHistory} from './LiveHistory';
 import {PingClock} from './PingClock';
 import {isSourceLive, selectSonarSource, type SonarSource} from './sonarSource';
 
-export const READOUT_INTERVAL_MS = 250;
-export const MAX_PING_AGE_MS = 3000;
+const READOUT_INTERVAL_MS = 250;
+const MAX_PING_AGE_MS = 3000;
 
 export interface SonarState {
   /** Null when no connected device has a sonar. It keeps its identity while unchanged. */
@@ -30,8 +33,14 @@ export interface SonarState {
 }
 
 interface Dependencies {
-  connections: Pick<ConnectionManager, 'store' | 'onFrame'>;
+  connections: Pick<ConnectionManager, 'store' | 'onFrame' | 'onStatus'>;
+  appState: AppStateAdapter;
   location: Pick<LocationService, 'acquire' | 'getPosition'>;
+}
+
+/** The device whose GPS receiver locates the sonar. */
+function getReceiverKind({kind, positionSource}: SonarSource): DeviceKind {
+  return positionSource === 'boat' ? 'boat' : kind;
 }
 
 /** Turns the frames of the active sonar into pings, and publishes readouts a few times a second. */
@@ -53,14 +62,28 @@ export class SonarService {
   private readonly subscriptions: Unsubscribe[];
   private latestPing: Ping | undefined;
   private latestArrivalMs = 0;
+  private readonly statusArrivalMs: Record<DeviceKind, number> = {
+    boat: -Infinity,
+    sonar: -Infinity,
+  };
   private readoutTimer: ReturnType<typeof setInterval> | null = null;
   private releaseLocation: Unsubscribe | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    const {connections} = dependencies;
+    const {appState, connections} = dependencies;
     this.subscriptions = [
       connections.store.subscribe(() => this.updateSource()),
       connections.onFrame(event => this.handleFrame(event)),
+      connections.onStatus(({kind}) => {
+        this.statusArrivalMs[kind] = performance.now();
+      }),
+      appState.onChange(isForeground => {
+        if (isForeground) {
+          // `performance.now()` stands still while the phone sleeps, so the last ping's age is unknown.
+          this.latestPing = undefined;
+          this.publishReadouts();
+        }
+      }),
     ];
     this.updateSource();
   }
@@ -132,41 +155,35 @@ export class SonarService {
     }
   }
 
-  private getPosition(
-    {kind, positionSource}: SonarSource,
-    frame: SonarFrame,
-  ): Position | null {
-    const {connections, location} = this.dependencies;
-    if (positionSource === 'phone') {
-      return location.getPosition();
+  private getPosition(source: SonarSource, frame: SonarFrame): Position | null {
+    if (source.positionSource === 'phone') {
+      return this.dependencies.location.getPosition();
     }
-    const receiverKind = positionSource === 'boat' ? 'boat' : kind;
-    const framePosition = receiverKind === kind ? toPosition(frame) : null;
-    return (
-      framePosition ??
-      getFreshPosition(connections.store.getState()[receiverKind])
-    );
+    const framePosition =
+      getReceiverKind(source) === source.kind ? toPosition(frame) : null;
+    const status = this.getReceiverStatus(source);
+    return framePosition ?? (status && toPosition(status));
   }
 
-  private getSpeedMps(): number | null {
-    const {source} = this.store.getState();
-    if (!source) {
-      return null;
-    }
-    const receiverKind =
-      source.positionSource === 'boat' ? 'boat' : source.kind;
-    const connections = this.dependencies.connections.store.getState();
-    return getFreshStatus(connections[receiverKind])?.speedMps ?? null;
+  /** Checks the age itself: in the background no timer marks a status stale, and pings are still recorded. */
+  private getReceiverStatus(source: SonarSource): BoatStatus | null {
+    const kind = getReceiverKind(source);
+    return performance.now() - this.statusArrivalMs[kind] <= MAX_FIX_AGE_MS
+      ? getFreshStatus(this.dependencies.connections.store.getState()[kind])
+      : null;
   }
 
   private publishReadouts(): void {
     const isReceiving = this.getFreshPing() !== undefined;
     const {depthM, tempC, position} = this.getReading();
+    const {source} = this.store.getState();
+    const status =
+      source && isReceiving ? this.getReceiverStatus(source) : null;
     this.store.setState({
       isReceiving,
       depthM,
       tempC,
-      speedMps: isReceiving ? this.getSpeedMps() : null,
+      speedMps: status?.speedMps ?? null,
       hasPosition: position !== null,
     });
     if (!isReceiving) {

@@ -20,7 +20,7 @@ export function createSonarServices({
   records: {scans},
   settings,
 }: CoreServices & DeviceServices): SonarServices {
-  const sonar = new SonarService({connections, location});
+  const sonar = new SonarService({appState, connections, location});
   const recorder = new ScanRecorder({
     sonar,
     files,

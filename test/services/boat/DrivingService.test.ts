@@ -55,3 +55,13 @@ it('ends a nudge after one second', async () => {
   await advanceTime(100);
   expect(harness.boat.physics.throttle).toBe(0);
 });
+
+it('does not end a touch for a nudge that was made without a link', async () => {
+  harness.phone.setForeground(false);
+  harness.services.driving.nudge(FULL_AHEAD);
+  harness.services.driving.nudge(FULL_AHEAD);
+  harness.phone.setForeground(true);
+  harness.drive();
+  await advanceTime(1500);
+  expect(harness.boat.physics.throttle).toBe(1);
+});

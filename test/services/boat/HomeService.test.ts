@@ -1,9 +1,11 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
+import {getLakePosition} from '../../support/createRecord';
 import {
   advanceTime,
   connectBoat,
-  getLakePosition,
+  createRoute,
+  settle,
   shiftWallClock,
   waitUntil,
 } from './boatHarness';
@@ -90,7 +92,7 @@ it('is removed when its boat is forgotten', async () => {
 
 it('starts without a Home when the stored one is unreadable', async () => {
   const {keyValue} = harness.services.adapters;
-  await harness.restartApp(() => keyValue.setItem('home', '{"home":'));
+  await harness.restartApp(() => keyValue.setItem('homes', '{"home":'));
   expect(harness.getHome().homePosition).toBeNull();
 });
 
@@ -121,5 +123,61 @@ describe('when the boat connects over 200 m away', () => {
     await harness.loseLink();
     await harness.restoreLink();
     expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+  });
+});
+
+it('is set anew when a Stop from last week is still pending', async () => {
+  await harness.startRoute();
+  await harness.loseLink();
+  harness.services.autopilot.stop();
+  shiftWallClock(7 * 24 * HOUR_MS);
+  harness.boat.device.boat.autopilot.abort();
+  harness.boat.device.setPosition(NEAR);
+  harness.boat.dropAcknowledgement('abort');
+  await harness.restoreLink();
+  await advanceTime(5000);
+  expect(getDistanceM(harness.getHome().homePosition, NEAR)).toBeLessThan(2);
+});
+
+it('does not move onto the lake when it expires during a mission that ends while the app is closed', async () => {
+  await restartAndConnectAt(LANDMARKS.launch, 12 * HOUR_MS - 30_000);
+  await harness.startRoute(createRoute([0, 20], [0, 40]));
+  await harness.restartApp(() => advanceTime(60_000));
+  await advanceTime(3000);
+  expect(harness.getPhase()).toBe('idle');
+  expectHomeAt(LANDMARKS.launch);
+});
+
+describe('with a second boat', () => {
+  async function connectSecondBoat() {
+    const {lockedBoat} = harness.simulation.devices;
+    lockedBoat.setPosition(FAR);
+    await settle(harness.services.connections.connect(lockedBoat.address));
+    await advanceTime(2000);
+  }
+
+  it("is that boat's own first fix", async () => {
+    await connectSecondBoat();
+    expectHomeAt(FAR);
+  });
+
+  it("is not the first boat's while the second has no fix", async () => {
+    harness.simulation.setFailure('gpsLoss', true);
+    await connectSecondBoat();
+    expect(harness.getHome().homePosition).toBeNull();
+  });
+
+  it('is kept for the first boat, which is still out on the lake', async () => {
+    await harness.startRoute();
+    await connectSecondBoat();
+    await advanceTime(20_000);
+    await harness.connect();
+    expectHomeAt(LANDMARKS.launch);
+  });
+
+  it('is kept for the first boat across a restart', async () => {
+    await connectSecondBoat();
+    await restartAndConnectAt(NEAR, HOUR_MS);
+    expectHomeAt(LANDMARKS.launch);
   });
 });

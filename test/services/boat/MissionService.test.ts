@@ -2,12 +2,12 @@ import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {planSurvey} from '../../../models/survey';
 import {samplePath} from '../../models/localPositions';
+import {getLakePosition} from '../../support/createRecord';
 import {
   advanceTime,
   collectEvents,
   connectBoat,
   createRoute,
-  getLakePosition,
   LONG_ROUTE,
   settle,
   shiftWallClock,
@@ -64,6 +64,20 @@ describe('preconditions', () => {
     expect(missions.getBlocker('route')).toBe('notArmed');
   });
 
+  it('needs a percentage from a boat that reports only its voltage', async () => {
+    const {ardupilotBoat} = harness.simulation.devices;
+    ardupilotBoat.rover.batteryPct = [-1, -1];
+    await settle(harness.services.connections.connect(ardupilotBoat.address));
+    await advanceTime(2000);
+    expect(missions.getBlocker('route')).toBe('voltageOnly');
+  });
+
+  it('refuses a route on another water', async () => {
+    await expect(
+      settle(missions.runRoute(createRoute([0, 30_000], [10, 30_000]))),
+    ).rejects.toMatchObject({blocker: 'tooFar'});
+  });
+
   it('refuses a route with one waypoint', async () => {
     await expect(missions.runRoute(createRoute([0, 20]))).rejects.toMatchObject(
       {blocker: 'invalidRoute'},
@@ -104,6 +118,29 @@ describe('starting', () => {
       mission: {name: LONG_ROUTE.name},
     });
   });
+
+  it("does not take the last mission's arrival for that of one whose go was lost", async () => {
+    await harness.startRoute(createRoute([0, 5], [0, 10]));
+    await waitUntil(() => harness.getPhase() === 'idle');
+    const ends = collectEvents(harness.services.autopilot.onMissionEnd);
+    harness.boat.device.disconnectOnCommand(({type}) => type === 'go');
+    await harness.startRoute();
+    await waitUntil(() => harness.getPhase() === 'idle');
+    expect(ends).toMatchObject([{outcome: 'interrupted'}]);
+  });
+
+  it('starts one mission for two quick taps', async () => {
+    const results = await settle(
+      Promise.allSettled([
+        missions.runRoute(LONG_ROUTE),
+        missions.runRoute(LONG_ROUTE),
+      ]),
+    );
+    expect(results).toMatchObject([
+      {status: 'fulfilled'},
+      {reason: {blocker: 'missionActive'}},
+    ]);
+  });
 });
 
 describe('at launch', () => {
@@ -118,6 +155,15 @@ describe('at launch', () => {
     await harness.restartApp(() => shiftWallClock(7 * 24 * 60 * 60 * 1000));
     await advanceTime(5000);
     expect(harness.getConnection()).toBeNull();
+  });
+
+  it('keeps trying to reach a boat that is out of range', async () => {
+    await harness.startRoute();
+    await harness.restartApp(() => (harness.boat.device.isReachable = false));
+    await advanceTime(20_000);
+    harness.boat.device.isReachable = true;
+    await waitUntil(() => harness.getPhase() === 'running');
+    expect(harness.getConnection().state).toBe('connected');
   });
 
   it('ends a mission that the boat finished in the meantime', async () => {
@@ -229,6 +275,44 @@ describe('Survey', () => {
     await startSurvey();
     await finishSurvey();
     expect(harness.services.recorder.store.getState().scanId).not.toBeNull();
+  });
+
+  it('leaves running a recording that the angler restarted', async () => {
+    const {recorder} = harness.services;
+    await startSurvey();
+    await settle(recorder.stop());
+    recorder.start();
+    await finishSurvey();
+    expect(recorder.store.getState().scanId).not.toBeNull();
+  });
+
+  it('does not restart a recording that the angler stopped', async () => {
+    const {recorder} = harness.services;
+    await startSurvey();
+    await settle(recorder.stop());
+    await harness.loseLink();
+    await harness.restoreLink();
+    expect(harness.getPhase()).toBe('running');
+    expect(recorder.store.getState().scanId).toBeNull();
+  });
+
+  it("continues on the boat's sonar when the standalone one is disconnected", async () => {
+    const {connections, recorder} = harness.services;
+    await settle(
+      connections.connect(harness.simulation.devices.wifiSonar.address),
+    );
+    await startSurvey();
+    connections.disconnect('sonar');
+    await advanceTime(2000);
+    expect(recorder.store.getState().scanId).not.toBeNull();
+  });
+
+  it('keeps recording with Sonar Mode off when another setting changes', async () => {
+    const {recorder, settings} = harness.services;
+    await settings.update({sonarMode: false});
+    await startSurvey();
+    await settings.update({depthUnit: 'ft'});
+    expect(recorder.store.getState().scanId).not.toBeNull();
   });
 
   it('leaves a short way Home', async () => {

@@ -1,17 +1,11 @@
-import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
-import {addCleanup} from '../../support/cleanup';
+import {getLakePosition} from '../../support/createRecord';
 import {createTestServices} from '../../support/createTestServices';
+import {installFakeTimers} from '../../support/fakeTimers';
 
 const POLL_INTERVAL_MS = 50;
 
 export const FULL_AHEAD = {throttle: 1, steering: 0};
-
-/** The position `eastM` and `northM` from where the simulated boats start. */
-export function getLakePosition(eastM, northM) {
-  const {x, y} = LAKE_PROJECTION.project(LANDMARKS.launch);
-  return LAKE_PROJECTION.unproject({x: x + eastM, y: y + northM});
-}
 
 export function createRoute(...offsets) {
   const waypoints = offsets.map(([eastM, northM]) => ({
@@ -105,10 +99,7 @@ export const PROTOCOLS = Object.keys(BOAT_PROBES);
 /** All services on fake timers, connected to a boat that is ready to drive. */
 export async function connectBoat(protocol = 'leadline') {
   let environment = await createTestServices();
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
-  addCleanup(() => jest.useRealTimers());
+  installFakeTimers();
   const {simulation, phone} = environment;
   const boat = BOAT_PROBES[protocol](simulation.devices);
 

@@ -1,12 +1,12 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
+import {getLakePosition} from '../../support/createRecord';
 import {
   advanceTime,
   collectEvents,
   connectBoat,
   createRoute,
   FULL_AHEAD,
-  getLakePosition,
   LONG_ROUTE,
   PROTOCOLS,
   settle,
@@ -21,21 +21,39 @@ const LINKS = [
   {link: 'a fast link', isSaturated: false, latencyMs: 50},
   {link: 'a saturated link', isSaturated: true, latencyMs: 1200},
 ];
-const CASES = PROTOCOLS.flatMap(protocol =>
-  LINKS.map(link => ({protocol, ...link})),
-);
+const CASES = [
+  ...PROTOCOLS.flatMap(protocol => LINKS.map(link => ({protocol, ...link}))),
+  // MAVLink carries no echo, so its echo comes from a sonar with a link of its own.
+  {
+    ...LINKS[1],
+    protocol: 'mavlink',
+    link: 'a saturated link, beside a sonar that streams echo',
+    sonarName: 'koggerSonar',
+  },
+];
 
 describe.each(CASES)('boat safety: $protocol on $link', testCase => {
-  const {protocol, isSaturated, latencyMs} = testCase;
+  const {protocol, isSaturated, latencyMs, sonarName} = testCase;
   let harness;
   let boat;
 
   beforeEach(async () => {
     harness = await connectBoat(protocol);
     ({boat} = harness);
+    if (sonarName) {
+      await connectSonar();
+    }
     harness.simulation.setFailure('limitedBandwidth', isSaturated);
     await advanceTime(2000);
   });
+
+  async function connectSonar() {
+    const {connections, sonar} = harness.services;
+    await settle(
+      connections.connect(harness.simulation.devices[sonarName].address),
+    );
+    await waitUntil(() => sonar.history.pings.get(0)?.echo.length > 0);
+  }
 
   async function driveAhead() {
     harness.drive();

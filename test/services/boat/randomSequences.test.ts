@@ -13,17 +13,10 @@ import {
 
 const RUN_COUNT = 30;
 
-function ignoreRefusal(promise) {
-  promise.catch(error => {
-    // Anything but the app's own typed failures is a defect.
-    expect(error.failure ?? error.blocker).toEqual(expect.any(String));
-  });
-}
-
 /** `user` records what the angler is doing, apart from what the services believe. */
 const ACTIONS = {
   connect: ({services, boat}) =>
-    ignoreRefusal(services.connections.connect(boat.device.address)),
+    services.connections.connect(boat.device.address),
   loseSignal: ({simulation}) => simulation.setFailure('signalLoss', true),
   regainSignal: ({simulation}) => simulation.setFailure('signalLoss', false),
   closeLink: ({boat}) => boat.device.disconnect(),
@@ -41,51 +34,79 @@ const ACTIONS = {
     user.isTouching = false;
     services.driving.release();
   },
-  go: ({services}) => ignoreRefusal(services.missions.runRoute(LONG_ROUTE)),
-  pause: ({services}) => ignoreRefusal(services.autopilot.pause()),
-  resume: ({services}) => ignoreRefusal(services.autopilot.resume()),
+  go: ({services}) => services.missions.runRoute(LONG_ROUTE),
+  pause: ({services}) => services.autopilot.pause(),
+  resume: ({services}) => services.autopilot.resume(),
   stop: ({services}) => services.autopilot.stop(),
   record: ({services}) => services.recorder.start(),
-  stopRecording: ({services}) => void services.recorder.stop(),
-  forget: ({services, getConnection}) => {
-    if (getConnection()) {
-      ignoreRefusal(services.connections.forget(getConnection().device.id));
-    }
-  },
+  stopRecording: ({services}) => services.recorder.stop(),
+  forget: ({services, getConnection}) =>
+    getConnection() && services.connections.forget(getConnection().device.id),
+  switchBoat: ({services, simulation}) =>
+    services.connections.connect(simulation.devices.basicBoat.address),
 };
 
 // Recoveries are more likely than faults, so that most of a sequence has a boat to command.
-const actionNames = fc.constantFrom(
+const ACTION_NAMES = [
   ...Object.keys(ACTIONS),
+  'connect',
   'connect',
   'regainSignal',
   'foreground',
   'touch',
   'go',
   'record',
-);
-const sequences = fc.array(
-  fc.record({name: actionNames, delayMs: fc.constantFrom(0, 120, 700, 4000)}),
-  {minLength: 10, maxLength: 30},
-);
+];
 
-/** Runs `check` on seeded sequences; it calls `runSequence` after setting up its observers. */
-function checkSequences(protocol, seed, check) {
-  const property = fc.asyncProperty(sequences, async sequence => {
-    const harness = await connectBoat(protocol);
-    const user = {isTouching: false};
-    const runSequence = async () => {
-      for (const {name, delayMs} of sequence) {
-        ACTIONS[name](harness, user);
-        await advanceTime(delayMs);
+function createSequences(hasRestarts) {
+  const name = fc.constantFrom(
+    ...ACTION_NAMES,
+    ...(hasRestarts ? ['restart'] : []),
+  );
+  return fc.array(
+    fc.record({name, delayMs: fc.constantFrom(0, 120, 700, 4000)}),
+    {minLength: 10, maxLength: 30},
+  );
+}
+
+/**
+ * Runs `check` on seeded sequences; it calls `runSequence` after setting up its observers.
+ * Echo is slow to simulate, so only the checks that need it set `hasEcho`.
+ */
+function checkSequences(
+  {protocol, seed, hasEcho = false, hasRestarts = false},
+  check,
+) {
+  const property = fc.asyncProperty(
+    createSequences(hasRestarts),
+    async sequence => {
+      const harness = await connectBoat(protocol);
+      if (!hasEcho) {
+        harness.boat.device.sonar?.stop();
       }
-    };
-    try {
-      await check({harness, user, runSequence});
-    } finally {
-      await runCleanups();
-    }
-  });
+      const user = {isTouching: false};
+      const errors = [];
+      const runSequence = async () => {
+        for (const {name, delayMs} of sequence) {
+          if (name === 'restart') {
+            await harness.restartApp();
+          } else {
+            ACTIONS[name](harness, user)?.catch(error => errors.push(error));
+          }
+          await advanceTime(delayMs);
+        }
+      };
+      try {
+        await check({harness, user, runSequence});
+      } finally {
+        await runCleanups();
+      }
+      // Anything but the app's own typed failures is a defect.
+      expect(errors.filter(error => !error.failure && !error.blocker)).toEqual(
+        [],
+      );
+    },
+  );
   return fc.assert(property, {seed, numRuns: RUN_COUNT});
 }
 
@@ -99,73 +120,88 @@ async function recoverLink(harness) {
 
 describe.each(PROTOCOLS)('random action sequences on %s', protocol => {
   it('send no throttle without a finger on the joystick', () =>
-    checkSequences(protocol, 1, async ({harness, user, runSequence}) => {
-      const {connections} = harness.services;
-      const send = connections.send.bind(connections);
-      const unrequestedCommands = [];
-      connections.send = (kind, command) => {
-        if (command.throttle && !user.isTouching) {
-          unrequestedCommands.push(command);
-        }
-        return send(kind, command);
-      };
-      await runSequence();
-      ACTIONS.lift(harness, user);
-      await recoverLink(harness);
-      expect(unrequestedCommands).toEqual([]);
-      expect(
-        harness.boat.isOnAutopilot() || harness.boat.physics.throttle === 0,
-      ).toBe(true);
-    }));
+    checkSequences(
+      {protocol, seed: 1},
+      async ({harness, user, runSequence}) => {
+        const {connections} = harness.services;
+        const send = connections.send.bind(connections);
+        const unrequestedCommands = [];
+        connections.send = (kind, command) => {
+          if (command.throttle && !user.isTouching) {
+            unrequestedCommands.push(command);
+          }
+          return send(kind, command);
+        };
+        await runSequence();
+        ACTIONS.lift(harness, user);
+        await recoverLink(harness);
+        expect(unrequestedCommands).toEqual([]);
+        expect(
+          harness.boat.isOnAutopilot() || harness.boat.physics.throttle === 0,
+        ).toBe(true);
+      },
+    ));
 
   it("end with the boat's true autopilot state", () =>
-    checkSequences(protocol, 2, async ({harness, runSequence}) => {
-      await runSequence();
-      await recoverLink(harness);
-      expect(harness.getPhase() === 'running').toBe(
-        harness.boat.isOnAutopilot(),
-      );
-    }));
+    checkSequences(
+      {protocol, seed: 2, hasRestarts: true},
+      async ({harness, runSequence}) => {
+        await runSequence();
+        await recoverLink(harness);
+        expect(harness.getPhase() === 'running').toBe(
+          harness.boat.isOnAutopilot(),
+        );
+      },
+    ));
 
   it('never leave the boat running after Stop', () =>
-    checkSequences(protocol, 3, async ({harness, runSequence}) => {
-      await runSequence();
-      const hasStopButton = harness.getPhase() !== 'idle';
-      harness.services.autopilot.stop();
-      await recoverLink(harness);
-      expect(hasStopButton && harness.boat.isOnAutopilot()).toBe(false);
-    }));
+    checkSequences(
+      {protocol, seed: 3, hasRestarts: true},
+      async ({harness, runSequence}) => {
+        await runSequence();
+        const hasStopButton = harness.getPhase() !== 'idle';
+        harness.services.autopilot.stop();
+        await recoverLink(harness);
+        expect(hasStopButton && harness.boat.isOnAutopilot()).toBe(false);
+      },
+    ));
 
   it('lose no flushed frame', () =>
-    checkSequences(protocol, 4, async ({harness, runSequence}) => {
-      const {recorder, records, scanLibrary} = harness.services;
-      const flushes = collectEvents(recorder.onSoundings);
-      await runSequence();
-      await settle(recorder.stop());
-      const flushedCounts = new Map(
-        flushes.map(({scan, startIndex, soundings}) => [
-          scan.id,
-          startIndex + soundings.count,
-        ]),
-      );
-      for (const [scanId, flushedCount] of flushedCounts) {
-        if (flushedCount >= MIN_SCAN_FRAME_COUNT) {
-          const reader = await scanLibrary.open(
-            await records.scans.get(scanId),
-          );
-          expect(reader.frameCount).toBe(flushedCount);
+    checkSequences(
+      {protocol, seed: 4, hasEcho: true},
+      async ({harness, runSequence}) => {
+        const {recorder, records, scanLibrary} = harness.services;
+        const flushes = collectEvents(recorder.onSoundings);
+        await runSequence();
+        await settle(recorder.stop());
+        const flushedCounts = new Map(
+          flushes.map(({scan, startIndex, soundings}) => [
+            scan.id,
+            startIndex + soundings.count,
+          ]),
+        );
+        for (const [scanId, flushedCount] of flushedCounts) {
+          if (flushedCount >= MIN_SCAN_FRAME_COUNT) {
+            const reader = await scanLibrary.open(
+              await records.scans.get(scanId),
+            );
+            expect(reader.frameCount).toBe(flushedCount);
+          }
         }
-      }
-    }));
+      },
+    ));
 
   it('leak no timer, subscription or wake lock', () =>
-    checkSequences(protocol, 5, async ({harness, runSequence}) => {
-      await runSequence();
-      await settle(harness.services.disposer.dispose());
-      harness.simulation.dispose();
-      await advanceTime(0);
-      expect(jest.getTimerCount()).toBe(0);
-      expect(harness.phone.foregroundChanges.listenerCount).toBe(0);
-      expect(harness.phone.isKeptAwake).toBe(false);
-    }));
+    checkSequences(
+      {protocol, seed: 5, hasEcho: true, hasRestarts: true},
+      async ({harness, runSequence}) => {
+        await runSequence();
+        await settle(harness.services.disposer.dispose());
+        harness.simulation.dispose();
+        await advanceTime(0);
+        expect(jest.getTimerCount()).toBe(0);
+        expect(harness.phone.foregroundChanges.listenerCount).toBe(0);
+        expect(harness.phone.isKeptAwake).toBe(false);
+      },
+    ));
 });

@@ -1,11 +1,11 @@
 import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
 import {createFirmwareImage} from '../../../dev/firmwareServer/firmwareRelease';
-import {addCleanup} from '../../support/cleanup';
 import {
   createFirmwareEnvironment,
   waitForRequests,
 } from '../../support/createFirmwareEnvironment';
 import {createTestServices} from '../../support/createTestServices';
+import {installFakeTimers} from '../../support/fakeTimers';
 
 /** Not a multiple of the chunk size, so the last chunk is partial. */
 export const SMALL_IMAGE = createFirmwareImage(40_001);
@@ -16,10 +16,7 @@ export async function createFirmwareFixture({
   image = SMALL_IMAGE,
 } = {}) {
   const environment = await createFirmwareEnvironment(image);
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
-  addCleanup(() => jest.useRealTimers());
+  installFakeTimers();
   const {services} = await createTestServices({environment});
   const {firmware, connections} = services;
   const {simulation} = environment;

@@ -41,6 +41,15 @@ test('readings go stale when the pings stop', async () => {
   });
 });
 
+test('a reading from before the phone slept is not shown on return', async () => {
+  const {sonar, phone, sendFrames} = await startSonar();
+  await sendFrames([createFrame()]);
+  // performance.now() stands still during sleep, so no time passes here.
+  phone.setForeground(false);
+  phone.setForeground(true);
+  expect(sonar.store.getState().depthM).toBeNull();
+});
+
 test('readouts update four times a second, however many pings arrive', async () => {
   const {sonar, sendFrames} = await startSonar();
   await sendFrames([createFrame()]);
@@ -127,6 +136,17 @@ describe('a ping’s position', () => {
       lat: expect.closeTo(lat, 5),
       lon: expect.closeTo(lon, 5),
     });
+  });
+
+  test('is missing when that boat goes silent in the background', async () => {
+    const {sonar, phone, simulation, connectDevice, sendFrames} =
+      await startSonar({positionSource: 'boat'});
+    await connectDevice('fullBoat');
+    phone.setForeground(false);
+    jest.spyOn(simulation.devices.fullBoat, 'sendStatus').mockImplementation();
+    await advanceTime(4000);
+    await sendFrames([createFrame()]);
+    expect(sonar.getReading()).toMatchObject({depthM: 3, position: null});
   });
 
   test('is missing when that boat is not connected', async () => {

@@ -1,6 +1,6 @@
 import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
-import {addCleanup} from '../../support/cleanup';
 import {createTestServices} from '../../support/createTestServices';
+import {installFakeTimers} from '../../support/fakeTimers';
 
 export const FRAME_INTERVAL_MS = 100;
 
@@ -12,10 +12,7 @@ export function advanceTime(durationMs = FRAME_INTERVAL_MS) {
 export async function startSonar(deviceSettings = {}) {
   const environment = await createTestServices();
   const {services, simulation} = environment;
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
-  addCleanup(() => jest.useRealTimers());
+  installFakeTimers();
 
   async function connectDevice(name) {
     simulation.devices[name].sonar?.stop();

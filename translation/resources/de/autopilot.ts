@@ -14,14 +14,19 @@ export const autopilot: Translation['autopilot'] = {
     locked: 'Der Autopilot ist auf diesem Boot gesperrt.',
     missionActive: 'Der Autopilot läuft schon. Stoppe ihn zuerst.',
     noFix: 'Das Boot hat noch keinen GPS-Fix.',
-    batteryUnknown: 'Das Boot hat seinen Akkustand nicht gemeldet.',
+    batteryUnknown:
+      'Das Boot hat seinen Akkustand nicht gemeldet. Prüfe seine Akkuüberwachung.',
+    voltageOnly:
+      'Das Boot meldet nur die Spannung, der Autopilot braucht aber Prozent. Baue bei ArduPilot einen Stromsensor ein und stelle BATT_MONITOR und BATT_CAPACITY ein.',
     lowBattery: 'Das Boot braucht mehr als 20\u00A0% Akku.',
-    notArmed: 'Entsichere zuerst unter Live die Motoren.',
+    notArmed: 'Gib zuerst unter Live die Motoren frei.',
     noHome: 'Lege zuerst Home fest.',
     atHome: 'Das Boot ist schon am Homepunkt.',
     noSonar: 'Zum Vermessen muss ein Echolot verbunden sein.',
     invalidRoute: 'Eine Route braucht 2 bis 20 Wegpunkte.',
     tooManyWaypoints: 'So viele Wegpunkte kann dieses Boot nicht speichern.',
+    tooFar:
+      'Das sind über 2\u00A0km am Stück. Prüfe, ob das Ziel auf diesem Gewässer liegt.',
     boatMoved:
       'Das Boot ist inzwischen abgetrieben. Tippe erneut auf „Zurück“.',
   },

@@ -12,7 +12,10 @@ export const autopilot = {
     locked: 'Autopilot is locked on this boat.',
     missionActive: 'Autopilot is already on. Stop it first.',
     noFix: 'The boat has no GPS fix yet.',
-    batteryUnknown: 'The boat has not reported its battery level.',
+    batteryUnknown:
+      'The boat has not reported its battery level. Check its battery monitor.',
+    voltageOnly:
+      'The boat reports only volts, and Autopilot needs a percentage. On ArduPilot, fit a current sensor and set BATT_MONITOR and BATT_CAPACITY.',
     lowBattery: 'The boat needs more than 20% battery.',
     notArmed: 'Arm the motors on Live first.',
     noHome: 'Set Home first.',
@@ -20,6 +23,7 @@ export const autopilot = {
     noSonar: 'A survey needs a connected sonar.',
     invalidRoute: 'A route needs 2 to 20 waypoints.',
     tooManyWaypoints: 'That is more waypoints than this boat can store.',
+    tooFar: 'That is over 2 km in one stretch. Check that it is on this water.',
     boatMoved: 'The boat has drifted since. Tap Return again.',
   },
   titles: {

@@ -14,7 +14,10 @@ export const autopilot: Translation['autopilot'] = {
     locked: 'El autopiloto está bloqueado en este barco.',
     missionActive: 'El autopiloto ya está en marcha. Páralo primero.',
     noFix: 'El barco aún no tiene señal GPS.',
-    batteryUnknown: 'El barco no ha indicado su nivel de batería.',
+    batteryUnknown:
+      'El barco no ha indicado su nivel de batería. Revisa su monitor de batería.',
+    voltageOnly:
+      'El barco solo indica el voltaje y el autopiloto necesita un porcentaje. En ArduPilot, instala un sensor de corriente y ajusta BATT_MONITOR y BATT_CAPACITY.',
     lowBattery: 'El barco necesita más del 20\u00A0% de batería.',
     notArmed: 'Arma primero los motores en Directo.',
     noHome: 'Fija primero la base.',
@@ -22,6 +25,8 @@ export const autopilot: Translation['autopilot'] = {
     noSonar: 'Para mapear hace falta una sonda conectada.',
     invalidRoute: 'Una ruta necesita de 2 a 20 waypoints.',
     tooManyWaypoints: 'Este barco no puede guardar tantos waypoints.',
+    tooFar:
+      'Son más de 2\u00A0km en un solo tramo. Comprueba que esté en este lago.',
     boatMoved: 'El barco ha derivado desde entonces. Toca Volver otra vez.',
   },
   titles: {

@@ -14,7 +14,10 @@ export const autopilot: Translation['autopilot'] = {
     locked: 'Le pilote auto est verrouillé sur ce bateau.',
     missionActive: 'Le pilote auto est déjà en marche. Arrêtez-le d’abord.',
     noFix: 'Le bateau n’a pas encore de position GPS.',
-    batteryUnknown: 'Le bateau n’a pas indiqué son niveau de batterie.',
+    batteryUnknown:
+      'Le bateau n’a pas indiqué son niveau de batterie. Vérifiez son capteur de batterie.',
+    voltageOnly:
+      'Le bateau n’indique que la tension, or le pilote auto a besoin d’un pourcentage. Sur ArduPilot, installez un capteur de courant et réglez BATT_MONITOR et BATT_CAPACITY.',
     lowBattery: 'Le bateau doit avoir plus de 20\u00A0% de batterie.',
     notArmed: 'Armez d’abord les moteurs dans Direct.',
     noHome: 'Définissez d’abord la base.',
@@ -22,6 +25,8 @@ export const autopilot: Translation['autopilot'] = {
     noSonar: 'Un relevé nécessite un sondeur connecté.',
     invalidRoute: 'Un parcours doit compter de 2 à 20 étapes.',
     tooManyWaypoints: 'Ce bateau ne peut pas mémoriser autant d’étapes.',
+    tooFar:
+      'Cela fait plus de 2\u00A0km d’une traite. Vérifiez que c’est bien sur ce plan d’eau.',
     boatMoved: 'Le bateau a dérivé depuis. Touchez à nouveau Retour.',
   },
   titles: {

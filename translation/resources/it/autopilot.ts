@@ -14,7 +14,10 @@ export const autopilot: Translation['autopilot'] = {
     locked: 'L’autopilota è bloccato su questo barchino.',
     missionActive: 'L’autopilota è già attivo. Prima fermalo.',
     noFix: 'Il barchino non ha ancora il segnale GPS.',
-    batteryUnknown: 'Il barchino non ha comunicato il livello della batteria.',
+    batteryUnknown:
+      'Il barchino non ha comunicato il livello della batteria. Controlla il sensore della batteria.',
+    voltageOnly:
+      'Il barchino comunica solo la tensione, ma l’autopilota richiede una percentuale. Su ArduPilot, monta un sensore di corrente e imposta BATT_MONITOR e BATT_CAPACITY.',
     lowBattery: 'Il barchino deve avere più del 20% di batteria.',
     notArmed: 'Prima arma i motori in Live.',
     noHome: 'Prima imposta la base.',
@@ -22,6 +25,8 @@ export const autopilot: Translation['autopilot'] = {
     noSonar: 'Per un rilievo serve un ecoscandaglio collegato.',
     invalidRoute: 'Una rotta deve avere da 2 a 20 waypoint.',
     tooManyWaypoints: 'Questo barchino non può memorizzare tanti waypoint.',
+    tooFar:
+      'Sono più di 2\u00A0km in un solo tratto. Controlla che si trovi in questo lago.',
     boatMoved:
       'Nel frattempo il barchino si è spostato. Tocca di nuovo Rientra.',
   },

@@ -14,7 +14,10 @@ export const autopilot: Translation['autopilot'] = {
     locked: 'De autopiloot is op deze boot vergrendeld.',
     missionActive: 'De autopiloot staat al aan. Stop hem eerst.',
     noFix: 'De boot heeft nog geen gps-fix.',
-    batteryUnknown: 'De boot heeft zijn accuniveau niet gemeld.',
+    batteryUnknown:
+      'De boot heeft zijn accuniveau niet gemeld. Controleer de accumonitor.',
+    voltageOnly:
+      'De boot meldt alleen de spanning, maar de autopiloot heeft een percentage nodig. Plaats bij ArduPilot een stroomsensor en stel BATT_MONITOR en BATT_CAPACITY in.',
     lowBattery: 'De boot heeft meer dan 20% accu nodig.',
     notArmed: 'Geef eerst de motoren vrij in Live.',
     noHome: 'Stel eerst Home in.',
@@ -22,6 +25,8 @@ export const autopilot: Translation['autopilot'] = {
     noSonar: 'Voor inmeten moet een fishfinder verbonden zijn.',
     invalidRoute: 'Een route heeft 2 tot 20 waypoints nodig.',
     tooManyWaypoints: 'Zoveel waypoints kan deze boot niet opslaan.',
+    tooFar:
+      'Dat is meer dan 2\u00A0km in één stuk. Controleer of het op dit water ligt.',
     boatMoved: 'De boot is intussen afgedreven. Tik opnieuw op Terug.',
   },
   titles: {

@@ -1,0 +1,9 @@
+import {addCleanup} from './cleanup';
+
+/** Fakes the timers and clocks until the end of the test. Real I/O still completes. */
+export function installFakeTimers() {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+  addCleanup(() => jest.useRealTimers());
+}
