@@ -45,8 +45,14 @@ export class AbortSender {
     return this.pendingDeviceIds.has(deviceId);
   }
 
+  /** Also restarts the retries of a link that has used them up. */
   request(deviceId: string): void {
+    const {connections} = this.dependencies;
+    const {boat} = connections.store.getState();
     this.pendingDeviceIds.add(deviceId);
+    if (boat?.device.id === deviceId && boat.state === 'disconnected') {
+      connections.resume(boat.device);
+    }
     this.sendPendingAbort();
     this.save();
   }

@@ -73,7 +73,7 @@ export class ConnectionSession {
     await this.attempt.result;
   }
 
-  /** Enters `lost` without having had a link. */
+  /** Goes from `disconnected` to `lost`, which starts the retries. */
   resume(): void {
     if (this.connection.state === 'disconnected') {
       this.wasLost = true;

@@ -191,6 +191,16 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
       expect(boat.isOnAutopilot()).toBe(false);
     });
 
+    it('reconnects to deliver a Stop pressed after the retries have ended', async () => {
+      await harness.loseLink();
+      await advanceTime(61_000);
+      expect(harness.getConnection().state).toBe('disconnected');
+      harness.simulation.setFailure('signalLoss', false);
+      harness.services.autopilot.stop();
+      await waitUntil(() => harness.getPhase() === 'idle');
+      expect(boat.isOnAutopilot()).toBe(false);
+    });
+
     it('delivers an unacknowledged Stop after a restart', async () => {
       await harness.loseLink();
       harness.services.autopilot.stop();
