@@ -40,7 +40,7 @@ export class Recording {
 
   constructor(
     private readonly dependencies: RecordingDependencies,
-    readonly source: SonarSource,
+    private source: SonarSource,
     private position: Position | null,
   ) {
     this.writer = new ScanWriter(
@@ -48,6 +48,11 @@ export class Recording {
       getScanFilePath(this.scanId),
     );
     this.savedScan = this.saveNewScan();
+  }
+
+  /** A transducer offset that changes during a recording is a correction, so it applies to the whole scan. */
+  updateSource(source: SonarSource): void {
+    this.source = source;
   }
 
   append(ping: Ping): void {
@@ -84,6 +89,7 @@ export class Recording {
     await this.updateWater();
     return scans.update(this.scanId, {
       ...summary,
+      transducerOffsetM: this.source.transducerOffsetM,
       endedAt: getEndedAt(startedAt, this.flushedDurationMs),
     });
   }

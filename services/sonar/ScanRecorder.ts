@@ -89,7 +89,9 @@ export class ScanRecorder {
       keepAwake.acquire(),
       sonar.onPing(ping => this.append(recording, ping)),
       sonar.store.subscribe(({source: current}) => {
-        if (current?.deviceId !== source.deviceId || !isSourceLive(current)) {
+        if (current?.deviceId === source.deviceId && isSourceLive(current)) {
+          recording.updateSource(current);
+        } else {
           this.stop('disconnected');
         }
       }),

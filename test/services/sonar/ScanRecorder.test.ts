@@ -33,6 +33,15 @@ test('a scan stores raw depths, with the offset beside them', async () => {
   });
 });
 
+test('an offset that is corrected during the recording applies to the scan', async () => {
+  const {recorder, connections, device, getScan} = await startRecording(
+    createFrames(11),
+  );
+  await connections.updateDevice(device.id, {transducerOffsetM: 0.3});
+  await recorder.stop();
+  expect((await getScan()).transducerOffsetM).toBe(0.3);
+});
+
 test('a frame is in the file within a second', async () => {
   const {openReader} = await startRecording(createFrames(13));
   await advanceTime(900);
