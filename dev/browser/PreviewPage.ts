@@ -2,7 +2,7 @@ import type {Browser, Locator, Page} from 'playwright-core';
 
 import type {DevControls} from '../devControls';
 
-const LOAD_TIMEOUT_MS = 600_000;
+const LOAD_TIMEOUT_MS = 240_000;
 const ACTION_TIMEOUT_MS = 60_000;
 
 export const VIEWPORTS = {
