@@ -5,7 +5,7 @@ import {
   type ReactNode,
   useContext,
 } from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
@@ -15,6 +15,7 @@ import {
   SPACING,
 } from '../../stylesheets';
 import {AppText} from './AppText';
+import {FormScrollView} from './FormScrollView';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 /** In a lower window, the header, the footer and the keyboard leave no room for the focused field. */
@@ -70,11 +71,10 @@ export function Screen({
       ]}>
       <View style={styles.pane}>
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[column, styles.scrollContent]}>
             {content}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[column, styles.pane]}>{content}</View>
         )}

@@ -6,19 +6,14 @@ import {
   useLayoutEffect,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
 import {AccessibilityLayer} from './AccessibilityLayer';
 import {AppText} from './AppText';
+import {FormScrollView} from './FormScrollView';
 import {useOverlayStore} from './overlayStore';
 import {RoundButton} from './RoundButton';
 
@@ -100,15 +95,14 @@ function OpenSheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={[
               styles.content,
               {paddingBottom: SPACING.lg + insets.bottom},
             ]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </AccessibilityLayer>
       </Modal>
     </Portal>

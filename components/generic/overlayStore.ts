@@ -2,6 +2,8 @@ import {createContext, useContext} from 'react';
 import {createStore, type StoreApi} from 'zustand';
 
 import type {Position} from '../../models/position';
+import type {Spot} from '../../models/spot';
+import type {ReturnPlan} from '../../models/trail';
 
 export interface Toast {
   message: string;
@@ -16,6 +18,8 @@ export interface Confirmation {
   destructive?: boolean;
 }
 
+export type SendBoatTarget = Pick<Spot, 'name' | 'lat' | 'lon'>;
+
 export interface SpotDraft {
   position: Position;
   depthM: number | null;
@@ -28,6 +32,9 @@ export interface OverlayState {
   toast: (Toast & {id: number}) | null;
   confirmation: (Confirmation & {resolve(isConfirmed: boolean): void}) | null;
   spotDraft: SpotDraft | null;
+  /** A Return that waits for the user's confirmation. */
+  returnPlan: ReturnPlan | null;
+  sendBoatTarget: SendBoatTarget | null;
   /** The choices that the Send boat sheet opens with. */
   sendBoatDraft: {hopperIndex: number | null; returnAfter: boolean};
   /** The open sheets, from the lowest to the topmost. */
@@ -39,6 +46,8 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     toast: null,
     confirmation: null,
     spotDraft: null,
+    returnPlan: null,
+    sendBoatTarget: null,
     sendBoatDraft: {hopperIndex: null, returnAfter: false},
     sheetIds: [],
   }));

@@ -10,9 +10,11 @@ import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
 import {Icon, type IconName} from '../generic/Icon';
+import {Illustration} from '../generic/Illustration';
 import {Screen} from '../generic/Screen';
 import {useConfirm} from '../generic/useConfirm';
 import {useFormat} from '../generic/useFormat';
+import {useLayout} from '../generic/useLayout';
 import {useServices} from '../generic/useServices';
 import {RecordTotals} from './RecordTotals';
 import {TaskProgress} from './TaskProgress';
@@ -26,6 +28,7 @@ export function BackupScreen(): ReactElement {
   const {t} = useTranslation();
   const {adapters, backups, recorder} = useServices();
   const format = useFormat();
+  const {isTablet} = useLayout();
   const confirm = useConfirm();
   const blocker = useDataBlocker();
   const isRecording = useStore(recorder.store, state => state.scanId !== null);
@@ -78,6 +81,11 @@ export function BackupScreen(): ReactElement {
   }
   return (
     <Screen>
+      {isTablet && (
+        <View style={styles.illustration}>
+          <Illustration icon="shield-check-outline" />
+        </View>
+      )}
       {blocker && (
         <Banner tone="warning" message={t(`transfer.errors.${blocker}`)} />
       )}
@@ -175,6 +183,7 @@ function BackupAction({
 }
 
 const styles = StyleSheet.create({
+  illustration: {alignItems: 'center', paddingVertical: 2 * SPACING.xl},
   columns: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xl},
   action: {
     flexGrow: 1,

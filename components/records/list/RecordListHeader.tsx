@@ -9,7 +9,6 @@ import {Button} from '../../generic/Button';
 import {RoundButton} from '../../generic/RoundButton';
 import {PageTitle} from '../../generic/Screen';
 import {SegmentedControl} from '../../generic/SegmentedControl';
-import {useLayout} from '../../generic/useLayout';
 import type {RecordKind} from '../../navigation';
 import {ExportSheet} from '../../transfer/ExportSheet';
 import {RECORD_KINDS} from '../recordKinds';
@@ -32,60 +31,49 @@ export function RecordListHeader({
 }: RecordListHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isShort} = useLayout();
   const waterName = useWaterName(query.waterId);
   const [openSheet, setOpenSheet] = useState<'filter' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const fileButtons = (
-    <>
-      <RoundButton
-        icon="tray-arrow-down"
-        variant="plain"
-        color="accent"
-        accessibilityLabel={t('records.import')}
-        onPress={() => navigation.navigate('Import')}
-      />
-      <RoundButton
-        icon="export-variant"
-        variant="plain"
-        color="accent"
-        accessibilityLabel={t('records.export')}
-        onPress={() => setOpenSheet('export')}
-      />
-    </>
-  );
-
   return (
     <View style={styles.header}>
-      {!isShort && (
-        <PageTitle title={t('records.title')}>{fileButtons}</PageTitle>
-      )}
-      <View style={[styles.controls, isShort && styles.row]}>
-        <SegmentedControl
-          accessibilityLabel={t('records.title')}
-          options={(Object.keys(RECORD_KINDS) as RecordKind[]).map(value => ({
-            value,
-            label: t(`records.kinds.${value}`),
-          }))}
-          value={kind}
-          onChange={onKindChange}
-          style={isShort && styles.fill}
+      <PageTitle title={t('records.title')}>
+        <RoundButton
+          icon="tray-arrow-down"
+          variant="plain"
+          color="accent"
+          accessibilityLabel={t('records.import')}
+          onPress={() => navigation.navigate('Import')}
         />
-        <View style={[styles.row, isShort && styles.fill]}>
-          <SearchField
-            value={query.search ?? ''}
-            onChange={search => onQueryChange({search})}
-          />
-          <RoundButton
-            icon="tune-variant"
-            variant="plain"
-            color="accent"
-            accessibilityLabel={t('records.sortAndFilter')}
-            onPress={() => setOpenSheet('filter')}
-          />
-          {isShort && fileButtons}
-        </View>
+        <RoundButton
+          icon="export-variant"
+          variant="plain"
+          color="accent"
+          accessibilityLabel={t('records.export')}
+          onPress={() => setOpenSheet('export')}
+        />
+      </PageTitle>
+      <SegmentedControl
+        accessibilityLabel={t('records.title')}
+        options={(Object.keys(RECORD_KINDS) as RecordKind[]).map(value => ({
+          value,
+          label: t(`records.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={onKindChange}
+      />
+      <View style={styles.row}>
+        <SearchField
+          value={query.search ?? ''}
+          onChange={search => onQueryChange({search})}
+        />
+        <RoundButton
+          icon="tune-variant"
+          variant="plain"
+          color="accent"
+          accessibilityLabel={t('records.sortAndFilter')}
+          onPress={() => setOpenSheet('filter')}
+        />
       </View>
       {query.waterId !== undefined && (
         <Button
@@ -116,8 +104,6 @@ export function RecordListHeader({
 
 const styles = StyleSheet.create({
   header: {gap: SPACING.md},
-  controls: {gap: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs},
-  fill: {flex: 1},
   filterChip: {alignSelf: 'flex-start'},
 });

@@ -1,26 +1,22 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 
 import type {RecordQuery} from '../../../services/database/RecordTable';
-import {SPACING} from '../../../stylesheets';
 import {EmptyState} from '../../generic/EmptyState';
 import {LoadingState} from '../../generic/LoadingState';
 import {NameSheet} from '../../generic/NameSheet';
-import {Screen} from '../../generic/Screen';
 import {Section} from '../../generic/Section';
 import {useFormat} from '../../generic/useFormat';
-import {useLayout} from '../../generic/useLayout';
 import {useServices} from '../../generic/useServices';
 import type {RecordsScreenProps} from '../../navigation';
 import {type AnyRecord, RECORD_KINDS} from '../recordKinds';
 import {RecordListEmpty} from './RecordListEmpty';
 import {RecordListFooter} from './RecordListFooter';
 import {RecordListHeader} from './RecordListHeader';
+import {RecordListLayout} from './RecordListLayout';
 import {RecordRow} from './RecordRow';
 import {useListState} from './useListState';
 import {useRecordPages} from './useRecordPages';
-import {WaterMapPane} from './WaterMapPane';
 
 export function RecordListScreen({
   navigation,
@@ -29,7 +25,6 @@ export function RecordListScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const {currentWater} = useServices();
-  const {isTablet, isLandscape} = useLayout();
   const [{kind, waterId, search, sort, comparedIds}, updateList] = useListState(
     route.params,
   );
@@ -98,15 +93,11 @@ export function RecordListScreen({
   );
 
   return (
-    <Screen
-      scrollable={false}
-      footer={footer}
-      aside={
-        isTablet && isLandscape && <WaterMapPane waterId={query.waterId} />
-      }>
-      <FlatList
+    <>
+      <RecordListLayout
+        waterId={query.waterId}
+        footer={footer}
         data={items}
-        keyExtractor={item => item.id}
         renderItem={({item, index}) => (
           <Section
             title={
@@ -122,11 +113,7 @@ export function RecordListScreen({
           </Section>
         )}
         onEndReached={loadMore}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-        ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={
+        controls={
           <RecordListHeader
             kind={kind}
             query={query}
@@ -146,11 +133,6 @@ export function RecordListScreen({
           onClose={() => setIsCreatingWater(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingVertical: SPACING.lg},
-  header: {paddingBottom: SPACING.sm},
-});

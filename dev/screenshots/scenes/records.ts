@@ -79,18 +79,26 @@ export const scenes: Record<string, Scene> = {
   },
 
   waters: async context => {
+    const {preview, t, capture} = context;
     await openSampleRecords(context, 'waters');
-    await context.capture('records-waters');
+    await capture('records-waters');
     await openFirstRecord(context, 'waters');
-    await context.capture('water-detail');
-    for (const status of ['building', 'failed'] as const) {
-      await context.preview.evaluate(async ({services}, nextStatus) => {
-        const [water] = await services.records.waters.list();
-        services.depthMaps
-          .find(water.id)
-          ?.store.setState({status: nextStatus, progress: 0.4, map: null});
-      }, status);
-      await context.capture(`water-detail-${status}`);
-    }
+    await capture('water-detail');
+    // A real build ends before the capture does.
+    await preview.evaluate(async ({services}) => {
+      const [water] = await services.records.waters.list();
+      services.depthMaps
+        .find(water.id)
+        ?.store.setState({status: 'building', progress: 0.4, map: null});
+    });
+    await capture('water-detail-building');
+    await preview.evaluate(async ({services: {records, depthMaps}}) => {
+      const [water] = await records.waters.list();
+      records.scans.list = () =>
+        Promise.reject(new Error('expected read failure'));
+      await depthMaps.find(water.id)?.reloadScans();
+    });
+    await preview.waitForText(t('map.notices.buildFailed'));
+    await capture('water-detail-failed');
   },
 };
