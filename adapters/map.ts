@@ -26,8 +26,13 @@ export interface MapPin {
   zIndex: number;
 }
 
-export interface MapLine {
+interface MapShape {
   id: string;
+  /** Replaces the array index in the drawing order, so that an inserted shape leaves the others unchanged. */
+  zIndex?: number;
+}
+
+export interface MapLine extends MapShape {
   points: Position[];
   color: string;
   widthDp: number;
@@ -35,8 +40,7 @@ export interface MapLine {
   dashDp: number;
 }
 
-export interface MapPolygon {
-  id: string;
+export interface MapPolygon extends MapShape {
   points: Position[];
   holes: Position[][];
   color: string;

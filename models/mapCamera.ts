@@ -32,7 +32,7 @@ export interface Insets {
 }
 
 /** Mercator coordinates in dp at zoom 0; y grows southwards, as on the screen. */
-export function toWorld({lat, lon}: Position): Point {
+function toWorld({lat, lon}: Position): Point {
   'worklet';
   const sine = Math.sin(
     clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE,
@@ -43,7 +43,7 @@ export function toWorld({lat, lon}: Position): Point {
   };
 }
 
-export function fromWorld({x, y}: Point): Position {
+function fromWorld({x, y}: Point): Position {
   'worklet';
   const lat =
     Math.atan(Math.sinh((-y / WORLD_SIZE_DP) * 2 * Math.PI)) /

@@ -74,13 +74,13 @@ export function RecordMap({
     // A longer path, such as a retraced trail, would vanish under its numbers.
     const isNumbered =
       waypoints && waypoints.length <= MAX_ROUTE_WAYPOINT_COUNT;
-    const points = createPointMarkers(isNumbered ? waypoints : [], {
+    return createPointMarkers(isNumbered ? waypoints : [], {
       getLabel: number => t('map.markers.waypoint', {number}),
     });
-    return cursorPosition
-      ? [...points, createCursorMarker(cursorPosition, t('map.markers.point'))]
-      : points;
-  }, [waypoints, cursorPosition, t]);
+  }, [waypoints, t]);
+  const cursorMarker =
+    cursorPosition &&
+    createCursorMarker(cursorPosition, t('map.markers.point'));
 
   return (
     <View style={styles.container}>
@@ -91,6 +91,7 @@ export function RecordMap({
         spots={spots}
         selectedSpotId={singleSpot?.id}
         markers={markers}
+        movingMarker={cursorMarker}
         route={routeShapes}
         track={track?.shapes}
         placeholder={

@@ -85,6 +85,8 @@ interface TileShape {
   id: string;
   tile: MapTile;
   color: string;
+  /** Order within the tile, which no other tile overlaps. */
+  zIndex: number;
   /** A polygon's rings, or one polyline. */
   paths: Coordinates[];
 }
@@ -100,7 +102,7 @@ function listPolygons(
         band.polygons
           .map((paths, index) => {
             const id = `${tile.key}/band/${band.level}/${index}`;
-            return {id, tile, color: band.color, paths};
+            return {id, tile, color: band.color, zIndex: bandIndex, paths};
           })
           .filter(
             ({paths}) => bandIndex === 0 || reachesDistance(paths[0], minSizeM),
@@ -127,7 +129,7 @@ function listContours(
       .flatMap(({level, lines}) =>
         lines.map((line, index) => {
           const id = `${tile.key}/contour/${level}/${index}`;
-          return {id, tile, color, paths: [line]};
+          return {id, tile, color, zIndex: isMajor ? 1 : 0, paths: [line]};
         }),
       ),
   );
@@ -173,12 +175,14 @@ export function simplifyDepthLayer(
       .map(shape => {
         const [points, ...rings] = toPositions(shape);
         const holes = rings.filter(ring => ring.length >= 3);
-        return {id: shape.id, color: shape.color, points, holes};
+        const {id, color, zIndex} = shape;
+        return {id, color, zIndex, points, holes};
       })
       .filter(({points}) => points.length >= 3),
     lines: (contours ?? []).map(shape => {
       const [points] = toPositions(shape);
-      return {id: shape.id, color: shape.color, points, widthDp: 1, dashDp: 0};
+      const {id, color, zIndex} = shape;
+      return {id, color, zIndex, points, widthDp: 1, dashDp: 0};
     }),
   };
 }

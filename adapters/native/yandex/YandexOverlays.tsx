@@ -19,6 +19,7 @@ type LayerName = (typeof LAYERS)[number];
 
 /** More than any layer holds, and small enough for exact 32-bit floats. */
 const Z_INDEXES_PER_LAYER = 100_000;
+const FIRST_LINE_Z_INDEX = Z_INDEXES_PER_LAYER / 2;
 
 /** Never 0, which the iOS views take for "unchanged". */
 function getZIndex(layer: LayerName, index: number): number {
@@ -36,20 +37,20 @@ const Shapes = memo(function Shapes({
 }): ReactElement {
   return (
     <>
-      {polygons.map(({id, points, holes, color}, index) => (
+      {polygons.map(({id, points, holes, color, zIndex}, index) => (
         <Polygon
           key={id}
           points={points}
           innerRings={holes}
           fillColor={color}
           strokeWidth={0}
-          zIndex={getZIndex(layer, index)}
+          zIndex={getZIndex(layer, zIndex ?? index)}
           handled={false}
         />
       ))}
       {lines
         .filter(line => line.points.length > 1)
-        .map(({id, points, color, widthDp, dashDp}, index) => (
+        .map(({id, points, color, widthDp, dashDp, zIndex}, index) => (
           <Polyline
             // iOS ignores a change of the dashes back to 0.
             key={`${id}:${dashDp}`}
@@ -58,7 +59,7 @@ const Shapes = memo(function Shapes({
             strokeWidth={widthDp}
             dashLength={dashDp}
             gapLength={dashDp}
-            zIndex={getZIndex(layer, polygons.length + index)}
+            zIndex={getZIndex(layer, FIRST_LINE_Z_INDEX + (zIndex ?? index))}
             handled={false}
           />
         ))}

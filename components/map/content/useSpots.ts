@@ -8,9 +8,12 @@ export function useSpots(): {
   spots: readonly Spot[];
   isPending: boolean;
   isError: boolean;
+  refetch(): unknown;
 } {
-  const {data, isPending, isError} = useRecordQuery('spots', ['map'], records =>
-    records.spots.list(),
+  const {data, isPending, isError, refetch} = useRecordQuery(
+    'spots',
+    ['map'],
+    records => records.spots.list(),
   );
-  return {spots: data ?? NO_SPOTS, isPending, isError};
+  return {spots: data ?? NO_SPOTS, isPending, isError, refetch};
 }

@@ -8,7 +8,7 @@ import {SwitchRow} from '../../generic/SwitchRow';
 import {useLayout} from '../../generic/useLayout';
 import {useServices} from '../../generic/useServices';
 import {useSettings} from '../../generic/useSettings';
-import type {MapContent} from '../overview/useMapContent';
+import type {MapScreenContent} from '../overview/useMapContent';
 import {BackgroundOptions} from './BackgroundOptions';
 import {HighlightOptions} from './HighlightOptions';
 import {LayerChoice} from './LayerChoice';
@@ -28,7 +28,7 @@ function getOverlayLimitation(
 }
 
 interface LayersSheetProps {
-  content: MapContent;
+  content: MapScreenContent;
   onClose(): void;
 }
 

@@ -1,5 +1,5 @@
 import {Fill, Shader, Skia} from '@shopify/react-native-skia';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 
 import {
@@ -41,7 +41,8 @@ function toUniform(color: string): number[] {
   return Array.from(Skia.Color(color));
 }
 
-export function GridLines({
+/** Memoised, because new colour arrays restart the derived value. */
+export const GridLines = memo(function GridLines({
   camera,
   spacingM,
   colors,
@@ -66,4 +67,4 @@ export function GridLines({
       </Fill>
     )
   );
-}
+});

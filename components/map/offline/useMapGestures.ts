@@ -5,6 +5,7 @@ import {
   Easing,
   withTiming,
   type SharedValue,
+  type WithTimingConfig,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
@@ -18,11 +19,15 @@ import {
   type Size,
 } from '../../../models/mapCamera';
 
+export const MOVE_TIMING = {duration: 300, easing: Easing.out(Easing.cubic)};
 const FLING_TIMING = {duration: 450, easing: Easing.out(Easing.cubic)};
 /** A cubic ease-out starts at the release velocity when it covers a third of velocity × duration. */
 const FLING_DISTANCE_S = FLING_TIMING.duration / 1000 / 3;
 const MIN_FLING_SPEED_DP_PER_S = 200;
 const MAX_TAP_DISTANCE_DP = 10;
+const MAX_DOUBLE_TAP_DISTANCE_DP = 32;
+/** A single tap waits this long for a second one; the library's default of 500 ms feels slow. */
+const DOUBLE_TAP_TIMEOUT_MS = 200;
 
 export interface GestureOptions extends Pick<
   MapViewProps,
@@ -30,14 +35,16 @@ export interface GestureOptions extends Pick<
 > {
   camera: SharedValue<MapCamera>;
   size: Size;
+  hasDoubleTap: boolean;
   onGestureStart(): void;
 }
 
-/** Pan and pinch change only the shared camera; React hears of them when they start and end. */
+/** Pan and pinch change only the shared camera; React is notified when they start and end. */
 export function useMapGestures({
   camera,
   size: {width, height},
   isInteractive,
+  hasDoubleTap,
   onGestureStart,
   onCameraIdle,
   onPress,
@@ -49,17 +56,33 @@ export function useMapGestures({
       return {x: x - width / 2, y: y - height / 2};
     };
 
-    const takeCamera = (): void => {
+    const startGesture = (): void => {
       'worklet';
       cancelAnimation(camera);
       scheduleOnRN(onGestureStart);
+    };
+
+    const animateCamera = (
+      target: MapCamera,
+      timing: WithTimingConfig,
+    ): void => {
+      'worklet';
+      // Reported now, so that the labels are ready, and at the end, in case a pinch reported in between.
+      scheduleOnRN(onCameraIdle, target);
+      camera.set(
+        withTiming({...target}, timing, isFinished => {
+          if (isFinished) {
+            scheduleOnRN(onCameraIdle, target);
+          }
+        }),
+      );
     };
 
     const pan = Gesture.Pan()
       .withTestId('map-pan')
       .enabled(isInteractive)
       .averageTouches(true)
-      .onStart(takeCamera)
+      .onStart(startGesture)
       .onChange(({changeX, changeY}) => {
         camera.set(panCamera(camera.get(), {x: changeX, y: changeY}));
       })
@@ -72,21 +95,13 @@ export function useMapGestures({
           x: velocityX * FLING_DISTANCE_S,
           y: velocityY * FLING_DISTANCE_S,
         });
-        // Reported now, so that the labels are ready, and at the end, in case a pinch reported in between.
-        scheduleOnRN(onCameraIdle, target);
-        camera.set(
-          withTiming({...target}, FLING_TIMING, isFinished => {
-            if (isFinished) {
-              scheduleOnRN(onCameraIdle, target);
-            }
-          }),
-        );
+        animateCamera(target, FLING_TIMING);
       });
 
     const pinch = Gesture.Pinch()
       .withTestId('map-pinch')
       .enabled(isInteractive)
-      .onStart(takeCamera)
+      .onStart(startGesture)
       .onChange(({scaleChange, focalX, focalY}) => {
         const focalOffset = toOffset(focalX, focalY);
         camera.set(
@@ -103,6 +118,17 @@ export function useMapGestures({
         scheduleOnRN(onPress, fromScreenOffset(camera.get(), toOffset(x, y)));
       });
 
+    const doubleTap = Gesture.Tap()
+      .withTestId('map-double-tap')
+      .enabled(isInteractive)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
+      .maxDistance(MAX_DOUBLE_TAP_DISTANCE_DP)
+      .onStart(({x, y}) => {
+        startGesture();
+        animateCamera(zoomCamera(camera.get(), 1, toOffset(x, y)), MOVE_TIMING);
+      });
+
     const longPress = Gesture.LongPress()
       .withTestId('map-long-press')
       .enabled(isInteractive)
@@ -111,12 +137,14 @@ export function useMapGestures({
         scheduleOnRN(onLongPress, position);
       });
 
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
+    const taps = hasDoubleTap ? Gesture.Exclusive(doubleTap, tap) : tap;
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, taps);
   }, [
     camera,
     width,
     height,
     isInteractive,
+    hasDoubleTap,
     onGestureStart,
     onCameraIdle,
     onPress,

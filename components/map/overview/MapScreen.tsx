@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -57,10 +57,6 @@ export function MapScreen(): ReactElement {
 
   const boatWithApproach = useBoatApproach(boat, panelContent.target);
   const isDrafting = getDraft(panel) !== null;
-  const markers = useMemo(
-    () => [...(phoneMarker ? [phoneMarker] : []), ...panelContent.markers],
-    [phoneMarker, panelContent.markers],
-  );
   const selectHome = useStableCallback(() => {
     if (homePosition) {
       controls.selectHome(homePosition);
@@ -81,6 +77,7 @@ export function MapScreen(): ReactElement {
         <EmptyState
           icon="alert-circle-outline"
           message={t('common.loadFailed')}
+          action={{label: t('common.retry'), onPress: content.retry}}
         />
       );
     }
@@ -105,7 +102,8 @@ export function MapScreen(): ReactElement {
       overlay={overlay}
       spots={content.spots}
       selectedSpotId={panelContent.spot?.id}
-      markers={markers}
+      markers={panelContent.markers}
+      movingMarker={phoneMarker}
       boat={boatWithApproach}
       homePosition={homePosition}
       track={track?.shapes}
@@ -117,6 +115,7 @@ export function MapScreen(): ReactElement {
       }
       footerInsets={footerInsets}
       placeholder={renderPlaceholder()}
+      hasDoubleTap={!isDrafting}
       onSpotPress={controls.selectSpot}
       onHomePress={selectHome}
       onPress={position =>

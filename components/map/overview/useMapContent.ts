@@ -28,7 +28,7 @@ export interface MapSelection {
   hasPanButtons: boolean;
 }
 
-export interface MapContent extends LiveContent {
+export interface MapScreenContent extends LiveContent {
   water: Water | null;
   depthMap: DepthMapView;
   overlay: DepthOverlay | null;
@@ -40,12 +40,14 @@ export interface MapContent extends LiveContent {
   bounds: Bounds | null;
   isLoading: boolean;
   isFailed: boolean;
+  /** Reads the spots again after a failure. */
+  retry(): void;
   selection: MapSelection;
   updateSelection(changes: Partial<MapSelection>): void;
 }
 
 /** Everything that the Map screen shows, apart from its open panel. */
-export function useMapContent(): MapContent {
+export function useMapContent(): MapScreenContent {
   const [selection, setSelection] = useState<MapSelection>({
     scanId: null,
     highlight: null,
@@ -55,7 +57,7 @@ export function useMapContent(): MapContent {
   const water = useRecord('waters', waterId);
   const depthMap = useDepthMap(waterId);
   const overlay = useDepthOverlay(depthMap.map, selection.highlight);
-  const {spots, isPending, isError} = useSpots();
+  const {spots, isPending, isError, refetch} = useSpots();
   const scan = useRecord('scans', selection.scanId);
   const live = useLiveContent();
   const phoneMarker = usePhoneMarker();
@@ -84,6 +86,7 @@ export function useMapContent(): MapContent {
     bounds,
     isLoading: isPending || depthMap.status === 'building',
     isFailed: isError,
+    retry: () => void refetch(),
     selection,
     updateSelection: changes =>
       setSelection(current => ({...current, ...changes})),

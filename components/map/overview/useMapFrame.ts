@@ -5,7 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Insets} from '../../../models/mapCamera';
 import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {useLayout} from '../../generic/useLayout';
-import {BUTTON_COLUMN_WIDTH_DP, FOOTER_HEIGHT_DP} from '../view/CameraButtons';
+import {BUTTON_COLUMN_WIDTH_DP} from '../view/CameraButtons';
+import {FOOTER_HEIGHT_DP} from '../view/MapFooter';
 import type {MapViewport} from '../view/MapViewport';
 
 export const SIDE_DOCK_WIDTH_DP = 352;

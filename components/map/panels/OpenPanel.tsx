@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import type {PointDraft} from '../../../models/pointDraft';
 import type {Position} from '../../../models/position';
 import {createRouteEditorPanel, type MapPanel} from '../overview/mapPanel';
-import type {MapContent} from '../overview/useMapContent';
+import type {MapScreenContent} from '../overview/useMapContent';
 import type {MapPanelControls} from '../overview/useMapPanel';
 import type {PanelContent} from '../overview/usePanelContent';
 import type {MapViewport} from '../view/MapViewport';
@@ -18,7 +18,7 @@ import {SurveyEditor} from './SurveyEditor';
 interface OpenPanelProps {
   panel: MapPanel;
   controls: MapPanelControls;
-  content: MapContent;
+  content: MapScreenContent;
   panelContent: PanelContent;
   viewport: MapViewport;
 }

@@ -6,12 +6,11 @@ import {useStore} from 'zustand';
 import {MAX_ZOOM, MIN_ZOOM} from '../../../models/mapCamera';
 import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {RoundButton} from '../../generic/RoundButton';
+import {FOOTER_HEIGHT_DP} from './MapFooter';
 import type {MapViewport} from './MapViewport';
 
 /** What one column of buttons covers of the map. */
 export const BUTTON_COLUMN_WIDTH_DP = TOUCH_TARGET + SPACING.sm;
-/** What the scale bar and the legend cover of the map. */
-export const FOOTER_HEIGHT_DP = 44;
 
 /** Buttons down the right edge, which continue in a second column when the height runs out. */
 export function ButtonColumn({children}: PropsWithChildren): ReactElement {

@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View, type FlexAlignType} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
-import {areOverlapping} from '../../../models/labelLayout';
+import {isClear} from '../../../models/labelLayout';
 import type {MapCamera} from '../../../models/mapCamera';
 import {createThemedStyles, TOUCH_TARGET} from '../../../stylesheets';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
@@ -23,17 +23,22 @@ import {
 
 const ACTIVATE_ACTIONS = [{name: 'activate'}];
 
+/** Aligns a caption towards its marker. */
+function getAlignment({side}: CaptionBox): FlexAlignType {
+  if (side.x === 0) {
+    return 'center';
+  }
+  return side.x > 0 ? 'flex-start' : 'flex-end';
+}
+
 function Caption({text, box}: {text: string; box: CaptionBox}): ReactElement {
   const styles = useStyles();
   // The box is only an estimate, so the frame has spare width on the side away from the marker.
   const centreX = box.x + (box.side.x * (MAX_LABEL_WIDTH_DP - box.width)) / 2;
-  const alignItems = (['flex-end', 'center', 'flex-start'] as const)[
-    box.side.x + 1
-  ];
   const frame = {
     left: TOUCH_TARGET / 2 + centreX - MAX_LABEL_WIDTH_DP / 2,
     top: TOUCH_TARGET / 2 + box.y - box.height / 2,
-    alignItems,
+    alignItems: getAlignment(box),
   };
   return (
     <View style={[styles.captionFrame, frame]}>
@@ -112,8 +117,8 @@ interface LabelOverlayProps {
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
   markers: MapMarker[];
-  /** Left out of `layout` while it moves, so that the labels stay still. */
-  boat: MapMarker | undefined;
+  /** Left out of `layout`, so that the labels stay still; they hide the figures under them. */
+  movingMarkers: MapMarker[];
   layout: LabelLayout;
 }
 
@@ -125,14 +130,14 @@ export function LabelOverlay({
   camera,
   settledCamera,
   markers,
-  boat,
+  movingMarkers,
   layout,
 }: LabelOverlayProps): ReactElement {
   const styles = useStyles();
-  const boatBox = boat && getMarkerBox(boat, settledCamera);
-  const figures = layout.figures.filter(
-    ({box}) => !boatBox || !areOverlapping(box, boatBox),
+  const movingBoxes = movingMarkers.map(marker =>
+    getMarkerBox(marker, settledCamera),
   );
+  const figures = layout.figures.filter(({box}) => isClear(box, movingBoxes));
   return (
     <View style={styles.overlay}>
       {figures.map(label => (
@@ -142,7 +147,7 @@ export function LabelOverlay({
           label={label}
         />
       ))}
-      {markers.map(marker => (
+      {[...markers, ...movingMarkers].map(marker => (
         <MarkerLabel
           key={marker.id}
           camera={camera}
@@ -150,13 +155,6 @@ export function LabelOverlay({
           captionBox={layout.captions.get(marker.id)}
         />
       ))}
-      {boat && (
-        <MarkerLabel
-          camera={camera}
-          marker={boat}
-          captionBox={layout.captions.get(boat.id)}
-        />
-      )}
     </View>
   );
 }

@@ -1,18 +1,15 @@
 import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
-import type {MapShapes} from '../../../adapters/map';
+import type {CameraRequest, MapShapes} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
 import {
   getFreeArea,
-  type Insets,
   type MapCamera,
   type Size,
 } from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
-import {SPACING} from '../../../stylesheets';
 import {useServices} from '../../generic/useServices';
 import {toPin, type MapMarker} from '../content/mapMarker';
 import type {DepthOverlay} from '../content/useDepthOverlay';
@@ -20,6 +17,11 @@ import type {BoatContent} from '../content/useLiveContent';
 import {useMapColors} from '../useMapColors';
 import {findPressedMarker} from './findPressedMarker';
 import {LabelOverlay} from './LabelOverlay';
+import {
+  MapFooter,
+  MIN_HEIGHT_FOR_FOOTER_DP,
+  type FooterInsets,
+} from './MapFooter';
 import {OfflineSurface, OnlineSurface} from './mapSurfaces';
 import type {MapViewport} from './MapViewport';
 import {ScaleBar} from './ScaleBar';
@@ -30,32 +32,41 @@ import {useStableCallback} from './useStableCallback';
 
 /** Pins and labels are prepared this far beyond each edge, so that a pan finds them in place. */
 const PRELOAD_MARGIN_DP = 100;
-/** On a lower map the scale bar would cover the subject. */
-const MIN_HEIGHT_FOR_FOOTER_DP = 160;
 
 export interface MapScene extends SpotOptions, HomeOptions {
   viewport: MapViewport;
   overlay: DepthOverlay | null;
   markers?: MapMarker[];
+  /** The phone or a playback cursor; its moves do not lay out the labels again. */
+  movingMarker?: MapMarker | null;
   boat?: BoatContent | null;
   track?: MapShapes;
   route?: MapShapes;
   legend?: ReactNode;
   /** Keeps the scale bar and the legend clear of panels. */
-  footerInsets?: Omit<Insets, 'top'>;
+  footerInsets?: FooterInsets;
   isInteractive?: boolean;
+  /** False while each tap marks a point, so that no tap waits for a second one. */
+  hasDoubleTap?: boolean;
   /** A tap that hit no marker. */
   onPress?(position: Position): void;
   onLongPress?(position: Position): void;
 }
 
+interface MapLayersProps extends MapScene {
+  settledCamera: MapCamera;
+  request: CameraRequest | null;
+  size: Size;
+}
+
 /** Computes the content once, and hands it to the renderer that is available. */
 export function MapLayers({
   settledCamera,
+  request,
   size,
   ...scene
-}: MapScene & {settledCamera: MapCamera; size: Size}): ReactElement {
-  const {viewport, overlay, boat, markers: sceneMarkers} = scene;
+}: MapLayersProps): ReactElement {
+  const {viewport, overlay, boat, movingMarker, markers: sceneMarkers} = scene;
   const {adapters, onlineMap} = useServices();
   const colors = useMapColors();
   const camera = useSharedValue(settledCamera);
@@ -93,6 +104,7 @@ export function MapLayers({
     viewport,
     camera,
     settledCamera,
+    request,
     isInteractive: scene.isInteractive ?? true,
     content: {
       depthMap: overlay?.layer ?? null,
@@ -100,8 +112,11 @@ export function MapLayers({
       rangeRings: home.rings,
       route,
       pins: useMemo(
-        () => markers.map(marker => toPin(marker, colors)),
-        [markers, colors],
+        () =>
+          markers
+            .concat(movingMarker ?? [])
+            .map(marker => toPin(marker, colors)),
+        [markers, movingMarker, colors],
       ),
       boat: useMemo(
         () =>
@@ -131,36 +146,25 @@ export function MapLayers({
           loadedSize={loadedSize}
         />
       ) : (
-        <OfflineSurface {...surfaceProps} size={size} />
+        <OfflineSurface
+          {...surfaceProps}
+          size={size}
+          hasDoubleTap={scene.hasDoubleTap ?? true}
+        />
       )}
       <LabelOverlay
         camera={camera}
         settledCamera={settledCamera}
         markers={markers}
-        boat={boat?.marker}
+        movingMarkers={[movingMarker, boat?.marker].filter(marker => !!marker)}
         layout={labelLayout}
       />
       {size.height >= MIN_HEIGHT_FOR_FOOTER_DP && (
-        <View style={[styles.footer, scene.footerInsets]}>
+        <MapFooter insets={scene.footerInsets}>
           <ScaleBar camera={camera} settledCamera={settledCamera} />
           {scene.legend}
-        </View>
+        </MapFooter>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    padding: SPACING.sm,
-    pointerEvents: 'none',
-  },
-});

@@ -1,9 +1,11 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
 import {createThemedStyles} from '../../../stylesheets';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
+import {FrozenWhenHidden} from './FrozenWhenHidden';
 import {MapLayers, type MapScene} from './MapLayers';
 
 interface MapViewProps extends MapScene {
@@ -19,11 +21,14 @@ export function MapView({
 }: PropsWithChildren<MapViewProps>): ReactElement {
   const styles = useStyles();
   const {viewport} = scene;
-  const size = useStore(viewport.store, state => state.size);
-  const camera = useStore(viewport.store, state => state.camera);
-  const hasContent = useStore(
+  const {size, camera, request, hasContent} = useStore(
     viewport.store,
-    state => state.contentBounds !== null,
+    useShallow(state => ({
+      size: state.size,
+      camera: state.camera,
+      request: state.request,
+      hasContent: state.contentBounds !== null,
+    })),
   );
   return (
     <View
@@ -37,10 +42,15 @@ export function MapView({
         }
       }}>
       {camera && size ? (
-        <>
-          <MapLayers {...scene} settledCamera={camera} size={size} />
+        <FrozenWhenHidden>
+          <MapLayers
+            {...scene}
+            settledCamera={camera}
+            request={request}
+            size={size}
+          />
           {children}
-        </>
+        </FrozenWhenHidden>
       ) : (
         !hasContent && placeholder
       )}

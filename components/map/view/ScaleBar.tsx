@@ -29,7 +29,8 @@ export function ScaleBar({camera, settledCamera}: ScaleBarProps): ReactElement {
   const distanceM = getScaleDistanceM(settledCamera);
   const distance = useFormat().distance(distanceM);
   const barStyle = useAnimatedStyle(() => {
-    const width = distanceM / getMetresPerDp(camera.get());
+    // Rounded, because a pan changes the scale slightly, and each new width costs a layout pass.
+    const width = Math.round(distanceM / getMetresPerDp(camera.get()));
     return {
       width: Math.min(width, MAX_BAR_WIDTH_DP),
       opacity: width > MAX_BAR_WIDTH_DP ? 0 : 1,

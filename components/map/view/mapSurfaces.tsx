@@ -26,22 +26,22 @@ import {useMapColors} from '../useMapColors';
 import type {MapViewport} from './MapViewport';
 import {useRendererContent, type RendererContent} from './useRendererContent';
 
-export interface SurfaceProps extends Pick<
+interface SurfaceProps extends Pick<
   MapViewProps,
   'isInteractive' | 'onPress' | 'onLongPress'
 > {
   viewport: MapViewport;
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
+  request: CameraRequest | null;
   content: RendererContent<DepthLayer>;
 }
 
 /** A renderer that takes over starts where the other one was, not at the last request. */
 function useCameraRequest(
-  viewport: MapViewport,
+  request: CameraRequest | null,
   settledCamera: MapCamera,
 ): CameraRequest {
-  const request = useStore(viewport.store, state => state.request);
   const [initial] = useState({
     outdatedRequest: request,
     request: {camera: settledCamera, isAnimated: false},
@@ -54,15 +54,16 @@ function useCameraRequest(
 export function OfflineSurface({
   viewport,
   settledCamera,
+  request,
   content,
   ...viewProps
-}: SurfaceProps & {size: Size}): ReactElement {
+}: SurfaceProps & {size: Size; hasDoubleTap: boolean}): ReactElement {
   const [renderer] = useState(() => new OfflineMapRenderer());
   useRendererContent(renderer, content);
   return (
     <renderer.MapView
       {...viewProps}
-      cameraRequest={useCameraRequest(viewport, settledCamera)}
+      cameraRequest={useCameraRequest(request, settledCamera)}
       colors={useMapColors()}
       gridSpacingM={getScaleDistanceM(settledCamera)}
       onGestureStart={viewport.releaseFocus}
@@ -76,6 +77,7 @@ export function OnlineSurface({
   viewport,
   camera,
   settledCamera,
+  request,
   loadedSize,
   content,
   ...viewProps
@@ -106,7 +108,7 @@ export function OnlineSurface({
   return (
     <renderer.MapView
       {...viewProps}
-      cameraRequest={useCameraRequest(viewport, settledCamera)}
+      cameraRequest={useCameraRequest(request, settledCamera)}
       isDark={useTheme().isDark}
       insets={useStore(viewport.store, state => state.insets)}
       onCameraChange={change => {

@@ -20,10 +20,10 @@ const MIN_SPACING_DP = 54;
 const SPACING_GROWTH = 1.3;
 const TYPICAL_LABEL_SIZE = {width: 24, height: 14};
 /** A label closer than this to another contour could be read as that one's. */
-const MIN_CLEARANCE_DP = 2.5;
-const AMPLE_CLEARANCE_DP = 10;
+const MIN_MAJOR_CLEARANCE_DP = 2.5;
+const MIN_MINOR_CLEARANCE_DP = 10;
 /** How many labels of its level a major contour gets before a minor one gets its first. */
-const MAJOR_HEAD_START = 3;
+const MAJOR_RANK_OFFSET = 3;
 
 interface Anchor extends ContourLabel {
   /** Distance to the nearest contour of another level, or to the edge of the map. */
@@ -36,15 +36,15 @@ function measureClearanceM({x, y, level}: ContourLabel, tile: MapTile): number {
   const otherLines = tile.contours.flatMap(contour =>
     contour.level === level ? [] : contour.lines,
   );
-  let minSquare = Infinity;
+  let minSquaredDistance = Infinity;
   for (const line of [...otherLines, ...tile.outlines]) {
     for (let index = 0; index < line.length; index += 2) {
       const dx = line[index] - x;
       const dy = line[index + 1] - y;
-      minSquare = Math.min(minSquare, dx * dx + dy * dy);
+      minSquaredDistance = Math.min(minSquaredDistance, dx * dx + dy * dy);
     }
   }
-  return Math.sqrt(minSquare);
+  return Math.sqrt(minSquaredDistance);
 }
 
 function getAnchors(tile: MapTile): Anchor[] {
@@ -56,6 +56,11 @@ function getAnchors(tile: MapTile): Anchor[] {
     }));
   anchorsByTile.set(tile, anchors);
   return anchors;
+}
+
+/** Where contours lie close together, only the heavier major ones can be told apart. */
+function getMinClearanceDp({isMajor}: Anchor): number {
+  return isMajor ? MIN_MAJOR_CLEARANCE_DP : MIN_MINOR_CLEARANCE_DP;
 }
 
 /** Widens the spacing until few enough labels remain. */
@@ -95,7 +100,9 @@ export function pickContourLabels(
 
   const candidates = tiles
     .flatMap(getAnchors)
-    .filter(anchor => anchor.clearanceM >= MIN_CLEARANCE_DP * metresPerDp)
+    .filter(
+      anchor => anchor.clearanceM >= getMinClearanceDp(anchor) * metresPerDp,
+    )
     .map(anchor => ({
       anchor,
       box: {
@@ -110,16 +117,10 @@ export function pickContourLabels(
     ([, group]) =>
       sort(group, ({anchor}) => -anchor.clearanceM).map((candidate, index) => ({
         ...candidate,
-        isCramped:
-          candidate.anchor.clearanceM < AMPLE_CLEARANCE_DP * metresPerDp,
-        rank: candidate.anchor.isMajor ? index - MAJOR_HEAD_START : index,
+        rank: candidate.anchor.isMajor ? index - MAJOR_RANK_OFFSET : index,
       })),
   );
-  // In cramped places only the heavier major contours can be told apart.
-  const ordered = sort(
-    ranked.filter(({anchor, isCramped}) => anchor.isMajor || !isCramped),
-    ({rank}) => rank,
-  );
+  const ordered = sort(ranked, ({rank}) => rank);
   return spreadLabels(ordered, MIN_SPACING_DP).map(({anchor}) => ({
     level: anchor.level,
     position: unproject(anchor),

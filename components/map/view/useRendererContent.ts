@@ -1,21 +1,9 @@
 import {useEffect, useRef} from 'react';
 
-import type {
-  MapBoat,
-  MapContentSetters,
-  MapPin,
-  MapShapes,
-} from '../../../adapters/map';
-import {NO_SHAPES} from '../../../adapters/mapContent';
+import type {MapContentSetters, MapPin} from '../../../adapters/map';
+import {NO_SHAPES, type MapContent} from '../../../adapters/mapContent';
 
-export interface RendererContent<DepthLayer> {
-  depthMap: DepthLayer | null;
-  track: MapShapes;
-  rangeRings: MapShapes;
-  route: MapShapes;
-  pins: MapPin[];
-  boat: MapBoat | null;
-}
+export type RendererContent<DepthLayer> = Omit<MapContent<DepthLayer>, 'layer'>;
 
 function arePinsEqual(first: MapPin, second: MapPin | undefined): boolean {
   return (

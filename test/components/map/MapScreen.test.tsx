@@ -91,12 +91,37 @@ describe('with no data and no fix', () => {
   });
 });
 
+test('Retry shows the map after the spots failed to load', async () => {
+  const {services, simulation} = await renderApp();
+  await runInApp(() => simulation.setFailure('permissionDenied', true));
+  await runInApp(() => createSpot(services.records));
+  const listSpots = jest
+    .spyOn(services.records.spots, 'list')
+    .mockRejectedValue(new Error('Disk failure'));
+  await openMap();
+  listSpots.mockRestore();
+
+  await press('Retry');
+
+  expect(screen.getByRole('button', {name: /^Reed bed/})).toBeTruthy();
+});
+
 describe('the depth map', () => {
-  test('has bands, labelled contours and a legend', async () => {
+  test('has the bands of every tile', async () => {
     const {map} = await openSurveyedLake();
 
     expect(listDrawnElements('skPicture')).toHaveLength(map.tiles.length);
+  });
+
+  test('has labelled contours', async () => {
+    await openSurveyedLake();
+
     expect(listFigureTexts()).toContain('4');
+  });
+
+  test('has a legend', async () => {
+    await openSurveyedLake();
+
     expect(screen.getByLabelText(/^Depth colours from/)).toBeTruthy();
   });
 
@@ -204,6 +229,13 @@ describe('spots', () => {
     expect(screen.getByLabelText('Depth: 2.4 m')).toBeTruthy();
     expect(screen.getByLabelText('From Home: 37 m')).toBeTruthy();
     expect(screen.getByLabelText('Wraps: 10.0')).toBeTruthy();
+  });
+
+  test('the card offers Send boat', async () => {
+    await openWithBoat([{}]);
+
+    await activateMarker(/^Reed bed/);
+
     expect(screen.getByRole('button', {name: 'Send boat'})).toBeEnabled();
   });
 

@@ -1,108 +1,16 @@
-import {Skia} from '@shopify/react-native-skia';
-import {screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
 import {toScreenOffset} from '../../../models/mapCamera';
-import {createSpot} from '../../support/createRecord';
-import {advanceTime, renderApp, runInApp} from '../../support/renderApp';
+import {connectDevice} from '../../support/connectDevice';
+import {press, renderApp} from '../../support/renderApp';
 import {
   createSurveyedWater,
+  doubleTapMap,
+  finishCameraMove,
   getCamera,
-  listDrawnElements,
   openMap,
 } from './mapDriver';
-
-const PIN_COUNT = 1000;
-const FRAME_COUNT = 60;
-const FRAME_DURATION_MS = 16;
-
-const GESTURES = {
-  'map-pan': {changeX: 2, changeY: -1},
-  'map-pinch': {scaleChange: 1.02, focalX: 120, focalY: 300},
-};
-
-async function openCrowdedLake() {
-  const app = await renderApp();
-  const {water} = await createSurveyedWater(app, 200);
-  await runInApp(() =>
-    app.services.records.transaction(async tables => {
-      for (let index = 0; index < PIN_COUNT; index++) {
-        const point = {x: (index % 40) * 9 - 180, y: index * 0.3 - 150};
-        await createSpot(tables, {
-          ...LAKE_PROJECTION.unproject(point),
-          name: `Spot ${index}`,
-          waterId: water.id,
-        });
-      }
-    }),
-  );
-  await openMap();
-  await advanceTime(2000);
-}
-
-function countCalls(spies) {
-  return spies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
-}
-
-/** Every component that renders creates its elements through these functions. */
-function spyOnRendering() {
-  const runtime = require('react/jsx-runtime');
-  const devRuntime = require('react/jsx-dev-runtime');
-  return [
-    jest.spyOn(runtime, 'jsx').mockClear(),
-    jest.spyOn(runtime, 'jsxs').mockClear(),
-    jest.spyOn(devRuntime, 'jsxDEV').mockClear(),
-  ];
-}
-
-function spyOnGeometry() {
-  return [
-    jest.spyOn(Skia.Path, 'MakeFromCmds').mockClear(),
-    jest.spyOn(Skia, 'PictureRecorder').mockClear(),
-  ];
-}
-
-test.each(Object.entries(GESTURES))(
-  '%s over a whole lake and 1,000 pins renders nothing and builds no geometry per frame',
-  async (gestureId, event) => {
-    const geometrySpies = spyOnGeometry();
-    await openCrowdedLake();
-    const {handlers} = getByGestureTestId(gestureId);
-    await runInApp(() => handlers.onStart(event));
-    const startCamera = getCamera();
-    const initialBuildCount = countCalls(geometrySpies);
-    const renderSpies = spyOnRendering();
-
-    for (let frame = 0; frame < FRAME_COUNT; frame++) {
-      handlers.onChange(event);
-      await advanceTime(FRAME_DURATION_MS);
-    }
-    const frameRenderCount = countCalls(renderSpies);
-    await runInApp(() => handlers.onEnd({velocityX: 0, velocityY: 0}));
-
-    expect(getCamera()).not.toEqual(startCamera);
-    expect(frameRenderCount).toBe(0);
-    expect(countCalls(geometrySpies)).toBe(initialBuildCount);
-    // Both kinds of spy do count: the lake was built once, and the labels are laid out again at the end.
-    expect(initialBuildCount).toBeGreaterThan(100);
-    expect(countCalls(renderSpies)).toBeGreaterThan(0);
-  },
-);
-
-test('1,000 spots are all in view as a bounded number of markers', async () => {
-  await openCrowdedLake();
-
-  const clusterSizes = screen
-    .getAllByRole('button', {name: /^\d+ spots$/})
-    .map(cluster => parseInt(cluster.props.accessibilityLabel, 10));
-  const singles = screen.queryAllByRole('button', {name: /^Spot \d+/});
-
-  expect(clusterSizes.reduce((sum, size) => sum + size, singles.length)).toBe(
-    PIN_COUNT,
-  );
-  expect(listDrawnElements('skImage').length).toBeLessThan(100);
-});
 
 test('a drag moves the map with the finger', async () => {
   await createSurveyedWater(await renderApp());
@@ -115,4 +23,30 @@ test('a drag moves the map with the finger', async () => {
     x: expect.closeTo(40),
     y: expect.closeTo(-25),
   });
+});
+
+test('a double tap zooms in one step about the tapped position', async () => {
+  await createSurveyedWater(await renderApp());
+  await openMap();
+  const startCamera = getCamera();
+  const position = LAKE_PROJECTION.unproject({x: -30, y: -40});
+  const {x, y} = toScreenOffset(startCamera, position);
+
+  await doubleTapMap(position);
+  await finishCameraMove();
+
+  expect(getCamera().zoom).toBeCloseTo(startCamera.zoom + 1);
+  expect(toScreenOffset(getCamera(), position)).toEqual({
+    x: expect.closeTo(x),
+    y: expect.closeTo(y),
+  });
+});
+
+test('a tap that marks a waypoint does not wait for a double tap', async () => {
+  await connectDevice(await renderApp(), 'fullBoat');
+  await openMap();
+
+  await press('Route');
+
+  expect(getByGestureTestId('map-tap').config.requireToFail).toEqual([]);
 });

@@ -27,7 +27,7 @@ function layOut({markers = [], figures = [], routeLines = [], tiles = []}) {
   return layOutLabels({markers, figures, routeLines, contours}, view);
 }
 
-test('of two captions that collide, the selected spot keeps the place below', () => {
+test('of two captions that collide, the selected spot keeps the side below', () => {
   const markers = [
     createMarker('plain', 0, 0),
     createMarker('selected', 50, 0, 'selectedSpot'),
@@ -71,7 +71,7 @@ test('a caption with no free side is dropped', () => {
   expect(captions.has('enclosed')).toBe(false);
 });
 
-test('figures give way to pins, captions and each other', () => {
+test('a figure that overlaps a pin, a caption or another figure is dropped', () => {
   const figures = [
     [0, -12],
     [40, 12],

@@ -53,6 +53,10 @@ export function tapMap(position) {
   return fireAt('map-tap', position);
 }
 
+export function doubleTapMap(position) {
+  return fireAt('map-double-tap', position);
+}
+
 export function longPressMap(position) {
   return fireAt('map-long-press', position);
 }

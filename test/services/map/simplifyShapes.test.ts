@@ -42,6 +42,22 @@ test('a close view has every band and contour of the visible tile only', () => {
   expect(lines).toHaveLength(COLORS.length);
 });
 
+test('the shapes of a tile keep their z-index when other tiles appear', () => {
+  const listZIndexes = tiles => {
+    const layer = createDepthLayer(tiles, COLORS);
+    const {polygons, lines} = simplifyDepthLayer(layer, createArea(1000));
+    return [...polygons, ...lines]
+      .filter(({id}) => id.startsWith('1,1/'))
+      .map(({zIndex}) => zIndex);
+  };
+  const tile = createTile(1, 1, COLORS.length);
+
+  const zIndexes = listZIndexes([createTile(0, 0, COLORS.length), tile]);
+
+  expect(zIndexes.slice(0, COLORS.length)).toEqual(range(COLORS.length));
+  expect(zIndexes).toEqual(listZIndexes([tile]));
+});
+
 test('minor contours are dropped before any band', () => {
   const {polygons, lines} = simplifyDepthLayer(createLake(4), createArea(1000));
 
