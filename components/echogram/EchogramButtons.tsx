@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     pointerEvents: 'box-none',
   },
   button: {
-    minWidth: TOUCH_TARGET + SPACING.xs,
+    minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
     paddingHorizontal: 6,
     borderRadius: SPACING.lg,

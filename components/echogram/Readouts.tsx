@@ -13,7 +13,7 @@ const FONT_SIZE_PER_HEIGHT = 0.21;
 const MIN_FONT_SIZE = 48;
 const MAX_FONT_SIZE = 96;
 /** In a lower picture the chips go beside the depth, clear of the buttons. */
-const MIN_STACKED_HEIGHT = 160;
+const MIN_STACKED_HEIGHT = 144;
 
 interface ReadoutsProps {
   depthM: number | null;

@@ -9,7 +9,7 @@ import {useLayout} from '../generic/useLayout';
 import {useServices} from '../generic/useServices';
 import {useSettings} from '../generic/useSettings';
 
-/** A lower portrait window cannot hold both the boat's controls and the autopilot bar's lost link message. */
+/** A lower phone window cannot hold both the boat's controls and the autopilot bar's lost link message. */
 const MIN_WINDOW_HEIGHT_FOR_LOST_LINK = 800;
 
 export type LiveLayout = Settings['liveLayout'] | 'boat' | 'boatAndMap' | 'map';
@@ -24,7 +24,7 @@ export function useIsSonarShown(): boolean {
 }
 
 export function useLiveLayout(): LiveLayout {
-  const {height, isLandscape, isTablet} = useLayout();
+  const {height, isTablet} = useLayout();
   const liveLayout = useSettings(settings => settings.liveLayout);
   const isSonarShown = useIsSonarShown();
   const hasMission = useHasMission();
@@ -37,7 +37,7 @@ export function useLiveLayout(): LiveLayout {
   if (
     hasMission &&
     !isLinked &&
-    !isLandscape &&
+    !isTablet &&
     height < MIN_WINDOW_HEIGHT_FOR_LOST_LINK
   ) {
     return isSonarShown ? 'sonar' : 'map';

@@ -67,7 +67,10 @@ export function PalettePicker(): ReactElement {
               variant="caption"
               color={isSelected ? 'accent' : 'secondaryText'}
               align="center"
-              maxFontSizeMultiplier={1.1}>
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}>
               {label}
             </AppText>
           </Touchable>
@@ -88,5 +91,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  label: {marginHorizontal: -SPACING.xs},
   selectedOption: {borderColor: colors.accent},
 }));

@@ -6,7 +6,7 @@ import {getFreshStatus} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
 import {useMissionBlocker} from '../../autopilot/useMissionBlocker';
-import {useReturnHome} from '../../autopilot/useReturnHome';
+import {useRequestReturn} from '../../autopilot/useRequestReturn';
 import {useOpenTab} from '../../generic/useOpenTab';
 import {useServices} from '../../generic/useServices';
 import {useSaveSpotHere} from '../useSaveSpotHere';
@@ -72,7 +72,7 @@ export function ReturnTile({disabled}: TileProps): ReactElement {
   const navigation = useNavigation();
   const deviceId = useBoat(boat => boat?.device.id);
   const blocker = useMissionBlocker('return');
-  const {requestReturn, confirmationSheet} = useReturnHome();
+  const requestReturn = useRequestReturn();
   const label = t('autopilot.return.action');
   if (blocker === 'locked' && deviceId) {
     const feature = 'autopilot';
@@ -90,17 +90,14 @@ export function ReturnTile({disabled}: TileProps): ReactElement {
     );
   }
   return (
-    <>
-      <ControlTile
-        icon="home-import-outline"
-        label={label}
-        accessibilityLabel={t('autopilot.return.accessibilityLabel')}
-        isMuted={!disabled && blocker !== null}
-        disabled={disabled}
-        onPress={requestReturn}
-      />
-      {confirmationSheet}
-    </>
+    <ControlTile
+      icon="home-import-outline"
+      label={label}
+      accessibilityLabel={t('autopilot.return.accessibilityLabel')}
+      isMuted={!disabled && blocker !== null}
+      disabled={disabled}
+      onPress={requestReturn}
+    />
   );
 }
 

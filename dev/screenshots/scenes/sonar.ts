@@ -35,6 +35,10 @@ async function openPlayback({preview, t}: SceneContext): Promise<void> {
 async function skipAhead({preview, t}: SceneContext): Promise<void> {
   await preview.press(t('playback.pause'));
   await preview.press(t('playback.forward'));
+  await preview.page
+    .getByTestId('playbackTime')
+    .filter({hasText: /^0:(09|[1-5]\d)$/})
+    .waitFor();
   await preview
     .getByText(t('sonar.recording.saved'))
     .waitFor({state: 'hidden'});

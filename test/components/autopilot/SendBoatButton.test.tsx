@@ -1,7 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import {getLakePosition} from '../../support/createRecord';
-import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {
+  advanceTime,
+  LANDSCAPE,
+  openTab,
+  press,
+  runInApp,
+  setWindowSize,
+} from '../../support/renderApp';
 import {openLive} from '../live/liveHelpers';
 
 async function openSendBoatSheet({services}) {
@@ -39,6 +46,12 @@ describe('after a trip with the left hopper and a return', () => {
       screen.getByRole('switch', {name: 'Come back afterwards'}),
     ).toBeChecked();
   });
+});
+
+it('keeps its sheet open on rotation', async () => {
+  await openSendBoatSheet(await openLive());
+  await setWindowSize(LANDSCAPE);
+  expect(screen.getByRole('button', {name: 'Send'})).toBeOnTheScreen();
 });
 
 it('releases the only hopper of a boat by a switch', async () => {

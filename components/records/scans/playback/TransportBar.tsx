@@ -34,7 +34,7 @@ function Scrubber({player}: TransportBarProps): ReactElement {
   const elapsed = format.duration(timeMs);
   return (
     <>
-      <AppText variant="label" style={styles.time}>
+      <AppText testID="playbackTime" variant="label" style={styles.time}>
         {elapsed}
       </AppText>
       <Slider

@@ -1,4 +1,4 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -7,6 +7,7 @@ import type {ReturnPlan} from '../../models/trail';
 import {RADIUS} from '../../stylesheets';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
+import {useOverlayStore} from '../generic/overlayStore';
 import {Sheet} from '../generic/Sheet';
 import {useFormat} from '../generic/useFormat';
 import {useLayout} from '../generic/useLayout';
@@ -16,62 +17,28 @@ import {useBoatCommand} from './useBoatCommand';
 
 const MAP_HEIGHT_FRACTION = 0.3;
 
-interface ReturnHome {
-  /** Starts Return, or first shows the path when it may leave the outbound trail. */
-  requestReturn(): void;
-  /** The caller renders this. */
-  confirmationSheet: ReactElement | null;
+/** Shows the path of a Return that may leave the outbound trail, and asks first. */
+export function ReturnSheet(): ReactElement | null {
+  const plan = useStore(useOverlayStore(), state => state.returnPlan);
+  return plan && <ReturnConfirmation plan={plan} />;
 }
 
-export function useReturnHome(): ReturnHome {
-  const {missions} = useServices();
-  const runCommand = useBoatCommand();
-  const [unconfirmedPlan, setUnconfirmedPlan] = useState<ReturnPlan | null>(
-    null,
-  );
-
-  const requestReturn = (): void =>
-    runCommand(async () => {
-      const plan = missions.planReturn();
-      if (plan.warning) {
-        setUnconfirmedPlan(plan);
-      } else {
-        await missions.returnHome(plan);
-      }
-    });
-
-  const confirmationSheet = unconfirmedPlan && (
-    <ReturnSheet
-      plan={unconfirmedPlan}
-      onClose={() => setUnconfirmedPlan(null)}
-      onConfirm={() => {
-        setUnconfirmedPlan(null);
-        runCommand(() => missions.returnHome(unconfirmedPlan));
-      }}
-    />
-  );
-  return {requestReturn, confirmationSheet};
-}
-
-interface ReturnSheetProps {
-  plan: ReturnPlan;
-  onClose(): void;
-  onConfirm(): void;
-}
-
-function ReturnSheet({
-  plan,
-  onClose,
-  onConfirm,
-}: ReturnSheetProps): ReactElement {
+function ReturnConfirmation({plan}: {plan: ReturnPlan}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const {height} = useLayout();
-  const {currentWater} = useServices();
+  const {currentWater, missions} = useServices();
+  const overlayStore = useOverlayStore();
+  const runCommand = useBoatCommand();
   const waterId = useStore(currentWater.store, state => state.waterId);
   const route = useMemo(() => ({waypoints: plan.path}), [plan]);
+  const closeSheet = (): void => overlayStore.setState({returnPlan: null});
+  const confirmReturn = (): void => {
+    closeSheet();
+    runCommand(() => missions.returnHome(plan));
+  };
   return (
-    <Sheet visible title={t('autopilot.return.title')} onClose={onClose}>
+    <Sheet visible title={t('autopilot.return.title')} onClose={closeSheet}>
       <View style={[styles.map, {height: height * MAP_HEIGHT_FRACTION}]}>
         <RecordMap waterId={waterId} route={route} />
       </View>
@@ -86,7 +53,7 @@ function ReturnSheet({
         label={t('autopilot.return.confirm', {
           distance: format.distance(plan.lengthM),
         })}
-        onPress={onConfirm}
+        onPress={confirmReturn}
       />
     </Sheet>
   );

@@ -1,0 +1,95 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {getBoatControls} from '../../models/boatControls';
+import {getDistanceM} from '../../models/geometry';
+import {getFreshPosition} from '../../services/connection/selectors';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {type SendBoatTarget, useOverlayStore} from '../generic/overlayStore';
+import {Sheet} from '../generic/Sheet';
+import {SwitchRow} from '../generic/SwitchRow';
+import {useFormat} from '../generic/useFormat';
+import {useServices} from '../generic/useServices';
+import {HopperField} from './HopperField';
+import {useBoat} from './useBoat';
+import {useBoatCommand} from './useBoatCommand';
+
+export function SendBoatSheet(): ReactElement | null {
+  const {t} = useTranslation();
+  const overlayStore = useOverlayStore();
+  const spot = useStore(overlayStore, state => state.sendBoatTarget);
+  const closeSheet = (): void => overlayStore.setState({sendBoatTarget: null});
+  return (
+    spot && (
+      <Sheet
+        visible
+        title={t('autopilot.sendBoat.title', {name: spot.name})}
+        onClose={closeSheet}>
+        <SendBoatForm spot={spot} onSubmit={closeSheet} />
+      </Sheet>
+    )
+  );
+}
+
+interface SendBoatFormProps {
+  spot: SendBoatTarget;
+  onSubmit(): void;
+}
+
+function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {missions} = useServices();
+  const runCommand = useBoatCommand();
+  const position = useBoat(getFreshPosition);
+  const {hopperCount} = useBoat(boat => getBoatControls(boat?.device));
+  const overlayStore = useOverlayStore();
+  const [draft, setDraft] = useState(overlayStore.getState().sendBoatDraft);
+  const {returnAfter} = draft;
+  // The draft can be from a boat with more hoppers.
+  const hopperIndex =
+    draft.hopperIndex !== null && draft.hopperIndex < hopperCount
+      ? draft.hopperIndex
+      : null;
+
+  const sendBoat = (): void => {
+    onSubmit();
+    runCommand(async () => {
+      await missions.sendBoat({target: spot, hopperIndex, returnAfter});
+      const nextHopperIndex =
+        hopperIndex === null ? null : (hopperIndex + 1) % hopperCount;
+      overlayStore.setState({
+        sendBoatDraft: {hopperIndex: nextHopperIndex, returnAfter},
+      });
+    });
+  };
+
+  return (
+    <>
+      <AppText color="secondaryText">
+        {t('autopilot.sendBoat.summary', {
+          distance: format.distance(position && getDistanceM(position, spot)),
+        })}
+      </AppText>
+      {hopperCount > 0 && (
+        <HopperField
+          hopperCount={hopperCount}
+          hopperIndex={hopperIndex}
+          onChange={index => setDraft({...draft, hopperIndex: index})}
+        />
+      )}
+      <SwitchRow
+        title={t('autopilot.sendBoat.returnAfter')}
+        value={returnAfter}
+        onChange={isOn => setDraft({...draft, returnAfter: isOn})}
+      />
+      <Button
+        icon="navigation-variant"
+        label={t('autopilot.sendBoat.confirm')}
+        onPress={sendBoat}
+      />
+    </>
+  );
+}
