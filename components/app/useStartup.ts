@@ -25,7 +25,10 @@ export function useStartup(
         onReady?.(created);
         return created;
       },
-      (cause: Error) => setError(cause),
+      (cause: Error) => {
+        console.error('createServices failed:', cause);
+        setError(cause);
+      },
     );
     return () => {
       started.then(created => created?.disposer.dispose());

@@ -43,6 +43,8 @@ export function FeatureRows({device}: {device: Device}): ReactElement {
                 variant="label"
                 color="accent"
                 align="right"
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.action}>
                 {t('devices.detail.activate')}
               </AppText>

@@ -10,7 +10,13 @@ import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  THEMES,
+  withOpacity,
+} from '../../stylesheets';
 import {AccessibilityLayer} from './AccessibilityLayer';
 import {AppText} from './AppText';
 import {FormScrollView} from './FormScrollView';
@@ -18,7 +24,10 @@ import {useOverlayStore} from './overlayStore';
 import {RoundButton} from './RoundButton';
 
 const MAX_SHEET_WIDTH = 560;
-const CLEAR_BACKDROP_THEME = {colors: {backdrop: 'transparent'}};
+/** On Android, gesture-handler passes touches through a view that is fully transparent. */
+const CLEAR_BACKDROP_THEME = {
+  colors: {backdrop: withOpacity(THEMES.dark.colors.background, 0.01)},
+};
 
 interface SheetProps extends PropsWithChildren {
   visible: boolean;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {ListRow} from '../../generic/ListRow';
 import {RoundButton} from '../../generic/RoundButton';
-import {ValueRow} from '../../generic/ValueRow';
 
 interface ChannelStepperProps {
   name: string;
@@ -21,23 +21,29 @@ export function ChannelStepper({
 }: ChannelStepperProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <ValueRow label={name} value={valueText}>
-      <RoundButton
-        icon="minus"
-        variant="plain"
-        color="accent"
-        accessibilityLabel={t('devices.outputs.decrease', {name})}
-        disabled={value <= range.min}
-        onPress={() => onChange(value - 1)}
-      />
-      <RoundButton
-        icon="plus"
-        variant="plain"
-        color="accent"
-        accessibilityLabel={t('devices.outputs.increase', {name})}
-        disabled={value >= range.max}
-        onPress={() => onChange(value + 1)}
-      />
-    </ValueRow>
+    <ListRow
+      title={name}
+      subtitle={valueText}
+      trailing={
+        <>
+          <RoundButton
+            icon="minus"
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('devices.outputs.decrease', {name})}
+            disabled={value <= range.min}
+            onPress={() => onChange(value - 1)}
+          />
+          <RoundButton
+            icon="plus"
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('devices.outputs.increase', {name})}
+            disabled={value >= range.max}
+            onPress={() => onChange(value + 1)}
+          />
+        </>
+      }
+    />
   );
 }

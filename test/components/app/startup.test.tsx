@@ -7,6 +7,8 @@ import {createTestEnvironment} from '../../support/createTestEnvironment';
 async function renderAppOnDatabase(sql) {
   const {adapters} = await createTestEnvironment();
   await (await adapters.sqlite.open(DATABASE_NAME)).execute(sql);
+  // The app logs the cause of a failed start-up.
+  console.error.mockImplementation(() => undefined);
   render(<App adapters={adapters} />);
 }
 
@@ -22,4 +24,13 @@ test('a failed migration says that nothing was changed', async () => {
   expect(
     await screen.findByText(/^Nothing was changed/, {}, {timeout: 30_000}),
   ).toBeOnTheScreen();
+});
+
+test('the cause of a failed start-up is logged', async () => {
+  await renderAppOnDatabase('PRAGMA user_version = 999');
+  await screen.findByText('Retry', {}, {timeout: 30_000});
+  expect(console.error).toHaveBeenCalledWith(
+    'createServices failed:',
+    expect.objectContaining({failure: 'newerVersion'}),
+  );
 });

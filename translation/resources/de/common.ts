@@ -24,7 +24,8 @@ export const common: Translation['common'] = {
   openSettings: 'Einstellungen öffnen',
   saveFailed:
     'Speichern fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
-  loadFailed: 'Dein Logbuch konnte nicht gelesen werden.',
+  loadFailed:
+    'Dein Logbuch konnte nicht gelesen werden. Versuche es erneut oder starte Leadline neu.',
   discardTitle: 'Änderungen verwerfen?',
   discardMessage: 'Deine Eingaben wurden nicht gespeichert.',
   discard: 'Verwerfen',
@@ -43,14 +44,15 @@ export const common: Translation['common'] = {
     locked: 'Diese Funktion ist gesperrt. Aktiviere sie zuerst.',
     busy: 'Das Gerät ist beschäftigt. Versuche es gleich noch einmal.',
     noFix: 'Das Boot hat noch keinen GPS-Fix.',
-    lowBattery: 'Der Akku ist zu schwach.',
+    lowBattery: 'Der Akku ist zu schwach. Lade oder wechsle ihn.',
     notArmed: 'Gib zuerst die Motoren frei.',
     noRoute: 'Das Boot hat keine Route, der es folgen kann.',
-    invalidArgument: 'Das Gerät hat diesen Wert nicht angenommen.',
+    invalidArgument:
+      'Das Gerät hat diesen Wert nicht angenommen. Prüfe ihn und versuche es erneut.',
     invalidCode: 'Dieser Code gilt nicht für dieses Gerät.',
     codeUsed: 'Dieser Code wurde schon verwendet.',
     invalidImage: 'Das Gerät hat die Update-Datei abgelehnt.',
-    other: 'Das Gerät hat abgelehnt.',
+    other: 'Das Gerät hat abgelehnt. Versuche es erneut oder starte es neu.',
     timeout:
       'Das Gerät antwortet nicht. Geh näher heran und versuche es erneut.',
     cancelled: 'Vor dem Start gestoppt.',

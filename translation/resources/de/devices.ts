@@ -253,7 +253,7 @@ export const devices: Translation['devices'] = {
   },
   activation: {
     title: 'Aktivierung',
-    heading: '{{feature}} freischalten',
+    heading: '{{feature}} aktivieren',
     benefits: {
       sonar:
         'Sieh Grund, Kraut und Fische live und nimm Scans für deine Tiefenkarten auf.',
@@ -278,6 +278,6 @@ export const devices: Translation['devices'] = {
     otherFeature:
       'Das Gerät hat den Code angenommen, er gilt aber nicht für die Funktion {{feature}}.',
     activeTitle: '{{feature}} ist aktiv',
-    activeMessage: 'Die Funktion bleibt auf {{name}} freigeschaltet.',
+    activeMessage: 'Die Funktion bleibt auf {{name}} aktiv.',
   },
 };

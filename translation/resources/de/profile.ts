@@ -4,7 +4,8 @@ export const profile: Translation['profile'] = {
   title: 'Tiefenprofil',
   chart: 'Tiefenprofil',
   noDepths: 'Das Echolot hat in diesem Scan keinen Grund gefunden.',
-  unreadable: 'Dieser Scan konnte nicht gelesen werden.',
+  unreadable:
+    'Dieser Scan konnte nicht gelesen werden. Versuche es erneut oder stelle ein Backup wieder her.',
   stepBack: 'Cursor zurück',
   stepForward: 'Cursor vor',
   distance: 'Strecke',

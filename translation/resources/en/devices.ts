@@ -239,7 +239,7 @@ export const devices = {
   },
   activation: {
     title: 'Activation',
-    heading: 'Unlock {{feature}}',
+    heading: 'Activate {{feature}}',
     benefits: {
       sonar:
         'See the bottom, weed and fish live, and record scans for your depth maps.',
@@ -261,6 +261,6 @@ export const devices = {
     otherFeature:
       'The device accepted the code, but it is not the one for {{feature}}.',
     activeTitle: '{{feature}} is active',
-    activeMessage: 'It stays unlocked on {{name}}.',
+    activeMessage: 'It stays active on {{name}}.',
   },
 };

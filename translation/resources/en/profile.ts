@@ -2,7 +2,7 @@ export const profile = {
   title: 'Depth profile',
   chart: 'Depth profile',
   noDepths: 'The sonar found no bottom in this scan.',
-  unreadable: 'This scan could not be read.',
+  unreadable: 'This scan could not be read. Try again, or restore a backup.',
   stepBack: 'Move cursor back',
   stepForward: 'Move cursor forward',
   distance: 'Distance',

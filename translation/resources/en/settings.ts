@@ -19,8 +19,7 @@ export const settings = {
   onlineMap: 'Online map',
   onlineMapHint:
     'Loads maps from Yandex, which then sees the area that you view.',
-  onlineMapUnavailable:
-    'This version has no online map. The offline chart is used.',
+  onlineMapUnavailable: 'This version has no online map. The grid is used.',
   backup: 'Back up and restore',
   import: 'Import spots or depths',
   about: {

@@ -244,7 +244,7 @@ export const devices: Translation['devices'] = {
   },
   activation: {
     title: 'Activación',
-    heading: 'Desbloquear {{feature}}',
+    heading: 'Activar {{feature}}',
     benefits: {
       sonar:
         'Mira el fondo, las algas y los peces en directo, y graba sondeos para tus batimetrías.',
@@ -265,6 +265,6 @@ export const devices: Translation['devices'] = {
     otherFeature:
       'El equipo ha aceptado el código, pero no es el de la función {{feature}}.',
     activeTitle: '{{feature}}: función activa',
-    activeMessage: 'Queda desbloqueada en {{name}}.',
+    activeMessage: 'Queda activa en {{name}}.',
   },
 };

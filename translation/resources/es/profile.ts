@@ -4,7 +4,8 @@ export const profile: Translation['profile'] = {
   title: 'Perfil de profundidad',
   chart: 'Perfil de profundidad',
   noDepths: 'La sonda no encontró el fondo en este sondeo.',
-  unreadable: 'No se pudo leer este sondeo.',
+  unreadable:
+    'No se pudo leer este sondeo. Reinténtalo o restaura una copia de seguridad.',
   stepBack: 'Retroceder el cursor',
   stepForward: 'Avanzar el cursor',
   distance: 'Distancia',

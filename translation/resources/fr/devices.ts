@@ -256,7 +256,7 @@ export const devices: Translation['devices'] = {
   },
   activation: {
     title: 'Activation',
-    heading: 'Déverrouiller\u00A0: {{feature}}',
+    heading: 'Activer\u00A0: {{feature}}',
     benefits: {
       sonar:
         'Voyez le fond, les herbiers et les poissons en direct, et enregistrez des scans pour votre bathymétrie.',
@@ -281,6 +281,6 @@ export const devices: Translation['devices'] = {
     otherFeature:
       'L’appareil a accepté le code, mais ce n’est pas celui de la fonction {{feature}}.',
     activeTitle: '{{feature}} activé',
-    activeMessage: 'La fonction reste déverrouillée sur {{name}}.',
+    activeMessage: 'La fonction reste active sur {{name}}.',
   },
 };

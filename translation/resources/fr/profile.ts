@@ -4,7 +4,8 @@ export const profile: Translation['profile'] = {
   title: 'Profil de profondeur',
   chart: 'Profil de profondeur',
   noDepths: 'Le sondeur n’a pas trouvé le fond dans ce scan.',
-  unreadable: 'Impossible de lire ce scan.',
+  unreadable:
+    'Impossible de lire ce scan. Réessayez ou restaurez une sauvegarde.',
   stepBack: 'Reculer le curseur',
   stepForward: 'Avancer le curseur',
   distance: 'Distance',

@@ -253,7 +253,7 @@ export const devices: Translation['devices'] = {
   },
   activation: {
     title: 'Attivazione',
-    heading: 'Sblocca {{feature}}',
+    heading: 'Attiva {{feature}}',
     benefits: {
       sonar:
         'Guarda fondale, erbai e pesci dal vivo e registra scansioni per le tue batimetrie.',
@@ -276,6 +276,6 @@ export const devices: Translation['devices'] = {
     otherFeature:
       'Il dispositivo ha accettato il codice, ma non è quello della funzione {{feature}}.',
     activeTitle: '{{feature}} attivo',
-    activeMessage: 'Resta sbloccato su {{name}}.',
+    activeMessage: 'Resta attivo su {{name}}.',
   },
 };

@@ -4,7 +4,8 @@ export const profile: Translation['profile'] = {
   title: 'Profilo di profondità',
   chart: 'Profilo di profondità',
   noDepths: 'In questa scansione l’ecoscandaglio non ha trovato il fondale.',
-  unreadable: 'Impossibile leggere questa scansione.',
+  unreadable:
+    'Impossibile leggere questa scansione. Riprova o ripristina un backup.',
   stepBack: 'Cursore indietro',
   stepForward: 'Cursore avanti',
   distance: 'Distanza',

@@ -24,7 +24,8 @@ export const common: Translation['common'] = {
   openSettings: 'Instellingen openen',
   saveFailed:
     'Opslaan is mislukt. Maak opslagruimte vrij en probeer het opnieuw.',
-  loadFailed: 'Je logboek kon niet worden gelezen.',
+  loadFailed:
+    'Je logboek kon niet worden gelezen. Probeer het opnieuw of herstart Leadline.',
   discardTitle: 'Wijzigingen weggooien?',
   discardMessage: 'Wat je hebt getypt, is niet opgeslagen.',
   discard: 'Weggooien',
@@ -43,14 +44,16 @@ export const common: Translation['common'] = {
     locked: 'Deze functie is vergrendeld. Activeer die eerst.',
     busy: 'Het apparaat is bezig. Probeer het zo opnieuw.',
     noFix: 'De boot heeft nog geen gps-fix.',
-    lowBattery: 'De accu is te leeg.',
+    lowBattery: 'De accu is te leeg. Laad hem op of vervang hem.',
     notArmed: 'Geef eerst de motoren vrij.',
     noRoute: 'De boot heeft geen route om te volgen.',
-    invalidArgument: 'Het apparaat accepteert die waarde niet.',
+    invalidArgument:
+      'Het apparaat accepteert die waarde niet. Controleer de waarde en probeer het opnieuw.',
     invalidCode: 'Die code is niet geldig voor dit apparaat.',
     codeUsed: 'Die code is al gebruikt.',
     invalidImage: 'Het apparaat heeft het updatebestand geweigerd.',
-    other: 'Het apparaat heeft geweigerd.',
+    other:
+      'Het apparaat heeft geweigerd. Probeer het opnieuw of herstart het apparaat.',
     timeout:
       'Het apparaat antwoordt niet. Ga dichterbij staan en probeer het opnieuw.',
     cancelled: 'Gestopt voor de start.',

@@ -251,7 +251,7 @@ export const devices: Translation['devices'] = {
   },
   activation: {
     title: 'Activering',
-    heading: '{{feature}} ontgrendelen',
+    heading: '{{feature}} activeren',
     benefits: {
       sonar:
         'Zie bodem, wier en vis live en neem scans op voor je dieptekaarten.',
@@ -274,6 +274,6 @@ export const devices: Translation['devices'] = {
     otherFeature:
       'Het apparaat heeft de code geaccepteerd, maar het is niet die voor {{feature}}.',
     activeTitle: '{{feature}} is actief',
-    activeMessage: 'De functie blijft ontgrendeld op {{name}}.',
+    activeMessage: 'De functie blijft actief op {{name}}.',
   },
 };

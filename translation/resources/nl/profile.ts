@@ -4,7 +4,8 @@ export const profile: Translation['profile'] = {
   title: 'Diepteprofiel',
   chart: 'Diepteprofiel',
   noDepths: 'De fishfinder vond geen bodem in deze scan.',
-  unreadable: 'Deze scan kon niet worden gelezen.',
+  unreadable:
+    'Deze scan kon niet worden gelezen. Probeer het opnieuw of zet een back-up terug.',
   stepBack: 'Cursor terug',
   stepForward: 'Cursor vooruit',
   distance: 'Afstand',
