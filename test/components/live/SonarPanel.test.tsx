@@ -13,7 +13,7 @@ import * as echogramModule from '../../../components/echogram/Echogram';
 import * as readoutsModule from '../../../components/echogram/Readouts';
 import * as panelsModule from '../../../components/live/LivePanels';
 import * as liveEchogramModule from '../../../components/live/sonar/LiveEchogram';
-import {createFrames} from '../../support/createFrames';
+import {createFrames, WATER_LEVEL} from '../../support/createFrames';
 import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
 import {openLiveWithIdleSonar} from './liveHelpers';
 
@@ -111,7 +111,10 @@ it('keeps its range while the sonar is lifted out of the water', async () => {
   const {sendFrames, getScene} = await openLive();
   await sendFrames(createFrames(50));
   await sendFrames(createFrames(50, () => ({depthM: null})));
-  await sendFrames(createFrames(300, () => ({depthM: 45, rangeM: 50})));
+  const airEcho = new Uint8Array(240).fill(WATER_LEVEL);
+  await sendFrames(
+    createFrames(300, () => ({depthM: 45, rangeM: 50, echo: airEcho})),
+  );
   expect(getScene()).toMatchObject({
     scrollIndex: 400,
     depthWindow: {topM: 0, bottomM: 4},
