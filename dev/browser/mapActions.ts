@@ -1,8 +1,24 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import type {Locator} from 'playwright-core';
 
 import type {PreviewPage} from './PreviewPage';
 
 const CAMERA_ANIMATION_MS = 700;
+
+/** A busy machine can start a camera animation late, so this waits for two equal readings. */
+async function waitUntilStill(
+  {page}: PreviewPage,
+  target: Locator,
+): Promise<void> {
+  let box = await target.boundingBox();
+  let previousBox;
+  do {
+    previousBox = box;
+    await page.waitForTimeout(CAMERA_ANIMATION_MS);
+    box = await target.boundingBox();
+  } while (!isDeepStrictEqual(box, previousBox));
+}
 
 /** Taps the map `x` px right of and `y` px below the centre of `target`. Markers let touches through to the map. */
 export async function tapMap(
@@ -11,7 +27,7 @@ export async function tapMap(
   {x = 0, y = 0} = {},
 ): Promise<void> {
   await target.waitFor();
-  await preview.page.waitForTimeout(CAMERA_ANIMATION_MS);
+  await waitUntilStill(preview, target);
   const box = await target.boundingBox();
   if (box === null) {
     throw new Error(`${target} has no bounding box`);

@@ -109,9 +109,9 @@ const styles = StyleSheet.create({
   limits: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.lg,
+    gap: SPACING.sm,
     paddingTop: SPACING.sm,
   },
   stepper: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},
-  value: {flexGrow: 1, minWidth: 56, alignItems: 'center'},
+  value: {flexGrow: 1, minWidth: 52, alignItems: 'center'},
 });

@@ -10,18 +10,20 @@ interface MapButtonsProps {
   viewport: MapViewport;
   /** Leaves only layers and zoom, when a panel takes much of the height. */
   isCompact: boolean;
+  hasFooter: boolean;
   onLayersPress(): void;
 }
 
 export function MapButtons({
   viewport,
   isCompact,
+  hasFooter,
   onLayersPress,
 }: MapButtonsProps): ReactElement {
   const {t} = useTranslation();
   const {locate, isLocating} = useLocatePhone(viewport);
   return (
-    <ButtonColumn>
+    <ButtonColumn hasFooter={hasFooter}>
       <RoundButton
         icon="layers-outline"
         accessibilityLabel={t('map.controls.layers')}

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -7,7 +7,7 @@ import {LoadingState} from '../../generic/LoadingState';
 import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
 import {useAddSpot} from '../content/useAddSpot';
-import {LayersSheet} from '../layers/LayersSheet';
+import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
 import {MapLegend} from '../view/MapLegend';
@@ -48,8 +48,8 @@ export function MapScreen(): ReactElement {
   const needsConsent =
     useStore(useServices().onlineMap.store).status === 'unasked';
   const hasPanel = panel !== null || needsConsent;
-  const [isLayersOpen, setIsLayersOpen] = useState(false);
-  const frame = useMapFrame(viewport, {hasPanel, hasSheet: isLayersOpen});
+  const {isLayersOpen, setIsLayersOpen} = controls;
+  const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
   const addSpot = useAddSpot(depthMap);
   const selectScan = (scanId: string | null): void =>
     content.updateSelection({scanId});
@@ -63,7 +63,6 @@ export function MapScreen(): ReactElement {
     }
   });
   const legendScale = overlay?.layer.scale ?? track?.scale;
-  const {top, ...footerInsets} = frame.controlInsets;
   const scanName = scan && (scan.name || format.dateTime(scan.startedAt));
   const showWater = (): void => {
     content.updateSelection({scanId: null, highlight: null});
@@ -87,7 +86,17 @@ export function MapScreen(): ReactElement {
       <MapEmptyState viewport={viewport}>{waterChip}</MapEmptyState>
     );
   };
+  const layersPanel = isLayersOpen && (
+    <LayersPanel
+      content={content}
+      isWide={frame.isWide}
+      onClose={() => setIsLayersOpen(false)}
+    />
+  );
   const renderPanel = (): ReactElement | null => {
+    if (layersPanel && frame.isWide) {
+      return layersPanel;
+    }
     if (panel === null) {
       return needsConsent ? <ConsentCard /> : null;
     }
@@ -113,7 +122,7 @@ export function MapScreen(): ReactElement {
           <MapLegend kind={overlay?.kind ?? 'depth'} scale={legendScale} />
         )
       }
-      footerInsets={footerInsets}
+      footerInsets={frame.footerInsets}
       placeholder={renderPlaceholder()}
       hasDoubleTap={!isDrafting}
       onSpotPress={controls.selectSpot}
@@ -149,15 +158,14 @@ export function MapScreen(): ReactElement {
           <MapButtons
             viewport={viewport}
             isCompact={hasPanel && !frame.isWide}
-            onLayersPress={() => setIsLayersOpen(true)}
+            hasFooter={frame.footerInsets !== null}
+            onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
           />
         }
         tools={<MapTools controls={controls} />}
         panel={renderPanel()}
       />
-      {isLayersOpen && (
-        <LayersSheet content={content} onClose={() => setIsLayersOpen(false)} />
-      )}
+      {!frame.isWide && layersPanel}
     </MapView>
   );
 }

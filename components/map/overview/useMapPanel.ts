@@ -1,8 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform} from 'react-native';
 
+import {getBounds} from '../../../models/geometry';
 import {
   canPlacePoint,
   reducePointDraft,
@@ -15,12 +14,16 @@ import {useToast} from '../../generic/useToast';
 import type {MapViewport} from '../view/MapViewport';
 import {useStableCallback} from '../view/useStableCallback';
 import {getDraft, type MapPanel} from './mapPanel';
+import {useBackButton} from './useBackButton';
 
 export interface MapPanelControls {
   panel: MapPanel | null;
   setPanel(panel: MapPanel | null): void;
   /** Asks before it discards marked points; false if the user keeps them. */
   replacePanel(panel: MapPanel | null): Promise<boolean>;
+  /** The layer options cover `panel` and leave its draft intact. */
+  isLayersOpen: boolean;
+  setIsLayersOpen(isOpen: boolean): void;
   editDraft(action: PointDraftAction): void;
   selectPosition(position: Position): void;
   /** The button equivalent of a tap. */
@@ -34,7 +37,13 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   const confirm = useConfirm();
   const showToast = useToast();
   const [panel, setPanel] = useState<MapPanel | null>(null);
+  const [isLayersOpen, setIsLayersOpen] = useState(false);
   const draft = getDraft(panel);
+
+  useEffect(
+    () => viewport.setLayout('draftBounds', getBounds(draft?.points ?? [])),
+    [viewport, draft],
+  );
 
   const replacePanel = async (nextPanel: MapPanel | null): Promise<boolean> => {
     const isEdited =
@@ -48,6 +57,7 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
         destructive: true,
       }));
     if (canReplace) {
+      setIsLayersOpen(false);
       setPanel(nextPanel);
     }
     return canReplace;
@@ -67,6 +77,7 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     card: MapPanel,
     spotId: string | null = null,
   ): void => {
+    setIsLayersOpen(false);
     if (draft === null) {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel(card);
@@ -81,12 +92,16 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   const selectPosition = (position: Position): void =>
     select(position, {type: 'point', position});
 
-  useBackButton(panel !== null, () => void replacePanel(null));
+  useBackButton(isLayersOpen || panel !== null, () =>
+    isLayersOpen ? setIsLayersOpen(false) : void replacePanel(null),
+  );
 
   return {
     panel,
     setPanel,
     replacePanel,
+    isLayersOpen,
+    setIsLayersOpen,
     editDraft,
     selectPosition,
     selectCentre: () => {
@@ -100,20 +115,4 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     ),
     selectHome: homePosition => select(homePosition, {type: 'home'}),
   };
-}
-
-function useBackButton(isEnabled: boolean, onPress: () => void): void {
-  const handlePress = useStableCallback(onPress);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled || Platform.OS !== 'android') {
-        return undefined;
-      }
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        handlePress();
-        return true;
-      });
-      return () => listener.remove();
-    }, [isEnabled, handlePress]),
-  );
 }

@@ -13,8 +13,15 @@ import type {MapViewport} from './MapViewport';
 export const BUTTON_COLUMN_WIDTH_DP = TOUCH_TARGET + SPACING.sm;
 
 /** Buttons down the right edge, which continue in a second column when the height runs out. */
-export function ButtonColumn({children}: PropsWithChildren): ReactElement {
-  return <View style={styles.column}>{children}</View>;
+export function ButtonColumn({
+  hasFooter = true,
+  children,
+}: PropsWithChildren<{hasFooter?: boolean}>): ReactElement {
+  return (
+    <View style={[styles.column, hasFooter && styles.aboveFooter]}>
+      {children}
+    </View>
+  );
 }
 
 export function ZoomButtons({viewport}: {viewport: MapViewport}): ReactElement {
@@ -67,12 +74,12 @@ export function FollowButton({
 const styles = StyleSheet.create({
   column: {
     ...StyleSheet.absoluteFill,
-    bottom: FOOTER_HEIGHT_DP,
     flexWrap: 'wrap-reverse',
     alignContent: 'flex-start',
     gap: SPACING.sm,
     padding: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  aboveFooter: {bottom: FOOTER_HEIGHT_DP},
   group: {gap: SPACING.sm, pointerEvents: 'box-none'},
 });

@@ -16,6 +16,7 @@ import {
   MAX_LABEL_WIDTH_DP,
 } from './labelMetrics';
 import {
+  placeCaptionBox,
   type CaptionBox,
   type FigureLabel,
   type LabelLayout,
@@ -34,7 +35,8 @@ function getAlignment({side}: CaptionBox): FlexAlignType {
 function Caption({text, box}: {text: string; box: CaptionBox}): ReactElement {
   const styles = useStyles();
   // The box is only an estimate, so the frame has spare width on the side away from the marker.
-  const centreX = box.x + (box.side.x * (MAX_LABEL_WIDTH_DP - box.width)) / 2;
+  const centreX =
+    box.x + (Math.sign(box.side.x) * (MAX_LABEL_WIDTH_DP - box.width)) / 2;
   const frame = {
     left: TOUCH_TARGET / 2 + centreX - MAX_LABEL_WIDTH_DP / 2,
     top: TOUCH_TARGET / 2 + box.y - box.height / 2,
@@ -117,7 +119,7 @@ interface LabelOverlayProps {
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
   markers: MapMarker[];
-  /** Left out of `layout`, so that the labels stay still; they hide the figures under them. */
+  /** Left out of `layout`, so that the labels stay still; they hide the labels that would cover them. */
   movingMarkers: MapMarker[];
   layout: LabelLayout;
 }
@@ -138,6 +140,13 @@ export function LabelOverlay({
     getMarkerBox(marker, settledCamera),
   );
   const figures = layout.figures.filter(({box}) => isClear(box, movingBoxes));
+  const findCaptionBox = (marker: MapMarker): CaptionBox | undefined => {
+    const box = layout.captions.get(marker.id);
+    const markerBox = getMarkerBox(marker, settledCamera);
+    return box && isClear(placeCaptionBox(box, markerBox), movingBoxes)
+      ? box
+      : undefined;
+  };
   return (
     <View style={styles.overlay}>
       {figures.map(label => (
@@ -152,7 +161,7 @@ export function LabelOverlay({
           key={marker.id}
           camera={camera}
           marker={marker}
-          captionBox={layout.captions.get(marker.id)}
+          captionBox={findCaptionBox(marker)}
         />
       ))}
     </View>
@@ -165,6 +174,7 @@ const useStyles = createThemedStyles(({name}) => ({
   captionFrame: {position: 'absolute', width: MAX_LABEL_WIDTH_DP},
   label: {
     maxWidth: '100%',
+    flexShrink: 0,
     overflow: 'hidden',
     fontWeight: '600',
     color: MAP_COLORS[name].labelText,

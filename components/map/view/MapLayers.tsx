@@ -43,8 +43,8 @@ export interface MapScene extends SpotOptions, HomeOptions {
   track?: MapShapes;
   route?: MapShapes;
   legend?: ReactNode;
-  /** Keeps the scale bar and the legend clear of panels. */
-  footerInsets?: FooterInsets;
+  /** Keeps the scale bar and the legend clear of panels; null hides them. */
+  footerInsets?: FooterInsets | null;
   isInteractive?: boolean;
   /** False while each tap marks a point, so that no tap waits for a second one. */
   hasDoubleTap?: boolean;
@@ -159,12 +159,13 @@ export function MapLayers({
         movingMarkers={[movingMarker, boat?.marker].filter(marker => !!marker)}
         layout={labelLayout}
       />
-      {size.height >= MIN_HEIGHT_FOR_FOOTER_DP && (
-        <MapFooter insets={scene.footerInsets}>
-          <ScaleBar camera={camera} settledCamera={settledCamera} />
-          {scene.legend}
-        </MapFooter>
-      )}
+      {size.height >= MIN_HEIGHT_FOR_FOOTER_DP &&
+        scene.footerInsets !== null && (
+          <MapFooter insets={scene.footerInsets}>
+            <ScaleBar camera={camera} settledCamera={settledCamera} />
+            {scene.legend}
+          </MapFooter>
+        )}
     </>
   );
 }

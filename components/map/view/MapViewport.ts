@@ -43,6 +43,8 @@ export interface ViewportLayout {
   insets: Insets;
   contentBounds: Bounds | null;
   boatPosition: Position | null;
+  /** Encloses the points of the route or area that is being marked. */
+  draftBounds: Bounds | null;
 }
 
 interface ViewportState extends ViewportLayout {
@@ -59,10 +61,14 @@ export class MapViewport {
     insets: NO_INSETS,
     contentBounds: null,
     boatPosition: null,
+    draftBounds: null,
     focus: {type: 'content'},
     camera: null,
     request: null,
   }));
+
+  /** Recorded at each move, because a rotation changes the insets before the size. */
+  private viewedBounds: Bounds | null = null;
 
   constructor(focus: MapFocus, insets = NO_INSETS) {
     this.store.setState({focus, insets});
@@ -78,18 +84,11 @@ export class MapViewport {
     }
   }
 
-  /** After a rotation, the area that the user had moved to stays in view. */
+  /** After a rotation, the draft stays in view, or else the area that the user had moved to. */
   resize(newSize: Size): void {
-    const {camera, size, insets, focus} = this.store.getState();
-    if (
-      camera &&
-      size &&
-      size.width !== newSize.width &&
-      focus.type === 'none'
-    ) {
-      const area = getFreeArea(size, padInsets(insets, FIT_PADDING_DP));
-      const centre = {...fromScreenOffset(camera, area), zoom: camera.zoom};
-      const bounds = getVisibleBounds(centre, area);
+    const {size, focus, draftBounds} = this.store.getState();
+    const bounds = draftBounds ?? this.viewedBounds;
+    if (bounds && size?.width !== newSize.width && focus.type === 'none') {
       this.store.setState({focus: {type: 'bounds', bounds}});
     }
     this.setLayout('size', newSize);
@@ -110,6 +109,7 @@ export class MapViewport {
   readonly settle = (camera: MapCamera): void => {
     if (!shallow(this.store.getState().camera, camera)) {
       this.store.setState({camera});
+      this.recordViewedBounds(camera);
     }
   };
 
@@ -227,5 +227,15 @@ export class MapViewport {
   private moveTo(camera: MapCamera): void {
     const isAnimated = this.store.getState().camera !== null;
     this.store.setState({camera, request: {camera, isAnimated}});
+    this.recordViewedBounds(camera);
+  }
+
+  private recordViewedBounds(camera: MapCamera): void {
+    const {size, insets} = this.store.getState();
+    if (size) {
+      const area = getFreeArea(size, padInsets(insets, FIT_PADDING_DP));
+      const centre = {...fromScreenOffset(camera, area), zoom: camera.zoom};
+      this.viewedBounds = getVisibleBounds(centre, area);
+    }
   }
 }

@@ -24,6 +24,10 @@ const CAPTION_SIDES: Point[] = [
   {x: 1, y: 0},
   {x: -1, y: 0},
   {x: 0, y: -1},
+  {x: 0.5, y: 1},
+  {x: -0.5, y: 1},
+  {x: 0.5, y: -1},
+  {x: -0.5, y: -1},
 ];
 
 /** A number on the map: the depth of a contour, or the radius of a range ring. */
@@ -70,6 +74,15 @@ function getCaptionBox(
   };
 }
 
+/** Converts `captionBox` to dp from the viewport's centre, like `markerBox`. */
+export function placeCaptionBox(captionBox: Box, markerBox: Box): Box {
+  return {
+    ...captionBox,
+    x: markerBox.x + captionBox.x,
+    y: markerBox.y + captionBox.y,
+  };
+}
+
 /** Adds the box of each placed caption to `obstacles`. */
 function placeCaptions(
   markers: MapMarker[],
@@ -89,16 +102,14 @@ function placeCaptions(
     }
     const options = CAPTION_SIDES.map(side => {
       const offset = getCaptionBox(box, caption, side);
-      return {
-        offset,
-        placed: {...offset, x: box.x + offset.x, y: box.y + offset.y},
-      };
+      return {offset, placed: placeCaptionBox(offset, box)};
     }).filter(({placed}) => isClear(placed, obstacles));
-    const best =
-      options.find(({placed}) => isInside(placed, freeArea)) ??
-      least(options, ({placed}) =>
-        Math.hypot(placed.x - freeArea.x, placed.y - freeArea.y),
-      );
+    // A marker in the free area gets a whole caption or none; one further out gets the side nearest to the view.
+    const best = isInside(box, freeArea)
+      ? options.find(({placed}) => isInside(placed, freeArea))
+      : least(options, ({placed}) =>
+          Math.hypot(placed.x - freeArea.x, placed.y - freeArea.y),
+        );
     if (best) {
       obstacles.push(best.placed);
       captions.set(id, best.offset);

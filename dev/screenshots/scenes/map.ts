@@ -36,6 +36,8 @@ export const scenes: Record<string, Scene> = {
     });
     await preview.waitForText(t('map.water.create'));
     await capture('map-locked');
+    await preview.press(t('map.water.create'));
+    await capture('map-name-water');
   },
 
   async cards(context) {
@@ -44,6 +46,7 @@ export const scenes: Record<string, Scene> = {
     await capture('map', {night: true});
     const spotName = new RegExp(`^${SAMPLE_SPOTS[0].name}`);
     await tapMap(preview, preview.getByRole('button', spotName));
+    await preview.waitForText(SAMPLE_SPOTS[0].notes);
     await preview.press(t('map.controls.zoomIn'));
     await capture('map-spot', {night: true});
     await preview.press(t('common.close'));
@@ -81,6 +84,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.tools.route'));
     await capture('map-route-new');
     await preview.press(t('map.route.saved'));
+    await capture('map-saved-routes');
     await preview.press(SAMPLE_ROUTES[0].name);
     await capture('map-route');
     await preview.press(t('common.edit'));
@@ -123,5 +127,20 @@ export const scenes: Record<string, Scene> = {
     await tapNearHome(context, [-50, -25], [25, -25], [20, -85], [-55, -85]);
     await preview.waitForText(t('autopilot.startSurvey'));
     await capture('map-survey');
+  },
+
+  async disconnected(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.evaluate(({simulation}) =>
+      simulation.setFailure('signalLoss', true),
+    );
+    await preview.waitForText(t('map.markers.staleBoat'));
+    await capture('map-boat-lost', {night: true});
+    await preview.evaluate(({services}) =>
+      services.settings.update({sonarMode: false}),
+    );
+    await preview.press(t('map.controls.layers'));
+    await capture('map-sonar-mode-off');
   },
 };

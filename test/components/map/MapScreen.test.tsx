@@ -6,7 +6,11 @@ import {
   LANDMARKS,
 } from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
-import {MAX_ZOOM, toScreenOffset} from '../../../models/mapCamera';
+import {
+  getMetresPerDp,
+  MAX_ZOOM,
+  toScreenOffset,
+} from '../../../models/mapCamera';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
 import {
@@ -294,6 +298,21 @@ describe('the boat and Home', () => {
     await finishCameraMove();
 
     expect(isInView(LANDMARKS.behindIsland)).toBe(true);
+  });
+
+  test('a caption that would cover the boat is hidden', async () => {
+    const position = getLakePosition(0, 60);
+    const {simulation} = await openWithBoat([position]);
+    const queryCaption = () => screen.queryByText('Reed bed');
+    const metresPerDp = getMetresPerDp(getCamera());
+    expect(queryCaption()).not.toBeNull();
+
+    simulation.devices.fullBoat.setPosition(
+      getLakePosition(0, 60 - 12 * metresPerDp),
+    );
+    await advanceTime(1500);
+
+    expect(queryCaption()).toBeNull();
   });
 
   test('a lost boat is marked as its last position', async () => {

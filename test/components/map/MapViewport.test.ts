@@ -56,3 +56,25 @@ test('a rotation keeps the viewed area on the screen', () => {
   const {y} = toScreenOffset(getCamera(), unproject({x: 0, y: 200}));
   expect(Math.abs(y)).toBeLessThan(200);
 });
+
+test('a rotation centres the viewed area when the insets change first', () => {
+  const {viewport, getCamera} = createViewport();
+  viewport.releaseFocus();
+
+  viewport.setLayout('insets', {top: 0, right: 0, bottom: 0, left: 300});
+  viewport.resize({width: 800, height: 400});
+
+  const {x} = toScreenOffset(getCamera(), unproject({x: 0, y: 0}));
+  expect(x).toBeCloseTo(150);
+});
+
+test('a rotation fits the points that are being marked', () => {
+  const {viewport, getCamera} = createViewport();
+  viewport.releaseFocus();
+  viewport.setLayout('draftBounds', createBounds(50));
+  const {zoom} = getCamera();
+
+  viewport.resize({width: 800, height: 400});
+
+  expect(getCamera().zoom).toBeCloseTo(zoom + 1);
+});

@@ -45,6 +45,28 @@ test('a caption at the edge of the screen goes to the inner side', () => {
   expect(captions.get('edge').side).toEqual({x: -1, y: 0});
 });
 
+test('a caption at the edge shifts inwards when its inner side is occupied', () => {
+  const waypoint = {...createMarker('1', 120, 0), caption: undefined};
+
+  const {captions} = layOut({
+    markers: [createMarker('edge', 160, 0), waypoint],
+  });
+
+  expect(captions.get('edge').side).toEqual({x: -0.5, y: 1});
+});
+
+test('a caption that the edge would cut is dropped', () => {
+  const markers = [createMarker('spot', 0, 0)];
+  const freeArea = {x: 0, y: 0, width: 60, height: 400};
+
+  const {captions} = layOutLabels(
+    {markers, figures: [], routeLines: [], contours: null},
+    {...view, freeArea},
+  );
+
+  expect(captions.has('spot')).toBe(false);
+});
+
 test('a contour label keeps off a route', () => {
   const tiles = [
     {...createTile(0, 0, 1), labels: [{x: 0, y: 25, level: 0, isMajor: true}]},

@@ -13,6 +13,7 @@ import {
   press,
   renderApp,
   runInApp,
+  setWindowSize,
 } from '../../support/renderApp';
 import {activateMarker, openMap, tapMap} from './mapDriver';
 
@@ -125,6 +126,18 @@ describe('the Route tool', () => {
     await press('Close');
     expect(screen.getByText('Discard your changes?')).toBeTruthy();
     await press('Cancel');
+
+    expect(screen.getByText(/^2 waypoints/)).toBeTruthy();
+  });
+
+  test('keeps its waypoints under the layer options in landscape', async () => {
+    await openTool('Route');
+    await tapPoints([0, 20], [0, 40]);
+    await setWindowSize({width: 844, height: 390});
+
+    await press('Map layers');
+    expect(screen.getByRole('radio', {name: 'Grid'})).toBeTruthy();
+    await press('Close');
 
     expect(screen.getByText(/^2 waypoints/)).toBeTruthy();
   });

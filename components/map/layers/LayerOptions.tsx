@@ -3,9 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {DepthMap} from '../../../models/depthMap';
 import type {Settings} from '../../../models/settings';
-import {Sheet} from '../../generic/Sheet';
 import {SwitchRow} from '../../generic/SwitchRow';
-import {useLayout} from '../../generic/useLayout';
 import {useServices} from '../../generic/useServices';
 import {useSettings} from '../../generic/useSettings';
 import type {MapScreenContent} from '../overview/useMapContent';
@@ -27,27 +25,18 @@ function getOverlayLimitation(
   return map.hasHardness ? null : 'noHardness';
 }
 
-interface LayersSheetProps {
-  content: MapScreenContent;
-  onClose(): void;
-}
-
-export function LayersSheet({
+export function LayerOptions({
   content: {depthMap, overlay, water, selection, updateSelection},
-  onClose,
-}: LayersSheetProps): ReactElement {
+}: {
+  content: MapScreenContent;
+}): ReactElement {
   const {t} = useTranslation();
   const {settings} = useServices();
-  const {isShort} = useLayout();
   const sonarMode = useSettings(state => state.sonarMode);
   const selectedOverlay = useSettings(state => state.depthOverlay);
   const limitation = getOverlayLimitation(sonarMode, depthMap.map);
   return (
-    <Sheet
-      visible
-      low={!isShort}
-      title={t('map.controls.layers')}
-      onClose={onClose}>
+    <>
       <LayerChoice<Settings['depthOverlay']>
         title={t('map.layers.overlay')}
         options={[
@@ -81,6 +70,6 @@ export function LayersSheet({
         scanId={selection.scanId}
         onChange={scanId => updateSelection({scanId})}
       />
-    </Sheet>
+    </>
   );
 }
