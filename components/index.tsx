@@ -76,7 +76,11 @@ export function RootNavigator(): ReactElement {
         options={{title: t('records.scan.edit')}}
       />
       <Root.Screen name="Playback" component={PlaybackScreen} />
-      <Root.Screen name="ScanProfile" component={ScanProfileScreen} />
+      <Root.Screen
+        name="ScanProfile"
+        component={ScanProfileScreen}
+        options={{title: t('profile.title')}}
+      />
       <Root.Screen
         name="Compare"
         component={CompareScreen}

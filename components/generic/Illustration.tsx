@@ -1,18 +1,23 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, ClipPath, Defs, G, Path} from 'react-native-svg';
 
 import {useTheme} from '../../stylesheets';
 import {Icon, type IconName} from './Icon';
 
-const SIZE = 144;
+const FULL_SIZE = 144;
+const SMALL_SIZE = 88;
+/** In a lower window, the full size pushes the action below it out of view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 /** A lake in section, with an icon hanging from the line that sounds it. */
 export function Illustration({icon}: {icon: IconName}): ReactElement {
   const {colors} = useTheme();
+  const {height} = useWindowDimensions();
+  const size = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? SMALL_SIZE : FULL_SIZE;
   return (
-    <View style={styles.frame} aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 144 144">
+    <View style={{width: size, height: size}} aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 144 144">
         <Defs>
           <ClipPath id="illustrationCircle">
             <Circle cx={72} cy={72} r={72} />
@@ -45,14 +50,13 @@ export function Illustration({icon}: {icon: IconName}): ReactElement {
         <Circle cx={72} cy={72} r={28} fill={colors.accent} />
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={32} color="onAccent" />
+        <Icon name={icon} size={Math.round(size / 4.5)} color="onAccent" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {width: SIZE, height: SIZE},
   icon: {
     position: 'absolute',
     inset: 0,

@@ -1,7 +1,5 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../stylesheets';
 import {EditButton} from '../generic/EditButton';
 import {Screen} from '../generic/Screen';
 import {useLayout} from '../generic/useLayout';
@@ -28,28 +26,16 @@ export function DetailScreen({
   footer,
   children,
 }: PropsWithChildren<DetailScreenProps>): ReactElement {
-  const {isLandscape, isShort} = useLayout();
-  // A short screen keeps its whole height for the details.
-  const isFooterBelowMap = isShort && map !== null;
-  const aside = map && isLandscape && (
-    <>
-      <MapCard {...map} isPane />
-      {isFooterBelowMap && footer && (
-        <View style={styles.mapFooter}>{footer}</View>
-      )}
-    </>
-  );
+  const {isLandscape} = useLayout();
   return (
     <Screen
       title={title}
       actions={<EditButton accessibilityLabel={editLabel} onPress={onEdit} />}
-      aside={aside}
-      footer={!isFooterBelowMap && footer}>
+      aside={map && isLandscape && <MapCard {...map} isPane />}
+      footer={footer}>
       {header}
       {map && !isLandscape && <MapCard {...map} />}
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({mapFooter: {padding: SPACING.sm}});

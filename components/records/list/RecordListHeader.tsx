@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,10 +10,8 @@ import {RoundButton} from '../../generic/RoundButton';
 import {PageTitle} from '../../generic/Screen';
 import {SegmentedControl} from '../../generic/SegmentedControl';
 import type {RecordKind} from '../../navigation';
-import {ExportSheet} from '../../transfer/ExportSheet';
 import {RECORD_KINDS} from '../recordKinds';
 import {useWaterName} from '../useWaters';
-import {FilterSheet} from './FilterSheet';
 import {SearchField} from './SearchField';
 
 interface RecordListHeaderProps {
@@ -21,6 +19,8 @@ interface RecordListHeaderProps {
   query: RecordQuery;
   onKindChange(kind: RecordKind): void;
   onQueryChange(changes: RecordQuery): void;
+  /** The screen owns the sheets, because a rotation remounts this header. */
+  onOpenSheet(name: 'filter' | 'export'): void;
 }
 
 export function RecordListHeader({
@@ -28,12 +28,11 @@ export function RecordListHeader({
   query,
   onKindChange,
   onQueryChange,
+  onOpenSheet,
 }: RecordListHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const waterName = useWaterName(query.waterId);
-  const [openSheet, setOpenSheet] = useState<'filter' | 'export' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <View style={styles.header}>
@@ -50,7 +49,7 @@ export function RecordListHeader({
           variant="plain"
           color="accent"
           accessibilityLabel={t('records.export')}
-          onPress={() => setOpenSheet('export')}
+          onPress={() => onOpenSheet('export')}
         />
       </PageTitle>
       <SegmentedControl
@@ -72,7 +71,7 @@ export function RecordListHeader({
           variant="plain"
           color="accent"
           accessibilityLabel={t('records.sortAndFilter')}
-          onPress={() => setOpenSheet('filter')}
+          onPress={() => onOpenSheet('filter')}
         />
       </View>
       {query.waterId !== undefined && (
@@ -85,19 +84,6 @@ export function RecordListHeader({
           style={styles.filterChip}
         />
       )}
-      {openSheet === 'filter' && (
-        <FilterSheet
-          kind={kind}
-          query={query}
-          onChange={onQueryChange}
-          onClose={closeSheet}
-        />
-      )}
-      <ExportSheet
-        scope={{type: 'all'}}
-        visible={openSheet === 'export'}
-        onClose={closeSheet}
-      />
     </View>
   );
 }

@@ -9,7 +9,9 @@ import {Section} from '../../generic/Section';
 import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
 import type {RecordsScreenProps} from '../../navigation';
+import {ExportSheet} from '../../transfer/ExportSheet';
 import {type AnyRecord, RECORD_KINDS} from '../recordKinds';
+import {FilterSheet} from './FilterSheet';
 import {RecordListEmpty} from './RecordListEmpty';
 import {RecordListFooter} from './RecordListFooter';
 import {RecordListHeader} from './RecordListHeader';
@@ -17,6 +19,8 @@ import {RecordListLayout} from './RecordListLayout';
 import {RecordRow} from './RecordRow';
 import {useListState} from './useListState';
 import {useRecordPages} from './useRecordPages';
+
+type SheetName = 'filter' | 'export' | 'newWater';
 
 export function RecordListScreen({
   navigation,
@@ -28,7 +32,8 @@ export function RecordListScreen({
   const [{kind, waterId, search, sort, comparedIds}, updateList] = useListState(
     route.params,
   );
-  const [isCreatingWater, setIsCreatingWater] = useState(false);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   const query: RecordQuery = {
     search,
@@ -75,7 +80,7 @@ export function RecordListScreen({
         kind={kind}
         isFiltered={search !== '' || query.waterId !== undefined}
         onClearFilter={() => updateList({search: '', waterId: undefined})}
-        onCreateWater={() => setIsCreatingWater(true)}
+        onCreateWater={() => setOpenSheet('newWater')}
       />
     ),
   };
@@ -88,7 +93,7 @@ export function RecordListScreen({
       onToggleComparing={() =>
         updateList({comparedIds: comparedIds ? null : []})
       }
-      onCreateWater={() => setIsCreatingWater(true)}
+      onCreateWater={() => setOpenSheet('newWater')}
     />
   );
 
@@ -121,16 +126,30 @@ export function RecordListScreen({
               updateList({kind: nextKind, sort: 'newest', comparedIds: null})
             }
             onQueryChange={updateList}
+            onOpenSheet={setOpenSheet}
           />
         }
         ListEmptyComponent={emptyStates[status]}
       />
-      {isCreatingWater && (
+      {openSheet === 'filter' && (
+        <FilterSheet
+          kind={kind}
+          query={query}
+          onChange={updateList}
+          onClose={closeSheet}
+        />
+      )}
+      <ExportSheet
+        scope={{type: 'all'}}
+        visible={openSheet === 'export'}
+        onClose={closeSheet}
+      />
+      {openSheet === 'newWater' && (
         <NameSheet
           title={t('records.waters.create')}
           initialName=""
           onSave={name => currentWater.create(name, null)}
-          onClose={() => setIsCreatingWater(false)}
+          onClose={closeSheet}
         />
       )}
     </>

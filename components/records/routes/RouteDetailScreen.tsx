@@ -1,19 +1,15 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getDistanceM, getPathLengthM} from '../../../models/geometry';
+import {getPathLengthM} from '../../../models/geometry';
 import {isRouteValid, type Route} from '../../../models/route';
 import {GoButton} from '../../autopilot/GoButton';
-import {AppText} from '../../generic/AppText';
 import {Banner} from '../../generic/Banner';
 import {ListRow} from '../../generic/ListRow';
 import {NameSheet} from '../../generic/NameSheet';
-import {Pill} from '../../generic/Pill';
-import {Section} from '../../generic/Section';
 import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
 import {useOpenTab} from '../../generic/useOpenTab';
-import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 import type {RecordsScreenProps} from '../../navigation';
@@ -21,6 +17,7 @@ import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
 import {WaterField} from '../WaterPicker';
+import {WaypointList} from './WaypointList';
 
 export function RouteDetailScreen({
   route: {params},
@@ -78,11 +75,7 @@ function RouteDetail({route}: {route: Route}): ReactElement {
           },
         ]}
       />
-      <Section>
-        {waypoints.map((_, index) => (
-          <WaypointRow key={index} waypoints={waypoints} index={index} />
-        ))}
-      </Section>
+      <WaypointList waypoints={waypoints} />
       <RecordActions
         name={name}
         exportScope={{type: 'route', id}}
@@ -112,34 +105,5 @@ function RouteDetail({route}: {route: Route}): ReactElement {
         />
       )}
     </DetailScreen>
-  );
-}
-
-function WaypointRow({
-  waypoints,
-  index,
-}: Pick<Route, 'waypoints'> & {index: number}): ReactElement {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const waypoint = waypoints[index];
-  const {spotId} = waypoint;
-  const {data: spot} = useRecordQuery(
-    'spots',
-    ['get', spotId],
-    async records => (spotId ? records.spots.get(spotId) : null),
-  );
-  return (
-    <ListRow
-      title={spot?.name ?? t('records.route.waypoint', {number: index + 1})}
-      subtitle={format.coordinates(waypoint)}
-      leading={<Pill label={format.number(index + 1)} />}
-      trailing={
-        index > 0 && (
-          <AppText color="secondaryText">
-            {format.distance(getDistanceM(waypoints[index - 1], waypoint))}
-          </AppText>
-        )
-      }
-    />
   );
 }

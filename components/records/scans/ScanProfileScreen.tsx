@@ -1,4 +1,4 @@
-import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -23,13 +23,8 @@ import {useProfile} from './profile/useProfile';
 const STEP_COUNT = 200;
 
 export function ScanProfileScreen({
-  navigation,
   route,
 }: RootScreenProps<'ScanProfile'>): ReactElement {
-  const {t} = useTranslation();
-  useLayoutEffect(() => {
-    navigation.setOptions({title: t('profile.title')});
-  }, [navigation, t]);
   return (
     <ScanSeriesLoader scanId={route.params.scanId}>
       {(scan, series) => <ScanProfile scan={scan} series={series} />}

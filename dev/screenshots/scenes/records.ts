@@ -65,6 +65,7 @@ export const scenes: Record<string, Scene> = {
     await openSampleRecords(context, 'routes');
     await capture('records-routes');
     await openFirstRecord(context, 'routes');
+    await preview.waitForText('Weed edge');
     await capture('route-detail');
     await preview.press(t('records.water'));
     await capture('water-picker');
@@ -75,6 +76,9 @@ export const scenes: Record<string, Scene> = {
         waypoints: route.waypoints.slice(0, 1),
       });
     });
+    await preview
+      .getByRole('button', t('records.rename'))
+      .scrollIntoViewIfNeeded();
     await capture('route-invalid');
   },
 

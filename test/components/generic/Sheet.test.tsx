@@ -51,6 +51,12 @@ test('Back closes only the topmost sheet', async () => {
   expect(screen.getByDisplayValue('Mill Pond')).toBeOnTheScreen();
 });
 
+test('a sheet stays open when the phone rotates', async () => {
+  await press('Sort and filter');
+  await setWindowSize(LANDSCAPE);
+  expect(screen.getByText('Sort by')).toBeOnTheScreen();
+});
+
 test('opening a sheet dismisses the keyboard', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await press('Sort and filter');

@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {createRoute, createSpot} from '../../support/createRecord';
+import {
+  createRoute,
+  createSpot,
+  getLakePosition,
+} from '../../support/createRecord';
 import {
   fillField,
   openTab,
@@ -35,6 +39,19 @@ test('an invalid route says so and offers no Go', async () => {
   await press('Margins');
   expect(screen.getByText(/cannot run/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Go'})).toBeNull();
+});
+
+test('a route lists its spots and its length', async () => {
+  await runInApp(async () =>
+    createRoute(records, [
+      await createSpot(records, {name: 'Near', ...getLakePosition(0, 0)}),
+      await createSpot(records, {name: 'Far', ...getLakePosition(30, 40)}),
+    ]),
+  );
+  await press('Routes', 'radio');
+  await press('Margins');
+  expect(await screen.findByText('Far')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Length: 50\sm$/)).toBeOnTheScreen();
 });
 
 test('a route can be reassigned to another water', async () => {
