@@ -69,8 +69,7 @@ export function PalettePicker(): ReactElement {
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.1}
-              style={styles.label}>
+              maxFontSizeMultiplier={1.1}>
               {label}
             </AppText>
           </Touchable>
@@ -91,6 +90,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  label: {marginHorizontal: -SPACING.xs},
   selectedOption: {borderColor: colors.accent},
 }));

@@ -35,7 +35,7 @@ export const sonar: Translation['sonar'] = {
     title: 'Anzeige',
     palette: 'Farben',
     palettes: {
-      classic: 'Klassisch',
+      classic: 'Klassik',
       day: 'Tag',
       night: 'Nacht',
       greyscale: 'Grau',
