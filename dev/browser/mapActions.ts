@@ -15,6 +15,8 @@ async function waitUntilStill(
   let previousBox;
   do {
     previousBox = box;
+    // The map learns of a new window size only when the browser renders a frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForTimeout(CAMERA_ANIMATION_MS);
     box = await target.boundingBox();
   } while (!isDeepStrictEqual(box, previousBox));

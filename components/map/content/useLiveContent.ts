@@ -62,7 +62,7 @@ export function useLiveContent(): LiveContent {
         position: {lat, lon},
         rotationDeg: headingDeg ?? 0,
         accessibilityLabel: label,
-        caption: isStale ? label : undefined,
+        caption: isStale ? t('map.markers.staleBoatCaption') : undefined,
       },
       trail: createTrailShapes(trail, colors),
     };

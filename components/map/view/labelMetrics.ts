@@ -5,7 +5,7 @@ import type {Size} from '../../../models/mapCamera';
 
 /** Larger text would hide the map; screen readers and the cards give the same facts. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
-export const MAX_LABEL_WIDTH_DP = 150;
+export const MAX_LABEL_WIDTH_DP = 170;
 
 export interface LabelStyle {
   fontSize: number;

@@ -54,6 +54,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.tools.spot'));
     await capture('map-point');
     await tapNearHome(context, [0, 0]);
+    await preview.waitForText(t('map.home.hint'));
     await capture('map-home');
   },
 
@@ -135,7 +136,7 @@ export const scenes: Record<string, Scene> = {
     await preview.evaluate(({simulation}) =>
       simulation.setFailure('signalLoss', true),
     );
-    await preview.waitForText(t('map.markers.staleBoat'));
+    await preview.waitForText(t('map.markers.staleBoatCaption'));
     await capture('map-boat-lost', {night: true});
     await preview.evaluate(({services}) =>
       services.settings.update({sonarMode: false}),

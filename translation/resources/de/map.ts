@@ -14,6 +14,7 @@ export const map: Translation['map'] = {
     cluster_other: '{{count}} Spots',
     boat: 'Boot',
     staleBoat: 'Letzte Bootsposition',
+    staleBoatCaption: 'Letzte Position',
     home: 'Home',
     phone: 'Deine Position',
     point: 'Gewählter Punkt',

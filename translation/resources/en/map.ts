@@ -11,6 +11,7 @@ export const map = {
     cluster_other: '{{count}} spots',
     boat: 'Boat',
     staleBoat: 'Last boat position',
+    staleBoatCaption: 'Last position',
     home: 'Home',
     phone: 'Your position',
     point: 'Chosen point',

@@ -13,6 +13,7 @@ export const map: Translation['map'] = {
     cluster_other: '{{count}} puntos',
     boat: 'Barco',
     staleBoat: 'Última posición del barco',
+    staleBoatCaption: 'Última posición',
     home: 'Base',
     phone: 'Tu posición',
     point: 'Lugar elegido',

@@ -14,6 +14,7 @@ export const map: Translation['map'] = {
     cluster_other: '{{count}} spot',
     boat: 'Barchino',
     staleBoat: 'Ultima posizione del barchino',
+    staleBoatCaption: 'Ultima posizione',
     home: 'Base',
     phone: 'La tua posizione',
     point: 'Punto scelto',

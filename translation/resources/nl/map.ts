@@ -13,6 +13,7 @@ export const map: Translation['map'] = {
     cluster_other: '{{count}} stekken',
     boat: 'Boot',
     staleBoat: 'Laatste bootpositie',
+    staleBoatCaption: 'Laatste positie',
     home: 'Home',
     phone: 'Jouw positie',
     point: 'Gekozen punt',
