@@ -63,6 +63,8 @@ export function MapScreen(): ReactElement {
     }
   });
   const legendScale = overlay?.layer.scale ?? track?.scale;
+  // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
+  const hasLegend = isLayersOpen || !hasPanel || !frame.isShort;
   const scanName = scan && (scan.name || format.dateTime(scan.startedAt));
   const showWater = (): void => {
     content.updateSelection({scanId: null, highlight: null});
@@ -118,6 +120,7 @@ export function MapScreen(): ReactElement {
       track={track?.shapes}
       route={panelContent.shapes ?? content.missionShapes}
       legend={
+        hasLegend &&
         legendScale && (
           <MapLegend kind={overlay?.kind ?? 'depth'} scale={legendScale} />
         )
