@@ -42,6 +42,8 @@ export interface Contour {
 export interface ContourLabel extends Point {
   level: number;
   isMajor: boolean;
+  /** Distance to the nearest contour of another level, or to the edge of the map. */
+  clearanceM: number;
 }
 
 /** Immutable. A tile keeps its identity until its content changes. */

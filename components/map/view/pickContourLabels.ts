@@ -1,7 +1,7 @@
 import {groups, sort} from 'd3-array';
 
 import type {DepthLayer} from '../../../models/depthLayer';
-import type {ContourLabel, MapTile} from '../../../models/depthMap';
+import type {ContourLabel} from '../../../models/depthMap';
 import {createProjection} from '../../../models/geometry';
 import {
   areOverlapping,
@@ -25,41 +25,8 @@ const MIN_MINOR_CLEARANCE_DP = 10;
 /** How many labels of its level a major contour gets before a minor one gets its first. */
 const MAJOR_RANK_OFFSET = 3;
 
-interface Anchor extends ContourLabel {
-  /** Distance to the nearest contour of another level, or to the edge of the map. */
-  clearanceM: number;
-}
-
-const anchorsByTile = new WeakMap<MapTile, Anchor[]>();
-
-function measureClearanceM({x, y, level}: ContourLabel, tile: MapTile): number {
-  const otherLines = tile.contours.flatMap(contour =>
-    contour.level === level ? [] : contour.lines,
-  );
-  let minSquaredDistance = Infinity;
-  for (const line of [...otherLines, ...tile.outlines]) {
-    for (let index = 0; index < line.length; index += 2) {
-      const dx = line[index] - x;
-      const dy = line[index + 1] - y;
-      minSquaredDistance = Math.min(minSquaredDistance, dx * dx + dy * dy);
-    }
-  }
-  return Math.sqrt(minSquaredDistance);
-}
-
-function getAnchors(tile: MapTile): Anchor[] {
-  const anchors =
-    anchorsByTile.get(tile) ??
-    tile.labels.map(label => ({
-      ...label,
-      clearanceM: measureClearanceM(label, tile),
-    }));
-  anchorsByTile.set(tile, anchors);
-  return anchors;
-}
-
 /** Where contours lie close together, only the heavier major ones can be told apart. */
-function getMinClearanceDp({isMajor}: Anchor): number {
+function getMinClearanceDp({isMajor}: ContourLabel): number {
   return isMajor ? MIN_MAJOR_CLEARANCE_DP : MIN_MINOR_CLEARANCE_DP;
 }
 
@@ -99,7 +66,7 @@ export function pickContourLabels(
   const viewBox = {x: 0, y: 0, ...size};
 
   const candidates = tiles
-    .flatMap(getAnchors)
+    .flatMap(tile => tile.labels)
     .filter(
       anchor => anchor.clearanceM >= getMinClearanceDp(anchor) * metresPerDp,
     )

@@ -25,6 +25,8 @@ export function contourTile(
       lines: rings[index].flatMap(ring => extractLines(ring, 'contour')),
     }))
     .filter(({lines}) => lines.length > 0);
+  // The first band covers the tile's whole painted area.
+  const outlines = rings[0].flatMap(ring => extractLines(ring, 'outline'));
   return {
     key: getTileKey(address),
     rectangle,
@@ -33,8 +35,7 @@ export function contourTile(
       polygons: groupIntoPolygons(rings[index]),
     })),
     contours,
-    // The first band covers the tile's whole painted area.
-    outlines: rings[0].flatMap(ring => extractLines(ring, 'outline')),
-    labels: contours.flatMap(placeLabels),
+    outlines,
+    labels: placeLabels(contours, outlines),
   };
 }

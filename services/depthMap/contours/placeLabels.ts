@@ -5,18 +5,51 @@ import type {Contour, ContourLabel} from '../../../models/depthMap';
 /** Contour vertices are roughly one grid node apart, so their count stands in for length. */
 const LABEL_SPACING_VERTEX_COUNT = 8;
 
-/** Evenly spaced candidates along each line. */
-export function placeLabels({level, isMajor, lines}: Contour): ContourLabel[] {
-  return lines.flatMap(line =>
-    range(
-      LABEL_SPACING_VERTEX_COUNT / 2,
-      line.length / 2,
-      LABEL_SPACING_VERTEX_COUNT,
-    ).map(index => ({
-      x: line[2 * index],
-      y: line[2 * index + 1],
-      level,
-      isMajor,
-    })),
-  );
+function measureClearanceM(
+  x: number,
+  y: number,
+  lines: Contour['lines'],
+): number {
+  let minSquaredDistance = Infinity;
+  for (const line of lines) {
+    for (let index = 0; index < line.length; index += 2) {
+      const dx = line[index] - x;
+      const dy = line[index + 1] - y;
+      const squaredDistance = dx * dx + dy * dy;
+      if (squaredDistance < minSquaredDistance) {
+        minSquaredDistance = squaredDistance;
+      }
+    }
+  }
+  return Math.sqrt(minSquaredDistance);
+}
+
+/** Evenly spaced candidates along each line of a tile. */
+export function placeLabels(
+  contours: Contour[],
+  outlines: Contour['lines'],
+): ContourLabel[] {
+  return contours.flatMap(({level, isMajor, lines}) => {
+    const otherLines = [
+      ...contours.flatMap(other => (other.level === level ? [] : other.lines)),
+      ...outlines,
+    ];
+    return lines.flatMap(line =>
+      range(
+        LABEL_SPACING_VERTEX_COUNT / 2,
+        line.length / 2,
+        LABEL_SPACING_VERTEX_COUNT,
+      ).map(index => {
+        const x = line[2 * index];
+        const y = line[2 * index + 1];
+        return {
+          x,
+          y,
+          level,
+          isMajor,
+          clearanceM: measureClearanceM(x, y, otherLines),
+        };
+      }),
+    );
+  });
 }

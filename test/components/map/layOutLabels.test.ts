@@ -69,7 +69,10 @@ test('a caption that the edge would cut is dropped', () => {
 
 test('a contour label keeps off a route', () => {
   const tiles = [
-    {...createTile(0, 0, 1), labels: [{x: 0, y: 25, level: 0, isMajor: true}]},
+    {
+      ...createTile(0, 0, 1),
+      labels: [{x: 0, y: 25, level: 0, isMajor: true, clearanceM: 20}],
+    },
   ];
   const createLine = x =>
     [200, -200].map(y => fromScreenOffset(camera, {x, y}));
@@ -115,6 +118,7 @@ test('contour labels do not overlap', () => {
     y: 25,
     level: 0,
     isMajor: true,
+    clearanceM: 20,
   }));
 
   const {figures} = layOut({tiles: [{...createTile(0, 0, 1), labels}]});
@@ -131,7 +135,7 @@ test('contour labels do not overlap', () => {
 test('a contour is not labelled where another one runs through the label', () => {
   const tile = createTile(0, 0, 2);
   const [x, y] = tile.contours[1].lines[0];
-  const labels = [{x: x - 0.2, y, level: 0, isMajor: true}];
+  const labels = [{x: x - 0.2, y, level: 0, isMajor: true, clearanceM: 0.2}];
 
   expect(layOut({tiles: [{...tile, labels}]}).figures).toEqual([]);
 });
