@@ -24,7 +24,7 @@ import {Surface} from './surface/Surface';
 import type {SurfaceTile} from './surface/SurfaceTile';
 
 /** Soundings per call of `ScanInput.add` that keep it a short step. */
-export const SOUNDING_BATCH_SIZE = 4096;
+export const SOUNDING_BATCH_SIZE = 1024;
 
 /** Keeps a hardness of 1 inside the last band. */
 const MAX_HARDNESS = HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - 1e-3;
