@@ -5,14 +5,14 @@ export interface PointDraft {
   points: Waypoint[];
   /** Earlier values of `points`, oldest first. */
   history: Waypoint[][];
-  /** The point that the next `place` action moves. */
+  /** The point that the next `setPoint` action moves. */
   selectedIndex: number | null;
   maxPointCount: number;
 }
 
 export type PointDraftAction =
   /** Moves the selected point, or appends one when none is selected. */
-  | {type: 'place'; point: Waypoint}
+  | {type: 'setPoint'; point: Waypoint}
   | {type: 'select'; index: number | null}
   | {type: 'remove'; index: number}
   | {type: 'reorder'; fromIndex: number; toIndex: number}
@@ -25,7 +25,7 @@ export function createPointDraft(
   return {points, history: [], selectedIndex: null, maxPointCount};
 }
 
-export function canPlacePoint(draft: PointDraft): boolean {
+export function canSetPoint(draft: PointDraft): boolean {
   return (
     draft.selectedIndex !== null || draft.points.length < draft.maxPointCount
   );
@@ -40,8 +40,8 @@ function replacePoints(
   return {...draft, points, history, selectedIndex};
 }
 
-function placePoint(draft: PointDraft, point: Waypoint): PointDraft {
-  if (!canPlacePoint(draft)) {
+function setPoint(draft: PointDraft, point: Waypoint): PointDraft {
+  if (!canSetPoint(draft)) {
     return draft;
   }
   const points = [...draft.points];
@@ -67,8 +67,8 @@ export function reducePointDraft(
   action: PointDraftAction,
 ): PointDraft {
   switch (action.type) {
-    case 'place':
-      return placePoint(draft, action.point);
+    case 'setPoint':
+      return setPoint(draft, action.point);
     case 'select':
       return {...draft, selectedIndex: action.index};
     case 'remove':

@@ -15,7 +15,7 @@ export interface ProfileSample {
   point: ProfilePoint;
 }
 
-/** A shorter track is a sonar at rest, with GPS wander. */
+/** A shorter track is a sonar at rest, with GPS jitter. */
 const MIN_TRACK_LENGTH_M = 10;
 const DIFFERENCE_SAMPLE_COUNT = 200;
 

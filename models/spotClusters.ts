@@ -25,14 +25,14 @@ export function clusterSpots(
   const visibleSpots = spots.filter(
     ({lat, lon}) => lat >= south && lat <= north && lon >= west && lon <= east,
   );
-  const crowdedRadiusDp =
+  const densityRadiusDp =
     visibleSpots.length > TARGET_PIN_COUNT
       ? Math.sqrt((size.width * size.height) / TARGET_PIN_COUNT / 1.5)
       : 0;
   // Indexing one zoom level of the visible spots is far cheaper than all levels of all spots.
   const zoom = Math.floor(camera.zoom);
   const index = new Supercluster<{spots: Spot[]}, {spots: Spot[]}>({
-    radius: Math.max(MIN_RADIUS_DP, crowdedRadiusDp),
+    radius: Math.max(MIN_RADIUS_DP, densityRadiusDp),
     extent: TILE_SIZE_DP * 2 ** (camera.zoom - zoom),
     minZoom: zoom,
     maxZoom: zoom,

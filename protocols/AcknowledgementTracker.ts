@@ -35,7 +35,7 @@ export class AcknowledgementTracker<Reply = void> {
   /** Settles with `resolve` or `reject` for its key, or with a `CommandError`: `busy` if the key is already pending. */
   request(request: DeviceRequest): Promise<Reply> {
     if (request.isAbort) {
-      this.cancelOvertakenRequests(request.key);
+      this.cancelSupersededRequests(request.key);
     }
     if (this.pending.has(request.key)) {
       return Promise.reject(new CommandError('busy'));
@@ -92,7 +92,7 @@ export class AcknowledgementTracker<Reply = void> {
     }, timeoutMs);
   }
 
-  private cancelOvertakenRequests(abortKey: RequestKey): void {
+  private cancelSupersededRequests(abortKey: RequestKey): void {
     for (const {key, isCancelledByAbort} of this.pending.values()) {
       if (isCancelledByAbort || key === abortKey) {
         this.reject(key, new CommandError('cancelled'));

@@ -13,10 +13,10 @@ export function useSystemSettings(
   onReturn: () => void,
 ): (page: SettingsPage) => void {
   const {appState, systemSettings} = useServices().adapters;
-  const isAway = useRef(false);
+  const isSettingsOpen = useRef(false);
   const handleAppState = useEffectEvent((isForeground: boolean) => {
-    if (isForeground && isAway.current) {
-      isAway.current = false;
+    if (isForeground && isSettingsOpen.current) {
+      isSettingsOpen.current = false;
       onReturn();
     }
   });
@@ -25,7 +25,7 @@ export function useSystemSettings(
     [appState],
   );
   return page => {
-    isAway.current = true;
+    isSettingsOpen.current = true;
     void systemSettings[page]();
   };
 }

@@ -15,7 +15,7 @@ const FRAME_INTERVAL_MS = 16;
 const MAX_PING_INTERVAL_MS = 1500;
 const INTERVAL_SMOOTHING = 0.3;
 /** The scroll runs this far behind the pings, so that it keeps moving when one is late. */
-const SCROLL_SLACK_MS = 120;
+const SCROLL_DELAY_MS = 120;
 
 export interface EchogramFrame {
   layers: EchogramLayers;
@@ -131,6 +131,6 @@ export class EchogramPresenter {
       );
     }
     this.lastAdvanceMs = nowMs;
-    return this.advanceIntervalMs + SCROLL_SLACK_MS;
+    return this.advanceIntervalMs + SCROLL_DELAY_MS;
   }
 }

@@ -3,7 +3,7 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 
 import type {FirmwareInfo} from '../../models/firmware';
 
-export const RELEASE_VERSION = '1.10.0';
+const RELEASE_VERSION = '1.10.0';
 const IMAGE_SIZE_BYTES = 512 * 1024;
 const RELEASE_NOTES = [
   'Reconnects faster after the signal drops.',

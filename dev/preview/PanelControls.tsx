@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 
 /** `signalLoss` becomes `signal loss`. */
-export function toLabel(identifier: string): string {
+function toLabel(identifier: string): string {
   return identifier.replace(
     /(?<=[a-z])[A-Z]/g,
     letter => ` ${letter.toLowerCase()}`,

@@ -14,7 +14,7 @@ import type {AutopilotService} from './AutopilotService';
 
 const JOYSTICK_INTERVAL_MS = 100;
 const AUTOPILOT_OVERRIDE_MS = 300;
-const NUDGE_DURATION_MS = 1000;
+const PULSE_DURATION_MS = 1000;
 /** Zero has no acknowledgement, so it is repeated in case one copy is corrupted. */
 const ZERO_REPEAT_COUNT = 2;
 
@@ -32,7 +32,7 @@ export class DrivingService {
   private input = NEUTRAL_INPUT;
   private remainingZeroCount = 0;
   private sendTimer: ReturnType<typeof setInterval> | undefined;
-  private nudgeTimer: ReturnType<typeof setTimeout> | undefined;
+  private pulseTimer: ReturnType<typeof setTimeout> | undefined;
   private overrideTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -90,11 +90,11 @@ export class DrivingService {
   }
 
   /** One short touch, for a screen reader's actions. */
-  nudge(input: JoystickInput): void {
+  sendPulse(input: JoystickInput): void {
     this.beginTouch();
     this.move(input);
     if (this.store.getState().isDriving) {
-      this.nudgeTimer = setTimeout(() => this.release(), NUDGE_DURATION_MS);
+      this.pulseTimer = setTimeout(() => this.release(), PULSE_DURATION_MS);
     }
   }
 
@@ -122,7 +122,7 @@ export class DrivingService {
 
   private endTouch(): void {
     clearInterval(this.sendTimer);
-    clearTimeout(this.nudgeTimer);
+    clearTimeout(this.pulseTimer);
     this.cancelOverride();
     this.input = NEUTRAL_INPUT;
     this.remainingZeroCount = 0;

@@ -24,10 +24,10 @@ function joinLines(lines: Coordinates[]): Coordinates[] {
   const endKeys = new Set(lines.map(getEndKey));
   const linesByStart = new Map(lines.map(line => [getStartKey(line), line]));
   const remaining = new Set(lines);
-  // Open paths must start at their first piece; what is left after them are loops.
-  const firstPieces = lines.filter(line => !endKeys.has(getStartKey(line)));
+  // Open paths must start at their first segment; what is left after them are loops.
+  const startSegments = lines.filter(line => !endKeys.has(getStartKey(line)));
   const paths: Coordinates[] = [];
-  for (const first of [...firstPieces, ...lines]) {
+  for (const first of [...startSegments, ...lines]) {
     if (!remaining.delete(first)) {
       continue;
     }

@@ -75,7 +75,7 @@ export class ScanPlayer implements EchogramSource {
     const isAtEnd = this.isAtEnd();
     this.store.setState({isPlaying: true});
     this.lastTickMs = performance.now();
-    this.timer = setInterval(() => this.tick(), TICK_INTERVAL_MS);
+    this.timer = setInterval(() => this.advancePlayback(), TICK_INTERVAL_MS);
     if (isAtEnd) {
       await this.seekToFrame(0);
     }
@@ -194,7 +194,7 @@ export class ScanPlayer implements EchogramSource {
     });
   }
 
-  private tick(): void {
+  private advancePlayback(): void {
     const nowMs = performance.now();
     const elapsedMs = Math.min(nowMs - this.lastTickMs, MAX_TICK_MS);
     this.lastTickMs = nowMs;

@@ -3,7 +3,7 @@ import {interpolate} from '../../models/math';
 import type {Position} from '../../models/position';
 import type {Soundings} from '../../models/soundings';
 
-/** Shorter steps are GPS wander, which would lengthen the track of a boat at rest. */
+/** Shorter steps are GPS jitter, which would lengthen the track of a boat at rest. */
 const MIN_STEP_M = 2;
 /** A longer step is a GPS glitch or a move between two tracks, not distance sounded. */
 const MAX_STEP_M = 100;

@@ -32,12 +32,12 @@ export class ScanFileJournal {
     try {
       return await work();
     } finally {
-      await this.settle();
+      await this.removeUnreferencedFiles();
     }
   }
 
   /** Never rejects: after a failure the entries stay for the next call. */
-  async settle(): Promise<void> {
+  async removeUnreferencedFiles(): Promise<void> {
     try {
       const unreferencedPaths = new Set(await this.load());
       if (unreferencedPaths.size > 0) {

@@ -59,7 +59,7 @@ export class Workspace {
 
   /** Removes what earlier transfers left behind, including those that a crash cut off. */
   async clear(): Promise<void> {
-    await this.journal.settle();
+    await this.journal.removeUnreferencedFiles();
     await this.removeDirectory(STAGING_DIRECTORY);
     await this.removeDirectory(EXPORT_DIRECTORY);
   }

@@ -5,7 +5,7 @@ const READ_BYTES = 128 * 1024;
 /** Hermes parses this much text well within a time slice. */
 const DECODE_BYTES = 4 * 1024;
 
-/** Passes a UTF-8 file to `onText` in small pieces. Invalid bytes become U+FFFD. */
+/** Passes a UTF-8 file to `onText` in small chunks. Invalid bytes become U+FFFD. */
 export async function readText(
   files: FileAdapter,
   path: string,

@@ -11,7 +11,7 @@ function applyActions(...actions) {
 }
 
 test('a full draft takes no further point', () => {
-  expect(applyActions({type: 'place', point: third}).points).toEqual([
+  expect(applyActions({type: 'setPoint', point: third}).points).toEqual([
     first,
     second,
   ]);
@@ -20,7 +20,7 @@ test('a full draft takes no further point', () => {
 test('a full draft can still move a point', () => {
   const draft = applyActions(
     {type: 'select', index: 0},
-    {type: 'place', point: third},
+    {type: 'setPoint', point: third},
   );
 
   expect(draft).toMatchObject({points: [third, second], selectedIndex: null});

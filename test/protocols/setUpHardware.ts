@@ -14,7 +14,7 @@ export async function advanceUntil(predicate, timeoutMs = 120_000) {
 }
 
 /** Runs the fake timers until `promise` settles. */
-export async function settle(promise) {
+export async function waitUntilSettled(promise) {
   let isSettled = false;
   const markSettled = () => (isSettled = true);
   promise.then(markSettled, markSettled);
@@ -40,12 +40,12 @@ export async function connectLink(
     get status() {
       return this.statuses.at(-1);
     },
-    send: command => settle(link.send(command)),
+    send: command => waitUntilSettled(link.send(command)),
   };
   link.onFrame(frame => client.frames.push(frame));
   link.onStatus(status => client.statuses.push(status));
   link.onInfo(info => (client.info = info));
-  client.info = await settle(
+  client.info = await waitUntilSettled(
     link.connect({endpoint, getOutputChannels: () => client.outputChannels}),
   );
   return client;

@@ -12,7 +12,7 @@ import {Telemetry} from '../../protocols/mavlink/Telemetry';
 import {VehicleChannel} from '../../protocols/mavlink/VehicleChannel';
 import {
   decodeWithReference,
-  toOurFields,
+  toCodecFields,
 } from '../protocols/mavlink/referenceCodec';
 import {advanceTime, connectLink, getOutcome} from '../protocols/setUpHardware';
 import {getRecordingPath} from './getRecordingPath';
@@ -40,7 +40,7 @@ describe.each(['rover_sitl', 'ardusub_real'])('%s', logName => {
         componentId: reference.header.compid,
       });
       expect(fields).toEqual(
-        toOurFields(name, Object.keys(fields), reference.message),
+        toCodecFields(name, Object.keys(fields), reference.message),
       );
     }
   });

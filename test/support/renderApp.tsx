@@ -5,7 +5,7 @@ import {App} from '../../App';
 import {addCleanup} from './cleanup';
 import {createTestEnvironment} from './createTestEnvironment';
 
-export const PORTRAIT = {width: 390, height: 844};
+const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
 const SETTLE_TIME_MS = 50;

@@ -48,7 +48,8 @@ export function Compass({size}: {size: number}): ReactElement {
     transform: [{rotate: `${cardAngle.get()}deg`}],
   }));
 
-  const isAway = homeDistanceM !== null && homeDistanceM > AT_HOME_DISTANCE_M;
+  const isOutsideHomeRadius =
+    homeDistanceM !== null && homeDistanceM > AT_HOME_DISTANCE_M;
   return (
     <View style={[styles.compass, {width: size, height: size}]}>
       <Animated.View
@@ -62,12 +63,14 @@ export function Compass({size}: {size: number}): ReactElement {
         style={styles.layer}>
         <Path d="M100 0l8 17l-8 -4l-8 4z" fill={colors.text} />
       </Svg>
-      {isAway && headingDeg !== null && homeBearingDeg !== null && (
-        <HomeMarker
-          angleDeg={homeBearingDeg - headingDeg}
-          radius={size * 0.43}
-        />
-      )}
+      {isOutsideHomeRadius &&
+        headingDeg !== null &&
+        homeBearingDeg !== null && (
+          <HomeMarker
+            angleDeg={homeBearingDeg - headingDeg}
+            radius={size * 0.43}
+          />
+        )}
       <DialReading
         dialSize={size}
         label={t('live.boat.fromHome')}

@@ -68,7 +68,7 @@ function JoystickPad({size}: {size: number}): ReactElement {
   const runAction = ({nativeEvent}: AccessibilityActionEvent): void => {
     const action = ACTIONS.find(({name}) => name === nativeEvent.actionName);
     if (isEnabled && action) {
-      driving.nudge(action.input);
+      driving.sendPulse(action.input);
     }
   };
 

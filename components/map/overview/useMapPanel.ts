@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getBounds} from '../../../models/geometry';
 import {
-  canPlacePoint,
+  canSetPoint,
   reducePointDraft,
   type PointDraftAction,
 } from '../../../models/pointDraft';
@@ -81,9 +81,9 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     if (draft === null) {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel(card);
-    } else if (canPlacePoint(draft)) {
+    } else if (canSetPoint(draft)) {
       viewport.releaseFocus();
-      editDraft({type: 'place', point: {lat, lon, spotId}});
+      editDraft({type: 'setPoint', point: {lat, lon, spotId}});
     } else {
       showToast(t('map.draft.full', {max: draft.maxPointCount}));
     }

@@ -16,7 +16,7 @@ import {
   MAX_LABEL_WIDTH_DP,
 } from './labelMetrics';
 import {
-  placeCaptionBox,
+  toViewportBox,
   type CaptionBox,
   type FigureLabel,
   type LabelLayout,
@@ -143,7 +143,7 @@ export function LabelOverlay({
   const findCaptionBox = (marker: MapMarker): CaptionBox | undefined => {
     const box = layout.captions.get(marker.id);
     const markerBox = getMarkerBox(marker, settledCamera);
-    return box && isClear(placeCaptionBox(box, markerBox), movingBoxes)
+    return box && isClear(toViewportBox(box, markerBox), movingBoxes)
       ? box
       : undefined;
   };

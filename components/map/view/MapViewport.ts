@@ -106,7 +106,7 @@ export class MapViewport {
   };
 
   /** Reports where a gesture or an animation has left the camera. */
-  readonly settle = (camera: MapCamera): void => {
+  readonly handleCameraIdle = (camera: MapCamera): void => {
     if (!shallow(this.store.getState().camera, camera)) {
       this.store.setState({camera});
       this.recordViewedBounds(camera);

@@ -75,7 +75,7 @@ function getCaptionBox(
 }
 
 /** Converts `captionBox` to dp from the viewport's centre, like `markerBox`. */
-export function placeCaptionBox(captionBox: Box, markerBox: Box): Box {
+export function toViewportBox(captionBox: Box, markerBox: Box): Box {
   return {
     ...captionBox,
     x: markerBox.x + captionBox.x,
@@ -83,8 +83,8 @@ export function placeCaptionBox(captionBox: Box, markerBox: Box): Box {
   };
 }
 
-/** Adds the box of each placed caption to `obstacles`. */
-function placeCaptions(
+/** Adds the box of each shown caption to `obstacles`. */
+function layOutCaptions(
   markers: MapMarker[],
   {camera, freeArea}: LabelView,
   obstacles: Box[],
@@ -102,16 +102,16 @@ function placeCaptions(
     }
     const options = CAPTION_SIDES.map(side => {
       const offset = getCaptionBox(box, caption, side);
-      return {offset, placed: placeCaptionBox(offset, box)};
-    }).filter(({placed}) => isClear(placed, obstacles));
+      return {offset, viewportBox: toViewportBox(offset, box)};
+    }).filter(({viewportBox}) => isClear(viewportBox, obstacles));
     // A marker in the free area gets a whole caption or none; one further out gets the side nearest to the view.
     const best = isInside(box, freeArea)
-      ? options.find(({placed}) => isInside(placed, freeArea))
-      : least(options, ({placed}) =>
-          Math.hypot(placed.x - freeArea.x, placed.y - freeArea.y),
+      ? options.find(({viewportBox}) => isInside(viewportBox, freeArea))
+      : least(options, ({viewportBox}) =>
+          Math.hypot(viewportBox.x - freeArea.x, viewportBox.y - freeArea.y),
         );
     if (best) {
-      obstacles.push(best.placed);
+      obstacles.push(best.viewportBox);
       captions.set(id, best.offset);
     }
   }
@@ -125,7 +125,7 @@ export function layOutLabels(
 ): LabelLayout {
   const {camera} = view;
   const obstacles = markers.map(marker => getMarkerBox(marker, camera));
-  const captions = placeCaptions(markers, view, obstacles);
+  const captions = layOutCaptions(markers, view, obstacles);
   const polylines = routeLines.map(line =>
     line.map(position => toScreenOffset(camera, position)),
   );

@@ -67,7 +67,7 @@ export function OfflineSurface({
       colors={useMapColors()}
       gridSpacingM={getScaleDistanceM(settledCamera)}
       onGestureStart={viewport.releaseFocus}
-      onCameraIdle={viewport.settle}
+      onCameraIdle={viewport.handleCameraIdle}
     />
   );
 }
@@ -119,7 +119,7 @@ export function OnlineSurface({
       }}
       onCameraIdle={idleCamera => {
         camera.set(idleCamera);
-        viewport.settle(idleCamera);
+        viewport.handleCameraIdle(idleCamera);
       }}
     />
   );

@@ -88,7 +88,7 @@ export class KoggerSonar extends HardwareDevice {
   protected startSession(): (bytes: Uint8Array) => void {
     const decoder = createKoggerDecoder();
     this.isStreaming = false;
-    this.scheduleInterval(() => this.ping(), PHYSICS_STEP_MS);
+    this.scheduleInterval(() => this.sendPing(), PHYSICS_STEP_MS);
     return bytes =>
       decoder.push(bytes).forEach(frame => this.handleFrame(frame));
   }
@@ -108,7 +108,7 @@ export class KoggerSonar extends HardwareDevice {
     }
   }
 
-  private ping(): void {
+  private sendPing(): void {
     this.carrier.step(PHYSICS_STEP_MS);
     if (!this.isStreaming || !this.isAutomatic) {
       return;

@@ -1,7 +1,7 @@
 import type {ContourScale, MapTile} from '../../../models/depthMap';
 import type {Surface} from '../surface/Surface';
 import type {SurfaceTile} from '../surface/SurfaceTile';
-import {contourTile} from './contourTile';
+import {buildContourTile} from './buildContourTile';
 
 /** Contours a surface's tiles, reusing those whose nodes and scale are unchanged. */
 export class ContourCache {
@@ -21,7 +21,7 @@ export class ContourCache {
     for (const surfaceTile of surface.tiles.values()) {
       let mapTile = this.tiles.get(surfaceTile);
       if (!mapTile) {
-        mapTile = contourTile(surfaceTile, scale);
+        mapTile = buildContourTile(surfaceTile, scale);
         this.tiles.set(surfaceTile, mapTile);
         yield mapTiles.length / surface.tiles.size;
       }

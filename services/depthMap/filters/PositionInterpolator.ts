@@ -21,7 +21,7 @@ export class PositionInterpolator implements SampleSink {
       !Number.isNaN(sample.x) &&
       (sample.x !== lastFix?.x || sample.y !== lastFix.y);
     if (!isNewFix) {
-      this.hold(sample);
+      this.bufferSample(sample);
       return;
     }
     if (lastFix && this.pending.length > 0) {
@@ -37,7 +37,7 @@ export class PositionInterpolator implements SampleSink {
     this.output.finish();
   }
 
-  private hold(sample: Sample): void {
+  private bufferSample(sample: Sample): void {
     if (!this.lastFix) {
       return;
     }

@@ -47,7 +47,7 @@ function hasChanged({x, y, value, built}: Cell): boolean {
   );
 }
 
-function contains(rectangle: Rectangle, {x, y}: Cell): boolean {
+function containsCell(rectangle: Rectangle, {x, y}: Cell): boolean {
   return (
     x >= rectangle.minX &&
     x <= rectangle.maxX &&
@@ -110,12 +110,12 @@ export class CellStore {
     for (const neighbour of listTilesIn(area)) {
       const tile = this.tiles.get(getTileKey(neighbour));
       tile?.cells.forEach(cell => {
-        if (contains(detailArea, cell)) {
+        if (containsCell(detailArea, cell)) {
           cells.push(cell);
         }
       });
       tile?.blockCells.forEach(cell => {
-        if (contains(area, cell) && !contains(detailArea, cell)) {
+        if (containsCell(area, cell) && !containsCell(detailArea, cell)) {
           cells.push(cell);
         }
       });

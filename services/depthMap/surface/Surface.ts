@@ -19,7 +19,7 @@ import {
 } from './grid';
 import {MAX_GAP_M} from './isWater';
 import {rasterize} from './rasterize';
-import {APRON_NODE_COUNT, smoothField} from './smoothField';
+import {PADDING_NODE_COUNT, smoothField} from './smoothField';
 import {createSurfaceTile, sampleTile, type SurfaceTile} from './SurfaceTile';
 import {type Mesh, triangulate} from './triangulate';
 
@@ -175,7 +175,7 @@ export class Surface {
     addTiles(
       staleTiles,
       findChangedNodes(before, raster, rectangle),
-      APRON_NODE_COUNT * NODE_SPACING_M,
+      PADDING_NODE_COUNT * NODE_SPACING_M,
     );
   }
 }

@@ -1,7 +1,7 @@
 import type {Point} from '../../../models/geometry';
 import {getNextEdge, type Triangulation} from './Triangulation';
 
-/** Diameter of the widest circle without soundings that is painted: passes 50 m apart, with GPS wander. */
+/** Diameter of the widest circle without soundings that is painted: passes 50 m apart, with GPS jitter. */
 export const MAX_GAP_M = 60;
 /** A narrower gap is never taken for an island. */
 const MIN_ISLAND_RADIUS_M = 8;

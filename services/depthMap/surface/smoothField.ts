@@ -9,7 +9,7 @@ import {
 
 const PASS_COUNT = 2;
 /** Nodes of the neighbouring tiles that a tile depends on: one per pass, and the shared border. */
-export const APRON_NODE_COUNT = PASS_COUNT + 1;
+export const PADDING_NODE_COUNT = PASS_COUNT + 1;
 /** Nodes per side of a smoothed field, which shares its border nodes with its neighbours. */
 export const SMOOTH_NODE_COUNT = TILE_NODE_COUNT + 1;
 const WINDOW_NODE_COUNT = SMOOTH_NODE_COUNT + 2 * PASS_COUNT;

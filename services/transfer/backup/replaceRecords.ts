@@ -77,15 +77,15 @@ async function planScanFiles(
 ): Promise<{filePath: string; moves: FileMove[]}> {
   const frameFile = scanFiles.get(backupPath);
   const indexFile = scanFiles.get(getIndexPath(backupPath));
-  const isPathTaken = (await files.getSize(backupPath)) !== null;
+  const isPathInUse = (await files.getSize(backupPath)) !== null;
   if (
-    isPathTaken &&
+    isPathInUse &&
     (!frameFile || frameFile.sha256 === (await files.computeSha256(backupPath)))
   ) {
     return {filePath: backupPath, moves: []};
   }
 
-  const filePath = isPathTaken ? getScanFilePath(createUuid()) : backupPath;
+  const filePath = isPathInUse ? getScanFilePath(createUuid()) : backupPath;
   const moves = [
     {file: frameFile, toPath: filePath},
     {file: indexFile, toPath: getIndexPath(filePath)},

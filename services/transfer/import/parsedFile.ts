@@ -49,7 +49,7 @@ export interface ParsedFile extends FileContents {
   skipped: SkippedItems[];
 }
 
-/** Receives a file's text in pieces of any size. Both methods can throw `TransferError`. */
+/** Receives a file's text in chunks of any size. Both methods can throw `TransferError`. */
 export interface FormatParser {
   write(text: string): void;
   finish(task: Task): Promise<FileContents>;

@@ -7,7 +7,7 @@ import {getEchogramLayout} from '../../../components/echogram/echogramLayout';
 import {PALETTES} from '../../../stylesheets/palettes';
 
 /** Maps echo level to grey unchanged, so that a test can read levels from pixels. */
-export const LINEAR_PALETTE = {
+const LINEAR_PALETTE = {
   ...PALETTES.classic,
   ramp: [
     [0, '#000000'],

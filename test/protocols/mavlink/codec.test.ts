@@ -15,7 +15,7 @@ import {MESSAGES} from '../../../protocols/mavlink/messages';
 import {
   decodeWithReference,
   REFERENCE_CLASSES,
-  toOurFields,
+  toCodecFields,
 } from './referenceCodec';
 
 const SEEDED = {seed: 6, numRuns: 50};
@@ -67,7 +67,7 @@ describe.each(Object.entries(MESSAGES))('%s', (name, {id, fields}) => {
         const expected = {
           name,
           sender: SENDER,
-          ...toOurFields(name, keys, message),
+          ...toCodecFields(name, keys, message),
         };
         expect(decode(serializeV2(message))).toEqual([expected]);
       }),
@@ -78,14 +78,14 @@ describe.each(Object.entries(MESSAGES))('%s', (name, {id, fields}) => {
   test('node-mavlink decodes what we encode', () => {
     fc.assert(
       fc.property(referenceMessages, referenceMessage => {
-        const values = toOurFields(name, keys, referenceMessage);
+        const values = toCodecFields(name, keys, referenceMessage);
         const frame = new MavlinkEncoder(SENDER).encode({name, ...values});
         const {header, checksum, message} = decodeWithReference(frame);
         expect(header).toMatchObject({sysid: 7, compid: 9, msgid: id});
         expect(checksum).toBe(
           x25crc(Buffer.from(frame), 1, 2, ReferenceClass.MAGIC_NUMBER),
         );
-        expect(toOurFields(name, keys, message)).toEqual(values);
+        expect(toCodecFields(name, keys, message)).toEqual(values);
       }),
       SEEDED,
     );

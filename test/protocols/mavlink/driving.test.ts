@@ -1,5 +1,5 @@
 import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
-import {advanceTime, getOutcome, settle} from '../setUpHardware';
+import {advanceTime, getOutcome, waitUntilSettled} from '../setUpHardware';
 import {setUpBoat} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -113,7 +113,7 @@ describe('arming', () => {
       severity: 6,
       text: 'EKF3 IMU0 is using GPS',
     });
-    await expect(settle(command)).rejects.toMatchObject({
+    await expect(waitUntilSettled(command)).rejects.toMatchObject({
       failure: 'other',
       deviceMessage: null,
     });

@@ -1,7 +1,12 @@
 import {getDistanceM} from '../../../models/geometry';
 import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
 import {MAX_WAYPOINT_COUNT} from '../../../protocols/mavlink/deviceInfo';
-import {advanceTime, advanceUntil, getOutcome, settle} from '../setUpHardware';
+import {
+  advanceTime,
+  advanceUntil,
+  getOutcome,
+  waitUntilSettled,
+} from '../setUpHardware';
 import {createWaypoint, setUpBoat} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -164,7 +169,7 @@ describe('abort', () => {
       name: 'COMMAND_ACK',
       command: MAV_CMD.DO_SET_MODE,
     });
-    await settle(abort);
+    await waitUntilSettled(abort);
     expect(boat.rover.mode).toBe(ROVER_MODE.HOLD);
   });
 
@@ -179,7 +184,7 @@ describe('abort', () => {
         await Promise.resolve();
       }
       await boat.send({type: 'abort'});
-      await settle(start);
+      await waitUntilSettled(start);
       await advanceTime(3000);
       expect(boat.rover.mode).toBe(ROVER_MODE.HOLD);
     },
@@ -221,7 +226,7 @@ describe('a new link', () => {
 test('an abort cancels a start that is waiting for HOLD', async () => {
   const boat = await fixture.connectArmedBoat();
   await boat.send(UPLOAD);
-  const [, start] = await settle(
+  const [, start] = await waitUntilSettled(
     Promise.allSettled(
       ['suspendDriving', 'go', 'abort'].map(type => boat.link.send({type})),
     ),

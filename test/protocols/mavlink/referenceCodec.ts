@@ -58,20 +58,20 @@ function getGroupedNames(name, key) {
   }[key];
 }
 
-function toOurValue(value) {
+function toCodecValue(value) {
   return typeof value === 'bigint'
     ? [...new Uint8Array(BigUint64Array.of(value).buffer)]
     : value;
 }
 
 /** The values of the fields `keys` of a node-mavlink message, in our representation. */
-export function toOurFields(name, keys, referenceMessage) {
+export function toCodecFields(name, keys, referenceMessage) {
   return Object.fromEntries(
     keys.map(key => [
       key,
       getGroupedNames(name, key)?.flatMap(
         groupedName => referenceMessage[groupedName],
-      ) ?? toOurValue(referenceMessage[key]),
+      ) ?? toCodecValue(referenceMessage[key]),
     ]),
   );
 }

@@ -1,4 +1,4 @@
-import {connectBoat, settle} from './boatHarness';
+import {connectBoat, waitUntilSettled} from './boatHarness';
 
 let harness;
 
@@ -12,13 +12,13 @@ it('refuses a second release of a hopper while the first is unanswered', async (
   await expect(boatControls.releaseHopper(0)).rejects.toMatchObject({
     failure: 'busy',
   });
-  await settle(firstRelease);
+  await waitUntilSettled(firstRelease);
   expect(harness.boat.getReleaseCounts()).toEqual([1, 0]);
 });
 
 it("confirms a release from the boat's status when the acknowledgement is lost", async () => {
   harness.boat.dropAcknowledgement('releaseHopper');
-  expect(await settle(harness.services.boatControls.releaseHopper(0))).toBe(
-    'released',
-  );
+  expect(
+    await waitUntilSettled(harness.services.boatControls.releaseHopper(0)),
+  ).toBe('released');
 });

@@ -48,18 +48,18 @@ it('goes quiet after release', async () => {
   expect(getThrottles()).toEqual([0, 0, 0]);
 });
 
-it('ends a nudge after one second', async () => {
-  harness.services.driving.nudge(FULL_AHEAD);
+it('ends a pulse after one second', async () => {
+  harness.services.driving.sendPulse(FULL_AHEAD);
   await advanceTime(900);
   expect(harness.boat.physics.throttle).toBe(1);
   await advanceTime(100);
   expect(harness.boat.physics.throttle).toBe(0);
 });
 
-it('does not end a touch for a nudge that was made without a link', async () => {
+it('does not end a touch for a pulse that was made without a link', async () => {
   harness.phone.setForeground(false);
-  harness.services.driving.nudge(FULL_AHEAD);
-  harness.services.driving.nudge(FULL_AHEAD);
+  harness.services.driving.sendPulse(FULL_AHEAD);
+  harness.services.driving.sendPulse(FULL_AHEAD);
   harness.phone.setForeground(true);
   harness.drive();
   await advanceTime(1500);

@@ -5,7 +5,7 @@ import {
   advanceTime,
   connectBoat,
   createRoute,
-  settle,
+  waitUntilSettled,
   shiftWallClock,
   waitUntil,
 } from './boatHarness';
@@ -152,7 +152,9 @@ describe('with a second boat', () => {
   async function connectSecondBoat() {
     const {lockedBoat} = harness.simulation.devices;
     lockedBoat.setPosition(FAR);
-    await settle(harness.services.connections.connect(lockedBoat.address));
+    await waitUntilSettled(
+      harness.services.connections.connect(lockedBoat.address),
+    );
     await advanceTime(2000);
   }
 

@@ -9,7 +9,7 @@ import {
   connectBoat,
   createRoute,
   LONG_ROUTE,
-  settle,
+  waitUntilSettled,
   shiftWallClock,
   waitUntil,
 } from './boatHarness';
@@ -53,13 +53,13 @@ describe('preconditions', () => {
     ['basicBoat', 'unsupported'],
   ])('on %s the blocker is %s', async (name, blocker) => {
     const {address} = harness.simulation.devices[name];
-    await settle(harness.services.connections.connect(address));
+    await waitUntilSettled(harness.services.connections.connect(address));
     expect(missions.getBlocker('sendBoat')).toBe(blocker);
   });
 
   it('needs an armed boat', async () => {
     const {address} = harness.simulation.devices.ardupilotBoat;
-    await settle(harness.services.connections.connect(address));
+    await waitUntilSettled(harness.services.connections.connect(address));
     await advanceTime(2000);
     expect(missions.getBlocker('route')).toBe('notArmed');
   });
@@ -67,14 +67,18 @@ describe('preconditions', () => {
   it('needs a percentage from a boat that reports only its voltage', async () => {
     const {ardupilotBoat} = harness.simulation.devices;
     ardupilotBoat.rover.batteryPct = [-1, -1];
-    await settle(harness.services.connections.connect(ardupilotBoat.address));
+    await waitUntilSettled(
+      harness.services.connections.connect(ardupilotBoat.address),
+    );
     await advanceTime(2000);
     expect(missions.getBlocker('route')).toBe('voltageOnly');
   });
 
   it('refuses a route on another water', async () => {
     await expect(
-      settle(missions.runRoute(createRoute([0, 30_000], [10, 30_000]))),
+      waitUntilSettled(
+        missions.runRoute(createRoute([0, 30_000], [10, 30_000])),
+      ),
     ).rejects.toMatchObject({blocker: 'tooFar'});
   });
 
@@ -104,7 +108,9 @@ describe('starting', () => {
 
   it('is idle again after a refusal', async () => {
     harness.simulation.setFailure('refusal', true);
-    await expect(settle(missions.runRoute(LONG_ROUTE))).rejects.toMatchObject({
+    await expect(
+      waitUntilSettled(missions.runRoute(LONG_ROUTE)),
+    ).rejects.toMatchObject({
       failure: 'busy',
     });
     expect(harness.getPhase()).toBe('idle');
@@ -130,7 +136,7 @@ describe('starting', () => {
   });
 
   it('starts one mission for two quick taps', async () => {
-    const results = await settle(
+    const results = await waitUntilSettled(
       Promise.allSettled([
         missions.runRoute(LONG_ROUTE),
         missions.runRoute(LONG_ROUTE),
@@ -191,7 +197,7 @@ it('keeps a pending abort for its own boat', async () => {
   await harness.startRoute();
   connections.disconnect('boat');
   autopilot.stop();
-  await settle(connections.connect(basicBoat.address));
+  await waitUntilSettled(connections.connect(basicBoat.address));
   await advanceTime(2000);
   expect(basicBoat.receivedCommands).toEqual([]);
   await harness.connect();
@@ -215,7 +221,7 @@ describe('Return', () => {
     const plan = missions.planReturn();
     expect(plan.warning).toBeNull();
     expect(crossesLand(plan.path)).toBe(false);
-    await settle(missions.returnHome(plan));
+    await waitUntilSettled(missions.returnHome(plan));
     await waitUntil(() => harness.getPhase() === 'idle', 300_000);
     expect(
       getDistanceM(harness.boat.physics.position, LANDMARKS.launch),
@@ -245,7 +251,9 @@ describe('Return', () => {
 
 describe('Survey', () => {
   function startSurvey() {
-    return settle(missions.survey(planSurvey(SURVEY_AREA, 5, 50).plan));
+    return waitUntilSettled(
+      missions.survey(planSurvey(SURVEY_AREA, 5, 50).plan),
+    );
   }
 
   async function finishSurvey() {
@@ -280,7 +288,7 @@ describe('Survey', () => {
   it('leaves running a recording that the angler restarted', async () => {
     const {recorder} = harness.services;
     await startSurvey();
-    await settle(recorder.stop());
+    await waitUntilSettled(recorder.stop());
     recorder.start();
     await finishSurvey();
     expect(recorder.store.getState().scanId).not.toBeNull();
@@ -289,7 +297,7 @@ describe('Survey', () => {
   it('does not restart a recording that the angler stopped', async () => {
     const {recorder} = harness.services;
     await startSurvey();
-    await settle(recorder.stop());
+    await waitUntilSettled(recorder.stop());
     await harness.loseLink();
     await harness.restoreLink();
     expect(harness.getPhase()).toBe('running');
@@ -298,7 +306,7 @@ describe('Survey', () => {
 
   it("continues on the boat's sonar when the standalone one is disconnected", async () => {
     const {connections, recorder} = harness.services;
-    await settle(
+    await waitUntilSettled(
       connections.connect(harness.simulation.devices.wifiSonar.address),
     );
     await startSurvey();

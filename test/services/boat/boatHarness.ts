@@ -31,7 +31,7 @@ export async function waitUntil(condition, timeoutMs = 30_000) {
 }
 
 /** Advances the fake timers until `promise` settles. */
-export async function settle(promise) {
+export async function waitUntilSettled(promise) {
   let isSettled = false;
   const markSettled = () => (isSettled = true);
   promise.then(markSettled, markSettled);
@@ -114,11 +114,13 @@ export async function connectBoat(protocol = 'leadline') {
     getPhase: () => harness.services.autopilot.store.getState().phase,
     getHome: () => harness.services.home.store.getState(),
     async connect() {
-      await settle(harness.services.connections.connect(boat.device.address));
+      await waitUntilSettled(
+        harness.services.connections.connect(boat.device.address),
+      );
       await advanceTime(2000);
     },
     async startRoute(route = LONG_ROUTE) {
-      await settle(harness.services.missions.runRoute(route));
+      await waitUntilSettled(harness.services.missions.runRoute(route));
       await advanceTime(3000);
     },
     drive(input = FULL_AHEAD) {
@@ -135,13 +137,13 @@ export async function connectBoat(protocol = 'leadline') {
     },
     /** Closes the app, runs `whileClosed`, and launches it on the same stored data. */
     async restartApp(whileClosed = () => {}) {
-      await settle(harness.services.disposer.dispose());
+      await waitUntilSettled(harness.services.disposer.dispose());
       await whileClosed();
-      environment = await settle(createTestServices({environment}));
+      environment = await waitUntilSettled(createTestServices({environment}));
     },
   };
   await harness.connect();
-  await settle(boat.prepare(harness.services));
+  await waitUntilSettled(boat.prepare(harness.services));
   await advanceTime(2000);
   return harness;
 }

@@ -9,7 +9,7 @@ import {
   FULL_AHEAD,
   LONG_ROUTE,
   PROTOCOLS,
-  settle,
+  waitUntilSettled,
   shiftWallClock,
   waitUntil,
 } from './boatHarness';
@@ -49,7 +49,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
 
   async function connectSonar() {
     const {connections, sonar} = harness.services;
-    await settle(
+    await waitUntilSettled(
       connections.connect(harness.simulation.devices[sonarName].address),
     );
     await waitUntil(() => sonar.history.pings.get(0)?.echo.length > 0);
@@ -118,7 +118,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
 
   describe('bait release', () => {
     it('opens only the chosen hopper', async () => {
-      const result = await settle(
+      const result = await waitUntilSettled(
         harness.services.boatControls.releaseHopper(1),
       );
       expect(result).toBe('released');
@@ -127,14 +127,14 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
 
     it('is not repeated when the acknowledgement is lost', async () => {
       boat.dropAcknowledgement('releaseHopper');
-      await settle(harness.services.boatControls.releaseHopper(0));
+      await waitUntilSettled(harness.services.boatControls.releaseHopper(0));
       await advanceTime(15_000);
       expect(boat.getReleaseCounts()).toEqual([1, 0]);
     });
 
     it('is unconfirmed when the link drops', async () => {
       harness.simulation.setFailure('signalLoss', true);
-      const result = await settle(
+      const result = await waitUntilSettled(
         harness.services.boatControls.releaseHopper(0),
       );
       expect(result).toBe('unconfirmed');
@@ -166,7 +166,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
         boatControls.releaseHopper(0),
       ]);
       autopilot.stop();
-      await settle(pendingCommands);
+      await waitUntilSettled(pendingCommands);
       const commands = getCommands().filter(type => type !== 'setLights');
       expect(commands[0]).toBe('abort');
     });
@@ -256,7 +256,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     it('resumes after the joystick paused it, although the finger stays down', async () => {
       harness.drive();
       await advanceTime(5000);
-      await settle(harness.services.autopilot.resume());
+      await waitUntilSettled(harness.services.autopilot.resume());
       await advanceTime(5000);
       expect(boat.isOnAutopilot()).toBe(true);
       expect(harness.getPhase()).toBe('running');
@@ -264,7 +264,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
 
     it('stays stopped when Stop follows Resume at once', async () => {
       const {autopilot} = harness.services;
-      await settle(autopilot.pause());
+      await waitUntilSettled(autopilot.pause());
       autopilot.resume().catch(() => {});
       autopilot.stop();
       await advanceTime(10_000);
@@ -305,7 +305,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
           await advanceTime(delayMs);
         }
         harness.services.autopilot.stop();
-        await settle(start);
+        await waitUntilSettled(start);
         await advanceTime(10_000);
         expect(boat.isOnAutopilot()).toBe(false);
         expect(harness.getPhase()).toBe('idle');
@@ -327,7 +327,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
 
     it('sends the boat to a spot, releases one hopper and comes back', async () => {
       const ends = collectEvents(harness.services.autopilot.onMissionEnd);
-      await settle(
+      await waitUntilSettled(
         harness.services.missions.sendBoat({
           target: getLakePosition(0, 12),
           hopperIndex: 1,
@@ -348,7 +348,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
       await waitUntil(() => harness.getPhase() === 'idle');
       harness.simulation.setFailure('lowBattery', true);
       await advanceTime(3000);
-      await settle(missions.returnHome(missions.planReturn()));
+      await waitUntilSettled(missions.returnHome(missions.planReturn()));
       await waitUntil(() => harness.getPhase() === 'idle', 60_000);
       expect(
         getDistanceM(boat.physics.position, LANDMARKS.launch),

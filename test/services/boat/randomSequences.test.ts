@@ -8,7 +8,7 @@ import {
   connectBoat,
   LONG_ROUTE,
   PROTOCOLS,
-  settle,
+  waitUntilSettled,
 } from './boatHarness';
 
 const RUN_COUNT = 30;
@@ -173,7 +173,7 @@ describe.each(PROTOCOLS)('random action sequences on %s', protocol => {
         const {recorder, records, scanLibrary} = harness.services;
         const flushes = collectEvents(recorder.onSoundings);
         await runSequence();
-        await settle(recorder.stop());
+        await waitUntilSettled(recorder.stop());
         const flushedCounts = new Map(
           flushes.map(({scan, startIndex, soundings}) => [
             scan.id,
@@ -196,7 +196,7 @@ describe.each(PROTOCOLS)('random action sequences on %s', protocol => {
       {protocol, seed: 5, hasEcho: true, hasRestarts: true},
       async ({harness, runSequence}) => {
         await runSequence();
-        await settle(harness.services.disposer.dispose());
+        await waitUntilSettled(harness.services.disposer.dispose());
         harness.simulation.dispose();
         await advanceTime(0);
         expect(jest.getTimerCount()).toBe(0);

@@ -1,7 +1,7 @@
 import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {readDeviceSpot} from '../../../services/boat/readDeviceSpot';
-import {advanceTime, connectBoat, settle} from './boatHarness';
+import {advanceTime, connectBoat, waitUntilSettled} from './boatHarness';
 
 let harness;
 
@@ -11,7 +11,7 @@ beforeEach(async () => {
 
 async function connectSonar() {
   const {address} = harness.simulation.devices.wifiSonar;
-  await settle(harness.services.connections.connect(address));
+  await waitUntilSettled(harness.services.connections.connect(address));
   await advanceTime(2000);
 }
 

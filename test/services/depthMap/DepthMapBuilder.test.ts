@@ -9,7 +9,7 @@ import {
   buildSurveyMap,
   createSurvey,
   createTrack,
-  getBumpyDepthM,
+  getSinusoidalDepthM,
   getSlopeDepthM,
   toLakePosition,
 } from './surveys';
@@ -178,7 +178,7 @@ test('maps hardness only where it was measured', () => {
 });
 
 describe('incremental builds', () => {
-  const rows = createSurvey(300, 30, getBumpyDepthM);
+  const rows = createSurvey(300, 30, getSinusoidalDepthM);
 
   test('give the same map as one build', () => {
     const builder = new DepthMapBuilder();

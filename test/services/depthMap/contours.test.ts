@@ -7,7 +7,7 @@ import {getContourPaths} from '../../../services/depthMap/getContourPaths';
 import {
   buildSurveyMap,
   createSurvey,
-  getBumpyDepthM,
+  getSinusoidalDepthM,
   toLakePosition,
 } from './surveys';
 
@@ -28,7 +28,7 @@ function findDrawnLevel(map, position) {
 
 test('a depth query lies in the band that is drawn there', () => {
   const {map, builder} = buildSurveyMap([
-    createSurvey(260, 20, getBumpyDepthM),
+    createSurvey(260, 20, getSinusoidalDepthM),
   ]);
   const positions = range(-20.1, 280, 3.7).flatMap(x =>
     range(-20.1, 280, 7.9).map(y => toLakePosition(x, y)),

@@ -4,7 +4,7 @@ import {isPingOrder} from '../../../services/depthMap/filters/isPingOrder';
 import {
   buildSurveyMap,
   createSurvey,
-  getBumpyDepthM,
+  getSinusoidalDepthM,
   PROJECTION,
   toLakePosition,
 } from './surveys';
@@ -27,7 +27,7 @@ function toRows(points, getDepthM) {
 }
 
 describe('soundings that are not in ping order', () => {
-  const rows = toRows(SCATTERED_POINTS, getBumpyDepthM);
+  const rows = toRows(SCATTERED_POINTS, getSinusoidalDepthM);
 
   test.each([
     ['latitude', row => row.lat],
@@ -36,7 +36,7 @@ describe('soundings that are not in ping order', () => {
   ])('give the true depths when sorted by %s', (_, getKey) => {
     const {getDepthM} = buildSurveyMap([sort(rows, getKey)]);
     for (const [x, y] of cross(range(10, 91, 4), range(10, 91, 4))) {
-      expect(getDepthM(x, y)).toBeCloseTo(getBumpyDepthM({x, y}), 1);
+      expect(getDepthM(x, y)).toBeCloseTo(getSinusoidalDepthM({x, y}), 1);
     }
   });
 

@@ -43,7 +43,7 @@ export function getSlopeDepthM({x, y}) {
   return 2 + 0.01 * x + 0.02 * y;
 }
 
-export function getBumpyDepthM({x, y}) {
+export function getSinusoidalDepthM({x, y}) {
   return 5 + 2 * Math.sin(x / 25) * Math.cos(y / 35);
 }
 

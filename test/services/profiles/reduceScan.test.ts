@@ -63,7 +63,7 @@ test('measures the distance across batches and between fixes', async () => {
   }
 });
 
-test('counts no distance for GPS wander at rest', async () => {
+test('counts no distance for GPS jitter at rest', async () => {
   const {lengthM} = await reducePings(1000, index =>
     toLakePosition(0.7 * Math.sin(index), 0),
   );

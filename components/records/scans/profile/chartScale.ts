@@ -9,7 +9,7 @@ import type {Formatter} from '../../../../translation/formatter';
 
 const TIME_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600];
 /** Room under the deepest point, so that the line clears the axis. */
-const DEPTH_HEADROOM_RATIO = 1.12;
+const DEPTH_PADDING_RATIO = 1.12;
 const MIN_DEPTH_RANGE_M = 1;
 
 /** The plot area in the chart's own coordinates, and the data range that it shows from 0. */
@@ -28,7 +28,7 @@ export function getDataRange(
   const deepestM = max(profiles.flat(), sample => sample.depthM) ?? 0;
   return {
     endX: max(profiles, getProfileEnd) || 1,
-    maxDepthM: Math.max(MIN_DEPTH_RANGE_M, DEPTH_HEADROOM_RATIO * deepestM),
+    maxDepthM: Math.max(MIN_DEPTH_RANGE_M, DEPTH_PADDING_RATIO * deepestM),
   };
 }
 

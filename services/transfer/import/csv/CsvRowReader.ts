@@ -4,7 +4,7 @@ import {TransferError} from '../../TransferError';
 
 const MAX_ROW_LENGTH = 16 * 1024;
 
-/** Splits text that arrives in pieces into rows. A quoted cell may span lines. */
+/** Splits text that arrives in chunks into rows. A quoted cell may span lines. */
 export class CsvRowReader {
   private pendingText = '';
   private line = 1;

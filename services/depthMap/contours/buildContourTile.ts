@@ -6,12 +6,12 @@ import {
 } from '../../../models/depthMap';
 import {getTileKey, getTileRectangle} from '../surface/grid';
 import type {SurfaceTile} from '../surface/SurfaceTile';
-import {placeLabels} from './placeLabels';
+import {createLabelCandidates} from './createLabelCandidates';
 import {extractLines, groupIntoPolygons} from './rings';
 import {RingTracer} from './RingTracer';
 
 /** Turns a tile's nodes into drawable geometry. */
-export function contourTile(
+export function buildContourTile(
   {address, field, minValue, maxValue}: SurfaceTile,
   {interval, majorStep}: ContourScale,
 ): MapTile {
@@ -36,6 +36,6 @@ export function contourTile(
     })),
     contours,
     outlines,
-    labels: placeLabels(contours, outlines),
+    labels: createLabelCandidates(contours, outlines),
   };
 }

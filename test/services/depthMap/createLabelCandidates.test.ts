@@ -1,4 +1,4 @@
-import {placeLabels} from '../../../services/depthMap/contours/placeLabels';
+import {createLabelCandidates} from '../../../services/depthMap/contours/createLabelCandidates';
 
 /** Eight vertices along the x axis, which get one label. */
 function createLine(y) {
@@ -15,7 +15,7 @@ test.each([
       {level: 1, isMajor: true, lines: [createLine(0), createLine(-1)]},
       {level: 2, isMajor: false, lines: [createLine(3)]},
     ];
-    const [label] = placeLabels(contours, [createLine(outlineY)]);
+    const [label] = createLabelCandidates(contours, [createLine(outlineY)]);
     expect(label).toEqual({
       x: 4,
       y: 0,

@@ -25,7 +25,7 @@ function measureClearanceM(
 }
 
 /** Evenly spaced candidates along each line of a tile. */
-export function placeLabels(
+export function createLabelCandidates(
   contours: Contour[],
   outlines: Contour['lines'],
 ): ContourLabel[] {
