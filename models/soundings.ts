@@ -1,3 +1,6 @@
+/** Soundings to read and process in one step, short enough not to delay a joystick command. */
+export const SOUNDING_BATCH_SIZE = 1024;
+
 /** Consecutive pings of one scan, as parallel columns. A missing value is NaN. */
 export interface Soundings {
   count: number;

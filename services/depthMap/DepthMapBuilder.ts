@@ -23,9 +23,6 @@ import {
 import {Surface} from './surface/Surface';
 import type {SurfaceTile} from './surface/SurfaceTile';
 
-/** Soundings per call of `ScanInput.add` that keep it a short step. */
-export const SOUNDING_BATCH_SIZE = 1024;
-
 /** Keeps a hardness of 1 inside the last band. */
 const MAX_HARDNESS = HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - 1e-3;
 const MIN_DEPTH_M = 0.01;

@@ -1,12 +1,9 @@
 import {getDepthOffsetM, type Scan} from '../../models/scan';
+import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import {ScanFileError} from '../scans/ScanFileError';
 import type {SoundingsEvent} from '../sonar/Recording';
 import type {ScanLibrary} from '../sonar/ScanLibrary';
-import {
-  DepthMapBuilder,
-  type ScanInput,
-  SOUNDING_BATCH_SIZE,
-} from './DepthMapBuilder';
+import {DepthMapBuilder, type ScanInput} from './DepthMapBuilder';
 
 interface AddedScan {
   /** The row as it was when soundings were last added. */

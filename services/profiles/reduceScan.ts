@@ -1,6 +1,10 @@
 import {toPosition} from '../../models/position';
 import type {ProfilePoint, ScanSeries} from '../../models/scanSeries';
-import {type Soundings, toNullable} from '../../models/soundings';
+import {
+  SOUNDING_BATCH_SIZE,
+  type Soundings,
+  toNullable,
+} from '../../models/soundings';
 import {yieldToEventLoop} from '../core/yieldToEventLoop';
 import type {ScanReader} from '../scans/ScanReader';
 import {Odometer} from './Odometer';
@@ -9,7 +13,6 @@ import {Odometer} from './Odometer';
 const BUCKET_COUNT = 600;
 /** Each bucket keeps its first, shallowest and deepest sounding; the last one keeps its end too. */
 export const MAX_PROFILE_POINT_COUNT = 3 * BUCKET_COUNT + 1;
-const BATCH_SIZE = 8192;
 
 /** Indexes of the soundings that stand for those from `start` to `end` (exclusive). */
 function selectIndexes(
@@ -61,7 +64,7 @@ export async function reduceScan(
 ): Promise<ScanSeries> {
   const {frameCount, durationMs} = reader;
   const bucketSize = Math.ceil(frameCount / BUCKET_COUNT);
-  const batchSize = bucketSize * Math.ceil(BATCH_SIZE / bucketSize);
+  const batchSize = bucketSize * Math.ceil(SOUNDING_BATCH_SIZE / bucketSize);
   const odometer = new Odometer();
   const profile: ProfilePoint[] = [];
 

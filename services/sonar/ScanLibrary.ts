@@ -2,6 +2,7 @@ import {createStore} from 'zustand/vanilla';
 
 import {DiskFullError, type FileAdapter} from '../../adapters/storage';
 import {getEndedAt, MIN_SCAN_FRAME_COUNT, type Scan} from '../../models/scan';
+import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import {SerialQueue} from '../core/SerialQueue';
 import type {ScanTable} from '../database/ScanTable';
 import {rebuildScanIndex} from '../scans/rebuildScanIndex';
@@ -10,8 +11,6 @@ import {removeScanFiles} from '../scans/scanFiles';
 import {ScanReader} from '../scans/ScanReader';
 import {ScanSummarizer} from '../scans/ScanSummarizer';
 import type {ScanRecorder} from './ScanRecorder';
-
-const SUMMARY_CHUNK_COUNT = 8192;
 
 interface Dependencies {
   files: FileAdapter;
@@ -125,9 +124,9 @@ export class ScanLibrary {
     for (
       let start = 0;
       start < reader.frameCount;
-      start += SUMMARY_CHUNK_COUNT
+      start += SOUNDING_BATCH_SIZE
     ) {
-      summarizer.add(await reader.readSoundings(start, SUMMARY_CHUNK_COUNT));
+      summarizer.add(await reader.readSoundings(start, SOUNDING_BATCH_SIZE));
     }
     await this.dependencies.scans.update(scan.id, {
       ...summarizer.getSummary(),

@@ -1,11 +1,10 @@
 import {getDepthOffsetM, type Scan} from '../../../models/scan';
-import type {Soundings} from '../../../models/soundings';
+import {SOUNDING_BATCH_SIZE, type Soundings} from '../../../models/soundings';
 import type {ScanReader} from '../../scans/ScanReader';
 import type {TextFileWriter} from '../TextFileWriter';
 
 /** Every column is a number or a date, so no cell can run as a spreadsheet formula. */
 export const CSV_HEADER = 'lat,lon,depth_m,temperature_c,hardness,time\r\n';
-const READ_ROW_COUNT = 2000;
 
 /** Writes each ping that has a depth, with the scan's offsets applied as on the depth map. */
 export async function writeSoundingsCsv(
@@ -16,8 +15,8 @@ export async function writeSoundingsCsv(
 ): Promise<void> {
   const startMs = Date.parse(scan.startedAt);
   const offsetM = getDepthOffsetM(scan);
-  for (let start = 0; start < reader.frameCount; start += READ_ROW_COUNT) {
-    const soundings = await reader.readSoundings(start, READ_ROW_COUNT);
+  for (let start = 0; start < reader.frameCount; start += SOUNDING_BATCH_SIZE) {
+    const soundings = await reader.readSoundings(start, SOUNDING_BATCH_SIZE);
     for (let index = 0; index < soundings.count; index++) {
       if (!Number.isNaN(soundings.depthM[index])) {
         await writer.write(formatRow(soundings, index, startMs, offsetM));
