@@ -11,7 +11,7 @@ import {createProjection, type Projection} from '../../models/geometry';
 import {clamp} from '../../models/math';
 import type {Bounds, Position} from '../../models/position';
 import type {DepthUnit} from '../../models/settings';
-import type {Soundings} from '../../models/soundings';
+import {SOUNDING_BATCH_SIZE, type Soundings} from '../../models/soundings';
 import {ContourCache} from './contours/ContourCache';
 import type {Sample} from './filters/Sample';
 import {ScanFilter} from './filters/ScanFilter';

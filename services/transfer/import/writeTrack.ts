@@ -6,7 +6,7 @@ import {ScanWriter} from '../../scans/ScanWriter';
 import type {Task} from '../../core/Task';
 import type {ParsedTrack} from './parsedFile';
 
-const FLUSH_ROW_COUNT = 1000;
+const FLUSH_ROW_COUNT = 500;
 const NO_ECHO = new Uint8Array(0);
 
 interface WriteTrackOptions {
