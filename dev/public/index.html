@@ -22,6 +22,7 @@
       .preview {
         display: flex;
         flex: 1;
+        min-width: 0;
         background: #1b2730;
         color: #eaf2f8;
         font:
@@ -42,6 +43,7 @@
         background: #000;
       }
       .preview aside {
+        flex: none;
         box-sizing: border-box;
         padding: 8px 20px 20px;
         overflow-y: auto;
