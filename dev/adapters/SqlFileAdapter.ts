@@ -1,5 +1,5 @@
 import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex} from '@noble/hashes/utils.js';
+import {bytesToHex, concatBytes} from '@noble/hashes/utils.js';
 import {fromByteArray, toByteArray} from 'base64-js';
 
 import {
@@ -8,24 +8,28 @@ import {
   type SqlConnection,
 } from '../../adapters/storage';
 
-// expo-sqlite's browser build passes each result through a fixed-size buffer.
-const MAX_CHUNK_BYTES = 256 * 1024;
-
 /**
- * Files as chunks in a database, which persists in a browser, on a phone and under Jest alike.
+ * Files in memory, stored as chunks in a database, which persists in a browser, on a phone and under Jest alike.
+ * Reads avoid the database, because in a browser each query waits for several frames.
  * The chunks are text: expo-sqlite's browser build returns blobs as views of memory that the next row overwrites.
  */
 export class SqlFileAdapter implements FileAdapter {
   /** While true, every write fails as on a full disk. */
   isDiskFull = false;
+  private readonly chunksByPath = new Map<string, Uint8Array[]>();
 
   private constructor(private readonly connection: SqlConnection) {}
 
   static async create(connection: SqlConnection): Promise<SqlFileAdapter> {
     await connection.execute(
-      'CREATE TABLE IF NOT EXISTS chunks (path TEXT, start INTEGER, end INTEGER, base64 TEXT); CREATE INDEX IF NOT EXISTS chunksByEnd ON chunks (path, end)',
+      'CREATE TABLE IF NOT EXISTS chunks (path TEXT, base64 TEXT)',
     );
-    return new SqlFileAdapter(connection);
+    const rows = await connection.query<{path: string; base64: string}>(
+      'SELECT path, base64 FROM chunks ORDER BY rowid',
+    );
+    const files = new SqlFileAdapter(connection);
+    rows.forEach(({path, base64}) => files.addChunk(path, toByteArray(base64)));
+    return files;
   }
 
   async write(path: string, bytes: Uint8Array): Promise<void> {
@@ -36,22 +40,11 @@ export class SqlFileAdapter implements FileAdapter {
 
   async append(path: string, bytes: Uint8Array): Promise<void> {
     this.assertSpace(path);
-    const size = (await this.getSize(path)) ?? 0;
-    // An empty write still stores one chunk, so that the file exists.
-    for (
-      let offset = 0;
-      offset < Math.max(bytes.length, 1);
-      offset += MAX_CHUNK_BYTES
-    ) {
-      const chunk = bytes.slice(offset, offset + MAX_CHUNK_BYTES);
-      const start = size + offset;
-      await this.connection.query('INSERT INTO chunks VALUES (?, ?, ?, ?)', [
-        path,
-        start,
-        start + chunk.length,
-        fromByteArray(chunk),
-      ]);
-    }
+    await this.connection.query(
+      'INSERT INTO chunks (path, base64) VALUES (?, ?)',
+      [path, fromByteArray(bytes)],
+    );
+    this.addChunk(path, new Uint8Array(bytes));
   }
 
   async read(
@@ -59,57 +52,36 @@ export class SqlFileAdapter implements FileAdapter {
     offset: number,
     length: number,
   ): Promise<Uint8Array> {
-    const end = Math.min(offset + length, await this.getExistingSize(path));
-    const result = new Uint8Array(Math.max(0, end - offset));
-    if (result.length === 0) {
-      return result;
-    }
-    const chunks = await this.connection.query<{
-      start: number;
-      base64: string;
-    }>(
-      'SELECT start, base64 FROM chunks WHERE path = ? AND end > ? AND end < ? AND start < MIN(end, ?)',
-      [path, offset, end + MAX_CHUNK_BYTES, end],
-    );
-    for (const {start, base64} of chunks) {
-      result.set(
-        toByteArray(base64).subarray(Math.max(0, offset - start), end - start),
-        Math.max(0, start - offset),
-      );
-    }
-    return result;
+    return this.getContent(path).slice(offset, offset + length);
   }
 
   async getSize(path: string): Promise<number | null> {
-    const [{size}] = await this.connection.query<{size: number | null}>(
-      'SELECT MAX(end) AS size FROM chunks WHERE path = ?',
-      [path],
+    return (
+      this.chunksByPath
+        .get(path)
+        ?.reduce((size, chunk) => size + chunk.length, 0) ?? null
     );
-    return size;
   }
 
   async computeSha256(path: string): Promise<string> {
-    return bytesToHex(sha256(await this.read(path, 0, Infinity)));
+    return bytesToHex(sha256(this.getContent(path)));
   }
 
   async list(directory: string): Promise<string[]> {
-    const prefix = `${directory}/`;
-    const rows = await this.connection.query<{path: string}>(
-      'SELECT DISTINCT path FROM chunks WHERE instr(path, ?) = 1',
-      [prefix],
-    );
-    return rows
-      .map(row => row.path.slice(prefix.length))
+    return this.listTree(directory)
+      .map(path => path.slice(directory.length + 1))
       .filter(name => !name.includes('/'));
   }
 
   async move(fromPath: string, toPath: string): Promise<void> {
-    await this.getExistingSize(fromPath);
+    const content = this.getContent(fromPath);
     await this.remove(toPath);
     await this.connection.query('UPDATE chunks SET path = ? WHERE path = ?', [
       toPath,
       fromPath,
     ]);
+    this.chunksByPath.delete(fromPath);
+    this.addChunk(toPath, content);
   }
 
   async remove(path: string): Promise<void> {
@@ -117,14 +89,33 @@ export class SqlFileAdapter implements FileAdapter {
       'DELETE FROM chunks WHERE path = ? OR instr(path, ?) = 1',
       [path, `${path}/`],
     );
+    [path, ...this.listTree(path)].forEach(filePath =>
+      this.chunksByPath.delete(filePath),
+    );
   }
 
-  private async getExistingSize(path: string): Promise<number> {
-    const size = await this.getSize(path);
-    if (size === null) {
+  private addChunk(path: string, chunk: Uint8Array): void {
+    this.chunksByPath.set(path, [
+      ...(this.chunksByPath.get(path) ?? []),
+      chunk,
+    ]);
+  }
+
+  /** Joins the chunks once, so that further reads copy only their own range. */
+  private getContent(path: string): Uint8Array {
+    const chunks = this.chunksByPath.get(path);
+    if (!chunks) {
       throw new Error(`File does not exist: ${path}`);
     }
-    return size;
+    const content = chunks.length === 1 ? chunks[0] : concatBytes(...chunks);
+    this.chunksByPath.set(path, [content]);
+    return content;
+  }
+
+  private listTree(directory: string): string[] {
+    return [...this.chunksByPath.keys()].filter(path =>
+      path.startsWith(`${directory}/`),
+    );
   }
 
   private assertSpace(path: string): void {
