@@ -37,7 +37,7 @@ async function skipAhead({preview, t}: SceneContext): Promise<void> {
   await preview.press(t('playback.forward'));
   await preview.page
     .getByTestId('playbackTime')
-    .filter({hasText: /^0:(09|[1-5]\d)$/})
+    .filter({hasNotText: /^0:00$/})
     .waitFor();
   await preview
     .getByText(t('sonar.recording.saved'))
