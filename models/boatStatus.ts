@@ -4,17 +4,32 @@ import type {OptionalPosition} from './position';
 export type AutopilotState =
   'idle' | 'running' | 'paused' | 'arrived' | 'aborted';
 
-/** What the boat does when its link is lost. */
-export type FailsafeAction = 'stop' | 'return' | 'none' | 'unknown';
+/** What the boat does if its link is lost now. With `none` it continues whatever it is doing. */
+export type FailsafeAction =
+  'stop' | 'return' | 'positionHold' | 'none' | 'unknown';
+
+/** What the boat does under its own power outside the uploaded mission. */
+export type Maneuver = 'return' | 'positionHold' | 'other';
+
+/** Why the boat has taken control by itself. */
+export type FailsafeCause = 'link' | 'radio' | 'battery' | 'gps' | 'fence';
 
 /** Live state, sent about once a second. A standalone sonar sends it too, for its battery and fix. */
 export interface BoatStatus extends OptionalPosition, BatteryReading {
   connected: boolean;
   headingDeg: number | null;
   speedMps: number | null;
+  satelliteCount: number | null;
+  /** Horizontal accuracy of the fix. */
+  accuracyM: number | null;
   hopperOpen: boolean[];
+  /** Whether a bait release of the uploaded mission was refused; null when the boat cannot tell. */
+  isReleaseRefused: boolean | null;
   lightsOn: boolean;
+  /** The state of the uploaded mission. It is `paused` while a maneuver or a failsafe interrupts it. */
   autopilotState: AutopilotState;
+  maneuver: Maneuver | null;
+  failsafeCause: FailsafeCause | null;
   /** Index into the uploaded waypoints of the one being approached. */
   waypointIndex: number | null;
   /** Null without the `arming` capability. */
@@ -32,9 +47,14 @@ export const EMPTY_STATUS: BoatStatus = {
   speedMps: null,
   batteryV: [],
   batteryPct: [],
+  satelliteCount: null,
+  accuracyM: null,
   hopperOpen: [],
+  isReleaseRefused: null,
   lightsOn: false,
   autopilotState: 'idle',
+  maneuver: null,
+  failsafeCause: null,
   waypointIndex: null,
   armed: null,
   failsafe: 'unknown',

@@ -19,6 +19,8 @@ export type DeviceCommand =
   | {type: 'abort'}
   | {type: 'setArmed'; armed: boolean}
   | {type: 'enableFailsafe'}
+  /** Fixes the position that the boat's own failsafe returns to. Needs the `failsafe` capability. */
+  | {type: 'setHome'; position: Position}
   /** `code` is 16 upper-case letters and digits. */
   | {type: 'activate'; code: string}
   | {type: 'firmwareBegin'; version: string; sizeBytes: number; sha256: string}

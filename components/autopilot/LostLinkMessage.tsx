@@ -14,6 +14,7 @@ import {useServices} from '../generic/useServices';
 const MESSAGE_KEYS = {
   stop: 'autopilot.lost.failsafe',
   return: 'autopilot.lost.failsafe',
+  positionHold: 'autopilot.lost.failsafe',
   none: 'autopilot.lost.noFailsafe',
   unknown: 'autopilot.lost.unknownFailsafe',
 } as const satisfies Record<FailsafeAction, string>;

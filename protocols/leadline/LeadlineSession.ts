@@ -1,3 +1,4 @@
+import {EMPTY_STATUS} from '../../models/boatStatus';
 import {ConnectionError} from '../../models/connectionError';
 import type {DeviceInfo} from '../../models/device';
 import {
@@ -79,6 +80,7 @@ export class LeadlineSession implements ProtocolSession {
         return this.sendRequest(command);
       case 'setArmed':
       case 'enableFailsafe':
+      case 'setHome':
         throw new CommandError('unsupported');
       default:
         return this.sendRequest(command);
@@ -148,10 +150,9 @@ export class LeadlineSession implements ProtocolSession {
         return emitFrame({...message.frame, ...normalizeFix(message.frame)});
       case 'status':
         return emitStatus({
+          ...EMPTY_STATUS,
           ...message.status,
           ...normalizeFix(message.status),
-          connected: true,
-          armed: null,
           rssi: transport.getRssi(),
         });
       case 'info':

@@ -32,7 +32,20 @@ import {
 // The order of keys and of enumeration values is the wire format; see docs/device-protocol.md.
 
 /** The part of a status that the device knows. */
-export type ReportedStatus = Omit<BoatStatus, 'connected' | 'armed' | 'rssi'>;
+export type ReportedStatus = Pick<
+  BoatStatus,
+  | 'lat'
+  | 'lon'
+  | 'headingDeg'
+  | 'speedMps'
+  | 'batteryV'
+  | 'batteryPct'
+  | 'hopperOpen'
+  | 'lightsOn'
+  | 'autopilotState'
+  | 'waypointIndex'
+  | 'failsafe'
+>;
 
 export const LEADLINE_CAPABILITIES: Capability[] = [
   'sonar',

@@ -1,4 +1,4 @@
-import type {BoatStatus} from '../../models/boatStatus';
+import {type BoatStatus, EMPTY_STATUS} from '../../models/boatStatus';
 import type {DeviceInfo} from '../../models/device';
 import {
   CommandError,
@@ -197,7 +197,7 @@ export class Rover {
 
   private createStatus({batteryLayout}: DeviceInfo): BoatStatus {
     return {
-      connected: true,
+      ...EMPTY_STATUS,
       ...this.telemetry.getNavigation(),
       ...this.telemetry.getBatteryReading(batteryLayout === 'dual' ? 2 : 1),
       ...this.outputs.getState(),
