@@ -1,3 +1,4 @@
+import type {Finding} from './boatCheck';
 import type {BatteryReading} from './device';
 import type {OptionalPosition} from './position';
 
@@ -35,6 +36,8 @@ export interface BoatStatus extends OptionalPosition, BatteryReading {
   /** Null without the `arming` capability. */
   armed: boolean | null;
   failsafe: FailsafeAction;
+  /** The result of the Boat check, most important first. Empty without the `failsafe` capability. */
+  findings: Finding[];
   rssi: number | null;
 }
 
@@ -58,5 +61,6 @@ export const EMPTY_STATUS: BoatStatus = {
   waypointIndex: null,
   armed: null,
   failsafe: 'unknown',
+  findings: [],
   rssi: null,
 };

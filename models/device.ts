@@ -69,11 +69,36 @@ export interface DeviceInfo {
 
 export type PositionSource = 'own' | 'boat' | 'phone';
 
+/** How a hopper's servo moves for a release. */
+export interface HopperTravel {
+  openPulseUs: number;
+  /** Null keeps the closed position that is stored on the boat. */
+  closedPulseUs: number | null;
+  openDurationS: number;
+}
+
 export interface OutputChannels {
   /** Servo output number of each hopper. */
   hopperServos: number[];
+  /** Parallel to `hopperServos`. Read it through `getHoppers`, which fills in missing entries. */
+  hopperTravels?: HopperTravel[];
   lightRelay: number | null;
 }
+
+/** Chemistry and nominal voltage or number of cells in series. */
+export const PACK_TYPES = [
+  'leadAcid6V',
+  'leadAcid12V',
+  'lithiumIon2S',
+  'lithiumIon3S',
+  'lithiumIon4S',
+  'lithiumPolymer2S',
+  'lithiumPolymer3S',
+  'lithiumPolymer4S',
+  'lithiumIronPhosphate4S',
+] as const;
+
+export type PackType = (typeof PACK_TYPES)[number];
 
 /** One entry per pack, left first; null is a missing reading. */
 export interface BatteryReading {
@@ -92,6 +117,10 @@ export interface Device extends DeviceInfo {
   transducerOffsetM: number;
   /** Null until the user sets them. */
   outputChannels: OutputChannels | null;
+  /** Absent until the user chooses it. Gives a percentage to a boat that reports only a voltage. */
+  packType?: PackType;
+  /** Of one pack; absent until the user enters it. */
+  packCapacityMah?: number;
 }
 
 export function hasCapability(
@@ -128,10 +157,16 @@ export function getPositionSources(device: DeviceInfo): PositionSource[] {
 
 export const MAX_TRANSDUCER_OFFSET_M = 5;
 
+/** What the user has said about a boat's equipment. */
+export type BoatSettings = Pick<
+  Device,
+  'outputChannels' | 'packType' | 'packCapacityMah'
+>;
+
 /** The fields that the user edits; a reconnection keeps them. */
 export type DeviceSettings = Pick<
   Device,
-  'name' | 'positionSource' | 'transducerOffsetM' | 'outputChannels'
+  'name' | 'positionSource' | 'transducerOffsetM' | keyof BoatSettings
 >;
 
 function getDefaultSettings(info: DeviceInfo): DeviceSettings {

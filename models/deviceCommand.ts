@@ -1,3 +1,5 @@
+import type {FindingCode} from './boatCheck';
+import type {Hopper} from './hopper';
 import type {Position} from './position';
 
 export interface MissionWaypoint extends Position {
@@ -18,7 +20,12 @@ export type DeviceCommand =
   | {type: 'resume'}
   | {type: 'abort'}
   | {type: 'setArmed'; armed: boolean}
-  | {type: 'enableFailsafe'}
+  /** Writes the boat's parameters for those of `codes` that it has findings for. Needs the `failsafe` capability. */
+  | {type: 'correctFindings'; codes: FindingCode[]}
+  /** Disarms if necessary, and closes the link. Refused with `busy` unless the boat is at rest at Home. */
+  | {type: 'reboot'}
+  /** Opens and closes `hopper`, which need not be saved. Changes no parameter. */
+  | {type: 'testHopper'; hopper: Hopper}
   /** Fixes the position that the boat's own failsafe returns to. Needs the `failsafe` capability. */
   | {type: 'setHome'; position: Position}
   /** `code` is 16 upper-case letters and digits. */
@@ -47,6 +54,10 @@ export type RefusalReason =
 
 export type CommandFailure =
   | RefusalReason
+  /** A finding of the Boat check blocks driving. */
+  | 'unsafeSettings'
+  /** The boat's settings do not let this hopper open. */
+  | 'hopperUnusable'
   | 'timeout'
   | 'disconnected'
   /** An abort overtook the command. */

@@ -1,14 +1,14 @@
 import type {BlePeripheral} from '../adapters/transport';
 import type {BoatStatus} from '../models/boatStatus';
-import type {DeviceAddress, DeviceInfo, OutputChannels} from '../models/device';
+import type {BoatSettings, DeviceAddress, DeviceInfo} from '../models/device';
 import type {DeviceCommand} from '../models/deviceCommand';
 import type {Listener, Unsubscribe} from '../models/emitter';
 import type {SonarFrame} from '../models/sonarFrame';
 
 export interface ConnectOptions {
   endpoint: DeviceAddress['endpoint'];
-  /** Read at each use, because the user can change the channels while connected. */
-  getOutputChannels(): OutputChannels | null;
+  /** Read at each use, because the user can change the settings while connected. */
+  getBoatSettings(): BoatSettings;
 }
 
 /** One connection to one device. A link connects once; a reconnection uses a new link, so nothing queued survives. */

@@ -79,7 +79,9 @@ export class LeadlineSession implements ProtocolSession {
         this.abortCount++;
         return this.sendRequest(command);
       case 'setArmed':
-      case 'enableFailsafe':
+      case 'correctFindings':
+      case 'reboot':
+      case 'testHopper':
       case 'setHome':
         throw new CommandError('unsupported');
       default:

@@ -55,8 +55,9 @@ export class Rover {
   ) {
     this.parameters = new Parameters(channel);
     this.failsafe = new Failsafe(this.parameters, identity.firmware);
-    this.outputs = new Outputs(channel, () =>
-      context.options.getOutputChannels(),
+    this.outputs = new Outputs(
+      channel,
+      () => context.options.getBoatSettings().outputChannels,
     );
     this.autopilot = new Autopilot(channel, heartbeat);
     this.manualControl = new ManualControl(channel);
@@ -138,7 +139,7 @@ export class Rover {
         return this.autopilot.abort();
       case 'setArmed':
         return command.armed ? this.autopilot.arm() : this.autopilot.disarm();
-      case 'enableFailsafe':
+      case 'correctFindings':
         return this.failsafe.enable();
       default:
         throw new CommandError('unsupported');
@@ -164,7 +165,7 @@ export class Rover {
     ) {
       throw new CommandError('invalidArgument');
     }
-    const channels = this.context.options.getOutputChannels();
+    const channels = this.context.options.getBoatSettings().outputChannels;
     return this.autopilot.uploadMission(
       createMissionItems(waypoints, channels),
     );
@@ -191,7 +192,7 @@ export class Rover {
     return createDeviceInfo(this.identity, {
       hasSounder: hasConfiguredSounder || this.hasReportedDepth,
       hasSecondBattery: Boolean(parameters.get('BATT2_MONITOR')),
-      outputChannels: this.context.options.getOutputChannels(),
+      outputChannels: this.context.options.getBoatSettings().outputChannels,
     });
   }
 

@@ -1,10 +1,12 @@
 import {createStore} from 'zustand/vanilla';
 
+import {needsReboot, type Finding} from '../../models/boatCheck';
 import {
   CommandError,
   isUnanswered,
   type DeviceCommand,
 } from '../../models/deviceCommand';
+import type {Hopper} from '../../models/hopper';
 import type {DeviceServices} from '../connection';
 import {getFreshStatus} from '../connection/selectors';
 import type {DrivingService} from './DrivingService';
@@ -12,11 +14,14 @@ import type {DrivingService} from './DrivingService';
 /** `unconfirmed` means that the bait may or may not have dropped. */
 export type ReleaseResult = 'released' | 'unconfirmed';
 
+/** After `rebooting` the link drops and returns by itself. `rebootPostponed` leaves a `rebootPending` finding. */
+export type CorrectionResult = 'corrected' | 'rebooting' | 'rebootPostponed';
+
 interface Dependencies extends Pick<DeviceServices, 'connections'> {
   driving: DrivingService;
 }
 
-/** Hoppers, lights, arming and the failsafe. Each method rejects with a `CommandError`. */
+/** Hoppers, lights, arming and the Boat check's corrections. Each method rejects with a `CommandError`. */
 export class BoatControlService {
   readonly store = createStore(() => ({
     releasingHopperIndexes: [] as number[],
@@ -67,8 +72,35 @@ export class BoatControlService {
     return this.send({type: 'setArmed', armed});
   }
 
-  enableFailsafe(): Promise<void> {
-    return this.send({type: 'enableFailsafe'});
+  /** Reboots the boat if one of `findings` needs it, but only while the boat is at rest at Home. */
+  async correctFindings(findings: Finding[]): Promise<CorrectionResult> {
+    const codes = findings.map(({code}) => code);
+    await this.send({type: 'correctFindings', codes});
+    if (!findings.some(needsReboot)) {
+      return 'corrected';
+    }
+    try {
+      await this.send({type: 'reboot'});
+      return 'rebooting';
+    } catch (error) {
+      if (error instanceof CommandError && error.failure === 'busy') {
+        return 'rebootPostponed';
+      }
+      throw error;
+    }
+  }
+
+  /** Call after saving the hoppers: the boat itself stores their closed positions. */
+  applyClosedPositions(): Promise<void> {
+    return this.send({
+      type: 'correctFindings',
+      codes: ['hopperClosedPosition'],
+    });
+  }
+
+  /** Resolves when the hopper has closed again. */
+  testHopper(hopper: Hopper): Promise<void> {
+    return this.send({type: 'testHopper', hopper});
   }
 
   private setReleasing(hopperIndex: number, isReleasing: boolean): void {

@@ -162,8 +162,8 @@ export class ConnectionManager {
     try {
       const info = await link.connect({
         endpoint: address.endpoint,
-        getOutputChannels: () =>
-          findSession()?.connection.device.outputChannels ?? null,
+        getBoatSettings: () =>
+          findSession()?.connection.device ?? {outputChannels: null},
       });
       const savedDevice = await this.dependencies.devices.get(info.id);
       if (!this.pendingLinks.delete(link)) {

@@ -167,7 +167,7 @@ export class ConnectionSession {
       await requirePermission?.();
       const info = await link.connect({
         endpoint: address.endpoint,
-        getOutputChannels: () => this.connection.device.outputChannels,
+        getBoatSettings: () => this.connection.device,
       });
       if (link.isClosed) {
         throw new ConnectionError('unreachable');

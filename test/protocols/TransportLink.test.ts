@@ -4,7 +4,7 @@ import {TransportLink} from '../../protocols/TransportLink';
 
 const OPTIONS = {
   endpoint: {type: 'udp', host: '127.0.0.1', port: 10_110},
-  getOutputChannels: () => null,
+  getBoatSettings: () => ({outputChannels: null}),
 };
 
 function createFixture({start = async () => ({id: 'A'}), ...protocol} = {}) {

@@ -46,7 +46,7 @@ export async function connectLink(
   link.onStatus(status => client.statuses.push(status));
   link.onInfo(info => (client.info = info));
   client.info = await waitUntilSettled(
-    link.connect({endpoint, getOutputChannels: () => client.outputChannels}),
+    link.connect({endpoint, getBoatSettings: () => client}),
   );
   return client;
 }

@@ -82,7 +82,7 @@ function FailsafeNotice(): ReactElement | null {
       confirmLabel: t('live.failsafe.confirm'),
     });
     if (isConfirmed) {
-      await boatControls.enableFailsafe();
+      await boatControls.correctFindings([{code: 'linkFailsafeOff'}]);
       showToast(t('live.failsafe.enabled'));
     }
   };

@@ -32,7 +32,7 @@ export function setUpSimulation() {
     link.onClose(() => events.closeCount++);
     const info = await link.connect({
       endpoint: device.address.endpoint,
-      getOutputChannels: () => null,
+      getBoatSettings: () => ({outputChannels: null}),
     });
     await advanceTime(0);
     return Object.assign(events, {device, link, info});

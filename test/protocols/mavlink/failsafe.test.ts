@@ -33,7 +33,7 @@ test.each([
   async (action, expectedAction) => {
     setParameters({FS_ACTION: action});
     const boat = await fixture.connectBoat();
-    await boat.send({type: 'enableFailsafe'});
+    await boat.send({type: 'correctFindings', codes: ['linkFailsafeOff']});
     expect(boat.status.failsafe).toBe(expectedAction);
   },
 );

@@ -184,7 +184,7 @@ describe('a connected device', () => {
     const outputChannels = {hopperServos: [9], lightRelay: null};
     await connections.updateDevice('boat-1', {outputChannels});
 
-    expect(fixture.getLink().options.getOutputChannels()).toEqual(
+    expect(fixture.getLink().options.getBoatSettings().outputChannels).toEqual(
       outputChannels,
     );
   });

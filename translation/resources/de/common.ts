@@ -55,6 +55,9 @@ export const common: Translation['common'] = {
     other: 'Das Gerät hat abgelehnt. Versuche es erneut oder starte es neu.',
     timeout:
       'Das Gerät antwortet nicht. Geh näher heran und versuche es erneut.',
+    unsafeSettings:
+      'Die Einstellungen des Boots sind noch nicht sicher. Öffne den Bootscheck.',
+    hopperUnusable: 'Diese Futterluke kann nicht öffnen. Öffne den Bootscheck.',
     cancelled: 'Vor dem Start gestoppt.',
     disconnected: 'Das Gerät ist nicht verbunden.',
     deviceMessage: 'Das Gerät hat abgelehnt: {{message}}',

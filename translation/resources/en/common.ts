@@ -49,6 +49,9 @@ export const common = {
     invalidImage: 'The device rejected the update file.',
     other: 'The device refused. Try again, or restart the device.',
     timeout: 'The device did not answer. Move closer and try again.',
+    unsafeSettings:
+      'The boat’s settings are not safe yet. Open the Boat check.',
+    hopperUnusable: 'This hopper cannot open. Open the Boat check.',
     cancelled: 'Stopped before it started.',
     disconnected: 'The device is not connected.',
     deviceMessage: 'The device refused: {{message}}',

@@ -52,6 +52,9 @@ export const common: Translation['common'] = {
     invalidImage: 'El equipo ha rechazado el archivo de actualización.',
     other: 'El equipo lo ha rechazado. Reinténtalo o reinicia el equipo.',
     timeout: 'El equipo no responde. Acércate y vuelve a intentarlo.',
+    unsafeSettings:
+      'Los ajustes del barco aún no son seguros. Abre la revisión del barco.',
+    hopperUnusable: 'Esta tolva no puede abrirse. Abre la revisión del barco.',
     cancelled: 'Parado antes de empezar.',
     disconnected: 'El equipo no está conectado.',
     deviceMessage: 'El equipo lo ha rechazado: {{message}}',

@@ -53,6 +53,10 @@ export const common: Translation['common'] = {
     invalidImage: 'L’appareil a rejeté le fichier de mise à jour.',
     other: 'L’appareil a refusé. Réessayez ou redémarrez-le.',
     timeout: 'L’appareil n’a pas répondu. Rapprochez-vous et réessayez.',
+    unsafeSettings:
+      'Les réglages du bateau ne sont pas encore sûrs. Ouvrez le contrôle du bateau.',
+    hopperUnusable:
+      'Cette trappe ne peut pas s’ouvrir. Ouvrez le contrôle du bateau.',
     cancelled: 'Arrêté avant le départ.',
     disconnected: 'L’appareil n’est pas connecté.',
     deviceMessage: 'L’appareil a refusé\u00A0: {{message}}',

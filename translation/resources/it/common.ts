@@ -52,6 +52,10 @@ export const common: Translation['common'] = {
     invalidImage: 'Il dispositivo ha rifiutato il file di aggiornamento.',
     other: 'Il dispositivo ha rifiutato. Riprova o riavvialo.',
     timeout: 'Il dispositivo non ha risposto. Avvicinati e riprova.',
+    unsafeSettings:
+      'Le impostazioni della barca non sono ancora sicure. Apri il controllo della barca.',
+    hopperUnusable:
+      'Questa vasca non può aprirsi. Apri il controllo della barca.',
     cancelled: 'Fermato prima di partire.',
     disconnected: 'Il dispositivo non è collegato.',
     deviceMessage: 'Il dispositivo ha rifiutato: {{message}}',

@@ -56,6 +56,9 @@ export const common: Translation['common'] = {
       'Het apparaat heeft geweigerd. Probeer het opnieuw of herstart het apparaat.',
     timeout:
       'Het apparaat antwoordt niet. Ga dichterbij staan en probeer het opnieuw.',
+    unsafeSettings:
+      'De instellingen van de boot zijn nog niet veilig. Open de bootcheck.',
+    hopperUnusable: 'Deze voerbak kan niet open. Open de bootcheck.',
     cancelled: 'Gestopt voor de start.',
     disconnected: 'Het apparaat is niet verbonden.',
     deviceMessage: 'Het apparaat heeft geweigerd: {{message}}',
