@@ -5,7 +5,7 @@ export interface ByteTransport {
   /** Resolves when the link has taken all of `bytes`; BLE splits them to its payload size. Call it serially. */
   write(bytes: Uint8Array): Promise<void>;
   onData(listener: Listener<Uint8Array>): Unsubscribe;
-  /** Fires once when the peer or the link closes the connection, and never for `close()`. */
+  /** Fires once when the peer or the link closes the connection or a write times out, and never for `close()`. */
   onClose(listener: Listener<void>): Unsubscribe;
   /** The latest signal strength in dBm, where the radio reports one. */
   getRssi(): number | null;
@@ -43,7 +43,10 @@ export interface TcpAdapter {
 }
 
 export interface UdpAdapter {
-  /** Binds `localPort` (default: any free port) and exchanges datagrams with `host` only. Rejects with a `ConnectionError`. */
+  /**
+   * Binds `localPort` (default: any free port), or one of the next few while it is in use, and
+   * exchanges datagrams with `host` only. Rejects with a `ConnectionError`.
+   */
   connect(
     host: string,
     port: number,

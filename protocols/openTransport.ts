@@ -6,7 +6,7 @@ import type {DeviceAddress} from '../models/device';
 export interface TransportOptions {
   /** Omitted by a protocol that does not run over Bluetooth. */
   bleProfile?: BleProfile;
-  /** For devices that send to their own port number instead of the sender's. */
+  /** For devices that send to their own port number, or that remember only a few source ports. */
   bindsRemoteUdpPort?: boolean;
 }
 

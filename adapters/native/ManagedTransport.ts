@@ -1,16 +1,38 @@
 import {Emitter} from '../../models/emitter';
 import type {ByteTransport} from '../transport';
 
+/** A library that loses a write's callback would block every later command, Stop included. */
+const WRITE_TIMEOUT_MS = 2000;
+const FLUSH_TIMEOUT_MS = 500;
+
 interface TransportDriver {
+  /** A longer write is split, and each chunk has its own timeout. */
+  maxChunkBytes?: number;
   write(bytes: Uint8Array): Promise<void>;
   /** Called once, whichever side closes. */
   release(): void;
   getRssi?(): number | null;
 }
 
+/** Resolves when `promise` settles, or after `timeoutMs`. */
+export function waitUntilSettled(
+  promise: Promise<unknown>,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise(resolve => {
+    const finish = (): void => {
+      clearTimeout(timer);
+      resolve();
+    };
+    const timer = setTimeout(finish, timeoutMs);
+    promise.then(finish, finish);
+  });
+}
+
 /** Gives `ByteTransport`'s guarantees on top of libraries that report a close twice, late or never. */
 export class ManagedTransport implements ByteTransport {
   private isOpen = true;
+  private lastWrite = Promise.resolve();
   private readonly data = new Emitter<Uint8Array>();
   private readonly closes = new Emitter();
   private readonly pendingWriteRejections = new Set<(error: Error) => void>();
@@ -20,16 +42,15 @@ export class ManagedTransport implements ByteTransport {
   constructor(private readonly driver: TransportDriver) {}
 
   async write(bytes: Uint8Array): Promise<void> {
-    if (!this.isOpen) {
-      throw new Error('Transport is closed');
+    const {maxChunkBytes = bytes.length} = this.driver;
+    for (let offset = 0; offset < bytes.length; offset += maxChunkBytes) {
+      await this.writeChunk(bytes.subarray(offset, offset + maxChunkBytes));
     }
-    return new Promise((resolve, reject) => {
-      this.pendingWriteRejections.add(reject);
-      this.driver
-        .write(bytes)
-        .then(resolve, reject)
-        .finally(() => this.pendingWriteRejections.delete(reject));
-    });
+  }
+
+  /** For `release`: closing a socket discards the write in flight, which may be the command that stops the motors. */
+  flush(): Promise<void> {
+    return waitUntilSettled(this.lastWrite, FLUSH_TIMEOUT_MS);
   }
 
   getRssi(): number | null {
@@ -61,4 +82,18 @@ export class ManagedTransport implements ByteTransport {
       this.closes.emit();
     }
   };
+
+  private writeChunk(bytes: Uint8Array): Promise<void> {
+    if (!this.isOpen) {
+      return Promise.reject(new Error('Transport is closed'));
+    }
+    this.lastWrite = this.driver.write(bytes);
+    const timer = setTimeout(this.handleClose, WRITE_TIMEOUT_MS);
+    return new Promise<void>((resolve, reject) => {
+      this.pendingWriteRejections.add(reject);
+      this.lastWrite
+        .then(resolve, reject)
+        .finally(() => this.pendingWriteRejections.delete(reject));
+    }).finally(() => clearTimeout(timer));
+  }
 }

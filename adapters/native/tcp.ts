@@ -4,7 +4,6 @@ import {ManagedTransport} from './ManagedTransport';
 
 // iOS rounds this down to whole seconds.
 const CONNECT_TIMEOUT_MS = 4000;
-const FLUSH_TIMEOUT_MS = 500;
 
 interface TcpSocket {
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
@@ -33,26 +32,16 @@ export interface TcpModule {
 }
 
 function createTransport(socket: TcpSocket): ManagedTransport {
-  let lastWrite = Promise.resolve();
-  return new ManagedTransport({
-    write: bytes => {
-      lastWrite = new Promise((resolve, reject) =>
+  const transport: ManagedTransport = new ManagedTransport({
+    write: bytes =>
+      new Promise((resolve, reject) =>
         socket.write(bytes, undefined, error =>
           error ? reject(error) : resolve(),
         ),
-      );
-      return lastWrite;
-    },
-    // `destroy` discards a write in flight, which may be the command that stops the motors.
-    release: () => {
-      const destroySocket = (): void => {
-        clearTimeout(timer);
-        socket.destroy();
-      };
-      const timer = setTimeout(destroySocket, FLUSH_TIMEOUT_MS);
-      lastWrite.then(destroySocket, destroySocket);
-    },
+      ),
+    release: () => void transport.flush().then(() => socket.destroy()),
   });
+  return transport;
 }
 
 export function createTcpAdapter(sockets: TcpModule): TcpAdapter {

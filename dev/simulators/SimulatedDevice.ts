@@ -15,6 +15,8 @@ export interface SimulatedDevice {
   readonly endpoints: readonly (BleAdvertisement | NetworkEndpoint)[];
   /** False while it is switched off or restarting: it neither advertises nor answers. */
   readonly isReachable: boolean;
+  /** How many source ports it answers on UDP; it never forgets one. Unlimited when omitted. */
+  readonly maxUdpClientCount?: number;
   /** Takes the device's end of a new connection. Its `write` resolves at the link's speed. */
   accept(transport: ByteTransport): void;
   /** Closes its connections and releases its timers. */

@@ -48,18 +48,15 @@ async function negotiatePayloadSize(device: Device): Promise<number> {
   return Math.min(mtu, PREFERRED_MTU_BYTES) - ATT_HEADER_BYTES;
 }
 
-async function writeChunks(
+async function writeChunk(
   characteristic: Characteristic,
   bytes: Uint8Array,
-  payloadBytes: number,
 ): Promise<void> {
-  for (let offset = 0; offset < bytes.length; offset += payloadBytes) {
-    const value = fromByteArray(bytes.subarray(offset, offset + payloadBytes));
-    // Waiting for the response keeps stale joystick commands from queueing in the phone's Bluetooth stack.
-    await (characteristic.isWritableWithResponse
-      ? characteristic.writeWithResponse(value)
-      : characteristic.writeWithoutResponse(value));
-  }
+  const value = fromByteArray(bytes);
+  // Waiting for the response keeps stale joystick commands from queueing in the phone's Bluetooth stack.
+  await (characteristic.isWritableWithResponse
+    ? characteristic.writeWithResponse(value)
+    : characteristic.writeWithoutResponse(value));
 }
 
 /** Sets up a device that has just connected. The transport calls `disconnect` when it closes. */
@@ -83,7 +80,8 @@ export async function openBleTransport(
 
   let rssi: number | null = null;
   const transport = new ManagedTransport({
-    write: bytes => writeChunks(writer, bytes, payloadBytes),
+    maxChunkBytes: payloadBytes,
+    write: bytes => writeChunk(writer, bytes),
     getRssi: () => rssi,
     release: () => {
       clearInterval(rssiTimer);

@@ -36,6 +36,7 @@ const ADVERTISEMENT: BleAdvertisement = {
 
 /** An ArduPilot boat behind a DroneBridge, with free servo outputs 9 and 10 and its lights on relay 0. */
 export class ArduPilotBoat extends HardwareDevice {
+  readonly maxUdpClientCount = 8;
   readonly rover = new SimulatedRover();
   readonly receivedMessages: DecodedMessage[] = [];
   /** Lets a test lose chosen messages on their way to the boat, or from it. */
