@@ -8,9 +8,8 @@ import {App, type AppProps} from '../App';
 import {connectSimulatedDevice} from './connectSimulatedDevice';
 import {createDevEnvironment} from './createDevEnvironment';
 import type {DevControls} from './devControls';
+import {MIN_TABLET_SIDE} from './preview/screenInsets';
 import {loadSampleData} from './sampleData/loadSampleData';
-
-const MIN_TABLET_SIDE = 600;
 
 interface DevAppProps {
   languageTag: string;

@@ -3,6 +3,7 @@ import {registerRootComponent} from 'expo';
 
 import {PreviewFrame} from './preview/PreviewFrame';
 import {publishControls} from './preview/publishControls';
+import {simulateSafeArea} from './preview/simulateSafeArea';
 
 const parameters = new URLSearchParams(location.search);
 
@@ -14,6 +15,7 @@ async function startApp(): Promise<void> {
   registerRootComponent(() => (
     <DevApp languageTag={languageTag} onReady={publishControls} />
   ));
+  simulateSafeArea(document.getElementById('root')!);
 }
 
 // The frame shows the app in an iframe, which gives it a window of the device's size.

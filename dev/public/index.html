@@ -19,6 +19,66 @@
         display: flex;
         font-family: Roboto, system-ui, sans-serif;
       }
+      .system-bars {
+        position: fixed;
+        inset: 0;
+        z-index: 10000;
+        pointer-events: none;
+      }
+      .system-bars > div {
+        position: absolute;
+      }
+      .status-bar {
+        display: flex;
+        inset: 0 16px auto;
+        height: var(--top);
+        align-items: center;
+        justify-content: space-between;
+        overflow: hidden;
+        color: #fff;
+        font:
+          600 13px system-ui,
+          sans-serif;
+      }
+      .status-bar::before {
+        content: '9:41';
+      }
+      .status-bar::after {
+        content: '';
+        width: 22px;
+        height: 11px;
+        border-radius: 3px;
+        background: currentColor;
+      }
+      .notched .status-bar {
+        inset-inline: 44px;
+        font-size: 16px;
+      }
+      .notched .notch {
+        inset: 11px 0 auto;
+        width: 126px;
+        height: 37px;
+        margin: auto;
+        border-radius: 19px;
+        background: #000;
+        box-shadow: 0 0 0 1px #444;
+      }
+      @media (orientation: landscape) {
+        .notched .notch {
+          inset: 0 auto 0 11px;
+          width: 37px;
+          height: 126px;
+        }
+      }
+      .home-bar {
+        inset: auto 0 8px;
+        width: 134px;
+        height: 5px;
+        margin: auto;
+        border-radius: 3px;
+        background: #fff;
+        box-shadow: 0 0 0 1px #0008;
+      }
       .preview {
         display: flex;
         flex: 1;
