@@ -54,6 +54,7 @@ export type RootStackParams = {
   Connect: {kind?: DeviceKind} | undefined;
   Activation: {deviceId: string; feature: Feature};
   FirmwareUpdate: {deviceId: string};
+  BoatCheck: {deviceId: string};
   SpotEdit: {id: string};
   ScanEdit: {id: string};
   Playback: {scanId: string};

@@ -85,17 +85,17 @@ export interface OutputChannels {
   lightRelay: number | null;
 }
 
-/** Chemistry and nominal voltage or number of cells in series. */
+/** Chemistry and nominal voltage or number of cells in series. `lithium` is Li-ion or LiPo. */
 export const PACK_TYPES = [
   'leadAcid6V',
   'leadAcid12V',
-  'lithiumIon2S',
-  'lithiumIon3S',
-  'lithiumIon4S',
-  'lithiumPolymer2S',
-  'lithiumPolymer3S',
-  'lithiumPolymer4S',
-  'lithiumIronPhosphate4S',
+  'lithium2S',
+  'lithium3S',
+  'lithium4S',
+  'lithium5S',
+  'lithium6S',
+  'lifepo2S',
+  'lifepo4S',
 ] as const;
 
 export type PackType = (typeof PACK_TYPES)[number];

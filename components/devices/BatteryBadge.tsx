@@ -4,11 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 
 import {
+  type BatteryDevice,
   type BatteryPack,
   getBatteryPacks,
   isBatteryLow,
 } from '../../models/battery';
-import type {BatteryReading, DeviceInfo} from '../../models/device';
+import type {BatteryReading} from '../../models/device';
 import {SPACING, useTheme} from '../../stylesheets';
 import {MISSING_VALUE} from '../../translation/formatter';
 import {AppText} from '../generic/AppText';
@@ -19,7 +20,7 @@ const FULL_BAR_WIDTH = 15;
 const SIDES = ['left', 'right'] as const;
 
 interface BatteryBadgeProps {
-  device: Pick<DeviceInfo, 'model' | 'batteryLayout'>;
+  device: BatteryDevice;
   reading: BatteryReading | null;
   /** Greys out a reading that is no longer live. */
   isStale?: boolean;
