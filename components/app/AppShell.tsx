@@ -9,7 +9,6 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createThemedStyles, useTheme} from '../../stylesheets';
 import {createNavigationTheme} from '../../stylesheets/libraryThemes';
 import {RootNavigator} from '..';
-import {AutopilotBar} from '../autopilot/AutopilotBar';
 import {BoatOverlay} from '../autopilot/BoatOverlay';
 import {AccessibilityLayer} from '../generic/AccessibilityLayer';
 import {ConfirmationHost} from '../generic/useConfirm';
@@ -18,8 +17,9 @@ import {ToastHost, useToast} from '../generic/useToast';
 import {RecordingOverlay} from '../live/RecordingOverlay';
 import {SaveSpotHost} from '../records/spots/SaveSpotHost';
 import {FailureScreen} from './FailureScreen';
+import {SafetyDock} from './SafetyDock';
 
-/** The autopilot bar is outside the navigator, its sheets and its error boundary, so Stop is always reachable. */
+/** The dock is outside the navigator, its sheets and its error boundary, so Stop is always reachable. */
 export function AppShell(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -35,7 +35,7 @@ export function AppShell(): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.shell}>
-      {/* This provider measures the area above the bar, which has no bottom inset while the bar shows. */}
+      {/* This provider measures the area above the dock, which has no bottom inset while the dock shows. */}
       <SafeAreaProvider>
         <ErrorBoundary
           FallbackComponent={RecoveryScreen}
@@ -56,7 +56,7 @@ export function AppShell(): ReactElement {
           </NavigationContainer>
         </ErrorBoundary>
       </SafeAreaProvider>
-      <AutopilotBar />
+      <SafetyDock />
     </KeyboardAvoidingView>
   );
 }

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import type {Mission} from '../../models/mission';
 import {findConnection} from '../../services/connection/selectors';
-import {createThemedStyles, InstrumentTheme, SPACING} from '../../stylesheets';
+import {createThemedStyles, SPACING} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {ProgressBar} from '../generic/ProgressBar';
 import {useAnnouncement} from '../generic/useAnnouncement';
@@ -18,23 +17,15 @@ import {LostLinkMessage} from './LostLinkMessage';
 import {getMissionTitle, getRemainingText} from './missionText';
 import {useBoatCommand} from './useBoatCommand';
 
-/** Sits below the navigator, so that Stop is on every screen during a mission. */
 export function AutopilotBar(): ReactElement | null {
   const {autopilot} = useServices();
   const mission = useStore(autopilot.store, state => state.mission);
-  return (
-    mission && (
-      <InstrumentTheme>
-        <MissionBar mission={mission} />
-      </InstrumentTheme>
-    )
-  );
+  return mission && <MissionBar mission={mission} />;
 }
 
 function MissionBar({mission}: {mission: Mission}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const {autopilot, connections} = useServices();
   const phase = useStore(autopilot.store, state => state.phase);
   const boat = useStore(connections.store, state =>
@@ -44,15 +35,7 @@ function MissionBar({mission}: {mission: Mission}): ReactElement {
   const isLinkDown = linkState !== 'connected';
   const isStopping = phase === 'stopping';
   return (
-    <View
-      style={[
-        styles.bar,
-        {
-          paddingLeft: SPACING.md + insets.left,
-          paddingRight: SPACING.md + insets.right,
-          paddingBottom: Math.max(SPACING.sm, insets.bottom),
-        },
-      ]}>
+    <View style={styles.bar}>
       <View style={isLinkDown ? styles.lostSummary : styles.summary}>
         {isLinkDown ? (
           <LostLinkMessage
@@ -151,17 +134,13 @@ function DisconnectedActions(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(() => ({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
     rowGap: SPACING.sm,
-    paddingTop: SPACING.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.separator,
-    backgroundColor: colors.surface,
   },
   summary: {flex: 1, gap: SPACING.xs},
   // The message takes the spare width beside the buttons, or a row of its own on a narrow screen.

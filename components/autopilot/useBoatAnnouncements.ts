@@ -9,16 +9,10 @@ import {getOutcomeText} from './missionText';
 export function useBoatAnnouncements(): void {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {adapters, autopilot, batteryMonitor, connections, driving} =
-    useServices();
+  const {adapters, autopilot, connections, driving} = useServices();
   useEffect(() => {
     const {haptics} = adapters;
     const subscriptions = [
-      batteryMonitor.onLowBattery(({device: {kind, name}, percentage}) => {
-        const key = kind === 'boat' ? 'lowBoatBattery' : 'lowBattery';
-        haptics.trigger('warning');
-        showToast(t(`autopilot.${key}`, {name, percentage}));
-      }),
       autopilot.onMissionEnd(end => {
         haptics.trigger(end.outcome === 'interrupted' ? 'warning' : 'success');
         showToast(getOutcomeText(t, end));
@@ -34,5 +28,5 @@ export function useBoatAnnouncements(): void {
       }),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [adapters, autopilot, batteryMonitor, connections, driving, showToast, t]);
+  }, [adapters, autopilot, connections, driving, showToast, t]);
 }

@@ -3,17 +3,16 @@ import type {CoreServices} from '../core';
 import type {SonarServices} from '../sonar';
 import {isSourceLive} from '../sonar/sonarSource';
 import {AutopilotService} from './AutopilotService';
-import {BatteryMonitor} from './BatteryMonitor';
 import {BoatControlService} from './BoatControlService';
 import {BoatSession} from './BoatSession';
 import {DrivingService} from './DrivingService';
 import {HomeService} from './HomeService';
 import {MissionService} from './MissionService';
+import {monitorBatteries} from './monitorBatteries';
 import {recordSurveys} from './recordSurveys';
 
 export interface BoatServices {
   autopilot: AutopilotService;
-  batteryMonitor: BatteryMonitor;
   boatControls: BoatControlService;
   boatSession: BoatSession;
   driving: DrivingService;
@@ -30,9 +29,9 @@ export function createBoatServices(
   const home = new HomeService({...dependencies, autopilot});
   const driving = new DrivingService({...dependencies, autopilot});
   recordSurveys({...dependencies, autopilot});
+  monitorBatteries(dependencies);
   return {
     autopilot,
-    batteryMonitor: new BatteryMonitor(dependencies),
     boatControls: new BoatControlService({connections, driving}),
     boatSession: new BoatSession({...dependencies, autopilot, driving, home}),
     driving,

@@ -1,4 +1,5 @@
 import type {Adapters} from '../../adapters';
+import {AlertService} from '../alerts/AlertService';
 import {openDatabase} from '../database/openDatabase';
 import {createRecords, type Records} from '../database/Records';
 import {CurrentWaterService} from './CurrentWaterService';
@@ -9,6 +10,7 @@ import {SharedResource} from './SharedResource';
 
 export interface CoreServices {
   adapters: Adapters;
+  alerts: AlertService;
   disposer: Disposer;
   settings: SettingsService;
   records: Records;
@@ -46,6 +48,7 @@ export async function createCoreServices(
   const location = new LocationService(adapters);
   return {
     adapters,
+    alerts: new AlertService(),
     disposer,
     settings,
     records,

@@ -68,9 +68,6 @@ export const autopilot: Translation['autopilot'] = {
       'Der Autopilot ist aus, die Fahrt aber nicht beendet. Sieh nach, wo das Boot ist.',
   },
   overridden: 'Autopilot pausiert. Du steuerst.',
-  lowBattery: 'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%.',
-  lowBoatBattery:
-    'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%. Hol das Boot zurück.',
   sendBoat: {
     action: 'Boot schicken',
     title: 'Boot zu {{name}} schicken',

@@ -63,9 +63,6 @@ export const autopilot = {
       'Autopilot is off, and the trip is not finished. Check where the boat is.',
   },
   overridden: 'Autopilot paused. You are steering.',
-  lowBattery: '{{name}} battery is down to {{percentage}}%.',
-  lowBoatBattery:
-    '{{name}} battery is down to {{percentage}}%. Bring the boat back.',
   sendBoat: {
     action: 'Send boat',
     title: 'Send boat to {{name}}',

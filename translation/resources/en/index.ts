@@ -1,3 +1,4 @@
+import {alerts} from './alerts';
 import {autopilot} from './autopilot';
 import {common} from './common';
 import {devices} from './devices';
@@ -12,6 +13,7 @@ import {sonar} from './sonar';
 import {transfer} from './transfer';
 
 export const en = {
+  alerts,
   autopilot,
   common,
   devices,

@@ -68,9 +68,6 @@ export const autopilot: Translation['autopilot'] = {
       'El autopiloto está apagado y el trayecto no ha terminado. Mira dónde está el barco.',
   },
   overridden: 'Autopiloto en pausa. Pilotas tú.',
-  lowBattery: 'La batería de {{name}} ha bajado al {{percentage}}\u00A0%.',
-  lowBoatBattery:
-    'La batería de {{name}} ha bajado al {{percentage}}\u00A0%. Trae el barco de vuelta.',
   sendBoat: {
     action: 'Enviar barco',
     title: 'Enviar el barco a {{name}}',

@@ -66,9 +66,6 @@ export const autopilot: Translation['autopilot'] = {
       'Le pilote auto est coupé et le trajet n’est pas terminé. Vérifiez où est le bateau.',
   },
   overridden: 'Pilote auto en pause. Vous avez la barre.',
-  lowBattery: 'La batterie de {{name}} n’est plus qu’à {{percentage}}\u00A0%.',
-  lowBoatBattery:
-    'La batterie de {{name}} n’est plus qu’à {{percentage}}\u00A0%. Ramenez le bateau.',
   sendBoat: {
     action: 'Envoyer le bateau',
     title: 'Envoyer le bateau vers {{name}}',

@@ -68,9 +68,6 @@ export const autopilot: Translation['autopilot'] = {
       'L’autopilota è spento e il tragitto non è finito. Controlla dov’è il barchino.',
   },
   overridden: 'Autopilota in pausa. Guidi tu.',
-  lowBattery: 'Batteria di {{name}} in esaurimento: {{percentage}}%.',
-  lowBoatBattery:
-    'Batteria di {{name}} in esaurimento: {{percentage}}%. Fai rientrare il barchino.',
   sendBoat: {
     action: 'Invia barchino',
     title: 'Invia il barchino a {{name}}',

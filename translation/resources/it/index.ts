@@ -1,4 +1,5 @@
 import type {Translation} from '../en';
+import {alerts} from './alerts';
 import {autopilot} from './autopilot';
 import {common} from './common';
 import {devices} from './devices';
@@ -13,6 +14,7 @@ import {sonar} from './sonar';
 import {transfer} from './transfer';
 
 export const it: Translation = {
+  alerts,
   autopilot,
   common,
   devices,

@@ -66,9 +66,6 @@ export const autopilot: Translation['autopilot'] = {
       'De autopiloot staat uit, maar de vaart is niet voltooid. Kijk waar de boot is.',
   },
   overridden: 'Autopiloot gepauzeerd. Jij stuurt.',
-  lowBattery: 'De accu van {{name}} heeft nog maar {{percentage}}%.',
-  lowBoatBattery:
-    'De accu van {{name}} heeft nog maar {{percentage}}%. Haal de boot terug.',
   sendBoat: {
     action: 'Boot sturen',
     title: 'Boot naar {{name}} sturen',

@@ -10,7 +10,7 @@ let warnings;
 
 beforeEach(async () => {
   harness = await connectBoat();
-  warnings = collectEvents(harness.services.batteryMonitor.onLowBattery);
+  warnings = collectEvents(harness.services.alerts.onRaise);
 });
 
 async function holdBatteryPct(batteryPct, durationMs) {
@@ -68,4 +68,18 @@ it('warns on time when the clock jumps backwards', async () => {
   shiftWallClock(-3_600_000);
   await advanceTime(5000);
   expect(warnings).toHaveLength(1);
+});
+
+it('warns when the level alternates between 15% and 16%', async () => {
+  for (let index = 0; index < 5; index++) {
+    await holdBatteryPct([15, 15], 1000);
+    await holdBatteryPct([16, 16], 1000);
+  }
+  expect(warnings).toHaveLength(1);
+});
+
+it('ends the alert after a battery change', async () => {
+  await holdBatteryPct([12, 12], 10_000);
+  await holdBatteryPct([95, 95], 2000);
+  expect(harness.services.alerts.store.getState().alerts).toEqual([]);
 });

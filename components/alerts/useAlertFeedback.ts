@@ -1,0 +1,34 @@
+import {useEffect} from 'react';
+
+import {useServices} from '../generic/useServices';
+import {useToast} from '../generic/useToast';
+import {useAlertContent} from './useAlertContent';
+
+/** Vibrates when an alert begins, and shows an `info` alert as a toast once the app is on screen. */
+export function useAlertFeedback(): void {
+  const {adapters, alerts} = useServices();
+  const showToast = useToast();
+  const getContent = useAlertContent();
+  useEffect(() => {
+    const showInfoAlerts = (): void => {
+      if (!adapters.appState.isForeground()) {
+        return;
+      }
+      for (const alert of alerts.store.getState().alerts) {
+        if (alert.severity === 'info') {
+          showToast(getContent(alert).message);
+          alerts.clear(alert);
+        }
+      }
+    };
+    showInfoAlerts();
+    const subscriptions = [
+      alerts.onRaise(({severity}) => {
+        adapters.haptics.trigger(severity === 'info' ? 'success' : 'warning');
+        showInfoAlerts();
+      }),
+      adapters.appState.onChange(showInfoAlerts),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [adapters, alerts, getContent, showToast]);
+}

@@ -1,0 +1,24 @@
+import type {DeviceKind} from './device';
+
+/** `info` is shown once. The others stay on screen until they end or are acknowledged, `safety` first. */
+export const ALERT_SEVERITIES = ['safety', 'warning', 'info'] as const;
+export type AlertSeverity = (typeof ALERT_SEVERITIES)[number];
+
+type AlertCause = {
+  kind: 'lowBattery';
+  deviceKind: DeviceKind;
+  name: string;
+  percentage: number;
+};
+
+export type Alert = AlertCause & {
+  severity: AlertSeverity;
+  /** With `kind` it identifies the alert. Omitted when there is only one of the kind. */
+  deviceId?: string;
+};
+
+export type AlertKey = Pick<Alert, 'kind' | 'deviceId'>;
+
+export function getAlertId({kind, deviceId = ''}: AlertKey): string {
+  return `${kind}/${deviceId}`;
+}
