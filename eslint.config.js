@@ -65,6 +65,8 @@ const PHONE_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@sayem314/react-native-keep-awake',
+  'expo-file-system',
+  'expo-file-system/legacy',
   'expo-sqlite',
   'react-native-ble-plx',
   'react-native-blob-util',

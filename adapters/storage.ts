@@ -14,14 +14,23 @@ export interface SqliteAdapter {
 
 export class DiskFullError extends Error {}
 
+export interface FileRange {
+  path: string;
+  offset: number;
+  length: number;
+}
+
 /**
  * Paths are relative to the app's data directory and use `/`.
  * Writes create parent directories and reject with `DiskFullError` when storage is exhausted.
+ * Bytes move on the JavaScript thread, so read, write or copy at most about a megabyte per call.
  */
 export interface FileAdapter {
   write(path: string, bytes: Uint8Array): Promise<void>;
-  /** Creates the file if it is missing. Call it serially per file. */
+  /** Creates the file if it is missing. Call it serially per file. The phone converts `bytes` to base64, at about 0.1 s per MB. */
   append(path: string, bytes: Uint8Array): Promise<void>;
+  /** Appends a part of another file without conversion. Returns the byte count, which is short at the end of `source`. */
+  appendRange(path: string, source: FileRange): Promise<number>;
   /** Returns fewer than `length` bytes at the end of the file. Rejects when the file is missing. */
   read(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Null when the file is missing. */

@@ -1,4 +1,3 @@
-import {unlink} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -8,8 +7,13 @@ import {
 import Share from 'react-native-share';
 
 import type {DocumentAdapter} from '../documents';
-import {getParentPath, toAbsolutePath, writeToPath} from './filePaths';
-import {fileAdapter, moveReplacing} from './files';
+import {
+  getParentPath,
+  toAbsolutePath,
+  toFileUri,
+  writeToPath,
+} from './filePaths';
+import {fileAdapter, moveReplacing, removeIfPresent} from './files';
 
 const FILE_SCHEME = 'file://';
 
@@ -26,7 +30,7 @@ async function copyDocument(uri: string, targetPath: string): Promise<void> {
   try {
     await moveReplacing(copyPath, targetPath);
   } finally {
-    await unlink(getParentPath(copyPath));
+    await removeIfPresent(getParentPath(copyPath));
   }
 }
 
@@ -57,7 +61,7 @@ export const documentAdapter: DocumentAdapter = {
 
   share: async (path, mimeType) => {
     const {success} = await Share.open({
-      url: FILE_SCHEME + encodeURI(toAbsolutePath(path)),
+      url: toFileUri(toAbsolutePath(path)),
       type: mimeType,
       failOnCancel: false,
     });

@@ -21,6 +21,10 @@ export function toAbsolutePath(path: string): string {
   return `${root}/${path}`;
 }
 
+export function toFileUri(absolutePath: string): string {
+  return `file://${encodeURI(absolutePath)}`;
+}
+
 export function getParentPath(absolutePath: string): string {
   return absolutePath.slice(0, absolutePath.lastIndexOf('/'));
 }

@@ -1,24 +1,24 @@
 import {
   appendFile,
   exists,
-  hash,
   moveFile,
-  read,
   readDir,
   stat,
-  unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
-import {fromByteArray, toByteArray} from 'base64-js';
+import {fromByteArray} from 'base64-js';
+import {File, FileMode} from 'expo-file-system';
+import {deleteAsync} from 'expo-file-system/legacy';
 import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import type {FileAdapter} from '../storage';
-import {toAbsolutePath, writeToPath} from './filePaths';
+import {toAbsolutePath, toFileUri, writeToPath} from './filePaths';
 
-async function removeIfPresent(absolutePath: string): Promise<void> {
-  if (await exists(absolutePath)) {
-    await unlink(absolutePath);
-  }
+// On Android, react-native-fs shares its thread with the radio libraries' writes.
+// Hashing and deleting take time in proportion to the file, so they use libraries with their own threads.
+
+export function removeIfPresent(absolutePath: string): Promise<void> {
+  return deleteAsync(toFileUri(absolutePath), {idempotent: true});
 }
 
 export async function moveReplacing(
@@ -32,26 +32,63 @@ export async function moveReplacing(
   await moveFile(sourcePath, targetPath);
 }
 
+async function readBytes(
+  path: string,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
+  const absolutePath = toAbsolutePath(path);
+  // A file handle is synchronous; this call lets the event loop run between consecutive reads.
+  const {size} = await stat(absolutePath);
+  const byteCount = Math.min(length, size - offset);
+  if (byteCount <= 0) {
+    return new Uint8Array(0);
+  }
+  const handle = new File(toFileUri(absolutePath)).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+/** `File.write` would ignore a short write on Android, and raise an uncaught exception for a failed append on iOS. */
+function writeBytes(
+  path: string,
+  bytes: Uint8Array,
+  mode: FileMode,
+): Promise<void> {
+  return writeToPath(path, async absolutePath => {
+    const file = new File(toFileUri(absolutePath));
+    // iOS opens only an existing file.
+    if (!file.exists) {
+      file.create();
+    }
+    const handle = file.open(mode);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
+  });
+}
+
 export const fileAdapter: FileAdapter = {
-  write: (path, bytes) =>
-    writeToPath(path, absolutePath =>
-      writeFile(absolutePath, fromByteArray(bytes), 'base64'),
-    ),
+  write: (path, bytes) => writeBytes(path, bytes, FileMode.Truncate),
 
   append: (path, bytes) =>
     writeToPath(path, absolutePath =>
       appendFile(absolutePath, fromByteArray(bytes), 'base64'),
     ),
 
-  read: async (path, offset, length) => {
-    const absolutePath = toAbsolutePath(path);
-    const {size} = await stat(absolutePath);
-    // Android allocates the whole length and throws at the end of the file; iOS reads everything for length 0.
-    const byteCount = Math.min(length, size - offset);
-    return byteCount > 0
-      ? toByteArray(await read(absolutePath, byteCount, offset, 'base64'))
-      : new Uint8Array(0);
+  appendRange: async (path, source) => {
+    const bytes = await readBytes(source.path, source.offset, source.length);
+    await writeBytes(path, bytes, FileMode.Append);
+    return bytes.length;
   },
+
+  read: readBytes,
 
   getSize: async path => {
     const absolutePath = toAbsolutePath(path);
@@ -60,7 +97,7 @@ export const fileAdapter: FileAdapter = {
       : null;
   },
 
-  computeSha256: async path => hash(toAbsolutePath(path), 'sha256'),
+  computeSha256: async path => BlobUtil.fs.hash(toAbsolutePath(path), 'sha256'),
 
   list: async directory => {
     const absolutePath = toAbsolutePath(directory);

@@ -5,6 +5,7 @@ import {fromByteArray, toByteArray} from 'base64-js';
 import {
   DiskFullError,
   type FileAdapter,
+  type FileRange,
   type SqlConnection,
 } from '../../adapters/storage';
 
@@ -45,6 +46,12 @@ export class SqlFileAdapter implements FileAdapter {
       [path, fromByteArray(bytes)],
     );
     this.addChunk(path, new Uint8Array(bytes));
+  }
+
+  async appendRange(path: string, source: FileRange): Promise<number> {
+    const bytes = await this.read(source.path, source.offset, source.length);
+    await this.append(path, bytes);
+    return bytes.length;
   }
 
   async read(

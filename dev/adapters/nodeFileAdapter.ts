@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import {pipeline} from 'node:stream/promises';
 
 import type {FileAdapter} from '../../adapters/storage';
 
@@ -15,29 +16,42 @@ export function createNodeFileAdapter(rootDirectory: string): FileAdapter {
     return absolutePath;
   }
 
+  function readBytes(
+    filePath: string,
+    offset: number,
+    length: number,
+  ): Uint8Array {
+    const descriptor = fs.openSync(resolvePath(filePath), 'r');
+    try {
+      const bytes = new Uint8Array(
+        Math.max(0, Math.min(length, fs.fstatSync(descriptor).size - offset)),
+      );
+      fs.readSync(descriptor, bytes, 0, bytes.length, offset);
+      return bytes;
+    } finally {
+      fs.closeSync(descriptor);
+    }
+  }
+
   return {
     write: async (filePath, bytes) =>
       fs.writeFileSync(prepareWritePath(filePath), bytes),
     append: async (filePath, bytes) =>
       fs.appendFileSync(prepareWritePath(filePath), bytes),
-    read: async (filePath, offset, length) => {
-      const descriptor = fs.openSync(resolvePath(filePath), 'r');
-      try {
-        const bytes = new Uint8Array(
-          Math.max(0, Math.min(length, fs.fstatSync(descriptor).size - offset)),
-        );
-        fs.readSync(descriptor, bytes, 0, bytes.length, offset);
-        return bytes;
-      } finally {
-        fs.closeSync(descriptor);
-      }
+    appendRange: async (filePath, source) => {
+      const bytes = readBytes(source.path, source.offset, source.length);
+      fs.appendFileSync(prepareWritePath(filePath), bytes);
+      return bytes.length;
     },
+    read: async (filePath, offset, length) =>
+      readBytes(filePath, offset, length),
     getSize: async filePath =>
       fs.statSync(resolvePath(filePath), {throwIfNoEntry: false})?.size ?? null,
-    computeSha256: async filePath =>
-      createHash('sha256')
-        .update(fs.readFileSync(resolvePath(filePath)))
-        .digest('hex'),
+    computeSha256: async filePath => {
+      const hash = createHash('sha256');
+      await pipeline(fs.createReadStream(resolvePath(filePath)), hash);
+      return hash.digest('hex');
+    },
     list: async directory =>
       fs.existsSync(resolvePath(directory))
         ? fs

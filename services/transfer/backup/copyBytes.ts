@@ -1,8 +1,7 @@
 import type {FileAdapter} from '../../../adapters/storage';
 import type {Task} from '../../core/Task';
 
-/** The phone passes file data as base64, and converting more than this at once blocks the thread. */
-const CHUNK_BYTES = 128 * 1024;
+const CHUNK_BYTES = 512 * 1024;
 
 interface CopyOptions {
   fromPath: string;
@@ -21,13 +20,15 @@ export async function copyBytes(
   await task.forEachBatch(
     sizeBytes,
     async (start, end) => {
-      const bytes = await files.read(fromPath, offset + start, end - start);
-      if (bytes.length < end - start) {
+      const source = {
+        path: fromPath,
+        offset: offset + start,
+        length: end - start,
+      };
+      if ((await files.appendRange(toPath, source)) < source.length) {
         throw new Error(`${fromPath} ends before byte ${offset + end}`);
       }
-      await task.checkpoint();
-      await files.append(toPath, bytes);
-      onBytesCopied(bytes.length);
+      onBytesCopied(source.length);
     },
     CHUNK_BYTES,
   );

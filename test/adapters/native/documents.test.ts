@@ -1,3 +1,5 @@
+import './fakes/mockFileLibraries';
+
 import fs from 'node:fs';
 
 import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
@@ -8,9 +10,6 @@ import {documentAdapter} from '../../../adapters/native/documents';
 import {fileAdapter} from '../../../adapters/native/files';
 import {DiskFullError} from '../../../adapters/storage';
 
-jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('./fakes/reactNativeFs'),
-);
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},

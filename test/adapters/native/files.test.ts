@@ -1,21 +1,26 @@
+import './fakes/mockFileLibraries';
+
 import fs from 'node:fs';
 
 import {
   appendFile,
   CachesDirectoryPath,
+  DocumentDirectoryPath,
   getFSInfo,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 
 import {fileAdapter as files} from '../../../adapters/native/files';
 import {DiskFullError} from '../../../adapters/storage';
+import {FileHandle, openHandles} from './fakes/expoFileSystem';
 import {setPlatform} from './fakes/setPlatform';
 
-jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('./fakes/reactNativeFs'),
-);
-
 const BYTES = Uint8Array.of(0, 255, 128, 10, 13);
+
+function failNextWrite(error) {
+  jest.spyOn(FileHandle.prototype, 'writeBytes').mockImplementationOnce(() => {
+    throw error;
+  });
+}
 
 describe.each(['android', 'ios'])('on %s', platform => {
   beforeEach(async () => {
@@ -40,6 +45,26 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(await files.read('scans/a/frames', offset, length)).toHaveLength(0);
   });
 
+  test('a write replaces a longer file', async () => {
+    await files.write('scans/a/frames', Uint8Array.of(7));
+    expect(await files.read('scans/a/frames', 0, 10)).toEqual(Uint8Array.of(7));
+  });
+
+  test('ranges are appended in order to a new file', async () => {
+    const path = 'exports/Étang 1';
+    await files.appendRange(path, {
+      path: 'scans/a/frames',
+      offset: 3,
+      length: 2,
+    });
+    await files.appendRange(path, {
+      path: 'scans/a/frames',
+      offset: 1,
+      length: 1,
+    });
+    expect(await files.read(path, 0, 10)).toEqual(Uint8Array.of(10, 13, 255));
+  });
+
   test('a move replaces its target', async () => {
     await files.write('staging/b', Uint8Array.of(7));
     await files.move('staging/b', 'scans/a/frames');
@@ -58,6 +83,31 @@ test('append creates the file, then extends it', async () => {
   await files.append('scans/b', Uint8Array.of(1));
   await files.append('scans/b', Uint8Array.of(2));
   expect(await files.read('scans/b', 0, 10)).toEqual(Uint8Array.of(1, 2));
+});
+
+test('a range past the end of its source gives the shorter byte count', async () => {
+  await files.write('scans/a', BYTES);
+  expect(
+    await files.appendRange('scans/b', {
+      path: 'scans/a',
+      offset: 3,
+      length: 10,
+    }),
+  ).toBe(2);
+});
+
+test('a read starts at an offset beyond 4 GiB', async () => {
+  const offset = 2 ** 32 + 1;
+  await files.write('sparse', new Uint8Array(0));
+  fs.truncateSync(`${DocumentDirectoryPath}/data/sparse`, offset);
+  await files.append('sparse', BYTES);
+  expect(await files.read('sparse', offset, 10)).toEqual(BYTES);
+});
+
+test('a failed write closes its handle', async () => {
+  failNextWrite(new Error('EIO'));
+  await expect(files.write('scans/a', BYTES)).rejects.toThrow('EIO');
+  expect(openHandles.size).toBe(0);
 });
 
 test('reading a missing file rejects', async () => {
@@ -108,15 +158,13 @@ test("Android's ENOSPC is a full disk", async () => {
 });
 
 test("iOS's ENOENT with no free space is a full disk", async () => {
-  writeFile.mockRejectedValueOnce(
-    new Error('ENOENT: no such file or directory'),
-  );
+  failNextWrite(new Error('ENOENT: no such file or directory'));
   getFSInfo.mockResolvedValueOnce({freeSpace: 4096});
   await expect(files.write('scans/a', BYTES)).rejects.toThrow(DiskFullError);
 });
 
 test('a write failure with free space keeps its own error', async () => {
   const error = new Error('EIO');
-  writeFile.mockRejectedValueOnce(error);
+  failNextWrite(error);
   await expect(files.write('scans/a', BYTES)).rejects.toBe(error);
 });

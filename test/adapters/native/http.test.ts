@@ -1,3 +1,5 @@
+import './fakes/mockFileLibraries';
+
 import fs from 'node:fs';
 
 import BlobUtil from 'react-native-blob-util';
@@ -8,11 +10,6 @@ import {
   MAX_REDIRECT_COUNT,
   MAX_TEXT_BYTES,
 } from '../../../adapters/native/http';
-
-jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('./fakes/reactNativeFs'),
-);
-jest.mock('react-native-blob-util', () => ({config: jest.fn()}));
 
 const FIRST_URL = 'https://updates.example/firmware/BB-2';
 const {signal} = new AbortController();

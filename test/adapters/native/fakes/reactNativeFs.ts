@@ -1,5 +1,4 @@
 // react-native-fs on a temporary directory, with the quirks of its native code.
-import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -17,31 +16,13 @@ export const exists = async filePath => fs.existsSync(filePath);
 export const stat = async filePath => fs.statSync(filePath);
 export const mkdir = async directory =>
   fs.mkdirSync(directory, {recursive: true});
-export const unlink = async filePath => fs.rmSync(filePath, {recursive: true});
 export const readDir = async directory =>
   fs.readdirSync(directory, {withFileTypes: true});
 
-export const writeFile = jest.fn(
-  async (filePath, contents, encoding = 'utf8') =>
-    fs.writeFileSync(filePath, contents, encoding),
-);
 export const appendFile = jest.fn(
   async (filePath, contents, encoding = 'utf8') =>
     fs.appendFileSync(filePath, contents, encoding),
 );
-
-export async function hash(filePath, algorithm) {
-  return createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex');
-}
-
-export async function read(filePath, length, position, encoding = 'utf8') {
-  const bytes = fs.readFileSync(filePath);
-  if (Platform.OS === 'android' && position >= bytes.length) {
-    throw new Error('Read returned -1 bytes');
-  }
-  const buffer = Buffer.alloc(length === 0 ? bytes.length : length);
-  return buffer.toString(encoding, 0, bytes.copy(buffer, 0, position));
-}
 
 export async function moveFile(fromPath, toPath) {
   fs.accessSync(fromPath);

@@ -98,7 +98,7 @@ test('no read or write grows with the size of a scan', async () => {
   const lengths = read.mock.calls.map(([, , length]) => length);
   await createBackup(app);
   lengths.push(...append.mock.calls.map(([, bytes]) => bytes.length));
-  expect(Math.max(...lengths.filter(Number.isFinite))).toBe(128 * 1024);
+  expect(Math.max(...lengths.filter(Number.isFinite))).toBe(512 * 1024);
 });
 
 test('the backup fixture of format version 1 restores', async () => {
