@@ -52,10 +52,18 @@ export interface MapShapes {
   lines: MapLine[];
 }
 
-export interface MapBoat {
-  pin: MapPin;
-  trail: MapShapes;
-}
+/** From bottom to top; the pins and then the boat lie above them. Both renderers draw every layer in this list. */
+export const SHAPE_LAYER_NAMES = [
+  'depthMap',
+  'track',
+  'rangeRings',
+  'route',
+  'trail',
+  'approach',
+] as const;
+
+export type ShapeLayerName = (typeof SHAPE_LAYER_NAMES)[number];
+export type ShapeLayers = Partial<Record<ShapeLayerName, MapShapes>>;
 
 export interface CameraRequest {
   camera: MapCamera;
@@ -84,29 +92,17 @@ export interface MapViewProps {
   onLongPress(position: Position): void;
 }
 
-/** The layers from bottom to top are depth map, track, range rings, route, the boat's trail, pins and boat. */
-export interface MapContentSetters<DepthLayer> {
+/** One map on the screen. `MapView` fills its parent, and the setters work before it mounts. */
+export interface MapRenderer<ViewProps = MapViewProps> {
+  MapView: ComponentType<ViewProps>;
   /** Replaces a pin with the same `id`. */
   addPin(pin: MapPin): void;
   removePin(id: string): void;
+  /** Sets the shapes of the layer `track`. */
   setTrack(track: MapShapes): void;
-  setBoat(boat: MapBoat | null): void;
+  setBoat(boat: MapPin | null): void;
   setLayer(layer: MapLayer): void;
-  setRangeRings(rangeRings: MapShapes): void;
-  /** A route, a mission's path or a survey area. */
-  setRoute(route: MapShapes): void;
-  setDepthMap(depthMap: DepthLayer | null): void;
-}
-
-/**
- * One map on the screen. `MapView` fills its parent, and the setters work before it mounts.
- * An online renderer receives only the visible area, already simplified and capped in object count.
- */
-export interface MapRenderer<
-  DepthLayer = MapShapes,
-  ViewProps = MapViewProps,
-> extends MapContentSetters<DepthLayer> {
-  MapView: ComponentType<ViewProps>;
+  setShapes(layerName: ShapeLayerName, shapes: MapShapes): void;
 }
 
 export interface OnlineMapAdapter {

@@ -35,7 +35,7 @@ export function LiveMap(): ReactElement {
       spots={spots}
       boat={boat}
       homePosition={homePosition}
-      route={missionShapes}
+      shapeLayers={{route: missionShapes}}
       onLongPress={useAddSpot(depthMap)}
       placeholder={<MapPlaceholder isLoading={isPending} />}>
       <ButtonColumn>

@@ -92,8 +92,7 @@ export function RecordMap({
         selectedSpotId={singleSpot?.id}
         markers={markers}
         movingMarker={cursorMarker}
-        route={routeShapes}
-        track={track?.shapes}
+        shapeLayers={{track: track?.shapes, route: routeShapes}}
         placeholder={
           <MapPlaceholder isLoading={scan ? !track : status === 'building'} />
         }

@@ -1,21 +1,25 @@
 import {View} from 'react-native';
 
-import {createMapContent} from '../../adapters/mapContent';
+import {createMapRenderer} from '../../adapters/mapContent';
 
-/** An `OnlineMapAdapter` that records every call as `{name, parameter}`. Its view exposes its props to tests. */
+/** An `OnlineMapAdapter` that records every call as `{name, parameters}`. Its view exposes its props to tests. */
 export function createFakeOnlineMap({
   initialize = async () => {},
   hasSatellite = false,
 } = {}) {
   const calls = [];
-  const {store, setters} = createMapContent();
+  const {store, MapView, ...setters} = createMapRenderer(props => (
+    <View testID="online-map" {...props} />
+  ));
 
-  const recordCalls = (name, method) => parameter => {
-    calls.push({name, parameter});
-    return method(parameter);
-  };
+  const recordCalls =
+    (name, method) =>
+    (...parameters) => {
+      calls.push({name, parameters});
+      return method(...parameters);
+    };
   const createRenderer = () => ({
-    MapView: props => <View testID="online-map" {...props} />,
+    MapView,
     ...Object.fromEntries(
       Object.entries(setters).map(([name, setter]) => [
         name,

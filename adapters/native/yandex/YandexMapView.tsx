@@ -1,12 +1,12 @@
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {PixelRatio, StyleSheet} from 'react-native';
 import {type Point, Yamap, type YamapRef} from 'react-native-yamap-plus';
-import {type StoreApi, useStore} from 'zustand';
+import {useStore} from 'zustand';
 
 import type {MapCamera} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
 import type {MapViewProps} from '../../map';
-import type {MapContent} from '../../mapContent';
+import type {MapContentProps} from '../../mapContent';
 import {YandexOverlays} from './YandexOverlays';
 
 const CAMERA_ANIMATION_S = 0.3;
@@ -35,7 +35,7 @@ export function YandexMapView({
   onCameraIdle,
   onPress,
   onLongPress,
-}: MapViewProps & {store: StoreApi<MapContent>}): ReactElement {
+}: MapViewProps & MapContentProps): ReactElement {
   const map = useRef<YamapRef>(null);
   const layer = useStore(store, content => content.layer);
   // iOS applies `initialRegion` again whenever it changes.

@@ -1,20 +1,12 @@
 import {memo, type ReactElement} from 'react';
 import {PixelRatio} from 'react-native';
 import {Marker, Polygon, Polyline} from 'react-native-yamap-plus';
-import {type StoreApi, useStore} from 'zustand';
+import {useStore} from 'zustand';
 
-import type {MapPin, MapShapes} from '../../map';
-import {type MapContent, NO_SHAPES} from '../../mapContent';
+import {type MapPin, type MapShapes, SHAPE_LAYER_NAMES} from '../../map';
+import {type MapContentProps, NO_SHAPES} from '../../mapContent';
 
-const LAYERS = [
-  'depthMap',
-  'track',
-  'rangeRings',
-  'route',
-  'trail',
-  'pins',
-  'boat',
-] as const;
+const LAYERS = [...SHAPE_LAYER_NAMES, 'pins', 'boat'] as const;
 type LayerName = (typeof LAYERS)[number];
 
 /** More than any layer holds, and small enough for exact 32-bit floats. */
@@ -92,21 +84,21 @@ const Pin = memo(function Pin({
 /** Renders no wrapper view, because the native map accepts shapes only as its direct children. */
 export const YandexOverlays = memo(function YandexOverlays({
   store,
-}: {
-  store: StoreApi<MapContent>;
-}): ReactElement {
-  const {depthMap, track, rangeRings, route, pins, boat} = useStore(store);
+}: MapContentProps): ReactElement {
+  const {shapeLayers, pins, boat} = useStore(store);
   return (
     <>
-      <Shapes layer="depthMap" shapes={depthMap ?? NO_SHAPES} />
-      <Shapes layer="track" shapes={track} />
-      <Shapes layer="rangeRings" shapes={rangeRings} />
-      <Shapes layer="route" shapes={route} />
-      <Shapes layer="trail" shapes={boat?.trail ?? NO_SHAPES} />
+      {SHAPE_LAYER_NAMES.map(name => (
+        <Shapes
+          key={name}
+          layer={name}
+          shapes={shapeLayers[name] ?? NO_SHAPES}
+        />
+      ))}
       {pins.map(pin => (
         <Pin key={pin.id} layer="pins" pin={pin} />
       ))}
-      {boat && <Pin layer="boat" pin={boat.pin} />}
+      {boat && <Pin layer="boat" pin={boat} />}
     </>
   );
 });

@@ -55,13 +55,14 @@ export function createRouteShapes(
 }
 
 /** The straight leg that the boat would take to the first waypoint. */
-export function createApproachLines(
+export function createApproachShapes(
   boatPosition: Position,
   target: Position,
   colors: MapColors,
-): MapLine[] {
+): MapShapes {
   const style = {color: colors.route, widthDp: 2, dashDp: 5};
-  return [createLine('approach', [boatPosition, target], style)];
+  const line = createLine('approach', [boatPosition, target], style);
+  return {polygons: [], lines: [line]};
 }
 
 export function createSurveyShapes(

@@ -3,27 +3,21 @@ import {sort} from 'd3-array';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
-import {useStore, type StoreApi} from 'zustand';
+import {useStore} from 'zustand';
 
-import type {MapContent} from '../../../adapters/mapContent';
+import {SHAPE_LAYER_NAMES} from '../../../adapters/map';
+import {NO_SHAPES, type MapContentProps} from '../../../adapters/mapContent';
+import type {DepthLayer} from '../../../models/depthLayer';
 import type {MapCamera, Size} from '../../../models/mapCamera';
 import type {MapColors} from '../../../stylesheets/mapColors';
-import type {DepthDrawing} from './DepthDrawing';
 import {DepthTiles} from './DepthTiles';
 import {GridLines} from './GridLines';
 import {PinImage} from './PinImage';
-import type {ShapeDrawing} from './ShapeDrawing';
 import {ShapeLayer} from './ShapeLayer';
 
-export interface ChartDrawings {
-  content: StoreApi<MapContent>;
-  depth: DepthDrawing;
-  /** From bottom to top. */
-  shapes: Record<string, ShapeDrawing>;
-}
-
-interface ChartCanvasProps {
-  drawings: ChartDrawings;
+export interface ChartCanvasProps extends MapContentProps {
+  /** Drawn as tiles, in place of the shapes of the layer `depthMap`. */
+  depthLayer: DepthLayer | null;
   camera: SharedValue<MapCamera>;
   size: Size;
   colors: MapColors;
@@ -32,13 +26,14 @@ interface ChartCanvasProps {
 
 /** Memoised, because Skia records the whole scene again at each render of a `Canvas`. */
 export const ChartCanvas = memo(function ChartCanvas({
-  drawings,
+  store,
+  depthLayer,
   camera,
   size,
   colors,
   gridSpacingM,
 }: ChartCanvasProps): ReactElement {
-  const {pins, boat} = useStore(drawings.content);
+  const {shapeLayers, pins, boat} = useStore(store);
   const toCentre = [
     {translateX: size.width / 2},
     {translateY: size.height / 2},
@@ -47,14 +42,21 @@ export const ChartCanvas = memo(function ChartCanvas({
     <Canvas style={styles.canvas} colorSpace="srgb">
       <Group transform={toCentre}>
         <GridLines camera={camera} spacingM={gridSpacingM} colors={colors} />
-        <DepthTiles camera={camera} drawing={drawings.depth} />
-        {Object.entries(drawings.shapes).map(([name, drawing]) => (
-          <ShapeLayer key={name} camera={camera} drawing={drawing} />
-        ))}
+        {SHAPE_LAYER_NAMES.map(name =>
+          name === 'depthMap' ? (
+            <DepthTiles key={name} camera={camera} depthLayer={depthLayer} />
+          ) : (
+            <ShapeLayer
+              key={name}
+              camera={camera}
+              shapes={shapeLayers[name] ?? NO_SHAPES}
+            />
+          ),
+        )}
         {sort(pins, pin => pin.zIndex).map(pin => (
           <PinImage key={pin.id} camera={camera} pin={pin} />
         ))}
-        {boat && <PinImage camera={camera} pin={boat.pin} />}
+        {boat && <PinImage camera={camera} pin={boat} />}
       </Group>
     </Canvas>
   );

@@ -1,5 +1,5 @@
 import {Group, Path, Picture} from '@shopify/react-native-skia';
-import {memo, type ReactElement} from 'react';
+import {memo, useEffect, useState, type ReactElement} from 'react';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
@@ -7,7 +7,7 @@ import type {DepthLayer} from '../../../models/depthLayer';
 import type {MapCamera} from '../../../models/mapCamera';
 import {clamp} from '../../../models/math';
 import {useChartSpace} from './chartSpace';
-import type {DepthDrawing, TileDrawing} from './DepthDrawing';
+import {DepthDrawing, type TileDrawing} from './DepthDrawing';
 
 const MINOR_CONTOUR_WIDTH_DP = 0.7;
 const MAJOR_CONTOUR_WIDTH_DP = 1;
@@ -64,11 +64,14 @@ function TileGroup({camera, layer, tiles}: Props): ReactElement {
 
 export const DepthTiles = memo(function DepthTiles({
   camera,
-  drawing,
+  depthLayer,
 }: {
   camera: SharedValue<MapCamera>;
-  drawing: DepthDrawing;
+  depthLayer: DepthLayer | null;
 }): ReactElement | null {
+  const [drawing] = useState(() => new DepthDrawing());
+  useEffect(() => void drawing.update(depthLayer), [drawing, depthLayer]);
+  useEffect(() => () => void drawing.update(null), [drawing]);
   const {layer, tiles} = useStore(drawing.store);
   return layer && <TileGroup camera={camera} layer={layer} tiles={tiles} />;
 });

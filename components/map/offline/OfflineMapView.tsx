@@ -4,27 +4,27 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {withTiming} from 'react-native-reanimated';
 
 import type {MapViewProps} from '../../../adapters/map';
-import type {MapColors} from '../../../stylesheets/mapColors';
-import {ChartCanvas, type ChartDrawings} from './ChartCanvas';
+import type {MapContentProps} from '../../../adapters/mapContent';
+import {ChartCanvas, type ChartCanvasProps} from './ChartCanvas';
 import {
   MOVE_TIMING,
   useMapGestures,
   type GestureOptions,
 } from './useMapGestures';
 
-export interface OfflineMapViewProps
-  extends GestureOptions, Pick<MapViewProps, 'cameraRequest'> {
-  colors: MapColors;
-  gridSpacingM: number;
-}
+export type OfflineMapViewProps = GestureOptions &
+  Pick<MapViewProps, 'cameraRequest'> &
+  Omit<ChartCanvasProps, 'store'>;
 
+/** The grid: a complete map that needs no network, and looks the same in every `MapLayer`. */
 export function OfflineMapView({
-  drawings,
+  store,
+  depthLayer,
   cameraRequest,
   colors,
   gridSpacingM,
   ...gestureOptions
-}: OfflineMapViewProps & {drawings: ChartDrawings}): ReactElement {
+}: OfflineMapViewProps & MapContentProps): ReactElement {
   const {camera, size} = gestureOptions;
   const gesture = useMapGestures(gestureOptions);
 
@@ -39,7 +39,8 @@ export function OfflineMapView({
     <GestureDetector gesture={gesture}>
       <View style={styles.fill} collapsable={false} testID="offline-map">
         <ChartCanvas
-          drawings={drawings}
+          store={store}
+          depthLayer={depthLayer}
           camera={camera}
           size={size}
           colors={colors}

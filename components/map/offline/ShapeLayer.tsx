@@ -1,11 +1,16 @@
 import {DashPathEffect, Group, Path} from '@shopify/react-native-skia';
-import {memo, type ReactElement} from 'react';
+import {memo, useEffect, useMemo, type ReactElement} from 'react';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
-import {useStore} from 'zustand';
 
+import type {MapShapes} from '../../../adapters/map';
 import type {MapCamera} from '../../../models/mapCamera';
 import {useChartSpace} from './chartSpace';
-import type {ShapeDrawing, ShapePaths, StyledPath} from './ShapeDrawing';
+import {
+  createShapePaths,
+  type ShapePaths,
+  type StyledPath,
+} from './createShapePaths';
+import {disposeLater} from './skiaResources';
 
 function ShapePath({
   styledPath: {path, color, stroke},
@@ -36,15 +41,14 @@ function ShapePath({
 
 function ShapeGroup({
   camera,
-  shapes,
-}: {
-  camera: SharedValue<MapCamera>;
-  shapes: ShapePaths;
-}): ReactElement {
-  const {transform, unitsPerDp} = useChartSpace(camera, shapes.origin);
+  origin,
+  paths,
+}: ShapePaths & {camera: SharedValue<MapCamera>}): ReactElement {
+  const {transform, unitsPerDp} = useChartSpace(camera, origin);
+  useEffect(() => () => disposeLater(paths.map(({path}) => path)), [paths]);
   return (
     <Group transform={transform}>
-      {shapes.paths.map(styledPath => (
+      {paths.map(styledPath => (
         <ShapePath
           key={styledPath.key}
           styledPath={styledPath}
@@ -57,19 +61,19 @@ function ShapeGroup({
 
 export const ShapeLayer = memo(function ShapeLayer({
   camera,
-  drawing,
+  shapes,
 }: {
   camera: SharedValue<MapCamera>;
-  drawing: ShapeDrawing;
+  shapes: MapShapes;
 }): ReactElement | null {
-  const shapes = useStore(drawing.store, state => state.shapes);
+  const group = useMemo(() => createShapePaths(shapes), [shapes]);
   // A new origin remounts the group, because its transform would otherwise follow the paths a frame late.
   return (
-    shapes && (
+    group && (
       <ShapeGroup
-        key={`${shapes.origin.lat},${shapes.origin.lon}`}
+        key={`${group.origin.lat},${group.origin.lon}`}
         camera={camera}
-        shapes={shapes}
+        {...group}
       />
     )
   );

@@ -55,7 +55,7 @@ export function MapScreen(): ReactElement {
     content.updateSelection({scanId});
   useMapParams({viewport, controls, selectScan});
 
-  const boatWithApproach = useBoatApproach(boat, panelContent.target);
+  const approach = useBoatApproach(boat?.marker.position, panelContent.target);
   const isDrafting = getDraft(panel) !== null;
   const selectHome = useStableCallback(() => {
     if (homePosition) {
@@ -115,10 +115,13 @@ export function MapScreen(): ReactElement {
       selectedSpotId={panelContent.spot?.id}
       markers={panelContent.markers}
       movingMarker={phoneMarker}
-      boat={boatWithApproach}
+      boat={boat}
       homePosition={homePosition}
-      track={track?.shapes}
-      route={panelContent.shapes ?? content.missionShapes}
+      shapeLayers={{
+        track: track?.shapes,
+        route: panelContent.shapes ?? content.missionShapes,
+        approach,
+      }}
       legend={
         hasLegend &&
         legendScale && (

@@ -2,7 +2,7 @@ import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
-import type {CameraRequest, MapShapes} from '../../../adapters/map';
+import type {CameraRequest, ShapeLayers} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
 import {
   getFreeArea,
@@ -40,8 +40,8 @@ export interface MapScene extends SpotOptions, HomeOptions {
   /** The phone or a playback cursor; its moves do not lay out the labels again. */
   movingMarker?: MapMarker | null;
   boat?: BoatContent | null;
-  track?: MapShapes;
-  route?: MapShapes;
+  /** The depth map, the range rings and the trail follow from the other fields. */
+  shapeLayers: ShapeLayers;
   legend?: ReactNode;
   /** Keeps the scale bar and the legend clear of panels; null hides them. */
   footerInsets?: FooterInsets | null;
@@ -88,7 +88,7 @@ export function MapLayers({
     () => [...home.markers, ...spots, ...(sceneMarkers ?? [])],
     [home, spots, sceneMarkers],
   );
-  const route = scene.route ?? NO_SHAPES;
+  const route = scene.shapeLayers.route ?? NO_SHAPES;
   // A boat has a caption only while it stands still at its last position.
   const stillBoat = boat?.marker.caption === undefined ? null : boat.marker;
   const labelledMarkers = useMemo(
@@ -106,11 +106,13 @@ export function MapLayers({
     settledCamera,
     request,
     isInteractive: scene.isInteractive ?? true,
+    depthLayer: overlay?.layer ?? null,
     content: {
-      depthMap: overlay?.layer ?? null,
-      track: scene.track ?? NO_SHAPES,
-      rangeRings: home.rings,
-      route,
+      shapeLayers: {
+        ...scene.shapeLayers,
+        rangeRings: home.rings,
+        trail: boat?.trail,
+      },
       pins: useMemo(
         () =>
           markers
@@ -119,8 +121,7 @@ export function MapLayers({
         [markers, movingMarker, colors],
       ),
       boat: useMemo(
-        () =>
-          boat ? {pin: toPin(boat.marker, colors), trail: boat.trail} : null,
+        () => (boat ? toPin(boat.marker, colors) : null),
         [boat, colors],
       ),
     },

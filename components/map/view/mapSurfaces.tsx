@@ -7,6 +7,7 @@ import type {
   MapViewProps,
   OnlineMapAdapter,
 } from '../../../adapters/map';
+import {createMapRenderer} from '../../../adapters/mapContent';
 import type {DepthLayer} from '../../../models/depthLayer';
 import {
   getMetresPerDp,
@@ -21,7 +22,10 @@ import {
 } from '../../../services/map/simplifyShapes';
 import {useTheme} from '../../../stylesheets';
 import {useSettings} from '../../generic/useSettings';
-import {OfflineMapRenderer} from '../offline/OfflineMapRenderer';
+import {
+  OfflineMapView,
+  type OfflineMapViewProps,
+} from '../offline/OfflineMapView';
 import {useMapColors} from '../useMapColors';
 import type {MapViewport} from './MapViewport';
 import {useRendererContent, type RendererContent} from './useRendererContent';
@@ -34,7 +38,8 @@ interface SurfaceProps extends Pick<
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
   request: CameraRequest | null;
-  content: RendererContent<DepthLayer>;
+  content: RendererContent;
+  depthLayer: DepthLayer | null;
 }
 
 /** A renderer that takes over starts where the other one was, not at the last request. */
@@ -58,7 +63,9 @@ export function OfflineSurface({
   content,
   ...viewProps
 }: SurfaceProps & {size: Size; hasDoubleTap: boolean}): ReactElement {
-  const [renderer] = useState(() => new OfflineMapRenderer());
+  const [renderer] = useState(() =>
+    createMapRenderer<OfflineMapViewProps>(OfflineMapView),
+  );
   useRendererContent(renderer, content);
   return (
     <renderer.MapView
@@ -72,6 +79,7 @@ export function OfflineSurface({
   );
 }
 
+/** Each shape is a native view here, so the depth map and the track are limited to the visible area. */
 export function OnlineSurface({
   adapter,
   viewport,
@@ -79,7 +87,8 @@ export function OnlineSurface({
   settledCamera,
   request,
   loadedSize,
-  content,
+  content: {shapeLayers, pins, boat},
+  depthLayer,
   ...viewProps
 }: SurfaceProps & {adapter: OnlineMapAdapter; loadedSize: Size}): ReactElement {
   const [renderer] = useState(() => adapter.createRenderer());
@@ -96,14 +105,19 @@ export function OnlineSurface({
     [settledCamera, loadedSize],
   );
   const depthMap = useMemo(
-    () => content.depthMap && simplifyDepthLayer(content.depthMap, area),
-    [content.depthMap, area],
+    () => (depthLayer ? simplifyDepthLayer(depthLayer, area) : undefined),
+    [depthLayer, area],
   );
   const track = useMemo(
-    () => filterVisibleShapes(content.track, area.bounds),
-    [content.track, area],
+    () =>
+      shapeLayers.track && filterVisibleShapes(shapeLayers.track, area.bounds),
+    [shapeLayers.track, area],
   );
-  useRendererContent(renderer, {...content, depthMap, track});
+  useRendererContent(renderer, {
+    shapeLayers: {...shapeLayers, depthMap, track},
+    pins,
+    boat,
+  });
 
   return (
     <renderer.MapView

@@ -1,9 +1,14 @@
 import {useEffect, useRef} from 'react';
 
-import type {MapContentSetters, MapPin} from '../../../adapters/map';
+import {
+  SHAPE_LAYER_NAMES,
+  type MapPin,
+  type MapRenderer,
+  type ShapeLayers,
+} from '../../../adapters/map';
 import {NO_SHAPES, type MapContent} from '../../../adapters/mapContent';
 
-export type RendererContent<DepthLayer> = Omit<MapContent<DepthLayer>, 'layer'>;
+export type RendererContent = Omit<MapContent, 'layer'>;
 
 function arePinsEqual(first: MapPin, second: MapPin | undefined): boolean {
   return (
@@ -14,16 +19,28 @@ function arePinsEqual(first: MapPin, second: MapPin | undefined): boolean {
   );
 }
 
-/** Passes on each part of `content` when it changes, and empties the renderer on unmount. */
-export function useRendererContent<DepthLayer>(
-  renderer: MapContentSetters<DepthLayer>,
-  {depthMap, track, rangeRings, route, pins, boat}: RendererContent<DepthLayer>,
+/** Passes on each part of the content when it changes. */
+export function useRendererContent(
+  renderer: Omit<MapRenderer, 'MapView'>,
+  {shapeLayers, pins, boat}: RendererContent,
 ): void {
-  useEffect(() => renderer.setDepthMap(depthMap), [renderer, depthMap]);
-  useEffect(() => renderer.setTrack(track), [renderer, track]);
-  useEffect(() => renderer.setRangeRings(rangeRings), [renderer, rangeRings]);
-  useEffect(() => renderer.setRoute(route), [renderer, route]);
   useEffect(() => renderer.setBoat(boat), [renderer, boat]);
+
+  const previousLayers = useRef<ShapeLayers>({});
+  useEffect(() => {
+    for (const name of SHAPE_LAYER_NAMES) {
+      if (shapeLayers[name] === previousLayers.current[name]) {
+        continue;
+      }
+      const shapes = shapeLayers[name] ?? NO_SHAPES;
+      if (name === 'track') {
+        renderer.setTrack(shapes);
+      } else {
+        renderer.setShapes(name, shapes);
+      }
+    }
+    previousLayers.current = shapeLayers;
+  }, [renderer, shapeLayers]);
 
   const addedPins = useRef(new Map<string, MapPin>());
   useEffect(() => {
@@ -40,15 +57,4 @@ export function useRendererContent<DepthLayer>(
       }
     }
   }, [renderer, pins]);
-
-  useEffect(
-    () => () => {
-      renderer.setDepthMap(null);
-      renderer.setTrack(NO_SHAPES);
-      renderer.setRangeRings(NO_SHAPES);
-      renderer.setRoute(NO_SHAPES);
-      renderer.setBoat(null);
-    },
-    [renderer],
-  );
 }

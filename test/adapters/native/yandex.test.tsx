@@ -177,15 +177,13 @@ describe('view', () => {
 
 describe('overlays', () => {
   function setEveryLayer(renderer) {
-    renderer.setBoat({
-      pin: createPin('boat', {rotationDeg: 270}),
-      trail: createLines('trail'),
-    });
+    renderer.setBoat(createPin('boat', {rotationDeg: 270}));
+    renderer.setShapes('trail', createLines('trail'));
     renderer.addPin(createPin('spot', {zIndex: 9}));
-    renderer.setRoute(createLines('route'));
-    renderer.setRangeRings(createLines('ring'));
+    renderer.setShapes('route', createLines('route'));
+    renderer.setShapes('rangeRings', createLines('ring'));
     renderer.setTrack(createLines('track'));
-    renderer.setDepthMap({
+    renderer.setShapes('depthMap', {
       ...createLines('contour'),
       polygons: [{id: 'band', points: POINTS, holes: [POINTS], color: 'blue'}],
     });
@@ -236,7 +234,9 @@ describe('overlays', () => {
   });
 
   test('a dashed line has equal dashes and gaps', () => {
-    renderMap(renderer => renderer.setRoute(createLines('route', {dashDp: 6})));
+    renderMap(renderer =>
+      renderer.setShapes('route', createLines('route', {dashDp: 6})),
+    );
     expect(getProps('Polyline')).toMatchObject([
       {dashLength: 6, gapLength: 6, strokeWidth: 2, strokeColor: 'red'},
     ]);
@@ -258,12 +258,10 @@ describe('overlays', () => {
   test('moving the boat does not send the depth map again', () => {
     const {renderer} = renderMap(setEveryLayer);
     const [polygonProps] = getProps('Polygon');
-    act(() =>
-      renderer.setBoat({
-        pin: createPin('boat', {position: POINTS[1]}),
-        trail: createLines('trail'),
-      }),
-    );
+    act(() => {
+      renderer.setBoat(createPin('boat', {position: POINTS[1]}));
+      renderer.setShapes('trail', createLines('trail'));
+    });
     expect(getProps('Polygon')[0]).toBe(polygonProps);
   });
 });

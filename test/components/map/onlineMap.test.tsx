@@ -58,7 +58,8 @@ describe('the online map', () => {
     const onlineMap = createFakeOnlineMap();
     const {spot} = await openLake(onlineMap);
 
-    const {pins, track, boat, depthMap, rangeRings} = onlineMap.getContent();
+    const {pins, boat, shapeLayers} = onlineMap.getContent();
+    const {track, depthMap, rangeRings} = shapeLayers;
     expect(screen.queryByTestId('offline-map')).toBeNull();
     expect(pins.map(pin => pin.id)).toEqual(
       expect.arrayContaining(['home', `spot/${spot.id}`]),
@@ -66,7 +67,7 @@ describe('the online map', () => {
     expect(new Set(track.lines.map(line => line.color)).size).toBeGreaterThan(
       3,
     );
-    expect(boat.pin.icon.uri).toMatch(/^data:image\/png;base64,iVBOR/);
+    expect(boat.icon.uri).toMatch(/^data:image\/png;base64,iVBOR/);
     expect(rangeRings.lines).toHaveLength(4);
     expect(depthMap.polygons.length).toBeGreaterThan(0);
     expect(
@@ -82,9 +83,35 @@ describe('the online map', () => {
     await advanceTime(3000);
 
     const homeCalls = onlineMap.calls.filter(
-      ({name, parameter}) => name === 'addPin' && parameter.id === 'home',
+      ({name, parameters}) => name === 'addPin' && parameters[0].id === 'home',
     );
     expect(homeCalls).toHaveLength(1);
+  });
+
+  test('is not given an unchanged layer again', async () => {
+    const onlineMap = createFakeOnlineMap();
+    const {simulation} = await openLake(onlineMap);
+    onlineMap.calls.length = 0;
+
+    simulation.devices.fullBoat.setPosition(getLakePosition(5, 20));
+    await advanceTime(3000);
+
+    const layerNames = onlineMap.calls
+      .filter(({name}) => name === 'setShapes')
+      .map(({parameters}) => parameters[0]);
+    expect(new Set(layerNames)).toEqual(new Set(['trail']));
+  });
+
+  test('loses the track of a hidden scan', async () => {
+    const onlineMap = createFakeOnlineMap();
+    await openLake(onlineMap);
+
+    await press(/^Hide/);
+
+    expect(onlineMap.calls).toContainEqual({
+      name: 'setTrack',
+      parameters: [{polygons: [], lines: []}],
+    });
   });
 
   test('loses the pin of a deleted spot', async () => {
@@ -95,7 +122,7 @@ describe('the online map', () => {
 
     expect(onlineMap.calls).toContainEqual({
       name: 'removePin',
-      parameter: `spot/${spot.id}`,
+      parameters: [`spot/${spot.id}`],
     });
   });
 
@@ -116,7 +143,7 @@ describe('the online map', () => {
 
     expect(onlineMap.calls).toContainEqual({
       name: 'setLayer',
-      parameter: 'satellite',
+      parameters: ['satellite'],
     });
   });
 

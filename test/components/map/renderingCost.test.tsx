@@ -5,6 +5,7 @@ import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {LabelOverlay} from '../../../components/map/view/LabelOverlay';
 import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
+import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot} from '../../support/createRecord';
 import {
@@ -114,6 +115,24 @@ test('1,000 spots are all in view as a bounded number of markers', async () => {
     PIN_COUNT,
   );
   expect(listDrawnElements('skImage').length).toBeLessThan(100);
+});
+
+test('a closed map disposes its Skia paths', async () => {
+  const app = await renderApp();
+  await createSurveyedWater(app);
+  await connectDevice(app, 'fullBoat');
+  await openMap();
+  const elements = listDrawnElements('skPath');
+  const rings = elements.find(
+    ({color}) => color === MAP_COLORS.light.rangeRing,
+  );
+  const contours = elements.find(({color}) => color === undefined);
+
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(rings.path.ref.isDeleted()).toBe(true);
+  expect(contours.path.ref.isDeleted()).toBe(true);
 });
 
 describe('a moving boat', () => {

@@ -1,11 +1,10 @@
 import type {SkPath} from '@shopify/react-native-skia';
 import {groups} from 'd3-array';
-import {createStore} from 'zustand/vanilla';
 
 import type {MapShapes} from '../../../adapters/map';
 import type {Position} from '../../../models/position';
 import {toChartPoint} from './chartSpace';
-import {createPath, disposeLater} from './skiaResources';
+import {createPath} from './skiaResources';
 
 export interface StyledPath {
   key: string;
@@ -20,7 +19,10 @@ export interface ShapePaths {
   paths: StyledPath[];
 }
 
-function createShapePaths({polygons, lines}: MapShapes): ShapePaths | null {
+export function createShapePaths({
+  polygons,
+  lines,
+}: MapShapes): ShapePaths | null {
   const origin = (polygons[0] ?? lines[0])?.points[0];
   if (!origin) {
     return null;
@@ -48,17 +50,4 @@ function createShapePaths({polygons, lines}: MapShapes): ShapePaths | null {
     stroke: group[0],
   }));
   return {origin, paths: [...fills, ...strokes]};
-}
-
-/** The Skia paths of one layer of shapes. */
-export class ShapeDrawing {
-  readonly store = createStore<{shapes: ShapePaths | null}>(() => ({
-    shapes: null,
-  }));
-
-  readonly update = (shapes: MapShapes): void => {
-    const previous = this.store.getState().shapes?.paths ?? [];
-    this.store.setState({shapes: createShapePaths(shapes)});
-    disposeLater(previous.map(({path}) => path));
-  };
 }
