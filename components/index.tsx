@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {TabBar} from './app/TabBar';
 import {DevicesStack} from './devices';
 import {ActivationScreen} from './devices/ActivationScreen';
+import {BoatCheckScreen} from './devices/check/BoatCheckScreen';
 import {ConnectFlow} from './devices/connect';
 import {FirmwareUpdateScreen} from './devices/FirmwareUpdateScreen';
 import {STACK_OPTIONS} from './generic/stackOptions';
@@ -64,6 +65,11 @@ export function RootNavigator(): ReactElement {
         name="FirmwareUpdate"
         component={FirmwareUpdateScreen}
         options={{title: t('firmware.title')}}
+      />
+      <Root.Screen
+        name="BoatCheck"
+        component={BoatCheckScreen}
+        options={{title: t('boatCheck.title')}}
       />
       <Root.Screen
         name="SpotEdit"

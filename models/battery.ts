@@ -4,6 +4,8 @@ import {clamp} from './math';
 /** At or below this level the badge turns red and the app warns once. */
 const LOW_BATTERY_PCT = 15;
 
+export const PACK_CAPACITY_RANGE_MAH = {min: 500, max: 200_000};
+
 interface VoltageRange {
   /** 0%. */
   minV: number;

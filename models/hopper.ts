@@ -21,3 +21,26 @@ export function getHoppers(channels: OutputChannels | null): Hopper[] {
     servo,
   }));
 }
+
+export function isTravelSufficient({
+  openPulseUs,
+  closedPulseUs,
+}: HopperTravel): boolean {
+  return (
+    closedPulseUs === null ||
+    Math.abs(openPulseUs - closedPulseUs) >= MIN_HOPPER_TRAVEL_US
+  );
+}
+
+export function replaceHopperTravel(
+  channels: OutputChannels,
+  hopperIndex: number,
+  travel: HopperTravel,
+): OutputChannels {
+  const hopperTravels = getHoppers(channels).map((hopper, index) => {
+    const {openPulseUs, closedPulseUs, openDurationS} =
+      index === hopperIndex ? travel : hopper;
+    return {openPulseUs, closedPulseUs, openDurationS};
+  });
+  return {...channels, hopperTravels};
+}

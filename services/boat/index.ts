@@ -5,6 +5,7 @@ import {isSourceLive} from '../sonar/sonarSource';
 import {AutopilotService} from './AutopilotService';
 import {BoatControlService} from './BoatControlService';
 import {BoatSession} from './BoatSession';
+import {CorrectionService} from './CorrectionService';
 import {DrivingService} from './DrivingService';
 import {HomeService} from './HomeService';
 import {MissionService} from './MissionService';
@@ -15,6 +16,7 @@ export interface BoatServices {
   autopilot: AutopilotService;
   boatControls: BoatControlService;
   boatSession: BoatSession;
+  corrections: CorrectionService;
   driving: DrivingService;
   home: HomeService;
   missions: MissionService;
@@ -28,12 +30,14 @@ export function createBoatServices(
   const autopilot = new AutopilotService(dependencies);
   const home = new HomeService({...dependencies, autopilot});
   const driving = new DrivingService({...dependencies, autopilot});
+  const boatControls = new BoatControlService({connections, driving});
   recordSurveys({...dependencies, autopilot});
   monitorBatteries(dependencies);
   return {
     autopilot,
-    boatControls: new BoatControlService({connections, driving}),
+    boatControls,
     boatSession: new BoatSession({...dependencies, autopilot, driving, home}),
+    corrections: new CorrectionService({...dependencies, boatControls}),
     driving,
     home,
     missions: new MissionService({

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,19 +8,39 @@ import {Button} from '../../generic/Button';
 import {ButtonRow} from '../../generic/ButtonRow';
 import {useOpenTab} from '../../generic/useOpenTab';
 import {ValueRow} from '../../generic/ValueRow';
-import {OutputChannelsSection} from '../detail/OutputChannelsSection';
+import {BoatCheckRow} from '../check/BoatCheckRow';
+import {useBoatCheck} from '../check/useBoatCheck';
 import {FeatureRows} from '../FeatureRows';
 import {IllustratedPage} from '../IllustratedPage';
+import {OutputChannelsSection} from '../outputs/OutputChannelsSection';
 import {WithDevice} from '../WithDevice';
 import type {ConnectScreenProps} from './navigation';
 import {PRESET_SHAPES} from './presetShapes';
+
+/** Leads to the Boat check while that blocks driving or trips, and otherwise to Live. */
+function NextButton({deviceId}: {deviceId: string}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const check = useBoatCheck(deviceId);
+  const isBlocked =
+    check.state === 'checked' &&
+    check.report.problems.some(({blocks}) => blocks !== 'nothing');
+  return isBlocked ? (
+    <Button
+      label={t('boatCheck.open')}
+      onPress={() => navigation.navigate('BoatCheck', {deviceId})}
+    />
+  ) : (
+    <Button label={t('devices.openLive')} onPress={() => openTab('LiveTab')} />
+  );
+}
 
 export function ConnectedScreen({
   navigation,
   route,
 }: ConnectScreenProps<'Connected'>): ReactElement {
   const {t} = useTranslation();
-  const openTab = useOpenTab();
   const {preset, deviceId} = route.params;
   return (
     <WithDevice deviceId={deviceId}>
@@ -36,13 +57,13 @@ export function ConnectedScreen({
                 label={t('common.done')}
                 onPress={navigation.goBack}
               />
-              <Button
-                label={t('devices.openLive')}
-                onPress={() => openTab('LiveTab')}
-              />
+              <NextButton deviceId={deviceId} />
             </ButtonRow>
           }>
           <View>
+            {hasCapability(device, 'failsafe') && (
+              <BoatCheckRow deviceId={deviceId} />
+            )}
             <ValueRow label={t('devices.detail.model')} value={device.model} />
             {device.firmware !== '' && (
               <ValueRow

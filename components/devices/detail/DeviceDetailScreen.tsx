@@ -21,12 +21,15 @@ import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 import {ValueRow} from '../../generic/ValueRow';
 import type {DevicesStackParams} from '../../navigation';
+import {BatterySection} from '../battery/BatterySection';
+import {BoatCheckRow} from '../check/BoatCheckRow';
 import {FeatureRows} from '../FeatureRows';
+import {GpsSection} from '../GpsSection';
 import {HardwareIdRow} from '../HardwareIdRow';
+import {OutputChannelsSection} from '../outputs/OutputChannelsSection';
 import {useConnectionActions} from '../useConnectionActions';
 import {WithDevice} from '../WithDevice';
 import {ConnectionSummary} from './ConnectionSummary';
-import {OutputChannelsSection} from './OutputChannelsSection';
 import {SonarSetup} from './SonarSetup';
 
 function AboutSection({device}: {device: Device}): ReactElement {
@@ -118,7 +121,11 @@ function DeviceDetail({device}: {device: Device}): ReactElement {
       <Columns>
         <>
           <ConnectionSummary device={device} />
+          {hasCapability(device, 'failsafe') && (
+            <BoatCheckRow deviceId={device.id} />
+          )}
           <AboutSection device={device} />
+          <GpsSection device={device} />
         </>
         <>
           {getSupportedFeatures(device).length > 0 && (
@@ -126,6 +133,7 @@ function DeviceDetail({device}: {device: Device}): ReactElement {
               <FeatureRows device={device} />
             </Section>
           )}
+          <BatterySection device={device} />
           {hasCapability(device, 'outputChannels') && (
             <OutputChannelsSection device={device} />
           )}

@@ -1,56 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Device} from '../../../models/device';
-import {FIRMWARE_STAGES, type FirmwareStage} from '../../../models/firmware';
+import {FIRMWARE_STAGES} from '../../../models/firmware';
 import type {FirmwareState} from '../../../services/firmware/FirmwareService';
-import {SPACING, useTheme} from '../../../stylesheets';
+import {SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {Button} from '../../generic/Button';
-import {Icon} from '../../generic/Icon';
 import {ProgressBar} from '../../generic/ProgressBar';
 import {useFormat} from '../../generic/useFormat';
 import {IllustratedPage} from '../IllustratedPage';
-
-const MARKER_SIZE = 24;
-
-function StageList({stage}: {stage: FirmwareStage}): ReactElement {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  const currentIndex = FIRMWARE_STAGES.indexOf(stage);
-  return (
-    <View style={styles.stages}>
-      {FIRMWARE_STAGES.map((name, index) => (
-        <View
-          key={name}
-          accessible
-          aria-busy={name === stage}
-          style={styles.row}>
-          {name === stage ? (
-            <ActivityIndicator
-              color={colors.accent}
-              style={styles.marker}
-              aria-hidden
-            />
-          ) : (
-            <Icon
-              name={index < currentIndex ? 'check-circle' : 'circle-outline'}
-              color={index < currentIndex ? 'success' : 'secondaryText'}
-              size={MARKER_SIZE}
-            />
-          )}
-          <AppText
-            variant={name === stage ? 'strong' : 'body'}
-            color={index > currentIndex ? 'secondaryText' : 'text'}
-            style={styles.fill}>
-            {t(`firmware.stages.${name}`)}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
-}
+import {StageList} from '../StageList';
 
 interface UpdateProgressProps {
   device: Device;
@@ -96,15 +57,18 @@ export function UpdateProgress({
           })}
         </AppText>
       </View>
-      {isInstalling && <StageList stage={state.stage} />}
+      {isInstalling && (
+        <StageList
+          labels={FIRMWARE_STAGES.map(stage => t(`firmware.stages.${stage}`))}
+          currentIndex={FIRMWARE_STAGES.indexOf(state.stage)}
+        />
+      )}
     </IllustratedPage>
   );
 }
 
 const styles = StyleSheet.create({
-  stages: {gap: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   fill: {flex: 1},
-  marker: {width: MARKER_SIZE, height: MARKER_SIZE},
   percentage: {minWidth: 52},
 });

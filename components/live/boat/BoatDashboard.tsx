@@ -54,12 +54,23 @@ function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   const styles = useStyles();
   const rowStyle = useJoystickRowStyle();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  const hasFixQuality = useBoat(
+    boat => hasGps && (boat?.status?.satelliteCount ?? null) !== null,
+  );
   return (
     <>
       {hasBoat ? (
         <View style={styles.instruments}>
           <ReadoutRow names={['heading', 'speed']} isSpread />
-          <MainDial style={hasGps && styles.raisedDial} />
+          <MainDial
+            style={[
+              hasGps && styles.raisedDial,
+              hasFixQuality && styles.loweredDial,
+            ]}
+          />
+          {hasFixQuality && (
+            <ReadoutRow names={['satellites', 'accuracy']} isSpread />
+          )}
         </View>
       ) : (
         <ConnectPrompt />
@@ -103,8 +114,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   instruments: {flex: 1, padding: SPACING.md, overflow: 'hidden'},
-  // The round dial reaches up between the two readouts.
+  // The round dial reaches between the two readouts of a row.
   raisedDial: {marginTop: -SPACING.xl},
+  loweredDial: {marginBottom: -SPACING.xl},
   prompt: {
     flex: 1,
     alignItems: 'center',

@@ -5,6 +5,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
+import {isDrivingBlocked} from '../../../models/boatCheck';
 import {getBoatControls} from '../../../models/boatControls';
 import {NEUTRAL_INPUT} from '../../../models/joystick';
 import {isConnected} from '../../../services/connection/selectors';
@@ -18,6 +19,7 @@ import {useBoat} from '../../autopilot/useBoat';
 import {AppText} from '../../generic/AppText';
 import {useServices} from '../../generic/useServices';
 import {JoystickDial} from './JoystickDial';
+import {JoystickLock} from './JoystickLock';
 import {SquareFrame} from './SquareFrame';
 import {useJoystickGesture} from './useJoystickGesture';
 
@@ -41,21 +43,38 @@ const ACTIONS = [
 /** Fills the space that it is given; absent on a boat that cannot be driven from the app. */
 export function Joystick(): ReactElement | null {
   const {hasJoystick} = useBoat(boat => getBoatControls(boat?.device));
+  const blockedDeviceId = useBoat(boat =>
+    isConnected(boat) && isDrivingBlocked(boat?.status)
+      ? boat?.device.id
+      : undefined,
+  );
   return hasJoystick ? (
     <SquareFrame minSize={MIN_SIZE} maxSize={MAX_SIZE}>
-      {size => <JoystickPad size={size} />}
+      {size => (
+        <>
+          <JoystickPad size={size} isBlocked={blockedDeviceId !== undefined} />
+          {blockedDeviceId && (
+            <JoystickLock deviceId={blockedDeviceId} padSize={size} />
+          )}
+        </>
+      )}
     </SquareFrame>
   ) : null;
 }
 
-function JoystickPad({size}: {size: number}): ReactElement {
+interface JoystickPadProps {
+  size: number;
+  isBlocked: boolean;
+}
+
+function JoystickPad({size, isBlocked}: JoystickPadProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {driving} = useServices();
   const isDriving = useStore(driving.store, state => state.isDriving);
   const isLinked = useBoat(isConnected);
   const isDisarmed = useBoat(boat => boat?.status?.armed === false);
-  const isEnabled = isLinked && !isDisarmed;
+  const isEnabled = isLinked && !isBlocked && !isDisarmed;
 
   const knobSize = Math.max(DRIVING_TOUCH_TARGET, size * KNOB_FRACTION);
   const travel = (size - knobSize) / 2;
@@ -100,7 +119,7 @@ function JoystickPad({size}: {size: number}): ReactElement {
             <View style={[styles.grip, {borderRadius: knobSize / 2}]} />
           )}
         </Animated.View>
-        {isLinked && isDisarmed && (
+        {isLinked && !isBlocked && isDisarmed && (
           <AppText
             variant="label"
             color="warning"

@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {getBoatControls} from '../../../models/boatControls';
+import {MISSING_VALUE} from '../../../translation/formatter';
 import {useBoat} from '../../autopilot/useBoat';
+import {getAccuracyText} from '../../devices/getAccuracyText';
 import {AppText} from '../../generic/AppText';
 import {useFormat} from '../../generic/useFormat';
 import {useBoatReadings} from './useBoatReadings';
 
-type ReadoutName = 'heading' | 'speed' | 'home';
+type ReadoutName = 'heading' | 'speed' | 'home' | 'satellites' | 'accuracy';
 
 const MAX_FONT_SCALE = 1.2;
 /** Of the two lines at the default text size, without the spacing below the value. */
@@ -28,7 +30,8 @@ export function ReadoutRow({
 }: ReadoutRowProps): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
-  const {headingDeg, speedMps, homeDistanceM} = useBoatReadings();
+  const {headingDeg, speedMps, homeDistanceM, satelliteCount, accuracyM} =
+    useBoatReadings();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [height, setHeight] = useState(Infinity);
@@ -40,6 +43,9 @@ export function ReadoutRow({
     heading: format.bearing(headingDeg),
     speed: format.speed(speedMps),
     home: format.distance(homeDistanceM),
+    satellites:
+      satelliteCount === null ? MISSING_VALUE : format.number(satelliteCount),
+    accuracy: getAccuracyText(t, format, accuracyM),
   };
   return (
     <View

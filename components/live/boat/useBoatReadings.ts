@@ -10,6 +10,8 @@ import {useServices} from '../../generic/useServices';
 export interface BoatReadings {
   headingDeg: number | null;
   speedMps: number | null;
+  satelliteCount: number | null;
+  accuracyM: number | null;
   homeDistanceM: number | null;
   /** From the boat to Home. */
   homeBearingDeg: number | null;
@@ -24,6 +26,8 @@ export function useBoatReadings(): BoatReadings {
   return {
     headingDeg: status?.headingDeg ?? null,
     speedMps: status?.speedMps ?? null,
+    satelliteCount: status?.satelliteCount ?? null,
+    accuracyM: position ? status.accuracyM : null,
     homeDistanceM: hasBothEnds && getDistanceM(position, homePosition),
     homeBearingDeg: hasBothEnds && getBearingDeg(position, homePosition),
   };

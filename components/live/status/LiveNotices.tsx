@@ -3,16 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
-import {type DeviceKind, hasCapability} from '../../../models/device';
+import type {DeviceKind} from '../../../models/device';
 import {isConnected} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
-import {useBoatCommand} from '../../autopilot/useBoatCommand';
 import {useHasMission} from '../../autopilot/useHasMission';
 import {useConnectionActions} from '../../devices/useConnectionActions';
-import {useConfirm} from '../../generic/useConfirm';
 import {useServices} from '../../generic/useServices';
 import {useSettings} from '../../generic/useSettings';
-import {useToast} from '../../generic/useToast';
+import {BoatCheckNotice} from './BoatCheckNotice';
 import {Notice} from './Notice';
 
 const LINK_STYLES = {
@@ -25,11 +23,12 @@ export function LiveNotices(): ReactElement {
   const sonarMode = useSettings(settings => settings.sonarMode);
   // During a mission the autopilot bar reports the boat's link.
   const hasMission = useHasMission();
+  const boatId = useBoat(boat => boat?.device.id);
   return (
     <>
       {!hasMission && <LinkNotice kind="boat" />}
       {sonarMode && <LinkNotice kind="sonar" />}
-      <FailsafeNotice />
+      {boatId && <BoatCheckNotice key={boatId} deviceId={boatId} />}
       {sonarMode && <SonarLockNotice />}
     </>
   );
@@ -55,46 +54,6 @@ function LinkNotice({kind}: {kind: DeviceKind}): ReactElement | null {
       {...LINK_STYLES[state]}
       message={t(`live.notices.${state}`, {name: device.name})}
       action={state === 'connecting' ? undefined : reconnect}
-    />
-  );
-}
-
-function FailsafeNotice(): ReactElement | null {
-  const {t} = useTranslation();
-  const {boatControls} = useServices();
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const runCommand = useBoatCommand();
-  const isOff = useBoat(
-    boat =>
-      boat !== null &&
-      isConnected(boat) &&
-      hasCapability(boat.device, 'failsafe') &&
-      boat.status?.failsafe === 'none',
-  );
-  if (!isOff) {
-    return null;
-  }
-  const enableFailsafe = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: t('live.failsafe.title'),
-      message: t('live.failsafe.message'),
-      confirmLabel: t('live.failsafe.confirm'),
-    });
-    if (isConfirmed) {
-      await boatControls.correctFindings([{code: 'linkFailsafeOff'}]);
-      showToast(t('live.failsafe.enabled'));
-    }
-  };
-  return (
-    <Notice
-      icon="shield-off-outline"
-      tone="warning"
-      message={t('live.failsafe.notice')}
-      action={{
-        label: t('live.failsafe.enable'),
-        onPress: () => runCommand(enableFailsafe),
-      }}
     />
   );
 }

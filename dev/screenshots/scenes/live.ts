@@ -110,12 +110,9 @@ export const scenes: Record<string, Scene> = {
   },
 
   async arming(context) {
-    const {preview, t, capture} = context;
+    const {preview, capture} = context;
     await openLive(context, 'ardupilotBoat');
     await capture('live-disarmed');
-    await preview.press(t('live.failsafe.enable'));
-    await capture('live-failsafe-sheet');
-    await preview.press(t('live.failsafe.confirm'));
     await preview.evaluate(async ({services: {boatControls, connections}}) => {
       await connections.updateDevice(
         connections.store.getState().boat?.device.id ?? '',

@@ -41,6 +41,8 @@ export const devices: Translation['devices'] = {
     voltage: '{{value}} V',
     label: 'Akku {{value}}',
     lowLabel: 'Akku schwach, {{value}}',
+    title: 'Akku',
+    notSet: 'Nicht festgelegt',
   },
   failures: {
     permissionDenied: {
@@ -279,5 +281,49 @@ export const devices: Translation['devices'] = {
       'Das Gerät hat den Code angenommen, er gilt aber nicht für die Funktion {{feature}}.',
     activeTitle: '{{feature}} ist aktiv',
     activeMessage: 'Die Funktion bleibt auf {{name}} aktiv.',
+  },
+  packType: {
+    title: 'Akkutyp',
+    hint: 'Wähle, was auf dem Akku steht. Am Typ erkennen Leadline und das Boot, bei welcher Spannung er leer ist.',
+    fitting: 'Möglich bei {{voltage}}',
+    notFitting: 'Nicht möglich bei {{voltage}}',
+    names: {
+      leadAcid: 'Blei {{voltage}}\u00A0V',
+      lithium: 'Li-Ion oder LiPo {{voltage}}\u00A0V ({{cellCount}}S)',
+      lifepo: 'LiFePO4 {{voltage}}\u00A0V ({{cellCount}}S)',
+    },
+  },
+  packCapacity: {
+    title: 'Akkugröße',
+    field: 'Kapazität (mAh)',
+    hint: 'Sie steht auf dem Akku. 10\u00A0Ah sind 10000\u00A0mAh.',
+    error: 'Gib {{min}} bis {{max}} ein. 10\u00A0Ah sind 10000\u00A0mAh.',
+  },
+  gps: {
+    title: 'GPS',
+    position: 'Position',
+    fix: 'Gefunden',
+    noFix: 'Wird gesucht',
+    satellites: 'Satelliten',
+    accuracy: 'Genauigkeit',
+    accuracyValue: '±{{value}}\u00A0m',
+  },
+  hopper: {
+    summary: 'Servoausgang {{number}} · Einstellen und testen',
+    hint: 'Leere die Futterluke. Stelle ein und teste, bis sie ganz öffnet und ohne Brummen schließt.',
+    notConnected: 'Verbinde das Boot, um die Futterluke zu testen.',
+    closed: 'Geschlossen',
+    open: 'Offen',
+    storedPosition: 'Wie im Boot',
+    duration: 'Bleibt offen für',
+    seconds_one: '{{count}} Sekunde',
+    seconds_other: '{{count}} Sekunden',
+    decrease: '{{name}}: weniger',
+    increase: '{{name}}: mehr',
+    tooClose:
+      'Offen und geschlossen sind fast gleich. Stelle sie weiter auseinander.',
+    test: 'Testen',
+    notStored:
+      'Das Boot hat die Geschlossen-Stellung nicht gespeichert. Öffne den Bootscheck.',
   },
 };

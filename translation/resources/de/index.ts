@@ -1,6 +1,7 @@
 import type {Translation} from '../en';
 import {alerts} from './alerts';
 import {autopilot} from './autopilot';
+import {boatCheck} from './boatCheck';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
@@ -16,6 +17,7 @@ import {transfer} from './transfer';
 export const de: Translation = {
   alerts,
   autopilot,
+  boatCheck,
   common,
   devices,
   firmware,

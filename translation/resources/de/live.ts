@@ -35,15 +35,6 @@ export const live: Translation['live'] = {
     sonarLocked: 'Das Echolot ist auf diesem Gerät gesperrt.',
     activate: 'Aktivieren',
   },
-  failsafe: {
-    notice: 'Failsafe ist aus: Ohne Verbindung fährt das Boot weiter.',
-    enable: 'Einschalten',
-    confirm: 'Failsafe einschalten',
-    title: 'Failsafe einschalten?',
-    message:
-      'Das Boot stoppt oder kehrt von selbst zurück, wenn die Verbindung abreißt. Eine Fahrt endet dann auch, wenn sich dein Handy sperrt oder du Leadline verlässt. Lass die App also offen, solange das Boot draußen ist.',
-    enabled: 'Failsafe ist an.',
-  },
   boat: {
     panel: 'Bootssteuerung',
     heading: 'Kurs',
@@ -57,6 +48,8 @@ export const live: Translation['live'] = {
     hold: 'Halten',
     setUpOutputs: 'Setup',
     setUpOutputsLabel: 'Futterluken und Licht einrichten',
+    satellites: 'Satelliten',
+    accuracy: 'Genauigkeit',
   },
   compass: {north: 'N', east: 'O', south: 'S', west: 'W'},
   joystick: {

@@ -38,6 +38,8 @@ export const devices = {
     voltage: '{{value}} V',
     label: 'Battery {{value}}',
     lowLabel: 'Battery low, {{value}}',
+    title: 'Battery',
+    notSet: 'Not set',
   },
   failures: {
     permissionDenied: {
@@ -262,5 +264,48 @@ export const devices = {
       'The device accepted the code, but it is not the one for {{feature}}.',
     activeTitle: '{{feature}} is active',
     activeMessage: 'It stays active on {{name}}.',
+  },
+  packType: {
+    title: 'Battery type',
+    hint: 'Choose what is printed on the battery. The type tells Leadline and the boat at which voltage it is flat.',
+    fitting: 'Possible at {{voltage}}',
+    notFitting: 'Not possible at {{voltage}}',
+    names: {
+      leadAcid: 'Lead-acid {{voltage}}\u00A0V',
+      lithium: 'Li-ion or LiPo {{voltage}}\u00A0V ({{cellCount}}S)',
+      lifepo: 'LiFePO4 {{voltage}}\u00A0V ({{cellCount}}S)',
+    },
+  },
+  packCapacity: {
+    title: 'Battery size',
+    field: 'Capacity (mAh)',
+    hint: 'It is printed on the battery. 10\u00A0Ah is 10000\u00A0mAh.',
+    error: 'Enter {{min}} to {{max}}. 10\u00A0Ah is 10000\u00A0mAh.',
+  },
+  gps: {
+    title: 'GPS',
+    position: 'Position',
+    fix: 'Found',
+    noFix: 'Searching',
+    satellites: 'Satellites',
+    accuracy: 'Accuracy',
+    accuracyValue: '±{{value}}\u00A0m',
+  },
+  hopper: {
+    summary: 'Servo output {{number}} · Adjust and test',
+    hint: 'Empty the hopper. Adjust and test until it opens wide and shuts without buzzing.',
+    notConnected: 'Connect the boat to test the hopper.',
+    closed: 'Closed',
+    open: 'Open',
+    storedPosition: 'As set on the boat',
+    duration: 'Stays open for',
+    seconds_one: '{{count}} second',
+    seconds_other: '{{count}} seconds',
+    decrease: '{{name}}: less',
+    increase: '{{name}}: more',
+    tooClose: 'Open and closed are almost the same. Move them further apart.',
+    test: 'Test',
+    notStored:
+      'The boat did not store the closed position. Open the Boat check.',
   },
 };

@@ -1,5 +1,6 @@
 import {alerts} from './alerts';
 import {autopilot} from './autopilot';
+import {boatCheck} from './boatCheck';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
@@ -15,6 +16,7 @@ import {transfer} from './transfer';
 export const en = {
   alerts,
   autopilot,
+  boatCheck,
   common,
   devices,
   firmware,

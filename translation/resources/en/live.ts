@@ -33,15 +33,6 @@ export const live = {
     sonarLocked: 'Sonar is locked on this device.',
     activate: 'Activate',
   },
-  failsafe: {
-    notice: 'Failsafe is off: the boat keeps going if the connection drops.',
-    enable: 'Turn on',
-    confirm: 'Turn on failsafe',
-    title: 'Turn on the failsafe?',
-    message:
-      'The boat will stop or return by itself when it loses the connection. That also stops a trip when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
-    enabled: 'Failsafe is on.',
-  },
   boat: {
     panel: 'Boat controls',
     heading: 'Heading',
@@ -55,6 +46,8 @@ export const live = {
     hold: 'Hold',
     setUpOutputs: 'Set up',
     setUpOutputsLabel: 'Set up hoppers and lights',
+    satellites: 'Satellites',
+    accuracy: 'Accuracy',
   },
   compass: {north: 'N', east: 'E', south: 'S', west: 'W'},
   joystick: {

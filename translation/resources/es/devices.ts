@@ -41,6 +41,8 @@ export const devices: Translation['devices'] = {
     voltage: '{{value}} V',
     label: 'Batería {{value}}',
     lowLabel: 'Batería baja, {{value}}',
+    title: 'Batería',
+    notSet: 'Sin definir',
   },
   failures: {
     permissionDenied: {
@@ -266,5 +268,48 @@ export const devices: Translation['devices'] = {
       'El equipo ha aceptado el código, pero no es el de la función {{feature}}.',
     activeTitle: '{{feature}}: función activa',
     activeMessage: 'Queda activa en {{name}}.',
+  },
+  packType: {
+    title: 'Tipo de batería',
+    hint: 'Elige lo que pone en la batería. El tipo indica a Leadline y al barco a qué voltaje está agotada.',
+    fitting: 'Posible con {{voltage}}',
+    notFitting: 'Imposible con {{voltage}}',
+    names: {
+      leadAcid: 'Plomo {{voltage}}\u00A0V',
+      lithium: 'Li-ion o LiPo {{voltage}}\u00A0V ({{cellCount}}S)',
+      lifepo: 'LiFePO4 {{voltage}}\u00A0V ({{cellCount}}S)',
+    },
+  },
+  packCapacity: {
+    title: 'Capacidad de la batería',
+    field: 'Capacidad (mAh)',
+    hint: 'Viene impresa en la batería. 10\u00A0Ah son 10000\u00A0mAh.',
+    error: 'Escribe de {{min}} a {{max}}. 10\u00A0Ah son 10000\u00A0mAh.',
+  },
+  gps: {
+    title: 'GPS',
+    position: 'Posición',
+    fix: 'Encontrada',
+    noFix: 'Buscando',
+    satellites: 'Satélites',
+    accuracy: 'Precisión',
+    accuracyValue: '±{{value}}\u00A0m',
+  },
+  hopper: {
+    summary: 'Salida de servo {{number}} · Ajustar y probar',
+    hint: 'Vacía la tolva. Ajusta y prueba hasta que abra del todo y cierre sin zumbar.',
+    notConnected: 'Conecta el barco para probar la tolva.',
+    closed: 'Cerrada',
+    open: 'Abierta',
+    storedPosition: 'Como en el barco',
+    duration: 'Tiempo abierta',
+    seconds_one: '{{count}} segundo',
+    seconds_other: '{{count}} segundos',
+    decrease: '{{name}}: menos',
+    increase: '{{name}}: más',
+    tooClose: 'Abierta y cerrada son casi iguales. Sepáralas más.',
+    test: 'Probar',
+    notStored:
+      'El barco no ha guardado la posición de cierre. Abre la revisión del barco.',
   },
 };

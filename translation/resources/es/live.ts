@@ -34,15 +34,6 @@ export const live: Translation['live'] = {
     sonarLocked: 'La sonda está bloqueada en este equipo.',
     activate: 'Activar',
   },
-  failsafe: {
-    notice: 'Failsafe apagado: sin conexión, el barco sigue navegando.',
-    enable: 'Activar',
-    confirm: 'Activar failsafe',
-    title: '¿Activar el failsafe?',
-    message:
-      'El barco se parará o volverá solo si pierde la conexión. Eso también corta un trayecto si el móvil se bloquea o sales de Leadline, así que mantén la app abierta mientras el barco esté fuera.',
-    enabled: 'Failsafe activado.',
-  },
   boat: {
     panel: 'Mandos del barco',
     heading: 'Rumbo',
@@ -56,6 +47,8 @@ export const live: Translation['live'] = {
     hold: 'Mantén',
     setUpOutputs: 'Ajustar',
     setUpOutputsLabel: 'Ajustar tolvas y luces',
+    satellites: 'Satélites',
+    accuracy: 'Precisión',
   },
   compass: {north: 'N', east: 'E', south: 'S', west: 'O'},
   joystick: {

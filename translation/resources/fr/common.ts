@@ -56,7 +56,7 @@ export const common: Translation['common'] = {
     unsafeSettings:
       'Les réglages du bateau ne sont pas encore sûrs. Ouvrez le contrôle du bateau.',
     hopperUnusable:
-      'Cette trappe ne peut pas s’ouvrir. Ouvrez le contrôle du bateau.',
+      'Cette trémie ne peut pas s’ouvrir. Ouvrez le contrôle du bateau.',
     cancelled: 'Arrêté avant le départ.',
     disconnected: 'L’appareil n’est pas connecté.',
     deviceMessage: 'L’appareil a refusé\u00A0: {{message}}',

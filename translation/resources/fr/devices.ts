@@ -42,6 +42,8 @@ export const devices: Translation['devices'] = {
     voltage: '{{value}} V',
     label: 'Batterie {{value}}',
     lowLabel: 'Batterie faible, {{value}}',
+    title: 'Batterie',
+    notSet: 'Non défini',
   },
   failures: {
     permissionDenied: {
@@ -282,5 +284,49 @@ export const devices: Translation['devices'] = {
       'L’appareil a accepté le code, mais ce n’est pas celui de la fonction {{feature}}.',
     activeTitle: '{{feature}} activé',
     activeMessage: 'La fonction reste active sur {{name}}.',
+  },
+  packType: {
+    title: 'Type de batterie',
+    hint: 'Choisissez ce qui est inscrit sur la batterie. Le type indique à Leadline et au bateau à quelle tension elle est vide.',
+    fitting: 'Possible à {{voltage}}',
+    notFitting: 'Impossible à {{voltage}}',
+    names: {
+      leadAcid: 'Plomb {{voltage}}\u00A0V',
+      lithium: 'Li-ion ou LiPo {{voltage}}\u00A0V ({{cellCount}}S)',
+      lifepo: 'LiFePO4 {{voltage}}\u00A0V ({{cellCount}}S)',
+    },
+  },
+  packCapacity: {
+    title: 'Capacité de la batterie',
+    field: 'Capacité (mAh)',
+    hint: 'Elle est inscrite sur la batterie. 10\u00A0Ah font 10000\u00A0mAh.',
+    error: 'Saisissez de {{min}} à {{max}}. 10\u00A0Ah font 10000\u00A0mAh.',
+  },
+  gps: {
+    title: 'GPS',
+    position: 'Position',
+    fix: 'Trouvée',
+    noFix: 'Recherche',
+    satellites: 'Satellites',
+    accuracy: 'Précision',
+    accuracyValue: '±{{value}}\u00A0m',
+  },
+  hopper: {
+    summary: 'Sortie servo {{number}} · Régler et tester',
+    hint: 'Videz la trémie. Réglez et testez jusqu’à ce qu’elle s’ouvre en grand et se ferme sans bourdonner.',
+    notConnected: 'Connectez le bateau pour tester la trémie.',
+    closed: 'Fermée',
+    open: 'Ouverte',
+    storedPosition: 'Réglage du bateau',
+    duration: 'Reste ouverte',
+    seconds_one: '{{count}} seconde',
+    seconds_other: '{{count}} secondes',
+    decrease: '{{name}}\u00A0: moins',
+    increase: '{{name}}\u00A0: plus',
+    tooClose:
+      'Les deux positions sont presque identiques. Écartez-les davantage.',
+    test: 'Tester',
+    notStored:
+      'Le bateau n’a pas mémorisé la position fermée. Ouvrez le contrôle du bateau.',
   },
 };

@@ -35,15 +35,6 @@ export const live: Translation['live'] = {
     sonarLocked: 'Le sondeur est verrouillé sur cet appareil.',
     activate: 'Activer',
   },
-  failsafe: {
-    notice: 'Failsafe désactivé\u00A0: sans connexion, le bateau continue.',
-    enable: 'Activer',
-    confirm: 'Activer le failsafe',
-    title: 'Activer le failsafe\u00A0?',
-    message:
-      'Le bateau s’arrêtera ou reviendra seul s’il perd la connexion. Un trajet s’arrête donc aussi si le téléphone se verrouille ou si vous quittez Leadline\u00A0: gardez l’app ouverte tant que le bateau est sur l’eau.',
-    enabled: 'Failsafe activé.',
-  },
   boat: {
     panel: 'Commandes du bateau',
     heading: 'Cap',
@@ -57,6 +48,8 @@ export const live: Translation['live'] = {
     hold: 'Maintenir',
     setUpOutputs: 'Régler',
     setUpOutputsLabel: 'Régler les trémies et les feux',
+    satellites: 'Satellites',
+    accuracy: 'Précision',
   },
   compass: {north: 'N', east: 'E', south: 'S', west: 'O'},
   joystick: {

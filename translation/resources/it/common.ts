@@ -53,9 +53,9 @@ export const common: Translation['common'] = {
     other: 'Il dispositivo ha rifiutato. Riprova o riavvialo.',
     timeout: 'Il dispositivo non ha risposto. Avvicinati e riprova.',
     unsafeSettings:
-      'Le impostazioni della barca non sono ancora sicure. Apri il controllo della barca.',
+      'Le impostazioni del barchino non sono ancora sicure. Apri il controllo del barchino.',
     hopperUnusable:
-      'Questa vasca non può aprirsi. Apri il controllo della barca.',
+      'Questa vasca non può aprirsi. Apri il controllo del barchino.',
     cancelled: 'Fermato prima di partire.',
     disconnected: 'Il dispositivo non è collegato.',
     deviceMessage: 'Il dispositivo ha rifiutato: {{message}}',

@@ -42,6 +42,8 @@ export const devices: Translation['devices'] = {
     voltage: '{{value}} V',
     label: 'Batteria {{value}}',
     lowLabel: 'Batteria scarica, {{value}}',
+    title: 'Batteria',
+    notSet: 'Non impostato',
   },
   failures: {
     permissionDenied: {
@@ -277,5 +279,48 @@ export const devices: Translation['devices'] = {
       'Il dispositivo ha accettato il codice, ma non è quello della funzione {{feature}}.',
     activeTitle: '{{feature}} attivo',
     activeMessage: 'Resta attivo su {{name}}.',
+  },
+  packType: {
+    title: 'Tipo di batteria',
+    hint: 'Scegli ciò che è scritto sulla batteria. Il tipo dice a Leadline e al barchino a quale tensione è scarica.',
+    fitting: 'Possibile a {{voltage}}',
+    notFitting: 'Impossibile a {{voltage}}',
+    names: {
+      leadAcid: 'Piombo {{voltage}}\u00A0V',
+      lithium: 'Li-ion o LiPo {{voltage}}\u00A0V ({{cellCount}}S)',
+      lifepo: 'LiFePO4 {{voltage}}\u00A0V ({{cellCount}}S)',
+    },
+  },
+  packCapacity: {
+    title: 'Capacità della batteria',
+    field: 'Capacità (mAh)',
+    hint: 'È scritta sulla batteria. 10\u00A0Ah sono 10000\u00A0mAh.',
+    error: 'Inserisci da {{min}} a {{max}}. 10\u00A0Ah sono 10000\u00A0mAh.',
+  },
+  gps: {
+    title: 'GPS',
+    position: 'Posizione',
+    fix: 'Trovata',
+    noFix: 'In ricerca',
+    satellites: 'Satelliti',
+    accuracy: 'Precisione',
+    accuracyValue: '±{{value}}\u00A0m',
+  },
+  hopper: {
+    summary: 'Uscita servo {{number}} · Regola e prova',
+    hint: 'Svuota la vasca. Regola e prova finché si apre del tutto e si chiude senza ronzare.',
+    notConnected: 'Collega il barchino per provare la vasca.',
+    closed: 'Chiusa',
+    open: 'Aperta',
+    storedPosition: 'Come sul barchino',
+    duration: 'Resta aperta per',
+    seconds_one: '{{count}} secondo',
+    seconds_other: '{{count}} secondi',
+    decrease: '{{name}}: meno',
+    increase: '{{name}}: più',
+    tooClose: 'Aperta e chiusa sono quasi uguali. Allontanale di più.',
+    test: 'Prova',
+    notStored:
+      'Il barchino non ha salvato la posizione di chiusura. Apri il controllo del barchino.',
   },
 };

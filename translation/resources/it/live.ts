@@ -35,15 +35,6 @@ export const live: Translation['live'] = {
     sonarLocked: 'L’ecoscandaglio è bloccato su questo dispositivo.',
     activate: 'Attiva',
   },
-  failsafe: {
-    notice: 'Failsafe spento: senza connessione il barchino prosegue.',
-    enable: 'Attiva',
-    confirm: 'Attiva failsafe',
-    title: 'Attivare il failsafe?',
-    message:
-      'Il barchino si fermerà o rientrerà da solo se perde la connessione. Un tragitto si interrompe quindi anche se il telefono si blocca o esci da Leadline: tieni l’app aperta finché il barchino è fuori.',
-    enabled: 'Failsafe attivo.',
-  },
   boat: {
     panel: 'Comandi del barchino',
     heading: 'Prua',
@@ -57,6 +48,8 @@ export const live: Translation['live'] = {
     hold: 'Tieni',
     setUpOutputs: 'Imposta',
     setUpOutputsLabel: 'Imposta vasche e luci',
+    satellites: 'Satelliti',
+    accuracy: 'Precisione',
   },
   compass: {north: 'N', east: 'E', south: 'S', west: 'O'},
   joystick: {

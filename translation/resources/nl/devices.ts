@@ -41,6 +41,8 @@ export const devices: Translation['devices'] = {
     voltage: '{{value}} V',
     label: 'Accu {{value}}',
     lowLabel: 'Accu bijna leeg, {{value}}',
+    title: 'Accu',
+    notSet: 'Niet ingesteld',
   },
   failures: {
     permissionDenied: {
@@ -275,5 +277,48 @@ export const devices: Translation['devices'] = {
       'Het apparaat heeft de code geaccepteerd, maar het is niet die voor {{feature}}.',
     activeTitle: '{{feature}} is actief',
     activeMessage: 'De functie blijft actief op {{name}}.',
+  },
+  packType: {
+    title: 'Accutype',
+    hint: 'Kies wat er op de accu staat. Aan het type zien Leadline en de boot bij welke spanning hij leeg is.',
+    fitting: 'Mogelijk bij {{voltage}}',
+    notFitting: 'Niet mogelijk bij {{voltage}}',
+    names: {
+      leadAcid: 'Lood {{voltage}}\u00A0V',
+      lithium: 'Li-ion of LiPo {{voltage}}\u00A0V ({{cellCount}}S)',
+      lifepo: 'LiFePO4 {{voltage}}\u00A0V ({{cellCount}}S)',
+    },
+  },
+  packCapacity: {
+    title: 'Accugrootte',
+    field: 'Capaciteit (mAh)',
+    hint: 'Die staat op de accu. 10\u00A0Ah is 10000\u00A0mAh.',
+    error: 'Vul {{min}} tot {{max}} in. 10\u00A0Ah is 10000\u00A0mAh.',
+  },
+  gps: {
+    title: 'Gps',
+    position: 'Positie',
+    fix: 'Gevonden',
+    noFix: 'Zoeken',
+    satellites: 'Satellieten',
+    accuracy: 'Precisie',
+    accuracyValue: '±{{value}}\u00A0m',
+  },
+  hopper: {
+    summary: 'Servo-uitgang {{number}} · Afstellen en testen',
+    hint: 'Maak de voerbak leeg. Stel af en test tot hij helemaal opengaat en zonder brommen sluit.',
+    notConnected: 'Verbind de boot om de voerbak te testen.',
+    closed: 'Dicht',
+    open: 'Open',
+    storedPosition: 'Zoals in de boot',
+    duration: 'Blijft open',
+    seconds_one: '{{count}} seconde',
+    seconds_other: '{{count}} seconden',
+    decrease: '{{name}}: minder',
+    increase: '{{name}}: meer',
+    tooClose: 'Open en dicht zijn bijna gelijk. Zet ze verder uit elkaar.',
+    test: 'Testen',
+    notStored:
+      'De boot heeft de gesloten stand niet opgeslagen. Open de bootcheck.',
   },
 };

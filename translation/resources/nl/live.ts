@@ -35,15 +35,6 @@ export const live: Translation['live'] = {
     sonarLocked: 'De fishfinder is op dit apparaat vergrendeld.',
     activate: 'Activeren',
   },
-  failsafe: {
-    notice: 'Failsafe staat uit: zonder verbinding vaart de boot door.',
-    enable: 'Aanzetten',
-    confirm: 'Failsafe aanzetten',
-    title: 'Failsafe aanzetten?',
-    message:
-      'De boot stopt of keert zelf terug als de verbinding wegvalt. Een vaart stopt dan ook als je telefoon vergrendelt of je Leadline verlaat, dus houd de app open zolang de boot op het water is.',
-    enabled: 'Failsafe staat aan.',
-  },
   boat: {
     panel: 'Bootbesturing',
     heading: 'Koers',
@@ -57,6 +48,8 @@ export const live: Translation['live'] = {
     hold: 'Houd vast',
     setUpOutputs: 'Instellen',
     setUpOutputsLabel: 'Voerbakken en licht instellen',
+    satellites: 'Satellieten',
+    accuracy: 'Precisie',
   },
   compass: {north: 'N', east: 'O', south: 'Z', west: 'W'},
   joystick: {

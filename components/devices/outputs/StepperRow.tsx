@@ -1,25 +1,27 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '../../generic/ListRow';
 import {RoundButton} from '../../generic/RoundButton';
 
-interface ChannelStepperProps {
+interface StepperRowProps {
   name: string;
   valueText: string;
   value: number;
   range: {min: number; max: number};
+  decreaseLabel: string;
+  increaseLabel: string;
   onChange(value: number): void;
 }
 
-export function ChannelStepper({
+export function StepperRow({
   name,
   valueText,
   value,
   range,
+  decreaseLabel,
+  increaseLabel,
   onChange,
-}: ChannelStepperProps): ReactElement {
-  const {t} = useTranslation();
+}: StepperRowProps): ReactElement {
   return (
     <ListRow
       title={name}
@@ -30,7 +32,7 @@ export function ChannelStepper({
             icon="minus"
             variant="plain"
             color="accent"
-            accessibilityLabel={t('devices.outputs.decrease', {name})}
+            accessibilityLabel={decreaseLabel}
             disabled={value <= range.min}
             onPress={() => onChange(value - 1)}
           />
@@ -38,7 +40,7 @@ export function ChannelStepper({
             icon="plus"
             variant="plain"
             color="accent"
-            accessibilityLabel={t('devices.outputs.increase', {name})}
+            accessibilityLabel={increaseLabel}
             disabled={value >= range.max}
             onPress={() => onChange(value + 1)}
           />

@@ -2,10 +2,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../../models/device';
+import {getHoppers} from '../../../models/hopper';
 import {ListRow} from '../../generic/ListRow';
 import {Section} from '../../generic/Section';
-import {ValueRow} from '../../generic/ValueRow';
 import {getRelayText} from './getRelayText';
+import {HopperSheet} from './HopperSheet';
 import {OutputChannelsSheet} from './OutputChannelsSheet';
 
 export function OutputChannelsSection({
@@ -15,20 +16,24 @@ export function OutputChannelsSection({
 }): ReactElement {
   const {t} = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
+  const [hopperIndex, setHopperIndex] = useState<number | null>(null);
   const channels = device.outputChannels;
   return (
     <Section title={t('devices.outputs.title')}>
-      {channels?.hopperServos.map((servo, index) => (
-        <ValueRow
+      {getHoppers(channels).map(({servo}, index) => (
+        <ListRow
           key={servo}
-          label={t('devices.outputs.hopper', {number: index + 1})}
-          value={t('devices.outputs.servo', {number: servo})}
+          icon="scatter-plot"
+          title={t('devices.outputs.hopper', {number: index + 1})}
+          subtitle={t('devices.hopper.summary', {number: servo})}
+          onPress={() => setHopperIndex(index)}
         />
       ))}
       {channels && (
-        <ValueRow
-          label={t('devices.outputs.lights')}
-          value={getRelayText(t, channels.lightRelay)}
+        <ListRow
+          icon="lightbulb-outline"
+          title={t('devices.outputs.lights')}
+          subtitle={getRelayText(t, channels.lightRelay)}
         />
       )}
       <ListRow
@@ -41,6 +46,14 @@ export function OutputChannelsSection({
         <OutputChannelsSheet
           device={device}
           onClose={() => setIsEditing(false)}
+        />
+      )}
+      {channels && hopperIndex !== null && (
+        <HopperSheet
+          device={device}
+          channels={channels}
+          hopperIndex={hopperIndex}
+          onClose={() => setHopperIndex(null)}
         />
       )}
     </Section>

@@ -12,8 +12,8 @@ import {Section} from '../../generic/Section';
 import {SegmentedControl} from '../../generic/SegmentedControl';
 import {Sheet} from '../../generic/Sheet';
 import {useServices} from '../../generic/useServices';
-import {ChannelStepper} from './ChannelStepper';
 import {getRelayText} from './getRelayText';
+import {StepperRow} from './StepperRow';
 
 const HOPPER_COUNTS = [0, 1, 2, 3, 4];
 /** The lowest outputs usually drive the rudder and the motors. */
@@ -41,7 +41,14 @@ export function OutputChannelsSheet({
   const save = useMutation({
     mutationFn: () =>
       connections.updateDevice(device.id, {
-        outputChannels: {hopperServos, lightRelay},
+        outputChannels: {
+          hopperServos,
+          hopperTravels: device.outputChannels?.hopperTravels?.slice(
+            0,
+            hopperServos.length,
+          ),
+          lightRelay,
+        },
       }),
     onSuccess: onClose,
   });
@@ -59,6 +66,13 @@ export function OutputChannelsSheet({
         index === hopperIndex ? servo : other,
       ),
     );
+  const getLabels = (
+    name: string,
+  ): Record<'name' | 'decreaseLabel' | 'increaseLabel', string> => ({
+    name,
+    decreaseLabel: t('devices.outputs.decrease', {name}),
+    increaseLabel: t('devices.outputs.increase', {name}),
+  });
   return (
     <Sheet visible title={t('devices.outputs.title')} onClose={onClose}>
       <AppText color="secondaryText">{t('devices.outputs.hint')}</AppText>
@@ -72,17 +86,17 @@ export function OutputChannelsSheet({
       </Section>
       <View>
         {hopperServos.map((servo, index) => (
-          <ChannelStepper
+          <StepperRow
             key={index}
-            name={t('devices.outputs.hopper', {number: index + 1})}
+            {...getLabels(t('devices.outputs.hopper', {number: index + 1}))}
             valueText={t('devices.outputs.servo', {number: servo})}
             value={servo}
             range={OUTPUT_CHANNEL_RANGES.hopperServo}
             onChange={value => setHopperServo(index, value)}
           />
         ))}
-        <ChannelStepper
-          name={t('devices.outputs.lights')}
+        <StepperRow
+          {...getLabels(t('devices.outputs.lights'))}
           valueText={getRelayText(t, lightRelay)}
           value={lightRelay ?? NO_RELAY}
           range={{...OUTPUT_CHANNEL_RANGES.lightRelay, min: NO_RELAY}}

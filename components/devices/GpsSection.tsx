@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {type Device, hasCapability} from '../../models/device';
+import {toPosition} from '../../models/position';
+import {getFreshStatus} from '../../services/connection/selectors';
+import {Pill} from '../generic/Pill';
+import {Section} from '../generic/Section';
+import {useFormat} from '../generic/useFormat';
+import {ValueRow} from '../generic/ValueRow';
+import {getAccuracyText} from './getAccuracyText';
+import {useConnection} from './useDevice';
+
+/** The live quality of the fix; absent without a link. A figure that the device does not report has no row. */
+export function GpsSection({device}: {device: Device}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const status = getFreshStatus(useConnection(device.id));
+  if (!status || !hasCapability(device, 'gps')) {
+    return null;
+  }
+  const hasFix = toPosition(status) !== null;
+  return (
+    <Section title={t('devices.gps.title')}>
+      <ValueRow label={t('devices.gps.position')}>
+        <Pill
+          tone={hasFix ? 'success' : 'warning'}
+          icon={hasFix ? 'crosshairs-gps' : 'crosshairs-off'}
+          label={t(hasFix ? 'devices.gps.fix' : 'devices.gps.noFix')}
+        />
+      </ValueRow>
+      {status.satelliteCount !== null && (
+        <ValueRow
+          label={t('devices.gps.satellites')}
+          value={format.number(status.satelliteCount)}
+        />
+      )}
+      {hasFix && status.accuracyM !== null && (
+        <ValueRow
+          label={t('devices.gps.accuracy')}
+          value={getAccuracyText(t, format, status.accuracyM)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usesPackType} from '../../../models/battery';
+import {type Device, hasCapability} from '../../../models/device';
+import {getFreshStatus} from '../../../services/connection/selectors';
+import {ListRow} from '../../generic/ListRow';
+import {Section} from '../../generic/Section';
+import {useFormat} from '../../generic/useFormat';
+import {useConnection} from '../useDevice';
+import {PackCapacitySheet} from './PackCapacitySheet';
+import {getPackTypeName} from './packText';
+import {PackTypeSheet} from './PackTypeSheet';
+
+/** What the user says about the pack; absent when neither the app nor the boat needs it. */
+export function BatterySection({
+  device,
+}: {
+  device: Device;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [sheetName, setSheetName] = useState<'type' | 'capacity' | null>(null);
+  const reading =
+    getFreshStatus(useConnection(device.id)) ?? device.lastBattery;
+  const isConfigurable = hasCapability(device, 'failsafe');
+  if (!isConfigurable && !usesPackType(device, reading)) {
+    return null;
+  }
+  const {packType, packCapacityMah} = device;
+  // Only a boat with a current sensor counts its own percentage from the capacity.
+  const usesCapacity =
+    isConfigurable && reading?.batteryPct.some(value => value !== null);
+  const sheetProps = {device, onClose: () => setSheetName(null)};
+  return (
+    <Section title={t('devices.battery.title')}>
+      <ListRow
+        icon="car-battery"
+        title={t('devices.packType.title')}
+        subtitle={
+          packType
+            ? getPackTypeName(t, format, packType)
+            : t('devices.battery.notSet')
+        }
+        onPress={() => setSheetName('type')}
+      />
+      {usesCapacity && (
+        <ListRow
+          icon="battery-high"
+          title={t('devices.packCapacity.title')}
+          subtitle={
+            packCapacityMah
+              ? `${format.number(packCapacityMah)} mAh`
+              : t('devices.battery.notSet')
+          }
+          onPress={() => setSheetName('capacity')}
+        />
+      )}
+      {sheetName === 'type' && <PackTypeSheet {...sheetProps} />}
+      {sheetName === 'capacity' && <PackCapacitySheet {...sheetProps} />}
+    </Section>
+  );
+}

@@ -1,0 +1,138 @@
+import {useMutation} from '@tanstack/react-query';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {shallow} from 'zustand/shallow';
+
+import type {Device, OutputChannels} from '../../../models/device';
+import {
+  getHoppers,
+  type Hopper,
+  HOPPER_DURATION_RANGE_S,
+  isTravelSufficient,
+  replaceHopperTravel,
+} from '../../../models/hopper';
+import {isConnected} from '../../../services/connection/selectors';
+import {AppText} from '../../generic/AppText';
+import {Banner} from '../../generic/Banner';
+import {Button} from '../../generic/Button';
+import {ButtonRow} from '../../generic/ButtonRow';
+import {getCommandErrorText} from '../../generic/getCommandErrorText';
+import {Sheet} from '../../generic/Sheet';
+import {useConfirmDiscard} from '../../generic/useConfirmDiscard';
+import {useLayout} from '../../generic/useLayout';
+import {useServices} from '../../generic/useServices';
+import {useToast} from '../../generic/useToast';
+import {useConnection} from '../useDevice';
+import {PositionSlider} from './PositionSlider';
+import {ServoDial} from './ServoDial';
+import {StepperRow} from './StepperRow';
+
+/** In a lower window, the dial would push Test out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
+
+interface HopperSheetProps {
+  device: Device;
+  channels: OutputChannels;
+  hopperIndex: number;
+  onClose(): void;
+}
+
+export function HopperSheet({
+  device,
+  channels,
+  hopperIndex,
+  onClose,
+}: HopperSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const {height} = useLayout();
+  const {boatControls, connections} = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const showToast = useToast();
+  const isLinked = isConnected(useConnection(device.id));
+  const savedHopper = getHoppers(channels)[hopperIndex];
+  const [hopper, setHopper] = useState(savedHopper);
+
+  const test = useMutation({mutationFn: () => boatControls.testHopper(hopper)});
+  const save = useMutation({
+    mutationFn: () =>
+      connections.updateDevice(device.id, {
+        outputChannels: replaceHopperTravel(channels, hopperIndex, hopper),
+      }),
+    onSuccess: () => {
+      onClose();
+      if (isLinked) {
+        boatControls
+          .applyClosedPositions()
+          .catch(() => showToast(t('devices.hopper.notStored')));
+      }
+    },
+  });
+  const updateHopper = (fields: Partial<Hopper>): void =>
+    setHopper(current => ({...current, ...fields}));
+  const requestClose = async (): Promise<void> => {
+    if (shallow(hopper, savedHopper) || (await confirmDiscard())) {
+      onClose();
+    }
+  };
+
+  const isValid = isTravelSufficient(hopper);
+  const durationName = t('devices.hopper.duration');
+  return (
+    <Sheet
+      visible
+      title={t('devices.outputs.hopper', {number: hopperIndex + 1})}
+      onClose={requestClose}>
+      <AppText color="secondaryText">
+        {t(isLinked ? 'devices.hopper.hint' : 'devices.hopper.notConnected')}
+      </AppText>
+      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ServoDial travel={hopper} />}
+      <View>
+        <PositionSlider
+          position="closed"
+          pulseUs={hopper.closedPulseUs}
+          onChange={closedPulseUs => updateHopper({closedPulseUs})}
+        />
+        <PositionSlider
+          position="open"
+          pulseUs={hopper.openPulseUs}
+          onChange={openPulseUs => updateHopper({openPulseUs})}
+        />
+        <StepperRow
+          name={durationName}
+          valueText={t('devices.hopper.seconds', {count: hopper.openDurationS})}
+          value={hopper.openDurationS}
+          range={HOPPER_DURATION_RANGE_S}
+          decreaseLabel={t('devices.hopper.decrease', {name: durationName})}
+          increaseLabel={t('devices.hopper.increase', {name: durationName})}
+          onChange={openDurationS => updateHopper({openDurationS})}
+        />
+      </View>
+      {!isValid && (
+        <Banner tone="warning" message={t('devices.hopper.tooClose')} />
+      )}
+      {test.isError && (
+        <Banner tone="danger" message={getCommandErrorText(t, test.error)} />
+      )}
+      {save.isError && (
+        <Banner tone="danger" message={t('common.saveFailed')} />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="play"
+          label={t('devices.hopper.test')}
+          disabled={!isValid || !isLinked}
+          loading={test.isPending}
+          onPress={test.mutate}
+        />
+        <Button
+          label={t('common.save')}
+          disabled={!isValid || test.isPending}
+          loading={save.isPending}
+          onPress={save.mutate}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}
