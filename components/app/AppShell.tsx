@@ -40,9 +40,7 @@ export function AppShell(): ReactElement {
         <ErrorBoundary
           FallbackComponent={RecoveryScreen}
           onError={() => driving.release()}>
-          <NavigationContainer
-            theme={navigationTheme}
-            documentTitle={{enabled: false}}>
+          <NavigationContainer theme={navigationTheme}>
             <Portal.Host>
               <AccessibilityLayer style={styles.shell}>
                 <RootNavigator />

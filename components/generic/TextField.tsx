@@ -88,8 +88,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS,
     borderWidth: 2,
     borderColor: colors.surface,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: {minHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top'},
   focused: {borderColor: colors.accent},

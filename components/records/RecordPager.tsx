@@ -93,7 +93,7 @@ export function RecordPager<Kind extends RecordKind>({
     );
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View style={styles.page}>
         <RecordLoader kind={kind} id={id}>
           {children}

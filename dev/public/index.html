@@ -19,6 +19,11 @@
         display: flex;
         font-family: Roboto, system-ui, sans-serif;
       }
+      /* A phone draws no focus ring. */
+      input,
+      textarea {
+        outline: none;
+      }
       .system-bars {
         position: fixed;
         inset: 0;

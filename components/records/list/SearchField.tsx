@@ -64,7 +64,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: TOUCH_TARGET,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));
