@@ -14,17 +14,18 @@ import {useStore} from 'zustand';
 import type {Services} from '../../services/createServices';
 import {PAPER_THEMES} from '../../stylesheets';
 import {Formatter} from '../../translation/formatter';
-import {createOverlayStore, OverlayContext} from '../generic/overlayStore';
+import {TripSheetProvider} from '../autopilot/tripSheetStore';
+import {OverlayProvider} from '../generic/overlayStore';
 import {FormatterContext} from '../generic/useFormat';
 import {createRecordQueryClient} from '../generic/useRecordQuery';
 import {ServicesContext} from '../generic/useServices';
+import {SpotDraftProvider} from '../saveSpot/useSaveSpot';
 
 export function AppProviders({
   services,
   children,
 }: PropsWithChildren<{services: Services}>): ReactElement {
   const {t, i18n} = useTranslation();
-  const [overlayStore] = useState(createOverlayStore);
 
   const [queryClient] = useState(createRecordQueryClient);
   useEffect(() => {
@@ -60,16 +61,18 @@ export function AppProviders({
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <FormatterContext value={formatter}>
-          <OverlayContext value={overlayStore}>
+          <OverlayProvider>
             <PaperProvider
               theme={
                 PAPER_THEMES[
                   chosenTheme === 'system' ? systemTheme : chosenTheme
                 ]
               }>
-              {children}
+              <TripSheetProvider>
+                <SpotDraftProvider>{children}</SpotDraftProvider>
+              </TripSheetProvider>
             </PaperProvider>
-          </OverlayContext>
+          </OverlayProvider>
         </FormatterContext>
       </QueryClientProvider>
     </ServicesContext>

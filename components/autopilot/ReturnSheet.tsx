@@ -7,19 +7,19 @@ import type {ReturnPlan} from '../../models/trail';
 import {RADIUS} from '../../stylesheets';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
-import {useOverlayStore} from '../generic/overlayStore';
 import {Sheet} from '../generic/Sheet';
 import {useFormat} from '../generic/useFormat';
 import {useLayout} from '../generic/useLayout';
 import {useServices} from '../generic/useServices';
 import {RecordMap} from '../map/RecordMap';
+import {useTripSheetStore} from './tripSheetStore';
 import {useBoatCommand} from './useBoatCommand';
 
 const MAP_HEIGHT_FRACTION = 0.3;
 
 /** Shows the path of a Return that may leave the outbound trail, and asks first. */
 export function ReturnSheet(): ReactElement | null {
-  const plan = useStore(useOverlayStore(), state => state.returnPlan);
+  const plan = useStore(useTripSheetStore(), state => state.returnPlan);
   return plan && <ReturnConfirmation plan={plan} />;
 }
 
@@ -28,11 +28,11 @@ function ReturnConfirmation({plan}: {plan: ReturnPlan}): ReactElement {
   const format = useFormat();
   const {height} = useLayout();
   const {currentWater, missions} = useServices();
-  const overlayStore = useOverlayStore();
+  const sheetStore = useTripSheetStore();
   const runCommand = useBoatCommand();
   const waterId = useStore(currentWater.store, state => state.waterId);
   const route = useMemo(() => ({waypoints: plan.path}), [plan]);
-  const closeSheet = (): void => overlayStore.setState({returnPlan: null});
+  const closeSheet = (): void => sheetStore.setState({returnPlan: null});
   const confirmReturn = (): void => {
     closeSheet();
     runCommand(() => missions.returnHome(plan));

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {type SendBoatTarget, useOverlayStore} from '../generic/overlayStore';
 import {MissionButton} from './MissionButton';
+import {type SendBoatTarget, useTripSheetStore} from './tripSheetStore';
 
 export function SendBoatButton({spot}: {spot: SendBoatTarget}): ReactElement {
   const {t} = useTranslation();
-  const overlayStore = useOverlayStore();
+  const sheetStore = useTripSheetStore();
   return (
     <MissionButton
       kind="sendBoat"
       icon="navigation-variant"
       label={t('autopilot.sendBoat.action')}
-      onPress={() => overlayStore.setState({sendBoatTarget: spot})}
+      onPress={() => sheetStore.setState({sendBoatTarget: spot})}
     />
   );
 }

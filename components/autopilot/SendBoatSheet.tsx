@@ -7,20 +7,20 @@ import {getDistanceM} from '../../models/geometry';
 import {getFreshPosition} from '../../services/connection/selectors';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
-import {type SendBoatTarget, useOverlayStore} from '../generic/overlayStore';
 import {Sheet} from '../generic/Sheet';
 import {SwitchRow} from '../generic/SwitchRow';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
 import {HopperField} from './HopperField';
+import {type SendBoatTarget, useTripSheetStore} from './tripSheetStore';
 import {useBoat} from './useBoat';
 import {useBoatCommand} from './useBoatCommand';
 
 export function SendBoatSheet(): ReactElement | null {
   const {t} = useTranslation();
-  const overlayStore = useOverlayStore();
-  const spot = useStore(overlayStore, state => state.sendBoatTarget);
-  const closeSheet = (): void => overlayStore.setState({sendBoatTarget: null});
+  const sheetStore = useTripSheetStore();
+  const spot = useStore(sheetStore, state => state.sendBoatTarget);
+  const closeSheet = (): void => sheetStore.setState({sendBoatTarget: null});
   return (
     spot && (
       <Sheet
@@ -45,8 +45,8 @@ function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
   const runCommand = useBoatCommand();
   const position = useBoat(getFreshPosition);
   const {hopperCount} = useBoat(boat => getBoatControls(boat?.device));
-  const overlayStore = useOverlayStore();
-  const [draft, setDraft] = useState(overlayStore.getState().sendBoatDraft);
+  const sheetStore = useTripSheetStore();
+  const [draft, setDraft] = useState(sheetStore.getState().sendBoatDraft);
   const {returnAfter} = draft;
   // The draft can be from a boat with more hoppers.
   const hopperIndex =
@@ -60,7 +60,7 @@ function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
       await missions.sendBoat({target: spot, hopperIndex, returnAfter});
       const nextHopperIndex =
         hopperIndex === null ? null : (hopperIndex + 1) % hopperCount;
-      overlayStore.setState({
+      sheetStore.setState({
         sendBoatDraft: {hopperIndex: nextHopperIndex, returnAfter},
       });
     });

@@ -2,8 +2,8 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getReading, type Ping} from '../../models/ping';
-import {useSaveSpot} from '../generic/useSaveSpot';
 import {useToast} from '../generic/useToast';
+import {useSaveSpot} from '../saveSpot/useSaveSpot';
 
 /** Saves a spot at a ping's own position and depth. */
 export function useSavePingSpot(

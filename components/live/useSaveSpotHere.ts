@@ -3,8 +3,8 @@ import {useCallback} from 'react';
 import type {DeviceKind} from '../../models/device';
 import {readDeviceSpot} from '../../services/boat/readDeviceSpot';
 import {useRequestPosition} from '../generic/useRequestPosition';
-import {useSaveSpot} from '../generic/useSaveSpot';
 import {useServices} from '../generic/useServices';
+import {useSaveSpot} from '../saveSpot/useSaveSpot';
 
 /** The returned function takes position and depth at once, and falls back to the phone's position. */
 export function useSaveSpotHere(preferredKind: DeviceKind): () => void {

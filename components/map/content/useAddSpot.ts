@@ -1,7 +1,7 @@
 import type {Position} from '../../../models/position';
-import {useSaveSpot} from '../../generic/useSaveSpot';
 import {useServices} from '../../generic/useServices';
 import type {DepthMapView} from '../../records/scans/useDepthMap';
+import {useSaveSpot} from '../../saveSpot/useSaveSpot';
 
 /** The returned function offers to save a spot at a position, with the depth that the map has there. */
 export function useAddSpot({

@@ -6,16 +6,16 @@ import {useStore} from 'zustand';
 import {AppText} from '../../generic/AppText';
 import {ListRow} from '../../generic/ListRow';
 import {NameSheet} from '../../generic/NameSheet';
-import {type SpotDraft, useOverlayStore} from '../../generic/overlayStore';
 import {useFormat} from '../../generic/useFormat';
 import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
+import {type SpotDraft, useSpotDraftStore} from '../../saveSpot/useSaveSpot';
 import {WaterField} from '../WaterPicker';
 
 /** Shows the sheet that `useSaveSpot` opens. */
 export function SaveSpotHost(): ReactElement | null {
-  const store = useOverlayStore();
+  const store = useSpotDraftStore();
   const draft = useStore(store, state => state.spotDraft);
   return (
     draft && (

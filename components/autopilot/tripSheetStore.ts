@@ -1,0 +1,20 @@
+import type {Spot} from '../../models/spot';
+import type {ReturnPlan} from '../../models/trail';
+import {createStoreContext} from '../generic/createStoreContext';
+
+export type SendBoatTarget = Pick<Spot, 'name' | 'lat' | 'lon'>;
+
+interface TripSheetState {
+  /** A Return that waits for the user's confirmation. */
+  returnPlan: ReturnPlan | null;
+  sendBoatTarget: SendBoatTarget | null;
+  /** The choices that the Send boat sheet opens with. */
+  sendBoatDraft: {hopperIndex: number | null; returnAfter: boolean};
+}
+
+export const [TripSheetProvider, useTripSheetStore] =
+  createStoreContext<TripSheetState>({
+    returnPlan: null,
+    sendBoatTarget: null,
+    sendBoatDraft: {hopperIndex: null, returnAfter: false},
+  });
