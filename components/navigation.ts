@@ -7,7 +7,10 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {DeviceKind, Feature} from '../models/device';
 import type {RecordQuery} from '../services/database/RecordTable';
 
-export type RecordKind = 'spots' | 'scans' | 'routes' | 'waters';
+/** The record kinds that have a segment in Records, in the segments' order. */
+export const LISTED_KINDS = ['spots', 'scans', 'routes', 'waters'] as const;
+
+export type ListedKind = (typeof LISTED_KINDS)[number];
 
 export type LiveStackParams = {
   LiveOverview: undefined;
@@ -23,12 +26,17 @@ export type MapStackParams = {
 export type RecordDetailParams = {id: string; query?: RecordQuery};
 
 export type RecordsStackParams = {
-  RecordList: {kind?: RecordKind; waterId?: string | null} | undefined;
+  RecordList: {kind?: ListedKind; waterId?: string | null} | undefined;
   SpotDetail: RecordDetailParams;
   ScanDetail: RecordDetailParams;
   RouteDetail: RecordDetailParams;
   WaterDetail: RecordDetailParams;
 };
+
+export type RecordDetailScreen = Exclude<
+  keyof RecordsStackParams,
+  'RecordList'
+>;
 
 export type DevicesStackParams = {
   DeviceList: undefined;

@@ -1,89 +1,100 @@
+import {z} from 'zod';
+
+import {dateSchema} from './fields';
+
 export const DEVICE_KINDS = ['boat', 'sonar'] as const;
 
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
-export type ProtocolId = 'leadline' | 'mavlink' | 'nmea' | 'kogger';
 
-export interface BleEndpoint {
-  type: 'ble';
+const bleEndpointSchema = z.object({
+  type: z.literal('ble'),
   /** Assigned by the operating system; on iOS it differs between phones. */
-  peripheralId: string;
-}
+  peripheralId: z.string(),
+});
 
-export interface NetworkEndpoint {
-  type: 'tcp' | 'udp';
-  host: string;
-  port: number;
-}
+const networkEndpointSchema = z.object({
+  type: z.enum(['tcp', 'udp']),
+  host: z.string(),
+  port: z.int(),
+});
 
-export interface DeviceAddress {
-  protocol: ProtocolId;
-  endpoint: BleEndpoint | NetworkEndpoint;
-}
+const addressSchema = z.object({
+  protocol: z.enum(['leadline', 'mavlink', 'nmea', 'kogger']),
+  endpoint: z.union([bleEndpointSchema, networkEndpointSchema]),
+});
 
-export type Capability =
+export type BleEndpoint = z.infer<typeof bleEndpointSchema>;
+export type NetworkEndpoint = z.infer<typeof networkEndpointSchema>;
+export type DeviceAddress = z.infer<typeof addressSchema>;
+export type ProtocolId = DeviceAddress['protocol'];
+
+const capabilitySchema = z.enum([
   /** Reports depth. */
-  | 'sonar'
+  'sonar',
   /** Frames carry echo columns. */
-  | 'echo'
-  | 'fish'
-  | 'gps'
-  | 'battery'
-  | 'joystick'
-  | 'hopper'
-  | 'lights'
-  | 'autopilot'
-  | 'activation'
-  | 'firmwareUpdate'
+  'echo',
+  'fish',
+  'gps',
+  'battery',
+  'joystick',
+  'hopper',
+  'lights',
+  'autopilot',
+  'activation',
+  'firmwareUpdate',
   /** The motors must be armed before they run. */
-  | 'arming'
+  'arming',
   /** The lost-link failsafe is a setting that can be off. */
-  | 'failsafe'
+  'failsafe',
   /** Hoppers and lights are wired to channels that the user chooses. */
-  | 'outputChannels';
+  'outputChannels',
+]);
 
-export interface Entitlements {
-  sonar: 'locked' | 'active';
-  autopilot: 'locked' | 'active' | 'unsupported';
-}
+const deviceInfoSchema = z.object({
+  /** Hardware ID. */
+  id: z.string(),
+  kind: z.enum(DEVICE_KINDS),
+  model: z.string(),
+  /** Empty when the protocol reports no version. */
+  firmware: z.string(),
+  capabilities: z.array(capabilitySchema),
+  entitlements: z.object({
+    sonar: z.enum(['locked', 'active']),
+    autopilot: z.enum(['locked', 'active', 'unsupported']),
+  }),
+  batteryLayout: z.enum(['single', 'dual']),
+  hopperCount: z.int().nonnegative(),
+  /** Longest mission that the device stores; 0 without autopilot. */
+  maxWaypointCount: z.int().nonnegative(),
+  /** An offset set on the device itself. Frames exclude it; it is the initial `transducerOffsetM`. */
+  reportedTransducerOffsetM: z.number().optional(),
+});
 
+/** What a device reports about itself. */
+export type DeviceInfo = z.infer<typeof deviceInfoSchema>;
+export type Capability = z.infer<typeof capabilitySchema>;
+export type Entitlements = DeviceInfo['entitlements'];
 export type Feature = keyof Entitlements;
 export type FeatureAccess = 'active' | 'locked' | 'unsupported';
 
-/** What a device reports about itself. */
-export interface DeviceInfo {
-  /** Hardware ID. */
-  id: string;
-  kind: DeviceKind;
-  model: string;
-  /** Empty when the protocol reports no version. */
-  firmware: string;
-  capabilities: Capability[];
-  entitlements: Entitlements;
-  batteryLayout: 'single' | 'dual';
-  hopperCount: number;
-  /** Longest mission that the device stores; 0 without autopilot. */
-  maxWaypointCount: number;
-  /** An offset set on the device itself. Frames exclude it; it is the initial `transducerOffsetM`. */
-  reportedTransducerOffsetM?: number;
-}
+const hopperTravelSchema = z.object({
+  openPulseUs: z.number(),
+  /** Null keeps the closed position that is stored on the boat. */
+  closedPulseUs: z.number().nullable(),
+  openDurationS: z.number(),
+});
 
-export type PositionSource = 'own' | 'boat' | 'phone';
+const outputChannelsSchema = z.object({
+  /** Servo output number of each hopper. */
+  hopperServos: z.array(z.int()),
+  /** Parallel to `hopperServos`. Read it through `getHoppers`, which fills in missing entries. */
+  hopperTravels: z.array(hopperTravelSchema).optional(),
+  lightRelay: z.int().nullable(),
+});
 
 /** How a hopper's servo moves for a release. */
-export interface HopperTravel {
-  openPulseUs: number;
-  /** Null keeps the closed position that is stored on the boat. */
-  closedPulseUs: number | null;
-  openDurationS: number;
-}
-
-export interface OutputChannels {
-  /** Servo output number of each hopper. */
-  hopperServos: number[];
-  /** Parallel to `hopperServos`. Read it through `getHoppers`, which fills in missing entries. */
-  hopperTravels?: HopperTravel[];
-  lightRelay: number | null;
-}
+export type HopperTravel = z.infer<typeof hopperTravelSchema>;
+export type OutputChannels = z.infer<typeof outputChannelsSchema>;
 
 /** Chemistry and nominal voltage or number of cells in series. `lithium` is Li-ion or LiPo. */
 export const PACK_TYPES = [
@@ -100,28 +111,33 @@ export const PACK_TYPES = [
 
 export type PackType = (typeof PACK_TYPES)[number];
 
-/** One entry per pack, left first; null is a missing reading. */
-export interface BatteryReading {
-  batteryV: (number | null)[];
-  batteryPct: (number | null)[];
-}
+const batteryReadingSchema = z.object({
+  batteryV: z.array(z.number().nullable()),
+  batteryPct: z.array(z.number().nullable()),
+});
 
-export interface Device extends DeviceInfo {
-  name: string;
-  transport: 'ble' | 'wifi';
-  address: DeviceAddress;
-  lastConnectedAt: string;
-  lastBattery: BatteryReading | null;
-  positionSource: PositionSource;
+/** One entry per pack, left first; null is a missing reading. */
+export type BatteryReading = z.infer<typeof batteryReadingSchema>;
+
+export const deviceSchema = deviceInfoSchema.extend({
+  name: z.string(),
+  transport: z.enum(['ble', 'wifi']),
+  address: addressSchema,
+  lastConnectedAt: dateSchema,
+  lastBattery: batteryReadingSchema.nullable(),
+  positionSource: z.enum(['own', 'boat', 'phone']),
   /** Depth of the transducer below the surface. */
-  transducerOffsetM: number;
+  transducerOffsetM: z.number(),
   /** Null until the user sets them. */
-  outputChannels: OutputChannels | null;
+  outputChannels: outputChannelsSchema.nullable(),
   /** Absent until the user chooses it. Gives a percentage to a boat that reports only a voltage. */
-  packType?: PackType;
+  packType: z.enum(PACK_TYPES).optional(),
   /** Of one pack; absent until the user enters it. */
-  packCapacityMah?: number;
-}
+  packCapacityMah: z.number().optional(),
+});
+
+export type Device = z.infer<typeof deviceSchema>;
+export type PositionSource = Device['positionSource'];
 
 export function hasCapability(
   device: DeviceInfo,

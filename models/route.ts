@@ -1,20 +1,26 @@
-import type {Position} from './position';
+import {z} from 'zod';
+
+import {dateSchema, latitudeSchema, longitudeSchema} from './fields';
 
 export const MIN_ROUTE_WAYPOINT_COUNT = 2;
 export const MAX_ROUTE_WAYPOINT_COUNT = 20;
 
-export interface Waypoint extends Position {
-  spotId: string | null;
-}
+export const routeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  waypoints: z.array(
+    z.object({
+      lat: latitudeSchema,
+      lon: longitudeSchema,
+      spotId: z.string().nullable(),
+    }),
+  ),
+  waterId: z.string().nullable(),
+  createdAt: dateSchema,
+});
 
-export interface Route {
-  id: string;
-  name: string;
-  waypoints: Waypoint[];
-  waterId: string | null;
-  createdAt: string;
-}
-
+export type Route = z.infer<typeof routeSchema>;
+export type Waypoint = Route['waypoints'][number];
 export type RouteFields = Omit<Route, 'id' | 'createdAt'>;
 
 /** A saved route becomes invalid when its spots are deleted. */

@@ -1,31 +1,44 @@
-export const MIN_SCAN_FRAME_COUNT = 10;
+import {z} from 'zod';
 
-export interface Scan {
-  id: string;
+import type {AttachmentType} from './attachment';
+import {dateSchema} from './fields';
+
+export const MIN_SCAN_FRAME_COUNT = 10;
+export const SCAN_INDEX_SUFFIX = '.index';
+export const SCAN_ATTACHMENT: AttachmentType = {
+  directory: 'scans',
+  extension: 'scan',
+  derivedSuffixes: [SCAN_INDEX_SUFFIX],
+};
+
+export const scanSchema = z.object({
+  id: z.string(),
   /** Empty until the user names it; lists then show the date. */
-  name: string;
+  name: z.string(),
   /** Null for imported soundings. */
-  deviceId: string | null;
-  waterId: string | null;
-  startedAt: string;
+  deviceId: z.string().nullable(),
+  waterId: z.string().nullable(),
+  startedAt: dateSchema,
   /** Null while recording, and after a crash until the scan is recovered. */
-  endedAt: string | null;
-  frameCount: number;
+  endedAt: dateSchema.nullable(),
+  frameCount: z.int().nonnegative(),
   /** The three statistics are raw depths, null when no frame had a bottom lock. */
-  minDepthM: number | null;
-  maxDepthM: number | null;
-  avgDepthM: number | null;
+  minDepthM: z.number().nullable(),
+  maxDepthM: z.number().nullable(),
+  avgDepthM: z.number().nullable(),
   /** Relative to the app's data directory, which iOS moves on update. */
-  filePath: string;
-  hasEcho: boolean;
+  filePath: z.string(),
+  hasEcho: z.boolean(),
   /** Height of the water above the water's reference level during this scan. */
-  levelOffsetM: number;
-  transducerOffsetM: number;
+  levelOffsetM: z.number(),
+  transducerOffsetM: z.number(),
   /** Up to 48 depths from start to end, for list rows. */
-  thumbnailDepthsM: number[];
+  thumbnailDepthsM: z.array(z.number()),
   /** Content hash of imported soundings, so that a second import adds nothing. */
-  importKey: string | null;
-}
+  importKey: z.string().nullable(),
+});
+
+export type Scan = z.infer<typeof scanSchema>;
 
 /** Add to a scan's raw depth to get the depth below the water's reference level. */
 export function getDepthOffsetM(

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import type {Position} from './position';
+import {dateSchema, latitudeSchema, longitudeSchema} from './fields';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 500;
@@ -15,28 +15,31 @@ export const BOTTOM_TYPES = [
 
 export type BottomType = (typeof BOTTOM_TYPES)[number];
 
-export interface Spot extends Position {
-  id: string;
-  name: string;
-  depthM: number | null;
-  bottomType: BottomType | null;
-  notes: string;
-  waterId: string | null;
-  createdAt: string;
-  updatedAt: string;
-}
+export const spotSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  depthM: z.number().nullable(),
+  bottomType: z.enum(BOTTOM_TYPES).nullable(),
+  notes: z.string(),
+  waterId: z.string().nullable(),
+  createdAt: dateSchema,
+  updatedAt: dateSchema,
+});
 
-export type SpotFields = Omit<Spot, 'id' | 'createdAt' | 'updatedAt'>;
+export type Spot = z.infer<typeof spotSchema>;
 
 /** Applies to the names of all records and devices. */
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
-export const spotFieldsSchema: z.ZodType<SpotFields> = z.object({
-  name: nameSchema,
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  depthM: z.number().nonnegative().nullable(),
-  bottomType: z.enum(BOTTOM_TYPES).nullable(),
-  notes: z.string().max(MAX_NOTES_LENGTH),
-  waterId: z.string().nullable(),
-});
+/** What the user enters, with the form's limits. */
+export const spotFieldsSchema = spotSchema
+  .omit({id: true, createdAt: true, updatedAt: true})
+  .extend({
+    name: nameSchema,
+    depthM: z.number().nonnegative().nullable(),
+    notes: z.string().max(MAX_NOTES_LENGTH),
+  });
+
+export type SpotFields = z.infer<typeof spotFieldsSchema>;

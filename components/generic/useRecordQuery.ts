@@ -1,11 +1,13 @@
 import {
   QueryClient,
+  useQueries,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type {TableName} from '../../services/database/Database';
+import type {RecordCounts, RecordKind} from '../../models/recordKinds';
 import type {Records} from '../../services/database/Records';
+import type {RecordFilter} from '../../services/database/RecordTable';
 import {useServices} from './useServices';
 
 /** Results stay valid until their table changes, and need no network. */
@@ -19,17 +21,34 @@ export function createRecordQueryClient(): QueryClient {
 }
 
 /**
- * Reads records, and reads again when `tableName` changes. `key` must identify the query within the table.
+ * Reads records, and reads again when the table of `kind` changes. `key` must identify the query within the table.
  * @example useRecordQuery('spots', ['get', id], records => records.spots.get(id))
  */
 export function useRecordQuery<Result>(
-  tableName: TableName,
+  kind: RecordKind,
   key: readonly unknown[],
   read: (records: Records) => Promise<Result>,
 ): UseQueryResult<Result> {
   const {records} = useServices();
   return useQuery({
-    queryKey: [tableName, ...key],
+    queryKey: [kind, ...key],
     queryFn: () => read(records),
   });
+}
+
+/** A kind's count is undefined until it has been read. */
+export function useRecordCounts(
+  kinds: readonly RecordKind[],
+  filter: RecordFilter = {},
+): RecordCounts {
+  const {records} = useServices();
+  const results = useQueries({
+    queries: kinds.map(kind => ({
+      queryKey: [kind, 'count', filter],
+      queryFn: () => records[kind].count(filter),
+    })),
+  });
+  return Object.fromEntries(
+    kinds.map((kind, index) => [kind, results[index].data]),
+  );
 }

@@ -2,21 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {RecordModels} from '../../models/recordKinds';
+import {getTable} from '../../services/database/Records';
 import {EmptyState} from '../generic/EmptyState';
 import {LoadingState} from '../generic/LoadingState';
 import {Screen} from '../generic/Screen';
 import {useRecordQuery} from '../generic/useRecordQuery';
-import type {RecordKind} from '../navigation';
-import {getTable, RECORD_KINDS, type RecordModels} from './recordKinds';
+import type {ListedKind} from '../navigation';
+import {LIST_DEFINITIONS} from './listDefinitions';
 
-interface RecordLoaderProps<Kind extends RecordKind> {
+interface RecordLoaderProps<Kind extends ListedKind> {
   kind: Kind;
   id: string;
   children(record: RecordModels[Kind]): ReactElement;
 }
 
 /** Shows the loading, failed and deleted states of a screen about one record. */
-export function RecordLoader<Kind extends RecordKind>({
+export function RecordLoader<Kind extends ListedKind>({
   kind,
   id,
   children,
@@ -40,7 +42,7 @@ export function RecordLoader<Kind extends RecordKind>({
         <LoadingState />
       ) : (
         <EmptyState
-          icon={RECORD_KINDS[kind].icon}
+          icon={LIST_DEFINITIONS[kind].icon}
           message={t(isError ? 'common.loadFailed' : 'records.missing')}
           action={
             isError

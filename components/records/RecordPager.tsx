@@ -5,14 +5,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
+import type {RecordModels} from '../../models/recordKinds';
+import {getTable} from '../../services/database/Records';
 import {RoundButton} from '../generic/RoundButton';
 import {useRecordQuery} from '../generic/useRecordQuery';
 import type {
+  ListedKind,
   RecordDetailParams,
-  RecordKind,
+  RecordDetailScreen,
   RecordsStackParams,
 } from '../navigation';
-import {getTable, type RecordModels} from './recordKinds';
 import {RecordLoader} from './RecordLoader';
 
 const SWIPE_DISTANCE = 60;
@@ -22,17 +24,17 @@ const EDGE_WIDTH = 32;
 
 type DetailNavigation = NativeStackNavigationProp<
   RecordsStackParams,
-  'SpotDetail' | 'ScanDetail' | 'RouteDetail' | 'WaterDetail'
+  RecordDetailScreen
 >;
 
-interface RecordPagerProps<Kind extends RecordKind> {
+interface RecordPagerProps<Kind extends ListedKind> {
   kind: Kind;
   params: RecordDetailParams;
   children(record: RecordModels[Kind]): ReactElement;
 }
 
 /** Shows one record of a list and moves to its neighbours, by a swipe or by buttons in the header. */
-export function RecordPager<Kind extends RecordKind>({
+export function RecordPager<Kind extends ListedKind>({
   kind,
   params: {id, query},
   children,

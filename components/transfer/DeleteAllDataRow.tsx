@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native-paper';
 
-import {countRecords} from '../../services/transfer/countRecords';
+import {countRecords} from '../../services/database/Records';
 import {ListRow} from '../generic/ListRow';
 import {useConfirm} from '../generic/useConfirm';
 import {useServices} from '../generic/useServices';

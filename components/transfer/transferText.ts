@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import {DiskFullError} from '../../adapters/storage';
+import {RECORD_KIND_NAMES} from '../../models/recordKinds';
 import {MAX_ROUTE_POINT_COUNT} from '../../services/transfer/import/limits';
 import type {SkippedItems} from '../../services/transfer/import/SkipLog';
 import {
@@ -10,14 +11,7 @@ import {
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
 
-const COUNTED_KINDS = [
-  'spots',
-  'routes',
-  'scans',
-  'soundings',
-  'waters',
-  'devices',
-] as const;
+const COUNTED_KINDS = [...RECORD_KIND_NAMES, 'soundings'] as const;
 
 /** Such as "3 spots, 1 route"; empty when every count is 0. */
 export function getCountsText(

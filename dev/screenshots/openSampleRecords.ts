@@ -1,10 +1,10 @@
-import type {RecordKind} from '../../components/navigation';
+import type {ListedKind} from '../../components/navigation';
 import type {SceneContext} from './Scene';
 
 /** Loads the sample data with its depth map, and opens the list of `kind`. */
 export async function openSampleRecords(
   {preview, t}: SceneContext,
-  kind: RecordKind,
+  kind: ListedKind,
 ): Promise<void> {
   await preview.evaluate(async ({loadSampleData, services}) => {
     await loadSampleData();

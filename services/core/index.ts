@@ -1,5 +1,6 @@
 import type {Adapters} from '../../adapters';
 import {AlertService} from '../alerts/AlertService';
+import {AttachmentJournal} from '../database/AttachmentJournal';
 import {openDatabase} from '../database/openDatabase';
 import {createRecords, type Records} from '../database/Records';
 import {CurrentWaterService} from './CurrentWaterService';
@@ -14,6 +15,7 @@ export interface CoreServices {
   disposer: Disposer;
   settings: SettingsService;
   records: Records;
+  journal: AttachmentJournal;
   keepAwake: SharedResource;
   location: LocationService;
   currentWater: CurrentWaterService;
@@ -34,8 +36,8 @@ export async function createCoreServices(
   const currentWater = new CurrentWaterService(records, adapters.keyValue);
   await currentWater.load();
   disposer.add(
-    records.onChange(tableName => {
-      if (tableName === 'waters') {
+    records.onChange(kind => {
+      if (kind === 'waters') {
         currentWater.clearIfDeleted();
       }
     }),
@@ -52,6 +54,7 @@ export async function createCoreServices(
     disposer,
     settings,
     records,
+    journal: new AttachmentJournal(adapters, records),
     keepAwake,
     location,
     currentWater,

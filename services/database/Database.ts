@@ -1,14 +1,13 @@
 import type {SqlConnection, SqlValue} from '../../adapters/storage';
 import {Emitter} from '../../models/emitter';
+import type {RecordKind} from '../../models/recordKinds';
 import {SerialQueue} from '../core/SerialQueue';
-
-export type TableName = 'devices' | 'spots' | 'routes' | 'scans' | 'waters';
 
 export interface SqlSession {
   read<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
-  /** `changedTables` are announced after the commit. */
+  /** `changedKinds` are announced after the commit. */
   write(
-    changedTables: TableName[],
+    changedKinds: RecordKind[],
     sql: string,
     parameters?: SqlValue[],
   ): Promise<void>;
@@ -21,7 +20,7 @@ export interface SqlSession {
 /** Serialises all access to one connection, because expo-sqlite does not isolate its transactions. */
 export class Database implements SqlSession {
   private readonly queue = new SerialQueue();
-  private readonly changes = new Emitter<TableName>();
+  private readonly changes = new Emitter<RecordKind>();
   readonly onChange = this.changes.subscribe;
 
   constructor(private readonly connection: SqlConnection) {}
@@ -31,30 +30,30 @@ export class Database implements SqlSession {
   }
 
   async write(
-    changedTables: TableName[],
+    changedKinds: RecordKind[],
     sql: string,
     parameters?: SqlValue[],
   ): Promise<void> {
     await this.queue.run(() => this.connection.query(sql, parameters));
-    changedTables.forEach(tableName => this.changes.emit(tableName));
+    changedKinds.forEach(kind => this.changes.emit(kind));
   }
 
   async transaction<Result>(
     task: (session: SqlSession) => Promise<Result>,
   ): Promise<Result> {
-    const pendingChanges = new Set<TableName>();
+    const pendingChanges = new Set<RecordKind>();
     const session: SqlSession = {
       read: (sql, parameters) => this.connection.query(sql, parameters),
-      write: async (changedTables, sql, parameters) => {
+      write: async (changedKinds, sql, parameters) => {
         await this.connection.query(sql, parameters);
-        changedTables.forEach(tableName => pendingChanges.add(tableName));
+        changedKinds.forEach(kind => pendingChanges.add(kind));
       },
       transaction: innerTask => innerTask(session),
     };
     const result = await this.queue.run(() =>
       runInTransaction(this.connection, () => task(session)),
     );
-    pendingChanges.forEach(tableName => this.changes.emit(tableName));
+    pendingChanges.forEach(kind => this.changes.emit(kind));
     return result;
   }
 

@@ -1,4 +1,4 @@
-import type {Device} from '../../models/device';
+import {deviceSchema} from '../../models/device';
 import type {SqlSession} from './Database';
 import {RecordTable} from './RecordTable';
 
@@ -7,18 +7,17 @@ interface DeviceRow {
 }
 
 /** A device is nested data that is only ever read whole, so it is stored as JSON. */
-export class DeviceTable extends RecordTable<Device, DeviceRow> {
+export class DeviceTable extends RecordTable<'devices', DeviceRow> {
   constructor(session: SqlSession) {
     super(session, {
-      name: 'devices',
-      affectedTables: ['devices'],
+      kind: 'devices',
       sortColumns: {newest: 'lastConnectedAt'},
       toColumns: device => ({
         id: device.id,
         lastConnectedAt: device.lastConnectedAt,
         json: JSON.stringify(device),
       }),
-      fromRow: row => JSON.parse(row.json),
+      fromRow: row => deviceSchema.parse(JSON.parse(row.json)),
     });
   }
 }

@@ -1,5 +1,11 @@
 import type {SqlValue} from '../../adapters/storage';
-import type {SqlSession, TableName} from './Database';
+import {
+  hasParentKind,
+  RECORD_KIND_NAMES,
+  type RecordKind,
+  type RecordModels,
+} from '../../models/recordKinds';
+import type {SqlSession} from './Database';
 
 export type RecordSort = 'newest' | 'name' | 'depth';
 
@@ -26,16 +32,14 @@ export interface RecordPage<Model> {
 const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 60;
 
-export interface TableDefinition<Model, Row> {
-  name: TableName;
-  /** This table and those that its foreign keys and triggers update. */
-  affectedTables: TableName[];
+export interface TableDefinition<Kind extends RecordKind, Row> {
+  kind: Kind;
   /** A sort that a table lacks falls back to `newest`. */
   sortColumns: {newest: string; name?: string; depth?: string};
   /** Result columns beside the table's own. */
   extraColumns?: string;
-  toColumns(model: Model): Record<string, SqlValue>;
-  fromRow(row: Row): Model;
+  toColumns(model: RecordModels[Kind]): Record<string, SqlValue>;
+  fromRow(row: Row): RecordModels[Kind];
 }
 
 /** SQLite folds case for ASCII only, so searching and sorting use this stored form. */
@@ -47,18 +51,25 @@ export function toSearchText(text: string): string {
 }
 
 /** The statements that all tables share. Identifiers come from the definition; values are always bound. */
-export class RecordTable<Model extends {id: string}, Row> {
+export class RecordTable<Kind extends RecordKind, Row = unknown> {
+  /** This kind and those that its foreign keys and triggers update. */
+  private readonly affectedKinds: RecordKind[];
+
   constructor(
     protected readonly session: SqlSession,
-    private readonly definition: TableDefinition<Model, Row>,
-  ) {}
+    private readonly definition: TableDefinition<Kind, Row>,
+  ) {
+    this.affectedKinds = RECORD_KIND_NAMES.filter(
+      kind => kind === definition.kind || hasParentKind(kind, definition.kind),
+    );
+  }
 
-  async get(id: string): Promise<Model | null> {
+  async get(id: string): Promise<RecordModels[Kind] | null> {
     const [model] = await this.select('WHERE id = ?', [id]);
     return model ?? null;
   }
 
-  list(query: RecordQuery = {}): Promise<Model[]> {
+  list(query: RecordQuery = {}): Promise<RecordModels[Kind][]> {
     const {where, parameters} = this.buildFilter(query);
     return this.select(
       `${where} ${this.buildOrder(query.sort)} LIMIT ? OFFSET ?`,
@@ -69,7 +80,7 @@ export class RecordTable<Model extends {id: string}, Row> {
   async readPage(
     query: RecordQuery,
     offset: number,
-  ): Promise<RecordPage<Model>> {
+  ): Promise<RecordPage<RecordModels[Kind]>> {
     const limit = offset === 0 ? FIRST_PAGE_SIZE : PAGE_SIZE;
     const items = await this.list({...query, offset, limit});
     const totalCount = await this.count(query);
@@ -83,28 +94,39 @@ export class RecordTable<Model extends {id: string}, Row> {
   async listIds(query: RecordQuery = {}): Promise<string[]> {
     const {where, parameters} = this.buildFilter(query);
     const rows = await this.session.read<{id: string}>(
-      `SELECT id FROM ${this.definition.name} ${where} ${this.buildOrder(query.sort)}`,
+      `SELECT id FROM ${this.definition.kind} ${where} ${this.buildOrder(query.sort)}`,
       parameters,
     );
     return rows.map(row => row.id);
   }
 
+  /** Only for a kind with an attachment. */
+  async listFilePaths(): Promise<string[]> {
+    const rows = await this.session.read<{filePath: string}>(
+      `SELECT filePath FROM ${this.definition.kind}`,
+    );
+    return rows.map(row => row.filePath);
+  }
+
   async count(filter: RecordFilter = {}): Promise<number> {
     const {where, parameters} = this.buildFilter(filter);
     const [{rowCount}] = await this.session.read<{rowCount: number}>(
-      `SELECT COUNT(*) AS rowCount FROM ${this.definition.name} ${where}`,
+      `SELECT COUNT(*) AS rowCount FROM ${this.definition.kind} ${where}`,
       parameters,
     );
     return rowCount;
   }
 
   /** Inserts or updates. It avoids REPLACE, which would run the delete cascades. */
-  save(model: Model): Promise<void> {
+  save(model: RecordModels[Kind]): Promise<void> {
     return this.upsert(this.session, model);
   }
 
   /** Changes only the given fields, and returns null when the record no longer exists. */
-  update(id: string, changes: Partial<Model>): Promise<Model | null> {
+  update(
+    id: string,
+    changes: Partial<RecordModels[Kind]>,
+  ): Promise<RecordModels[Kind] | null> {
     return this.session.transaction(async session => {
       const [stored] = await this.select('WHERE id = ?', [id], session);
       if (!stored) {
@@ -117,40 +139,44 @@ export class RecordTable<Model extends {id: string}, Row> {
   }
 
   remove(id: string): Promise<void> {
-    const {affectedTables, name} = this.definition;
     return this.session.write(
-      affectedTables,
-      `DELETE FROM ${name} WHERE id = ?`,
+      this.affectedKinds,
+      `DELETE FROM ${this.definition.kind} WHERE id = ?`,
       [id],
     );
   }
 
   removeAll(): Promise<void> {
-    const {affectedTables, name} = this.definition;
-    return this.session.write(affectedTables, `DELETE FROM ${name}`);
+    return this.session.write(
+      this.affectedKinds,
+      `DELETE FROM ${this.definition.kind}`,
+    );
   }
 
   protected async select(
     clauses: string,
     parameters: SqlValue[],
     session: SqlSession = this.session,
-  ): Promise<Model[]> {
-    const {name, extraColumns, fromRow} = this.definition;
+  ): Promise<RecordModels[Kind][]> {
+    const {kind, extraColumns, fromRow} = this.definition;
     const columns = extraColumns ? `*, ${extraColumns}` : '*';
     const rows = await session.read<Row>(
-      `SELECT ${columns} FROM ${name} ${clauses}`,
+      `SELECT ${columns} FROM ${kind} ${clauses}`,
       parameters,
     );
     return rows.map(fromRow);
   }
 
-  protected upsert(session: SqlSession, model: Model): Promise<void> {
-    const {affectedTables, name, toColumns} = this.definition;
+  protected upsert(
+    session: SqlSession,
+    model: RecordModels[Kind],
+  ): Promise<void> {
+    const {kind, toColumns} = this.definition;
     const values = toColumns(model);
     const columns = Object.keys(values);
     return session.write(
-      affectedTables,
-      `INSERT INTO ${name} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+      this.affectedKinds,
+      `INSERT INTO ${kind} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
        ON CONFLICT (id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`).join()}`,
       Object.values(values),
     );
@@ -165,7 +191,7 @@ export class RecordTable<Model extends {id: string}, Row> {
     const searchText = toSearchText(search?.trim() ?? '');
     if (searchText !== '') {
       const waterIdColumn =
-        this.definition.name === 'waters' ? 'id' : 'waterId';
+        this.definition.kind === 'waters' ? 'id' : 'waterId';
       conditions.push(
         `(instr(searchText, ?) OR ${waterIdColumn} IN (SELECT id FROM waters WHERE instr(searchText, ?)))`,
       );

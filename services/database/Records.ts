@@ -1,6 +1,12 @@
 import type {Listener, Unsubscribe} from '../../models/emitter';
-import type {Database, SqlSession, TableName} from './Database';
+import {
+  RECORD_KIND_NAMES,
+  type RecordCounts,
+  type RecordKind,
+} from '../../models/recordKinds';
+import type {Database, SqlSession} from './Database';
 import {DeviceTable} from './DeviceTable';
+import type {RecordTable} from './RecordTable';
 import {RouteTable} from './RouteTable';
 import {ScanTable} from './ScanTable';
 import {SpotTable} from './SpotTable';
@@ -19,7 +25,7 @@ export interface Records extends Tables {
   transaction<Result>(
     task: (tables: Tables) => Promise<Result>,
   ): Promise<Result>;
-  onChange(listener: Listener<TableName>): Unsubscribe;
+  onChange(listener: Listener<RecordKind>): Unsubscribe;
 }
 
 function createTables(session: SqlSession): Tables {
@@ -39,4 +45,21 @@ export function createRecords(database: Database): Records {
       database.transaction(session => task(createTables(session))),
     onChange: database.onChange,
   };
+}
+
+/** Keeps the link between a generic `kind` and its model. It does not compile while a kind lacks its table. */
+export function getTable<Kind extends RecordKind>(
+  tables: Tables,
+  kind: Kind,
+): RecordTable<Kind> {
+  const tablesByKind: {[Key in RecordKind]: RecordTable<Key>} = tables;
+  return tablesByKind[kind];
+}
+
+export async function countRecords(tables: Tables): Promise<RecordCounts> {
+  const counts: RecordCounts = {};
+  for (const kind of RECORD_KIND_NAMES) {
+    counts[kind] = await tables[kind].count();
+  }
+  return counts;
 }

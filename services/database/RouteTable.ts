@@ -17,19 +17,15 @@ const WAYPOINTS_COLUMN = `(
   ) FROM waypoints WHERE routeId = routes.id
 ) AS waypointsJson`;
 
-export class RouteTable extends RecordTable<Route, RouteRow> {
+export class RouteTable extends RecordTable<'routes', RouteRow> {
   constructor(session: SqlSession) {
     super(session, {
-      name: 'routes',
-      affectedTables: ['routes'],
+      kind: 'routes',
       sortColumns: {newest: 'createdAt', name: 'searchText'},
       extraColumns: WAYPOINTS_COLUMN,
-      toColumns: ({id, name, waterId, createdAt}) => ({
-        id,
-        name,
-        searchText: toSearchText(name),
-        waterId,
-        createdAt,
+      toColumns: ({waypoints, ...route}) => ({
+        ...route,
+        searchText: toSearchText(route.name),
       }),
       fromRow: ({searchText, waypointsJson, ...route}) => ({
         ...route,

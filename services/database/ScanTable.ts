@@ -8,34 +8,20 @@ type ScanRow = Omit<Scan, 'hasEcho' | 'thumbnailDepthsM'> & {
   thumbnailDepthsM: string;
 };
 
-export class ScanTable extends RecordTable<Scan, ScanRow> {
+export class ScanTable extends RecordTable<'scans', ScanRow> {
   constructor(session: SqlSession) {
     super(session, {
-      name: 'scans',
-      affectedTables: ['scans'],
+      kind: 'scans',
       sortColumns: {
         newest: 'startedAt',
         name: 'searchText',
         depth: 'maxDepthM',
       },
       toColumns: scan => ({
-        id: scan.id,
-        name: scan.name,
+        ...scan,
         searchText: toSearchText(scan.name),
-        deviceId: scan.deviceId,
-        waterId: scan.waterId,
-        startedAt: scan.startedAt,
-        endedAt: scan.endedAt,
-        frameCount: scan.frameCount,
-        minDepthM: scan.minDepthM,
-        maxDepthM: scan.maxDepthM,
-        avgDepthM: scan.avgDepthM,
-        filePath: scan.filePath,
         hasEcho: Number(scan.hasEcho),
-        levelOffsetM: scan.levelOffsetM,
-        transducerOffsetM: scan.transducerOffsetM,
         thumbnailDepthsM: JSON.stringify(scan.thumbnailDepthsM),
-        importKey: scan.importKey,
       }),
       fromRow: ({searchText, ...row}) => ({
         ...row,

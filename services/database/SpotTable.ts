@@ -6,24 +6,14 @@ import {RecordTable, toSearchText} from './RecordTable';
 
 type SpotRow = Spot & {searchText: string};
 
-export class SpotTable extends RecordTable<Spot, SpotRow> {
+export class SpotTable extends RecordTable<'spots', SpotRow> {
   constructor(session: SqlSession) {
     super(session, {
-      name: 'spots',
-      affectedTables: ['spots', 'routes'],
+      kind: 'spots',
       sortColumns: {newest: 'createdAt', name: 'searchText', depth: 'depthM'},
       toColumns: spot => ({
-        id: spot.id,
-        name: spot.name,
+        ...spot,
         searchText: toSearchText(`${spot.name}\n${spot.notes}`),
-        lat: spot.lat,
-        lon: spot.lon,
-        depthM: spot.depthM,
-        bottomType: spot.bottomType,
-        notes: spot.notes,
-        waterId: spot.waterId,
-        createdAt: spot.createdAt,
-        updatedAt: spot.updatedAt,
       }),
       fromRow: ({searchText, ...spot}) => spot,
     });

@@ -15,20 +15,12 @@ const LOCATIONS = `(
   UNION ALL SELECT waterId, lat, lon FROM spots WHERE waterId IS NOT NULL
 )`;
 
-export class WaterTable extends RecordTable<Water, WaterRow> {
+export class WaterTable extends RecordTable<'waters', WaterRow> {
   constructor(session: SqlSession) {
     super(session, {
-      name: 'waters',
-      affectedTables: ['waters', 'spots', 'scans', 'routes'],
+      kind: 'waters',
       sortColumns: {newest: 'createdAt', name: 'searchText'},
-      toColumns: ({id, name, lat, lon, createdAt}) => ({
-        id,
-        name,
-        searchText: toSearchText(name),
-        lat,
-        lon,
-        createdAt,
-      }),
+      toColumns: water => ({...water, searchText: toSearchText(water.name)}),
       fromRow: ({searchText, ...water}) => water,
     });
   }

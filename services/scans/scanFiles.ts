@@ -1,14 +1,14 @@
 import type {FileAdapter} from '../../adapters/storage';
-
-export const SCAN_DIRECTORY = 'scans';
+import {getAttachmentPath} from '../../models/attachment';
+import {SCAN_ATTACHMENT, SCAN_INDEX_SUFFIX} from '../../models/scan';
 
 /** The value of `Scan.filePath` for a new scan. */
 export function getScanFilePath(scanId: string): string {
-  return `${SCAN_DIRECTORY}/${scanId}.scan`;
+  return getAttachmentPath(SCAN_ATTACHMENT, scanId);
 }
 
 export function getIndexPath(filePath: string): string {
-  return `${filePath}.index`;
+  return filePath + SCAN_INDEX_SUFFIX;
 }
 
 export async function removeScanFiles(

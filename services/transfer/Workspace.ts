@@ -1,7 +1,6 @@
 import type {PickedDocument} from '../../adapters/documents';
 import type {CoreServices} from '../core';
 import {SerialQueue} from '../core/SerialQueue';
-import {ScanFileJournal} from './ScanFileJournal';
 
 export const STAGING_DIRECTORY = 'staging';
 const EXPORT_DIRECTORY = 'exports';
@@ -9,12 +8,9 @@ const MAX_FILE_NAME_LENGTH = 60;
 
 /** Runs one transfer at a time, and owns the temporary files of all of them. */
 export class Workspace {
-  readonly journal: ScanFileJournal;
   private readonly queue = new SerialQueue();
 
-  constructor(private readonly core: CoreServices) {
-    this.journal = new ScanFileJournal(core.adapters, core.records);
-  }
+  constructor(private readonly core: CoreServices) {}
 
   /** Keeps the screen awake during `work`, and empties the staging directory after it. */
   run<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -59,7 +55,7 @@ export class Workspace {
 
   /** Removes what earlier transfers left behind, including those that a crash cut off. */
   async clear(): Promise<void> {
-    await this.journal.removeUnreferencedFiles();
+    await this.core.journal.recover();
     await this.removeDirectory(STAGING_DIRECTORY);
     await this.removeDirectory(EXPORT_DIRECTORY);
   }

@@ -1,17 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {hasParentKind} from '../../../models/recordKinds';
 import type {RecordQuery} from '../../../services/database/RecordTable';
 import {ChoiceRow} from '../../generic/ChoiceRow';
 import {Section} from '../../generic/Section';
 import {SegmentedControl} from '../../generic/SegmentedControl';
 import {Sheet} from '../../generic/Sheet';
-import type {RecordKind} from '../../navigation';
-import {RECORD_KINDS} from '../recordKinds';
+import type {ListedKind} from '../../navigation';
+import {LIST_DEFINITIONS} from '../listDefinitions';
 import {useWaters} from '../useWaters';
 
 interface FilterSheetProps {
-  kind: RecordKind;
+  kind: ListedKind;
   query: RecordQuery;
   onChange(changes: RecordQuery): void;
   onClose(): void;
@@ -34,7 +35,7 @@ export function FilterSheet({
       <Section title={t('records.sortBy')}>
         <SegmentedControl
           accessibilityLabel={t('records.sortBy')}
-          options={RECORD_KINDS[kind].sorts.map(sort => ({
+          options={LIST_DEFINITIONS[kind].sorts.map(sort => ({
             value: sort,
             label: t(`records.sorts.${sort}`),
           }))}
@@ -42,7 +43,7 @@ export function FilterSheet({
           onChange={sort => onChange({sort})}
         />
       </Section>
-      {kind !== 'waters' && (
+      {hasParentKind(kind, 'waters') && (
         <Section title={t('records.water')}>
           {waterOptions.map(({id, name}) => (
             <ChoiceRow

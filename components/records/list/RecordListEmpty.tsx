@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../generic/EmptyState';
 import {useOpenTab} from '../../generic/useOpenTab';
-import type {RecordKind} from '../../navigation';
-import {RECORD_KINDS} from '../recordKinds';
+import type {ListedKind} from '../../navigation';
+import {LIST_DEFINITIONS} from '../listDefinitions';
 
 interface RecordListEmptyProps {
-  kind: RecordKind;
+  kind: ListedKind;
   isFiltered: boolean;
   onClearFilter(): void;
   onCreateWater(): void;
@@ -30,21 +30,17 @@ export function RecordListEmpty({
       />
     );
   }
-  const openMap = {
-    label: t('records.openMap'),
-    onPress: () => openTab('MapTab'),
-  };
+  const {icon, emptyAction} = LIST_DEFINITIONS[kind];
   const actions = {
-    spots: openMap,
-    scans: {label: t('records.openLive'), onPress: () => openTab('LiveTab')},
-    routes: openMap,
-    waters: {label: t('records.waters.create'), onPress: onCreateWater},
+    openMap: {label: t('records.openMap'), onPress: () => openTab('MapTab')},
+    openLive: {label: t('records.openLive'), onPress: () => openTab('LiveTab')},
+    createWater: {label: t('records.waters.create'), onPress: onCreateWater},
   };
   return (
     <EmptyState
-      icon={RECORD_KINDS[kind].icon}
+      icon={icon}
       message={t(`records.empty.${kind}`)}
-      action={actions[kind]}
+      action={actions[emptyAction]}
     />
   );
 }

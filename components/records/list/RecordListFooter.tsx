@@ -5,10 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {Button} from '../../generic/Button';
-import type {RecordKind} from '../../navigation';
+import type {ListedKind} from '../../navigation';
 
 interface RecordListFooterProps {
-  kind: RecordKind;
+  kind: ListedKind;
   totalCount: number;
   isComparing: boolean;
   onToggleComparing(): void;

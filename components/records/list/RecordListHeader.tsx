@@ -9,15 +9,14 @@ import {Button} from '../../generic/Button';
 import {RoundButton} from '../../generic/RoundButton';
 import {PageTitle} from '../../generic/Screen';
 import {SegmentedControl} from '../../generic/SegmentedControl';
-import type {RecordKind} from '../../navigation';
-import {RECORD_KINDS} from '../recordKinds';
+import {LISTED_KINDS, type ListedKind} from '../../navigation';
 import {useWaterName} from '../useWaters';
 import {SearchField} from './SearchField';
 
 interface RecordListHeaderProps {
-  kind: RecordKind;
+  kind: ListedKind;
   query: RecordQuery;
-  onKindChange(kind: RecordKind): void;
+  onKindChange(kind: ListedKind): void;
   onQueryChange(changes: RecordQuery): void;
   /** The screen owns the sheets, because a rotation remounts this header. */
   onOpenSheet(name: 'filter' | 'export'): void;
@@ -54,7 +53,7 @@ export function RecordListHeader({
       </PageTitle>
       <SegmentedControl
         accessibilityLabel={t('records.title')}
-        options={(Object.keys(RECORD_KINDS) as RecordKind[]).map(value => ({
+        options={LISTED_KINDS.map(value => ({
           value,
           label: t(`records.kinds.${value}`),
         }))}

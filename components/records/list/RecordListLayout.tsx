@@ -6,10 +6,10 @@ import {SPACING} from '../../../stylesheets';
 import {Screen} from '../../generic/Screen';
 import {useLayout} from '../../generic/useLayout';
 import {useServices} from '../../generic/useServices';
-import type {AnyRecord} from '../recordKinds';
+import type {ListedRecord} from '../listDefinitions';
 import {WaterMapPane} from './WaterMapPane';
 
-interface RecordListLayoutProps extends FlatListProps<AnyRecord> {
+interface RecordListLayoutProps extends FlatListProps<ListedRecord> {
   controls: ReactElement;
   footer: ReactNode;
   /** The water that the list is filtered by; the map otherwise shows the current one. */

@@ -1,22 +1,21 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {hasParentKind} from '../../../models/recordKinds';
 import type {RecordQuery} from '../../../services/database/RecordTable';
 import {EmptyState} from '../../generic/EmptyState';
 import {LoadingState} from '../../generic/LoadingState';
 import {NameSheet} from '../../generic/NameSheet';
-import {Section} from '../../generic/Section';
-import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
 import type {RecordsScreenProps} from '../../navigation';
 import {ExportSheet} from '../../transfer/ExportSheet';
-import {type AnyRecord, RECORD_KINDS} from '../recordKinds';
+import {LIST_DEFINITIONS} from '../listDefinitions';
 import {FilterSheet} from './FilterSheet';
 import {RecordListEmpty} from './RecordListEmpty';
 import {RecordListFooter} from './RecordListFooter';
 import {RecordListHeader} from './RecordListHeader';
+import {RecordListItem} from './RecordListItem';
 import {RecordListLayout} from './RecordListLayout';
-import {RecordRow} from './RecordRow';
 import {useListState} from './useListState';
 import {useRecordPages} from './useRecordPages';
 
@@ -27,7 +26,6 @@ export function RecordListScreen({
   route,
 }: RecordsScreenProps<'RecordList'>): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
   const {currentWater} = useServices();
   const [{kind, waterId, search, sort, comparedIds}, updateList] = useListState(
     route.params,
@@ -38,7 +36,7 @@ export function RecordListScreen({
   const query: RecordQuery = {
     search,
     sort,
-    waterId: kind === 'waters' ? undefined : waterId,
+    waterId: hasParentKind(kind, 'waters') ? waterId : undefined,
   };
   const {items, totalCount, status, loadMore, retry} = useRecordPages(
     kind,
@@ -47,7 +45,7 @@ export function RecordListScreen({
 
   const selectRecord = (id: string): void => {
     if (comparedIds === null) {
-      navigation.navigate(RECORD_KINDS[kind].detailScreen, {
+      navigation.navigate(LIST_DEFINITIONS[kind].detailScreen, {
         id,
         query,
       });
@@ -58,13 +56,6 @@ export function RecordListScreen({
       navigation.navigate('Compare', {scanIds: [comparedIds[0], id]});
     }
   };
-
-  const getGroupTitle = (record?: AnyRecord): string | undefined =>
-    record && sort === 'newest' && kind !== 'waters'
-      ? format.month(
-          'startedAt' in record ? record.startedAt : record.createdAt,
-        )
-      : undefined;
 
   const emptyStates = {
     pending: <LoadingState />,
@@ -104,18 +95,14 @@ export function RecordListScreen({
         footer={footer}
         data={items}
         renderItem={({item, index}) => (
-          <Section
-            title={
-              getGroupTitle(item) === getGroupTitle(items[index - 1])
-                ? undefined
-                : getGroupTitle(item)
-            }>
-            <RecordRow
-              record={item}
-              checked={comparedIds?.includes(item.id)}
-              onPress={() => selectRecord(item.id)}
-            />
-          </Section>
+          <RecordListItem
+            kind={kind}
+            record={item}
+            previousRecord={items[index - 1]}
+            isSortedByDate={sort === 'newest'}
+            checked={comparedIds?.includes(item.id)}
+            onPress={() => selectRecord(item.id)}
+          />
         )}
         onEndReached={loadMore}
         controls={

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 
 import type {RecordQuery} from '../../../services/database/RecordTable';
-import type {RecordKind, RecordsStackParams} from '../../navigation';
+import type {ListedKind, RecordsStackParams} from '../../navigation';
 
 type ListParams = RecordsStackParams['RecordList'];
 
 interface ListState extends RecordQuery {
-  kind: RecordKind;
+  kind: ListedKind;
   /** Null unless the user is picking scans to compare. */
   comparedIds: string[] | null;
 }

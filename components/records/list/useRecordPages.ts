@@ -1,15 +1,16 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 
+import {getTable} from '../../../services/database/Records';
 import type {
   RecordPage,
   RecordQuery,
 } from '../../../services/database/RecordTable';
 import {useServices} from '../../generic/useServices';
-import type {RecordKind} from '../../navigation';
-import {type AnyRecord, getTable} from '../recordKinds';
+import type {ListedKind} from '../../navigation';
+import type {ListedRecord} from '../listDefinitions';
 
 interface RecordPages {
-  items: AnyRecord[];
+  items: ListedRecord[];
   totalCount: number;
   status: 'pending' | 'error' | 'success';
   loadMore(): void;
@@ -17,14 +18,14 @@ interface RecordPages {
 }
 
 export function useRecordPages(
-  kind: RecordKind,
+  kind: ListedKind,
   query: RecordQuery,
 ): RecordPages {
   const table = getTable(useServices().records, kind);
   const pages = useInfiniteQuery({
     queryKey: [kind, 'pages', query],
     initialPageParam: 0,
-    queryFn: ({pageParam: offset}): Promise<RecordPage<AnyRecord>> =>
+    queryFn: ({pageParam: offset}): Promise<RecordPage<ListedRecord>> =>
       table.readPage(query, offset),
     getNextPageParam: page => page.nextOffset,
     // The rows stay while a search narrows them, but never stand in for another kind's.

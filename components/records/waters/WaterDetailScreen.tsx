@@ -12,10 +12,10 @@ import {useServices} from '../../generic/useServices';
 import type {RecordsScreenProps} from '../../navigation';
 import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
-import {RECORD_KINDS} from '../recordKinds';
+import {LIST_DEFINITIONS} from '../listDefinitions';
 import {RecordPager} from '../RecordPager';
 import {SurveySummary} from './SurveySummary';
-import {useWaterCounts, WATER_CONTENT_KINDS} from './useWaterCounts';
+import {useWaterCounts} from './useWaterCounts';
 import {useWaterMap} from './useWaterMap';
 
 export function WaterDetailScreen({
@@ -55,15 +55,13 @@ function WaterDetail({water}: {water: Water}): ReactElement {
         exportScope={{type: 'water', id: waterId}}
         deleteMessage={t('records.waters.deleteMessage')}
         onDelete={() => records.waters.remove(waterId)}>
-        {WATER_CONTENT_KINDS.map(kind => (
+        {counts.map(({kind, count}) => (
           <ListRow
             key={kind}
-            icon={RECORD_KINDS[kind].icon}
+            icon={LIST_DEFINITIONS[kind].icon}
             title={t(`records.kinds.${kind}`)}
-            accessibilityLabel={t(`records.totals.${kind}`, {
-              count: counts[kind],
-            })}
-            trailing={<Pill label={format.number(counts[kind])} />}
+            accessibilityLabel={t(`records.totals.${kind}`, {count})}
+            trailing={<Pill label={format.number(count)} />}
             onPress={() => navigation.push('RecordList', {kind, waterId})}
           />
         ))}

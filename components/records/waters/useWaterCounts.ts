@@ -1,23 +1,14 @@
-import {useRecordQuery} from '../../generic/useRecordQuery';
+import {hasParentKind} from '../../../models/recordKinds';
+import {useRecordCounts} from '../../generic/useRecordQuery';
+import {LISTED_KINDS, type ListedKind} from '../../navigation';
 
-export const WATER_CONTENT_KINDS = ['spots', 'scans', 'routes'] as const;
-
-type WaterContentKind = (typeof WATER_CONTENT_KINDS)[number];
-
-function useCount(kind: WaterContentKind, waterId: string): number {
-  return (
-    useRecordQuery(kind, ['count', waterId], records =>
-      records[kind].count({waterId}),
-    ).data ?? 0
-  );
-}
+const WATER_CONTENT_KINDS = LISTED_KINDS.filter(kind =>
+  hasParentKind(kind, 'waters'),
+);
 
 export function useWaterCounts(
   waterId: string,
-): Record<WaterContentKind, number> {
-  return {
-    spots: useCount('spots', waterId),
-    scans: useCount('scans', waterId),
-    routes: useCount('routes', waterId),
-  };
+): {kind: ListedKind; count: number}[] {
+  const counts = useRecordCounts(WATER_CONTENT_KINDS, {waterId});
+  return WATER_CONTENT_KINDS.map(kind => ({kind, count: counts[kind] ?? 0}));
 }

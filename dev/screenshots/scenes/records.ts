@@ -1,10 +1,10 @@
-import type {RecordKind} from '../../../components/navigation';
+import type {ListedKind} from '../../../components/navigation';
 import {openSampleRecords} from '../openSampleRecords';
 import type {Scene, SceneContext} from '../Scene';
 
 async function openFirstRecord(
   {preview}: SceneContext,
-  kind: RecordKind,
+  kind: ListedKind,
 ): Promise<void> {
   const name = await preview.evaluate(
     async ({services}, table) =>

@@ -1,18 +1,17 @@
 import type {PickedDocument} from '../../../adapters/documents';
+import {RECORD_KINDS, type RecordCounts} from '../../../models/recordKinds';
 import type {BoatServices} from '../../boat';
 import type {DeviceServices} from '../../connection';
 import type {CoreServices} from '../../core';
+import {countRecords} from '../../database/Records';
 import type {DepthMapServices} from '../../depthMap';
 import type {FirmwareServices} from '../../firmware';
 import {FIRMWARE_DIRECTORY} from '../../firmware/FirmwareCache';
-import {SCAN_DIRECTORY} from '../../scans/scanFiles';
 import type {SonarServices} from '../../sonar';
-import {countRecords, type RecordCounts} from '../countRecords';
-import {listAll} from '../listAll';
 import {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import type {Workspace} from '../Workspace';
-import {listAllRecords, removeAllRecords} from './backupRecords';
+import {countByKind, listAllRecords} from './backupRecords';
 import {extractBackup, type ExtractedBackup} from './extractBackup';
 import {replaceRecords} from './replaceRecords';
 import {writeBackup} from './writeBackup';
@@ -66,10 +65,13 @@ export class BackupService {
         throw new TransferError({reason: 'recording'});
       }
       await recorder.waitUntilSaved();
-      const lists = await records.transaction(tables =>
+      const allRecords = await records.transaction(tables =>
         listAllRecords(tables, task),
       );
-      const contents = {...lists, settings: settings.store.getState()};
+      const contents = {
+        records: allRecords,
+        settings: settings.store.getState(),
+      };
       await writeBackup(adapters.files, contents, path, task);
     });
   }
@@ -80,8 +82,7 @@ export class BackupService {
     confirm: (preview: RestorePreview) => Promise<boolean>,
     task: Task,
   ): Promise<boolean> {
-    const {adapters, currentWater, records, settings, workspace} =
-      this.dependencies;
+    const {adapters, currentWater, settings, workspace} = this.dependencies;
     const {files} = adapters;
     return workspace.run(async () => {
       this.assertIdle();
@@ -94,8 +95,12 @@ export class BackupService {
 
       await task.checkpoint();
       await this.releaseDevices();
-      const {journal} = workspace;
-      await replaceRecords({files, records, journal}, backup, task);
+      await replaceRecords(
+        this.dependencies,
+        backup.contents.records,
+        backup.stagedFiles,
+        task,
+      );
       await settings.update(backup.contents.settings);
       await currentWater.load();
       this.dependencies.depthMaps.clearCache();
@@ -105,15 +110,8 @@ export class BackupService {
 
   /** Returns the app to the state of a fresh install. */
   deleteAll(): Promise<void> {
-    const {
-      adapters,
-      currentWater,
-      firmware,
-      home,
-      records,
-      settings,
-      workspace,
-    } = this.dependencies;
+    const {adapters, currentWater, firmware, home, settings, workspace} =
+      this.dependencies;
     const {files, keyValue} = adapters;
     return workspace.run(async () => {
       await this.releaseDevices();
@@ -122,13 +120,11 @@ export class BackupService {
       await workspace.clear();
       await files.remove(FIRMWARE_DIRECTORY);
 
-      const scans = await listAll(records.scans, new Task());
-      await workspace.journal.run(
-        scans.map(scan => scan.filePath),
-        () => records.transaction(removeAllRecords),
-      );
-      for (const fileName of await files.list(SCAN_DIRECTORY)) {
-        await files.remove(`${SCAN_DIRECTORY}/${fileName}`);
+      await replaceRecords(this.dependencies, [], new Map(), new Task());
+      for (const {attachment} of Object.values(RECORD_KINDS)) {
+        if (attachment) {
+          await files.remove(attachment.directory);
+        }
       }
       this.dependencies.depthMaps.clearCache();
       home.clear();
@@ -164,13 +160,7 @@ export class BackupService {
   }: ExtractedBackup): Promise<RestorePreview> {
     return {
       createdAt,
-      backupCounts: {
-        spots: contents.spots.length,
-        scans: contents.scans.length,
-        routes: contents.routes.length,
-        waters: contents.waters.length,
-        devices: contents.devices.length,
-      },
+      backupCounts: countByKind(contents.records),
       currentCounts: await countRecords(this.dependencies.records),
     };
   }

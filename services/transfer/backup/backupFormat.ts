@@ -1,19 +1,12 @@
 // docs/import-export.md describes the layout: a preamble, a manifest, then the bytes of each entry.
 import {z} from 'zod';
 
-import {SCAN_DIRECTORY} from '../../scans/scanFiles';
-
 export const BACKUP_SIGNATURE = 'LEADLINE-BACKUP';
 export const BACKUP_FORMAT_VERSION = 1;
 /** The preamble is one line that is shorter than this. */
 export const MAX_PREAMBLE_BYTES = 128;
 export const MAX_MANIFEST_BYTES = 8_000_000;
 export const RECORDS_PATH = 'records.jsonl';
-
-/** Admits no directory separator or dot in the name, so a path cannot leave the scan directory. */
-export const scanPathSchema = z
-  .string()
-  .regex(new RegExp(`^${SCAN_DIRECTORY}/[\\w-]{1,64}\\.scan$`));
 
 export const entrySchema = z.object({
   path: z.string(),

@@ -1,159 +1,93 @@
+import {rollup} from 'd3-array';
 import {z} from 'zod';
 
-import type {Capability, Device} from '../../../models/device';
-import type {Route} from '../../../models/route';
-import type {Scan} from '../../../models/scan';
+import type {AttachmentType} from '../../../models/attachment';
+import {
+  RECORD_KIND_NAMES,
+  RECORD_KINDS,
+  type RecordCounts,
+  type RecordKind,
+  type RecordModels,
+} from '../../../models/recordKinds';
 import {settingsSchema, type Settings} from '../../../models/settings';
-import {BOTTOM_TYPES, type Spot} from '../../../models/spot';
-import type {Water} from '../../../models/water';
-import type {Tables} from '../../database/Records';
-import {listAll} from '../listAll';
 import type {Task} from '../../core/Task';
-import {scanPathSchema} from './backupFormat';
+import {getTable, type Tables} from '../../database/Records';
+import {listAll} from '../listAll';
 
-// These schemas check structure, not the forms' limits: whatever the app stored must be restorable.
-export const dateSchema = z
-  .string()
-  .refine(text => !Number.isNaN(Date.parse(text)));
-const lat = z.number().min(-90).max(90);
-const lon = z.number().min(-180).max(180);
-const optionalId = z.string().nullable();
-const optionalNumber = z.number().nullable();
-const namedRecord = {id: z.string(), name: z.string()};
-
-const waterSchema: z.ZodType<Water> = z.object({
-  ...namedRecord,
-  lat: lat.nullable(),
-  lon: lon.nullable(),
-  createdAt: dateSchema,
-});
-
-const spotSchema: z.ZodType<Spot> = z.object({
-  ...namedRecord,
-  lat,
-  lon,
-  depthM: optionalNumber,
-  bottomType: z.enum(BOTTOM_TYPES).nullable(),
-  notes: z.string(),
-  waterId: optionalId,
-  createdAt: dateSchema,
-  updatedAt: dateSchema,
-});
-
-const routeSchema: z.ZodType<Route> = z.object({
-  ...namedRecord,
-  waypoints: z.array(z.object({lat, lon, spotId: optionalId})),
-  waterId: optionalId,
-  createdAt: dateSchema,
-});
-
-const scanSchema: z.ZodType<Scan> = z.object({
-  ...namedRecord,
-  deviceId: optionalId,
-  waterId: optionalId,
-  startedAt: dateSchema,
-  endedAt: dateSchema.nullable(),
-  frameCount: z.int().nonnegative(),
-  minDepthM: optionalNumber,
-  maxDepthM: optionalNumber,
-  avgDepthM: optionalNumber,
-  filePath: scanPathSchema,
-  hasEcho: z.boolean(),
-  levelOffsetM: z.number(),
-  transducerOffsetM: z.number(),
-  thumbnailDepthsM: z.array(z.number()),
-  importKey: optionalId,
-});
-
-const deviceSchema: z.ZodType<Device> = z.looseObject({
-  ...namedRecord,
-  kind: z.enum(['boat', 'sonar']),
-  model: z.string(),
-  firmware: z.string(),
-  capabilities: z.array(
-    z.custom<Capability>(value => typeof value === 'string'),
-  ),
-  entitlements: z.object({
-    sonar: z.enum(['locked', 'active']),
-    autopilot: z.enum(['locked', 'active', 'unsupported']),
-  }),
-  batteryLayout: z.enum(['single', 'dual']),
-  hopperCount: z.int().nonnegative(),
-  maxWaypointCount: z.int().nonnegative(),
-  transport: z.enum(['ble', 'wifi']),
-  address: z.object({
-    protocol: z.enum(['leadline', 'mavlink', 'nmea', 'kogger']),
-    endpoint: z.union([
-      z.object({type: z.literal('ble'), peripheralId: z.string()}),
-      z.object({type: z.enum(['tcp', 'udp']), host: z.string(), port: z.int()}),
-    ]),
-  }),
-  lastConnectedAt: dateSchema,
-  lastBattery: z
-    .object({
-      batteryV: z.array(optionalNumber),
-      batteryPct: z.array(optionalNumber),
-    })
-    .nullable(),
-  positionSource: z.enum(['own', 'boat', 'phone']),
-  transducerOffsetM: z.number(),
-  outputChannels: z
-    .object({hopperServos: z.array(z.int()), lightRelay: z.int().nullable()})
-    .nullable(),
-});
-
-const lineSchema = z.discriminatedUnion('type', [
-  z.object({type: z.literal('settings'), value: settingsSchema}),
-  z.object({type: z.literal('devices'), value: deviceSchema}),
-  z.object({type: z.literal('waters'), value: waterSchema}),
-  z.object({type: z.literal('spots'), value: spotSchema}),
-  z.object({type: z.literal('routes'), value: routeSchema}),
-  z.object({type: z.literal('scans'), value: scanSchema}),
-]);
-
-/** A table comes after those that it refers to. */
-export const TABLE_NAMES = [
-  'devices',
-  'waters',
-  'spots',
-  'routes',
-  'scans',
-] as const;
-
-export interface RecordLists {
-  devices: Device[];
-  waters: Water[];
-  spots: Spot[];
-  routes: Route[];
-  scans: Scan[];
+/** One line of the records entry. */
+export interface BackupRecord {
+  type: RecordKind;
+  value: RecordModels[RecordKind];
 }
 
-export type BackupLine = z.infer<typeof lineSchema>;
-
-export interface BackupContents extends RecordLists {
+export interface BackupContents {
   settings: Settings;
+  records: BackupRecord[];
+}
+
+export interface Attachment {
+  type: AttachmentType;
+  filePath: string;
+}
+
+const settingsLineSchema = z.object({
+  type: z.literal('settings'),
+  value: settingsSchema,
+});
+
+const recordLineSchema = z.object({
+  type: z.enum(RECORD_KIND_NAMES),
+  value: z.unknown(),
+});
+
+export function formatLines({settings, records}: BackupContents): object[] {
+  return [{type: 'settings', value: settings}, ...records];
 }
 
 /** Throws a `SyntaxError` or a `ZodError`. */
-export function parseBackupLine(text: string): BackupLine {
-  return lineSchema.parse(JSON.parse(text));
+export function parseSettingsLine(
+  text: string,
+): Omit<BackupContents, 'records'> {
+  return {settings: settingsLineSchema.parse(JSON.parse(text)).value};
+}
+
+/** Throws a `SyntaxError` or a `ZodError`. */
+export function parseRecordLine(text: string): BackupRecord {
+  const {type, value} = recordLineSchema.parse(JSON.parse(text));
+  return {type, value: RECORD_KINDS[type].schema.parse(value)};
 }
 
 export async function listAllRecords(
   tables: Tables,
   task: Task,
-): Promise<RecordLists> {
-  return {
-    devices: await listAll(tables.devices, task),
-    waters: await listAll(tables.waters, task),
-    spots: await listAll(tables.spots, task),
-    routes: await listAll(tables.routes, task),
-    scans: await listAll(tables.scans, task),
-  };
+): Promise<BackupRecord[]> {
+  const records: BackupRecord[] = [];
+  for (const type of RECORD_KIND_NAMES) {
+    for (const value of await listAll(getTable(tables, type), task)) {
+      records.push({type, value});
+    }
+  }
+  return records;
 }
 
-export async function removeAllRecords(tables: Tables): Promise<void> {
-  for (const tableName of [...TABLE_NAMES].reverse()) {
-    await tables[tableName].removeAll();
-  }
+export function countByKind(records: BackupRecord[]): RecordCounts {
+  return Object.fromEntries(
+    rollup(
+      records,
+      group => group.length,
+      record => record.type,
+    ),
+  );
+}
+
+/** Null for a kind without files. */
+export function getAttachment({type, value}: BackupRecord): Attachment | null {
+  const {attachment} = RECORD_KINDS[type];
+  return attachment && 'filePath' in value
+    ? {type: attachment, filePath: value.filePath}
+    : null;
+}
+
+export function listAttachments(records: BackupRecord[]): Attachment[] {
+  return records.flatMap(record => getAttachment(record) ?? []);
 }

@@ -1,17 +1,20 @@
 import {sum} from 'd3-array';
 
 import type {FileAdapter} from '../../../adapters/storage';
-import type {Settings} from '../../../models/settings';
-import {getIndexPath} from '../../scans/scanFiles';
+import {
+  isAttachmentPath,
+  listAttachmentFiles,
+} from '../../../models/attachment';
 import {readText} from '../readText';
 import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {STAGING_DIRECTORY} from '../Workspace';
 import type {BackupEntry} from './backupFormat';
 import {
-  parseBackupLine,
+  listAttachments,
+  parseRecordLine,
+  parseSettingsLine,
   type BackupContents,
-  type RecordLists,
 } from './backupRecords';
 import {copyBytes} from './copyBytes';
 import {parseOrRefuse, readManifest} from './readManifest';
@@ -25,7 +28,7 @@ export interface ExtractedBackup {
   createdAt: string;
   contents: BackupContents;
   /** By their path in the backup. */
-  scanFiles: Map<string, StagedFile>;
+  stagedFiles: Map<string, StagedFile>;
 }
 
 /**
@@ -66,16 +69,16 @@ export async function extractBackup(
     return {stagedPath: toPath, sha256};
   }
 
-  const [recordsEntry, ...scanEntries] = entries;
+  const [recordsEntry, ...fileEntries] = entries;
   const recordsFile = await extractEntry(recordsEntry, 0);
   const contents = await readContents(files, recordsFile.stagedPath, task);
-  assertConsistent(contents, scanEntries);
+  assertConsistent(contents, fileEntries);
 
-  const scanFiles = new Map<string, StagedFile>();
-  for (const [index, entry] of scanEntries.entries()) {
-    scanFiles.set(entry.path, await extractEntry(entry, index + 1));
+  const stagedFiles = new Map<string, StagedFile>();
+  for (const [index, entry] of fileEntries.entries()) {
+    stagedFiles.set(entry.path, await extractEntry(entry, index + 1));
   }
-  return {createdAt, contents, scanFiles};
+  return {createdAt, contents, stagedFiles};
 }
 
 function createCorruptError(): TransferError {
@@ -87,46 +90,52 @@ async function readContents(
   path: string,
   task: Task,
 ): Promise<BackupContents> {
-  const lists: RecordLists = {
-    devices: [],
-    waters: [],
-    spots: [],
-    routes: [],
-    scans: [],
-  };
-  const settings: Settings[] = [];
-  const listsByType: Record<string, object[]> = {...lists, settings};
+  let contents = null as BackupContents | null;
   let partialLine = '';
   await readText(files, path, task, text => {
     const lines = text.split('\n');
     lines[0] = partialLine + lines[0];
     partialLine = lines.pop() ?? '';
     for (const line of lines) {
-      const {type, value} = parseOrRefuse(() => parseBackupLine(line));
-      listsByType[type].push(value);
+      if (contents) {
+        contents.records.push(parseOrRefuse(() => parseRecordLine(line)));
+      } else {
+        contents = {
+          ...parseOrRefuse(() => parseSettingsLine(line)),
+          records: [],
+        };
+      }
     }
   });
-  if (partialLine !== '' || settings.length !== 1) {
+  if (partialLine !== '' || !contents) {
     throw createCorruptError();
   }
-  return {...lists, settings: settings[0]};
+  return contents;
 }
 
-/** Each record's water must exist, and each file must belong to exactly one scan. */
+/** Each record's water must exist, and each file must belong to exactly one record. */
 function assertConsistent(
-  {waters, spots, routes, scans}: BackupContents,
-  scanEntries: BackupEntry[],
+  {records}: BackupContents,
+  fileEntries: BackupEntry[],
 ): void {
-  const waterIds = new Set(waters.map(({id}) => id));
-  const hasValidWaters = [...spots, ...routes, ...scans].every(
-    ({waterId}) => waterId === null || waterIds.has(waterId),
+  const waterIds = new Set(
+    records.filter(({type}) => type === 'waters').map(({value}) => value.id),
   );
-  const unclaimedPaths = new Set(
-    scans.flatMap(({filePath}) => [filePath, getIndexPath(filePath)]),
+  const hasValidWaters = records.every(
+    ({value}) =>
+      !('waterId' in value) ||
+      value.waterId === null ||
+      waterIds.has(value.waterId),
   );
+  const attachments = listAttachments(records);
+  const paths = attachments.flatMap(({type, filePath}) =>
+    listAttachmentFiles(type, filePath),
+  );
+  const unclaimedPaths = new Set(paths);
   const hasValidFiles =
-    unclaimedPaths.size === scans.length * 2 &&
-    scanEntries.every(({path}) => unclaimedPaths.delete(path));
+    attachments.every(({type, filePath}) => isAttachmentPath(type, filePath)) &&
+    unclaimedPaths.size === paths.length &&
+    fileEntries.every(({path}) => unclaimedPaths.delete(path));
   if (!hasValidWaters || !hasValidFiles) {
     throw createCorruptError();
   }

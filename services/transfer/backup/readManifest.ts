@@ -2,6 +2,7 @@ import {sum} from 'd3-array';
 import {z} from 'zod';
 
 import type {FileAdapter} from '../../../adapters/storage';
+import {dateSchema} from '../../../models/fields';
 import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {
@@ -14,7 +15,6 @@ import {
   type BackupEntry,
   type Manifest,
 } from './backupFormat';
-import {dateSchema} from './backupRecords';
 
 // The entries are checked apart, between checkpoints.
 const manifestSchema = z.object({
@@ -89,7 +89,8 @@ function parsePreamble(head: string): {
     Number.isInteger(manifestBytes) &&
     manifestBytes > 0 &&
     manifestBytes <= MAX_MANIFEST_BYTES;
-  if (version !== BACKUP_FORMAT_VERSION || !isValidLength) {
+  const isValidVersion = Number.isInteger(version) && version >= 1;
+  if (!isValidVersion || !isValidLength) {
     throw new TransferError({reason: 'corruptBackup'});
   }
   return {preambleBytes, manifestBytes};

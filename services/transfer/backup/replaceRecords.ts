@@ -1,20 +1,26 @@
+import {sort} from 'd3-array';
 import {v4 as createUuid} from 'uuid';
 
 import type {FileAdapter} from '../../../adapters/storage';
-import type {Scan} from '../../../models/scan';
-import type {Records} from '../../database/Records';
-import {getIndexPath, getScanFilePath} from '../../scans/scanFiles';
-import {listAll} from '../listAll';
-import type {ScanFileJournal} from '../ScanFileJournal';
+import {
+  getAttachmentPath,
+  listAttachmentFiles,
+} from '../../../models/attachment';
+import {
+  getDependencyDepth,
+  RECORD_KIND_NAMES,
+  RECORD_KINDS,
+} from '../../../models/recordKinds';
+import type {CoreServices} from '../../core';
 import type {Task} from '../../core/Task';
-import {removeAllRecords} from './backupRecords';
-import type {ExtractedBackup} from './extractBackup';
-
-interface Dependencies {
-  files: FileAdapter;
-  records: Records;
-  journal: ScanFileJournal;
-}
+import {getTable, type Tables} from '../../database/Records';
+import {
+  getAttachment,
+  listAttachments,
+  type Attachment,
+  type BackupRecord,
+} from './backupRecords';
+import type {StagedFile} from './extractBackup';
 
 interface FileMove {
   fromPath: string;
@@ -22,75 +28,89 @@ interface FileMove {
 }
 
 /**
- * Replaces all records with a backup's. The backup's files go beside the existing ones first,
- * so the one database commit is the only step that switches from the old data to the new.
+ * Replaces all records with `backupRecords`, whose files are in `stagedFiles`. The new files go beside
+ * the existing ones first, so the one database commit is the only step that switches from the old data to the new.
  */
 export async function replaceRecords(
-  {files, records, journal}: Dependencies,
-  backup: ExtractedBackup,
+  {adapters: {files}, journal, records}: CoreServices,
+  backupRecords: BackupRecord[],
+  stagedFiles: Map<string, StagedFile>,
   task: Task,
 ): Promise<void> {
-  const {devices, waters, spots, routes} = backup.contents;
-  const scans: Scan[] = [];
+  const newRecords: BackupRecord[] = [];
   const moves: FileMove[] = [];
-  for (const scan of backup.contents.scans) {
+  for (const record of backupRecords) {
     await task.checkpoint();
-    const plan = await planScanFiles(files, scan.filePath, backup);
-    scans.push({...scan, filePath: plan.filePath});
-    moves.push(...plan.moves);
-  }
-
-  const oldScans = await listAll(records.scans, task);
-  const filePaths = [...oldScans, ...scans].map(scan => scan.filePath);
-  const addProgress = task.trackProgress(
-    [moves, devices, waters, spots, routes, scans].flat().length,
-  );
-  async function forEachItem<Item>(
-    items: Item[],
-    visit: (item: Item) => Promise<void>,
-  ): Promise<void> {
-    for (const item of items) {
-      await visit(item);
-      addProgress(1);
-      await task.checkpoint();
+    const attachment = getAttachment(record);
+    if (attachment) {
+      const plan = await planFileMoves(files, attachment, stagedFiles);
+      const value = {...record.value, filePath: plan.filePath};
+      newRecords.push({...record, value});
+      moves.push(...plan.moves);
+    } else {
+      newRecords.push(record);
     }
   }
 
+  const filePaths = [
+    ...(await listFilePaths(records)),
+    ...listAttachments(newRecords).map(({filePath}) => filePath),
+  ];
+  const addProgress = task.trackProgress(moves.length + newRecords.length);
+  const finishStep = (): Promise<void> => {
+    addProgress(1);
+    return task.checkpoint();
+  };
+
   await journal.run(filePaths, async () => {
-    await forEachItem(moves, move => files.move(move.fromPath, move.toPath));
+    for (const {fromPath, toPath} of moves) {
+      await files.move(fromPath, toPath);
+      await finishStep();
+    }
     await records.transaction(async tables => {
-      await removeAllRecords(tables);
-      await forEachItem(devices, device => tables.devices.save(device));
-      await forEachItem(waters, water => tables.waters.save(water));
-      await forEachItem(spots, spot => tables.spots.save(spot));
-      await forEachItem(routes, route => tables.routes.save(route));
-      await forEachItem(scans, scan => tables.scans.save(scan));
+      const kinds = sort(RECORD_KIND_NAMES, getDependencyDepth);
+      for (const kind of [...kinds].reverse()) {
+        await tables[kind].removeAll();
+      }
+      for (const kind of kinds) {
+        for (const {value} of newRecords.filter(({type}) => type === kind)) {
+          await getTable(tables, kind).save(value);
+          await finishStep();
+        }
+      }
     });
   });
 }
 
-/** Never overwrites a scan: an identical file is reused, and a different one keeps its path. */
-async function planScanFiles(
+async function listFilePaths(tables: Tables): Promise<string[]> {
+  const kinds = RECORD_KIND_NAMES.filter(kind => RECORD_KINDS[kind].attachment);
+  return (
+    await Promise.all(kinds.map(kind => tables[kind].listFilePaths()))
+  ).flat();
+}
+
+/** Never overwrites a file: an identical one is reused, and a different one keeps its path. */
+async function planFileMoves(
   files: FileAdapter,
-  backupPath: string,
-  {scanFiles}: ExtractedBackup,
+  {type, filePath: backupPath}: Attachment,
+  stagedFiles: Map<string, StagedFile>,
 ): Promise<{filePath: string; moves: FileMove[]}> {
-  const frameFile = scanFiles.get(backupPath);
-  const indexFile = scanFiles.get(getIndexPath(backupPath));
+  const mainFile = stagedFiles.get(backupPath);
   const isPathInUse = (await files.getSize(backupPath)) !== null;
   if (
     isPathInUse &&
-    (!frameFile || frameFile.sha256 === (await files.computeSha256(backupPath)))
+    (!mainFile || mainFile.sha256 === (await files.computeSha256(backupPath)))
   ) {
     return {filePath: backupPath, moves: []};
   }
 
-  const filePath = isPathInUse ? getScanFilePath(createUuid()) : backupPath;
-  const moves = [
-    {file: frameFile, toPath: filePath},
-    {file: indexFile, toPath: getIndexPath(filePath)},
-  ].flatMap(({file, toPath}) =>
-    file ? [{fromPath: file.stagedPath, toPath}] : [],
-  );
+  const filePath = isPathInUse
+    ? getAttachmentPath(type, createUuid())
+    : backupPath;
+  const toPaths = listAttachmentFiles(type, filePath);
+  const moves = listAttachmentFiles(type, backupPath).flatMap((path, index) => {
+    const file = stagedFiles.get(path);
+    return file ? [{fromPath: file.stagedPath, toPath: toPaths[index]}] : [];
+  });
   return {filePath, moves};
 }

@@ -1,7 +1,7 @@
 import {sum} from 'd3-array';
 
 import type {FileAdapter} from '../../../adapters/storage';
-import {getIndexPath} from '../../scans/scanFiles';
+import {listAttachmentFiles} from '../../../models/attachment';
 import type {Task} from '../../core/Task';
 import {TextFileWriter} from '../TextFileWriter';
 import {STAGING_DIRECTORY} from '../Workspace';
@@ -11,12 +11,16 @@ import {
   type BackupEntry,
   type Manifest,
 } from './backupFormat';
-import {TABLE_NAMES, type BackupContents} from './backupRecords';
+import {
+  formatLines,
+  listAttachments,
+  type BackupContents,
+} from './backupRecords';
 import {copyBytes} from './copyBytes';
 
 const STAGED_RECORDS_PATH = `${STAGING_DIRECTORY}/${RECORDS_PATH}`;
 
-/** Writes `contents` and its scans' files to `path`. A scan whose file is missing keeps only its record. */
+/** Writes `contents` and its records' files to `path`. */
 export async function writeBackup(
   files: FileAdapter,
   contents: BackupContents,
@@ -26,10 +30,9 @@ export async function writeBackup(
   await writeRecords(files, contents, task);
   const entryPaths = [
     RECORDS_PATH,
-    ...contents.scans.flatMap(({filePath}) => [
-      filePath,
-      getIndexPath(filePath),
-    ]),
+    ...listAttachments(contents.records).flatMap(({type, filePath}) =>
+      listAttachmentFiles(type, filePath),
+    ),
   ];
   const entries: BackupEntry[] = [];
   for (const entryPath of entryPaths) {
@@ -71,13 +74,8 @@ async function writeRecords(
   task: Task,
 ): Promise<void> {
   const writer = new TextFileWriter(files, STAGED_RECORDS_PATH, task);
-  const writeLine = (type: string, value: object): Promise<void> =>
-    writer.write(`${JSON.stringify({type, value})}\n`);
-  await writeLine('settings', contents.settings);
-  for (const tableName of TABLE_NAMES) {
-    for (const record of contents[tableName]) {
-      await writeLine(tableName, record);
-    }
+  for (const line of formatLines(contents)) {
+    await writer.write(`${JSON.stringify(line)}\n`);
   }
   await writer.flush();
 }

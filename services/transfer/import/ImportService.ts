@@ -45,8 +45,7 @@ export class ImportService {
     options: ImportOptions,
     task: Task,
   ): Promise<ImportResult> {
-    const {adapters, records, workspace} = this.dependencies;
-    const {journal} = workspace;
+    const {adapters, journal, records, workspace} = this.dependencies;
     return workspace.run(() =>
       commitImport(
         {files: adapters.files, records, journal},

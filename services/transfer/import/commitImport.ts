@@ -4,9 +4,9 @@ import {v4 as createUuid} from 'uuid';
 import type {FileAdapter} from '../../../adapters/storage';
 import type {DepthUnit} from '../../../models/settings';
 import {fromDepthUnit} from '../../../models/units';
+import type {AttachmentJournal} from '../../database/AttachmentJournal';
 import type {Records} from '../../database/Records';
 import {getScanFilePath} from '../../scans/scanFiles';
-import type {ScanFileJournal} from '../ScanFileJournal';
 import type {Task} from '../../core/Task';
 import {fitName} from './fitText';
 import type {ImportPlan, PlannedRoute} from './planImport';
@@ -37,7 +37,7 @@ export interface ImportResult {
 interface Dependencies {
   files: FileAdapter;
   records: Records;
-  journal: ScanFileJournal;
+  journal: AttachmentJournal;
 }
 
 /** The routes that would be saved. */

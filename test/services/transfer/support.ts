@@ -2,7 +2,7 @@ import {range} from 'd3-array';
 
 import {SqlFileAdapter} from '../../../dev/adapters/SqlFileAdapter';
 import {createSqlJsAdapter} from '../../../dev/adapters/sqlJsAdapter';
-import {listAllRecords} from '../../../services/transfer/backup/backupRecords';
+import {RECORD_KIND_NAMES} from '../../../models/recordKinds';
 import {parseFile} from '../../../services/transfer/import/parseFile';
 import {Task} from '../../../services/core/Task';
 
@@ -110,8 +110,12 @@ export async function takeSnapshot({services, files}) {
   for (const name of await files.list('scans')) {
     fileHashes[name] = await files.computeSha256(`scans/${name}`);
   }
+  const lists = {};
+  for (const kind of RECORD_KIND_NAMES) {
+    lists[kind] = await services.records[kind].list();
+  }
   return {
-    ...(await listAllRecords(services.records, new Task())),
+    ...lists,
     settings: services.settings.store.getState(),
     fileHashes,
   };

@@ -14,34 +14,16 @@ import {ListRow} from '../../generic/ListRow';
 import {Pill} from '../../generic/Pill';
 import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
-import type {AnyRecord} from '../recordKinds';
 import {getScanDurationMs, getScanTitle} from '../scans/scanText';
 import {useWaterName} from '../useWaters';
 import {useWaterCounts} from '../waters/useWaterCounts';
 import {IconThumbnail, ProfileThumbnail, RouteThumbnail} from './thumbnails';
 
-interface RowProps<Model> {
+export interface RowProps<Model> {
   record: Model;
   /** Set while the list is picking records. */
   checked?: boolean;
   onPress(): void;
-}
-
-export function RecordRow({
-  record,
-  ...rowProps
-}: RowProps<AnyRecord>): ReactElement {
-  if ('filePath' in record) {
-    return <ScanRow record={record} {...rowProps} />;
-  }
-  if ('waypoints' in record) {
-    return <RouteRow record={record} {...rowProps} />;
-  }
-  return 'notes' in record ? (
-    <SpotRow record={record} {...rowProps} />
-  ) : (
-    <WaterRow record={record} {...rowProps} />
-  );
 }
 
 function joinDetails(...details: (string | null | false)[]): string {
@@ -69,7 +51,7 @@ function RowFigures({
   );
 }
 
-function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
+export function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   return (
@@ -94,7 +76,7 @@ function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
   );
 }
 
-function ScanRow({
+export function ScanRow({
   record: scan,
   checked,
   onPress,
@@ -150,7 +132,10 @@ function ScanRow({
   );
 }
 
-function RouteRow({record: route, onPress}: RowProps<Route>): ReactElement {
+export function RouteRow({
+  record: route,
+  onPress,
+}: RowProps<Route>): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const isValid = isRouteValid(route);
@@ -176,7 +161,10 @@ function RouteRow({record: route, onPress}: RowProps<Route>): ReactElement {
   );
 }
 
-function WaterRow({record: water, onPress}: RowProps<Water>): ReactElement {
+export function WaterRow({
+  record: water,
+  onPress,
+}: RowProps<Water>): ReactElement {
   const {t} = useTranslation();
   const isCurrent = useStore(
     useServices().currentWater.store,
@@ -187,9 +175,7 @@ function WaterRow({record: water, onPress}: RowProps<Water>): ReactElement {
     <ListRow
       title={water.name}
       subtitle={joinDetails(
-        t('records.totals.spots', {count: counts.spots}),
-        t('records.totals.scans', {count: counts.scans}),
-        t('records.totals.routes', {count: counts.routes}),
+        ...counts.map(({kind, count}) => t(`records.totals.${kind}`, {count})),
       )}
       valueText={isCurrent ? t('records.waters.current') : undefined}
       leading={<IconThumbnail icon="waves" />}
