@@ -5,7 +5,7 @@ import {Dimensions} from 'react-native';
 import {sqliteAdapter} from '../adapters/native/sqlite';
 import type {PhoneProfile} from '../adapters/system';
 import {App, type AppProps} from '../App';
-import {connectSimulatedDevice} from './connectSimulatedDevice';
+import {connectAndAcquireFix} from './connectSimulatedDevice';
 import {createDevEnvironment} from './createDevEnvironment';
 import type {DevControls} from './devControls';
 import {MIN_TABLET_SIDE} from './preview/screenInsets';
@@ -48,7 +48,7 @@ async function createAppProps({
           environment.simulation.clock.timeScale = timeScale;
         },
         connectDevice: async name => {
-          await connectSimulatedDevice(services, environment.simulation, name);
+          await connectAndAcquireFix(services, environment.simulation, name);
         },
       }),
   };

@@ -23,7 +23,7 @@ export interface SimulatedDevice {
   dispose(): void;
 }
 
-/** Devices apply `gpsLoss`, `lowBattery` and `refusal`; the links apply the other failures. */
+/** Devices apply `gpsLoss`, `gpsJump`, `lowBattery` and `refusal`; the links apply the other failures. */
 export interface SimulationContext {
   clock: SimulationClock;
   failures: FailureStore;

@@ -4,6 +4,8 @@ const NO_FAILURES = {
   /** Every link drops its bytes silently, and no device advertises or answers. */
   signalLoss: false,
   gpsLoss: false,
+  /** Devices report a position 5 km north of the true one, and steer by the true one. */
+  gpsJump: false,
   lowBattery: false,
   /** Devices refuse every command but abort. */
   refusal: false,

@@ -6,6 +6,7 @@ import {
 import {createDevice, type Device, type ProtocolId} from '../../models/device';
 import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
 import type {SonarFrame} from '../../models/sonarFrame';
+import {DevicePositionFilter} from './DevicePositionFilter';
 import {getConnectionFailure} from './getConnectionFailure';
 import type {MonitoredLink} from './MonitoredLink';
 import {RetrySchedule} from './RetrySchedule';
@@ -37,6 +38,7 @@ export class ConnectionSession {
   connection: Connection;
   wasLost = false;
 
+  private readonly positionFilter: DevicePositionFilter;
   private link: MonitoredLink | null = null;
   private attempt: Attempt | null = null;
   private readonly retrySchedule = new RetrySchedule(
@@ -48,6 +50,7 @@ export class ConnectionSession {
     device: Device,
     private readonly dependencies: SessionDependencies,
   ) {
+    this.positionFilter = new DevicePositionFilter(device.kind);
     this.connection = {
       device,
       state: 'disconnected',
@@ -87,7 +90,8 @@ export class ConnectionSession {
     this.release();
     this.link = link;
     link.observe({
-      onFrame: this.dependencies.onFrame,
+      onFrame: frame =>
+        this.dependencies.onFrame(this.positionFilter.filterFrame(frame)),
       onStatus: status => this.handleStatus(status),
       onInfo: info => this.updateDevice(info),
       onStatusStale: () => this.update({status: this.getStaleStatus()}),
@@ -201,7 +205,8 @@ export class ConnectionSession {
     this.connect().catch(() => undefined);
   }
 
-  private handleStatus(status: BoatStatus): void {
+  private handleStatus(reportedStatus: BoatStatus): void {
+    const status = this.positionFilter.filterStatus(reportedStatus);
     const isFirstStatus = this.connection.status === null;
     this.update({status});
     this.dependencies.onStatus(status);

@@ -3,10 +3,14 @@ import {createStore} from 'zustand/vanilla';
 import type {Adapters} from '../../adapters';
 import type {PhoneFix} from '../../adapters/system';
 import type {Unsubscribe} from '../../models/emitter';
-import {MAX_FIX_AGE_MS, type Position} from '../../models/position';
+import {MAX_FIX_AGE_MS, toPosition, type Position} from '../../models/position';
+import {
+  LivePositionFilter,
+  MAX_CARRIED_SPEED_MPS,
+} from '../../models/positionFilter';
 import {SharedResource} from './SharedResource';
 
-const FIX_TIMEOUT_MS = 15_000;
+const FIX_TIMEOUT_MS = 20_000;
 /** A cell tower or Wi-Fi estimate is too coarse to mark a spot. */
 const MAX_FIX_ERROR_M = 50;
 
@@ -30,6 +34,10 @@ export class LocationService {
   }));
   /** Never prompts; the watcher starts when the permission is granted. */
   readonly acquire = new SharedResource(() => this.watchWhileGranted()).acquire;
+
+  private readonly positionFilter = new LivePositionFilter(
+    MAX_CARRIED_SPEED_MPS,
+  );
 
   constructor(
     private readonly adapters: Pick<
@@ -114,7 +122,10 @@ export class LocationService {
     const clearFix = (): void => this.store.setState({fix: null});
     let staleTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = this.adapters.location.watch(fix => {
-      if (fix.accuracyM <= MAX_FIX_ERROR_M) {
+      if (
+        fix.accuracyM <= MAX_FIX_ERROR_M &&
+        this.positionFilter.filterFix(toPosition(fix), performance.now())
+      ) {
         clearTimeout(staleTimer);
         staleTimer = setTimeout(clearFix, MAX_FIX_AGE_MS);
         this.store.setState({fix});

@@ -20,6 +20,7 @@ testInPreview(
     await preview.press('Done');
     await preview.openTab('Live');
 
+    await page.getByLabel(/^Home: 0 m$/).waitFor();
     await preview.press('Record');
     const {x, y} = await getCenter(preview.getByRole('slider', 'Joystick'));
     await page.mouse.move(x, y);

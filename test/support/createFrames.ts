@@ -1,6 +1,7 @@
 const SAMPLE_COUNT = 240;
 export const WATER_LEVEL = 20;
 export const BOTTOM_LEVEL = 200;
+export const FRAME_POSITION = {lat: 52.5, lon: 13.25};
 
 /** A frame whose echo is weak above `depthM` and strong from there down. */
 export function createFrame({
@@ -21,8 +22,7 @@ export function createFrame({
     echo,
     tempC: 12.5,
     fish: [],
-    lat: 52.5,
-    lon: 13.25,
+    ...FRAME_POSITION,
     ...fields,
   };
 }

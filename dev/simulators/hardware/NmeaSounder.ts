@@ -8,6 +8,7 @@ import {
   GATEWAY_UDP_ENDPOINT,
 } from '../../../protocols/nmea/endpoints';
 import {PHYSICS_STEP_MS} from '../BoatPhysics';
+import {getReportedPosition} from '../getReportedPosition';
 import type {SimulationContext} from '../SimulatedDevice';
 import {HardwareDevice} from './HardwareDevice';
 import {
@@ -73,12 +74,12 @@ export class NmeaSounder extends HardwareDevice {
 
   private sendSentences(): void {
     if (this.isStreaming && this.isAutomatic) {
-      const hasFix = !this.context.failures.getState().gpsLoss;
-      this.write(
-        strToU8(
-          this.model.createSentences({physics: this.carrier.physics, hasFix}),
-        ),
-      );
+      const {physics} = this.carrier;
+      const failures = this.context.failures.getState();
+      const fix = failures.gpsLoss
+        ? null
+        : getReportedPosition(physics.position, failures);
+      this.write(strToU8(this.model.createSentences({physics, fix})));
     }
   }
 }

@@ -1,3 +1,4 @@
+import type {Position} from '../../../models/position';
 import {FEET_PER_METRE} from '../../../models/units';
 import {
   formatSentence,
@@ -9,7 +10,8 @@ import {getBottom, WATER_TEMPERATURE_C} from '../lake/lake';
 
 export interface SounderState {
   physics: BoatPhysics;
-  hasFix: boolean;
+  /** The reported position; null without a fix. */
+  fix: Position | null;
 }
 
 const GATEWAY_TRANSDUCER_OFFSET_M = 0.2;
@@ -21,9 +23,9 @@ function formatCoordinate(degrees: number, degreeDigitCount: number): string {
 }
 
 /** The lake is north and east of 0,0. */
-function formatPosition({physics: {position}, hasFix}: SounderState): string {
-  return hasFix
-    ? `${formatCoordinate(position.lat, 2)},N,${formatCoordinate(position.lon, 3)},E`
+function formatPosition({fix}: SounderState): string {
+  return fix
+    ? `${formatCoordinate(fix.lat, 2)},N,${formatCoordinate(fix.lon, 3)},E`
     : ',,,';
 }
 
@@ -43,7 +45,8 @@ function formatDbt(depthM: number): string {
 
 /** One second of a Deeper's output, in its order. Its DBT has no checksum. */
 export function createDeeperSentences(state: SounderState): string {
-  const {physics, hasFix} = state;
+  const {physics} = state;
+  const hasFix = state.fix !== null;
   const date = new Date();
   const position = formatPosition(state);
   const course = physics.headingDeg.toFixed(1);
@@ -67,7 +70,7 @@ export function createGatewaySentences(state: SounderState): string {
   const depthM =
     getBottom(state.physics.position).depthM - GATEWAY_TRANSDUCER_OFFSET_M;
   return [
-    `IIGLL,${formatPosition(state)},${formatTime(new Date())},${state.hasFix ? 'A' : 'V'}`,
+    `IIGLL,${formatPosition(state)},${formatTime(new Date())},${state.fix ? 'A' : 'V'}`,
     formatDbt(depthM),
     `SDDPT,${depthM.toFixed(2)},${GATEWAY_TRANSDUCER_OFFSET_M},`,
     `SDMTW,${WATER_TEMPERATURE_C},C`,

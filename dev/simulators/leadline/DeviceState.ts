@@ -6,6 +6,7 @@ import {
 import type {DeviceCommand} from '../../../models/deviceCommand';
 import type {Position} from '../../../models/position';
 import type {ReportedStatus} from '../../../protocols/leadline/messages';
+import {getReportedPosition} from '../getReportedPosition';
 import type {SimulationContext} from '../SimulatedDevice';
 import type {DeviceModel} from './deviceModels';
 import {FirmwareReceiver} from './FirmwareReceiver';
@@ -40,7 +41,7 @@ export class DeviceState {
     this.battery = {batteryV, batteryPct};
   }
 
-  /** Also ends a cruise. Shows in the next status. */
+  /** Also ends a cruise. Shows in the next status; the app takes a long step for a GPS jump at first. */
   setPosition(position: Position): void {
     this.boat.stopMotors();
     this.boat.physics.position = position;
@@ -48,12 +49,14 @@ export class DeviceState {
   }
 
   getStatus(): ReportedStatus {
-    const {gpsLoss, lowBattery} = this.context.failures.getState();
+    const failures = this.context.failures.getState();
+    const {gpsLoss, lowBattery} = failures;
     const {physics, autopilot, hopperOpen, lightsOn} = this.boat;
     const hasFix = hasCapability(this.info, 'gps') && !gpsLoss;
+    const position = getReportedPosition(physics.position, failures);
     return {
-      lat: hasFix ? physics.position.lat : null,
-      lon: hasFix ? physics.position.lon : null,
+      lat: hasFix ? position.lat : null,
+      lon: hasFix ? position.lon : null,
       headingDeg: hasFix ? physics.headingDeg : null,
       speedMps: hasFix ? Math.abs(physics.speedMps) : null,
       ...(lowBattery ? this.model.lowBattery : this.battery),

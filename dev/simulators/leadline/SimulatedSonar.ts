@@ -2,6 +2,7 @@ import {Emitter, type Unsubscribe} from '../../../models/emitter';
 import {toPosition} from '../../../models/position';
 import type {SonarFrame} from '../../../models/sonarFrame';
 import type {BoatPhysics} from '../BoatPhysics';
+import {getReportedPosition} from '../getReportedPosition';
 import {EchoSynthesizer} from '../lake/EchoSynthesizer';
 import type {SimulationContext} from '../SimulatedDevice';
 import type {SonarModel} from './deviceModels';
@@ -95,8 +96,14 @@ export class SimulatedSonar {
   }
 
   private emitFrame(frame: SonarFrame): void {
-    const {gpsLoss} = this.context.failures.getState();
+    const failures = this.context.failures.getState();
+    const position = failures.gpsLoss ? null : toPosition(frame);
     this.remainingFrameCount--;
-    this.sendFrame(gpsLoss ? {...frame, lat: null, lon: null} : frame);
+    this.sendFrame({
+      ...frame,
+      ...(position
+        ? getReportedPosition(position, failures)
+        : {lat: null, lon: null}),
+    });
   }
 }

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {LONG_ROUTE} from '../../services/boat/boatHarness';
 import {getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   openTab,
@@ -96,7 +97,7 @@ it('says that Stop is not delivered while the link is lost', async () => {
 it('reopens on Live with Stop after a restart', async () => {
   const app = await startRoute();
   await app.restart();
-  await advanceTime(2000);
+  await advanceTime(ACQUISITION_MS);
   expect(screen.getByText('Following Far margin')).toBeOnTheScreen();
   expect(screen.getByLabelText('Joystick')).toBeOnTheScreen();
 });
@@ -117,7 +118,7 @@ it('announces the arrival', async () => {
 it('asks before a Return whose trail has gaps', async () => {
   const {device} = await openLive();
   device.setPosition(getLakePosition(0, 50));
-  await advanceTime(1000);
+  await advanceTime(RELOCATION_MS);
   await press('Return to Home');
   expect(device.boat.autopilot.state).toBe('idle');
   await press('Return this way (50 m)');

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 import {holdButton, loseLink, openLive, touchButton} from './liveHelpers';
 
 describe('bait release', () => {
@@ -117,7 +118,7 @@ describe('Save spot', () => {
   it("falls back to the phone's position", async () => {
     await openLive('basicBoat');
     await press('Save spot here');
-    await advanceTime(1500);
+    await advanceTime(ACQUISITION_MS);
     expect(screen.getByText(/Your position/)).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,7 @@ import {
 } from '../../../models/mapCamera';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   fillField,
@@ -80,7 +81,7 @@ describe('with no data and no fix', () => {
     await runInApp(() => simulation.setFailure('permissionDenied', false));
 
     await press('Show my position');
-    await advanceTime(2000);
+    await advanceTime(ACQUISITION_MS);
 
     expect(screen.getByLabelText('Your position')).toBeTruthy();
     expect(isInView(services.location.getPosition())).toBe(true);
@@ -294,7 +295,7 @@ describe('the boat and Home', () => {
     await press('Follow boat');
 
     simulation.devices.fullBoat.setPosition(LANDMARKS.behindIsland);
-    await advanceTime(1500);
+    await advanceTime(RELOCATION_MS);
     await finishCameraMove();
 
     expect(isInView(LANDMARKS.behindIsland)).toBe(true);
@@ -310,7 +311,7 @@ describe('the boat and Home', () => {
     simulation.devices.fullBoat.setPosition(
       getLakePosition(0, 60 - 12 * metresPerDp),
     );
-    await advanceTime(1500);
+    await advanceTime(RELOCATION_MS);
 
     expect(queryCaption()).toBeNull();
   });

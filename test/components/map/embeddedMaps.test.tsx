@@ -8,6 +8,7 @@ import {
   createSpot,
   getLakePosition,
 } from '../../support/createRecord';
+import {RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   openTab,
@@ -27,7 +28,7 @@ test('the map on Live follows the boat', async () => {
   await layOutMaps();
 
   app.simulation.devices.fullBoat.setPosition(LANDMARKS.behindIsland);
-  await advanceTime(1500);
+  await advanceTime(RELOCATION_MS);
   await finishCameraMove();
 
   expect(getDistanceM(getCamera(), LANDMARKS.behindIsland)).toBeLessThan(5);

@@ -8,6 +8,7 @@ import {getDistanceM} from '../../../models/geometry';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot} from '../../support/createRecord';
+import {RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   openTab,
@@ -145,7 +146,7 @@ describe('a moving boat', () => {
 
   async function moveBoat({simulation}) {
     simulation.devices.fullBoat.setPosition(LANDMARKS.behindIsland);
-    await advanceTime(3000);
+    await advanceTime(RELOCATION_MS);
   }
 
   function getDrawnBoatPosition() {
@@ -191,7 +192,7 @@ test('new positions of the boat and the phone do not lay out the labels again', 
   await runInApp(() =>
     app.services.location.store.setState({fix: {...fix, ...position}}),
   );
-  await advanceTime(3000);
+  await advanceTime(RELOCATION_MS);
 
   expect(screen.getByLabelText('Your position')).toBeTruthy();
   expect(getLabelLayout()).toBe(layout);

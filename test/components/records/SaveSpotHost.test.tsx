@@ -2,7 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 import {
+  advanceTime,
   fillField,
   openTab,
   press,
@@ -19,11 +21,16 @@ beforeEach(async () => {
   await openTab('Live');
 });
 
+async function openSheet() {
+  await press(/^Save spot/);
+  await advanceTime(ACQUISITION_MS);
+}
+
 test('a spot gets the water that it lies in', async () => {
   const water = await runInApp(() =>
     records.waters.create('Mill Pond', getLakePosition(0, 50)),
   );
-  await press(/^Save spot/);
+  await openSheet();
   await press('Save');
   expect(await records.spots.list()).toMatchObject([
     {name: 'Spot 1', waterId: water.id},
@@ -31,7 +38,7 @@ test('a spot gets the water that it lies in', async () => {
 });
 
 test('a water can be created for the spot', async () => {
-  await press(/^Save spot/);
+  await openSheet();
   await press('Water');
   await press('New water');
   await fillField('Name', 'Mill Pond');
@@ -43,7 +50,7 @@ test('a water can be created for the spot', async () => {
 });
 
 test('choosing a water keeps the typed name', async () => {
-  await press(/^Save spot/);
+  await openSheet();
   await fillField('Name', 'Reed bed');
   await press('Water');
   await press('No water', 'radio');

@@ -1,6 +1,7 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   connectBoat,
@@ -37,7 +38,7 @@ it('takes the first fix, however late it comes', async () => {
   await restartAndConnectAt(NEAR, 13 * HOUR_MS);
   expect(harness.getHome().homePosition).toBeNull();
   harness.simulation.setFailure('gpsLoss', false);
-  await advanceTime(1000);
+  await advanceTime(ACQUISITION_MS);
   expectHomeAt(NEAR);
 });
 
@@ -57,6 +58,7 @@ it('is set anew when the app stayed in memory for a week', async () => {
   shiftWallClock(7 * 24 * HOUR_MS);
   harness.boat.device.setPosition(NEAR);
   await harness.restoreLink();
+  await advanceTime(RELOCATION_MS);
   expectHomeAt(NEAR);
 });
 
@@ -115,6 +117,7 @@ describe('when the boat connects over 200 m away', () => {
     await harness.startRoute();
     await harness.restartApp(() => (harness.boat.physics.position = FAR));
     await waitUntil(() => harness.getPhase() === 'running');
+    await advanceTime(ACQUISITION_MS);
     expect(harness.getHome().unconfirmedDistanceM).toBeNull();
   });
 
@@ -122,6 +125,7 @@ describe('when the boat connects over 200 m away', () => {
     harness.boat.device.setPosition(FAR);
     await harness.loseLink();
     await harness.restoreLink();
+    await advanceTime(RELOCATION_MS);
     expect(harness.getHome().unconfirmedDistanceM).toBeNull();
   });
 });
@@ -135,7 +139,7 @@ it('is set anew when a Stop from last week is still pending', async () => {
   harness.boat.device.setPosition(NEAR);
   harness.boat.dropAcknowledgement('abort');
   await harness.restoreLink();
-  await advanceTime(5000);
+  await advanceTime(RELOCATION_MS);
   expect(getDistanceM(harness.getHome().homePosition, NEAR)).toBeLessThan(2);
 });
 
@@ -143,7 +147,7 @@ it('does not move onto the lake when it expires during a mission that ends while
   await restartAndConnectAt(LANDMARKS.launch, 12 * HOUR_MS - 30_000);
   await harness.startRoute(createRoute([0, 20], [0, 40]));
   await harness.restartApp(() => advanceTime(60_000));
-  await advanceTime(3000);
+  await advanceTime(ACQUISITION_MS);
   expect(harness.getPhase()).toBe('idle');
   expectHomeAt(LANDMARKS.launch);
 });
@@ -155,7 +159,7 @@ describe('with a second boat', () => {
     await waitUntilSettled(
       harness.services.connections.connect(lockedBoat.address),
     );
-    await advanceTime(2000);
+    await advanceTime(ACQUISITION_MS);
   }
 
   it("is that boat's own first fix", async () => {

@@ -3,6 +3,7 @@ import {getDistanceM} from '../../../models/geometry';
 import {planSurvey} from '../../../models/survey';
 import {samplePath} from '../../models/localPositions';
 import {getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   collectEvents,
@@ -60,7 +61,7 @@ describe('preconditions', () => {
   it('needs an armed boat', async () => {
     const {address} = harness.simulation.devices.ardupilotBoat;
     await waitUntilSettled(harness.services.connections.connect(address));
-    await advanceTime(2000);
+    await advanceTime(ACQUISITION_MS);
     expect(missions.getBlocker('route')).toBe('notArmed');
   });
 
@@ -70,7 +71,7 @@ describe('preconditions', () => {
     await waitUntilSettled(
       harness.services.connections.connect(ardupilotBoat.address),
     );
-    await advanceTime(2000);
+    await advanceTime(ACQUISITION_MS);
     expect(missions.getBlocker('route')).toBe('voltageOnly');
   });
 
@@ -239,7 +240,7 @@ describe('Return', () => {
 
   it('refuses a plan from which the boat has drifted', async () => {
     harness.boat.device.setPosition(getLakePosition(0, 40));
-    await advanceTime(1000);
+    await advanceTime(RELOCATION_MS);
     const plan = missions.planReturn();
     harness.boat.device.setPosition(getLakePosition(10, 40));
     await advanceTime(1000);

@@ -1,6 +1,7 @@
 import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
 import {getLakePosition} from '../../support/createRecord';
 import {createTestServices} from '../../support/createTestServices';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 import {installFakeTimers} from '../../support/fakeTimers';
 
 const POLL_INTERVAL_MS = 50;
@@ -117,7 +118,7 @@ export async function connectBoat(protocol = 'leadline') {
       await waitUntilSettled(
         harness.services.connections.connect(boat.device.address),
       );
-      await advanceTime(2000);
+      await advanceTime(ACQUISITION_MS);
     },
     async startRoute(route = LONG_ROUTE) {
       await waitUntilSettled(harness.services.missions.runRoute(route));

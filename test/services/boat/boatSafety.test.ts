@@ -1,6 +1,7 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
   collectEvents,
@@ -223,7 +224,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     it('reconnects by itself after a restart and shows the progress', async () => {
       await harness.restartApp(() => advanceTime(20_000));
       await waitUntil(() => harness.getPhase() === 'running');
-      await advanceTime(3000);
+      await advanceTime(ACQUISITION_MS);
       const {mission, progress} = harness.services.autopilot.store.getState();
       expect(mission.name).toBe(LONG_ROUTE.name);
       expect(progress.fraction).toBeGreaterThan(0.1);
@@ -361,7 +362,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
       boat.physics.position = getLakePosition(0, 60);
       await harness.loseLink();
       await harness.restoreLink();
-      await advanceTime(3000);
+      await advanceTime(RELOCATION_MS);
       expect(
         getDistanceM(harness.getHome().homePosition, LANDMARKS.launch),
       ).toBeLessThan(0.1);

@@ -1,6 +1,7 @@
 import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {readDeviceSpot} from '../../../services/boat/readDeviceSpot';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 import {advanceTime, connectBoat, waitUntilSettled} from './boatHarness';
 
 let harness;
@@ -12,7 +13,7 @@ beforeEach(async () => {
 async function connectSonar() {
   const {address} = harness.simulation.devices.wifiSonar;
   await waitUntilSettled(harness.services.connections.connect(address));
-  await advanceTime(2000);
+  await advanceTime(ACQUISITION_MS);
 }
 
 it("gives the boat's position with the depth under it", () => {

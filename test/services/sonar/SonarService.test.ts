@@ -1,4 +1,5 @@
 import {createFrame, createFrames} from '../../support/createFrames';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 import {advanceTime, startSonar} from './startSonar';
 
 const OWN_POSITION = {lat: 52.5, lon: 13.25};
@@ -96,7 +97,7 @@ describe('a ping’s position', () => {
     const {sonar, location, simulation, sendFrames} = await startSonar();
     location.acquire();
     simulation.setFailure('gpsLoss', true);
-    await advanceTime(2000);
+    await advanceTime(ACQUISITION_MS);
     await sendFrames([createFrame({lat: null, lon: null})]);
     expect(location.getPosition()).not.toBeNull();
     expect(sonar.getReading().position).toBeNull();
@@ -106,7 +107,7 @@ describe('a ping’s position', () => {
     const {sonar, phone, sendFrames} = await startSonar({
       positionSource: 'phone',
     });
-    await advanceTime(1500);
+    await advanceTime(ACQUISITION_MS);
     await sendFrames([createFrame()]);
     expect(sonar.getReading().position).toEqual({
       lat: phone.position.lat,
@@ -118,7 +119,7 @@ describe('a ping’s position', () => {
     const {sonar, phone, sendFrames} = await startSonar({
       positionSource: 'phone',
     });
-    await advanceTime(1500);
+    await advanceTime(ACQUISITION_MS);
     phone.position = null;
     await advanceTime(3100);
     await sendFrames([createFrame()]);

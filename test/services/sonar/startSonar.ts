@@ -1,8 +1,11 @@
-import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
+import {connectAndAcquireFix} from '../../../dev/connectSimulatedDevice';
+import {FRAME_POSITION} from '../../support/createFrames';
 import {createTestServices} from '../../support/createTestServices';
 import {installFakeTimers} from '../../support/fakeTimers';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 
 export const FRAME_INTERVAL_MS = 100;
+const HANDSHAKE_MS = 2000;
 
 export function advanceTime(durationMs = FRAME_INTERVAL_MS) {
   return jest.advanceTimersByTimeAsync(durationMs);
@@ -16,8 +19,8 @@ export async function startSonar(deviceSettings = {}) {
 
   async function connectDevice(name) {
     simulation.devices[name].sonar?.stop();
-    const connection = connectSimulatedDevice(services, simulation, name);
-    await advanceTime(2000);
+    const connection = connectAndAcquireFix(services, simulation, name);
+    await advanceTime(ACQUISITION_MS + HANDSHAKE_MS);
     return connection;
   }
 
@@ -28,6 +31,7 @@ export async function startSonar(deviceSettings = {}) {
     }
   }
 
+  simulation.devices.wifiSonar.setPosition(FRAME_POSITION);
   const device = await connectDevice('wifiSonar');
   await services.connections.updateDevice(device.id, deviceSettings);
   return {

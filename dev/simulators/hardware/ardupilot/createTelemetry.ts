@@ -14,6 +14,7 @@ import type {
   OutgoingMessage,
 } from '../../../../protocols/mavlink/messages';
 import type {Failures} from '../../failures';
+import {getReportedPosition} from '../../getReportedPosition';
 import {getBottom, WATER_TEMPERATURE_C} from '../../lake/lake';
 import type {SimulatedRover} from './SimulatedRover';
 
@@ -24,8 +25,12 @@ const BOARD_UID = [
 ];
 const LOW_BATTERY = {voltageV: 10.7, percentage: 10};
 
-function createPosition({physics}: SimulatedRover): OutgoingMessage {
-  const {position, headingDeg, speedMps} = physics;
+function createPosition(
+  {physics}: SimulatedRover,
+  failures: Failures,
+): OutgoingMessage {
+  const {headingDeg, speedMps} = physics;
+  const position = getReportedPosition(physics.position, failures);
   const headingRad = headingDeg * RADIANS_PER_DEGREE;
   return {
     name: 'GLOBAL_POSITION_INT',
@@ -90,7 +95,7 @@ export function createTelemetry(
     case 'GPS_RAW_INT':
       return [{name, fixType: failures.gpsLoss ? 1 : GPS_FIX_3D}];
     case 'GLOBAL_POSITION_INT':
-      return [createPosition(rover)];
+      return [createPosition(rover, failures)];
     case 'MISSION_CURRENT':
       return [
         {

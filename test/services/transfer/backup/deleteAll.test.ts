@@ -1,6 +1,8 @@
 import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
 import {getLakePosition} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
+import {installFakeTimers} from '../../../support/fakeTimers';
+import {ACQUISITION_MS} from '../../../support/fixDurations';
 import {getRefusal, takeSnapshot} from '../support';
 import {
   createBackup,
@@ -17,8 +19,9 @@ beforeEach(async () => {
   app = await createFilledApp();
   services = app.services;
   backup = await createBackup(app);
+  installFakeTimers({advanceTimers: true});
   await connectSimulatedDevice(services, app.simulation, 'fullBoat');
-  app.simulation.clock.advance(500);
+  await jest.advanceTimersByTimeAsync(ACQUISITION_MS);
   await flushPromises();
 });
 
