@@ -8,11 +8,6 @@ import {NumberedList} from './NumberedList';
 import {PRESET_SHAPES} from './presetShapes';
 
 const PRESET_TIPS = ['firstTip', 'secondTip', 'thirdTip'] as const;
-const ENDPOINT_TIPS = {
-  ble: [],
-  tcp: ['wifiTip'],
-  udp: ['wifiTip', 'udpTip'],
-} as const;
 
 export function HelpScreen({
   navigation,
@@ -29,7 +24,7 @@ export function HelpScreen({
       <NumberedList
         items={[
           ...PRESET_TIPS.map(tip => t(`devices.presets.${presetId}.${tip}`)),
-          ...ENDPOINT_TIPS[endpointType].map(tip => t(`devices.flow.${tip}`)),
+          ...(endpointType === 'ble' ? [] : [t('devices.flow.wifiTip')]),
         ]}
       />
     </IllustratedPage>

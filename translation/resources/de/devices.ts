@@ -125,8 +125,6 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Das kannst du prüfen',
     wifiTip:
       'Meldet dein Handy, das Netz habe kein Internet, bleib trotzdem verbunden. Erlaube Leadline auf dem iPhone in den Einstellungen „Lokales Netzwerk“.',
-    udpTip:
-      'Schalte unter Android solange die mobilen Daten aus, sonst umgeht das Handy das WLAN des Geräts.',
   },
   presets: {
     leadlineBoat: {

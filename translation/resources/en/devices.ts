@@ -116,8 +116,6 @@ export const devices = {
     helpTitle: 'Things to check',
     wifiTip:
       'If your phone says that the network has no internet, stay connected. On an iPhone, allow Local Network for Leadline in Settings.',
-    udpTip:
-      'On Android, turn mobile data off while you use it, or the phone skips its Wi-Fi.',
   },
   presets: {
     leadlineBoat: {

@@ -120,8 +120,6 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Qué comprobar',
     wifiTip:
       'Si el móvil dice que la red no tiene internet, mantén la conexión. En un iPhone, permite Red local a Leadline en Ajustes.',
-    udpTip:
-      'En Android, desactiva los datos móviles mientras lo usas, o el móvil ignorará su wifi.',
   },
   presets: {
     leadlineBoat: {

@@ -129,8 +129,6 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Points à vérifier',
     wifiTip:
       'Si le téléphone signale que le réseau n’a pas Internet, restez connecté. Sur iPhone, autorisez Réseau local pour Leadline dans Réglages.',
-    udpTip:
-      'Sur Android, coupez les données mobiles pendant l’utilisation, sinon le téléphone ignore ce Wi-Fi.',
   },
   presets: {
     leadlineBoat: {

@@ -126,8 +126,6 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Cosa controllare',
     wifiTip:
       'Se il telefono dice che la rete non ha Internet, mantieni la connessione. Su iPhone, consenti Rete locale a Leadline in Impostazioni.',
-    udpTip:
-      'Su Android, disattiva i dati mobili mentre lo usi, altrimenti il telefono ignora il suo Wi-Fi.',
   },
   presets: {
     leadlineBoat: {

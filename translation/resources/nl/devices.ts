@@ -125,8 +125,6 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Controleer dit',
     wifiTip:
       'Meldt je telefoon dat het netwerk geen internet heeft, blijf dan verbonden. Sta op een iPhone in Instellingen Lokaal netwerk toe voor Leadline.',
-    udpTip:
-      'Zet op Android mobiele data zolang uit, anders slaat de telefoon de wifi van het apparaat over.',
   },
   presets: {
     leadlineBoat: {
