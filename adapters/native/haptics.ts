@@ -9,5 +9,9 @@ const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
 };
 
 export const hapticAdapter: HapticAdapter = {
-  trigger: effect => trigger(FEEDBACK_TYPES[effect]),
+  trigger: effect =>
+    trigger(FEEDBACK_TYPES[effect], {
+      // The library otherwise skips every vibration in Android's silent mode.
+      ignoreAndroidSystemSettings: effect === 'warning',
+    }),
 };

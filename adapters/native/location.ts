@@ -14,9 +14,8 @@ const WATCH_OPTIONS: GeoWatchOptions = {
   distanceFilter: 0,
   interval: 1000,
   fastestInterval: 1000,
-  // Android's dialog would pause the app, possibly while the user drives the boat.
-  showLocationDialog: false,
-  forceRequestLocation: true,
+  // Android's fused provider starts asynchronously, so a quick stop would leave it running.
+  forceLocationManager: true,
 };
 
 export const locationAdapter: LocationAdapter = {
@@ -26,6 +25,7 @@ export const locationAdapter: LocationAdapter = {
     let isFirstFix = true;
 
     function handlePosition({coords, timestamp}: GeoPosition): void {
+      clearTimeout(restartTimer);
       // A watch may start with a cached fix. Later ones are not compared, so a wrong phone clock cannot hide them.
       const isCached =
         isFirstFix && Date.now() - timestamp > MAX_CACHED_FIX_AGE_MS;
@@ -48,13 +48,18 @@ export const locationAdapter: LocationAdapter = {
       isFirstFix = true;
       watchId = Geolocation.watchPosition(
         handlePosition,
-        // A watch that starts while the system's location switch is off never recovers by itself.
-        () => {
-          stopWatch();
-          restartTimer = setTimeout(startWatch, RESTART_DELAY_MS);
-        },
+        scheduleRestart,
         WATCH_OPTIONS,
       );
+    }
+
+    /** A watch that starts while the system's location switch is off never recovers by itself; others do. */
+    function scheduleRestart(): void {
+      clearTimeout(restartTimer);
+      restartTimer = setTimeout(() => {
+        stopWatch();
+        startWatch();
+      }, RESTART_DELAY_MS);
     }
 
     startWatch();

@@ -64,6 +64,20 @@ test('the watch restarts after an error', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('a watch that recovers from an error is not restarted', () => {
+  DeviceEventEmitter.emit('geolocationError', {code: 2});
+  emitFix(0);
+  jest.advanceTimersByTime(RESTART_DELAY_MS);
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(nativeModule.stopObserving).not.toHaveBeenCalled();
+});
+
+test('Android uses the location manager, which stops reliably', () => {
+  expect(nativeModule.startObserving).toHaveBeenCalledWith(
+    expect.objectContaining({forceLocationManager: true}),
+  );
+});
+
 test('unsubscribing stops the receiver', () => {
   stopWatch();
   expect(nativeModule.stopObserving).toHaveBeenCalledTimes(1);
