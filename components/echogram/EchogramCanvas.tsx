@@ -6,9 +6,8 @@ import {
   type SkPicture,
 } from '@shopify/react-native-skia';
 import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 import {
-  Easing,
   useDerivedValue,
   useSharedValue,
   withTiming,
@@ -19,6 +18,7 @@ import type {EchogramSource} from '../../services/sonar/EchogramSource';
 import type {DepthViewport} from './DepthViewport';
 import {MAX_SCROLL_LAG_COLUMNS, type EchogramAppearance} from './drawing/scene';
 import {EchogramPresenter, type EchogramFrame} from './EchogramPresenter';
+import {createScrollEasing} from './redrawRate';
 
 interface EchogramCanvasProps {
   source: EchogramSource;
@@ -42,8 +42,15 @@ export const EchogramCanvas = memo(function EchogramCanvas({
   const recordedIndex = useSharedValue(0);
   const shownIndex = useSharedValue(0);
   const columnWidth = useSharedValue(0);
+  const pixelRatio = PixelRatio.get();
+  // An unchanged number notifies nobody, so Skia redraws only when the picture has moved by a pixel.
+  const offsetPx = useDerivedValue(() =>
+    Math.round(
+      (recordedIndex.get() - shownIndex.get()) * columnWidth.get() * pixelRatio,
+    ),
+  );
   const transform = useDerivedValue(() => [
-    {translateX: (recordedIndex.get() - shownIndex.get()) * columnWidth.get()},
+    {translateX: offsetPx.get() / pixelRatio},
   ]);
   const presenterRef = useRef<EchogramPresenter | null>(null);
 
@@ -67,7 +74,10 @@ export const EchogramCanvas = memo(function EchogramCanvas({
         shownIndex.set(scrollIndex);
       } else if (duration !== null) {
         shownIndex.set(
-          withTiming(scrollIndex, {duration, easing: Easing.linear}),
+          withTiming(scrollIndex, {
+            duration,
+            easing: createScrollEasing(duration),
+          }),
         );
       }
     };

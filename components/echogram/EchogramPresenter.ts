@@ -10,6 +10,7 @@ import {
   type EchogramLayers,
 } from './drawing/EchogramRenderer';
 import type {EchogramAppearance} from './drawing/scene';
+import {MIN_REDRAW_INTERVAL_MS} from './redrawRate';
 
 const FRAME_INTERVAL_MS = 16;
 const MAX_PING_INTERVAL_MS = 1500;
@@ -26,13 +27,14 @@ export interface EchogramFrame {
   scrollDurationMs: number | null;
 }
 
-/** Records new pictures when the source or the viewport changes, at most once per display frame and outside React. */
+/** Records new pictures when the source or the viewport changes, at most about 60 times a second and outside React. */
 export class EchogramPresenter {
   private readonly renderer = new EchogramRenderer();
   private readonly subscriptions: Unsubscribe[];
   private appearance: EchogramAppearance | null = null;
   private frameRequest: number | null = null;
   private lastFrameMs = 0;
+  private lastDrawMs = -Infinity;
   private hasJumped = true;
   private scrollIndex = 0;
   private lastAdvanceMs = 0;
@@ -74,7 +76,10 @@ export class EchogramPresenter {
       this.lastFrameMs = performance.now();
       this.frameRequest = requestAnimationFrame(() => {
         this.frameRequest = null;
-        if (this.appearance) {
+        if (performance.now() - this.lastDrawMs < MIN_REDRAW_INTERVAL_MS) {
+          this.requestFrame();
+        } else if (this.appearance) {
+          this.lastDrawMs = performance.now();
           this.drawFrame(this.appearance);
         }
       });

@@ -52,6 +52,27 @@ test('a drag is shown at once', () => {
   expect(frames.map(frame => frame.scrollDurationMs)).toEqual([0]);
 });
 
+test('a gesture on a 120 Hz display is drawn 60 times a second', () => {
+  const requestFrame = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation(callback => setTimeout(callback, 8));
+  for (let index = 0; index < 120; index++) {
+    viewport.zoom(1.001, 0.5);
+    jest.advanceTimersByTime(8);
+  }
+  requestFrame.mockRestore();
+  expect(frames).toHaveLength(60);
+});
+
+test('pings that arrive during a pause draw nothing', () => {
+  history.pause();
+  jest.advanceTimersByTime(100);
+  frames = [];
+  pushPings(8);
+  jest.advanceTimersByTime(1000);
+  expect(frames).toEqual([]);
+});
+
 test('the automatic range eases to a deeper bottom and then rests', () => {
   pushPings(10, 4.5);
   jest.advanceTimersByTime(2000);
