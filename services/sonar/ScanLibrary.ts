@@ -4,10 +4,11 @@ import {DiskFullError, type FileAdapter} from '../../adapters/storage';
 import {getEndedAt, MIN_SCAN_FRAME_COUNT, type Scan} from '../../models/scan';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import {SerialQueue} from '../core/SerialQueue';
+import type {AttachmentJournal} from '../database/AttachmentJournal';
 import type {ScanTable} from '../database/ScanTable';
 import {rebuildScanIndex} from '../scans/rebuildScanIndex';
 import {ScanFileError} from '../scans/ScanFileError';
-import {removeScanFiles} from '../scans/scanFiles';
+import {getIndexPath} from '../scans/scanFiles';
 import {ScanReader} from '../scans/ScanReader';
 import {ScanSummarizer} from '../scans/ScanSummarizer';
 import type {ScanRecorder} from './ScanRecorder';
@@ -15,6 +16,7 @@ import type {ScanRecorder} from './ScanRecorder';
 interface Dependencies {
   files: FileAdapter;
   scans: ScanTable;
+  journal: AttachmentJournal;
   recorder: Pick<ScanRecorder, 'store' | 'stop' | 'waitUntilSaved'>;
 }
 
@@ -39,14 +41,14 @@ export class ScanLibrary {
   }
 
   async remove(scanId: string): Promise<void> {
-    const {files, scans, recorder} = this.dependencies;
+    const {files, scans, journal, recorder} = this.dependencies;
     const isRecording = recorder.store.getState().scanId === scanId;
     await (isRecording ? recorder.stop() : recorder.waitUntilSaved());
     const scan = await scans.get(scanId);
     if (scan) {
-      // Files go first: they free the space that the database needs on a full disk.
-      await removeScanFiles(files, scan.filePath);
-      await scans.remove(scanId);
+      // The index can be rebuilt, so it goes first to free the space that the writes need on a full disk.
+      await files.remove(getIndexPath(scan.filePath));
+      await journal.run([scan.filePath], () => scans.remove(scanId));
     }
   }
 

@@ -15,6 +15,7 @@ export function createSonarServices({
   connections,
   currentWater,
   disposer,
+  journal,
   keepAwake,
   location,
   records: {scans},
@@ -30,7 +31,7 @@ export function createSonarServices({
     keepAwake,
     appState,
   });
-  const scanLibrary = new ScanLibrary({files, scans, recorder});
+  const scanLibrary = new ScanLibrary({files, scans, journal, recorder});
   disposer.add(() => sonar.dispose());
   disposer.add(() => recorder.stop());
   return {sonar, recorder, scanLibrary};

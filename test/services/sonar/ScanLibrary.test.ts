@@ -1,5 +1,6 @@
 import {getIndexPath, getScanFilePath} from '../../../services/scans/scanFiles';
 import {INDEX_ENTRY_BYTES} from '../../../services/scans/scanFormat';
+import {crashAtCall} from '../../support/crashAtCall';
 import {createFrames} from '../../support/createFrames';
 import {createTestServices} from '../../support/createTestServices';
 import {editFile, writeScan} from '../scans/scanTestFiles';
@@ -200,5 +201,67 @@ test('removing the scan being recorded stops the recording', async () => {
   expect([await records.scans.count(), await files.list('scans')]).toEqual([
     0,
     [],
+  ]);
+});
+
+test('after a crash at any step of a deletion, the scan is whole or gone', async () => {
+  const outcomes = new Set();
+  for (let crashIndex = 0; ; crashIndex++) {
+    const environment = await createTestServices();
+    const {files, services} = environment;
+    await storeScan(environment, 'scan', 20, true);
+    const crash = crashAtCall(crashIndex, [
+      [files, 'remove'],
+      [services.records.scans, 'remove'],
+    ]);
+    if (
+      (await Promise.race([crash, services.scanLibrary.remove('scan')])) !==
+      'crashed'
+    ) {
+      break;
+    }
+
+    const {records, scanLibrary} = await relaunch(environment);
+    const scan = await records.scans.get('scan');
+    if (scan) {
+      expect((await scanLibrary.open(scan)).frameCount).toBe(20);
+    } else {
+      expect(await files.list('scans')).toEqual([]);
+    }
+    outcomes.add(scan ? 'whole' : 'gone');
+  }
+  expect(outcomes).toEqual(new Set(['whole', 'gone']));
+});
+
+test('a deletion frees storage before it writes to the database', async () => {
+  const environment = await createTestServices();
+  const {files, services} = environment;
+  await storeScan(environment, 'scan', 20, true);
+  jest
+    .spyOn(services.records.scans, 'remove')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  await expect(services.scanLibrary.remove('scan')).rejects.toThrow(
+    'SQLITE_FULL',
+  );
+  expect(await files.list('scans')).toEqual(['scan.scan']);
+});
+
+test('a deletion leaves the uncommitted files of an import', async () => {
+  const environment = await createTestServices();
+  const {files, services} = environment;
+  await storeScan(environment, 'old', 20, true);
+  const row = await storeScan(environment, 'imported', 20, true);
+  await services.records.scans.remove(row.id);
+
+  let deletion;
+  await services.journal.run([row.filePath], async () => {
+    deletion = services.scanLibrary.remove('old');
+    await new Promise(resolve => setImmediate(resolve));
+    await services.records.scans.save(row);
+  });
+  await deletion;
+  expect((await files.list('scans')).sort()).toEqual([
+    'imported.scan',
+    'imported.scan.index',
   ]);
 });

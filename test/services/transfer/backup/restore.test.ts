@@ -4,6 +4,7 @@ import path from 'node:path';
 import {range} from 'd3-array';
 
 import {TaskCancelledError} from '../../../../services/core/Task';
+import {crashAtCall} from '../../../support/crashAtCall';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
 import {
@@ -226,20 +227,10 @@ test('after a crash at any file operation, the next launch has all of the old or
     const app = await createUsedApp();
     const oldSnapshot = await takeSnapshot(app);
 
-    // An operation that never settles stands for the end of the process.
-    let operationCount = 0;
-    const crash = new Promise(resolve => {
-      for (const method of ['append', 'move', 'remove']) {
-        const original = app.files[method].bind(app.files);
-        jest
-          .spyOn(app.files, method)
-          .mockImplementation((...parameters) =>
-            operationCount++ === crashIndex
-              ? new Promise(() => resolve('crashed'))
-              : original(...parameters),
-          );
-      }
-    });
+    const crash = crashAtCall(
+      crashIndex,
+      ['append', 'move', 'remove'].map(name => [app.files, name]),
+    );
     if (
       (await Promise.race([crash, restoreBackup(app, backup)])) !== 'crashed'
     ) {
