@@ -4,8 +4,7 @@ import {z} from 'zod';
 import {clamp, interpolate} from './math';
 
 export const MIN_FIRMWARE_BATTERY_PCT = 30;
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_FIRMWARE_SIZE_BYTES = 8 * BYTES_PER_MEGABYTE;
+export const MAX_FIRMWARE_SIZE_BYTES = 8 * 1024 * 1024;
 const MAX_NOTES_LENGTH = 10_000;
 
 const firmwareInfoSchema = z.object({

@@ -1,5 +1,6 @@
 import type {DepthUnit, TempUnit} from './settings';
 
+export const BYTES_PER_MEGABYTE = 1_000_000;
 export const FEET_PER_METRE = 3.2808;
 const FEET_PER_WRAP = 12;
 

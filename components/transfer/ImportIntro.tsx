@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {BYTES_PER_MEGABYTE} from '../../models/units';
 import {MAX_IMPORT_FILE_BYTES} from '../../services/transfer/import/limits';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
@@ -9,7 +10,6 @@ import {ListRow} from '../generic/ListRow';
 import {Screen} from '../generic/Screen';
 import {Section} from '../generic/Section';
 import {useLayout} from '../generic/useLayout';
-import {BYTES_PER_MEGABYTE} from './transferText';
 
 const FORMATS = [
   {key: 'waypointFormats', icon: 'map-marker-path'},

@@ -2,14 +2,13 @@ import type {TFunction} from 'i18next';
 
 import {DiskFullError} from '../../adapters/storage';
 import {RECORD_KIND_NAMES} from '../../models/recordKinds';
+import {BYTES_PER_MEGABYTE} from '../../models/units';
 import {MAX_ROUTE_POINT_COUNT} from '../../services/transfer/import/limits';
 import type {SkippedItems} from '../../services/transfer/import/SkipLog';
 import {
   TransferError,
   type Refusal,
 } from '../../services/transfer/TransferError';
-
-export const BYTES_PER_MEGABYTE = 1_000_000;
 
 const COUNTED_KINDS = [...RECORD_KIND_NAMES, 'soundings'] as const;
 

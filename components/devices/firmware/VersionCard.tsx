@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../../models/device';
-import {BYTES_PER_MEGABYTE, type FirmwareInfo} from '../../../models/firmware';
+import type {FirmwareInfo} from '../../../models/firmware';
+import {BYTES_PER_MEGABYTE} from '../../../models/units';
 import {StatRow} from '../../generic/StatRow';
 import {useFormat} from '../../generic/useFormat';
 

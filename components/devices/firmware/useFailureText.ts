@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
 import {
-  BYTES_PER_MEGABYTE,
   type FirmwareFailure,
   MAX_FIRMWARE_SIZE_BYTES,
   MIN_FIRMWARE_BATTERY_PCT,
 } from '../../../models/firmware';
+import {BYTES_PER_MEGABYTE} from '../../../models/units';
 
 const LIMITS = {
   percentage: MIN_FIRMWARE_BATTERY_PCT,
-  maxSize: MAX_FIRMWARE_SIZE_BYTES / BYTES_PER_MEGABYTE,
+  maxSize: Math.floor(MAX_FIRMWARE_SIZE_BYTES / BYTES_PER_MEGABYTE),
 };
 
 export function useFailureText(): (failure: FirmwareFailure) => {

@@ -1,4 +1,6 @@
-export const MAX_IMPORT_FILE_BYTES = 100_000_000;
+import {BYTES_PER_MEGABYTE} from '../../../models/units';
+
+export const MAX_IMPORT_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
 /** Per track, rows without a position included. */
 export const MAX_SOUNDING_COUNT = 2_000_000;
 /** Spots, routes and tracks together, per file. */
