@@ -66,14 +66,20 @@ function NameForm({
   const {t} = useTranslation();
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  // `save.isPending` changes only with the next render, which a double tap precedes.
+  const isSaveStarted = useRef(false);
   const save = useMutation({
     mutationFn: (validName: string) => onSave(validName),
     onSuccess: onSaved,
+    onError: () => {
+      isSaveStarted.current = false;
+    },
   });
   const parsed = nameSchema.safeParse(name);
   const submitName = (): void => {
     setIsSubmitted(true);
-    if (parsed.success && !save.isPending) {
+    if (parsed.success && !isSaveStarted.current) {
+      isSaveStarted.current = true;
       save.mutate(parsed.data);
     }
   };

@@ -30,13 +30,13 @@ export function WaterPicker({
   onClose,
 }: WaterPickerProps): ReactElement {
   const {t} = useTranslation();
-  const {records} = useServices();
+  const {currentWater} = useServices();
   const waters = useWaters();
   const [isCreating, setIsCreating] = useState(false);
 
   if (isCreating) {
     const createWater = async (name: string): Promise<void> =>
-      onChange((await records.waters.create(name, position)).id);
+      onChange((await currentWater.create(name, position)).id);
     return (
       <NameSheet
         title={t('records.waters.create')}

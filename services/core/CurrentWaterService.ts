@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
-import type {KeyValueAdapter} from '../../adapters/storage';
+import type {Adapters} from '../../adapters';
 import {getDistanceM} from '../../models/geometry';
 import type {Position} from '../../models/position';
 import type {Water} from '../../models/water';
 import type {Records} from '../database/Records';
+import {createWater} from '../waters/createWater';
 import {StoredValue} from './StoredValue';
 
 const STORAGE_KEY = 'currentWaterId';
@@ -24,9 +25,9 @@ export class CurrentWaterService {
 
   constructor(
     private readonly records: Records,
-    keyValue: KeyValueAdapter,
+    private readonly adapters: Pick<Adapters, 'files' | 'keyValue'>,
   ) {
-    this.storedId = new StoredValue(keyValue, STORAGE_KEY, z.string());
+    this.storedId = new StoredValue(adapters.keyValue, STORAGE_KEY, z.string());
   }
 
   /** Restores the last choice, or the newest water when that one no longer exists. */
@@ -45,9 +46,13 @@ export class CurrentWaterService {
     return this.storedId.save(waterId);
   }
 
-  /** Creates a water and makes it the current one. */
+  /** Creates a water with the unassigned records around `position`, and makes it the current one. */
   async create(name: string, position: Position | null): Promise<Water> {
-    const water = await this.records.waters.create(name, position);
+    const water = await createWater(
+      {records: this.records, files: this.adapters.files},
+      name,
+      position,
+    );
     await this.select(water.id);
     return water;
   }

@@ -33,7 +33,7 @@ export async function createCoreServices(
   disposer.add(() => database.close());
   const records = createRecords(database);
 
-  const currentWater = new CurrentWaterService(records, adapters.keyValue);
+  const currentWater = new CurrentWaterService(records, adapters);
   await currentWater.load();
   disposer.add(
     records.onChange(kind => {

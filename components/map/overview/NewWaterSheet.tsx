@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Position} from '../../../models/position';
-import {nameWater} from '../../../services/map/nameWater';
 import {AppText} from '../../generic/AppText';
 import {NameSheet} from '../../generic/NameSheet';
 import {useServices} from '../../generic/useServices';
@@ -17,12 +16,12 @@ export function NewWaterSheet({
   onClose,
 }: NewWaterSheetProps): ReactElement {
   const {t} = useTranslation();
-  const services = useServices();
+  const {currentWater} = useServices();
   return (
     <NameSheet
       title={t('map.water.create')}
       initialName=""
-      onSave={name => nameWater(services, name, position)}
+      onSave={name => currentWater.create(name, position)}
       onClose={onClose}>
       <AppText color="secondaryText">{t('map.water.createHint')}</AppText>
     </NameSheet>

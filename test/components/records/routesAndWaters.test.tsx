@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createRoute,
@@ -77,6 +77,44 @@ test('a new water is listed as the current one', async () => {
   expect(screen.getByRole('button', {name: 'Mill Pond'})).toHaveTextContent(
     /Current/,
   );
+});
+
+test('a double tap on Save creates one water', async () => {
+  await press('Waters', 'radio');
+  await press('New water');
+  await fillField('Name', 'Mill Pond');
+  const saveButton = screen.getByRole('button', {name: 'Save'});
+  await runInApp(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+  expect(await records.waters.count()).toBe(1);
+});
+
+test('Save can be tried again after a failure', async () => {
+  await press('Waters', 'radio');
+  await press('New water');
+  await fillField('Name', 'Mill Pond');
+  jest
+    .spyOn(records.waters, 'create')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await press('Save');
+  expect(await records.waters.count()).toBe(0);
+  await press('Save');
+  expect(await records.waters.count()).toBe(1);
+});
+
+test("a water created from a route's picker takes the spots on it", async () => {
+  const spot = await runInApp(() => createSpot(records));
+  await runInApp(() => createRoute(records, [spot, spot]));
+  await press('Routes', 'radio');
+  await press('Margins');
+  await press('Water');
+  await press('New water');
+  await fillField('Name', 'Mill Pond');
+  await press('Save');
+  const [water] = await records.waters.list();
+  expect((await records.spots.get(spot.id)).waterId).toBe(water.id);
 });
 
 test('a water can be renamed', async () => {

@@ -127,19 +127,27 @@ test('a name given during the recording is kept', async () => {
 });
 
 test('a scan joins a water that was created during the recording', async () => {
-  const {recorder, currentWater, getScan} = await startRecording(
+  const {recorder, records, currentWater, getScan} = await startRecording(
     createFrames(12),
   );
-  const water = await currentWater.create('Mill Pond', {lat: 52.5, lon: 13.25});
+  const water = await records.waters.create('Mill Pond', {
+    lat: 52.5,
+    lon: 13.25,
+  });
+  await currentWater.select(water.id);
   await recorder.stop();
   expect((await getScan()).waterId).toBe(water.id);
 });
 
 test('a scan joins a new water before the recording ends', async () => {
-  const {currentWater, getScan, sendFrames} = await startRecording(
+  const {records, currentWater, getScan, sendFrames} = await startRecording(
     createFrames(12),
   );
-  const water = await currentWater.create('Mill Pond', {lat: 52.5, lon: 13.25});
+  const water = await records.waters.create('Mill Pond', {
+    lat: 52.5,
+    lon: 13.25,
+  });
+  await currentWater.select(water.id);
   await sendFrames(createFrames(20));
   expect(await getScan()).toMatchObject({waterId: water.id, endedAt: null});
 });

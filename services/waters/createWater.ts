@@ -1,0 +1,50 @@
+import type {FileAdapter} from '../../adapters/storage';
+import {getDistanceM} from '../../models/geometry';
+import type {Position} from '../../models/position';
+import {WATER_RADIUS_M, type Water} from '../../models/water';
+import type {Records} from '../database/Records';
+import {readFirstPosition} from '../scans/readFirstPosition';
+
+/** Locating a scan reads its index, so only the newest are considered. */
+const MAX_CANDIDATE_SCAN_COUNT = 20;
+
+/** Creates a water, and assigns to it the unassigned records within `WATER_RADIUS_M` of `position`. */
+export async function createWater(
+  {records, files}: {records: Records; files: FileAdapter},
+  name: string,
+  position: Position | null,
+): Promise<Water> {
+  if (position === null) {
+    return records.waters.create(name, null);
+  }
+  const isOnWater = (other?: Position | null): boolean =>
+    !!other && getDistanceM(position, other) <= WATER_RADIUS_M;
+
+  const scanIds: string[] = [];
+  const query = {waterId: null, limit: MAX_CANDIDATE_SCAN_COUNT};
+  for (const {id, filePath} of await records.scans.list(query)) {
+    // An unreadable scan stays unassigned; its own screen reports the damage.
+    if (isOnWater(await readFirstPosition(files, filePath).catch(() => null))) {
+      scanIds.push(id);
+    }
+  }
+
+  return records.transaction(async tables => {
+    const water = await tables.waters.create(name, position);
+    const changes = {waterId: water.id};
+    for (const id of scanIds) {
+      await tables.scans.update(id, changes);
+    }
+    for (const spot of await tables.spots.list({waterId: null})) {
+      if (isOnWater(spot)) {
+        await tables.spots.update(spot.id, changes);
+      }
+    }
+    for (const route of await tables.routes.list({waterId: null})) {
+      if (isOnWater(route.waypoints.at(0))) {
+        await tables.routes.update(route.id, changes);
+      }
+    }
+    return water;
+  });
+}
