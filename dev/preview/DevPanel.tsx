@@ -11,6 +11,7 @@ import {
 import {ACTIVATION_CODES} from '../simulators/activationCodes';
 import type {SimulatedDevices} from '../simulators/createSimulation';
 import {FAILURE_NAMES} from '../simulators/failures';
+import {ArduPilotControls} from './ArduPilotControls';
 import {PanelButton, PanelChoice, PanelGroup} from './PanelControls';
 
 const TIME_SCALES = ['1×', '5×', '20×'];
@@ -71,6 +72,7 @@ export function DevPanel({controls}: {controls: DevControls}): ReactElement {
           }}
         />
       </PanelGroup>
+      <ArduPilotControls boat={simulation.devices.ardupilotBoat} />
       <PanelGroup title="Simulation speed">
         <PanelChoice
           options={TIME_SCALES}

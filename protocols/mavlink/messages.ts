@@ -25,6 +25,15 @@ export const MESSAGES = {
       mavlinkVersion: UINT8,
     },
   },
+  SYS_STATUS: {
+    id: 1,
+    crcExtra: 124,
+    fields: {
+      onboardControlSensorsPresent: UINT32,
+      onboardControlSensorsEnabled: UINT32,
+      onboardControlSensorsHealth: UINT32,
+    },
+  },
   PARAM_REQUEST_READ: {
     id: 20,
     crcExtra: 214,
@@ -64,6 +73,9 @@ export const MESSAGES = {
       vel: UINT16,
       cog: UINT16,
       fixType: UINT8,
+      satellitesVisible: UINT8,
+      altEllipsoid: INT32,
+      hAcc: UINT32,
     },
   },
   GLOBAL_POSITION_INT: {
@@ -108,6 +120,15 @@ export const MESSAGES = {
     fields: {...TARGET_FIELDS, type: UINT8, missionType: UINT8},
   },
   MISSION_REQUEST_INT: {id: 51, crcExtra: 196, fields: MISSION_REQUEST_FIELDS},
+  RC_CHANNELS: {
+    id: 65,
+    crcExtra: 118,
+    fields: {
+      timeBootMs: UINT32,
+      channels: defineArray(UINT16, 18),
+      chancount: UINT8,
+    },
+  },
   MANUAL_CONTROL: {
     id: 69,
     crcExtra: 243,
@@ -183,6 +204,8 @@ export const MESSAGES = {
       batteryFunction: UINT8,
       type: UINT8,
       batteryRemaining: INT8,
+      timeRemaining: INT32,
+      chargeState: UINT8,
     },
   },
   AUTOPILOT_VERSION: {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {MavlinkEncoder} from '../../../protocols/mavlink/codec';
 import {LONG_ROUTE} from '../../services/boat/boatHarness';
 import {getLakePosition} from '../../support/createRecord';
 import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
@@ -81,7 +82,16 @@ describe('on a small phone', () => {
 });
 
 it('claims no failsafe for a boat that has it turned off', async () => {
-  await loseLink(await startRoute('ardupilotBoat'));
+  const app = await startRoute('ardupilotBoat');
+  app.device.write(
+    new MavlinkEncoder({systemId: 1, componentId: 1}).encode({
+      name: 'PARAM_VALUE',
+      paramId: 'FS_GCS_ENABLE',
+      paramValue: 0,
+    }),
+  );
+  await advanceTime(1000);
+  await loseLink(app);
   expect(screen.getByText(/no failsafe and keeps going/)).toBeOnTheScreen();
 });
 

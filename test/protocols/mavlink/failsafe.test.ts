@@ -6,7 +6,7 @@ const fixture = setUpBoat();
 
 function setParameters(values) {
   const {parameters} = fixture.simulation.devices.ardupilotBoat.rover;
-  Object.entries(values).forEach(([name, value]) =>
+  Object.entries({FS_GCS_ENABLE: 0, FS_ACTION: 2, ...values}).forEach(([name, value]) =>
     parameters.set(name, value),
   );
 }

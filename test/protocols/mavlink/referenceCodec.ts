@@ -50,6 +50,7 @@ function getGroupedNames(name, key) {
     ),
     servos1To8: range(1, 8).map(number => `servo${number}Raw`),
     servos9To16: range(9, 16).map(number => `servo${number}Raw`),
+    channels: range(1, 18).map(number => `chan${number}Raw`),
     customVersions: [
       'flightCustomVersion',
       'middlewareCustomVersion',

@@ -102,6 +102,10 @@ export async function connectBoat(protocol = 'leadline') {
   let environment = await createTestServices();
   installFakeTimers();
   const {simulation, phone} = environment;
+  simulation.devices.ardupilotBoat.rover.configure({
+    hasReceiver: true,
+    parameters: {FS_GCS_ENABLE: 0},
+  });
   const boat = BOAT_PROBES[protocol](simulation.devices);
 
   const harness = {

@@ -26,6 +26,7 @@ import {SimulatedRover} from './SimulatedRover';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
 const REQUEST_INTERVAL_MS = 1000;
+const BOOT_DURATION_MS = 5000;
 const ADVERTISEMENT: BleAdvertisement = {
   type: 'ble',
   peripheralId: 'simulated-dronebridge',
@@ -37,7 +38,7 @@ const ADVERTISEMENT: BleAdvertisement = {
 /** An ArduPilot boat behind a DroneBridge, with free servo outputs 9 and 10 and its lights on relay 0. */
 export class ArduPilotBoat extends HardwareDevice {
   readonly maxUdpClientCount = 8;
-  readonly rover = new SimulatedRover();
+  readonly rover = new SimulatedRover(this.context.failures);
   readonly receivedMessages: DecodedMessage[] = [];
   /** Lets a test lose chosen messages on their way to the boat, or from it. */
   shouldDropMessage: (message: DecodedMessage | OutgoingMessage) => boolean =
@@ -46,6 +47,7 @@ export class ArduPilotBoat extends HardwareDevice {
   private readonly encoder = new MavlinkEncoder({systemId: 1, componentId: 1});
   private missionServer = new MissionServer(this.rover.mission);
   private readonly streamedNames = new Set<MessageName>();
+  private remainingBootMs = 0;
   private cancelPhysics: Unsubscribe | null = null;
 
   constructor(context: SimulationContext) {
@@ -54,11 +56,15 @@ export class ArduPilotBoat extends HardwareDevice {
       [DRONEBRIDGE_UDP_ENDPOINT, DRONEBRIDGE_TCP_ENDPOINT, ADVERTISEMENT],
       context,
     );
+    const {texts, modeChanges} = this.rover;
+    texts.subscribe(text => this.send([{name: 'STATUSTEXT', ...text}]));
+    modeChanges.subscribe(() => this.send(this.createMessages('HEARTBEAT')));
   }
 
   override dispose(): void {
     super.dispose();
-    this.stopPhysics();
+    this.cancelPhysics?.();
+    this.cancelPhysics = null;
   }
 
   protected startSession(): (bytes: Uint8Array) => void {
@@ -70,13 +76,14 @@ export class ArduPilotBoat extends HardwareDevice {
     );
     this.streamedNames.clear();
     this.startStream('HEARTBEAT', HEARTBEAT_INTERVAL_MS);
+    // From the first connection on, the boat moves with or without an app.
     this.cancelPhysics ??= this.context.clock.scheduleInterval(
       () => this.stepPhysics(),
       PHYSICS_STEP_MS,
     );
     return bytes => {
       for (const message of decoder.push(bytes)) {
-        if (!this.shouldDropMessage(message)) {
+        if (this.isPassing(message)) {
           this.receivedMessages.push(message);
           this.handleMessage(message);
         }
@@ -84,29 +91,35 @@ export class ArduPilotBoat extends HardwareDevice {
     };
   }
 
-  /** The physics runs while an app is connected, and afterwards until the boat is at rest. */
   private stepPhysics(): void {
+    this.remainingBootMs -= PHYSICS_STEP_MS;
     this.rover.step();
-    if (!this.isConnected && this.rover.isAtRest) {
-      this.stopPhysics();
-    }
   }
 
-  private stopPhysics(): void {
-    this.cancelPhysics?.();
-    this.cancelPhysics = null;
+  /** The bridge keeps the link open while the autopilot boots. */
+  private isPassing(message: DecodedMessage | OutgoingMessage): boolean {
+    return this.remainingBootMs <= 0 && !this.shouldDropMessage(message);
   }
 
   private handleMessage(message: DecodedMessage): void {
+    const {rover} = this;
+    const isFromOwnStation =
+      message.sender.systemId === rover.parameters.getActive('MAV_GCS_SYSID');
     switch (message.name) {
       case 'HEARTBEAT':
-        return this.rover.noteGroundStation();
+        if (isFromOwnStation) {
+          rover.failsafes.noteGroundStation();
+        }
+        return;
       case 'MANUAL_CONTROL':
-        return this.rover.setManualControl(message.z, message.y);
+        if (isFromOwnStation) {
+          rover.setManualControl(message.z, message.y);
+        }
+        return;
       case 'COMMAND_LONG':
         return this.handleCommand(message);
       case 'PARAM_SET':
-        this.rover.parameters.set(message.paramId, message.paramValue);
+        rover.parameters.writeFromLink(message.paramId, message.paramValue);
         return this.sendParameter(message.paramId);
       case 'PARAM_REQUEST_READ':
         return this.sendParameter(message.paramId);
@@ -131,6 +144,11 @@ export class ArduPilotBoat extends HardwareDevice {
       this.startStream(requestedName, params[1] / 1000);
       return this.send([acknowledgement]);
     }
+    if (command === MAV_CMD.PREFLIGHT_REBOOT_SHUTDOWN && !this.rover.isArmed) {
+      this.send([acknowledgement]);
+      this.remainingBootMs = BOOT_DURATION_MS;
+      return this.rover.reboot();
+    }
     const refusal = executeCommand(
       message,
       this.rover,
@@ -146,7 +164,7 @@ export class ArduPilotBoat extends HardwareDevice {
   }
 
   private sendParameter(paramId: string): void {
-    const paramValue = this.rover.parameters.get(paramId);
+    const paramValue = this.rover.parameters.readFromLink(paramId);
     if (paramValue !== undefined) {
       this.send([{name: 'PARAM_VALUE', paramId, paramValue}]);
     }
@@ -172,7 +190,7 @@ export class ArduPilotBoat extends HardwareDevice {
 
   private encode(messages: OutgoingMessage[]): Uint8Array[] {
     return messages
-      .filter(message => !this.shouldDropMessage(message))
+      .filter(message => this.isPassing(message))
       .map(message => this.encoder.encode(message));
   }
 }

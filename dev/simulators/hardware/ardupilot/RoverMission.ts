@@ -34,8 +34,13 @@ export class RoverMission {
   }
 
   /** Entering AUTO resumes the mission, or restarts a completed one. */
-  startOrResume(): void {
-    if (this.isComplete || this.seq === 0 || this.seq >= this.items.length) {
+  startOrResume(shouldRestart: boolean): void {
+    if (
+      shouldRestart ||
+      this.isComplete ||
+      this.seq === 0 ||
+      this.seq >= this.items.length
+    ) {
       this.setCurrent(1);
     }
   }

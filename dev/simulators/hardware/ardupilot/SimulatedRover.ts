@@ -1,58 +1,84 @@
+import {Emitter} from '../../../../models/emitter';
+import {NEUTRAL_INPUT} from '../../../../models/joystick';
+import type {Position} from '../../../../models/position';
 import {
-  AXIS_SCALE,
-  MANUAL_CONTROL_TIMEOUT_MS,
+  MISSION_DONE_BEHAVIOR,
   ROVER_MODE,
 } from '../../../../protocols/mavlink/constants';
 import {BoatPhysics, PHYSICS_STEP_MS} from '../../BoatPhysics';
-import {LANDMARKS} from '../../lake/lake';
+import type {FailureStore} from '../../failures';
+import {RadioInput} from './RadioInput';
+import {Rangefinder} from './Rangefinder';
+import {ReturnPath} from './ReturnPath';
+import {RoverFailsafes} from './RoverFailsafes';
 import {RoverMission} from './RoverMission';
+import {RoverOutputs} from './RoverOutputs';
+import {
+  FACTORY_PARAMETERS,
+  getCorrectedParameters,
+  RoverParameters,
+  type ParameterValues,
+} from './RoverParameters';
+import type {RoverState} from './RoverState';
+import {SEVERITY, type StatusText} from './statusText';
 
-const SERVO_TRIM_US = 1500;
-/** FS_GCS_TIMEOUT plus FS_TIMEOUT, at their defaults. */
-const FAILSAFE_DELAY_MS = 6500;
-const FAILSAFE_MODES = new Map([
-  [1, ROVER_MODE.RTL],
-  [2, ROVER_MODE.HOLD],
+const AUTONOMOUS_MODES = [
+  ROVER_MODE.LOITER,
+  ROVER_MODE.AUTO,
+  ROVER_MODE.RTL,
+  ROVER_MODE.SMART_RTL,
+];
+const MODE_BY_DONE_BEHAVIOR = new Map([
+  [MISSION_DONE_BEHAVIOR.ACRO, ROVER_MODE.ACRO],
+  [MISSION_DONE_BEHAVIOR.MANUAL, ROVER_MODE.MANUAL],
 ]);
 
-/** The behaviour of ArduPilot Rover that the app relies on. Link timeouts run in real time, as the app's messages do. */
-export class SimulatedRover {
+export interface RoverSetup {
+  /** `corrected`, the default, passes the Boat check. */
+  settings?: 'factory' | 'corrected';
+  hasReceiver?: boolean;
+  firmware?: '4.6.3' | '4.7.3';
+  /** Applied on top of `settings`, by their names in 4.7. */
+  parameters?: ParameterValues;
+}
+
+/** The behaviour of ArduPilot Rover that the app relies on. */
+export class SimulatedRover implements RoverState {
   readonly physics = new BoatPhysics();
   readonly mission = new RoverMission();
-  /** As in the firmware, the failsafe is off at first. */
-  readonly parameters = new Map([
-    ['FS_GCS_ENABLE', 0],
-    ['FS_ACTION', 2],
-    ['MAV_GCS_SYSID', 255],
-    ['BATT2_MONITOR', 4],
-    ['RNGFND1_TYPE', 17],
-    ['RNGFND1_ORIENT', 25],
-  ]);
-  /** The servo output of each release, in order. */
-  readonly releasedServos: number[] = [];
-  readonly servoPulsesUs: number[] = new Array(16).fill(SERVO_TRIM_US);
+  readonly parameters = new RoverParameters();
+  readonly radio = new RadioInput(this.parameters);
+  readonly outputs = new RoverOutputs(this.parameters);
+  readonly rangefinder = new Rangefinder();
+  readonly texts = new Emitter<StatusText>();
+  readonly modeChanges = new Emitter();
+  failsafes = new RoverFailsafes(this);
+  firmware = '';
   batteryV = [12.4, 12.3];
   batteryPct = [91, 87];
   mode = ROVER_MODE.MANUAL;
   isArmed = false;
-  relayBits = 0;
+  home = this.physics.position;
+  rebootCount = 0;
 
-  private manualControl = {throttle: 0, steering: 0, expiresAtMs: 0};
-  private servoCycle: {servo: number; remainingMs: number} | null = null;
-  private groundStationSeenAtMs = 0;
+  private isHomeLocked = false;
+  private returnPath = new ReturnPath(this.home);
+  /** Set in LOITER, and after a mission or a return that ends in a loiter. */
+  private loiterPosition: Position | null = null;
 
-  get isAtRest(): boolean {
-    const {throttle, steering, speedMps} = this.physics;
-    return (
-      !this.isRunningMission &&
-      !this.servoCycle &&
-      throttle === 0 &&
-      steering === 0 &&
-      speedMps === 0
-    );
+  constructor(private readonly failures: FailureStore) {
+    this.configure({});
   }
 
-  private get isRunningMission(): boolean {
+  get hasFix(): boolean {
+    return !this.failures.getState().gpsLoss;
+  }
+
+  get isInAutonomousMode(): boolean {
+    return AUTONOMOUS_MODES.includes(this.mode);
+  }
+
+  get isRunningMission(): boolean {
     const {mission} = this;
     return (
       this.isArmed &&
@@ -62,83 +88,152 @@ export class SimulatedRover {
     );
   }
 
-  noteGroundStation(): void {
-    this.groundStationSeenAtMs = performance.now();
+  /** True in a return or a loiter, in which the motors may run outside the mission. */
+  get isManeuvering(): boolean {
+    return (
+      this.isArmed &&
+      this.isInAutonomousMode &&
+      (this.mode !== ROVER_MODE.AUTO || this.loiterPosition !== null)
+    );
+  }
+
+  /** The servo output of each release, in order. */
+  get releasedServos(): number[] {
+    return this.outputs.releasedServos;
+  }
+
+  /** Replaces every parameter. Call it before the app connects. */
+  configure({
+    settings = 'corrected',
+    hasReceiver = false,
+    firmware = '4.7.3',
+    parameters = {},
+  }: RoverSetup): void {
+    this.firmware = firmware;
+    this.radio.hasReceiver = hasReceiver;
+    this.parameters.isLegacy = firmware === '4.6.3';
+    this.parameters.setAll({
+      ...(settings === 'factory'
+        ? FACTORY_PARAMETERS
+        : getCorrectedParameters(hasReceiver)),
+      ...parameters,
+    });
+  }
+
+  sendText(text: string, severity: number): void {
+    this.texts.emit({text, severity});
   }
 
   setManualControl(throttleAxis: number, steeringAxis: number): void {
-    this.noteGroundStation();
-    this.manualControl = {
-      throttle: throttleAxis / AXIS_SCALE,
-      steering: steeringAxis / AXIS_SCALE,
-      expiresAtMs: performance.now() + MANUAL_CONTROL_TIMEOUT_MS,
-    };
-    this.updateMotors();
+    this.failsafes.noteGroundStation();
+    this.radio.override(throttleAxis, steeringAxis);
+    this.applyPilotInput();
   }
 
-  setMode(mode: number): void {
-    if (mode === ROVER_MODE.AUTO && this.mode !== mode) {
-      this.mission.startOrResume();
+  setMode(mode: number): boolean {
+    if (mode === this.mode) {
+      return true;
+    }
+    if (this.isArmed && !this.hasFix && AUTONOMOUS_MODES.includes(mode)) {
+      this.sendText('Flight mode change failed', SEVERITY.WARNING);
+      return false;
+    }
+    if (mode === ROVER_MODE.AUTO) {
+      this.mission.startOrResume(this.parameters.getActive('MIS_RESTART') > 0);
     }
     this.mode = mode;
-    this.updateMotors();
+    this.loiterPosition =
+      mode === ROVER_MODE.LOITER ? this.physics.position : null;
+    this.applyPilotInput();
+    this.modeChanges.emit();
+    return true;
   }
 
   setArmed(isArmed: boolean): void {
-    this.isArmed = isArmed;
-    if (!isArmed && this.mode !== ROVER_MODE.AUTO) {
-      this.mission.setCurrent(0);
+    if (isArmed && !this.isArmed) {
+      this.returnPath = new ReturnPath(this.physics.position);
+    } else if (!isArmed && this.mode !== ROVER_MODE.AUTO) {
+      this.mission.seq = 0;
     }
-    this.updateMotors();
+    this.isArmed = isArmed;
+    this.applyPilotInput();
   }
 
-  /** As in the firmware, a new cycle abandons the previous one with its servo still open. */
-  repeatServo([servo, pulseUs, , cycleS]: number[]): void {
-    this.releasedServos.push(servo);
-    this.servoPulsesUs[servo - 1] = pulseUs;
-    this.servoCycle = {servo, remainingMs: (cycleS * 1000) / 2};
+  lockHome(position: Position): void {
+    this.home = position;
+    this.isHomeLocked = true;
+  }
+
+  /** Parameters and mission items survive. */
+  reboot(): void {
+    this.rebootCount++;
+    this.mode = ROVER_MODE.MANUAL;
+    this.setArmed(false);
+    this.isHomeLocked = false;
+    this.failsafes = new RoverFailsafes(this);
+    this.mission.setCurrent(0);
+    this.parameters.reboot();
+    this.radio.reboot();
   }
 
   step(): void {
-    this.checkFailsafe();
-    this.updateMotors();
-    if (this.isRunningMission) {
-      this.mission.step(this.physics, params => this.repeatServo(params));
-    } else if (this.isArmed && this.mode === ROVER_MODE.RTL) {
-      this.physics.steerTowards(LANDMARKS.launch);
+    const {physics} = this;
+    this.radio.step();
+    this.failsafes.step();
+    this.applyPilotInput();
+    if (this.isArmed) {
+      this.navigate();
+    } else if (!this.isHomeLocked) {
+      this.home = physics.position;
     }
-    this.physics.step(PHYSICS_STEP_MS);
-    if (
-      this.servoCycle &&
-      (this.servoCycle.remainingMs -= PHYSICS_STEP_MS) <= 0
-    ) {
-      this.servoPulsesUs[this.servoCycle.servo - 1] = SERVO_TRIM_US;
-      this.servoCycle = null;
+    physics.step(PHYSICS_STEP_MS);
+    if (physics.speedMps !== 0 && this.mode !== ROVER_MODE.SMART_RTL) {
+      this.returnPath.record(physics.position);
     }
+    this.outputs.step();
+    this.rangefinder.step(physics.position);
   }
 
-  private updateMotors(): void {
-    const {throttle, steering, expiresAtMs} = this.manualControl;
-    if (
+  private applyPilotInput(): void {
+    const isPiloted =
       this.isArmed &&
       this.mode === ROVER_MODE.MANUAL &&
-      performance.now() < expiresAtMs
-    ) {
+      !this.failsafes.lostInputs.has('Radio');
+    if (!this.isRunningMission && !this.isManeuvering) {
+      const {throttle, steering} = isPiloted ? this.radio.input : NEUTRAL_INPUT;
       this.physics.setMotors(throttle, steering);
-    } else if (!this.isRunningMission) {
-      this.physics.setMotors(0, 0);
     }
   }
 
-  private checkFailsafe(): void {
-    const isTriggered =
-      this.parameters.get('FS_GCS_ENABLE') === 1 &&
-      this.mode !== ROVER_MODE.HOLD &&
-      performance.now() - this.groundStationSeenAtMs > FAILSAFE_DELAY_MS;
-    if (isTriggered) {
-      this.setMode(
-        FAILSAFE_MODES.get(this.parameters.get('FS_ACTION') ?? 0) ?? this.mode,
-      );
+  private navigate(): void {
+    const {physics, mode} = this;
+    if (this.isRunningMission) {
+      this.stepMission();
+    } else if (this.loiterPosition) {
+      physics.steerTowards(this.loiterPosition);
+    } else if (
+      (mode === ROVER_MODE.RTL && physics.steerTowards(this.home)) ||
+      (mode === ROVER_MODE.SMART_RTL && this.returnPath.follow(physics))
+    ) {
+      this.sendText('Reached destination', SEVERITY.INFO);
+      this.loiterPosition = physics.position;
+    }
+  }
+
+  private stepMission(): void {
+    this.mission.step(this.physics, params => {
+      const refusal = this.outputs.repeatServo(params);
+      if (refusal) {
+        this.texts.emit(refusal);
+      }
+    });
+    if (this.mission.isComplete) {
+      this.sendText('Mission Complete', SEVERITY.NOTICE);
+      const behavior = this.parameters.getActive('MIS_DONE_BEHAVE');
+      this.setMode(MODE_BY_DONE_BEHAVIOR.get(behavior) ?? ROVER_MODE.AUTO);
+      if (behavior === MISSION_DONE_BEHAVIOR.LOITER) {
+        this.loiterPosition = this.physics.position;
+      }
     }
   }
 }

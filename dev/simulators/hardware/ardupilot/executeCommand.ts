@@ -2,15 +2,38 @@ import {MAV_CMD, ROVER_MODE} from '../../../../protocols/mavlink/constants';
 import type {Message} from '../../../../protocols/mavlink/messages';
 import type {Failures} from '../../failures';
 import type {SimulatedRover} from './SimulatedRover';
+import {SEVERITY, type StatusText} from './statusText';
 
-/** Steering and throttle. */
-const MOTOR_SERVOS = [1, 3];
-const LIGHT_RELAY = 0;
+/** The text is missing where the firmware gives no reason, or has sent it already. */
+export type Refusal = Partial<StatusText>;
 
-export interface Refusal {
-  /** In the firmware's own words. */
-  text?: string;
-  severity?: number;
+const UNARMABLE_MODES = [ROVER_MODE.RTL, ROVER_MODE.SMART_RTL];
+
+function findArmingObstacle(rover: SimulatedRover): string | null {
+  const {failsafes, parameters, rangefinder} = rover;
+  const obstacles: [string, boolean][] = [
+    ['GPS 1: Bad fix', !rover.hasFix],
+    ['Mode not armable', UNARMABLE_MODES.includes(rover.mode)],
+    ['Battery 1 low voltage failsafe', failsafes.isBatteryFailsafeTriggered],
+    [
+      'Radio failsafe on',
+      parameters.getActive('FS_THR_ENABLE') > 0 && rover.radio.isLost,
+    ],
+    [
+      'Rangefinder 1: No Data',
+      parameters.getActive('RNGFND1_TYPE') > 0 && rangefinder.depthM === null,
+    ],
+  ];
+  return obstacles.find(([, isPresent]) => isPresent)?.[0] ?? null;
+}
+
+function setArmed(rover: SimulatedRover, isArmed: boolean): Refusal | null {
+  const obstacle = isArmed && !rover.isArmed && findArmingObstacle(rover);
+  if (obstacle) {
+    return {text: `Arm: ${obstacle}`, severity: SEVERITY.CRITICAL};
+  }
+  rover.setArmed(isArmed);
+  return null;
 }
 
 function isStop({command, params}: Message<'COMMAND_LONG'>): boolean {
@@ -28,23 +51,20 @@ export function executeCommand(
   const {command, params} = message;
   if (failures.refusal && !isStop(message)) {
     const isArming = command === MAV_CMD.COMPONENT_ARM_DISARM;
-    return isArming ? {text: 'Arm: Compass not calibrated', severity: 2} : {};
+    return isArming
+      ? {text: 'Arm: Compass not calibrated', severity: SEVERITY.CRITICAL}
+      : {};
   }
   switch (command) {
     case MAV_CMD.DO_SET_MODE:
       if (params[1] === ROVER_MODE.AUTO && !rover.mission.isPresent) {
-        return {text: "No Mission. Can't set AUTO.", severity: 5};
+        return {text: "No Mission. Can't set AUTO.", severity: SEVERITY.NOTICE};
       }
-      if (params[1] === ROVER_MODE.AUTO && failures.gpsLoss) {
-        return {text: 'Flight mode change failed', severity: 4};
-      }
-      rover.setMode(params[1]);
-      return null;
+      return rover.setMode(params[1]) ? null : {};
     case MAV_CMD.COMPONENT_ARM_DISARM:
-      if (params[0] === 1 && failures.gpsLoss) {
-        return {text: 'Arm: GPS 1: Bad fix', severity: 2};
-      }
-      rover.setArmed(params[0] === 1);
+      return setArmed(rover, params[0] === 1);
+    case MAV_CMD.DO_SET_HOME:
+      rover.lockHome({lat: params[4], lon: params[5]});
       return null;
     case MAV_CMD.DO_SET_MISSION_CURRENT:
       if (!rover.mission.isPresent) {
@@ -53,20 +73,11 @@ export function executeCommand(
       rover.mission.setCurrent(Math.max(1, params[0]));
       return null;
     case MAV_CMD.DO_REPEAT_SERVO:
-      if (MOTOR_SERVOS.includes(params[0])) {
-        return {
-          text: `ServoRelayEvent: Channel ${params[0]} is already in use`,
-          severity: 6,
-        };
-      }
-      rover.repeatServo(params);
-      return null;
+      return rover.outputs.repeatServo(params);
+    case MAV_CMD.DO_SET_SERVO:
+      return rover.outputs.setServo(params);
     case MAV_CMD.DO_SET_RELAY:
-      if (params[0] !== LIGHT_RELAY) {
-        return {};
-      }
-      rover.relayBits = params[1];
-      return null;
+      return rover.outputs.setRelay(params) ? null : {};
     default:
       return {};
   }
