@@ -4,12 +4,18 @@ import type {DeviceKind} from './device';
 export const ALERT_SEVERITIES = ['safety', 'warning', 'info'] as const;
 export type AlertSeverity = (typeof ALERT_SEVERITIES)[number];
 
-type AlertCause = {
-  kind: 'lowBattery';
-  deviceKind: DeviceKind;
-  name: string;
-  percentage: number;
-};
+/** `deferred`: the scan is on disk, but is completed only at the next launch. */
+export type RecordingFailure = 'diskFull' | 'writeFailed' | 'deferred';
+
+type AlertCause =
+  | {
+      kind: 'lowBattery';
+      deviceKind: DeviceKind;
+      name: string;
+      percentage: number;
+    }
+  | {kind: 'recordingWithoutPosition'}
+  | {kind: 'recordingFailed'; failure: RecordingFailure; hasSavedScan: boolean};
 
 export type Alert = AlertCause & {
   severity: AlertSeverity;

@@ -33,6 +33,22 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
             }),
             actions: [acknowledge],
           };
+        case 'recordingWithoutPosition':
+          return {
+            message: t('alerts.recording.noPosition'),
+            actions: [acknowledge],
+          };
+        case 'recordingFailed': {
+          const {failure, hasSavedScan} = alert;
+          const key =
+            hasSavedScan || failure === 'deferred'
+              ? failure
+              : (`${failure}Discarded` as const);
+          return {
+            message: t(`alerts.recording.${key}`),
+            actions: [acknowledge],
+          };
+        }
       }
     },
     [alerts, t],

@@ -5,29 +5,14 @@ import {useStore} from 'zustand';
 
 import {useServices} from '../generic/useServices';
 import {useToast} from '../generic/useToast';
+import {getRecordingMessage} from './getRecordingMessage';
 
-/** By outcome and reason. */
-const MESSAGE_KEYS = {
-  saved: {
-    user: 'saved',
-    disconnected: 'disconnected',
-    diskFull: 'diskFull',
-    writeFailed: 'writeFailed',
-  },
-  discarded: {
-    user: 'tooShort',
-    disconnected: 'tooShort',
-    diskFull: 'diskFullDiscarded',
-    writeFailed: 'writeFailedDiscarded',
-  },
-} as const;
-
-/** Tells the user, on any screen, how a recording ended. Mount it once, inside the navigation container. */
+/** Tells the user, on any screen, how a recording ended or was interrupted. Mount it once, inside the navigation container. */
 export function RecordingOverlay(): null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const {adapters, recorder, scanLibrary} = useServices();
+  const {adapters, recorder, scanLibrary, sonar} = useServices();
   const recoveredCount = useStore(
     scanLibrary.store,
     state => state.recoveredCount,
@@ -35,14 +20,18 @@ export function RecordingOverlay(): null {
 
   useEffect(
     () =>
-      recorder.onStop(({outcome, reason, scan}) => {
-        const key =
-          outcome === 'deferred' ? outcome : MESSAGE_KEYS[outcome][reason];
-        if (reason !== 'user') {
+      recorder.onStop(event => {
+        const {reason, scan} = event;
+        const sourceName = sonar.store.getState().source?.deviceName ?? '';
+        const message = getRecordingMessage(t, event, sourceName);
+        if (message === null) {
+          return;
+        }
+        if (reason === 'linkLost' || reason === 'disconnected') {
           adapters.haptics.trigger('warning');
         }
         showToast(
-          t(`sonar.recording.${key}`),
+          message,
           scan && reason === 'user'
             ? {
                 label: t('sonar.recording.play'),
@@ -52,7 +41,7 @@ export function RecordingOverlay(): null {
             : undefined,
         );
       }),
-    [adapters, navigation, recorder, showToast, t],
+    [adapters, navigation, recorder, showToast, sonar, t],
   );
 
   useEffect(() => {

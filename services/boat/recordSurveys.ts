@@ -12,33 +12,29 @@ interface Dependencies extends CoreServices, SonarServices {
  */
 export function recordSurveys(dependencies: Dependencies): void {
   const {autopilot, disposer, recorder} = dependencies;
-  const getScanId = (): string | null => recorder.store.getState().scanId;
-  let ownScanId: string | null = null;
-  let canStart = true;
+  let hasStarted = false;
+  let isOwnRecording = false;
 
   disposer.add(
-    recorder.store.subscribe(({stopReason}) => {
-      if (stopReason !== null && autopilot.store.getState().mission) {
-        canStart = stopReason === 'disconnected';
-      }
+    recorder.store.subscribe(({isActive}) => {
+      isOwnRecording &&= isActive;
     }),
   );
   disposer.add(
     autopilot.store.subscribe(({mission, phase}) => {
       if (!mission) {
-        canStart = true;
-        if (ownScanId !== null && ownScanId === getScanId()) {
+        hasStarted = false;
+        if (isOwnRecording) {
           recorder.stop();
         }
       } else if (
         mission.kind === 'survey' &&
         phase === 'running' &&
-        canStart &&
-        getScanId() === null
+        !hasStarted
       ) {
-        // Without a live sonar this does nothing, and the next status tries again.
+        hasStarted = true;
+        isOwnRecording = !recorder.store.getState().isActive;
         recorder.start();
-        ownScanId = getScanId();
       }
     }),
   );

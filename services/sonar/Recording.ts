@@ -42,6 +42,7 @@ export class Recording {
     private readonly dependencies: RecordingDependencies,
     private source: SonarSource,
     private position: Position | null,
+    private readonly startedAt: string,
   ) {
     this.writer = new ScanWriter(
       dependencies.files,
@@ -122,7 +123,7 @@ export class Recording {
       id: this.scanId,
       name: '',
       deviceId: this.source.deviceId,
-      startedAt: new Date().toISOString(),
+      startedAt: this.startedAt,
       endedAt: null,
       filePath: this.writer.filePath,
       hasEcho: this.source.hasEcho,

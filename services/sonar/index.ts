@@ -1,5 +1,6 @@
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
+import {raiseRecordingAlerts} from './raiseRecordingAlerts';
 import {ScanLibrary} from './ScanLibrary';
 import {ScanRecorder} from './ScanRecorder';
 import {SonarService} from './SonarService';
@@ -12,6 +13,7 @@ export interface SonarServices {
 
 export function createSonarServices({
   adapters: {files, appState},
+  alerts,
   connections,
   currentWater,
   disposer,
@@ -32,6 +34,7 @@ export function createSonarServices({
     appState,
   });
   const scanLibrary = new ScanLibrary({files, scans, journal, recorder});
+  raiseRecordingAlerts({alerts, disposer, recorder, sonar});
   disposer.add(() => sonar.dispose());
   disposer.add(() => recorder.stop());
   return {sonar, recorder, scanLibrary};

@@ -259,7 +259,7 @@ describe('the end of a recording', () => {
         files.isDiskFull = true;
         return sendFrames(createFrames(5));
       },
-      'Your phone’s storage is full. The scan so far is saved.',
+      'Your phone’s storage is full, so recording has stopped. The scan so far is saved.',
     ],
   ])('is explained (case %#)', async (frameCount, endRecording, message) => {
     const live = await openLive();
@@ -282,5 +282,44 @@ describe('the end of a recording', () => {
         'An interrupted scan was recovered. Find it in Records.',
       ),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a recording on a weak link', () => {
+  const LINK_LOST =
+    'The scan so far is saved. Recording goes on when the sonar is back.';
+
+  async function recordUntilLinkIsLost({simulation, sendFrames}) {
+    await sendFrames(createFrames(20));
+    await runInApp(() => simulation.devices.wifiSonar.disconnect());
+  }
+
+  it('can be stopped while it waits', async () => {
+    const live = await openLive();
+    await press('Record');
+    await recordUntilLinkIsLost(live);
+    expect(screen.getByText('Waiting')).toBeOnTheScreen();
+    await press('Stop recording, which is waiting for the sonar');
+    expect(screen.getByText('Scan saved')).toBeOnTheScreen();
+  });
+
+  it('explains only the first interruption', async () => {
+    const live = await openLive();
+    await press('Record');
+    await recordUntilLinkIsLost(live);
+    expect(screen.getByText(LINK_LOST)).toBeOnTheScreen();
+    await advanceTime(12_000);
+    await recordUntilLinkIsLost(live);
+    expect(screen.queryByText(LINK_LOST)).toBeNull();
+  });
+
+  it('ends with the number of its scans', async () => {
+    const live = await openLive();
+    await press('Record');
+    await recordUntilLinkIsLost(live);
+    await advanceTime(6000);
+    await live.sendFrames(createFrames(20));
+    await press('Stop recording');
+    expect(screen.getByText('Recording saved as 2 scans.')).toBeOnTheScreen();
   });
 });

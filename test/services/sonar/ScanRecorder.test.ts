@@ -80,7 +80,7 @@ test('a scan of 9 frames is discarded with its files', async () => {
   );
   await recorder.stop();
   expect(stopEvents).toEqual([
-    {reason: 'user', outcome: 'discarded', scan: null},
+    {reason: 'user', outcome: 'discarded', scan: null, savedScanCount: 0},
   ]);
   expect([await getScan(), await files.list('scans')]).toEqual([null, []]);
 });
@@ -97,7 +97,7 @@ test.each([
   [
     'a lost link',
     ({simulation}) => simulation.setFailure('signalLoss', true),
-    'disconnected',
+    'linkLost',
   ],
   [
     'a disconnect',
@@ -107,9 +107,9 @@ test.each([
   [
     'turning Sonar Mode off',
     ({settings}) => settings.update({sonarMode: false}),
-    'user',
+    'sonarModeOff',
   ],
-])('%s stops the recording and saves it', async (_, interrupt, reason) => {
+])('%s saves the scan', async (_, interrupt, reason) => {
   const context = await startRecording(createFrames(15));
   interrupt(context);
   await advanceTime(4000);
@@ -196,7 +196,14 @@ describe('a full disk', () => {
     recorder.start();
     await advanceTime();
     expect(listener.mock.calls).toEqual([
-      [{reason: 'diskFull', outcome: 'discarded', scan: null}],
+      [
+        {
+          reason: 'diskFull',
+          outcome: 'discarded',
+          scan: null,
+          savedScanCount: 0,
+        },
+      ],
     ]);
     expect(await records.scans.count()).toBe(0);
   });

@@ -7,4 +7,18 @@ export const alerts: Translation['alerts'] = {
     boat: 'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%. Hol das Boot zurück.',
     sonar: 'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%.',
   },
+  recording: {
+    noPosition:
+      'Aufnahme ohne GPS-Position. Diese Tiefen erscheinen nicht auf der Karte.',
+    diskFull:
+      'Dein Handyspeicher ist voll, die Aufnahme ist beendet. Der bisherige Scan ist gespeichert.',
+    diskFullDiscarded:
+      'Dein Handyspeicher ist voll. Gib Platz frei, um aufzunehmen.',
+    writeFailed:
+      'Die Aufnahme wurde nach einem Speicherfehler beendet. Der bisherige Scan ist gespeichert.',
+    writeFailedDiscarded:
+      'Der Scan konnte nicht gespeichert werden. Versuche es erneut.',
+    deferred:
+      'Der Scan konnte nicht abgeschlossen werden. Gib Speicherplatz frei und starte Leadline neu, um ihn zu retten.',
+  },
 };

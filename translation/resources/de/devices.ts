@@ -32,7 +32,8 @@ export const devices: Translation['devices'] = {
     title: '{{name}} trennen?',
     mission:
       'Das Boot fährt mit Autopilot. Ohne Verbindung kannst du es weder stoppen noch steuern.',
-    recording: 'Die Aufnahme endet. Das bisher Aufgenommene wird gespeichert.',
+    recording:
+      'Der Scan endet damit. Das bisher Aufgenommene wird gespeichert.',
   },
   battery: {
     left: 'L {{value}}',

@@ -10,6 +10,7 @@ export const sonar: Translation['sonar'] = {
   noBottom: 'Grund wird gesucht',
   record: 'Aufnahme',
   stopRecording: 'Aufnahme beenden',
+  stopWaiting: 'Aufnahme beenden, die auf das Echolot wartet',
   pause: 'Bild anhalten',
   resume: 'Zurück zu Live',
   paused: 'Angehalten',
@@ -21,6 +22,7 @@ export const sonar: Translation['sonar'] = {
   noPingPosition: 'In diesem Moment gab es keine GPS-Position.',
   captions: {
     record: 'Aufnahme',
+    waiting: 'Wartet',
     pause: 'Pause',
     resume: 'Live',
     saveSpot: 'Spot',
@@ -55,23 +57,19 @@ export const sonar: Translation['sonar'] = {
     fishIcons: 'Fischsymbole',
   },
   recording: {
-    noPosition:
-      'Aufnahme ohne GPS-Position. Diese Tiefen erscheinen nicht auf der Karte.',
     saved: 'Scan gespeichert',
     play: 'Abspielen',
     tooShort: 'Der Scan war zu kurz und wurde nicht gespeichert.',
     disconnected:
       'Das Echolot wurde getrennt. Der bisherige Scan ist gespeichert.',
-    diskFull:
-      'Dein Handyspeicher ist voll. Der bisherige Scan ist gespeichert.',
-    diskFullDiscarded:
-      'Dein Handyspeicher ist voll. Gib Platz frei, um aufzunehmen.',
-    writeFailed:
-      'Die Aufnahme wurde nach einem Speicherfehler beendet. Der bisherige Scan ist gespeichert.',
-    writeFailedDiscarded:
-      'Der Scan konnte nicht gespeichert werden. Versuche es erneut.',
-    deferred:
-      'Der Scan konnte nicht abgeschlossen werden. Gib Speicherplatz frei und starte Leadline neu, um ihn zu retten.',
+    savedInParts: 'Aufnahme als {{number}} Scans gespeichert.',
+    lastPartTooShort: 'Die letzten Sekunden waren zu kurz zum Speichern.',
+    savedFirstPart: 'Der Scan ist gespeichert.',
+    linkLost:
+      'Der bisherige Scan ist gespeichert. Die Aufnahme geht weiter, sobald das Echolot wieder da ist.',
+    sourceChanged: 'Die Aufnahme geht mit {{name}} als neuer Scan weiter.',
+    sonarModeOff:
+      'Die Aufnahme pausiert, bis du „Echolot“ wieder einschaltest.',
     recovered_one:
       'Ein unterbrochener Scan wurde gerettet. Du findest ihn im Logbuch.',
     recovered_other:

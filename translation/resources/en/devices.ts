@@ -29,7 +29,7 @@ export const devices = {
     title: 'Disconnect {{name}}?',
     mission:
       'The boat is on autopilot. Without a connection you cannot stop or steer it.',
-    recording: 'The recording will stop. What it has so far is saved.',
+    recording: 'This ends the scan. What it has so far is saved.',
   },
   battery: {
     left: 'L {{value}}',

@@ -8,6 +8,7 @@ export const sonar = {
   noBottom: 'Searching for the bottom',
   record: 'Record',
   stopRecording: 'Stop recording',
+  stopWaiting: 'Stop recording, which is waiting for the sonar',
   pause: 'Pause picture',
   resume: 'Back to live',
   paused: 'Paused',
@@ -19,6 +20,7 @@ export const sonar = {
   noPingPosition: 'There was no GPS position at that moment.',
   captions: {
     record: 'Record',
+    waiting: 'Waiting',
     pause: 'Pause',
     resume: 'Live',
     saveSpot: 'Spot',
@@ -53,20 +55,17 @@ export const sonar = {
     fishIcons: 'Fish icons',
   },
   recording: {
-    noPosition:
-      'Recording without a GPS position. These depths will not show on the map.',
     saved: 'Scan saved',
     play: 'Play',
     tooShort: 'The scan was too short, so it was not saved.',
     disconnected: 'The sonar disconnected. The scan so far is saved.',
-    diskFull: 'Your phone’s storage is full. The scan so far is saved.',
-    diskFullDiscarded:
-      'Your phone’s storage is full. Free up some space to record.',
-    writeFailed:
-      'Recording stopped after a storage error. The scan so far is saved.',
-    writeFailedDiscarded: 'The scan could not be stored. Try again.',
-    deferred:
-      'The scan could not be finished. Free up some storage and restart Leadline to recover it.',
+    savedInParts: 'Recording saved as {{number}} scans.',
+    lastPartTooShort: 'The last few seconds were too short to keep.',
+    savedFirstPart: 'The scan is saved.',
+    linkLost:
+      'The scan so far is saved. Recording goes on when the sonar is back.',
+    sourceChanged: 'Recording goes on with {{name}}, as a new scan.',
+    sonarModeOff: 'Recording is paused until you switch Sonar on again.',
     recovered_one: 'An interrupted scan was recovered. Find it in Records.',
     recovered_other:
       '{{count}} interrupted scans were recovered. Find them in Records.',

@@ -7,4 +7,17 @@ export const alerts: Translation['alerts'] = {
     boat: 'La batería de {{name}} ha bajado al {{percentage}}\u00A0%. Trae el barco de vuelta.',
     sonar: 'La batería de {{name}} ha bajado al {{percentage}}\u00A0%.',
   },
+  recording: {
+    noPosition:
+      'Grabando sin posición GPS. Estas profundidades no saldrán en el mapa.',
+    diskFull:
+      'El almacenamiento del móvil está lleno y la grabación se ha detenido. Lo grabado está guardado.',
+    diskFullDiscarded:
+      'El almacenamiento del móvil está lleno. Libera espacio para grabar.',
+    writeFailed:
+      'La grabación se detuvo por un error de almacenamiento. Lo grabado está guardado.',
+    writeFailedDiscarded: 'No se pudo guardar el sondeo. Vuelve a intentarlo.',
+    deferred:
+      'No se pudo terminar el sondeo. Libera espacio y reinicia Leadline para recuperarlo.',
+  },
 };

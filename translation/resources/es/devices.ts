@@ -32,7 +32,7 @@ export const devices: Translation['devices'] = {
     title: '¿Desconectar {{name}}?',
     mission:
       'El barco va con autopiloto. Sin conexión no podrás pararlo ni dirigirlo.',
-    recording: 'La grabación se detendrá. Se guarda lo grabado hasta ahora.',
+    recording: 'El sondeo terminará. Se guarda lo grabado hasta ahora.',
   },
   battery: {
     left: 'I {{value}}',

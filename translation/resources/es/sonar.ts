@@ -10,6 +10,7 @@ export const sonar: Translation['sonar'] = {
   noBottom: 'Buscando el fondo',
   record: 'Grabar',
   stopRecording: 'Detener grabación',
+  stopWaiting: 'Detener la grabación, que espera a la sonda',
   pause: 'Pausar la imagen',
   resume: 'Volver al directo',
   paused: 'En pausa',
@@ -21,6 +22,7 @@ export const sonar: Translation['sonar'] = {
   noPingPosition: 'En ese momento no había posición GPS.',
   captions: {
     record: 'Grabar',
+    waiting: 'En espera',
     pause: 'Pausar',
     resume: 'Directo',
     saveSpot: 'Punto',
@@ -55,21 +57,19 @@ export const sonar: Translation['sonar'] = {
     fishIcons: 'Iconos de peces',
   },
   recording: {
-    noPosition:
-      'Grabando sin posición GPS. Estas profundidades no saldrán en el mapa.',
     saved: 'Sondeo guardado',
     play: 'Reproducir',
     tooShort: 'El sondeo era demasiado corto y no se ha guardado.',
     disconnected: 'La sonda se ha desconectado. Lo grabado está guardado.',
-    diskFull:
-      'El almacenamiento del móvil está lleno. Lo grabado está guardado.',
-    diskFullDiscarded:
-      'El almacenamiento del móvil está lleno. Libera espacio para grabar.',
-    writeFailed:
-      'La grabación se detuvo por un error de almacenamiento. Lo grabado está guardado.',
-    writeFailedDiscarded: 'No se pudo guardar el sondeo. Vuelve a intentarlo.',
-    deferred:
-      'No se pudo terminar el sondeo. Libera espacio y reinicia Leadline para recuperarlo.',
+    savedInParts: 'Grabación guardada en {{number}} sondeos.',
+    lastPartTooShort:
+      'Los últimos segundos eran demasiado cortos para guardarse.',
+    savedFirstPart: 'El sondeo está guardado.',
+    linkLost:
+      'Lo grabado está guardado. La grabación seguirá cuando vuelva la sonda.',
+    sourceChanged: 'La grabación sigue con {{name}}, en un sondeo nuevo.',
+    sonarModeOff:
+      'La grabación está en pausa hasta que vuelvas a activar Sonda.',
     recovered_one:
       'Se ha recuperado un sondeo interrumpido. Está en el Diario.',
     recovered_other:

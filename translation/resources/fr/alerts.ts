@@ -7,4 +7,17 @@ export const alerts: Translation['alerts'] = {
     boat: 'La batterie de {{name}} n’est plus qu’à {{percentage}}\u00A0%. Ramenez le bateau.',
     sonar: 'La batterie de {{name}} n’est plus qu’à {{percentage}}\u00A0%.',
   },
+  recording: {
+    noPosition:
+      'Enregistrement sans position GPS. Ces profondeurs n’apparaîtront pas sur la carte.',
+    diskFull:
+      'Le stockage du téléphone est plein, l’enregistrement s’est arrêté. Le début du scan est conservé.',
+    diskFullDiscarded:
+      'Le stockage du téléphone est plein. Libérez de l’espace pour enregistrer.',
+    writeFailed:
+      'L’enregistrement s’est arrêté sur une erreur de stockage. Le début du scan est conservé.',
+    writeFailedDiscarded: 'Impossible d’enregistrer le scan. Réessayez.',
+    deferred:
+      'Impossible de terminer le scan. Libérez de l’espace et relancez Leadline pour le récupérer.',
+  },
 };

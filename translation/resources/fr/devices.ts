@@ -32,8 +32,7 @@ export const devices: Translation['devices'] = {
     title: 'Déconnecter {{name}}\u00A0?',
     mission:
       'Le bateau est en pilote auto. Sans connexion, vous ne pourrez ni l’arrêter ni le diriger.',
-    recording:
-      'L’enregistrement va s’arrêter. Ce qui est déjà enregistré est conservé.',
+    recording: 'Cela termine le scan. Ce qui est déjà enregistré est conservé.',
   },
   battery: {
     left: 'G {{value}}',

@@ -10,6 +10,7 @@ export const sonar: Translation['sonar'] = {
   noBottom: 'Recherche du fond',
   record: 'Enregistrer',
   stopRecording: 'Arrêter l’enregistrement',
+  stopWaiting: 'Arrêter l’enregistrement, en attente du sondeur',
   pause: 'Figer l’image',
   resume: 'Retour au direct',
   paused: 'En pause',
@@ -21,6 +22,7 @@ export const sonar: Translation['sonar'] = {
   noPingPosition: 'Il n’y avait pas de position GPS à ce moment-là.',
   captions: {
     record: 'Enreg.',
+    waiting: 'Attente',
     pause: 'Figer',
     resume: 'Direct',
     saveSpot: 'Spot',
@@ -55,21 +57,20 @@ export const sonar: Translation['sonar'] = {
     fishIcons: 'Icônes de poissons',
   },
   recording: {
-    noPosition:
-      'Enregistrement sans position GPS. Ces profondeurs n’apparaîtront pas sur la carte.',
     saved: 'Scan enregistré',
     play: 'Lire',
     tooShort: 'Le scan était trop court et n’a pas été enregistré.',
     disconnected: 'Le sondeur s’est déconnecté. Le début du scan est conservé.',
-    diskFull:
-      'Le stockage du téléphone est plein. Le début du scan est conservé.',
-    diskFullDiscarded:
-      'Le stockage du téléphone est plein. Libérez de l’espace pour enregistrer.',
-    writeFailed:
-      'L’enregistrement s’est arrêté sur une erreur de stockage. Le début du scan est conservé.',
-    writeFailedDiscarded: 'Impossible d’enregistrer le scan. Réessayez.',
-    deferred:
-      'Impossible de terminer le scan. Libérez de l’espace et relancez Leadline pour le récupérer.',
+    savedInParts: 'Enregistrement conservé en {{number}} scans.',
+    lastPartTooShort:
+      'Les dernières secondes étaient trop courtes pour être conservées.',
+    savedFirstPart: 'Le scan est enregistré.',
+    linkLost:
+      'Le début du scan est conservé. L’enregistrement reprendra au retour du sondeur.',
+    sourceChanged:
+      'L’enregistrement continue avec {{name}}, dans un nouveau scan.',
+    sonarModeOff:
+      'L’enregistrement est en pause jusqu’à ce que vous réactiviez Sondeur.',
     recovered_one: 'Un scan interrompu a été récupéré. Il est dans le Carnet.',
     recovered_other:
       '{{count}} scans interrompus ont été récupérés. Ils sont dans le Carnet.',

@@ -7,4 +7,17 @@ export const alerts: Translation['alerts'] = {
     boat: 'Batteria di {{name}} in esaurimento: {{percentage}}%. Fai rientrare il barchino.',
     sonar: 'Batteria di {{name}} in esaurimento: {{percentage}}%.',
   },
+  recording: {
+    noPosition:
+      'Registrazione senza posizione GPS. Queste profondità non compariranno sulla mappa.',
+    diskFull:
+      'La memoria del telefono è piena e la registrazione si è fermata. La scansione fin qui è salvata.',
+    diskFullDiscarded:
+      'La memoria del telefono è piena. Libera spazio per registrare.',
+    writeFailed:
+      'Registrazione fermata per un errore di memoria. La scansione fin qui è salvata.',
+    writeFailedDiscarded: 'Impossibile salvare la scansione. Riprova.',
+    deferred:
+      'Impossibile completare la scansione. Libera spazio e riavvia Leadline per recuperarla.',
+  },
 };

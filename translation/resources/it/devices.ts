@@ -33,7 +33,7 @@ export const devices: Translation['devices'] = {
     mission:
       'Il barchino va con l’autopilota. Senza connessione non puoi fermarlo né guidarlo.',
     recording:
-      'La registrazione si fermerà. Quanto registrato finora viene salvato.',
+      'La scansione terminerà. Quanto registrato finora viene salvato.',
   },
   battery: {
     left: 'SX {{value}}',

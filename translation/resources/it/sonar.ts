@@ -10,6 +10,7 @@ export const sonar: Translation['sonar'] = {
   noBottom: 'Ricerca del fondale',
   record: 'Registra',
   stopRecording: 'Ferma registrazione',
+  stopWaiting: 'Ferma la registrazione, in attesa dell’ecoscandaglio',
   pause: 'Ferma l’immagine',
   resume: 'Torna al live',
   paused: 'In pausa',
@@ -21,6 +22,7 @@ export const sonar: Translation['sonar'] = {
   noPingPosition: 'In quel momento non c’era posizione GPS.',
   captions: {
     record: 'Registra',
+    waiting: 'In attesa',
     pause: 'Ferma',
     resume: 'Live',
     saveSpot: 'Spot',
@@ -55,22 +57,20 @@ export const sonar: Translation['sonar'] = {
     fishIcons: 'Icone dei pesci',
   },
   recording: {
-    noPosition:
-      'Registrazione senza posizione GPS. Queste profondità non compariranno sulla mappa.',
     saved: 'Scansione salvata',
     play: 'Riproduci',
     tooShort: 'La scansione era troppo breve e non è stata salvata.',
     disconnected:
       'L’ecoscandaglio si è scollegato. La scansione fin qui è salvata.',
-    diskFull:
-      'La memoria del telefono è piena. La scansione fin qui è salvata.',
-    diskFullDiscarded:
-      'La memoria del telefono è piena. Libera spazio per registrare.',
-    writeFailed:
-      'Registrazione fermata per un errore di memoria. La scansione fin qui è salvata.',
-    writeFailedDiscarded: 'Impossibile salvare la scansione. Riprova.',
-    deferred:
-      'Impossibile completare la scansione. Libera spazio e riavvia Leadline per recuperarla.',
+    savedInParts: 'Registrazione salvata in {{number}} scansioni.',
+    lastPartTooShort:
+      'Gli ultimi secondi erano troppo brevi per essere salvati.',
+    savedFirstPart: 'La scansione è salvata.',
+    linkLost:
+      'La scansione fin qui è salvata. La registrazione riprende al ritorno dell’ecoscandaglio.',
+    sourceChanged:
+      'La registrazione continua con {{name}}, in una nuova scansione.',
+    sonarModeOff: 'La registrazione è in pausa finché non riattivi Eco.',
     recovered_one:
       'È stata recuperata una scansione interrotta. La trovi nel Diario.',
     recovered_other:

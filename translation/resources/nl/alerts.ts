@@ -7,4 +7,18 @@ export const alerts: Translation['alerts'] = {
     boat: 'De accu van {{name}} heeft nog maar {{percentage}}%. Haal de boot terug.',
     sonar: 'De accu van {{name}} heeft nog maar {{percentage}}%.',
   },
+  recording: {
+    noPosition:
+      'Opname zonder gps-positie. Deze dieptes komen niet op de kaart.',
+    diskFull:
+      'De opslag van je telefoon is vol, dus de opname is gestopt. De scan tot nu toe is opgeslagen.',
+    diskFullDiscarded:
+      'De opslag van je telefoon is vol. Maak ruimte vrij om op te nemen.',
+    writeFailed:
+      'De opname is gestopt na een opslagfout. De scan tot nu toe is opgeslagen.',
+    writeFailedDiscarded:
+      'De scan kon niet worden opgeslagen. Probeer het opnieuw.',
+    deferred:
+      'De scan kon niet worden afgerond. Maak opslagruimte vrij en herstart Leadline om hem te herstellen.',
+  },
 };

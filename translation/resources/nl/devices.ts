@@ -32,7 +32,7 @@ export const devices: Translation['devices'] = {
     title: 'Verbinding met {{name}} verbreken?',
     mission:
       'De boot vaart op de autopiloot. Zonder verbinding kun je hem niet stoppen of besturen.',
-    recording: 'De opname stopt. Wat al is opgenomen, wordt opgeslagen.',
+    recording: 'De scan eindigt dan. Wat al is opgenomen, wordt opgeslagen.',
   },
   battery: {
     left: 'L {{value}}',

@@ -10,6 +10,7 @@ export const sonar: Translation['sonar'] = {
   noBottom: 'Bodem zoeken',
   record: 'Opnemen',
   stopRecording: 'Opname stoppen',
+  stopWaiting: 'Opname stoppen, die op de fishfinder wacht',
   pause: 'Beeld pauzeren',
   resume: 'Terug naar live',
   paused: 'Gepauzeerd',
@@ -21,6 +22,7 @@ export const sonar: Translation['sonar'] = {
   noPingPosition: 'Op dat moment was er geen gps-positie.',
   captions: {
     record: 'Opnemen',
+    waiting: 'Wacht',
     pause: 'Pauze',
     resume: 'Live',
     saveSpot: 'Stek',
@@ -55,23 +57,18 @@ export const sonar: Translation['sonar'] = {
     fishIcons: 'Vissymbolen',
   },
   recording: {
-    noPosition:
-      'Opname zonder gps-positie. Deze dieptes komen niet op de kaart.',
     saved: 'Scan opgeslagen',
     play: 'Afspelen',
     tooShort: 'De scan was te kort en is niet opgeslagen.',
     disconnected:
       'De verbinding met de fishfinder is verbroken. De scan tot nu toe is opgeslagen.',
-    diskFull:
-      'De opslag van je telefoon is vol. De scan tot nu toe is opgeslagen.',
-    diskFullDiscarded:
-      'De opslag van je telefoon is vol. Maak ruimte vrij om op te nemen.',
-    writeFailed:
-      'De opname is gestopt na een opslagfout. De scan tot nu toe is opgeslagen.',
-    writeFailedDiscarded:
-      'De scan kon niet worden opgeslagen. Probeer het opnieuw.',
-    deferred:
-      'De scan kon niet worden afgerond. Maak opslagruimte vrij en herstart Leadline om hem te herstellen.',
+    savedInParts: 'Opname opgeslagen als {{number}} scans.',
+    lastPartTooShort: 'De laatste seconden waren te kort om op te slaan.',
+    savedFirstPart: 'De scan is opgeslagen.',
+    linkLost:
+      'De scan tot nu toe is opgeslagen. De opname gaat verder zodra de fishfinder terug is.',
+    sourceChanged: 'De opname gaat verder met {{name}}, als nieuwe scan.',
+    sonarModeOff: 'De opname is gepauzeerd tot je Sonar weer aanzet.',
     recovered_one: 'Een onderbroken scan is hersteld. Je vindt hem in Logboek.',
     recovered_other:
       '{{count}} onderbroken scans zijn hersteld. Je vindt ze in Logboek.',
