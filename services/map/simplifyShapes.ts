@@ -15,6 +15,7 @@ import {
 } from '../../models/depthMap';
 import {createProjection, getBounds, type Point} from '../../models/geometry';
 import type {Bounds, Position} from '../../models/position';
+import type {Task} from '../core/Task';
 
 /** Each polygon and line of an online map is a native view. */
 export const MAX_DEPTH_OBJECT_COUNT = 600;
@@ -91,12 +92,14 @@ interface TileShape {
   paths: Coordinates[];
 }
 
-function listPolygons(
+async function listPolygons(
   tiles: MapTile[],
   layer: DepthLayer,
   minSizeM: number,
-): TileShape[] {
+  task: Task,
+): Promise<TileShape[]> {
   for (let stride = 1; ; stride++) {
+    await task.checkpoint();
     const polygons = tiles.flatMap(tile =>
       mergeBands(tile, layer, stride).flatMap((band, bandIndex) =>
         band.polygons
@@ -139,10 +142,11 @@ function listContours(
  * The visible tiles as at most `MAX_DEPTH_OBJECT_COUNT` shapes. To fit, it
  * drops the minor contours, then the major ones, and then merges bands.
  */
-export function simplifyDepthLayer(
+export async function simplifyDepthLayer(
   layer: DepthLayer,
   {bounds, metresPerDp}: VisibleArea,
-): MapShapes {
+  task: Task,
+): Promise<MapShapes> {
   const {project, unproject} = createProjection(layer.origin);
   const min = project({lat: bounds.south, lon: bounds.west});
   const max = project({lat: bounds.north, lon: bounds.east});
@@ -163,28 +167,31 @@ export function simplifyDepthLayer(
       return entry.positions;
     });
 
-  const polygons = listPolygons(tiles, layer, MIN_SHAPE_SIZE_DP * metresPerDp);
+  const minSizeM = MIN_SHAPE_SIZE_DP * metresPerDp;
+  const polygons = await listPolygons(tiles, layer, minSizeM, task);
   const major = listContours(tiles, true, layer.majorContourColor);
   const minor = listContours(tiles, false, layer.minorContourColor);
   const contours = [[...minor, ...major], major].find(
     ({length}) => polygons.length + length <= MAX_DEPTH_OBJECT_COUNT,
   );
 
-  return {
-    polygons: polygons
-      .map(shape => {
-        const [points, ...rings] = toPositions(shape);
-        const holes = rings.filter(ring => ring.length >= 3);
-        const {id, color, zIndex} = shape;
-        return {id, color, zIndex, points, holes};
-      })
-      .filter(({points}) => points.length >= 3),
-    lines: (contours ?? []).map(shape => {
-      const [points] = toPositions(shape);
-      const {id, color, zIndex} = shape;
-      return {id, color, zIndex, points, widthDp: 1, dashDp: 0};
-    }),
-  };
+  const shapes: MapShapes = {polygons: [], lines: []};
+  for (const shape of polygons) {
+    await task.checkpoint();
+    const [points, ...rings] = toPositions(shape);
+    const holes = rings.filter(ring => ring.length >= 3);
+    const {id, color, zIndex} = shape;
+    if (points.length >= 3) {
+      shapes.polygons.push({id, color, zIndex, points, holes});
+    }
+  }
+  for (const shape of contours ?? []) {
+    await task.checkpoint();
+    const [points] = toPositions(shape);
+    const {id, color, zIndex} = shape;
+    shapes.lines.push({id, color, zIndex, points, widthDp: 1, dashDp: 0});
+  }
+  return shapes;
 }
 
 /** Drops the shapes that lie wholly outside `bounds`. */

@@ -16,10 +16,7 @@ import {
   type Size,
 } from '../../../models/mapCamera';
 import {getScaleDistanceM} from '../../../models/mapScale';
-import {
-  filterVisibleShapes,
-  simplifyDepthLayer,
-} from '../../../services/map/simplifyShapes';
+import {filterVisibleShapes} from '../../../services/map/simplifyShapes';
 import {useTheme} from '../../../stylesheets';
 import {useSettings} from '../../generic/useSettings';
 import {
@@ -28,6 +25,7 @@ import {
 } from '../offline/OfflineMapView';
 import {useMapColors} from '../useMapColors';
 import type {MapViewport} from './MapViewport';
+import {useDepthShapes} from './useDepthShapes';
 import {useRendererContent, type RendererContent} from './useRendererContent';
 
 interface SurfaceProps extends Pick<
@@ -104,17 +102,14 @@ export function OnlineSurface({
     }),
     [settledCamera, loadedSize],
   );
-  const depthMap = useMemo(
-    () => (depthLayer ? simplifyDepthLayer(depthLayer, area) : undefined),
-    [depthLayer, area],
-  );
+  useDepthShapes(renderer, depthLayer, area);
   const track = useMemo(
     () =>
       shapeLayers.track && filterVisibleShapes(shapeLayers.track, area.bounds),
     [shapeLayers.track, area],
   );
   useRendererContent(renderer, {
-    shapeLayers: {...shapeLayers, depthMap, track},
+    shapeLayers: {...shapeLayers, track},
     pins,
     boat,
   });

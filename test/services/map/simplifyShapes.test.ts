@@ -1,6 +1,7 @@
 import {range} from 'd3-array';
 
 import {createProjection, getBounds} from '../../../models/geometry';
+import {Task, TaskCancelledError} from '../../../services/core/Task';
 import {
   filterVisibleShapes,
   MAX_DEPTH_OBJECT_COUNT,
@@ -30,43 +31,50 @@ function createLake(sideCount, highlight = null) {
   return createDepthLayer(tiles, COLORS, highlight);
 }
 
+function simplifyLayer(layer, area) {
+  return simplifyDepthLayer(layer, area, new Task());
+}
+
 function listTileKeys(polygons) {
   return [...new Set(polygons.map(({id}) => id.split('/')[0]))];
 }
 
-test('a close view has every band and contour of the visible tile only', () => {
-  const {polygons, lines} = simplifyDepthLayer(createLake(10), createArea(40));
+test('a close view has every band and contour of the visible tile only', async () => {
+  const {polygons, lines} = await simplifyLayer(createLake(10), createArea(40));
 
   expect(listTileKeys(polygons)).toEqual(['0,0']);
   expect(polygons.map(polygon => polygon.color)).toEqual(COLORS);
   expect(lines).toHaveLength(COLORS.length);
 });
 
-test('the shapes of a tile keep their z-index when other tiles appear', () => {
-  const listZIndexes = tiles => {
+test('the shapes of a tile keep their z-index when other tiles appear', async () => {
+  const listZIndexes = async tiles => {
     const layer = createDepthLayer(tiles, COLORS);
-    const {polygons, lines} = simplifyDepthLayer(layer, createArea(1000));
+    const {polygons, lines} = await simplifyLayer(layer, createArea(1000));
     return [...polygons, ...lines]
       .filter(({id}) => id.startsWith('1,1/'))
       .map(({zIndex}) => zIndex);
   };
   const tile = createTile(1, 1, COLORS.length);
 
-  const zIndexes = listZIndexes([createTile(0, 0, COLORS.length), tile]);
+  const zIndexes = await listZIndexes([createTile(0, 0, COLORS.length), tile]);
 
   expect(zIndexes.slice(0, COLORS.length)).toEqual(range(COLORS.length));
-  expect(zIndexes).toEqual(listZIndexes([tile]));
+  expect(zIndexes).toEqual(await listZIndexes([tile]));
 });
 
-test('minor contours are dropped before any band', () => {
-  const {polygons, lines} = simplifyDepthLayer(createLake(4), createArea(1000));
+test('minor contours are dropped before any band', async () => {
+  const {polygons, lines} = await simplifyLayer(
+    createLake(4),
+    createArea(1000),
+  );
 
   expect(polygons).toHaveLength(16 * COLORS.length);
   expect(new Set(lines.map(line => line.color))).toEqual(new Set(['major']));
 });
 
-test('a whole lake merges bands to fit the cap, and keeps every tile', () => {
-  const {polygons, lines} = simplifyDepthLayer(
+test('a whole lake merges bands to fit the cap with every tile', async () => {
+  const {polygons, lines} = await simplifyLayer(
     createLake(10),
     createArea(1000),
   );
@@ -77,24 +85,24 @@ test('a whole lake merges bands to fit the cap, and keeps every tile', () => {
   expect(listTileKeys(polygons)).toHaveLength(100);
 });
 
-test('merging keeps both edges of a highlighted band', () => {
+test('merging keeps both edges of a highlighted band', async () => {
   const lake = createLake(10, {fromIndex: 7, toIndex: 7});
 
-  const {polygons} = simplifyDepthLayer(lake, createArea(1000));
+  const {polygons} = await simplifyLayer(lake, createArea(1000));
 
   expect(polygons.map(polygon => polygon.color)).toEqual(
     expect.arrayContaining(['color7', 'color8']),
   );
 });
 
-test('detail under a dp is removed, except on the tile border', () => {
+test('detail under a dp is removed, except on the tile border', async () => {
   const tile = createTile(0, 0, 1);
   const jaggedEdge = range(1, 50).flatMap(x => [50 - x, 30 + (x % 2) * 0.2]);
   tile.bands[0].polygons = [
     [[0, 0, 25, 0, 50, 0, 50, 30, ...jaggedEdge, 0, 30]],
   ];
 
-  const {polygons} = simplifyDepthLayer(
+  const {polygons} = await simplifyLayer(
     createDepthLayer([tile]),
     createArea(40),
   );
@@ -102,7 +110,16 @@ test('detail under a dp is removed, except on the tile border', () => {
   expect(polygons[0].points).toHaveLength(5);
 });
 
-test('a line that crosses the view is kept, and one outside it is not', () => {
+test('a cancelled task stops the simplification', async () => {
+  const task = new Task();
+  const result = simplifyDepthLayer(createLake(4), createArea(1000), task);
+
+  task.cancel();
+
+  await expect(result).rejects.toThrow(TaskCancelledError);
+});
+
+test('only a line that crosses the view is kept', () => {
   const createLine = (id, y) => ({
     id,
     points: [unproject({x: -100, y}), unproject({x: 100, y})],

@@ -1,0 +1,34 @@
+import {useEffect} from 'react';
+
+import type {MapRenderer} from '../../../adapters/map';
+import {NO_SHAPES} from '../../../adapters/mapContent';
+import type {DepthLayer} from '../../../models/depthLayer';
+import {Task, TaskCancelledError} from '../../../services/core/Task';
+import {
+  simplifyDepthLayer,
+  type VisibleArea,
+} from '../../../services/map/simplifyShapes';
+
+/** Gives `renderer` the part of `layer` in `area`. The previous shapes stay until the new ones are ready. */
+export function useDepthShapes(
+  renderer: MapRenderer,
+  layer: DepthLayer | null,
+  area: VisibleArea,
+): void {
+  useEffect(() => {
+    if (!layer) {
+      renderer.setShapes('depthMap', NO_SHAPES);
+      return;
+    }
+    const task = new Task();
+    simplifyDepthLayer(layer, area, task).then(
+      shapes => renderer.setShapes('depthMap', shapes),
+      error => {
+        if (!(error instanceof TaskCancelledError)) {
+          throw error;
+        }
+      },
+    );
+    return () => task.cancel();
+  }, [renderer, layer, area]);
+}
