@@ -1,8 +1,8 @@
 import {minIndex, pairs} from 'd3-array';
-import simplify from 'simplify-js';
 
-import {createProjection, getDistanceM, getPathLengthM} from './geometry';
+import {getDistanceM, getPathLengthM} from './geometry';
 import type {Position} from './position';
+import {createPathSimplifier, fitPathToLimit} from './simplifyPath';
 
 export const MAX_TRAIL_POINT_COUNT = 5000;
 const MIN_POINT_SPACING_M = 1;
@@ -49,13 +49,6 @@ function trimTrail(trail: Position[], homePosition: Position): Position[] {
   return isHomeOnTrail ? trail.slice(nearestIndex) : trail;
 }
 
-function simplifyPath(path: Position[], toleranceM: number): Position[] {
-  const {project} = createProjection(path[0]);
-  const points = path.map(project);
-  const keptPoints = new Set(simplify(points, toleranceM, true));
-  return path.filter((_, index) => keptPoints.has(points[index]));
-}
-
 /** Retraces `trail` with at most `maxWaypointCount` points, both ends included. */
 export function planReturnPath(options: {
   trail: Position[];
@@ -70,17 +63,16 @@ export function planReturnPath(options: {
     boatPosition,
   ].reverse();
 
-  let toleranceM = RETURN_TOLERANCE_M;
-  let path = simplifyPath(fullPath, toleranceM);
-  while (path.length > Math.max(2, maxWaypointCount)) {
-    toleranceM *= 1.5;
-    path = simplifyPath(fullPath, toleranceM);
-  }
+  const closePath = createPathSimplifier(fullPath)(RETURN_TOLERANCE_M).points;
+  const isOverLimit = closePath.length > Math.max(2, maxWaypointCount);
+  const path = isOverLimit
+    ? [...fitPathToLimit(fullPath, maxWaypointCount)].at(-1)!.points
+    : closePath;
 
   const lengthM = getPathLengthM(path);
   if (pairs(fullPath, getDistanceM).some(stepM => stepM > MAX_STEP_M)) {
     return {path, lengthM, warning: 'gaps'};
   }
-  const warning = toleranceM > RETURN_TOLERANCE_M ? 'simplified' : null;
+  const warning = isOverLimit ? 'simplified' : null;
   return {path, lengthM, warning};
 }

@@ -1,10 +1,13 @@
 import type {Position} from '../../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
+import {
+  fitPathToLimit,
+  type SimplifiedPath,
+} from '../../../models/simplifyPath';
 import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../../../models/spot';
 import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
 import type {Task} from '../../core/Task';
-import {simplifyRoute, splitRoute, type SimplifiedRoute} from './fitRoute';
 import {
   collapseWhitespace,
   fitName,
@@ -18,6 +21,7 @@ import type {
   ParsedTrack,
 } from './parsedFile';
 import {ItemLog, SkipLog, type ItemGroup, type SkippedItems} from './SkipLog';
+import {splitRoute} from './splitRoute';
 
 export type TextChange =
   | 'spotNameShortened'
@@ -30,7 +34,7 @@ export interface PlannedRoute {
   /** One part when the route is within the waypoint limit. */
   parts: Position[][];
   /** Null when the route is within the waypoint limit. */
-  simplified: SimplifiedRoute | null;
+  simplified: SimplifiedPath | null;
 }
 
 /** What an import would add, with text that fits the app's limits and without what is already stored. */
@@ -131,10 +135,16 @@ class ImportPlanner {
     for (const [index, route] of routes.entries()) {
       await this.task.checkpoint();
       const parts = splitRoute(route.points);
-      const simplified =
-        route.points.length > MAX_ROUTE_WAYPOINT_COUNT
-          ? await simplifyRoute(route.points, this.task)
-          : null;
+      let simplified: SimplifiedPath | null = null;
+      if (parts.length > 1) {
+        for (const fit of fitPathToLimit(
+          route.points,
+          MAX_ROUTE_WAYPOINT_COUNT,
+        )) {
+          simplified = fit;
+          await this.task.checkpoint();
+        }
+      }
       if (
         parts.every(isStored) ||
         (simplified && isStored(simplified.points))
