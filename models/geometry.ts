@@ -1,3 +1,4 @@
+import {clamp} from './math';
 import type {Bounds, Position} from './position';
 
 const EARTH_RADIUS_M = 6_371_008.8;
@@ -31,6 +32,18 @@ export function createProjection(origin: Position): Projection {
       lon: origin.lon + x / metresPerLonDegree,
     }),
   };
+}
+
+export function findNearestOnSegment(
+  point: Point,
+  from: Point,
+  to: Point,
+): Point {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const dotProduct = (point.x - from.x) * dx + (point.y - from.y) * dy;
+  const fraction = clamp(dotProduct / (dx * dx + dy * dy || 1), 0, 1);
+  return {x: from.x + fraction * dx, y: from.y + fraction * dy};
 }
 
 /** Great-circle distance. */

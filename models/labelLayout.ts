@@ -1,6 +1,5 @@
-import type {Point} from './geometry';
+import {findNearestOnSegment, type Point} from './geometry';
 import type {Size} from './mapCamera';
-import {clamp} from './math';
 
 const NARROW_CHARACTER_EM = 0.58;
 const WIDE_CHARACTER_EM = 1.1;
@@ -59,12 +58,7 @@ export function isInside(inner: Box, outer: Box): boolean {
 /** Tests the point of each segment that is nearest to the box's centre. */
 export function isCrossedBy(box: Box, polyline: readonly Point[]): boolean {
   return polyline.slice(1).some((to, index) => {
-    const from = polyline[index];
-    const dx = to.x - from.x;
-    const dy = to.y - from.y;
-    const projection = (box.x - from.x) * dx + (box.y - from.y) * dy;
-    const fraction = clamp(projection / (dx * dx + dy * dy || 1), 0, 1);
-    const nearest = {x: from.x + fraction * dx, y: from.y + fraction * dy};
+    const nearest = findNearestOnSegment(box, polyline[index], to);
     return areOverlapping(box, {...nearest, width: 0, height: 0});
   });
 }

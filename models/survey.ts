@@ -1,7 +1,7 @@
 import {max, min, range, sort} from 'd3-array';
 
 import {createProjection, getPathLengthM, type Point} from './geometry';
-import {interpolate} from './math';
+import {findCrossings, getEdges, isConvex} from './polygon';
 import type {Position} from './position';
 
 export const SURVEY_SPACINGS_M = [3, 5, 10, 20] as const;
@@ -37,13 +37,6 @@ function rotatePoint({x, y}: Point, angle: number): Point {
   return {x: x * cos - y * sin, y: x * sin + y * cos};
 }
 
-function getEdges(corners: Point[]): [Point, Point][] {
-  return corners.map((corner, index) => [
-    corner,
-    corners[(index + 1) % corners.length],
-  ]);
-}
-
 /** One orientation per edge, starting with the one that needs the fewest passes. */
 function getOrientations(polygon: Point[]): Orientation[] {
   const orientations = getEdges(polygon).map(([from, to]) => {
@@ -56,25 +49,9 @@ function getOrientations(polygon: Point[]): Orientation[] {
   return sort(orientations, orientation => orientation.widthM);
 }
 
-/** Where the horizontal line at `y` crosses the outline, from left to right. */
-function findCrossings(corners: Point[], y: number): Point[] {
-  const crossings = getEdges(corners)
-    .filter(([from, to]) => from.y <= y !== to.y <= y)
-    .map(([from, to]) => ({
-      x: interpolate(from.x, to.x, (y - from.y) / (to.y - from.y)),
-      y,
-    }));
-  return sort(crossings, crossing => crossing.x);
-}
-
-function isConvex(polygon: Point[]): boolean {
-  const turns = getEdges(polygon).map(([from, to], index) => {
-    const next = polygon[(index + 2) % polygon.length];
-    return (
-      (to.x - from.x) * (next.y - to.y) - (to.y - from.y) * (next.x - to.x)
-    );
-  });
-  return turns.every(turn => turn >= 0) || turns.every(turn => turn <= 0);
+function findPassEnds(corners: Point[], y: number): Point[] {
+  const ring = corners.flatMap(corner => [corner.x, corner.y]);
+  return findCrossings(ring, y).map(x => ({x, y}));
 }
 
 /** The number of crossings changes only at a corner, so one line between each two corners decides. */
@@ -85,7 +62,7 @@ function hasUnbrokenPasses({corners}: Orientation): boolean {
     .every(
       (level, index) =>
         level - levels[index] < 0.01 ||
-        findCrossings(corners, (level + levels[index]) / 2).length === 2,
+        findPassEnds(corners, (level + levels[index]) / 2).length === 2,
     );
 }
 
@@ -96,7 +73,7 @@ function createPasses(
 ): Point[][] {
   const firstY = minY + (widthM - (lineCount - 1) * spacingM) / 2;
   return range(lineCount)
-    .map(index => findCrossings(corners, firstY + index * spacingM))
+    .map(index => findPassEnds(corners, firstY + index * spacingM))
     .filter(
       ends => ends.length === 2 && ends[1].x - ends[0].x >= MIN_PASS_LENGTH_M,
     )

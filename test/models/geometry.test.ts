@@ -1,5 +1,6 @@
 import {
   createProjection,
+  findNearestOnSegment,
   getBearingDeg,
   getBounds,
   getDistanceM,
@@ -51,4 +52,14 @@ test.each([
   [NaN, 13],
 ])('lat %p, lon %p is no fix', (lat, lon) => {
   expect(toPosition({lat, lon})).toBeNull();
+});
+
+test.each([
+  ['beside the segment', {x: 4, y: 3}, {x: 4, y: 0}],
+  ['before its start', {x: -4, y: 3}, {x: 0, y: 0}],
+  ['beyond its end', {x: 14, y: 3}, {x: 10, y: 0}],
+])('findNearestOnSegment handles a point %s', (_, point, expected) => {
+  expect(findNearestOnSegment(point, {x: 0, y: 0}, {x: 10, y: 0})).toEqual(
+    expected,
+  );
 });

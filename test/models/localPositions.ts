@@ -1,4 +1,4 @@
-import {createProjection} from '../../models/geometry';
+import {createProjection, findNearestOnSegment} from '../../models/geometry';
 
 export const projection = createProjection({lat: 52.3, lon: 13});
 
@@ -12,16 +12,8 @@ export function getDistanceToPathM(position, path) {
   const points = path.map(projection.project);
   return Math.min(
     ...points.slice(1).map((to, index) => {
-      const from = points[index];
-      const [dx, dy] = [to.x - from.x, to.y - from.y];
-      const fraction =
-        ((point.x - from.x) * dx + (point.y - from.y) * dy) /
-        (dx * dx + dy * dy || 1);
-      const clamped = Math.min(1, Math.max(0, fraction));
-      return Math.hypot(
-        from.x + clamped * dx - point.x,
-        from.y + clamped * dy - point.y,
-      );
+      const {x, y} = findNearestOnSegment(point, points[index], to);
+      return Math.hypot(x - point.x, y - point.y);
     }),
   );
 }

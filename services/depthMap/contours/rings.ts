@@ -1,32 +1,6 @@
 import type {Coordinates, Polygon} from '../../../models/depthMap';
+import {getSignedArea, isInsideRing} from '../../../models/polygon';
 import type {Ring, VertexKind} from './RingTracer';
-
-/** Positive for a counterclockwise ring. */
-function getSignedArea(ring: Coordinates): number {
-  let sum = 0;
-  let previous = ring.length - 2;
-  for (let index = 0; index < ring.length; previous = index, index += 2) {
-    sum +=
-      (ring[previous] - ring[index]) * (ring[previous + 1] + ring[index + 1]);
-  }
-  return sum / 2;
-}
-
-export function isInsideRing(ring: Coordinates, x: number, y: number): boolean {
-  let isInside = false;
-  let previous = ring.length - 2;
-  for (let index = 0; index < ring.length; previous = index, index += 2) {
-    const fromY = ring[previous + 1];
-    const toY = ring[index + 1];
-    if (fromY > y !== toY > y) {
-      const fraction = (y - fromY) / (toY - fromY);
-      if (x < ring[previous] + fraction * (ring[index] - ring[previous])) {
-        isInside = !isInside;
-      }
-    }
-  }
-  return isInside;
-}
 
 /** Puts each hole into the smallest outer ring around it. */
 export function groupIntoPolygons(rings: Ring[]): Polygon[] {

@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
 
 import {createProjection} from '../../../models/geometry';
-import {isInsideRing} from '../../../services/depthMap/contours/rings';
+import {isInsideRing} from '../../../models/polygon';
 import {Task} from '../../../services/core/Task';
 import {getContourPaths} from '../../../services/depthMap/getContourPaths';
 import {
