@@ -5,6 +5,7 @@ import {ConnectionError} from '../models/connectionError';
 import type {DeviceInfo} from '../models/device';
 import {CommandError, type DeviceCommand} from '../models/deviceCommand';
 import {Emitter, type Listener, type Unsubscribe} from '../models/emitter';
+import {sanitizeFrame, sanitizeStatus} from '../models/readingLimits';
 import type {SonarFrame} from '../models/sonarFrame';
 import type {ConnectOptions, DeviceLink} from './DeviceLink';
 import {openTransport, type TransportOptions} from './openTransport';
@@ -31,7 +32,7 @@ export interface ProtocolDefinition extends TransportOptions {
   createSession(context: SessionContext): ProtocolSession;
 }
 
-/** The part of a `DeviceLink` that every protocol shares: scanning, events and the transport's lifetime. */
+/** The part of a `DeviceLink` that every protocol shares: scanning, events, the limits of readings and the transport's lifetime. */
 export class TransportLink implements DeviceLink {
   private readonly frames = new Emitter<SonarFrame>();
   private readonly statuses = new Emitter<BoatStatus>();
@@ -97,8 +98,8 @@ export class TransportLink implements DeviceLink {
     const session = protocol.createSession({
       transport,
       options,
-      emitFrame: this.frames.emit,
-      emitStatus: this.statuses.emit,
+      emitFrame: frame => this.frames.emit(sanitizeFrame(frame)),
+      emitStatus: status => this.statuses.emit(sanitizeStatus(status)),
       emitInfo: this.infos.emit,
     });
     this.session = session;

@@ -30,6 +30,8 @@ export class NmeaSession implements ProtocolSession {
   private readonly deduplicator = new DepthDeduplicator();
   private readonly position = new ExpiringValue<Position>(MAX_FIX_AGE_MS);
   private readonly motion = new ExpiringValue<Motion>(MAX_FIX_AGE_MS);
+  private readonly satelliteCount = new ExpiringValue<number>(MAX_FIX_AGE_MS);
+  private readonly accuracyM = new ExpiringValue<number>(MAX_FIX_AGE_MS);
   private readonly tempC = new ExpiringValue<number>(MAX_TEMPERATURE_AGE_MS);
   private readonly writeQueue: WriteQueue;
   private readonly isUdp: boolean;
@@ -126,7 +128,13 @@ export class NmeaSession implements ProtocolSession {
         if (sentence.motion) {
           this.motion.set(sentence.motion);
         }
+        if (sentence.satelliteCount !== undefined) {
+          this.satelliteCount.set(sentence.satelliteCount);
+        }
         this.reportGps();
+        break;
+      case 'accuracy':
+        this.accuracyM.set(sentence.accuracyM);
         break;
       case 'motion':
         this.motion.set(sentence.motion);
@@ -153,6 +161,8 @@ export class NmeaSession implements ProtocolSession {
       ...position,
       headingDeg: motion?.courseDeg ?? null,
       speedMps: motion?.speedMps ?? null,
+      satelliteCount: this.satelliteCount.get(),
+      accuracyM: position && this.accuracyM.get(),
     });
   }
 

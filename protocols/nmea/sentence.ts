@@ -22,6 +22,8 @@ export interface PositionSentence {
   dateMs: number | null;
   /** Only RMC carries it. */
   motion: Motion | null;
+  /** Only GGA carries it. */
+  satelliteCount?: number | null;
 }
 
 export interface Motion {
@@ -34,6 +36,7 @@ export type NmeaSentence =
   | PositionSentence
   | {type: 'temperature'; tempC: number | null}
   | {type: 'motion'; motion: Motion}
+  | {type: 'accuracy'; accuracyM: number | null}
   /** Well-formed, but of a type that the app does not use. */
   | {type: 'unknown'}
   | {type: 'invalid'};
@@ -124,6 +127,13 @@ function parseDbtDepthM(fields: string[]): number | null {
   );
 }
 
+/** From the standard deviations of latitude and longitude. */
+function parseAccuracyM(fields: string[]): number | null {
+  const northM = parseNumber(fields[5]);
+  const eastM = parseNumber(fields[6]);
+  return northM === null || eastM === null ? null : Math.hypot(northM, eastM);
+}
+
 function parseFields(formatter: string, fields: string[]): NmeaSentence {
   switch (formatter) {
     case 'DBT':
@@ -155,6 +165,7 @@ function parseFields(formatter: string, fields: string[]): NmeaSentence {
         timeOfDayMs: parseTimeOfDayMs(fields[0]),
         dateMs: null,
         motion: null,
+        satelliteCount: parseNumber(fields[6]),
       };
     case 'RMC':
       return {
@@ -178,6 +189,8 @@ function parseFields(formatter: string, fields: string[]): NmeaSentence {
         dateMs: null,
         motion: null,
       };
+    case 'GST':
+      return {type: 'accuracy', accuracyM: parseAccuracyM(fields)};
     case 'VTG':
       return {
         type: 'motion',

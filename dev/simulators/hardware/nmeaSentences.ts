@@ -58,7 +58,7 @@ export function createDeeperSentences(state: SounderState): string {
     ),
     formatSentence(`GNVTG,${course},T,,M,${knots},N,,K`),
     formatSentence(
-      `GNGGA,${formatTime(date)},${position},${Number(hasFix)},11,0.9,32.0,M,,M,,`,
+      `GNGGA,${formatTime(date)},${position},${hasFix ? '1,11' : '0,02'},0.9,32.0,M,,M,,`,
     ),
     `$${formatDbt(getBottom(physics.position).depthM)}\r\n`,
     formatSentence(`YXMTW,${WATER_TEMPERATURE_C},C`),

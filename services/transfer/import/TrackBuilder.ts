@@ -1,9 +1,10 @@
+import {MAX_DEPTH_M, toValidReading} from '../../../models/readingLimits';
 import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {computeImportKey} from './computeImportKey';
 import {convertToElapsedTime} from './convertToElapsedTime';
 import {interpolatePositions} from './interpolatePositions';
-import {MAX_DEPTH_M, MAX_SOUNDING_COUNT} from './limits';
+import {MAX_SOUNDING_COUNT} from './limits';
 import type {ParsedTrack} from './parsedFile';
 import {isEpochTime} from './parseTime';
 import type {SkipLog, SkipReason} from './SkipLog';
@@ -50,7 +51,7 @@ export class TrackBuilder {
     this.rows.lat[index] = lat;
     this.rows.lon[index] = lon;
     this.rows.depthM[index] = depthM;
-    this.rows.tempC[index] = tempC;
+    this.rows.tempC[index] = toValidReading('tempC', tempC) ?? NaN;
     this.rows.timeMs[index] = timeMs;
     if (depthM > 0 && depthM <= MAX_DEPTH_M) {
       this.positiveCount++;

@@ -6,7 +6,5 @@ export const MAX_SOUNDING_COUNT = 2_000_000;
 /** Spots, routes and tracks together, per file. */
 export const MAX_RECORD_COUNT = 20_000;
 export const MAX_ROUTE_POINT_COUNT = 5000;
-/** Larger values are placeholders such as 999 or -9999. */
-export const MAX_DEPTH_M = 900;
 /** Over a longer time between two fixes, a straight line is a poor estimate of the path. */
 export const MAX_INTERPOLATION_GAP_MS = 30_000;

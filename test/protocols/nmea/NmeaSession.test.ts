@@ -118,3 +118,28 @@ describe('a sounder with DBT and DPT', () => {
     expect(sounder.statuses).toEqual([]);
   });
 });
+
+describe('the quality of the fix', () => {
+  test('has only the satellite count of GGA, whose HDOP is no accuracy', async () => {
+    const deeper = await fixture.connect('deeperSonar');
+    await advanceTime(2000);
+    expect(deeper.status).toMatchObject({satelliteCount: 11, accuracyM: null});
+  });
+
+  test('has the accuracy of GST', async () => {
+    const sounder = await connectManualSounder();
+    await sounder.writeLine('$GPGST,120000,1.1,4.2,2.7,10.0,3.0,4.0,6.5');
+    await sounder.writeLine('$GPGLL,5226.280,N,01338.880,E,120000,A');
+    expect(sounder.status.accuracyM).toBe(5);
+  });
+
+  test('expires with its sentence', async () => {
+    const sounder = await connectManualSounder();
+    await sounder.writeLine(
+      '$GPGGA,120000,5226.280,N,01338.880,E,1,08,1.0,5,M,,M,,',
+    );
+    await advanceTime(3100);
+    await sounder.writeLine('$GPGLL,5226.280,N,01338.880,E,120003,A');
+    expect(sounder.status.satelliteCount).toBeNull();
+  });
+});

@@ -1,7 +1,7 @@
 import type {Position} from '../../../../models/position';
+import {toValidReading} from '../../../../models/readingLimits';
 import {BOTTOM_TYPES} from '../../../../models/spot';
 import type {Task} from '../../../core/Task';
-import {MAX_DEPTH_M} from '../limits';
 import type {FileContents, FormatParser, ParsedTrack} from '../parsedFile';
 import {isEpochTime, parseDateTime} from '../parseTime';
 import {parseNumber} from '../parseValues';
@@ -107,7 +107,7 @@ export class GpxParser implements FormatParser {
       {
         name: fields.get('name') ?? '',
         notes: getNotes(fields),
-        depthM: Math.abs(depthM) <= MAX_DEPTH_M ? Math.abs(depthM) : null,
+        depthM: toValidReading('depthM', Math.abs(depthM)),
         bottomType: BOTTOM_TYPES.find(item => item === type) ?? null,
         createdAt: isEpochTime(timeMs) ? new Date(timeMs).toISOString() : null,
       },

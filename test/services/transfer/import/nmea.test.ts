@@ -76,3 +76,12 @@ test('an implausible transducer offset is ignored', async () => {
   ]);
   expect(tracks[0].transducerOffsetM).toBe(0);
 });
+
+test('an impossible temperature is imported as missing', async () => {
+  const {tracks} = await parseLog(
+    formatFix('100000', '06.0000'),
+    ['YXMTW,9999,C'],
+    formatDepth(2.5),
+  );
+  expect(tracks[0].soundings.tempC[0]).toBeNaN();
+});
