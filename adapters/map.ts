@@ -5,13 +5,13 @@ import type {Position} from '../models/position';
 
 export type MapLayer = 'map' | 'satellite';
 
-/** A square picture that the app has drawn in the current theme. */
+/** A square image that the app has drawn in the current theme. */
 export interface MapIcon {
   /** A PNG data URI, `sizePx` wide and high. */
   uri: string;
   sizePx: number;
   sizeDp: number;
-  /** The point that sits on the position, as fractions of the size. */
+  /** The point that is aligned with the position, as fractions of the size. */
   anchor: {x: number; y: number};
 }
 

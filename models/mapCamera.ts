@@ -156,7 +156,7 @@ export function fitCamera(
       y: (topLeft.y + bottomRight.y) / 2,
     }),
     area,
-    // Bounds of a few metres are one position, whose surroundings matter more.
+    // Bounds of a few metres are treated as one position, so that its surroundings stay visible.
     zoom > MAX_ZOOM ? DEFAULT_ZOOM : Math.min(zoom, MAX_FIT_ZOOM),
   );
 }

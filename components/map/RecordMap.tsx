@@ -30,7 +30,7 @@ const INSETS = {top: 8, right: 0, bottom: 8, left: 0};
 interface RecordMapProps {
   /** Whose depth map lies under the record. */
   waterId?: string | null;
-  /** Without it, a single spot is the subject and fills the picture. */
+  /** When false, the camera fits a single spot instead of the water. */
   isWholeWater?: boolean;
   spots?: readonly Spot[];
   route?: {waypoints: readonly Position[]};
@@ -38,7 +38,7 @@ interface RecordMapProps {
   cursorPosition?: Position | null;
 }
 
-/** A still picture of a scan, a route, one spot or a whole water. It fills its parent and lets touches through. */
+/** A non-interactive map of a scan, a route, one spot or a whole water. It fills its parent and ignores touches. */
 export function RecordMap({
   waterId = null,
   isWholeWater = false,
@@ -57,12 +57,13 @@ export function RecordMap({
   const singleSpot = spots.length === 1 && !isWholeWater ? spots[0] : null;
 
   const waterBounds = useWaterBounds({water, map, spots});
-  const subject = waypoints ?? (singleSpot && !scan ? [singleSpot] : []);
+  const framedPositions =
+    waypoints ?? (singleSpot && !scan ? [singleSpot] : []);
   const viewport = useMapViewport({
     initialFocus: 'content',
     insets: INSETS,
     contentBounds:
-      getBounds([...subject, ...getCorners(track?.bounds)]) ??
+      getBounds([...framedPositions, ...getCorners(track?.bounds)]) ??
       (scan ? null : waterBounds),
   });
 
@@ -71,7 +72,7 @@ export function RecordMap({
     [waypoints, colors],
   );
   const markers = useMemo((): MapMarker[] => {
-    // A longer path, such as a retraced trail, would vanish under its numbers.
+    // A longer path, such as a retraced trail, would be covered by its markers.
     const isNumbered =
       waypoints && waypoints.length <= MAX_ROUTE_WAYPOINT_COUNT;
     return createPointMarkers(isNumbered ? waypoints : [], {

@@ -5,31 +5,38 @@ import type {Locator} from 'playwright-core';
 import type {PreviewPage} from './PreviewPage';
 
 const CAMERA_ANIMATION_MS = 700;
+const STATIONARY_TIMEOUT_MS = 60_000;
 
 /** A busy machine can start a camera animation late, so this waits for two equal readings. */
-async function waitUntilStill(
+async function waitUntilStationary(
   {page}: PreviewPage,
   target: Locator,
 ): Promise<void> {
   let box = await target.boundingBox();
   let previousBox;
+  const deadlineMs = performance.now() + STATIONARY_TIMEOUT_MS;
   do {
+    if (performance.now() > deadlineMs) {
+      throw new Error(
+        `${target} is still moving after ${STATIONARY_TIMEOUT_MS} ms`,
+      );
+    }
     previousBox = box;
-    // The map learns of a new window size only when the browser renders a frame.
+    // The map receives a new window size only when the browser renders a frame.
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForTimeout(CAMERA_ANIMATION_MS);
     box = await target.boundingBox();
   } while (!isDeepStrictEqual(box, previousBox));
 }
 
-/** Taps the map `x` px right of and `y` px below the centre of `target`. Markers let touches through to the map. */
+/** Taps the map `x` px right of and `y` px below the centre of `target`. Markers ignore pointer events. */
 export async function tapMap(
   preview: PreviewPage,
   target: Locator,
   {x = 0, y = 0} = {},
 ): Promise<void> {
   await target.waitFor();
-  await waitUntilStill(preview, target);
+  await waitUntilStationary(preview, target);
   const box = await target.boundingBox();
   if (box === null) {
     throw new Error(`${target} has no bounding box`);
@@ -43,6 +50,6 @@ export async function tapMap(
 export function getContourLabels(preview: PreviewPage): Locator {
   // A range ring's label has a unit, and a contour's has none.
   return preview.page
-    .getByTestId('map-figure')
+    .getByTestId('map-numeric-label')
     .filter({hasText: /^[\d.,]+$/, visible: true});
 }

@@ -31,16 +31,16 @@ export class OnlineMapService {
 
   constructor(private readonly dependencies: Dependencies) {
     const {adapters, disposer, settings} = dependencies;
-    disposer.add(settings.store.subscribe(() => this.update()));
+    disposer.add(settings.store.subscribe(() => this.updateStatus()));
     disposer.add(adapters.network.onChange(() => this.retry()));
     disposer.add(() => clearTimeout(this.timeout));
-    this.update();
+    this.updateStatus();
   }
 
   /** Held while a map is mounted; the SDK never starts without one. */
   acquire(): Unsubscribe {
     this.consumerCount++;
-    this.update();
+    this.updateStatus();
     return () => {
       this.consumerCount--;
     };
@@ -65,7 +65,7 @@ export class OnlineMapService {
     return this.sdkState === 'idle' ? 'starting' : this.sdkState;
   }
 
-  private update(): void {
+  private updateStatus(): void {
     const status = this.getStatus();
     if (
       status === 'starting' &&
@@ -80,7 +80,7 @@ export class OnlineMapService {
 
   private setSdkState(sdkState: SdkState): void {
     this.sdkState = sdkState;
-    this.update();
+    this.updateStatus();
   }
 
   private async startSdk(): Promise<void> {

@@ -38,7 +38,7 @@ export function toPin(marker: MapMarker, colors: MapColors): MapPin {
 
 /** In dp from the viewport's centre. */
 export function getMarkerBox(marker: MapMarker, camera: MapCamera): Box {
-  const {liftDp, extentDp} = MARKER_SHAPES[marker.kind];
+  const {upwardOffsetDp, extentDp} = MARKER_SHAPES[marker.kind];
   const {x, y} = toScreenOffset(camera, marker.position);
-  return {x, y: y - liftDp, width: extentDp, height: extentDp};
+  return {x, y: y - upwardOffsetDp, width: extentDp, height: extentDp};
 }

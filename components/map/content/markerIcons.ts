@@ -16,7 +16,7 @@ import {MARKER_SHAPES, type MarkerKind, type MarkerShape} from './markerShapes';
 const OUTLINE_WIDTH_DP = 2;
 const SHADOW_SIGMA_DP = 1.2;
 
-// A few small pictures per theme, kept while the app runs.
+// A few small images per theme, kept while the app runs.
 const iconsByTheme = new Map<MapColors, Partial<Record<MarkerKind, MapIcon>>>();
 const imagesByIcon = new Map<MapIcon, SkImage>();
 
@@ -70,7 +70,7 @@ function drawMarker(
 }
 
 function createIcon(shape: MarkerShape, colors: MapColors): MapIcon {
-  const {sizeDp, liftDp} = shape;
+  const {sizeDp, upwardOffsetDp} = shape;
   const sizePx = PixelRatio.getPixelSizeForLayoutSize(sizeDp);
   const surface = Skia.Surface.Make(sizePx, sizePx);
   if (surface === null) {
@@ -79,13 +79,13 @@ function createIcon(shape: MarkerShape, colors: MapColors): MapIcon {
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('transparent'));
   canvas.scale(sizePx / sizeDp, sizePx / sizeDp);
-  canvas.translate(sizeDp / 2, sizeDp / 2 + liftDp);
+  canvas.translate(sizeDp / 2, sizeDp / 2 + upwardOffsetDp);
   drawMarker(canvas, shape, colors);
   const image = surface.makeImageSnapshot();
   surface.dispose();
 
   const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  const anchor = {x: 0.5, y: 0.5 + liftDp / sizeDp};
+  const anchor = {x: 0.5, y: 0.5 + upwardOffsetDp / sizeDp};
   const icon = {uri, sizePx, sizeDp, anchor};
   imagesByIcon.set(icon, image);
   return icon;

@@ -6,11 +6,11 @@ export type MarkerColor = {
 
 /** SVG paths are in dp about the marker's position. */
 export interface MarkerShape {
-  /** The side of the square picture, which includes the outline and the shadow. */
+  /** The side of the square image, which includes the outline and the shadow. */
   sizeDp: number;
-  /** How far the picture's centre lies above the position. */
-  liftDp: number;
-  /** The side of the square that labels keep clear. */
+  /** How far the image's centre lies above the position. */
+  upwardOffsetDp: number;
+  /** The side of the square that no label may overlap. */
   extentDp: number;
   body: {path: string; color: MarkerColor};
   glyph?: {path: string; color: MarkerColor};
@@ -31,7 +31,7 @@ function createPinShape(radius: number, color: MarkerColor): MarkerShape {
     `C${radius} ${-1.1 * radius} ${control} 0 -1Z`;
   return {
     sizeDp: Math.ceil(2.8 * radius) + 12,
-    liftDp: 1.4 * radius,
+    upwardOffsetDp: 1.4 * radius,
     extentDp: 2.8 * radius,
     body: {path, color},
     glyph: {path: describeCircle(0.38 * radius, centreY), color: 'onMarker'},
@@ -41,7 +41,7 @@ function createPinShape(radius: number, color: MarkerColor): MarkerShape {
 function createDiscShape(radius: number, color: MarkerColor): MarkerShape {
   return {
     sizeDp: 2 * radius + 12,
-    liftDp: 0,
+    upwardOffsetDp: 0,
     extentDp: 2 * radius + 2,
     body: {path: describeCircle(radius), color},
   };

@@ -3,7 +3,7 @@ import {useServices} from '../../generic/useServices';
 import type {DepthMapView} from '../../records/scans/useDepthMap';
 import {useSaveSpot} from '../../saveSpot/useSaveSpot';
 
-/** The returned function offers to save a spot at a position, with the depth that the map has there. */
+/** The returned function opens the Save spot sheet for a position, with the depth that the map has there. */
 export function useAddSpot({
   getDepthM,
 }: DepthMapView): (position: Position) => void {

@@ -7,7 +7,7 @@ import {useSettings} from '../../generic/useSettings';
 import {useMapColors} from '../useMapColors';
 import {createDepthScale, createHardnessScale} from './bandScales';
 
-/** The lower limits of the first and last highlighted bands, in metres, which outlive a change of the levels. */
+/** The lower limits of the first and last highlighted bands, in metres, which stay valid when the levels change. */
 export interface DepthHighlight {
   fromM: number;
   toM: number;

@@ -59,7 +59,7 @@ interface HighlightOptionsProps {
   onChange(highlight: DepthHighlight | null): void;
 }
 
-/** The range moves by whole bands, and one limit pushes the other along. */
+/** The range moves by whole bands, and a limit that passes the other one moves both. */
 export function HighlightOptions({
   scale: {levels, interval, highlight},
   onChange,

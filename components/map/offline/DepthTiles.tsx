@@ -11,7 +11,7 @@ import {DepthDrawing, type TileDrawing} from './DepthDrawing';
 
 const MINOR_CONTOUR_WIDTH_DP = 0.7;
 const MAJOR_CONTOUR_WIDTH_DP = 1;
-/** Zoomed out beyond this scale, contours get thinner so that they do not bury the bands. */
+/** Zoomed out beyond this scale, contours get thinner so that they do not cover the bands. */
 const FULL_WIDTH_METRES_PER_DP = 1.5;
 const MIN_WIDTH_FRACTION = 0.3;
 

@@ -52,7 +52,7 @@ export const GridLines = memo(function GridLines({
   const majorColor = toUniform(colors.majorGridLine);
   const uniforms = useDerivedValue(() => {
     const {lat, lon, zoom} = camera.get();
-    // A fixed anchor nearby keeps the lines still on the water while the camera moves.
+    // A fixed anchor nearby keeps the lines at fixed positions while the camera moves.
     const anchor = {lat: Math.round(lat * 4) / 4, lon: Math.round(lon), zoom};
     const spacing = spacingM / getMetresPerDp(anchor);
     const period = spacing * CELLS_PER_MAJOR_LINE;

@@ -21,7 +21,7 @@ export function MapButtons({
   onLayersPress,
 }: MapButtonsProps): ReactElement {
   const {t} = useTranslation();
-  const {locate, isLocating} = useLocatePhone(viewport);
+  const {locatePhone, isLocating} = useLocatePhone(viewport);
   return (
     <ButtonColumn hasFooter={hasFooter}>
       <RoundButton
@@ -41,7 +41,7 @@ export function MapButtons({
             icon="crosshairs-gps"
             accessibilityLabel={t('map.controls.locate')}
             selected={isLocating}
-            onPress={locate}
+            onPress={locatePhone}
           />
           <FollowButton viewport={viewport} />
         </>

@@ -12,7 +12,7 @@ interface MapChromeProps {
   notices: ReactNode;
   buttons: ReactNode;
   tools: ReactNode;
-  /** Takes the place of the tools. */
+  /** Replaces the tools. */
   panel: ReactElement | null;
 }
 

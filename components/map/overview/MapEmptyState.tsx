@@ -15,7 +15,7 @@ export function MapEmptyState({
   children,
 }: PropsWithChildren<{viewport: MapViewport}>): ReactElement {
   const {t} = useTranslation();
-  const {locate, isLocating} = useLocatePhone(viewport);
+  const {locatePhone, isLocating} = useLocatePhone(viewport);
   return (
     <Screen>
       <View style={styles.header}>{children}</View>
@@ -27,7 +27,7 @@ export function MapEmptyState({
           icon="crosshairs-gps"
           label={t('map.empty.showPosition')}
           loading={isLocating}
-          onPress={locate}
+          onPress={locatePhone}
           style={styles.action}
         />
       </EmptyState>

@@ -78,7 +78,7 @@ export function MapScreen(): ReactElement {
         <EmptyState
           icon="alert-circle-outline"
           message={t('common.loadFailed')}
-          action={{label: t('common.retry'), onPress: content.retry}}
+          action={{label: t('common.retry'), onPress: content.reloadSpots}}
         />
       );
     }

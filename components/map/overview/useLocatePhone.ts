@@ -3,9 +3,9 @@ import {useMutation} from '@tanstack/react-query';
 import {useRequestPosition} from '../../generic/useRequestPosition';
 import type {MapViewport} from '../view/MapViewport';
 
-/** `locate` centres the map on the phone, asking for the permission if needed. */
+/** `locatePhone` centres the map on the phone, asking for the permission if needed. */
 export function useLocatePhone(viewport: MapViewport): {
-  locate(): void;
+  locatePhone(): void;
   isLocating: boolean;
 } {
   const requestPosition = useRequestPosition();
@@ -13,5 +13,5 @@ export function useLocatePhone(viewport: MapViewport): {
     mutationFn: requestPosition,
     onSuccess: position => position && viewport.centreOn(position),
   });
-  return {locate: () => mutate(), isLocating: isPending};
+  return {locatePhone: () => mutate(), isLocating: isPending};
 }

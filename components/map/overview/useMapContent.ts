@@ -40,8 +40,7 @@ export interface MapScreenContent extends LiveContent {
   bounds: Bounds | null;
   isLoading: boolean;
   isFailed: boolean;
-  /** Reads the spots again after a failure. */
-  retry(): void;
+  reloadSpots(): void;
   selection: MapSelection;
   updateSelection(changes: Partial<MapSelection>): void;
 }
@@ -86,7 +85,7 @@ export function useMapContent(): MapScreenContent {
     bounds,
     isLoading: isPending || depthMap.status === 'building',
     isFailed: isError,
-    retry: () => void refetch(),
+    reloadSpots: () => void refetch(),
     selection,
     updateSelection: changes =>
       setSelection(current => ({...current, ...changes})),

@@ -14,11 +14,11 @@ export const SIDE_DOCK_WIDTH_DP = 352;
 /** How much of the window's height a low sheet covers above the tab bar. */
 const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
-/** With less of the map above a panel, the footer is hidden to leave room for the subject. */
+/** With less of the map above a panel, the footer is hidden to leave room for the selection. */
 const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
 
 export interface MapFrame {
-  /** Panels stand at the left of a wide screen, and lie along the bottom of a narrow one. */
+  /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */
   isWide: boolean;
   isShort: boolean;
   safeInsets: Insets;
@@ -29,7 +29,7 @@ export interface MapFrame {
   onDockLayout(event: LayoutChangeEvent): void;
 }
 
-/** Divides the screen, and tells the viewport which part of the map stays uncovered. */
+/** Divides the screen, and sets the viewport's insets to what the controls cover. */
 export function useMapFrame(
   viewport: MapViewport,
   {hasPanel, isLayersOpen}: {hasPanel: boolean; isLayersOpen: boolean},

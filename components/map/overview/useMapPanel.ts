@@ -72,7 +72,7 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   }, []);
 
   /** While a tool is open, any selection marks a point instead of opening `card`. */
-  const select = (
+  const handleSelection = (
     {lat, lon}: Position,
     card: MapPanel,
     spotId: string | null = null,
@@ -90,7 +90,7 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   };
 
   const selectPosition = (position: Position): void =>
-    select(position, {type: 'point', position});
+    handleSelection(position, {type: 'point', position});
 
   useBackButton(isLayersOpen || panel !== null, () =>
     isLayersOpen ? setIsLayersOpen(false) : void replacePanel(null),
@@ -111,8 +111,8 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
       }
     },
     selectSpot: useStableCallback((spot: Spot) =>
-      select(spot, {type: 'spot', spotId: spot.id}, spot.id),
+      handleSelection(spot, {type: 'spot', spotId: spot.id}, spot.id),
     ),
-    selectHome: homePosition => select(homePosition, {type: 'home'}),
+    selectHome: homePosition => handleSelection(homePosition, {type: 'home'}),
   };
 }

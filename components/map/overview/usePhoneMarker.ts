@@ -7,7 +7,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {useServices} from '../../generic/useServices';
 import type {MapMarker} from '../content/mapMarker';
 
-/** The phone's position while the screen is in front, if the permission has been granted. */
+/** The phone's position while the screen has focus, if the permission has been granted. */
 export function usePhoneMarker(): MapMarker | null {
   const {t} = useTranslation();
   const {location} = useServices();

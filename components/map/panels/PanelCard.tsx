@@ -19,7 +19,7 @@ interface PanelCardProps {
   onClose?(): void;
 }
 
-/** A card that leaves the map usable, unlike a sheet. Its body scrolls when the height runs out. */
+/** A card that leaves the map usable, unlike a sheet. Its body scrolls when it overflows. */
 export function PanelCard({
   title,
   subtitle,

@@ -26,7 +26,7 @@ interface PointCardProps {
   onClose(): void;
 }
 
-/** What the map knows about a tapped position. */
+/** The map's data at a tapped position. */
 export function PointCard({
   position,
   depthMap,

@@ -7,7 +7,7 @@ import {useFormat} from '../../generic/useFormat';
 import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 
-/** The returned function asks first, because Return will drive the boat to `position`. */
+/** The returned function requests confirmation, because Return will drive the boat to `position`. */
 export function useMoveHome(
   onMoved: () => void,
 ): (position: Position) => Promise<void> {

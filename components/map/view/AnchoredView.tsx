@@ -16,7 +16,7 @@ interface AnchoredViewProps extends ViewProps, Size {
   camera: SharedValue<MapCamera>;
   position: Position;
   /** How far the view's centre lies above `position`. */
-  liftDp?: number;
+  upwardOffsetDp?: number;
 }
 
 /** Stays on a position of the map without a React render. Its parent must fill the viewport. */
@@ -25,7 +25,7 @@ export function AnchoredView({
   position: {lat, lon},
   width,
   height,
-  liftDp = 0,
+  upwardOffsetDp = 0,
   ...viewProps
 }: AnchoredViewProps): ReactElement {
   const placement = useAnimatedStyle(() => {
@@ -36,7 +36,7 @@ export function AnchoredView({
     width,
     height,
     marginLeft: -width / 2,
-    marginTop: -height / 2 - liftDp,
+    marginTop: -height / 2 - upwardOffsetDp,
   };
   return (
     <Animated.View {...viewProps} style={[styles.view, frame, placement]} />

@@ -12,7 +12,7 @@ import type {MapViewport} from './MapViewport';
 /** What one column of buttons covers of the map. */
 export const BUTTON_COLUMN_WIDTH_DP = TOUCH_TARGET + SPACING.sm;
 
-/** Buttons down the right edge, which continue in a second column when the height runs out. */
+/** Buttons down the right edge, which wrap into a second column when they overflow. */
 export function ButtonColumn({
   hasFooter = true,
   children,

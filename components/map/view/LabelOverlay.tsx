@@ -11,14 +11,14 @@ import {MARKER_SHAPES} from '../content/markerShapes';
 import {AnchoredView} from './AnchoredView';
 import {
   CAPTION_STYLE,
-  FIGURE_STYLE,
+  NUMERIC_LABEL_STYLE,
   MAX_LABEL_FONT_SCALE,
   MAX_LABEL_WIDTH_DP,
 } from './labelMetrics';
 import {
   toViewportBox,
   type CaptionBox,
-  type FigureLabel,
+  type PositionedLabel,
   type LabelLayout,
 } from './layOutLabels';
 
@@ -71,7 +71,7 @@ const MarkerLabel = memo(function MarkerLabel({
       position={position}
       width={TOUCH_TARGET}
       height={TOUCH_TARGET}
-      liftDp={MARKER_SHAPES[kind].liftDp}
+      upwardOffsetDp={MARKER_SHAPES[kind].upwardOffsetDp}
       accessible
       accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={marker.accessibilityLabel}
@@ -89,12 +89,12 @@ const MarkerLabel = memo(function MarkerLabel({
   );
 });
 
-const Figure = memo(function Figure({
+const NumericLabelText = memo(function NumericLabelText({
   camera,
   label: {text, position, box},
 }: {
   camera: SharedValue<MapCamera>;
-  label: FigureLabel;
+  label: PositionedLabel;
 }): ReactElement {
   const styles = useStyles();
   return (
@@ -105,10 +105,10 @@ const Figure = memo(function Figure({
       height={box.height}
       aria-hidden>
       <Text
-        testID="map-figure"
+        testID="map-numeric-label"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={[styles.label, styles.figure]}>
+        style={[styles.label, styles.numericLabel]}>
         {text}
       </Text>
     </AnchoredView>
@@ -119,7 +119,7 @@ interface LabelOverlayProps {
   camera: SharedValue<MapCamera>;
   settledCamera: MapCamera;
   markers: MapMarker[];
-  /** Left out of `layout`, so that the labels stay still; they hide the labels that would cover them. */
+  /** Left out of `layout`, so that their moves cause no new layout; labels that overlap them are hidden. */
   movingMarkers: MapMarker[];
   layout: LabelLayout;
 }
@@ -139,7 +139,9 @@ export function LabelOverlay({
   const movingBoxes = movingMarkers.map(marker =>
     getMarkerBox(marker, settledCamera),
   );
-  const figures = layout.figures.filter(({box}) => isClear(box, movingBoxes));
+  const numericLabels = layout.numericLabels.filter(({box}) =>
+    isClear(box, movingBoxes),
+  );
   const findCaptionBox = (marker: MapMarker): CaptionBox | undefined => {
     const box = layout.captions.get(marker.id);
     const markerBox = getMarkerBox(marker, settledCamera);
@@ -149,8 +151,8 @@ export function LabelOverlay({
   };
   return (
     <View style={styles.overlay}>
-      {figures.map(label => (
-        <Figure
+      {numericLabels.map(label => (
+        <NumericLabelText
           key={`${label.position.lat},${label.position.lon}`}
           camera={camera}
           label={label}
@@ -181,5 +183,5 @@ const useStyles = createThemedStyles(({name}) => ({
     backgroundColor: MAP_COLORS[name].labelBackground,
   },
   caption: {...CAPTION_STYLE, borderRadius: 5},
-  figure: {...FIGURE_STYLE, borderRadius: 4},
+  numericLabel: {...NUMERIC_LABEL_STYLE, borderRadius: 4},
 }));

@@ -6,7 +6,7 @@ import {SPACING} from '../../../stylesheets';
 
 /** What the footer covers of the map. */
 export const FOOTER_HEIGHT_DP = 44;
-/** On a lower map the footer would cover the subject. */
+/** On a lower map the footer would cover the content. */
 export const MIN_HEIGHT_FOR_FOOTER_DP = 160;
 
 export type FooterInsets = Omit<Insets, 'top'>;

@@ -30,7 +30,7 @@ import {useLabelLayout} from './useLabelLayout';
 import {useSpotMarkers, type SpotOptions} from './useSpotMarkers';
 import {useStableCallback} from './useStableCallback';
 
-/** Pins and labels are prepared this far beyond each edge, so that a pan finds them in place. */
+/** Pins and labels are prepared this far beyond each edge, so that a pan reveals them without a render. */
 const PRELOAD_MARGIN_DP = 100;
 
 export interface MapScene extends SpotOptions, HomeOptions {
@@ -89,14 +89,20 @@ export function MapLayers({
     [home, spots, sceneMarkers],
   );
   const route = scene.shapeLayers.route ?? NO_SHAPES;
-  // A boat has a caption only while it stands still at its last position.
-  const stillBoat = boat?.marker.caption === undefined ? null : boat.marker;
+  // A boat has a caption only while its position is stale, so its moves cause no new layout.
+  const staleBoatMarker =
+    boat?.marker.caption === undefined ? null : boat.marker;
   const labelledMarkers = useMemo(
-    () => (stillBoat ? [...markers, stillBoat] : markers),
-    [markers, stillBoat],
+    () => (staleBoatMarker ? [...markers, staleBoatMarker] : markers),
+    [markers, staleBoatMarker],
   );
   const labelLayout = useLabelLayout(
-    {markers: labelledMarkers, figures: home.figures, overlay, route},
+    {
+      markers: labelledMarkers,
+      numericLabels: home.numericLabels,
+      overlay,
+      route,
+    },
     {camera: settledCamera, size: loadedSize, freeArea},
   );
 

@@ -9,7 +9,7 @@ import {FrozenWhenHidden} from './FrozenWhenHidden';
 import {MapLayers, type MapScene} from './MapLayers';
 
 interface MapViewProps extends MapScene {
-  /** Shown while there is no position to look at. */
+  /** Shown while there is no position for the camera. */
   placeholder: ReactNode;
 }
 

@@ -23,7 +23,7 @@ import type {Bounds, Position} from '../../../models/position';
 const NO_INSETS: Insets = {top: 0, right: 0, bottom: 0, left: 0};
 
 const FIT_PADDING_DP = 18;
-/** A followed or selected position may stray this far from the centre, as a fraction of the free area. */
+/** A followed or selected position may be this far from the centre, as a fraction of the free area. */
 const MAX_BOAT_OFFSET = 0.25;
 const MAX_SELECTION_OFFSET = 0.42;
 /** Further out than this, centring on a position also zooms in. */
@@ -49,7 +49,7 @@ export interface ViewportLayout {
 
 interface ViewportState extends ViewportLayout {
   focus: MapFocus;
-  /** Where the camera rests or is heading; null until there is something to show. */
+  /** The idle camera, or the target of its animation; null until there is content. */
   camera: MapCamera | null;
   request: CameraRequest | null;
 }
@@ -178,17 +178,17 @@ export class MapViewport {
   private applyFocus(): void {
     const {focus, camera, contentBounds, boatPosition} = this.store.getState();
     if (focus.type === 'bounds') {
-      this.fit(focus.bounds);
+      this.fitBounds(focus.bounds);
     } else if (focus.type === 'position') {
       this.keepInView(focus.position, MAX_SELECTION_OFFSET);
     } else if (focus.type === 'boat' && boatPosition) {
       this.keepInView(boatPosition, MAX_BOAT_OFFSET);
     } else if (contentBounds && (focus.type === 'content' || !camera)) {
-      this.fit(contentBounds);
+      this.fitBounds(contentBounds);
     }
   }
 
-  private fit(bounds: Bounds): void {
+  private fitBounds(bounds: Bounds): void {
     const {camera, size, insets} = this.store.getState();
     if (!size) {
       return;

@@ -18,7 +18,7 @@ export const CAPTION_STYLE = {
   lineHeight: 17,
   paddingHorizontal: 5,
 };
-export const FIGURE_STYLE = {
+export const NUMERIC_LABEL_STYLE = {
   fontSize: 11,
   lineHeight: 13,
   paddingHorizontal: 3,

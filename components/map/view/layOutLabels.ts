@@ -12,7 +12,11 @@ import {
 import {toScreenOffset} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
 import {getMarkerBox, getZIndex, type MapMarker} from '../content/mapMarker';
-import {CAPTION_STYLE, estimateLabelSize, FIGURE_STYLE} from './labelMetrics';
+import {
+  CAPTION_STYLE,
+  estimateLabelSize,
+  NUMERIC_LABEL_STYLE,
+} from './labelMetrics';
 import {pickContourLabels, type LabelView} from './pickContourLabels';
 
 const CAPTION_GAP_DP = 2;
@@ -31,12 +35,12 @@ const CAPTION_SIDES: Point[] = [
 ];
 
 /** A number on the map: the depth of a contour, or the radius of a range ring. */
-export interface Figure {
+export interface NumericLabel {
   text: string;
   position: Position;
 }
 
-export interface FigureLabel extends Figure {
+export interface PositionedLabel extends NumericLabel {
   box: Box;
 }
 
@@ -47,8 +51,8 @@ export interface CaptionBox extends Box {
 
 export interface LabelContent {
   markers: MapMarker[];
-  figures: Figure[];
-  /** Contour labels keep off these, where they would read as waypoint numbers. */
+  numericLabels: NumericLabel[];
+  /** Contour labels must not overlap these, where they would look like waypoint numbers. */
   routeLines: Position[][];
   /** The layer whose contours get labels. */
   contours: {layer: DepthLayer; formatLevel(level: number): string} | null;
@@ -56,7 +60,7 @@ export interface LabelContent {
 
 export interface LabelLayout {
   captions: Map<string, CaptionBox>;
-  figures: FigureLabel[];
+  numericLabels: PositionedLabel[];
 }
 
 function getCaptionBox(
@@ -118,9 +122,9 @@ function layOutCaptions(
   return captions;
 }
 
-/** Markers take precedence over captions, and captions over figures. */
+/** Markers take precedence over captions, and captions over numeric labels. */
 export function layOutLabels(
-  {markers, figures, routeLines, contours}: LabelContent,
+  {markers, numericLabels, routeLines, contours}: LabelContent,
   view: LabelView,
 ): LabelLayout {
   const {camera} = view;
@@ -131,17 +135,17 @@ export function layOutLabels(
   );
   const isFree = (box: Box): boolean =>
     isClear(box, obstacles) && !polylines.some(line => isCrossedBy(box, line));
-  const contourFigures = contours
+  const contourLabels = contours
     ? pickContourLabels(contours.layer, view, isFree).map(
         ({level, position}) => ({text: contours.formatLevel(level), position}),
       )
     : [];
-  const candidates = [...figures, ...contourFigures].map(figure => ({
-    ...figure,
+  const candidates = [...numericLabels, ...contourLabels].map(label => ({
+    ...label,
     box: {
-      ...toScreenOffset(camera, figure.position),
-      ...estimateLabelSize(figure.text, FIGURE_STYLE),
+      ...toScreenOffset(camera, label.position),
+      ...estimateLabelSize(label.text, NUMERIC_LABEL_STYLE),
     },
   }));
-  return {captions, figures: selectFreeLabels(candidates, obstacles)};
+  return {captions, numericLabels: selectFreeLabels(candidates, obstacles)};
 }

@@ -40,7 +40,7 @@ interface SurfaceProps extends Pick<
   depthLayer: DepthLayer | null;
 }
 
-/** A renderer that takes over starts where the other one was, not at the last request. */
+/** A new renderer starts at `settledCamera`, not at a `request` that the previous one has applied. */
 function useCameraRequest(
   request: CameraRequest | null,
   settledCamera: MapCamera,

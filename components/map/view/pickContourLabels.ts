@@ -25,7 +25,7 @@ const MIN_MINOR_CLEARANCE_DP = 10;
 /** How many labels of its level a major contour gets before a minor one gets its first. */
 const MAJOR_RANK_OFFSET = 3;
 
-/** Where contours lie close together, only the heavier major ones can be told apart. */
+/** Where contours lie close together, only the wider major ones are distinguishable. */
 function getMinClearanceDp({isMajor}: ContourLabel): number {
   return isMajor ? MIN_MAJOR_CLEARANCE_DP : MIN_MINOR_CLEARANCE_DP;
 }
@@ -54,7 +54,7 @@ export interface LabelView {
   freeArea: Box;
 }
 
-/** Spreads labels evenly over the view and over the levels, on stretches where contours lie apart. */
+/** Spreads labels evenly over the view and over the levels, on sections with enough clearance from other contours. */
 export function pickContourLabels(
   {origin, tiles}: DepthLayer,
   {camera, size}: LabelView,

@@ -11,7 +11,7 @@ import {useFormat} from '../../generic/useFormat';
 import type {MapMarker} from '../content/mapMarker';
 import {createRingShapes} from '../content/shapes';
 import {useMapColors} from '../useMapColors';
-import type {Figure} from './layOutLabels';
+import type {NumericLabel} from './layOutLabels';
 
 export interface HomeOptions {
   homePosition?: Position | null;
@@ -21,10 +21,10 @@ export interface HomeOptions {
 interface HomeContent {
   markers: MapMarker[];
   rings: MapShapes;
-  figures: Figure[];
+  numericLabels: NumericLabel[];
 }
 
-const NO_HOME: HomeContent = {markers: [], rings: NO_SHAPES, figures: []};
+const NO_HOME: HomeContent = {markers: [], rings: NO_SHAPES, numericLabels: []};
 /** Closer to the middle of the view than this, Home gives no useful direction for the ring labels. */
 const MIN_LABEL_DIRECTION_M = 5;
 
@@ -46,7 +46,7 @@ export function useHomeContent(
     const {x, y} = project(fromScreenOffset(camera, freeArea));
     const angle =
       Math.hypot(x, y) < MIN_LABEL_DIRECTION_M ? Math.PI / 2 : Math.atan2(y, x);
-    const figures = radiiM.map(radiusM => {
+    const numericLabels = radiiM.map(radiusM => {
       const position = unproject({
         x: radiusM * Math.cos(angle),
         y: radiusM * Math.sin(angle),
@@ -61,6 +61,6 @@ export function useHomeContent(
       onPress: onHomePress,
     };
     const rings = createRingShapes(homePosition, radiiM, colors);
-    return {markers: [marker], rings, figures};
+    return {markers: [marker], rings, numericLabels};
   }, [homePosition, onHomePress, camera, freeArea, colors, format, t]);
 }

@@ -11,13 +11,13 @@ import {
 } from './layOutLabels';
 import type {LabelView} from './pickContourLabels';
 
-interface Content extends Pick<LabelContent, 'markers' | 'figures'> {
+interface Content extends Pick<LabelContent, 'markers' | 'numericLabels'> {
   overlay: DepthOverlay | null;
   route: MapShapes;
 }
 
 export function useLabelLayout(
-  {markers, figures, overlay, route}: Content,
+  {markers, numericLabels, overlay, route}: Content,
   {camera, size, freeArea}: LabelView,
 ): LabelLayout {
   const format = useFormat();
@@ -28,8 +28,8 @@ export function useLabelLayout(
     };
     const routeLines = route.lines.map(line => line.points);
     return layOutLabels(
-      {markers, figures, routeLines, contours},
+      {markers, numericLabels, routeLines, contours},
       {camera, size, freeArea},
     );
-  }, [markers, figures, overlay, route, camera, size, freeArea, format]);
+  }, [markers, numericLabels, overlay, route, camera, size, freeArea, format]);
 }

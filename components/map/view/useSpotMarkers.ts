@@ -51,7 +51,7 @@ export function useSpotMarkers(
             }),
       onPress: onSpotPress && (() => onSpotPress(spot)),
     });
-    // Spots that no zoom separates come out of their cluster one by one.
+    // Spots that no zoom separates are selected from their cluster one at a time.
     const openCluster = (members: Spot[]): void => {
       const bounds = getBounds(members);
       if (bounds && camera.zoom < MAX_ZOOM) {

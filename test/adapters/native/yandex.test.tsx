@@ -97,7 +97,7 @@ describe('initialisation', () => {
 });
 
 describe('camera', () => {
-  test('the first request is the initial region, and is not sent again', () => {
+  test('the first request is sent only as the initial region', () => {
     const {updateProps} = renderMap();
     updateProps({isDark: true});
     expect(getMap().props.initialRegion).toEqual(CAMERA);

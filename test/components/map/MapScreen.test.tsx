@@ -30,7 +30,7 @@ import {
   getCamera,
   layOutMaps,
   listDrawnElements,
-  listFigureTexts,
+  listNumericLabelTexts,
   longPressMap,
   MAP_SIZE,
   openMap,
@@ -121,7 +121,7 @@ describe('the depth map', () => {
   test('has labelled contours', async () => {
     await openSurveyedLake();
 
-    expect(listFigureTexts()).toContain('4');
+    expect(listNumericLabelTexts()).toContain('4');
   });
 
   test('has a legend', async () => {
@@ -136,7 +136,7 @@ describe('the depth map', () => {
     await runInApp(() => services.settings.update({sonarMode: false}));
 
     expect(listDrawnElements('skPicture')).toEqual([]);
-    expect(listFigureTexts()).toEqual([]);
+    expect(listNumericLabelTexts()).toEqual([]);
     expect(screen.queryByLabelText(/^Depth colours/)).toBeNull();
   });
 
@@ -146,8 +146,8 @@ describe('the depth map', () => {
     await runInApp(() => services.settings.update({depthUnit: 'ft'}));
     await advanceTime(2000);
 
-    expect(listFigureTexts()).toContain('10');
-    expect(listFigureTexts().join('')).toMatch(/^\d+$/);
+    expect(listNumericLabelTexts()).toContain('10');
+    expect(listNumericLabelTexts().join('')).toMatch(/^\d+$/);
   });
 
   test('gives the depth at a tap', async () => {
@@ -244,7 +244,7 @@ describe('spots', () => {
     expect(screen.getByRole('button', {name: 'Send boat'})).toBeEnabled();
   });
 
-  test('the card leads to the record, which leads back to the card', async () => {
+  test('the card and the record link to each other', async () => {
     await openWithBoat([{}]);
     await activateMarker(/^Reed bed/);
     await press('Details');

@@ -27,7 +27,7 @@ test('the camera follows growing content', () => {
   expect(getCamera().zoom).toBeCloseTo(zoom - 1);
 });
 
-test('once the user has moved the map, growing content leaves it alone', () => {
+test('growing content does not move a camera that the user has moved', () => {
   const {viewport, getCamera} = createViewport();
   viewport.panBy({x: 50, y: 0});
   const camera = getCamera();

@@ -22,9 +22,14 @@ function createMarker(id, x, y, kind = 'spot') {
   };
 }
 
-function layOut({markers = [], figures = [], routeLines = [], tiles = []}) {
+function layOut({
+  markers = [],
+  numericLabels = [],
+  routeLines = [],
+  tiles = [],
+}) {
   const contours = {layer: createDepthLayer(tiles), formatLevel: String};
-  return layOutLabels({markers, figures, routeLines, contours}, view);
+  return layOutLabels({markers, numericLabels, routeLines, contours}, view);
 }
 
 test('of two captions that collide, the selected spot keeps the side below', () => {
@@ -60,14 +65,14 @@ test('a caption that the edge would cut is dropped', () => {
   const freeArea = {x: 0, y: 0, width: 60, height: 400};
 
   const {captions} = layOutLabels(
-    {markers, figures: [], routeLines: [], contours: null},
+    {markers, numericLabels: [], routeLines: [], contours: null},
     {...view, freeArea},
   );
 
   expect(captions.has('spot')).toBe(false);
 });
 
-test('a contour label keeps off a route', () => {
+test('a contour label does not overlap a route', () => {
   const tiles = [
     {
       ...createTile(0, 0, 1),
@@ -77,8 +82,12 @@ test('a contour label keeps off a route', () => {
   const createLine = x =>
     [200, -200].map(y => fromScreenOffset(camera, {x, y}));
 
-  expect(layOut({tiles, routeLines: [createLine(40)]}).figures).toHaveLength(1);
-  expect(layOut({tiles, routeLines: [createLine(5)]}).figures).toHaveLength(0);
+  expect(
+    layOut({tiles, routeLines: [createLine(40)]}).numericLabels,
+  ).toHaveLength(1);
+  expect(
+    layOut({tiles, routeLines: [createLine(5)]}).numericLabels,
+  ).toHaveLength(0);
 });
 
 test('a caption with no free side is dropped', () => {
@@ -96,8 +105,8 @@ test('a caption with no free side is dropped', () => {
   expect(captions.has('enclosed')).toBe(false);
 });
 
-test('a figure that overlaps a pin, a caption or another figure is dropped', () => {
-  const figures = [
+test('a numeric label that overlaps a pin, a caption or another label is dropped', () => {
+  const numericLabels = [
     [0, -12],
     [40, 12],
     [0, 80],
@@ -107,9 +116,9 @@ test('a figure that overlaps a pin, a caption or another figure is dropped', () 
     position: fromScreenOffset(camera, {x, y}),
   }));
 
-  const layout = layOut({markers: [createMarker('spot', 0, 0)], figures});
+  const layout = layOut({markers: [createMarker('spot', 0, 0)], numericLabels});
 
-  expect(layout.figures.map(figure => figure.text)).toEqual(['2']);
+  expect(layout.numericLabels.map(label => label.text)).toEqual(['2']);
 });
 
 test('contour labels do not overlap', () => {
@@ -121,9 +130,9 @@ test('contour labels do not overlap', () => {
     clearanceM: 20,
   }));
 
-  const {figures} = layOut({tiles: [{...createTile(0, 0, 1), labels}]});
+  const {numericLabels} = layOut({tiles: [{...createTile(0, 0, 1), labels}]});
 
-  const boxes = figures.map(figure => figure.box);
+  const boxes = numericLabels.map(label => label.box);
   expect(boxes.length).toBeGreaterThan(1);
   expect(
     boxes.filter(box =>
@@ -137,5 +146,5 @@ test('a contour is not labelled where another one runs through the label', () =>
   const [x, y] = tile.contours[1].lines[0];
   const labels = [{x: x - 0.2, y, level: 0, isMajor: true, clearanceM: 0.2}];
 
-  expect(layOut({tiles: [{...tile, labels}]}).figures).toEqual([]);
+  expect(layOut({tiles: [{...tile, labels}]}).numericLabels).toEqual([]);
 });

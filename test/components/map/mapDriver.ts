@@ -79,10 +79,10 @@ export function listDrawnElements(type) {
     .map(node => node.props);
 }
 
-export function listFigureTexts() {
+export function listNumericLabelTexts() {
   return screen
-    .queryAllByTestId('map-figure', {includeHiddenElements: true})
-    .map(figure => figure.props.children);
+    .queryAllByTestId('map-numeric-label', {includeHiddenElements: true})
+    .map(label => label.props.children);
 }
 
 /** Stores a scan of north-south passes over the simulated lake, `halfSizeM` each way from its centre. */

@@ -10,6 +10,7 @@ import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {createFakeOnlineMap} from '../../fakes/createFakeOnlineMap';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
+import {RELOCATION_MS} from '../../support/fixDurations';
 import {advanceTime, press, renderApp, runInApp} from '../../support/renderApp';
 import {
   createSurveyedWater,
@@ -94,7 +95,7 @@ describe('the online map', () => {
     onlineMap.calls.length = 0;
 
     simulation.devices.fullBoat.setPosition(getLakePosition(5, 20));
-    await advanceTime(3000);
+    await advanceTime(RELOCATION_MS);
 
     const layerNames = onlineMap.calls
       .filter(({name}) => name === 'setShapes')
@@ -157,7 +158,7 @@ describe('the online map', () => {
   });
 });
 
-describe('the grid takes over with pins, track and boat', () => {
+describe('the grid is the fallback, with pins, track and boat', () => {
   test('without an API key', async () => {
     await openLake(null);
 
@@ -215,7 +216,7 @@ describe('consent', () => {
     expect(onlineMap.calls).toEqual([]);
   });
 
-  test('a refusal is remembered, and nothing is initialised', async () => {
+  test('a refusal prevents initialisation after a restart too', async () => {
     const onlineMap = createFakeOnlineMap();
     const app = await openLake(onlineMap, {consent: 'unasked'});
 

@@ -55,7 +55,7 @@ describe('the Route tool', () => {
     expect(screen.queryByRole('button', {name: /^Route/})).toBeNull();
   });
 
-  test('cannot save one waypoint, and says why', async () => {
+  test('disables Save with a reason for one waypoint', async () => {
     await openTool('Route');
 
     await tapPoints([0, 20]);

@@ -16,10 +16,17 @@ async function createService(initialize) {
 
 afterEach(() => jest.useRealTimers());
 
-test('the SDK starts once, and only when a map is shown', async () => {
+test('the SDK does not start before a map is shown', async () => {
+  const initialize = jest.fn(async () => {});
+
+  await createService(initialize);
+
+  expect(initialize).not.toHaveBeenCalled();
+});
+
+test('the SDK starts once for several maps', async () => {
   const initialize = jest.fn(async () => {});
   const {onlineMap, getStatus} = await createService(initialize);
-  expect(initialize).not.toHaveBeenCalled();
 
   onlineMap.acquire();
   onlineMap.acquire();
