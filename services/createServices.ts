@@ -1,7 +1,7 @@
 import type {Adapters} from '../adapters';
-import {toPosition} from '../models/position';
 import {type BoatServices, createBoatServices} from './boat';
 import {createDeviceServices, type DeviceServices} from './connection';
+import {followDevicePosition} from './connection/followDevicePosition';
 import {type CoreServices, createCoreServices} from './core';
 import {createDepthMapServices, type DepthMapServices} from './depthMap';
 import {createFirmwareServices, type FirmwareServices} from './firmware';
@@ -45,19 +45,4 @@ function addFeatureServices(core: CoreServices): Services {
     ...createMapServices(withSonar),
   };
   return {...features, ...createTransferServices(features)};
-}
-
-function followDevicePosition({
-  connections,
-  currentWater,
-  disposer,
-}: Services): void {
-  disposer.add(
-    connections.onStatus(({status}) => {
-      const position = toPosition(status);
-      if (position) {
-        currentWater.reportPosition(position);
-      }
-    }),
-  );
 }

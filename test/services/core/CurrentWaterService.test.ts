@@ -1,5 +1,8 @@
+import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
 import {createTestServices} from '../../support/createTestServices';
+import {installFakeTimers} from '../../support/fakeTimers';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 
 let environment;
 let records;
@@ -91,4 +94,20 @@ describe('a failed write', () => {
       currentWater.reportPosition(getLakePosition(0, 0)),
     ).resolves.toBeUndefined();
   });
+});
+
+test('two devices over 300 m apart cause no repeated writes', async () => {
+  const {adapters, services, simulation} = environment;
+  installFakeTimers();
+  simulation.devices.wifiSonar.setPosition(getLakePosition(0, 400));
+  for (const name of ['fullBoat', 'wifiSonar']) {
+    simulation.devices[name].sonar.stop();
+    connectSimulatedDevice(services, simulation, name);
+  }
+  const setItem = jest.spyOn(adapters.keyValue, 'setItem');
+  await currentWater.create('Mill Pond', getLakePosition(0, 0));
+  await jest.advanceTimersByTimeAsync(ACQUISITION_MS);
+  setItem.mockClear();
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(setItem).not.toHaveBeenCalled();
 });
