@@ -12,6 +12,9 @@ export function useRequestPosition(): () => Promise<Position | null> {
   const {location, adapters} = useServices();
   const showToast = useToast();
   return useCallback(async () => {
+    if (!location.getPosition()) {
+      showToast(t('common.locating'));
+    }
     try {
       return await location.requestPosition();
     } catch (error) {

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 
 import type {DeviceKind} from '../../models/device';
-import {readDeviceSpot} from '../../services/boat/readDeviceSpot';
+import {readDeviceSpots} from '../../services/boat/readDeviceSpots';
 import {useRequestPosition} from '../generic/useRequestPosition';
 import {useServices} from '../generic/useServices';
 import {useSaveSpot} from '../saveSpot/useSaveSpot';
@@ -12,9 +12,12 @@ export function useSaveSpotHere(preferredKind: DeviceKind): () => void {
   const saveSpot = useSaveSpot();
   const requestPosition = useRequestPosition();
   return useCallback(async () => {
-    const deviceSpot = readDeviceSpot({connections, sonar}, preferredKind);
+    const [deviceSpot, alternative] = readDeviceSpots(
+      {connections, sonar},
+      preferredKind,
+    );
     if (deviceSpot) {
-      saveSpot(deviceSpot);
+      saveSpot({...deviceSpot, alternative});
       return;
     }
     const position = await requestPosition();

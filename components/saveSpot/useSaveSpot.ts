@@ -8,6 +8,8 @@ export interface SpotDraft {
   depthM: number | null;
   /** Where the position came from; the sheet names it. */
   source: 'boat' | 'sonar' | 'phone' | 'map' | 'ping';
+  /** The other device's position, which the sheet offers as a choice. */
+  alternative?: SpotDraft;
 }
 
 export const [SpotDraftProvider, useSpotDraftStore] = createStoreContext<{

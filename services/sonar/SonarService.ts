@@ -29,7 +29,6 @@ export interface SonarState {
   depthM: number | null;
   tempC: number | null;
   speedMps: number | null;
-  hasPosition: boolean;
 }
 
 interface Dependencies {
@@ -51,7 +50,6 @@ export class SonarService {
     depthM: null,
     tempC: null,
     speedMps: null,
-    hasPosition: false,
   }));
   readonly history = new LiveHistory();
 
@@ -175,7 +173,7 @@ export class SonarService {
 
   private publishReadouts(): void {
     const isReceiving = this.getFreshPing() !== undefined;
-    const {depthM, tempC, position} = this.getReading();
+    const {depthM, tempC} = this.getReading();
     const {source} = this.store.getState();
     const status =
       source && isReceiving ? this.getReceiverStatus(source) : null;
@@ -184,7 +182,6 @@ export class SonarService {
       depthM,
       tempC,
       speedMps: status?.speedMps ?? null,
-      hasPosition: position !== null,
     });
     if (!isReceiving) {
       this.stopReadoutTimer();

@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {AppText} from '../../generic/AppText';
-import {ListRow} from '../../generic/ListRow';
 import {NameSheet} from '../../generic/NameSheet';
-import {useFormat} from '../../generic/useFormat';
 import {useRecordQuery} from '../../generic/useRecordQuery';
 import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 import {type SpotDraft, useSpotDraftStore} from '../../saveSpot/useSaveSpot';
 import {WaterField} from '../WaterPicker';
+import {SpotPositionField} from './SpotPositionField';
 
 /** Shows the sheet that `useSaveSpot` opens. */
 export function SaveSpotHost(): ReactElement | null {
@@ -35,24 +33,27 @@ function SaveSpotSheet({
   onClose(): void;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
   const showToast = useToast();
   const {records, currentWater, adapters} = useServices();
-  const {position, depthM, source} = draft;
+  const options = draft.alternative ? [draft, draft.alternative] : [draft];
+  const [optionIndex, setOptionIndex] = useState(0);
+  const {position, depthM} = options[optionIndex] ?? draft;
   /** Undefined until the user picks a water. */
   const [chosenWaterId, setChosenWaterId] = useState<string | null>();
   // Keyed by this opening, so that the suggested name is never one from a cached count.
   const [openedAt] = useState(() => performance.now());
   const defaults = useRecordQuery('spots', ['draft', openedAt], async () => ({
     spotCount: await records.spots.count(),
-    waterId: await currentWater.findWaterId(position),
+    waterIds: await Promise.all(
+      options.map(option => currentWater.findWaterId(option.position)),
+    ),
   }));
   if (defaults.isPending) {
     return null;
   }
   const waterId =
     chosenWaterId === undefined
-      ? (defaults.data?.waterId ?? null)
+      ? (defaults.data?.waterIds[optionIndex] ?? null)
       : chosenWaterId;
 
   const saveSpot = async (name: string): Promise<void> => {
@@ -80,15 +81,10 @@ function SaveSpotSheet({
       onSave={saveSpot}
       onClose={onClose}>
       <View>
-        <ListRow
-          icon="map-marker"
-          title={t(`records.spot.sources.${source}`)}
-          subtitle={format.coordinates(position)}
-          trailing={
-            depthM !== null && (
-              <AppText variant="reading">{format.depth(depthM)}</AppText>
-            )
-          }
+        <SpotPositionField
+          options={options}
+          selectedIndex={optionIndex}
+          onChange={setOptionIndex}
         />
         <WaterField
           waterId={waterId}

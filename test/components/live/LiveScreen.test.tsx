@@ -115,6 +115,12 @@ describe('Save spot', () => {
     expect(screen.getByText(/Boat position/)).toBeOnTheScreen();
   });
 
+  it("says that it waits for the phone's position", async () => {
+    await openLive('basicBoat');
+    await press('Save spot here');
+    expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+  });
+
   it("falls back to the phone's position", async () => {
     await openLive('basicBoat');
     await press('Save spot here');

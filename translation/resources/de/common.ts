@@ -33,6 +33,7 @@ export const common: Translation['common'] = {
   unlockFeature: '{{feature}} ist gesperrt. Jetzt aktivieren',
   features: {sonar: 'Echolot', autopilot: 'Autopilot'},
   wraps: '{{value}} Wraps',
+  locating: 'Deine Position wird ermittelt …',
   locationErrors: {
     permissionDenied:
       'Erlaube Leadline in den Handy-Einstellungen den Standortzugriff, um deine Position zu nutzen.',

@@ -24,8 +24,9 @@ export const live: Translation['live'] = {
     },
     linkWithSignal: '{{name}}: verbunden, Signal {{level}} von 4',
     gps: 'GPS',
-    gpsFix: 'GPS-Fix',
-    noGpsFix: 'Kein GPS-Fix',
+    gpsFix: '{{name}}: GPS-Fix',
+    noGpsFix: '{{name}}: kein GPS-Fix',
+    gpsWithSatellites: '{{state}}, Satelliten: {{number}}',
   },
   notices: {
     connecting: '{{name}} wird verbunden…',

@@ -29,6 +29,7 @@ export const common = {
   unlockFeature: '{{feature}} is locked. Activate it',
   features: {sonar: 'Sonar', autopilot: 'Autopilot'},
   wraps: '{{value}} wraps',
+  locating: 'Finding your position…',
   locationErrors: {
     permissionDenied:
       'Allow location for Leadline in your phone’s settings to use your position.',

@@ -22,8 +22,9 @@ export const live = {
     },
     linkWithSignal: '{{name}}: connected, signal {{level}} of 4',
     gps: 'GPS',
-    gpsFix: 'GPS fix',
-    noGpsFix: 'No GPS fix',
+    gpsFix: '{{name}}: GPS fix',
+    noGpsFix: '{{name}}: no GPS fix',
+    gpsWithSatellites: '{{state}}, satellites: {{number}}',
   },
   notices: {
     connecting: 'Connecting to {{name}}…',

@@ -31,6 +31,7 @@ export const common: Translation['common'] = {
   unlockFeature: '{{feature}}: función bloqueada. Actívala',
   features: {sonar: 'Sonda', autopilot: 'Autopiloto'},
   wraps: '{{value}} vueltas',
+  locating: 'Buscando tu posición…',
   locationErrors: {
     permissionDenied:
       'Para usar tu posición, permite la ubicación a Leadline en los ajustes del móvil.',

@@ -23,8 +23,9 @@ export const live: Translation['live'] = {
     },
     linkWithSignal: '{{name}}: conectado, señal {{level}} de 4',
     gps: 'GPS',
-    gpsFix: 'Señal GPS',
-    noGpsFix: 'Sin GPS',
+    gpsFix: '{{name}}: posición GPS',
+    noGpsFix: '{{name}}: sin GPS',
+    gpsWithSatellites: '{{state}}, satélites: {{number}}',
   },
   notices: {
     connecting: 'Conectando con {{name}}…',

@@ -32,6 +32,7 @@ export const common: Translation['common'] = {
   unlockFeature: '{{feature}} verrouillé. Activer',
   features: {sonar: 'Sondeur', autopilot: 'Pilote auto'},
   wraps: '{{value}} tours',
+  locating: 'Recherche de votre position…',
   locationErrors: {
     permissionDenied:
       'Autorisez la localisation pour Leadline dans les réglages du téléphone afin d’utiliser votre position.',

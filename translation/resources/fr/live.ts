@@ -24,8 +24,9 @@ export const live: Translation['live'] = {
     },
     linkWithSignal: '{{name}}\u00A0: connecté, signal {{level}} sur 4',
     gps: 'GPS',
-    gpsFix: 'Position GPS',
-    noGpsFix: 'Pas de GPS',
+    gpsFix: '{{name}}\u00A0: position GPS',
+    noGpsFix: '{{name}}\u00A0: pas de GPS',
+    gpsWithSatellites: '{{state}}, satellites\u00A0: {{number}}',
   },
   notices: {
     connecting: 'Connexion à {{name}}…',

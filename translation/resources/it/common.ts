@@ -31,6 +31,7 @@ export const common: Translation['common'] = {
   unlockFeature: '{{feature}} bloccato. Attivalo',
   features: {sonar: 'Ecoscandaglio', autopilot: 'Autopilota'},
   wraps: '{{value}} giri',
+  locating: 'Ricerca della tua posizione…',
   locationErrors: {
     permissionDenied:
       'Per usare la tua posizione, consentila a Leadline nelle impostazioni del telefono.',

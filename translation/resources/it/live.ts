@@ -24,8 +24,9 @@ export const live: Translation['live'] = {
     },
     linkWithSignal: '{{name}}: collegato, segnale {{level}} su 4',
     gps: 'GPS',
-    gpsFix: 'Segnale GPS',
-    noGpsFix: 'GPS assente',
+    gpsFix: '{{name}}: posizione GPS',
+    noGpsFix: '{{name}}: GPS assente',
+    gpsWithSatellites: '{{state}}, satelliti: {{number}}',
   },
   notices: {
     connecting: 'Connessione a {{name}}…',

@@ -33,6 +33,7 @@ export const common: Translation['common'] = {
   unlockFeature: '{{feature}} is vergrendeld. Nu activeren',
   features: {sonar: 'Fishfinder', autopilot: 'Autopiloot'},
   wraps: '{{value}} wraps',
+  locating: 'Je positie wordt bepaald…',
   locationErrors: {
     permissionDenied:
       'Geef Leadline in je telefooninstellingen toegang tot je locatie om je positie te gebruiken.',

@@ -24,8 +24,9 @@ export const live: Translation['live'] = {
     },
     linkWithSignal: '{{name}}: verbonden, signaal {{level}} van 4',
     gps: 'GPS',
-    gpsFix: 'Gps-fix',
-    noGpsFix: 'Geen gps-fix',
+    gpsFix: '{{name}}: gps-fix',
+    noGpsFix: '{{name}}: geen gps-fix',
+    gpsWithSatellites: '{{state}}, satellieten: {{number}}',
   },
   notices: {
     connecting: 'Verbinden met {{name}}…',

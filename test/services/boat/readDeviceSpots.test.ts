@@ -1,6 +1,6 @@
 import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
-import {readDeviceSpot} from '../../../services/boat/readDeviceSpot';
+import {readDeviceSpots} from '../../../services/boat/readDeviceSpots';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {advanceTime, connectBoat, waitUntilSettled} from './boatHarness';
 
@@ -17,7 +17,7 @@ async function connectSonar() {
 }
 
 it("gives the boat's position with the depth under it", () => {
-  const spot = readDeviceSpot(harness.services, 'boat');
+  const spot = readDeviceSpots(harness.services, 'boat')[0];
   expect(spot.source).toBe('boat');
   expect(getDistanceM(spot.position, LANDMARKS.launch)).toBeLessThan(0.1);
   expect(spot.depthM).toBeCloseTo(getBottom(LANDMARKS.launch).depthM, 0);
@@ -25,7 +25,7 @@ it("gives the boat's position with the depth under it", () => {
 
 it("gives a standalone sonar's own position", async () => {
   await connectSonar();
-  expect(readDeviceSpot(harness.services, 'sonar')).toMatchObject({
+  expect(readDeviceSpots(harness.services, 'sonar')[0]).toMatchObject({
     source: 'sonar',
     depthM: expect.any(Number),
   });
@@ -33,7 +33,7 @@ it("gives a standalone sonar's own position", async () => {
 
 it("does not attach a distant sonar's depth to the boat's position", async () => {
   await connectSonar();
-  expect(readDeviceSpot(harness.services, 'boat')).toMatchObject({
+  expect(readDeviceSpots(harness.services, 'boat')[0]).toMatchObject({
     source: 'boat',
     depthM: null,
   });
@@ -41,5 +41,16 @@ it("does not attach a distant sonar's depth to the boat's position", async () =>
 
 it('gives nothing from a stale fix', async () => {
   await harness.loseLink();
-  expect(readDeviceSpot(harness.services, 'boat')).toBeNull();
+  expect(readDeviceSpots(harness.services, 'boat')).toEqual([]);
+});
+
+it('gives one spot when the sonar rides on the boat', async () => {
+  await connectSonar();
+  const {connections} = harness.services;
+  const {id} = connections.store.getState().sonar.device;
+  await connections.updateDevice(id, {positionSource: 'boat'});
+  await advanceTime(500);
+  expect(readDeviceSpots(harness.services, 'boat')).toMatchObject([
+    {source: 'boat', depthM: expect.any(Number)},
+  ]);
 });

@@ -28,18 +28,25 @@ function readSonarSpot({sonar}: Dependencies): DeviceSpot | null {
 }
 
 /**
- * Where the boat or the sonar is now; null when neither has a fresh fix.
+ * Where the boat and the sonar are now, `preferredKind` first: one spot for each receiver with a fresh fix.
  * A depth is given only with the position at which it was measured.
  */
-export function readDeviceSpot(
+export function readDeviceSpots(
   dependencies: Dependencies,
   preferredKind: DeviceKind,
-): DeviceSpot | null {
+): DeviceSpot[] {
   const sonarSpot = readSonarSpot(dependencies);
-  if (sonarSpot && (preferredKind === 'sonar' || sonarSpot.source === 'boat')) {
-    return sonarSpot;
+  if (sonarSpot?.source === 'boat') {
+    return [sonarSpot];
   }
   const {boat} = dependencies.connections.store.getState();
   const position = getFreshPosition(boat);
-  return position ? {position, depthM: null, source: 'boat'} : sonarSpot;
+  const boatSpot: DeviceSpot | null = position && {
+    position,
+    depthM: null,
+    source: 'boat',
+  };
+  const spots =
+    preferredKind === 'boat' ? [boatSpot, sonarSpot] : [sonarSpot, boatSpot];
+  return spots.filter(spot => spot !== null);
 }

@@ -1,0 +1,64 @@
+import type {SimulatedDevices} from '../../simulators/createSimulation';
+import type {FailureName} from '../../simulators/failures';
+import {fillSonarHistory} from '../fillSonarHistory';
+import type {Scene, SceneContext} from '../Scene';
+
+const PING_COUNT = 400;
+
+async function openLive(
+  {preview, t}: SceneContext,
+  ...deviceNames: (keyof SimulatedDevices)[]
+): Promise<void> {
+  await preview.evaluate(async ({connectDevice}, names) => {
+    await Promise.all(names.map(connectDevice));
+  }, deviceNames);
+  await preview.openTab(t('common.tabs.live'));
+}
+
+function setFailure(
+  {preview}: SceneContext,
+  name: FailureName,
+  isEnabled: boolean,
+): Promise<void> {
+  return preview.evaluate(
+    ({simulation}, failures) => simulation.failures.setState(failures),
+    {[name]: isEnabled},
+  );
+}
+
+export const scenes: Record<string, Scene> = {
+  async twoDevices(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat', 'deeperSonar');
+    await fillSonarHistory(preview, 60);
+    await capture('live-two-devices', {night: true});
+    await preview.press(t('sonar.saveSpot'));
+    await capture('save-spot-two-positions');
+  },
+
+  async recordingFaults(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat', 'wifiSonar');
+    await preview.press(t('sonar.record'));
+    await fillSonarHistory(preview, PING_COUNT);
+
+    await setFailure(context, 'signalLoss', true);
+    await preview.waitForText(t('sonar.recording.linkLost'));
+    await capture('recording-waiting', {night: true});
+    await setFailure(context, 'signalLoss', false);
+    await preview
+      .getByText(t('sonar.captions.waiting'))
+      .waitFor({state: 'hidden'});
+
+    await setFailure(context, 'gpsLoss', true);
+    await preview.waitForText(t('alerts.recording.noPosition'));
+    await capture('recording-without-position');
+    await setFailure(context, 'gpsLoss', false);
+
+    await preview.evaluate(({files}) => {
+      files.isDiskFull = true;
+    });
+    await preview.waitForText(t('alerts.recording.diskFull'));
+    await capture('recording-storage-full');
+  },
+};
