@@ -1,4 +1,7 @@
+import type {FailsafeCause} from './boatStatus';
 import type {DeviceKind} from './device';
+import type {SurveyPass} from './surveyCoverage';
+import type {TripOutcome} from './tripOutcome';
 
 /** `info` is shown once. The others stay on screen until they end or are acknowledged, `safety` first. */
 export const ALERT_SEVERITIES = ['safety', 'warning', 'info'] as const;
@@ -15,7 +18,13 @@ type AlertCause =
       percentage: number;
     }
   | {kind: 'recordingWithoutPosition'}
-  | {kind: 'recordingFailed'; failure: RecordingFailure; hasSavedScan: boolean};
+  | {kind: 'recordingFailed'; failure: RecordingFailure; hasSavedScan: boolean}
+  | {kind: 'failsafe'; cause: FailsafeCause}
+  /** The boat is under way without a position. */
+  | {kind: 'noFix'}
+  | {kind: 'tripEnd'; outcome: TripOutcome}
+  | {kind: 'surveyEnd'; passes: SurveyPass[]}
+  | {kind: 'homeUnconfirmed'; distanceM: number};
 
 export type Alert = AlertCause & {
   severity: AlertSeverity;

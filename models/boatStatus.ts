@@ -5,9 +5,16 @@ import type {OptionalPosition} from './position';
 export type AutopilotState =
   'idle' | 'running' | 'paused' | 'arrived' | 'aborted';
 
-/** What the boat does if its link is lost now. With `none` it continues whatever it is doing. */
-export type FailsafeAction =
-  'stop' | 'return' | 'positionHold' | 'none' | 'unknown';
+/** What the boat does if its link is lost now. It finishes its mission by design with `continue`, and for lack of a failsafe with `none`. */
+export const FAILSAFE_ACTIONS = [
+  'stop',
+  'return',
+  'positionHold',
+  'continue',
+  'none',
+  'unknown',
+] as const;
+export type FailsafeAction = (typeof FAILSAFE_ACTIONS)[number];
 
 /** What the boat does under its own power outside the uploaded mission. */
 export type Maneuver = 'return' | 'positionHold' | 'other';
@@ -64,3 +71,8 @@ export const EMPTY_STATUS: BoatStatus = {
   findings: [],
   rssi: null,
 };
+
+/** True while the boat controls its own motors. */
+export function isUnderWay({autopilotState, maneuver}: BoatStatus): boolean {
+  return autopilotState === 'running' || maneuver !== null;
+}

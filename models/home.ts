@@ -1,20 +1,24 @@
-import type {Position} from './position';
+import {z} from 'zod';
 
-/** Home, or a stored mission, that is older than this belongs to an earlier session. */
+import {positionSchema} from './position';
+
+/** A Home that is older than this may belong to an earlier visit. */
 const MAX_SESSION_AGE_MS = 12 * 60 * 60 * 1000;
 /** A boat that connects farther from Home than this may be on another swim or lake. */
 export const HOME_CONFIRMATION_DISTANCE_M = 200;
 /** Within this distance the boat counts as being at Home. */
 export const AT_HOME_DISTANCE_M = 3;
 
-export interface Home {
-  deviceId: string;
-  position: Position;
+export const homeSchema = z.object({
+  deviceId: z.string(),
+  position: positionSchema,
   /** Epoch milliseconds, because the age must survive a restart. */
-  setAtMs: number;
+  setAtMs: z.number(),
   /** The boat's outbound path, oldest point first, with loops cut. */
-  trail: Position[];
-}
+  trail: z.array(positionSchema),
+});
+
+export type Home = z.infer<typeof homeSchema>;
 
 /** A time far in the future means that the clock was changed, which makes the age unknown. */
 export function isSessionExpired(startMs: number): boolean {

@@ -1,27 +1,49 @@
-import type {AutopilotState} from './boatStatus';
+import {z} from 'zod';
+
 import type {MissionWaypoint} from './deviceCommand';
 import {getDistanceM, getPathLengthM} from './geometry';
 import {clamp} from './math';
-import type {Position} from './position';
+import {type Position, positionSchema} from './position';
+import {surveyPassSchema} from './surveyCoverage';
 
 /** A mission needs more than this; Return is exempt. */
 export const MIN_MISSION_BATTERY_PCT = 20;
 /** Below this the boat is turning or drifting, and its speed predicts nothing. */
 const MIN_CRUISE_SPEED_MPS = 0.3;
 
-export const MISSION_KINDS = ['route', 'sendBoat', 'return', 'survey'] as const;
+const MISSION_KINDS = ['route', 'sendBoat', 'return', 'survey'] as const;
 export type MissionKind = (typeof MISSION_KINDS)[number];
 
-export interface Mission {
-  deviceId: string;
-  /** `unknown` is a mission that the boat reports and that this app did not start. */
-  kind: MissionKind | 'unknown';
+/** A Send boat mission is the boat's position, the spot, and then any return path. */
+export const SPOT_WAYPOINT_INDEX = 1;
+
+export const missionSchema = z.object({
+  /** `unknown` is motion that the boat reports and that this app did not start. */
+  kind: z.enum([...MISSION_KINDS, 'unknown']),
   /** Name of the route or spot, if there is one. */
-  name: string | null;
+  name: z.string().nullable(),
   /** As uploaded, starting at the boat's position; empty when the kind is `unknown`. */
-  waypoints: MissionWaypoint[];
-  /** Epoch milliseconds. */
-  startedAtMs: number;
+  waypoints: z.array(
+    positionSchema.extend({hopperIndex: z.number().nullable()}),
+  ),
+  /** All passes of a survey, including those that an earlier mission recorded. */
+  passes: z.array(surveyPassSchema).optional(),
+});
+
+export type Mission = z.infer<typeof missionSchema>;
+
+export const UNKNOWN_MISSION: Mission = {
+  kind: 'unknown',
+  name: null,
+  waypoints: [],
+};
+
+/** True for a mission that was planned to end at Home. */
+export function isReturning({kind, waypoints}: Mission): boolean {
+  return (
+    kind === 'return' ||
+    (kind === 'sendBoat' && waypoints.length > SPOT_WAYPOINT_INDEX + 1)
+  );
 }
 
 export type MissionBlocker =
@@ -35,7 +57,10 @@ export type MissionBlocker =
   | 'voltageOnly'
   | 'lowBattery'
   | 'notArmed'
+  /** The Boat check has a finding that blocks trips. */
+  | 'unsafeSettings'
   | 'noHome'
+  | 'homeUnconfirmed'
   | 'atHome'
   | 'noSonar'
   | 'invalidRoute'
@@ -58,12 +83,6 @@ export interface MissionProgress {
   remainingMs: number | null;
   /** In [0, 1]. */
   fraction: number;
-}
-
-export function isAutopilotActive(
-  state: AutopilotState,
-): state is 'running' | 'paused' {
-  return state === 'running' || state === 'paused';
 }
 
 export function toMissionWaypoint({lat, lon}: Position): MissionWaypoint {

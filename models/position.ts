@@ -1,8 +1,14 @@
+import {z} from 'zod';
+
+import {latitudeSchema, longitudeSchema} from './fields';
+
 /** WGS 84 coordinates in degrees. */
-export interface Position {
-  lat: number;
-  lon: number;
-}
+export const positionSchema = z.object({
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+});
+
+export type Position = z.infer<typeof positionSchema>;
 
 export interface OptionalPosition {
   lat: number | null;

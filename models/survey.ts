@@ -3,16 +3,20 @@ import {max, min, range, sort} from 'd3-array';
 import {createProjection, getPathLengthM, type Point} from './geometry';
 import {findCrossings, getEdges, isConvex} from './polygon';
 import type {Position} from './position';
+import type {SurveyPass} from './surveyCoverage';
 
 export const SURVEY_SPACINGS_M = [3, 5, 10, 20] as const;
 const MIN_PASS_LENGTH_M = 3;
 /** The boat's own position, and the leg back to the start of the first pass. */
 const EXTRA_WAYPOINT_COUNT = 2;
 
-export interface SurveyPlan {
+export interface SurveyPath {
   /** The ends of the passes in driving order, without the boat's position. */
   waypoints: Position[];
-  passCount: number;
+  passes: SurveyPass[];
+}
+
+export interface SurveyPlan extends SurveyPath {
   spacingM: number;
   lengthM: number;
 }
@@ -124,6 +128,15 @@ export function planSurvey(
   const lengthM = getPathLengthM(waypoints);
   return {
     problem: null,
-    plan: {waypoints, passCount: passes.length, spacingM, lengthM},
+    plan: {
+      waypoints,
+      passes: passes.map(([from, to]) => ({
+        from: unproject(from),
+        to: unproject(to),
+        isRecorded: false,
+      })),
+      spacingM,
+      lengthM,
+    },
   };
 }

@@ -12,6 +12,8 @@ const LOOP_RADIUS_M = 2;
 const RETURN_TOLERANCE_M = 1;
 /** A longer step between points means that fixes were missed, so the path between them is unknown. */
 const MAX_STEP_M = 8;
+/** Farther than a boat travels during a link gap of some minutes. */
+const MIN_JUMP_M = 500;
 
 export interface ReturnPlan {
   /** From the boat to Home. */
@@ -29,13 +31,29 @@ function cutLoop(trail: Position[], position: Position): Position[] {
   return loopIndex < 0 ? trail : trail.slice(0, loopIndex + 1);
 }
 
+/** Drops the stretch between a jump and the jump back from it, which a receiver with a lasting error leaves. */
+function cutExcursion(trail: Position[], position: Position): Position[] {
+  const isDistant = (point: Position): boolean =>
+    getDistanceM(point, position) > MIN_JUMP_M;
+  const lastPoint = trail.at(-1);
+  if (!lastPoint || !isDistant(lastPoint)) {
+    return trail;
+  }
+  const index = trail.findLastIndex(point => !isDistant(point));
+  return index >= 0 && getDistanceM(trail[index], trail[index + 1]) > MIN_JUMP_M
+    ? trail.slice(0, index + 1)
+    : trail;
+}
+
 /** Returns `trail` itself when the boat has not moved far enough for a new point. */
 export function extendTrail(trail: Position[], position: Position): Position[] {
   const lastPoint = trail.at(-1);
   if (lastPoint && getDistanceM(lastPoint, position) < MIN_POINT_SPACING_M) {
     return trail;
   }
-  return [...cutLoop(trail, position), position].slice(-MAX_TRAIL_POINT_COUNT);
+  return [...cutLoop(cutExcursion(trail, position), position), position].slice(
+    -MAX_TRAIL_POINT_COUNT,
+  );
 }
 
 /** Drops the start of the trail when Home has been moved to a later point on it. */

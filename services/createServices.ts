@@ -1,11 +1,13 @@
 import type {Adapters} from '../adapters';
 import {type BoatServices, createBoatServices} from './boat';
+import {restoreBoats} from './boat/restoreBoats';
 import {createDeviceServices, type DeviceServices} from './connection';
 import {followDevicePosition} from './connection/followDevicePosition';
 import {type CoreServices, createCoreServices} from './core';
 import {createDepthMapServices, type DepthMapServices} from './depthMap';
 import {createFirmwareServices, type FirmwareServices} from './firmware';
 import {createMapServices, type MapServices} from './map';
+import {createOperationServices, type OperationServices} from './operations';
 import {createSonarServices, type SonarServices} from './sonar';
 import {createTransferServices, type TransferServices} from './transfer';
 
@@ -16,6 +18,7 @@ export type Services = CoreServices &
   FirmwareServices &
   DepthMapServices &
   MapServices &
+  OperationServices &
   TransferServices;
 
 /** Builds every service, each area on the ones before it, and recovers what the last run left unfinished. */
@@ -26,7 +29,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     followDevicePosition(services);
     await services.transferWorkspace.clear();
     await services.scanLibrary.recover();
-    await services.boatSession.restore();
+    await restoreBoats(services);
     return services;
   } catch (error) {
     await core.disposer.dispose();
@@ -40,9 +43,11 @@ function addFeatureServices(core: CoreServices): Services {
   const features = {
     ...withSonar,
     ...createBoatServices(withSonar),
-    ...createFirmwareServices(withSonar),
+    ...createFirmwareServices(withSonar, () => operations.getActiveOperation()),
     ...createDepthMapServices(withSonar),
     ...createMapServices(withSonar),
   };
-  return {...features, ...createTransferServices(features)};
+  const operations: OperationServices = createOperationServices(features);
+  const withOperations = {...features, ...operations};
+  return {...withOperations, ...createTransferServices(withOperations)};
 }

@@ -2,7 +2,12 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Alert} from '../../models/alert';
+import {getFreshPosition} from '../../services/connection/selectors';
+import {getOutcomeText} from '../autopilot/missionText';
+import {useTripSheetStore} from '../autopilot/tripSheetStore';
+import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
+import {useToast} from '../generic/useToast';
 
 export interface AlertAction {
   label: string;
@@ -17,40 +22,79 @@ export interface AlertContent {
 /** The returned function gives the text and the buttons of an alert. */
 export function useAlertContent(): (alert: Alert) => AlertContent {
   const {t} = useTranslation();
-  const {alerts} = useServices();
+  const format = useFormat();
+  const {alerts, connections, home} = useServices();
+  const sheetStore = useTripSheetStore();
+  const showToast = useToast();
   return useCallback(
     alert => {
-      const acknowledge = {
-        label: t('alerts.acknowledge'),
-        onPress: () => alerts.acknowledge(alert),
-      };
+      const createContent = (
+        message: string,
+        ...actions: AlertAction[]
+      ): AlertContent => ({
+        message,
+        actions: [
+          ...actions,
+          {
+            label: t('alerts.acknowledge'),
+            onPress: () => alerts.acknowledge(alert),
+          },
+        ],
+      });
+      const moveHome = (): void =>
+        getFreshPosition(connections.store.getState().boat)
+          ? home.moveToBoat()
+          : showToast(t('autopilot.blockers.noFix'));
+
       switch (alert.kind) {
         case 'lowBattery':
-          return {
-            message: t(`alerts.lowBattery.${alert.deviceKind}`, {
+          return createContent(
+            t(`alerts.lowBattery.${alert.deviceKind}`, {
               name: alert.name,
               percentage: alert.percentage,
             }),
-            actions: [acknowledge],
+          );
+        case 'failsafe':
+          return createContent(t(`alerts.failsafe.${alert.cause}`));
+        case 'noFix':
+          return createContent(t('alerts.noFix'));
+        case 'tripEnd':
+          return createContent(getOutcomeText(t, format, alert.outcome));
+        case 'surveyEnd': {
+          const {passes} = alert;
+          const count = passes.filter(pass => !pass.isRecorded).length;
+          return count === 0
+            ? createContent(t('autopilot.outcomes.surveyed'))
+            : createContent(
+                t('alerts.missedPasses', {count, total: passes.length}),
+                {
+                  label: t('alerts.runMissedPasses'),
+                  onPress: () => sheetStore.setState({surveyPasses: passes}),
+                },
+              );
+        }
+        case 'homeUnconfirmed':
+          return {
+            message: t('autopilot.home.message', {
+              distance: format.distance(alert.distanceM),
+            }),
+            actions: [
+              {label: t('autopilot.home.keep'), onPress: () => home.confirm()},
+              {label: t('autopilot.home.move'), onPress: moveHome},
+            ],
           };
         case 'recordingWithoutPosition':
-          return {
-            message: t('alerts.recording.noPosition'),
-            actions: [acknowledge],
-          };
+          return createContent(t('alerts.recording.noPosition'));
         case 'recordingFailed': {
           const {failure, hasSavedScan} = alert;
           const key =
             hasSavedScan || failure === 'deferred'
               ? failure
               : (`${failure}Discarded` as const);
-          return {
-            message: t(`alerts.recording.${key}`),
-            actions: [acknowledge],
-          };
+          return createContent(t(`alerts.recording.${key}`));
         }
       }
     },
-    [alerts, t],
+    [alerts, connections, format, home, sheetStore, showToast, t],
   );
 }

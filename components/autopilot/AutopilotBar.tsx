@@ -1,90 +1,63 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import type {Mission} from '../../models/mission';
-import {findConnection} from '../../services/connection/selectors';
-import {createThemedStyles, SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {ProgressBar} from '../generic/ProgressBar';
-import {useAnnouncement} from '../generic/useAnnouncement';
+import {isOnMission, type OpenMissionState} from '../../models/missionState';
+import {SPACING} from '../../stylesheets';
+import {useConnection} from '../devices/useDevice';
 import {useConfirm} from '../generic/useConfirm';
-import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
 import {BarButton} from './BarButton';
 import {LostLinkMessage} from './LostLinkMessage';
-import {getMissionTitle, getRemainingText} from './missionText';
+import {MissionSummary} from './MissionSummary';
 import {useBoatCommand} from './useBoatCommand';
 
-export function AutopilotBar(): ReactElement | null {
-  const {autopilot} = useServices();
-  const mission = useStore(autopilot.store, state => state.mission);
-  return mission && <MissionBar mission={mission} />;
+/** One row with Stop for each boat that is on a mission. */
+export function AutopilotBar(): ReactElement {
+  const {states} = useStore(useServices().autopilot.store);
+  return (
+    <>
+      {states.filter(isOnMission).map(state => (
+        <MissionRow key={state.deviceId} state={state} />
+      ))}
+    </>
+  );
 }
 
-function MissionBar({mission}: {mission: Mission}): ReactElement {
+function MissionRow({state}: {state: OpenMissionState}): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const {autopilot, connections} = useServices();
-  const phase = useStore(autopilot.store, state => state.phase);
-  const boat = useStore(connections.store, state =>
-    findConnection(state, mission.deviceId),
-  );
-  const linkState = boat?.state ?? 'disconnected';
+  const {autopilot} = useServices();
+  const {deviceId, phase} = state;
+  const linkState = useConnection(deviceId)?.state ?? 'disconnected';
   const isLinkDown = linkState !== 'connected';
-  const isStopping = phase === 'stopping';
   return (
-    <View style={styles.bar}>
+    <View style={styles.row}>
       <View style={isLinkDown ? styles.lostSummary : styles.summary}>
         {isLinkDown ? (
-          <LostLinkMessage
-            lastStatus={boat?.status ?? null}
-            isStopPending={isStopping}
-          />
+          <LostLinkMessage state={state} />
         ) : (
-          <MissionSummary mission={mission} />
+          <MissionSummary state={state} />
         )}
       </View>
       <View style={[styles.actions, isLinkDown && styles.lostActions]}>
-        {linkState === 'disconnected' && <DisconnectedActions />}
-        {!isLinkDown && (phase === 'running' || phase === 'paused') && (
+        {isLinkDown && <DismissButton deviceId={deviceId} />}
+        {linkState === 'disconnected' && (
+          <ReconnectButton deviceId={deviceId} />
+        )}
+        {(phase === 'running' || phase === 'paused') && (
           <PauseButton isPaused={phase === 'paused'} />
         )}
         <BarButton
           isDanger
           icon="stop"
-          label={t(isStopping ? 'autopilot.stopping' : 'autopilot.stop')}
-          onPress={() => autopilot.stop()}
+          label={t(
+            phase === 'stopping' ? 'autopilot.stopping' : 'autopilot.stop',
+          )}
+          onPress={() => autopilot.stop(deviceId)}
         />
       </View>
     </View>
-  );
-}
-
-function MissionSummary({mission}: {mission: Mission}): ReactElement {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {phase, progress} = useStore(useServices().autopilot.store);
-  const title = getMissionTitle(t, mission, phase, progress);
-  useAnnouncement(title);
-  return (
-    <>
-      <AppText variant="label" numberOfLines={progress ? 1 : 2}>
-        {title}
-      </AppText>
-      {progress && (
-        <>
-          <ProgressBar
-            progress={progress.fraction}
-            accessibilityLabel={t('autopilot.progress')}
-          />
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-            {getRemainingText(t, format, progress)}
-          </AppText>
-        </>
-      )}
-    </>
   );
 }
 
@@ -104,9 +77,20 @@ function PauseButton({isPaused}: {isPaused: boolean}): ReactElement {
   );
 }
 
-function DisconnectedActions(): ReactElement {
+function ReconnectButton({deviceId}: {deviceId: string}): ReactElement {
   const {t} = useTranslation();
-  const {autopilot, boatSession} = useServices();
+  const {autopilot} = useServices();
+  return (
+    <BarButton
+      label={t('autopilot.reconnect')}
+      onPress={() => autopilot.reconnect(deviceId)}
+    />
+  );
+}
+
+function DismissButton({deviceId}: {deviceId: string}): ReactElement {
+  const {t} = useTranslation();
+  const {autopilot} = useServices();
   const confirm = useConfirm();
   const dismissBar = async (): Promise<void> => {
     const isConfirmed = await confirm({
@@ -115,27 +99,21 @@ function DisconnectedActions(): ReactElement {
       confirmLabel: t('autopilot.lost.dismiss'),
     });
     if (isConfirmed) {
-      autopilot.dismiss();
+      autopilot.dispatch({type: 'dismissed'}, deviceId);
     }
   };
   return (
-    <>
-      <BarButton
-        isIconOnly
-        icon="close"
-        label={t('autopilot.lost.dismiss')}
-        onPress={dismissBar}
-      />
-      <BarButton
-        label={t('autopilot.reconnect')}
-        onPress={() => boatSession.reconnect()}
-      />
-    </>
+    <BarButton
+      isIconOnly
+      icon="close"
+      label={t('autopilot.lost.dismiss')}
+      onPress={dismissBar}
+    />
   );
 }
 
-const useStyles = createThemedStyles(() => ({
-  bar: {
+const styles = StyleSheet.create({
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -147,4 +125,4 @@ const useStyles = createThemedStyles(() => ({
   lostSummary: {flexGrow: 99, flexBasis: 180},
   actions: {flexDirection: 'row', gap: SPACING.sm},
   lostActions: {flexGrow: 1, maxWidth: '100%'},
-}));
+});

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {HomeConfirmationSheet} from './HomeConfirmationSheet';
+import {MissedPassesSheet} from './MissedPassesSheet';
 import {ReturnSheet} from './ReturnSheet';
 import {SendBoatSheet} from './SendBoatSheet';
 import {useBoatAnnouncements} from './useBoatAnnouncements';
@@ -10,7 +10,7 @@ export function BoatOverlay(): ReactElement {
   useBoatAnnouncements();
   return (
     <>
-      <HomeConfirmationSheet />
+      <MissedPassesSheet />
       <SendBoatSheet />
       <ReturnSheet />
     </>

@@ -1,65 +1,70 @@
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
-import type {BoatStatus, FailsafeAction} from '../../models/boatStatus';
 import {getBearingDeg, getDistanceM} from '../../models/geometry';
-import {toPosition} from '../../models/position';
+import type {MissionState} from '../../models/missionState';
+import type {FailsafeAction} from '../../models/boatStatus';
+import {useConnection, useDevice} from '../devices/useDevice';
 import {AppText} from '../generic/AppText';
 import {useAnnouncement} from '../generic/useAnnouncement';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
 
-/** The message claims a failsafe only when the boat has reported one. */
-const MESSAGE_KEYS = {
-  stop: 'autopilot.lost.failsafe',
-  return: 'autopilot.lost.failsafe',
-  positionHold: 'autopilot.lost.failsafe',
-  none: 'autopilot.lost.noFailsafe',
-  unknown: 'autopilot.lost.unknownFailsafe',
-} as const satisfies Record<FailsafeAction, string>;
-
-interface LostLinkMessageProps {
-  lastStatus: BoatStatus | null;
-  isStopPending: boolean;
+/** The title claims a failsafe only when the boat has reported one. */
+function getLostTitle(t: TFunction, failsafe: FailsafeAction): string {
+  if (failsafe === 'none') {
+    return t('autopilot.lost.noFailsafe');
+  }
+  return failsafe === 'unknown'
+    ? t('autopilot.lost.unknownFailsafe')
+    : t('autopilot.lost.failsafe');
 }
 
-export function LostLinkMessage({
-  lastStatus,
-  isStopPending,
-}: LostLinkMessageProps): ReactElement {
+export function LostLinkMessage({state}: {state: MissionState}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const {homePosition, trail} = useStore(useServices().home.store);
+  const {deviceId, failsafe, stop} = state;
+  const connection = useConnection(deviceId);
+  const name = useDevice(deviceId)?.name ?? '';
+  const home = useServices().home.getHome(deviceId);
   // After a restart of the app, only the stored trail knows where the boat was.
-  const position = (lastStatus && toPosition(lastStatus)) ?? trail.at(-1);
-  const message = t(MESSAGE_KEYS[lastStatus?.failsafe ?? 'unknown']);
-  const stopMessage = isStopPending
-    ? t('autopilot.lost.stopUndelivered')
-    : null;
-  useAnnouncement(message);
-  useAnnouncement(stopMessage);
+  const position = connection?.lastPosition ?? home?.trail.at(-1);
+  const isRetrying = connection !== null && connection.state !== 'disconnected';
+  const title = isRetrying
+    ? getLostTitle(t, failsafe)
+    : t('autopilot.lost.notConnected', {name});
+  const action =
+    failsafe === 'none' || failsafe === 'unknown'
+      ? null
+      : t(`autopilot.lost.actions.${failsafe}`);
+  const stopMessage =
+    stop &&
+    t(`autopilot.lost.${isRetrying ? 'stopUndelivered' : 'stopNeedsLink'}`);
+  useAnnouncement([title, action, stopMessage].filter(Boolean).join('\n'));
   return (
     <>
       <AppText variant="label" color="warning" accessibilityRole="alert">
-        {message}
+        {title}
       </AppText>
-      {position && homePosition && (
-        <AppText variant="caption">
+      {stopMessage ? (
+        <AppText variant="caption" color="danger" accessibilityRole="alert">
+          {stopMessage}
+        </AppText>
+      ) : (
+        action && <AppText variant="caption">{action}</AppText>
+      )}
+      {position && home && (
+        <AppText variant="caption" color="secondaryText">
           {t('autopilot.lost.lastSeen', {
-            distance: format.distance(getDistanceM(homePosition, position)),
-            bearing: format.bearing(getBearingDeg(homePosition, position)),
+            distance: format.distance(getDistanceM(home.position, position)),
+            bearing: format.bearing(getBearingDeg(home.position, position)),
           })}
         </AppText>
       )}
       {position && (
         <AppText variant="caption" color="secondaryText" selectable>
           {format.coordinates(position)}
-        </AppText>
-      )}
-      {stopMessage && (
-        <AppText variant="caption" color="danger" accessibilityRole="alert">
-          {stopMessage}
         </AppText>
       )}
     </>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -24,6 +25,7 @@ export function MissionButton({
   ...buttonProps
 }: MissionButtonProps): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const deviceId = useBoat(boat => boat?.device.id);
   const boatBlocker = useMissionBlocker(kind);
   const blocker = ownBlocker ?? boatBlocker;
@@ -44,6 +46,14 @@ export function MissionButton({
           {t(`autopilot.blockers.${blocker}`)}
         </AppText>
       )}
+      {deviceId &&
+        (blocker === 'unsafeSettings' || blocker === 'voltageOnly') && (
+          <Button
+            variant="text"
+            label={t('autopilot.openBoatCheck')}
+            onPress={() => navigation.navigate('BoatCheck', {deviceId})}
+          />
+        )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -6,12 +6,14 @@ import {getBoatControls} from '../../models/boatControls';
 import {getDistanceM} from '../../models/geometry';
 import {getFreshPosition} from '../../services/connection/selectors';
 import {AppText} from '../generic/AppText';
+import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
 import {Sheet} from '../generic/Sheet';
 import {SwitchRow} from '../generic/SwitchRow';
 import {useFormat} from '../generic/useFormat';
 import {useServices} from '../generic/useServices';
 import {HopperField} from './HopperField';
+import {PathPreview} from './PathPreview';
 import {type SendBoatTarget, useTripSheetStore} from './tripSheetStore';
 import {useBoat} from './useBoat';
 import {useBoatCommand} from './useBoatCommand';
@@ -85,6 +87,7 @@ function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
         value={returnAfter}
         onChange={isOn => setDraft({...draft, returnAfter: isOn})}
       />
+      {returnAfter && <ComeBackWarning spot={spot} />}
       <Button
         icon="navigation-variant"
         label={t('autopilot.sendBoat.confirm')}
@@ -92,4 +95,24 @@ function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
       />
     </>
   );
+}
+
+/** Shows the way back when it may leave the water that the boat has crossed. */
+function ComeBackWarning({spot}: {spot: SendBoatTarget}): ReactElement | null {
+  const {t} = useTranslation();
+  const {missions} = useServices();
+  const hasFix = useBoat(boat => getFreshPosition(boat) !== null);
+  const preview = useMemo(() => {
+    const plan = hasFix ? missions.planComeBack() : null;
+    return plan?.warning && {warning: plan.warning, path: [spot, ...plan.path]};
+  }, [hasFix, missions, spot]);
+  return preview ? (
+    <>
+      <PathPreview path={preview.path} />
+      <Banner
+        tone="warning"
+        message={t(`autopilot.return.${preview.warning}`)}
+      />
+    </>
+  ) : null;
 }

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {SurveyPlan} from '../../models/survey';
+import type {SurveyPath} from '../../models/survey';
 import {useServices} from '../generic/useServices';
 import {MissionButton} from './MissionButton';
 import {useBoatCommand} from './useBoatCommand';
 
 interface SurveyButtonProps {
   /** Null disables the button; the caller says why. */
-  plan: SurveyPlan | null;
+  plan: SurveyPath | null;
   onStarted?(): void;
 }
 

@@ -1,25 +1,21 @@
 import type {TFunction} from 'i18next';
 
-import type {Mission, MissionProgress} from '../../models/mission';
-import type {
-  MissionEnd,
-  MissionPhase,
-} from '../../services/boat/AutopilotService';
+import {type MissionProgress, SPOT_WAYPOINT_INDEX} from '../../models/mission';
+import type {OpenMissionState} from '../../models/missionState';
+import type {TripOutcome} from '../../models/tripOutcome';
 import type {Formatter} from '../../translation/formatter';
-
-/** A Send boat mission is the boat's position, the spot, and then any way back. */
-const SPOT_WAYPOINT_INDEX = 1;
 
 export function getMissionTitle(
   t: TFunction,
-  {kind, name}: Mission,
-  phase: MissionPhase,
-  progress: MissionProgress | null,
+  {mission: {kind, name}, phase, progress, status}: OpenMissionState,
 ): string {
   if (phase !== 'running' && phase !== 'idle') {
     return t(`autopilot.titles.${phase}`);
   }
-  // Without progress the boat may be under its failsafe, and going somewhere else.
+  if (status?.maneuver) {
+    return t(`autopilot.titles.maneuvers.${status.maneuver}`);
+  }
+  // Without progress the boat may be going somewhere else.
   if (!progress) {
     return t('autopilot.titles.unknown');
   }
@@ -48,21 +44,29 @@ export function getRemainingText(
       });
 }
 
+function getResultText(
+  t: TFunction,
+  format: Formatter,
+  {result, spotName, homeDistanceM}: TripOutcome,
+): string {
+  if (result === 'arrived' && spotName) {
+    return t('autopilot.outcomes.arrivedAt', {name: spotName});
+  }
+  if (result === 'awayFromHome') {
+    const distance = format.distance(homeDistanceM);
+    return t('autopilot.outcomes.awayFromHome', {distance});
+  }
+  return t(`autopilot.outcomes.${result === 'atHome' ? 'returned' : result}`);
+}
+
 export function getOutcomeText(
   t: TFunction,
-  {mission: {kind, name, waypoints}, outcome}: MissionEnd,
+  format: Formatter,
+  outcome: TripOutcome,
 ): string {
-  if (outcome !== 'arrived') {
-    return t(`autopilot.outcomes.${outcome}`);
-  }
-  if (kind === 'survey') {
-    return t('autopilot.outcomes.surveyed');
-  }
-  const hasWayBack = waypoints.length > SPOT_WAYPOINT_INDEX + 1;
-  if (kind === 'return' || (kind === 'sendBoat' && hasWayBack)) {
-    return t('autopilot.outcomes.returned');
-  }
-  return kind === 'sendBoat' && name
-    ? t('autopilot.outcomes.arrivedAt', {name})
-    : t('autopilot.outcomes.arrived');
+  const {release} = outcome;
+  const text = getResultText(t, format, outcome);
+  return release === 'none' || release === 'pending'
+    ? text
+    : `${text} ${t(`autopilot.releases.${release}`)}`;
 }

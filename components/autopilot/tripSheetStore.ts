@@ -1,4 +1,5 @@
 import type {Spot} from '../../models/spot';
+import type {SurveyPass} from '../../models/surveyCoverage';
 import type {ReturnPlan} from '../../models/trail';
 import {createStoreContext} from '../generic/createStoreContext';
 
@@ -7,6 +8,8 @@ export type SendBoatTarget = Pick<Spot, 'name' | 'lat' | 'lon'>;
 interface TripSheetState {
   /** A Return that waits for the user's confirmation. */
   returnPlan: ReturnPlan | null;
+  /** A survey whose missed passes wait for the user's confirmation. */
+  surveyPasses: SurveyPass[] | null;
   sendBoatTarget: SendBoatTarget | null;
   /** The choices that the Send boat sheet opens with. */
   sendBoatDraft: {hopperIndex: number | null; returnAfter: boolean};
@@ -15,6 +18,7 @@ interface TripSheetState {
 export const [TripSheetProvider, useTripSheetStore] =
   createStoreContext<TripSheetState>({
     returnPlan: null,
+    surveyPasses: null,
     sendBoatTarget: null,
     sendBoatDraft: {hopperIndex: null, returnAfter: false},
   });

@@ -3,20 +3,15 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../generic/useServices';
 import {useToast} from '../generic/useToast';
-import {getOutcomeText} from './missionText';
 
 /** Turns the boat's events into toasts and haptic feedback. */
 export function useBoatAnnouncements(): void {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {adapters, autopilot, connections, driving} = useServices();
+  const {adapters, connections, driving} = useServices();
   useEffect(() => {
     const {haptics} = adapters;
     const subscriptions = [
-      autopilot.onMissionEnd(end => {
-        haptics.trigger(end.outcome === 'interrupted' ? 'warning' : 'success');
-        showToast(getOutcomeText(t, end));
-      }),
       driving.onAutopilotOverride(() => {
         haptics.trigger('selection');
         showToast(t('autopilot.overridden'));
@@ -28,5 +23,5 @@ export function useBoatAnnouncements(): void {
       }),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [adapters, autopilot, connections, driving, showToast, t]);
+  }, [adapters, connections, driving, showToast, t]);
 }

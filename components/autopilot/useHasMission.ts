@@ -1,9 +1,10 @@
 import {useStore} from 'zustand';
 
+import {isOnMission} from '../../models/missionState';
 import {useServices} from '../generic/useServices';
 
 /** True while the autopilot bar is shown. */
 export function useHasMission(): boolean {
   const {autopilot} = useServices();
-  return useStore(autopilot.store, state => state.mission !== null);
+  return useStore(autopilot.store, ({states}) => states.some(isOnMission));
 }

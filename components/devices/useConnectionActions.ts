@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Device, DeviceKind} from '../../models/device';
-import {isOnMission} from '../../services/connection/selectors';
 import {useConfirm} from '../generic/useConfirm';
 import {useServices} from '../generic/useServices';
 
@@ -12,24 +11,21 @@ interface ConnectionActions {
   disconnect(kind: DeviceKind): Promise<void>;
 }
 
-/** Connects and disconnects saved devices, asking first when that ends a mission's link or a recording. */
+/** Connects and disconnects saved devices, asking first when that cuts off an operation. */
 export function useConnectionActions(): ConnectionActions {
   const {t} = useTranslation();
-  const {connections, recorder, sonar} = useServices();
+  const {connections, getActiveOperation} = useServices();
   const confirm = useConfirm();
 
   async function confirmInterruption(kind: DeviceKind): Promise<boolean> {
     const connection = connections.store.getState()[kind];
-    const isRecording =
-      recorder.store.getState().scanId !== null &&
-      sonar.store.getState().source?.kind === kind;
-    if (!connection || !(isOnMission(connection) || isRecording)) {
+    const operation = connection && getActiveOperation(connection.device.id);
+    if (!operation) {
       return true;
     }
-    const activity = isOnMission(connection) ? 'mission' : 'recording';
     return confirm({
       title: t('devices.interruption.title', {name: connection.device.name}),
-      message: t(`devices.interruption.${activity}`),
+      message: t(`devices.interruption.${operation}`),
       confirmLabel: t('devices.disconnect'),
       destructive: true,
     });

@@ -12,6 +12,7 @@ import {Button} from '../generic/Button';
 import {Icon, type IconName} from '../generic/Icon';
 import {Illustration} from '../generic/Illustration';
 import {Screen} from '../generic/Screen';
+import {useActiveOperation} from '../generic/useActiveOperation';
 import {useConfirm} from '../generic/useConfirm';
 import {useFormat} from '../generic/useFormat';
 import {useLayout} from '../generic/useLayout';
@@ -19,7 +20,6 @@ import {useServices} from '../generic/useServices';
 import {RecordTotals} from './RecordTotals';
 import {TaskProgress} from './TaskProgress';
 import {getCountsText} from './transferText';
-import {useDataBlocker} from './useDataBlocker';
 import {useTransferTask} from './useTransferTask';
 
 const MIN_COLUMN_WIDTH = 280;
@@ -30,7 +30,7 @@ export function BackupScreen(): ReactElement {
   const format = useFormat();
   const {isTablet} = useLayout();
   const confirm = useConfirm();
-  const blocker = useDataBlocker();
+  const blocker = useActiveOperation();
   const isRecording = useStore(recorder.store, state => state.scanId !== null);
   const [stage, setStage] = useState<'checking' | 'confirming' | 'restoring'>(
     'checking',

@@ -5,18 +5,18 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import {countRecords} from '../../services/database/Records';
 import {ListRow} from '../generic/ListRow';
+import {useActiveOperation} from '../generic/useActiveOperation';
 import {useConfirm} from '../generic/useConfirm';
 import {useServices} from '../generic/useServices';
 import {useToast} from '../generic/useToast';
 import {getCountsText, getTransferErrorText} from './transferText';
-import {useDataBlocker} from './useDataBlocker';
 
 export function DeleteAllDataRow(): ReactElement {
   const {t} = useTranslation();
   const {backups, records} = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
-  const blocker = useDataBlocker();
+  const blocker = useActiveOperation();
   const onError = (error: unknown): void =>
     showToast(getTransferErrorText(t, error));
 

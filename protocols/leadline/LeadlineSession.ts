@@ -155,6 +155,13 @@ export class LeadlineSession implements ProtocolSession {
           ...EMPTY_STATUS,
           ...message.status,
           ...normalizeFix(message.status),
+          // The reported failsafe covers manual driving only; a mission continues without a link.
+          failsafe:
+            message.status.autopilotState === 'running'
+              ? 'continue'
+              : message.status.failsafe,
+          // A waypoint is complete only after its release.
+          isReleaseRefused: false,
           rssi: transport.getRssi(),
         });
       case 'info':

@@ -1,252 +1,215 @@
 import {createStore} from 'zustand/vanilla';
 
-import type {AutopilotState, BoatStatus} from '../../models/boatStatus';
-import {isUnanswered} from '../../models/deviceCommand';
+import {areTripsBlocked} from '../../models/boatCheck';
+import {CommandError, isUnanswered} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
-import {isSessionExpired} from '../../models/home';
+import {type Mission, MissionError} from '../../models/mission';
 import {
-  computeProgress,
-  isAutopilotActive,
-  type Mission,
-  type MissionProgress,
-} from '../../models/mission';
-import {toPosition} from '../../models/position';
+  createMissionState,
+  isOnMission,
+  type MissionEnd,
+  type MissionEvent,
+  type MissionState,
+} from '../../models/missionState';
+import {reduceMission} from '../../models/reduceMission';
 import type {DeviceServices} from '../connection';
+import {isConnected} from '../connection/selectors';
+import type {Connections} from '../connection/types';
 import type {CoreServices} from '../core';
-import {StoredValue} from '../core/StoredValue';
-import {AbortSender} from './AbortSender';
-import {missionSchema} from './storedSchemas';
+import {MissionStorage} from './MissionStorage';
 
-/** A status can be older than the acknowledgement before it, so one that contradicts it is ignored this long. */
-const STATUS_LAG_MS = 2500;
-
-/** `stopping` lasts until the boat acknowledges abort; `checking`, until its state is known. */
-export type MissionPhase =
-  'idle' | 'starting' | 'checking' | 'running' | 'paused' | 'stopping';
-
-export interface AutopilotServiceState {
-  /** Null exactly when `phase` is `idle`. */
-  mission: Mission | null;
-  phase: MissionPhase;
-  progress: MissionProgress | null;
+function getLinkedBoatId({boat}: Connections): string | null {
+  return boat && isConnected(boat) ? boat.device.id : null;
 }
 
-export interface MissionEnd {
-  mission: Mission;
-  /** `stopped` is the angler's Stop; `interrupted` is any other early end, such as the boat's failsafe. */
-  outcome: 'arrived' | 'stopped' | 'interrupted';
-}
-
-/** Runs one mission and mirrors the boat's autopilot, whose status has the last word. */
+/** Feeds `reduceMission` with each boat's events, and carries out what the resulting state requires. */
 export class AutopilotService {
-  readonly store = createStore<AutopilotServiceState>(() => ({
-    mission: null,
-    phase: 'idle',
-    progress: null,
-  }));
-  private readonly missionEnds = new Emitter<MissionEnd>();
+  /** One entry per boat, because a boat stays under way when the app connects another. */
+  readonly store = createStore<{states: MissionState[]}>(() => ({states: []}));
+  private readonly missionEnds = new Emitter<MissionEnd & {deviceId: string}>();
   readonly onMissionEnd = this.missionEnds.subscribe;
 
-  private readonly abortSender: AbortSender;
-  private readonly storedMission: StoredValue<Mission>;
-  private expectation: {state: AutopilotState; untilMs: number} | null = null;
-  /** True while `arrived` may still be the result of the previous mission. */
-  private isArrivalStale = false;
+  private readonly storage: MissionStorage;
+  private isAbortInFlight = false;
 
   constructor(private readonly dependencies: CoreServices & DeviceServices) {
     const {adapters, connections, disposer} = dependencies;
-    this.abortSender = new AbortSender(dependencies);
-    this.storedMission = new StoredValue(
-      adapters.keyValue,
-      'mission',
-      missionSchema,
+    this.storage = new MissionStorage(adapters.keyValue);
+    connections.setLinkRequirement(deviceId =>
+      isOnMission(this.getMissionState(deviceId)),
     );
-    disposer.add(this.abortSender.onAcknowledged(id => this.handleAbort(id)));
+    disposer.add(connections.onConnected(() => this.sendPendingAbort()));
+    disposer.add(
+      connections.store.subscribe((next, previous) => {
+        const deviceId = getLinkedBoatId(previous);
+        if (deviceId !== null && deviceId !== getLinkedBoatId(next)) {
+          this.dispatch({type: 'linkClosed'}, deviceId);
+        }
+      }),
+    );
     disposer.add(
       connections.onStatus(({kind, status}) => {
-        const {boat} = connections.store.getState();
-        if (kind === 'boat' && boat) {
-          this.handleStatus(boat.device.id, status);
+        if (kind === 'boat') {
+          const nowMs = performance.now();
+          this.dispatch({type: 'statusReceived', status, nowMs});
         }
       }),
     );
   }
 
-  /** Returns the mission during which the app was closed. */
-  async restore(): Promise<Mission | null> {
-    await this.abortSender.restore();
-    const mission = await this.storedMission.load();
-    if (!mission || isSessionExpired(mission.startedAtMs)) {
-      return null;
-    }
-    const isStopping = this.abortSender.isPending(mission.deviceId);
-    this.store.setState({mission, phase: isStopping ? 'stopping' : 'checking'});
-    return mission;
+  async restore(): Promise<void> {
+    this.store.setState({states: await this.storage.load()});
   }
 
-  isBusy(deviceId: string): boolean {
-    const {phase} = this.store.getState();
-    return phase !== 'idle' || this.abortSender.isPending(deviceId);
+  /** `deviceId` defaults to the boat of the current connection, here and in the other methods. */
+  getMissionState(deviceId = this.getCurrentBoatId()): MissionState {
+    return (
+      this.store.getState().states.find(state => state.deviceId === deviceId) ??
+      createMissionState(deviceId)
+    );
+  }
+
+  dispatch(event: MissionEvent, deviceId = this.getCurrentBoatId()): void {
+    const {states} = this.store.getState();
+    const previous = this.getMissionState(deviceId);
+    const next = reduceMission(previous, event);
+    this.setStates(
+      states.includes(previous)
+        ? states.map(state => (state === previous ? next : state))
+        : [...states, next],
+    );
+    this.sendPendingAbort();
+    if (next.end) {
+      this.missionEnds.emit({...next.end, deviceId});
+    }
   }
 
   /** Uploads and starts `mission`. Rejects with a `CommandError`; a Stop in between cancels it. */
   async start(mission: Mission): Promise<void> {
     const {connections} = this.dependencies;
-    const {waypoints} = mission;
-    const isStarting = (): boolean => {
-      const current = this.store.getState();
-      return current.mission === mission && current.phase === 'starting';
+    const deviceId = this.getCurrentBoatId();
+    const isCurrent = (): boolean => {
+      const state = this.getMissionState(deviceId);
+      return state.mission === mission && !state.stop;
     };
-    const progress = computeProgress(waypoints, {
-      position: waypoints[0],
-      waypointIndex: 1,
-      speedMps: null,
-    });
-    this.store.setState({mission, phase: 'starting', progress});
-    this.isArrivalStale =
-      connections.store.getState().boat?.status?.autopilotState === 'arrived';
+    this.dispatch({type: 'startRequested', mission});
     let isGoSent = false;
     try {
       await Promise.all([
-        connections.send('boat', {type: 'uploadRoute', waypoints}),
-        this.storedMission.save(mission),
+        connections.send('boat', {
+          type: 'uploadRoute',
+          waypoints: mission.waypoints,
+        }),
+        this.storage.waitUntilSaved(),
       ]);
-      if (isStarting()) {
-        isGoSent = true;
-        await this.sendTransition(mission, 'go', 'running');
-        this.isArrivalStale = false;
+      if (this.getMissionState(deviceId).phase !== 'starting') {
+        throw new CommandError('disconnected');
       }
+      isGoSent = true;
+      await this.sendTransition('go', 'running');
     } catch (error) {
-      if (!isStarting()) {
-        return;
+      if (isCurrent()) {
+        const mayBeRunning = isGoSent && isUnanswered(error);
+        this.dispatch({type: 'startFailed', mayBeRunning}, deviceId);
+        if (!mayBeRunning) {
+          throw error;
+        }
       }
-      if (!isGoSent || !isUnanswered(error)) {
-        this.dismiss();
-        throw error;
-      }
-      // Without an answer to `go` the boat may be under way: Stop stays on screen, and the next status decides.
-      this.store.setState({phase: 'checking'});
     }
   }
 
   /** Rejects with a `CommandError`. */
   async pause(): Promise<void> {
-    const {mission, phase} = this.store.getState();
-    if (mission && phase === 'running') {
-      await this.sendTransition(mission, 'pause', 'paused');
+    if (this.getMissionState().phase === 'running') {
+      await this.sendTransition('pause', 'paused');
     }
   }
 
-  /** Rejects with a `CommandError`. */
+  /** Rejects with a `CommandError` or a `MissionError`. */
   async resume(): Promise<void> {
-    const {mission, phase} = this.store.getState();
-    if (mission && phase === 'paused') {
-      await this.sendTransition(mission, 'resume', 'running');
+    const {mission, phase} = this.getMissionState();
+    const {boat} = this.dependencies.connections.store.getState();
+    if (phase !== 'paused') {
+      return;
+    }
+    if (mission?.kind !== 'return' && areTripsBlocked(boat?.status)) {
+      throw new MissionError('unsafeSettings');
+    }
+    await this.sendTransition('resume', 'running');
+  }
+
+  /** Works without a link too: the app connects that boat, and abort is its first command. */
+  stop(deviceId = this.getCurrentBoatId()): void {
+    this.dispatch({type: 'stopRequested'}, deviceId);
+    const {stop} = this.getMissionState();
+    // The current boat keeps the link for its own Stop; `rotateStopDelivery` then passes it on.
+    if (
+      this.getMissionState(deviceId).stop &&
+      (!stop || deviceId === this.getCurrentBoatId())
+    ) {
+      this.reconnect(deviceId);
     }
   }
 
-  /** Works without a link too: abort is then the first command after reconnecting. */
-  stop(): void {
-    const {mission} = this.store.getState();
-    if (mission) {
-      this.abortSender.request(mission.deviceId);
-      this.store.setState({phase: 'stopping'});
+  /** Retries the link to a saved boat, in place of any other boat's. */
+  async reconnect(deviceId: string): Promise<void> {
+    const {connections, records} = this.dependencies;
+    const {boat} = connections.store.getState();
+    const device =
+      boat?.device.id === deviceId
+        ? boat.device
+        : await records.devices.get(deviceId);
+    if (device) {
+      connections.resume(device);
     }
   }
 
-  /** Forgets the mission without telling the boat. An unacknowledged abort stays pending. */
-  dismiss(): void {
-    this.store.setState(this.store.getInitialState());
-    this.storedMission.save(null);
+  remove(deviceId: string): void {
+    const {states} = this.store.getState();
+    this.setStates(states.filter(state => state.deviceId !== deviceId));
+  }
+
+  private getCurrentBoatId(): string {
+    return this.dependencies.connections.store.getState().boat?.device.id ?? '';
+  }
+
+  private setStates(states: MissionState[]): void {
+    this.storage.save(states);
+    this.store.setState({states});
   }
 
   private async sendTransition(
-    mission: Mission,
     type: 'go' | 'pause' | 'resume',
-    state: 'running' | 'paused',
+    phase: 'running' | 'paused',
   ): Promise<void> {
+    const {deviceId, mission} = this.getMissionState();
+    this.dispatch({type: 'commandSent'});
     await this.dependencies.connections.send('boat', {type});
-    const current = this.store.getState();
-    if (current.mission === mission && current.phase !== 'stopping') {
-      this.expectState(state);
-      this.store.setState({phase: state});
+    if (this.getMissionState(deviceId).mission === mission) {
+      const nowMs = performance.now();
+      this.dispatch({type: 'commandAcknowledged', phase, nowMs}, deviceId);
     }
   }
 
-  private expectState(state: AutopilotState): void {
-    this.expectation = {state, untilMs: performance.now() + STATUS_LAG_MS};
-  }
-
-  private isOutdated(state: AutopilotState): boolean {
-    const {expectation} = this;
-    if (
-      expectation &&
-      expectation.state !== state &&
-      performance.now() < expectation.untilMs
-    ) {
-      return true;
-    }
-    this.expectation = null;
-    return false;
-  }
-
-  private handleAbort(deviceId: string): void {
-    this.expectState('aborted');
-    if (this.store.getState().mission?.deviceId === deviceId) {
-      this.endMission('stopped');
-    }
-  }
-
-  private handleStatus(deviceId: string, status: BoatStatus): void {
-    const {mission, phase} = this.store.getState();
-    if (mission && mission.deviceId !== deviceId) {
-      this.dismiss();
-    }
-    const state = status.autopilotState;
-    if (
-      phase === 'starting' ||
-      this.abortSender.isPending(deviceId) ||
-      this.isOutdated(state)
-    ) {
+  /** Runs after every event and on every new link, so abort is resent until it is acknowledged. */
+  private async sendPendingAbort(): Promise<void> {
+    const {connections} = this.dependencies;
+    const {deviceId, stop} = this.getMissionState();
+    const isLinked = isConnected(connections.store.getState().boat);
+    if (!stop || stop.isAcknowledged || !isLinked || this.isAbortInFlight) {
       return;
     }
-    if (isAutopilotActive(state)) {
-      this.isArrivalStale = false;
-      this.followMission(deviceId, state, status);
-    } else {
-      const hasArrived = state === 'arrived' && !this.isArrivalStale;
-      this.endMission(hasArrived ? 'arrived' : 'interrupted');
-    }
-  }
-
-  private followMission(
-    deviceId: string,
-    phase: MissionPhase,
-    status: BoatStatus,
-  ): void {
-    let {mission, progress} = this.store.getState();
-    if (!mission) {
-      mission = {
-        deviceId,
-        kind: 'unknown',
-        name: null,
-        waypoints: [],
-        startedAtMs: Date.now(),
-      };
-      this.storedMission.save(mission);
-    }
-    const position = toPosition(status);
-    if (position) {
-      progress = computeProgress(mission.waypoints, {...status, position});
-    }
-    this.store.setState({mission, phase, progress});
-  }
-
-  private endMission(outcome: MissionEnd['outcome']): void {
-    const {mission} = this.store.getState();
-    if (mission) {
-      this.dismiss();
-      this.missionEnds.emit({mission, outcome});
+    this.isAbortInFlight = true;
+    const error = await connections.send('boat', {type: 'abort'}).then(
+      () => null,
+      (cause: CommandError) => cause,
+    );
+    this.isAbortInFlight = false;
+    if (!error) {
+      const nowMs = performance.now();
+      this.dispatch({type: 'stopAcknowledged', nowMs}, deviceId);
+    } else if (error.failure === 'timeout') {
+      this.sendPendingAbort();
     }
   }
 }

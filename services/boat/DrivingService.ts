@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
+import {isDrivingBlocked} from '../../models/boatCheck';
 import type {DeviceCommand} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
 import {
@@ -7,6 +8,7 @@ import {
   NEUTRAL_INPUT,
   type JoystickInput,
 } from '../../models/joystick';
+import type {MissionPhase, MissionState} from '../../models/missionState';
 import type {DeviceServices} from '../connection';
 import {isConnected} from '../connection/selectors';
 import type {CoreServices} from '../core';
@@ -20,6 +22,24 @@ const ZERO_REPEAT_COUNT = 2;
 
 interface Dependencies extends CoreServices, DeviceServices {
   autopilot: AutopilotService;
+}
+
+function isManualPhase(phase: MissionPhase): boolean {
+  return phase === 'idle' || phase === 'paused';
+}
+
+/** A finger left on the joystick must not undo Go, Resume, Stop or a failsafe. */
+function isTakeover(
+  previous: MissionState | undefined,
+  next: MissionState,
+): boolean {
+  const cause = next.status?.failsafeCause;
+  const isNewFailsafe =
+    cause && previous?.status && cause !== previous.status.failsafeCause;
+  return (
+    Boolean(isNewFailsafe) ||
+    (next.phase !== previous?.phase && !isManualPhase(next.phase))
+  );
 }
 
 /** Manual driving. The motors get a non-zero value only between `beginTouch` and the next `release`. */
@@ -52,9 +72,12 @@ export class DrivingService {
       }),
     );
     disposer.add(
-      autopilot.store.subscribe(({phase}, previous) => {
-        // A finger left on the joystick must not undo Go, Resume or Stop.
-        if (phase !== previous.phase && !this.hasManualControl()) {
+      autopilot.store.subscribe(({states}, previous) => {
+        if (
+          states.some((state, index) =>
+            isTakeover(previous.states[index], state),
+          )
+        ) {
           this.release();
         }
       }),
@@ -68,7 +91,11 @@ export class DrivingService {
   beginTouch(): void {
     const {adapters, connections} = this.dependencies;
     const {boat} = connections.store.getState();
-    if (!isConnected(boat) || !adapters.appState.isForeground()) {
+    if (
+      !isConnected(boat) ||
+      isDrivingBlocked(boat?.status) ||
+      !adapters.appState.isForeground()
+    ) {
       return;
     }
     this.endTouch();
@@ -130,8 +157,7 @@ export class DrivingService {
   }
 
   private hasManualControl(): boolean {
-    const {phase} = this.dependencies.autopilot.store.getState();
-    return phase === 'idle' || phase === 'paused';
+    return isManualPhase(this.dependencies.autopilot.getMissionState().phase);
   }
 
   private sendInput(): void {
@@ -150,7 +176,7 @@ export class DrivingService {
   }
 
   private scheduleOverride(): void {
-    const {phase} = this.dependencies.autopilot.store.getState();
+    const {phase} = this.dependencies.autopilot.getMissionState();
     if (phase === 'running') {
       this.overrideTimer ??= setTimeout(
         () => this.overrideAutopilot(),
@@ -164,7 +190,7 @@ export class DrivingService {
     // After a failure the next tick schedules another attempt, as long as the stick is held.
     await autopilot.pause().catch(() => undefined);
     this.cancelOverride();
-    if (autopilot.store.getState().phase === 'paused') {
+    if (autopilot.getMissionState().phase === 'paused') {
       this.overrides.emit();
     }
   }

@@ -1,56 +1,59 @@
+import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
+import {isUnderWay} from '../../models/boatStatus';
 import {getDistanceM} from '../../models/geometry';
 import {
+  AT_HOME_DISTANCE_M,
   HOME_CONFIRMATION_DISTANCE_M,
+  homeSchema,
   isSessionExpired,
   type Home,
 } from '../../models/home';
-import {isAutopilotActive, type Mission} from '../../models/mission';
 import {toPosition, type Position} from '../../models/position';
 import {extendTrail} from '../../models/trail';
 import type {DeviceServices} from '../connection';
 import {getFreshPosition} from '../connection/selectors';
 import type {CoreServices} from '../core';
-import type {AutopilotService} from './AutopilotService';
-import {HomeStorage} from './HomeStorage';
+import {StoredValue} from '../core/StoredValue';
 
 const TRAIL_SAVE_INTERVAL_MS = 5000;
-/** A link that comes back within this time continues the same trip. */
-const MAX_TRIP_INTERRUPTION_MS = 10 * 60 * 1000;
-/** During a trip an expired Home is renewed only this close to it, never out on the lake. */
-const RENEWAL_DISTANCE_M = 10;
+/** After a longer time without a fix, the boat may have been taken to another swim. */
+const MAX_FIX_INTERRUPTION_MS = 10 * 60 * 1000;
+const CONFIRMATION_ALERT = {kind: 'homeUnconfirmed'} as const;
 
 interface HomeState {
   homePosition: Position | null;
   trail: Position[];
-  /** Set when the boat connected far from Home, until `move` or `confirm` answers it. */
-  unconfirmedDistanceM: number | null;
+  /** False from when the boat appears away from a doubtful Home until `move` or `confirm`. */
+  isConfirmed: boolean;
 }
 
-interface Dependencies extends CoreServices, DeviceServices {
-  autopilot: AutopilotService;
-}
-
-/** Home of the boat that was connected last, and the trail that leads back to it. */
+/** Home of the boat that was connected last, and the trail that leads back to it. Only the angler moves a Home that the boat is away from. */
 export class HomeService {
   readonly store = createStore<HomeState>(() => ({
     homePosition: null,
     trail: [],
-    unconfirmedDistanceM: null,
+    isConfirmed: true,
   }));
 
-  private readonly storage: HomeStorage;
+  /** One per boat, so that a second boat does not replace the first one's. The most recently changed is last. */
+  private homes: Home[] = [];
+  private readonly storedHomes: StoredValue<Home[]>;
   private deviceId: string | null = null;
-  /** Epoch milliseconds, because `performance.now()` stands still while the phone sleeps. */
+  /** Epoch milliseconds, because `performance.now()` stands still while the phone sleeps. Null forces a check of Home. */
   private lastFixAtMs: number | null = null;
   private lastSaveTimeMs = -Infinity;
-  /** A mission that has ended since the last fix. */
-  private endedMission: Mission | null = null;
+  /** The boats that were under way before they had a Home, whose position is therefore no Home. */
+  private readonly departedDeviceIds = new Set<string>();
 
-  constructor(private readonly dependencies: Dependencies) {
-    const {adapters, autopilot, connections, disposer} = dependencies;
-    this.storage = new HomeStorage(adapters.keyValue);
+  constructor(private readonly dependencies: CoreServices & DeviceServices) {
+    const {adapters, connections, disposer} = dependencies;
+    this.storedHomes = new StoredValue(
+      adapters.keyValue,
+      'homes',
+      z.array(homeSchema),
+    );
     disposer.add(
       connections.onConnected(({kind, isReconnection}) => {
         const {boat} = connections.store.getState();
@@ -67,13 +70,16 @@ export class HomeService {
       connections.onStatus(({kind, status}) => {
         const position = toPosition(status);
         if (kind === 'boat' && position) {
-          this.handleFix(position, isAutopilotActive(status.autopilotState));
+          this.handleFix(position, isUnderWay(status));
         }
       }),
     );
     disposer.add(
-      autopilot.onMissionEnd(({mission}) => {
-        this.endedMission = mission;
+      connections.onDisconnected(({kind, reason}) => {
+        // The next connection asks again.
+        if (kind === 'boat' && reason === 'user') {
+          this.publishHome();
+        }
       }),
     );
     disposer.add(adapters.appState.onChange(() => this.save()));
@@ -81,13 +87,24 @@ export class HomeService {
 
   /** The boats that have a Home. */
   get deviceIds(): string[] {
-    return this.storage.deviceIds;
+    return this.homes.map(home => home.deviceId);
   }
 
-  /** An expired Home is restored only for the boat whose mission may still be running. */
+  getHome(deviceId: string | null): Home | null {
+    return this.homes.find(home => home.deviceId === deviceId) ?? null;
+  }
+
+  /** Null while Home is unconfirmed, or has not been compared with the boat's position since an interruption. */
+  getVerifiedPosition(): Position | null {
+    const {homePosition, isConfirmed} = this.store.getState();
+    return isConfirmed && !this.isCheckDue() ? homePosition : null;
+  }
+
+  /** An expired Home is kept, but shown only once its boat is connected or on a mission. */
   async restore(missionDeviceId: string | null): Promise<void> {
-    await this.storage.load(missionDeviceId);
-    this.selectBoat(missionDeviceId ?? this.deviceIds.at(-1) ?? null);
+    this.homes = (await this.storedHomes.load()) ?? [];
+    const newest = this.homes.findLast(home => !isSessionExpired(home.setAtMs));
+    this.selectBoat(missionDeviceId ?? newest?.deviceId ?? null);
   }
 
   /** Does nothing before a boat has been connected. */
@@ -105,12 +122,15 @@ export class HomeService {
   }
 
   confirm(): void {
-    this.store.setState({unconfirmedDistanceM: null});
+    const {homePosition} = this.store.getState();
+    if (homePosition) {
+      this.move(homePosition);
+    }
   }
 
   remove(deviceId: string): void {
-    this.storage.remove(deviceId);
-    this.storage.save();
+    this.homes = this.homes.filter(home => home.deviceId !== deviceId);
+    this.storedHomes.save(this.homes.length > 0 ? this.homes : null);
     if (deviceId === this.deviceId) {
       this.publishHome();
     }
@@ -123,48 +143,61 @@ export class HomeService {
   private selectBoat(deviceId: string | null): void {
     if (deviceId !== this.deviceId) {
       this.deviceId = deviceId;
+      this.lastFixAtMs = null;
       this.publishHome();
     }
   }
 
-  private handleFix(position: Position, isOnMission: boolean): void {
-    const nowMs = Date.now();
-    const isNewTrip =
-      this.lastFixAtMs === null ||
-      Math.abs(nowMs - this.lastFixAtMs) > MAX_TRIP_INTERRUPTION_MS;
-    const hasLeftFromHome = this.hasRecentMission();
-    this.lastFixAtMs = nowMs;
-    this.endedMission = null;
-
-    const home = this.storage.get(this.deviceId);
+  private handleFix(position: Position, isBoatUnderWay: boolean): void {
+    const home = this.getHome(this.deviceId);
     if (!home) {
-      this.moveToBoat();
+      this.setFirstHome(isBoatUnderWay);
       return;
     }
     const distanceM = getDistanceM(home.position, position);
-    const canRenew = isNewTrip || distanceM <= RENEWAL_DISTANCE_M;
-    if (!hasLeftFromHome && canRenew && isSessionExpired(home.setAtMs)) {
-      this.moveToBoat();
+    const isExpired = isSessionExpired(home.setAtMs);
+    const {isConfirmed} = this.store.getState();
+    const isDoubtful =
+      !isConfirmed ||
+      (this.isCheckDue() &&
+        (isExpired || distanceM > HOME_CONFIRMATION_DISTANCE_M));
+    if (distanceM <= AT_HOME_DISTANCE_M && (isDoubtful || isExpired)) {
+      this.setHome(home.position, [position]);
       return;
     }
-    if (isNewTrip) {
-      const isFar = distanceM > HOME_CONFIRMATION_DISTANCE_M;
-      this.store.setState({
-        unconfirmedDistanceM: isFar && !isOnMission ? distanceM : null,
-      });
+    // A boat that is under way has left from a recent Home. The question about an expired one waits until it stops.
+    if (isDoubtful && !isBoatUnderWay) {
+      this.requestConfirmation(distanceM);
     }
+    this.lastFixAtMs = isDoubtful && isExpired ? null : Date.now();
     this.recordPosition(home, position);
   }
 
-  /** True when this app sent the boat out in this session, so that it may be on the lake. */
-  private hasRecentMission(): boolean {
-    const mission =
-      this.dependencies.autopilot.store.getState().mission ?? this.endedMission;
+  private isCheckDue(): boolean {
     return (
-      mission?.deviceId === this.deviceId &&
-      mission.kind !== 'unknown' &&
-      !isSessionExpired(mission.startedAtMs)
+      this.lastFixAtMs === null ||
+      Math.abs(Date.now() - this.lastFixAtMs) > MAX_FIX_INTERRUPTION_MS
     );
+  }
+
+  private requestConfirmation(distanceM: number): void {
+    this.store.setState({isConfirmed: false});
+    this.dependencies.alerts.raise({
+      ...CONFIRMATION_ALERT,
+      severity: 'warning',
+      distanceM: Math.round(distanceM),
+    });
+  }
+
+  private setFirstHome(isBoatUnderWay: boolean): void {
+    if (this.deviceId === null || this.departedDeviceIds.has(this.deviceId)) {
+      return;
+    }
+    if (isBoatUnderWay) {
+      this.departedDeviceIds.add(this.deviceId);
+    } else {
+      this.moveToBoat();
+    }
   }
 
   private recordPosition(home: Home, position: Position): void {
@@ -172,40 +205,51 @@ export class HomeService {
     if (trail === home.trail) {
       return;
     }
-    this.storage.set({...home, trail});
+    this.replaceHome({...home, trail});
     this.store.setState({trail});
     if (performance.now() - this.lastSaveTimeMs >= TRAIL_SAVE_INTERVAL_MS) {
       this.save();
     }
   }
 
-  private setHome({lat, lon}: Position, trail: Position[]): void {
-    if (this.deviceId !== null) {
-      this.storage.set({
-        deviceId: this.deviceId,
+  private setHome(position: Position, trail: Position[]): void {
+    const {deviceId} = this;
+    if (deviceId !== null) {
+      const {lat, lon} = position;
+      this.replaceHome({
+        deviceId,
         position: {lat, lon},
         setAtMs: Date.now(),
         trail,
       });
+      this.lastFixAtMs = Date.now();
       this.publishHome();
       this.save();
     }
   }
 
+  private replaceHome(home: Home): void {
+    this.homes = [
+      ...this.homes.filter(other => other.deviceId !== home.deviceId),
+      home,
+    ];
+  }
+
   private publishHome(): void {
-    const home = this.storage.get(this.deviceId);
+    const home = this.getHome(this.deviceId);
+    this.dependencies.alerts.clear(CONFIRMATION_ALERT);
     this.store.setState({
       homePosition: home?.position ?? null,
       trail: home?.trail ?? [],
-      unconfirmedDistanceM: null,
+      isConfirmed: true,
     });
   }
 
   private save(): void {
     // Before `restore` there is nothing to save, and saving would erase the stored value.
-    if (this.deviceId !== null) {
+    if (this.homes.length > 0) {
       this.lastSaveTimeMs = performance.now();
-      this.storage.save();
+      this.storedHomes.save(this.homes);
     }
   }
 }

@@ -1,19 +1,21 @@
 import {pairs} from 'd3-array';
 
+import {areTripsBlocked} from '../../models/boatCheck';
 import {getFeatureAccess} from '../../models/device';
-import type {MissionWaypoint} from '../../models/deviceCommand';
 import {getDistanceM} from '../../models/geometry';
 import {AT_HOME_DISTANCE_M} from '../../models/home';
 import {
   MIN_MISSION_BATTERY_PCT,
   MissionError,
+  SPOT_WAYPOINT_INDEX,
   toMissionWaypoint,
+  type Mission,
   type MissionBlocker,
   type MissionKind,
 } from '../../models/mission';
 import type {Position} from '../../models/position';
 import {isRouteValid, type Route} from '../../models/route';
-import type {SurveyPlan} from '../../models/survey';
+import type {SurveyPath} from '../../models/survey';
 import {planReturnPath, type ReturnPlan} from '../../models/trail';
 import type {DeviceServices} from '../connection';
 import {
@@ -60,12 +62,15 @@ export class MissionService {
     if (access !== 'active') {
       return access;
     }
-    if (this.dependencies.autopilot.isBusy(boat.device.id)) {
+    if (this.dependencies.autopilot.getMissionState().phase !== 'idle') {
       return 'missionActive';
     }
     const position = getFreshPosition(boat);
     if (!position) {
       return 'noFix';
+    }
+    if (!this.dependencies.home.store.getState().isConfirmed) {
+      return 'homeUnconfirmed';
     }
     const blocker =
       kind === 'return'
@@ -78,23 +83,54 @@ export class MissionService {
     if (!isRouteValid(route)) {
       throw new MissionError('invalidRoute');
     }
-    await this.start(
-      'route',
-      route.name,
-      route.waypoints.map(toMissionWaypoint),
-    );
+    await this.start({
+      kind: 'route',
+      name: route.name,
+      waypoints: route.waypoints.map(toMissionWaypoint),
+    });
   }
 
   async sendBoat(options: SendBoatOptions): Promise<void> {
     const {target, hopperIndex, returnAfter} = options;
-    await this.start('sendBoat', target.name ?? null, [
-      {...toMissionWaypoint(target), hopperIndex},
-      ...(returnAfter ? this.getPathBack().map(toMissionWaypoint) : []),
-    ]);
+    this.requireBoat('sendBoat');
+    const returnPath = returnAfter ? this.planComeBack()?.path : [];
+    if (!returnPath) {
+      throw new MissionError('noHome');
+    }
+    await this.start({
+      kind: 'sendBoat',
+      name: target.name ?? null,
+      waypoints: [
+        {...toMissionWaypoint(target), hopperIndex},
+        ...returnPath.map(toMissionWaypoint),
+      ],
+    });
   }
 
-  async survey(plan: SurveyPlan): Promise<void> {
-    await this.start('survey', null, plan.waypoints.map(toMissionWaypoint));
+  async survey({waypoints, passes}: SurveyPath): Promise<void> {
+    await this.start({
+      kind: 'survey',
+      name: null,
+      waypoints: waypoints.map(toMissionWaypoint),
+      passes,
+    });
+  }
+
+  /** The path after a Send boat's spot: back to where the boat is now, and on to Home. Null without a fix or Home. */
+  planComeBack(): ReturnPlan | null {
+    const {boat} = this.dependencies.connections.store.getState();
+    const position = getFreshPosition(boat);
+    if (!boat || !position) {
+      return null;
+    }
+    const outboundWaypointCount = SPOT_WAYPOINT_INDEX + 1;
+    const plan = this.planPathHome(
+      position,
+      boat.device.maxWaypointCount - outboundWaypointCount,
+    );
+    return plan && plan.lengthM <= AT_HOME_DISTANCE_M
+      ? {...plan, path: plan.path.slice(-1)}
+      : plan;
   }
 
   /** Throws a `MissionError`. A plan with a `warning` needs the angler's confirmation. */
@@ -112,13 +148,16 @@ export class MissionService {
     if (getDistanceM(position, path[0]) > MAX_PLAN_DRIFT_M) {
       throw new MissionError('boatMoved');
     }
-    await this.start('return', null, path.slice(1).map(toMissionWaypoint));
+    await this.start({
+      kind: 'return',
+      name: null,
+      waypoints: path.slice(1).map(toMissionWaypoint),
+    });
   }
 
   private getReturnBlocker(position: Position): MissionBlocker | null {
-    const {homePosition, unconfirmedDistanceM} =
-      this.dependencies.home.store.getState();
-    if (!homePosition || unconfirmedDistanceM !== null) {
+    const {homePosition} = this.dependencies.home.store.getState();
+    if (!homePosition) {
       return 'noHome';
     }
     const distanceM = getDistanceM(position, homePosition);
@@ -129,6 +168,9 @@ export class MissionService {
     kind: MissionKind,
     boat: Connection,
   ): MissionBlocker | null {
+    if (areTripsBlocked(boat.status)) {
+      return 'unsafeSettings';
+    }
     const batteryPct = getFreshBatteryPct(boat);
     if (batteryPct === null) {
       const hasVoltage = boat.status?.batteryV.some(
@@ -168,26 +210,11 @@ export class MissionService {
     );
   }
 
-  /** Back to where the boat is now, and on to Home if the trail is known to lead there. */
-  private getPathBack(): Position[] {
-    const {boat, position} = this.requireBoat('sendBoat');
-    const outboundWaypointCount = 2;
-    const plan = this.planPathHome(
-      position,
-      boat.device.maxWaypointCount - outboundWaypointCount,
-    );
-    return plan && !plan.warning && plan.lengthM > AT_HOME_DISTANCE_M
-      ? plan.path
-      : [position];
-  }
-
-  private async start(
-    kind: MissionKind,
-    name: string | null,
-    targets: MissionWaypoint[],
-  ): Promise<void> {
+  /** `mission.waypoints` excludes the boat's position, which this adds as the first. */
+  private async start(mission: Mission & {kind: MissionKind}): Promise<void> {
+    const {kind} = mission;
     const {boat, position} = this.requireBoat(kind);
-    const waypoints = [toMissionWaypoint(position), ...targets];
+    const waypoints = [toMissionWaypoint(position), ...mission.waypoints];
     if (waypoints.length > boat.device.maxWaypointCount) {
       throw new MissionError('tooManyWaypoints');
     }
@@ -197,12 +224,6 @@ export class MissionService {
     if (isTooFar && kind !== 'return') {
       throw new MissionError('tooFar');
     }
-    await this.dependencies.autopilot.start({
-      deviceId: boat.device.id,
-      kind,
-      name,
-      waypoints,
-      startedAtMs: Date.now(),
-    });
+    await this.dependencies.autopilot.start({...mission, waypoints});
   }
 }

@@ -4,18 +4,21 @@ import type {SonarServices} from '../sonar';
 import {isSourceLive} from '../sonar/sonarSource';
 import {AutopilotService} from './AutopilotService';
 import {BoatControlService} from './BoatControlService';
-import {BoatSession} from './BoatSession';
 import {CorrectionService} from './CorrectionService';
 import {DrivingService} from './DrivingService';
 import {HomeService} from './HomeService';
+import {keepAwakeUnderWay} from './keepAwakeUnderWay';
 import {MissionService} from './MissionService';
 import {monitorBatteries} from './monitorBatteries';
-import {recordSurveys} from './recordSurveys';
+import {raiseBoatAlerts} from './raiseBoatAlerts';
+import {reportTripEnds} from './reportTripEnds';
+import {rotateStopDelivery} from './rotateStopDelivery';
+import {sendHomeToBoat} from './sendHomeToBoat';
+import {SurveyRecorder} from './SurveyRecorder';
 
 export interface BoatServices {
   autopilot: AutopilotService;
   boatControls: BoatControlService;
-  boatSession: BoatSession;
   corrections: CorrectionService;
   driving: DrivingService;
   home: HomeService;
@@ -26,17 +29,21 @@ export function createBoatServices(
   dependencies: CoreServices & DeviceServices & SonarServices,
 ): BoatServices {
   const {connections, sonar} = dependencies;
-  // Created first, so that it has seen each status before the services that read its state.
   const autopilot = new AutopilotService(dependencies);
-  const home = new HomeService({...dependencies, autopilot});
+  const home = new HomeService(dependencies);
   const driving = new DrivingService({...dependencies, autopilot});
   const boatControls = new BoatControlService({connections, driving});
-  recordSurveys({...dependencies, autopilot});
+  const withBoat = {...dependencies, autopilot, driving, home};
+  new SurveyRecorder(withBoat);
+  keepAwakeUnderWay(withBoat);
+  raiseBoatAlerts(withBoat);
+  reportTripEnds(withBoat);
+  rotateStopDelivery(withBoat);
+  sendHomeToBoat(withBoat);
   monitorBatteries(dependencies);
   return {
     autopilot,
     boatControls,
-    boatSession: new BoatSession({...dependencies, autopilot, driving, home}),
     corrections: new CorrectionService({...dependencies, boatControls}),
     driving,
     home,

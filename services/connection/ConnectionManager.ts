@@ -53,6 +53,7 @@ export class ConnectionManager {
   /** Links to new addresses, whose kind is unknown until the device answers. */
   private readonly pendingLinks = new Set<MonitoredLink>();
   private readonly subscriptions: Unsubscribe[];
+  private isLinkRequired: (deviceId: string) => boolean = () => false;
 
   constructor(private readonly dependencies: Dependencies) {
     this.subscriptions = [
@@ -84,6 +85,11 @@ export class ConnectionManager {
   /** Treats the link to `device` as just lost: retries now, and then on the usual schedule. */
   resume(device: Device): void {
     this.getOrCreateSession(device).resume();
+  }
+
+  /** The retries for a device do not end while `isLinkRequired` is true for it. */
+  setLinkRequirement(isLinkRequired: (deviceId: string) => boolean): void {
+    this.isLinkRequired = isLinkRequired;
   }
 
   disconnect(kind: DeviceKind): void {
@@ -174,6 +180,7 @@ export class ConnectionManager {
       return device;
     } catch (error) {
       cancel();
+      findSession()?.resumeIfRequired();
       throw error;
     } finally {
       signal?.removeEventListener('abort', cancel);
@@ -196,6 +203,7 @@ export class ConnectionManager {
     const session = new ConnectionSession(device, {
       createLink: protocol => this.createLink(protocol),
       isForeground: () => this.dependencies.adapters.appState.isForeground(),
+      isLinkRequired: () => this.isLinkRequired(device.id),
       saveDevice: changedDevice => this.saveInBackground(changedDevice),
       onChange: connection => this.store.setState({[kind]: connection}),
       onFrame: frame => this.frames.emit({kind, frame}),

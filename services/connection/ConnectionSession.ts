@@ -5,6 +5,7 @@ import {
 } from '../../models/connectionError';
 import {createDevice, type Device, type ProtocolId} from '../../models/device';
 import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
+import {toPosition} from '../../models/position';
 import type {SonarFrame} from '../../models/sonarFrame';
 import {DevicePositionFilter} from './DevicePositionFilter';
 import {getConnectionFailure} from './getConnectionFailure';
@@ -15,6 +16,8 @@ import type {Connection} from './types';
 export interface SessionDependencies {
   createLink(protocol: ProtocolId): MonitoredLink;
   isForeground(): boolean;
+  /** While this is true, the retries do not end. */
+  isLinkRequired(): boolean;
   saveDevice(device: Device): void;
   onChange(connection: Connection): void;
   onFrame(frame: SonarFrame): void;
@@ -43,7 +46,10 @@ export class ConnectionSession {
   private attempt: Attempt | null = null;
   private readonly retrySchedule = new RetrySchedule(
     () => this.retry(),
-    () => this.stopConnecting('unreachable'),
+    () =>
+      this.dependencies.isLinkRequired()
+        ? this.startRetries()
+        : this.stopConnecting('unreachable'),
   );
 
   constructor(
@@ -55,6 +61,7 @@ export class ConnectionSession {
       device,
       state: 'disconnected',
       status: null,
+      lastPosition: null,
       failure: null,
     };
   }
@@ -82,6 +89,12 @@ export class ConnectionSession {
       this.wasLost = true;
       this.update({state: 'lost', failure: null});
       this.startRetries();
+    }
+  }
+
+  resumeIfRequired(): void {
+    if (this.dependencies.isLinkRequired()) {
+      this.resume();
     }
   }
 
@@ -188,6 +201,7 @@ export class ConnectionSession {
         const state =
           this.connection.state === 'lost' ? 'lost' : 'disconnected';
         this.update({state, failure: getConnectionFailure(error)});
+        this.resumeIfRequired();
       }
       throw error;
     }
@@ -208,7 +222,8 @@ export class ConnectionSession {
   private handleStatus(reportedStatus: BoatStatus): void {
     const status = this.positionFilter.filterStatus(reportedStatus);
     const isFirstStatus = this.connection.status === null;
-    this.update({status});
+    const lastPosition = toPosition(status) ?? this.connection.lastPosition;
+    this.update({status, lastPosition});
     this.dependencies.onStatus(status);
     if (isFirstStatus) {
       this.saveLastReading();

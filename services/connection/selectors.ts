@@ -1,6 +1,5 @@
 import {getLowestBatteryPct} from '../../models/battery';
 import type {BoatStatus} from '../../models/boatStatus';
-import {isAutopilotActive} from '../../models/mission';
 import {toPosition, type Position} from '../../models/position';
 import type {Connection, Connections} from './types';
 
@@ -41,13 +40,5 @@ export function getFreshBatteryPct(
   return (
     connection &&
     getLowestBatteryPct(connection.device, getFreshStatus(connection))
-  );
-}
-
-/** A stale status counts while the app is retrying, because the boat continues its mission without a link. */
-export function isOnMission(connection: Connection | null): boolean {
-  return (
-    connection?.state !== 'disconnected' &&
-    isAutopilotActive(connection?.status?.autopilotState ?? 'idle')
   );
 }

@@ -1,6 +1,7 @@
 import type {BoatStatus} from '../../models/boatStatus';
 import type {ConnectionFailure} from '../../models/connectionError';
 import type {Device, DeviceKind} from '../../models/device';
+import type {Position} from '../../models/position';
 import type {SonarFrame} from '../../models/sonarFrame';
 
 /** `lost` lasts while the app retries; `connecting` is an attempt that the user started. */
@@ -12,6 +13,8 @@ export interface Connection {
   state: ConnectionState;
   /** The last status received; its `connected` is false once it is stale. */
   status: BoatStatus | null;
+  /** The newest position of any status; it outlasts the fix and the link. */
+  lastPosition: Position | null;
   /** Why the last attempt failed; null while connected. */
   failure: ConnectionFailure | null;
 }

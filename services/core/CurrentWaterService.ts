@@ -41,9 +41,9 @@ export class CurrentWaterService {
   }
 
   /** Never rejects: after a failed write, the choice holds until the app closes. */
-  select(waterId: string | null): Promise<void> {
+  async select(waterId: string | null): Promise<void> {
     this.store.setState({waterId});
-    return this.storedId.save(waterId);
+    await this.storedId.save(waterId);
   }
 
   /** Creates a water with the unassigned records around `position`, and makes it the current one. */

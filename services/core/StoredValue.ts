@@ -20,14 +20,16 @@ export class StoredValue<Value> {
     }
   }
 
-  /** Null removes the value. Never rejects. */
-  async save(value: Value | null): Promise<void> {
+  /** Null removes the value. Resolves with false after a failed write. */
+  async save(value: Value | null): Promise<boolean> {
     try {
       await (value === null
         ? this.keyValue.removeItem(this.key)
         : this.keyValue.setItem(this.key, JSON.stringify(value)));
+      return true;
     } catch (error) {
       console.warn(`Failed to save key ${this.key}`, error);
+      return false;
     }
   }
 }

@@ -14,6 +14,7 @@ import {
   type FirmwareInfo,
   type FirmwareStage,
 } from '../../models/firmware';
+import type {Operation} from '../../models/operation';
 import type {ConnectionManager} from '../connection/ConnectionManager';
 import {SerialQueue} from '../core/SerialQueue';
 import {commitImage} from './commitImage';
@@ -30,6 +31,7 @@ export type FirmwareState =
   | {phase: 'downloading'; info: FirmwareInfo; progress: number}
   | {
       phase: 'installing';
+      deviceId: string;
       info: FirmwareInfo;
       stage: FirmwareStage;
       /** Over all three stages, in [0, 1]. */
@@ -46,10 +48,10 @@ interface Dependencies {
   >;
   connections: ConnectionManager;
   keepAwake: {acquire(): Unsubscribe};
-  isRecording(): boolean;
+  getActiveOperation(): Operation | null;
 }
 
-interface Operation {
+interface OperationContext {
   signal: AbortSignal;
   /** Does nothing once the operation is cancelled. */
   publish(state: FirmwareState): void;
@@ -112,6 +114,7 @@ export class FirmwareService {
     const {adapters, connections} = this.dependencies;
     const getState = (stage: FirmwareStage, fraction = 0): FirmwareState => ({
       phase: 'installing',
+      deviceId: device.id,
       info,
       stage,
       progress: roundProgress(getOverallProgress(stage, fraction)),
@@ -156,7 +159,7 @@ export class FirmwareService {
 
   private runOperation(
     initialState: FirmwareState,
-    task: (operation: Operation) => Promise<FirmwareState>,
+    task: (context: OperationContext) => Promise<FirmwareState>,
   ): Promise<void> {
     this.controller?.abort();
     this.controller = new AbortController();
@@ -212,11 +215,11 @@ export class FirmwareService {
   }
 
   private getBlocker(device: Device): FirmwareBlocker | null {
-    const {connections, isRecording} = this.dependencies;
+    const {connections, getActiveOperation} = this.dependencies;
     return getFirmwareBlocker(
       connections.store.getState(),
       device.id,
-      isRecording(),
+      getActiveOperation(),
     );
   }
 

@@ -3,27 +3,24 @@ import {
   MIN_FIRMWARE_BATTERY_PCT,
   type FirmwareBlocker,
 } from '../../models/firmware';
-import {
-  findConnection,
-  getFreshBatteryPct,
-  isOnMission,
-} from '../connection/selectors';
+import type {Operation} from '../../models/operation';
+import {findConnection, getFreshBatteryPct} from '../connection/selectors';
 import type {Connections} from '../connection/types';
 
 /** Null when an installation on `deviceId` may start. */
 export function getFirmwareBlocker(
   connections: Connections,
   deviceId: string,
-  isRecording: boolean,
+  operation: Operation | null,
 ): FirmwareBlocker | null {
   const connection = findConnection(connections, deviceId);
   if (connection?.state !== 'connected') {
     return 'notConnected';
   }
-  if (isRecording) {
+  if (operation === 'recording') {
     return 'recording';
   }
-  if (isOnMission(connections.boat)) {
+  if (operation === 'mission') {
     return 'autopilot';
   }
   if (!hasCapability(connection.device, 'battery')) {

@@ -1,24 +1,21 @@
+import type {Operation} from '../../models/operation';
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
-import type {SonarServices} from '../sonar';
 import {FirmwareService} from './FirmwareService';
 
 export interface FirmwareServices {
   firmware: FirmwareService;
 }
 
-export function createFirmwareServices({
-  adapters,
-  connections,
-  disposer,
-  keepAwake,
-  recorder,
-}: CoreServices & DeviceServices & SonarServices): FirmwareServices {
+export function createFirmwareServices(
+  {adapters, connections, disposer, keepAwake}: CoreServices & DeviceServices,
+  getActiveOperation: () => Operation | null,
+): FirmwareServices {
   const firmware = new FirmwareService({
     adapters,
     connections,
     keepAwake,
-    isRecording: () => recorder.store.getState().scanId !== null,
+    getActiveOperation,
   });
   disposer.add(() => firmware.cancel());
   return {firmware};

@@ -23,7 +23,7 @@ async function finishMission(preview: PreviewPage) {
   await preview.evaluate(
     async ({services, simulation}, {stepMs, maxDurationMs}) => {
       for (let timeMs = 0; timeMs < maxDurationMs; timeMs += stepMs) {
-        if (services.autopilot.store.getState().mission === null) {
+        if (services.autopilot.getMissionState().mission === null) {
           return;
         }
         simulation.clock.advance(stepMs);

@@ -11,7 +11,7 @@ const RECTANGLE = createArea([0, 0], [100, 0], [100, 40], [0, 40]);
 describe('planSurvey', () => {
   it('runs the passes along the long side', () => {
     const {plan} = planSurvey(RECTANGLE, 10, 100);
-    expect(plan.passCount).toBe(4);
+    expect(plan.passes).toHaveLength(4);
     expect(getDistanceM(plan.waypoints[0], plan.waypoints[1])).toBeCloseTo(
       100,
       1,
@@ -47,7 +47,7 @@ describe('planSurvey', () => {
       [0, 60],
     );
     const {plan} = planSurvey(area, 10, 100);
-    expect(plan.waypoints).toHaveLength(2 * plan.passCount);
+    expect(plan.waypoints).toHaveLength(2 * plan.passes.length);
   });
 
   it('reports the closest spacing that fits the waypoint limit', () => {

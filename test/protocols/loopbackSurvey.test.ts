@@ -74,7 +74,7 @@ test.each(['tcp', 'udp'])(
     await missions.survey(planSurvey(AREA, 5, boat.maxWaypointCount).plan);
     await recordingStopped;
 
-    expect(autopilot.store.getState().mission).toBeNull();
+    expect(autopilot.getMissionState().mission).toBeNull();
     const {store, getDepthM, release} = depthMaps.acquire(water.id);
     addCleanup(release);
     await waitUntil(() => store.getState().status !== 'building');

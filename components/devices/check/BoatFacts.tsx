@@ -13,7 +13,12 @@ import {useConnection} from '../useDevice';
 function FailsafeSection({deviceId}: {deviceId: string}): ReactElement | null {
   const {t} = useTranslation();
   const action = getFreshStatus(useConnection(deviceId))?.failsafe;
-  if (!action || action === 'none' || action === 'unknown') {
+  if (
+    !action ||
+    action === 'continue' ||
+    action === 'none' ||
+    action === 'unknown'
+  ) {
     return null;
   }
   return (

@@ -15,6 +15,7 @@ import {Banner} from '../../generic/Banner';
 import {Button} from '../../generic/Button';
 import {ButtonRow} from '../../generic/ButtonRow';
 import {Section} from '../../generic/Section';
+import {useActiveOperation} from '../../generic/useActiveOperation';
 import {useServices} from '../../generic/useServices';
 import {ConnectPrompt} from '../ConnectPrompt';
 import {IllustratedPage} from '../IllustratedPage';
@@ -34,10 +35,10 @@ export function UpdateOffer({
 }: UpdateOfferProps): ReactElement {
   const {t} = useTranslation();
   const getFailureText = useFailureText();
-  const {connections, firmware, recorder} = useServices();
-  const isRecording = useStore(recorder.store, state => state.scanId !== null);
+  const {connections, firmware} = useServices();
+  const operation = useActiveOperation();
   const blocker = useStore(connections.store, state =>
-    getFirmwareBlocker(state, device.id, isRecording),
+    getFirmwareBlocker(state, device.id, operation),
   );
   const noteLines = info.notes.split('\n').filter(line => line.trim() !== '');
   const needsDownloadFirst = device.transport === 'wifi' && !isDownloaded;

@@ -4,7 +4,9 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
 import type {MapShapes} from '../../../adapters/map';
-import {toPosition, type Position} from '../../../models/position';
+import {isOnMission} from '../../../models/missionState';
+import type {Position} from '../../../models/position';
+import {getFreshPosition} from '../../../services/connection/selectors';
 import type {Connections} from '../../../services/connection/types';
 import {useServices} from '../../generic/useServices';
 import {useMapColors} from '../useMapColors';
@@ -30,10 +32,13 @@ interface BoatPose extends Position {
 
 /** Without a boat, a sonar that has its own GPS takes its place. */
 function selectPose({boat, sonar}: Connections): BoatPose | null {
-  const status = (boat ?? sonar)?.status;
-  const position = status && toPosition(status);
-  return position
-    ? {...position, headingDeg: status.headingDeg, isStale: !status.connected}
+  const connection = boat ?? sonar;
+  return connection?.lastPosition
+    ? {
+        ...connection.lastPosition,
+        headingDeg: connection.status?.headingDeg ?? null,
+        isStale: getFreshPosition(connection) === null,
+      }
     : null;
 }
 
@@ -45,7 +50,7 @@ export function useLiveContent(): LiveContent {
   const {homePosition, trail} = useStore(home.store);
   const waypoints = useStore(
     autopilot.store,
-    state => state.mission?.waypoints,
+    ({states}) => states.findLast(isOnMission)?.mission.waypoints,
   );
 
   const boat = useMemo((): BoatContent | null => {

@@ -45,7 +45,7 @@ export function SurveyEditor({
   const summary =
     survey.plan &&
     t('map.survey.summary', {
-      count: survey.plan.passCount,
+      count: survey.plan.passes.length,
       spacing: format.distance(spacingM),
       distance: format.distance(survey.plan.lengthM),
     });

@@ -7,6 +7,7 @@ import {countRecords} from '../../database/Records';
 import type {DepthMapServices} from '../../depthMap';
 import type {FirmwareServices} from '../../firmware';
 import {FIRMWARE_DIRECTORY} from '../../firmware/FirmwareCache';
+import type {OperationServices} from '../../operations';
 import type {SonarServices} from '../../sonar';
 import {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
@@ -15,9 +16,6 @@ import {countByKind, listAllRecords} from './backupRecords';
 import {extractBackup, type ExtractedBackup} from './extractBackup';
 import {replaceRecords} from './replaceRecords';
 import {writeBackup} from './writeBackup';
-
-/** An activity that replacing or deleting the data would cut off. */
-export type DataBlocker = 'recording' | 'mission' | 'firmwareUpdate';
 
 export interface RestorePreview {
   createdAt: string;
@@ -30,6 +28,7 @@ export type BackupDependencies = CoreServices &
   SonarServices &
   BoatServices &
   FirmwareServices &
+  OperationServices &
   DepthMapServices;
 
 /** The operations on all of the user's data at once. Each rejects with a `TransferError` when it is refused. */
@@ -37,18 +36,6 @@ export class BackupService {
   constructor(
     private readonly dependencies: BackupDependencies & {workspace: Workspace},
   ) {}
-
-  getBlocker(): DataBlocker | null {
-    const {autopilot, firmware} = this.dependencies;
-    if (autopilot.store.getState().mission) {
-      return 'mission';
-    }
-    if (this.isRecording()) {
-      return 'recording';
-    }
-    const {phase} = firmware.store.getState();
-    return phase === 'installing' ? 'firmwareUpdate' : null;
-  }
 
   /** Writes a backup and opens the share sheet; false when the user cancels that. */
   share(task: Task): Promise<boolean> {
@@ -139,7 +126,7 @@ export class BackupService {
   }
 
   private assertIdle(): void {
-    const blocker = this.getBlocker();
+    const blocker = this.dependencies.getActiveOperation();
     if (blocker) {
       throw new TransferError({reason: blocker});
     }

@@ -98,9 +98,7 @@ it('claims no failsafe for a boat that has it turned off', async () => {
 it('says that Stop is not delivered while the link is lost', async () => {
   await loseLink(await startRoute());
   await press('Stop');
-  expect(
-    screen.getByText(/Stop has not reached the boat yet/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/The boat has not confirmed Stop/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Stopping…'})).toBeEnabled();
 });
 

@@ -199,7 +199,7 @@ describe('the Survey tool', () => {
     await press('Start survey');
     await advanceTime(1000);
 
-    expect(services.autopilot.store.getState().mission.kind).toBe('survey');
+    expect(services.autopilot.getMissionState().mission.kind).toBe('survey');
     expect(screen.queryByRole('button', {name: 'Start survey'})).toBeNull();
   });
 });

@@ -35,7 +35,8 @@ async function restartAndConnectAt(position, elapsedMs) {
 
 it('takes the first fix, however late it comes', async () => {
   harness.simulation.setFailure('gpsLoss', true);
-  await restartAndConnectAt(NEAR, 13 * HOUR_MS);
+  harness.services.home.clear();
+  await restartAndConnectAt(NEAR, HOUR_MS);
   expect(harness.getHome().homePosition).toBeNull();
   harness.simulation.setFailure('gpsLoss', false);
   await advanceTime(ACQUISITION_MS);
@@ -45,21 +46,57 @@ it('takes the first fix, however late it comes', async () => {
 it('is kept across a restart within 12 hours', async () => {
   await restartAndConnectAt(NEAR, 11 * HOUR_MS);
   expectHomeAt(LANDMARKS.launch);
-  expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+  expect(harness.getHome().isConfirmed).toBe(true);
 });
 
-it('is set anew when the clock was put back by days', async () => {
-  await restartAndConnectAt(NEAR, -72 * HOUR_MS);
-  expectHomeAt(NEAR);
+describe.each([
+  ['after 12 hours', 13 * HOUR_MS],
+  ['after the clock was put back by days', -72 * HOUR_MS],
+])('with the boat at a spot %s', (_, offsetMs) => {
+  beforeEach(async () => {
+    await harness.startRoute(createRoute([0, 10], [0, 20]));
+    await waitUntil(() => harness.getPhase() === 'idle');
+  });
+
+  it('stays across a restart', async () => {
+    await harness.restartApp(() => shiftWallClock(offsetMs));
+    await harness.connect();
+    expectHomeAt(LANDMARKS.launch);
+  });
+
+  it('stays across a lost link', async () => {
+    await harness.loseLink();
+    shiftWallClock(offsetMs);
+    await harness.restoreLink();
+    await advanceTime(ACQUISITION_MS);
+    expectHomeAt(LANDMARKS.launch);
+  });
+
+  it('is returned to once the angler keeps it', async () => {
+    const {home, missions} = harness.services;
+    shiftWallClock(offsetMs);
+    await advanceTime(1000);
+    home.confirm();
+    await waitUntilSettled(missions.returnHome(missions.planReturn()));
+    await waitUntil(() => harness.getPhase() === 'idle');
+    expect(
+      getDistanceM(harness.boat.physics.position, LANDMARKS.launch),
+    ).toBeLessThan(2);
+  });
 });
 
-it('is set anew when the app stayed in memory for a week', async () => {
-  await harness.loseLink();
-  shiftWallClock(7 * 24 * HOUR_MS);
-  harness.boat.device.setPosition(NEAR);
-  await harness.restoreLink();
-  await advanceTime(RELOCATION_MS);
-  expectHomeAt(NEAR);
+it('asks nothing a week later when the boat is at Home', async () => {
+  await restartAndConnectAt(LANDMARKS.launch, 7 * 24 * HOUR_MS);
+  expect(harness.getAlerts()).toEqual([]);
+});
+
+it('is not set where a boat is found under way', async () => {
+  await harness.startRoute();
+  await harness.restartApp(() => harness.services.adapters.keyValue.clear());
+  await harness.connect();
+  harness.services.autopilot.stop();
+  await advanceTime(3000);
+  expect(harness.getHome().homePosition).toBeNull();
 });
 
 it('does not move onto the lake when it expires during a trip', async () => {
@@ -101,8 +138,10 @@ it('starts without a Home when the stored one is unreadable', async () => {
 describe('when the boat connects over 200 m away', () => {
   it('blocks Return until the angler answers', async () => {
     await restartAndConnectAt(FAR, HOUR_MS);
-    expect(harness.getHome().unconfirmedDistanceM).toBeCloseTo(230, 0);
-    expect(harness.services.missions.getBlocker('return')).toBe('noHome');
+    expect(harness.getAlerts()).toMatchObject([{distanceM: 230}]);
+    expect(harness.services.missions.getBlocker('return')).toBe(
+      'homeUnconfirmed',
+    );
     harness.services.home.confirm();
     expect(harness.services.missions.getBlocker('return')).toBeNull();
   });
@@ -118,7 +157,7 @@ describe('when the boat connects over 200 m away', () => {
     await harness.restartApp(() => (harness.boat.physics.position = FAR));
     await waitUntil(() => harness.getPhase() === 'running');
     await advanceTime(ACQUISITION_MS);
-    expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+    expect(harness.getHome().isConfirmed).toBe(true);
   });
 
   it('asks nothing after a short loss of the link', async () => {
@@ -126,11 +165,11 @@ describe('when the boat connects over 200 m away', () => {
     await harness.loseLink();
     await harness.restoreLink();
     await advanceTime(RELOCATION_MS);
-    expect(harness.getHome().unconfirmedDistanceM).toBeNull();
+    expect(harness.getHome().isConfirmed).toBe(true);
   });
 });
 
-it('is set anew when a Stop from last week is still pending', async () => {
+it('is in question when a Stop from last week is still pending', async () => {
   await harness.startRoute();
   await harness.loseLink();
   harness.services.autopilot.stop();
@@ -140,7 +179,7 @@ it('is set anew when a Stop from last week is still pending', async () => {
   harness.boat.dropAcknowledgement('abort');
   await harness.restoreLink();
   await advanceTime(RELOCATION_MS);
-  expect(getDistanceM(harness.getHome().homePosition, NEAR)).toBeLessThan(2);
+  expect(harness.getHome().isConfirmed).toBe(false);
 });
 
 it('does not move onto the lake when it expires during a mission that ends while the app is closed', async () => {

@@ -120,7 +120,7 @@ describe('starting', () => {
   it('follows the mission when the acknowledgement of go is lost', async () => {
     harness.boat.dropAcknowledgement('go');
     await harness.startRoute();
-    expect(harness.services.autopilot.store.getState()).toMatchObject({
+    expect(harness.services.autopilot.getMissionState()).toMatchObject({
       phase: 'running',
       mission: {name: LONG_ROUTE.name},
     });
@@ -157,11 +157,73 @@ describe('at launch', () => {
     expect(harness.getConnection()).toBeNull();
   });
 
-  it('does not reconnect for a mission from last week', async () => {
+  it('offers Stop for a running mission after the clock has changed', async () => {
     await harness.startRoute();
     await harness.restartApp(() => shiftWallClock(7 * 24 * 60 * 60 * 1000));
     await advanceTime(5000);
+    expect(harness.getPhase()).toBe('running');
+  });
+
+  it('does not reconnect for a dismissed mission', async () => {
+    await harness.startRoute();
+    await harness.loseLink();
+    harness.services.autopilot.dispatch({type: 'dismissed'});
+    await harness.restartApp();
     expect(harness.getConnection()).toBeNull();
+  });
+
+  describe('with the entries of version 1', () => {
+    function restartWithEntries(getEntries) {
+      const {id} = harness.getConnection().device;
+      const {keyValue} = harness.services.adapters;
+      const mission = {
+        deviceId: id,
+        kind: 'route',
+        name: 'Old route',
+        waypoints: harness.boat.device.boat.autopilot.waypoints,
+        startedAtMs: Date.now(),
+      };
+      return harness.restartApp(async () => {
+        await keyValue.removeItem('missions');
+        for (const [key, value] of Object.entries(getEntries(mission))) {
+          await keyValue.setItem(key, JSON.stringify(value));
+        }
+      });
+    }
+
+    beforeEach(() => harness.startRoute());
+
+    it('follows the stored mission', async () => {
+      await restartWithEntries(mission => ({mission}));
+      await waitUntil(() => harness.getPhase() === 'running');
+      expect(harness.services.autopilot.getMissionState().mission.name).toBe(
+        'Old route',
+      );
+    });
+
+    it('delivers the Stop of the stored mission', async () => {
+      await restartWithEntries(mission => ({
+        mission,
+        pendingAborts: [mission.deviceId],
+      }));
+      await advanceTime(2000);
+      expect(harness.boat.isOnAutopilot()).toBe(false);
+    });
+
+    it('delivers a Stop whose mission was hidden', async () => {
+      await restartWithEntries(({deviceId}) => ({pendingAborts: [deviceId]}));
+      await harness.connect();
+      expect(harness.boat.isOnAutopilot()).toBe(false);
+    });
+
+    it('reads them only once', async () => {
+      await restartWithEntries(mission => ({mission}));
+      await waitUntil(() => harness.getPhase() === 'running');
+      harness.services.autopilot.stop();
+      await waitUntil(() => harness.getPhase() === 'idle');
+      await harness.restartApp();
+      expect(harness.getConnection()).toBeNull();
+    });
   });
 
   it('keeps trying to reach a boat that is out of range', async () => {
@@ -185,7 +247,7 @@ describe('at launch', () => {
     await harness.startRoute();
     await harness.restartApp(() => harness.services.adapters.keyValue.clear());
     await harness.connect();
-    expect(harness.services.autopilot.store.getState()).toMatchObject({
+    expect(harness.services.autopilot.getMissionState()).toMatchObject({
       phase: 'running',
       mission: {kind: 'unknown'},
     });
@@ -196,8 +258,10 @@ it('keeps a pending abort for its own boat', async () => {
   const {autopilot, connections} = harness.services;
   const {basicBoat} = harness.simulation.devices;
   await harness.startRoute();
-  connections.disconnect('boat');
+  await harness.loseLink();
   autopilot.stop();
+  connections.disconnect('boat');
+  harness.simulation.setFailure('signalLoss', false);
   await waitUntilSettled(connections.connect(basicBoat.address));
   await advanceTime(2000);
   expect(basicBoat.receivedCommands).toEqual([]);
@@ -228,6 +292,18 @@ describe('Return', () => {
       getDistanceM(harness.boat.physics.position, LANDMARKS.launch),
     ).toBeLessThan(2);
   });
+
+  it.each([2000, 20_000])(
+    'leaves out a GPS jump of %i ms',
+    async durationMs => {
+      await harness.startRoute(createRoute([0, 30], [0, 70]));
+      harness.simulation.setFailure('gpsJump', true);
+      await advanceTime(durationMs);
+      harness.simulation.setFailure('gpsJump', false);
+      await waitUntil(() => harness.getPhase() === 'idle', 60_000);
+      expect(missions.planReturn().lengthM).toBeLessThan(75);
+    },
+  );
 
   it('warns when the link was lost on the way out', async () => {
     await harness.startRoute(createRoute([0, 20], [20, 20]));

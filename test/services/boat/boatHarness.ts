@@ -40,9 +40,10 @@ export async function waitUntilSettled(promise) {
   return promise;
 }
 
-function getMavlinkCommandType({name, command, params}) {
+function getMavlinkCommandType({name, command, params, y, z}) {
   if (name === 'MANUAL_CONTROL') {
-    return 'joystick';
+    // Neutral is repeated all the time.
+    return y === 0 && z === 0 ? null : 'joystick';
   }
   if (name === 'MISSION_COUNT') {
     return 'uploadRoute';
@@ -59,6 +60,8 @@ const BOAT_PROBES = {
     device,
     physics: device.boat.physics,
     isOnAutopilot: () => device.boat.autopilot.state === 'running',
+    isManeuvering: () => false,
+    disableFailsafe: () => {},
     getReleaseCounts: () => device.boat.releaseCounts,
     getCommandTypes: () => device.receivedCommands.map(({type}) => type),
     dropAcknowledgement: type => device.dropAcknowledgement(type),
@@ -67,8 +70,9 @@ const BOAT_PROBES = {
   mavlink: ({ardupilotBoat: device}) => ({
     device,
     physics: device.rover.physics,
-    isOnAutopilot: () =>
-      device.rover.mode === ROVER_MODE.AUTO && !device.rover.mission.isComplete,
+    isOnAutopilot: () => device.rover.isRunningMission,
+    isManeuvering: () => device.rover.isManeuvering,
+    disableFailsafe: () => device.rover.parameters.setAll({FS_GCS_ENABLE: 0}),
     getReleaseCounts: () =>
       [9, 10].map(
         servo => device.rover.releasedServos.filter(s => s === servo).length,
@@ -97,16 +101,16 @@ const BOAT_PROBES = {
 
 export const PROTOCOLS = Object.keys(BOAT_PROBES);
 
+export function createBoatProbe(protocol, simulation) {
+  return BOAT_PROBES[protocol](simulation.devices);
+}
+
 /** All services on fake timers, connected to a boat that is ready to drive. */
 export async function connectBoat(protocol = 'leadline') {
   let environment = await createTestServices();
   installFakeTimers();
   const {simulation, phone} = environment;
-  simulation.devices.ardupilotBoat.rover.configure({
-    hasReceiver: true,
-    parameters: {FS_GCS_ENABLE: 0},
-  });
-  const boat = BOAT_PROBES[protocol](simulation.devices);
+  const boat = createBoatProbe(protocol, simulation);
 
   const harness = {
     boat,
@@ -116,11 +120,12 @@ export async function connectBoat(protocol = 'leadline') {
       return environment.services;
     },
     getConnection: () => harness.services.connections.store.getState().boat,
-    getPhase: () => harness.services.autopilot.store.getState().phase,
+    getPhase: () => harness.services.autopilot.getMissionState().phase,
+    getAlerts: () => harness.services.alerts.store.getState().alerts,
     getHome: () => harness.services.home.store.getState(),
-    async connect() {
+    async connect(device = boat.device) {
       await waitUntilSettled(
-        harness.services.connections.connect(boat.device.address),
+        harness.services.connections.connect(device.address),
       );
       await advanceTime(ACQUISITION_MS);
     },

@@ -17,7 +17,7 @@ export const autopilot: Translation['autopilot'] = {
     batteryUnknown:
       'Das Boot hat seinen Akkustand nicht gemeldet. Prüfe seine Akkuüberwachung.',
     voltageOnly:
-      'Das Boot meldet nur die Spannung, der Autopilot braucht aber Prozent. Baue bei ArduPilot einen Stromsensor ein und stelle BATT_MONITOR und BATT_CAPACITY ein.',
+      'Das Boot meldet nur die Spannung. Wähle im Bootscheck seinen Akkutyp.',
     lowBattery: 'Das Boot braucht mehr als 20\u00A0% Akku.',
     notArmed: 'Gib zuerst unter Live die Motoren frei.',
     noHome: 'Lege zuerst Home fest.',
@@ -29,6 +29,9 @@ export const autopilot: Translation['autopilot'] = {
       'Das sind über 2\u00A0km am Stück. Prüfe, ob das Ziel auf diesem Gewässer liegt.',
     boatMoved:
       'Das Boot ist inzwischen abgetrieben. Tippe erneut auf „Zurück“.',
+    unsafeSettings:
+      'Die Einstellungen des Boots sind für eine Fahrt nicht sicher. Korrigiere sie im Bootscheck.',
+    homeUnconfirmed: 'Gib zuerst an, ob sich Home geändert hat.',
   },
   titles: {
     route: 'Folgt {{name}}',
@@ -41,6 +44,11 @@ export const autopilot: Translation['autopilot'] = {
     checking: 'Boot wird geprüft…',
     paused: 'Autopilot pausiert',
     stopping: 'Boot wird gestoppt…',
+    maneuvers: {
+      return: 'Das Boot kehrt von selbst zurück',
+      positionHold: 'Das Boot hält seine Position mit den Motoren',
+      other: 'Das Boot steuert selbst',
+    },
   },
   progress: 'Fortschritt des Autopiloten',
   distanceLeft: 'Noch {{distance}}',
@@ -52,11 +60,20 @@ export const autopilot: Translation['autopilot'] = {
     unknownFailsafe: 'Verbindung verloren – das Boot fährt vielleicht noch',
     lastSeen: 'Zuletzt {{distance}} von Home entfernt, Peilung {{bearing}}',
     stopUndelivered:
-      'Der Stopp hat das Boot noch nicht erreicht. Er wird gesendet, sobald die Verbindung wieder steht.',
+      'Das Boot hat den Stopp nicht bestätigt. Er wird gesendet, sobald die Verbindung wieder steht.',
     dismiss: 'Ausblenden',
     dismissTitle: 'Autopilot-Leiste ausblenden?',
     dismissMessage:
       'Das stoppt das Boot nicht. Fährt es beim nächsten Verbinden noch, erscheint die Leiste wieder.',
+    notConnected: '{{name}} ist nicht verbunden und fährt vielleicht noch',
+    actions: {
+      continue: 'Es setzt seine Fahrt fort.',
+      stop: 'Es ist so eingestellt, dass es ohne Motoren treibt.',
+      return: 'Es ist so eingestellt, dass es selbst zurückkehrt.',
+      positionHold: 'Es ist so eingestellt, dass es seine Position hält.',
+    },
+    stopNeedsLink:
+      'Das Boot hat den Stopp nicht bestätigt. Verbinde neu, um ihn zu senden.',
   },
   outcomes: {
     arrived: 'Das Boot ist angekommen.',
@@ -65,7 +82,12 @@ export const autopilot: Translation['autopilot'] = {
     surveyed: 'Vermessung abgeschlossen.',
     stopped: 'Autopilot gestoppt.',
     interrupted:
-      'Der Autopilot ist aus, die Fahrt aber nicht beendet. Sieh nach, wo das Boot ist.',
+      'Der Autopilot ist aus, und das Boot hat kein Fahrtende gemeldet. Sieh nach, wo es ist.',
+    awayFromHome:
+      'Die Fahrt ist zu Ende, das Boot ist {{distance}} von Home entfernt.',
+    finished: 'Die Fahrt ist zu Ende. Sieh nach, wo das Boot ist.',
+    stuck:
+      'Das Boot kam nicht voran und sitzt vielleicht fest, daher wurden die Motoren gestoppt. Setze von Hand zurück.',
   },
   overridden: 'Autopilot pausiert. Du steuerst.',
   sendBoat: {
@@ -94,10 +116,23 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'So zurückfahren ({{distance}})',
   },
   home: {
-    title: 'Hat sich Home geändert?',
     message:
       'Das Boot ist {{distance}} von Home entfernt. Wenn du den Angelplatz gewechselt hast, setze Home auf die jetzige Bootsposition.',
     move: 'Home hier setzen',
     keep: 'Home behalten',
+  },
+  openBoatCheck: 'Bootscheck öffnen',
+  noFix: 'Warte auf GPS-Position',
+  releases: {
+    released: 'Das Futter wurde abgeworfen.',
+    refused:
+      'Das Boot hat die Futterklappe nicht geöffnet, es wurde kein Futter abgeworfen.',
+    unconfirmed:
+      'Der Futterabwurf wurde nicht bestätigt. Prüfe die Futterklappe.',
+  },
+  missedPasses: {
+    title: 'Fehlende Bahnen nachholen',
+    summary:
+      'Das Boot folgt diesem Weg {{distance}} weit und zeichnet ihn auf. Prüfe, ob der Weg frei ist.',
   },
 };

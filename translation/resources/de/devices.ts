@@ -8,8 +8,14 @@ export const devices: Translation['devices'] = {
   emptyMessage:
     'Verbinde dein Futterboot oder Echolot, um den Grund zu lesen und punktgenau zu füttern.',
   openLive: 'Live öffnen',
-  kinds: {boat: 'Futterboot', sonar: 'Echolot'},
-  kindGroups: {boat: 'Futterboote', sonar: 'Echolote'},
+  kinds: {
+    boat: 'Futterboot',
+    sonar: 'Echolot',
+  },
+  kindGroups: {
+    boat: 'Futterboote',
+    sonar: 'Echolote',
+  },
   states: {
     connected: 'Verbunden',
     connecting: 'Verbindet…',
@@ -34,6 +40,7 @@ export const devices: Translation['devices'] = {
       'Das Boot fährt mit Autopilot. Ohne Verbindung kannst du es weder stoppen noch steuern.',
     recording:
       'Der Scan endet damit. Das bisher Aufgenommene wird gespeichert.',
+    firmwareUpdate: 'Das Firmware-Update wird abgebrochen.',
   },
   battery: {
     left: 'L {{value}}',
@@ -217,8 +224,14 @@ export const devices: Translation['devices'] = {
     sonar: 'Echolot einrichten',
     positionSource: 'Position der Messungen',
     positionSources: {
-      own: {title: 'Eigenes GPS', subtitle: 'Für ein Echolot zum Auswerfen'},
-      boat: {title: 'Das Futterboot', subtitle: 'Wenn es an deinem Boot sitzt'},
+      own: {
+        title: 'Eigenes GPS',
+        subtitle: 'Für ein Echolot zum Auswerfen',
+      },
+      boat: {
+        title: 'Das Futterboot',
+        subtitle: 'Wenn es an deinem Boot sitzt',
+      },
       phone: {
         title: 'Dieses Handy',
         subtitle: 'Nur wenn du mit auf dem Wasser bist',

@@ -18,4 +18,17 @@ export const alerts = {
     deferred:
       'The scan could not be finished. Free up some storage and restart Leadline to recover it.',
   },
+  failsafe: {
+    link: 'The boat lost the connection, and its failsafe took over.',
+    radio: 'The boat lost its handset, and its failsafe took over.',
+    battery: 'The boat’s battery is low, and its failsafe took over.',
+    gps: 'The boat lost its position, and its failsafe took over. You can still steer it by hand.',
+    fence:
+      'The boat crossed the fence that is set on it, and its failsafe took over.',
+  },
+  noFix:
+    'The boat has no reliable GPS position. The map shows where it was last seen.',
+  missedPasses_one: '{{count}} of {{total}} passes was not fully recorded.',
+  missedPasses_other: '{{count}} of {{total}} passes were not fully recorded.',
+  runMissedPasses: 'Run again',
 };

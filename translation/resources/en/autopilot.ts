@@ -15,7 +15,7 @@ export const autopilot = {
     batteryUnknown:
       'The boat has not reported its battery level. Check its battery monitor.',
     voltageOnly:
-      'The boat reports only volts, and Autopilot needs a percentage. On ArduPilot, fit a current sensor and set BATT_MONITOR and BATT_CAPACITY.',
+      'The boat reports only volts. Choose its battery type in the Boat check.',
     lowBattery: 'The boat needs more than 20% battery.',
     notArmed: 'Arm the motors on Live first.',
     noHome: 'Set Home first.',
@@ -25,6 +25,9 @@ export const autopilot = {
     tooManyWaypoints: 'That is more waypoints than this boat can store.',
     tooFar: 'That is over 2 km in one stretch. Check that it is on this water.',
     boatMoved: 'The boat has drifted since. Tap Return again.',
+    unsafeSettings:
+      'The boat’s settings are not safe for a trip. Correct them in the Boat check.',
+    homeUnconfirmed: 'First say whether Home has moved.',
   },
   titles: {
     route: 'Following {{name}}',
@@ -37,6 +40,11 @@ export const autopilot = {
     checking: 'Checking the boat…',
     paused: 'Autopilot paused',
     stopping: 'Stopping the boat…',
+    maneuvers: {
+      return: 'The boat is coming back by itself',
+      positionHold: 'The boat is holding its position with the motors',
+      other: 'The boat is steering itself',
+    },
   },
   progress: 'Autopilot progress',
   distanceLeft: '{{distance}} left',
@@ -47,11 +55,19 @@ export const autopilot = {
     unknownFailsafe: 'Connection lost — the boat may still be moving',
     lastSeen: 'Last seen {{distance}} from Home, bearing {{bearing}}',
     stopUndelivered:
-      'Stop has not reached the boat yet. It goes out as soon as the connection is back.',
+      'The boat has not confirmed Stop. It goes out as soon as the connection is back.',
     dismiss: 'Hide',
     dismissTitle: 'Hide the autopilot bar?',
     dismissMessage:
       'This does not stop the boat. If it is still under way when you reconnect, the bar comes back.',
+    notConnected: '{{name}} is not connected, and may still be moving',
+    actions: {
+      continue: 'It carries on with its trip.',
+      stop: 'It is set to drift with its motors off.',
+      return: 'It is set to come back by itself.',
+      positionHold: 'It is set to hold its position.',
+    },
+    stopNeedsLink: 'The boat has not confirmed Stop. Reconnect to send it.',
   },
   outcomes: {
     arrived: 'The boat has arrived.',
@@ -60,7 +76,11 @@ export const autopilot = {
     surveyed: 'Survey finished.',
     stopped: 'Autopilot stopped.',
     interrupted:
-      'Autopilot is off, and the trip is not finished. Check where the boat is.',
+      'Autopilot is off, and the boat did not report finishing the trip. Check where it is.',
+    awayFromHome: 'The trip has ended, and the boat is {{distance}} from Home.',
+    finished: 'The trip has ended. Check where the boat is.',
+    stuck:
+      'The boat made no headway and may be stuck, so its motors were stopped. Try reversing by hand.',
   },
   overridden: 'Autopilot paused. You are steering.',
   sendBoat: {
@@ -89,10 +109,21 @@ export const autopilot = {
     confirm: 'Return this way ({{distance}})',
   },
   home: {
-    title: 'Has Home moved?',
     message:
       'The boat is {{distance}} from Home. If you have changed swim, set Home to where the boat is now.',
     move: 'Set Home here',
     keep: 'Keep Home',
+  },
+  openBoatCheck: 'Open Boat check',
+  noFix: 'Waiting for a GPS position',
+  releases: {
+    released: 'The bait was released.',
+    refused: 'The boat refused to open the hopper, so no bait was released.',
+    unconfirmed: 'The bait release was not confirmed. Check the hopper.',
+  },
+  missedPasses: {
+    title: 'Run the missed passes',
+    summary:
+      'The boat follows this path for {{distance}} and records it. Check that the way is clear.',
   },
 };

@@ -6,8 +6,14 @@ export const devices = {
   emptyMessage:
     'Connect your bait boat or sonar to read the bottom and put bait on the spot.',
   openLive: 'Open Live',
-  kinds: {boat: 'Bait boat', sonar: 'Sonar'},
-  kindGroups: {boat: 'Bait boats', sonar: 'Sonar'},
+  kinds: {
+    boat: 'Bait boat',
+    sonar: 'Sonar',
+  },
+  kindGroups: {
+    boat: 'Bait boats',
+    sonar: 'Sonar',
+  },
   states: {
     connected: 'Connected',
     connecting: 'Connecting…',
@@ -30,6 +36,7 @@ export const devices = {
     mission:
       'The boat is on autopilot. Without a connection you cannot stop or steer it.',
     recording: 'This ends the scan. What it has so far is saved.',
+    firmwareUpdate: 'The firmware update will be cancelled.',
   },
   battery: {
     left: 'L {{value}}',
@@ -92,7 +99,11 @@ export const devices = {
     nothingFoundTitle: 'No boat found',
     unnamed: 'Unnamed boat',
     saved: 'Already in your list',
-    signal: {strong: 'Strong signal', fair: 'Fair signal', weak: 'Weak signal'},
+    signal: {
+      strong: 'Strong signal',
+      fair: 'Fair signal',
+      weak: 'Weak signal',
+    },
     setupTitle: 'Get it ready',
     connectionType: 'Connects by',
     options: {
@@ -202,8 +213,14 @@ export const devices = {
     sonar: 'Sonar setup',
     positionSource: 'Position of the readings',
     positionSources: {
-      own: {title: 'Its own GPS', subtitle: 'For a sonar that you cast'},
-      boat: {title: 'The bait boat', subtitle: 'When your boat carries it'},
+      own: {
+        title: 'Its own GPS',
+        subtitle: 'For a sonar that you cast',
+      },
+      boat: {
+        title: 'The bait boat',
+        subtitle: 'When your boat carries it',
+      },
       phone: {
         title: 'This phone',
         subtitle: 'Only when you are afloat with it',

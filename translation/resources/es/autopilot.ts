@@ -17,7 +17,7 @@ export const autopilot: Translation['autopilot'] = {
     batteryUnknown:
       'El barco no ha indicado su nivel de batería. Revisa su monitor de batería.',
     voltageOnly:
-      'El barco solo indica el voltaje y el autopiloto necesita un porcentaje. En ArduPilot, instala un sensor de corriente y ajusta BATT_MONITOR y BATT_CAPACITY.',
+      'El barco solo indica el voltaje. Elige su tipo de batería en la revisión del barco.',
     lowBattery: 'El barco necesita más del 20\u00A0% de batería.',
     notArmed: 'Arma primero los motores en Directo.',
     noHome: 'Fija primero la base.',
@@ -28,6 +28,9 @@ export const autopilot: Translation['autopilot'] = {
     tooFar:
       'Son más de 2\u00A0km en un solo tramo. Comprueba que esté en este lago.',
     boatMoved: 'El barco ha derivado desde entonces. Toca Volver otra vez.',
+    unsafeSettings:
+      'Los ajustes del barco no son seguros para un trayecto. Corrígelos en la revisión del barco.',
+    homeUnconfirmed: 'Indica primero si la base ha cambiado.',
   },
   titles: {
     route: 'Siguiendo {{name}}',
@@ -40,6 +43,11 @@ export const autopilot: Translation['autopilot'] = {
     checking: 'Comprobando el barco…',
     paused: 'Autopiloto en pausa',
     stopping: 'Parando el barco…',
+    maneuvers: {
+      return: 'El barco vuelve por sí solo',
+      positionHold: 'El barco mantiene su posición con los motores',
+      other: 'El barco se dirige solo',
+    },
   },
   progress: 'Progreso del autopiloto',
   distanceLeft: 'Faltan {{distance}}',
@@ -52,11 +60,20 @@ export const autopilot: Translation['autopilot'] = {
     lastSeen:
       'Visto por última vez a {{distance}} de la base, dirección {{bearing}}',
     stopUndelivered:
-      'La orden de parar aún no ha llegado al barco. Saldrá en cuanto vuelva la conexión.',
+      'El barco no ha confirmado la orden de parar. Saldrá en cuanto vuelva la conexión.',
     dismiss: 'Ocultar',
     dismissTitle: '¿Ocultar la barra del autopiloto?',
     dismissMessage:
       'Esto no para el barco. Si sigue navegando cuando reconectes, la barra vuelve a aparecer.',
+    notConnected: '{{name}} no está conectado y puede que siga en marcha',
+    actions: {
+      continue: 'Continúa su trayecto.',
+      stop: 'Está ajustado para quedar a la deriva sin motores.',
+      return: 'Está ajustado para volver por sí solo.',
+      positionHold: 'Está ajustado para mantener su posición.',
+    },
+    stopNeedsLink:
+      'El barco no ha confirmado la orden de parar. Reconecta para enviarla.',
   },
   outcomes: {
     arrived: 'El barco ha llegado.',
@@ -65,7 +82,12 @@ export const autopilot: Translation['autopilot'] = {
     surveyed: 'Mapeo terminado.',
     stopped: 'Autopiloto parado.',
     interrupted:
-      'El autopiloto está apagado y el trayecto no ha terminado. Mira dónde está el barco.',
+      'El autopiloto está apagado y el barco no indicó el final del trayecto. Mira dónde está.',
+    awayFromHome:
+      'El trayecto ha terminado y el barco está a {{distance}} de la base.',
+    finished: 'El trayecto ha terminado. Mira dónde está el barco.',
+    stuck:
+      'El barco no avanzaba y puede estar atascado, así que se pararon los motores. Prueba a dar marcha atrás.',
   },
   overridden: 'Autopiloto en pausa. Pilotas tú.',
   sendBoat: {
@@ -94,10 +116,21 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Volver por aquí ({{distance}})',
   },
   home: {
-    title: '¿Ha cambiado la base?',
     message:
       'El barco está a {{distance}} de la base. Si has cambiado de puesto, fija la base donde está ahora el barco.',
     move: 'Fijar la base aquí',
     keep: 'Mantener la base',
+  },
+  openBoatCheck: 'Abrir la revisión del barco',
+  noFix: 'Esperando la posición GPS',
+  releases: {
+    released: 'El cebo se ha soltado.',
+    refused: 'El barco se negó a abrir la tolva, así que no se soltó cebo.',
+    unconfirmed: 'No se confirmó la suelta del cebo. Revisa la tolva.',
+  },
+  missedPasses: {
+    title: 'Repetir las pasadas que faltan',
+    summary:
+      'El barco sigue este recorrido de {{distance}} y lo graba. Comprueba que el camino esté libre.',
   },
 };

@@ -8,8 +8,14 @@ export const devices: Translation['devices'] = {
   emptyMessage:
     'Conecta tu barco cebador o tu sonda para leer el fondo y cebar justo en el punto.',
   openLive: 'Abrir Directo',
-  kinds: {boat: 'Barco cebador', sonar: 'Sonda'},
-  kindGroups: {boat: 'Barcos cebadores', sonar: 'Sondas'},
+  kinds: {
+    boat: 'Barco cebador',
+    sonar: 'Sonda',
+  },
+  kindGroups: {
+    boat: 'Barcos cebadores',
+    sonar: 'Sondas',
+  },
   states: {
     connected: 'Conectado',
     connecting: 'Conectando…',
@@ -33,6 +39,7 @@ export const devices: Translation['devices'] = {
     mission:
       'El barco va con autopiloto. Sin conexión no podrás pararlo ni dirigirlo.',
     recording: 'El sondeo terminará. Se guarda lo grabado hasta ahora.',
+    firmwareUpdate: 'Se cancelará la actualización del firmware.',
   },
   battery: {
     left: 'I {{value}}',
@@ -95,7 +102,11 @@ export const devices: Translation['devices'] = {
     nothingFoundTitle: 'No se encontró ningún barco',
     unnamed: 'Barco sin nombre',
     saved: 'Ya está en tu lista',
-    signal: {strong: 'Señal fuerte', fair: 'Señal media', weak: 'Señal débil'},
+    signal: {
+      strong: 'Señal fuerte',
+      fair: 'Señal media',
+      weak: 'Señal débil',
+    },
     setupTitle: 'Prepáralo',
     connectionType: 'Conexión',
     options: {
@@ -207,12 +218,18 @@ export const devices: Translation['devices'] = {
     sonar: 'Configuración de la sonda',
     positionSource: 'Posición de las lecturas',
     positionSources: {
-      own: {title: 'Su propio GPS', subtitle: 'Para una sonda lanzable'},
+      own: {
+        title: 'Su propio GPS',
+        subtitle: 'Para una sonda lanzable',
+      },
       boat: {
         title: 'El barco cebador',
         subtitle: 'Cuando va montada en tu barco',
       },
-      phone: {title: 'Este móvil', subtitle: 'Solo si tú también vas a bordo'},
+      phone: {
+        title: 'Este móvil',
+        subtitle: 'Solo si tú también vas a bordo',
+      },
     },
     transducerOffset: 'Calado del transductor',
     transducerOffsetSubtitle: 'Cuánto queda bajo la superficie',

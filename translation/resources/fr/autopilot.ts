@@ -17,7 +17,7 @@ export const autopilot: Translation['autopilot'] = {
     batteryUnknown:
       'Le bateau n’a pas indiqué son niveau de batterie. Vérifiez son capteur de batterie.',
     voltageOnly:
-      'Le bateau n’indique que la tension, or le pilote auto a besoin d’un pourcentage. Sur ArduPilot, installez un capteur de courant et réglez BATT_MONITOR et BATT_CAPACITY.',
+      'Le bateau n’indique que la tension. Choisissez son type de batterie dans le contrôle du bateau.',
     lowBattery: 'Le bateau doit avoir plus de 20\u00A0% de batterie.',
     notArmed: 'Armez d’abord les moteurs dans Direct.',
     noHome: 'Définissez d’abord la base.',
@@ -28,6 +28,9 @@ export const autopilot: Translation['autopilot'] = {
     tooFar:
       'Cela fait plus de 2\u00A0km d’une traite. Vérifiez que c’est bien sur ce plan d’eau.',
     boatMoved: 'Le bateau a dérivé depuis. Touchez à nouveau Retour.',
+    unsafeSettings:
+      'Les réglages du bateau ne sont pas sûrs pour un trajet. Corrigez-les dans le contrôle du bateau.',
+    homeUnconfirmed: 'Indiquez d’abord si la base a changé.',
   },
   titles: {
     route: 'Suit {{name}}',
@@ -40,6 +43,11 @@ export const autopilot: Translation['autopilot'] = {
     checking: 'Vérification du bateau…',
     paused: 'Pilote auto en pause',
     stopping: 'Arrêt du bateau…',
+    maneuvers: {
+      return: 'Le bateau revient de lui-même',
+      positionHold: 'Le bateau tient sa position aux moteurs',
+      other: 'Le bateau se dirige seul',
+    },
   },
   progress: 'Progression du pilote auto',
   distanceLeft: 'Encore {{distance}}',
@@ -50,11 +58,20 @@ export const autopilot: Translation['autopilot'] = {
     unknownFailsafe: 'Connexion perdue – le bateau avance peut-être encore',
     lastSeen: 'Vu en dernier à {{distance}} de la base, relèvement {{bearing}}',
     stopUndelivered:
-      'Le stop n’a pas encore atteint le bateau. Il partira dès le retour de la connexion.',
+      'Le bateau n’a pas confirmé le stop. Il partira dès le retour de la connexion.',
     dismiss: 'Masquer',
     dismissTitle: 'Masquer la barre du pilote auto\u00A0?',
     dismissMessage:
       'Cela n’arrête pas le bateau. S’il navigue encore à la reconnexion, la barre réapparaît.',
+    notConnected: '{{name}} n’est pas connecté et avance peut-être encore',
+    actions: {
+      continue: 'Il poursuit son trajet.',
+      stop: 'Il est réglé pour dériver, moteurs coupés.',
+      return: 'Il est réglé pour revenir de lui-même.',
+      positionHold: 'Il est réglé pour tenir sa position.',
+    },
+    stopNeedsLink:
+      'Le bateau n’a pas confirmé le stop. Reconnectez-le pour l’envoyer.',
   },
   outcomes: {
     arrived: 'Le bateau est arrivé.',
@@ -63,7 +80,12 @@ export const autopilot: Translation['autopilot'] = {
     surveyed: 'Relevé terminé.',
     stopped: 'Pilote auto arrêté.',
     interrupted:
-      'Le pilote auto est coupé et le trajet n’est pas terminé. Vérifiez où est le bateau.',
+      'Le pilote auto est coupé et le bateau n’a pas signalé la fin du trajet. Vérifiez où il est.',
+    awayFromHome:
+      'Le trajet est terminé et le bateau est à {{distance}} de la base.',
+    finished: 'Le trajet est terminé. Vérifiez où est le bateau.',
+    stuck:
+      'Le bateau n’avançait plus et est peut-être coincé\u00A0: ses moteurs ont été coupés. Essayez la marche arrière.',
   },
   overridden: 'Pilote auto en pause. Vous avez la barre.',
   sendBoat: {
@@ -92,10 +114,22 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Revenir par là ({{distance}})',
   },
   home: {
-    title: 'La base a-t-elle changé\u00A0?',
     message:
       'Le bateau est à {{distance}} de la base. Si vous avez changé de poste, placez la base là où il se trouve.',
     move: 'Placer la base ici',
     keep: 'Garder la base',
+  },
+  openBoatCheck: 'Ouvrir le contrôle du bateau',
+  noFix: 'En attente d’une position GPS',
+  releases: {
+    released: 'L’amorce a été larguée.',
+    refused:
+      'Le bateau a refusé d’ouvrir la trappe\u00A0: aucune amorce n’a été larguée.',
+    unconfirmed: 'Le largage n’a pas été confirmé. Vérifiez la trappe.',
+  },
+  missedPasses: {
+    title: 'Refaire les passages manqués',
+    summary:
+      'Le bateau suit ce tracé sur {{distance}} et l’enregistre. Vérifiez que la voie est libre.',
   },
 };

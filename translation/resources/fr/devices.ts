@@ -8,8 +8,14 @@ export const devices: Translation['devices'] = {
   emptyMessage:
     'Connectez votre bateau amorceur ou votre sondeur pour lire le fond et amorcer pile sur le spot.',
   openLive: 'Ouvrir Direct',
-  kinds: {boat: 'Bateau amorceur', sonar: 'Sondeur'},
-  kindGroups: {boat: 'Bateaux amorceurs', sonar: 'Sondeurs'},
+  kinds: {
+    boat: 'Bateau amorceur',
+    sonar: 'Sondeur',
+  },
+  kindGroups: {
+    boat: 'Bateaux amorceurs',
+    sonar: 'Sondeurs',
+  },
   states: {
     connected: 'Connecté',
     connecting: 'Connexion…',
@@ -33,6 +39,7 @@ export const devices: Translation['devices'] = {
     mission:
       'Le bateau est en pilote auto. Sans connexion, vous ne pourrez ni l’arrêter ni le diriger.',
     recording: 'Cela termine le scan. Ce qui est déjà enregistré est conservé.',
+    firmwareUpdate: 'La mise à jour du firmware sera annulée.',
   },
   battery: {
     left: 'G {{value}}',
@@ -218,12 +225,18 @@ export const devices: Translation['devices'] = {
     sonar: 'Réglage du sondeur',
     positionSource: 'Position des mesures',
     positionSources: {
-      own: {title: 'Son propre GPS', subtitle: 'Pour un sondeur à lancer'},
+      own: {
+        title: 'Son propre GPS',
+        subtitle: 'Pour un sondeur à lancer',
+      },
       boat: {
         title: 'Le bateau amorceur',
         subtitle: 'Quand votre bateau l’emporte',
       },
-      phone: {title: 'Ce téléphone', subtitle: 'Seulement si vous êtes à bord'},
+      phone: {
+        title: 'Ce téléphone',
+        subtitle: 'Seulement si vous êtes à bord',
+      },
     },
     transducerOffset: 'Immersion de la sonde',
     transducerOffsetSubtitle: 'Sa profondeur sous la surface',

@@ -20,4 +20,19 @@ export const alerts: Translation['alerts'] = {
     deferred:
       'Impossibile completare la scansione. Libera spazio e riavvia Leadline per recuperarla.',
   },
+  failsafe: {
+    link: 'Il barchino ha perso la connessione ed è intervenuto il failsafe.',
+    radio: 'Il barchino ha perso il radiocomando ed è intervenuto il failsafe.',
+    battery: 'La batteria del barchino è scarica ed è intervenuto il failsafe.',
+    gps: 'Il barchino ha perso la posizione ed è intervenuto il failsafe. Puoi guidarlo a mano.',
+    fence:
+      'Il barchino ha superato il suo recinto virtuale ed è intervenuto il failsafe.',
+  },
+  noFix:
+    'Il barchino non ha una posizione GPS affidabile. La mappa mostra l’ultima posizione.',
+  missedPasses_one:
+    '{{count}} passaggio su {{total}} non è stato registrato per intero.',
+  missedPasses_other:
+    '{{count}} passaggi su {{total}} non sono stati registrati per intero.',
+  runMissedPasses: 'Ripeti',
 };

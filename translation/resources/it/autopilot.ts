@@ -17,7 +17,7 @@ export const autopilot: Translation['autopilot'] = {
     batteryUnknown:
       'Il barchino non ha comunicato il livello della batteria. Controlla il sensore della batteria.',
     voltageOnly:
-      'Il barchino comunica solo la tensione, ma l’autopilota richiede una percentuale. Su ArduPilot, monta un sensore di corrente e imposta BATT_MONITOR e BATT_CAPACITY.',
+      'Il barchino comunica solo la tensione. Scegli il tipo di batteria nel controllo barchino.',
     lowBattery: 'Il barchino deve avere più del 20% di batteria.',
     notArmed: 'Prima arma i motori in Live.',
     noHome: 'Prima imposta la base.',
@@ -29,6 +29,9 @@ export const autopilot: Translation['autopilot'] = {
       'Sono più di 2\u00A0km in un solo tratto. Controlla che si trovi in questo lago.',
     boatMoved:
       'Nel frattempo il barchino si è spostato. Tocca di nuovo Rientra.',
+    unsafeSettings:
+      'Le impostazioni del barchino non sono sicure per un tragitto. Correggile nel controllo barchino.',
+    homeUnconfirmed: 'Prima indica se la base è cambiata.',
   },
   titles: {
     route: 'Segue {{name}}',
@@ -41,6 +44,11 @@ export const autopilot: Translation['autopilot'] = {
     checking: 'Controllo del barchino…',
     paused: 'Autopilota in pausa',
     stopping: 'Arresto del barchino…',
+    maneuvers: {
+      return: 'Il barchino rientra da solo',
+      positionHold: 'Il barchino mantiene la posizione con i motori',
+      other: 'Il barchino si guida da solo',
+    },
   },
   progress: 'Avanzamento dell’autopilota',
   distanceLeft: 'Ancora {{distance}}',
@@ -52,11 +60,20 @@ export const autopilot: Translation['autopilot'] = {
     lastSeen:
       'Ultima posizione a {{distance}} dalla base, direzione {{bearing}}',
     stopUndelivered:
-      'Lo stop non ha ancora raggiunto il barchino. Partirà appena torna la connessione.',
+      'Il barchino non ha confermato lo stop. Partirà appena torna la connessione.',
     dismiss: 'Nascondi',
     dismissTitle: 'Nascondere la barra dell’autopilota?',
     dismissMessage:
       'Questo non ferma il barchino. Se è ancora in viaggio quando ti ricolleghi, la barra ricompare.',
+    notConnected: '{{name}} non è collegato e potrebbe muoversi ancora',
+    actions: {
+      continue: 'Prosegue il suo tragitto.',
+      stop: 'È impostato per restare alla deriva a motori spenti.',
+      return: 'È impostato per rientrare da solo.',
+      positionHold: 'È impostato per mantenere la posizione.',
+    },
+    stopNeedsLink:
+      'Il barchino non ha confermato lo stop. Ricollegalo per inviarlo.',
   },
   outcomes: {
     arrived: 'Il barchino è arrivato.',
@@ -65,7 +82,12 @@ export const autopilot: Translation['autopilot'] = {
     surveyed: 'Rilievo completato.',
     stopped: 'Autopilota fermato.',
     interrupted:
-      'L’autopilota è spento e il tragitto non è finito. Controlla dov’è il barchino.',
+      'L’autopilota è spento e il barchino non ha segnalato la fine del tragitto. Controlla dov’è.',
+    awayFromHome:
+      'Il tragitto è finito e il barchino è a {{distance}} dalla base.',
+    finished: 'Il tragitto è finito. Controlla dov’è il barchino.',
+    stuck:
+      'Il barchino non avanzava e potrebbe essere incagliato: i motori sono stati fermati. Prova la retromarcia.',
   },
   overridden: 'Autopilota in pausa. Guidi tu.',
   sendBoat: {
@@ -94,10 +116,22 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Rientra da qui ({{distance}})',
   },
   home: {
-    title: 'La base è cambiata?',
     message:
       'Il barchino è a {{distance}} dalla base. Se hai cambiato postazione, imposta la base dove si trova ora.',
     move: 'Imposta la base qui',
     keep: 'Mantieni la base',
+  },
+  openBoatCheck: 'Apri il controllo barchino',
+  noFix: 'In attesa della posizione GPS',
+  releases: {
+    released: 'La pastura è stata sganciata.',
+    refused:
+      'Il barchino ha rifiutato di aprire la vasca: nessuna pastura è stata sganciata.',
+    unconfirmed: 'Lo sgancio non è stato confermato. Controlla la vasca.',
+  },
+  missedPasses: {
+    title: 'Ripeti i passaggi mancanti',
+    summary:
+      'Il barchino segue questo percorso per {{distance}} e lo registra. Controlla che la via sia libera.',
   },
 };

@@ -8,8 +8,14 @@ export const devices: Translation['devices'] = {
   emptyMessage:
     'Collega il barchino o l’ecoscandaglio per leggere il fondale e pasturare proprio sullo spot.',
   openLive: 'Apri Live',
-  kinds: {boat: 'Barchino', sonar: 'Ecoscandaglio'},
-  kindGroups: {boat: 'Barchini', sonar: 'Ecoscandagli'},
+  kinds: {
+    boat: 'Barchino',
+    sonar: 'Ecoscandaglio',
+  },
+  kindGroups: {
+    boat: 'Barchini',
+    sonar: 'Ecoscandagli',
+  },
   states: {
     connected: 'Collegato',
     connecting: 'Connessione…',
@@ -34,6 +40,7 @@ export const devices: Translation['devices'] = {
       'Il barchino va con l’autopilota. Senza connessione non puoi fermarlo né guidarlo.',
     recording:
       'La scansione terminerà. Quanto registrato finora viene salvato.',
+    firmwareUpdate: 'L’aggiornamento del firmware verrà annullato.',
   },
   battery: {
     left: 'SX {{value}}',
@@ -216,8 +223,14 @@ export const devices: Translation['devices'] = {
     sonar: 'Configurazione ecoscandaglio',
     positionSource: 'Posizione delle letture',
     positionSources: {
-      own: {title: 'Il suo GPS', subtitle: 'Per un ecoscandaglio da lancio'},
-      boat: {title: 'Il barchino', subtitle: 'Quando è montato sul barchino'},
+      own: {
+        title: 'Il suo GPS',
+        subtitle: 'Per un ecoscandaglio da lancio',
+      },
+      boat: {
+        title: 'Il barchino',
+        subtitle: 'Quando è montato sul barchino',
+      },
       phone: {
         title: 'Questo telefono',
         subtitle: 'Solo se sei a bordo anche tu',

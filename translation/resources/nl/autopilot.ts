@@ -17,7 +17,7 @@ export const autopilot: Translation['autopilot'] = {
     batteryUnknown:
       'De boot heeft zijn accuniveau niet gemeld. Controleer de accumonitor.',
     voltageOnly:
-      'De boot meldt alleen de spanning, maar de autopiloot heeft een percentage nodig. Plaats bij ArduPilot een stroomsensor en stel BATT_MONITOR en BATT_CAPACITY in.',
+      'De boot meldt alleen de spanning. Kies het accutype in de Bootcheck.',
     lowBattery: 'De boot heeft meer dan 20% accu nodig.',
     notArmed: 'Geef eerst de motoren vrij in Live.',
     noHome: 'Stel eerst Home in.',
@@ -28,6 +28,9 @@ export const autopilot: Translation['autopilot'] = {
     tooFar:
       'Dat is meer dan 2\u00A0km in één stuk. Controleer of het op dit water ligt.',
     boatMoved: 'De boot is intussen afgedreven. Tik opnieuw op Terug.',
+    unsafeSettings:
+      'De instellingen van de boot zijn niet veilig voor een vaart. Herstel ze in de Bootcheck.',
+    homeUnconfirmed: 'Geef eerst aan of Home is verplaatst.',
   },
   titles: {
     route: 'Volgt {{name}}',
@@ -40,6 +43,11 @@ export const autopilot: Translation['autopilot'] = {
     checking: 'Boot controleren…',
     paused: 'Autopiloot gepauzeerd',
     stopping: 'Boot stoppen…',
+    maneuvers: {
+      return: 'De boot keert zelf terug',
+      positionHold: 'De boot houdt zijn positie met de motoren',
+      other: 'De boot stuurt zelf',
+    },
   },
   progress: 'Voortgang autopiloot',
   distanceLeft: 'Nog {{distance}}',
@@ -50,11 +58,20 @@ export const autopilot: Translation['autopilot'] = {
     unknownFailsafe: 'Verbinding weg – de boot vaart misschien nog',
     lastSeen: 'Laatst gezien op {{distance}} van Home, peiling {{bearing}}',
     stopUndelivered:
-      'Stop heeft de boot nog niet bereikt. Het wordt verstuurd zodra de verbinding terug is.',
+      'De boot heeft Stop niet bevestigd. Het wordt verstuurd zodra de verbinding terug is.',
     dismiss: 'Verbergen',
     dismissTitle: 'Autopilootbalk verbergen?',
     dismissMessage:
       'Dit stopt de boot niet. Vaart hij nog als je weer verbindt, dan komt de balk terug.',
+    notConnected: '{{name}} is niet verbonden en vaart misschien nog',
+    actions: {
+      continue: 'Hij zet zijn vaart voort.',
+      stop: 'Hij is ingesteld om zonder motoren te drijven.',
+      return: 'Hij is ingesteld om zelf terug te keren.',
+      positionHold: 'Hij is ingesteld om zijn positie te houden.',
+    },
+    stopNeedsLink:
+      'De boot heeft Stop niet bevestigd. Verbind opnieuw om het te versturen.',
   },
   outcomes: {
     arrived: 'De boot is aangekomen.',
@@ -63,7 +80,12 @@ export const autopilot: Translation['autopilot'] = {
     surveyed: 'Klaar met inmeten.',
     stopped: 'Autopiloot gestopt.',
     interrupted:
-      'De autopiloot staat uit, maar de vaart is niet voltooid. Kijk waar de boot is.',
+      'De autopiloot staat uit en de boot heeft het einde van de vaart niet gemeld. Kijk waar hij is.',
+    awayFromHome:
+      'De vaart is afgelopen en de boot ligt {{distance}} van Home.',
+    finished: 'De vaart is afgelopen. Kijk waar de boot is.',
+    stuck:
+      'De boot kwam niet vooruit en zit misschien vast, dus zijn de motoren gestopt. Probeer achteruit te varen.',
   },
   overridden: 'Autopiloot gepauzeerd. Jij stuurt.',
   sendBoat: {
@@ -92,10 +114,22 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Zo terugvaren ({{distance}})',
   },
   home: {
-    title: 'Is Home verplaatst?',
     message:
       'De boot ligt {{distance}} van Home. Zit je op een andere visplek, zet Home dan waar de boot nu ligt.',
     move: 'Home hier zetten',
     keep: 'Home behouden',
+  },
+  openBoatCheck: 'Bootcheck openen',
+  noFix: 'Wacht op een gps-positie',
+  releases: {
+    released: 'Het voer is gelost.',
+    refused:
+      'De boot weigerde de voerbak te openen, dus er is geen voer gelost.',
+    unconfirmed: 'Het lossen is niet bevestigd. Controleer de voerbak.',
+  },
+  missedPasses: {
+    title: 'Gemiste banen opnieuw varen',
+    summary:
+      'De boot volgt dit pad over {{distance}} en neemt het op. Controleer of de weg vrij is.',
   },
 };

@@ -8,8 +8,14 @@ export const devices: Translation['devices'] = {
   emptyMessage:
     'Verbind je voerboot of fishfinder om de bodem te lezen en precies op de stek te voeren.',
   openLive: 'Live openen',
-  kinds: {boat: 'Voerboot', sonar: 'Fishfinder'},
-  kindGroups: {boat: 'Voerboten', sonar: 'Fishfinders'},
+  kinds: {
+    boat: 'Voerboot',
+    sonar: 'Fishfinder',
+  },
+  kindGroups: {
+    boat: 'Voerboten',
+    sonar: 'Fishfinders',
+  },
   states: {
     connected: 'Verbonden',
     connecting: 'Verbinden…',
@@ -33,6 +39,7 @@ export const devices: Translation['devices'] = {
     mission:
       'De boot vaart op de autopiloot. Zonder verbinding kun je hem niet stoppen of besturen.',
     recording: 'De scan eindigt dan. Wat al is opgenomen, wordt opgeslagen.',
+    firmwareUpdate: 'De firmware-update wordt afgebroken.',
   },
   battery: {
     left: 'L {{value}}',
@@ -218,8 +225,14 @@ export const devices: Translation['devices'] = {
         title: 'Eigen gps',
         subtitle: 'Voor een fishfinder die je uitwerpt',
       },
-      boat: {title: 'De voerboot', subtitle: 'Als hij aan je boot zit'},
-      phone: {title: 'Deze telefoon', subtitle: 'Alleen als je zelf meevaart'},
+      boat: {
+        title: 'De voerboot',
+        subtitle: 'Als hij aan je boot zit',
+      },
+      phone: {
+        title: 'Deze telefoon',
+        subtitle: 'Alleen als je zelf meevaart',
+      },
     },
     transducerOffset: 'Transducerdiepte',
     transducerOffsetSubtitle: 'Hoe ver hij onder het oppervlak zit',

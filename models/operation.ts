@@ -1,0 +1,2 @@
+/** Work that needs its device to stay connected. */
+export type Operation = 'mission' | 'recording' | 'firmwareUpdate';

@@ -1,0 +1,125 @@
+import {z} from 'zod';
+
+import type {KeyValueAdapter} from '../../adapters/storage';
+import {BAIT_RELEASES, getInitialRelease} from '../../models/baitRelease';
+import {FAILSAFE_ACTIONS} from '../../models/boatStatus';
+import {isSessionExpired} from '../../models/home';
+import {missionSchema, UNKNOWN_MISSION} from '../../models/mission';
+import {
+  createMissionState,
+  type MissionState,
+  STOP_CAUSES,
+} from '../../models/missionState';
+import {reduceMission} from '../../models/reduceMission';
+import {StoredValue} from '../core/StoredValue';
+
+const storedStateSchema = z.object({
+  deviceId: z.string(),
+  phase: z.enum(['checking', 'stopping']),
+  mission: missionSchema,
+  stop: z
+    .object({cause: z.enum(STOP_CAUSES), isAcknowledged: z.boolean()})
+    .nullable(),
+  release: z.enum(BAIT_RELEASES),
+  scanIds: z.array(z.string()),
+  failsafe: z.enum(FAILSAFE_ACTIONS),
+  isArrivalStale: z.boolean(),
+  isDismissed: z.boolean(),
+});
+
+const version1MissionSchema = missionSchema.extend({
+  deviceId: z.string(),
+  startedAtMs: z.number(),
+});
+
+/** Keeps each boat's mission and undelivered Stop across a restart. */
+export class MissionStorage {
+  private readonly storedStates: StoredValue<
+    z.infer<typeof storedStateSchema>[]
+  >;
+  private savedJson = '[]';
+  private lastSave = Promise.resolve(true);
+
+  constructor(private readonly keyValue: KeyValueAdapter) {
+    this.storedStates = new StoredValue(
+      keyValue,
+      'missions',
+      z.array(storedStateSchema),
+    );
+  }
+
+  async load(): Promise<MissionState[]> {
+    const states = await this.storedStates.load();
+    if (!states) {
+      return this.migrateVersion1();
+    }
+    this.savedJson = JSON.stringify(states);
+    return states.map(state => ({
+      ...createMissionState(state.deviceId),
+      ...state,
+    }));
+  }
+
+  /** To a boat, a closed app is a lost link, so this stores the states that follow one. It writes only changes. */
+  save(states: MissionState[]): void {
+    const openStates = states
+      .map(state => reduceMission(state, {type: 'linkClosed'}))
+      .filter(state => state.mission)
+      .map(state => storedStateSchema.parse(state));
+    const json = JSON.stringify(openStates);
+    if (json !== this.savedJson) {
+      this.savedJson = json;
+      this.lastSave = this.storedStates.save(
+        openStates.length > 0 ? openStates : null,
+      );
+    }
+  }
+
+  /** False when the last write failed. */
+  waitUntilSaved(): Promise<boolean> {
+    return this.lastSave;
+  }
+
+  /** Version 1 stored one mission, and apart from it the boats with an undelivered Stop. */
+  private async migrateVersion1(): Promise<MissionState[]> {
+    const {keyValue} = this;
+    const storedMission = new StoredValue(
+      keyValue,
+      'mission',
+      version1MissionSchema,
+    );
+    const storedAborts = new StoredValue(
+      keyValue,
+      'pendingAborts',
+      z.array(z.string()),
+    );
+    const states = new Map<string, MissionState>();
+    const mission = await storedMission.load();
+    if (mission) {
+      states.set(mission.deviceId, {
+        ...createMissionState(mission.deviceId),
+        phase: 'checking',
+        mission: missionSchema.parse(mission),
+        release: getInitialRelease(mission.waypoints),
+        isDismissed: isSessionExpired(mission.startedAtMs),
+      });
+    }
+    for (const deviceId of (await storedAborts.load()) ?? []) {
+      const state = states.get(deviceId) ?? {
+        ...createMissionState(deviceId),
+        mission: UNKNOWN_MISSION,
+        isDismissed: true,
+      };
+      states.set(deviceId, reduceMission(state, {type: 'stopRequested'}));
+    }
+    const migratedStates = [...states.values()].map(state =>
+      reduceMission(state, {type: 'linkClosed'}),
+    );
+    this.save(migratedStates);
+    if (states.size > 0 && (await this.lastSave)) {
+      await storedMission.save(null);
+      await storedAborts.save(null);
+    }
+    return migratedStates;
+  }
+}

@@ -1,0 +1,164 @@
+import {screen} from '@testing-library/react-native';
+
+import {getDistanceM} from '../../../models/geometry';
+import {planSurvey} from '../../../models/survey';
+import {getLakePosition} from '../../support/createRecord';
+import {ACQUISITION_MS} from '../../support/fixDurations';
+import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {loseLink, openLive} from '../live/liveHelpers';
+import {openMap} from '../map/mapDriver';
+import {advanceUntil, openLiveWithoutEcho, sendBoat} from './openTrip';
+
+function waitForText(text, timeoutMs = undefined) {
+  return advanceUntil(() => screen.queryByText(text), timeoutMs);
+}
+
+describe('a trip', () => {
+  let app;
+  let boat;
+
+  beforeEach(async () => {
+    app = await openLiveWithoutEcho();
+    ({boat} = app.device);
+  });
+
+  async function switchToSecondBoat() {
+    const {connections} = app.services;
+    const {basicBoat} = app.simulation.devices;
+    await runInApp(() => connections.connect(basicBoat.address));
+    await advanceTime(2000);
+  }
+
+  it('asks before another boat replaces one that has been lost for over a minute', async () => {
+    await switchToSecondBoat();
+    await runInApp(() => app.services.connections.connect(app.device.address));
+    await advanceTime(ACQUISITION_MS);
+    await sendBoat(app, 220);
+    await loseLink(app);
+    await advanceTime(65_000);
+    await openTab('Devices');
+    await press('Connect BB-1');
+    expect(screen.getByText(/^The boat is on autopilot/)).toBeOnTheScreen();
+  });
+
+  it('can be stopped while another boat is connected', async () => {
+    await sendBoat(app, 220);
+    await switchToSecondBoat();
+    await press('Stop');
+    await waitForText('Autopilot stopped.', 5000);
+    expect(boat.autopilot.state).toBe('aborted');
+  });
+
+  it('gets a Stop that has been undelivered for over a minute', async () => {
+    await sendBoat(app, 220);
+    await loseLink(app);
+    await press('Stop');
+    await advanceTime(65_000);
+    app.simulation.setFailure('signalLoss', false);
+    await advanceTime(7000);
+    expect(boat.autopilot.state).toBe('aborted');
+  });
+
+  it('reports the released bait when Stop arrives after the end', async () => {
+    await sendBoat(app, 15, {hopperIndex: 0});
+    await loseLink(app);
+    await press('Stop');
+    await advanceUntil(() => boat.autopilot.state === 'arrived');
+    await advanceTime(3000);
+    app.simulation.setFailure('signalLoss', false);
+    await waitForText(/The bait was released/, 15_000);
+    expect(screen.queryByText(/Autopilot stopped/)).toBeNull();
+  });
+
+  it('comes back to a Home that was moved off the trail', async () => {
+    const homePosition = getLakePosition(20, 5);
+    await runInApp(() => app.services.home.move(homePosition));
+    await sendBoat(app, 8, {returnAfter: true});
+    await waitForText('The boat is back.');
+    expect(getDistanceM(boat.physics.position, homePosition)).toBeLessThan(3);
+  });
+
+  it('gives the distance when Home moved on the way', async () => {
+    await sendBoat(app, 8, {returnAfter: true});
+    await runInApp(() => app.services.home.move(getLakePosition(92, 0)));
+    await waitForText(/92 m from Home/);
+    expect(screen.queryByText('The boat is back.')).toBeNull();
+  });
+
+  it('stops the motors of a grounded boat', async () => {
+    await sendBoat(app, -40);
+    await advanceUntil(() => boat.physics.isAground);
+    await waitForText(/may be stuck/, 20_000);
+    expect(boat.physics.throttle).toBe(0);
+  });
+
+  it('shows no time left without a fix', async () => {
+    await sendBoat(app, 220);
+    await advanceTime(3000);
+    app.simulation.setFailure('gpsLoss', true);
+    await advanceTime(2000);
+    expect(screen.queryByText(/ left$/)).toBeNull();
+    expect(screen.getByText('Waiting for a GPS position')).toBeOnTheScreen();
+  });
+
+  it('keeps the last position on the map without a fix', async () => {
+    await sendBoat(app, 220);
+    await openMap();
+    app.simulation.setFailure('gpsLoss', true);
+    await advanceTime(2000);
+    expect(screen.getByLabelText('Last boat position')).toBeOnTheScreen();
+  });
+
+  it('says that the boat carries on without a link', async () => {
+    await sendBoat(app, 220);
+    await advanceTime(2000);
+    await loseLink(app);
+    expect(screen.getByText('It carries on with its trip.')).toBeOnTheScreen();
+  });
+});
+
+describe('a survey', () => {
+  const AREA = [
+    getLakePosition(-10, 5),
+    getLakePosition(10, 5),
+    getLakePosition(10, 20),
+    getLakePosition(-10, 20),
+  ];
+  let app;
+
+  beforeEach(async () => {
+    app = await openLive();
+    await openTab('Settings');
+    await runInApp(() =>
+      app.services.missions.survey(planSurvey(AREA, 5, 50).plan),
+    );
+  });
+
+  async function loseLinkDuringFirstPass() {
+    const {autopilot} = app.device.boat;
+    await advanceUntil(() => autopilot.waypointIndex === 2);
+    await loseLink(app);
+    await advanceTime(6000);
+    app.simulation.setFailure('signalLoss', false);
+    await waitForText('1 of 3 passes was not fully recorded.');
+  }
+
+  it('is finished after Sonar Mode was briefly off', async () => {
+    await advanceTime(3000);
+    await runInApp(() => app.services.settings.update({sonarMode: false}));
+    await runInApp(() => app.services.settings.update({sonarMode: true}));
+    await waitForText('Survey finished.', 120_000);
+    const scans = await runInApp(() => app.services.records.scans.list());
+    expect(Math.max(...scans.map(scan => scan.frameCount))).toBeGreaterThan(
+      600,
+    );
+  });
+
+  it('is finished once its missed pass has been run', async () => {
+    await loseLinkDuringFirstPass();
+    await press('Run again');
+    await press('Start survey');
+    await waitForText('Survey finished.');
+    expect(screen.queryByText(/not fully recorded/)).toBeNull();
+  });
+});

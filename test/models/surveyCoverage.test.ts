@@ -1,0 +1,36 @@
+import {range} from 'd3-array';
+
+import {planMissedPasses, SurveyCoverage} from '../../models/surveyCoverage';
+import {getLakePosition} from '../support/createRecord';
+
+function createPass(northM, isRecorded = false) {
+  return {
+    from: getLakePosition(0, northM),
+    to: getLakePosition(40, northM),
+    isRecorded,
+  };
+}
+
+function getRecordedFlags(northM, eastsM) {
+  const coverage = new SurveyCoverage([createPass(0), createPass(3)]);
+  eastsM.forEach(eastM => coverage.addSounding(getLakePosition(eastM, northM)));
+  return coverage.getPasses().map(pass => pass.isRecorded);
+}
+
+it('counts 1 Hz soundings beside the line for the nearest pass only', () => {
+  expect(getRecordedFlags(1, range(1, 40, 2))).toEqual([true, false]);
+});
+
+it('counts a pass with a 12 m gap as missed', () => {
+  const eastsM = [...range(0, 15), ...range(26, 40)];
+  expect(getRecordedFlags(0, eastsM)).toEqual([false, false]);
+});
+
+it('passes the recorded passes at their ends on the way to a missed one', () => {
+  const passes = [createPass(0, true), createPass(10), createPass(20, true)];
+  expect(planMissedPasses(passes, passes[2].to)).toEqual([
+    passes[2].to,
+    passes[1].to,
+    passes[1].from,
+  ]);
+});
