@@ -6,10 +6,12 @@ export interface PickedDocument {
   copyTo(path: string): Promise<void>;
 }
 
-/** The system file picker and share sheet. */
+/** The system file picker, share sheet and save dialog. */
 export interface DocumentAdapter {
   /** Null when the user cancels. */
   pick(): Promise<PickedDocument | null>;
   /** Offers the file at a `FileAdapter` path under `exports/`; false when the user cancels. */
   share(path: string, mimeType: string): Promise<boolean>;
+  /** Copies the file at a `FileAdapter` path to where the user chooses; false when the user cancels. */
+  save(path: string, mimeType: string): Promise<boolean>;
 }

@@ -3,6 +3,7 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  saveDocuments,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 
@@ -34,29 +35,56 @@ async function copyDocument(uri: string, targetPath: string): Promise<void> {
   }
 }
 
+/** Null when the user cancels the dialog, which the library reports as an error. */
+async function catchCancellation<Result>(
+  dialog: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await dialog;
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 export const documentAdapter: DocumentAdapter = {
   pick: async () => {
-    try {
-      // No type filter: providers disagree on the media types of GPX, CSV and backup files.
-      const [{uri, name, size}] = await pick({mode: 'import'});
-      return {
-        name: name ?? '',
-        sizeBytes: size,
-        // On Android the library treats copying an empty file as an error.
-        copyTo: path =>
-          size === 0
-            ? fileAdapter.write(path, new Uint8Array(0))
-            : writeToPath(path, targetPath => copyDocument(uri, targetPath)),
-      };
-    } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
-        return null;
-      }
-      throw error;
+    // No type filter: providers disagree on the media types of GPX, CSV and backup files.
+    const documents = await catchCancellation(pick({mode: 'import'}));
+    if (!documents) {
+      return null;
     }
+    const [{uri, name, size}] = documents;
+    return {
+      name: name ?? '',
+      sizeBytes: size,
+      // On Android the library treats copying an empty file as an error.
+      copyTo: path =>
+        size === 0
+          ? fileAdapter.write(path, new Uint8Array(0))
+          : writeToPath(path, targetPath => copyDocument(uri, targetPath)),
+    };
+  },
+
+  save: async (path, mimeType) => {
+    const results = await catchCancellation(
+      saveDocuments({
+        sourceUris: [toFileUri(toAbsolutePath(path))],
+        fileName: path.slice(path.lastIndexOf('/') + 1),
+        mimeType,
+        copy: true,
+      }),
+    );
+    // Android resolves with `error` when it cannot open the target.
+    if (results?.[0].error) {
+      throw new Error(`Saving ${path} failed: ${results[0].error}`);
+    }
+    return results !== null;
   },
 
   share: async (path, mimeType) => {

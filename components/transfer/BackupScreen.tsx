@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import type {RestorePreview} from '../../services/transfer/backup/BackupService';
+import type {
+  BackupDestination,
+  BackupResult,
+  RestorePreview,
+} from '../../services/transfer/backup/BackupService';
 import {SPACING} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
@@ -49,7 +53,9 @@ export function BackupScreen(): ReactElement {
     setStage(isConfirmed ? 'restoring' : 'confirming');
     return isConfirmed;
   };
-  const backup = useTransferTask(startTask => backups.share(startTask()));
+  const backup = useTransferTask((startTask, destination: BackupDestination) =>
+    backups.create(destination, startTask()),
+  );
   const restore = useTransferTask(async startTask => {
     const document = await adapters.documents.pick();
     setStage('checking');
@@ -58,6 +64,10 @@ export function BackupScreen(): ReactElement {
       backups.restore(document, confirmRestore, startTask())
     );
   });
+  const startBackup = (destination: BackupDestination): void => {
+    restore.reset();
+    backup.start(destination);
+  };
 
   if (backup.status) {
     return (
@@ -89,9 +99,7 @@ export function BackupScreen(): ReactElement {
       {blocker && (
         <Banner tone="warning" message={t(`transfer.errors.${blocker}`)} />
       )}
-      {backup.result && (
-        <Banner tone="success" message={t('transfer.backup.created')} />
-      )}
+      {backup.result && <BackupBanner {...backup.result} />}
       {backup.errorText && <Banner tone="danger" message={backup.errorText} />}
       {restore.result && (
         <Banner tone="success" message={t('transfer.backup.restored')} />
@@ -110,13 +118,17 @@ export function BackupScreen(): ReactElement {
           title={t('transfer.backup.createTitle')}
           message={t('transfer.backup.createMessage')}>
           <Button
-            icon="tray-arrow-up"
-            label={t('transfer.backup.create')}
+            icon="content-save-outline"
+            label={t('transfer.backup.save')}
             disabled={isRecording}
-            onPress={() => {
-              restore.reset();
-              backup.start();
-            }}
+            onPress={() => startBackup('save')}
+          />
+          <Button
+            variant="secondary"
+            icon="export-variant"
+            label={t('transfer.backup.share')}
+            disabled={isRecording}
+            onPress={() => startBackup('share')}
           />
         </BackupAction>
         <BackupAction
@@ -139,16 +151,35 @@ export function BackupScreen(): ReactElement {
   );
 }
 
+function BackupBanner({missingFileCounts}: BackupResult): ReactElement {
+  const {t} = useTranslation();
+  const records = getCountsText(t, missingFileCounts);
+  return records ? (
+    <Banner
+      tone="warning"
+      title={t('transfer.backup.createdIncomplete')}
+      message={t('transfer.backup.missingFiles', {records})}
+    />
+  ) : (
+    <Banner tone="success" message={t('transfer.backup.created')} />
+  );
+}
+
 function getConfirmationText(t: TFunction, preview: RestorePreview): string {
   const currentRecords = getCountsText(t, preview.currentCounts);
   const backupRecords =
     getCountsText(t, preview.backupCounts) || t('transfer.backup.settingsOnly');
+  const missingRecords = getCountsText(t, preview.missingFileCounts);
   return [
     t('transfer.backup.confirmContents', {records: backupRecords}),
+    missingRecords &&
+      t('transfer.backup.missingFiles', {records: missingRecords}),
     currentRecords
       ? t('transfer.backup.confirmLoss', {records: currentRecords})
       : t('transfer.backup.confirmSettings'),
-  ].join('\n\n');
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 interface BackupActionProps {

@@ -32,14 +32,15 @@ export class SimulatedPhone {
   readonly hapticEffects: HapticEffect[] = [];
   readonly openedSettings: ('app' | 'wifi' | 'bluetooth')[] = [];
   readonly sharedFiles: DocumentFile[] = [];
-  /** What the user chooses in the file picker; by default the file shared last. */
+  readonly savedFiles: DocumentFile[] = [];
+  /** What the user chooses in the file picker; by default the file saved last, or else shared last. */
   pickFile = async (): Promise<DocumentFile | null> =>
-    this.sharedFiles.at(-1) ?? null;
+    this.savedFiles.at(-1) ?? this.sharedFiles.at(-1) ?? null;
 
   private isForeground = true;
   private readonly foregroundChanges = new Emitter<boolean>();
-  private readonly shares = new Emitter<DocumentFile>();
-  readonly onShare = this.shares.subscribe;
+  private readonly exportedFiles = new Emitter<DocumentFile>();
+  readonly onExport = this.exportedFiles.subscribe;
 
   constructor(
     private readonly failures: FailureStore,
@@ -110,6 +111,18 @@ export class SimulatedPhone {
   }
 
   private createDocumentAdapter(files: FileAdapter): Adapters['documents'] {
+    const exportFile = async (
+      path: string,
+      destination: DocumentFile[],
+    ): Promise<boolean> => {
+      const file = {
+        name: path.slice(path.lastIndexOf('/') + 1),
+        bytes: await files.read(path, 0, Infinity),
+      };
+      destination.push(file);
+      this.exportedFiles.emit(file);
+      return true;
+    };
     return {
       pick: async () => {
         const file = await this.pickFile();
@@ -121,15 +134,8 @@ export class SimulatedPhone {
           }
         );
       },
-      share: async path => {
-        const file = {
-          name: path.slice(path.lastIndexOf('/') + 1),
-          bytes: await files.read(path, 0, Infinity),
-        };
-        this.sharedFiles.push(file);
-        this.shares.emit(file);
-        return true;
-      },
+      share: path => exportFile(path, this.sharedFiles),
+      save: path => exportFile(path, this.savedFiles),
     };
   }
 }

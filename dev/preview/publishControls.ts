@@ -28,10 +28,10 @@ function downloadFile({name, bytes}: DocumentFile): void {
   URL.revokeObjectURL(link.href);
 }
 
-/** Connects the picker and the share sheet to the browser, and hands the controls to the frame. */
+/** Connects the file dialogs to the browser, and hands the controls to the frame. */
 export function publishControls(controls: DevControls): void {
   controls.phone.pickFile = pickBrowserFile;
-  controls.phone.onShare(downloadFile);
+  controls.phone.onExport(downloadFile);
   globalThis.leadlineDev = controls;
   window.parent.dispatchEvent(new CustomEvent(READY_EVENT, {detail: controls}));
 }

@@ -6,6 +6,12 @@ export const STAGING_DIRECTORY = 'staging';
 const EXPORT_DIRECTORY = 'exports';
 const MAX_FILE_NAME_LENGTH = 60;
 
+interface OutputFile {
+  title: string;
+  extension: string;
+  mimeType: string;
+}
+
 /** Runs one transfer at a time, and owns the temporary files of all of them. */
 export class Workspace {
   private readonly queue = new SerialQueue();
@@ -37,10 +43,10 @@ export class Workspace {
    * The file stays until the next export or launch, because the receiving app may read it later.
    */
   async share(
-    file: {title: string; extension: string; mimeType: string},
+    file: OutputFile,
     write: (path: string) => Promise<void>,
   ): Promise<boolean> {
-    const path = `${EXPORT_DIRECTORY}/${toFileName(file.title)}.${file.extension}`;
+    const path = `${EXPORT_DIRECTORY}/${getFileName(file)}`;
     await this.run(async () => {
       await this.core.adapters.files.remove(EXPORT_DIRECTORY);
       try {
@@ -51,6 +57,18 @@ export class Workspace {
       }
     });
     return this.core.adapters.documents.share(path, file.mimeType);
+  }
+
+  /** Has `write` create a file, then copies it to where the user chooses; false when the user cancels that. */
+  save(
+    file: OutputFile,
+    write: (path: string) => Promise<void>,
+  ): Promise<boolean> {
+    const path = `${STAGING_DIRECTORY}/${getFileName(file)}`;
+    return this.run(async () => {
+      await write(path);
+      return this.core.adapters.documents.save(path, file.mimeType);
+    });
   }
 
   /** Removes what earlier transfers left behind, including those that a crash cut off. */
@@ -71,7 +89,8 @@ export class Workspace {
 }
 
 /** Keeps letters and digits only, which every file system and share target accepts. */
-function toFileName(title: string): string {
+function getFileName({title, extension}: OutputFile): string {
   const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Leadline'];
-  return [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  const name = [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  return `${name}.${extension}`;
 }

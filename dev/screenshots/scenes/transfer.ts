@@ -124,10 +124,10 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('settings.backup'));
     await capture('backup');
 
-    await preview.press(t('transfer.backup.create'));
+    await preview.press(t('transfer.backup.save'));
     await preview.waitForText(t('transfer.backup.created'));
     await preview.evaluate(({phone}) => {
-      phone.pickFile = async () => phone.sharedFiles[0];
+      phone.pickFile = async () => phone.savedFiles[0];
     });
     await preview.press(t('transfer.backup.restore'));
     await preview.waitForText(t('transfer.backup.confirm'));
@@ -136,6 +136,14 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('transfer.backup.confirm'));
     await preview.waitForText(t('transfer.backup.restored'));
     await capture('restore-done');
+
+    await preview.evaluate(async ({files, services}) => {
+      const [scan] = await services.records.scans.list();
+      await files.remove(scan.filePath);
+    });
+    await preview.press(t('transfer.backup.save'));
+    await preview.waitForText(t('transfer.backup.createdIncomplete'));
+    await capture('backup-missing-file');
 
     await setPickedFile(preview, 'cut.leadline', 'LEADLINE-BACKUP 1 900\n');
     await preview.press(t('transfer.backup.restore'));

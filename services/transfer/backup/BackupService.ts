@@ -12,14 +12,21 @@ import type {SonarServices} from '../../sonar';
 import {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import type {Workspace} from '../Workspace';
-import {countByKind, listAllRecords} from './backupRecords';
+import {countByKind, countMissingFiles, listAllRecords} from './backupRecords';
 import {extractBackup, type ExtractedBackup} from './extractBackup';
 import {replaceRecords} from './replaceRecords';
 import {writeBackup} from './writeBackup';
 
+export type BackupDestination = 'save' | 'share';
+
+export interface BackupResult {
+  missingFileCounts: RecordCounts;
+}
+
 export interface RestorePreview {
   createdAt: string;
   backupCounts: RecordCounts;
+  missingFileCounts: RecordCounts;
   currentCounts: RecordCounts;
 }
 
@@ -37,8 +44,10 @@ export class BackupService {
     private readonly dependencies: BackupDependencies & {workspace: Workspace},
   ) {}
 
-  /** Writes a backup and opens the share sheet; false when the user cancels that. */
-  share(task: Task): Promise<boolean> {
+  async create(
+    destination: BackupDestination,
+    task: Task,
+  ): Promise<BackupResult | null> {
     const {adapters, recorder, records, settings, workspace} =
       this.dependencies;
     const file = {
@@ -46,7 +55,8 @@ export class BackupService {
       extension: 'leadline',
       mimeType: 'application/octet-stream',
     };
-    return workspace.share(file, async path => {
+    let missingFileCounts: RecordCounts = {};
+    const isDelivered = await workspace[destination](file, async path => {
       // A file that is still growing would not match its checksum.
       if (this.isRecording()) {
         throw new TransferError({reason: 'recording'});
@@ -59,8 +69,15 @@ export class BackupService {
         records: allRecords,
         settings: settings.store.getState(),
       };
-      await writeBackup(adapters.files, contents, path, task);
+      const entryPaths = await writeBackup(
+        adapters.files,
+        contents,
+        path,
+        task,
+      );
+      missingFileCounts = countMissingFiles(allRecords, entryPaths);
     });
+    return isDelivered ? {missingFileCounts} : null;
   }
 
   /** Validates the whole backup, asks `confirm`, then replaces all data. False when the answer is no. */
@@ -144,10 +161,15 @@ export class BackupService {
   private async createPreview({
     createdAt,
     contents,
+    stagedFiles,
   }: ExtractedBackup): Promise<RestorePreview> {
     return {
       createdAt,
       backupCounts: countByKind(contents.records),
+      missingFileCounts: countMissingFiles(
+        contents.records,
+        stagedFiles.keys(),
+      ),
       currentCounts: await countRecords(this.dependencies.records),
     };
   }

@@ -91,3 +91,17 @@ export function getAttachment({type, value}: BackupRecord): Attachment | null {
 export function listAttachments(records: BackupRecord[]): Attachment[] {
   return records.flatMap(record => getAttachment(record) ?? []);
 }
+
+/** Counts the records whose file is not among `entryPaths`. A missing derived file is no loss. */
+export function countMissingFiles(
+  records: BackupRecord[],
+  entryPaths: Iterable<string>,
+): RecordCounts {
+  const paths = new Set(entryPaths);
+  return countByKind(
+    records.filter(record => {
+      const attachment = getAttachment(record);
+      return attachment && !paths.has(attachment.filePath);
+    }),
+  );
+}

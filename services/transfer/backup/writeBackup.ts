@@ -20,13 +20,13 @@ import {copyBytes} from './copyBytes';
 
 const STAGED_RECORDS_PATH = `${STAGING_DIRECTORY}/${RECORDS_PATH}`;
 
-/** Writes `contents` and its records' files to `path`. */
+/** Writes `contents` and its records' files to `path`. Returns the paths of the entries, which omit missing files. */
 export async function writeBackup(
   files: FileAdapter,
   contents: BackupContents,
   path: string,
   task: Task,
-): Promise<void> {
+): Promise<string[]> {
   await writeRecords(files, contents, task);
   const entryPaths = [
     RECORDS_PATH,
@@ -62,6 +62,7 @@ export async function writeBackup(
       task,
     );
   }
+  return entries.map(entry => entry.path);
 }
 
 function getSourcePath(entryPath: string): string {

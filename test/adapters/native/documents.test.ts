@@ -2,8 +2,15 @@ import './fakes/mockFileLibraries';
 
 import fs from 'node:fs';
 
-import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
-import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import {
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import Share from 'react-native-share';
 
 import {documentAdapter} from '../../../adapters/native/documents';
@@ -16,6 +23,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
+  saveDocuments: jest.fn(),
 }));
 
 function pickDocument(contents) {
@@ -100,4 +108,31 @@ test('a shared file is offered by its encoded URL and type', async () => {
 test('dismissing the share sheet gives false', async () => {
   Share.open.mockResolvedValue({success: false, dismissedAction: true});
   expect(await documentAdapter.share('exports/a.csv', 'text/csv')).toBe(false);
+});
+
+test('a file is saved under its own name', async () => {
+  saveDocuments.mockResolvedValue([
+    {uri: 'content://documents/8', error: null},
+  ]);
+  expect(await documentAdapter.save('staging/Étang.csv', 'text/csv')).toBe(
+    true,
+  );
+  expect(saveDocuments).toHaveBeenLastCalledWith({
+    sourceUris: [`file://${DocumentDirectoryPath}/data/staging/%C3%89tang.csv`],
+    fileName: 'Étang.csv',
+    mimeType: 'text/csv',
+    copy: true,
+  });
+});
+
+test('cancelling the save dialog gives false', async () => {
+  saveDocuments.mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await documentAdapter.save('staging/a.csv', 'text/csv')).toBe(false);
+});
+
+test('a save that resolves with an error rejects', async () => {
+  saveDocuments.mockResolvedValue([{error: 'No output stream found'}]);
+  await expect(
+    documentAdapter.save('staging/a.csv', 'text/csv'),
+  ).rejects.toThrow('No output stream found');
 });

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
+import {createFrames} from '../../support/createFrames';
 import {createSpot} from '../../support/createRecord';
+import {createScan} from '../../support/createScan';
 import {
   advanceTime,
   openTab,
@@ -29,15 +31,51 @@ async function startRecording() {
 describe('Backup', () => {
   beforeEach(() => openSettingsRow('Back up and restore'));
 
-  test('Back up shares one file', async () => {
-    await press('Back up');
+  test('Save backup copies one file to storage', async () => {
+    await press('Save backup');
+    expect(app.phone.savedFiles).toMatchObject([
+      {name: expect.stringMatching(/^Leadline-[\d-]+\.leadline$/)},
+    ]);
+    expect(screen.getByText(/^Backup made/)).toBeOnTheScreen();
+  });
+
+  test('cancelling the save dialog reports no backup', async () => {
+    jest.spyOn(app.adapters.documents, 'save').mockResolvedValue(false);
+    await press('Save backup');
+    expect(screen.queryByText(/^Backup made/)).toBeNull();
+  });
+
+  test('Share backup shares one file', async () => {
+    await press('Share backup');
     expect(app.phone.sharedFiles).toMatchObject([
       {name: expect.stringMatching(/^Leadline-[\d-]+\.leadline$/)},
     ]);
   });
 
+  describe("with a scan's file missing", () => {
+    beforeEach(async () => {
+      await runInApp(async () => {
+        const {filePath} = await createScan(app.services, createFrames(12));
+        await app.files.remove(filePath);
+      });
+      await press('Share backup');
+    });
+
+    test('a backup warns instead of reporting success', () => {
+      expect(screen.queryByText(/^Backup made/)).toBeNull();
+      expect(screen.getByText(/files were missing.*1 scan/)).toBeOnTheScreen();
+    });
+
+    test('a restore warns before it replaces anything', async () => {
+      await press('Choose a backup');
+      expect(
+        screen.getByText(/In the backup.*files were missing.*1 scan/s),
+      ).toBeOnTheScreen();
+    });
+  });
+
   test('a restore names what comes and what goes, then replaces the records', async () => {
-    await press('Back up');
+    await press('Share backup');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     expect(
@@ -51,7 +89,7 @@ describe('Backup', () => {
   });
 
   test('declining the restore keeps the records', async () => {
-    await press('Back up');
+    await press('Share backup');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     await press('Cancel');
@@ -59,7 +97,7 @@ describe('Backup', () => {
   });
 
   test('an incomplete backup is refused with its cause', async () => {
-    await press('Back up');
+    await press('Share backup');
     setPickedFile(
       app,
       'a.leadline',
@@ -73,7 +111,7 @@ describe('Backup', () => {
   test('both actions are disabled during a recording, with the reason', async () => {
     await startRecording();
     expect(screen.getByText(/Stop the recording first/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Back up'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Save backup'})).toBeDisabled();
     expect(
       screen.getByRole('button', {name: 'Choose a backup'}),
     ).toBeDisabled();

@@ -175,9 +175,13 @@ export const transfer: Translation['transfer'] = {
     createTitle: 'Dieses Handy sichern',
     createMessage:
       'Dein Logbuch liegt nur auf diesem Handy, nicht in dessen Cloud-Backup. Speichere eine Datei mit allen Einträgen, Scans und Optionen an einem sicheren Ort.',
-    create: 'Backup erstellen',
+    save: 'Backup speichern',
+    share: 'Backup teilen',
     writing: 'Backup wird geschrieben…',
     created: 'Backup erstellt. Bewahre die Datei außerhalb dieses Handys auf.',
+    createdIncomplete: 'Das Backup enthält nicht alles',
+    missingFiles:
+      'Auf dem Handy fehlten Dateien. Hiervon enthält das Backup nur Name und Angaben: {{records}}.',
     restoreTitle: 'Backup wiederherstellen',
     restoreMessage:
       'Ein Backup ersetzt alle Leadline-Daten auf diesem Handy. Die Datei wird zuerst geprüft. Ist sie beschädigt, ändert sich nichts.',

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {range} from 'd3-array';
 
-import {TaskCancelledError} from '../../../../services/core/Task';
+import {Task, TaskCancelledError} from '../../../../services/core/Task';
 import {crashAtCall} from '../../../support/crashAtCall';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
@@ -84,6 +84,18 @@ test('a scan whose file is missing does not prevent a backup or its restore', as
   const app = await createTestServices();
   await restoreBackup(app, await createBackup(source));
   expect(await takeSnapshot(app)).toEqual(await takeSnapshot(source));
+});
+
+test('a missing index does not count as a missing file', async () => {
+  await source.files.remove(`${sourceSnapshot.scans[0].filePath}.index`);
+  expect(await source.services.backups.create('save', new Task())).toEqual({
+    missingFileCounts: {},
+  });
+});
+
+test('a saved backup leaves no copy in the app', async () => {
+  await source.services.backups.create('save', new Task());
+  expect(await source.files.list('staging')).toEqual([]);
 });
 
 test('no read or write grows with the size of a scan', async () => {

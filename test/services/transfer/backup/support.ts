@@ -51,7 +51,7 @@ export function flushPromises() {
 }
 
 export async function createBackup({services, phone}) {
-  await services.backups.share(new Task());
+  await services.backups.create('share', new Task());
   return phone.sharedFiles.at(-1).bytes;
 }
 
