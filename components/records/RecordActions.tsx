@@ -16,7 +16,7 @@ import {ExportSheet} from '../transfer/ExportSheet';
 interface RecordActionsProps {
   name: string;
   exportScope: ComponentProps<typeof ExportSheet>['scope'];
-  /** Says what goes with the record. */
+  /** Names what is deleted with the record. */
   deleteMessage: string;
   onDelete(): Promise<void>;
 }

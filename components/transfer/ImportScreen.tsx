@@ -14,7 +14,7 @@ export function ImportScreen(): ReactElement {
   const {adapters, importer} = useServices();
   const reading = useTransferTask(async startTask => {
     const document = await adapters.documents.pick();
-    return document && importer.preview(document, startTask());
+    return document && importer.createPreview(document, startTask());
   });
   const chooseFile = (): void => reading.start();
 

@@ -48,7 +48,7 @@ export function useTransferTask<Result, Input = void>(
       taskRef.current = null;
     },
   });
-  const cancel = (): void => {
+  const cancelTask = (): void => {
     setIsCancelling(true);
     taskRef.current?.cancel();
   };
@@ -63,7 +63,7 @@ export function useTransferTask<Result, Input = void>(
     },
     reset,
     status:
-      isPending && progress !== null ? {progress, isCancelling, cancel} : null,
+      isPending && progress !== null ? {progress, isCancelling, cancel: cancelTask} : null,
     result: data,
     errorText:
       error && !(error instanceof TaskCancelledError)

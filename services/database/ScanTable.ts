@@ -31,7 +31,7 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
     });
   }
 
-  /** The scan being recorded, and any that a crash cut off. */
+  /** The scan being recorded, and any that a crash interrupted. */
   listUnfinished(): Promise<Scan[]> {
     return this.select('WHERE endedAt IS NULL', []);
   }

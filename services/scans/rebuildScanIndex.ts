@@ -23,7 +23,7 @@ export async function rebuildScanIndex(
 ): Promise<void> {
   const indexPath = getIndexPath(filePath);
   const indexedBytes = HEADER_BYTES + indexedCount * INDEX_ENTRY_BYTES;
-  // A crash leaves the index one flush behind, and the launch must not wait for a whole night's frames to be read.
+  // A crash leaves the index one flush behind, and the launch must not wait for the whole frame file to be read.
   if (indexedCount > 0 && (await files.getSize(indexPath)) === indexedBytes) {
     const lastEntry = await files.read(
       indexPath,

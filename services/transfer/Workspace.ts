@@ -32,7 +32,7 @@ export class Workspace {
   }
 
   /** Copies a picked document into the staging directory and returns its path. */
-  async stage(document: PickedDocument): Promise<string> {
+  async stageDocument(document: PickedDocument): Promise<string> {
     const path = `${STAGING_DIRECTORY}/document`;
     await document.copyTo(path);
     return path;
@@ -42,7 +42,7 @@ export class Workspace {
    * Has `write` create a file, then opens the share sheet; false when the user cancels that.
    * The file stays until the next export or launch, because the receiving app may read it later.
    */
-  async share(
+  async shareFile(
     file: OutputFile,
     write: (path: string) => Promise<void>,
   ): Promise<boolean> {
@@ -60,7 +60,7 @@ export class Workspace {
   }
 
   /** Has `write` create a file, then copies it to where the user chooses; false when the user cancels that. */
-  save(
+  saveFile(
     file: OutputFile,
     write: (path: string) => Promise<void>,
   ): Promise<boolean> {
@@ -71,7 +71,7 @@ export class Workspace {
     });
   }
 
-  /** Removes what earlier transfers left behind, including those that a crash cut off. */
+  /** Removes the temporary files of earlier transfers, including those that a crash interrupted. */
   async clear(): Promise<void> {
     await this.core.journal.recover();
     await this.removeDirectory(STAGING_DIRECTORY);

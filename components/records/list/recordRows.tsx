@@ -30,7 +30,7 @@ function joinDetails(...details: (string | null | false)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-function RowFigures({
+function RowValues({
   value,
   detail,
 }: {
@@ -38,7 +38,7 @@ function RowFigures({
   detail?: string | null;
 }): ReactElement {
   return (
-    <View style={styles.figures}>
+    <View style={styles.values}>
       <AppText variant="strong" style={styles.digits}>
         {value}
       </AppText>
@@ -64,7 +64,7 @@ export function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
       valueText={format.depth(spot.depthM)}
       leading={<IconThumbnail icon="map-marker" />}
       trailing={
-        <RowFigures
+        <RowValues
           value={format.depth(spot.depthM)}
           detail={
             spot.bottomType && t(`records.spot.bottomTypes.${spot.bottomType}`)
@@ -87,11 +87,11 @@ export function ScanRow({
   const depthText = format.depth(
     getSurfaceDepthM(scan.maxDepthM, scan.transducerOffsetM),
   );
-  const figures =
+  const values =
     scan.endedAt === null ? (
       <Pill tone="danger" icon="record" label={t('records.scan.recording')} />
     ) : (
-      <RowFigures
+      <RowValues
         value={depthText}
         detail={
           durationMs > 0
@@ -113,7 +113,7 @@ export function ScanRow({
       leading={<ProfileThumbnail depthsM={scan.thumbnailDepthsM} />}
       trailing={
         checked === undefined ? (
-          figures
+          values
         ) : (
           <Icon
             name={
@@ -151,7 +151,7 @@ export function RouteRow({
       leading={<RouteThumbnail path={route.waypoints} />}
       trailing={
         isValid ? (
-          <RowFigures value={lengthText} />
+          <RowValues value={lengthText} />
         ) : (
           <Pill tone="danger" icon="alert" label={t('records.route.invalid')} />
         )
@@ -188,6 +188,6 @@ export function WaterRow({
 }
 
 const styles = StyleSheet.create({
-  figures: {alignItems: 'flex-end'},
+  values: {alignItems: 'flex-end'},
   digits: {fontVariant: ['tabular-nums']},
 });

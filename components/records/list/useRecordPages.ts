@@ -28,7 +28,7 @@ export function useRecordPages(
     queryFn: ({pageParam: offset}): Promise<RecordPage<ListedRecord>> =>
       table.readPage(query, offset),
     getNextPageParam: page => page.nextOffset,
-    // The rows stay while a search narrows them, but never stand in for another kind's.
+    // The rows stay while a search narrows them, but never serve as another kind's placeholder.
     placeholderData: (previous, previousQuery) =>
       previousQuery?.queryKey[0] === kind ? previous : undefined,
   });

@@ -90,7 +90,7 @@ export class BackupService {
     const {files} = adapters;
     return workspace.run(async () => {
       this.assertIdle();
-      const path = await workspace.stage(document);
+      const path = await workspace.stageDocument(document);
       const backup = await extractBackup(files, path, task);
       await files.remove(path);
       if (!(await confirm(await this.createPreview(backup)))) {

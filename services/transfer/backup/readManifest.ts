@@ -16,7 +16,7 @@ import {
   type Manifest,
 } from './backupFormat';
 
-// The entries are checked apart, between checkpoints.
+// The entries are validated separately, between checkpoints.
 const manifestSchema = z.object({
   createdAt: dateSchema,
   entries: z.array(z.unknown()),

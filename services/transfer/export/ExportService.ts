@@ -61,7 +61,7 @@ export class ExportService {
     const {title, spots, routes, scans} = await loadScope(records, scope, task);
     const file = {title, extension: format, mimeType: MIME_TYPES[format]};
     let unreadableScanCount = 0;
-    const isShared = await workspace.share(file, async path => {
+    const isShared = await workspace.shareFile(file, async path => {
       const writer = new TextFileWriter(adapters.files, path, task);
       if (format === 'gpx') {
         assertHasItems(spots.length + routes.length);

@@ -25,11 +25,11 @@ export class ImportService {
   ) {}
 
   /** Rejects with a `TransferError` when the file is refused. */
-  async preview(document: PickedDocument, task: Task): Promise<ImportPreview> {
+  async createPreview(document: PickedDocument, task: Task): Promise<ImportPreview> {
     const {adapters, records, workspace} = this.dependencies;
     assertImportSize(document.sizeBytes);
     const file = await workspace.run(async () =>
-      parseFile(adapters.files, await workspace.stage(document), task),
+      parseFile(adapters.files, await workspace.stageDocument(document), task),
     );
     const plan = await planImport(records, file, document.name, task);
     const suggestedWaterName = fitName(getBaseName(document.name));

@@ -57,7 +57,7 @@ export async function parseFile(
   return {...contents, format, skipped};
 }
 
-/** Goes by content, because pickers and mail apps rename files. */
+/** Detects the format from the content, because pickers and mail apps rename files. */
 function detectFormat(head: string): FileFormat {
   if (head.trim() === '') {
     throw new TransferError({reason: 'emptyFile'});

@@ -97,7 +97,7 @@ function getCellKey({lat, lon}: Position): string {
   return `${Math.round(lat * 2000)},${Math.round(lon * 2000)}`;
 }
 
-/** Runs before any spot is saved: spots extend their water, which would otherwise creep along a chain of them. */
+/** Runs before any spot is saved: spots extend their water, whose range would otherwise grow with each saved spot. */
 async function findNearestWaters(
   {waters}: Tables,
   positions: Position[],

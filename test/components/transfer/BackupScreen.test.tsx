@@ -74,13 +74,19 @@ describe('Backup', () => {
     });
   });
 
-  test('a restore names what comes and what goes, then replaces the records', async () => {
+  test('a restore first names the restored and the deleted records', async () => {
     await press('Share backup');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     expect(
       screen.getByText(/In the backup: 1 spot\..*will be deleted: 2 spots/s),
     ).toBeOnTheScreen();
+  });
+
+  test('a confirmed restore replaces the records', async () => {
+    await press('Share backup');
+    await runInApp(() => createSpot(records, {name: 'Newer'}));
+    await press('Choose a backup');
     await press('Restore');
     expect(
       screen.getByText('Your backup has been restored.'),
@@ -119,11 +125,15 @@ describe('Backup', () => {
 });
 
 describe('Delete all data', () => {
-  test('names what goes, then deletes it', async () => {
+  test('first names the records that it deletes', async () => {
     await openSettingsRow('Delete all data');
     expect(
       screen.getByText(/This deletes for good: 1 spot\./),
     ).toBeOnTheScreen();
+  });
+
+  test('deletes the records when the user confirms', async () => {
+    await openSettingsRow('Delete all data');
     await press('Delete everything');
     expect(screen.getByText('All data deleted')).toBeOnTheScreen();
     expect(await records.spots.count()).toBe(0);

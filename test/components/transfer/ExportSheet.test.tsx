@@ -14,11 +14,15 @@ beforeEach(async () => {
   await press('Export');
 });
 
-test('choosing a format shares the file and closes the sheet', async () => {
+test('choosing a format shares the file', async () => {
   await press(GPX_ROW);
   const [{name, bytes}] = app.phone.sharedFiles;
   expect(name).toBe('Leadline.gpx');
   expect(new TextDecoder().decode(bytes)).toContain('<name>Reed bed</name>');
+});
+
+test('the sheet closes after sharing', async () => {
+  await press(GPX_ROW);
   expect(screen.queryByText(GPX_ROW)).toBeNull();
 });
 

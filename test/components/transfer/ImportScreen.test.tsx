@@ -105,9 +105,13 @@ test('choosing feet updates the depths of a file that names no unit', async () =
   expect(screen.getByLabelText('Depth: 0.3–1.5 m')).toBeOnTheScreen();
 });
 
-test('a refused file names the cause, and another can be chosen', async () => {
+test('a refused file names the cause', async () => {
   await chooseFile('scan.csv', 'lat,lon,height\n52,13,2');
   expect(screen.getByText(/The table has no depth column/)).toBeOnTheScreen();
+});
+
+test('another file can be chosen after a refusal', async () => {
+  await chooseFile('scan.csv', 'lat,lon,height\n52,13,2');
   await chooseFile('scan.csv', createBowlCsv(5), 'Choose another file');
   expect(screen.getByLabelText('Depth readings: 25')).toBeOnTheScreen();
 });
@@ -125,11 +129,17 @@ test('cancel during the import returns to the preview and adds nothing', async (
   expect(await records.scans.count()).toBe(0);
 });
 
-test('a full disk is reported, and the import can be retried', async () => {
+test('a full disk is reported', async () => {
   await chooseFile('scan.csv', createBowlCsv(5));
   app.files.isDiskFull = true;
   await press('Import');
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});
+
+test('an import can be retried after a full disk', async () => {
+  await chooseFile('scan.csv', createBowlCsv(5));
+  app.files.isDiskFull = true;
+  await press('Import');
   app.files.isDiskFull = false;
   await press('Import');
   expect(screen.getByText('Added: 25 depth readings')).toBeOnTheScreen();

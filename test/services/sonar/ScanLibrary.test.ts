@@ -45,19 +45,19 @@ async function storeScan(
   return scan;
 }
 
-async function relaunch(environment) {
+async function restartServices(environment) {
   return (await createTestServices({environment})).services;
 }
 
 describe('the next launch', () => {
-  test('recovers a scan that a crash cut off in the middle of a frame', async () => {
+  test('recovers a scan that a crash interrupted in the middle of a frame', async () => {
     const environment = await createTestServices();
     const {filePath} = await storeScan(environment, 'crashed', 22);
     await editFile(environment.files, filePath, bytes => bytes.subarray(0, -5));
     await editFile(environment.files, getIndexPath(filePath), bytes =>
       bytes.subarray(0, 300),
     );
-    const {records, scanLibrary} = await relaunch(environment);
+    const {records, scanLibrary} = await restartServices(environment);
     expect(await records.scans.get('crashed')).toMatchObject({
       frameCount: 21,
       minDepthM: 1,
@@ -80,7 +80,7 @@ describe('the next launch', () => {
         bytes.fill(7, offset, offset + 10),
       );
       await environment.files.remove(getIndexPath(filePath));
-      const {records} = await relaunch(environment);
+      const {records} = await restartServices(environment);
       expect(await records.scans.get('crashed')).toMatchObject({
         frameCount: 30,
         maxDepthM: 30,
@@ -96,7 +96,7 @@ describe('the next launch', () => {
       bytes.subarray(0, -15 * INDEX_ENTRY_BYTES),
     );
     const read = jest.spyOn(files, 'read');
-    const {records} = await relaunch(environment);
+    const {records} = await restartServices(environment);
     const offsets = read.mock.calls
       .filter(([path, offset]) => path === filePath && offset > 0)
       .map(([, offset]) => offset);
@@ -109,7 +109,7 @@ describe('the next launch', () => {
   test('discards an interrupted scan of under 10 frames', async () => {
     const environment = await createTestServices();
     await storeScan(environment, 'short', 9);
-    const {records} = await relaunch(environment);
+    const {records} = await restartServices(environment);
     expect([
       await records.scans.count(),
       await environment.files.list('scans'),
@@ -124,7 +124,7 @@ describe('the next launch', () => {
       (await storeScan(environment, 'missing', 20)).filePath,
     );
     await storeScan(environment, 'intact', 20);
-    const {records} = await relaunch(environment);
+    const {records} = await restartServices(environment);
     expect(await records.scans.listUnfinished()).toEqual([]);
     expect((await records.scans.listIds()).sort()).toEqual([
       'corrupt',
@@ -132,12 +132,12 @@ describe('the next launch', () => {
     ]);
   });
 
-  test('keeps a scan whose index cannot be rebuilt on a full disk, and opens it whole later', async () => {
+  test('loses no frame of a scan whose index cannot be rebuilt on a full disk', async () => {
     const environment = await createTestServices();
     const {filePath} = await storeScan(environment, 'crashed', 20);
     await environment.files.remove(getIndexPath(filePath));
     environment.files.isDiskFull = true;
-    const {records, scanLibrary} = await relaunch(environment);
+    const {records, scanLibrary} = await restartServices(environment);
     environment.files.isDiskFull = false;
     expect(
       (await scanLibrary.open(await records.scans.get('crashed'))).frameCount,
@@ -221,7 +221,7 @@ test('after a crash at any step of a deletion, the scan is whole or gone', async
       break;
     }
 
-    const {records, scanLibrary} = await relaunch(environment);
+    const {records, scanLibrary} = await restartServices(environment);
     const scan = await records.scans.get('scan');
     if (scan) {
       expect((await scanLibrary.open(scan)).frameCount).toBe(20);

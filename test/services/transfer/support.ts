@@ -46,7 +46,7 @@ export function createDocument({files}, name, content) {
 }
 
 export function previewContent(app, name, content) {
-  return app.services.importer.preview(
+  return app.services.importer.createPreview(
     createDocument(app, name, content),
     new Task(),
   );

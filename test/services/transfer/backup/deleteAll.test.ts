@@ -83,7 +83,7 @@ describe('a recording', () => {
     ['backup', () => createBackup(app)],
     ['restore', () => restoreBackup(app, backup)],
     ['delete all data', () => services.backups.deleteAll()],
-  ])('prevents %s and continues', async (_, run) => {
+  ])('is not interrupted by %s', async (_, run) => {
     services.recorder.start();
     expect(await getRefusal(run())).toEqual({reason: 'recording'});
     expect(services.recorder.store.getState().scanId).not.toBeNull();
@@ -103,7 +103,7 @@ describe('a recording', () => {
 test.each([
   ['restore', () => restoreBackup(app, backup)],
   ['delete all data', () => services.backups.deleteAll()],
-])('a mission prevents %s, and the boat stays connected', async (_, run) => {
+])('%s does not disconnect a boat on a mission', async (_, run) => {
   await services.missions.sendBoat({
     target: getLakePosition(0, 40),
     hopperIndex: null,

@@ -135,19 +135,27 @@ describe('CSV', () => {
     ).toEqual([]);
   });
 
-  test('leaves out a scan whose file is missing, and reports it', async () => {
-    await importContent(app, 'a.csv', CSV);
-    await app.files.remove((await records.scans.list())[0].filePath);
-    await importContent(app, 'b.csv', createBowlCsv(3));
-    expect(await app.services.exporter.share(ALL, 'csv', new Task())).toEqual({
-      isShared: true,
-      unreadableScanCount: 1,
+  describe("with a scan's file missing", () => {
+    let result;
+
+    beforeEach(async () => {
+      await importContent(app, 'a.csv', CSV);
+      await app.files.remove((await records.scans.list())[0].filePath);
+      await importContent(app, 'b.csv', createBowlCsv(3));
+      result = await app.services.exporter.share(ALL, 'csv', new Task());
     });
+
+    test('reports that scan', () => {
+      expect(result).toEqual({isShared: true, unreadableScanCount: 1});
+    });
+
+    test('holds the other scans', async () => {
     expect(
       (await parseContent(app.phone.sharedFiles[0].bytes)).tracks[0].soundings
         .count,
     ).toBe(9);
   });
+});
 });
 
 test('GeoJSON holds the contours of a water, longitude first', async () => {

@@ -164,7 +164,7 @@ describe('a route over 20 points', () => {
   const getPointIndexes = route =>
     route.waypoints.map(({lat}) => Math.round((lat - 52) * 1e4));
 
-  test('is split into parts that follow on and keep every point', async () => {
+  test('is split into consecutive parts without losing a point', async () => {
     await importContent(app, 'a.gpx', gpx, {longRoutes: 'split'});
     const routes = await records.routes.list({sort: 'name'});
     expect(routes.map(route => route.name)).toEqual([
@@ -242,7 +242,7 @@ describe('a file over the size limit', () => {
       copyTo: jest.fn(),
     };
     expect(
-      await getRefusal(app.services.importer.preview(document, new Task())),
+      await getRefusal(app.services.importer.createPreview(document, new Task())),
     ).toEqual(expected);
     expect(document.copyTo).not.toHaveBeenCalled();
   });
@@ -254,7 +254,7 @@ describe('a file over the size limit', () => {
     const read = jest.spyOn(app.files, 'read');
     const document = {name: 'a.csv', sizeBytes: null, copyTo: jest.fn()};
     expect(
-      await getRefusal(app.services.importer.preview(document, new Task())),
+      await getRefusal(app.services.importer.createPreview(document, new Task())),
     ).toEqual(expected);
     expect(read).not.toHaveBeenCalled();
   });
