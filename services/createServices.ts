@@ -27,7 +27,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   try {
     const services = addFeatureServices(core);
     followDevicePosition(services);
-    await services.transferWorkspace.clear();
+    await services.workspace.removeTemporaryFiles();
     await services.scanLibrary.recover();
     await restoreBoats(services);
     return services;

@@ -4,11 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import type {
-  BackupDestination,
-  BackupResult,
-  RestorePreview,
-} from '../../services/transfer/backup/BackupService';
+import {
+  createBackup,
+  type BackupDestination,
+  type BackupResult,
+} from '../../services/transfer/backup/createBackup';
+import {
+  restoreBackup,
+  type RestorePreview,
+} from '../../services/transfer/backup/restoreBackup';
 import {SPACING} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
@@ -30,7 +34,8 @@ const MIN_COLUMN_WIDTH = 280;
 
 export function BackupScreen(): ReactElement {
   const {t} = useTranslation();
-  const {adapters, backups, recorder} = useServices();
+  const services = useServices();
+  const {adapters, recorder} = services;
   const format = useFormat();
   const {isTablet} = useLayout();
   const confirm = useConfirm();
@@ -54,14 +59,14 @@ export function BackupScreen(): ReactElement {
     return isConfirmed;
   };
   const backup = useTransferTask((startTask, destination: BackupDestination) =>
-    backups.create(destination, startTask()),
+    createBackup(services, destination, startTask()),
   );
   const restore = useTransferTask(async startTask => {
     const document = await adapters.documents.pick();
     setStage('checking');
     return (
       document !== null &&
-      backups.restore(document, confirmRestore, startTask())
+      restoreBackup(services, document, confirmRestore, startTask())
     );
   });
   const startBackup = (destination: BackupDestination): void => {
@@ -121,14 +126,14 @@ export function BackupScreen(): ReactElement {
             icon="content-save-outline"
             label={t('transfer.backup.save')}
             disabled={isRecording}
-            onPress={() => startBackup('save')}
+            onPress={() => startBackup('storage')}
           />
           <Button
             variant="secondary"
             icon="export-variant"
             label={t('transfer.backup.share')}
             disabled={isRecording}
-            onPress={() => startBackup('share')}
+            onPress={() => startBackup('shareSheet')}
           />
         </BackupAction>
         <BackupAction

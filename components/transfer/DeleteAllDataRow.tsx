@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native-paper';
 
 import {countRecords} from '../../services/database/Records';
+import {deleteAllData} from '../../services/transfer/backup/deleteAllData';
 import {ListRow} from '../generic/ListRow';
 import {useActiveOperation} from '../generic/useActiveOperation';
 import {useConfirm} from '../generic/useConfirm';
@@ -13,7 +14,7 @@ import {getCountsText, getTransferErrorText} from './transferText';
 
 export function DeleteAllDataRow(): ReactElement {
   const {t} = useTranslation();
-  const {backups, records} = useServices();
+  const services = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
   const blocker = useActiveOperation();
@@ -21,13 +22,16 @@ export function DeleteAllDataRow(): ReactElement {
     showToast(getTransferErrorText(t, error));
 
   const deletion = useMutation({
-    mutationFn: () => backups.deleteAll(),
+    mutationFn: () => deleteAllData(services),
     onSuccess: () => showToast(t('transfer.deleteAll.done')),
     onError,
   });
   const confirmation = useMutation({
     mutationFn: async () => {
-      const recordsText = getCountsText(t, await countRecords(records));
+      const recordsText = getCountsText(
+        t,
+        await countRecords(services.records),
+      );
       return confirm({
         title: t('transfer.deleteAll.confirmTitle'),
         message: recordsText

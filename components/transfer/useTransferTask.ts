@@ -63,7 +63,9 @@ export function useTransferTask<Result, Input = void>(
     },
     reset,
     status:
-      isPending && progress !== null ? {progress, isCancelling, cancel: cancelTask} : null,
+      isPending && progress !== null
+        ? {progress, isCancelling, cancel: cancelTask}
+        : null,
     result: data,
     errorText:
       error && !(error instanceof TaskCancelledError)

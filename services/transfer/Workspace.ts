@@ -72,7 +72,7 @@ export class Workspace {
   }
 
   /** Removes the temporary files of earlier transfers, including those that a crash interrupted. */
-  async clear(): Promise<void> {
+  async removeTemporaryFiles(): Promise<void> {
     await this.core.journal.recover();
     await this.removeDirectory(STAGING_DIRECTORY);
     await this.removeDirectory(EXPORT_DIRECTORY);

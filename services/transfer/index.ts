@@ -1,24 +1,21 @@
-import {BackupService, type BackupDependencies} from './backup/BackupService';
-import {ExportService, type ExportDependencies} from './export/ExportService';
+import type {BackupDependencies} from './backup/BackupDependencies';
+import {ExportService} from './export/ExportService';
 import {ImportService} from './import/ImportService';
 import {Workspace} from './Workspace';
 
 export interface TransferServices {
   importer: ImportService;
   exporter: ExportService;
-  backups: BackupService;
-  /** Call `clear` at launch. */
-  transferWorkspace: Workspace;
+  workspace: Workspace;
 }
 
 export function createTransferServices(
-  dependencies: BackupDependencies & ExportDependencies,
+  services: Omit<BackupDependencies, 'workspace'>,
 ): TransferServices {
-  const workspace = new Workspace(dependencies);
+  const dependencies = {...services, workspace: new Workspace(services)};
   return {
-    importer: new ImportService({...dependencies, workspace}),
-    exporter: new ExportService({...dependencies, workspace}),
-    backups: new BackupService({...dependencies, workspace}),
-    transferWorkspace: workspace,
+    importer: new ImportService(dependencies),
+    exporter: new ExportService(dependencies),
+    workspace: dependencies.workspace,
   };
 }

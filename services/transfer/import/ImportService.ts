@@ -25,7 +25,10 @@ export class ImportService {
   ) {}
 
   /** Rejects with a `TransferError` when the file is refused. */
-  async createPreview(document: PickedDocument, task: Task): Promise<ImportPreview> {
+  async createPreview(
+    document: PickedDocument,
+    task: Task,
+  ): Promise<ImportPreview> {
     const {adapters, records, workspace} = this.dependencies;
     assertImportSize(document.sizeBytes);
     const file = await workspace.run(async () =>

@@ -1,14 +1,15 @@
 import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
+import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import {getLakePosition} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
 import {installFakeTimers} from '../../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../../support/fixDurations';
 import {getRefusal, takeSnapshot} from '../support';
 import {
-  createBackup,
+  createBackupBytes,
   createFilledApp,
   flushPromises,
-  restoreBackup,
+  restoreBackupBytes,
 } from './support';
 
 let app;
@@ -18,7 +19,7 @@ let backup;
 beforeEach(async () => {
   app = await createFilledApp();
   services = app.services;
-  backup = await createBackup(app);
+  backup = await createBackupBytes(app);
   installFakeTimers({advanceTimers: true});
   await connectSimulatedDevice(services, app.simulation, 'fullBoat');
   await jest.advanceTimersByTimeAsync(ACQUISITION_MS);
@@ -27,7 +28,7 @@ beforeEach(async () => {
 
 describe('delete all data', () => {
   test('leaves the records, scan files and settings of a fresh install', async () => {
-    await services.backups.deleteAll();
+    await deleteAllData(services);
     await flushPromises();
     expect(await takeSnapshot(app)).toEqual(
       await takeSnapshot(await createTestServices()),
@@ -36,7 +37,7 @@ describe('delete all data', () => {
 
   test('removes firmware images and exported files', async () => {
     await app.files.write('firmware/image.bin', Uint8Array.of(1));
-    await services.backups.deleteAll();
+    await deleteAllData(services);
     expect([
       ...(await app.files.list('firmware')),
       ...(await app.files.list('exports')),
@@ -44,7 +45,7 @@ describe('delete all data', () => {
   });
 
   test('disconnects', async () => {
-    await services.backups.deleteAll();
+    await deleteAllData(services);
     expect(services.connections.store.getState()).toEqual({
       boat: null,
       sonar: null,
@@ -53,7 +54,7 @@ describe('delete all data', () => {
 
   test('forgets Home and the current water, also after a restart', async () => {
     expect(services.home.store.getState().homePosition).not.toBeNull();
-    await services.backups.deleteAll();
+    await deleteAllData(services);
     const restarted = await createTestServices({environment: app});
     for (const {home, currentWater} of [services, restarted.services]) {
       expect(home.store.getState()).toMatchObject({
@@ -67,22 +68,22 @@ describe('delete all data', () => {
   test('drops the cached depth maps', async () => {
     const [water] = await services.records.waters.list();
     await services.depthMaps.load(water.id);
-    await services.backups.deleteAll();
+    await deleteAllData(services);
     expect(services.depthMaps.find(water.id)).toBeUndefined();
   });
 
   test('works on a full disk', async () => {
     app.files.isDiskFull = true;
-    await services.backups.deleteAll();
+    await deleteAllData(services);
     expect(await app.files.list('scans')).toEqual([]);
   });
 });
 
 describe('a recording', () => {
   test.each([
-    ['backup', () => createBackup(app)],
-    ['restore', () => restoreBackup(app, backup)],
-    ['delete all data', () => services.backups.deleteAll()],
+    ['backup', () => createBackupBytes(app)],
+    ['restore', () => restoreBackupBytes(app, backup)],
+    ['delete all data', () => deleteAllData(services)],
   ])('is not interrupted by %s', async (_, run) => {
     services.recorder.start();
     expect(await getRefusal(run())).toEqual({reason: 'recording'});
@@ -94,15 +95,17 @@ describe('a recording', () => {
       services.recorder.start();
       return true;
     };
-    expect(await getRefusal(restoreBackup(app, backup, {confirm}))).toEqual({
+    expect(
+      await getRefusal(restoreBackupBytes(app, backup, {confirm})),
+    ).toEqual({
       reason: 'recording',
     });
   });
 });
 
 test.each([
-  ['restore', () => restoreBackup(app, backup)],
-  ['delete all data', () => services.backups.deleteAll()],
+  ['restore', () => restoreBackupBytes(app, backup)],
+  ['delete all data', () => deleteAllData(services)],
 ])('%s does not disconnect a boat on a mission', async (_, run) => {
   await services.missions.sendBoat({
     target: getLakePosition(0, 40),

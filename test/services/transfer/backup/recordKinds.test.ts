@@ -1,11 +1,12 @@
 import {RECORD_KIND_NAMES} from '../../../../models/recordKinds';
 import {DATABASE_NAME} from '../../../../services/database/openDatabase';
+import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import {createTestServices} from '../../../support/createTestServices';
 import {
-  createBackup,
+  createBackupBytes,
   createFilledApp,
   editBackup,
-  restoreBackup,
+  restoreBackupBytes,
 } from './support';
 
 // As the first release stored it, with every capability that it knew.
@@ -58,13 +59,13 @@ test('a backup restores the rows of every table in the database', async () => {
   expect(Object.values(expectedCounts)).not.toContain(0);
 
   const app = await createTestServices();
-  await restoreBackup(app, await createBackup(source));
+  await restoreBackupBytes(app, await createBackupBytes(source));
   expect(await countRowsByTable(app)).toEqual(expectedCounts);
 });
 
 test('Delete all data empties every table in the database', async () => {
   const app = await createFilledApp();
-  await app.services.backups.deleteAll();
+  await deleteAllData(app.services);
   expect(new Set(Object.values(await countRowsByTable(app)))).toEqual(
     new Set([0]),
   );
@@ -84,9 +85,9 @@ test('a device row of the first release opens whole', async () => {
 test('a device in a backup of the first release is restored whole', async () => {
   const app = await createTestServices();
   const line = JSON.stringify({type: 'devices', value: RELEASED_DEVICE});
-  await restoreBackup(
+  await restoreBackupBytes(
     app,
-    editBackup(await createBackup(app), {
+    editBackup(await createBackupBytes(app), {
       editRecords: text => `${text}${line}\n`,
     }),
   );
@@ -109,6 +110,6 @@ test("a backup keeps a boat's hopper and pack settings", async () => {
   };
   await source.services.records.devices.save(device);
   const app = await createTestServices();
-  await restoreBackup(app, await createBackup(source));
+  await restoreBackupBytes(app, await createBackupBytes(source));
   expect(await app.services.records.devices.list()).toEqual([device]);
 });

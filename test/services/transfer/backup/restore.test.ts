@@ -4,6 +4,8 @@ import path from 'node:path';
 import {range} from 'd3-array';
 
 import {Task, TaskCancelledError} from '../../../../services/core/Task';
+import {createBackup} from '../../../../services/transfer/backup/createBackup';
+import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import {crashAtCall} from '../../../support/crashAtCall';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
@@ -15,10 +17,10 @@ import {
   takeSnapshot,
 } from '../support';
 import {
-  createBackup,
+  createBackupBytes,
   createFilledApp,
   editBackup,
-  restoreBackup,
+  restoreBackupBytes,
 } from './support';
 
 let source;
@@ -28,7 +30,7 @@ let backup;
 beforeEach(async () => {
   source = await createFilledApp();
   sourceSnapshot = await takeSnapshot(source);
-  backup = await createBackup(source);
+  backup = await createBackupBytes(source);
 });
 
 async function createUsedApp() {
@@ -44,28 +46,28 @@ test('backup, delete all and restore return identical records, settings and scan
     false,
     true,
   ]);
-  await source.services.backups.deleteAll();
-  await restoreBackup(source, backup);
+  await deleteAllData(source.services);
+  await restoreBackupBytes(source, backup);
   expect(await takeSnapshot(source)).toEqual(sourceSnapshot);
 });
 
 test('restoring replaces the records and scan files of another phone', async () => {
   const app = await createUsedApp();
-  await restoreBackup(app, backup);
+  await restoreBackupBytes(app, backup);
   expect(await takeSnapshot(app)).toEqual(sourceSnapshot);
   expect(await app.files.list('staging')).toEqual([]);
 });
 
 test('restoring selects one of the restored waters', async () => {
   const app = await createUsedApp();
-  await restoreBackup(app, backup);
+  await restoreBackupBytes(app, backup);
   expect(app.services.currentWater.store.getState().waterId).toBe(
     sourceSnapshot.waters[0].id,
   );
 });
 
 test('restoring over the same data changes nothing', async () => {
-  await restoreBackup(source, backup);
+  await restoreBackupBytes(source, backup);
   expect(await takeSnapshot(source)).toEqual(sourceSnapshot);
 });
 
@@ -73,7 +75,7 @@ test('restoring repairs a scan whose file was damaged', async () => {
   const [{id, filePath}] = sourceSnapshot.scans;
   const expectedHash = await source.files.computeSha256(filePath);
   await source.files.write(filePath, Uint8Array.of(1, 2, 3));
-  await restoreBackup(source, backup);
+  await restoreBackupBytes(source, backup);
   const scan = await source.services.records.scans.get(id);
   expect(await source.files.computeSha256(scan.filePath)).toBe(expectedHash);
   expect(await source.files.list('scans')).toHaveLength(4);
@@ -82,19 +84,19 @@ test('restoring repairs a scan whose file was damaged', async () => {
 test('a scan whose file is missing does not prevent a backup or its restore', async () => {
   await source.files.remove(sourceSnapshot.scans[0].filePath);
   const app = await createTestServices();
-  await restoreBackup(app, await createBackup(source));
+  await restoreBackupBytes(app, await createBackupBytes(source));
   expect(await takeSnapshot(app)).toEqual(await takeSnapshot(source));
 });
 
 test('a missing index does not count as a missing file', async () => {
   await source.files.remove(`${sourceSnapshot.scans[0].filePath}.index`);
-  expect(await source.services.backups.create('save', new Task())).toEqual({
+  expect(await createBackup(source.services, 'storage', new Task())).toEqual({
     missingFileCounts: {},
   });
 });
 
 test('a saved backup leaves no copy in the app', async () => {
-  await source.services.backups.create('save', new Task());
+  await createBackup(source.services, 'storage', new Task());
   expect(await source.files.list('staging')).toEqual([]);
 });
 
@@ -103,20 +105,20 @@ test('no read or write grows with the size of a scan', async () => {
     sourceSnapshot.scans[0].filePath,
     new Uint8Array(2_000_000),
   );
-  const largeBackup = await createBackup(source);
+  const largeBackup = await createBackupBytes(source);
   const app = await createTestServices();
   const read = jest.spyOn(app.files, 'read');
-  await restoreBackup(app, largeBackup);
+  await restoreBackupBytes(app, largeBackup);
   const append = jest.spyOn(app.files, 'append');
   const lengths = read.mock.calls.map(([, , length]) => length);
-  await createBackup(app);
+  await createBackupBytes(app);
   lengths.push(...append.mock.calls.map(([, bytes]) => bytes.length));
   expect(Math.max(...lengths.filter(Number.isFinite))).toBe(512 * 1024);
 });
 
 test('the backup fixture of format version 1 restores', async () => {
   const app = await createTestServices();
-  await restoreBackup(
+  await restoreBackupBytes(
     app,
     fs.readFileSync(
       path.join(__dirname, '../../../fixtures/backup-v1.leadline'),
@@ -148,9 +150,11 @@ describe('existing data stays whole', () => {
 
   async function expectRefusal(bytes, reason) {
     const confirm = jest.fn();
-    expect(await getRefusal(restoreBackup(app, bytes, {confirm}))).toEqual({
-      reason,
-    });
+    expect(await getRefusal(restoreBackupBytes(app, bytes, {confirm}))).toEqual(
+      {
+        reason,
+      },
+    );
     expect(confirm).not.toHaveBeenCalled();
     expect(await takeSnapshot(app)).toEqual(snapshot);
   }
@@ -206,15 +210,15 @@ describe('existing data stays whole', () => {
     expectRefusal(createBowlCsv(3), 'notBackup'));
 
   test('when the user declines', async () => {
-    expect(await restoreBackup(app, backup, {confirm: async () => false})).toBe(
-      false,
-    );
+    expect(
+      await restoreBackupBytes(app, backup, {confirm: async () => false}),
+    ).toBe(false);
     expect(await takeSnapshot(app)).toEqual(snapshot);
   });
 
   test('when the user cancels while it is checked', async () => {
     await expect(
-      restoreBackup(app, backup, {task: createCancellingTask(0.3)}),
+      restoreBackupBytes(app, backup, {task: createCancellingTask(0.3)}),
     ).rejects.toThrow(TaskCancelledError);
     expect(await takeSnapshot(app)).toEqual(snapshot);
   });
@@ -228,7 +232,9 @@ describe('existing data stays whole', () => {
         throw new Error('Commit failed');
       }),
     );
-    await expect(restoreBackup(app, backup)).rejects.toThrow('Commit failed');
+    await expect(restoreBackupBytes(app, backup)).rejects.toThrow(
+      'Commit failed',
+    );
     expect(await takeSnapshot(app)).toEqual(snapshot);
   });
 });
@@ -244,7 +250,8 @@ test('after a crash at any file operation, the next launch has all of the old or
       ['append', 'move', 'remove'].map(name => [app.files, name]),
     );
     if (
-      (await Promise.race([crash, restoreBackup(app, backup)])) !== 'crashed'
+      (await Promise.race([crash, restoreBackupBytes(app, backup)])) !==
+      'crashed'
     ) {
       break;
     }

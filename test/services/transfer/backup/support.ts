@@ -2,6 +2,8 @@ import {createHash} from 'node:crypto';
 
 import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
 import {Task} from '../../../../services/core/Task';
+import {createBackup} from '../../../../services/transfer/backup/createBackup';
+import {restoreBackup} from '../../../../services/transfer/backup/restoreBackup';
 import {
   createRoute,
   createSpot,
@@ -50,17 +52,18 @@ export function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
 
-export async function createBackup({services, phone}) {
-  await services.backups.create('share', new Task());
+export async function createBackupBytes({services, phone}) {
+  await createBackup(services, 'shareSheet', new Task());
   return phone.sharedFiles.at(-1).bytes;
 }
 
-export function restoreBackup(
+export function restoreBackupBytes(
   app,
   bytes,
   {task = new Task(), confirm = async () => true} = {},
 ) {
-  return app.services.backups.restore(
+  return restoreBackup(
+    app.services,
     createDocument(app, 'a.leadline', bytes),
     confirm,
     task,

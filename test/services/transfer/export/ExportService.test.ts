@@ -150,12 +150,12 @@ describe('CSV', () => {
     });
 
     test('holds the other scans', async () => {
-    expect(
-      (await parseContent(app.phone.sharedFiles[0].bytes)).tracks[0].soundings
-        .count,
-    ).toBe(9);
+      expect(
+        (await parseContent(app.phone.sharedFiles[0].bytes)).tracks[0].soundings
+          .count,
+      ).toBe(9);
+    });
   });
-});
 });
 
 test('GeoJSON holds the contours of a water, longitude first', async () => {

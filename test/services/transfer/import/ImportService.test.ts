@@ -242,7 +242,9 @@ describe('a file over the size limit', () => {
       copyTo: jest.fn(),
     };
     expect(
-      await getRefusal(app.services.importer.createPreview(document, new Task())),
+      await getRefusal(
+        app.services.importer.createPreview(document, new Task()),
+      ),
     ).toEqual(expected);
     expect(document.copyTo).not.toHaveBeenCalled();
   });
@@ -254,7 +256,9 @@ describe('a file over the size limit', () => {
     const read = jest.spyOn(app.files, 'read');
     const document = {name: 'a.csv', sizeBytes: null, copyTo: jest.fn()};
     expect(
-      await getRefusal(app.services.importer.createPreview(document, new Task())),
+      await getRefusal(
+        app.services.importer.createPreview(document, new Task()),
+      ),
     ).toEqual(expected);
     expect(read).not.toHaveBeenCalled();
   });

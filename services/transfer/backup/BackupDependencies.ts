@@ -1,0 +1,16 @@
+import type {BoatServices} from '../../boat';
+import type {DeviceServices} from '../../connection';
+import type {CoreServices} from '../../core';
+import type {DepthMapServices} from '../../depthMap';
+import type {FirmwareServices} from '../../firmware';
+import type {OperationServices} from '../../operations';
+import type {SonarServices} from '../../sonar';
+import type {Workspace} from '../Workspace';
+
+export type BackupDependencies = CoreServices &
+  DeviceServices &
+  SonarServices &
+  BoatServices &
+  FirmwareServices &
+  OperationServices &
+  DepthMapServices & {workspace: Workspace};
