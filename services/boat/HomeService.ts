@@ -1,3 +1,4 @@
+import {sort} from 'd3-array';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
@@ -105,6 +106,20 @@ export class HomeService {
     this.homes = (await this.storedHomes.load()) ?? [];
     const newest = this.homes.findLast(home => !isSessionExpired(home.setAtMs));
     this.selectBoat(missionDeviceId ?? newest?.deviceId ?? null);
+  }
+
+  listHomes(): Home[] {
+    return this.homes;
+  }
+
+  /** Adds the Homes of a backup while no boat is connected. Of two Homes of one boat, the newer stays. */
+  async mergeHomes(homes: Home[]): Promise<void> {
+    sort([...homes, ...this.homes], home => home.setAtMs).forEach(home =>
+      this.replaceHome(home),
+    );
+    await this.storedHomes.save(this.homes);
+    this.selectBoat(null);
+    await this.restore(null);
   }
 
   /** Does nothing before a boat has been connected. */

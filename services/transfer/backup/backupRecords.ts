@@ -2,6 +2,7 @@ import {rollup} from 'd3-array';
 import {z} from 'zod';
 
 import type {AttachmentType} from '../../../models/attachment';
+import {homeSchema, type Home} from '../../../models/home';
 import {
   RECORD_KIND_NAMES,
   RECORD_KINDS,
@@ -20,8 +21,18 @@ export interface BackupRecord {
   value: RecordModels[RecordKind];
 }
 
+const settingsLineSchema = z.object({
+  type: z.literal('settings'),
+  value: settingsSchema,
+  // The first release neither writes nor reads these two, so they need no new format version.
+  currentWaterId: z.string().nullable().default(null),
+  homes: z.array(homeSchema).default([]),
+});
+
 export interface BackupContents {
   settings: Settings;
+  currentWaterId: string | null;
+  homes: Home[];
   records: BackupRecord[];
 }
 
@@ -30,25 +41,25 @@ export interface Attachment {
   filePath: string;
 }
 
-const settingsLineSchema = z.object({
-  type: z.literal('settings'),
-  value: settingsSchema,
-});
-
 const recordLineSchema = z.object({
   type: z.enum(RECORD_KIND_NAMES),
   value: z.unknown(),
 });
 
-export function formatLines({settings, records}: BackupContents): object[] {
-  return [{type: 'settings', value: settings}, ...records];
+export function formatLines({
+  settings,
+  records,
+  ...state
+}: BackupContents): object[] {
+  return [{type: 'settings', value: settings, ...state}, ...records];
 }
 
 /** Throws a `SyntaxError` or a `ZodError`. */
 export function parseSettingsLine(
   text: string,
 ): Omit<BackupContents, 'records'> {
-  return {settings: settingsLineSchema.parse(JSON.parse(text)).value};
+  const {type, value, ...state} = settingsLineSchema.parse(JSON.parse(text));
+  return {settings: value, ...state};
 }
 
 /** Throws a `SyntaxError` or a `ZodError`. */

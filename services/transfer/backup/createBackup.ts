@@ -14,7 +14,15 @@ export interface BackupResult {
 
 /** Null when the user cancels the system's dialog. */
 export async function createBackup(
-  {adapters, recorder, records, settings, workspace}: BackupDependencies,
+  {
+    adapters,
+    currentWater,
+    home,
+    recorder,
+    records,
+    settings,
+    workspace,
+  }: BackupDependencies,
   destination: BackupDestination,
   task: Task,
 ): Promise<BackupResult | null> {
@@ -33,6 +41,8 @@ export async function createBackup(
     await recorder.waitUntilSaved();
     const contents = {
       settings: settings.store.getState(),
+      currentWaterId: currentWater.store.getState().waterId,
+      homes: home.listHomes(),
       records: await records.transaction(tables =>
         listAllRecords(tables, task),
       ),

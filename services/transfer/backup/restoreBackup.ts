@@ -22,8 +22,15 @@ export function restoreBackup(
   confirm: (preview: RestorePreview) => Promise<boolean>,
   task: Task,
 ): Promise<boolean> {
-  const {adapters, currentWater, depthMaps, records, settings, workspace} =
-    dependencies;
+  const {
+    adapters,
+    currentWater,
+    depthMaps,
+    home,
+    records,
+    settings,
+    workspace,
+  } = dependencies;
   return workspace.run(async () => {
     assertNoOperation(dependencies);
     const path = await workspace.stageDocument(document);
@@ -51,6 +58,11 @@ export function restoreBackup(
     await replaceRecords(dependencies, contents.records, stagedFiles, task);
     await settings.update(contents.settings);
     await currentWater.load();
+    const {currentWaterId} = contents;
+    if (currentWaterId !== null && (await records.waters.get(currentWaterId))) {
+      await currentWater.select(currentWaterId);
+    }
+    await home.mergeHomes(contents.homes);
     depthMaps.clearCache();
     return true;
   });
