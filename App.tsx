@@ -6,26 +6,19 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 
-import type {Adapters} from './adapters';
 import {AppProviders} from './components/app/AppProviders';
 import {AppShell} from './components/app/AppShell';
 import {StartupScreen} from './components/app/StartupScreen';
-import {useStartup} from './components/app/useStartup';
-import type {Services} from './services/createServices';
+import type {ServiceHost} from './services/ServiceHost';
 import {createTranslator} from './translation';
 
-export interface AppProps {
-  adapters: Adapters;
-  /** Must keep its identity between renders. */
-  onReady?(services: Services): void;
-}
-
-export function App({adapters, onReady}: AppProps): ReactElement {
+export function App({host}: {host: ServiceHost}): ReactElement {
   const [translator] = useState(() =>
-    createTranslator(adapters.phone.languageTags),
+    createTranslator(host.adapters.phone.languageTags),
   );
-  const {services, error, retry} = useStartup(adapters, onReady);
+  const {services, error} = useStore(host.store);
   return (
     <GestureHandlerRootView>
       <StatusBar barStyle="light-content" />
@@ -36,7 +29,7 @@ export function App({adapters, onReady}: AppProps): ReactElement {
               <AppShell />
             </AppProviders>
           ) : (
-            <StartupScreen error={error} onRetry={retry} />
+            <StartupScreen error={error} onRetry={() => host.retry()} />
           )}
         </I18nextProvider>
       </SafeAreaProvider>

@@ -4,7 +4,8 @@ import {registerRootComponent} from 'expo';
 
 import {createNativeAdapters} from './adapters/native/createNativeAdapters';
 import {App} from './App';
+import {ServiceHost} from './services/ServiceHost';
 
-const adapters = createNativeAdapters();
+const host = new ServiceHost(createNativeAdapters());
 
-registerRootComponent(() => <App adapters={adapters} />);
+registerRootComponent(() => <App host={host} />);

@@ -4,7 +4,7 @@ import {registerRootComponent} from 'expo';
 import {DevSettings} from 'react-native';
 import {getLocales} from 'react-native-localize';
 
-import {DevApp} from './DevApp';
+import {createDevApp} from './createDevApp';
 import type {DevControls} from './devControls';
 import {FAILURE_NAMES} from './simulators/failures';
 
@@ -18,6 +18,9 @@ function addDevMenuItems({simulation, loadSampleData}: DevControls): void {
   }
 }
 
-registerRootComponent(() => (
-  <DevApp languageTag={getLocales()[0].languageTag} onReady={addDevMenuItems} />
-));
+registerRootComponent(
+  createDevApp({
+    languageTag: getLocales()[0].languageTag,
+    onReady: addDevMenuItems,
+  }),
+);

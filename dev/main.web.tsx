@@ -10,11 +10,9 @@ const parameters = new URLSearchParams(location.search);
 async function startApp(): Promise<void> {
   // Skia's modules read CanvasKit when they are imported.
   await LoadSkiaWeb({locateFile: () => '/canvaskit.wasm'});
-  const {DevApp} = await import('./DevApp');
+  const {createDevApp} = await import('./createDevApp');
   const languageTag = parameters.get('language') ?? navigator.language;
-  registerRootComponent(() => (
-    <DevApp languageTag={languageTag} onReady={publishControls} />
-  ));
+  registerRootComponent(createDevApp({languageTag, onReady: publishControls}));
   simulateSafeArea(document.getElementById('root')!);
 }
 

@@ -2,6 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 import {App} from '../../App';
+import {ServiceHost} from '../../services/ServiceHost';
 import {addCleanup} from './cleanup';
 import {createTestEnvironment} from './createTestEnvironment';
 
@@ -64,7 +65,7 @@ export async function fillField(label, text) {
 
 /**
  * Renders the real App on a simulated phone, with fake timers. Pass an earlier result as `environment`
- * to start on its stored data; `restart()` does so after closing the app.
+ * to start on its stored data; `restart()` does so after closing the app. `remount()` renders it anew on the same services.
  */
 export async function renderApp({
   adapters = {},
@@ -80,23 +81,26 @@ export async function renderApp({
   }
   await setWindowSize(windowSize);
 
-  const {promise: ready, resolve: onReady} = createDeferred();
-  const {unmount} = render(
-    <App adapters={environment.adapters} onReady={onReady} />,
+  const host = new ServiceHost(environment.adapters);
+  let {unmount} = render(<App host={host} />);
+  const {services} = await runInApp(
+    () => new Promise(resolve => host.store.subscribe(resolve)),
   );
-  const closeApp = () => runInApp(unmount);
+  const closeApp = () =>
+    runInApp(() => {
+      unmount();
+      return services.disposer.dispose();
+    });
   addCleanup(closeApp);
-  const services = await runInApp(() => ready);
 
   const restart = async () => {
     await closeApp();
     return renderApp({environment, windowSize});
   };
-  return {...environment, services, restart};
-}
-
-function createDeferred() {
-  let resolve;
-  const promise = new Promise(resolvePromise => (resolve = resolvePromise));
-  return {promise, resolve};
+  const remount = async () => {
+    await runInApp(unmount);
+    ({unmount} = render(<App host={host} />));
+    await advanceTime();
+  };
+  return {...environment, services, restart, remount};
 }

@@ -1,3 +1,4 @@
+import {planSurvey} from '../../../models/survey';
 import type {Route} from '../../../models/route';
 import type {Settings} from '../../../models/settings';
 import type {SimulatedDevices} from '../../simulators/createSimulation';
@@ -137,6 +138,60 @@ export const scenes: Record<string, Scene> = {
     await capture('autopilot-stop-undelivered');
   },
 
+  async stuckBoat(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    await preview.evaluate(
+      ({services}, target) =>
+        services.missions.sendBoat({
+          target,
+          hopperIndex: 0,
+          returnAfter: false,
+        }),
+      LAKE_PROJECTION.unproject({x: 0, y: -170}),
+    );
+    await preview.waitForText(t('autopilot.outcomes.stuck'));
+    await capture('alert-stuck', {night: true});
+  },
+
+  async alertsDuringMission(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    await runRoute(context);
+    await enableFailure(context, 'lowBattery');
+    await enableFailure(context, 'gpsLoss');
+    await preview.waitForText(t('alerts.noFix'));
+    await capture('alerts-during-mission', {night: true});
+    await preview.openTab(t('common.tabs.map'));
+    await capture('map-without-fix');
+  },
+
+  async missedPasses(context) {
+    const {preview, t, capture} = context;
+    await openLive(context, 'fullBoat');
+    const area = [
+      {x: -12, y: -126},
+      {x: 12, y: -126},
+      {x: 12, y: -116},
+      {x: -12, y: -116},
+    ].map(LAKE_PROJECTION.unproject);
+    await preview.evaluate(
+      ({services}, plan) => services.missions.survey(plan!),
+      planSurvey(area, 5, 50).plan,
+    );
+    await enableFailure(context, 'signalLoss');
+    await preview.page.waitForFunction(
+      'leadlineDev.simulation.devices.fullBoat.boat.autopilot.waypointIndex === 3',
+    );
+    await preview.evaluate(({simulation}) =>
+      simulation.setFailure('signalLoss', false),
+    );
+    await preview.getByRole('button', t('alerts.runMissedPasses')).waitFor();
+    await capture('alert-missed-passes');
+    await preview.press(t('alerts.runMissedPasses'));
+    await capture('missed-passes');
+  },
+
   async sendBoat(context) {
     const {preview, t, capture} = context;
     await openLive(context, 'fullBoat');
@@ -173,6 +228,7 @@ export const scenes: Record<string, Scene> = {
       },
       LAKE_PROJECTION.unproject({x: 0, y: 90}),
     );
+    await preview.getByRole('button', t('autopilot.home.keep')).waitFor();
     await capture('home-confirmation');
     await preview.press(t('autopilot.home.keep'));
     await preview.press(t('autopilot.return.accessibilityLabel'));

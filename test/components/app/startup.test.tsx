@@ -2,6 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 
 import {App} from '../../../App';
 import {DATABASE_NAME} from '../../../services/database/openDatabase';
+import {ServiceHost} from '../../../services/ServiceHost';
 import {createTestEnvironment} from '../../support/createTestEnvironment';
 
 async function renderAppOnDatabase(sql) {
@@ -9,7 +10,7 @@ async function renderAppOnDatabase(sql) {
   await (await adapters.sqlite.open(DATABASE_NAME)).execute(sql);
   // The app logs the cause of a failed start-up.
   console.error.mockImplementation(() => undefined);
-  render(<App adapters={adapters} />);
+  render(<App host={new ServiceHost(adapters)} />);
 }
 
 test('a database from a newer version asks for an update', async () => {

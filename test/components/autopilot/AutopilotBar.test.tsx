@@ -132,3 +132,12 @@ it('asks before a Return whose trail has gaps', async () => {
   await press('Return this way (50 m)');
   expect(device.boat.autopilot.state).toBe('running');
 });
+
+it('keeps the link when the system remounts the app', async () => {
+  const {device, remount} = await startRoute();
+  const acceptLink = jest.spyOn(device, 'accept');
+  await remount();
+  await press('Stop');
+  expect(device.boat.autopilot.state).toBe('aborted');
+  expect(acceptLink).not.toHaveBeenCalled();
+});

@@ -1,17 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type FC, Suspense, use} from 'react';
 import {Dimensions} from 'react-native';
 
 import {sqliteAdapter} from '../adapters/native/sqlite';
 import type {PhoneProfile} from '../adapters/system';
-import {App, type AppProps} from '../App';
+import {App} from '../App';
+import {ServiceHost} from '../services/ServiceHost';
 import {connectAndAcquireFix} from './connectSimulatedDevice';
 import {createDevEnvironment} from './createDevEnvironment';
 import type {DevControls} from './devControls';
 import {MIN_TABLET_SIDE} from './preview/screenInsets';
 import {loadSampleData} from './sampleData/loadSampleData';
 
-interface DevAppProps {
+interface DevAppOptions {
   languageTag: string;
   onReady(controls: DevControls): void;
 }
@@ -28,18 +29,18 @@ function createPhoneProfile(languageTag: string): PhoneProfile {
   };
 }
 
-async function createAppProps({
+async function createHost({
   languageTag,
   onReady,
-}: DevAppProps): Promise<AppProps> {
+}: DevAppOptions): Promise<ServiceHost> {
   const environment = await createDevEnvironment({
     sqlite: sqliteAdapter,
     keyValue: AsyncStorage,
     phone: createPhoneProfile(languageTag),
   });
-  return {
-    adapters: environment.adapters,
-    onReady: services =>
+  const host = new ServiceHost(environment.adapters);
+  host.store.subscribe(({services}) => {
+    if (services) {
       onReady({
         ...environment,
         services,
@@ -50,18 +51,19 @@ async function createAppProps({
         connectDevice: async name => {
           await connectAndAcquireFix(services, environment.simulation, name);
         },
-      }),
-  };
+      });
+    }
+  });
+  return host;
 }
 
-/** The real app on stand-in adapters. */
-export function DevApp({
-  languageTag,
-  onReady,
-}: DevAppProps): ReactElement | null {
-  const [appProps, setAppProps] = useState<AppProps | null>(null);
-  useEffect(() => {
-    createAppProps({languageTag, onReady}).then(setAppProps);
-  }, [languageTag, onReady]);
-  return appProps && <App {...appProps} />;
+/** Starts the real app on stand-in adapters, and returns its root component. */
+export function createDevApp(options: DevAppOptions): FC {
+  const pendingHost = createHost(options);
+  const DevApp: FC = () => <App host={use(pendingHost)} />;
+  return () => (
+    <Suspense>
+      <DevApp />
+    </Suspense>
+  );
 }
