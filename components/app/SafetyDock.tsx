@@ -7,6 +7,7 @@ import {AlertBar, usePersistentAlerts} from '../alerts/AlertBar';
 import {useAlertFeedback} from '../alerts/useAlertFeedback';
 import {AutopilotBar} from '../autopilot/AutopilotBar';
 import {useHasMission} from '../autopilot/useHasMission';
+import {useLayout} from '../generic/useLayout';
 
 /** Sits below the navigator, so that alerts and Stop are on every screen and cover nothing. */
 export function SafetyDock(): ReactElement | null {
@@ -15,26 +16,42 @@ export function SafetyDock(): ReactElement | null {
   useAlertFeedback();
   return hasMission || hasAlert ? (
     <InstrumentTheme>
-      <DockContent />
+      <DockContent hasAlert={hasAlert} hasMission={hasMission} />
     </InstrumentTheme>
   ) : null;
 }
 
-function DockContent(): ReactElement {
+interface DockContentProps {
+  hasAlert: boolean;
+  hasMission: boolean;
+}
+
+function DockContent({hasAlert, hasMission}: DockContentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {isLandscape} = useLayout();
+  const partStyle = [styles.part, isLandscape && styles.column];
   return (
     <View
       style={[
         styles.dock,
+        isLandscape && styles.columns,
         {
           paddingLeft: SPACING.md + insets.left,
           paddingRight: SPACING.md + insets.right,
           paddingBottom: Math.max(SPACING.sm, insets.bottom),
         },
       ]}>
-      <AlertBar />
-      <AutopilotBar />
+      {hasAlert && (
+        <View style={partStyle}>
+          <AlertBar />
+        </View>
+      )}
+      {hasMission && (
+        <View style={partStyle}>
+          <AutopilotBar />
+        </View>
+      )}
     </View>
   );
 }
@@ -47,4 +64,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopColor: colors.separator,
     backgroundColor: colors.surface,
   },
+  part: {gap: SPACING.sm},
+  // Landscape has width to spare, and no height.
+  columns: {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md},
+  column: {flex: 1},
 }));

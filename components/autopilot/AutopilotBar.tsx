@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   },
   summary: {flex: 1, gap: SPACING.xs},
   // The message takes the spare width beside the buttons, or a row of its own on a narrow screen.
-  lostSummary: {flexGrow: 99, flexBasis: 180},
+  lostSummary: {flexGrow: 99, flexBasis: 220},
   actions: {flexDirection: 'row', gap: SPACING.sm},
   lostActions: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -12,6 +12,9 @@ import {AppText} from '../generic/AppText';
 import {GestureTouchable} from '../generic/GestureTouchable';
 import {Icon, type IconName} from '../generic/Icon';
 import {HARDNESS_STRIP_HEIGHT} from './echogramLayout';
+
+/** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
+const MIN_PICTURE_HEIGHT = 116;
 
 interface EchogramButtonProps {
   icon: IconName;
@@ -55,10 +58,22 @@ export function EchogramButton({
 
 /** The row of buttons along the bottom of an echogram. */
 export function EchogramButtonRow({children}: PropsWithChildren): ReactElement {
-  return <View style={useStyles().row}>{children}</View>;
+  const styles = useStyles();
+  const [hasRoom, setHasRoom] = useState(true);
+  return (
+    <View
+      onLayout={({nativeEvent}) =>
+        setHasRoom(nativeEvent.layout.height >= MIN_PICTURE_HEIGHT)
+      }
+      style={[StyleSheet.absoluteFill, styles.picture]}>
+      <View style={[styles.row, !hasRoom && styles.hidden]}>{children}</View>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  picture: {pointerEvents: 'box-none'},
+  hidden: {display: 'none'},
   row: {
     position: 'absolute',
     left: SPACING.md,

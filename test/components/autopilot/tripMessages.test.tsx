@@ -98,7 +98,7 @@ describe('a trip', () => {
     app.simulation.setFailure('gpsLoss', true);
     await advanceTime(2000);
     expect(screen.queryByText(/ left$/)).toBeNull();
-    expect(screen.getByText('Waiting for a GPS position')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
   });
 
   it('keeps the last position on the map without a fix', async () => {

@@ -22,16 +22,13 @@ export const alerts: Translation['alerts'] = {
       'Der Scan konnte nicht abgeschlossen werden. Gib Speicherplatz frei und starte Leadline neu, um ihn zu retten.',
   },
   failsafe: {
-    link: 'Das Boot hat die Verbindung verloren, sein Failsafe hat übernommen.',
-    radio:
-      'Das Boot hat die Fernsteuerung verloren, sein Failsafe hat übernommen.',
-    battery: 'Der Akku des Boots ist schwach, sein Failsafe hat übernommen.',
-    gps: 'Das Boot hat seine Position verloren, sein Failsafe hat übernommen. Du kannst es von Hand steuern.',
-    fence:
-      'Das Boot hat seinen eingestellten Geozaun überquert, sein Failsafe hat übernommen.',
+    link: 'Failsafe: Das Boot hat die Verbindung verloren.',
+    radio: 'Failsafe: Das Boot hat die Fernsteuerung verloren.',
+    battery: 'Failsafe: Der Akku des Boots ist schwach.',
+    gps: 'Failsafe: Das Boot hat keine Position. Steuere von Hand.',
+    fence: 'Failsafe: Das Boot hat seinen Geozaun überquert.',
   },
-  noFix:
-    'Das Boot hat keine verlässliche GPS-Position. Die Karte zeigt, wo es zuletzt war.',
+  noFix: 'Das Boot hat keine verlässliche GPS-Position.',
   missedPasses_one:
     '{{count}} von {{total}} Bahnen wurde nicht vollständig aufgezeichnet.',
   missedPasses_other:

@@ -86,8 +86,7 @@ export const autopilot: Translation['autopilot'] = {
     awayFromHome:
       'Die Fahrt ist zu Ende, das Boot ist {{distance}} von Home entfernt.',
     finished: 'Die Fahrt ist zu Ende. Sieh nach, wo das Boot ist.',
-    stuck:
-      'Das Boot kam nicht voran und sitzt vielleicht fest, daher wurden die Motoren gestoppt. Setze von Hand zurück.',
+    stuck: 'Das Boot sitzt vielleicht fest. Motoren gestoppt. Setze zurück.',
   },
   overridden: 'Autopilot pausiert. Du steuerst.',
   sendBoat: {
@@ -116,13 +115,12 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'So zurückfahren ({{distance}})',
   },
   home: {
-    message:
-      'Das Boot ist {{distance}} von Home entfernt. Wenn du den Angelplatz gewechselt hast, setze Home auf die jetzige Bootsposition.',
+    message: 'Das Boot ist {{distance}} von Home entfernt. Neuer Angelplatz?',
     move: 'Home hier setzen',
     keep: 'Home behalten',
   },
   openBoatCheck: 'Bootscheck öffnen',
-  noFix: 'Warte auf GPS-Position',
+  noFix: 'Warte auf GPS',
   releases: {
     released: 'Das Futter wurde abgeworfen.',
     refused:

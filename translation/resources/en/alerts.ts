@@ -19,15 +19,13 @@ export const alerts = {
       'The scan could not be finished. Free up some storage and restart Leadline to recover it.',
   },
   failsafe: {
-    link: 'The boat lost the connection, and its failsafe took over.',
-    radio: 'The boat lost its handset, and its failsafe took over.',
-    battery: 'The boat’s battery is low, and its failsafe took over.',
-    gps: 'The boat lost its position, and its failsafe took over. You can still steer it by hand.',
-    fence:
-      'The boat crossed the fence that is set on it, and its failsafe took over.',
+    link: 'Failsafe: the boat lost the connection.',
+    radio: 'Failsafe: the boat lost its handset.',
+    battery: 'Failsafe: the boat’s battery is low.',
+    gps: 'Failsafe: the boat lost its position. Steer it by hand.',
+    fence: 'Failsafe: the boat crossed its fence.',
   },
-  noFix:
-    'The boat has no reliable GPS position. The map shows where it was last seen.',
+  noFix: 'The boat has no reliable GPS position.',
   missedPasses_one: '{{count}} of {{total}} passes was not fully recorded.',
   missedPasses_other: '{{count}} of {{total}} passes were not fully recorded.',
   runMissedPasses: 'Run again',

@@ -79,8 +79,7 @@ export const autopilot = {
       'Autopilot is off, and the boat did not report finishing the trip. Check where it is.',
     awayFromHome: 'The trip has ended, and the boat is {{distance}} from Home.',
     finished: 'The trip has ended. Check where the boat is.',
-    stuck:
-      'The boat made no headway and may be stuck, so its motors were stopped. Try reversing by hand.',
+    stuck: 'The boat may be stuck, so its motors were stopped. Try reversing.',
   },
   overridden: 'Autopilot paused. You are steering.',
   sendBoat: {
@@ -109,13 +108,12 @@ export const autopilot = {
     confirm: 'Return this way ({{distance}})',
   },
   home: {
-    message:
-      'The boat is {{distance}} from Home. If you have changed swim, set Home to where the boat is now.',
+    message: 'The boat is {{distance}} from Home. Have you changed swim?',
     move: 'Set Home here',
     keep: 'Keep Home',
   },
   openBoatCheck: 'Open Boat check',
-  noFix: 'Waiting for a GPS position',
+  noFix: 'Waiting for GPS',
   releases: {
     released: 'The bait was released.',
     refused: 'The boat refused to open the hopper, so no bait was released.',

@@ -21,14 +21,13 @@ export const alerts: Translation['alerts'] = {
       'No se pudo terminar el sondeo. Libera espacio y reinicia Leadline para recuperarlo.',
   },
   failsafe: {
-    link: 'El barco perdió la conexión y su failsafe tomó el control.',
-    radio: 'El barco perdió el mando y su failsafe tomó el control.',
-    battery: 'La batería del barco está baja y su failsafe tomó el control.',
-    gps: 'El barco perdió su posición y su failsafe tomó el control. Puedes pilotarlo a mano.',
-    fence: 'El barco cruzó su cerca virtual y su failsafe tomó el control.',
+    link: 'Failsafe: el barco perdió la conexión.',
+    radio: 'Failsafe: el barco perdió el mando.',
+    battery: 'Failsafe: la batería del barco está baja.',
+    gps: 'Failsafe: posición perdida. Pilota a mano.',
+    fence: 'Failsafe: el barco cruzó su cerca virtual.',
   },
-  noFix:
-    'El barco no tiene una posición GPS fiable. El mapa muestra su última posición.',
+  noFix: 'El barco no tiene una posición GPS fiable.',
   missedPasses_one: '{{count}} de {{total}} pasadas no se grabó por completo.',
   missedPasses_other:
     '{{count}} de {{total}} pasadas no se grabaron por completo.',

@@ -86,8 +86,7 @@ export const autopilot: Translation['autopilot'] = {
     awayFromHome:
       'El trayecto ha terminado y el barco está a {{distance}} de la base.',
     finished: 'El trayecto ha terminado. Mira dónde está el barco.',
-    stuck:
-      'El barco no avanzaba y puede estar atascado, así que se pararon los motores. Prueba a dar marcha atrás.',
+    stuck: 'El barco puede estar atascado: motores parados. Da marcha atrás.',
   },
   overridden: 'Autopiloto en pausa. Pilotas tú.',
   sendBoat: {
@@ -117,12 +116,12 @@ export const autopilot: Translation['autopilot'] = {
   },
   home: {
     message:
-      'El barco está a {{distance}} de la base. Si has cambiado de puesto, fija la base donde está ahora el barco.',
+      'El barco está a {{distance}} de la base. ¿Has cambiado de puesto?',
     move: 'Fijar la base aquí',
     keep: 'Mantener la base',
   },
   openBoatCheck: 'Abrir la revisión del barco',
-  noFix: 'Esperando la posición GPS',
+  noFix: 'Esperando el GPS',
   releases: {
     released: 'El cebo se ha soltado.',
     refused: 'El barco se negó a abrir la tolva, así que no se soltó cebo.',

@@ -21,17 +21,13 @@ export const alerts: Translation['alerts'] = {
       'Impossible de terminer le scan. Libérez de l’espace et relancez Leadline pour le récupérer.',
   },
   failsafe: {
-    link: 'Le bateau a perdu la connexion et son failsafe a pris le relais.',
-    radio:
-      'Le bateau a perdu sa radiocommande et son failsafe a pris le relais.',
-    battery:
-      'La batterie du bateau est faible et son failsafe a pris le relais.',
-    gps: 'Le bateau a perdu sa position et son failsafe a pris le relais. Vous pouvez le piloter à la main.',
-    fence:
-      'Le bateau a franchi sa barrière virtuelle et son failsafe a pris le relais.',
+    link: 'Failsafe\u00A0: le bateau a perdu la connexion.',
+    radio: 'Failsafe\u00A0: le bateau a perdu sa radiocommande.',
+    battery: 'Failsafe\u00A0: la batterie du bateau est faible.',
+    gps: 'Failsafe\u00A0: position perdue. Pilotez à la main.',
+    fence: 'Failsafe\u00A0: le bateau a franchi sa barrière virtuelle.',
   },
-  noFix:
-    'Le bateau n’a pas de position GPS fiable. La carte montre sa dernière position.',
+  noFix: 'Le bateau n’a pas de position GPS fiable.',
   missedPasses_one:
     '{{count}} passage sur {{total}} n’a pas été entièrement enregistré.',
   missedPasses_other:

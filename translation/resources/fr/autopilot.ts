@@ -85,7 +85,7 @@ export const autopilot: Translation['autopilot'] = {
       'Le trajet est terminé et le bateau est à {{distance}} de la base.',
     finished: 'Le trajet est terminé. Vérifiez où est le bateau.',
     stuck:
-      'Le bateau n’avançait plus et est peut-être coincé\u00A0: ses moteurs ont été coupés. Essayez la marche arrière.',
+      'Le bateau est peut-être coincé\u00A0: moteurs coupés. Essayez de reculer.',
   },
   overridden: 'Pilote auto en pause. Vous avez la barre.',
   sendBoat: {
@@ -115,12 +115,12 @@ export const autopilot: Translation['autopilot'] = {
   },
   home: {
     message:
-      'Le bateau est à {{distance}} de la base. Si vous avez changé de poste, placez la base là où il se trouve.',
+      'Le bateau est à {{distance}} de la base. Avez-vous changé de poste\u00A0?',
     move: 'Placer la base ici',
     keep: 'Garder la base',
   },
   openBoatCheck: 'Ouvrir le contrôle du bateau',
-  noFix: 'En attente d’une position GPS',
+  noFix: 'En attente du GPS',
   releases: {
     released: 'L’amorce a été larguée.',
     refused:

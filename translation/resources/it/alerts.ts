@@ -21,15 +21,13 @@ export const alerts: Translation['alerts'] = {
       'Impossibile completare la scansione. Libera spazio e riavvia Leadline per recuperarla.',
   },
   failsafe: {
-    link: 'Il barchino ha perso la connessione ed è intervenuto il failsafe.',
-    radio: 'Il barchino ha perso il radiocomando ed è intervenuto il failsafe.',
-    battery: 'La batteria del barchino è scarica ed è intervenuto il failsafe.',
-    gps: 'Il barchino ha perso la posizione ed è intervenuto il failsafe. Puoi guidarlo a mano.',
-    fence:
-      'Il barchino ha superato il suo recinto virtuale ed è intervenuto il failsafe.',
+    link: 'Failsafe: il barchino ha perso la connessione.',
+    radio: 'Failsafe: il barchino ha perso il radiocomando.',
+    battery: 'Failsafe: la batteria del barchino è scarica.',
+    gps: 'Failsafe: posizione persa. Guida a mano.',
+    fence: 'Failsafe: il barchino ha superato il recinto virtuale.',
   },
-  noFix:
-    'Il barchino non ha una posizione GPS affidabile. La mappa mostra l’ultima posizione.',
+  noFix: 'Il barchino non ha una posizione GPS affidabile.',
   missedPasses_one:
     '{{count}} passaggio su {{total}} non è stato registrato per intero.',
   missedPasses_other:

@@ -86,8 +86,7 @@ export const autopilot: Translation['autopilot'] = {
     awayFromHome:
       'Il tragitto è finito e il barchino è a {{distance}} dalla base.',
     finished: 'Il tragitto è finito. Controlla dov’è il barchino.',
-    stuck:
-      'Il barchino non avanzava e potrebbe essere incagliato: i motori sono stati fermati. Prova la retromarcia.',
+    stuck: 'Barchino forse incagliato: motori fermati. Prova la retromarcia.',
   },
   overridden: 'Autopilota in pausa. Guidi tu.',
   sendBoat: {
@@ -117,12 +116,12 @@ export const autopilot: Translation['autopilot'] = {
   },
   home: {
     message:
-      'Il barchino è a {{distance}} dalla base. Se hai cambiato postazione, imposta la base dove si trova ora.',
+      'Il barchino è a {{distance}} dalla base. Hai cambiato postazione?',
     move: 'Imposta la base qui',
     keep: 'Mantieni la base',
   },
   openBoatCheck: 'Apri il controllo barchino',
-  noFix: 'In attesa della posizione GPS',
+  noFix: 'In attesa del GPS',
   releases: {
     released: 'La pastura è stata sganciata.',
     refused:

@@ -22,17 +22,13 @@ export const alerts: Translation['alerts'] = {
       'De scan kon niet worden afgerond. Maak opslagruimte vrij en herstart Leadline om hem te herstellen.',
   },
   failsafe: {
-    link: 'De boot verloor de verbinding en zijn failsafe heeft het overgenomen.',
-    radio:
-      'De boot verloor zijn zender en zijn failsafe heeft het overgenomen.',
-    battery:
-      'De accu van de boot is bijna leeg en zijn failsafe heeft het overgenomen.',
-    gps: 'De boot is zijn positie kwijt en zijn failsafe heeft het overgenomen. Je kunt hem met de hand sturen.',
-    fence:
-      'De boot ging over zijn ingestelde geofence en zijn failsafe heeft het overgenomen.',
+    link: 'Failsafe: de boot verloor de verbinding.',
+    radio: 'Failsafe: de boot verloor zijn zender.',
+    battery: 'Failsafe: de accu van de boot is bijna leeg.',
+    gps: 'Failsafe: positie kwijt. Stuur met de hand.',
+    fence: 'Failsafe: de boot ging over zijn geofence.',
   },
-  noFix:
-    'De boot heeft geen betrouwbare gps-positie. De kaart toont waar hij het laatst was.',
+  noFix: 'De boot heeft geen betrouwbare gps-positie.',
   missedPasses_one:
     '{{count}} van de {{total}} banen is niet volledig opgenomen.',
   missedPasses_other:

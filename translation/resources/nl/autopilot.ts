@@ -84,8 +84,7 @@ export const autopilot: Translation['autopilot'] = {
     awayFromHome:
       'De vaart is afgelopen en de boot ligt {{distance}} van Home.',
     finished: 'De vaart is afgelopen. Kijk waar de boot is.',
-    stuck:
-      'De boot kwam niet vooruit en zit misschien vast, dus zijn de motoren gestopt. Probeer achteruit te varen.',
+    stuck: 'De boot zit misschien vast: motoren gestopt. Vaar achteruit.',
   },
   overridden: 'Autopiloot gepauzeerd. Jij stuurt.',
   sendBoat: {
@@ -115,12 +114,12 @@ export const autopilot: Translation['autopilot'] = {
   },
   home: {
     message:
-      'De boot ligt {{distance}} van Home. Zit je op een andere visplek, zet Home dan waar de boot nu ligt.',
+      'De boot ligt {{distance}} van Home. Zit je op een andere visplek?',
     move: 'Home hier zetten',
     keep: 'Home behouden',
   },
   openBoatCheck: 'Bootcheck openen',
-  noFix: 'Wacht op een gps-positie',
+  noFix: 'Wacht op gps',
   releases: {
     released: 'Het voer is gelost.',
     refused:
