@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, InstrumentTheme} from '../../stylesheets';
+import {usePersistentAlerts} from '../alerts/AlertBar';
 import {useLayout} from '../generic/useLayout';
 import {useServices} from '../generic/useServices';
 import {useSettings} from '../generic/useSettings';
@@ -15,6 +16,9 @@ import {StatusStrip} from './status/StatusStrip';
 import {useIsSonarShown} from './useLiveLayout';
 import {useNightThemeToggle} from './useNightThemeToggle';
 import {LayoutButton, NightThemeButton} from './ViewControls';
+
+/** In a lower window an alert takes the header's height, so that the depth stays in view. */
+const MIN_HEIGHT_FOR_HEADER_AND_ALERT = 700;
 
 type LiveScreenProps = NativeStackScreenProps<LiveStackParams, 'LiveOverview'>;
 
@@ -41,7 +45,10 @@ function useKeepAwakeSetting(): void {
 function LiveContent({navigation}: LiveScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {isLandscape} = useLayout();
+  const {height, isLandscape} = useLayout();
+  const hasAlert = usePersistentAlerts().length > 0;
+  const isHeaderShown =
+    !isLandscape && !(hasAlert && height < MIN_HEIGHT_FOR_HEADER_AND_ALERT);
   const hasSonar = useIsSonarShown();
   const toggleNightTheme = useNightThemeToggle();
   const [isSheetVisible, setSheetVisible] = useState(false);
@@ -49,20 +56,20 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
   // Landscape gives up the header for height; its buttons move to the status strip.
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerShown: !isLandscape,
+      headerShown: isHeaderShown,
       headerLeft: () => <NightThemeButton onPress={toggleNightTheme} />,
       headerRight: hasSonar
         ? () => <LayoutButton onPress={() => setSheetVisible(true)} />
         : undefined,
     });
-  }, [hasSonar, isLandscape, navigation, toggleNightTheme]);
+  }, [hasSonar, isHeaderShown, navigation, toggleNightTheme]);
 
   return (
     <View
       style={[
         styles.screen,
         {
-          paddingTop: isLandscape ? insets.top : 0,
+          paddingTop: isHeaderShown ? 0 : insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
