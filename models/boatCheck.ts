@@ -34,7 +34,7 @@ export const FINDING_RULES = {
   /** The autopilot is configured as a land vehicle. */
   frameNotBoat: {blocks: 'nothing', correction: 'automatic'},
   /** The boat does not measure its battery. The correction turns on the voltage measurement. */
-  batteryMonitorOff: {blocks: 'nothing', correction: 'reboot'},
+  batteryMonitorOff: {blocks: 'trips', correction: 'reboot'},
   /** The percentage or the battery failsafe needs `Device.packType`. */
   packTypeUnknown: {blocks: 'nothing', correction: 'manual'},
   /** The percentage is counted from the factory's capacity, and `Device.packCapacityMah` is not set. */

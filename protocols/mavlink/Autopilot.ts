@@ -11,7 +11,9 @@ import {isArmed, isAutonomous, type Heartbeat} from './heartbeat';
 import type {Message} from './messages';
 import {getStartSeq, getWaypointIndex, type MissionItem} from './missionItems';
 import {MissionTransfer} from './MissionTransfer';
-import {ModeControl, MOTION_POLICY} from './ModeControl';
+import {MOTION_POLICY, type ModeControl} from './ModeControl';
+import {OUTPUT_REFUSAL_PREFIX} from './RefusalReasons';
+import {requestMessage} from './streams';
 import type {VehicleChannel} from './VehicleChannel';
 
 const NO_MISSION: MissionProgress = {
@@ -22,21 +24,21 @@ const NO_MISSION: MissionProgress = {
 
 /** Expresses the app's missions and arming in ArduPilot's modes. */
 export class Autopilot {
-  private readonly modes: ModeControl;
+  /** The boat has refused a servo item of this mission. */
+  isReleaseRefused = false;
+
   private readonly transfer: MissionTransfer;
   private progress = NO_MISSION;
   private stopCause: StopCause = 'unknown';
-  /** The mode that a pause interrupted; a failsafe or a transmitter can start one other than AUTO. */
-  private resumeMode = ROVER_MODE.AUTO;
   /** Null until this link has uploaded or downloaded the whole mission. */
   private items: MissionItem[] | null = null;
   private stopCount = 0;
+  private pendingAbort: Promise<void> | null = null;
 
   constructor(
     private readonly channel: VehicleChannel,
-    private heartbeat: Heartbeat,
+    private readonly modes: ModeControl,
   ) {
-    this.modes = new ModeControl(channel);
     this.transfer = new MissionTransfer(channel);
     this.updateStopCause();
   }
@@ -50,11 +52,22 @@ export class Autopilot {
   }
 
   get waypointIndex(): number | null {
-    return this.items &&
-      this.isMissionActive &&
-      this.resumeMode === ROVER_MODE.AUTO
+    return this.items && this.isMissionActive
       ? getWaypointIndex(this.items, this.progress.seq)
       : null;
+  }
+
+  get isMissionComplete(): boolean {
+    return this.progress.missionState === MISSION_STATE.COMPLETE;
+  }
+
+  /** True in any mode in which the boat may run its motors by itself. */
+  get isSelfPropelled(): boolean {
+    return this.isArmed && isAutonomous(this.heartbeat);
+  }
+
+  private get heartbeat(): Heartbeat {
+    return this.modes.heartbeat;
   }
 
   private get isMissionActive(): boolean {
@@ -66,8 +79,9 @@ export class Autopilot {
     if (message.name === 'MISSION_CURRENT') {
       this.progress = message;
     } else if (message.name === 'HEARTBEAT') {
-      this.heartbeat = message;
       this.updateStopCause();
+    } else if (message.name === 'STATUSTEXT' && this.state === 'running') {
+      this.isReleaseRefused ||= message.text.startsWith(OUTPUT_REFUSAL_PREFIX);
     }
   }
 
@@ -83,11 +97,15 @@ export class Autopilot {
     }
   }
 
-  /** Stops a running mission first: the boat replaces its items one by one. */
-  async uploadMission(items: MissionItem[]): Promise<void> {
+  /** Stops a running mission first: the boat replaces its items one by one. `prepare` runs once the boat has stopped. */
+  async uploadMission(
+    items: MissionItem[],
+    prepare: () => Promise<void>,
+  ): Promise<void> {
     const throwIfStopped = this.createStopGuard();
     this.stopCause = 'upload';
     this.items = null;
+    this.isReleaseRefused = false;
     await this.leaveAutonomousMode();
     // A half-replaced mission must not look paused after a reconnection.
     await this.channel.offerCommand(
@@ -95,7 +113,9 @@ export class Autopilot {
       [0],
       MOTION_POLICY,
     );
+    await prepare();
     await this.transfer.upload(items, throwIfStopped);
+    throwIfStopped();
     this.items = items;
   }
 
@@ -123,57 +143,47 @@ export class Autopilot {
       missionState: MISSION_STATE.NOT_STARTED,
     };
     await this.modes.enterMode(ROVER_MODE.AUTO);
+    // A short mission can be complete before a heartbeat has shown it running.
+    this.stopCause = 'interruption';
   }
 
   async pause(): Promise<void> {
-    if (this.state === 'running') {
+    if (this.isSelfPropelled) {
       await this.modes.hold();
     }
   }
 
   async resume(): Promise<void> {
     this.throwIfDisarmed();
-    if (!this.isMissionActive) {
+    if (!this.isMissionActive || this.pendingAbort) {
       throw new CommandError('noRoute');
     }
-    await this.modes.enterMode(this.resumeMode);
+    await this.modes.enterMode(ROVER_MODE.AUTO);
   }
 
+  /** Overlapping calls share one rewind. */
   async abort(): Promise<void> {
     this.stopCount++;
     this.items = null;
-    if (this.state !== 'idle') {
-      this.stopCause = 'abort';
-    }
-    await this.modes.hold();
-    // The boat has stopped, so a failed rewind is not a failed abort.
-    await this.channel
-      .offerCommand(MAV_CMD.DO_SET_MISSION_CURRENT, [0])
-      .catch(() => {});
+    this.pendingAbort ??= this.holdAndRewind().finally(() => {
+      this.pendingAbort = null;
+    });
+    await Promise.all([this.modes.hold(), this.pendingAbort]);
   }
 
-  /** Leaves a running mission to the boat's own failsafe. */
+  /** Leaves a mission or a maneuver to the boat's own failsafe. */
   async suspendDriving(): Promise<void> {
-    if (this.state !== 'running') {
+    if (!this.isSelfPropelled) {
       await this.modes.hold();
     }
   }
 
-  /** Every joystick command calls this, which also retries a failed change. */
-  enterManualMode(): void {
-    if (
-      this.heartbeat.customMode !== ROVER_MODE.MANUAL &&
-      !this.modes.isChangingMode
-    ) {
-      this.modes.enterMode(ROVER_MODE.MANUAL).catch(() => {});
-    }
-  }
-
-  async arm(): Promise<void> {
+  /** `shouldHold` is for a boat without a receiver, whose MANUAL mode may have kept a throttle. */
+  async arm(shouldHold: boolean): Promise<void> {
     if (!this.isArmed) {
       const throwIfStopped = this.createStopGuard();
       // Armed in AUTO, the boat would set off at once.
-      await this.leaveAutonomousMode();
+      await (shouldHold ? this.modes.hold() : this.leaveAutonomousMode());
       throwIfStopped();
       await this.modes.setArmed(true);
     }
@@ -184,12 +194,28 @@ export class Autopilot {
     return this.modes.setArmed(false);
   }
 
+  private async holdAndRewind(): Promise<void> {
+    const wasIdle = this.state === 'idle';
+    await this.modes.hold();
+    // The boat has stopped, so a failure of the rest is not a failed abort.
+    await requestMessage(this.channel, 'MISSION_CURRENT').catch(() => {});
+    // The mission may have ended before HOLD arrived, and a rewind would hide that.
+    if (this.state === 'arrived') {
+      return;
+    }
+    if (!wasIdle && this.stopCause !== 'upload') {
+      this.stopCause = 'abort';
+    }
+    await this.channel
+      .offerCommand(MAV_CMD.DO_SET_MISSION_CURRENT, [0])
+      .catch(() => {});
+  }
+
   /** Follows what a failsafe or a transmitter does to the mission too. */
   private updateStopCause(): void {
     const {state} = this;
     if (state === 'running' && !this.modes.isHoldPending) {
       this.stopCause = 'interruption';
-      this.resumeMode = this.heartbeat.customMode;
     } else if (state === 'aborted') {
       this.stopCause = 'abort';
     } else if (state === 'arrived') {
@@ -198,6 +224,8 @@ export class Autopilot {
   }
 
   private async leaveAutonomousMode(): Promise<void> {
+    // The rewind of an abort must not land in the next mission.
+    await this.pendingAbort;
     if (isAutonomous(this.heartbeat) || this.modes.isHoldPending) {
       await this.modes.hold();
     }

@@ -16,8 +16,11 @@ import {Rover} from './Rover';
 import {requestMessage} from './streams';
 import {VehicleChannel} from './VehicleChannel';
 
-const HEARTBEAT_INTERVAL_MS = 1000;
-const DISCOVERY_POLICY = {timeoutMs: 4000};
+/** Several may be lost within the failsafe's timeout. */
+const HEARTBEAT_INTERVAL_MS = 500;
+const DISCOVERY_POLICY = {timeoutMs: 1000, maxAttemptCount: 4};
+/** A boat that the app cannot hear must not be kept from its failsafe, so the search uses a system ID that it does not watch. */
+const DISCOVERY_SENDER = {...GROUND_STATION, systemId: 254};
 
 /** Zero addresses everybody. */
 function isForOtherStation(message: Message): boolean {
@@ -34,23 +37,21 @@ function isForOtherStation(message: Message): boolean {
 export class MavlinkSession implements ProtocolSession {
   private readonly decoder = createMavlinkDecoder();
   private readonly channel: VehicleChannel;
-  private readonly heartbeatTimer: ReturnType<typeof setInterval>;
+  private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private heartbeat: Heartbeat | null = null;
   private hasSeenOtherVehicle = false;
   private rover: Rover | null = null;
 
   constructor(private readonly context: SessionContext) {
     this.channel = new VehicleChannel(context.transport);
-    // The boat's failsafe watches these.
-    this.heartbeatTimer = setInterval(
-      () => this.channel.post(GROUND_STATION_HEARTBEAT),
-      HEARTBEAT_INTERVAL_MS,
-    );
   }
 
   async start(): Promise<DeviceInfo> {
     const firstHeartbeat = await this.findRover();
     const version = await requestMessage(this.channel, 'AUTOPILOT_VERSION');
+    if (this.channel.isClosed) {
+      throw new CommandError('disconnected');
+    }
     const identity = getIdentity(version, this.context.options.endpoint);
     this.rover = new Rover(
       this.context,
@@ -58,6 +59,11 @@ export class MavlinkSession implements ProtocolSession {
       identity,
       this.heartbeat ?? firstHeartbeat,
     );
+    // The boat's failsafe watches these. The first ends it, which the boat reports in a text that `rover` must receive.
+    const sendHeartbeat = (): void =>
+      this.channel.post(GROUND_STATION_HEARTBEAT);
+    sendHeartbeat();
+    this.heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     return this.rover.start();
   }
 
@@ -84,7 +90,8 @@ export class MavlinkSession implements ProtocolSession {
   /** A UDP bridge learns the phone's address from the heartbeat that this sends. */
   private async findRover(): Promise<Heartbeat> {
     try {
-      return await this.channel.request<Heartbeat>(
+      return await this.channel.requestAs<Heartbeat>(
+        DISCOVERY_SENDER,
         'HEARTBEAT',
         GROUND_STATION_HEARTBEAT,
         DISCOVERY_POLICY,
@@ -111,7 +118,7 @@ export class MavlinkSession implements ProtocolSession {
       message.sender.systemId !== systemId ||
       message.sender.componentId !== componentId
     ) {
-      return;
+      return this.rover?.handleForeignMessage(message);
     }
     if (message.name === 'HEARTBEAT') {
       this.heartbeat = message;

@@ -2,7 +2,7 @@ import type {Message} from './messages';
 
 const SEVERITY_NOTICE = 5;
 /** The one refusal that ArduPilot explains at the severity of routine chatter. */
-const OUTPUT_REFUSAL_PREFIX = 'ServoRelayEvent';
+export const OUTPUT_REFUSAL_PREFIX = 'ServoRelayEvent';
 const MAX_REASON_COUNT = 8;
 const MAX_CHUNK_COUNT = 4;
 

@@ -1,4 +1,4 @@
-import {type BoatStatus, EMPTY_STATUS} from '../../models/boatStatus';
+import {isDrivingBlocked} from '../../models/boatCheck';
 import type {DeviceInfo} from '../../models/device';
 import {
   CommandError,
@@ -7,44 +7,39 @@ import {
 } from '../../models/deviceCommand';
 import {createDepthFrame} from '../createDepthFrame';
 import type {SessionContext} from '../TransportLink';
-import {Autopilot} from './Autopilot';
-import {ORIENTATION_DOWN} from './constants';
-import {DepthSourceFilter, getDepthReading} from './depth';
+import {MAV_CMD, ORIENTATION_DOWN} from './constants';
+import {getDepthReading} from './depth';
 import {createDeviceInfo, type Identity} from './deviceInfo';
-import {Failsafe} from './Failsafe';
+import {Driving} from './Driving';
+import {getFirmwareTraits} from './firmware';
 import type {Heartbeat} from './heartbeat';
-import {ManualControl} from './ManualControl';
+import {IdleHold} from './IdleHold';
 import type {Message, MessageName} from './messages';
 import {createMissionItems} from './missionItems';
-import {Outputs} from './Outputs';
-import {Parameters} from './Parameters';
+import {getHopper} from './Outputs';
 import {requestMessage, requestStreams} from './streams';
-import {Telemetry} from './Telemetry';
+import {Vehicle} from './Vehicle';
 import type {VehicleChannel} from './VehicleChannel';
 
-const EQUIPMENT_PARAMETERS = [
-  'BATT2_MONITOR',
-  'RNGFND1_TYPE',
-  'RNGFND1_ORIENT',
-];
 /** Requested once, so that the first status is complete and true. */
 const INITIAL_MESSAGES: MessageName[] = [
+  'RC_CHANNELS',
+  'SYS_STATUS',
   'MISSION_CURRENT',
   'GPS_RAW_INT',
   'GLOBAL_POSITION_INT',
 ];
+/** After this the parameters are read in the background, so that they do not delay a Stop. */
+const MAX_PARAMETER_WAIT_MS = 1500;
+const REBOOT_AUTOPILOT = 1;
 
 /** An identified ArduPilot Rover: turns its messages into statuses and frames, and commands into its requests. */
 export class Rover {
-  private readonly telemetry = new Telemetry();
-  private readonly depthSources = new DepthSourceFilter();
-  private readonly parameters: Parameters;
-  private readonly failsafe: Failsafe;
-  private readonly outputs: Outputs;
-  private readonly autopilot: Autopilot;
-  private readonly manualControl: ManualControl;
-  private hasReportedDepth = false;
-  /** Null until `start` has finished, and again after `close`. */
+  private readonly vehicle: Vehicle;
+  private readonly driving: Driving;
+  private readonly idleHold: IdleHold;
+  private pendingCommandCount = 0;
+  /** Null until `start` has finished, and again after a reboot or `close`. */
   private info: DeviceInfo | null = null;
 
   constructor(
@@ -53,112 +48,128 @@ export class Rover {
     private readonly identity: Identity,
     heartbeat: Heartbeat,
   ) {
-    this.parameters = new Parameters(channel);
-    this.failsafe = new Failsafe(this.parameters, identity.firmware);
-    this.outputs = new Outputs(
+    this.vehicle = new Vehicle(
       channel,
-      () => context.options.getBoatSettings().outputChannels,
+      heartbeat,
+      getFirmwareTraits(identity.firmware),
+      () => context.options.getBoatSettings(),
     );
-    this.autopilot = new Autopilot(channel, heartbeat);
-    this.manualControl = new ManualControl(channel);
+    const {manualControl, modes, autopilot} = this.vehicle;
+    this.driving = new Driving(manualControl, modes, autopilot, () =>
+      this.isDrivingBlocked(),
+    );
+    this.idleHold = new IdleHold(this.vehicle);
   }
 
   async start(): Promise<DeviceInfo> {
+    const {channel} = this;
+    const {autopilot, boatCheck} = this.vehicle;
     await Promise.all([
-      requestStreams(this.channel),
-      this.failsafe.read(),
-      ...EQUIPMENT_PARAMETERS.map(name => this.parameters.read(name)),
-      ...INITIAL_MESSAGES.map(name => requestMessage(this.channel, name)),
+      ...INITIAL_MESSAGES.map(name => requestMessage(channel, name)),
+      Promise.race([boatCheck.read(), channel.wait(MAX_PARAMETER_WAIT_MS)]),
+      requestStreams(channel),
     ]);
     // Without the items, the mission's state still shows; only its progress does not.
-    this.autopilot.downloadMission().catch(() => {});
+    autopilot.downloadMission().catch(() => {});
     this.info = this.createInfo();
     return this.info;
   }
 
   handleMessage(message: Message): void {
-    this.telemetry.handleMessage(message);
-    this.parameters.handleMessage(message);
-    this.outputs.handleMessage(message);
-    this.autopilot.handleMessage(message);
+    const {modes, outputs, sounder, telemetry} = this.vehicle;
+    const {takeoverCount} = modes;
+    this.vehicle.handleMessage(message);
+    if (modes.takeoverCount !== takeoverCount) {
+      // A fence's breach can be over before the stream reports it.
+      requestMessage(this.channel, 'SYS_STATUS').catch(() => {});
+    }
 
-    const reading = getDepthReading(message);
-    this.hasReportedDepth ||= reading !== null;
-    if (
-      reading &&
-      this.info &&
-      this.depthSources.isFromCurrentSource(reading)
-    ) {
+    const sounding = sounder.extractSounding(message);
+    if (sounding && this.info) {
       this.context.emitFrame(
-        createDepthFrame(reading, this.telemetry.getPosition()),
+        createDepthFrame(sounding, telemetry.getPosition()),
       );
     }
     if (
       message.name === 'HEARTBEAT' ||
-      message.name === 'GLOBAL_POSITION_INT'
+      message.name === 'GLOBAL_POSITION_INT' ||
+      // A short release can lie between two positions.
+      (message.name === 'SERVO_OUTPUT_RAW' &&
+        outputs.getState().hopperOpen.includes(true))
     ) {
-      this.publishState();
+      this.update();
     }
   }
 
+  /** For a message from another system or component on the link. */
+  handleForeignMessage(message: Message): void {
+    this.vehicle.sounder.isExternal ||=
+      message.sender.systemId === this.channel.vehicle.systemId &&
+      getDepthReading(message)?.source === 'DISTANCE_SENSOR';
+  }
+
   async send(command: DeviceCommand): Promise<void> {
-    await this.runCommand(command);
-    if (command.type !== 'joystick') {
-      this.publishState();
+    if (command.type === 'joystick') {
+      return this.driving.handleInput(command);
+    }
+    this.pendingCommandCount++;
+    try {
+      await this.runCommand(command);
+      this.update();
+    } finally {
+      this.pendingCommandCount--;
     }
   }
 
   close(): void {
     this.info = null;
-    this.manualControl.close();
+    this.vehicle.manualControl.close();
   }
 
   private async runCommand(command: DeviceCommand): Promise<void> {
+    const {autopilot, boatCheck, health, home, outputs, telemetry} =
+      this.vehicle;
     switch (command.type) {
-      case 'joystick':
-        return this.drive(command.throttle, command.steering);
       case 'suspendDriving':
-        await Promise.all([
-          this.autopilot.suspendDriving(),
-          this.manualControl.stop(),
-        ]);
-        return;
+        return this.driving.suspend();
       case 'releaseHopper':
-        return this.outputs.releaseHopper(command.hopperIndex);
+        return outputs.releaseHopper(command.hopperIndex);
+      case 'testHopper':
+        return outputs.testHopper(command.hopper);
       case 'setLights':
-        return this.outputs.setLights(command.lightsOn);
+        return outputs.setLights(command.lightsOn);
       case 'uploadRoute':
         return this.uploadRoute(command.waypoints);
       case 'go':
-        return this.autopilot.startMission(this.telemetry.getPosition());
+        return autopilot.startMission(telemetry.getPosition());
       case 'pause':
-        return this.autopilot.pause();
+        return autopilot.pause();
       case 'resume':
-        return this.autopilot.resume();
+        return autopilot.resume();
       case 'abort':
-        return this.autopilot.abort();
+        return autopilot.abort();
       case 'setArmed':
-        return command.armed ? this.autopilot.arm() : this.autopilot.disarm();
+        return command.armed
+          ? autopilot.arm(!health.hasReceiver)
+          : autopilot.disarm();
+      case 'setHome':
+        return home.lock(command.position);
       case 'correctFindings':
-        return this.failsafe.enable();
+        return boatCheck.correct(command.codes);
+      case 'reboot':
+        return this.reboot();
       default:
         throw new CommandError('unsupported');
     }
   }
 
-  private drive(throttle: number, steering: number): Promise<void> {
-    // During a mission the boat would add the joystick to its own speed and steering.
-    if (
-      (throttle === 0 && steering === 0) ||
-      this.autopilot.state === 'running'
-    ) {
-      return this.manualControl.stop();
-    }
-    this.autopilot.enterManualMode();
-    return this.manualControl.drive(throttle, steering);
+  private isDrivingBlocked(): boolean {
+    return isDrivingBlocked({findings: this.vehicle.boatCheck.getFindings()});
   }
 
+  /** A route without a release may be a Return, which no finding blocks. */
   private uploadRoute(waypoints: MissionWaypoint[]): Promise<void> {
+    const {autopilot, outputs} = this.vehicle;
     if (
       waypoints.length === 0 ||
       waypoints.length > (this.info?.maxWaypointCount ?? 0)
@@ -166,47 +177,68 @@ export class Rover {
       throw new CommandError('invalidArgument');
     }
     const channels = this.context.options.getBoatSettings().outputChannels;
-    return this.autopilot.uploadMission(
+    const hoppers = waypoints.flatMap(({hopperIndex}) =>
+      hopperIndex === null ? [] : [getHopper(channels, hopperIndex)],
+    );
+    if (hoppers.length > 0 && this.isDrivingBlocked()) {
+      throw new CommandError('unsafeSettings');
+    }
+    hoppers.forEach(hopper => outputs.throwIfUnusable(hopper));
+    return autopilot.uploadMission(
       createMissionItems(waypoints, channels),
+      async () => {
+        for (const hopper of hoppers) {
+          await outputs.prepareHopper(hopper);
+        }
+      },
     );
   }
 
-  private publishState(): void {
+  /** A boat on the water may fail its arming checks afterwards, and would be stranded. */
+  private async reboot(): Promise<void> {
+    const {vehicle} = this;
+    const {autopilot, home, manualControl} = vehicle;
+    const isSafe = autopilot.isArmed
+      ? vehicle.isAtRestAtHome && !vehicle.isUnderWay && !manualControl.isActive
+      : !home.isAway;
+    if (!isSafe) {
+      throw new CommandError('busy');
+    }
+    await autopilot.disarm();
+    await this.channel.sendCommand(MAV_CMD.PREFLIGHT_REBOOT_SHUTDOWN, [
+      REBOOT_AUTOPILOT,
+    ]);
+    // The boat forgets its streams and its home. Without statuses the link counts as lost, and a new one restores both.
+    this.info = null;
+  }
+
+  private update(): void {
     if (!this.info) {
       return;
     }
+    this.vehicle.boatCheck.refresh();
+    this.idleHold.update(this.pendingCommandCount > 0);
     const info = this.createInfo();
     if (JSON.stringify(info) !== JSON.stringify(this.info)) {
       this.info = info;
       this.context.emitInfo(info);
     }
-    this.context.emitStatus(this.createStatus(info));
+    this.context.emitStatus({
+      ...this.vehicle.getStatus(info.batteryLayout === 'dual' ? 2 : 1),
+      rssi: this.context.transport.getRssi(),
+    });
   }
 
   private createInfo(): DeviceInfo {
-    const {parameters} = this;
+    const {parameters, sounder} = this.vehicle;
     // A sounder out of the water reports nothing, so its settings count too.
     const hasConfiguredSounder =
       Boolean(parameters.get('RNGFND1_TYPE')) &&
       parameters.get('RNGFND1_ORIENT') === ORIENTATION_DOWN;
     return createDeviceInfo(this.identity, {
-      hasSounder: hasConfiguredSounder || this.hasReportedDepth,
+      hasSounder: hasConfiguredSounder || sounder.hasReported,
       hasSecondBattery: Boolean(parameters.get('BATT2_MONITOR')),
       outputChannels: this.context.options.getBoatSettings().outputChannels,
     });
-  }
-
-  private createStatus({batteryLayout}: DeviceInfo): BoatStatus {
-    return {
-      ...EMPTY_STATUS,
-      ...this.telemetry.getNavigation(),
-      ...this.telemetry.getBatteryReading(batteryLayout === 'dual' ? 2 : 1),
-      ...this.outputs.getState(),
-      autopilotState: this.autopilot.state,
-      waypointIndex: this.autopilot.waypointIndex,
-      armed: this.autopilot.isArmed,
-      failsafe: this.failsafe.action,
-      rssi: this.context.transport.getRssi(),
-    };
   }
 }

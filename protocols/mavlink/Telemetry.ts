@@ -6,8 +6,12 @@ import {COORDINATE_SCALE, GPS_FIX_3D, UINT16_UNKNOWN} from './constants';
 import type {Message} from './messages';
 
 const MAX_BATTERY_AGE_MS = 10_000;
+const UNKNOWN_SATELLITE_COUNT = 255;
 
-type Navigation = Pick<BoatStatus, 'lat' | 'lon' | 'headingDeg' | 'speedMps'>;
+type Navigation = Pick<
+  BoatStatus,
+  'lat' | 'lon' | 'headingDeg' | 'speedMps' | 'satelliteCount' | 'accuracyM'
+>;
 type BatteryStatus = Message<'BATTERY_STATUS'>;
 
 function getVoltageV(battery: BatteryStatus | null): number | null {
@@ -26,7 +30,9 @@ function getPercentage(battery: BatteryStatus | null): number | null {
 
 /** The boat's position, motion and batteries. */
 export class Telemetry {
-  private readonly fixType = new ExpiringValue<number>(MAX_FIX_AGE_MS);
+  private readonly fix = new ExpiringValue<Message<'GPS_RAW_INT'>>(
+    MAX_FIX_AGE_MS,
+  );
   private readonly estimate = new ExpiringValue<Message<'GLOBAL_POSITION_INT'>>(
     MAX_FIX_AGE_MS,
   );
@@ -34,9 +40,23 @@ export class Telemetry {
     () => new ExpiringValue<BatteryStatus>(MAX_BATTERY_AGE_MS),
   );
 
+  /** Above sea level; 0 when unknown. */
+  get altitudeM(): number {
+    return (this.estimate.get()?.alt ?? 0) / 1000;
+  }
+
+  get isVoltageOnly(): boolean {
+    const {batteryV, batteryPct} = this.getBatteryReading(
+      this.batteries.length,
+    );
+    return batteryV.some(
+      (voltageV, index) => voltageV && batteryPct[index] === null,
+    );
+  }
+
   handleMessage(message: Message): void {
     if (message.name === 'GPS_RAW_INT') {
-      this.fixType.set(message.fixType);
+      this.fix.set(message);
     } else if (message.name === 'GLOBAL_POSITION_INT') {
       this.estimate.set(message);
     } else if (message.name === 'BATTERY_STATUS') {
@@ -47,7 +67,7 @@ export class Telemetry {
   getPosition(): Position | null {
     const estimate = this.estimate.get();
     // The boat keeps sending its estimate after the receiver has lost the fix.
-    if (!estimate || (this.fixType.get() ?? 0) < GPS_FIX_3D) {
+    if (!estimate || (this.fix.get()?.fixType ?? 0) < GPS_FIX_3D) {
       return null;
     }
     return toPosition({
@@ -59,6 +79,8 @@ export class Telemetry {
   getNavigation(): Navigation {
     const estimate = this.estimate.get();
     const position = this.getPosition();
+    const {satellitesVisible = UNKNOWN_SATELLITE_COUNT, hAcc = 0} =
+      this.fix.get() ?? {};
     return {
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
@@ -66,6 +88,11 @@ export class Telemetry {
         estimate && estimate.hdg !== UINT16_UNKNOWN ? estimate.hdg / 100 : null,
       speedMps:
         estimate && position && Math.hypot(estimate.vx, estimate.vy) / 100,
+      satelliteCount:
+        satellitesVisible === UNKNOWN_SATELLITE_COUNT
+          ? null
+          : satellitesVisible,
+      accuracyM: position && hAcc > 0 ? hAcc / 1000 : null,
     };
   }
 

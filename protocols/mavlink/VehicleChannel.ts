@@ -34,6 +34,7 @@ interface StateChange {
 export class VehicleChannel {
   /** Broadcast until the handshake has found the vehicle. */
   vehicle: Sender = {systemId: 0, componentId: 0};
+  isClosed = false;
 
   private readonly encoder = new MavlinkEncoder(GROUND_STATION);
   private readonly writeQueue: WriteQueue;
@@ -41,7 +42,6 @@ export class VehicleChannel {
   private readonly refusalReasons = new RefusalReasons();
   private readonly stateChanges = new Map<number, StateChange>();
   private readonly delayCancellers = new Set<() => void>();
-  private isClosed = false;
 
   constructor(transport: Pick<ByteTransport, 'write'>) {
     this.writeQueue = new WriteQueue(transport);
@@ -67,8 +67,24 @@ export class VehicleChannel {
     return this.tracker.request({...policy, key, bytes}) as Promise<Reply>;
   }
 
+  /** As `request`, with the message encoded as from `sender`. */
+  requestAs<Reply = Message>(
+    sender: Sender,
+    key: RequestKey,
+    message: OutgoingMessage,
+    policy: RequestPolicy,
+  ): Promise<Reply> {
+    const bytes = new MavlinkEncoder(sender).encode(message);
+    return this.tracker.request({...policy, key, bytes}) as Promise<Reply>;
+  }
+
   resolve(key: RequestKey, reply: Message): void {
     this.tracker.resolve(key, reply);
+  }
+
+  /** Ends the retries of a pending request, which rejects with `cancelled`. */
+  cancel(key: RequestKey): void {
+    this.tracker.reject(key, new CommandError('cancelled'));
   }
 
   /** Rejects a refused command with the boat's own reason. */
@@ -115,7 +131,7 @@ export class VehicleChannel {
     policy: RequestPolicy,
     isApplied: StateChange['isApplied'],
   ): Promise<void> {
-    this.tracker.reject(command, new CommandError('cancelled'));
+    this.cancel(command);
     this.stateChanges.set(command, {isAccepted: false, isApplied});
     return this.sendCommand(command, params, policy);
   }

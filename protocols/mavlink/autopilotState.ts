@@ -1,4 +1,4 @@
-import type {AutopilotState} from '../../models/boatStatus';
+import type {AutopilotState, Maneuver} from '../../models/boatStatus';
 import {MISSION_STATE, ROVER_MODE} from './constants';
 import {isArmed, isAutonomous, type Heartbeat} from './heartbeat';
 import type {MessageFields} from './messages';
@@ -20,19 +20,21 @@ export function getAutopilotState(
 ): AutopilotState {
   const isComplete = missionState === MISSION_STATE.COMPLETE;
   // The boat stays in AUTO after its last waypoint.
-  const isFinishedInAuto =
-    isComplete && heartbeat.customMode === ROVER_MODE.AUTO;
-  if (isArmed(heartbeat) && isAutonomous(heartbeat) && !isFinishedInAuto) {
+  if (
+    isArmed(heartbeat) &&
+    heartbeat.customMode === ROVER_MODE.AUTO &&
+    !isComplete
+  ) {
     return 'running';
-  }
-  if (stopCause === 'abort') {
-    return 'aborted';
   }
   if (stopCause === 'upload') {
     return 'idle';
   }
   if (isComplete) {
     return 'arrived';
+  }
+  if (stopCause === 'abort') {
+    return 'aborted';
   }
   // Disarming resets the boat's mission, so nothing is left to resume.
   if (!isArmed(heartbeat)) {
@@ -42,4 +44,30 @@ export function getAutopilotState(
     return 'paused';
   }
   return seq === FIRST_ITEM_SEQ ? 'aborted' : 'idle';
+}
+
+interface ManeuverFacts {
+  /** The mission is complete, and MIS_DONE_BEHAVE may make the boat loiter in AUTO. */
+  isLoiteringAfterMission: boolean;
+  hasReturned: boolean;
+}
+
+export function getManeuver(
+  heartbeat: Heartbeat,
+  {isLoiteringAfterMission, hasReturned}: ManeuverFacts,
+): Maneuver | null {
+  if (!isArmed(heartbeat) || !isAutonomous(heartbeat)) {
+    return null;
+  }
+  switch (heartbeat.customMode) {
+    case ROVER_MODE.AUTO:
+      return isLoiteringAfterMission ? 'positionHold' : null;
+    case ROVER_MODE.LOITER:
+      return 'positionHold';
+    case ROVER_MODE.RTL:
+    case ROVER_MODE.SMART_RTL:
+      return hasReturned ? 'positionHold' : 'return';
+    default:
+      return 'other';
+  }
 }

@@ -1,8 +1,5 @@
-import {ExpiringValue} from '../ExpiringValue';
 import {ORIENTATION_DOWN} from './constants';
 import type {Message} from './messages';
-
-const SOURCE_TIMEOUT_MS = 3000;
 
 export interface DepthReading {
   source: 'WATER_DEPTH' | 'DISTANCE_SENSOR';
@@ -40,24 +37,4 @@ export function getDepthReading(message: Message): DepthReading | null {
     };
   }
   return null;
-}
-
-/** A boat reports each depth in two messages, and may have several sounders. This follows one of each. */
-export class DepthSourceFilter {
-  private readonly lastReading = new ExpiringValue<DepthReading>(
-    SOURCE_TIMEOUT_MS,
-  );
-
-  isFromCurrentSource(reading: DepthReading): boolean {
-    const lastReading = this.lastReading.get() ?? reading;
-    // WATER_DEPTH is preferred, because it carries the temperature.
-    const isCurrent =
-      reading.source === lastReading.source
-        ? reading.sensorId === lastReading.sensorId
-        : reading.source === 'WATER_DEPTH';
-    if (isCurrent) {
-      this.lastReading.set(reading);
-    }
-    return isCurrent;
-  }
 }

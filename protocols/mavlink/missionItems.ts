@@ -1,10 +1,11 @@
 import type {OutputChannels} from '../../models/device';
 import type {MissionWaypoint} from '../../models/deviceCommand';
 import {getDistanceM} from '../../models/geometry';
+import type {Hopper} from '../../models/hopper';
 import type {Position} from '../../models/position';
 import {COORDINATE_SCALE, MAV_CMD} from './constants';
 import type {MessageFields} from './messages';
-import {getReleaseParams, HOPPER_OPEN_DURATION_S} from './Outputs';
+import {getHopper, getReleaseParams} from './Outputs';
 
 export type MissionItem = Pick<
   MessageFields<'MISSION_ITEM_INT'>,
@@ -34,6 +35,14 @@ function createCommandItem(command: number, params: number[]): MissionItem {
 }
 
 /** A release takes three items: stop at the waypoint, open the hopper, and stay there until it has closed. */
+function createReleaseItems(position: Position, hopper: Hopper): MissionItem[] {
+  return [
+    createWaypointItem(position, SETTLE_DELAY_S),
+    createCommandItem(MAV_CMD.DO_REPEAT_SERVO, getReleaseParams(hopper)),
+    createCommandItem(MAV_CMD.NAV_DELAY, [hopper.openDurationS + 1]),
+  ];
+}
+
 export function createMissionItems(
   waypoints: MissionWaypoint[],
   channels: OutputChannels | null,
@@ -41,14 +50,7 @@ export function createMissionItems(
   const items = waypoints.flatMap(waypoint =>
     waypoint.hopperIndex === null
       ? [createWaypointItem(waypoint)]
-      : [
-          createWaypointItem(waypoint, SETTLE_DELAY_S),
-          createCommandItem(
-            MAV_CMD.DO_REPEAT_SERVO,
-            getReleaseParams(channels, waypoint.hopperIndex),
-          ),
-          createCommandItem(MAV_CMD.NAV_DELAY, [HOPPER_OPEN_DURATION_S + 1]),
-        ],
+      : createReleaseItems(waypoint, getHopper(channels, waypoint.hopperIndex)),
   );
   // Item 0 stands for the boat's own home position, which the boat keeps.
   return [createWaypointItem(waypoints[0]), ...items];

@@ -2,7 +2,7 @@ import {MAV_CMD} from './constants';
 import {MESSAGES, type Message, type MessageName} from './messages';
 import type {VehicleChannel} from './VehicleChannel';
 
-/** Under 800 bytes a second in all, which Bluetooth and a 57,600 baud radio carry. */
+/** Under 900 bytes a second in all, which Bluetooth and a 57,600 baud radio carry. */
 const STREAM_INTERVALS_MS: [MessageName, number][] = [
   // The boat sends four times more slowly during a mission upload, and the fix must not expire then.
   ['GPS_RAW_INT', 500],
@@ -12,6 +12,8 @@ const STREAM_INTERVALS_MS: [MessageName, number][] = [
   ['BATTERY_STATUS', 500],
   ['SERVO_OUTPUT_RAW', 500],
   ['RELAY_STATUS', 1000],
+  ['SYS_STATUS', 1000],
+  ['RC_CHANNELS', 2000],
   ['WATER_DEPTH', 200],
   ['DISTANCE_SENSOR', 500],
 ];

@@ -96,6 +96,19 @@ describe('running', () => {
     expect(boat.rover.releasedServos).toEqual([9]);
   });
 
+  test('a loiter after the mission is a maneuver that abort stops', async () => {
+    fixture.configure({parameters: {MIS_DONE_BEHAVE: 1}});
+    const boat = await fixture.startMission([createWaypoint(8)]);
+    await waitForState(boat, 'arrived');
+    expect(boat.status.maneuver).toBe('positionHold');
+    await boat.send({type: 'abort'});
+    expect(boat.rover.isManeuvering).toBe(false);
+    expect(boat.status).toMatchObject({
+      autopilotState: 'arrived',
+      maneuver: null,
+    });
+  });
+
   test('go needs an armed boat', async () => {
     const boat = await fixture.connectBoat();
     await boat.send(UPLOAD);
@@ -153,6 +166,21 @@ describe('abort', () => {
     await boat.send({type: 'abort'});
     expect(boat.rover.mode).toBe(ROVER_MODE.HOLD);
     expect(boat.status.autopilotState).toBe('aborted');
+  });
+
+  test('after the end of the mission it leaves the boat arrived', async () => {
+    const boat = await fixture.startMission(
+      [0, 8].map(northM => createWaypoint(northM)),
+    );
+    boat.device.shouldDropMessage = ({name}) => name === 'MISSION_CURRENT';
+    await advanceUntil(() => boat.rover.mission.isComplete);
+    boat.device.shouldDropMessage = () => false;
+    await boat.send({type: 'abort'});
+    await advanceTime(1000);
+    expect(boat.status.autopilotState).toBe('arrived');
+    expect(
+      boat.statuses.map(({autopilotState}) => autopilotState),
+    ).not.toContain('aborted');
   });
 
   test('an aborted mission cannot be resumed', async () => {
@@ -214,6 +242,18 @@ describe('a new link', () => {
       expect(boat.status).toMatchObject({autopilotState, waypointIndex});
     },
   );
+
+  test('shows a mission that ended without a link as arrived', async () => {
+    const boat = await fixture.startMission(
+      [0, 8].map(northM => createWaypoint(northM)),
+    );
+    await advanceTime(4500);
+    await boat.cutLink(5000);
+    expect((await fixture.connectBoat()).statuses[0]).toMatchObject({
+      autopilotState: 'arrived',
+      maneuver: 'return',
+    });
+  });
 
   test('resumes a paused mission without a second release', async () => {
     const boat = await reconnectAfter('pause');

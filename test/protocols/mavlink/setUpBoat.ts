@@ -4,6 +4,9 @@ import {advanceTime, setUpHardware} from '../setUpHardware';
 
 export const OUTPUT_CHANNELS = {hopperServos: [9, 10], lightRelay: 0};
 
+export const FORWARD = {type: 'joystick', throttle: 0.6, steering: 0};
+export const ZERO = {type: 'joystick', throttle: 0, steering: 0};
+
 /** A waypoint `northM` north of where the boat starts. */
 export function createWaypoint(northM, hopperIndex = null) {
   return {...LAKE_PROJECTION.unproject({x: 0, y: northM - 132}), hopperIndex};
@@ -11,6 +14,9 @@ export function createWaypoint(northM, hopperIndex = null) {
 
 export function setUpBoat() {
   const fixture = setUpHardware();
+
+  const getRover = () => fixture.simulation.devices.ardupilotBoat.rover;
+  const configure = setup => getRover().configure(setup);
 
   async function connectBoat(options = {}) {
     const client = await fixture.connect('ardupilotBoat', {
@@ -28,6 +34,21 @@ export function setUpBoat() {
           message =>
             message.name === 'COMMAND_LONG' && message.command === command,
         ),
+      getFindingCodes: () => client.status.findings.map(({code}) => code),
+      /** Repeats `command` as a finger on the joystick does. */
+      async holdJoystick(durationMs, command = FORWARD) {
+        for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
+          await client.send(command);
+          await advanceTime(100);
+        }
+      },
+      /** Ends the link without a last message reaching the boat. */
+      async cutLink(durationMs) {
+        device.shouldDropMessage = () => true;
+        client.link.disconnect();
+        await advanceTime(durationMs);
+        device.shouldDropMessage = () => false;
+      },
       /** Sends `message` to the app as if from `sender`. */
       async injectMessage(message, sender = {systemId: 1, componentId: 1}) {
         device.write(new MavlinkEncoder(sender).encode(message));
@@ -51,5 +72,11 @@ export function setUpBoat() {
     return boat;
   }
 
-  return Object.assign(fixture, {connectBoat, connectArmedBoat, startMission});
+  return Object.assign(fixture, {
+    getRover,
+    configure,
+    connectBoat,
+    connectArmedBoat,
+    startMission,
+  });
 }

@@ -1,0 +1,62 @@
+import {ExpiringValue} from '../ExpiringValue';
+import {getDepthReading, type DepthReading} from './depth';
+import type {Message} from './messages';
+
+const SOURCE_TIMEOUT_MS = 3000;
+/** Longer than the 3 s for which the boat repeats the last reading of a silent sounder. */
+const MAX_REPEAT_DURATION_MS = 3200;
+const SILENCE_TIMEOUT_MS = 5000;
+
+/** A boat reports each depth in two messages, and may have several sounders. WATER_DEPTH is preferred for its temperature. */
+function isFromCurrentSource(
+  reading: DepthReading,
+  lastReading: DepthReading,
+): boolean {
+  return reading.source === lastReading.source
+    ? reading.sensorId === lastReading.sensorId
+    : reading.source === 'WATER_DEPTH';
+}
+
+/** Picks the real soundings out of the boat's depth messages. */
+export class Sounder {
+  hasReported = false;
+  /** Another component on the link sends depths, which the autopilot may not be reading. */
+  isExternal = false;
+
+  private readonly lastReading = new ExpiringValue<DepthReading>(
+    SOURCE_TIMEOUT_MS,
+  );
+  private lastReadingAtMs = performance.now();
+  private lastSoundingAtMs = -Infinity;
+
+  get isSilent(): boolean {
+    return performance.now() - this.lastReadingAtMs > SILENCE_TIMEOUT_MS;
+  }
+
+  /**
+   * Null for anything but a new sounding. The boat repeats its last reading without the time of measurement, so a reading
+   * is new only if it differs, or has outlasted those repeats.
+   */
+  extractSounding(message: Message): DepthReading | null {
+    const reading = getDepthReading(message);
+    const lastReading = this.lastReading.get();
+    if (
+      !reading ||
+      (lastReading && !isFromCurrentSource(reading, lastReading))
+    ) {
+      return null;
+    }
+    const nowMs = performance.now();
+    this.hasReported = true;
+    this.lastReading.set(reading);
+    this.lastReadingAtMs = nowMs;
+    if (
+      reading.depthM === lastReading?.depthM &&
+      nowMs - this.lastSoundingAtMs <= MAX_REPEAT_DURATION_MS
+    ) {
+      return null;
+    }
+    this.lastSoundingAtMs = nowMs;
+    return reading;
+  }
+}
