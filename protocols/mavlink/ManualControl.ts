@@ -10,8 +10,9 @@ import type {VehicleChannel} from './VehicleChannel';
 const COMMAND_TIMEOUT_MS = 500;
 const ZERO_INTERVAL_MS = 200;
 const ZERO_REPEAT_COUNT = MANUAL_CONTROL_TIMEOUT_MS / ZERO_INTERVAL_MS;
-/** Half of the second after which the boat counts its radio input as lost. */
-export const IDLE_INTERVAL_MS = 500;
+const IDLE_INTERVAL_MS = 1000;
+/** Without a receiver, a radio failsafe that is on counts one second without a message as a lost input. */
+export const RADIO_KEEP_ALIVE_INTERVAL_MS = 500;
 
 /**
  * The boat acknowledges no joystick value, so zero is repeated. With a receiver that ends after 3 s, because the messages
@@ -49,7 +50,11 @@ export class ManualControl {
       this.remainingZeroCount--;
       this.scheduleZero(ZERO_INTERVAL_MS);
     } else if (this.health.hasReceiver === false) {
-      this.scheduleZero(IDLE_INTERVAL_MS);
+      this.scheduleZero(
+        this.parameters.get('FS_THR_ENABLE') === FAILSAFE_ENABLE.OFF
+          ? IDLE_INTERVAL_MS
+          : RADIO_KEEP_ALIVE_INTERVAL_MS,
+      );
     }
     return this.write(NEUTRAL_INPUT);
   }

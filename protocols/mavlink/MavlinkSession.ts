@@ -16,8 +16,7 @@ import {Rover} from './Rover';
 import {requestMessage} from './streams';
 import {VehicleChannel} from './VehicleChannel';
 
-/** Several may be lost within the failsafe's timeout. */
-const HEARTBEAT_INTERVAL_MS = 500;
+const HEARTBEAT_INTERVAL_MS = 1000;
 const DISCOVERY_POLICY = {timeoutMs: 1000, maxAttemptCount: 4};
 /** A boat that the app cannot hear must not be kept from its failsafe, so the search uses a system ID that it does not watch. */
 const DISCOVERY_SENDER = {...GROUND_STATION, systemId: 254};

@@ -25,6 +25,9 @@ function getDownloadKey(seq: number): string {
 
 /** MAVLink's mission protocol, in which the receiver asks for each item. */
 export class MissionTransfer {
+  /** The item that is being sent; null for the count. */
+  private pendingSeq: number | null = null;
+
   constructor(private readonly channel: VehicleChannel) {}
 
   /** Calls `throwIfCancelled` before each write. */
@@ -33,7 +36,7 @@ export class MissionTransfer {
     throwIfCancelled: () => void,
   ): Promise<void> {
     let message: OutgoingMessage = {name: 'MISSION_COUNT', count: items.length};
-    let isLastItem = false;
+    this.pendingSeq = null;
     const maxRequestCount = items.length * MAX_REQUEST_COUNT_PER_ITEM;
     for (let requestCount = 0; requestCount < maxRequestCount; requestCount++) {
       throwIfCancelled();
@@ -45,7 +48,7 @@ export class MissionTransfer {
       if (
         reply.name === 'MISSION_ACK' &&
         reply.type === MAV_MISSION_RESULT.ACCEPTED &&
-        isLastItem
+        this.pendingSeq === items.length - 1
       ) {
         return;
       }
@@ -54,7 +57,7 @@ export class MissionTransfer {
       }
       const seq: number = reply.seq;
       message = {name: 'MISSION_ITEM_INT', seq, autocontinue: 1, ...items[seq]};
-      isLastItem = seq === items.length - 1;
+      this.pendingSeq = seq;
     }
     throw new CommandError('timeout');
   }
@@ -78,7 +81,11 @@ export class MissionTransfer {
         return this.channel.resolve(getDownloadKey(message.seq), message);
       case 'MISSION_REQUEST':
       case 'MISSION_REQUEST_INT':
-        return this.channel.resolve(UPLOAD_KEY, message);
+        // The boat repeats its request each second. On a slow link, answering each would pile up copies of the item.
+        if (message.seq !== this.pendingSeq) {
+          this.channel.resolve(UPLOAD_KEY, message);
+        }
+        return;
       case 'MISSION_ACK':
         // The boat answers a repeated item this way, and carries on.
         if (message.type !== MAV_MISSION_RESULT.INVALID_SEQUENCE) {

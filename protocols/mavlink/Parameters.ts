@@ -5,8 +5,8 @@ import type {VehicleChannel} from './VehicleChannel';
 const READ_BY_NAME_INDEX = -1;
 const PARAM_TYPE_FLOAT = 9;
 const READ_POLICY = {timeoutMs: 700, maxAttemptCount: 3};
-/** The boat queues 20 requests and drops the rest. */
-const CONCURRENT_READ_COUNT = 8;
+/** The boat queues 20 requests and drops the rest. On a slow link, each also delays the user's commands. */
+const CONCURRENT_READ_COUNT = 4;
 
 export type ParameterReader = Pick<Parameters, 'get'>;
 

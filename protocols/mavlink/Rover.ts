@@ -7,7 +7,8 @@ import {
 } from '../../models/deviceCommand';
 import {createDepthFrame} from '../createDepthFrame';
 import type {SessionContext} from '../TransportLink';
-import {MAV_CMD, ORIENTATION_DOWN} from './constants';
+import {getCalibrationParameterNames} from './calibration';
+import {MAV_CMD, ORIENTATION_DOWN, ROVER_MODE} from './constants';
 import {getDepthReading} from './depth';
 import {createDeviceInfo, type Identity} from './deviceInfo';
 import {Driving} from './Driving';
@@ -63,14 +64,21 @@ export class Rover {
 
   async start(): Promise<DeviceInfo> {
     const {channel} = this;
-    const {autopilot, boatCheck} = this.vehicle;
-    await Promise.all([
-      ...INITIAL_MESSAGES.map(name => requestMessage(channel, name)),
-      Promise.race([boatCheck.read(), channel.wait(MAX_PARAMETER_WAIT_MS)]),
-      requestStreams(channel),
-    ]);
+    const {autopilot, boatCheck, modes, parameters} = this.vehicle;
+    if (autopilot.isArmed && modes.heartbeat.customMode === ROVER_MODE.MANUAL) {
+      // The boat may be running on an old throttle, and zero needs the calibration.
+      parameters
+        .readUnknown(() => getCalibrationParameterNames(parameters))
+        .catch(() => {});
+    }
+    await Promise.all(
+      INITIAL_MESSAGES.map(name => requestMessage(channel, name)),
+    );
     // Without the items, the mission's state still shows; only its progress does not.
     autopilot.downloadMission().catch(() => {});
+    await requestStreams(channel);
+    this.vehicle.streamsRequestedAtMs = performance.now();
+    await Promise.race([boatCheck.read(), channel.wait(MAX_PARAMETER_WAIT_MS)]);
     this.info = this.createInfo();
     return this.info;
   }

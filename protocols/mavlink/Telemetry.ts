@@ -30,6 +30,8 @@ function getPercentage(battery: BatteryStatus | null): number | null {
 
 /** The boat's position, motion and batteries. */
 export class Telemetry {
+  hasReportedBattery = false;
+
   private readonly fix = new ExpiringValue<Message<'GPS_RAW_INT'>>(
     MAX_FIX_AGE_MS,
   );
@@ -60,6 +62,7 @@ export class Telemetry {
     } else if (message.name === 'GLOBAL_POSITION_INT') {
       this.estimate.set(message);
     } else if (message.name === 'BATTERY_STATUS') {
+      this.hasReportedBattery ||= message.id === 0;
       this.batteries.at(message.id)?.set(message);
     }
   }

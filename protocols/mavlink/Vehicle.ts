@@ -24,6 +24,8 @@ import {Telemetry} from './Telemetry';
 import type {VehicleChannel} from './VehicleChannel';
 
 const MAX_REST_SPEED_MPS = 0.3;
+/** A stream that has sent nothing this long after its request is silent. */
+const STREAM_START_MS = 5000;
 
 /** The parts of one boat, and the status that they add up to. */
 export class Vehicle {
@@ -37,6 +39,7 @@ export class Vehicle {
   readonly manualControl: ManualControl;
   readonly home: HomePosition;
   readonly boatCheck: BoatCheck;
+  streamsRequestedAtMs = Infinity;
 
   /** The boat has announced the end of a return in its present mode. */
   private hasReachedDestination = false;
@@ -65,7 +68,8 @@ export class Vehicle {
       health,
       settings: getSettings(),
       isVoltageOnly: telemetry.isVoltageOnly,
-      isSounderSilent: sounder.isSilent,
+      isBatterySilent: this.haveStreamsStarted && !telemetry.hasReportedBattery,
+      isSounderSilent: this.haveStreamsStarted && sounder.isSilent,
       hasExternalSounder: sounder.isExternal,
     }));
   }
@@ -78,6 +82,10 @@ export class Vehicle {
   /** True in a mission or a maneuver. */
   get isUnderWay(): boolean {
     return this.autopilot.state === 'running' || this.maneuver !== null;
+  }
+
+  private get haveStreamsStarted(): boolean {
+    return performance.now() - this.streamsRequestedAtMs > STREAM_START_MS;
   }
 
   private get maneuver(): Maneuver | null {

@@ -8,8 +8,8 @@ export interface FirmwareTraits {
   maxDepthScale: number;
   /** Without it, FS_ACTION 6 does nothing. */
   hasLoiterAction: boolean;
-  /** False where FS_GCS_TIMEOUT may be missing. */
-  hasLinkTimeoutParameter: boolean;
+  /** False where FS_GCS_TIMEOUT and FS_OPTIONS may be missing. */
+  hasFailsafeOptions: boolean;
 }
 
 export function getFirmwareTraits(firmware: string): FirmwareTraits {
@@ -19,6 +19,6 @@ export function getFirmwareTraits(firmware: string): FirmwareTraits {
     maxDepthParameter: isBefore47 ? 'RNGFND1_MAX_CM' : 'RNGFND1_MAX',
     maxDepthScale: isBefore47 ? 100 : 1,
     hasLoiterAction: !isBefore47,
-    hasLinkTimeoutParameter: compare(firmware, '4.5.0', '>='),
+    hasFailsafeOptions: compare(firmware, '4.5.0', '>='),
   };
 }

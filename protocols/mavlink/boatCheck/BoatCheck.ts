@@ -5,16 +5,12 @@ import {
   type FindingCode,
 } from '../../../models/boatCheck';
 import {FAILSAFE_ENABLE} from '../constants';
-import {IDLE_INTERVAL_MS} from '../ManualControl';
+import {RADIO_KEEP_ALIVE_INTERVAL_MS} from '../ManualControl';
 import type {Parameters} from '../Parameters';
 import type {VehicleChannel} from '../VehicleChannel';
 import type {CheckFacts, CheckResult, Correction} from './check';
 import {checkEquipment, getEquipmentParameterNames} from './equipmentChecks';
-import {
-  checkSafety,
-  getRequiredParameterNames,
-  MISSION_PARAMETER_NAMES,
-} from './safetyChecks';
+import {checkSafety, getRequiredParameterNames} from './safetyChecks';
 
 const RETRY_INTERVAL_MS = 5000;
 
@@ -95,7 +91,7 @@ export class BoatCheck {
    */
   private async clearRadioFailsafe(): Promise<void> {
     await this.parameters.write('FS_THR_ENABLE', FAILSAFE_ENABLE.ON);
-    await this.channel.wait(3 * IDLE_INTERVAL_MS);
+    await this.channel.wait(4 * RADIO_KEEP_ALIVE_INTERVAL_MS);
   }
 
   private getParameterNames(): string[] {
@@ -103,7 +99,6 @@ export class BoatCheck {
     return [
       ...getRequiredParameterNames(facts),
       ...getEquipmentParameterNames(facts),
-      ...MISSION_PARAMETER_NAMES,
     ];
   }
 

@@ -11,6 +11,8 @@ export interface CheckFacts {
   health: Pick<Health, 'hasReceiver' | 'isRadioLost'>;
   /** A pack reports a voltage, but no percentage. */
   isVoltageOnly: boolean;
+  /** The first battery's monitor is not running. */
+  isBatterySilent: boolean;
   isSounderSilent: boolean;
   /** Another component on the link sends depths. */
   hasExternalSounder: boolean;

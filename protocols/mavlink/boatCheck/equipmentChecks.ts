@@ -41,7 +41,6 @@ export function getEquipmentParameterNames(
 ): string[] {
   const {parameters, traits, settings} = facts;
   return [
-    'BATT_MONITOR',
     'BATT2_MONITOR',
     'RNGFND1_TYPE',
     'RNGFND1_ORIENT',
@@ -213,6 +212,12 @@ export function checkEquipment(facts: CheckFacts): CheckResult[] {
       code: 'batteryMonitorOff',
       isFailed: facts.parameters.get('BATT_MONITOR') === 0,
       correction: {BATT_MONITOR: MONITOR_VOLTAGE_ONLY},
+    },
+    {
+      // A correction whose reboot was left out on an earlier link.
+      code: 'rebootPending',
+      isFailed:
+        Boolean(facts.parameters.get('BATT_MONITOR')) && facts.isBatterySilent,
     },
     ...getBatteryPrefixes(facts.parameters).flatMap(prefix => [
       ...checkBatteryFailsafe(facts, prefix),

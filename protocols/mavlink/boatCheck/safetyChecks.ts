@@ -17,13 +17,6 @@ const OVERRIDE_TIME_S = MANUAL_CONTROL_TIMEOUT_MS / 1000;
 const MAX_DELAY_WITH_RECEIVER_S = 6.5;
 const IGNORE_OVERRIDES_BIT = 2;
 
-export const MISSION_PARAMETER_NAMES = [
-  'MIS_RESTART',
-  'MIS_DONE_BEHAVE',
-  'FRAME_CLASS',
-  'FS_OPTIONS',
-];
-
 /** Driving is blocked until all of these are known. The calibration is first, because ending an old throttle needs it. */
 export function getRequiredParameterNames({
   parameters,
@@ -38,7 +31,11 @@ export function getRequiredParameterNames({
     'FS_GCS_ENABLE',
     'FS_ACTION',
     'FS_TIMEOUT',
-    ...(traits.hasLinkTimeoutParameter ? ['FS_GCS_TIMEOUT'] : []),
+    ...(traits.hasFailsafeOptions ? ['FS_GCS_TIMEOUT', 'FS_OPTIONS'] : []),
+    'MIS_RESTART',
+    'MIS_DONE_BEHAVE',
+    'FRAME_CLASS',
+    'BATT_MONITOR',
   ];
 }
 

@@ -226,6 +226,16 @@ describe('reboot', () => {
     expect((await fixture.connectBoat()).status.batteryV[0]).toBe(12.4);
   });
 
+  test('a new link finds that it is still pending', async () => {
+    fixture.configure({parameters: {BATT_MONITOR: 0}});
+    const firstBoat = await fixture.connectBoat();
+    await correctAll(firstBoat);
+    await firstBoat.cutLink(500);
+    const boat = await fixture.connectBoat();
+    await advanceTime(5000);
+    expect(boat.getFindingCodes()).toEqual(['rebootPending']);
+  });
+
   test('the link falls silent, so that a new one requests the streams again', async () => {
     const boat = await fixture.connectBoat();
     await boat.send(REBOOT);

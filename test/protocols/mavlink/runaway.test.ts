@@ -51,7 +51,7 @@ describe('without a receiver', () => {
     boat.device.shouldDropMessage = ({name}) => name === 'MANUAL_CONTROL';
     await advanceTime(5000);
     boat.device.shouldDropMessage = () => false;
-    await advanceTime(600);
+    await advanceTime(1100);
     expect(boat.rover.physics.throttle).toBe(0);
   });
 
