@@ -36,6 +36,9 @@ export interface HapticAdapter {
 export interface AppStateAdapter {
   isForeground(): boolean;
   onChange(listener: Listener<boolean>): Unsubscribe;
+  /** False in the background, and on iOS also under Control Centre or a call, where the app runs but gets no touches. */
+  isInteractive(): boolean;
+  onInteractiveChange(listener: Listener<boolean>): Unsubscribe;
 }
 
 export interface NetworkAdapter {

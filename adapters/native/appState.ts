@@ -1,23 +1,34 @@
 import {AppState, type AppStateStatus} from 'react-native';
 
+import type {Listener, Unsubscribe} from '../../models/emitter';
 import type {AppStateAdapter} from '../system';
 
-/** iOS is `inactive` under Control Centre or a call, where touches no longer reach the joystick. */
 function isForegroundStatus(status: AppStateStatus): boolean {
-  return status !== 'background' && status !== 'inactive';
+  return status !== 'background';
+}
+
+function isInteractiveStatus(status: AppStateStatus): boolean {
+  return isForegroundStatus(status) && status !== 'inactive';
+}
+
+function subscribeToCondition(
+  condition: (status: AppStateStatus) => boolean,
+  listener: Listener<boolean>,
+): Unsubscribe {
+  let isMet = condition(AppState.currentState);
+  const subscription = AppState.addEventListener('change', status => {
+    if (condition(status) !== isMet) {
+      isMet = !isMet;
+      listener(isMet);
+    }
+  });
+  return () => subscription.remove();
 }
 
 export const appStateAdapter: AppStateAdapter = {
   isForeground: () => isForegroundStatus(AppState.currentState),
-
-  onChange: listener => {
-    let isForeground = isForegroundStatus(AppState.currentState);
-    const subscription = AppState.addEventListener('change', status => {
-      if (isForegroundStatus(status) !== isForeground) {
-        isForeground = !isForeground;
-        listener(isForeground);
-      }
-    });
-    return () => subscription.remove();
-  },
+  onChange: listener => subscribeToCondition(isForegroundStatus, listener),
+  isInteractive: () => isInteractiveStatus(AppState.currentState),
+  onInteractiveChange: listener =>
+    subscribeToCondition(isInteractiveStatus, listener),
 };

@@ -39,6 +39,8 @@ export class SimulatedPhone {
 
   private isForeground = true;
   private readonly foregroundChanges = new Emitter<boolean>();
+  private isInteractive = true;
+  private readonly interactiveChanges = new Emitter<boolean>();
   private readonly exportedFiles = new Emitter<DocumentFile>();
   readonly onExport = this.exportedFiles.subscribe;
 
@@ -50,7 +52,14 @@ export class SimulatedPhone {
 
   setForeground(isForeground: boolean): void {
     this.isForeground = isForeground;
+    this.setInteractive(isForeground);
     this.foregroundChanges.emit(isForeground);
+  }
+
+  /** False alone is an overlay such as iOS's Control Centre. */
+  setInteractive(isInteractive: boolean): void {
+    this.isInteractive = isInteractive;
+    this.interactiveChanges.emit(isInteractive);
   }
 
   createAdapters(files: FileAdapter): SystemAdapters {
@@ -60,6 +69,8 @@ export class SimulatedPhone {
       appState: {
         isForeground: () => this.isForeground,
         onChange: this.foregroundChanges.subscribe,
+        isInteractive: () => this.isInteractive,
+        onInteractiveChange: this.interactiveChanges.subscribe,
       },
       clipboard: {
         setText: text => {

@@ -65,8 +65,8 @@ export class DrivingService {
       }),
     );
     disposer.add(
-      adapters.appState.onChange(isForeground => {
-        if (!isForeground) {
+      adapters.appState.onInteractiveChange(isInteractive => {
+        if (!isInteractive) {
           this.suspend();
         }
       }),
@@ -94,7 +94,7 @@ export class DrivingService {
     if (
       !isConnected(boat) ||
       isDrivingBlocked(boat?.status) ||
-      !adapters.appState.isForeground()
+      !adapters.appState.isInteractive()
     ) {
       return;
     }

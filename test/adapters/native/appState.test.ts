@@ -2,22 +2,43 @@ import {AppState} from 'react-native';
 
 import {appStateAdapter} from '../../../adapters/native/appState';
 
+function collectChanges(subscribe, statuses) {
+  AppState.currentState = 'active';
+  const changes = [];
+  subscribe(value => changes.push(value));
+  statuses.forEach(AppState.addEventListener.mock.lastCall[1]);
+  return changes;
+}
+
 test.each([
-  ['active', true],
-  ['unknown', true],
-  ['inactive', false],
-  ['background', false],
-])('status %s is foreground: %s', (status, isForeground) => {
-  AppState.currentState = status;
-  expect(appStateAdapter.isForeground()).toBe(isForeground);
+  ['active', true, true],
+  ['unknown', true, true],
+  ['inactive', true, false],
+  ['background', false, false],
+])(
+  'status %s is foreground: %s, interactive: %s',
+  (status, isForeground, isInteractive) => {
+    AppState.currentState = status;
+    expect(appStateAdapter.isForeground()).toBe(isForeground);
+    expect(appStateAdapter.isInteractive()).toBe(isInteractive);
+  },
+);
+
+test("iOS's Control Centre does not change the foreground", () => {
+  expect(
+    collectChanges(appStateAdapter.onChange, ['inactive', 'active']),
+  ).toEqual([]);
 });
 
-test("iOS's inactive and background are one change", () => {
-  AppState.currentState = 'active';
-  const listener = jest.fn();
-  appStateAdapter.onChange(listener);
-  ['inactive', 'background', 'active'].forEach(
-    AppState.addEventListener.mock.lastCall[1],
-  );
-  expect(listener.mock.calls).toEqual([[false], [true]]);
-});
+test.each(['onChange', 'onInteractiveChange'])(
+  "%s reports iOS's inactive and background as one change",
+  methodName => {
+    expect(
+      collectChanges(appStateAdapter[methodName], [
+        'inactive',
+        'background',
+        'active',
+      ]),
+    ).toEqual([false, true]);
+  },
+);

@@ -65,3 +65,18 @@ it('does not end a touch for a pulse that was made without a link', async () => 
   await advanceTime(1500);
   expect(harness.boat.physics.throttle).toBe(1);
 });
+
+it('stops the motors when a system overlay takes the touches', async () => {
+  harness.drive();
+  await advanceTime(500);
+  harness.phone.setInteractive(false);
+  await advanceTime(0);
+  expect(harness.boat.physics.throttle).toBe(0);
+});
+
+it('ignores a touch under a system overlay', async () => {
+  harness.phone.setInteractive(false);
+  harness.drive();
+  await advanceTime(500);
+  expect(getThrottles()).toEqual([]);
+});
