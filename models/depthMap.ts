@@ -56,6 +56,8 @@ export interface MapTile {
   /** Polylines along the edge of the painted area. */
   outlines: Coordinates[];
   labels: ContourLabel[];
+  /** The painted parts that bridge a gap in the survey. */
+  interpolatedAreas: Polygon[];
 }
 
 export interface ContourScale {
@@ -64,7 +66,15 @@ export interface ContourScale {
   majorStep: number;
 }
 
-/** Immutable. Depths are below the water's reference level. */
+/** What a map says about one position. */
+export interface MapDepth {
+  /** 0 where the bottom is dry at the map's level. */
+  depthM: number;
+  /** False where the depth bridges a gap in the survey. */
+  isMeasured: boolean;
+}
+
+/** Immutable. */
 export interface DepthMap {
   /** Pass it to `createProjection`. It changes only when the map is rebuilt from the start. */
   origin: Position;
@@ -73,6 +83,8 @@ export interface DepthMap {
   /** Bands at `HARDNESS_LEVELS`; empty unless the hardness overlay is selected. */
   hardnessTiles: MapTile[];
   hasHardness: boolean;
+  /** The water level that the depths are below, above the water's reference level. */
+  levelM: number;
   /** A round number in the user's depth unit. */
   intervalM: number;
   /** Lower limit of each band from the shallowest to the deepest, for colours and the legend. */

@@ -21,6 +21,7 @@ export const settingsSchema = z.object({
   onlineMap: z.enum(['unasked', 'allowed', 'declined']).catch('unasked'),
   mapLayer: z.enum(['map', 'satellite']).catch('map'),
   depthOverlay: z.enum(['depth', 'hardness', 'off']).catch('depth'),
+  depthLevel: z.enum(['reference', 'today']).catch('reference'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

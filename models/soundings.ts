@@ -1,6 +1,9 @@
 /** Soundings to read and process in one step, short enough not to delay a joystick command. */
 export const SOUNDING_BATCH_SIZE = 1024;
 
+/** Stands in for a file's missing or implausible times, because playback needs a time axis. */
+export const NOMINAL_PING_INTERVAL_MS = 100;
+
 /** Consecutive pings of one scan, as parallel columns. A missing value is NaN. */
 export interface Soundings {
   count: number;

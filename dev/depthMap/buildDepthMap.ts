@@ -1,21 +1,45 @@
-import type {DepthMap} from '../../models/depthMap';
+import type {DepthMap, MapDepth} from '../../models/depthMap';
+import type {Position} from '../../models/position';
+import {getEndedAt} from '../../models/scan';
 import type {Soundings} from '../../models/soundings';
+import type {LevelScan, ScanLevels} from '../../models/waterLevel';
 import {
-  type BuildOptions,
   DepthMapBuilder,
+  type DrawOptions,
 } from '../../services/depthMap/DepthMapBuilder';
+import {
+  estimateLevels,
+  type ReducedScan,
+} from '../../services/depthMap/levels/estimateLevels';
+import {
+  findOrigin,
+  ScanReducer,
+} from '../../services/depthMap/reduction/ScanReducer';
 
-const METRIC_OPTIONS: BuildOptions = {
+const METRIC_OPTIONS: DrawOptions = {
   depthUnit: 'm',
   includeHardness: false,
+  levelM: 0,
 };
+const DAY_MS = 24 * 3_600_000;
 
-/** Runs a build to its end without yielding. */
-export function runBuild(
-  builder: DepthMapBuilder,
-  options = METRIC_OPTIONS,
-): DepthMap | null {
-  const steps = builder.build(options);
+/** By default an import without offsets, a day after the scan before it. */
+export interface ScanInput extends Partial<LevelScan> {
+  soundings: Soundings;
+}
+
+export interface BuildResult {
+  builder: DepthMapBuilder;
+  map: DepthMap | null;
+  levels: ScanLevels;
+  /** What a tap reads; null where the map is unpainted. */
+  getDepth(position: Position): MapDepth | null;
+}
+
+/** Runs `steps` to their end without yielding. */
+export function completeSteps<Result>(
+  steps: Generator<unknown, Result>,
+): Result {
   let step = steps.next();
   while (!step.done) {
     step = steps.next();
@@ -23,16 +47,56 @@ export function runBuild(
   return step.value;
 }
 
-/** Builds the map of finished scans that have no depth offset. */
-export function buildDepthMap(
-  scans: Soundings[],
+export function reduceScans(
+  inputs: ScanInput[],
+  origin: Position,
+): ReducedScan[] {
+  return inputs.map(({soundings, ...fields}, index) => {
+    const startedAt =
+      fields.startedAt ?? new Date(index * DAY_MS).toISOString();
+    const reducer = new ScanReducer(origin, !fields.deviceId);
+    reducer.add(soundings);
+    return {
+      id: String(index),
+      deviceId: null,
+      endedAt: getEndedAt(startedAt, soundings.timeMs.at(-1) ?? 0),
+      frameCount: soundings.count,
+      levelOffsetM: 0,
+      transducerOffsetM: 0,
+      ...fields,
+      startedAt,
+      cells: completeSteps(reducer.finish()),
+    };
+  });
+}
+
+export function runBuild(
+  builder: DepthMapBuilder,
+  scans: ReducedScan[],
   options = METRIC_OPTIONS,
-): {builder: DepthMapBuilder; map: DepthMap | null} {
-  const builder = new DepthMapBuilder();
-  for (const soundings of scans) {
-    const input = builder.addScan(0);
-    input.add(soundings);
-    input.finish();
-  }
-  return {builder, map: runBuild(builder, options)};
+): BuildResult {
+  const levels = completeSteps(estimateLevels(scans));
+  completeSteps(builder.update(scans, levels, options.includeHardness));
+  const map = completeSteps(builder.draw(options));
+  return {
+    builder,
+    levels,
+    map,
+    getDepth: position => map && builder.getDepth(position, map),
+  };
+}
+
+/** Builds the map of finished scans, oldest first, through the app's stages but without its storage. */
+export function buildDepthMap(
+  inputs: ScanInput[],
+  options = METRIC_OPTIONS,
+): BuildResult {
+  const origin = inputs
+    .map(({soundings}) => findOrigin(soundings))
+    .find(position => position !== null) ?? {lat: 0, lon: 0};
+  return runBuild(
+    new DepthMapBuilder(origin),
+    reduceScans(inputs, origin),
+    options,
+  );
 }

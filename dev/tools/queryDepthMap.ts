@@ -2,17 +2,18 @@
 import fs from 'node:fs';
 import {parseArgs} from 'node:util';
 
+import {sort} from 'd3-array';
 import Papa from 'papaparse';
 
 import type {Position} from '../../models/position';
+import {createSoundings} from '../../models/soundings';
 import {parseDecimal} from '../../models/units';
-import {buildDepthMap} from '../depthMap/buildDepthMap';
-import {readSoundingRows, toSoundings} from '../depthMap/soundingRows';
+import {parseLocalFile} from '../adapters/parseLocalFile';
+import {buildDepthMap, type ScanInput} from '../depthMap/buildDepthMap';
 import {reportFailure} from './reportFailure';
 import {resolveFile} from './resolveFile';
 
-const USAGE =
-  'Usage: npm run -s query-depth-map -- SOUNDINGS.csv --query POINTS.csv';
+const USAGE = 'Usage: npm run -s query-depth-map -- FILE... --query POINTS.csv';
 
 function readQueryPoints(filePath: string): Position[] {
   const {data} = Papa.parse<Partial<Record<keyof Position, string>>>(
@@ -35,20 +36,38 @@ function readQueryPoints(filePath: string): Position[] {
   });
 }
 
+/** The scans that importing the files in this order would give, oldest first. */
+async function readScans(filePaths: string[]): Promise<ScanInput[]> {
+  const importedAt = new Date().toISOString();
+  const scans: ScanInput[] = [];
+  for (const filePath of filePaths) {
+    const {tracks} = await parseLocalFile(filePath);
+    for (const {soundings, startedAt, transducerOffsetM} of tracks) {
+      scans.push({
+        soundings: {...createSoundings(soundings.count), ...soundings},
+        startedAt: startedAt ?? importedAt,
+        transducerOffsetM,
+      });
+    }
+  }
+  return sort(scans, scan => scan.startedAt);
+}
+
 async function queryDepthMap(): Promise<void> {
   const {positionals, values} = parseArgs({
     allowPositionals: true,
     options: {query: {type: 'string'}},
   });
-  if (positionals.length !== 1 || values.query === undefined) {
+  if (positionals.length === 0 || values.query === undefined) {
     throw new Error(USAGE);
   }
   const points = readQueryPoints(resolveFile(values.query));
-  const rows = await readSoundingRows(resolveFile(positionals[0]));
-  const {builder} = buildDepthMap([toSoundings(rows)]);
+  const {getDepth} = buildDepthMap(
+    await readScans(positionals.map(resolveFile)),
+  );
   process.stdout.write(
     points
-      .map(point => `${builder.getDepthM(point)?.toFixed(3) ?? ''}\n`)
+      .map(point => `${getDepth(point)?.depthM.toFixed(3) ?? ''}\n`)
       .join(''),
   );
 }

@@ -1,67 +1,41 @@
-import {greatest, median, min, sum} from 'd3-array';
+import {shallow} from 'zustand/vanilla/shallow';
 
 import {
   chooseDepthScale,
   type DepthMap,
-  HARDNESS_LEVELS,
   HARDNESS_SCALE,
   listLevels,
+  type MapDepth,
+  type Rectangle,
 } from '../../models/depthMap';
 import {createProjection, type Projection} from '../../models/geometry';
 import {clamp} from '../../models/math';
 import type {Bounds, Position} from '../../models/position';
 import type {DepthUnit} from '../../models/settings';
-import {SOUNDING_BATCH_SIZE, type Soundings} from '../../models/soundings';
+import type {ScanLevels} from '../../models/waterLevel';
 import {ContourCache} from './contours/ContourCache';
-import type {Sample} from './filters/Sample';
-import {ScanFilter} from './filters/ScanFilter';
-import {
-  createEmptyRectangle,
-  includePoint,
-  NODE_SPACING_M,
-} from './surface/grid';
+import type {ReducedScan} from './levels/estimateLevels';
+import {scaleProgress} from './steps';
+import {type SurfaceSummary, summarizeSurface} from './summarizeSurface';
 import {Surface} from './surface/Surface';
-import type {SurfaceTile} from './surface/SurfaceTile';
 
-/** Keeps a hardness of 1 inside the last band. */
-const MAX_HARDNESS = HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - 1e-3;
-const MIN_DEPTH_M = 0.01;
-const ORIGIN_SOUNDING_COUNT = 200;
+/** A band excludes its upper limit. */
+const MAX_BAND_FRACTION = 0.99;
+/** A tap is moved into the band that is drawn there, unless that would falsify it by more. */
+const MAX_BAND_CORRECTION_M = 0.05;
+/** Farther from its origin, the projection distorts a map. */
+const MAX_ORIGIN_DISTANCE_M = 50_000;
 
-/** Takes one scan's soundings, in order. */
-export interface ScanInput {
-  add(soundings: Soundings): void;
-  finish(): void;
-}
-
-export interface BuildOptions {
+export interface DrawOptions {
   depthUnit: DepthUnit;
   includeHardness: boolean;
+  /** The water level to show depths at, above the reference level. */
+  levelM: number;
 }
 
-/** A median, so that a wild first fix cannot distort the projection. */
-function findOrigin({lat, lon}: Soundings): Position | null {
-  const start = lat.findIndex(value => !Number.isNaN(value));
-  if (start === -1) {
-    return null;
-  }
-  const getMedian = (values: Float64Array): number =>
-    median(values.subarray(start, start + ORIGIN_SOUNDING_COUNT)) ??
-    values[start];
-  return {lat: getMedian(lat), lon: getMedian(lon)};
-}
-
-function getPaintedBounds(
-  tiles: SurfaceTile[],
-  projection: Projection,
-): Bounds {
-  const bounds = createEmptyRectangle();
-  for (const {paintedArea} of tiles) {
-    includePoint(bounds, paintedArea.minX, paintedArea.minY);
-    includePoint(bounds, paintedArea.maxX, paintedArea.maxY);
-  }
-  const southWest = projection.unproject({x: bounds.minX, y: bounds.minY});
-  const northEast = projection.unproject({x: bounds.maxX, y: bounds.maxY});
+function toBounds(area: Rectangle, {unproject}: Projection): Bounds {
+  const southWest = unproject({x: area.minX, y: area.minY});
+  const northEast = unproject({x: area.maxX, y: area.maxY});
   return {
     south: southWest.lat,
     west: southWest.lon,
@@ -70,150 +44,141 @@ function getPaintedBounds(
   };
 }
 
-/** Maps the progress of `steps` onto the range from `start` to `end`. */
-function* scaleProgress<Result>(
-  steps: Generator<number, Result>,
-  start: number,
-  end: number,
-): Generator<number, Result> {
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) {
-    yield start + (end - start) * step.value;
-  }
-  return step.value;
-}
-
-/** Builds one depth map from soundings, incrementally. It does no I/O and sets no timer. */
+/**
+ * Builds one depth map from reduced scans, incrementally. It does no I/O and sets no
+ * timer; its generators yield their progress in [0, 1] after each short step.
+ */
 export class DepthMapBuilder {
-  private projection: Projection | null = null;
-  /** Of the last build. */
-  private intervalM = 1;
-  private readonly depth = new Surface();
-  private readonly hardness = new Surface();
+  readonly depth = new Surface('depth');
+  readonly hardness = new Surface('hardness');
+  /** Null when nothing is painted. */
+  summary: SurfaceSummary | null = null;
+
+  private readonly projection: Projection;
   private readonly depthContours = new ContourCache();
   private readonly hardnessContours = new ContourCache();
+  private lastDrawn: {inputs: unknown[]; map: DepthMap} | null = null;
 
-  /** `depthOffsetM` is added to each of the scan's depths. */
-  addScan(depthOffsetM: number, {isRecording = false} = {}): ScanInput {
-    const filter = new ScanFilter(
-      sample => this.addSample(sample, depthOffsetM),
-      isRecording,
-    );
-    return {
-      add: soundings => this.projectSoundings(soundings, filter),
-      finish: () => filter.finish(),
-    };
+  constructor(readonly origin: Position) {
+    this.projection = createProjection(origin);
   }
 
-  /**
-   * Rebuilds what changed since the last build, yielding its progress in [0, 1]
-   * after each short step. Returns null when nothing is painted. Add no
-   * soundings while it runs.
-   */
-  *build(options: BuildOptions): Generator<number, DepthMap | null> {
-    yield* scaleProgress(this.depth.update(), 0, 0.7);
-    const {projection} = this;
-    const surfaceTiles = [...this.depth.tiles.values()];
-    const deepestTile = greatest(surfaceTiles, tile => tile.maxValue);
-    if (!projection || !deepestTile) {
+  /** Rebuilds the tiles whose scans or offsets changed. */
+  *update(
+    scans: ReducedScan[],
+    levels: ScanLevels,
+    includeHardness: boolean,
+  ): Generator<number> {
+    const surfaceScans = scans.map(scan => ({
+      key: `${scan.id}:${scan.frameCount}`,
+      cells: scan.cells,
+      depthOffsetM: scan.transducerOffsetM - levels[scan.id].levelM,
+    }));
+    const depthShare = includeHardness ? 0.5 : 1;
+    yield* scaleProgress(this.depth.update(surfaceScans), 0, depthShare);
+    if (includeHardness) {
+      yield* scaleProgress(this.hardness.update(surfaceScans), depthShare, 1);
+    } else {
+      this.hardness.tiles.clear();
+    }
+    this.summary = summarizeSurface(
+      this.depth.listSmoothedTiles(),
+      scans.some(({cells}) =>
+        [...cells.values()].some(tile => tile.hasHardness),
+      ),
+    );
+  }
+
+  /** Contours the tiles that changed. Returns the last map when none did, and null when nothing is painted. */
+  *draw({
+    depthUnit,
+    includeHardness,
+    levelM,
+  }: DrawOptions): Generator<number, DepthMap | null> {
+    const {summary, projection} = this;
+    if (!summary) {
       return null;
     }
-
-    const maxDepthM = deepestTile.maxValue;
-    const minDepthM = min(surfaceTiles, tile => tile.minValue) ?? maxDepthM;
-    const scale = chooseDepthScale(maxDepthM - minDepthM, options.depthUnit);
-    const tiles = yield* scaleProgress(
-      this.depthContours.getTiles(this.depth, scale),
-      0.7,
-      0.9,
+    const minDepthM = Math.max(0, summary.minDepthM + levelM);
+    const maxDepthM = Math.max(0, summary.maxDepthM + levelM);
+    const scale = chooseDepthScale(maxDepthM - minDepthM, depthUnit);
+    const tiles = yield* this.depthContours.getTiles(
+      this.depth.listSmoothedTiles(),
+      {...scale, valueOffset: levelM},
     );
-    this.intervalM = scale.interval;
-    return {
-      origin: projection.origin,
-      bounds: getPaintedBounds(surfaceTiles, projection),
+    const hardnessTiles = includeHardness
+      ? yield* this.hardnessContours.getTiles(
+          this.hardness.listSmoothedTiles(),
+          {...HARDNESS_SCALE, valueOffset: 0},
+        )
+      : [];
+    const inputs = [JSON.stringify(summary), ...tiles, ...hardnessTiles];
+    if (this.lastDrawn && shallow(this.lastDrawn.inputs, inputs)) {
+      return this.lastDrawn.map;
+    }
+    const map = {
+      origin: this.origin,
+      bounds: toBounds(summary.paintedArea, projection),
       tiles,
-      hardnessTiles: options.includeHardness
-        ? yield* scaleProgress(this.buildHardness(), 0.9, 1)
-        : [],
-      hasHardness: !this.hardness.cells.isEmpty,
+      hardnessTiles,
+      hasHardness: summary.hasHardness,
+      levelM,
       intervalM: scale.interval,
       levelsM: listLevels(minDepthM, maxDepthM, scale.interval),
-      areaM2:
-        sum(surfaceTiles, tile => tile.paintedNodeCount) * NODE_SPACING_M ** 2,
+      areaM2: summary.areaM2,
       deepestPoint: {
-        ...projection.unproject(deepestTile.maxPoint),
+        ...projection.unproject(summary.deepestPoint),
         depthM: maxDepthM,
       },
     };
+    this.lastDrawn = {inputs, map};
+    return map;
   }
 
-  /** Null where the map is unpainted. */
-  getDepthM(position: Position): number | null {
+  /** Null unless the map is far from its origin, as after the removal of a first scan from another lake. */
+  findCloserOrigin(): Position | null {
+    if (!this.summary) {
+      return null;
+    }
+    const {minX, minY, maxX, maxY} = this.summary.paintedArea;
+    return Math.hypot(clamp(0, minX, maxX), clamp(0, minY, maxY)) >
+      MAX_ORIGIN_DISTANCE_M
+      ? this.projection.unproject(this.summary.deepestPoint)
+      : null;
+  }
+
+  /** What a tap reads on a drawn map; null where it is unpainted. It triangulates, which takes about a millisecond. */
+  getDepth(position: Position, {intervalM, levelM}: DepthMap): MapDepth | null {
+    const drawnDepth = this.getGridDepth(position, levelM);
+    if (!drawnDepth) {
+      return null;
+    }
+    const exactM =
+      this.depth.getExactValue(this.projection.project(position)) + levelM;
+    if (Number.isNaN(exactM)) {
+      return drawnDepth;
+    }
+    const bandM = Math.floor(drawnDepth.depthM / intervalM) * intervalM;
+    const inBandM = clamp(exactM, bandM, bandM + MAX_BAND_FRACTION * intervalM);
+    const depthM =
+      Math.abs(inBandM - exactM) <= MAX_BAND_CORRECTION_M ? inBandM : exactM;
+    return {...drawnDepth, depthM: Math.max(0, depthM)};
+  }
+
+  /** The depth on the drawn 3 m grid at any water level, fast enough to search a whole lake. Null where unpainted. */
+  getGridDepth(position: Position, levelM: number): MapDepth | null {
+    const sample = this.depth.getDrawnSample(this.projection.project(position));
     return (
-      this.projection &&
-      this.depth.getValue(this.projection.project(position), this.intervalM)
+      sample && {
+        depthM: Math.max(0, sample.value + levelM),
+        isMeasured: sample.isMeasured,
+      }
     );
   }
 
   /** Null where the hardness overlay is unpainted or has not been built. */
   getHardness(position: Position): number | null {
-    return (
-      this.projection &&
-      this.hardness.getValue(
-        this.projection.project(position),
-        HARDNESS_SCALE.interval,
-      )
-    );
-  }
-
-  private *buildHardness(): Generator<number, DepthMap['hardnessTiles']> {
-    yield* scaleProgress(this.hardness.update(), 0, 0.8);
-    return yield* scaleProgress(
-      this.hardnessContours.getTiles(this.hardness, HARDNESS_SCALE),
-      0.8,
-      1,
-    );
-  }
-
-  private projectSoundings(soundings: Soundings, filter: ScanFilter): void {
-    if (!this.projection) {
-      const origin = findOrigin(soundings);
-      if (!origin) {
-        return;
-      }
-      this.projection = createProjection(origin);
-    }
-    const {project} = this.projection;
-    const {count, lat, lon, timeMs, depthM, hardness} = soundings;
-    for (let start = 0; start < count; start += SOUNDING_BATCH_SIZE) {
-      const end = Math.min(count, start + SOUNDING_BATCH_SIZE);
-      const samples: Sample[] = [];
-      for (let index = start; index < end; index++) {
-        const {x, y} = project({lat: lat[index], lon: lon[index]});
-        samples.push({
-          x,
-          y,
-          timeMs: timeMs[index],
-          depthM: depthM[index],
-          hardness: hardness[index],
-        });
-      }
-      filter.addBatch(samples);
-    }
-  }
-
-  private addSample(sample: Sample, depthOffsetM: number): void {
-    const {x, y, hardness} = sample;
-    // A margin sounded in a flood may lie above the reference level.
-    const depthM = Math.max(MIN_DEPTH_M, sample.depthM + depthOffsetM);
-    this.depth.cells.add(x, y, depthM, depthM);
-    if (hardness >= 0) {
-      this.hardness.cells.add(
-        x,
-        y,
-        clamp(hardness, 1e-3, MAX_HARDNESS),
-        depthM,
-      );
-    }
+    const point = this.projection.project(position);
+    return this.hardness.getDrawnSample(point)?.value ?? null;
   }
 }

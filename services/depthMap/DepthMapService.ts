@@ -1,5 +1,13 @@
 import type {DepthMap} from '../../models/depthMap';
+import type {ScanLevels} from '../../models/waterLevel';
+import {SerialQueue} from '../core/SerialQueue';
 import type {SoundingsEvent} from '../sonar/Recording';
+import {
+  CacheFiles,
+  DEPTH_MAP_DIRECTORY,
+  listCachedWaterIds,
+} from './cache/CacheFiles';
+import {CellCache} from './cache/CellCache';
 import {
   type DepthMapDependencies,
   type DepthMapState,
@@ -12,7 +20,7 @@ const MAX_IDLE_MAP_COUNT = 3;
 
 export interface DepthMapHandle extends Pick<
   WaterDepthMap,
-  'store' | 'getDepthM' | 'getHardness'
+  'store' | 'getDepth' | 'getGridDepth' | 'getHardness'
 > {
   release(): void;
 }
@@ -26,6 +34,7 @@ interface Entry {
 export class DepthMapService {
   /** In order of last acquisition. */
   private readonly entries = new Map<string, Entry>();
+  private readonly cacheCleanups = new SerialQueue();
 
   constructor(private readonly dependencies: DepthMapDependencies) {}
 
@@ -43,7 +52,9 @@ export class DepthMapService {
     let isReleased = false;
     return {
       store: waterMap.store,
-      getDepthM: position => waterMap.getDepthM(position),
+      getDepth: position => waterMap.getDepth(position),
+      getGridDepth: (position, levelM) =>
+        waterMap.getGridDepth(position, levelM),
       getHardness: position => waterMap.getHardness(position),
       release: () => {
         if (!isReleased) {
@@ -55,16 +66,14 @@ export class DepthMapService {
     };
   }
 
-  /** The up-to-date map, once. Null when nothing is surveyed. */
-  async load(waterId: string): Promise<DepthMap | null> {
-    const {store, release} = this.acquire(waterId);
-    await this.find(waterId)?.requestUpdate();
-    release();
-    const {status, map} = store.getState();
-    if (status === 'failed') {
-      throw new Error(`Building the depth map of water ${waterId} failed`);
-    }
-    return map;
+  /** The up-to-date map at the reference level, once. Null when nothing is surveyed. */
+  load(waterId: string): Promise<DepthMap | null> {
+    return this.readUpToDate(waterId, waterMap => waterMap.getReferenceMap());
+  }
+
+  /** The up-to-date levels of a water's scans, once. */
+  loadLevels(waterId: string): Promise<ScanLevels> {
+    return this.readUpToDate(waterId, ({store}) => store.getState().levels);
   }
 
   /** Undefined unless the water's map is acquired or cached. */
@@ -78,6 +87,7 @@ export class DepthMapService {
 
   handleScansChange(): void {
     this.listActiveMaps().forEach(waterMap => void waterMap.reloadScans());
+    void this.removeDeletedScans();
   }
 
   handleSettingsChange(): void {
@@ -88,14 +98,58 @@ export class DepthMapService {
     this.listActiveMaps().forEach(waterMap => waterMap.addLiveSoundings(event));
   }
 
-  /** Drops the maps that are not in use. */
-  clearCache(): void {
-    this.evictIdleMaps(0);
+  /** Removes what the caches hold of scans that were deleted or have left their water. Never rejects. */
+  removeDeletedScans(): Promise<void> {
+    const {files, scans} = this.dependencies;
+    return this.cacheCleanups
+      .run(async () => {
+        for (const waterId of await listCachedWaterIds(files)) {
+          const waterScans = await scans.list({waterId});
+          const cache = new CellCache(new CacheFiles(files, waterId));
+          if (
+            waterScans.length === 0 ||
+            (await cache.listOrphanNames(waterScans)).length > 0
+          ) {
+            // The tiles hold their depths too, so the map is updated.
+            await this.loadLevels(waterId);
+          }
+        }
+      })
+      .catch(() => {
+        // The next change of a scan tries again.
+      });
+  }
+
+  /** Drops the maps that are not in use, and every cache on disk. */
+  async clearCache(): Promise<void> {
+    await this.removeDeletedScans();
+    await Promise.all([
+      ...this.evictIdleMaps(0),
+      ...this.listActiveMaps().map(waterMap => waterMap.reloadScans()),
+    ]);
+    await this.dependencies.files.remove(DEPTH_MAP_DIRECTORY);
   }
 
   dispose(): void {
-    this.entries.forEach(({waterMap}) => waterMap.dispose());
+    this.entries.forEach(({waterMap}) => void waterMap.dispose());
     this.entries.clear();
+  }
+
+  private async readUpToDate<Result>(
+    waterId: string,
+    read: (waterMap: WaterDepthMap) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const {release} = this.acquire(waterId);
+    try {
+      const waterMap = this.find(waterId);
+      await waterMap?.requestUpdate();
+      if (!waterMap || waterMap.store.getState().status === 'failed') {
+        throw new Error(`Building the depth map of water ${waterId} failed`);
+      }
+      return await read(waterMap);
+    } finally {
+      release();
+    }
   }
 
   private listActiveMaps(): WaterDepthMap[] {
@@ -104,14 +158,15 @@ export class DepthMapService {
       .map(({waterMap}) => waterMap);
   }
 
-  private evictIdleMaps(keptCount: number): void {
+  /** Returns a promise for the disposal of each evicted map. */
+  private evictIdleMaps(keptCount: number): Promise<void>[] {
     const idleEntries = [...this.entries].filter(
       ([, {userCount}]) => userCount === 0,
     );
     const evictedCount = Math.max(0, idleEntries.length - keptCount);
-    for (const [waterId, {waterMap}] of idleEntries.slice(0, evictedCount)) {
-      waterMap.dispose();
+    return idleEntries.slice(0, evictedCount).map(([waterId, {waterMap}]) => {
       this.entries.delete(waterId);
-    }
+      return waterMap.dispose();
+    });
   }
 }

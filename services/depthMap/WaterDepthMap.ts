@@ -2,19 +2,27 @@ import {sum} from 'd3-array';
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 
-import type {DepthMap} from '../../models/depthMap';
+import type {FileAdapter} from '../../adapters/storage';
+import type {DepthMap, MapDepth} from '../../models/depthMap';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
+import {findTodayLevelM, type ScanLevels} from '../../models/waterLevel';
 import type {SettingsService} from '../core/SettingsService';
+import {Task} from '../core/Task';
 import type {ScanTable} from '../database/ScanTable';
 import type {SoundingsEvent} from '../sonar/Recording';
 import type {ScanLibrary} from '../sonar/ScanLibrary';
-import {Task} from '../core/Task';
-import type {BuildOptions, DepthMapBuilder} from './DepthMapBuilder';
-import {WaterSoundings} from './WaterSoundings';
+import {CacheFiles} from './cache/CacheFiles';
+import {TileCache} from './cache/TileCache';
+import {CachedMapBuilder, getScansKey} from './CachedMapBuilder';
+import type {DrawOptions} from './DepthMapBuilder';
+import {findScansOrigin} from './findScansOrigin';
+import {PreviewTimer} from './PreviewTimer';
+import {findOrigin} from './reduction/ScanReducer';
+import {runSteps} from './steps';
 
 /** Part of the progress bar that reading the scans takes. */
-const READING_SHARE = 0.3;
+const READING_SHARE = 0.6;
 /** Each report renders the map's screen. */
 const PROGRESS_STEP = 0.05;
 
@@ -22,34 +30,40 @@ export interface DepthMapState {
   /** A live recording extends a `ready` map without a `building` phase. */
   status: 'building' | 'ready' | 'failed';
   progress: number;
-  /** Null when nothing is surveyed. While `building`, the previous map. */
+  /** Null when nothing is surveyed. While `building`, the previous map or a part of the first one. */
   map: DepthMap | null;
+  levels: ScanLevels;
+  /** Above the reference level; null unless a scan of the last day gives it. */
+  todayLevelM: number | null;
 }
 
 export const INITIAL_STATE: DepthMapState = {
   status: 'building',
   progress: 0,
   map: null,
+  levels: {},
+  todayLevelM: null,
 };
 
 export interface DepthMapDependencies {
+  files: FileAdapter;
   scans: Pick<ScanTable, 'list'>;
   scanLibrary: Pick<ScanLibrary, 'open'>;
   settings: Pick<SettingsService, 'store'>;
+  /** The position around which a map should appear first. */
+  getFocus(): Position | null;
 }
 
 /** Keeps one water's map in step with its scans and the settings, one update at a time. */
 export class WaterDepthMap {
   readonly store = createStore<DepthMapState>(() => INITIAL_STATE);
 
-  private soundings: WaterSoundings;
-  /** What the published map was built from. */
-  private published: {
-    builder: DepthMapBuilder;
-    revision: number;
-    options: BuildOptions;
-  } | null = null;
+  private readonly files: CacheFiles;
+  /** Null until a scan with a position gives the map an origin. */
+  private source: CachedMapBuilder | null = null;
+  /** Oldest first. */
   private scans: Scan[] = [];
+  private scansKey = '';
   private areScansStale = true;
   private liveEvents: SoundingsEvent[] = [];
   private isUpdateRequested = false;
@@ -61,15 +75,35 @@ export class WaterDepthMap {
     private readonly waterId: string,
     private readonly dependencies: DepthMapDependencies,
   ) {
-    this.soundings = new WaterSoundings(dependencies.scanLibrary);
+    this.files = new CacheFiles(dependencies.files, waterId);
   }
 
-  getDepthM(position: Position): number | null {
-    return this.published?.builder.getDepthM(position) ?? null;
+  /** What a tap reads, at the level of the published map. Null where it is unpainted. */
+  getDepth(position: Position): MapDepth | null {
+    const {map} = this.store.getState();
+    return (map && this.source?.builder.getDepth(position, map)) ?? null;
+  }
+
+  /** For searching a whole lake, at any level above the reference level. Null where the map is unpainted. */
+  getGridDepth(position: Position, levelM: number): MapDepth | null {
+    return this.source?.builder.getGridDepth(position, levelM) ?? null;
   }
 
   getHardness(position: Position): number | null {
-    return this.published?.builder.getHardness(position) ?? null;
+    return this.source?.builder.getHardness(position) ?? null;
+  }
+
+  /** The published map, or the same at the reference level when that shows another. */
+  async getReferenceMap(): Promise<DepthMap | null> {
+    const {map} = this.store.getState();
+    if (!map || map.levelM === 0 || !this.source) {
+      return map;
+    }
+    const task = new Task();
+    return runSteps(
+      this.source.builder.draw({...this.getDrawOptions(), levelM: 0}),
+      () => task.checkpoint(),
+    );
   }
 
   /** Compares the map with the stored scans. Resolves when it is up to date or has failed. */
@@ -94,9 +128,11 @@ export class WaterDepthMap {
     return this.runningUpdates;
   }
 
-  dispose(): void {
+  /** Resolves when the map no longer writes to its cache. */
+  async dispose(): Promise<void> {
     this.isDisposed = true;
     this.task.cancel();
+    await this.runningUpdates;
   }
 
   private async runUpdates(): Promise<void> {
@@ -105,8 +141,8 @@ export class WaterDepthMap {
       try {
         await this.update();
       } catch {
-        // The builder may have stopped half way, so the next update starts afresh.
-        this.soundings = new WaterSoundings(this.dependencies.scanLibrary);
+        // The builder may have stopped half way, so the next update starts from the cache.
+        this.source = null;
         this.areScansStale = true;
         this.store.setState({status: 'failed'});
       }
@@ -117,58 +153,144 @@ export class WaterDepthMap {
   private async update(): Promise<void> {
     this.task = new Task(progress => this.reportProgress(progress));
     for (const event of this.liveEvents.splice(0)) {
-      this.areScansStale ||= !this.soundings.addLive(event);
+      this.areScansStale ||= this.source
+        ? !this.source.cells.addLive(event)
+        : findOrigin(event.soundings) !== null;
     }
-    if (this.areScansStale) {
+    const mustRead = this.areScansStale;
+    if (mustRead) {
       this.areScansStale = false;
-      await this.readScans();
+      const {scans} = this.dependencies;
+      this.scans = (await scans.list({waterId: this.waterId})).reverse();
+      this.scansKey = getScansKey(this.scans);
     }
-    await this.buildMap();
+    if (this.scans.length === 0) {
+      this.source = null;
+    } else if (mustRead) {
+      this.source ??= await this.openSource();
+    }
+    if (this.source) {
+      await this.updateSource(this.source, mustRead);
+    } else if (mustRead) {
+      this.store.setState({...INITIAL_STATE, status: 'ready', progress: 1});
+      await this.files.removeAll();
+    }
   }
 
-  private async readScans(): Promise<void> {
-    const {scans, scanLibrary} = this.dependencies;
-    // Oldest first, which is the order in which a live map receives them.
-    this.scans = (await scans.list({waterId: this.waterId})).reverse();
-    if (!this.soundings.canExtendTo(this.scans)) {
-      this.soundings = new WaterSoundings(scanLibrary);
+  /** Restores what the cache holds, and shows it while it loads. */
+  private async openSource(): Promise<CachedMapBuilder | null> {
+    const {scanLibrary, getFocus} = this.dependencies;
+    const index = await new TileCache(this.files).readIndex();
+    if (!index) {
+      const origin = await findScansOrigin(this.scans, scanLibrary, this.task);
+      return origin && this.createSource(origin);
     }
-    const unreadCount = sum(this.scans, scan =>
-      this.soundings.getUnreadCount(scan),
+    const source = new CachedMapBuilder(index.origin, scanLibrary, this.files);
+    const {includeHardness} = this.getDrawOptions();
+    const timer = new PreviewTimer();
+    this.source = source;
+    await source.restore(index, {includeHardness, focus: getFocus()}, () =>
+      this.task
+        .checkpoint()
+        .then(() => timer.runIfDue(() => this.publish(source))),
     );
-    if (unreadCount > 0) {
+    await this.publish(source);
+    return source;
+  }
+
+  /** Its empty index keeps the origin, so that an interrupted first build continues from its cells. */
+  private async createSource(origin: Position): Promise<CachedMapBuilder> {
+    const {scanLibrary} = this.dependencies;
+    const source = new CachedMapBuilder(origin, scanLibrary, this.files);
+    await source.save(this.scans, this.task);
+    return source;
+  }
+
+  private async updateSource(
+    source: CachedMapBuilder,
+    mustRead: boolean,
+  ): Promise<void> {
+    const {scans, scansKey} = this;
+    const {includeHardness: includesHardness} = this.getDrawOptions();
+    const isRecording = scans.some(scan => scan.endedAt === null);
+    const isStale =
+      source.state.scansKey !== scansKey ||
+      (includesHardness && !source.state.includesHardness);
+    if (isStale) {
       this.store.setState({status: 'building', progress: 0});
     }
-    let readCount = 0;
-    for (const scan of this.scans) {
-      await this.soundings.read(scan, batchCount => {
-        readCount += batchCount;
-        return this.endStep(
-          READING_SHARE * Math.min(1, readCount / unreadCount),
-        );
-      });
+    if (isStale || (isRecording && mustRead)) {
+      await this.readCells(source, includesHardness);
+    }
+    if (isStale || isRecording) {
+      await source.build(scans, {scansKey, includesHardness}, progress =>
+        this.endStep(READING_SHARE + (1 - READING_SHARE) * progress),
+      );
+    }
+    await this.publish(source, {status: 'ready', progress: 1});
+
+    const origin = source.builder.findCloserOrigin();
+    if (origin) {
+      this.source = await this.createSource(origin);
+      this.isUpdateRequested = true;
+    } else if (isStale && !isRecording) {
+      await source.save(scans, this.task);
     }
   }
 
-  private async buildMap(): Promise<void> {
-    const {depthUnit, depthOverlay} =
+  /** A map that has nothing to show yet fills in meanwhile. */
+  private async readCells(
+    source: CachedMapBuilder,
+    includesHardness: boolean,
+  ): Promise<void> {
+    const {scans, task} = this;
+    const timer = source.builder.summary ? null : new PreviewTimer();
+    const totalCount = sum(scans, scan => scan.frameCount);
+    let readCount = 0;
+    await source.cells.read(scans, task, async soundingCount => {
+      readCount += soundingCount;
+      await this.endStep(READING_SHARE * Math.min(1, readCount / totalCount));
+      await timer?.runIfDue(async () => {
+        await source.build(scans, {scansKey: null, includesHardness}, () =>
+          task.checkpoint(),
+        );
+        await this.publish(source);
+      });
+    });
+  }
+
+  private getTodayLevelM(): number | null {
+    const levels = this.source?.state.levels ?? {};
+    return findTodayLevelM(this.scans, levels, Date.now());
+  }
+
+  private getDrawOptions(): DrawOptions {
+    const {depthUnit, depthOverlay, depthLevel} =
       this.dependencies.settings.store.getState();
-    const options = {depthUnit, includeHardness: depthOverlay === 'hardness'};
-    const {builder, revision} = this.soundings;
-    if (
-      this.published?.builder === builder &&
-      this.published.revision === revision &&
-      shallow(this.published.options, options)
-    ) {
-      return;
+    return {
+      depthUnit,
+      includeHardness: depthOverlay === 'hardness',
+      levelM: depthLevel === 'today' ? (this.getTodayLevelM() ?? 0) : 0,
+    };
+  }
+
+  private async publish(
+    {builder, state}: CachedMapBuilder,
+    changes: Partial<DepthMapState> = {},
+  ): Promise<void> {
+    const map = await runSteps(builder.draw(this.getDrawOptions()), () =>
+      this.task.checkpoint(),
+    );
+    const next = {
+      ...this.store.getState(),
+      ...changes,
+      map,
+      levels: state.levels,
+      todayLevelM: this.getTodayLevelM(),
+    };
+    if (!shallow(this.store.getState(), next)) {
+      this.store.setState(next);
     }
-    const steps = builder.build(options);
-    let step = steps.next();
-    for (; !step.done; step = steps.next()) {
-      await this.endStep(READING_SHARE + (1 - READING_SHARE) * step.value);
-    }
-    this.published = {builder, revision, options};
-    this.store.setState({status: 'ready', progress: 1, map: step.value});
   }
 
   /** The joystick shares this thread, so a long build yields to it. */

@@ -1,3 +1,5 @@
+import {type Position, toPosition} from '../../models/position';
+import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
 import {ScanSeriesService} from '../profiles/ScanSeriesService';
 import type {SonarServices} from '../sonar';
@@ -9,17 +11,27 @@ export interface DepthMapServices {
 }
 
 export function createDepthMapServices({
+  adapters,
+  connections,
   disposer,
   recorder,
   records,
   scanLibrary,
   settings,
-}: CoreServices & SonarServices): DepthMapServices {
+}: CoreServices & DeviceServices & SonarServices): DepthMapServices {
+  let devicePosition: Position | null = null;
   const depthMaps = new DepthMapService({
+    files: adapters.files,
     scans: records.scans,
     scanLibrary,
     settings,
+    getFocus: () => devicePosition,
   });
+  disposer.add(
+    connections.onStatus(({status}) => {
+      devicePosition = toPosition(status) ?? devicePosition;
+    }),
+  );
   disposer.add(() => depthMaps.dispose());
   disposer.add(
     records.onChange(tableName => {

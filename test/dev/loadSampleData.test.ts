@@ -11,12 +11,15 @@ async function createSampleServices() {
 test('the sample scans map the simulated lake and leave its island unpainted', async () => {
   const {currentWater, depthMaps} = await createSampleServices();
   const {waterId} = currentWater.store.getState();
-  const {getDepthM} = depthMaps.acquire(waterId);
+  const {getDepth} = depthMaps.acquire(waterId);
   await depthMaps.load(waterId);
   const {island, ...waterLandmarks} = LANDMARKS;
-  expect(getDepthM(island)).toBeNull();
+  expect(getDepth(island)).toBeNull();
   for (const position of Object.values(waterLandmarks)) {
-    expect(getDepthM(position)).toBeCloseTo(getBottom(position).depthM, 0);
+    expect(getDepth(position).depthM).toBeCloseTo(
+      getBottom(position).depthM,
+      0,
+    );
   }
 });
 

@@ -24,6 +24,7 @@ export function createTile(column, row, bandCount) {
     })),
     outlines: [],
     labels: [],
+    interpolatedAreas: [],
   };
 }
 

@@ -75,7 +75,7 @@ test.each(['tcp', 'udp'])(
     await recordingStopped;
 
     expect(autopilot.getMissionState().mission).toBeNull();
-    const {store, getDepthM, release} = depthMaps.acquire(water.id);
+    const {store, getDepth, release} = depthMaps.acquire(water.id);
     addCleanup(release);
     await waitUntil(() => store.getState().status !== 'building');
     expect(store.getState().map.areaM2).toBeGreaterThan(800);
@@ -86,7 +86,7 @@ test.each(['tcp', 'udp'])(
     ]) {
       const position = LAKE_PROJECTION.unproject(point);
       expect(
-        Math.abs(getDepthM(position) - getBottom(position).depthM),
+        Math.abs(getDepth(position).depthM - getBottom(position).depthM),
       ).toBeLessThan(0.2);
     }
   },

@@ -16,7 +16,7 @@ function readRows(fileName) {
 }
 
 function buildFromRows(rows) {
-  return buildDepthMap([toSoundings(rows)]);
+  return buildDepthMap([{soundings: toSoundings(rows)}]);
 }
 
 /** Withholds a fifth of the 16 m squares, and keeps `maxRowCount` evenly spaced rows of the rest. */
@@ -31,13 +31,13 @@ function measureAccuracy(rows, maxRowCount = Infinity) {
   };
   const kept = rows.filter(row => !isWithheld(row));
   const stride = Math.ceil(kept.length / maxRowCount) || 1;
-  const {builder} = buildFromRows(
+  const {getDepth} = buildFromRows(
     kept.filter((_, index) => index % stride === 0),
   );
   const withheld = rows.filter(isWithheld);
   const errorsM = withheld.flatMap(row => {
-    const depthM = builder.getDepthM(row);
-    return depthM === null ? [] : [Math.abs(depthM - row.depthM)];
+    const depth = getDepth(row);
+    return depth ? [Math.abs(depth.depthM - row.depthM)] : [];
   });
   return {
     meanErrorM: mean(errorsM),
@@ -68,21 +68,19 @@ test('predicts the withheld soundings of a Deeper track at sea', async () => {
 
 test('paints all of a Deeper track, including where the boat drifted', async () => {
   const rows = await readRows(DEEPER);
-  const {builder} = buildFromRows(rows);
+  const {getDepth} = buildFromRows(rows);
   const checkedRows = rows.filter((_, index) => index % 20 === 0);
-  expect(checkedRows.filter(row => builder.getDepthM(row) === null)).toEqual(
-    [],
-  );
+  expect(checkedRows.filter(row => getDepth(row) === null)).toEqual([]);
 });
 
 test('leaves the land inside the bounds of Lake Caputh unpainted', async () => {
-  const {builder, map} = buildFromRows(await readRows(CAPUTH));
+  const {getDepth, map} = buildFromRows(await readRows(CAPUTH));
   const {south, west, north, east} = map.bounds;
   const headland = {
     lat: south + 0.45 * (north - south),
     lon: west + 0.25 * (east - west),
   };
-  expect(builder.getDepthM(headland)).toBeNull();
+  expect(getDepth(headland)).toBeNull();
 });
 
 test('stretches of 45 m readings leave the map of Lake Caputh intact', async () => {
@@ -100,7 +98,7 @@ test.each(['lat', 'lon', 'depthM'])(
   'sorting a track by %s leaves all of its soundings painted',
   async key => {
     const rows = await readRows(SWEDEN);
-    const {builder} = buildFromRows(sort(rows, row => row[key]));
-    expect(rows.filter(row => builder.getDepthM(row) === null)).toEqual([]);
+    const {getDepth} = buildFromRows(sort(rows, row => row[key]));
+    expect(rows.filter(row => getDepth(row) === null)).toEqual([]);
   },
 );

@@ -5,12 +5,16 @@ import {useSaveSpot} from '../../saveSpot/useSaveSpot';
 
 /** The returned function opens the Save spot sheet for a position, with the depth that the map has there. */
 export function useAddSpot({
-  getDepthM,
+  getDepth,
 }: DepthMapView): (position: Position) => void {
   const {adapters} = useServices();
   const saveSpot = useSaveSpot();
   return position => {
     adapters.haptics.trigger('selection');
-    saveSpot({position, depthM: getDepthM(position), source: 'map'});
+    saveSpot({
+      position,
+      depthM: getDepth(position)?.depthM ?? null,
+      source: 'map',
+    });
   };
 }

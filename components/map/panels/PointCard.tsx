@@ -40,7 +40,7 @@ export function PointCard({
   const homeStats = useHomeStats(position);
 
   const hasDepths = sonarMode && depthMap.map !== null;
-  const depthM = depthMap.getDepthM(position);
+  const depthM = depthMap.getDepth(position)?.depthM ?? null;
   const hardness = hasDepths ? depthMap.getHardness(position) : null;
   const reading =
     depthM === null

@@ -1,14 +1,22 @@
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
 
+import type {MapDepth} from '../../../models/depthMap';
 import type {Position} from '../../../models/position';
-import type {DepthMapState} from '../../../services/depthMap/WaterDepthMap';
+import {
+  type DepthMapState,
+  INITIAL_STATE,
+} from '../../../services/depthMap/WaterDepthMap';
 import {useServices} from '../../generic/useServices';
 
-const NO_WATER_STATE: DepthMapState = {status: 'ready', progress: 1, map: null};
+const NO_WATER_STATE: DepthMapState = {
+  ...INITIAL_STATE,
+  status: 'ready',
+  progress: 1,
+};
 
 export interface DepthMapView extends DepthMapState {
   /** Null where the map is unpainted. */
-  getDepthM(position: Position): number | null;
+  getDepth(position: Position): MapDepth | null;
   getHardness(position: Position): number | null;
   /** Builds the map again after a failure. */
   retry(): void;
@@ -36,7 +44,7 @@ export function useDepthMap(waterId: string | null): DepthMapView {
     const waterMap = waterId === null ? undefined : depthMaps.find(waterId);
     return {
       ...state,
-      getDepthM: position => waterMap?.getDepthM(position) ?? null,
+      getDepth: position => waterMap?.getDepth(position) ?? null,
       getHardness: position => waterMap?.getHardness(position) ?? null,
       retry: () => void waterMap?.reloadScans(),
     };

@@ -1,31 +1,30 @@
-import type {ContourScale, MapTile} from '../../../models/depthMap';
-import type {Surface} from '../surface/Surface';
-import type {SurfaceTile} from '../surface/SurfaceTile';
-import {buildContourTile} from './buildContourTile';
+import {shallow} from 'zustand/vanilla/shallow';
 
-/** Contours a surface's tiles, reusing those whose nodes and scale are unchanged. */
+import type {MapTile} from '../../../models/depthMap';
+import type {SurfaceTile} from '../surface/SurfaceTile';
+import {buildContourTile, type ContourOptions} from './buildContourTile';
+
+/** Contours a surface's tiles, reusing those whose nodes and options are unchanged. */
 export class ContourCache {
-  private tiles = new WeakMap<SurfaceTile, MapTile>();
-  private interval = NaN;
+  private readonly entries = new WeakMap<
+    SurfaceTile,
+    {options: ContourOptions; mapTile: MapTile}
+  >();
 
   /** Yields its progress in [0, 1] after each tile that it contours. */
   *getTiles(
-    surface: Surface,
-    scale: ContourScale,
+    surfaceTiles: SurfaceTile[],
+    options: ContourOptions,
   ): Generator<number, MapTile[]> {
-    if (scale.interval !== this.interval) {
-      this.interval = scale.interval;
-      this.tiles = new WeakMap();
-    }
     const mapTiles: MapTile[] = [];
-    for (const surfaceTile of surface.tiles.values()) {
-      let mapTile = this.tiles.get(surfaceTile);
-      if (!mapTile) {
-        mapTile = buildContourTile(surfaceTile, scale);
-        this.tiles.set(surfaceTile, mapTile);
-        yield mapTiles.length / surface.tiles.size;
+    for (const surfaceTile of surfaceTiles) {
+      let entry = this.entries.get(surfaceTile);
+      if (!entry || !shallow(entry.options, options)) {
+        entry = {options, mapTile: buildContourTile(surfaceTile, options)};
+        this.entries.set(surfaceTile, entry);
+        yield mapTiles.length / surfaceTiles.length;
       }
-      mapTiles.push(mapTile);
+      mapTiles.push(entry.mapTile);
     }
     return mapTiles;
   }

@@ -33,9 +33,9 @@ export class RingTracer {
   /** Per node, the bands whose ring has crossed the edge to its east. */
   private readonly visitedBands = new Int32Array(SIZE * SIZE);
 
-  /** `levels` ascend in steps of `interval`, from the band of the lowest painted node. */
+  /** `levels` ascend in steps of `interval`, and the first band also holds all lower values. */
   constructor(
-    private readonly field: Field,
+    private readonly field: Pick<Field, 'values' | 'coverage'>,
     private readonly rectangle: Rectangle,
     private readonly levels: number[],
     interval: number,
@@ -50,7 +50,13 @@ export class RingTracer {
         const band = (values[source] - firstLevel) / interval;
         // The assignment truncates `band` to an integer.
         bandIndexes[row * SIZE + column] =
-          coverage[source] <= 0 ? UNPAINTED : band > lastBand ? lastBand : band;
+          coverage[source] <= 0
+            ? UNPAINTED
+            : band > lastBand
+              ? lastBand
+              : band > 0
+                ? band
+                : 0;
       }
     }
   }

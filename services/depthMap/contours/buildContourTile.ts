@@ -3,21 +3,62 @@ import {
   type ContourScale,
   listLevels,
   type MapTile,
+  type Polygon,
+  type Rectangle,
 } from '../../../models/depthMap';
-import {getTileKey, getTileRectangle} from '../surface/grid';
+import {
+  COVERAGE_PER_M,
+  type Field,
+  getTileKey,
+  getTileRectangle,
+} from '../surface/grid';
 import type {SurfaceTile} from '../surface/SurfaceTile';
 import {createLabelCandidates} from './createLabelCandidates';
 import {extractLines, groupIntoPolygons} from './rings';
 import {RingTracer} from './RingTracer';
 
+export interface ContourOptions extends ContourScale {
+  /** Added to each value. What then lies below 0 belongs to the first band. */
+  valueOffset: number;
+}
+
+/** Keeps the rounding of two nearly equal edges from leaving slivers between them. */
+const MIN_INTERPOLATED_WIDTH = 0.5 * COVERAGE_PER_M;
+
+function traceInterpolatedAreas(field: Field, rectangle: Rectangle): Polygon[] {
+  const {values, coverage, measuredCoverage} = field;
+  const interpolated = new Int8Array(coverage.length);
+  for (let node = 0; node < coverage.length; node++) {
+    const painted = coverage[node];
+    const unmeasured = -MIN_INTERPOLATED_WIDTH - measuredCoverage[node];
+    interpolated[node] = painted < unmeasured ? painted : unmeasured;
+  }
+  const [rings] = new RingTracer(
+    {values, coverage: interpolated},
+    rectangle,
+    [0],
+    1,
+  ).traceRings();
+  return groupIntoPolygons(rings);
+}
+
 /** Turns a tile's nodes into drawable geometry. */
 export function buildContourTile(
-  {address, field, minValue, maxValue}: SurfaceTile,
-  {interval, majorStep}: ContourScale,
+  {address, field, minValue, maxValue, hasInterpolatedNodes}: SurfaceTile,
+  {interval, majorStep, valueOffset}: ContourOptions,
 ): MapTile {
   const rectangle = getTileRectangle(address);
-  const levels = listLevels(minValue, maxValue, interval);
-  const rings = new RingTracer(field, rectangle, levels, interval).traceRings();
+  const levels = listLevels(
+    Math.max(0, minValue + valueOffset),
+    Math.max(0, maxValue + valueOffset),
+    interval,
+  );
+  const rings = new RingTracer(
+    field,
+    rectangle,
+    levels.map(level => level - valueOffset),
+    interval,
+  ).traceRings();
   const contours = levels
     .map((level, index): Contour => ({
       level,
@@ -37,5 +78,8 @@ export function buildContourTile(
     contours,
     outlines,
     labels: createLabelCandidates(contours, outlines),
+    interpolatedAreas: hasInterpolatedNodes
+      ? traceInterpolatedAreas(field, rectangle)
+      : [],
   };
 }

@@ -4,6 +4,8 @@ import type {Contour, ContourLabel} from '../../../models/depthMap';
 
 /** Contour vertices are roughly one grid node apart, so their count stands in for length. */
 const LABEL_SPACING_VERTEX_COUNT = 8;
+/** Every second vertex gives a distance to within a grid node. */
+const CLEARANCE_VERTEX_STEP = 2;
 
 function measureClearanceM(
   x: number,
@@ -12,7 +14,11 @@ function measureClearanceM(
 ): number {
   let minSquaredDistance = Infinity;
   for (const line of lines) {
-    for (let index = 0; index < line.length; index += 2) {
+    for (
+      let index = 0;
+      index < line.length;
+      index += 2 * CLEARANCE_VERTEX_STEP
+    ) {
       const dx = line[index] - x;
       const dy = line[index + 1] - y;
       const squaredDistance = dx * dx + dy * dy;
@@ -24,14 +30,16 @@ function measureClearanceM(
   return Math.sqrt(minSquaredDistance);
 }
 
-/** Evenly spaced candidates along each line of a tile. */
+/** Evenly spaced candidates along each line of a tile. `contours` ascend by level. */
 export function createLabelCandidates(
   contours: Contour[],
   outlines: Contour['lines'],
 ): ContourLabel[] {
-  return contours.flatMap(({level, isMajor, lines}) => {
+  return contours.flatMap(({level, isMajor, lines}, levelIndex) => {
+    // Any other level lies behind an adjacent one.
     const otherLines = [
-      ...contours.flatMap(other => (other.level === level ? [] : other.lines)),
+      ...(contours[levelIndex - 1]?.lines ?? []),
+      ...(contours[levelIndex + 1]?.lines ?? []),
       ...outlines,
     ];
     return lines.flatMap(line =>

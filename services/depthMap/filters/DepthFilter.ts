@@ -1,49 +1,39 @@
 import {MAX_MAPPED_DEPTH_M} from '../../../models/depthMap';
-import {getSeparationM, type Sample, type SampleSink} from './Sample';
-
-// Consecutive depths are continuous when they differ by less than the sum of these three terms.
-const STEP_TOLERANCE_M = 1;
-const STEP_TOLERANCE_RATIO = 0.2;
-const MAX_SLOPE = 0.5;
+import {
+  createRun,
+  extendRun,
+  isContinuous,
+  isFalseBottom,
+  type Run,
+} from './Run';
+import {getSeparationM, isWithin, type Sample, type SampleSink} from './Sample';
+import {selectBottomRuns, type WeedSize} from './selectBottomRuns';
 
 /** Soundings farther apart say nothing about each other. */
 const MAX_RELATED_DISTANCE_M = 60;
-/** Fish, weed and false locks end within this distance; a real ledge does not. */
+/** Fish and false locks end within this distance, so a longer run is the bottom. */
 const CONFIRMATION_DISTANCE_M = 12;
-/** A sonar out of the water reports a flat bottom, far deeper than this. */
-export const MIN_FALSE_BOTTOM_DEPTH_M = 15;
-/** Relief that proves a deep bottom real: at the start of a track, and after a jump as a ratio of its depth. */
-const MIN_RELIEF_M = 0.05;
-const MIN_RELIEF_RATIO = 0.06;
-const MAX_RUN_SAMPLE_COUNT = 2000;
-
-/** Mutually continuous samples that do not continue the accepted bottom. */
-interface Run {
-  samples: Sample[];
-  minDepthM: number;
-  maxDepthM: number;
-}
+/** In weed, a sonar that pings once a second can miss the bottom for this long. */
+const WEED_CONFIRMATION_DISTANCE_M = 30;
+const MAX_RUN_COUNT_WITHOUT_WEED = 4;
+// Where no run is confirmed, the pending ones are decided in batches of this size.
+const MAX_PENDING_DISTANCE_M = 60;
+const MAX_PENDING_RUN_COUNT = 150;
 
 export function hasMappableDepth({depthM}: Sample): boolean {
   return depthM > 0 && depthM <= MAX_MAPPED_DEPTH_M;
 }
 
-function isContinuous(from: Sample, to: Sample): boolean {
-  const stepM = Math.abs(to.depthM - from.depthM);
-  return (
-    stepM <= STEP_TOLERANCE_M ||
-    stepM <=
-      STEP_TOLERANCE_M +
-        STEP_TOLERANCE_RATIO * Math.min(from.depthM, to.depthM) +
-        MAX_SLOPE * getSeparationM(from, to)
-  );
-}
-
-/** Drops missing depths, spikes, and the false bottom of a sonar that is out of the water. */
+/**
+ * Drops missing depths, fish, weed, second echoes and the false bottom of a sonar out
+ * of the water. After a jump in depth it holds samples back until it can tell them apart.
+ */
 export class DepthFilter implements SampleSink {
   private previous: Sample | null = null;
-  private lastAccepted: Sample | null = null;
-  private run: Run | null = null;
+  /** The last sample that was output. */
+  private bottom: Sample | null = null;
+  private runs: Run[] = [];
+  private weed: WeedSize | null = null;
 
   constructor(private readonly output: SampleSink) {}
 
@@ -51,21 +41,18 @@ export class DepthFilter implements SampleSink {
     if (!hasMappableDepth(sample)) {
       return;
     }
-    const {previous} = this;
+    const {previous, runs} = this;
     this.previous = sample;
-    if (previous && getSeparationM(previous, sample) > MAX_RELATED_DISTANCE_M) {
+    if (!previous || !isWithin(previous, sample, MAX_RELATED_DISTANCE_M)) {
       this.endTrack();
-    }
-
-    if (this.run && previous && isContinuous(previous, sample)) {
-      this.extendRun(this.run, sample);
-    } else if (this.lastAccepted && isContinuous(this.lastAccepted, sample)) {
-      this.run = null;
-      this.lastAccepted = sample;
+      this.runs = [createRun(sample)];
+    } else if (!isContinuous(previous, sample)) {
+      this.startRun(sample);
+    } else if (runs.length === 0) {
+      this.bottom = sample;
       this.output.add(sample);
     } else {
-      const {depthM} = sample;
-      this.run = {samples: [sample], minDepthM: depthM, maxDepthM: depthM};
+      this.continueRun(runs[runs.length - 1], sample);
     }
   }
 
@@ -74,40 +61,54 @@ export class DepthFilter implements SampleSink {
     this.output.finish();
   }
 
-  private extendRun(run: Run, sample: Sample): void {
-    if (run.samples.length < MAX_RUN_SAMPLE_COUNT) {
-      run.samples.push(sample);
-    }
-    run.minDepthM = Math.min(run.minDepthM, sample.depthM);
-    run.maxDepthM = Math.max(run.maxDepthM, sample.depthM);
+  private startRun(sample: Sample): void {
+    const {runs} = this;
     if (
-      getSeparationM(run.samples[0], sample) >= CONFIRMATION_DISTANCE_M &&
-      !this.isFalseBottom(run)
+      runs.length >= MAX_PENDING_RUN_COUNT ||
+      (runs.length > MAX_RUN_COUNT_WITHOUT_WEED &&
+        getSeparationM(runs[0].first, sample) > MAX_PENDING_DISTANCE_M)
     ) {
-      run.samples.forEach(member => this.output.add(member));
-      this.lastAccepted = sample;
-      this.run = null;
+      this.resolveRuns(null);
+    }
+    this.runs.push(createRun(sample));
+  }
+
+  private continueRun(run: Run, sample: Sample): void {
+    extendRun(run, sample);
+    const mayBeWeed =
+      this.weed !== null || this.runs.length > MAX_RUN_COUNT_WITHOUT_WEED;
+    if (
+      getSeparationM(run.first, sample) >=
+        (mayBeWeed ? WEED_CONFIRMATION_DISTANCE_M : CONFIRMATION_DISTANCE_M) &&
+      !isFalseBottom(run, this.bottom)
+    ) {
+      this.runs.pop();
+      this.resolveRuns(run.first);
+      this.outputRun(run);
+      this.weed = null;
     }
   }
 
-  private isFalseBottom({samples, minDepthM, maxDepthM}: Run): boolean {
-    if (minDepthM < MIN_FALSE_BOTTOM_DEPTH_M || samples.length === 1) {
-      return false;
-    }
-    const isAfterDeepJump =
-      this.lastAccepted !== null && minDepthM > 1.5 * this.lastAccepted.depthM;
-    const minReliefM = isAfterDeepJump
-      ? MIN_RELIEF_RATIO * minDepthM
-      : MIN_RELIEF_M;
-    return maxDepthM - minDepthM < minReliefM;
+  /** `after` is the confirmed bottom behind the pending runs, if there is one. */
+  private resolveRuns(after: Sample | null): void {
+    const {bottomRuns, weed} = selectBottomRuns(
+      this.runs.filter(run => !isFalseBottom(run, this.bottom)),
+      this.bottom,
+      after,
+      this.weed,
+    );
+    bottomRuns.forEach(run => this.outputRun(run));
+    this.runs = [];
+    this.weed = weed;
   }
 
-  /** A track too short to confirm itself is kept when nothing contradicts it. */
+  private outputRun({samples, last}: Run): void {
+    samples.forEach(sample => this.output.add(sample));
+    this.bottom = last;
+  }
+
   private endTrack(): void {
-    if (this.run && !this.lastAccepted && !this.isFalseBottom(this.run)) {
-      this.run.samples.forEach(sample => this.output.add(sample));
-    }
-    this.run = null;
-    this.lastAccepted = null;
+    this.resolveRuns(null);
+    this.bottom = null;
   }
 }

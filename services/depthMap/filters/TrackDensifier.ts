@@ -4,6 +4,10 @@ import {getSeparationM, type Sample, type SampleSink} from './Sample';
 const STEP_M = 2;
 /** Over a longer gap the boat may not have gone straight. */
 const MAX_GAP_M = 25;
+/** A shorter gap holds no land. */
+const MIN_LAND_GAP_M = 6;
+/** Exact in binary, so that weights add up without rounding. */
+const FILL_WEIGHT = 1 / 64;
 
 /**
  * Fills short gaps along a track, left by a lost bottom lock or a sparse log.
@@ -12,22 +16,24 @@ const MAX_GAP_M = 25;
  */
 export class TrackDensifier implements SampleSink {
   private previous: Sample | null = null;
+  /** Two earlier samples about a step apart; the older one gives the slope before a gap. */
+  private newerMark: Sample | null = null;
+  private olderMark: Sample | null = null;
+  private distanceFromMarkM = 0;
 
   constructor(private readonly output: SampleSink) {}
 
   add(sample: Sample): void {
     const from = this.previous ?? sample;
     const gapM = getSeparationM(from, sample);
-    const stepCount = gapM <= MAX_GAP_M ? Math.floor(gapM / STEP_M) : 0;
-    for (let step = 1; step < stepCount; step++) {
-      const fraction = step / stepCount;
-      this.output.add({
-        x: interpolate(from.x, sample.x, fraction),
-        y: interpolate(from.y, sample.y, fraction),
-        timeMs: interpolate(from.timeMs, sample.timeMs, fraction),
-        depthM: interpolate(from.depthM, sample.depthM, fraction),
-        hardness: interpolate(from.hardness, sample.hardness, fraction),
-      });
+    if (gapM >= 2 * STEP_M && gapM <= MAX_GAP_M && !this.isLand(from, gapM)) {
+      this.fillGap(from, sample, Math.floor(gapM / STEP_M));
+    }
+    this.distanceFromMarkM += gapM;
+    if (this.distanceFromMarkM >= STEP_M / 2) {
+      this.olderMark = this.newerMark;
+      this.newerMark = sample;
+      this.distanceFromMarkM = 0;
     }
     this.previous = sample;
     this.output.add(sample);
@@ -35,5 +41,30 @@ export class TrackDensifier implements SampleSink {
 
   finish(): void {
     this.output.finish();
+  }
+
+  /** Whether the bottom rises steeply enough to surface in the gap after `from`. */
+  private isLand(from: Sample, gapM: number): boolean {
+    const {olderMark} = this;
+    return (
+      gapM >= MIN_LAND_GAP_M &&
+      olderMark !== null &&
+      (olderMark.depthM - from.depthM) * (gapM / 2) >
+        from.depthM * getSeparationM(olderMark, from)
+    );
+  }
+
+  private fillGap(from: Sample, to: Sample, stepCount: number): void {
+    for (let step = 1; step < stepCount; step++) {
+      const fraction = step / stepCount;
+      this.output.add({
+        x: interpolate(from.x, to.x, fraction),
+        y: interpolate(from.y, to.y, fraction),
+        timeMs: interpolate(from.timeMs, to.timeMs, fraction),
+        depthM: interpolate(from.depthM, to.depthM, fraction),
+        hardness: interpolate(from.hardness, to.hardness, fraction),
+        weight: FILL_WEIGHT,
+      });
+    }
   }
 }

@@ -1,18 +1,18 @@
 import type {Point} from '../../../models/geometry';
-import {getSeparationM, type Sample} from './Sample';
+import {getSeparationM, isWithin, type Sample} from './Sample';
 
-/** A shorter step is GPS jitter or a dense track, whatever its direction. */
-const MAX_JITTER_M = 2;
+/** A shorter step is GPS wander or a dense track, whatever its direction. */
+const MAX_JITTER_M = 15;
 /** Real tracks have about 5% at most, through sharp turns and GPS glitches; shuffled points have 67%. */
 const MAX_OFF_TRACK_SHARE = 0.1;
 const SORT_KEYS = ['x', 'y', 'depthM'] as const;
 
 /** On a track, `first` and `third` are the farthest apart of three consecutive points. */
 function isTrackStep(first: Point, second: Point, third: Point): boolean {
-  const stepM = getSeparationM(second, third);
-  if (stepM <= MAX_JITTER_M) {
+  if (isWithin(second, third, MAX_JITTER_M)) {
     return true;
   }
+  const stepM = getSeparationM(second, third);
   const spanM = getSeparationM(first, third);
   return spanM >= stepM && spanM >= getSeparationM(first, second);
 }

@@ -1,76 +1,63 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
-import {clamp} from '../../../models/math';
-import {type Cell, CellStore} from './CellStore';
+import type {ScanCells} from '../reduction/ScanCells';
+import {findChangedNodes} from './findChangedNodes';
 import {
-  createEmptyRectangle,
   createField,
   expandRectangle,
   type Field,
   getTileAddress,
   getTileKey,
   getTileRectangle,
-  includePoint,
   listTilesIn,
   NODE_SPACING_M,
   TILE_NODE_COUNT,
   type TileAddress,
   VALUE_BUFFER_M,
 } from './grid';
-import {MAX_GAP_M} from './isWater';
+import {listVerticesAround} from './listVerticesAround';
+import {
+  type CellSource,
+  mergeCells,
+  type Quantity,
+  type Vertex,
+} from './mergeCells';
 import {rasterize} from './rasterize';
 import {PADDING_NODE_COUNT, smoothField} from './smoothField';
-import {createSurfaceTile, sampleTile, type SurfaceTile} from './SurfaceTile';
+import {
+  createSurfaceTile,
+  sampleTile,
+  type SurfaceSample,
+  type SurfaceTile,
+} from './SurfaceTile';
 import {type Mesh, triangulate} from './triangulate';
 
-/** A band excludes its upper limit. */
-const MAX_BAND_FRACTION = 0.99;
 const EMPTY_RASTER = createField(TILE_NODE_COUNT);
+/** A triangle that leaves a tile changes a node at most this far from its border. */
+const TRIANGLE_REACH_M = 2 * NODE_SPACING_M;
 
-/** Grows `bounds` by the shapes, of `size` cells each, that have a changed cell. */
-function includeChangedShapes(
-  bounds: Rectangle,
-  cells: Cell[],
-  size: number,
-  changedCells: Set<Cell>,
-): void {
-  for (let index = 0; index < cells.length; index++) {
-    if (changedCells.has(cells[index])) {
-      const end = index - (index % size) + size;
-      for (let member = end - size; member < end; member++) {
-        includePoint(bounds, cells[member].x, cells[member].y);
-      }
-      index = end - 1;
-    }
-  }
+export interface SurfaceScan {
+  /** Changes when the scan's soundings do. */
+  key: string;
+  cells: ScanCells;
+  depthOffsetM: number;
 }
 
-function findChangedNodes(
-  before: Field,
-  after: Field,
-  {minX, minY}: Rectangle,
-): Rectangle {
-  const bounds = createEmptyRectangle();
-  const isChanged = (node: number): boolean =>
-    before.coverage[node] !== after.coverage[node] ||
-    !Object.is(before.values[node], after.values[node]);
-  for (let row = 0; row < TILE_NODE_COUNT; row++) {
-    const start = row * TILE_NODE_COUNT;
-    let first = 0;
-    let last = TILE_NODE_COUNT - 1;
-    while (first <= last && !isChanged(start + first)) {
-      first++;
-    }
-    while (last > first && !isChanged(start + last)) {
-      last--;
-    }
-    if (first <= last) {
-      const y = minY + row * NODE_SPACING_M;
-      includePoint(bounds, minX + first * NODE_SPACING_M, y);
-      includePoint(bounds, minX + last * NODE_SPACING_M, y);
-    }
-  }
-  return bounds;
+/** Every stage of one tile, as the disk cache stores it. Immutable. */
+export interface TileState {
+  address: TileAddress;
+  /** Identifies the scans and offsets that `vertices` were merged from. */
+  sourceKey: string;
+  vertices: Vertex[];
+  raster: Field;
+  /** Null when nothing is painted. */
+  smoothed: SurfaceTile | null;
+}
+
+interface TileInput {
+  address: TileAddress;
+  sourceKey: string;
+  sources: CellSource[];
 }
 
 /** Tiles keyed by `getTileKey`. */
@@ -82,100 +69,144 @@ function addTiles(tiles: TileSet, bounds: Rectangle, marginM: number): void {
   }
 }
 
-/** One quantity over a water: cell means, triangulated, sampled on a grid and smoothed, tile by tile. */
+/** One quantity over a water: cells merged, triangulated, sampled on a grid and smoothed, tile by tile. */
 export class Surface {
-  readonly cells = new CellStore();
-  readonly tiles = new Map<string, SurfaceTile>();
-  private readonly rasters = new Map<string, Field>();
+  readonly tiles = new Map<string, TileState>();
 
-  /** Rebuilds the tiles that new soundings affect. Yields its progress in [0, 1] after each step. */
-  *update(): Generator<number> {
-    const touchedCount = this.cells.touchedTileCount;
-    const rasterizedKeys = new Set<string>();
-    const influencedTiles: TileSet = new Map();
-    const staleTiles: TileSet = new Map();
+  constructor(readonly quantity: Quantity) {}
 
-    for (const {address, cells} of this.cells.takeChanges()) {
-      const mesh = this.triangulateArea(getTileRectangle(address));
-      const progress = (0.7 * rasterizedKeys.size) / touchedCount;
-      yield progress;
-      this.rasterizeTile(address, mesh, staleTiles);
-      rasterizedKeys.add(getTileKey(address));
-      const influence = createEmptyRectangle();
-      includeChangedShapes(influence, mesh.triangles, 3, cells);
-      includeChangedShapes(influence, mesh.edges, 2, cells);
-      addTiles(influencedTiles, influence, VALUE_BUFFER_M);
-      yield progress;
+  /** The painted tiles. */
+  listSmoothedTiles(): SurfaceTile[] {
+    return [...this.tiles.values()].flatMap(tile => tile.smoothed ?? []);
+  }
+
+  /** Makes the next update rebuild a tile whose cached state was lost. */
+  invalidateTile(address: TileAddress): void {
+    this.updateTile(address, {sourceKey: 'invalid'});
+  }
+
+  /** Rebuilds the tiles whose scans or offsets changed. Yields its progress in [0, 1] after each step. */
+  *update(scans: SurfaceScan[]): Generator<number> {
+    const changedInputs = [...this.listInputs(scans)].filter(
+      ([key, {sourceKey}]) => this.tiles.get(key)?.sourceKey !== sourceKey,
+    );
+    const changedTiles: TileSet = new Map();
+    for (const [key, {address, sourceKey, sources}] of changedInputs) {
+      const vertices = mergeCells(sources, address, this.quantity);
+      this.updateTile(address, {sourceKey, vertices});
+      changedTiles.set(key, address);
+      yield (0.2 * changedTiles.size) / changedInputs.length;
     }
 
-    for (const [key, address] of influencedTiles) {
-      if (!rasterizedKeys.has(key)) {
-        this.rasterizeTile(
-          address,
-          this.triangulateArea(getTileRectangle(address)),
-          staleTiles,
-        );
-        yield 0.7;
+    const reachedTiles: TileSet = new Map();
+    const staleTiles = new Map(changedTiles);
+    let rasterizedCount = 0;
+    for (const address of changedTiles.values()) {
+      const progress = 0.2 + (0.6 * rasterizedCount++) / changedTiles.size;
+      const changes = yield* this.rasterizeTile(address, staleTiles, progress);
+      addTiles(reachedTiles, changes, TRIANGLE_REACH_M);
+    }
+    for (const [key, address] of reachedTiles) {
+      if (!changedTiles.has(key)) {
+        yield* this.rasterizeTile(address, staleTiles, 0.8);
       }
     }
 
     let smoothedCount = 0;
-    for (const [key, address] of staleTiles) {
-      const tile = createSurfaceTile(
-        address,
-        smoothField(address, this.rasters),
-      );
-      if (tile) {
-        this.tiles.set(key, tile);
-      } else {
-        this.tiles.delete(key);
-      }
-      yield 0.7 + (0.3 * ++smoothedCount) / staleTiles.size;
+    for (const address of staleTiles.values()) {
+      const field = smoothField(address, key => this.tiles.get(key)?.raster);
+      this.updateTile(address, {smoothed: createSurfaceTile(address, field)});
+      yield 0.8 + (0.2 * ++smoothedCount) / staleTiles.size;
     }
+    this.removeEmptyTiles();
   }
 
-  /**
-   * Null where unpainted. Smoothing rounds off small features, so the value comes
-   * from the triangulation itself, limited to the band of width `interval` that
-   * is drawn at `point`.
-   */
-  getValue({x, y}: Point, interval: number): number | null {
-    const tile = this.tiles.get(getTileKey(getTileAddress(x, y)));
-    const drawnValue = tile ? sampleTile(tile, x, y) : null;
-    if (drawnValue === null) {
-      return null;
-    }
+  /** The surface as it is drawn; null where unpainted. It costs a few array reads. */
+  getDrawnSample({x, y}: Point): SurfaceSample | null {
+    const tile = this.tiles.get(getTileKey(getTileAddress(x, y)))?.smoothed;
+    return tile ? sampleTile(tile, x, y) : null;
+  }
+
+  /** The grid rounds off small features, so this reads the triangulation itself. NaN far from it. */
+  getExactValue({x, y}: Point): number {
     const point = {minX: x, minY: y, maxX: x, maxY: y};
     const mesh = this.triangulateArea(expandRectangle(point, VALUE_BUFFER_M));
     // The first node of a raster is at the corner of its rectangle.
-    const [value] = rasterize(mesh, point).values;
-    const level = Math.floor(drawnValue / interval) * interval;
-    return Number.isNaN(value)
-      ? drawnValue
-      : clamp(value, level, level + MAX_BAND_FRACTION * interval);
+    return rasterize(mesh, point).values[0];
+  }
+
+  /** Includes the tiles that no scan covers any more. */
+  private listInputs(scans: SurfaceScan[]): Map<string, TileInput> {
+    const inputs = new Map<string, TileInput>();
+    this.tiles.forEach(({address}, key) =>
+      inputs.set(key, {address, sourceKey: '', sources: []}),
+    );
+    for (const {key: scanKey, cells, depthOffsetM} of scans) {
+      const scanSourceKey = `${scanKey}@${depthOffsetM}#`;
+      cells.forEach(({address, revision, hasHardness, records}, key) => {
+        if (hasHardness || this.quantity === 'depth') {
+          const input = inputs.get(key) ?? {
+            address,
+            sourceKey: '',
+            sources: [],
+          };
+          input.sourceKey += `${scanSourceKey}${revision};`;
+          input.sources.push({records, depthOffsetM});
+          inputs.set(key, input);
+        }
+      });
+    }
+    return inputs;
+  }
+
+  private updateTile(address: TileAddress, changes: Partial<TileState>): void {
+    const key = getTileKey(address);
+    const tile = this.tiles.get(key) ?? {
+      address,
+      sourceKey: '',
+      vertices: [],
+      raster: EMPTY_RASTER,
+      smoothed: null,
+    };
+    this.tiles.set(key, {...tile, ...changes});
+  }
+
+  private removeEmptyTiles(): void {
+    this.tiles.forEach(({sourceKey, raster, smoothed}, key) => {
+      if (
+        sourceKey === '' &&
+        !smoothed &&
+        (raster === EMPTY_RASTER || raster.values.every(Number.isNaN))
+      ) {
+        this.tiles.delete(key);
+      }
+    });
   }
 
   private triangulateArea(rectangle: Rectangle): Mesh {
     return triangulate(
-      this.cells.listCellsAround(rectangle, MAX_GAP_M),
+      listVerticesAround(rectangle, key => this.tiles.get(key)?.vertices),
       expandRectangle(rectangle, VALUE_BUFFER_M),
     );
   }
 
-  private rasterizeTile(
+  /** Returns the bounds of the nodes that changed, and adds the tiles that depend on them to `staleTiles`. */
+  private *rasterizeTile(
     address: TileAddress,
-    mesh: Mesh,
     staleTiles: TileSet,
-  ): void {
-    const key = getTileKey(address);
+    progress: number,
+  ): Generator<number, Rectangle> {
     const rectangle = getTileRectangle(address);
+    const mesh = this.triangulateArea(rectangle);
+    yield progress;
     const raster = rasterize(mesh, rectangle);
-    const before = this.rasters.get(key) ?? EMPTY_RASTER;
-    this.rasters.set(key, raster);
-    addTiles(
-      staleTiles,
-      findChangedNodes(before, raster, rectangle),
-      PADDING_NODE_COUNT * NODE_SPACING_M,
-    );
+    const before = this.tiles.get(getTileKey(address))?.raster ?? EMPTY_RASTER;
+    const changes = findChangedNodes(before, raster, rectangle);
+    if (changes.minX <= changes.maxX) {
+      this.updateTile(address, {raster});
+      addTiles(staleTiles, changes, PADDING_NODE_COUNT * NODE_SPACING_M);
+    }
+    yield progress;
+    return changes;
   }
 }

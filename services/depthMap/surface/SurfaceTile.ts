@@ -18,6 +18,7 @@ export interface SurfaceTile {
   field: Field;
   paintedArea: Rectangle;
   paintedNodeCount: number;
+  hasInterpolatedNodes: boolean;
   minValue: number;
   maxValue: number;
   maxPoint: Point;
@@ -28,10 +29,11 @@ export function createSurfaceTile(
   address: TileAddress,
   field: Field,
 ): SurfaceTile | null {
-  const {values, coverage} = field;
+  const {values, coverage, measuredCoverage} = field;
   const {minX, minY} = getTileRectangle(address);
   const paintedArea = createEmptyRectangle();
   let paintedNodeCount = 0;
+  let hasInterpolatedNodes = false;
   let minValue = Infinity;
   let maxValue = -Infinity;
   let maxPoint = {x: minX, y: minY};
@@ -49,6 +51,7 @@ export function createSurfaceTile(
       if (row < TILE_NODE_COUNT && column < TILE_NODE_COUNT) {
         paintedNodeCount++;
       }
+      hasInterpolatedNodes ||= measuredCoverage[node] <= 0;
       const value = values[node];
       if (value < minValue) {
         minValue = value;
@@ -71,13 +74,18 @@ export function createSurfaceTile(
     field,
     paintedArea,
     paintedNodeCount,
+    hasInterpolatedNodes,
     minValue,
     maxValue,
     maxPoint,
   };
 }
 
-function sampleBilinear(nodes: Float32Array, x: number, y: number): number {
+function sampleBilinear(
+  nodes: ArrayLike<number>,
+  x: number,
+  y: number,
+): number {
   const column = Math.min(Math.floor(x), TILE_NODE_COUNT - 1);
   const row = Math.min(Math.floor(y), TILE_NODE_COUNT - 1);
   const south = row * SMOOTH_NODE_COUNT + column;
@@ -89,16 +97,22 @@ function sampleBilinear(nodes: Float32Array, x: number, y: number): number {
   );
 }
 
-/** The value at a point of the tile; null where unpainted. */
+export interface SurfaceSample {
+  value: number;
+  isMeasured: boolean;
+}
+
+/** Null where unpainted. */
 export function sampleTile(
   {address, field}: SurfaceTile,
   x: number,
   y: number,
-): number | null {
+): SurfaceSample | null {
   const {minX, minY} = getTileRectangle(address);
   const column = (x - minX) / NODE_SPACING_M;
   const row = (y - minY) / NODE_SPACING_M;
   const value = sampleBilinear(field.values, column, row);
   const isPainted = sampleBilinear(field.coverage, column, row) > 0;
-  return isPainted && !Number.isNaN(value) ? value : null;
+  const isMeasured = sampleBilinear(field.measuredCoverage, column, row) > 0;
+  return isPainted && !Number.isNaN(value) ? {value, isMeasured} : null;
 }

@@ -1,8 +1,8 @@
-import type {Cell} from './CellStore';
+import type {Vertex} from './mergeCells';
 
-/** Delaunator's half-edge arrays. The corners of the surrounding frame have a `count` of 0 and NaN values. */
+/** Delaunator's half-edge arrays. The corners of the surrounding frame have NaN values. */
 export interface Triangulation {
-  vertices: Cell[];
+  vertices: Vertex[];
   triangles: Uint32Array;
   halfedges: Int32Array;
 }

@@ -1,17 +1,17 @@
-import {MIN_FALSE_BOTTOM_DEPTH_M} from '../filters/DepthFilter';
-import type {Cell} from './CellStore';
+import {MIN_FALSE_BOTTOM_DEPTH_M} from '../filters/Run';
+import type {Vertex} from './mergeCells';
 import {getNextEdge, type Triangulation} from './Triangulation';
 
 const SPIKE_DEPTH_RATIO = 3;
 
 /**
- * Lone false bottoms: cells far deeper than all their neighbours. The depth
+ * Lone false bottoms: vertices far deeper than all their neighbours. The depth
  * filter cannot see them among scattered soundings, which form no track.
  */
-export function findSpikes({vertices, triangles}: Triangulation): Set<Cell> {
-  const isDeep = (cell: Cell): boolean =>
-    cell.depthM >= MIN_FALSE_BOTTOM_DEPTH_M;
-  const spikes = new Set<Cell>();
+export function findSpikes({vertices, triangles}: Triangulation): Set<Vertex> {
+  const isDeep = (vertex: Vertex): boolean =>
+    vertex.depthM >= MIN_FALSE_BOTTOM_DEPTH_M;
+  const spikes = new Set<Vertex>();
   if (!vertices.some(isDeep)) {
     return spikes;
   }
@@ -22,14 +22,14 @@ export function findSpikes({vertices, triangles}: Triangulation): Set<Cell> {
       deepestNeighboursM[from] = depthM;
     }
   });
-  vertices.forEach((cell, index) => {
+  vertices.forEach((vertex, index) => {
     const neighbourM = deepestNeighboursM[index];
     if (
-      isDeep(cell) &&
+      isDeep(vertex) &&
       neighbourM > 0 &&
-      cell.depthM > SPIKE_DEPTH_RATIO * neighbourM
+      vertex.depthM > SPIKE_DEPTH_RATIO * neighbourM
     ) {
-      spikes.add(cell);
+      spikes.add(vertex);
     }
   });
   return spikes;

@@ -20,16 +20,22 @@ export interface TileAddress {
 export interface Field {
   /** NaN far from any sounding. */
   values: Float32Array;
-  /** Distance inside the painted edge, capped at `EDGE_BUFFER_M`; negative outside. */
-  coverage: Float32Array;
+  /** Distance inside the painted edge, from `MIN_COVERAGE` to `MAX_COVERAGE`; negative outside. */
+  coverage: Int8Array;
+  /** The same for the edge of the measured area. */
+  measuredCoverage: Int8Array;
 }
+
+/** Coverage is in whole decimetres. */
+export const COVERAGE_PER_M = 10;
+export const MAX_COVERAGE = EDGE_BUFFER_M * COVERAGE_PER_M;
+export const MIN_COVERAGE = (EDGE_BUFFER_M - VALUE_BUFFER_M) * COVERAGE_PER_M;
 
 export function createField(nodeCount: number): Field {
   return {
     values: new Float32Array(nodeCount ** 2).fill(NaN),
-    coverage: new Float32Array(nodeCount ** 2).fill(
-      EDGE_BUFFER_M - VALUE_BUFFER_M,
-    ),
+    coverage: new Int8Array(nodeCount ** 2).fill(MIN_COVERAGE),
+    measuredCoverage: new Int8Array(nodeCount ** 2).fill(MIN_COVERAGE),
   };
 }
 

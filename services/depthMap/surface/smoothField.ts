@@ -1,18 +1,18 @@
 import {
   createField,
-  EDGE_BUFFER_M,
   type Field,
   getTileKey,
   TILE_NODE_COUNT,
   type TileAddress,
 } from './grid';
 
-const PASS_COUNT = 2;
-/** Nodes of the neighbouring tiles that a tile depends on: one per pass, and the shared border. */
-export const PADDING_NODE_COUNT = PASS_COUNT + 1;
+/** Nodes of the neighbouring tiles that a tile depends on: one for the blur, and the shared border. */
+export const PADDING_NODE_COUNT = 2;
 /** Nodes per side of a smoothed field, which shares its border nodes with its neighbours. */
 export const SMOOTH_NODE_COUNT = TILE_NODE_COUNT + 1;
-const WINDOW_NODE_COUNT = SMOOTH_NODE_COUNT + 2 * PASS_COUNT;
+const WINDOW_NODE_COUNT = SMOOTH_NODE_COUNT + 2;
+/** A larger change would lower the crest of a bar. */
+const MAX_VALUE_CHANGE = 0.08;
 
 /** Copies the part of a tile's nodes that falls in the window; the offsets are in window nodes. */
 function copyIntoWindow(
@@ -31,12 +31,17 @@ function copyIntoWindow(
       (row + rowOffset) * WINDOW_NODE_COUNT + columnOffset + firstColumn;
     window.values.set(source.values.subarray(start, end), target);
     window.coverage.set(source.coverage.subarray(start, end), target);
+    window.measuredCoverage.set(
+      source.measuredCoverage.subarray(start, end),
+      target,
+    );
   }
 }
 
 /** 3×3 binomial blur, which drops the outermost nodes. A node next to a NaN keeps its value. */
-function blur(input: Float32Array, inputSize: number): Float32Array {
-  const size = inputSize - 2;
+function blurValues(input: Float32Array): Float32Array {
+  const inputSize = WINDOW_NODE_COUNT;
+  const size = SMOOTH_NODE_COUNT;
   const output = new Float32Array(size * size);
   let target = 0;
   for (let row = 1; row <= size; row++) {
@@ -49,8 +54,15 @@ function blur(input: Float32Array, inputSize: number): Float32Array {
       const eastValue = input[++node];
       const east =
         input[node - inputSize] + 2 * eastValue + input[node + inputSize];
-      const mean = (west + 2 * centre + east) / 16;
-      output[target++] = mean > -Infinity ? mean : value;
+      const change = (west + 2 * centre + east) / 16 - value;
+      output[target++] =
+        change > MAX_VALUE_CHANGE
+          ? value + MAX_VALUE_CHANGE
+          : change >= -MAX_VALUE_CHANGE
+            ? value + change
+            : change < 0
+              ? value - MAX_VALUE_CHANGE
+              : value;
       west = centre;
       centre = east;
       value = eastValue;
@@ -59,12 +71,28 @@ function blur(input: Float32Array, inputSize: number): Float32Array {
   return output;
 }
 
-function blurWindow(window: Float32Array): Float32Array {
-  let nodes = window;
-  for (let pass = 0; pass < PASS_COUNT; pass++) {
-    nodes = blur(nodes, WINDOW_NODE_COUNT - 2 * pass);
+/** The same blur in integers, which an interpreter computes much faster. */
+function blurCoverage(input: Int8Array): Int8Array {
+  const stride = WINDOW_NODE_COUNT;
+  if (!input.some(value => value !== input[0])) {
+    return input.slice(0, SMOOTH_NODE_COUNT ** 2);
   }
-  return nodes;
+  const output = new Int8Array(SMOOTH_NODE_COUNT ** 2);
+  let target = 0;
+  for (let row = 1; row <= SMOOTH_NODE_COUNT; row++) {
+    let node = row * stride;
+    let west = input[node - stride] + 2 * input[node] + input[node + stride];
+    node++;
+    let centre = input[node - stride] + 2 * input[node] + input[node + stride];
+    for (const end = node + SMOOTH_NODE_COUNT; node++ < end;) {
+      const east =
+        input[node - stride] + 2 * input[node] + input[node + stride];
+      output[target++] = (west + 2 * centre + east + 8) >> 4;
+      west = centre;
+      centre = east;
+    }
+  }
+  return output;
 }
 
 /**
@@ -73,12 +101,12 @@ function blurWindow(window: Float32Array): Float32Array {
  */
 export function smoothField(
   address: TileAddress,
-  rasters: ReadonlyMap<string, Field>,
+  getRaster: (key: string) => Field | undefined,
 ): Field {
   const window = createField(WINDOW_NODE_COUNT);
   for (const rowStep of [-1, 0, 1]) {
     for (const columnStep of [-1, 0, 1]) {
-      const source = rasters.get(
+      const source = getRaster(
         getTileKey({
           column: address.column + columnStep,
           row: address.row + rowStep,
@@ -88,17 +116,15 @@ export function smoothField(
         copyIntoWindow(
           window,
           source,
-          PASS_COUNT + columnStep * TILE_NODE_COUNT,
-          PASS_COUNT + rowStep * TILE_NODE_COUNT,
+          1 + columnStep * TILE_NODE_COUNT,
+          1 + rowStep * TILE_NODE_COUNT,
         );
       }
     }
   }
-  const isInterior = window.coverage.every(value => value === EDGE_BUFFER_M);
   return {
-    values: blurWindow(window.values),
-    coverage: isInterior
-      ? new Float32Array(SMOOTH_NODE_COUNT ** 2).fill(EDGE_BUFFER_M)
-      : blurWindow(window.coverage),
+    values: blurValues(window.values),
+    coverage: blurCoverage(window.coverage),
+    measuredCoverage: blurCoverage(window.measuredCoverage),
   };
 }

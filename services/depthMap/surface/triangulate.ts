@@ -1,94 +1,182 @@
 import Delaunator from 'delaunator';
 
 import type {Rectangle} from '../../../models/depthMap';
-import type {Cell} from './CellStore';
+import {type BankCache, type Circle, findLand, type Land} from './findLand';
 import {findSpikes} from './findSpikes';
 import {expandRectangle} from './grid';
-import {isWater, MAX_GAP_M} from './isWater';
-import {getNextEdge} from './Triangulation';
+import type {Vertex} from './mergeCells';
+import {getNextEdge, type Triangulation} from './Triangulation';
 
+/** Diameter of the widest circle without soundings that is painted: passes 50 m apart, with GPS jitter. */
+export const MAX_GAP_M = 60;
+/** The same for the area that counts as measured: passes 20 m apart, with GPS jitter. */
+const MAX_MEASURED_GAP_M = 28;
 /** Soundings up to this far apart are joined even when they form no triangle. */
 const MAX_TRACK_STEP_M = 25;
+/** Up to this distance, the track between them counts as measured. */
+const MAX_MEASURED_STEP_M = 12;
+/** An interpreter triangulates integers faster than fractions. */
+const COORDINATE_UNITS_PER_M = 32;
 
+// Kinds of triangle.
+const OUTSIDE_AREA = 0;
+const UNPAINTED = 1;
+const INTERPOLATED = 2;
+const MEASURED = 3;
+
+/** Triangles have three vertices each, and edges two. */
 export interface Mesh {
-  /** Painted triangles, three cells each. */
-  triangles: Cell[];
-  /** The rim of the painted triangles and the tracks outside them, two cells each. */
-  edges: Cell[];
+  measuredTriangles: Vertex[];
+  interpolatedTriangles: Vertex[];
+  /** Edges are the rim of the painted triangles and the tracks outside them. A lone vertex is both ends of one. */
+  measuredEdges: Vertex[];
+  interpolatedEdges: Vertex[];
+  /** The corners of the interpolated triangles and edges, around which the depth is measured. */
+  gapVertices: Vertex[];
+  land: Land[];
 }
 
-/** Far corners that make every cell an interior vertex, even on a straight track. */
-function createFrame(area: Rectangle): Cell[] {
+/** Far corners that make every vertex an interior one, even on a straight track. */
+function createFrame(area: Rectangle): Vertex[] {
   const {minX, minY, maxX, maxY} = expandRectangle(area, 4 * MAX_GAP_M);
   return [
     [minX, minY],
     [maxX, minY],
     [maxX, maxY],
     [minX, maxY],
-  ].map(([x, y]) => ({x, y, value: NaN, depthM: NaN, count: 0, built: null}));
+  ].map(([x, y]) => ({x, y, value: NaN, depthM: NaN}));
 }
 
-/** Cohen–Sutherland outcode: shapes whose vertices share a bit lie outside `area`. */
-function getOutcode({x, y}: Cell, area: Rectangle): number {
-  return (
-    (x < area.minX ? 1 : x > area.maxX ? 2 : 0) |
-    (y < area.minY ? 4 : y > area.maxY ? 8 : 0)
-  );
-}
-
-/** The mesh over `area`. `cells` must cover `MAX_GAP_M` around it. */
-export function triangulate(cells: Cell[], area: Rectangle): Mesh {
-  const vertices = cells.concat(createFrame(area));
-  const coordinates = new Float64Array(2 * vertices.length);
+/** Cohen–Sutherland outcodes: shapes whose vertices share a bit lie outside `area`. */
+function getOutcodes(vertices: Vertex[], area: Rectangle): Uint8Array {
+  const {minX, minY, maxX, maxY} = area;
   const outcodes = new Uint8Array(vertices.length);
-  vertices.forEach((vertex, index) => {
-    coordinates[2 * index] = vertex.x;
-    coordinates[2 * index + 1] = vertex.y;
-    outcodes[index] = getOutcode(vertex, area);
-  });
+  for (let index = 0; index < vertices.length; index++) {
+    const {x, y} = vertices[index];
+    outcodes[index] =
+      (x < minX ? 1 : x > maxX ? 2 : 0) | (y < minY ? 4 : y > maxY ? 8 : 0);
+  }
+  return outcodes;
+}
+
+function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
+  const bx = b.x - a.x;
+  const by = b.y - a.y;
+  const cx = c.x - a.x;
+  const cy = c.y - a.y;
+  const bSquared = bx * bx + by * by;
+  const cSquared = cx * cx + cy * cy;
+  const scale = 0.5 / (bx * cy - by * cx);
+  const x = (cy * bSquared - by * cSquared) * scale;
+  const y = (bx * cSquared - cx * bSquared) * scale;
+  return {x: a.x + x, y: a.y + y, radiusM: Math.sqrt(x * x + y * y)};
+}
+
+function createTriangulation(points: Vertex[], area: Rectangle): Triangulation {
+  const vertices = points.concat(createFrame(area));
+  const coordinates = new Int32Array(2 * vertices.length);
+  for (let index = 0; index < vertices.length; index++) {
+    coordinates[2 * index] = vertices[index].x * COORDINATE_UNITS_PER_M;
+    coordinates[2 * index + 1] = vertices[index].y * COORDINATE_UNITS_PER_M;
+  }
   const {triangles, halfedges} = new Delaunator(coordinates);
   const triangulation = {vertices, triangles, halfedges};
   const spikes = findSpikes(triangulation);
-  if (spikes.size > 0) {
-    return triangulate(
-      cells.filter(cell => !spikes.has(cell)),
-      area,
-    );
-  }
+  return spikes.size === 0
+    ? triangulation
+    : createTriangulation(
+        points.filter(point => !spikes.has(point)),
+        area,
+      );
+}
 
-  const mesh: Mesh = {triangles: [], edges: []};
-  const isUnpainted = new Uint8Array(triangles.length);
-  const unpaintedEdges: number[] = [];
-  for (let edge = 0; edge < triangles.length; edge += 3) {
-    const a = triangles[edge];
-    const b = triangles[edge + 1];
-    const c = triangles[edge + 2];
-    if (outcodes[a] & outcodes[b] & outcodes[c]) {
-      continue;
-    }
-    if (isWater(triangulation, edge)) {
-      mesh.triangles.push(vertices[a], vertices[b], vertices[c]);
-    } else {
-      isUnpainted.fill(1, edge, edge + 3);
-      unpaintedEdges.push(edge, edge + 1, edge + 2);
-    }
-  }
-
+function addEdges(
+  mesh: Mesh,
+  {vertices, triangles, halfedges}: Triangulation,
+  kinds: Uint8Array,
+  outcodes: Uint8Array,
+  unpaintedEdges: number[],
+): void {
+  const loneVertices = new Set<Vertex>();
   for (const edge of unpaintedEdges) {
     const from = triangles[edge];
     const to = triangles[getNextEdge(edge)];
-    if (outcodes[from] & outcodes[to]) {
+    const otherKind = kinds[(halfedges[edge] / 3) | 0];
+    if (
+      outcodes[from] & outcodes[to] ||
+      halfedges[edge] === -1 ||
+      (otherKind === UNPAINTED && from > to)
+    ) {
       continue;
     }
     const a = vertices[from];
     const b = vertices[to];
-    const isRim = !isUnpainted[halfedges[edge]];
-    if (
-      isRim ||
-      (from < to && Math.hypot(b.x - a.x, b.y - a.y) <= MAX_TRACK_STEP_M)
-    ) {
-      mesh.edges.push(a, b);
+    const lengthM = Math.hypot(b.x - a.x, b.y - a.y);
+    if (otherKind === MEASURED || lengthM <= MAX_MEASURED_STEP_M) {
+      mesh.measuredEdges.push(a, b);
+    } else if (otherKind === INTERPOLATED || lengthM <= MAX_TRACK_STEP_M) {
+      mesh.interpolatedEdges.push(a, b);
+    } else {
+      loneVertices.add(a).add(b);
     }
   }
+  for (const vertex of [...mesh.measuredEdges, ...mesh.interpolatedEdges]) {
+    loneVertices.delete(vertex);
+  }
+  for (const vertex of loneVertices) {
+    if (!Number.isNaN(vertex.depthM)) {
+      mesh.measuredEdges.push(vertex, vertex);
+    }
+  }
+}
+
+/** The mesh over `area`. `points` must cover `MAX_GAP_M` around it. */
+export function triangulate(points: Vertex[], area: Rectangle): Mesh {
+  const triangulation = createTriangulation(points, area);
+  const {vertices, triangles} = triangulation;
+  const outcodes = getOutcodes(vertices, area);
+  const banks: BankCache = new Array(vertices.length);
+  const mesh: Mesh = {
+    measuredTriangles: [],
+    interpolatedTriangles: [],
+    measuredEdges: [],
+    interpolatedEdges: [],
+    gapVertices: [],
+    land: [],
+  };
+  const kinds = new Uint8Array(triangles.length / 3).fill(OUTSIDE_AREA);
+  const unpaintedEdges: number[] = [];
+  for (let edge = 0; edge < triangles.length; edge += 3) {
+    if (
+      outcodes[triangles[edge]] &
+      outcodes[triangles[edge + 1]] &
+      outcodes[triangles[edge + 2]]
+    ) {
+      continue;
+    }
+    const a = vertices[triangles[edge]];
+    const b = vertices[triangles[edge + 1]];
+    const c = vertices[triangles[edge + 2]];
+    const circle = getCircumcircle(a, b, c);
+    const isBridged = circle.radiusM <= MAX_GAP_M / 2;
+    const land = findLand(triangulation, banks, edge, circle, isBridged);
+    if (land) {
+      mesh.land.push(land);
+    }
+    if (!isBridged) {
+      kinds[edge / 3] = UNPAINTED;
+      unpaintedEdges.push(edge, edge + 1, edge + 2);
+    } else if (circle.radiusM <= MAX_MEASURED_GAP_M / 2) {
+      kinds[edge / 3] = MEASURED;
+      mesh.measuredTriangles.push(a, b, c);
+    } else {
+      kinds[edge / 3] = INTERPOLATED;
+      mesh.interpolatedTriangles.push(a, b, c);
+    }
+  }
+  addEdges(mesh, triangulation, kinds, outcodes, unpaintedEdges);
+  mesh.gapVertices = [
+    ...new Set(mesh.interpolatedTriangles.concat(mesh.interpolatedEdges)),
+  ];
   return mesh;
 }

@@ -29,7 +29,7 @@ export function deleteAllData(dependencies: BackupDependencies): Promise<void> {
         await files.remove(attachment.directory);
       }
     }
-    depthMaps.clearCache();
+    await depthMaps.clearCache();
     home.clear();
     await currentWater.select(null);
     await settings.reset();

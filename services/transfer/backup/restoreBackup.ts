@@ -63,7 +63,7 @@ export function restoreBackup(
       await currentWater.select(currentWaterId);
     }
     await home.mergeHomes(contents.homes);
-    depthMaps.clearCache();
+    await depthMaps.clearCache();
     return true;
   });
 }

@@ -1,7 +1,6 @@
+import {NOMINAL_PING_INTERVAL_MS} from '../../../models/soundings';
 import type {Task} from '../../core/Task';
 
-/** Stands in for missing or implausible times, because playback needs a time axis. */
-const NOMINAL_INTERVAL_MS = 100;
 const MAX_INTERVAL_MS = 24 * 3_600_000;
 /** A clock change or a midnight is one backward step; rows that are sorted by another column have many. */
 const MAX_BACKWARD_STEP_SHARE = 0.25;
@@ -32,7 +31,7 @@ export async function convertToElapsedTime(
     const isPlausible =
       isInTimeOrder && intervalMs >= 0 && intervalMs <= MAX_INTERVAL_MS;
     timeMs[index + 1] =
-      timeMs[index] + (isPlausible ? intervalMs : NOMINAL_INTERVAL_MS);
+      timeMs[index] + (isPlausible ? intervalMs : NOMINAL_PING_INTERVAL_MS);
   });
   return isInTimeOrder ? firstMs : earliestMs;
 }

@@ -1,16 +1,11 @@
 import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
 import {CRUISE_PATH} from '../../../dev/simulators/lake/lake';
 import {addCleanup} from '../../support/cleanup';
-import {createFrame} from '../../support/createFrames';
 import {createScan} from '../../support/createScan';
 import {createTestServices} from '../../support/createTestServices';
-import {createSurvey, createTrack, toLakePosition} from './surveys';
+import {createSurvey, createTrack, toFrames, toLakePosition} from './surveys';
 
 const CENTRE = toLakePosition(20, 20);
-
-function toFrames(rows) {
-  return rows.map(({timeMs, ...row}) => createFrame({...row, t: timeMs}));
-}
 
 function waitForState(store, isExpected) {
   return new Promise(resolve =>
@@ -60,7 +55,7 @@ test('follows a change of the level and transducer offsets', async () => {
     transducerOffsetM: 0.1,
   });
   await newMap;
-  expect(handle.getDepthM(CENTRE)).toBeCloseTo(2.6);
+  expect(handle.getDepth(CENTRE).depthM).toBeCloseTo(2.6);
 });
 
 test('adds a new scan', async () => {
@@ -80,7 +75,7 @@ test('adds a new scan', async () => {
     {waterId},
   );
   await newMap;
-  expect(handle.getDepthM(toLakePosition(200, 20))).toBeCloseTo(5.2);
+  expect(handle.getDepth(toLakePosition(200, 20)).depthM).toBeCloseTo(5.2);
 });
 
 test('drops a deleted scan', async () => {
@@ -88,7 +83,7 @@ test('drops a deleted scan', async () => {
   const newMap = waitForNewMap();
   await services.scanLibrary.remove(scan.id);
   expect((await newMap).map).toBeNull();
-  expect(handle.getDepthM(CENTRE)).toBeNull();
+  expect(handle.getDepth(CENTRE)).toBeNull();
 });
 
 test('follows the depth unit', async () => {

@@ -27,14 +27,14 @@ function findDrawnLevel(map, position) {
 }
 
 test('a depth query lies in the band that is drawn there', () => {
-  const {map, builder} = buildSurveyMap([
+  const {map, getDepth} = buildSurveyMap([
     createSurvey(260, 20, getSinusoidalDepthM),
   ]);
   const positions = range(-20.1, 280, 3.7).flatMap(x =>
     range(-20.1, 280, 7.9).map(y => toLakePosition(x, y)),
   );
   const disagreements = positions.filter(position => {
-    const depthM = builder.getDepthM(position);
+    const depthM = getDepth(position)?.depthM ?? null;
     const level =
       depthM === null
         ? null

@@ -16,6 +16,7 @@ function runFilter(Filter, fieldsList) {
       timeMs: 1000 * index,
       depthM: 3,
       hardness: NaN,
+      weight: 1,
       ...fields,
     }),
   );
@@ -78,6 +79,7 @@ describe('DepthFilter', () => {
 
   test.each([
     ['a ledge', [...bottom, ...repeatValue(7, 20)]],
+    ['a steep bar of 5 m', [...bottom, ...repeatValue(0.8, 5), ...bottom]],
     ['a quarry wall', [...bottom, ...range(20, 24, 0.1)]],
     ['a lake that is 45 m deep', range(45, 45.5, 0.01)],
     ['a track of a few metres', [3, 3.1, 3.2]],
@@ -91,14 +93,18 @@ describe('DepthFilter', () => {
 });
 
 describe('PositionFilter', () => {
-  test('drops fixes that jump off the track and return', () => {
-    expect(filterEastings(PositionFilter, [0, 1, 2, 80, 81, 5, 6])).toEqual([
-      0, 1, 2, 5, 6,
-    ]);
+  const track = range(40);
+
+  test.each([
+    ['in the middle', [...track, 120, 121, 42, 43], [...track, 42, 43]],
+    ['at the start', [5000, 5001, ...track], track],
+    ['at the end', [...track, 5000, 5001], track],
+  ])('drops a jump %s of a track', (_, eastings, expected) => {
+    expect(filterEastings(PositionFilter, eastings)).toEqual(expected);
   });
 
   test('keeps a track that continues elsewhere', () => {
-    const eastings = [0, 1, 2, ...range(300, 310)];
+    const eastings = [...track, ...range(300, 340)];
     expect(filterEastings(PositionFilter, eastings)).toEqual(eastings);
   });
 
@@ -132,6 +138,11 @@ describe('TrackDensifier', () => {
       {x: 8, depthM: 6},
     ]);
     expect(samples.map(sample => sample.depthM)).toEqual([2, 3, 4, 5, 6]);
+  });
+
+  test('leaves a gap empty when the bottom rises towards it like a bank', () => {
+    const samples = [2, 1.5, 1, 0.5].map(depthM => ({depthM}));
+    expect(runFilter(TrackDensifier, [...samples, {x: 23}])).toHaveLength(5);
   });
 
   test('leaves a long gap empty', () => {

@@ -4,6 +4,7 @@ import {buildDepthMap} from '../../../dev/depthMap/buildDepthMap';
 import {toSoundings} from '../../../dev/depthMap/soundingRows';
 import {resamplePath} from '../../../dev/sampleData/samplePaths';
 import {createProjection} from '../../../models/geometry';
+import {createFrame} from '../../support/createFrames';
 
 export const PROJECTION = createProjection({lat: 52, lon: 13});
 
@@ -39,6 +40,12 @@ export function createSurvey(sizeM, spacingM, getDepthM = undefined) {
   return createTrack(corners, getDepthM);
 }
 
+export function toFrames(rows, sampleCount = 80) {
+  return rows.map(({timeMs, ...row}) =>
+    createFrame({...row, t: timeMs, sampleCount}),
+  );
+}
+
 export function getSlopeDepthM({x, y}) {
   return 2 + 0.01 * x + 0.02 * y;
 }
@@ -49,10 +56,12 @@ export function getSinusoidalDepthM({x, y}) {
 
 /** Each element of `scans` is an array of rows. */
 export function buildSurveyMap(scans, options = undefined) {
-  const {builder, map} = buildDepthMap(scans.map(toSoundings), options);
+  const result = buildDepthMap(
+    scans.map(rows => ({soundings: toSoundings(rows)})),
+    options,
+  );
   return {
-    builder,
-    map,
-    getDepthM: (x, y) => builder.getDepthM(toLakePosition(x, y)),
+    ...result,
+    getDepthM: (x, y) => result.getDepth(toLakePosition(x, y))?.depthM ?? null,
   };
 }

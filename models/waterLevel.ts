@@ -1,0 +1,89 @@
+import type {Scan} from './scan';
+import {NOMINAL_PING_INTERVAL_MS} from './soundings';
+
+/** Scans with a longer pause between them belong to different visits. */
+const MAX_VISIT_PAUSE_MS = 8 * 3_600_000;
+/** A level counts as today's for this long after its scan. */
+const MAX_LEVEL_AGE_MS = 24 * 3_600_000;
+
+export type LevelScan = Pick<
+  Scan,
+  | 'id'
+  | 'deviceId'
+  | 'startedAt'
+  | 'endedAt'
+  | 'frameCount'
+  | 'levelOffsetM'
+  | 'transducerOffsetM'
+>;
+
+/** The height of the water above its reference level during a scan. */
+export interface ScanLevel {
+  levelM: number;
+  /**
+   * `reference`: the first visit, which defines the level 0. `estimated`: found from the
+   * overlap with other visits. `unknown`: too little overlap, so `levelM` is 0.
+   */
+  source: 'typed' | 'reference' | 'estimated' | 'unknown';
+}
+
+/** By scan ID. */
+export type ScanLevels = Readonly<Record<string, ScanLevel>>;
+
+export function hasTypedLevel(scan: LevelScan): boolean {
+  return scan.levelOffsetM !== 0;
+}
+
+function getEndMs({startedAt, endedAt}: LevelScan): number {
+  return Date.parse(endedAt ?? startedAt);
+}
+
+/** A file without times is dated by its import, which says nothing about the water. */
+function hasOwnTimes(scan: LevelScan): boolean {
+  const durationMs = getEndMs(scan) - Date.parse(scan.startedAt);
+  return durationMs !== (scan.frameCount - 1) * NOMINAL_PING_INTERVAL_MS;
+}
+
+function continuesVisit(previous: LevelScan, scan: LevelScan): boolean {
+  const pauseMs = Date.parse(scan.startedAt) - getEndMs(previous);
+  return (
+    previous.deviceId === scan.deviceId &&
+    pauseMs <= MAX_VISIT_PAUSE_MS &&
+    (scan.deviceId !== null ||
+      (pauseMs >= 0 && hasOwnTimes(previous) && hasOwnTimes(scan)))
+  );
+}
+
+/** Groups a water's scans, oldest first, into visits: one sonar's scans without a long pause, which share a level. */
+export function groupIntoVisits<Item extends LevelScan>(
+  scans: Item[],
+): Item[][] {
+  const visits: Item[][] = [];
+  const latestVisits = new Map<string | null, Item[]>();
+  for (const scan of scans) {
+    const visit = latestVisits.get(scan.deviceId);
+    if (visit && continuesVisit(visit[visit.length - 1], scan)) {
+      visit.push(scan);
+    } else {
+      visits.push([scan]);
+      latestVisits.set(scan.deviceId, visits[visits.length - 1]);
+    }
+  }
+  return visits;
+}
+
+/** The level of the newest of `scans`, given oldest first, that has one and is from the last day. */
+export function findTodayLevelM(
+  scans: LevelScan[],
+  levels: ScanLevels,
+  nowMs: number,
+): number | null {
+  const scan = scans.findLast(
+    candidate =>
+      candidate.id in levels &&
+      levels[candidate.id].source !== 'unknown' &&
+      Math.abs(nowMs - getEndMs(candidate)) <= MAX_LEVEL_AGE_MS &&
+      (candidate.deviceId !== null || hasOwnTimes(candidate)),
+  );
+  return scan ? levels[scan.id].levelM : null;
+}

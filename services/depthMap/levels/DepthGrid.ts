@@ -1,0 +1,128 @@
+import type {Point} from '../../../models/geometry';
+import {
+  CELL_DEPTH,
+  CELL_FIELD_COUNT,
+  CELL_WEIGHT,
+  CELL_X,
+  CELL_Y,
+} from '../reduction/ScanCells';
+
+const BLOCK_SIZE_M = 7.5;
+/** In blocks: from any point between passes 20 m apart, it reaches both. */
+const SEARCH_RADIUS = 2;
+/** Keeps the keys of a water small integers. Blocks that share a key are 120 km apart. */
+const KEYS_PER_ROW = 2 ** 14;
+/** Neighbouring cells of a track say much the same. */
+const CELL_STRIDE = 2;
+/** Limits the weight of a very near block. */
+const WEIGHT_DAMPING_M2 = 4;
+// Together these accept a point between tracks, or up to 2 m beside one.
+const SPREAD_DAMPING_M2 = 2;
+const MAX_LEVERAGE = 2;
+
+/** The mean of the cells in a square. */
+export interface Block extends Point {
+  key: number;
+  depthM: number;
+  count: number;
+}
+
+/** A coarse picture of the bottom, for comparing visits. */
+export class DepthGrid {
+  private readonly blocks = new Map<number, Block>();
+
+  listBlocks(): Block[] {
+    return [...this.blocks.values()];
+  }
+
+  /** Leaves out the cells that only fill a gap. */
+  addCells(records: Float32Array, depthOffsetM: number): void {
+    const step = CELL_STRIDE * CELL_FIELD_COUNT;
+    for (let offset = 0; offset < records.length; offset += step) {
+      if (records[offset + CELL_WEIGHT] === 1) {
+        const x = records[offset + CELL_X];
+        const y = records[offset + CELL_Y];
+        const key =
+          Math.floor(x / BLOCK_SIZE_M) +
+          KEYS_PER_ROW * Math.floor(y / BLOCK_SIZE_M);
+        this.addPoint(key, x, y, records[offset + CELL_DEPTH] + depthOffsetM);
+      }
+    }
+  }
+
+  addGrid(grid: DepthGrid, depthOffsetM: number): void {
+    grid.blocks.forEach(({key, x, y, depthM}) =>
+      this.addPoint(key, x, y, depthM + depthOffsetM),
+    );
+  }
+
+  listNeighbours({key}: Block): Block[] {
+    const neighbours: Block[] = [];
+    for (let row = -SEARCH_RADIUS; row <= SEARCH_RADIUS; row++) {
+      for (let column = -SEARCH_RADIUS; column <= SEARCH_RADIUS; column++) {
+        const block = this.blocks.get(key + column + KEYS_PER_ROW * row);
+        if (block) {
+          neighbours.push(block);
+        }
+      }
+    }
+    return neighbours;
+  }
+
+  private addPoint(key: number, x: number, y: number, depthM: number): void {
+    const block = this.blocks.get(key);
+    if (block) {
+      const count = ++block.count;
+      block.x += (x - block.x) / count;
+      block.y += (y - block.y) / count;
+      block.depthM += (depthM - block.depthM) / count;
+    } else {
+      this.blocks.set(key, {key, x, y, depthM, count: 1});
+    }
+  }
+}
+
+/** The depth at `point` on a plane through the blocks near it; null where that would be an extrapolation. */
+export function predictDepthM(point: Point, blocks: Block[]): number | null {
+  let weightSum = 0;
+  let sumX = 0;
+  let sumY = 0;
+  let sumDepth = 0;
+  let sumXX = 0;
+  let sumXY = 0;
+  let sumYY = 0;
+  let sumXDepth = 0;
+  let sumYDepth = 0;
+  for (let index = 0; index < blocks.length; index++) {
+    const {x: blockX, y: blockY, depthM} = blocks[index];
+    const x = blockX - point.x;
+    const y = blockY - point.y;
+    const weight = 1 / (x * x + y * y + WEIGHT_DAMPING_M2);
+    const weightedX = weight * x;
+    const weightedY = weight * y;
+    weightSum += weight;
+    sumX += weightedX;
+    sumY += weightedY;
+    sumDepth += weight * depthM;
+    sumXX += weightedX * x;
+    sumXY += weightedX * y;
+    sumYY += weightedY * y;
+    sumXDepth += weightedX * depthM;
+    sumYDepth += weightedY * depthM;
+  }
+  const meanX = sumX / weightSum;
+  const meanY = sumY / weightSum;
+  const meanDepthM = sumDepth / weightSum;
+  const varianceX = sumXX / weightSum - meanX * meanX + SPREAD_DAMPING_M2;
+  const varianceY = sumYY / weightSum - meanY * meanY + SPREAD_DAMPING_M2;
+  const covariance = sumXY / weightSum - meanX * meanY;
+  const determinant = varianceX * varianceY - covariance * covariance;
+  // The inverse covariance matrix times the centroid.
+  const solvedX = (varianceY * meanX - covariance * meanY) / determinant;
+  const solvedY = (varianceX * meanY - covariance * meanX) / determinant;
+  return solvedX * meanX + solvedY * meanY <= MAX_LEVERAGE
+    ? meanDepthM -
+        solvedX * (sumXDepth / weightSum - meanX * meanDepthM) -
+        solvedY * (sumYDepth / weightSum - meanY * meanDepthM)
+    : null;
+}

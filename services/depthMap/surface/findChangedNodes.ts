@@ -1,0 +1,45 @@
+import type {Rectangle} from '../../../models/depthMap';
+import {
+  createEmptyRectangle,
+  type Field,
+  includePoint,
+  NODE_SPACING_M,
+  TILE_NODE_COUNT,
+} from './grid';
+
+/** Bits compare equal for NaN too. */
+function toBits(nodes: Float32Array | Int8Array): ArrayLike<number> {
+  return nodes instanceof Float32Array
+    ? new Int32Array(nodes.buffer, nodes.byteOffset, nodes.length)
+    : nodes;
+}
+
+/** The bounds of the nodes that differ between two rasters of the tile that covers `rectangle`. */
+export function findChangedNodes(
+  before: Field,
+  after: Field,
+  {minX, minY}: Rectangle,
+): Rectangle {
+  const bounds = createEmptyRectangle();
+  for (const name of ['values', 'coverage', 'measuredCoverage'] as const) {
+    const beforeBits = toBits(before[name]);
+    const afterBits = toBits(after[name]);
+    for (let row = 0; row < TILE_NODE_COUNT; row++) {
+      const start = row * TILE_NODE_COUNT;
+      let first = start;
+      let last = start + TILE_NODE_COUNT - 1;
+      while (first <= last && beforeBits[first] === afterBits[first]) {
+        first++;
+      }
+      while (last > first && beforeBits[last] === afterBits[last]) {
+        last--;
+      }
+      if (first <= last) {
+        const y = minY + row * NODE_SPACING_M;
+        includePoint(bounds, minX + (first - start) * NODE_SPACING_M, y);
+        includePoint(bounds, minX + (last - start) * NODE_SPACING_M, y);
+      }
+    }
+  }
+  return bounds;
+}
