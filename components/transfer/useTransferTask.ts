@@ -2,7 +2,8 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Task, TaskCancelledError} from '../../services/core/Task';
+import {CancelledError} from '../../models/cancellation';
+import {Task} from '../../services/core/Task';
 import {getTransferErrorText} from './transferText';
 
 export interface TaskStatus {
@@ -68,7 +69,7 @@ export function useTransferTask<Result, Input = void>(
         : null,
     result: data,
     errorText:
-      error && !(error instanceof TaskCancelledError)
+      error && !(error instanceof CancelledError)
         ? getTransferErrorText(t, error)
         : null,
   };

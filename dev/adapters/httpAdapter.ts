@@ -2,7 +2,7 @@ import {concatBytes} from '@noble/hashes/utils.js';
 
 import type {DownloadOptions, HttpAdapter} from '../../adapters/http';
 import type {FileAdapter} from '../../adapters/storage';
-import {throwIfAborted} from '../../services/firmware/throwIfAborted';
+import {throwIfAborted} from '../../models/cancellation';
 
 const LOOPBACK_URL_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost):\d+\//;
 

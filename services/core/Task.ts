@@ -1,20 +1,19 @@
+import {throwIfAborted} from '../../models/cancellation';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
 const TIME_SLICE_MS = 12;
 const BATCH_SIZE = 250;
 
-export class TaskCancelledError extends Error {}
-
 /** One long operation: it shares the thread, reports progress and can be cancelled. */
 export class Task {
-  private isCancelled = false;
+  private readonly controller = new AbortController();
   private sliceStartMs = performance.now();
   private progress = 0;
 
   constructor(private readonly onProgress?: (fraction: number) => void) {}
 
   cancel(): void {
-    this.isCancelled = true;
+    this.controller.abort();
   }
 
   /** Reports whole percents only, since each report renders the screen. */
@@ -36,15 +35,13 @@ export class Task {
     };
   }
 
-  /** Yields when the time slice is used up, and rejects with `TaskCancelledError` after `cancel`. */
+  /** Yields when the time slice is used up, and rejects with `CancelledError` after `cancel`. */
   async checkpoint(): Promise<void> {
     if (performance.now() - this.sliceStartMs >= TIME_SLICE_MS) {
       await yieldToEventLoop();
       this.sliceStartMs = performance.now();
     }
-    if (this.isCancelled) {
-      throw new TaskCancelledError('The task was cancelled');
-    }
+    throwIfAborted(this.controller.signal);
   }
 
   /** Calls `visit` for consecutive ranges `[start, end)` of `count` items, with a checkpoint before each. */

@@ -2,6 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
 
 import type {Adapters} from '../../adapters';
+import {throwIfAborted} from '../../models/cancellation';
 import type {Device} from '../../models/device';
 import {CommandError} from '../../models/deviceCommand';
 import type {Unsubscribe} from '../../models/emitter';
@@ -21,7 +22,6 @@ import {commitImage} from './commitImage';
 import {FirmwareCache} from './FirmwareCache';
 import {FirmwareSource} from './FirmwareSource';
 import {getFirmwareBlocker} from './getFirmwareBlocker';
-import {throwIfAborted} from './throwIfAborted';
 import {transferImage} from './transferImage';
 
 export type FirmwareState =

@@ -1,5 +1,6 @@
 import type {Adapters} from '../../adapters';
 import {DiskFullError} from '../../adapters/storage';
+import {throwIfAborted} from '../../models/cancellation';
 import type {Listener} from '../../models/emitter';
 import {
   FirmwareError,
@@ -9,7 +10,6 @@ import {
   type FirmwareInfo,
 } from '../../models/firmware';
 import {Watchdog} from '../connection/Watchdog';
-import {throwIfAborted} from './throwIfAborted';
 
 const RECORD_TIMEOUT_MS = 15_000;
 const DOWNLOAD_STALL_TIMEOUT_MS = 20_000;

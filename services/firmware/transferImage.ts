@@ -1,4 +1,5 @@
 import type {FileAdapter} from '../../adapters/storage';
+import {throwIfAborted} from '../../models/cancellation';
 import {
   FIRMWARE_CHUNK_BYTES,
   type DeviceCommand,
@@ -6,7 +7,6 @@ import {
 import type {Listener} from '../../models/emitter';
 import type {FirmwareInfo} from '../../models/firmware';
 import {getImagePath} from './FirmwareCache';
-import {throwIfAborted} from './throwIfAborted';
 
 /** Waiting for each acknowledgement would leave the link idle for a round trip per chunk. */
 const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 8;

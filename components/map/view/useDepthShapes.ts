@@ -2,8 +2,9 @@ import {useEffect} from 'react';
 
 import type {MapRenderer} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
+import {ignoreCancellation} from '../../../models/cancellation';
 import type {DepthLayer} from '../../../models/depthLayer';
-import {Task, TaskCancelledError} from '../../../services/core/Task';
+import {Task} from '../../../services/core/Task';
 import {
   simplifyDepthLayer,
   type VisibleArea,
@@ -23,11 +24,7 @@ export function useDepthShapes(
     const task = new Task();
     simplifyDepthLayer(layer, area, task).then(
       shapes => renderer.setShapes('depthMap', shapes),
-      error => {
-        if (!(error instanceof TaskCancelledError)) {
-          throw error;
-        }
-      },
+      ignoreCancellation,
     );
     return () => task.cancel();
   }, [renderer, layer, area]);

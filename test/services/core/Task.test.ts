@@ -1,4 +1,5 @@
-import {Task, TaskCancelledError} from '../../../services/core/Task';
+import {CancelledError} from '../../../models/cancellation';
+import {Task} from '../../../services/core/Task';
 
 test('a checkpoint lets timers run once the time slice is used up', async () => {
   const task = new Task();
@@ -16,7 +17,7 @@ test('a cancelled loop stops at the next batch', async () => {
   const task = new Task();
   const visit = jest.fn(() => task.cancel());
   await expect(task.forEachBatch(100, visit, 10)).rejects.toThrow(
-    TaskCancelledError,
+    CancelledError,
   );
   expect(visit.mock.calls).toEqual([[0, 10]]);
 });

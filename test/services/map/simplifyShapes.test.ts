@@ -1,7 +1,8 @@
 import {range} from 'd3-array';
 
+import {CancelledError} from '../../../models/cancellation';
 import {createProjection, getBounds} from '../../../models/geometry';
-import {Task, TaskCancelledError} from '../../../services/core/Task';
+import {Task} from '../../../services/core/Task';
 import {
   filterVisibleShapes,
   MAX_DEPTH_OBJECT_COUNT,
@@ -116,7 +117,7 @@ test('a cancelled task stops the simplification', async () => {
 
   task.cancel();
 
-  await expect(result).rejects.toThrow(TaskCancelledError);
+  await expect(result).rejects.toThrow(CancelledError);
 });
 
 test('only a line that crosses the view is kept', () => {

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import {range} from 'd3-array';
 
-import {Task, TaskCancelledError} from '../../../../services/core/Task';
+import {CancelledError} from '../../../../models/cancellation';
+import {Task} from '../../../../services/core/Task';
 import {createBackup} from '../../../../services/transfer/backup/createBackup';
 import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import {crashAtCall} from '../../../support/crashAtCall';
@@ -219,7 +220,7 @@ describe('existing data stays whole', () => {
   test('when the user cancels while it is checked', async () => {
     await expect(
       restoreBackupBytes(app, backup, {task: createCancellingTask(0.3)}),
-    ).rejects.toThrow(TaskCancelledError);
+    ).rejects.toThrow(CancelledError);
     expect(await takeSnapshot(app)).toEqual(snapshot);
   });
 

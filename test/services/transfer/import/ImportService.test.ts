@@ -1,6 +1,7 @@
 import {DiskFullError} from '../../../../adapters/storage';
+import {CancelledError} from '../../../../models/cancellation';
 import {MAX_IMPORT_FILE_BYTES} from '../../../../services/transfer/import/limits';
-import {Task, TaskCancelledError} from '../../../../services/core/Task';
+import {Task} from '../../../../services/core/Task';
 import {createTestServices} from '../../../support/createTestServices';
 import {
   createBowlCsv,
@@ -219,7 +220,7 @@ describe('nothing is added', () => {
   ])('after a cancel %s', async (_, content) => {
     await expect(
       importContent(app, 'a', content, {}, createCancellingTask(0.5)),
-    ).rejects.toThrow(TaskCancelledError);
+    ).rejects.toThrow(CancelledError);
     expect(await takeSnapshot(app)).toEqual(snapshot);
   });
 
