@@ -69,7 +69,7 @@ export class CommandError extends Error {
     /** The device's own explanation, where its protocol carries text. */
     readonly deviceMessage: string | null = null,
   ) {
-    super(`Command failed: ${failure}`);
+    super(`Command failed: ${failure} ${deviceMessage ?? ''}`.trim());
   }
 }
 

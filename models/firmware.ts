@@ -1,6 +1,7 @@
 import {compareVersions, validate} from 'compare-versions';
 import {z} from 'zod';
 
+import {logEvent} from './log';
 import {clamp, interpolate} from './math';
 
 export const MIN_FIRMWARE_BATTERY_PCT = 30;
@@ -28,7 +29,8 @@ export type FirmwareInfo = z.infer<typeof firmwareInfoSchema>;
 export function parseFirmwareInfo(json: string): FirmwareInfo | null {
   try {
     return firmwareInfoSchema.parse(JSON.parse(json));
-  } catch {
+  } catch (error) {
+    logEvent('Failed to parse a firmware record', error);
     return null;
   }
 }

@@ -1,5 +1,6 @@
 import type {ByteTransport} from '../adapters/transport';
 import {CommandError} from '../models/deviceCommand';
+import {logEvent} from '../models/log';
 
 export interface WriteOptions {
   /** Written before everything else that is queued. */
@@ -76,7 +77,8 @@ export class WriteQueue {
           await this.transport.write(bytes);
         }
         resolve();
-      } catch {
+      } catch (error) {
+        logEvent('A transport write failed', error);
         reject(new CommandError('disconnected'));
       }
     }

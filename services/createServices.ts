@@ -1,9 +1,11 @@
 import type {Adapters} from '../adapters';
+import {logEvent} from '../models/log';
 import {type BoatServices, createBoatServices} from './boat';
 import {restoreBoats} from './boat/restoreBoats';
 import {createDeviceServices, type DeviceServices} from './connection';
 import {followDevicePosition} from './connection/followDevicePosition';
 import {type CoreServices, createCoreServices} from './core';
+import {Disposer} from './core/Disposer';
 import {createDepthMapServices, type DepthMapServices} from './depthMap';
 import {createFirmwareServices, type FirmwareServices} from './firmware';
 import {createMapServices, type MapServices} from './map';
@@ -23,8 +25,9 @@ export type Services = CoreServices &
 
 /** Builds every service, each area on the ones before it, and recovers what the last run left unfinished. */
 export async function createServices(adapters: Adapters): Promise<Services> {
-  const core = await createCoreServices(adapters);
+  const disposer = new Disposer();
   try {
+    const core = await createCoreServices(adapters, disposer);
     const services = addFeatureServices(core);
     followDevicePosition(services);
     await services.workspace.removeTemporaryFiles();
@@ -32,7 +35,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     await restoreBoats(services);
     return services;
   } catch (error) {
-    await core.disposer.dispose();
+    logEvent('Starting the services failed', error);
+    await disposer.dispose();
     throw error;
   }
 }

@@ -6,6 +6,7 @@ import {KeyboardAvoidingView} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {logEvent} from '../../models/log';
 import {createThemedStyles, useTheme} from '../../stylesheets';
 import {createNavigationTheme} from '../../stylesheets/libraryThemes';
 import {RootNavigator} from '..';
@@ -39,7 +40,10 @@ export function AppShell(): ReactElement {
       <SafeAreaProvider>
         <ErrorBoundary
           FallbackComponent={RecoveryScreen}
-          onError={() => driving.release()}>
+          onError={error => {
+            driving.release();
+            logEvent('Rendering failed', error);
+          }}>
           <NavigationContainer theme={navigationTheme}>
             <Portal.Host>
               <AccessibilityLayer style={styles.shell}>

@@ -1,10 +1,13 @@
 import {
+  MutationCache,
+  QueryCache,
   QueryClient,
   useQueries,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import {logEvent} from '../../models/log';
 import type {RecordCounts, RecordKind} from '../../models/recordKinds';
 import type {Records} from '../../services/database/Records';
 import type {RecordFilter} from '../../services/database/RecordTable';
@@ -13,6 +16,12 @@ import {useServices} from './useServices';
 /** Results stay valid until their table changes, and need no network. */
 export function createRecordQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: error => logEvent('A query failed', error),
+    }),
+    mutationCache: new MutationCache({
+      onError: error => logEvent('An action failed', error),
+    }),
     defaultOptions: {
       queries: {networkMode: 'always', staleTime: Infinity, retry: false},
       mutations: {networkMode: 'always', gcTime: 0},

@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {logEvent} from '../../models/log';
 import type {Position} from '../../models/position';
 import {LocationError} from '../../services/core/LocationService';
 import {useServices} from './useServices';
@@ -18,6 +19,7 @@ export function useRequestPosition(): () => Promise<Position | null> {
     try {
       return await location.requestPosition();
     } catch (error) {
+      logEvent("Failed to get the phone's position", error);
       const failure =
         error instanceof LocationError ? error.failure : 'timeout';
       const settingsAction = {

@@ -1,8 +1,10 @@
+import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Wordmark} from '../../assets/brand/Wordmark';
+import {shareDiagnosticLog} from '../../services/transfer/shareDiagnosticLog';
 import {SPACING, useTheme} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
@@ -10,6 +12,7 @@ import {ListRow} from '../generic/ListRow';
 import {Screen} from '../generic/Screen';
 import {Section} from '../generic/Section';
 import {useServices} from '../generic/useServices';
+import {useToast} from '../generic/useToast';
 import type {SettingsScreenProps} from '../navigation';
 
 export function AboutScreen({
@@ -17,7 +20,13 @@ export function AboutScreen({
 }: SettingsScreenProps<'About'>): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {appVersion} = useServices().adapters.config;
+  const services = useServices();
+  const showToast = useToast();
+  const {appVersion} = services.adapters.config;
+  const shareLog = useMutation({
+    mutationFn: () => shareDiagnosticLog(services),
+    onError: () => showToast(t('settings.about.logFailed')),
+  });
   return (
     <Screen>
       <View style={styles.brand}>
@@ -39,6 +48,12 @@ export function AboutScreen({
           <Banner icon="update" message={t('settings.about.privacyFirmware')} />
         </View>
       </Section>
+      <ListRow
+        icon="text-box-search-outline"
+        title={t('settings.about.shareLog')}
+        subtitle={t('settings.about.logHint')}
+        onPress={() => shareLog.mutate()}
+      />
       <ListRow
         icon="license"
         title={t('settings.about.licenses')}

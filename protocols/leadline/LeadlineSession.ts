@@ -6,6 +6,7 @@ import {
   type DeviceCommand,
   type MissionWaypoint,
 } from '../../models/deviceCommand';
+import {logEvent} from '../../models/log';
 import {clamp} from '../../models/math';
 import {type OptionalPosition, toPosition} from '../../models/position';
 import {AcknowledgementTracker} from '../AcknowledgementTracker';
@@ -25,7 +26,8 @@ const NO_FIX: OptionalPosition = {lat: null, lon: null};
 function encodeCommand(message: Message, sequence?: number): Uint8Array {
   try {
     return encodeMessage(message, sequence);
-  } catch {
+  } catch (error) {
+    logEvent(`Failed to encode ${message.type}`, error);
     throw new CommandError('invalidArgument');
   }
 }

@@ -1,3 +1,4 @@
+import {logEvent} from '../../models/log';
 import {Cursor, type Field} from '../fields';
 import {type Message, MESSAGE_DEFINITIONS, type MessageType} from './messages';
 import {
@@ -33,7 +34,8 @@ export function decodeMessage(packet: Packet): Message | null {
       new Cursor(packet.payload),
     );
     return {type, ...body} as Message;
-  } catch {
+  } catch (error) {
+    logEvent('Failed to decode a Leadline message', error);
     return null;
   }
 }

@@ -9,6 +9,7 @@ import {
   type AlertKey,
 } from '../../models/alert';
 import {Emitter} from '../../models/emitter';
+import {logEvent} from '../../models/log';
 
 /** Holds every condition that the angler must learn of, whichever screen is open and also in the background. */
 export class AlertService {
@@ -31,6 +32,7 @@ export class AlertService {
     this.activeAlerts.set(id, alert);
     this.publishAlerts();
     if (!previous) {
+      logEvent(`Alert ${alert.kind}, ${alert.severity}`);
       this.raisedAlerts.emit(alert);
     }
   }

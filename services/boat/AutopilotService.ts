@@ -3,6 +3,7 @@ import {createStore} from 'zustand/vanilla';
 import {areTripsBlocked} from '../../models/boatCheck';
 import {CommandError, isUnanswered} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
+import {logEvent, logWarning} from '../../models/log';
 import {type Mission, MissionError} from '../../models/mission';
 import {
   createMissionState,
@@ -73,6 +74,14 @@ export class AutopilotService {
     const {states} = this.store.getState();
     const previous = this.getMissionState(deviceId);
     const next = reduceMission(previous, event);
+    if (next.phase !== previous.phase || next.end) {
+      const outcome = next.end
+        ? `, ${next.end.outcome}, bait ${next.end.release}`
+        : '';
+      logEvent(
+        `Mission ${previous.phase} → ${next.phase} on ${event.type}${outcome}`,
+      );
+    }
     this.setStates(
       states.includes(previous)
         ? states.map(state => (state === previous ? next : state))
@@ -158,7 +167,11 @@ export class AutopilotService {
     const device =
       boat?.device.id === deviceId
         ? boat.device
-        : await records.devices.get(deviceId);
+        : await records.devices
+            .get(deviceId)
+            .catch(error =>
+              logWarning(`Failed to read device ${deviceId}`, error),
+            );
     if (device) {
       connections.resume(device);
     }

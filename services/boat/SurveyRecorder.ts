@@ -1,3 +1,4 @@
+import {logEvent} from '../../models/log';
 import type {Mission} from '../../models/mission';
 import type {MissionEnd} from '../../models/missionState';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
@@ -76,7 +77,9 @@ export class SurveyRecorder {
     await recorder.waitUntilSaved();
     for (const scanId of scanIds) {
       // The passes of an unreadable scan count as missed.
-      await this.addScan(coverage, scanId).catch(() => undefined);
+      await this.addScan(coverage, scanId).catch(error =>
+        logEvent(`Failed to read survey scan ${scanId}`, error),
+      );
     }
     const passes = coverage.getPasses();
     const isComplete = passes.every(pass => pass.isRecorded);

@@ -1,3 +1,4 @@
+import {logWarning} from '../../models/log';
 import {isOnMission} from '../../models/missionState';
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
@@ -41,7 +42,7 @@ export async function restoreBoats(dependencies: Dependencies): Promise<void> {
     records.onChange(tableName => {
       if (tableName === 'devices') {
         removeForgottenBoats(dependencies).catch(error =>
-          console.warn('Failed to remove a forgotten boat', error),
+          logWarning('Failed to remove a forgotten boat', error),
         );
       }
     }),

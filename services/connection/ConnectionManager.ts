@@ -14,6 +14,7 @@ import {
 } from '../../models/device';
 import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
 import {Emitter, type Unsubscribe} from '../../models/emitter';
+import {logEvent, logWarning} from '../../models/log';
 import type {DeviceLink} from '../../protocols/DeviceLink';
 import type {DeviceTable} from '../database/DeviceTable';
 import {ConnectionSession} from './ConnectionSession';
@@ -97,6 +98,7 @@ export class ConnectionManager {
     if (!session) {
       return;
     }
+    logEvent(`The user closed the ${kind}'s link`);
     session.saveLastReading();
     session.release();
     this.sessions.delete(kind);
@@ -125,10 +127,11 @@ export class ConnectionManager {
   }
 
   send(kind: DeviceKind, command: DeviceCommand): Promise<void> {
-    return (
+    const result =
       this.sessions.get(kind)?.send(command) ??
-      Promise.reject(new CommandError('disconnected'))
-    );
+      Promise.reject(new CommandError('disconnected'));
+    result.catch(error => logEvent(`Sending ${command.type} failed`, error));
+    return result;
   }
 
   dispose(): void {
@@ -179,6 +182,7 @@ export class ConnectionManager {
       this.getOrCreateSession(device).attach(link, device);
       return device;
     } catch (error) {
+      logEvent(`Connecting to a new ${address.protocol} device failed`, error);
       cancel();
       findSession()?.resumeIfRequired();
       throw error;
@@ -230,9 +234,7 @@ export class ConnectionManager {
   private saveInBackground(device: Device): void {
     this.dependencies.devices
       .save(device)
-      .catch(error =>
-        console.warn(`Saving device ${device.id} failed: ${String(error)}`),
-      );
+      .catch(error => logWarning(`Saving device ${device.id} failed`, error));
   }
 
   private emitConnected(next: Connections, previous: Connections): void {

@@ -5,6 +5,7 @@ import {
 } from '../../models/connectionError';
 import {createDevice, type Device, type ProtocolId} from '../../models/device';
 import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
+import {logEvent} from '../../models/log';
 import {toPosition} from '../../models/position';
 import type {SonarFrame} from '../../models/sonarFrame';
 import {DevicePositionFilter} from './DevicePositionFilter';
@@ -179,7 +180,7 @@ export class ConnectionSession {
     link: MonitoredLink,
     requirePermission?: () => Promise<void>,
   ): Promise<void> {
-    const {id, address} = this.connection.device;
+    const {id, address, kind} = this.connection.device;
     try {
       await requirePermission?.();
       const info = await link.connect({
@@ -196,6 +197,7 @@ export class ConnectionSession {
       this.attach(link, createDevice(info, address, this.connection.device));
     } catch (error) {
       if (this.attempt?.link === link) {
+        logEvent(`Connecting to the ${kind} failed`, error);
         link.close();
         this.attempt = null;
         const state =
@@ -247,6 +249,13 @@ export class ConnectionSession {
   }
 
   private update(fields: Partial<Connection>): void {
+    const {kind, model, firmware, address} =
+      fields.device ?? this.connection.device;
+    if (fields.state && fields.state !== this.connection.state) {
+      logEvent(
+        `The ${kind}'s link is ${fields.state}: ${model} ${firmware}, ${address.protocol} on ${address.endpoint.type}`,
+      );
+    }
     this.connection = {...this.connection, ...fields};
     this.dependencies.onChange(this.connection);
   }

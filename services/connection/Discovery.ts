@@ -4,6 +4,7 @@ import type {PermissionAdapter} from '../../adapters/system';
 import type {BlePeripheral} from '../../adapters/transport';
 import type {ConnectionFailure} from '../../models/connectionError';
 import type {ProtocolId} from '../../models/device';
+import {logEvent} from '../../models/log';
 import type {DeviceLink} from '../../protocols/DeviceLink';
 import {getConnectionFailure} from './getConnectionFailure';
 import {requireBluetoothPermission} from './requireBluetoothPermission';
@@ -53,6 +54,7 @@ export class Discovery {
       }
     } catch (error) {
       if (!controller.signal.aborted) {
+        logEvent('The Bluetooth scan failed', error);
         this.controller = null;
         const failure = getConnectionFailure(error);
         this.store.setState({phase: 'failed', failure});

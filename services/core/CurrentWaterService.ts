@@ -3,6 +3,7 @@ import {createStore} from 'zustand/vanilla';
 
 import type {Adapters} from '../../adapters';
 import {getDistanceM} from '../../models/geometry';
+import {logWarning} from '../../models/log';
 import type {Position} from '../../models/position';
 import type {Water} from '../../models/water';
 import type {Records} from '../database/Records';
@@ -90,7 +91,7 @@ export class CurrentWaterService {
         await this.records.waters.setMissingPosition(waterId, position);
       }
     } catch (error) {
-      console.warn('Failed to update the current water', error);
+      logWarning('Failed to update the current water', error);
     }
   }
 
@@ -103,7 +104,7 @@ export class CurrentWaterService {
         await this.select(null);
       }
     } catch (error) {
-      console.warn(`Failed to check that water ${waterId} exists`, error);
+      logWarning(`Failed to check that water ${waterId} exists`, error);
     }
   }
 }

@@ -2,6 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Adapters} from '../../adapters';
 import {Emitter} from '../../models/emitter';
+import {logEvent} from '../../models/log';
 import {
   getDefaultSettings,
   type Settings,
@@ -43,7 +44,8 @@ export class SettingsService {
         STORAGE_KEY,
         JSON.stringify(this.store.getState()),
       );
-    } catch {
+    } catch (error) {
+      logEvent('Failed to save the settings', error);
       this.saveFailures.emit();
     }
   }

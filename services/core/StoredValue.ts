@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 
 import type {KeyValueAdapter} from '../../adapters/storage';
+import {logEvent, logWarning} from '../../models/log';
 
 /** One JSON value that survives a restart. A storage failure never interrupts the caller. */
 export class StoredValue<Value> {
@@ -15,7 +16,8 @@ export class StoredValue<Value> {
     try {
       const text = await this.keyValue.getItem(this.key);
       return text === null ? null : this.schema.parse(JSON.parse(text));
-    } catch {
+    } catch (error) {
+      logEvent(`Failed to load key ${this.key}`, error);
       return null;
     }
   }
@@ -28,7 +30,7 @@ export class StoredValue<Value> {
         : this.keyValue.setItem(this.key, JSON.stringify(value)));
       return true;
     } catch (error) {
-      console.warn(`Failed to save key ${this.key}`, error);
+      logWarning(`Failed to save key ${this.key}`, error);
       return false;
     }
   }

@@ -1,10 +1,12 @@
 import type {Adapters} from '../../adapters';
+import {logEvent} from '../../models/log';
 import {AlertService} from '../alerts/AlertService';
 import {AttachmentJournal} from '../database/AttachmentJournal';
 import {openDatabase} from '../database/openDatabase';
 import {createRecords, type Records} from '../database/Records';
 import {CurrentWaterService} from './CurrentWaterService';
-import {Disposer} from './Disposer';
+import {DiagnosticLog} from './DiagnosticLog';
+import type {Disposer} from './Disposer';
 import {LocationService} from './LocationService';
 import {SettingsService} from './SettingsService';
 import {SharedResource} from './SharedResource';
@@ -12,6 +14,7 @@ import {SharedResource} from './SharedResource';
 export interface CoreServices {
   adapters: Adapters;
   alerts: AlertService;
+  diagnosticLog: DiagnosticLog;
   disposer: Disposer;
   settings: SettingsService;
   records: Records;
@@ -24,8 +27,12 @@ export interface CoreServices {
 /** Rejects with a `DatabaseOpenError` when the records cannot be opened. */
 export async function createCoreServices(
   adapters: Adapters,
+  disposer: Disposer,
 ): Promise<CoreServices> {
-  const disposer = new Disposer();
+  const diagnosticLog = new DiagnosticLog(adapters);
+  disposer.add(diagnosticLog.dispose);
+  logEvent(`Leadline ${adapters.config.appVersion} started`);
+
   const settings = new SettingsService(adapters);
   await settings.load();
 
@@ -51,6 +58,7 @@ export async function createCoreServices(
   return {
     adapters,
     alerts: new AlertService(),
+    diagnosticLog,
     disposer,
     settings,
     records,

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {Adapters} from '../../adapters';
 import {isAttachmentPath, listAttachmentFiles} from '../../models/attachment';
+import {logWarning} from '../../models/log';
 import {RECORD_KIND_NAMES, RECORD_KINDS} from '../../models/recordKinds';
 import {SerialQueue} from '../core/SerialQueue';
 import {StoredValue} from '../core/StoredValue';
@@ -68,7 +69,7 @@ export class AttachmentJournal {
       }
       await this.adapters.keyValue.removeItem(STORAGE_KEY);
     } catch (error) {
-      console.warn('Failed to remove unreferenced attachments', error);
+      logWarning('Failed to remove unreferenced attachments', error);
     }
   }
 

@@ -15,6 +15,7 @@ import {
   type FirmwareInfo,
   type FirmwareStage,
 } from '../../models/firmware';
+import {logEvent} from '../../models/log';
 import type {Operation} from '../../models/operation';
 import type {ConnectionManager} from '../connection/ConnectionManager';
 import {SerialQueue} from '../core/SerialQueue';
@@ -179,6 +180,10 @@ export class FirmwareService {
         throwIfAborted(signal);
         publish(await task({signal, publish}));
       } catch (error) {
+        logEvent(
+          `Firmware operation failed while ${initialState.phase}`,
+          error,
+        );
         publish({phase: 'failed', info, failure: toFirmwareFailure(error)});
       } finally {
         releaseKeepAwake();

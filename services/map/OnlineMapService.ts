@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import type {Unsubscribe} from '../../models/emitter';
+import {logEvent} from '../../models/log';
 import type {CoreServices} from '../core';
 
 export const INITIALIZATION_TIMEOUT_MS = 5000;
@@ -93,7 +94,8 @@ export class OnlineMapService {
     try {
       await this.dependencies.adapters.onlineMap?.initialize();
       this.setSdkState('ready');
-    } catch {
+    } catch (error) {
+      logEvent('Failed to initialize the online map', error);
       this.setSdkState('failed');
     } finally {
       clearTimeout(timeout);

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import {Emitter} from '../../models/emitter';
+import {logEvent} from '../../models/log';
 import {clamp} from '../../models/math';
 import type {Ping} from '../../models/ping';
 import {SerialQueue} from '../core/SerialQueue';
@@ -188,7 +189,8 @@ export class ScanPlayer implements EchogramSource {
   }
 
   private read(task: () => Promise<void>): Promise<void> {
-    return this.reads.run(task).catch(() => {
+    return this.reads.run(task).catch(error => {
+      logEvent('Failed to read a scan for playback', error);
       this.pause();
       this.store.setState({hasFailed: true});
     });

@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import type {FileAdapter} from '../../adapters/storage';
+import {logEvent} from '../../models/log';
 import type {Ping} from '../../models/ping';
 import {toPosition, type Position} from '../../models/position';
 import {getEndedAt, MIN_SCAN_FRAME_COUNT, type Scan} from '../../models/scan';
@@ -66,7 +67,7 @@ export class Recording {
     const soundings = await this.writer.flush();
     // Not awaited, so that a busy database delays no flush. After a failure, the next flush tries again.
     this.waterUpdate ??= this.updateWater()
-      .catch(() => {})
+      .catch(error => logEvent("Failed to update the recording's water", error))
       .finally(() => {
         this.waterUpdate = null;
       });

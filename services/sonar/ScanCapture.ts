@@ -1,6 +1,7 @@
 import {DiskFullError} from '../../adapters/storage';
 import type {AppStateAdapter} from '../../adapters/system';
 import type {Unsubscribe} from '../../models/emitter';
+import {logEvent} from '../../models/log';
 import type {Ping} from '../../models/ping';
 import {MIN_SCAN_FRAME_COUNT, type Scan} from '../../models/scan';
 import {
@@ -84,7 +85,10 @@ export class ScanCapture {
     const failure = await this.writeFrames();
     return this.recording.finish().then(
       scan => ({failure, scan, outcome: scan ? 'saved' : 'discarded'}),
-      () => ({failure, scan: null, outcome: 'deferred'}),
+      error => {
+        logEvent('Failed to finish the scan', error);
+        return {failure, scan: null, outcome: 'deferred'};
+      },
     );
   }
 
@@ -118,6 +122,7 @@ export class ScanCapture {
     try {
       event = await this.recording.flush();
     } catch (error) {
+      logEvent('Failed to write frames', error);
       return error instanceof DiskFullError ? 'diskFull' : 'writeFailed';
     }
     if (event.soundings.count > 0) {

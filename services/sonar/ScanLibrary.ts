@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import {DiskFullError, type FileAdapter} from '../../adapters/storage';
+import {logWarning} from '../../models/log';
 import {getEndedAt, MIN_SCAN_FRAME_COUNT, type Scan} from '../../models/scan';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import {SerialQueue} from '../core/SerialQueue';
@@ -60,7 +61,7 @@ export class ScanLibrary {
         recoveredCount += Number(await this.recoverScan(scan));
       } catch (error) {
         // The scan stays unfinished, so the next launch tries again.
-        console.warn(`Recovering scan ${scan.id} failed: ${String(error)}`);
+        logWarning(`Recovering scan ${scan.id} failed`, error);
       }
     }
     this.store.setState({recoveredCount});

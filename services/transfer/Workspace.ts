@@ -1,4 +1,5 @@
 import type {PickedDocument} from '../../adapters/documents';
+import {logWarning} from '../../models/log';
 import type {CoreServices} from '../core';
 import {SerialQueue} from '../core/SerialQueue';
 
@@ -83,7 +84,7 @@ export class Workspace {
     try {
       await this.core.adapters.files.remove(directory);
     } catch (error) {
-      console.warn(`Failed to remove directory ${directory}`, error);
+      logWarning(`Failed to remove directory ${directory}`, error);
     }
   }
 }

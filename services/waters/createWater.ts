@@ -1,5 +1,6 @@
 import type {FileAdapter} from '../../adapters/storage';
 import {getDistanceM} from '../../models/geometry';
+import {logEvent} from '../../models/log';
 import type {Position} from '../../models/position';
 import {WATER_RADIUS_M, type Water} from '../../models/water';
 import type {Records} from '../database/Records';
@@ -24,7 +25,11 @@ export async function createWater(
   const query = {waterId: null, limit: MAX_CANDIDATE_SCAN_COUNT};
   for (const {id, filePath} of await records.scans.list(query)) {
     // An unreadable scan stays unassigned; its own screen reports the damage.
-    if (isOnWater(await readFirstPosition(files, filePath).catch(() => null))) {
+    const position = await readFirstPosition(files, filePath).catch(error => {
+      logEvent(`Failed to read scan ${id}`, error);
+      return null;
+    });
+    if (isOnWater(position)) {
       scanIds.push(id);
     }
   }

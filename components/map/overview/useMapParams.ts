@@ -7,6 +7,7 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {logEvent} from '../../../models/log';
 import {useServices} from '../../generic/useServices';
 import {useToast} from '../../generic/useToast';
 import type {MapStackParams} from '../../navigation';
@@ -60,7 +61,10 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
 
   const handleParams = useStableCallback((request: Params) => {
     navigation.replaceParams({});
-    showRecord(request).catch(() => showToast(t('common.loadFailed')));
+    showRecord(request).catch(error => {
+      logEvent('Failed to show a record on the map', error);
+      showToast(t('common.loadFailed'));
+    });
   });
   useEffect(() => {
     if (params && Object.values(params).some(Boolean)) {

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getPathLengthM} from '../../../models/geometry';
+import {logEvent} from '../../../models/log';
 import {isRouteValid, type Route} from '../../../models/route';
 import {GoButton} from '../../autopilot/GoButton';
 import {Banner} from '../../generic/Banner';
@@ -85,9 +86,10 @@ function RouteDetail({route}: {route: Route}): ReactElement {
           waterId={waterId}
           position={waypoints[0]}
           onChange={nextWaterId =>
-            routes
-              .update(id, {waterId: nextWaterId})
-              .catch(() => showToast(t('common.saveFailed')))
+            routes.update(id, {waterId: nextWaterId}).catch(error => {
+              logEvent('Failed to save a route', error);
+              showToast(t('common.saveFailed'));
+            })
           }
         />
         <ListRow

@@ -11,6 +11,7 @@ export function deleteAllData(dependencies: BackupDependencies): Promise<void> {
     adapters: {files, keyValue},
     currentWater,
     depthMaps,
+    diagnosticLog,
     firmware,
     home,
     settings,
@@ -33,6 +34,7 @@ export function deleteAllData(dependencies: BackupDependencies): Promise<void> {
     home.clear();
     await currentWater.select(null);
     await settings.reset();
+    await diagnosticLog.clear();
     await keyValue.clear();
   });
 }

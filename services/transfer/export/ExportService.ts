@@ -1,5 +1,6 @@
 import {sum} from 'd3-array';
 
+import {logEvent} from '../../../models/log';
 import type {Scan} from '../../../models/scan';
 import type {CoreServices} from '../../core';
 import type {DepthMapServices} from '../../depthMap';
@@ -94,6 +95,7 @@ export class ExportService {
         if (!(error instanceof ScanFileError)) {
           throw error;
         }
+        logEvent(`Failed to export scan ${scan.id}`, error);
         unreadableScanCount++;
       }
     }

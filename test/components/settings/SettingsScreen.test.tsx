@@ -29,3 +29,13 @@ test('About shows the version', async () => {
     screen.getByText(`Version ${adapters.config.appVersion}`),
   ).toBeOnTheScreen();
 });
+
+test('About shares the diagnostic log', async () => {
+  const {phone} = await renderApp();
+  await openTab('Settings');
+  await press('About Leadline');
+  await press(/^Share diagnostic log/);
+  expect(Buffer.from(phone.sharedFiles[0].bytes).toString()).toMatch(
+    /Leadline [\d.]+ started/,
+  );
+});

@@ -9,14 +9,25 @@ export const settings: Translation['settings'] = {
   keepAwakeHint:
     'Solange verbunden. Beim Fahren und Aufnehmen bleibt er immer an.',
   joystickSide: 'Joystick-Seite',
-  sides: {left: 'Links', right: 'Rechts'},
+  sides: {
+    left: 'Links',
+    right: 'Rechts',
+  },
   units: 'Einheiten',
   batteryUnit: 'Akku',
-  batteryUnits: {volts: 'Volt', percent: '%'},
+  batteryUnits: {
+    volts: 'Volt',
+    percent: '%',
+  },
   depthUnit: 'Tiefe',
   tempUnit: 'Temperatur',
   theme: 'Design',
-  themes: {system: 'Auto', light: 'Hell', dark: 'Dunkel', night: 'Nacht'},
+  themes: {
+    system: 'Auto',
+    light: 'Hell',
+    dark: 'Dunkel',
+    night: 'Nacht',
+  },
   data: 'Deine Daten',
   onlineMap: 'Online-Karte',
   onlineMapHint:
@@ -38,5 +49,10 @@ export const settings: Translation['settings'] = {
     privacyFirmware:
       'Die Suche nach einem Firmware-Update sendet den Modellnamen des Geräts an den Server des Herstellers, und nur, wenn du sie antippst.',
     licenses: 'Open-Source-Lizenzen',
+    shareLog: 'Diagnoseprotokoll teilen',
+    logHint:
+      'Letzte Fehler, Verbindungen und Fahrten, ohne Positionen. Wird nie von selbst gesendet.',
+    logFailed:
+      'Das Protokoll konnte nicht geteilt werden. Gib Speicher frei und versuche es erneut.',
   },
 };

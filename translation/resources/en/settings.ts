@@ -7,14 +7,25 @@ export const settings = {
   keepAwakeHint:
     'While connected. It always stays on while driving or recording.',
   joystickSide: 'Joystick side',
-  sides: {left: 'Left', right: 'Right'},
+  sides: {
+    left: 'Left',
+    right: 'Right',
+  },
   units: 'Units',
   batteryUnit: 'Battery',
-  batteryUnits: {volts: 'Volts', percent: '%'},
+  batteryUnits: {
+    volts: 'Volts',
+    percent: '%',
+  },
   depthUnit: 'Depth',
   tempUnit: 'Temperature',
   theme: 'Theme',
-  themes: {system: 'Auto', light: 'Light', dark: 'Dark', night: 'Night'},
+  themes: {
+    system: 'Auto',
+    light: 'Light',
+    dark: 'Dark',
+    night: 'Night',
+  },
   data: 'Your data',
   onlineMap: 'Online map',
   onlineMapHint:
@@ -35,5 +46,10 @@ export const settings = {
     privacyFirmware:
       'Checking for a firmware update sends the device’s model name to its maker’s server, and only when you tap.',
     licenses: 'Open-source licences',
+    shareLog: 'Share diagnostic log',
+    logHint:
+      'Recent errors, connections and trips, without positions. Never sent by itself.',
+    logFailed:
+      'The log could not be shared. Free up some storage and try again.',
   },
 };

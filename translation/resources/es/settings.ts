@@ -8,14 +8,25 @@ export const settings: Translation['settings'] = {
   keepAwake: 'Pantalla siempre encendida',
   keepAwakeHint: 'Mientras haya conexión. Al pilotar o grabar nunca se apaga.',
   joystickSide: 'Lado del joystick',
-  sides: {left: 'Izquierda', right: 'Derecha'},
+  sides: {
+    left: 'Izquierda',
+    right: 'Derecha',
+  },
   units: 'Unidades',
   batteryUnit: 'Batería',
-  batteryUnits: {volts: 'Voltios', percent: '%'},
+  batteryUnits: {
+    volts: 'Voltios',
+    percent: '%',
+  },
   depthUnit: 'Profundidad',
   tempUnit: 'Temperatura',
   theme: 'Tema',
-  themes: {system: 'Auto', light: 'Claro', dark: 'Oscuro', night: 'Noche'},
+  themes: {
+    system: 'Auto',
+    light: 'Claro',
+    dark: 'Oscuro',
+    night: 'Noche',
+  },
   data: 'Tus datos',
   onlineMap: 'Mapa en línea',
   onlineMapHint: 'Carga mapas de Yandex, que podrá ver la zona que miras.',
@@ -35,5 +46,10 @@ export const settings: Translation['settings'] = {
     privacyFirmware:
       'Al buscar una actualización de firmware se envía el modelo del equipo al servidor del fabricante, y solo cuando tú lo pides.',
     licenses: 'Licencias de código abierto',
+    shareLog: 'Compartir el registro de diagnóstico',
+    logHint:
+      'Errores, conexiones y trayectos recientes, sin posiciones. Nunca se envía solo.',
+    logFailed:
+      'No se pudo compartir el registro. Libera espacio y vuelve a intentarlo.',
   },
 };

@@ -10,14 +10,25 @@ export const settings: Translation['settings'] = {
   keepAwakeHint:
     'Pendant la connexion. Il reste toujours allumé en pilotage ou en enregistrement.',
   joystickSide: 'Côté du joystick',
-  sides: {left: 'Gauche', right: 'Droite'},
+  sides: {
+    left: 'Gauche',
+    right: 'Droite',
+  },
   units: 'Unités',
   batteryUnit: 'Batterie',
-  batteryUnits: {volts: 'Volts', percent: '%'},
+  batteryUnits: {
+    volts: 'Volts',
+    percent: '%',
+  },
   depthUnit: 'Profondeur',
   tempUnit: 'Température',
   theme: 'Thème',
-  themes: {system: 'Auto', light: 'Clair', dark: 'Sombre', night: 'Nuit'},
+  themes: {
+    system: 'Auto',
+    light: 'Clair',
+    dark: 'Sombre',
+    night: 'Nuit',
+  },
   data: 'Vos données',
   onlineMap: 'Carte en ligne',
   onlineMapHint:
@@ -39,5 +50,10 @@ export const settings: Translation['settings'] = {
     privacyFirmware:
       'La recherche d’une mise à jour envoie le nom du modèle au serveur du fabricant, et seulement à votre demande.',
     licenses: 'Licences open source',
+    shareLog: 'Partager le journal de diagnostic',
+    logHint:
+      'Erreurs, connexions et trajets récents, sans positions. Jamais envoyé automatiquement.',
+    logFailed:
+      'Impossible de partager le journal. Libérez de l’espace et réessayez.',
   },
 };

@@ -10,14 +10,25 @@ export const settings: Translation['settings'] = {
   keepAwakeHint:
     'Durante la connessione. Mentre guidi o registri resta comunque acceso.',
   joystickSide: 'Lato del joystick',
-  sides: {left: 'Sinistra', right: 'Destra'},
+  sides: {
+    left: 'Sinistra',
+    right: 'Destra',
+  },
   units: 'Unità',
   batteryUnit: 'Batteria',
-  batteryUnits: {volts: 'Volt', percent: '%'},
+  batteryUnits: {
+    volts: 'Volt',
+    percent: '%',
+  },
   depthUnit: 'Profondità',
   tempUnit: 'Temperatura',
   theme: 'Tema',
-  themes: {system: 'Auto', light: 'Chiaro', dark: 'Scuro', night: 'Notte'},
+  themes: {
+    system: 'Auto',
+    light: 'Chiaro',
+    dark: 'Scuro',
+    night: 'Notte',
+  },
   data: 'I tuoi dati',
   onlineMap: 'Mappa online',
   onlineMapHint: 'Carica le mappe da Yandex, che così vede la zona che guardi.',
@@ -37,5 +48,9 @@ export const settings: Translation['settings'] = {
     privacyFirmware:
       'La ricerca di aggiornamenti invia il nome del modello al server del produttore, e solo quando lo chiedi tu.',
     licenses: 'Licenze open source',
+    shareLog: 'Condividi il registro diagnostico',
+    logHint:
+      'Errori, connessioni e tragitti recenti, senza posizioni. Mai inviato da solo.',
+    logFailed: 'Impossibile condividere il registro. Libera spazio e riprova.',
   },
 };

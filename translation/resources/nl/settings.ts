@@ -9,14 +9,25 @@ export const settings: Translation['settings'] = {
   keepAwakeHint:
     'Zolang er verbinding is. Tijdens varen of opnemen blijft het altijd aan.',
   joystickSide: 'Kant van de joystick',
-  sides: {left: 'Links', right: 'Rechts'},
+  sides: {
+    left: 'Links',
+    right: 'Rechts',
+  },
   units: 'Eenheden',
   batteryUnit: 'Accu',
-  batteryUnits: {volts: 'Volt', percent: '%'},
+  batteryUnits: {
+    volts: 'Volt',
+    percent: '%',
+  },
   depthUnit: 'Diepte',
   tempUnit: 'Temperatuur',
   theme: 'Thema',
-  themes: {system: 'Auto', light: 'Licht', dark: 'Donker', night: 'Nacht'},
+  themes: {
+    system: 'Auto',
+    light: 'Licht',
+    dark: 'Donker',
+    night: 'Nacht',
+  },
   data: 'Je gegevens',
   onlineMap: 'Online kaart',
   onlineMapHint:
@@ -38,5 +49,10 @@ export const settings: Translation['settings'] = {
     privacyFirmware:
       'Bij het zoeken naar een firmware-update gaat de modelnaam van het apparaat naar de server van de fabrikant, en alleen als jij erop tikt.',
     licenses: 'Opensourcelicenties',
+    shareLog: 'Diagnoselogboek delen',
+    logHint:
+      'Recente fouten, verbindingen en vaarten, zonder posities. Wordt nooit vanzelf verstuurd.',
+    logFailed:
+      'Het logboek kon niet worden gedeeld. Maak ruimte vrij en probeer het opnieuw.',
   },
 };
