@@ -24,26 +24,29 @@ export function useIsSonarShown(): boolean {
 }
 
 export function useLiveLayout(): LiveLayout {
-  const {height, isTablet} = useLayout();
+  const {height, isLandscape, isTablet} = useLayout();
   const liveLayout = useSettings(settings => settings.liveLayout);
   const isSonarShown = useIsSonarShown();
   const hasMission = useHasMission();
   const isLinked = useBoat(isConnected);
+  const isLinkDown = useBoat(boat => boat !== null && !isConnected(boat));
   const hasGps = useBoat(
     boat => boat !== null && getBoatControls(boat.device).hasGps,
   );
 
   // The controls are disabled without a link, so they give way.
-  if (
-    hasMission &&
-    !isLinked &&
-    !isTablet &&
-    height < MIN_WINDOW_HEIGHT_FOR_LOST_LINK
-  ) {
+  const isLowWindow = !isTablet && height < MIN_WINDOW_HEIGHT_FOR_LOST_LINK;
+  if (hasMission && !isLinked && isLowWindow) {
     return isSonarShown ? 'sonar' : 'map';
   }
   if (isSonarShown) {
-    return liveLayout;
+    // The link notices would leave no room for the Record button.
+    const isCrowded =
+      isLinkDown &&
+      isLowWindow &&
+      !isLandscape &&
+      liveLayout === 'sonarAndBoat';
+    return isCrowded ? 'sonar' : liveLayout;
   }
   return isTablet && (hasGps || hasMission) ? 'boatAndMap' : 'boat';
 }

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     rowGap: 2,
   },
   deviceRow: {columnGap: SPACING.xl},

@@ -6,14 +6,18 @@ import {createThemedStyles, SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {SwitchIndicator} from '../../generic/SwitchRow';
 import {Touchable} from '../../generic/Touchable';
+import {useLayout} from '../../generic/useLayout';
 import {useServices} from '../../generic/useServices';
 import {useSettings} from '../../generic/useSettings';
 import {DeviceStatuses} from './DeviceStatuses';
+
+const MIN_WIDTH_FOR_INLINE_LABEL = 380;
 
 /** `children` follow the Sonar Mode switch. */
 export function StatusStrip({children}: PropsWithChildren): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrow = useLayout().width < MIN_WIDTH_FOR_INLINE_LABEL;
   const {settings} = useServices();
   const sonarMode = useSettings(state => state.sonarMode);
   return (
@@ -24,7 +28,7 @@ export function StatusStrip({children}: PropsWithChildren): ReactElement {
         accessibilityLabel={t('live.sonarMode')}
         aria-checked={sonarMode}
         onPress={() => settings.update({sonarMode: !sonarMode})}
-        style={styles.sonarSwitch}>
+        style={[styles.sonarSwitch, isNarrow && styles.stackedSwitch]}>
         <AppText
           variant="label"
           color="secondaryText"
@@ -53,5 +57,10 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: TOUCH_TARGET,
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.md,
+  },
+  stackedSwitch: {
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: SPACING.xs,
   },
 }));

@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import {SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {ChoiceRow} from '../../generic/ChoiceRow';
 import type {IconName} from '../../generic/Icon';
 import {ListRow} from '../../generic/ListRow';
 import {useFormat} from '../../generic/useFormat';
+import {useLayout} from '../../generic/useLayout';
 import type {SpotDraft} from '../../saveSpot/useSaveSpot';
 
 const SOURCE_ICONS: Partial<Record<SpotDraft['source'], IconName>> = {
@@ -24,30 +27,49 @@ export function SpotPositionField({
   options,
   selectedIndex,
   onChange,
-}: SpotPositionFieldProps): ReactElement[] {
+}: SpotPositionFieldProps): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  return options.map(({source, position, depthM}, index) => {
-    const title = t(`records.spot.sources.${source}`);
-    const coordinates = format.coordinates(position);
-    const depth = depthM === null ? null : format.depth(depthM);
-    return options.length > 1 ? (
-      <ChoiceRow
-        key={source}
-        icon={SOURCE_ICONS[source] ?? 'map-marker'}
-        title={depth ? `${title} · ${depth}` : title}
-        subtitle={coordinates}
-        selected={index === selectedIndex}
-        onPress={() => onChange(index)}
-      />
-    ) : (
+  const {isLandscape} = useLayout();
+  if (options.length === 1) {
+    const [{source, position, depthM}] = options;
+    return (
       <ListRow
-        key={source}
         icon="map-marker"
-        title={title}
-        subtitle={coordinates}
-        trailing={depth && <AppText variant="reading">{depth}</AppText>}
+        title={t(`records.spot.sources.${source}`)}
+        subtitle={format.coordinates(position)}
+        trailing={
+          depthM !== null && (
+            <AppText variant="reading">{format.depth(depthM)}</AppText>
+          )
+        }
       />
     );
-  });
+  }
+  return (
+    <View style={isLandscape && styles.row}>
+      {options.map(({source, position, depthM}, index) => (
+        <View key={source} style={isLandscape && styles.column}>
+          <ChoiceRow
+            icon={
+              isLandscape ? undefined : (SOURCE_ICONS[source] ?? 'map-marker')
+            }
+            title={t(`records.spot.sources.${source}`)}
+            subtitle={
+              depthM === null
+                ? format.coordinates(position)
+                : format.depth(depthM)
+            }
+            selected={index === selectedIndex}
+            onPress={() => onChange(index)}
+          />
+        </View>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: SPACING.xl},
+  column: {flex: 1},
+});

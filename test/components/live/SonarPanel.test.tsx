@@ -259,7 +259,7 @@ describe('the end of a recording', () => {
         files.isDiskFull = true;
         return sendFrames(createFrames(5));
       },
-      'Your phone’s storage is full, so recording has stopped. The scan so far is saved.',
+      'Storage full. Recording has stopped; the scan is saved.',
     ],
   ])('is explained (case %#)', async (frameCount, endRecording, message) => {
     const live = await openLive();
@@ -286,8 +286,7 @@ describe('the end of a recording', () => {
 });
 
 describe('a recording on a weak link', () => {
-  const LINK_LOST =
-    'The scan so far is saved. Recording goes on when the sonar is back.';
+  const LINK_LOST = 'Scan saved. Recording waits for the sonar.';
 
   async function recordUntilLinkIsLost({simulation, sendFrames}) {
     await sendFrames(createFrames(20));

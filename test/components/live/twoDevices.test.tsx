@@ -3,7 +3,13 @@ import {screen} from '@testing-library/react-native';
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {connectDevice} from '../../support/connectDevice';
-import {advanceTime, fillField, press, runInApp} from '../../support/renderApp';
+import {
+  advanceTime,
+  fillField,
+  press,
+  runInApp,
+  setWindowSize,
+} from '../../support/renderApp';
 import {openLive} from './liveHelpers';
 
 async function openLiveWithSonar(sonarName = 'wifiSonar') {
@@ -57,4 +63,12 @@ describe('Save spot', () => {
     expect(spot).toMatchObject({name: 'Margin', depthM: null});
     expect(getDistanceM(spot, LANDMARKS.launch)).toBeLessThan(1);
   });
+});
+
+it('gives a small phone to the sonar while the boat’s link is down', async () => {
+  const {device} = await openLiveWithSonar();
+  await setWindowSize({width: 360, height: 640});
+  expect(screen.getByLabelText('Joystick')).toBeOnTheScreen();
+  await runInApp(() => device.disconnect());
+  expect(screen.queryByLabelText('Joystick')).toBeNull();
 });

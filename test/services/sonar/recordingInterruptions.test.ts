@@ -180,3 +180,23 @@ test('a disk that fills as the link is lost ends the recording', async () => {
   await advanceTime();
   expect(getState().isActive).toBe(false);
 });
+
+test('a 1 Hz sounder on a flapping link loses at most its last piece', async () => {
+  const {connections, connectDevice, recorder, records, simulation, sonar} =
+    await startSonar();
+  connections.disconnect('sonar');
+  await connectDevice('deeperSonar');
+  let pingCount = 0;
+  sonar.onPing(() => pingCount++);
+  recorder.start();
+  for (let count = 0; count < 15; count++) {
+    simulation.setFailure('signalLoss', true);
+    await advanceTime(4000);
+    simulation.setFailure('signalLoss', false);
+    await advanceTime(12_000);
+  }
+  await recorder.stop();
+  const frameCount = sum(await records.scans.list(), scan => scan.frameCount);
+  expect(pingCount).toBeGreaterThan(60);
+  expect(pingCount - frameCount).toBeLessThan(10);
+});

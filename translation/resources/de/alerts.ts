@@ -8,10 +8,8 @@ export const alerts: Translation['alerts'] = {
     sonar: 'Der Akku von {{name}} hat nur noch {{percentage}}\u00A0%.',
   },
   recording: {
-    noPosition:
-      'Aufnahme ohne GPS-Position. Diese Tiefen erscheinen nicht auf der Karte.',
-    diskFull:
-      'Dein Handyspeicher ist voll, die Aufnahme ist beendet. Der bisherige Scan ist gespeichert.',
+    noPosition: 'Aufnahme ohne GPS: Diese Tiefen fehlen auf der Karte.',
+    diskFull: 'Speicher voll. Aufnahme beendet, Scan gespeichert.',
     diskFullDiscarded:
       'Dein Handyspeicher ist voll. Gib Platz frei, um aufzunehmen.',
     writeFailed:

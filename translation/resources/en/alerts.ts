@@ -6,10 +6,8 @@ export const alerts = {
     sonar: '{{name}} battery is down to {{percentage}}%.',
   },
   recording: {
-    noPosition:
-      'Recording without a GPS position. These depths will not show on the map.',
-    diskFull:
-      'Your phone’s storage is full, so recording has stopped. The scan so far is saved.',
+    noPosition: 'Recording without GPS: these depths will not be mapped.',
+    diskFull: 'Storage full. Recording has stopped; the scan is saved.',
     diskFullDiscarded:
       'Your phone’s storage is full. Free up some space to record.',
     writeFailed:

@@ -62,8 +62,7 @@ export const sonar = {
     savedInParts: 'Recording saved as {{number}} scans.',
     lastPartTooShort: 'The last few seconds were too short to keep.',
     savedFirstPart: 'The scan is saved.',
-    linkLost:
-      'The scan so far is saved. Recording goes on when the sonar is back.',
+    linkLost: 'Scan saved. Recording waits for the sonar.',
     sourceChanged: 'Recording goes on with {{name}}, as a new scan.',
     sonarModeOff: 'Recording is paused until you switch Sonar on again.',
     recovered_one: 'An interrupted scan was recovered. Find it in Records.',

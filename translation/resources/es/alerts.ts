@@ -8,10 +8,8 @@ export const alerts: Translation['alerts'] = {
     sonar: 'La batería de {{name}} ha bajado al {{percentage}}\u00A0%.',
   },
   recording: {
-    noPosition:
-      'Grabando sin posición GPS. Estas profundidades no saldrán en el mapa.',
-    diskFull:
-      'El almacenamiento del móvil está lleno y la grabación se ha detenido. Lo grabado está guardado.',
+    noPosition: 'Grabando sin GPS: estas profundidades no saldrán en el mapa.',
+    diskFull: 'Almacenamiento lleno. Grabación detenida, sondeo guardado.',
     diskFullDiscarded:
       'El almacenamiento del móvil está lleno. Libera espacio para grabar.',
     writeFailed:

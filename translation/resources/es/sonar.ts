@@ -65,8 +65,7 @@ export const sonar: Translation['sonar'] = {
     lastPartTooShort:
       'Los últimos segundos eran demasiado cortos para guardarse.',
     savedFirstPart: 'El sondeo está guardado.',
-    linkLost:
-      'Lo grabado está guardado. La grabación seguirá cuando vuelva la sonda.',
+    linkLost: 'Sondeo guardado. La grabación espera a la sonda.',
     sourceChanged: 'La grabación sigue con {{name}}, en un sondeo nuevo.',
     sonarModeOff:
       'La grabación está en pausa hasta que vuelvas a activar Sonda.',

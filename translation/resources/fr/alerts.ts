@@ -9,9 +9,8 @@ export const alerts: Translation['alerts'] = {
   },
   recording: {
     noPosition:
-      'Enregistrement sans position GPS. Ces profondeurs n’apparaîtront pas sur la carte.',
-    diskFull:
-      'Le stockage du téléphone est plein, l’enregistrement s’est arrêté. Le début du scan est conservé.',
+      'Enregistrement sans GPS\u00A0: ces profondeurs manqueront sur la carte.',
+    diskFull: 'Stockage plein. Enregistrement arrêté, scan conservé.',
     diskFullDiscarded:
       'Le stockage du téléphone est plein. Libérez de l’espace pour enregistrer.',
     writeFailed:

@@ -65,8 +65,7 @@ export const sonar: Translation['sonar'] = {
     lastPartTooShort:
       'Les dernières secondes étaient trop courtes pour être conservées.',
     savedFirstPart: 'Le scan est enregistré.',
-    linkLost:
-      'Le début du scan est conservé. L’enregistrement reprendra au retour du sondeur.',
+    linkLost: 'Scan conservé. L’enregistrement attend le sondeur.',
     sourceChanged:
       'L’enregistrement continue avec {{name}}, dans un nouveau scan.',
     sonarModeOff:

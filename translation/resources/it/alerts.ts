@@ -9,9 +9,8 @@ export const alerts: Translation['alerts'] = {
   },
   recording: {
     noPosition:
-      'Registrazione senza posizione GPS. Queste profondità non compariranno sulla mappa.',
-    diskFull:
-      'La memoria del telefono è piena e la registrazione si è fermata. La scansione fin qui è salvata.',
+      'Registrazione senza GPS: queste profondità mancheranno sulla mappa.',
+    diskFull: 'Memoria piena. Registrazione fermata, scansione salvata.',
     diskFullDiscarded:
       'La memoria del telefono è piena. Libera spazio per registrare.',
     writeFailed:

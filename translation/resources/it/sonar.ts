@@ -66,8 +66,7 @@ export const sonar: Translation['sonar'] = {
     lastPartTooShort:
       'Gli ultimi secondi erano troppo brevi per essere salvati.',
     savedFirstPart: 'La scansione è salvata.',
-    linkLost:
-      'La scansione fin qui è salvata. La registrazione riprende al ritorno dell’ecoscandaglio.',
+    linkLost: 'Scansione salvata. La registrazione attende l’ecoscandaglio.',
     sourceChanged:
       'La registrazione continua con {{name}}, in una nuova scansione.',
     sonarModeOff: 'La registrazione è in pausa finché non riattivi Eco.',

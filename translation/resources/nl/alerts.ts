@@ -8,10 +8,8 @@ export const alerts: Translation['alerts'] = {
     sonar: 'De accu van {{name}} heeft nog maar {{percentage}}%.',
   },
   recording: {
-    noPosition:
-      'Opname zonder gps-positie. Deze dieptes komen niet op de kaart.',
-    diskFull:
-      'De opslag van je telefoon is vol, dus de opname is gestopt. De scan tot nu toe is opgeslagen.',
+    noPosition: 'Opname zonder gps: deze dieptes komen niet op de kaart.',
+    diskFull: 'Opslag vol. Opname gestopt, scan opgeslagen.',
     diskFullDiscarded:
       'De opslag van je telefoon is vol. Maak ruimte vrij om op te nemen.',
     writeFailed:
