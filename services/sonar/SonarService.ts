@@ -18,7 +18,8 @@ import {PingClock} from './PingClock';
 import {isSourceLive, selectSonarSource, type SonarSource} from './sonarSource';
 
 const READOUT_INTERVAL_MS = 250;
-const MAX_PING_AGE_MS = 3000;
+/** An ArduPilot boat over a steady depth gives a new sounding only every 3.4 s. */
+const MAX_PING_AGE_MS = 4000;
 
 export interface SonarState {
   /** Null when no connected device has a sonar. It keeps its identity while unchanged. */

@@ -91,7 +91,7 @@ it('shows the depth in the user’s unit, with the transducer offset', async () 
 it('replaces a stale depth with a notice', async () => {
   const {sendFrames} = await openLive();
   await sendFrames(createFrames(5));
-  await advanceTime(3000);
+  await advanceTime(4000);
   expect(screen.getByLabelText('No depth reading')).toBeOnTheScreen();
   expect(
     screen.getByText('No readings. Is the sonar in the water?'),

@@ -28,7 +28,7 @@ test('a ping without a bottom lock has no depth', async () => {
 test('readings go stale when the pings stop', async () => {
   const {sonar, sendFrames} = await startSonar();
   await sendFrames([createFrame()]);
-  await advanceTime(3300);
+  await advanceTime(4300);
   expect(sonar.store.getState()).toMatchObject({
     isReceiving: false,
     depthM: null,
@@ -40,6 +40,13 @@ test('readings go stale when the pings stop', async () => {
     tempC: null,
     position: null,
   });
+});
+
+test('a steady depth that is repeated every 3.4 s stays on screen', async () => {
+  const {sonar, sendFrames} = await startSonar();
+  await sendFrames([createFrame()]);
+  await advanceTime(3300);
+  expect(sonar.store.getState().depthM).toBe(3);
 });
 
 test('a reading from before the phone slept is not shown on return', async () => {
