@@ -57,6 +57,7 @@ function Battery({connection}: {connection: Connection}): ReactElement | null {
 const styles = StyleSheet.create({
   fill: {flex: 1, paddingVertical: 2, rowGap: 2},
   row: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,20 +1,8 @@
 import {routeFirmwareRequests} from '../../browser/routeFirmwareRequests';
 import {ACTIVATION_CODES} from '../../simulators/activationCodes';
 import type {SimulatedDevices} from '../../simulators/createSimulation';
-import type {FailureName} from '../../simulators/failures';
 import type {Scene, SceneContext} from '../Scene';
-
-function setFailure(
-  {preview}: SceneContext,
-  name: FailureName,
-  isEnabled: boolean,
-): Promise<void> {
-  return preview.evaluate(
-    ({simulation}, failure) =>
-      simulation.setFailure(failure.name, failure.isEnabled),
-    {name, isEnabled},
-  );
-}
+import {setFailure} from '../setFailure';
 
 function connectDevice(
   {preview}: SceneContext,

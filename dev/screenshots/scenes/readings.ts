@@ -1,7 +1,7 @@
 import type {SimulatedDevices} from '../../simulators/createSimulation';
-import type {FailureName} from '../../simulators/failures';
 import {fillSonarHistory} from '../fillSonarHistory';
 import type {Scene, SceneContext} from '../Scene';
+import {setFailure} from '../setFailure';
 
 const PING_COUNT = 400;
 
@@ -15,17 +15,6 @@ async function openLive(
   await preview.openTab(t('common.tabs.live'));
 }
 
-function setFailure(
-  {preview}: SceneContext,
-  name: FailureName,
-  isEnabled: boolean,
-): Promise<void> {
-  return preview.evaluate(
-    ({simulation}, failures) => simulation.failures.setState(failures),
-    {[name]: isEnabled},
-  );
-}
-
 export const scenes: Record<string, Scene> = {
   async twoDevices(context) {
     const {preview, t, capture} = context;
@@ -34,6 +23,11 @@ export const scenes: Record<string, Scene> = {
     await capture('live-two-devices', {night: true});
     await preview.press(t('sonar.saveSpot'));
     await capture('save-spot-two-positions');
+  },
+
+  async satellites(context) {
+    await openLive(context, 'ardupilotBoat');
+    await context.capture('live-satellites');
   },
 
   async recordingFaults(context) {
