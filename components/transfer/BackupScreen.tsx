@@ -122,19 +122,23 @@ export function BackupScreen(): ReactElement {
           icon="shield-check-outline"
           title={t('transfer.backup.createTitle')}
           message={t('transfer.backup.createMessage')}>
-          <Button
-            icon="content-save-outline"
-            label={t('transfer.backup.save')}
-            disabled={isRecording}
-            onPress={() => startBackup('storage')}
-          />
-          <Button
-            variant="secondary"
-            icon="export-variant"
-            label={t('transfer.backup.share')}
-            disabled={isRecording}
-            onPress={() => startBackup('shareSheet')}
-          />
+          <View style={styles.buttons}>
+            <Button
+              icon="content-save-outline"
+              label={t('common.save')}
+              disabled={isRecording}
+              onPress={() => startBackup('storage')}
+              style={styles.button}
+            />
+            <Button
+              variant="secondary"
+              icon="export-variant"
+              label={t('transfer.backup.share')}
+              disabled={isRecording}
+              onPress={() => startBackup('shareSheet')}
+              style={styles.button}
+            />
+          </View>
         </BackupAction>
         <BackupAction
           icon="backup-restore"
@@ -228,6 +232,8 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  button: {flexGrow: 1},
   title: {flex: 1},
   message: {flexGrow: 1, marginBottom: SPACING.sm},
 });

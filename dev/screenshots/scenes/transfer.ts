@@ -124,7 +124,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('settings.backup'));
     await capture('backup');
 
-    await preview.press(t('transfer.backup.save'));
+    await preview.press(t('common.save'));
     await preview.waitForText(t('transfer.backup.created'));
     await preview.evaluate(({phone}) => {
       phone.pickFile = async () => phone.savedFiles[0];
@@ -141,7 +141,7 @@ export const scenes: Record<string, Scene> = {
       const [scan] = await services.records.scans.list();
       await files.remove(scan.filePath);
     });
-    await preview.press(t('transfer.backup.save'));
+    await preview.press(t('common.save'));
     await preview.waitForText(t('transfer.backup.createdIncomplete'));
     await capture('backup-missing-file');
 

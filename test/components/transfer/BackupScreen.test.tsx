@@ -31,8 +31,8 @@ async function startRecording() {
 describe('Backup', () => {
   beforeEach(() => openSettingsRow('Back up and restore'));
 
-  test('Save backup copies one file to storage', async () => {
-    await press('Save backup');
+  test('Save copies one file to storage', async () => {
+    await press('Save');
     expect(app.phone.savedFiles).toMatchObject([
       {name: expect.stringMatching(/^Leadline-[\d-]+\.leadline$/)},
     ]);
@@ -41,12 +41,12 @@ describe('Backup', () => {
 
   test('cancelling the save dialog reports no backup', async () => {
     jest.spyOn(app.adapters.documents, 'save').mockResolvedValue(false);
-    await press('Save backup');
+    await press('Save');
     expect(screen.queryByText(/^Backup made/)).toBeNull();
   });
 
-  test('Share backup shares one file', async () => {
-    await press('Share backup');
+  test('Share shares one file', async () => {
+    await press('Share');
     expect(app.phone.sharedFiles).toMatchObject([
       {name: expect.stringMatching(/^Leadline-[\d-]+\.leadline$/)},
     ]);
@@ -58,7 +58,7 @@ describe('Backup', () => {
         const {filePath} = await createScan(app.services, createFrames(12));
         await app.files.remove(filePath);
       });
-      await press('Share backup');
+      await press('Share');
     });
 
     test('a backup warns instead of reporting success', () => {
@@ -75,7 +75,7 @@ describe('Backup', () => {
   });
 
   test('a restore first names the restored and the deleted records', async () => {
-    await press('Share backup');
+    await press('Share');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     expect(
@@ -84,7 +84,7 @@ describe('Backup', () => {
   });
 
   test('a confirmed restore replaces the records', async () => {
-    await press('Share backup');
+    await press('Share');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     await press('Restore');
@@ -95,7 +95,7 @@ describe('Backup', () => {
   });
 
   test('declining the restore keeps the records', async () => {
-    await press('Share backup');
+    await press('Share');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     await press('Cancel');
@@ -103,7 +103,7 @@ describe('Backup', () => {
   });
 
   test('an incomplete backup is refused with its cause', async () => {
-    await press('Share backup');
+    await press('Share');
     setPickedFile(
       app,
       'a.leadline',
@@ -117,7 +117,7 @@ describe('Backup', () => {
   test('both actions are disabled during a recording, with the reason', async () => {
     await startRecording();
     expect(screen.getByText(/Stop the recording first/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Save backup'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
     expect(
       screen.getByRole('button', {name: 'Choose a backup'}),
     ).toBeDisabled();

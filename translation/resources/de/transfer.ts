@@ -175,8 +175,7 @@ export const transfer: Translation['transfer'] = {
     createTitle: 'Dieses Handy sichern',
     createMessage:
       'Dein Logbuch liegt nur auf diesem Handy, nicht in dessen Cloud-Backup. Speichere eine Datei mit allen Einträgen, Scans und Optionen an einem sicheren Ort.',
-    save: 'Backup speichern',
-    share: 'Backup teilen',
+    share: 'Teilen',
     writing: 'Backup wird geschrieben…',
     created: 'Backup erstellt. Bewahre die Datei außerhalb dieses Handys auf.',
     createdIncomplete: 'Das Backup enthält nicht alles',

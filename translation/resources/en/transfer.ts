@@ -175,13 +175,12 @@ export const transfer = {
     createTitle: 'Back up this phone',
     createMessage:
       'Your records are only on this phone, not in its cloud backup. Save one file with all your records, scans and settings somewhere safe.',
-    save: 'Save backup',
-    share: 'Share backup',
+    share: 'Share',
     writing: 'Writing the backup…',
     created: 'Backup made. Keep the file somewhere other than this phone.',
     createdIncomplete: 'The backup does not hold everything',
     missingFiles:
-      'Some files were missing on the phone, so the backup has only the name and details of: {{records}}.',
+      'Some files were missing on the phone, so the backup has only the name and details of {{records}}.',
     restoreTitle: 'Restore a backup',
     restoreMessage:
       'A backup replaces all Leadline data on this phone. The file is checked first, and nothing changes if it is damaged.',

@@ -178,13 +178,12 @@ export const transfer: Translation['transfer'] = {
     createTitle: 'Hacer una copia de este móvil',
     createMessage:
       'Tu diario solo está en este móvil, no en su copia en la nube. Guarda en un lugar seguro un archivo con todas tus entradas, sondeos y ajustes.',
-    save: 'Guardar la copia',
-    share: 'Compartir la copia',
+    share: 'Compartir',
     writing: 'Escribiendo la copia…',
     created: 'Copia creada. Guarda el archivo fuera de este móvil.',
     createdIncomplete: 'La copia no lo contiene todo',
     missingFiles:
-      'Faltaban archivos en el móvil, así que la copia solo tiene el nombre y los detalles de: {{records}}.',
+      'Faltaban archivos en el móvil, así que la copia solo tiene el nombre y los detalles de {{records}}.',
     restoreTitle: 'Restaurar una copia',
     restoreMessage:
       'Una copia sustituye todos los datos de Leadline de este móvil. Primero se comprueba el archivo y, si está dañado, no cambia nada.',

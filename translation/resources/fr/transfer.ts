@@ -182,14 +182,13 @@ export const transfer: Translation['transfer'] = {
     createTitle: 'Sauvegarder ce téléphone',
     createMessage:
       'Votre carnet n’existe que sur ce téléphone, pas dans sa sauvegarde cloud. Gardez en lieu sûr un fichier avec toutes vos fiches, vos scans et vos réglages.',
-    save: 'Enregistrer la sauvegarde',
-    share: 'Partager la sauvegarde',
+    share: 'Partager',
     writing: 'Écriture de la sauvegarde…',
     created:
       'Sauvegarde créée. Gardez le fichier ailleurs que sur ce téléphone.',
     createdIncomplete: 'La sauvegarde ne contient pas tout',
     missingFiles:
-      'Des fichiers manquaient sur le téléphone. La sauvegarde ne contient que le nom et les détails de\u00A0: {{records}}.',
+      'Des fichiers manquaient sur le téléphone. La sauvegarde ne contient que le nom et les détails de {{records}}.',
     restoreTitle: 'Restaurer une sauvegarde',
     restoreMessage:
       'Une sauvegarde remplace toutes les données Leadline de ce téléphone. Le fichier est d’abord vérifié, et rien ne change s’il est endommagé.',

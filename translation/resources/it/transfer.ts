@@ -177,13 +177,12 @@ export const transfer: Translation['transfer'] = {
     createTitle: 'Backup di questo telefono',
     createMessage:
       'Il tuo diario è solo su questo telefono, non nel suo backup cloud. Salva in un posto sicuro un file con tutte le voci, le scansioni e le opzioni.',
-    save: 'Salva il backup',
-    share: 'Condividi il backup',
+    share: 'Condividi',
     writing: 'Scrittura del backup…',
     created: 'Backup creato. Conserva il file fuori da questo telefono.',
     createdIncomplete: 'Il backup non contiene tutto',
     missingFiles:
-      'Sul telefono mancavano dei file, quindi il backup contiene solo nome e dettagli di: {{records}}.',
+      'Sul telefono mancavano dei file, quindi il backup contiene solo nome e dettagli di {{records}}.',
     restoreTitle: 'Ripristina un backup',
     restoreMessage:
       'Un backup sostituisce tutti i dati di Leadline su questo telefono. Il file viene prima controllato e, se è danneggiato, non cambia nulla.',

@@ -177,14 +177,13 @@ export const transfer: Translation['transfer'] = {
     createTitle: 'Back-up van deze telefoon',
     createMessage:
       'Je logboek staat alleen op deze telefoon, niet in de cloudback-up. Bewaar één bestand met je hele logboek, scans en instellingen op een veilige plek.',
-    save: 'Back-up opslaan',
-    share: 'Back-up delen',
+    share: 'Delen',
     writing: 'Back-up schrijven…',
     created:
       'Back-up gemaakt. Bewaar het bestand ergens anders dan op deze telefoon.',
     createdIncomplete: 'De back-up bevat niet alles',
     missingFiles:
-      'Er ontbraken bestanden op de telefoon, dus de back-up bevat alleen de naam en details van: {{records}}.',
+      'Er ontbraken bestanden op de telefoon, dus de back-up bevat alleen de naam en details van {{records}}.',
     restoreTitle: 'Back-up terugzetten',
     restoreMessage:
       'Een back-up vervangt alle Leadline-gegevens op deze telefoon. Het bestand wordt eerst gecontroleerd en er verandert niets als het beschadigd is.',
