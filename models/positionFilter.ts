@@ -27,6 +27,7 @@ interface Fix {
 
 /** Fixes that agree with each other, but not with the accepted track. */
 interface Candidate {
+  origin: Position;
   lastFix: Fix;
   remainingMs: number;
 }
@@ -38,6 +39,9 @@ function getIntervalMs(from: Fix, to: Fix): number {
 
 /** Passes the fixes of one receiver that continue its track. It reads no clock, and delays no fix. */
 export class LivePositionFilter {
+  /** The first fix of the accepted track, which was rejected while the track was unconfirmed. */
+  trackOrigin: Position | null = null;
+
   private acceptedFix: Fix | null = null;
   private candidate: Candidate | null = null;
 
@@ -66,7 +70,11 @@ export class LivePositionFilter {
       const intervalMs = getIntervalMs(candidate.lastFix, fix);
       const remainingMs =
         candidate.remainingMs - Math.min(intervalMs, MAX_EVIDENCE_PER_FIX_MS);
-      return remainingMs > 0 ? {lastFix: fix, remainingMs} : null;
+      if (remainingMs > 0) {
+        return {...candidate, lastFix: fix, remainingMs};
+      }
+      this.trackOrigin = candidate.origin;
+      return null;
     }
     if (Number.isFinite(acceptedStepM)) {
       return null;
@@ -75,7 +83,7 @@ export class LivePositionFilter {
       !acceptedFix || this.isReachable(acceptedFix, fix)
         ? ACQUISITION_DURATION_MS
         : RELOCATION_DURATION_MS;
-    return {lastFix: fix, remainingMs};
+    return {origin: fix.position, lastFix: fix, remainingMs};
   }
 
   /** The distance between consecutive fixes of a track; infinite when `to` cannot follow `from`. */

@@ -210,8 +210,13 @@ export class HomeService {
     }
     if (isBoatUnderWay) {
       this.departedDeviceIds.add(this.deviceId);
-    } else {
-      this.moveToBoat();
+      return;
+    }
+    // The angler may have driven off while the position filter confirmed the first fix.
+    const origin =
+      this.dependencies.connections.store.getState().boat?.trackOrigin;
+    if (origin) {
+      this.setHome(origin, [origin]);
     }
   }
 

@@ -63,6 +63,7 @@ export class ConnectionSession {
       state: 'disconnected',
       status: null,
       lastPosition: null,
+      trackOrigin: null,
       failure: null,
     };
   }
@@ -225,7 +226,8 @@ export class ConnectionSession {
     const status = this.positionFilter.filterStatus(reportedStatus);
     const isFirstStatus = this.connection.status === null;
     const lastPosition = toPosition(status) ?? this.connection.lastPosition;
-    this.update({status, lastPosition});
+    const {trackOrigin} = this.positionFilter;
+    this.update({status, lastPosition, trackOrigin});
     this.dependencies.onStatus(status);
     if (isFirstStatus) {
       this.saveLastReading();

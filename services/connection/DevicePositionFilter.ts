@@ -1,6 +1,10 @@
 import type {BoatStatus} from '../../models/boatStatus';
 import type {DeviceKind} from '../../models/device';
-import {toPosition, type OptionalPosition} from '../../models/position';
+import {
+  toPosition,
+  type OptionalPosition,
+  type Position,
+} from '../../models/position';
 import {
   LivePositionFilter,
   MAX_BOAT_SPEED_MPS,
@@ -31,6 +35,10 @@ export class DevicePositionFilter {
       kind === 'boat' ? MAX_BOAT_SPEED_MPS : MAX_CARRIED_SPEED_MPS;
     this.statusFilter = new LivePositionFilter(maxSpeedMps);
     this.frameFilter = new LivePositionFilter(maxSpeedMps);
+  }
+
+  get trackOrigin(): Position | null {
+    return this.statusFilter.trackOrigin;
   }
 
   filterStatus(status: BoatStatus): BoatStatus {

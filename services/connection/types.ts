@@ -15,6 +15,8 @@ export interface Connection {
   status: BoatStatus | null;
   /** The newest position of any status; it outlasts the fix and the link. */
   lastPosition: Position | null;
+  /** Where the current run of plausible positions began. */
+  trackOrigin: Position | null;
   /** Why the last attempt failed; null while connected. */
   failure: ConnectionFailure | null;
 }

@@ -43,6 +43,18 @@ it('takes the first fix, however late it comes', async () => {
   expectHomeAt(NEAR);
 });
 
+it('is the launch position of a boat that is driven off at once', async () => {
+  harness.services.home.clear();
+  await harness.restartApp();
+  await waitUntilSettled(
+    harness.services.connections.connect(harness.boat.device.address),
+  );
+  await advanceTime(100);
+  harness.drive();
+  await advanceTime(ACQUISITION_MS);
+  expectHomeAt(LANDMARKS.launch);
+});
+
 it('is kept across a restart within 12 hours', async () => {
   await restartAndConnectAt(NEAR, 11 * HOUR_MS);
   expectHomeAt(LANDMARKS.launch);
