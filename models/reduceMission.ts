@@ -161,7 +161,11 @@ function closeLink(previous: MissionState): MissionState {
     };
   }
   // The failsafe of an idle boat can set it in motion.
-  return state.failsafe === 'return' || state.failsafe === 'positionHold'
+  const mayMove =
+    state.failsafe === 'return' ||
+    state.failsafe === 'positionHold' ||
+    (state.failsafe === 'unknown' && previous.status?.armed);
+  return mayMove
     ? {...state, mission: UNKNOWN_MISSION, phase: 'checking'}
     : state;
 }

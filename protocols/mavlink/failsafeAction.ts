@@ -53,24 +53,24 @@ function isTriggeredByLinkLoss({
 
 function getConfiguredAction(facts: ActionFacts): FailsafeAction {
   const {health, parameters, traits} = facts;
-  // The boat falls back to HOLD when it cannot enter the action's mode.
-  const orStop = (action: FailsafeAction): FailsafeAction =>
-    facts.hasPosition && !health.isGpsLost ? action : 'stop';
+  // Without a position the boat falls back to HOLD, but it may have one again when the failsafe acts.
+  const requirePosition = (action: FailsafeAction): FailsafeAction =>
+    facts.hasPosition && !health.isGpsLost ? action : 'unknown';
   const trackAction = facts.wasArmedAwayFromHome ? 'positionHold' : 'return';
   switch (parameters.get('FS_ACTION')) {
     case FAILSAFE_ACTION.NONE:
       return 'none';
     case FAILSAFE_ACTION.RTL:
-      return orStop('return');
+      return requirePosition('return');
     case FAILSAFE_ACTION.HOLD:
     case FAILSAFE_ACTION.DISARM:
       return 'stop';
     case FAILSAFE_ACTION.SMART_RTL_OR_RTL:
-      return orStop(health.isTrackLost ? 'return' : trackAction);
+      return requirePosition(health.isTrackLost ? 'return' : trackAction);
     case FAILSAFE_ACTION.SMART_RTL_OR_HOLD:
-      return orStop(health.isTrackLost ? 'stop' : trackAction);
+      return health.isTrackLost ? 'stop' : requirePosition(trackAction);
     case FAILSAFE_ACTION.LOITER_OR_HOLD:
-      return traits.hasLoiterAction ? orStop('positionHold') : 'none';
+      return traits.hasLoiterAction ? requirePosition('positionHold') : 'none';
     default:
       return 'unknown';
   }

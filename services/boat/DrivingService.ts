@@ -108,6 +108,9 @@ export class DrivingService {
     if (!this.store.getState().isDriving) {
       return;
     }
+    if (isNeutral(this.input) && !isNeutral(input) && this.hasManualControl()) {
+      this.dependencies.autopilot.dispatch({type: 'commandSent'});
+    }
     this.input = input;
     if (isNeutral(input)) {
       this.cancelOverride();

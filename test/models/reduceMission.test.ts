@@ -127,11 +127,15 @@ describe('a boat that moves by itself', () => {
 
   it.each([
     ['return', true],
+    ['unknown', true],
     ['stop', false],
   ])(
     'with failsafe %s has Stop after a lost link: %s',
     (failsafe, expected) => {
-      const state = reduceEvents(createStatus({failsafe}), LINK_CLOSED);
+      const state = reduceEvents(
+        createStatus({failsafe, armed: true}),
+        LINK_CLOSED,
+      );
       expect(isOnMission(state)).toBe(expected);
     },
   );

@@ -56,13 +56,14 @@ describe('the reported action', () => {
     },
   );
 
-  test('without a fix is stop', async () => {
+  test('without a fix is unknown, because the fix may return', async () => {
     const boat = await fixture.startMission();
     fixture.simulation.setFailure('gpsLoss', true);
     await advanceTime(1500);
-    expect(boat.status.failsafe).toBe('stop');
+    expect(boat.status.failsafe).toBe('unknown');
+    fixture.simulation.setFailure('gpsLoss', false);
     await boat.cutLink(8000);
-    expect(getTrueAction(boat.rover)).toBe('stop');
+    expect(getTrueAction(boat.rover)).toBe('return');
   });
 
   test('in a mission resumed during a radio failsafe is none', async () => {
