@@ -125,6 +125,7 @@ export class Outputs {
   async testHopper(hopper: Hopper): Promise<void> {
     const {servo, openPulseUs, openDurationS} = hopper;
     await this.parameters.readUnknown(() => getServoParameterNames(servo));
+    this.throwIfUnusable(hopper);
     const closedPulseUs = this.getClosedPulseUs(hopper);
     if (closedPulseUs === null) {
       throw new CommandError('hopperUnusable');
