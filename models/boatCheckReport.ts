@@ -5,6 +5,7 @@ import {
   type FindingCode,
   type FindingRule,
   isCorrectable,
+  isDrivingBlocked,
 } from './boatCheck';
 import type {BoatStatus} from './boatStatus';
 import type {Device} from './device';
@@ -84,4 +85,15 @@ export function createBoatCheckReport(
     ),
     correctableFindings,
   };
+}
+
+/** What the boat is set to do after a lost link. `status.failsafe` is only what it would do now, such as while disarmed. */
+export function returnsAlongTrack(status: BoatStatus | null): boolean {
+  return (
+    !isDrivingBlocked(status) &&
+    !status?.findings.some(
+      ({code}) =>
+        code === 'failsafeReturnsStraight' || code === 'failsafeDoesNotReturn',
+    )
+  );
 }

@@ -17,6 +17,7 @@ export const TYPOGRAPHY = {
   strong: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
   body: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
   label: {fontSize: 14, lineHeight: 19, fontWeight: '600'},
+  detail: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
   caption: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
   reading: {
     fontSize: 20,

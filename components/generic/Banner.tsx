@@ -38,7 +38,7 @@ export function Banner({
         <Icon name={icon} color={tone} />
         <View style={styles.text}>
           {title !== undefined && <AppText variant="strong">{title}</AppText>}
-          <AppText style={styles.message}>{message}</AppText>
+          <AppText variant="detail">{message}</AppText>
         </View>
       </View>
       {action && (
@@ -67,6 +67,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: SPACING.md,
   },
   text: {flex: 1},
-  message: {fontSize: 14, lineHeight: 20},
   action: {maxWidth: '100%'},
 }));

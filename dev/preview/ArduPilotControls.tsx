@@ -9,6 +9,7 @@ const SETUPS: Record<string, RoverSetup> = {
   factory: {settings: 'factory'},
   'with receiver': {hasReceiver: true},
   'voltage only': {parameters: {BATT_MONITOR: 3, BATT2_MONITOR: 3}},
+  'battery monitor off': {parameters: {BATT_MONITOR: 0, BATT2_MONITOR: 0}},
   '30 m fence': {parameters: {FENCE_ENABLE: 1, FENCE_RADIUS: 30}},
 };
 

@@ -3,6 +3,7 @@ import {createStore} from 'zustand/vanilla';
 import {type Finding, needsReboot} from '../../models/boatCheck';
 import type {BoatStatus} from '../../models/boatStatus';
 import {isUnanswered} from '../../models/deviceCommand';
+import {logEvent} from '../../models/log';
 import type {DeviceServices} from '../connection';
 import {
   findConnection,
@@ -75,8 +76,10 @@ export class CorrectionService {
       return;
     }
     const outcome = await this.runStages(deviceId, findings).catch(
-      (error: unknown): CorrectionOutcome =>
-        isUnanswered(error) ? 'interrupted' : 'refused',
+      (error: unknown): CorrectionOutcome => {
+        logEvent('Correction of the findings failed', error);
+        return isUnanswered(error) ? 'interrupted' : 'refused';
+      },
     );
     this.store.setState({correction: {deviceId, phase: 'ended', outcome}});
   }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {returnsAlongTrack} from '../../../models/boatCheckReport';
 import {type Device, hasCapability} from '../../../models/device';
 import {getFreshStatus} from '../../../services/connection/selectors';
 import {ListRow} from '../../generic/ListRow';
@@ -12,20 +13,14 @@ import {useConnection} from '../useDevice';
 
 function FailsafeSection({deviceId}: {deviceId: string}): ReactElement | null {
   const {t} = useTranslation();
-  const action = getFreshStatus(useConnection(deviceId))?.failsafe;
-  if (
-    !action ||
-    action === 'continue' ||
-    action === 'none' ||
-    action === 'unknown'
-  ) {
+  if (!returnsAlongTrack(getFreshStatus(useConnection(deviceId)))) {
     return null;
   }
   return (
     <Section title={t('boatCheck.failsafe.title')}>
       <ListRow
         icon="lifebuoy"
-        title={t(`boatCheck.failsafe.actions.${action}`)}
+        title={t('boatCheck.failsafe.action')}
         subtitle={t('boatCheck.failsafe.hint')}
       />
     </Section>

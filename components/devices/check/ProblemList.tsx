@@ -55,7 +55,7 @@ function ProblemRow({problem, onOpenSheet}: ProblemRowProps): ReactElement {
       <View style={styles.content}>
         <View accessible style={styles.text}>
           <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="detail" color="secondaryText">
             {message}
           </AppText>
         </View>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {RADIUS, SPACING, useTheme, withOpacity} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
@@ -8,7 +8,7 @@ import {Icon} from '../../generic/Icon';
 import {useAnnouncement} from '../../generic/useAnnouncement';
 import {type Verdict, VERDICT_STYLES} from './verdicts';
 
-const BADGE_SIZE = 56;
+const BADGE_SIZE = 44;
 
 export function VerdictCard({verdict}: {verdict: Verdict}): ReactElement {
   const {t} = useTranslation();
@@ -19,29 +19,31 @@ export function VerdictCard({verdict}: {verdict: Verdict}): ReactElement {
   return (
     <View
       style={[styles.card, {backgroundColor: withOpacity(colors[tone], 0.1)}]}>
-      <View style={[styles.badge, {backgroundColor: colors[tone]}]}>
-        <Icon name={icon} size={30} color="onAccent" />
-      </View>
-      <View style={styles.text}>
-        <AppText variant="heading" accessibilityRole="header">
+      <View style={styles.heading}>
+        <View style={[styles.badge, {backgroundColor: colors[tone]}]}>
+          {verdict === 'checking' ? (
+            <ActivityIndicator color={colors.onAccent} aria-hidden />
+          ) : (
+            <Icon name={icon} size={26} color="onAccent" />
+          )}
+        </View>
+        <AppText
+          variant="heading"
+          accessibilityRole="header"
+          style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption">
-          {t(`boatCheck.verdicts.${verdict}.message`)}
-        </AppText>
       </View>
+      <AppText variant="detail">
+        {t(`boatCheck.verdicts.${verdict}.message`)}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.lg,
-    borderRadius: RADIUS,
-  },
+  card: {gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,
@@ -49,5 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: {flex: 1, gap: 2},
+  title: {flex: 1},
 });

@@ -9,12 +9,15 @@ import {
   isConnected,
 } from '../../../services/connection/selectors';
 import {useConnection} from '../useDevice';
+import type {Verdict} from './verdicts';
 
 const READ_TIMEOUT_MS = 15_000;
 
-export type BoatCheck =
-  | {state: 'disconnected' | 'checking' | 'unreadable'}
-  | {state: 'checked'; report: BoatCheckReport};
+export interface BoatCheck extends BoatCheckReport {
+  verdict: Verdict;
+}
+
+const EMPTY_REPORT: BoatCheckReport = {problems: [], correctableFindings: []};
 
 function useHasTimedOut(isWaiting: boolean): boolean {
   const [hasTimedOut, setHasTimedOut] = useState(false);
@@ -39,10 +42,10 @@ export function useBoatCheck(deviceId: string): BoatCheck {
     createBoatCheckReport(connection.device, getFreshStatus(connection));
   const hasTimedOut = useHasTimedOut(isConnected(connection) && !report);
   if (!isConnected(connection)) {
-    return {state: 'disconnected'};
+    return {...EMPTY_REPORT, verdict: 'disconnected'};
   }
   if (!report) {
-    return {state: hasTimedOut ? 'unreadable' : 'checking'};
+    return {...EMPTY_REPORT, verdict: hasTimedOut ? 'unreadable' : 'checking'};
   }
-  return {state: 'checked', report};
+  return {...report, verdict: report.problems.at(0)?.blocks ?? 'passed'};
 }

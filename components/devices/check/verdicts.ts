@@ -1,7 +1,10 @@
-import type {BoatCheckReport, Severity} from '../../../models/boatCheckReport';
+import type {Severity} from '../../../models/boatCheckReport';
 import type {IconName} from '../../generic/Icon';
+import type {Tone} from '../../generic/Pill';
 
-export type Verdict = Severity | 'passed';
+/** A severity is that of the worst problem. */
+export type Verdict =
+  Severity | 'passed' | 'checking' | 'unreadable' | 'disconnected';
 
 /** Each verdict has its own shape, because the night theme has one colour. */
 export const VERDICT_STYLES = {
@@ -9,8 +12,7 @@ export const VERDICT_STYLES = {
   trips: {icon: 'alert', tone: 'warning'},
   nothing: {icon: 'wrench', tone: 'accent'},
   passed: {icon: 'shield-check', tone: 'success'},
-} as const satisfies Record<Verdict, {icon: IconName; tone: string}>;
-
-export function getVerdict({problems}: BoatCheckReport): Verdict {
-  return problems.at(0)?.blocks ?? 'passed';
-}
+  checking: {icon: 'shield-search', tone: 'accent'},
+  unreadable: {icon: 'help-rhombus', tone: 'danger'},
+  disconnected: {icon: 'link-variant-off', tone: 'secondaryText'},
+} as const satisfies Record<Verdict, {icon: IconName; tone: Tone}>;

@@ -22,11 +22,8 @@ function NextButton({deviceId}: {deviceId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const check = useBoatCheck(deviceId);
-  const isBlocked =
-    check.state === 'checked' &&
-    check.report.problems.some(({blocks}) => blocks !== 'nothing');
-  return isBlocked ? (
+  const {verdict} = useBoatCheck(deviceId);
+  return ['driving', 'trips', 'unreadable'].includes(verdict) ? (
     <Button
       label={t('boatCheck.open')}
       onPress={() => navigation.navigate('BoatCheck', {deviceId})}

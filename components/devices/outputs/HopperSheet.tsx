@@ -17,6 +17,7 @@ import {AppText} from '../../generic/AppText';
 import {Banner} from '../../generic/Banner';
 import {Button} from '../../generic/Button';
 import {ButtonRow} from '../../generic/ButtonRow';
+import {Columns} from '../../generic/Columns';
 import {getCommandErrorText} from '../../generic/getCommandErrorText';
 import {Sheet} from '../../generic/Sheet';
 import {useConfirmDiscard} from '../../generic/useConfirmDiscard';
@@ -88,16 +89,18 @@ export function HopperSheet({
       </AppText>
       {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ServoDial travel={hopper} />}
       <View>
-        <PositionSlider
-          position="closed"
-          pulseUs={hopper.closedPulseUs}
-          onChange={closedPulseUs => updateHopper({closedPulseUs})}
-        />
-        <PositionSlider
-          position="open"
-          pulseUs={hopper.openPulseUs}
-          onChange={openPulseUs => updateHopper({openPulseUs})}
-        />
+        <Columns>
+          <PositionSlider
+            position="closed"
+            pulseUs={hopper.closedPulseUs}
+            onChange={closedPulseUs => updateHopper({closedPulseUs})}
+          />
+          <PositionSlider
+            position="open"
+            pulseUs={hopper.openPulseUs}
+            onChange={openPulseUs => updateHopper({openPulseUs})}
+          />
+        </Columns>
         <StepperRow
           name={durationName}
           valueText={t('devices.hopper.seconds', {count: hopper.openDurationS})}

@@ -17,6 +17,8 @@ import {ReadoutRow} from './ReadoutRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
+/** In a lower window, the satellites and the accuracy would take the compass's space. */
+const MIN_FIX_QUALITY_WINDOW_HEIGHT = 720;
 
 /** The boat's controls with the whole screen to themselves. */
 export function BoatDashboard({isRow}: {isRow: boolean}): ReactElement {
@@ -54,8 +56,10 @@ function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   const styles = useStyles();
   const rowStyle = useJoystickRowStyle();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  const hasSpace = useLayout().height >= MIN_FIX_QUALITY_WINDOW_HEIGHT;
   const hasFixQuality = useBoat(
-    boat => hasGps && (boat?.status?.satelliteCount ?? null) !== null,
+    boat =>
+      hasSpace && hasGps && (boat?.status?.satelliteCount ?? null) !== null,
   );
   return (
     <>

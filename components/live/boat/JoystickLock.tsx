@@ -23,7 +23,7 @@ export function JoystickLock({
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isChecking = useBoatCheck(deviceId).state === 'checking';
+  const isChecking = useBoatCheck(deviceId).verdict === 'checking';
   const size = padSize * SIZE_FRACTION;
   const color = isChecking ? 'secondaryText' : 'danger';
   return (

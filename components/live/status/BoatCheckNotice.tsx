@@ -15,36 +15,38 @@ export function BoatCheckNotice({
 }): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const check = useBoatCheck(deviceId);
+  const {verdict, problems} = useBoatCheck(deviceId);
   const [wasOpened, setWasOpened] = useState(false);
   const action = {
-    label: t('boatCheck.title'),
+    label: t('boatCheck.notice.action'),
+    accessibilityLabel: t('boatCheck.title'),
     onPress: () => {
       setWasOpened(true);
       navigation.navigate('BoatCheck', {deviceId});
     },
   };
-  if (check.state === 'unreadable') {
+  if (verdict === 'unreadable') {
     return (
       <Notice
-        {...VERDICT_STYLES.driving}
-        message={t('boatCheck.notices.driving', {
-          problem: t('boatCheck.states.unreadable.title'),
-        })}
+        {...VERDICT_STYLES.unreadable}
+        message={t('boatCheck.verdicts.unreadable.title')}
         action={action}
       />
     );
   }
-  const problem = check.state === 'checked' && check.report.problems.at(0);
+  const problem = problems.at(0);
   if (!problem || (problem.blocks === 'nothing' && wasOpened)) {
     return null;
   }
+  const {title} = getProblemText(t, problem);
   return (
     <Notice
       {...VERDICT_STYLES[problem.blocks]}
-      message={t(`boatCheck.notices.${problem.blocks}`, {
-        problem: getProblemText(t, problem).title,
-      })}
+      message={
+        problem.blocks === 'trips'
+          ? t('boatCheck.notice.tripsLocked', {problem: title})
+          : title
+      }
       action={action}
     />
   );

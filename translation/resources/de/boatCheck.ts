@@ -3,15 +3,14 @@ import type {Translation} from '../en';
 export const boatCheck: Translation['boatCheck'] = {
   title: 'Bootscheck',
   open: 'Boot prüfen',
-  connectPrompt: 'Schalte {{name}} ein und bleib in der Nähe.',
-  states: {
+  verdicts: {
     checking: {
       title: 'Boot wird geprüft…',
       message:
         'Leadline liest seine Einstellungen. Das dauert ein paar Sekunden.',
     },
     unreadable: {
-      title: 'Die Einstellungen sind nicht lesbar',
+      title: 'Einstellungen nicht lesbar',
       message:
         'Bis dahin lässt sich das Boot nicht fahren. Leadline versucht es weiter: Geh näher heran und schließe andere Apps, die mit dem Boot verbunden sind.',
     },
@@ -19,8 +18,6 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Nicht geprüft',
       message: 'Leadline prüft das Boot bei jeder Verbindung.',
     },
-  },
-  verdicts: {
     driving: {
       title: 'Nicht fahrbereit',
       message:
@@ -29,12 +26,11 @@ export const boatCheck: Translation['boatCheck'] = {
     trips: {
       title: 'Autopilot nicht bereit',
       message:
-        'Du kannst mit dem Joystick fahren. Auch Stopp und Zurück funktionieren.',
+        'Fahrten sind gesperrt, bis das korrigiert ist. Joystick, Stopp und Zurück nicht.',
     },
     nothing: {
       title: 'Fast geschafft',
-      message:
-        'Das Boot fährt nicht davon, aber das hier kann dir den Ansitz verderben.',
+      message: 'Was noch offen ist, kann dir den Ansitz verderben.',
     },
     passed: {
       title: 'Alles in Ordnung',
@@ -73,7 +69,7 @@ export const boatCheck: Translation['boatCheck'] = {
     rebootPostponed: {
       title: 'Das Boot wurde nicht neu gestartet',
       message:
-        'Es startet nur neu, wenn es still am Homepunkt liegt. Hol es heran und korrigiere erneut.',
+        'Leadline startet es nur neu, wenn es still am Homepunkt liegt. Hol es heran und korrigiere erneut, oder schalte es aus und ein.',
     },
     refused: {
       title: 'Das Boot hat nicht alles angenommen',
@@ -86,24 +82,14 @@ export const boatCheck: Translation['boatCheck'] = {
         'Das Boot hat nicht mehr geantwortet. Manches ist vielleicht unverändert. Geh näher heran und korrigiere erneut.',
     },
     notReconnected: {
-      title: 'Keine Antwort nach dem Neustart',
-      message:
-        'Die Korrektur ist nicht bestätigt. Vielleicht hat dein Handy das WLAN des Boots verlassen.',
+      title: 'Die Korrektur ist nicht bestätigt',
+      message: 'Das Boot hat seit dem Neustart nicht geantwortet.',
     },
   },
   failsafe: {
     title: 'Wenn die Verbindung abreißt',
-    actions: {
-      stop: 'Das Boot stoppt die Motoren',
-      return: 'Das Boot kommt von selbst zurück',
-      positionHold: 'Das Boot hält seine Position',
-    },
     hint: 'Auch wenn sich dein Handy sperrt oder du Leadline verlässt. Lass die App also offen, solange das Boot draußen ist.',
-  },
-  notices: {
-    driving: '{{problem}}. Fahren ist gesperrt.',
-    trips: '{{problem}}. Der Autopilot ist gesperrt.',
-    nothing: '{{problem}}',
+    action: 'Das Boot fährt seinen Weg zurück oder stoppt notfalls',
   },
   joystick: {
     locked: 'Boot prüfen',
@@ -249,5 +235,9 @@ export const boatCheck: Translation['boatCheck'] = {
       message:
         'Die Spannung passt nicht zum gewählten Akku. Hast du den Akku gewechselt?',
     },
+  },
+  notice: {
+    tripsLocked: '{{problem}}. Fahrten gesperrt.',
+    action: 'Prüfen',
   },
 };

@@ -317,7 +317,7 @@ export const devices: Translation['devices'] = {
     fix: 'Gefunden',
     noFix: 'Wird gesucht',
     satellites: 'Satelliten',
-    accuracy: 'Genauigkeit',
+    accuracy: 'Präzision',
     accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {

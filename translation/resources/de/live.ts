@@ -50,7 +50,7 @@ export const live: Translation['live'] = {
     setUpOutputs: 'Setup',
     setUpOutputsLabel: 'Futterluken und Licht einrichten',
     satellites: 'Satelliten',
-    accuracy: 'Genauigkeit',
+    accuracy: 'Präzision',
   },
   compass: {north: 'N', east: 'O', south: 'S', west: 'W'},
   joystick: {

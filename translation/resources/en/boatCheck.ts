@@ -1,8 +1,7 @@
 export const boatCheck = {
   title: 'Boat check',
   open: 'Check the boat',
-  connectPrompt: 'Switch {{name}} on and keep it close.',
-  states: {
+  verdicts: {
     checking: {
       title: 'Checking the boat…',
       message: 'Leadline is reading its settings. That takes a few seconds.',
@@ -16,8 +15,6 @@ export const boatCheck = {
       title: 'Not checked',
       message: 'Leadline checks the boat each time it connects.',
     },
-  },
-  verdicts: {
     driving: {
       title: 'Not ready to drive',
       message:
@@ -25,11 +22,12 @@ export const boatCheck = {
     },
     trips: {
       title: 'Not ready for trips',
-      message: 'You can drive with the joystick. Stop and Return work too.',
+      message:
+        'Trips are locked until this is corrected. The joystick, Stop and Return are not.',
     },
     nothing: {
       title: 'Almost there',
-      message: 'The boat will not run away, but this could spoil a session.',
+      message: 'What is left could still spoil a session.',
     },
     passed: {
       title: 'All good',
@@ -68,7 +66,7 @@ export const boatCheck = {
     rebootPostponed: {
       title: 'The boat has not restarted',
       message:
-        'It restarts only while it lies still at Home. Bring it in, then correct again.',
+        'Leadline restarts it only while it lies still at Home. Bring it in and correct again, or switch it off and on.',
     },
     refused: {
       title: 'The boat did not accept everything',
@@ -81,24 +79,14 @@ export const boatCheck = {
         'The boat stopped answering, so some settings may be unchanged. Move closer and correct again.',
     },
     notReconnected: {
-      title: 'No answer after the restart',
-      message:
-        'The correction is not confirmed. Your phone may have left the boat’s Wi-Fi.',
+      title: 'The correction is not confirmed',
+      message: 'The boat has not answered since its restart.',
     },
   },
   failsafe: {
     title: 'If the connection drops',
-    actions: {
-      stop: 'The boat stops its motors',
-      return: 'The boat comes back by itself',
-      positionHold: 'The boat holds its position',
-    },
     hint: 'Also when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
-  },
-  notices: {
-    driving: '{{problem}}. Driving is locked.',
-    trips: '{{problem}}. Trips are locked.',
-    nothing: '{{problem}}',
+    action: 'The boat retraces its way, or stops if it cannot',
   },
   joystick: {
     locked: 'Check the boat',
@@ -242,5 +230,9 @@ export const boatCheck = {
       message:
         'The voltage is not that of the battery you chose. Did you change the battery?',
     },
+  },
+  notice: {
+    tripsLocked: '{{problem}}. Trips are locked.',
+    action: 'Check',
   },
 };

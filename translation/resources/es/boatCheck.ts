@@ -3,14 +3,13 @@ import type {Translation} from '../en';
 export const boatCheck: Translation['boatCheck'] = {
   title: 'Revisión del barco',
   open: 'Revisar el barco',
-  connectPrompt: 'Enciende {{name}} y quédate cerca.',
-  states: {
+  verdicts: {
     checking: {
       title: 'Revisando el barco…',
       message: 'Leadline está leyendo sus ajustes. Tarda unos segundos.',
     },
     unreadable: {
-      title: 'No se han podido leer los ajustes',
+      title: 'No se pueden leer los ajustes',
       message:
         'Hasta entonces no se puede manejar el barco. Leadline sigue intentándolo: acércate y cierra otras apps conectadas al barco.',
     },
@@ -18,8 +17,6 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Sin revisar',
       message: 'Leadline revisa el barco en cada conexión.',
     },
-  },
-  verdicts: {
     driving: {
       title: 'No está listo para navegar',
       message:
@@ -28,12 +25,11 @@ export const boatCheck: Translation['boatCheck'] = {
     trips: {
       title: 'No está listo para trayectos',
       message:
-        'Puedes manejarlo con el joystick. Parar y Volver también funcionan.',
+        'Los trayectos están bloqueados hasta corregirlo. El joystick, Parar y Volver, no.',
     },
     nothing: {
       title: 'Casi listo',
-      message:
-        'El barco no se escapará, pero esto podría estropearte la jornada.',
+      message: 'Lo que queda aún podría estropearte la jornada.',
     },
     passed: {
       title: 'Todo en orden',
@@ -72,7 +68,7 @@ export const boatCheck: Translation['boatCheck'] = {
     rebootPostponed: {
       title: 'El barco no se ha reiniciado',
       message:
-        'Solo se reinicia parado en la base. Tráelo y vuelve a corregir.',
+        'Leadline solo lo reinicia parado en la base. Tráelo y vuelve a corregir, o apágalo y enciéndelo.',
     },
     refused: {
       title: 'El barco no lo ha aceptado todo',
@@ -85,24 +81,14 @@ export const boatCheck: Translation['boatCheck'] = {
         'El barco dejó de responder y puede que algunos ajustes sigan igual. Acércate y vuelve a corregir.',
     },
     notReconnected: {
-      title: 'Sin respuesta tras el reinicio',
-      message:
-        'La corrección no está confirmada. Puede que tu móvil haya salido del wifi del barco.',
+      title: 'La corrección no está confirmada',
+      message: 'El barco no ha respondido desde el reinicio.',
     },
   },
   failsafe: {
     title: 'Si se corta la conexión',
-    actions: {
-      stop: 'El barco para los motores',
-      return: 'El barco vuelve por sí solo',
-      positionHold: 'El barco mantiene su posición',
-    },
     hint: 'También si el móvil se bloquea o sales de Leadline, así que mantén la app abierta mientras el barco esté fuera.',
-  },
-  notices: {
-    driving: '{{problem}}. Manejo bloqueado.',
-    trips: '{{problem}}. Trayectos bloqueados.',
-    nothing: '{{problem}}',
+    action: 'El barco vuelve por donde fue o, si no puede, se para',
   },
   joystick: {
     locked: 'Revisa el barco',
@@ -246,5 +232,9 @@ export const boatCheck: Translation['boatCheck'] = {
       message:
         'El voltaje no es el de la batería que elegiste. ¿Has cambiado la batería?',
     },
+  },
+  notice: {
+    tripsLocked: '{{problem}}. Trayectos bloqueados.',
+    action: 'Revisar',
   },
 };

@@ -3,14 +3,13 @@ import type {Translation} from '../en';
 export const boatCheck: Translation['boatCheck'] = {
   title: 'Contrôle du bateau',
   open: 'Contrôler le bateau',
-  connectPrompt: 'Allumez {{name}} et restez à proximité.',
-  states: {
+  verdicts: {
     checking: {
       title: 'Contrôle du bateau…',
       message: 'Leadline lit ses réglages. Cela prend quelques secondes.',
     },
     unreadable: {
-      title: 'Les réglages n’ont pas pu être lus',
+      title: 'Réglages illisibles',
       message:
         'D’ici là, le bateau ne peut pas être piloté. Leadline réessaie\u00A0: rapprochez-vous et fermez les autres apps connectées au bateau.',
     },
@@ -18,8 +17,6 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Non contrôlé',
       message: 'Leadline contrôle le bateau à chaque connexion.',
     },
-  },
-  verdicts: {
     driving: {
       title: 'Pas prêt à naviguer',
       message:
@@ -28,12 +25,11 @@ export const boatCheck: Translation['boatCheck'] = {
     trips: {
       title: 'Pas prêt pour les trajets',
       message:
-        'Vous pouvez piloter au joystick. Stop et Retour fonctionnent aussi.',
+        'Les trajets sont bloqués jusqu’à la correction, mais pas le joystick, Stop ni Retour.',
     },
     nothing: {
       title: 'Presque prêt',
-      message:
-        'Le bateau ne s’enfuira pas, mais ceci pourrait gâcher une session.',
+      message: 'Ce qui reste pourrait encore gâcher une session.',
     },
     passed: {
       title: 'Tout est bon',
@@ -73,7 +69,7 @@ export const boatCheck: Translation['boatCheck'] = {
     rebootPostponed: {
       title: 'Le bateau n’a pas redémarré',
       message:
-        'Il ne redémarre qu’à l’arrêt, à la base. Ramenez-le, puis corrigez à nouveau.',
+        'Leadline ne le redémarre qu’à l’arrêt, à la base. Ramenez-le et corrigez à nouveau, ou éteignez-le et rallumez-le.',
     },
     refused: {
       title: 'Le bateau n’a pas tout accepté',
@@ -86,24 +82,14 @@ export const boatCheck: Translation['boatCheck'] = {
         'Le bateau a cessé de répondre, certains réglages sont peut-être inchangés. Rapprochez-vous et corrigez à nouveau.',
     },
     notReconnected: {
-      title: 'Pas de réponse après le redémarrage',
-      message:
-        'La correction n’est pas confirmée. Votre téléphone a peut-être quitté le Wi-Fi du bateau.',
+      title: 'La correction n’est pas confirmée',
+      message: 'Le bateau n’a pas répondu depuis son redémarrage.',
     },
   },
   failsafe: {
     title: 'Si la connexion est coupée',
-    actions: {
-      stop: 'Le bateau coupe ses moteurs',
-      return: 'Le bateau revient tout seul',
-      positionHold: 'Le bateau tient sa position',
-    },
     hint: 'Aussi si le téléphone se verrouille ou si vous quittez Leadline\u00A0: gardez l’app ouverte tant que le bateau est sur l’eau.',
-  },
-  notices: {
-    driving: '{{problem}}. Pilotage bloqué.',
-    trips: '{{problem}}. Trajets bloqués.',
-    nothing: '{{problem}}',
+    action: 'Le bateau rebrousse chemin, ou à défaut s’arrête',
   },
   joystick: {
     locked: 'À contrôler',
@@ -248,5 +234,9 @@ export const boatCheck: Translation['boatCheck'] = {
       message:
         'La tension n’est pas celle de la batterie choisie. Avez-vous changé de batterie\u00A0?',
     },
+  },
+  notice: {
+    tripsLocked: '{{problem}}. Trajets bloqués.',
+    action: 'Voir',
   },
 };

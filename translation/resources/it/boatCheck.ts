@@ -3,15 +3,14 @@ import type {Translation} from '../en';
 export const boatCheck: Translation['boatCheck'] = {
   title: 'Controllo del barchino',
   open: 'Controlla il barchino',
-  connectPrompt: 'Accendi {{name}} e resta vicino.',
-  states: {
+  verdicts: {
     checking: {
       title: 'Controllo in corso…',
       message:
         'Leadline sta leggendo le sue impostazioni. Ci vuole qualche secondo.',
     },
     unreadable: {
-      title: 'Impossibile leggere le impostazioni',
+      title: 'Impostazioni non leggibili',
       message:
         'Fino ad allora il barchino non si può guidare. Leadline continua a provare: avvicinati e chiudi le altre app collegate al barchino.',
     },
@@ -19,8 +18,6 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Non controllato',
       message: 'Leadline controlla il barchino a ogni connessione.',
     },
-  },
-  verdicts: {
     driving: {
       title: 'Non pronto a navigare',
       message:
@@ -28,11 +25,12 @@ export const boatCheck: Translation['boatCheck'] = {
     },
     trips: {
       title: 'Non pronto per i tragitti',
-      message: 'Puoi guidare con il joystick. Funzionano anche Stop e Rientra.',
+      message:
+        'I tragitti sono bloccati fino alla correzione. Joystick, Stop e Rientra no.',
     },
     nothing: {
       title: 'Quasi pronto',
-      message: 'Il barchino non scapperà, ma questo può rovinarti la pescata.',
+      message: 'Ciò che resta può ancora rovinarti la pescata.',
     },
     passed: {
       title: 'Tutto a posto',
@@ -72,7 +70,7 @@ export const boatCheck: Translation['boatCheck'] = {
     rebootPostponed: {
       title: 'Il barchino non si è riavviato',
       message:
-        'Si riavvia solo da fermo, alla base. Riportalo a riva e correggi di nuovo.',
+        'Leadline lo riavvia solo da fermo, alla base. Riportalo a riva e correggi di nuovo, oppure spegnilo e riaccendilo.',
     },
     refused: {
       title: 'Il barchino non ha accettato tutto',
@@ -85,24 +83,14 @@ export const boatCheck: Translation['boatCheck'] = {
         'Il barchino ha smesso di rispondere e alcune impostazioni potrebbero essere invariate. Avvicinati e correggi di nuovo.',
     },
     notReconnected: {
-      title: 'Nessuna risposta dopo il riavvio',
-      message:
-        'La correzione non è confermata. Il telefono potrebbe aver lasciato il Wi-Fi del barchino.',
+      title: 'La correzione non è confermata',
+      message: 'Il barchino non ha risposto dopo il riavvio.',
     },
   },
   failsafe: {
     title: 'Se la connessione cade',
-    actions: {
-      stop: 'Il barchino ferma i motori',
-      return: 'Il barchino torna da solo',
-      positionHold: 'Il barchino mantiene la posizione',
-    },
     hint: 'Anche se il telefono si blocca o esci da Leadline: tieni l’app aperta finché il barchino è fuori.',
-  },
-  notices: {
-    driving: '{{problem}}. Guida bloccata.',
-    trips: '{{problem}}. Tragitti bloccati.',
-    nothing: '{{problem}}',
+    action: 'Il barchino torna sui suoi passi, o altrimenti si ferma',
   },
   joystick: {
     locked: 'Da controllare',
@@ -247,5 +235,9 @@ export const boatCheck: Translation['boatCheck'] = {
       message:
         'La tensione non è quella della batteria scelta. Hai cambiato la batteria?',
     },
+  },
+  notice: {
+    tripsLocked: '{{problem}}. Tragitti bloccati.',
+    action: 'Controlla',
   },
 };

@@ -3,14 +3,13 @@ import type {Translation} from '../en';
 export const boatCheck: Translation['boatCheck'] = {
   title: 'Bootcheck',
   open: 'Boot controleren',
-  connectPrompt: 'Zet {{name}} aan en blijf in de buurt.',
-  states: {
+  verdicts: {
     checking: {
       title: 'Boot controleren…',
       message: 'Leadline leest de instellingen. Dat duurt een paar seconden.',
     },
     unreadable: {
-      title: 'De instellingen zijn niet te lezen',
+      title: 'Instellingen niet leesbaar',
       message:
         'Tot die tijd kun je niet varen. Leadline blijft het proberen: ga dichterbij staan en sluit andere apps die met de boot verbonden zijn.',
     },
@@ -18,8 +17,6 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Niet gecontroleerd',
       message: 'Leadline controleert de boot bij elke verbinding.',
     },
-  },
-  verdicts: {
     driving: {
       title: 'Niet klaar om te varen',
       message:
@@ -27,12 +24,12 @@ export const boatCheck: Translation['boatCheck'] = {
     },
     trips: {
       title: 'Niet klaar voor vaarten',
-      message: 'Je kunt met de joystick varen. Stop en Terug werken ook.',
+      message:
+        'Vaarten zijn geblokkeerd tot dit is hersteld. De joystick, Stop en Terug niet.',
     },
     nothing: {
       title: 'Bijna klaar',
-      message:
-        'De boot gaat er niet vandoor, maar dit kan je sessie verpesten.',
+      message: 'Wat nog overblijft, kan je sessie verpesten.',
     },
     passed: {
       title: 'Alles in orde',
@@ -71,7 +68,7 @@ export const boatCheck: Translation['boatCheck'] = {
     rebootPostponed: {
       title: 'De boot is niet herstart',
       message:
-        'Hij herstart alleen als hij stil bij Home ligt. Haal hem terug en herstel opnieuw.',
+        'Leadline herstart hem alleen als hij stil bij Home ligt. Haal hem terug en herstel opnieuw, of zet hem uit en aan.',
     },
     refused: {
       title: 'De boot heeft niet alles geaccepteerd',
@@ -84,24 +81,14 @@ export const boatCheck: Translation['boatCheck'] = {
         'De boot antwoordde niet meer, dus sommige instellingen zijn mogelijk ongewijzigd. Ga dichterbij staan en herstel opnieuw.',
     },
     notReconnected: {
-      title: 'Geen antwoord na de herstart',
-      message:
-        'Het herstel is niet bevestigd. Je telefoon heeft de wifi van de boot misschien verlaten.',
+      title: 'Het herstel is niet bevestigd',
+      message: 'De boot heeft sinds de herstart niet geantwoord.',
     },
   },
   failsafe: {
     title: 'Als de verbinding wegvalt',
-    actions: {
-      stop: 'De boot stopt de motoren',
-      return: 'De boot komt vanzelf terug',
-      positionHold: 'De boot houdt zijn positie',
-    },
     hint: 'Ook als je telefoon vergrendelt of je Leadline verlaat, dus houd de app open zolang de boot op het water is.',
-  },
-  notices: {
-    driving: '{{problem}}. Varen is geblokkeerd.',
-    trips: '{{problem}}. Vaarten zijn geblokkeerd.',
-    nothing: '{{problem}}',
+    action: 'De boot vaart zijn weg terug, of stopt als dat niet kan',
   },
   joystick: {
     locked: 'Check de boot',
@@ -245,5 +232,9 @@ export const boatCheck: Translation['boatCheck'] = {
       message:
         'De spanning hoort niet bij de gekozen accu. Heb je de accu gewisseld?',
     },
+  },
+  notice: {
+    tripsLocked: '{{problem}}. Vaarten geblokkeerd.',
+    action: 'Check',
   },
 };
