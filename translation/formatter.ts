@@ -20,7 +20,7 @@ export class Formatter {
     readonly tempUnit: TempUnit,
   ) {}
 
-  number(value: number, fractionDigits = 0, useGrouping = true): string {
+  formatNumber(value: number, fractionDigits = 0, useGrouping = true): string {
     const key = `${fractionDigits},${useGrouping}`;
     // Creating an Intl formatter is slow on Hermes.
     const format =
@@ -35,55 +35,57 @@ export class Formatter {
   }
 
   /** The number alone, in the user's unit. */
-  depthValue(metres: number | null, fractionDigits = 1): string {
+  formatDepthValue(metres: number | null, fractionDigits = 1): string {
     return metres === null
       ? MISSING_VALUE
-      : this.number(toDepthUnit(metres, this.depthUnit), fractionDigits);
+      : this.formatNumber(toDepthUnit(metres, this.depthUnit), fractionDigits);
   }
 
-  depth(metres: number | null, fractionDigits = 1): string {
+  formatDepth(metres: number | null, fractionDigits = 1): string {
     return metres === null
       ? MISSING_VALUE
-      : `${this.depthValue(metres, fractionDigits)} ${this.depthUnit}`;
+      : `${this.formatDepthValue(metres, fractionDigits)} ${this.depthUnit}`;
   }
 
-  temperature(celsius: number | null): string {
+  formatTemperature(celsius: number | null): string {
     return celsius === null
       ? MISSING_VALUE
-      : `${this.number(toTempUnit(celsius, this.tempUnit), 1)} °${this.tempUnit}`;
+      : `${this.formatNumber(toTempUnit(celsius, this.tempUnit), 1)} °${this.tempUnit}`;
   }
 
-  distance(metres: number | null): string {
+  formatDistance(metres: number | null): string {
     if (metres === null) {
       return MISSING_VALUE;
     }
     return metres < 1000
-      ? `${this.number(metres)} m`
-      : `${this.number(metres / 1000, 1)} km`;
+      ? `${this.formatNumber(metres)} m`
+      : `${this.formatNumber(metres / 1000, 1)} km`;
   }
 
-  wraps(metres: number): string {
-    return this.t('common.wraps', {value: this.number(toWraps(metres), 1)});
+  formatWraps(metres: number): string {
+    return this.t('common.wraps', {
+      value: this.formatNumber(toWraps(metres), 1),
+    });
   }
 
-  area(squareMetres: number): string {
+  formatArea(squareMetres: number): string {
     return squareMetres < SQUARE_METRES_PER_HECTARE
-      ? `${this.number(squareMetres)} m²`
-      : `${this.number(squareMetres / SQUARE_METRES_PER_HECTARE, 1)} ha`;
+      ? `${this.formatNumber(squareMetres)} m²`
+      : `${this.formatNumber(squareMetres / SQUARE_METRES_PER_HECTARE, 1)} ha`;
   }
 
-  speed(metresPerSecond: number | null): string {
+  formatSpeed(metresPerSecond: number | null): string {
     return metresPerSecond === null
       ? MISSING_VALUE
-      : `${this.number(metresPerSecond * KMH_PER_MPS, 1)} km/h`;
+      : `${this.formatNumber(metresPerSecond * KMH_PER_MPS, 1)} km/h`;
   }
 
-  bearing(degrees: number | null): string {
+  formatBearing(degrees: number | null): string {
     return degrees === null ? MISSING_VALUE : `${Math.round(degrees) % 360}°`;
   }
 
   /** `m:ss`, or `h:mm:ss` from one hour. */
-  duration(milliseconds: number): string {
+  formatDuration(milliseconds: number): string {
     const seconds = Math.max(0, Math.floor(milliseconds / 1000));
     const minutes = Math.floor(seconds / 60);
     const padDigits = (value: number): string =>
@@ -94,31 +96,34 @@ export class Formatter {
   }
 
   /** Always with decimal points, which other map apps expect. */
-  coordinates({lat, lon}: Position): string {
+  formatCoordinates({lat, lon}: Position): string {
     return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
   }
 
-  date(isoDate: string): string {
-    return this.formatDate(isoDate, {
+  formatDate(isoDate: string): string {
+    return this.formatWithOptions(isoDate, {
       day: 'numeric',
       month: 'short',
       year: 'numeric',
     });
   }
 
-  month(isoDate: string): string {
-    return this.formatDate(isoDate, {month: 'long', year: 'numeric'});
+  formatMonth(isoDate: string): string {
+    return this.formatWithOptions(isoDate, {month: 'long', year: 'numeric'});
   }
 
-  time(isoDate: string): string {
-    return this.formatDate(isoDate, {hour: 'numeric', minute: '2-digit'});
+  formatTime(isoDate: string): string {
+    return this.formatWithOptions(isoDate, {
+      hour: 'numeric',
+      minute: '2-digit',
+    });
   }
 
-  dateTime(isoDate: string): string {
-    return `${this.date(isoDate)}, ${this.time(isoDate)}`;
+  formatDateTime(isoDate: string): string {
+    return `${this.formatDate(isoDate)}, ${this.formatTime(isoDate)}`;
   }
 
-  private formatDate(
+  private formatWithOptions(
     isoDate: string,
     options: Intl.DateTimeFormatOptions,
   ): string {

@@ -13,11 +13,11 @@ import {
   useTheme,
   withOpacity,
 } from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {GestureTouchable} from '../generic/GestureTouchable';
-import {Icon} from '../generic/Icon';
-import {useAnnouncement} from '../generic/useAnnouncement';
-import {useServices} from '../generic/useServices';
+import {GestureTouchable} from '../generic/buttons/GestureTouchable';
+import {AppText} from '../generic/display/AppText';
+import {Icon} from '../generic/display/Icon';
+import {useAnnouncement} from '../generic/hooks/useAnnouncement';
+import {useServices} from '../generic/hooks/useServices';
 import {type AlertAction, useAlertContent} from './useAlertContent';
 
 export function usePersistentAlerts(): Alert[] {

@@ -5,9 +5,9 @@ import type {Alert} from '../../models/alert';
 import {getFreshPosition} from '../../services/connection/selectors';
 import {getOutcomeText} from '../autopilot/missionText';
 import {useTripSheetStore} from '../autopilot/tripSheetStore';
-import {useFormat} from '../generic/useFormat';
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useServices} from '../generic/hooks/useServices';
+import {useToast} from '../generic/overlays/useToast';
 
 export interface AlertAction {
   label: string;
@@ -22,7 +22,7 @@ export interface AlertContent {
 /** The returned function gives the text and the buttons of an alert. */
 export function useAlertContent(): (alert: Alert) => AlertContent {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {alerts, connections, home} = useServices();
   const sheetStore = useTripSheetStore();
   const showToast = useToast();
@@ -59,7 +59,7 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
         case 'noFix':
           return createContent(t('alerts.noFix'));
         case 'tripEnd':
-          return createContent(getOutcomeText(t, format, alert.outcome));
+          return createContent(getOutcomeText(t, formatter, alert.outcome));
         case 'surveyEnd': {
           const {passes} = alert;
           const count = passes.filter(pass => !pass.isRecorded).length;
@@ -76,7 +76,7 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
         case 'homeUnconfirmed':
           return {
             message: t('autopilot.home.message', {
-              distance: format.distance(alert.distanceM),
+              distance: formatter.formatDistance(alert.distanceM),
             }),
             actions: [
               {label: t('autopilot.home.keep'), onPress: () => home.confirm()},
@@ -95,6 +95,6 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
         }
       }
     },
-    [alerts, connections, format, home, sheetStore, showToast, t],
+    [alerts, connections, formatter, home, sheetStore, showToast, t],
   );
 }

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {useServices} from '../generic/hooks/useServices';
+import {useToast} from '../generic/overlays/useToast';
 import {useAlertContent} from './useAlertContent';
 
 /** Vibrates when an alert begins, and shows an `info` alert as a toast once the app is on screen. */

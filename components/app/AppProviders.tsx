@@ -15,10 +15,10 @@ import type {Services} from '../../services/createServices';
 import {PAPER_THEMES} from '../../stylesheets';
 import {Formatter} from '../../translation/formatter';
 import {TripSheetProvider} from '../autopilot/tripSheetStore';
-import {OverlayProvider} from '../generic/overlayStore';
-import {FormatterContext} from '../generic/useFormat';
-import {createRecordQueryClient} from '../generic/useRecordQuery';
-import {ServicesContext} from '../generic/useServices';
+import {FormatterContext} from '../generic/hooks/useFormatter';
+import {ServicesContext} from '../generic/hooks/useServices';
+import {OverlayProvider} from '../generic/overlays/overlayStore';
+import {createRecordQueryClient} from '../queries/useRecordQuery';
 import {SpotDraftProvider} from '../saveSpot/useSaveSpot';
 
 export function AppProviders({

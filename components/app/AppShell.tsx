@@ -9,15 +9,15 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {logEvent} from '../../models/log';
 import {createThemedStyles, useTheme} from '../../stylesheets';
 import {createNavigationTheme} from '../../stylesheets/libraryThemes';
-import {RootNavigator} from '..';
 import {BoatOverlay} from '../autopilot/BoatOverlay';
-import {AccessibilityLayer} from '../generic/AccessibilityLayer';
-import {ConfirmationHost} from '../generic/useConfirm';
-import {useServices} from '../generic/useServices';
-import {ToastHost, useToast} from '../generic/useToast';
+import {useServices} from '../generic/hooks/useServices';
+import {AccessibilityLayer} from '../generic/overlays/AccessibilityLayer';
+import {ConfirmationHost} from '../generic/overlays/useConfirm';
+import {ToastHost, useToast} from '../generic/overlays/useToast';
 import {RecordingOverlay} from '../live/RecordingOverlay';
 import {SaveSpotHost} from '../records/spots/SaveSpotHost';
 import {FailureScreen} from './FailureScreen';
+import {RootNavigator} from './RootNavigator';
 import {SafetyDock} from './SafetyDock';
 
 /** The dock is outside the navigator, its sheets and its error boundary, so Stop is always reachable. */

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, TOUCH_TARGET} from '../../stylesheets';
-import {EmptyState} from '../generic/EmptyState';
-import {Screen} from '../generic/Screen';
-import {HeaderWordmark} from '../generic/stackOptions';
+import {Screen} from '../generic/layout/Screen';
+import {HeaderWordmark} from '../generic/layout/stackOptions';
+import {EmptyState} from '../generic/states/EmptyState';
 
 /** A failure outside the navigator. It draws its own header, which the light status bar needs behind it. */
 export function FailureScreen(

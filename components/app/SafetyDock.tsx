@@ -7,7 +7,7 @@ import {AlertBar, usePersistentAlerts} from '../alerts/AlertBar';
 import {useAlertFeedback} from '../alerts/useAlertFeedback';
 import {AutopilotBar} from '../autopilot/AutopilotBar';
 import {useHasMission} from '../autopilot/useHasMission';
-import {useLayout} from '../generic/useLayout';
+import {useLayout} from '../generic/hooks/useLayout';
 
 /** Sits below the navigator, so that alerts and Stop are on every screen and cover nothing. */
 export function SafetyDock(): ReactElement | null {

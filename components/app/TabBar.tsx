@@ -12,11 +12,11 @@ import {
   TOUCH_TARGET,
   withOpacity,
 } from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Icon, type IconName} from '../generic/Icon';
-import {Touchable} from '../generic/Touchable';
-import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
-import {useLayout} from '../generic/useLayout';
+import {Touchable} from '../generic/buttons/Touchable';
+import {AppText} from '../generic/display/AppText';
+import {Icon, type IconName} from '../generic/display/Icon';
+import {useIsKeyboardVisible} from '../generic/hooks/useIsKeyboardVisible';
+import {useLayout} from '../generic/hooks/useLayout';
 import type {TabParams} from '../navigation';
 
 const TABS = {

@@ -6,9 +6,9 @@ import {
   RADIUS,
   SPACING,
 } from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {GestureTouchable} from '../generic/GestureTouchable';
-import {Icon, type IconName} from '../generic/Icon';
+import {GestureTouchable} from '../generic/buttons/GestureTouchable';
+import {AppText} from '../generic/display/AppText';
+import {Icon, type IconName} from '../generic/display/Icon';
 
 interface BarButtonProps {
   label: string;

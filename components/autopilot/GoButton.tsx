@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isRouteValid, type Route} from '../../models/route';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 import {MissionButton} from './MissionButton';
 import {useBoatCommand} from './useBoatCommand';
 

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {SegmentedControl} from '../generic/SegmentedControl';
-import {SwitchRow} from '../generic/SwitchRow';
+import {AppText} from '../generic/display/AppText';
+import {SegmentedControl} from '../generic/forms/SegmentedControl';
+import {SwitchRow} from '../generic/forms/SwitchRow';
 import {getHopperName} from './getHopperName';
 
 interface HopperFieldProps {

@@ -2,14 +2,14 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {FailsafeAction} from '../../models/boatStatus';
 import {getBearingDeg, getDistanceM} from '../../models/geometry';
 import type {MissionState} from '../../models/missionState';
-import type {FailsafeAction} from '../../models/boatStatus';
 import {useConnection, useDevice} from '../devices/useDevice';
-import {AppText} from '../generic/AppText';
-import {useAnnouncement} from '../generic/useAnnouncement';
-import {useFormat} from '../generic/useFormat';
-import {useServices} from '../generic/useServices';
+import {AppText} from '../generic/display/AppText';
+import {useAnnouncement} from '../generic/hooks/useAnnouncement';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useServices} from '../generic/hooks/useServices';
 
 /** The title claims a failsafe only when the boat has reported one. */
 function getLostTitle(t: TFunction, failsafe: FailsafeAction): string {
@@ -23,7 +23,7 @@ function getLostTitle(t: TFunction, failsafe: FailsafeAction): string {
 
 export function LostLinkMessage({state}: {state: MissionState}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {deviceId, failsafe, stop} = state;
   const connection = useConnection(deviceId);
   const name = useDevice(deviceId)?.name ?? '';
@@ -57,14 +57,18 @@ export function LostLinkMessage({state}: {state: MissionState}): ReactElement {
       {position && home && (
         <AppText variant="caption" color="secondaryText">
           {t('autopilot.lost.lastSeen', {
-            distance: format.distance(getDistanceM(home.position, position)),
-            bearing: format.bearing(getBearingDeg(home.position, position)),
+            distance: formatter.formatDistance(
+              getDistanceM(home.position, position),
+            ),
+            bearing: formatter.formatBearing(
+              getBearingDeg(home.position, position),
+            ),
           })}
         </AppText>
       )}
       {position && (
         <AppText variant="caption" color="secondaryText" selectable>
-          {format.coordinates(position)}
+          {formatter.formatCoordinates(position)}
         </AppText>
       )}
     </>

@@ -4,10 +4,10 @@ import {useStore} from 'zustand';
 
 import {getPathLengthM} from '../../models/geometry';
 import {planMissedPasses, type SurveyPass} from '../../models/surveyCoverage';
-import {AppText} from '../generic/AppText';
-import {Sheet} from '../generic/Sheet';
-import {useFormat} from '../generic/useFormat';
-import {useServices} from '../generic/useServices';
+import {AppText} from '../generic/display/AppText';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useServices} from '../generic/hooks/useServices';
+import {Sheet} from '../generic/overlays/Sheet';
 import {PathPreview} from './PathPreview';
 import {SurveyButton} from './SurveyButton';
 import {useTripSheetStore} from './tripSheetStore';
@@ -24,7 +24,7 @@ function MissedPassesConfirmation({
   passes: SurveyPass[];
 }): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {connections} = useServices();
   const sheetStore = useTripSheetStore();
   const [{path, plan}] = useState(() => {
@@ -42,7 +42,7 @@ function MissedPassesConfirmation({
       <PathPreview path={path} />
       <AppText color="secondaryText">
         {t('autopilot.missedPasses.summary', {
-          distance: format.distance(getPathLengthM(path)),
+          distance: formatter.formatDistance(getPathLengthM(path)),
         })}
       </AppText>
       <SurveyButton plan={plan} onStarted={closeSheet} />

@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 
 import type {MissionBlocker, MissionKind} from '../../models/mission';
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Button, type ButtonProps} from '../generic/Button';
-import {LockBadge} from '../generic/LockBadge';
+import {Button, type ButtonProps} from '../generic/buttons/Button';
+import {LockBadge} from '../generic/buttons/LockBadge';
+import {AppText} from '../generic/display/AppText';
 import {useBoat} from './useBoat';
 import {useMissionBlocker} from './useMissionBlocker';
 

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import type {OpenMissionState} from '../../models/missionState';
 import {getFreshPosition} from '../../services/connection/selectors';
-import {AppText} from '../generic/AppText';
-import {ProgressBar} from '../generic/ProgressBar';
-import {useAnnouncement} from '../generic/useAnnouncement';
-import {useFormat} from '../generic/useFormat';
+import {AppText} from '../generic/display/AppText';
+import {ProgressBar} from '../generic/display/ProgressBar';
+import {useAnnouncement} from '../generic/hooks/useAnnouncement';
+import {useFormatter} from '../generic/hooks/useFormatter';
 import {getMissionTitle, getRemainingText} from './missionText';
 import {useBoat} from './useBoat';
 
@@ -16,7 +16,7 @@ export function MissionSummary({
   state: OpenMissionState;
 }): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const hasFix = useBoat(boat => getFreshPosition(boat) !== null);
   const {progress} = state;
   const title = getMissionTitle(t, state);
@@ -34,7 +34,7 @@ export function MissionSummary({
       )}
       {progress && hasFix && (
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-          {getRemainingText(t, format, progress)}
+          {getRemainingText(t, formatter, progress)}
         </AppText>
       )}
       {!hasFix && (

@@ -4,8 +4,8 @@ import {useStore} from 'zustand';
 
 import type {Position} from '../../models/position';
 import {RADIUS} from '../../stylesheets';
-import {useLayout} from '../generic/useLayout';
-import {useServices} from '../generic/useServices';
+import {useLayout} from '../generic/hooks/useLayout';
+import {useServices} from '../generic/hooks/useServices';
 import {RecordMap} from '../map/RecordMap';
 
 const MAP_HEIGHT_FRACTION = 0.3;

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {ReturnPlan} from '../../models/trail';
-import {Banner} from '../generic/Banner';
-import {Button} from '../generic/Button';
-import {Sheet} from '../generic/Sheet';
-import {useFormat} from '../generic/useFormat';
-import {useServices} from '../generic/useServices';
+import {Button} from '../generic/buttons/Button';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useServices} from '../generic/hooks/useServices';
+import {Sheet} from '../generic/overlays/Sheet';
+import {Banner} from '../generic/states/Banner';
 import {PathPreview} from './PathPreview';
 import {useTripSheetStore} from './tripSheetStore';
 import {useBoatCommand} from './useBoatCommand';
@@ -20,7 +20,7 @@ export function ReturnSheet(): ReactElement | null {
 
 function ReturnConfirmation({plan}: {plan: ReturnPlan}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {missions} = useServices();
   const sheetStore = useTripSheetStore();
   const runCommand = useBoatCommand();
@@ -41,7 +41,7 @@ function ReturnConfirmation({plan}: {plan: ReturnPlan}): ReactElement {
       <Button
         icon="home-import-outline"
         label={t('autopilot.return.confirm', {
-          distance: format.distance(plan.lengthM),
+          distance: formatter.formatDistance(plan.lengthM),
         })}
         onPress={confirmReturn}
       />

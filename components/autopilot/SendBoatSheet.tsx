@@ -5,13 +5,13 @@ import {useStore} from 'zustand';
 import {getBoatControls} from '../../models/boatControls';
 import {getDistanceM} from '../../models/geometry';
 import {getFreshPosition} from '../../services/connection/selectors';
-import {AppText} from '../generic/AppText';
-import {Banner} from '../generic/Banner';
-import {Button} from '../generic/Button';
-import {Sheet} from '../generic/Sheet';
-import {SwitchRow} from '../generic/SwitchRow';
-import {useFormat} from '../generic/useFormat';
-import {useServices} from '../generic/useServices';
+import {Button} from '../generic/buttons/Button';
+import {AppText} from '../generic/display/AppText';
+import {SwitchRow} from '../generic/forms/SwitchRow';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useServices} from '../generic/hooks/useServices';
+import {Sheet} from '../generic/overlays/Sheet';
+import {Banner} from '../generic/states/Banner';
 import {HopperField} from './HopperField';
 import {PathPreview} from './PathPreview';
 import {type SendBoatTarget, useTripSheetStore} from './tripSheetStore';
@@ -42,7 +42,7 @@ interface SendBoatFormProps {
 
 function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {missions} = useServices();
   const runCommand = useBoatCommand();
   const position = useBoat(getFreshPosition);
@@ -72,7 +72,9 @@ function SendBoatForm({spot, onSubmit}: SendBoatFormProps): ReactElement {
     <>
       <AppText color="secondaryText">
         {t('autopilot.sendBoat.summary', {
-          distance: format.distance(position && getDistanceM(position, spot)),
+          distance: formatter.formatDistance(
+            position && getDistanceM(position, spot),
+          ),
         })}
       </AppText>
       {hopperCount > 0 && (

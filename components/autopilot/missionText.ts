@@ -32,28 +32,28 @@ export function getMissionTitle(
 
 export function getRemainingText(
   t: TFunction,
-  format: Formatter,
+  formatter: Formatter,
   {remainingM, remainingMs}: MissionProgress,
 ): string {
-  const distance = format.distance(remainingM);
+  const distance = formatter.formatDistance(remainingM);
   return remainingMs === null
     ? t('autopilot.distanceLeft', {distance})
     : t('autopilot.distanceAndTimeLeft', {
         distance,
-        time: format.duration(remainingMs),
+        time: formatter.formatDuration(remainingMs),
       });
 }
 
 function getResultText(
   t: TFunction,
-  format: Formatter,
+  formatter: Formatter,
   {result, spotName, homeDistanceM}: TripOutcome,
 ): string {
   if (result === 'arrived' && spotName) {
     return t('autopilot.outcomes.arrivedAt', {name: spotName});
   }
   if (result === 'awayFromHome') {
-    const distance = format.distance(homeDistanceM);
+    const distance = formatter.formatDistance(homeDistanceM);
     return t('autopilot.outcomes.awayFromHome', {distance});
   }
   return t(`autopilot.outcomes.${result === 'atHome' ? 'returned' : result}`);
@@ -61,11 +61,11 @@ function getResultText(
 
 export function getOutcomeText(
   t: TFunction,
-  format: Formatter,
+  formatter: Formatter,
   outcome: TripOutcome,
 ): string {
   const {release} = outcome;
-  const text = getResultText(t, format, outcome);
+  const text = getResultText(t, formatter, outcome);
   return release === 'none' || release === 'pending'
     ? text
     : `${text} ${t(`autopilot.releases.${release}`)}`;

@@ -1,7 +1,7 @@
 import type {Spot} from '../../models/spot';
 import type {SurveyPass} from '../../models/surveyCoverage';
 import type {ReturnPlan} from '../../models/trail';
-import {createStoreContext} from '../generic/createStoreContext';
+import {createStoreContext} from '../generic/hooks/createStoreContext';
 
 export type SendBoatTarget = Pick<Spot, 'name' | 'lat' | 'lon'>;
 

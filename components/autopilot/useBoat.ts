@@ -2,7 +2,7 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/shallow';
 
 import type {Connection} from '../../services/connection/types';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 
 /** Selects from the boat's connection; renders only when the result changes, compared shallowly. */
 export function useBoat<Value>(

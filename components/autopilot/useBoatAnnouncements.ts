@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {useServices} from '../generic/hooks/useServices';
+import {useToast} from '../generic/overlays/useToast';
 
 /** Turns the boat's events into toasts and haptic feedback. */
 export function useBoatAnnouncements(): void {

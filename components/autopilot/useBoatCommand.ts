@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {CommandError} from '../../models/deviceCommand';
 import {MissionError} from '../../models/mission';
-import {getCommandErrorText} from '../generic/getCommandErrorText';
-import {useToast} from '../generic/useToast';
+import {useToast} from '../generic/overlays/useToast';
+import {getCommandErrorText} from '../generic/states/getCommandErrorText';
 
 /** The returned function runs `action` and shows why it failed, if it does. */
 export function useBoatCommand(): (action: () => Promise<void>) => void {

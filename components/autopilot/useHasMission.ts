@@ -1,7 +1,7 @@
 import {useStore} from 'zustand';
 
 import {isOnMission} from '../../models/missionState';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 
 /** True while the autopilot bar is shown. */
 export function useHasMission(): boolean {

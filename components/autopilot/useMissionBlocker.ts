@@ -1,7 +1,7 @@
 import {useCallback, useSyncExternalStore} from 'react';
 
 import type {MissionBlocker, MissionKind} from '../../models/mission';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 
 /** Why a mission of `kind` cannot start now; null when it can. */
 export function useMissionBlocker(kind: MissionKind): MissionBlocker | null {

@@ -1,4 +1,4 @@
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 import {useTripSheetStore} from './tripSheetStore';
 import {useBoatCommand} from './useBoatCommand';
 

@@ -12,11 +12,11 @@ import {
 import type {Device, Feature} from '../../models/device';
 import {isConnected} from '../../services/connection/selectors';
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Button} from '../generic/Button';
-import {getCommandErrorText} from '../generic/getCommandErrorText';
-import {TextField} from '../generic/TextField';
-import {useServices} from '../generic/useServices';
+import {Button} from '../generic/buttons/Button';
+import {AppText} from '../generic/display/AppText';
+import {TextField} from '../generic/forms/TextField';
+import {useServices} from '../generic/hooks/useServices';
+import {getCommandErrorText} from '../generic/states/getCommandErrorText';
 import {ConnectPrompt} from './ConnectPrompt';
 import {HardwareIdRow} from './HardwareIdRow';
 import {IllustratedPage} from './IllustratedPage';

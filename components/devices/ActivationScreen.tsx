@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getFeatureAccess} from '../../models/device';
-import {Button} from '../generic/Button';
+import {Button} from '../generic/buttons/Button';
 import type {RootScreenProps} from '../navigation';
 import {ActivationForm} from './ActivationForm';
 import {IllustratedPage} from './IllustratedPage';

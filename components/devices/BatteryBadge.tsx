@@ -12,9 +12,9 @@ import {
 import type {BatteryReading} from '../../models/device';
 import {SPACING, useTheme} from '../../stylesheets';
 import {MISSING_VALUE} from '../../translation/formatter';
-import {AppText} from '../generic/AppText';
-import {useFormat} from '../generic/useFormat';
-import {useSettings} from '../generic/useSettings';
+import {AppText} from '../generic/display/AppText';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useSettings} from '../generic/hooks/useSettings';
 
 const FULL_BAR_WIDTH = 15;
 const SIDES = ['left', 'right'] as const;
@@ -50,14 +50,18 @@ export function BatteryBadge({
 /** Falls back to the other unit when the device gives only that one. */
 function usePackText({percentage, voltageV}: BatteryPack): string {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const unit = useSettings(settings => settings.batteryUnit);
   if (voltageV !== null && (unit === 'V' || percentage === null)) {
-    return t('devices.battery.voltage', {value: format.number(voltageV, 1)});
+    return t('devices.battery.voltage', {
+      value: formatter.formatNumber(voltageV, 1),
+    });
   }
   return percentage === null
     ? MISSING_VALUE
-    : t('devices.battery.percentage', {value: format.number(percentage)});
+    : t('devices.battery.percentage', {
+        value: formatter.formatNumber(percentage),
+      });
 }
 
 interface PackReadingProps {

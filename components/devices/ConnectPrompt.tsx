@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../models/device';
-import {Banner} from '../generic/Banner';
+import {Banner} from '../generic/states/Banner';
 import {FailureBanner} from './FailureBanner';
 import {useConnectionActions} from './useConnectionActions';
 import {useConnection} from './useDevice';

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ConnectionState} from '../../services/connection/types';
-import type {IconName} from '../generic/Icon';
-import {Pill, type Tone} from '../generic/Pill';
+import type {IconName} from '../generic/display/Icon';
+import {Pill, type Tone} from '../generic/display/Pill';
 
 const APPEARANCES: Record<ConnectionState, {tone: Tone; icon: IconName}> = {
   connected: {tone: 'success', icon: 'check-circle'},

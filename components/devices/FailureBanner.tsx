@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import type {ConnectionFailure} from '../../models/connectionError';
 import type {Device} from '../../models/device';
-import {Banner} from '../generic/Banner';
+import {Banner} from '../generic/states/Banner';
 import {useConnectionActions} from './useConnectionActions';
 import {useFailureAdvice} from './useFailureAdvice';
 

@@ -8,11 +8,11 @@ import {
   getFeatureAccess,
   getSupportedFeatures,
 } from '../../models/device';
-import {AppText} from '../generic/AppText';
-import {Icon} from '../generic/Icon';
-import {Pill} from '../generic/Pill';
-import {Touchable} from '../generic/Touchable';
-import {ValueRow} from '../generic/ValueRow';
+import {Touchable} from '../generic/buttons/Touchable';
+import {AppText} from '../generic/display/AppText';
+import {Icon} from '../generic/display/Icon';
+import {Pill} from '../generic/display/Pill';
+import {ValueRow} from '../generic/display/ValueRow';
 
 /** The entitlement of each feature that the device supports. */
 export function FeatureRows({device}: {device: Device}): ReactElement {

@@ -5,11 +5,11 @@ import {useStore} from 'zustand';
 
 import type {Device} from '../../models/device';
 import type {FirmwareState} from '../../services/firmware/FirmwareService';
-import {Button} from '../generic/Button';
-import {LoadingState} from '../generic/LoadingState';
-import {Screen} from '../generic/Screen';
-import {useConfirm} from '../generic/useConfirm';
-import {useServices} from '../generic/useServices';
+import {Button} from '../generic/buttons/Button';
+import {useServices} from '../generic/hooks/useServices';
+import {Screen} from '../generic/layout/Screen';
+import {useConfirm} from '../generic/overlays/useConfirm';
+import {LoadingState} from '../generic/states/LoadingState';
 import type {RootScreenProps} from '../navigation';
 import {UpdateFailure} from './firmware/UpdateFailure';
 import {UpdateOffer} from './firmware/UpdateOffer';

@@ -4,17 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {type Device, hasCapability} from '../../models/device';
 import {toPosition} from '../../models/position';
 import {getFreshStatus} from '../../services/connection/selectors';
-import {Pill} from '../generic/Pill';
-import {Section} from '../generic/Section';
-import {useFormat} from '../generic/useFormat';
-import {ValueRow} from '../generic/ValueRow';
+import {Pill} from '../generic/display/Pill';
+import {ValueRow} from '../generic/display/ValueRow';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {Section} from '../generic/layout/Section';
 import {getAccuracyText} from './getAccuracyText';
 import {useConnection} from './useDevice';
 
 /** The live quality of the fix; absent without a link. A figure that the device does not report has no row. */
 export function GpsSection({device}: {device: Device}): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const status = getFreshStatus(useConnection(device.id));
   if (!status || !hasCapability(device, 'gps')) {
     return null;
@@ -32,13 +32,13 @@ export function GpsSection({device}: {device: Device}): ReactElement | null {
       {status.satelliteCount !== null && (
         <ValueRow
           label={t('devices.gps.satellites')}
-          value={format.number(status.satelliteCount)}
+          value={formatter.formatNumber(status.satelliteCount)}
         />
       )}
       {hasFix && status.accuracyM !== null && (
         <ValueRow
           label={t('devices.gps.accuracy')}
-          value={getAccuracyText(t, format, status.accuracyM)}
+          value={getAccuracyText(t, formatter, status.accuracyM)}
         />
       )}
     </Section>

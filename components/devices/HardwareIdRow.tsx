@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CopyableRow} from '../generic/CopyableRow';
+import {CopyableRow} from '../generic/layout/CopyableRow';
 
 export function HardwareIdRow({id}: {id: string}): ReactElement {
   const {t} = useTranslation();

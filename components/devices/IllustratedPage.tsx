@@ -2,10 +2,10 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Screen} from '../generic/Screen';
-import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
-import {useLayout} from '../generic/useLayout';
+import {AppText} from '../generic/display/AppText';
+import {useIsKeyboardVisible} from '../generic/hooks/useIsKeyboardVisible';
+import {useLayout} from '../generic/hooks/useLayout';
+import {Screen} from '../generic/layout/Screen';
 import type {ShapeName} from './artwork/DeviceShape';
 import {LakeScene} from './artwork/LakeScene';
 import type {LinkState} from './artwork/LinkShape';

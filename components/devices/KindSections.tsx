@@ -2,8 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {DeviceKind} from '../../models/device';
-import {Columns} from '../generic/Columns';
-import {Section} from '../generic/Section';
+import {Columns} from '../generic/layout/Columns';
+import {Section} from '../generic/layout/Section';
 
 interface KindSectionsProps {
   kinds: readonly DeviceKind[];

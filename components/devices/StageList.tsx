@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {SPACING, useTheme} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Icon} from '../generic/Icon';
+import {AppText} from '../generic/display/AppText';
+import {Icon} from '../generic/display/Icon';
 
 const MARKER_SIZE = 24;
 

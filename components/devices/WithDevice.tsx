@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../models/device';
-import {EmptyState} from '../generic/EmptyState';
-import {LoadingState} from '../generic/LoadingState';
-import {Screen} from '../generic/Screen';
+import {Screen} from '../generic/layout/Screen';
+import {EmptyState} from '../generic/states/EmptyState';
+import {LoadingState} from '../generic/states/LoadingState';
 import {useDevice} from './useDevice';
 
 interface WithDeviceProps {

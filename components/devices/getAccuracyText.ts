@@ -4,7 +4,7 @@ import {type Formatter, MISSING_VALUE} from '../../translation/formatter';
 
 export function getAccuracyText(
   t: TFunction,
-  format: Formatter,
+  formatter: Formatter,
   accuracyM: number | null,
 ): string {
   if (accuracyM === null) {
@@ -13,6 +13,6 @@ export function getAccuracyText(
   // An RTK fix is good to centimetres, and must not read as zero.
   const fractionDigits = accuracyM < 0.1 ? 2 : 1;
   return t('devices.gps.accuracyValue', {
-    value: format.number(accuracyM, fractionDigits),
+    value: formatter.formatNumber(accuracyM, fractionDigits),
   });
 }

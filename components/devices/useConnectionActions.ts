@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Device, DeviceKind} from '../../models/device';
-import {useConfirm} from '../generic/useConfirm';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
+import {useConfirm} from '../generic/overlays/useConfirm';
 
 interface ConnectionActions {
   /** Resolves to false if the connected device of `kind` is at work and the user wants to keep it. */

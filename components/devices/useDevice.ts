@@ -3,8 +3,8 @@ import {useStore} from 'zustand';
 import type {Device} from '../../models/device';
 import {findConnection} from '../../services/connection/selectors';
 import type {Connection} from '../../services/connection/types';
-import {useRecordQuery} from '../generic/useRecordQuery';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
+import {useRecordQuery} from '../queries/useRecordQuery';
 
 export function useConnection(deviceId: string): Connection | null {
   return useStore(useServices().connections.store, connections =>

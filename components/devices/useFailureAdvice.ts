@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ConnectionFailure} from '../../models/connectionError';
 import type {Device} from '../../models/device';
-import type {ButtonProps} from '../generic/Button';
+import type {ButtonProps} from '../generic/buttons/Button';
 import {type SettingsPage, useSystemSettings} from './useSystemSettings';
 
 type FailureKey =

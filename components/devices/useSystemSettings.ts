@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 
 export type SettingsPage =
   'openAppSettings' | 'openBluetoothSettings' | 'openWifiSettings';

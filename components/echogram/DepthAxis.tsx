@@ -8,7 +8,7 @@ import {getDepthY} from '../../models/depthWindow';
 import {clamp} from '../../models/math';
 import {useTheme} from '../../stylesheets';
 import {PALETTES} from '../../stylesheets/palettes';
-import {useFormat} from '../generic/useFormat';
+import {useFormatter} from '../generic/hooks/useFormatter';
 import type {DepthViewport} from './DepthViewport';
 import {HARDNESS_STRIP_HEIGHT, type EchogramLayout} from './echogramLayout';
 import {usePaletteName} from './usePaletteName';
@@ -35,17 +35,17 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
   const edgeX = SVG_WIDTH - (layout.width - plotWidth);
   const {colors} = useTheme();
   const palette = PALETTES[usePaletteName()];
-  const format = useFormat();
+  const formatter = useFormatter();
   const depthWindow = useStore(viewport.store, state => state.depthWindow);
   const {ticks, fractionDigits} = getDepthTicks(
     depthWindow.topM,
     depthWindow.bottomM,
-    format.depthUnit,
+    formatter.depthUnit,
     clamp(height / TICK_SPACING, MIN_TICK_COUNT, MAX_TICK_COUNT),
   );
   const chips = ticks
     .map(({depthM}) => ({
-      label: format.depth(depthM, fractionDigits),
+      label: formatter.formatDepth(depthM, fractionDigits),
       y: getDepthY(depthWindow, depthM, height),
     }))
     .filter(

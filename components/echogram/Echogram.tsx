@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
-import type {EchogramSource} from '../../services/sonar/EchogramSource';
+import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import {DepthAxis} from './DepthAxis';
 import type {DepthViewport} from './DepthViewport';
 import {EchogramCanvas} from './EchogramCanvas';

@@ -8,9 +8,9 @@ import {
   useTheme,
   type ThemeColors,
 } from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {GestureTouchable} from '../generic/GestureTouchable';
-import {Icon, type IconName} from '../generic/Icon';
+import {GestureTouchable} from '../generic/buttons/GestureTouchable';
+import {AppText} from '../generic/display/AppText';
+import {Icon, type IconName} from '../generic/display/Icon';
 import {HARDNESS_STRIP_HEIGHT} from './echogramLayout';
 
 /** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */

@@ -14,7 +14,7 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
 
-import type {EchogramSource} from '../../services/sonar/EchogramSource';
+import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import type {DepthViewport} from './DepthViewport';
 import {MAX_SCROLL_LAG_COLUMNS, type EchogramAppearance} from './drawing/scene';
 import {EchogramPresenter, type EchogramFrame} from './EchogramPresenter';

@@ -3,7 +3,7 @@ import {range} from 'd3-array';
 import type {Unsubscribe} from '../../models/emitter';
 import {interpolate} from '../../models/math';
 import type {Ping} from '../../models/ping';
-import type {EchogramSource} from '../../services/sonar/EchogramSource';
+import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import type {DepthViewport} from './DepthViewport';
 import {
   EchogramRenderer,

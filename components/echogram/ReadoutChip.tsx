@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {createThemedStyles, SPACING, type ThemeColors} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Icon, type IconName} from '../generic/Icon';
+import {AppText} from '../generic/display/AppText';
+import {Icon, type IconName} from '../generic/display/Icon';
 
 interface ReadoutChipProps {
   icon: IconName;

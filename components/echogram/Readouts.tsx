@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {clamp} from '../../models/math';
 import {SPACING} from '../../stylesheets';
-import {useFormat} from '../generic/useFormat';
-import {DepthFigure} from './DepthFigure';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {DepthLabel} from './DepthLabel';
 import {AXIS_WIDTH} from './echogramLayout';
 import {ReadoutChip} from './ReadoutChip';
 
@@ -29,16 +29,16 @@ export function Readouts({
   children,
 }: PropsWithChildren<ReadoutsProps>): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const [height, setHeight] = useState(0);
   const isRow = height > 0 && height < MIN_STACKED_HEIGHT;
-  const temperature = format.temperature(tempC);
-  const speed = format.speed(speedMps);
+  const temperature = formatter.formatTemperature(tempC);
+  const speed = formatter.formatSpeed(speedMps);
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={[styles.readouts, isRow && styles.row]}>
-      <DepthFigure
+      <DepthLabel
         depthM={depthM}
         fontSize={clamp(
           height * FONT_SIZE_PER_HEIGHT,

@@ -3,8 +3,8 @@ import {useFont} from '@shopify/react-native-skia';
 import {useMemo} from 'react';
 
 import {PALETTES} from '../../stylesheets/palettes';
-import {useFormat} from '../generic/useFormat';
-import {useSettings} from '../generic/useSettings';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useSettings} from '../generic/hooks/useSettings';
 import type {EchogramAppearance} from './drawing/scene';
 import type {EchogramLayout} from './echogramLayout';
 import {usePaletteName} from './usePaletteName';
@@ -20,7 +20,7 @@ export function useEchogramAppearance(
   const noiseFilter = useSettings(settings => settings.noiseFilter);
   const showsFish = useSettings(settings => settings.fishIcons);
   const font = useFont(Roboto_700Bold, FISH_LABEL_FONT_SIZE);
-  const format = useFormat();
+  const formatter = useFormatter();
   return useMemo(
     () => ({
       layout,
@@ -29,7 +29,7 @@ export function useEchogramAppearance(
       noiseFilter,
       transducerOffsetM,
       fishLabels: showsFish
-        ? {font, format: depthM => format.depthValue(depthM)}
+        ? {font, format: depthM => formatter.formatDepthValue(depthM)}
         : null,
     }),
     [
@@ -40,7 +40,7 @@ export function useEchogramAppearance(
       transducerOffsetM,
       showsFish,
       font,
-      format,
+      formatter,
     ],
   );
 }

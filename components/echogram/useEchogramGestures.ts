@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 
-import type {EchogramSource} from '../../services/sonar/EchogramSource';
+import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import type {DepthViewport} from './DepthViewport';
 import {getPingIndex, type EchogramLayout} from './echogramLayout';
 

@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getReading, type Ping} from '../../models/ping';
-import {useToast} from '../generic/useToast';
+import {useToast} from '../generic/overlays/useToast';
 import {useSaveSpot} from '../saveSpot/useSaveSpot';
 
 /** Saves a spot at a ping's own position and depth. */

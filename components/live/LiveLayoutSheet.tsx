@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Settings} from '../../models/settings';
-import {ChoiceRow} from '../generic/ChoiceRow';
-import type {IconName} from '../generic/Icon';
-import {Sheet} from '../generic/Sheet';
-import {useServices} from '../generic/useServices';
-import {useSettings} from '../generic/useSettings';
+import type {IconName} from '../generic/display/Icon';
+import {ChoiceRow} from '../generic/forms/ChoiceRow';
+import {useServices} from '../generic/hooks/useServices';
+import {useSettings} from '../generic/hooks/useSettings';
+import {Sheet} from '../generic/overlays/Sheet';
 
 const LAYOUTS: {layout: Settings['liveLayout']; icon: IconName}[] = [
   {layout: 'sonarAndBoat', icon: 'gamepad-circle-outline'},

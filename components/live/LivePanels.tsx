@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useLayout} from '../generic/useLayout';
+import {useLayout} from '../generic/hooks/useLayout';
 import {LiveMap} from '../map/LiveMap';
 import {BoatDashboard} from './boat/BoatDashboard';
 import {BoatPanel} from './boat/BoatPanel';

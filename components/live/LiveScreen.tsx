@@ -6,9 +6,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, InstrumentTheme} from '../../stylesheets';
 import {usePersistentAlerts} from '../alerts/AlertBar';
-import {useLayout} from '../generic/useLayout';
-import {useServices} from '../generic/useServices';
-import {useSettings} from '../generic/useSettings';
+import {useLayout} from '../generic/hooks/useLayout';
+import {useServices} from '../generic/hooks/useServices';
+import {useSettings} from '../generic/hooks/useSettings';
 import type {LiveStackParams} from '../navigation';
 import {LiveLayoutSheet} from './LiveLayoutSheet';
 import {LivePanels} from './LivePanels';

@@ -3,8 +3,8 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {useServices} from '../generic/hooks/useServices';
+import {useToast} from '../generic/overlays/useToast';
 import {getRecordingMessage} from './getRecordingMessage';
 
 /** Tells the user, on any screen, how a recording ended or was interrupted. Mount it once, inside the navigation container. */

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {createThemedStyles} from '../../stylesheets';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 import {LiveEchogram} from './sonar/LiveEchogram';
 
 interface SonarPanelProps {

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {RoundButton} from '../generic/RoundButton';
-import {useSettings} from '../generic/useSettings';
+import {RoundButton} from '../generic/buttons/RoundButton';
+import {useSettings} from '../generic/hooks/useSettings';
 
 interface ViewButtonProps {
   onPress(): void;

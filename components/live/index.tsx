@@ -1,7 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
-import {BRANDED_HEADER_OPTIONS, STACK_OPTIONS} from '../generic/stackOptions';
+import {
+  BRANDED_HEADER_OPTIONS,
+  STACK_OPTIONS,
+} from '../generic/layout/stackOptions';
 import type {LiveStackParams} from '../navigation';
 import {LiveScreen} from './LiveScreen';
 

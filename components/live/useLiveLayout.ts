@@ -5,9 +5,9 @@ import type {Settings} from '../../models/settings';
 import {isConnected} from '../../services/connection/selectors';
 import {useBoat} from '../autopilot/useBoat';
 import {useHasMission} from '../autopilot/useHasMission';
-import {useLayout} from '../generic/useLayout';
-import {useServices} from '../generic/useServices';
-import {useSettings} from '../generic/useSettings';
+import {useLayout} from '../generic/hooks/useLayout';
+import {useServices} from '../generic/hooks/useServices';
+import {useSettings} from '../generic/hooks/useSettings';
 
 /** A lower phone window cannot hold both the boat's controls and the autopilot bar's lost link message. */
 const MIN_WINDOW_HEIGHT_FOR_LOST_LINK = 800;

@@ -1,7 +1,7 @@
 import {useCallback, useRef} from 'react';
 
 import type {Settings} from '../../models/settings';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
 
 /** The returned function switches to the night theme, or back to the theme that it replaced. */
 export function useNightThemeToggle(): () => void {

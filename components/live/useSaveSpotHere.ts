@@ -2,8 +2,8 @@ import {useCallback} from 'react';
 
 import type {DeviceKind} from '../../models/device';
 import {readDeviceSpots} from '../../services/boat/readDeviceSpots';
-import {useRequestPosition} from '../generic/useRequestPosition';
-import {useServices} from '../generic/useServices';
+import {useRequestPosition} from '../generic/hooks/useRequestPosition';
+import {useServices} from '../generic/hooks/useServices';
 import {useSaveSpot} from '../saveSpot/useSaveSpot';
 
 /** The returned function takes position and depth at once, and falls back to the phone's position. */

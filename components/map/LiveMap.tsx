@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 
-import {useServices} from '../generic/useServices';
-import {useDepthMap} from '../records/scans/useDepthMap';
+import {useServices} from '../generic/hooks/useServices';
+import {useDepthMap} from '../queries/useDepthMap';
+import {useRecord} from '../queries/useRecord';
+import {useSpots} from '../queries/useSpots';
 import {useAddSpot} from './content/useAddSpot';
 import {useDepthOverlay} from './content/useDepthOverlay';
 import {useLiveContent} from './content/useLiveContent';
-import {useRecord} from './content/useRecord';
-import {useSpots} from './content/useSpots';
 import {useWaterBounds} from './content/useWaterBounds';
 import {ButtonColumn, FollowButton, ZoomButtons} from './view/CameraButtons';
 import {MapPlaceholder} from './view/MapPlaceholder';

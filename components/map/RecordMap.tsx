@@ -7,7 +7,9 @@ import type {Position} from '../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../models/route';
 import type {Scan} from '../../models/scan';
 import type {Spot} from '../../models/spot';
-import {useDepthMap} from '../records/scans/useDepthMap';
+import {useDepthMap} from '../queries/useDepthMap';
+import {useRecord} from '../queries/useRecord';
+import {NO_SPOTS} from '../queries/useSpots';
 import {
   createCursorMarker,
   createPointMarkers,
@@ -16,9 +18,7 @@ import {getCorners} from './content/getCorners';
 import type {MapMarker} from './content/mapMarker';
 import {createRouteShapes} from './content/shapes';
 import {useDepthOverlay} from './content/useDepthOverlay';
-import {useRecord} from './content/useRecord';
 import {useScanTrack} from './content/useScanTrack';
-import {NO_SPOTS} from './content/useSpots';
 import {useWaterBounds} from './content/useWaterBounds';
 import {useMapColors} from './useMapColors';
 import {MapPlaceholder} from './view/MapPlaceholder';

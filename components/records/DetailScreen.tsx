@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 
-import {EditButton} from '../generic/EditButton';
-import {Screen} from '../generic/Screen';
-import {useLayout} from '../generic/useLayout';
+import {EditButton} from '../generic/buttons/EditButton';
+import {useLayout} from '../generic/hooks/useLayout';
+import {Screen} from '../generic/layout/Screen';
 import {MapCard, type MapCardProps} from './MapCard';
 
 interface DetailScreenProps {

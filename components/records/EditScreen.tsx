@@ -3,10 +3,10 @@ import {useMutation} from '@tanstack/react-query';
 import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../generic/Banner';
-import {Button} from '../generic/Button';
-import {Screen} from '../generic/Screen';
-import {useConfirmDiscard} from '../generic/useConfirmDiscard';
+import {Button} from '../generic/buttons/Button';
+import {Screen} from '../generic/layout/Screen';
+import {useConfirmDiscard} from '../generic/overlays/useConfirmDiscard';
+import {Banner} from '../generic/states/Banner';
 
 interface EditScreenProps {
   isChanged: boolean;

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
-import {Icon} from '../generic/Icon';
-import {Touchable} from '../generic/Touchable';
-import {useLayout} from '../generic/useLayout';
-import {useOpenTab} from '../generic/useOpenTab';
+import {Touchable} from '../generic/buttons/Touchable';
+import {Icon} from '../generic/display/Icon';
+import {useLayout} from '../generic/hooks/useLayout';
+import {useOpenTab} from '../generic/hooks/useOpenTab';
 import {RecordMap} from '../map/RecordMap';
 import type {MapStackParams} from '../navigation';
 

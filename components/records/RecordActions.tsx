@@ -8,9 +8,9 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ListRow} from '../generic/ListRow';
-import {useConfirm} from '../generic/useConfirm';
-import {useToast} from '../generic/useToast';
+import {ListRow} from '../generic/layout/ListRow';
+import {useConfirm} from '../generic/overlays/useConfirm';
+import {useToast} from '../generic/overlays/useToast';
 import {ExportSheet} from '../transfer/ExportSheet';
 
 interface RecordActionsProps {

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import type {RecordModels} from '../../models/recordKinds';
 import {getTable} from '../../services/database/Records';
-import {EmptyState} from '../generic/EmptyState';
-import {LoadingState} from '../generic/LoadingState';
-import {Screen} from '../generic/Screen';
-import {useRecordQuery} from '../generic/useRecordQuery';
+import {Screen} from '../generic/layout/Screen';
+import {EmptyState} from '../generic/states/EmptyState';
+import {LoadingState} from '../generic/states/LoadingState';
 import type {ListedKind} from '../navigation';
+import {useRecordQuery} from '../queries/useRecordQuery';
 import {LIST_DEFINITIONS} from './listDefinitions';
 
 interface RecordLoaderProps<Kind extends ListedKind> {

@@ -7,14 +7,14 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import type {RecordModels} from '../../models/recordKinds';
 import {getTable} from '../../services/database/Records';
-import {RoundButton} from '../generic/RoundButton';
-import {useRecordQuery} from '../generic/useRecordQuery';
+import {RoundButton} from '../generic/buttons/RoundButton';
 import type {
   ListedKind,
   RecordDetailParams,
   RecordDetailScreen,
   RecordsStackParams,
 } from '../navigation';
+import {useRecordQuery} from '../queries/useRecordQuery';
 import {RecordLoader} from './RecordLoader';
 
 const SWIPE_DISTANCE = 60;

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Position} from '../../models/position';
-import {Button} from '../generic/Button';
-import {ChoiceRow} from '../generic/ChoiceRow';
-import {ListRow} from '../generic/ListRow';
-import {NameSheet} from '../generic/NameSheet';
-import {Sheet} from '../generic/Sheet';
-import {useServices} from '../generic/useServices';
-import {useWaterName, useWaters} from './useWaters';
+import {Button} from '../generic/buttons/Button';
+import {ChoiceRow} from '../generic/forms/ChoiceRow';
+import {useServices} from '../generic/hooks/useServices';
+import {ListRow} from '../generic/layout/ListRow';
+import {NameSheet} from '../generic/overlays/NameSheet';
+import {Sheet} from '../generic/overlays/Sheet';
+import {useWaterName, useWaters} from '../queries/useWaters';
 
 interface WaterFieldProps {
   waterId: string | null;

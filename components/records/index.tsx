@@ -2,7 +2,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {BRANDED_HEADER_OPTIONS, STACK_OPTIONS} from '../generic/stackOptions';
+import {
+  BRANDED_HEADER_OPTIONS,
+  STACK_OPTIONS,
+} from '../generic/layout/stackOptions';
 import type {RecordsStackParams} from '../navigation';
 import {RecordListScreen} from './list/RecordListScreen';
 import {RouteDetailScreen} from './routes/RouteDetailScreen';

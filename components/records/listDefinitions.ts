@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {RecordModels} from '../../models/recordKinds';
 import type {RecordSort} from '../../services/database/RecordTable';
-import type {IconName} from '../generic/Icon';
+import type {IconName} from '../generic/display/Icon';
 import type {ListedKind, RecordDetailScreen} from '../navigation';
 import {
   RouteRow,

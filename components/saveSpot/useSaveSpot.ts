@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 
 import type {Position} from '../../models/position';
-import {createStoreContext} from '../generic/createStoreContext';
+import {createStoreContext} from '../generic/hooks/createStoreContext';
 
 export interface SpotDraft {
   position: Position;

@@ -6,13 +6,13 @@ import {StyleSheet, View} from 'react-native';
 import {Wordmark} from '../../assets/brand/Wordmark';
 import {shareDiagnosticLog} from '../../services/transfer/shareDiagnosticLog';
 import {SPACING, useTheme} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Banner} from '../generic/Banner';
-import {ListRow} from '../generic/ListRow';
-import {Screen} from '../generic/Screen';
-import {Section} from '../generic/Section';
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {AppText} from '../generic/display/AppText';
+import {useServices} from '../generic/hooks/useServices';
+import {ListRow} from '../generic/layout/ListRow';
+import {Screen} from '../generic/layout/Screen';
+import {Section} from '../generic/layout/Section';
+import {useToast} from '../generic/overlays/useToast';
+import {Banner} from '../generic/states/Banner';
 import type {SettingsScreenProps} from '../navigation';
 
 export function AboutScreen({

@@ -2,10 +2,10 @@ import {type ReactElement, useState} from 'react';
 import {FlatList} from 'react-native';
 
 import licenses from '../../assets/licenses.json';
-import {AppText} from '../generic/AppText';
-import {ListRow} from '../generic/ListRow';
-import {Screen} from '../generic/Screen';
-import {Sheet} from '../generic/Sheet';
+import {AppText} from '../generic/display/AppText';
+import {ListRow} from '../generic/layout/ListRow';
+import {Screen} from '../generic/layout/Screen';
+import {Sheet} from '../generic/overlays/Sheet';
 
 type LicenseEntry = (typeof licenses)[number];
 

@@ -4,15 +4,15 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import type {Settings} from '../../models/settings';
-import {Columns} from '../generic/Columns';
-import type {IconName} from '../generic/Icon';
-import {ListRow} from '../generic/ListRow';
-import {Screen} from '../generic/Screen';
-import {Section} from '../generic/Section';
-import {type Option, SegmentedControl} from '../generic/SegmentedControl';
-import {SwitchRow} from '../generic/SwitchRow';
-import {useServices} from '../generic/useServices';
-import {useSettings} from '../generic/useSettings';
+import type {IconName} from '../generic/display/Icon';
+import {type Option, SegmentedControl} from '../generic/forms/SegmentedControl';
+import {SwitchRow} from '../generic/forms/SwitchRow';
+import {useServices} from '../generic/hooks/useServices';
+import {useSettings} from '../generic/hooks/useSettings';
+import {Columns} from '../generic/layout/Columns';
+import {ListRow} from '../generic/layout/ListRow';
+import {Screen} from '../generic/layout/Screen';
+import {Section} from '../generic/layout/Section';
 import type {SettingsScreenProps} from '../navigation';
 import {DeleteAllDataRow} from '../transfer/DeleteAllDataRow';
 

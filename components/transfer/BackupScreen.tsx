@@ -14,17 +14,17 @@ import {
   type RestorePreview,
 } from '../../services/transfer/backup/restoreBackup';
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Banner} from '../generic/Banner';
-import {Button} from '../generic/Button';
-import {Icon, type IconName} from '../generic/Icon';
-import {Illustration} from '../generic/Illustration';
-import {Screen} from '../generic/Screen';
-import {useActiveOperation} from '../generic/useActiveOperation';
-import {useConfirm} from '../generic/useConfirm';
-import {useFormat} from '../generic/useFormat';
-import {useLayout} from '../generic/useLayout';
-import {useServices} from '../generic/useServices';
+import {Button} from '../generic/buttons/Button';
+import {AppText} from '../generic/display/AppText';
+import {Icon, type IconName} from '../generic/display/Icon';
+import {Illustration} from '../generic/display/Illustration';
+import {useActiveOperation} from '../generic/hooks/useActiveOperation';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {useLayout} from '../generic/hooks/useLayout';
+import {useServices} from '../generic/hooks/useServices';
+import {Screen} from '../generic/layout/Screen';
+import {useConfirm} from '../generic/overlays/useConfirm';
+import {Banner} from '../generic/states/Banner';
 import {RecordTotals} from './RecordTotals';
 import {TaskProgress} from './TaskProgress';
 import {getCountsText} from './transferText';
@@ -36,7 +36,7 @@ export function BackupScreen(): ReactElement {
   const {t} = useTranslation();
   const services = useServices();
   const {adapters, recorder} = services;
-  const format = useFormat();
+  const formatter = useFormatter();
   const {isTablet} = useLayout();
   const confirm = useConfirm();
   const blocker = useActiveOperation();
@@ -49,7 +49,7 @@ export function BackupScreen(): ReactElement {
     setStage('confirming');
     const isConfirmed = await confirm({
       title: t('transfer.backup.confirmTitle', {
-        date: format.dateTime(preview.createdAt),
+        date: formatter.formatDateTime(preview.createdAt),
       }),
       message: getConfirmationText(t, preview),
       confirmLabel: t('transfer.backup.confirm'),

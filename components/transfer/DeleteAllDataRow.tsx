@@ -5,11 +5,11 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import {countRecords} from '../../services/database/Records';
 import {deleteAllData} from '../../services/transfer/backup/deleteAllData';
-import {ListRow} from '../generic/ListRow';
-import {useActiveOperation} from '../generic/useActiveOperation';
-import {useConfirm} from '../generic/useConfirm';
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {useActiveOperation} from '../generic/hooks/useActiveOperation';
+import {useServices} from '../generic/hooks/useServices';
+import {ListRow} from '../generic/layout/ListRow';
+import {useConfirm} from '../generic/overlays/useConfirm';
+import {useToast} from '../generic/overlays/useToast';
 import {getCountsText, getTransferErrorText} from './transferText';
 
 export function DeleteAllDataRow(): ReactElement {

@@ -11,14 +11,14 @@ import type {
   ExportScope,
   ScopeContents,
 } from '../../services/transfer/export/loadScope';
-import {Banner} from '../generic/Banner';
-import {Icon, type IconName} from '../generic/Icon';
-import {ListRow} from '../generic/ListRow';
-import {LoadingState} from '../generic/LoadingState';
-import {Section} from '../generic/Section';
-import {Sheet} from '../generic/Sheet';
-import {useServices} from '../generic/useServices';
-import {useToast} from '../generic/useToast';
+import {Icon, type IconName} from '../generic/display/Icon';
+import {useServices} from '../generic/hooks/useServices';
+import {ListRow} from '../generic/layout/ListRow';
+import {Section} from '../generic/layout/Section';
+import {Sheet} from '../generic/overlays/Sheet';
+import {useToast} from '../generic/overlays/useToast';
+import {Banner} from '../generic/states/Banner';
+import {LoadingState} from '../generic/states/LoadingState';
 import {TaskProgress} from './TaskProgress';
 import {getCountsText} from './transferText';
 import {useTransferTask} from './useTransferTask';

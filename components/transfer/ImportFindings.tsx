@@ -5,9 +5,9 @@ import type {DepthUnit} from '../../models/settings';
 import {fromDepthUnit} from '../../models/units';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
 import {summarizeTracks} from '../../services/transfer/import/summarizeFile';
-import {AppText} from '../generic/AppText';
-import {StatRow, type Stat} from '../generic/StatRow';
-import {useFormat} from '../generic/useFormat';
+import {AppText} from '../generic/display/AppText';
+import {StatRow, type Stat} from '../generic/display/StatRow';
+import {useFormatter} from '../generic/hooks/useFormatter';
 
 interface ImportFindingsProps {
   plan: ImportPlan;
@@ -21,7 +21,7 @@ export function ImportFindings({
   depthUnit,
 }: ImportFindingsProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {soundingCount, interpolatedCount, minDepthM, maxDepthM} =
     summarizeTracks(plan.tracks);
 
@@ -34,12 +34,12 @@ export function ImportFindings({
     .filter(({count}) => count > 0)
     .map(({kind, count}) => ({
       label: t(`transfer.labels.${kind}`, {count}),
-      value: format.number(count),
+      value: formatter.formatNumber(count),
     }));
   if (minDepthM !== null && maxDepthM !== null) {
     stats.push({
       label: t('transfer.labels.depthRange'),
-      value: `${format.depthValue(fromDepthUnit(minDepthM, depthUnit))}–${format.depth(fromDepthUnit(maxDepthM, depthUnit))}`,
+      value: `${formatter.formatDepthValue(fromDepthUnit(minDepthM, depthUnit))}–${formatter.formatDepth(fromDepthUnit(maxDepthM, depthUnit))}`,
     });
   }
 

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {BYTES_PER_MEGABYTE} from '../../models/units';
 import {MAX_IMPORT_FILE_BYTES} from '../../services/transfer/import/limits';
-import {AppText} from '../generic/AppText';
-import {Button} from '../generic/Button';
-import {EmptyState} from '../generic/EmptyState';
-import {ListRow} from '../generic/ListRow';
-import {Screen} from '../generic/Screen';
-import {Section} from '../generic/Section';
-import {useLayout} from '../generic/useLayout';
+import {Button} from '../generic/buttons/Button';
+import {AppText} from '../generic/display/AppText';
+import {useLayout} from '../generic/hooks/useLayout';
+import {ListRow} from '../generic/layout/ListRow';
+import {Screen} from '../generic/layout/Screen';
+import {Section} from '../generic/layout/Section';
+import {EmptyState} from '../generic/states/EmptyState';
 
 const FORMATS = [
   {key: 'waypointFormats', icon: 'map-marker-path'},

@@ -6,9 +6,9 @@ import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../../models/spot';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
 import type {ItemGroup} from '../../services/transfer/import/SkipLog';
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Icon, type IconName} from '../generic/Icon';
-import {Section} from '../generic/Section';
+import {AppText} from '../generic/display/AppText';
+import {Icon, type IconName} from '../generic/display/Icon';
+import {Section} from '../generic/layout/Section';
 import {getSkippedText} from './transferText';
 
 /** What an import would leave out or shorten, and why. */

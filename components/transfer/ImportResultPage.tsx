@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ImportResult} from '../../services/transfer/import/commitImport';
-import {Button} from '../generic/Button';
-import {EmptyState} from '../generic/EmptyState';
-import {Screen} from '../generic/Screen';
-import {useOpenTab} from '../generic/useOpenTab';
+import {Button} from '../generic/buttons/Button';
+import {useOpenTab} from '../generic/hooks/useOpenTab';
+import {Screen} from '../generic/layout/Screen';
+import {EmptyState} from '../generic/states/EmptyState';
 import {getCountsText} from './transferText';
 
 interface ImportResultPageProps {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '../generic/EmptyState';
-import {Screen} from '../generic/Screen';
-import {useServices} from '../generic/useServices';
+import {useServices} from '../generic/hooks/useServices';
+import {Screen} from '../generic/layout/Screen';
+import {EmptyState} from '../generic/states/EmptyState';
 import {ImportIntro} from './ImportIntro';
 import {ImportPreviewPage} from './ImportPreviewPage';
 import {TaskProgress} from './TaskProgress';

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../models/route';
 import type {LongRouteHandling} from '../../services/transfer/import/commitImport';
 import type {PlannedRoute} from '../../services/transfer/import/planImport';
-import {ChoiceRow} from '../generic/ChoiceRow';
-import {Section} from '../generic/Section';
-import {useFormat} from '../generic/useFormat';
+import {ChoiceRow} from '../generic/forms/ChoiceRow';
+import {useFormatter} from '../generic/hooks/useFormatter';
+import {Section} from '../generic/layout/Section';
 
 interface LongRouteChoiceProps {
   routes: PlannedRoute[];
@@ -22,7 +22,7 @@ export function LongRouteChoice({
   onChange,
 }: LongRouteChoiceProps): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const longRoutes = routes.filter(route => route.simplified);
   const toleranceM = max(longRoutes, route => route.simplified?.toleranceM);
   if (toleranceM === undefined) {
@@ -48,7 +48,7 @@ export function LongRouteChoice({
         title={t('transfer.import.simplify')}
         subtitle={t('transfer.import.simplifyHint', {
           max: MAX_ROUTE_WAYPOINT_COUNT,
-          distance: format.distance(Math.ceil(toleranceM)),
+          distance: formatter.formatDistance(Math.ceil(toleranceM)),
         })}
         selected={value === 'simplify'}
         onPress={() => onChange('simplify')}

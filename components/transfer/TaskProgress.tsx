@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
-import {Button} from '../generic/Button';
-import {ProgressBar} from '../generic/ProgressBar';
+import {Button} from '../generic/buttons/Button';
+import {AppText} from '../generic/display/AppText';
+import {ProgressBar} from '../generic/display/ProgressBar';
 import type {TaskStatus} from './useTransferTask';
 
 const MAX_WIDTH = 400;

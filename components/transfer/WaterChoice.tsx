@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {MAX_NAME_LENGTH, nameSchema} from '../../models/spot';
-import type {WaterTarget} from '../../services/transfer/import/saveRecords';
 import type {ImportPreview} from '../../services/transfer/import/ImportService';
+import type {WaterTarget} from '../../services/transfer/import/saveRecords';
 import {SPACING} from '../../stylesheets';
-import {ChoiceRow} from '../generic/ChoiceRow';
-import {Section} from '../generic/Section';
-import {Sheet} from '../generic/Sheet';
-import {TextField} from '../generic/TextField';
-import {useWaters} from '../records/useWaters';
+import {ChoiceRow} from '../generic/forms/ChoiceRow';
+import {TextField} from '../generic/forms/TextField';
+import {Section} from '../generic/layout/Section';
+import {Sheet} from '../generic/overlays/Sheet';
+import {useWaters} from '../queries/useWaters';
 
 interface WaterChoiceProps {
   preview: ImportPreview;

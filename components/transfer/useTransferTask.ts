@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CancelledError} from '../../models/cancellation';
-import {Task} from '../../services/core/Task';
+import {Task} from '../../services/common/Task';
 import {getTransferErrorText} from './transferText';
 
 export interface TaskStatus {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import {Task} from '../../services/core/Task';
+import {Task} from '../../services/common/Task';
 import type {ParsedFile} from '../../services/transfer/import/parsedFile';
 import {parseFile} from '../../services/transfer/import/parseFile';
 import {createNodeFileAdapter} from './nodeFileAdapter';

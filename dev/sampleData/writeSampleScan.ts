@@ -5,9 +5,9 @@ import type {Point} from '../../models/geometry';
 import type {Position} from '../../models/position';
 import {getEndedAt, type Scan} from '../../models/scan';
 import type {SonarFrame} from '../../models/sonarFrame';
-import {yieldToEventLoop} from '../../services/core/yieldToEventLoop';
-import {getScanFilePath} from '../../services/scans/scanFiles';
-import {ScanWriter} from '../../services/scans/ScanWriter';
+import {yieldToEventLoop} from '../../services/common/yieldToEventLoop';
+import {getScanFilePath} from '../../services/scans/storage/scanFiles';
+import {ScanWriter} from '../../services/scans/storage/ScanWriter';
 import {EchoSynthesizer} from '../simulators/lake/EchoSynthesizer';
 import {
   getBottom,

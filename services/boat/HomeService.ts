@@ -13,10 +13,10 @@ import {
 } from '../../models/home';
 import {toPosition, type Position} from '../../models/position';
 import {extendTrail} from '../../models/trail';
+import {StoredValue} from '../common/StoredValue';
 import type {DeviceServices} from '../connection';
 import {getFreshPosition} from '../connection/selectors';
 import type {CoreServices} from '../core';
-import {StoredValue} from '../core/StoredValue';
 
 const TRAIL_SAVE_INTERVAL_MS = 5000;
 /** After a longer time without a fix, the boat may have been taken to another swim. */

@@ -11,7 +11,7 @@ import {
   STOP_CAUSES,
 } from '../../models/missionState';
 import {reduceMission} from '../../models/reduceMission';
-import {StoredValue} from '../core/StoredValue';
+import {StoredValue} from '../common/StoredValue';
 
 const storedStateSchema = z.object({
   deviceId: z.string(),

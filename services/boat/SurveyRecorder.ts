@@ -3,8 +3,8 @@ import type {Mission} from '../../models/mission';
 import type {MissionEnd} from '../../models/missionState';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import {SurveyCoverage, type SurveyPass} from '../../models/surveyCoverage';
+import {Task} from '../common/Task';
 import type {CoreServices} from '../core';
-import {Task} from '../core/Task';
 import type {SonarServices} from '../sonar';
 import type {AutopilotService} from './AutopilotService';
 

@@ -8,7 +8,7 @@ import {
   LivePositionFilter,
   MAX_CARRIED_SPEED_MPS,
 } from '../../models/positionFilter';
-import {SharedResource} from './SharedResource';
+import {SharedResource} from '../common/SharedResource';
 
 const FIX_TIMEOUT_MS = 20_000;
 /** A cell tower or Wi-Fi estimate is too coarse to mark a spot. */

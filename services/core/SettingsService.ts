@@ -8,7 +8,7 @@ import {
   type Settings,
   settingsSchema,
 } from '../../models/settings';
-import {StoredValue} from './StoredValue';
+import {StoredValue} from '../common/StoredValue';
 
 const STORAGE_KEY = 'settings';
 

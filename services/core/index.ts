@@ -1,15 +1,15 @@
 import type {Adapters} from '../../adapters';
 import {logEvent} from '../../models/log';
 import {AlertService} from '../alerts/AlertService';
+import type {Disposer} from '../common/Disposer';
+import {SharedResource} from '../common/SharedResource';
 import {AttachmentJournal} from '../database/AttachmentJournal';
 import {openDatabase} from '../database/openDatabase';
 import {createRecords, type Records} from '../database/Records';
-import {CurrentWaterService} from './CurrentWaterService';
+import {CurrentWaterService} from '../waters/CurrentWaterService';
 import {DiagnosticLog} from './DiagnosticLog';
-import type {Disposer} from './Disposer';
 import {LocationService} from './LocationService';
 import {SettingsService} from './SettingsService';
-import {SharedResource} from './SharedResource';
 
 export interface CoreServices {
   adapters: Adapters;

@@ -4,8 +4,8 @@ import type {Adapters} from '../../adapters';
 import {isAttachmentPath, listAttachmentFiles} from '../../models/attachment';
 import {logWarning} from '../../models/log';
 import {RECORD_KIND_NAMES, RECORD_KINDS} from '../../models/recordKinds';
-import {SerialQueue} from '../core/SerialQueue';
-import {StoredValue} from '../core/StoredValue';
+import {SerialQueue} from '../common/SerialQueue';
+import {StoredValue} from '../common/StoredValue';
 import type {Tables} from './Records';
 
 // The key is released under this name, and now holds the paths of every kind.

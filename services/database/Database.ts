@@ -1,7 +1,7 @@
 import type {SqlConnection, SqlValue} from '../../adapters/storage';
 import {Emitter} from '../../models/emitter';
 import type {RecordKind} from '../../models/recordKinds';
-import {SerialQueue} from '../core/SerialQueue';
+import {SerialQueue} from '../common/SerialQueue';
 
 export interface SqlSession {
   read<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;

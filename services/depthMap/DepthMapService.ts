@@ -1,6 +1,6 @@
 import type {DepthMap} from '../../models/depthMap';
 import type {ScanLevels} from '../../models/waterLevel';
-import {SerialQueue} from '../core/SerialQueue';
+import {SerialQueue} from '../common/SerialQueue';
 import type {SoundingsEvent} from '../sonar/Recording';
 import {
   CacheFiles,

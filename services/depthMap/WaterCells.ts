@@ -1,10 +1,10 @@
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
-import type {Task} from '../core/Task';
-import {ScanFileError} from '../scans/ScanFileError';
+import type {Task} from '../common/Task';
+import type {ScanLibrary} from '../scans/ScanLibrary';
+import {ScanFileError} from '../scans/storage/ScanFileError';
 import type {SoundingsEvent} from '../sonar/Recording';
-import type {ScanLibrary} from '../sonar/ScanLibrary';
 import type {CellCache} from './cache/CellCache';
 import type {ReducedScan} from './levels/estimateLevels';
 import type {ScanCells} from './reduction/ScanCells';

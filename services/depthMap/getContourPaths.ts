@@ -3,7 +3,7 @@ import {group, sort} from 'd3-array';
 import {type Coordinates, type DepthMap, toPoints} from '../../models/depthMap';
 import {createProjection} from '../../models/geometry';
 import type {Position} from '../../models/position';
-import type {Task} from '../core/Task';
+import type {Task} from '../common/Task';
 
 export interface ContourPaths {
   depthM: number;

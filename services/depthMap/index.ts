@@ -1,7 +1,7 @@
 import {type Position, toPosition} from '../../models/position';
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
-import {ScanSeriesService} from '../profiles/ScanSeriesService';
+import {ScanSeriesService} from '../scans/profiles/ScanSeriesService';
 import type {SonarServices} from '../sonar';
 import {DepthMapService} from './DepthMapService';
 

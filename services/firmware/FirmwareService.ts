@@ -17,8 +17,8 @@ import {
 } from '../../models/firmware';
 import {logEvent} from '../../models/log';
 import type {Operation} from '../../models/operation';
+import {SerialQueue} from '../common/SerialQueue';
 import type {ConnectionManager} from '../connection/ConnectionManager';
-import {SerialQueue} from '../core/SerialQueue';
 import {commitImage} from './commitImage';
 import {FirmwareCache} from './FirmwareCache';
 import {FirmwareSource} from './FirmwareSource';

@@ -15,7 +15,7 @@ import {
 } from '../../models/depthMap';
 import {createProjection, getBounds, type Point} from '../../models/geometry';
 import type {Bounds, Position} from '../../models/position';
-import type {Task} from '../core/Task';
+import type {Task} from '../common/Task';
 
 /** Each polygon and line of an online map is a native view. */
 export const MAX_DEPTH_OBJECT_COUNT = 600;

@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 
 import {Emitter} from '../../models/emitter';
 import type {Ping} from '../../models/ping';
-import type {EchogramChange, EchogramSource} from './EchogramSource';
+import type {EchogramChange, EchogramSource} from '../echogram/EchogramSource';
 import {PausedHistory} from './PausedHistory';
 import {PingRingBuffer} from './PingRingBuffer';
 

@@ -6,10 +6,10 @@ import type {Ping} from '../../models/ping';
 import {toPosition, type Position} from '../../models/position';
 import {getEndedAt, MIN_SCAN_FRAME_COUNT, type Scan} from '../../models/scan';
 import type {Soundings} from '../../models/soundings';
-import type {CurrentWaterService} from '../core/CurrentWaterService';
 import type {ScanTable} from '../database/ScanTable';
-import {getScanFilePath, removeScanFiles} from '../scans/scanFiles';
-import {ScanWriter} from '../scans/ScanWriter';
+import {getScanFilePath, removeScanFiles} from '../scans/storage/scanFiles';
+import {ScanWriter} from '../scans/storage/ScanWriter';
+import type {CurrentWaterService} from '../waters/CurrentWaterService';
 import type {SonarSource} from './sonarSource';
 
 export interface SoundingsEvent {

@@ -2,8 +2,8 @@ import {createStore} from 'zustand/vanilla';
 
 import {Emitter, type Unsubscribe} from '../../models/emitter';
 import type {Scan} from '../../models/scan';
+import type {SharedResource} from '../common/SharedResource';
 import type {SettingsService} from '../core/SettingsService';
-import type {SharedResource} from '../core/SharedResource';
 import type {SoundingsEvent} from './Recording';
 import {
   ScanCapture,

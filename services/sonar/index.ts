@@ -1,7 +1,7 @@
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
+import {ScanLibrary} from '../scans/ScanLibrary';
 import {raiseRecordingAlerts} from './raiseRecordingAlerts';
-import {ScanLibrary} from './ScanLibrary';
 import {ScanRecorder} from './ScanRecorder';
 import {SonarService} from './SonarService';
 

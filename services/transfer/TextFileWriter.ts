@@ -1,5 +1,5 @@
 import type {FileAdapter} from '../../adapters/storage';
-import type {Task} from '../core/Task';
+import type {Task} from '../common/Task';
 
 const FLUSH_LENGTH = 64 * 1024;
 

@@ -1,7 +1,7 @@
 import type {PickedDocument} from '../../adapters/documents';
 import {logWarning} from '../../models/log';
+import {SerialQueue} from '../common/SerialQueue';
 import type {CoreServices} from '../core';
-import {SerialQueue} from '../core/SerialQueue';
 
 export const STAGING_DIRECTORY = 'staging';
 const EXPORT_DIRECTORY = 'exports';

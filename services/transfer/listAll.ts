@@ -1,5 +1,5 @@
+import type {Task} from '../common/Task';
 import type {RecordFilter, RecordQuery} from '../database/RecordTable';
-import type {Task} from '../core/Task';
 
 const PAGE_SIZE = 200;
 

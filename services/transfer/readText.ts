@@ -1,5 +1,5 @@
 import type {FileAdapter} from '../../adapters/storage';
-import type {Task} from '../core/Task';
+import type {Task} from '../common/Task';
 
 const READ_BYTES = 128 * 1024;
 /** Hermes parses this much text well within a time slice. */

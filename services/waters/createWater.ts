@@ -4,7 +4,7 @@ import {logEvent} from '../../models/log';
 import type {Position} from '../../models/position';
 import {WATER_RADIUS_M, type Water} from '../../models/water';
 import type {Records} from '../database/Records';
-import {readFirstPosition} from '../scans/readFirstPosition';
+import {readFirstPosition} from '../scans/storage/readFirstPosition';
 
 /** Locating a scan reads its index, so only the newest are considered. */
 const MAX_CANDIDATE_SCAN_COUNT = 20;

@@ -13,7 +13,7 @@ import {
 import {getDepthTicks} from '../../models/depthTicks';
 import {getDepthY} from '../../models/depthWindow';
 import {ACQUISITION_DURATION_MS} from '../../models/positionFilter';
-import {ScanPlayer} from '../../services/playback/ScanPlayer';
+import {ScanPlayer} from '../../services/scans/playback/ScanPlayer';
 import {createScene, renderScene} from '../components/echogram/renderScene';
 import {addCleanup} from '../support/cleanup';
 import {createTestServices} from '../support/createTestServices';

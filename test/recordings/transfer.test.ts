@@ -4,11 +4,11 @@ import path from 'node:path';
 import Papa from 'papaparse';
 
 import {createNodeFileAdapter} from '../../dev/adapters/nodeFileAdapter';
+import {Task} from '../../services/common/Task';
+import {writeGpx} from '../../services/transfer/export/writeGpx';
 import {parseFile} from '../../services/transfer/import/parseFile';
 import {summarizeFile} from '../../services/transfer/import/summarizeFile';
-import {Task} from '../../services/core/Task';
 import {TextFileWriter} from '../../services/transfer/TextFileWriter';
-import {writeGpx} from '../../services/transfer/export/writeGpx';
 import {getRecordingPath} from './getRecordingPath';
 
 function parseRecording(relativePath) {

@@ -1,6 +1,6 @@
 import {getEndedAt} from '../../models/scan';
-import {getScanFilePath} from '../../services/scans/scanFiles';
-import {ScanWriter} from '../../services/scans/ScanWriter';
+import {getScanFilePath} from '../../services/scans/storage/scanFiles';
+import {ScanWriter} from '../../services/scans/storage/ScanWriter';
 
 let scanCount = 0;
 

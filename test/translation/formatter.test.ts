@@ -6,23 +6,23 @@ const metric = new Formatter(t, 'de-DE', 'm', 'C');
 const imperial = new Formatter(t, 'en-US', 'ft', 'F');
 
 test('feet are metres × 3.2808 with one decimal', () => {
-  expect(imperial.depth(10)).toBe('32.8 ft');
+  expect(imperial.formatDepth(10)).toBe('32.8 ft');
 });
 
 test('numbers follow the locale', () => {
-  expect(metric.depth(2.44)).toBe('2,4 m');
+  expect(metric.formatDepth(2.44)).toBe('2,4 m');
 });
 
 test('a missing depth is a dash', () => {
-  expect(metric.depth(null)).toBe('–');
+  expect(metric.formatDepth(null)).toBe('–');
 });
 
 test('temperature converts to Fahrenheit', () => {
-  expect(imperial.temperature(20)).toBe('68.0 °F');
+  expect(imperial.formatTemperature(20)).toBe('68.0 °F');
 });
 
 test('one wrap is 12 ft', () => {
-  expect(imperial.wraps(36.576)).toBe('10.0 wraps');
+  expect(imperial.formatWraps(36.576)).toBe('10.0 wraps');
 });
 
 test.each([
@@ -30,5 +30,5 @@ test.each([
   [605_000, '10:05'],
   [3_725_000, '1:02:05'],
 ])('%i ms is shown as %s', (milliseconds, expected) => {
-  expect(metric.duration(milliseconds)).toBe(expected);
+  expect(metric.formatDuration(milliseconds)).toBe(expected);
 });

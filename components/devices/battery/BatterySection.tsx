@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {usesPackType} from '../../../models/battery';
 import {type Device, hasCapability} from '../../../models/device';
 import {getFreshStatus} from '../../../services/connection/selectors';
-import {ListRow} from '../../generic/ListRow';
-import {Section} from '../../generic/Section';
-import {useFormat} from '../../generic/useFormat';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {ListRow} from '../../generic/layout/ListRow';
+import {Section} from '../../generic/layout/Section';
 import {useConnection} from '../useDevice';
 import {PackCapacitySheet} from './PackCapacitySheet';
 import {getPackTypeName} from './packText';
@@ -19,7 +19,7 @@ export function BatterySection({
   device: Device;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const [sheetName, setSheetName] = useState<'type' | 'capacity' | null>(null);
   const reading =
     getFreshStatus(useConnection(device.id)) ?? device.lastBattery;
@@ -39,7 +39,7 @@ export function BatterySection({
         title={t('devices.packType.title')}
         subtitle={
           packType
-            ? getPackTypeName(t, format, packType)
+            ? getPackTypeName(t, formatter, packType)
             : t('devices.battery.notSet')
         }
         onPress={() => setSheetName('type')}
@@ -50,7 +50,7 @@ export function BatterySection({
           title={t('devices.packCapacity.title')}
           subtitle={
             packCapacityMah
-              ? `${format.number(packCapacityMah)} mAh`
+              ? `${formatter.formatNumber(packCapacityMah)} mAh`
               : t('devices.battery.notSet')
           }
           onPress={() => setSheetName('capacity')}

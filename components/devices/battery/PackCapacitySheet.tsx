@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import {PACK_CAPACITY_RANGE_MAH} from '../../../models/battery';
 import type {Device} from '../../../models/device';
-import {Banner} from '../../generic/Banner';
-import {Button} from '../../generic/Button';
-import {Sheet} from '../../generic/Sheet';
-import {TextField} from '../../generic/TextField';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {TextField} from '../../generic/forms/TextField';
+import {useServices} from '../../generic/hooks/useServices';
+import {Sheet} from '../../generic/overlays/Sheet';
+import {Banner} from '../../generic/states/Banner';
 
 interface PackCapacitySheetProps {
   device: Device;

@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {getVoltagesV, isPackTypePlausible} from '../../../models/battery';
 import {type Device, PACK_TYPES, type PackType} from '../../../models/device';
 import {getFreshStatus} from '../../../services/connection/selectors';
-import {AppText} from '../../generic/AppText';
-import {Banner} from '../../generic/Banner';
-import {ChoiceRow} from '../../generic/ChoiceRow';
-import {Section} from '../../generic/Section';
-import {Sheet} from '../../generic/Sheet';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {AppText} from '../../generic/display/AppText';
+import {ChoiceRow} from '../../generic/forms/ChoiceRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {Section} from '../../generic/layout/Section';
+import {Sheet} from '../../generic/overlays/Sheet';
+import {Banner} from '../../generic/states/Banner';
 import {useConnection} from '../useDevice';
 import {getPackTypeName, getVoltageText} from './packText';
 
@@ -25,7 +25,7 @@ export function PackTypeSheet({
   onClose,
 }: PackTypeSheetProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {connections} = useServices();
   // The reading at opening, so that no row moves under the finger.
   const [reading] = useState(getFreshStatus(useConnection(device.id)));
@@ -36,7 +36,8 @@ export function PackTypeSheet({
   });
   const voltagesV = getVoltagesV(reading);
   const voltage =
-    voltagesV.length > 0 && getVoltageText(t, format, Math.max(...voltagesV));
+    voltagesV.length > 0 &&
+    getVoltageText(t, formatter, Math.max(...voltagesV));
 
   const renderGroup = (isPlausible: boolean): ReactElement | false => {
     const packTypes = PACK_TYPES.filter(
@@ -52,7 +53,7 @@ export function PackTypeSheet({
           {packTypes.map(packType => (
             <ChoiceRow
               key={packType}
-              title={getPackTypeName(t, format, packType)}
+              title={getPackTypeName(t, formatter, packType)}
               selected={packType === device.packType}
               disabled={!isPlausible}
               onPress={() => save.mutate(packType)}

@@ -6,22 +6,27 @@ import type {Formatter} from '../../../translation/formatter';
 
 export function getVoltageText(
   t: TFunction,
-  format: Formatter,
+  formatter: Formatter,
   voltageV: number,
 ): string {
-  return t('devices.battery.voltage', {value: format.number(voltageV, 1)});
+  return t('devices.battery.voltage', {
+    value: formatter.formatNumber(voltageV, 1),
+  });
 }
 
 /** As printed on a pack: lead-acid by its voltage, and lithium by its cell count too. */
 export function getPackTypeName(
   t: TFunction,
-  format: Formatter,
+  formatter: Formatter,
   packType: PackType,
 ): string {
   const {chemistry, cellCount} = PACK_LAYOUTS[packType];
   const nominalV = getPackVoltageV(packType, 'nominalV');
   return t(`devices.packType.names.${chemistry}`, {
-    voltage: format.number(nominalV, Number.isInteger(nominalV) ? 0 : 1),
+    voltage: formatter.formatNumber(
+      nominalV,
+      Number.isInteger(nominalV) ? 0 : 1,
+    ),
     cellCount,
   });
 }

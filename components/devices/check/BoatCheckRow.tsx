@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Icon} from '../../generic/Icon';
-import {ListRow} from '../../generic/ListRow';
+import {Icon} from '../../generic/display/Icon';
+import {ListRow} from '../../generic/layout/ListRow';
 import {useBoatCheck} from './useBoatCheck';
 import {VERDICT_STYLES} from './verdicts';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Device} from '../../../models/device';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
 import type {RootScreenProps} from '../../navigation';
 import {IllustratedPage} from '../IllustratedPage';
 import {StageList} from '../StageList';

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {needsReboot} from '../../../models/boatCheck';
 import type {Device} from '../../../models/device';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {useServices} from '../../generic/hooks/useServices';
 import {useConnectionActions} from '../useConnectionActions';
 import {useConnection} from '../useDevice';
 import type {BoatCheck} from './useBoatCheck';

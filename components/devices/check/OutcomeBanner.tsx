@@ -2,9 +2,9 @@ import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {CorrectionOutcome} from '../../../services/boat/CorrectionService';
-import {Banner} from '../../generic/Banner';
-import {useAnnouncement} from '../../generic/useAnnouncement';
-import {useServices} from '../../generic/useServices';
+import {useAnnouncement} from '../../generic/hooks/useAnnouncement';
+import {useServices} from '../../generic/hooks/useServices';
+import {Banner} from '../../generic/states/Banner';
 import type {BoatCheck} from './useBoatCheck';
 import type {Verdict} from './verdicts';
 

@@ -9,11 +9,11 @@ import {
 } from '../../../models/boatCheckReport';
 import type {Device} from '../../../models/device';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {Icon} from '../../generic/Icon';
-import {Pill} from '../../generic/Pill';
-import {Section} from '../../generic/Section';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {Pill} from '../../generic/display/Pill';
+import {Section} from '../../generic/layout/Section';
 import {PackCapacitySheet} from '../battery/PackCapacitySheet';
 import {PackTypeSheet} from '../battery/PackTypeSheet';
 import {OutputChannelsSheet} from '../outputs/OutputChannelsSheet';

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {RADIUS, SPACING, useTheme, withOpacity} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {useAnnouncement} from '../../generic/useAnnouncement';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {useAnnouncement} from '../../generic/hooks/useAnnouncement';
 import {type Verdict, VERDICT_STYLES} from './verdicts';
 
 const BADGE_SIZE = 44;

@@ -1,6 +1,6 @@
 import type {Severity} from '../../../models/boatCheckReport';
-import type {IconName} from '../../generic/Icon';
-import type {Tone} from '../../generic/Pill';
+import type {IconName} from '../../generic/display/Icon';
+import type {Tone} from '../../generic/display/Pill';
 
 /** A severity is that of the worst problem. */
 export type Verdict =

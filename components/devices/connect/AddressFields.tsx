@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {hostSchema, portSchema} from '../../../models/devicePreset';
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {TextField} from '../../generic/TextField';
+import {AppText} from '../../generic/display/AppText';
+import {TextField} from '../../generic/forms/TextField';
 
 export interface AddressDraft {
   host: string;

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {Button} from '../../generic/Button';
-import {ButtonRow} from '../../generic/ButtonRow';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {useServices} from '../../generic/hooks/useServices';
 import {IllustratedPage} from '../IllustratedPage';
 import {FailurePage} from './FailurePage';
 import {HelpButton} from './HelpButton';

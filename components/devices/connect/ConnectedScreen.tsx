@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {hasCapability} from '../../../models/device';
-import {Button} from '../../generic/Button';
-import {ButtonRow} from '../../generic/ButtonRow';
-import {useOpenTab} from '../../generic/useOpenTab';
-import {ValueRow} from '../../generic/ValueRow';
+import {Button} from '../../generic/buttons/Button';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {ValueRow} from '../../generic/display/ValueRow';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import {BoatCheckRow} from '../check/BoatCheckRow';
 import {useBoatCheck} from '../check/useBoatCheck';
 import {FeatureRows} from '../FeatureRows';

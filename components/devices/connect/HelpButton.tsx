@@ -2,7 +2,7 @@ import {type NavigationProp, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../generic/Button';
+import {Button} from '../../generic/buttons/Button';
 import type {ConnectStackParams} from './navigation';
 
 export function HelpButton(params: ConnectStackParams['Help']): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../generic/Button';
+import {Button} from '../../generic/buttons/Button';
 import {IllustratedPage} from '../IllustratedPage';
 import type {ConnectScreenProps} from './navigation';
 import {NumberedList} from './NumberedList';

@@ -6,11 +6,11 @@ import {
   hostSchema,
   portSchema,
 } from '../../../models/devicePreset';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {ButtonRow} from '../../generic/ButtonRow';
-import {SegmentedControl} from '../../generic/SegmentedControl';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {AppText} from '../../generic/display/AppText';
+import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {useServices} from '../../generic/hooks/useServices';
 import {IllustratedPage} from '../IllustratedPage';
 import {useSystemSettings} from '../useSystemSettings';
 import {type AddressDraft, AddressFields} from './AddressFields';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {createThemedStyles, SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
+import {AppText} from '../../generic/display/AppText';
 
 const MARKER_SIZE = 26;
 

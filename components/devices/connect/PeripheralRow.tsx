@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import type {BlePeripheral} from '../../../adapters/transport';
 import {formatEndpoint} from '../../../models/device';
 import {getSignalLevel} from '../../../models/signal';
-import {Icon, type IconName} from '../../generic/Icon';
-import {ListRow} from '../../generic/ListRow';
-import {useRecordQuery} from '../../generic/useRecordQuery';
+import {Icon, type IconName} from '../../generic/display/Icon';
+import {ListRow} from '../../generic/layout/ListRow';
+import {useRecordQuery} from '../../queries/useRecordQuery';
 
 const SIGNAL_ICONS = {
   strong: 'signal-cellular-3',

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {DevicePreset} from '../../../models/devicePreset';
-import {RoundButton} from '../../generic/RoundButton';
-import {STACK_OPTIONS} from '../../generic/stackOptions';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {STACK_OPTIONS} from '../../generic/layout/stackOptions';
 import type {RootScreenProps} from '../../navigation';
 import {BluetoothScanScreen} from './BluetoothScanScreen';
 import {ChooseDeviceScreen} from './ChooseDeviceScreen';

@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Device} from '../../../models/device';
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {useFormat} from '../../generic/useFormat';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {ConnectionPill} from '../ConnectionPill';
 import {DeviceBattery} from '../DeviceBattery';
@@ -16,7 +16,7 @@ import {useConnection} from '../useDevice';
 
 export function ConnectionSummary({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const connection = useConnection(device.id);
   const {connect, disconnect} = useConnectionActions();
   const state = connection?.state ?? 'disconnected';
@@ -31,7 +31,7 @@ export function ConnectionSummary({device}: {device: Device}): ReactElement {
             {state !== 'connected' && (
               <AppText variant="caption" color="secondaryText">
                 {t('devices.lastSeen', {
-                  date: format.dateTime(device.lastConnectedAt),
+                  date: formatter.formatDateTime(device.lastConnectedAt),
                 })}
               </AppText>
             )}

@@ -10,16 +10,16 @@ import {
   getSupportedFeatures,
   hasCapability,
 } from '../../../models/device';
-import {Columns} from '../../generic/Columns';
-import {EditButton} from '../../generic/EditButton';
-import {ListRow} from '../../generic/ListRow';
-import {NameSheet} from '../../generic/NameSheet';
-import {Screen} from '../../generic/Screen';
-import {Section} from '../../generic/Section';
-import {useConfirm} from '../../generic/useConfirm';
-import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
-import {ValueRow} from '../../generic/ValueRow';
+import {EditButton} from '../../generic/buttons/EditButton';
+import {ValueRow} from '../../generic/display/ValueRow';
+import {useServices} from '../../generic/hooks/useServices';
+import {Columns} from '../../generic/layout/Columns';
+import {ListRow} from '../../generic/layout/ListRow';
+import {Screen} from '../../generic/layout/Screen';
+import {Section} from '../../generic/layout/Section';
+import {NameSheet} from '../../generic/overlays/NameSheet';
+import {useConfirm} from '../../generic/overlays/useConfirm';
+import {useToast} from '../../generic/overlays/useToast';
 import type {DevicesStackParams} from '../../navigation';
 import {BatterySection} from '../battery/BatterySection';
 import {BoatCheckRow} from '../check/BoatCheckRow';

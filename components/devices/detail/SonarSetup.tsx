@@ -7,14 +7,14 @@ import {
   getPositionSources,
   type PositionSource,
 } from '../../../models/device';
-import {AppText} from '../../generic/AppText';
-import {ChoiceRow} from '../../generic/ChoiceRow';
-import {Icon} from '../../generic/Icon';
-import {ListRow} from '../../generic/ListRow';
-import {Section} from '../../generic/Section';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {ChoiceRow} from '../../generic/forms/ChoiceRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {ListRow} from '../../generic/layout/ListRow';
+import {Section} from '../../generic/layout/Section';
+import {useToast} from '../../generic/overlays/useToast';
 import {TransducerOffsetSheet} from './TransducerOffsetSheet';
 
 function PositionSourceSection({device}: {device: Device}): ReactElement {
@@ -54,9 +54,9 @@ function PositionSourceSection({device}: {device: Device}): ReactElement {
 
 export function SonarSetup({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const [isEditingOffset, setIsEditingOffset] = useState(false);
-  const offsetText = format.depth(device.transducerOffsetM, 2);
+  const offsetText = formatter.formatDepth(device.transducerOffsetM, 2);
   return (
     <>
       {getPositionSources(device).length > 1 && (

@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {type Device, MAX_TRANSDUCER_OFFSET_M} from '../../../models/device';
 import {fromDepthUnit, parseDecimal} from '../../../models/units';
-import {Banner} from '../../generic/Banner';
-import {Button} from '../../generic/Button';
-import {Sheet} from '../../generic/Sheet';
-import {TextField} from '../../generic/TextField';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {TextField} from '../../generic/forms/TextField';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {Sheet} from '../../generic/overlays/Sheet';
+import {Banner} from '../../generic/states/Banner';
 
 interface TransducerOffsetSheetProps {
   device: Device;
@@ -35,10 +35,10 @@ function TransducerOffsetForm({
   onClose,
 }: TransducerOffsetSheetProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {connections} = useServices();
   const [text, setText] = useState(
-    format.depthValue(device.transducerOffsetM, 2),
+    formatter.formatDepthValue(device.transducerOffsetM, 2),
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const save = useMutation({
@@ -46,7 +46,7 @@ function TransducerOffsetForm({
       connections.updateDevice(device.id, {transducerOffsetM}),
     onSuccess: onClose,
   });
-  const offsetM = fromDepthUnit(parseDecimal(text) ?? NaN, format.depthUnit);
+  const offsetM = fromDepthUnit(parseDecimal(text) ?? NaN, formatter.depthUnit);
   const isValid = offsetM >= 0 && offsetM <= MAX_TRANSDUCER_OFFSET_M;
   const submitOffset = (): void => {
     setIsSubmitted(true);
@@ -58,13 +58,13 @@ function TransducerOffsetForm({
     <>
       <TextField
         label={t('devices.detail.transducerOffsetField', {
-          unit: format.depthUnit,
+          unit: formatter.depthUnit,
         })}
         hint={t('devices.detail.transducerOffsetHint')}
         error={
           isSubmitted && !isValid
             ? t('devices.detail.transducerOffsetError', {
-                max: format.depth(MAX_TRANSDUCER_OFFSET_M),
+                max: formatter.formatDepth(MAX_TRANSDUCER_OFFSET_M),
               })
             : null
         }

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import type {Device} from '../../../models/device';
 import type {FirmwareFailure} from '../../../models/firmware';
 import type {FirmwareState} from '../../../services/firmware/FirmwareService';
-import {Button} from '../../generic/Button';
-import {ButtonRow} from '../../generic/ButtonRow';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {useServices} from '../../generic/hooks/useServices';
 import {IllustratedPage} from '../IllustratedPage';
 import {useFailureText} from './useFailureText';
 

@@ -6,10 +6,10 @@ import type {Device} from '../../../models/device';
 import {FIRMWARE_STAGES} from '../../../models/firmware';
 import type {FirmwareState} from '../../../services/firmware/FirmwareService';
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {ProgressBar} from '../../generic/ProgressBar';
-import {useFormat} from '../../generic/useFormat';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {ProgressBar} from '../../generic/display/ProgressBar';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {IllustratedPage} from '../IllustratedPage';
 import {StageList} from '../StageList';
 
@@ -25,7 +25,7 @@ export function UpdateProgress({
   onCancel,
 }: UpdateProgressProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const isInstalling = state.phase === 'installing';
   return (
     <IllustratedPage
@@ -53,7 +53,7 @@ export function UpdateProgress({
           aria-hidden
           style={styles.percentage}>
           {t('firmware.percentage', {
-            value: format.number(state.progress * 100),
+            value: formatter.formatNumber(state.progress * 100),
           })}
         </AppText>
       </View>

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import type {Device} from '../../../models/device';
 import type {FirmwareInfo} from '../../../models/firmware';
 import {BYTES_PER_MEGABYTE} from '../../../models/units';
-import {StatRow} from '../../generic/StatRow';
-import {useFormat} from '../../generic/useFormat';
+import {StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 
 interface VersionCardProps {
   device: Device;
@@ -19,8 +19,8 @@ export function VersionCard({
   isDownloaded,
 }: VersionCardProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
-  const size = format.number(info.sizeBytes / BYTES_PER_MEGABYTE, 1);
+  const formatter = useFormatter();
+  const size = formatter.formatNumber(info.sizeBytes / BYTES_PER_MEGABYTE, 1);
   return (
     <StatRow
       stats={[

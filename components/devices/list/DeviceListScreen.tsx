@@ -11,16 +11,16 @@ import {
   type DeviceKind,
 } from '../../../models/device';
 import {hasConnectedDevice} from '../../../services/connection/selectors';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {EmptyState} from '../../generic/EmptyState';
-import {LoadingState} from '../../generic/LoadingState';
-import {Screen} from '../../generic/Screen';
-import {useLayout} from '../../generic/useLayout';
-import {useOpenTab} from '../../generic/useOpenTab';
-import {useRecordQuery} from '../../generic/useRecordQuery';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {useServices} from '../../generic/hooks/useServices';
+import {Screen} from '../../generic/layout/Screen';
+import {EmptyState} from '../../generic/states/EmptyState';
+import {LoadingState} from '../../generic/states/LoadingState';
 import type {DevicesStackParams} from '../../navigation';
+import {useRecordQuery} from '../../queries/useRecordQuery';
 import {LakeScene} from '../artwork/LakeScene';
 import {KindSections} from '../KindSections';
 import {DeviceRow} from './DeviceRow';

@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Device} from '../../../models/device';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {Icon} from '../../generic/Icon';
-import {RoundButton} from '../../generic/RoundButton';
-import {Touchable} from '../../generic/Touchable';
-import {useFormat} from '../../generic/useFormat';
-import {useLayout} from '../../generic/useLayout';
+import {Button} from '../../generic/buttons/Button';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {ConnectionPill} from '../ConnectionPill';
 import {DeviceBattery} from '../DeviceBattery';
@@ -29,7 +29,7 @@ export function DeviceRow({
   onOpenDetail,
 }: DeviceRowProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const styles = useStyles();
   const {isTablet} = useLayout();
   const connection = useConnection(device.id);
@@ -67,7 +67,7 @@ export function DeviceRow({
             {!isConnected && (
               <AppText variant="caption" color="secondaryText">
                 {t('devices.lastSeen', {
-                  date: format.dateTime(device.lastConnectedAt),
+                  date: formatter.formatDateTime(device.lastConnectedAt),
                 })}
               </AppText>
             )}

@@ -13,17 +13,17 @@ import {
   replaceHopperTravel,
 } from '../../../models/hopper';
 import {isConnected} from '../../../services/connection/selectors';
-import {AppText} from '../../generic/AppText';
-import {Banner} from '../../generic/Banner';
-import {Button} from '../../generic/Button';
-import {ButtonRow} from '../../generic/ButtonRow';
-import {Columns} from '../../generic/Columns';
-import {getCommandErrorText} from '../../generic/getCommandErrorText';
-import {Sheet} from '../../generic/Sheet';
-import {useConfirmDiscard} from '../../generic/useConfirmDiscard';
-import {useLayout} from '../../generic/useLayout';
-import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
+import {Button} from '../../generic/buttons/Button';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {AppText} from '../../generic/display/AppText';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useServices} from '../../generic/hooks/useServices';
+import {Columns} from '../../generic/layout/Columns';
+import {Sheet} from '../../generic/overlays/Sheet';
+import {useConfirmDiscard} from '../../generic/overlays/useConfirmDiscard';
+import {useToast} from '../../generic/overlays/useToast';
+import {Banner} from '../../generic/states/Banner';
+import {getCommandErrorText} from '../../generic/states/getCommandErrorText';
 import {useConnection} from '../useDevice';
 import {PositionSlider} from './PositionSlider';
 import {ServoDial} from './ServoDial';

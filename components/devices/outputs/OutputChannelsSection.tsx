@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../../models/device';
 import {getHoppers} from '../../../models/hopper';
-import {ListRow} from '../../generic/ListRow';
-import {Section} from '../../generic/Section';
+import {ListRow} from '../../generic/layout/ListRow';
+import {Section} from '../../generic/layout/Section';
 import {getRelayText} from './getRelayText';
 import {HopperSheet} from './HopperSheet';
 import {OutputChannelsSheet} from './OutputChannelsSheet';

@@ -5,13 +5,13 @@ import {View} from 'react-native';
 
 import type {Device} from '../../../models/device';
 import {OUTPUT_CHANNEL_RANGES} from '../../../services/connection/devicePresets';
-import {AppText} from '../../generic/AppText';
-import {Banner} from '../../generic/Banner';
-import {Button} from '../../generic/Button';
-import {Section} from '../../generic/Section';
-import {SegmentedControl} from '../../generic/SegmentedControl';
-import {Sheet} from '../../generic/Sheet';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {useServices} from '../../generic/hooks/useServices';
+import {Section} from '../../generic/layout/Section';
+import {Sheet} from '../../generic/overlays/Sheet';
+import {Banner} from '../../generic/states/Banner';
 import {getRelayText} from './getRelayText';
 import {StepperRow} from './StepperRow';
 

@@ -4,10 +4,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {HOPPER_PULSE_RANGE_US} from '../../../models/hopper';
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {RoundButton} from '../../generic/RoundButton';
-import {Slider} from '../../generic/Slider';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {Slider} from '../../generic/forms/Slider';
 import {CENTER_PULSE_US, toServoAngleDeg} from './servoAngle';
 
 const STEP_US = 20;

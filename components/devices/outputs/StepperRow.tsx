@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {ListRow} from '../../generic/ListRow';
-import {RoundButton} from '../../generic/RoundButton';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {ListRow} from '../../generic/layout/ListRow';
 
 interface StepperRowProps {
   name: string;

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {Sheet} from '../../generic/Sheet';
-import {SwitchRow} from '../../generic/SwitchRow';
-import {useServices} from '../../generic/useServices';
-import {useSettings} from '../../generic/useSettings';
+import {SwitchRow} from '../../generic/forms/SwitchRow';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
+import {Sheet} from '../../generic/overlays/Sheet';
 import type {DepthViewport} from '../DepthViewport';
 import {EchogramButton} from '../EchogramButtons';
 import {LevelRow} from './LevelRow';

@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
+import {AppText} from '../../generic/display/AppText';
 
 interface DisplayRowProps {
   label: string;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {clamp} from '../../../models/math';
-import {Slider} from '../../generic/Slider';
-import {useServices} from '../../generic/useServices';
-import {useSettings} from '../../generic/useSettings';
+import {Slider} from '../../generic/forms/Slider';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {DisplayRow} from './DisplayRow';
 
 const LEVEL_STEP = 0.05;

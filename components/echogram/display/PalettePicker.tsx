@@ -11,9 +11,9 @@ import {
   useTheme,
 } from '../../../stylesheets';
 import {PALETTES} from '../../../stylesheets/palettes';
-import {AppText} from '../../generic/AppText';
-import {Touchable} from '../../generic/Touchable';
-import {useServices} from '../../generic/useServices';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {AppText} from '../../generic/display/AppText';
+import {useServices} from '../../generic/hooks/useServices';
 import {usePaletteName} from '../usePaletteName';
 
 const SWATCH_HEIGHT = 26;

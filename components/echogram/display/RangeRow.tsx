@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
-import {RoundButton} from '../../generic/RoundButton';
-import {useFormat} from '../../generic/useFormat';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import type {DepthViewport} from '../DepthViewport';
 import {DisplayRow} from './DisplayRow';
 
@@ -15,7 +15,7 @@ const PAN_STEP = 0.25;
 /** The buttons that stand in for pinching and two-finger panning. */
 export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {depthWindow, isAuto} = useStore(viewport.store);
   const {topM, bottomM} = depthWindow;
   return (
@@ -25,8 +25,8 @@ export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
         isAuto
           ? t('sonar.display.auto')
           : t('sonar.display.rangeValue', {
-              top: format.depthValue(topM),
-              bottom: format.depth(bottomM),
+              top: formatter.formatDepthValue(topM),
+              bottom: formatter.formatDepth(bottomM),
             })
       }>
       <RoundButton

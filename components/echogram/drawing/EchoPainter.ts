@@ -5,7 +5,7 @@ import {
   type SkShader,
 } from '@shopify/react-native-skia';
 
-import {TILE_PING_COUNT} from '../../../services/sonar/echoTile';
+import {TILE_PING_COUNT} from '../../../services/echogram/echoTile';
 import type {Palette} from '../../../stylesheets/palettes';
 import {HARDNESS_STRIP_HEIGHT} from '../echogramLayout';
 import {DrawingScope} from './DrawingScope';

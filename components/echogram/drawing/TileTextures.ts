@@ -15,7 +15,7 @@ import {
   TILE_ROW_BYTES,
   TILE_ROW_COUNT,
   writeEchoTile,
-} from '../../../services/sonar/echoTile';
+} from '../../../services/echogram/echoTile';
 
 interface Tile {
   /** With linear, then with nearest filtering. */

@@ -5,7 +5,7 @@ import {
   RANGE_CM_OFFSET,
   SAMPLE_COUNT_OFFSET,
   SAMPLES_OFFSET,
-} from '../../../services/sonar/echoTile';
+} from '../../../services/echogram/echoTile';
 
 const COMMON_SKSL = `
 // One texture, with linear and with nearest filtering: a GPU's linear filter can add part of the next byte.

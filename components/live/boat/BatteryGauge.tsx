@@ -9,8 +9,8 @@ import {getFreshStatus} from '../../../services/connection/selectors';
 import {useTheme} from '../../../stylesheets';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {useBoat} from '../../autopilot/useBoat';
-import {useFormat} from '../../generic/useFormat';
-import {useSettings} from '../../generic/useSettings';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {DialReading} from './DialReading';
 
 const SEGMENT_COUNT = 40;
@@ -20,7 +20,7 @@ const SWEEP_DEG = 280;
 export function BatteryGauge({size}: {size: number}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const format = useFormat();
+  const formatter = useFormatter();
   const unit = useSettings(settings => settings.batteryUnit);
   const {percentage = null, voltageV = null} = useBoat(boat => {
     const packs = boat
@@ -31,9 +31,13 @@ export function BatteryGauge({size}: {size: number}): ReactElement {
 
   const readings = [
     percentage !== null &&
-      t('devices.battery.percentage', {value: format.number(percentage)}),
+      t('devices.battery.percentage', {
+        value: formatter.formatNumber(percentage),
+      }),
     voltageV !== null &&
-      t('devices.battery.voltage', {value: format.number(voltageV, 1)}),
+      t('devices.battery.voltage', {
+        value: formatter.formatNumber(voltageV, 1),
+      }),
   ].filter(text => text !== false);
   const [value = MISSING_VALUE, detail = null] =
     unit === 'V' ? readings.reverse() : readings;

@@ -15,8 +15,8 @@ import {
   DISABLED_OPACITY,
   useTheme,
 } from '../../../stylesheets';
-import {Icon} from '../../generic/Icon';
-import {useFormat} from '../../generic/useFormat';
+import {Icon} from '../../generic/display/Icon';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {CompassCard} from './CompassCard';
 import {DialReading} from './DialReading';
 import {useBoatReadings} from './useBoatReadings';
@@ -41,7 +41,7 @@ export function Compass({size}: {size: number}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {headingDeg, homeDistanceM, homeBearingDeg} = useBoatReadings();
   const cardAngle = useAnimatedAngle(-(headingDeg ?? 0));
   const cardStyle = useAnimatedStyle(() => ({
@@ -74,8 +74,10 @@ export function Compass({size}: {size: number}): ReactElement {
       <DialReading
         dialSize={size}
         label={t('live.boat.fromHome')}
-        value={format.distance(homeDistanceM)}
-        detail={homeDistanceM === null ? null : format.wraps(homeDistanceM)}
+        value={formatter.formatDistance(homeDistanceM)}
+        detail={
+          homeDistanceM === null ? null : formatter.formatWraps(homeDistanceM)
+        }
       />
     </View>
   );

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../generic/Button';
-import {useOpenTab} from '../../generic/useOpenTab';
-import {useServices} from '../../generic/useServices';
+import {Button} from '../../generic/buttons/Button';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {useServices} from '../../generic/hooks/useServices';
 
 /** Leads to the known boats if there are any, which connect without a scan. */
 export function ConnectBoatButton(): ReactElement {

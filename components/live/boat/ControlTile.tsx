@@ -7,12 +7,12 @@ import {
   RADIUS,
   SPACING,
 } from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
 import {
   GestureTouchable,
   type GestureTouchableProps,
-} from '../../generic/GestureTouchable';
-import {Icon, type IconName} from '../../generic/Icon';
+} from '../../generic/buttons/GestureTouchable';
+import {AppText} from '../../generic/display/AppText';
+import {Icon, type IconName} from '../../generic/display/Icon';
 
 export interface ControlTileProps extends Omit<
   GestureTouchableProps,

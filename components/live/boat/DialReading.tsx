@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {AppText} from '../../generic/AppText';
+import {AppText} from '../../generic/display/AppText';
 
 /** A smaller dial has no room for the detail. */
 const MIN_DETAILED_SIZE = 190;

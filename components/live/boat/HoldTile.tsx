@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {createThemedStyles, withOpacity} from '../../../stylesheets';
-import {useToast} from '../../generic/useToast';
+import {useToast} from '../../generic/overlays/useToast';
 import {ControlTile, type ControlTileProps} from './ControlTile';
 
 const HOLD_DURATION_MS = 800;

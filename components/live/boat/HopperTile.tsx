@@ -6,8 +6,8 @@ import {getFreshStatus} from '../../../services/connection/selectors';
 import {getHopperName} from '../../autopilot/getHopperName';
 import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
-import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
+import {useServices} from '../../generic/hooks/useServices';
+import {useToast} from '../../generic/overlays/useToast';
 import {HoldTile} from './HoldTile';
 
 interface HopperTileProps {

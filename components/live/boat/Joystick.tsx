@@ -16,8 +16,8 @@ import {
   withOpacity,
 } from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
-import {AppText} from '../../generic/AppText';
-import {useServices} from '../../generic/useServices';
+import {AppText} from '../../generic/display/AppText';
+import {useServices} from '../../generic/hooks/useServices';
 import {JoystickDial} from './JoystickDial';
 import {JoystickLock} from './JoystickLock';
 import {SquareFrame} from './SquareFrame';

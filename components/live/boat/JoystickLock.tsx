@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {useBoatCheck} from '../../devices/check/useBoatCheck';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {Touchable} from '../../generic/Touchable';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
 
 const SIZE_FRACTION = 0.7;
 

@@ -6,8 +6,8 @@ import {getBoatControls} from '../../../models/boatControls';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {useBoat} from '../../autopilot/useBoat';
 import {getAccuracyText} from '../../devices/getAccuracyText';
-import {AppText} from '../../generic/AppText';
-import {useFormat} from '../../generic/useFormat';
+import {AppText} from '../../generic/display/AppText';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useBoatReadings} from './useBoatReadings';
 
 type ReadoutName = 'heading' | 'speed' | 'home' | 'satellites' | 'accuracy';
@@ -29,7 +29,7 @@ export function ReadoutRow({
   isSpread = false,
 }: ReadoutRowProps): ReactElement | null {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {headingDeg, speedMps, homeDistanceM, satelliteCount, accuracyM} =
     useBoatReadings();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
@@ -40,12 +40,14 @@ export function ReadoutRow({
     return null;
   }
   const values = {
-    heading: format.bearing(headingDeg),
-    speed: format.speed(speedMps),
-    home: format.distance(homeDistanceM),
+    heading: formatter.formatBearing(headingDeg),
+    speed: formatter.formatSpeed(speedMps),
+    home: formatter.formatDistance(homeDistanceM),
     satellites:
-      satelliteCount === null ? MISSING_VALUE : format.number(satelliteCount),
-    accuracy: getAccuracyText(t, format, accuracyM),
+      satelliteCount === null
+        ? MISSING_VALUE
+        : formatter.formatNumber(satelliteCount),
+    accuracy: getAccuracyText(t, formatter, accuracyM),
   };
   return (
     <View

@@ -4,7 +4,7 @@ import {getBearingDeg, getDistanceM} from '../../../models/geometry';
 import {toPosition} from '../../../models/position';
 import {getFreshStatus} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
 
 /** Each value is null when it is unknown or stale. */
 export interface BoatReadings {

@@ -9,8 +9,8 @@ import {
 
 import type {Point} from '../../../models/geometry';
 import {toJoystickInput} from '../../../models/joystick';
-import {useLayout} from '../../generic/useLayout';
-import {useServices} from '../../generic/useServices';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useServices} from '../../generic/hooks/useServices';
 
 const CENTER = {x: 0, y: 0};
 const RECENTER_DURATION_MS = 120;

@@ -1,6 +1,6 @@
 import {StyleSheet, type ViewStyle} from 'react-native';
 
-import {useSettings} from '../../generic/useSettings';
+import {useSettings} from '../../generic/hooks/useSettings';
 
 /** A row whose last child is on the joystick side that the user chose. */
 export function useJoystickRowStyle(): ViewStyle {

@@ -11,7 +11,7 @@ import {
   EchogramButtonRow,
 } from '../../echogram/EchogramButtons';
 import {useSavePingSpot} from '../../echogram/useSavePingSpot';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
 import {LiveReadouts, PausedReadouts} from './LiveReadouts';
 import {RecordButton} from './RecordButton';
 

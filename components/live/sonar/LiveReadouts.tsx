@@ -8,8 +8,8 @@ import {getReading} from '../../../models/ping';
 import {createThemedStyles, withOpacity} from '../../../stylesheets';
 import {ReadoutChip} from '../../echogram/ReadoutChip';
 import {Readouts} from '../../echogram/Readouts';
-import {useAnnouncement} from '../../generic/useAnnouncement';
-import {useServices} from '../../generic/useServices';
+import {useAnnouncement} from '../../generic/hooks/useAnnouncement';
+import {useServices} from '../../generic/hooks/useServices';
 import {useDepthAnnouncements} from './useDepthAnnouncements';
 
 /** Dims a picture that has stopped, so that it never looks live. */

@@ -4,12 +4,12 @@ import {useStore} from 'zustand';
 
 import {isSourceLive} from '../../../services/sonar/sonarSource';
 import {EchogramButton} from '../../echogram/EchogramButtons';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
 
 export function RecordButton(): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {recorder, sonar} = useServices();
   const {isActive, scanId, elapsedMs} = useStore(recorder.store);
   const isLive = useStore(sonar.store, state => isSourceLive(state.source));
@@ -33,7 +33,9 @@ export function RecordButton(): ReactElement {
       icon="stop"
       color={isWaiting ? 'warning' : 'danger'}
       caption={
-        isWaiting ? t('sonar.captions.waiting') : format.duration(elapsedMs)
+        isWaiting
+          ? t('sonar.captions.waiting')
+          : formatter.formatDuration(elapsedMs)
       }
       accessibilityLabel={t(
         isWaiting ? 'sonar.stopWaiting' : 'sonar.stopRecording',

@@ -8,9 +8,9 @@ import {getFreshStatus} from '../../../services/connection/selectors';
 import type {Connection} from '../../../services/connection/types';
 import {SPACING} from '../../../stylesheets';
 import {BatteryBadge} from '../../devices/BatteryBadge';
-import {AppText} from '../../generic/AppText';
-import {useLayout} from '../../generic/useLayout';
-import {useServices} from '../../generic/useServices';
+import {AppText} from '../../generic/display/AppText';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useServices} from '../../generic/hooks/useServices';
 import {GpsIndicator} from './GpsIndicator';
 import {LinkIndicator} from './LinkIndicator';
 

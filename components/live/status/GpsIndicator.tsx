@@ -10,9 +10,9 @@ import {
 } from '../../../services/connection/selectors';
 import type {Connection} from '../../../services/connection/types';
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {useServices} from '../../generic/useServices';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {useServices} from '../../generic/hooks/useServices';
 
 interface GpsIndicatorProps {
   connection: Connection;

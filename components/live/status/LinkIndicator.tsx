@@ -7,8 +7,8 @@ import {getSignalLevel, MAX_SIGNAL_LEVEL} from '../../../models/signal';
 import {getFreshStatus} from '../../../services/connection/selectors';
 import type {Connection} from '../../../services/connection/types';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
 
 const STATE_ICONS = {
   connected: {name: 'check-circle', color: 'success'},

@@ -8,8 +8,8 @@ import {isConnected} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {useHasMission} from '../../autopilot/useHasMission';
 import {useConnectionActions} from '../../devices/useConnectionActions';
-import {useServices} from '../../generic/useServices';
-import {useSettings} from '../../generic/useSettings';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {BoatCheckNotice} from './BoatCheckNotice';
 import {Notice} from './Notice';
 

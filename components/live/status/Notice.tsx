@@ -7,10 +7,10 @@ import {
   useTheme,
   withOpacity,
 } from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button, type ButtonProps} from '../../generic/Button';
-import {Icon, type IconName} from '../../generic/Icon';
-import {useAnnouncement} from '../../generic/useAnnouncement';
+import {Button, type ButtonProps} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {Icon, type IconName} from '../../generic/display/Icon';
+import {useAnnouncement} from '../../generic/hooks/useAnnouncement';
 
 interface NoticeProps {
   icon: IconName;

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {createThemedStyles, SPACING, TOUCH_TARGET} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {SwitchIndicator} from '../../generic/SwitchRow';
-import {Touchable} from '../../generic/Touchable';
-import {useLayout} from '../../generic/useLayout';
-import {useServices} from '../../generic/useServices';
-import {useSettings} from '../../generic/useSettings';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {AppText} from '../../generic/display/AppText';
+import {SwitchIndicator} from '../../generic/forms/SwitchRow';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {DeviceStatuses} from './DeviceStatuses';
 
 const MIN_WIDTH_FOR_INLINE_LABEL = 380;

@@ -1,6 +1,6 @@
 import type {Position} from '../../../models/position';
-import {useServices} from '../../generic/useServices';
-import type {DepthMapView} from '../../records/scans/useDepthMap';
+import {useServices} from '../../generic/hooks/useServices';
+import type {DepthMapView} from '../../queries/useDepthMap';
 import {useSaveSpot} from '../../saveSpot/useSaveSpot';
 
 /** The returned function opens the Save spot sheet for a position, with the depth that the map has there. */

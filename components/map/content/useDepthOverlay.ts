@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {findBandIndex, type DepthLayer} from '../../../models/depthLayer';
 import type {DepthMap, MapTile} from '../../../models/depthMap';
 import type {Settings} from '../../../models/settings';
-import {useSettings} from '../../generic/useSettings';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {useMapColors} from '../useMapColors';
 import {createDepthScale, createHardnessScale} from './bandScales';
 

@@ -8,7 +8,7 @@ import {isOnMission} from '../../../models/missionState';
 import type {Position} from '../../../models/position';
 import {getFreshPosition} from '../../../services/connection/selectors';
 import type {Connections} from '../../../services/connection/types';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
 import {useMapColors} from '../useMapColors';
 import type {MapMarker} from './mapMarker';
 import {createRouteShapes, createTrailShapes} from './shapes';

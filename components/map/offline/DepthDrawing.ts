@@ -8,7 +8,7 @@ import {createStore} from 'zustand/vanilla';
 
 import {getBandColor, type DepthLayer} from '../../../models/depthLayer';
 import type {MapTile} from '../../../models/depthMap';
-import {Task} from '../../../services/core/Task';
+import {Task} from '../../../services/common/Task';
 import {createNorthingConverter} from './chartSpace';
 import {createPath, disposeLater, type SkiaResource} from './skiaResources';
 

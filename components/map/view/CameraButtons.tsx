@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 
 import {MAX_ZOOM, MIN_ZOOM} from '../../../models/mapCamera';
 import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
-import {RoundButton} from '../../generic/RoundButton';
+import {RoundButton} from '../../generic/buttons/RoundButton';
 import {FOOTER_HEIGHT_DP} from './MapFooter';
 import type {MapViewport} from './MapViewport';
 

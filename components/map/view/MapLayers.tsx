@@ -10,7 +10,7 @@ import {
   type Size,
 } from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
 import {toPin, type MapMarker} from '../content/mapMarker';
 import type {DepthOverlay} from '../content/useDepthOverlay';
 import type {BoatContent} from '../content/useLiveContent';

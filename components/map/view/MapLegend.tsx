@@ -4,8 +4,8 @@ import {View} from 'react-native';
 
 import type {BandScale} from '../../../models/depthLayer';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {useFormat} from '../../generic/useFormat';
+import {AppText} from '../../generic/display/AppText';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {formatLevel} from '../content/formatLevel';
 import type {DepthOverlay} from '../content/useDepthOverlay';
 import {MAX_LABEL_FONT_SCALE} from './labelMetrics';
@@ -46,13 +46,13 @@ export function MapLegend({
   scale: BandScale;
 }): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const styles = useStyles();
   const {levels, interval, colors} = scale;
   const isDepth = kind === 'depth';
   const depthLabel = t('map.legend.depth', {
-    from: format.depth(levels[0]),
-    to: format.depth(levels[0] + levels.length * interval),
+    from: formatter.formatDepth(levels[0]),
+    to: formatter.formatDepth(levels[0] + levels.length * interval),
   });
   return (
     <View
@@ -72,7 +72,7 @@ export function MapLegend({
               <View
                 key={levelM}
                 style={[styles.tick, {left: `${fraction * 100}%`}]}>
-                <LegendText>{formatLevel(levelM, format)}</LegendText>
+                <LegendText>{formatLevel(levelM, formatter)}</LegendText>
               </View>
             ))}
           </View>
@@ -83,7 +83,7 @@ export function MapLegend({
           </View>
         )}
       </View>
-      {isDepth && <LegendText>{format.depthUnit}</LegendText>}
+      {isDepth && <LegendText>{formatter.depthUnit}</LegendText>}
     </View>
   );
 }

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {LoadingState} from '../../generic/LoadingState';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {LoadingState} from '../../generic/states/LoadingState';
 
 /** What a small embedded map shows without a position. */
 export function MapPlaceholder({

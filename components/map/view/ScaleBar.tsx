@@ -9,9 +9,9 @@ import Animated, {
 import {getMetresPerDp, type MapCamera} from '../../../models/mapCamera';
 import {getScaleDistanceM} from '../../../models/mapScale';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {useFormat} from '../../generic/useFormat';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {MAX_LABEL_FONT_SCALE} from './labelMetrics';
 
 /** Zoomed in past this width during a pinch, the bar hides until the gesture ends. */
@@ -27,7 +27,7 @@ export function ScaleBar({camera, settledCamera}: ScaleBarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const distanceM = getScaleDistanceM(settledCamera);
-  const distance = useFormat().distance(distanceM);
+  const distance = useFormatter().formatDistance(distanceM);
   const barStyle = useAnimatedStyle(() => {
     // Rounded, because a pan changes the scale slightly, and each new width costs a layout pass.
     const width = Math.round(distanceM / getMetresPerDp(camera.get()));

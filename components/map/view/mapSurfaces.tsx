@@ -18,7 +18,7 @@ import {
 import {getScaleDistanceM} from '../../../models/mapScale';
 import {filterVisibleShapes} from '../../../services/map/simplifyShapes';
 import {useTheme} from '../../../stylesheets';
-import {useSettings} from '../../generic/useSettings';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {
   OfflineMapView,
   type OfflineMapViewProps,

@@ -4,7 +4,7 @@ import type {MapRenderer} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
 import {ignoreCancellation} from '../../../models/cancellation';
 import type {DepthLayer} from '../../../models/depthLayer';
-import {Task} from '../../../services/core/Task';
+import {Task} from '../../../services/common/Task';
 import {
   simplifyDepthLayer,
   type VisibleArea,

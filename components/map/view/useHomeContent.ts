@@ -7,7 +7,7 @@ import {createProjection, type Point} from '../../../models/geometry';
 import {fromScreenOffset, type MapCamera} from '../../../models/mapCamera';
 import {listRingRadiiM} from '../../../models/mapScale';
 import type {Position} from '../../../models/position';
-import {useFormat} from '../../generic/useFormat';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import type {MapMarker} from '../content/mapMarker';
 import {createRingShapes} from '../content/shapes';
 import {useMapColors} from '../useMapColors';
@@ -35,7 +35,7 @@ export function useHomeContent(
   freeArea: Point,
 ): HomeContent {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const colors = useMapColors();
   return useMemo(() => {
     if (!homePosition) {
@@ -51,7 +51,7 @@ export function useHomeContent(
         x: radiusM * Math.cos(angle),
         y: radiusM * Math.sin(angle),
       });
-      return {text: format.distance(radiusM), position};
+      return {text: formatter.formatDistance(radiusM), position};
     });
     const marker: MapMarker = {
       id: 'home',
@@ -62,5 +62,5 @@ export function useHomeContent(
     };
     const rings = createRingShapes(homePosition, radiiM, colors);
     return {markers: [marker], rings, numericLabels};
-  }, [homePosition, onHomePress, camera, freeArea, colors, format, t]);
+  }, [homePosition, onHomePress, camera, freeArea, colors, formatter, t]);
 }

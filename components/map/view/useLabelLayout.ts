@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import type {MapShapes} from '../../../adapters/map';
-import {useFormat} from '../../generic/useFormat';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {formatLevel} from '../content/formatLevel';
 import type {DepthOverlay} from '../content/useDepthOverlay';
 import {
@@ -20,16 +20,25 @@ export function useLabelLayout(
   {markers, numericLabels, overlay, route}: Content,
   {camera, size, freeArea}: LabelView,
 ): LabelLayout {
-  const format = useFormat();
+  const formatter = useFormatter();
   return useMemo(() => {
     const contours = overlay && {
       layer: overlay.layer,
-      formatLevel: (level: number) => formatLevel(level, format),
+      formatLevel: (level: number) => formatLevel(level, formatter),
     };
     const routeLines = route.lines.map(line => line.points);
     return layOutLabels(
       {markers, numericLabels, routeLines, contours},
       {camera, size, freeArea},
     );
-  }, [markers, numericLabels, overlay, route, camera, size, freeArea, format]);
+  }, [
+    markers,
+    numericLabels,
+    overlay,
+    route,
+    camera,
+    size,
+    freeArea,
+    formatter,
+  ]);
 }

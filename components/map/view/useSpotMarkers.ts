@@ -5,7 +5,7 @@ import {getBounds} from '../../../models/geometry';
 import {MAX_ZOOM, type MapCamera, type Size} from '../../../models/mapCamera';
 import type {Spot} from '../../../models/spot';
 import {clusterSpots} from '../../../models/spotClusters';
-import {useFormat} from '../../generic/useFormat';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import type {MapMarker} from '../content/mapMarker';
 import type {MapViewport} from './MapViewport';
 
@@ -25,7 +25,7 @@ export function useSpotMarkers(
   size: Size,
 ): MapMarker[] {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const clusters = useMemo(
     () =>
       clusterSpots(
@@ -47,7 +47,7 @@ export function useSpotMarkers(
           ? spot.name
           : t('map.markers.spot', {
               name: spot.name,
-              depth: format.depth(spot.depthM),
+              depth: formatter.formatDepth(spot.depthM),
             }),
       onPress: onSpotPress && (() => onSpotPress(spot)),
     });
@@ -87,7 +87,7 @@ export function useSpotMarkers(
     onSpotPress,
     viewport,
     camera,
-    format,
+    formatter,
     t,
   ]);
 }

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {hasParentKind} from '../../../models/recordKinds';
 import type {RecordQuery} from '../../../services/database/RecordTable';
-import {ChoiceRow} from '../../generic/ChoiceRow';
-import {Section} from '../../generic/Section';
-import {SegmentedControl} from '../../generic/SegmentedControl';
-import {Sheet} from '../../generic/Sheet';
+import {ChoiceRow} from '../../generic/forms/ChoiceRow';
+import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {Section} from '../../generic/layout/Section';
+import {Sheet} from '../../generic/overlays/Sheet';
 import type {ListedKind} from '../../navigation';
+import {useWaters} from '../../queries/useWaters';
 import {LIST_DEFINITIONS} from '../listDefinitions';
-import {useWaters} from '../useWaters';
 
 interface FilterSheetProps {
   kind: ListedKind;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '../../generic/EmptyState';
-import {useOpenTab} from '../../generic/useOpenTab';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {EmptyState} from '../../generic/states/EmptyState';
 import type {ListedKind} from '../../navigation';
 import {LIST_DEFINITIONS} from '../listDefinitions';
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
 import type {ListedKind} from '../../navigation';
 
 interface RecordListFooterProps {

@@ -5,12 +5,12 @@ import {StyleSheet, View} from 'react-native';
 
 import type {RecordQuery} from '../../../services/database/RecordTable';
 import {SPACING} from '../../../stylesheets';
-import {Button} from '../../generic/Button';
-import {RoundButton} from '../../generic/RoundButton';
-import {PageTitle} from '../../generic/Screen';
-import {SegmentedControl} from '../../generic/SegmentedControl';
+import {Button} from '../../generic/buttons/Button';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {PageTitle} from '../../generic/layout/Screen';
 import {LISTED_KINDS, type ListedKind} from '../../navigation';
-import {useWaterName} from '../useWaters';
+import {useWaterName} from '../../queries/useWaters';
 import {SearchField} from './SearchField';
 
 interface RecordListHeaderProps {

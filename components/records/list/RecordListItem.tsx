@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
 import type {RecordModels} from '../../../models/recordKinds';
-import {Section} from '../../generic/Section';
-import {useFormat} from '../../generic/useFormat';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {Section} from '../../generic/layout/Section';
 import type {ListedKind} from '../../navigation';
 import {LIST_DEFINITIONS} from '../listDefinitions';
 import type {RowProps} from './recordRows';
@@ -22,12 +22,12 @@ export function RecordListItem<Kind extends ListedKind>({
   isSortedByDate,
   ...rowProps
 }: RecordListItemProps<Kind>): ReactElement {
-  const format = useFormat();
+  const formatter = useFormatter();
   const {Row, getDate} = LIST_DEFINITIONS[kind];
   const [month, previousMonth] = [rowProps.record, previousRecord].map(
     record =>
       record && getDate && isSortedByDate
-        ? format.month(getDate(record))
+        ? formatter.formatMonth(getDate(record))
         : undefined,
   );
   return (

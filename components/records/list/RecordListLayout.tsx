@@ -3,9 +3,9 @@ import {FlatList, type FlatListProps, StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import {SPACING} from '../../../stylesheets';
-import {Screen} from '../../generic/Screen';
-import {useLayout} from '../../generic/useLayout';
-import {useServices} from '../../generic/useServices';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useServices} from '../../generic/hooks/useServices';
+import {Screen} from '../../generic/layout/Screen';
 import type {ListedRecord} from '../listDefinitions';
 import {WaterMapPane} from './WaterMapPane';
 

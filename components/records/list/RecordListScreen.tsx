@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {hasParentKind} from '../../../models/recordKinds';
 import type {RecordQuery} from '../../../services/database/RecordTable';
-import {EmptyState} from '../../generic/EmptyState';
-import {LoadingState} from '../../generic/LoadingState';
-import {NameSheet} from '../../generic/NameSheet';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
+import {NameSheet} from '../../generic/overlays/NameSheet';
+import {EmptyState} from '../../generic/states/EmptyState';
+import {LoadingState} from '../../generic/states/LoadingState';
 import type {RecordsScreenProps} from '../../navigation';
 import {ExportSheet} from '../../transfer/ExportSheet';
 import {LIST_DEFINITIONS} from '../listDefinitions';

@@ -9,9 +9,9 @@ import {
   TOUCH_TARGET,
   TYPOGRAPHY,
 } from '../../../stylesheets';
-import {Icon} from '../../generic/Icon';
-import {RoundButton} from '../../generic/RoundButton';
-import {useTextInputTheme} from '../../generic/useTextInputTheme';
+import {RoundButton} from '../../generic/buttons/RoundButton';
+import {Icon} from '../../generic/display/Icon';
+import {useTextInputTheme} from '../../generic/forms/useTextInputTheme';
 
 interface SearchFieldProps {
   value: string;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {createThemedStyles} from '../../../stylesheets';
-import {EmptyState} from '../../generic/EmptyState';
+import {EmptyState} from '../../generic/states/EmptyState';
 import {MapCard} from '../MapCard';
 import {useWaterMap} from '../waters/useWaterMap';
 

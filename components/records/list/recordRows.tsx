@@ -8,14 +8,14 @@ import {isRouteValid, type Route} from '../../../models/route';
 import {getSurfaceDepthM, type Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
 import type {Water} from '../../../models/water';
-import {AppText} from '../../generic/AppText';
-import {Icon} from '../../generic/Icon';
-import {ListRow} from '../../generic/ListRow';
-import {Pill} from '../../generic/Pill';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {Pill} from '../../generic/display/Pill';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {ListRow} from '../../generic/layout/ListRow';
+import {useWaterName} from '../../queries/useWaters';
 import {getScanDurationMs, getScanTitle} from '../scans/scanText';
-import {useWaterName} from '../useWaters';
 import {useWaterCounts} from '../waters/useWaterCounts';
 import {IconThumbnail, ProfileThumbnail, RouteThumbnail} from './thumbnails';
 
@@ -53,19 +53,19 @@ function RowValues({
 
 export function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   return (
     <ListRow
       title={spot.name}
       subtitle={joinDetails(
-        format.date(spot.createdAt),
+        formatter.formatDate(spot.createdAt),
         useWaterName(spot.waterId),
       )}
-      valueText={format.depth(spot.depthM)}
+      valueText={formatter.formatDepth(spot.depthM)}
       leading={<IconThumbnail icon="map-marker" />}
       trailing={
         <RowValues
-          value={format.depth(spot.depthM)}
+          value={formatter.formatDepth(spot.depthM)}
           detail={
             spot.bottomType && t(`records.spot.bottomTypes.${spot.bottomType}`)
           }
@@ -82,9 +82,9 @@ export function ScanRow({
   onPress,
 }: RowProps<Scan>): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const durationMs = getScanDurationMs(scan);
-  const depthText = format.depth(
+  const depthText = formatter.formatDepth(
     getSurfaceDepthM(scan.maxDepthM, scan.transducerOffsetM),
   );
   const values =
@@ -95,16 +95,16 @@ export function ScanRow({
         value={depthText}
         detail={
           durationMs > 0
-            ? format.duration(durationMs)
+            ? formatter.formatDuration(durationMs)
             : t('records.scan.imported')
         }
       />
     );
   return (
     <ListRow
-      title={getScanTitle(format, scan)}
+      title={getScanTitle(formatter, scan)}
       subtitle={joinDetails(
-        scan.name !== '' && format.date(scan.startedAt),
+        scan.name !== '' && formatter.formatDate(scan.startedAt),
         useWaterName(scan.waterId),
       )}
       valueText={
@@ -137,9 +137,9 @@ export function RouteRow({
   onPress,
 }: RowProps<Route>): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const isValid = isRouteValid(route);
-  const lengthText = format.distance(getPathLengthM(route.waypoints));
+  const lengthText = formatter.formatDistance(getPathLengthM(route.waypoints));
   return (
     <ListRow
       title={route.name}

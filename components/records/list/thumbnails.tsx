@@ -7,7 +7,7 @@ import Svg, {Circle, Path, Polyline} from 'react-native-svg';
 import {createProjection} from '../../../models/geometry';
 import type {Position} from '../../../models/position';
 import {createThemedStyles, SPACING, useTheme} from '../../../stylesheets';
-import {Icon, type IconName} from '../../generic/Icon';
+import {Icon, type IconName} from '../../generic/display/Icon';
 
 const HEIGHT = 44;
 const PROFILE_WIDTH = 72;

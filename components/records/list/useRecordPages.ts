@@ -5,7 +5,7 @@ import type {
   RecordPage,
   RecordQuery,
 } from '../../../services/database/RecordTable';
-import {useServices} from '../../generic/useServices';
+import {useServices} from '../../generic/hooks/useServices';
 import type {ListedKind} from '../../navigation';
 import type {ListedRecord} from '../listDefinitions';
 

@@ -5,14 +5,14 @@ import {getPathLengthM} from '../../../models/geometry';
 import {logEvent} from '../../../models/log';
 import {isRouteValid, type Route} from '../../../models/route';
 import {GoButton} from '../../autopilot/GoButton';
-import {Banner} from '../../generic/Banner';
-import {ListRow} from '../../generic/ListRow';
-import {NameSheet} from '../../generic/NameSheet';
-import {StatRow} from '../../generic/StatRow';
-import {useFormat} from '../../generic/useFormat';
-import {useOpenTab} from '../../generic/useOpenTab';
-import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
+import {StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {useServices} from '../../generic/hooks/useServices';
+import {ListRow} from '../../generic/layout/ListRow';
+import {NameSheet} from '../../generic/overlays/NameSheet';
+import {useToast} from '../../generic/overlays/useToast';
+import {Banner} from '../../generic/states/Banner';
 import type {RecordsScreenProps} from '../../navigation';
 import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
@@ -32,7 +32,7 @@ export function RouteDetailScreen({
 
 function RouteDetail({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const openTab = useOpenTab();
   const showToast = useToast();
   const {routes} = useServices().records;
@@ -64,11 +64,11 @@ function RouteDetail({route}: {route: Route}): ReactElement {
         stats={[
           {
             label: t('records.route.length'),
-            value: format.distance(getPathLengthM(waypoints)),
+            value: formatter.formatDistance(getPathLengthM(waypoints)),
           },
           {
             label: t('records.route.waypoints'),
-            value: format.number(waypoints.length),
+            value: formatter.formatNumber(waypoints.length),
           },
           {
             label: t('records.route.state'),

@@ -9,12 +9,12 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import type {Scan} from '../../../models/scan';
-import {ScanPlayer} from '../../../services/playback/ScanPlayer';
-import {ScanFileError} from '../../../services/scans/ScanFileError';
-import type {ScanReader} from '../../../services/scans/ScanReader';
+import {ScanPlayer} from '../../../services/scans/playback/ScanPlayer';
+import {ScanFileError} from '../../../services/scans/storage/ScanFileError';
+import type {ScanReader} from '../../../services/scans/storage/ScanReader';
 import {createThemedStyles, InstrumentTheme} from '../../../stylesheets';
-import {LoadingState} from '../../generic/LoadingState';
-import {useFormat} from '../../generic/useFormat';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {LoadingState} from '../../generic/states/LoadingState';
 import type {RootScreenProps} from '../../navigation';
 import {RecordLoader} from '../RecordLoader';
 import {PlaybackFailure} from './playback/PlaybackFailure';
@@ -42,7 +42,7 @@ function Background({children}: PropsWithChildren): ReactElement {
 
 function ScanPlayback({scan}: {scan: Scan}): ReactElement {
   const navigation = useNavigation();
-  const title = getScanTitle(useFormat(), scan);
+  const title = getScanTitle(useFormatter(), scan);
   useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 
   const {data: reader, error, refetch} = useScanReader(scan);

@@ -4,25 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Scan} from '../../../models/scan';
-import {Banner} from '../../generic/Banner';
-import {Button} from '../../generic/Button';
-import {ListRow} from '../../generic/ListRow';
-import {Screen} from '../../generic/Screen';
-import {Section} from '../../generic/Section';
-import {Touchable} from '../../generic/Touchable';
-import {useFormat} from '../../generic/useFormat';
-import {useOpenTab} from '../../generic/useOpenTab';
-import {useServices} from '../../generic/useServices';
-import {ValueRow} from '../../generic/ValueRow';
+import {Button} from '../../generic/buttons/Button';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {ValueRow} from '../../generic/display/ValueRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {useServices} from '../../generic/hooks/useServices';
+import {ListRow} from '../../generic/layout/ListRow';
+import {Screen} from '../../generic/layout/Screen';
+import {Section} from '../../generic/layout/Section';
+import {Banner} from '../../generic/states/Banner';
 import type {RecordsScreenProps} from '../../navigation';
+import {useScanSeries} from '../../queries/useScanSeries';
+import {useWaterName} from '../../queries/useWaters';
 import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
-import {useWaterName} from '../useWaters';
 import {DepthProfileChart} from './DepthProfileChart';
 import {ScanStats} from './ScanStats';
 import {getScanDurationMs, getScanTitle} from './scanText';
-import {useScanSeries} from './useScanSeries';
 
 const PROFILE_HEIGHT = 180;
 
@@ -38,7 +38,7 @@ export function ScanDetailScreen({
 
 function ScanDetail({scan}: {scan: Scan}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const {scanLibrary} = useServices();
@@ -48,7 +48,7 @@ function ScanDetail({scan}: {scan: Scan}): ReactElement {
   // Most scans have a track, so the map keeps its space while the series loads.
   const hasTrack = series ? series.lengthM > 0 : isPending;
   const scanId = scan.id;
-  const title = getScanTitle(format, scan);
+  const title = getScanTitle(formatter, scan);
   const durationMs = getScanDurationMs(scan);
   const openProfile = (): void => navigation.navigate('ScanProfile', {scanId});
 
@@ -97,17 +97,17 @@ function ScanDetail({scan}: {scan: Scan}): ReactElement {
       <Section>
         <ValueRow
           label={t('records.scan.started')}
-          value={format.dateTime(scan.startedAt)}
+          value={formatter.formatDateTime(scan.startedAt)}
         />
         {durationMs > 0 && (
           <ValueRow
             label={t('records.scan.duration')}
-            value={format.duration(durationMs)}
+            value={formatter.formatDuration(durationMs)}
           />
         )}
         <ValueRow
           label={t('records.scan.pings')}
-          value={format.number(scan.frameCount)}
+          value={formatter.formatNumber(scan.frameCount)}
         />
         <ValueRow
           label={t('records.water')}
@@ -118,7 +118,7 @@ function ScanDetail({scan}: {scan: Scan}): ReactElement {
           value={
             scan.levelOffsetM === 0
               ? t('records.scan.usualLevel')
-              : `${scan.levelOffsetM > 0 ? '+' : '−'}${format.depth(Math.abs(scan.levelOffsetM), 2)}`
+              : `${scan.levelOffsetM > 0 ? '+' : '−'}${formatter.formatDepth(Math.abs(scan.levelOffsetM), 2)}`
           }
         />
       </Section>

@@ -5,10 +5,10 @@ import {shallow} from 'zustand/shallow';
 import type {Scan} from '../../../models/scan';
 import {MAX_NAME_LENGTH} from '../../../models/spot';
 import {fromDepthUnit, parseDecimal} from '../../../models/units';
-import {SegmentedControl} from '../../generic/SegmentedControl';
-import {TextField} from '../../generic/TextField';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {TextField} from '../../generic/forms/TextField';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
 import type {RootScreenProps} from '../../navigation';
 import {EditScreen} from '../EditScreen';
 import {RecordLoader} from '../RecordLoader';
@@ -29,12 +29,12 @@ export function ScanEditScreen({
 
 function ScanForm({scan}: {scan: Scan}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {records} = useServices();
   const [initial] = useState({
     name: scan.name,
     waterId: scan.waterId,
-    level: format.depthValue(Math.abs(scan.levelOffsetM), 2),
+    level: formatter.formatDepthValue(Math.abs(scan.levelOffsetM), 2),
     levelSign: scan.levelOffsetM < 0 ? -1 : 1,
   });
   const [form, setForm] = useState(initial);
@@ -46,7 +46,10 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
   const levelM =
     form.level === initial.level
       ? Math.abs(scan.levelOffsetM)
-      : fromDepthUnit(parseDecimal(form.level || '0') ?? NaN, format.depthUnit);
+      : fromDepthUnit(
+          parseDecimal(form.level || '0') ?? NaN,
+          formatter.depthUnit,
+        );
   const isLevelValid = levelM >= 0 && levelM <= MAX_LEVEL_OFFSET_M;
   const saveScan = (): Promise<unknown> =>
     records.scans.update(scan.id, {
@@ -61,7 +64,7 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
       onSave={isNameValid && isLevelValid ? saveScan : null}>
       <TextField
         label={t('common.name')}
-        placeholder={format.dateTime(scan.startedAt)}
+        placeholder={formatter.formatDateTime(scan.startedAt)}
         value={form.name}
         onChangeText={text => updateForm({name: text})}
         hint={t('records.scan.nameHint')}
@@ -70,7 +73,7 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
         }
       />
       <TextField
-        label={t('records.scan.levelOffsetField', {unit: format.depthUnit})}
+        label={t('records.scan.levelOffsetField', {unit: formatter.depthUnit})}
         keyboardType="decimal-pad"
         selectTextOnFocus
         value={form.level}
@@ -80,7 +83,7 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
           isLevelValid
             ? null
             : t('records.scan.levelOffsetError', {
-                max: format.depth(MAX_LEVEL_OFFSET_M, 0),
+                max: formatter.formatDepth(MAX_LEVEL_OFFSET_M, 0),
               })
         }
       />

@@ -6,10 +6,10 @@ import {clamp} from '../../../models/math';
 import {findNearestIndex} from '../../../models/profile';
 import type {Scan} from '../../../models/scan';
 import type {ScanSeries} from '../../../models/scanSeries';
-import {AppText} from '../../generic/AppText';
-import {Button} from '../../generic/Button';
-import {type Stat, StatRow} from '../../generic/StatRow';
-import {useFormat} from '../../generic/useFormat';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {type Stat, StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 import {RecordMap} from '../../map/RecordMap';
 import type {RootScreenProps} from '../../navigation';
 import {useSaveSpot} from '../../saveSpot/useSaveSpot';
@@ -40,7 +40,7 @@ function ScanProfile({
   series: ScanSeries;
 }): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const saveSpot = useSaveSpot();
   const {axis, profiles} = useProfile(scan, series);
   const [samples] = profiles;
@@ -55,17 +55,17 @@ function ScanProfile({
   const stats: Stat[] = [
     {
       label: t('profile.time'),
-      value: format.duration(point.timeMs),
+      value: formatter.formatDuration(point.timeMs),
       isRecorded: series.durationMs > 0,
     },
     {
       label: t('profile.distance'),
-      value: format.distance(point.distanceM),
+      value: formatter.formatDistance(point.distanceM),
       isRecorded: series.lengthM > 0,
     },
     {
       label: t('profile.temperature'),
-      value: format.temperature(point.tempC),
+      value: formatter.formatTemperature(point.tempC),
       isRecorded: true,
     },
   ].filter(stat => stat.isRecorded);
@@ -112,7 +112,9 @@ function ScanProfile({
       <CursorControls
         onStep={direction => setSelectedIndex(index + direction * stepSize)}>
         <AppText variant="title" style={styles.depth}>
-          {depthM === null ? t('profile.noDepth') : format.depth(depthM)}
+          {depthM === null
+            ? t('profile.noDepth')
+            : formatter.formatDepth(depthM)}
         </AppText>
       </CursorControls>
       <StatRow stats={stats} />

@@ -2,15 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getSurfaceDepthM, type Scan} from '../../../models/scan';
-import {StatRow} from '../../generic/StatRow';
-import {useFormat} from '../../generic/useFormat';
+import {StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
 
 /** Depths below the surface on the day of the scan, as the readout showed them. */
 export function ScanStats({scan}: {scan: Scan}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const formatDepth = (rawDepthM: number | null): string =>
-    format.depth(getSurfaceDepthM(rawDepthM, scan.transducerOffsetM));
+    formatter.formatDepth(getSurfaceDepthM(rawDepthM, scan.transducerOffsetM));
   return (
     <StatRow
       stats={[

@@ -1,8 +1,8 @@
 import type {Scan} from '../../../models/scan';
 import type {Formatter} from '../../../translation/formatter';
 
-export function getScanTitle(format: Formatter, scan: Scan): string {
-  return scan.name || format.dateTime(scan.startedAt);
+export function getScanTitle(formatter: Formatter, scan: Scan): string {
+  return scan.name || formatter.formatDateTime(scan.startedAt);
 }
 
 /** Zero while recording, and for imported soundings without times. */

@@ -9,8 +9,8 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Touchable} from '../../generic/Touchable';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {AppText} from '../../generic/display/AppText';
 
 interface BottomTypeFieldProps {
   value: BottomType | null;

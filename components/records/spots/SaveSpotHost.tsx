@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {NameSheet} from '../../generic/NameSheet';
-import {useRecordQuery} from '../../generic/useRecordQuery';
-import {useServices} from '../../generic/useServices';
-import {useToast} from '../../generic/useToast';
+import {useServices} from '../../generic/hooks/useServices';
+import {NameSheet} from '../../generic/overlays/NameSheet';
+import {useToast} from '../../generic/overlays/useToast';
+import {useRecordQuery} from '../../queries/useRecordQuery';
 import {type SpotDraft, useSpotDraftStore} from '../../saveSpot/useSaveSpot';
 import {WaterField} from '../WaterPicker';
 import {SpotPositionField} from './SpotPositionField';

@@ -10,18 +10,18 @@ import type {Spot} from '../../../models/spot';
 import {toWraps} from '../../../models/units';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
-import {CopyableRow} from '../../generic/CopyableRow';
-import {Section} from '../../generic/Section';
-import {StatRow} from '../../generic/StatRow';
-import {useFormat} from '../../generic/useFormat';
-import {useRecordQuery} from '../../generic/useRecordQuery';
-import {useServices} from '../../generic/useServices';
-import {ValueRow} from '../../generic/ValueRow';
+import {StatRow} from '../../generic/display/StatRow';
+import {ValueRow} from '../../generic/display/ValueRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {CopyableRow} from '../../generic/layout/CopyableRow';
+import {Section} from '../../generic/layout/Section';
 import type {RecordsScreenProps} from '../../navigation';
+import {useRecordQuery} from '../../queries/useRecordQuery';
+import {useWaterName} from '../../queries/useWaters';
 import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
-import {useWaterName} from '../useWaters';
 
 export function SpotDetailScreen({
   route: {params},
@@ -62,7 +62,7 @@ function getDeleteMessage(
 function SpotDetail({spot}: {spot: Spot}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {records, home} = useServices();
   const waterName = useWaterName(spot.waterId);
   const homePosition = useStore(home.store, state => state.homePosition);
@@ -83,17 +83,20 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
       footer={<SendBoatButton spot={spot} />}>
       <StatRow
         stats={[
-          {label: t('records.depth'), value: format.depth(spot.depthM)},
+          {
+            label: t('records.depth'),
+            value: formatter.formatDepth(spot.depthM),
+          },
           {
             label: t('records.spot.fromHome'),
-            value: format.distance(homeDistanceM),
+            value: formatter.formatDistance(homeDistanceM),
           },
           {
             label: t('records.spot.wraps'),
             value:
               homeDistanceM === null
                 ? MISSING_VALUE
-                : format.number(toWraps(homeDistanceM), 1),
+                : formatter.formatNumber(toWraps(homeDistanceM), 1),
           },
         ]}
       />
@@ -111,7 +114,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
         />
         <CopyableRow
           label={t('records.spot.coordinates')}
-          value={format.coordinates(spot)}
+          value={formatter.formatCoordinates(spot)}
           copyLabel={t('records.spot.copyCoordinates')}
         />
         <ValueRow
@@ -120,7 +123,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
         />
         <ValueRow
           label={t('records.saved')}
-          value={format.dateTime(spot.createdAt)}
+          value={formatter.formatDateTime(spot.createdAt)}
         />
       </Section>
       <RecordActions

@@ -11,9 +11,9 @@ import {
 } from '../../../models/spot';
 import {fromDepthUnit, parseDecimal, toDepthUnit} from '../../../models/units';
 import {SPACING} from '../../../stylesheets';
-import {TextField} from '../../generic/TextField';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {TextField} from '../../generic/forms/TextField';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
 import type {RootScreenProps} from '../../navigation';
 import {EditScreen} from '../EditScreen';
 import {RecordLoader} from '../RecordLoader';
@@ -32,7 +32,7 @@ export function SpotEditScreen({
 
 function SpotForm({spot}: {spot: Spot}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {records} = useServices();
   const [initial] = useState({
     name: spot.name,
@@ -42,9 +42,13 @@ function SpotForm({spot}: {spot: Spot}): ReactElement {
     depth:
       spot.depthM === null
         ? ''
-        : format.number(toDepthUnit(spot.depthM, format.depthUnit), 1, false),
-    lat: format.number(spot.lat, 6),
-    lon: format.number(spot.lon, 6),
+        : formatter.formatNumber(
+            toDepthUnit(spot.depthM, formatter.depthUnit),
+            1,
+            false,
+          ),
+    lat: formatter.formatNumber(spot.lat, 6),
+    lon: formatter.formatNumber(spot.lon, 6),
   });
   const [form, setForm] = useState(initial);
   const updateForm = (changes: Partial<typeof form>): void =>
@@ -54,7 +58,7 @@ function SpotForm({spot}: {spot: Spot}): ReactElement {
   const typedDepthM =
     form.depth.trim() === ''
       ? null
-      : fromDepthUnit(parseDecimal(form.depth) ?? NaN, format.depthUnit);
+      : fromDepthUnit(parseDecimal(form.depth) ?? NaN, formatter.depthUnit);
   const {data: fields, error} = spotFieldsSchema.safeParse({
     ...form,
     depthM: form.depth === initial.depth ? spot.depthM : typedDepthM,
@@ -85,7 +89,7 @@ function SpotForm({spot}: {spot: Spot}): ReactElement {
         )}
       />
       <TextField
-        label={t('records.spot.depthField', {unit: format.depthUnit})}
+        label={t('records.spot.depthField', {unit: formatter.depthUnit})}
         keyboardType="decimal-pad"
         value={form.depth}
         onChangeText={depth => updateForm({depth})}

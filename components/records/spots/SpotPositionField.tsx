@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {ChoiceRow} from '../../generic/ChoiceRow';
-import type {IconName} from '../../generic/Icon';
-import {ListRow} from '../../generic/ListRow';
-import {useFormat} from '../../generic/useFormat';
-import {useLayout} from '../../generic/useLayout';
+import {AppText} from '../../generic/display/AppText';
+import type {IconName} from '../../generic/display/Icon';
+import {ChoiceRow} from '../../generic/forms/ChoiceRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {ListRow} from '../../generic/layout/ListRow';
 import type {SpotDraft} from '../../saveSpot/useSaveSpot';
 
 const SOURCE_ICONS: Partial<Record<SpotDraft['source'], IconName>> = {
@@ -29,7 +29,7 @@ export function SpotPositionField({
   onChange,
 }: SpotPositionFieldProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {isLandscape} = useLayout();
   if (options.length === 1) {
     const [{source, position, depthM}] = options;
@@ -37,10 +37,10 @@ export function SpotPositionField({
       <ListRow
         icon="map-marker"
         title={t(`records.spot.sources.${source}`)}
-        subtitle={format.coordinates(position)}
+        subtitle={formatter.formatCoordinates(position)}
         trailing={
           depthM !== null && (
-            <AppText variant="reading">{format.depth(depthM)}</AppText>
+            <AppText variant="reading">{formatter.formatDepth(depthM)}</AppText>
           )
         }
       />
@@ -57,8 +57,8 @@ export function SpotPositionField({
             title={t(`records.spot.sources.${source}`)}
             subtitle={
               depthM === null
-                ? format.coordinates(position)
-                : format.depth(depthM)
+                ? formatter.formatCoordinates(position)
+                : formatter.formatDepth(depthM)
             }
             selected={index === selectedIndex}
             onPress={() => onChange(index)}

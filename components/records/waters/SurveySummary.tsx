@@ -3,17 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
-import {AppText} from '../../generic/AppText';
-import {Banner} from '../../generic/Banner';
-import {ProgressBar} from '../../generic/ProgressBar';
-import {StatRow} from '../../generic/StatRow';
-import {useFormat} from '../../generic/useFormat';
-import {useDepthMap} from '../scans/useDepthMap';
+import {AppText} from '../../generic/display/AppText';
+import {ProgressBar} from '../../generic/display/ProgressBar';
+import {StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {Banner} from '../../generic/states/Banner';
+import {useDepthMap} from '../../queries/useDepthMap';
 
 /** The figures of a water's depth map, or why there are none yet. */
 export function SurveySummary({waterId}: {waterId: string}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {map, status, progress, retry} = useDepthMap(waterId);
 
   if (status === 'failed') {
@@ -42,10 +42,13 @@ export function SurveySummary({waterId}: {waterId: string}): ReactElement {
   return (
     <StatRow
       stats={[
-        {label: t('records.waters.area'), value: format.area(map.areaM2)},
+        {
+          label: t('records.waters.area'),
+          value: formatter.formatArea(map.areaM2),
+        },
         {
           label: t('records.waters.deepest'),
-          value: format.depth(map.deepestPoint.depthM),
+          value: formatter.formatDepth(map.deepestPoint.depthM),
         },
       ]}
     />

@@ -4,15 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Water} from '../../../models/water';
-import {ListRow} from '../../generic/ListRow';
-import {NameSheet} from '../../generic/NameSheet';
-import {Pill} from '../../generic/Pill';
-import {useFormat} from '../../generic/useFormat';
-import {useServices} from '../../generic/useServices';
+import {Pill} from '../../generic/display/Pill';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {ListRow} from '../../generic/layout/ListRow';
+import {NameSheet} from '../../generic/overlays/NameSheet';
 import type {RecordsScreenProps} from '../../navigation';
 import {DetailScreen} from '../DetailScreen';
-import {RecordActions} from '../RecordActions';
 import {LIST_DEFINITIONS} from '../listDefinitions';
+import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
 import {SurveySummary} from './SurveySummary';
 import {useWaterCounts} from './useWaterCounts';
@@ -30,7 +30,7 @@ export function WaterDetailScreen({
 
 function WaterDetail({water}: {water: Water}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const navigation =
     useNavigation<RecordsScreenProps<'WaterDetail'>['navigation']>();
   const {records, currentWater} = useServices();
@@ -61,7 +61,7 @@ function WaterDetail({water}: {water: Water}): ReactElement {
             icon={LIST_DEFINITIONS[kind].icon}
             title={t(`records.kinds.${kind}`)}
             accessibilityLabel={t(`records.totals.${kind}`, {count})}
-            trailing={<Pill label={format.number(count)} />}
+            trailing={<Pill label={formatter.formatNumber(count)} />}
             onPress={() => navigation.push('RecordList', {kind, waterId})}
           />
         ))}

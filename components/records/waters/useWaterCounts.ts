@@ -1,6 +1,6 @@
 import {hasParentKind} from '../../../models/recordKinds';
-import {useRecordCounts} from '../../generic/useRecordQuery';
 import {LISTED_KINDS, type ListedKind} from '../../navigation';
+import {useRecordCounts} from '../../queries/useRecordQuery';
 
 const WATER_CONTENT_KINDS = LISTED_KINDS.filter(kind =>
   hasParentKind(kind, 'waters'),

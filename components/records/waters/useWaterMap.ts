@@ -1,4 +1,4 @@
-import {useRecordCounts, useRecordQuery} from '../../generic/useRecordQuery';
+import {useRecordCounts, useRecordQuery} from '../../queries/useRecordQuery';
 import type {MapCardProps} from '../MapCard';
 
 /** The map of a whole water with its spots; null while it has neither a spot nor a scan. */

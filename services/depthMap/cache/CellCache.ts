@@ -1,6 +1,6 @@
 import type {Position} from '../../../models/position';
 import type {Scan} from '../../../models/scan';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {ScanCells, TileCells} from '../reduction/ScanCells';
 import {getTileKey} from '../surface/grid';
 import {type CacheFiles, toFileName} from './CacheFiles';

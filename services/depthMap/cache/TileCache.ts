@@ -1,6 +1,6 @@
 import type {Position} from '../../../models/position';
 import type {ScanLevels} from '../../../models/waterLevel';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {SurfaceSummary} from '../summarizeSurface';
 import {getTileKey, type TileAddress} from '../surface/grid';
 import type {Quantity} from '../surface/mergeCells';

@@ -11,7 +11,7 @@ import {
   type RecordModels,
 } from '../../../models/recordKinds';
 import {settingsSchema, type Settings} from '../../../models/settings';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {getTable, type Tables} from '../../database/Records';
 import {listAll} from '../listAll';
 

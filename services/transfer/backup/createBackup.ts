@@ -1,5 +1,5 @@
 import type {RecordCounts} from '../../../models/recordKinds';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {TransferError} from '../TransferError';
 import type {BackupDependencies} from './BackupDependencies';
 import {countMissingFiles, listAllRecords} from './backupRecords';

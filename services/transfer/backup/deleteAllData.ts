@@ -1,5 +1,5 @@
 import {RECORD_KINDS} from '../../../models/recordKinds';
-import {Task} from '../../core/Task';
+import {Task} from '../../common/Task';
 import {FIRMWARE_DIRECTORY} from '../../firmware/FirmwareCache';
 import type {BackupDependencies} from './BackupDependencies';
 import {disconnectDevices} from './disconnectDevices';

@@ -5,8 +5,8 @@ import {
   isAttachmentPath,
   listAttachmentFiles,
 } from '../../../models/attachment';
+import type {Task} from '../../common/Task';
 import {readText} from '../readText';
-import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {STAGING_DIRECTORY} from '../Workspace';
 import type {BackupEntry} from './backupFormat';

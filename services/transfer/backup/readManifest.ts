@@ -3,7 +3,7 @@ import {z} from 'zod';
 
 import type {FileAdapter} from '../../../adapters/storage';
 import {dateSchema} from '../../../models/fields';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {TransferError} from '../TransferError';
 import {
   BACKUP_FORMAT_VERSION,

@@ -11,8 +11,8 @@ import {
   RECORD_KIND_NAMES,
   RECORD_KINDS,
 } from '../../../models/recordKinds';
+import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
-import type {Task} from '../../core/Task';
 import {getTable, type Tables} from '../../database/Records';
 import {
   getAttachment,

@@ -1,6 +1,6 @@
 import type {PickedDocument} from '../../../adapters/documents';
 import type {RecordCounts} from '../../../models/recordKinds';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {countRecords} from '../../database/Records';
 import type {BackupDependencies} from './BackupDependencies';
 import {countByKind, countMissingFiles} from './backupRecords';

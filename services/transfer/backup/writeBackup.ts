@@ -2,7 +2,7 @@ import {sum} from 'd3-array';
 
 import type {FileAdapter} from '../../../adapters/storage';
 import {listAttachmentFiles} from '../../../models/attachment';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {TextFileWriter} from '../TextFileWriter';
 import {STAGING_DIRECTORY} from '../Workspace';
 import {

@@ -2,12 +2,12 @@ import {sum} from 'd3-array';
 
 import {logEvent} from '../../../models/log';
 import type {Scan} from '../../../models/scan';
+import {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
 import type {DepthMapServices} from '../../depthMap';
 import {getContourPaths} from '../../depthMap/getContourPaths';
-import {ScanFileError} from '../../scans/ScanFileError';
+import {ScanFileError} from '../../scans/storage/ScanFileError';
 import type {SonarServices} from '../../sonar';
-import {Task} from '../../core/Task';
 import {TextFileWriter} from '../TextFileWriter';
 import {TransferError} from '../TransferError';
 import type {Workspace} from '../Workspace';

@@ -1,9 +1,9 @@
 import {isRouteValid, type Route} from '../../../models/route';
 import type {Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
+import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
-import type {Task} from '../../core/Task';
 
 export type ExportScope =
   {type: 'all'} | {type: 'spot' | 'route' | 'scan' | 'water'; id: string};

@@ -1,5 +1,5 @@
 import type {Position} from '../../../models/position';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {ContourPaths} from '../../depthMap/getContourPaths';
 import type {TextFileWriter} from '../TextFileWriter';
 

@@ -1,6 +1,6 @@
 import {getDepthOffsetM, type Scan} from '../../../models/scan';
 import {SOUNDING_BATCH_SIZE, type Soundings} from '../../../models/soundings';
-import type {ScanReader} from '../../scans/ScanReader';
+import type {ScanReader} from '../../scans/storage/ScanReader';
 import type {TextFileWriter} from '../TextFileWriter';
 
 /** Every column is a number or a date, so no cell can run as a spreadsheet formula. */

@@ -1,6 +1,6 @@
 import type {PickedDocument} from '../../../adapters/documents';
+import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
-import type {Task} from '../../core/Task';
 import type {Workspace} from '../Workspace';
 import {
   commitImport,

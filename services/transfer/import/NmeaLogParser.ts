@@ -4,7 +4,7 @@ import type {
   NmeaSentence,
   PositionSentence,
 } from '../../../protocols/nmea/sentence';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {FileContents, FormatParser} from './parsedFile';
 import type {SkipLog} from './SkipLog';
 import {TrackBuilder, type TrackRow} from './TrackBuilder';

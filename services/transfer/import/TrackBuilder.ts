@@ -1,5 +1,5 @@
 import {MAX_DEPTH_M, toValidReading} from '../../../models/readingLimits';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {TransferError} from '../TransferError';
 import {computeImportKey} from './computeImportKey';
 import {convertToElapsedTime} from './convertToElapsedTime';

@@ -1,6 +1,6 @@
 import crc32 from 'crc/calculators/crc32';
 
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {TrackColumns} from './trackColumns';
 
 const BATCH_BYTES = 16 * 1024;

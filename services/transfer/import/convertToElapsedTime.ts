@@ -1,5 +1,5 @@
 import {NOMINAL_PING_INTERVAL_MS} from '../../../models/soundings';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 
 const MAX_INTERVAL_MS = 24 * 3_600_000;
 /** A clock change or a midnight is one backward step; rows that are sorted by another column have many. */

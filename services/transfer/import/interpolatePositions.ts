@@ -1,5 +1,5 @@
 import {interpolate} from '../../../models/math';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import {MAX_INTERPOLATION_GAP_MS} from './limits';
 import type {TrackColumns} from './trackColumns';
 

@@ -1,7 +1,7 @@
 import type {FileAdapter} from '../../../adapters/storage';
+import type {Task} from '../../common/Task';
 import {BACKUP_SIGNATURE} from '../backup/backupFormat';
 import {readText} from '../readText';
-import type {Task} from '../../core/Task';
 import {TransferError} from '../TransferError';
 import {CsvParser} from './csv/CsvParser';
 import {detectLayout} from './csv/detectLayout';

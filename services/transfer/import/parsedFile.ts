@@ -1,6 +1,6 @@
 import type {Position} from '../../../models/position';
 import type {BottomType} from '../../../models/spot';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {SkippedItems} from './SkipLog';
 import type {TrackColumns} from './trackColumns';
 

@@ -5,9 +5,9 @@ import {
   type SimplifiedPath,
 } from '../../../models/simplifyPath';
 import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../../../models/spot';
+import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
-import type {Task} from '../../core/Task';
 import {
   collapseWhitespace,
   fitName,

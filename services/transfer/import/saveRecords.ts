@@ -2,7 +2,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {Position} from '../../../models/position';
 import type {Scan} from '../../../models/scan';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
 import type {ParsedSpot} from './parsedFile';
 import {getPositionKey} from './planImport';

@@ -1,9 +1,9 @@
 import type {FileAdapter} from '../../../adapters/storage';
 import {getEndedAt, type Scan} from '../../../models/scan';
 import {toNullable} from '../../../models/soundings';
-import {getScanFilePath} from '../../scans/scanFiles';
-import {ScanWriter} from '../../scans/ScanWriter';
-import type {Task} from '../../core/Task';
+import type {Task} from '../../common/Task';
+import {getScanFilePath} from '../../scans/storage/scanFiles';
+import {ScanWriter} from '../../scans/storage/ScanWriter';
 import type {ParsedTrack} from './parsedFile';
 
 const FLUSH_ROW_COUNT = 500;

@@ -6,8 +6,8 @@ import {
 
 import {getBottom, LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
 import {toScreenOffset} from '../../../models/mapCamera';
-import {getScanFilePath} from '../../../services/scans/scanFiles';
-import {ScanWriter} from '../../../services/scans/ScanWriter';
+import {getScanFilePath} from '../../../services/scans/storage/scanFiles';
+import {ScanWriter} from '../../../services/scans/storage/ScanWriter';
 import {advanceTime, openTab, runInApp} from '../../support/renderApp';
 
 export const MAP_SIZE = {width: 390, height: 700};

@@ -2,7 +2,7 @@ import {range} from 'd3-array';
 
 import {createProjection} from '../../../models/geometry';
 import {isInsideRing} from '../../../models/polygon';
-import {Task} from '../../../services/core/Task';
+import {Task} from '../../../services/common/Task';
 import {getContourPaths} from '../../../services/depthMap/getContourPaths';
 import {
   buildSurveyMap,

@@ -1,7 +1,7 @@
 import {cross, range} from 'd3-array';
 
 import {DiskFullError} from '../../../adapters/storage';
-import {ScanReader} from '../../../services/scans/ScanReader';
+import {ScanReader} from '../../../services/scans/storage/ScanReader';
 import {deleteAllData} from '../../../services/transfer/backup/deleteAllData';
 import {addCleanup} from '../../support/cleanup';
 import {createScan} from '../../support/createScan';

@@ -2,7 +2,7 @@ import {range} from 'd3-array';
 
 import {CancelledError} from '../../../models/cancellation';
 import {createProjection, getBounds} from '../../../models/geometry';
-import {Task} from '../../../services/core/Task';
+import {Task} from '../../../services/common/Task';
 import {
   filterVisibleShapes,
   MAX_DEPTH_OBJECT_COUNT,

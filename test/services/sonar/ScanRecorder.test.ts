@@ -1,5 +1,5 @@
 import {DiskFullError} from '../../../adapters/storage';
-import {ScanReader} from '../../../services/scans/ScanReader';
+import {ScanReader} from '../../../services/scans/storage/ScanReader';
 import {createFrames} from '../../support/createFrames';
 import {advanceTime, startSonar} from './startSonar';
 

@@ -3,8 +3,8 @@ import {range} from 'd3-array';
 import {SqlFileAdapter} from '../../../dev/adapters/SqlFileAdapter';
 import {createSqlJsAdapter} from '../../../dev/adapters/sqlJsAdapter';
 import {RECORD_KIND_NAMES} from '../../../models/recordKinds';
+import {Task} from '../../../services/common/Task';
 import {parseFile} from '../../../services/transfer/import/parseFile';
-import {Task} from '../../../services/core/Task';
 
 export function toBytes(content) {
   return typeof content === 'string'

@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 
 import {getReading} from '../../../../models/ping';
 import type {Scan} from '../../../../models/scan';
-import type {ScanPlayer} from '../../../../services/playback/ScanPlayer';
+import type {ScanPlayer} from '../../../../services/scans/playback/ScanPlayer';
 import {DepthViewport} from '../../../echogram/DepthViewport';
 import {DisplayControls} from '../../../echogram/display/DisplayControls';
 import {Echogram} from '../../../echogram/Echogram';

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {ScanFileFailure} from '../../../../services/scans/ScanFileError';
-import {EmptyState} from '../../../generic/EmptyState';
-import {Screen} from '../../../generic/Screen';
+import type {ScanFileFailure} from '../../../../services/scans/storage/ScanFileError';
+import {Screen} from '../../../generic/layout/Screen';
+import {EmptyState} from '../../../generic/states/EmptyState';
 
 interface PlaybackFailureProps {
   reason: ScanFileFailure | 'empty' | 'unreadable';

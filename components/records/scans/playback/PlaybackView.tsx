@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Scan} from '../../../../models/scan';
-import type {ScanPlayer} from '../../../../services/playback/ScanPlayer';
-import {useLayout} from '../../../generic/useLayout';
+import type {ScanPlayer} from '../../../../services/scans/playback/ScanPlayer';
+import {useLayout} from '../../../generic/hooks/useLayout';
 import {PlaybackEchogram} from './PlaybackEchogram';
 import {ScanOverview} from './ScanOverview';
 import {TransportBar} from './TransportBar';

@@ -5,12 +5,12 @@ import {useShallow} from 'zustand/react/shallow';
 
 import {toPosition} from '../../../../models/position';
 import type {Scan} from '../../../../models/scan';
-import type {ScanPlayer} from '../../../../services/playback/ScanPlayer';
+import type {ScanPlayer} from '../../../../services/scans/playback/ScanPlayer';
 import {createThemedStyles, RADIUS, SPACING} from '../../../../stylesheets';
 import {RecordMap} from '../../../map/RecordMap';
+import {useScanSeries} from '../../../queries/useScanSeries';
 import {DepthProfileChart} from '../DepthProfileChart';
 import {ScanStats} from '../ScanStats';
-import {useScanSeries} from '../useScanSeries';
 
 const STACKED_HEIGHT = 132;
 

@@ -6,17 +6,17 @@ import {useStore} from 'zustand';
 import {
   PLAYBACK_SPEEDS,
   type ScanPlayer,
-} from '../../../../services/playback/ScanPlayer';
+} from '../../../../services/scans/playback/ScanPlayer';
 import {
   createThemedStyles,
   SPACING,
   TOUCH_TARGET,
 } from '../../../../stylesheets';
-import {AppText} from '../../../generic/AppText';
-import {RoundButton} from '../../../generic/RoundButton';
-import {Slider} from '../../../generic/Slider';
-import {Touchable} from '../../../generic/Touchable';
-import {useFormat} from '../../../generic/useFormat';
+import {RoundButton} from '../../../generic/buttons/RoundButton';
+import {Touchable} from '../../../generic/buttons/Touchable';
+import {AppText} from '../../../generic/display/AppText';
+import {Slider} from '../../../generic/forms/Slider';
+import {useFormatter} from '../../../generic/hooks/useFormatter';
 
 interface TransportBarProps {
   player: ScanPlayer;
@@ -25,13 +25,13 @@ interface TransportBarProps {
 function Scrubber({player}: TransportBarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
+  const formatter = useFormatter();
   const timeMs = useStore(player.store, state => state.ping?.t ?? 0);
   // The value is held during a drag: seeks finish late, and would pull the thumb back.
   const [heldFraction, setHeldFraction] = useState<number | null>(null);
   // The slider works in fractions, because its native value is a 32-bit float.
   const fraction = timeMs / (player.durationMs || 1);
-  const elapsed = format.duration(timeMs);
+  const elapsed = formatter.formatDuration(timeMs);
   return (
     <>
       <AppText testID="playbackTime" variant="label" style={styles.time}>
@@ -50,7 +50,7 @@ function Scrubber({player}: TransportBarProps): ReactElement {
         style={styles.slider}
       />
       <AppText variant="label" color="secondaryText" style={styles.time}>
-        {format.duration(player.durationMs)}
+        {formatter.formatDuration(player.durationMs)}
       </AppText>
     </>
   );

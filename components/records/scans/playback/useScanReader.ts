@@ -1,8 +1,8 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import type {Scan} from '../../../../models/scan';
-import type {ScanReader} from '../../../../services/scans/ScanReader';
-import {useServices} from '../../../generic/useServices';
+import type {ScanReader} from '../../../../services/scans/storage/ScanReader';
+import {useServices} from '../../../generic/hooks/useServices';
 
 /** Opens the scan's files anew for each screen. */
 export function useScanReader(scan: Scan): UseQueryResult<ScanReader> {

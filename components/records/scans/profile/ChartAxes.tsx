@@ -6,7 +6,7 @@ import {getDepthTicks} from '../../../../models/depthTicks';
 import {clamp} from '../../../../models/math';
 import type {ProfileAxis} from '../../../../models/profile';
 import {useTheme} from '../../../../stylesheets';
-import {useFormat} from '../../../generic/useFormat';
+import {useFormatter} from '../../../generic/hooks/useFormatter';
 import {
   type ChartScale,
   formatAxisValue,
@@ -31,14 +31,14 @@ interface ChartAxesProps {
 }
 
 export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
-  const format = useFormat();
+  const formatter = useFormatter();
   const {colors} = useTheme();
   const right = scale.left + scale.width;
   const bottom = scale.top + scale.height;
   const {ticks, fractionDigits} = getDepthTicks(
     0,
     scale.maxDepthM,
-    format.depthUnit,
+    formatter.depthUnit,
     Math.round(scale.height / DEPTH_TICK_SPACING),
   );
   const axisTicks = getAxisTicks(
@@ -71,8 +71,8 @@ export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
               y={y + FONT_SIZE / 3}
               textAnchor="end">
               {value === 0
-                ? format.depth(0, 0)
-                : format.number(value, fractionDigits)}
+                ? formatter.formatDepth(0, 0)
+                : formatter.formatNumber(value, fractionDigits)}
             </Text>
           </G>
         );
@@ -94,7 +94,7 @@ export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
               x={x}
               y={bottom + FONT_SIZE + LABEL_GAP / 2}
               textAnchor={value === 0 ? 'start' : 'middle'}>
-              {formatAxisValue(format, axis, value)}
+              {formatAxisValue(formatter, axis, value)}
             </Text>
           </G>
         );

@@ -3,7 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, RADIUS, SPACING} from '../../../../stylesheets';
-import {useLayout} from '../../../generic/useLayout';
+import {useLayout} from '../../../generic/hooks/useLayout';
 
 const MIN_MAP_WINDOW_HEIGHT = 720;
 const MAP_HEIGHT_FRACTION = 0.2;

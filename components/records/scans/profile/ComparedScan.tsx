@@ -10,8 +10,8 @@ import {
   SPACING,
   useTheme,
 } from '../../../../stylesheets';
-import {AppText} from '../../../generic/AppText';
-import {useFormat} from '../../../generic/useFormat';
+import {AppText} from '../../../generic/display/AppText';
+import {useFormatter} from '../../../generic/hooks/useFormatter';
 import {getScanTitle} from '../scanText';
 import {LINE_WIDTH, type LineStyle} from './ChartLine';
 
@@ -34,7 +34,7 @@ export function ComparedScan({
 }: ComparedScanProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {colors} = useTheme();
   const statistics = [
     {label: t('records.scan.min'), depthM: scan.minDepthM},
@@ -59,16 +59,16 @@ export function ComparedScan({
           />
         </Svg>
         <AppText variant="reading" align="right" style={styles.cursorDepth}>
-          {format.depth(cursorDepthM)}
+          {formatter.formatDepth(cursorDepthM)}
         </AppText>
       </View>
       <View style={styles.heading}>
         <AppText variant="label" numberOfLines={2}>
-          {getScanTitle(format, scan)}
+          {getScanTitle(formatter, scan)}
         </AppText>
         {scan.name !== '' && (
           <AppText variant="caption" color="secondaryText">
-            {format.date(scan.startedAt)}
+            {formatter.formatDate(scan.startedAt)}
           </AppText>
         )}
       </View>
@@ -82,7 +82,7 @@ export function ComparedScan({
               {label}
             </AppText>
             <AppText variant="label" style={styles.figure}>
-              {format.depth(
+              {formatter.formatDepth(
                 depthM === null ? null : depthM + getDepthOffsetM(scan),
               )}
             </AppText>

@@ -16,11 +16,11 @@ import {
 import {getDepthOffsetM, type Scan} from '../../../../models/scan';
 import type {ScanSeries} from '../../../../models/scanSeries';
 import {SPACING} from '../../../../stylesheets';
-import {AppText} from '../../../generic/AppText';
-import {SwitchRow} from '../../../generic/SwitchRow';
-import {useFormat} from '../../../generic/useFormat';
-import {useLayout} from '../../../generic/useLayout';
-import {ValueRow} from '../../../generic/ValueRow';
+import {AppText} from '../../../generic/display/AppText';
+import {ValueRow} from '../../../generic/display/ValueRow';
+import {SwitchRow} from '../../../generic/forms/SwitchRow';
+import {useFormatter} from '../../../generic/hooks/useFormatter';
+import {useLayout} from '../../../generic/hooks/useLayout';
 import {RecordMap} from '../../../map/RecordMap';
 import {FIRST_LINE_STYLE, SECOND_LINE_STYLE} from './ChartLine';
 import {ChartPage} from './ChartPage';
@@ -41,13 +41,13 @@ interface ComparisonProps {
 
 function useDifferenceText(): (differenceM: number | null) => string {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   return differenceM => {
     if (differenceM === null) {
       return t('profile.compare.noOverlap');
     }
-    const depth = format.depth(Math.abs(differenceM));
-    if (depth === format.depth(0)) {
+    const depth = formatter.formatDepth(Math.abs(differenceM));
+    if (depth === formatter.formatDepth(0)) {
       return t('profile.compare.sameDepth');
     }
     return differenceM > 0
@@ -64,7 +64,7 @@ export function Comparison({
   secondSeries,
 }: ComparisonProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {isTablet} = useLayout();
   const getDifferenceText = useDifferenceText();
   const [isReversed, setIsReversed] = useState(false);
@@ -121,7 +121,7 @@ export function Comparison({
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {t(`profile.compare.cursorAt.${axis}`, {
-            value: formatAxisValue(format, axis, cursorX),
+            value: formatAxisValue(formatter, axis, cursorX),
           })}
         </AppText>
       </CursorControls>

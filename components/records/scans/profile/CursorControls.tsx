@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../../stylesheets';
-import {RoundButton} from '../../../generic/RoundButton';
+import {RoundButton} from '../../../generic/buttons/RoundButton';
 
 /** The buttons that move a chart's cursor without a drag, on either side of the cursor's reading. */
 export function CursorControls({

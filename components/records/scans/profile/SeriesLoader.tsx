@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import type {Scan} from '../../../../models/scan';
 import type {ScanSeries} from '../../../../models/scanSeries';
 import {SPACING} from '../../../../stylesheets';
-import {AppText} from '../../../generic/AppText';
-import {EmptyState} from '../../../generic/EmptyState';
-import {LoadingState} from '../../../generic/LoadingState';
-import {Screen} from '../../../generic/Screen';
-import {useFormat} from '../../../generic/useFormat';
+import {AppText} from '../../../generic/display/AppText';
+import {useFormatter} from '../../../generic/hooks/useFormatter';
+import {Screen} from '../../../generic/layout/Screen';
+import {EmptyState} from '../../../generic/states/EmptyState';
+import {LoadingState} from '../../../generic/states/LoadingState';
+import {useScanSeries} from '../../../queries/useScanSeries';
 import {getScanTitle} from '../scanText';
-import {useScanSeries} from '../useScanSeries';
 
 interface SeriesLoaderProps {
   scan: Scan;
@@ -28,7 +28,7 @@ export function SeriesLoader({
   children,
 }: SeriesLoaderProps): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const formatter = useFormatter();
   const {data: series, isPending, isError, refetch} = useScanSeries(scan);
   if (series?.profile.some(point => point.depthM !== null)) {
     return children(series);
@@ -53,7 +53,7 @@ export function SeriesLoader({
       ) : (
         <EmptyState
           icon="chart-areaspline"
-          title={getScanTitle(format, scan)}
+          title={getScanTitle(formatter, scan)}
           message={message}
           action={
             isError ? {label: t('common.retry'), onPress: refetch} : undefined

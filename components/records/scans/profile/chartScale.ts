@@ -57,16 +57,16 @@ export function getAxisTicks(
 }
 
 export function formatAxisValue(
-  format: Formatter,
+  formatter: Formatter,
   axis: ProfileAxis,
   value: number,
 ): string {
   switch (axis) {
     case 'timeMs':
-      return format.duration(value);
+      return formatter.formatDuration(value);
     case 'distanceM':
-      return format.distance(value);
+      return formatter.formatDistance(value);
     case 'frameIndex':
-      return format.number(value);
+      return formatter.formatNumber(value);
   }
 }

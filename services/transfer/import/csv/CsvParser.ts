@@ -1,5 +1,5 @@
 import {toPosition} from '../../../../models/position';
-import type {Task} from '../../../core/Task';
+import type {Task} from '../../../common/Task';
 import type {FileContents, FormatParser} from '../parsedFile';
 import {parseDegrees, parseDepthM, parseNumber} from '../parseValues';
 import type {SkipLog} from '../SkipLog';

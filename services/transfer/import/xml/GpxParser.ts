@@ -1,7 +1,7 @@
 import type {Position} from '../../../../models/position';
 import {toValidReading} from '../../../../models/readingLimits';
 import {BOTTOM_TYPES} from '../../../../models/spot';
-import type {Task} from '../../../core/Task';
+import type {Task} from '../../../common/Task';
 import type {FileContents, FormatParser, ParsedTrack} from '../parsedFile';
 import {isEpochTime, parseDateTime} from '../parseTime';
 import {parseNumber} from '../parseValues';

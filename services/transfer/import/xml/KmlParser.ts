@@ -1,5 +1,5 @@
 import type {Position} from '../../../../models/position';
-import type {Task} from '../../../core/Task';
+import type {Task} from '../../../common/Task';
 import {MAX_ROUTE_POINT_COUNT} from '../limits';
 import type {FileContents, FormatParser} from '../parsedFile';
 import type {SkipLog} from '../SkipLog';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {range} from 'd3-array';
 
 import {CancelledError} from '../../../../models/cancellation';
-import {Task} from '../../../../services/core/Task';
+import {Task} from '../../../../services/common/Task';
 import {createBackup} from '../../../../services/transfer/backup/createBackup';
 import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import {crashAtCall} from '../../../support/crashAtCall';

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 
 import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
-import {Task} from '../../../../services/core/Task';
+import {Task} from '../../../../services/common/Task';
 import {createBackup} from '../../../../services/transfer/backup/createBackup';
 import {restoreBackup} from '../../../../services/transfer/backup/restoreBackup';
 import {

@@ -1,4 +1,4 @@
-import {Task} from '../../../../services/core/Task';
+import {Task} from '../../../../services/common/Task';
 import {
   createRoute,
   createSpot,

@@ -1,7 +1,7 @@
 import {DiskFullError} from '../../../../adapters/storage';
 import {CancelledError} from '../../../../models/cancellation';
+import {Task} from '../../../../services/common/Task';
 import {MAX_IMPORT_FILE_BYTES} from '../../../../services/transfer/import/limits';
-import {Task} from '../../../../services/core/Task';
 import {createTestServices} from '../../../support/createTestServices';
 import {
   createBowlCsv,

@@ -1,0 +1,80 @@
+import {type ReactElement, useCallback} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+
+import {TOUCH_TARGET, useTheme} from '../../../stylesheets';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {type Toast, useOverlayStore} from './overlayStore';
+
+const MIN_DURATION_MS = 2500;
+const DURATION_PER_CHARACTER_MS = 50;
+
+export function useToast(): (
+  message: string,
+  action?: Toast['action'],
+) => void {
+  const store = useOverlayStore();
+  return useCallback(
+    (message, action) =>
+      store.setState(({toast}) => ({
+        toast: {id: (toast?.id ?? 0) + 1, message, action},
+      })),
+    [store],
+  );
+}
+
+/** Toasts sit over the header, where they cover no reading and no control. Mount it after the portal host, above every sheet. */
+export function ToastHost(): ReactElement | null {
+  const store = useOverlayStore();
+  const toast = useStore(store, state => state.toast);
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message ?? null);
+  if (!toast) {
+    return null;
+  }
+  return (
+    <View style={[styles.container, {top: insets.top}]}>
+      <Snackbar
+        key={toast.id}
+        visible
+        accessibilityRole="alert"
+        accessibilityLiveRegion="none"
+        action={
+          toast.action && {
+            ...toast.action,
+            textColor: theme.isDark
+              ? theme.colors.accent
+              : theme.colors.background,
+          }
+        }
+        duration={
+          MIN_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS
+        }
+        onDismiss={() => store.setState({toast: null})}
+        wrapperStyle={[styles.wrapper, !toast.action && styles.narrowWrapper]}>
+        {toast.message}
+      </Snackbar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  wrapper: {
+    position: 'relative',
+    maxWidth: 480,
+    paddingBottom: 0,
+    paddingHorizontal: 0,
+  },
+  // Leaves the header's Back button free.
+  narrowWrapper: {paddingHorizontal: TOUCH_TARGET},
+});

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {DepthMap} from '../../../models/depthMap';
+import type {Settings} from '../../../models/settings';
+import {SwitchRow} from '../../generic/forms/SwitchRow';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
+import type {MapScreenContent} from '../overview/useMapContent';
+import {BackgroundOptions} from './BackgroundOptions';
+import {HighlightOptions} from './HighlightOptions';
+import {LayerChoice} from './LayerChoice';
+import {TrackOptions} from './TrackOptions';
+
+function getOverlayLimitation(
+  sonarMode: boolean,
+  map: DepthMap | null,
+): 'sonarModeOff' | 'noDepthMap' | 'noHardness' | null {
+  if (!sonarMode) {
+    return 'sonarModeOff';
+  }
+  if (map === null) {
+    return 'noDepthMap';
+  }
+  return map.hasHardness ? null : 'noHardness';
+}
+
+export function LayerOptions({
+  content: {depthMap, overlay, water, selection, updateSelection},
+}: {
+  content: MapScreenContent;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {settings} = useServices();
+  const sonarMode = useSettings(state => state.sonarMode);
+  const selectedOverlay = useSettings(state => state.depthOverlay);
+  const limitation = getOverlayLimitation(sonarMode, depthMap.map);
+  return (
+    <>
+      <LayerChoice<Settings['depthOverlay']>
+        title={t('map.layers.overlay')}
+        options={[
+          {value: 'depth', label: t('map.layers.depth'), disabled: !sonarMode},
+          {
+            value: 'hardness',
+            label: t('map.layers.hardness'),
+            disabled: limitation !== null,
+          },
+          {value: 'off', label: t('map.layers.off'), disabled: !sonarMode},
+        ]}
+        value={overlay?.kind ?? (sonarMode ? selectedOverlay : 'off')}
+        onChange={depthOverlay => settings.update({depthOverlay})}
+        reason={limitation && t(`map.layers.${limitation}`)}>
+        {overlay?.kind === 'depth' && (
+          <HighlightOptions
+            scale={overlay.layer.scale}
+            onChange={highlight => updateSelection({highlight})}
+          />
+        )}
+      </LayerChoice>
+      <BackgroundOptions />
+      <SwitchRow
+        title={t('map.layers.panButtons')}
+        subtitle={t('map.layers.panButtonsHint')}
+        value={selection.hasPanButtons}
+        onChange={hasPanButtons => updateSelection({hasPanButtons})}
+      />
+      <TrackOptions
+        waterId={water?.id ?? null}
+        scanId={selection.scanId}
+        onChange={scanId => updateSelection({scanId})}
+      />
+    </>
+  );
+}

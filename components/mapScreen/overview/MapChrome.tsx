@@ -1,0 +1,84 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../../stylesheets';
+import {BUTTON_COLUMN_WIDTH_DP} from '../../map/view/CameraButtons';
+import {SIDE_DOCK_WIDTH_DP, type MapFrame} from './useMapFrame';
+
+interface MapChromeProps {
+  frame: MapFrame;
+  waterChip: ReactNode;
+  /** Stacked under the water's chip. */
+  notices: ReactNode;
+  buttons: ReactNode;
+  tools: ReactNode;
+  /** Replaces the tools. */
+  panel: ReactElement | null;
+}
+
+/** Arranges the controls over the map. Touches between them reach the map. */
+export function MapChrome({
+  frame: {isWide, isShort, safeInsets, controlInsets, onDockLayout},
+  waterChip,
+  notices,
+  buttons,
+  tools,
+  panel,
+}: MapChromeProps): ReactElement {
+  return (
+    <>
+      <View style={[styles.layer, controlInsets]}>
+        <View style={[styles.header, isShort && styles.shortHeader]}>
+          <View style={styles.chips}>
+            {waterChip}
+            {notices}
+          </View>
+          {isWide && !panel && tools}
+        </View>
+        {buttons}
+      </View>
+      <View style={[styles.layer, safeInsets, !isWide && styles.bottomLayer]}>
+        <View
+          onLayout={onDockLayout}
+          style={isWide ? styles.sideDock : styles.bottomDock}>
+          {panel ?? (!isWide && tools)}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {position: 'absolute', pointerEvents: 'box-none'},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    marginRight: BUTTON_COLUMN_WIDTH_DP,
+    pointerEvents: 'box-none',
+  },
+  // The buttons can need a second column.
+  shortHeader: {marginRight: 2 * BUTTON_COLUMN_WIDTH_DP},
+  chips: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  bottomLayer: {justifyContent: 'flex-end'},
+  bottomDock: {
+    maxHeight: '62%',
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  sideDock: {
+    width: SIDE_DOCK_WIDTH_DP,
+    maxHeight: '100%',
+    paddingLeft: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

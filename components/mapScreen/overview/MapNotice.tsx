@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {createThemedStyles, SPACING} from '../../../stylesheets';
+import {AppText} from '../../generic/display/AppText';
+import {Icon, type IconName} from '../../generic/display/Icon';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
+import type {DepthMapView} from '../../queries/useDepthMap';
+import {MapChip} from './MapChip';
+
+function Notice({icon, text}: {icon: IconName; text: string}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <Icon name={icon} size={16} color="secondaryText" />
+      <AppText variant="caption" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** Why the map shows less than the user might expect. */
+export function MapNotice({
+  depthMap,
+}: {
+  depthMap: DepthMapView;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const onlineStatus = useStore(useServices().onlineMap.store).status;
+  const sonarMode = useSettings(settings => settings.sonarMode);
+  if (sonarMode && depthMap.status === 'failed') {
+    return (
+      <MapChip
+        icon="alert-circle-outline"
+        label={t('map.notices.buildFailed')}
+        trailingIcon="refresh"
+        onPress={depthMap.retry}
+      />
+    );
+  }
+  if (sonarMode && depthMap.status === 'building' && depthMap.progress > 0) {
+    const percent = Math.round(depthMap.progress * 100);
+    return (
+      <Notice
+        icon="progress-clock"
+        text={t('map.notices.building', {percent})}
+      />
+    );
+  }
+  return onlineStatus === 'offline' || onlineStatus === 'failed' ? (
+    <Notice icon="cloud-off-outline" text={t(`map.notices.${onlineStatus}`)} />
+  ) : null;
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  notice: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: SPACING.sm,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+  text: {flexShrink: 1},
+}));

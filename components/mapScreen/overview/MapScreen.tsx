@@ -1,0 +1,178 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {EmptyState} from '../../generic/states/EmptyState';
+import {LoadingState} from '../../generic/states/LoadingState';
+import {useAddSpot} from '../../map/content/useAddSpot';
+import {MapLegend} from '../../map/view/MapLegend';
+import {MapView} from '../../map/view/MapView';
+import {useMapViewport} from '../../map/view/useMapViewport';
+import {useStableCallback} from '../../map/view/useStableCallback';
+import {LayersPanel} from '../layers/LayersPanel';
+import {ConsentCard} from '../panels/ConsentCard';
+import {OpenPanel} from '../panels/OpenPanel';
+import {Crosshair} from './Crosshair';
+import {MapButtons} from './MapButtons';
+import {MapChip} from './MapChip';
+import {MapChrome} from './MapChrome';
+import {MapEmptyState} from './MapEmptyState';
+import {MapNotice} from './MapNotice';
+import {getDraft} from './mapPanel';
+import {MapTools} from './MapTools';
+import {PanButtons} from './PanButtons';
+import {useBoatApproach} from './useBoatApproach';
+import {useMapContent} from './useMapContent';
+import {useMapFrame} from './useMapFrame';
+import {useMapPanel} from './useMapPanel';
+import {useMapParams} from './useMapParams';
+import {usePanelContent} from './usePanelContent';
+import {WaterChip} from './WaterChip';
+
+export function MapScreen(): ReactElement {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const content = useMapContent();
+  const {boat, depthMap, homePosition, overlay, phoneMarker, scan, track} =
+    content;
+  const viewport = useMapViewport({
+    initialFocus: 'content',
+    contentBounds: content.bounds,
+    boatPosition: boat?.marker.position,
+  });
+  const controls = useMapPanel(viewport);
+  const panelContent = usePanelContent(controls, content.spots);
+  const {panel} = panelContent;
+  const needsConsent =
+    useStore(useServices().onlineMap.store).status === 'unasked';
+  const hasPanel = panel !== null || needsConsent;
+  const {isLayersOpen, setIsLayersOpen} = controls;
+  const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
+  const addSpot = useAddSpot(depthMap);
+  const selectScan = (scanId: string | null): void =>
+    content.updateSelection({scanId});
+  useMapParams({viewport, controls, selectScan});
+
+  const approach = useBoatApproach(boat?.marker.position, panelContent.target);
+  const isDrafting = getDraft(panel) !== null;
+  const selectHome = useStableCallback(() => {
+    if (homePosition) {
+      controls.selectHome(homePosition);
+    }
+  });
+  const legendScale = overlay?.layer.scale ?? track?.scale;
+  // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
+  const hasLegend = isLayersOpen || !hasPanel || !frame.isShort;
+  const scanName =
+    scan && (scan.name || formatter.formatDateTime(scan.startedAt));
+  const showWater = (): void => {
+    content.updateSelection({scanId: null, highlight: null});
+    viewport.setFocus({type: 'content'});
+  };
+  const waterChip = <WaterChip viewport={viewport} onSwitch={showWater} />;
+
+  const renderPlaceholder = (): ReactElement => {
+    if (content.isFailed) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          message={t('common.loadFailed')}
+          action={{label: t('common.retry'), onPress: content.reloadSpots}}
+        />
+      );
+    }
+    return content.isLoading ? (
+      <LoadingState />
+    ) : (
+      <MapEmptyState viewport={viewport}>{waterChip}</MapEmptyState>
+    );
+  };
+  const layersPanel = isLayersOpen && (
+    <LayersPanel
+      content={content}
+      isWide={frame.isWide}
+      onClose={() => setIsLayersOpen(false)}
+    />
+  );
+  const renderPanel = (): ReactElement | null => {
+    if (layersPanel && frame.isWide) {
+      return layersPanel;
+    }
+    if (panel === null) {
+      return needsConsent ? <ConsentCard /> : null;
+    }
+    return (
+      <OpenPanel {...{panel, controls, content, panelContent, viewport}} />
+    );
+  };
+
+  return (
+    <MapView
+      viewport={viewport}
+      overlay={overlay}
+      spots={content.spots}
+      selectedSpotId={panelContent.spot?.id}
+      markers={panelContent.markers}
+      movingMarker={phoneMarker}
+      boat={boat}
+      homePosition={homePosition}
+      shapeLayers={{
+        track: track?.shapes,
+        route: panelContent.shapes ?? content.missionShapes,
+        approach,
+      }}
+      legend={
+        hasLegend &&
+        legendScale && (
+          <MapLegend kind={overlay?.kind ?? 'depth'} scale={legendScale} />
+        )
+      }
+      footerInsets={frame.footerInsets}
+      placeholder={renderPlaceholder()}
+      hasDoubleTap={!isDrafting}
+      onSpotPress={controls.selectSpot}
+      onHomePress={selectHome}
+      onPress={position =>
+        panel?.type === 'spot' || panel?.type === 'route'
+          ? controls.setPanel(null)
+          : controls.selectPosition(position)
+      }
+      onLongPress={isDrafting ? controls.selectPosition : addSpot}>
+      {isDrafting && <Crosshair viewport={viewport} />}
+      <MapChrome
+        frame={frame}
+        waterChip={waterChip}
+        notices={
+          <>
+            {scanName && (
+              <MapChip
+                icon="chart-timeline-variant"
+                label={scanName}
+                trailingIcon="close"
+                accessibilityLabel={t('map.water.hideTrack', {name: scanName})}
+                onPress={() => selectScan(null)}
+              />
+            )}
+            <MapNotice depthMap={depthMap} />
+            {content.selection.hasPanButtons && (
+              <PanButtons viewport={viewport} />
+            )}
+          </>
+        }
+        buttons={
+          <MapButtons
+            viewport={viewport}
+            isCompact={hasPanel && !frame.isWide}
+            hasFooter={frame.footerInsets !== null}
+            onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
+          />
+        }
+        tools={<MapTools controls={controls} />}
+        panel={renderPanel()}
+      />
+      {!frame.isWide && layersPanel}
+    </MapView>
+  );
+}

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../../stylesheets';
+import type {IconName} from '../../generic/display/Icon';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {useSettings} from '../../generic/hooks/useSettings';
+import {MapChip} from './MapChip';
+import {
+  createRouteEditorPanel,
+  createSurveyPanel,
+  type MapPanel,
+} from './mapPanel';
+import {useAutopilotBoat} from './useAutopilotBoat';
+import type {MapPanelControls} from './useMapPanel';
+
+interface MapToolsProps {
+  controls: MapPanelControls;
+}
+
+/** Add spot, and the two tools that need Autopilot. A locked one leads to Activation. */
+export function MapTools({controls}: MapToolsProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isLandscape} = useLayout();
+  const boat = useAutopilotBoat();
+  const sonarMode = useSettings(settings => settings.sonarMode);
+
+  const renderTool = (
+    label: string,
+    icon: IconName,
+    createPanel: () => MapPanel,
+  ): ReactElement =>
+    boat?.access === 'locked' ? (
+      <MapChip
+        isStacked={!isLandscape}
+        icon="lock"
+        label={label}
+        accessibilityLabel={t('common.unlockFeature', {feature: label})}
+        onPress={() =>
+          navigation.navigate('Activation', {
+            deviceId: boat.device.id,
+            feature: 'autopilot',
+          })
+        }
+      />
+    ) : (
+      <MapChip
+        isStacked={!isLandscape}
+        icon={icon}
+        label={label}
+        onPress={() => controls.setPanel(createPanel())}
+      />
+    );
+
+  return (
+    <View style={styles.tools}>
+      <MapChip
+        isStacked={!isLandscape}
+        icon="map-marker-plus"
+        label={t('map.tools.spot')}
+        onPress={controls.selectCentre}
+      />
+      {boat &&
+        renderTool(t('map.tools.route'), 'map-marker-path', () =>
+          createRouteEditorPanel(null),
+        )}
+      {boat &&
+        sonarMode &&
+        renderTool(t('map.tools.survey'), 'radar', createSurveyPanel)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,72 @@
+import {useEffect, useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+
+import type {Insets} from '../../../models/mapCamera';
+import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
+import {useLayout} from '../../generic/hooks/useLayout';
+import {BUTTON_COLUMN_WIDTH_DP} from '../../map/view/CameraButtons';
+import {FOOTER_HEIGHT_DP, type FooterInsets} from '../../map/view/MapFooter';
+import type {MapViewport} from '../../map/view/MapViewport';
+
+export const SIDE_DOCK_WIDTH_DP = 352;
+/** How much of the window's height a low sheet covers above the tab bar. */
+const SHEET_HEIGHT_FRACTION = 0.44;
+const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
+/** With less of the map above a panel, the footer is hidden to leave room for the selection. */
+const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
+
+export interface MapFrame {
+  /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */
+  isWide: boolean;
+  isShort: boolean;
+  safeInsets: Insets;
+  /** The safe area less the dock, which holds the panel or the tools. */
+  controlInsets: Insets;
+  /** Null when the footer is hidden. */
+  footerInsets: FooterInsets | null;
+  onDockLayout(event: LayoutChangeEvent): void;
+}
+
+/** Divides the screen, and sets the viewport's insets to what the controls cover. */
+export function useMapFrame(
+  viewport: MapViewport,
+  {hasPanel, isLayersOpen}: {hasPanel: boolean; isLayersOpen: boolean},
+): MapFrame {
+  const {isLandscape: isWide, isShort, height} = useLayout();
+  const {top, left, right} = useSafeAreaInsets();
+  const [dockHeight, setDockHeight] = useState(CHIP_ROW_HEIGHT_DP);
+  const mapHeight = useStore(viewport.store, state => state.size?.height ?? 0);
+  // The header, where there is one, and the tab bar cover the other two edges.
+  const safeInsets = {top: isShort ? top : 0, left, right, bottom: 0};
+  const controlInsets = {
+    ...safeInsets,
+    left:
+      left + (isWide && (hasPanel || isLayersOpen) ? SIDE_DOCK_WIDTH_DP : 0),
+    bottom: isWide ? 0 : dockHeight,
+  };
+  const {top: controlsTop, ...footerInsets} = controlInsets;
+  const hasFooter =
+    isWide || !hasPanel || mapHeight - dockHeight >= MIN_HEIGHT_ABOVE_PANEL_DP;
+  const footerHeight = hasFooter ? FOOTER_HEIGHT_DP : 0;
+  // The user watches the map change while the layers sheet is open.
+  const sheetHeight =
+    isLayersOpen && !isWide ? height * SHEET_HEIGHT_FRACTION : 0;
+  useEffect(() => {
+    viewport.setLayout('insets', {
+      top: controlsTop + CHIP_ROW_HEIGHT_DP,
+      left: controlInsets.left,
+      right: controlInsets.right + BUTTON_COLUMN_WIDTH_DP,
+      bottom: Math.max(controlInsets.bottom + footerHeight, sheetHeight),
+    });
+  });
+  return {
+    isWide,
+    isShort,
+    safeInsets,
+    controlInsets,
+    footerInsets: hasFooter ? footerInsets : null,
+    onDockLayout: event => setDockHeight(event.nativeEvent.layout.height),
+  };
+}

@@ -1,0 +1,118 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getBounds} from '../../../models/geometry';
+import {
+  canSetPoint,
+  reducePointDraft,
+  type PointDraftAction,
+} from '../../../models/pointDraft';
+import type {Position} from '../../../models/position';
+import type {Spot} from '../../../models/spot';
+import {useConfirm} from '../../generic/overlays/useConfirm';
+import {useToast} from '../../generic/overlays/useToast';
+import type {MapViewport} from '../../map/view/MapViewport';
+import {useStableCallback} from '../../map/view/useStableCallback';
+import {getDraft, type MapPanel} from './mapPanel';
+import {useBackButton} from './useBackButton';
+
+export interface MapPanelControls {
+  panel: MapPanel | null;
+  setPanel(panel: MapPanel | null): void;
+  /** Asks before it discards marked points; false if the user keeps them. */
+  replacePanel(panel: MapPanel | null): Promise<boolean>;
+  /** The layer options cover `panel` and leave its draft intact. */
+  isLayersOpen: boolean;
+  setIsLayersOpen(isOpen: boolean): void;
+  editDraft(action: PointDraftAction): void;
+  selectPosition(position: Position): void;
+  /** The button equivalent of a tap. */
+  selectCentre(): void;
+  selectSpot(spot: Spot): void;
+  selectHome(homePosition: Position): void;
+}
+
+export function useMapPanel(viewport: MapViewport): MapPanelControls {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [panel, setPanel] = useState<MapPanel | null>(null);
+  const [isLayersOpen, setIsLayersOpen] = useState(false);
+  const draft = getDraft(panel);
+
+  useEffect(
+    () => viewport.setLayout('draftBounds', getBounds(draft?.points ?? [])),
+    [viewport, draft],
+  );
+
+  const replacePanel = async (nextPanel: MapPanel | null): Promise<boolean> => {
+    const isEdited =
+      draft && draft.history.length > 0 && draft.points.length > 0;
+    const canReplace =
+      !isEdited ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        message: t('map.draft.discardMessage'),
+        confirmLabel: t('common.discard'),
+        destructive: true,
+      }));
+    if (canReplace) {
+      setIsLayersOpen(false);
+      setPanel(nextPanel);
+    }
+    return canReplace;
+  };
+
+  const editDraft = useCallback((action: PointDraftAction) => {
+    setPanel(current =>
+      current && 'draft' in current
+        ? {...current, draft: reducePointDraft(current.draft, action)}
+        : current,
+    );
+  }, []);
+
+  /** While a tool is open, any selection marks a point instead of opening `card`. */
+  const handleSelection = (
+    {lat, lon}: Position,
+    card: MapPanel,
+    spotId: string | null = null,
+  ): void => {
+    setIsLayersOpen(false);
+    if (draft === null) {
+      viewport.setFocus({type: 'position', position: {lat, lon}});
+      setPanel(card);
+    } else if (canSetPoint(draft)) {
+      viewport.releaseFocus();
+      editDraft({type: 'setPoint', point: {lat, lon, spotId}});
+    } else {
+      showToast(t('map.draft.full', {max: draft.maxPointCount}));
+    }
+  };
+
+  const selectPosition = (position: Position): void =>
+    handleSelection(position, {type: 'point', position});
+
+  useBackButton(isLayersOpen || panel !== null, () =>
+    isLayersOpen ? setIsLayersOpen(false) : void replacePanel(null),
+  );
+
+  return {
+    panel,
+    setPanel,
+    replacePanel,
+    isLayersOpen,
+    setIsLayersOpen,
+    editDraft,
+    selectPosition,
+    selectCentre: () => {
+      const centre = viewport.getCentre();
+      if (centre) {
+        selectPosition(centre);
+      }
+    },
+    selectSpot: useStableCallback((spot: Spot) =>
+      handleSelection(spot, {type: 'spot', spotId: spot.id}, spot.id),
+    ),
+    selectHome: homePosition => handleSelection(homePosition, {type: 'home'}),
+  };
+}

@@ -1,0 +1,107 @@
+import type {ReactElement} from 'react';
+
+import type {PointDraft} from '../../../models/pointDraft';
+import type {Position} from '../../../models/position';
+import type {MapViewport} from '../../map/view/MapViewport';
+import {createRouteEditorPanel, type MapPanel} from '../overview/mapPanel';
+import type {MapScreenContent} from '../overview/useMapContent';
+import type {MapPanelControls} from '../overview/useMapPanel';
+import type {PanelContent} from '../overview/usePanelContent';
+import type {DraftProps} from './DraftPoints';
+import {HomeCard} from './HomeCard';
+import {PointCard} from './PointCard';
+import {RouteCard} from './RouteCard';
+import {RouteEditor} from './RouteEditor';
+import {SpotCard} from './SpotCard';
+import {SurveyEditor} from './SurveyEditor';
+
+interface OpenPanelProps {
+  panel: MapPanel;
+  controls: MapPanelControls;
+  content: MapScreenContent;
+  panelContent: PanelContent;
+  viewport: MapViewport;
+}
+
+/** Connects the open card or tool to the map. */
+export function OpenPanel({
+  panel,
+  controls,
+  content,
+  panelContent: {route, spot, survey},
+  viewport,
+}: OpenPanelProps): ReactElement | null {
+  const {setPanel} = controls;
+  const closePanel = (): void => void controls.replacePanel(null);
+  const showMission = (points: readonly Position[]): void => {
+    const start = content.boat ? [content.boat.marker.position] : [];
+    setPanel(null);
+    viewport.fitPositions([...start, ...points]);
+  };
+  const getDraftProps = (draft: PointDraft): DraftProps => ({
+    draft,
+    onEdit: controls.editDraft,
+    onPlaceAtCrosshair: controls.selectCentre,
+  });
+
+  switch (panel.type) {
+    case 'spot':
+      return (
+        spot && (
+          <SpotCard
+            spot={spot}
+            mapDepthM={content.depthMap.getDepth(spot)?.depthM ?? null}
+            onClose={closePanel}
+          />
+        )
+      );
+    case 'point':
+      return (
+        <PointCard
+          position={panel.position}
+          depthMap={content.depthMap}
+          onClose={closePanel}
+        />
+      );
+    case 'home':
+      return <HomeCard onClose={closePanel} />;
+    case 'route':
+      return (
+        route && (
+          <RouteCard
+            route={route}
+            onEdit={() => setPanel(createRouteEditorPanel(route))}
+            onStarted={() => showMission(route.waypoints)}
+            onClose={closePanel}
+          />
+        )
+      );
+    case 'routeEditor':
+      return (
+        <RouteEditor
+          {...getDraftProps(panel.draft)}
+          route={panel.route}
+          waterId={content.water?.id ?? null}
+          onShowRoute={({id, waypoints}) => {
+            setPanel({type: 'route', routeId: id});
+            viewport.fitPositions(waypoints);
+          }}
+          onClose={closePanel}
+        />
+      );
+    case 'survey':
+      return (
+        survey && (
+          <SurveyEditor
+            {...getDraftProps(panel.draft)}
+            survey={survey}
+            spacingM={panel.spacingM}
+            hasWater={content.water !== null}
+            onSpacingChange={spacingM => setPanel({...panel, spacingM})}
+            onStarted={() => showMission(panel.draft.points)}
+            onClose={closePanel}
+          />
+        )
+      );
+  }
+}

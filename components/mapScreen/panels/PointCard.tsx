@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Position} from '../../../models/position';
+import {Button} from '../../generic/buttons/Button';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useSettings} from '../../generic/hooks/useSettings';
+import {useAddSpot} from '../../map/content/useAddSpot';
+import type {DepthMapView} from '../../queries/useDepthMap';
+import {PanelCard} from './PanelCard';
+import {useHomeStats} from './useHomeStats';
+import {useMoveHome} from './useMoveHome';
+
+const HARDNESS_NAMES = ['soft', 'medium', 'hard'] as const;
+
+function getHardnessName(hardness: number): (typeof HARDNESS_NAMES)[number] {
+  const {length} = HARDNESS_NAMES;
+  return HARDNESS_NAMES[Math.min(length - 1, Math.floor(hardness * length))];
+}
+
+interface PointCardProps {
+  position: Position;
+  depthMap: DepthMapView;
+  onClose(): void;
+}
+
+/** The map's data at a tapped position. */
+export function PointCard({
+  position,
+  depthMap,
+  onClose,
+}: PointCardProps): ReactElement {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const addSpot = useAddSpot(depthMap);
+  const moveHome = useMoveHome(onClose);
+  const sonarMode = useSettings(settings => settings.sonarMode);
+  const homeStats = useHomeStats(position);
+
+  const hasDepths = sonarMode && depthMap.map !== null;
+  const depthM = depthMap.getDepth(position)?.depthM ?? null;
+  const hardness = hasDepths ? depthMap.getHardness(position) : null;
+  const reading =
+    depthM === null
+      ? t('map.card.notSurveyed')
+      : t('map.card.depthReading', {depth: formatter.formatDepth(depthM)});
+  const stats = [...homeStats];
+  if (hardness !== null) {
+    stats.unshift({
+      label: t('map.card.bottom'),
+      value: t(`map.card.hardness.${getHardnessName(hardness)}`),
+    });
+  }
+
+  return (
+    <PanelCard
+      title={hasDepths ? reading : t('map.markers.point')}
+      subtitle={formatter.formatCoordinates(position)}
+      onClose={onClose}>
+      {stats.length > 0 && <StatRow stats={stats} />}
+      <ButtonRow>
+        {homeStats.length > 0 && (
+          <Button
+            variant="secondary"
+            label={t('map.home.moveHere')}
+            onPress={() => moveHome(position)}
+          />
+        )}
+        <Button
+          icon="map-marker-plus"
+          label={t('map.card.saveSpot')}
+          onPress={() => {
+            onClose();
+            addSpot(position);
+          }}
+        />
+      </ButtonRow>
+    </PanelCard>
+  );
+}

@@ -1,0 +1,52 @@
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
+
+import type {MapDepth} from '../../models/depthMap';
+import type {Position} from '../../models/position';
+import {
+  type DepthMapState,
+  INITIAL_STATE,
+} from '../../services/depthMap/WaterDepthMap';
+import {useServices} from '../generic/hooks/useServices';
+
+const NO_WATER_STATE: DepthMapState = {
+  ...INITIAL_STATE,
+  status: 'ready',
+  progress: 1,
+};
+
+export interface DepthMapView extends DepthMapState {
+  /** Null where the map is unpainted. */
+  getDepth(position: Position): MapDepth | null;
+  getHardness(position: Position): number | null;
+  /** Builds the map again after a failure. */
+  retry(): void;
+}
+
+/** A water's depth map, kept up to date while the component is mounted. */
+export function useDepthMap(waterId: string | null): DepthMapView {
+  const {depthMaps} = useServices();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const handle = waterId === null ? null : depthMaps.acquire(waterId);
+      const unsubscribe = handle?.store.subscribe(onChange);
+      return () => {
+        unsubscribe?.();
+        handle?.release();
+      };
+    },
+    [depthMaps, waterId],
+  );
+  const state = useSyncExternalStore(subscribe, () =>
+    waterId === null ? NO_WATER_STATE : depthMaps.getState(waterId),
+  );
+
+  return useMemo(() => {
+    const waterMap = waterId === null ? undefined : depthMaps.find(waterId);
+    return {
+      ...state,
+      getDepth: position => waterMap?.getDepth(position) ?? null,
+      getHardness: position => waterMap?.getHardness(position) ?? null,
+      retry: () => void waterMap?.reloadScans(),
+    };
+  }, [depthMaps, state, waterId]);
+}

@@ -1,0 +1,96 @@
+import type {FileAdapter} from '../../../adapters/storage';
+import {estimateHardness} from '../../../models/hardness';
+import type {Scan} from '../../../models/scan';
+import type {SonarFrame} from '../../../models/sonarFrame';
+import type {Soundings} from '../../../models/soundings';
+import {getIndexPath} from './scanFiles';
+import {
+  decodeSoundings,
+  encodeIndexEntries,
+  encodeRecord,
+  FRAME_FILE_HEADER,
+  HEADER_BYTES,
+  INDEX_FILE_HEADER,
+} from './scanFormat';
+import {ScanSummarizer, type ScanSummary} from './ScanSummarizer';
+
+function concatenateRecords(records: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(
+    records.reduce((length, record) => length + record.length, 0),
+  );
+  let offset = 0;
+  for (const record of records) {
+    bytes.set(record, offset);
+    offset += record.length;
+  }
+  return bytes;
+}
+
+/** Creates a scan's frame file and index, and appends to them. */
+export class ScanWriter {
+  private readonly summarizer = new ScanSummarizer();
+  private pendingRecords: Uint8Array[] = [];
+  private lastFlush: Promise<unknown> | null = null;
+  private fileSize = HEADER_BYTES;
+  private previousFrameTime: number | null = null;
+  private timeMs = 0;
+  private hasEcho = false;
+
+  constructor(
+    private readonly files: FileAdapter,
+    readonly filePath: string,
+  ) {}
+
+  /** From the first to the last appended frame. */
+  get durationMs(): number {
+    return this.timeMs;
+  }
+
+  /** Buffers `frame` until the next `flush`. Stored times start at 0 and ignore backward steps of `frame.t`. */
+  append(frame: SonarFrame, hardness = estimateHardness(frame)): void {
+    this.timeMs += Math.max(0, frame.t - (this.previousFrameTime ?? frame.t));
+    this.previousFrameTime = frame.t;
+    this.hasEcho ||= frame.echo.length > 0;
+    this.pendingRecords.push(
+      encodeRecord({...frame, t: this.timeMs, hardness}),
+    );
+  }
+
+  /**
+   * Writes the buffered frames and resolves with their soundings.
+   * A failed write can leave a partial record, so every later flush rejects with the same error.
+   */
+  flush(): Promise<Soundings> {
+    const records = this.pendingRecords;
+    this.pendingRecords = [];
+    const flush = (this.lastFlush ?? this.writeHeaders()).then(() =>
+      this.writeRecords(records),
+    );
+    this.lastFlush = flush;
+    return flush;
+  }
+
+  /** The `Scan` fields for the frames flushed so far. */
+  getSummary(): ScanSummary & Pick<Scan, 'hasEcho'> {
+    return {...this.summarizer.getSummary(), hasEcho: this.hasEcho};
+  }
+
+  private async writeHeaders(): Promise<void> {
+    await this.files.write(this.filePath, FRAME_FILE_HEADER);
+    await this.files.write(getIndexPath(this.filePath), INDEX_FILE_HEADER);
+  }
+
+  private async writeRecords(records: Uint8Array[]): Promise<Soundings> {
+    const entries = encodeIndexEntries(records, this.fileSize);
+    if (records.length > 0) {
+      const bytes = concatenateRecords(records);
+      // Frames go first: the index can be rebuilt from them.
+      await this.files.append(this.filePath, bytes);
+      await this.files.append(getIndexPath(this.filePath), entries);
+      this.fileSize += bytes.length;
+    }
+    const soundings = decodeSoundings(entries);
+    this.summarizer.add(soundings);
+    return soundings;
+  }
+}
