@@ -4,7 +4,7 @@ import {
   type Finding,
   type FindingCode,
 } from '../../../models/boatCheck';
-import {FAILSAFE_ENABLE} from '../constants';
+import {FAILSAFE_ENABLE, MISSION_DONE_BEHAVIOR} from '../constants';
 import {RADIO_KEEP_ALIVE_INTERVAL_MS} from '../ManualControl';
 import type {Parameters} from '../Parameters';
 import type {VehicleChannel} from '../VehicleChannel';
@@ -80,6 +80,8 @@ export class BoatCheck {
     for (const [name, value] of Object.entries(correction)) {
       if (name === 'FS_THR_ENABLE' && value === FAILSAFE_ENABLE.OFF) {
         await this.clearRadioFailsafe();
+      } else if (name === 'FRAME_CLASS') {
+        await this.storeMissionDoneBehavior();
       }
       await this.parameters.write(name, value);
     }
@@ -92,6 +94,15 @@ export class BoatCheck {
   private async clearRadioFailsafe(): Promise<void> {
     await this.parameters.write('FS_THR_ENABLE', FAILSAFE_ENABLE.ON);
     await this.channel.wait(4 * RADIO_KEEP_ALIVE_INTERVAL_MS);
+  }
+
+  /** At the next boot, a boat's default for MIS_DONE_BEHAVE becomes LOITER. ArduPilot stores a value only when it changes. */
+  private async storeMissionDoneBehavior(): Promise<void> {
+    const {HOLD, LOITER} = MISSION_DONE_BEHAVIOR;
+    if (this.parameters.get('MIS_DONE_BEHAVE') === HOLD) {
+      await this.parameters.write('MIS_DONE_BEHAVE', LOITER);
+      await this.parameters.write('MIS_DONE_BEHAVE', HOLD);
+    }
   }
 
   private getParameterNames(): string[] {

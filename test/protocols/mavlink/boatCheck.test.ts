@@ -226,6 +226,14 @@ describe('reboot', () => {
     expect((await fixture.connectBoat()).status.batteryV[0]).toBe(12.4);
   });
 
+  test('it does not make a corrected frame class loiter after missions', async () => {
+    fixture.configure({parameters: {FRAME_CLASS: 1}});
+    const boat = await fixture.connectBoat();
+    await correctAll(boat);
+    await boat.send(REBOOT);
+    expect(boat.rover.parameters.get('MIS_DONE_BEHAVE')).toBe(0);
+  });
+
   test('a new link finds that it is still pending', async () => {
     fixture.configure({parameters: {BATT_MONITOR: 0}});
     const firstBoat = await fixture.connectBoat();

@@ -97,6 +97,8 @@ export class RoverParameters extends Map<string, number> {
   /** The firmware is 4.6, which has other names on the link. */
   isLegacy = false;
   private readonly valuesAtBoot = new Map<string, number>();
+  /** The firmware stores a parameter only when a write changes it; the others follow their defaults. */
+  private readonly storedNames = new Set<string>();
 
   /** Takes effect at once, as if followed by a reboot. */
   setAll(values: ParameterValues): void {
@@ -119,13 +121,20 @@ export class RoverParameters extends Map<string, number> {
     if (BOOT_PARAMETERS.includes(name)) {
       this.valuesAtBoot.set(name, this.getActive(name));
     }
-    if (this.has(name)) {
+    if (this.has(name) && this.get(name) !== value / scale) {
       this.set(name, value / scale);
+      this.storedNames.add(name);
     }
   }
 
   reboot(): void {
     this.valuesAtBoot.clear();
+    const hasBecomeBoat =
+      this.storedNames.has('FRAME_CLASS') && this.get('FRAME_CLASS') === 2;
+    // A boat's default is to loiter after a mission.
+    if (hasBecomeBoat && !this.storedNames.has('MIS_DONE_BEHAVE')) {
+      this.set('MIS_DONE_BEHAVE', 1);
+    }
   }
 
   /** The name is empty for a parameter that this version lacks. */
