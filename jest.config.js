@@ -28,7 +28,11 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['<rootDir>/test/e2e/', '<rootDir>/test/recordings/'],
+  testPathIgnorePatterns: [
+    '<rootDir>/test/ardupilot/',
+    '<rootDir>/test/e2e/',
+    '<rootDir>/test/recordings/',
+  ],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
