@@ -24,7 +24,7 @@ type AlertCause =
   | {kind: 'noFix'}
   | {kind: 'tripEnd'; outcome: TripOutcome}
   | {kind: 'surveyEnd'; passes: SurveyPass[]}
-  | {kind: 'homeUnconfirmed'; distanceM: number};
+  | {kind: 'homeUnconfirmed'; distanceM: number; hasLeftLaunch: boolean};
 
 export type Alert = AlertCause & {
   severity: AlertSeverity;

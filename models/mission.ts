@@ -1,13 +1,25 @@
 import {z} from 'zod';
 
 import type {MissionWaypoint} from './deviceCommand';
-import {getDistanceM, getPathLengthM} from './geometry';
+import {
+  createProjection,
+  findNearestOnSegment,
+  getDistanceM,
+  getPathLengthM,
+} from './geometry';
 import {clamp} from './math';
-import {type Position, positionSchema} from './position';
+import {
+  type OptionalPosition,
+  type Position,
+  positionSchema,
+  toPosition,
+} from './position';
 import {surveyPassSchema} from './surveyCoverage';
 
 /** A mission needs more than this; Return is exempt. */
 export const MIN_MISSION_BATTERY_PCT = 20;
+/** From farther away, the straight line to the next waypoint is a path that nobody has checked. */
+const MAX_RESUME_OFFSET_M = 15;
 /** Below this the boat is turning or drifting, and its speed predicts nothing. */
 const MIN_CRUISE_SPEED_MPS = 0.3;
 
@@ -66,6 +78,8 @@ export type MissionBlocker =
   | 'invalidRoute'
   | 'tooManyWaypoints'
   | 'tooFar'
+  /** A failsafe or the joystick has taken the boat away from its leg. */
+  | 'offPath'
   /** The boat has left the start of a Return path that was planned earlier. */
   | 'boatMoved';
 
@@ -87,6 +101,25 @@ export interface MissionProgress {
 
 export function toMissionWaypoint({lat, lon}: Position): MissionWaypoint {
   return {lat, lon, hopperIndex: null};
+}
+
+/** True too when the position or the current leg is not known; false for a mission without known waypoints. */
+export function isOffPath(
+  waypoints: readonly Position[],
+  boat: OptionalPosition & {waypointIndex: number | null},
+): boolean {
+  const position = toPosition(boat);
+  if (!position || waypoints.length < 2 || boat.waypointIndex === null) {
+    return waypoints.length >= 2;
+  }
+  const {project} = createProjection(position);
+  const index = clamp(boat.waypointIndex, 1, waypoints.length - 1);
+  const {x, y} = findNearestOnSegment(
+    project(position),
+    project(waypoints[index - 1]),
+    project(waypoints[index]),
+  );
+  return Math.hypot(x, y) > MAX_RESUME_OFFSET_M;
 }
 
 /** Returns null when the waypoints are not known, or the boat is not following them, as under a failsafe. */

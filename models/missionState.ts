@@ -92,3 +92,12 @@ export function createMissionState(deviceId: string): MissionState {
 export function isOnMission(state: MissionState): state is OpenMissionState {
   return state.mission !== null && !state.isDismissed;
 }
+
+/** True when the failsafe of an idle boat can set it in motion. */
+export function mayMoveWithoutLink({failsafe, status}: MissionState): boolean {
+  return (
+    failsafe === 'return' ||
+    failsafe === 'positionHold' ||
+    (failsafe === 'unknown' && status?.armed === true)
+  );
+}

@@ -3,6 +3,7 @@ import {type BoatStatus, isUnderWay} from './boatStatus';
 import {computeProgress, type Mission, UNKNOWN_MISSION} from './mission';
 import {
   createMissionState,
+  mayMoveWithoutLink,
   type MissionEnd,
   type MissionEvent,
   type MissionPhase,
@@ -160,12 +161,7 @@ function closeLink(previous: MissionState): MissionState {
       release: state.release === 'pending' ? 'unconfirmed' : state.release,
     };
   }
-  // The failsafe of an idle boat can set it in motion.
-  const mayMove =
-    state.failsafe === 'return' ||
-    state.failsafe === 'positionHold' ||
-    (state.failsafe === 'unknown' && previous.status?.armed);
-  return mayMove
+  return mayMoveWithoutLink(previous)
     ? {...state, mission: UNKNOWN_MISSION, phase: 'checking'}
     : state;
 }

@@ -6,6 +6,8 @@ import {type Position, positionSchema} from './position';
 
 /** A boat leaves its line by up to 2.5 m, and its fix adds to that. */
 const MAX_OFFSET_M = 5;
+/** Between closely spaced passes, a sounding this near to both counts for both. */
+const SHARED_OFFSET_M = 1.8;
 /** A pass with a longer stretch without soundings was missed. A 1 Hz sounder leaves 2 m. */
 const MAX_GAP_M = 8;
 
@@ -17,7 +19,7 @@ export const surveyPassSchema = z.object({
 
 export type SurveyPass = z.infer<typeof surveyPassSchema>;
 
-/** Collects where soundings lie along each pass. A sounding counts for its nearest pass only. */
+/** Collects where soundings lie along each pass. */
 export class SurveyCoverage {
   private readonly project: (position: Position) => Point;
   private readonly lines: {
@@ -49,13 +51,12 @@ export class SurveyCoverage {
       return {distancesM, lengthM, alongM, offsetM};
     });
     const nearest = least(matches, ({offsetM}) => offsetM);
-    if (
-      nearest &&
-      nearest.offsetM <= MAX_OFFSET_M &&
-      nearest.alongM >= 0 &&
-      nearest.alongM <= nearest.lengthM
-    ) {
-      nearest.distancesM.push(nearest.alongM);
+    for (const match of matches) {
+      const {alongM, distancesM, lengthM, offsetM} = match;
+      const maxOffsetM = match === nearest ? MAX_OFFSET_M : SHARED_OFFSET_M;
+      if (offsetM <= maxOffsetM && alongM >= 0 && alongM <= lengthM) {
+        distancesM.push(alongM);
+      }
     }
   }
 

@@ -57,7 +57,10 @@ export function extendTrail(trail: Position[], position: Position): Position[] {
 }
 
 /** Drops the start of the trail when Home has been moved to a later point on it. */
-function trimTrail(trail: Position[], homePosition: Position): Position[] {
+export function trimTrail(
+  trail: Position[],
+  homePosition: Position,
+): Position[] {
   const nearestIndex = minIndex(trail, point =>
     getDistanceM(point, homePosition),
   );

@@ -2,7 +2,6 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Alert} from '../../models/alert';
-import {getFreshPosition} from '../../services/connection/selectors';
 import {getOutcomeText} from '../autopilot/missionText';
 import {useTripSheetStore} from '../autopilot/tripSheetStore';
 import {useFormatter} from '../generic/hooks/useFormatter';
@@ -23,7 +22,7 @@ export interface AlertContent {
 export function useAlertContent(): (alert: Alert) => AlertContent {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {alerts, connections, home} = useServices();
+  const {alerts, home} = useServices();
   const sheetStore = useTripSheetStore();
   const showToast = useToast();
   return useCallback(
@@ -41,10 +40,11 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
           },
         ],
       });
-      const moveHome = (): void =>
-        getFreshPosition(connections.store.getState().boat)
-          ? home.moveToBoat()
-          : showToast(t('autopilot.blockers.noFix'));
+      const moveHome = (): void => {
+        if (!home.moveToLaunch()) {
+          showToast(t('autopilot.blockers.noFix'));
+        }
+      };
 
       switch (alert.kind) {
         case 'lowBattery':
@@ -80,7 +80,12 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
             }),
             actions: [
               {label: t('autopilot.home.keep'), onPress: () => home.confirm()},
-              {label: t('autopilot.home.move'), onPress: moveHome},
+              {
+                label: t(
+                  `autopilot.home.${alert.hasLeftLaunch ? 'moveToLaunch' : 'move'}`,
+                ),
+                onPress: moveHome,
+              },
             ],
           };
         case 'recordingWithoutPosition':
@@ -95,6 +100,6 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
         }
       }
     },
-    [alerts, connections, formatter, home, sheetStore, showToast, t],
+    [alerts, formatter, home, sheetStore, showToast, t],
   );
 }

@@ -5,7 +5,8 @@ import {useStore} from 'zustand';
 
 import {isOnMission, type OpenMissionState} from '../../models/missionState';
 import {SPACING} from '../../stylesheets';
-import {useConnection} from '../devices/useDevice';
+import {useConnectionActions} from '../devices/useConnectionActions';
+import {useConnection, useDevice} from '../devices/useDevice';
 import {useServices} from '../generic/hooks/useServices';
 import {useConfirm} from '../generic/overlays/useConfirm';
 import {BarButton} from './BarButton';
@@ -79,11 +80,12 @@ function PauseButton({isPaused}: {isPaused: boolean}): ReactElement {
 
 function ReconnectButton({deviceId}: {deviceId: string}): ReactElement {
   const {t} = useTranslation();
-  const {autopilot} = useServices();
+  const {connect} = useConnectionActions();
+  const device = useDevice(deviceId);
   return (
     <BarButton
       label={t('autopilot.reconnect')}
-      onPress={() => autopilot.reconnect(deviceId)}
+      onPress={() => device && connect(device)}
     />
   );
 }

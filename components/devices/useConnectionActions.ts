@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Device, DeviceKind} from '../../models/device';
+import {mayMoveWithoutLink} from '../../models/missionState';
 import {useServices} from '../generic/hooks/useServices';
 import {useConfirm} from '../generic/overlays/useConfirm';
 
 interface ConnectionActions {
-  /** Resolves to false if the connected device of `kind` is at work and the user wants to keep it. */
+  /** Resolves to false if `device` is at work and the user wants to keep it. */
+  confirmDisconnect(device: Device): Promise<boolean>;
+  /** The same for the connected device of `kind`. */
   confirmInterruption(kind: DeviceKind): Promise<boolean>;
   connect(device: Device): Promise<void>;
   disconnect(kind: DeviceKind): Promise<void>;
@@ -14,24 +17,32 @@ interface ConnectionActions {
 /** Connects and disconnects saved devices, asking first when that cuts off an operation. */
 export function useConnectionActions(): ConnectionActions {
   const {t} = useTranslation();
-  const {connections, getActiveOperation} = useServices();
+  const {autopilot, connections, getActiveOperation} = useServices();
   const confirm = useConfirm();
+
+  async function confirmDisconnect({id, name}: Device): Promise<boolean> {
+    const state = autopilot.getMissionState(id);
+    const reason =
+      getActiveOperation(id) ??
+      (state.status && mayMoveWithoutLink(state) ? 'failsafe' : null);
+    return (
+      !reason ||
+      confirm({
+        title: t('devices.interruption.title', {name}),
+        message: t(`devices.interruption.${reason}`),
+        confirmLabel: t('devices.disconnect'),
+        destructive: true,
+      })
+    );
+  }
 
   async function confirmInterruption(kind: DeviceKind): Promise<boolean> {
     const connection = connections.store.getState()[kind];
-    const operation = connection && getActiveOperation(connection.device.id);
-    if (!operation) {
-      return true;
-    }
-    return confirm({
-      title: t('devices.interruption.title', {name: connection.device.name}),
-      message: t(`devices.interruption.${operation}`),
-      confirmLabel: t('devices.disconnect'),
-      destructive: true,
-    });
+    return !connection || confirmDisconnect(connection.device);
   }
 
   return {
+    confirmDisconnect,
     confirmInterruption,
     connect: async device => {
       const current = connections.store.getState()[device.kind];

@@ -4,7 +4,7 @@ import {areTripsBlocked} from '../../models/boatCheck';
 import {CommandError, isUnanswered} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
 import {logEvent, logWarning} from '../../models/log';
-import {type Mission, MissionError} from '../../models/mission';
+import {isOffPath, type Mission, MissionError} from '../../models/mission';
 import {
   createMissionState,
   isOnMission,
@@ -12,6 +12,7 @@ import {
   type MissionEvent,
   type MissionState,
 } from '../../models/missionState';
+import {toPosition} from '../../models/position';
 import {reduceMission} from '../../models/reduceMission';
 import type {DeviceServices} from '../connection';
 import {isConnected} from '../connection/selectors';
@@ -144,18 +145,20 @@ export class AutopilotService {
     if (mission?.kind !== 'return' && areTripsBlocked(boat?.status)) {
       throw new MissionError('unsafeSettings');
     }
+    if (mission && boat?.status && isOffPath(mission.waypoints, boat.status)) {
+      throw new MissionError(toPosition(boat.status) ? 'offPath' : 'noFix');
+    }
     await this.sendTransition('resume', 'running');
   }
 
   /** Works without a link too: the app connects that boat, and abort is its first command. */
   stop(deviceId = this.getCurrentBoatId()): void {
     this.dispatch({type: 'stopRequested'}, deviceId);
-    const {stop} = this.getMissionState();
-    // The current boat keeps the link for its own Stop; `rotateStopDelivery` then passes it on.
-    if (
-      this.getMissionState(deviceId).stop &&
-      (!stop || deviceId === this.getCurrentBoatId())
-    ) {
+    // A linked boat keeps the link until it has confirmed its own Stop; `shareBoatLink` then passes it on.
+    const isLinkBusy =
+      this.getMissionState().stop &&
+      isConnected(this.dependencies.connections.store.getState().boat);
+    if (this.getMissionState(deviceId).stop && !isLinkBusy) {
       this.reconnect(deviceId);
     }
   }

@@ -12,16 +12,21 @@ import {
   type Home,
 } from '../../models/home';
 import {toPosition, type Position} from '../../models/position';
-import {extendTrail} from '../../models/trail';
+import {extendTrail, trimTrail} from '../../models/trail';
 import {StoredValue} from '../common/StoredValue';
 import type {DeviceServices} from '../connection';
 import {getFreshPosition} from '../connection/selectors';
 import type {CoreServices} from '../core';
+import type {DrivingService} from './DrivingService';
 
 const TRAIL_SAVE_INTERVAL_MS = 5000;
 /** After a longer time without a fix, the boat may have been taken to another swim. */
 const MAX_FIX_INTERRUPTION_MS = 10 * 60 * 1000;
 const CONFIRMATION_ALERT = {kind: 'homeUnconfirmed'} as const;
+
+interface Dependencies extends CoreServices, DeviceServices {
+  driving: DrivingService;
+}
 
 interface HomeState {
   homePosition: Position | null;
@@ -44,12 +49,14 @@ export class HomeService {
   private deviceId: string | null = null;
   /** Epoch milliseconds, because `performance.now()` stands still while the phone sleeps. Null forces a check of Home. */
   private lastFixAtMs: number | null = null;
+  /** Set when the angler drives off, which can be before the first position and before answering the question. */
+  private launch: {position: Position | null} | null = null;
   private lastSaveTimeMs = -Infinity;
   /** The boats that were under way before they had a Home, whose position is therefore no Home. */
   private readonly departedDeviceIds = new Set<string>();
 
-  constructor(private readonly dependencies: CoreServices & DeviceServices) {
-    const {adapters, connections, disposer} = dependencies;
+  constructor(private readonly dependencies: Dependencies) {
+    const {adapters, connections, disposer, driving} = dependencies;
     this.storedHomes = new StoredValue(
       adapters.keyValue,
       'homes',
@@ -64,6 +71,9 @@ export class HomeService {
         this.selectBoat(boat.device.id);
         if (!isReconnection) {
           this.lastFixAtMs = null;
+        }
+        if (this.store.getState().isConfirmed) {
+          this.launch = null;
         }
       }),
     );
@@ -80,6 +90,14 @@ export class HomeService {
         // The next connection asks again.
         if (kind === 'boat' && reason === 'user') {
           this.publishHome();
+        }
+      }),
+    );
+    disposer.add(
+      driving.store.subscribe(({isDriving}) => {
+        if (isDriving) {
+          const {boat} = connections.store.getState();
+          this.launch ??= {position: getFreshPosition(boat)};
         }
       }),
     );
@@ -134,6 +152,18 @@ export class HomeService {
     if (position) {
       this.setHome(position, [position]);
     }
+  }
+
+  /** Moves Home to where the angler drove off, or else to the boat. False without a position for that. */
+  moveToLaunch(): boolean {
+    const {boat} = this.dependencies.connections.store.getState();
+    const position = this.launch
+      ? (this.launch.position ?? boat?.trackOrigin)
+      : getFreshPosition(boat);
+    if (position) {
+      this.setHome(position, trimTrail(this.store.getState().trail, position));
+    }
+    return Boolean(position);
   }
 
   confirm(): void {
@@ -201,6 +231,7 @@ export class HomeService {
       ...CONFIRMATION_ALERT,
       severity: 'warning',
       distanceM: Math.round(distanceM),
+      hasLeftLaunch: this.launch !== null,
     });
   }
 

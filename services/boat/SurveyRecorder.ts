@@ -33,7 +33,8 @@ export class SurveyRecorder {
     );
     disposer.add(
       autopilot.onMissionEnd(end => {
-        if (end.outcome === 'arrived' && end.mission.passes) {
+        const hasRun = end.outcome === 'arrived' || end.scanIds.length > 0;
+        if (hasRun && end.mission.passes) {
           this.reportCoverage(end.mission.passes, end);
         }
       }),

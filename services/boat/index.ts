@@ -12,7 +12,7 @@ import {MissionService} from './MissionService';
 import {monitorBatteries} from './monitorBatteries';
 import {raiseBoatAlerts} from './raiseBoatAlerts';
 import {reportTripEnds} from './reportTripEnds';
-import {rotateStopDelivery} from './rotateStopDelivery';
+import {shareBoatLink} from './shareBoatLink';
 import {sendHomeToBoat} from './sendHomeToBoat';
 import {SurveyRecorder} from './SurveyRecorder';
 
@@ -30,15 +30,15 @@ export function createBoatServices(
 ): BoatServices {
   const {connections, sonar} = dependencies;
   const autopilot = new AutopilotService(dependencies);
-  const home = new HomeService(dependencies);
   const driving = new DrivingService({...dependencies, autopilot});
+  const home = new HomeService({...dependencies, driving});
   const boatControls = new BoatControlService({connections, driving});
   const withBoat = {...dependencies, autopilot, driving, home};
   new SurveyRecorder(withBoat);
   keepAwakeUnderWay(withBoat);
   raiseBoatAlerts(withBoat);
   reportTripEnds(withBoat);
-  rotateStopDelivery(withBoat);
+  shareBoatLink(withBoat);
   sendHomeToBoat(withBoat);
   monitorBatteries(dependencies);
   return {

@@ -1,5 +1,5 @@
 import {getLowestBatteryPct, isBatteryLow} from '../../models/battery';
-import type {Device} from '../../models/device';
+import type {Device, DeviceKind} from '../../models/device';
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
 
@@ -9,6 +9,8 @@ const LOW_BATTERY_DURATION_MS = 5000;
 const RECOVERED_BATTERY_PCT = 20;
 /** A flat pack recovers a little at rest; only a changed or charged one reaches this level. */
 const CHANGED_BATTERY_PCT = 50;
+/** A change of pack also cuts the link, so less is enough at the start of a new one. */
+const RECONNECTED_BATTERY_PCT = 30;
 
 /** Raises one alert per battery, for the boat and for a standalone sonar. */
 export function monitorBatteries({
@@ -17,10 +19,14 @@ export function monitorBatteries({
   disposer,
 }: CoreServices & DeviceServices): void {
   const lowSinceMsByDeviceId = new Map<string, number>();
+  const newLinkKinds = new Set<DeviceKind>();
 
   function handleLevel({id, kind, name}: Device, percentage: number): void {
     const key = {kind: 'lowBattery', deviceId: id} as const;
-    if (percentage >= CHANGED_BATTERY_PCT) {
+    const isNewLink = newLinkKinds.delete(kind);
+    if (
+      percentage >= (isNewLink ? RECONNECTED_BATTERY_PCT : CHANGED_BATTERY_PCT)
+    ) {
       alerts.clear(key);
     }
     if (percentage >= RECOVERED_BATTERY_PCT) {
@@ -37,6 +43,7 @@ export function monitorBatteries({
     }
   }
 
+  disposer.add(connections.onConnected(({kind}) => newLinkKinds.add(kind)));
   disposer.add(
     connections.onStatus(({kind, status}) => {
       const device = connections.store.getState()[kind]?.device;

@@ -34,3 +34,7 @@ it('passes the recorded passes at their ends on the way to a missed one', () => 
     passes[1].from,
   ]);
 });
+
+it('counts a pass that was driven halfway to its neighbour', () => {
+  expect(getRecordedFlags(1.6, range(1, 40, 2))[0]).toBe(true);
+});

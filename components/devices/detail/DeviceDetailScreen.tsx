@@ -72,7 +72,7 @@ function ForgetRow({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {connections} = useServices();
-  const {confirmInterruption} = useConnectionActions();
+  const {confirmDisconnect} = useConnectionActions();
   const confirm = useConfirm();
   const showToast = useToast();
   const forget = useMutation({
@@ -81,15 +81,13 @@ function ForgetRow({device}: {device: Device}): ReactElement {
     onError: () => showToast(t('common.saveFailed')),
   });
   const requestForget = async (): Promise<void> => {
-    const isInUse =
-      connections.store.getState()[device.kind]?.device.id === device.id;
     const isConfirmed = await confirm({
       title: t('devices.detail.forgetTitle', {name: device.name}),
       message: t('devices.detail.forgetMessage'),
       confirmLabel: t('devices.detail.forgetConfirm'),
       destructive: true,
     });
-    if (isConfirmed && (!isInUse || (await confirmInterruption(device.kind)))) {
+    if (isConfirmed && (await confirmDisconnect(device))) {
       forget.mutate();
     }
   };

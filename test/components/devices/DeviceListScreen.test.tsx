@@ -2,7 +2,13 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
-import {advanceTime, press, renderApp, runInApp} from '../../support/renderApp';
+import {
+  advanceTime,
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+} from '../../support/renderApp';
 
 it('shows a lost link, then Reconnect when the retries end', async () => {
   const app = await renderApp();
@@ -34,4 +40,21 @@ it('asks before another boat replaces one that is on a mission', async () => {
 
   await press('Cancel');
   expect(app.simulation.devices.fullBoat.isConnected).toBe(true);
+});
+
+test('replacing an idle boat whose failsafe would start its motors asks first', async () => {
+  const app = await renderApp();
+  await connectDevice(app, 'basicBoat');
+  await connectDevice(app, 'ardupilotBoat');
+  const {boatControls, driving} = app.services;
+  await runInApp(() => boatControls.setArmed(true));
+  await runInApp(() => {
+    driving.beginTouch();
+    driving.move({throttle: 1, steering: 0});
+  });
+  await advanceTime(15_000);
+  await runInApp(() => driving.release());
+  await openTab('Devices');
+  await press('Connect BB-1');
+  expect(screen.getByText(/failsafe may start its motors/)).toBeOnTheScreen();
 });

@@ -164,6 +164,22 @@ describe('when the boat connects over 200 m away', () => {
     expectHomeAt(FAR);
   });
 
+  it.each([100, ACQUISITION_MS])(
+    'can be moved to the launch after driving off %i ms after connecting',
+    async delayMs => {
+      await harness.restartApp();
+      harness.boat.device.setPosition(FAR);
+      const {connections, driving, home} = harness.services;
+      await waitUntilSettled(connections.connect(harness.boat.device.address));
+      await advanceTime(delayMs);
+      harness.drive();
+      await advanceTime(15_000);
+      driving.release();
+      home.moveToLaunch();
+      expectHomeAt(FAR);
+    },
+  );
+
   it('asks nothing during a mission', async () => {
     await harness.startRoute();
     await harness.restartApp(() => (harness.boat.physics.position = FAR));

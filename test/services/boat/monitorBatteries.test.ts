@@ -83,3 +83,12 @@ it('ends the alert after a battery change', async () => {
   await holdBatteryPct([95, 95], 2000);
   expect(harness.services.alerts.store.getState().alerts).toEqual([]);
 });
+
+it('warns again for a half-empty pack that was fitted while the link was down', async () => {
+  await holdBatteryPct([12, 12], 10_000);
+  await harness.loseLink();
+  await holdBatteryPct([45, 45], 0);
+  await harness.restoreLink();
+  await holdBatteryPct([12, 12], 10_000);
+  expect(warnings).toHaveLength(2);
+});

@@ -32,6 +32,8 @@ export const autopilot: Translation['autopilot'] = {
     unsafeSettings:
       'Die Einstellungen des Boots sind für eine Fahrt nicht sicher. Korrigiere sie im Bootscheck.',
     homeUnconfirmed: 'Gib zuerst an, ob sich Home geändert hat.',
+    offPath:
+      'Das Boot hat seinen Weg verlassen und kann nicht sicher fortsetzen. Tippe auf Stopp und starte neu.',
   },
   titles: {
     route: 'Folgt {{name}}',
@@ -118,6 +120,7 @@ export const autopilot: Translation['autopilot'] = {
     message: 'Das Boot ist {{distance}} von Home entfernt. Neuer Angelplatz?',
     move: 'Home hier setzen',
     keep: 'Home behalten',
+    moveToLaunch: 'Home an den Start setzen',
   },
   openBoatCheck: 'Bootscheck öffnen',
   noFix: 'Warte auf GPS',

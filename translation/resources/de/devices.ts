@@ -41,6 +41,8 @@ export const devices: Translation['devices'] = {
     recording:
       'Der Scan endet damit. Das bisher Aufgenommene wird gespeichert.',
     firmwareUpdate: 'Das Firmware-Update wird abgebrochen.',
+    failsafe:
+      'Ohne Verbindung kann das Failsafe die Motoren starten. Sichere sie zuerst, damit das Boot liegen bleibt.',
   },
   battery: {
     left: 'L {{value}}',

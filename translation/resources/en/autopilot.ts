@@ -28,6 +28,8 @@ export const autopilot = {
     unsafeSettings:
       'The boat’s settings are not safe for a trip. Correct them in the Boat check.',
     homeUnconfirmed: 'First say whether Home has moved.',
+    offPath:
+      'The boat has left its path, so it cannot resume safely. Tap Stop and start a new trip.',
   },
   titles: {
     route: 'Following {{name}}',
@@ -111,6 +113,7 @@ export const autopilot = {
     message: 'The boat is {{distance}} from Home. Have you changed swim?',
     move: 'Set Home here',
     keep: 'Keep Home',
+    moveToLaunch: 'Set Home at the launch',
   },
   openBoatCheck: 'Open Boat check',
   noFix: 'Waiting for GPS',

@@ -37,6 +37,8 @@ export const devices = {
       'The boat is on autopilot. Without a connection you cannot stop or steer it.',
     recording: 'This ends the scan. What it has so far is saved.',
     firmwareUpdate: 'The firmware update will be cancelled.',
+    failsafe:
+      'Without a connection, the boat’s failsafe may start its motors. Disarm it first to keep it still.',
   },
   battery: {
     left: 'L {{value}}',

@@ -31,6 +31,8 @@ export const autopilot: Translation['autopilot'] = {
     unsafeSettings:
       'Los ajustes del barco no son seguros para un trayecto. Corrígelos en la revisión del barco.',
     homeUnconfirmed: 'Indica primero si la base ha cambiado.',
+    offPath:
+      'El barco ha dejado su recorrido y no puede reanudar con seguridad. Páralo e inicia otro trayecto.',
   },
   titles: {
     route: 'Siguiendo {{name}}',
@@ -119,6 +121,7 @@ export const autopilot: Translation['autopilot'] = {
       'El barco está a {{distance}} de la base. ¿Has cambiado de puesto?',
     move: 'Fijar la base aquí',
     keep: 'Mantener la base',
+    moveToLaunch: 'Fijar la base en la salida',
   },
   openBoatCheck: 'Abrir la revisión del barco',
   noFix: 'Esperando el GPS',

@@ -40,6 +40,8 @@ export const devices: Translation['devices'] = {
       'El barco va con autopiloto. Sin conexión no podrás pararlo ni dirigirlo.',
     recording: 'El sondeo terminará. Se guarda lo grabado hasta ahora.',
     firmwareUpdate: 'Se cancelará la actualización del firmware.',
+    failsafe:
+      'Sin conexión, el failsafe puede arrancar los motores. Desármalos antes para que el barco no se mueva.',
   },
   battery: {
     left: 'I {{value}}',

@@ -31,6 +31,8 @@ export const autopilot: Translation['autopilot'] = {
     unsafeSettings:
       'Les réglages du bateau ne sont pas sûrs pour un trajet. Corrigez-les dans le contrôle du bateau.',
     homeUnconfirmed: 'Indiquez d’abord si la base a changé.',
+    offPath:
+      'Le bateau a quitté son tracé et ne peut pas reprendre sans risque. Touchez Stop et relancez un trajet.',
   },
   titles: {
     route: 'Suit {{name}}',
@@ -118,6 +120,7 @@ export const autopilot: Translation['autopilot'] = {
       'Le bateau est à {{distance}} de la base. Avez-vous changé de poste\u00A0?',
     move: 'Placer la base ici',
     keep: 'Garder la base',
+    moveToLaunch: 'Placer la base au départ',
   },
   openBoatCheck: 'Ouvrir le contrôle du bateau',
   noFix: 'En attente du GPS',

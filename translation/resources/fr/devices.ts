@@ -40,6 +40,8 @@ export const devices: Translation['devices'] = {
       'Le bateau est en pilote auto. Sans connexion, vous ne pourrez ni l’arrêter ni le diriger.',
     recording: 'Cela termine le scan. Ce qui est déjà enregistré est conservé.',
     firmwareUpdate: 'La mise à jour du firmware sera annulée.',
+    failsafe:
+      'Sans connexion, le failsafe peut démarrer les moteurs. Désarmez-les d’abord pour que le bateau reste sur place.',
   },
   battery: {
     left: 'G {{value}}',

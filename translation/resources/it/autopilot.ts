@@ -32,6 +32,8 @@ export const autopilot: Translation['autopilot'] = {
     unsafeSettings:
       'Le impostazioni del barchino non sono sicure per un tragitto. Correggile nel controllo barchino.',
     homeUnconfirmed: 'Prima indica se la base è cambiata.',
+    offPath:
+      'Il barchino ha lasciato il percorso e non può riprendere in sicurezza. Tocca Stop e avvia un nuovo tragitto.',
   },
   titles: {
     route: 'Segue {{name}}',
@@ -119,6 +121,7 @@ export const autopilot: Translation['autopilot'] = {
       'Il barchino è a {{distance}} dalla base. Hai cambiato postazione?',
     move: 'Imposta la base qui',
     keep: 'Mantieni la base',
+    moveToLaunch: 'Base al punto di partenza',
   },
   openBoatCheck: 'Apri il controllo barchino',
   noFix: 'In attesa del GPS',

@@ -41,6 +41,8 @@ export const devices: Translation['devices'] = {
     recording:
       'La scansione terminerà. Quanto registrato finora viene salvato.',
     firmwareUpdate: 'L’aggiornamento del firmware verrà annullato.',
+    failsafe:
+      'Senza connessione il failsafe può avviare i motori. Disarmali prima, così il barchino resta fermo.',
   },
   battery: {
     left: 'SX {{value}}',

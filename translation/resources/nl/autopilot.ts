@@ -31,6 +31,8 @@ export const autopilot: Translation['autopilot'] = {
     unsafeSettings:
       'De instellingen van de boot zijn niet veilig voor een vaart. Herstel ze in de Bootcheck.',
     homeUnconfirmed: 'Geef eerst aan of Home is verplaatst.',
+    offPath:
+      'De boot heeft zijn pad verlaten en kan niet veilig hervatten. Tik op Stop en start een nieuwe vaart.',
   },
   titles: {
     route: 'Volgt {{name}}',
@@ -117,6 +119,7 @@ export const autopilot: Translation['autopilot'] = {
       'De boot ligt {{distance}} van Home. Zit je op een andere visplek?',
     move: 'Home hier zetten',
     keep: 'Home behouden',
+    moveToLaunch: 'Home bij het vertrek zetten',
   },
   openBoatCheck: 'Bootcheck openen',
   noFix: 'Wacht op gps',

@@ -40,6 +40,8 @@ export const devices: Translation['devices'] = {
       'De boot vaart op de autopiloot. Zonder verbinding kun je hem niet stoppen of besturen.',
     recording: 'De scan eindigt dan. Wat al is opgenomen, wordt opgeslagen.',
     firmwareUpdate: 'De firmware-update wordt afgebroken.',
+    failsafe:
+      'Zonder verbinding kan de failsafe de motoren starten. Blokkeer ze eerst, zodat de boot stil blijft liggen.',
   },
   battery: {
     left: 'L {{value}}',
