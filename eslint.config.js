@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+
 const js = require('@eslint/js');
 const {
   createTypeScriptImportResolver,
@@ -49,7 +51,59 @@ const ALLOWED_IMPORTS = {
   ],
 };
 
-const zones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
+/** A directory may import only the ones before it. */
+const DIRECTORY_ORDER = {
+  services: [
+    'common',
+    'alerts',
+    'database',
+    'echogram',
+    'scans',
+    'waters',
+    'core',
+    'connection',
+    'sonar',
+    'boat',
+    'firmware',
+    'depthMap',
+    'map',
+    'transfer',
+  ],
+  components: [
+    'generic',
+    'queries',
+    'saveSpot',
+    'echogram',
+    'map',
+    'devices',
+    'autopilot',
+    'alerts',
+    'transfer',
+    'records',
+    'mapScreen',
+    'live',
+    'settings',
+    'app',
+  ],
+};
+
+const directoryZones = Object.entries(DIRECTORY_ORDER).flatMap(
+  ([root, names]) => {
+    for (const entry of fs.readdirSync(`${__dirname}/${root}`, {
+      withFileTypes: true,
+    })) {
+      if (entry.isDirectory() && !names.includes(entry.name)) {
+        throw new Error(`Add ${root}/${entry.name} to DIRECTORY_ORDER`);
+      }
+    }
+    return names.slice(0, -1).map((name, index) => ({
+      target: `${root}/${name}/**`,
+      from: names.slice(index + 1).map(later => `${root}/${later}/**`),
+    }));
+  },
+);
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
   target: LAYERS[layer],
   from: Object.keys(LAYERS)
     .filter(
@@ -113,7 +167,10 @@ module.exports = tseslint.config(
         {ignoreRestSiblings: true},
       ],
       'import-x/no-cycle': ['error', {ignoreExternal: true}],
-      'import-x/no-restricted-paths': ['error', {zones}],
+      'import-x/no-restricted-paths': [
+        'error',
+        {zones: [...layerZones, ...directoryZones]},
+      ],
     },
   },
   {

@@ -7,7 +7,6 @@ import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import {SerialQueue} from '../common/SerialQueue';
 import type {AttachmentJournal} from '../database/AttachmentJournal';
 import type {ScanTable} from '../database/ScanTable';
-import type {ScanRecorder} from '../sonar/ScanRecorder';
 import {rebuildScanIndex} from './storage/rebuildScanIndex';
 import {ScanFileError} from './storage/ScanFileError';
 import {getIndexPath} from './storage/scanFiles';
@@ -18,7 +17,12 @@ interface Dependencies {
   files: FileAdapter;
   scans: ScanTable;
   journal: AttachmentJournal;
-  recorder: Pick<ScanRecorder, 'store' | 'stop' | 'waitUntilSaved'>;
+  /** The writer of the one scan that is still growing. */
+  recorder: {
+    store: {getState(): {scanId: string | null}};
+    stop(): Promise<void>;
+    waitUntilSaved(): Promise<void>;
+  };
 }
 
 /** Opens, repairs and removes stored scans. */
