@@ -1,14 +1,36 @@
-// These packages ship ES modules or Flow, which Jest must transform.
-const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native.*',
-  '@react-native.*',
-  'expo.*',
+const {transform: expoTransform} = require('jest-expo/jest-preset');
+
+// These have their own commands.
+const SEPARATE_DIRECTORIES = ['ardupilot', 'e2e', 'recordings'];
+
+// Only these load React Native and Skia. Transfer needs Expo's TextDecoder, as on the phone.
+const REACT_NATIVE_DIRECTORIES = [
+  'acceptance',
+  'adapters',
+  'components',
+  'services/map',
+  'services/transfer',
+  'stylesheets',
+];
+
+// These packages ship Flow or rely on Expo's Babel preset.
+const BABEL_PACKAGES = [
+  'react-native',
+  'react-native-(ble-plx|blob-util|tcp-socket|udp)',
+  '@react-native/.*',
+  '(jest-)?expo.*',
   '@expo.*',
+];
+
+// These packages ship ES modules or JSX.
+const ESBUILD_PACKAGES = [
+  'react-native-(?!ble-plx|blob-util|tcp-socket|udp)[^/]*',
+  '@react-native-[^/]*',
   '@react-navigation',
   'standard-navigation',
   '@shopify/react-native-skia',
   '@noble',
-  'd3-.*',
+  'd3-[^/]*',
   'internmap',
   'delaunator',
   'robust-predicates',
@@ -18,24 +40,56 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup.js',
-    '@shopify/react-native-skia/jestSetup.js',
-  ],
+const toPathPatterns = directories =>
+  directories.map(directory => `<rootDir>/test/${directory}/`);
+
+const common = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: [
-    '<rootDir>/test/ardupilot/',
-    '<rootDir>/test/e2e/',
-    '<rootDir>/test/recordings/',
-  ],
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: {
+    [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
+      '<rootDir>/test/support/esbuildTransformer.js',
+    ...expoTransform,
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+    `/node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
+  ],
+  // Reading a global inside Jest's sandbox is many times slower than reading a variable.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Math',
+    'Number',
+    'Object',
+    'Uint8Array',
+  ],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: toPathPatterns([
+        ...SEPARATE_DIRECTORIES,
+        ...REACT_NATIVE_DIRECTORIES,
+      ]),
+    },
+    {
+      ...common,
+      displayName: 'react-native',
+      preset: 'jest-expo',
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        '@shopify/react-native-skia/jestSetup.js',
+        '<rootDir>/test/support/setUpReactNative.ts',
+      ],
+      testMatch: toPathPatterns(REACT_NATIVE_DIRECTORIES).map(
+        directory => `${directory}**/*.test.{ts,tsx}`,
+      ),
+    },
   ],
   testTimeout: 120_000,
 };

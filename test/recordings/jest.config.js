@@ -1,6 +1,8 @@
+const {projects, testTimeout} = require('../../jest.config');
+
 module.exports = {
-  ...require('../../jest.config'),
+  ...projects.find(({displayName}) => displayName === 'react-native'),
   rootDir: '../..',
   testMatch: ['<rootDir>/test/recordings/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: [],
+  testTimeout,
 };

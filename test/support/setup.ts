@@ -2,11 +2,6 @@ import {format} from 'node:util';
 
 import {runCleanups} from './cleanup';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
 // Any console warning or error fails its test. A test that expects one mocks the method itself.
 let consoleMessages = [];
 
