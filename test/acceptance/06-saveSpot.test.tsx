@@ -2,13 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {openMap} from '../components/map/mapDriver';
 import {connectDevice} from '../support/connectDevice';
-import {
-  advanceTime,
-  fillField,
-  openTab,
-  press,
-  renderApp,
-} from '../support/renderApp';
+import {advanceTime} from '../support/fakeTimers';
+import {fillField, openTab, press, renderApp} from '../support/renderApp';
 
 test('a spot saved on Live appears in Records and on the Map', async () => {
   const app = await renderApp();

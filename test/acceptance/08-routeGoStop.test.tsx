@@ -3,7 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {openMap, tapMap} from '../components/map/mapDriver';
 import {connectDevice} from '../support/connectDevice';
 import {getLakePosition} from '../support/createRecord';
-import {advanceTime, press, renderApp} from '../support/renderApp';
+import {advanceTime} from '../support/fakeTimers';
+import {press, renderApp} from '../support/renderApp';
 
 test('Go runs a 3-waypoint route, and Stop aborts it', async () => {
   const app = await renderApp();

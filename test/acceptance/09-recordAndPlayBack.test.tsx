@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../support/connectDevice';
 import {createFrames} from '../support/createFrames';
-import {advanceTime, openTab, press, renderApp} from '../support/renderApp';
+import {advanceTime} from '../support/fakeTimers';
+import {openTab, press, renderApp} from '../support/renderApp';
 
 it('plays back a recorded scan of 100 frames, with their min, max and average', async () => {
   const app = await renderApp();

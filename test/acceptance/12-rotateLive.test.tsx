@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../support/connectDevice';
+import {advanceTime} from '../support/fakeTimers';
 import {
-  advanceTime,
   LANDSCAPE,
   openTab,
   renderApp,

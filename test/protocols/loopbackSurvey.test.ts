@@ -1,6 +1,5 @@
 import dgram from 'node:dgram';
 import net from 'node:net';
-import {setTimeout as sleep} from 'node:timers/promises';
 
 import {createTcpAdapter} from '../../adapters/native/tcp';
 import {createUdpAdapter} from '../../adapters/native/udp';
@@ -13,6 +12,7 @@ import {
 import {planSurvey} from '../../models/survey';
 import {addCleanup} from '../support/cleanup';
 import {createTestServices} from '../support/createTestServices';
+import {pollUntil, waitForValue} from '../support/realTimeWaits';
 
 const SERVERS = {tcp: serveTcp, udp: serveUdp};
 const AREA = [
@@ -33,12 +33,6 @@ async function serveDevice(device, type) {
   const {port, close} = await SERVERS[type](device);
   addCleanup(close);
   return {...device.address, endpoint: {type, host: LOOPBACK_HOST, port}};
-}
-
-async function waitUntil(predicate) {
-  while (!predicate()) {
-    await sleep(20);
-  }
 }
 
 test.each(['tcp', 'udp'])(
@@ -69,15 +63,15 @@ test.each(['tcp', 'udp'])(
     );
     await connections.connect(await serveDevice(deeperSonar, 'udp'));
     await boatControls.setArmed(true);
-    await waitUntil(() => missions.getBlocker('survey') === null);
-    const recordingStopped = new Promise(recorder.onStop);
+    await pollUntil(() => missions.getBlocker('survey') === null);
+    const recordingStopped = waitForValue(recorder.onStop);
     await missions.survey(planSurvey(AREA, 5, boat.maxWaypointCount).plan);
     await recordingStopped;
 
     expect(autopilot.getMissionState().mission).toBeNull();
     const {store, getDepth, release} = depthMaps.acquire(water.id);
     addCleanup(release);
-    await waitUntil(() => store.getState().status !== 'building');
+    await pollUntil(() => store.getState().status !== 'building');
     expect(store.getState().map.areaM2).toBeGreaterThan(800);
     for (const point of [
       {x: -9, y: -118},

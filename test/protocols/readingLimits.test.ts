@@ -2,7 +2,8 @@ import {strToU8} from 'fflate';
 
 import {formatSentence} from '../../protocols/nmea/sentence';
 import {createFrame} from '../support/createFrames';
-import {advanceTime, setUpHardware} from './setUpHardware';
+import {advanceTime} from '../support/fakeTimers';
+import {setUpHardware} from './setUpHardware';
 
 const fixture = setUpHardware();
 

@@ -1,27 +1,9 @@
 import {createDeviceLink} from '../../protocols/createDeviceLink';
-import {advanceTime, setUpSimulation} from '../dev/simulators/setUpSimulation';
+import {setUpSimulation} from '../dev/simulators/setUpSimulation';
 import {addCleanup} from '../support/cleanup';
+import {waitUntilSettled} from '../support/fakeTimers';
 
-export {advanceTime, getOutcome} from '../dev/simulators/setUpSimulation';
-
-export async function advanceUntil(predicate, timeoutMs = 120_000) {
-  for (let elapsedMs = 0; !predicate(); elapsedMs += 50) {
-    if (elapsedMs >= timeoutMs) {
-      throw new Error(`${predicate} is still false after ${timeoutMs} ms`);
-    }
-    await advanceTime(50);
-  }
-}
-
-/** Runs the fake timers until `promise` settles. */
-export async function waitUntilSettled(promise) {
-  let isSettled = false;
-  const markSettled = () => (isSettled = true);
-  promise.then(markSettled, markSettled);
-  await advanceTime(0);
-  await advanceUntil(() => isSettled);
-  return promise;
-}
+export {getOutcome} from '../dev/simulators/setUpSimulation';
 
 /** Connects a link and records its events. */
 export async function connectLink(

@@ -1,5 +1,6 @@
 import {DRONEBRIDGE_UDP_ENDPOINT} from '../../protocols/mavlink/endpoints';
-import {advanceTime, setUpHardware} from './setUpHardware';
+import {advanceTime} from '../support/fakeTimers';
+import {setUpHardware} from './setUpHardware';
 
 const fixture = setUpHardware();
 

@@ -16,7 +16,8 @@ import {
   decodeWithReference,
   toCodecFields,
 } from '../protocols/mavlink/referenceCodec';
-import {advanceTime, connectLink, getOutcome} from '../protocols/setUpHardware';
+import {connectLink, getOutcome} from '../protocols/setUpHardware';
+import {advanceTime} from '../support/fakeTimers';
 import {getRecordingPath} from './getRecordingPath';
 
 const readLog = name =>

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {parseRecording} from '../../dev/simulators/parseRecording';
-import {advanceTime, setUpSimulation} from '../dev/simulators/setUpSimulation';
+import {setUpSimulation} from '../dev/simulators/setUpSimulation';
+import {advanceTime} from '../support/fakeTimers';
 import {getRecordingPath} from './getRecordingPath';
 
 const fixture = setUpSimulation();

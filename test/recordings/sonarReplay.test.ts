@@ -17,6 +17,7 @@ import {ScanPlayer} from '../../services/scans/playback/ScanPlayer';
 import {createScene, renderScene} from '../components/echogram/renderScene';
 import {addCleanup} from '../support/cleanup';
 import {createTestServices} from '../support/createTestServices';
+import {waitForValue} from '../support/realTimeWaits';
 import {getRecordingPath} from './getRecordingPath';
 
 const REPLAY_SPEED = 100;
@@ -51,10 +52,9 @@ async function recordOverTcp(frames) {
   });
   recorder.start();
   device.sonar.start();
-  await new Promise(resolve =>
-    sonar.onPing(
-      () => sonar.history.scrollIndex === frames.length && resolve(),
-    ),
+  await waitForValue(
+    listener => sonar.onPing(listener),
+    () => sonar.history.scrollIndex === frames.length,
   );
   await recorder.stop();
 

@@ -3,6 +3,7 @@ import {startFirmwareServer} from '../../dev/firmwareServer/startFirmwareServer'
 import {addCleanup} from './cleanup';
 import {createTestEnvironment} from './createTestEnvironment';
 import {nodeFetch} from './nodeFetch';
+import {waitForState} from './realTimeWaits';
 
 /** A test environment whose update address is a real firmware server on a free loopback port. */
 export async function createFirmwareEnvironment(image = undefined) {
@@ -16,22 +17,9 @@ export async function createFirmwareEnvironment(image = undefined) {
 }
 
 /** Waits without advancing fake timers, so that a real request cannot run into its timeout. */
-export function waitForFirmwareState({store}, predicate) {
-  return new Promise(resolve => {
-    const unsubscribe = store.subscribe(checkState);
-    checkState();
-    function checkState() {
-      if (predicate(store.getState())) {
-        unsubscribe();
-        resolve(store.getState());
-      }
-    }
-  });
-}
-
 export function waitForRequests(firmware) {
-  return waitForFirmwareState(
-    firmware,
+  return waitForState(
+    firmware.store,
     ({phase, stage}) =>
       !['idle', 'checking', 'downloading'].includes(phase) &&
       stage !== 'download',

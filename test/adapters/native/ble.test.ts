@@ -1,4 +1,5 @@
 // Imported first, because the library reads its native module on import.
+import {waitForValue} from '../../support/realTimeWaits';
 import {
   bleModule,
   createBleError,
@@ -213,7 +214,7 @@ describe('transport', () => {
   );
 
   test('notifications arrive as bytes', async () => {
-    const received = new Promise((await connectPeripheral()).onData);
+    const received = waitForValue((await connectPeripheral()).onData);
     emitNotification([0, 200, 7]);
     expect(await received).toEqual(Uint8Array.of(0, 200, 7));
   });

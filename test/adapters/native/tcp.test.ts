@@ -1,19 +1,19 @@
-import {once} from 'node:events';
 import net from 'node:net';
 
 import {createTcpAdapter} from '../../../adapters/native/tcp';
 import {addCleanup} from '../../support/cleanup';
+import {waitForEvent, waitForValue} from '../../support/realTimeWaits';
 
 async function connectOverLoopback() {
   const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  await waitForEvent(server, 'listening');
   const createConnection = jest.fn(net.createConnection);
   const [transport, [peer]] = await Promise.all([
     createTcpAdapter({createConnection}).connect(
       '127.0.0.1',
       server.address().port,
     ),
-    once(server, 'connection'),
+    waitForEvent(server, 'connection'),
   ]);
   addCleanup(() => {
     transport.close();
@@ -27,14 +27,14 @@ async function connectOverLoopback() {
 test('written bytes reach the peer', async () => {
   const {transport, peer} = await connectOverLoopback();
   await transport.write(Uint8Array.of(1, 2, 3));
-  const [bytes] = await once(peer, 'data');
+  const [bytes] = await waitForEvent(peer, 'data');
   expect([...bytes]).toEqual([1, 2, 3]);
 });
 
 test('received bytes arrive as a plain Uint8Array', async () => {
   const {transport, peer} = await connectOverLoopback();
   peer.write(Uint8Array.of(4, 5));
-  expect(await new Promise(transport.onData)).toStrictEqual(
+  expect(await waitForValue(transport.onData)).toStrictEqual(
     Uint8Array.of(4, 5),
   );
 });
@@ -46,9 +46,9 @@ test('the socket is bound to Wi-Fi, with a connect timeout', async () => {
 
 test('a refused connection is unreachable', async () => {
   const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  await waitForEvent(server, 'listening');
   const {port} = server.address();
-  await once(server.close(), 'close');
+  await waitForEvent(server.close(), 'close');
   await expect(
     createTcpAdapter(net).connect('127.0.0.1', port),
   ).rejects.toMatchObject({failure: 'unreachable'});
@@ -59,7 +59,7 @@ test('end followed by close is reported once', async () => {
   const listener = jest.fn();
   transport.onClose(listener);
   peer.end();
-  await once(socket, 'close');
+  await waitForEvent(socket, 'close');
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
@@ -74,7 +74,7 @@ test('close() is not reported as a lost connection', async () => {
   const listener = jest.fn();
   transport.onClose(listener);
   transport.close();
-  await once(socket, 'close');
+  await waitForEvent(socket, 'close');
   expect(listener).not.toHaveBeenCalled();
 });
 
@@ -103,6 +103,6 @@ test('close() destroys the socket although a write never finishes', async () => 
   socket.write = () => true;
   transport.write(Uint8Array.of(1)).catch(() => null);
   transport.close();
-  await once(socket, 'close');
+  await waitForEvent(socket, 'close');
   expect(socket.destroyed).toBe(true);
 });

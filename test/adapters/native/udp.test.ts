@@ -1,9 +1,10 @@
 import dgram from 'node:dgram';
-import {EventEmitter, once} from 'node:events';
+import {EventEmitter} from 'node:events';
 
 import {createUdpAdapter} from '../../../adapters/native/udp';
 import {addCleanup} from '../../support/cleanup';
 import {installFakeTimers} from '../../support/fakeTimers';
+import {waitForEvent, waitForValue} from '../../support/realTimeWaits';
 
 /**
  * A library whose sockets finish closing only when the test says so. Like Android, it lets the
@@ -38,7 +39,7 @@ function createFakeSockets(foreignPorts = []) {
 
 async function connectOverLoopback() {
   const peer = dgram.createSocket('udp4').bind(0, '127.0.0.1');
-  await once(peer, 'listening');
+  await waitForEvent(peer, 'listening');
   const socket = dgram.createSocket('udp4');
   const transport = await createUdpAdapter({
     createSocket: () => socket,
@@ -55,7 +56,7 @@ test('a datagram goes to the peer and its reply comes back', async () => {
   peer.on('message', (bytes, {port, address}) =>
     peer.send(bytes.reverse(), port, address),
   );
-  const reply = new Promise(transport.onData);
+  const reply = waitForValue(transport.onData);
   await transport.write(Uint8Array.of(1, 2, 3));
   expect(await reply).toEqual(Uint8Array.of(3, 2, 1));
 });

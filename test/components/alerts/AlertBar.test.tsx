@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, press, runInApp} from '../../support/renderApp';
 import {openLive} from '../live/liveHelpers';
 
 const BATTERY_MESSAGE = /battery is down to 12%/;

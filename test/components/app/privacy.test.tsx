@@ -1,13 +1,8 @@
 import {createFakeOnlineMap} from '../../fakes/createFakeOnlineMap';
 import {addCleanup} from '../../support/cleanup';
 import {connectDevice} from '../../support/connectDevice';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 
 test('with the online map off and no firmware check, a trip makes no internet request', async () => {
   const requestInternet = jest.fn();

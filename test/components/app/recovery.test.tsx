@@ -3,13 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {Formatter} from '../../../translation/formatter';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot} from '../../support/createRecord';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 
 let app;
 let failingFormat;

@@ -3,14 +3,9 @@ import {screen} from '@testing-library/react-native';
 import {MavlinkEncoder} from '../../../protocols/mavlink/codec';
 import {LONG_ROUTE} from '../../services/boat/boatHarness';
 import {getLakePosition} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
-import {
-  advanceTime,
-  openTab,
-  press,
-  runInApp,
-  setWindowSize,
-} from '../../support/renderApp';
+import {openTab, press, runInApp, setWindowSize} from '../../support/renderApp';
 import {loseLink, openLive} from '../live/liveHelpers';
 
 async function startRoute(deviceName = 'fullBoat') {

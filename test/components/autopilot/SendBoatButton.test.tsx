@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {getLakePosition} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {
-  advanceTime,
   LANDSCAPE,
   openTab,
   press,

@@ -3,14 +3,21 @@ import {screen} from '@testing-library/react-native';
 import {getDistanceM} from '../../../models/geometry';
 import {planSurvey} from '../../../models/survey';
 import {getLakePosition} from '../../support/createRecord';
+import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {openTab, press, runInApp} from '../../support/renderApp';
 import {loseLink, openLive} from '../live/liveHelpers';
 import {openMap} from '../map/mapDriver';
-import {advanceUntil, openLiveWithoutEcho, sendBoat} from './openTrip';
+import {openLiveWithoutEcho, sendBoat} from './openTrip';
 
-function waitForText(text, timeoutMs = undefined) {
-  return advanceUntil(() => screen.queryByText(text), timeoutMs);
+const QUERY_INTERVAL_MS = 500;
+
+function waitForText(text, timeoutMs = 60_000) {
+  return waitUntil(
+    () => screen.queryByText(text),
+    timeoutMs,
+    QUERY_INTERVAL_MS,
+  );
 }
 
 describe('a trip', () => {
@@ -63,7 +70,7 @@ describe('a trip', () => {
     await sendBoat(app, 15, {hopperIndex: 0});
     await loseLink(app);
     await press('Stop');
-    await advanceUntil(() => boat.autopilot.state === 'arrived');
+    await waitUntil(() => boat.autopilot.state === 'arrived');
     await advanceTime(3000);
     app.simulation.setFailure('signalLoss', false);
     await waitForText(/The bait was released/, 15_000);
@@ -87,7 +94,7 @@ describe('a trip', () => {
 
   it('stops the motors of a grounded boat', async () => {
     await sendBoat(app, -40);
-    await advanceUntil(() => boat.physics.isAground);
+    await waitUntil(() => boat.physics.isAground);
     await waitForText(/may be stuck/, 20_000);
     expect(boat.physics.throttle).toBe(0);
   });
@@ -136,7 +143,7 @@ describe('a survey', () => {
 
   async function loseLinkDuringFirstPass() {
     const {autopilot} = app.device.boat;
-    await advanceUntil(() => autopilot.waypointIndex === 2);
+    await waitUntil(() => autopilot.waypointIndex === 2);
     await loseLink(app);
     await advanceTime(6000);
     app.simulation.setFailure('signalLoss', false);

@@ -5,13 +5,8 @@ import {
   USED_ACTIVATION_CODE,
 } from '../../../dev/simulators/activationCodes';
 import {connectDevice} from '../../support/connectDevice';
-import {
-  advanceTime,
-  fillField,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
 
 let app;
 let boat;

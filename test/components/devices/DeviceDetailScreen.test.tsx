@@ -1,13 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
-import {
-  advanceTime,
-  fillField,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
 
 async function openDetail(deviceName) {
   const app = await renderApp();

@@ -2,13 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 
 it('shows a lost link, then Reconnect when the retries end', async () => {
   const app = await renderApp();

@@ -6,7 +6,8 @@ import {
   createFirmwareEnvironment,
   waitForRequests,
 } from '../../support/createFirmwareEnvironment';
-import {advanceTime, press, renderApp, runInApp} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {press, renderApp, runInApp} from '../../support/renderApp';
 
 let app;
 let boat;

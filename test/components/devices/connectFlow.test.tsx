@@ -1,11 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  fillField,
-  press,
-  renderApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {fillField, press, renderApp} from '../../support/renderApp';
 
 let app;
 

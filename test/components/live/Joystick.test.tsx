@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
+import {advanceTime} from '../../support/fakeTimers';
 import {
-  advanceTime,
   LANDSCAPE,
   openTab,
   press,

@@ -1,3 +1,4 @@
+import {advanceTime} from '../../support/fakeTimers';
 import '../echogram/allowSkiaGradients';
 
 import {act, fireEvent, screen} from '@testing-library/react-native';
@@ -14,7 +15,7 @@ import * as readoutsModule from '../../../components/echogram/Readouts';
 import * as panelsModule from '../../../components/live/LivePanels';
 import * as liveEchogramModule from '../../../components/live/sonar/LiveEchogram';
 import {createFrames, WATER_LEVEL} from '../../support/createFrames';
-import {advanceTime, openTab, press, runInApp} from '../../support/renderApp';
+import {openTab, press, runInApp} from '../../support/renderApp';
 import {openLiveWithIdleSonar} from './liveHelpers';
 
 // The plot is 300 dp wide, which is 200 pings.

@@ -4,12 +4,8 @@ import {State} from 'react-native-gesture-handler';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {connectDevice} from '../../support/connectDevice';
-import {
-  advanceTime,
-  openTab,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, renderApp, runInApp} from '../../support/renderApp';
 
 export async function openLive(deviceName = 'fullBoat', options = {}) {
   const app = await renderApp(options);

@@ -3,8 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {connectDevice} from '../../support/connectDevice';
+import {advanceTime} from '../../support/fakeTimers';
 import {
-  advanceTime,
   fillField,
   press,
   runInApp,

@@ -8,14 +8,9 @@ import {
   createSpot,
   getLakePosition,
 } from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 import {finishCameraMove, getCamera, layOutMaps} from './mapDriver';
 
 test('the map on Live follows the boat', async () => {

@@ -8,7 +8,8 @@ import {getBottom, LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
 import {toScreenOffset} from '../../../models/mapCamera';
 import {getScanFilePath} from '../../../services/scans/storage/scanFiles';
 import {ScanWriter} from '../../../services/scans/storage/ScanWriter';
-import {advanceTime, openTab, runInApp} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, runInApp} from '../../support/renderApp';
 
 export const MAP_SIZE = {width: 390, height: 700};
 const CAMERA_ANIMATION_MS = 600;

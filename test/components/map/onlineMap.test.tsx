@@ -10,8 +10,9 @@ import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {createFakeOnlineMap} from '../../fakes/createFakeOnlineMap';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
-import {advanceTime, press, renderApp, runInApp} from '../../support/renderApp';
+import {press, renderApp, runInApp} from '../../support/renderApp';
 import {
   createSurveyedWater,
   getCamera,

@@ -8,13 +8,9 @@ import {getDistanceM} from '../../../models/geometry';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
-import {
-  advanceTime,
-  openTab,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {openTab, renderApp, runInApp} from '../../support/renderApp';
 import {
   createSurveyedWater,
   getCamera,

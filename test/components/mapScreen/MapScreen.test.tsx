@@ -13,9 +13,9 @@ import {
 } from '../../../models/mapCamera';
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
-  advanceTime,
   fillField,
   openTab,
   press,

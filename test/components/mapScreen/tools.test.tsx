@@ -7,8 +7,8 @@ import {
   createSpot,
   getLakePosition,
 } from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {
-  advanceTime,
   fillField,
   press,
   renderApp,

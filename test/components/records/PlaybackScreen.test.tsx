@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createFrames} from '../../support/createFrames';
-import {advanceTime, press, runInApp} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {press, runInApp} from '../../support/renderApp';
 import {openLiveWithIdleSonar} from '../live/liveHelpers';
 
 /** Records one minute, down a slope from 1 m to 7 m, and leaves the "Scan saved" notice on the screen. */

@@ -2,9 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {
-  advanceTime,
   fillField,
   openTab,
   press,

@@ -4,13 +4,8 @@ import {connectDevice} from '../../support/connectDevice';
 import {createFrames} from '../../support/createFrames';
 import {createSpot} from '../../support/createRecord';
 import {createScan} from '../../support/createScan';
-import {
-  advanceTime,
-  openTab,
-  press,
-  renderApp,
-  runInApp,
-} from '../../support/renderApp';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 import {openSettingsRow, setPickedFile} from './support';
 
 let app;

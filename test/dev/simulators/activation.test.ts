@@ -2,7 +2,8 @@ import {
   ACTIVATION_CODES,
   USED_ACTIVATION_CODE,
 } from '../../../dev/simulators/activationCodes';
-import {advanceTime, getOutcome, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 

@@ -1,5 +1,6 @@
 import {createMemoryLink} from '../../../dev/simulators/transport/createMemoryLink';
-import {advanceTime, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 let link;

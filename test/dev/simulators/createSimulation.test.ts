@@ -1,7 +1,8 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {createDeviceLink} from '../../../protocols/createDeviceLink';
-import {advanceTime, getOutcome, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 

@@ -1,6 +1,7 @@
 import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
-import {advanceTime, getOutcome, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 

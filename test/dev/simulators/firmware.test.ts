@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {FIRMWARE_CHUNK_BYTES} from '../../../models/deviceCommand';
-import {advanceTime, getOutcome, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 const CHUNK_COUNT = 16;

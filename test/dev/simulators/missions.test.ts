@@ -1,6 +1,7 @@
 import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
-import {advanceTime, getOutcome, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 const toWaypoint = (position, hopperIndex = null) => ({
@@ -13,7 +14,7 @@ const ROUND_TRIP = [
   toWaypoint(LANDMARKS.launch),
 ];
 
-function createRoute(waypointCount) {
+function createWaypoints(waypointCount) {
   return Array.from({length: waypointCount}, (_, index) =>
     toWaypoint(LAKE_PROJECTION.unproject({x: 0, y: index - 130})),
   );
@@ -137,7 +138,7 @@ test('runs aground rather than crossing the island', async () => {
 
 test('stores 200 waypoints, also when a chunk is resent', async () => {
   const {link, device} = await fixture.connectDevice('fullBoat');
-  const waypoints = createRoute(200);
+  const waypoints = createWaypoints(200);
   device.dropAcknowledgement('routeChunk');
   const upload = link.send({type: 'uploadRoute', waypoints});
   await advanceTime(3000);
@@ -152,7 +153,7 @@ test('stores 200 waypoints, also when a chunk is resent', async () => {
 
 test.each([
   ['empty', []],
-  ['too long', createRoute(201)],
+  ['too long', createWaypoints(201)],
   ['for a missing hopper', [toWaypoint(LANDMARKS.launch, 2)]],
 ])('refuses a route that is %s', async (_, waypoints) => {
   const {link} = await fixture.connectDevice('fullBoat');

@@ -1,5 +1,6 @@
 import {parseRecording} from '../../../dev/simulators/parseRecording';
-import {advanceTime, setUpSimulation} from './setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
+import {setUpSimulation} from './setUpSimulation';
 
 const fixture = setUpSimulation();
 const CSV_TEXT = `time_ms,depth_m,range_m,temperature_c,lat,lon,position_flag

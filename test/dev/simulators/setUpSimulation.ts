@@ -1,8 +1,6 @@
 import {createSimulation} from '../../../dev/simulators/createSimulation';
 import {createDeviceLink} from '../../../protocols/createDeviceLink';
-
-export const advanceTime = durationMs =>
-  jest.advanceTimersByTimeAsync(durationMs);
+import {advanceTime} from '../../support/fakeTimers';
 
 /** Resolves with the name of the failure, or with 'accepted'. */
 export const getOutcome = promise =>

@@ -6,7 +6,8 @@ import {
   encodeDatasetSetting,
   parseMessage,
 } from '../../../protocols/kogger/messages';
-import {advanceTime, getOutcome, setUpHardware} from '../setUpHardware';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpHardware} from '../setUpHardware';
 
 const fixture = setUpHardware();
 const parseHex = hex =>

@@ -3,7 +3,8 @@ import {EMPTY_STATUS} from '../../../models/boatStatus';
 import {encodeMessage} from '../../../protocols/leadline/codec';
 import {LeadlineSession} from '../../../protocols/leadline/LeadlineSession';
 import {encodePacket} from '../../../protocols/leadline/packet';
-import {advanceTime, getOutcome} from '../../dev/simulators/setUpSimulation';
+import {getOutcome} from '../../dev/simulators/setUpSimulation';
+import {advanceTime} from '../../support/fakeTimers';
 
 const INFO_BYTES = encodeMessage({type: 'info', info: FULL_BOAT.info});
 const STATUS_BYTES = encodeMessage({type: 'status', status: EMPTY_STATUS});

@@ -2,7 +2,8 @@ import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getLowVoltageV} from '../../../models/battery';
 import {isDrivingBlocked} from '../../../models/boatCheck';
 import {ROVER_MODE} from '../../../protocols/mavlink/constants';
-import {advanceTime, advanceUntil, getOutcome} from '../setUpHardware';
+import {advanceTime, waitUntil} from '../../support/fakeTimers';
+import {getOutcome} from '../setUpHardware';
 import {createWaypoint, FORWARD, OUTPUT_CHANNELS, setUpBoat} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -264,7 +265,7 @@ describe('reboot', () => {
     async armed => {
       const boat = await fixture.startMission([createWaypoint(25)]);
       await boat.send(SET_HOME);
-      await advanceUntil(() => boat.status.autopilotState === 'arrived');
+      await waitUntil(() => boat.status.autopilotState === 'arrived');
       await boat.send({type: 'setArmed', armed});
       await advanceTime(2000);
       expect(await getOutcome(boat.send(REBOOT))).toBe('busy');

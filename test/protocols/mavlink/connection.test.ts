@@ -5,7 +5,8 @@ import {
   createDeviceInfo,
   getIdentity,
 } from '../../../protocols/mavlink/deviceInfo';
-import {advanceTime, getOutcome} from '../setUpHardware';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome} from '../setUpHardware';
 import {OUTPUT_CHANNELS, setUpBoat} from './setUpBoat';
 
 const fixture = setUpBoat();

@@ -1,5 +1,5 @@
 import {ROVER_MODE} from '../../../protocols/mavlink/constants';
-import {advanceTime, waitUntilSettled} from '../setUpHardware';
+import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
 import {FORWARD, setUpBoat, ZERO} from './setUpBoat';
 
 const fixture = setUpBoat();

@@ -1,5 +1,5 @@
 import {ROVER_MODE} from '../../../protocols/mavlink/constants';
-import {advanceTime, advanceUntil} from '../setUpHardware';
+import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {createWaypoint, FORWARD, setUpBoat, ZERO} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -116,7 +116,7 @@ async function interruptMission(cause) {
   const boat = await fixture.startMission();
   await advanceTime(10_000);
   TRIGGERS[cause](boat);
-  await advanceUntil(() => !boat.rover.isRunningMission);
+  await waitUntil(() => !boat.rover.isRunningMission);
   await advanceTime(1500);
   return boat;
 }

@@ -3,10 +3,10 @@ import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
 import {MAX_WAYPOINT_COUNT} from '../../../protocols/mavlink/deviceInfo';
 import {
   advanceTime,
-  advanceUntil,
-  getOutcome,
+  waitUntil,
   waitUntilSettled,
-} from '../setUpHardware';
+} from '../../support/fakeTimers';
+import {getOutcome} from '../setUpHardware';
 import {createWaypoint, setUpBoat} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -19,7 +19,7 @@ const BAIT_RUN = [
 const UPLOAD = {type: 'uploadRoute', waypoints: BAIT_RUN};
 
 const waitForState = (boat, state) =>
-  advanceUntil(() => boat.status.autopilotState === state);
+  waitUntil(() => boat.status.autopilotState === state, 120_000);
 
 function dropOnce(device, predicate) {
   let isDropped = false;
@@ -48,7 +48,7 @@ describe('running', () => {
 
   test('a paused mission resumes where it was, after manual driving', async () => {
     const boat = await fixture.startMission();
-    await advanceUntil(() => boat.status.waypointIndex === 2);
+    await waitUntil(() => boat.status.waypointIndex === 2);
     await boat.send({type: 'pause'});
     await boat.send({type: 'joystick', throttle: 1, steering: 0});
     await advanceTime(1000);
@@ -173,7 +173,7 @@ describe('abort', () => {
       [0, 8].map(northM => createWaypoint(northM)),
     );
     boat.device.shouldDropMessage = ({name}) => name === 'MISSION_CURRENT';
-    await advanceUntil(() => boat.rover.mission.isComplete);
+    await waitUntil(() => boat.rover.mission.isComplete);
     boat.device.shouldDropMessage = () => false;
     await boat.send({type: 'abort'});
     await advanceTime(1000);
@@ -222,7 +222,7 @@ describe('abort', () => {
 describe('a new link', () => {
   async function reconnectAfter(commandType) {
     const boat = await fixture.startMission(BAIT_RUN);
-    await advanceUntil(() => boat.status.waypointIndex === 2);
+    await waitUntil(() => boat.status.waypointIndex === 2);
     if (commandType) {
       await boat.send({type: commandType});
     }

@@ -1,6 +1,7 @@
 import {DEFAULT_HOPPER_TRAVEL} from '../../../models/hopper';
 import {MAV_CMD} from '../../../protocols/mavlink/constants';
-import {advanceTime, advanceUntil, getOutcome} from '../setUpHardware';
+import {advanceTime, waitUntil} from '../../support/fakeTimers';
+import {getOutcome} from '../setUpHardware';
 import {createWaypoint, OUTPUT_CHANNELS, setUpBoat} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -93,7 +94,7 @@ test.each([
   boat.outputChannels = {...OUTPUT_CHANNELS, hopperTravels: [travel]};
   await boat.send(UPLOAD);
   await boat.send({type: 'go'});
-  await advanceUntil(() => boat.status.autopilotState === 'arrived');
+  await waitUntil(() => boat.status.autopilotState === 'arrived');
   const states = boat.statuses.map(({hopperOpen}) => hopperOpen[0]);
   expect(states.filter((state, index) => state !== states[index - 1])).toEqual([
     false,
@@ -117,7 +118,7 @@ test.each([{SERVO9_FUNCTION: 94}, {SERVO9_TRIM: 1900}])(
 test("the boat's refusal of a release is reported until the next upload", async () => {
   const boat = await fixture.startMission(BAIT_RUN);
   boat.rover.parameters.set('SERVO9_FUNCTION', 94);
-  await advanceUntil(() => boat.status.autopilotState === 'arrived');
+  await waitUntil(() => boat.status.autopilotState === 'arrived');
   expect(boat.rover.releasedServos).toEqual([]);
   expect(boat.status.isReleaseRefused).toBe(true);
   await boat.send({type: 'uploadRoute', waypoints: [createWaypoint(0)]});

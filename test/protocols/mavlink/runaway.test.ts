@@ -1,7 +1,8 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {ROVER_MODE} from '../../../protocols/mavlink/constants';
-import {advanceTime, advanceUntil, getOutcome} from '../setUpHardware';
+import {advanceTime, waitUntil} from '../../support/fakeTimers';
+import {getOutcome} from '../setUpHardware';
 import {createWaypoint, FORWARD, setUpBoat, ZERO} from './setUpBoat';
 
 const fixture = setUpBoat();
@@ -41,7 +42,7 @@ describe('without a receiver', () => {
     fixture.configure({parameters: {MIS_DONE_BEHAVE: 3}});
     const {rover} = await cutLinkWhileDriving(4000);
     await fixture.startMission([createWaypoint(12)]);
-    await advanceUntil(() => rover.mode === ROVER_MODE.MANUAL);
+    await waitUntil(() => rover.mode === ROVER_MODE.MANUAL);
     expect(rover.physics.throttle).toBe(0);
   });
 
@@ -124,7 +125,7 @@ describe('an idle boat', () => {
   test('that a mission brought Home does not set off when the phone locks', async () => {
     const boat = await fixture.startMission([createWaypoint(8)]);
     await boat.send(SET_HOME);
-    await advanceUntil(() => boat.status.autopilotState === 'arrived');
+    await waitUntil(() => boat.status.autopilotState === 'arrived');
     await advanceTime(2500);
     await boat.cutLink(5000);
     expect(boat.rover.isManeuvering).toBe(false);
@@ -133,7 +134,7 @@ describe('an idle boat', () => {
   test('out on the water returns when the link is lost', async () => {
     const boat = await fixture.startMission([createWaypoint(25)]);
     await boat.send(SET_HOME);
-    await advanceUntil(() => boat.status.autopilotState === 'arrived');
+    await waitUntil(() => boat.status.autopilotState === 'arrived');
     await advanceTime(5000);
     await boat.cutLink(5000);
     expect(boat.rover.mode).toBe(ROVER_MODE.SMART_RTL);
@@ -144,7 +145,7 @@ describe('home', () => {
   async function rearmOnTheLake() {
     const boat = await fixture.startMission([createWaypoint(25)]);
     await boat.send(SET_HOME);
-    await advanceUntil(() => boat.status.autopilotState === 'arrived');
+    await waitUntil(() => boat.status.autopilotState === 'arrived');
     await boat.send({type: 'setArmed', armed: false});
     await advanceTime(2000);
     await boat.send({type: 'setArmed', armed: true});

@@ -1,6 +1,7 @@
 import {LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
 import {MavlinkEncoder} from '../../../protocols/mavlink/codec';
-import {advanceTime, setUpHardware} from '../setUpHardware';
+import {advanceTime} from '../../support/fakeTimers';
+import {setUpHardware} from '../setUpHardware';
 
 export const OUTPUT_CHANNELS = {hopperServos: [9, 10], lightRelay: 0};
 

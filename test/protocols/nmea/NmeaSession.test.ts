@@ -2,7 +2,8 @@ import {strToU8} from 'fflate';
 
 import {getBottom} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
-import {advanceTime, getOutcome, setUpHardware} from '../setUpHardware';
+import {advanceTime} from '../../support/fakeTimers';
+import {getOutcome, setUpHardware} from '../setUpHardware';
 
 const fixture = setUpHardware();
 

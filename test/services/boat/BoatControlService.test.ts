@@ -1,9 +1,5 @@
-import {
-  advanceTime,
-  connectBoat,
-  waitUntil,
-  waitUntilSettled,
-} from './boatHarness';
+import {advanceTime, waitUntil, waitUntilSettled} from '../../support/fakeTimers';
+import {connectBoat} from './boatHarness';
 
 let harness;
 

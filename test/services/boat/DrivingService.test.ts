@@ -1,9 +1,5 @@
-import {
-  advanceTime,
-  connectBoat,
-  FULL_AHEAD,
-  shiftWallClock,
-} from './boatHarness';
+import {advanceTime} from '../../support/fakeTimers';
+import {connectBoat, FULL_AHEAD, shiftWallClock} from './boatHarness';
 
 let harness;
 

@@ -1,15 +1,13 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
-import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
-  connectBoat,
-  createRoute,
-  waitUntilSettled,
-  shiftWallClock,
   waitUntil,
-} from './boatHarness';
+  waitUntilSettled,
+} from '../../support/fakeTimers';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
+import {connectBoat, planRoute, shiftWallClock} from './boatHarness';
 
 const HOUR_MS = 60 * 60 * 1000;
 const NEAR = getLakePosition(0, 60);
@@ -66,7 +64,7 @@ describe.each([
   ['after the clock was put back by days', -72 * HOUR_MS],
 ])('with the boat at a spot %s', (_, offsetMs) => {
   beforeEach(async () => {
-    await harness.startRoute(createRoute([0, 10], [0, 20]));
+    await harness.startRoute(planRoute([0, 10], [0, 20]));
     await waitUntil(() => harness.getPhase() === 'idle');
   });
 
@@ -212,7 +210,7 @@ it('is in question when a Stop from last week is still pending', async () => {
 
 it('does not move onto the lake when it expires during a mission that ends while the app is closed', async () => {
   await restartAndConnectAt(LANDMARKS.launch, 12 * HOUR_MS - 30_000);
-  await harness.startRoute(createRoute([0, 20], [0, 40]));
+  await harness.startRoute(planRoute([0, 20], [0, 40]));
   await harness.restartApp(() => advanceTime(60_000));
   await advanceTime(ACQUISITION_MS);
   expect(harness.getPhase()).toBe('idle');

@@ -3,19 +3,21 @@ import {getDistanceM} from '../../../models/geometry';
 import {planSurvey} from '../../../models/survey';
 import {samplePath} from '../../models/localPositions';
 import {getLakePosition} from '../../support/createRecord';
-import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
+  waitUntil,
+  waitUntilSettled,
+} from '../../support/fakeTimers';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
+import {
   collectEvents,
   connectBoat,
-  createRoute,
+  planRoute,
   LONG_ROUTE,
-  waitUntilSettled,
   shiftWallClock,
-  waitUntil,
 } from './boatHarness';
 
-const SURVEY_AREA = createRoute(
+const SURVEY_AREA = planRoute(
   [-10, 10],
   [10, 10],
   [10, 20],
@@ -77,16 +79,14 @@ describe('preconditions', () => {
 
   it('refuses a route on another water', async () => {
     await expect(
-      waitUntilSettled(
-        missions.runRoute(createRoute([0, 30_000], [10, 30_000])),
-      ),
+      waitUntilSettled(missions.runRoute(planRoute([0, 30_000], [10, 30_000]))),
     ).rejects.toMatchObject({blocker: 'tooFar'});
   });
 
   it('refuses a route with one waypoint', async () => {
-    await expect(missions.runRoute(createRoute([0, 20]))).rejects.toMatchObject(
-      {blocker: 'invalidRoute'},
-    );
+    await expect(missions.runRoute(planRoute([0, 20]))).rejects.toMatchObject({
+      blocker: 'invalidRoute',
+    });
   });
 
   it('refuses a second mission', async () => {
@@ -127,7 +127,7 @@ describe('starting', () => {
   });
 
   it("does not take the last mission's arrival for that of one whose go was lost", async () => {
-    await harness.startRoute(createRoute([0, 5], [0, 10]));
+    await harness.startRoute(planRoute([0, 5], [0, 10]));
     await waitUntil(() => harness.getPhase() === 'idle');
     const ends = collectEvents(harness.services.autopilot.onMissionEnd);
     harness.boat.device.disconnectOnCommand(({type}) => type === 'go');
@@ -236,7 +236,7 @@ describe('at launch', () => {
   });
 
   it('ends a mission that the boat finished in the meantime', async () => {
-    await harness.startRoute(createRoute([0, 10], [5, 10]));
+    await harness.startRoute(planRoute([0, 10], [5, 10]));
     await harness.restartApp(() => advanceTime(30_000));
     await advanceTime(2000);
     expect(harness.getConnection().status.autopilotState).toBe('arrived');
@@ -296,7 +296,7 @@ describe('Return', () => {
   it.each([2000, 20_000])(
     'leaves out a GPS jump of %i ms',
     async durationMs => {
-      await harness.startRoute(createRoute([0, 30], [0, 70]));
+      await harness.startRoute(planRoute([0, 30], [0, 70]));
       harness.simulation.setFailure('gpsJump', true);
       await advanceTime(durationMs);
       harness.simulation.setFailure('gpsJump', false);
@@ -306,7 +306,7 @@ describe('Return', () => {
   );
 
   it('warns when the link was lost on the way out', async () => {
-    await harness.startRoute(createRoute([0, 20], [20, 20]));
+    await harness.startRoute(planRoute([0, 20], [20, 20]));
     await harness.loseLink();
     await advanceTime(15_000);
     await harness.restoreLink();

@@ -2,13 +2,16 @@ import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
 import {getLakePosition} from '../../support/createRecord';
 import {createTestServices} from '../../support/createTestServices';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {installFakeTimers} from '../../support/fakeTimers';
-
-const POLL_INTERVAL_MS = 50;
+import {
+  advanceTime,
+  installFakeTimers,
+  waitUntil,
+  waitUntilSettled,
+} from '../../support/fakeTimers';
 
 export const FULL_AHEAD = {throttle: 1, steering: 0};
 
-export function createRoute(...offsets) {
+export function planRoute(...offsets) {
   const waypoints = offsets.map(([eastM, northM]) => ({
     ...getLakePosition(eastM, northM),
     spotId: null,
@@ -16,29 +19,7 @@ export function createRoute(...offsets) {
   return {name: 'Far margin', waypoints};
 }
 
-export const LONG_ROUTE = createRoute([0, 120], [10, 220]);
-
-export function advanceTime(durationMs) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-export async function waitUntil(condition, timeoutMs = 30_000) {
-  for (let elapsedMs = 0; !condition(); elapsedMs += POLL_INTERVAL_MS) {
-    if (elapsedMs >= timeoutMs) {
-      throw new Error(`Not true within ${timeoutMs} ms: ${condition}`);
-    }
-    await advanceTime(POLL_INTERVAL_MS);
-  }
-}
-
-/** Advances the fake timers until `promise` settles. */
-export async function waitUntilSettled(promise) {
-  let isSettled = false;
-  const markSettled = () => (isSettled = true);
-  promise.then(markSettled, markSettled);
-  await waitUntil(() => isSettled, 120_000);
-  return promise;
-}
+export const LONG_ROUTE = planRoute([0, 120], [10, 220]);
 
 function getMavlinkCommandType({name, command, params, y, z}) {
   if (name === 'MANUAL_CONTROL') {

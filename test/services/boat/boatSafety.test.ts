@@ -1,18 +1,20 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
-import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
   advanceTime,
+  waitUntil,
+  waitUntilSettled,
+} from '../../support/fakeTimers';
+import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
+import {
   collectEvents,
   connectBoat,
-  createRoute,
+  planRoute,
   FULL_AHEAD,
   LONG_ROUTE,
   PROTOCOLS,
-  waitUntilSettled,
   shiftWallClock,
-  waitUntil,
 } from './boatHarness';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -346,7 +348,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
 
     it('returns Home on a low battery', async () => {
       const {missions} = harness.services;
-      await harness.startRoute(createRoute([0, 10], [8, 10]));
+      await harness.startRoute(planRoute([0, 10], [8, 10]));
       await waitUntil(() => harness.getPhase() === 'idle');
       harness.simulation.setFailure('lowBattery', true);
       await advanceTime(3000);

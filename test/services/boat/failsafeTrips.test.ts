@@ -2,12 +2,10 @@ import {planSurvey} from '../../../models/survey';
 import {getLakePosition} from '../../support/createRecord';
 import {
   advanceTime,
-  connectBoat,
-  createBoatProbe,
-  createRoute,
   waitUntil,
   waitUntilSettled,
-} from './boatHarness';
+} from '../../support/fakeTimers';
+import {connectBoat, createBoatProbe, planRoute} from './boatHarness';
 
 let harness;
 let autopilot;
@@ -26,7 +24,7 @@ async function cutLink(durationMs) {
 
 describe('Resume after a failsafe return', () => {
   async function resumeAfterCut(durationMs) {
-    await harness.startRoute(createRoute([0, 40], [60, 40]));
+    await harness.startRoute(planRoute([0, 40], [60, 40]));
     await waitUntil(() => harness.boat.physics.headingDeg > 80, 60_000);
     await advanceTime(25_000);
     await cutLink(durationMs);

@@ -1,9 +1,5 @@
-import {
-  advanceTime,
-  collectEvents,
-  connectBoat,
-  shiftWallClock,
-} from './boatHarness';
+import {advanceTime} from '../../support/fakeTimers';
+import {collectEvents, connectBoat, shiftWallClock} from './boatHarness';
 
 let harness;
 let warnings;

@@ -3,14 +3,8 @@ import fc from 'fast-check';
 import {isOnMission} from '../../../models/missionState';
 import {runCleanups} from '../../support/cleanup';
 import {getLakePosition} from '../../support/createRecord';
-import {
-  advanceTime,
-  connectBoat,
-  createBoatProbe,
-  PROTOCOLS,
-  shiftWallClock,
-  waitUntilSettled,
-} from './boatHarness';
+import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
+import {connectBoat, createBoatProbe, PROTOCOLS, shiftWallClock} from './boatHarness';
 import {SafetyOracle} from './SafetyOracle';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 15);

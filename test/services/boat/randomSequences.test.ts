@@ -2,14 +2,8 @@ import fc from 'fast-check';
 
 import {MIN_SCAN_FRAME_COUNT} from '../../../models/scan';
 import {runCleanups} from '../../support/cleanup';
-import {
-  advanceTime,
-  collectEvents,
-  connectBoat,
-  LONG_ROUTE,
-  PROTOCOLS,
-  waitUntilSettled,
-} from './boatHarness';
+import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
+import {collectEvents, connectBoat, LONG_ROUTE, PROTOCOLS} from './boatHarness';
 
 const RUN_COUNT = 30;
 

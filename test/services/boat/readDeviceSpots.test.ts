@@ -1,8 +1,9 @@
 import {getBottom, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {readDeviceSpots} from '../../../services/boat/readDeviceSpots';
+import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {advanceTime, connectBoat, waitUntilSettled} from './boatHarness';
+import {connectBoat} from './boatHarness';
 
 let harness;
 

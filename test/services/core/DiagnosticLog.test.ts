@@ -1,6 +1,7 @@
 import {logEvent} from '../../../models/log';
 import {createTestServices} from '../../support/createTestServices';
-import {connectBoat, waitUntil} from '../boat/boatHarness';
+import {waitUntil} from '../../support/fakeTimers';
+import {connectBoat} from '../boat/boatHarness';
 
 async function readLines({diagnosticLog}) {
   return (await diagnosticLog.getText()).split('\n');

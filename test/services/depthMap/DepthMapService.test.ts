@@ -3,15 +3,10 @@ import {CRUISE_PATH} from '../../../dev/simulators/lake/lake';
 import {addCleanup} from '../../support/cleanup';
 import {createScan} from '../../support/createScan';
 import {createTestServices} from '../../support/createTestServices';
+import {waitForState} from '../../support/realTimeWaits';
 import {createSurvey, createTrack, toFrames, toLakePosition} from './surveys';
 
 const CENTRE = toLakePosition(20, 20);
-
-function waitForState(store, isExpected) {
-  return new Promise(resolve =>
-    store.subscribe(state => isExpected(state) && resolve(state)),
-  );
-}
 
 /** An acquired and built map of a water whose one scan is 3 m deep. */
 async function openSurveyedWater() {

@@ -1,5 +1,5 @@
 import {MAX_FIRMWARE_SIZE_BYTES} from '../../../models/firmware';
-import {waitForFirmwareState} from '../../support/createFirmwareEnvironment';
+import {waitForState} from '../../support/realTimeWaits';
 import {createFirmwareFixture} from './createFirmwareFixture';
 
 let fixture;
@@ -96,10 +96,7 @@ describe('download', () => {
     const {info} = await fixture.checkForUpdate();
     fixture.server.setMode('stalled');
     const download = fixture.firmware.download(info);
-    await waitForFirmwareState(
-      fixture.firmware,
-      ({progress}) => progress >= 0.5,
-    );
+    await waitForState(fixture.firmware.store, ({progress}) => progress >= 0.5);
 
     await jest.advanceTimersByTimeAsync(20_000);
     await download;

@@ -5,7 +5,9 @@ import {
   waitForRequests,
 } from '../../support/createFirmwareEnvironment';
 import {createTestServices} from '../../support/createTestServices';
-import {installFakeTimers} from '../../support/fakeTimers';
+import {installFakeTimers, waitUntil} from '../../support/fakeTimers';
+
+const INSTALL_TIMEOUT_MS = 600_000;
 
 /** Not a multiple of the chunk size, so the last chunk is partial. */
 export const SMALL_IMAGE = createFirmwareImage(40_001);
@@ -31,9 +33,11 @@ export async function createFirmwareFixture({
 
   async function finishOperation() {
     await waitForRequests(firmware);
-    while (getState().phase === 'installing') {
-      await jest.advanceTimersByTimeAsync(250);
-    }
+    await waitUntil(
+      () => getState().phase !== 'installing',
+      INSTALL_TIMEOUT_MS,
+      250,
+    );
     return getState();
   }
 

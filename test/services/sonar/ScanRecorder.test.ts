@@ -1,7 +1,8 @@
 import {DiskFullError} from '../../../adapters/storage';
 import {ScanReader} from '../../../services/scans/storage/ScanReader';
 import {createFrames} from '../../support/createFrames';
-import {advanceTime, startSonar} from './startSonar';
+import {advanceTime} from '../../support/fakeTimers';
+import {FRAME_INTERVAL_MS, startSonar} from './startSonar';
 
 async function startRecording(frames, deviceSettings = {}) {
   const context = await startSonar(deviceSettings);
@@ -194,7 +195,7 @@ describe('a full disk', () => {
     recorder.onStop(listener);
     files.isDiskFull = true;
     recorder.start();
-    await advanceTime();
+    await advanceTime(FRAME_INTERVAL_MS);
     expect(listener.mock.calls).toEqual([
       [
         {

@@ -1,6 +1,7 @@
 import {createFrame, createFrames} from '../../support/createFrames';
+import {advanceTime} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {advanceTime, startSonar} from './startSonar';
+import {startSonar} from './startSonar';
 
 const OWN_POSITION = {lat: 52.5, lon: 13.25};
 

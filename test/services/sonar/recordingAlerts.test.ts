@@ -1,5 +1,6 @@
 import {createFrames} from '../../support/createFrames';
-import {advanceTime, startSonar} from './startSonar';
+import {advanceTime} from '../../support/fakeTimers';
+import {FRAME_INTERVAL_MS, startSonar} from './startSonar';
 
 let context;
 
@@ -28,7 +29,7 @@ describe('the alert about missing positions', () => {
     await streamFrames(10_000, false);
     expect(getAlerts()).toEqual([]);
     context.recorder.start();
-    await advanceTime();
+    await advanceTime(FRAME_INTERVAL_MS);
     expect(getAlerts()).toHaveLength(1);
   });
 
@@ -68,7 +69,7 @@ describe('the alert about a full disk', () => {
     await fillDisk();
     context.alerts.acknowledge({kind: 'recordingFailed'});
     context.recorder.start();
-    await advanceTime();
+    await advanceTime(FRAME_INTERVAL_MS);
     expect(getAlerts()).toMatchObject([{hasSavedScan: false}]);
   });
 });

@@ -1,7 +1,8 @@
 import {sum} from 'd3-array';
 
 import {createFrames} from '../../support/createFrames';
-import {advanceTime, startSonar} from './startSonar';
+import {advanceTime} from '../../support/fakeTimers';
+import {FRAME_INTERVAL_MS, startSonar} from './startSonar';
 
 /** Silence is noticed after 3 s. */
 const LOSS_MS = 3500;
@@ -177,7 +178,7 @@ test('a disk that fills as the link is lost ends the recording', async () => {
   const {files, simulation, getState} = await startRecording(15);
   files.isDiskFull = true;
   simulation.devices.wifiSonar.disconnect();
-  await advanceTime();
+  await advanceTime(FRAME_INTERVAL_MS);
   expect(getState().isActive).toBe(false);
 });
 

@@ -1,15 +1,11 @@
 import {connectAndAcquireFix} from '../../../dev/connectSimulatedDevice';
 import {FRAME_POSITION} from '../../support/createFrames';
 import {createTestServices} from '../../support/createTestServices';
-import {installFakeTimers} from '../../support/fakeTimers';
+import {advanceTime, installFakeTimers} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 
 export const FRAME_INTERVAL_MS = 100;
 const HANDSHAKE_MS = 2000;
-
-export function advanceTime(durationMs = FRAME_INTERVAL_MS) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
 
 /** Real services on fake timers, with a connected Wi-Fi sonar that sends only the frames that the test gives it. */
 export async function startSonar(deviceSettings = {}) {
@@ -27,7 +23,7 @@ export async function startSonar(deviceSettings = {}) {
   async function sendFrames(frames, name = 'wifiSonar') {
     for (const frame of frames) {
       simulation.devices[name].sonar.sendFrame(frame);
-      await advanceTime();
+      await advanceTime(FRAME_INTERVAL_MS);
     }
   }
 

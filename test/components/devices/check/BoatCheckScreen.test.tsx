@@ -1,16 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {LANDMARKS} from '../../../../dev/simulators/lake/lake';
+import {advanceTime} from '../../../support/fakeTimers';
 import {RELOCATION_MS} from '../../../support/fixDurations';
+import {fillField, press, renderApp, runInApp} from '../../../support/renderApp';
 import {
-  advanceTime,
-  fillField,
-  press,
-  renderApp,
-  runInApp,
-} from '../../../support/renderApp';
-import {
-  advanceUntilText,
+  waitUntilText,
   connectRover,
   FACTORY,
   MONITOR_OFF,
@@ -71,7 +66,7 @@ describe('the report', () => {
     });
 
     expect(screen.getByText('Checking the boat…')).toBeOnTheScreen();
-    await advanceUntilText('The settings could not be read', 16_000);
+    await waitUntilText('The settings could not be read', 16_000);
   });
 
   it('appears when the parameters arrive late', async () => {
@@ -81,7 +76,7 @@ describe('the report', () => {
 
     dropMessages(boat, null);
 
-    await advanceUntilText(RUNAWAY, 20_000);
+    await waitUntilText(RUNAWAY, 20_000);
   });
 
   it('is withdrawn without a link', async () => {
@@ -89,7 +84,7 @@ describe('the report', () => {
 
     simulation.setFailure('signalLoss', true);
 
-    await advanceUntilText('Not checked');
+    await waitUntilText('Not checked');
     expect(screen.queryByText(RUNAWAY)).toBeNull();
   });
 
@@ -99,7 +94,7 @@ describe('the report', () => {
 
     await press('Connect');
 
-    await advanceUntilText(RUNAWAY);
+    await waitUntilText(RUNAWAY);
   });
 
   it('marks a problem that needs work on the boat', async () => {
@@ -108,7 +103,7 @@ describe('the report', () => {
       {prepareBoat: ({rover}) => (rover.rangefinder.isSilent = true)},
     );
 
-    await advanceUntilText('The echo sounder is silent', 20_000);
+    await waitUntilText('The echo sounder is silent', 20_000);
     expect(screen.getByText('Check on the boat')).toBeOnTheScreen();
   });
 
@@ -118,7 +113,7 @@ describe('the report', () => {
     await press('Connect a device');
     await press('ArduPilot boat');
     await press('Connect');
-    await advanceUntilText('Not ready to drive');
+    await waitUntilText('Not ready to drive');
 
     await press('Check the boat');
 
@@ -132,7 +127,7 @@ describe('a correction', () => {
 
     await pressCorrect();
 
-    await advanceUntilText('Corrected');
+    await waitUntilText('Corrected');
     expect(rover.parameters.getActive('FS_GCS_ENABLE')).toBe(1);
     expect(screen.queryByText(RUNAWAY)).toBeNull();
   });
@@ -145,7 +140,7 @@ describe('a correction', () => {
     expect(screen.getByText('Waiting for it to reconnect')).toBeOnTheScreen();
     expect(screen.queryByText('Corrected')).toBeNull();
 
-    await advanceUntilText('Corrected', 30_000);
+    await waitUntilText('Corrected', 30_000);
     expect(rover.rebootCount).toBe(1);
     expect(rover.parameters.getActive('BATT_MONITOR')).not.toBe(0);
   });
@@ -158,7 +153,7 @@ describe('a correction', () => {
     simulation.setFailure('signalLoss', true);
     await advanceTime(60_000);
 
-    await advanceUntilText('The correction is not confirmed');
+    await waitUntilText('The correction is not confirmed');
   });
 
   it('does not reboot a boat that is out on the lake', async () => {
@@ -168,7 +163,7 @@ describe('a correction', () => {
 
     await pressCorrect();
 
-    await advanceUntilText('The boat has not restarted');
+    await waitUntilText('The boat has not restarted');
     expect(rover.rebootCount).toBe(0);
   });
 
@@ -178,7 +173,7 @@ describe('a correction', () => {
 
     await pressCorrect();
 
-    await advanceUntilText('The boat did not accept everything', 30_000);
+    await waitUntilText('The boat did not accept everything', 30_000);
     expect(screen.getByText(RUNAWAY)).toBeOnTheScreen();
   });
 
@@ -192,13 +187,13 @@ describe('a correction', () => {
       return false;
     };
     await pressCorrect();
-    await advanceUntilText('The correction was interrupted');
+    await waitUntilText('The correction was interrupted');
 
     simulation.setFailure('signalLoss', false);
-    await advanceUntilText(/^Correct \d+ problems?$/, 20_000);
+    await waitUntilText(/^Correct \d+ problems?$/, 20_000);
     await pressCorrect();
 
-    await advanceUntilText('Corrected');
+    await waitUntilText('Corrected');
     expect(rover.parameters.getActive('FS_ACTION')).toBe(4);
   });
 });
@@ -233,7 +228,7 @@ describe('the battery', () => {
 
     rover.batteryV = [13.6, 0];
 
-    await advanceUntilText('The battery type does not fit');
+    await waitUntilText('The battery type does not fit');
     expect(services.missions.getBlocker('route')).toBe('voltageOnly');
   });
 
@@ -256,7 +251,7 @@ describe('the battery', () => {
 
     await pressCorrect();
 
-    await advanceUntilText('Corrected');
+    await waitUntilText('Corrected');
     expect(rover.parameters.getActive('BATT_CAPACITY')).toBe(20_000);
   });
 

@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../../support/connectDevice';
-import {
-  advanceTime,
-  press,
-  renderApp,
-  runInApp,
-} from '../../../support/renderApp';
+import {advanceTime} from '../../../support/fakeTimers';
+import {press, renderApp, runInApp} from '../../../support/renderApp';
 
 const POLL_INTERVAL_MS = 500;
 

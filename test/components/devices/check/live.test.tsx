@@ -1,16 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
 import {LAKE_PROJECTION} from '../../../../dev/simulators/lake/lake';
+import {advanceTime} from '../../../support/fakeTimers';
 import {RELOCATION_MS} from '../../../support/fixDurations';
 import {mockBackButton} from '../../../support/mockBackButton';
+import {openTab, press, runInApp} from '../../../support/renderApp';
 import {
-  advanceTime,
-  openTab,
-  press,
-  runInApp,
-} from '../../../support/renderApp';
-import {
-  advanceUntilText,
+  waitUntilText,
   connectRover,
   FACTORY,
   pressCorrect,
@@ -70,7 +66,7 @@ it('enables the joystick after a correction', async () => {
 
   await press(LOCK_LABEL);
   await pressCorrect();
-  await advanceUntilText('Corrected');
+  await waitUntilText('Corrected');
   await press('Close');
 
   expect(screen.getByLabelText('Joystick')).toBeEnabled();
