@@ -82,7 +82,7 @@ const VOLTAGE_RANGE_BY_MODEL = new Map<string, VoltageRange>([
 /** Null is an unknown value, never an empty pack. */
 export interface BatteryPack {
   voltageV: number | null;
-  /** A whole number, so that the limits agree with the figure on screen. */
+  /** A whole number, so that the limits agree with the value on screen. */
   percentage: number | null;
 }
 

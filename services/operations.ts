@@ -6,7 +6,7 @@ import type {FirmwareServices} from './firmware';
 import type {SonarServices} from './sonar';
 
 export interface OperationServices {
-  /** What a disconnect, a firmware update or a change of all data would cut off. `deviceId` limits it to one device. */
+  /** What a disconnect, a firmware update or a change of all data would interrupt. `deviceId` limits it to one device. */
   getActiveOperation(deviceId?: string): Operation | null;
   onOperationChange(listener: () => void): Unsubscribe;
 }

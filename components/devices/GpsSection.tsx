@@ -11,7 +11,7 @@ import {Section} from '../generic/layout/Section';
 import {getAccuracyText} from './getAccuracyText';
 import {useConnection} from './useDevice';
 
-/** The live quality of the fix; absent without a link. A figure that the device does not report has no row. */
+/** The live quality of the fix; absent without a link. A value that the device does not report has no row. */
 export function GpsSection({device}: {device: Device}): ReactElement | null {
   const {t} = useTranslation();
   const formatter = useFormatter();

@@ -6,7 +6,7 @@ import {useServices} from '../generic/hooks/useServices';
 import {useConfirm} from '../generic/overlays/useConfirm';
 
 interface ConnectionActions {
-  /** Resolves to false if `device` is at work and the user wants to keep it. */
+  /** Resolves to false if `device` has an active operation and the user declines to interrupt it. */
   confirmDisconnect(device: Device): Promise<boolean>;
   /** The same for the connected device of `kind`. */
   confirmInterruption(kind: DeviceKind): Promise<boolean>;
@@ -14,7 +14,7 @@ interface ConnectionActions {
   disconnect(kind: DeviceKind): Promise<void>;
 }
 
-/** Connects and disconnects saved devices, asking first when that cuts off an operation. */
+/** Connects and disconnects saved devices, asking first when that interrupts an operation. */
 export function useConnectionActions(): ConnectionActions {
   const {t} = useTranslation();
   const {autopilot, connections, getActiveOperation} = useServices();

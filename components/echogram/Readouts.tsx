@@ -21,7 +21,7 @@ interface ReadoutsProps {
   speedMps?: number | null;
 }
 
-/** The figures at the top left of an echogram, sized to its height. `children` are further chips. */
+/** The readings at the top left of an echogram, sized to its height. `children` are further chips. */
 export function Readouts({
   depthM,
   tempC,

@@ -53,7 +53,7 @@ function LiveContent({navigation}: LiveScreenProps): ReactElement {
   const toggleNightTheme = useNightThemeToggle();
   const [isSheetVisible, setSheetVisible] = useState(false);
 
-  // Landscape gives up the header for height; its buttons move to the status strip.
+  // Landscape omits the header to gain height; its buttons move to the status strip.
   useLayoutEffect(() => {
     navigation.setOptions({
       headerShown: isHeaderShown,

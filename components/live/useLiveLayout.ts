@@ -34,7 +34,7 @@ export function useLiveLayout(): LiveLayout {
     boat => boat !== null && getBoatControls(boat.device).hasGps,
   );
 
-  // The controls are disabled without a link, so they give way.
+  // The controls are disabled without a link, so they are hidden.
   const isLowWindow = !isTablet && height < MIN_WINDOW_HEIGHT_FOR_LOST_LINK;
   if (hasMission && !isLinked && isLowWindow) {
     return isSonarShown ? 'sonar' : 'map';

@@ -59,7 +59,7 @@ function ExportChoices({
   const {t} = useTranslation();
   const {exporter} = useServices();
   const showToast = useToast();
-  // It spans several tables, so it is read afresh each time that the sheet opens.
+  // It spans several tables, so it is read again each time that the sheet opens.
   const contents = useQuery({
     queryKey: ['exportScope', scope],
     queryFn: () => exporter.loadScope(scope),

@@ -51,7 +51,7 @@ export class KoggerSession implements ProtocolSession {
   }
 
   async start(): Promise<DeviceInfo> {
-    // A sonar that restarts forgets the setting.
+    // A sonar that restarts resets the setting.
     this.settingTimer = setInterval(
       () => this.requestStream().catch(() => {}),
       SETTING_INTERVAL_MS,

@@ -145,15 +145,6 @@ export class HomeService {
     this.setHome(position, this.store.getState().trail);
   }
 
-  /** Starts afresh at the boat's position; does nothing without a fix. */
-  moveToBoat(): void {
-    const {boat} = this.dependencies.connections.store.getState();
-    const position = getFreshPosition(boat);
-    if (position) {
-      this.setHome(position, [position]);
-    }
-  }
-
   /** Moves Home to where the angler drove off, or else to the boat. False without a position for that. */
   moveToLaunch(): boolean {
     const {boat} = this.dependencies.connections.store.getState();

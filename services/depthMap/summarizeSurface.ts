@@ -9,7 +9,7 @@ import {
 } from './surface/grid';
 import type {SurfaceTile} from './surface/SurfaceTile';
 
-/** The figures of a whole map, which are known before its tiles are read from the cache. */
+/** The statistics of a whole map, which are known before its tiles are read from the cache. */
 export interface SurfaceSummary {
   paintedArea: Rectangle;
   areaM2: number;

@@ -45,7 +45,7 @@ float3 readEcho(float row, float y) {
     readSample(clamp(position - 0.5, 0.5, last), row) +
     readSample(clamp(position + 0.5, 0.5, last), row));
   float coverage = step(0.5, sampleCount) * step(0.0, fraction) * step(fraction, 1.0);
-  // The echo dies away over the end of the range instead of stopping at a hard edge.
+  // The echo fades out over the end of the range instead of stopping at a hard edge.
   return float3(level * (1.0 - 0.75 * smoothstep(0.88, 1.0, fraction)), coverage, sampleCount);
 }
 

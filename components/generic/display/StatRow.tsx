@@ -9,7 +9,7 @@ export interface Stat {
   value: string;
 }
 
-/** A few headline figures side by side. */
+/** A few labelled values side by side. */
 export function StatRow({stats}: {stats: readonly Stat[]}): ReactElement {
   const styles = useStyles();
   return (

@@ -10,7 +10,7 @@ import {SquareFrame} from './SquareFrame';
 const MIN_LEGIBLE_SIZE = 128;
 const MAX_SIZE = 420;
 
-/** The compass, or the battery on a boat without GPS. It gives way when the controls need the space. */
+/** The compass, or the battery on a boat without GPS. It is hidden when the controls need the space. */
 export function MainDial({
   style,
 }: {

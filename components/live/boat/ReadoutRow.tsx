@@ -94,7 +94,7 @@ function Readout({label, value, align}: ReadoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // On a very short screen the readouts give way to the buttons.
+  // On a very short screen the readouts are hidden, so that the buttons fit.
   row: {flexDirection: 'row', flexShrink: 1, overflow: 'hidden'},
   hidden: {opacity: 0},
   readout: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},

@@ -10,7 +10,7 @@ import {useFormatter} from '../../generic/hooks/useFormatter';
 import {Banner} from '../../generic/states/Banner';
 import {useDepthMap} from '../../queries/useDepthMap';
 
-/** The figures of a water's depth map, or why there are none yet. */
+/** The statistics of a water's depth map, or why there are none yet. */
 export function SurveySummary({waterId}: {waterId: string}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();

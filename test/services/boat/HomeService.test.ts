@@ -158,7 +158,7 @@ describe('when the boat connects over 200 m away', () => {
 
   it('can be moved to the boat', async () => {
     await restartAndConnectAt(FAR, HOUR_MS);
-    harness.services.home.moveToBoat();
+    harness.services.home.moveToLaunch();
     expectHomeAt(FAR);
   });
 

@@ -81,7 +81,7 @@ export function ComparedScan({
               style={styles.statisticLabel}>
               {label}
             </AppText>
-            <AppText variant="label" style={styles.figure}>
+            <AppText variant="label" style={styles.value}>
               {formatter.formatDepth(
                 depthM === null ? null : depthM + getDepthOffsetM(scan),
               )}
@@ -120,5 +120,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'flex-end',
   },
   statisticLabel: {flexGrow: 1},
-  figure: {fontVariant: ['tabular-nums']},
+  value: {fontVariant: ['tabular-nums']},
 }));
