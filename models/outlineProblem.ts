@@ -1,0 +1,106 @@
+import {sort} from 'd3-array';
+
+import {createProjection, type Point} from './geometry';
+import {type AreaOutline, isClosedKind, type MapAreaKind} from './mapArea';
+import {getEdges, getSignedArea} from './polygon';
+import type {Position} from './position';
+
+export const MAX_AREA_CORNER_COUNT = 1000;
+const MIN_AREA_M2 = 1;
+
+export type OutlineProblem =
+  | {reason: 'tooFewCorners' | 'tooManyCorners' | 'tooSmall'}
+  | {reason: 'selfCrossing'; position: Position};
+
+interface Edge {
+  from: Point;
+  to: Point;
+  index: number;
+}
+
+export function getMinCornerCount(kind: MapAreaKind): number {
+  return isClosedKind(kind) ? 3 : 2;
+}
+
+/** Null for an outline that can be saved. A line may cross itself, since it has no inside. */
+export function findOutlineProblem({
+  kind,
+  corners,
+}: AreaOutline): OutlineProblem | null {
+  const distinctCorners = removeRepeatedCorners(corners, isClosedKind(kind));
+  if (distinctCorners.length < getMinCornerCount(kind)) {
+    return {reason: 'tooFewCorners'};
+  }
+  if (distinctCorners.length > MAX_AREA_CORNER_COUNT) {
+    return {reason: 'tooManyCorners'};
+  }
+  if (!isClosedKind(kind)) {
+    return null;
+  }
+  const {project, unproject} = createProjection(corners[0]);
+  const points = distinctCorners.map(project);
+  const crossing = findSelfCrossing(points);
+  if (crossing) {
+    return {reason: 'selfCrossing', position: unproject(crossing)};
+  }
+  const areaM2 = Math.abs(getSignedArea(points.flatMap(({x, y}) => [x, y])));
+  return areaM2 < MIN_AREA_M2 ? {reason: 'tooSmall'} : null;
+}
+
+export function removeRepeatedCorners(
+  corners: readonly Position[],
+  isClosed: boolean,
+): Position[] {
+  return corners.filter((corner, index) => {
+    const next = corners.at(
+      isClosed ? (index + 1) % corners.length : index + 1,
+    );
+    return corner.lat !== next?.lat || corner.lon !== next.lon;
+  });
+}
+
+/** Sweeps from west to east, so an edge is compared only with those that overlap it in x. */
+function findSelfCrossing(points: Point[]): Point | null {
+  const getWest = ({from, to}: Edge): number => Math.min(from.x, to.x);
+  const edges = sort(
+    getEdges(points).map(([from, to], index) => ({from, to, index})),
+    getWest,
+  );
+  for (const [order, edge] of edges.entries()) {
+    const east = Math.max(edge.from.x, edge.to.x);
+    for (
+      let next = order + 1;
+      next < edges.length && getWest(edges[next]) <= east;
+      next++
+    ) {
+      const indexGap = Math.abs(edge.index - edges[next].index);
+      const isAdjacent = indexGap === 1 || indexGap === edges.length - 1;
+      const crossing = isAdjacent ? null : intersectEdges(edge, edges[next]);
+      if (crossing) {
+        return crossing;
+      }
+    }
+  }
+  return null;
+}
+
+function intersectEdges(first: Edge, second: Edge): Point | null {
+  const subtract = (a: Point, b: Point): Point => ({
+    x: a.x - b.x,
+    y: a.y - b.y,
+  });
+  const cross = (a: Point, b: Point): number => a.x * b.y - a.y * b.x;
+  const direction = subtract(first.to, first.from);
+  const otherDirection = subtract(second.to, second.from);
+  const offset = subtract(second.from, first.from);
+  // Parallel edges give a fraction that is infinite or NaN.
+  const determinant = cross(direction, otherDirection);
+  const fraction = cross(offset, otherDirection) / determinant;
+  const otherFraction = cross(offset, direction) / determinant;
+  return [fraction, otherFraction].every(value => value >= 0 && value <= 1)
+    ? {
+        x: first.from.x + fraction * direction.x,
+        y: first.from.y + fraction * direction.y,
+      }
+    : null;
+}
