@@ -1,5 +1,5 @@
 import type {BoatStatus} from './boatStatus';
-import type {MissionWaypoint} from './deviceCommand';
+import type {DeviceWaypoint} from './deviceCommand';
 import {getDistanceM} from './geometry';
 import {toPosition} from './position';
 
@@ -17,7 +17,7 @@ export const BAIT_RELEASES = [
 export type BaitRelease = (typeof BAIT_RELEASES)[number];
 
 export function getInitialRelease(
-  waypoints: readonly MissionWaypoint[],
+  waypoints: readonly DeviceWaypoint[],
 ): BaitRelease {
   return waypoints.some(({hopperIndex}) => hopperIndex !== null)
     ? 'pending'
@@ -27,7 +27,7 @@ export function getInitialRelease(
 /** Adds the evidence of `status`, which must be from after the mission's start. */
 export function updateRelease(
   release: BaitRelease,
-  waypoints: readonly MissionWaypoint[],
+  waypoints: readonly DeviceWaypoint[],
   status: BoatStatus,
 ): BaitRelease {
   const index = waypoints.findIndex(({hopperIndex}) => hopperIndex !== null);

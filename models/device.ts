@@ -48,6 +48,8 @@ const capabilitySchema = z.enum([
   'failsafe',
   /** Hoppers and lights are wired to channels that the user chooses. */
   'outputChannels',
+  /** A mission can have a speed. */
+  'tripSpeed',
 ]);
 
 const deviceInfoSchema = z.object({

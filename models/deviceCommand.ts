@@ -2,7 +2,8 @@ import type {FindingCode} from './boatCheck';
 import type {Hopper} from './hopper';
 import type {Position} from './position';
 
-export interface MissionWaypoint extends Position {
+/** A waypoint as a boat stores it; see `toDeviceWaypoints`. */
+export interface DeviceWaypoint extends Position {
   /** Hopper that the boat releases on arrival. */
   hopperIndex: number | null;
 }
@@ -14,7 +15,8 @@ export type DeviceCommand =
   | {type: 'suspendDriving'}
   | {type: 'releaseHopper'; hopperIndex: number}
   | {type: 'setLights'; lightsOn: boolean}
-  | {type: 'uploadRoute'; waypoints: MissionWaypoint[]}
+  /** `speedMps` needs the `tripSpeed` capability; without it the boat uses its own cruise speed. */
+  | {type: 'uploadRoute'; waypoints: DeviceWaypoint[]; speedMps?: number}
   | {type: 'go'}
   | {type: 'pause'}
   | {type: 'resume'}

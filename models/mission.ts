@@ -1,6 +1,5 @@
 import {z} from 'zod';
 
-import type {MissionWaypoint} from './deviceCommand';
 import {
   createProjection,
   findNearestOnSegment,
@@ -8,12 +7,8 @@ import {
   getPathLengthM,
 } from './geometry';
 import {clamp} from './math';
-import {
-  type OptionalPosition,
-  type Position,
-  positionSchema,
-  toPosition,
-} from './position';
+import {type MissionWaypoint, missionWaypointSchema} from './missionWaypoint';
+import {type OptionalPosition, type Position, toPosition} from './position';
 import {surveyPassSchema} from './surveyCoverage';
 
 /** A mission needs more than this; Return is exempt. */
@@ -35,9 +30,9 @@ export const missionSchema = z.object({
   /** Name of the route or spot, if there is one. */
   name: z.string().nullable(),
   /** As uploaded, starting at the boat's position; empty when the kind is `unknown`. */
-  waypoints: z.array(
-    positionSchema.extend({hopperIndex: z.number().nullable()}),
-  ),
+  waypoints: z.array(missionWaypointSchema),
+  /** Only for a boat with the `tripSpeed` capability; absent for the boat's own cruise speed. */
+  speedMps: z.number().optional(),
   /** All passes of a survey, including those that an earlier mission recorded. */
   passes: z.array(surveyPassSchema).optional(),
 });
@@ -100,7 +95,7 @@ export interface MissionProgress {
 }
 
 export function toMissionWaypoint({lat, lon}: Position): MissionWaypoint {
-  return {lat, lon, hopperIndex: null};
+  return {lat, lon, hopperIndexes: []};
 }
 
 /** True too when the position or the current leg is not known; false for a mission without known waypoints. */

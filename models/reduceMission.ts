@@ -10,6 +10,7 @@ import {
   type MissionState,
   type StopCause,
 } from './missionState';
+import {toDeviceWaypoints, toMissionIndex} from './missionWaypoint';
 import {toPosition} from './position';
 import {isStuck, updateStall} from './stall';
 
@@ -95,7 +96,7 @@ function beginMission(state: MissionState, mission: Mission): MissionState {
       waypointIndex: 1,
       speedMps: null,
     }),
-    release: getInitialRelease(waypoints),
+    release: getInitialRelease(toDeviceWaypoints(waypoints)),
     isArrivalStale: state.status?.autopilotState === 'arrived',
   };
 }
@@ -195,7 +196,7 @@ function applyStatus(
 function addEvidence(state: MissionState, status: BoatStatus): MissionState {
   const isArrivalStale =
     state.isArrivalStale && status.autopilotState === 'arrived';
-  const waypoints = state.mission?.waypoints ?? [];
+  const waypoints = toDeviceWaypoints(state.mission?.waypoints ?? []);
   return {
     ...state,
     status,
@@ -215,8 +216,9 @@ function followBoat(
 ): MissionState {
   const mission = previous.mission ?? UNKNOWN_MISSION;
   const position = toPosition(status);
+  const waypointIndex = toMissionIndex(mission.waypoints, status.waypointIndex);
   const progress = position
-    ? computeProgress(mission.waypoints, {...status, position})
+    ? computeProgress(mission.waypoints, {...status, position, waypointIndex})
     : previous.progress && {...previous.progress, remainingMs: null};
   const state: MissionState = {
     ...previous,

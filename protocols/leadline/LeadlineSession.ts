@@ -4,7 +4,7 @@ import type {DeviceInfo} from '../../models/device';
 import {
   CommandError,
   type DeviceCommand,
-  type MissionWaypoint,
+  type DeviceWaypoint,
 } from '../../models/deviceCommand';
 import {logEvent} from '../../models/log';
 import {clamp} from '../../models/math';
@@ -106,7 +106,7 @@ export class LeadlineSession implements ProtocolSession {
     );
   }
 
-  private async uploadRoute(waypoints: MissionWaypoint[]): Promise<void> {
+  private async uploadRoute(waypoints: DeviceWaypoint[]): Promise<void> {
     const {abortCount} = this;
     let startIndex = 0;
     do {

@@ -2,7 +2,7 @@ import type {BoatStatus} from '../../models/boatStatus';
 import type {Capability, DeviceInfo, Entitlements} from '../../models/device';
 import {
   FIRMWARE_CHUNK_BYTES,
-  type MissionWaypoint,
+  type DeviceWaypoint,
   type RefusalReason,
 } from '../../models/deviceCommand';
 import {
@@ -65,7 +65,7 @@ const AXIS = defineScaled(INT8, 100);
 const COORDINATE = defineScaled(INT32, 1e7);
 const DISTANCE = defineScaled(UINT32, 1000);
 
-const WAYPOINT = defineStruct<MissionWaypoint>({
+const WAYPOINT = defineStruct<DeviceWaypoint>({
   lat: COORDINATE,
   lon: COORDINATE,
   hopperIndex: defineOptional(UINT8),

@@ -3,7 +3,7 @@ import type {DeviceInfo} from '../../models/device';
 import {
   CommandError,
   type DeviceCommand,
-  type MissionWaypoint,
+  type DeviceWaypoint,
 } from '../../models/deviceCommand';
 import {createDepthFrame} from '../createDepthFrame';
 import type {SessionContext} from '../TransportLink';
@@ -176,7 +176,7 @@ export class Rover {
   }
 
   /** A route without a release may be a Return, which no finding blocks. */
-  private uploadRoute(waypoints: MissionWaypoint[]): Promise<void> {
+  private uploadRoute(waypoints: DeviceWaypoint[]): Promise<void> {
     const {autopilot, outputs} = this.vehicle;
     if (
       waypoints.length === 0 ||

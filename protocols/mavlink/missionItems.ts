@@ -1,5 +1,5 @@
 import type {OutputChannels} from '../../models/device';
-import type {MissionWaypoint} from '../../models/deviceCommand';
+import type {DeviceWaypoint} from '../../models/deviceCommand';
 import {getDistanceM} from '../../models/geometry';
 import type {Hopper} from '../../models/hopper';
 import type {Position} from '../../models/position';
@@ -44,7 +44,7 @@ function createReleaseItems(position: Position, hopper: Hopper): MissionItem[] {
 }
 
 export function createMissionItems(
-  waypoints: MissionWaypoint[],
+  waypoints: DeviceWaypoint[],
   channels: OutputChannels | null,
 ): MissionItem[] {
   const items = waypoints.flatMap(waypoint =>

@@ -12,6 +12,7 @@ import {
   type MissionEvent,
   type MissionState,
 } from '../../models/missionState';
+import {toDeviceWaypoints, toMissionIndex} from '../../models/missionWaypoint';
 import {toPosition} from '../../models/position';
 import {reduceMission} from '../../models/reduceMission';
 import type {DeviceServices} from '../connection';
@@ -108,7 +109,8 @@ export class AutopilotService {
       await Promise.all([
         connections.send('boat', {
           type: 'uploadRoute',
-          waypoints: mission.waypoints,
+          waypoints: toDeviceWaypoints(mission.waypoints),
+          speedMps: mission.speedMps,
         }),
         this.storage.waitUntilSaved(),
       ]);
@@ -145,8 +147,13 @@ export class AutopilotService {
     if (mission?.kind !== 'return' && areTripsBlocked(boat?.status)) {
       throw new MissionError('unsafeSettings');
     }
-    if (mission && boat?.status && isOffPath(mission.waypoints, boat.status)) {
-      throw new MissionError(toPosition(boat.status) ? 'offPath' : 'noFix');
+    if (mission && boat?.status) {
+      const {status} = boat;
+      const {waypoints} = mission;
+      const waypointIndex = toMissionIndex(waypoints, status.waypointIndex);
+      if (isOffPath(waypoints, {...status, waypointIndex})) {
+        throw new MissionError(toPosition(status) ? 'offPath' : 'noFix');
+      }
     }
     await this.sendTransition('resume', 'running');
   }

@@ -13,6 +13,7 @@ import {
   type MissionBlocker,
   type MissionKind,
 } from '../../models/mission';
+import {toDeviceWaypoints} from '../../models/missionWaypoint';
 import type {Position} from '../../models/position';
 import {isRouteValid, type Route} from '../../models/route';
 import type {SurveyPath} from '../../models/survey';
@@ -101,7 +102,10 @@ export class MissionService {
       kind: 'sendBoat',
       name: target.name ?? null,
       waypoints: [
-        {...toMissionWaypoint(target), hopperIndex},
+        {
+          ...toMissionWaypoint(target),
+          hopperIndexes: hopperIndex === null ? [] : [hopperIndex],
+        },
         ...returnPath.map(toMissionWaypoint),
       ],
     });
@@ -215,7 +219,7 @@ export class MissionService {
     const {kind} = mission;
     const {boat, position} = this.requireBoat(kind);
     const waypoints = [toMissionWaypoint(position), ...mission.waypoints];
-    if (waypoints.length > boat.device.maxWaypointCount) {
+    if (toDeviceWaypoints(waypoints).length > boat.device.maxWaypointCount) {
       throw new MissionError('tooManyWaypoints');
     }
     const isTooFar = pairs(waypoints, getDistanceM).some(

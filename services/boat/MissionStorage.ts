@@ -10,6 +10,8 @@ import {
   type MissionState,
   STOP_CAUSES,
 } from '../../models/missionState';
+import {toDeviceWaypoints} from '../../models/missionWaypoint';
+import {positionSchema} from '../../models/position';
 import {reduceMission} from '../../models/reduceMission';
 import {StoredValue} from '../common/StoredValue';
 
@@ -28,6 +30,14 @@ const storedStateSchema = z.object({
 });
 
 const version1MissionSchema = missionSchema.extend({
+  waypoints: z.array(
+    positionSchema
+      .extend({hopperIndex: z.number().nullable()})
+      .transform(({hopperIndex, ...position}) => ({
+        ...position,
+        hopperIndexes: hopperIndex === null ? [] : [hopperIndex],
+      })),
+  ),
   deviceId: z.string(),
   startedAtMs: z.number(),
 });
@@ -100,7 +110,7 @@ export class MissionStorage {
         ...createMissionState(mission.deviceId),
         phase: 'checking',
         mission: missionSchema.parse(mission),
-        release: getInitialRelease(mission.waypoints),
+        release: getInitialRelease(toDeviceWaypoints(mission.waypoints)),
         isDismissed: isSessionExpired(mission.startedAtMs),
       });
     }

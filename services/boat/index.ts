@@ -11,6 +11,7 @@ import {keepAwakeUnderWay} from './keepAwakeUnderWay';
 import {MissionService} from './MissionService';
 import {monitorBatteries} from './monitorBatteries';
 import {raiseBoatAlerts} from './raiseBoatAlerts';
+import {RangeService} from './RangeService';
 import {reportTripEnds} from './reportTripEnds';
 import {shareBoatLink} from './shareBoatLink';
 import {sendHomeToBoat} from './sendHomeToBoat';
@@ -23,6 +24,7 @@ export interface BoatServices {
   driving: DrivingService;
   home: HomeService;
   missions: MissionService;
+  range: RangeService;
 }
 
 export function createBoatServices(
@@ -33,6 +35,7 @@ export function createBoatServices(
   const driving = new DrivingService({...dependencies, autopilot});
   const home = new HomeService({...dependencies, driving});
   const boatControls = new BoatControlService({connections, driving});
+  const range = new RangeService(dependencies);
   const withBoat = {...dependencies, autopilot, driving, home};
   new SurveyRecorder(withBoat);
   keepAwakeUnderWay(withBoat);
@@ -47,6 +50,7 @@ export function createBoatServices(
     corrections: new CorrectionService({...dependencies, boatControls}),
     driving,
     home,
+    range,
     missions: new MissionService({
       autopilot,
       connections,

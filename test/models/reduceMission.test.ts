@@ -9,8 +9,8 @@ const MISSION = {
   kind: 'sendBoat',
   name: 'Reed bed',
   waypoints: [
-    {...START, hopperIndex: null},
-    {...SPOT, hopperIndex: 0},
+    {...START, hopperIndexes: []},
+    {...SPOT, hopperIndexes: [0]},
   ],
 };
 const RUNNING = {autopilotState: 'running', waypointIndex: 1};

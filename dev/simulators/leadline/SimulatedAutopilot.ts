@@ -1,6 +1,6 @@
 import type {AutopilotState} from '../../../models/boatStatus';
 import type {DeviceInfo} from '../../../models/device';
-import type {MissionWaypoint} from '../../../models/deviceCommand';
+import type {DeviceWaypoint} from '../../../models/deviceCommand';
 import type {Message} from '../../../protocols/leadline/messages';
 import {refuseUnless} from './refuseUnless';
 
@@ -8,9 +8,9 @@ import {refuseUnless} from './refuseUnless';
 export class SimulatedAutopilot {
   state: AutopilotState = 'idle';
   /** The mission that `start` last began. */
-  waypoints: MissionWaypoint[] = [];
+  waypoints: DeviceWaypoint[] = [];
   private targetIndex = 0;
-  private uploadedWaypoints: MissionWaypoint[] = [];
+  private uploadedWaypoints: DeviceWaypoint[] = [];
   private isUploadComplete = false;
 
   constructor(
@@ -28,12 +28,12 @@ export class SimulatedAutopilot {
     return this.isActive ? this.targetIndex : null;
   }
 
-  get target(): MissionWaypoint {
+  get target(): DeviceWaypoint {
     return this.waypoints[this.targetIndex];
   }
 
   /** Returns the route once its last chunk is stored. */
-  storeChunk(chunk: Message<'routeChunk'>): MissionWaypoint[] | null {
+  storeChunk(chunk: Message<'routeChunk'>): DeviceWaypoint[] | null {
     const {totalCount, startIndex, waypoints} = chunk;
     const {maxWaypointCount, hopperCount} = this.limits;
     this.isUploadComplete = false;
