@@ -24,6 +24,8 @@ export interface DepthLayer {
   scale: BandScale;
   minorContourColor: string;
   majorContourColor: string;
+  /** Translucent; it is painted over the bands where they are interpolated. */
+  interpolatedColor: string;
 }
 
 /** Keeps a value that equals a level, within rounding error, in the band that starts there. */

@@ -1,6 +1,7 @@
 import {bisector, mean} from 'd3-array';
 
 import {interpolate} from './math';
+import {applyDepthOffset} from './scan';
 import type {ProfilePoint, ScanSeries} from './scanSeries';
 
 /** What runs along a profile: metres, milliseconds or frames. */
@@ -52,7 +53,10 @@ export function createProfileSamples(
 ): ProfileSample[] {
   return profile.map(point => ({
     x: point[axis],
-    depthM: point.depthM === null ? null : point.depthM + depthOffsetM,
+    depthM:
+      point.depthM === null
+        ? null
+        : applyDepthOffset(point.depthM, depthOffsetM),
     point,
   }));
 }

@@ -29,8 +29,10 @@ export const scanSchema = z.object({
   /** Relative to the app's data directory, which iOS moves on update. */
   filePath: z.string(),
   hasEcho: z.boolean(),
-  /** Height of the water above the water's reference level during this scan. */
+  /** Height of the water above the water's reference level during this scan, as typed. See `hasTypedLevel`. */
   levelOffsetM: z.number(),
+  /** Tells a typed 0 from a level that the depth map is to find. */
+  isLevelTyped: z.boolean().default(false),
   transducerOffsetM: z.number(),
   /** Up to 48 depths from start to end, for list rows. */
   thumbnailDepthsM: z.array(z.number()),
@@ -45,6 +47,11 @@ export function getDepthOffsetM(
   scan: Pick<Scan, 'levelOffsetM' | 'transducerOffsetM'>,
 ): number {
   return scan.transducerOffsetM - scan.levelOffsetM;
+}
+
+/** A margin that was sounded in a flood can lie above the reference level, and then reads 0. */
+export function applyDepthOffset(rawDepthM: number, offsetM: number): number {
+  return Math.max(0, rawDepthM + offsetM);
 }
 
 /** The depth below the surface on the day of the reading, as the readout shows it. */

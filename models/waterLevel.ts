@@ -14,6 +14,7 @@ export type LevelScan = Pick<
   | 'endedAt'
   | 'frameCount'
   | 'levelOffsetM'
+  | 'isLevelTyped'
   | 'transducerOffsetM'
 >;
 
@@ -31,7 +32,23 @@ export interface ScanLevel {
 export type ScanLevels = Readonly<Record<string, ScanLevel>>;
 
 export function hasTypedLevel(scan: LevelScan): boolean {
-  return scan.levelOffsetM !== 0;
+  return scan.isLevelTyped || scan.levelOffsetM !== 0;
+}
+
+/** `levels` can be older than `scan`, or be those of another water. */
+export function getScanLevel(scan: LevelScan, levels: ScanLevels): ScanLevel {
+  if (hasTypedLevel(scan)) {
+    return {levelM: scan.levelOffsetM, source: 'typed'};
+  }
+  const level: ScanLevel | undefined = levels[scan.id];
+  return level && level.source !== 'typed'
+    ? level
+    : {levelM: 0, source: 'unknown'};
+}
+
+/** A copy whose `levelOffsetM` is the level that the depth map uses. It is not for storing. */
+export function applyLevel(scan: Scan, levels: ScanLevels): Scan {
+  return {...scan, levelOffsetM: getScanLevel(scan, levels).levelM};
 }
 
 function getEndMs({startedAt, endedAt}: LevelScan): number {

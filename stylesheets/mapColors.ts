@@ -9,6 +9,8 @@ export interface MapColors {
   /** Bands outside a highlighted range, shallow to deep. */
   mutedRamp: string[];
   highlight: string;
+  /** Fades the bands where depths are estimated. */
+  interpolated: string;
   minorContour: string;
   majorContour: string;
   /** Contours that also cross unpainted background. */
@@ -52,6 +54,7 @@ const light: MapColors = {
   hardnessRamp: ['#4A3728', '#86603C', '#C08F4C', '#E6C274', '#FBF0C0'],
   mutedRamp: ['#DCE3E7', '#8495A3'],
   highlight: '#F5459B',
+  interpolated: '#DDE4E88C',
   minorContour: '#0C1B2640',
   majorContour: '#0C1B2699',
   minorBareContour: '#0C1B2626',
@@ -92,6 +95,7 @@ const dark: MapColors = {
   ],
   hardnessRamp: ['#43322A', '#785638', '#AD8045', '#D2AF68', '#EBDFAE'],
   mutedRamp: ['#4A5A67', '#1C2A36'],
+  interpolated: '#27333D8C',
   minorContour: '#04101A4D',
   majorContour: '#04101AB3',
   minorBareContour: '#EAF2F81F',
@@ -113,6 +117,8 @@ const night: MapColors = {
   hardnessRamp: ['#260605', '#66190F', '#A83A26'],
   mutedRamp: ['#2E0A07', '#140403'],
   highlight: '#B8402B',
+  // Lighter, because darker would read as deeper.
+  interpolated: '#C85A4B66',
   minorContour: '#00000066',
   majorContour: '#000000CC',
   minorBareContour: '#E8705F1F',

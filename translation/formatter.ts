@@ -47,6 +47,11 @@ export class Formatter {
       : `${this.formatDepthValue(metres, fractionDigits)} ${this.depthUnit}`;
   }
 
+  /** A water level above or below the usual one, with its sign. */
+  formatWaterLevel(metres: number): string {
+    return `${metres === 0 ? '±' : metres > 0 ? '+' : '−'}${this.formatDepth(Math.abs(metres), 2)}`;
+  }
+
   formatTemperature(celsius: number | null): string {
     return celsius === null
       ? MISSING_VALUE

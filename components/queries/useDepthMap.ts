@@ -16,7 +16,9 @@ const NO_WATER_STATE: DepthMapState = {
 
 export interface DepthMapView extends DepthMapState {
   /** Null where the map is unpainted. */
-  getDepth(position: Position): MapDepth | null;
+  getDepth(position: Position, levelM?: number): MapDepth | null;
+  /** Null also unless today's level is known and differs from the reference level. */
+  getTodayDepthM(position: Position): number | null;
   getHardness(position: Position): number | null;
   /** Builds the map again after a failure. */
   retry(): void;
@@ -44,7 +46,12 @@ export function useDepthMap(waterId: string | null): DepthMapView {
     const waterMap = waterId === null ? undefined : depthMaps.find(waterId);
     return {
       ...state,
-      getDepth: position => waterMap?.getDepth(position) ?? null,
+      getDepth: (position, levelM) =>
+        waterMap?.getDepth(position, levelM) ?? null,
+      getTodayDepthM: position =>
+        state.todayLevelM
+          ? (waterMap?.getDepth(position, state.todayLevelM)?.depthM ?? null)
+          : null,
       getHardness: position => waterMap?.getHardness(position) ?? null,
       retry: () => void waterMap?.reloadScans(),
     };

@@ -62,6 +62,7 @@ export function reduceScans(
       endedAt: getEndedAt(startedAt, soundings.timeMs.at(-1) ?? 0),
       frameCount: soundings.count,
       levelOffsetM: 0,
+      isLevelTyped: false,
       transducerOffsetM: 0,
       ...fields,
       startedAt,

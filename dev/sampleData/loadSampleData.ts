@@ -75,7 +75,7 @@ export async function loadSampleData({
   for (const sampleScan of createSampleScans()) {
     scans.push(await writeSampleScan(adapters.files, sampleScan));
   }
-  await currentWater.select(
+  await currentWater.switchTo(
     await records.transaction(tables => saveRecords(tables, scans)),
   );
 }

@@ -88,28 +88,29 @@ export function createSampleScans(): SampleScan[] {
     {
       name: 'Whole lake',
       startedAt: getPastDate(58, 9),
-      levelOffsetM: 0,
-      path: createPasses(-189, 200, 14),
+      levelM: 0,
+      // The gap leaves a strip of estimated depths.
+      path: [...createPasses(-189, -110, 14), ...createPasses(-77, 200, 14)],
       ...depthsOnly,
     },
     {
       name: 'Margins',
       startedAt: getPastDate(57, 16),
-      levelOffsetM: 0,
+      levelM: 0,
       path: createShoreLap(),
       ...depthsOnly,
     },
     {
       name: 'Island margin',
       startedAt: getPastDate(37, 11),
-      levelOffsetM: -0.2,
+      levelM: -0.2,
       path: createIslandLap(),
       ...depthsOnly,
     },
     {
       name: 'South swim',
       startedAt: getPastDate(23, 8),
-      levelOffsetM: 0,
+      levelM: 0,
       path: createPasses(-98, 30, 14, 60),
       pingRateHz: 3,
       echoSampleCount: 240,
@@ -117,7 +118,7 @@ export function createSampleScans(): SampleScan[] {
     {
       name: 'Bar line after rain',
       startedAt: getPastDate(9, 17),
-      levelOffsetM: 0.3,
+      levelM: 0.3,
       path: [
         {x: -46, y: -120},
         {x: -14, y: 30},
@@ -127,7 +128,7 @@ export function createSampleScans(): SampleScan[] {
     {
       name: 'Bar line',
       startedAt: getPastDate(2, 7),
-      levelOffsetM: 0,
+      levelM: 0,
       path: [
         {x: -50, y: -118},
         {x: -12, y: 34},

@@ -22,7 +22,8 @@ const FLUSH_FRAME_COUNT = 2000;
 export interface SampleScan {
   name: string;
   startedAt: string;
-  levelOffsetM: number;
+  /** The true water level. The row leaves it for the depth map to find. */
+  levelM: number;
   /** In metres from the centre of the simulated lake. */
   path: Point[];
   pingRateHz: number;
@@ -42,8 +43,8 @@ function createDepthFrame(position: Position, timeMs: number): SonarFrame {
   };
 }
 
-/** Moves everything below the surface clutter down by `levelOffsetM`. */
-function applyWaterLevel(frame: SonarFrame, levelOffsetM: number): SonarFrame {
+/** Moves everything below the surface clutter down by `levelM`. */
+function applyWaterLevel(frame: SonarFrame, levelM: number): SonarFrame {
   const {depthM, echo, rangeM, fish} = frame;
   if (depthM === null) {
     return frame;
@@ -51,14 +52,14 @@ function applyWaterLevel(frame: SonarFrame, levelOffsetM: number): SonarFrame {
   if (echo.length > 0) {
     const samplesPerM = echo.length / rangeM;
     const start = Math.round(0.4 * depthM * samplesPerM);
-    echo.copyWithin(start + Math.round(levelOffsetM * samplesPerM), start);
+    echo.copyWithin(start + Math.round(levelM * samplesPerM), start);
   }
   return {
     ...frame,
-    depthM: depthM + levelOffsetM,
+    depthM: depthM + levelM,
     fish: fish.map(target => ({
       ...target,
-      depthM: target.depthM + levelOffsetM,
+      depthM: target.depthM + levelM,
     })),
   };
 }
@@ -66,7 +67,7 @@ function applyWaterLevel(frame: SonarFrame, levelOffsetM: number): SonarFrame {
 /** Writes the scan's files and returns its row, which the caller saves. */
 export async function writeSampleScan(
   files: FileAdapter,
-  {path, pingRateHz, echoSampleCount, ...fields}: SampleScan,
+  {path, pingRateHz, echoSampleCount, levelM, ...fields}: SampleScan,
 ): Promise<Omit<Scan, 'waterId'>> {
   const id = createUuid();
   const writer = new ScanWriter(files, getScanFilePath(id));
@@ -79,7 +80,7 @@ export async function writeSampleScan(
       echoSampleCount > 0
         ? synthesizer.createFrame(position, timeMs)
         : createDepthFrame(position, timeMs);
-    writer.append(applyWaterLevel(frame, fields.levelOffsetM));
+    writer.append(applyWaterLevel(frame, levelM));
     if ((index + 1) % FLUSH_FRAME_COUNT === 0) {
       await writer.flush();
       await yieldToEventLoop();
@@ -93,6 +94,8 @@ export async function writeSampleScan(
     deviceId: 'SAMPLE',
     endedAt: getEndedAt(fields.startedAt, writer.durationMs),
     filePath: writer.filePath,
+    levelOffsetM: 0,
+    isLevelTyped: false,
     transducerOffsetM: 0,
     importKey: null,
   };

@@ -2,9 +2,10 @@ import type {Scan} from '../../models/scan';
 import type {SqlSession} from './Database';
 import {RecordTable, toSearchText} from './RecordTable';
 
-type ScanRow = Omit<Scan, 'hasEcho' | 'thumbnailDepthsM'> & {
+type ScanRow = Omit<Scan, 'hasEcho' | 'isLevelTyped' | 'thumbnailDepthsM'> & {
   searchText: string;
   hasEcho: number;
+  isLevelTyped: number;
   thumbnailDepthsM: string;
 };
 
@@ -21,11 +22,13 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
         ...scan,
         searchText: toSearchText(scan.name),
         hasEcho: Number(scan.hasEcho),
+        isLevelTyped: scan.isLevelTyped ? 1 : 0,
         thumbnailDepthsM: JSON.stringify(scan.thumbnailDepthsM),
       }),
       fromRow: ({searchText, ...row}) => ({
         ...row,
         hasEcho: row.hasEcho === 1,
+        isLevelTyped: row.isLevelTyped === 1,
         thumbnailDepthsM: JSON.parse(row.thumbnailDepthsM),
       }),
     });

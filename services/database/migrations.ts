@@ -83,4 +83,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX scansByImportKey ON scans (importKey);
   CREATE INDEX unfinishedScans ON scans (id) WHERE endedAt IS NULL;
   `,
+  `
+  ALTER TABLE scans ADD COLUMN isLevelTyped INTEGER NOT NULL DEFAULT 0;
+  `,
 ];

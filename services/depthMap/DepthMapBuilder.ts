@@ -16,13 +16,17 @@ import type {ScanLevels} from '../../models/waterLevel';
 import {ContourCache} from './contours/ContourCache';
 import type {ReducedScan} from './levels/estimateLevels';
 import {scaleProgress} from './steps';
-import {type SurfaceSummary, summarizeSurface} from './summarizeSurface';
+import {
+  getDistanceToAreaM,
+  type SurfaceSummary,
+  summarizeSurface,
+} from './summarizeSurface';
 import {Surface} from './surface/Surface';
 
 /** A band excludes its upper limit. */
 const MAX_BAND_FRACTION = 0.99;
 /** A tap is moved into the band that is drawn there, unless that would falsify it by more. */
-const MAX_BAND_CORRECTION_M = 0.05;
+const MAX_BAND_CORRECTION_M = 0.08;
 /** Farther from its origin, the projection distorts a map. */
 const MAX_ORIGIN_DISTANCE_M = 50_000;
 
@@ -140,15 +144,17 @@ export class DepthMapBuilder {
     if (!this.summary) {
       return null;
     }
-    const {minX, minY, maxX, maxY} = this.summary.paintedArea;
-    return Math.hypot(clamp(0, minX, maxX), clamp(0, minY, maxY)) >
+    return getDistanceToAreaM(this.summary.paintedArea, {x: 0, y: 0}) >
       MAX_ORIGIN_DISTANCE_M
       ? this.projection.unproject(this.summary.deepestPoint)
       : null;
   }
 
   /** What a tap reads on a drawn map; null where it is unpainted. It triangulates, which takes about a millisecond. */
-  getDepth(position: Position, {intervalM, levelM}: DepthMap): MapDepth | null {
+  getDepth(
+    position: Position,
+    {intervalM, levelM}: Pick<DepthMap, 'intervalM' | 'levelM'>,
+  ): MapDepth | null {
     const drawnDepth = this.getGridDepth(position, levelM);
     if (!drawnDepth) {
       return null;

@@ -1,4 +1,5 @@
 import type {DepthMap} from '../../models/depthMap';
+import {logEvent} from '../../models/log';
 import type {ScanLevels} from '../../models/waterLevel';
 import {SerialQueue} from '../common/SerialQueue';
 import type {SoundingsEvent} from '../sonar/Recording';
@@ -52,7 +53,7 @@ export class DepthMapService {
     let isReleased = false;
     return {
       store: waterMap.store,
-      getDepth: position => waterMap.getDepth(position),
+      getDepth: (position, levelM) => waterMap.getDepth(position, levelM),
       getGridDepth: (position, levelM) =>
         waterMap.getGridDepth(position, levelM),
       getHardness: position => waterMap.getHardness(position),
@@ -101,23 +102,24 @@ export class DepthMapService {
   /** Removes what the caches hold of scans that were deleted or have left their water. Never rejects. */
   removeDeletedScans(): Promise<void> {
     const {files, scans} = this.dependencies;
-    return this.cacheCleanups
-      .run(async () => {
-        for (const waterId of await listCachedWaterIds(files)) {
-          const waterScans = await scans.list({waterId});
-          const cache = new CellCache(new CacheFiles(files, waterId));
-          if (
-            waterScans.length === 0 ||
-            (await cache.listOrphanNames(waterScans)).length > 0
-          ) {
-            // The tiles hold their depths too, so the map is updated.
-            await this.loadLevels(waterId);
+    return (
+      this.cacheCleanups
+        .run(async () => {
+          for (const waterId of await listCachedWaterIds(files)) {
+            const waterScans = await scans.list({waterId});
+            const cache = new CellCache(new CacheFiles(files, waterId));
+            if (
+              waterScans.length === 0 ||
+              (await cache.listOrphanNames(waterScans)).length > 0
+            ) {
+              // The tiles hold their depths too, so the map is updated.
+              await this.loadLevels(waterId);
+            }
           }
-        }
-      })
-      .catch(() => {
-        // The next change of a scan tries again.
-      });
+        })
+        // The next launch or change of a scan tries again.
+        .catch(error => logEvent('Cleaning the depth map cache failed', error))
+    );
   }
 
   /** Drops the maps that are not in use, and every cache on disk. */

@@ -4,6 +4,7 @@ import {createStore} from 'zustand/vanilla';
 
 import type {FileAdapter} from '../../adapters/storage';
 import type {DepthMap, MapDepth} from '../../models/depthMap';
+import {logEvent} from '../../models/log';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import {findTodayLevelM, type ScanLevels} from '../../models/waterLevel';
@@ -78,10 +79,15 @@ export class WaterDepthMap {
     this.files = new CacheFiles(dependencies.files, waterId);
   }
 
-  /** What a tap reads, at the level of the published map. Null where it is unpainted. */
-  getDepth(position: Position): MapDepth | null {
+  /** What a tap reads, by default at the level of the published map. Null where it is unpainted. */
+  getDepth(position: Position, levelM?: number): MapDepth | null {
     const {map} = this.store.getState();
-    return (map && this.source?.builder.getDepth(position, map)) ?? null;
+    return map && this.source
+      ? this.source.builder.getDepth(position, {
+          intervalM: map.intervalM,
+          levelM: levelM ?? map.levelM,
+        })
+      : null;
   }
 
   /** For searching a whole lake, at any level above the reference level. Null where the map is unpainted. */
@@ -140,7 +146,10 @@ export class WaterDepthMap {
       this.isUpdateRequested = false;
       try {
         await this.update();
-      } catch {
+      } catch (error) {
+        if (!this.isDisposed) {
+          logEvent('Building a depth map failed', error);
+        }
         // The builder may have stopped half way, so the next update starts from the cache.
         this.source = null;
         this.areScansStale = true;

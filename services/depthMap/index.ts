@@ -4,6 +4,7 @@ import type {CoreServices} from '../core';
 import {ScanSeriesService} from '../scans/profiles/ScanSeriesService';
 import type {SonarServices} from '../sonar';
 import {DepthMapService} from './DepthMapService';
+import {MapLocator} from './MapLocator';
 
 export interface DepthMapServices {
   depthMaps: DepthMapService;
@@ -13,6 +14,7 @@ export interface DepthMapServices {
 export function createDepthMapServices({
   adapters,
   connections,
+  currentWater,
   disposer,
   recorder,
   records,
@@ -33,10 +35,15 @@ export function createDepthMapServices({
     }),
   );
   disposer.add(() => depthMaps.dispose());
+  // A kill may have come between a deletion and its cleanup.
+  void depthMaps.removeDeletedScans();
+  const locator = new MapLocator({files: adapters.files, records, depthMaps});
+  currentWater.setLocator(locator);
   disposer.add(
     records.onChange(tableName => {
       if (tableName === 'scans') {
         depthMaps.handleScansChange();
+        locator.handleScansChange();
       }
     }),
   );

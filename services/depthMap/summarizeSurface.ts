@@ -2,6 +2,7 @@ import {greatest, min, sum} from 'd3-array';
 
 import type {Rectangle} from '../../models/depthMap';
 import type {Point} from '../../models/geometry';
+import {clamp} from '../../models/math';
 import {
   createEmptyRectangle,
   includePoint,
@@ -17,6 +18,14 @@ export interface SurfaceSummary {
   maxDepthM: number;
   deepestPoint: Point;
   hasHardness: boolean;
+}
+
+/** 0 inside `area`. */
+export function getDistanceToAreaM(area: Rectangle, {x, y}: Point): number {
+  return Math.hypot(
+    x - clamp(x, area.minX, area.maxX),
+    y - clamp(y, area.minY, area.maxY),
+  );
 }
 
 /** Null when nothing is painted. */

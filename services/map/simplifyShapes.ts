@@ -19,6 +19,7 @@ import type {Task} from '../common/Task';
 
 /** Each polygon and line of an online map is a native view. */
 export const MAX_DEPTH_OBJECT_COUNT = 600;
+const MAX_INTERPOLATED_OBJECT_COUNT = 200;
 const TOLERANCE_DP = 1;
 const MIN_SHAPE_SIZE_DP = 6;
 const BORDER_TOLERANCE_M = 1e-3;
@@ -92,12 +93,32 @@ interface TileShape {
   paths: Coordinates[];
 }
 
+/** The largest ones, when there are too many. */
+function listInterpolatedPolygons(
+  tiles: MapTile[],
+  {interpolatedColor: color}: DepthLayer,
+  minSizeM: number,
+): TileShape[] {
+  return tiles
+    .flatMap(tile =>
+      tile.interpolatedAreas.map((paths, index) => {
+        const id = `${tile.key}/interpolated/${index}`;
+        return {id, tile, color, zIndex: tile.bands.length, paths};
+      }),
+    )
+    .filter(({paths}) => reachesDistance(paths[0], minSizeM))
+    .sort((first, second) => second.paths[0].length - first.paths[0].length)
+    .slice(0, MAX_INTERPOLATED_OBJECT_COUNT);
+}
+
 async function listPolygons(
   tiles: MapTile[],
   layer: DepthLayer,
   minSizeM: number,
   task: Task,
 ): Promise<TileShape[]> {
+  const interpolated = listInterpolatedPolygons(tiles, layer, minSizeM);
+  const maxCount = MAX_DEPTH_OBJECT_COUNT - interpolated.length;
   for (let stride = 1; ; stride++) {
     await task.checkpoint();
     const polygons = tiles.flatMap(tile =>
@@ -112,11 +133,8 @@ async function listPolygons(
           ),
       ),
     );
-    if (
-      polygons.length <= MAX_DEPTH_OBJECT_COUNT ||
-      stride >= layer.scale.levels.length
-    ) {
-      return polygons.slice(0, MAX_DEPTH_OBJECT_COUNT);
+    if (polygons.length <= maxCount || stride >= layer.scale.levels.length) {
+      return [...polygons.slice(0, maxCount), ...interpolated];
     }
   }
 }

@@ -12,6 +12,9 @@ import {ScanWriter} from '../scans/storage/ScanWriter';
 import type {CurrentWaterService} from '../waters/CurrentWaterService';
 import type {SonarSource} from './sonarSource';
 
+/** A receiver's first fixes can be kilometres off. */
+const FIX_SETTLING_DURATION_MS = 60_000;
+
 export interface SoundingsEvent {
   scan: Scan;
   /** Frame index of the first sounding. */
@@ -32,7 +35,7 @@ export class Recording {
   private readonly writer: ScanWriter;
   /** The row exists before the files do, so recovery finds whatever a crash leaves. */
   private readonly savedScan: Promise<Scan>;
-  /** False until the scan has a water that a position confirms. */
+  /** False until the user or a settled position confirms the scan's water. */
   private isWaterConfirmed = false;
   private assignedWaterId: string | null = null;
   private waterUpdate: Promise<void> | null = null;
@@ -58,7 +61,7 @@ export class Recording {
   }
 
   append(ping: Ping): void {
-    this.position ??= toPosition(ping);
+    this.position = toPosition(ping) ?? this.position;
     this.writer.append(ping, ping.hardness);
   }
 
@@ -96,7 +99,7 @@ export class Recording {
     });
   }
 
-  /** The first fix may arrive, and the user may create the water, during the recording. */
+  /** The first fix may arrive or be corrected, and the user may create the water, during the recording. */
   private async updateWater(): Promise<void> {
     if (this.isWaterConfirmed) {
       return;
@@ -114,7 +117,10 @@ export class Recording {
       await scans.update(this.scanId, {waterId});
       this.assignedWaterId = waterId;
     }
-    this.isWaterConfirmed = position !== null && waterId !== null;
+    this.isWaterConfirmed =
+      position !== null &&
+      waterId !== null &&
+      this.flushedDurationMs >= FIX_SETTLING_DURATION_MS;
   }
 
   private async saveNewScan(): Promise<Scan> {
@@ -129,6 +135,7 @@ export class Recording {
       filePath: this.writer.filePath,
       hasEcho: this.source.hasEcho,
       levelOffsetM: 0,
+      isLevelTyped: false,
       transducerOffsetM: this.source.transducerOffsetM,
       importKey: null,
       waterId: await currentWater.findWaterId(this.position),

@@ -5,14 +5,20 @@ import type {Adapters} from '../../adapters';
 import {getDistanceM} from '../../models/geometry';
 import {logWarning} from '../../models/log';
 import type {Position} from '../../models/position';
-import type {Water} from '../../models/water';
+import {type Water, WATER_RADIUS_M} from '../../models/water';
 import {StoredValue} from '../common/StoredValue';
 import type {Records} from '../database/Records';
 import {createWater} from './createWater';
 
 const STORAGE_KEY = 'currentWaterId';
-/** The user's choice of water holds until the boat has moved this far. */
+/** The current water is found again when the boat has moved this far. */
 const REEVALUATION_DISTANCE_M = 300;
+/** A water that the user picked holds for one visit. */
+const PICK_DURATION_MS = 12 * 3_600_000;
+
+export interface WaterLocator {
+  isOnMap(water: Water, position: Position): Promise<boolean>;
+}
 
 interface CurrentWaterState {
   waterId: string | null;
@@ -23,12 +29,20 @@ export class CurrentWaterService {
   readonly store = createStore<CurrentWaterState>(() => ({waterId: null}));
   private readonly storedId: StoredValue<string>;
   private evaluatedPosition: Position | null = null;
+  /** By the wall clock, which runs on while the phone sleeps. Null unless the user picked the current water. */
+  private pickedAtMs: number | null = null;
+  private locator: WaterLocator | null = null;
 
   constructor(
     private readonly records: Records,
     private readonly adapters: Pick<Adapters, 'files' | 'keyValue'>,
   ) {
     this.storedId = new StoredValue(adapters.keyValue, STORAGE_KEY, z.string());
+  }
+
+  /** Depth maps are built on this service, so they are connected afterwards. */
+  setLocator(locator: WaterLocator): void {
+    this.locator = locator;
   }
 
   /** Restores the last choice, or the newest water when that one no longer exists. */
@@ -38,11 +52,22 @@ export class CurrentWaterService {
       storedId === null ? null : await this.records.waters.get(storedId);
     const [newest] = await this.records.waters.list({limit: 1});
     this.evaluatedPosition = null;
+    this.pickedAtMs = null;
     this.store.setState({waterId: (stored ?? newest)?.id ?? null});
   }
 
-  /** Never rejects: after a failed write, the choice holds until the app closes. */
-  async select(waterId: string | null): Promise<void> {
+  /** The user's pick, which wins over the distance rule. */
+  select(waterId: string | null): Promise<void> {
+    const switching = this.switchTo(waterId);
+    this.pickedAtMs = waterId === null ? null : Date.now();
+    return switching;
+  }
+
+  /** A change that the user did not ask for. Never rejects: after a failed write, it holds until the app closes. */
+  async switchTo(waterId: string | null): Promise<void> {
+    if (waterId !== this.store.getState().waterId) {
+      this.pickedAtMs = null;
+    }
     this.store.setState({waterId});
     await this.storedId.save(waterId);
   }
@@ -54,25 +79,38 @@ export class CurrentWaterService {
       name,
       position,
     );
-    await this.select(water.id);
+    // Naming the water that a device is on picks it; any other is only planned for.
+    const {evaluatedPosition} = this;
+    const isPick =
+      evaluatedPosition !== null &&
+      getDistanceM(evaluatedPosition, position ?? evaluatedPosition) <=
+        WATER_RADIUS_M;
+    await (isPick ? this.select(water.id) : this.switchTo(water.id));
     return water;
   }
 
-  /** The current water if it is in range of `position` or has no location yet, else the nearest in range. */
+  /**
+   * In this order: a picked water in range, the water whose depth map covers `position`,
+   * a picked water anywhere, the current water in range, and the nearest one in range.
+   */
   async findWaterId(position: Position | null): Promise<string | null> {
     const {waterId} = this.store.getState();
     if (position === null) {
       return waterId;
     }
-    const nearbyIds = await this.records.waters.findNearbyIds(position);
-    if (
+    const {waters} = this.records;
+    const nearbyIds = await waters.findNearbyIds(position);
+    const isInRange =
       waterId !== null &&
-      (nearbyIds.includes(waterId) ||
-        !(await this.records.waters.hasLocation(waterId)))
-    ) {
+      (nearbyIds.includes(waterId) || !(await waters.hasLocation(waterId)));
+    const isPicked =
+      this.pickedAtMs !== null &&
+      Date.now() - this.pickedAtMs < PICK_DURATION_MS;
+    if (isPicked && isInRange) {
       return waterId;
     }
-    return nearbyIds[0] ?? null;
+    const defaultId = isPicked || isInRange ? waterId : (nearbyIds[0] ?? null);
+    return (await this.findMappedWaterId(position, defaultId)) ?? defaultId;
   }
 
   /** Follows the position of the boat or sonar. Never rejects. */
@@ -85,8 +123,16 @@ export class CurrentWaterService {
     }
     this.evaluatedPosition = position;
     try {
+      const previousId = this.store.getState().waterId;
       const waterId = await this.findWaterId(position);
-      await this.select(waterId);
+      // Asking the maps takes time, in which the boat or the user may have moved on.
+      if (
+        this.evaluatedPosition !== position ||
+        this.store.getState().waterId !== previousId
+      ) {
+        return;
+      }
+      await this.switchTo(waterId);
       if (waterId !== null) {
         await this.records.waters.setMissingPosition(waterId, position);
       }
@@ -101,10 +147,30 @@ export class CurrentWaterService {
     try {
       if (waterId !== null && !(await this.records.waters.get(waterId))) {
         this.evaluatedPosition = null;
-        await this.select(null);
+        await this.switchTo(null);
       }
     } catch (error) {
       logWarning(`Failed to check that water ${waterId} exists`, error);
     }
+  }
+
+  /** The map of `defaultId` is opened only to settle a tie, which it wins. */
+  private async findMappedWaterId(
+    position: Position,
+    defaultId: string | null,
+  ): Promise<string | null> {
+    const waters = await this.records.waters.list();
+    const defaultWater = waters.find(water => water.id === defaultId);
+    for (const water of waters) {
+      if (
+        water !== defaultWater &&
+        (await this.locator?.isOnMap(water, position))
+      ) {
+        const isTie =
+          defaultWater && (await this.locator?.isOnMap(defaultWater, position));
+        return isTie ? defaultId : water.id;
+      }
+    }
+    return null;
   }
 }

@@ -44,5 +44,6 @@ export function createDepthLayer(
     },
     minorContourColor: 'minor',
     majorContourColor: 'major',
+    interpolatedColor: '#ffffff80',
   };
 }

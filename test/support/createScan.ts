@@ -21,6 +21,7 @@ export async function createScan({adapters, records}, frames, fields = {}) {
     endedAt: getEndedAt(startedAt, writer.durationMs),
     filePath: writer.filePath,
     levelOffsetM: 0,
+    isLevelTyped: false,
     transducerOffsetM: 0,
     importKey: null,
     ...fields,

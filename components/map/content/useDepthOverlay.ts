@@ -16,6 +16,8 @@ export interface DepthHighlight {
 export interface DepthOverlay {
   kind: Exclude<Settings['depthOverlay'], 'off'>;
   layer: DepthLayer;
+  /** The water level that its depths are below, above the reference level. */
+  levelM: number;
 }
 
 const bandTiles = new WeakMap<MapTile, MapTile>();
@@ -43,7 +45,9 @@ function listHardnessTiles({hardnessTiles, tiles}: DepthMap): MapTile[] {
         labels: [],
       }),
     ),
-    ...tiles.map(tile => deriveTile(contourTiles, tile, {bands: []})),
+    ...tiles.map(tile =>
+      deriveTile(contourTiles, tile, {bands: [], interpolatedAreas: []}),
+    ),
   ];
 }
 
@@ -64,6 +68,7 @@ export function useDepthOverlay(
       origin: map.origin,
       minorContourColor: colors.minorContour,
       majorContourColor: colors.majorContour,
+      interpolatedColor: colors.interpolated,
     };
     if (selection === 'hardness' && map.hasHardness) {
       const layer = {
@@ -73,7 +78,7 @@ export function useDepthOverlay(
         minorContourColor: colors.minorBareContour,
         majorContourColor: colors.majorBareContour,
       };
-      return {kind: 'hardness', layer};
+      return {kind: 'hardness', layer, levelM: map.levelM};
     }
     const bands = {levels: map.levelsM, interval: map.intervalM};
     const range = highlight && {
@@ -81,6 +86,10 @@ export function useDepthOverlay(
       toIndex: findBandIndex(bands, highlight.toM),
     };
     const scale = createDepthScale(bands, range, colors);
-    return {kind: 'depth', layer: {...base, tiles: map.tiles, scale}};
+    return {
+      kind: 'depth',
+      layer: {...base, tiles: map.tiles, scale},
+      levelM: map.levelM,
+    };
   }, [map, selection, highlight, colors]);
 }

@@ -5,9 +5,10 @@ import type {BandScale} from '../../../models/depthLayer';
 import {chooseDepthScale, listLevels} from '../../../models/depthMap';
 import {getBounds} from '../../../models/geometry';
 import type {Bounds} from '../../../models/position';
-import {getDepthOffsetM, type Scan} from '../../../models/scan';
+import type {Scan} from '../../../models/scan';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {useScanSeries} from '../../queries/useScanSeries';
+import {useScanLevel} from '../../queries/useScanLevel';
 import {useMapColors} from '../useMapColors';
 import {createDepthScale} from './bandScales';
 import {createTrackShapes} from './shapes';
@@ -29,6 +30,8 @@ export function useScanTrack(
   const depthUnit = useSettings(settings => settings.depthUnit);
   const track = useScanSeries(scan).data?.track;
   const mapScale = overlay?.kind === 'depth' ? overlay.layer.scale : null;
+  const scanLevelM = useScanLevel(scan)?.levelM ?? 0;
+  const levelChangeM = (overlay?.levelM ?? 0) - scanLevelM;
   const bounds = useMemo(() => getBounds(track ?? []), [track]);
 
   return useMemo(() => {
@@ -36,7 +39,7 @@ export function useScanTrack(
       return null;
     }
     const {minDepthM, maxDepthM} = scan;
-    const depthOffsetM = mapScale ? getDepthOffsetM(scan) : 0;
+    const depthOffsetM = mapScale ? scan.transducerOffsetM + levelChangeM : 0;
     let scale = mapScale;
     if (!scale && minDepthM !== null && maxDepthM !== null) {
       const {interval} = chooseDepthScale(maxDepthM - minDepthM, depthUnit);
@@ -45,5 +48,5 @@ export function useScanTrack(
     }
     const shapes = createTrackShapes(track, {scale, depthOffsetM}, colors);
     return {shapes, scale, bounds};
-  }, [scan, track, bounds, mapScale, depthUnit, colors]);
+  }, [scan, track, bounds, mapScale, levelChangeM, depthUnit, colors]);
 }

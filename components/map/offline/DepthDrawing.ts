@@ -14,6 +14,7 @@ import {createPath, disposeLater, type SkiaResource} from './skiaResources';
 
 interface TilePaths {
   bounds: SkRect;
+  /** The bands, and then the interpolated area that covers them. */
   bands: SkPath[];
   minorContours: SkPath;
   majorContours: SkPath;
@@ -42,7 +43,10 @@ function createTilePaths(tile: MapTile, {origin}: DepthLayer): TilePaths {
   const y = convertY(maxY);
   return {
     bounds: {x: minX, y, width: maxX - minX, height: convertY(minY) - y},
-    bands: tile.bands.map(band => createPath(band.polygons.flat(), convertY)),
+    bands: [
+      ...tile.bands.map(band => band.polygons),
+      tile.interpolatedAreas,
+    ].map(polygons => createPath(polygons.flat(), convertY)),
     minorContours: createPath(listLines(false), convertY),
     majorContours: createPath([...listLines(true), ...tile.outlines], convertY),
   };
@@ -101,9 +105,10 @@ export class DepthDrawing {
   }
 
   private drawTile(tile: MapTile, layer: DepthLayer): TileDrawing {
-    const colors = tile.bands.map(({level}) =>
-      getBandColor(layer.scale, level),
-    );
+    const colors = [
+      ...tile.bands.map(({level}) => getBandColor(layer.scale, level)),
+      layer.interpolatedColor,
+    ];
     const colorKey = colors.join();
     const previous = this.drawings.get(tile);
     if (previous?.colorKey === colorKey) {

@@ -6,6 +6,8 @@ import {SPACING} from '../../../stylesheets';
 
 /** What the footer covers of the map. */
 export const FOOTER_HEIGHT_DP = 44;
+/** The same with a legend that has a line of notes. */
+export const TALL_FOOTER_HEIGHT_DP = 60;
 /** On a lower map the footer would cover the content. */
 export const MIN_HEIGHT_FOR_FOOTER_DP = 160;
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {BandScale} from '../../../models/depthLayer';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
@@ -38,18 +38,40 @@ function LegendText({children}: {children: string}): ReactElement {
   );
 }
 
+/** What the colours alone do not say. */
+function useLegendNotes(overlay: DepthOverlay | null): {
+  estimated: string | null;
+  level: string | null;
+} {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const hasEstimates = overlay?.layer.tiles.some(
+    tile => tile.interpolatedAreas.length > 0,
+  );
+  return {
+    estimated: hasEstimates ? t('map.legend.estimated') : null,
+    level: overlay?.levelM
+      ? t('map.legend.today', {
+          level: formatter.formatWaterLevel(overlay.levelM),
+        })
+      : null,
+  };
+}
+
 export function MapLegend({
-  kind,
+  overlay,
   scale,
 }: {
-  kind: DepthOverlay['kind'];
+  /** Null when the scale is that of a track. */
+  overlay: DepthOverlay | null;
   scale: BandScale;
 }): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
   const {levels, interval, colors} = scale;
-  const isDepth = kind === 'depth';
+  const isDepth = overlay?.kind !== 'hardness';
+  const {estimated, level} = useLegendNotes(overlay);
   const depthLabel = t('map.legend.depth', {
     from: formatter.formatDepth(levels[0]),
     to: formatter.formatDepth(levels[0] + levels.length * interval),
@@ -58,32 +80,62 @@ export function MapLegend({
     <View
       accessible
       accessibilityRole="image"
-      accessibilityLabel={isDepth ? depthLabel : t('map.legend.hardness')}
+      accessibilityLabel={[
+        isDepth ? depthLabel : t('map.legend.hardness'),
+        estimated && t('map.legend.estimatedLabel'),
+        level,
+      ]
+        .filter(Boolean)
+        .join('. ')}
       style={[styles.legend, isDepth && styles.depthLegend]}>
-      <View style={styles.scale}>
-        <View style={styles.bar}>
-          {colors.map((backgroundColor, index) => (
-            <View key={index} style={[styles.step, {backgroundColor}]} />
-          ))}
-        </View>
-        {isDepth ? (
-          <View style={styles.ticks}>
-            {listTicks(scale).map(({levelM, fraction}) => (
+      {(estimated ?? level) !== null && (
+        <View style={styles.notes}>
+          {estimated !== null && (
+            <View style={styles.note}>
               <View
-                key={levelM}
-                style={[styles.tick, {left: `${fraction * 100}%`}]}>
-                <LegendText>{formatLevel(levelM, formatter)}</LegendText>
+                style={[
+                  styles.swatch,
+                  {backgroundColor: colors[Math.floor(colors.length / 2)]},
+                ]}>
+                <View
+                  style={[
+                    styles.step,
+                    {backgroundColor: overlay?.layer.interpolatedColor},
+                  ]}
+                />
               </View>
+              <LegendText>{estimated}</LegendText>
+            </View>
+          )}
+          {level !== null && <LegendText>{level}</LegendText>}
+        </View>
+      )}
+      <View style={styles.row}>
+        <View style={styles.scale}>
+          <View style={styles.bar}>
+            {colors.map((backgroundColor, index) => (
+              <View key={index} style={[styles.step, {backgroundColor}]} />
             ))}
           </View>
-        ) : (
-          <View style={styles.ticks}>
-            <LegendText>{t('map.legend.soft')}</LegendText>
-            <LegendText>{t('map.legend.hard')}</LegendText>
-          </View>
-        )}
+          {isDepth ? (
+            <View style={styles.ticks}>
+              {listTicks(scale).map(({levelM, fraction}) => (
+                <View
+                  key={levelM}
+                  style={[styles.tick, {left: `${fraction * 100}%`}]}>
+                  <LegendText>{formatLevel(levelM, formatter)}</LegendText>
+                </View>
+              ))}
+            </View>
+          ) : (
+            <View style={styles.ticks}>
+              <LegendText>{t('map.legend.soft')}</LegendText>
+              <LegendText>{t('map.legend.hard')}</LegendText>
+            </View>
+          )}
+        </View>
+        {isDepth && <LegendText>{formatter.depthUnit}</LegendText>}
       </View>
-      {isDepth && <LegendText>{formatter.depthUnit}</LegendText>}
     </View>
   );
 }
@@ -92,9 +144,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   legend: {
     width: LEGEND_WIDTH_DP,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
     paddingTop: 6,
     paddingBottom: 2,
@@ -102,6 +152,22 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.overlay,
   },
   depthLegend: {paddingLeft: SPACING.lg},
+  notes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  note: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  swatch: {
+    width: 16,
+    height: 10,
+    borderRadius: 2,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.secondaryText,
+    overflow: 'hidden',
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
   scale: {flex: 1, gap: 1},
   bar: {height: 10, flexDirection: 'row', borderRadius: 2, overflow: 'hidden'},
   step: {flex: 1},

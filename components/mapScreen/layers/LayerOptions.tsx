@@ -10,6 +10,7 @@ import type {MapScreenContent} from '../overview/useMapContent';
 import {BackgroundOptions} from './BackgroundOptions';
 import {HighlightOptions} from './HighlightOptions';
 import {LayerChoice} from './LayerChoice';
+import {LevelOptions} from './LevelOptions';
 import {TrackOptions} from './TrackOptions';
 
 function getOverlayLimitation(
@@ -58,6 +59,7 @@ export function LayerOptions({
           />
         )}
       </LayerChoice>
+      {overlay && <LevelOptions todayLevelM={depthMap.todayLevelM} />}
       <BackgroundOptions />
       <SwitchRow
         title={t('map.layers.panButtons')}

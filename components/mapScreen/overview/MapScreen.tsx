@@ -125,9 +125,7 @@ export function MapScreen(): ReactElement {
       }}
       legend={
         hasLegend &&
-        legendScale && (
-          <MapLegend kind={overlay?.kind ?? 'depth'} scale={legendScale} />
-        )
+        legendScale && <MapLegend overlay={overlay} scale={legendScale} />
       }
       footerInsets={frame.footerInsets}
       placeholder={renderPlaceholder()}

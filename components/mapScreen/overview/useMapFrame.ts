@@ -7,7 +7,10 @@ import type {Insets} from '../../../models/mapCamera';
 import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {BUTTON_COLUMN_WIDTH_DP} from '../../map/view/CameraButtons';
-import {FOOTER_HEIGHT_DP, type FooterInsets} from '../../map/view/MapFooter';
+import {
+  TALL_FOOTER_HEIGHT_DP,
+  type FooterInsets,
+} from '../../map/view/MapFooter';
 import type {MapViewport} from '../../map/view/MapViewport';
 
 export const SIDE_DOCK_WIDTH_DP = 352;
@@ -49,7 +52,7 @@ export function useMapFrame(
   const {top: controlsTop, ...footerInsets} = controlInsets;
   const hasFooter =
     isWide || !hasPanel || mapHeight - dockHeight >= MIN_HEIGHT_ABOVE_PANEL_DP;
-  const footerHeight = hasFooter ? FOOTER_HEIGHT_DP : 0;
+  const footerHeight = hasFooter ? TALL_FOOTER_HEIGHT_DP : 0;
   // The user watches the map change while the layers sheet is open.
   const sheetHeight =
     isLayersOpen && !isWide ? height * SHEET_HEIGHT_FRACTION : 0;

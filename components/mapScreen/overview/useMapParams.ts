@@ -45,7 +45,7 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
     const route = routeId ? await records.routes.get(routeId) : null;
     const shownWaterId = waterId ?? (spot ?? scan ?? route)?.waterId;
     if (shownWaterId) {
-      await currentWater.select(shownWaterId);
+      await currentWater.switchTo(shownWaterId);
     }
     selectScan(scan?.id ?? null);
     if (spot) {

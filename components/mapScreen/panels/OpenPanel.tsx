@@ -50,7 +50,7 @@ export function OpenPanel({
         spot && (
           <SpotCard
             spot={spot}
-            mapDepthM={content.depthMap.getDepth(spot)?.depthM ?? null}
+            depthMap={content.depthMap}
             onClose={closePanel}
           />
         )

@@ -40,12 +40,22 @@ export function PointCard({
   const homeStats = useHomeStats(position);
 
   const hasDepths = sonarMode && depthMap.map !== null;
-  const depthM = depthMap.getDepth(position)?.depthM ?? null;
+  const depth = depthMap.getDepth(position);
+  const todayDepthM =
+    hasDepths && depthMap.map?.levelM === 0
+      ? depthMap.getTodayDepthM(position)
+      : null;
   const hardness = hasDepths ? depthMap.getHardness(position) : null;
   const reading =
-    depthM === null
+    depth === null
       ? t('map.card.notSurveyed')
-      : t('map.card.depthReading', {depth: formatter.formatDepth(depthM)});
+      : t(
+          depth.isMeasured
+            ? 'map.card.depthReading'
+            : 'map.card.estimatedReading',
+          {depth: formatter.formatDepth(depth.depthM)},
+        );
+  const coordinates = formatter.formatCoordinates(position);
   const stats = [...homeStats];
   if (hardness !== null) {
     stats.unshift({
@@ -53,11 +63,21 @@ export function PointCard({
       value: t(`map.card.hardness.${getHardnessName(hardness)}`),
     });
   }
+  if (todayDepthM !== null) {
+    stats.unshift({
+      label: t('map.card.today'),
+      value: formatter.formatDepth(todayDepthM),
+    });
+  }
 
   return (
     <PanelCard
       title={hasDepths ? reading : t('map.markers.point')}
-      subtitle={formatter.formatCoordinates(position)}
+      subtitle={
+        hasDepths && depth
+          ? `${t(depth.isMeasured ? 'map.card.measured' : 'map.card.estimated')} · ${coordinates}`
+          : coordinates
+      }
       onClose={onClose}>
       {stats.length > 0 && <StatRow stats={stats} />}
       <ButtonRow>

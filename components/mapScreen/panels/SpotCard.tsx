@@ -8,29 +8,38 @@ import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {StatRow} from '../../generic/display/StatRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import type {DepthMapView} from '../../queries/useDepthMap';
 import {useAutopilotBoat} from '../overview/useAutopilotBoat';
 import {PanelCard} from './PanelCard';
 import {useHomeStats} from './useHomeStats';
 
 interface SpotCardProps {
   spot: Spot;
-  /** Shown for a spot that was saved without a depth. */
-  mapDepthM: number | null;
+  depthMap: DepthMapView;
   onClose(): void;
 }
 
 export function SpotCard({
   spot,
-  mapDepthM,
+  depthMap,
   onClose,
 }: SpotCardProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const openTab = useOpenTab();
   const hasAutopilot = useAutopilotBoat() !== null;
-  const depth = formatter.formatDepth(spot.depthM ?? mapDepthM);
+  const depthM = spot.depthM ?? depthMap.getDepth(spot, 0)?.depthM ?? null;
+  const todayDepthM = depthMap.getTodayDepthM(spot);
   const stats = [
-    {label: t('map.card.depth'), value: depth},
+    {label: t('map.card.depth'), value: formatter.formatDepth(depthM)},
+    ...(todayDepthM === null
+      ? []
+      : [
+          {
+            label: t('map.card.today'),
+            value: formatter.formatDepth(todayDepthM),
+          },
+        ]),
     ...useHomeStats(spot),
   ];
   return (

@@ -22,7 +22,8 @@ import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
 import {DepthProfileChart} from './DepthProfileChart';
 import {ScanStats} from './ScanStats';
-import {getScanDurationMs, getScanTitle} from './scanText';
+import {describeLevel, getScanDurationMs, getScanTitle} from './scanText';
+import {useScanLevel} from '../../queries/useScanLevel';
 
 const PROFILE_HEIGHT = 180;
 
@@ -43,6 +44,7 @@ function ScanDetail({scan}: {scan: Scan}): ReactElement {
   const openTab = useOpenTab();
   const {scanLibrary} = useServices();
   const waterName = useWaterName(scan.waterId);
+  const level = useScanLevel(scan);
   const isRecording = scan.endedAt === null;
   const {data: series, isPending} = useScanSeries(isRecording ? null : scan);
   // Most scans have a track, so the map keeps its space while the series loads.
@@ -115,11 +117,7 @@ function ScanDetail({scan}: {scan: Scan}): ReactElement {
         />
         <ValueRow
           label={t('records.scan.levelOffset')}
-          value={
-            scan.levelOffsetM === 0
-              ? t('records.scan.usualLevel')
-              : `${scan.levelOffsetM > 0 ? '+' : '−'}${formatter.formatDepth(Math.abs(scan.levelOffsetM), 2)}`
-          }
+          value={describeLevel(t, formatter, level)}
         />
       </Section>
       <RecordActions

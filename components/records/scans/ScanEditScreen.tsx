@@ -5,17 +5,27 @@ import {shallow} from 'zustand/shallow';
 import type {Scan} from '../../../models/scan';
 import {MAX_NAME_LENGTH} from '../../../models/spot';
 import {fromDepthUnit, parseDecimal} from '../../../models/units';
+import {getScanLevel, hasTypedLevel} from '../../../models/waterLevel';
 import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {SwitchRow} from '../../generic/forms/SwitchRow';
 import {TextField} from '../../generic/forms/TextField';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import type {RootScreenProps} from '../../navigation';
+import {useDepthMap} from '../../queries/useDepthMap';
 import {EditScreen} from '../EditScreen';
 import {RecordLoader} from '../RecordLoader';
 import {WaterField} from '../WaterPicker';
+import {useVisitScans} from './useVisitScans';
 
 /** Reservoirs are drawn down by tens of metres. */
 const MAX_LEVEL_OFFSET_M = 50;
+const UNTYPED_LEVEL = {isLevelTyped: false, levelOffsetM: 0};
+
+interface LevelInput {
+  text: string;
+  sign: number;
+}
 
 export function ScanEditScreen({
   route: {params},
@@ -31,11 +41,15 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {records} = useServices();
+  const {levels} = useDepthMap(scan.waterId);
+  const otherScans = useVisitScans(scan);
   const [initial] = useState({
     name: scan.name,
     waterId: scan.waterId,
-    level: formatter.formatDepthValue(Math.abs(scan.levelOffsetM), 2),
-    levelSign: scan.levelOffsetM < 0 ? -1 : 1,
+    isLevelTyped: hasTypedLevel(scan),
+    /** Null until it is edited; the field shows the scan's level meanwhile. */
+    level: null as LevelInput | null,
+    appliesToVisit: false,
   });
   const [form, setForm] = useState(initial);
   const updateForm = (changes: Partial<typeof form>): void =>
@@ -43,19 +57,42 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
 
   const name = form.name.trim();
   const isNameValid = name.length <= MAX_NAME_LENGTH;
-  const levelM =
-    form.level === initial.level
-      ? Math.abs(scan.levelOffsetM)
+  const currentLevelM = getScanLevel(
+    form.isLevelTyped ? scan : {...scan, ...UNTYPED_LEVEL},
+    levels,
+  ).levelM;
+  const currentLevel = {
+    text: formatter.formatDepthValue(Math.abs(currentLevelM), 2),
+    sign: currentLevelM < 0 ? -1 : 1,
+  };
+  const level = form.level ?? currentLevel;
+  const editLevel = (changes: Partial<LevelInput>): void =>
+    updateForm({isLevelTyped: true, level: {...level, ...changes}});
+  const heightM =
+    level.text === currentLevel.text
+      ? Math.abs(currentLevelM)
       : fromDepthUnit(
-          parseDecimal(form.level || '0') ?? NaN,
+          parseDecimal(level.text || '0') ?? NaN,
           formatter.depthUnit,
         );
-  const isLevelValid = levelM >= 0 && levelM <= MAX_LEVEL_OFFSET_M;
-  const saveScan = (): Promise<unknown> =>
-    records.scans.update(scan.id, {
-      name,
-      waterId: form.waterId,
-      levelOffsetM: form.levelSign * levelM,
+  const isLevelValid = heightM >= 0 && heightM <= MAX_LEVEL_OFFSET_M;
+  const isLevelChanged =
+    form.level !== null || form.isLevelTyped !== initial.isLevelTyped;
+  const saveScan = (): Promise<void> =>
+    records.transaction(async ({scans}) => {
+      const levelFields = form.isLevelTyped
+        ? {isLevelTyped: true, levelOffsetM: level.sign * heightM}
+        : UNTYPED_LEVEL;
+      await scans.update(scan.id, {
+        name,
+        waterId: form.waterId,
+        ...levelFields,
+      });
+      for (const {id} of isLevelChanged && form.appliesToVisit
+        ? otherScans
+        : []) {
+        await scans.update(id, levelFields);
+      }
     });
 
   return (
@@ -72,12 +109,22 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
           isNameValid ? null : t('common.nameError', {max: MAX_NAME_LENGTH})
         }
       />
+      <SwitchRow
+        title={t('records.scan.findLevel')}
+        subtitle={t('records.scan.findLevelHint')}
+        value={!form.isLevelTyped}
+        onChange={isFound =>
+          isFound
+            ? updateForm({isLevelTyped: false, level: null})
+            : editLevel({})
+        }
+      />
       <TextField
         label={t('records.scan.levelOffsetField', {unit: formatter.depthUnit})}
         keyboardType="decimal-pad"
         selectTextOnFocus
-        value={form.level}
-        onChangeText={level => updateForm({level})}
+        value={level.text}
+        onChangeText={text => editLevel({text})}
         hint={t('records.scan.levelOffsetHint')}
         error={
           isLevelValid
@@ -93,9 +140,16 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
           {value: 1, label: t('records.scan.levelHigher')},
           {value: -1, label: t('records.scan.levelLower')},
         ]}
-        value={form.levelSign}
-        onChange={levelSign => updateForm({levelSign})}
+        value={level.sign}
+        onChange={sign => editLevel({sign})}
       />
+      {isLevelChanged && otherScans.length > 0 && (
+        <SwitchRow
+          title={t('records.scan.levelForVisit', {count: otherScans.length})}
+          value={form.appliesToVisit}
+          onChange={appliesToVisit => updateForm({appliesToVisit})}
+        />
+      )}
       <WaterField
         waterId={form.waterId}
         onChange={waterId => updateForm({waterId})}

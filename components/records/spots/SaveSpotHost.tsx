@@ -68,7 +68,7 @@ function SaveSpotSheet({
     adapters.haptics.trigger('success');
     showToast(t('records.spot.savedToast', {name}));
     if (currentWater.store.getState().waterId === null) {
-      await currentWater.select(waterId);
+      await currentWater.switchTo(waterId);
     }
   };
 

@@ -17,6 +17,7 @@ import {useServices} from '../../generic/hooks/useServices';
 import {CopyableRow} from '../../generic/layout/CopyableRow';
 import {Section} from '../../generic/layout/Section';
 import type {RecordsScreenProps} from '../../navigation';
+import {useDepthMap} from '../../queries/useDepthMap';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 import {useWaterName} from '../../queries/useWaters';
 import {DetailScreen} from '../DetailScreen';
@@ -71,6 +72,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
     ['withSpot', spot.id],
     () => records.routes.listBySpot(spot.id),
   );
+  const todayDepthM = useDepthMap(spot.waterId).getTodayDepthM(spot);
   const spots = useMemo(() => [spot], [spot]);
   const homeDistanceM = homePosition && getDistanceM(homePosition, spot);
 
@@ -101,6 +103,12 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
         ]}
       />
       <Section>
+        {todayDepthM !== null && (
+          <ValueRow
+            label={t('records.spot.depthToday')}
+            value={formatter.formatDepth(todayDepthM)}
+          />
+        )}
         {spot.notes !== '' && (
           <ValueRow label={t('records.spot.notes')} value={spot.notes} />
         )}

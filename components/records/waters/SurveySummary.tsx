@@ -14,7 +14,7 @@ import {useDepthMap} from '../../queries/useDepthMap';
 export function SurveySummary({waterId}: {waterId: string}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {map, status, progress, retry} = useDepthMap(waterId);
+  const {map, status, progress, todayLevelM, retry} = useDepthMap(waterId);
 
   if (status === 'failed') {
     return (
@@ -50,6 +50,14 @@ export function SurveySummary({waterId}: {waterId: string}): ReactElement {
           label: t('records.waters.deepest'),
           value: formatter.formatDepth(map.deepestPoint.depthM),
         },
+        ...(todayLevelM === null
+          ? []
+          : [
+              {
+                label: t('records.waters.levelToday'),
+                value: formatter.formatWaterLevel(todayLevelM),
+              },
+            ]),
       ]}
     />
   );

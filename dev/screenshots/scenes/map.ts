@@ -79,6 +79,29 @@ export const scenes: Record<string, Scene> = {
     await capture('map-track');
   },
 
+  async level(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.evaluate(async ({services: {records}}) => {
+      const [scan] = await records.scans.list({search: 'after rain'});
+      const now = new Date().toISOString();
+      await records.scans.update(scan.id, {startedAt: now, endedAt: now});
+    });
+    await preview.press(t('map.controls.layers'));
+    await preview.press(t('map.layers.level.today'), 'radio');
+    await capture('map-level-options');
+    await preview.press(t('common.close'));
+    await capture('map-level-today', {night: true});
+    const spotName = new RegExp(`^${SAMPLE_SPOTS[0].name}`);
+    await tapMap(preview, preview.getByRole('button', spotName));
+    await preview.waitForText(t('map.card.today'));
+    await capture('map-level-spot');
+    await preview.press(t('common.close'));
+    await preview.press(t('map.controls.fit'));
+    await tapNearHome(context, [-70, -158]);
+    await capture('map-estimated-point');
+  },
+
   async route(context) {
     const {preview, t, capture} = context;
     await openSampleLake(context);

@@ -1,4 +1,5 @@
 import type {FileAdapter} from '../../../adapters/storage';
+import {logEvent} from '../../../models/log';
 import {CacheFileReader, type EncodedFile} from './cacheFormat';
 
 export const DEPTH_MAP_DIRECTORY = 'depthMaps';
@@ -43,7 +44,8 @@ export class CacheFiles {
       return size
         ? CacheFileReader.open(await this.files.read(path, 0, size))
         : null;
-    } catch {
+    } catch (error) {
+      logEvent('Reading a depth map cache file failed', error);
       return null;
     }
   }
@@ -52,7 +54,10 @@ export class CacheFiles {
   write(path: string, {bytes}: EncodedFile): Promise<boolean> {
     return this.files.write(path, bytes).then(
       () => true,
-      () => false,
+      error => {
+        logEvent('Writing a depth map cache file failed', error);
+        return false;
+      },
     );
   }
 
@@ -72,8 +77,8 @@ export class CacheFiles {
     try {
       await this.files.remove(this.directory);
       await this.files.remove(this.indexPath);
-    } catch {
-      // The next change of a scan tries again.
+    } catch (error) {
+      logEvent('Removing a depth map cache failed', error);
     }
   }
 }

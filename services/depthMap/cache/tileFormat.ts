@@ -10,7 +10,7 @@ import {
   type EncodedFile,
 } from './cacheFormat';
 
-const VERTEX_FIELD_COUNT = 4;
+const VERTEX_FIELD_COUNT = 6;
 
 export interface TileHeader extends Pick<TileState, 'address' | 'sourceKey'> {
   vertexCount: number;
@@ -39,7 +39,14 @@ export function encodeTile(tile: TileState): EncodedFile {
   };
   const arrays = [
     new Float32Array(
-      vertices.flatMap(({x, y, value, depthM}) => [x, y, value, depthM]),
+      vertices.flatMap(({x, y, value, depthM, isDetail, isSparse}) => [
+        x,
+        y,
+        value,
+        depthM,
+        Number(isDetail),
+        Number(isSparse),
+      ]),
     ),
     ...listArrays(raster),
   ];
@@ -61,6 +68,8 @@ export function decodeTile(file: CacheFileReader<TileHeader>): TileState {
       y: fields[offset + 1],
       value: fields[offset + 2],
       depthM: fields[offset + 3],
+      isDetail: fields[offset + 4] === 1,
+      isSparse: fields[offset + 5] === 1,
     });
   }
   return {

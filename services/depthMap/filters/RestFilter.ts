@@ -11,9 +11,11 @@ const MIN_REST_DURATION_MS = 90_000;
 /** A dwell is judged at its end, or this often while it lasts. */
 const CHECK_INTERVAL_MS = 300_000;
 const DEPTH_TOLERANCE_M = 0.12;
-const DEPTH_TOLERANCE_RATIO = 0.004;
+const DEPTH_TOLERANCE_RATIO = 0.002;
+/** While the boat moves, every few samples are enough to follow a dwell. */
+const TRACKING_STRIDE = 4;
 /** Low-pass factor, which keeps waves and noise from ending a dwell. */
-const DEPTH_SMOOTHING = 0.2;
+const DEPTH_SMOOTHING = 0.25;
 
 /** Whether positions scatter around one point, without a steady direction. */
 function isWander(
@@ -47,6 +49,7 @@ function isWander(
 export class RestFilter implements SampleSink {
   /** The dwell: consecutive samples in one area at one depth. It stops growing once it is a rest. */
   private samples: Sample[] = [];
+  private sampleIndex = 0;
   private isRest = false;
   private nextCheckMs = 0;
   // The dwell's running mean.
@@ -59,6 +62,29 @@ export class RestFilter implements SampleSink {
   constructor(private readonly output: SampleStore) {}
 
   add(sample: Sample): void {
+    if (this.isRest || ++this.sampleIndex % TRACKING_STRIDE === 0) {
+      this.trackDwell(sample);
+    }
+    if (!this.isRest) {
+      this.samples.push(sample);
+      this.output.add(sample);
+    }
+  }
+
+  finish(): void {
+    if (!this.isRest && this.count > 0) {
+      this.checkForRest();
+    }
+    if (this.isRest) {
+      const {x, y, depthM, samples} = this;
+      const hardness = mean(samples, sample => sample.hardness) ?? NaN;
+      this.output.add({...samples[0], x, y, depthM, hardness, weight: 1});
+    }
+    this.isRest = false;
+    this.count = 0;
+  }
+
+  private trackDwell(sample: Sample): void {
     const dx = sample.x - this.x;
     const dy = sample.y - this.y;
     const depthStepM = sample.depthM - this.depthM;
@@ -81,28 +107,10 @@ export class RestFilter implements SampleSink {
       this.depthM += depthStepM / count;
       this.depthDeviationM = deviationM;
     }
-
-    if (!this.isRest) {
-      this.samples.push(sample);
-      this.output.add(sample);
-      if (sample.timeMs >= this.nextCheckMs) {
-        this.nextCheckMs = sample.timeMs + CHECK_INTERVAL_MS;
-        this.checkForRest();
-      }
-    }
-  }
-
-  finish(): void {
-    if (!this.isRest && this.count > 0) {
+    if (!this.isRest && sample.timeMs >= this.nextCheckMs) {
+      this.nextCheckMs = sample.timeMs + CHECK_INTERVAL_MS;
       this.checkForRest();
     }
-    if (this.isRest) {
-      const {x, y, depthM, samples} = this;
-      const hardness = mean(samples, sample => sample.hardness) ?? NaN;
-      this.output.add({...samples[0], x, y, depthM, hardness, weight: 1});
-    }
-    this.isRest = false;
-    this.count = 0;
   }
 
   private startDwell({x, y, depthM, timeMs}: Sample): void {

@@ -1,11 +1,12 @@
 import {interpolate} from '../../../models/math';
-import {getSeparationM, type Sample, type SampleSink} from './Sample';
+import {getSeparationM, isWithin, type Sample, type SampleSink} from './Sample';
 
 const STEP_M = 2;
 /** Over a longer gap the boat may not have gone straight. */
 const MAX_GAP_M = 25;
 /** A shorter gap holds no land. */
 const MIN_LAND_GAP_M = 6;
+const MARK_SPACING_M = 1.8;
 /** Exact in binary, so that weights add up without rounding. */
 const FILL_WEIGHT = 1 / 64;
 
@@ -16,24 +17,22 @@ const FILL_WEIGHT = 1 / 64;
  */
 export class TrackDensifier implements SampleSink {
   private previous: Sample | null = null;
-  /** Two earlier samples about a step apart; the older one gives the slope before a gap. */
+  /** Two earlier samples over `MARK_SPACING_M` apart; the older one gives the slope before a gap. */
   private newerMark: Sample | null = null;
   private olderMark: Sample | null = null;
-  private distanceFromMarkM = 0;
 
   constructor(private readonly output: SampleSink) {}
 
   add(sample: Sample): void {
-    const from = this.previous ?? sample;
-    const gapM = getSeparationM(from, sample);
-    if (gapM >= 2 * STEP_M && gapM <= MAX_GAP_M && !this.isLand(from, gapM)) {
-      this.fillGap(from, sample, Math.floor(gapM / STEP_M));
-    }
-    this.distanceFromMarkM += gapM;
-    if (this.distanceFromMarkM >= STEP_M / 2) {
+    // Most samples are close to the mark, and then to the sample before them too.
+    if (!this.newerMark || !isWithin(this.newerMark, sample, MARK_SPACING_M)) {
+      const from = this.previous ?? sample;
+      const gapM = getSeparationM(from, sample);
+      if (gapM >= 2 * STEP_M && gapM <= MAX_GAP_M && !this.isLand(from, gapM)) {
+        this.fillGap(from, sample, Math.floor(gapM / STEP_M));
+      }
       this.olderMark = this.newerMark;
       this.newerMark = sample;
-      this.distanceFromMarkM = 0;
     }
     this.previous = sample;
     this.output.add(sample);

@@ -28,6 +28,7 @@ interface CellSums {
 
 interface TileSums {
   address: TileAddress;
+  /** By row and column; the keys are unique within one tile. */
   cells: Map<number, CellSums>;
   changedCellCount: number;
 }
@@ -63,8 +64,7 @@ export class CellAccumulator implements SampleStore {
     const column = Math.floor(x / CELL_SIZE_M);
     const row = Math.floor(y / CELL_SIZE_M);
     const tile = this.getTile(column, row);
-    const index =
-      (row - this.firstRow) * CELLS_PER_TILE + column - this.firstColumn;
+    const index = row * CELLS_PER_TILE + column;
     const hardnessWeight = hardness >= 0 ? weight : 0;
     const cell = tile.cells.get(index);
     if (!cell) {

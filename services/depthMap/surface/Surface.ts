@@ -1,7 +1,7 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import type {ScanCells} from '../reduction/ScanCells';
-import {findChangedNodes} from './findChangedNodes';
+import {areFieldsEqual, findChangedNodes} from './compareFields';
 import {
   createField,
   expandRectangle,
@@ -113,9 +113,15 @@ export class Surface {
     }
 
     let smoothedCount = 0;
-    for (const address of staleTiles.values()) {
-      const field = smoothField(address, key => this.tiles.get(key)?.raster);
-      this.updateTile(address, {smoothed: createSurfaceTile(address, field)});
+    for (const [key, address] of staleTiles) {
+      const field = smoothField(
+        address,
+        other => this.tiles.get(other)?.raster,
+      );
+      const before = this.tiles.get(key)?.smoothed;
+      if (!before || !areFieldsEqual(before.field, field)) {
+        this.updateTile(address, {smoothed: createSurfaceTile(address, field)});
+      }
       yield 0.8 + (0.2 * ++smoothedCount) / staleTiles.size;
     }
     this.removeEmptyTiles();

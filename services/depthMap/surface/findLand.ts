@@ -5,6 +5,7 @@ import {getNextEdge, type Triangulation} from './Triangulation';
 
 /** Natural banks are no steeper, so land is at least depth / slope away from a sounding. */
 const MAX_BANK_SLOPE = 0.5;
+const MIN_LAND_RADIUS_M = 5;
 /** Vertices this close are neighbours on a track. */
 const MAX_TRACK_EDGE_M = 8;
 /** The mean direction to them is 1 long at a track's end, 0.7 at a right angle, and 0 where it runs straight on. */
@@ -18,22 +19,23 @@ const MIN_BANK_SLOPE = 0.1;
 const DEPTH_NOISE_M = 0.08;
 /** A bank must face the gap to within 65°. */
 const MIN_BANK_ALIGNMENT = 0.42;
-const MIN_BANK_RADIUS_M = 5;
+/** The shore must come well before the gap's centre. */
+const MAX_SHORE_DISTANCE_RATIO = 0.6;
 /** Land behind a bank is assumed to reach at most this far from its sounding. */
 const MAX_LAND_RADIUS_M = 20;
 
 const MIN_SHOAL_RADIUS_M = 8;
 /** A gap whose rim is deeper than this slope allows is not taken for land by its rim alone. */
 const MAX_SHOAL_SLOPE = 0.3;
-/** Keeps noise between very close soundings from passing for a slope. */
-const SLOPE_DAMPING = 0.05;
-const MIN_PASS_SPACING_M = 2.5;
 /** In radii. Farther passes leave gaps as wide as this one, so it is no exception. */
-const MAX_PASS_SPACING = 1.6;
+const MAX_PASS_SPACING = 1.4;
+/** A pass this near another says too little, and hides the next one. */
+const MIN_PASS_SPACING_M = 6;
 /** An exceptional gap of this radius was avoided for a reason. */
 const MIN_AVOIDED_RADIUS_M = 14;
-/** Such a gap is land when its rim is shallower than the water around it by this ratio. */
-const MIN_AVOIDED_RISE_RATIO = 0.3;
+/** How much shallower than the water around it a gap's rim must be, as a share: for such a gap, and for a smaller one. */
+const MIN_AVOIDED_SHOALING = 0.17;
+const MIN_SHOALING = 0.5;
 
 export interface Circle extends Point {
   radiusM: number;
@@ -74,7 +76,7 @@ function findBank(
       directionX += dx / lengthM;
       directionY += dy / lengthM;
       neighbourCount++;
-      if (riseM > 0) {
+      if (riseM > 0 && !neighbour.isSparse) {
         slope = Math.max(
           slope,
           riseM / Math.max(lengthM, MIN_SLOPE_DISTANCE_M),
@@ -109,7 +111,8 @@ function findLandBehindBank(
   const radiusM = Math.min(circle.radiusM, MAX_LAND_RADIUS_M);
   const alignment = inwardX * bank.x + inwardY * bank.y;
   const shoreDistanceM = (vertex.depthM * alignment) / bank.slope;
-  return alignment >= MIN_BANK_ALIGNMENT && shoreDistanceM < 0.8 * radiusM
+  return alignment >= MIN_BANK_ALIGNMENT &&
+    shoreDistanceM < MAX_SHORE_DISTANCE_RATIO * radiusM
     ? {
         x: vertex.x + inwardX * radiusM,
         y: vertex.y + inwardY * radiusM,
@@ -119,56 +122,90 @@ function findLandBehindBank(
     : null;
 }
 
-/** Whether the passes around a gap are shallower than those farther out, by least squares over the edges that lead away from it. */
-function isShoaling(
+/** Among the edges from the vertex where `startEdge` starts, the one that leads most directly outwards; -1 if none is within 60°. */
+function findOutwardEdge(
   {vertices, triangles, halfedges}: Triangulation,
-  firstEdge: number,
-  centre: Circle,
-  rimDepthM: number,
-): boolean {
-  const radiusSquared = centre.radiusM ** 2;
-  const minLengthSquared = MIN_PASS_SPACING_M ** 2;
-  const maxLengthSquared = MAX_PASS_SPACING ** 2 * radiusSquared;
-  let sumOfProducts = 0;
-  let sumOfSquares = 0;
-  let nearRiseSumM = 0;
-  let nearVertexCount = 0;
-  for (let startEdge = firstEdge; startEdge < firstEdge + 3; startEdge++) {
-    const vertex = vertices[triangles[startEdge]];
-    const outwardX = vertex.x - centre.x;
-    const outwardY = vertex.y - centre.y;
-    let nearRiseM = -Infinity;
-    let edge = startEdge;
-    do {
-      const neighbour = vertices[triangles[getNextEdge(edge)]];
-      const dx = neighbour.x - vertex.x;
-      const dy = neighbour.y - vertex.y;
-      const lengthSquared = dx * dx + dy * dy;
-      if (
-        lengthSquared <= maxLengthSquared &&
-        lengthSquared >= minLengthSquared
-      ) {
-        const radii = (dx * outwardX + dy * outwardY) / radiusSquared;
-        // Within 60° of straight outwards.
-        if (radii > 0 && 4 * radii * radii * radiusSquared > lengthSquared) {
-          const riseM = neighbour.depthM - vertex.depthM;
-          sumOfProducts += radii * riseM;
-          sumOfSquares += radii * radii;
-          nearRiseM = Math.max(nearRiseM, riseM);
-        }
+  startEdge: number,
+  circle: Circle,
+): number {
+  const {x, y} = vertices[triangles[startEdge]];
+  const outwardX = (x - circle.x) / circle.radiusM;
+  const outwardY = (y - circle.y) / circle.radiusM;
+  const maxLengthM = MAX_PASS_SPACING * circle.radiusM;
+  let outwardEdge = -1;
+  let bestAlignment = 0.5;
+  let edge = startEdge;
+  do {
+    const neighbour = vertices[triangles[getNextEdge(edge)]];
+    const dx = neighbour.x - x;
+    const dy = neighbour.y - y;
+    const outwardM = dx * outwardX + dy * outwardY;
+    if (outwardM > 0) {
+      const lengthM = Math.sqrt(dx * dx + dy * dy);
+      if (lengthM <= maxLengthM && outwardM > bestAlignment * lengthM) {
+        outwardEdge = edge;
+        bestAlignment = outwardM / lengthM;
       }
-      edge = getNextEdge(halfedges[edge]);
-    } while (edge !== startEdge);
-    if (nearRiseM > -Infinity) {
-      nearRiseSumM += nearRiseM;
-      nearVertexCount++;
     }
+    edge = getNextEdge(halfedges[edge]);
+  } while (edge !== startEdge);
+  return outwardEdge;
+}
+
+/** The depth at the next pass outwards from the vertex where `startEdge` starts; NaN if there is none. */
+function findOuterDepthM(
+  triangulation: Triangulation,
+  startEdge: number,
+  circle: Circle,
+): number {
+  const {vertices, triangles} = triangulation;
+  let depthM = NaN;
+  let edge = findOutwardEdge(triangulation, startEdge, circle);
+  while (edge !== -1) {
+    const vertex = vertices[triangles[getNextEdge(edge)]];
+    depthM = vertex.isSparse ? NaN : vertex.depthM;
+    const distanceM = Math.hypot(vertex.x - circle.x, vertex.y - circle.y);
+    edge =
+      distanceM < circle.radiusM + MIN_PASS_SPACING_M
+        ? findOutwardEdge(triangulation, getNextEdge(edge), circle)
+        : -1;
   }
+  return depthM;
+}
+
+/** Whether the passes on the rim of a gap are shallower than those farther out. One of them may be level. */
+function isShoaling(
+  triangulation: Triangulation,
+  firstEdge: number,
+  circle: Circle,
+): boolean {
+  const {vertices, triangles} = triangulation;
+  let shoaling = 0;
+  for (let edge = firstEdge; edge < firstEdge + 3; edge++) {
+    const {depthM, isSparse} = vertices[triangles[edge]];
+    const differenceM = findOuterDepthM(triangulation, edge, circle) - depthM;
+    if (isSparse || !(differenceM > -2 * DEPTH_NOISE_M)) {
+      return false;
+    }
+    shoaling += differenceM / (Math.max(0, depthM) + Math.abs(differenceM)) / 3;
+  }
+  const isAvoided = circle.radiusM >= MIN_AVOIDED_RADIUS_M;
+  return shoaling >= (isAvoided ? MIN_AVOIDED_SHOALING : MIN_SHOALING);
+}
+
+/** A quick test that rules out most triangles. */
+export function mayHoldLand(
+  a: Vertex,
+  b: Vertex,
+  c: Vertex,
+  radiusM: number,
+): boolean {
+  const maxDepthM =
+    MAX_BANK_SLOPE *
+    (radiusM < MAX_LAND_RADIUS_M ? radiusM : MAX_LAND_RADIUS_M);
   return (
-    rimDepthM <= sumOfProducts / (sumOfSquares + SLOPE_DAMPING) ||
-    (centre.radiusM >= MIN_AVOIDED_RADIUS_M &&
-      nearVertexCount === 3 &&
-      nearRiseSumM / 3 >= MIN_AVOIDED_RISE_RATIO * rimDepthM)
+    radiusM >= MIN_LAND_RADIUS_M &&
+    (a.depthM < maxDepthM || b.depthM < maxDepthM || c.depthM < maxDepthM)
   );
 }
 
@@ -180,18 +217,15 @@ export function findLand(
   circle: Circle,
   isBridged: boolean,
 ): Land | null {
-  if (circle.radiusM < MIN_BANK_RADIUS_M) {
-    return null;
-  }
   const {vertices, triangles} = triangulation;
-  const reachM = Math.min(circle.radiusM, MAX_LAND_RADIUS_M);
+  const maxBankDepthM = MAX_BANK_SLOPE * circle.radiusM;
   let minDepthM = Infinity;
   let maxDepthM = -Infinity;
   let land: Land | null = null;
   for (let edge = firstEdge; edge < firstEdge + 3; edge++) {
     const index = triangles[edge];
-    const {depthM} = vertices[index];
-    if (!land && depthM < MAX_BANK_SLOPE * reachM) {
+    const {depthM, isDetail} = vertices[index];
+    if (!land && isDetail && depthM < maxBankDepthM) {
       if (banks[index] === undefined) {
         banks[index] = findBank(triangulation, edge);
       }
@@ -206,7 +240,7 @@ export function findLand(
     (land !== null ||
       (circle.radiusM >= MIN_SHOAL_RADIUS_M &&
         maxDepthM <= MAX_SHOAL_SLOPE * circle.radiusM &&
-        isShoaling(triangulation, firstEdge, circle, maxDepthM)));
+        isShoaling(triangulation, firstEdge, circle)));
   return isWholeCircle
     ? {...circle, marginM: minDepthM / MAX_BANK_SLOPE}
     : land;

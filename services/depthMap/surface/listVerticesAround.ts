@@ -3,12 +3,10 @@ import {expandRectangle, getTileKey, listTilesIn} from './grid';
 import type {Vertex} from './mergeCells';
 import {MAX_GAP_M} from './triangulate';
 
-/** Vertices thin out with their distance from the area: all of them, then one per block. */
-const MARGINS = [
-  {marginM: 10, blockSizeM: 0},
-  {marginM: 26, blockSizeM: 12},
-  {marginM: MAX_GAP_M, blockSizeM: 24},
-];
+/** With their distance from the area, vertices thin out: all of them, then the details and one per block, then one per large block. */
+const MARGINS_M = [6, 26, MAX_GAP_M];
+const BLOCK_SIZE_M = 12;
+const LARGE_BLOCK_SIZE_M = 24;
 /** More blocks than a tile has per row. */
 const BLOCK_KEYS_PER_ROW = 64;
 
@@ -25,14 +23,20 @@ function thinVertices(vertices: Vertex[], blockSizeM: number): Vertex[] {
   });
 }
 
-/** One list for each of `MARGINS`. */
+/** One list for each of `MARGINS_M`. */
 function getThinnedVertices(vertices: Vertex[]): Vertex[][] {
   let lists = thinnedVerticesCache.get(vertices);
   if (!lists) {
-    lists = [vertices];
-    for (const {blockSizeM} of MARGINS.slice(1)) {
-      lists.push(thinVertices(lists[lists.length - 1], blockSizeM));
-    }
+    const even = vertices.filter(vertex => !vertex.isDetail);
+    const nearList = vertices
+      .filter(vertex => vertex.isDetail)
+      .concat(thinVertices(even, BLOCK_SIZE_M));
+    // Without its neighbours, a detail would pass for the end of a track.
+    const farList = thinVertices(nearList, LARGE_BLOCK_SIZE_M).map(vertex => ({
+      ...vertex,
+      isDetail: false,
+    }));
+    lists = [vertices, nearList, farList];
     thinnedVerticesCache.set(vertices, lists);
   }
   return lists;
@@ -52,7 +56,7 @@ export function listVerticesAround(
   rectangle: Rectangle,
   getTileVertices: (key: string) => Vertex[] | undefined,
 ): Vertex[] {
-  const areas = MARGINS.map(({marginM}) => expandRectangle(rectangle, marginM));
+  const areas = MARGINS_M.map(marginM => expandRectangle(rectangle, marginM));
   const result: Vertex[] = [];
   for (const address of listTilesIn(areas[areas.length - 1])) {
     const vertices = getTileVertices(getTileKey(address)) ?? [];

@@ -1,3 +1,5 @@
+import {sum} from 'd3-array';
+
 import {HARDNESS_LEVELS, HARDNESS_SCALE} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import {clamp} from '../../../models/math';
@@ -18,6 +20,10 @@ export type Quantity = 'depth' | 'hardness';
 export interface Vertex extends Point {
   value: number;
   depthM: number;
+  /** From a square that was split: on a slope, beside one, or at the end of a track. */
+  isDetail: boolean;
+  /** It fills a gap or is among scattered soundings, where a gap is no sign of land. */
+  isSparse: boolean;
 }
 
 export interface CellSource {
@@ -27,12 +33,16 @@ export interface CellSource {
 
 /** A square is split when its depths have a larger standard deviation. */
 const SQUARE_LEVELS = [
-  {sizeM: 4 * CELL_SIZE_M, maxDeviationM: 0.1},
-  {sizeM: 2 * CELL_SIZE_M, maxDeviationM: 0.13},
+  {sizeM: 8, maxDeviationM: 0.15},
+  {sizeM: 4, maxDeviationM: 0.13},
   {sizeM: CELL_SIZE_M, maxDeviationM: Infinity},
 ];
+/** A tile with fewer cells is quick to triangulate without the largest squares. */
+const MIN_DENSE_CELL_COUNT = 200;
+/** Along a track, one of the largest squares holds more sounded cells than this on average. */
+const MIN_TRACK_WEIGHT = 1.2;
 /** The neighbours of a square that deviates this much, or of a step this steep, are split too, which keeps an edge sharp. */
-const MIN_EDGE_DEVIATION_M = 0.3;
+const MIN_EDGE_VARIANCE = 0.3 ** 2;
 const MIN_EDGE_SLOPE = 0.25;
 /** Bounds the time of one triangulation where many scans disagree. */
 const MAX_VERTEX_COUNT = 900;
@@ -41,13 +51,14 @@ const HARDNESS_MARGIN = 1e-3;
 const MAX_HARDNESS =
   HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - HARDNESS_MARGIN;
 
-/** Weighted sums, and the offsets of the records that they cover. */
-interface Square extends Vertex {
-  squaredDepth: number;
+/** Holds weighted sums until `divideSums` turns them into means. `offsets` are those of its records. */
+interface Square extends Omit<Vertex, 'isDetail' | 'isSparse'> {
+  variance: number;
   weight: number;
   offsets: number[];
   index: number;
   isAtEdge: boolean;
+  neighbourCount: number;
 }
 
 /** One array of records, with the scans' offsets applied. */
@@ -69,8 +80,15 @@ function concatenateSources(sources: CellSource[]): Float32Array {
   return merged;
 }
 
-function getVariance({depthM, squaredDepth, weight}: Square): number {
-  return (squaredDepth - (depthM * depthM) / weight) / weight;
+/** Single precision, so that a vertex is the same after it was cached. */
+function divideSums(square: Square): void {
+  const {weight} = square;
+  const depthM = square.depthM / weight;
+  square.x = Math.fround(square.x / weight);
+  square.y = Math.fround(square.y / weight);
+  square.value = Math.fround(square.value / weight);
+  square.depthM = Math.fround(depthM);
+  square.variance = square.variance / weight - depthM * depthM;
 }
 
 /** `squareNumbers` maps an index in the tile to a position in `squares`, counted from 1. */
@@ -81,34 +99,26 @@ function markEdges(
   minStepM: number,
 ): void {
   const forwardSteps = [1, columnCount - 1, columnCount, columnCount + 1];
-  const depthsM = squares.map(({depthM, weight}) => depthM / weight);
-  const areSteep = squares.map(
-    square => getVariance(square) > MIN_EDGE_DEVIATION_M * MIN_EDGE_DEVIATION_M,
-  );
-  const neighbourCounts = new Uint8Array(squares.length);
-  for (let first = 0; first < squares.length; first++) {
+  for (const square of squares) {
     for (let step = 0; step < forwardSteps.length; step++) {
-      const second =
-        squareNumbers[squares[first].index + forwardSteps[step]] - 1;
-      if (second < 0) {
-        continue;
-      }
-      neighbourCounts[first]++;
-      neighbourCounts[second]++;
-      if (
-        areSteep[first] ||
-        areSteep[second] ||
-        Math.abs(depthsM[first] - depthsM[second]) > minStepM
-      ) {
-        squares[first].isAtEdge = true;
-        squares[second].isAtEdge = true;
+      const squareNumber = squareNumbers[square.index + forwardSteps[step]];
+      if (squareNumber > 0) {
+        const other = squares[squareNumber - 1];
+        const stepM = square.depthM - other.depthM;
+        square.neighbourCount++;
+        other.neighbourCount++;
+        if (
+          stepM > minStepM ||
+          stepM < -minStepM ||
+          square.variance > MIN_EDGE_VARIANCE ||
+          other.variance > MIN_EDGE_VARIANCE
+        ) {
+          square.isAtEdge = true;
+          other.isAtEdge = true;
+        }
       }
     }
   }
-  // A large square would pull back the end of a track.
-  squares.forEach((square, index) => {
-    square.isAtEdge ||= neighbourCounts[index] <= 1;
-  });
 }
 
 function sumIntoSquares(
@@ -139,11 +149,12 @@ function sumIntoSquares(
         y: y * weight,
         value,
         depthM: weightedDepthM,
-        squaredDepth: depthM * weightedDepthM,
+        variance: depthM * weightedDepthM,
         weight,
         offsets: [offset],
         index,
         isAtEdge: false,
+        neighbourCount: 0,
       });
     } else {
       const square = squares[squareNumber - 1];
@@ -151,25 +162,24 @@ function sumIntoSquares(
       square.y += y * weight;
       square.value += value;
       square.depthM += weightedDepthM;
-      square.squaredDepth += depthM * weightedDepthM;
+      square.variance += depthM * weightedDepthM;
       square.weight += weight;
       square.offsets.push(offset);
     }
   }
+  squares.forEach(divideSums);
   if (sizeM > CELL_SIZE_M) {
     markEdges(squares, squareNumbers, columnCount, MIN_EDGE_SLOPE * sizeM);
   }
   return squares;
 }
 
-/** Single precision, so that a vertex is the same after it was cached. */
-function toVertex({x, y, value, depthM, weight}: Square): Vertex {
-  return {
-    x: Math.fround(x / weight),
-    y: Math.fround(y / weight),
-    value: Math.fround(value / weight),
-    depthM: Math.fround(depthM / weight),
-  };
+function toVertex(
+  {x, y, value, depthM, weight}: Square,
+  isDetail: boolean,
+  isScattered: boolean,
+): Vertex {
+  return {x, y, value, depthM, isDetail, isSparse: isScattered || weight < 1};
 }
 
 /** Averages the scans' cells in one tile: in large squares where the bottom is even, and in small ones where it is steep. */
@@ -196,7 +206,11 @@ export function mergeCells(
   }
 
   const vertices: Vertex[] = [];
-  for (const {sizeM, maxDeviationM} of SQUARE_LEVELS) {
+  let isScattered = false;
+  const levels = SQUARE_LEVELS.slice(
+    offsets.length < MIN_DENSE_CELL_COUNT ? 1 : 0,
+  );
+  for (const {sizeM, maxDeviationM} of levels) {
     const squares = sumIntoSquares(
       records,
       offsets,
@@ -204,6 +218,12 @@ export function mergeCells(
       address,
       sizeM,
     );
+    const isDetail = sizeM < levels[0].sizeM;
+    if (!isDetail) {
+      isScattered =
+        sum(squares, square => square.weight) <
+        MIN_TRACK_WEIGHT * squares.length;
+    }
     const unevenSquares: Square[] = [];
     // A split adds up to three vertices.
     const maxSplitCount = Math.max(
@@ -211,18 +231,25 @@ export function mergeCells(
       Math.floor((MAX_VERTEX_COUNT - vertices.length - squares.length) / 3),
     );
     for (const square of squares) {
+      // A large square would pull back the end of a track.
+      const isEnd = sizeM > CELL_SIZE_M && square.neighbourCount <= 1;
       if (
+        isEnd ||
         square.isAtEdge ||
-        getVariance(square) > maxDeviationM * maxDeviationM
+        square.variance > maxDeviationM * maxDeviationM
       ) {
         unevenSquares.push(square);
       } else {
-        vertices.push(toVertex(square));
+        vertices.push(toVertex(square, isDetail, isScattered));
       }
     }
     if (unevenSquares.length > maxSplitCount) {
-      unevenSquares.sort((a, b) => getVariance(b) - getVariance(a));
-      vertices.push(...unevenSquares.splice(maxSplitCount).map(toVertex));
+      unevenSquares.sort((a, b) => b.variance - a.variance);
+      vertices.push(
+        ...unevenSquares
+          .splice(maxSplitCount)
+          .map(square => toVertex(square, true, isScattered)),
+      );
     }
     offsets = unevenSquares.flatMap(square => square.offsets);
   }

@@ -45,49 +45,40 @@ function fillTriangle(
   const north = a.y > b.y && a.y > c.y ? a : b.y > c.y ? b : c;
   const middle =
     a !== south && a !== north ? a : b !== south && b !== north ? b : c;
-  const firstRow = getFirstNode(south.y - minY);
-  const lastRow = getLastNode(north.y - minY);
-  if (firstRow > lastRow) {
+  // In node spacings: the southern vertex in the tile, and the others relative to it.
+  const southRow = (south.y - minY) / NODE_SPACING_M;
+  const northY = (north.y - south.y) / NODE_SPACING_M;
+  const firstRow = southRow > 0 ? Math.ceil(southRow) : 0;
+  const rowLimit = southRow + northY;
+  if (firstRow > rowLimit) {
     return;
   }
-
-  // Relative to the southern vertex.
-  const middleX = middle.x - south.x;
-  const middleY = middle.y - south.y;
+  const southColumn = (south.x - minX) / NODE_SPACING_M;
+  const northX = (north.x - south.x) / NODE_SPACING_M;
+  const middleX = (middle.x - south.x) / NODE_SPACING_M;
+  const middleY = (middle.y - south.y) / NODE_SPACING_M;
   const middleValue = middle.value - south.value;
-  const northX = north.x - south.x;
-  const northY = north.y - south.y;
   const northValue = north.value - south.value;
   const determinant = middleX * northY - middleY * northX;
   const slopeX = (middleValue * northY - northValue * middleY) / determinant;
   const slopeY = (northValue * middleX - middleValue * northX) / determinant;
-  const offsetX = south.x - minX;
-  const stepValue = slopeX * NODE_SPACING_M;
+  const westValue = south.value - slopeX * southColumn;
 
-  for (let row = firstRow; row <= lastRow; row++) {
-    const y = minY + row * NODE_SPACING_M - south.y;
-    const longEdgeX = (northX * y) / northY;
-    const shortEdgeX =
-      y < middleY || middleY === northY
+  for (let row = firstRow; row <= rowLimit && row <= LAST_NODE; row++) {
+    const y = row - southRow;
+    const longEdge = southColumn + (northX * y) / northY;
+    const shortEdge =
+      southColumn +
+      (y < middleY || middleY === northY
         ? (middleX * y) / middleY
-        : middleX + ((northX - middleX) * (y - middleY)) / (northY - middleY);
-    const westX = offsetX + (determinant > 0 ? longEdgeX : shortEdgeX);
-    const eastX = offsetX + (determinant > 0 ? shortEdgeX : longEdgeX);
+        : middleX + ((northX - middleX) * (y - middleY)) / (northY - middleY));
     // The tolerance keeps a node on a shared edge from being missed by both triangles.
-    const firstColumn =
-      westX > 0 ? ((westX - 1e-6) / NODE_SPACING_M + 1) | 0 : 0;
-    const columnLimit = eastX / NODE_SPACING_M;
-    let value =
-      south.value +
-      slopeY * y +
-      slopeX * (firstColumn * NODE_SPACING_M - offsetX);
-    for (
-      let column = firstColumn;
-      column <= columnLimit && column <= LAST_NODE;
-      column++, value += stepValue
-    ) {
+    const west = (determinant > 0 ? longEdge : shortEdge) - 1e-6;
+    const east = determinant > 0 ? shortEdge : longEdge;
+    let column = west > 0 ? (west | 0) + 1 : 0;
+    for (; column <= east && column <= LAST_NODE; column++) {
       const node = row * TILE_NODE_COUNT + column;
-      values[node] = value;
+      values[node] = westValue + slopeY * y + slopeX * column;
       coverage[node] = MAX_COVERAGE;
       if (isMeasured) {
         measuredCoverage[node] = MAX_COVERAGE;

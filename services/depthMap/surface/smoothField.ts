@@ -71,12 +71,21 @@ function blurValues(input: Float32Array): Float32Array {
   return output;
 }
 
-/** The same blur in integers, which an interpreter computes much faster. */
+function cropCoverage(input: Int8Array): Int8Array {
+  const output = new Int8Array(SMOOTH_NODE_COUNT ** 2);
+  for (let row = 0; row < SMOOTH_NODE_COUNT; row++) {
+    const start = (row + 1) * WINDOW_NODE_COUNT + 1;
+    output.set(
+      input.subarray(start, start + SMOOTH_NODE_COUNT),
+      row * SMOOTH_NODE_COUNT,
+    );
+  }
+  return output;
+}
+
+/** The same blur in integers, for the steps where a measured triangle meets an interpolated one. */
 function blurCoverage(input: Int8Array): Int8Array {
   const stride = WINDOW_NODE_COUNT;
-  if (!input.some(value => value !== input[0])) {
-    return input.slice(0, SMOOTH_NODE_COUNT ** 2);
-  }
   const output = new Int8Array(SMOOTH_NODE_COUNT ** 2);
   let target = 0;
   for (let row = 1; row <= SMOOTH_NODE_COUNT; row++) {
@@ -124,7 +133,7 @@ export function smoothField(
   }
   return {
     values: blurValues(window.values),
-    coverage: blurCoverage(window.coverage),
+    coverage: cropCoverage(window.coverage),
     measuredCoverage: blurCoverage(window.measuredCoverage),
   };
 }

@@ -1,7 +1,13 @@
 import Delaunator from 'delaunator';
 
 import type {Rectangle} from '../../../models/depthMap';
-import {type BankCache, type Circle, findLand, type Land} from './findLand';
+import {
+  type BankCache,
+  type Circle,
+  findLand,
+  type Land,
+  mayHoldLand,
+} from './findLand';
 import {findSpikes} from './findSpikes';
 import {expandRectangle} from './grid';
 import type {Vertex} from './mergeCells';
@@ -14,9 +20,10 @@ const MAX_MEASURED_GAP_M = 28;
 /** Soundings up to this far apart are joined even when they form no triangle. */
 const MAX_TRACK_STEP_M = 25;
 /** Up to this distance, the track between them counts as measured. */
-const MAX_MEASURED_STEP_M = 12;
+const MAX_MEASURED_STEP_M = 16;
 /** An interpreter triangulates integers faster than fractions. */
-const COORDINATE_UNITS_PER_M = 32;
+const COORDINATE_UNITS_PER_M = 256;
+const JITTER_MULTIPLIER = 0x27d4eb2d;
 
 // Kinds of triangle.
 const OUTSIDE_AREA = 0;
@@ -44,7 +51,14 @@ function createFrame(area: Rectangle): Vertex[] {
     [maxX, minY],
     [maxX, maxY],
     [minX, maxY],
-  ].map(([x, y]) => ({x, y, value: NaN, depthM: NaN}));
+  ].map(([x, y]) => ({
+    x,
+    y,
+    value: NaN,
+    depthM: NaN,
+    isDetail: false,
+    isSparse: false,
+  }));
 }
 
 /** Cohen–Sutherland outcodes: shapes whose vertices share a bit lie outside `area`. */
@@ -76,8 +90,12 @@ function createTriangulation(points: Vertex[], area: Rectangle): Triangulation {
   const vertices = points.concat(createFrame(area));
   const coordinates = new Int32Array(2 * vertices.length);
   for (let index = 0; index < vertices.length; index++) {
-    coordinates[2 * index] = vertices[index].x * COORDINATE_UNITS_PER_M;
-    coordinates[2 * index + 1] = vertices[index].y * COORDINATE_UNITS_PER_M;
+    const x = (vertices[index].x * COORDINATE_UNITS_PER_M) | 0;
+    const y = (vertices[index].y * COORDINATE_UNITS_PER_M) | 0;
+    // Regular passes have many equally good triangulations. A fixed jitter makes every build choose the same.
+    const jitter = Math.imul(x ^ (y << 7), JITTER_MULTIPLIER) >> 26;
+    coordinates[2 * index] = x + (jitter & 7);
+    coordinates[2 * index + 1] = y + (jitter >> 3);
   }
   const {triangles, halfedges} = new Delaunator(coordinates);
   const triangulation = {vertices, triangles, halfedges};
@@ -159,7 +177,9 @@ export function triangulate(points: Vertex[], area: Rectangle): Mesh {
     const c = vertices[triangles[edge + 2]];
     const circle = getCircumcircle(a, b, c);
     const isBridged = circle.radiusM <= MAX_GAP_M / 2;
-    const land = findLand(triangulation, banks, edge, circle, isBridged);
+    const land =
+      mayHoldLand(a, b, c, circle.radiusM) &&
+      findLand(triangulation, banks, edge, circle, isBridged);
     if (land) {
       mesh.land.push(land);
     }

@@ -60,7 +60,7 @@ export function restoreBackup(
     await currentWater.load();
     const {currentWaterId} = contents;
     if (currentWaterId !== null && (await records.waters.get(currentWaterId))) {
-      await currentWater.select(currentWaterId);
+      await currentWater.switchTo(currentWaterId);
     }
     await home.mergeHomes(contents.homes);
     await depthMaps.clearCache();

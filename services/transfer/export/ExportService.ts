@@ -2,6 +2,7 @@ import {sum} from 'd3-array';
 
 import {logEvent} from '../../../models/log';
 import type {Scan} from '../../../models/scan';
+import {applyLevel, type ScanLevels} from '../../../models/waterLevel';
 import {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
 import type {DepthMapServices} from '../../depthMap';
@@ -84,13 +85,20 @@ export class ExportService {
     scans: Scan[],
     task: Task,
   ): Promise<number> {
+    const {scanLibrary} = this.dependencies;
+    const levels = await this.loadLevels(scans);
     const addProgress = task.trackProgress(sum(scans, scan => scan.frameCount));
     let unreadableScanCount = 0;
     await writer.write(CSV_HEADER);
     for (const scan of scans) {
       try {
-        const reader = await this.dependencies.scanLibrary.open(scan);
-        await writeSoundingsCsv(writer, scan, reader, addProgress);
+        const reader = await scanLibrary.open(scan);
+        await writeSoundingsCsv(
+          writer,
+          applyLevel(scan, levels),
+          reader,
+          addProgress,
+        );
       } catch (error) {
         if (!(error instanceof ScanFileError)) {
           throw error;
@@ -100,6 +108,17 @@ export class ExportService {
       }
     }
     return unreadableScanCount;
+  }
+
+  private async loadLevels(scans: Scan[]): Promise<ScanLevels> {
+    const levels = {};
+    for (const waterId of new Set(scans.flatMap(scan => scan.waterId ?? []))) {
+      Object.assign(
+        levels,
+        await this.dependencies.depthMaps.loadLevels(waterId),
+      );
+    }
+    return levels;
   }
 
   private async writeContours(

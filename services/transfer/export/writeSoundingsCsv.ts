@@ -1,4 +1,8 @@
-import {getDepthOffsetM, type Scan} from '../../../models/scan';
+import {
+  applyDepthOffset,
+  getDepthOffsetM,
+  type Scan,
+} from '../../../models/scan';
 import {SOUNDING_BATCH_SIZE, type Soundings} from '../../../models/soundings';
 import type {ScanReader} from '../../scans/storage/ScanReader';
 import type {TextFileWriter} from '../TextFileWriter';
@@ -35,7 +39,7 @@ function formatRow(
   const cells = [
     formatNumber(lat[index], 7),
     formatNumber(lon[index], 7),
-    formatNumber(depthM[index] + offsetM, 3),
+    formatNumber(applyDepthOffset(depthM[index], offsetM), 3),
     formatNumber(tempC[index], 1),
     formatNumber(hardness[index], 2),
     new Date(startMs + timeMs[index]).toISOString(),

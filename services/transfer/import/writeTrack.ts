@@ -58,6 +58,7 @@ export async function writeTrack(
     endedAt: getEndedAt(startedAt, writer.durationMs),
     filePath: writer.filePath,
     levelOffsetM: 0,
+    isLevelTyped: false,
     transducerOffsetM: track.transducerOffsetM,
     importKey: track.importKey,
   };

@@ -64,6 +64,26 @@ test('a level below the usual one is stored as a negative offset', async () => {
   expect((await readScan()).levelOffsetM).toBe(-0.35);
 });
 
+test('a typed level of 0 is kept apart from no level', async () => {
+  await openEditor();
+  await fillField('Water level (m)', '0');
+  await press('Save');
+  expect(await screen.findByText('Usual (entered by you)')).toBeOnTheScreen();
+});
+
+test('switching back to the automatic level clears the typed one', async () => {
+  await openEditor();
+  await fillField('Water level (m)', '0.3');
+  await press('Save');
+  await press('Edit');
+  await press(/^Find the level automatically/, 'switch');
+  await press('Save');
+  expect(await readScan()).toMatchObject({
+    isLevelTyped: false,
+    levelOffsetM: 0,
+  });
+});
+
 test('a level over the limit shows its error', async () => {
   await openEditor();
   await fillField('Water level (m)', '51');

@@ -7,19 +7,27 @@ import {
   openDatabase,
 } from '../../../services/database/openDatabase';
 import {createRecords} from '../../../services/database/Records';
-import expectedRecords from '../../fixtures/database-v1.json';
+import version1Records from '../../fixtures/database-v1.json';
+import version2Records from '../../fixtures/database-v2.json';
 
-test.each(Object.keys(expectedRecords))(
-  'the %s of the committed version 1 database open whole',
-  async tableName => {
-    const sqlite = await createSqlJsAdapter();
-    sqlite.importFile(
-      DATABASE_NAME,
-      fs.readFileSync(path.join(__dirname, '../../fixtures/database-v1.db')),
-    );
-    const records = createRecords(await openDatabase(sqlite));
-    expect(await records[tableName].list()).toMatchObject(
-      expectedRecords[tableName],
-    );
-  },
-);
+describe.each([
+  [1, version1Records],
+  [2, version2Records],
+])('the committed version %d database', (version, expectedRecords) => {
+  test.each(Object.keys(expectedRecords))(
+    'has its %s whole',
+    async tableName => {
+      const sqlite = await createSqlJsAdapter();
+      sqlite.importFile(
+        DATABASE_NAME,
+        fs.readFileSync(
+          path.join(__dirname, `../../fixtures/database-v${version}.db`),
+        ),
+      );
+      const records = createRecords(await openDatabase(sqlite));
+      expect(await records[tableName].list()).toMatchObject(
+        expectedRecords[tableName],
+      );
+    },
+  );
+});

@@ -62,6 +62,15 @@ test('keeps a typed level that the overlap contradicts', () => {
   ).toEqual([REFERENCE, [0.1, 'typed']]);
 });
 
+test('keeps a typed level of 0', () => {
+  expect(
+    listLevels([
+      createScan(0, 0),
+      createScan(10, 0.4, {isLevelTyped: true}),
+    ])[1],
+  ).toEqual([0, 'typed']);
+});
+
 test('levels a visit against a typed one', () => {
   expect(
     listLevels([

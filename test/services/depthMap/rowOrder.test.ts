@@ -61,6 +61,10 @@ test.each([
     'pings that repeat each fix',
     range(50).map(i => ({x: 3 * Math.floor(i / 3), y: 0})),
   ],
+  [
+    'a pass down a slope with a GPS glitch',
+    range(200).map(i => ({x: i === 100 ? 60 : 0, y: i, depthM: 3 + i / 100})),
+  ],
   ['a single fix', [{x: 0, y: 0}]],
 ])('%s is in ping order', (_, points) => {
   expect(isPingOrder(points)).toBe(true);

@@ -134,3 +134,13 @@ test('only a line that crosses the view is kept', () => {
 
   expect(lines.map(line => line.id)).toEqual(['inside']);
 });
+
+test('an interpolated area covers the bands of its tile, also when bands are merged', async () => {
+  const layer = createLake(8);
+  layer.tiles[0].interpolatedAreas = [[[5, 5, 45, 5, 45, 45, 5, 45]]];
+  const {polygons} = await simplifyLayer(layer, createArea(400));
+  expect(
+    polygons.filter(({color}) => color === layer.interpolatedColor),
+  ).toMatchObject([{zIndex: COLORS.length}]);
+  expect(polygons.length).toBeLessThanOrEqual(MAX_DEPTH_OBJECT_COUNT);
+});

@@ -1,6 +1,6 @@
 import {DiskFullError} from '../../../adapters/storage';
 import {ScanReader} from '../../../services/scans/storage/ScanReader';
-import {createFrames} from '../../support/createFrames';
+import {createFrames, FRAME_POSITION} from '../../support/createFrames';
 import {advanceTime} from '../../support/fakeTimers';
 import {FRAME_INTERVAL_MS, startSonar} from './startSonar';
 
@@ -161,6 +161,23 @@ test('a scan that started before the first fix leaves the water of the last trip
   await sendFrames(createFrames(12));
   await recorder.stop();
   expect(await records.scans.list()).toMatchObject([{waterId: null}]);
+});
+
+test.each([
+  ['no water', []],
+  ['another water', ['Far lake']],
+])('a scan joins its water after a first fix at %s', async (_, otherNames) => {
+  const {recorder, records, sendFrames} = await startSonar();
+  const badFix = {lat: 52.55, lon: 13.25};
+  const expected = await records.waters.create('Mill Pond', FRAME_POSITION);
+  await Promise.all(
+    otherNames.map(name => records.waters.create(name, badFix)),
+  );
+  recorder.start();
+  await sendFrames(createFrames(20, () => badFix));
+  await sendFrames(createFrames(20));
+  await recorder.stop();
+  expect(await records.scans.list()).toMatchObject([{waterId: expected.id}]);
 });
 
 describe('a full disk', () => {

@@ -1,5 +1,7 @@
 import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
+import {createFrames} from '../../support/createFrames';
 import {createSpot, getLakePosition} from '../../support/createRecord';
+import {createScan} from '../../support/createScan';
 import {createTestServices} from '../../support/createTestServices';
 import {installFakeTimers} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
@@ -14,6 +16,17 @@ beforeEach(async () => {
 });
 
 const getWaterId = () => currentWater.store.getState().waterId;
+
+/** Its one scan runs 40 m north from the lake's centre. */
+async function createMappedWater(distanceM) {
+  const water = await records.waters.create(
+    'Mapped',
+    getLakePosition(distanceM, 0),
+  );
+  const frames = createFrames(40, index => getLakePosition(0, index));
+  await createScan(environment.services, frames, {waterId: water.id});
+  return water;
+}
 
 test('the nearest water within 1 km becomes current', async () => {
   await records.waters.create('Far', getLakePosition(900, 0));
@@ -43,6 +56,53 @@ test('the chosen water wins over a nearer neighbour', async () => {
   expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(
     expected.id,
   );
+});
+
+describe('a picked water', () => {
+  let water;
+
+  beforeEach(async () => {
+    water = await records.waters.create('Reservoir', getLakePosition(3000, 0));
+    await currentWater.select(water.id);
+  });
+
+  test('wins over a water in range', async () => {
+    await records.waters.create('Neighbour', getLakePosition(0, 10));
+    await currentWater.reportPosition(getLakePosition(0, 0));
+    expect(getWaterId()).toBe(water.id);
+  });
+
+  test('no longer holds the next day', async () => {
+    installFakeTimers();
+    jest.setSystemTime(Date.now() + 24 * 3_600_000);
+    expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBeNull();
+  });
+
+  test('gives way, when it is far off, to a map of the position', async () => {
+    const expected = await createMappedWater(0);
+    expect(await currentWater.findWaterId(getLakePosition(0, 20))).toBe(
+      expected.id,
+    );
+  });
+});
+
+describe.each([
+  ['has been built', id => environment.services.depthMaps.load(id)],
+  ['has never been built', () => {}],
+])('a depth map that %s', (_, prepare) => {
+  test('claims a position on it, however far its water was named', async () => {
+    await currentWater.create('Neighbour', getLakePosition(0, 300));
+    const expected = await createMappedWater(1500);
+    await prepare(expected.id);
+    expect(await currentWater.findWaterId(getLakePosition(0, 20))).toBe(
+      expected.id,
+    );
+  });
+
+  test('claims no position beside it', async () => {
+    await prepare((await createMappedWater(1500)).id);
+    expect(await currentWater.findWaterId(getLakePosition(40, 20))).toBeNull();
+  });
 });
 
 test('a water without a location takes the first position reported', async () => {

@@ -36,6 +36,9 @@ export const map: Translation['map'] = {
     north: 'N',
   },
   legend: {
+    estimated: 'Geschätzt',
+    estimatedLabel: 'Blasse Farben sind geschätzt',
+    today: 'Heute {{level}}',
     depth: 'Tiefenfarben von {{from}} bis {{to}}',
     hardness: 'Farben der Bodenhärte von weich bis hart',
     soft: 'Weich',
@@ -78,6 +81,16 @@ export const map: Translation['map'] = {
     noDepthMap:
       'Nimm auf diesem Gewässer einen Scan auf, um seine Tiefenkarte zu zeichnen.',
     noHardness: 'Für die Härte braucht es einen Scan mit Echos.',
+    level: {
+      title: 'Tiefen bei',
+      reference: 'Normalstand',
+      today: 'Stand heute',
+      unknown:
+        'Nimm einen Scan auf, der deine früheren kreuzt, um den heutigen Stand zu ermitteln.',
+      differs:
+        'Heute steht das Wasser bei {{level}} gegenüber dem Normalstand.',
+      same: 'Heute hat das Wasser seinen Normalstand.',
+    },
     highlight: 'Tiefenbereich hervorheben',
     from: {
       label: 'Von',
@@ -103,6 +116,10 @@ export const map: Translation['map'] = {
     hardness: {soft: 'Weich', medium: 'Mittel', hard: 'Hart'},
     details: 'Details',
     depthReading: '{{depth}} tief',
+    estimatedReading: 'Etwa {{depth}} tief',
+    measured: 'Gemessen',
+    estimated: 'Geschätzt',
+    today: 'Heute',
     notSurveyed: 'Hier nicht vermessen',
     saveSpot: 'Spot merken',
   },

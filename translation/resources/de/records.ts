@@ -78,6 +78,7 @@ export const records: Translation['records'] = {
     latitudeError: 'Gib einen Wert zwischen −90 und 90 Grad ein.',
     longitudeError: 'Gib einen Wert zwischen −180 und 180 Grad ein.',
     fromHome: 'Ab Home',
+    depthToday: 'Tiefe heute',
     wraps: 'Wraps',
     deleteMessage: 'Der Spot und seine Notizen werden endgültig gelöscht.',
     deleteFromRoutes: 'Er wird auch aus diesen Routen entfernt: {{routes}}.',
@@ -102,6 +103,17 @@ export const records: Translation['records'] = {
     levelOffsetHint:
       'Wie weit das Wasser an dem Tag über oder unter dem normalen Stand lag. Die Tiefenkarte wird entsprechend korrigiert.',
     levelOffsetError: 'Gib einen Wert zwischen 0 und {{max}} ein.',
+    levelSources: {
+      pending: 'Wird ermittelt…',
+      typed: '{{level}} (von dir eingegeben)',
+      reference: 'Normal (durch den ersten Besuch festgelegt)',
+      estimated: '{{level}} (aus deinen anderen Scans ermittelt)',
+      unknown: 'Unbekannt: zu wenig Überschneidung mit anderen Besuchen',
+    },
+    findLevel: 'Wasserstand automatisch ermitteln',
+    findLevelHint: 'Dort, wo dieser Besuch deine anderen Scans kreuzt.',
+    levelForVisit_one: 'Auch für den anderen Scan dieses Besuchs',
+    levelForVisit_other: 'Auch für die {{count}} anderen Scans dieses Besuchs',
     levelHigher: 'Über normal',
     levelLower: 'Unter normal',
     usualLevel: 'Normal',
@@ -130,6 +142,7 @@ export const records: Translation['records'] = {
     current: 'Aktuell',
     makeCurrent: 'Als aktuelles Gewässer wählen',
     area: 'Vermessen',
+    levelToday: 'Stand heute',
     deepest: 'Tiefste Stelle',
     notSurveyed:
       'Nimm hier einen Scan mit GPS-Fix auf, dann erscheint die Tiefenkarte.',

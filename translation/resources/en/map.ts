@@ -33,6 +33,9 @@ export const map = {
     north: 'N',
   },
   legend: {
+    estimated: 'Estimated',
+    estimatedLabel: 'Faded colours are estimated',
+    today: 'Today {{level}}',
     depth: 'Depth colours from {{from}} to {{to}}',
     hardness: 'Bottom hardness colours from soft to hard',
     soft: 'Soft',
@@ -73,6 +76,15 @@ export const map = {
     sonarModeOff: 'Turn on Sonar Mode in Settings to see depths on the map.',
     noDepthMap: 'Record a scan on this water to draw its depth map.',
     noHardness: 'Hardness needs a scan that was recorded with echoes.',
+    level: {
+      title: 'Depths at',
+      reference: 'Usual level',
+      today: 'Today’s level',
+      unknown:
+        'Record a scan that crosses your earlier ones to find today’s level.',
+      differs: 'Today’s level is {{level}} from the usual one.',
+      same: 'Today the water is at its usual level.',
+    },
     highlight: 'Highlight a depth range',
     from: {
       label: 'From',
@@ -98,6 +110,10 @@ export const map = {
     hardness: {soft: 'Soft', medium: 'Medium', hard: 'Hard'},
     details: 'Details',
     depthReading: '{{depth}} deep',
+    estimatedReading: 'About {{depth}} deep',
+    measured: 'Measured',
+    estimated: 'Estimated',
+    today: 'Today',
     notSurveyed: 'Not surveyed here',
     saveSpot: 'Save spot',
   },

@@ -75,6 +75,7 @@ export const records = {
     latitudeError: 'Enter degrees between −90 and 90.',
     longitudeError: 'Enter degrees between −180 and 180.',
     fromHome: 'From Home',
+    depthToday: 'Depth today',
     wraps: 'Wraps',
     deleteMessage: 'The spot and its notes are deleted for good.',
     deleteFromRoutes: 'It is also removed from these routes: {{routes}}.',
@@ -99,6 +100,17 @@ export const records = {
     levelOffsetHint:
       'How far the water stood above or below its usual level that day. The depth map is corrected by it.',
     levelOffsetError: 'Enter a level between 0 and {{max}}.',
+    levelSources: {
+      pending: 'Being worked out…',
+      typed: '{{level}} (entered by you)',
+      reference: 'Usual (set by the first visit)',
+      estimated: '{{level}} (found from your other scans)',
+      unknown: 'Not known: too little overlap with other visits',
+    },
+    findLevel: 'Find the level automatically',
+    findLevelHint: 'From where this visit crosses your other scans.',
+    levelForVisit_one: 'Also for the other scan of this visit',
+    levelForVisit_other: 'Also for the {{count}} other scans of this visit',
     levelHigher: 'Above usual',
     levelLower: 'Below usual',
     usualLevel: 'Usual',
@@ -127,6 +139,7 @@ export const records = {
     current: 'Current',
     makeCurrent: 'Make this the current water',
     area: 'Surveyed',
+    levelToday: 'Level today',
     deepest: 'Deepest point',
     notSurveyed:
       'Record a scan with a GPS fix here, and the depth map appears.',

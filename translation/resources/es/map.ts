@@ -35,6 +35,9 @@ export const map: Translation['map'] = {
     north: 'N',
   },
   legend: {
+    estimated: 'Estimado',
+    estimatedLabel: 'Los colores atenuados son estimados',
+    today: 'Hoy {{level}}',
     depth: 'Colores de profundidad de {{from}} a {{to}}',
     hardness: 'Colores de dureza del fondo, de blando a duro',
     soft: 'Blando',
@@ -76,6 +79,15 @@ export const map: Translation['map'] = {
       'Activa el Modo sonda en Ajustes para ver las profundidades en el mapa.',
     noDepthMap: 'Graba un sondeo en este lago para dibujar su batimetría.',
     noHardness: 'Para la dureza hace falta un sondeo grabado con ecos.',
+    level: {
+      title: 'Profundidades con el',
+      reference: 'Nivel habitual',
+      today: 'Nivel de hoy',
+      unknown:
+        'Graba un sondeo que cruce los anteriores para conocer el nivel de hoy.',
+      differs: 'Hoy el agua está a {{level}} respecto al nivel habitual.',
+      same: 'Hoy el agua está a su nivel habitual.',
+    },
     highlight: 'Resaltar un rango de profundidad',
     from: {
       label: 'Desde',
@@ -101,6 +113,10 @@ export const map: Translation['map'] = {
     hardness: {soft: 'Blando', medium: 'Medio', hard: 'Duro'},
     details: 'Detalles',
     depthReading: '{{depth}} de profundidad',
+    estimatedReading: 'Unos {{depth}} de profundidad',
+    measured: 'Medido',
+    estimated: 'Estimado',
+    today: 'Hoy',
     notSurveyed: 'Zona sin mapear',
     saveSpot: 'Marcar punto',
   },

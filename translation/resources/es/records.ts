@@ -77,6 +77,7 @@ export const records: Translation['records'] = {
     latitudeError: 'Escribe grados entre −90 y 90.',
     longitudeError: 'Escribe grados entre −180 y 180.',
     fromHome: 'A la base',
+    depthToday: 'Profundidad hoy',
     wraps: 'Vueltas',
     deleteMessage: 'El punto y sus notas se eliminan para siempre.',
     deleteFromRoutes: 'También se quita de estas rutas: {{routes}}.',
@@ -102,6 +103,18 @@ export const records: Translation['records'] = {
     levelOffsetHint:
       'Cuánto estaba el agua ese día por encima o por debajo de su nivel habitual. La batimetría se corrige con este valor.',
     levelOffsetError: 'Escribe un nivel entre 0 y {{max}}.',
+    levelSources: {
+      pending: 'Calculando…',
+      typed: '{{level}} (indicado por ti)',
+      reference: 'Habitual (fijado por la primera salida)',
+      estimated: '{{level}} (deducido de tus otros sondeos)',
+      unknown: 'Desconocido: apenas coincide con otras salidas',
+    },
+    findLevel: 'Calcular el nivel automáticamente',
+    findLevelHint: 'Donde esta salida cruza tus otros sondeos.',
+    levelForVisit_one: 'También para el otro sondeo de esta salida',
+    levelForVisit_other:
+      'También para los otros {{count}} sondeos de esta salida',
     levelHigher: 'Más alto',
     levelLower: 'Más bajo',
     usualLevel: 'Habitual',
@@ -130,6 +143,7 @@ export const records: Translation['records'] = {
     current: 'Actual',
     makeCurrent: 'Usar como lago actual',
     area: 'Mapeado',
+    levelToday: 'Nivel hoy',
     deepest: 'Mayor profundidad',
     notSurveyed:
       'Graba aquí un sondeo con señal GPS y aparecerá la batimetría.',

@@ -36,6 +36,9 @@ export const map: Translation['map'] = {
     north: 'N',
   },
   legend: {
+    estimated: 'Estimé',
+    estimatedLabel: 'Les couleurs pâles sont estimées',
+    today: 'Aujourd’hui {{level}}',
     depth: 'Couleurs de profondeur de {{from}} à {{to}}',
     hardness: 'Couleurs de dureté du fond, de mou à dur',
     soft: 'Mou',
@@ -78,6 +81,16 @@ export const map: Translation['map'] = {
     noDepthMap:
       'Enregistrez un scan sur ce plan d’eau pour tracer sa bathymétrie.',
     noHardness: 'La dureté nécessite un scan enregistré avec les échos.',
+    level: {
+      title: 'Profondeurs au',
+      reference: 'Niveau habituel',
+      today: 'Niveau du jour',
+      unknown:
+        'Enregistrez un scan qui croise les précédents pour trouver le niveau du jour.',
+      differs:
+        'Aujourd’hui, l’eau est à {{level}} par rapport au niveau habituel.',
+      same: 'Aujourd’hui, l’eau est à son niveau habituel.',
+    },
     highlight: 'Surligner des profondeurs',
     from: {
       label: 'De',
@@ -103,6 +116,10 @@ export const map: Translation['map'] = {
     hardness: {soft: 'Mou', medium: 'Moyen', hard: 'Dur'},
     details: 'Détails',
     depthReading: '{{depth}} de fond',
+    estimatedReading: 'Environ {{depth}} de fond',
+    measured: 'Mesuré',
+    estimated: 'Estimé',
+    today: 'Aujourd’hui',
     notSurveyed: 'Zone non sondée',
     saveSpot: 'Marquer un spot',
   },

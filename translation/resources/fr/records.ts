@@ -78,6 +78,7 @@ export const records: Translation['records'] = {
     latitudeError: 'Saisissez des degrés entre −90 et 90.',
     longitudeError: 'Saisissez des degrés entre −180 et 180.',
     fromHome: 'De la base',
+    depthToday: 'Profondeur du jour',
     wraps: 'Tours',
     deleteMessage: 'Le spot et ses notes sont supprimés définitivement.',
     deleteFromRoutes: 'Il est aussi retiré de ces parcours\u00A0: {{routes}}.',
@@ -103,6 +104,18 @@ export const records: Translation['records'] = {
     levelOffsetHint:
       'L’écart de l’eau ce jour-là, au-dessus ou au-dessous de son niveau habituel. La bathymétrie est corrigée d’autant.',
     levelOffsetError: 'Saisissez un niveau entre 0 et {{max}}.',
+    levelSources: {
+      pending: 'Calcul en cours…',
+      typed: '{{level}} (saisi par vous)',
+      reference: 'Habituel (fixé par la première sortie)',
+      estimated: '{{level}} (déduit de vos autres scans)',
+      unknown: 'Inconnu : trop peu de recoupement avec les autres sorties',
+    },
+    findLevel: 'Trouver le niveau automatiquement',
+    findLevelHint: 'Là où cette sortie croise vos autres scans.',
+    levelForVisit_one: 'Aussi pour l’autre scan de cette sortie',
+    levelForVisit_other:
+      'Aussi pour les {{count}} autres scans de cette sortie',
     levelHigher: 'Plus haut',
     levelLower: 'Plus bas',
     usualLevel: 'Habituel',
@@ -132,6 +145,7 @@ export const records: Translation['records'] = {
     current: 'Actuel',
     makeCurrent: 'Définir comme plan d’eau actuel',
     area: 'Sondé',
+    levelToday: 'Niveau du jour',
     deepest: 'Point le plus profond',
     notSurveyed:
       'Enregistrez ici un scan avec position GPS et la bathymétrie apparaîtra.',

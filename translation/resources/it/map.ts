@@ -36,6 +36,9 @@ export const map: Translation['map'] = {
     north: 'N',
   },
   legend: {
+    estimated: 'Stimato',
+    estimatedLabel: 'I colori sbiaditi sono stimati',
+    today: 'Oggi {{level}}',
     depth: 'Colori di profondità da {{from}} a {{to}}',
     hardness: 'Colori di durezza del fondale, da molle a duro',
     soft: 'Molle',
@@ -78,6 +81,15 @@ export const map: Translation['map'] = {
     noDepthMap:
       'Registra una scansione su questo lago per disegnarne la batimetria.',
     noHardness: 'Per la durezza serve una scansione registrata con gli echi.',
+    level: {
+      title: 'Profondità al',
+      reference: 'Livello normale',
+      today: 'Livello di oggi',
+      unknown:
+        'Registra una scansione che incroci le precedenti per trovare il livello di oggi.',
+      differs: 'Oggi l’acqua è a {{level}} rispetto al livello normale.',
+      same: 'Oggi l’acqua è al livello normale.',
+    },
     highlight: 'Evidenzia una fascia di profondità',
     from: {
       label: 'Da',
@@ -103,6 +115,10 @@ export const map: Translation['map'] = {
     hardness: {soft: 'Molle', medium: 'Medio', hard: 'Duro'},
     details: 'Dettagli',
     depthReading: 'Profondità {{depth}}',
+    estimatedReading: 'Profondità circa {{depth}}',
+    measured: 'Misurato',
+    estimated: 'Stimato',
+    today: 'Oggi',
     notSurveyed: 'Zona non rilevata',
     saveSpot: 'Salva spot',
   },

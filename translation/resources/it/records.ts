@@ -79,6 +79,7 @@ export const records: Translation['records'] = {
     latitudeError: 'Inserisci gradi tra −90 e 90.',
     longitudeError: 'Inserisci gradi tra −180 e 180.',
     fromHome: 'Dalla base',
+    depthToday: 'Profondità oggi',
     wraps: 'Giri',
     deleteMessage: 'Lo spot e le sue note vengono eliminati per sempre.',
     deleteFromRoutes: 'Viene rimosso anche da queste rotte: {{routes}}.',
@@ -104,6 +105,19 @@ export const records: Translation['records'] = {
     levelOffsetHint:
       'Di quanto l’acqua era sopra o sotto il livello normale quel giorno. La batimetria viene corretta di conseguenza.',
     levelOffsetError: 'Inserisci un livello tra 0 e {{max}}.',
+    levelSources: {
+      pending: 'Calcolo in corso…',
+      typed: '{{level}} (inserito da te)',
+      reference: 'Normale (fissato dalla prima uscita)',
+      estimated: '{{level}} (ricavato dalle altre scansioni)',
+      unknown: 'Sconosciuto: poca sovrapposizione con le altre uscite',
+    },
+    findLevel: 'Trova il livello automaticamente',
+    findLevelHint:
+      'Dai punti in cui questa uscita incrocia le altre scansioni.',
+    levelForVisit_one: 'Anche per l’altra scansione di questa uscita',
+    levelForVisit_other:
+      'Anche per le altre {{count}} scansioni di questa uscita',
     levelHigher: 'Più alto',
     levelLower: 'Più basso',
     usualLevel: 'Normale',
@@ -132,6 +146,7 @@ export const records: Translation['records'] = {
     current: 'Attuale',
     makeCurrent: 'Imposta come lago attuale',
     area: 'Rilevato',
+    levelToday: 'Livello oggi',
     deepest: 'Punto più profondo',
     notSurveyed:
       'Registra qui una scansione con segnale GPS e comparirà la batimetria.',

@@ -35,6 +35,9 @@ export const map: Translation['map'] = {
     north: 'N',
   },
   legend: {
+    estimated: 'Geschat',
+    estimatedLabel: 'Vage kleuren zijn geschat',
+    today: 'Vandaag {{level}}',
     depth: 'Dieptekleuren van {{from}} tot {{to}}',
     hardness: 'Kleuren voor bodemhardheid van zacht tot hard',
     soft: 'Zacht',
@@ -76,6 +79,16 @@ export const map: Translation['map'] = {
       'Zet Sonarmodus aan in Instellingen om dieptes op de kaart te zien.',
     noDepthMap: 'Neem op dit water een scan op om de dieptekaart te tekenen.',
     noHardness: 'Voor hardheid is een scan met echo’s nodig.',
+    level: {
+      title: 'Diepten bij',
+      reference: 'Normaal peil',
+      today: 'Peil vandaag',
+      unknown:
+        'Neem een scan op die je eerdere scans kruist om het peil van vandaag te bepalen.',
+      differs:
+        'Vandaag staat het water op {{level}} ten opzichte van het normale peil.',
+      same: 'Vandaag staat het water op het normale peil.',
+    },
     highlight: 'Dieptebereik markeren',
     from: {
       label: 'Van',
@@ -101,6 +114,10 @@ export const map: Translation['map'] = {
     hardness: {soft: 'Zacht', medium: 'Middel', hard: 'Hard'},
     details: 'Details',
     depthReading: '{{depth}} diep',
+    estimatedReading: 'Ongeveer {{depth}} diep',
+    measured: 'Gemeten',
+    estimated: 'Geschat',
+    today: 'Vandaag',
     notSurveyed: 'Hier niet ingemeten',
     saveSpot: 'Stek opslaan',
   },

@@ -83,6 +83,7 @@ export const records: Translation['records'] = {
     latitudeError: 'Voer graden tussen −90 en 90 in.',
     longitudeError: 'Voer graden tussen −180 en 180 in.',
     fromHome: 'Van Home',
+    depthToday: 'Diepte vandaag',
     wraps: 'Wraps',
     deleteMessage: 'De stek en de notities worden definitief verwijderd.',
     deleteFromRoutes: 'Hij verdwijnt ook uit deze routes: {{routes}}.',
@@ -107,6 +108,17 @@ export const records: Translation['records'] = {
     levelOffsetHint:
       'Hoeveel het water die dag boven of onder het normale peil stond. De dieptekaart wordt hiermee gecorrigeerd.',
     levelOffsetError: 'Voer een peil tussen 0 en {{max}} in.',
+    levelSources: {
+      pending: 'Wordt bepaald…',
+      typed: '{{level}} (door jou ingevoerd)',
+      reference: 'Normaal (bepaald door het eerste bezoek)',
+      estimated: '{{level}} (afgeleid uit je andere scans)',
+      unknown: 'Onbekend: te weinig overlap met andere bezoeken',
+    },
+    findLevel: 'Peil automatisch bepalen',
+    findLevelHint: 'Waar dit bezoek je andere scans kruist.',
+    levelForVisit_one: 'Ook voor de andere scan van dit bezoek',
+    levelForVisit_other: 'Ook voor de {{count}} andere scans van dit bezoek',
     levelHigher: 'Boven normaal',
     levelLower: 'Onder normaal',
     usualLevel: 'Normaal',
@@ -135,6 +147,7 @@ export const records: Translation['records'] = {
     current: 'Huidig',
     makeCurrent: 'Als huidig water instellen',
     area: 'Ingemeten',
+    levelToday: 'Peil vandaag',
     deepest: 'Diepste punt',
     notSurveyed:
       'Neem hier een scan met gps-fix op, dan verschijnt de dieptekaart.',

@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 
-import {getDepthOffsetM, type Scan} from '../../../../models/scan';
+import {
+  applyDepthOffset,
+  getDepthOffsetM,
+  type Scan,
+} from '../../../../models/scan';
 import {
   createThemedStyles,
   RADIUS,
@@ -83,7 +87,9 @@ export function ComparedScan({
             </AppText>
             <AppText variant="label" style={styles.value}>
               {formatter.formatDepth(
-                depthM === null ? null : depthM + getDepthOffsetM(scan),
+                depthM === null
+                  ? null
+                  : applyDepthOffset(depthM, getDepthOffsetM(scan)),
               )}
             </AppText>
           </View>

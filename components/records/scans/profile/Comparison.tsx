@@ -22,6 +22,7 @@ import {SwitchRow} from '../../../generic/forms/SwitchRow';
 import {useFormatter} from '../../../generic/hooks/useFormatter';
 import {useLayout} from '../../../generic/hooks/useLayout';
 import {RecordMap} from '../../../map/RecordMap';
+import {useLevelledScan} from '../../../queries/useScanLevel';
 import {FIRST_LINE_STYLE, SECOND_LINE_STYLE} from './ChartLine';
 import {ChartPage} from './ChartPage';
 import {formatAxisValue} from './chartScale';
@@ -58,13 +59,15 @@ function useDifferenceText(): (differenceM: number | null) => string {
 
 /** Two profiles on one chart, both below the water's reference level. */
 export function Comparison({
-  firstScan,
+  firstScan: firstRecord,
   firstSeries,
-  secondScan,
+  secondScan: secondRecord,
   secondSeries,
 }: ComparisonProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const firstScan = useLevelledScan(firstRecord);
+  const secondScan = useLevelledScan(secondRecord);
   const {isTablet} = useLayout();
   const getDifferenceText = useDifferenceText();
   const [isReversed, setIsReversed] = useState(false);
@@ -96,7 +99,7 @@ export function Comparison({
         firstSeries.track.length > 0 && (
           <RecordMap
             waterId={firstScan.waterId}
-            scan={firstScan}
+            scan={firstRecord}
             cursorPosition={
               first[findNearestIndex(first, cursorX)].point.position
             }

@@ -125,6 +125,32 @@ describe('CSV', () => {
     ]);
   });
 
+  test('gives a sounding above the reference level a depth of 0', async () => {
+    await importContent(app, 'a.csv', CSV);
+    const [{id}] = await records.scans.list();
+    await records.scans.update(id, {levelOffsetM: 2.75});
+    expect(await exportText(app, {type: 'scan', id}, 'csv')).toContain(
+      '-70.2500000,0.000,',
+    );
+  });
+
+  test('applies the level that the depth map found', async () => {
+    const createCsv = depthM =>
+      [
+        'lat,lon,depth_m',
+        ...Array.from(
+          {length: 200},
+          (_, index) => `${52 + index / 1e5},13,${depthM}`,
+        ),
+      ].join('\n');
+    await importContent(app, 'first.csv', createCsv(3));
+    await importContent(app, 'flood.csv', createCsv(3.4));
+    const [{id}] = await records.scans.list({search: 'flood'});
+    expect(await exportText(app, {type: 'scan', id}, 'csv')).toContain(
+      '13.0000000,3.000,',
+    );
+  });
+
   test('has no cell that can run as a formula', async () => {
     await importContent(app, '=cmd|calc;@SUM(A1).csv', CSV);
     const cells = (await exportText(app, ALL, 'csv')).split(/[,;\t\r\n]/);

@@ -7,11 +7,20 @@ import {
   TILE_NODE_COUNT,
 } from './grid';
 
+const ARRAY_NAMES = ['values', 'coverage', 'measuredCoverage'] as const;
+
 /** Bits compare equal for NaN too. */
-function toBits(nodes: Float32Array | Int8Array): ArrayLike<number> {
+function toBits(nodes: Float32Array | Int8Array): Int32Array | Int8Array {
   return nodes instanceof Float32Array
     ? new Int32Array(nodes.buffer, nodes.byteOffset, nodes.length)
     : nodes;
+}
+
+export function areFieldsEqual(first: Field, second: Field): boolean {
+  return ARRAY_NAMES.every(name => {
+    const bits = toBits(second[name]);
+    return toBits(first[name]).every((value, node) => value === bits[node]);
+  });
 }
 
 /** The bounds of the nodes that differ between two rasters of the tile that covers `rectangle`. */
@@ -21,7 +30,7 @@ export function findChangedNodes(
   {minX, minY}: Rectangle,
 ): Rectangle {
   const bounds = createEmptyRectangle();
-  for (const name of ['values', 'coverage', 'measuredCoverage'] as const) {
+  for (const name of ARRAY_NAMES) {
     const beforeBits = toBits(before[name]);
     const afterBits = toBits(after[name]);
     for (let row = 0; row < TILE_NODE_COUNT; row++) {
