@@ -36,6 +36,7 @@ const ESBUILD_PACKAGES = [
   'robust-predicates',
   'supercluster',
   'kdbush',
+  'flatqueue',
   'react-error-boundary',
   'uuid',
 ];
