@@ -74,6 +74,30 @@ export interface MapDepth {
   isMeasured: boolean;
 }
 
+/** Square arrays of nodes, row by row from the south-west corner. Neighbouring tiles share their border nodes. */
+export interface DepthGridTile {
+  /** Of the first node, in nodes from the origin. */
+  firstColumn: number;
+  firstRow: number;
+  /** Depths in metres below the reference level. */
+  values: Float32Array;
+  /** Decimetres inside the painted edge, up to 50; negative outside. */
+  coverage: Int8Array;
+  /** The same for the edge of the measured area. */
+  measuredCoverage: Int8Array;
+}
+
+/** The nodes that a map is drawn from. Immutable. */
+export interface DepthGrid {
+  origin: Position;
+  nodeSpacingM: number;
+  /** Nodes per side of a tile. */
+  tileNodeCount: number;
+  tiles: DepthGridTile[];
+  /** The water level above the reference level; add it to each value. */
+  levelM: number;
+}
+
 /** Immutable. */
 export interface DepthMap {
   /** Pass it to `createProjection`. It changes only when the map is rebuilt from the start. */

@@ -2,6 +2,7 @@ import {shallow} from 'zustand/vanilla/shallow';
 
 import {
   chooseDepthScale,
+  type DepthGrid,
   type DepthMap,
   HARDNESS_SCALE,
   listLevels,
@@ -21,6 +22,8 @@ import {
   type SurfaceSummary,
   summarizeSurface,
 } from './summarizeSurface';
+import {NODE_SPACING_M, TILE_NODE_COUNT} from './surface/grid';
+import {SMOOTH_NODE_COUNT} from './surface/smoothField';
 import {Surface} from './surface/Surface';
 
 /** A band excludes its upper limit. */
@@ -180,6 +183,21 @@ export class DepthMapBuilder {
         isMeasured: sample.isMeasured,
       }
     );
+  }
+
+  /** A snapshot, which later updates do not change. */
+  getDepthGrid(levelM: number): DepthGrid {
+    return {
+      origin: this.origin,
+      nodeSpacingM: NODE_SPACING_M,
+      tileNodeCount: SMOOTH_NODE_COUNT,
+      tiles: this.depth.listSmoothedTiles().map(({address, field}) => ({
+        firstColumn: address.column * TILE_NODE_COUNT,
+        firstRow: address.row * TILE_NODE_COUNT,
+        ...field,
+      })),
+      levelM,
+    };
   }
 
   /** Null where the hardness overlay is unpainted or has not been built. */

@@ -1,4 +1,4 @@
-import type {DepthMap} from '../../models/depthMap';
+import type {DepthGrid, DepthMap} from '../../models/depthMap';
 import {logEvent} from '../../models/log';
 import type {ScanLevels} from '../../models/waterLevel';
 import {SerialQueue} from '../common/SerialQueue';
@@ -21,7 +21,7 @@ const MAX_IDLE_MAP_COUNT = 3;
 
 export interface DepthMapHandle extends Pick<
   WaterDepthMap,
-  'store' | 'getDepth' | 'getGridDepth' | 'getHardness'
+  'store' | 'getDepth' | 'getGridDepth' | 'getDepthGrid' | 'getHardness'
 > {
   release(): void;
 }
@@ -56,6 +56,7 @@ export class DepthMapService {
       getDepth: (position, levelM) => waterMap.getDepth(position, levelM),
       getGridDepth: (position, levelM) =>
         waterMap.getGridDepth(position, levelM),
+      getDepthGrid: () => waterMap.getDepthGrid(),
       getHardness: position => waterMap.getHardness(position),
       release: () => {
         if (!isReleased) {
@@ -70,6 +71,11 @@ export class DepthMapService {
   /** The up-to-date map at the reference level, once. Null when nothing is surveyed. */
   load(waterId: string): Promise<DepthMap | null> {
     return this.readUpToDate(waterId, waterMap => waterMap.getReferenceMap());
+  }
+
+  /** The up-to-date grid at today's level, once. Null without a scan. */
+  loadDepthGrid(waterId: string): Promise<DepthGrid | null> {
+    return this.readUpToDate(waterId, waterMap => waterMap.getDepthGrid());
   }
 
   /** The up-to-date levels of a water's scans, once. */

@@ -3,7 +3,7 @@ import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 
 import type {FileAdapter} from '../../adapters/storage';
-import type {DepthMap, MapDepth} from '../../models/depthMap';
+import type {DepthGrid, DepthMap, MapDepth} from '../../models/depthMap';
 import {logEvent} from '../../models/log';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
@@ -93,6 +93,13 @@ export class WaterDepthMap {
   /** For searching a whole lake, at any level above the reference level. Null where the map is unpainted. */
   getGridDepth(position: Position, levelM: number): MapDepth | null {
     return this.source?.builder.getGridDepth(position, levelM) ?? null;
+  }
+
+  /** For the planner: at today's level, or at the reference level while that is unknown. Null without a scan. */
+  getDepthGrid(): DepthGrid | null {
+    return (
+      this.source?.builder.getDepthGrid(this.getTodayLevelM() ?? 0) ?? null
+    );
   }
 
   getHardness(position: Position): number | null {
