@@ -7,3 +7,6 @@ export const dateSchema = z
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
+
+/** Zero-based. */
+export const hopperIndexesSchema = z.array(z.int().nonnegative());

@@ -1,7 +1,9 @@
 import type {z} from 'zod';
 
 import type {AttachmentType} from './attachment';
+import {baitDropSchema} from './baitDrop';
 import {deviceSchema} from './device';
+import {mapAreaSchema} from './mapArea';
 import {routeSchema} from './route';
 import {SCAN_ATTACHMENT, scanSchema} from './scan';
 import {spotSchema} from './spot';
@@ -17,6 +19,8 @@ const DEFINITIONS = {
     parentKinds: ['waters'],
     attachment: SCAN_ATTACHMENT,
   },
+  mapAreas: {schema: mapAreaSchema, parentKinds: ['waters']},
+  baitDrops: {schema: baitDropSchema, parentKinds: ['waters', 'spots']},
   waters: {schema: waterSchema, parentKinds: []},
   devices: {schema: deviceSchema, parentKinds: []},
 } as const;

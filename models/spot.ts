@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {dateSchema, latitudeSchema, longitudeSchema} from './fields';
+import {positionSchema} from './position';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 500;
@@ -23,6 +24,8 @@ export const spotSchema = z.object({
   depthM: z.number().nullable(),
   bottomType: z.enum(BOTTOM_TYPES).nullable(),
   notes: z.string(),
+  /** The boat passes this point on its way to the spot. */
+  approachPosition: positionSchema.nullable().default(null),
   waterId: z.string().nullable(),
   createdAt: dateSchema,
   updatedAt: dateSchema,
@@ -42,4 +45,4 @@ export const spotFieldsSchema = spotSchema
     notes: z.string().max(MAX_NOTES_LENGTH),
   });
 
-export type SpotFields = z.infer<typeof spotFieldsSchema>;
+export type SpotFields = z.input<typeof spotFieldsSchema>;

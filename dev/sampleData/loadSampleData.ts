@@ -21,6 +21,7 @@ function createSpots(waterId: string): Spot[] {
     ...position,
     id: createUuid(),
     depthM: Math.round(10 * getBottom(position).depthM) / 10,
+    approachPosition: null,
     waterId,
     createdAt: getPastDate(ageDays, 18),
     updatedAt: getPastDate(ageDays, 18),
@@ -32,7 +33,7 @@ function findWaypoint(spots: Spot[], name: string): Waypoint {
   if (!spot) {
     throw new Error(`A sample route names the unknown spot "${name}"`);
   }
-  return {lat: spot.lat, lon: spot.lon, spotId: spot.id};
+  return {lat: spot.lat, lon: spot.lon, spotId: spot.id, hopperIndexes: []};
 }
 
 /** Returns the new water's ID. */

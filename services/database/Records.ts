@@ -4,8 +4,10 @@ import {
   type RecordCounts,
   type RecordKind,
 } from '../../models/recordKinds';
+import {BaitDropTable} from './BaitDropTable';
 import type {Database, SqlSession} from './Database';
 import {DeviceTable} from './DeviceTable';
+import {MapAreaTable} from './MapAreaTable';
 import type {RecordTable} from './RecordTable';
 import {RouteTable} from './RouteTable';
 import {ScanTable} from './ScanTable';
@@ -17,6 +19,8 @@ export interface Tables {
   spots: SpotTable;
   routes: RouteTable;
   scans: ScanTable;
+  mapAreas: MapAreaTable;
+  baitDrops: BaitDropTable;
   waters: WaterTable;
 }
 
@@ -34,6 +38,8 @@ function createTables(session: SqlSession): Tables {
     spots: new SpotTable(session),
     routes: new RouteTable(session),
     scans: new ScanTable(session),
+    mapAreas: new MapAreaTable(session),
+    baitDrops: new BaitDropTable(session),
     waters: new WaterTable(session),
   };
 }

@@ -1,10 +1,16 @@
 import {v4 as createUuid} from 'uuid';
 
-import type {Route, RouteFields, Waypoint} from '../../models/route';
+import {
+  type Route,
+  type RouteFields,
+  routeSchema,
+  type Waypoint,
+} from '../../models/route';
 import type {SqlSession} from './Database';
 import {RecordTable, toSearchText} from './RecordTable';
 
-type RouteRow = Omit<Route, 'waypoints'> & {
+type RouteRow = Omit<Route, 'waypoints' | 'shouldReturn'> & {
+  shouldReturn: number;
   searchText: string;
   waypointsJson: string;
 };
@@ -12,7 +18,8 @@ type RouteRow = Omit<Route, 'waypoints'> & {
 // SQLite prints a REAL with 15 digits in JSON; the `!.17g` format keeps the exact value.
 const WAYPOINTS_COLUMN = `(
   SELECT json_group_array(
-    json_object('lat', json(format('%!.17g', lat)), 'lon', json(format('%!.17g', lon)), 'spotId', spotId)
+    json_object('lat', json(format('%!.17g', lat)), 'lon', json(format('%!.17g', lon)), 'spotId', spotId,
+                'hopperIndexes', json(hopperIndexes))
     ORDER BY waypointIndex
   ) FROM waypoints WHERE routeId = routes.id
 ) AS waypointsJson`;
@@ -25,21 +32,23 @@ export class RouteTable extends RecordTable<'routes', RouteRow> {
       extraColumns: WAYPOINTS_COLUMN,
       toColumns: ({waypoints, ...route}) => ({
         ...route,
+        shouldReturn: Number(route.shouldReturn),
         searchText: toSearchText(route.name),
       }),
       fromRow: ({searchText, waypointsJson, ...route}) => ({
         ...route,
+        shouldReturn: route.shouldReturn === 1,
         waypoints: JSON.parse(waypointsJson) as Waypoint[],
       }),
     });
   }
 
   async create(fields: RouteFields): Promise<Route> {
-    const route = {
+    const route = routeSchema.parse({
       ...fields,
       id: createUuid(),
       createdAt: new Date().toISOString(),
-    };
+    });
     await this.save(route);
     return route;
   }
@@ -64,14 +73,21 @@ export class RouteTable extends RecordTable<'routes', RouteRow> {
       );
       for (const [
         waypointIndex,
-        {lat, lon, spotId},
+        {lat, lon, spotId, hopperIndexes},
       ] of route.waypoints.entries()) {
         // The subquery turns a spot that was deleted while the route was being drawn into a plain waypoint.
         await session.write(
           ['routes'],
-          `INSERT INTO waypoints (routeId, waypointIndex, lat, lon, spotId)
-           VALUES (?, ?, ?, ?, (SELECT id FROM spots WHERE id = ?))`,
-          [route.id, waypointIndex, lat, lon, spotId],
+          `INSERT INTO waypoints (routeId, waypointIndex, lat, lon, hopperIndexes, spotId)
+           VALUES (?, ?, ?, ?, ?, (SELECT id FROM spots WHERE id = ?))`,
+          [
+            route.id,
+            waypointIndex,
+            lat,
+            lon,
+            JSON.stringify(hopperIndexes),
+            spotId,
+          ],
         );
       }
     });

@@ -1,21 +1,31 @@
 import {v4 as createUuid} from 'uuid';
 
+import {toPosition} from '../../models/position';
 import {type Spot, type SpotFields, spotFieldsSchema} from '../../models/spot';
 import type {SqlSession} from './Database';
 import {RecordTable, toSearchText} from './RecordTable';
 
-type SpotRow = Spot & {searchText: string};
+type SpotRow = Omit<Spot, 'approachPosition'> & {
+  searchText: string;
+  approachLat: number | null;
+  approachLon: number | null;
+};
 
 export class SpotTable extends RecordTable<'spots', SpotRow> {
   constructor(session: SqlSession) {
     super(session, {
       kind: 'spots',
       sortColumns: {newest: 'createdAt', name: 'searchText', depth: 'depthM'},
-      toColumns: spot => ({
+      toColumns: ({approachPosition, ...spot}) => ({
         ...spot,
+        approachLat: approachPosition?.lat ?? null,
+        approachLon: approachPosition?.lon ?? null,
         searchText: toSearchText(`${spot.name}\n${spot.notes}`),
       }),
-      fromRow: ({searchText, ...spot}) => spot,
+      fromRow: ({searchText, approachLat, approachLon, ...spot}) => ({
+        ...spot,
+        approachPosition: toPosition({lat: approachLat, lon: approachLon}),
+      }),
     });
   }
 

@@ -86,4 +86,38 @@ export const MIGRATIONS: readonly string[] = [
   `
   ALTER TABLE scans ADD COLUMN isLevelTyped INTEGER NOT NULL DEFAULT 0;
   `,
+  `
+  ALTER TABLE spots ADD COLUMN approachLat REAL;
+  ALTER TABLE spots ADD COLUMN approachLon REAL;
+  ALTER TABLE routes ADD COLUMN shouldReturn INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE routes ADD COLUMN speedMps REAL;
+  ALTER TABLE waypoints ADD COLUMN hopperIndexes TEXT NOT NULL DEFAULT '[]';
+
+  CREATE TABLE mapAreas (
+    id TEXT PRIMARY KEY,
+    waterId TEXT NOT NULL REFERENCES waters ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    name TEXT NOT NULL,
+    corners TEXT NOT NULL,
+    south REAL,
+    west REAL,
+    north REAL,
+    east REAL,
+    expiresAt TEXT,
+    createdAt TEXT NOT NULL
+  );
+  CREATE INDEX mapAreasByWater ON mapAreas (waterId, createdAt, id);
+
+  CREATE TABLE baitDrops (
+    id TEXT PRIMARY KEY,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    releasedAt TEXT NOT NULL,
+    hopperIndexes TEXT NOT NULL,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    spotId TEXT REFERENCES spots ON DELETE SET NULL
+  );
+  CREATE INDEX baitDropsByWater ON baitDrops (waterId, releasedAt, id);
+  CREATE INDEX baitDropsBySpot ON baitDrops (spotId);
+  `,
 ];

@@ -18,6 +18,27 @@ export function createSpot(records, fields = {}) {
   });
 }
 
+/** A rectangle in the metres of `getLakePosition`, counterclockwise from its south-west corner. */
+export function getLakeRectangle(west, south, east, north) {
+  return [
+    getLakePosition(west, south),
+    getLakePosition(east, south),
+    getLakePosition(east, north),
+    getLakePosition(west, north),
+  ];
+}
+
+export function createMapArea(records, waterId, fields = {}) {
+  return records.mapAreas.create({
+    waterId,
+    kind: 'shoreline',
+    name: '',
+    corners: getLakeRectangle(-100, -5, 100, 150),
+    expiresAt: null,
+    ...fields,
+  });
+}
+
 export function createRoute(records, spots, fields = {}) {
   return records.routes.create({
     name: 'Margins',

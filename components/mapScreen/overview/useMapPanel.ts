@@ -83,7 +83,10 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
       setPanel(card);
     } else if (canSetPoint(draft)) {
       viewport.releaseFocus();
-      editDraft({type: 'setPoint', point: {lat, lon, spotId}});
+      editDraft({
+        type: 'setPoint',
+        point: {lat, lon, spotId, hopperIndexes: []},
+      });
     } else {
       showToast(t('map.draft.full', {max: draft.maxPointCount}));
     }

@@ -14,7 +14,7 @@ const ROUTE: Pick<Route, 'name' | 'waypoints'> = {
     LANDMARKS.dropOff,
     LANDMARKS.weedBed,
     LANDMARKS.siltBed,
-  ].map(position => ({...position, spotId: null})),
+  ].map(position => ({...position, spotId: null, hopperIndexes: []})),
 };
 
 async function openLive(

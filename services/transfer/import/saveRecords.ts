@@ -51,6 +51,7 @@ export async function saveRecords(
     await tables.spots.save({
       ...spot,
       id,
+      approachPosition: null,
       waterId: getWaterId(spot),
       createdAt: spot.createdAt ?? now,
       updatedAt: now,

@@ -76,6 +76,7 @@ describe('the Route tool', () => {
       lat: spot.lat,
       lon: spot.lon,
       spotId: spot.id,
+      hopperIndexes: [],
     });
     expect(waypoints[1].spotId).toBeNull();
   });

@@ -94,6 +94,7 @@ describe('routes', () => {
       lat: 51,
       lon: 1,
       spotId: spots[0].id,
+      hopperIndexes: [],
     });
   });
 });

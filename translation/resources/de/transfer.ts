@@ -14,6 +14,10 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0Geräte',
     soundings_one: '{{count, number}}\u00A0Tiefenmessung',
     soundings_other: '{{count, number}}\u00A0Tiefenmessungen',
+    mapAreas_one: '{{count, number}}\u00A0Kartenbereich',
+    mapAreas_other: '{{count, number}}\u00A0Kartenbereiche',
+    baitDrops_one: '{{count, number}}\u00A0Futtermarke',
+    baitDrops_other: '{{count, number}}\u00A0Futtermarken',
   },
   labels: {
     spots_one: 'Spot',
@@ -208,7 +212,11 @@ export const transfer: Translation['transfer'] = {
     confirm: 'Alles löschen',
     done: 'Alle Daten gelöscht',
   },
-  columns: {lat: 'Breitengrad', lon: 'Längengrad', depth: 'Tiefe'},
+  columns: {
+    lat: 'Breitengrad',
+    lon: 'Längengrad',
+    depth: 'Tiefe',
+  },
   errors: {
     fileTooLarge:
       'Die Datei ist größer als die erlaubten {{megabytes}} MB. Exportiere sie in kleineren Teilen.',

@@ -1,5 +1,4 @@
 export const transfer = {
-  // A no-break space keeps each count with its noun.
   counts: {
     spots_one: '{{count, number}}\u00A0spot',
     spots_other: '{{count, number}}\u00A0spots',
@@ -13,6 +12,10 @@ export const transfer = {
     devices_other: '{{count, number}}\u00A0devices',
     soundings_one: '{{count, number}}\u00A0depth reading',
     soundings_other: '{{count, number}}\u00A0depth readings',
+    mapAreas_one: '{{count, number}}\u00A0map area',
+    mapAreas_other: '{{count, number}}\u00A0map areas',
+    baitDrops_one: '{{count, number}}\u00A0bait mark',
+    baitDrops_other: '{{count, number}}\u00A0bait marks',
   },
   labels: {
     spots_one: 'Spot',
@@ -29,7 +32,6 @@ export const transfer = {
   },
   percent: '{{value}}%',
   cancelling: 'Cancelling…',
-
   import: {
     title: 'Import',
     introTitle: 'Bring your spots and depths',
@@ -87,7 +89,6 @@ export const transfer = {
     showRecords: 'Show in Records',
     importAnother: 'Import another file',
   },
-
   skipped: {
     unreadableValue_one:
       '{{count, number}} row whose position or depth is not a number',
@@ -133,7 +134,6 @@ export const transfer = {
     duplicateScan_one: '{{count, number}} scan that you already have',
     duplicateScan_other: '{{count, number}} scans that you already have',
   },
-
   textChanges: {
     spotNameShortened_one:
       '{{count, number}} long spot name, kept in full in its notes',
@@ -152,7 +152,6 @@ export const transfer = {
     routeNotesDropped_other:
       '{{count, number}} route descriptions, as routes have no notes',
   },
-
   export: {
     title: 'Export',
     gpx: 'Spots and routes (GPX)',
@@ -169,7 +168,6 @@ export const transfer = {
     unreadableScans_other:
       '{{count, number}} scans were left out because their files are damaged.',
   },
-
   backup: {
     title: 'Backup',
     createTitle: 'Back up this phone',
@@ -197,7 +195,6 @@ export const transfer = {
     restored: 'Your backup has been restored.',
     restoreFailedTitle: 'Nothing was changed',
   },
-
   deleteAll: {
     title: 'Delete all data',
     subtitle: 'Records, devices and settings on this phone',
@@ -208,8 +205,11 @@ export const transfer = {
     confirm: 'Delete everything',
     done: 'All data deleted',
   },
-
-  columns: {lat: 'latitude', lon: 'longitude', depth: 'depth'},
+  columns: {
+    lat: 'latitude',
+    lon: 'longitude',
+    depth: 'depth',
+  },
   errors: {
     fileTooLarge:
       'The file is over the {{megabytes}} MB limit. Export it in smaller parts.',

@@ -14,6 +14,10 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0equipos',
     soundings_one: '{{count, number}}\u00A0lectura de profundidad',
     soundings_other: '{{count, number}}\u00A0lecturas de profundidad',
+    mapAreas_one: '{{count, number}}\u00A0zona del mapa',
+    mapAreas_other: '{{count, number}}\u00A0zonas del mapa',
+    baitDrops_one: '{{count, number}}\u00A0marca de cebado',
+    baitDrops_other: '{{count, number}}\u00A0marcas de cebado',
   },
   labels: {
     spots_one: 'Punto',
@@ -210,7 +214,11 @@ export const transfer: Translation['transfer'] = {
     confirm: 'Eliminar todo',
     done: 'Todos los datos eliminados',
   },
-  columns: {lat: 'latitud', lon: 'longitud', depth: 'profundidad'},
+  columns: {
+    lat: 'latitud',
+    lon: 'longitud',
+    depth: 'profundidad',
+  },
   errors: {
     fileTooLarge:
       'El archivo supera el límite de {{megabytes}} MB. Expórtalo en partes más pequeñas.',

@@ -14,6 +14,10 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0appareils',
     soundings_one: '{{count, number}}\u00A0mesure de profondeur',
     soundings_other: '{{count, number}}\u00A0mesures de profondeur',
+    mapAreas_one: '{{count, number}}\u00A0zone de carte',
+    mapAreas_other: '{{count, number}}\u00A0zones de carte',
+    baitDrops_one: '{{count, number}}\u00A0repère d’amorçage',
+    baitDrops_other: '{{count, number}}\u00A0repères d’amorçage',
   },
   labels: {
     spots_one: 'Spot',
@@ -216,7 +220,11 @@ export const transfer: Translation['transfer'] = {
     confirm: 'Tout supprimer',
     done: 'Toutes les données sont supprimées',
   },
-  columns: {lat: 'latitude', lon: 'longitude', depth: 'profondeur'},
+  columns: {
+    lat: 'latitude',
+    lon: 'longitude',
+    depth: 'profondeur',
+  },
   errors: {
     fileTooLarge:
       'Le fichier dépasse la limite de {{megabytes}} Mo. Exportez-le en plusieurs parties.',

@@ -14,6 +14,10 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0dispositivi',
     soundings_one: '{{count, number}}\u00A0lettura di profondità',
     soundings_other: '{{count, number}}\u00A0letture di profondità',
+    mapAreas_one: '{{count, number}}\u00A0area della mappa',
+    mapAreas_other: '{{count, number}}\u00A0aree della mappa',
+    baitDrops_one: '{{count, number}}\u00A0punto di pasturazione',
+    baitDrops_other: '{{count, number}}\u00A0punti di pasturazione',
   },
   labels: {
     spots_one: 'Spot',
@@ -209,7 +213,11 @@ export const transfer: Translation['transfer'] = {
     confirm: 'Elimina tutto',
     done: 'Tutti i dati eliminati',
   },
-  columns: {lat: 'latitudine', lon: 'longitudine', depth: 'profondità'},
+  columns: {
+    lat: 'latitudine',
+    lon: 'longitudine',
+    depth: 'profondità',
+  },
   errors: {
     fileTooLarge:
       'Il file supera il limite di {{megabytes}} MB. Esportalo in parti più piccole.',

@@ -14,6 +14,10 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0apparaten',
     soundings_one: '{{count, number}}\u00A0dieptemeting',
     soundings_other: '{{count, number}}\u00A0dieptemetingen',
+    mapAreas_one: '{{count, number}}\u00A0kaartgebied',
+    mapAreas_other: '{{count, number}}\u00A0kaartgebieden',
+    baitDrops_one: '{{count, number}}\u00A0voermarkering',
+    baitDrops_other: '{{count, number}}\u00A0voermarkeringen',
   },
   labels: {
     spots_one: 'Stek',
@@ -211,7 +215,11 @@ export const transfer: Translation['transfer'] = {
     confirm: 'Alles verwijderen',
     done: 'Alle gegevens verwijderd',
   },
-  columns: {lat: 'breedtegraad', lon: 'lengtegraad', depth: 'diepte'},
+  columns: {
+    lat: 'breedtegraad',
+    lon: 'lengtegraad',
+    depth: 'diepte',
+  },
   errors: {
     fileTooLarge:
       'Het bestand is groter dan de limiet van {{megabytes}} MB. Exporteer het in kleinere delen.',

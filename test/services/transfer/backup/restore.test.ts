@@ -7,6 +7,7 @@ import {CancelledError} from '../../../../models/cancellation';
 import {Task} from '../../../../services/common/Task';
 import {createBackup} from '../../../../services/transfer/backup/createBackup';
 import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
+import version3Records from '../../../fixtures/database-v3.json';
 import {crashAtCall} from '../../../support/crashAtCall';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
@@ -129,7 +130,13 @@ test('the backup fixture of format version 1 restores', async () => {
   expect(await takeSnapshot(app)).toMatchObject({
     devices: [{model: 'BB-2'}],
     waters: [{name: 'Mill pond'}],
-    routes: [{name: 'Margins', waypoints: [{}, {}]}],
+    routes: [
+      {
+        name: 'Margins',
+        waypoints: [{hopperIndexes: []}, {hopperIndexes: []}],
+        shouldReturn: false,
+      },
+    ],
   });
   expect(
     (await records.spots.list({sort: 'name'})).map(spot => spot.name),
@@ -138,6 +145,18 @@ test('the backup fixture of format version 1 restores', async () => {
   const recorded = (await records.scans.list()).find(scan => scan.hasEcho);
   const frames = await (await scanLibrary.open(recorded)).readFrames(0, 100);
   expect(frames.filter(frame => frame.echo.length > 0)).toHaveLength(11);
+});
+
+test('the backup fixture of format version 2 restores', async () => {
+  const app = await createTestServices();
+  await restoreBackupBytes(
+    app,
+    fs.readFileSync(
+      path.join(__dirname, '../../../fixtures/backup-v2.leadline'),
+    ),
+  );
+  // Both fixtures were written from the same records.
+  expect(await takeSnapshot(app)).toMatchObject(version3Records);
 });
 
 describe('existing data stays whole', () => {
@@ -205,7 +224,7 @@ describe('existing data stays whole', () => {
   });
 
   test('when the backup is from a newer version', () =>
-    expectRefusal('LEADLINE-BACKUP 2 other fields\n', 'newerBackup'));
+    expectRefusal('LEADLINE-BACKUP 3 other fields\n', 'newerBackup'));
 
   test('when the file is not a backup', () =>
     expectRefusal(createBowlCsv(3), 'notBackup'));

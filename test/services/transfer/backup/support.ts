@@ -5,6 +5,7 @@ import {Task} from '../../../../services/common/Task';
 import {createBackup} from '../../../../services/transfer/backup/createBackup';
 import {restoreBackup} from '../../../../services/transfer/backup/restoreBackup';
 import {
+  createMapArea,
   createRoute,
   createSpot,
   getLakePosition,
@@ -12,7 +13,7 @@ import {
 import {createTestServices} from '../../../support/createTestServices';
 import {createBowlCsv, createDocument, importContent} from '../support';
 
-/** A phone with one of everything: a device, a recorded scan, an imported scan, spots, a route and settings. */
+/** A phone with one of everything: a device, a recorded scan, an imported scan, spots, a route, areas, a bait drop and settings. */
 export async function createFilledApp() {
   const app = await createTestServices();
   const {connections, recorder, records, settings} = app.services;
@@ -26,9 +27,34 @@ export async function createFilledApp() {
     await createSpot(records, {
       ...getLakePosition(10, 40),
       bottomType: 'gravel',
+      approachPosition: getLakePosition(20, 30),
     }),
   ];
-  await createRoute(records, spots, {waterId});
+  await createRoute(records, spots, {
+    waterId,
+    waypoints: spots.map(({id, lat, lon}, index) => ({
+      lat,
+      lon,
+      spotId: id,
+      hopperIndexes: [index],
+    })),
+    shouldReturn: true,
+    speedMps: 0.8,
+  });
+  await createMapArea(records, waterId);
+  await createMapArea(records, waterId, {
+    kind: 'exclusionLine',
+    name: 'Neighbour',
+    corners: [getLakePosition(40, 0), getLakePosition(60, 80)],
+    expiresAt: '2026-06-02T05:00:00.000Z',
+  });
+  await records.baitDrops.create({
+    ...getLakePosition(10, 41),
+    releasedAt: '2026-06-01T05:00:00.000Z',
+    hopperIndexes: [0, 1],
+    waterId,
+    spotId: spots[1].id,
+  });
   await settings.update({depthUnit: 'ft', palette: 'night'});
 
   await connectSimulatedDevice(app.services, app.simulation, 'fullBoat');
@@ -92,7 +118,7 @@ export function editBackup(
   scanEntries.forEach(entry => (entry.path = editPath(entry.path)));
   const manifestText = `${JSON.stringify(manifest)}\n`;
   return Buffer.concat([
-    Buffer.from(`LEADLINE-BACKUP 1 ${manifestText.length}\n${manifestText}`),
+    Buffer.from(`LEADLINE-BACKUP 2 ${manifestText.length}\n${manifestText}`),
     records,
     buffer.subarray(recordsEnd),
   ]);
