@@ -1,11 +1,16 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useMemo} from 'react';
-import {Gesture, type PanGesture} from 'react-native-gesture-handler';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {
+  Gesture,
+  type PanGesture,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import {
   type SharedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import {createStore} from 'zustand/vanilla';
 
 import type {Point} from '../../../models/geometry';
 import {toJoystickInput} from '../../../models/joystick';
@@ -23,7 +28,8 @@ interface JoystickGesture {
 
 /**
  * Deflection is measured from the centre of the pad and is full at `travel`, inside the pad,
- * so the edge of the screen never limits the throttle.
+ * so the edge of the screen never limits the throttle. A touch keeps the pad's position and size from its
+ * beginning, because an alert that appears meanwhile moves the pad under the finger.
  */
 export function useJoystickGesture(options: {
   size: number;
@@ -34,6 +40,8 @@ export function useJoystickGesture(options: {
   const {driving} = useServices();
   const {isLandscape} = useLayout();
   const knobOffset = useSharedValue(CENTER);
+  /** `x` and `y` are the pad's centre in the window. */
+  const [touchedPad] = useState(() => createStore(() => ({...CENTER, travel})));
 
   // Rotation moves the pad from under the finger, and leaving Live hides it.
   useEffect(() => () => driving.release(), [driving, isLandscape, isEnabled]);
@@ -50,12 +58,13 @@ export function useJoystickGesture(options: {
   );
 
   const gesture = useMemo(() => {
-    const moveKnob = (touch: Point): void => {
+    const moveKnob = (touch: PanGestureHandlerEventPayload): void => {
       if (!driving.store.getState().isDriving) {
         return;
       }
-      const x = (touch.x - size / 2) / travel;
-      const y = (touch.y - size / 2) / travel;
+      const pad = touchedPad.getState();
+      const x = (touch.absoluteX - pad.x) / pad.travel;
+      const y = (touch.absoluteY - pad.y) / pad.travel;
       const scale = travel / Math.max(1, Math.hypot(x, y));
       knobOffset.set({x: x * scale, y: y * scale});
       driving.move(toJoystickInput(x, y));
@@ -68,12 +77,17 @@ export function useJoystickGesture(options: {
       .minDistance(0)
       .maxPointers(1)
       .onBegin(touch => {
+        touchedPad.setState({
+          x: touch.absoluteX - touch.x + size / 2,
+          y: touch.absoluteY - touch.y + size / 2,
+          travel,
+        });
         driving.beginTouch();
         moveKnob(touch);
       })
       .onUpdate(moveKnob)
       .onFinalize(() => driving.release());
-  }, [driving, isEnabled, knobOffset, size, travel]);
+  }, [driving, isEnabled, knobOffset, size, touchedPad, travel]);
 
   return {gesture, knobOffset};
 }

@@ -3,7 +3,13 @@ import {screen} from '@testing-library/react-native';
 import {advanceTime} from '../../support/fakeTimers';
 import {openTab, press, runInApp} from '../../support/renderApp';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {holdButton, loseLink, openLive, touchButton} from './liveHelpers';
+import {
+  holdButton,
+  loseLink,
+  openLive,
+  pushJoystick,
+  touchButton,
+} from './liveHelpers';
 
 describe('bait release', () => {
   it('says on each tile that it needs a hold', async () => {
@@ -107,6 +113,16 @@ describe('without a link', () => {
     await press('Reconnect');
     expect(screen.getByLabelText('Joystick')).toBeEnabled();
   });
+});
+
+it('keeps the throttle when the pad moves under the finger', async () => {
+  const {device} = await openLive();
+  const finger = await pushJoystick(40);
+  const {throttle} = device.boat.physics;
+  await finger.shiftPad(60);
+  await advanceTime(300);
+  expect(throttle).toBeGreaterThan(0);
+  expect(device.boat.physics.throttle).toBe(throttle);
 });
 
 describe('Save spot', () => {

@@ -50,16 +50,24 @@ export async function holdButton(name, durationMs = 1000) {
   await callGestureCallback(name, 'onFinalize');
 }
 
-/** Puts a finger on the top edge of the pad. */
-export async function pushJoystick() {
+/** Puts a finger on the pad, `y` below its top edge. */
+export async function pushJoystick(y = 0) {
   const {width} = StyleSheet.flatten(
     screen.getByLabelText('Joystick').props.style,
   );
-  await callGestureCallback('joystick', 'onBegin', {x: width / 2, y: 0});
+  const touch = {x: width / 2, y, absoluteX: 300, absoluteY: 600};
+  await callGestureCallback('joystick', 'onBegin', touch);
   await advanceTime(300);
   return {
     moveAgain: () =>
-      callGestureCallback('joystick', 'onUpdate', {x: width / 2, y: 1}),
+      callGestureCallback('joystick', 'onUpdate', {
+        ...touch,
+        y: y + 1,
+        absoluteY: 601,
+      }),
+    /** The finger stays where it is while the pad moves up. */
+    shiftPad: distance =>
+      callGestureCallback('joystick', 'onUpdate', {...touch, y: y + distance}),
     cancel: () =>
       callGestureCallback('joystick', 'onFinalize', {state: State.CANCELLED}),
   };
