@@ -31,7 +31,7 @@ export interface BoatStatus extends OptionalPosition, BatteryReading {
   /** Horizontal accuracy of the fix. */
   accuracyM: number | null;
   hopperOpen: boolean[];
-  /** Whether a bait release of the uploaded mission was refused; null when the boat cannot tell. */
+  /** Whether the bait release of the current waypoint, or after arrival of the last, was refused; null when the boat cannot tell. */
   isReleaseRefused: boolean | null;
   lightsOn: boolean;
   /** The state of the uploaded mission. It is `paused` while a maneuver or a failsafe interrupts it. */

@@ -1,4 +1,4 @@
-import type {BaitRelease} from './baitRelease';
+import type {BaitRelease, ReleaseSummary} from './baitRelease';
 import type {BoatStatus, FailsafeAction} from './boatStatus';
 import type {Mission, MissionProgress} from './mission';
 import type {Position} from './position';
@@ -19,7 +19,8 @@ export interface MissionEnd {
   mission: Mission;
   /** `interrupted` is an end that the boat did not report as an arrival, and that the app did not request. */
   outcome: 'arrived' | 'interrupted' | StopCause;
-  release: BaitRelease;
+  release: ReleaseSummary;
+  releases: BaitRelease[];
   /** Null without a fix. */
   position: Position | null;
   scanIds: string[];
@@ -34,7 +35,9 @@ export interface MissionState {
   /** Null exactly when `phase` is not `stopping`. */
   stop: {cause: StopCause; isAcknowledged: boolean} | null;
   progress: MissionProgress | null;
-  release: BaitRelease;
+  releases: BaitRelease[];
+  /** Wall-clock time of the last start, which identifies that mission's bait drops. */
+  startedAtMs: number;
   /** The scans that were recorded during the mission. */
   scanIds: string[];
   /** The newest status of the current link; null when a command has outdated it. */
@@ -50,13 +53,15 @@ export interface MissionState {
   stall: Stall | null;
   /** Set only in the state that results from the event which ended a mission. */
   end: MissionEnd | null;
+  /** The releases that the last event confirmed. */
+  confirmedReleases: BaitRelease[];
 }
 
 export type OpenMissionState = MissionState & {mission: Mission};
 
 /** `nowMs` is monotonic time. */
 export type MissionEvent =
-  | {type: 'startRequested'; mission: Mission}
+  | {type: 'startRequested'; mission: Mission; startedAtMs: number}
   /** `mayBeRunning` is true when `go` was sent and not answered. */
   | {type: 'startFailed'; mayBeRunning: boolean}
   /** The app sent a command that can change what the boat does without a link. */
@@ -76,7 +81,8 @@ export function createMissionState(deviceId: string): MissionState {
     mission: null,
     stop: null,
     progress: null,
-    release: 'none',
+    releases: [],
+    startedAtMs: 0,
     scanIds: [],
     status: null,
     failsafe: 'unknown',
@@ -85,6 +91,7 @@ export function createMissionState(deviceId: string): MissionState {
     expectation: null,
     stall: null,
     end: null,
+    confirmedReleases: [],
   };
 }
 

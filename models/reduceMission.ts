@@ -1,4 +1,10 @@
-import {getInitialRelease, updateRelease} from './baitRelease';
+import {
+  createReleases,
+  isReleased,
+  markPendingUnconfirmed,
+  summarizeReleases,
+  updateReleases,
+} from './baitRelease';
 import {type BoatStatus, isUnderWay} from './boatStatus';
 import {computeProgress, type Mission, UNKNOWN_MISSION} from './mission';
 import {
@@ -10,7 +16,7 @@ import {
   type MissionState,
   type StopCause,
 } from './missionState';
-import {toDeviceWaypoints, toMissionIndex} from './missionWaypoint';
+import {toMissionIndex} from './missionWaypoint';
 import {toPosition} from './position';
 import {isStuck, updateStall} from './stall';
 
@@ -22,10 +28,13 @@ export function reduceMission(
   previous: MissionState,
   event: MissionEvent,
 ): MissionState {
-  const state = {...previous, end: null};
+  const state = {...previous, end: null, confirmedReleases: []};
   switch (event.type) {
     case 'startRequested':
-      return beginMission(state, event.mission);
+      return {
+        ...beginMission(state, event.mission),
+        startedAtMs: event.startedAtMs,
+      };
     case 'startFailed':
       return failStart(state, event.mayBeRunning);
     case 'commandSent':
@@ -81,8 +90,15 @@ function expectPhase(
 }
 
 function clearMission(state: MissionState): MissionState {
-  const {deviceId, status, failsafe, expectation} = state;
-  return {...createMissionState(deviceId), status, failsafe, expectation};
+  const {status, failsafe, expectation, startedAtMs, confirmedReleases} = state;
+  return {
+    ...createMissionState(state.deviceId),
+    status,
+    failsafe,
+    expectation,
+    startedAtMs,
+    confirmedReleases,
+  };
 }
 
 function beginMission(state: MissionState, mission: Mission): MissionState {
@@ -96,7 +112,7 @@ function beginMission(state: MissionState, mission: Mission): MissionState {
       waypointIndex: 1,
       speedMps: null,
     }),
-    release: getInitialRelease(toDeviceWaypoints(waypoints)),
+    releases: createReleases(waypoints),
     isArrivalStale: state.status?.autopilotState === 'arrived',
   };
 }
@@ -112,14 +128,15 @@ function failStart(state: MissionState, mayBeRunning: boolean): MissionState {
 }
 
 function endMission(state: MissionState): MissionState {
-  const {mission, release, scanIds, status, stop} = state;
+  const {mission, releases, scanIds, status, stop} = state;
   if (!mission || state.isDismissed || (mission.kind === 'unknown' && !stop)) {
     return clearMission(state);
   }
   const end: MissionEnd = {
     mission,
     outcome: hasArrived(state) ? 'arrived' : (stop?.cause ?? 'interrupted'),
-    release,
+    release: summarizeReleases(releases),
+    releases,
     position: status && toPosition(status),
     scanIds,
   };
@@ -159,7 +176,7 @@ function closeLink(previous: MissionState): MissionState {
     return {
       ...state,
       phase: state.stop ? 'stopping' : 'checking',
-      release: state.release === 'pending' ? 'unconfirmed' : state.release,
+      releases: markPendingUnconfirmed(state.releases),
     };
   }
   return mayMoveWithoutLink(previous)
@@ -196,16 +213,20 @@ function applyStatus(
 function addEvidence(state: MissionState, status: BoatStatus): MissionState {
   const isArrivalStale =
     state.isArrivalStale && status.autopilotState === 'arrived';
-  const waypoints = toDeviceWaypoints(state.mission?.waypoints ?? []);
+  const releases = isArrivalStale
+    ? state.releases
+    : updateReleases(state.releases, state.mission?.waypoints ?? [], status);
   return {
     ...state,
     status,
     failsafe: status.failsafe,
     expectation: null,
     isArrivalStale,
-    release: isArrivalStale
-      ? state.release
-      : updateRelease(state.release, waypoints, status),
+    releases,
+    confirmedReleases: releases.filter(
+      (release, index) =>
+        isReleased(release) && !isReleased(state.releases[index]),
+    ),
   };
 }
 

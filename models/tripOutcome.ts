@@ -1,4 +1,4 @@
-import type {BaitRelease} from './baitRelease';
+import {isReleased, type ReleaseSummary} from './baitRelease';
 import {getDistanceM} from './geometry';
 import {isReturning} from './mission';
 import type {MissionEnd, StopCause} from './missionState';
@@ -20,7 +20,9 @@ export interface TripOutcome {
   /** The spot of a Send boat mission. */
   spotName: string | null;
   homeDistanceM: number | null;
-  release: BaitRelease;
+  release: ReleaseSummary;
+  releaseCount: number;
+  confirmedReleaseCount: number;
 }
 
 function getArrivalResult(
@@ -45,7 +47,7 @@ export function getTripOutcome(
   end: MissionEnd,
   homePosition: Position | null,
 ): TripOutcome {
-  const {mission, outcome, position, release} = end;
+  const {mission, outcome, position, release, releases} = end;
   const homeDistanceM =
     position && homePosition && getDistanceM(position, homePosition);
   return {
@@ -54,5 +56,7 @@ export function getTripOutcome(
     spotName: mission.kind === 'sendBoat' ? mission.name : null,
     homeDistanceM,
     release,
+    releaseCount: releases.length,
+    confirmedReleaseCount: releases.filter(isReleased).length,
   };
 }

@@ -22,6 +22,7 @@ export interface MapColors {
   outline: string;
   shadow: string;
   spot: string;
+  bait: string;
   selection: string;
   /** Text and glyphs on a `spot`, `route` or `home` fill. */
   onMarker: string;
@@ -64,6 +65,7 @@ const light: MapColors = {
   outline: '#FFFFFF',
   shadow: '#0C1B2666',
   spot: '#12324A',
+  bait: '#8A4B12',
   selection: '#D92B20',
   onMarker: '#FFFFFF',
   trackCasing: '#0C1B26',
@@ -128,6 +130,7 @@ const night: MapColors = {
   outline: '#000000',
   shadow: '#00000099',
   spot: '#D9604F',
+  bait: '#D9604F',
   selection: '#FF7A66',
   onMarker: '#000000',
   trackCasing: '#D9604F',

@@ -64,9 +64,9 @@ export function getOutcomeText(
   formatter: Formatter,
   outcome: TripOutcome,
 ): string {
-  const {release} = outcome;
+  const {release, releaseCount, confirmedReleaseCount} = outcome;
   const text = getResultText(t, formatter, outcome);
   return release === 'none' || release === 'pending'
     ? text
-    : `${text} ${t(`autopilot.releases.${release}`)}`;
+    : `${text} ${t(`autopilot.releases.${release}`, {number: confirmedReleaseCount, total: releaseCount})}`;
 }

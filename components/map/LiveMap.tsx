@@ -21,7 +21,7 @@ export function LiveMap(): ReactElement {
   const water = useRecord('waters', waterId);
   const depthMap = useDepthMap(waterId);
   const {spots, isPending} = useSpots();
-  const {boat, homePosition, missionShapes} = useLiveContent();
+  const {baitMarkers, boat, homePosition, missionShapes} = useLiveContent();
   const {map} = depthMap;
   const viewport = useMapViewport({
     initialFocus: 'boat',
@@ -33,6 +33,7 @@ export function LiveMap(): ReactElement {
       viewport={viewport}
       overlay={useDepthOverlay(map)}
       spots={spots}
+      baitMarkers={baitMarkers}
       boat={boat}
       homePosition={homePosition}
       shapeLayers={{route: missionShapes}}

@@ -30,6 +30,11 @@ export class BoatPhysics {
 
   constructor(public position: Position = LANDMARKS.launch) {}
 
+  /** How far one step at the present throttle takes a boat in open water. */
+  get stepWorkM(): number {
+    return (Math.abs(this.throttle) * MAX_SPEED_MPS * PHYSICS_STEP_MS) / 1000;
+  }
+
   /** Both values are in [-1, 1]; positive is forward and right. */
   setMotors(throttle: number, steering: number): void {
     this.throttle = clamp(throttle, -1, 1);
@@ -37,7 +42,7 @@ export class BoatPhysics {
   }
 
   /** Sets the motors for the next step. Returns true, with the motors stopped, once at `target`. */
-  steerTowards(target: Position): boolean {
+  steerTowards(target: Position, cruiseSpeedMps = MAX_SPEED_MPS): boolean {
     const distanceM = getDistanceM(this.position, target);
     if (distanceM <= ARRIVAL_RADIUS_M) {
       this.setMotors(0, 0);
@@ -46,7 +51,11 @@ export class BoatPhysics {
     const bearingDeg = getBearingDeg(this.position, target);
     const errorDeg = ((bearingDeg - this.headingDeg + 540) % 360) - 180;
     const steering = clamp(errorDeg / FULL_STEERING_ERROR_DEG, -1, 1);
-    const approachThrottle = Math.min(1, distanceM / 2);
+    const approachThrottle = Math.min(
+      1,
+      cruiseSpeedMps / MAX_SPEED_MPS,
+      distanceM / 2,
+    );
     this.setMotors(approachThrottle * (1 - Math.abs(steering)), steering);
     return false;
   }

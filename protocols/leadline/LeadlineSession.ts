@@ -1,6 +1,8 @@
+import {range} from 'd3-array';
+
 import {EMPTY_STATUS} from '../../models/boatStatus';
 import {ConnectionError} from '../../models/connectionError';
-import type {DeviceInfo} from '../../models/device';
+import {type DeviceInfo, hasCapability} from '../../models/device';
 import {
   CommandError,
   type DeviceCommand,
@@ -30,6 +32,24 @@ function encodeCommand(message: Message, sequence?: number): Uint8Array {
     logEvent(`Failed to encode ${message.type}`, error);
     throw new CommandError('invalidArgument');
   }
+}
+
+/** An empty route is one chunk, which the device refuses. */
+function createRouteChunks(
+  waypoints: DeviceWaypoint[],
+): Message<'routeChunk'>[] {
+  const totalCount = waypoints.length;
+  return range(0, Math.max(1, totalCount), ROUTE_CHUNK_WAYPOINT_COUNT).map(
+    startIndex => ({
+      type: 'routeChunk',
+      totalCount,
+      startIndex,
+      waypoints: waypoints.slice(
+        startIndex,
+        startIndex + ROUTE_CHUNK_WAYPOINT_COUNT,
+      ),
+    }),
+  );
 }
 
 function normalizeFix(position: OptionalPosition): OptionalPosition {
@@ -76,7 +96,7 @@ export class LeadlineSession implements ProtocolSession {
         // The boat's joystick timeout keeps it stopped.
         return this.sendJoystick(0, 0);
       case 'uploadRoute':
-        return this.uploadRoute(command.waypoints);
+        return this.uploadRoute(command.waypoints, command.speedMps);
       case 'abort':
         this.abortCount++;
         return this.sendRequest(command);
@@ -106,23 +126,26 @@ export class LeadlineSession implements ProtocolSession {
     );
   }
 
-  private async uploadRoute(waypoints: DeviceWaypoint[]): Promise<void> {
-    const {abortCount} = this;
-    let startIndex = 0;
-    do {
-      const endIndex = startIndex + ROUTE_CHUNK_WAYPOINT_COUNT;
-      await this.sendRequest({
-        type: 'routeChunk',
-        totalCount: waypoints.length,
-        startIndex,
-        waypoints: waypoints.slice(startIndex, endIndex),
-      });
-      // The tracker cannot cancel between two chunks, when no request is pending.
+  private async uploadRoute(
+    waypoints: DeviceWaypoint[],
+    speedMps?: number,
+  ): Promise<void> {
+    const {abortCount, info} = this;
+    const requests: Message<RequestType>[] = createRouteChunks(waypoints);
+    if (speedMps !== undefined) {
+      // A device without the capability would drop the message unanswered.
+      if (!info || !hasCapability(info, 'tripSpeed')) {
+        throw new CommandError('unsupported');
+      }
+      requests.push({type: 'routeSpeed', speedMps});
+    }
+    for (const request of requests) {
+      await this.sendRequest(request);
+      // The tracker cannot cancel between two requests, when none is pending.
       if (this.abortCount !== abortCount) {
         throw new CommandError('cancelled');
       }
-      startIndex = endIndex;
-    } while (startIndex < waypoints.length);
+    }
   }
 
   private sendRequest(message: Message<RequestType>): Promise<void> {

@@ -59,11 +59,13 @@ export const LEADLINE_CAPABILITIES: Capability[] = [
   'autopilot',
   'activation',
   'firmwareUpdate',
+  'tripSpeed',
 ];
 
 const AXIS = defineScaled(INT8, 100);
 const COORDINATE = defineScaled(INT32, 1e7);
 const DISTANCE = defineScaled(UINT32, 1000);
+const SPEED = defineScaled(UINT16, 100);
 
 const WAYPOINT = defineStruct<DeviceWaypoint>({
   lat: COORDINATE,
@@ -90,7 +92,7 @@ const STATUS = defineStruct<ReportedStatus>({
   lat: defineOptional(COORDINATE),
   lon: defineOptional(COORDINATE),
   headingDeg: defineOptional(defineScaled(UINT16, 100)),
-  speedMps: defineOptional(defineScaled(UINT16, 100)),
+  speedMps: defineOptional(SPEED),
   batteryV: defineList(defineOptional(defineScaled(UINT16, 1000))),
   batteryPct: defineList(defineOptional(UINT8)),
   hopperOpen: defineList(BOOLEAN),
@@ -160,6 +162,7 @@ export const MESSAGE_DEFINITIONS = {
   pause: {typeCode: 0x22, body: EMPTY},
   resume: {typeCode: 0x23, body: EMPTY},
   abort: {typeCode: 0x24, body: EMPTY},
+  routeSpeed: {typeCode: 0x25, body: defineStruct({speedMps: SPEED})},
   activate: {typeCode: 0x30, body: defineStruct({code: TEXT})},
   firmwareBegin: {
     typeCode: 0x40,

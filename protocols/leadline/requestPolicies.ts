@@ -9,6 +9,7 @@ export const REQUEST_POLICIES = {
   releaseHopper: {timeoutMs: TIMEOUT_MS},
   setLights: {timeoutMs: TIMEOUT_MS},
   routeChunk: {...IDEMPOTENT, isCancelledByAbort: true},
+  routeSpeed: {...IDEMPOTENT, isCancelledByAbort: true},
   go: {timeoutMs: TIMEOUT_MS, isCancelledByAbort: true},
   pause: IDEMPOTENT,
   resume: {timeoutMs: TIMEOUT_MS, isCancelledByAbort: true},

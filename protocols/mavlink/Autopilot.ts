@@ -10,6 +10,7 @@ import {MAV_CMD, MISSION_STATE, ROVER_MODE} from './constants';
 import {isArmed, isAutonomous, type Heartbeat} from './heartbeat';
 import type {Message} from './messages';
 import {getStartSeq, getWaypointIndex, type MissionItem} from './missionItems';
+import {MissionSpeed} from './MissionSpeed';
 import {MissionTransfer} from './MissionTransfer';
 import {MOTION_POLICY, type ModeControl} from './ModeControl';
 import {OUTPUT_REFUSAL_PREFIX} from './RefusalReasons';
@@ -24,14 +25,14 @@ const NO_MISSION: MissionProgress = {
 
 /** Expresses the app's missions and arming in ArduPilot's modes. */
 export class Autopilot {
-  /** The boat has refused a servo item of this mission. */
-  isReleaseRefused = false;
-
   private readonly transfer: MissionTransfer;
+  private readonly speed: MissionSpeed;
   private progress = NO_MISSION;
   private stopCause: StopCause = 'unknown';
   /** Null until this link has uploaded or downloaded the whole mission. */
   private items: MissionItem[] | null = null;
+  /** The last waypoint whose servo item the boat has refused. */
+  private refusedWaypointIndex: number | null = null;
   private stopCount = 0;
   private pendingAbort: Promise<void> | null = null;
 
@@ -40,6 +41,7 @@ export class Autopilot {
     private readonly modes: ModeControl,
   ) {
     this.transfer = new MissionTransfer(channel);
+    this.speed = new MissionSpeed(channel);
     this.updateStopCause();
   }
 
@@ -55,6 +57,14 @@ export class Autopilot {
     return this.items && this.isMissionActive
       ? getWaypointIndex(this.items, this.progress.seq)
       : null;
+  }
+
+  get isReleaseRefused(): boolean {
+    return (
+      this.items !== null &&
+      this.refusedWaypointIndex ===
+        getWaypointIndex(this.items, this.progress.seq)
+    );
   }
 
   get isMissionComplete(): boolean {
@@ -80,9 +90,14 @@ export class Autopilot {
       this.progress = message;
     } else if (message.name === 'HEARTBEAT') {
       this.updateStopCause();
-    } else if (message.name === 'STATUSTEXT' && this.state === 'running') {
-      this.isReleaseRefused ||= message.text.startsWith(OUTPUT_REFUSAL_PREFIX);
+    } else if (
+      message.name === 'STATUSTEXT' &&
+      this.state === 'running' &&
+      message.text.startsWith(OUTPUT_REFUSAL_PREFIX)
+    ) {
+      this.refusedWaypointIndex = this.waypointIndex;
     }
+    this.speed.update(this.state === 'running', this.items, this.progress.seq);
   }
 
   /** Reads a mission that an earlier link started, to number its waypoints. */
@@ -105,7 +120,7 @@ export class Autopilot {
     const throwIfStopped = this.createStopGuard();
     this.stopCause = 'upload';
     this.items = null;
-    this.isReleaseRefused = false;
+    this.refusedWaypointIndex = null;
     await this.leaveAutonomousMode();
     // A half-replaced mission must not look paused after a reconnection.
     await this.channel.offerCommand(

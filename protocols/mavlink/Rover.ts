@@ -147,7 +147,7 @@ export class Rover {
       case 'setLights':
         return outputs.setLights(command.lightsOn);
       case 'uploadRoute':
-        return this.uploadRoute(command.waypoints);
+        return this.uploadRoute(command.waypoints, command.speedMps);
       case 'go':
         return autopilot.startMission(telemetry.getPosition());
       case 'pause':
@@ -176,7 +176,10 @@ export class Rover {
   }
 
   /** A route without a release may be a Return, which no finding blocks. */
-  private uploadRoute(waypoints: DeviceWaypoint[]): Promise<void> {
+  private uploadRoute(
+    waypoints: DeviceWaypoint[],
+    speedMps?: number,
+  ): Promise<void> {
     const {autopilot, outputs} = this.vehicle;
     if (
       waypoints.length === 0 ||
@@ -193,7 +196,7 @@ export class Rover {
     }
     hoppers.forEach(hopper => outputs.throwIfUnusable(hopper));
     return autopilot.uploadMission(
-      createMissionItems(waypoints, channels),
+      createMissionItems(waypoints, channels, speedMps),
       async () => {
         for (const hopper of hoppers) {
           await outputs.prepareHopper(hopper);

@@ -51,6 +51,7 @@ export function createDeviceInfo(
   const optionalCapabilities: [Capability, boolean][] = [
     ['sonar', hasSounder],
     ['autopilot', hasAutopilot],
+    ['tripSpeed', hasAutopilot],
     ['hopper', hopperCount > 0],
     ['lights', (outputChannels?.lightRelay ?? null) !== null],
   ];

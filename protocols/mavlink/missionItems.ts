@@ -1,3 +1,5 @@
+import {pairs} from 'd3-array';
+
 import type {OutputChannels} from '../../models/device';
 import type {DeviceWaypoint} from '../../models/deviceCommand';
 import {getDistanceM} from '../../models/geometry';
@@ -15,6 +17,8 @@ export type MissionItem = Pick<
 export const FIRST_ITEM_SEQ = 1;
 
 const START_RADIUS_M = 5;
+const SPEED_TYPE_GROUND = 1;
+const THROTTLE_UNCHANGED = -1;
 const FRAME_MISSION = 2;
 const FRAME_GLOBAL_RELATIVE_ALT = 3;
 /** Without a delay the boat cuts the corner instead of stopping at the waypoint. */
@@ -34,24 +38,54 @@ function createCommandItem(command: number, params: number[]): MissionItem {
   return {command, params, x: 0, y: 0, frame: FRAME_MISSION};
 }
 
-/** A release takes three items: stop at the waypoint, open the hopper, and stay there until it has closed. */
-function createReleaseItems(position: Position, hopper: Hopper): MissionItem[] {
+/** The boat stays until the hopper has closed, because it runs one servo cycle at a time. */
+function createReleaseItems(hopper: Hopper): MissionItem[] {
   return [
-    createWaypointItem(position, SETTLE_DELAY_S),
     createCommandItem(MAV_CMD.DO_REPEAT_SERVO, getReleaseParams(hopper)),
     createCommandItem(MAV_CMD.NAV_DELAY, [hopper.openDurationS + 1]),
   ];
 }
 
+function isAtPreviousRelease(
+  waypoint: DeviceWaypoint,
+  previous: DeviceWaypoint | undefined,
+): boolean {
+  return (
+    previous !== undefined &&
+    previous.hopperIndex !== null &&
+    getDistanceM(previous, waypoint) === 0
+  );
+}
+
 export function createMissionItems(
   waypoints: DeviceWaypoint[],
   channels: OutputChannels | null,
+  speedMps?: number,
 ): MissionItem[] {
-  const items = waypoints.flatMap(waypoint =>
-    waypoint.hopperIndex === null
-      ? [createWaypointItem(waypoint)]
-      : createReleaseItems(waypoint, getHopper(channels, waypoint.hopperIndex)),
-  );
+  const items = waypoints.flatMap((waypoint, index) => {
+    if (waypoint.hopperIndex === null) {
+      return createWaypointItem(waypoint);
+    }
+    const releaseItems = createReleaseItems(
+      getHopper(channels, waypoint.hopperIndex),
+    );
+    // A boat with a rudder would drive a circle to reach the same position again.
+    return isAtPreviousRelease(waypoint, waypoints[index - 1])
+      ? releaseItems
+      : [createWaypointItem(waypoint, SETTLE_DELAY_S), ...releaseItems];
+  });
+  if (speedMps !== undefined) {
+    // The boat ignores this item before the first waypoint.
+    items.splice(
+      1,
+      0,
+      createCommandItem(MAV_CMD.DO_CHANGE_SPEED, [
+        SPEED_TYPE_GROUND,
+        speedMps,
+        THROTTLE_UNCHANGED,
+      ]),
+    );
+  }
   // Item 0 stands for the boat's own home position, which the boat keeps.
   return [createWaypointItem(waypoints[0]), ...items];
 }
@@ -66,14 +100,20 @@ export function getStartSeq(
   const isAtStart =
     position !== null &&
     getDistanceM(position, firstWaypoint) <= START_RADIUS_M;
-  const isNextAWaypoint =
-    items[FIRST_ITEM_SEQ + 1]?.command === MAV_CMD.NAV_WAYPOINT;
-  return isAtStart && isNextAWaypoint ? FIRST_ITEM_SEQ + 1 : FIRST_ITEM_SEQ;
+  const nextSeq = items.findIndex(
+    ({command}, seq) =>
+      seq > FIRST_ITEM_SEQ && command !== MAV_CMD.DO_CHANGE_SPEED,
+  );
+  const isNextAWaypoint = items[nextSeq]?.command === MAV_CMD.NAV_WAYPOINT;
+  return isAtStart && isNextAWaypoint ? nextSeq : FIRST_ITEM_SEQ;
 }
 
 /** The index of the waypoint from which `createMissionItems` made item `seq`. */
 export function getWaypointIndex(items: MissionItem[], seq: number): number {
-  return items
-    .slice(FIRST_ITEM_SEQ + 1, seq + 1)
-    .filter(({command}) => command === MAV_CMD.NAV_WAYPOINT).length;
+  return pairs(items.slice(FIRST_ITEM_SEQ, seq + 1)).filter(
+    ([previous, {command}]) =>
+      command === MAV_CMD.NAV_WAYPOINT ||
+      (command === MAV_CMD.DO_REPEAT_SERVO &&
+        previous.command === MAV_CMD.NAV_DELAY),
+  ).length;
 }

@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
+import type {BaitRelease} from '../../models/baitRelease';
 import {areTripsBlocked} from '../../models/boatCheck';
 import {CommandError, isUnanswered} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
@@ -31,6 +32,10 @@ export class AutopilotService {
   readonly store = createStore<{states: MissionState[]}>(() => ({states: []}));
   private readonly missionEnds = new Emitter<MissionEnd & {deviceId: string}>();
   readonly onMissionEnd = this.missionEnds.subscribe;
+  private readonly confirmedReleases = new Emitter<
+    BaitRelease & {startedAtMs: number}
+  >();
+  readonly onRelease = this.confirmedReleases.subscribe;
 
   private readonly storage: MissionStorage;
   private isAbortInFlight = false;
@@ -90,6 +95,9 @@ export class AutopilotService {
         : [...states, next],
     );
     this.sendPendingAbort();
+    for (const release of next.confirmedReleases) {
+      this.confirmedReleases.emit({...release, startedAtMs: next.startedAtMs});
+    }
     if (next.end) {
       this.missionEnds.emit({...next.end, deviceId});
     }
@@ -103,7 +111,7 @@ export class AutopilotService {
       const state = this.getMissionState(deviceId);
       return state.mission === mission && !state.stop;
     };
-    this.dispatch({type: 'startRequested', mission});
+    this.dispatch({type: 'startRequested', mission, startedAtMs: Date.now()});
     let isGoSent = false;
     try {
       await Promise.all([

@@ -1,14 +1,17 @@
 import {createStore} from 'zustand/vanilla';
 
 import {needsReboot, type Finding} from '../../models/boatCheck';
+import type {BoatStatus} from '../../models/boatStatus';
 import {
   CommandError,
   isUnanswered,
   type DeviceCommand,
 } from '../../models/deviceCommand';
+import {Emitter} from '../../models/emitter';
 import type {Hopper} from '../../models/hopper';
+import {type Position, toPosition} from '../../models/position';
 import type {DeviceServices} from '../connection';
-import {getFreshStatus} from '../connection/selectors';
+import {getFreshPosition, getFreshStatus} from '../connection/selectors';
 import type {DrivingService} from './DrivingService';
 
 /** `unconfirmed` means that the bait may or may not have dropped. */
@@ -26,6 +29,12 @@ export class BoatControlService {
   readonly store = createStore(() => ({
     releasingHopperIndexes: [] as number[],
   }));
+  private readonly confirmedReleases = new Emitter<{
+    hopperIndex: number;
+    position: Position | null;
+  }>();
+  /** Fires for each confirmed release by hand. */
+  readonly onRelease = this.confirmedReleases.subscribe;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -40,26 +49,36 @@ export class BoatControlService {
       throw new CommandError('busy');
     }
 
-    let hasOpened = false;
+    const openStatuses: BoatStatus[] = [];
     const unsubscribe = connections.onStatus(event => {
-      hasOpened ||=
+      if (
         event.kind === 'boat' &&
         !status.hopperOpen[hopperIndex] &&
-        event.status.hopperOpen[hopperIndex];
+        event.status.hopperOpen[hopperIndex]
+      ) {
+        openStatuses.push(event.status);
+      }
     });
     this.setReleasing(hopperIndex, true);
     try {
       await this.send({type: 'releaseHopper', hopperIndex});
-      return 'released';
     } catch (error) {
       if (!isUnanswered(error)) {
         throw error;
       }
-      return hasOpened ? 'released' : 'unconfirmed';
+      if (openStatuses.length === 0) {
+        return 'unconfirmed';
+      }
     } finally {
       unsubscribe();
       this.setReleasing(hopperIndex, false);
     }
+    const position =
+      openStatuses.length > 0
+        ? toPosition(openStatuses[0])
+        : getFreshPosition(connections.store.getState().boat);
+    this.confirmedReleases.emit({hopperIndex, position});
+    return 'released';
   }
 
   setLights(lightsOn: boolean): Promise<void> {

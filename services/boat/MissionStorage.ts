@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import type {KeyValueAdapter} from '../../adapters/storage';
-import {BAIT_RELEASES, getInitialRelease} from '../../models/baitRelease';
+import {baitReleaseSchema, createReleases} from '../../models/baitRelease';
 import {FAILSAFE_ACTIONS} from '../../models/boatStatus';
 import {isSessionExpired} from '../../models/home';
 import {missionSchema, UNKNOWN_MISSION} from '../../models/mission';
@@ -10,7 +10,6 @@ import {
   type MissionState,
   STOP_CAUSES,
 } from '../../models/missionState';
-import {toDeviceWaypoints} from '../../models/missionWaypoint';
 import {positionSchema} from '../../models/position';
 import {reduceMission} from '../../models/reduceMission';
 import {StoredValue} from '../common/StoredValue';
@@ -22,7 +21,8 @@ const storedStateSchema = z.object({
   stop: z
     .object({cause: z.enum(STOP_CAUSES), isAcknowledged: z.boolean()})
     .nullable(),
-  release: z.enum(BAIT_RELEASES),
+  releases: z.array(baitReleaseSchema),
+  startedAtMs: z.number(),
   scanIds: z.array(z.string()),
   failsafe: z.enum(FAILSAFE_ACTIONS),
   isArrivalStale: z.boolean(),
@@ -110,7 +110,8 @@ export class MissionStorage {
         ...createMissionState(mission.deviceId),
         phase: 'checking',
         mission: missionSchema.parse(mission),
-        release: getInitialRelease(toDeviceWaypoints(mission.waypoints)),
+        releases: createReleases(mission.waypoints),
+        startedAtMs: mission.startedAtMs,
         isDismissed: isSessionExpired(mission.startedAtMs),
       });
     }

@@ -1,24 +1,108 @@
+import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
+import {getLowestBatteryPct} from '../../models/battery';
+import {type BoatStatus, isUnderWay} from '../../models/boatStatus';
+import {
+  ConsumptionMeter,
+  type ConsumptionSample,
+  consumptionSampleSchema,
+} from '../../models/consumptionMeter';
+import type {Device} from '../../models/device';
+import {toPosition} from '../../models/position';
 import {
   type Consumption,
+  estimateConsumption,
   estimateRangeM,
   estimateTripBattery,
+  trimSamples,
   type TripBattery,
   type TripLengths,
 } from '../../models/range';
+import {StoredValue} from '../common/StoredValue';
 import type {DeviceServices} from '../connection';
+import {getFreshBatteryPct} from '../connection/selectors';
+import type {CoreServices} from '../core';
+import type {DrivingService} from './DrivingService';
+
+const historySchema = z.object({
+  /** The pack's type and capacity; samples of another pack do not apply. */
+  packKey: z.string(),
+  samples: z.array(consumptionSampleSchema),
+});
+
+type History = z.infer<typeof historySchema>;
+
+interface Measurement {
+  deviceId: string;
+  packKey: string;
+  meter: ConsumptionMeter;
+  /** Without the meter's open sample. */
+  finalSamples: ConsumptionSample[];
+}
+
+interface Dependencies extends CoreServices, DeviceServices {
+  driving: DrivingService;
+}
 
 export interface RangeState {
   /** Of the connected boat; null without enough history, or without a battery level. */
   estimate: {consumption: Consumption; batteryPct: number} | null;
 }
 
-/** Estimates how far the connected boat can go. */
+export function selectRangeM({estimate}: RangeState): number | null {
+  return estimate && estimateRangeM(estimate.consumption, estimate.batteryPct);
+}
+
+export function getPackKey({packType, packCapacityMah}: Device): string {
+  return [packType, packCapacityMah].join('/');
+}
+
+/** Learns each boat's consumption, and estimates how far the connected one can go. */
 export class RangeService {
   readonly store = createStore<RangeState>(() => ({estimate: null}));
 
-  constructor(private readonly dependencies: DeviceServices) {}
+  private readonly storedHistories: StoredValue<Record<string, History>>;
+  private histories = new Map<string, History>();
+  private measurement: Measurement | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const {adapters, connections, disposer} = dependencies;
+    this.storedHistories = new StoredValue(
+      adapters.keyValue,
+      'consumption',
+      z.record(z.string(), historySchema),
+    );
+    disposer.add(
+      connections.onStatus(({kind, status}) => {
+        const {boat} = connections.store.getState();
+        if (kind === 'boat' && boat) {
+          this.measure(boat.device, status);
+        }
+      }),
+    );
+    disposer.add(connections.store.subscribe(() => this.updateEstimate()));
+  }
+
+  get deviceIds(): string[] {
+    return [...this.histories.keys()];
+  }
+
+  async restore(): Promise<void> {
+    const histories = await this.storedHistories.load();
+    this.histories = new Map(Object.entries(histories ?? {}));
+    this.measurement = null;
+    this.updateEstimate();
+  }
+
+  remove(deviceId: string): void {
+    if (this.measurement?.deviceId === deviceId) {
+      this.measurement = null;
+    }
+    if (this.histories.delete(deviceId)) {
+      this.save();
+    }
+  }
 
   /** Null without an estimate, which refuses no trip. */
   estimateTrip(lengths: TripLengths): TripBattery | null {
@@ -31,9 +115,82 @@ export class RangeService {
 
   /** How far the boat can still go; null without an estimate. */
   getRangeM(): number | null {
-    const {estimate} = this.store.getState();
-    return (
-      estimate && estimateRangeM(estimate.consumption, estimate.batteryPct)
+    return selectRangeM(this.store.getState());
+  }
+
+  private getSamples(device: Device): ConsumptionSample[] {
+    const history = this.histories.get(device.id);
+    return history?.packKey === getPackKey(device) ? history.samples : [];
+  }
+
+  private getMeasurement(device: Device): Measurement {
+    const packKey = getPackKey(device);
+    if (
+      this.measurement?.deviceId !== device.id ||
+      this.measurement.packKey !== packKey
+    ) {
+      this.measurement = {
+        deviceId: device.id,
+        packKey,
+        meter: new ConsumptionMeter(),
+        finalSamples: this.getSamples(device),
+      };
+    }
+    return this.measurement;
+  }
+
+  private measure(device: Device, status: BoatStatus): void {
+    const position = toPosition(status);
+    const batteryPct = getLowestBatteryPct(device, status);
+    if (!position || batteryPct === null || status.speedMps === null) {
+      return;
+    }
+    const measurement = this.getMeasurement(device);
+    const {meter, packKey} = measurement;
+    const previousOpenSample = meter.openSample;
+    const finalSample = meter.add({
+      nowMs: performance.now(),
+      position,
+      speedMps: status.speedMps,
+      batteryPct,
+      isPowered:
+        isUnderWay(status) ||
+        this.dependencies.driving.store.getState().isDriving,
+    });
+    if (finalSample) {
+      measurement.finalSamples = trimSamples([
+        ...measurement.finalSamples,
+        finalSample,
+      ]);
+    }
+    // The open sample is stored at once, because the angler may close the app after a trip.
+    const {openSample} = meter;
+    if (openSample && openSample.endPct !== previousOpenSample?.endPct) {
+      const samples = trimSamples([...measurement.finalSamples, openSample]);
+      this.histories.set(device.id, {packKey, samples});
+      this.save();
+    }
+  }
+
+  private updateEstimate(): void {
+    const {boat} = this.dependencies.connections.store.getState();
+    const batteryPct = getFreshBatteryPct(boat);
+    const consumption =
+      boat && estimateConsumption(this.getSamples(boat.device));
+    const estimate =
+      consumption && batteryPct !== null ? {consumption, batteryPct} : null;
+    if (
+      JSON.stringify(estimate) !==
+      JSON.stringify(this.store.getState().estimate)
+    ) {
+      this.store.setState({estimate});
+    }
+  }
+
+  private save(): void {
+    const {histories} = this;
+    this.storedHistories.save(
+      histories.size > 0 ? Object.fromEntries(histories) : null,
     );
   }
 }

@@ -21,8 +21,7 @@ function getSeverity({result, release}: TripOutcome): AlertSeverity {
   }
   const isAsRequested =
     ['arrived', 'atHome', 'stopped'].includes(result) &&
-    release !== 'refused' &&
-    release !== 'unconfirmed';
+    ['none', 'pending', 'released'].includes(release);
   return isAsRequested ? 'info' : 'warning';
 }
 

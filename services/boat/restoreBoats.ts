@@ -4,17 +4,20 @@ import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
 import type {AutopilotService} from './AutopilotService';
 import type {HomeService} from './HomeService';
+import type {RangeService} from './RangeService';
 
 interface Dependencies extends CoreServices, DeviceServices {
   autopilot: AutopilotService;
   home: HomeService;
+  range: RangeService;
 }
 
 async function removeForgottenBoats(dependencies: Dependencies): Promise<void> {
-  const {autopilot, connections, home, records} = dependencies;
+  const {autopilot, connections, home, range, records} = dependencies;
   const deviceIds = new Set([
     ...autopilot.store.getState().states.map(state => state.deviceId),
     ...home.deviceIds,
+    ...range.deviceIds,
   ]);
   for (const deviceId of deviceIds) {
     if (
@@ -23,20 +26,22 @@ async function removeForgottenBoats(dependencies: Dependencies): Promise<void> {
     ) {
       autopilot.remove(deviceId);
       home.remove(deviceId);
+      range.remove(deviceId);
     }
   }
 }
 
 /**
- * Loads each saved boat's mission and Home, and removes them when the boat is forgotten.
+ * Loads each saved boat's mission, Home and consumption, and removes them when the boat is forgotten.
  * Call it once at launch. It starts to reconnect a boat that is on a mission, and does not wait for the link.
  */
 export async function restoreBoats(dependencies: Dependencies): Promise<void> {
-  const {autopilot, disposer, home, records} = dependencies;
+  const {autopilot, disposer, home, range, records} = dependencies;
   await autopilot.restore();
   const states = autopilot.store.getState().states.filter(isOnMission);
   const state = states.find(({stop}) => stop) ?? states.at(-1);
   await home.restore(state?.deviceId ?? null);
+  await range.restore();
   await removeForgottenBoats(dependencies);
   disposer.add(
     records.onChange(tableName => {

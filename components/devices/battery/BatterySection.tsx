@@ -11,8 +11,9 @@ import {useConnection} from '../useDevice';
 import {PackCapacitySheet} from './PackCapacitySheet';
 import {getPackTypeName} from './packText';
 import {PackTypeSheet} from './PackTypeSheet';
+import {RangeRow} from './RangeRow';
 
-/** What the user says about the pack; absent when neither the app nor the boat needs it. */
+/** The boat's range, and what the user says about the pack where the app or the boat needs it. */
 export function BatterySection({
   device,
 }: {
@@ -24,7 +25,9 @@ export function BatterySection({
   const reading =
     getFreshStatus(useConnection(device.id)) ?? device.lastBattery;
   const isConfigurable = hasCapability(device, 'failsafe');
-  if (!isConfigurable && !usesPackType(device, reading)) {
+  const hasPackType = isConfigurable || usesPackType(device, reading);
+  const hasRange = device.kind === 'boat' && hasCapability(device, 'gps');
+  if (!hasPackType && !hasRange) {
     return null;
   }
   const {packType, packCapacityMah} = device;
@@ -34,16 +37,19 @@ export function BatterySection({
   const sheetProps = {device, onClose: () => setSheetName(null)};
   return (
     <Section title={t('devices.battery.title')}>
-      <ListRow
-        icon="car-battery"
-        title={t('devices.packType.title')}
-        subtitle={
-          packType
-            ? getPackTypeName(t, formatter, packType)
-            : t('devices.battery.notSet')
-        }
-        onPress={() => setSheetName('type')}
-      />
+      {hasRange && <RangeRow deviceId={device.id} />}
+      {hasPackType && (
+        <ListRow
+          icon="car-battery"
+          title={t('devices.packType.title')}
+          subtitle={
+            packType
+              ? getPackTypeName(t, formatter, packType)
+              : t('devices.battery.notSet')
+          }
+          onPress={() => setSheetName('type')}
+        />
+      )}
       {usesCapacity && (
         <ListRow
           icon="battery-high"

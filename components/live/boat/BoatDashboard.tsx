@@ -6,6 +6,7 @@ import {getBoatControls} from '../../../models/boatControls';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
 import {useHasMission} from '../../autopilot/useHasMission';
+import {useRangeM} from '../../devices/battery/useRangeM';
 import {AppText} from '../../generic/display/AppText';
 import {Illustration} from '../../generic/display/Illustration';
 import {useLayout} from '../../generic/hooks/useLayout';
@@ -17,8 +18,8 @@ import {ReadoutRow} from './ReadoutRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
-/** In a lower window, the satellites and the accuracy would take the compass's space. */
-const MIN_FIX_QUALITY_WINDOW_HEIGHT = 720;
+/** In a lower window, a second row of readouts would take the compass's space. */
+const MIN_SECOND_ROW_WINDOW_HEIGHT = 720;
 
 /** The boat's controls with the whole screen to themselves. */
 export function BoatDashboard({isRow}: {isRow: boolean}): ReactElement {
@@ -56,11 +57,12 @@ function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   const styles = useStyles();
   const rowStyle = useJoystickRowStyle();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
-  const hasSpace = useLayout().height >= MIN_FIX_QUALITY_WINDOW_HEIGHT;
+  const hasSpace = useLayout().height >= MIN_SECOND_ROW_WINDOW_HEIGHT;
   const hasFixQuality = useBoat(
     boat =>
       hasSpace && hasGps && (boat?.status?.satelliteCount ?? null) !== null,
   );
+  const hasRange = useRangeM() !== null && hasSpace;
   return (
     <>
       {hasBoat ? (
@@ -69,11 +71,16 @@ function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
           <MainDial
             style={[
               hasGps && styles.raisedDial,
-              hasFixQuality && styles.loweredDial,
+              (hasFixQuality || hasRange) && styles.loweredDial,
             ]}
           />
-          {hasFixQuality && (
-            <ReadoutRow names={['satellites', 'accuracy']} isSpread />
+          {hasFixQuality ? (
+            <ReadoutRow
+              names={[hasRange ? 'range' : 'satellites', 'accuracy']}
+              isSpread
+            />
+          ) : (
+            hasRange && <ReadoutRow names={['range']} isSpread />
           )}
         </View>
       ) : (

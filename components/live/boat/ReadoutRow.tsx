@@ -5,12 +5,14 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getBoatControls} from '../../../models/boatControls';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {useBoat} from '../../autopilot/useBoat';
+import {useRangeM} from '../../devices/battery/useRangeM';
 import {getAccuracyText} from '../../devices/getAccuracyText';
 import {AppText} from '../../generic/display/AppText';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useBoatReadings} from './useBoatReadings';
 
-type ReadoutName = 'heading' | 'speed' | 'home' | 'satellites' | 'accuracy';
+type ReadoutName =
+  'heading' | 'speed' | 'home' | 'satellites' | 'accuracy' | 'range';
 
 const MAX_FONT_SCALE = 1.2;
 /** Of the two lines at the default text size, without the spacing below the value. */
@@ -18,7 +20,7 @@ const MIN_LEGIBLE_HEIGHT = 40;
 const EDGE_ALIGNMENTS = ['left', 'right'] as const;
 
 interface ReadoutRowProps {
-  names: [ReadoutName, ReadoutName];
+  names: [ReadoutName] | [ReadoutName, ReadoutName];
   /** Pushes the two readouts to the edges. */
   isSpread?: boolean;
 }
@@ -32,6 +34,7 @@ export function ReadoutRow({
   const formatter = useFormatter();
   const {headingDeg, speedMps, homeDistanceM, satelliteCount, accuracyM} =
     useBoatReadings();
+  const rangeM = useRangeM();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [height, setHeight] = useState(Infinity);
@@ -43,6 +46,7 @@ export function ReadoutRow({
     heading: formatter.formatBearing(headingDeg),
     speed: formatter.formatSpeed(speedMps),
     home: formatter.formatDistance(homeDistanceM),
+    range: formatter.formatDistance(rangeM),
     satellites:
       satelliteCount === null
         ? MISSING_VALUE

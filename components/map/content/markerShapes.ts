@@ -17,9 +17,9 @@ export interface MarkerShape {
   halo?: {path: string; color: MarkerColor};
 }
 
-function describeCircle(radius: number, centreY = 0): string {
+function describeCircle(radius: number, centreY = 0, centreX = 0): string {
   const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${-radius} ${centreY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+  return `M${centreX - radius} ${centreY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
 function createPinShape(radius: number, color: MarkerColor): MarkerShape {
@@ -60,6 +60,16 @@ export const MARKER_SHAPES = {
     ...createDiscShape(6, 'phone'),
     sizeDp: 36,
     halo: {path: describeCircle(16), color: 'phoneHalo'},
+  },
+  baitDrop: {
+    ...createDiscShape(8, 'bait'),
+    glyph: {
+      path:
+        describeCircle(1.9, -2.8) +
+        describeCircle(1.9, 1.9, -2.7) +
+        describeCircle(1.9, 1.9, 2.7),
+      color: 'onMarker',
+    },
   },
   home: {
     ...createDiscShape(12, 'home'),

@@ -12,6 +12,7 @@ import {useServices} from '../../generic/hooks/useServices';
 import {useMapColors} from '../useMapColors';
 import type {MapMarker} from './mapMarker';
 import {createRouteShapes, createTrailShapes} from './shapes';
+import {useBaitMarkers} from './useBaitMarkers';
 
 export interface BoatContent {
   marker: MapMarker;
@@ -21,6 +22,7 @@ export interface BoatContent {
 export interface LiveContent {
   boat: BoatContent | null;
   homePosition: Position | null;
+  baitMarkers: MapMarker[];
   /** The path of the running mission. */
   missionShapes: MapShapes;
 }
@@ -76,5 +78,6 @@ export function useLiveContent(): LiveContent {
     () => createRouteShapes(waypoints ?? [], colors),
     [waypoints, colors],
   );
-  return {boat, homePosition, missionShapes};
+  const baitMarkers = useBaitMarkers();
+  return {boat, homePosition, baitMarkers, missionShapes};
 }

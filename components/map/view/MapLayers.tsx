@@ -37,6 +37,7 @@ export interface MapScene extends SpotOptions, HomeOptions {
   viewport: MapViewport;
   overlay: DepthOverlay | null;
   markers?: MapMarker[];
+  baitMarkers?: MapMarker[];
   /** The phone or a playback cursor; its moves do not lay out the labels again. */
   movingMarker?: MapMarker | null;
   boat?: BoatContent | null;
@@ -85,8 +86,13 @@ export function MapLayers({
   const home = useHomeContent(scene, settledCamera, freeArea);
   const spots = useSpotMarkers(scene, viewport, settledCamera, loadedSize);
   const markers = useMemo(
-    () => [...home.markers, ...spots, ...(sceneMarkers ?? [])],
-    [home, spots, sceneMarkers],
+    () => [
+      ...(scene.baitMarkers ?? []),
+      ...home.markers,
+      ...spots,
+      ...(sceneMarkers ?? []),
+    ],
+    [home, spots, scene.baitMarkers, sceneMarkers],
   );
   const route = scene.shapeLayers.route ?? NO_SHAPES;
   // A boat has a caption only while its position is stale, so its moves cause no new layout.

@@ -115,6 +115,7 @@ export function MapScreen(): ReactElement {
       spots={content.spots}
       selectedSpotId={panelContent.spot?.id}
       markers={panelContent.markers}
+      baitMarkers={content.baitMarkers}
       movingMarker={phoneMarker}
       boat={boat}
       homePosition={homePosition}

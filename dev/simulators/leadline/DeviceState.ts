@@ -6,6 +6,7 @@ import {
 import type {DeviceCommand} from '../../../models/deviceCommand';
 import type {Position} from '../../../models/position';
 import type {ReportedStatus} from '../../../protocols/leadline/messages';
+import {drainBattery} from '../drainBattery';
 import {getReportedPosition} from '../getReportedPosition';
 import type {SimulationContext} from '../SimulatedDevice';
 import type {DeviceModel} from './deviceModels';
@@ -66,5 +67,14 @@ export class DeviceState {
       waypointIndex: autopilot.waypointIndex,
       failsafe: this.info.kind === 'boat' ? 'stop' : 'unknown',
     };
+  }
+
+  /** Advances by `PHYSICS_STEP_MS`. A cruise uses no charge, so that a preview can run all day. */
+  protected step(): void {
+    const {boat} = this;
+    boat.step();
+    if (!boat.isCruising) {
+      this.battery = drainBattery(this.battery, boat.physics.stepWorkM);
+    }
   }
 }

@@ -141,7 +141,7 @@ export class LeadlineDevice extends DeviceState implements SimulatedDevice {
       this.disconnect();
       return;
     }
-    if (command.type !== 'routeChunk') {
+    if (command.type !== 'routeChunk' && command.type !== 'routeSpeed') {
       this.receivedCommands.push(command);
     }
     const reply = this.answerCommand(command);
@@ -172,7 +172,9 @@ export class LeadlineDevice extends DeviceState implements SimulatedDevice {
     }
     if (command.type === 'activate') {
       this.publishInfo();
-    } else if (!['routeChunk', 'firmwareChunk'].includes(command.type)) {
+    } else if (
+      !['routeChunk', 'routeSpeed', 'firmwareChunk'].includes(command.type)
+    ) {
       this.sendStatus();
     }
     return {type: 'acknowledgement'};
@@ -193,7 +195,7 @@ export class LeadlineDevice extends DeviceState implements SimulatedDevice {
       this.isConnected || !(this.boat.isAtRest || this.boat.isCruising);
     if (isNeeded) {
       this.cancelPhysics ??= this.context.clock.scheduleInterval(() => {
-        this.boat.step();
+        this.step();
         this.updatePhysicsTask();
       }, PHYSICS_STEP_MS);
     } else {

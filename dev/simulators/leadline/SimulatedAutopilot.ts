@@ -9,7 +9,10 @@ export class SimulatedAutopilot {
   state: AutopilotState = 'idle';
   /** The mission that `start` last began. */
   waypoints: DeviceWaypoint[] = [];
+  /** Of that mission; undefined for the top speed. */
+  speedMps?: number;
   private targetIndex = 0;
+  private uploadedSpeedMps?: number;
   private uploadedWaypoints: DeviceWaypoint[] = [];
   private isUploadComplete = false;
 
@@ -37,6 +40,7 @@ export class SimulatedAutopilot {
     const {totalCount, startIndex, waypoints} = chunk;
     const {maxWaypointCount, hopperCount} = this.limits;
     this.isUploadComplete = false;
+    this.uploadedSpeedMps = undefined;
     refuseUnless(
       totalCount > 0 &&
         totalCount <= maxWaypointCount &&
@@ -52,9 +56,16 @@ export class SimulatedAutopilot {
     return this.isUploadComplete ? this.uploadedWaypoints : null;
   }
 
+  storeSpeed(speedMps: number): void {
+    refuseUnless(this.isUploadComplete, 'noRoute');
+    refuseUnless(speedMps > 0, 'invalidArgument');
+    this.uploadedSpeedMps = speedMps;
+  }
+
   start(): void {
     refuseUnless(this.isUploadComplete, 'noRoute');
     this.waypoints = this.uploadedWaypoints;
+    this.speedMps = this.uploadedSpeedMps;
     this.targetIndex = 0;
     this.state = 'running';
     this.discardUpload();

@@ -106,7 +106,7 @@ export class SimulatedBoat {
     const {gpsLoss} = this.context.failures.getState();
     if (gpsLoss || this.hopperOpen.includes(true)) {
       physics.setMotors(0, 0);
-    } else if (physics.steerTowards(autopilot.target)) {
+    } else if (physics.steerTowards(autopilot.target, autopilot.speedMps)) {
       const {hopperIndex} = autopilot.target;
       if (hopperIndex !== null) {
         this.releaseHopper(hopperIndex);

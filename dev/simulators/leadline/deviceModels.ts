@@ -73,7 +73,7 @@ export const LOCKED_BOAT: DeviceModel = {
     kind: 'boat',
     model: 'BB-2 Lite',
     firmware: '1.9.2',
-    capabilities: LEADLINE_CAPABILITIES,
+    capabilities: LEADLINE_CAPABILITIES.filter(name => name !== 'tripSpeed'),
     entitlements: {sonar: 'locked', autopilot: 'locked'},
     batteryLayout: 'single',
     hopperCount: 1,

@@ -20,6 +20,7 @@ const REQUIRED_CAPABILITIES: Record<CommandMessage['type'], Capability | null> =
     releaseHopper: 'hopper',
     setLights: 'lights',
     routeChunk: 'autopilot',
+    routeSpeed: 'tripSpeed',
     go: 'autopilot',
     pause: 'autopilot',
     resume: 'autopilot',
@@ -88,6 +89,8 @@ export function executeCommand(
       }
       return;
     }
+    case 'routeSpeed':
+      return boat.autopilot.storeSpeed(command.speedMps);
     case 'go':
       boat.autopilot.start();
       return boat.stopMotors();

@@ -148,6 +148,7 @@ export class Observer {
         THROTTLE_RANGE_US,
       rudderUs: (outputs.servo1Raw || NEUTRAL_PULSE_US) - NEUTRAL_PULSE_US,
       hopperPulseUs: outputs.servo9Raw,
+      secondHopperPulseUs: outputs.servo10Raw,
     };
     this.samples.push(sample);
     this.lastSampleTimeMs = performance.now();

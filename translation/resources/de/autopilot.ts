@@ -130,6 +130,8 @@ export const autopilot: Translation['autopilot'] = {
       'Das Boot hat die Futterklappe nicht geöffnet, es wurde kein Futter abgeworfen.',
     unconfirmed:
       'Der Futterabwurf wurde nicht bestätigt. Prüfe die Futterklappe.',
+    partial:
+      'Bestätigte Futterabwürfe: {{number}} von {{total}}. Prüfe die Futterklappen.',
   },
   missedPasses: {
     title: 'Fehlende Bahnen nachholen',

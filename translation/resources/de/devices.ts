@@ -340,4 +340,10 @@ export const devices: Translation['devices'] = {
     notStored:
       'Das Boot hat die Geschlossen-Stellung nicht gespeichert. Öffne den Bootscheck.',
   },
+  range: {
+    title: 'Reichweite',
+    estimate: 'Etwa {{distance}} mit dieser Ladung',
+    unknown:
+      'Erscheint nach den ersten Fahrten, solange das Boot verbunden ist',
+  },
 };

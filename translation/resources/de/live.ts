@@ -51,8 +51,14 @@ export const live: Translation['live'] = {
     setUpOutputsLabel: 'Futterluken und Licht einrichten',
     satellites: 'Satelliten',
     accuracy: 'Präzision',
+    range: 'Reichweite',
   },
-  compass: {north: 'N', east: 'O', south: 'S', west: 'W'},
+  compass: {
+    north: 'N',
+    east: 'O',
+    south: 'S',
+    west: 'W',
+  },
   joystick: {
     label: 'Joystick',
     hint: 'Zum Fahren ziehen. Jede Aktion bewegt das Boot eine Sekunde lang.',

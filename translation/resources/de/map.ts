@@ -20,6 +20,7 @@ export const map: Translation['map'] = {
     point: 'Gewählter Punkt',
     waypoint: 'Wegpunkt {{number}}',
     corner: 'Ecke {{number}}',
+    baitDrop: 'Futter abgeworfen: {{time}}',
   },
   controls: {
     layers: 'Kartenebenen',
@@ -107,13 +108,21 @@ export const map: Translation['map'] = {
     panButtons: 'Pfeiltasten',
     panButtonsHint: 'Die Karte ohne Ziehen verschieben.',
   },
-  tools: {spot: 'Neuer Spot', route: 'Route', survey: 'Vermessen'},
+  tools: {
+    spot: 'Neuer Spot',
+    route: 'Route',
+    survey: 'Vermessen',
+  },
   card: {
     depth: 'Tiefe',
     fromHome: 'Ab Home',
     wraps: 'Wraps',
     bottom: 'Grund',
-    hardness: {soft: 'Weich', medium: 'Mittel', hard: 'Hart'},
+    hardness: {
+      soft: 'Weich',
+      medium: 'Mittel',
+      hard: 'Hart',
+    },
     details: 'Details',
     depthReading: '{{depth}} tief',
     estimatedReading: 'Etwa {{depth}} tief',

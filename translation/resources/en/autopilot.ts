@@ -121,6 +121,8 @@ export const autopilot = {
     released: 'The bait was released.',
     refused: 'The boat refused to open the hopper, so no bait was released.',
     unconfirmed: 'The bait release was not confirmed. Check the hopper.',
+    partial:
+      'Bait releases confirmed: {{number}} of {{total}}. Check the hoppers.',
   },
   missedPasses: {
     title: 'Run the missed passes',

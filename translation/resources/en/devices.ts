@@ -325,4 +325,9 @@ export const devices = {
     notStored:
       'The boat did not store the closed position. Open the Boat check.',
   },
+  range: {
+    title: 'Range',
+    estimate: 'About {{distance}} on this charge',
+    unknown: 'Shown while connected, after the first few trips',
+  },
 };

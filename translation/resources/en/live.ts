@@ -49,8 +49,14 @@ export const live = {
     setUpOutputsLabel: 'Set up hoppers and lights',
     satellites: 'Satellites',
     accuracy: 'Accuracy',
+    range: 'Range',
   },
-  compass: {north: 'N', east: 'E', south: 'S', west: 'W'},
+  compass: {
+    north: 'N',
+    east: 'E',
+    south: 'S',
+    west: 'W',
+  },
   joystick: {
     label: 'Joystick',
     hint: 'Drag to drive. Each action moves the boat for one second.',

@@ -17,6 +17,7 @@ export const map = {
     point: 'Chosen point',
     waypoint: 'Waypoint {{number}}',
     corner: 'Corner {{number}}',
+    baitDrop: 'Bait released {{time}}',
   },
   controls: {
     layers: 'Map layers',
@@ -101,13 +102,21 @@ export const map = {
     panButtons: 'Arrow buttons',
     panButtonsHint: 'Move the map without dragging.',
   },
-  tools: {spot: 'Add spot', route: 'Route', survey: 'Survey'},
+  tools: {
+    spot: 'Add spot',
+    route: 'Route',
+    survey: 'Survey',
+  },
   card: {
     depth: 'Depth',
     fromHome: 'From Home',
     wraps: 'Wraps',
     bottom: 'Bottom',
-    hardness: {soft: 'Soft', medium: 'Medium', hard: 'Hard'},
+    hardness: {
+      soft: 'Soft',
+      medium: 'Medium',
+      hard: 'Hard',
+    },
     details: 'Details',
     depthReading: '{{depth}} deep',
     estimatedReading: 'About {{depth}} deep',

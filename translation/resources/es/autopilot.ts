@@ -129,6 +129,8 @@ export const autopilot: Translation['autopilot'] = {
     released: 'El cebo se ha soltado.',
     refused: 'El barco se negó a abrir la tolva, así que no se soltó cebo.',
     unconfirmed: 'No se confirmó la suelta del cebo. Revisa la tolva.',
+    partial:
+      'Sueltas de cebo confirmadas: {{number}} de {{total}}. Revisa las tolvas.',
   },
   missedPasses: {
     title: 'Repetir las pasadas que faltan',

@@ -329,4 +329,9 @@ export const devices: Translation['devices'] = {
     notStored:
       'El barco no ha guardado la posición de cierre. Abre la revisión del barco.',
   },
+  range: {
+    title: 'Autonomía',
+    estimate: 'Unos {{distance}} con esta carga',
+    unknown: 'Aparece tras los primeros viajes, con el barco conectado',
+  },
 };

@@ -50,8 +50,14 @@ export const live: Translation['live'] = {
     setUpOutputsLabel: 'Ajustar tolvas y luces',
     satellites: 'Satélites',
     accuracy: 'Precisión',
+    range: 'Autonomía',
   },
-  compass: {north: 'N', east: 'E', south: 'S', west: 'O'},
+  compass: {
+    north: 'N',
+    east: 'E',
+    south: 'S',
+    west: 'O',
+  },
   joystick: {
     label: 'Joystick',
     hint: 'Arrastra para pilotar. Cada acción mueve el barco durante un segundo.',

@@ -19,6 +19,7 @@ export const map: Translation['map'] = {
     point: 'Lugar elegido',
     waypoint: 'Waypoint {{number}}',
     corner: 'Esquina {{number}}',
+    baitDrop: 'Cebo soltado: {{time}}',
   },
   controls: {
     layers: 'Capas del mapa',
@@ -104,13 +105,21 @@ export const map: Translation['map'] = {
     panButtons: 'Botones de flecha',
     panButtonsHint: 'Mueve el mapa sin arrastrarlo.',
   },
-  tools: {spot: 'Punto', route: 'Ruta', survey: 'Mapeo'},
+  tools: {
+    spot: 'Punto',
+    route: 'Ruta',
+    survey: 'Mapeo',
+  },
   card: {
     depth: 'Profundidad',
     fromHome: 'A la base',
     wraps: 'Vueltas',
     bottom: 'Fondo',
-    hardness: {soft: 'Blando', medium: 'Medio', hard: 'Duro'},
+    hardness: {
+      soft: 'Blando',
+      medium: 'Medio',
+      hard: 'Duro',
+    },
     details: 'Detalles',
     depthReading: '{{depth}} de profundidad',
     estimatedReading: 'Unos {{depth}} de profundidad',

@@ -129,6 +129,8 @@ export const autopilot: Translation['autopilot'] = {
     refused:
       'Le bateau a refusé d’ouvrir la trappe\u00A0: aucune amorce n’a été larguée.',
     unconfirmed: 'Le largage n’a pas été confirmé. Vérifiez la trappe.',
+    partial:
+      'Largages confirmés\u00A0: {{number}} sur {{total}}. Vérifiez les trappes.',
   },
   missedPasses: {
     title: 'Refaire les passages manqués',

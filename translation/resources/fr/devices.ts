@@ -341,4 +341,10 @@ export const devices: Translation['devices'] = {
     notStored:
       'Le bateau n’a pas mémorisé la position fermée. Ouvrez le contrôle du bateau.',
   },
+  range: {
+    title: 'Autonomie',
+    estimate: 'Environ {{distance}} avec cette charge',
+    unknown:
+      'Affichée après les premiers trajets, quand le bateau est connecté',
+  },
 };

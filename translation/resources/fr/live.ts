@@ -51,8 +51,14 @@ export const live: Translation['live'] = {
     setUpOutputsLabel: 'Régler les trémies et les feux',
     satellites: 'Satellites',
     accuracy: 'Précision',
+    range: 'Autonomie',
   },
-  compass: {north: 'N', east: 'E', south: 'S', west: 'O'},
+  compass: {
+    north: 'N',
+    east: 'E',
+    south: 'S',
+    west: 'O',
+  },
   joystick: {
     label: 'Joystick',
     hint: 'Faites glisser pour piloter. Chaque action déplace le bateau pendant une seconde.',

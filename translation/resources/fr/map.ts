@@ -20,6 +20,7 @@ export const map: Translation['map'] = {
     point: 'Point choisi',
     waypoint: 'Étape {{number}}',
     corner: 'Coin {{number}}',
+    baitDrop: 'Amorce larguée\u00A0: {{time}}',
   },
   controls: {
     layers: 'Calques de la carte',
@@ -107,13 +108,21 @@ export const map: Translation['map'] = {
     panButtons: 'Boutons fléchés',
     panButtonsHint: 'Déplacez la carte sans la faire glisser.',
   },
-  tools: {spot: 'Spot', route: 'Parcours', survey: 'Relevé'},
+  tools: {
+    spot: 'Spot',
+    route: 'Parcours',
+    survey: 'Relevé',
+  },
   card: {
     depth: 'Profondeur',
     fromHome: 'De la base',
     wraps: 'Tours',
     bottom: 'Fond',
-    hardness: {soft: 'Mou', medium: 'Moyen', hard: 'Dur'},
+    hardness: {
+      soft: 'Mou',
+      medium: 'Moyen',
+      hard: 'Dur',
+    },
     details: 'Détails',
     depthReading: '{{depth}} de fond',
     estimatedReading: 'Environ {{depth}} de fond',

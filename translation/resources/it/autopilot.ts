@@ -130,6 +130,7 @@ export const autopilot: Translation['autopilot'] = {
     refused:
       'Il barchino ha rifiutato di aprire la vasca: nessuna pastura è stata sganciata.',
     unconfirmed: 'Lo sgancio non è stato confermato. Controlla la vasca.',
+    partial: 'Sganci confermati: {{number}} su {{total}}. Controlla le vasche.',
   },
   missedPasses: {
     title: 'Ripeti i passaggi mancanti',

@@ -336,4 +336,9 @@ export const devices: Translation['devices'] = {
     notStored:
       'Il barchino non ha salvato la posizione di chiusura. Apri il controllo del barchino.',
   },
+  range: {
+    title: 'Autonomia',
+    estimate: 'Circa {{distance}} con questa carica',
+    unknown: 'Appare dopo i primi viaggi, con il barchino connesso',
+  },
 };

@@ -51,8 +51,14 @@ export const live: Translation['live'] = {
     setUpOutputsLabel: 'Imposta vasche e luci',
     satellites: 'Satelliti',
     accuracy: 'Precisione',
+    range: 'Autonomia',
   },
-  compass: {north: 'N', east: 'E', south: 'S', west: 'O'},
+  compass: {
+    north: 'N',
+    east: 'E',
+    south: 'S',
+    west: 'O',
+  },
   joystick: {
     label: 'Joystick',
     hint: 'Trascina per guidare. Ogni azione muove il barchino per un secondo.',

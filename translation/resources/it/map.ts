@@ -20,6 +20,7 @@ export const map: Translation['map'] = {
     point: 'Punto scelto',
     waypoint: 'Waypoint {{number}}',
     corner: 'Angolo {{number}}',
+    baitDrop: 'Pastura sganciata: {{time}}',
   },
   controls: {
     layers: 'Livelli della mappa',
@@ -106,13 +107,21 @@ export const map: Translation['map'] = {
     panButtons: 'Pulsanti freccia',
     panButtonsHint: 'Sposta la mappa senza trascinarla.',
   },
-  tools: {spot: 'Nuovo spot', route: 'Rotta', survey: 'Rilievo'},
+  tools: {
+    spot: 'Nuovo spot',
+    route: 'Rotta',
+    survey: 'Rilievo',
+  },
   card: {
     depth: 'Profondità',
     fromHome: 'Dalla base',
     wraps: 'Giri',
     bottom: 'Fondale',
-    hardness: {soft: 'Molle', medium: 'Medio', hard: 'Duro'},
+    hardness: {
+      soft: 'Molle',
+      medium: 'Medio',
+      hard: 'Duro',
+    },
     details: 'Dettagli',
     depthReading: 'Profondità {{depth}}',
     estimatedReading: 'Profondità circa {{depth}}',

@@ -128,6 +128,8 @@ export const autopilot: Translation['autopilot'] = {
     refused:
       'De boot weigerde de voerbak te openen, dus er is geen voer gelost.',
     unconfirmed: 'Het lossen is niet bevestigd. Controleer de voerbak.',
+    partial:
+      'Lossen bevestigd: {{number}} van {{total}} keer. Controleer de voerbakken.',
   },
   missedPasses: {
     title: 'Gemiste banen opnieuw varen',

@@ -334,4 +334,9 @@ export const devices: Translation['devices'] = {
     notStored:
       'De boot heeft de gesloten stand niet opgeslagen. Open de bootcheck.',
   },
+  range: {
+    title: 'Actieradius',
+    estimate: 'Ongeveer {{distance}} met deze lading',
+    unknown: 'Verschijnt na de eerste tochten, zolang de boot verbonden is',
+  },
 };

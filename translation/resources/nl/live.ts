@@ -51,8 +51,14 @@ export const live: Translation['live'] = {
     setUpOutputsLabel: 'Voerbakken en licht instellen',
     satellites: 'Satellieten',
     accuracy: 'Precisie',
+    range: 'Actieradius',
   },
-  compass: {north: 'N', east: 'O', south: 'Z', west: 'W'},
+  compass: {
+    north: 'N',
+    east: 'O',
+    south: 'Z',
+    west: 'W',
+  },
   joystick: {
     label: 'Joystick',
     hint: 'Sleep om te varen. Elke actie laat de boot één seconde varen.',

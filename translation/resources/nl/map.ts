@@ -19,6 +19,7 @@ export const map: Translation['map'] = {
     point: 'Gekozen punt',
     waypoint: 'Waypoint {{number}}',
     corner: 'Hoek {{number}}',
+    baitDrop: 'Voer gelost: {{time}}',
   },
   controls: {
     layers: 'Kaartlagen',
@@ -105,13 +106,21 @@ export const map: Translation['map'] = {
     panButtons: 'Pijlknoppen',
     panButtonsHint: 'Verschuif de kaart zonder te slepen.',
   },
-  tools: {spot: 'Nieuwe stek', route: 'Route', survey: 'Inmeten'},
+  tools: {
+    spot: 'Nieuwe stek',
+    route: 'Route',
+    survey: 'Inmeten',
+  },
   card: {
     depth: 'Diepte',
     fromHome: 'Van Home',
     wraps: 'Wraps',
     bottom: 'Bodem',
-    hardness: {soft: 'Zacht', medium: 'Middel', hard: 'Hard'},
+    hardness: {
+      soft: 'Zacht',
+      medium: 'Middel',
+      hard: 'Hard',
+    },
     details: 'Details',
     depthReading: '{{depth}} diep',
     estimatedReading: 'Ongeveer {{depth}} diep',

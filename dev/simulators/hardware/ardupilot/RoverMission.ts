@@ -11,6 +11,8 @@ export class RoverMission {
   items: MissionItem[] = [];
   seq = 0;
   isComplete = false;
+  /** Undefined for the default speed. */
+  speedMps?: number;
   private delayElapsedMs = 0;
 
   get isPresent(): boolean {
@@ -33,8 +35,9 @@ export class RoverMission {
     this.delayElapsedMs = 0;
   }
 
-  /** Entering AUTO resumes the mission, or restarts a completed one. */
+  /** Entering AUTO resumes the mission, or restarts a completed one, at the default speed. */
   startOrResume(shouldRestart: boolean): void {
+    this.speedMps = undefined;
     if (
       shouldRestart ||
       this.isComplete ||
@@ -50,12 +53,24 @@ export class RoverMission {
     if (command === MAV_CMD.DO_REPEAT_SERVO) {
       repeatServo(params);
       this.advance();
+    } else if (command === MAV_CMD.DO_CHANGE_SPEED) {
+      // The firmware ignores it as the first item, and after a delay.
+      if (
+        this.seq > 1 &&
+        this.items[this.seq - 1].command === MAV_CMD.NAV_WAYPOINT
+      ) {
+        this.speedMps = params[1];
+      }
+      this.advance();
     } else if (
       command === MAV_CMD.NAV_DELAY ||
-      physics.steerTowards({
-        lat: x / COORDINATE_SCALE,
-        lon: y / COORDINATE_SCALE,
-      })
+      physics.steerTowards(
+        {
+          lat: x / COORDINATE_SCALE,
+          lon: y / COORDINATE_SCALE,
+        },
+        this.speedMps,
+      )
     ) {
       this.delayElapsedMs += PHYSICS_STEP_MS;
       if (this.delayElapsedMs >= params[0] * 1000) {

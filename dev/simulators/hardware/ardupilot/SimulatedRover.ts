@@ -6,6 +6,7 @@ import {
   ROVER_MODE,
 } from '../../../../protocols/mavlink/constants';
 import {BoatPhysics, PHYSICS_STEP_MS} from '../../BoatPhysics';
+import {drainBattery} from '../../drainBattery';
 import type {FailureStore} from '../../failures';
 import {RadioInput} from './RadioInput';
 import {Rangefinder} from './Rangefinder';
@@ -190,6 +191,7 @@ export class SimulatedRover implements RoverState {
     if (physics.speedMps !== 0 && this.mode !== ROVER_MODE.SMART_RTL) {
       this.returnPath.record(physics.position);
     }
+    Object.assign(this, drainBattery(this, physics.stepWorkM));
     this.outputs.step();
     this.rangefinder.step(physics.position);
   }

@@ -102,7 +102,8 @@ function createBatteries(
         Math.round(1000 * voltageV),
         ...new Array(9).fill(UINT16_UNKNOWN),
       ],
-      batteryRemaining: monitor === MONITOR_VOLTAGE_ONLY ? -1 : percentage,
+      batteryRemaining:
+        monitor === MONITOR_VOLTAGE_ONLY ? -1 : Math.round(percentage),
       chargeState: isInFailsafe ? MAV_CHARGE_STATE.LOW : MAV_CHARGE_STATE.OK,
     };
     return monitor ? [message] : [];

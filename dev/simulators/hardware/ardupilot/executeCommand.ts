@@ -72,6 +72,12 @@ export function executeCommand(
       }
       rover.mission.setCurrent(Math.max(1, params[0]));
       return null;
+    case MAV_CMD.DO_CHANGE_SPEED:
+      if (!rover.isRunningMission) {
+        return {};
+      }
+      rover.mission.speedMps = params[1];
+      return null;
     case MAV_CMD.DO_REPEAT_SERVO:
       return rover.outputs.repeatServo(params);
     case MAV_CMD.DO_SET_SERVO:
