@@ -55,6 +55,7 @@ const ALLOWED_IMPORTS = {
 const DIRECTORY_ORDER = {
   services: [
     'common',
+    'planner',
     'alerts',
     'database',
     'echogram',

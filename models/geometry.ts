@@ -34,6 +34,34 @@ export function createProjection(origin: Position): Projection {
   };
 }
 
+export function getPointDistanceM(from: Point, to: Point): number {
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+}
+
+export function interpolatePoint(
+  from: Point,
+  to: Point,
+  fraction: number,
+): Point {
+  return {
+    x: from.x + fraction * (to.x - from.x),
+    y: from.y + fraction * (to.y - from.y),
+  };
+}
+
+/** The south-west and north-east corners of the rectangle around `points`. */
+export function getExtent(points: readonly Point[]): [Point, Point] {
+  const low = {x: Infinity, y: Infinity};
+  const high = {x: -Infinity, y: -Infinity};
+  for (const {x, y} of points) {
+    low.x = Math.min(low.x, x);
+    low.y = Math.min(low.y, y);
+    high.x = Math.max(high.x, x);
+    high.y = Math.max(high.y, y);
+  }
+  return [low, high];
+}
+
 export function findNearestOnSegment(
   point: Point,
   from: Point,

@@ -2,14 +2,12 @@
 import fs from 'node:fs';
 import {parseArgs} from 'node:util';
 
-import {sort} from 'd3-array';
 import Papa from 'papaparse';
 
 import type {Position} from '../../models/position';
-import {createSoundings} from '../../models/soundings';
 import {parseDecimal} from '../../models/units';
-import {parseLocalFile} from '../adapters/parseLocalFile';
-import {buildDepthMap, type ScanInput} from '../depthMap/buildDepthMap';
+import {buildDepthMap} from '../depthMap/buildDepthMap';
+import {readScans} from '../depthMap/readScans';
 import {reportFailure} from './reportFailure';
 import {resolveFile} from './resolveFile';
 
@@ -34,23 +32,6 @@ function readQueryPoints(filePath: string): Position[] {
     }
     return {lat, lon};
   });
-}
-
-/** The scans that importing the files in this order would give, oldest first. */
-async function readScans(filePaths: string[]): Promise<ScanInput[]> {
-  const importedAt = new Date().toISOString();
-  const scans: ScanInput[] = [];
-  for (const filePath of filePaths) {
-    const {tracks} = await parseLocalFile(filePath);
-    for (const {soundings, startedAt, transducerOffsetM} of tracks) {
-      scans.push({
-        soundings: {...createSoundings(soundings.count), ...soundings},
-        startedAt: startedAt ?? importedAt,
-        transducerOffsetM,
-      });
-    }
-  }
-  return sort(scans, scan => scan.startedAt);
 }
 
 async function queryDepthMap(): Promise<void> {

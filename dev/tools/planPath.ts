@@ -1,0 +1,125 @@
+// Prints the app's plan for a trip or a survey as JSON.
+import {parseArgs} from 'node:util';
+
+import type {PlannedPath, Refusal} from '../../models/plan';
+import {type Position, positionSchema} from '../../models/position';
+import {parseDecimal} from '../../models/units';
+import {Task} from '../../services/common/Task';
+import {createChart} from '../../services/planner/Chart';
+import {planSurveyPart} from '../../services/planner/planSurveyPart';
+import {planTrip} from '../../services/planner/planTrip';
+import {buildDepthMap} from '../depthMap/buildDepthMap';
+import {readScans} from '../depthMap/readScans';
+import {readAreas, readSurveyArea} from '../planner/readGeoJson';
+import {reportFailure} from './reportFailure';
+import {resolveFile} from './resolveFile';
+
+const USAGE =
+  'Usage: npm run -s plan-path -- [SOUNDINGS...] [--areas AREAS.geojson] --from LAT,LON (--to LAT,LON | --survey AREA.geojson --spacing METRES)';
+const MAX_WAYPOINT_COUNT = 250;
+const MIN_SPACING_M = 0.5;
+
+function parsePosition(option: string, text: string): Position {
+  const [lat, lon, ...rest] = text.split(',').map(parseDecimal);
+  const {data} = positionSchema.safeParse({lat, lon});
+  if (!data || rest.length > 0) {
+    throw new Error(`--${option} must be LAT,LON in degrees, got "${text}"`);
+  }
+  return data;
+}
+
+/** `parseArgs` would take a southern latitude for an option. */
+function joinNegativeValues(args: string[]): string[] {
+  const isNegative = (arg = ''): boolean => /^-[\d.]/.test(arg);
+  return args.flatMap((arg, index) => {
+    if (isNegative(arg)) {
+      return [];
+    }
+    return isNegative(args[index + 1]) ? `${arg}=${args[index + 1]}` : arg;
+  });
+}
+
+async function createPlan(): Promise<(PlannedPath & {status: 'ok'}) | Refusal> {
+  const {positionals, values} = parseArgs({
+    args: joinNegativeValues(process.argv.slice(2)),
+    allowPositionals: true,
+    options: {
+      areas: {type: 'string'},
+      from: {type: 'string'},
+      to: {type: 'string'},
+      survey: {type: 'string'},
+      spacing: {type: 'string'},
+    },
+  });
+  const {areas, from, to, survey, spacing} = values;
+  if (!from || !to === !survey || !survey !== !spacing) {
+    throw new Error(USAGE);
+  }
+  const start = parsePosition('from', from);
+  const {builder, map} = buildDepthMap(
+    await readScans(positionals.map(resolveFile)),
+  );
+  const surveyArea = survey ? readSurveyArea(resolveFile(survey)) : null;
+  const task = new Task();
+  const chart = await createChart(
+    {
+      centre: start,
+      areas: [
+        ...(areas ? readAreas(resolveFile(areas)) : []),
+        ...(surveyArea?.islands ?? []),
+      ],
+      depthGrid: map && builder.getDepthGrid(0),
+    },
+    task,
+  );
+  const request = {start, maxWaypointCount: MAX_WAYPOINT_COUNT};
+  if (!surveyArea) {
+    return planTrip(
+      chart,
+      {...request, targets: [parsePosition('to', to!)]},
+      task,
+    );
+  }
+
+  const spacingM = parseDecimal(spacing!);
+  if (spacingM === null || spacingM < MIN_SPACING_M) {
+    throw new Error(
+      `--spacing must be at least ${MIN_SPACING_M} m, got "${spacing}"`,
+    );
+  }
+  const {outline} = surveyArea;
+  const plan = await planSurveyPart(
+    chart,
+    {...request, home: start, outline, spacingM},
+    task,
+  );
+  if (plan.status === 'ok' && plan.remainingPassCount > 0) {
+    console.error(
+      `${plan.remainingPassCount} of ${plan.passes.length} passes remain for later parts`,
+    );
+  }
+  return plan;
+}
+
+async function printPlan(): Promise<void> {
+  const plan = await createPlan();
+  if (plan.status === 'blocked') {
+    console.error(
+      `${plan.reason} at ${plan.position.lat},${plan.position.lon}`,
+    );
+  }
+  const {waypoints, lengthM, unsurveyedLengthM} =
+    plan.status === 'ok'
+      ? plan
+      : {waypoints: [], lengthM: 0, unsurveyedLengthM: 0};
+  console.log(
+    JSON.stringify({
+      status: plan.status,
+      waypoints,
+      lengthM,
+      unsurveyedLengthM,
+    }),
+  );
+}
+
+printPlan().catch(reportFailure);

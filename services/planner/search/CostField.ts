@@ -1,0 +1,115 @@
+import {pairs, sum} from 'd3-array';
+import simplify from 'simplify-js';
+
+import {getPointDistanceM, type Point} from '../../../models/geometry';
+import type {Task} from '../../common/Task';
+import type {ChartDepths} from '../Chart';
+import {EdgeIndex} from '../chart/EdgeIndex';
+import {RISKS} from '../chart/findRisks';
+import {SOURCES} from '../chart/scanRaster';
+
+/** The cost of a metre, by risk and then by source: unsurveyed, interpolated, measured. Crossed water costs 1. */
+const WEIGHTS = {
+  outbound: [
+    [2, 1.1, 1],
+    [50, 1.8, 1.8],
+    [50, 1.8, 1.8],
+  ],
+  homeward: [
+    [10, 1.5, 1],
+    [50, 1.8, 1.8],
+    [50, 1.8, 1.8],
+  ],
+};
+
+/** Water this near to the boat's track counts as crossed. */
+export const CROSSED_HALF_WIDTH_M = 1.25;
+const TRACK_TOLERANCE_M = 0.25;
+const TRACK_BATCH_SIZE = 200;
+const SAMPLE_SPACING_M = 1.5;
+
+export async function indexTracks(
+  tracks: readonly (readonly Point[])[],
+  task: Task,
+): Promise<EdgeIndex> {
+  const index = new EdgeIndex();
+  for (const track of tracks) {
+    await task.forEachBatch(
+      track.length,
+      (start, end) => {
+        const points = track.slice(start, end + 1);
+        index.addPolyline(simplify(points, TRACK_TOLERANCE_M, true), null);
+      },
+      TRACK_BATCH_SIZE,
+    );
+  }
+  return index;
+}
+
+export interface CostOptions {
+  direction: keyof typeof WEIGHTS;
+  depths: ChartDepths | null;
+  tracks: EdgeIndex;
+  /** The angler has marked a survey's area as water, so it costs as measured unless it is suspect. */
+  isInSurvey?(x: number, y: number): boolean;
+}
+
+/** What a metre costs at each point. */
+export class CostField {
+  readonly tracks: EdgeIndex;
+  readonly depths: ChartDepths | null;
+  /** No point costs less. */
+  readonly minWeight: number;
+
+  private readonly weights: number[][];
+  private readonly isInSurvey: CostOptions['isInSurvey'];
+
+  constructor({direction, depths, tracks, isInSurvey}: CostOptions) {
+    this.tracks = tracks;
+    this.depths = depths;
+    this.isInSurvey = isInSurvey;
+    this.weights = WEIGHTS[direction];
+    const isUniform = !depths && !isInSurvey && tracks.isEmpty;
+    this.minWeight = isUniform
+      ? this.weights[RISKS.none][SOURCES.unsurveyed]
+      : 1;
+  }
+
+  /** Without regard to the tracks. */
+  getMapWeight(x: number, y: number): number {
+    const {depths, isInSurvey} = this;
+    const node = depths ? depths.raster.findNearestNode(x, y) : -1;
+    const risk = depths && node >= 0 ? depths.risks[node] : RISKS.none;
+    const source =
+      depths && node >= 0 ? depths.sources[node] : SOURCES.unsurveyed;
+    const weight = this.weights[risk][source];
+    return isInSurvey && weight > 1 && risk !== RISKS.land && isInSurvey(x, y)
+      ? 1
+      : weight;
+  }
+
+  getWeight(x: number, y: number): number {
+    const weight = this.getMapWeight(x, y);
+    return weight > 1 && this.isCrossed(x, y) ? 1 : weight;
+  }
+
+  isCrossed(x: number, y: number): boolean {
+    return this.tracks.findEdgeWithin(x, y, CROSSED_HALF_WIDTH_M) !== null;
+  }
+
+  getLegCost(from: Point, to: Point): number {
+    const lengthM = getPointDistanceM(from, to);
+    const count = Math.ceil(lengthM / SAMPLE_SPACING_M) || 1;
+    const stepX = (to.x - from.x) / count;
+    const stepY = (to.y - from.y) / count;
+    let total = 0;
+    for (let step = 0.5; step < count; step++) {
+      total += this.getWeight(from.x + step * stepX, from.y + step * stepY);
+    }
+    return (total * lengthM) / count;
+  }
+
+  getPathCost(points: readonly Point[]): number {
+    return sum(pairs(points), ([from, to]) => this.getLegCost(from, to));
+  }
+}

@@ -1,0 +1,136 @@
+import FlatQueue from 'flatqueue';
+
+import type {Rectangle} from '../../../models/depthMap';
+import type {Point} from '../../../models/geometry';
+import type {Task} from '../../common/Task';
+import type {CostField} from './CostField';
+import type {FreeSpace} from './FreeSpace';
+import {getEdgeCost, SearchGraph, type SearchNode} from './SearchGraph';
+
+/** The cell itself and 16 directions, which make a path at most 2.8% longer than a straight line. */
+const COLUMN_STEPS = [0, 1, 1, 0, -1, -1, -1, 0, 1, 2, 1, -1, -2, -2, -1, 1, 2];
+const ROW_STEPS = [0, 0, 1, 1, 1, 0, -1, -1, -1, 1, 2, 2, 1, -1, -2, -2, -1];
+/** The search may return a path this much dearer than the cheapest, and visits far fewer nodes for it. */
+const HEURISTIC_FACTOR = 1.03;
+const NODES_PER_STEP = 16;
+
+export interface SearchOptions {
+  space: FreeSpace;
+  costs: CostField;
+  bounds: Rectangle;
+  cellSizeM: number;
+  from: Point;
+  to: Point;
+  /** The search does not continue past such a point, and lists the path to it in `exitPaths`. */
+  isExit?(point: Point): boolean;
+}
+
+function tracePath(last: SearchNode): Point[] {
+  const points: Point[] = [];
+  for (let node: SearchNode | null = last; node; node = node.parent) {
+    points.push({x: node.x, y: node.y});
+  }
+  return points.reverse();
+}
+
+/** A* from `from` to `to`. */
+export class PathSearch {
+  readonly exitPaths: Point[][] = [];
+
+  private readonly graph: SearchGraph;
+  private readonly queue = new FlatQueue<SearchNode>();
+  private readonly goal: SearchNode;
+  private readonly heuristicWeight: number;
+
+  constructor(private readonly options: SearchOptions) {
+    const {space, costs, bounds, cellSizeM, from, to} = options;
+    const graph = new SearchGraph(space, costs, bounds, cellSizeM);
+    const start = graph.addNode(from);
+    this.graph = graph;
+    this.goal = graph.addNode(to);
+    this.heuristicWeight = HEURISTIC_FACTOR * costs.minWeight;
+    start.links = space.listDepartures(from).map(point => graph.addNode(point));
+    for (const point of space.listDepartures(to)) {
+      graph.addNode(point).links = [this.goal];
+    }
+    start.cost = 0;
+    this.queue.push(start, 0);
+  }
+
+  /** True once every reachable node has been visited. */
+  get isExhausted(): boolean {
+    return this.queue.length === 0;
+  }
+
+  /** Null when there is no path, or none within `maxNodeCount` visits. */
+  async findPath(task: Task, maxNodeCount = Infinity): Promise<Point[] | null> {
+    for (let count = 0; count < maxNodeCount; count += NODES_PER_STEP) {
+      await task.checkpoint();
+      this.visitNodes();
+      if (this.goal.isClosed) {
+        return tracePath(this.goal);
+      }
+      if (this.isExhausted) {
+        break;
+      }
+    }
+    return null;
+  }
+
+  private visitNodes(): void {
+    const {graph, goal, queue} = this;
+    for (let count = 0; count < NODES_PER_STEP && !goal.isClosed;) {
+      const node = queue.pop();
+      if (!node) {
+        return;
+      }
+      if (node.isClosed) {
+        continue;
+      }
+      count++;
+      node.isClosed = true;
+      if (this.options.isExit?.(node)) {
+        this.exitPaths.push(tracePath(node));
+        continue;
+      }
+      if (node.links) {
+        this.relaxEdges(node, node.links);
+      }
+      for (let step = 0; step < COLUMN_STEPS.length; step++) {
+        this.relaxEdges(
+          node,
+          graph.getNodes(
+            node.column + COLUMN_STEPS[step],
+            node.row + ROW_STEPS[step],
+          ),
+        );
+      }
+    }
+  }
+
+  private relaxEdges(node: SearchNode, neighbours: SearchNode[]): void {
+    for (let index = 0; index < neighbours.length; index++) {
+      const next = neighbours[index];
+      if (next.isClosed) {
+        continue;
+      }
+      const dx = next.x - node.x;
+      const dy = next.y - node.y;
+      const lengthM = Math.sqrt(dx * dx + dy * dy);
+      const leastWeight = node.weight < next.weight ? node.weight : next.weight;
+      if (node.cost + lengthM * leastWeight >= next.cost) {
+        continue;
+      }
+      const {space, costs} = this.options;
+      const cost = node.cost + getEdgeCost(space, costs, node, next, lengthM);
+      if (cost < next.cost) {
+        const goalX = this.goal.x - next.x;
+        const goalY = this.goal.y - next.y;
+        const remainingM = Math.sqrt(goalX * goalX + goalY * goalY);
+        next.cost = cost;
+        next.parent = node;
+        this.queue.push(next, cost + this.heuristicWeight * remainingM);
+      }
+    }
+  }
+}
