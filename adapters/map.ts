@@ -54,9 +54,12 @@ export interface MapShapes {
 
 /** From bottom to top; the pins and then the boat lie above them. Both renderers draw every layer in this list. */
 export const SHAPE_LAYER_NAMES = [
+  'chart',
   'depthMap',
+  'areas',
   'track',
   'rangeRings',
+  'areaDraft',
   'route',
   'trail',
   'approach',

@@ -2,6 +2,12 @@ export interface MapColors {
   background: string;
   minorGridLine: string;
   majorGridLine: string;
+  /** These two are opaque, so that an alpha can be appended. */
+  land: string;
+  water: string;
+  bank: string;
+  exclusion: string;
+  exclusionFill: string;
   /** Shallow to deep. */
   depthRamp: string[];
   /** Soft to hard. */
@@ -41,6 +47,11 @@ const light: MapColors = {
   background: '#E9F1F5',
   minorGridLine: '#DAE5EC',
   majorGridLine: '#C3D3DE',
+  land: '#EFE8D2',
+  water: '#CDE6F5',
+  bank: '#5E5334',
+  exclusion: '#C1121F',
+  exclusionFill: '#FFD9D98C',
   depthRamp: [
     '#F08A4B',
     '#F9C459',
@@ -84,6 +95,11 @@ const dark: MapColors = {
   background: '#0A151E',
   minorGridLine: '#12222F',
   majorGridLine: '#1D3446',
+  land: '#262A22',
+  water: '#0C2438',
+  bank: '#B5AF8C',
+  exclusion: '#F0333F',
+  exclusionFill: '#3D070B8C',
   depthRamp: [
     '#D9763C',
     '#DDAA48',
@@ -115,6 +131,11 @@ const night: MapColors = {
   background: '#000000',
   minorGridLine: '#140403',
   majorGridLine: '#260806',
+  land: '#1C0705',
+  water: '#000000',
+  bank: '#D9604F',
+  exclusion: '#FF7A66',
+  exclusionFill: '#0000008C',
   depthRamp: ['#A83A26', '#7D2216', '#52120C', '#260605'],
   hardnessRamp: ['#260605', '#66190F', '#A83A26'],
   mutedRamp: ['#2E0A07', '#140403'],

@@ -3,6 +3,7 @@ import {useStore} from 'zustand';
 
 import {useServices} from '../generic/hooks/useServices';
 import {useDepthMap} from '../queries/useDepthMap';
+import {useActiveAreas} from '../queries/useMapAreas';
 import {useRecord} from '../queries/useRecord';
 import {useSpots} from '../queries/useSpots';
 import {useAddSpot} from './content/useAddSpot';
@@ -20,18 +21,20 @@ export function LiveMap(): ReactElement {
   const waterId = useStore(currentWater.store, state => state.waterId);
   const water = useRecord('waters', waterId);
   const depthMap = useDepthMap(waterId);
+  const areas = useActiveAreas(waterId);
   const {spots, isPending} = useSpots();
   const {baitMarkers, boat, homePosition, missionShapes} = useLiveContent();
   const {map} = depthMap;
   const viewport = useMapViewport({
     initialFocus: 'boat',
-    contentBounds: useWaterBounds({water, map, spots, homePosition}),
+    contentBounds: useWaterBounds({water, map, areas, spots, homePosition}),
     boatPosition: boat?.marker.position,
   });
   return (
     <MapView
       viewport={viewport}
       overlay={useDepthOverlay(map)}
+      areas={areas}
       spots={spots}
       baitMarkers={baitMarkers}
       boat={boat}

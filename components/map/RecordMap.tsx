@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {getBounds} from '../../models/geometry';
+import type {AreaOutline} from '../../models/mapArea';
 import type {Position} from '../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../models/route';
 import type {Scan} from '../../models/scan';
 import type {Spot} from '../../models/spot';
 import {useDepthMap} from '../queries/useDepthMap';
+import {useActiveAreas} from '../queries/useMapAreas';
 import {useRecord} from '../queries/useRecord';
 import {NO_SPOTS} from '../queries/useSpots';
 import {
@@ -28,10 +30,12 @@ import {useMapViewport} from './view/useMapViewport';
 const INSETS = {top: 8, right: 0, bottom: 8, left: 0};
 
 interface RecordMapProps {
-  /** Whose depth map lies under the record. */
+  /** Whose depth map and areas lie under the record. */
   waterId?: string | null;
   /** When false, the camera fits a single spot instead of the water. */
   isWholeWater?: boolean;
+  /** Replaces the water's own areas. */
+  areas?: readonly AreaOutline[];
   spots?: readonly Spot[];
   route?: {waypoints: readonly Position[]};
   scan?: Scan;
@@ -42,6 +46,7 @@ interface RecordMapProps {
 export function RecordMap({
   waterId = null,
   isWholeWater = false,
+  areas: shownAreas,
   spots = NO_SPOTS,
   route,
   scan,
@@ -51,12 +56,14 @@ export function RecordMap({
   const colors = useMapColors();
   const water = useRecord('waters', waterId);
   const {map, status} = useDepthMap(waterId);
+  const waterAreas = useActiveAreas(waterId);
+  const areas = shownAreas ?? waterAreas;
   const overlay = useDepthOverlay(map);
   const track = useScanTrack(scan ?? null, overlay);
   const waypoints = route?.waypoints;
   const singleSpot = spots.length === 1 && !isWholeWater ? spots[0] : null;
 
-  const waterBounds = useWaterBounds({water, map, spots});
+  const waterBounds = useWaterBounds({water, map, areas, spots});
   const framedPositions =
     waypoints ?? (singleSpot && !scan ? [singleSpot] : []);
   const viewport = useMapViewport({
@@ -89,6 +96,7 @@ export function RecordMap({
         viewport={viewport}
         isInteractive={false}
         overlay={overlay}
+        areas={areas}
         spots={spots}
         selectedSpotId={singleSpot?.id}
         markers={markers}

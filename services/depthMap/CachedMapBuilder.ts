@@ -1,12 +1,14 @@
 import {sort, sum} from 'd3-array';
 
 import {createProjection} from '../../models/geometry';
+import type {AreaOutline} from '../../models/mapArea';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import {hasTypedLevel} from '../../models/waterLevel';
 import type {Task} from '../common/Task';
 import type {ScanLibrary} from '../scans/ScanLibrary';
 import type {CacheFiles} from './cache/CacheFiles';
+import {encodeCacheFile} from './cache/cacheFormat';
 import {CellCache} from './cache/CellCache';
 import {type CacheIndex, type MapState, TileCache} from './cache/TileCache';
 import {DepthMapBuilder} from './DepthMapBuilder';
@@ -32,6 +34,12 @@ export function getScansKey(scans: Scan[]): string {
   );
 }
 
+/** Changes with the outlines, and is short enough to be stored with each tile. */
+export function getShoreKey(outlines: readonly AreaOutline[]): string {
+  const shapes = outlines.map(({kind, corners}) => [kind, corners]);
+  return shapes.length === 0 ? '' : `${encodeCacheFile(shapes).checksum}/`;
+}
+
 function getRecordedSize(scans: ReducedScan[]): number {
   return sum(
     scans.filter(scan => scan.endedAt === null),
@@ -43,7 +51,12 @@ function getRecordedSize(scans: ReducedScan[]): number {
 export class CachedMapBuilder {
   readonly builder: DepthMapBuilder;
   readonly cells: WaterCells;
-  state: MapState = {scansKey: null, includesHardness: false, levels: {}};
+  state: MapState = {
+    scansKey: null,
+    shoreKey: '',
+    includesHardness: false,
+    levels: {},
+  };
 
   private readonly cellCache: CellCache;
   private readonly tileCache: TileCache;
@@ -63,7 +76,7 @@ export class CachedMapBuilder {
 
   /** Reads the cached tiles, those nearest to `focus` first, and awaits `onTile` after each. */
   async restore(
-    {tiles, summary, scansKey, levels, includesHardness}: CacheIndex,
+    {tiles, summary, scansKey, shoreKey, levels, includesHardness}: CacheIndex,
     options: {includeHardness: boolean; focus: Position | null},
     onTile: () => Promise<void>,
   ): Promise<void> {
@@ -81,6 +94,7 @@ export class CachedMapBuilder {
     builder.summary = summary;
     this.state = {
       scansKey,
+      shoreKey,
       levels,
       includesHardness: includesHardness && options.includeHardness,
     };
@@ -99,7 +113,7 @@ export class CachedMapBuilder {
   /** Builds from the cells that have been read. `scansKey` is null while those are not all. */
   async build(
     scans: Scan[],
-    {scansKey, includesHardness}: Omit<MapState, 'levels'>,
+    {scansKey, includesHardness}: Omit<MapState, 'levels' | 'shoreKey'>,
     onStep: (progress: number) => Promise<void>,
   ): Promise<void> {
     const reducedScans = this.cells.listReducedScans(scans);
@@ -116,7 +130,8 @@ export class CachedMapBuilder {
       this.builder.update(reducedScans, levels, includesHardness),
       onStep,
     );
-    this.state = {scansKey, includesHardness, levels};
+    const shoreKey = this.builder.depth.shore.key;
+    this.state = {scansKey, shoreKey, includesHardness, levels};
   }
 
   /** Stores the map, and removes the cells of scans that are no longer among `scans`. */

@@ -10,6 +10,7 @@ import {
   type Rectangle,
 } from '../../models/depthMap';
 import {createProjection, type Projection} from '../../models/geometry';
+import type {AreaOutline} from '../../models/mapArea';
 import {clamp} from '../../models/math';
 import type {Bounds, Position} from '../../models/position';
 import type {DepthUnit} from '../../models/settings';
@@ -24,6 +25,7 @@ import {
 } from './summarizeSurface';
 import {NODE_SPACING_M, TILE_NODE_COUNT} from './surface/grid';
 import {SMOOTH_NODE_COUNT} from './surface/smoothField';
+import {createShore} from './surface/Shore';
 import {Surface} from './surface/Surface';
 
 /** A band excludes its upper limit. */
@@ -70,7 +72,16 @@ export class DepthMapBuilder {
     this.projection = createProjection(origin);
   }
 
-  /** Rebuilds the tiles whose scans or offsets changed. */
+  /** The next update clips the map to these shorelines and islands. `key` must change with them. */
+  setShore(key: string, outlines: readonly AreaOutline[]): void {
+    if (key !== this.depth.shore.key) {
+      const shore = createShore(key, outlines, this.projection);
+      this.depth.shore = shore;
+      this.hardness.shore = shore;
+    }
+  }
+
+  /** Rebuilds the tiles whose scans, offsets or shore changed. */
   *update(
     scans: ReducedScan[],
     levels: ScanLevels,

@@ -97,6 +97,10 @@ export class DepthMapService {
     void this.removeDeletedScans();
   }
 
+  handleAreasChange(): void {
+    this.listActiveMaps().forEach(waterMap => void waterMap.reloadScans());
+  }
+
   handleSettingsChange(): void {
     this.listActiveMaps().forEach(waterMap => void waterMap.requestUpdate());
   }

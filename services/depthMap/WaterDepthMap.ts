@@ -5,17 +5,19 @@ import {createStore} from 'zustand/vanilla';
 import type {FileAdapter} from '../../adapters/storage';
 import type {DepthGrid, DepthMap, MapDepth} from '../../models/depthMap';
 import {logEvent} from '../../models/log';
+import {type AreaOutline, isLandKind} from '../../models/mapArea';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import {findTodayLevelM, type ScanLevels} from '../../models/waterLevel';
 import {Task} from '../common/Task';
 import type {SettingsService} from '../core/SettingsService';
+import type {MapAreaTable} from '../database/MapAreaTable';
 import type {ScanTable} from '../database/ScanTable';
 import type {ScanLibrary} from '../scans/ScanLibrary';
 import type {SoundingsEvent} from '../sonar/Recording';
 import {CacheFiles} from './cache/CacheFiles';
 import {TileCache} from './cache/TileCache';
-import {CachedMapBuilder, getScansKey} from './CachedMapBuilder';
+import {CachedMapBuilder, getScansKey, getShoreKey} from './CachedMapBuilder';
 import type {DrawOptions} from './DepthMapBuilder';
 import {findScansOrigin} from './findScansOrigin';
 import {PreviewTimer} from './PreviewTimer';
@@ -49,13 +51,14 @@ export const INITIAL_STATE: DepthMapState = {
 export interface DepthMapDependencies {
   files: FileAdapter;
   scans: Pick<ScanTable, 'list'>;
+  mapAreas: Pick<MapAreaTable, 'list'>;
   scanLibrary: Pick<ScanLibrary, 'open'>;
   settings: Pick<SettingsService, 'store'>;
   /** The position around which a map should appear first. */
   getFocus(): Position | null;
 }
 
-/** Keeps one water's map in step with its scans and the settings, one update at a time. */
+/** Keeps one water's map in step with its scans, its shore and the settings, one update at a time. */
 export class WaterDepthMap {
   readonly store = createStore<DepthMapState>(() => INITIAL_STATE);
 
@@ -65,6 +68,8 @@ export class WaterDepthMap {
   /** Oldest first. */
   private scans: Scan[] = [];
   private scansKey = '';
+  private shoreOutlines: AreaOutline[] = [];
+  private shoreKey = '';
   private areScansStale = true;
   private liveEvents: SoundingsEvent[] = [];
   private isUpdateRequested = false;
@@ -119,7 +124,7 @@ export class WaterDepthMap {
     );
   }
 
-  /** Compares the map with the stored scans. Resolves when it is up to date or has failed. */
+  /** Compares the map with the stored scans and areas. Resolves when it is up to date or has failed. */
   reloadScans(): Promise<void> {
     this.areScansStale = true;
     if (this.store.getState().status === 'failed') {
@@ -176,9 +181,12 @@ export class WaterDepthMap {
     const mustRead = this.areScansStale;
     if (mustRead) {
       this.areScansStale = false;
-      const {scans} = this.dependencies;
+      const {scans, mapAreas} = this.dependencies;
       this.scans = (await scans.list({waterId: this.waterId})).reverse();
       this.scansKey = getScansKey(this.scans);
+      const areas = await mapAreas.list({waterId: this.waterId});
+      this.shoreOutlines = areas.filter(area => isLandKind(area.kind));
+      this.shoreKey = getShoreKey(this.shoreOutlines);
     }
     if (this.scans.length === 0) {
       this.source = null;
@@ -226,11 +234,13 @@ export class WaterDepthMap {
     source: CachedMapBuilder,
     mustRead: boolean,
   ): Promise<void> {
-    const {scans, scansKey} = this;
+    const {scans, scansKey, shoreKey} = this;
+    source.builder.setShore(shoreKey, this.shoreOutlines);
     const {includeHardness: includesHardness} = this.getDrawOptions();
     const isRecording = scans.some(scan => scan.endedAt === null);
     const isStale =
       source.state.scansKey !== scansKey ||
+      source.state.shoreKey !== shoreKey ||
       (includesHardness && !source.state.includesHardness);
     if (isStale) {
       this.store.setState({status: 'building', progress: 0});

@@ -25,6 +25,7 @@ export function createDepthMapServices({
   const depthMaps = new DepthMapService({
     files: adapters.files,
     scans: records.scans,
+    mapAreas: records.mapAreas,
     scanLibrary,
     settings,
     getFocus: () => devicePosition,
@@ -44,6 +45,8 @@ export function createDepthMapServices({
       if (tableName === 'scans') {
         depthMaps.handleScansChange();
         locator.handleScansChange();
+      } else if (tableName === 'mapAreas') {
+        depthMaps.handleAreasChange();
       }
     }),
   );

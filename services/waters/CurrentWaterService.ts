@@ -13,6 +13,8 @@ import {createWater} from './createWater';
 const STORAGE_KEY = 'currentWaterId';
 /** The current water is found again when the boat has moved this far. */
 const REEVALUATION_DISTANCE_M = 300;
+/** Two shorelines can lie much closer than that, so they are checked after this distance. */
+const SHORELINE_CHECK_DISTANCE_M = 20;
 /** A water that the user picked holds for one visit. */
 const PICK_DURATION_MS = 12 * 3_600_000;
 
@@ -31,6 +33,8 @@ export class CurrentWaterService {
   private evaluatedPosition: Position | null = null;
   /** By the wall clock, which runs on while the phone sleeps. Null unless the user picked the current water. */
   private pickedAtMs: number | null = null;
+  private shorelineCheck: {position: Position; waterIdsKey: string} | null =
+    null;
   private locator: WaterLocator | null = null;
 
   constructor(
@@ -90,24 +94,29 @@ export class CurrentWaterService {
   }
 
   /**
-   * In this order: a picked water in range, the water whose depth map covers `position`,
-   * a picked water anywhere, the current water in range, and the nearest one in range.
+   * In this order: a picked water in range, the water whose shoreline or else depth map
+   * holds `position`, a picked water anywhere, the current water in range, and the nearest one in range.
    */
   async findWaterId(position: Position | null): Promise<string | null> {
     const {waterId} = this.store.getState();
     if (position === null) {
       return waterId;
     }
-    const {waters} = this.records;
+    const {mapAreas, waters} = this.records;
+    const enclosingIds = await mapAreas.findEnclosingWaterIds(position);
     const nearbyIds = await waters.findNearbyIds(position);
     const isInRange =
       waterId !== null &&
-      (nearbyIds.includes(waterId) || !(await waters.hasLocation(waterId)));
+      ([...enclosingIds, ...nearbyIds].includes(waterId) ||
+        !(await waters.hasLocation(waterId)));
     const isPicked =
       this.pickedAtMs !== null &&
       Date.now() - this.pickedAtMs < PICK_DURATION_MS;
     if (isPicked && isInRange) {
       return waterId;
+    }
+    if (enclosingIds.length > 0) {
+      return enclosingIds.find(id => id === waterId) ?? enclosingIds[0];
     }
     const defaultId = isPicked || isInRange ? waterId : (nearbyIds[0] ?? null);
     return (await this.findMappedWaterId(position, defaultId)) ?? defaultId;
@@ -115,14 +124,15 @@ export class CurrentWaterService {
 
   /** Follows the position of the boat or sonar. Never rejects. */
   async reportPosition(position: Position): Promise<void> {
-    if (
-      this.evaluatedPosition &&
-      getDistanceM(this.evaluatedPosition, position) < REEVALUATION_DISTANCE_M
-    ) {
-      return;
-    }
-    this.evaluatedPosition = position;
     try {
+      const isNearEvaluated =
+        this.evaluatedPosition !== null &&
+        getDistanceM(this.evaluatedPosition, position) <
+          REEVALUATION_DISTANCE_M;
+      if (isNearEvaluated && !(await this.hasEnteredShoreline(position))) {
+        return;
+      }
+      this.evaluatedPosition = position;
       const previousId = this.store.getState().waterId;
       const waterId = await this.findWaterId(position);
       // Asking the maps takes time, in which the boat or the user may have moved on.
@@ -152,6 +162,21 @@ export class CurrentWaterService {
     } catch (error) {
       logWarning(`Failed to check that water ${waterId} exists`, error);
     }
+  }
+
+  private async hasEnteredShoreline(position: Position): Promise<boolean> {
+    const previous = this.shorelineCheck;
+    if (
+      previous &&
+      getDistanceM(previous.position, position) < SHORELINE_CHECK_DISTANCE_M
+    ) {
+      return false;
+    }
+    const waterIds =
+      await this.records.mapAreas.findEnclosingWaterIds(position);
+    const waterIdsKey = waterIds.join();
+    this.shorelineCheck = {position, waterIdsKey};
+    return waterIds.length > 0 && waterIdsKey !== previous?.waterIdsKey;
   }
 
   /** The map of `defaultId` is opened only to settle a tie, which it wins. */

@@ -17,6 +17,8 @@ export interface MapMarker {
   /** Shown under the marker where there is room. */
   caption?: string;
   onPress?(): void;
+  /** Makes the marker draggable, and is called once, where the finger lifts. */
+  onDrag?(position: Position): void;
 }
 
 const STACKING_ORDER = Object.keys(MARKER_SHAPES);

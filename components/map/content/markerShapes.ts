@@ -80,6 +80,11 @@ export const MARKER_SHAPES = {
   },
   spot: createPinShape(9, 'spot'),
   cluster: createDiscShape(14, 'spot'),
+  midpoint: {
+    ...createDiscShape(6, 'outline'),
+    glyph: {path: 'M-1 -5H1V-1H5V1H1V5H-1V1H-5V-1H-1Z', color: 'route'},
+  },
+  corner: createDiscShape(7, 'route'),
   waypoint: createDiscShape(11, 'route'),
   selectedWaypoint: createDiscShape(15, 'selection'),
   selectedSpot: createPinShape(12, 'selection'),

@@ -15,7 +15,7 @@ const MAX_TRAIL_POINT_COUNT = 600;
 const RING_VERTEX_COUNT = 96;
 const CASING_WIDTH_DP = 2;
 
-function createLine(
+export function createLine(
   id: string,
   points: readonly Position[],
   style: Pick<MapLine, 'color' | 'widthDp'> & {dashDp?: number},
@@ -25,7 +25,7 @@ function createLine(
 }
 
 /** A line on a wider one in the outline colour, which shows on any band. */
-function createCasedLine(
+export function createCasedLine(
   id: string,
   points: readonly Position[],
   style: Parameters<typeof createLine>[2],

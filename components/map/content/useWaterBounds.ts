@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import type {DepthMap} from '../../../models/depthMap';
 import {getBounds, getDistanceM} from '../../../models/geometry';
+import type {AreaOutline} from '../../../models/mapArea';
 import {toPosition, type Bounds, type Position} from '../../../models/position';
 import type {Spot} from '../../../models/spot';
 import {WATER_RADIUS_M, type Water} from '../../../models/water';
@@ -10,14 +11,16 @@ import {getCorners} from './getCorners';
 interface WaterContent {
   water: Water | null;
   map: DepthMap | null;
+  areas: readonly AreaOutline[];
   spots: readonly Spot[];
   homePosition?: Position | null;
 }
 
-/** Encloses a water's depth map and spots, or else its own position, and Home when that is on this water. */
+/** Encloses a water's depth map, areas and spots, or else its own position, and Home when that is on this water. */
 export function useWaterBounds({
   water,
   map,
+  areas,
   spots,
   homePosition,
 }: WaterContent): Bounds | null {
@@ -26,6 +29,7 @@ export function useWaterBounds({
     const waterPosition = water && toPosition(water);
     const positions = [
       ...getCorners(mapBounds),
+      ...getCorners(getBounds(areas.flatMap(area => area.corners))),
       ...spots.filter(spot => spot.waterId === (water?.id ?? null)),
     ];
     if (positions.length === 0 && waterPosition) {
@@ -42,5 +46,5 @@ export function useWaterBounds({
     }
     const isHomeOnWater = positions.length === 0 || positions.some(isNearHome);
     return getBounds(isHomeOnWater ? [homePosition, ...positions] : positions);
-  }, [water, mapBounds, spots, homePosition]);
+  }, [water, mapBounds, areas, spots, homePosition]);
 }

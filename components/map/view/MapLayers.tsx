@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 
 import type {CameraRequest, ShapeLayers} from '../../../adapters/map';
 import {NO_SHAPES} from '../../../adapters/mapContent';
+import type {AreaOutline} from '../../../models/mapArea';
 import {
   getFreeArea,
   type MapCamera,
@@ -11,10 +12,12 @@ import {
 } from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
 import {useServices} from '../../generic/hooks/useServices';
+import {createAreaLayers} from '../content/areaShapes';
 import {toPin, type MapMarker} from '../content/mapMarker';
 import type {DepthOverlay} from '../content/useDepthOverlay';
 import type {BoatContent} from '../content/useLiveContent';
 import {useMapColors} from '../useMapColors';
+import {DragHandles} from './DragHandles';
 import {findPressedMarker} from './findPressedMarker';
 import {LabelOverlay} from './LabelOverlay';
 import {
@@ -36,12 +39,13 @@ const PRELOAD_MARGIN_DP = 100;
 export interface MapScene extends SpotOptions, HomeOptions {
   viewport: MapViewport;
   overlay: DepthOverlay | null;
+  areas: readonly AreaOutline[];
   markers?: MapMarker[];
   baitMarkers?: MapMarker[];
   /** The phone or a playback cursor; its moves do not lay out the labels again. */
   movingMarker?: MapMarker | null;
   boat?: BoatContent | null;
-  /** The depth map, the range rings and the trail follow from the other fields. */
+  /** The depth map, the areas, the range rings and the trail follow from the other fields. */
   shapeLayers: ShapeLayers;
   legend?: ReactNode;
   /** Keeps the scale bar and the legend clear of panels; null hides them. */
@@ -73,6 +77,12 @@ export function MapLayers({
   const camera = useSharedValue(settledCamera);
   const status = useStore(onlineMap.store, state => state.status);
   useEffect(() => onlineMap.acquire(), [onlineMap]);
+
+  const isOnline = status === 'ready';
+  const areaLayers = useMemo(
+    () => createAreaLayers(scene.areas, colors, isOnline),
+    [scene.areas, colors, isOnline],
+  );
 
   const loadedSize = useMemo(
     () => ({
@@ -122,6 +132,7 @@ export function MapLayers({
     content: {
       shapeLayers: {
         ...scene.shapeLayers,
+        ...areaLayers,
         rangeRings: home.rings,
         trail: boat?.trail,
       },
@@ -152,7 +163,7 @@ export function MapLayers({
 
   return (
     <>
-      {status === 'ready' && adapters.onlineMap ? (
+      {isOnline && adapters.onlineMap ? (
         <OnlineSurface
           {...surfaceProps}
           adapter={adapters.onlineMap}
@@ -172,6 +183,7 @@ export function MapLayers({
         movingMarkers={[movingMarker, boat?.marker].filter(marker => !!marker)}
         layout={labelLayout}
       />
+      <DragHandles camera={camera} markers={markers} />
       {size.height >= MIN_HEIGHT_FOR_FOOTER_DP &&
         scene.footerInsets !== null && (
           <MapFooter insets={scene.footerInsets}>

@@ -112,6 +112,7 @@ export function MapScreen(): ReactElement {
     <MapView
       viewport={viewport}
       overlay={overlay}
+      areas={content.areas}
       spots={content.spots}
       selectedSpotId={panelContent.spot?.id}
       markers={panelContent.markers}

@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {getBounds} from '../../../models/geometry';
+import type {MapArea} from '../../../models/mapArea';
 import type {Bounds} from '../../../models/position';
 import type {Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
@@ -20,6 +21,7 @@ import {
 import {useScanTrack, type ScanTrack} from '../../map/content/useScanTrack';
 import {useWaterBounds} from '../../map/content/useWaterBounds';
 import {useDepthMap, type DepthMapView} from '../../queries/useDepthMap';
+import {useActiveAreas} from '../../queries/useMapAreas';
 import {useRecord} from '../../queries/useRecord';
 import {useSpots} from '../../queries/useSpots';
 import {usePhoneMarker} from './usePhoneMarker';
@@ -35,6 +37,7 @@ export interface MapScreenContent extends LiveContent {
   water: Water | null;
   depthMap: DepthMapView;
   overlay: DepthOverlay | null;
+  areas: readonly MapArea[];
   spots: readonly Spot[];
   scan: Scan | null;
   track: ScanTrack | null;
@@ -59,6 +62,7 @@ export function useMapContent(): MapScreenContent {
   const water = useRecord('waters', waterId);
   const depthMap = useDepthMap(waterId);
   const overlay = useDepthOverlay(depthMap.map, selection.highlight);
+  const areas = useActiveAreas(waterId);
   const {spots, isPending, isError, refetch} = useSpots();
   const scan = useRecord('scans', selection.scanId);
   const live = useLiveContent();
@@ -67,6 +71,7 @@ export function useMapContent(): MapScreenContent {
   const waterBounds = useWaterBounds({
     water,
     map: depthMap.map,
+    areas,
     spots,
     homePosition: live.homePosition,
   });
@@ -81,6 +86,7 @@ export function useMapContent(): MapScreenContent {
     water,
     depthMap,
     overlay,
+    areas,
     spots,
     scan,
     track: useScanTrack(scan, overlay),

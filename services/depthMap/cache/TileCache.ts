@@ -22,6 +22,8 @@ export interface TileEntry {
 export interface MapState {
   /** Identifies the scans and their offsets; null for a map that is incomplete. */
   scansKey: string | null;
+  /** Identifies the shorelines and islands. */
+  shoreKey: string;
   includesHardness: boolean;
   levels: ScanLevels;
 }

@@ -1,6 +1,7 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import type {ScanCells} from '../reduction/ScanCells';
+import {clipToShore, shoalToShore} from './applyShore';
 import {areFieldsEqual, findChangedNodes} from './compareFields';
 import {
   createField,
@@ -23,6 +24,7 @@ import {
   type Vertex,
 } from './mergeCells';
 import {rasterize} from './rasterize';
+import {NO_SHORE, type Shore} from './Shore';
 import {PADDING_NODE_COUNT, smoothField} from './smoothField';
 import {
   createSurfaceTile,
@@ -30,7 +32,7 @@ import {
   type SurfaceSample,
   type SurfaceTile,
 } from './SurfaceTile';
-import {type Mesh, triangulate} from './triangulate';
+import {triangulate} from './triangulate';
 
 const EMPTY_RASTER = createField(TILE_NODE_COUNT);
 /** A triangle that leaves a tile changes a node at most this far from its border. */
@@ -46,7 +48,7 @@ export interface SurfaceScan {
 /** Every stage of one tile, as the disk cache stores it. Immutable. */
 export interface TileState {
   address: TileAddress;
-  /** Identifies the scans and offsets that `vertices` were merged from. */
+  /** Identifies the shore, and the scans and offsets that `vertices` were merged from. */
   sourceKey: string;
   vertices: Vertex[];
   raster: Field;
@@ -72,6 +74,8 @@ function addTiles(tiles: TileSet, bounds: Rectangle, marginM: number): void {
 /** One quantity over a water: cells merged, triangulated, sampled on a grid and smoothed, tile by tile. */
 export class Surface {
   readonly tiles = new Map<string, TileState>();
+  /** The next update applies it. */
+  shore: Shore = NO_SHORE;
 
   constructor(readonly quantity: Quantity) {}
 
@@ -85,7 +89,7 @@ export class Surface {
     this.updateTile(address, {sourceKey: 'invalid'});
   }
 
-  /** Rebuilds the tiles whose scans or offsets changed. Yields its progress in [0, 1] after each step. */
+  /** Rebuilds the tiles whose scans, offsets or shore changed. Yields its progress in [0, 1] after each step. */
   *update(scans: SurfaceScan[]): Generator<number> {
     const changedInputs = [...this.listInputs(scans)].filter(
       ([key, {sourceKey}]) => this.tiles.get(key)?.sourceKey !== sourceKey,
@@ -136,16 +140,24 @@ export class Surface {
   /** The grid rounds off small features, so this reads the triangulation itself. NaN far from it. */
   getExactValue({x, y}: Point): number {
     const point = {minX: x, minY: y, maxX: x, maxY: y};
-    const mesh = this.triangulateArea(expandRectangle(point, VALUE_BUFFER_M));
+    const area = expandRectangle(point, VALUE_BUFFER_M);
+    const vertices = this.listVertices(area);
+    const field = rasterize(
+      triangulate(vertices, expandRectangle(area, VALUE_BUFFER_M)),
+      point,
+    );
+    if (this.quantity === 'depth') {
+      shoalToShore(field, point, this.shore, vertices);
+    }
     // The first node of a raster is at the corner of its rectangle.
-    return rasterize(mesh, point).values[0];
+    return field.values[0];
   }
 
   /** Includes the tiles that no scan covers any more. */
   private listInputs(scans: SurfaceScan[]): Map<string, TileInput> {
     const inputs = new Map<string, TileInput>();
     this.tiles.forEach(({address}, key) =>
-      inputs.set(key, {address, sourceKey: '', sources: []}),
+      inputs.set(key, {address, sourceKey: this.shore.key, sources: []}),
     );
     for (const {key: scanKey, cells, depthOffsetM} of scans) {
       const scanSourceKey = `${scanKey}@${depthOffsetM}#`;
@@ -153,7 +165,7 @@ export class Surface {
         if (hasHardness || this.quantity === 'depth') {
           const input = inputs.get(key) ?? {
             address,
-            sourceKey: '',
+            sourceKey: this.shore.key,
             sources: [],
           };
           input.sourceKey += `${scanSourceKey}${revision};`;
@@ -169,7 +181,7 @@ export class Surface {
     const key = getTileKey(address);
     const tile = this.tiles.get(key) ?? {
       address,
-      sourceKey: '',
+      sourceKey: this.shore.key,
       vertices: [],
       raster: EMPTY_RASTER,
       smoothed: null,
@@ -180,7 +192,7 @@ export class Surface {
   private removeEmptyTiles(): void {
     this.tiles.forEach(({sourceKey, raster, smoothed}, key) => {
       if (
-        sourceKey === '' &&
+        sourceKey === this.shore.key &&
         !smoothed &&
         (raster === EMPTY_RASTER || raster.values.every(Number.isNaN))
       ) {
@@ -189,11 +201,8 @@ export class Surface {
     });
   }
 
-  private triangulateArea(rectangle: Rectangle): Mesh {
-    return triangulate(
-      listVerticesAround(rectangle, key => this.tiles.get(key)?.vertices),
-      expandRectangle(rectangle, VALUE_BUFFER_M),
-    );
+  private listVertices(rectangle: Rectangle): Vertex[] {
+    return listVerticesAround(rectangle, key => this.tiles.get(key)?.vertices);
   }
 
   /** Returns the bounds of the nodes that changed, and adds the tiles that depend on them to `staleTiles`. */
@@ -203,9 +212,21 @@ export class Surface {
     progress: number,
   ): Generator<number, Rectangle> {
     const rectangle = getTileRectangle(address);
-    const mesh = this.triangulateArea(rectangle);
+    const vertices = this.listVertices(rectangle);
+    const mesh = triangulate(
+      vertices,
+      expandRectangle(rectangle, VALUE_BUFFER_M),
+    );
     yield progress;
     const raster = rasterize(mesh, rectangle);
+    if (this.shore.rings.length > 0) {
+      yield progress;
+      if (this.quantity === 'depth') {
+        shoalToShore(raster, rectangle, this.shore, vertices);
+        yield progress;
+      }
+      clipToShore(raster, rectangle, this.shore);
+    }
     const before = this.tiles.get(getTileKey(address))?.raster ?? EMPTY_RASTER;
     const changes = findChangedNodes(before, raster, rectangle);
     if (changes.minX <= changes.maxX) {

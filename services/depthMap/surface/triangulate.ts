@@ -43,6 +43,17 @@ export interface Mesh {
   land: Land[];
 }
 
+export function createMesh(): Mesh {
+  return {
+    measuredTriangles: [],
+    interpolatedTriangles: [],
+    measuredEdges: [],
+    interpolatedEdges: [],
+    gapVertices: [],
+    land: [],
+  };
+}
+
 /** Far corners that make every vertex an interior one, even on a straight track. */
 function createFrame(area: Rectangle): Vertex[] {
   const {minX, minY, maxX, maxY} = expandRectangle(area, 4 * MAX_GAP_M);
@@ -73,7 +84,7 @@ function getOutcodes(vertices: Vertex[], area: Rectangle): Uint8Array {
   return outcodes;
 }
 
-function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
+export function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
   const bx = b.x - a.x;
   const by = b.y - a.y;
   const cx = c.x - a.x;
@@ -86,7 +97,10 @@ function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
   return {x: a.x + x, y: a.y + y, radiusM: Math.sqrt(x * x + y * y)};
 }
 
-function createTriangulation(points: Vertex[], area: Rectangle): Triangulation {
+export function createTriangulation(
+  points: Vertex[],
+  area: Rectangle,
+): Triangulation {
   const vertices = points.concat(createFrame(area));
   const coordinates = new Int32Array(2 * vertices.length);
   for (let index = 0; index < vertices.length; index++) {
@@ -154,14 +168,7 @@ export function triangulate(points: Vertex[], area: Rectangle): Mesh {
   const {vertices, triangles} = triangulation;
   const outcodes = getOutcodes(vertices, area);
   const banks: BankCache = new Array(vertices.length);
-  const mesh: Mesh = {
-    measuredTriangles: [],
-    interpolatedTriangles: [],
-    measuredEdges: [],
-    interpolatedEdges: [],
-    gapVertices: [],
-    land: [],
-  };
+  const mesh = createMesh();
   const kinds = new Uint8Array(triangles.length / 3).fill(OUTSIDE_AREA);
   const unpaintedEdges: number[] = [];
   for (let edge = 0; edge < triangles.length; edge += 3) {

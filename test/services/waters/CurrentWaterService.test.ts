@@ -1,6 +1,11 @@
 import {connectSimulatedDevice} from '../../../dev/connectSimulatedDevice';
 import {createFrames} from '../../support/createFrames';
-import {createSpot, getLakePosition} from '../../support/createRecord';
+import {
+  createMapArea,
+  createSpot,
+  getLakeRectangle,
+  getLakePosition,
+} from '../../support/createRecord';
 import {createScan} from '../../support/createScan';
 import {createTestServices} from '../../support/createTestServices';
 import {installFakeTimers} from '../../support/fakeTimers';
@@ -56,6 +61,41 @@ test('the chosen water wins over a nearer neighbour', async () => {
   expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(
     expected.id,
   );
+});
+
+describe('a water whose shoreline contains the position', () => {
+  let water;
+
+  beforeEach(async () => {
+    water = await records.waters.create('Reservoir', getLakePosition(3000, 0));
+    await createMapArea(records, water.id, {
+      corners: getLakeRectangle(-50, -50, 50, 50),
+    });
+  });
+
+  test('wins over the current water in range', async () => {
+    await currentWater.create('Pond', getLakePosition(100, 0));
+    expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(
+      water.id,
+    );
+  });
+
+  test('wins over a water that was picked far away', async () => {
+    await currentWater.select(
+      (await records.waters.create('Far', getLakePosition(9000, 0))).id,
+    );
+    expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(
+      water.id,
+    );
+  });
+
+  test('becomes current when the boat is carried over from the next pond', async () => {
+    await records.waters.create('Pond', getLakePosition(100, 0));
+    await currentWater.reportPosition(getLakePosition(70, 0));
+    expect(getWaterId()).not.toBe(water.id);
+    await currentWater.reportPosition(getLakePosition(40, 0));
+    expect(getWaterId()).toBe(water.id);
+  });
 });
 
 describe('a picked water', () => {
