@@ -60,9 +60,9 @@ export const SHAPE_LAYER_NAMES = [
   'track',
   'rangeRings',
   'areaDraft',
-  'route',
+  'surveyArea',
   'trail',
-  'approach',
+  'route',
 ] as const;
 
 export type ShapeLayerName = (typeof SHAPE_LAYER_NAMES)[number];

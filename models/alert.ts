@@ -1,5 +1,6 @@
 import type {FailsafeCause} from './boatStatus';
 import type {DeviceKind} from './device';
+import type {Mission} from './mission';
 import type {SurveyPass} from './surveyCoverage';
 import type {TripOutcome} from './tripOutcome';
 
@@ -23,7 +24,10 @@ type AlertCause =
   /** The boat is under way without a position. */
   | {kind: 'noFix'}
   | {kind: 'tripEnd'; outcome: TripOutcome}
-  | {kind: 'surveyEnd'; passes: SurveyPass[]}
+  | ({kind: 'surveyEnd'; passes: SurveyPass[]} & Pick<
+      Mission,
+      'surveyArea' | 'deferredPassCount'
+    >)
   | {kind: 'homeUnconfirmed'; distanceM: number; hasLeftLaunch: boolean};
 
 export type Alert = AlertCause & {

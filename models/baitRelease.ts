@@ -102,8 +102,11 @@ function inferEvidence(
     return status.isReleaseRefused === false ? 'released' : 'unconfirmed';
   }
   const position = toPosition(status);
+  // The joystick can take a paused boat away from a waypoint at which it has released.
+  const mayHaveLeft =
+    status.autopilotState === 'paused' && release.evidence === 'unconfirmed';
   return waypointIndex === release.waypointIndex &&
-    (!position || isNear(release, position))
+    (!position || isNear(release, position) || mayHaveLeft)
     ? 'unconfirmed'
     : 'pending';
 }

@@ -136,6 +136,8 @@ export const deviceSchema = deviceInfoSchema.extend({
   packType: z.enum(PACK_TYPES).optional(),
   /** Of one pack; absent until the user enters it. */
   packCapacityMah: z.number().optional(),
+  /** Trips avoid shallower water. Absent until the user changes `DEFAULT_MIN_DEPTH_M`. */
+  minDepthM: z.number().optional(),
 });
 
 export type Device = z.infer<typeof deviceSchema>;
@@ -174,6 +176,7 @@ export function getPositionSources(device: DeviceInfo): PositionSource[] {
 }
 
 export const MAX_TRANSDUCER_OFFSET_M = 5;
+export const MAX_MIN_DEPTH_M = 3;
 
 /** What the user has said about a boat's equipment. */
 export type BoatSettings = Pick<
@@ -184,7 +187,11 @@ export type BoatSettings = Pick<
 /** The fields that the user edits; a reconnection keeps them. */
 export type DeviceSettings = Pick<
   Device,
-  'name' | 'positionSource' | 'transducerOffsetM' | keyof BoatSettings
+  | 'name'
+  | 'positionSource'
+  | 'transducerOffsetM'
+  | 'minDepthM'
+  | keyof BoatSettings
 >;
 
 function getDefaultSettings(info: DeviceInfo): DeviceSettings {

@@ -9,7 +9,7 @@ import {
 import {clamp} from './math';
 import {type MissionWaypoint, missionWaypointSchema} from './missionWaypoint';
 import {type OptionalPosition, type Position, toPosition} from './position';
-import {surveyPassSchema} from './surveyCoverage';
+import {surveyAreaSchema, surveyPassSchema} from './surveyCoverage';
 
 /** A mission needs more than this; Return is exempt. */
 export const MIN_MISSION_BATTERY_PCT = 20;
@@ -21,9 +21,6 @@ const MIN_CRUISE_SPEED_MPS = 0.3;
 const MISSION_KINDS = ['route', 'sendBoat', 'return', 'survey'] as const;
 export type MissionKind = (typeof MISSION_KINDS)[number];
 
-/** A Send boat mission is the boat's position, the spot, and then any return path. */
-export const SPOT_WAYPOINT_INDEX = 1;
-
 export const missionSchema = z.object({
   /** `unknown` is motion that the boat reports and that this app did not start. */
   kind: z.enum([...MISSION_KINDS, 'unknown']),
@@ -31,10 +28,15 @@ export const missionSchema = z.object({
   name: z.string().nullable(),
   /** As uploaded, starting at the boat's position; empty when the kind is `unknown`. */
   waypoints: z.array(missionWaypointSchema),
+  /** The last waypoint of the way out; those after it lead to Home. Absent when the whole mission is one way. */
+  turnIndex: z.number().optional(),
   /** Only for a boat with the `tripSpeed` capability; absent for the boat's own cruise speed. */
   speedMps: z.number().optional(),
   /** All passes of a survey, including those that an earlier mission recorded. */
   passes: z.array(surveyPassSchema).optional(),
+  /** How many of `passes` this mission leaves for a later one. */
+  deferredPassCount: z.number().optional(),
+  surveyArea: surveyAreaSchema.optional(),
 });
 
 export type Mission = z.infer<typeof missionSchema>;
@@ -46,11 +48,8 @@ export const UNKNOWN_MISSION: Mission = {
 };
 
 /** True for a mission that was planned to end at Home. */
-export function isReturning({kind, waypoints}: Mission): boolean {
-  return (
-    kind === 'return' ||
-    (kind === 'sendBoat' && waypoints.length > SPOT_WAYPOINT_INDEX + 1)
-  );
+export function isReturning({kind, turnIndex}: Mission): boolean {
+  return kind === 'return' || turnIndex !== undefined;
 }
 
 export type MissionBlocker =
@@ -70,13 +69,12 @@ export type MissionBlocker =
   | 'homeUnconfirmed'
   | 'atHome'
   | 'noSonar'
-  | 'invalidRoute'
-  | 'tooManyWaypoints'
-  | 'tooFar'
+  /** The boat clearly could not come back. */
+  | 'outOfRange'
   /** A failsafe or the joystick has taken the boat away from its leg. */
   | 'offPath'
-  /** The boat has left the start of a Return path that was planned earlier. */
-  | 'boatMoved';
+  /** The plan was refused, or is outdated. */
+  | 'noValidPlan';
 
 export class MissionError extends Error {
   constructor(readonly blocker: MissionBlocker) {
@@ -84,7 +82,9 @@ export class MissionError extends Error {
   }
 }
 
+/** Of the way out, and from `Mission.turnIndex` on, of the way back. */
 export interface MissionProgress {
+  isComingBack: boolean;
   /** Index into `Mission.waypoints` of the one being approached. */
   waypointIndex: number;
   remainingM: number;
@@ -119,7 +119,7 @@ export function isOffPath(
 
 /** Returns null when the waypoints are not known, or the boat is not following them, as under a failsafe. */
 export function computeProgress(
-  waypoints: readonly Position[],
+  {waypoints, turnIndex}: {waypoints: readonly Position[]; turnIndex?: number},
   boat: {
     position: Position;
     waypointIndex: number | null;
@@ -131,12 +131,17 @@ export function computeProgress(
   }
   // Waypoint 0 is where the boat started, so it is never the one being approached.
   const waypointIndex = clamp(boat.waypointIndex, 1, waypoints.length - 1);
+  const isComingBack = turnIndex !== undefined && waypointIndex > turnIndex;
+  const startIndex = isComingBack ? turnIndex : 0;
+  const endIndex =
+    turnIndex === undefined || isComingBack ? waypoints.length : turnIndex + 1;
   const remainingM =
     getDistanceM(boat.position, waypoints[waypointIndex]) +
-    getPathLengthM(waypoints.slice(waypointIndex));
-  const lengthM = getPathLengthM(waypoints);
+    getPathLengthM(waypoints.slice(waypointIndex, endIndex));
+  const lengthM = getPathLengthM(waypoints.slice(startIndex, endIndex));
   const speedMps = boat.speedMps ?? 0;
   return {
+    isComingBack,
     waypointIndex,
     remainingM,
     remainingMs:

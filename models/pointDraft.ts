@@ -14,6 +14,7 @@ export type PointDraftAction =
   /** Moves the selected point, or appends one when none is selected. */
   | {type: 'setPoint'; point: Waypoint}
   | {type: 'select'; index: number | null}
+  | {type: 'setHoppers'; index: number; hopperIndexes: number[]}
   | {type: 'remove'; index: number}
   | {type: 'reorder'; fromIndex: number; toIndex: number}
   | {type: 'undo'};
@@ -45,7 +46,10 @@ function setPoint(draft: PointDraft, point: Waypoint): PointDraft {
     return draft;
   }
   const points = [...draft.points];
-  points[draft.selectedIndex ?? points.length] = point;
+  const index = draft.selectedIndex ?? points.length;
+  // A moved waypoint keeps its release.
+  const {hopperIndexes} = points[index] ?? point;
+  points[index] = {...point, hopperIndexes};
   return replacePoints(draft, points);
 }
 
@@ -71,6 +75,12 @@ export function reducePointDraft(
       return setPoint(draft, action.point);
     case 'select':
       return {...draft, selectedIndex: action.index};
+    case 'setHoppers': {
+      const {index, hopperIndexes} = action;
+      const points = [...draft.points];
+      points[index] = {...points[index], hopperIndexes};
+      return replacePoints(draft, points, draft.selectedIndex);
+    }
     case 'remove':
       return replacePoints(
         draft,

@@ -9,14 +9,6 @@ export function getEdges(corners: Point[]): [Point, Point][] {
   ]);
 }
 
-export function isConvex(corners: Point[]): boolean {
-  const turns = getEdges(corners).map(([from, to], index) => {
-    const next = corners[(index + 2) % corners.length];
-    return getSignedArea([from.x, from.y, to.x, to.y, next.x, next.y]);
-  });
-  return turns.every(turn => turn >= 0) || turns.every(turn => turn <= 0);
-}
-
 /** Positive for a counterclockwise ring. */
 export function getSignedArea(ring: Coordinates): number {
   let sum = 0;

@@ -107,7 +107,7 @@ function beginMission(state: MissionState, mission: Mission): MissionState {
     ...clearMission(state),
     mission,
     phase: 'starting',
-    progress: computeProgress(waypoints, {
+    progress: computeProgress(mission, {
       position: waypoints[0],
       waypointIndex: 1,
       speedMps: null,
@@ -239,7 +239,7 @@ function followBoat(
   const position = toPosition(status);
   const waypointIndex = toMissionIndex(mission.waypoints, status.waypointIndex);
   const progress = position
-    ? computeProgress(mission.waypoints, {...status, position, waypointIndex})
+    ? computeProgress(mission, {...status, position, waypointIndex})
     : previous.progress && {...previous.progress, remainingMs: null};
   const state: MissionState = {
     ...previous,

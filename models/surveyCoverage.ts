@@ -4,6 +4,8 @@ import {z} from 'zod';
 import {createProjection, getDistanceM, type Point} from './geometry';
 import {type Position, positionSchema} from './position';
 
+export const SURVEY_SPACINGS_M = [3, 5, 10, 20] as const;
+
 /** A boat leaves its line by up to 2.5 m, and its fix adds to that. */
 const MAX_OFFSET_M = 5;
 /** Between closely spaced passes, a sounding this near to both counts for both. */
@@ -18,6 +20,23 @@ export const surveyPassSchema = z.object({
 });
 
 export type SurveyPass = z.infer<typeof surveyPassSchema>;
+
+export const surveyAreaSchema = z.object({
+  waterId: z.string().nullable(),
+  corners: z.array(positionSchema),
+  spacingM: z.number(),
+});
+
+export const surveySchema = surveyAreaSchema.extend({
+  passes: z.array(surveyPassSchema),
+});
+
+export type SurveyArea = z.infer<typeof surveyAreaSchema>;
+export type Survey = z.infer<typeof surveySchema>;
+
+export function countOpenPasses(passes: readonly SurveyPass[]): number {
+  return passes.filter(pass => !pass.isRecorded).length;
+}
 
 /** Collects where soundings lie along each pass. */
 export class SurveyCoverage {
@@ -41,7 +60,7 @@ export class SurveyCoverage {
 
   addSounding(position: Position): void {
     const {x, y} = this.project(position);
-    const matches = this.lines.map(({from, to, lengthM, distancesM}) => {
+    const projections = this.lines.map(({from, to, lengthM, distancesM}) => {
       const [unitX, unitY] = [
         (to.x - from.x) / lengthM,
         (to.y - from.y) / lengthM,
@@ -50,11 +69,15 @@ export class SurveyCoverage {
       const offsetM = Math.abs((x - from.x) * unitY - (y - from.y) * unitX);
       return {distancesM, lengthM, alongM, offsetM};
     });
+    // Passes on either side of an island share a line.
+    const matches = projections.filter(
+      ({alongM, lengthM}) => alongM >= 0 && alongM <= lengthM,
+    );
     const nearest = least(matches, ({offsetM}) => offsetM);
     for (const match of matches) {
-      const {alongM, distancesM, lengthM, offsetM} = match;
+      const {alongM, distancesM, offsetM} = match;
       const maxOffsetM = match === nearest ? MAX_OFFSET_M : SHARED_OFFSET_M;
-      if (offsetM <= maxOffsetM && alongM >= 0 && alongM <= lengthM) {
+      if (offsetM <= maxOffsetM) {
         distancesM.push(alongM);
       }
     }
@@ -72,30 +95,4 @@ export class SurveyCoverage {
       return {...pass, isRecorded: pass.isRecorded || isCovered};
     });
   }
-}
-
-/**
- * The waypoints that run the unrecorded passes, starting from the side of the survey nearer to `start`.
- * The boat passes a recorded one at its end, so that it stays inside a concave area.
- */
-export function planMissedPasses(
-  passes: readonly SurveyPass[],
-  start: Position,
-): Position[] {
-  const orderEnds = ({from, to}: SurveyPass, origin: Position): Position[] =>
-    sort([from, to], end => getDistanceM(origin, end));
-  const getDistanceToPassM = (pass: SurveyPass): number =>
-    getDistanceM(start, orderEnds(pass, start)[0]);
-  const ordered =
-    getDistanceToPassM(passes[0]) <=
-    getDistanceToPassM(passes[passes.length - 1])
-      ? passes
-      : [...passes].reverse();
-  const lastIndex = ordered.findLastIndex(pass => !pass.isRecorded);
-  const waypoints: Position[] = [];
-  for (const pass of ordered.slice(0, lastIndex + 1)) {
-    const [nearEnd, farEnd] = orderEnds(pass, waypoints.at(-1) ?? start);
-    waypoints.push(nearEnd, ...(pass.isRecorded ? [] : [farEnd]));
-  }
-  return waypoints;
 }

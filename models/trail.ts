@@ -15,12 +15,14 @@ const MAX_STEP_M = 8;
 /** Farther than a boat travels during a link gap of some minutes. */
 const MIN_JUMP_M = 500;
 
-export interface ReturnPlan {
+/** Why the angler must confirm a retraced trail: it may leave the water that the boat crossed, or the chart forbids it. */
+export type TrailWarning = 'gaps' | 'simplified' | 'obstructed';
+
+interface ReturnPath {
   /** From the boat to Home. */
   path: Position[];
   lengthM: number;
-  /** Why the path may leave the water that the boat crossed; the angler must then confirm it. */
-  warning: 'gaps' | 'simplified' | null;
+  warning: TrailWarning | null;
 }
 
 /** Where `position` meets the trail, drops everything that the boat travelled since. */
@@ -70,13 +72,25 @@ export function trimTrail(
   return isHomeOnTrail ? trail.slice(nearestIndex) : trail;
 }
 
+/** The runs of `trail` between the gaps in its fixes. */
+export function splitTrail(trail: readonly Position[]): Position[][] {
+  const runs: Position[][] = [];
+  trail.forEach((point, index) => {
+    if (index === 0 || getDistanceM(trail[index - 1], point) > MAX_STEP_M) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(point);
+  });
+  return runs;
+}
+
 /** Retraces `trail` with at most `maxWaypointCount` points, both ends included. */
 export function planReturnPath(options: {
   trail: Position[];
   boatPosition: Position;
   homePosition: Position;
   maxWaypointCount: number;
-}): ReturnPlan {
+}): ReturnPath {
   const {trail, boatPosition, homePosition, maxWaypointCount} = options;
   const fullPath = [
     homePosition,

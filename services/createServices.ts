@@ -32,6 +32,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     followDevicePosition(services);
     await services.workspace.removeTemporaryFiles();
     await services.scanLibrary.recover();
+    await services.surveys.restore();
     await restoreBoats(services);
     return services;
   } catch (error) {
@@ -44,11 +45,11 @@ export async function createServices(adapters: Adapters): Promise<Services> {
 function addFeatureServices(core: CoreServices): Services {
   const withDevices = {...core, ...createDeviceServices(core)};
   const withSonar = {...withDevices, ...createSonarServices(withDevices)};
+  const withMaps = {...withSonar, ...createDepthMapServices(withSonar)};
   const features = {
-    ...withSonar,
-    ...createBoatServices(withSonar),
+    ...withMaps,
+    ...createBoatServices(withMaps),
     ...createFirmwareServices(withSonar, () => operations.getActiveOperation()),
-    ...createDepthMapServices(withSonar),
     ...createMapServices(withSonar),
   };
   const operations: OperationServices = createOperationServices(features);

@@ -2,8 +2,9 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Alert} from '../../models/alert';
+import {countOpenPasses} from '../../models/surveyCoverage';
 import {getOutcomeText} from '../autopilot/missionText';
-import {useTripSheetStore} from '../autopilot/tripSheetStore';
+import {useTripStore} from '../autopilot/tripStore';
 import {useFormatter} from '../generic/hooks/useFormatter';
 import {useServices} from '../generic/hooks/useServices';
 import {useToast} from '../generic/overlays/useToast';
@@ -23,7 +24,7 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {alerts, home} = useServices();
-  const sheetStore = useTripSheetStore();
+  const tripStore = useTripStore();
   const showToast = useToast();
   return useCallback(
     alert => {
@@ -61,17 +62,29 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
         case 'tripEnd':
           return createContent(getOutcomeText(t, formatter, alert.outcome));
         case 'surveyEnd': {
-          const {passes} = alert;
-          const count = passes.filter(pass => !pass.isRecorded).length;
-          return count === 0
-            ? createContent(t('autopilot.outcomes.surveyed'))
-            : createContent(
-                t('alerts.missedPasses', {count, total: passes.length}),
-                {
-                  label: t('alerts.runMissedPasses'),
-                  onPress: () => sheetStore.setState({surveyPasses: passes}),
-                },
-              );
+          const {passes, surveyArea, deferredPassCount} = alert;
+          const counts = {count: countOpenPasses(passes), total: passes.length};
+          if (counts.count === 0) {
+            return createContent(t('autopilot.outcomes.surveyed'));
+          }
+          const [message, label] = deferredPassCount
+            ? [t('map.survey.passesLeft', counts), t('map.survey.continue')]
+            : [t('alerts.missedPasses', counts), t('alerts.runMissedPasses')];
+          if (!surveyArea) {
+            return createContent(message);
+          }
+          const onPress = (): void => {
+            alerts.acknowledge(alert);
+            tripStore.setState({
+              pendingRequest: {
+                ...surveyArea,
+                kind: 'survey',
+                passes,
+                speedMps: null,
+              },
+            });
+          };
+          return createContent(message, {label, onPress});
         }
         case 'homeUnconfirmed':
           return {
@@ -100,6 +113,6 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
         }
       }
     },
-    [alerts, formatter, home, sheetStore, showToast, t],
+    [alerts, formatter, home, tripStore, showToast, t],
   );
 }

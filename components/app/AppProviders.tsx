@@ -14,7 +14,7 @@ import {useStore} from 'zustand';
 import type {Services} from '../../services/createServices';
 import {PAPER_THEMES} from '../../stylesheets';
 import {Formatter} from '../../translation/formatter';
-import {TripSheetProvider} from '../autopilot/tripSheetStore';
+import {TripProvider} from '../autopilot/tripStore';
 import {FormatterContext} from '../generic/hooks/useFormatter';
 import {ServicesContext} from '../generic/hooks/useServices';
 import {OverlayProvider} from '../generic/overlays/overlayStore';
@@ -68,9 +68,9 @@ export function AppProviders({
                   chosenTheme === 'system' ? systemTheme : chosenTheme
                 ]
               }>
-              <TripSheetProvider>
+              <TripProvider>
                 <SpotDraftProvider>{children}</SpotDraftProvider>
-              </TripSheetProvider>
+              </TripProvider>
             </PaperProvider>
           </OverlayProvider>
         </FormatterContext>

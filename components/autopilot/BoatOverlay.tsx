@@ -1,18 +1,22 @@
-import type {ReactElement} from 'react';
+import {useEffect} from 'react';
 
-import {MissedPassesSheet} from './MissedPassesSheet';
-import {ReturnSheet} from './ReturnSheet';
-import {SendBoatSheet} from './SendBoatSheet';
+import {useOpenTab} from '../generic/hooks/useOpenTab';
+import {useTripStore} from './tripStore';
 import {useBoatAnnouncements} from './useBoatAnnouncements';
 
-/** Mounted once, so the sheets stay open when rotation remounts the button that opened them. */
-export function BoatOverlay(): ReactElement {
+/** Opens the Map for a trip's preview, which the dock can request from outside the navigator. */
+export function BoatOverlay(): null {
+  const tripStore = useTripStore();
+  const openTab = useOpenTab();
   useBoatAnnouncements();
-  return (
-    <>
-      <MissedPassesSheet />
-      <SendBoatSheet />
-      <ReturnSheet />
-    </>
+  useEffect(
+    () =>
+      tripStore.subscribe(({pendingRequest}) => {
+        if (pendingRequest) {
+          openTab('MapTab');
+        }
+      }),
+    [openTab, tripStore],
   );
+  return null;
 }

@@ -1,27 +1,22 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {isRouteValid, type Route} from '../../models/route';
-import {useServices} from '../generic/hooks/useServices';
+import type {Route} from '../../models/route';
+import {useOpenTab} from '../generic/hooks/useOpenTab';
 import {MissionButton} from './MissionButton';
-import {useBoatCommand} from './useBoatCommand';
 
-interface GoButtonProps {
-  route: Pick<Route, 'name' | 'waypoints'>;
-  onStarted?(): void;
-}
-
-export function GoButton({route, onStarted}: GoButtonProps): ReactElement {
+/** Opens a route on the Map, which plans it and offers Go. */
+export function GoButton({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
-  const {missions} = useServices();
-  const runCommand = useBoatCommand();
+  const openTab = useOpenTab();
   return (
     <MissionButton
       kind="route"
-      icon="play"
-      label={t('autopilot.go')}
-      ownBlocker={isRouteValid(route) ? null : 'invalidRoute'}
-      onPress={() => runCommand(() => missions.runRoute(route).then(onStarted))}
+      icon="map-marker-path"
+      label={t('autopilot.preview.open')}
+      onPress={() =>
+        openTab('MapTab', {screen: 'MapOverview', params: {routeId: route.id}})
+      }
     />
   );
 }

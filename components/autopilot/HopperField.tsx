@@ -1,58 +1,60 @@
 import {range} from 'd3-array';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../stylesheets';
-import {AppText} from '../generic/display/AppText';
 import {SegmentedControl} from '../generic/forms/SegmentedControl';
 import {SwitchRow} from '../generic/forms/SwitchRow';
 import {getHopperName} from './getHopperName';
 
 interface HopperFieldProps {
   hopperCount: number;
-  /** Null releases no bait. */
-  hopperIndex: number | null;
-  onChange(hopperIndex: number | null): void;
+  hopperIndexes: readonly number[];
+  onChange(hopperIndexes: number[]): void;
 }
 
-/** Which hopper opens on arrival. */
+/** Which hoppers open on arrival: none, one or all. */
 export function HopperField({
   hopperCount,
-  hopperIndex,
+  hopperIndexes,
   onChange,
-}: HopperFieldProps): ReactElement {
+}: HopperFieldProps): ReactElement | null {
   const {t} = useTranslation();
   const label = t('autopilot.sendBoat.bait');
+  if (hopperCount === 0) {
+    return null;
+  }
   if (hopperCount === 1) {
     return (
       <SwitchRow
         title={label}
-        value={hopperIndex !== null}
-        onChange={isOn => onChange(isOn ? 0 : null)}
+        value={hopperIndexes.length > 0}
+        onChange={isOn => onChange(isOn ? [0] : [])}
       />
     );
   }
-  const hopperOptions = range(hopperCount).map(index => ({
-    value: index,
-    label: t(`autopilot.hoppers.${getHopperName(index, hopperCount)}`, {
-      number: index + 1,
-    }),
-  }));
+  const allIndexes = range(hopperCount);
+  const options = [
+    {value: [], label: t('autopilot.hoppers.none')},
+    ...allIndexes.map(index => ({
+      value: [index],
+      label: t(`autopilot.hoppers.${getHopperName(index, hopperCount)}`, {
+        number: index + 1,
+      }),
+    })),
+    {
+      value: allIndexes,
+      label: t(`autopilot.hoppers.${hopperCount === 2 ? 'both' : 'all'}`),
+    },
+  ];
+  const selected = options.find(
+    ({value}) => value.join() === hopperIndexes.join(),
+  );
   return (
-    <View style={styles.field}>
-      <AppText variant="strong">{label}</AppText>
-      <SegmentedControl
-        accessibilityLabel={label}
-        options={[
-          {value: null, label: t('autopilot.sendBoat.noRelease')},
-          ...hopperOptions,
-        ]}
-        value={hopperIndex}
-        onChange={onChange}
-      />
-    </View>
+    <SegmentedControl
+      accessibilityLabel={label}
+      options={options}
+      value={selected?.value ?? []}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({field: {gap: SPACING.sm}});

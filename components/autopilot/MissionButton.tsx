@@ -9,7 +9,7 @@ import {Button, type ButtonProps} from '../generic/buttons/Button';
 import {LockBadge} from '../generic/buttons/LockBadge';
 import {AppText} from '../generic/display/AppText';
 import {useBoat} from './useBoat';
-import {useMissionBlocker} from './useMissionBlocker';
+import {useMissionValue} from './useMissionValue';
 
 interface MissionButtonProps extends Omit<ButtonProps, 'style'> {
   kind: MissionKind;
@@ -27,7 +27,7 @@ export function MissionButton({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const deviceId = useBoat(boat => boat?.device.id);
-  const boatBlocker = useMissionBlocker(kind);
+  const boatBlocker = useMissionValue(missions => missions.getBlocker(kind));
   const blocker = ownBlocker ?? boatBlocker;
   if (blocker === 'locked' && deviceId) {
     return (

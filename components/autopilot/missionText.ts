@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-import {type MissionProgress, SPOT_WAYPOINT_INDEX} from '../../models/mission';
+import type {MissionProgress} from '../../models/mission';
 import type {OpenMissionState} from '../../models/missionState';
 import type {TripOutcome} from '../../models/tripOutcome';
 import type {Formatter} from '../../translation/formatter';
@@ -19,13 +19,13 @@ export function getMissionTitle(
   if (!progress) {
     return t('autopilot.titles.unknown');
   }
-  if (kind === 'sendBoat' && progress.waypointIndex > SPOT_WAYPOINT_INDEX) {
+  if (progress.isComingBack) {
     return t('autopilot.titles.comingBack');
   }
   if (kind === 'route' || kind === 'sendBoat') {
     return name
       ? t(`autopilot.titles.${kind}`, {name})
-      : t('autopilot.titles.unknown');
+      : t('autopilot.titles.goingOut');
   }
   return t(`autopilot.titles.${kind}`);
 }

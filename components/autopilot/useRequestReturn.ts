@@ -1,19 +1,20 @@
+import {needsConfirmation} from '../../models/missionPlan';
 import {useServices} from '../generic/hooks/useServices';
-import {useTripSheetStore} from './tripSheetStore';
+import {useTripStore} from './tripStore';
 import {useBoatCommand} from './useBoatCommand';
 
-/** The returned function starts Return, or opens `ReturnSheet` when the plan has a warning. */
+/** The returned function starts Return, or opens its preview when the way leaves known water. */
 export function useRequestReturn(): () => void {
   const {missions} = useServices();
-  const sheetStore = useTripSheetStore();
+  const tripStore = useTripStore();
   const runCommand = useBoatCommand();
   return () =>
     runCommand(async () => {
-      const plan = missions.planReturn();
-      if (plan.warning) {
-        sheetStore.setState({returnPlan: plan});
+      const plan = await missions.planReturn();
+      if (needsConfirmation(plan)) {
+        tripStore.setState({pendingRequest: plan.request});
       } else {
-        await missions.returnHome(plan);
+        await missions.start(plan);
       }
     });
 }

@@ -1,23 +1,24 @@
-import {pairs} from 'd3-array';
-
 import {areTripsBlocked} from '../../models/boatCheck';
+import {CancelledError} from '../../models/cancellation';
 import {getFeatureAccess} from '../../models/device';
 import {getDistanceM} from '../../models/geometry';
 import {AT_HOME_DISTANCE_M} from '../../models/home';
+import {logEvent} from '../../models/log';
 import {
   MIN_MISSION_BATTERY_PCT,
   MissionError,
-  SPOT_WAYPOINT_INDEX,
-  toMissionWaypoint,
-  type Mission,
   type MissionBlocker,
   type MissionKind,
 } from '../../models/mission';
-import {toDeviceWaypoints} from '../../models/missionWaypoint';
-import type {Position} from '../../models/position';
-import {isRouteValid, type Route} from '../../models/route';
-import type {SurveyPath} from '../../models/survey';
-import {planReturnPath, type ReturnPlan} from '../../models/trail';
+import type {
+  AcceptedPlan,
+  MissionPath,
+  MissionPlan,
+  MissionRequest,
+} from '../../models/missionPlan';
+import type {TripBattery} from '../../models/range';
+import {Task} from '../common/Task';
+import {withTimeout} from '../common/withTimeout';
 import type {DeviceServices} from '../connection';
 import {
   getFreshBatteryPct,
@@ -26,30 +27,37 @@ import {
 } from '../connection/selectors';
 import type {Connection} from '../connection/types';
 import type {AutopilotService} from './AutopilotService';
+import type {ChartService, ChartSnapshot} from './ChartService';
+import type {CrossedWater} from './CrossedWater';
 import type {HomeService} from './HomeService';
+import {type BoatSituation, planMission, retraceTrail} from './planMission';
+import type {RangeService} from './RangeService';
 
-/** How far the boat may drift while the angler looks at a planned Return. */
-const MAX_PLAN_DRIFT_M = 5;
-/** A longer leg leads to a spot or route of another water, and so into the bank. */
-const MAX_LEG_M = 2000;
-
-export interface SendBoatOptions {
-  target: Position & {name?: string};
-  /** Null arrives without a release. */
-  hopperIndex: number | null;
-  returnAfter: boolean;
-}
+/** How far the boat may drift from the start of a plan. It is well within the planner's clearance. */
+const MAX_PLAN_DRIFT_M = 3;
+/** After this, Return retraces the trail instead of waiting for the chart or the planner. */
+const RETURN_TIMEOUT_MS = 2000;
 
 interface Dependencies extends Pick<DeviceServices, 'connections'> {
   autopilot: AutopilotService;
+  charts: ChartService;
+  crossedWater: CrossedWater;
   home: HomeService;
+  range: RangeService;
   canRecord(): boolean;
 }
 
-/**
- * Checks the preconditions of each kind of mission and builds its waypoints.
- * A method that starts one rejects with a `MissionError` or a `CommandError`.
- */
+function createPlan(
+  request: MissionRequest,
+  {device, start, homePosition}: BoatSituation,
+  path: MissionPath,
+  chartRevision: number | null,
+): MissionPlan {
+  const basis = {deviceId: device.id, start, homePosition, chartRevision};
+  return {...path, request, basis};
+}
+
+/** Plans each kind of mission, checks its preconditions, and starts exactly what was planned. */
 export class MissionService {
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -70,102 +78,159 @@ export class MissionService {
     if (!position) {
       return 'noFix';
     }
-    if (!this.dependencies.home.store.getState().isConfirmed) {
+    const {homePosition, isConfirmed} = this.dependencies.home.store.getState();
+    if (!isConfirmed) {
       return 'homeUnconfirmed';
     }
-    const blocker =
-      kind === 'return'
-        ? this.getReturnBlocker(position)
-        : this.getOutboundBlocker(kind, boat);
-    return blocker ?? (boat.status?.armed === false ? 'notArmed' : null);
-  }
-
-  async runRoute(route: Pick<Route, 'name' | 'waypoints'>): Promise<void> {
-    if (!isRouteValid(route)) {
-      throw new MissionError('invalidRoute');
-    }
-    await this.start({
-      kind: 'route',
-      name: route.name,
-      waypoints: route.waypoints.map(toMissionWaypoint),
-    });
-  }
-
-  async sendBoat(options: SendBoatOptions): Promise<void> {
-    const {target, hopperIndex, returnAfter} = options;
-    this.requireBoat('sendBoat');
-    const returnPath = returnAfter ? this.planComeBack()?.path : [];
-    if (!returnPath) {
-      throw new MissionError('noHome');
-    }
-    await this.start({
-      kind: 'sendBoat',
-      name: target.name ?? null,
-      waypoints: [
-        {
-          ...toMissionWaypoint(target),
-          hopperIndexes: hopperIndex === null ? [] : [hopperIndex],
-        },
-        ...returnPath.map(toMissionWaypoint),
-      ],
-    });
-  }
-
-  async survey({waypoints, passes}: SurveyPath): Promise<void> {
-    await this.start({
-      kind: 'survey',
-      name: null,
-      waypoints: waypoints.map(toMissionWaypoint),
-      passes,
-    });
-  }
-
-  /** The path after a Send boat's spot: back to where the boat is now, and on to Home. Null without a fix or Home. */
-  planComeBack(): ReturnPlan | null {
-    const {boat} = this.dependencies.connections.store.getState();
-    const position = getFreshPosition(boat);
-    if (!boat || !position) {
-      return null;
-    }
-    const outboundWaypointCount = SPOT_WAYPOINT_INDEX + 1;
-    const plan = this.planPathHome(
-      position,
-      boat.device.maxWaypointCount - outboundWaypointCount,
-    );
-    return plan && plan.lengthM <= AT_HOME_DISTANCE_M
-      ? {...plan, path: plan.path.slice(-1)}
-      : plan;
-  }
-
-  /** Throws a `MissionError`. A plan with a `warning` needs the angler's confirmation. */
-  planReturn(): ReturnPlan {
-    const {boat, position} = this.requireBoat('return');
-    const plan = this.planPathHome(position, boat.device.maxWaypointCount);
-    if (!plan) {
-      throw new MissionError('noHome');
-    }
-    return plan;
-  }
-
-  async returnHome({path}: ReturnPlan): Promise<void> {
-    const {position} = this.requireBoat('return');
-    if (getDistanceM(position, path[0]) > MAX_PLAN_DRIFT_M) {
-      throw new MissionError('boatMoved');
-    }
-    await this.start({
-      kind: 'return',
-      name: null,
-      waypoints: path.slice(1).map(toMissionWaypoint),
-    });
-  }
-
-  private getReturnBlocker(position: Position): MissionBlocker | null {
-    const {homePosition} = this.dependencies.home.store.getState();
     if (!homePosition) {
       return 'noHome';
     }
-    const distanceM = getDistanceM(position, homePosition);
-    return distanceM <= AT_HOME_DISTANCE_M ? 'atHome' : null;
+    const isAtHome = getDistanceM(position, homePosition) <= AT_HOME_DISTANCE_M;
+    const returnBlocker = isAtHome ? 'atHome' : null;
+    const blocker =
+      kind === 'return' ? returnBlocker : this.getOutboundBlocker(kind, boat);
+    return blocker ?? (boat.status?.armed === false ? 'notArmed' : null);
+  }
+
+  /** A plan needs less than a start does, so a boat that is not armed yet has a preview. */
+  canPlan(): boolean {
+    return this.getSituation() !== null;
+  }
+
+  /** Rejects with a `MissionError` unless `canPlan`, and with a `CancelledError`. Return is never refused. */
+  async plan(request: MissionRequest, task = new Task()): Promise<MissionPlan> {
+    if (request.kind === 'return') {
+      return this.planOrRetrace(request, task);
+    }
+    const {charts} = this.dependencies;
+    this.requireSituation(request.kind);
+    try {
+      return await this.planOnChart(request, await charts.load(), task);
+    } catch (error) {
+      if (error instanceof CancelledError || error instanceof MissionError) {
+        throw error;
+      }
+      logEvent(`Planning a mission of kind ${request.kind} failed`, error);
+      return createPlan(
+        request,
+        this.requireSituation(request.kind),
+        {status: 'refused', reason: 'chartUnavailable', position: null},
+        charts.store.getState().revision,
+      );
+    }
+  }
+
+  /** For the one-tap Return. Rejects with a `MissionError` when it could not start. */
+  async planReturn(): Promise<MissionPlan> {
+    this.requireNoBlocker('return');
+    return this.plan({kind: 'return'});
+  }
+
+  /** False once the boat has drifted, or Home, the chart or the boat itself has changed. */
+  isPlanCurrent({basis}: MissionPlan): boolean {
+    const situation = this.getSituation();
+    const {revision} = this.dependencies.charts.store.getState();
+    return (
+      situation?.device.id === basis.deviceId &&
+      getDistanceM(situation.start, basis.start) <= MAX_PLAN_DRIFT_M &&
+      getDistanceM(situation.homePosition, basis.homePosition) === 0 &&
+      (basis.chartRevision ?? revision) === revision
+    );
+  }
+
+  /** Includes the way to Home of a trip that stays out. Null without an estimate. */
+  estimateBattery(plan: AcceptedPlan): TripBattery | null {
+    return this.dependencies.range.estimateTrip({
+      lengthM: plan.outboundLengthM,
+      returnLengthM: plan.returnLengthM,
+    });
+  }
+
+  isOutOfRange(plan: AcceptedPlan): boolean {
+    return (
+      plan.request.kind !== 'return' &&
+      this.estimateBattery(plan)?.isOutOfRange === true
+    );
+  }
+
+  /** Rejects with a `MissionError` or a `CommandError`. */
+  async start(plan: MissionPlan): Promise<void> {
+    this.requireNoBlocker(plan.request.kind);
+    if (plan.status !== 'ok' || !this.isPlanCurrent(plan)) {
+      throw new MissionError('noValidPlan');
+    }
+    if (this.isOutOfRange(plan)) {
+      throw new MissionError('outOfRange');
+    }
+    await this.dependencies.autopilot.start(plan.mission);
+  }
+
+  private async planOnChart(
+    request: MissionRequest,
+    {chart, revision}: ChartSnapshot,
+    task: Task,
+  ): Promise<MissionPlan> {
+    const situation = this.requireSituation(request.kind);
+    const crossedPaths = this.dependencies.crossedWater.listPaths();
+    const path = await planMission(request, {
+      ...situation,
+      chart,
+      crossedPaths,
+      task,
+    });
+    return createPlan(request, situation, path, revision);
+  }
+
+  private async planOrRetrace(
+    request: MissionRequest,
+    task: Task,
+  ): Promise<MissionPlan> {
+    const {charts} = this.dependencies;
+    // The soundings that the current chart lacks lie in crossed water.
+    const planning = Promise.resolve(charts.getCurrent() ?? charts.load()).then(
+      snapshot => this.planOnChart(request, snapshot, task),
+    );
+    const plan = await withTimeout(planning, RETURN_TIMEOUT_MS).catch(error =>
+      logEvent('Planning Return failed', error),
+    );
+    task.cancel();
+    if (plan && this.isPlanCurrent(plan)) {
+      return plan;
+    }
+    const situation = this.requireSituation('return');
+    return createPlan(request, situation, retraceTrail(situation), null);
+  }
+
+  private getSituation(): BoatSituation | null {
+    const {autopilot, connections, home, range} = this.dependencies;
+    const {boat} = connections.store.getState();
+    const {homePosition, trail} = home.store.getState();
+    const start = getFreshPosition(boat);
+    const isIdle = autopilot.getMissionState().phase === 'idle';
+    return boat && start && homePosition && isIdle
+      ? {
+          device: boat.device,
+          start,
+          homePosition,
+          trail,
+          rangeM: range.getRangeM(),
+        }
+      : null;
+  }
+
+  private requireSituation(kind: MissionKind): BoatSituation {
+    const situation = this.getSituation();
+    if (!situation) {
+      throw new MissionError(this.getBlocker(kind) ?? 'noHome');
+    }
+    return situation;
+  }
+
+  private requireNoBlocker(kind: MissionKind): void {
+    const blocker = this.getBlocker(kind);
+    if (blocker) {
+      throw new MissionError(blocker);
+    }
   }
 
   private getOutboundBlocker(
@@ -188,46 +253,5 @@ export class MissionService {
     return kind === 'survey' && !this.dependencies.canRecord()
       ? 'noSonar'
       : null;
-  }
-
-  private requireBoat(kind: MissionKind): {
-    boat: Connection;
-    position: Position;
-  } {
-    const {boat} = this.dependencies.connections.store.getState();
-    const position = getFreshPosition(boat);
-    const blocker = this.getBlocker(kind);
-    if (blocker || !boat || !position) {
-      throw new MissionError(blocker ?? 'noBoat');
-    }
-    return {boat, position};
-  }
-
-  private planPathHome(
-    boatPosition: Position,
-    maxWaypointCount: number,
-  ): ReturnPlan | null {
-    const {homePosition, trail} = this.dependencies.home.store.getState();
-    return (
-      homePosition &&
-      planReturnPath({trail, boatPosition, homePosition, maxWaypointCount})
-    );
-  }
-
-  /** `mission.waypoints` excludes the boat's position, which this adds as the first. */
-  private async start(mission: Mission & {kind: MissionKind}): Promise<void> {
-    const {kind} = mission;
-    const {boat, position} = this.requireBoat(kind);
-    const waypoints = [toMissionWaypoint(position), ...mission.waypoints];
-    if (toDeviceWaypoints(waypoints).length > boat.device.maxWaypointCount) {
-      throw new MissionError('tooManyWaypoints');
-    }
-    const isTooFar = pairs(waypoints, getDistanceM).some(
-      legM => legM > MAX_LEG_M,
-    );
-    if (isTooFar && kind !== 'return') {
-      throw new MissionError('tooFar');
-    }
-    await this.dependencies.autopilot.start({...mission, waypoints});
   }
 }

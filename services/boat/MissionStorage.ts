@@ -1,10 +1,18 @@
 import {z} from 'zod';
 
 import type {KeyValueAdapter} from '../../adapters/storage';
-import {baitReleaseSchema, createReleases} from '../../models/baitRelease';
+import {
+  baitReleaseSchema,
+  createReleases,
+  markPendingUnconfirmed,
+} from '../../models/baitRelease';
 import {FAILSAFE_ACTIONS} from '../../models/boatStatus';
 import {isSessionExpired} from '../../models/home';
-import {missionSchema, UNKNOWN_MISSION} from '../../models/mission';
+import {
+  type Mission,
+  missionSchema,
+  UNKNOWN_MISSION,
+} from '../../models/mission';
 import {
   createMissionState,
   type MissionState,
@@ -13,6 +21,24 @@ import {
 import {positionSchema} from '../../models/position';
 import {reduceMission} from '../../models/reduceMission';
 import {StoredValue} from '../common/StoredValue';
+
+const singleHopperMissionSchema = missionSchema.extend({
+  waypoints: z.array(
+    positionSchema
+      .extend({hopperIndex: z.number().nullable()})
+      .transform(({hopperIndex, ...position}) => ({
+        ...position,
+        hopperIndexes: hopperIndex === null ? [] : [hopperIndex],
+      })),
+  ),
+});
+
+/** Before paths were planned, the spot of Send boat was always waypoint 1. */
+function addTurnIndex(mission: Mission): Mission {
+  return mission.kind === 'sendBoat' && mission.waypoints.length > 2
+    ? {...mission, turnIndex: 1}
+    : mission;
+}
 
 const storedStateSchema = z.object({
   deviceId: z.string(),
@@ -29,15 +55,17 @@ const storedStateSchema = z.object({
   isDismissed: z.boolean(),
 });
 
-const version1MissionSchema = missionSchema.extend({
-  waypoints: z.array(
-    positionSchema
-      .extend({hopperIndex: z.number().nullable()})
-      .transform(({hopperIndex, ...position}) => ({
-        ...position,
-        hopperIndexes: hopperIndex === null ? [] : [hopperIndex],
-      })),
-  ),
+/** A state with one hopper per waypoint. Its evidence was not per hopper, so the boat's next status supplies it. */
+const singleHopperStateSchema = storedStateSchema
+  .omit({releases: true, startedAtMs: true})
+  .extend({mission: singleHopperMissionSchema.transform(addTurnIndex)})
+  .transform(state => ({
+    ...state,
+    releases: markPendingUnconfirmed(createReleases(state.mission.waypoints)),
+    startedAtMs: Date.now(),
+  }));
+
+const version1MissionSchema = singleHopperMissionSchema.extend({
   deviceId: z.string(),
   startedAtMs: z.number(),
 });
@@ -54,7 +82,7 @@ export class MissionStorage {
     this.storedStates = new StoredValue(
       keyValue,
       'missions',
-      z.array(storedStateSchema),
+      z.array(storedStateSchema.or(singleHopperStateSchema)),
     );
   }
 
@@ -109,7 +137,7 @@ export class MissionStorage {
       states.set(mission.deviceId, {
         ...createMissionState(mission.deviceId),
         phase: 'checking',
-        mission: missionSchema.parse(mission),
+        mission: addTurnIndex(missionSchema.parse(mission)),
         releases: createReleases(mission.waypoints),
         startedAtMs: mission.startedAtMs,
         isDismissed: isSessionExpired(mission.startedAtMs),

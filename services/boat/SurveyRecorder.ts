@@ -7,11 +7,13 @@ import {Task} from '../common/Task';
 import type {CoreServices} from '../core';
 import type {SonarServices} from '../sonar';
 import type {AutopilotService} from './AutopilotService';
+import type {SurveyStorage} from './SurveyStorage';
 
 const RESULT_ALERT = {kind: 'surveyEnd'} as const;
 
 interface Dependencies extends CoreServices, SonarServices {
   autopilot: AutopilotService;
+  surveys: SurveyStorage;
 }
 
 /** Records while a survey runs, and then reports which passes the saved scans hold. */
@@ -53,6 +55,7 @@ export class SurveyRecorder {
     if (!this.survey && mission?.kind === 'survey' && phase === 'running') {
       this.survey = mission;
       alerts.clear(RESULT_ALERT);
+      this.saveSurvey(mission);
       if (!recorder.store.getState().isActive) {
         recorder.start();
         this.isOwnRecording = true;
@@ -71,7 +74,7 @@ export class SurveyRecorder {
 
   private async reportCoverage(
     plannedPasses: SurveyPass[],
-    {scanIds}: MissionEnd,
+    {mission, scanIds}: MissionEnd,
   ): Promise<void> {
     const {alerts, recorder} = this.dependencies;
     const coverage = new SurveyCoverage(plannedPasses);
@@ -83,12 +86,21 @@ export class SurveyRecorder {
       );
     }
     const passes = coverage.getPasses();
+    this.saveSurvey({...mission, passes});
     const isComplete = passes.every(pass => pass.isRecorded);
     alerts.raise({
       ...RESULT_ALERT,
       severity: isComplete ? 'info' : 'warning',
       passes,
+      surveyArea: mission.surveyArea,
+      deferredPassCount: mission.deferredPassCount,
     });
+  }
+
+  private saveSurvey({surveyArea, passes}: Mission): void {
+    if (surveyArea && passes) {
+      this.dependencies.surveys.save({...surveyArea, passes});
+    }
   }
 
   private async addScan(

@@ -19,7 +19,7 @@ testBoat(
   {},
   async ({app, observer, prepare}) => {
     await prepare();
-    await app.sendBoat(createPosition(25), {hopperIndex: 0});
+    await app.sendBoat(createPosition(25), {hopperIndexes: [0]});
     await observer.setParameter('SERVO9_FUNCTION', SERVO_FUNCTION_MOUNT_YAW);
     const {release} = await app.waitForMissionEnd();
     assert.ok(

@@ -23,7 +23,7 @@ for (const [hasReceiver, transport] of [
       // The corrected monitor measures only the voltage, so the trip rests on the pack type.
       assert.deepEqual(app.status.batteryPct, [null]);
       const start = observer.state;
-      await app.sendBoat(TARGET, {hopperIndex: 0, returnAfter: true});
+      await app.sendBoat(TARGET, {hopperIndexes: [0], shouldReturn: true});
       const {outcome, release} = await app.waitForMissionEnd();
       const end = observer.state;
       await waitUntil(() => !app.isStopOffered);

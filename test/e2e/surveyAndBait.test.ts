@@ -61,6 +61,7 @@ testInPreview(
     await preview.press('10 m', 'radio');
     await preview.waitForText(/^3 passes, 10 m apart/);
     assert.equal(await getContourLabels(preview).count(), 0);
+    await preview.press('Preview trip');
     await preview.press('Start survey');
     await finishMission(preview);
 
@@ -79,7 +80,6 @@ testInPreview(
     assert.ok(getDistanceM(atSpot.position, atSpot.spot) < 3);
     assert.deepEqual(atSpot.releaseCounts, [1, 0]);
 
-    await preview.press('Close');
     await preview.press('Fit to water');
     await tapMap(preview, home);
     await preview.press('Return to Home');

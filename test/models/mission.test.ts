@@ -2,11 +2,13 @@ import {computeProgress} from '../../models/mission';
 import {getPosition} from './localPositions';
 
 const WAYPOINTS = [getPosition(0, 0), getPosition(60, 0), getPosition(60, 40)];
+const MISSION = {waypoints: WAYPOINTS};
 const BOAT = {position: getPosition(20, 0), waypointIndex: 1, speedMps: 2};
 
 describe('computeProgress', () => {
   it('measures what is left along the waypoints', () => {
-    expect(computeProgress(WAYPOINTS, BOAT)).toEqual({
+    expect(computeProgress(MISSION, BOAT)).toEqual({
+      isComingBack: false,
       waypointIndex: 1,
       remainingM: expect.closeTo(80, 1),
       remainingMs: expect.closeTo(40_000, -2),
@@ -14,8 +16,23 @@ describe('computeProgress', () => {
     });
   });
 
+  it.each([
+    ['out', 1, getPosition(15, 0), 45, false],
+    ['back', 2, getPosition(60, 10), 30, true],
+  ])(
+    'counts the way %s by itself',
+    (_, waypointIndex, position, remainingM, isComingBack) => {
+      const boat = {...BOAT, position, waypointIndex};
+      expect(computeProgress({...MISSION, turnIndex: 1}, boat)).toMatchObject({
+        isComingBack,
+        remainingM: expect.closeTo(remainingM, 1),
+        fraction: expect.closeTo(0.25, 2),
+      });
+    },
+  );
+
   it('gives no time for a stationary boat', () => {
-    const progress = computeProgress(WAYPOINTS, {...BOAT, speedMps: 0});
+    const progress = computeProgress(MISSION, {...BOAT, speedMps: 0});
     expect(progress.remainingMs).toBeNull();
   });
 
@@ -25,18 +42,16 @@ describe('computeProgress', () => {
   ])(
     'maps the reported index %s to waypoint %s',
     (waypointIndex, expectedIndex) => {
-      const progress = computeProgress(WAYPOINTS, {...BOAT, waypointIndex});
+      const progress = computeProgress(MISSION, {...BOAT, waypointIndex});
       expect(progress.waypointIndex).toBe(expectedIndex);
     },
   );
 
   it('returns null when the boat follows no waypoint', () => {
-    expect(
-      computeProgress(WAYPOINTS, {...BOAT, waypointIndex: null}),
-    ).toBeNull();
+    expect(computeProgress(MISSION, {...BOAT, waypointIndex: null})).toBeNull();
   });
 
   it('returns null without waypoints', () => {
-    expect(computeProgress([], BOAT)).toBeNull();
+    expect(computeProgress({waypoints: []}, BOAT)).toBeNull();
   });
 });

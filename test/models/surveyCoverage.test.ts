@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 
-import {planMissedPasses, SurveyCoverage} from '../../models/surveyCoverage';
+import {SurveyCoverage} from '../../models/surveyCoverage';
 import {getLakePosition} from '../support/createRecord';
 
 function createPass(northM, isRecorded = false) {
@@ -26,12 +26,19 @@ it('counts a pass with a 12 m gap as missed', () => {
   expect(getRecordedFlags(0, eastsM)).toEqual([false, false]);
 });
 
-it('passes the recorded passes at their ends on the way to a missed one', () => {
-  const passes = [createPass(0, true), createPass(10), createPass(20, true)];
-  expect(planMissedPasses(passes, passes[2].to)).toEqual([
-    passes[2].to,
-    passes[1].to,
-    passes[1].from,
+it('counts soundings for the second of two passes on one line', () => {
+  const second = {
+    ...createPass(0),
+    from: getLakePosition(60, 0),
+    to: getLakePosition(100, 0),
+  };
+  const coverage = new SurveyCoverage([createPass(0), second]);
+  range(61, 100, 2).forEach(eastM =>
+    coverage.addSounding(getLakePosition(eastM, 2.5)),
+  );
+  expect(coverage.getPasses().map(pass => pass.isRecorded)).toEqual([
+    false,
+    true,
   ]);
 });
 

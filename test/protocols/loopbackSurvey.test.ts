@@ -9,10 +9,10 @@ import {
   serveTcp,
   serveUdp,
 } from '../../dev/simulators/transport/serveOnLoopback';
-import {planSurvey} from '../../models/survey';
 import {addCleanup} from '../support/cleanup';
 import {createTestServices} from '../support/createTestServices';
 import {pollUntil, waitForValue} from '../support/realTimeWaits';
+import {runSurvey} from '../support/startMission';
 
 const SERVERS = {tcp: serveTcp, udp: serveUdp};
 const AREA = [
@@ -58,20 +58,18 @@ test.each(['tcp', 'udp'])(
     simulation.clock.timeScale = 30;
     const water = await currentWater.create('Test lake', AREA[0]);
 
-    const boat = await connections.connect(
-      await serveDevice(ardupilotBoat, type),
-    );
+    await connections.connect(await serveDevice(ardupilotBoat, type));
     await connections.connect(await serveDevice(deeperSonar, 'udp'));
     await boatControls.setArmed(true);
     await pollUntil(() => missions.getBlocker('survey') === null);
     const recordingStopped = waitForValue(recorder.onStop);
-    await missions.survey(planSurvey(AREA, 5, boat.maxWaypointCount).plan);
+    await runSurvey(services, AREA);
     await recordingStopped;
 
     expect(autopilot.getMissionState().mission).toBeNull();
     const {store, getDepth, release} = depthMaps.acquire(water.id);
     addCleanup(release);
-    await pollUntil(() => store.getState().status !== 'building');
+    await depthMaps.load(water.id);
     expect(store.getState().map.areaM2).toBeGreaterThan(800);
     for (const point of [
       {x: -9, y: -118},

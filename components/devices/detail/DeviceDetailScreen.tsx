@@ -9,7 +9,9 @@ import {
   formatEndpoint,
   getSupportedFeatures,
   hasCapability,
+  MAX_MIN_DEPTH_M,
 } from '../../../models/device';
+import {DEFAULT_MIN_DEPTH_M} from '../../../models/plan';
 import {EditButton} from '../../generic/buttons/EditButton';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useServices} from '../../generic/hooks/useServices';
@@ -30,6 +32,7 @@ import {OutputChannelsSection} from '../outputs/OutputChannelsSection';
 import {useConnectionActions} from '../useConnectionActions';
 import {WithDevice} from '../WithDevice';
 import {ConnectionSummary} from './ConnectionSummary';
+import {DepthSettingRow} from './DepthSettingRow';
 import {SonarSetup} from './SonarSetup';
 
 function AboutSection({device}: {device: Device}): ReactElement {
@@ -129,6 +132,16 @@ function DeviceDetail({device}: {device: Device}): ReactElement {
           {getSupportedFeatures(device).length > 0 && (
             <Section title={t('devices.detail.features')}>
               <FeatureRows device={device} />
+            </Section>
+          )}
+          {hasCapability(device, 'autopilot') && (
+            <Section title={t('devices.detail.trips')}>
+              <DepthSettingRow
+                deviceId={device.id}
+                setting="minDepth"
+                valueM={device.minDepthM ?? DEFAULT_MIN_DEPTH_M}
+                maxM={MAX_MIN_DEPTH_M}
+              />
             </Section>
           )}
           <BatterySection device={device} />

@@ -1,21 +1,18 @@
 import {useMutation} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
   type Device,
   getPositionSources,
+  MAX_TRANSDUCER_OFFSET_M,
   type PositionSource,
 } from '../../../models/device';
-import {AppText} from '../../generic/display/AppText';
-import {Icon} from '../../generic/display/Icon';
 import {ChoiceRow} from '../../generic/forms/ChoiceRow';
-import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
-import {ListRow} from '../../generic/layout/ListRow';
 import {Section} from '../../generic/layout/Section';
 import {useToast} from '../../generic/overlays/useToast';
-import {TransducerOffsetSheet} from './TransducerOffsetSheet';
+import {DepthSettingRow} from './DepthSettingRow';
 
 function PositionSourceSection({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
@@ -54,34 +51,19 @@ function PositionSourceSection({device}: {device: Device}): ReactElement {
 
 export function SonarSetup({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
-  const formatter = useFormatter();
-  const [isEditingOffset, setIsEditingOffset] = useState(false);
-  const offsetText = formatter.formatDepth(device.transducerOffsetM, 2);
   return (
     <>
       {getPositionSources(device).length > 1 && (
         <PositionSourceSection device={device} />
       )}
       <Section title={t('devices.detail.sonar')}>
-        <ListRow
-          title={t('devices.detail.transducerOffset')}
-          subtitle={t('devices.detail.transducerOffsetSubtitle')}
-          valueText={offsetText}
-          trailing={
-            <>
-              <AppText>{offsetText}</AppText>
-              <Icon name="chevron-right" color="secondaryText" />
-            </>
-          }
-          onPress={() => setIsEditingOffset(true)}
+        <DepthSettingRow
+          deviceId={device.id}
+          setting="transducerOffset"
+          valueM={device.transducerOffsetM}
+          maxM={MAX_TRANSDUCER_OFFSET_M}
         />
       </Section>
-      {isEditingOffset && (
-        <TransducerOffsetSheet
-          device={device}
-          onClose={() => setIsEditingOffset(false)}
-        />
-      )}
     </>
   );
 }

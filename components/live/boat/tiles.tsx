@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {getFreshStatus} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
-import {useMissionBlocker} from '../../autopilot/useMissionBlocker';
+import {useMissionValue} from '../../autopilot/useMissionValue';
 import {useRequestReturn} from '../../autopilot/useRequestReturn';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import {useServices} from '../../generic/hooks/useServices';
@@ -71,7 +71,7 @@ export function ReturnTile({disabled}: TileProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const deviceId = useBoat(boat => boat?.device.id);
-  const blocker = useMissionBlocker('return');
+  const blocker = useMissionValue(missions => missions.getBlocker('return'));
   const requestReturn = useRequestReturn();
   const label = t('autopilot.return.action');
   if (blocker === 'locked' && deviceId) {

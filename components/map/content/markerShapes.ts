@@ -87,6 +87,15 @@ export const MARKER_SHAPES = {
   corner: createDiscShape(7, 'route'),
   waypoint: createDiscShape(11, 'route'),
   selectedWaypoint: createDiscShape(15, 'selection'),
+  approachHandle: {
+    ...createDiscShape(8, 'route'),
+    glyph: {path: describeCircle(4), color: 'onMarker'},
+  },
+  approach: {
+    ...createDiscShape(12, 'route'),
+    glyph: {path: 'M0 -7L7 0L0 7L-7 0Z', color: 'onMarker'},
+  },
+  problem: createDiscShape(13, 'selection'),
   selectedSpot: createPinShape(12, 'selection'),
   cursor: createDiscShape(6, 'selection'),
   boat: createBoatShape('boat'),

@@ -54,20 +54,8 @@ export function createRouteShapes(
   };
 }
 
-/** The straight leg that the boat would take to the first waypoint. */
-export function createApproachShapes(
-  boatPosition: Position,
-  target: Position,
-  colors: MapColors,
-): MapShapes {
-  const style = {color: colors.route, widthDp: 2, dashDp: 5};
-  const line = createLine('approach', [boatPosition, target], style);
-  return {polygons: [], lines: [line]};
-}
-
 export function createSurveyShapes(
   corners: readonly Position[],
-  passes: readonly Position[],
   colors: MapColors,
 ): MapShapes {
   if (corners.length < 2) {
@@ -84,10 +72,9 @@ export function createSurveyShapes(
     holes: [],
     color: colors.surveyArea,
   };
-  const passStyle = {color: colors.route, widthDp: 1.5};
   return {
     polygons: corners.length > 2 ? [area] : [],
-    lines: [border, ...createCasedLine('passes', passes, passStyle, colors)],
+    lines: [border],
   };
 }
 

@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import type {Position} from '../../../models/position';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {EmptyState} from '../../generic/states/EmptyState';
@@ -23,12 +24,12 @@ import {MapNotice} from './MapNotice';
 import {getDraft} from './mapPanel';
 import {MapTools} from './MapTools';
 import {PanButtons} from './PanButtons';
-import {useBoatApproach} from './useBoatApproach';
 import {useMapContent} from './useMapContent';
 import {useMapFrame} from './useMapFrame';
 import {useMapPanel} from './useMapPanel';
 import {useMapParams} from './useMapParams';
 import {usePanelContent} from './usePanelContent';
+import {useTripPreview} from './useTripPreview';
 import {WaterChip} from './WaterChip';
 
 export function MapScreen(): ReactElement {
@@ -55,7 +56,20 @@ export function MapScreen(): ReactElement {
     content.updateSelection({scanId});
   useMapParams({viewport, controls, selectScan});
 
-  const approach = useBoatApproach(boat?.marker.position, panelContent.target);
+  const trip = useTripPreview(controls, panelContent, viewport);
+  const markers = useMemo(
+    () => [...panelContent.markers, ...trip.markers],
+    [panelContent.markers, trip.markers],
+  );
+  const handlePress = (position: Position): void => {
+    if (trip.isPlacingApproach) {
+      trip.setApproach(position);
+    } else if (panel?.type === 'spot' || panel?.type === 'route') {
+      controls.setPanel(null);
+    } else if (panel?.type !== 'trip') {
+      controls.selectPosition(position);
+    }
+  };
   const isDrafting = getDraft(panel) !== null;
   const selectHome = useStableCallback(() => {
     if (homePosition) {
@@ -104,7 +118,9 @@ export function MapScreen(): ReactElement {
       return needsConsent ? <ConsentCard /> : null;
     }
     return (
-      <OpenPanel {...{panel, controls, content, panelContent, viewport}} />
+      <OpenPanel
+        {...{panel, controls, content, panelContent, trip, viewport}}
+      />
     );
   };
 
@@ -115,15 +131,15 @@ export function MapScreen(): ReactElement {
       areas={content.areas}
       spots={content.spots}
       selectedSpotId={panelContent.spot?.id}
-      markers={panelContent.markers}
+      markers={markers}
       baitMarkers={content.baitMarkers}
       movingMarker={phoneMarker}
       boat={boat}
       homePosition={homePosition}
       shapeLayers={{
         track: track?.shapes,
-        route: panelContent.shapes ?? content.missionShapes,
-        approach,
+        surveyArea: panelContent.surveyShapes,
+        route: trip.shapes ?? panelContent.routeShapes ?? content.missionShapes,
       }}
       legend={
         hasLegend &&
@@ -134,13 +150,11 @@ export function MapScreen(): ReactElement {
       hasDoubleTap={!isDrafting}
       onSpotPress={controls.selectSpot}
       onHomePress={selectHome}
-      onPress={position =>
-        panel?.type === 'spot' || panel?.type === 'route'
-          ? controls.setPanel(null)
-          : controls.selectPosition(position)
-      }
+      onPress={handlePress}
       onLongPress={isDrafting ? controls.selectPosition : addSpot}>
-      {isDrafting && <Crosshair viewport={viewport} />}
+      {(isDrafting || trip.isPlacingApproach) && (
+        <Crosshair viewport={viewport} />
+      )}
       <MapChrome
         frame={frame}
         waterChip={waterChip}

@@ -1,9 +1,10 @@
+import type {MissionRequest} from '../../../models/missionPlan';
 import {createPointDraft, type PointDraft} from '../../../models/pointDraft';
 import type {Position} from '../../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT, type Route} from '../../../models/route';
-import {SURVEY_SPACINGS_M} from '../../../models/survey';
+import {SURVEY_SPACINGS_M} from '../../../models/surveyCoverage';
 
-const MAX_CORNER_COUNT = 12;
+const MAX_CORNER_COUNT = 30;
 
 export interface RouteEditorPanel {
   type: 'routeEditor';
@@ -18,6 +19,13 @@ export interface SurveyPanel {
   spacingM: number;
 }
 
+export interface TripPanel {
+  type: 'trip';
+  request: MissionRequest;
+  /** Close leads back to it. */
+  editor?: SurveyPanel;
+}
+
 /** The card or tool that is open over the map; it decides what a tap does. */
 export type MapPanel =
   | {type: 'spot'; spotId: string}
@@ -25,7 +33,8 @@ export type MapPanel =
   | {type: 'home'}
   | {type: 'route'; routeId: string}
   | RouteEditorPanel
-  | SurveyPanel;
+  | SurveyPanel
+  | TripPanel;
 
 export function createRouteEditorPanel(route: Route | null): RouteEditorPanel {
   const points = route?.waypoints ?? [];

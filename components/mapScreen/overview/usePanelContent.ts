@@ -2,10 +2,8 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {MapShapes} from '../../../adapters/map';
-import type {Position} from '../../../models/position';
 import type {Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
-import {planSurvey, type SurveyResult} from '../../../models/survey';
 import {
   createCursorMarker,
   createPointMarkers,
@@ -15,20 +13,17 @@ import {createRouteShapes, createSurveyShapes} from '../../map/content/shapes';
 import {useMapColors} from '../../map/useMapColors';
 import {useRecord} from '../../queries/useRecord';
 import {getDraft, type MapPanel} from './mapPanel';
-import {useAutopilotBoat} from './useAutopilotBoat';
 import type {MapPanelControls} from './useMapPanel';
 
 export interface PanelContent {
   /** Null also when the record that the panel shows has been deleted. */
   panel: MapPanel | null;
   markers: MapMarker[];
-  /** Null when the panel draws no route or area. */
-  shapes: MapShapes | null;
-  /** Where the boat would head first. */
-  target: Position | null;
+  /** A route's waypoints, joined by straight lines. */
+  routeShapes?: MapShapes;
+  surveyShapes?: MapShapes;
   route: Route | null;
   spot: Spot | null;
-  survey: SurveyResult | null;
 }
 
 /** What the open panel adds to the map. */
@@ -38,13 +33,14 @@ export function usePanelContent(
 ): PanelContent {
   const {t} = useTranslation();
   const colors = useMapColors();
-  const maxWaypointCount = useAutopilotBoat()?.device.maxWaypointCount ?? 0;
   const route = useRecord(
     'routes',
     panel?.type === 'route' ? panel.routeId : null,
   );
 
-  const spotId = panel?.type === 'spot' ? panel.spotId : null;
+  const request = panel?.type === 'trip' ? panel.request : null;
+  const tripSpotId = request?.kind === 'sendBoat' ? request.spotId : null;
+  const spotId = panel?.type === 'spot' ? panel.spotId : tripSpotId;
   const spot = spots.find(({id}) => id === spotId) ?? null;
   const isRecordMissing =
     (panel?.type === 'route' && route === null) ||
@@ -54,17 +50,15 @@ export function usePanelContent(
     const content = {
       panel,
       markers: [],
-      shapes: null,
-      target: null,
       spot,
       route,
-      survey: null,
     };
     if (isRecordMissing) {
       return {...content, panel: null};
     }
-    if (panel?.type === 'spot') {
-      return {...content, target: spot};
+    if (request?.kind === 'survey') {
+      const surveyShapes = createSurveyShapes(request.corners, colors);
+      return {...content, surveyShapes};
     }
     if (panel?.type === 'point') {
       const marker = createCursorMarker(panel.position, t('map.markers.point'));
@@ -86,22 +80,8 @@ export function usePanelContent(
       selectedIndex: draft?.selectedIndex,
       onPress: draft ? toggleSelection : undefined,
     });
-    if (panel?.type !== 'survey') {
-      const shapes = createRouteShapes(points, colors);
-      return {...content, markers, shapes, target: points.at(0) ?? null};
-    }
-    const survey = planSurvey(points, panel.spacingM, maxWaypointCount);
-    const passes = survey.plan?.waypoints ?? [];
-    const shapes = createSurveyShapes(points, passes, colors);
-    return {...content, markers, shapes, survey, target: passes.at(0) ?? null};
-  }, [
-    panel,
-    spot,
-    route,
-    isRecordMissing,
-    maxWaypointCount,
-    editDraft,
-    colors,
-    t,
-  ]);
+    return panel?.type === 'survey'
+      ? {...content, markers, surveyShapes: createSurveyShapes(points, colors)}
+      : {...content, markers, routeShapes: createRouteShapes(points, colors)};
+  }, [panel, spot, route, isRecordMissing, request, editDraft, colors, t]);
 }

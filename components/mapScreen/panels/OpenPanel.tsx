@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 
 import type {PointDraft} from '../../../models/pointDraft';
-import type {Position} from '../../../models/position';
 import type {MapViewport} from '../../map/view/MapViewport';
 import {createRouteEditorPanel, type MapPanel} from '../overview/mapPanel';
 import type {MapScreenContent} from '../overview/useMapContent';
 import type {MapPanelControls} from '../overview/useMapPanel';
 import type {PanelContent} from '../overview/usePanelContent';
+import type {TripPreview} from '../overview/useTripPreview';
 import type {DraftProps} from './DraftPoints';
 import {HomeCard} from './HomeCard';
 import {PointCard} from './PointCard';
@@ -14,12 +14,14 @@ import {RouteCard} from './RouteCard';
 import {RouteEditor} from './RouteEditor';
 import {SpotCard} from './SpotCard';
 import {SurveyEditor} from './SurveyEditor';
+import {TripPanelCard} from './TripPanelCard';
 
 interface OpenPanelProps {
   panel: MapPanel;
   controls: MapPanelControls;
   content: MapScreenContent;
   panelContent: PanelContent;
+  trip: TripPreview;
   viewport: MapViewport;
 }
 
@@ -28,16 +30,12 @@ export function OpenPanel({
   panel,
   controls,
   content,
-  panelContent: {route, spot, survey},
+  panelContent: {route, spot},
+  trip,
   viewport,
 }: OpenPanelProps): ReactElement | null {
   const {setPanel} = controls;
   const closePanel = (): void => void controls.replacePanel(null);
-  const showMission = (points: readonly Position[]): void => {
-    const start = content.boat ? [content.boat.marker.position] : [];
-    setPanel(null);
-    viewport.fitPositions([...start, ...points]);
-  };
   const getDraftProps = (draft: PointDraft): DraftProps => ({
     draft,
     onEdit: controls.editDraft,
@@ -71,7 +69,8 @@ export function OpenPanel({
           <RouteCard
             route={route}
             onEdit={() => setPanel(createRouteEditorPanel(route))}
-            onStarted={() => showMission(route.waypoints)}
+            trip={trip}
+            onStarted={() => setPanel(null)}
             onClose={closePanel}
           />
         )
@@ -91,17 +90,20 @@ export function OpenPanel({
       );
     case 'survey':
       return (
-        survey && (
-          <SurveyEditor
-            {...getDraftProps(panel.draft)}
-            survey={survey}
-            spacingM={panel.spacingM}
-            hasWater={content.water !== null}
-            onSpacingChange={spacingM => setPanel({...panel, spacingM})}
-            onStarted={() => showMission(panel.draft.points)}
-            onClose={closePanel}
-          />
-        )
+        <SurveyEditor
+          {...getDraftProps(panel.draft)}
+          trip={trip}
+          spacingM={panel.spacingM}
+          waterId={content.water?.id ?? null}
+          onSpacingChange={spacingM => setPanel({...panel, spacingM})}
+          onPreview={request => {
+            setPanel({type: 'trip', request, editor: panel});
+            viewport.fitPositions(request.corners);
+          }}
+          onClose={closePanel}
+        />
       );
+    case 'trip':
+      return <TripPanelCard {...{panel, trip, controls, viewport}} />;
   }
 }

@@ -16,6 +16,8 @@ interface PanelCardProps {
   subtitle?: string;
   /** Buttons before Close. */
   actions?: ReactNode;
+  /** Stays in view while the body scrolls. */
+  footer?: ReactNode;
   onClose?(): void;
 }
 
@@ -24,6 +26,7 @@ export function PanelCard({
   title,
   subtitle,
   actions,
+  footer,
   onClose,
   children,
 }: PropsWithChildren<PanelCardProps>): ReactElement {
@@ -62,6 +65,7 @@ export function PanelCard({
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      {footer && <View style={styles.content}>{footer}</View>}
     </View>
   );
 }

@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getFeatureAccess} from '../../../models/device';
 import type {Position} from '../../../models/position';
+import {isConnected} from '../../../services/connection/selectors';
+import {SendBoatButton} from '../../autopilot/SendBoatButton';
+import {useBoat} from '../../autopilot/useBoat';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {StatRow} from '../../generic/display/StatRow';
@@ -37,6 +41,12 @@ export function PointCard({
   const addSpot = useAddSpot(depthMap);
   const moveHome = useMoveHome(onClose);
   const sonarMode = useSettings(settings => settings.sonarMode);
+  const canSend = useBoat(
+    boat =>
+      boat !== null &&
+      isConnected(boat) &&
+      getFeatureAccess(boat.device, 'autopilot') === 'active',
+  );
   const homeStats = useHomeStats(position);
 
   const hasDepths = sonarMode && depthMap.map !== null;
@@ -89,6 +99,7 @@ export function PointCard({
           />
         )}
         <Button
+          variant={canSend ? 'secondary' : 'primary'}
           icon="map-marker-plus"
           label={t('map.card.saveSpot')}
           onPress={() => {
@@ -96,6 +107,7 @@ export function PointCard({
             addSpot(position);
           }}
         />
+        {canSend && <SendBoatButton target={position} />}
       </ButtonRow>
     </PanelCard>
   );

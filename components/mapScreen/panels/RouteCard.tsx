@@ -1,16 +1,22 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Route} from '../../../models/route';
-import {GoButton} from '../../autopilot/GoButton';
+import {isRouteValid, type Route} from '../../../models/route';
+import {StartTripButton} from '../../autopilot/StartTripButton';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {useServices} from '../../generic/hooks/useServices';
+import {useToast} from '../../generic/overlays/useToast';
 import {useAutopilotBoat} from '../overview/useAutopilotBoat';
-import {PanelCard} from './PanelCard';
+import type {TripPreview} from '../overview/useTripPreview';
+import {ComeBackSwitch} from './ComeBackSwitch';
+import {PanelText} from './PanelText';
+import {TripCard} from './TripCard';
 import {useRouteSummary} from './useRouteSummary';
 
 interface RouteCardProps {
   route: Route;
+  trip: TripPreview;
   onEdit(): void;
   onStarted(): void;
   onClose(): void;
@@ -18,29 +24,63 @@ interface RouteCardProps {
 
 export function RouteCard({
   route,
+  trip,
   onEdit,
   onStarted,
   onClose,
 }: RouteCardProps): ReactElement {
   const {t} = useTranslation();
+  const {records} = useServices();
+  const showToast = useToast();
   const summarizeRoute = useRouteSummary();
   const canEdit = useAutopilotBoat()?.access === 'active';
+  const {plan, isPlanning} = trip;
+  const updateRoute = (
+    fields: Partial<Pick<Route, 'shouldReturn' | 'speedMps'>>,
+  ): void =>
+    void records.routes
+      .update(route.id, fields)
+      .catch(() => showToast(t('common.saveFailed')));
+
   return (
-    <PanelCard
+    <TripCard
+      trip={trip}
       title={route.name}
-      subtitle={summarizeRoute(route.waypoints)}
-      onClose={onClose}>
-      <ButtonRow>
-        {canEdit && (
-          <Button
-            variant="secondary"
-            icon="pencil-outline"
-            label={t('common.edit')}
-            onPress={onEdit}
+      description={
+        plan?.status === 'ok' || isPlanning
+          ? t('map.route.waypointCount', {count: route.waypoints.length})
+          : summarizeRoute(route.waypoints)
+      }
+      onSpeedChange={speedMps => updateRoute({speedMps})}
+      footer={
+        <ButtonRow>
+          {canEdit && (
+            <Button
+              variant="secondary"
+              icon="pencil-outline"
+              label={t('common.edit')}
+              onPress={onEdit}
+            />
+          )}
+          <StartTripButton
+            {...{plan, isPlanning, onStarted}}
+            kind="route"
+            icon="play"
+            label={t('autopilot.go')}
           />
-        )}
-        <GoButton route={route} onStarted={onStarted} />
-      </ButtonRow>
-    </PanelCard>
+        </ButtonRow>
+      }
+      onClose={onClose}>
+      {isRouteValid(route) ? (
+        <ComeBackSwitch
+          value={route.shouldReturn}
+          onChange={shouldReturn => updateRoute({shouldReturn})}
+        />
+      ) : (
+        <PanelText color="warning">
+          {t('autopilot.refusals.invalidRoute')}
+        </PanelText>
+      )}
+    </TripCard>
   );
 }

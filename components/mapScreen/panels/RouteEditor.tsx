@@ -1,11 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getBoatControls} from '../../../models/boatControls';
 import {isRouteValid, type Route} from '../../../models/route';
+import {HopperField} from '../../autopilot/HopperField';
 import {Button} from '../../generic/buttons/Button';
 import {useServices} from '../../generic/hooks/useServices';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import {useRecordQuery} from '../../queries/useRecordQuery';
+import {useAutopilotBoat} from '../overview/useAutopilotBoat';
 import {
   DraftPoints,
   SelectedPointActions,
@@ -45,6 +48,7 @@ export function RouteEditor({
     ({routes}) => routes.list({waterId, limit: MAX_LISTED_ROUTE_COUNT}),
   );
   const {points: waypoints, selectedIndex} = draftProps.draft;
+  const {hopperCount} = getBoatControls(useAutopilotBoat()?.device);
   const isValid = isRouteValid({waypoints});
   const closeSheet = (): void => setSheet(null);
 
@@ -63,7 +67,22 @@ export function RouteEditor({
   };
   const renderActions = (): ReactElement => {
     if (selectedIndex !== null) {
-      return <SelectedPointActions {...draftProps} index={selectedIndex} />;
+      return (
+        <>
+          <HopperField
+            hopperCount={hopperCount}
+            hopperIndexes={waypoints[selectedIndex].hopperIndexes}
+            onChange={hopperIndexes =>
+              draftProps.onEdit({
+                type: 'setHoppers',
+                index: selectedIndex,
+                hopperIndexes,
+              })
+            }
+          />
+          <SelectedPointActions {...draftProps} index={selectedIndex} />
+        </>
+      );
     }
     return waypoints.length === 0 && savedRoutes.length > 0 ? (
       <Button
@@ -79,6 +98,12 @@ export function RouteEditor({
       />
     );
   };
+  const summary = [
+    summarizeRoute(waypoints),
+    ...(hopperCount > 0 && selectedIndex === null
+      ? [t('map.route.baitHint')]
+      : []),
+  ].join('\n');
   const hint = t(
     waypoints.length === 0 ? 'map.route.hint' : 'map.route.needsMore',
   );
@@ -86,7 +111,7 @@ export function RouteEditor({
   return (
     <PanelCard
       title={route?.name ?? t('map.route.newTitle')}
-      subtitle={isValid ? summarizeRoute(waypoints) : hint}
+      subtitle={isValid ? summary : hint}
       actions={<UndoButton {...draftProps} />}
       onClose={onClose}>
       <DraftPoints {...draftProps} pointName="waypoint" />

@@ -53,7 +53,7 @@ export function SpotCard({
             openTab('RecordsTab', {screen: 'SpotDetail', params: {id: spot.id}})
           }
         />
-        {hasAutopilot && <SendBoatButton spot={spot} />}
+        {hasAutopilot && <SendBoatButton target={spot} />}
       </ButtonRow>
     </PanelCard>
   );

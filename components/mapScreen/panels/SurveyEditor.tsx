@@ -1,12 +1,23 @@
+import {sum} from 'd3-array';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
-import {SURVEY_SPACINGS_M, type SurveyResult} from '../../../models/survey';
-import {SurveyButton} from '../../autopilot/SurveyButton';
+import {getDistanceM} from '../../../models/geometry';
+import type {SurveyMissionRequest} from '../../../models/missionPlan';
+import {
+  countOpenPasses,
+  SURVEY_SPACINGS_M,
+} from '../../../models/surveyCoverage';
+import {MissionButton} from '../../autopilot/MissionButton';
+import {TripSummary} from '../../autopilot/TripSummary';
 import {Button} from '../../generic/buttons/Button';
 import {SegmentedControl} from '../../generic/forms/SegmentedControl';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
+import {Banner} from '../../generic/states/Banner';
 import {NewWaterSheet} from '../overview/NewWaterSheet';
+import type {TripPreview} from '../overview/useTripPreview';
 import {
   DraftPoints,
   SelectedPointActions,
@@ -16,51 +27,71 @@ import {
 import {PanelCard} from './PanelCard';
 import {PanelText} from './PanelText';
 
-const MIN_CORNER_COUNT = 3;
-
 interface SurveyEditorProps extends DraftProps {
-  survey: SurveyResult;
+  trip: TripPreview;
   spacingM: number;
-  hasWater: boolean;
+  waterId: string | null;
   onSpacingChange(spacingM: number): void;
-  onStarted(): void;
+  onPreview(request: SurveyMissionRequest): void;
   onClose(): void;
 }
 
 export function SurveyEditor({
-  survey,
+  trip: {request, plan},
   spacingM,
-  hasWater,
+  waterId,
   onSpacingChange,
-  onStarted,
+  onPreview,
   onClose,
   ...draftProps
 }: SurveyEditorProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const [isNamingWater, setIsNamingWater] = useState(false);
+  const unfinishedSurvey = useStore(useServices().surveys.store, ({surveys}) =>
+    surveys.find(survey => survey.waterId === waterId),
+  );
   const {points, selectedIndex} = draftProps.draft;
-  const hasArea = points.length >= MIN_CORNER_COUNT;
+  const newSurvey = request?.kind === 'survey' ? request : null;
 
+  const passes = plan?.status === 'ok' ? plan.mission.passes : undefined;
   const summary =
-    survey.plan &&
+    passes &&
     t('map.survey.summary', {
-      count: survey.plan.passes.length,
+      count: passes.length,
       spacing: formatter.formatDistance(spacingM),
-      distance: formatter.formatDistance(survey.plan.lengthM),
+      distance: formatter.formatDistance(
+        sum(passes, ({from, to}) => getDistanceM(from, to)),
+      ),
     });
-  const renderStart = (): ReactElement => {
-    if (hasArea && survey.problem !== null) {
-      const minSpacingM = 'minSpacingM' in survey ? survey.minSpacingM : null;
-      const spacing = formatter.formatDistance(minSpacingM);
+  const renderNextStep = (): ReactElement => {
+    if (unfinishedSurvey && points.length === 0) {
       return (
-        <PanelText color="warning">
-          {t(`map.survey.${survey.problem}`, {spacing})}
-        </PanelText>
+        <Banner
+          icon="progress-clock"
+          message={t('map.survey.passesLeft', {
+            count: countOpenPasses(unfinishedSurvey.passes),
+            total: unfinishedSurvey.passes.length,
+          })}
+          action={{
+            label: t('map.survey.continue'),
+            onPress: () =>
+              onPreview({...unfinishedSurvey, kind: 'survey', speedMps: null}),
+          }}
+        />
       );
     }
-    return hasWater || !hasArea ? (
-      <SurveyButton plan={survey.plan} onStarted={onStarted} />
+    if (plan?.status === 'refused') {
+      return <TripSummary plan={plan} />;
+    }
+    return waterId !== null || !newSurvey ? (
+      <MissionButton
+        kind="survey"
+        icon="map-marker-path"
+        label={t('autopilot.preview.open')}
+        disabled={!newSurvey}
+        onPress={() => newSurvey && onPreview(newSurvey)}
+      />
     ) : (
       <>
         <Button
@@ -76,7 +107,7 @@ export function SurveyEditor({
     <PanelCard
       title={t('map.survey.title')}
       subtitle={
-        summary ?? t(hasArea ? 'map.survey.spacing' : 'map.survey.hint')
+        summary ?? t(newSurvey ? 'map.survey.spacing' : 'map.survey.hint')
       }
       actions={<UndoButton {...draftProps} />}
       onClose={onClose}>
@@ -95,7 +126,7 @@ export function SurveyEditor({
             value={spacingM}
             onChange={onSpacingChange}
           />
-          {renderStart()}
+          {renderNextStep()}
         </>
       )}
       {isNamingWater && (

@@ -55,11 +55,7 @@ function RouteDetail({route}: {route: Route}): ReactElement {
       map={
         waypoints.length > 0 ? {waterId, route, target: {routeId: id}} : null
       }
-      footer={
-        isValid && (
-          <GoButton route={route} onStarted={() => openTab('MapTab')} />
-        )
-      }>
+      footer={isValid && <GoButton route={route} />}>
       <StatRow
         stats={[
           {

@@ -82,7 +82,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
       editLabel={t('common.edit')}
       onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
       map={{waterId: spot.waterId, spots, target: {spotId: spot.id}}}
-      footer={<SendBoatButton spot={spot} />}>
+      footer={<SendBoatButton target={spot} />}>
       <StatRow
         stats={[
           {

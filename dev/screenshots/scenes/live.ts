@@ -1,5 +1,4 @@
-import {planSurvey} from '../../../models/survey';
-import type {Route} from '../../../models/route';
+import type {MissionRequest, RouteRequest} from '../../../models/missionPlan';
 import type {Settings} from '../../../models/settings';
 import type {SimulatedDevices} from '../../simulators/createSimulation';
 import type {FailureName} from '../../simulators/failures';
@@ -7,7 +6,10 @@ import {LAKE_PROJECTION, LANDMARKS} from '../../simulators/lake/lake';
 import {ECHO_PING_COUNT, fillSonarHistory} from '../fillSonarHistory';
 import type {Scene, SceneContext} from '../Scene';
 
-const ROUTE: Pick<Route, 'name' | 'waypoints'> = {
+const ROUTE: RouteRequest = {
+  kind: 'route',
+  shouldReturn: false,
+  speedMps: null,
   name: 'Gravel bar run',
   waypoints: [
     LANDMARKS.gravelBar,
@@ -50,14 +52,25 @@ function enableFailure(
   );
 }
 
+function startMission(
+  {preview}: SceneContext,
+  missionRequest: MissionRequest,
+): Promise<void> {
+  return preview.evaluate(
+    async ({services: {missions}}, request) =>
+      missions.start(await missions.plan(request)),
+    missionRequest,
+  );
+}
+
 /** Starts the route and skips ahead, so that the sonar picture and the trail are filled. */
-function runRoute({preview}: SceneContext): Promise<void> {
-  return preview.evaluate(async ({services, setTimeScale}, route) => {
-    await services.missions.runRoute(route);
+async function runRoute(context: SceneContext): Promise<void> {
+  await startMission(context, ROUTE);
+  await context.preview.evaluate(async ({setTimeScale}) => {
     setTimeScale(15);
     await new Promise(resolve => setTimeout(resolve, 5000));
     setTimeScale(1);
-  }, ROUTE);
+  });
 }
 
 export const scenes: Record<string, Scene> = {
@@ -141,15 +154,14 @@ export const scenes: Record<string, Scene> = {
   async stuckBoat(context) {
     const {preview, t, capture} = context;
     await openLive(context, 'fullBoat');
-    await preview.evaluate(
-      ({services}, target) =>
-        services.missions.sendBoat({
-          target,
-          hopperIndex: 0,
-          returnAfter: false,
-        }),
-      LAKE_PROJECTION.unproject({x: 0, y: -170}),
-    );
+    await startMission(context, {
+      ...ROUTE,
+      waypoints: [-150, -170].map(y => ({
+        ...LAKE_PROJECTION.unproject({x: 0, y}),
+        spotId: null,
+        hopperIndexes: [0],
+      })),
+    });
     await preview.waitForText(t('autopilot.outcomes.stuck'));
     await capture('alert-stuck', {night: true});
   },
@@ -175,10 +187,13 @@ export const scenes: Record<string, Scene> = {
       {x: 12, y: -116},
       {x: -12, y: -116},
     ].map(LAKE_PROJECTION.unproject);
-    await preview.evaluate(
-      ({services}, plan) => services.missions.survey(plan!),
-      planSurvey(area, 5, 50).plan,
-    );
+    await startMission(context, {
+      kind: 'survey',
+      waterId: null,
+      corners: area,
+      spacingM: 5,
+      speedMps: null,
+    });
     await enableFailure(context, 'signalLoss');
     await preview.page.waitForFunction(
       'leadlineDev.simulation.devices.fullBoat.boat.autopilot.waypointIndex === 3',

@@ -1,5 +1,6 @@
 import {getContourLabels, tapMap} from '../../browser/mapActions';
 import {SAMPLE_ROUTES, SAMPLE_SPOTS} from '../../sampleData/sampleRecords';
+import {LAKE_PROJECTION} from '../../simulators/lake/lake';
 import type {Scene, SceneContext} from '../Scene';
 
 async function openSampleLake({preview, t}: SceneContext): Promise<void> {
@@ -149,8 +150,54 @@ export const scenes: Record<string, Scene> = {
     await openSampleLake(context);
     await preview.press(t('map.tools.survey'));
     await tapNearHome(context, [-50, -25], [25, -25], [20, -85], [-55, -85]);
-    await preview.waitForText(t('autopilot.startSurvey'));
     await capture('map-survey');
+    await preview.press(t('autopilot.preview.open'));
+    await preview.waitForText(t('autopilot.preview.time'));
+    await capture('trip-survey');
+  },
+
+  async sendBehindIsland(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await tapMap(preview, preview.getByRole('button', /^Behind the island/));
+    await preview.press(t('autopilot.sendBoat.action'));
+    await preview.press(t('autopilot.hoppers.both'), 'radio');
+    await preview.press(t('autopilot.sendBoat.returnAfter'), 'switch');
+    await preview.waitForText(t('autopilot.preview.time'));
+    await capture('trip-send-boat', {night: true});
+    await preview.press(t('autopilot.preview.options'));
+    await tapMap(preview, preview.getByRole('button', /^Behind the island/), {
+      x: -10,
+      y: -40,
+    });
+    await preview.waitForText(t('autopilot.approach.remove'));
+    await capture('trip-options');
+  },
+
+  async refusedTrip(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.evaluate(
+      ({services: {currentWater, records}}, corners) =>
+        records.mapAreas.create({
+          waterId: currentWater.store.getState().waterId ?? '',
+          kind: 'exclusionZone',
+          name: '',
+          corners,
+          expiresAt: null,
+        }),
+      [
+        {x: -20, y: -30},
+        {x: 25, y: -25},
+        {x: 5, y: 10},
+      ].map(LAKE_PROJECTION.unproject),
+    );
+    await tapMap(preview, preview.getByRole('button', /^Drop-off/));
+    await preview.press(t('autopilot.sendBoat.action'));
+    await preview
+      .getByRole('img', t('autopilot.preview.refusalMarker'))
+      .waitFor();
+    await capture('trip-refused', {night: true});
   },
 
   async disconnected(context) {

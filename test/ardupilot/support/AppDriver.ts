@@ -8,6 +8,7 @@ import {isCorrectable} from '../../../models/boatCheck';
 import {isOnMission} from '../../../models/missionState';
 import {createTestEnvironment} from '../../support/createTestEnvironment';
 import {createTestServices} from '../../support/createTestServices';
+import {returnHome, sendBoat} from '../../support/startMission';
 import {waitUntil} from './waitUntil';
 
 /** Longer than the interval between two statuses. */
@@ -130,17 +131,16 @@ export class AppDriver {
     this.services.driving.release();
   }
 
-  sendBoat(target, {hopperIndex = null, returnAfter = false} = {}) {
-    return this.services.missions.sendBoat({target, hopperIndex, returnAfter});
+  sendBoat(target, options = {}) {
+    return sendBoat(this.services, {target, ...options});
   }
 
   returnHome() {
-    const {missions} = this.services;
-    return missions.returnHome(missions.planReturn());
+    return returnHome(this.services);
   }
 
-  waitForMissionEnd() {
-    return waitUntil(() => this.missionEnds.shift(), 120_000);
+  waitForMissionEnd(timeoutMs = 120_000) {
+    return waitUntil(() => this.missionEnds.shift(), timeoutMs);
   }
 
   private logState() {

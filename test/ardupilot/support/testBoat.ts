@@ -72,7 +72,8 @@ async function setUpBoat(
  * measurements with `report`; a failure also prints what the boat and the app did.
  */
 export function testBoat(title, options, task) {
-  test(title, {timeout: TEST_TIMEOUT_MS}, async context => {
+  const {timeoutMs: timeout = TEST_TIMEOUT_MS} = options;
+  test(title, {timeout}, async context => {
     const {lines, log} = createLog();
     const report = (name, value, unit) =>
       context.diagnostic(`${name}: ${value.toFixed(1)} ${unit}`);

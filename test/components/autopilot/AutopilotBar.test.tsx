@@ -6,7 +6,9 @@ import {getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {openTab, press, runInApp, setWindowSize} from '../../support/renderApp';
+import {runRoute, sendBoat} from '../../support/startMission';
 import {loseLink, openLive} from '../live/liveHelpers';
+import {layOutMaps} from '../map/mapDriver';
 
 async function startRoute(deviceName = 'fullBoat') {
   const app = await openLive(deviceName);
@@ -14,7 +16,7 @@ async function startRoute(deviceName = 'fullBoat') {
     await runInApp(() => app.services.boatControls.setArmed(true));
     await advanceTime(1000);
   }
-  await runInApp(() => app.services.missions.runRoute(LONG_ROUTE));
+  await runInApp(() => runRoute(app.services, LONG_ROUTE));
   await advanceTime(4000);
   return app;
 }
@@ -108,9 +110,7 @@ it('reopens on Live with Stop after a restart', async () => {
 it('announces the arrival', async () => {
   const {services, phone} = await openLive();
   const target = {...getLakePosition(0, 5), name: 'Reed bed'};
-  await runInApp(() =>
-    services.missions.sendBoat({target, hopperIndex: null, returnAfter: false}),
-  );
+  await runInApp(() => sendBoat(services, {target}));
   await advanceTime(6000);
   expect(
     screen.getByText('The boat has arrived at Reed bed.'),
@@ -124,7 +124,8 @@ it('asks before a Return whose trail has gaps', async () => {
   await advanceTime(RELOCATION_MS);
   await press('Return to Home');
   expect(device.boat.autopilot.state).toBe('idle');
-  await press('Return this way (50 m)');
+  await layOutMaps();
+  await press('Return this way');
   expect(device.boat.autopilot.state).toBe('running');
 });
 

@@ -10,8 +10,9 @@ import {
   setWindowSize,
 } from '../../support/renderApp';
 import {openLive} from '../live/liveHelpers';
+import {activateMarker, layOutMaps} from '../map/mapDriver';
 
-async function openSendBoatSheet({services}) {
+async function openPreview({services}) {
   await runInApp(() =>
     services.records.spots.create({
       ...getLakePosition(0, 10),
@@ -25,15 +26,17 @@ async function openSendBoatSheet({services}) {
   await openTab('Records');
   await press(/^Reed bed/);
   await press('Send boat');
+  await layOutMaps();
 }
 
 describe('after a trip with the left hopper and a return', () => {
   beforeEach(async () => {
-    await openSendBoatSheet(await openLive());
+    await openPreview(await openLive());
     await press('Bait L', 'radio');
     await press('Come back afterwards', 'switch');
     await press('Send');
     await advanceTime(60_000);
+    await activateMarker(/^Reed bed/);
     await press('Send boat');
   });
 
@@ -48,8 +51,8 @@ describe('after a trip with the left hopper and a return', () => {
   });
 });
 
-it('keeps its sheet open on rotation', async () => {
-  await openSendBoatSheet(await openLive());
+it('keeps its preview open on rotation', async () => {
+  await openPreview(await openLive());
   await setWindowSize(LANDSCAPE);
   expect(screen.getByRole('button', {name: 'Send'})).toBeOnTheScreen();
 });
@@ -60,7 +63,7 @@ it('releases the only hopper of a boat by a switch', async () => {
   await runInApp(() =>
     app.services.connections.updateDevice(id, {hopperCount: 1}),
   );
-  await openSendBoatSheet(app);
+  await openPreview(app);
   await press('Release bait on arrival', 'switch');
   await press('Send');
   await advanceTime(30_000);

@@ -1,5 +1,6 @@
 import {getLakePosition} from '../../support/createRecord';
 import {runInApp} from '../../support/renderApp';
+import {sendBoat} from '../../support/startMission';
 import {openLive} from '../live/liveHelpers';
 
 /** Live with a boat that sends no echo, which is slow to simulate. */
@@ -9,12 +10,11 @@ export async function openLiveWithoutEcho() {
   return app;
 }
 
-export function sendBoat({services}, northM, options = {}) {
+export function sendBoatNorth({services}, northM, options = {}) {
   return runInApp(() =>
-    services.missions.sendBoat({
+    sendBoat(services, {
       target: {...getLakePosition(0, northM), name: 'Reed bed'},
-      hopperIndex: null,
-      returnAfter: false,
+
       ...options,
     }),
   );

@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import {getDistanceM} from '../../../models/geometry';
-import {planSurvey} from '../../../models/survey';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {openTab, press, runInApp} from '../../support/renderApp';
+import {runSurvey} from '../../support/startMission';
 import {loseLink, openLive} from '../live/liveHelpers';
-import {openMap} from '../map/mapDriver';
-import {openLiveWithoutEcho, sendBoat} from './openTrip';
+import {layOutMaps, openMap} from '../map/mapDriver';
+import {openLiveWithoutEcho, sendBoatNorth} from './openTrip';
 
 const QUERY_INTERVAL_MS = 500;
 
@@ -40,7 +40,7 @@ describe('a trip', () => {
     await switchToSecondBoat();
     await runInApp(() => app.services.connections.connect(app.device.address));
     await advanceTime(ACQUISITION_MS);
-    await sendBoat(app, 220);
+    await sendBoatNorth(app, 220);
     await loseLink(app);
     await advanceTime(65_000);
     await openTab('Devices');
@@ -49,7 +49,7 @@ describe('a trip', () => {
   });
 
   it('can be stopped while another boat is connected', async () => {
-    await sendBoat(app, 220);
+    await sendBoatNorth(app, 220);
     await switchToSecondBoat();
     await press('Stop');
     await waitForText('Autopilot stopped.', 5000);
@@ -57,7 +57,7 @@ describe('a trip', () => {
   });
 
   it('gets a Stop that has been undelivered for over a minute', async () => {
-    await sendBoat(app, 220);
+    await sendBoatNorth(app, 220);
     await loseLink(app);
     await press('Stop');
     await advanceTime(65_000);
@@ -67,7 +67,7 @@ describe('a trip', () => {
   });
 
   it('reports the released bait when Stop arrives after the end', async () => {
-    await sendBoat(app, 15, {hopperIndex: 0});
+    await sendBoatNorth(app, 15, {hopperIndexes: [0]});
     await loseLink(app);
     await press('Stop');
     await waitUntil(() => boat.autopilot.state === 'arrived');
@@ -80,27 +80,27 @@ describe('a trip', () => {
   it('comes back to a Home that was moved off the trail', async () => {
     const homePosition = getLakePosition(20, 5);
     await runInApp(() => app.services.home.move(homePosition));
-    await sendBoat(app, 8, {returnAfter: true});
+    await sendBoatNorth(app, 8, {shouldReturn: true});
     await waitForText('The boat is back.');
     expect(getDistanceM(boat.physics.position, homePosition)).toBeLessThan(3);
   });
 
   it('gives the distance when Home moved on the way', async () => {
-    await sendBoat(app, 8, {returnAfter: true});
+    await sendBoatNorth(app, 8, {shouldReturn: true});
     await runInApp(() => app.services.home.move(getLakePosition(92, 0)));
     await waitForText(/92 m from Home/);
     expect(screen.queryByText('The boat is back.')).toBeNull();
   });
 
   it('stops the motors of a grounded boat', async () => {
-    await sendBoat(app, -40);
+    await sendBoatNorth(app, -40);
     await waitUntil(() => boat.physics.isAground);
     await waitForText(/may be stuck/, 20_000);
     expect(boat.physics.throttle).toBe(0);
   });
 
   it('shows no time left without a fix', async () => {
-    await sendBoat(app, 220);
+    await sendBoatNorth(app, 220);
     await advanceTime(3000);
     app.simulation.setFailure('gpsLoss', true);
     await advanceTime(2000);
@@ -109,7 +109,7 @@ describe('a trip', () => {
   });
 
   it('keeps the last position on the map without a fix', async () => {
-    await sendBoat(app, 220);
+    await sendBoatNorth(app, 220);
     await openMap();
     app.simulation.setFailure('gpsLoss', true);
     await advanceTime(2000);
@@ -117,7 +117,7 @@ describe('a trip', () => {
   });
 
   it('says that the boat carries on without a link', async () => {
-    await sendBoat(app, 220);
+    await sendBoatNorth(app, 220);
     await advanceTime(2000);
     await loseLink(app);
     expect(screen.getByText('It carries on with its trip.')).toBeOnTheScreen();
@@ -136,14 +136,13 @@ describe('a survey', () => {
   beforeEach(async () => {
     app = await openLive();
     await openTab('Settings');
-    await runInApp(() =>
-      app.services.missions.survey(planSurvey(AREA, 5, 50).plan),
-    );
+    await runInApp(() => runSurvey(app.services, AREA));
   });
 
-  async function loseLinkDuringFirstPass() {
+  async function loseLinkDuringLastPass() {
     const {autopilot} = app.device.boat;
-    await waitUntil(() => autopilot.waypointIndex === 2);
+    const {turnIndex} = app.services.autopilot.getMissionState().mission;
+    await waitUntil(() => autopilot.waypointIndex === turnIndex, 60_000);
     await loseLink(app);
     await advanceTime(6000);
     app.simulation.setFailure('signalLoss', false);
@@ -162,8 +161,9 @@ describe('a survey', () => {
   });
 
   it('is finished once its missed pass has been run', async () => {
-    await loseLinkDuringFirstPass();
+    await loseLinkDuringLastPass();
     await press('Run again');
+    await layOutMaps();
     await press('Start survey');
     await waitForText('Survey finished.');
     expect(screen.queryByText(/not fully recorded/)).toBeNull();

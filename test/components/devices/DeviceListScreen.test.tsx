@@ -4,6 +4,7 @@ import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
+import {runRoute} from '../../support/startMission';
 
 it('shows a lost link, then Reconnect when the retries end', async () => {
   const app = await renderApp();
@@ -24,7 +25,7 @@ it('asks before another boat replaces one that is on a mission', async () => {
   await connectDevice(app, 'basicBoat');
   await connectDevice(app, 'fullBoat');
   await runInApp(() =>
-    app.services.missions.runRoute({
+    runRoute(app.services, {
       name: 'Margins',
       waypoints: [getLakePosition(0, 30), getLakePosition(10, 40)],
     }),

@@ -92,7 +92,10 @@ describe('the Route tool', () => {
     await press('Waypoint 2', 'radio');
 
     await press(action);
-    for (const {props} of screen.queryAllByRole('radio', {checked: true})) {
+    for (const {props} of screen.queryAllByRole('radio', {
+      name: /^Waypoint/,
+      checked: true,
+    })) {
       await press(props.accessibilityLabel, 'radio');
     }
 
@@ -186,8 +189,8 @@ describe('the Survey tool', () => {
 
     await tapPoints([0, 80], [18, 25], [-28, 60], [28, 60], [-18, 25]);
 
-    expect(screen.getByText(/^A pass would leave this area/)).toBeTruthy();
-    expect(screen.queryByRole('button', {name: 'Start survey'})).toBeNull();
+    expect(screen.getByText(/^The outline crosses itself/)).toBeTruthy();
+    expect(screen.queryByRole('button', {name: 'Preview trip'})).toBeNull();
   });
 
   test('asks for the name of a new water, then starts', async () => {
@@ -197,6 +200,7 @@ describe('the Survey tool', () => {
     await press('Name this water');
     await fillField('Name', 'Mill Pond');
     await press('Save');
+    await press('Preview trip');
     await press('Start survey');
     await advanceTime(1000);
 

@@ -38,7 +38,7 @@ test('an invalid route says so and offers no Go', async () => {
   await press('Routes', 'radio');
   await press('Margins');
   expect(screen.getByText(/cannot run/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: 'Go'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Preview trip'})).toBeNull();
 });
 
 test('a route lists its spots and its length', async () => {

@@ -7,6 +7,7 @@ import {
   waitUntilSettled,
 } from '../../support/fakeTimers';
 import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
+import {returnHome} from '../../support/startMission';
 import {connectBoat, planRoute, shiftWallClock} from './boatHarness';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -83,11 +84,11 @@ describe.each([
   });
 
   it('is returned to once the angler keeps it', async () => {
-    const {home, missions} = harness.services;
+    const {home} = harness.services;
     shiftWallClock(offsetMs);
     await advanceTime(1000);
     home.confirm();
-    await waitUntilSettled(missions.returnHome(missions.planReturn()));
+    await waitUntilSettled(returnHome(harness.services));
     await waitUntil(() => harness.getPhase() === 'idle');
     expect(
       getDistanceM(harness.boat.physics.position, LANDMARKS.launch),

@@ -8,6 +8,7 @@ import {
   waitUntil,
   waitUntilSettled,
 } from '../../support/fakeTimers';
+import {runRoute} from '../../support/startMission';
 
 export const FULL_AHEAD = {throttle: 1, steering: 0};
 
@@ -111,7 +112,7 @@ export async function connectBoat(protocol = 'leadline') {
       await advanceTime(ACQUISITION_MS);
     },
     async startRoute(route = LONG_ROUTE) {
-      await waitUntilSettled(harness.services.missions.runRoute(route));
+      await waitUntilSettled(runRoute(harness.services, route));
       await advanceTime(3000);
     },
     drive(input = FULL_AHEAD) {

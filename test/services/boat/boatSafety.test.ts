@@ -8,6 +8,12 @@ import {
 } from '../../support/fakeTimers';
 import {ACQUISITION_MS, RELOCATION_MS} from '../../support/fixDurations';
 import {
+  createSendBoatRequest,
+  returnHome,
+  runRoute,
+  sendBoat,
+} from '../../support/startMission';
+import {
   collectEvents,
   connectBoat,
   planRoute,
@@ -304,7 +310,11 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     it.each([0, 100, 1500, 3000])(
       'never leaves the boat running when Stop comes after %i ms',
       async delayMs => {
-        const start = harness.services.missions.runRoute(LONG_ROUTE);
+        const {missions} = harness.services;
+        const plan = await missions.plan(
+          createSendBoatRequest({target: LONG_ROUTE.waypoints[1]}),
+        );
+        const start = missions.start(plan);
         if (delayMs > 0) {
           await advanceTime(delayMs);
         }
@@ -324,7 +334,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
       await advanceTime(4000);
       const getCommands = watchCommands();
       await expect(
-        harness.services.missions.runRoute(LONG_ROUTE),
+        runRoute(harness.services, LONG_ROUTE),
       ).rejects.toMatchObject({blocker});
       expect(getCommands()).toEqual([]);
     });
@@ -332,10 +342,10 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     it('sends the boat to a spot, releases one hopper and comes back', async () => {
       const ends = collectEvents(harness.services.autopilot.onMissionEnd);
       await waitUntilSettled(
-        harness.services.missions.sendBoat({
+        sendBoat(harness.services, {
           target: getLakePosition(0, 12),
-          hopperIndex: 1,
-          returnAfter: true,
+          hopperIndexes: [1],
+          shouldReturn: true,
         }),
       );
       await waitUntil(() => ends.length > 0, 60_000);
@@ -347,12 +357,11 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     });
 
     it('returns Home on a low battery', async () => {
-      const {missions} = harness.services;
       await harness.startRoute(planRoute([0, 10], [8, 10]));
       await waitUntil(() => harness.getPhase() === 'idle');
       harness.simulation.setFailure('lowBattery', true);
       await advanceTime(3000);
-      await waitUntilSettled(missions.returnHome(missions.planReturn()));
+      await waitUntilSettled(returnHome(harness.services));
       await waitUntil(() => harness.getPhase() === 'idle', 60_000);
       expect(
         getDistanceM(boat.physics.position, LANDMARKS.launch),

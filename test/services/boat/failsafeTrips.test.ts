@@ -1,10 +1,10 @@
-import {planSurvey} from '../../../models/survey';
 import {getLakePosition} from '../../support/createRecord';
 import {
   advanceTime,
   waitUntil,
   waitUntilSettled,
 } from '../../support/fakeTimers';
+import {runSurvey} from '../../support/startMission';
 import {connectBoat, createBoatProbe, planRoute} from './boatHarness';
 
 let harness;
@@ -53,8 +53,7 @@ it('offers the passes of a survey that a failsafe cut short', async () => {
     getLakePosition(15, 30),
     getLakePosition(-15, 30),
   ];
-  const {plan} = planSurvey(area, 5, 50);
-  await waitUntilSettled(harness.services.missions.survey(plan));
+  await waitUntilSettled(runSurvey(harness.services, area));
   await advanceTime(45_000);
   await cutLink(1000);
   autopilot.stop();

@@ -4,7 +4,13 @@ import {isOnMission} from '../../../models/missionState';
 import {runCleanups} from '../../support/cleanup';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
-import {connectBoat, createBoatProbe, PROTOCOLS, shiftWallClock} from './boatHarness';
+import {createSendBoatRequest} from '../../support/startMission';
+import {
+  connectBoat,
+  createBoatProbe,
+  PROTOCOLS,
+  shiftWallClock,
+} from './boatHarness';
 import {SafetyOracle} from './SafetyOracle';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 15);
@@ -19,12 +25,19 @@ function getCurrentBoatId({harness}) {
   return harness.getConnection()?.device.id;
 }
 
-function sendBoat(context, target, returnAfter) {
+async function startTrip(context, plan, target) {
   const {missions} = context.harness.services;
-  if (!missions.getBlocker('sendBoat')) {
+  if (!missions.getBlocker(plan.request.kind) && plan.status === 'ok') {
     context.oracle.noteTrip(getCurrentBoatId(context), target);
   }
-  return missions.sendBoat({target, hopperIndex: 0, returnAfter});
+  await missions.start(plan);
+}
+
+async function sendBoat(context, target, shouldReturn) {
+  const plan = await context.harness.services.missions.plan(
+    createSendBoatRequest({target, hopperIndexes: [0], shouldReturn}),
+  );
+  await startTrip(context, plan, target);
 }
 
 async function restartApp(context, isKilled) {
@@ -90,10 +103,8 @@ const ACTIONS = {
   sendAndBack: context => sendBoat(context, getLakePosition(-5, 10), true),
   sendAground: context => sendBoat(context, getLakePosition(0, -40), false),
   returnHome: async context => {
-    const {missions} = context.harness.services;
-    const plan = missions.planReturn();
-    context.oracle.noteTrip(getCurrentBoatId(context), plan.path.at(-1));
-    await missions.returnHome(plan);
+    const plan = await context.harness.services.missions.planReturn();
+    await startTrip(context, plan, plan.basis.homePosition);
   },
   pause: ({harness}) => harness.services.autopilot.pause(),
   resume: context => {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {MIN_SCAN_FRAME_COUNT} from '../../../models/scan';
 import {runCleanups} from '../../support/cleanup';
 import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
+import {runRoute} from '../../support/startMission';
 import {collectEvents, connectBoat, LONG_ROUTE, PROTOCOLS} from './boatHarness';
 
 const RUN_COUNT = 30;
@@ -18,7 +19,7 @@ const ACTIONS = {
   touch: harness => harness.drive(),
   move: ({services}) => services.driving.move({throttle: -1, steering: 1}),
   lift: ({services}) => services.driving.release(),
-  go: ({services}) => services.missions.runRoute(LONG_ROUTE),
+  go: ({services}) => runRoute(services, LONG_ROUTE),
   pause: ({services}) => services.autopilot.pause(),
   resume: ({services}) => services.autopilot.resume(),
   stop: ({services}) => services.autopilot.stop(),

@@ -23,17 +23,14 @@ export const autopilot: Translation['autopilot'] = {
     noHome: 'Lege zuerst Home fest.',
     atHome: 'Das Boot ist schon am Homepunkt.',
     noSonar: 'Zum Vermessen muss ein Echolot verbunden sein.',
-    invalidRoute: 'Eine Route braucht 2 bis 20 Wegpunkte.',
-    tooManyWaypoints: 'So viele Wegpunkte kann dieses Boot nicht speichern.',
-    tooFar:
-      'Das sind über 2\u00A0km am Stück. Prüfe, ob das Ziel auf diesem Gewässer liegt.',
-    boatMoved:
-      'Das Boot ist inzwischen abgetrieben. Tippe erneut auf „Zurück“.',
     unsafeSettings:
       'Die Einstellungen des Boots sind für eine Fahrt nicht sicher. Korrigiere sie im Bootscheck.',
     homeUnconfirmed: 'Gib zuerst an, ob sich Home geändert hat.',
     offPath:
       'Das Boot hat seinen Weg verlassen und kann nicht sicher fortsetzen. Tippe auf Stopp und starte neu.',
+    outOfRange: 'Der Akku reicht bei dieser Fahrt nicht für den Rückweg.',
+    noValidPlan:
+      'Der Weg hat sich gerade geändert. Prüfe ihn und versuche es erneut.',
   },
   titles: {
     route: 'Folgt {{name}}',
@@ -51,6 +48,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'Das Boot hält seine Position mit den Motoren',
       other: 'Das Boot steuert selbst',
     },
+    goingOut: 'Auf dem Hinweg',
   },
   progress: 'Fortschritt des Autopiloten',
   distanceLeft: 'Noch {{distance}}',
@@ -93,19 +91,19 @@ export const autopilot: Translation['autopilot'] = {
   overridden: 'Autopilot pausiert. Du steuerst.',
   sendBoat: {
     action: 'Boot schicken',
-    title: 'Boot zu {{name}} schicken',
-    summary:
-      'Das Boot fährt {{distance}} geradeaus. Prüfe, ob der Weg frei ist.',
     bait: 'Am Ziel Futter abwerfen',
-    noRelease: 'Nein',
     returnAfter: 'Danach zurückkommen',
     confirm: 'Losschicken',
+    here: 'Hierher schicken',
   },
   hoppers: {
     single: 'Futter',
     left: 'Luke L',
     right: 'Luke R',
     numbered: 'Luke {{number}}',
+    none: 'Kein Futter',
+    both: 'Beide',
+    all: 'Alle',
   },
   return: {
     action: 'Zurück',
@@ -114,7 +112,9 @@ export const autopilot: Translation['autopilot'] = {
     gaps: 'Ein Teil des Hinwegs wurde nicht aufgezeichnet. Dort fährt das Boot geradeaus.',
     simplified:
       'Der Hinweg hat mehr Kurven, als das Boot speichern kann. Es kürzt deshalb einige ab.',
-    confirm: 'So zurückfahren ({{distance}})',
+    confirm: 'So zurückfahren',
+    obstructed:
+      'Die Karte zeigt keinen freien Weg nach Home. Dies ist der Hinweg rückwärts; prüfe ihn zuerst.',
   },
   home: {
     message: 'Das Boot ist {{distance}} von Home entfernt. Neuer Angelplatz?',
@@ -133,9 +133,61 @@ export const autopilot: Translation['autopilot'] = {
     partial:
       'Bestätigte Futterabwürfe: {{number}} von {{total}}. Prüfe die Futterklappen.',
   },
-  missedPasses: {
-    title: 'Fehlende Bahnen nachholen',
-    summary:
-      'Das Boot folgt diesem Weg {{distance}} weit und zeichnet ihn auf. Prüfe, ob der Weg frei ist.',
+  refusals: {
+    invalidRoute: 'Eine Route braucht 2 bis 20 Wegpunkte.',
+    tooFar:
+      'Das sind über 2\u00A0km am Stück. Prüfe, ob das Ziel auf diesem Gewässer liegt.',
+    targetObstructed: 'Der markierte Punkt liegt {{where}}.',
+    startObstructed:
+      'Laut Karte liegt das Boot {{where}}. Steuere es zuerst ins offene Wasser.',
+    homeObstructed: 'Home liegt {{where}}. Verlege es ins offene Wasser.',
+    noWay: 'Es gibt keinen sicheren Weg. Die Karte zeigt, wo er versperrt ist.',
+    tooManyWaypoints:
+      'Der Weg hat mehr Wendepunkte, als das Boot speichern kann. Teile ihn in kürzere Fahrten.',
+    tooLong:
+      'Der Akku reicht nicht für eine Bahn und den Rückweg. Lade ihn zuerst.',
+    noPasses:
+      'In diesem Bereich erreicht das Boot keine Bahn. Markiere mehr offenes Wasser.',
+    invalidOutline:
+      'Der Umriss kreuzt sich oder ist zu klein. Setze die Ecken der Reihe nach.',
+    missingHopper:
+      'Der markierte Wegpunkt öffnet eine Luke, die dieses Boot nicht hat.',
+    chartUnavailable:
+      'Die Karte dieses Gewässers ließ sich nicht lesen, daher kann der Weg nicht geprüft werden.',
+  },
+  obstacles: {
+    shoreline: 'an Land',
+    island: 'an Land',
+    exclusionZone: 'in einer Sperrzone',
+    exclusionLine: 'auf einer Schnur',
+    shallow: 'in zu flachem Wasser für das Boot',
+  },
+  approach: {
+    title: 'Anfahrpunkt',
+    hint: 'Um von einer Seite anzufahren, ziehe den Ring auf dem Weg oder tippe auf die Karte.',
+    set: 'Von hier anfahren',
+    remove: 'Entfernen',
+  },
+  preview: {
+    open: 'Fahrt ansehen',
+    planning: 'Weg wird gesucht…',
+    lengths: '{{out}} hin, {{back}} zurück',
+    options: 'Fahrtoptionen',
+    comeBack: 'Mit Rückweg',
+    speed: 'Tempo',
+    ownSpeed: 'Normal',
+    time: 'Dauer',
+    minutes: '≈\u00A0{{minutes}}\u00A0Min.',
+    leastDepth: 'Min. Tiefe',
+    battery: 'Akku mit Rückweg',
+    unsurveyed:
+      '{{distance}} nicht vermessen (gestrichelt). Prüfe, ob dort frei ist.',
+    suspect:
+      '{{distance}} nicht vermessen (gestrichelt); die Tiefen ringsum deuten auf Land oder eine Untiefe.',
+    coverage:
+      'Die Bahnen decken {{percentage}}\u00A0% des Bereichs ab. Den Rest meidet das Boot.',
+    deferred_one: 'Zu lang für eine Fahrt: {{count}} Bahn folgt später.',
+    deferred_other: 'Zu lang für eine Fahrt: {{count}} Bahnen folgen später.',
+    refusalMarker: 'Wo die Fahrt scheitert',
   },
 };

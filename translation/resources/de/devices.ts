@@ -244,13 +244,19 @@ export const devices: Translation['devices'] = {
     transducerOffsetField: 'Tiefe unter der Oberfläche ({{unit}})',
     transducerOffsetHint:
       'Wird zu Live-Tiefen und neuen Scans addiert. Gespeicherte Scans behalten ihren Wert.',
-    transducerOffsetError: 'Gib eine Tiefe von 0 bis {{max}} ein.',
+    depthError: 'Gib eine Tiefe von 0 bis {{max}} ein.',
     checkForUpdate: 'Nach Update suchen',
     forget: 'Gerät entfernen',
     forgetTitle: '{{name}} entfernen?',
     forgetMessage:
       'Sein Name und seine Einstellungen werden von diesem Handy gelöscht. Deine Scans, Spots und Routen bleiben.',
     forgetConfirm: 'Entfernen',
+    trips: 'Fahrten',
+    minDepth: 'Mindesttiefe',
+    minDepthSubtitle: 'Fahrten umgehen flacheres Wasser',
+    minDepthField: 'Mindesttiefe ({{unit}})',
+    minDepthHint:
+      'Der Tiefgang des Boots plus Reserve für Kraut. Gilt dort, wo die Tiefenkarte Messwerte hat.',
   },
   outputs: {
     title: 'Futterluken und Licht',

@@ -162,6 +162,9 @@ export const map: Translation['map'] = {
     summary_other: '{{count}} Wegpunkte · {{distance}}',
     save: 'Route speichern',
     saved: 'Gespeicherte Routen',
+    waypointCount_one: '{{count}} Wegpunkt',
+    waypointCount_other: '{{count}} Wegpunkte',
+    baitHint: 'Tippe auf eine Nummer, um dort zu füttern.',
   },
   survey: {
     title: 'Vermessung',
@@ -169,13 +172,11 @@ export const map: Translation['map'] = {
     spacing: 'Abstand der Bahnen',
     summary_one: '{{count}} Bahn · {{distance}}',
     summary_other: '{{count}} Bahnen, Abstand {{spacing}} · {{distance}}',
-    tooSmall:
-      'Die Fläche ist zu klein für eine Bahn. Zieh die Ecken auseinander.',
-    irregular:
-      'Eine Bahn würde die Fläche verlassen. Markiere eine einfachere Form, Ecke für Ecke der Reihe nach.',
-    tooManyWaypoints:
-      'So viele Bahnen kann das Boot nicht speichern. Lass mindestens {{spacing}} Abstand oder markiere eine kleinere Fläche.',
     needsWater:
       'Benenne zuerst dieses Gewässer, damit die Vermessung seine Tiefenkarte ergibt.',
+    continue: 'Weiter vermessen',
+    passesLeft_one: '{{count}} von {{total}} Bahnen der Vermessung fehlt noch.',
+    passesLeft_other:
+      '{{count}} von {{total}} Bahnen der Vermessung fehlen noch.',
   },
 };

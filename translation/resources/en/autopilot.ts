@@ -21,15 +21,13 @@ export const autopilot = {
     noHome: 'Set Home first.',
     atHome: 'The boat is already at Home.',
     noSonar: 'A survey needs a connected sonar.',
-    invalidRoute: 'A route needs 2 to 20 waypoints.',
-    tooManyWaypoints: 'That is more waypoints than this boat can store.',
-    tooFar: 'That is over 2 km in one stretch. Check that it is on this water.',
-    boatMoved: 'The boat has drifted since. Tap Return again.',
     unsafeSettings:
       'The boat’s settings are not safe for a trip. Correct them in the Boat check.',
     homeUnconfirmed: 'First say whether Home has moved.',
     offPath:
       'The boat has left its path, so it cannot resume safely. Tap Stop and start a new trip.',
+    outOfRange: 'The battery would not bring the boat back from this trip.',
+    noValidPlan: 'The path has just changed. Check it and try again.',
   },
   titles: {
     route: 'Following {{name}}',
@@ -47,6 +45,7 @@ export const autopilot = {
       positionHold: 'The boat is holding its position with the motors',
       other: 'The boat is steering itself',
     },
+    goingOut: 'On the way out',
   },
   progress: 'Autopilot progress',
   distanceLeft: '{{distance}} left',
@@ -86,19 +85,19 @@ export const autopilot = {
   overridden: 'Autopilot paused. You are steering.',
   sendBoat: {
     action: 'Send boat',
-    title: 'Send boat to {{name}}',
-    summary:
-      'The boat goes {{distance}} in a straight line. Check that the way is clear.',
     bait: 'Release bait on arrival',
-    noRelease: 'No',
     returnAfter: 'Come back afterwards',
     confirm: 'Send',
+    here: 'Send here',
   },
   hoppers: {
     single: 'Bait',
     left: 'Bait L',
     right: 'Bait R',
     numbered: 'Bait {{number}}',
+    none: 'No bait',
+    both: 'Both',
+    all: 'All',
   },
   return: {
     action: 'Return',
@@ -107,7 +106,9 @@ export const autopilot = {
     gaps: 'Part of the way out was not recorded, so the boat will cross it in a straight line.',
     simplified:
       'The way out has more turns than the boat can store, so it will cut some corners.',
-    confirm: 'Return this way ({{distance}})',
+    confirm: 'Return this way',
+    obstructed:
+      'The map shows no free way to Home. This retraces the way out, so check it first.',
   },
   home: {
     message: 'The boat is {{distance}} from Home. Have you changed swim?',
@@ -124,9 +125,60 @@ export const autopilot = {
     partial:
       'Bait releases confirmed: {{number}} of {{total}}. Check the hoppers.',
   },
-  missedPasses: {
-    title: 'Run the missed passes',
-    summary:
-      'The boat follows this path for {{distance}} and records it. Check that the way is clear.',
+  refusals: {
+    invalidRoute: 'A route needs 2 to 20 waypoints.',
+    tooFar: 'That is over 2 km in one stretch. Check that it is on this water.',
+    targetObstructed: 'The marked point is {{where}}.',
+    startObstructed:
+      'By the map, the boat is {{where}}. Steer it into open water first.',
+    homeObstructed: 'Home is {{where}}. Move it into open water.',
+    noWay: 'There is no safe way through. The map marks where it is blocked.',
+    tooManyWaypoints:
+      'The way has more turns than this boat can store. Split it into shorter trips.',
+    tooLong:
+      'The battery is too low for one pass and the way back. Charge it first.',
+    noPasses:
+      'This area has no pass that the boat can reach. Mark more open water.',
+    invalidOutline:
+      'The outline crosses itself or is too small. Mark the corners in order.',
+    missingHopper:
+      'The marked waypoint opens a hopper that this boat does not have.',
+    chartUnavailable:
+      'This water’s map could not be read, so the way cannot be checked.',
+  },
+  obstacles: {
+    shoreline: 'on land',
+    island: 'on land',
+    exclusionZone: 'in a no-go area',
+    exclusionLine: 'on a line',
+    shallow: 'in water that is too shallow for the boat',
+  },
+  approach: {
+    title: 'Approach point',
+    hint: 'To come in from one side, drag the ring on the path or tap the map.',
+    set: 'Approach from here',
+    remove: 'Remove',
+  },
+  preview: {
+    open: 'Preview trip',
+    planning: 'Finding a way…',
+    lengths: '{{out}} out, {{back}} back',
+    options: 'Trip options',
+    comeBack: 'Come back',
+    speed: 'Speed',
+    ownSpeed: 'Normal',
+    time: 'Time',
+    minutes: '≈\u00A0{{minutes}}\u00A0min',
+    leastDepth: 'Least depth',
+    battery: 'Battery, with return',
+    unsurveyed: '{{distance}} not surveyed (dashed). Check that it is clear.',
+    suspect:
+      '{{distance}} not surveyed (dashed), and the depths nearby suggest land or a shallow.',
+    coverage:
+      'The passes cover {{percentage}}% of the area. The boat keeps clear of the rest.',
+    deferred_one: 'Too long for one trip: {{count}} pass is left for the next.',
+    deferred_other:
+      'Too long for one trip: {{count}} passes are left for later.',
+    refusalMarker: 'Where the trip is blocked',
   },
 };

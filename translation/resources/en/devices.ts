@@ -233,13 +233,19 @@ export const devices = {
     transducerOffsetField: 'Depth below the surface ({{unit}})',
     transducerOffsetHint:
       'Added to live depths and new scans. Saved scans keep their own.',
-    transducerOffsetError: 'Enter a depth from 0 to {{max}}.',
+    depthError: 'Enter a depth from 0 to {{max}}.',
     checkForUpdate: 'Check for update',
     forget: 'Forget device',
     forgetTitle: 'Forget {{name}}?',
     forgetMessage:
       'Its name and settings are removed from this phone. Your scans, spots and routes stay.',
     forgetConfirm: 'Forget',
+    trips: 'Trips',
+    minDepth: 'Minimum depth',
+    minDepthSubtitle: 'Trips go around shallower water',
+    minDepthField: 'Minimum depth ({{unit}})',
+    minDepthHint:
+      'The boat’s draught, plus room for weed. It applies where the depth map has soundings.',
   },
   outputs: {
     title: 'Hoppers and lights',

@@ -156,6 +156,9 @@ export const map = {
     summary_other: '{{count}} waypoints · {{distance}}',
     save: 'Save route',
     saved: 'Saved routes',
+    waypointCount_one: '{{count}} waypoint',
+    waypointCount_other: '{{count}} waypoints',
+    baitHint: 'Tap a number to release bait there.',
   },
   survey: {
     title: 'Survey',
@@ -163,12 +166,12 @@ export const map = {
     spacing: 'Distance between passes',
     summary_one: '{{count}} pass · {{distance}}',
     summary_other: '{{count}} passes, {{spacing}} apart · {{distance}}',
-    tooSmall: 'This area is too small for a pass. Move the corners apart.',
-    irregular:
-      'A pass would leave this area. Mark a simpler shape, with the corners in order.',
-    tooManyWaypoints:
-      'The boat cannot store that many passes. Leave at least {{spacing}} between them, or mark a smaller area.',
     needsWater:
       'Name this water first, so that the survey builds its depth map.',
+    continue: 'Continue survey',
+    passesLeft_one:
+      '{{count}} of the survey’s {{total}} passes is still to do.',
+    passesLeft_other:
+      '{{count}} of the survey’s {{total}} passes are still to do.',
   },
 };

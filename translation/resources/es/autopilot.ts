@@ -23,16 +23,14 @@ export const autopilot: Translation['autopilot'] = {
     noHome: 'Fija primero la base.',
     atHome: 'El barco ya está en la base.',
     noSonar: 'Para mapear hace falta una sonda conectada.',
-    invalidRoute: 'Una ruta necesita de 2 a 20 waypoints.',
-    tooManyWaypoints: 'Este barco no puede guardar tantos waypoints.',
-    tooFar:
-      'Son más de 2\u00A0km en un solo tramo. Comprueba que esté en este lago.',
-    boatMoved: 'El barco ha derivado desde entonces. Toca Volver otra vez.',
     unsafeSettings:
       'Los ajustes del barco no son seguros para un trayecto. Corrígelos en la revisión del barco.',
     homeUnconfirmed: 'Indica primero si la base ha cambiado.',
     offPath:
       'El barco ha dejado su recorrido y no puede reanudar con seguridad. Páralo e inicia otro trayecto.',
+    outOfRange: 'La batería no alcanzaría para volver de este trayecto.',
+    noValidPlan:
+      'El recorrido acaba de cambiar. Revísalo y vuelve a intentarlo.',
   },
   titles: {
     route: 'Siguiendo {{name}}',
@@ -50,6 +48,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'El barco mantiene su posición con los motores',
       other: 'El barco se dirige solo',
     },
+    goingOut: 'De camino',
   },
   progress: 'Progreso del autopiloto',
   distanceLeft: 'Faltan {{distance}}',
@@ -93,19 +92,19 @@ export const autopilot: Translation['autopilot'] = {
   overridden: 'Autopiloto en pausa. Pilotas tú.',
   sendBoat: {
     action: 'Enviar barco',
-    title: 'Enviar el barco a {{name}}',
-    summary:
-      'El barco recorre {{distance}} en línea recta. Comprueba que el camino esté libre.',
     bait: 'Soltar el cebo al llegar',
-    noRelease: 'No',
     returnAfter: 'Volver después',
     confirm: 'Enviar',
+    here: 'Enviar aquí',
   },
   hoppers: {
     single: 'Cebo',
     left: 'Cebo I',
     right: 'Cebo D',
     numbered: 'Cebo {{number}}',
+    none: 'Sin cebo',
+    both: 'Ambos',
+    all: 'Todos',
   },
   return: {
     action: 'Volver',
@@ -114,7 +113,9 @@ export const autopilot: Translation['autopilot'] = {
     gaps: 'Parte de la ida no se grabó, así que el barco la cruzará en línea recta.',
     simplified:
       'La ida tiene más giros de los que el barco puede guardar, así que recortará algunos.',
-    confirm: 'Volver por aquí ({{distance}})',
+    confirm: 'Volver por aquí',
+    obstructed:
+      'El mapa no muestra un camino libre a la base. Este repite la ida, así que revísalo antes.',
   },
   home: {
     message:
@@ -132,9 +133,62 @@ export const autopilot: Translation['autopilot'] = {
     partial:
       'Sueltas de cebo confirmadas: {{number}} de {{total}}. Revisa las tolvas.',
   },
-  missedPasses: {
-    title: 'Repetir las pasadas que faltan',
-    summary:
-      'El barco sigue este recorrido de {{distance}} y lo graba. Comprueba que el camino esté libre.',
+  refusals: {
+    invalidRoute: 'Una ruta necesita de 2 a 20 waypoints.',
+    tooFar:
+      'Son más de 2\u00A0km en un solo tramo. Comprueba que esté en este lago.',
+    targetObstructed: 'El punto marcado está {{where}}.',
+    startObstructed:
+      'Según el mapa, el barco está {{where}}. Llévalo primero a aguas abiertas.',
+    homeObstructed: 'La base está {{where}}. Muévela a aguas abiertas.',
+    noWay: 'No hay un paso seguro. El mapa marca dónde está bloqueado.',
+    tooManyWaypoints:
+      'El recorrido tiene más giros de los que el barco puede guardar. Divídelo en trayectos más cortos.',
+    tooLong:
+      'La batería no alcanza para una pasada y la vuelta. Cárgala primero.',
+    noPasses:
+      'El barco no puede alcanzar ninguna pasada aquí. Marca más agua abierta.',
+    invalidOutline:
+      'El contorno se cruza o es demasiado pequeño. Marca las esquinas en orden.',
+    missingHopper:
+      'El waypoint marcado abre una tolva que este barco no tiene.',
+    chartUnavailable:
+      'No se pudo leer el mapa de estas aguas, así que no se puede comprobar el camino.',
+  },
+  obstacles: {
+    shoreline: 'en tierra',
+    island: 'en tierra',
+    exclusionZone: 'en una zona prohibida',
+    exclusionLine: 'sobre una línea',
+    shallow: 'en aguas demasiado someras para el barco',
+  },
+  approach: {
+    title: 'Punto de entrada',
+    hint: 'Para llegar por un lado, arrastra el anillo del recorrido o toca el mapa.',
+    set: 'Entrar por aquí',
+    remove: 'Quitar',
+  },
+  preview: {
+    open: 'Ver trayecto',
+    planning: 'Buscando un camino…',
+    lengths: '{{out}} de ida, {{back}} de vuelta',
+    options: 'Opciones del trayecto',
+    comeBack: 'Con vuelta',
+    speed: 'Velocidad',
+    ownSpeed: 'Normal',
+    time: 'Tiempo',
+    minutes: '≈\u00A0{{minutes}}\u00A0min',
+    leastDepth: 'Prof. mínima',
+    battery: 'Batería, con vuelta',
+    unsurveyed: '{{distance}} sin mapear (a trazos). Comprueba que esté libre.',
+    suspect:
+      '{{distance}} sin mapear (a trazos); las profundidades cercanas sugieren tierra o un bajo.',
+    coverage:
+      'Las pasadas cubren el {{percentage}}\u00A0% del área. El barco evita el resto.',
+    deferred_one:
+      'Demasiado largo para un trayecto: queda {{count}} pasada para después.',
+    deferred_other:
+      'Demasiado largo para un trayecto: quedan {{count}} pasadas para después.',
+    refusalMarker: 'Dónde se bloquea el trayecto',
   },
 };

@@ -238,13 +238,19 @@ export const devices: Translation['devices'] = {
     transducerOffsetField: 'Profundidad bajo la superficie ({{unit}})',
     transducerOffsetHint:
       'Se suma a las profundidades en directo y a los nuevos sondeos. Los guardados conservan su valor.',
-    transducerOffsetError: 'Escribe una profundidad de 0 a {{max}}.',
+    depthError: 'Escribe una profundidad de 0 a {{max}}.',
     checkForUpdate: 'Buscar actualización',
     forget: 'Olvidar equipo',
     forgetTitle: '¿Olvidar {{name}}?',
     forgetMessage:
       'Su nombre y sus ajustes se borran de este móvil. Tus sondeos, puntos y rutas se conservan.',
     forgetConfirm: 'Olvidar',
+    trips: 'Trayectos',
+    minDepth: 'Profundidad mínima',
+    minDepthSubtitle: 'Los trayectos evitan aguas menos profundas',
+    minDepthField: 'Profundidad mínima ({{unit}})',
+    minDepthHint:
+      'El calado del barco, más un margen para las algas. Se aplica donde el mapa tiene sondeos.',
   },
   outputs: {
     title: 'Tolvas y luces',

@@ -159,6 +159,9 @@ export const map: Translation['map'] = {
     summary_other: '{{count}} waypoints · {{distance}}',
     save: 'Guardar ruta',
     saved: 'Rutas guardadas',
+    waypointCount_one: '{{count}} waypoint',
+    waypointCount_other: '{{count}} waypoints',
+    baitHint: 'Toca un número para cebar allí.',
   },
   survey: {
     title: 'Mapeo',
@@ -166,13 +169,10 @@ export const map: Translation['map'] = {
     spacing: 'Distancia entre pasadas',
     summary_one: '{{count}} pasada · {{distance}}',
     summary_other: '{{count}} pasadas, cada {{spacing}} · {{distance}}',
-    tooSmall:
-      'La zona es demasiado pequeña para una pasada. Separa las esquinas.',
-    irregular:
-      'Una pasada se saldría de la zona. Marca una forma más sencilla, con las esquinas en orden.',
-    tooManyWaypoints:
-      'El barco no puede guardar tantas pasadas. Sepáralas al menos {{spacing}} o marca una zona más pequeña.',
     needsWater:
       'Nombra primero este lago para que el mapeo cree su batimetría.',
+    continue: 'Continuar el mapeo',
+    passesLeft_one: 'Falta {{count}} de las {{total}} pasadas del mapeo.',
+    passesLeft_other: 'Faltan {{count}} de las {{total}} pasadas del mapeo.',
   },
 };

@@ -23,16 +23,14 @@ export const autopilot: Translation['autopilot'] = {
     noHome: 'Définissez d’abord la base.',
     atHome: 'Le bateau est déjà à la base.',
     noSonar: 'Un relevé nécessite un sondeur connecté.',
-    invalidRoute: 'Un parcours doit compter de 2 à 20 étapes.',
-    tooManyWaypoints: 'Ce bateau ne peut pas mémoriser autant d’étapes.',
-    tooFar:
-      'Cela fait plus de 2\u00A0km d’une traite. Vérifiez que c’est bien sur ce plan d’eau.',
-    boatMoved: 'Le bateau a dérivé depuis. Touchez à nouveau Retour.',
     unsafeSettings:
       'Les réglages du bateau ne sont pas sûrs pour un trajet. Corrigez-les dans le contrôle du bateau.',
     homeUnconfirmed: 'Indiquez d’abord si la base a changé.',
     offPath:
       'Le bateau a quitté son tracé et ne peut pas reprendre sans risque. Touchez Stop et relancez un trajet.',
+    outOfRange:
+      'La batterie ne permettrait pas au bateau de revenir de ce trajet.',
+    noValidPlan: 'Le tracé vient de changer. Vérifiez-le et réessayez.',
   },
   titles: {
     route: 'Suit {{name}}',
@@ -50,6 +48,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'Le bateau tient sa position aux moteurs',
       other: 'Le bateau se dirige seul',
     },
+    goingOut: 'En route',
   },
   progress: 'Progression du pilote auto',
   distanceLeft: 'Encore {{distance}}',
@@ -92,19 +91,19 @@ export const autopilot: Translation['autopilot'] = {
   overridden: 'Pilote auto en pause. Vous avez la barre.',
   sendBoat: {
     action: 'Envoyer le bateau',
-    title: 'Envoyer le bateau vers {{name}}',
-    summary:
-      'Le bateau parcourt {{distance}} en ligne droite. Vérifiez que la voie est libre.',
     bait: 'Larguer l’amorce à l’arrivée',
-    noRelease: 'Non',
     returnAfter: 'Revenir ensuite',
     confirm: 'Envoyer',
+    here: 'Envoyer ici',
   },
   hoppers: {
     single: 'Amorce',
     left: 'Trémie G',
     right: 'Trémie D',
     numbered: 'Trémie {{number}}',
+    none: 'Aucune',
+    both: 'Les deux',
+    all: 'Toutes',
   },
   return: {
     action: 'Retour',
@@ -113,7 +112,9 @@ export const autopilot: Translation['autopilot'] = {
     gaps: 'Une partie de l’aller n’a pas été enregistrée\u00A0: le bateau la franchira en ligne droite.',
     simplified:
       'L’aller compte plus de virages que le bateau ne peut en mémoriser\u00A0: il en coupera certains.',
-    confirm: 'Revenir par là ({{distance}})',
+    confirm: 'Revenir par là',
+    obstructed:
+      'La carte ne montre aucune voie libre vers la base. Ce tracé reprend l’aller\u00A0: vérifiez-le d’abord.',
   },
   home: {
     message:
@@ -132,9 +133,61 @@ export const autopilot: Translation['autopilot'] = {
     partial:
       'Largages confirmés\u00A0: {{number}} sur {{total}}. Vérifiez les trappes.',
   },
-  missedPasses: {
-    title: 'Refaire les passages manqués',
-    summary:
-      'Le bateau suit ce tracé sur {{distance}} et l’enregistre. Vérifiez que la voie est libre.',
+  refusals: {
+    invalidRoute: 'Un parcours doit compter de 2 à 20 étapes.',
+    tooFar:
+      'Cela fait plus de 2\u00A0km d’une traite. Vérifiez que c’est bien sur ce plan d’eau.',
+    targetObstructed: 'Le point marqué est {{where}}.',
+    startObstructed:
+      'D’après la carte, le bateau est {{where}}. Menez-le d’abord en eau libre.',
+    homeObstructed: 'La base est {{where}}. Déplacez-la en eau libre.',
+    noWay: 'Il n’y a aucun passage sûr. La carte indique où il est bloqué.',
+    tooManyWaypoints:
+      'Le tracé a plus de virages que le bateau ne peut en stocker. Faites des trajets plus courts.',
+    tooLong:
+      'La batterie est trop faible pour un passage et le retour. Rechargez-la.',
+    noPasses:
+      'Le bateau ne peut atteindre aucun passage ici. Marquez plus d’eau libre.',
+    invalidOutline:
+      'Le contour se croise ou est trop petit. Marquez les coins dans l’ordre.',
+    missingHopper: 'L’étape marquée ouvre une trémie que ce bateau n’a pas.',
+    chartUnavailable:
+      'La carte de ce plan d’eau est illisible\u00A0: le trajet ne peut pas être vérifié.',
+  },
+  obstacles: {
+    shoreline: 'sur la terre ferme',
+    island: 'sur la terre ferme',
+    exclusionZone: 'dans une zone interdite',
+    exclusionLine: 'sur une ligne',
+    shallow: 'dans une eau trop peu profonde pour le bateau',
+  },
+  approach: {
+    title: 'Point d’approche',
+    hint: 'Pour arriver par un côté, faites glisser l’anneau du tracé ou touchez la carte.',
+    set: 'Approcher par ici',
+    remove: 'Retirer',
+  },
+  preview: {
+    open: 'Voir le trajet',
+    planning: 'Recherche d’un tracé…',
+    lengths: '{{out}} aller, {{back}} retour',
+    options: 'Options du trajet',
+    comeBack: 'Retour',
+    speed: 'Vitesse',
+    ownSpeed: 'Normale',
+    time: 'Durée',
+    minutes: '≈\u00A0{{minutes}}\u00A0min',
+    leastDepth: 'Prof. min.',
+    battery: 'Batterie, avec retour',
+    unsurveyed:
+      '{{distance}} sans relevé (tirets). Vérifiez que la voie est libre.',
+    suspect:
+      '{{distance}} sans relevé (tirets)\u00A0; les profondeurs voisines suggèrent la terre ou un haut-fond.',
+    coverage:
+      'Les passages couvrent {{percentage}}\u00A0% de la zone. Le bateau évite le reste.',
+    deferred_one: 'Trop long pour un trajet\u00A0: {{count}} passage suivra.',
+    deferred_other:
+      'Trop long pour un trajet\u00A0: {{count}} passages suivront.',
+    refusalMarker: 'Là où le trajet est bloqué',
   },
 };

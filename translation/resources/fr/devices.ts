@@ -245,13 +245,19 @@ export const devices: Translation['devices'] = {
     transducerOffsetField: 'Profondeur sous la surface ({{unit}})',
     transducerOffsetHint:
       'S’ajoute aux profondeurs en direct et aux nouveaux scans. Les scans enregistrés gardent leur valeur.',
-    transducerOffsetError: 'Saisissez une profondeur de 0 à {{max}}.',
+    depthError: 'Saisissez une profondeur de 0 à {{max}}.',
     checkForUpdate: 'Chercher une mise à jour',
     forget: 'Oublier l’appareil',
     forgetTitle: 'Oublier {{name}}\u00A0?',
     forgetMessage:
       'Son nom et ses réglages sont effacés de ce téléphone. Vos scans, spots et parcours sont conservés.',
     forgetConfirm: 'Oublier',
+    trips: 'Trajets',
+    minDepth: 'Profondeur minimale',
+    minDepthSubtitle: 'Les trajets contournent les eaux moins profondes',
+    minDepthField: 'Profondeur minimale ({{unit}})',
+    minDepthHint:
+      'Le tirant d’eau du bateau, plus une marge pour les herbiers. Vaut là où la carte a des sondes.',
   },
   outputs: {
     title: 'Trémies et feux',

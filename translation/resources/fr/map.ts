@@ -162,6 +162,9 @@ export const map: Translation['map'] = {
     summary_other: '{{count}} étapes · {{distance}}',
     save: 'Enregistrer',
     saved: 'Parcours enregistrés',
+    waypointCount_one: '{{count}} étape',
+    waypointCount_other: '{{count}} étapes',
+    baitHint: 'Touchez un numéro pour y amorcer.',
   },
   survey: {
     title: 'Relevé',
@@ -169,12 +172,11 @@ export const map: Translation['map'] = {
     spacing: 'Écart entre les passages',
     summary_one: '{{count}} passage · {{distance}}',
     summary_other: '{{count}} passages, tous les {{spacing}} · {{distance}}',
-    tooSmall: 'Cette zone est trop petite pour un passage. Écartez les coins.',
-    irregular:
-      'Un passage sortirait de la zone. Tracez une forme plus simple, avec les coins dans l’ordre.',
-    tooManyWaypoints:
-      'Le bateau ne peut pas mémoriser autant de passages. Espacez-les d’au moins {{spacing}} ou réduisez la zone.',
     needsWater:
       'Nommez d’abord ce plan d’eau pour que le relevé crée sa bathymétrie.',
+    continue: 'Continuer le relevé',
+    passesLeft_one: 'Il reste {{count}} passage sur les {{total}} du relevé.',
+    passesLeft_other:
+      'Il reste {{count}} passages sur les {{total}} du relevé.',
   },
 };

@@ -23,17 +23,13 @@ export const autopilot: Translation['autopilot'] = {
     noHome: 'Prima imposta la base.',
     atHome: 'Il barchino è già alla base.',
     noSonar: 'Per un rilievo serve un ecoscandaglio collegato.',
-    invalidRoute: 'Una rotta deve avere da 2 a 20 waypoint.',
-    tooManyWaypoints: 'Questo barchino non può memorizzare tanti waypoint.',
-    tooFar:
-      'Sono più di 2\u00A0km in un solo tratto. Controlla che si trovi in questo lago.',
-    boatMoved:
-      'Nel frattempo il barchino si è spostato. Tocca di nuovo Rientra.',
     unsafeSettings:
       'Le impostazioni del barchino non sono sicure per un tragitto. Correggile nel controllo barchino.',
     homeUnconfirmed: 'Prima indica se la base è cambiata.',
     offPath:
       'Il barchino ha lasciato il percorso e non può riprendere in sicurezza. Tocca Stop e avvia un nuovo tragitto.',
+    outOfRange: 'La batteria non basterebbe per rientrare da questo tragitto.',
+    noValidPlan: 'Il percorso è appena cambiato. Controllalo e riprova.',
   },
   titles: {
     route: 'Segue {{name}}',
@@ -51,6 +47,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'Il barchino mantiene la posizione con i motori',
       other: 'Il barchino si guida da solo',
     },
+    goingOut: 'In viaggio',
   },
   progress: 'Avanzamento dell’autopilota',
   distanceLeft: 'Ancora {{distance}}',
@@ -93,19 +90,19 @@ export const autopilot: Translation['autopilot'] = {
   overridden: 'Autopilota in pausa. Guidi tu.',
   sendBoat: {
     action: 'Invia barchino',
-    title: 'Invia il barchino a {{name}}',
-    summary:
-      'Il barchino percorre {{distance}} in linea retta. Controlla che la via sia libera.',
     bait: 'Sgancia la pastura all’arrivo',
-    noRelease: 'No',
     returnAfter: 'Poi rientra',
     confirm: 'Invia',
+    here: 'Invia qui',
   },
   hoppers: {
     single: 'Pastura',
     left: 'Vasca SX',
     right: 'Vasca DX',
     numbered: 'Vasca {{number}}',
+    none: 'Nessuna',
+    both: 'Entrambe',
+    all: 'Tutte',
   },
   return: {
     action: 'Rientra',
@@ -114,7 +111,9 @@ export const autopilot: Translation['autopilot'] = {
     gaps: 'Una parte dell’andata non è stata registrata, quindi il barchino la farà in linea retta.',
     simplified:
       'L’andata ha più curve di quante il barchino possa memorizzarne, quindi ne taglierà alcune.',
-    confirm: 'Rientra da qui ({{distance}})',
+    confirm: 'Rientra da qui',
+    obstructed:
+      'La mappa non mostra vie libere verso la base. Questo ripercorre l’andata: controllalo prima.',
   },
   home: {
     message:
@@ -132,9 +131,63 @@ export const autopilot: Translation['autopilot'] = {
     unconfirmed: 'Lo sgancio non è stato confermato. Controlla la vasca.',
     partial: 'Sganci confermati: {{number}} su {{total}}. Controlla le vasche.',
   },
-  missedPasses: {
-    title: 'Ripeti i passaggi mancanti',
-    summary:
-      'Il barchino segue questo percorso per {{distance}} e lo registra. Controlla che la via sia libera.',
+  refusals: {
+    invalidRoute: 'Una rotta deve avere da 2 a 20 waypoint.',
+    tooFar:
+      'Sono più di 2\u00A0km in un solo tratto. Controlla che si trovi in questo lago.',
+    targetObstructed: 'Il punto segnato è {{where}}.',
+    startObstructed:
+      'Secondo la mappa, il barchino è {{where}}. Portalo prima in acque libere.',
+    homeObstructed: 'La base è {{where}}. Spostala in acque libere.',
+    noWay: 'Non c’è un passaggio sicuro. La mappa indica dove è bloccato.',
+    tooManyWaypoints:
+      'Il percorso ha più svolte di quante il barchino possa memorizzare. Dividilo in tragitti più brevi.',
+    tooLong:
+      'La batteria non basta per una passata e il rientro. Prima ricaricala.',
+    noPasses:
+      'Qui il barchino non può raggiungere alcuna passata. Segna più acqua libera.',
+    invalidOutline:
+      'Il contorno si incrocia o è troppo piccolo. Segna gli angoli in ordine.',
+    missingHopper:
+      'Il waypoint segnato apre una vasca che questo barchino non ha.',
+    chartUnavailable:
+      'Impossibile leggere la mappa di queste acque, quindi il percorso non può essere verificato.',
+  },
+  obstacles: {
+    shoreline: 'sulla terraferma',
+    island: 'sulla terraferma',
+    exclusionZone: 'in una zona vietata',
+    exclusionLine: 'su una lenza',
+    shallow: 'in acqua troppo bassa per il barchino',
+  },
+  approach: {
+    title: 'Punto di accesso',
+    hint: 'Per arrivare da un lato, trascina l’anello sul percorso o tocca la mappa.',
+    set: 'Accedi da qui',
+    remove: 'Rimuovi',
+  },
+  preview: {
+    open: 'Vedi tragitto',
+    planning: 'Ricerca del percorso…',
+    lengths: '{{out}} andata, {{back}} ritorno',
+    options: 'Opzioni del tragitto',
+    comeBack: 'Rientro',
+    speed: 'Velocità',
+    ownSpeed: 'Normale',
+    time: 'Durata',
+    minutes: '≈\u00A0{{minutes}}\u00A0min',
+    leastDepth: 'Prof. minima',
+    battery: 'Batteria, con rientro',
+    unsurveyed:
+      '{{distance}} senza rilievo (tratteggio). Controlla che sia libero.',
+    suspect:
+      '{{distance}} senza rilievo (tratteggio); le profondità vicine indicano terra o una secca.',
+    coverage:
+      'Le passate coprono il {{percentage}}% dell’area. Il barchino evita il resto.',
+    deferred_one:
+      'Troppo lungo per un tragitto: {{count}} passata seguirà dopo.',
+    deferred_other:
+      'Troppo lungo per un tragitto: {{count}} passate seguiranno dopo.',
+    refusalMarker: 'Dove il tragitto è bloccato',
   },
 };

@@ -243,13 +243,19 @@ export const devices: Translation['devices'] = {
     transducerOffsetField: 'Profondità sotto la superficie ({{unit}})',
     transducerOffsetHint:
       'Si somma alle profondità live e alle nuove scansioni. Quelle salvate mantengono il loro valore.',
-    transducerOffsetError: 'Inserisci una profondità da 0 a {{max}}.',
+    depthError: 'Inserisci una profondità da 0 a {{max}}.',
     checkForUpdate: 'Cerca aggiornamenti',
     forget: 'Dimentica dispositivo',
     forgetTitle: 'Dimenticare {{name}}?',
     forgetMessage:
       'Nome e impostazioni vengono rimossi da questo telefono. Scansioni, spot e rotte restano.',
     forgetConfirm: 'Dimentica',
+    trips: 'Tragitti',
+    minDepth: 'Profondità minima',
+    minDepthSubtitle: 'I tragitti evitano l’acqua più bassa',
+    minDepthField: 'Profondità minima ({{unit}})',
+    minDepthHint:
+      'Il pescaggio del barchino, più un margine per le alghe. Vale dove la mappa ha misure.',
   },
   outputs: {
     title: 'Vasche e luci',

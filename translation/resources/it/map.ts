@@ -161,6 +161,9 @@ export const map: Translation['map'] = {
     summary_other: '{{count}} waypoint · {{distance}}',
     save: 'Salva rotta',
     saved: 'Rotte salvate',
+    waypointCount_one: '{{count}} waypoint',
+    waypointCount_other: '{{count}} waypoint',
+    baitHint: 'Tocca un numero per pasturare lì.',
   },
   survey: {
     title: 'Rilievo',
@@ -168,12 +171,10 @@ export const map: Translation['map'] = {
     spacing: 'Distanza tra le passate',
     summary_one: '{{count}} passata · {{distance}}',
     summary_other: '{{count}} passate, ogni {{spacing}} · {{distance}}',
-    tooSmall: 'La zona è troppo piccola per una passata. Allontana gli angoli.',
-    irregular:
-      'Una passata uscirebbe dalla zona. Segna una forma più semplice, con gli angoli in ordine.',
-    tooManyWaypoints:
-      'Il barchino non può memorizzare tante passate. Distanziale di almeno {{spacing}} o segna una zona più piccola.',
     needsWater:
       'Prima dai un nome al lago, così il rilievo ne crea la batimetria.',
+    continue: 'Continua il rilievo',
+    passesLeft_one: 'Manca {{count}} passata su {{total}} del rilievo.',
+    passesLeft_other: 'Mancano {{count}} passate su {{total}} del rilievo.',
   },
 };

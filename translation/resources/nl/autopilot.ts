@@ -23,16 +23,14 @@ export const autopilot: Translation['autopilot'] = {
     noHome: 'Stel eerst Home in.',
     atHome: 'De boot is al bij Home.',
     noSonar: 'Voor inmeten moet een fishfinder verbonden zijn.',
-    invalidRoute: 'Een route heeft 2 tot 20 waypoints nodig.',
-    tooManyWaypoints: 'Zoveel waypoints kan deze boot niet opslaan.',
-    tooFar:
-      'Dat is meer dan 2\u00A0km in één stuk. Controleer of het op dit water ligt.',
-    boatMoved: 'De boot is intussen afgedreven. Tik opnieuw op Terug.',
     unsafeSettings:
       'De instellingen van de boot zijn niet veilig voor een vaart. Herstel ze in de Bootcheck.',
     homeUnconfirmed: 'Geef eerst aan of Home is verplaatst.',
     offPath:
       'De boot heeft zijn pad verlaten en kan niet veilig hervatten. Tik op Stop en start een nieuwe vaart.',
+    outOfRange: 'De accu haalt de terugweg van deze vaart niet.',
+    noValidPlan:
+      'Het pad is net gewijzigd. Controleer het en probeer het opnieuw.',
   },
   titles: {
     route: 'Volgt {{name}}',
@@ -50,6 +48,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'De boot houdt zijn positie met de motoren',
       other: 'De boot stuurt zelf',
     },
+    goingOut: 'Onderweg',
   },
   progress: 'Voortgang autopiloot',
   distanceLeft: 'Nog {{distance}}',
@@ -91,19 +90,19 @@ export const autopilot: Translation['autopilot'] = {
   overridden: 'Autopiloot gepauzeerd. Jij stuurt.',
   sendBoat: {
     action: 'Boot sturen',
-    title: 'Boot naar {{name}} sturen',
-    summary:
-      'De boot vaart {{distance}} in een rechte lijn. Controleer of de weg vrij is.',
     bait: 'Voer lossen bij aankomst',
-    noRelease: 'Nee',
     returnAfter: 'Daarna terugkomen',
     confirm: 'Sturen',
+    here: 'Hierheen sturen',
   },
   hoppers: {
     single: 'Voer',
     left: 'Voer L',
     right: 'Voer R',
     numbered: 'Voer {{number}}',
+    none: 'Geen voer',
+    both: 'Beide',
+    all: 'Alle',
   },
   return: {
     action: 'Terug',
@@ -112,7 +111,9 @@ export const autopilot: Translation['autopilot'] = {
     gaps: 'Een deel van de heenweg is niet vastgelegd. Daar vaart de boot in een rechte lijn.',
     simplified:
       'De heenweg heeft meer bochten dan de boot kan opslaan, dus hij snijdt er een paar af.',
-    confirm: 'Zo terugvaren ({{distance}})',
+    confirm: 'Zo terugvaren',
+    obstructed:
+      'De kaart toont geen vrije weg naar Home. Dit volgt de heenweg terug, dus controleer die eerst.',
   },
   home: {
     message:
@@ -131,9 +132,60 @@ export const autopilot: Translation['autopilot'] = {
     partial:
       'Lossen bevestigd: {{number}} van {{total}} keer. Controleer de voerbakken.',
   },
-  missedPasses: {
-    title: 'Gemiste banen opnieuw varen',
-    summary:
-      'De boot volgt dit pad over {{distance}} en neemt het op. Controleer of de weg vrij is.',
+  refusals: {
+    invalidRoute: 'Een route heeft 2 tot 20 waypoints nodig.',
+    tooFar:
+      'Dat is meer dan 2\u00A0km in één stuk. Controleer of het op dit water ligt.',
+    targetObstructed: 'Het gemarkeerde punt ligt {{where}}.',
+    startObstructed:
+      'Volgens de kaart ligt de boot {{where}}. Stuur hem eerst naar open water.',
+    homeObstructed: 'Home ligt {{where}}. Verplaats het naar open water.',
+    noWay: 'Er is geen veilige doorgang. De kaart toont waar die versperd is.',
+    tooManyWaypoints:
+      'De weg heeft meer bochten dan de boot kan opslaan. Verdeel hem in kortere vaarten.',
+    tooLong:
+      'De accu is te leeg voor één baan en de terugweg. Laad hem eerst op.',
+    noPasses:
+      'De boot kan hier geen enkele baan bereiken. Markeer meer open water.',
+    invalidOutline:
+      'De omtrek kruist zichzelf of is te klein. Markeer de hoeken op volgorde.',
+    missingHopper:
+      'Het gemarkeerde waypoint opent een voerklep die deze boot niet heeft.',
+    chartUnavailable:
+      'De kaart van dit water kon niet worden gelezen, dus de weg is niet te controleren.',
+  },
+  obstacles: {
+    shoreline: 'op het land',
+    island: 'op het land',
+    exclusionZone: 'in een verboden zone',
+    exclusionLine: 'op een lijn',
+    shallow: 'in water dat te ondiep is voor de boot',
+  },
+  approach: {
+    title: 'Aanvaarpunt',
+    hint: 'Sleep de ring op het pad of tik op de kaart om van één kant aan te varen.',
+    set: 'Van hier aanvaren',
+    remove: 'Verwijderen',
+  },
+  preview: {
+    open: 'Vaart bekijken',
+    planning: 'Weg zoeken…',
+    lengths: '{{out}} heen, {{back}} terug',
+    options: 'Vaartopties',
+    comeBack: 'Terugkomen',
+    speed: 'Snelheid',
+    ownSpeed: 'Normaal',
+    time: 'Duur',
+    minutes: '≈\u00A0{{minutes}}\u00A0min',
+    leastDepth: 'Min. diepte',
+    battery: 'Accu, met terugweg',
+    unsurveyed: '{{distance}} niet ingemeten (gestreept). Kijk of het vrij is.',
+    suspect:
+      '{{distance}} niet ingemeten (gestreept); de dieptes eromheen wijzen op land of een ondiepte.',
+    coverage:
+      'De banen dekken {{percentage}}% van het gebied. De boot mijdt de rest.',
+    deferred_one: 'Te lang voor één vaart: {{count}} baan volgt later.',
+    deferred_other: 'Te lang voor één vaart: {{count}} banen volgen later.',
+    refusalMarker: 'Waar de vaart versperd is',
   },
 };

@@ -241,13 +241,19 @@ export const devices: Translation['devices'] = {
     transducerOffsetField: 'Diepte onder het oppervlak ({{unit}})',
     transducerOffsetHint:
       'Wordt opgeteld bij live dieptes en nieuwe scans. Opgeslagen scans houden hun eigen waarde.',
-    transducerOffsetError: 'Voer een diepte van 0 tot {{max}} in.',
+    depthError: 'Voer een diepte van 0 tot {{max}} in.',
     checkForUpdate: 'Zoeken naar update',
     forget: 'Apparaat vergeten',
     forgetTitle: '{{name}} vergeten?',
     forgetMessage:
       'De naam en instellingen worden van deze telefoon verwijderd. Je scans, stekken en routes blijven.',
     forgetConfirm: 'Vergeten',
+    trips: 'Vaarten',
+    minDepth: 'Minimale diepte',
+    minDepthSubtitle: 'Vaarten mijden ondieper water',
+    minDepthField: 'Minimale diepte ({{unit}})',
+    minDepthHint:
+      'De diepgang van de boot, plus marge voor wier. Geldt waar de dieptekaart metingen heeft.',
   },
   outputs: {
     title: 'Voerbakken en licht',

@@ -160,6 +160,9 @@ export const map: Translation['map'] = {
     summary_other: '{{count}} waypoints · {{distance}}',
     save: 'Route opslaan',
     saved: 'Opgeslagen routes',
+    waypointCount_one: '{{count}} waypoint',
+    waypointCount_other: '{{count}} waypoints',
+    baitHint: 'Tik op een nummer om daar te voeren.',
   },
   survey: {
     title: 'Inmeten',
@@ -167,13 +170,10 @@ export const map: Translation['map'] = {
     spacing: 'Afstand tussen banen',
     summary_one: '{{count}} baan · {{distance}}',
     summary_other: '{{count}} banen, om de {{spacing}} · {{distance}}',
-    tooSmall:
-      'Dit gebied is te klein voor een baan. Zet de hoeken verder uit elkaar.',
-    irregular:
-      'Een baan zou buiten dit gebied komen. Markeer een eenvoudigere vorm, met de hoeken op volgorde.',
-    tooManyWaypoints:
-      'Zoveel banen kan de boot niet opslaan. Houd minstens {{spacing}} afstand of markeer een kleiner gebied.',
     needsWater:
       'Geef dit water eerst een naam, zodat het inmeten een dieptekaart oplevert.',
+    continue: 'Verder inmeten',
+    passesLeft_one: 'Nog {{count}} van de {{total}} banen in te meten.',
+    passesLeft_other: 'Nog {{count}} van de {{total}} banen in te meten.',
   },
 };

@@ -4,6 +4,7 @@ import {getLakePosition} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
 import {installFakeTimers} from '../../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../../support/fixDurations';
+import {sendBoat} from '../../../support/startMission';
 import {getRefusal, takeSnapshot} from '../support';
 import {
   createBackupBytes,
@@ -107,10 +108,8 @@ test.each([
   ['restore', () => restoreBackupBytes(app, backup)],
   ['delete all data', () => deleteAllData(services)],
 ])('%s does not disconnect a boat on a mission', async (_, run) => {
-  await services.missions.sendBoat({
+  await sendBoat(services, {
     target: getLakePosition(0, 40),
-    hopperIndex: null,
-    returnAfter: false,
   });
   expect(await getRefusal(run())).toEqual({reason: 'mission'});
   expect(services.connections.store.getState().boat.state).toBe('connected');

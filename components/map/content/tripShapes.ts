@@ -1,0 +1,29 @@
+import type {MapShapes} from '../../../adapters/map';
+import type {AcceptedPlan} from '../../../models/missionPlan';
+import type {MapColors} from '../../../stylesheets/mapColors';
+import {createCasedLine, createLine} from './shapes';
+
+/** The whole path of a plan. Dashes mark the unsurveyed parts, so that they show in the night theme too. */
+export function createTripShapes(
+  {mission, stretches}: AcceptedPlan,
+  colors: MapColors,
+): MapShapes {
+  const {waypoints, kind, turnIndex = waypoints.length - 1} = mission;
+  const widthDp = kind === 'survey' ? 2 : 4;
+  const color = colors.route;
+  const gapStyle = {color: colors.outline, widthDp, dashDp: 5};
+  const [wayOut, wayBack] = [
+    waypoints.slice(0, turnIndex + 1),
+    waypoints.slice(turnIndex),
+  ];
+  return {
+    polygons: [],
+    lines: [
+      ...createCasedLine('trip/back', wayBack, {color, widthDp: 2}, colors),
+      ...createCasedLine('trip/out', wayOut, {color, widthDp}, colors),
+      ...stretches.map(({positions}, index) =>
+        createLine(`trip/stretch/${index}`, positions, gapStyle),
+      ),
+    ],
+  };
+}
