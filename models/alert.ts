@@ -1,5 +1,6 @@
 import type {FailsafeCause} from './boatStatus';
 import type {DeviceKind} from './device';
+import type {Hazard} from './hazard';
 import type {Mission} from './mission';
 import type {SurveyPass} from './surveyCoverage';
 import type {TripOutcome} from './tripOutcome';
@@ -23,6 +24,8 @@ type AlertCause =
   | {kind: 'failsafe'; cause: FailsafeCause}
   /** The boat is under way without a position. */
   | {kind: 'noFix'}
+  /** The joystick is taking the boat towards `hazard`. */
+  | {kind: 'hazardAhead'; hazard: Hazard}
   | {kind: 'tripEnd'; outcome: TripOutcome}
   | ({kind: 'surveyEnd'; passes: SurveyPass[]} & Pick<
       Mission,

@@ -59,6 +59,8 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
           return createContent(t(`alerts.failsafe.${alert.cause}`));
         case 'noFix':
           return createContent(t('alerts.noFix'));
+        case 'hazardAhead':
+          return createContent(t(`alerts.hazardAhead.${alert.hazard}`));
         case 'tripEnd':
           return createContent(getOutcomeText(t, formatter, alert.outcome));
         case 'surveyEnd': {

@@ -14,6 +14,7 @@ import {keepAwakeUnderWay} from './keepAwakeUnderWay';
 import {MissionService} from './MissionService';
 import {monitorBatteries} from './monitorBatteries';
 import {raiseBoatAlerts} from './raiseBoatAlerts';
+import {raiseHazardAlerts} from './raiseHazardAlerts';
 import {RangeService} from './RangeService';
 import {recordBaitDrops} from './recordBaitDrops';
 import {reportTripEnds} from './reportTripEnds';
@@ -52,6 +53,7 @@ export function createBoatServices(
   new SurveyRecorder({...withBoat, surveys});
   keepAwakeUnderWay(withBoat);
   raiseBoatAlerts(withBoat);
+  raiseHazardAlerts({...withBoat, charts});
   recordBaitDrops({...withBoat, boatControls});
   reportTripEnds(withBoat);
   shareBoatLink(withBoat);

@@ -32,4 +32,10 @@ export const alerts: Translation['alerts'] = {
   missedPasses_other:
     '{{count}} von {{total}} Bahnen wurden nicht vollständig aufgezeichnet.',
   runMissedPasses: 'Nachholen',
+  hazardAhead: {
+    land: 'Das Boot fährt auf Land zu.',
+    shallow: 'Das Boot fährt auf eine Untiefe zu.',
+    exclusionZone: 'Das Boot fährt auf eine Sperrzone zu.',
+    exclusionLine: 'Das Boot kreuzt gleich eine Schnur.',
+  },
 };

@@ -27,4 +27,10 @@ export const alerts = {
   missedPasses_one: '{{count}} of {{total}} passes was not fully recorded.',
   missedPasses_other: '{{count}} of {{total}} passes were not fully recorded.',
   runMissedPasses: 'Run again',
+  hazardAhead: {
+    land: 'The boat is heading for land.',
+    shallow: 'The boat is heading for a shallow.',
+    exclusionZone: 'The boat is heading for a no-go area.',
+    exclusionLine: 'The boat is about to cross a line.',
+  },
 };

@@ -30,4 +30,10 @@ export const alerts: Translation['alerts'] = {
   missedPasses_other:
     '{{count}} de {{total}} pasadas no se grabaron por completo.',
   runMissedPasses: 'Repetir',
+  hazardAhead: {
+    land: 'El barco va hacia tierra.',
+    shallow: 'El barco va hacia un bajío.',
+    exclusionZone: 'El barco va hacia una zona prohibida.',
+    exclusionLine: 'El barco está a punto de cruzar una línea.',
+  },
 };

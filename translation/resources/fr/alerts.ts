@@ -32,4 +32,10 @@ export const alerts: Translation['alerts'] = {
   missedPasses_other:
     '{{count}} passages sur {{total}} n’ont pas été entièrement enregistrés.',
   runMissedPasses: 'Refaire',
+  hazardAhead: {
+    land: 'Le bateau se dirige vers la terre.',
+    shallow: 'Le bateau se dirige vers un haut-fond.',
+    exclusionZone: 'Le bateau se dirige vers une zone interdite.',
+    exclusionLine: 'Le bateau va croiser une ligne.',
+  },
 };

@@ -32,4 +32,10 @@ export const alerts: Translation['alerts'] = {
   missedPasses_other:
     '{{count}} passaggi su {{total}} non sono stati registrati per intero.',
   runMissedPasses: 'Ripeti',
+  hazardAhead: {
+    land: 'Il barchino va verso terra.',
+    shallow: 'Il barchino va verso una secca.',
+    exclusionZone: 'Il barchino va verso una zona vietata.',
+    exclusionLine: 'Il barchino sta per incrociare una lenza.',
+  },
 };

@@ -32,4 +32,10 @@ export const alerts: Translation['alerts'] = {
   missedPasses_other:
     '{{count}} van de {{total}} banen zijn niet volledig opgenomen.',
   runMissedPasses: 'Opnieuw varen',
+  hazardAhead: {
+    land: 'De boot vaart op land af.',
+    shallow: 'De boot vaart op een ondiepte af.',
+    exclusionZone: 'De boot vaart op een verboden zone af.',
+    exclusionLine: 'De boot kruist zo een lijn.',
+  },
 };
