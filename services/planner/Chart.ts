@@ -30,8 +30,9 @@ import {scanRaster} from './chart/scanRaster';
 import {traceShallows} from './chart/traceShallows';
 
 const CHART_RADIUS_M = 5000;
-/** Suspected land this near to a bank, an island or a measured shallow is that obstacle. */
-const CHARTED_DISTANCE_M = 10;
+/** Suspected land this near to drawn land or to a measured shallow is that obstacle. */
+const CHARTED_LAND_M = 10;
+const CHARTED_SHALLOW_M = 3;
 const SHALLOW: Obstacle = {kind: 'shallow', areaIndex: null};
 
 /** The depth map as the planner reads it; `sources` and `risks` have one entry per node of `raster`. */
@@ -151,10 +152,12 @@ export class Chart {
       this.borders.addPolyline(closeRing(ring), SHALLOW);
       this.rings.push({ring: toCoordinates(ring), obstacle: SHALLOW});
     }
-    const isGround = ({kind}: Obstacle): boolean =>
-      kind === 'shallow' || isLandKind(kind);
+    const isLand = ({kind}: Obstacle): boolean =>
+      kind !== 'shallow' && isLandKind(kind);
+    const isShallow = ({kind}: Obstacle): boolean => kind === 'shallow';
     const isCharted = ({x, y}: Point): boolean =>
-      this.borders.findEdgeWithin(x, y, CHARTED_DISTANCE_M, isGround) !== null;
+      this.borders.findEdgeWithin(x, y, CHARTED_LAND_M, isLand) !== null ||
+      this.borders.findEdgeWithin(x, y, CHARTED_SHALLOW_M, isShallow) !== null;
     const risks = await findRisks(raster, scan, {minDepthM, isCharted}, task);
     const {minX, minY, maxX, maxY} = raster.bounds;
     this.extent.push({x: minX, y: minY}, {x: maxX, y: maxY});

@@ -110,7 +110,16 @@ export class WayPlanner {
     const {chart, bounds, task} = this;
     const {direction, tracks, fence} = rules;
     const costs = new CostField({...rules, depths: chart.depths});
-    const options: WayOptions = {borders: chart.borders, costs, bounds, fence};
+    const options: WayOptions = {
+      borders: chart.borders,
+      costs,
+      fence,
+      isInBounds: (x, y) =>
+        x >= bounds.minX &&
+        x <= bounds.maxX &&
+        y >= bounds.minY &&
+        y <= bounds.maxY,
+    };
     const sections = await findWay(options, from, to, task);
     if (sections || fence || direction === 'outbound' || tracks.isEmpty) {
       return sections;

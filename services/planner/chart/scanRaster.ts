@@ -6,7 +6,7 @@ export const SOURCES = {unsurveyed: 0, interpolated: 1, measured: 2} as const;
 
 /** The paint reaches 5 m beyond the outermost soundings, where there may be land. Only the first 2.2 m count. */
 const MIN_TRUSTED_COVERAGE = 28;
-const MAX_COVERAGE = 50;
+export const MAX_COVERAGE = 50;
 const ROWS_PER_STEP = 8;
 
 export interface RasterScan {
@@ -18,6 +18,8 @@ export interface RasterScan {
   fringeNodes: number[];
   measuredShallowNodes: number[];
   interpolatedShallowNodes: number[];
+  /** Those that are deep enough. */
+  interpolatedNodes: number[];
 }
 
 /** The only pass over all nodes; later stages work from its lists. */
@@ -35,6 +37,7 @@ export async function scanRaster(
     fringeNodes: [],
     measuredShallowNodes: [],
     interpolatedShallowNodes: [],
+    interpolatedNodes: [],
   };
   const {sources, paintMask} = scan;
   const scanNodes = (start: number, end: number): void => {
@@ -55,6 +58,9 @@ export async function scanRaster(
         ).push(node);
       } else if (inside >= MIN_TRUSTED_COVERAGE) {
         sources[node] = isMeasured ? measured : interpolated;
+        if (!isMeasured) {
+          scan.interpolatedNodes.push(node);
+        }
       }
     }
   };

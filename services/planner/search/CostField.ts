@@ -12,12 +12,12 @@ import {SOURCES} from '../chart/scanRaster';
 const WEIGHTS = {
   outbound: [
     [2, 1.1, 1],
-    [50, 1.8, 1.8],
+    [50, 1.8, 1.4],
     [50, 1.8, 1.8],
   ],
   homeward: [
     [10, 1.5, 1],
-    [50, 1.8, 1.8],
+    [50, 1.8, 1.4],
     [50, 1.8, 1.8],
   ],
 };
@@ -26,7 +26,16 @@ const WEIGHTS = {
 export const CROSSED_HALF_WIDTH_M = 1.25;
 const TRACK_TOLERANCE_M = 0.25;
 const TRACK_BATCH_SIZE = 200;
-const SAMPLE_SPACING_M = 1.5;
+const TRACK_SAMPLE_SPACING_M = 1.5;
+/** The depth map's, whose nodes lie at its multiples. */
+export const NODE_SPACING_M = 3;
+
+/** The fraction of `change` after which `coordinate` is halfway between two nodes. */
+function findFirstCut(coordinate: number, change: number): number {
+  const node = Math.round(coordinate / NODE_SPACING_M);
+  const cut = (node + Math.sign(change) / 2) * NODE_SPACING_M;
+  return change === 0 ? Infinity : (cut - coordinate) / change;
+}
 
 export async function indexTracks(
   tracks: readonly (readonly Point[])[],
@@ -97,16 +106,29 @@ export class CostField {
     return this.tracks.findEdgeWithin(x, y, CROSSED_HALF_WIDTH_M) !== null;
   }
 
+  /** Cuts the leg wherever the nearest node of the map changes, so that it cannot clip a dear one for free. */
   getLegCost(from: Point, to: Point): number {
     const lengthM = getPointDistanceM(from, to);
-    const count = Math.ceil(lengthM / SAMPLE_SPACING_M) || 1;
-    const stepX = (to.x - from.x) / count;
-    const stepY = (to.y - from.y) / count;
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
+    // All in fractions of the leg.
+    const maxStep = this.tracks.isEmpty ? 1 : TRACK_SAMPLE_SPACING_M / lengthM;
+    const columnStep = NODE_SPACING_M / Math.abs(dx);
+    const rowStep = NODE_SPACING_M / Math.abs(dy);
+    let columnEnd = findFirstCut(from.x, dx);
+    let rowEnd = findFirstCut(from.y, dy);
     let total = 0;
-    for (let step = 0.5; step < count; step++) {
-      total += this.getWeight(from.x + step * stepX, from.y + step * stepY);
+    for (let start = 0; start < 1;) {
+      const end = Math.min(1, columnEnd, rowEnd, start + maxStep);
+      const middle = (start + end) / 2;
+      total +=
+        (end - start) *
+        this.getWeight(from.x + middle * dx, from.y + middle * dy);
+      columnEnd += end === columnEnd ? columnStep : 0;
+      rowEnd += end === rowEnd ? rowStep : 0;
+      start = end;
     }
-    return (total * lengthM) / count;
+    return total * lengthM;
   }
 
   getPathCost(points: readonly Point[]): number {

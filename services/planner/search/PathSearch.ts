@@ -1,11 +1,10 @@
 import FlatQueue from 'flatqueue';
 
-import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import type {Task} from '../../common/Task';
 import type {CostField} from './CostField';
 import type {FreeSpace} from './FreeSpace';
-import {getEdgeCost, SearchGraph, type SearchNode} from './SearchGraph';
+import {isSimilar, SearchGraph, type SearchNode} from './SearchGraph';
 
 /** The cell itself and 16 directions, which make a path at most 2.8% longer than a straight line. */
 const COLUMN_STEPS = [0, 1, 1, 0, -1, -1, -1, 0, 1, 2, 1, -1, -2, -2, -1, 1, 2];
@@ -17,7 +16,7 @@ const NODES_PER_STEP = 16;
 export interface SearchOptions {
   space: FreeSpace;
   costs: CostField;
-  bounds: Rectangle;
+  isInBounds(x: number, y: number): boolean;
   cellSizeM: number;
   from: Point;
   to: Point;
@@ -43,8 +42,8 @@ export class PathSearch {
   private readonly heuristicWeight: number;
 
   constructor(private readonly options: SearchOptions) {
-    const {space, costs, bounds, cellSizeM, from, to} = options;
-    const graph = new SearchGraph(space, costs, bounds, cellSizeM);
+    const {space, costs, isInBounds, cellSizeM, from, to} = options;
+    const graph = new SearchGraph(space, costs, isInBounds, cellSizeM);
     const start = graph.addNode(from);
     this.graph = graph;
     this.goal = graph.addNode(to);
@@ -93,22 +92,48 @@ export class PathSearch {
         this.exitPaths.push(tracePath(node));
         continue;
       }
-      if (node.links) {
-        this.relaxEdges(node, node.links);
-      }
+      const cells: SearchNode[][] = [];
+      let isUniform = true;
       for (let step = 0; step < COLUMN_STEPS.length; step++) {
-        this.relaxEdges(
-          node,
-          graph.getNodes(
-            node.column + COLUMN_STEPS[step],
-            node.row + ROW_STEPS[step],
-          ),
+        const nodes = graph.getNodes(
+          node.column + COLUMN_STEPS[step],
+          node.row + ROW_STEPS[step],
         );
+        cells.push(nodes);
+        for (let index = 0; isUniform && index < nodes.length; index++) {
+          isUniform = isSimilar(node, nodes[index]);
+        }
+      }
+      if (node.links) {
+        this.relaxEdges(node, node.links, false);
+      }
+      for (let step = 0; step < cells.length; step++) {
+        this.relaxEdges(node, cells[step], isUniform);
       }
     }
   }
 
-  private relaxEdges(node: SearchNode, neighbours: SearchNode[]): void {
+  private isEdgeClear(
+    from: SearchNode,
+    to: SearchNode,
+    lengthM: number,
+  ): boolean {
+    const {space} = this.options;
+    // No point that is `roomM` from both ends can be nearer to the leg than this.
+    const roomM = from.roomM < to.roomM ? from.roomM : to.roomM;
+    const leastSquared = roomM * roomM - (lengthM * lengthM) / 4;
+    return (
+      leastSquared >= space.options.clearanceM ** 2 ||
+      space.isLegClear(from, to)
+    );
+  }
+
+  /** Where the water `isUniform`, the mean of two nodes' weights spares sampling the leg. */
+  private relaxEdges(
+    node: SearchNode,
+    neighbours: SearchNode[],
+    isUniform: boolean,
+  ): void {
     for (let index = 0; index < neighbours.length; index++) {
       const next = neighbours[index];
       if (next.isClosed) {
@@ -121,9 +146,12 @@ export class PathSearch {
       if (node.cost + lengthM * leastWeight >= next.cost) {
         continue;
       }
-      const {space, costs} = this.options;
-      const cost = node.cost + getEdgeCost(space, costs, node, next, lengthM);
-      if (cost < next.cost) {
+      const cost =
+        node.cost +
+        (isUniform
+          ? (lengthM * (node.weight + next.weight)) / 2
+          : this.options.costs.getLegCost(node, next));
+      if (cost < next.cost && this.isEdgeClear(node, next, lengthM)) {
         const goalX = this.goal.x - next.x;
         const goalY = this.goal.y - next.y;
         const remainingM = Math.sqrt(goalX * goalX + goalY * goalY);

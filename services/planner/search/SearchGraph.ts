@@ -1,11 +1,8 @@
-import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import {type Edge, type EdgeIndex, getCellKey} from '../chart/EdgeIndex';
-import type {CostField} from './CostField';
+import {type CostField, NODE_SPACING_M} from './CostField';
 import {FENCE_CLEARANCE_M, type FreeSpace} from './FreeSpace';
 
-/** The depth map's node spacing, of which a cell's size is a multiple. */
-const SAMPLE_SPACING_M = 3;
 /** The path turns around a corner in steps of this angle, which takes 2% more room than an arc. */
 const CORNER_STEP = Math.PI / 8;
 /** Keeps a leg along a border from failing its check by rounding. */
@@ -62,16 +59,16 @@ function listCornerPoints(edge: Edge, radiusM: number): Point[] {
 export class SearchGraph {
   private readonly cells = new Map<number, SearchNode[]>();
   private readonly cornerPoints = new Map<Edge, Point[]>();
-  /** The samples of a cell start at a node of the depth map. */
+  /** A cell holds whole nodes of the depth map, so its size is a multiple of their spacing. */
   private readonly centreOffsetM: number;
 
   constructor(
     private readonly space: FreeSpace,
     private readonly costs: CostField,
-    private readonly bounds: Rectangle,
+    private readonly isInBounds: (x: number, y: number) => boolean,
     private readonly cellSizeM: number,
   ) {
-    this.centreOffsetM = (cellSizeM - SAMPLE_SPACING_M) / 2;
+    this.centreOffsetM = (cellSizeM - NODE_SPACING_M) / 2;
   }
 
   getNodes(column: number, row: number): SearchNode[] {
@@ -92,7 +89,7 @@ export class SearchGraph {
   }
 
   private toCellIndex(coordinate: number): number {
-    return Math.floor((coordinate + SAMPLE_SPACING_M / 2) / this.cellSizeM);
+    return Math.floor((coordinate + NODE_SPACING_M / 2) / this.cellSizeM);
   }
 
   private createNode(x: number, y: number, roomM: number): SearchNode {
@@ -112,15 +109,10 @@ export class SearchGraph {
   }
 
   private createCell(column: number, row: number): SearchNode[] {
-    const {bounds, space, cellSizeM} = this;
+    const {space, cellSizeM} = this;
     const x = column * cellSizeM + this.centreOffsetM;
     const y = row * cellSizeM + this.centreOffsetM;
-    if (
-      x < bounds.minX ||
-      x > bounds.maxX ||
-      y < bounds.minY ||
-      y > bounds.maxY
-    ) {
+    if (!this.isInBounds(x, y)) {
       return [];
     }
     const {borders, clearanceM, fence} = space.options;
@@ -164,19 +156,16 @@ export class SearchGraph {
     y: number,
   ): {cheapest: Point; weight: number; isUniform: boolean} {
     const {costs, centreOffsetM} = this;
-    let cheapest = {x, y};
-    let least = costs.getMapWeight(x, y);
+    const nodeOffsetM = centreOffsetM % NODE_SPACING_M;
+    let cheapest = {x: x + nodeOffsetM, y: y + nodeOffsetM};
+    let least = costs.getMapWeight(cheapest.x, cheapest.y);
     let most = least;
     if (costs.depths) {
-      for (
-        let dx = -centreOffsetM;
-        dx <= centreOffsetM;
-        dx += SAMPLE_SPACING_M
-      ) {
+      for (let dx = -centreOffsetM; dx <= centreOffsetM; dx += NODE_SPACING_M) {
         for (
           let dy = -centreOffsetM;
           dy <= centreOffsetM;
-          dy += SAMPLE_SPACING_M
+          dy += NODE_SPACING_M
         ) {
           const weight = costs.getMapWeight(x + dx, y + dy);
           if (weight * MAX_UNIFORM_RATIO < least) {
@@ -241,28 +230,11 @@ export class SearchGraph {
   }
 }
 
-/** Infinity when the leg is not clear. */
-export function getEdgeCost(
-  space: FreeSpace,
-  costs: CostField,
-  from: SearchNode,
-  to: SearchNode,
-  lengthM: number,
-): number {
-  // No point that is `roomM` from both ends can be nearer to the leg than this.
-  const roomM = from.roomM < to.roomM ? from.roomM : to.roomM;
-  const {clearanceM} = space.options;
-  const isOpen =
-    roomM * roomM - (lengthM * lengthM) / 4 >= clearanceM * clearanceM;
-  if (!isOpen && !space.isLegClear(from, to)) {
-    return Infinity;
-  }
-  const isUniform =
-    from.isUniform &&
-    to.isUniform &&
-    from.weight <= to.weight * MAX_UNIFORM_RATIO &&
-    to.weight <= from.weight * MAX_UNIFORM_RATIO;
-  return isUniform
-    ? (lengthM * (from.weight + to.weight)) / 2
-    : costs.getLegCost(from, to);
+/** Whether the water around `other` has about the weight of `node`. */
+export function isSimilar(node: SearchNode, other: SearchNode): boolean {
+  return (
+    other.isUniform &&
+    node.weight <= other.weight * MAX_UNIFORM_RATIO &&
+    other.weight <= node.weight * MAX_UNIFORM_RATIO
+  );
 }

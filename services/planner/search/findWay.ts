@@ -1,10 +1,10 @@
-import {cross, least, sum} from 'd3-array';
+import {cross, least, pairs, sum} from 'd3-array';
 
-import type {Rectangle} from '../../../models/depthMap';
 import {getPointDistanceM, type Point} from '../../../models/geometry';
 import {CLEARANCE_M} from '../../../models/plan';
 import type {Task} from '../../common/Task';
-import type {CostField} from './CostField';
+import {EdgeIndex, REACH_M} from '../chart/EdgeIndex';
+import {type CostField, NODE_SPACING_M} from './CostField';
 import {FreeSpace, type SpaceOptions} from './FreeSpace';
 import {PathSearch} from './PathSearch';
 import {type Section, straightenPath} from './straightenPath';
@@ -15,16 +15,17 @@ const MAX_STRAIGHT_COST_RATIO = 1.03;
 const MAX_HOP_M = 10;
 /** Tried in turn for an end in a channel that is too narrow for the full clearance. */
 const NARROW_CLEARANCES_M = [4, 3, 2, 1];
-const NARROW_CELL_SIZE_M = 3;
 /** Exits closer together than this are the same mouth of a channel. */
 const MIN_EXIT_SPACING_M = 15;
 const MAX_EXIT_COUNT = 4;
 /** A search on fine cells that visits more nodes starts again on coarse ones. */
 const MAX_FINE_NODE_COUNT = 3000;
+const MAX_REFINED_LENGTH_M = 600;
+const MIN_REFINED_COST_RATIO = 1.08;
 
 export interface WayOptions extends Omit<SpaceOptions, 'clearanceM'> {
   costs: CostField;
-  bounds: Rectangle;
+  isInBounds(x: number, y: number): boolean;
 }
 
 /** Finest first. */
@@ -58,13 +59,43 @@ function isInOpenWater(options: WayOptions, point: Point): boolean {
   );
 }
 
+/** Where a short path enters dear water decides much of its cost, so it is searched again on the finest cells. */
+async function refineSection(section: Section, task: Task): Promise<Section> {
+  const {points, space, costs} = section;
+  const lengthM = sum(pairs(points, getPointDistanceM));
+  if (
+    lengthM > MAX_REFINED_LENGTH_M ||
+    costs.getPathCost(points) <=
+      MIN_REFINED_COST_RATIO * costs.minWeight * lengthM
+  ) {
+    return section;
+  }
+  const corridor = new EdgeIndex();
+  corridor.addPolyline(points, null);
+  const finePoints = await new PathSearch({
+    space,
+    costs,
+    isInBounds: (x, y) => corridor.getDistanceM(x, y) < REACH_M,
+    cellSizeM: NODE_SPACING_M,
+    from: points[0],
+    to: points[points.length - 1],
+  }).findPath(task);
+  const refined =
+    finePoints &&
+    (await straightenPath({...section, points: finePoints}, task));
+  return refined &&
+    costs.getPathCost(refined.points) < costs.getPathCost(points)
+    ? refined
+    : section;
+}
+
 async function findOpenWay(
   options: WayOptions,
   from: Point,
   to: Point,
   task: Task,
 ): Promise<Section[] | null> {
-  const {costs, bounds} = options;
+  const {costs, isInBounds} = options;
   // A dear end is left at once from its own side. As the goal, it makes the search try everything else first.
   if (costs.getWeight(to.x, to.y) > costs.getWeight(from.x, from.y)) {
     const sections = await findOpenWay(options, to, from, task);
@@ -81,14 +112,26 @@ async function findOpenWay(
   }
   const cellSizesM = listCellSizesM(distanceM);
   for (const cellSizeM of cellSizesM) {
-    const search = new PathSearch({space, costs, bounds, cellSizeM, from, to});
+    const search = new PathSearch({
+      space,
+      costs,
+      isInBounds,
+      cellSizeM,
+      from,
+      to,
+    });
     const isLast = cellSizeM === cellSizesM.at(-1);
     const points = await search.findPath(
       task,
       isLast ? Infinity : MAX_FINE_NODE_COUNT,
     );
     if (points) {
-      return [await straightenPath({points, space, costs}, task)];
+      const section = await straightenPath({points, space, costs}, task);
+      return [
+        cellSizeM > NODE_SPACING_M
+          ? await refineSection(section, task)
+          : section,
+      ];
     }
     if (search.isExhausted) {
       break;
@@ -104,13 +147,13 @@ async function listExits(
   [from, to]: Point[],
   task: Task,
 ): Promise<{sections: Section[]; isComplete: boolean}> {
-  const {costs, bounds} = options;
+  const {costs, isInBounds} = options;
   const space = createSpace(options, clearanceM, [from, to]);
   const search = new PathSearch({
     space,
     costs,
-    bounds,
-    cellSizeM: NARROW_CELL_SIZE_M,
+    isInBounds,
+    cellSizeM: NODE_SPACING_M,
     from,
     to,
     isExit: point => isInOpenWater(options, point),

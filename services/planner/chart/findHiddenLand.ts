@@ -1,0 +1,113 @@
+// The map bridges gaps of up to 60 m with interpolated depths, which can paint over an island.
+import type {Task} from '../../common/Task';
+import type {DepthRaster} from './DepthRaster';
+
+/** A summit is at most this much deeper than the minimum, with deeper water on two opposite sides. */
+const MAX_SUMMIT_SURPLUS_M = 0.75;
+const MIN_SUMMIT_HEIGHT_M = 0.7;
+const SUMMIT_REACH = 14;
+/** A gap has room for an island if a bank of this slope, starting `BANK_OFFSET_M` inside it, would become too shallow. */
+const BANK_SLOPE = 0.12;
+const BANK_OFFSET_M = 5;
+const MAX_GAP_NODE_COUNT = 20;
+/** A lone lap has unpainted water this close behind it on this many of four sides. */
+const LAP_WIDTH_NODE_COUNT = 6;
+const MIN_LAP_SIDE_COUNT = 3;
+/** Of the deeper nodes, only those in every third row and column are examined. */
+const DEEP_NODE_STRIDE = 3;
+/** How far the interpolated surroundings of a hole or of hidden land count as part of it. */
+const MAX_SPREAD_NODE_COUNT = 7;
+
+function isSummit({values, columnCount}: DepthRaster, node: number): boolean {
+  const isDeeperTowards = (step: number): boolean => {
+    for (let count = 2; count <= SUMMIT_REACH; count += 2) {
+      if (values[node + count * step] >= values[node] + MIN_SUMMIT_HEIGHT_M) {
+        return true;
+      }
+    }
+    return false;
+  };
+  return [1, columnCount].some(
+    step => isDeeperTowards(step) && isDeeperTowards(-step),
+  );
+}
+
+/** Whether measured water surrounds `node`, either as one lone lap or far enough away for a bank to rise in between. */
+function isEncircled(
+  {coverage, measuredCoverage, columnCount, spacingM}: DepthRaster,
+  node: number,
+  surplusM: number,
+): boolean {
+  let leastCount = Infinity;
+  let lapSideCount = 0;
+  for (const step of [1, -1, columnCount, -columnCount]) {
+    let count = 1;
+    while (!(measuredCoverage[node + count * step] > 0)) {
+      if (++count > MAX_GAP_NODE_COUNT) {
+        return false;
+      }
+    }
+    leastCount = Math.min(leastCount, count);
+    lapSideCount +=
+      coverage[node + (count + LAP_WIDTH_NODE_COUNT) * step] > 0 ? 0 : 1;
+  }
+  return (
+    lapSideCount >= MIN_LAP_SIDE_COUNT ||
+    leastCount * spacingM >= BANK_OFFSET_M + surplusM / BANK_SLOPE
+  );
+}
+
+/** Those of the interpolated `nodes` that may be the top of an island. */
+export async function findHiddenLand(
+  raster: DepthRaster,
+  nodes: number[],
+  minDepthM: number,
+  task: Task,
+): Promise<number[]> {
+  const {values, levelM, columnCount} = raster;
+  const found: number[] = [];
+  await task.forEachIndex(nodes.length, index => {
+    const node = nodes[index];
+    const surplusM = values[node] + levelM - minDepthM;
+    const stride = surplusM <= MAX_SUMMIT_SURPLUS_M ? 1 : DEEP_NODE_STRIDE;
+    const column = node % columnCount;
+    if (
+      column % stride === 0 &&
+      ((node - column) / columnCount) % stride === 0 &&
+      ((stride === 1 && isSummit(raster, node)) ||
+        isEncircled(raster, node, surplusM))
+    ) {
+      found.push(node);
+    }
+  });
+  return found;
+}
+
+/** The interpolated nodes among `seeds` and connected to them. */
+export async function spreadOverInterpolated(
+  {columnCount, coverage, measuredCoverage}: DepthRaster,
+  seeds: number[],
+  task: Task,
+): Promise<number[]> {
+  const steps = [1, -1, columnCount, -columnCount];
+  const visited = new Set(seeds);
+  let front = seeds;
+  for (let count = 0; count < MAX_SPREAD_NODE_COUNT; count++) {
+    const nextFront: number[] = [];
+    await task.forEachIndex(front.length, index => {
+      for (const step of steps) {
+        const node = front[index] + step;
+        if (
+          coverage[node] > 0 &&
+          measuredCoverage[node] <= 0 &&
+          !visited.has(node)
+        ) {
+          visited.add(node);
+          nextFront.push(node);
+        }
+      }
+    });
+    front = nextFront;
+  }
+  return [...visited].filter(node => coverage[node] > 0);
+}
