@@ -68,6 +68,7 @@ const DIRECTORY_ORDER = {
     'boat',
     'firmware',
     'map',
+    'areas',
     'transfer',
   ],
   components: [

@@ -20,6 +20,7 @@ export type MapStackParams = {
   MapOverview:
     | {waterId?: string; spotId?: string; scanId?: string; routeId?: string}
     | undefined;
+  MapAreas: {waterId: string};
 };
 
 /** A swipe moves between the records that `query` lists. */

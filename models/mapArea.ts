@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
+import type {Coordinates} from './depthMap';
 import {dateSchema} from './fields';
 import {createProjection} from './geometry';
-import {isInsideRing} from './polygon';
+import {getSignedArea, isInsideRing} from './polygon';
 import {type Position, positionSchema} from './position';
 
 export const MAP_AREA_KINDS = [
@@ -47,11 +48,19 @@ export function isAreaActive(
   return expiresAt === null || Date.parse(expiresAt) > nowMs;
 }
 
+function toRing(corners: Position[], origin: Position): Coordinates {
+  return corners
+    .map(createProjection(origin).project)
+    .flatMap(({x, y}) => [x, y]);
+}
+
+export function getEnclosedAreaM2(corners: Position[]): number {
+  return Math.abs(getSignedArea(toRing(corners, corners[0])));
+}
+
 export function containsPosition(
   {kind, corners}: AreaOutline,
   position: Position,
 ): boolean {
-  const {project} = createProjection(position);
-  const ring = corners.map(project).flatMap(({x, y}) => [x, y]);
-  return isClosedKind(kind) && isInsideRing(ring, 0, 0);
+  return isClosedKind(kind) && isInsideRing(toRing(corners, position), 0, 0);
 }

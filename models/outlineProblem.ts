@@ -1,8 +1,13 @@
 import {sort} from 'd3-array';
 
 import {createProjection, type Point} from './geometry';
-import {type AreaOutline, isClosedKind, type MapAreaKind} from './mapArea';
-import {getEdges, getSignedArea} from './polygon';
+import {
+  type AreaOutline,
+  getEnclosedAreaM2,
+  isClosedKind,
+  type MapAreaKind,
+} from './mapArea';
+import {getEdges} from './polygon';
 import type {Position} from './position';
 
 export const MAX_AREA_CORNER_COUNT = 1000;
@@ -11,6 +16,13 @@ const MIN_AREA_M2 = 1;
 export type OutlineProblem =
   | {reason: 'tooFewCorners' | 'tooManyCorners' | 'tooSmall'}
   | {reason: 'selfCrossing'; position: Position};
+
+/** An edge has the index of the corner that it starts at. */
+interface SelfCrossing {
+  position: Position;
+  firstEdgeIndex: number;
+  secondEdgeIndex: number;
+}
 
 interface Edge {
   from: Point;
@@ -37,14 +49,11 @@ export function findOutlineProblem({
   if (!isClosedKind(kind)) {
     return null;
   }
-  const {project, unproject} = createProjection(corners[0]);
-  const points = distinctCorners.map(project);
-  const crossing = findSelfCrossing(points);
+  const crossing = findSelfCrossing(distinctCorners);
   if (crossing) {
-    return {reason: 'selfCrossing', position: unproject(crossing)};
+    return {reason: 'selfCrossing', position: crossing.position};
   }
-  const areaM2 = Math.abs(getSignedArea(points.flatMap(({x, y}) => [x, y])));
-  return areaM2 < MIN_AREA_M2 ? {reason: 'tooSmall'} : null;
+  return getEnclosedAreaM2(corners) < MIN_AREA_M2 ? {reason: 'tooSmall'} : null;
 }
 
 export function removeRepeatedCorners(
@@ -60,10 +69,18 @@ export function removeRepeatedCorners(
 }
 
 /** Sweeps from west to east, so an edge is compared only with those that overlap it in x. */
-function findSelfCrossing(points: Point[]): Point | null {
+export function findSelfCrossing(corners: Position[]): SelfCrossing | null {
+  if (corners.length < 4) {
+    return null;
+  }
+  const {project, unproject} = createProjection(corners[0]);
   const getWest = ({from, to}: Edge): number => Math.min(from.x, to.x);
   const edges = sort(
-    getEdges(points).map(([from, to], index) => ({from, to, index})),
+    getEdges(corners.map(project)).map(([from, to], index) => ({
+      from,
+      to,
+      index,
+    })),
     getWest,
   );
   for (const [order, edge] of edges.entries()) {
@@ -77,7 +94,11 @@ function findSelfCrossing(points: Point[]): Point | null {
       const isAdjacent = indexGap === 1 || indexGap === edges.length - 1;
       const crossing = isAdjacent ? null : intersectEdges(edge, edges[next]);
       if (crossing) {
-        return crossing;
+        return {
+          position: unproject(crossing),
+          firstEdgeIndex: Math.min(edge.index, edges[next].index),
+          secondEdgeIndex: Math.max(edge.index, edges[next].index),
+        };
       }
     }
   }

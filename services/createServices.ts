@@ -1,5 +1,6 @@
 import type {Adapters} from '../adapters';
 import {logEvent} from '../models/log';
+import {type AreaServices, createAreaServices} from './areas';
 import {type BoatServices, createBoatServices} from './boat';
 import {restoreBoats} from './boat/restoreBoats';
 import {Disposer} from './common/Disposer';
@@ -20,6 +21,7 @@ export type Services = CoreServices &
   FirmwareServices &
   DepthMapServices &
   MapServices &
+  AreaServices &
   OperationServices &
   TransferServices;
 
@@ -33,6 +35,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     await services.workspace.removeTemporaryFiles();
     await services.scanLibrary.recover();
     await services.surveys.restore();
+    await services.areaEditor.load();
     await restoreBoats(services);
     return services;
   } catch (error) {
@@ -51,6 +54,7 @@ function addFeatureServices(core: CoreServices): Services {
     ...createBoatServices(withMaps),
     ...createFirmwareServices(withSonar, () => operations.getActiveOperation()),
     ...createMapServices(withSonar),
+    ...createAreaServices(withSonar),
   };
   const operations: OperationServices = createOperationServices(features);
   const withOperations = {...features, ...operations};

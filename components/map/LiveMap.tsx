@@ -7,6 +7,7 @@ import {useActiveAreas} from '../queries/useMapAreas';
 import {useRecord} from '../queries/useRecord';
 import {useSpots} from '../queries/useSpots';
 import {useAddSpot} from './content/useAddSpot';
+import {useAreaDraftShapes} from './content/useAreaDraftShapes';
 import {useDepthOverlay} from './content/useDepthOverlay';
 import {useLiveContent} from './content/useLiveContent';
 import {useWaterBounds} from './content/useWaterBounds';
@@ -24,6 +25,7 @@ export function LiveMap(): ReactElement {
   const areas = useActiveAreas(waterId);
   const {spots, isPending} = useSpots();
   const {baitMarkers, boat, homePosition, missionShapes} = useLiveContent();
+  const areaDraft = useAreaDraftShapes({isTraceOnly: true});
   const {map} = depthMap;
   const viewport = useMapViewport({
     initialFocus: 'boat',
@@ -39,7 +41,7 @@ export function LiveMap(): ReactElement {
       baitMarkers={baitMarkers}
       boat={boat}
       homePosition={homePosition}
-      shapeLayers={{route: missionShapes}}
+      shapeLayers={{areaDraft, route: missionShapes}}
       onLongPress={useAddSpot(depthMap)}
       placeholder={<MapPlaceholder isLoading={isPending} />}>
       <ButtonColumn>

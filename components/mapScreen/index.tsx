@@ -7,6 +7,7 @@ import {
   STACK_OPTIONS,
 } from '../generic/layout/stackOptions';
 import type {MapStackParams} from '../navigation';
+import {AreasScreen} from './areas/AreasScreen';
 import {MapScreen} from './overview/MapScreen';
 
 const Stack = createNativeStackNavigator<MapStackParams>();
@@ -18,6 +19,11 @@ export function MapStack(): ReactElement {
       <Stack.Screen
         name="MapOverview"
         component={MapScreen}
+        options={BRANDED_HEADER_OPTIONS}
+      />
+      <Stack.Screen
+        name="MapAreas"
+        component={AreasScreen}
         options={BRANDED_HEADER_OPTIONS}
       />
     </Stack.Navigator>

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {DepthUnit} from '../../models/settings';
 import {fromDepthUnit} from '../../models/units';
+import type {ImportOptions} from '../../services/transfer/import/commitImport';
+import {resolveAreas} from '../../services/transfer/import/planAreas';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
 import {summarizeTracks} from '../../services/transfer/import/summarizeFile';
 import {AppText} from '../generic/display/AppText';
@@ -11,14 +12,13 @@ import {useFormatter} from '../generic/hooks/useFormatter';
 
 interface ImportFindingsProps {
   plan: ImportPlan;
-  /** The unit that the file's depths are taken to be in. */
-  depthUnit: DepthUnit;
+  options: ImportOptions;
 }
 
 /** What an import would add. */
 export function ImportFindings({
   plan,
-  depthUnit,
+  options: {areaKind, depthUnit},
 }: ImportFindingsProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -28,6 +28,7 @@ export function ImportFindings({
   const counts = [
     {kind: 'spots', count: plan.spots.length},
     {kind: 'routes', count: plan.routes.length},
+    {kind: 'mapAreas', count: resolveAreas(plan.areas, areaKind).length},
     {kind: 'soundings', count: soundingCount + interpolatedCount},
   ] as const;
   const stats: Stat[] = counts

@@ -13,6 +13,7 @@ import {EmptyState} from '../generic/states/EmptyState';
 
 const FORMATS = [
   {key: 'waypointFormats', icon: 'map-marker-path'},
+  {key: 'areaFormats', icon: 'vector-polygon'},
   {key: 'csvFormat', icon: 'table'},
   {key: 'nmeaFormat', icon: 'radar'},
 ] as const;

@@ -17,6 +17,7 @@ import {useServices} from '../generic/hooks/useServices';
 import {Screen} from '../generic/layout/Screen';
 import {Section} from '../generic/layout/Section';
 import {Banner} from '../generic/states/Banner';
+import {AreaPreview} from './AreaPreview';
 import {ImportFindings} from './ImportFindings';
 import {ImportOmissions} from './ImportOmissions';
 import {ImportResultPage} from './ImportResultPage';
@@ -42,6 +43,7 @@ export function ImportPreviewPage({
     water: preview.suggestedWater,
     longRoutes: 'split',
     depthUnit: 'm',
+    areaKind: preview.suggestedAreaKind,
   });
   const updateOptions = (changes: Partial<ImportOptions>): void =>
     setOptions({...options, ...changes});
@@ -65,8 +67,12 @@ export function ImportPreviewPage({
     );
   }
 
-  const {fileName, spots, routes, tracks} = preview;
-  const hasNewRecords = spots.length + routes.length + tracks.length > 0;
+  const {fileName, spots, routes, areas, tracks} = preview;
+  const hasNewRecords =
+    spots.length + routes.length + areas.length + tracks.length > 0;
+  const hasDuplicates = preview.skipped.some(({reason}) =>
+    reason.startsWith('duplicate'),
+  );
   const isWaterValid =
     options.water.type !== 'new' ||
     nameSchema.safeParse(options.water.name).success;
@@ -110,9 +116,22 @@ export function ImportPreviewPage({
         </AppText>
       </View>
       {hasNewRecords ? (
-        <ImportFindings plan={preview} depthUnit={options.depthUnit} />
+        <ImportFindings plan={preview} options={options} />
       ) : (
-        <Banner message={t('transfer.import.nothingNew')} />
+        <Banner
+          message={t(
+            hasDuplicates
+              ? 'transfer.import.nothingNew'
+              : 'transfer.import.nothingUsable',
+          )}
+        />
+      )}
+      {areas.length > 0 && (
+        <AreaPreview
+          areas={areas}
+          options={options}
+          onKindChange={areaKind => updateOptions({areaKind})}
+        />
       )}
       {hasNewRecords && preview.isDepthUnitAssumed && (
         <Section title={t('transfer.import.unitTitle')}>

@@ -19,10 +19,11 @@ export function ImportResultPage({
 }: ImportResultPageProps): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
-  const {spotCount, routeCount, soundingCount, waterId} = result;
+  const {spotCount, routeCount, areaCount, soundingCount, waterId} = result;
   const records = getCountsText(t, {
     spots: spotCount,
     routes: routeCount,
+    mapAreas: areaCount,
     soundings: soundingCount,
   });
   const action = waterId

@@ -37,8 +37,8 @@ export function WaterChoice({
 
   return (
     <Section title={t('transfer.import.waterTitle')}>
-      {/* Soundings without a water would appear on no depth map. */}
-      {preview.tracks.length === 0 && (
+      {/* Soundings and areas without a water would appear on no map. */}
+      {preview.tracks.length + preview.areas.length === 0 && (
         <ChoiceRow
           icon="map-marker-radius-outline"
           title={t(

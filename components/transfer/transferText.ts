@@ -3,7 +3,10 @@ import type {TFunction} from 'i18next';
 import {DiskFullError} from '../../adapters/storage';
 import {RECORD_KIND_NAMES} from '../../models/recordKinds';
 import {BYTES_PER_MEGABYTE} from '../../models/units';
-import {MAX_ROUTE_POINT_COUNT} from '../../services/transfer/import/limits';
+import {
+  MAX_OUTLINE_POINT_COUNT,
+  MAX_ROUTE_POINT_COUNT,
+} from '../../services/transfer/import/limits';
 import type {SkippedItems} from '../../services/transfer/import/SkipLog';
 import {
   TransferError,
@@ -29,7 +32,10 @@ export function getSkippedText(
 ): string {
   return t(`transfer.skipped.${reason}`, {
     count,
-    maxPoints: MAX_ROUTE_POINT_COUNT,
+    maxPoints:
+      reason === 'areaTooLong'
+        ? MAX_OUTLINE_POINT_COUNT
+        : MAX_ROUTE_POINT_COUNT,
   });
 }
 

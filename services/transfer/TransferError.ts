@@ -5,7 +5,10 @@ export type ColumnName = 'lat' | 'lon' | 'depth';
 /** Why a file or an operation was refused, with the values that the message names. */
 export type Refusal =
   | {reason: 'fileTooLarge'; limitBytes: number}
-  | {reason: 'tooManySoundings' | 'tooManyRecords'; limit: number}
+  | {
+      reason: 'tooManySoundings' | 'tooManyRecords' | 'tooManyAreas';
+      limit: number;
+    }
   | {reason: 'missingColumn'; column: ColumnName}
   | {reason: 'duplicateColumn'; first: string; second: string}
   | {reason: 'unknownDepthUnit' | 'projectedCoordinates'; header: string}
@@ -17,6 +20,7 @@ export type Refusal =
         | 'emptyFile'
         | 'notUtf8'
         | 'archive'
+        | 'malformedJson'
         | 'unknownFormat'
         | 'missingHeader'
         | 'backupFile'

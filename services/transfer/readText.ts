@@ -5,9 +5,11 @@ const READ_BYTES = 128 * 1024;
 /** Hermes parses this much text well within a time slice. */
 const DECODE_BYTES = 4 * 1024;
 
+export type ByteSource = Pick<FileAdapter, 'getSize' | 'read'>;
+
 /** Passes a UTF-8 file to `onText` in small chunks. Invalid bytes become U+FFFD. */
 export async function readText(
-  files: FileAdapter,
+  files: ByteSource,
   path: string,
   task: Task,
   onText: (text: string, fraction: number) => void,

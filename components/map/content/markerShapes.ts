@@ -85,6 +85,14 @@ export const MARKER_SHAPES = {
     glyph: {path: 'M-1 -5H1V-1H5V1H1V5H-1V1H-5V-1H-1Z', color: 'route'},
   },
   corner: createDiscShape(7, 'route'),
+  selectedCorner: createDiscShape(11, 'selection'),
+  crossing: {
+    ...createDiscShape(11, 'selection'),
+    glyph: {
+      path: 'M-6 -4L-4 -6L0 -2L4 -6L6 -4L2 0L6 4L4 6L0 2L-4 6L-6 4L-2 0Z',
+      color: 'onMarker',
+    },
+  },
   waypoint: createDiscShape(11, 'route'),
   selectedWaypoint: createDiscShape(15, 'selection'),
   approachHandle: {

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.overlay,
   },
   stackedChip: {
-    minWidth: 96,
+    flexBasis: 96,
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 0,

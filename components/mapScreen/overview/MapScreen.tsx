@@ -12,6 +12,7 @@ import {MapLegend} from '../../map/view/MapLegend';
 import {MapView} from '../../map/view/MapView';
 import {useMapViewport} from '../../map/view/useMapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
+import {UnsavedAreaChip} from '../areas/AreaChips';
 import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
@@ -169,6 +170,7 @@ export function MapScreen(): ReactElement {
                 onPress={() => selectScan(null)}
               />
             )}
+            <UnsavedAreaChip />
             <MapNotice depthMap={depthMap} />
             {content.selection.hasPanButtons && (
               <PanButtons viewport={viewport} />
@@ -183,7 +185,7 @@ export function MapScreen(): ReactElement {
             onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
           />
         }
-        tools={<MapTools controls={controls} />}
+        tools={<MapTools controls={controls} viewport={viewport} />}
         panel={renderPanel()}
       />
       {!frame.isWide && layersPanel}

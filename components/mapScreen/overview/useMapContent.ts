@@ -51,14 +51,17 @@ export interface MapScreenContent extends LiveContent {
   updateSelection(changes: Partial<MapSelection>): void;
 }
 
-/** Everything that the Map screen shows, apart from its open panel. */
-export function useMapContent(): MapScreenContent {
+/** Everything that the Map screen shows, apart from its open panel; by default for the current water. */
+export function useMapContent(shownWaterId?: string): MapScreenContent {
   const [selection, setSelection] = useState<MapSelection>({
     scanId: null,
     highlight: null,
     hasPanButtons: false,
   });
-  const {waterId} = useStore(useServices().currentWater.store);
+  const waterId = useStore(
+    useServices().currentWater.store,
+    state => shownWaterId ?? state.waterId,
+  );
   const water = useRecord('waters', waterId);
   const depthMap = useDepthMap(waterId);
   const overlay = useDepthOverlay(depthMap.map, selection.highlight);

@@ -29,7 +29,7 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
   const {currentWater, records, scanSeries} = useServices();
   const showToast = useToast();
   const navigation = useNavigation<NativeStackNavigationProp<MapStackParams>>();
-  const {params} = useRoute<RouteProp<MapStackParams>>();
+  const {params} = useRoute<RouteProp<MapStackParams, 'MapOverview'>>();
 
   const showRecord = async ({
     waterId,

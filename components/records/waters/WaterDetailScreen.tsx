@@ -6,10 +6,12 @@ import {useStore} from 'zustand';
 import type {Water} from '../../../models/water';
 import {Pill} from '../../generic/display/Pill';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import {useServices} from '../../generic/hooks/useServices';
 import {ListRow} from '../../generic/layout/ListRow';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import type {RecordsScreenProps} from '../../navigation';
+import {useRecordCounts} from '../../queries/useRecordQuery';
 import {DetailScreen} from '../DetailScreen';
 import {LIST_DEFINITIONS} from '../listDefinitions';
 import {RecordActions} from '../RecordActions';
@@ -40,6 +42,8 @@ function WaterDetail({water}: {water: Water}): ReactElement {
     state => state.waterId === waterId,
   );
   const counts = useWaterCounts(waterId);
+  const {mapAreas: areaCount = 0} = useRecordCounts(['mapAreas'], {waterId});
+  const openTab = useOpenTab();
   const map = useWaterMap(waterId);
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -53,7 +57,10 @@ function WaterDetail({water}: {water: Water}): ReactElement {
       <RecordActions
         name={water.name}
         exportScope={{type: 'water', id: waterId}}
-        deleteMessage={t('records.waters.deleteMessage')}
+        deleteMessage={[
+          t('records.waters.deleteMessage'),
+          ...(areaCount > 0 ? [t('records.waters.deleteAreasMessage')] : []),
+        ].join(' ')}
         onDelete={() => records.waters.remove(waterId)}>
         {counts.map(({kind, count}) => (
           <ListRow
@@ -65,6 +72,15 @@ function WaterDetail({water}: {water: Water}): ReactElement {
             onPress={() => navigation.push('RecordList', {kind, waterId})}
           />
         ))}
+        <ListRow
+          icon="vector-polygon"
+          title={t('areas.title')}
+          valueText={formatter.formatNumber(areaCount)}
+          trailing={<Pill label={formatter.formatNumber(areaCount)} />}
+          onPress={() =>
+            openTab('MapTab', {screen: 'MapAreas', params: {waterId}})
+          }
+        />
         {!isCurrent && (
           <ListRow
             icon="crosshairs-gps"

@@ -31,7 +31,7 @@ function createCsv(): string {
   return ['lat,lon,depth,time', ...rows].join('\n');
 }
 
-function setPickedFile(
+export function setPickedFile(
   preview: PreviewPage,
   name: string,
   text: string,

@@ -1,7 +1,10 @@
 import type {PickedDocument} from '../../../adapters/documents';
+import {containsPosition, type MapAreaKind} from '../../../models/mapArea';
+import {toPosition} from '../../../models/position';
 import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
 import type {Workspace} from '../Workspace';
+import {guessInnerKind} from './areaKinds';
 import {
   commitImport,
   type ImportOptions,
@@ -9,6 +12,7 @@ import {
 } from './commitImport';
 import {fitName, getBaseName} from './fitText';
 import {assertImportSize, parseFile} from './parseFile';
+import {isOnWater} from './planAreas';
 import {planImport, type ImportPlan} from './planImport';
 import type {WaterTarget} from './saveRecords';
 import {getStartPosition} from './trackColumns';
@@ -16,6 +20,7 @@ import {getStartPosition} from './trackColumns';
 export interface ImportPreview extends ImportPlan {
   suggestedWater: WaterTarget;
   suggestedWaterName: string;
+  suggestedAreaKind: MapAreaKind;
 }
 
 /** Imports a file in two steps: a preview that changes nothing, then one transaction. */
@@ -35,10 +40,15 @@ export class ImportService {
       parseFile(adapters.files, await workspace.stageDocument(document), task),
     );
     const plan = await planImport(records, file, document.name, task);
-    const suggestedWaterName = fitName(getBaseName(document.name));
+    const outermost = plan.areas.find(
+      ({kind}) => kind === null || kind === 'shoreline',
+    );
+    const suggestedWaterName =
+      outermost?.name || fitName(getBaseName(document.name));
     return {
       ...plan,
       suggestedWaterName,
+      suggestedAreaKind: await this.suggestAreaKind(plan),
       suggestedWater: await this.suggestWater(plan, suggestedWaterName),
     };
   }
@@ -59,17 +69,48 @@ export class ImportService {
     );
   }
 
-  /** Soundings need a water to show on a depth map; a collection of spots may span many. */
+  /** Soundings and areas need a water; a collection of spots may span many. */
   private async suggestWater(
-    plan: ImportPlan,
+    {areas, tracks}: ImportPlan,
     name: string,
   ): Promise<WaterTarget> {
-    if (plan.tracks.length === 0) {
+    const {mapAreas, waters} = this.dependencies.records;
+    const position =
+      tracks.length > 0
+        ? getStartPosition(tracks[0].soundings)
+        : areas.at(0)?.corners[0];
+    if (!position) {
       return {type: 'nearest'};
     }
-    const position = getStartPosition(plan.tracks[0].soundings);
-    const [waterId] =
-      await this.dependencies.records.waters.findNearbyIds(position);
+    // The corner of a large lake can be far from where its water was named.
+    const surroundedWaters = (await waters.list()).filter(water => {
+      const waterPosition = toPosition(water);
+      return (
+        waterPosition &&
+        areas.some(({corners}) =>
+          containsPosition({kind: 'shoreline', corners}, waterPosition),
+        )
+      );
+    });
+    const [waterId] = [
+      ...(await mapAreas.findEnclosingWaterIds(position)),
+      ...surroundedWaters.map(water => water.id),
+      ...(await waters.findNearbyIds(position)),
+    ];
     return waterId ? {type: 'existing', waterId} : {type: 'new', name};
+  }
+
+  /** A polygon on a water that has its shoreline is not another one. */
+  private async suggestAreaKind({areas}: ImportPlan): Promise<MapAreaKind> {
+    const area = areas.find(({kind}) => kind === null);
+    if (!area) {
+      return 'shoreline';
+    }
+    const shorelines = (await this.dependencies.records.mapAreas.list()).filter(
+      ({kind}) => kind === 'shoreline',
+    );
+    return shorelines.some(({corners}) => isOnWater(area.corners, corners))
+      ? guessInnerKind(area.name)
+      : 'shoreline';
   }
 }

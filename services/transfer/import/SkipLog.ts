@@ -18,7 +18,12 @@ export type SkipReason =
   | 'routeTooShort'
   | 'routeTooLong'
   | 'routeWithInvalidPoint'
+  | 'areaSelfCrossing'
+  | 'areaTooSmall'
+  | 'areaTooLong'
+  | 'areaWithInvalidPoint'
   | 'unsupportedShape'
+  | 'duplicateArea'
   | 'duplicateSpot'
   | 'duplicateRoute'
   | 'duplicateScan';

@@ -2,6 +2,7 @@ import {sum} from 'd3-array';
 import {v4 as createUuid} from 'uuid';
 
 import type {FileAdapter} from '../../../adapters/storage';
+import type {MapAreaKind} from '../../../models/mapArea';
 import type {DepthUnit} from '../../../models/settings';
 import {fromDepthUnit} from '../../../models/units';
 import type {Task} from '../../common/Task';
@@ -9,6 +10,7 @@ import type {AttachmentJournal} from '../../database/AttachmentJournal';
 import type {Records} from '../../database/Records';
 import {getScanFilePath} from '../../scans/storage/scanFiles';
 import {fitName} from './fitText';
+import {resolveAreas} from './planAreas';
 import type {ImportPlan, PlannedRoute} from './planImport';
 import {saveRecords, type NewRecords, type WaterTarget} from './saveRecords';
 import {getStartPosition} from './trackColumns';
@@ -24,11 +26,14 @@ export interface ImportOptions {
   longRoutes: LongRouteHandling;
   /** Applies only when the file names no unit. */
   depthUnit: DepthUnit;
+  /** For the polygons whose kind the file leaves open. */
+  areaKind: MapAreaKind;
 }
 
 export interface ImportResult {
   spotCount: number;
   routeCount: number;
+  areaCount: number;
   soundingCount: number;
   /** Null when the records were assigned by position. */
   waterId: string | null;
@@ -64,10 +69,11 @@ export function commitImport(
   task: Task,
 ): Promise<ImportResult> {
   const routes = resolveRoutes(plan.routes, options.longRoutes);
+  const areas = resolveAreas(plan.areas, options.areaKind);
   const soundingCount = sum(plan.tracks, track => track.soundings.count);
   const addProgress = task.trackProgress(
     soundingCount +
-      (plan.spots.length + routes.length + plan.tracks.length) *
+      (plan.spots.length + routes.length + areas.length + plan.tracks.length) *
         SOUNDINGS_PER_RECORD,
   );
   const depthScale = plan.isDepthUnitAssumed
@@ -89,7 +95,7 @@ export function commitImport(
     const waterId = await records.transaction(tables =>
       saveRecords(
         tables,
-        {spots: plan.spots, routes, scans},
+        {spots: plan.spots, routes, areas, scans},
         {
           target: options.water,
           onRecordSaved: () => addProgress(SOUNDINGS_PER_RECORD),
@@ -100,6 +106,7 @@ export function commitImport(
     return {
       spotCount: plan.spots.length,
       routeCount: routes.length,
+      areaCount: areas.length,
       soundingCount,
       waterId,
     };

@@ -1,13 +1,15 @@
 import type {FileAdapter} from '../../../adapters/storage';
 import type {Task} from '../../common/Task';
 import {BACKUP_SIGNATURE} from '../backup/backupFormat';
-import {readText} from '../readText';
+import {type ByteSource, readText} from '../readText';
 import {TransferError} from '../TransferError';
 import {CsvParser} from './csv/CsvParser';
 import {detectLayout} from './csv/detectLayout';
+import {GeoJsonParser} from './GeoJsonParser';
 import {MAX_IMPORT_FILE_BYTES} from './limits';
 import {NmeaLogParser} from './NmeaLogParser';
 import type {FileFormat, FormatParser, ParsedFile} from './parsedFile';
+import {readKmz} from './readKmz';
 import {SkipLog} from './SkipLog';
 import {GpxParser} from './xml/GpxParser';
 import {KmlParser} from './xml/KmlParser';
@@ -27,7 +29,7 @@ export function assertImportSize(sizeBytes: number | null): void {
   }
 }
 
-/** Reads a GPX, KML, CSV or NMEA file. Rejects with a `TransferError` unless it holds something to import. */
+/** Reads a GPX, KML, KMZ, GeoJSON, CSV or NMEA file. Rejects with a `TransferError` unless it holds something to import. */
 export async function parseFile(
   files: FileAdapter,
   path: string,
@@ -35,26 +37,33 @@ export async function parseFile(
 ): Promise<ParsedFile> {
   assertImportSize(await files.getSize(path));
   const head = new TextDecoder().decode(await files.read(path, 0, HEAD_BYTES));
-  const format = detectFormat(head);
+  const isArchive = head.startsWith(ZIP_SIGNATURE);
+  const format = isArchive ? 'kml' : detectFormat(head);
   const skipLog = new SkipLog();
   const parser = createParser(format, head, skipLog);
-  await readText(files, path, task, (text, fraction) => {
+  const source = isArchive ? toByteSource(await readKmz(files, path)) : files;
+  await readText(source, path, task, (text, fraction) => {
     parser.write(text);
     task.setProgress(fraction);
   });
 
   const contents = await parser.finish(task);
   const skipped = skipLog.list();
-  if (
-    contents.spots.length + contents.routes.length + contents.tracks.length ===
-    0
-  ) {
+  const {spots, routes, tracks, areas = []} = contents;
+  if (spots.length + routes.length + tracks.length + areas.length === 0) {
     throw new TransferError({
       reason: 'nothingFound',
       skipped: skipped.at(0) ?? null,
     });
   }
   return {...contents, format, skipped};
+}
+
+function toByteSource(bytes: Uint8Array): ByteSource {
+  return {
+    getSize: async () => bytes.length,
+    read: async (_, offset, length) => bytes.subarray(offset, offset + length),
+  };
 }
 
 /** Detects the format from the content, because pickers and mail apps rename files. */
@@ -65,8 +74,8 @@ function detectFormat(head: string): FileFormat {
   if (head.startsWith(BACKUP_SIGNATURE)) {
     throw new TransferError({reason: 'backupFile'});
   }
-  if (head.startsWith(ZIP_SIGNATURE)) {
-    throw new TransferError({reason: 'archive'});
+  if (head.trimStart().startsWith('{') && !NMEA_SENTENCE_PATTERN.test(head)) {
+    return 'geojson';
   }
   const rootName = XML_ROOT_PATTERN.exec(head)?.[1].toLowerCase();
   if (rootName === 'gpx' || rootName === 'kml') {
@@ -91,6 +100,8 @@ function createParser(
       return new GpxParser(skipLog);
     case 'kml':
       return new KmlParser(skipLog);
+    case 'geojson':
+      return new GeoJsonParser(skipLog);
     case 'nmea':
       return new NmeaLogParser(skipLog);
     case 'csv':

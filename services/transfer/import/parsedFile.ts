@@ -1,10 +1,11 @@
+import type {MapAreaKind} from '../../../models/mapArea';
 import type {Position} from '../../../models/position';
 import type {BottomType} from '../../../models/spot';
 import type {Task} from '../../common/Task';
 import type {SkippedItems} from './SkipLog';
 import type {TrackColumns} from './trackColumns';
 
-export type FileFormat = 'gpx' | 'kml' | 'csv' | 'nmea';
+export type FileFormat = 'gpx' | 'kml' | 'geojson' | 'csv' | 'nmea';
 
 /** Names and notes are as in the file: they can be empty or over the app's limits. */
 export interface ParsedSpot extends Position {
@@ -19,6 +20,14 @@ export interface ParsedRoute {
   name: string;
   notes: string;
   points: Position[];
+}
+
+export interface ParsedArea {
+  name: string;
+  /** Null when the file does not say. */
+  kind: MapAreaKind | null;
+  corners: Position[];
+  holes: Position[][];
 }
 
 export interface ParsedTrack {
@@ -39,6 +48,8 @@ export interface ParsedTrack {
 export interface FileContents {
   spots: ParsedSpot[];
   routes: ParsedRoute[];
+  /** Absent in a format without polygons. */
+  areas?: ParsedArea[];
   tracks: ParsedTrack[];
   /** The file names no depth unit, so its depths were read as metres. */
   isDepthUnitAssumed: boolean;

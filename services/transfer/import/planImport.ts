@@ -1,3 +1,4 @@
+import {isAreaActive} from '../../../models/mapArea';
 import type {Position} from '../../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
 import {
@@ -15,11 +16,13 @@ import {
   truncateText,
 } from './fitText';
 import type {
+  ParsedArea,
   ParsedFile,
   ParsedRoute,
   ParsedSpot,
   ParsedTrack,
 } from './parsedFile';
+import {planAreas, type PlannedArea} from './planAreas';
 import {ItemLog, SkipLog, type ItemGroup, type SkippedItems} from './SkipLog';
 import {splitRoute} from './splitRoute';
 
@@ -27,7 +30,8 @@ export type TextChange =
   | 'spotNameShortened'
   | 'spotNotesShortened'
   | 'nameShortened'
-  | 'routeNotesDropped';
+  | 'routeNotesDropped'
+  | 'areaSimplified';
 
 export interface PlannedRoute {
   name: string;
@@ -42,6 +46,7 @@ export interface ImportPlan {
   fileName: string;
   spots: ParsedSpot[];
   routes: PlannedRoute[];
+  areas: PlannedArea[];
   tracks: ParsedTrack[];
   isDepthUnitAssumed: boolean;
   skipped: SkippedItems[];
@@ -64,6 +69,7 @@ export async function planImport(
     fileName,
     spots: await planner.planSpots(file.spots),
     routes: await planner.planRoutes(file.routes),
+    areas: await planner.planAreas(file.areas ?? []),
     tracks: await planner.planTracks(file.tracks),
     isDepthUnitAssumed: file.isDepthUnitAssumed,
     skipped: [...planner.skipLog.list(), ...file.skipped],
@@ -159,6 +165,30 @@ class ImportPlanner {
       plannedRoutes.push({name, parts, simplified});
     }
     return plannedRoutes;
+  }
+
+  /** An area is a duplicate when its corners are stored, whatever its kind. */
+  async planAreas(areas: ParsedArea[]): Promise<PlannedArea[]> {
+    const keys = new Set<string>();
+    const storedAreas =
+      areas.length > 0 ? await listAll(this.tables.mapAreas, this.task) : [];
+    for (const area of storedAreas) {
+      await this.task.checkpoint();
+      if (isAreaActive(area, Date.now())) {
+        keys.add(getPathKey(area.corners));
+      }
+    }
+    return planAreas(areas, {
+      isDuplicate: corners => {
+        const key = getPathKey(corners);
+        const isKnown = keys.has(key);
+        keys.add(key);
+        return isKnown;
+      },
+      skipLog: this.skipLog,
+      onSimplified: name => this.textChanges.add('areaSimplified', name),
+      task: this.task,
+    });
   }
 
   async planTracks(tracks: ParsedTrack[]): Promise<ParsedTrack[]> {

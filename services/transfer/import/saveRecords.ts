@@ -5,6 +5,7 @@ import type {Scan} from '../../../models/scan';
 import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
 import type {ParsedSpot} from './parsedFile';
+import type {ImportedArea} from './planAreas';
 import {getPositionKey} from './planImport';
 
 export type WaterTarget =
@@ -16,18 +17,21 @@ export type WaterTarget =
 export interface NewRecords {
   spots: ParsedSpot[];
   routes: {name: string; points: Position[]}[];
+  /** These need a target water. */
+  areas: ImportedArea[];
   scans: {scan: Omit<Scan, 'waterId'>; position: Position}[];
 }
 
 /** Call it inside a transaction. Returns the water that got all records, if one did. */
 export async function saveRecords(
   tables: Tables,
-  {spots, routes, scans}: NewRecords,
+  {spots, routes, areas, scans}: NewRecords,
   {target, onRecordSaved}: {target: WaterTarget; onRecordSaved(): void},
   task: Task,
 ): Promise<string | null> {
   const positions = [
     ...scans.map(({position}) => position),
+    ...areas.map(({corners}) => corners[0]),
     ...spots,
     ...routes.map(({points}) => points[0]),
   ];
@@ -38,7 +42,7 @@ export async function saveRecords(
     task,
   );
   const getWaterId = (position: Position): string | null =>
-    targetId ?? nearestIds.get(getCellKey(position)) ?? null;
+    targetId ?? nearestIds.get(getPositionKey(position)) ?? null;
   const finishRecord = (): Promise<void> => {
     onRecordSaved();
     return task.checkpoint();
@@ -68,6 +72,13 @@ export async function saveRecords(
         spotId: spotIds.get(getPositionKey(point)) ?? null,
       })),
     });
+    await finishRecord();
+  }
+  for (const area of areas) {
+    if (targetId === null) {
+      throw new Error(`Areas cannot be saved to the target "${target.type}"`);
+    }
+    await tables.mapAreas.create({...area, waterId: targetId, expiresAt: null});
     await finishRecord();
   }
   for (const {scan, position} of scans) {
@@ -100,17 +111,26 @@ function getCellKey({lat, lon}: Position): string {
 
 /** Runs before any spot is saved: spots extend their water, whose range would otherwise grow with each saved spot. */
 async function findNearestWaters(
-  {waters}: Tables,
+  {mapAreas, waters}: Tables,
   positions: Position[],
   task: Task,
 ): Promise<Map<string, string | undefined>> {
+  const hasAreas = (await mapAreas.count()) > 0;
+  const cellWaterIds = new Map<string, string | undefined>();
   const waterIds = new Map<string, string | undefined>();
   for (const position of positions) {
     await task.checkpoint();
     const key = getCellKey(position);
-    if (!waterIds.has(key)) {
-      waterIds.set(key, (await waters.findNearbyIds(position)).at(0));
+    if (!cellWaterIds.has(key)) {
+      cellWaterIds.set(key, (await waters.findNearbyIds(position)).at(0));
     }
+    const enclosingIds = hasAreas
+      ? await mapAreas.findEnclosingWaterIds(position)
+      : [];
+    waterIds.set(
+      getPositionKey(position),
+      enclosingIds.at(0) ?? cellWaterIds.get(key),
+    );
   }
   return waterIds;
 }

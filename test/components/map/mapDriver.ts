@@ -62,6 +62,22 @@ export function longPressMap(position) {
   return fireAt('map-long-press', position);
 }
 
+export async function dragMarker(id, from, to) {
+  await finishCameraMove();
+  const [start, end] = [from, to].map(position =>
+    toScreenOffset(getCamera(), position),
+  );
+  const event = {translationX: end.x - start.x, translationY: end.y - start.y};
+  await runInApp(() =>
+    fireGestureHandler(getByGestureTestId(`map-drag/${id}`), [
+      {},
+      {},
+      event,
+      event,
+    ]),
+  );
+}
+
 /** Activates a marker as a screen reader does. */
 export async function activateMarker(name) {
   const marker = await screen.findByRole('button', {name});

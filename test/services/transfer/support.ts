@@ -66,6 +66,7 @@ export async function importContent(
       water: preview.suggestedWater,
       longRoutes: 'split',
       depthUnit: 'm',
+      areaKind: preview.suggestedAreaKind,
       ...options,
     },
     task,

@@ -1,5 +1,6 @@
 import type {Translation} from '../en';
 import {alerts} from './alerts';
+import {areas} from './areas';
 import {autopilot} from './autopilot';
 import {boatCheck} from './boatCheck';
 import {common} from './common';
@@ -16,6 +17,7 @@ import {transfer} from './transfer';
 
 export const de: Translation = {
   alerts,
+  areas,
   autopilot,
   boatCheck,
   common,

@@ -2,14 +2,23 @@ import type {Translation} from '../en';
 
 export const records: Translation['records'] = {
   title: 'Logbuch',
-  kinds: {spots: 'Spots', scans: 'Scans', routes: 'Routen', waters: 'Gewässer'},
+  kinds: {
+    spots: 'Spots',
+    scans: 'Scans',
+    routes: 'Routen',
+    waters: 'Gewässer',
+  },
   search: 'Suchen',
   clearSearch: 'Suche löschen',
   import: 'Importieren',
   export: 'Exportieren',
   sortAndFilter: 'Sortieren und filtern',
   sortBy: 'Sortieren nach',
-  sorts: {newest: 'Neueste', name: 'Name', depth: 'Tiefste'},
+  sorts: {
+    newest: 'Neueste',
+    name: 'Name',
+    depth: 'Tiefste',
+  },
   allWaters: 'Alle Gewässer',
   noWater: 'Kein Gewässer',
   water: 'Gewässer',
@@ -147,5 +156,6 @@ export const records: Translation['records'] = {
     notSurveyed:
       'Nimm hier einen Scan mit GPS-Fix auf, dann erscheint die Tiefenkarte.',
     deleteMessage: 'Seine Spots, Scans und Routen bleiben, ohne Gewässer.',
+    deleteAreasMessage: 'Seine Ufer, Inseln und Sperrzonen werden mitgelöscht.',
   },
 };

@@ -14,8 +14,8 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0Geräte',
     soundings_one: '{{count, number}}\u00A0Tiefenmessung',
     soundings_other: '{{count, number}}\u00A0Tiefenmessungen',
-    mapAreas_one: '{{count, number}}\u00A0Kartenbereich',
-    mapAreas_other: '{{count, number}}\u00A0Kartenbereiche',
+    mapAreas_one: '{{count, number}}\u00A0Zone',
+    mapAreas_other: '{{count, number}}\u00A0Zonen',
     baitDrops_one: '{{count, number}}\u00A0Futtermarke',
     baitDrops_other: '{{count, number}}\u00A0Futtermarken',
   },
@@ -31,6 +31,8 @@ export const transfer: Translation['transfer'] = {
     soundings_one: 'Tiefenmessung',
     soundings_other: 'Tiefenmessungen',
     depthRange: 'Tiefe',
+    mapAreas_one: 'Zone',
+    mapAreas_other: 'Zonen',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Wird abgebrochen…',
@@ -95,6 +97,13 @@ export const transfer: Translation['transfer'] = {
     showOnMap: 'Auf Karte zeigen',
     showRecords: 'Im Logbuch zeigen',
     importAnother: 'Weitere Datei importieren',
+    areaKindTitle_one: 'Was ist der äußere Umriss?',
+    areaKindTitle_other: 'Was sind die äußeren Umrisse?',
+    nothingUsable:
+      'Nichts in dieser Datei ist verwendbar. Korrigiere sie und versuche es erneut.',
+    areaFormats: 'KML, KMZ und GeoJSON',
+    areaFormatsHint:
+      'Ufer, Inseln und Sperrzonen aus Google Earth, OpenStreetMap oder QGIS',
   },
   skipped: {
     unreadableValue_one:
@@ -131,14 +140,29 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} Route mit einem ungültigen Punkt',
     routeWithInvalidPoint_other:
       '{{count, number}} Routen mit einem ungültigen Punkt',
-    unsupportedShape_one: '{{count, number}} Fläche oder andere Form',
-    unsupportedShape_other: '{{count, number}} Flächen oder andere Formen',
+    unsupportedShape_one: '{{count, number}} andere Form',
+    unsupportedShape_other: '{{count, number}} andere Formen',
     duplicateSpot_one: '{{count, number}} schon vorhandener Spot',
     duplicateSpot_other: '{{count, number}} schon vorhandene Spots',
     duplicateRoute_one: '{{count, number}} schon vorhandene Route',
     duplicateRoute_other: '{{count, number}} schon vorhandene Routen',
     duplicateScan_one: '{{count, number}} schon vorhandener Scan',
     duplicateScan_other: '{{count, number}} schon vorhandene Scans',
+    areaSelfCrossing_one: '{{count, number}} Umriss, der sich selbst kreuzt',
+    areaSelfCrossing_other:
+      '{{count, number}} Umrisse, die sich selbst kreuzen',
+    areaTooSmall_one: '{{count, number}} Umriss, der nichts umschließt',
+    areaTooSmall_other: '{{count, number}} Umrisse, die nichts umschließen',
+    areaTooLong_one:
+      '{{count, number}} Umriss mit über {{maxPoints, number}} Punkten',
+    areaTooLong_other:
+      '{{count, number}} Umrisse mit über {{maxPoints, number}} Punkten',
+    areaWithInvalidPoint_one:
+      '{{count, number}} Umriss mit Punkten, die nicht Breite und Länge (WGS 84) sind',
+    areaWithInvalidPoint_other:
+      '{{count, number}} Umrisse mit Punkten, die nicht Breite und Länge (WGS 84) sind',
+    duplicateArea_one: '{{count, number}} Umriss, den du schon hast',
+    duplicateArea_other: '{{count, number}} Umrisse, die du schon hast',
   },
   textChanges: {
     spotNameShortened_one:
@@ -157,6 +181,10 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} Routenbeschreibung, da Routen keine Notizen haben',
     routeNotesDropped_other:
       '{{count, number}} Routenbeschreibungen, da Routen keine Notizen haben',
+    areaSimplified_one:
+      '{{count, number}} Umriss, auf weniger Ecken ausgedünnt',
+    areaSimplified_other:
+      '{{count, number}} Umrisse, auf weniger Ecken ausgedünnt',
   },
   export: {
     title: 'Exportieren',
@@ -228,9 +256,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Die Datei ist kein UTF-8-Text. Speichere sie erneut als UTF-8 (in Excel „CSV UTF-8“).',
     archive:
-      'Das ist eine gepackte Datei wie ZIP, KMZ oder eine Excel-Arbeitsmappe. Entpacke sie oder speichere sie als GPX, KML oder CSV.',
+      'Das ist eine gepackte Datei wie ZIP oder eine Excel-Arbeitsmappe. Entpacke sie oder speichere sie als GPX, KML oder CSV.',
     unknownFormat:
-      'Das ist weder eine GPX-, KML- oder NMEA-Datei noch eine Tabelle mit Spalten für Breitengrad, Längengrad und Tiefe.',
+      'Das ist weder eine GPX-, KML-, GeoJSON- oder NMEA-Datei noch eine Tabelle mit Spalten für Breitengrad, Längengrad und Tiefe.',
     missingHeader:
       'Der Tabelle fehlen Spaltenüberschriften. Füge eine erste Zeile wie lat,lon,depth hinzu.',
     missingColumn:
@@ -273,5 +301,9 @@ export const transfer: Translation['transfer'] = {
       'Dein Handyspeicher ist voll. Gib Platz frei und versuche es erneut.',
     other:
       'Die Datei konnte nicht gelesen oder geschrieben werden. Prüfe den freien Speicher deines Handys und versuche es erneut.',
+    tooManyAreas:
+      'Die Datei hat über {{limit, number}} Umrisse. Exportiere nur dein Gewässer.',
+    malformedJson:
+      'Die Datei ist beschädigt oder unvollständig. Exportiere sie erneut.',
   },
 };

@@ -1,4 +1,5 @@
 import {alerts} from './alerts';
+import {areas} from './areas';
 import {autopilot} from './autopilot';
 import {boatCheck} from './boatCheck';
 import {common} from './common';
@@ -15,6 +16,7 @@ import {transfer} from './transfer';
 
 export const en = {
   alerts,
+  areas,
   autopilot,
   boatCheck,
   common,

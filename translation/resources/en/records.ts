@@ -1,13 +1,22 @@
 export const records = {
   title: 'Records',
-  kinds: {spots: 'Spots', scans: 'Scans', routes: 'Routes', waters: 'Waters'},
+  kinds: {
+    spots: 'Spots',
+    scans: 'Scans',
+    routes: 'Routes',
+    waters: 'Waters',
+  },
   search: 'Search',
   clearSearch: 'Clear search',
   import: 'Import',
   export: 'Export',
   sortAndFilter: 'Sort and filter',
   sortBy: 'Sort by',
-  sorts: {newest: 'Newest', name: 'Name', depth: 'Deepest'},
+  sorts: {
+    newest: 'Newest',
+    name: 'Name',
+    depth: 'Deepest',
+  },
   allWaters: 'All waters',
   noWater: 'No water',
   water: 'Water',
@@ -144,5 +153,7 @@ export const records = {
     notSurveyed:
       'Record a scan with a GPS fix here, and the depth map appears.',
     deleteMessage: 'Its spots, scans and routes stay, without a water.',
+    deleteAreasMessage:
+      'Its banks, islands and no-go areas are deleted with it.',
   },
 };

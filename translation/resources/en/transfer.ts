@@ -12,8 +12,8 @@ export const transfer = {
     devices_other: '{{count, number}}\u00A0devices',
     soundings_one: '{{count, number}}\u00A0depth reading',
     soundings_other: '{{count, number}}\u00A0depth readings',
-    mapAreas_one: '{{count, number}}\u00A0map area',
-    mapAreas_other: '{{count, number}}\u00A0map areas',
+    mapAreas_one: '{{count, number}}\u00A0area',
+    mapAreas_other: '{{count, number}}\u00A0areas',
     baitDrops_one: '{{count, number}}\u00A0bait mark',
     baitDrops_other: '{{count, number}}\u00A0bait marks',
   },
@@ -29,6 +29,8 @@ export const transfer = {
     soundings_one: 'Depth reading',
     soundings_other: 'Depth readings',
     depthRange: 'Depth',
+    mapAreas_one: 'Area',
+    mapAreas_other: 'Areas',
   },
   percent: '{{value}}%',
   cancelling: 'Cancelling…',
@@ -88,6 +90,13 @@ export const transfer = {
     showOnMap: 'Show on map',
     showRecords: 'Show in Records',
     importAnother: 'Import another file',
+    areaKindTitle_one: 'What is the outer outline?',
+    areaKindTitle_other: 'What are the outer outlines?',
+    nothingUsable:
+      'Nothing in this file can be used. Correct it and try again.',
+    areaFormats: 'KML, KMZ and GeoJSON',
+    areaFormatsHint:
+      'Banks, islands and no-go areas from Google Earth, OpenStreetMap or QGIS',
   },
   skipped: {
     unreadableValue_one:
@@ -125,14 +134,28 @@ export const transfer = {
     routeWithInvalidPoint_one: '{{count, number}} route with an invalid point',
     routeWithInvalidPoint_other:
       '{{count, number}} routes with an invalid point',
-    unsupportedShape_one: '{{count, number}} area or other shape',
-    unsupportedShape_other: '{{count, number}} areas or other shapes',
+    unsupportedShape_one: '{{count, number}} other shape',
+    unsupportedShape_other: '{{count, number}} other shapes',
     duplicateSpot_one: '{{count, number}} spot that you already have',
     duplicateSpot_other: '{{count, number}} spots that you already have',
     duplicateRoute_one: '{{count, number}} route that you already have',
     duplicateRoute_other: '{{count, number}} routes that you already have',
     duplicateScan_one: '{{count, number}} scan that you already have',
     duplicateScan_other: '{{count, number}} scans that you already have',
+    areaSelfCrossing_one: '{{count, number}} outline that crosses itself',
+    areaSelfCrossing_other: '{{count, number}} outlines that cross themselves',
+    areaTooSmall_one: '{{count, number}} outline that encloses nothing',
+    areaTooSmall_other: '{{count, number}} outlines that enclose nothing',
+    areaTooLong_one:
+      '{{count, number}} outline with over {{maxPoints, number}} points',
+    areaTooLong_other:
+      '{{count, number}} outlines with over {{maxPoints, number}} points',
+    areaWithInvalidPoint_one:
+      '{{count, number}} outline with points that are not latitude and longitude (WGS 84)',
+    areaWithInvalidPoint_other:
+      '{{count, number}} outlines with points that are not latitude and longitude (WGS 84)',
+    duplicateArea_one: '{{count, number}} outline that you already have',
+    duplicateArea_other: '{{count, number}} outlines that you already have',
   },
   textChanges: {
     spotNameShortened_one:
@@ -151,6 +174,9 @@ export const transfer = {
       '{{count, number}} route description, as routes have no notes',
     routeNotesDropped_other:
       '{{count, number}} route descriptions, as routes have no notes',
+    areaSimplified_one: '{{count, number}} outline, thinned to fewer corners',
+    areaSimplified_other:
+      '{{count, number}} outlines, thinned to fewer corners',
   },
   export: {
     title: 'Export',
@@ -221,9 +247,9 @@ export const transfer = {
     notUtf8:
       'The file is not UTF-8 text. Save it again as UTF-8 (in Excel, “CSV UTF-8”).',
     archive:
-      'This is a packed file, such as ZIP, KMZ or an Excel workbook. Unpack it, or save it as GPX, KML or CSV.',
+      'This is a packed file, such as ZIP or an Excel workbook. Unpack it, or save it as GPX, KML or CSV.',
     unknownFormat:
-      'This is not a GPX, KML or NMEA file, or a table with latitude, longitude and depth columns.',
+      'This is not a GPX, KML, GeoJSON or NMEA file, or a table with latitude, longitude and depth columns.',
     missingHeader:
       'The table has no headings that say which column is which. Add a first row such as lat,lon,depth.',
     missingColumn:
@@ -263,5 +289,8 @@ export const transfer = {
     diskFull: 'Your phone’s storage is full. Free up some space and try again.',
     other:
       'The file could not be read or written. Check your phone’s free storage and try again.',
+    tooManyAreas:
+      'The file has over {{limit, number}} outlines. Export only your own water.',
+    malformedJson: 'The file is damaged or cut short. Export it again.',
   },
 };

@@ -2,14 +2,23 @@ import type {Translation} from '../en';
 
 export const records: Translation['records'] = {
   title: 'Diario',
-  kinds: {spots: 'Puntos', scans: 'Sondeos', routes: 'Rutas', waters: 'Lagos'},
+  kinds: {
+    spots: 'Puntos',
+    scans: 'Sondeos',
+    routes: 'Rutas',
+    waters: 'Lagos',
+  },
   search: 'Buscar',
   clearSearch: 'Borrar búsqueda',
   import: 'Importar',
   export: 'Exportar',
   sortAndFilter: 'Ordenar y filtrar',
   sortBy: 'Ordenar por',
-  sorts: {newest: 'Fecha', name: 'Nombre', depth: 'Profundidad'},
+  sorts: {
+    newest: 'Fecha',
+    name: 'Nombre',
+    depth: 'Profundidad',
+  },
   allWaters: 'Todos los lagos',
   noWater: 'Sin lago',
   water: 'Lago',
@@ -148,5 +157,7 @@ export const records: Translation['records'] = {
     notSurveyed:
       'Graba aquí un sondeo con señal GPS y aparecerá la batimetría.',
     deleteMessage: 'Sus puntos, sondeos y rutas se conservan, sin lago.',
+    deleteAreasMessage:
+      'Sus orillas, islas y zonas prohibidas se eliminan también.',
   },
 };

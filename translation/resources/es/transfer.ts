@@ -14,8 +14,8 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0equipos',
     soundings_one: '{{count, number}}\u00A0lectura de profundidad',
     soundings_other: '{{count, number}}\u00A0lecturas de profundidad',
-    mapAreas_one: '{{count, number}}\u00A0zona del mapa',
-    mapAreas_other: '{{count, number}}\u00A0zonas del mapa',
+    mapAreas_one: '{{count, number}}\u00A0zona',
+    mapAreas_other: '{{count, number}}\u00A0zonas',
     baitDrops_one: '{{count, number}}\u00A0marca de cebado',
     baitDrops_other: '{{count, number}}\u00A0marcas de cebado',
   },
@@ -31,6 +31,8 @@ export const transfer: Translation['transfer'] = {
     soundings_one: 'Lectura',
     soundings_other: 'Lecturas',
     depthRange: 'Profundidad',
+    mapAreas_one: 'Zona',
+    mapAreas_other: 'Zonas',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Cancelando…',
@@ -94,6 +96,13 @@ export const transfer: Translation['transfer'] = {
     showOnMap: 'Ver en el mapa',
     showRecords: 'Ver en el Diario',
     importAnother: 'Importar otro archivo',
+    areaKindTitle_one: '¿Qué es el contorno exterior?',
+    areaKindTitle_other: '¿Qué son los contornos exteriores?',
+    nothingUsable:
+      'No se puede usar nada de este archivo. Corrígelo y vuelve a intentarlo.',
+    areaFormats: 'KML, KMZ y GeoJSON',
+    areaFormatsHint:
+      'Orillas, islas y zonas prohibidas de Google Earth, OpenStreetMap o QGIS',
   },
   skipped: {
     unreadableValue_one:
@@ -134,14 +143,28 @@ export const transfer: Translation['transfer'] = {
     routeWithInvalidPoint_one: '{{count, number}} ruta con un punto no válido',
     routeWithInvalidPoint_other:
       '{{count, number}} rutas con un punto no válido',
-    unsupportedShape_one: '{{count, number}} área u otra forma',
-    unsupportedShape_other: '{{count, number}} áreas u otras formas',
+    unsupportedShape_one: '{{count, number}} forma de otro tipo',
+    unsupportedShape_other: '{{count, number}} formas de otro tipo',
     duplicateSpot_one: '{{count, number}} punto que ya tienes',
     duplicateSpot_other: '{{count, number}} puntos que ya tienes',
     duplicateRoute_one: '{{count, number}} ruta que ya tienes',
     duplicateRoute_other: '{{count, number}} rutas que ya tienes',
     duplicateScan_one: '{{count, number}} sondeo que ya tienes',
     duplicateScan_other: '{{count, number}} sondeos que ya tienes',
+    areaSelfCrossing_one: '{{count, number}} contorno que se cruza',
+    areaSelfCrossing_other: '{{count, number}} contornos que se cruzan',
+    areaTooSmall_one: '{{count, number}} contorno que no encierra nada',
+    areaTooSmall_other: '{{count, number}} contornos que no encierran nada',
+    areaTooLong_one:
+      '{{count, number}} contorno con más de {{maxPoints, number}} puntos',
+    areaTooLong_other:
+      '{{count, number}} contornos con más de {{maxPoints, number}} puntos',
+    areaWithInvalidPoint_one:
+      '{{count, number}} contorno con puntos que no son latitud y longitud (WGS 84)',
+    areaWithInvalidPoint_other:
+      '{{count, number}} contornos con puntos que no son latitud y longitud (WGS 84)',
+    duplicateArea_one: '{{count, number}} contorno que ya tienes',
+    duplicateArea_other: '{{count, number}} contornos que ya tienes',
   },
   textChanges: {
     spotNameShortened_one:
@@ -160,6 +183,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} descripción de ruta, porque las rutas no tienen notas',
     routeNotesDropped_other:
       '{{count, number}} descripciones de ruta, porque las rutas no tienen notas',
+    areaSimplified_one: '{{count, number}} contorno, con menos vértices',
+    areaSimplified_other: '{{count, number}} contornos, con menos vértices',
   },
   export: {
     title: 'Exportar',
@@ -230,9 +255,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'El archivo no es texto UTF-8. Guárdalo de nuevo como UTF-8 (en Excel, «CSV UTF-8»).',
     archive:
-      'Es un archivo comprimido, como ZIP, KMZ o un libro de Excel. Descomprímelo o guárdalo como GPX, KML o CSV.',
+      'Es un archivo comprimido, como ZIP o un libro de Excel. Descomprímelo o guárdalo como GPX, KML o CSV.',
     unknownFormat:
-      'No es un archivo GPX, KML o NMEA, ni una tabla con columnas de latitud, longitud y profundidad.',
+      'No es un archivo GPX, KML, GeoJSON o NMEA, ni una tabla con columnas de latitud, longitud y profundidad.',
     missingHeader:
       'La tabla no tiene encabezados de columna. Añade una primera fila como lat,lon,depth.',
     missingColumn:
@@ -274,5 +299,8 @@ export const transfer: Translation['transfer'] = {
       'El almacenamiento del móvil está lleno. Libera espacio y vuelve a intentarlo.',
     other:
       'No se pudo leer o escribir el archivo. Comprueba el espacio libre del móvil y vuelve a intentarlo.',
+    tooManyAreas:
+      'El archivo tiene más de {{limit, number}} contornos. Exporta solo tus aguas.',
+    malformedJson: 'El archivo está dañado o incompleto. Vuelve a exportarlo.',
   },
 };

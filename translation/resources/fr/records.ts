@@ -2,14 +2,23 @@ import type {Translation} from '../en';
 
 export const records: Translation['records'] = {
   title: 'Carnet',
-  kinds: {spots: 'Spots', scans: 'Scans', routes: 'Parcours', waters: 'Eaux'},
+  kinds: {
+    spots: 'Spots',
+    scans: 'Scans',
+    routes: 'Parcours',
+    waters: 'Eaux',
+  },
   search: 'Rechercher',
   clearSearch: 'Effacer la recherche',
   import: 'Importer',
   export: 'Exporter',
   sortAndFilter: 'Trier et filtrer',
   sortBy: 'Trier par',
-  sorts: {newest: 'Date', name: 'Nom', depth: 'Profondeur'},
+  sorts: {
+    newest: 'Date',
+    name: 'Nom',
+    depth: 'Profondeur',
+  },
   allWaters: 'Tous les plans d’eau',
   noWater: 'Aucun plan d’eau',
   water: 'Plan d’eau',
@@ -151,5 +160,7 @@ export const records: Translation['records'] = {
       'Enregistrez ici un scan avec position GPS et la bathymétrie apparaîtra.',
     deleteMessage:
       'Ses spots, scans et parcours sont conservés, sans plan d’eau.',
+    deleteAreasMessage:
+      'Ses berges, îles et zones interdites sont supprimées avec lui.',
   },
 };

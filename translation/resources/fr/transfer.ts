@@ -14,8 +14,8 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0appareils',
     soundings_one: '{{count, number}}\u00A0mesure de profondeur',
     soundings_other: '{{count, number}}\u00A0mesures de profondeur',
-    mapAreas_one: '{{count, number}}\u00A0zone de carte',
-    mapAreas_other: '{{count, number}}\u00A0zones de carte',
+    mapAreas_one: '{{count, number}}\u00A0zone',
+    mapAreas_other: '{{count, number}}\u00A0zones',
     baitDrops_one: '{{count, number}}\u00A0repère d’amorçage',
     baitDrops_other: '{{count, number}}\u00A0repères d’amorçage',
   },
@@ -31,6 +31,8 @@ export const transfer: Translation['transfer'] = {
     soundings_one: 'Mesure',
     soundings_other: 'Mesures',
     depthRange: 'Profondeur',
+    mapAreas_one: 'Zone',
+    mapAreas_other: 'Zones',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Annulation…',
@@ -96,6 +98,13 @@ export const transfer: Translation['transfer'] = {
     showOnMap: 'Voir sur la carte',
     showRecords: 'Voir dans le Carnet',
     importAnother: 'Importer un autre fichier',
+    areaKindTitle_one: 'Que représente le contour extérieur\u00A0?',
+    areaKindTitle_other: 'Que représentent les contours extérieurs\u00A0?',
+    nothingUsable:
+      'Rien n’est utilisable dans ce fichier. Corrigez-le et réessayez.',
+    areaFormats: 'KML, KMZ et GeoJSON',
+    areaFormatsHint:
+      'Berges, îles et zones interdites de Google Earth, OpenStreetMap ou QGIS',
   },
   skipped: {
     unreadableValue_one:
@@ -137,14 +146,28 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} parcours avec un point non valide',
     routeWithInvalidPoint_other:
       '{{count, number}} parcours avec un point non valide',
-    unsupportedShape_one: '{{count, number}} zone ou autre forme',
-    unsupportedShape_other: '{{count, number}} zones ou autres formes',
+    unsupportedShape_one: '{{count, number}} autre forme',
+    unsupportedShape_other: '{{count, number}} autres formes',
     duplicateSpot_one: '{{count, number}} spot que vous avez déjà',
     duplicateSpot_other: '{{count, number}} spots que vous avez déjà',
     duplicateRoute_one: '{{count, number}} parcours que vous avez déjà',
     duplicateRoute_other: '{{count, number}} parcours que vous avez déjà',
     duplicateScan_one: '{{count, number}} scan que vous avez déjà',
     duplicateScan_other: '{{count, number}} scans que vous avez déjà',
+    areaSelfCrossing_one: '{{count, number}} contour qui se croise',
+    areaSelfCrossing_other: '{{count, number}} contours qui se croisent',
+    areaTooSmall_one: '{{count, number}} contour qui n’entoure rien',
+    areaTooSmall_other: '{{count, number}} contours qui n’entourent rien',
+    areaTooLong_one:
+      '{{count, number}} contour de plus de {{maxPoints, number}} points',
+    areaTooLong_other:
+      '{{count, number}} contours de plus de {{maxPoints, number}} points',
+    areaWithInvalidPoint_one:
+      '{{count, number}} contour dont des points ne sont pas en latitude et longitude (WGS 84)',
+    areaWithInvalidPoint_other:
+      '{{count, number}} contours dont des points ne sont pas en latitude et longitude (WGS 84)',
+    duplicateArea_one: '{{count, number}} contour que vous avez déjà',
+    duplicateArea_other: '{{count, number}} contours que vous avez déjà',
   },
   textChanges: {
     spotNameShortened_one:
@@ -163,6 +186,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} description de parcours, car les parcours n’ont pas de notes',
     routeNotesDropped_other:
       '{{count, number}} descriptions de parcours, car les parcours n’ont pas de notes',
+    areaSimplified_one: '{{count, number}} contour, avec moins d’angles',
+    areaSimplified_other: '{{count, number}} contours, avec moins d’angles',
   },
   export: {
     title: 'Exporter',
@@ -236,9 +261,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Le fichier n’est pas du texte UTF-8. Réenregistrez-le en UTF-8 (dans Excel, «\u00A0CSV UTF-8\u00A0»).',
     archive:
-      'C’est un fichier compressé, comme un ZIP, un KMZ ou un classeur Excel. Décompressez-le ou enregistrez-le en GPX, KML ou CSV.',
+      'C’est un fichier compressé, comme un ZIP ou un classeur Excel. Décompressez-le ou enregistrez-le en GPX, KML ou CSV.',
     unknownFormat:
-      'Ce n’est ni un fichier GPX, KML ou NMEA, ni un tableau avec des colonnes de latitude, longitude et profondeur.',
+      'Ce n’est ni un fichier GPX, KML, GeoJSON ou NMEA, ni un tableau avec des colonnes de latitude, longitude et profondeur.',
     missingHeader:
       'Le tableau n’a pas d’en-têtes de colonnes. Ajoutez une première ligne comme lat,lon,depth.',
     missingColumn:
@@ -283,5 +308,9 @@ export const transfer: Translation['transfer'] = {
       'Le stockage du téléphone est plein. Libérez de l’espace et réessayez.',
     other:
       'Impossible de lire ou d’écrire le fichier. Vérifiez l’espace libre du téléphone et réessayez.',
+    tooManyAreas:
+      'Le fichier contient plus de {{limit, number}} contours. N’exportez que votre plan d’eau.',
+    malformedJson:
+      'Le fichier est endommagé ou incomplet. Exportez-le à nouveau.',
   },
 };

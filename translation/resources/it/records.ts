@@ -2,14 +2,23 @@ import type {Translation} from '../en';
 
 export const records: Translation['records'] = {
   title: 'Diario',
-  kinds: {spots: 'Spot', scans: 'Scansioni', routes: 'Rotte', waters: 'Laghi'},
+  kinds: {
+    spots: 'Spot',
+    scans: 'Scansioni',
+    routes: 'Rotte',
+    waters: 'Laghi',
+  },
   search: 'Cerca',
   clearSearch: 'Cancella ricerca',
   import: 'Importa',
   export: 'Esporta',
   sortAndFilter: 'Ordina e filtra',
   sortBy: 'Ordina per',
-  sorts: {newest: 'Data', name: 'Nome', depth: 'Profondità'},
+  sorts: {
+    newest: 'Data',
+    name: 'Nome',
+    depth: 'Profondità',
+  },
   allWaters: 'Tutti i laghi',
   noWater: 'Nessun lago',
   water: 'Lago',
@@ -151,5 +160,6 @@ export const records: Translation['records'] = {
     notSurveyed:
       'Registra qui una scansione con segnale GPS e comparirà la batimetria.',
     deleteMessage: 'Spot, scansioni e rotte restano, senza lago.',
+    deleteAreasMessage: 'Le sue rive, isole e zone vietate vengono eliminate.',
   },
 };

@@ -14,8 +14,8 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0dispositivi',
     soundings_one: '{{count, number}}\u00A0lettura di profondità',
     soundings_other: '{{count, number}}\u00A0letture di profondità',
-    mapAreas_one: '{{count, number}}\u00A0area della mappa',
-    mapAreas_other: '{{count, number}}\u00A0aree della mappa',
+    mapAreas_one: '{{count, number}}\u00A0area',
+    mapAreas_other: '{{count, number}}\u00A0aree',
     baitDrops_one: '{{count, number}}\u00A0punto di pasturazione',
     baitDrops_other: '{{count, number}}\u00A0punti di pasturazione',
   },
@@ -31,6 +31,8 @@ export const transfer: Translation['transfer'] = {
     soundings_one: 'Lettura',
     soundings_other: 'Letture',
     depthRange: 'Profondità',
+    mapAreas_one: 'Area',
+    mapAreas_other: 'Aree',
   },
   percent: '{{value}}%',
   cancelling: 'Annullamento…',
@@ -93,6 +95,12 @@ export const transfer: Translation['transfer'] = {
     showOnMap: 'Mostra sulla mappa',
     showRecords: 'Mostra nel Diario',
     importAnother: 'Importa un altro file',
+    areaKindTitle_one: 'Che cos’è il contorno esterno?',
+    areaKindTitle_other: 'Che cosa sono i contorni esterni?',
+    nothingUsable: 'Nulla in questo file è utilizzabile. Correggilo e riprova.',
+    areaFormats: 'KML, KMZ e GeoJSON',
+    areaFormatsHint:
+      'Rive, isole e zone vietate da Google Earth, OpenStreetMap o QGIS',
   },
   skipped: {
     unreadableValue_one:
@@ -132,14 +140,28 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} rotta con un punto non valido',
     routeWithInvalidPoint_other:
       '{{count, number}} rotte con un punto non valido',
-    unsupportedShape_one: '{{count, number}} area o altra forma',
-    unsupportedShape_other: '{{count, number}} aree o altre forme',
+    unsupportedShape_one: '{{count, number}} altra forma',
+    unsupportedShape_other: '{{count, number}} altre forme',
     duplicateSpot_one: '{{count, number}} spot che hai già',
     duplicateSpot_other: '{{count, number}} spot che hai già',
     duplicateRoute_one: '{{count, number}} rotta che hai già',
     duplicateRoute_other: '{{count, number}} rotte che hai già',
     duplicateScan_one: '{{count, number}} scansione che hai già',
     duplicateScan_other: '{{count, number}} scansioni che hai già',
+    areaSelfCrossing_one: '{{count, number}} contorno che si incrocia',
+    areaSelfCrossing_other: '{{count, number}} contorni che si incrociano',
+    areaTooSmall_one: '{{count, number}} contorno che non racchiude nulla',
+    areaTooSmall_other: '{{count, number}} contorni che non racchiudono nulla',
+    areaTooLong_one:
+      '{{count, number}} contorno con oltre {{maxPoints, number}} punti',
+    areaTooLong_other:
+      '{{count, number}} contorni con oltre {{maxPoints, number}} punti',
+    areaWithInvalidPoint_one:
+      '{{count, number}} contorno con punti che non sono latitudine e longitudine (WGS 84)',
+    areaWithInvalidPoint_other:
+      '{{count, number}} contorni con punti che non sono latitudine e longitudine (WGS 84)',
+    duplicateArea_one: '{{count, number}} contorno che hai già',
+    duplicateArea_other: '{{count, number}} contorni che hai già',
   },
   textChanges: {
     spotNameShortened_one:
@@ -158,6 +180,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} descrizione di rotta, perché le rotte non hanno note',
     routeNotesDropped_other:
       '{{count, number}} descrizioni di rotta, perché le rotte non hanno note',
+    areaSimplified_one: '{{count, number}} contorno, con meno vertici',
+    areaSimplified_other: '{{count, number}} contorni, con meno vertici',
   },
   export: {
     title: 'Esporta',
@@ -229,9 +253,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Il file non è testo UTF-8. Salvalo di nuovo come UTF-8 (in Excel, “CSV UTF-8”).',
     archive:
-      'È un file compresso, come ZIP, KMZ o una cartella di lavoro Excel. Estrailo o salvalo come GPX, KML o CSV.',
+      'È un file compresso, come ZIP o una cartella di lavoro Excel. Estrailo o salvalo come GPX, KML o CSV.',
     unknownFormat:
-      'Non è un file GPX, KML o NMEA, né una tabella con colonne di latitudine, longitudine e profondità.',
+      'Non è un file GPX, KML, GeoJSON o NMEA, né una tabella con colonne di latitudine, longitudine e profondità.',
     missingHeader:
       'La tabella non ha intestazioni di colonna. Aggiungi una prima riga come lat,lon,depth.',
     missingColumn:
@@ -273,5 +297,8 @@ export const transfer: Translation['transfer'] = {
     diskFull: 'La memoria del telefono è piena. Libera spazio e riprova.',
     other:
       'Impossibile leggere o scrivere il file. Controlla lo spazio libero del telefono e riprova.',
+    tooManyAreas:
+      'Il file ha oltre {{limit, number}} contorni. Esporta solo le tue acque.',
+    malformedJson: 'Il file è danneggiato o incompleto. Esportalo di nuovo.',
   },
 };

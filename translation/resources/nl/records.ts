@@ -14,7 +14,11 @@ export const records: Translation['records'] = {
   export: 'Exporteren',
   sortAndFilter: 'Sorteren en filteren',
   sortBy: 'Sorteren op',
-  sorts: {newest: 'Nieuwste', name: 'Naam', depth: 'Diepste'},
+  sorts: {
+    newest: 'Nieuwste',
+    name: 'Naam',
+    depth: 'Diepste',
+  },
   allWaters: 'Alle wateren',
   noWater: 'Geen water',
   water: 'Water',
@@ -152,5 +156,7 @@ export const records: Translation['records'] = {
     notSurveyed:
       'Neem hier een scan met gps-fix op, dan verschijnt de dieptekaart.',
     deleteMessage: 'De stekken, scans en routes blijven, zonder water.',
+    deleteAreasMessage:
+      'De oevers, eilanden en verboden zones worden mee verwijderd.',
   },
 };

@@ -14,8 +14,8 @@ export const transfer: Translation['transfer'] = {
     devices_other: '{{count, number}}\u00A0apparaten',
     soundings_one: '{{count, number}}\u00A0dieptemeting',
     soundings_other: '{{count, number}}\u00A0dieptemetingen',
-    mapAreas_one: '{{count, number}}\u00A0kaartgebied',
-    mapAreas_other: '{{count, number}}\u00A0kaartgebieden',
+    mapAreas_one: '{{count, number}}\u00A0zone',
+    mapAreas_other: '{{count, number}}\u00A0zones',
     baitDrops_one: '{{count, number}}\u00A0voermarkering',
     baitDrops_other: '{{count, number}}\u00A0voermarkeringen',
   },
@@ -31,6 +31,8 @@ export const transfer: Translation['transfer'] = {
     soundings_one: 'Dieptemeting',
     soundings_other: 'Dieptemetingen',
     depthRange: 'Diepte',
+    mapAreas_one: 'Zone',
+    mapAreas_other: 'Zones',
   },
   percent: '{{value}}%',
   cancelling: 'Annuleren…',
@@ -96,6 +98,13 @@ export const transfer: Translation['transfer'] = {
     showOnMap: 'Op kaart tonen',
     showRecords: 'In Logboek tonen',
     importAnother: 'Nog een bestand importeren',
+    areaKindTitle_one: 'Wat is de buitenste omtrek?',
+    areaKindTitle_other: 'Wat zijn de buitenste omtrekken?',
+    nothingUsable:
+      'Niets in dit bestand is bruikbaar. Verbeter het en probeer het opnieuw.',
+    areaFormats: 'KML, KMZ en GeoJSON',
+    areaFormatsHint:
+      'Oevers, eilanden en verboden zones uit Google Earth, OpenStreetMap of QGIS',
   },
   skipped: {
     unreadableValue_one:
@@ -133,14 +142,28 @@ export const transfer: Translation['transfer'] = {
     routeWithInvalidPoint_one: '{{count, number}} route met een ongeldig punt',
     routeWithInvalidPoint_other:
       '{{count, number}} routes met een ongeldig punt',
-    unsupportedShape_one: '{{count, number}} vlak of andere vorm',
-    unsupportedShape_other: '{{count, number}} vlakken of andere vormen',
+    unsupportedShape_one: '{{count, number}} andere vorm',
+    unsupportedShape_other: '{{count, number}} andere vormen',
     duplicateSpot_one: '{{count, number}} stek die je al hebt',
     duplicateSpot_other: '{{count, number}} stekken die je al hebt',
     duplicateRoute_one: '{{count, number}} route die je al hebt',
     duplicateRoute_other: '{{count, number}} routes die je al hebt',
     duplicateScan_one: '{{count, number}} scan die je al hebt',
     duplicateScan_other: '{{count, number}} scans die je al hebt',
+    areaSelfCrossing_one: '{{count, number}} omtrek die zichzelf kruist',
+    areaSelfCrossing_other: '{{count, number}} omtrekken die zichzelf kruisen',
+    areaTooSmall_one: '{{count, number}} omtrek die niets omsluit',
+    areaTooSmall_other: '{{count, number}} omtrekken die niets omsluiten',
+    areaTooLong_one:
+      '{{count, number}} omtrek met meer dan {{maxPoints, number}} punten',
+    areaTooLong_other:
+      '{{count, number}} omtrekken met meer dan {{maxPoints, number}} punten',
+    areaWithInvalidPoint_one:
+      '{{count, number}} omtrek met punten die geen breedte en lengte (WGS 84) zijn',
+    areaWithInvalidPoint_other:
+      '{{count, number}} omtrekken met punten die geen breedte en lengte (WGS 84) zijn',
+    duplicateArea_one: '{{count, number}} omtrek die je al hebt',
+    duplicateArea_other: '{{count, number}} omtrekken die je al hebt',
   },
   textChanges: {
     spotNameShortened_one:
@@ -159,6 +182,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} routebeschrijving, want routes hebben geen notities',
     routeNotesDropped_other:
       '{{count, number}} routebeschrijvingen, want routes hebben geen notities',
+    areaSimplified_one: '{{count, number}} omtrek, met minder hoeken',
+    areaSimplified_other: '{{count, number}} omtrekken, met minder hoeken',
   },
   export: {
     title: 'Exporteren',
@@ -231,9 +256,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Het bestand is geen UTF-8-tekst. Sla het opnieuw op als UTF-8 (in Excel ‘CSV UTF-8’).',
     archive:
-      'Dit is een ingepakt bestand, zoals ZIP, KMZ of een Excel-werkmap. Pak het uit of sla het op als GPX, KML of CSV.',
+      'Dit is een ingepakt bestand, zoals ZIP of een Excel-werkmap. Pak het uit of sla het op als GPX, KML of CSV.',
     unknownFormat:
-      'Dit is geen GPX-, KML- of NMEA-bestand en ook geen tabel met kolommen voor breedtegraad, lengtegraad en diepte.',
+      'Dit is geen GPX-, KML-, GeoJSON- of NMEA-bestand en ook geen tabel met kolommen voor breedtegraad, lengtegraad en diepte.',
     missingHeader:
       'De tabel heeft geen kolomkoppen. Voeg een eerste rij toe, zoals lat,lon,depth.',
     missingColumn:
@@ -276,5 +301,9 @@ export const transfer: Translation['transfer'] = {
       'De opslag van je telefoon is vol. Maak ruimte vrij en probeer het opnieuw.',
     other:
       'Het bestand kon niet worden gelezen of geschreven. Controleer de vrije opslag van je telefoon en probeer het opnieuw.',
+    tooManyAreas:
+      'Het bestand heeft meer dan {{limit, number}} omtrekken. Exporteer alleen je eigen water.',
+    malformedJson:
+      'Het bestand is beschadigd of onvolledig. Exporteer het opnieuw.',
   },
 };

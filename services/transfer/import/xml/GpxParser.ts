@@ -7,7 +7,7 @@ import {isEpochTime, parseDateTime} from '../parseTime';
 import {parseNumber} from '../parseValues';
 import type {SkipLog} from '../SkipLog';
 import {TrackBuilder} from '../TrackBuilder';
-import {parsePosition, RecordCollector} from './RecordCollector';
+import {parsePosition, RecordCollector} from '../RecordCollector';
 import {XmlReader, type XmlElement} from './XmlReader';
 
 const POINT_ELEMENTS = ['wpt', 'rtept', 'trkpt'];

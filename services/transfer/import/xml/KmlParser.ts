@@ -1,25 +1,29 @@
+import type {MapAreaKind} from '../../../../models/mapArea';
 import type {Position} from '../../../../models/position';
 import type {Task} from '../../../common/Task';
-import {MAX_ROUTE_POINT_COUNT} from '../limits';
+import {parseAreaKind} from '../areaKinds';
+import {MAX_OUTLINE_POINT_COUNT} from '../limits';
 import type {FileContents, FormatParser} from '../parsedFile';
 import type {SkipLog} from '../SkipLog';
-import {parsePosition, RecordCollector} from './RecordCollector';
+import {parsePosition, RecordCollector} from '../RecordCollector';
 import {XmlReader, type XmlElement} from './XmlReader';
 
-const SHAPE_ELEMENTS = ['polygon', 'model', 'track'];
+const SHAPE_ELEMENTS = ['model', 'track'];
 /** `lon,lat` with an optional altitude. Some writers put spaces after the commas. */
 const TUPLE_PATTERN = /([^\s,]+)(?:\s*,\s*([^\s,]+))?(?:\s*,\s*[^\s,]+)?/g;
 
 interface Placemark {
   name: string;
   notes: string;
+  kind: MapAreaKind | null;
   /** The text of each geometry's `coordinates`. */
   points: string[];
   lines: string[];
+  polygons: {outline: string; holes: string[]}[];
   shapes: string[];
 }
 
-/** Reads points as spots and lines as routes. */
+/** Reads points as spots, lines as routes and polygons as areas. */
 export class KmlParser implements FormatParser {
   private readonly reader = new XmlReader({
     onOpen: element => this.openElement(element),
@@ -38,7 +42,8 @@ export class KmlParser implements FormatParser {
 
   async finish(task: Task): Promise<FileContents> {
     this.reader.end();
-    for (const {name, notes, points, lines, shapes} of this.placemarks) {
+    for (const placemark of this.placemarks) {
+      const {name, notes, kind, points, lines, polygons, shapes} = placemark;
       for (const text of points) {
         const [position = null] = await parseCoordinates(text, task);
         this.records.addSpot(
@@ -47,7 +52,19 @@ export class KmlParser implements FormatParser {
         );
       }
       for (const text of lines) {
-        this.records.addRoute(name, notes, await parseCoordinates(text, task));
+        const positions = await parseCoordinates(text, task);
+        if (kind) {
+          this.records.addArea(name, kind, [positions]);
+        } else {
+          this.records.addRoute(name, notes, positions);
+        }
+      }
+      for (const {outline, holes} of polygons) {
+        const rings = [];
+        for (const text of [outline, ...holes]) {
+          rings.push(await parseCoordinates(text, task));
+        }
+        this.records.addArea(name, kind, rings);
       }
       for (const shape of shapes) {
         this.skipLog.add(
@@ -56,8 +73,8 @@ export class KmlParser implements FormatParser {
         );
       }
     }
-    const {spots, routes} = this.records;
-    return {spots, routes, tracks: [], isDepthUnitAssumed: false};
+    const {spots, routes, areas} = this.records;
+    return {spots, routes, areas, tracks: [], isDepthUnitAssumed: false};
   }
 
   private openElement({name}: XmlElement): void {
@@ -65,16 +82,20 @@ export class KmlParser implements FormatParser {
       this.placemarks.push({
         name: '',
         notes: '',
+        kind: null,
         points: [],
         lines: [],
+        polygons: [],
         shapes: [],
       });
+    } else if (name === 'polygon') {
+      this.placemarks.at(-1)?.polygons.push({outline: '', holes: []});
     } else if (name === 'coordinates') {
       this.records.countRecord();
     }
   }
 
-  private closeElement({name, text, parent}: XmlElement): void {
+  private closeElement({name, text, parent, attributes}: XmlElement): void {
     const placemark = this.placemarks.at(-1);
     if (!placemark) {
       return;
@@ -87,13 +108,35 @@ export class KmlParser implements FormatParser {
       placemark.points.push(text);
     } else if (name === 'coordinates' && parent?.name === 'linestring') {
       placemark.lines.push(text);
+    } else if (name === 'coordinates' && parent?.name === 'linearring') {
+      addRing(placemark, parent.parent?.name, text);
+    } else if (
+      (name === 'simpledata' && attributes.name === 'kind') ||
+      (name === 'value' && parent?.attributes.name === 'kind')
+    ) {
+      placemark.kind = parseAreaKind(text.trim());
     } else if (SHAPE_ELEMENTS.includes(name)) {
       placemark.shapes.push(name);
     }
   }
 }
 
-/** Stops one point past the route limit, which is enough to refuse the line. */
+function addRing(
+  {polygons}: Placemark,
+  parentName: string | undefined,
+  text: string,
+): void {
+  const polygon = polygons.at(-1);
+  if (polygon && parentName === 'outerboundaryis') {
+    polygon.outline = text;
+  } else if (polygon && parentName === 'innerboundaryis') {
+    polygon.holes.push(text);
+  } else {
+    polygons.push({outline: text, holes: []});
+  }
+}
+
+/** Stops one point past the highest limit, which is enough to refuse the shape. */
 async function parseCoordinates(
   text: string,
   task: Task,
@@ -102,7 +145,7 @@ async function parseCoordinates(
   for (const [, lonText, latText] of text.matchAll(TUPLE_PATTERN)) {
     await task.checkpoint();
     positions.push(parsePosition(latText, lonText));
-    if (positions.length > MAX_ROUTE_POINT_COUNT) {
+    if (positions.length > MAX_OUTLINE_POINT_COUNT) {
       break;
     }
   }

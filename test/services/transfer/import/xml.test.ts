@@ -161,10 +161,8 @@ describe('KML', () => {
     ]);
   });
 
-  test('a file of only polygons is refused with that cause', async () => {
-    const text = createKml(
-      '<Placemark><Polygon><outerBoundaryIs><LinearRing><coordinates>13,52 14,53 15,52</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark>',
-    );
+  test('a file of only models is refused with that cause', async () => {
+    const text = createKml('<Placemark><Model/></Placemark>');
     expect(await getRefusal(parseContent(text))).toMatchObject({
       reason: 'nothingFound',
       skipped: {reason: 'unsupportedShape', count: 1},

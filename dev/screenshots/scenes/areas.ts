@@ -1,0 +1,116 @@
+import {getContourLabels, tapMap} from '../../browser/mapActions';
+import {createSampleAreas} from '../../sampleData/sampleAreas';
+import {SAMPLE_WATER_NAME} from '../../sampleData/sampleRecords';
+import type {Scene, SceneContext} from '../Scene';
+import {setPickedFile} from './transfer';
+
+async function openSampleLake(
+  {preview, t}: SceneContext,
+  areas = createSampleAreas(),
+): Promise<void> {
+  await preview.evaluate(
+    async ({loadSampleData, connectDevice, services}, newAreas) => {
+      await loadSampleData();
+      const [{id: waterId}] = await services.records.waters.list();
+      for (const area of newAreas) {
+        await services.records.mapAreas.create({...area, waterId});
+      }
+      await services.depthMaps.load(waterId);
+      await connectDevice('fullBoat');
+    },
+    areas,
+  );
+  await preview.openTab(t('common.tabs.map'));
+  await getContourLabels(preview).first().waitFor();
+}
+
+function createGeoJson(): string {
+  const [shoreline, island, zone] = createSampleAreas().map(({corners}) =>
+    corners.map(({lat, lon}) => [lon, lat]),
+  );
+  const crossedZone = [zone[0], zone[2], zone[1], zone[3]];
+  const features = Object.entries({
+    'Heron Lake': [shoreline, island],
+    'Sunken trees': [zone],
+    Lilies: [crossedZone],
+  }).map(([name, coordinates]) => ({
+    type: 'Feature',
+    properties: {name},
+    geometry: {type: 'Polygon', coordinates},
+  }));
+  return JSON.stringify({type: 'FeatureCollection', features});
+}
+
+export const scenes: Record<string, Scene> = {
+  async chart(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await capture('areas-chart', {night: true});
+    await preview.press(t('areas.tool'));
+    await capture('areas-list');
+    await preview.press(new RegExp(`^${t('areas.kinds.exclusionLine')}`));
+    await capture('areas-line');
+    await preview.press(t('common.close'));
+    await preview.press(/^Sunken trees/);
+    await preview.press(t('areas.corners.next'));
+    await capture('areas-corner', {night: true});
+
+    // A real drag, which puts the corner beyond the opposite edge.
+    const getCentre = async (number: number): Promise<[number, number]> => {
+      const box = await preview
+        .getByRole('button', t('map.markers.corner', {number}))
+        .first()
+        .boundingBox();
+      return box ? [box.x + box.width / 2, box.y + box.height / 2] : [0, 0];
+    };
+    await preview.page.waitForTimeout(1000);
+    const [x, y] = await getCentre(3);
+    await preview.page.mouse.move(...(await getCentre(1)));
+    await preview.page.mouse.down();
+    await preview.page.mouse.move(x + 30, y + 50, {steps: 8});
+    await preview.page.mouse.up();
+    await preview.waitForText(t('areas.problems.selfCrossing'));
+    await capture('areas-crossing');
+    await preview.press(t('areas.details.title'));
+    await capture('areas-details');
+    await preview.press(t('common.done'));
+    await preview.openTab(t('common.tabs.records'));
+    await preview.press(t('records.kinds.waters'), 'radio');
+    await preview.press(new RegExp(`^${SAMPLE_WATER_NAME}`));
+    await capture('areas-water');
+  },
+
+  async marking(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context, []);
+    await preview.press(t('areas.tool'));
+    await capture('areas-empty');
+    await preview.press(t('areas.add'));
+    await capture('areas-add');
+    await preview.press(new RegExp(`^${t('areas.kinds.shoreline')}`));
+    await tapMap(preview, preview.getByRole('img', t('map.markers.boat')), {
+      x: -80,
+      y: 0,
+    });
+    await capture('areas-new');
+    await preview.press(t('areas.trace.drive'));
+    await capture('areas-trace');
+    await preview.evaluate(({simulation}) =>
+      simulation.setFailure('gpsLoss', true),
+    );
+    await preview.waitForText(t('areas.trace.noFix.boat'));
+    await capture('areas-trace-lost');
+  },
+
+  async import({preview, t, capture}) {
+    await setPickedFile(preview, 'lake.geojson', createGeoJson());
+    await preview.openTab(t('common.tabs.settings'));
+    await preview.press(t('settings.import'));
+    await preview.press(t('transfer.import.chooseFile'));
+    await preview.waitForText('lake.geojson');
+    await capture('areas-import');
+    await preview.press(t('transfer.import.submit'));
+    await preview.press(t('transfer.import.showOnMap'));
+    await capture('areas-unsurveyed', {night: true});
+  },
+};
