@@ -12,6 +12,7 @@ import {useAreaDraftShapes} from '../../map/content/useAreaDraftShapes';
 import {MapView} from '../../map/view/MapView';
 import {useMapViewport} from '../../map/view/useMapViewport';
 import type {MapStackParams} from '../../navigation';
+import {NO_SPOTS} from '../../queries/useSpots';
 import {LayersPanel} from '../layers/LayersPanel';
 import {Crosshair} from '../overview/Crosshair';
 import {MapButtons} from '../overview/MapButtons';
@@ -125,7 +126,7 @@ export function AreasScreen({
       viewport={viewport}
       overlay={content.overlay}
       areas={otherAreas}
-      spots={content.spots}
+      spots={draft ? content.spots : NO_SPOTS}
       markers={useCornerMarkers(viewport, problem)}
       movingMarker={phoneMarker}
       boat={boat}

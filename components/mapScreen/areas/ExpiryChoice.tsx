@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isAreaActive} from '../../../models/mapArea';
@@ -38,8 +38,19 @@ export function ExpiryChoice({
 }: ExpiryChoiceProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const toHoursLeft = (date: string): number =>
-    Math.round((Date.parse(date) - Date.now()) / MS_PER_HOUR);
+  const [selectedHours, setSelectedHours] = useState(() =>
+    expiresAt === null
+      ? null
+      : Math.round((Date.parse(expiresAt) - Date.now()) / MS_PER_HOUR),
+  );
+  const selectHours = (hours: number | null): void => {
+    setSelectedHours(hours);
+    onChange(
+      hours === null
+        ? null
+        : new Date(Date.now() + hours * MS_PER_HOUR).toISOString(),
+    );
+  };
   return (
     <>
       <SegmentedControl<number | null>
@@ -51,14 +62,8 @@ export function ExpiryChoice({
             label: t(`areas.expiry.${name}`),
           })),
         ]}
-        value={expiresAt === null ? null : toHoursLeft(expiresAt)}
-        onChange={hours =>
-          onChange(
-            hours === null
-              ? null
-              : new Date(Date.now() + hours * MS_PER_HOUR).toISOString(),
-          )
-        }
+        value={selectedHours}
+        onChange={selectHours}
       />
       {expiresAt !== null && (
         <PanelText>{getExpiryText(t, formatter, expiresAt)}</PanelText>

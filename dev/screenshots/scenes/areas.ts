@@ -64,10 +64,12 @@ export const scenes: Record<string, Scene> = {
       return box ? [box.x + box.width / 2, box.y + box.height / 2] : [0, 0];
     };
     await preview.page.waitForTimeout(1000);
-    const [x, y] = await getCentre(3);
+    const [[x, y], [otherX, otherY]] = [await getCentre(2), await getCentre(3)];
     await preview.page.mouse.move(...(await getCentre(1)));
     await preview.page.mouse.down();
-    await preview.page.mouse.move(x + 30, y + 50, {steps: 8});
+    await preview.page.mouse.move((x + otherX) / 2 + 50, (y + otherY) / 2, {
+      steps: 8,
+    });
     await preview.page.mouse.up();
     await preview.waitForText(t('areas.problems.selfCrossing'));
     await capture('areas-crossing');
