@@ -1,8 +1,10 @@
 import type {DepthMap, MapDepth} from '../../models/depthMap';
+import {type AreaOutline, isLandKind} from '../../models/mapArea';
 import type {Position} from '../../models/position';
 import {getEndedAt} from '../../models/scan';
 import type {Soundings} from '../../models/soundings';
 import type {LevelScan, ScanLevels} from '../../models/waterLevel';
+import {getShoreKey} from '../../services/depthMap/CachedMapBuilder';
 import {
   DepthMapBuilder,
   type DrawOptions,
@@ -91,13 +93,13 @@ export function runBuild(
 export function buildDepthMap(
   inputs: ScanInput[],
   options = METRIC_OPTIONS,
+  areas: readonly AreaOutline[] = [],
 ): BuildResult {
   const origin = inputs
     .map(({soundings}) => findOrigin(soundings))
     .find(position => position !== null) ?? {lat: 0, lon: 0};
-  return runBuild(
-    new DepthMapBuilder(origin),
-    reduceScans(inputs, origin),
-    options,
-  );
+  const builder = new DepthMapBuilder(origin);
+  const shore = areas.filter(area => isLandKind(area.kind));
+  builder.setShore(getShoreKey(shore), shore);
+  return runBuild(builder, reduceScans(inputs, origin), options);
 }

@@ -56,20 +56,16 @@ async function createPlan(): Promise<(PlannedPath & {status: 'ok'}) | Refusal> {
     throw new Error(USAGE);
   }
   const start = parsePosition('from', from);
-  const {builder, map} = buildDepthMap(
-    await readScans(positionals.map(resolveFile)),
-  );
   const surveyArea = survey ? readSurveyArea(resolveFile(survey)) : null;
+  const outlines = [
+    ...(areas ? readAreas(resolveFile(areas)) : []),
+    ...(surveyArea?.islands ?? []),
+  ];
+  const scans = await readScans(positionals.map(resolveFile));
+  const {builder, map} = buildDepthMap(scans, undefined, outlines);
   const task = new Task();
   const chart = await createChart(
-    {
-      centre: start,
-      areas: [
-        ...(areas ? readAreas(resolveFile(areas)) : []),
-        ...(surveyArea?.islands ?? []),
-      ],
-      depthGrid: map && builder.getDepthGrid(0),
-    },
+    {centre: start, areas: outlines, depthGrid: map && builder.getDepthGrid(0)},
     task,
   );
   const request = {start, maxWaypointCount: MAX_WAYPOINT_COUNT};

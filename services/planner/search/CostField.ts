@@ -24,7 +24,7 @@ const WEIGHTS = {
 
 /** Water this near to the boat's track counts as crossed. */
 export const CROSSED_HALF_WIDTH_M = 1.25;
-const TRACK_TOLERANCE_M = 0.25;
+const TRACK_TOLERANCE_M = 0.5;
 const TRACK_BATCH_SIZE = 200;
 const TRACK_SAMPLE_SPACING_M = 1.5;
 /** The depth map's, whose nodes lie at its multiples. */

@@ -11,7 +11,7 @@ const COLUMN_STEPS = [0, 1, 1, 0, -1, -1, -1, 0, 1, 2, 1, -1, -2, -2, -1, 1, 2];
 const ROW_STEPS = [0, 0, 1, 1, 1, 0, -1, -1, -1, 1, 2, 2, 1, -1, -2, -2, -1];
 /** The search may return a path this much dearer than the cheapest, and visits far fewer nodes for it. */
 const HEURISTIC_FACTOR = 1.03;
-const NODES_PER_STEP = 16;
+const NODES_PER_STEP = 4;
 
 export interface SearchOptions {
   space: FreeSpace;

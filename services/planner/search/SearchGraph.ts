@@ -1,4 +1,4 @@
-import type {Point} from '../../../models/geometry';
+import {getPointDistanceM, type Point} from '../../../models/geometry';
 import {type Edge, type EdgeIndex, getCellKey} from '../chart/EdgeIndex';
 import {type CostField, NODE_SPACING_M} from './CostField';
 import {FENCE_CLEARANCE_M, type FreeSpace} from './FreeSpace';
@@ -7,6 +7,8 @@ import {FENCE_CLEARANCE_M, type FreeSpace} from './FreeSpace';
 const CORNER_STEP = Math.PI / 8;
 /** Keeps a leg along a border from failing its check by rounding. */
 const OFFSET_MARGIN_M = 0.02;
+/** A track has a point for every wobble of the fix, and the search's time grows with the square of their density. */
+const MIN_TRACK_NODE_SPACING_M = 3;
 /** Weights within this ratio are averaged instead of sampled along a leg. */
 const MAX_UNIFORM_RATIO = 1.15;
 
@@ -23,6 +25,16 @@ export interface SearchNode extends Point {
   cost: number;
   parent: SearchNode | null;
   isClosed: boolean;
+}
+
+function thinPoints(points: Point[], spacingM: number): Point[] {
+  const kept: Point[] = [];
+  for (const point of points) {
+    if (kept.every(other => getPointDistanceM(point, other) >= spacingM)) {
+      kept.push(point);
+    }
+  }
+  return kept;
 }
 
 /** The corners of a polygon around the arc at the start of `edge`, if the border turns away from the water there. */
@@ -133,7 +145,9 @@ export class SearchGraph {
         points,
       );
     }
-    this.collectPointsAlong(this.costs.tracks, 0, x, y, points);
+    const trackPoints: Point[] = [];
+    this.collectPointsAlong(this.costs.tracks, 0, x, y, trackPoints);
+    points.push(...thinPoints(trackPoints, MIN_TRACK_NODE_SPACING_M));
 
     const {cheapest, weight, isUniform} = this.sampleCell(x, y);
     points.push(cheapest);

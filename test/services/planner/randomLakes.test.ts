@@ -12,7 +12,12 @@ import {
   SURVEYED_RADIUS_M,
 } from './randomLakes';
 import {findLeastCost, findShortestLength} from './referencePlanners';
-import {createTestChart, planTestSurvey, planTestTrip} from './support';
+import {
+  createTestChart,
+  listSoundings,
+  planTestSurvey,
+  planTestTrip,
+} from './support';
 import {
   getClearance,
   getLength,
@@ -126,6 +131,39 @@ describe('a lake with drawn areas', () => {
     },
   );
 });
+
+test.each(listSeeds(12))(
+  'a survey of deep water does not lengthen the path between drawn areas: seed %i',
+  async seed => {
+    const draw = createDraw(seed);
+    const shapes = [
+      ...drawShapes(draw, 100).filter(({kind}) => kind !== 'shoreline'),
+      {kind: 'shoreline', points: drawPolygon(draw, {x: 0, y: 0}, 130, 14)},
+    ];
+    const land = shapes.filter(
+      ({kind}) => kind === 'shoreline' || kind === 'island',
+    );
+    const soundings = listSoundings({
+      radiusM: 130,
+      spacingM: draw(3, 6),
+      getDepthM: () => 3,
+      isSounded: point => isWater(point, land),
+    });
+    const [from, to] = range(2).map(() => drawWaterPoint(draw, 100, shapes, 6));
+
+    const plan = await planTestTrip(
+      await createTestChart({shapes, soundings}),
+      from,
+      [to],
+    );
+
+    const lengthM =
+      plan.status === 'ok' ? getPathLength(plan.points) : Infinity;
+    expect(lengthM).toBeLessThanOrEqual(
+      MAX_RATIO * findShortestLength(shapes, from, to, SURE_CLEARANCE_M),
+    );
+  },
+);
 
 describe('a lake with only a survey', () => {
   test.each(listSeeds(8))(

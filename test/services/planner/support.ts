@@ -51,14 +51,19 @@ export function createTestChart({
     depthM,
     timeMs: 1000 * index,
   }));
-  const {builder, map} = buildDepthMap([{soundings: toSoundings(rows)}]);
+  const areas = shapes.map(({kind, points}) => ({
+    kind,
+    corners: points.map(unproject),
+  }));
+  const {builder, map} = buildDepthMap(
+    [{soundings: toSoundings(rows)}],
+    undefined,
+    areas,
+  );
   return createChart(
     {
       centre: projection.origin,
-      areas: shapes.map(({kind, points}) => ({
-        kind,
-        corners: points.map(unproject),
-      })),
+      areas,
       depthGrid: map && builder.getDepthGrid(levelM),
       minDepthM,
     },
