@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import {LAKE_PROJECTION} from '../../dev/simulators/lake/lake';
 import {interpolate} from '../../models/math';
 import {testInPreview} from './testInPreview';
 
@@ -89,5 +90,41 @@ testInPreview(
 
     await dispatchTouch('touchEnd', []);
     await page.waitForFunction(`${BOAT}.physics.throttle === 0`);
+  },
+);
+
+testInPreview(
+  'an alert before a line leaves the throttle as the finger holds it',
+  async preview => {
+    const {page} = preview;
+    await preview.evaluate(
+      async ({connectDevice, services}, corners) => {
+        const water = await services.currentWater.create('Lake', corners[0]);
+        await services.records.mapAreas.create({
+          waterId: water.id,
+          kind: 'exclusionLine',
+          name: '',
+          corners,
+          expiresAt: null,
+        });
+        await connectDevice('fullBoat');
+      },
+      [-20, 20].map(x => LAKE_PROJECTION.unproject({x, y: -118})),
+    );
+    await preview.openTab('Live');
+    await page.getByLabel(/^Home: 0 m$/).waitFor();
+    const joystick = preview.getByRole('slider', 'Joystick');
+    const {x, y} = await getCenter(joystick);
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y - 35);
+    await page.waitForFunction(`${BOAT}.physics.throttle > 0`);
+    const throttle = await page.evaluate(`${BOAT}.physics.throttle`);
+
+    await preview.waitForText('The boat is about to cross a line.');
+    await page.mouse.move(x + 1, y - 35);
+    await page.waitForTimeout(500);
+    assert.ok((await getCenter(joystick)).y < y - 20);
+    assert.equal(await page.evaluate(`${BOAT}.physics.throttle`), throttle);
   },
 );

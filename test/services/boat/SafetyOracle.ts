@@ -1,3 +1,5 @@
+import {sum} from 'd3-array';
+
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {isOnMission} from '../../../models/missionState';
@@ -135,7 +137,7 @@ export class SafetyOracle {
     const {probe, trip} = boat;
     const {isAground, position} = probe.physics;
     const trueHomeDistanceM = getDistanceM(position, LANDMARKS.launch);
-    const hasReleased = trip && this.countReleases(boat) > trip.releaseCount;
+    const releaseCount = trip && this.countReleases(boat) - trip.releaseCount;
     const isStopped = !probe.isOnAutopilot() && !probe.isManeuvering();
     const evidence = {
       arrived: () => getDistanceM(position, trip.target) < POSITION_TOLERANCE_M,
@@ -146,9 +148,10 @@ export class SafetyOracle {
       interrupted: () => isStopped,
       stopped: () => isStopped,
       stuck: () => isStopped && isAground,
-      released: () => hasReleased,
-      refused: () => !hasReleased,
-      pending: () => !hasReleased,
+      released: () => releaseCount >= 2,
+      partial: () => releaseCount >= 1,
+      refused: () => !releaseCount,
+      pending: () => !releaseCount,
     };
     for (const claim of [result, release].filter(name => name in evidence)) {
       this.observations.add(claim);
@@ -159,7 +162,7 @@ export class SafetyOracle {
   }
 
   private countReleases({probe}) {
-    return probe.getReleaseCounts()[0];
+    return sum(probe.getReleaseCounts());
   }
 
   private find(deviceId) {

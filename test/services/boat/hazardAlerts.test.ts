@@ -1,7 +1,11 @@
 import {range} from 'd3-array';
 
-import {getBottom, LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
-import {getDistanceM} from '../../../models/geometry';
+import {
+  getBottom,
+  LAKE_PROJECTION,
+  LANDMARKS,
+} from '../../../dev/simulators/lake/lake';
+import {getBearingDeg, getDistanceM} from '../../../models/geometry';
 import {
   createMapArea,
   getLakePosition,
@@ -12,6 +16,7 @@ import {
   waitUntil,
   waitUntilSettled,
 } from '../../support/fakeTimers';
+import {surveyLake} from '../../support/surveyLake';
 import {collectEvents, connectBoat, FULL_AHEAD, PROTOCOLS} from './boatHarness';
 
 const FULL_ASTERN = {throttle: -1, steering: 0};
@@ -136,4 +141,28 @@ describe.each(PROTOCOLS)('%s', protocol => {
     }
     expect(raisedAlerts).toEqual([]);
   });
+});
+
+it('warns of water that a survey measured as too shallow', async () => {
+  const {boat, drive, getAlerts, getConnection, services} = await connectBoat();
+  boat.device.sonar.stop();
+  await waitUntilSettled(surveyLake(services));
+  await waitUntilSettled(
+    services.connections.updateDevice(getConnection().device.id, {
+      minDepthM: 2,
+    }),
+  );
+  await waitUntilSettled(services.charts.load());
+  boat.physics.headingDeg = getBearingDeg(
+    LANDMARKS.launch,
+    LANDMARKS.gravelBar,
+  );
+  drive();
+  await waitUntil(
+    () => getAlerts().some(({hazard}) => hazard === 'shallow'),
+    90_000,
+  );
+  const getDepthM = () => getBottom(boat.physics.position).depthM;
+  expect(getDepthM()).toBeGreaterThan(2);
+  await waitUntil(() => getDepthM() < 2, 15_000);
 });
