@@ -6,7 +6,7 @@ import type {Position} from './position';
 
 /** Below this the boat is at rest, and its position changes by GPS noise. */
 const MIN_SPEED_MPS = 0.3;
-/** Across a longer gap the distance is unknown, and the pack may have been changed. */
+/** Across a longer gap the positions do not give the distance, and the pack may have been changed. */
 const MAX_GAP_MS = 10_000;
 /** The level is the median of the readings of this period. */
 const SMOOTHING_MS = 3000;
@@ -37,6 +37,8 @@ export interface MeterReading {
   batteryPct: number;
   /** The autopilot or the joystick controls the motors. */
   isPowered: boolean;
+  /** What is left of a running mission's path; null otherwise. */
+  remainingM: number | null;
 }
 
 interface Run {
@@ -56,6 +58,21 @@ function isRepresentative(run: Run): boolean {
     run.poweredDistanceM >= run.distanceM / 2 &&
     run.distanceM >= (MIN_SPEED_MPS * run.poweredMs) / 1000
   );
+}
+
+/** Null when it is unknown. A boat that follows its mission before and after a link gap has followed it meanwhile. */
+function getTravelledM(
+  previous: MeterReading,
+  reading: MeterReading,
+): number | null {
+  if (reading.nowMs - previous.nowMs > MAX_GAP_MS) {
+    return previous.remainingM !== null && reading.remainingM !== null
+      ? previous.remainingM - reading.remainingM
+      : null;
+  }
+  return Math.max(previous.speedMps, reading.speedMps) >= MIN_SPEED_MPS
+    ? getDistanceM(previous.position, reading.position)
+    : 0;
 }
 
 /** Turns one boat's readings into consumption samples. */
@@ -81,10 +98,10 @@ export class ConsumptionMeter {
   add(reading: MeterReading): ConsumptionSample | null {
     const {nowMs, isPowered, speedMps} = reading;
     const previous = this.recentReadings.at(-1);
-    const isContinuous = previous && nowMs - previous.nowMs <= MAX_GAP_MS;
+    const distanceM = previous ? getTravelledM(previous, reading) : null;
     const isMoving = isPowered || speedMps >= MIN_SPEED_MPS;
     let sample = null;
-    if (!isContinuous) {
+    if (distanceM === null) {
       sample = this.openSample;
       this.run = this.restPct = this.restSinceMs = null;
     } else if (isMoving && this.restPct !== null) {
@@ -94,8 +111,8 @@ export class ConsumptionMeter {
     this.recentReadings = [...this.recentReadings, reading].filter(
       recent => nowMs - recent.nowMs <= SMOOTHING_MS,
     );
-    if (previous) {
-      this.extendRun(previous, reading);
+    if (previous && distanceM !== null) {
+      this.extendRun(previous, reading, distanceM);
     }
     if (isMoving) {
       this.restSinceMs = this.restPct = null;
@@ -116,7 +133,11 @@ export class ConsumptionMeter {
     };
   }
 
-  private extendRun(previous: MeterReading, reading: MeterReading): void {
+  private extendRun(
+    previous: MeterReading,
+    reading: MeterReading,
+    distanceM: number,
+  ): void {
     const {run} = this;
     if (!run) {
       return;
@@ -125,10 +146,6 @@ export class ConsumptionMeter {
     if (stepPct > 0) {
       run.minStepPct = Math.min(stepPct, run.minStepPct ?? stepPct);
     }
-    const distanceM =
-      Math.max(previous.speedMps, reading.speedMps) >= MIN_SPEED_MPS
-        ? getDistanceM(previous.position, reading.position)
-        : 0;
     run.distanceM += distanceM;
     if (reading.isPowered) {
       run.poweredDistanceM += distanceM;

@@ -23,6 +23,7 @@ import {StoredValue} from '../common/StoredValue';
 import type {DeviceServices} from '../connection';
 import {getFreshBatteryPct} from '../connection/selectors';
 import type {CoreServices} from '../core';
+import type {AutopilotService} from './AutopilotService';
 import type {DrivingService} from './DrivingService';
 
 const historySchema = z.object({
@@ -42,6 +43,7 @@ interface Measurement {
 }
 
 interface Dependencies extends CoreServices, DeviceServices {
+  autopilot: AutopilotService;
   driving: DrivingService;
 }
 
@@ -148,11 +150,13 @@ export class RangeService {
     const measurement = this.getMeasurement(device);
     const {meter, packKey} = measurement;
     const previousOpenSample = meter.openSample;
+    const {phase, progress} = this.dependencies.autopilot.getMissionState();
     const finalSample = meter.add({
       nowMs: performance.now(),
       position,
       speedMps: status.speedMps,
       batteryPct,
+      remainingM: phase === 'running' && progress ? progress.remainingM : null,
       isPowered:
         isUnderWay(status) ||
         this.dependencies.driving.store.getState().isDriving,

@@ -46,7 +46,7 @@ export function createBoatServices(
   const driving = new DrivingService({...dependencies, autopilot});
   const home = new HomeService({...dependencies, driving});
   const boatControls = new BoatControlService({connections, driving});
-  const range = new RangeService({...dependencies, driving});
+  const range = new RangeService({...dependencies, autopilot, driving});
   const charts = new ChartService(dependencies);
   const surveys = new SurveyStorage(dependencies);
   const withBoat = {...dependencies, autopilot, driving, home};

@@ -35,6 +35,7 @@ function createBoat({stepPct = 1, sagPct = 0} = {}) {
             speedMps,
             batteryPct: Math.round(levelPct / stepPct) * stepPct,
             isPowered,
+            remainingM: null,
           }),
         );
       }

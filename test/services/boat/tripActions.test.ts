@@ -40,6 +40,13 @@ describe.each(PROTOCOLS)('%s', protocol => {
     return waitUntilSettled(harness.services.records.baitDrops.list());
   }
 
+  function expectTrueConsumption() {
+    const {consumption} = harness.services.range.store.getState().estimate;
+    expect(
+      Math.abs(consumption.pctPerKm - CONSUMPTION_PCT_PER_KM),
+    ).toBeLessThan(1.5);
+  }
+
   beforeEach(async () => {
     harness = await connectBoat(protocol);
   });
@@ -166,10 +173,21 @@ describe.each(PROTOCOLS)('%s', protocol => {
     await advanceTime(10_000);
     await harness.restartApp();
     await harness.connect();
-    const {consumption} = harness.services.range.store.getState().estimate;
-    expect(
-      Math.abs(consumption.pctPerKm - CONSUMPTION_PCT_PER_KM),
-    ).toBeLessThan(1.5);
+    expectTrueConsumption();
+  });
+
+  it('the range is learned from a trip that leaves the signal', async () => {
+    await advanceTime(5000);
+    harness.simulation.clock.timeScale = 5;
+    await startTrip([[200], [0], [200], [0]]);
+    harness.boat.disableFailsafe();
+    await advanceTime(5000);
+    await harness.loseLink();
+    await advanceTime(50_000);
+    await harness.restoreLink();
+    await waitUntilIdle();
+    await advanceTime(10_000);
+    expectTrueConsumption();
   });
 
   it('a forgotten boat leaves no consumption behind', async () => {
