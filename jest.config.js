@@ -1,5 +1,3 @@
-const {transform: expoTransform} = require('jest-expo/jest-preset');
-
 // These have their own commands.
 const SEPARATE_DIRECTORIES = ['ardupilot', 'e2e', 'recordings'];
 
@@ -48,7 +46,11 @@ const common = {
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
       '<rootDir>/test/support/esbuildTransformer.js',
-    ...expoTransform,
+    // Without the engine, the preset compiles classes and async functions down to ES5, unlike on the phone.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {caller: {name: 'metro', platform: 'ios', engine: 'hermes'}},
+    ],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
