@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {press, renderApp} from '../support/renderApp';
 
-it('saves and connects a scanned boat, and shows its model and firmware', async () => {
+it('lists a scanned boat as connected, with its model and firmware', async () => {
   const {services, simulation} = await renderApp();
 
   await press('Connect a device');

@@ -6,7 +6,7 @@ import {getLakePosition} from '../support/createRecord';
 import {advanceTime} from '../support/fakeTimers';
 import {press, renderApp} from '../support/renderApp';
 
-test('Go runs a 3-waypoint route, and Stop aborts it', async () => {
+test('a 3-waypoint route runs from Go until Stop', async () => {
   const app = await renderApp();
   const {receivedCommands} = app.simulation.devices.fullBoat;
   const getAutopilotState = () =>

@@ -11,7 +11,7 @@ async function getCenter(locator) {
 }
 
 testInPreview(
-  'connect, drive, record, save a spot, reload, and find both in Records',
+  'a spot and a scan from a drive are in Records after a reload',
   async preview => {
     const {page} = preview;
     await preview.press('Connect a device');

@@ -2,7 +2,7 @@ import {routeFirmwareRequests} from '../../dev/browser/routeFirmwareRequests';
 import {testInPreview} from './testInPreview';
 
 testInPreview(
-  'refuses a corrupt image, then installs the update on Retry',
+  'installs the update on Retry after a corrupt image',
   async preview => {
     const server = await routeFirmwareRequests(preview);
     await preview.evaluate(({connectDevice}) => connectDevice('basicBoat'));

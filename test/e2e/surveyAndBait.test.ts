@@ -45,7 +45,7 @@ function readBoat(preview: PreviewPage) {
 }
 
 testInPreview(
-  'survey, see contours, save a spot, send the boat, release, return',
+  'baits a spot that was chosen on a surveyed map',
   async preview => {
     await preview.evaluate(({connectDevice}) => connectDevice('fullBoat'));
     await preview.openTab('Map');

@@ -29,7 +29,7 @@ test('the range shrinks when the deep water has scrolled away', () => {
   expect(getAutoRangeM(repeatDepth(2, 100), 18)).toBe(3);
 });
 
-test('a bottom that wavers at a step does not change the range back and forth', () => {
+test('a depth that oscillates at a step does not toggle the range', () => {
   let rangeM = 4;
   const rangesM = [3.1, 3, 3.1, 3].map(
     depthM => (rangeM = getAutoRangeM(repeatDepth(depthM, 20), rangeM)),
@@ -56,7 +56,7 @@ test('a cast onto a flat bottom at 35 m is followed', () => {
   expect(getAutoRangeM(repeatDepth(35, 100), 2)).toBe(50);
 });
 
-test('really deep water is followed', () => {
+test('a sustained large depth is followed', () => {
   expect(getAutoRangeM(createSlope(43, 45, 100), 6)).toBe(65);
 });
 

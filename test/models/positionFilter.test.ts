@@ -62,7 +62,7 @@ test('a jump that recurs between true fixes is never confirmed', () => {
   expect(getRejectedFixes(fixes).slice(5)).toEqual(fixes.filter(({x}) => x));
 });
 
-test('a jump after a gap is rejected although the boat could have got there', () => {
+test('a jump after a gap is rejected although its speed is plausible', () => {
   const jump = createFixes(30, 34, () => 60);
   const fixes = [...createFixes(0, 10), ...jump, ...createFixes(34, 40)];
   expect(getRejectedFixes(fixes).slice(5)).toEqual(jump);

@@ -76,7 +76,7 @@ describe('Stop', () => {
     expect(state.end.outcome).toBe('arrived');
   });
 
-  it("does not take the previous mission's arrival for its own", () => {
+  it('does not attribute the previous mission’s arrival to the current one', () => {
     const aborted = createStatus({autopilotState: 'aborted'});
     const state = reduceEvents(createStatus(ARRIVED), GO, STOP, aborted);
     expect(state.end.outcome).toBe('stopped');
@@ -153,7 +153,7 @@ describe('a boat without progress', () => {
     expect(state.stop.cause).toBe('stuck');
   });
 
-  it('is stopped although its fix drops out now and then', () => {
+  it('is stopped although its fix is intermittent', () => {
     const noFix = createStatus({...RUNNING, lat: null});
     const cycle = [...repeatStatus(6, RUNNING), noFix];
     expect(reduceEvents(UNDER_WAY, cycle, cycle, cycle).stop.cause).toBe(

@@ -43,7 +43,7 @@ test('starts no timer when the reply arrives before the write ends', async () =>
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('writes once by default, then times out', async () => {
+test('times out after one write by default', async () => {
   const result = sendRequest(1);
   await expireAttempts(3);
   expect(await result).toBe('timeout');
@@ -70,14 +70,24 @@ test('refuses a second request with a pending key', async () => {
   expect(await sendRequest(1)).toBe('busy');
 });
 
-test('an abort goes first, and a request that it cancels is never written', async () => {
-  sendRequest(1);
-  const cancelled = sendRequest(2, {isCancelledByAbort: true});
-  sendRequest(3);
-  sendRequest(9, {isAbort: true});
-  await transport.finishWrites();
-  expect(await cancelled).toBe('cancelled');
-  expect(transport.written).toEqual([1, 9, 3]);
+describe('an abort', () => {
+  let cancelled;
+
+  beforeEach(async () => {
+    sendRequest(1);
+    cancelled = sendRequest(2, {isCancelledByAbort: true});
+    sendRequest(3);
+    sendRequest(9, {isAbort: true});
+    await transport.finishWrites();
+  });
+
+  test('is written first, without the request that it cancels', () => {
+    expect(transport.written).toEqual([1, 9, 3]);
+  });
+
+  test('rejects the request that it cancels', async () => {
+    expect(await cancelled).toBe('cancelled');
+  });
 });
 
 test('an abort replaces a pending request with its key', async () => {
@@ -87,10 +97,24 @@ test('an abort replaces a pending request with its key', async () => {
   expect(await Promise.all(results)).toEqual(['cancelled', 'reply']);
 });
 
-test('close rejects pending requests and releases their timers', async () => {
-  const results = [sendRequest(1), sendRequest(2)];
-  await transport.finishWrites(1);
-  tracker.close();
-  expect(await Promise.all(results)).toEqual(['disconnected', 'disconnected']);
-  expect(jest.getTimerCount()).toBe(0);
+describe('close', () => {
+  let results;
+
+  beforeEach(async () => {
+    results = [sendRequest(1), sendRequest(2)];
+    await transport.finishWrites(1);
+    tracker.close();
+  });
+
+  test('rejects pending requests', async () => {
+    expect(await Promise.all(results)).toEqual([
+      'disconnected',
+      'disconnected',
+    ]);
+  });
+
+  test('releases the timers of pending requests', async () => {
+    await Promise.all(results);
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });

@@ -43,13 +43,25 @@ test('disconnect fires no close event', async () => {
   expect(handleClose).not.toHaveBeenCalled();
 });
 
-test('a closed transport fires the close event and fails later commands', async () => {
-  const {link, closed, handleClose} = createFixture();
-  await link.connect(OPTIONS);
-  closed.emit();
-  expect(handleClose).toHaveBeenCalledTimes(1);
-  await expect(link.send({type: 'go'})).rejects.toMatchObject({
-    failure: 'disconnected',
+describe('a closed transport', () => {
+  let link;
+  let closed;
+  let handleClose;
+
+  beforeEach(async () => {
+    ({link, closed, handleClose} = createFixture());
+    await link.connect(OPTIONS);
+    closed.emit();
+  });
+
+  test('fires the close event', () => {
+    expect(handleClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('fails later commands', async () => {
+    await expect(link.send({type: 'go'})).rejects.toMatchObject({
+      failure: 'disconnected',
+    });
   });
 });
 

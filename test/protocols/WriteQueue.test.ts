@@ -58,21 +58,28 @@ test('rejects a failed write and continues', async () => {
   expect(transport.written).toEqual([1, 2]);
 });
 
-test('close rejects active, queued and later writes, and writes nothing more', async () => {
-  const writes = [
-    queue.write(toBytes(1)),
-    queue.write(toBytes(2), {isUrgent: true}),
-    queue.writeLatest(toBytes(3)),
-    queue.write(toBytes(4)),
-  ];
-  queue.close();
-  const results = await Promise.allSettled([
-    ...writes,
-    queue.write(toBytes(5)),
-  ]);
-  await transport.finishWrites();
-  expect(results.map(({reason}) => reason.failure)).toEqual(
-    Array(5).fill('disconnected'),
-  );
-  expect(transport.written).toEqual([1]);
+describe('close', () => {
+  let results;
+
+  beforeEach(async () => {
+    const writes = [
+      queue.write(toBytes(1)),
+      queue.write(toBytes(2), {isUrgent: true}),
+      queue.writeLatest(toBytes(3)),
+      queue.write(toBytes(4)),
+    ];
+    queue.close();
+    results = await Promise.allSettled([...writes, queue.write(toBytes(5))]);
+    await transport.finishWrites();
+  });
+
+  test('rejects active, queued and later writes', () => {
+    expect(results.map(({reason}) => reason.failure)).toEqual(
+      Array(5).fill('disconnected'),
+    );
+  });
+
+  test('writes nothing more', () => {
+    expect(transport.written).toEqual([1]);
+  });
 });

@@ -66,7 +66,7 @@ const DECODERS = [
   },
 ];
 
-const concatenate = chunks =>
+const concatenateChunks = chunks =>
   Uint8Array.from(chunks.flatMap(chunk => [...chunk]));
 
 function splitBytes(bytes, chunkSizes) {
@@ -102,7 +102,7 @@ describe.each(DECODERS)(
       fc.assert(
         fc.property(fc.array(message), chunkSizes, (messages, sizes) => {
           const decoded = decodeChunks(
-            splitBytes(concatenate(messages), sizes),
+            splitBytes(concatenateChunks(messages), sizes),
           );
           expect(decoded).toHaveLength(messages.length);
           expect(decoded).toEqual(
@@ -119,7 +119,7 @@ describe.each(DECODERS)(
           fc.array(fc.oneof(message, noise)),
           chunkSizes,
           (parts, sizes) => {
-            const bytes = concatenate(parts);
+            const bytes = concatenateChunks(parts);
             expect(decodeChunks(splitBytes(bytes, sizes))).toEqual(
               decodeChunks([bytes]),
             );

@@ -98,7 +98,7 @@ describe('rover_sitl', () => {
 
   const states = replayStates();
 
-  test('its summary', () => {
+  test('has the expected summary', () => {
     expect(summarizeMavlinkLog(bytes)).toMatchObject({
       messageCount: 6728,
       invalidMessageCount: 0,
@@ -126,9 +126,14 @@ describe('rover_sitl', () => {
     ).toEqual(['idle', 'running', 'arrived']);
   });
 
-  test('the servo opens and the relay closes', () => {
-    expect(states[0]).toMatchObject({hopperOpen: [false], lightsOn: false});
-    expect(states.at(-1)).toMatchObject({hopperOpen: [true], lightsOn: true});
+  test('the servo opens', () => {
+    expect(states[0].hopperOpen).toEqual([false]);
+    expect(states.at(-1).hopperOpen).toEqual([true]);
+  });
+
+  test('the relay closes', () => {
+    expect(states[0].lightsOn).toBe(false);
+    expect(states.at(-1).lightsOn).toBe(true);
   });
 
   test("the first fix is the boat's home", () => {

@@ -138,16 +138,25 @@ describe('connect', () => {
     });
   });
 
-  test('a declined pairing is reported, and ends the connection', async () => {
-    bleModule.readCharacteristic.mockRejectedValue(
-      createBleError(BleErrorCode.CharacteristicReadFailed),
-    );
-    await expect(connectPeripheral()).rejects.toMatchObject({
-      failure: 'pairingFailed',
+  describe('a declined pairing', () => {
+    beforeEach(() => {
+      bleModule.readCharacteristic.mockRejectedValue(
+        createBleError(BleErrorCode.CharacteristicReadFailed),
+      );
     });
-    expect(bleModule.cancelDeviceConnection).toHaveBeenCalledWith(
-      PERIPHERAL_ID,
-    );
+
+    test('is reported', async () => {
+      await expect(connectPeripheral()).rejects.toMatchObject({
+        failure: 'pairingFailed',
+      });
+    });
+
+    test('ends the connection', async () => {
+      await connectPeripheral().catch(() => {});
+      expect(bleModule.cancelDeviceConnection).toHaveBeenCalledWith(
+        PERIPHERAL_ID,
+      );
+    });
   });
 
   test('a profile without a pairing characteristic reads nothing', async () => {

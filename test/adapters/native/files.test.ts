@@ -79,7 +79,12 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 });
 
-test('append creates the file, then extends it', async () => {
+test('append creates a missing file', async () => {
+  await files.append('scans/b', Uint8Array.of(1));
+  expect(await files.read('scans/b', 0, 10)).toEqual(Uint8Array.of(1));
+});
+
+test('append extends an existing file', async () => {
   await files.append('scans/b', Uint8Array.of(1));
   await files.append('scans/b', Uint8Array.of(2));
   expect(await files.read('scans/b', 0, 10)).toEqual(Uint8Array.of(1, 2));

@@ -109,12 +109,22 @@ test('an oversized text is cancelled', async () => {
   );
 });
 
-test('a download is saved at its path and reports its progress', async () => {
-  serveResponses({[FIRST_URL]: {body: 'image'}});
-  const onProgress = jest.fn();
-  await httpAdapter.download(FIRST_URL, 'firmware/a', {signal, onProgress});
-  expect(await fileAdapter.getSize('firmware/a')).toBe(5);
-  expect(onProgress.mock.calls).toEqual([[5]]);
+describe('a download', () => {
+  let onProgress;
+
+  beforeEach(async () => {
+    serveResponses({[FIRST_URL]: {body: 'image'}});
+    onProgress = jest.fn();
+    await httpAdapter.download(FIRST_URL, 'firmware/a', {signal, onProgress});
+  });
+
+  test('is saved at its path', async () => {
+    expect(await fileAdapter.getSize('firmware/a')).toBe(5);
+  });
+
+  test('reports its progress', () => {
+    expect(onProgress.mock.calls).toEqual([[5]]);
+  });
 });
 
 test('aborting cancels a stalled request', async () => {

@@ -86,7 +86,7 @@ test('a write whose callback never comes rejects at the close', async () => {
   await expect(write).rejects.toThrow('closed');
 });
 
-test('close() lets a write in flight finish first', async () => {
+test('close() waits for a write in flight', async () => {
   const {transport, socket} = await connectOverLoopback();
   const write = jest.spyOn(socket, 'write').mockReturnValue(true);
   transport.write(Uint8Array.of(1)).catch(() => null);

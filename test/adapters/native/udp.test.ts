@@ -78,7 +78,7 @@ test('the socket is told its peer, which selects the network on Android', async 
   });
 });
 
-test('close() lets a datagram in flight leave first', async () => {
+test('close() waits for a datagram in flight', async () => {
   const {connect, sockets} = createFakeSockets();
   const transport = await connect();
   transport.write(Uint8Array.of(1)).catch(() => null);

@@ -73,7 +73,7 @@ test('Back from the spots of a water returns to the water', async () => {
   expect(getHeader('Mill Pond')).toBeOnTheScreen();
 });
 
-test('the tab bar gives way to the keyboard', async () => {
+test('the tab bar is hidden while the keyboard is open', async () => {
   await runInApp(() =>
     DeviceEventEmitter.emit('keyboardDidShow', {
       endCoordinates: {screenY: 500},

@@ -69,7 +69,7 @@ describe('on a small phone', () => {
     expect(screen.queryByLabelText('Joystick')).toBeNull();
   });
 
-  it('gives the controls back with the link', async () => {
+  it('restores the controls after a reconnection', async () => {
     app.simulation.setFailure('signalLoss', false);
     await advanceTime(7000);
     expect(screen.getByLabelText('Joystick')).toBeEnabled();

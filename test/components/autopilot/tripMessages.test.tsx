@@ -116,7 +116,7 @@ describe('a trip', () => {
     expect(screen.getByLabelText('Last boat position')).toBeOnTheScreen();
   });
 
-  it('says that the boat carries on without a link', async () => {
+  it('says that the boat continues without a link', async () => {
     await sendBoat(app, 220);
     await advanceTime(2000);
     await loseLink(app);

@@ -62,13 +62,20 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-it('shows sending, then a timeout, when the device does not answer', async () => {
-  boat.dropAcknowledgement('activate');
-  await submitCode('AAAABBBBCCCCDDDD');
-  expect(screen.getByText('Sending the code…')).toBeOnTheScreen();
+describe('when the device does not answer', () => {
+  beforeEach(async () => {
+    boat.dropAcknowledgement('activate');
+    await submitCode('AAAABBBBCCCCDDDD');
+  });
 
-  await advanceTime(15_000);
-  expect(screen.getByText(/^The device did not answer/)).toBeOnTheScreen();
+  it('shows that the code is being sent', () => {
+    expect(screen.getByText('Sending the code…')).toBeOnTheScreen();
+  });
+
+  it('shows a timeout after 15 s', async () => {
+    await advanceTime(15_000);
+    expect(screen.getByText(/^The device did not answer/)).toBeOnTheScreen();
+  });
 });
 
 it('offers to connect a disconnected device first', async () => {

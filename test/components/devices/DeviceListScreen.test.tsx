@@ -5,18 +5,27 @@ import {getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 
-it('shows a lost link, then Reconnect when the retries end', async () => {
-  const app = await renderApp();
-  await connectDevice(app, 'basicBoat');
+describe('a lost link', () => {
+  let app;
 
-  app.simulation.setFailure('signalLoss', true);
-  await advanceTime(4000);
-  expect(screen.getByText('Lost, retrying…')).toBeOnTheScreen();
+  beforeEach(async () => {
+    app = await renderApp();
+    await connectDevice(app, 'basicBoat');
 
-  await advanceTime(60_000);
-  app.simulation.setFailure('signalLoss', false);
-  await press('Reconnect');
-  expect(screen.getByText('Connected')).toBeOnTheScreen();
+    app.simulation.setFailure('signalLoss', true);
+    await advanceTime(4000);
+  });
+
+  it('is shown while it is retried', () => {
+    expect(screen.getByText('Lost, retrying…')).toBeOnTheScreen();
+  });
+
+  it('can be reconnected after the retries end', async () => {
+    await advanceTime(60_000);
+    app.simulation.setFailure('signalLoss', false);
+    await press('Reconnect');
+    expect(screen.getByText('Connected')).toBeOnTheScreen();
+  });
 });
 
 it('asks before another boat replaces one that is on a mission', async () => {

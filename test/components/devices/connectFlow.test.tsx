@@ -11,17 +11,24 @@ beforeEach(async () => {
 });
 
 describe('Bluetooth', () => {
-  it('explains a denied permission, and scans on return from the settings', async () => {
-    app.simulation.setFailure('permissionDenied', true);
-    await press('Bluetooth bait boat');
-    expect(screen.getByText('Bluetooth permission needed')).toBeOnTheScreen();
+  describe('a denied permission', () => {
+    beforeEach(async () => {
+      app.simulation.setFailure('permissionDenied', true);
+      await press('Bluetooth bait boat');
+    });
 
-    await press('Open settings');
-    app.simulation.setFailure('permissionDenied', false);
-    await advanceTime(1000);
+    it('is explained', () => {
+      expect(screen.getByText('Bluetooth permission needed')).toBeOnTheScreen();
+    });
 
-    expect(app.phone.openedSettings).toEqual(['app']);
-    expect(screen.getByRole('button', {name: 'BB-2'})).toBeOnTheScreen();
+    it('leads to a scan on return from the settings', async () => {
+      await press('Open settings');
+      app.simulation.setFailure('permissionDenied', false);
+      await advanceTime(1000);
+
+      expect(app.phone.openedSettings).toEqual(['app']);
+      expect(screen.getByRole('button', {name: 'BB-2'})).toBeOnTheScreen();
+    });
   });
 
   it('says that Bluetooth is off', async () => {
@@ -41,15 +48,22 @@ describe('Bluetooth', () => {
     expect(screen.getByText(/one phone at a time/)).toBeOnTheScreen();
   });
 
-  it('shows a declined pairing, and connects on Retry', async () => {
-    app.simulation.setFailure('declinedPairing', true);
-    await press('Bluetooth bait boat');
-    await press('BB-1');
-    expect(screen.getByText('Pairing did not finish')).toBeOnTheScreen();
+  describe('a declined pairing', () => {
+    beforeEach(async () => {
+      app.simulation.setFailure('declinedPairing', true);
+      await press('Bluetooth bait boat');
+      await press('BB-1');
+    });
 
-    app.simulation.setFailure('declinedPairing', false);
-    await press('Retry');
-    expect(await screen.findByText('BB-1 is connected')).toBeOnTheScreen();
+    it('is explained', () => {
+      expect(screen.getByText('Pairing did not finish')).toBeOnTheScreen();
+    });
+
+    it('connects on Retry', async () => {
+      app.simulation.setFailure('declinedPairing', false);
+      await press('Retry');
+      expect(await screen.findByText('BB-1 is connected')).toBeOnTheScreen();
+    });
   });
 });
 

@@ -73,7 +73,7 @@ test('pings that arrive during a pause draw nothing', () => {
   expect(frames).toEqual([]);
 });
 
-test('the automatic range eases to a deeper bottom and then rests', () => {
+test('the automatic range converges on a deeper bottom', () => {
   pushPings(10, 4.5);
   jest.advanceTimersByTime(2000);
   expect(frames.length).toBeGreaterThan(5);

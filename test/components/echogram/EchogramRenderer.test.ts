@@ -33,7 +33,7 @@ function getLevel(pings, overrides, depthM) {
   )[0];
 }
 
-test('a level bottom stays level across changes of range and sample count, and across tiles', () => {
+test('a level bottom stays level across tiles, ranges and sample counts', () => {
   const pings = createPings(200, index => ({
     rangeM: [4, 8, 17.3][index % 3],
     sampleCount: [480, 240, 1024, 300][index % 4],
@@ -74,7 +74,7 @@ test('nothing is drawn before the first ping', () => {
   expect(getPixel(100, 100)).toEqual(BACKGROUND);
 });
 
-test('the water below a ping’s range is hatched, and shows no echo', () => {
+test('the water below a ping’s range shows only hatching', () => {
   const {getPixel} = renderScene(createScene(createPings(100)));
   const levels = Array.from(
     {length: 8},
@@ -95,9 +95,13 @@ test('gain raises and lowers the levels', () => {
   expect(high).toBeGreaterThan(neutral + 30);
 });
 
-test('the noise filter dims weak echoes and keeps the bottom', () => {
+test('the noise filter dims weak echoes', () => {
   const pings = createPings(200);
   expect(getLevel(pings, {noiseFilter: 1}, 1)).toBeLessThan(WATER_LEVEL / 2);
+});
+
+test('the noise filter keeps the bottom', () => {
+  const pings = createPings(200);
   expect(getLevel(pings, {noiseFilter: 1}, 5)).toBe(BOTTOM_LEVEL);
 });
 

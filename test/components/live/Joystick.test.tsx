@@ -41,7 +41,7 @@ describe('while driving', () => {
     expect(physics.throttle).toBe(0);
   });
 
-  it('sends zero on rotation, and then needs a new touch', async () => {
+  it('ignores the held touch after rotation', async () => {
     await setWindowSize(LANDSCAPE);
     await finger.moveAgain();
     await advanceTime(300);

@@ -48,30 +48,46 @@ function fireGesture(testId, events) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('draws each frame without rendering the screen; only the readouts render, four times a second', async () => {
-  const screenRenders = [
-    jest.spyOn(panelsModule, 'LivePanels'),
-    jest.spyOn(liveEchogramModule, 'LiveEchogram'),
-    jest.spyOn(echogramModule, 'Echogram'),
-  ];
-  const readoutRenders = jest.spyOn(readoutsModule, 'Readouts');
-  const {sonar, sendFrames, record} = await openLive();
-  await sendFrames(createFrames(10));
-  for (const spy of [...screenRenders, readoutRenders, record]) {
-    expect(spy).toHaveBeenCalled();
-    spy.mockClear();
-  }
+describe('100 frames in 5 s', () => {
+  let screenRenders;
+  let readoutRenders;
+  let sonar;
+  let sendFrames;
+  let record;
 
-  for (const frame of createFrames(100, index => ({
-    depthM: 3 - index / 1000,
-  }))) {
-    sonar.sendFrame(frame);
-    await advanceTime(50);
-  }
+  beforeEach(async () => {
+    screenRenders = [
+      jest.spyOn(panelsModule, 'LivePanels'),
+      jest.spyOn(liveEchogramModule, 'LiveEchogram'),
+      jest.spyOn(echogramModule, 'Echogram'),
+    ];
+    readoutRenders = jest.spyOn(readoutsModule, 'Readouts');
+    ({sonar, sendFrames, record} = await openLive());
+    await sendFrames(createFrames(10));
+    for (const spy of [...screenRenders, readoutRenders, record]) {
+      expect(spy).toHaveBeenCalled();
+      spy.mockClear();
+    }
 
-  expect(record.mock.calls.length).toBeGreaterThanOrEqual(99);
-  expect(screenRenders.map(spy => spy.mock.calls.length)).toEqual([0, 0, 0]);
-  expect(readoutRenders.mock.calls.length).toBeLessThanOrEqual(20);
+    for (const frame of createFrames(100, index => ({
+      depthM: 3 - index / 1000,
+    }))) {
+      sonar.sendFrame(frame);
+      await advanceTime(50);
+    }
+  });
+
+  it('are each drawn', () => {
+    expect(record.mock.calls.length).toBeGreaterThanOrEqual(99);
+  });
+
+  it('do not render the screen', () => {
+    expect(screenRenders.map(spy => spy.mock.calls.length)).toEqual([0, 0, 0]);
+  });
+
+  it('render the readouts at most four times a second', () => {
+    expect(readoutRenders.mock.calls.length).toBeLessThanOrEqual(20);
+  });
 });
 
 it('draws nothing while another tab is shown', async () => {

@@ -65,7 +65,7 @@ describe('Save spot', () => {
   });
 });
 
-it('gives a small phone to the sonar while the boat’s link is down', async () => {
+it('gives the sonar panel a small phone’s whole screen while the boat’s link is down', async () => {
   const {device} = await openLiveWithSonar();
   await setWindowSize({width: 360, height: 640});
   expect(screen.getByLabelText('Joystick')).toBeOnTheScreen();

@@ -41,7 +41,7 @@ export function getCamera() {
   return view.props.camera.get();
 }
 
-async function fireAt(gestureId, position) {
+async function fireGestureAt(gestureId, position) {
   await finishCameraMove();
   const {x, y} = toScreenOffset(getCamera(), position);
   const event = {x: x + MAP_SIZE.width / 2, y: y + MAP_SIZE.height / 2};
@@ -51,15 +51,15 @@ async function fireAt(gestureId, position) {
 }
 
 export function tapMap(position) {
-  return fireAt('map-tap', position);
+  return fireGestureAt('map-tap', position);
 }
 
 export function doubleTapMap(position) {
-  return fireAt('map-double-tap', position);
+  return fireGestureAt('map-double-tap', position);
 }
 
 export function longPressMap(position) {
-  return fireAt('map-long-press', position);
+  return fireGestureAt('map-long-press', position);
 }
 
 /** Activates a marker as a screen reader does. */

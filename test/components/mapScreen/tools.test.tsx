@@ -189,7 +189,7 @@ describe('the Survey tool', () => {
     expect(screen.queryByRole('button', {name: 'Start survey'})).toBeNull();
   });
 
-  test('asks for the name of a new water, then starts', async () => {
+  test('starts after a new water is named', async () => {
     const {services} = await openTool('Survey');
     await tapPoints(...SQUARE);
 

@@ -119,7 +119,7 @@ test('picking two scans opens their comparison', async () => {
   expect(await screen.findByText('Average difference')).toBeOnTheScreen();
 });
 
-test('a second tap unpicks a scan', async () => {
+test('a second tap deselects a scan', async () => {
   await press('Compare');
   await press('Bar line', 'checkbox');
   await press('Bar line', 'checkbox');

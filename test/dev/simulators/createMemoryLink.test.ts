@@ -32,12 +32,23 @@ test('a short write just before close still arrives, as on a socket', () => {
   expect(chunkSizes).toEqual([5]);
 });
 
-test('close rejects an unfinished write and leaves no timer', async () => {
-  const write = link.appEnd.write(new Uint8Array(10_000));
-  await advanceTime(100);
-  link.deviceEnd.close();
-  await expect(write).rejects.toThrow('closed');
-  expect(jest.getTimerCount()).toBe(0);
+describe('close during a write', () => {
+  let write;
+
+  beforeEach(async () => {
+    write = link.appEnd.write(new Uint8Array(10_000));
+    await advanceTime(100);
+    link.deviceEnd.close();
+  });
+
+  test('rejects the write', async () => {
+    await expect(write).rejects.toThrow('closed');
+  });
+
+  test('leaves no timer', async () => {
+    await write.catch(() => {});
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });
 
 test('close notifies only the other end', () => {

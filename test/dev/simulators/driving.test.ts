@@ -34,12 +34,23 @@ test('the boat runs aground at the bank', async () => {
   expect(getBottom(device.boat.physics.position).depthM).toBeGreaterThan(0);
 });
 
-test('a hopper opens, then closes by itself', async () => {
-  const {link, statuses} = await fixture.connectDevice('fullBoat');
-  await link.send({type: 'releaseHopper', hopperIndex: 1});
-  expect(statuses.at(-1).hopperOpen).toEqual([false, true]);
-  await advanceTime(3000);
-  expect(statuses.at(-1).hopperOpen).toEqual([false, false]);
+describe('a released hopper', () => {
+  let link;
+  let statuses;
+
+  beforeEach(async () => {
+    ({link, statuses} = await fixture.connectDevice('fullBoat'));
+    await link.send({type: 'releaseHopper', hopperIndex: 1});
+  });
+
+  test('opens', () => {
+    expect(statuses.at(-1).hopperOpen).toEqual([false, true]);
+  });
+
+  test('closes by itself', async () => {
+    await advanceTime(3000);
+    expect(statuses.at(-1).hopperOpen).toEqual([false, false]);
+  });
 });
 
 test('a lost acknowledgement never releases bait twice', async () => {
@@ -93,9 +104,12 @@ describe('on a link slower than the joystick rate', () => {
     expect(await outcome).toBe('accepted');
   });
 
-  test('the status keeps its rate and the echo rate drops', async () => {
-    const {statuses, frames} = boat;
-    expect(statuses.length).toBeGreaterThanOrEqual(10);
+  test('the status keeps its rate', () => {
+    expect(boat.statuses.length).toBeGreaterThanOrEqual(10);
+  });
+
+  test('the echo rate drops, with no backlog', () => {
+    const {frames} = boat;
     expect(frames.length).toBeLessThan(40);
     expect(fixture.simulation.clock.nowMs - frames.at(-1).t).toBeLessThan(1000);
   });

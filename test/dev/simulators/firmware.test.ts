@@ -63,17 +63,30 @@ test('refuses an image whose hash differs', async () => {
   expect(device.info.firmware).toBe(info.firmware);
 });
 
-test.each([0, CHUNK_COUNT / 2, CHUNK_COUNT - 1])(
-  'a disconnect at chunk %i keeps the previous version, and a retry succeeds',
-  async chunkIndex => {
-    const {link, device, info} = await fixture.connectDevice('basicBoat');
-    device.disconnectOnCommand(
-      ({offset}) => offset === chunkIndex * FIRMWARE_CHUNK_BYTES,
-    );
-    expect(await installImage(link)).toBe('disconnected');
-    const retry = await fixture.connectDevice('basicBoat');
-    expect(retry.info.firmware).toBe(info.firmware);
-    expect(await installImage(retry.link)).toBe('accepted');
+describe.each([0, CHUNK_COUNT / 2, CHUNK_COUNT - 1])(
+  'a disconnect at chunk %i',
+  chunkIndex => {
+    let link;
+    let device;
+    let info;
+    let retry;
+
+    beforeEach(async () => {
+      ({link, device, info} = await fixture.connectDevice('basicBoat'));
+      device.disconnectOnCommand(
+        ({offset}) => offset === chunkIndex * FIRMWARE_CHUNK_BYTES,
+      );
+      expect(await installImage(link)).toBe('disconnected');
+      retry = await fixture.connectDevice('basicBoat');
+    });
+
+    test('keeps the previous version', () => {
+      expect(retry.info.firmware).toBe(info.firmware);
+    });
+
+    test('allows a retry', async () => {
+      expect(await installImage(retry.link)).toBe('accepted');
+    });
   },
 );
 

@@ -33,7 +33,7 @@ function advanceSimulatedTime(durationMs) {
   return advanceTime(1000);
 }
 
-test('reports each waypoint index, then arrival', async () => {
+test('reports each stage of a mission in order', async () => {
   const {statuses} = await startMission();
   await advanceSimulatedTime(150_000);
   const stages = statuses.map(
@@ -56,28 +56,50 @@ test('releases the chosen hopper once, at its waypoint', async () => {
   expect(device.boat.releaseCounts).toEqual([0, 1]);
 });
 
-test('finishes without a link, then runs no timer', async () => {
-  const {link, device} = await startMission();
-  link.disconnect();
-  await advanceSimulatedTime(150_000);
-  expect(device.boat.autopilot.state).toBe('arrived');
-  expect(jest.getTimerCount()).toBe(0);
+describe('a mission without a link', () => {
+  let link;
+  let device;
+
+  beforeEach(async () => {
+    ({link, device} = await startMission());
+    link.disconnect();
+    await advanceSimulatedTime(150_000);
+  });
+
+  test('finishes', () => {
+    expect(device.boat.autopilot.state).toBe('arrived');
+  });
+
+  test('leaves no timer', () => {
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });
 
-test('pause holds the boat and resume continues', async () => {
-  const {link, statuses} = await startMission();
-  await link.send({type: 'pause'});
-  await advanceTime(3000);
-  expect(statuses.at(-1)).toMatchObject({
-    autopilotState: 'paused',
-    speedMps: 0,
+describe('a paused mission', () => {
+  let link;
+  let statuses;
+
+  beforeEach(async () => {
+    ({link, statuses} = await startMission());
+    await link.send({type: 'pause'});
+    await advanceTime(3000);
   });
-  await link.send({type: 'resume'});
-  await advanceTime(3000);
-  expect(statuses.at(-1)).toMatchObject({
-    autopilotState: 'running',
-    waypointIndex: 1,
-    speedMps: 1.5,
+
+  test('holds the boat', () => {
+    expect(statuses.at(-1)).toMatchObject({
+      autopilotState: 'paused',
+      speedMps: 0,
+    });
+  });
+
+  test('continues on resume', async () => {
+    await link.send({type: 'resume'});
+    await advanceTime(3000);
+    expect(statuses.at(-1)).toMatchObject({
+      autopilotState: 'running',
+      waypointIndex: 1,
+      speedMps: 1.5,
+    });
   });
 });
 
@@ -103,7 +125,7 @@ test('abort survives a lost acknowledgement', async () => {
   });
 });
 
-test('a go that an abort overtakes never reaches the boat', async () => {
+test('a go that an abort preempts never reaches the boat', async () => {
   const {link, device} = await fixture.connectDevice('fullBoat');
   await link.send({type: 'uploadRoute', waypoints: ROUND_TRIP});
   fixture.simulation.setFailure('limitedBandwidth', true);

@@ -31,11 +31,15 @@ test('a replayed row arrives unchanged', async () => {
   });
 });
 
-test('a replay follows the timestamps and ends with the recording', async () => {
+test('a replay follows the timestamps', async () => {
   const {frames} = await connectToReplay();
   await advanceTime(1400);
   expect(frames).toHaveLength(2);
-  await advanceTime(10_000);
+});
+
+test('a replay ends with the recording', async () => {
+  const {frames} = await connectToReplay();
+  await advanceTime(11_400);
   expect(frames).toHaveLength(3);
 });
 

@@ -42,7 +42,7 @@ test('an indirect dependency in the bundle is listed', () => {
   expect(getNames(['node_modules/kdbush/index.js'])).toContain('kdbush');
 });
 
-test('identical terms are printed once, and each copyright line is kept', () => {
+test('identical terms are shared between the copyright lines', () => {
   const entries = shareIdenticalTerms([
     createEntry('a', 'MIT License\n\nCopyright 2020 A\n\nThe\nterms.'),
     createEntry('b', 'Copyright 2021 B\n\nThe terms.'),

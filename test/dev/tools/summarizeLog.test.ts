@@ -54,7 +54,7 @@ test('a telemetry log counts positions only with a fix', () => {
 test.each([
   ['length', 9],
   ['payload', 20],
-])('a record with a damaged %s costs only itself', (_, damagedIndex) => {
+])('only the record with a damaged %s is skipped', (_, damagedIndex) => {
   const damagedRecord = createDepthRecord(9);
   damagedRecord[damagedIndex] ^= 0x40;
   const log = [

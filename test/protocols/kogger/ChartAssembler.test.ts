@@ -12,7 +12,7 @@ function createFragment(sequenceOffset, samples, fields = {}) {
   };
 }
 
-function assemble(fragments) {
+function assembleColumns(fragments) {
   const assembler = new ChartAssembler();
   return fragments
     .map(fragment => assembler.push(fragment))
@@ -34,7 +34,9 @@ test.each([
 ])(
   'with %s fragment lost, the other samples keep their depth',
   (_, fragments, echo) => {
-    expect(assemble([FIRST, MIDDLE, LAST, ...fragments, FIRST])[1]).toEqual({
+    expect(
+      assembleColumns([FIRST, MIDDLE, LAST, ...fragments, FIRST])[1],
+    ).toEqual({
       echo,
       rangeM: 3,
     });
@@ -46,7 +48,7 @@ test('no loss, repetition or reordering shifts a sample', () => {
     fc.property(
       fc.array(fc.constantFrom(FIRST, MIDDLE, LAST), {maxLength: 40}),
       fragments => {
-        for (const {echo, rangeM} of assemble(fragments)) {
+        for (const {echo, rangeM} of assembleColumns(fragments)) {
           expect(rangeM / echo.length).toBe(0.5);
           expect(
             echo.every((sample, index) => sample === 0 || sample === index + 1),
@@ -60,14 +62,14 @@ test('no loss, repetition or reordering shifts a sample', () => {
 
 test('an absolute offset puts the column below empty water', () => {
   const fragment = createFragment(0, [7, 8], {absoluteOffset: 2});
-  expect(assemble([fragment, fragment])).toEqual([
+  expect(assembleColumns([fragment, fragment])).toEqual([
     {echo: [0, 0, 7, 8], rangeM: 2},
   ]);
 });
 
 test('a new resolution starts a new column, also in the middle of one', () => {
   const fineFragment = createFragment(2, [9, 9], {resolutionMm: 100});
-  expect(assemble([FIRST, fineFragment, fineFragment])).toEqual([
+  expect(assembleColumns([FIRST, fineFragment, fineFragment])).toEqual([
     {echo: [1, 2], rangeM: 1},
     {echo: [0, 0, 9, 9], rangeM: 0.4},
   ]);
@@ -75,14 +77,15 @@ test('a new resolution starts a new column, also in the middle of one', () => {
 
 test('the range follows a shortened chart', () => {
   expect(
-    assemble([FIRST, MIDDLE, LAST, ...new Array(9).fill(FIRST)]).at(-1).rangeM,
+    assembleColumns([FIRST, MIDDLE, LAST, ...new Array(9).fill(FIRST)]).at(-1)
+      .rangeM,
   ).toBe(1);
 });
 
 test('5,000 samples are reduced without losing a thin echo', () => {
   const samples = new Array(5000).fill(0);
   samples[2003] = 200;
-  const [{echo, rangeM}] = assemble([
+  const [{echo, rangeM}] = assembleColumns([
     createFragment(0, samples, {resolutionMm: 10}),
     FIRST,
   ]);

@@ -89,7 +89,7 @@ describe('link', () => {
     expect(statuses).toEqual([]);
   });
 
-  test('the stream restarts after the sonar has forgotten it', async () => {
+  test('the stream restarts after the sonar has reset it', async () => {
     const {device} = await fixture.connect('koggerSonar');
     device.isStreaming = false;
     await advanceTime(2000);

@@ -29,7 +29,7 @@ beforeEach(() => {
   session = new LeadlineSession(context);
 });
 
-test('repeats hello to a silent device, then times out', async () => {
+test('times out after five unanswered hello messages', async () => {
   const outcome = getOutcome(session.start());
   await advanceTime(5000);
   expect(await outcome).toBe('timeout');

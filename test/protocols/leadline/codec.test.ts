@@ -118,7 +118,7 @@ test.each([
   expect(() => encodeMessage(message)).toThrow(RangeError);
 });
 
-test('a random payload decodes or is dropped, and never throws', () => {
+test('decoding a random payload never throws', () => {
   fc.assert(
     fc.property(fc.nat(255), fc.uint8Array(), (typeCode, payload) => {
       const packet = {version: 1, typeCode, sequence: 0, payload};

@@ -245,7 +245,7 @@ describe('reboot', () => {
     expect(boat.getFindingCodes()).toEqual(['rebootPending']);
   });
 
-  test('the link falls silent, so that a new one requests the streams again', async () => {
+  test('the link times out, so that a new one requests the streams again', async () => {
     const boat = await fixture.connectBoat();
     await boat.send(REBOOT);
     boat.statuses.length = 0;

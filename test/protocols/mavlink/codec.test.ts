@@ -22,7 +22,8 @@ const SEEDED = {seed: 6, numRuns: 50};
 const SENDER = {systemId: 7, componentId: 9};
 const serializeV2 = message =>
   new MavLinkProtocolV2(7, 9).serialize(message, 0);
-const decode = bytes => createMavlinkDecoder().push(Uint8Array.from(bytes));
+const decodeBytes = bytes =>
+  createMavlinkDecoder().push(Uint8Array.from(bytes));
 
 function getArbitraryValue({type, length}) {
   if (type === 'char[]') {
@@ -69,7 +70,7 @@ describe.each(Object.entries(MESSAGES))('%s', (name, {id, fields}) => {
           sender: SENDER,
           ...toCodecFields(name, keys, message),
         };
-        expect(decode(serializeV2(message))).toEqual([expected]);
+        expect(decodeBytes(serializeV2(message))).toEqual([expected]);
       }),
       SEEDED,
     );
@@ -102,7 +103,7 @@ describe('framing', () => {
 
   test('MAVLink 1 and 2 mix on one link', () => {
     const v1Frame = new MavLinkProtocolV1(7, 9).serialize(heartbeat, 0);
-    expect(decode([...v1Frame, ...serializeV2(heartbeat)])).toEqual([
+    expect(decodeBytes([...v1Frame, ...serializeV2(heartbeat)])).toEqual([
       decodedHeartbeat,
       decodedHeartbeat,
     ]);
@@ -127,7 +128,7 @@ describe('framing', () => {
   });
 
   test('a message type that the app does not use is unknown, not invalid', () => {
-    expect(decode(serializeV2(new common.Attitude()))).toEqual([
+    expect(decodeBytes(serializeV2(new common.Attitude()))).toEqual([
       {name: 'UNKNOWN', sender: SENDER},
     ]);
   });

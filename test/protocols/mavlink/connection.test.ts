@@ -93,7 +93,7 @@ describe('handshake', () => {
   test.each([
     ['a copter', {type: 2}],
     ['a rover with other firmware', {autopilot: 12}],
-  ])('%s is refused, and gets no command', async (_, fields) => {
+  ])('%s is refused before any command', async (_, fields) => {
     overrideMessages('HEARTBEAT', fields);
     expect(await getOutcome(fixture.connectBoat())).toBe('notABoat');
     const {receivedMessages} = fixture.simulation.devices.ardupilotBoat;

@@ -68,7 +68,7 @@ describe('joystick', () => {
     expect(boat.rover.physics.throttle).toBe(0);
   });
 
-  test('the zeros end, which hands control back to a transmitter', async () => {
+  test('the zeros end, which returns control to a transmitter', async () => {
     fixture.configure({hasReceiver: true});
     const boat = await fixture.connectArmedBoat();
     await boat.send(FORWARD);
@@ -126,7 +126,7 @@ describe('arming', () => {
     ).rejects.toMatchObject({deviceMessage: 'Arm: GPS 1: Bad fix'});
   });
 
-  test('routine text and an earlier warning are not taken for the reason', async () => {
+  test('routine text and an earlier warning are not reported as the reason', async () => {
     const boat = await fixture.connectBoat();
     await boat.injectMessage({
       name: 'STATUSTEXT',
@@ -147,7 +147,7 @@ describe('arming', () => {
     });
   });
 
-  test('a boat left in AUTO does not set off when it is armed', async () => {
+  test('a boat left in AUTO does not start moving when it is armed', async () => {
     const boat = await fixture.startMission();
     await boat.send({type: 'setArmed', armed: false});
     await boat.send({type: 'setArmed', armed: true});

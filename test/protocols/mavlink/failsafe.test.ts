@@ -196,7 +196,7 @@ test('leaving the app does not stop a return', async () => {
 describe.each([false, true])(
   'after a lost link with hasReceiver %s',
   hasReceiver => {
-    async function reconnect() {
+    async function reconnectBoat() {
       fixture.configure({hasReceiver});
       const boat = await fixture.startMission();
       await advanceTime(5000);
@@ -205,7 +205,7 @@ describe.each([false, true])(
     }
 
     test('the return is a maneuver that interrupts the mission', async () => {
-      expect((await reconnect()).status).toMatchObject({
+      expect((await reconnectBoat()).status).toMatchObject({
         autopilotState: 'paused',
         waypointIndex: 1,
         maneuver: 'return',
@@ -214,13 +214,13 @@ describe.each([false, true])(
     });
 
     test('the return ends in a position hold', async () => {
-      const boat = await reconnect();
+      const boat = await reconnectBoat();
       await advanceTime(20_000);
       expect(boat.status.maneuver).toBe('positionHold');
     });
 
     test('resume continues the mission', async () => {
-      const boat = await reconnect();
+      const boat = await reconnectBoat();
       await boat.send({type: 'resume'});
       expect(boat.rover.isRunningMission).toBe(true);
       expect(boat.status.failsafeCause).toBeNull();

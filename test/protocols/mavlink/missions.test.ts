@@ -21,7 +21,7 @@ const UPLOAD = {type: 'uploadRoute', waypoints: BAIT_RUN};
 const waitForState = (boat, state) =>
   waitUntil(() => boat.status.autopilotState === state, 120_000);
 
-function dropOnce(device, predicate) {
+function dropMessageOnce(device, predicate) {
   let isDropped = false;
   device.shouldDropMessage = message =>
     !isDropped && (isDropped = predicate(message));
@@ -124,7 +124,7 @@ describe('upload', () => {
     ['item', ({name, seq}) => name === 'MISSION_ITEM_INT' && seq === 2],
   ])('it survives a lost %s', async (_, predicate) => {
     const boat = await fixture.connectBoat();
-    dropOnce(boat.device, predicate);
+    dropMessageOnce(boat.device, predicate);
     await boat.send(UPLOAD);
     expect(boat.rover.mission.items.map(({command}) => command)).toEqual([
       16, 16, 16, 184, 93, 16, 16,
@@ -191,7 +191,7 @@ describe('abort', () => {
 
   test("another mode's acknowledgement does not confirm it", async () => {
     const boat = await fixture.startMission();
-    dropOnce(boat.device, ({name}) => name === 'COMMAND_LONG');
+    dropMessageOnce(boat.device, ({name}) => name === 'COMMAND_LONG');
     const abort = boat.link.send({type: 'abort'});
     await boat.injectMessage({
       name: 'COMMAND_ACK',

@@ -8,14 +8,24 @@ const fixture = setUpBoat();
 const BAIT_RUN = [createWaypoint(0), createWaypoint(8, 0), createWaypoint(12)];
 const UPLOAD = {type: 'uploadRoute', waypoints: BAIT_RUN};
 
-test('a hopper opens, and closes by itself without the link', async () => {
-  const boat = await fixture.connectBoat();
-  await boat.send({type: 'releaseHopper', hopperIndex: 1});
-  await advanceTime(1000);
-  expect(boat.status.hopperOpen).toEqual([false, true]);
-  boat.link.disconnect();
-  await advanceTime(1500);
-  expect(boat.rover.outputs.servoPulsesUs[9]).toBe(1500);
+describe('a released hopper', () => {
+  let boat;
+
+  beforeEach(async () => {
+    boat = await fixture.connectBoat();
+    await boat.send({type: 'releaseHopper', hopperIndex: 1});
+    await advanceTime(1000);
+  });
+
+  test('opens', () => {
+    expect(boat.status.hopperOpen).toEqual([false, true]);
+  });
+
+  test('closes by itself without the link', async () => {
+    boat.link.disconnect();
+    await advanceTime(1500);
+    expect(boat.rover.outputs.servoPulsesUs[9]).toBe(1500);
+  });
 });
 
 test('a second release waits until the first hopper has closed', async () => {

@@ -38,19 +38,19 @@ export const REFERENCE_CLASSES = {
   [RelayStatus.MSG_ID]: RelayStatus,
 };
 
-const range = (first, last) =>
+const createRange = (first, last) =>
   Array.from({length: last - first + 1}, (_, index) => first + index);
 
 /** Our array fields that stand for several of the reference's. */
 function getGroupedNames(name, key) {
   const prefix = name === 'COMMAND_LONG' ? '_param' : 'param';
   return {
-    params: range(1, name === 'COMMAND_LONG' ? 7 : 4).map(
+    params: createRange(1, name === 'COMMAND_LONG' ? 7 : 4).map(
       number => prefix + number,
     ),
-    servos1To8: range(1, 8).map(number => `servo${number}Raw`),
-    servos9To16: range(9, 16).map(number => `servo${number}Raw`),
-    channels: range(1, 18).map(number => `chan${number}Raw`),
+    servos1To8: createRange(1, 8).map(number => `servo${number}Raw`),
+    servos9To16: createRange(9, 16).map(number => `servo${number}Raw`),
+    channels: createRange(1, 18).map(number => `chan${number}Raw`),
     customVersions: [
       'flightCustomVersion',
       'middlewareCustomVersion',

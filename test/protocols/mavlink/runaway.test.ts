@@ -56,7 +56,7 @@ describe('without a receiver', () => {
     expect(boat.rover.physics.throttle).toBe(0);
   });
 
-  test('attempts to connect that hear nothing do not delay the failsafe', async () => {
+  test('connection attempts that receive nothing do not delay the failsafe', async () => {
     const {rover, device} = await cutLinkWhileDriving(1000);
     device.shouldDropMessage = ({sender}) => !sender;
     await getOutcome(fixture.connectBoat());
@@ -70,14 +70,14 @@ describe('without a receiver', () => {
     );
   });
 
-  test('a boat that could run on ignores the joystick', async () => {
+  test('a boat with a runaway risk ignores the joystick', async () => {
     fixture.configure({parameters: {FS_GCS_ENABLE: 0}});
     const boat = await fixture.connectArmedBoat();
     expect(await getOutcome(boat.send(FORWARD))).toBe('unsafeSettings');
     expect(boat.rover.physics.throttle).toBe(0);
   });
 
-  test('a boat that could run on is not sent to release bait', async () => {
+  test('a boat with a runaway risk is not sent to release bait', async () => {
     fixture.configure({parameters: {FS_GCS_ENABLE: 0}});
     expect(await getOutcome(fixture.startMission([createWaypoint(9, 0)]))).toBe(
       'unsafeSettings',
@@ -112,7 +112,7 @@ describe('with a receiver', () => {
 });
 
 describe('an idle boat', () => {
-  test('at Home does not set off when the phone locks', async () => {
+  test('at Home does not start moving when the phone locks', async () => {
     const boat = await fixture.connectArmedBoat();
     await boat.send(SET_HOME);
     await boat.holdJoystick(4000);
@@ -122,7 +122,7 @@ describe('an idle boat', () => {
     expect(boat.rover.isManeuvering).toBe(false);
   });
 
-  test('that a mission brought Home does not set off when the phone locks', async () => {
+  test('that a mission brought Home does not start moving when the phone locks', async () => {
     const boat = await fixture.startMission([createWaypoint(8)]);
     await boat.send(SET_HOME);
     await waitUntil(() => boat.status.autopilotState === 'arrived');

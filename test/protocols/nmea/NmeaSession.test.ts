@@ -20,7 +20,7 @@ async function connectManualSounder() {
 }
 
 describe('Deeper', () => {
-  test('it has depth and GPS, and no echo', async () => {
+  test('its only capabilities are depth and GPS', async () => {
     const {info} = await fixture.connect('deeperSonar');
     expect(info).toMatchObject({
       kind: 'sonar',
@@ -58,7 +58,7 @@ describe('Deeper', () => {
     expect(deeper.status.speedMps).toBeCloseTo(1.5, 1);
   });
 
-  test('the stream restarts after the sonar has forgotten it', async () => {
+  test('the stream restarts after the sonar has reset it', async () => {
     const {device} = await fixture.connect('deeperSonar');
     device.isStreaming = false;
     await advanceTime(2000);

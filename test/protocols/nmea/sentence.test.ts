@@ -31,7 +31,14 @@ describe('framing', () => {
     expect(parseSentence('1397678239000;N;$SDDPT,3.5,').depthM).toBe(3.5);
   });
 
-  test('blank lines are skipped, and the last line needs no terminator', () => {
+  test('blank lines are skipped', () => {
+    const sentences = new NmeaDecoder().push(
+      strToU8('$SDDPT,1,\r\n  \n$SDDPT,2,\n'),
+    );
+    expect(sentences.map(({depthM}) => depthM)).toEqual([1, 2]);
+  });
+
+  test('the last line needs no terminator', () => {
     const decoder = new NmeaDecoder();
     const sentences = [
       ...decoder.push(strToU8('$SDDPT,1,\r\n  \n$SDDPT,2,')),

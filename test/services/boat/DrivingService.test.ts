@@ -37,7 +37,7 @@ it('sends zero on release without waiting for a timer', async () => {
   expect(getThrottles()).toEqual([1, 0]);
 });
 
-it('goes quiet after release', async () => {
+it('sends no command after release', async () => {
   harness.drive();
   harness.services.driving.release();
   await advanceTime(5000);

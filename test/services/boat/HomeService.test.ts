@@ -195,7 +195,7 @@ describe('when the boat connects over 200 m away', () => {
   });
 });
 
-it('is in question when a Stop from last week is still pending', async () => {
+it('needs confirmation when a Stop from last week is still pending', async () => {
   await harness.startRoute();
   await harness.loseLink();
   harness.services.autopilot.stop();

@@ -126,7 +126,7 @@ describe('starting', () => {
     });
   });
 
-  it("does not take the last mission's arrival for that of one whose go was lost", async () => {
+  it('does not attribute the previous arrival to a mission whose go was lost', async () => {
     await harness.startRoute(planRoute([0, 5], [0, 10]));
     await waitUntil(() => harness.getPhase() === 'idle');
     const ends = collectEvents(harness.services.autopilot.onMissionEnd);

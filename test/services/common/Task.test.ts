@@ -1,7 +1,7 @@
 import {CancelledError} from '../../../models/cancellation';
 import {Task} from '../../../services/common/Task';
 
-test('a checkpoint lets timers run once the time slice is used up', async () => {
+test('a checkpoint yields to timers when the time slice has elapsed', async () => {
   const task = new Task();
   const timer = jest.fn();
   setTimeout(timer, 0);

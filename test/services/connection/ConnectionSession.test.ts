@@ -71,15 +71,20 @@ describe('a lost link', () => {
     expect(fixture.links.flatMap(link => link.sentCommands)).toEqual([]);
   });
 
-  it('is retried every 5 s, and disconnected after 60 s', async () => {
+  it('is retried every 5 s', async () => {
     fixture.failAttempts();
     closeTransport();
 
     await jest.advanceTimersByTimeAsync(59_999);
     expect(fixture.getBoat().state).toBe('lost');
     expect(fixture.links).toHaveLength(1 + 11);
+  });
 
-    await jest.advanceTimersByTimeAsync(1);
+  it('is disconnected after 60 s', async () => {
+    fixture.failAttempts();
+    closeTransport();
+
+    await jest.advanceTimersByTimeAsync(60_000);
     expect(fixture.getBoat().state).toBe('disconnected');
     expect(jest.getTimerCount()).toBe(0);
   });
@@ -170,14 +175,21 @@ describe('in the background', () => {
     expect(fixture.getBoat().state).toBe('lost');
   });
 
-  it('postpones the retries, and retries at once on return', async () => {
-    fixture.setForeground(false);
-    closeTransport();
-    await jest.advanceTimersByTimeAsync(600_000);
-    expect(fixture.links).toHaveLength(1);
+  describe('a link that is lost', () => {
+    beforeEach(async () => {
+      fixture.setForeground(false);
+      closeTransport();
+      await jest.advanceTimersByTimeAsync(600_000);
+    });
 
-    fixture.setForeground(true);
-    await jest.advanceTimersByTimeAsync(0);
-    expect(fixture.getBoat().state).toBe('connected');
+    it('is not retried', () => {
+      expect(fixture.links).toHaveLength(1);
+    });
+
+    it('is retried at once on return', async () => {
+      fixture.setForeground(true);
+      await jest.advanceTimersByTimeAsync(0);
+      expect(fixture.getBoat().state).toBe('connected');
+    });
   });
 });

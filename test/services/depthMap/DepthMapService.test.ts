@@ -106,7 +106,7 @@ test('a missing scan file does not affect the other scans', async () => {
   expect((await services.depthMaps.load(waterId)).areaM2).toBe(map.areaM2);
 });
 
-test('a storage error fails one build, and the next one succeeds', async () => {
+test('a storage error fails only the current build', async () => {
   const {services, waterId, map} = await openSurveyedWater();
   const list = jest
     .spyOn(services.records.scans, 'list')

@@ -43,7 +43,7 @@ async function createCachedWater() {
   return {...app, waterId, scans, map, listPaths};
 }
 
-async function relaunch(app) {
+async function relaunchApp(app) {
   await app.services.disposer.dispose();
   const {services} = await createTestServices({environment: app});
   return {...app, services, open: jest.spyOn(services.scanLibrary, 'open')};
@@ -61,14 +61,14 @@ async function describeMap({services: {depthMaps}, waterId}) {
 }
 
 test('a launch draws the same tiles without reading a scan', async () => {
-  const app = await relaunch(await createCachedWater());
+  const app = await relaunchApp(await createCachedWater());
   const {tiles} = await app.services.depthMaps.load(app.waterId);
   expect(new Set(tiles)).toEqual(new Set(app.map.tiles));
   expect(app.open).not.toHaveBeenCalled();
 });
 
 test('a launch reads no cells while the scans are unchanged', async () => {
-  const app = await relaunch(await createCachedWater());
+  const app = await relaunchApp(await createCachedWater());
   const read = jest.spyOn(app.files, 'read');
   await app.services.depthMaps.load(app.waterId);
   expect(read.mock.calls.filter(([path]) => path.endsWith('.cells'))).toEqual(
@@ -77,7 +77,7 @@ test('a launch reads no cells while the scans are unchanged', async () => {
 });
 
 test('an offset that changed while the map was closed applies without reading a scan', async () => {
-  const app = await relaunch(await createCachedWater());
+  const app = await relaunchApp(await createCachedWater());
   for (const {id} of app.scans) {
     await app.services.records.scans.update(id, {transducerOffsetM: 0.5});
   }
@@ -87,7 +87,7 @@ test('an offset that changed while the map was closed applies without reading a 
 });
 
 test('a new scan is the only one that is read', async () => {
-  const app = await relaunch(await createCachedWater());
+  const app = await relaunchApp(await createCachedWater());
   const {services, waterId} = app;
   const scan = await createScan(services, createScanFrames(80), {waterId});
   await services.depthMaps.load(waterId);
@@ -113,13 +113,13 @@ describe.each(['.index', '.tile', '.cells'])('a %s file', suffix => {
       await files.remove(lostTilePath);
     }
 
-    expect(await describeMap(await relaunch(cached))).toEqual(expected);
+    expect(await describeMap(await relaunchApp(cached))).toEqual(expected);
     expect(await files.getSize(path)).toBe(original.length);
   });
 });
 
 test.each([0, 1, 3])(
-  'a disk that fills up after %d writes spoils neither this map nor the next',
+  'a disk that is full after %d writes corrupts neither this map nor the next',
   async writeCount => {
     const cached = await createCachedWater();
     const {files, services, scans} = cached;
@@ -138,7 +138,7 @@ test.each([0, 1, 3])(
     const changed = await describeMap(cached);
     spy.mockRestore();
 
-    expect(await describeMap(await relaunch(cached))).toEqual(changed);
+    expect(await describeMap(await relaunchApp(cached))).toEqual(changed);
   },
 );
 
@@ -155,14 +155,14 @@ test('tiles of a save that did not finish are not mixed into the old map', async
   await services.records.scans.update(scans[1].id, {transducerOffsetM: 0.5});
   await services.depthMaps.load(cached.waterId);
   await files.write(indexPath, oldIndex);
-  const app = await relaunch(cached);
+  const app = await relaunchApp(cached);
   await app.services.records.scans.update(scans[1].id, {transducerOffsetM: 0});
 
   expect(await describeMap(app)).toEqual(expected);
 });
 
 test('deleting a scan removes it from the cache of a closed map', async () => {
-  const app = await relaunch(await createCachedWater());
+  const app = await relaunchApp(await createCachedWater());
   const {id} = app.scans[1];
   await app.services.scanLibrary.remove(id);
   await app.services.depthMaps.removeDeletedScans();
@@ -176,7 +176,7 @@ test('deleting a scan removes it from the cache of a closed map', async () => {
 });
 
 test('deleting a water removes its cache', async () => {
-  const app = await relaunch(await createCachedWater());
+  const app = await relaunchApp(await createCachedWater());
   await app.services.records.waters.remove(app.waterId);
   await app.services.depthMaps.removeDeletedScans();
   expect(await app.listPaths()).toEqual([]);
@@ -189,10 +189,10 @@ test('Delete all data removes the cache of an open map', async () => {
   expect(await app.listPaths()).toEqual([]);
 });
 
-test('a first build that takes long shows the scans that it has read', async () => {
+test('a slow first build shows the scans that it has read', async () => {
   const cached = await createCachedWater();
   await cached.files.remove('depthMaps');
-  const {services, waterId, open, map} = await relaunch(cached);
+  const {services, waterId, open, map} = await relaunchApp(cached);
   let nowMs = 0;
   const clock = jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
   addCleanup(() => clock.mockRestore());

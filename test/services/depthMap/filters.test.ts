@@ -124,7 +124,7 @@ describe('PositionInterpolator', () => {
     ]);
   });
 
-  test('invents no positions during a long loss of the fix', () => {
+  test('interpolates no positions during a long loss of the fix', () => {
     expect(
       filterEastings(PositionInterpolator, [0, ...repeatValue(NaN, 10), 4]),
     ).toEqual([0, 4]);

@@ -96,7 +96,7 @@ describe.each([
     survey => {
       const {sizeM, spacingM, variation} = survey;
       const innerPoints = listGridPoints(sizeM / 2 - 10, 5);
-      const drive = (getDepthM, offsetM = 0, size = sizeM) =>
+      const simulateSurvey = (getDepthM, offsetM = 0, size = sizeM) =>
         drivePath(listPassCorners(size, spacingM, offsetM), getDepthM, survey);
 
       /** Each list of pings is one visit, a week after the one before. */
@@ -134,7 +134,7 @@ describe.each([
       ])('reads the top of %s', async (__, crestM, slope) => {
         const centreY = 5 * variation;
         const {tap} = await buildMap([
-          drive(({y}) =>
+          simulateSurvey(({y}) =>
             Math.min(
               3.6,
               0.8 + slope * Math.max(0, Math.abs(y - centreY) - crestM / 2),
@@ -150,7 +150,7 @@ describe.each([
       test.each([
         ['an island', ({x, y}) => Math.hypot(x, y) - 15],
         ['a peninsula', ({x, y}) => Math.hypot(Math.min(0, x), y) - 15],
-      ])('does not take %s for water', async (__, getShoreDistanceM) => {
+      ])('does not map %s as water', async (__, getShoreDistanceM) => {
         const slope = 0.33 + 0.17 * variation;
         const clearanceM = 5 - 4 * variation;
         const getDepthM = point => {
@@ -159,7 +159,7 @@ describe.each([
             ? NaN
             : Math.min(3.6, slope * distanceM);
         };
-        const {readGrid} = await buildMap([drive(getDepthM, 3, 80)]);
+        const {readGrid} = await buildMap([simulateSurvey(getDepthM, 3, 80)]);
         const depths = listGridPoints(30, 2)
           .filter(point => getShoreDistanceM(point) < 0)
           .map(readGrid);
@@ -172,7 +172,7 @@ describe.each([
       test('marks only the lost passes as interpolated', async () => {
         // Three passes at 10 m, or one at 20 m, leave a gap of 40 m.
         const {tap} = await buildMap([
-          drive(({x}) => (Math.abs(x) < 19 ? NaN : 4.1), 0, 80),
+          simulateSurvey(({x}) => (Math.abs(x) < 19 ? NaN : 4.1), 0, 80),
         ]);
         expect([-30, -8, 0, 8, 30].map(x => tap({x, y: 5}).isMeasured)).toEqual(
           [true, false, false, false, true],
@@ -182,8 +182,11 @@ describe.each([
       test('levels a second visit by itself', async () => {
         const levelM = variation > 0.7 ? -0.4 : 0.4;
         const {listErrorsM} = await buildMap([
-          drive(getRollingDepthM),
-          drive(point => getRollingDepthM(point) + levelM, spacingM / 2),
+          simulateSurvey(getRollingDepthM),
+          simulateSurvey(
+            point => getRollingDepthM(point) + levelM,
+            spacingM / 2,
+          ),
         ]);
         expect(mean(listErrorsM(innerPoints, getRollingDepthM))).toBeLessThan(
           0.04,
@@ -200,7 +203,7 @@ describe.each([
         );
         const index = pings.findIndex(({x, y}) => x >= 0 && Math.abs(y) < 1);
         const rest = pings[index];
-        const wander = listFixErrors(7200, {
+        const fixErrors = listFixErrors(7200, {
           ...options,
           positionNoiseM: 3,
           positionDriftS: 1 + 100 * variation,
@@ -210,7 +213,7 @@ describe.each([
             pings.toSpliced(
               index,
               0,
-              ...wander.map(fixError => ({...rest, fixError})),
+              ...fixErrors.map(fixError => ({...rest, fixError})),
             ),
           ],
           options,
@@ -223,9 +226,9 @@ describe.each([
       });
 
       test.each([60, 5000])(
-        'leaves no trace of GPS jumps of %d m',
+        'is unaffected by GPS jumps of %d m',
         async jumpM => {
-          const pings = drive(({x, y}) => 5 + 0.03 * x + 0.03 * y);
+          const pings = simulateSurvey(({x, y}) => 5 + 0.03 * x + 0.03 * y);
           const jumpLength = 2 * survey.pingRateHz;
           for (const fraction of [0, 0.3, 0.55, 1]) {
             const start = Math.round(fraction * (pings.length - jumpLength));
@@ -252,7 +255,7 @@ describe.each([
         const random = createRandom(survey.seed + 100);
         const weedShare = 0.3 + 0.4 * variation;
         const {listErrorsM} = await buildMap([
-          drive(
+          simulateSurvey(
             point => getRollingDepthM(point) - (random() < weedShare ? 1.5 : 0),
           ),
         ]);

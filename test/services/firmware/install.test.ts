@@ -81,32 +81,40 @@ describe('a successful installation', () => {
 });
 
 describe('a disconnect', () => {
-  it.each([
+  describe.each([
     ['first', 0],
     ['middle', 39 * 512],
     ['last', 78 * 512],
-  ])(
-    'at the %s chunk leaves the previous version, and a retry succeeds',
-    async (_, offset) => {
-      const fixture = await createFirmwareFixture();
-      const {simulator} = fixture;
+  ])('at the %s chunk', (_, offset) => {
+    let fixture;
+    let simulator;
+    let state;
+
+    beforeEach(async () => {
+      fixture = await createFirmwareFixture();
+      ({simulator} = fixture);
       simulator.disconnectOnCommand(
         command =>
           command.type === 'firmwareChunk' && command.offset === offset,
       );
 
-      const state = await fixture.installUpdate();
+      state = await fixture.installUpdate();
       await jest.advanceTimersByTimeAsync(6000);
+    });
+
+    it('leaves the previous version', () => {
       expect(state).toMatchObject({phase: 'failed', failure: 'transferFailed'});
       expect(fixture.getConnection().device.firmware).toBe('1.2.3');
+    });
 
+    it('allows a retry', async () => {
       fixture.firmware.retry(fixture.device, state.info);
       expect((await fixture.finishOperation()).phase).toBe('installed');
       expect(
         isSameBytes(simulator.firmware.installedImage.bytes, SMALL_IMAGE),
       ).toBe(true);
-    },
-  );
+    });
+  });
 
   it('before the commit fails, because the device reports its previous version', async () => {
     const fixture = await createFirmwareFixture();
@@ -207,7 +215,14 @@ describe('is refused before the first command', () => {
     await expectRefusal(fixture, 'notConnected');
   });
 
-  it('when the hash differs, and the file is not kept', async () => {
+  it('when the hash differs', async () => {
+    const fixture = await createFirmwareFixture();
+    fixture.server.setMode('corrupt');
+
+    await expectRefusal(fixture, 'hashMismatch');
+  });
+
+  it('without keeping a file whose hash differs', async () => {
     const fixture = await createFirmwareFixture();
     fixture.server.setMode('corrupt');
 

@@ -119,7 +119,7 @@ describe('the next launch', () => {
     ]).toEqual([0, []]);
   });
 
-  test('is not held up by a corrupt or missing file', async () => {
+  test('is not blocked by a corrupt or missing file', async () => {
     const environment = await createTestServices();
     const corrupt = await storeScan(environment, 'corrupt', 20);
     await editFile(environment.files, corrupt.filePath, bytes => bytes.fill(9));

@@ -25,7 +25,7 @@ test('only the newest pings are kept', () => {
   expect(history.pings.get(5).t).toBe(500);
 });
 
-test('a paused picture outlasts any number of new pings', () => {
+test('a paused picture is unchanged by any number of new pings', () => {
   const history = createPausedHistory(300);
   const firstPing = history.pings.get(0);
   pushPings(history, HISTORY_PING_COUNT);

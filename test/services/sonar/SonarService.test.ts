@@ -5,16 +5,27 @@ import {startSonar} from './startSonar';
 
 const OWN_POSITION = {lat: 52.5, lon: 13.25};
 
-test('readings add the transducer offset once, and pings stay raw', async () => {
-  const {sonar, sendFrames} = await startSonar({transducerOffsetM: 0.25});
-  await sendFrames([createFrame({depthM: 3})]);
-  expect(sonar.getReading()).toEqual({
-    depthM: 3.25,
-    tempC: 12.5,
-    position: OWN_POSITION,
+describe('a transducer offset', () => {
+  let sonar;
+  let sendFrames;
+
+  beforeEach(async () => {
+    ({sonar, sendFrames} = await startSonar({transducerOffsetM: 0.25}));
+    await sendFrames([createFrame({depthM: 3})]);
   });
-  expect(sonar.store.getState().depthM).toBe(3.25);
-  expect(sonar.history.pings.get(0).depthM).toBe(3);
+
+  test('is added to the readings once', () => {
+    expect(sonar.getReading()).toEqual({
+      depthM: 3.25,
+      tempC: 12.5,
+      position: OWN_POSITION,
+    });
+    expect(sonar.store.getState().depthM).toBe(3.25);
+  });
+
+  test('leaves the pings raw', () => {
+    expect(sonar.history.pings.get(0).depthM).toBe(3);
+  });
 });
 
 test('a ping without a bottom lock has no depth', async () => {
@@ -26,7 +37,7 @@ test('a ping without a bottom lock has no depth', async () => {
   });
 });
 
-test('readings go stale when the pings stop', async () => {
+test('readings become stale when the pings stop', async () => {
   const {sonar, sendFrames} = await startSonar();
   await sendFrames([createFrame()]);
   await advanceTime(4300);
@@ -147,7 +158,7 @@ describe('a ping’s position', () => {
     });
   });
 
-  test('is missing when that boat goes silent in the background', async () => {
+  test('is missing when that boat stops sending in the background', async () => {
     const {sonar, phone, simulation, connectDevice, sendFrames} =
       await startSonar({positionSource: 'boat'});
     await connectDevice('fullBoat');

@@ -50,7 +50,7 @@ test('a water extends as far as its spots', async () => {
   expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(water.id);
 });
 
-test('the chosen water wins over a nearer neighbour', async () => {
+test('the chosen water takes precedence over a nearer one', async () => {
   await records.waters.create('Neighbour', getLakePosition(0, 10));
   const expected = await currentWater.create('Chosen', getLakePosition(0, 400));
   expect(await currentWater.findWaterId(getLakePosition(0, 0))).toBe(

@@ -16,7 +16,7 @@ async function createPlayer(frameCount, getFields = () => ({})) {
   return {player, files};
 }
 
-async function playFor(player, durationMs) {
+async function playScan(player, durationMs) {
   await player.play();
   await jest.advanceTimersByTimeAsync(durationMs);
 }
@@ -28,7 +28,7 @@ test('playback follows the timestamps', async () => {
   const {player} = await createPlayer(times.length, index => ({
     t: times[index],
   }));
-  await playFor(player, 1900);
+  await playScan(player, 1900);
   expect(player.cursorIndex).toBe(2);
   await jest.advanceTimersByTimeAsync(200);
   expect(player.cursorIndex).toBe(4);
@@ -37,7 +37,7 @@ test('playback follows the timestamps', async () => {
 test('a speed multiplies the rate, across the blocks that are read on the way', async () => {
   const {player} = await createPlayer(2000);
   player.setSpeed(16);
-  await playFor(player, 10_000);
+  await playScan(player, 10_000);
   expect(player.cursorIndex).toBe(1600);
 });
 
@@ -45,42 +45,62 @@ test('a long silence is skipped', async () => {
   const {player} = await createPlayer(20, index => ({
     t: index * 100 + (index >= 5 ? 3_600_000 : 0),
   }));
-  await playFor(player, 1000);
+  await playScan(player, 1000);
   expect(player.cursorIndex).toBeGreaterThanOrEqual(10);
 });
 
 test('setting the phone’s clock back does not disturb playback', async () => {
   const {player} = await createPlayer(100);
-  await playFor(player, 1000);
+  await playScan(player, 1000);
   jest.setSystemTime(Date.now() - 3_600_000);
   await jest.advanceTimersByTimeAsync(1000);
   expect(player.cursorIndex).toBe(20);
 });
 
-test('playback stops on the last ping and leaves no timer', async () => {
-  const {player} = await createPlayer(20);
-  await playFor(player, 5000);
-  expect(player.store.getState()).toMatchObject({
-    isPlaying: false,
-    ping: {t: 1900},
+describe('playback at the end', () => {
+  let player;
+
+  beforeEach(async () => {
+    ({player} = await createPlayer(20));
+    await playScan(player, 5000);
   });
-  expect(jest.getTimerCount()).toBe(0);
+
+  test('stops on the last ping', () => {
+    expect(player.store.getState()).toMatchObject({
+      isPlaying: false,
+      ping: {t: 1900},
+    });
+  });
+
+  test('leaves no timer', () => {
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });
 
 test('playing at the end starts again', async () => {
   const {player} = await createPlayer(20);
   await player.seekToFrame(19);
-  await playFor(player, 300);
+  await playScan(player, 300);
   expect(player.cursorIndex).toBe(3);
 });
 
-test('a seek loads the visible pings and drops the distant ones', async () => {
-  const {player} = await createPlayer(5000);
-  await player.seekToTime(400_050);
-  expect(player.store.getState().ping.t).toBe(400_000);
-  expect(player.pings.get(player.scrollIndex - COLUMN_COUNT)).toBeDefined();
-  expect(player.pings.get(player.scrollIndex - 1)).toBeDefined();
-  expect(player.pings.get(0)).toBeUndefined();
+describe('a seek', () => {
+  let player;
+
+  beforeEach(async () => {
+    ({player} = await createPlayer(5000));
+    await player.seekToTime(400_050);
+  });
+
+  test('loads the visible pings', () => {
+    expect(player.store.getState().ping.t).toBe(400_000);
+    expect(player.pings.get(player.scrollIndex - COLUMN_COUNT)).toBeDefined();
+    expect(player.pings.get(player.scrollIndex - 1)).toBeDefined();
+  });
+
+  test('drops the distant pings', () => {
+    expect(player.pings.get(0)).toBeUndefined();
+  });
 });
 
 test('of many seeks in a row only the last is read', async () => {
@@ -91,7 +111,7 @@ test('of many seeks in a row only the last is read', async () => {
   expect(shownIndexes).toEqual([3000]);
 });
 
-test('a drag adds up moves that are smaller than one ping', async () => {
+test('a drag accumulates moves that are smaller than one ping', async () => {
   const {player} = await createPlayer(100);
   for (let step = 0; step < 10; step++) {
     player.scrollBy(0.3);
@@ -104,14 +124,14 @@ test('a file that disappears stops playback with a failure', async () => {
   const {player, files} = await createPlayer(2000);
   await files.remove(FILE_PATH);
   player.setSpeed(16);
-  await playFor(player, 5000);
+  await playScan(player, 5000);
   expect(player.store.getState()).toMatchObject({
     isPlaying: false,
     hasFailed: true,
   });
 });
 
-test('two quick skips add up', async () => {
+test('two consecutive skips accumulate', async () => {
   const {player} = await createPlayer(500);
   await Promise.all([player.skip(10_000), player.skip(10_000)]);
   expect(player.cursorIndex).toBe(200);

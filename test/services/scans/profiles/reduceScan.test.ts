@@ -34,9 +34,13 @@ test('keeps every ping of a short scan', async () => {
   ]);
 });
 
-test('bounds the points of a long scan and keeps both ends', async () => {
+test('bounds the points of a long scan', async () => {
   const {profile} = await reducePings(50_000);
   expect(profile.length).toBeLessThanOrEqual(MAX_PROFILE_POINT_COUNT);
+});
+
+test('keeps both ends of a long scan', async () => {
+  const {profile} = await reducePings(50_000);
   expect([profile[0].frameIndex, profile.at(-1).frameIndex]).toEqual([
     0, 49_999,
   ]);

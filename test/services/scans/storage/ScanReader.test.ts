@@ -182,7 +182,7 @@ test('the committed version 1 scan opens', async () => {
   ]);
 });
 
-test('a damaged record costs only its own echo', async () => {
+test('a damaged record loses only its own echo', async () => {
   const frames = createFrames(3);
   const {files} = await writeScan(frames);
   await editFile(files, FILE_PATH, bytes => bytes.fill(7, 400, 410));
