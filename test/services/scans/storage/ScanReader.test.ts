@@ -161,7 +161,7 @@ test.each([0x00, 0x41, 0x9c])(
 
 test('the committed version 1 scan opens', async () => {
   const reader = await ScanReader.open(
-    createNodeFileAdapter(path.join(__dirname, '../../fixtures')),
+    createNodeFileAdapter(path.join(__dirname, '../../../fixtures')),
     'scan-v1.scan',
   );
   expect(reader).toMatchObject({
