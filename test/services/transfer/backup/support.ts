@@ -10,12 +10,34 @@ import {
   getLakePosition,
 } from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
+import {
+  advanceTime,
+  installFakeTimers,
+  waitUntilSettled,
+} from '../../../support/fakeTimers';
 import {createBowlCsv, createDocument, importContent} from '../support';
+
+/** Uses fake timers, because the simulated link drops the frames that exceed its bandwidth. */
+async function recordScan({services, simulation}) {
+  installFakeTimers();
+  const {sonar} = simulation.devices.fullBoat;
+  sonar.stop();
+  await waitUntilSettled(
+    connectSimulatedDevice(services, simulation, 'fullBoat'),
+  );
+  services.recorder.start();
+  sonar.start(12);
+  await advanceTime(2000);
+  await services.recorder.stop();
+  services.connections.disconnect('boat');
+  await advanceTime();
+  jest.useRealTimers();
+}
 
 /** A phone with one of everything: a device, a recorded scan, an imported scan, spots, a route and settings. */
 export async function createFilledApp() {
   const app = await createTestServices();
-  const {connections, recorder, records, settings} = app.services;
+  const {records, settings} = app.services;
   const {waterId} = await importContent(app, 'Mill pond.csv', createBowlCsv(4));
   const spots = [
     await createSpot(records, {
@@ -31,20 +53,8 @@ export async function createFilledApp() {
   await createRoute(records, spots, {waterId});
   await settings.update({depthUnit: 'ft', palette: 'night'});
 
-  await connectSimulatedDevice(app.services, app.simulation, 'fullBoat');
-  const {sonar} = app.simulation.devices.fullBoat;
-  sonar.stop();
-  await flushPromises();
-  recorder.start();
-  sonar.start(12);
-  for (let index = 0; index < 20; index++) {
-    app.simulation.clock.advance(100);
-    await flushPromises();
-  }
-  await recorder.stop();
+  await recordScan(app);
   expect(await records.scans.count()).toBe(2);
-  connections.disconnect('boat');
-  await flushPromises();
   return app;
 }
 
