@@ -19,6 +19,8 @@ export const FINDING_RULES = {
   linkFailsafeSlow: {blocks: 'driving', correction: 'automatic'},
   /** The boat discards joystick messages. */
   joystickIgnored: {blocks: 'driving', correction: 'automatic'},
+  /** The parameters for missions and equipment, which are read last, have not been read. */
+  equipmentUnread: {blocks: 'trips', correction: 'manual'},
   /** The radio failsafe is on, but no transmitter is received, so it interrupts each mission. */
   radioFailsafeWithoutReceiver: {blocks: 'trips', correction: 'automatic'},
   /** Resume would start the mission again from its first waypoint. */
@@ -77,6 +79,13 @@ export interface Finding {
 }
 
 type CheckedStatus = Pick<BoatStatus, 'findings'> | null | undefined;
+
+export type UnreadCode = 'parametersUnread' | 'equipmentUnread';
+
+/** Such a finding says that the check is not complete, and nothing about the boat. */
+export function isUnreadCode(code: FindingCode): code is UnreadCode {
+  return code === 'parametersUnread' || code === 'equipmentUnread';
+}
 
 export function isCorrectable({code}: Finding): boolean {
   return FINDING_RULES[code].correction !== 'manual';

@@ -6,6 +6,8 @@ import {
   type FindingRule,
   isCorrectable,
   isDrivingBlocked,
+  isUnreadCode,
+  type UnreadCode,
 } from './boatCheck';
 import type {BoatStatus} from './boatStatus';
 import type {Device} from './device';
@@ -16,9 +18,7 @@ export const SEVERITIES = ['driving', 'trips', 'nothing'] as const;
 export type Severity = FindingRule['blocks'];
 
 export type ProblemCode =
-  | Exclude<FindingCode, 'parametersUnread'>
-  | 'packTypeMissing'
-  | 'packTypeMismatch';
+  Exclude<FindingCode, UnreadCode> | 'packTypeMissing' | 'packTypeMismatch';
 
 export interface Problem extends FindingRule {
   code: ProblemCode;
@@ -68,7 +68,7 @@ export function createBoatCheckReport(
   const correctableFindings: Finding[] = [];
   for (const finding of status.findings) {
     const {code, hopperIndex} = finding;
-    if (code === 'parametersUnread') {
+    if (isUnreadCode(code)) {
       return null;
     }
     if (packTypeProblem && PACK_TYPE_FINDING_CODES.includes(code)) {

@@ -12,6 +12,8 @@ export type DeviceCommand =
   | {type: 'joystick'; throttle: number; steering: number}
   /** The app left the foreground during manual driving; the boat must stay stopped without further commands. */
   | {type: 'suspendDriving'}
+  /** The app's messages are about to end. An idle boat near Home must not start its failsafe. Needs the `failsafe` capability. */
+  | {type: 'holdNearHome'}
   | {type: 'releaseHopper'; hopperIndex: number}
   | {type: 'setLights'; lightsOn: boolean}
   | {type: 'uploadRoute'; waypoints: MissionWaypoint[]}

@@ -17,10 +17,13 @@ interface ConnectionActions {
 /** Connects and disconnects saved devices, asking first when that interrupts an operation. */
 export function useConnectionActions(): ConnectionActions {
   const {t} = useTranslation();
-  const {autopilot, connections, getActiveOperation} = useServices();
+  const {autopilot, connections, driving, getActiveOperation} = useServices();
   const confirm = useConfirm();
 
   async function confirmDisconnect({id, name}: Device): Promise<boolean> {
+    if (connections.store.getState().boat?.device.id === id) {
+      await driving.holdNearHome();
+    }
     const state = autopilot.getMissionState(id);
     const reason =
       getActiveOperation(id) ??

@@ -85,6 +85,7 @@ export class LeadlineSession implements ProtocolSession {
       case 'reboot':
       case 'testHopper':
       case 'setHome':
+      case 'holdNearHome':
         throw new CommandError('unsupported');
       default:
         return this.sendRequest(command);

@@ -13,6 +13,7 @@ import {getStartSeq, getWaypointIndex, type MissionItem} from './missionItems';
 import {MissionTransfer} from './MissionTransfer';
 import {MOTION_POLICY, type ModeControl} from './ModeControl';
 import {OUTPUT_REFUSAL_PREFIX} from './RefusalReasons';
+import {logFailure} from './runInBackground';
 import {requestMessage} from './streams';
 import type {VehicleChannel} from './VehicleChannel';
 
@@ -108,7 +109,7 @@ export class Autopilot {
     this.isReleaseRefused = false;
     await this.leaveAutonomousMode();
     // A half-replaced mission must not look paused after a reconnection.
-    await this.channel.offerCommand(
+    await this.channel.sendOptionalCommand(
       MAV_CMD.DO_SET_MISSION_CURRENT,
       [0],
       MOTION_POLICY,
@@ -198,7 +199,9 @@ export class Autopilot {
     const wasIdle = this.state === 'idle';
     await this.modes.hold();
     // The boat has stopped, so a failure of the rest is not a failed abort.
-    await requestMessage(this.channel, 'MISSION_CURRENT').catch(() => {});
+    await requestMessage(this.channel, 'MISSION_CURRENT').catch(error =>
+      logFailure('Reading the mission state after HOLD', error),
+    );
     // The mission may have ended before HOLD arrived, and a rewind would hide that.
     if (this.state === 'arrived') {
       return;
@@ -207,8 +210,8 @@ export class Autopilot {
       this.stopCause = 'abort';
     }
     await this.channel
-      .offerCommand(MAV_CMD.DO_SET_MISSION_CURRENT, [0])
-      .catch(() => {});
+      .sendOptionalCommand(MAV_CMD.DO_SET_MISSION_CURRENT, [0])
+      .catch(error => logFailure('Rewinding the mission', error));
   }
 
   /** Follows what a failsafe or a transmitter does to the mission too. */

@@ -4,6 +4,7 @@ import type {Autopilot} from './Autopilot';
 import {ROVER_MODE} from './constants';
 import type {ManualControl} from './ManualControl';
 import type {ModeControl} from './ModeControl';
+import {runInBackground} from './runInBackground';
 
 /** Decides when the joystick may move the boat. */
 export class Driving {
@@ -45,7 +46,7 @@ export class Driving {
       modes.heartbeat.customMode !== ROVER_MODE.MANUAL &&
       !modes.isChangingMode
     ) {
-      modes.enterMode(ROVER_MODE.MANUAL).catch(() => {});
+      runInBackground('Entering MANUAL', modes.enterMode(ROVER_MODE.MANUAL));
     }
     return write;
   }

@@ -8,6 +8,13 @@ import type {VehicleChannel} from './VehicleChannel';
 
 const HOME_RADIUS_M = 15;
 
+function isNear(
+  center: Position | null,
+  position: Position | null,
+): boolean | null {
+  return center && position && getDistanceM(center, position) <= HOME_RADIUS_M;
+}
+
 /** The app's Home, locked on the boat, which otherwise moves its own to wherever it lies disarmed. */
 export class HomePosition {
   private home: Position | null = null;
@@ -22,16 +29,28 @@ export class HomePosition {
 
   /** By the boat's present fix. */
   get isAtHome(): boolean {
-    return this.isNearHome(this.telemetry.getPosition()) === true;
+    return isNear(this.home, this.telemetry.getPosition()) === true;
   }
 
   /** By the boat's last fix. */
   get isAway(): boolean {
-    return this.isNearHome(this.lastPosition) === false;
+    return isNear(this.home, this.lastPosition) === false;
   }
 
-  get wasArmedAway(): boolean {
-    return this.isNearHome(this.armingPosition) === false;
+  /**
+   * By the boat's last fix: near Home or, while the app has sent none, near where the boat was armed. Also true
+   * for a boat that has had no fix, which no failsafe can bring back.
+   */
+  get isInLaunchArea(): boolean {
+    const {lastPosition} = this;
+    const center = this.home ?? this.armingPosition;
+    return !lastPosition || isNear(center, lastPosition) === true;
+  }
+
+  /** Null without a Home, and when the boat was armed before this link. */
+  get wasArmedAway(): boolean | null {
+    const wasNear = isNear(this.home, this.armingPosition);
+    return wasNear === null ? null : !wasNear;
   }
 
   lock(home: Position): Promise<void> {
@@ -47,13 +66,5 @@ export class HomePosition {
     } else if (message.name === 'HEARTBEAT' && !isArmed(message)) {
       this.armingPosition = this.lastPosition;
     }
-  }
-
-  private isNearHome(position: Position | null): boolean | null {
-    return (
-      this.home &&
-      position &&
-      getDistanceM(this.home, position) <= HOME_RADIUS_M
-    );
   }
 }

@@ -1,27 +1,44 @@
 import {ROVER_MODE} from './constants';
+import {runInBackground} from './runInBackground';
 import type {Vehicle} from './Vehicle';
 
-/** Long enough for the mission's state to follow a change of mode. */
+/** Long enough for the mission's state to follow a change of mode, and for the stick to pass through zero. */
 const IDLE_DURATION_MS = 1000;
 
 /**
- * Puts an idle boat at Home in HOLD, where no failsafe acts: a locked phone must not start the motors of a boat that is being
+ * Puts an idle boat near Home in HOLD, where no failsafe acts: a locked phone must not start the motors of a boat that is being
  * lifted out. Out on the water the mode is kept, so that the failsafe brings the boat back.
  */
 export class IdleHold {
   private idleSinceMs: number | null = null;
+  /** The app's joystick has moved the boat since it entered MANUAL. */
+  private isDrivenByApp = false;
 
   constructor(private readonly vehicle: Vehicle) {}
 
   /** HOLD cancels an upload or a start, so it waits while `isCommandPending`. */
   update(isCommandPending: boolean): void {
+    const {manualControl, modes} = this.vehicle;
+    this.isDrivenByApp =
+      manualControl.isDeflected ||
+      (this.isDrivenByApp && modes.heartbeat.customMode === ROVER_MODE.MANUAL);
     if (isCommandPending || !this.shouldHold()) {
       this.idleSinceMs = null;
       return;
     }
     this.idleSinceMs ??= performance.now();
     if (performance.now() - this.idleSinceMs >= IDLE_DURATION_MS) {
-      this.vehicle.modes.hold().catch(() => {});
+      runInBackground('Holding the idle boat', modes.hold());
+    }
+  }
+
+  /** For when the app's heartbeats are about to end. The failsafe would take the boat from a transmitter too. */
+  async holdNearHome(): Promise<void> {
+    const {autopilot, home, isUnderWay, modes} = this.vehicle;
+    const isHolding =
+      modes.heartbeat.customMode === ROVER_MODE.HOLD && !modes.isChangingMode;
+    if (autopilot.isArmed && !isUnderWay && !isHolding && home.isInLaunchArea) {
+      await modes.hold();
     }
   }
 
@@ -32,13 +49,13 @@ export class IdleHold {
     }
     switch (modes.heartbeat.customMode) {
       case ROVER_MODE.AUTO:
-        return home.isAtHome;
+        return home.isInLaunchArea;
       case ROVER_MODE.MANUAL:
         // With a receiver, the owner may be driving. Without a calibration, only HOLD ends an old throttle.
         return (
-          health.hasReceiver === false &&
-          !manualControl.isActive &&
-          (home.isAtHome || !manualControl.isCalibrated)
+          (health.hasReceiver === false || this.isDrivenByApp) &&
+          !manualControl.isDeflected &&
+          (home.isInLaunchArea || !manualControl.isCalibrated)
         );
       default:
         return false;

@@ -4,6 +4,7 @@ import {FAILSAFE_ENABLE, MANUAL_CONTROL_TIMEOUT_MS} from './constants';
 import type {Health} from './Health';
 import type {OutgoingMessage} from './messages';
 import type {ParameterReader} from './Parameters';
+import {runInBackground} from './runInBackground';
 import type {VehicleChannel} from './VehicleChannel';
 
 /** As in the Leadline protocol, a joystick command expires after this long. */
@@ -19,6 +20,9 @@ export const RADIO_KEEP_ALIVE_INTERVAL_MS = 500;
  * override the transmitter. Without one it never ends: such a boat keeps its last value across links, modes and arming.
  */
 export class ManualControl {
+  /** The last value sent was not zero. */
+  isDeflected = false;
+
   private timer: ReturnType<typeof setTimeout> | undefined;
   private remainingZeroCount = 0;
   private hasSentMessage = false;
@@ -40,12 +44,14 @@ export class ManualControl {
   }
 
   drive(input: JoystickInput): Promise<void> {
+    this.isDeflected = true;
     this.remainingZeroCount = ZERO_REPEAT_COUNT;
     this.scheduleZero(COMMAND_TIMEOUT_MS);
     return this.write(input);
   }
 
   stop(): Promise<void> {
+    this.isDeflected = false;
     if (this.remainingZeroCount > 0) {
       this.remainingZeroCount--;
       this.scheduleZero(ZERO_INTERVAL_MS);
@@ -65,10 +71,10 @@ export class ManualControl {
       return;
     }
     if (this.health.hasReceiver === false) {
-      this.stop().catch(() => {});
+      runInBackground('Sending zero', this.stop());
     } else if (!this.hasSentMessage && this.isValueKeptWithReceiver()) {
       this.remainingZeroCount = ZERO_REPEAT_COUNT;
-      this.stop().catch(() => {});
+      runInBackground('Sending zero', this.stop());
     }
   }
 
@@ -112,7 +118,7 @@ export class ManualControl {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => {
       this.timer = undefined;
-      this.stop().catch(() => {});
+      runInBackground('Sending zero', this.stop());
     }, delayMs);
   }
 }

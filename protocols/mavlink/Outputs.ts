@@ -117,6 +117,7 @@ export class Outputs {
       .then(() =>
         this.channel.wait(hopper.openDurationS * 1000 + CLOSING_MARGIN_MS),
       )
+      // The caller gets the failure from `release`.
       .catch(() => {});
     await release;
   }

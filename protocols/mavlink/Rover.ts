@@ -18,6 +18,8 @@ import {IdleHold} from './IdleHold';
 import type {Message, MessageName} from './messages';
 import {createMissionItems} from './missionItems';
 import {getHopper} from './Outputs';
+import {ReturnAction} from './ReturnAction';
+import {runInBackground} from './runInBackground';
 import {requestMessage, requestStreams} from './streams';
 import {Vehicle} from './Vehicle';
 import type {VehicleChannel} from './VehicleChannel';
@@ -30,8 +32,8 @@ const INITIAL_MESSAGES: MessageName[] = [
   'GPS_RAW_INT',
   'GLOBAL_POSITION_INT',
 ];
-/** After this the parameters are read in the background, so that they do not delay a Stop. */
-const MAX_PARAMETER_WAIT_MS = 1500;
+/** After this the streams and parameters are requested in the background, so that they do not delay a Stop. */
+const MAX_SETUP_WAIT_MS = 1500;
 const REBOOT_AUTOPILOT = 1;
 
 /** An identified ArduPilot Rover: turns its messages into statuses and frames, and commands into its requests. */
@@ -39,6 +41,7 @@ export class Rover {
   private readonly vehicle: Vehicle;
   private readonly driving: Driving;
   private readonly idleHold: IdleHold;
+  private readonly returnAction: ReturnAction;
   private pendingCommandCount = 0;
   /** Null until `start` has finished, and again after a reboot or `close`. */
   private info: DeviceInfo | null = null;
@@ -60,25 +63,25 @@ export class Rover {
       this.isDrivingBlocked(),
     );
     this.idleHold = new IdleHold(this.vehicle);
+    this.returnAction = new ReturnAction(this.vehicle);
   }
 
   async start(): Promise<DeviceInfo> {
     const {channel} = this;
-    const {autopilot, boatCheck, modes, parameters} = this.vehicle;
+    const {autopilot, modes, parameters} = this.vehicle;
     if (autopilot.isArmed && modes.heartbeat.customMode === ROVER_MODE.MANUAL) {
       // The boat may be running on an old throttle, and zero needs the calibration.
-      parameters
-        .readUnknown(() => getCalibrationParameterNames(parameters))
-        .catch(() => {});
+      runInBackground(
+        'Reading the calibration',
+        parameters.readUnknown(() => getCalibrationParameterNames(parameters)),
+      );
     }
     await Promise.all(
       INITIAL_MESSAGES.map(name => requestMessage(channel, name)),
     );
     // Without the items, the mission's state still shows; only its progress does not.
-    autopilot.downloadMission().catch(() => {});
-    await requestStreams(channel);
-    this.vehicle.streamsRequestedAtMs = performance.now();
-    await Promise.race([boatCheck.read(), channel.wait(MAX_PARAMETER_WAIT_MS)]);
+    runInBackground('Downloading the mission', autopilot.downloadMission());
+    await Promise.race([this.setUpLink(), channel.wait(MAX_SETUP_WAIT_MS)]);
     this.info = this.createInfo();
     return this.info;
   }
@@ -89,7 +92,10 @@ export class Rover {
     this.vehicle.handleMessage(message);
     if (modes.takeoverCount !== takeoverCount) {
       // A fence's breach can be over before the stream reports it.
-      requestMessage(this.channel, 'SYS_STATUS').catch(() => {});
+      runInBackground(
+        'Requesting SYS_STATUS',
+        requestMessage(this.channel, 'SYS_STATUS'),
+      );
     }
 
     const sounding = sounder.extractSounding(message);
@@ -134,12 +140,20 @@ export class Rover {
     this.vehicle.manualControl.close();
   }
 
+  private async setUpLink(): Promise<void> {
+    await requestStreams(this.channel);
+    this.vehicle.streamsRequestedAtMs = performance.now();
+    await this.vehicle.boatCheck.read();
+  }
+
   private async runCommand(command: DeviceCommand): Promise<void> {
     const {autopilot, boatCheck, health, home, outputs, telemetry} =
       this.vehicle;
     switch (command.type) {
       case 'suspendDriving':
         return this.driving.suspend();
+      case 'holdNearHome':
+        return this.idleHold.holdNearHome();
       case 'releaseHopper':
         return outputs.releaseHopper(command.hopperIndex);
       case 'testHopper':
@@ -224,7 +238,11 @@ export class Rover {
     if (!this.info) {
       return;
     }
-    this.vehicle.boatCheck.refresh();
+    // The streams go first on a slow link, because the position expires without them.
+    if (this.vehicle.streamsRequestedAtMs !== Infinity) {
+      this.vehicle.boatCheck.refresh();
+    }
+    this.returnAction.update();
     this.idleHold.update(this.pendingCommandCount > 0);
     const info = this.createInfo();
     if (JSON.stringify(info) !== JSON.stringify(this.info)) {

@@ -6,6 +6,7 @@ import {COORDINATE_SCALE, GPS_FIX_3D, UINT16_UNKNOWN} from './constants';
 import type {Message} from './messages';
 
 const MAX_BATTERY_AGE_MS = 10_000;
+const MAX_TARGET_AGE_MS = 5000;
 const UNKNOWN_SATELLITE_COUNT = 255;
 
 type Navigation = Pick<
@@ -42,6 +43,15 @@ export class Telemetry {
     () => new ExpiringValue<BatteryStatus>(MAX_BATTERY_AGE_MS),
   );
 
+  private readonly navigationTarget = new ExpiringValue<
+    Message<'NAV_CONTROLLER_OUTPUT'>
+  >(MAX_TARGET_AGE_MS);
+
+  /** To the point that an autonomous mode steers for, in whole metres. */
+  get targetDistanceM(): number | null {
+    return this.navigationTarget.get()?.wpDist ?? null;
+  }
+
   /** Above sea level; 0 when unknown. */
   get altitudeM(): number {
     return (this.estimate.get()?.alt ?? 0) / 1000;
@@ -61,6 +71,8 @@ export class Telemetry {
       this.fix.set(message);
     } else if (message.name === 'GLOBAL_POSITION_INT') {
       this.estimate.set(message);
+    } else if (message.name === 'NAV_CONTROLLER_OUTPUT') {
+      this.navigationTarget.set(message);
     } else if (message.name === 'BATTERY_STATUS') {
       this.hasReportedBattery ||= message.id === 0;
       this.batteries.at(message.id)?.set(message);

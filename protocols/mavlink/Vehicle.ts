@@ -24,6 +24,10 @@ import {Telemetry} from './Telemetry';
 import type {VehicleChannel} from './VehicleChannel';
 
 const MAX_REST_SPEED_MPS = 0.3;
+/** ArduPilot's default waypoint and loiter radii are 2 m. */
+const MAX_ARRIVAL_DISTANCE_M = 3;
+/** A boat also slows down at the corners of its track, but not for this long. */
+const SETTLING_DURATION_MS = 5000;
 /** A stream that has sent nothing this long after its request is silent. */
 const STREAM_START_MS = 5000;
 
@@ -43,6 +47,7 @@ export class Vehicle {
 
   /** The boat has announced the end of a return in its present mode. */
   private hasReachedDestination = false;
+  private atTargetSinceMs = Infinity;
 
   constructor(
     channel: VehicleChannel,
@@ -71,17 +76,27 @@ export class Vehicle {
       isBatterySilent: this.haveStreamsStarted && !telemetry.hasReportedBattery,
       isSounderSilent: this.haveStreamsStarted && sounder.isSilent,
       hasExternalSounder: sounder.isExternal,
+      mayNeedStraightReturn:
+        this.autopilot.isArmed && this.home.wasArmedAway !== false,
     }));
   }
 
   get isAtRestAtHome(): boolean {
-    const {speedMps} = this.telemetry.getNavigation();
-    return this.home.isAtHome && (speedMps ?? Infinity) < MAX_REST_SPEED_MPS;
+    return this.home.isAtHome && this.isAtRest;
   }
 
   /** True in a mission or a maneuver. */
   get isUnderWay(): boolean {
     return this.autopilot.state === 'running' || this.maneuver !== null;
+  }
+
+  private get isAtRest(): boolean {
+    const {speedMps} = this.telemetry.getNavigation();
+    return (speedMps ?? Infinity) < MAX_REST_SPEED_MPS;
+  }
+
+  private get hasSettledAtTarget(): boolean {
+    return performance.now() - this.atTargetSinceMs >= SETTLING_DURATION_MS;
   }
 
   private get haveStreamsStarted(): boolean {
@@ -95,7 +110,10 @@ export class Vehicle {
         this.autopilot.isMissionComplete &&
         (this.parameters.get('MIS_DONE_BEHAVE') ?? LOITER) === LOITER,
       // A new link has missed the announcement.
-      hasReturned: this.hasReachedDestination || this.isAtRestAtHome,
+      hasReturned:
+        this.hasReachedDestination ||
+        this.isAtRestAtHome ||
+        this.hasSettledAtTarget,
     });
   }
 
@@ -108,6 +126,7 @@ export class Vehicle {
       this.hasReachedDestination ||= message.text === 'Reached destination';
     }
     this.telemetry.handleMessage(message);
+    this.updateTargetDwell();
     this.health.handleMessage(message);
     this.parameters.handleMessage(message);
     this.outputs.handleMessage(message);
@@ -143,9 +162,17 @@ export class Vehicle {
         parameters,
         traits: this.traits,
         hasPosition: telemetry.getPosition() !== null,
-        wasArmedAwayFromHome: this.home.wasArmedAway,
+        wasArmedAwayFromHome: this.home.wasArmedAway === true,
       }),
       findings: this.boatCheck.getFindings(),
     };
+  }
+
+  private updateTargetDwell(): void {
+    const distanceM = this.telemetry.targetDistanceM ?? Infinity;
+    this.atTargetSinceMs =
+      distanceM <= MAX_ARRIVAL_DISTANCE_M && this.isAtRest
+        ? Math.min(this.atTargetSinceMs, performance.now())
+        : Infinity;
   }
 }

@@ -11,6 +11,7 @@ import {GROUND_STATION, MAV_RESULT} from './constants';
 import type {Heartbeat} from './heartbeat';
 import type {Message, OutgoingMessage, Sender} from './messages';
 import {RefusalReasons} from './RefusalReasons';
+import {runInBackground} from './runInBackground';
 
 export const IDEMPOTENT_POLICY: RequestPolicy = {
   timeoutMs: 1200,
@@ -50,7 +51,10 @@ export class VehicleChannel {
 
   /** For a message without a reply. A failed write shows as a closed or silent link. */
   post(message: OutgoingMessage): void {
-    this.writeQueue.write(this.encode(message)).catch(() => {});
+    runInBackground(
+      `Sending ${message.name}`,
+      this.writeQueue.write(this.encode(message)),
+    );
   }
 
   writeLatest(message: OutgoingMessage): Promise<void> {
@@ -108,8 +112,8 @@ export class VehicleChannel {
     }
   }
 
-  /** For an optional command: ignores a refusal, but not a timeout. */
-  async offerCommand(
+  /** Ignores a refusal, but not a timeout. */
+  async sendOptionalCommand(
     command: number,
     params: number[],
     policy = IDEMPOTENT_POLICY,

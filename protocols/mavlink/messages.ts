@@ -120,6 +120,20 @@ export const MESSAGES = {
     fields: {...TARGET_FIELDS, type: UINT8, missionType: UINT8},
   },
   MISSION_REQUEST_INT: {id: 51, crcExtra: 196, fields: MISSION_REQUEST_FIELDS},
+  NAV_CONTROLLER_OUTPUT: {
+    id: 62,
+    crcExtra: 183,
+    fields: {
+      navRoll: FLOAT,
+      navPitch: FLOAT,
+      altError: FLOAT,
+      aspdError: FLOAT,
+      xtrackError: FLOAT,
+      navBearing: INT16,
+      targetBearing: INT16,
+      wpDist: UINT16,
+    },
+  },
   RC_CHANNELS: {
     id: 65,
     crcExtra: 118,

@@ -1,6 +1,6 @@
 import {MAV_CMD} from './constants';
 import {MESSAGES, type Message, type MessageName} from './messages';
-import type {VehicleChannel} from './VehicleChannel';
+import {IDEMPOTENT_POLICY, type VehicleChannel} from './VehicleChannel';
 
 /** Under 900 bytes a second in all, which Bluetooth and a 57,600 baud radio carry. */
 const STREAM_INTERVALS_MS: [MessageName, number][] = [
@@ -14,17 +14,23 @@ const STREAM_INTERVALS_MS: [MessageName, number][] = [
   ['RELAY_STATUS', 1000],
   ['SYS_STATUS', 1000],
   ['RC_CHANNELS', 2000],
+  // Sent only in the autonomous modes.
+  ['NAV_CONTROLLER_OUTPUT', 2000],
   ['WATER_DEPTH', 200],
   ['DISTANCE_SENSOR', 500],
 ];
 
+/** The requests outlast the handshake, so they are repeated until the link closes. */
+const STREAM_POLICY = {...IDEMPOTENT_POLICY, maxAttemptCount: Infinity};
+
 /** A boat sends little more than heartbeats until asked, and refuses a message that its build lacks. */
 export async function requestStreams(channel: VehicleChannel): Promise<void> {
   for (const [name, intervalMs] of STREAM_INTERVALS_MS) {
-    await channel.offerCommand(MAV_CMD.SET_MESSAGE_INTERVAL, [
-      MESSAGES[name].id,
-      intervalMs * 1000,
-    ]);
+    await channel.sendOptionalCommand(
+      MAV_CMD.SET_MESSAGE_INTERVAL,
+      [MESSAGES[name].id, intervalMs * 1000],
+      STREAM_POLICY,
+    );
   }
 }
 

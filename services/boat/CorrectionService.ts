@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
-import {type Finding, needsReboot} from '../../models/boatCheck';
+import {type Finding, needsReboot, isUnreadCode} from '../../models/boatCheck';
 import type {BoatStatus} from '../../models/boatStatus';
 import {isUnanswered} from '../../models/deviceCommand';
 import {logEvent} from '../../models/log';
@@ -48,8 +48,7 @@ interface Dependencies
 
 function isRead(status: BoatStatus | null): status is BoatStatus {
   return (
-    status !== null &&
-    status.findings.every(({code}) => code !== 'parametersUnread')
+    status !== null && status.findings.every(({code}) => !isUnreadCode(code))
   );
 }
 

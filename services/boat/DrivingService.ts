@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import {isDrivingBlocked} from '../../models/boatCheck';
+import {hasCapability} from '../../models/device';
 import type {DeviceCommand} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
 import {
@@ -72,6 +73,13 @@ export class DrivingService {
       }),
     );
     disposer.add(
+      adapters.appState.onChange(isForeground => {
+        if (!isForeground) {
+          void this.holdNearHome();
+        }
+      }),
+    );
+    disposer.add(
       autopilot.store.subscribe(({states}, previous) => {
         if (
           states.some((state, index) =>
@@ -137,6 +145,23 @@ export class DrivingService {
     this.sendJoystick(NEUTRAL_INPUT);
     this.remainingZeroCount = ZERO_REPEAT_COUNT;
     this.sendTimer = setInterval(() => this.repeatZero(), JOYSTICK_INTERVAL_MS);
+  }
+
+  /** Call before ending the link, so that the boat's failsafe does not start the motors at the bank. Never rejects. */
+  async holdNearHome(): Promise<void> {
+    const {connections} = this.dependencies;
+    const {boat} = connections.store.getState();
+    if (
+      boat &&
+      isConnected(boat) &&
+      hasCapability(boat.device, 'failsafe') &&
+      this.hasManualControl()
+    ) {
+      // After a failure the status still says that the boat may move.
+      await connections
+        .send('boat', {type: 'holdNearHome'})
+        .catch(() => undefined);
+    }
   }
 
   private suspend(): void {

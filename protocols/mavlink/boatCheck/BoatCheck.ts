@@ -7,16 +7,23 @@ import {
 import {FAILSAFE_ENABLE, MISSION_DONE_BEHAVIOR} from '../constants';
 import {RADIO_KEEP_ALIVE_INTERVAL_MS} from '../ManualControl';
 import type {Parameters} from '../Parameters';
+import {runInBackground} from '../runInBackground';
 import type {VehicleChannel} from '../VehicleChannel';
 import type {CheckFacts, CheckResult, Correction} from './check';
 import {checkEquipment, getEquipmentParameterNames} from './equipmentChecks';
-import {checkSafety, getRequiredParameterNames} from './safetyChecks';
+import {
+  checkSafety,
+  getDrivingParameterNames,
+  TRIP_PARAMETER_NAMES,
+} from './safetyChecks';
 
 const RETRY_INTERVAL_MS = 5000;
 
 /** Reads the boat's parameters, finds what is wrong with them, and corrects it. */
 export class BoatCheck {
-  private hasReadOnce = false;
+  /** Every parameter has been answered or has timed out. */
+  hasReadOnce = false;
+
   private isRebootPending = false;
   private isReading = false;
   private lastReadAtMs = 0;
@@ -61,7 +68,7 @@ export class BoatCheck {
         name => !this.parameters.wasRequested(name),
       );
     if (isDue && !this.isReading) {
-      this.read().catch(() => {});
+      runInBackground('Reading the parameters', this.read());
     }
   }
 
@@ -108,21 +115,24 @@ export class BoatCheck {
   private getParameterNames(): string[] {
     const facts = this.getFacts();
     return [
-      ...getRequiredParameterNames(facts),
+      ...getDrivingParameterNames(facts),
+      ...TRIP_PARAMETER_NAMES,
       ...getEquipmentParameterNames(facts),
     ];
   }
 
   private getFailedResults(): CheckResult[] {
     const facts = this.getFacts();
-    const isUnread =
-      !this.hasReadOnce ||
+    const isUnknown = (name: string): boolean =>
+      this.parameters.get(name) === null;
+    const isSafetyUnread =
       facts.health.hasReceiver === null ||
-      getRequiredParameterNames(facts).some(
-        name => this.parameters.get(name) === null,
-      );
+      getDrivingParameterNames(facts).some(isUnknown);
+    const isRestUnread =
+      !this.hasReadOnce || TRIP_PARAMETER_NAMES.some(isUnknown);
     const results: CheckResult[] = [
-      {code: 'parametersUnread', isFailed: isUnread},
+      {code: 'parametersUnread', isFailed: isSafetyUnread},
+      {code: 'equipmentUnread', isFailed: isRestUnread && !isSafetyUnread},
       ...checkSafety(facts),
       ...checkEquipment(facts),
       {code: 'rebootPending', isFailed: this.isRebootPending},

@@ -16,6 +16,8 @@ export interface CheckFacts {
   isSounderSilent: boolean;
   /** Another component on the link sends depths. */
   hasExternalSounder: boolean;
+  /** The boat is armed, and its track is not known to begin at Home; see `ReturnAction`. */
+  mayNeedStraightReturn: boolean;
 }
 
 /** Parameter values by name. */

@@ -18,7 +18,7 @@ const MAX_DELAY_WITH_RECEIVER_S = 6.5;
 const IGNORE_OVERRIDES_BIT = 2;
 
 /** Driving is blocked until all of these are known. The calibration is first, because ending an old throttle needs it. */
-export function getRequiredParameterNames({
+export function getDrivingParameterNames({
   parameters,
   traits,
 }: Pick<CheckFacts, 'parameters' | 'traits'>): string[] {
@@ -32,14 +32,22 @@ export function getRequiredParameterNames({
     'FS_ACTION',
     'FS_TIMEOUT',
     ...(traits.hasFailsafeOptions ? ['FS_GCS_TIMEOUT', 'FS_OPTIONS'] : []),
-    'MIS_RESTART',
-    'MIS_DONE_BEHAVE',
-    'FRAME_CLASS',
-    'BATT_MONITOR',
   ];
 }
 
-function checkAction({parameters, traits}: CheckFacts): CheckResult[] {
+/** Trips are blocked until these are known too. */
+export const TRIP_PARAMETER_NAMES = [
+  'MIS_RESTART',
+  'MIS_DONE_BEHAVE',
+  'FRAME_CLASS',
+  'BATT_MONITOR',
+];
+
+function checkAction({
+  parameters,
+  traits,
+  mayNeedStraightReturn,
+}: CheckFacts): CheckResult[] {
   const {RTL, HOLD, SMART_RTL_OR_RTL, SMART_RTL_OR_HOLD, DISARM} =
     FAILSAFE_ACTION;
   const action = parameters.get('FS_ACTION') ?? SMART_RTL_OR_HOLD;
@@ -53,7 +61,7 @@ function checkAction({parameters, traits}: CheckFacts): CheckResult[] {
     {code: 'linkFailsafeOff', isFailed: isInert, correction: SAFEST_ACTION},
     {
       code: 'failsafeReturnsStraight',
-      isFailed: isStraight,
+      isFailed: isStraight && !(action === RTL && mayNeedStraightReturn),
       correction: SAFEST_ACTION,
     },
     {

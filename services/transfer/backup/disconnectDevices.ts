@@ -14,7 +14,8 @@ export function assertNoOperation({
 export async function disconnectDevices(
   dependencies: BackupDependencies,
 ): Promise<void> {
-  const {connections, recorder} = dependencies;
+  const {connections, driving, recorder} = dependencies;
+  await driving.holdNearHome();
   assertNoOperation(dependencies);
   connections.disconnect('boat');
   connections.disconnect('sonar');

@@ -4,7 +4,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {createTcpAdapter} from '../../../adapters/native/tcp';
 import {createUdpAdapter} from '../../../adapters/native/udp';
-import {isCorrectable} from '../../../models/boatCheck';
+import {isCorrectable, isUnreadCode} from '../../../models/boatCheck';
 import {isOnMission} from '../../../models/missionState';
 import {createTestEnvironment} from '../../support/createTestEnvironment';
 import {createTestServices} from '../../support/createTestServices';
@@ -75,6 +75,10 @@ export class AppDriver {
     services.connections.store.subscribe(() => this.logState());
   }
 
+  leaveForeground() {
+    this.environment.phone.setForeground(false);
+  }
+
   async connect() {
     await this.services.connections.connect(this.address);
     await this.waitUntilChecked();
@@ -82,7 +86,7 @@ export class AppDriver {
 
   waitUntilChecked() {
     return waitUntil(
-      () => this.status?.lat && !this.findingCodes.includes('parametersUnread'),
+      () => this.status?.lat && !this.findingCodes.some(isUnreadCode),
       60_000,
     );
   }

@@ -32,9 +32,11 @@ export const THROTTLE_RANGE_US = 32;
  */
 export class Observer {
   readonly samples = [];
+  /** The values that the boat has announced, as it does after each write. */
+  readonly parameters = new Map();
 
   private readonly latestMessages = new Map();
-  private readonly parameters = new Map();
+
   private readonly protocol = new MavLinkProtocolV2(OBSERVER_SYSTEM_ID, 1);
   private sequence = 0;
   private lastSampleTimeMs = -Infinity;

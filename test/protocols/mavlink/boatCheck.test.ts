@@ -1,7 +1,7 @@
 import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getLowVoltageV} from '../../../models/battery';
 import {isDrivingBlocked} from '../../../models/boatCheck';
-import {ROVER_MODE} from '../../../protocols/mavlink/constants';
+import {MAV_CMD, ROVER_MODE} from '../../../protocols/mavlink/constants';
 import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {getOutcome} from '../setUpHardware';
 import {createWaypoint, FORWARD, OUTPUT_CHANNELS, setUpBoat} from './setUpBoat';
@@ -276,5 +276,24 @@ describe('reboot', () => {
   test('it is refused for an armed boat without a Home', async () => {
     const boat = await fixture.connectArmedBoat();
     expect(await getOutcome(boat.send(REBOOT))).toBe('busy');
+  });
+});
+
+describe('on a slow link', () => {
+  beforeEach(() => fixture.simulation.setFailure('limitedBandwidth', true));
+
+  test('driving is allowed before the equipment has been read', async () => {
+    const boat = await fixture.connectBoat();
+    await waitUntil(() => !isDrivingBlocked(boat.status), 60_000);
+    expect(boat.getFindingCodes()).toEqual(['equipmentUnread']);
+    await waitUntil(() => boat.getFindingCodes().length === 0, 60_000);
+  });
+
+  test('the handshake, which a pending Stop waits for, does not wait for the streams', async () => {
+    const {device} = await fixture.connect('ardupilotBoat');
+    const streamRequests = device.receivedMessages.filter(
+      ({command}) => command === MAV_CMD.SET_MESSAGE_INTERVAL,
+    );
+    expect(streamRequests.length).toBeLessThan(4);
   });
 });

@@ -153,8 +153,13 @@ describe('home', () => {
     return boat;
   }
 
-  test('disarming on the lake does not move it', async () => {
-    fixture.configure({parameters: {FS_ACTION: 1}});
+  function getActions({rover}) {
+    return ['FS_ACTION', 'BATT_FS_LOW_ACT', 'BATT2_FS_LOW_ACT'].map(name =>
+      rover.parameters.get(name),
+    );
+  }
+
+  test('a boat that was armed on the lake comes Home after a lost link', async () => {
     const boat = await rearmOnTheLake();
     await boat.cutLink(40_000);
     expect(
@@ -162,7 +167,42 @@ describe('home', () => {
     ).toBeLessThan(2);
   });
 
+  test('its battery failsafes return Home too', async () => {
+    expect(getActions(await rearmOnTheLake())).toEqual([1, 1, 1]);
+  });
+
+  test('a new link reports its return without a finding', async () => {
+    await (await rearmOnTheLake()).cutLink(500);
+    expect((await fixture.connectBoat()).status).toMatchObject({
+      failsafe: 'return',
+      findings: [],
+    });
+  });
+
+  test('arming at Home on a new link restores the return along the track', async () => {
+    await (await rearmOnTheLake()).cutLink(40_000);
+    const boat = await fixture.connectBoat();
+    await boat.send(SET_HOME);
+    await boat.send({type: 'setArmed', armed: false});
+    await advanceTime(1000);
+    await boat.send({type: 'setArmed', armed: true});
+    await advanceTime(1000);
+    expect(getActions(boat)).toEqual([4, 4, 4]);
+  });
+
   test('a track that begins on the lake is not reported as a return', async () => {
+    fixture.simulation.devices.ardupilotBoat.shouldDropMessage = ({name}) =>
+      name === 'PARAM_SET';
     expect((await rearmOnTheLake()).status.failsafe).toBe('positionHold');
+  });
+
+  test('a new link reports a finished return away from Home as a position hold', async () => {
+    const firstBoat = await fixture.startMission();
+    await advanceTime(10_000);
+    await firstBoat.cutLink(40_000);
+    const boat = await fixture.connectBoat();
+    await boat.send({type: 'setHome', position: createWaypoint(60)});
+    await advanceTime(8000);
+    expect(boat.status.maneuver).toBe('positionHold');
   });
 });

@@ -149,6 +149,7 @@ describe.each(PROTOCOLS)('random action sequences on %s', protocol => {
         await advanceTime(0);
         expect(jest.getTimerCount()).toBe(0);
         expect(harness.phone.foregroundChanges.listenerCount).toBe(0);
+        expect(harness.phone.interactiveChanges.listenerCount).toBe(0);
         expect(harness.phone.isKeptAwake).toBe(false);
       },
     ));

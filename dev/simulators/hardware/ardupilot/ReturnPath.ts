@@ -13,6 +13,10 @@ export class ReturnPath {
     this.points = [start];
   }
 
+  get nextPoint(): Position {
+    return this.points.at(-1)!;
+  }
+
   /** Removes the loop that `position` closes. */
   record(position: Position): void {
     const nearIndex = this.points.findIndex(
@@ -30,10 +34,10 @@ export class ReturnPath {
     const {points} = this;
     while (
       points.length > 1 &&
-      getDistanceM(points.at(-1)!, physics.position) < REACHED_RADIUS_M
+      getDistanceM(this.nextPoint, physics.position) < REACHED_RADIUS_M
     ) {
       points.pop();
     }
-    return physics.steerTowards(points.at(-1)!);
+    return physics.steerTowards(this.nextPoint);
   }
 }

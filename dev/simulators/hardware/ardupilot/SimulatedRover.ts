@@ -97,6 +97,17 @@ export class SimulatedRover implements RoverState {
     );
   }
 
+  /** The point that a return or a loiter steers for. */
+  get maneuverTarget(): Position | null {
+    if (!this.isManeuvering) {
+      return null;
+    }
+    return (
+      this.loiterPosition ??
+      (this.mode === ROVER_MODE.RTL ? this.home : this.returnPath.nextPoint)
+    );
+  }
+
   /** The servo output of each release, in order. */
   get releasedServos(): number[] {
     return this.outputs.releasedServos;

@@ -1,4 +1,4 @@
-import {RADIANS_PER_DEGREE} from '../../../../models/geometry';
+import {getDistanceM, RADIANS_PER_DEGREE} from '../../../../models/geometry';
 import {
   COORDINATE_SCALE,
   FRAME_CLASS_BOAT,
@@ -135,7 +135,7 @@ export function createTelemetry(
   rover: SimulatedRover,
   failures: Failures,
 ): OutgoingMessage[] {
-  const {mission, mode} = rover;
+  const {maneuverTarget, mission, mode, physics} = rover;
   const {servoPulsesUs, relayBits} = rover.outputs;
   switch (name) {
     case 'HEARTBEAT':
@@ -154,6 +154,17 @@ export function createTelemetry(
         : [{name, fixType: 1, satellitesVisible: 2}];
     case 'GLOBAL_POSITION_INT':
       return [createPosition(rover, failures)];
+    case 'NAV_CONTROLLER_OUTPUT':
+      return maneuverTarget
+        ? [
+            {
+              name,
+              wpDist: Math.floor(
+                getDistanceM(physics.position, maneuverTarget),
+              ),
+            },
+          ]
+        : [];
     case 'MISSION_CURRENT':
       return [
         {
