@@ -38,7 +38,7 @@ export async function openBoatCheck(setup = {}, options = {}) {
   return app;
 }
 
-export async function advanceUntilText(text, timeoutMs = 10_000) {
+export async function waitUntilText(text, timeoutMs = 10_000) {
   for (
     let elapsedMs = 0;
     elapsedMs < timeoutMs && !screen.queryByText(text);
