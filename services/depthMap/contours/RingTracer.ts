@@ -46,17 +46,15 @@ export class RingTracer {
     const lastBand = Math.min(levels.length - 1, MAX_BAND_INDEX);
     let source = 0;
     for (let row = 1; row <= SMOOTH_NODE_COUNT; row++) {
-      for (let column = 1; column <= SMOOTH_NODE_COUNT; column++, source++) {
-        const band = (values[source] - firstLevel) / interval;
-        // The assignment truncates `band` to an integer.
-        bandIndexes[row * SIZE + column] =
-          coverage[source] <= 0
-            ? UNPAINTED
-            : band > lastBand
-              ? lastBand
-              : band > 0
-                ? band
-                : 0;
+      const end = row * SIZE + SMOOTH_NODE_COUNT;
+      for (let node = row * SIZE + 1; node <= end; node++, source++) {
+        if (coverage[source] <= 0) {
+          bandIndexes[node] = UNPAINTED;
+        } else {
+          const band = lastBand && (values[source] - firstLevel) / interval;
+          // The assignment truncates `band` to an integer.
+          bandIndexes[node] = band > lastBand ? lastBand : band > 0 ? band : 0;
+        }
       }
     }
   }

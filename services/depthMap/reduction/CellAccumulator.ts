@@ -65,30 +65,30 @@ export class CellAccumulator implements SampleStore {
     const row = Math.floor(y / CELL_SIZE_M);
     const tile = this.getTile(column, row);
     const index = row * CELLS_PER_TILE + column;
-    const hardnessWeight = hardness >= 0 ? weight : 0;
-    const cell = tile.cells.get(index);
-    if (!cell) {
-      tile.changedCellCount++;
-      tile.cells.set(index, {
+    let cell = tile.cells.get(index);
+    if (cell) {
+      cell.x += x * weight;
+      cell.y += y * weight;
+      cell.depthM += depthM * weight;
+      if ((cell.weight += weight) === 0) {
+        tile.changedCellCount++;
+        tile.cells.delete(index);
+      }
+    } else {
+      cell = {
         x: x * weight,
         y: y * weight,
         depthM: depthM * weight,
         weight,
-        hardness: hardnessWeight && hardness * weight,
-        hardnessWeight,
-      });
-      return;
+        hardness: 0,
+        hardnessWeight: 0,
+      };
+      tile.changedCellCount++;
+      tile.cells.set(index, cell);
     }
-    cell.x += x * weight;
-    cell.y += y * weight;
-    cell.depthM += depthM * weight;
-    if (hardnessWeight !== 0) {
+    if (hardness >= 0) {
       cell.hardness += hardness * weight;
       cell.hardnessWeight += weight;
-    }
-    if ((cell.weight += weight) === 0) {
-      tile.changedCellCount++;
-      tile.cells.delete(index);
     }
   }
 

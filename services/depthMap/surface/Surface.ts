@@ -3,7 +3,7 @@ import type {Point} from '../../../models/geometry';
 import type {ScanCells} from '../reduction/ScanCells';
 import {areFieldsEqual, findChangedNodes} from './compareFields';
 import {
-  createField,
+  EMPTY_RASTER,
   expandRectangle,
   type Field,
   getTileAddress,
@@ -11,7 +11,6 @@ import {
   getTileRectangle,
   listTilesIn,
   NODE_SPACING_M,
-  TILE_NODE_COUNT,
   type TileAddress,
   VALUE_BUFFER_M,
 } from './grid';
@@ -32,7 +31,6 @@ import {
 } from './SurfaceTile';
 import {type Mesh, triangulate} from './triangulate';
 
-const EMPTY_RASTER = createField(TILE_NODE_COUNT);
 /** A triangle that leaves a tile changes a node at most this far from its border. */
 const TRIANGLE_REACH_M = 2 * NODE_SPACING_M;
 
@@ -119,8 +117,10 @@ export class Surface {
         other => this.tiles.get(other)?.raster,
       );
       const before = this.tiles.get(key)?.smoothed;
-      if (!before || !areFieldsEqual(before.field, field)) {
-        this.updateTile(address, {smoothed: createSurfaceTile(address, field)});
+      if (!before || !field || !areFieldsEqual(before.field, field)) {
+        this.updateTile(address, {
+          smoothed: field && createSurfaceTile(address, field),
+        });
       }
       yield 0.8 + (0.2 * ++smoothedCount) / staleTiles.size;
     }

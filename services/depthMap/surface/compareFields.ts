@@ -1,6 +1,7 @@
 import type {Rectangle} from '../../../models/depthMap';
 import {
   createEmptyRectangle,
+  EMPTY_RASTER,
   type Field,
   includePoint,
   NODE_SPACING_M,
@@ -30,7 +31,10 @@ export function findChangedNodes(
   {minX, minY}: Rectangle,
 ): Rectangle {
   const bounds = createEmptyRectangle();
-  for (const name of ARRAY_NAMES) {
+  // Coverage never reaches beyond the values, so they alone show what a first raster adds.
+  for (const name of before === EMPTY_RASTER
+    ? ARRAY_NAMES.slice(0, 1)
+    : ARRAY_NAMES) {
     const beforeBits = toBits(before[name]);
     const afterBits = toBits(after[name]);
     for (let row = 0; row < TILE_NODE_COUNT; row++) {

@@ -39,6 +39,8 @@ export function createField(nodeCount: number): Field {
   };
 }
 
+export const EMPTY_RASTER = createField(TILE_NODE_COUNT);
+
 export function getTileKey({column, row}: TileAddress): string {
   return `${column},${row}`;
 }

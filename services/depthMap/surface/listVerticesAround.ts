@@ -1,5 +1,11 @@
 import type {Rectangle} from '../../../models/depthMap';
-import {expandRectangle, getTileKey, listTilesIn} from './grid';
+import type {Point} from '../../../models/geometry';
+import {
+  expandRectangle,
+  getTileKey,
+  getTileRectangle,
+  listTilesIn,
+} from './grid';
 import type {Vertex} from './mergeCells';
 import {MAX_GAP_M} from './triangulate';
 
@@ -42,7 +48,14 @@ function getThinnedVertices(vertices: Vertex[]): Vertex[][] {
   return lists;
 }
 
-function containsVertex(rectangle: Rectangle, {x, y}: Vertex): boolean {
+function isInside(inner: Rectangle, outer: Rectangle): boolean {
+  return (
+    containsPoint(outer, {x: inner.minX, y: inner.minY}) &&
+    containsPoint(outer, {x: inner.maxX, y: inner.maxY})
+  );
+}
+
+function containsPoint(rectangle: Rectangle, {x, y}: Point): boolean {
   return (
     x >= rectangle.minX &&
     x <= rectangle.maxX &&
@@ -60,12 +73,16 @@ export function listVerticesAround(
   const result: Vertex[] = [];
   for (const address of listTilesIn(areas[areas.length - 1])) {
     const vertices = getTileVertices(getTileKey(address)) ?? [];
+    if (isInside(getTileRectangle(address), areas[0])) {
+      result.push(...vertices);
+      continue;
+    }
     getThinnedVertices(vertices).forEach((list, index) => {
       for (let position = 0; position < list.length; position++) {
         const vertex = list[position];
         if (
-          containsVertex(areas[index], vertex) &&
-          (index === 0 || !containsVertex(areas[index - 1], vertex))
+          containsPoint(areas[index], vertex) &&
+          (index === 0 || !containsPoint(areas[index - 1], vertex))
         ) {
           result.push(vertex);
         }

@@ -33,7 +33,7 @@ export interface CellSource {
 
 /** A square is split when its depths have a larger standard deviation. */
 const SQUARE_LEVELS = [
-  {sizeM: 8, maxDeviationM: 0.15},
+  {sizeM: 8, maxDeviationM: 0.2},
   {sizeM: 4, maxDeviationM: 0.13},
   {sizeM: CELL_SIZE_M, maxDeviationM: Infinity},
 ];
@@ -121,6 +121,18 @@ function markEdges(
   }
 }
 
+/** The last column and row only catch positions that round onto the border. */
+function isOnBorder(index: number, columnCount: number): boolean {
+  const column = index % columnCount;
+  const row = (index - column) / columnCount;
+  return (
+    column === 0 ||
+    row === 0 ||
+    column >= columnCount - 2 ||
+    row >= columnCount - 2
+  );
+}
+
 function sumIntoSquares(
   records: Float32Array,
   offsets: number[],
@@ -154,7 +166,8 @@ function sumIntoSquares(
         offsets: [offset],
         index,
         isAtEdge: false,
-        neighbourCount: 0,
+        // A track may go on in the next tile.
+        neighbourCount: isOnBorder(index, columnCount) ? 1 : 0,
       });
     } else {
       const square = squares[squareNumber - 1];
@@ -232,7 +245,7 @@ export function mergeCells(
     );
     for (const square of squares) {
       // A large square would pull back the end of a track.
-      const isEnd = sizeM > CELL_SIZE_M && square.neighbourCount <= 1;
+      const isEnd = !isDetail && square.neighbourCount <= 1;
       if (
         isEnd ||
         square.isAtEdge ||

@@ -107,11 +107,12 @@ function blurCoverage(input: Int8Array): Int8Array {
 /**
  * Rounds off the facets of the triangulation. Neighbouring tiles compute their
  * shared nodes from the same inputs, so their contours meet exactly.
+ * Null when nothing is painted.
  */
 export function smoothField(
   address: TileAddress,
   getRaster: (key: string) => Field | undefined,
-): Field {
+): Field | null {
   const window = createField(WINDOW_NODE_COUNT);
   for (const rowStep of [-1, 0, 1]) {
     for (const columnStep of [-1, 0, 1]) {
@@ -130,6 +131,9 @@ export function smoothField(
         );
       }
     }
+  }
+  if (window.coverage.every(coverage => coverage <= 0)) {
+    return null;
   }
   return {
     values: blurValues(window.values),
