@@ -95,7 +95,7 @@ const dark: MapColors = {
   ],
   hardnessRamp: ['#43322A', '#785638', '#AD8045', '#D2AF68', '#EBDFAE'],
   mutedRamp: ['#4A5A67', '#1C2A36'],
-  interpolated: '#27333D8C',
+  interpolated: '#8E9BA58C',
   minorContour: '#04101A4D',
   majorContour: '#04101AB3',
   minorBareContour: '#EAF2F81F',

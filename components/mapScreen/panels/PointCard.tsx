@@ -41,10 +41,6 @@ export function PointCard({
 
   const hasDepths = sonarMode && depthMap.map !== null;
   const depth = depthMap.getDepth(position);
-  const todayDepthM =
-    hasDepths && depthMap.map?.levelM === 0
-      ? depthMap.getTodayDepthM(position)
-      : null;
   const hardness = hasDepths ? depthMap.getHardness(position) : null;
   const reading =
     depth === null
@@ -55,7 +51,14 @@ export function PointCard({
             : 'map.card.estimatedReading',
           {depth: formatter.formatDepth(depth.depthM)},
         );
-  const coordinates = formatter.formatCoordinates(position);
+  const levelM = depthMap.map?.levelM ?? 0;
+  const notes =
+    hasDepths && depth
+      ? [
+          t(depth.isMeasured ? 'map.card.measured' : 'map.card.estimated'),
+          ...(levelM === 0 ? [] : [t('map.card.today')]),
+        ]
+      : [];
   const stats = [...homeStats];
   if (hardness !== null) {
     stats.unshift({
@@ -63,21 +66,11 @@ export function PointCard({
       value: t(`map.card.hardness.${getHardnessName(hardness)}`),
     });
   }
-  if (todayDepthM !== null) {
-    stats.unshift({
-      label: t('map.card.today'),
-      value: formatter.formatDepth(todayDepthM),
-    });
-  }
 
   return (
     <PanelCard
       title={hasDepths ? reading : t('map.markers.point')}
-      subtitle={
-        hasDepths && depth
-          ? `${t(depth.isMeasured ? 'map.card.measured' : 'map.card.estimated')} · ${coordinates}`
-          : coordinates
-      }
+      subtitle={[...notes, formatter.formatCoordinates(position)].join(' · ')}
       onClose={onClose}>
       {stats.length > 0 && <StatRow stats={stats} />}
       <ButtonRow>

@@ -31,15 +31,10 @@ export function SpotCard({
   const depthM = spot.depthM ?? depthMap.getDepth(spot, 0)?.depthM ?? null;
   const todayDepthM = depthMap.getTodayDepthM(spot);
   const stats = [
-    {label: t('map.card.depth'), value: formatter.formatDepth(depthM)},
-    ...(todayDepthM === null
-      ? []
-      : [
-          {
-            label: t('map.card.today'),
-            value: formatter.formatDepth(todayDepthM),
-          },
-        ]),
+    {
+      label: t(todayDepthM === null ? 'map.card.depth' : 'map.card.today'),
+      value: formatter.formatDepth(todayDepthM ?? depthM),
+    },
     ...useHomeStats(spot),
   ];
   return (

@@ -96,10 +96,6 @@ export const scenes: Record<string, Scene> = {
     await tapMap(preview, preview.getByRole('button', spotName));
     await preview.waitForText(t('map.card.today'));
     await capture('map-level-spot');
-    await preview.press(t('common.close'));
-    await preview.press(t('map.controls.fit'));
-    await tapNearHome(context, [-70, -158]);
-    await capture('map-estimated-point');
   },
 
   async route(context) {

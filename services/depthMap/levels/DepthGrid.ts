@@ -16,9 +16,11 @@ const KEYS_PER_ROW = 2 ** 14;
 const CELL_STRIDE = 2;
 /** Limits the weight of a very near block. */
 const WEIGHT_DAMPING_M2 = 4;
-// Together these accept a point between tracks, or up to 2 m beside one.
-const SPREAD_DAMPING_M2 = 2;
+// Together these accept a point between tracks, or up to 1.4 m beside one.
+const SPREAD_DAMPING_M2 = 1;
 const MAX_LEVERAGE = 2;
+/** On a steeper bank, a metre of GPS error outweighs a change of level. */
+const MAX_SLOPE = 0.2;
 
 /** The mean of the cells in a square. */
 export interface Block extends Point {
@@ -82,8 +84,16 @@ export class DepthGrid {
   }
 }
 
-/** The depth at `point` on a plane through the blocks near it; null where that would be an extrapolation. */
-export function predictDepthM(point: Point, blocks: Block[]): number | null {
+/** A plane through the blocks around a point, weighted by their closeness. */
+interface Plane {
+  /** At the point. */
+  depthM: number;
+  slope: number;
+  /** The point's distance from the blocks' centroid, against their spread in that direction; large for an extrapolation. */
+  leverage: number;
+}
+
+function fitPlane(point: Point, blocks: Block[], isLocal: boolean): Plane {
   let weightSum = 0;
   let sumX = 0;
   let sumY = 0;
@@ -97,7 +107,8 @@ export function predictDepthM(point: Point, blocks: Block[]): number | null {
     const {x: blockX, y: blockY, depthM} = blocks[index];
     const x = blockX - point.x;
     const y = blockY - point.y;
-    const weight = 1 / (x * x + y * y + WEIGHT_DAMPING_M2);
+    const closeness = 1 / (x * x + y * y + WEIGHT_DAMPING_M2);
+    const weight = isLocal ? closeness * closeness * closeness : closeness;
     const weightedX = weight * x;
     const weightedY = weight * y;
     weightSum += weight;
@@ -117,12 +128,29 @@ export function predictDepthM(point: Point, blocks: Block[]): number | null {
   const varianceY = sumYY / weightSum - meanY * meanY + SPREAD_DAMPING_M2;
   const covariance = sumXY / weightSum - meanX * meanY;
   const determinant = varianceX * varianceY - covariance * covariance;
-  // The inverse covariance matrix times the centroid.
-  const solvedX = (varianceY * meanX - covariance * meanY) / determinant;
-  const solvedY = (varianceX * meanY - covariance * meanX) / determinant;
-  return solvedX * meanX + solvedY * meanY <= MAX_LEVERAGE
-    ? meanDepthM -
-        solvedX * (sumXDepth / weightSum - meanX * meanDepthM) -
-        solvedY * (sumYDepth / weightSum - meanY * meanDepthM)
-    : null;
+  const depthByX = sumXDepth / weightSum - meanX * meanDepthM;
+  const depthByY = sumYDepth / weightSum - meanY * meanDepthM;
+  const slopeX = (varianceY * depthByX - covariance * depthByY) / determinant;
+  const slopeY = (varianceX * depthByY - covariance * depthByX) / determinant;
+  return {
+    depthM: meanDepthM - slopeX * meanX - slopeY * meanY,
+    slope: Math.hypot(slopeX, slopeY),
+    leverage:
+      (varianceY * meanX * meanX -
+        2 * covariance * meanX * meanY +
+        varianceX * meanY * meanY) /
+      determinant,
+  };
+}
+
+/** Null on a bank and for an extrapolation. The nearest blocks are preferred, because a wide plane misses the bottom's curve. */
+export function predictDepthM(point: Point, blocks: Block[]): number | null {
+  const wide = fitPlane(point, blocks, false);
+  if (wide.slope > MAX_SLOPE) {
+    return null;
+  }
+  const plane = [fitPlane(point, blocks, true), wide].find(
+    ({leverage}) => leverage <= MAX_LEVERAGE,
+  );
+  return plane?.depthM ?? null;
 }

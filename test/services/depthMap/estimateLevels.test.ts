@@ -1,6 +1,6 @@
 import {buildDepthMap} from '../../../dev/depthMap/buildDepthMap';
 import {toSoundings} from '../../../dev/depthMap/soundingRows';
-import {createTrack, getSlopeDepthM} from './surveys';
+import {createSurvey, createTrack, getSlopeDepthM} from './surveys';
 
 /** Three passes 20 m apart from `x` eastwards, at a water level of `levelM`. */
 function createScan(x, levelM, fields = {}) {
@@ -44,6 +44,23 @@ test('levels a visit through a later one that overlaps both', () => {
   expect(
     listLevels([createScan(0, 0), createScan(60, 0.4), createScan(30, -0.3)]),
   ).toEqual([REFERENCE, [0.4, 'estimated'], [-0.3, 'estimated']]);
+});
+
+test('applies nothing to a visit that only runs along a steep bank', () => {
+  const getBankDepthM = ({y}) => 5 - 4.5 * Math.exp(-y / 12);
+  const lap = createTrack(
+    [
+      [0, 0.5],
+      [300, 0.5],
+    ],
+    point => getBankDepthM(point) + 0.4,
+  );
+  const {levels} = buildDepthMap(
+    [createSurvey(300, 20, getBankDepthM), lap].map(rows => ({
+      soundings: toSoundings(rows),
+    })),
+  );
+  expect(levels[1].source).toBe('unknown');
 });
 
 test('gives all scans of a visit the level of their overlap', () => {
