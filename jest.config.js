@@ -38,6 +38,17 @@ const ESBUILD_PACKAGES = [
   'uuid',
 ];
 
+// These use neither JSX nor `jest.mock`, which Babel hoists.
+const ESBUILD_DIRECTORIES = [
+  'dev',
+  'models',
+  'protocols',
+  'services',
+  'translation',
+];
+
+const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuildTransformer.js';
+
 const toPathPatterns = directories =>
   directories.map(directory => `<rootDir>/test/${directory}/`);
 
@@ -45,7 +56,9 @@ const common = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
-      '<rootDir>/test/support/esbuildTransformer.js',
+      ESBUILD_TRANSFORMER,
+    [`^${__dirname}/(test/)?(${ESBUILD_DIRECTORIES.join('|')})/.*\\.ts$`]:
+      ESBUILD_TRANSFORMER,
     // Without the engine, the preset compiles classes and async functions down to ES5, unlike on the phone.
     '\\.[jt]sx?$': [
       'babel-jest',
