@@ -67,6 +67,9 @@ const common = {
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
+    // Large, and already CommonJS.
+    '/react-native/Libraries/Renderer/implementations/',
+    '/expo/virtual/streams',
   ],
   // Reading a global inside Jest's sandbox is many times slower than reading a variable.
   sandboxInjectedGlobals: [

@@ -5,11 +5,18 @@ import {App} from '../../App';
 import {ServiceHost} from '../../services/ServiceHost';
 import {addCleanup} from './cleanup';
 import {createTestEnvironment} from './createTestEnvironment';
-import {advanceTime, installFakeTimers, waitUntilSettled} from './fakeTimers';
+import {
+  advanceTime,
+  installFakeTimers,
+  waitUntil,
+  waitUntilSettled,
+} from './fakeTimers';
 import {waitForValue} from './realTimeWaits';
 
 const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
+
+const QUERY_INTERVAL_MS = 500;
 
 /** Calls services from a test, advancing the fake timers until `task` settles. */
 export async function runInApp(task) {
@@ -33,6 +40,14 @@ export async function press(name, role = 'button') {
   const element = (await screen.findAllByRole(role, {name})).at(-1);
   // fireEvent returns the handler's promise, which may be waiting for the next press.
   await runInApp(() => void fireEvent.press(element));
+}
+
+export function waitForText(text, timeoutMs = 10_000) {
+  return waitUntil(
+    () => screen.queryByText(text),
+    timeoutMs,
+    QUERY_INTERVAL_MS,
+  );
 }
 
 export function openTab(name) {

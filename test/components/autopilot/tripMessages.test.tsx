@@ -5,20 +5,10 @@ import {planSurvey} from '../../../models/survey';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {openTab, press, runInApp} from '../../support/renderApp';
+import {openTab, press, runInApp, waitForText} from '../../support/renderApp';
 import {loseLink, openLive} from '../live/liveHelpers';
 import {openMap} from '../map/mapDriver';
 import {openLiveWithoutEcho, sendBoat} from './openTrip';
-
-const QUERY_INTERVAL_MS = 500;
-
-function waitForText(text, timeoutMs = 60_000) {
-  return waitUntil(
-    () => screen.queryByText(text),
-    timeoutMs,
-    QUERY_INTERVAL_MS,
-  );
-}
 
 describe('a trip', () => {
   let app;
@@ -81,14 +71,14 @@ describe('a trip', () => {
     const homePosition = getLakePosition(20, 5);
     await runInApp(() => app.services.home.move(homePosition));
     await sendBoat(app, 8, {returnAfter: true});
-    await waitForText('The boat is back.');
+    await waitForText('The boat is back.', 60_000);
     expect(getDistanceM(boat.physics.position, homePosition)).toBeLessThan(3);
   });
 
   it('gives the distance when Home moved on the way', async () => {
     await sendBoat(app, 8, {returnAfter: true});
     await runInApp(() => app.services.home.move(getLakePosition(92, 0)));
-    await waitForText(/92 m from Home/);
+    await waitForText(/92 m from Home/, 60_000);
     expect(screen.queryByText('The boat is back.')).toBeNull();
   });
 
@@ -147,7 +137,7 @@ describe('a survey', () => {
     await loseLink(app);
     await advanceTime(6000);
     app.simulation.setFailure('signalLoss', false);
-    await waitForText('1 of 3 passes was not fully recorded.');
+    await waitForText('1 of 3 passes was not fully recorded.', 60_000);
   }
 
   it('is finished after Sonar Mode was briefly off', async () => {
@@ -165,7 +155,7 @@ describe('a survey', () => {
     await loseLinkDuringFirstPass();
     await press('Run again');
     await press('Start survey');
-    await waitForText('Survey finished.');
+    await waitForText('Survey finished.', 60_000);
     expect(screen.queryByText(/not fully recorded/)).toBeNull();
   });
 });

@@ -3,9 +3,14 @@ import {screen} from '@testing-library/react-native';
 import {LANDMARKS} from '../../../../dev/simulators/lake/lake';
 import {advanceTime} from '../../../support/fakeTimers';
 import {RELOCATION_MS} from '../../../support/fixDurations';
-import {fillField, press, renderApp, runInApp} from '../../../support/renderApp';
 import {
-  waitUntilText,
+  fillField,
+  press,
+  renderApp,
+  runInApp,
+  waitForText,
+} from '../../../support/renderApp';
+import {
   connectRover,
   FACTORY,
   MONITOR_OFF,
@@ -66,7 +71,7 @@ describe('the report', () => {
     });
 
     expect(screen.getByText('Checking the boat…')).toBeOnTheScreen();
-    await waitUntilText('The settings could not be read', 16_000);
+    await waitForText('The settings could not be read', 16_000);
   });
 
   it('appears when the parameters arrive late', async () => {
@@ -76,7 +81,7 @@ describe('the report', () => {
 
     dropMessages(boat, null);
 
-    await waitUntilText(RUNAWAY, 20_000);
+    await waitForText(RUNAWAY, 20_000);
   });
 
   it('is withdrawn without a link', async () => {
@@ -84,7 +89,7 @@ describe('the report', () => {
 
     simulation.setFailure('signalLoss', true);
 
-    await waitUntilText('Not checked');
+    await waitForText('Not checked');
     expect(screen.queryByText(RUNAWAY)).toBeNull();
   });
 
@@ -94,7 +99,7 @@ describe('the report', () => {
 
     await press('Connect');
 
-    await waitUntilText(RUNAWAY);
+    await waitForText(RUNAWAY);
   });
 
   it('marks a problem that needs work on the boat', async () => {
@@ -103,7 +108,7 @@ describe('the report', () => {
       {prepareBoat: ({rover}) => (rover.rangefinder.isSilent = true)},
     );
 
-    await waitUntilText('The echo sounder is silent', 20_000);
+    await waitForText('The echo sounder is silent', 20_000);
     expect(screen.getByText('Check on the boat')).toBeOnTheScreen();
   });
 
@@ -113,7 +118,7 @@ describe('the report', () => {
     await press('Connect a device');
     await press('ArduPilot boat');
     await press('Connect');
-    await waitUntilText('Not ready to drive');
+    await waitForText('Not ready to drive');
 
     await press('Check the boat');
 
@@ -127,7 +132,7 @@ describe('a correction', () => {
 
     await pressCorrect();
 
-    await waitUntilText('Corrected');
+    await waitForText('Corrected');
     expect(rover.parameters.getActive('FS_GCS_ENABLE')).toBe(1);
     expect(screen.queryByText(RUNAWAY)).toBeNull();
   });
@@ -140,7 +145,7 @@ describe('a correction', () => {
     expect(screen.getByText('Waiting for it to reconnect')).toBeOnTheScreen();
     expect(screen.queryByText('Corrected')).toBeNull();
 
-    await waitUntilText('Corrected', 30_000);
+    await waitForText('Corrected', 30_000);
     expect(rover.rebootCount).toBe(1);
     expect(rover.parameters.getActive('BATT_MONITOR')).not.toBe(0);
   });
@@ -153,7 +158,7 @@ describe('a correction', () => {
     simulation.setFailure('signalLoss', true);
     await advanceTime(60_000);
 
-    await waitUntilText('The correction is not confirmed');
+    await waitForText('The correction is not confirmed');
   });
 
   it('does not reboot a boat that is out on the lake', async () => {
@@ -163,7 +168,7 @@ describe('a correction', () => {
 
     await pressCorrect();
 
-    await waitUntilText('The boat has not restarted');
+    await waitForText('The boat has not restarted');
     expect(rover.rebootCount).toBe(0);
   });
 
@@ -173,7 +178,7 @@ describe('a correction', () => {
 
     await pressCorrect();
 
-    await waitUntilText('The boat did not accept everything', 30_000);
+    await waitForText('The boat did not accept everything', 30_000);
     expect(screen.getByText(RUNAWAY)).toBeOnTheScreen();
   });
 
@@ -187,13 +192,13 @@ describe('a correction', () => {
       return false;
     };
     await pressCorrect();
-    await waitUntilText('The correction was interrupted');
+    await waitForText('The correction was interrupted');
 
     simulation.setFailure('signalLoss', false);
-    await waitUntilText(/^Correct \d+ problems?$/, 20_000);
+    await waitForText(/^Correct \d+ problems?$/, 20_000);
     await pressCorrect();
 
-    await waitUntilText('Corrected');
+    await waitForText('Corrected');
     expect(rover.parameters.getActive('FS_ACTION')).toBe(4);
   });
 });
@@ -228,7 +233,7 @@ describe('the battery', () => {
 
     rover.batteryV = [13.6, 0];
 
-    await waitUntilText('The battery type does not fit');
+    await waitForText('The battery type does not fit');
     expect(services.missions.getBlocker('route')).toBe('voltageOnly');
   });
 
@@ -251,7 +256,7 @@ describe('the battery', () => {
 
     await pressCorrect();
 
-    await waitUntilText('Corrected');
+    await waitForText('Corrected');
     expect(rover.parameters.getActive('BATT_CAPACITY')).toBe(20_000);
   });
 

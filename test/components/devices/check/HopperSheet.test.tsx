@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime} from '../../../support/fakeTimers';
-import {press, runInApp} from '../../../support/renderApp';
-import {waitUntilText, openBoatCheck} from './boatCheckHelpers';
+import {press, runInApp, waitForText} from '../../../support/renderApp';
+import {openBoatCheck} from './boatCheckHelpers';
 
 /** As the first release stored them. */
 const CHANNELS_WITHOUT_TRAVELS = {hopperServos: [9, 10], lightRelay: null};
@@ -84,7 +84,7 @@ it('says why the boat refuses a test', async () => {
 
   await press('Test');
 
-  await waitUntilText(/^This hopper cannot open/);
+  await waitForText(/^This hopper cannot open/);
   expect(getPulseUs()).toBe(0);
 });
 
@@ -94,7 +94,7 @@ it('keeps its input when the link drops', async () => {
 
   simulation.setFailure('signalLoss', true);
 
-  await waitUntilText('Connect the boat to test the hopper.');
+  await waitForText('Connect the boat to test the hopper.');
   expect(screen.getByText('130°')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Test'})).toBeDisabled();
 });

@@ -1,10 +1,6 @@
-import {screen} from '@testing-library/react-native';
-
 import {connectDevice} from '../../../support/connectDevice';
 import {advanceTime} from '../../../support/fakeTimers';
 import {press, renderApp, runInApp} from '../../../support/renderApp';
-
-const POLL_INTERVAL_MS = 500;
 
 export const FACTORY = {settings: 'factory'};
 export const VOLTAGE_ONLY = {parameters: {BATT_MONITOR: 3, BATT2_MONITOR: 0}};
@@ -36,17 +32,6 @@ export async function openBoatCheck(setup = {}, options = {}) {
   await app.openDetail();
   await press('Boat check');
   return app;
-}
-
-export async function waitUntilText(text, timeoutMs = 10_000) {
-  for (
-    let elapsedMs = 0;
-    elapsedMs < timeoutMs && !screen.queryByText(text);
-    elapsedMs += POLL_INTERVAL_MS
-  ) {
-    await advanceTime(POLL_INTERVAL_MS);
-  }
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
 export function pressCorrect() {

@@ -4,9 +4,13 @@ import {LAKE_PROJECTION} from '../../../../dev/simulators/lake/lake';
 import {advanceTime} from '../../../support/fakeTimers';
 import {RELOCATION_MS} from '../../../support/fixDurations';
 import {mockBackButton} from '../../../support/mockBackButton';
-import {openTab, press, runInApp} from '../../../support/renderApp';
 import {
-  waitUntilText,
+  openTab,
+  press,
+  runInApp,
+  waitForText,
+} from '../../../support/renderApp';
+import {
   connectRover,
   FACTORY,
   pressCorrect,
@@ -66,7 +70,7 @@ it('enables the joystick after a correction', async () => {
 
   await press(LOCK_LABEL);
   await pressCorrect();
-  await waitUntilText('Corrected');
+  await waitForText('Corrected');
   await press('Close');
 
   expect(screen.getByLabelText('Joystick')).toBeEnabled();
