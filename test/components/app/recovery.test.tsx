@@ -24,7 +24,7 @@ beforeEach(async () => {
   // React logs each error that a boundary catches.
   console.error.mockImplementation(() => undefined);
   failingFormat = jest
-    .spyOn(Formatter.prototype, 'month')
+    .spyOn(Formatter.prototype, 'formatMonth')
     .mockImplementation(() => {
       throw new Error('expected render failure');
     });
