@@ -20,7 +20,7 @@ const BABEL_PACKAGES = [
   '@expo.*',
 ];
 
-// These packages ship ES modules or JSX.
+// These packages ship ES modules or JSX, but no Flow.
 const ESBUILD_PACKAGES = [
   'react-native-(?!ble-plx|blob-util|tcp-socket|udp)[^/]*',
   '@react-native-[^/]*',
@@ -38,7 +38,7 @@ const ESBUILD_PACKAGES = [
   'uuid',
 ];
 
-// These use neither JSX nor `jest.mock`, which Babel hoists.
+// These and their tests need no Babel plugin: neither worklets on a UI thread nor a hoisted `jest.mock`.
 const ESBUILD_DIRECTORIES = [
   'dev',
   'models',
@@ -47,6 +47,7 @@ const ESBUILD_DIRECTORIES = [
   'translation',
 ];
 
+const ROOT_PATTERN = __dirname.replace(/[^\w/]/g, '\\$&');
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuildTransformer.js';
 
 const toPathPatterns = directories =>
@@ -57,7 +58,7 @@ const common = {
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
       ESBUILD_TRANSFORMER,
-    [`^${__dirname}/(test/)?(${ESBUILD_DIRECTORIES.join('|')})/.*\\.ts$`]:
+    [`^${ROOT_PATTERN}/(test/)?(${ESBUILD_DIRECTORIES.join('|')})/.*\\.ts$`]:
       ESBUILD_TRANSFORMER,
     // Without the engine, the preset compiles classes and async functions down to ES5, unlike on the phone.
     '\\.[jt]sx?$': [
