@@ -17,7 +17,6 @@ import {
   toCodecFields,
 } from '../protocols/mavlink/referenceCodec';
 import {connectLink, getOutcome} from '../protocols/setUpHardware';
-import {advanceTime} from '../support/fakeTimers';
 import {getRecordingPath} from './getRecordingPath';
 
 const readLog = name =>
@@ -178,7 +177,8 @@ describe('ardusub_real', () => {
         endpoint: DRONEBRIDGE_UDP_ENDPOINT,
       }),
     );
-    await advanceTime(0);
+    // `connectLink` is inside `advanceTime`, whose calls must not overlap.
+    await jest.advanceTimersByTimeAsync(0);
     for (const {frame} of readTlog(bytes)) {
       received.emit(frame);
     }
