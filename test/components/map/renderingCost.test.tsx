@@ -7,7 +7,7 @@ import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {connectDevice} from '../../support/connectDevice';
-import {createSpot} from '../../support/createRecord';
+import {createSpot, getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
 import {openTab, renderApp, runInApp} from '../../support/renderApp';
@@ -182,13 +182,14 @@ test('new positions of the boat and the phone do not lay out the labels again', 
   await advanceTime(3000);
   const layout = getLabelLayout();
   const {fix} = app.services.location.store.getState();
-  const position = LAKE_PROJECTION.unproject({x: 10, y: 10});
+  // A step that the position filter accepts; after a jump the boat would get a caption.
+  const position = getLakePosition(5, 8);
 
   app.simulation.devices.fullBoat.setPosition(position);
   await runInApp(() =>
     app.services.location.store.setState({fix: {...fix, ...position}}),
   );
-  await advanceTime(RELOCATION_MS);
+  await advanceTime(3000);
 
   expect(screen.getByLabelText('Your position')).toBeTruthy();
   expect(getLabelLayout()).toBe(layout);
