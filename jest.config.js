@@ -1,5 +1,3 @@
-const {transform: expoTransform} = require('jest-expo/jest-preset');
-
 // These have their own commands.
 const SEPARATE_DIRECTORIES = ['ardupilot', 'e2e', 'recordings'];
 
@@ -22,7 +20,7 @@ const BABEL_PACKAGES = [
   '@expo.*',
 ];
 
-// These packages ship ES modules or JSX.
+// These packages ship ES modules or JSX, but no Flow.
 const ESBUILD_PACKAGES = [
   'react-native-(?!ble-plx|blob-util|tcp-socket|udp)[^/]*',
   '@react-native-[^/]*',
@@ -41,6 +39,18 @@ const ESBUILD_PACKAGES = [
   'uuid',
 ];
 
+// These and their tests need no Babel plugin: neither worklets on a UI thread nor a hoisted `jest.mock`.
+const ESBUILD_DIRECTORIES = [
+  'dev',
+  'models',
+  'protocols',
+  'services',
+  'translation',
+];
+
+const ROOT_PATTERN = __dirname.replace(/[^\w/]/g, '\\$&');
+const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuildTransformer.js';
+
 const toPathPatterns = directories =>
   directories.map(directory => `<rootDir>/test/${directory}/`);
 
@@ -48,11 +58,20 @@ const common = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
-      '<rootDir>/test/support/esbuildTransformer.js',
-    ...expoTransform,
+      ESBUILD_TRANSFORMER,
+    [`^${ROOT_PATTERN}/(test/)?(${ESBUILD_DIRECTORIES.join('|')})/.*\\.ts$`]:
+      ESBUILD_TRANSFORMER,
+    // Without the engine, the preset compiles classes and async functions down to ES5, unlike on the phone.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {caller: {name: 'metro', platform: 'ios', engine: 'hermes'}},
+    ],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
+    // Large, and already CommonJS.
+    '/react-native/Libraries/Renderer/implementations/',
+    '/expo/virtual/streams',
   ],
   // Reading a global inside Jest's sandbox is many times slower than reading a variable.
   sandboxInjectedGlobals: [

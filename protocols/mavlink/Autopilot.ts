@@ -14,6 +14,7 @@ import {MissionSpeed} from './MissionSpeed';
 import {MissionTransfer} from './MissionTransfer';
 import {MOTION_POLICY, type ModeControl} from './ModeControl';
 import {OUTPUT_REFUSAL_PREFIX} from './RefusalReasons';
+import {logFailure} from './runInBackground';
 import {requestMessage} from './streams';
 import type {VehicleChannel} from './VehicleChannel';
 
@@ -123,7 +124,7 @@ export class Autopilot {
     this.refusedWaypointIndex = null;
     await this.leaveAutonomousMode();
     // A half-replaced mission must not look paused after a reconnection.
-    await this.channel.offerCommand(
+    await this.channel.sendOptionalCommand(
       MAV_CMD.DO_SET_MISSION_CURRENT,
       [0],
       MOTION_POLICY,
@@ -213,7 +214,9 @@ export class Autopilot {
     const wasIdle = this.state === 'idle';
     await this.modes.hold();
     // The boat has stopped, so a failure of the rest is not a failed abort.
-    await requestMessage(this.channel, 'MISSION_CURRENT').catch(() => {});
+    await requestMessage(this.channel, 'MISSION_CURRENT').catch(error =>
+      logFailure('Reading the mission state after HOLD', error),
+    );
     // The mission may have ended before HOLD arrived, and a rewind would hide that.
     if (this.state === 'arrived') {
       return;
@@ -222,8 +225,8 @@ export class Autopilot {
       this.stopCause = 'abort';
     }
     await this.channel
-      .offerCommand(MAV_CMD.DO_SET_MISSION_CURRENT, [0])
-      .catch(() => {});
+      .sendOptionalCommand(MAV_CMD.DO_SET_MISSION_CURRENT, [0])
+      .catch(error => logFailure('Rewinding the mission', error));
   }
 
   /** Follows what a failsafe or a transmitter does to the mission too. */

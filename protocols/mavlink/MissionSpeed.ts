@@ -1,6 +1,7 @@
 import {MAV_CMD} from './constants';
 import type {MissionItem} from './missionItems';
 import {MOTION_POLICY} from './ModeControl';
+import {logFailure} from './runInBackground';
 import type {VehicleChannel} from './VehicleChannel';
 
 /**
@@ -30,8 +31,8 @@ export class MissionSpeed {
     this.isPending = true;
     // After a failure the boat keeps its own cruise speed until the next item.
     await this.channel
-      .offerCommand(item.command, item.params, MOTION_POLICY)
-      .catch(() => {});
+      .sendOptionalCommand(item.command, item.params, MOTION_POLICY)
+      .catch(error => logFailure('Setting the mission speed', error));
     this.isPending = false;
   }
 }

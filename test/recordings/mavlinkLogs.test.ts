@@ -17,7 +17,6 @@ import {
   toCodecFields,
 } from '../protocols/mavlink/referenceCodec';
 import {connectLink, getOutcome} from '../protocols/setUpHardware';
-import {advanceTime} from '../support/fakeTimers';
 import {getRecordingPath} from './getRecordingPath';
 
 const readLog = name =>
@@ -98,7 +97,7 @@ describe('rover_sitl', () => {
 
   const states = replayStates();
 
-  test('its summary', () => {
+  test('has the expected summary', () => {
     expect(summarizeMavlinkLog(bytes)).toMatchObject({
       messageCount: 6728,
       invalidMessageCount: 0,
@@ -126,9 +125,14 @@ describe('rover_sitl', () => {
     ).toEqual(['idle', 'running', 'arrived']);
   });
 
-  test('the servo opens and the relay closes', () => {
-    expect(states[0]).toMatchObject({hopperOpen: [false], lightsOn: false});
-    expect(states.at(-1)).toMatchObject({hopperOpen: [true], lightsOn: true});
+  test('the servo opens', () => {
+    expect(states[0].hopperOpen).toEqual([false]);
+    expect(states.at(-1).hopperOpen).toEqual([true]);
+  });
+
+  test('the relay closes', () => {
+    expect(states[0].lightsOn).toBe(false);
+    expect(states.at(-1).lightsOn).toBe(true);
   });
 
   test("the first fix is the boat's home", () => {
@@ -173,7 +177,8 @@ describe('ardusub_real', () => {
         endpoint: DRONEBRIDGE_UDP_ENDPOINT,
       }),
     );
-    await advanceTime(0);
+    // `connectLink` is inside `advanceTime`, whose calls must not overlap.
+    await jest.advanceTimersByTimeAsync(0);
     for (const {frame} of readTlog(bytes)) {
       received.emit(frame);
     }

@@ -4,21 +4,11 @@ import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
-import {openTab, press, runInApp} from '../../support/renderApp';
+import {openTab, press, runInApp, waitForText} from '../../support/renderApp';
 import {runSurvey} from '../../support/startMission';
 import {loseLink, openLive} from '../live/liveHelpers';
 import {layOutMaps, openMap} from '../map/mapDriver';
 import {openLiveWithoutEcho, sendBoatNorth} from './openTrip';
-
-const QUERY_INTERVAL_MS = 500;
-
-function waitForText(text, timeoutMs = 60_000) {
-  return waitUntil(
-    () => screen.queryByText(text),
-    timeoutMs,
-    QUERY_INTERVAL_MS,
-  );
-}
 
 describe('a trip', () => {
   let app;
@@ -81,14 +71,14 @@ describe('a trip', () => {
     const homePosition = getLakePosition(20, 5);
     await runInApp(() => app.services.home.move(homePosition));
     await sendBoatNorth(app, 8, {shouldReturn: true});
-    await waitForText('The boat is back.');
+    await waitForText('The boat is back.', 60_000);
     expect(getDistanceM(boat.physics.position, homePosition)).toBeLessThan(3);
   });
 
   it('gives the distance when Home moved on the way', async () => {
     await sendBoatNorth(app, 8, {shouldReturn: true});
     await runInApp(() => app.services.home.move(getLakePosition(92, 0)));
-    await waitForText(/92 m from Home/);
+    await waitForText(/92 m from Home/, 60_000);
     expect(screen.queryByText('The boat is back.')).toBeNull();
   });
 
@@ -116,7 +106,7 @@ describe('a trip', () => {
     expect(screen.getByLabelText('Last boat position')).toBeOnTheScreen();
   });
 
-  it('says that the boat carries on without a link', async () => {
+  it('says that the boat continues without a link', async () => {
     await sendBoatNorth(app, 220);
     await advanceTime(2000);
     await loseLink(app);
@@ -146,7 +136,7 @@ describe('a survey', () => {
     await loseLink(app);
     await advanceTime(6000);
     app.simulation.setFailure('signalLoss', false);
-    await waitForText('1 of 3 passes was not fully recorded.');
+    await waitForText('1 of 3 passes was not fully recorded.', 60_000);
   }
 
   it('is finished after Sonar Mode was briefly off', async () => {
@@ -165,7 +155,7 @@ describe('a survey', () => {
     await press('Run again');
     await layOutMaps();
     await press('Start survey');
-    await waitForText('Survey finished.');
+    await waitForText('Survey finished.', 60_000);
     expect(screen.queryByText(/not fully recorded/)).toBeNull();
   });
 });

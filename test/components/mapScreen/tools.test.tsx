@@ -193,7 +193,7 @@ describe('the Survey tool', () => {
     expect(screen.queryByRole('button', {name: 'Preview trip'})).toBeNull();
   });
 
-  test('asks for the name of a new water, then starts', async () => {
+  test('starts after a new water is named', async () => {
     const {services} = await openTool('Survey');
     await tapPoints(...SQUARE);
 

@@ -56,7 +56,7 @@ describe('without a receiver', () => {
     expect(boat.rover.physics.throttle).toBe(0);
   });
 
-  test('attempts to connect that hear nothing do not delay the failsafe', async () => {
+  test('connection attempts that receive nothing do not delay the failsafe', async () => {
     const {rover, device} = await cutLinkWhileDriving(1000);
     device.shouldDropMessage = ({sender}) => !sender;
     await getOutcome(fixture.connectBoat());
@@ -70,14 +70,14 @@ describe('without a receiver', () => {
     );
   });
 
-  test('a boat that could run on ignores the joystick', async () => {
+  test('a boat with a runaway risk ignores the joystick', async () => {
     fixture.configure({parameters: {FS_GCS_ENABLE: 0}});
     const boat = await fixture.connectArmedBoat();
     expect(await getOutcome(boat.send(FORWARD))).toBe('unsafeSettings');
     expect(boat.rover.physics.throttle).toBe(0);
   });
 
-  test('a boat that could run on is not sent to release bait', async () => {
+  test('a boat with a runaway risk is not sent to release bait', async () => {
     fixture.configure({parameters: {FS_GCS_ENABLE: 0}});
     expect(await getOutcome(fixture.startMission([createWaypoint(9, 0)]))).toBe(
       'unsafeSettings',
@@ -112,7 +112,7 @@ describe('with a receiver', () => {
 });
 
 describe('an idle boat', () => {
-  test('at Home does not set off when the phone locks', async () => {
+  test('at Home does not start moving when the phone locks', async () => {
     const boat = await fixture.connectArmedBoat();
     await boat.send(SET_HOME);
     await boat.holdJoystick(4000);
@@ -122,7 +122,7 @@ describe('an idle boat', () => {
     expect(boat.rover.isManeuvering).toBe(false);
   });
 
-  test('that a mission brought Home does not set off when the phone locks', async () => {
+  test('that a mission brought Home does not start moving when the phone locks', async () => {
     const boat = await fixture.startMission([createWaypoint(8)]);
     await boat.send(SET_HOME);
     await waitUntil(() => boat.status.autopilotState === 'arrived');
@@ -153,8 +153,13 @@ describe('home', () => {
     return boat;
   }
 
-  test('disarming on the lake does not move it', async () => {
-    fixture.configure({parameters: {FS_ACTION: 1}});
+  function getActions({rover}) {
+    return ['FS_ACTION', 'BATT_FS_LOW_ACT', 'BATT2_FS_LOW_ACT'].map(name =>
+      rover.parameters.get(name),
+    );
+  }
+
+  test('a boat that was armed on the lake comes Home after a lost link', async () => {
     const boat = await rearmOnTheLake();
     await boat.cutLink(40_000);
     expect(
@@ -162,7 +167,42 @@ describe('home', () => {
     ).toBeLessThan(2);
   });
 
+  test('its battery failsafes return Home too', async () => {
+    expect(getActions(await rearmOnTheLake())).toEqual([1, 1, 1]);
+  });
+
+  test('a new link reports its return without a finding', async () => {
+    await (await rearmOnTheLake()).cutLink(500);
+    expect((await fixture.connectBoat()).status).toMatchObject({
+      failsafe: 'return',
+      findings: [],
+    });
+  });
+
+  test('arming at Home on a new link restores the return along the track', async () => {
+    await (await rearmOnTheLake()).cutLink(40_000);
+    const boat = await fixture.connectBoat();
+    await boat.send(SET_HOME);
+    await boat.send({type: 'setArmed', armed: false});
+    await advanceTime(1000);
+    await boat.send({type: 'setArmed', armed: true});
+    await advanceTime(1000);
+    expect(getActions(boat)).toEqual([4, 4, 4]);
+  });
+
   test('a track that begins on the lake is not reported as a return', async () => {
+    fixture.simulation.devices.ardupilotBoat.shouldDropMessage = ({name}) =>
+      name === 'PARAM_SET';
     expect((await rearmOnTheLake()).status.failsafe).toBe('positionHold');
+  });
+
+  test('a new link reports a finished return away from Home as a position hold', async () => {
+    const firstBoat = await fixture.startMission();
+    await advanceTime(10_000);
+    await firstBoat.cutLink(40_000);
+    const boat = await fixture.connectBoat();
+    await boat.send({type: 'setHome', position: createWaypoint(60)});
+    await advanceTime(8000);
+    expect(boat.status.maneuver).toBe('positionHold');
   });
 });

@@ -161,7 +161,7 @@ test.each([0x00, 0x41, 0x9c])(
 
 test('the committed version 1 scan opens', async () => {
   const reader = await ScanReader.open(
-    createNodeFileAdapter(path.join(__dirname, '../../fixtures')),
+    createNodeFileAdapter(path.join(__dirname, '../../../fixtures')),
     'scan-v1.scan',
   );
   expect(reader).toMatchObject({
@@ -182,7 +182,7 @@ test('the committed version 1 scan opens', async () => {
   ]);
 });
 
-test('a damaged record costs only its own echo', async () => {
+test('a damaged record loses only its own echo', async () => {
   const frames = createFrames(3);
   const {files} = await writeScan(frames);
   await editFile(files, FILE_PATH, bytes => bytes.fill(7, 400, 410));
