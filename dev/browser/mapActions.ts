@@ -8,7 +8,7 @@ const CAMERA_ANIMATION_MS = 700;
 const STATIONARY_TIMEOUT_MS = 60_000;
 
 /** A busy machine can start a camera animation late, so this waits for two equal readings. */
-async function waitUntilStationary(
+export async function waitUntilStationary(
   {page}: PreviewPage,
   target: Locator,
 ): Promise<void> {

@@ -37,6 +37,8 @@ function DragHandle({
   marker: MapMarker;
 }): ReactElement {
   const styles = useStyles();
+  // A gesture's own translation leaves out the distance that activated it.
+  const touchStart = useSharedValue<Point>({x: 0, y: 0});
   const translation = useSharedValue<Point | null>(null);
   const {id, position} = marker;
   const handlePress = useStableCallback(() => marker.onPress?.());
@@ -53,18 +55,21 @@ function DragHandle({
           .withTestId(`map-drag/${id}`)
           .minDistance(MIN_DRAG_DISTANCE_DP)
           .maxPointers(1)
-          .onUpdate(({translationX: x, translationY: y}) => {
-            translation.set({x, y});
+          .onBegin(({absoluteX: x, absoluteY: y}) => touchStart.set({x, y}))
+          .onUpdate(({absoluteX, absoluteY}) => {
+            const {x, y} = touchStart.get();
+            translation.set({x: absoluteX - x, y: absoluteY - y});
           })
-          .onEnd(({translationX: x, translationY: y}, isCompleted) => {
+          .onEnd(({absoluteX, absoluteY}, isCompleted) => {
+            const {x, y} = touchStart.get();
             translation.set(null);
             if (isCompleted) {
-              scheduleOnRN(handleDrop, {x, y});
+              scheduleOnRN(handleDrop, {x: absoluteX - x, y: absoluteY - y});
             }
           }),
         Gesture.Tap().onStart(() => scheduleOnRN(handlePress)),
       ),
-    [id, translation, handleDrop, handlePress],
+    [id, touchStart, translation, handleDrop, handlePress],
   );
   const ringPlacement = useAnimatedStyle(() => {
     const shift = translation.get();

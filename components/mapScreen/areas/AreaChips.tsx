@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Position} from '../../../models/position';
-import {useLayout} from '../../generic/hooks/useLayout';
 import {useServices} from '../../generic/hooks/useServices';
 import {getAreaName} from '../../map/content/areaText';
 import type {MapViewport} from '../../map/view/MapViewport';
@@ -19,9 +18,8 @@ function useOpenAreas(): (waterId: string) => void {
 }
 
 /** Opens the current water's areas; without one, it first asks for its name. */
-export function AreasTool({viewport}: {viewport: MapViewport}): ReactElement {
+export function AreasChip({viewport}: {viewport: MapViewport}): ReactElement {
   const {t} = useTranslation();
-  const {isLandscape} = useLayout();
   const {currentWater} = useServices();
   const openAreas = useOpenAreas();
   const [newWaterPosition, setNewWaterPosition] = useState<Position | null>(
@@ -37,7 +35,6 @@ export function AreasTool({viewport}: {viewport: MapViewport}): ReactElement {
   return (
     <>
       <MapChip
-        isStacked={!isLandscape}
         icon="vector-polygon"
         label={t('areas.tool')}
         onPress={() =>

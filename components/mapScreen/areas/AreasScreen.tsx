@@ -148,7 +148,7 @@ export function AreasScreen({
       {isDrawing && <Crosshair viewport={viewport} />}
       <MapChrome
         frame={frame}
-        waterChip={null}
+        waterChips={null}
         notices={
           content.selection.hasPanButtons && <PanButtons viewport={viewport} />
         }

@@ -13,7 +13,6 @@ const DURATIONS = [
   {name: 'halfDay', hours: 12},
   {name: 'day', hours: 24},
   {name: 'threeDays', hours: 72},
-  {name: 'week', hours: 168},
 ] as const;
 
 export function getExpiryText(

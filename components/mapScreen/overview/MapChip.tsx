@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.overlay,
   },
   stackedChip: {
-    flexBasis: 96,
+    minWidth: 96,
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 0,

@@ -7,8 +7,8 @@ import {SIDE_DOCK_WIDTH_DP, type MapFrame} from './useMapFrame';
 
 interface MapChromeProps {
   frame: MapFrame;
-  waterChip: ReactNode;
-  /** Stacked under the water's chip. */
+  waterChips: ReactNode;
+  /** Stacked under the water's chips. */
   notices: ReactNode;
   buttons: ReactNode;
   tools: ReactNode;
@@ -19,7 +19,7 @@ interface MapChromeProps {
 /** Arranges the controls over the map. Touches between them reach the map. */
 export function MapChrome({
   frame: {isWide, isShort, safeInsets, controlInsets, onDockLayout},
-  waterChip,
+  waterChips,
   notices,
   buttons,
   tools,
@@ -30,7 +30,7 @@ export function MapChrome({
       <View style={[styles.layer, controlInsets]}>
         <View style={[styles.header, isShort && styles.shortHeader]}>
           <View style={styles.chips}>
-            {waterChip}
+            <View style={styles.waterChips}>{waterChips}</View>
             {notices}
           </View>
           {isWide && !panel && tools}
@@ -64,6 +64,13 @@ const styles = StyleSheet.create({
   chips: {
     flex: 1,
     alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  waterChips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },

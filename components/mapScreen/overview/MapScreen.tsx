@@ -12,7 +12,7 @@ import {MapLegend} from '../../map/view/MapLegend';
 import {MapView} from '../../map/view/MapView';
 import {useMapViewport} from '../../map/view/useMapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
-import {UnsavedAreaChip} from '../areas/AreaChips';
+import {AreasChip, UnsavedAreaChip} from '../areas/AreaChips';
 import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
@@ -158,7 +158,12 @@ export function MapScreen(): ReactElement {
       )}
       <MapChrome
         frame={frame}
-        waterChip={waterChip}
+        waterChips={
+          <>
+            {waterChip}
+            {panel === null && <AreasChip viewport={viewport} />}
+          </>
+        }
         notices={
           <>
             {scanName && (
@@ -185,7 +190,7 @@ export function MapScreen(): ReactElement {
             onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
           />
         }
-        tools={<MapTools controls={controls} viewport={viewport} />}
+        tools={<MapTools controls={controls} />}
         panel={renderPanel()}
       />
       {!frame.isWide && layersPanel}

@@ -7,8 +7,6 @@ import {SPACING} from '../../../stylesheets';
 import type {IconName} from '../../generic/display/Icon';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {useSettings} from '../../generic/hooks/useSettings';
-import type {MapViewport} from '../../map/view/MapViewport';
-import {AreasTool} from '../areas/AreaChips';
 import {MapChip} from './MapChip';
 import {
   createRouteEditorPanel,
@@ -20,11 +18,10 @@ import type {MapPanelControls} from './useMapPanel';
 
 interface MapToolsProps {
   controls: MapPanelControls;
-  viewport: MapViewport;
 }
 
-/** Add spot, Areas, and the two tools that need Autopilot. A locked one leads to Activation. */
-export function MapTools({controls, viewport}: MapToolsProps): ReactElement {
+/** Add spot, and the two tools that need Autopilot. A locked one leads to Activation. */
+export function MapTools({controls}: MapToolsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isLandscape} = useLayout();
@@ -66,7 +63,6 @@ export function MapTools({controls, viewport}: MapToolsProps): ReactElement {
         label={t('map.tools.spot')}
         onPress={controls.selectCentre}
       />
-      <AreasTool viewport={viewport} />
       {boat &&
         renderTool(t('map.tools.route'), 'map-marker-path', () =>
           createRouteEditorPanel(null),

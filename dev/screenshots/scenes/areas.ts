@@ -1,4 +1,8 @@
-import {getContourLabels, tapMap} from '../../browser/mapActions';
+import {
+  getContourLabels,
+  tapMap,
+  waitUntilStationary,
+} from '../../browser/mapActions';
 import {createSampleAreas} from '../../sampleData/sampleAreas';
 import {SAMPLE_WATER_NAME} from '../../sampleData/sampleRecords';
 import type {Scene, SceneContext} from '../Scene';
@@ -52,8 +56,6 @@ export const scenes: Record<string, Scene> = {
     await capture('areas-line');
     await preview.press(t('common.close'));
     await preview.press(/^Sunken trees/);
-    await preview.press(t('areas.corners.next'));
-    await capture('areas-corner', {night: true});
 
     // A real drag, which puts the corner beyond the opposite edge.
     const getCentre = async (number: number): Promise<[number, number]> => {
@@ -63,16 +65,22 @@ export const scenes: Record<string, Scene> = {
         .boundingBox();
       return box ? [box.x + box.width / 2, box.y + box.height / 2] : [0, 0];
     };
-    await preview.page.waitForTimeout(1000);
+    await waitUntilStationary(
+      preview,
+      preview.getByRole('button', t('map.markers.corner', {number: 1})).first(),
+    );
     const [[x, y], [otherX, otherY]] = [await getCentre(2), await getCentre(3)];
     await preview.page.mouse.move(...(await getCentre(1)));
     await preview.page.mouse.down();
-    await preview.page.mouse.move((x + otherX) / 2 + 50, (y + otherY) / 2, {
+    await preview.page.mouse.move((x + otherX) / 2 + 40, (y + otherY) / 2, {
       steps: 8,
     });
     await preview.page.mouse.up();
     await preview.waitForText(t('areas.problems.selfCrossing'));
     await capture('areas-crossing');
+    await preview.press(t('map.draft.undo'));
+    await preview.press(t('areas.corners.next'));
+    await capture('areas-corner', {night: true});
     await preview.press(t('areas.details.title'));
     await capture('areas-details');
     await preview.press(t('common.done'));

@@ -64,16 +64,16 @@ export function longPressMap(position) {
 
 export async function dragMarker(id, from, to) {
   await finishCameraMove();
-  const [start, end] = [from, to].map(position =>
-    toScreenOffset(getCamera(), position),
-  );
-  const event = {translationX: end.x - start.x, translationY: end.y - start.y};
+  const [start, end] = [from, to].map(position => {
+    const {x, y} = toScreenOffset(getCamera(), position);
+    return {absoluteX: x, absoluteY: y};
+  });
   await runInApp(() =>
     fireGestureHandler(getByGestureTestId(`map-drag/${id}`), [
-      {},
-      {},
-      event,
-      event,
+      start,
+      start,
+      end,
+      end,
     ]),
   );
 }

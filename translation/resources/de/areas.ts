@@ -67,7 +67,6 @@ export const areas: Translation['areas'] = {
     halfDay: '12\u00A0h',
     day: '24\u00A0h',
     threeDays: '3\u00A0Tage',
-    week: '7\u00A0Tage',
     until: 'Bis {{date}}',
     expired: 'Abgelaufen: gilt nicht mehr',
   },

@@ -62,7 +62,6 @@ export const areas = {
     halfDay: '12\u00A0h',
     day: '24\u00A0h',
     threeDays: '3\u00A0days',
-    week: '7\u00A0days',
     until: 'Until {{date}}',
     expired: 'Expired: the boat ignores it',
   },

@@ -65,7 +65,6 @@ export const areas: Translation['areas'] = {
     halfDay: '12\u00A0h',
     day: '24\u00A0h',
     threeDays: '3\u00A0días',
-    week: '7\u00A0días',
     until: 'Hasta el {{date}}',
     expired: 'Caducada: el barco la ignora',
   },

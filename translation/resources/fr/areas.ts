@@ -67,7 +67,6 @@ export const areas: Translation['areas'] = {
     halfDay: '12\u00A0h',
     day: '24\u00A0h',
     threeDays: '3\u00A0j',
-    week: '7\u00A0j',
     until: 'Jusqu’au {{date}}',
     expired: 'Expirée\u00A0: le bateau l’ignore',
   },

@@ -66,7 +66,6 @@ export const areas: Translation['areas'] = {
     halfDay: '12\u00A0h',
     day: '24\u00A0h',
     threeDays: '3\u00A0gg',
-    week: '7\u00A0gg',
     until: 'Fino al {{date}}',
     expired: 'Scaduta: il barchino la ignora',
   },

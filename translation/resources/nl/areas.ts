@@ -66,7 +66,6 @@ export const areas: Translation['areas'] = {
     halfDay: '12\u00A0u',
     day: '24\u00A0u',
     threeDays: '3\u00A0d',
-    week: '7\u00A0d',
     until: 'Tot {{date}}',
     expired: 'Verlopen: de boot negeert dit',
   },
