@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {SegmentedControl} from '../generic/forms/SegmentedControl';
 import {SwitchRow} from '../generic/forms/SwitchRow';
-import {getHopperName} from './getHopperName';
+import {getHoppersLabel} from './hopperText';
 
 interface HopperFieldProps {
   hopperCount: number;
@@ -33,19 +33,9 @@ export function HopperField({
     );
   }
   const allIndexes = range(hopperCount);
-  const options = [
-    {value: [], label: t('autopilot.hoppers.none')},
-    ...allIndexes.map(index => ({
-      value: [index],
-      label: t(`autopilot.hoppers.${getHopperName(index, hopperCount)}`, {
-        number: index + 1,
-      }),
-    })),
-    {
-      value: allIndexes,
-      label: t(`autopilot.hoppers.${hopperCount === 2 ? 'both' : 'all'}`),
-    },
-  ];
+  const options = [[], ...allIndexes.map(index => [index]), allIndexes].map(
+    value => ({value, label: getHoppersLabel(t, value, hopperCount)}),
+  );
   const selected = options.find(
     ({value}) => value.join() === hopperIndexes.join(),
   );

@@ -4,10 +4,8 @@ import {getContourLabels, tapMap} from '../../dev/browser/mapActions';
 import type {PreviewPage} from '../../dev/browser/PreviewPage';
 import {getDistanceM} from '../../models/geometry';
 import {AT_HOME_DISTANCE_M} from '../../models/home';
+import {finishMission} from './finishMission';
 import {testInPreview} from './testInPreview';
-
-const TIME_STEP_MS = 2000;
-const MAX_MISSION_DURATION_MS = 15 * 60 * 1000;
 
 /** In px from Home; at the opening zoom this is about 50 m by 30 m. */
 const SURVEY_CORNERS = [
@@ -16,24 +14,6 @@ const SURVEY_CORNERS = [
   {x: 70, y: -130},
   {x: -70, y: -130},
 ];
-
-/** Runs the simulated time ahead until the autopilot bar closes. */
-async function finishMission(preview: PreviewPage) {
-  await preview.getByRole('button', 'Pause autopilot').waitFor();
-  await preview.evaluate(
-    async ({services, simulation}, {stepMs, maxDurationMs}) => {
-      for (let timeMs = 0; timeMs < maxDurationMs; timeMs += stepMs) {
-        if (services.autopilot.getMissionState().mission === null) {
-          return;
-        }
-        simulation.clock.advance(stepMs);
-        await new Promise(resolve => setTimeout(resolve, 20));
-      }
-      throw new Error(`The mission did not end within ${maxDurationMs} ms`);
-    },
-    {stepMs: TIME_STEP_MS, maxDurationMs: MAX_MISSION_DURATION_MS},
-  );
-}
 
 function readBoat(preview: PreviewPage) {
   return preview.evaluate(async ({services, simulation}) => {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {getFreshStatus} from '../../../services/connection/selectors';
-import {getHopperName} from '../../autopilot/getHopperName';
+import {getHopperName} from '../../autopilot/hopperText';
 import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
 import {useServices} from '../../generic/hooks/useServices';

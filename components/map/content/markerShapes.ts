@@ -103,9 +103,9 @@ export const MARKER_SHAPES = {
     ...createDiscShape(12, 'route'),
     glyph: {path: 'M0 -7L7 0L0 7L-7 0Z', color: 'onMarker'},
   },
-  problem: createDiscShape(13, 'selection'),
   selectedSpot: createPinShape(12, 'selection'),
   cursor: createDiscShape(6, 'selection'),
+  problem: createDiscShape(13, 'selection'),
   boat: createBoatShape('boat'),
   boatWithoutHeading: createDiscShape(9, 'boat'),
   staleBoat: {

@@ -77,9 +77,12 @@ export function MapScreen(): ReactElement {
       controls.selectHome(homePosition);
     }
   });
+  // Neither the water's chip nor the legend may cover a trip's path.
+  const isPreviewing = panel?.type === 'trip' || panel?.type === 'route';
   const legendScale = overlay?.layer.scale ?? track?.scale;
   // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
-  const hasLegend = isLayersOpen || !hasPanel || !frame.isShort;
+  const hasLegend =
+    isLayersOpen || !hasPanel || !(frame.isShort || isPreviewing);
   const scanName =
     scan && (scan.name || formatter.formatDateTime(scan.startedAt));
   const showWater = (): void => {
@@ -160,7 +163,7 @@ export function MapScreen(): ReactElement {
         frame={frame}
         waterChips={
           <>
-            {waterChip}
+            {!isPreviewing && waterChip}
             {panel === null && <AreasChip viewport={viewport} />}
           </>
         }

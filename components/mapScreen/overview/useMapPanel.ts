@@ -39,6 +39,7 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   const [panel, setPanel] = useState<MapPanel | null>(null);
   const [isLayersOpen, setIsLayersOpen] = useState(false);
   const draft = getDraft(panel);
+  const editor = (panel?.type === 'trip' && panel.editor) || null;
 
   useEffect(
     () => viewport.setLayout('draftBounds', getBounds(draft?.points ?? [])),
@@ -46,8 +47,8 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   );
 
   const replacePanel = async (nextPanel: MapPanel | null): Promise<boolean> => {
-    const isEdited =
-      draft && draft.history.length > 0 && draft.points.length > 0;
+    const {history = [], points = []} = draft ?? editor?.draft ?? {};
+    const isEdited = history.length > 0 && points.length > 0;
     const canReplace =
       !isEdited ||
       (await confirm({
@@ -78,6 +79,9 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     spotId: string | null = null,
   ): void => {
     setIsLayersOpen(false);
+    if (editor) {
+      return;
+    }
     if (draft === null) {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel(card);
@@ -95,9 +99,15 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
   const selectPosition = (position: Position): void =>
     handleSelection(position, {type: 'point', position});
 
-  useBackButton(isLayersOpen || panel !== null, () =>
-    isLayersOpen ? setIsLayersOpen(false) : void replacePanel(null),
-  );
+  useBackButton(isLayersOpen || panel !== null, () => {
+    if (isLayersOpen) {
+      setIsLayersOpen(false);
+    } else if (editor) {
+      setPanel(editor);
+    } else {
+      replacePanel(null);
+    }
+  });
 
   return {
     panel,

@@ -2,8 +2,10 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {MapShapes} from '../../../adapters/map';
+import {getBoatControls} from '../../../models/boatControls';
 import type {Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
+import {getHoppersLabel} from '../../autopilot/hopperText';
 import {
   createCursorMarker,
   createPointMarkers,
@@ -13,6 +15,7 @@ import {createRouteShapes, createSurveyShapes} from '../../map/content/shapes';
 import {useMapColors} from '../../map/useMapColors';
 import {useRecord} from '../../queries/useRecord';
 import {getDraft, type MapPanel} from './mapPanel';
+import {useAutopilotBoat} from './useAutopilotBoat';
 import type {MapPanelControls} from './useMapPanel';
 
 export interface PanelContent {
@@ -33,6 +36,7 @@ export function usePanelContent(
 ): PanelContent {
   const {t} = useTranslation();
   const colors = useMapColors();
+  const {hopperCount} = getBoatControls(useAutopilotBoat()?.device);
   const route = useRecord(
     'routes',
     panel?.type === 'route' ? panel.routeId : null,
@@ -79,9 +83,24 @@ export function usePanelContent(
       getLabel: number => t(`map.markers.${pointName}`, {number}),
       selectedIndex: draft?.selectedIndex,
       onPress: draft ? toggleSelection : undefined,
+    }).map((marker, index) => {
+      const {hopperIndexes} = points[index];
+      return hopperIndexes.length > 0
+        ? {...marker, caption: getHoppersLabel(t, hopperIndexes, hopperCount)}
+        : marker;
     });
     return panel?.type === 'survey'
       ? {...content, markers, surveyShapes: createSurveyShapes(points, colors)}
       : {...content, markers, routeShapes: createRouteShapes(points, colors)};
-  }, [panel, spot, route, isRecordMissing, request, editDraft, colors, t]);
+  }, [
+    panel,
+    spot,
+    route,
+    isRecordMissing,
+    request,
+    hopperCount,
+    editDraft,
+    colors,
+    t,
+  ]);
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
 import {getFeatureAccess} from '../../../models/device';
 import type {Position} from '../../../models/position';
@@ -10,6 +11,7 @@ import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {StatRow} from '../../generic/display/StatRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {useAddSpot} from '../../map/content/useAddSpot';
 import type {DepthMapView} from '../../queries/useDepthMap';
@@ -41,12 +43,17 @@ export function PointCard({
   const addSpot = useAddSpot(depthMap);
   const moveHome = useMoveHome(onClose);
   const sonarMode = useSettings(settings => settings.sonarMode);
-  const canSend = useBoat(
+  const hasAutopilot = useBoat(
     boat =>
       boat !== null &&
       isConnected(boat) &&
       getFeatureAccess(boat.device, 'autopilot') === 'active',
   );
+  const isOpenWater = useStore(
+    useServices().charts.store,
+    ({chart}) => !chart?.findObstacleAt(position),
+  );
+  const canSend = hasAutopilot && isOpenWater;
   const homeStats = useHomeStats(position);
 
   const hasDepths = sonarMode && depthMap.map !== null;

@@ -1,14 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {getBoatControls} from '../../../models/boatControls';
 import type {SendBoatRequest} from '../../../models/missionPlan';
+import {SPACING} from '../../../stylesheets';
 import {HopperField} from '../../autopilot/HopperField';
 import {StartTripButton} from '../../autopilot/StartTripButton';
 import {useTripStore} from '../../autopilot/tripStore';
 import {useBoat} from '../../autopilot/useBoat';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {RoundButton} from '../../generic/buttons/RoundButton';
 import type {TripPreview} from '../overview/useTripPreview';
 import {ComeBackSwitch} from './ComeBackSwitch';
 import {PanelText} from './PanelText';
@@ -56,21 +59,23 @@ export function SendBoatCard({
       options={
         <>
           <PanelText>{t('autopilot.approach.hint')}</PanelText>
-          <ButtonRow>
+          <View style={styles.approachRow}>
             <Button
               variant="secondary"
               icon="crosshairs"
               label={t('autopilot.approach.set')}
               onPress={onApproachAtCrosshair}
+              style={styles.approachButton}
             />
             {approachPosition && (
-              <Button
-                variant="dangerSecondary"
-                label={t('autopilot.approach.remove')}
+              <RoundButton
+                icon="trash-can-outline"
+                color="danger"
+                accessibilityLabel={t('autopilot.approach.remove')}
                 onPress={() => trip.setApproach(null)}
               />
             )}
-          </ButtonRow>
+          </View>
         </>
       }
       onSpeedChange={value => onChange({...request, speedMps: value})}
@@ -101,3 +106,8 @@ export function SendBoatCard({
     </TripCard>
   );
 }
+
+const styles = StyleSheet.create({
+  approachRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  approachButton: {flex: 1},
+});

@@ -110,6 +110,7 @@ export const scenes: Record<string, Scene> = {
     await capture('map-route');
     await preview.press(t('common.edit'));
     await preview.press(t('map.markers.waypoint', {number: 2}), 'radio');
+    await preview.press(t('autopilot.hoppers.left'), 'radio');
     await capture('map-route-edit');
     await preview.press(t('map.markers.waypoint', {number: 2}), 'radio');
     await preview.press(t('map.route.save'));
@@ -166,7 +167,7 @@ export const scenes: Record<string, Scene> = {
       x: -10,
       y: -40,
     });
-    await preview.waitForText(t('autopilot.approach.remove'));
+    await preview.getByRole('button', t('autopilot.approach.remove')).waitFor();
     await capture('trip-options');
   },
 

@@ -72,6 +72,16 @@ it('refuses a transducer offset over 5 m', async () => {
   expect((await getSavedDevice()).transducerOffsetM).toBe(0);
 });
 
+it("stores a boat's minimum depth", async () => {
+  const {getSavedDevice} = await openDetail('fullBoat');
+
+  await press('Minimum depth');
+  await fillField('Minimum depth (m)', '0.8');
+  await press('Save');
+
+  expect((await getSavedDevice()).minDepthM).toBe(0.8);
+});
+
 it('forgets the device and keeps its scans', async () => {
   const {services} = await openDetail('fullBoat');
   await advanceTime(500);

@@ -5,6 +5,8 @@ import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {press, renderApp, runInApp} from '../../support/renderApp';
+import {seedConsumption} from '../../support/seedConsumption';
+import {runSurvey} from '../../support/startMission';
 import {activateMarker, openMap, tapMap} from '../map/mapDriver';
 
 let app;
@@ -79,6 +81,57 @@ it('withdraws Send while the boat has no fix', async () => {
   await advanceTime(2000);
   expect(getSendButton()).toBeDisabled();
   expect(screen.getByText('The boat has no GPS fix yet.')).toBeOnTheScreen();
+});
+
+async function setConsumption(pctPerKm) {
+  const {device} = app.services.connections.store.getState().boat;
+  await runInApp(() => seedConsumption(app.services, device, pctPerKm));
+  await advanceTime(1500);
+}
+
+it('shows the battery for the way out and back', async () => {
+  await setConsumption(90);
+  await openPreview();
+  expect(screen.getByLabelText('Battery, with return: 8%')).toBeOnTheScreen();
+});
+
+it('withholds Send when the boat could not come back', async () => {
+  await setConsumption(90);
+  await runInApp(() =>
+    app.services.records.spots.update(spot.id, {
+      approachPosition: getLakePosition(0, 700),
+    }),
+  );
+  await openPreview();
+  expect(getSendButton()).toBeDisabled();
+  expect(screen.getByText(/^The battery would not bring/)).toBeOnTheScreen();
+});
+
+it('offers to continue an unfinished survey', async () => {
+  const corners = [
+    [-10, 10],
+    [10, 10],
+    [10, 30],
+    [-10, 30],
+  ].map(([x, y]) => getLakePosition(x, y));
+  app.simulation.devices.fullBoat.sonar.start(1);
+  await advanceTime(2000);
+  await runInApp(() => runSurvey(app.services, corners));
+  await advanceTime(2000);
+  await press('Stop');
+  await advanceTime(2000);
+  await press('Survey');
+  await press('Continue survey');
+  await press('Start survey');
+  await advanceTime(1000);
+  expect(boat.autopilot.state).toBe('running');
+});
+
+it('does not offer Send here on land', async () => {
+  await drawArea('island', 20);
+  await tapMap(getLakePosition(0, 20));
+  expect(screen.getByRole('button', {name: 'Save spot'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Send here'})).toBeNull();
 });
 
 it("remembers a spot's approach point", async () => {

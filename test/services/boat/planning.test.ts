@@ -1,6 +1,6 @@
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
-import {needsConfirmation} from '../../../models/missionPlan';
+import {getDrivenLengthM, needsConfirmation} from '../../../models/missionPlan';
 import {toDeviceWaypoints} from '../../../models/missionWaypoint';
 import {getLakePosition} from '../../support/createRecord';
 import {
@@ -9,6 +9,7 @@ import {
   waitUntilSettled,
 } from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
+import {seedConsumption} from '../../support/seedConsumption';
 import {createSendBoatRequest} from '../../support/startMission';
 import {connectBoat, planRoute} from './boatHarness';
 
@@ -148,6 +149,43 @@ describe('a plan', () => {
     await expect(missions.start(plan)).rejects.toMatchObject({
       blocker: 'noValidPlan',
     });
+  });
+});
+
+describe('with a known range', () => {
+  beforeEach(async () => {
+    const {device} = harness.getConnection();
+    await seedConsumption(harness.services, device, 90);
+    await advanceTime(1500);
+  });
+
+  it('does not start a one-way trip that the boat could not return from', async () => {
+    const plan = await planSendBoat({target: getLakePosition(0, 600)});
+    await expect(missions.start(plan)).rejects.toMatchObject({
+      blocker: 'outOfRange',
+    });
+  });
+
+  it('cuts a survey to the battery', async () => {
+    const {waypoints: corners} = planRoute(
+      [-50, 10],
+      [50, 10],
+      [50, 90],
+      [-50, 90],
+    );
+    const plan = await waitUntilSettled(
+      missions.plan({
+        kind: 'survey',
+        waterId,
+        corners,
+        spacingM: 5,
+        speedMps: null,
+      }),
+    );
+    expect(plan.mission.deferredPassCount).toBeGreaterThan(0);
+    expect(getDrivenLengthM(plan)).toBeLessThan(
+      harness.services.range.getRangeM(),
+    );
   });
 });
 

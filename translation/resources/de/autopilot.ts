@@ -166,7 +166,7 @@ export const autopilot: Translation['autopilot'] = {
     title: 'Anfahrpunkt',
     hint: 'Um von einer Seite anzufahren, ziehe den Ring auf dem Weg oder tippe auf die Karte.',
     set: 'Von hier anfahren',
-    remove: 'Entfernen',
+    remove: 'Anfahrpunkt entfernen',
   },
   preview: {
     open: 'Fahrt ansehen',

@@ -157,7 +157,7 @@ export const autopilot = {
     title: 'Approach point',
     hint: 'To come in from one side, drag the ring on the path or tap the map.',
     set: 'Approach from here',
-    remove: 'Remove',
+    remove: 'Remove the approach point',
   },
   preview: {
     open: 'Preview trip',

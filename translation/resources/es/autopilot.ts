@@ -166,7 +166,7 @@ export const autopilot: Translation['autopilot'] = {
     title: 'Punto de entrada',
     hint: 'Para llegar por un lado, arrastra el anillo del recorrido o toca el mapa.',
     set: 'Entrar por aquí',
-    remove: 'Quitar',
+    remove: 'Quitar el punto de entrada',
   },
   preview: {
     open: 'Ver trayecto',

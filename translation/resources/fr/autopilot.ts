@@ -165,7 +165,7 @@ export const autopilot: Translation['autopilot'] = {
     title: 'Point d’approche',
     hint: 'Pour arriver par un côté, faites glisser l’anneau du tracé ou touchez la carte.',
     set: 'Approcher par ici',
-    remove: 'Retirer',
+    remove: 'Retirer le point d’approche',
   },
   preview: {
     open: 'Voir le trajet',

@@ -164,7 +164,7 @@ export const autopilot: Translation['autopilot'] = {
     title: 'Punto di accesso',
     hint: 'Per arrivare da un lato, trascina l’anello sul percorso o tocca la mappa.',
     set: 'Accedi da qui',
-    remove: 'Rimuovi',
+    remove: 'Rimuovi il punto di accesso',
   },
   preview: {
     open: 'Vedi tragitto',

@@ -165,7 +165,7 @@ export const autopilot: Translation['autopilot'] = {
     title: 'Aanvaarpunt',
     hint: 'Sleep de ring op het pad of tik op de kaart om van één kant aan te varen.',
     set: 'Van hier aanvaren',
-    remove: 'Verwijderen',
+    remove: 'Aanvaarpunt verwijderen',
   },
   preview: {
     open: 'Vaart bekijken',
