@@ -48,7 +48,6 @@ export function TripSummary({plan}: {plan: MissionPlan}): ReactElement {
   const isSuspect = stretches.some(({kind}) => kind === 'suspect');
   return (
     <>
-      <TripFigures plan={plan} />
       {trailWarning && (
         <TripNote
           icon="alert-outline"
@@ -63,6 +62,7 @@ export function TripSummary({plan}: {plan: MissionPlan}): ReactElement {
           })}
         />
       )}
+      <TripFigures plan={plan} />
       {coveredFraction < MIN_FULL_COVERAGE && (
         <TripNote
           icon="vector-difference-ba"

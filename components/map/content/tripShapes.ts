@@ -11,7 +11,7 @@ export function createTripShapes(
   const {waypoints, kind, turnIndex = waypoints.length - 1} = mission;
   const widthDp = kind === 'survey' ? 2 : 4;
   const color = colors.route;
-  const gapStyle = {color: colors.outline, widthDp, dashDp: 5};
+  const gapStyle = {color: colors.outline, widthDp: 0.6 * widthDp, dashDp: 7};
   const [wayOut, wayBack] = [
     waypoints.slice(0, turnIndex + 1),
     waypoints.slice(turnIndex),

@@ -80,30 +80,31 @@ export function SendBoatCard({
       }
       onSpeedChange={value => onChange({...request, speedMps: value})}
       footer={
-        <ButtonRow>
-          <ComeBackSwitch
-            value={shouldReturn}
-            onChange={value => onChange({...request, shouldReturn: value})}
-          />
-          <StartTripButton
-            kind="sendBoat"
-            icon="navigation-variant"
-            label={t('autopilot.sendBoat.confirm')}
-            plan={trip.plan}
-            isPlanning={trip.isPlanning}
-            onStarted={handleStart}
-          />
-        </ButtonRow>
+        <>
+          {trip.plan?.status !== 'refused' && (
+            <HopperField
+              hopperCount={hopperCount}
+              hopperIndexes={hopperIndexes}
+              onChange={value => onChange({...request, hopperIndexes: value})}
+            />
+          )}
+          <ButtonRow>
+            <ComeBackSwitch
+              value={shouldReturn}
+              onChange={value => onChange({...request, shouldReturn: value})}
+            />
+            <StartTripButton
+              kind="sendBoat"
+              label={t('autopilot.sendBoat.confirm')}
+              plan={trip.plan}
+              isPlanning={trip.isPlanning}
+              onStarted={handleStart}
+            />
+          </ButtonRow>
+        </>
       }
-      onClose={onClose}>
-      {trip.plan?.status !== 'refused' && (
-        <HopperField
-          hopperCount={hopperCount}
-          hopperIndexes={hopperIndexes}
-          onChange={value => onChange({...request, hopperIndexes: value})}
-        />
-      )}
-    </TripCard>
+      onClose={onClose}
+    />
   );
 }
 

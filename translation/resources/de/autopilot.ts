@@ -173,15 +173,14 @@ export const autopilot: Translation['autopilot'] = {
     planning: 'Weg wird gesucht…',
     lengths: '{{out}} hin, {{back}} zurück',
     options: 'Fahrtoptionen',
-    comeBack: 'Mit Rückweg',
+    comeBack: 'Zurück',
     speed: 'Tempo',
     ownSpeed: 'Normal',
     time: 'Dauer',
     minutes: '≈\u00A0{{minutes}}\u00A0Min.',
     leastDepth: 'Min. Tiefe',
     battery: 'Akku mit Rückweg',
-    unsurveyed:
-      '{{distance}} nicht vermessen (gestrichelt). Prüfe, ob dort frei ist.',
+    unsurveyed: '{{distance}} unvermessen (gestrichelt). Prüfe den Weg.',
     suspect:
       '{{distance}} nicht vermessen (gestrichelt); die Tiefen ringsum deuten auf Land oder eine Untiefe.',
     coverage:
