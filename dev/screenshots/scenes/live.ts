@@ -159,7 +159,7 @@ export const scenes: Record<string, Scene> = {
       waypoints: [-150, -170].map(y => ({
         ...LAKE_PROJECTION.unproject({x: 0, y}),
         spotId: null,
-        hopperIndexes: [0],
+        hopperIndexes: [],
       })),
     });
     await preview.waitForText(t('autopilot.outcomes.stuck'));
@@ -194,10 +194,14 @@ export const scenes: Record<string, Scene> = {
       spacingM: 5,
       speedMps: null,
     });
-    await enableFailure(context, 'signalLoss');
-    await preview.page.waitForFunction(
-      'leadlineDev.simulation.devices.fullBoat.boat.autopilot.waypointIndex === 3',
+    const lastPassIndex = await preview.evaluate(
+      ({services}) => services.autopilot.getMissionState().mission?.turnIndex,
     );
+    const boatIndex =
+      'leadlineDev.simulation.devices.fullBoat.boat.autopilot.waypointIndex';
+    await preview.page.waitForFunction(`${boatIndex} >= ${lastPassIndex}`);
+    await enableFailure(context, 'signalLoss');
+    await preview.page.waitForFunction(`${boatIndex} > ${lastPassIndex}`);
     await preview.evaluate(({simulation}) =>
       simulation.setFailure('signalLoss', false),
     );

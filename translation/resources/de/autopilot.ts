@@ -101,7 +101,7 @@ export const autopilot: Translation['autopilot'] = {
     left: 'Luke L',
     right: 'Luke R',
     numbered: 'Luke {{number}}',
-    none: 'Kein Futter',
+    none: 'Ohne',
     both: 'Beide',
     all: 'Alle',
   },
