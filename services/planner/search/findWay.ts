@@ -19,7 +19,7 @@ const NARROW_CLEARANCES_M = [4, 3, 2, 1];
 const MIN_EXIT_SPACING_M = 15;
 const MAX_EXIT_COUNT = 4;
 /** A search on fine cells that visits more nodes starts again on coarse ones. */
-const MAX_FINE_NODE_COUNT = 3000;
+const MAX_FINE_NODE_COUNT = 4000;
 const MAX_REFINED_LENGTH_M = 600;
 const MIN_REFINED_COST_RATIO = 1.08;
 
@@ -31,7 +31,7 @@ export interface WayOptions extends Omit<SpaceOptions, 'clearanceM'> {
 /** Finest first. */
 function listCellSizesM(distanceM: number): number[] {
   if (distanceM < 400) {
-    return [distanceM < 80 ? 3 : 6, 9];
+    return distanceM < 200 ? [3, 6, 9] : [6, 9];
   }
   return [distanceM < 1500 ? 9 : 12];
 }

@@ -11,7 +11,8 @@ import type {FreeSpace} from './FreeSpace';
 
 /** Absorbs the sampling error of a leg's cost. */
 const COST_NOISE = 0.05;
-const SLIDE_FRACTIONS = [1 / 2, 1 / 4, 1 / 8, 1 / 16];
+/** Not a half, which would put a corner on the border between two nodes' costs. */
+const SLIDE_FRACTIONS = [0.47, 0.23, 0.11, 0.06];
 /** A smaller gain is not worth the checks. */
 const MIN_SLIDE_GAIN_M = 0.2;
 
