@@ -68,6 +68,7 @@ export const scenes: Record<string, Scene> = {
       await wait(8000);
     }, waypoints);
     await preview.openTab(t('common.tabs.map'));
+    await preview.waitForText('Gravel bar');
     await capture('map-bait-drops', {night: true});
     await preview.press(t('alerts.acknowledge'));
     await preview.evaluate(({services}) =>
