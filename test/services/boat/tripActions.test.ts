@@ -7,6 +7,7 @@ import {
   waitUntilSettled,
 } from '../../support/fakeTimers';
 import {seedConsumption} from '../../support/seedConsumption';
+import {returnHome} from '../../support/startMission';
 import {connectBoat, PROTOCOLS} from './boatHarness';
 
 const getNorthPosition = northM => getLakePosition(0, northM);
@@ -188,6 +189,18 @@ describe.each(PROTOCOLS)('%s', protocol => {
     await waitUntilIdle();
     await advanceTime(10_000);
     expectTrueConsumption();
+  });
+
+  it('the range never refuses Return', async () => {
+    const {services, simulation} = harness;
+    await seedConsumption(services, harness.getConnection().device, 80);
+    await startTrip([[30]]);
+    await waitUntilIdle();
+    simulation.setFailure('lowBattery', true);
+    await advanceTime(3000);
+    expect(services.range.getRangeM()).toBe(0);
+    await waitUntilSettled(returnHome(services));
+    expect(harness.boat.isOnAutopilot()).toBe(true);
   });
 
   it('a forgotten boat leaves no consumption behind', async () => {
