@@ -40,6 +40,7 @@ export interface ChartDepths {
   raster: DepthRaster;
   sources: Uint8Array;
   risks: Uint8Array;
+  minDepthM: number;
 }
 
 /** What limits the boat on one water, in metres around one origin. Immutable once `createChart` resolves. */
@@ -161,7 +162,7 @@ export class Chart {
     const risks = await findRisks(raster, scan, {minDepthM, isCharted}, task);
     const {minX, minY, maxX, maxY} = raster.bounds;
     this.extent.push({x: minX, y: minY}, {x: maxX, y: maxY});
-    this.depths = {raster, sources: scan.sources, risks};
+    this.depths = {raster, sources: scan.sources, risks, minDepthM};
   }
 }
 

@@ -1,4 +1,4 @@
-import {pairs, range, sum} from 'd3-array';
+import {pairs, sum} from 'd3-array';
 
 import type {Rectangle} from '../../models/depthMap';
 import {getExtent, getPointDistanceM, type Point} from '../../models/geometry';
@@ -7,18 +7,13 @@ import type {Position} from '../../models/position';
 import type {Task} from '../common/Task';
 import type {Chart} from './Chart';
 import type {EdgeIndex} from './chart/EdgeIndex';
+import {findExit} from './findExit';
 import {CostField, type CostOptions, indexTracks} from './search/CostField';
 import {findWay, type WayOptions} from './search/findWay';
 import {reduceCorners, type Section} from './search/straightenPath';
 
 /** A point nearer than this to a border is on it. */
 const MIN_END_CLEARANCE_M = 0.1;
-/** A boat that floats can be this far inside a drawn area by the errors of its fix and of the drawing. */
-const MAX_POSITION_ERROR_M = 5;
-/** How far the boat leaves a shallow in a straight line, as from a shelving bank. */
-const MAX_SHALLOW_EXIT_M = 25;
-const EXIT_STEP_M = 0.5;
-const EXIT_DIRECTION_COUNT = 24;
 /** On the way Home, if there is no other, the boat keeps this much where it has already been. */
 const CROSSED_CLEARANCE_M = 0.5;
 /** Room for a way around the outermost obstacle. */
@@ -40,13 +35,18 @@ export interface Stop {
 export class WayPlanner {
   private readonly bounds: Rectangle;
 
-  /** `points` are all that the request names. */
+  /** `points` are all that the request names, and `crossed` its tracks. */
   constructor(
     readonly chart: Chart,
     points: readonly Point[],
+    private readonly crossed: readonly Point[][],
     readonly task: Task,
   ) {
-    const [low, high] = getExtent([...chart.extent, ...points]);
+    const [low, high] = getExtent([
+      ...chart.extent,
+      ...points,
+      ...crossed.flat(),
+    ]);
     this.bounds = {
       minX: Math.max(chart.range.minX, low.x - BOUNDS_MARGIN_M),
       minY: Math.max(chart.range.minY, low.y - BOUNDS_MARGIN_M),
@@ -82,23 +82,19 @@ export class WayPlanner {
   ): Promise<Stop | Refusal> {
     const point = this.chart.projection.project(position);
     const refusal = this.checkTarget(position);
-    if (refusal?.reason !== 'targetObstructed') {
-      return refusal ?? {position, point};
+    if (refusal && refusal.reason !== 'targetObstructed') {
+      return refusal;
     }
-    for (const radiusM of range(EXIT_STEP_M, MAX_SHALLOW_EXIT_M, EXIT_STEP_M)) {
-      for (const index of range(EXIT_DIRECTION_COUNT)) {
-        await this.task.checkpoint();
-        const angle = (2 * Math.PI * index) / EXIT_DIRECTION_COUNT;
-        const exit = {
-          x: point.x + radiusM * Math.cos(angle),
-          y: point.y + radiusM * Math.sin(angle),
-        };
-        if (this.isExit(point, exit)) {
-          return {position, point: exit};
-        }
-      }
-    }
-    return {...refusal, reason};
+    const obstacle = refusal?.obstacle ?? null;
+    const exit = await findExit(
+      this.chart,
+      this.crossed,
+      {point, obstacle},
+      this.task,
+    );
+    return exit
+      ? {position, point: exit}
+      : {status: 'blocked', reason, obstacle, position};
   }
 
   /** Both points must be free. Null when there is no way. */
@@ -165,24 +161,6 @@ export class WayPlanner {
       obstacle: hit && {kind: hit.kind, areaIndex: hit.areaIndex},
       position: hit?.position ?? to,
     };
-  }
-
-  /** The leg may enter a shallow, as one that lines the bank, but no drawn area. */
-  private isExit(from: Point, exit: Point): boolean {
-    const {chart} = this;
-    const distanceM = chart.borders.getDistanceM(exit.x, exit.y);
-    return (
-      distanceM >= EXIT_STEP_M &&
-      distanceM <= 3 * EXIT_STEP_M &&
-      chart.borders
-        .listCrossings(from, exit)
-        .every(
-          crossing =>
-            crossing.owner.kind === 'shallow' ||
-            (!crossing.isEntry && crossing.distanceM <= MAX_POSITION_ERROR_M),
-        ) &&
-      !chart.findObstacleAtPoint(exit)
-    );
   }
 }
 

@@ -99,7 +99,7 @@ export async function planSurveyPart(
   }
   const crossed = crossedPaths.map(path => path.map(project));
   const points = [request.start, request.home, ...outline].map(project);
-  const planner = new WayPlanner(chart, [...points, ...crossed.flat()], task);
+  const planner = new WayPlanner(chart, points, crossed, task);
   const start = await planner.findFreeStop(request.start, 'startObstructed');
   if (isRefusal(start)) {
     return start;

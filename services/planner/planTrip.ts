@@ -17,11 +17,7 @@ export async function planTrip(
   const {project} = chart.projection;
   const crossed = crossedPaths.map(path => path.map(project));
   const positions = [start, ...targets, ...(home ? [home] : [])];
-  const planner = new WayPlanner(
-    chart,
-    [...positions.map(project), ...crossed.flat()],
-    task,
-  );
+  const planner = new WayPlanner(chart, positions.map(project), crossed, task);
 
   const stops: Stop[] = [];
   for (const [index, position] of positions.entries()) {

@@ -14,6 +14,8 @@ export const RISKS = {none: 0, gap: 1, land: 2} as const;
 
 /** Half-widths in nodes of the rows of a disc. A risk spreads about 10 m. */
 const RISK_DISC = [1, 2, 3, 3, 3, 2, 1];
+/** Unpainted water within about 15 m of a measured shallow is probably the bank. */
+const BANK_DISC = [2, 3, 4, 5, 5, 5, 5, 5, 4, 3, 2];
 /** Within about 7 m of suspected land, the paint beyond the outermost soundings counts for nothing. */
 const DISTRUST_DISC = [1, 2, 2, 2, 1];
 /** Water counts as measured for 5 m beside a track, which is too far towards hidden land. */
@@ -153,5 +155,16 @@ export async function findRisks(
   // The greater risk is written last.
   await markRisk(RISKS.gap, untrustedNodes);
   await markRisk(RISKS.land, shoalNodes.concat(scan.interpolatedShallowNodes));
+  const markUnpainted = (start: number, end: number): void => {
+    for (let node = start; node < end; node++) {
+      risks[node] = scan.paintMask[node] ? risks[node] : RISKS.land;
+    }
+  };
+  const shallowFringe = scan.measuredShallowNodes.filter(
+    node => raster.coverage[node] < MAX_COVERAGE / 2,
+  );
+  await task.forEachIndex(shallowFringe.length, index =>
+    forEachDiscRow(raster, shallowFringe[index], BANK_DISC, markUnpainted),
+  );
   return risks;
 }

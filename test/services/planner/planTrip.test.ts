@@ -413,3 +413,108 @@ describe('land that only the soundings reveal', () => {
     );
   });
 });
+
+describe('a measured shallow along the bank', () => {
+  // The bank is at y = -40, and the bottom falls 1 m in 10 to the north.
+  const getDepthM = ({y}) => 0.1 * (y + 40);
+  const BOAT = {x: 10, y: 20};
+  const LAUNCH = {x: 0, y: -39.5};
+  const getSouthernmostY = plan => min(plan.points, ({y}) => y);
+  const surveyFrom = southY =>
+    listSoundings({
+      radiusM: 60,
+      spacingM: 5,
+      getDepthM,
+      isSounded: ({y}) => y >= southY,
+    });
+
+  test.each([
+    ['behind it', surveyFrom(-30), []],
+    ['at its landward edge', surveyFrom(-35), []],
+    [
+      'between it and the shoreline',
+      surveyFrom(-30),
+      [createRectangle('shoreline', -62, -40, 62, 62)],
+    ],
+  ])(
+    'is crossed directly from and to a Home %s',
+    async (_, soundings, shapes) => {
+      const chart = await createTestChart({soundings, shapes, minDepthM: 1.5});
+
+      const plan = await planTestTrip(chart, LAUNCH, [BOAT], {home: LAUNCH});
+
+      expect(getSouthernmostY(plan)).toBeCloseTo(LAUNCH.y, 1);
+      expect(plan.lengthM).toBeLessThan(2.2 * getLength(LAUNCH, BOAT));
+    },
+  );
+
+  const strip = range(-30, 30).map(x => ({x, y: -33, depthM: 0.4}));
+
+  test('is crossed where the boat crossed it when nothing else is surveyed', async () => {
+    const chart = await createTestChart({soundings: strip});
+
+    const plan = await planTestTrip(chart, BOAT, [], {
+      home: LAUNCH,
+      tracks: [[LAUNCH, BOAT]],
+    });
+
+    expect(plan.lengthM).toBeLessThan(1.1 * getLength(LAUNCH, BOAT));
+  });
+
+  test('is not crossed by a boat that came around it', async () => {
+    const track = [BOAT, {x: 50, y: 0}, {x: 50, y: -45}, {x: 0, y: -45}];
+    const soundings = [
+      ...surveyFrom(-28).filter(({x}) => Math.abs(x) < 30),
+      ...strip,
+    ];
+
+    const plan = await planTestTrip(
+      await createTestChart({soundings}),
+      track[3],
+      [],
+      {home: BOAT, tracks: [track]},
+    );
+
+    expect(plan.leastDepth.depthM).toBeGreaterThan(0.5);
+  });
+
+  test('makes the way to a target behind it suspect', async () => {
+    const plan = await planTestTrip(
+      await createTestChart({soundings: strip}),
+      BOAT,
+      [{x: 0, y: -41}],
+    );
+
+    expect(plan.stretches.at(-1).kind).toBe('suspect');
+  });
+});
+
+describe('half a lap around the simulated island', () => {
+  const track = toPoints([
+    [0, -132],
+    [85, -60],
+    [120, -47],
+    [122, -17],
+    [100, 0],
+    [85, 0],
+  ]);
+  const getTrueDepthM = point =>
+    getBottom(LAKE_PROJECTION.unproject(point)).depthM;
+  const soundings = resamplePath(track, 1).map(point => ({
+    ...point,
+    depthM: getTrueDepthM(point),
+  }));
+
+  test('keeps Return off the island that the map bridges', async () => {
+    const plan = await planTestTrip(
+      await createTestChart({soundings}),
+      track.at(-1),
+      [],
+      {home: track[0], tracks: [track]},
+    );
+
+    expect(min(samplePoints(plan.points, 0.5), getTrueDepthM)).toBeGreaterThan(
+      0.5,
+    );
+  });
+});

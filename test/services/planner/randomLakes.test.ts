@@ -241,9 +241,11 @@ describe('a lake with only a survey', () => {
         const {x, y} = chart.projection.project(projection.unproject(point));
         const node = raster.findNearestNode(x, y);
         if (risks[node] > 0) {
-          return [50, 1.8, risks[node] === 1 ? 1.4 : 1.8][sources[node]];
+          return [50, isHomeward ? 10 : 1.8, risks[node] === 1 ? 1.4 : 1.8][
+            sources[node]
+          ];
         }
-        return (isHomeward ? [10, 1.5, 1] : [2, 1.1, 1])[sources[node] ?? 0];
+        return (isHomeward ? [10, 10, 1] : [2, 1.1, 1])[sources[node] ?? 0];
       };
 
       const plan = await planTestTrip(chart, from, isHomeward ? [] : [to], {
