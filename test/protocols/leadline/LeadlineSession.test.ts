@@ -61,7 +61,11 @@ test('reads position 0,0 as no fix', async () => {
   await completeHandshake();
   const status = {...EMPTY_STATUS, lat: 0, lon: 0};
   session.receive(encodeMessage({type: 'status', status}));
-  expect(context.emitStatus).toHaveBeenCalledWith({...EMPTY_STATUS, rssi: -60});
+  expect(context.emitStatus).toHaveBeenCalledWith({
+    ...EMPTY_STATUS,
+    isReleaseRefused: false,
+    rssi: -60,
+  });
 });
 
 test('a refusal carries the reason and text of the device', async () => {
