@@ -11,10 +11,10 @@ const MAX_MISSION_DURATION_MS = 15 * 60 * 1000;
 
 /** In px from Home; at the opening zoom this is about 50 m by 30 m. */
 const SURVEY_CORNERS = [
-  {x: -70, y: -45},
-  {x: 70, y: -45},
-  {x: 70, y: -130},
-  {x: -70, y: -130},
+  {x: -70, y: -25},
+  {x: 70, y: -25},
+  {x: 70, y: -110},
+  {x: -70, y: -110},
 ];
 
 /** Runs the simulated time ahead until the autopilot bar closes. */
