@@ -9,10 +9,10 @@ import {testInPreview} from './testInPreview';
 
 /** In px from Home; at the opening zoom this is about 50 m by 30 m. */
 const SURVEY_CORNERS = [
-  {x: -70, y: -45},
-  {x: 70, y: -45},
-  {x: 70, y: -130},
-  {x: -70, y: -130},
+  {x: -70, y: -25},
+  {x: 70, y: -25},
+  {x: 70, y: -110},
+  {x: -70, y: -110},
 ];
 
 function readBoat(preview: PreviewPage) {
