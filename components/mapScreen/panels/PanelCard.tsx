@@ -62,10 +62,13 @@ export function PanelCard({
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.body}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[
+          styles.content,
+          Boolean(footer) && styles.aboveFooter,
+        ]}>
         {children}
       </ScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
+      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -89,4 +92,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   titles: {flex: 1, paddingVertical: SPACING.sm},
   body: {flexGrow: 0},
   content: {gap: SPACING.sm, padding: SPACING.md, paddingTop: 0},
+  aboveFooter: {paddingBottom: 0},
+  footer: {paddingTop: SPACING.sm},
 }));
