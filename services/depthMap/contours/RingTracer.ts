@@ -63,9 +63,12 @@ export class RingTracer {
   traceRings(): Ring[][] {
     const {bandIndexes, visitedBands} = this;
     const rings = this.levels.map((): Ring[] => []);
-    for (let node = SIZE; node < SIZE * (SIZE - 1); node++) {
-      const eastBand = bandIndexes[node + 1];
-      for (let band = bandIndexes[node]; band > eastBand && band >= 0; band--) {
+    const endNode = SIZE * (SIZE - 1);
+    let eastBand = FRAME;
+    for (let node = SIZE; node < endNode; node++) {
+      let band = eastBand;
+      eastBand = bandIndexes[node + 1];
+      for (; band > eastBand && band >= 0; band--) {
         if ((visitedBands[node] & (1 << band)) === 0) {
           rings[band].push(this.traceRing(node, band));
         }

@@ -20,10 +20,13 @@ function measureClearanceM(
       index += 2 * CLEARANCE_VERTEX_STEP
     ) {
       const dx = line[index] - x;
-      const dy = line[index + 1] - y;
-      const squaredDistance = dx * dx + dy * dy;
-      if (squaredDistance < minSquaredDistance) {
-        minSquaredDistance = squaredDistance;
+      const squaredDx = dx * dx;
+      if (squaredDx < minSquaredDistance) {
+        const dy = line[index + 1] - y;
+        const squaredDistance = squaredDx + dy * dy;
+        if (squaredDistance < minSquaredDistance) {
+          minSquaredDistance = squaredDistance;
+        }
       }
     }
   }

@@ -6,6 +6,8 @@ const STEP_M = 2;
 const MAX_GAP_M = 25;
 /** A shorter gap holds no land. */
 const MIN_LAND_GAP_M = 6;
+/** The cosine of the largest angle between a track and a gap that continues it. */
+const MIN_STRAIGHT_ALIGNMENT = 0.8;
 const MARK_SPACING_M = 1.8;
 /** Exact in binary, so that weights add up without rounding. */
 const FILL_WEIGHT = 1 / 64;
@@ -28,7 +30,11 @@ export class TrackDensifier implements SampleSink {
     if (!this.newerMark || !isWithin(this.newerMark, sample, MARK_SPACING_M)) {
       const from = this.previous ?? sample;
       const gapM = getSeparationM(from, sample);
-      if (gapM >= 2 * STEP_M && gapM <= MAX_GAP_M && !this.isLand(from, gapM)) {
+      if (
+        gapM >= 2 * STEP_M &&
+        gapM <= MAX_GAP_M &&
+        !this.isLand(from, sample, gapM)
+      ) {
         this.fillGap(from, sample, Math.floor(gapM / STEP_M));
       }
       this.olderMark = this.newerMark;
@@ -43,14 +49,19 @@ export class TrackDensifier implements SampleSink {
   }
 
   /** Whether the bottom rises steeply enough to surface in the gap after `from`. */
-  private isLand(from: Sample, gapM: number): boolean {
+  private isLand(from: Sample, to: Sample, gapM: number): boolean {
     const {olderMark} = this;
-    return (
-      gapM >= MIN_LAND_GAP_M &&
-      olderMark !== null &&
-      (olderMark.depthM - from.depthM) * (gapM / 2) >
-        from.depthM * getSeparationM(olderMark, from)
-    );
+    if (gapM < MIN_LAND_GAP_M || !olderMark) {
+      return false;
+    }
+    const runM = getSeparationM(olderMark, from);
+    const alignment =
+      ((from.x - olderMark.x) * (to.x - from.x) +
+        (from.y - olderMark.y) * (to.y - from.y)) /
+      (runM * gapM);
+    // Straight on, the far bank needs half of the gap. A pass that resumes to the side was ended by this one.
+    const shoreM = alignment >= MIN_STRAIGHT_ALIGNMENT ? gapM / 2 : gapM;
+    return (olderMark.depthM - from.depthM) * shoreM > from.depthM * runM;
   }
 
   private fillGap(from: Sample, to: Sample, stepCount: number): void {

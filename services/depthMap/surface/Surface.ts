@@ -1,5 +1,7 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
+import {FeatureFinder, listChangedAreas} from '../features/FeatureFinder';
+import {triangulateWithFeatures} from '../features/triangulateWithFeatures';
 import type {ScanCells} from '../reduction/ScanCells';
 import {areFieldsEqual, findChangedNodes} from './compareFields';
 import {
@@ -29,7 +31,7 @@ import {
   type SurfaceSample,
   type SurfaceTile,
 } from './SurfaceTile';
-import {type Mesh, triangulate} from './triangulate';
+import type {Mesh} from './triangulate';
 
 /** A triangle that leaves a tile changes a node at most this far from its border. */
 const TRIANGLE_REACH_M = 2 * NODE_SPACING_M;
@@ -71,6 +73,10 @@ function addTiles(tiles: TileSet, bounds: Rectangle, marginM: number): void {
 export class Surface {
   readonly tiles = new Map<string, TileState>();
 
+  private readonly features = new FeatureFinder(
+    key => this.tiles.get(key)?.vertices,
+  );
+
   constructor(readonly quantity: Quantity) {}
 
   /** The painted tiles. */
@@ -88,6 +94,8 @@ export class Surface {
     const changedInputs = [...this.listInputs(scans)].filter(
       ([key, {sourceKey}]) => this.tiles.get(key)?.sourceKey !== sourceKey,
     );
+    const addresses = changedInputs.map(([, input]) => input.address);
+    const areasBefore = yield* this.features.collectAreas(addresses, 0);
     const changedTiles: TileSet = new Map();
     for (const [key, {address, sourceKey, sources}] of changedInputs) {
       const vertices = mergeCells(sources, address, this.quantity);
@@ -97,6 +105,10 @@ export class Surface {
     }
 
     const reachedTiles: TileSet = new Map();
+    const areasAfter = yield* this.features.collectAreas(addresses, 0.2);
+    for (const area of listChangedAreas(areasBefore, areasAfter)) {
+      addTiles(reachedTiles, area, 0);
+    }
     const staleTiles = new Map(changedTiles);
     let rasterizedCount = 0;
     for (const address of changedTiles.values()) {
@@ -189,10 +201,14 @@ export class Surface {
     });
   }
 
-  private triangulateArea(rectangle: Rectangle): Mesh {
-    return triangulate(
+  private triangulateArea(
+    rectangle: Rectangle,
+    features = this.features.findFeatures(rectangle),
+  ): Mesh {
+    return triangulateWithFeatures(
       listVerticesAround(rectangle, key => this.tiles.get(key)?.vertices),
       expandRectangle(rectangle, VALUE_BUFFER_M),
+      features,
     );
   }
 
@@ -203,7 +219,9 @@ export class Surface {
     progress: number,
   ): Generator<number, Rectangle> {
     const rectangle = getTileRectangle(address);
-    const mesh = this.triangulateArea(rectangle);
+    const features = this.features.findFeatures(rectangle);
+    yield progress;
+    const mesh = this.triangulateArea(rectangle, features);
     yield progress;
     const raster = rasterize(mesh, rectangle);
     const before = this.tiles.get(getTileKey(address))?.raster ?? EMPTY_RASTER;

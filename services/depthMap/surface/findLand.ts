@@ -4,7 +4,7 @@ import type {Vertex} from './mergeCells';
 import {getNextEdge, type Triangulation} from './Triangulation';
 
 /** Natural banks are no steeper, so land is at least depth / slope away from a sounding. */
-const MAX_BANK_SLOPE = 0.5;
+export const MAX_BANK_SLOPE = 0.5;
 const MIN_LAND_RADIUS_M = 5;
 /** Vertices this close are neighbours on a track. */
 const MAX_TRACK_EDGE_M = 8;
@@ -180,6 +180,8 @@ function isShoaling(
   circle: Circle,
 ): boolean {
   const {vertices, triangles} = triangulation;
+  const isAvoided = circle.radiusM >= MIN_AVOIDED_RADIUS_M;
+  const minShoaling = isAvoided ? MIN_AVOIDED_SHOALING : MIN_SHOALING;
   let shoaling = 0;
   for (let edge = firstEdge; edge < firstEdge + 3; edge++) {
     const {depthM, isSparse} = vertices[triangles[edge]];
@@ -188,9 +190,12 @@ function isShoaling(
       return false;
     }
     shoaling += differenceM / (Math.max(0, depthM) + Math.abs(differenceM)) / 3;
+    // Each remaining corner adds at most a third.
+    if (shoaling + (firstEdge + 2 - edge) / 3 < minShoaling) {
+      return false;
+    }
   }
-  const isAvoided = circle.radiusM >= MIN_AVOIDED_RADIUS_M;
-  return shoaling >= (isAvoided ? MIN_AVOIDED_SHOALING : MIN_SHOALING);
+  return true;
 }
 
 /** A quick test that rules out most triangles. */

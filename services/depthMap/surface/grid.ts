@@ -1,4 +1,5 @@
 import type {Rectangle} from '../../../models/depthMap';
+import type {Point} from '../../../models/geometry';
 
 /** Spacing of the nodes at which the surface is stored. */
 export const NODE_SPACING_M = 3;
@@ -83,6 +84,15 @@ export function expandRectangle(
     maxX: maxX + margin,
     maxY: maxY + margin,
   };
+}
+
+export function containsPoint(rectangle: Rectangle, {x, y}: Point): boolean {
+  return (
+    x >= rectangle.minX &&
+    x <= rectangle.maxX &&
+    y >= rectangle.minY &&
+    y <= rectangle.maxY
+  );
 }
 
 /** Contains nothing, until `includePoint` grows it. */

@@ -1,6 +1,6 @@
 import type {Rectangle} from '../../../models/depthMap';
-import type {Point} from '../../../models/geometry';
 import {
+  containsPoint,
   expandRectangle,
   getTileKey,
   getTileRectangle,
@@ -55,15 +55,6 @@ function isInside(inner: Rectangle, outer: Rectangle): boolean {
   );
 }
 
-function containsPoint(rectangle: Rectangle, {x, y}: Point): boolean {
-  return (
-    x >= rectangle.minX &&
-    x <= rectangle.maxX &&
-    y >= rectangle.minY &&
-    y <= rectangle.maxY
-  );
-}
-
 /** The vertices in `rectangle` and, thinned out with distance, those that its triangles can reach. */
 export function listVerticesAround(
   rectangle: Rectangle,
@@ -78,10 +69,16 @@ export function listVerticesAround(
       continue;
     }
     getThinnedVertices(vertices).forEach((list, index) => {
+      const {minX, minY, maxX, maxY} = areas[index];
       for (let position = 0; position < list.length; position++) {
         const vertex = list[position];
+        const {x, y} = vertex;
+        // Most vertices fail this test, so it is made without a call.
         if (
-          containsPoint(areas[index], vertex) &&
+          x >= minX &&
+          x <= maxX &&
+          y >= minY &&
+          y <= maxY &&
           (index === 0 || !containsPoint(areas[index - 1], vertex))
         ) {
           result.push(vertex);

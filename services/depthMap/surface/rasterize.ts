@@ -1,7 +1,7 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import {clamp} from '../../../models/math';
-import type {Land} from './findLand';
+import type {Circle, Land} from './findLand';
 import {
   COVERAGE_PER_M,
   createField,
@@ -188,6 +188,19 @@ function eraseLand(
   });
 }
 
+/** Takes `circle` out of the measured area. */
+function markInterpolated(
+  {measuredCoverage}: Field,
+  rectangle: Rectangle,
+  circle: Circle,
+): void {
+  const reachM = circle.radiusM + NODE_SPACING_M;
+  forEachNodeInCircle(rectangle, circle, reachM, (node, distanceM) => {
+    const limit = COVERAGE_PER_M * (distanceM - circle.radiusM);
+    measuredCoverage[node] = clamp(limit, MIN_COVERAGE, measuredCoverage[node]);
+  });
+}
+
 function fillTriangles(
   field: Field,
   rectangle: Rectangle,
@@ -226,6 +239,9 @@ export function rasterize(mesh: Mesh, rectangle: Rectangle): Field {
   extendEdges(field, rectangle, false, mesh.interpolatedEdges);
   mesh.gapVertices.forEach(vertex =>
     markMeasuredAround(field, rectangle, vertex),
+  );
+  mesh.uncertainAreas?.forEach(circle =>
+    markInterpolated(field, rectangle, circle),
   );
   mesh.land.forEach(land => eraseLand(field, rectangle, land));
   return field;

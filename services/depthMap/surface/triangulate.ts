@@ -16,7 +16,7 @@ import {getNextEdge, type Triangulation} from './Triangulation';
 /** Diameter of the widest circle without soundings that is painted: passes 50 m apart, with GPS jitter. */
 export const MAX_GAP_M = 60;
 /** The same for the area that counts as measured: passes 20 m apart, with GPS jitter. */
-const MAX_MEASURED_GAP_M = 28;
+export const MAX_MEASURED_GAP_M = 28;
 /** Soundings up to this far apart are joined even when they form no triangle. */
 const MAX_TRACK_STEP_M = 25;
 /** Up to this distance, the track between them counts as measured. */
@@ -41,6 +41,8 @@ export interface Mesh {
   /** The corners of the interpolated triangles and edges, around which the depth is measured. */
   gapVertices: Vertex[];
   land: Land[];
+  /** They count as interpolated, however close the soundings are. */
+  uncertainAreas?: Circle[];
 }
 
 /** Far corners that make every vertex an interior one, even on a straight track. */
@@ -73,7 +75,7 @@ function getOutcodes(vertices: Vertex[], area: Rectangle): Uint8Array {
   return outcodes;
 }
 
-function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
+export function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
   const bx = b.x - a.x;
   const by = b.y - a.y;
   const cx = c.x - a.x;
