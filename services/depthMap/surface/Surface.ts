@@ -1,5 +1,7 @@
 import type {Rectangle} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
+import {FeatureFinder, listChangedAreas} from '../features/FeatureFinder';
+import {triangulateWithFeatures} from '../features/triangulateWithFeatures';
 import type {ScanCells} from '../reduction/ScanCells';
 import {clipToShore, shoalToShore} from './applyShore';
 import {areFieldsEqual, findChangedNodes} from './compareFields';
@@ -31,7 +33,7 @@ import {
   type SurfaceSample,
   type SurfaceTile,
 } from './SurfaceTile';
-import {triangulate} from './triangulate';
+import type {Mesh} from './triangulate';
 
 /** A triangle that leaves a tile changes a node at most this far from its border. */
 const TRIANGLE_REACH_M = 2 * NODE_SPACING_M;
@@ -75,6 +77,10 @@ export class Surface {
   /** The next update applies it. */
   shore: Shore = NO_SHORE;
 
+  private readonly features = new FeatureFinder(
+    key => this.tiles.get(key)?.vertices,
+  );
+
   constructor(readonly quantity: Quantity) {}
 
   /** The painted tiles. */
@@ -92,6 +98,8 @@ export class Surface {
     const changedInputs = [...this.listInputs(scans)].filter(
       ([key, {sourceKey}]) => this.tiles.get(key)?.sourceKey !== sourceKey,
     );
+    const addresses = changedInputs.map(([, input]) => input.address);
+    const areasBefore = yield* this.features.collectAreas(addresses, 0);
     const changedTiles: TileSet = new Map();
     for (const [key, {address, sourceKey, sources}] of changedInputs) {
       const vertices = mergeCells(sources, address, this.quantity);
@@ -101,6 +109,10 @@ export class Surface {
     }
 
     const reachedTiles: TileSet = new Map();
+    const areasAfter = yield* this.features.collectAreas(addresses, 0.2);
+    for (const area of listChangedAreas(areasBefore, areasAfter)) {
+      addTiles(reachedTiles, area, 0);
+    }
     const staleTiles = new Map(changedTiles);
     let rasterizedCount = 0;
     for (const address of changedTiles.values()) {
@@ -205,6 +217,17 @@ export class Surface {
     return listVerticesAround(rectangle, key => this.tiles.get(key)?.vertices);
   }
 
+  private triangulateArea(
+    rectangle: Rectangle,
+    features = this.features.findFeatures(rectangle),
+  ): Mesh {
+    return triangulateWithFeatures(
+      this.listVertices(rectangle),
+      expandRectangle(rectangle, VALUE_BUFFER_M),
+      features,
+    );
+  }
+
   /** Returns the bounds of the nodes that changed, and adds the tiles that depend on them to `staleTiles`. */
   private *rasterizeTile(
     address: TileAddress,
@@ -212,17 +235,20 @@ export class Surface {
     progress: number,
   ): Generator<number, Rectangle> {
     const rectangle = getTileRectangle(address);
-    const vertices = this.listVertices(rectangle);
-    const mesh = triangulate(
-      vertices,
-      expandRectangle(rectangle, VALUE_BUFFER_M),
-    );
+    const features = this.features.findFeatures(rectangle);
+    yield progress;
+    const mesh = this.triangulateArea(rectangle, features);
     yield progress;
     const raster = rasterize(mesh, rectangle);
     if (this.shore.rings.length > 0) {
       yield progress;
       if (this.quantity === 'depth') {
-        shoalToShore(raster, rectangle, this.shore, vertices);
+        shoalToShore(
+          raster,
+          rectangle,
+          this.shore,
+          this.listVertices(rectangle),
+        );
         yield progress;
       }
       clipToShore(raster, rectangle, this.shore);

@@ -16,7 +16,7 @@ import {getNextEdge, type Triangulation} from './Triangulation';
 /** Diameter of the widest circle without soundings that is painted: passes 50 m apart, with GPS jitter. */
 export const MAX_GAP_M = 60;
 /** The same for the area that counts as measured: passes 20 m apart, with GPS jitter. */
-const MAX_MEASURED_GAP_M = 28;
+export const MAX_MEASURED_GAP_M = 28;
 /** Soundings up to this far apart are joined even when they form no triangle. */
 const MAX_TRACK_STEP_M = 25;
 /** Up to this distance, the track between them counts as measured. */
@@ -41,6 +41,8 @@ export interface Mesh {
   /** The corners of the interpolated triangles and edges, around which the depth is measured. */
   gapVertices: Vertex[];
   land: Land[];
+  /** They count as interpolated, however close the soundings are. */
+  uncertainAreas?: Circle[];
 }
 
 export function createMesh(): Mesh {
