@@ -9,6 +9,9 @@ export const TRIP_SPEEDS_MPS = [0.5, 1, 1.5] as const;
 /** A shorter stretch lies within the error of the boat's fix. */
 export const MAX_IGNORED_STRETCH_M = 5;
 
+/** Beyond the margin of crossed water, a longer stretch has room for a jetty. */
+const MAX_UNSEEN_STRETCH_M = 1;
+
 export interface SendBoatRequest {
   kind: 'sendBoat';
   target: Position;
@@ -100,7 +103,11 @@ export function needsConfirmation(path: MissionPath): boolean {
   return (
     path.status !== 'ok' ||
     path.trailWarning !== null ||
-    path.stretches.some(({kind}) => kind === 'suspect') ||
+    path.stretches.some(
+      ({kind, lengthM}) =>
+        kind === 'suspect' ||
+        (kind === 'unsurveyed' && lengthM > MAX_UNSEEN_STRETCH_M),
+    ) ||
     getStretchLengthM(path.stretches) > MAX_IGNORED_STRETCH_M
   );
 }

@@ -15,8 +15,8 @@ const MAX_STEP_M = 8;
 /** Farther than a boat travels during a link gap of some minutes. */
 const MIN_JUMP_M = 500;
 
-/** Why the angler must confirm a retraced trail: it may leave the water that the boat crossed, or the chart forbids it. */
-export type TrailWarning = 'gaps' | 'simplified' | 'obstructed';
+/** Why the angler must confirm a retraced trail: it may leave the water that the boat crossed, the chart forbids it, or no plan checked it against the no-go areas. */
+export type TrailWarning = 'gaps' | 'simplified' | 'obstructed' | 'unchecked';
 
 interface ReturnPath {
   /** From the boat to Home. */

@@ -11,9 +11,12 @@ import type {CoreServices} from '../core';
 import type {DepthMapServices} from '../depthMap';
 import {type Chart, createChart} from '../planner/Chart';
 import type {SonarServices} from '../sonar';
+import {findChartAreas} from './findChartAreas';
 
 /** From farther away, the boat may be on another water. */
 const MAX_CENTRE_OFFSET_M = 500;
+/** A boat that is switched on at the car is then carried to the shoreline that its chart lacks. */
+const SHORELINE_CHECK_OFFSET_M = 20;
 /** A recording adds soundings every second, which is too often to build a chart. */
 const SOUNDINGS_INTERVAL_MS = 20_000;
 
@@ -40,6 +43,7 @@ export class ChartService {
 
   private centre: Position | null = null;
   private areas: MapArea[] = [];
+  private hasDistantShoreline = false;
   private snapshot: ChartSnapshot | null = null;
   private build: {task: Task; result: Promise<ChartSnapshot>} | null = null;
   private hasNewSoundings = false;
@@ -65,6 +69,13 @@ export class ChartService {
         }
         this.followBoat(boat?.lastPosition ?? null);
       }),
+    );
+  }
+
+  /** Known before the chart is built. */
+  get hasExclusions(): boolean {
+    return this.areas.some(
+      ({kind}) => kind === 'exclusionZone' || kind === 'exclusionLine',
     );
   }
 
@@ -112,9 +123,12 @@ export class ChartService {
   /** Runs with each status, which also times the expiry of an area. */
   private followBoat(position: Position | null): void {
     const {centre} = this;
+    const maxOffsetM = this.hasDistantShoreline
+      ? SHORELINE_CHECK_OFFSET_M
+      : MAX_CENTRE_OFFSET_M;
     const hasMoved =
       position && centre
-        ? getDistanceM(position, centre) > MAX_CENTRE_OFFSET_M
+        ? getDistanceM(position, centre) > maxOffsetM
         : position !== centre;
     if (hasMoved) {
       this.centre = position;
@@ -149,21 +163,21 @@ export class ChartService {
   }
 
   private async buildChart(task: Task): Promise<ChartSnapshot> {
-    const {connections, currentWater, depthMaps, records} = this.dependencies;
+    const {connections, depthMaps} = this.dependencies;
     const {centre} = this;
     if (!centre) {
       throw new Error('A chart needs the position of a boat');
     }
-    const waterId = await currentWater.findWaterId(centre);
+    const {waterId, areas, hasDistantShoreline} = await findChartAreas(
+      this.dependencies,
+      centre,
+    );
     await task.checkpoint();
+    this.areas = areas;
+    this.hasDistantShoreline = hasDistantShoreline;
     this.hasNewSoundings = false;
-    const [areas, depthGrid] =
-      waterId === null
-        ? [[], null]
-        : await Promise.all([
-            records.mapAreas.listActive(waterId),
-            depthMaps.loadDepthGrid(waterId),
-          ]);
+    const depthGrid =
+      waterId === null ? null : await depthMaps.loadDepthGrid(waterId);
     const minDepthM = connections.store.getState().boat?.device.minDepthM;
     const chart = await createChart(
       {centre, areas, depthGrid, minDepthM},
@@ -171,7 +185,6 @@ export class ChartService {
     );
     // `reload` cancels the task, so a chart that gets past this has every change.
     await task.checkpoint();
-    this.areas = areas;
     this.snapshot = {chart, revision: this.store.getState().revision};
     this.store.setState({chart});
     return this.snapshot;

@@ -202,7 +202,7 @@ export class MissionService {
   }
 
   private getSituation(): BoatSituation | null {
-    const {autopilot, connections, home, range} = this.dependencies;
+    const {autopilot, charts, connections, home, range} = this.dependencies;
     const {boat} = connections.store.getState();
     const {homePosition, trail} = home.store.getState();
     const start = getFreshPosition(boat);
@@ -214,6 +214,7 @@ export class MissionService {
           homePosition,
           trail,
           rangeM: range.getRangeM(),
+          hasExclusions: charts.hasExclusions,
         }
       : null;
   }

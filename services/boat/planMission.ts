@@ -36,6 +36,8 @@ export interface BoatSituation {
   trail: Position[];
   /** Null without an estimate. */
   rangeM: number | null;
+  /** True when the water has no-go areas or lines. */
+  hasExclusions: boolean;
 }
 
 interface Context extends BoatSituation {
@@ -256,7 +258,7 @@ export function retraceTrail(situation: BoatSituation): AcceptedPath {
   const mission = createMission({kind: 'return'}, path, device);
   return {
     ...toAcceptedPath(mission, {stretches: [], leastDepth: null}, 0),
-    trailWarning: warning,
+    trailWarning: warning ?? (situation.hasExclusions ? 'unchecked' : null),
   };
 }
 

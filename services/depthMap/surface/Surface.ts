@@ -153,13 +153,9 @@ export class Surface {
   getExactValue({x, y}: Point): number {
     const point = {minX: x, minY: y, maxX: x, maxY: y};
     const area = expandRectangle(point, VALUE_BUFFER_M);
-    const vertices = this.listVertices(area);
-    const field = rasterize(
-      triangulate(vertices, expandRectangle(area, VALUE_BUFFER_M)),
-      point,
-    );
+    const field = rasterize(this.triangulateArea(area), point);
     if (this.quantity === 'depth') {
-      shoalToShore(field, point, this.shore, vertices);
+      shoalToShore(field, point, this.shore, this.listVertices(area));
     }
     // The first node of a raster is at the corner of its rectangle.
     return field.values[0];

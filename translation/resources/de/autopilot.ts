@@ -115,6 +115,8 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'So zurückfahren',
     obstructed:
       'Die Karte zeigt keinen freien Weg nach Home. Dies ist der Hinweg rückwärts; prüfe ihn zuerst.',
+    unchecked:
+      'Das Boot fährt den Hinweg zurück und kann ein Sperrgebiet oder eine Schnur kreuzen. Prüfe den Weg zuerst.',
   },
   home: {
     message: 'Das Boot ist {{distance}} von Home entfernt. Neuer Angelplatz?',

@@ -109,6 +109,8 @@ export const autopilot = {
     confirm: 'Return this way',
     obstructed:
       'The map shows no free way to Home. This retraces the way out, so check it first.',
+    unchecked:
+      'This retraces the way out and may cross a no-go area or a line, so check it first.',
   },
   home: {
     message: 'The boat is {{distance}} from Home. Have you changed swim?',

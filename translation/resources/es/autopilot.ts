@@ -116,6 +116,8 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Volver por aquí',
     obstructed:
       'El mapa no muestra un camino libre a la base. Este repite la ida, así que revísalo antes.',
+    unchecked:
+      'El barco desanda la ida y puede cruzar una zona prohibida o una línea. Compruébalo antes.',
   },
   home: {
     message:

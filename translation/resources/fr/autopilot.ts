@@ -115,6 +115,8 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Revenir par là',
     obstructed:
       'La carte ne montre aucune voie libre vers la base. Ce tracé reprend l’aller\u00A0: vérifiez-le d’abord.',
+    unchecked:
+      'Le bateau refait le trajet aller et peut traverser une zone interdite ou une ligne. Vérifiez d’abord.',
   },
   home: {
     message:

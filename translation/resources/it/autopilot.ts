@@ -114,6 +114,8 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Rientra da qui',
     obstructed:
       'La mappa non mostra vie libere verso la base. Questo ripercorre l’andata: controllalo prima.',
+    unchecked:
+      'Il barchino ripercorre l’andata e può attraversare una zona vietata o una lenza. Controlla prima.',
   },
   home: {
     message:

@@ -114,6 +114,8 @@ export const autopilot: Translation['autopilot'] = {
     confirm: 'Zo terugvaren',
     obstructed:
       'De kaart toont geen vrije weg naar Home. Dit volgt de heenweg terug, dus controleer die eerst.',
+    unchecked:
+      'De boot vaart de heenweg terug en kan een verboden gebied of een lijn kruisen. Controleer dit eerst.',
   },
   home: {
     message:

@@ -10,6 +10,7 @@ import {
   runInApp,
   waitForText,
 } from '../../../support/renderApp';
+import {layOutMaps} from '../../map/mapDriver';
 import {
   connectRover,
   FACTORY,
@@ -44,6 +45,7 @@ describe('while driving is blocked', () => {
     await advanceTime(RELOCATION_MS);
     expect(screen.getByLabelText(LOCK_LABEL)).toBeOnTheScreen();
     await press('Return to Home');
+    await layOutMaps();
     await press(/^Return this way/);
     await advanceTime(2000);
     return rover;
