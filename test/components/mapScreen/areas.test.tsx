@@ -122,9 +122,7 @@ describe('drawing', () => {
     const app = await startArea(/^Island/);
     await tapPoints(SQUARE);
     expect(await saveCorners(app)).toEqual(SQUARE);
-    expect(
-      screen.getByRole('button', {name: /^Island/}),
-    ).toBeTruthy();
+    expect(screen.getByRole('button', {name: /^Island/})).toBeTruthy();
   });
 
   test('refuses a self-crossing outline with the reason and the place', async () => {

@@ -1,4 +1,8 @@
-import {advanceTime, waitUntil, waitUntilSettled} from '../../support/fakeTimers';
+import {
+  advanceTime,
+  waitUntil,
+  waitUntilSettled,
+} from '../../support/fakeTimers';
 import {connectBoat} from './boatHarness';
 
 let harness;
