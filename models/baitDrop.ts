@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {dateSchema, hopperIndexesSchema} from './fields';
 import {getDistanceM} from './geometry';
 import {positionSchema} from './position';
+import {rodNumberSchema} from './rod';
 
 /** About one long session at a water. */
 const MAX_SHOWN_AGE_MS = 3 * 24 * 3600_000;
@@ -15,6 +16,7 @@ export const baitDropSchema = positionSchema.extend({
   waterId: z.string().nullable(),
   /** The spot that the boat was sent to. */
   spotId: z.string().nullable(),
+  rodNumber: rodNumberSchema.nullable().default(null),
 });
 
 /** Where the boat was when it released bait. */

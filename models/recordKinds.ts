@@ -2,11 +2,16 @@ import type {z} from 'zod';
 
 import type {AttachmentType} from './attachment';
 import {baitDropSchema} from './baitDrop';
+import {catchRecordSchema} from './catchRecord';
 import {deviceSchema} from './device';
+import {launchSiteSchema} from './launchSite';
 import {mapAreaSchema} from './mapArea';
+import {PHOTO_ATTACHMENT, photoSchema} from './photo';
+import {rodSchema} from './rod';
 import {routeSchema} from './route';
 import {SCAN_ATTACHMENT, scanSchema} from './scan';
 import {spotSchema} from './spot';
+import {visitSchema} from './visit';
 import {waterSchema} from './water';
 
 // A schema checks structure, not a form's limits: whatever the app stored must be restorable.
@@ -19,6 +24,18 @@ const DEFINITIONS = {
     parentKinds: ['waters'],
     attachment: SCAN_ATTACHMENT,
   },
+  catches: {
+    schema: catchRecordSchema,
+    parentKinds: ['waters', 'spots', 'launchSites'],
+  },
+  photos: {
+    schema: photoSchema,
+    parentKinds: ['catches'],
+    attachment: PHOTO_ATTACHMENT,
+  },
+  visits: {schema: visitSchema, parentKinds: ['waters', 'launchSites']},
+  launchSites: {schema: launchSiteSchema, parentKinds: ['waters']},
+  rods: {schema: rodSchema, parentKinds: ['waters', 'spots']},
   mapAreas: {schema: mapAreaSchema, parentKinds: ['waters']},
   baitDrops: {schema: baitDropSchema, parentKinds: ['waters', 'spots']},
   waters: {schema: waterSchema, parentKinds: []},

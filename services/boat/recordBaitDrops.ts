@@ -50,6 +50,7 @@ export function recordBaitDrops(dependencies: Dependencies): void {
         hopperIndexes: [hopperIndex],
         waterId,
         spotId: spot?.id ?? null,
+        rodNumber: null,
       });
     } catch (error) {
       logWarning(`Failed to save bait drop ${id}`, error);

@@ -5,13 +5,18 @@ import {
   type RecordKind,
 } from '../../models/recordKinds';
 import {BaitDropTable} from './BaitDropTable';
+import {CatchTable} from './CatchTable';
 import type {Database, SqlSession} from './Database';
 import {DeviceTable} from './DeviceTable';
+import {LaunchSiteTable} from './LaunchSiteTable';
 import {MapAreaTable} from './MapAreaTable';
+import {PhotoTable} from './PhotoTable';
 import type {RecordTable} from './RecordTable';
+import {RodTable} from './RodTable';
 import {RouteTable} from './RouteTable';
 import {ScanTable} from './ScanTable';
 import {SpotTable} from './SpotTable';
+import {VisitTable} from './VisitTable';
 import {WaterTable} from './WaterTable';
 
 export interface Tables {
@@ -21,6 +26,11 @@ export interface Tables {
   scans: ScanTable;
   mapAreas: MapAreaTable;
   baitDrops: BaitDropTable;
+  launchSites: LaunchSiteTable;
+  rods: RodTable;
+  visits: VisitTable;
+  catches: CatchTable;
+  photos: PhotoTable;
   waters: WaterTable;
 }
 
@@ -40,6 +50,11 @@ function createTables(session: SqlSession): Tables {
     scans: new ScanTable(session),
     mapAreas: new MapAreaTable(session),
     baitDrops: new BaitDropTable(session),
+    launchSites: new LaunchSiteTable(session),
+    rods: new RodTable(session),
+    visits: new VisitTable(session),
+    catches: new CatchTable(session),
+    photos: new PhotoTable(session),
     waters: new WaterTable(session),
   };
 }

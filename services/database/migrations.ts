@@ -120,4 +120,69 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX baitDropsByWater ON baitDrops (waterId, releasedAt, id);
   CREATE INDEX baitDropsBySpot ON baitDrops (spotId);
   `,
+  `
+  ALTER TABLE baitDrops ADD COLUMN rodNumber INTEGER;
+
+  CREATE TABLE launchSites (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    createdAt TEXT NOT NULL
+  );
+  CREATE INDEX launchSitesByWater ON launchSites (waterId);
+
+  CREATE TABLE rods (
+    id TEXT PRIMARY KEY,
+    number INTEGER NOT NULL,
+    waterId TEXT NOT NULL REFERENCES waters ON DELETE CASCADE,
+    spotId TEXT REFERENCES spots ON DELETE SET NULL,
+    hopperIndexes TEXT NOT NULL,
+    baitedAt TEXT,
+    confirmedPath TEXT NOT NULL,
+    UNIQUE (waterId, number)
+  );
+
+  CREATE TABLE visits (
+    id TEXT PRIMARY KEY,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    launchSiteId TEXT REFERENCES launchSites ON DELETE SET NULL,
+    startedAt TEXT NOT NULL,
+    lastActivityAt TEXT NOT NULL,
+    endedAt TEXT
+  );
+  CREATE INDEX visitsByWater ON visits (waterId, startedAt, id);
+
+  CREATE TABLE catches (
+    id TEXT PRIMARY KEY,
+    caughtAt TEXT NOT NULL,
+    lat REAL,
+    lon REAL,
+    waterId TEXT REFERENCES waters ON DELETE SET NULL,
+    spotId TEXT REFERENCES spots ON DELETE SET NULL,
+    launchSiteId TEXT REFERENCES launchSites ON DELETE SET NULL,
+    rodNumber INTEGER,
+    depthM REAL,
+    waterTempC REAL,
+    baitDurationS REAL,
+    species TEXT NOT NULL,
+    weightKg REAL,
+    bait TEXT NOT NULL,
+    notes TEXT NOT NULL,
+    searchText TEXT NOT NULL
+  );
+  CREATE INDEX catchesByDate ON catches (caughtAt, id);
+  CREATE INDEX catchesByWater ON catches (waterId, caughtAt, id);
+  CREATE INDEX catchesBySpot ON catches (spotId);
+
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY,
+    catchId TEXT NOT NULL REFERENCES catches ON DELETE CASCADE,
+    filePath TEXT NOT NULL,
+    createdAt TEXT NOT NULL
+  );
+  CREATE INDEX photosByCatch ON photos (catchId);
+  `,
 ];

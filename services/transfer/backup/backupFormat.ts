@@ -2,7 +2,7 @@
 import {z} from 'zod';
 
 export const BACKUP_SIGNATURE = 'LEADLINE-BACKUP';
-export const BACKUP_FORMAT_VERSION = 2;
+export const BACKUP_FORMAT_VERSION = 3;
 /** The preamble is one line that is shorter than this. */
 export const MAX_PREAMBLE_BYTES = 128;
 export const MAX_MANIFEST_BYTES = 8_000_000;

@@ -35,7 +35,61 @@ async function recordScan({services, simulation}) {
   jest.useRealTimers();
 }
 
-/** A phone with one of everything: a device, a recorded scan, an imported scan, spots, a route, areas, a bait drop and settings. */
+async function addFishingRecords({services, adapters}, spot) {
+  const {records} = services;
+  const {waterId} = spot;
+  const createdAt = '2026-06-01T04:00:00.000Z';
+  await records.launchSites.save({
+    id: 'site-1',
+    name: 'The Point',
+    ...getLakePosition(0, 0),
+    waterId,
+    createdAt,
+  });
+  await records.rods.save({
+    id: 'rod-1',
+    number: 2,
+    waterId,
+    spotId: spot.id,
+    hopperIndexes: [1],
+    baitedAt: '2026-06-01T05:00:00.000Z',
+    confirmedPath: [getLakePosition(0, 0), getLakePosition(10, 40)],
+  });
+  await records.visits.save({
+    id: 'visit-1',
+    waterId,
+    launchSiteId: 'site-1',
+    startedAt: createdAt,
+    lastActivityAt: '2026-06-01T06:00:00.000Z',
+    endedAt: '2026-06-01T09:00:00.000Z',
+  });
+  await records.catches.save({
+    id: 'catch-1',
+    caughtAt: '2026-06-01T06:00:00.000Z',
+    ...getLakePosition(10, 40),
+    waterId,
+    spotId: spot.id,
+    launchSiteId: 'site-1',
+    rodNumber: 2,
+    depthM: 2.4,
+    waterTempC: 17.5,
+    baitDurationS: 3600,
+    species: 'Mirror carp',
+    weightKg: 11.3,
+    bait: 'Tiger nut',
+    notes: '',
+  });
+  const filePath = 'photos/photo-1.jpg';
+  await adapters.files.write(filePath, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+  await records.photos.save({
+    id: 'photo-1',
+    catchId: 'catch-1',
+    filePath,
+    createdAt,
+  });
+}
+
+/** A phone with settings and a record of every kind; one scan is recorded and one imported. */
 export async function createFilledApp() {
   const app = await createTestServices();
   const {records, settings} = app.services;
@@ -76,7 +130,9 @@ export async function createFilledApp() {
     hopperIndexes: [0, 1],
     waterId,
     spotId: spots[1].id,
+    rodNumber: 2,
   });
+  await addFishingRecords(app, spots[1]);
   await settings.update({depthUnit: 'ft', palette: 'night'});
 
   await recordScan(app);
@@ -128,7 +184,7 @@ export function editBackup(
   scanEntries.forEach(entry => (entry.path = editPath(entry.path)));
   const manifestText = `${JSON.stringify(manifest)}\n`;
   return Buffer.concat([
-    Buffer.from(`LEADLINE-BACKUP 2 ${manifestText.length}\n${manifestText}`),
+    Buffer.from(`LEADLINE-BACKUP 3 ${manifestText.length}\n${manifestText}`),
     records,
     buffer.subarray(recordsEnd),
   ]);

@@ -1,0 +1,20 @@
+import {z} from 'zod';
+
+import type {AttachmentType} from './attachment';
+import {dateSchema} from './fields';
+
+export const PHOTO_ATTACHMENT: AttachmentType = {
+  directory: 'photos',
+  extension: 'jpg',
+  derivedSuffixes: [],
+};
+
+export const photoSchema = z.object({
+  id: z.string(),
+  catchId: z.string(),
+  /** Relative to the app's data directory. */
+  filePath: z.string(),
+  createdAt: dateSchema,
+});
+
+export type Photo = z.infer<typeof photoSchema>;
