@@ -2,18 +2,31 @@ import {z} from 'zod';
 
 export const PALETTE_NAMES = ['classic', 'day', 'night', 'greyscale'] as const;
 
+/** 12 ft, the length of a carp rod. */
+const DEFAULT_WRAP_LENGTH_M = 3.6576;
+export const MIN_WRAP_LENGTH_M = 1;
+export const MAX_WRAP_LENGTH_M = 10;
+export const wrapLengthSchema = z
+  .number()
+  .min(MIN_WRAP_LENGTH_M)
+  .max(MAX_WRAP_LENGTH_M);
+
 /** Each field falls back on its own, so one unreadable value does not reset the others. */
 export const settingsSchema = z.object({
   sonarMode: z.boolean().catch(true),
   batteryUnit: z.enum(['V', '%']).catch('%'),
   depthUnit: z.enum(['m', 'ft']).catch('m'),
   tempUnit: z.enum(['C', 'F']).catch('C'),
+  distanceUnit: z.enum(['m', 'yd']).catch('m'),
+  speedUnit: z.enum(['km/h', 'mph']).catch('km/h'),
+  wrapLengthM: wrapLengthSchema.catch(DEFAULT_WRAP_LENGTH_M),
   keepAwake: z.boolean().catch(true),
   theme: z.enum(['system', 'light', 'dark', 'night']).catch('system'),
   joystickSide: z.enum(['left', 'right']).catch('right'),
   liveLayout: z
-    .enum(['sonarAndBoat', 'sonar', 'sonarAndMap'])
+    .enum(['sonarAndBoat', 'sonar', 'sonarAndMap', 'mapAndBoat'])
     .catch('sonarAndBoat'),
+  headingUp: z.boolean().catch(false),
   palette: z.enum(PALETTE_NAMES).catch('classic'),
   gain: z.number().min(0).max(1).catch(0.5),
   noiseFilter: z.number().min(0).max(1).catch(0.3),
@@ -26,15 +39,20 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type DepthUnit = Settings['depthUnit'];
+export type DistanceUnit = Settings['distanceUnit'];
+export type SpeedUnit = Settings['speedUnit'];
 export type TempUnit = Settings['tempUnit'];
 export type PaletteName = Settings['palette'];
 
 const FEET_REGIONS = ['US', 'GB', 'CA', 'IE'];
+const YARD_REGIONS = ['US', 'GB'];
 const FAHRENHEIT_REGIONS = ['US'];
 
 export function getDefaultSettings(regionCode: string): Settings {
   return settingsSchema.parse({
     depthUnit: FEET_REGIONS.includes(regionCode) ? 'ft' : 'm',
+    distanceUnit: YARD_REGIONS.includes(regionCode) ? 'yd' : 'm',
+    speedUnit: YARD_REGIONS.includes(regionCode) ? 'mph' : 'km/h',
     tempUnit: FAHRENHEIT_REGIONS.includes(regionCode) ? 'F' : 'C',
   });
 }

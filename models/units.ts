@@ -1,8 +1,10 @@
-import type {DepthUnit, TempUnit} from './settings';
+import type {DepthUnit, DistanceUnit, SpeedUnit, TempUnit} from './settings';
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
 export const FEET_PER_METRE = 3.2808;
-const FEET_PER_WRAP = 12;
+export const METRES_PER_MILE = 1609.344;
+const METRES_PER_YARD = 0.9144;
+const SECONDS_PER_HOUR = 3600;
 
 export function toDepthUnit(metres: number, unit: DepthUnit): number {
   'worklet';
@@ -18,9 +20,19 @@ export function toTempUnit(celsius: number, unit: TempUnit): number {
   return unit === 'F' ? celsius * 1.8 + 32 : celsius;
 }
 
-/** Anglers measure a cast in wraps of line around two sticks. */
-export function toWraps(metres: number): number {
-  return (metres * FEET_PER_METRE) / FEET_PER_WRAP;
+export function toDistanceUnit(metres: number, unit: DistanceUnit): number {
+  return unit === 'yd' ? metres / METRES_PER_YARD : metres;
+}
+
+export function fromDistanceUnit(value: number, unit: DistanceUnit): number {
+  return unit === 'yd' ? value * METRES_PER_YARD : value;
+}
+
+export function toSpeedUnit(metresPerSecond: number, unit: SpeedUnit): number {
+  return (
+    (metresPerSecond * SECONDS_PER_HOUR) /
+    (unit === 'mph' ? METRES_PER_MILE : 1000)
+  );
 }
 
 /** Parses a typed number with a decimal point or comma; null when `text` is not one. */

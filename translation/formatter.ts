@@ -1,12 +1,36 @@
 import type {TFunction} from 'i18next';
 
 import type {Position} from '../models/position';
-import type {DepthUnit, TempUnit} from '../models/settings';
-import {toDepthUnit, toTempUnit, toWraps} from '../models/units';
+import type {DepthUnit, Settings, TempUnit} from '../models/settings';
+import {
+  METRES_PER_MILE,
+  toDepthUnit,
+  toDistanceUnit,
+  toSpeedUnit,
+  toTempUnit,
+} from '../models/units';
 
 export const MISSING_VALUE = '–';
-const KMH_PER_MPS = 3.6;
 const SQUARE_METRES_PER_HECTARE = 10_000;
+const LONG_DISTANCE_UNITS = {
+  m: {symbol: 'km', lengthM: 1000},
+  yd: {symbol: 'mi', lengthM: METRES_PER_MILE},
+};
+
+export type Units = Pick<
+  Settings,
+  'depthUnit' | 'tempUnit' | 'distanceUnit' | 'speedUnit' | 'wrapLengthM'
+>;
+
+export function selectUnits({
+  depthUnit,
+  tempUnit,
+  distanceUnit,
+  speedUnit,
+  wrapLengthM,
+}: Settings): Units {
+  return {depthUnit, tempUnit, distanceUnit, speedUnit, wrapLengthM};
+}
 
 /** Turns SI values into text in the user's language and units. Null is shown as a dash. */
 export class Formatter {
@@ -16,9 +40,16 @@ export class Formatter {
   constructor(
     private readonly t: TFunction,
     private readonly locale: string,
-    readonly depthUnit: DepthUnit,
-    readonly tempUnit: TempUnit,
+    readonly units: Units,
   ) {}
+
+  get depthUnit(): DepthUnit {
+    return this.units.depthUnit;
+  }
+
+  get tempUnit(): TempUnit {
+    return this.units.tempUnit;
+  }
 
   formatNumber(value: number, fractionDigits = 0, useGrouping = true): string {
     const key = `${fractionDigits},${useGrouping}`;
@@ -58,19 +89,33 @@ export class Formatter {
       : `${this.formatNumber(toTempUnit(celsius, this.tempUnit), 1)} °${this.tempUnit}`;
   }
 
-  formatDistance(metres: number | null): string {
+  formatDistance(metres: number | null, fractionDigits = 0): string {
     if (metres === null) {
       return MISSING_VALUE;
     }
-    return metres < 1000
-      ? `${this.formatNumber(metres)} m`
-      : `${this.formatNumber(metres / 1000, 1)} km`;
+    const {distanceUnit} = this.units;
+    const {symbol, lengthM} = LONG_DISTANCE_UNITS[distanceUnit];
+    return metres < lengthM
+      ? `${this.formatNumber(toDistanceUnit(metres, distanceUnit), fractionDigits)} ${distanceUnit}`
+      : `${this.formatNumber(metres / lengthM, 1)} ${symbol}`;
+  }
+
+  formatAccuracy(metres: number | null): string {
+    // An RTK fix is good to centimetres, and must not read as zero.
+    return metres === null
+      ? MISSING_VALUE
+      : `±${this.formatDistance(metres, metres < 0.1 ? 2 : 1)}`;
+  }
+
+  /** The number alone. Anglers measure a cast in wraps of line around two sticks. */
+  formatWrapCount(metres: number | null): string {
+    return metres === null
+      ? MISSING_VALUE
+      : this.formatNumber(metres / this.units.wrapLengthM, 1);
   }
 
   formatWraps(metres: number): string {
-    return this.t('common.wraps', {
-      value: this.formatNumber(toWraps(metres), 1),
-    });
+    return this.t('common.wraps', {value: this.formatWrapCount(metres)});
   }
 
   formatArea(squareMetres: number): string {
@@ -80,9 +125,10 @@ export class Formatter {
   }
 
   formatSpeed(metresPerSecond: number | null): string {
+    const {speedUnit} = this.units;
     return metresPerSecond === null
       ? MISSING_VALUE
-      : `${this.formatNumber(metresPerSecond * KMH_PER_MPS, 1)} km/h`;
+      : `${this.formatNumber(toSpeedUnit(metresPerSecond, speedUnit), 1)} ${speedUnit}`;
   }
 
   formatBearing(degrees: number | null): string {

@@ -10,10 +10,11 @@ import {useTranslation} from 'react-i18next';
 import {useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
 import type {Services} from '../../services/createServices';
 import {PAPER_THEMES} from '../../stylesheets';
-import {Formatter} from '../../translation/formatter';
+import {Formatter, selectUnits} from '../../translation/formatter';
 import {TripProvider} from '../autopilot/tripStore';
 import {FormatterContext} from '../generic/hooks/useFormatter';
 import {ServicesContext} from '../generic/hooks/useServices';
@@ -38,17 +39,10 @@ export function AppProviders({
     };
   }, [queryClient, services]);
 
-  const depthUnit = useStore(
-    services.settings.store,
-    settings => settings.depthUnit,
-  );
-  const tempUnit = useStore(
-    services.settings.store,
-    settings => settings.tempUnit,
-  );
+  const units = useStore(services.settings.store, useShallow(selectUnits));
   const formatter = useMemo(
-    () => new Formatter(t, i18n.language, depthUnit, tempUnit),
-    [t, i18n.language, depthUnit, tempUnit],
+    () => new Formatter(t, i18n.language, units),
+    [t, i18n.language, units],
   );
 
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -8,7 +8,6 @@ import {Pill} from '../generic/display/Pill';
 import {ValueRow} from '../generic/display/ValueRow';
 import {useFormatter} from '../generic/hooks/useFormatter';
 import {Section} from '../generic/layout/Section';
-import {getAccuracyText} from './getAccuracyText';
 import {useConnection} from './useDevice';
 
 /** The live quality of the fix; absent without a link. A value that the device does not report has no row. */
@@ -38,7 +37,7 @@ export function GpsSection({device}: {device: Device}): ReactElement | null {
       {hasFix && status.accuracyM !== null && (
         <ValueRow
           label={t('devices.gps.accuracy')}
-          value={getAccuracyText(t, formatter, status.accuracyM)}
+          value={formatter.formatAccuracy(status.accuracyM)}
         />
       )}
     </Section>

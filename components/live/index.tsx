@@ -1,10 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
-import {
-  BRANDED_HEADER_OPTIONS,
-  STACK_OPTIONS,
-} from '../generic/layout/stackOptions';
+import {STACK_OPTIONS} from '../generic/layout/stackOptions';
 import type {LiveStackParams} from '../navigation';
 import {LiveScreen} from './LiveScreen';
 
@@ -12,12 +9,8 @@ const Stack = createNativeStackNavigator<LiveStackParams>();
 
 export function LiveStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen
-        name="LiveOverview"
-        component={LiveScreen}
-        options={BRANDED_HEADER_OPTIONS}
-      />
+    <Stack.Navigator screenOptions={{...STACK_OPTIONS, headerShown: false}}>
+      <Stack.Screen name="LiveOverview" component={LiveScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,11 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useLayout} from '../generic/hooks/useLayout';
-import {
-  BRANDED_HEADER_OPTIONS,
-  STACK_OPTIONS,
-} from '../generic/layout/stackOptions';
+import {createThemedStyles} from '../../stylesheets';
+import {STACK_OPTIONS} from '../generic/layout/stackOptions';
 import type {MapStackParams} from '../navigation';
 import {AreasScreen} from './areas/AreasScreen';
 import {MapScreen} from './overview/MapScreen';
@@ -13,19 +12,24 @@ import {MapScreen} from './overview/MapScreen';
 const Stack = createNativeStackNavigator<MapStackParams>();
 
 export function MapStack(): ReactElement {
-  const {isShort} = useLayout();
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
   return (
-    <Stack.Navigator screenOptions={{...STACK_OPTIONS, headerShown: !isShort}}>
-      <Stack.Screen
-        name="MapOverview"
-        component={MapScreen}
-        options={BRANDED_HEADER_OPTIONS}
-      />
-      <Stack.Screen
-        name="MapAreas"
-        component={AreasScreen}
-        options={BRANDED_HEADER_OPTIONS}
-      />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{...STACK_OPTIONS, headerShown: false}}>
+        <Stack.Screen name="MapOverview" component={MapScreen} />
+        <Stack.Screen name="MapAreas" component={AreasScreen} />
+      </Stack.Navigator>
+      <View style={[styles.statusBar, {height: top}]} />
+    </>
   );
 }
+
+const useStyles = createThemedStyles(({colors}) => ({
+  // The status bar's white text is illegible on a light map.
+  statusBar: {
+    position: 'absolute',
+    width: '100%',
+    backgroundColor: colors.navigationBar,
+  },
+}));

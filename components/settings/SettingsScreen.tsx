@@ -15,6 +15,7 @@ import {Screen} from '../generic/layout/Screen';
 import {Section} from '../generic/layout/Section';
 import type {SettingsScreenProps} from '../navigation';
 import {DeleteAllDataRow} from '../transfer/DeleteAllDataRow';
+import {WrapLengthRow} from './WrapLengthRow';
 
 export function SettingsScreen({
   navigation,
@@ -62,6 +63,25 @@ export function SettingsScreen({
                 {value: 'ft', label: 'ft'},
               ]}
             />
+            <OptionRow
+              name="distanceUnit"
+              icon="map-marker-distance"
+              title={t('casting.settings.distance')}
+              options={[
+                {value: 'm', label: 'm'},
+                {value: 'yd', label: 'yd'},
+              ]}
+            />
+            <OptionRow
+              name="speedUnit"
+              icon="speedometer"
+              title={t('casting.settings.speed')}
+              options={[
+                {value: 'km/h', label: 'km/h'},
+                {value: 'mph', label: 'mph'},
+              ]}
+            />
+            <WrapLengthRow />
             <OptionRow
               name="tempUnit"
               icon="thermometer"

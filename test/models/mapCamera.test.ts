@@ -65,7 +65,11 @@ test.each([
 ])(
   'zoom %d has a scale of %d m and rings at %j m',
   (zoom, distanceM, radiiM) => {
-    expect(getScaleDistanceM({...camera, zoom})).toBe(distanceM);
-    expect(listRingRadiiM({...camera, zoom})).toEqual(radiiM);
+    expect(getScaleDistanceM({...camera, zoom}, 'm')).toBe(distanceM);
+    expect(listRingRadiiM({...camera, zoom}, 'm')).toEqual(radiiM);
   },
 );
+
+test('the scale bar is a round number of yards', () => {
+  expect(getScaleDistanceM({...camera, zoom: 18}, 'yd')).toBeCloseTo(18.288);
+});

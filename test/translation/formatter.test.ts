@@ -1,9 +1,10 @@
+import {getDefaultSettings} from '../../models/settings';
 import {createTranslator} from '../../translation';
 import {Formatter} from '../../translation/formatter';
 
 const {t} = createTranslator(['en']);
-const metric = new Formatter(t, 'de-DE', 'm', 'C');
-const imperial = new Formatter(t, 'en-US', 'ft', 'F');
+const metric = new Formatter(t, 'de-DE', getDefaultSettings('DE'));
+const imperial = new Formatter(t, 'en-US', getDefaultSettings('US'));
 
 test('feet are metres × 3.2808 with one decimal', () => {
   expect(imperial.formatDepth(10)).toBe('32.8 ft');
@@ -23,6 +24,25 @@ test('temperature converts to Fahrenheit', () => {
 
 test('one wrap is 12 ft', () => {
   expect(imperial.formatWraps(36.576)).toBe('10.0 wraps');
+});
+
+test('wraps follow the wrap length', () => {
+  const units = {...metric.units, wrapLengthM: 3};
+  expect(new Formatter(t, 'en', units).formatWraps(45)).toBe('15.0 wraps');
+});
+
+test.each([
+  ['DE', '91 m', '3.2 km', '3.6 km/h'],
+  ['IE', '91 m', '3.2 km', '3.6 km/h'],
+  ['GB', '100 yd', '2.0 mi', '2.2 mph'],
+  ['US', '100 yd', '2.0 mi', '2.2 mph'],
+])('region %s defaults to %s, %s, %s', (regionCode, ...expected) => {
+  const formatter = new Formatter(t, 'en', getDefaultSettings(regionCode));
+  expect([
+    formatter.formatDistance(91.44),
+    formatter.formatDistance(3219),
+    formatter.formatSpeed(1),
+  ]).toEqual(expected);
 });
 
 test.each([

@@ -6,7 +6,6 @@ import {getBoatControls} from '../../../models/boatControls';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {useBoat} from '../../autopilot/useBoat';
 import {useRangeM} from '../../devices/battery/useRangeM';
-import {getAccuracyText} from '../../devices/getAccuracyText';
 import {AppText} from '../../generic/display/AppText';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useBoatReadings} from './useBoatReadings';
@@ -51,7 +50,7 @@ export function ReadoutRow({
       satelliteCount === null
         ? MISSING_VALUE
         : formatter.formatNumber(satelliteCount),
-    accuracy: getAccuracyText(t, formatter, accuracyM),
+    accuracy: formatter.formatAccuracy(accuracyM),
   };
   return (
     <View

@@ -11,7 +11,7 @@ import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {DeviceStatuses} from './DeviceStatuses';
 
-const MIN_WIDTH_FOR_INLINE_LABEL = 380;
+const MIN_WIDTH_FOR_INLINE_LABEL = 480;
 
 /** `children` follow the Sonar Mode switch. */
 export function StatusStrip({children}: PropsWithChildren): ReactElement {

@@ -26,8 +26,12 @@ interface ScaleBarProps {
 export function ScaleBar({camera, settledCamera}: ScaleBarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const distanceM = getScaleDistanceM(settledCamera);
-  const distance = useFormatter().formatDistance(distanceM);
+  const formatter = useFormatter();
+  const distanceM = getScaleDistanceM(
+    settledCamera,
+    formatter.units.distanceUnit,
+  );
+  const distance = formatter.formatDistance(distanceM);
   const barStyle = useAnimatedStyle(() => {
     // Rounded, because a pan changes the scale slightly, and each new width costs a layout pass.
     const width = Math.round(distanceM / getMetresPerDp(camera.get()));

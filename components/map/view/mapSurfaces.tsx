@@ -65,12 +65,13 @@ export function OfflineSurface({
     createMapRenderer<OfflineMapViewProps>(OfflineMapView),
   );
   useRendererContent(renderer, content);
+  const distanceUnit = useSettings(settings => settings.distanceUnit);
   return (
     <renderer.MapView
       {...viewProps}
       cameraRequest={useCameraRequest(request, settledCamera)}
       colors={useMapColors()}
-      gridSpacingM={getScaleDistanceM(settledCamera)}
+      gridSpacingM={getScaleDistanceM(settledCamera, distanceUnit)}
       onGestureStart={viewport.releaseFocus}
       onCameraIdle={viewport.handleCameraIdle}
     />

@@ -41,7 +41,7 @@ export function useHomeContent(
     if (!homePosition) {
       return NO_HOME;
     }
-    const radiiM = listRingRadiiM(camera);
+    const radiiM = listRingRadiiM(camera, formatter.units.distanceUnit);
     const {project, unproject} = createProjection(homePosition);
     const {x, y} = project(fromScreenOffset(camera, freeArea));
     const angle =

@@ -41,8 +41,8 @@ export function useMapFrame(
   const {top, left, right} = useSafeAreaInsets();
   const [dockHeight, setDockHeight] = useState(CHIP_ROW_HEIGHT_DP);
   const mapHeight = useStore(viewport.store, state => state.size?.height ?? 0);
-  // The header, where there is one, and the tab bar cover the other two edges.
-  const safeInsets = {top: isShort ? top : 0, left, right, bottom: 0};
+  // The tab bar covers the bottom edge.
+  const safeInsets = {top, left, right, bottom: 0};
   const controlInsets = {
     ...safeInsets,
     left:

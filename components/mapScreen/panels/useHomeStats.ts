@@ -3,7 +3,6 @@ import {useStore} from 'zustand';
 
 import {getDistanceM} from '../../../models/geometry';
 import type {Position} from '../../../models/position';
-import {toWraps} from '../../../models/units';
 import type {Stat} from '../../generic/display/StatRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -22,7 +21,7 @@ export function useHomeStats(position: Position): Stat[] {
     {label: t('map.card.fromHome'), value: formatter.formatDistance(distanceM)},
     {
       label: t('map.card.wraps'),
-      value: formatter.formatNumber(toWraps(distanceM), 1),
+      value: formatter.formatWrapCount(distanceM),
     },
   ];
 }

@@ -7,7 +7,6 @@ import {useStore} from 'zustand';
 import {getDistanceM} from '../../../models/geometry';
 import {isRouteValid, type Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
-import {toWraps} from '../../../models/units';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {StatRow} from '../../generic/display/StatRow';
@@ -98,7 +97,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
             value:
               homeDistanceM === null
                 ? MISSING_VALUE
-                : formatter.formatNumber(toWraps(homeDistanceM), 1),
+                : formatter.formatWrapCount(homeDistanceM),
           },
         ]}
       />

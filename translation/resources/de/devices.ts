@@ -326,7 +326,6 @@ export const devices: Translation['devices'] = {
     noFix: 'Wird gesucht',
     satellites: 'Satelliten',
     accuracy: 'Präzision',
-    accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {
     summary: 'Servoausgang {{number}} · Einstellen und testen',

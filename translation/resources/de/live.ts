@@ -13,6 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Echolot und Bootssteuerung',
     sonar: 'Echolot im Vollbild',
     sonarAndMap: 'Echolot und Karte',
+    mapAndBoat: 'Karte und Bootssteuerung',
+    boat: 'Kompass und Bootssteuerung',
   },
   status: {
     noDevice: 'Nicht verbunden',

@@ -312,7 +312,6 @@ export const devices = {
     noFix: 'Searching',
     satellites: 'Satellites',
     accuracy: 'Accuracy',
-    accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {
     summary: 'Servo output {{number}} · Adjust and test',

@@ -2,6 +2,7 @@ import {alerts} from './alerts';
 import {areas} from './areas';
 import {autopilot} from './autopilot';
 import {boatCheck} from './boatCheck';
+import {casting} from './casting';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
@@ -19,6 +20,7 @@ export const en = {
   areas,
   autopilot,
   boatCheck,
+  casting,
   common,
   devices,
   firmware,

@@ -11,6 +11,8 @@ export const live = {
     sonarAndBoat: 'Sonar and boat controls',
     sonar: 'Sonar full screen',
     sonarAndMap: 'Sonar and map',
+    mapAndBoat: 'Map and boat controls',
+    boat: 'Compass and boat controls',
   },
   status: {
     noDevice: 'Not connected',

@@ -316,7 +316,6 @@ export const devices: Translation['devices'] = {
     noFix: 'Buscando',
     satellites: 'Satélites',
     accuracy: 'Precisión',
-    accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {
     summary: 'Salida de servo {{number}} · Ajustar y probar',

@@ -12,6 +12,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Sonda y mandos del barco',
     sonar: 'Sonda a pantalla completa',
     sonarAndMap: 'Sonda y mapa',
+    mapAndBoat: 'Mapa y mandos del barco',
+    boat: 'Brújula y mandos del barco',
   },
   status: {
     noDevice: 'Sin conexión',

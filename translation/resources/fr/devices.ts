@@ -327,7 +327,6 @@ export const devices: Translation['devices'] = {
     noFix: 'Recherche',
     satellites: 'Satellites',
     accuracy: 'Précision',
-    accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {
     summary: 'Sortie servo {{number}} · Régler et tester',

@@ -13,6 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Sondeur et commandes',
     sonar: 'Sondeur en plein écran',
     sonarAndMap: 'Sondeur et carte',
+    mapAndBoat: 'Carte et commandes du bateau',
+    boat: 'Compas et commandes du bateau',
   },
   status: {
     noDevice: 'Non connecté',

@@ -323,7 +323,6 @@ export const devices: Translation['devices'] = {
     noFix: 'In ricerca',
     satellites: 'Satelliti',
     accuracy: 'Precisione',
-    accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {
     summary: 'Uscita servo {{number}} · Regola e prova',

@@ -3,6 +3,7 @@ import {alerts} from './alerts';
 import {areas} from './areas';
 import {autopilot} from './autopilot';
 import {boatCheck} from './boatCheck';
+import {casting} from './casting';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
@@ -20,6 +21,7 @@ export const it: Translation = {
   areas,
   autopilot,
   boatCheck,
+  casting,
   common,
   devices,
   firmware,

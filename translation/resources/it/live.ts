@@ -13,6 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Ecoscandaglio e comandi',
     sonar: 'Ecoscandaglio a schermo intero',
     sonarAndMap: 'Ecoscandaglio e mappa',
+    mapAndBoat: 'Mappa e comandi della barca',
+    boat: 'Bussola e comandi della barca',
   },
   status: {
     noDevice: 'Non collegato',

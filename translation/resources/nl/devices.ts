@@ -321,7 +321,6 @@ export const devices: Translation['devices'] = {
     noFix: 'Zoeken',
     satellites: 'Satellieten',
     accuracy: 'Precisie',
-    accuracyValue: '±{{value}}\u00A0m',
   },
   hopper: {
     summary: 'Servo-uitgang {{number}} · Afstellen en testen',

@@ -13,6 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Fishfinder en bootbesturing',
     sonar: 'Fishfinder op volledig scherm',
     sonarAndMap: 'Fishfinder en kaart',
+    mapAndBoat: 'Kaart en bootbediening',
+    boat: 'Kompas en bootbediening',
   },
   status: {
     noDevice: 'Niet verbonden',
