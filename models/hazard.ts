@@ -1,5 +1,5 @@
 import {createProjection, getDistanceM} from './geometry';
-import type {Obstacle, ObstacleHit, ObstacleKind} from './plan';
+import type {Obstacle, ObstacleHit, ObstacleKind, ObstacleSource} from './plan';
 import type {Position} from './position';
 
 /** 2 s for the status to arrive, 2 s for the angler to react, and 4 s of coasting. */
@@ -23,12 +23,6 @@ const HAZARDS: Record<ObstacleKind, Hazard> = {
   exclusionZone: 'exclusionZone',
   exclusionLine: 'exclusionLine',
 };
-
-/** The part of the planner's chart that the search needs. */
-export interface ObstacleSource {
-  findObstacleAt(position: Position): Obstacle | null;
-  findObstacleAhead(from: Position, to: Position): ObstacleHit | null;
-}
 
 export interface BoatMotion {
   position: Position;

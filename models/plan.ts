@@ -30,6 +30,12 @@ export interface ObstacleHit extends Obstacle {
   distanceM: number;
 }
 
+/** The part of the planner's chart that rules in `models/` need. */
+export interface ObstacleSource {
+  findObstacleAt(position: Position): Obstacle | null;
+  findObstacleAhead(from: Position, to: Position): ObstacleHit | null;
+}
+
 /** `suspect` is unmeasured water where the soundings around it suggest land or a shallow. */
 export type StretchKind = 'interpolated' | 'unsurveyed' | 'suspect';
 
@@ -80,6 +86,8 @@ export interface TripRequest extends PlanRequest {
   targets: readonly Position[];
   /** Adds the way back, from the last target or the start. */
   home?: Position | null;
+  /** The other rods' lines, each from the bank to its spot. The path keeps off them where a short detour allows it. */
+  rodLines?: readonly (readonly Position[])[];
 }
 
 export interface TripPlan extends PlannedPath {

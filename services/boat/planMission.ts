@@ -177,6 +177,7 @@ async function planTargets(
       targets,
       home: request.shouldReturn ? homePosition : null,
       crossedPaths,
+      rodLines: request.kind === 'sendBoat' ? request.rodLines : [],
       maxWaypointCount: device.maxWaypointCount - repeatCount,
     },
     task,

@@ -2,6 +2,7 @@ import type {Refusal, TripPlan, TripRequest} from '../../models/plan';
 import type {Task} from '../common/Task';
 import type {Chart} from './Chart';
 import {describePath} from './describePath';
+import {indexRodLines} from './indexRodLines';
 import type {Section} from './search/straightenPath';
 import {isRefusal, type Stop, WayPlanner} from './WayPlanner';
 
@@ -11,7 +12,14 @@ const COARSENESS_STEPS = [1, 4, 16, 64];
 /** Plans Send boat, Route and Return: from the start through each target, and to Home if that is given. */
 export async function planTrip(
   chart: Chart,
-  {start, targets, home, maxWaypointCount, crossedPaths = []}: TripRequest,
+  {
+    start,
+    targets,
+    home,
+    maxWaypointCount,
+    crossedPaths = [],
+    rodLines = [],
+  }: TripRequest,
   task: Task,
 ): Promise<TripPlan | Refusal> {
   const {project} = chart.projection;
@@ -39,12 +47,17 @@ export async function planTrip(
   }
 
   const tracks = await planner.indexTracks(crossed);
+  const lines = indexRodLines(
+    rodLines.map(line => line.map(project)),
+    project(targets.at(-1) ?? start),
+  );
   const outboundWays: Section[][] = [];
   for (let index = 0; index < targets.length; index++) {
     const [from, to] = stops.slice(index);
     const way = await planner.findWay(from.point, to.point, {
       direction: 'outbound',
       tracks,
+      rodLines: lines,
     });
     if (!way) {
       return planner.createNoWayRefusal(from.position, to.position);
@@ -68,6 +81,7 @@ export async function planTrip(
       const way = await planner.findWay(from.point, to.point, {
         direction: 'homeward',
         tracks: await planner.indexTracks([...crossed, waypoints.map(project)]),
+        rodLines: lines,
       });
       if (!way) {
         return planner.createNoWayRefusal(from.position, home);

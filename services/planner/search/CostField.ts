@@ -22,6 +22,11 @@ const WEIGHTS = {
   ],
 };
 
+/** Added to the cost of a metre beside a rod's line. The track that laid the line then costs more than unsurveyed water. */
+const ROD_LINE_WEIGHT = 1.2;
+const ROD_LINE_HALF_WIDTH_M = 3;
+const ROD_LINE_CROSSING_COST = 60;
+
 /** Water this near to the boat's track counts as crossed. */
 export const CROSSED_HALF_WIDTH_M = 1.25;
 const TRACK_TOLERANCE_M = 0.5;
@@ -59,6 +64,7 @@ export interface CostOptions {
   direction: keyof typeof WEIGHTS;
   depths: ChartDepths | null;
   tracks: EdgeIndex;
+  rodLines?: EdgeIndex;
   /** The angler has marked a survey's area as water, so it costs as measured unless it is suspect. */
   isInSurvey?(x: number, y: number): boolean;
 }
@@ -71,9 +77,11 @@ export class CostField {
   readonly minWeight: number;
 
   private readonly weights: number[][];
+  private readonly rodLines: EdgeIndex | null;
   private readonly isInSurvey: CostOptions['isInSurvey'];
 
-  constructor({direction, depths, tracks, isInSurvey}: CostOptions) {
+  constructor({direction, depths, tracks, rodLines, isInSurvey}: CostOptions) {
+    this.rodLines = rodLines && !rodLines.isEmpty ? rodLines : null;
     this.tracks = tracks;
     this.depths = depths;
     this.isInSurvey = isInSurvey;
@@ -84,7 +92,7 @@ export class CostField {
       : 1;
   }
 
-  /** Without regard to the tracks. */
+  /** Without regard to the tracks and the rods' lines. */
   getMapWeight(x: number, y: number): number {
     const {depths, isInSurvey} = this;
     const node = depths ? depths.raster.findNearestNode(x, y) : -1;
@@ -98,8 +106,20 @@ export class CostField {
   }
 
   getWeight(x: number, y: number): number {
-    const weight = this.getMapWeight(x, y);
-    return weight > 1 && this.isCrossed(x, y) ? 1 : weight;
+    const mapWeight = this.getMapWeight(x, y);
+    const weight = mapWeight > 1 && this.isCrossed(x, y) ? 1 : mapWeight;
+    return this.rodLines?.findEdgeWithin(x, y, ROD_LINE_HALF_WIDTH_M)
+      ? weight + ROD_LINE_WEIGHT
+      : weight;
+  }
+
+  /** Whether a rod's line adds to the cost anywhere within `radiusM`. */
+  isNearRodLine(x: number, y: number, radiusM: number): boolean {
+    return !!this.rodLines?.findEdgeWithin(
+      x,
+      y,
+      radiusM + ROD_LINE_HALF_WIDTH_M,
+    );
   }
 
   isCrossed(x: number, y: number): boolean {
@@ -128,7 +148,8 @@ export class CostField {
       rowEnd += end === rowEnd ? rowStep : 0;
       start = end;
     }
-    return total * lengthM;
+    const crossingCount = this.rodLines?.listCrossings(from, to).length ?? 0;
+    return total * lengthM + crossingCount * ROD_LINE_CROSSING_COST;
   }
 
   getPathCost(points: readonly Point[]): number {

@@ -194,7 +194,9 @@ export class SearchGraph {
     return {
       cheapest,
       weight: least,
-      isUniform: most <= least * MAX_UNIFORM_RATIO,
+      isUniform:
+        most <= least * MAX_UNIFORM_RATIO &&
+        !costs.isNearRodLine(x, y, this.cellSizeM),
     };
   }
 
