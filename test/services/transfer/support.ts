@@ -105,11 +105,13 @@ export function createBowlCsv(sideCount, header = 'lat,lon,depth_m') {
   return [header, ...rows].join('\n');
 }
 
-/** All records and settings, and the hash of every scan file. */
+/** All records and settings, and the hash of every attached file. */
 export async function takeSnapshot({services, files}) {
   const fileHashes = {};
-  for (const name of await files.list('scans')) {
-    fileHashes[name] = await files.computeSha256(`scans/${name}`);
+  for (const directory of ['scans', 'photos']) {
+    for (const name of await files.list(directory)) {
+      fileHashes[name] = await files.computeSha256(`${directory}/${name}`);
+    }
   }
   const lists = {};
   for (const kind of RECORD_KIND_NAMES) {

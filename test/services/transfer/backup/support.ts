@@ -35,9 +35,8 @@ async function recordScan({services, simulation}) {
   jest.useRealTimers();
 }
 
-async function addFishingRecords({services, adapters}, spot) {
+async function addFishingRecords({services, files}, waterId, spot) {
   const {records} = services;
-  const {waterId} = spot;
   const createdAt = '2026-06-01T04:00:00.000Z';
   await records.launchSites.save({
     id: 'site-1',
@@ -80,7 +79,7 @@ async function addFishingRecords({services, adapters}, spot) {
     notes: '',
   });
   const filePath = 'photos/photo-1.jpg';
-  await adapters.files.write(filePath, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+  await files.write(filePath, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
   await records.photos.save({
     id: 'photo-1',
     catchId: 'catch-1',
@@ -132,7 +131,7 @@ export async function createFilledApp() {
     spotId: spots[1].id,
     rodNumber: 2,
   });
-  await addFishingRecords(app, spots[1]);
+  await addFishingRecords(app, waterId, spots[1]);
   await settings.update({depthUnit: 'ft', palette: 'night'});
 
   await recordScan(app);
