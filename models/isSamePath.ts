@@ -35,7 +35,8 @@ export function isSamePath(
     !!chart.findObstacleAhead(otherSamples[otherIndex], samples[index]);
   const isInRange = ([index, otherIndex]: number[]): boolean =>
     index < samples.length && otherIndex < otherSamples.length;
-  const findNextIndexes = ([index, otherIndex]: number[]) =>
+  const findNextIndexes = ([index, otherIndex]: number[]):
+    number[] | undefined =>
     least(
       [
         [index + 1, otherIndex + 1],

@@ -1,5 +1,5 @@
 import {isReturning, type Mission} from './mission';
-import type {ObstacleKind, Refusal, Stretch, TripRequest} from './plan';
+import type {ObstacleKind, Refusal, Stretch} from './plan';
 import type {Position} from './position';
 import type {Route} from './route';
 import type {SurveyArea, SurveyPass} from './surveyCoverage';
@@ -24,7 +24,8 @@ export interface SendBoatRequest {
   shouldReturn: boolean;
   /** Null is the boat's own cruise speed. */
   speedMps: number | null;
-  rodLines?: TripRequest['rodLines'];
+  /** Set when the trip baits this rod. */
+  rod?: {id: string; number: number};
 }
 
 export interface RouteRequest extends Pick<

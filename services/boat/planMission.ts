@@ -43,6 +43,8 @@ export interface BoatSituation {
 interface Context extends BoatSituation {
   chart: Chart;
   crossedPaths: Position[][];
+  /** Of the other rods, each from the bank to its spot. */
+  rodLines?: Position[][];
   task: Task;
 }
 
@@ -130,13 +132,14 @@ function planWayHome(context: Context): Promise<TripPlan | Refusal> {
     crossedPaths,
     device,
     homePosition: home,
+    rodLines,
     start,
     task,
   } = context;
   const {maxWaypointCount} = device;
   return planTrip(
     chart,
-    {start, targets: [], home, crossedPaths, maxWaypointCount},
+    {start, targets: [], home, crossedPaths, rodLines, maxWaypointCount},
     task,
   );
 }
@@ -177,7 +180,7 @@ async function planTargets(
       targets,
       home: request.shouldReturn ? homePosition : null,
       crossedPaths,
-      rodLines: request.kind === 'sendBoat' ? request.rodLines : [],
+      rodLines: context.rodLines,
       maxWaypointCount: device.maxWaypointCount - repeatCount,
     },
     task,
