@@ -8,6 +8,7 @@ import {openDatabase} from '../database/openDatabase';
 import {createRecords, type Records} from '../database/Records';
 import {CurrentWaterService} from '../waters/CurrentWaterService';
 import {DiagnosticLog} from './DiagnosticLog';
+import {Lifecycle} from './Lifecycle';
 import {LocationService} from './LocationService';
 import {SettingsService} from './SettingsService';
 
@@ -20,6 +21,7 @@ export interface CoreServices {
   records: Records;
   journal: AttachmentJournal;
   keepAwake: SharedResource;
+  lifecycle: Lifecycle;
   location: LocationService;
   currentWater: CurrentWaterService;
 }
@@ -54,6 +56,8 @@ export async function createCoreServices(
     adapters.keepAwake.setEnabled(true);
     return () => adapters.keepAwake.setEnabled(false);
   });
+  const lifecycle = new Lifecycle(adapters.appState);
+  disposer.add(lifecycle.dispose);
   const location = new LocationService(adapters);
   return {
     adapters,
@@ -64,6 +68,7 @@ export async function createCoreServices(
     records,
     journal: new AttachmentJournal(adapters, records),
     keepAwake,
+    lifecycle,
     location,
     currentWater,
   };
