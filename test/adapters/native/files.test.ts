@@ -3,7 +3,6 @@ import './fakes/mockFileLibraries';
 import fs from 'node:fs';
 
 import {
-  appendFile,
   CachesDirectoryPath,
   DocumentDirectoryPath,
   getFSInfo,
@@ -156,9 +155,7 @@ test('a path that leaves the data directory is refused', async () => {
 });
 
 test("Android's ENOSPC is a full disk", async () => {
-  appendFile.mockRejectedValueOnce(
-    new Error('write failed: ENOSPC (No space left on device)'),
-  );
+  failNextWrite(new Error('write failed: ENOSPC (No space left on device)'));
   await expect(files.append('scans/a', BYTES)).rejects.toThrow(DiskFullError);
 });
 
