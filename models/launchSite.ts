@@ -1,7 +1,9 @@
+import {least} from 'd3-array';
 import {z} from 'zod';
 
 import {dateSchema} from './fields';
-import {positionSchema} from './position';
+import {getDistanceM} from './geometry';
+import {type Position, positionSchema} from './position';
 
 export const launchSiteSchema = positionSchema.extend({
   id: z.string(),
@@ -12,3 +14,30 @@ export const launchSiteSchema = positionSchema.extend({
 
 /** A named position on the bank, which the angler knows as a swim. */
 export type LaunchSite = z.infer<typeof launchSiteSchema>;
+
+/** A phone or a boat this near has arrived at a launch site. */
+const ARRIVAL_RADIUS_M = 40;
+/** Covers the error of a phone's fix and the step from the bank to the water. */
+const LAUNCH_SITE_RADIUS_M = 10;
+
+export function isAtLaunchSite(position: Position, site: LaunchSite): boolean {
+  return getDistanceM(position, site) <= LAUNCH_SITE_RADIUS_M;
+}
+
+/** The one of `sites` that `position` has arrived at, unless `selectedSite` is about as near. */
+export function findArrivalSite(
+  position: Position,
+  sites: readonly LaunchSite[],
+  selectedSite: LaunchSite | null,
+): LaunchSite | null {
+  const nearest = least(sites, site => getDistanceM(position, site));
+  const maxDistanceM = Math.min(
+    ARRIVAL_RADIUS_M,
+    selectedSite
+      ? getDistanceM(position, selectedSite) - LAUNCH_SITE_RADIUS_M
+      : Infinity,
+  );
+  return nearest && getDistanceM(position, nearest) <= maxDistanceM
+    ? nearest
+    : null;
+}

@@ -1,7 +1,11 @@
+import {range} from 'd3-array';
 import {z} from 'zod';
 
 import {dateSchema, hopperIndexesSchema} from './fields';
-import {positionSchema} from './position';
+import {getDistanceM} from './geometry';
+import {type Position, positionSchema} from './position';
+import type {Spot} from './spot';
+import {WATER_RADIUS_M} from './water';
 
 export const MAX_ROD_COUNT = 4;
 
@@ -13,11 +17,38 @@ export const rodSchema = z.object({
   number: rodNumberSchema,
   waterId: z.string(),
   spotId: z.string().nullable(),
+  /** Empty for all of the boat's hoppers. */
   hopperIndexes: hopperIndexesSchema,
   /** Null while no bait is out. */
   baitedAt: dateSchema.nullable(),
-  /** The path that the angler last confirmed for this rod. */
+  /** The last path that the angler saw in a preview, and by which the boat then delivered the bait. */
   confirmedPath: z.array(positionSchema).nullable(),
 });
 
 export type Rod = z.infer<typeof rodSchema>;
+export type RodWithSpot = Rod & {spot: Spot | null};
+
+/** Few anglers mark their rods as reeled in when they pack up. */
+const MAX_BAIT_AGE_MS = 3 * 24 * 3600_000;
+
+export function isRodOut({baitedAt}: Rod, nowMs: number): boolean {
+  return baitedAt !== null && nowMs - Date.parse(baitedAt) <= MAX_BAIT_AGE_MS;
+}
+
+/** All of the boat's hoppers unless the rod names one that it has, so that the loaded one always opens. */
+export function getRodHopperIndexes(rod: Rod, hopperCount: number): number[] {
+  const indexes = rod.hopperIndexes.filter(index => index < hopperCount);
+  return indexes.length > 0 ? indexes : range(hopperCount);
+}
+
+/** From `origin` to the spot of each rod that is out. */
+export function listRodLines(
+  rods: readonly RodWithSpot[],
+  origin: Position | null,
+): Position[][] {
+  return rods.flatMap(({baitedAt, spot}) =>
+    origin && spot && baitedAt && getDistanceM(origin, spot) <= WATER_RADIUS_M
+      ? [[origin, spot].map(({lat, lon}) => ({lat, lon}))]
+      : [],
+  );
+}

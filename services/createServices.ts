@@ -11,6 +11,7 @@ import {createDepthMapServices, type DepthMapServices} from './depthMap';
 import {createFirmwareServices, type FirmwareServices} from './firmware';
 import {createMapServices, type MapServices} from './map';
 import {createOperationServices, type OperationServices} from './operations';
+import {createRodServices, type RodServices} from './rods';
 import {createSonarServices, type SonarServices} from './sonar';
 import {createTransferServices, type TransferServices} from './transfer';
 
@@ -18,6 +19,7 @@ export type Services = CoreServices &
   DeviceServices &
   SonarServices &
   BoatServices &
+  RodServices &
   FirmwareServices &
   DepthMapServices &
   MapServices &
@@ -36,6 +38,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     await services.scanLibrary.recover();
     await services.surveys.restore();
     await services.areaEditor.load();
+    await services.launchSites.restore();
+    await services.rods.load();
     await restoreBoats(services);
     return services;
   } catch (error) {
@@ -49,9 +53,10 @@ function addFeatureServices(core: CoreServices): Services {
   const withDevices = {...core, ...createDeviceServices(core)};
   const withSonar = {...withDevices, ...createSonarServices(withDevices)};
   const withMaps = {...withSonar, ...createDepthMapServices(withSonar)};
+  const withBoat = {...withMaps, ...createBoatServices(withMaps)};
+  const withRods = {...withBoat, ...createRodServices(withBoat)};
   const features = {
-    ...withMaps,
-    ...createBoatServices(withMaps),
+    ...withRods,
     ...createFirmwareServices(withSonar, () => operations.getActiveOperation()),
     ...createMapServices(withSonar),
     ...createAreaServices(withSonar),

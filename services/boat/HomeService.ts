@@ -1,25 +1,22 @@
-import {sort} from 'd3-array';
-import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
 import {isUnderWay} from '../../models/boatStatus';
+import {Emitter} from '../../models/emitter';
 import {getDistanceM} from '../../models/geometry';
 import {
   AT_HOME_DISTANCE_M,
   HOME_CONFIRMATION_DISTANCE_M,
-  homeSchema,
   isSessionExpired,
   type Home,
 } from '../../models/home';
 import {toPosition, type Position} from '../../models/position';
 import {extendTrail, trimTrail} from '../../models/trail';
-import {StoredValue} from '../common/StoredValue';
 import type {DeviceServices} from '../connection';
 import {getFreshPosition} from '../connection/selectors';
 import type {CoreServices} from '../core';
 import type {DrivingService} from './DrivingService';
+import {HomeStorage} from './HomeStorage';
 
-const TRAIL_SAVE_INTERVAL_MS = 5000;
 /** After a longer time without a fix, the boat may have been taken to another swim. */
 const MAX_FIX_INTERRUPTION_MS = 10 * 60 * 1000;
 const CONFIRMATION_ALERT = {kind: 'homeUnconfirmed'} as const;
@@ -42,26 +39,21 @@ export class HomeService {
     trail: [],
     isConfirmed: true,
   }));
+  private readonly relocations = new Emitter<void>();
+  readonly onRelocate = this.relocations.subscribe;
 
-  /** One per boat, so that a second boat does not replace the first one's. The most recently changed is last. */
-  private homes: Home[] = [];
-  private readonly storedHomes: StoredValue<Home[]>;
+  private readonly storage: HomeStorage;
   private deviceId: string | null = null;
   /** Epoch milliseconds, because `performance.now()` stands still while the phone sleeps. Null forces a check of Home. */
   private lastFixAtMs: number | null = null;
   /** Set when the angler drives off, which can be before the first position and before answering the question. */
   private launch: {position: Position | null} | null = null;
-  private lastSaveTimeMs = -Infinity;
   /** The boats that were under way before they had a Home, whose position is therefore no Home. */
   private readonly departedDeviceIds = new Set<string>();
 
   constructor(private readonly dependencies: Dependencies) {
     const {adapters, connections, disposer, driving} = dependencies;
-    this.storedHomes = new StoredValue(
-      adapters.keyValue,
-      'homes',
-      z.array(homeSchema),
-    );
+    this.storage = new HomeStorage(adapters.keyValue);
     disposer.add(
       connections.onConnected(({kind, isReconnection}) => {
         const {boat} = connections.store.getState();
@@ -101,16 +93,16 @@ export class HomeService {
         }
       }),
     );
-    disposer.add(adapters.appState.onChange(() => this.save()));
+    disposer.add(adapters.appState.onChange(() => this.storage.save()));
   }
 
   /** The boats that have a Home. */
   get deviceIds(): string[] {
-    return this.homes.map(home => home.deviceId);
+    return this.storage.list().map(home => home.deviceId);
   }
 
   getHome(deviceId: string | null): Home | null {
-    return this.homes.find(home => home.deviceId === deviceId) ?? null;
+    return this.storage.get(deviceId);
   }
 
   /** Null while Home is unconfirmed, or has not been compared with the boat's position since an interruption. */
@@ -121,21 +113,20 @@ export class HomeService {
 
   /** An expired Home is kept, but shown only once its boat is connected or on a mission. */
   async restore(missionDeviceId: string | null): Promise<void> {
-    this.homes = (await this.storedHomes.load()) ?? [];
-    const newest = this.homes.findLast(home => !isSessionExpired(home.setAtMs));
+    await this.storage.load();
+    const newest = this.storage
+      .list()
+      .findLast(home => !isSessionExpired(home.setAtMs));
     this.selectBoat(missionDeviceId ?? newest?.deviceId ?? null);
   }
 
   listHomes(): Home[] {
-    return this.homes;
+    return this.storage.list();
   }
 
-  /** Adds the Homes of a backup while no boat is connected. Of two Homes of one boat, the newer stays. */
+  /** Adds the Homes of a backup while no boat is connected. */
   async mergeHomes(homes: Home[]): Promise<void> {
-    sort([...homes, ...this.homes], home => home.setAtMs).forEach(home =>
-      this.replaceHome(home),
-    );
-    await this.storedHomes.save(this.homes);
+    await this.storage.merge(homes);
     this.selectBoat(null);
     await this.restore(null);
   }
@@ -157,6 +148,12 @@ export class HomeService {
     return Boolean(position);
   }
 
+  /** Starts again from `boatPosition`, without the trail to the previous Home. */
+  relocate(boatPosition: Position): void {
+    this.setHome(boatPosition, [boatPosition]);
+    this.relocations.emit();
+  }
+
   confirm(): void {
     const {homePosition} = this.store.getState();
     if (homePosition) {
@@ -165,8 +162,7 @@ export class HomeService {
   }
 
   remove(deviceId: string): void {
-    this.homes = this.homes.filter(home => home.deviceId !== deviceId);
-    this.storedHomes.save(this.homes.length > 0 ? this.homes : null);
+    this.storage.remove(deviceId);
     if (deviceId === this.deviceId) {
       this.publishHome();
     }
@@ -247,18 +243,16 @@ export class HomeService {
     if (trail === home.trail) {
       return;
     }
-    this.replaceHome({...home, trail});
+    this.storage.set({...home, trail});
     this.store.setState({trail});
-    if (performance.now() - this.lastSaveTimeMs >= TRAIL_SAVE_INTERVAL_MS) {
-      this.save();
-    }
+    this.storage.saveThrottled();
   }
 
   private setHome(position: Position, trail: Position[]): void {
     const {deviceId} = this;
     if (deviceId !== null) {
       const {lat, lon} = position;
-      this.replaceHome({
+      this.storage.set({
         deviceId,
         position: {lat, lon},
         setAtMs: Date.now(),
@@ -266,15 +260,8 @@ export class HomeService {
       });
       this.lastFixAtMs = Date.now();
       this.publishHome();
-      this.save();
+      this.storage.save();
     }
-  }
-
-  private replaceHome(home: Home): void {
-    this.homes = [
-      ...this.homes.filter(other => other.deviceId !== home.deviceId),
-      home,
-    ];
   }
 
   private publishHome(): void {
@@ -285,13 +272,5 @@ export class HomeService {
       trail: home?.trail ?? [],
       isConfirmed: true,
     });
-  }
-
-  private save(): void {
-    // Before `restore` there is nothing to save, and saving would erase the stored value.
-    if (this.homes.length > 0) {
-      this.lastSaveTimeMs = performance.now();
-      this.storedHomes.save(this.homes);
-    }
   }
 }

@@ -1,6 +1,7 @@
-import type {Rod} from '../../models/rod';
+import type {Rod, RodWithSpot} from '../../models/rod';
 import type {SqlSession} from './Database';
 import {RecordTable} from './RecordTable';
+import {SpotTable} from './SpotTable';
 
 type RodRow = Omit<Rod, 'hopperIndexes' | 'confirmedPath'> & {
   hopperIndexes: string;
@@ -22,6 +23,20 @@ export class RodTable extends RecordTable<'rods', RodRow> {
         hopperIndexes: JSON.parse(row.hopperIndexes) as Rod['hopperIndexes'],
         confirmedPath: JSON.parse(row.confirmedPath) as Rod['confirmedPath'],
       }),
+    });
+  }
+
+  /** By number. One transaction, so that results arrive in the order of the calls. */
+  listWithSpots(waterId: string | null): Promise<RodWithSpot[]> {
+    return this.session.transaction(async session => {
+      const spots = new SpotTable(session);
+      const clauses = 'WHERE waterId = ? ORDER BY number';
+      const rods: RodWithSpot[] = [];
+      for (const rod of await this.select(clauses, [waterId], session)) {
+        const spot = rod.spotId === null ? null : await spots.get(rod.spotId);
+        rods.push({...rod, spot});
+      }
+      return rods;
     });
   }
 }

@@ -40,9 +40,11 @@ export async function createWater(
     for (const id of scanIds) {
       await tables.scans.update(id, changes);
     }
-    for (const spot of await tables.spots.list({waterId: null})) {
-      if (isOnWater(spot)) {
-        await tables.spots.update(spot.id, changes);
+    for (const table of [tables.spots, tables.launchSites]) {
+      for (const record of await table.list({waterId: null})) {
+        if (isOnWater(record)) {
+          await table.update(record.id, changes);
+        }
       }
     }
     for (const route of await tables.routes.list({waterId: null})) {

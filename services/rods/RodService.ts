@@ -1,0 +1,84 @@
+import {v4 as createUuid} from 'uuid';
+import {createStore} from 'zustand/vanilla';
+
+import {Emitter} from '../../models/emitter';
+import {logWarning} from '../../models/log';
+import {isRodOut, type Rod, type RodWithSpot} from '../../models/rod';
+import type {CoreServices} from '../core';
+
+/** The rods of the current water. Each change rejects when storage fails. */
+export class RodService {
+  /** By number. */
+  readonly store = createStore<{rods: RodWithSpot[]}>(() => ({rods: []}));
+  private readonly casts = new Emitter<Rod>();
+  /** Fires when the angler marks a rod as cast by hand. */
+  readonly onCast = this.casts.subscribe;
+
+  constructor(private readonly dependencies: CoreServices) {
+    const {currentWater, disposer, records} = dependencies;
+    const reload = (): void =>
+      void this.load().catch(error =>
+        logWarning('Failed to read the rods', error),
+      );
+    disposer.add(
+      currentWater.store.subscribe(({waterId}, previous) => {
+        if (waterId !== previous.waterId) {
+          reload();
+        }
+      }),
+    );
+    // A change of a spot is announced for its rods too.
+    disposer.add(records.onChange(kind => kind === 'rods' && reload()));
+  }
+
+  async load(): Promise<void> {
+    const {currentWater, records} = this.dependencies;
+    const {waterId} = currentWater.store.getState();
+    const rods = await records.rods.listWithSpots(waterId);
+    this.store.setState({
+      rods: rods.map(rod =>
+        isRodOut(rod, Date.now()) ? rod : {...rod, baitedAt: null},
+      ),
+    });
+  }
+
+  /** Creates the rod if `waterId` has none with this `number`, and makes that water the current one. */
+  async assignSpot(
+    fields: Pick<Rod, 'waterId' | 'number' | 'spotId'>,
+  ): Promise<void> {
+    const {currentWater, records} = this.dependencies;
+    const {waterId, number, spotId} = fields;
+    await records.transaction(async tables => {
+      const rods = await tables.rods.list({waterId});
+      const rod = rods.find(candidate => candidate.number === number);
+      if (rod?.spotId !== spotId) {
+        await tables.rods.save({
+          id: rod?.id ?? createUuid(),
+          waterId,
+          number,
+          spotId,
+          hopperIndexes: rod?.hopperIndexes ?? [],
+          baitedAt: null,
+          confirmedPath: null,
+        });
+      }
+    });
+    await currentWater.switchTo(waterId);
+  }
+
+  async setHoppers(rodId: string, hopperIndexes: number[]): Promise<void> {
+    await this.dependencies.records.rods.update(rodId, {hopperIndexes});
+  }
+
+  async markCast(rodId: string): Promise<void> {
+    const baitedAt = new Date().toISOString();
+    const rod = await this.dependencies.records.rods.update(rodId, {baitedAt});
+    if (rod) {
+      this.casts.emit(rod);
+    }
+  }
+
+  async markReeledIn(rodId: string): Promise<void> {
+    await this.dependencies.records.rods.update(rodId, {baitedAt: null});
+  }
+}
