@@ -11,6 +11,9 @@ const READING_LIMITS = {
   rangeM: {min: Number.MIN_VALUE, max: 2 * MAX_DEPTH_M},
   // A sensor on the bank reads the air or the sun.
   tempC: {min: -20, max: 60},
+  // Sea water freezes at -2 °C. A file's column can also hold another unit, or the air's temperature.
+  waterTempC: {min: -3, max: 45},
+  hardness: {min: 0, max: 1},
   speedMps: {min: 0, max: 50},
   headingDeg: {min: 0, max: 360},
   batteryV: {min: 0, max: 60},

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {AttachmentType} from './attachment';
 import {dateSchema} from './fields';
+import {NOMINAL_PING_INTERVAL_MS} from './soundings';
 
 export const MIN_SCAN_FRAME_COUNT = 10;
 export const SCAN_INDEX_SUFFIX = '.index';
@@ -10,6 +11,10 @@ export const SCAN_ATTACHMENT: AttachmentType = {
   extension: 'scan',
   derivedSuffixes: [SCAN_INDEX_SUFFIX],
 };
+
+/** What is known of the pings' times: date and time, only the time since the first ping, or nothing. */
+const SCAN_TIMINGS = ['absolute', 'relative', 'none'] as const;
+export type ScanTiming = (typeof SCAN_TIMINGS)[number];
 
 export const scanSchema = z.object({
   id: z.string(),
@@ -21,6 +26,8 @@ export const scanSchema = z.object({
   startedAt: dateSchema,
   /** Null while recording, and after a crash until the scan is recovered. */
   endedAt: dateSchema.nullable(),
+  /** Set by an import. Read it with `getScanTiming`. */
+  timing: z.enum(SCAN_TIMINGS).optional(),
   frameCount: z.int().nonnegative(),
   /** The three statistics are raw depths, null when no frame had a bottom lock. */
   minDepthM: z.number().nullable(),
@@ -41,6 +48,22 @@ export const scanSchema = z.object({
 });
 
 export type Scan = z.infer<typeof scanSchema>;
+
+/** An import from before database 4 has no `timing`, and shows by its nominal duration that its file had no times. */
+export function getScanTiming(
+  scan: Pick<
+    Scan,
+    'timing' | 'deviceId' | 'startedAt' | 'endedAt' | 'frameCount'
+  >,
+): ScanTiming {
+  const {timing, deviceId, startedAt, endedAt, frameCount} = scan;
+  const hasNominalDuration =
+    Date.parse(endedAt ?? startedAt) - Date.parse(startedAt) ===
+    (frameCount - 1) * NOMINAL_PING_INTERVAL_MS;
+  return (
+    timing ?? (deviceId === null && hasNominalDuration ? 'none' : 'absolute')
+  );
+}
 
 /** Add to a scan's raw depth to get the depth below the water's reference level. */
 export function getDepthOffsetM(

@@ -1,5 +1,4 @@
-import type {Scan} from './scan';
-import {NOMINAL_PING_INTERVAL_MS} from './soundings';
+import {getScanTiming, type Scan} from './scan';
 
 /** Scans with a longer pause between them belong to different visits. */
 const MAX_VISIT_PAUSE_MS = 8 * 3_600_000;
@@ -12,6 +11,7 @@ export type LevelScan = Pick<
   | 'deviceId'
   | 'startedAt'
   | 'endedAt'
+  | 'timing'
   | 'frameCount'
   | 'levelOffsetM'
   | 'isLevelTyped'
@@ -55,10 +55,9 @@ function getEndMs({startedAt, endedAt}: LevelScan): number {
   return Date.parse(endedAt ?? startedAt);
 }
 
-/** A file without times is dated by its import, which says nothing about the water. */
+/** A file without dates is dated by its import, which says nothing about the water. */
 function hasOwnTimes(scan: LevelScan): boolean {
-  const durationMs = getEndMs(scan) - Date.parse(scan.startedAt);
-  return durationMs !== (scan.frameCount - 1) * NOMINAL_PING_INTERVAL_MS;
+  return getScanTiming(scan) === 'absolute';
 }
 
 function continuesVisit(previous: LevelScan, scan: LevelScan): boolean {

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {fromDepthUnit} from '../../models/units';
 import type {ImportOptions} from '../../services/transfer/import/commitImport';
 import {resolveAreas} from '../../services/transfer/import/planAreas';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
@@ -23,7 +22,7 @@ export function ImportFindings({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {soundingCount, interpolatedCount, minDepthM, maxDepthM} =
-    summarizeTracks(plan.tracks);
+    summarizeTracks(plan.tracks, depthUnit);
 
   const counts = [
     {kind: 'spots', count: plan.spots.length},
@@ -40,7 +39,7 @@ export function ImportFindings({
   if (minDepthM !== null && maxDepthM !== null) {
     stats.push({
       label: t('transfer.labels.depthRange'),
-      value: `${formatter.formatDepthValue(fromDepthUnit(minDepthM, depthUnit))}–${formatter.formatDepth(fromDepthUnit(maxDepthM, depthUnit))}`,
+      value: `${formatter.formatDepthValue(minDepthM)}–${formatter.formatDepth(maxDepthM)}`,
     });
   }
 

@@ -1,6 +1,5 @@
 import {sort} from 'd3-array';
 
-import {createSoundings} from '../../models/soundings';
 import {parseLocalFile} from '../adapters/parseLocalFile';
 import type {ScanInput} from './buildDepthMap';
 
@@ -12,7 +11,7 @@ export async function readScans(filePaths: string[]): Promise<ScanInput[]> {
     const {tracks} = await parseLocalFile(filePath);
     for (const {soundings, startedAt, transducerOffsetM} of tracks) {
       scans.push({
-        soundings: {...createSoundings(soundings.count), ...soundings},
+        soundings,
         startedAt: startedAt ?? importedAt,
         transducerOffsetM,
       });

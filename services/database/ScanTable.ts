@@ -1,8 +1,12 @@
-import type {Scan} from '../../models/scan';
+import type {Scan, ScanTiming} from '../../models/scan';
 import type {SqlSession} from './Database';
 import {RecordTable, toSearchText} from './RecordTable';
 
-type ScanRow = Omit<Scan, 'hasEcho' | 'isLevelTyped' | 'thumbnailDepthsM'> & {
+type ScanRow = Omit<
+  Scan,
+  'hasEcho' | 'isLevelTyped' | 'thumbnailDepthsM' | 'timing'
+> & {
+  timing: ScanTiming | null;
   searchText: string;
   hasEcho: number;
   isLevelTyped: number;
@@ -21,12 +25,14 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
       toColumns: scan => ({
         ...scan,
         searchText: toSearchText(scan.name),
+        timing: scan.timing ?? null,
         hasEcho: Number(scan.hasEcho),
         isLevelTyped: scan.isLevelTyped ? 1 : 0,
         thumbnailDepthsM: JSON.stringify(scan.thumbnailDepthsM),
       }),
       fromRow: ({searchText, ...row}) => ({
         ...row,
+        timing: row.timing ?? undefined,
         hasEcho: row.hasEcho === 1,
         isLevelTyped: row.isLevelTyped === 1,
         thumbnailDepthsM: JSON.parse(row.thumbnailDepthsM),
@@ -37,10 +43,5 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
   /** The scan being recorded, and any that a crash interrupted. */
   listUnfinished(): Promise<Scan[]> {
     return this.select('WHERE endedAt IS NULL', []);
-  }
-
-  async findByImportKey(importKey: string): Promise<Scan | null> {
-    const [scan] = await this.select('WHERE importKey = ?', [importKey]);
-    return scan ?? null;
   }
 }

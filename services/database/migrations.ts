@@ -184,5 +184,8 @@ export const MIGRATIONS: readonly string[] = [
     createdAt TEXT NOT NULL
   );
   CREATE INDEX photosByCatch ON photos (catchId);
+
+  ALTER TABLE scans ADD COLUMN timing TEXT;
+  DROP INDEX scansByImportKey;
   `,
 ];

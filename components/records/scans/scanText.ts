@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-import type {Scan} from '../../../models/scan';
+import {getScanTiming, type Scan} from '../../../models/scan';
 import type {ScanLevel} from '../../../models/waterLevel';
 import type {Formatter} from '../../../translation/formatter';
 
@@ -9,8 +9,11 @@ export function getScanTitle(formatter: Formatter, scan: Scan): string {
 }
 
 /** Zero while recording, and for imported soundings without times. */
-export function getScanDurationMs({startedAt, endedAt}: Scan): number {
-  return Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
+export function getScanDurationMs(scan: Scan): number {
+  const {startedAt, endedAt} = scan;
+  return getScanTiming(scan) === 'none'
+    ? 0
+    : Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
 }
 
 /** `level` is null while it is being found. */

@@ -8,6 +8,8 @@ import {
   decodeSoundings,
   encodeIndexEntries,
   encodeRecord,
+  encodeSoundings,
+  type EncodedBatch,
   FRAME_FILE_HEADER,
   HEADER_BYTES,
   INDEX_FILE_HEADER,
@@ -63,11 +65,19 @@ export class ScanWriter {
   flush(): Promise<Soundings> {
     const records = this.pendingRecords;
     this.pendingRecords = [];
-    const flush = (this.lastFlush ?? this.writeHeaders()).then(() =>
-      this.writeRecords(records),
+    return this.enqueueBatch(startOffset => ({
+      records: concatenateRecords(records),
+      entries: encodeIndexEntries(records, startOffset),
+    }));
+  }
+
+  /** Writes at least one ping without an echo, several times as fast as `append`. Times count from the start of the scan. */
+  async writeSoundings(soundings: Soundings): Promise<void> {
+    this.timeMs = soundings.timeMs[soundings.count - 1];
+    await this.enqueueBatch(
+      startOffset => encodeSoundings(soundings, startOffset),
+      soundings,
     );
-    this.lastFlush = flush;
-    return flush;
   }
 
   /** The `Scan` fields for the frames flushed so far. */
@@ -80,17 +90,24 @@ export class ScanWriter {
     await this.files.write(getIndexPath(this.filePath), INDEX_FILE_HEADER);
   }
 
-  private async writeRecords(records: Uint8Array[]): Promise<Soundings> {
-    const entries = encodeIndexEntries(records, this.fileSize);
-    if (records.length > 0) {
-      const bytes = concatenateRecords(records);
-      // Frames go first: the index can be rebuilt from them.
-      await this.files.append(this.filePath, bytes);
-      await this.files.append(getIndexPath(this.filePath), entries);
-      this.fileSize += bytes.length;
-    }
-    const soundings = decodeSoundings(entries);
-    this.summarizer.add(soundings);
-    return soundings;
+  /** `knownSoundings` saves decoding the batch again for the summary. */
+  private enqueueBatch(
+    encode: (startOffset: number) => EncodedBatch,
+    knownSoundings?: Soundings,
+  ): Promise<Soundings> {
+    const flush = (this.lastFlush ?? this.writeHeaders()).then(async () => {
+      const {records, entries} = encode(this.fileSize);
+      if (records.length > 0) {
+        // Frames go first: the index can be rebuilt from them.
+        await this.files.append(this.filePath, records);
+        await this.files.append(getIndexPath(this.filePath), entries);
+        this.fileSize += records.length;
+      }
+      const soundings = knownSoundings ?? decodeSoundings(entries);
+      this.summarizer.add(soundings);
+      return soundings;
+    });
+    this.lastFlush = flush;
+    return flush;
   }
 }

@@ -89,6 +89,43 @@ export function encodeRecord(ping: Ping): Uint8Array {
   return record;
 }
 
+/** Consecutive frame records, and their index entries. */
+export interface EncodedBatch {
+  records: Uint8Array;
+  entries: Uint8Array;
+}
+
+/** Encodes pings without echoes, with no object for each. `startOffset` is their position in the frame file. */
+export function encodeSoundings(
+  {count, timeMs, lat, lon, depthM, tempC, hardness}: Soundings,
+  startOffset: number,
+): EncodedBatch {
+  const recordLength = getRecordLength(0, 0);
+  const records = new Uint8Array(count * recordLength);
+  const entries = new Uint8Array(count * INDEX_ENTRY_BYTES);
+  const recordsView = createView(records);
+  const entriesView = createView(entries);
+  const body = new Uint8Array(FISH_OFFSET);
+  const sounding = body.subarray(0, SOUNDING_BYTES);
+  const view = createView(body);
+  for (let index = 0; index < count; index++) {
+    view.setFloat64(TIME_OFFSET, timeMs[index], true);
+    view.setFloat64(LAT_OFFSET, lat[index], true);
+    view.setFloat64(LON_OFFSET, lon[index], true);
+    view.setFloat32(DEPTH_OFFSET, depthM[index], true);
+    view.setFloat32(TEMP_OFFSET, tempC[index], true);
+    view.setFloat32(HARDNESS_OFFSET, hardness[index], true);
+    const recordOffset = index * recordLength;
+    const entryOffset = index * INDEX_ENTRY_BYTES;
+    const recordEnd = startOffset + recordOffset + recordLength;
+    records.set(sounding, recordOffset);
+    recordsView.setInt32(recordOffset + FISH_OFFSET, crc32(body), true);
+    entries.set(sounding, entryOffset);
+    entriesView.setFloat64(entryOffset + RECORD_END_OFFSET, recordEnd, true);
+  }
+  return {records, entries};
+}
+
 /** The record that starts at `offset`; null when it is incomplete or fails its checksum. */
 export function readRecord(
   bytes: Uint8Array,

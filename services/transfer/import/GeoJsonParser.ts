@@ -82,7 +82,7 @@ export class GeoJsonParser implements FormatParser {
     }
     await this.readObject(root, {}, 0, task);
     const {spots, routes, areas} = this.records;
-    return {spots, routes, areas, tracks: [], isDepthUnitAssumed: false};
+    return {spots, routes, areas, tracks: []};
   }
 
   private async readObject(

@@ -39,7 +39,12 @@ export class ImportService {
     const file = await workspace.run(async () =>
       parseFile(adapters.files, await workspace.stageDocument(document), task),
     );
-    const plan = await planImport(records, file, document.name, task);
+    const plan = await planImport(
+      {files: adapters.files, records},
+      file,
+      document.name,
+      task,
+    );
     const outermost = plan.areas.find(
       ({kind}) => kind === null || kind === 'shoreline',
     );

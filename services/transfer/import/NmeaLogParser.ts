@@ -45,7 +45,6 @@ export class NmeaLogParser implements FormatParser {
       spots: [],
       routes: [],
       tracks: track ? [{...track, transducerOffsetM}] : [],
-      isDepthUnitAssumed: false,
     };
   }
 

@@ -4,12 +4,12 @@ import {v4 as createUuid} from 'uuid';
 import type {FileAdapter} from '../../../adapters/storage';
 import type {MapAreaKind} from '../../../models/mapArea';
 import type {DepthUnit} from '../../../models/settings';
-import {fromDepthUnit} from '../../../models/units';
 import type {Task} from '../../common/Task';
 import type {AttachmentJournal} from '../../database/AttachmentJournal';
 import type {Records} from '../../database/Records';
 import {getScanFilePath} from '../../scans/storage/scanFiles';
 import {fitName} from './fitText';
+import {getDepthScale} from './getDepthScale';
 import {resolveAreas} from './planAreas';
 import type {ImportPlan, PlannedRoute} from './planImport';
 import {saveRecords, type NewRecords, type WaterTarget} from './saveRecords';
@@ -72,18 +72,23 @@ export function commitImport(
   const areas = resolveAreas(plan.areas, options.areaKind);
   const soundingCount = sum(plan.tracks, track => track.soundings.count);
   const addProgress = task.trackProgress(
-    soundingCount +
+    sum(
+      plan.tracks,
+      track => track.echoLog?.frameCount ?? track.soundings.count,
+    ) +
       (plan.spots.length + routes.length + areas.length + plan.tracks.length) *
         SOUNDINGS_PER_RECORD,
   );
-  const depthScale = plan.isDepthUnitAssumed
-    ? fromDepthUnit(1, options.depthUnit)
-    : 1;
+  const spots = plan.spots.map(spot => ({
+    ...spot,
+    depthM: spot.depthM && spot.depthM * getDepthScale(spot, options.depthUnit),
+  }));
   const scanIds = plan.tracks.map(() => createUuid());
 
   return journal.run(scanIds.map(getScanFilePath), async () => {
     const scans: NewRecords['scans'] = [];
     for (const [index, track] of plan.tracks.entries()) {
+      const depthScale = getDepthScale(track, options.depthUnit);
       const scan = await writeTrack(
         files,
         {scanId: scanIds[index], track, depthScale, onRowsWritten: addProgress},
@@ -95,7 +100,7 @@ export function commitImport(
     const waterId = await records.transaction(tables =>
       saveRecords(
         tables,
-        {spots: plan.spots, routes, areas, scans},
+        {spots, routes, areas, scans},
         {
           target: options.water,
           onRecordSaved: () => addProgress(SOUNDINGS_PER_RECORD),

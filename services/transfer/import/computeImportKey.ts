@@ -1,13 +1,13 @@
 import crc32 from 'crc/calculators/crc32';
 
 import type {Task} from '../../common/Task';
-import type {TrackColumns} from './trackColumns';
+import type {Soundings} from '../../../models/soundings';
 
 const BATCH_BYTES = 16 * 1024;
 
 /** Identifies soundings by their values, so that a renamed or re-saved file is still recognised. */
 export async function computeImportKey(
-  {count, lat, lon, depthM}: TrackColumns,
+  {count, lat, lon, depthM}: Soundings,
   task: Task,
 ): Promise<string> {
   const parts = [count];

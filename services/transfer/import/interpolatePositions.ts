@@ -1,15 +1,14 @@
 import {interpolate} from '../../../models/math';
 import type {Task} from '../../common/Task';
 import {MAX_INTERPOLATION_GAP_MS} from './limits';
-import type {TrackColumns} from './trackColumns';
+import type {Soundings} from '../../../models/soundings';
 
 /**
  * Gives each timed row between two fixes the position that its time implies.
  * Returns 1 for each row that got one, else 0.
  */
 export async function interpolatePositions(
-  {lat, lon, timeMs}: TrackColumns,
-  rowCount: number,
+  {count: rowCount, lat, lon, timeMs}: Soundings,
   task: Task,
 ): Promise<Uint8Array> {
   const nextFixIndexes = new Int32Array(rowCount);

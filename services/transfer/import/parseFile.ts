@@ -8,11 +8,13 @@ import {detectLayout} from './csv/detectLayout';
 import {GeoJsonParser} from './GeoJsonParser';
 import {MAX_IMPORT_FILE_BYTES} from './limits';
 import {NmeaLogParser} from './NmeaLogParser';
-import type {FileFormat, FormatParser, ParsedFile} from './parsedFile';
+import type {FormatParser, ParsedFile} from './parsedFile';
 import {readKmz} from './readKmz';
 import {SkipLog} from './SkipLog';
 import {GpxParser} from './xml/GpxParser';
 import {KmlParser} from './xml/KmlParser';
+
+type FileFormat = 'gpx' | 'kml' | 'geojson' | 'csv' | 'nmea';
 
 const HEAD_BYTES = 8 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -56,7 +58,7 @@ export async function parseFile(
       skipped: skipped.at(0) ?? null,
     });
   }
-  return {...contents, format, skipped};
+  return {...contents, skipped};
 }
 
 function toByteSource(bytes: Uint8Array): ByteSource {

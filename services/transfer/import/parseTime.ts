@@ -1,3 +1,4 @@
+export const DAY_MS = 86_400_000;
 const MIN_EPOCH_MS = Date.UTC(1980, 0);
 const MAX_EPOCH_MS = Date.UTC(2200, 0);
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(

@@ -2,10 +2,10 @@ import type {MapAreaKind} from '../../../models/mapArea';
 import type {Position} from '../../../models/position';
 import type {BottomType} from '../../../models/spot';
 import type {Task} from '../../common/Task';
+import type {SonarFrame} from '../../../models/sonarFrame';
+import type {TrackExtents} from './measureTrack';
 import type {SkippedItems} from './SkipLog';
-import type {TrackColumns} from './trackColumns';
-
-export type FileFormat = 'gpx' | 'kml' | 'geojson' | 'csv' | 'nmea';
+import type {Soundings} from '../../../models/soundings';
 
 /** Names and notes are as in the file: they can be empty or over the app's limits. */
 export interface ParsedSpot extends Position {
@@ -14,6 +14,8 @@ export interface ParsedSpot extends Position {
   depthM: number | null;
   bottomType: BottomType | null;
   createdAt: string | null;
+  /** The file names no depth unit, so the depth was read as metres. */
+  isDepthUnitAssumed?: boolean;
 }
 
 export interface ParsedRoute {
@@ -30,19 +32,37 @@ export interface ParsedArea {
   holes: Position[][];
 }
 
-export interface ParsedTrack {
+/** A sonar log's pings, which stay in the source file until the import is committed. */
+export interface EchoLog {
+  /** The number of frames that `readFrames` delivers. */
+  frameCount: number;
+  maxRangeM: number;
+  /** Passes every ping in order, in small batches; also those without a depth or a position. */
+  readFrames(
+    task: Task,
+    onFrames: (frames: SonarFrame[]) => Promise<void>,
+  ): Promise<void>;
+}
+
+export interface ParsedTrack extends TrackExtents {
   name: string;
-  /** At least one; each has a position and a positive depth. */
-  soundings: TrackColumns;
+  /** Each has a position and a positive depth. Only a track with an `echoLog` can have none. */
+  soundings: Soundings;
+  /** Stored instead of `soundings`. */
+  echoLog?: EchoLog;
   interpolatedCount: number;
-  minDepthM: number;
-  maxDepthM: number;
   /** As the sounder reported it; the depths exclude it. */
   transducerOffsetM: number;
   /** Null when the file has no unambiguous date. */
   startedAt: string | null;
+  /** Null when the rows have no times, or are not in time order. */
+  durationMs: number | null;
   /** Hash of the positions and depths. */
   importKey: string;
+  /** The app wrote the file, so the track can be a stored scan with rounded values and its offsets applied. */
+  isOwnExport?: boolean;
+  /** The file names no depth unit, so the depths were read as metres. */
+  isDepthUnitAssumed?: boolean;
 }
 
 export interface FileContents {
@@ -51,12 +71,9 @@ export interface FileContents {
   /** Absent in a format without polygons. */
   areas?: ParsedArea[];
   tracks: ParsedTrack[];
-  /** The file names no depth unit, so its depths were read as metres. */
-  isDepthUnitAssumed: boolean;
 }
 
 export interface ParsedFile extends FileContents {
-  format: FileFormat;
   skipped: SkippedItems[];
 }
 

@@ -1,3 +1,4 @@
+import type {FileAdapter} from '../../../adapters/storage';
 import {isAreaActive} from '../../../models/mapArea';
 import type {Position} from '../../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
@@ -15,6 +16,7 @@ import {
   getBaseName,
   truncateText,
 } from './fitText';
+import {isTrackStored} from './isTrackStored';
 import type {
   ParsedArea,
   ParsedFile,
@@ -59,19 +61,26 @@ export function getPositionKey({lat, lon}: Position): string {
 }
 
 export async function planImport(
-  tables: Tables,
+  {files, records}: {files: FileAdapter; records: Tables},
   file: ParsedFile,
   fileName: string,
   task: Task,
 ): Promise<ImportPlan> {
-  const planner = new ImportPlanner(tables, getBaseName(fileName), task);
+  const planner = new ImportPlanner(
+    files,
+    records,
+    getBaseName(fileName),
+    task,
+  );
   return {
     fileName,
     spots: await planner.planSpots(file.spots),
     routes: await planner.planRoutes(file.routes),
     areas: await planner.planAreas(file.areas ?? []),
     tracks: await planner.planTracks(file.tracks),
-    isDepthUnitAssumed: file.isDepthUnitAssumed,
+    isDepthUnitAssumed: [...file.spots, ...file.tracks].some(
+      item => item.isDepthUnitAssumed,
+    ),
     skipped: [...planner.skipLog.list(), ...file.skipped],
     textChanges: planner.textChanges.list(),
   };
@@ -86,6 +95,7 @@ class ImportPlanner {
   readonly textChanges = new ItemLog<TextChange>();
 
   constructor(
+    private readonly files: FileAdapter,
     private readonly tables: Tables,
     private readonly baseName: string,
     private readonly task: Task,
@@ -193,12 +203,14 @@ class ImportPlanner {
 
   async planTracks(tracks: ParsedTrack[]): Promise<ParsedTrack[]> {
     const keys = new Set<string>();
+    const storedScans =
+      tracks.length > 0 ? await listAll(this.tables.scans, this.task) : [];
     const plannedTracks: ParsedTrack[] = [];
     for (const [index, track] of tracks.entries()) {
       await this.task.checkpoint();
       if (
         keys.has(track.importKey) ||
-        (await this.tables.scans.findByImportKey(track.importKey))
+        (await isTrackStored(this.files, storedScans, track, this.task))
       ) {
         this.skipLog.add('duplicateScan', fitName(track.name));
       } else {

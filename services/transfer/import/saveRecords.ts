@@ -19,7 +19,7 @@ export interface NewRecords {
   routes: {name: string; points: Position[]}[];
   /** These need a target water. */
   areas: ImportedArea[];
-  scans: {scan: Omit<Scan, 'waterId'>; position: Position}[];
+  scans: {scan: Omit<Scan, 'waterId'>; position: Position | null}[];
 }
 
 /** Call it inside a transaction. Returns the water that got all records, if one did. */
@@ -30,7 +30,7 @@ export async function saveRecords(
   task: Task,
 ): Promise<string | null> {
   const positions = [
-    ...scans.map(({position}) => position),
+    ...scans.flatMap(({position}) => position ?? []),
     ...areas.map(({corners}) => corners[0]),
     ...spots,
     ...routes.map(({points}) => points[0]),
@@ -50,7 +50,7 @@ export async function saveRecords(
 
   const now = new Date().toISOString();
   const spotIds = new Map<string, string>();
-  for (const spot of spots) {
+  for (const {isDepthUnitAssumed, ...spot} of spots) {
     const id = createUuid();
     await tables.spots.save({
       ...spot,
@@ -82,7 +82,10 @@ export async function saveRecords(
     await finishRecord();
   }
   for (const {scan, position} of scans) {
-    await tables.scans.save({...scan, waterId: getWaterId(position)});
+    await tables.scans.save({
+      ...scan,
+      waterId: position ? getWaterId(position) : targetId,
+    });
     await finishRecord();
   }
   return targetId;

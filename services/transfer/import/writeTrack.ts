@@ -1,13 +1,11 @@
 import type {FileAdapter} from '../../../adapters/storage';
-import {getEndedAt, type Scan} from '../../../models/scan';
-import {toNullable} from '../../../models/soundings';
+import {getEndedAt, type Scan, type ScanTiming} from '../../../models/scan';
+import {SOUNDING_BATCH_SIZE} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import {getScanFilePath} from '../../scans/storage/scanFiles';
 import {ScanWriter} from '../../scans/storage/ScanWriter';
 import type {ParsedTrack} from './parsedFile';
-
-const FLUSH_ROW_COUNT = 500;
-const NO_ECHO = new Uint8Array(0);
+import {sliceColumns} from './trackColumns';
 
 interface WriteTrackOptions {
   scanId: string;
@@ -23,30 +21,29 @@ export async function writeTrack(
   {scanId, track, depthScale, onRowsWritten}: WriteTrackOptions,
   task: Task,
 ): Promise<Omit<Scan, 'waterId'>> {
-  const {count, timeMs, lat, lon, depthM, tempC} = track.soundings;
   const writer = new ScanWriter(files, getScanFilePath(scanId));
-  await task.forEachBatch(
-    count,
-    async (start, end) => {
-      await task.forEachIndex(end - start, offset => {
-        const index = start + offset;
-        writer.append({
-          t: timeMs[index],
-          lat: lat[index],
-          lon: lon[index],
-          depthM: depthM[index] * depthScale,
-          tempC: toNullable(tempC[index]),
-          echo: NO_ECHO,
-          rangeM: 0,
-          fish: [],
-        });
-      });
+  if (track.echoLog) {
+    await track.echoLog.readFrames(task, async frames => {
+      frames.forEach(frame => writer.append(frame));
       await task.checkpoint();
       await writer.flush();
-      onRowsWritten(end - start);
-    },
-    FLUSH_ROW_COUNT,
-  );
+      onRowsWritten(frames.length);
+    });
+  } else {
+    await task.forEachBatch(
+      track.soundings.count,
+      async (start, end) => {
+        const batch = sliceColumns(track.soundings, start, end);
+        await writer.writeSoundings(
+          depthScale === 1
+            ? batch
+            : {...batch, depthM: batch.depthM.map(depth => depth * depthScale)},
+        );
+        onRowsWritten(batch.count);
+      },
+      SOUNDING_BATCH_SIZE,
+    );
+  }
 
   const startedAt = track.startedAt ?? new Date().toISOString();
   return {
@@ -55,11 +52,22 @@ export async function writeTrack(
     name: track.name,
     deviceId: null,
     startedAt,
-    endedAt: getEndedAt(startedAt, writer.durationMs),
+    endedAt: getEndedAt(
+      startedAt,
+      track.durationMs === null ? 0 : writer.durationMs,
+    ),
+    timing: getTiming(track),
     filePath: writer.filePath,
     levelOffsetM: 0,
     isLevelTyped: false,
     transducerOffsetM: track.transducerOffsetM,
     importKey: track.importKey,
   };
+}
+
+function getTiming({startedAt, durationMs}: ParsedTrack): ScanTiming {
+  if (durationMs === null) {
+    return 'none';
+  }
+  return startedAt === null ? 'relative' : 'absolute';
 }

@@ -39,8 +39,9 @@ export class CsvParser implements FormatParser {
     return {
       spots: [],
       routes: [],
-      tracks: track ? [track] : [],
-      isDepthUnitAssumed: this.layout.metresPerUnit === null,
+      tracks: track
+        ? [{...track, isDepthUnitAssumed: this.layout.metresPerUnit === null}]
+        : [],
     };
   }
 

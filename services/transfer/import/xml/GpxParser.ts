@@ -46,7 +46,7 @@ export class GpxParser implements FormatParser {
       }
     }
     const {spots, routes} = this.records;
-    return {spots, routes, tracks, isDepthUnitAssumed: false};
+    return {spots, routes, tracks};
   }
 
   private openElement({name, parent}: XmlElement): void {

@@ -74,7 +74,7 @@ export class KmlParser implements FormatParser {
       }
     }
     const {spots, routes, areas} = this.records;
-    return {spots, routes, areas, tracks: [], isDepthUnitAssumed: false};
+    return {spots, routes, areas, tracks: []};
   }
 
   private openElement({name}: XmlElement): void {

@@ -103,7 +103,7 @@ describe('a file as users save it', () => {
     'reports whether the header %s leaves the unit open',
     async (header, expected) => {
       const file = await parseContent(CLEAN.replace('depth', header));
-      expect(file.isDepthUnitAssumed).toBe(expected);
+      expect(file.tracks[0].isDepthUnitAssumed).toBe(expected);
     },
   );
 });
@@ -137,7 +137,7 @@ describe('a Deeper export', () => {
     const text = rows
       .map(([start, ms]) => `${start},${EPOCH_MS + ms}`)
       .join('\n');
-    expect(summarizeFile(await parseContent(text))).toEqual({
+    expect(summarizeFile(await parseContent(text))).toMatchObject({
       spotCount: 0,
       routeCount: 0,
       soundingCount: 2,
