@@ -6,8 +6,8 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from './fields';
+import type {Position} from './position';
 
-export const MIN_ROUTE_WAYPOINT_COUNT = 2;
 export const MAX_ROUTE_WAYPOINT_COUNT = 20;
 
 export const routeSchema = z.object({
@@ -34,10 +34,16 @@ export type Route = z.infer<typeof routeSchema>;
 export type Waypoint = Route['waypoints'][number];
 export type RouteFields = Omit<z.input<typeof routeSchema>, 'id' | 'createdAt'>;
 
+/** A path that only repeats one position leads nowhere. */
+export function hasTwoPositions(points: readonly Position[]): boolean {
+  return points.some(
+    ({lat, lon}) => lat !== points[0].lat || lon !== points[0].lon,
+  );
+}
+
 /** A saved route becomes invalid when its spots are deleted. */
 export function isRouteValid({waypoints}: Pick<Route, 'waypoints'>): boolean {
   return (
-    waypoints.length >= MIN_ROUTE_WAYPOINT_COUNT &&
-    waypoints.length <= MAX_ROUTE_WAYPOINT_COUNT
+    hasTwoPositions(waypoints) && waypoints.length <= MAX_ROUTE_WAYPOINT_COUNT
   );
 }

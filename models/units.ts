@@ -38,7 +38,7 @@ export function toSpeedUnit(metresPerSecond: number, unit: SpeedUnit): number {
 /** Parses a typed number with a decimal point or comma; null when `text` is not one. */
 export function parseDecimal(text: string): number | null {
   const normalized = text.trim().replace(',', '.').replace('−', '-');
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalized)
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(normalized)
     ? Number(normalized)
     : null;
 }

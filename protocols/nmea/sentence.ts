@@ -1,11 +1,12 @@
 import {MAX_TRANSDUCER_OFFSET_M} from '../../models/device';
 import {toPosition, type Position} from '../../models/position';
+import {toValidReading} from '../../models/readingLimits';
 import {fromDepthUnit} from '../../models/units';
 
 export interface DepthSentence {
   type: 'depth';
-  source: 'DBT' | 'DPT';
-  /** Below the transducer, without any offset; null without a bottom lock. */
+  source: 'DBT' | 'DPT' | 'DBS';
+  /** Below the transducer, without any offset, but in DBS below the surface; null without a bottom lock. */
   depthM: number | null;
   /** Depth of the transducer below the surface, where DPT reports it. */
   transducerOffsetM: number | null;
@@ -65,18 +66,15 @@ export function formatSentence(body: string): string {
 }
 
 function parseNumber(field = '', scale = 1): number | null {
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(field) ? Number(field) * scale : null;
-}
-
-/** Sounders report 0 without a bottom lock. */
-function toPositive(value: number | null): number | null {
-  return value !== null && value > 0 ? value : null;
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(field)
+    ? Number(field) * scale
+    : null;
 }
 
 /** A negative offset is the distance to the keel, not to the surface. */
 function parseTransducerOffsetM(field = ''): number | null {
-  const offsetM = toPositive(parseNumber(field));
-  return offsetM !== null && offsetM <= MAX_TRANSDUCER_OFFSET_M
+  const offsetM = parseNumber(field);
+  return offsetM !== null && offsetM > 0 && offsetM <= MAX_TRANSDUCER_OFFSET_M
     ? offsetM
     : null;
 }
@@ -108,7 +106,7 @@ function parseTimeOfDayMs(field = ''): number | null {
 }
 
 function parseDateMs(field = ''): number | null {
-  const match = /^(\d\d)(\d\d)(\d\d)$/.exec(field);
+  const match = /^(0[1-9]|[12]\d|3[01])(0[1-9]|1[0-2])(\d\d)$/.exec(field);
   if (!match) {
     return null;
   }
@@ -136,18 +134,19 @@ function parseAccuracyM(fields: string[]): number | null {
 
 function parseFields(formatter: string, fields: string[]): NmeaSentence {
   switch (formatter) {
+    case 'DBS':
     case 'DBT':
       return {
         type: 'depth',
         source: formatter,
-        depthM: toPositive(parseDbtDepthM(fields)),
+        depthM: toValidReading('depthM', parseDbtDepthM(fields)),
         transducerOffsetM: null,
       };
     case 'DPT':
       return {
         type: 'depth',
         source: formatter,
-        depthM: toPositive(parseNumber(fields[0])),
+        depthM: toValidReading('depthM', parseNumber(fields[0])),
         transducerOffsetM: parseTransducerOffsetM(fields[1]),
       };
     case 'MTW':

@@ -6,7 +6,11 @@ export type ColumnName = 'lat' | 'lon' | 'depth';
 export type Refusal =
   | {reason: 'fileTooLarge'; limitBytes: number}
   | {
-      reason: 'tooManySoundings' | 'tooManyRecords' | 'tooManyAreas';
+      reason:
+        | 'tooManySoundings'
+        | 'tooManyRecords'
+        | 'tooManyAreas'
+        | 'tooManyPoints';
       limit: number;
     }
   | {reason: 'missingColumn'; column: ColumnName}
@@ -21,6 +25,9 @@ export type Refusal =
         | 'notUtf8'
         | 'archive'
         | 'malformedJson'
+        | 'tooDeeplyNested'
+        | 'elementTooLarge'
+        | 'positiveElevations'
         | 'unknownFormat'
         | 'missingHeader'
         | 'backupFile'

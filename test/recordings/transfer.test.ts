@@ -83,7 +83,7 @@ describe('gpsbabel reads our GPX', () => {
     const chunks = [];
     const files = {append: async (_, bytes) => chunks.push(bytes)};
     const writer = new TextFileWriter(files, 'export.gpx', new Task());
-    await writeGpx(writer, spots, [route]);
+    await writeGpx(writer, spots, [route], async id => spots[id]);
     await writer.flush();
     const csv = execFileSync(
       'gpsbabel',

@@ -67,7 +67,7 @@ export class ExportService {
       const writer = new TextFileWriter(adapters.files, path, task);
       if (format === 'gpx') {
         assertHasItems(spots.length + routes.length);
-        await writeGpx(writer, spots, routes);
+        await writeGpx(writer, spots, routes, id => records.spots.get(id));
       } else if (format === 'csv') {
         unreadableScanCount = await this.writeScans(writer, scans, task);
         assertHasItems(scans.length - unreadableScanCount);
@@ -90,12 +90,12 @@ export class ExportService {
     const addProgress = task.trackProgress(sum(scans, scan => scan.frameCount));
     let unreadableScanCount = 0;
     await writer.write(CSV_HEADER);
-    for (const scan of scans) {
+    for (const [index, scan] of scans.entries()) {
       try {
         const reader = await scanLibrary.open(scan);
         await writeSoundingsCsv(
           writer,
-          applyLevel(scan, levels),
+          {scan: applyLevel(scan, levels), scanNumber: index + 1},
           reader,
           addProgress,
         );

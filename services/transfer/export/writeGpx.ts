@@ -16,19 +16,21 @@ const ESCAPES: Record<string, string> = {
   '\r': '&#13;',
 };
 
-/** Writes GPX 1.1. A spot's depth goes in Garmin's extension, which most chart plotters read. */
+type FindSpot = (id: string) => Promise<Spot | null>;
+
+/** Writes GPX 1.1. A spot's depth goes in Garmin's extension, which most chart plotters read. `findSpot` names the routes' points. */
 export async function writeGpx(
   writer: TextFileWriter,
   spots: Spot[],
   routes: Route[],
+  findSpot: FindSpot,
 ): Promise<void> {
   await writer.write(GPX_START);
   for (const spot of spots) {
     await writer.write(formatWaypoint(spot));
   }
-  const spotNames = new Map(spots.map(({id, name}) => [id, name]));
   for (const route of routes) {
-    await writer.write(formatRoute(route, spotNames));
+    await writer.write(await formatRoute(route, findSpot));
   }
   await writer.write('</gpx>\n');
 }
@@ -49,11 +51,13 @@ function formatWaypoint(spot: Spot): string {
   return `  <wpt ${formatPosition(spot)}>${children.join('')}</wpt>\n`;
 }
 
-function formatRoute(route: Route, spotNames: Map<string, string>): string {
-  const points = route.waypoints.map(waypoint => {
-    const name = formatElement('name', spotNames.get(waypoint.spotId ?? ''));
-    return `    <rtept ${formatPosition(waypoint)}>${name}</rtept>\n`;
-  });
+async function formatRoute(route: Route, findSpot: FindSpot): Promise<string> {
+  const points: string[] = [];
+  for (const waypoint of route.waypoints) {
+    const spot = waypoint.spotId ? await findSpot(waypoint.spotId) : null;
+    const name = formatElement('name', spot?.name);
+    points.push(`    <rtept ${formatPosition(waypoint)}>${name}</rtept>\n`);
+  }
   return `  <rte>${formatElement('name', route.name)}\n${points.join('')}  </rte>\n`;
 }
 

@@ -1,15 +1,21 @@
+import type {Position} from '../../../models/position';
 import {DepthDeduplicator} from '../../../protocols/nmea/DepthDeduplicator';
 import {NmeaDecoder} from '../../../protocols/nmea/NmeaDecoder';
 import type {
+  DepthSentence,
   NmeaSentence,
   PositionSentence,
 } from '../../../protocols/nmea/sentence';
 import type {Task} from '../../common/Task';
 import type {FileContents, FormatParser} from './parsedFile';
+import {DAY_MS, toIsoDate} from './parseTime';
 import type {SkipLog} from './SkipLog';
 import {TrackBuilder, type TrackRow} from './TrackBuilder';
 
-const DAY_MS = 86_400_000;
+/** A repeater or a second receiver sends its fixes up to this late. */
+const MAX_TALKER_LAG_MS = 60_000;
+/** Rows are timed from this midnight, because the log's own date can come at any point in it. */
+const PROVISIONAL_DATE_MS = Date.UTC(2050, 0);
 /** More readings than this after one fix mean that the receiver has gone silent. */
 const MAX_READINGS_PER_FIX = 1000;
 
@@ -22,9 +28,13 @@ export class NmeaLogParser implements FormatParser {
   private readonly decoder = new NmeaDecoder();
   private readonly deduplicator = new DepthDeduplicator();
   private readonly track: TrackBuilder;
-  private fix: PositionSentence | null = null;
-  private readings: Pick<TrackRow, 'depthM' | 'tempC'>[] = [];
-  private dateMs = 0;
+  private fix: {position: Position | null; timeMs: number} | null = null;
+  private readings: (Pick<TrackRow, 'depthM' | 'tempC'> &
+    Pick<DepthSentence, 'source'>)[] = [];
+  /** The time of the last fix that had a position and a time. */
+  private clockMs = NaN;
+  /** The true time minus the provisional one. */
+  private dateOffsetMs: number | null = null;
   private tempC = NaN;
   private transducerOffsetM = 0;
 
@@ -38,14 +48,17 @@ export class NmeaLogParser implements FormatParser {
 
   async finish(task: Task): Promise<FileContents> {
     this.addSentences(this.decoder.flush());
-    this.flushReadings(null);
+    this.flushReadings(NaN);
     const track = await this.track.finish('', task);
-    const {transducerOffsetM} = this;
-    return {
-      spots: [],
-      routes: [],
-      tracks: track ? [{...track, transducerOffsetM}] : [],
-    };
+    if (track) {
+      track.startedAt = toIsoDate(
+        Date.parse(track.startedAt ?? '') + (this.dateOffsetMs ?? NaN),
+      );
+      track.transducerOffsetM = this.deduplicator.hasTransducerDepth
+        ? this.transducerOffsetM
+        : 0;
+    }
+    return {spots: [], routes: [], tracks: track ? [track] : []};
   }
 
   private addSentences(sentences: NmeaSentence[]): void {
@@ -57,46 +70,83 @@ export class NmeaLogParser implements FormatParser {
       } else if (sentence.type === 'invalid') {
         this.skipLog.add('invalidSentence');
       } else if (sentence.type === 'depth') {
-        this.transducerOffsetM =
-          sentence.transducerOffsetM ?? this.transducerOffsetM;
-        if (this.deduplicator.isNewReading(sentence)) {
-          this.addReading(sentence.depthM ?? NaN);
-        }
+        this.addDepth(sentence);
       }
     }
   }
 
-  private addReading(depthM: number): void {
-    this.readings.push({depthM, tempC: this.tempC});
+  private addDepth(sentence: DepthSentence): void {
+    const {deduplicator} = this;
+    this.transducerOffsetM =
+      sentence.transducerOffsetM ?? this.transducerOffsetM;
+    if (!deduplicator.isNewReading(sentence)) {
+      return;
+    }
+    // The first reading can come as DBS before anything shows that DBT or DPT follows.
+    if (
+      deduplicator.hasTransducerDepth &&
+      this.readings.at(-1)?.source === 'DBS'
+    ) {
+      this.readings.pop();
+    }
+    const {source, depthM} = sentence;
+    this.readings.push({source, depthM: depthM ?? NaN, tempC: this.tempC});
     if (this.readings.length === MAX_READINGS_PER_FIX) {
-      this.flushReadings(null);
+      this.flushReadings(NaN);
     }
   }
 
+  /** GGA, RMC and GLL repeat a fix, and another talker repeats it later or without its time. Only a newer one counts. */
   private addFix(sentence: PositionSentence): void {
-    // GGA, RMC and GLL repeat the same fix.
-    const isRepeat =
-      sentence.timeOfDayMs !== null &&
-      sentence.timeOfDayMs === this.fix?.timeOfDayMs &&
-      this.fix.position !== null;
-    if (!isRepeat) {
-      this.flushReadings(sentence.timeOfDayMs);
-      this.fix = sentence;
+    const {position} = sentence;
+    const timeMs = this.resolveTimeMs(sentence);
+    const stepMs = timeMs - this.clockMs;
+    if (
+      Number.isNaN(this.clockMs) ||
+      stepMs > 0 ||
+      stepMs < -MAX_TALKER_LAG_MS
+    ) {
+      this.flushReadings(timeMs);
+      this.fix = {position, timeMs};
+      this.clockMs = position ? timeMs : this.clockMs;
     }
-    this.dateMs = sentence.dateMs ?? this.dateMs;
   }
 
-  private flushReadings(nextTimeOfDayMs: number | null): void {
-    const startMs = this.fix?.timeOfDayMs ?? NaN;
-    const gapMs = ((nextTimeOfDayMs ?? NaN) - startMs + DAY_MS) % DAY_MS;
-    this.readings.forEach((reading, index) => {
+  /** NaN without a time of day. A receiver without a fix sends a default date. */
+  private resolveTimeMs({
+    position,
+    timeOfDayMs,
+    dateMs,
+  }: PositionSentence): number {
+    if (timeOfDayMs === null) {
+      return NaN;
+    }
+    const midnightMs = Number.isNaN(this.clockMs)
+      ? PROVISIONAL_DATE_MS
+      : Math.round((this.clockMs - timeOfDayMs) / DAY_MS) * DAY_MS;
+    if (dateMs === null || !position) {
+      return midnightMs + timeOfDayMs;
+    }
+    this.dateOffsetMs ??= dateMs - midnightMs;
+    const nearestMs = midnightMs + timeOfDayMs;
+    // Talkers can disagree about the date, so only a pause in the log lets it change.
+    return Math.abs(nearestMs - this.clockMs) <= MAX_TALKER_LAG_MS
+      ? nearestMs
+      : dateMs - this.dateOffsetMs + timeOfDayMs;
+  }
+
+  private flushReadings(nextTimeMs: number): void {
+    const startMs = this.fix?.timeMs ?? NaN;
+    const gapMs = nextTimeMs >= startMs ? nextTimeMs - startMs : NaN;
+    this.readings.forEach(({depthM, tempC}, index) => {
       const position = index === 0 ? this.fix?.position : null;
       const delayMs = index === 0 ? 0 : (gapMs * index) / this.readings.length;
       this.track.add({
-        ...reading,
         lat: position?.lat ?? NaN,
         lon: position?.lon ?? NaN,
-        timeMs: this.dateMs + startMs + delayMs,
+        depthM,
+        tempC,
+        timeMs: startMs + delayMs,
       });
     });
     this.readings = [];

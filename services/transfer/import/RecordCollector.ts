@@ -1,27 +1,40 @@
 import type {MapAreaKind} from '../../../models/mapArea';
 import {toPosition, type Position} from '../../../models/position';
-import {MIN_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
+import {hasTwoPositions} from '../../../models/route';
+import type {Task} from '../../common/Task';
 import {TransferError} from '../TransferError';
 import {
   MAX_OUTLINE_COUNT,
   MAX_OUTLINE_POINT_COUNT,
   MAX_RECORD_COUNT,
   MAX_ROUTE_POINT_COUNT,
+  MAX_SHAPE_POINT_COUNT,
+  MAX_SOUNDING_COUNT,
 } from './limits';
-import type {ParsedArea, ParsedRoute, ParsedSpot} from './parsedFile';
+import type {
+  FileContents,
+  ParsedArea,
+  ParsedRoute,
+  ParsedSpot,
+  ParsedTrack,
+} from './parsedFile';
 import {parseNumber} from './parseValues';
 import type {SkipLog} from './SkipLog';
+import type {TrackBuilder} from './TrackBuilder';
 
 /** Null for missing, unreadable and out-of-range values. */
 export function parsePosition(latText = '', lonText = ''): Position | null {
   return toPosition({lat: parseNumber(latText), lon: parseNumber(lonText)});
 }
 
-/** Applies the rules that GPX, KML and GeoJSON share to their spots, routes and areas. */
+/** Applies the rules and limits that all formats share to a file's spots, routes, areas and tracks. */
 export class RecordCollector {
   readonly spots: ParsedSpot[] = [];
   readonly routes: ParsedRoute[] = [];
   readonly areas: ParsedArea[] = [];
+  private readonly tracks: {name: string; builder: TrackBuilder}[] = [];
+  private soundingCount = 0;
+  private pointCount = 0;
   private outlineCount = 0;
   private recordCount = 0;
 
@@ -29,12 +42,16 @@ export class RecordCollector {
 
   /** Call once for each spot, route and track as it opens. */
   countRecord(): void {
-    if (++this.recordCount > MAX_RECORD_COUNT) {
-      throw new TransferError({
-        reason: 'tooManyRecords',
-        limit: MAX_RECORD_COUNT,
-      });
-    }
+    assertCount(++this.recordCount, MAX_RECORD_COUNT, 'tooManyRecords');
+  }
+
+  /** Call for each row in a format with several tracks, which share the limit of one. */
+  countSounding(): void {
+    assertCount(++this.soundingCount, MAX_SOUNDING_COUNT, 'tooManySoundings');
+  }
+
+  addTrack(name: string, builder: TrackBuilder): void {
+    this.tracks.push({name, builder});
   }
 
   addSpot(
@@ -55,12 +72,7 @@ export class RecordCollector {
     rings: (Position | null)[][],
   ): void {
     this.outlineCount += rings.length;
-    if (this.outlineCount > MAX_OUTLINE_COUNT) {
-      throw new TransferError({
-        reason: 'tooManyAreas',
-        limit: MAX_OUTLINE_COUNT,
-      });
-    }
+    assertCount(this.outlineCount, MAX_OUTLINE_COUNT, 'tooManyAreas');
     const [corners = [], ...holes] = rings.map(ring =>
       ring.filter(position => position !== null),
     );
@@ -71,6 +83,7 @@ export class RecordCollector {
     } else if (corners.length === 0) {
       this.skipLog.add('areaTooSmall', name);
     } else {
+      rings.forEach(ring => this.countPoints(ring));
       this.areas.push({name, kind, corners, holes});
     }
   }
@@ -82,10 +95,39 @@ export class RecordCollector {
       this.skipLog.add('routeTooLong', name);
     } else if (points.length < positions.length) {
       this.skipLog.add('routeWithInvalidPoint', name);
-    } else if (points.length < MIN_ROUTE_WAYPOINT_COUNT) {
+    } else if (!hasTwoPositions(points)) {
       this.skipLog.add('routeTooShort', name);
     } else {
+      this.countPoints(points);
       this.routes.push({name, notes, points});
     }
+  }
+
+  async finish(task: Task): Promise<FileContents> {
+    const tracks: ParsedTrack[] = [];
+    for (const {name, builder} of this.tracks) {
+      const track = await builder.finish(name, task);
+      if (track) {
+        tracks.push(track);
+      }
+    }
+    const {spots, routes, areas} = this;
+    return {spots, routes, areas, tracks};
+  }
+
+  private countPoints(points: unknown[]): void {
+    this.pointCount += points.length;
+    assertCount(this.pointCount, MAX_SHAPE_POINT_COUNT, 'tooManyPoints');
+  }
+}
+
+function assertCount(
+  count: number,
+  limit: number,
+  reason:
+    'tooManySoundings' | 'tooManyRecords' | 'tooManyAreas' | 'tooManyPoints',
+): void {
+  if (count > limit) {
+    throw new TransferError({reason, limit});
   }
 }

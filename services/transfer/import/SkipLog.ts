@@ -1,3 +1,5 @@
+import {truncateText} from './fitText';
+
 const ROW_REASONS = [
   'unreadableValue',
   'extraCells',
@@ -11,6 +13,7 @@ const ROW_REASONS = [
 ] as const;
 
 const MAX_EXAMPLE_COUNT = 3;
+const MAX_EXAMPLE_LENGTH = 80;
 
 export type SkipReason =
   | (typeof ROW_REASONS)[number]
@@ -23,6 +26,7 @@ export type SkipReason =
   | 'areaTooLong'
   | 'areaWithInvalidPoint'
   | 'unsupportedShape'
+  | 'depthContour'
   | 'duplicateArea'
   | 'duplicateSpot'
   | 'duplicateRoute'
@@ -56,7 +60,7 @@ export class ItemLog<Reason> {
       if (typeof example === 'number') {
         group.lines.push(example);
       } else {
-        group.names.push(example);
+        group.names.push(truncateText(example, MAX_EXAMPLE_LENGTH));
       }
     }
   }

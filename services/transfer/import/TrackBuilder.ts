@@ -8,7 +8,7 @@ import {interpolatePositions} from './interpolatePositions';
 import {MAX_SOUNDING_COUNT} from './limits';
 import {measureTrack} from './measureTrack';
 import type {EchoLog, ParsedTrack} from './parsedFile';
-import {isEpochTime} from './parseTime';
+import {toIsoDate} from './parseTime';
 import type {SkipLog, SkipReason} from './SkipLog';
 import {allocateColumns, growColumns, sliceColumns} from './trackColumns';
 
@@ -35,10 +35,10 @@ export class TrackBuilder {
   private negativeCount = 0;
   private isNearFreezing = false;
 
-  /** `depthSign` is -1 for heights relative to the surface. Without it, the majority of the rows decides. */
+  /** With `isElevation` the depths are heights of the bed, so only negative ones count from the surface. */
   constructor(
     private readonly skipLog: SkipLog,
-    private readonly depthSign?: 1 | -1,
+    private readonly isElevation = false,
   ) {}
 
   get hasDepth(): boolean {
@@ -103,9 +103,7 @@ export class TrackBuilder {
       interpolatedCount,
       ...(await measureTrack(soundings, task)),
       transducerOffsetM: 0,
-      startedAt: isEpochTime(startedAtMs)
-        ? new Date(startedAtMs).toISOString()
-        : null,
+      startedAt: toIsoDate(startedAtMs),
       durationMs: hasTimes ? durationMs : null,
       importKey: logKey ?? (await computeImportKey(soundings, task)),
     };
@@ -122,7 +120,7 @@ export class TrackBuilder {
     firstMs: number;
   }> {
     const {lat, lon, depthM, tempC, hardness, timeMs} = rows;
-    const depthSign = this.depthSign ?? this.inferDepthSign();
+    const depthSign = this.inferDepthSign();
     // Writers put 0 where they have no temperature. Water that is at 0 °C also gives readings close to it.
     const placeholderTempC = this.isNearFreezing ? NaN : 0;
     let count = 0;
@@ -159,6 +157,9 @@ export class TrackBuilder {
 
   private inferDepthSign(): number {
     const {positiveCount, negativeCount} = this;
+    if (this.isElevation && positiveCount > negativeCount) {
+      throw new TransferError({reason: 'positiveElevations'});
+    }
     const oppositeCount = Math.min(positiveCount, negativeCount);
     if (
       oppositeCount >

@@ -14,3 +14,15 @@ export const MAX_OUTLINE_POINT_COUNT = 20_000;
 export const MAX_OUTLINE_COUNT = 200;
 /** Over a longer time between two fixes, a straight line is a poor estimate of the path. */
 export const MAX_INTERPOLATION_GAP_MS = 30_000;
+/** In all routes and outlines of a file together. */
+export const MAX_SHAPE_POINT_COUNT = 500_000;
+/** Levels of XML elements, or of JSON objects and arrays. */
+export const MAX_NESTING_DEPTH = 100;
+/** Characters in one XML tag, in one element's text, or in one GeoJSON feature. */
+export const MAX_ELEMENT_LENGTH = 5 * BYTES_PER_MEGABYTE;
+/** Attributes of an XML element, or properties of a GeoJSON feature. */
+export const MAX_ATTRIBUTE_COUNT = 1000;
+/** No number, position or time is written with more characters. Patterns see only text within this. */
+export const MAX_VALUE_LENGTH = 80;
+/** Names and notes are cut to this as they are read. It leaves room for the markup and spaces that are removed later. */
+export const MAX_TEXT_LENGTH = 10_000;

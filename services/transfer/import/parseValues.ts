@@ -1,4 +1,5 @@
 import {FEET_PER_METRE, parseDecimal} from '../../../models/units';
+import {MAX_VALUE_LENGTH} from './limits';
 
 const METRES_PER_MILLIMETRE = 0.001;
 const EXPONENT_PATTERN = /^(.+)e([+-]?\d+)$/i;
@@ -22,14 +23,32 @@ export function findMetresPerUnit(unit: string): number | null {
   return DEPTH_UNITS.find(([pattern]) => pattern.test(unit))?.[1] ?? null;
 }
 
+export function toCelsius(fahrenheit: number): number {
+  return (fahrenheit - 32) / 1.8;
+}
+
+/** In lower case with single spaces, and empty when it is too long to be a value, so that no pattern can backtrack far in it. */
+export function normalizeValue(text: string): string {
+  const trimmed = text.trim();
+  return trimmed.length > MAX_VALUE_LENGTH
+    ? ''
+    : trimmed.replace(/\s{2,}/g, ' ').toLowerCase();
+}
+
 /** Accepts a decimal point or comma and an exponent. NaN when `text` is not a number. */
 export function parseNumber(text: string): number {
-  // Nearly every value is a plain decimal, which the engine parses fastest.
-  if (/^-?\d+(\.\d+)?$/.test(text)) {
-    return Number(text);
+  // Nearly every value is a plain decimal, which the engine parses fastest. It also reads blanks, `0x10` and `Infinity`.
+  const value = Number(text);
+  const isPlain =
+    value < 0 || text[1] === '.' || (text[0] > '0' && text[0] <= '9');
+  if (isPlain && Number.isFinite(value)) {
+    return value;
+  }
+  if (text === '') {
+    return NaN;
   }
   // A CSV parser keeps the quotes of a cell that follows a space.
-  const unquoted = text.trim().replace(/^"(.*)"$/, '$1');
+  const unquoted = normalizeValue(text).replace(/^"(.*)"$/, '$1');
   const [, mantissa = unquoted, exponent = '0'] =
     EXPONENT_PATTERN.exec(unquoted) ?? [];
   return Number(`${parseDecimal(mantissa)}e${exponent}`);
@@ -42,7 +61,9 @@ export function parseNumber(text: string): number {
 export function parseGroupedNumber(text: string, isWhole: boolean): number {
   const value = parseNumber(text);
   const match =
-    isWhole || Number.isNaN(value) ? GROUPED_PATTERN.exec(text.trim()) : null;
+    isWhole || Number.isNaN(value)
+      ? GROUPED_PATTERN.exec(normalizeValue(text))
+      : null;
   if (!match) {
     return value;
   }
@@ -54,7 +75,7 @@ export function parseGroupedNumber(text: string, isWhole: boolean): number {
 export function parseDegrees(text: string): number {
   const decimal = parseNumber(text);
   const match = Number.isNaN(decimal)
-    ? DEGREES_PATTERN.exec(text.trim().toLowerCase())
+    ? DEGREES_PATTERN.exec(normalizeValue(text))
     : null;
   if (!match) {
     return decimal;
@@ -77,6 +98,6 @@ export function parseDepthM(text: string, metresPerUnit: number): number {
     return value * metresPerUnit;
   }
   const [, number = '', unit = ''] =
-    /^([^a-z]+)([a-z]+)$/.exec(text.trim().toLowerCase()) ?? [];
+    /^([^a-z]+)([a-z]+)$/.exec(normalizeValue(text)) ?? [];
   return parseNumber(number) * (findMetresPerUnit(unit) ?? NaN);
 }

@@ -114,6 +114,9 @@ export const transfer: Translation['transfer'] = {
     areaFormats: 'KML, KMZ und GeoJSON',
     areaFormatsHint:
       'Ufer, Inseln und Sperrzonen aus Google Earth, OpenStreetMap oder QGIS',
+    separateWaters: 'Jeweils zum eigenen Gewässer',
+    separateWatersHint:
+      'Scans über 1\u00A0km von deinen Gewässern bekommen ein neues',
   },
   skipped: {
     unreadableValue_one:
@@ -140,8 +143,10 @@ export const transfer: Translation['transfer'] = {
     spotWithoutPosition_other: '{{count, number}} Spots ohne gültige Position',
     trackWithoutDepth_one: '{{count, number}} Spur ohne Tiefen',
     trackWithoutDepth_other: '{{count, number}} Spuren ohne Tiefen',
-    routeTooShort_one: '{{count, number}} Route mit weniger als 2 Punkten',
-    routeTooShort_other: '{{count, number}} Routen mit weniger als 2 Punkten',
+    routeTooShort_one:
+      '{{count, number}} Route mit weniger als 2 verschiedenen Punkten',
+    routeTooShort_other:
+      '{{count, number}} Routen mit weniger als 2 verschiedenen Punkten',
     routeTooLong_one:
       '{{count, number}} Route mit mehr als {{maxPoints, number}} Punkten',
     routeTooLong_other:
@@ -173,6 +178,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} Umrisse mit Punkten, die nicht Breite und Länge (WGS 84) sind',
     duplicateArea_one: '{{count, number}} Umriss, den du schon hast',
     duplicateArea_other: '{{count, number}} Umrisse, die du schon hast',
+    depthContour_one: '{{count, number}} Tiefenlinie',
+    depthContour_other: '{{count, number}} Tiefenlinien',
   },
   textChanges: {
     spotNameShortened_one:
@@ -315,5 +322,13 @@ export const transfer: Translation['transfer'] = {
       'Die Datei hat über {{limit, number}} Umrisse. Exportiere nur dein Gewässer.',
     malformedJson:
       'Die Datei ist beschädigt oder unvollständig. Exportiere sie erneut.',
+    tooManyPoints:
+      'Die Routen und Umrisse der Datei haben über {{limit, number}} Punkte. Exportiere sie in kleineren Teilen.',
+    tooDeeplyNested:
+      'Die Datei hat zu viele ineinander verschachtelte Ordner oder Elemente. Exportiere sie ohne diese erneut.',
+    elementTooLarge:
+      'Eine Form oder Beschreibung in der Datei ist zu groß. Vereinfache oder entferne sie.',
+    positiveElevations:
+      'Die Tabelle enthält Höhen über dem Meer, keine Tiefen. Exportiere sie mit einer Tiefenspalte.',
   },
 };

@@ -107,6 +107,8 @@ export const transfer = {
     areaFormats: 'KML, KMZ and GeoJSON',
     areaFormatsHint:
       'Banks, islands and no-go areas from Google Earth, OpenStreetMap or QGIS',
+    separateWaters: 'Each to its own water',
+    separateWatersHint: 'Scans over 1\u00A0km from your waters get a new one',
   },
   skipped: {
     unreadableValue_one:
@@ -135,8 +137,10 @@ export const transfer = {
       '{{count, number}} spots without a valid position',
     trackWithoutDepth_one: '{{count, number}} track without depths',
     trackWithoutDepth_other: '{{count, number}} tracks without depths',
-    routeTooShort_one: '{{count, number}} route with fewer than 2 points',
-    routeTooShort_other: '{{count, number}} routes with fewer than 2 points',
+    routeTooShort_one:
+      '{{count, number}} route with fewer than 2 different points',
+    routeTooShort_other:
+      '{{count, number}} routes with fewer than 2 different points',
     routeTooLong_one:
       '{{count, number}} route with over {{maxPoints, number}} points',
     routeTooLong_other:
@@ -166,6 +170,8 @@ export const transfer = {
       '{{count, number}} outlines with points that are not latitude and longitude (WGS 84)',
     duplicateArea_one: '{{count, number}} outline that you already have',
     duplicateArea_other: '{{count, number}} outlines that you already have',
+    depthContour_one: '{{count, number}} depth contour',
+    depthContour_other: '{{count, number}} depth contours',
   },
   textChanges: {
     spotNameShortened_one:
@@ -302,5 +308,13 @@ export const transfer = {
     tooManyAreas:
       'The file has over {{limit, number}} outlines. Export only your own water.',
     malformedJson: 'The file is damaged or cut short. Export it again.',
+    tooManyPoints:
+      'The file’s routes and outlines have over {{limit, number}} points. Export it in smaller parts.',
+    tooDeeplyNested:
+      'The file has too many folders or elements inside one another. Export it again without them.',
+    elementTooLarge:
+      'One shape or description in the file is too large to read. Simplify or remove it.',
+    positiveElevations:
+      'The table has heights above sea level, not depths. Export it with a depth column.',
   },
 };

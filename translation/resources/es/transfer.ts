@@ -113,6 +113,9 @@ export const transfer: Translation['transfer'] = {
     areaFormats: 'KML, KMZ y GeoJSON',
     areaFormatsHint:
       'Orillas, islas y zonas prohibidas de Google Earth, OpenStreetMap o QGIS',
+    separateWaters: 'Cada uno a su lago',
+    separateWatersHint:
+      'Los sondeos a más de 1\u00A0km de tus lagos crean uno nuevo',
   },
   skipped: {
     unreadableValue_one:
@@ -144,8 +147,9 @@ export const transfer: Translation['transfer'] = {
     spotWithoutPosition_other: '{{count, number}} puntos sin posición válida',
     trackWithoutDepth_one: '{{count, number}} recorrido sin profundidades',
     trackWithoutDepth_other: '{{count, number}} recorridos sin profundidades',
-    routeTooShort_one: '{{count, number}} ruta con menos de 2 puntos',
-    routeTooShort_other: '{{count, number}} rutas con menos de 2 puntos',
+    routeTooShort_one: '{{count, number}} ruta con menos de 2 puntos distintos',
+    routeTooShort_other:
+      '{{count, number}} rutas con menos de 2 puntos distintos',
     routeTooLong_one:
       '{{count, number}} ruta con más de {{maxPoints, number}} puntos',
     routeTooLong_other:
@@ -175,6 +179,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} contornos con puntos que no son latitud y longitud (WGS 84)',
     duplicateArea_one: '{{count, number}} contorno que ya tienes',
     duplicateArea_other: '{{count, number}} contornos que ya tienes',
+    depthContour_one: '{{count, number}} isóbata',
+    depthContour_other: '{{count, number}} isóbatas',
   },
   textChanges: {
     spotNameShortened_one:
@@ -312,5 +318,13 @@ export const transfer: Translation['transfer'] = {
     tooManyAreas:
       'El archivo tiene más de {{limit, number}} contornos. Exporta solo tus aguas.',
     malformedJson: 'El archivo está dañado o incompleto. Vuelve a exportarlo.',
+    tooManyPoints:
+      'Las rutas y los contornos del archivo tienen más de {{limit, number}} puntos. Expórtalo en partes más pequeñas.',
+    tooDeeplyNested:
+      'El archivo tiene demasiadas carpetas o elementos anidados. Expórtalo de nuevo sin ellos.',
+    elementTooLarge:
+      'Una forma o descripción del archivo es demasiado grande. Simplifícala o elimínala.',
+    positiveElevations:
+      'La tabla tiene alturas sobre el nivel del mar, no profundidades. Expórtala con una columna de profundidad.',
   },
 };

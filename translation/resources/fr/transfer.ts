@@ -115,6 +115,9 @@ export const transfer: Translation['transfer'] = {
     areaFormats: 'KML, KMZ et GeoJSON',
     areaFormatsHint:
       'Berges, îles et zones interdites de Google Earth, OpenStreetMap ou QGIS',
+    separateWaters: 'Chacun à son plan d’eau',
+    separateWatersHint:
+      'Les relevés à plus de 1\u00A0km de vos plans d’eau en créent un nouveau',
   },
   skipped: {
     unreadableValue_one:
@@ -146,8 +149,10 @@ export const transfer: Translation['transfer'] = {
     spotWithoutPosition_other: '{{count, number}} spots sans position valide',
     trackWithoutDepth_one: '{{count, number}} trace sans profondeurs',
     trackWithoutDepth_other: '{{count, number}} traces sans profondeurs',
-    routeTooShort_one: '{{count, number}} parcours de moins de 2 points',
-    routeTooShort_other: '{{count, number}} parcours de moins de 2 points',
+    routeTooShort_one:
+      '{{count, number}} parcours de moins de 2 points distincts',
+    routeTooShort_other:
+      '{{count, number}} parcours de moins de 2 points distincts',
     routeTooLong_one:
       '{{count, number}} parcours de plus de {{maxPoints, number}} points',
     routeTooLong_other:
@@ -178,6 +183,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} contours dont des points ne sont pas en latitude et longitude (WGS 84)',
     duplicateArea_one: '{{count, number}} contour que vous avez déjà',
     duplicateArea_other: '{{count, number}} contours que vous avez déjà',
+    depthContour_one: '{{count, number}} isobathe',
+    depthContour_other: '{{count, number}} isobathes',
   },
   textChanges: {
     spotNameShortened_one:
@@ -322,5 +329,13 @@ export const transfer: Translation['transfer'] = {
       'Le fichier contient plus de {{limit, number}} contours. N’exportez que votre plan d’eau.',
     malformedJson:
       'Le fichier est endommagé ou incomplet. Exportez-le à nouveau.',
+    tooManyPoints:
+      'Les parcours et contours du fichier comptent plus de {{limit, number}} points. Exportez-le en plusieurs parties.',
+    tooDeeplyNested:
+      'Le fichier contient trop de dossiers ou d’éléments imbriqués. Exportez-le de nouveau sans eux.',
+    elementTooLarge:
+      'Une forme ou une description du fichier est trop volumineuse. Simplifiez-la ou supprimez-la.',
+    positiveElevations:
+      'Le tableau contient des altitudes, pas des profondeurs. Exportez-le avec une colonne de profondeur.',
   },
 };

@@ -111,6 +111,9 @@ export const transfer: Translation['transfer'] = {
     areaFormats: 'KML, KMZ e GeoJSON',
     areaFormatsHint:
       'Rive, isole e zone vietate da Google Earth, OpenStreetMap o QGIS',
+    separateWaters: 'Ognuna al suo lago',
+    separateWatersHint:
+      'Le scansioni a più di 1\u00A0km dai tuoi laghi ne creano uno nuovo',
   },
   skipped: {
     unreadableValue_one:
@@ -140,8 +143,8 @@ export const transfer: Translation['transfer'] = {
     spotWithoutPosition_other: '{{count, number}} spot senza posizione valida',
     trackWithoutDepth_one: '{{count, number}} traccia senza profondità',
     trackWithoutDepth_other: '{{count, number}} tracce senza profondità',
-    routeTooShort_one: '{{count, number}} rotta con meno di 2 punti',
-    routeTooShort_other: '{{count, number}} rotte con meno di 2 punti',
+    routeTooShort_one: '{{count, number}} rotta con meno di 2 punti diversi',
+    routeTooShort_other: '{{count, number}} rotte con meno di 2 punti diversi',
     routeTooLong_one:
       '{{count, number}} rotta con più di {{maxPoints, number}} punti',
     routeTooLong_other:
@@ -172,6 +175,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} contorni con punti che non sono latitudine e longitudine (WGS 84)',
     duplicateArea_one: '{{count, number}} contorno che hai già',
     duplicateArea_other: '{{count, number}} contorni che hai già',
+    depthContour_one: '{{count, number}} isobata',
+    depthContour_other: '{{count, number}} isobate',
   },
   textChanges: {
     spotNameShortened_one:
@@ -310,5 +315,13 @@ export const transfer: Translation['transfer'] = {
     tooManyAreas:
       'Il file ha oltre {{limit, number}} contorni. Esporta solo le tue acque.',
     malformedJson: 'Il file è danneggiato o incompleto. Esportalo di nuovo.',
+    tooManyPoints:
+      'Le rotte e i contorni del file hanno oltre {{limit, number}} punti. Esportalo in parti più piccole.',
+    tooDeeplyNested:
+      'Il file ha troppe cartelle o elementi uno dentro l’altro. Esportalo di nuovo senza.',
+    elementTooLarge:
+      'Una forma o descrizione nel file è troppo grande. Semplificala o rimuovila.',
+    positiveElevations:
+      'La tabella contiene quote sul livello del mare, non profondità. Esportala con una colonna di profondità.',
   },
 };

@@ -115,6 +115,9 @@ export const transfer: Translation['transfer'] = {
     areaFormats: 'KML, KMZ en GeoJSON',
     areaFormatsHint:
       'Oevers, eilanden en verboden zones uit Google Earth, OpenStreetMap of QGIS',
+    separateWaters: 'Elk bij het eigen water',
+    separateWatersHint:
+      'Scans op meer dan 1\u00A0km van je wateren krijgen een nieuw water',
   },
   skipped: {
     unreadableValue_one:
@@ -143,8 +146,10 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} stekken zonder geldige positie',
     trackWithoutDepth_one: '{{count, number}} spoor zonder dieptes',
     trackWithoutDepth_other: '{{count, number}} sporen zonder dieptes',
-    routeTooShort_one: '{{count, number}} route met minder dan 2 punten',
-    routeTooShort_other: '{{count, number}} routes met minder dan 2 punten',
+    routeTooShort_one:
+      '{{count, number}} route met minder dan 2 verschillende punten',
+    routeTooShort_other:
+      '{{count, number}} routes met minder dan 2 verschillende punten',
     routeTooLong_one:
       '{{count, number}} route met meer dan {{maxPoints, number}} punten',
     routeTooLong_other:
@@ -174,6 +179,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} omtrekken met punten die geen breedte en lengte (WGS 84) zijn',
     duplicateArea_one: '{{count, number}} omtrek die je al hebt',
     duplicateArea_other: '{{count, number}} omtrekken die je al hebt',
+    depthContour_one: '{{count, number}} dieptelijn',
+    depthContour_other: '{{count, number}} dieptelijnen',
   },
   textChanges: {
     spotNameShortened_one:
@@ -315,5 +322,13 @@ export const transfer: Translation['transfer'] = {
       'Het bestand heeft meer dan {{limit, number}} omtrekken. Exporteer alleen je eigen water.',
     malformedJson:
       'Het bestand is beschadigd of onvolledig. Exporteer het opnieuw.',
+    tooManyPoints:
+      'De routes en omtrekken in het bestand hebben meer dan {{limit, number}} punten. Exporteer het in kleinere delen.',
+    tooDeeplyNested:
+      'Het bestand heeft te veel mappen of elementen in elkaar. Exporteer het opnieuw zonder deze.',
+    elementTooLarge:
+      'Een vorm of beschrijving in het bestand is te groot. Vereenvoudig of verwijder deze.',
+    positiveElevations:
+      'De tabel bevat hoogtes boven zeeniveau, geen dieptes. Exporteer hem met een dieptekolom.',
   },
 };

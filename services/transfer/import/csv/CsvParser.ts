@@ -1,27 +1,41 @@
 import {toPosition} from '../../../../models/position';
+import {toValidReading} from '../../../../models/readingLimits';
 import type {Task} from '../../../common/Task';
+import {assertUtf8} from '../assertUtf8';
 import type {FileContents, FormatParser} from '../parsedFile';
-import {parseDegrees, parseDepthM, parseNumber} from '../parseValues';
+import {toIsoDate} from '../parseTime';
+import {
+  parseDegrees,
+  parseDepthM,
+  parseNumber,
+  toCelsius,
+} from '../parseValues';
+import {RecordCollector} from '../RecordCollector';
 import type {SkipLog} from '../SkipLog';
-import {TrackBuilder} from '../TrackBuilder';
-import {normalizeCells, type CsvLayout} from './csvLayout';
+import {TrackBuilder, type TrackRow} from '../TrackBuilder';
+import {getCell, normalizeCells, type CsvLayout} from './csvLayout';
 import {CsvRowReader} from './CsvRowReader';
-import {parseTimeCell} from './parseTimeCell';
+import {readTimeMs} from './selectTimeColumns';
 
 /** Spreadsheet errors such as #REF! and #N/A are not comments. */
 const COMMENT_PATTERN = /^\s*#(?![A-Z0-9/]+[!?]?\s*$)/;
-const MISSING_VALUE_PATTERN = /^\s*(|-|nan|#?n\/?a|null|none)\s*$/i;
+const MISSING_VALUE_PATTERN = /^(|-|nan|#?n\/?a|null|none)$/i;
+/** In an export from before the `scan` column, a longer pause is the only sign of the next scan. */
+const MAX_SCAN_PAUSE_MS = 5 * 60_000;
 
-/** Reads a table of soundings as one track. */
+/** Reads a table as spots or as one track; the app's own export has a track for each scan. */
 export class CsvParser implements FormatParser {
   private readonly rowReader: CsvRowReader;
-  private readonly track: TrackBuilder;
+  private readonly records: RecordCollector;
+  private readonly tracks = new Map<string, TrackBuilder>();
+  private previousTimeMs = NaN;
+  private pauseCount = 0;
 
   constructor(
     private readonly layout: CsvLayout,
     private readonly skipLog: SkipLog,
   ) {
-    this.track = new TrackBuilder(skipLog);
+    this.records = new RecordCollector(skipLog);
     this.rowReader = new CsvRowReader(layout.delimiter, (cells, line) => {
       if (line >= layout.firstLine) {
         this.addRow(normalizeCells(cells, layout.delimiter), line);
@@ -35,77 +49,143 @@ export class CsvParser implements FormatParser {
 
   async finish(task: Task): Promise<FileContents> {
     this.rowReader.end();
-    const track = await this.track.finish('', task);
+    const {metresPerUnit, isOwnExport} = this.layout;
+    const contents = await this.records.finish(task);
     return {
-      spots: [],
-      routes: [],
-      tracks: track
-        ? [{...track, isDepthUnitAssumed: this.layout.metresPerUnit === null}]
-        : [],
+      ...contents,
+      tracks: contents.tracks.map(track => ({
+        ...track,
+        isOwnExport,
+        isDepthUnitAssumed: metresPerUnit === null,
+      })),
     };
   }
 
   private addRow(cells: string[], line: number): void {
-    const {columns, cellCount, metresPerUnit} = this.layout;
-    if (cells.every(isBlank) || COMMENT_PATTERN.test(cells[0])) {
+    const {columns, isOwnExport} = this.layout;
+    const row = this.readRow(cells, line);
+    if (!row) {
       return;
     }
-    if (cells.length > cellCount && !cells.slice(cellCount).every(isBlank)) {
-      this.skipLog.add('extraCells', line);
-      return;
+    if (columns.name !== undefined) {
+      this.addSpot(row, cells);
+    } else if (isOwnExport) {
+      this.addExportedRow(row, cells);
+    } else {
+      this.getTrack('').add(row);
     }
+  }
 
+  /** Null for a row without data, and after noting why a row is unusable. */
+  private readRow(cells: string[], line: number): TrackRow | null {
+    const {columns, cellCount, metresPerUnit, isFahrenheit, time} = this.layout;
     const latText = cells[columns.lat] ?? '';
     const lonText = cells[columns.lon] ?? '';
-    const depthText = cells[columns.depth] ?? '';
+    const depthText = getCell(cells, columns.depth);
     const lat = parseDegrees(latText + getCell(cells, columns.latHemisphere));
     const lon = parseDegrees(lonText + getCell(cells, columns.lonHemisphere));
     const depthM = parseDepthM(depthText, metresPerUnit ?? 1);
+    const isComplete = !Number.isNaN(lat + lon + depthM);
+    // A spot can be named "#1 by the reeds".
+    const isSpotName = columns.name === 0 && !Number.isNaN(lat);
     if (
-      isUnreadable(lat, latText) ||
-      isUnreadable(lon, lonText) ||
-      isUnreadable(depthM, depthText)
+      (!isComplete && cells.every(isBlank)) ||
+      (!isSpotName && cells[0].includes('#') && COMMENT_PATTERN.test(cells[0]))
+    ) {
+      return null;
+    }
+
+    if (cells.length > cellCount && !cells.slice(cellCount).every(isBlank)) {
+      this.skipLog.add('extraCells', line);
+    } else if (
+      !isComplete &&
+      (isUnreadable(lat, latText) ||
+        isUnreadable(lon, lonText) ||
+        isUnreadable(depthM, depthText))
     ) {
       this.skipLog.add('unreadableValue', line);
     } else if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
       this.skipLog.add('positionOutOfRange', line);
     } else {
-      const position = toPosition({lat, lon});
-      this.track.add({
-        lat: position?.lat ?? NaN,
-        lon: position?.lon ?? NaN,
+      const hasFix = !Number.isNaN(lat + lon) && (lat !== 0 || lon !== 0);
+      const temperature = parseNumber(getCell(cells, columns.temperature));
+      return {
+        lat: hasFix ? lat : NaN,
+        lon: hasFix ? lon : NaN,
         depthM,
-        tempC: this.readTempC(cells),
-        timeMs: this.readTimeMs(cells),
-      });
+        tempC: isFahrenheit ? toCelsius(temperature) : temperature,
+        timeMs: time ? readTimeMs(time, cells) : NaN,
+      };
     }
+    return null;
   }
 
-  private readTempC(cells: string[]): number {
-    const text = getCell(cells, this.layout.columns.temperature);
-    const value = text ? parseNumber(text) : NaN;
-    return this.layout.isFahrenheit ? (value - 32) / 1.8 : value;
+  private addSpot(row: TrackRow, cells: string[]): void {
+    const {columns, metresPerUnit, isElevation} = this.layout;
+    const depthM = toValidReading(
+      'depthM',
+      isElevation ? -row.depthM : Math.abs(row.depthM),
+    );
+    this.records.countRecord();
+    this.records.addSpot(
+      {
+        name: readText(cells, columns.name),
+        notes: readText(cells, columns.notes),
+        depthM,
+        bottomType: null,
+        createdAt: toIsoDate(row.timeMs),
+        isDepthUnitAssumed: depthM !== null && metresPerUnit === null,
+      },
+      toPosition(row),
+    );
   }
 
-  private readTimeMs(cells: string[]): number {
-    const {columns, isTimeInMilliseconds} = this.layout;
-    const date = getCell(cells, columns.date);
-    const time = getCell(cells, columns.time);
-    const text =
-      date && /^\s*\d+:/.test(time) ? `${date} ${time}` : time || date;
-    return text ? parseTimeCell(text, isTimeInMilliseconds) : NaN;
+  /** A ping without a fix is not interpolated, because its scan's own map leaves it out too. */
+  private addExportedRow(row: TrackRow, cells: string[]): void {
+    const {columns} = this.layout;
+    const pauseMs = row.timeMs - this.previousTimeMs;
+    this.previousTimeMs = row.timeMs;
+    this.pauseCount += pauseMs < 0 || pauseMs > MAX_SCAN_PAUSE_MS ? 1 : 0;
+    if (Number.isNaN(row.lat)) {
+      this.skipLog.add('noPosition');
+      return;
+    }
+    const hardness = parseNumber(getCell(cells, columns.hardness));
+    row.hardness = toValidReading('hardness', hardness) ?? NaN;
+    this.records.countSounding();
+    this.getTrack(getCell(cells, columns.scan) || `${this.pauseCount}`).add(
+      row,
+    );
+  }
+
+  private getTrack(key: string): TrackBuilder {
+    let track = this.tracks.get(key);
+    if (!track) {
+      track = new TrackBuilder(this.skipLog, this.layout.isElevation);
+      this.records.countRecord();
+      this.records.addTrack('', track);
+      this.tracks.set(key, track);
+    }
+    return track;
   }
 }
 
-function getCell(cells: string[], index: number | undefined): string {
-  return index === undefined ? '' : (cells[index] ?? '');
+/** A CSV parser keeps the quotes of a cell that follows a space. */
+function readText(cells: string[], index: number | undefined): string {
+  const text = getCell(cells, index);
+  assertUtf8(text);
+  return text.replace(/^ +"(.*)"$/, '$1').trim();
 }
 
 /** Dashes alone are a rule or a placeholder. */
 function isBlank(cell: string): boolean {
-  return /^[\s-]*$/.test(cell);
+  return !/[^\s-]/.test(cell);
 }
 
 function isUnreadable(value: number, text: string): boolean {
-  return Number.isNaN(value) && !MISSING_VALUE_PATTERN.test(text);
+  return (
+    Number.isNaN(value) &&
+    text !== '' &&
+    !MISSING_VALUE_PATTERN.test(text.trim())
+  );
 }

@@ -2,14 +2,21 @@ import Papa from 'papaparse';
 
 import {TransferError, type ColumnName} from '../../TransferError';
 import {isEpochTime} from '../parseTime';
-import {findMetresPerUnit, parseNumber} from '../parseValues';
-import {normalizeCells, type ColumnLayout, type CsvLayout} from './csvLayout';
+import {parseGroupedNumber, parseNumber} from '../parseValues';
+import {
+  getCell,
+  normalizeCells,
+  type ColumnLayout,
+  type CsvLayout,
+} from './csvLayout';
+import {matchHeader} from './matchHeader';
 import {findMissingColumns, parseHeader} from './parseHeader';
-import {parseTimeCell} from './parseTimeCell';
 
 /** The comma comes late because it is also a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ',', ' '];
 const MAX_TITLE_LINE_COUNT = 40;
+/** The rows that show what the columns hold. */
+const SAMPLE_ROW_COUNT = 40;
 
 interface Line {
   text: string;
@@ -22,12 +29,11 @@ export function detectLayout(head: string): CsvLayout {
   const lines = head
     .split(/\r\n?|\n/)
     .map((text, index) => ({text, number: index + 1}))
-    .filter(({text}) => /[a-z\d]/i.test(text))
-    .slice(0, MAX_TITLE_LINE_COUNT);
+    .filter(({text}) => /[a-z\d]/i.test(text));
   let missingColumn: ColumnName | null = null;
   let hasNumericRow = false;
 
-  for (const [index, line] of lines.entries()) {
+  for (const [index, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
     const delimiters = DELIMITERS.filter(item => line.text.includes(item));
     for (const delimiter of delimiters) {
       const cells = splitLine(line, delimiter);
@@ -44,11 +50,7 @@ export function detectLayout(head: string): CsvLayout {
       if (delimiter !== ' ' || cells.every(isBareWord)) {
         const missingColumns = findMissingColumns(cells);
         if (missingColumns.length === 0) {
-          const firstLine = line.number + 1;
-          const nextLine = lines.at(index + 1);
-          const header = removeCommentMarker(cells, delimiter, nextLine);
-          const layout = {...parseHeader(header), delimiter, firstLine};
-          return applyUnitsRow(layout, nextLine);
+          return readTableStart(lines.slice(index), delimiter);
         }
         if (missingColumns.length === 1) {
           missingColumn = missingColumns[0];
@@ -72,40 +74,35 @@ function splitLine({text}: Line, delimiter: string): string[] {
   );
 }
 
-/** In `# lon lat depth` the first cell is no column, unless the rows have a cell for it. */
-function removeCommentMarker(
-  cells: string[],
-  delimiter: string,
-  nextLine: Line | undefined,
-): string[] {
-  const isMarker =
-    cells[0] === '#' &&
-    nextLine !== undefined &&
-    splitLine(nextLine, delimiter).length < cells.length;
-  return isMarker ? cells.slice(1) : cells;
+/** `lines` start with the header. */
+function readTableStart(lines: Line[], delimiter: string): CsvLayout {
+  const [header, ...rows] = lines
+    .slice(0, 1 + SAMPLE_ROW_COUNT)
+    .map(line => splitLine(line, delimiter));
+  // In `# lon lat depth` the first cell is no column, unless the rows have a cell for it.
+  if (header[0] === '#' && rows[0]?.length < header.length) {
+    header.shift();
+  }
+  // Loggers often put the units in a row of their own under the header.
+  const hasUnitsRow = rows.length > 0 && isUnitsRow(header, rows[0]);
+  const units = hasUnitsRow ? rows.splice(0, 1)[0] : [];
+  return {
+    ...parseHeader(header, units, rows),
+    delimiter,
+    firstLine: lines[hasUnitsRow ? 1 : 0].number + 1,
+  };
+}
+
+/** A row without numbers that has a name is a spot without a position. */
+function isUnitsRow(header: string[], cells: string[]): boolean {
+  const nameIndex = header.findIndex(
+    cell => matchHeader(cell)?.role === 'name',
+  );
+  return !/\d/.test(cells.join()) && !/[a-z]/i.test(getCell(cells, nameIndex));
 }
 
 function isNumber(cell: string): boolean {
   return !Number.isNaN(parseNumber(cell));
-}
-
-/** Loggers often put the units in a row of their own under the header. */
-function applyUnitsRow(layout: CsvLayout, line: Line | undefined): CsvLayout {
-  if (!line || /\d/.test(line.text)) {
-    return layout;
-  }
-  const units = splitLine(line, layout.delimiter).map(cell =>
-    cell.toLowerCase().replace(/[^a-z]/g, ''),
-  );
-  const {depth, temperature = -1, time = -1} = layout.columns;
-  return {
-    ...layout,
-    firstLine: line.number + 1,
-    metresPerUnit:
-      layout.metresPerUnit ?? findMetresPerUnit(units[depth] ?? ''),
-    isFahrenheit: layout.isFahrenheit || units[temperature] === 'f',
-    isTimeInMilliseconds: layout.isTimeInMilliseconds || units[time] === 'ms',
-  };
 }
 
 /** Keeps a title such as "Latitude, longitude, depth" and a header such as "depth (m)" from being split at spaces. */
@@ -113,10 +110,10 @@ function isBareWord(cell: string): boolean {
   return /^[^(,;[][^,;]*$/.test(cell);
 }
 
-/** Deeper writes latitude, longitude and depth in metres, then time and temperature in either order. */
+/** Deeper writes latitude, longitude and depth in metres, then Unix milliseconds and temperature in either order. */
 function matchDeeperRow(cells: string[]): ColumnLayout | null {
   const time = [3, 4].find(index =>
-    isEpochTime(parseTimeCell(cells[index] ?? '', false)),
+    isEpochTime(parseGroupedNumber(getCell(cells, index), true)),
   );
   const hasValidValues =
     cells.slice(0, 3).every(cell => cell.trim() === '' || isNumber(cell)) &&
@@ -126,9 +123,8 @@ function matchDeeperRow(cells: string[]): ColumnLayout | null {
   }
   return {
     cellCount: 5,
-    columns: {lat: 0, lon: 1, depth: 2, time, temperature: time === 3 ? 4 : 3},
+    columns: {lat: 0, lon: 1, depth: 2, temperature: time === 3 ? 4 : 3},
     metresPerUnit: 1,
-    isFahrenheit: false,
-    isTimeInMilliseconds: false,
+    time: {index: time, unit: 's', isUtc: true},
   };
 }

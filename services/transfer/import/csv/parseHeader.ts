@@ -1,116 +1,105 @@
+import {sort} from 'd3-array';
+
+import {CSV_COLUMNS} from '../../export/writeSoundingsCsv';
 import {TransferError, type ColumnName} from '../../TransferError';
-import {findMetresPerUnit} from '../parseValues';
-import type {ColumnIndexes, ColumnLayout} from './csvLayout';
+import {findMetresPerUnit, parseDegrees} from '../parseValues';
+import {getCell, type Column, type ColumnLayout} from './csvLayout';
+import {isListOfSpots} from './isListOfSpots';
+import {matchHeader, type ColumnRole} from './matchHeader';
+import {selectTimeColumns} from './selectTimeColumns';
 
-type Role = keyof ColumnIndexes;
-
-const REQUIRED_COLUMNS: ColumnName[] = ['lat', 'lon', 'depth'];
-
-/**
- * Each pattern matches a header in lower case without accents or punctuation, and captures its unit.
- * For each role, an earlier pattern wins over a later one.
- */
-const HEADER_PATTERNS: [Role, RegExp][] = [
-  [
-    'lat',
-    /^(?:latitude|latitudine|latitud|lat|breite|breitengrad|breedtegraad)(|deg|degrees|decimal|decimaldegrees|dd|n|y|wgs84)$/,
-  ],
-  [
-    'lon',
-    /^(?:longitude|longtitude|longitudine|longitud|lon|long|lng|lange|langengrad|lengtegraad)(|deg|degrees|decimal|decimaldegrees|dd|e|x|wgs84)$/,
-  ],
-  [
-    'depth',
-    /^(?:water|wasser|bottom)?(?:depth|tiefe|profondeur|profondita|profundidad|diepte)(?:in)?(.*)$/,
-  ],
-  ['lat', /^y(|deg|degrees|lat|latitude|m|ft)$/],
-  ['lon', /^x(|deg|degrees|lon|longitude|m|ft)$/],
-  ['depth', /^z(?:depth)?(.{0,6})$/],
-  [
-    'latHemisphere',
-    /^(?:ns|lat(?:itude)?(?:ns|hemisphere|hem|direction|dir|ref))$/,
-  ],
-  [
-    'lonHemisphere',
-    /^(?:ew|lon(?:g|gitude)?(?:ew|hemisphere|hem|direction|dir|ref))$/,
-  ],
-  [
-    'temperature',
-    /^(?:water|wasser)?temp(?:eratur[ea]?)?(?:deg)?(|c|f|celsius|fahrenheit)$/,
-  ],
-  [
-    'time',
-    /^(?:time|timestamp|datetime|unixtime|epoch|utc|zeit|uhrzeit|heure|ora|hora|tijd)(|ms|millis|milliseconds|s|sec|seconds|utc)$/,
-  ],
-  ['date', /^(?:date|datum|data|fecha)(|utc)$/],
+/** Later columns, such as a ping's echo samples, are not read. */
+const MAX_COLUMN_COUNT = 200;
+/** A list of spots has names in place of depths. */
+const REQUIRED_COLUMNS: [ColumnName, ...ColumnRole[]][] = [
+  ['lat'],
+  ['lon'],
+  ['depth', 'elevation', 'name'],
 ];
-
-interface Column {
-  role: Role;
-  header: string;
-  index: number;
-  unit: string;
-  patternIndex: number;
-}
 
 /** The required columns that `cells` lacks as a header row. */
 export function findMissingColumns(cells: string[]): ColumnName[] {
   const columns = matchColumns(cells);
   return REQUIRED_COLUMNS.filter(
-    name => !columns.some(({role}) => role === name),
-  );
+    roles => !columns.some(({role}) => roles.includes(role)),
+  ).map(([name]) => name);
 }
 
-/** Reads a header row that has every required column; throws when it can be read in more than one way. */
-export function parseHeader(cells: string[]): ColumnLayout {
+/**
+ * Reads a header row that has every required column; throws when it can be read in more than one way.
+ * `units` is the row of units under it, if any, and `rows` are the first data rows.
+ */
+export function parseHeader(
+  cells: string[],
+  units: string[],
+  rows: string[][],
+): ColumnLayout {
   const columns = matchColumns(cells);
-  const findAll = (role: Role): Column[] =>
-    columns.filter(column => column.role === role);
+  const findAll = (...roles: ColumnRole[]): Column[] =>
+    columns.filter(({role}) => roles.includes(role));
+  const getUnit = (column?: Column): string =>
+    column?.unit ||
+    getCell(units, column?.index)
+      .toLowerCase()
+      .replace(/[^a-z]/g, '');
 
-  const lat = selectCoordinateColumn(findAll('lat'));
-  const lon = selectCoordinateColumn(findAll('lon'));
-  const depth = selectDepthColumn(findAll('depth'));
+  const lat = selectCoordinateColumn(findAll('lat')).index;
+  const lon = selectCoordinateColumn(findAll('lon')).index;
+  const depths = findAll('depth', 'elevation');
+  const depth = depths.length > 0 ? selectDepthColumn(depths) : undefined;
   const temperature = findAll('temperature').at(0);
-  const time = findAll('time').at(0);
+  const name = findAll('name').at(0)?.index;
+  const points = rows
+    .map(row => ({
+      name: getCell(row, name).trim(),
+      lat: parseDegrees(getCell(row, lat)),
+      lon: parseDegrees(getCell(row, lon)),
+    }))
+    .filter(point => !Number.isNaN(point.lat));
+  // An export from before the last column, `scan`, is ours too.
+  const isOwnExport = CSV_COLUMNS.slice(0, -1).every(item =>
+    cells.includes(item),
+  );
   return {
     cellCount: cells.length,
     columns: {
-      lat: lat.index,
-      lon: lon.index,
-      depth: depth.index,
+      lat,
+      lon,
+      depth: depth?.index,
       latHemisphere: findAll('latHemisphere').at(0)?.index,
       lonHemisphere: findAll('lonHemisphere').at(0)?.index,
       temperature: temperature?.index,
-      date: findAll('date').at(0)?.index,
-      time: time?.index,
+      name: !depth || isListOfSpots(points) ? name : undefined,
+      notes: findAll('notes').at(0)?.index,
+      ...(isOwnExport && {
+        hardness: cells.indexOf('hardness'),
+        scan: cells.indexOf('scan'),
+      }),
     },
-    metresPerUnit: findMetresPerUnit(depth.unit),
-    isFahrenheit: temperature?.unit.startsWith('f') ?? false,
-    isTimeInMilliseconds: time?.unit.startsWith('m') ?? false,
+    time: selectTimeColumns(
+      columns.map(column =>
+        getUnit(column) === 'ms' ? {...column, unit: 'ms'} : column,
+      ),
+      rows,
+    ),
+    metresPerUnit: findMetresPerUnit(getUnit(depth)),
+    isElevation: depth?.role === 'elevation',
+    isFahrenheit: getUnit(temperature).startsWith('f'),
+    isOwnExport,
   };
 }
 
+/** The preferred column of each role comes first. */
 function matchColumns(cells: string[]): Column[] {
-  const keys = cells.map(cell =>
-    cell
-      .normalize('NFD')
-      .toLowerCase()
-      .replace(/[^a-z0-9]/g, '')
-      .replace(/^(gps|position)/, ''),
-  );
-  return HEADER_PATTERNS.flatMap(([role, pattern], patternIndex) =>
-    keys.flatMap((key, index) => {
-      const match = pattern.exec(key);
-      const header = cells[index].trim();
-      return match
-        ? [{role, header, index, unit: match[1] ?? '', patternIndex}]
-        : [];
-    }),
-  );
+  const columns = cells.slice(0, MAX_COLUMN_COUNT).flatMap((cell, index) => {
+    const match = matchHeader(cell);
+    return match ? {...match, header: cell.trim(), index} : [];
+  });
+  return sort(columns, column => column.rank);
 }
 
 function selectCoordinateColumn([column, other]: Column[]): Column {
-  if (other?.patternIndex === column.patternIndex) {
+  if (other?.rank === column.rank) {
     throw createDuplicateError(column, other);
   }
   if (findMetresPerUnit(column.unit) !== null) {
@@ -133,10 +122,7 @@ function selectDepthColumn(candidates: Column[]): Column {
     });
   }
   // Columns in different units hold the same depth.
-  if (
-    other?.patternIndex === column.patternIndex &&
-    other.unit === column.unit
-  ) {
+  if (other?.rank === column.rank && other.unit === column.unit) {
     throw createDuplicateError(column, other);
   }
   return column;

@@ -2,18 +2,29 @@ import type {Position} from '../../../../models/position';
 import {toValidReading} from '../../../../models/readingLimits';
 import {BOTTOM_TYPES} from '../../../../models/spot';
 import type {Task} from '../../../common/Task';
-import type {FileContents, FormatParser, ParsedTrack} from '../parsedFile';
-import {isEpochTime, parseDateTime} from '../parseTime';
-import {parseNumber} from '../parseValues';
+import type {FileContents, FormatParser} from '../parsedFile';
+import {parseDateTime, toIsoDate} from '../parseTime';
+import {MAX_ROUTE_POINT_COUNT} from '../limits';
 import type {SkipLog} from '../SkipLog';
 import {TrackBuilder} from '../TrackBuilder';
 import {parsePosition, RecordCollector} from '../RecordCollector';
+import {
+  READING_ELEMENTS,
+  readDepthM,
+  readTempC,
+  type Fields,
+} from './gpxReadings';
 import {XmlReader, type XmlElement} from './XmlReader';
 
 const POINT_ELEMENTS = ['wpt', 'rtept', 'trkpt'];
-
-/** Text of an element's descendants, by element name. */
-type Fields = Map<string, string>;
+const FIELD_ELEMENTS = new Set([
+  'name',
+  'desc',
+  'cmt',
+  'type',
+  'time',
+  ...READING_ELEMENTS,
+]);
 
 /** Reads waypoints as spots, routes as routes, and tracks with depths as soundings. */
 export class GpxParser implements FormatParser {
@@ -22,7 +33,7 @@ export class GpxParser implements FormatParser {
     onClose: element => this.closeElement(element),
   });
   private readonly records: RecordCollector;
-  private readonly tracks: {name: string; builder: TrackBuilder}[] = [];
+  private isFromGpsBabel = false;
   private pointFields: Fields | null = null;
   private pathFields: Fields = new Map();
   private routePoints: (Position | null)[] = [];
@@ -38,46 +49,40 @@ export class GpxParser implements FormatParser {
 
   async finish(task: Task): Promise<FileContents> {
     this.reader.end();
-    const tracks: ParsedTrack[] = [];
-    for (const {name, builder} of this.tracks) {
-      const track = await builder.finish(name, task);
-      if (track) {
-        tracks.push(track);
-      }
-    }
-    const {spots, routes} = this.records;
-    return {spots, routes, tracks};
+    return this.records.finish(task);
   }
 
-  private openElement({name, parent}: XmlElement): void {
-    if (parent?.name === 'gpx' && ['wpt', 'rte', 'trk'].includes(name)) {
+  private openElement({name, attributes}: XmlElement): void {
+    if (name === 'gpx') {
+      this.isFromGpsBabel = (attributes.creator ?? '').startsWith('GPSBabel');
+    } else if (name === 'rte' || name === 'trk') {
       this.records.countRecord();
       this.pathFields = new Map();
       this.routePoints = [];
       this.track = name === 'trk' ? new TrackBuilder(this.skipLog) : null;
-    }
-    if (POINT_ELEMENTS.includes(name)) {
+    } else if (POINT_ELEMENTS.includes(name)) {
       this.pointFields = new Map();
     }
   }
 
-  private closeElement({name, text, attributes, parent}: XmlElement): void {
+  private closeElement(element: XmlElement): void {
+    const {name, text, attributes, parent} = element;
     if (this.pointFields && POINT_ELEMENTS.includes(name)) {
       const position = parsePosition(attributes.lat, attributes.lon);
       this.addPoint(name, position, this.pointFields);
       this.pointFields = null;
     } else if (name === 'rte') {
       this.records.addRoute(
-        this.pathFields.get('name') ?? '',
+        getText(this.pathFields, 'name'),
         getNotes(this.pathFields),
-        this.routePoints,
+        this.routePoints.splice(0),
       );
     } else if (name === 'trk') {
-      this.addTrack(this.pathFields.get('name') ?? '');
-    } else if (text && parent?.name !== 'link') {
+      this.addTrack(getText(this.pathFields, 'name'));
+    } else if (text && FIELD_ELEMENTS.has(name) && parent?.name !== 'link') {
       // The standard fields precede the extensions, which may reuse their names.
       const fields = this.pointFields ?? this.pathFields;
-      fields.set(name, fields.get(name) ?? text.trim());
+      fields.set(name, fields.get(name) ?? element);
     }
   }
 
@@ -87,29 +92,34 @@ export class GpxParser implements FormatParser {
     fields: Fields,
   ): void {
     if (elementName === 'rtept') {
-      this.routePoints.push(position);
+      // One point past the limit is enough to skip the route.
+      if (this.routePoints.length <= MAX_ROUTE_POINT_COUNT) {
+        this.routePoints.push(position);
+      }
       return;
     }
-    const depthM = getNumber(fields, ['depth', 'waterdepth']);
-    const timeMs = parseDateTime(fields.get('time') ?? '');
+    const depthM = readDepthM(fields);
+    const timeMs = parseDateTime(getText(fields, 'time'));
     if (elementName === 'trkpt') {
+      this.records.countSounding();
       this.track?.add({
         lat: position?.lat ?? NaN,
         lon: position?.lon ?? NaN,
         depthM,
-        tempC: getNumber(fields, ['wtemp', 'watertemp', 'temperature']),
+        tempC: readTempC(fields, this.isFromGpsBabel),
         timeMs,
       });
       return;
     }
-    const type = fields.get('type')?.toLowerCase();
+    const type = getText(fields, 'type').toLowerCase();
+    this.records.countRecord();
     this.records.addSpot(
       {
-        name: fields.get('name') ?? '',
+        name: getText(fields, 'name'),
         notes: getNotes(fields),
         depthM: toValidReading('depthM', Math.abs(depthM)),
         bottomType: BOTTOM_TYPES.find(item => item === type) ?? null,
-        createdAt: isEpochTime(timeMs) ? new Date(timeMs).toISOString() : null,
+        createdAt: toIsoDate(timeMs),
       },
       position,
     );
@@ -117,24 +127,24 @@ export class GpxParser implements FormatParser {
 
   private addTrack(name: string): void {
     if (this.track?.hasDepth) {
-      this.tracks.push({name, builder: this.track});
+      this.records.addTrack(name, this.track);
     } else {
       this.skipLog.add('trackWithoutDepth', name);
     }
+    this.track = null;
   }
 }
 
-/** GPX has no standard depth or temperature element, so each maker names its own. */
-function getNumber(fields: Fields, names: string[]): number {
-  const name = names.find(item => fields.has(item));
-  return name ? parseNumber(fields.get(name) ?? '') : NaN;
+function getText(fields: Fields, name: string): string {
+  return fields.get(name)?.text.trim() ?? '';
 }
 
 function getNotes(fields: Fields): string {
-  const notes = new Set([fields.get('desc'), fields.get('cmt')]);
+  const comment = getText(fields, 'cmt');
+  const notes = new Set([getText(fields, 'desc'), comment]);
   // Converters fill both elements with the name when there are no notes.
-  if (fields.get('cmt') === fields.get('name')) {
-    notes.delete(fields.get('name'));
+  if (comment === getText(fields, 'name')) {
+    notes.delete(comment);
   }
   return [...notes].filter(Boolean).join('\n');
 }
