@@ -8,7 +8,7 @@ import {
   removeRepeatedCorners,
 } from './outlineProblem';
 import type {Position} from './position';
-import {createPathSimplifier} from './simplifyPath';
+import {PathSimplifier} from './simplifyPath';
 
 /** GPS wander and a few steps past the start make loops up to this long. */
 const MAX_NOISE_LOOP_LENGTH_M = 40;
@@ -35,9 +35,10 @@ export function findInsertionIndex(
 }
 
 /** Cuts off each short loop at its crossing. A longer one stays, for the user to correct. */
-function removeNoiseLoops(outline: Position[]): Position[] {
+function* removeNoiseLoops(outline: Position[]): Generator<void, Position[]> {
   let corners = removeRepeatedCorners(outline, true);
   for (;;) {
+    yield;
     const crossing = findSelfCrossing(corners);
     if (!crossing) {
       return corners;
@@ -67,7 +68,7 @@ function removeNoiseLoops(outline: Position[]): Position[] {
 
 /**
  * Thins a dense outline to the corner limit, by `minToleranceM` or more.
- * It yields after each attempt, so that a caller can share the thread.
+ * It yields between steps, so that a caller can share the thread.
  */
 export function* reduceOutline(
   {kind, corners}: AreaOutline,
@@ -76,11 +77,14 @@ export function* reduceOutline(
   if (corners.length < 3) {
     return corners;
   }
-  const simplifyPath = createPathSimplifier(corners);
-  let path = simplifyPath(minToleranceM);
+  const simplifier = new PathSimplifier(corners, MAX_AREA_CORNER_COUNT);
+  yield* simplifier.prepare();
+  let path = simplifier.simplify(minToleranceM);
   while (path.points.length > MAX_AREA_CORNER_COUNT) {
     yield;
-    path = simplifyPath(path.toleranceM * TOLERANCE_GROWTH_FACTOR);
+    path = simplifier.simplify(path.toleranceM * TOLERANCE_GROWTH_FACTOR);
   }
-  return isClosedKind(kind) ? removeNoiseLoops(path.points) : path.points;
+  return isClosedKind(kind)
+    ? yield* removeNoiseLoops(path.points)
+    : path.points;
 }

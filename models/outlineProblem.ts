@@ -105,23 +105,25 @@ export function findSelfCrossing(corners: Position[]): SelfCrossing | null {
   return null;
 }
 
+/** Allocates nothing for edges that do not meet, since a zigzag has every pair compared. */
 function intersectEdges(first: Edge, second: Edge): Point | null {
-  const subtract = (a: Point, b: Point): Point => ({
-    x: a.x - b.x,
-    y: a.y - b.y,
-  });
-  const cross = (a: Point, b: Point): number => a.x * b.y - a.y * b.x;
-  const direction = subtract(first.to, first.from);
-  const otherDirection = subtract(second.to, second.from);
-  const offset = subtract(second.from, first.from);
+  const dx = first.to.x - first.from.x;
+  const dy = first.to.y - first.from.y;
+  const otherDx = second.to.x - second.from.x;
+  const otherDy = second.to.y - second.from.y;
+  const offsetX = second.from.x - first.from.x;
+  const offsetY = second.from.y - first.from.y;
   // Parallel edges give a fraction that is infinite or NaN.
-  const determinant = cross(direction, otherDirection);
-  const fraction = cross(offset, otherDirection) / determinant;
-  const otherFraction = cross(offset, direction) / determinant;
-  return [fraction, otherFraction].every(value => value >= 0 && value <= 1)
+  const determinant = dx * otherDy - dy * otherDx;
+  const fraction = (offsetX * otherDy - offsetY * otherDx) / determinant;
+  const otherFraction = (offsetX * dy - offsetY * dx) / determinant;
+  return fraction >= 0 &&
+    fraction <= 1 &&
+    otherFraction >= 0 &&
+    otherFraction <= 1
     ? {
-        x: first.from.x + fraction * direction.x,
-        y: first.from.y + fraction * direction.y,
+        x: first.from.x + fraction * dx,
+        y: first.from.y + fraction * dy,
       }
     : null;
 }

@@ -2,7 +2,7 @@ import {minIndex, pairs} from 'd3-array';
 
 import {getDistanceM, getPathLengthM} from './geometry';
 import type {Position} from './position';
-import {createPathSimplifier, fitPathToLimit} from './simplifyPath';
+import {PathSimplifier} from './simplifyPath';
 
 export const MAX_TRAIL_POINT_COUNT = 5000;
 const MIN_POINT_SPACING_M = 1;
@@ -98,11 +98,10 @@ export function planReturnPath(options: {
     boatPosition,
   ].reverse();
 
-  const closePath = createPathSimplifier(fullPath)(RETURN_TOLERANCE_M).points;
+  const simplifier = new PathSimplifier(fullPath, maxWaypointCount);
+  const closePath = simplifier.simplify(RETURN_TOLERANCE_M).points;
   const isOverLimit = closePath.length > Math.max(2, maxWaypointCount);
-  const path = isOverLimit
-    ? [...fitPathToLimit(fullPath, maxWaypointCount)].at(-1)!.points
-    : closePath;
+  const path = isOverLimit ? simplifier.fitToLimit().points : closePath;
 
   const lengthM = getPathLengthM(path);
   if (pairs(fullPath, getDistanceM).some(stepM => stepM > MAX_STEP_M)) {

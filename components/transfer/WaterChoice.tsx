@@ -30,6 +30,10 @@ export function WaterChoice({
   const selectedWater = waters.find(
     ({id}) => value.type === 'existing' && id === value.waterId,
   );
+  const spotsKey = waters.length > 0 ? 'nearestWater' : 'noWater';
+  const nearestKey = preview.tracks.some(track => track.bounds)
+    ? 'separateWaters'
+    : spotsKey;
   const selectNewWater = (newName: string): void => {
     setName(newName);
     onChange({type: 'new', name: newName});
@@ -37,20 +41,11 @@ export function WaterChoice({
 
   return (
     <Section title={t('transfer.import.waterTitle')}>
-      {/* Soundings and areas without a water would appear on no map. */}
-      {preview.tracks.length + preview.areas.length === 0 && (
+      {preview.suggestedWater.type === 'nearest' && (
         <ChoiceRow
           icon="map-marker-radius-outline"
-          title={t(
-            waters.length > 0
-              ? 'transfer.import.nearestWater'
-              : 'transfer.import.noWater',
-          )}
-          subtitle={t(
-            waters.length > 0
-              ? 'transfer.import.nearestWaterHint'
-              : 'transfer.import.noWaterHint',
-          )}
+          title={t(`transfer.import.${nearestKey}`)}
+          subtitle={t(`transfer.import.${nearestKey}Hint`)}
           selected={value.type === 'nearest'}
           onPress={() => onChange({type: 'nearest'})}
         />

@@ -10,7 +10,8 @@ export type Refusal =
         | 'tooManySoundings'
         | 'tooManyRecords'
         | 'tooManyAreas'
-        | 'tooManyPoints';
+        | 'tooManyPoints'
+        | 'tooManyWaters';
       limit: number;
     }
   | {reason: 'missingColumn'; column: ColumnName}

@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 
-import {fitPathToLimit} from '../../models/simplifyPath';
+import {PathSimplifier} from '../../models/simplifyPath';
 import {getDistanceToPathM, getPosition} from './localPositions';
 
 const SPIRAL = range(400).map(index =>
@@ -8,7 +8,7 @@ const SPIRAL = range(400).map(index =>
 );
 
 function findClosestFit(path, maxPointCount) {
-  return [...fitPathToLimit(path, maxPointCount)].at(-1);
+  return new PathSimplifier(path, maxPointCount).fitToLimit();
 }
 
 test('the closest fit uses nearly all of the limit', () => {
@@ -31,4 +31,12 @@ test('a limit under 2 keeps both ends', () => {
 
 test('a path of zero length keeps both ends', () => {
   expect(findClosestFit(Array(5).fill(SPIRAL[0]), 3).points).toHaveLength(2);
+});
+
+test('a zigzag of 20,000 points fits the limit', () => {
+  const zigzag = range(20_000).map(index =>
+    getPosition(index / 100, (index % 2) * index),
+  );
+
+  expect(findClosestFit(zigzag, 20).points.length).toBeLessThanOrEqual(20);
 });

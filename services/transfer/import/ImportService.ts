@@ -11,11 +11,11 @@ import {
   type ImportResult,
 } from './commitImport';
 import {fitName, getBaseName} from './fitText';
+import {groupByWater} from './groupByWater';
 import {assertImportSize, parseFile} from './parseFile';
 import {isOnWater} from './planAreas';
 import {planImport, type ImportPlan} from './planImport';
 import type {WaterTarget} from './saveRecords';
-import {getStartPosition} from './trackColumns';
 
 export interface ImportPreview extends ImportPlan {
   suggestedWater: WaterTarget;
@@ -54,7 +54,7 @@ export class ImportService {
       ...plan,
       suggestedWaterName,
       suggestedAreaKind: await this.suggestAreaKind(plan),
-      suggestedWater: await this.suggestWater(plan, suggestedWaterName),
+      suggestedWater: await this.suggestWater(plan, suggestedWaterName, task),
     };
   }
 
@@ -74,17 +74,16 @@ export class ImportService {
     );
   }
 
-  /** Soundings and areas need a water; a collection of spots may span many. */
+  /** All areas go to one water; spots and scans may span many. */
   private async suggestWater(
     {areas, tracks}: ImportPlan,
     name: string,
+    task: Task,
   ): Promise<WaterTarget> {
+    const groups = await groupByWater(this.dependencies.records, tracks, task);
     const {mapAreas, waters} = this.dependencies.records;
-    const position =
-      tracks.length > 0
-        ? getStartPosition(tracks[0].soundings)
-        : areas.at(0)?.corners[0];
-    if (!position) {
+    const position = groups.at(0)?.position ?? areas.at(0)?.corners[0];
+    if (!position || (groups.length > 1 && areas.length === 0)) {
       return {type: 'nearest'};
     }
     // The corner of a large lake can be far from where its water was named.

@@ -13,7 +13,6 @@ import {getDepthScale} from './getDepthScale';
 import {resolveAreas} from './planAreas';
 import type {ImportPlan, PlannedRoute} from './planImport';
 import {saveRecords, type NewRecords, type WaterTarget} from './saveRecords';
-import {getStartPosition} from './trackColumns';
 import {writeTrack} from './writeTrack';
 
 /** A database row takes about as long to save as this many soundings. */
@@ -94,7 +93,7 @@ export function commitImport(
         {scanId: scanIds[index], track, depthScale, onRowsWritten: addProgress},
         task,
       );
-      scans.push({scan, position: getStartPosition(track.soundings)});
+      scans.push({scan, track});
     }
 
     const waterId = await records.transaction(tables =>

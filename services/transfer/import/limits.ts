@@ -26,3 +26,5 @@ export const MAX_ATTRIBUTE_COUNT = 1000;
 export const MAX_VALUE_LENGTH = 80;
 /** Names and notes are cut to this as they are read. It leaves room for the markup and spaces that are removed later. */
 export const MAX_TEXT_LENGTH = 10_000;
+/** Waters that the tracks of one import lie on. */
+export const MAX_WATER_COUNT = 200;

@@ -1,14 +1,15 @@
 import type {FileAdapter} from '../../../adapters/storage';
 import {isAreaActive} from '../../../models/mapArea';
 import type {Position} from '../../../models/position';
-import {MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
+import {hasTwoPositions, MAX_ROUTE_WAYPOINT_COUNT} from '../../../models/route';
 import {
-  fitPathToLimit,
+  PathSimplifier,
   type SimplifiedPath,
 } from '../../../models/simplifyPath';
 import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../../../models/spot';
 import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
+import {runSteps} from '../../depthMap/steps';
 import {listAll} from '../listAll';
 import {
   collapseWhitespace,
@@ -25,6 +26,7 @@ import type {
   ParsedTrack,
 } from './parsedFile';
 import {planAreas, type PlannedArea} from './planAreas';
+import {getPathKey, getSpotKey} from './recordKeys';
 import {ItemLog, SkipLog, type ItemGroup, type SkippedItems} from './SkipLog';
 import {splitRoute} from './splitRoute';
 
@@ -55,11 +57,6 @@ export interface ImportPlan {
   textChanges: ItemGroup<TextChange>[];
 }
 
-/** Equal for positions within about 10 cm, which is what survives a trip through other apps. */
-export function getPositionKey({lat, lon}: Position): string {
-  return `${Math.round(lat * 1e6)},${Math.round(lon * 1e6)}`;
-}
-
 export async function planImport(
   {files, records}: {files: FileAdapter; records: Tables},
   file: ParsedFile,
@@ -86,10 +83,6 @@ export async function planImport(
   };
 }
 
-function getPathKey(points: Position[]): string {
-  return points.map(getPositionKey).join(' ');
-}
-
 class ImportPlanner {
   readonly skipLog = new SkipLog();
   readonly textChanges = new ItemLog<TextChange>();
@@ -104,10 +97,8 @@ class ImportPlanner {
   /** A spot is a duplicate when its position and name match; an unnamed one matches by position alone. */
   async planSpots(spots: ParsedSpot[]): Promise<ParsedSpot[]> {
     const keys = new Set<string>();
-    const getKey = (position: Position, name: string): string =>
-      `${getPositionKey(position)} ${name}`;
     const addKeys = (spot: Position & {name: string}): void => {
-      keys.add(getKey(spot, '')).add(getKey(spot, spot.name));
+      keys.add(getSpotKey(spot, '')).add(getSpotKey(spot, spot.name));
     };
     const storedSpots =
       spots.length > 0 ? await listAll(this.tables.spots, this.task) : [];
@@ -119,7 +110,7 @@ class ImportPlanner {
     await this.task.forEachIndex(spots.length, index => {
       const spot = spots[index];
       const fullName = collapseWhitespace(spot.name);
-      if (keys.has(getKey(spot, fitName(fullName)))) {
+      if (keys.has(getSpotKey(spot, fitName(fullName)))) {
         this.skipLog.add('duplicateSpot', fitName(fullName));
         return;
       }
@@ -150,17 +141,10 @@ class ImportPlanner {
     const plannedRoutes: PlannedRoute[] = [];
     for (const [index, route] of routes.entries()) {
       await this.task.checkpoint();
-      const parts = splitRoute(route.points);
-      let simplified: SimplifiedPath | null = null;
-      if (parts.length > 1) {
-        for (const fit of fitPathToLimit(
-          route.points,
-          MAX_ROUTE_WAYPOINT_COUNT,
-        )) {
-          simplified = fit;
-          await this.task.checkpoint();
-        }
-      }
+      const allParts = splitRoute(route.points);
+      const parts = allParts.filter(hasTwoPositions);
+      const simplified =
+        allParts.length > 1 ? await this.simplifyRoute(route.points) : null;
       if (
         parts.every(isStored) ||
         (simplified && isStored(simplified.points))
@@ -168,6 +152,7 @@ class ImportPlanner {
         this.skipLog.add('duplicateRoute', fitName(route.name));
         continue;
       }
+      parts.forEach(part => keys.add(getPathKey(part)));
       const name = this.getName(index, routes);
       if (route.notes !== '') {
         this.textChanges.add('routeNotesDropped', name);
@@ -219,6 +204,12 @@ class ImportPlanner {
       }
     }
     return plannedTracks;
+  }
+
+  private async simplifyRoute(points: Position[]): Promise<SimplifiedPath> {
+    const simplifier = new PathSimplifier(points, MAX_ROUTE_WAYPOINT_COUNT);
+    await runSteps(simplifier.prepare(), () => this.task.checkpoint());
+    return simplifier.fitToLimit();
   }
 
   /** A name that is too long is kept in full at the start of the notes. */

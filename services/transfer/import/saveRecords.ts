@@ -4,12 +4,16 @@ import type {Position} from '../../../models/position';
 import type {Scan} from '../../../models/scan';
 import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
-import type {ParsedSpot} from './parsedFile';
+import {listAll} from '../listAll';
+import {findNearestWaters} from './findNearestWaters';
+import {groupByWater} from './groupByWater';
+import type {ParsedSpot, ParsedTrack} from './parsedFile';
 import type {ImportedArea} from './planAreas';
-import {getPositionKey} from './planImport';
+import {getPositionKey} from './recordKeys';
+import {getStartPosition} from './trackColumns';
 
 export type WaterTarget =
-  /** Each record goes to the water in range of it, or stays unassigned. */
+  /** Each record goes to the water in range of it, or stays unassigned; a scan then gets a new water. */
   | {type: 'nearest'}
   | {type: 'existing'; waterId: string}
   | {type: 'new'; name: string};
@@ -19,7 +23,7 @@ export interface NewRecords {
   routes: {name: string; points: Position[]}[];
   /** These need a target water. */
   areas: ImportedArea[];
-  scans: {scan: Omit<Scan, 'waterId'>; position: Position | null}[];
+  scans: {scan: Omit<Scan, 'waterId'>; track: ParsedTrack}[];
 }
 
 /** Call it inside a transaction. Returns the water that got all records, if one did. */
@@ -29,13 +33,19 @@ export async function saveRecords(
   {target, onRecordSaved}: {target: WaterTarget; onRecordSaved(): void},
   task: Task,
 ): Promise<string | null> {
+  const tracks = scans.map(({track}) => track);
   const positions = [
-    ...scans.flatMap(({position}) => position ?? []),
+    ...tracks.flatMap(track => getStartPosition(track.soundings) ?? []),
     ...areas.map(({corners}) => corners[0]),
     ...spots,
     ...routes.map(({points}) => points[0]),
   ];
   const targetId = await prepareWater(tables, target, positions.at(0));
+  const scanWaterIds = await prepareScanWaters(
+    tables,
+    targetId ? [] : tracks,
+    task,
+  );
   const nearestIds = await findNearestWaters(
     tables,
     targetId ? [] : positions,
@@ -49,7 +59,10 @@ export async function saveRecords(
   };
 
   const now = new Date().toISOString();
-  const spotIds = new Map<string, string>();
+  const spotIds =
+    routes.length > 0
+      ? await loadSpotIds(tables, task)
+      : new Map<string, string>();
   for (const {isDepthUnitAssumed, ...spot} of spots) {
     const id = createUuid();
     await tables.spots.save({
@@ -81,10 +94,10 @@ export async function saveRecords(
     await tables.mapAreas.create({...area, waterId: targetId, expiresAt: null});
     await finishRecord();
   }
-  for (const {scan, position} of scans) {
+  for (const {scan, track} of scans) {
     await tables.scans.save({
       ...scan,
-      waterId: position ? getWaterId(position) : targetId,
+      waterId: targetId ?? scanWaterIds.get(track) ?? null,
     });
     await finishRecord();
   }
@@ -97,43 +110,43 @@ async function prepareWater(
   target: WaterTarget,
   position: Position | undefined,
 ): Promise<string | null> {
-  if (target.type === 'nearest' || !position) {
+  if (target.type === 'nearest') {
     return null;
   }
   if (target.type === 'new') {
-    return (await waters.create(target.name, position)).id;
+    return position ? (await waters.create(target.name, position)).id : null;
   }
-  await waters.setMissingPosition(target.waterId, position);
+  if (position) {
+    await waters.setMissingPosition(target.waterId, position);
+  }
   return target.waterId;
 }
 
-/** Positions in a cell of about 50 m share one query. */
-function getCellKey({lat, lon}: Position): string {
-  return `${Math.round(lat * 2000)},${Math.round(lon * 2000)}`;
-}
-
-/** Runs before any spot is saved: spots extend their water, whose range would otherwise grow with each saved spot. */
-async function findNearestWaters(
-  {mapAreas, waters}: Tables,
-  positions: Position[],
+/** A scan without a water would appear on no map, so each group that has none in range gets a new one. */
+async function prepareScanWaters(
+  tables: Tables,
+  tracks: ParsedTrack[],
   task: Task,
-): Promise<Map<string, string | undefined>> {
-  const hasAreas = (await mapAreas.count()) > 0;
-  const cellWaterIds = new Map<string, string | undefined>();
-  const waterIds = new Map<string, string | undefined>();
-  for (const position of positions) {
-    await task.checkpoint();
-    const key = getCellKey(position);
-    if (!cellWaterIds.has(key)) {
-      cellWaterIds.set(key, (await waters.findNearbyIds(position)).at(0));
-    }
-    const enclosingIds = hasAreas
-      ? await mapAreas.findEnclosingWaterIds(position)
-      : [];
-    waterIds.set(
-      getPositionKey(position),
-      enclosingIds.at(0) ?? cellWaterIds.get(key),
-    );
+): Promise<Map<ParsedTrack, string>> {
+  const waterIds = new Map<ParsedTrack, string>();
+  for (const group of await groupByWater(tables, tracks, task)) {
+    const waterId =
+      group.waterId ??
+      (await tables.waters.create(group.tracks[0].name, group.position)).id;
+    group.tracks.forEach(track => waterIds.set(track, waterId));
   }
   return waterIds;
+}
+
+/** By position key. A route's point on a spot is linked to it, so that it moves with the spot. */
+async function loadSpotIds(
+  {spots}: Tables,
+  task: Task,
+): Promise<Map<string, string>> {
+  const spotIds = new Map<string, string>();
+  const storedSpots = await listAll(spots, task);
+  await task.forEachIndex(storedSpots.length, index => {
+    spotIds.set(getPositionKey(storedSpots[index]), storedSpots[index].id);
+  });
+  return spotIds;
 }

@@ -5,6 +5,7 @@ import {createSqlJsAdapter} from '../../../dev/adapters/sqlJsAdapter';
 import {RECORD_KIND_NAMES} from '../../../models/recordKinds';
 import {Task} from '../../../services/common/Task';
 import {parseFile} from '../../../services/transfer/import/parseFile';
+import {summarizeFile} from '../../../services/transfer/import/summarizeFile';
 
 export function toBytes(content) {
   return typeof content === 'string'
@@ -17,6 +18,10 @@ export async function parseContent(content) {
   const files = await SqlFileAdapter.create(await sqlite.open('files.db'));
   await files.write('input', toBytes(content));
   return parseFile(files, 'input', new Task());
+}
+
+export async function summarizeContent(content) {
+  return summarizeFile(await parseContent(content));
 }
 
 /** The refusal that `promise` rejects with. */

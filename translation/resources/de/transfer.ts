@@ -330,5 +330,7 @@ export const transfer: Translation['transfer'] = {
       'Eine Form oder Beschreibung in der Datei ist zu groß. Vereinfache oder entferne sie.',
     positiveElevations:
       'Die Tabelle enthält Höhen über dem Meer, keine Tiefen. Exportiere sie mit einer Tiefenspalte.',
+    tooManyWaters:
+      'Die Tracks liegen auf über {{limit, number}} verschiedenen Gewässern. Exportiere sie in kleineren Teilen.',
   },
 };

@@ -316,5 +316,7 @@ export const transfer = {
       'One shape or description in the file is too large to read. Simplify or remove it.',
     positiveElevations:
       'The table has heights above sea level, not depths. Export it with a depth column.',
+    tooManyWaters:
+      'The tracks lie on over {{limit, number}} different waters. Export them in smaller parts.',
   },
 };

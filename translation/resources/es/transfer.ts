@@ -326,5 +326,7 @@ export const transfer: Translation['transfer'] = {
       'Una forma o descripción del archivo es demasiado grande. Simplifícala o elimínala.',
     positiveElevations:
       'La tabla tiene alturas sobre el nivel del mar, no profundidades. Expórtala con una columna de profundidad.',
+    tooManyWaters:
+      'Los tracks están en más de {{limit, number}} lagos distintos. Expórtalos en partes más pequeñas.',
   },
 };

@@ -117,7 +117,7 @@ export const transfer: Translation['transfer'] = {
       'Berges, îles et zones interdites de Google Earth, OpenStreetMap ou QGIS',
     separateWaters: 'Chacun à son plan d’eau',
     separateWatersHint:
-      'Les relevés à plus de 1\u00A0km de vos plans d’eau en créent un nouveau',
+      'Les scans à plus de 1\u00A0km de vos plans d’eau en créent un nouveau',
   },
   skipped: {
     unreadableValue_one:
@@ -337,5 +337,7 @@ export const transfer: Translation['transfer'] = {
       'Une forme ou une description du fichier est trop volumineuse. Simplifiez-la ou supprimez-la.',
     positiveElevations:
       'Le tableau contient des altitudes, pas des profondeurs. Exportez-le avec une colonne de profondeur.',
+    tooManyWaters:
+      'Les traces couvrent plus de {{limit, number}} plans d’eau. Exportez-les en plusieurs parties.',
   },
 };

@@ -323,5 +323,7 @@ export const transfer: Translation['transfer'] = {
       'Una forma o descrizione nel file è troppo grande. Semplificala o rimuovila.',
     positiveElevations:
       'La tabella contiene quote sul livello del mare, non profondità. Esportala con una colonna di profondità.',
+    tooManyWaters:
+      'Le tracce si trovano su oltre {{limit, number}} laghi diversi. Esportale in parti più piccole.',
   },
 };

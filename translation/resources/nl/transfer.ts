@@ -330,5 +330,7 @@ export const transfer: Translation['transfer'] = {
       'Een vorm of beschrijving in het bestand is te groot. Vereenvoudig of verwijder deze.',
     positiveElevations:
       'De tabel bevat hoogtes boven zeeniveau, geen dieptes. Exporteer hem met een dieptekolom.',
+    tooManyWaters:
+      'De tracks liggen op meer dan {{limit, number}} verschillende wateren. Exporteer ze in kleinere delen.',
   },
 };

@@ -118,9 +118,9 @@ describe('CSV', () => {
     expect(
       (await exportText(app, {type: 'scan', id}, 'csv')).split('\r\n'),
     ).toEqual([
-      'lat,lon,depth_m,temperature_c,hardness,time',
-      '-33.5000000,-70.2500000,2.250,11.5,,2024-03-15T10:00:00.000Z',
-      '-33.6000000,-70.2600000,2.750,,,2024-03-15T10:00:02.000Z',
+      'lat,lon,depth_m,temperature_c,hardness,time,scan',
+      '-33.5000000,-70.2500000,2.250,11.5,,2024-03-15T10:00:00.000Z,1',
+      '-33.6000000,-70.2600000,2.750,,,2024-03-15T10:00:02.000Z,1',
       '',
     ]);
   });

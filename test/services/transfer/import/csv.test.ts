@@ -51,7 +51,7 @@ describe('a file as users save it', () => {
     ['trailing separators', CLEAN.replace(/\n/g, ',\n')],
     [
       'another column order',
-      'Depth,Name,longtitude,Latitude\n2.5,"a,\nb",-1.5,52.1\n3.25,c,-1.6,52.2',
+      'Depth,Note,longtitude,Latitude\n2.5,"a,\nb",-1.5,52.1\n3.25,c,-1.6,52.2',
     ],
     ['x, y and negative z', 'x,y,z\n-1.5,52.1,-2.5\n-1.6,52.2,-3.25'],
     ['German headers', 'Breite;Länge;Tiefe [m]\n52,1;-1,5;2,5\n52,2;-1,6;3,25'],

@@ -85,3 +85,79 @@ test('an impossible temperature is imported as missing', async () => {
   );
   expect(tracks[0].soundings.tempC[0]).toBeNaN();
 });
+
+describe("a log's time", () => {
+  const formatUndatedFix = (time, minutes) =>
+    formatFix(time, minutes).slice(0, 1);
+
+  test.each([
+    ['lags', 'IIRMC,095958,A,5205.9990,N,01300.0000,E,1.0,0.0,,,,A'],
+    ['has no fix', 'IIRMC,,V,,,,,,,,,,N'],
+    ['has no time', 'IIGLL,5205.9990,N,01300.0000,E'],
+  ])('ignores a second talker that %s', async (_, sentence) => {
+    const {tracks} = await parseLog(
+      formatFix('100000', '06.0000'),
+      formatDepth(2),
+      [sentence],
+      formatDepth(3),
+      formatFix('100002', '06.0012'),
+      formatDepth(4),
+    );
+    expect([...tracks[0].soundings.timeMs]).toEqual([0, 1000, 2000]);
+  });
+
+  test('is dated by a sentence after midnight', async () => {
+    const {tracks} = await parseLog(
+      formatUndatedFix('235958', '06.0000'),
+      formatDepth(2),
+      formatUndatedFix('000000', '06.0006'),
+      formatDepth(3),
+      formatFix('000001', '06.0012', '160324'),
+      formatDepth(4),
+    );
+    expect(tracks[0]).toMatchObject({
+      startedAt: '2024-03-15T23:59:58.000Z',
+      durationMs: 3000,
+    });
+  });
+
+  test('is not dated by a receiver without a fix', async () => {
+    const {tracks} = await parseLog(
+      ['GPRMC,000003,V,,,,,,,060180,,,N'],
+      formatDepth(2),
+      formatFix('100000', '06.0000'),
+      formatDepth(3),
+    );
+    expect(tracks[0].startedAt).toBe('2024-03-15T10:00:00.000Z');
+  });
+
+  test('has no date without RMC', async () => {
+    const {tracks} = await parseLog(
+      formatUndatedFix('100000', '06.0000'),
+      formatDepth(2),
+    );
+    expect(tracks[0].startedAt).toBeNull();
+  });
+});
+
+describe('a depth below the surface', () => {
+  const DBS = 'SDDBS,,f,2.75,M,,F';
+
+  test('is imported without an offset', async () => {
+    const {tracks} = await parseLog(formatFix('100000', '06.0000'), [
+      DBS,
+      'SDDPT,,0.3',
+    ]);
+    expect(tracks[0]).toMatchObject({maxDepthM: 2.75, transducerOffsetM: 0});
+  });
+
+  test('gives way to the depth below the transducer', async () => {
+    const {tracks} = await parseLog(
+      formatFix('100000', '06.0000'),
+      [DBS, ...formatDepth(2.5)],
+      formatFix('100001', '06.0000'),
+      [DBS, ...formatDepth(2.5)],
+    );
+    expect([...tracks[0].soundings.depthM]).toEqual([2.5, 2.5]);
+  });
+});

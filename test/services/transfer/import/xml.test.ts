@@ -177,3 +177,28 @@ test('a KML file that mentions a GPX element is read as KML', async () => {
   );
   expect(spots).toHaveLength(1);
 });
+
+test.each([
+  [
+    '<Placemark><name>Car park</name><address>Mill Road</address></Placemark>',
+    'spotWithoutPosition',
+  ],
+  [
+    '<Placemark><name>Car park</name><Point/></Placemark>',
+    'spotWithoutPosition',
+  ],
+  ['<GroundOverlay><name>Car park</name></GroundOverlay>', 'unsupportedShape'],
+  ['<NetworkLink><name>Car park</name></NetworkLink>', 'unsupportedShape'],
+])('KML lists %s as left out', async (feature, reason) => {
+  const {skipped} = await parseContent(
+    `<kml><Placemark><Point><coordinates>9,48</coordinates></Point></Placemark>${feature}</kml>`,
+  );
+  expect(skipped).toMatchObject([{reason, names: ['Car park']}]);
+});
+
+test('KML gives a spot the depth in its extended data', async () => {
+  const {spots} = await parseContent(
+    '<kml><Placemark><ExtendedData><Data name="Depth (m)"><value>2.5</value></Data></ExtendedData><Point><coordinates>9,48</coordinates></Point></Placemark></kml>',
+  );
+  expect(spots[0].depthM).toBe(2.5);
+});
