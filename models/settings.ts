@@ -12,13 +12,14 @@ export const wrapLengthSchema = z
   .max(MAX_WRAP_LENGTH_M);
 
 /** Each field falls back on its own, so one unreadable value does not reset the others. */
-export const settingsSchema = z.object({
+const storedSettingsSchema = z.object({
   sonarMode: z.boolean().catch(true),
   batteryUnit: z.enum(['V', '%']).catch('%'),
   depthUnit: z.enum(['m', 'ft']).catch('m'),
   tempUnit: z.enum(['C', 'F']).catch('C'),
   distanceUnit: z.enum(['m', 'yd']).catch('m'),
   speedUnit: z.enum(['km/h', 'mph']).catch('km/h'),
+  weightUnit: z.enum(['kg', 'lb']).nullable().catch(null),
   wrapLengthM: wrapLengthSchema.catch(DEFAULT_WRAP_LENGTH_M),
   keepAwake: z.boolean().catch(true),
   theme: z.enum(['system', 'light', 'dark', 'night']).catch('system'),
@@ -36,6 +37,13 @@ export const settingsSchema = z.object({
   depthOverlay: z.enum(['depth', 'hardness', 'off']).catch('depth'),
   depthLevel: z.enum(['reference', 'today']).catch('reference'),
 });
+
+/** The regions that measure in feet weigh in pounds. Deriving it here covers earlier releases' settings too. */
+export const settingsSchema = storedSettingsSchema.transform(settings => ({
+  ...settings,
+  weightUnit:
+    settings.weightUnit ?? (settings.depthUnit === 'ft' ? 'lb' : 'kg'),
+}));
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type DepthUnit = Settings['depthUnit'];

@@ -20,6 +20,10 @@ export function toTempUnit(celsius: number, unit: TempUnit): number {
   return unit === 'F' ? celsius * 1.8 + 32 : celsius;
 }
 
+export function fromTempUnit(value: number, unit: TempUnit): number {
+  return unit === 'F' ? (value - 32) / 1.8 : value;
+}
+
 export function toDistanceUnit(metres: number, unit: DistanceUnit): number {
   return unit === 'yd' ? metres / METRES_PER_YARD : metres;
 }

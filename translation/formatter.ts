@@ -9,6 +9,7 @@ import {
   toSpeedUnit,
   toTempUnit,
 } from '../models/units';
+import {toPoundsAndOunces} from '../models/weight';
 
 export const MISSING_VALUE = '–';
 const SQUARE_METRES_PER_HECTARE = 10_000;
@@ -19,7 +20,12 @@ const LONG_DISTANCE_UNITS = {
 
 export type Units = Pick<
   Settings,
-  'depthUnit' | 'tempUnit' | 'distanceUnit' | 'speedUnit' | 'wrapLengthM'
+  | 'depthUnit'
+  | 'tempUnit'
+  | 'distanceUnit'
+  | 'speedUnit'
+  | 'weightUnit'
+  | 'wrapLengthM'
 >;
 
 export function selectUnits({
@@ -27,9 +33,17 @@ export function selectUnits({
   tempUnit,
   distanceUnit,
   speedUnit,
+  weightUnit,
   wrapLengthM,
 }: Settings): Units {
-  return {depthUnit, tempUnit, distanceUnit, speedUnit, wrapLengthM};
+  return {
+    depthUnit,
+    tempUnit,
+    distanceUnit,
+    speedUnit,
+    weightUnit,
+    wrapLengthM,
+  };
 }
 
 /** Turns SI values into text in the user's language and units. Null is shown as a dash. */
@@ -118,6 +132,19 @@ export class Formatter {
     return this.t('common.wraps', {value: this.formatWrapCount(metres)});
   }
 
+  /** Kilograms have a second decimal only where it is not 0. */
+  formatWeight(weightKg: number | null): string {
+    if (weightKg === null) {
+      return MISSING_VALUE;
+    }
+    if (this.units.weightUnit === 'kg') {
+      const fractionDigits = Math.round(100 * weightKg) % 10 === 0 ? 1 : 2;
+      return `${this.formatNumber(weightKg, fractionDigits)} kg`;
+    }
+    const {pounds, ounces} = toPoundsAndOunces(weightKg);
+    return `${this.formatNumber(pounds)} lb${ounces > 0 ? ` ${ounces} oz` : ''}`;
+  }
+
   formatArea(squareMetres: number): string {
     return squareMetres < SQUARE_METRES_PER_HECTARE
       ? `${this.formatNumber(squareMetres)} m²`
@@ -146,6 +173,16 @@ export class Formatter {
       : `${Math.floor(minutes / 60)}:${padDigits(minutes)}:${padDigits(seconds)}`;
   }
 
+  formatHoursAndMinutes(milliseconds: number): string {
+    const minutes = Math.max(0, Math.floor(milliseconds / 60_000));
+    return minutes < 60
+      ? this.t('catches.minutes', {minutes})
+      : this.t('catches.hoursMinutes', {
+          hours: Math.floor(minutes / 60),
+          minutes: minutes % 60,
+        });
+  }
+
   /** Always with decimal points, which other map apps expect. */
   formatCoordinates({lat, lon}: Position): string {
     return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
@@ -163,11 +200,22 @@ export class Formatter {
     return this.formatWithOptions(isoDate, {month: 'long', year: 'numeric'});
   }
 
+  /** `monthIndex` is 0 for January. */
+  formatMonthName(monthIndex: number): string {
+    const isoDate = new Date(2000, monthIndex, 15).toISOString();
+    return this.formatWithOptions(isoDate, {month: 'long'});
+  }
+
   formatTime(isoDate: string): string {
     return this.formatWithOptions(isoDate, {
       hour: 'numeric',
       minute: '2-digit',
     });
+  }
+
+  /** The start of an hour of the day. */
+  formatHour(hour: number): string {
+    return this.formatTime(new Date(2000, 0, 15, hour).toISOString());
   }
 
   formatDateTime(isoDate: string): string {

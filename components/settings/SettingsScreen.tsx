@@ -83,6 +83,15 @@ export function SettingsScreen({
             />
             <WrapLengthRow />
             <OptionRow
+              name="weightUnit"
+              icon="weight"
+              title={t('catches.weight')}
+              options={[
+                {value: 'kg', label: 'kg'},
+                {value: 'lb', label: 'lb oz'},
+              ]}
+            />
+            <OptionRow
               name="tempUnit"
               icon="thermometer"
               title={t('settings.tempUnit')}

@@ -3,6 +3,7 @@ import {areas} from './areas';
 import {autopilot} from './autopilot';
 import {boatCheck} from './boatCheck';
 import {casting} from './casting';
+import {catches} from './catches';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
@@ -21,6 +22,7 @@ export const en = {
   autopilot,
   boatCheck,
   casting,
+  catches,
   common,
   devices,
   firmware,

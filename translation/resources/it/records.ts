@@ -7,6 +7,7 @@ export const records: Translation['records'] = {
     scans: 'Scansioni',
     routes: 'Rotte',
     waters: 'Laghi',
+    catches: 'Catture',
   },
   search: 'Cerca',
   clearSearch: 'Cancella ricerca',
@@ -18,6 +19,7 @@ export const records: Translation['records'] = {
     newest: 'Data',
     name: 'Nome',
     depth: 'Profondità',
+    weight: 'Peso',
   },
   allWaters: 'Tutti i laghi',
   noWater: 'Nessun lago',
@@ -32,6 +34,8 @@ export const records: Translation['records'] = {
       'Ancora nessuna rotta – disegnane una con lo strumento Rotta in Mappa',
     waters:
       'Ancora nessun lago – aggiungine uno per raccogliere spot, scansioni e batimetria',
+    catches:
+      'Ancora nessuna cattura — registrala dalla sua canna o aggiungila qui',
   },
   openLive: 'Apri Live',
   openMap: 'Apri Mappa',
@@ -45,6 +49,8 @@ export const records: Translation['records'] = {
     routes_other: '{{count, number}} rotte',
     waters_one: '{{count, number}} lago',
     waters_other: '{{count, number}} laghi',
+    catches_one: '{{count, number}} cattura',
+    catches_other: '{{count, number}} catture',
   },
   previous: 'Voce precedente',
   next: 'Voce successiva',

@@ -4,6 +4,7 @@ import {areas} from './areas';
 import {autopilot} from './autopilot';
 import {boatCheck} from './boatCheck';
 import {casting} from './casting';
+import {catches} from './catches';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
@@ -22,6 +23,7 @@ export const nl: Translation = {
   autopilot,
   boatCheck,
   casting,
+  catches,
   common,
   devices,
   firmware,

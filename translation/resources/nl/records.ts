@@ -7,6 +7,7 @@ export const records: Translation['records'] = {
     scans: 'Scans',
     routes: 'Routes',
     waters: 'Wateren',
+    catches: 'Vangsten',
   },
   search: 'Zoeken',
   clearSearch: 'Zoekopdracht wissen',
@@ -18,6 +19,7 @@ export const records: Translation['records'] = {
     newest: 'Nieuwste',
     name: 'Naam',
     depth: 'Diepste',
+    weight: 'Zwaarste',
   },
   allWaters: 'Alle wateren',
   noWater: 'Geen water',
@@ -31,6 +33,8 @@ export const records: Translation['records'] = {
     routes: 'Nog geen routes – teken er een met Route op de Kaart',
     waters:
       'Nog geen wateren – voeg een water toe om de stekken, scans en dieptekaart te bundelen',
+    catches:
+      'Nog geen vangsten — noteer er een bij de hengel of voeg er hier een toe',
   },
   openLive: 'Live openen',
   openMap: 'Kaart openen',
@@ -44,6 +48,8 @@ export const records: Translation['records'] = {
     routes_other: '{{count, number}} routes',
     waters_one: '{{count, number}} water',
     waters_other: '{{count, number}} wateren',
+    catches_one: '{{count, number}} vangst',
+    catches_other: '{{count, number}} vangsten',
   },
   previous: 'Vorig item',
   next: 'Volgend item',
