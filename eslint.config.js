@@ -130,6 +130,8 @@ const PHONE_LIBRARIES = [
   'expo-audio',
   'expo-file-system',
   'expo-file-system/legacy',
+  'expo-image-manipulator',
+  'expo-image-picker',
   'expo-sqlite',
   'react-native-ble-plx',
   'react-native-blob-util',

@@ -1,6 +1,7 @@
 import type {DocumentAdapter} from './documents';
 import type {HttpAdapter} from './http';
 import type {OnlineMapAdapter} from './map';
+import type {PhotoAdapter} from './photos';
 import type {FileAdapter, KeyValueAdapter, SqliteAdapter} from './storage';
 import type {
   AppStateAdapter,
@@ -25,6 +26,7 @@ export interface Adapters {
   files: FileAdapter;
   keyValue: KeyValueAdapter;
   documents: DocumentAdapter;
+  photos: PhotoAdapter;
   http: HttpAdapter;
   location: LocationAdapter;
   permissions: PermissionAdapter;

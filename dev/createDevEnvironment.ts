@@ -1,6 +1,7 @@
 import type {Adapters} from '../adapters';
 import {version} from '../package.json';
 import {createHttpAdapter} from './adapters/httpAdapter';
+import {SimulatedCamera} from './adapters/SimulatedCamera';
 import {SimulatedPhone} from './adapters/SimulatedPhone';
 import {SqlFileAdapter} from './adapters/SqlFileAdapter';
 import {
@@ -16,6 +17,7 @@ export interface DevEnvironment {
   adapters: Adapters;
   simulation: Simulation;
   phone: SimulatedPhone;
+  camera: SimulatedCamera;
   files: SqlFileAdapter;
 }
 
@@ -25,6 +27,7 @@ export async function createDevEnvironment(
 ): Promise<DevEnvironment> {
   const simulation = createSimulation();
   const phone = new SimulatedPhone(simulation.failures, LANDMARKS.launch);
+  const camera = new SimulatedCamera();
   const files = await SqlFileAdapter.create(
     await host.sqlite.open('dev-files.db'),
   );
@@ -33,6 +36,7 @@ export async function createDevEnvironment(
     ...phone.createAdapters(files),
     files,
     http: createHttpAdapter(files),
+    photos: camera.createAdapter(files, simulation.failures),
     onlineMap: null,
     config: {
       appVersion: version,
@@ -40,5 +44,5 @@ export async function createDevEnvironment(
     },
     ...host,
   };
-  return {adapters, simulation, phone, files};
+  return {adapters, simulation, phone, camera, files};
 }

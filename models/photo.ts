@@ -3,6 +3,9 @@ import {z} from 'zod';
 import type {AttachmentType} from './attachment';
 import {dateSchema} from './fields';
 
+/** Fills a tablet's screen, at about half a megabyte. */
+export const MAX_PHOTO_SIDE_PX = 2048;
+
 export const PHOTO_ATTACHMENT: AttachmentType = {
   directory: 'photos',
   extension: 'jpg',

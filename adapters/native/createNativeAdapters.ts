@@ -16,6 +16,7 @@ import {locationAdapter} from './location';
 import {createNetworkAdapter} from './network';
 import {permissionAdapter} from './permissions';
 import {phoneProfile} from './phoneProfile';
+import {photoAdapter} from './photos';
 import {sqliteAdapter} from './sqlite';
 import {createSystemSettingsAdapter} from './systemSettings';
 import {createTcpAdapter} from './tcp';
@@ -32,6 +33,7 @@ export function createNativeAdapters(): Adapters {
     files: fileAdapter,
     keyValue: AsyncStorage,
     documents: documentAdapter,
+    photos: photoAdapter,
     http: httpAdapter,
     location: locationAdapter,
     permissions: permissionAdapter,
