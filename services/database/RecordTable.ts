@@ -1,4 +1,5 @@
 import type {SqlValue} from '../../adapters/storage';
+import {getYearPeriod, type Period} from '../../models/period';
 import {
   hasParentKind,
   RECORD_KIND_NAMES,
@@ -7,12 +8,17 @@ import {
 } from '../../models/recordKinds';
 import type {SqlSession} from './Database';
 
-export type RecordSort = 'newest' | 'name' | 'depth';
+export type RecordSort = 'newest' | 'name' | 'depth' | 'weight';
 
 export interface RecordFilter {
   search?: string;
   /** Null selects the unassigned records. */
   waterId?: string | null;
+  /** Only for a kind that has this field. */
+  spotId?: string;
+  /** Both apply to the date that `newest` sorts by. */
+  year?: number;
+  period?: Period;
 }
 
 export interface RecordQuery extends RecordFilter {
@@ -31,11 +37,12 @@ export interface RecordPage<Model> {
 /** The first page is one screenful, so that a list opens equally fast at any length. */
 const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 60;
+const MAX_DATE = '9999-12-31';
 
 export interface TableDefinition<Kind extends RecordKind, Row> {
   kind: Kind;
   /** A sort that a table lacks falls back to `newest`. */
-  sortColumns: {newest: string; name?: string; depth?: string};
+  sortColumns: {newest: string} & Partial<Record<RecordSort, string>>;
   /** Result columns beside the table's own. */
   extraColumns?: string;
   toColumns(model: RecordModels[Kind]): Record<string, SqlValue>;
@@ -98,6 +105,16 @@ export class RecordTable<Kind extends RecordKind, Row = unknown> {
       parameters,
     );
     return rows.map(row => row.id);
+  }
+
+  /** The years that have a record, in the phone's time zone, newest first. */
+  async listYears(): Promise<number[]> {
+    const {kind, sortColumns} = this.definition;
+    const rows = await this.session.read<{year: string}>(
+      `SELECT DISTINCT strftime('%Y', ${sortColumns.newest}, 'localtime') AS year
+       FROM ${kind} ORDER BY year DESC`,
+    );
+    return rows.map(row => Number(row.year));
   }
 
   /** Only for a kind with an attachment. */
@@ -182,7 +199,13 @@ export class RecordTable<Kind extends RecordKind, Row = unknown> {
     );
   }
 
-  protected buildFilter({search, waterId}: RecordFilter): {
+  protected buildFilter({
+    search,
+    waterId,
+    spotId,
+    year,
+    period = year === undefined ? undefined : getYearPeriod(year),
+  }: RecordFilter): {
     where: string;
     parameters: SqlValue[];
   } {
@@ -200,6 +223,14 @@ export class RecordTable<Kind extends RecordKind, Row = unknown> {
     if (waterId !== undefined) {
       conditions.push('waterId IS ?');
       parameters.push(waterId);
+    }
+    if (spotId !== undefined) {
+      conditions.push('spotId = ?');
+      parameters.push(spotId);
+    }
+    if (period) {
+      conditions.push(`${this.definition.sortColumns.newest} BETWEEN ? AND ?`);
+      parameters.push(period.from, period.to ?? MAX_DATE);
     }
     return {
       where: conditions.length > 0 ? `WHERE ${conditions.join(' AND ')}` : '',
