@@ -71,6 +71,7 @@ const DIRECTORY_ORDER = {
     'firmware',
     'map',
     'areas',
+    'casting',
     'transfer',
     'background',
   ],

@@ -1,3 +1,4 @@
+import type {CompassAdapter} from './compass';
 import type {DocumentAdapter} from './documents';
 import type {HttpAdapter} from './http';
 import type {OnlineMapAdapter} from './map';
@@ -29,6 +30,7 @@ export interface Adapters {
   photos: PhotoAdapter;
   http: HttpAdapter;
   location: LocationAdapter;
+  compass: CompassAdapter;
   permissions: PermissionAdapter;
   clipboard: ClipboardAdapter;
   keepAwake: KeepAwakeAdapter;

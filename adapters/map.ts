@@ -20,8 +20,8 @@ export interface MapPin {
   id: string;
   position: Position;
   icon: MapIcon;
-  /** Clockwise about the anchor. */
-  rotationDeg: number;
+  /** Clockwise from north, about the anchor; null stays upright when the map rotates. */
+  rotationDeg: number | null;
   /** Order among the pins, from 0; all pins lie above all shapes. */
   zIndex: number;
 }
@@ -83,7 +83,7 @@ export interface MapViewProps {
   /** Where the map opens. The map moves again each time that this object is replaced. */
   cameraRequest: CameraRequest;
   isDark: boolean;
-  /** False disables pan and zoom. Rotation and tilt are always off. */
+  /** False disables pan and zoom. Rotation and tilt gestures are always off. */
   isInteractive: boolean;
   /** What the app's controls cover; the provider's logo stays inside the rest. */
   insets: Insets;

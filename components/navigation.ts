@@ -64,6 +64,7 @@ export type RootStackParams = {
   Activation: {deviceId: string; feature: Feature};
   FirmwareUpdate: {deviceId: string};
   BoatCheck: {deviceId: string};
+  SpotAim: {id: string};
   SpotEdit: {id: string};
   ScanEdit: {id: string};
   Playback: {scanId: string};

@@ -2,6 +2,10 @@ import type {Adapters} from '../adapters';
 import {version} from '../package.json';
 import {createHttpAdapter} from './adapters/httpAdapter';
 import {SimulatedCamera} from './adapters/SimulatedCamera';
+import {
+  createSimulatedCompass,
+  type SimulatedCompass,
+} from './adapters/simulatedCompass';
 import {SimulatedPhone} from './adapters/SimulatedPhone';
 import {SqlFileAdapter} from './adapters/SqlFileAdapter';
 import {
@@ -18,6 +22,7 @@ export interface DevEnvironment {
   simulation: Simulation;
   phone: SimulatedPhone;
   camera: SimulatedCamera;
+  compass: SimulatedCompass;
   files: SqlFileAdapter;
 }
 
@@ -28,12 +33,14 @@ export async function createDevEnvironment(
   const simulation = createSimulation();
   const phone = new SimulatedPhone(simulation.failures, LANDMARKS.launch);
   const camera = new SimulatedCamera();
+  const compass = createSimulatedCompass();
   const files = await SqlFileAdapter.create(
     await host.sqlite.open('dev-files.db'),
   );
   const adapters: Adapters = {
     ...simulation.adapters,
     ...phone.createAdapters(files),
+    compass,
     files,
     http: createHttpAdapter(files),
     photos: camera.createAdapter(files, simulation.failures),
@@ -44,5 +51,5 @@ export async function createDevEnvironment(
     },
     ...host,
   };
-  return {adapters, simulation, phone, camera, files};
+  return {adapters, simulation, phone, camera, compass, files};
 }

@@ -8,10 +8,12 @@ const RANGE_STEPS_M = [
   200, 300,
 ];
 
-/** Room below the deepest bottom, for its tail and the controls. */
+/** Room below the deepest bottom, for its tail. */
 const GROW_FACTOR = 1.3;
 /** Larger than `GROW_FACTOR`, so that the range does not alternate between two steps. */
 const SHRINK_FACTOR = 1.42;
+/** Room between the deepest bottom and any buttons below it. */
+const CLEARANCE_FACTOR = 1.1;
 
 /** Consecutive depths belong to one run unless they differ by both of these. */
 const JUMP_RATIO = 2;
@@ -94,11 +96,13 @@ function findRangeStep(minRangeM: number): number {
 /**
  * The display range that fits the visible bottom depths, ignoring spikes and readings taken out of the water.
  * Only the echo tells a deep, flat bottom from air. Null until there has been a depth.
+ * The bottom stays within the upper `uncoveredFraction` of the picture.
  */
 export function getAutoRangeM(
   frames: readonly DepthFrame[],
   previousRangeM: number | null,
   transducerOffsetM = 0,
+  uncoveredFraction = 1,
 ): number | null {
   const runs = splitIntoRuns(frames.filter(hasBottomLock));
   const bottomRuns = runs.filter(isBottom);
@@ -109,9 +113,14 @@ export function getAutoRangeM(
   }
   const maxDepthM =
     Math.max(...usableRuns.map(run => run.maxM)) + transducerOffsetM;
-  const requiredRangeM = findRangeStep(maxDepthM * GROW_FACTOR);
+  const minRangeM =
+    maxDepthM * Math.max(GROW_FACTOR, CLEARANCE_FACTOR / uncoveredFraction);
+  const requiredRangeM = findRangeStep(minRangeM);
   if (previousRangeM === null || requiredRangeM > previousRangeM) {
     return requiredRangeM;
   }
-  return Math.min(previousRangeM, findRangeStep(maxDepthM * SHRINK_FACTOR));
+  return Math.min(
+    previousRangeM,
+    findRangeStep((minRangeM * SHRINK_FACTOR) / GROW_FACTOR),
+  );
 }

@@ -12,9 +12,11 @@ const MIN_FREE_SIZE_DP = 48;
 const MAX_MERCATOR_LAT = 85;
 const WORLD_SIZE_DP = 256;
 
-/** The centre of a north-up Mercator map that is `256 * 2 ** zoom` dp wide. */
+/** The centre of a Mercator map that is `256 * 2 ** zoom` dp wide. */
 export interface MapCamera extends Position {
   zoom: number;
+  /** The bearing that points up on the screen; north by default. */
+  azimuthDeg?: number;
 }
 
 /** In dp. */
@@ -54,6 +56,20 @@ function fromWorld({x, y}: Point): Position {
   };
 }
 
+/** `angle` is in radians, clockwise on the screen. */
+function rotatePoint({x, y}: Point, angle: number): Point {
+  'worklet';
+  const sine = Math.sin(angle);
+  const cosine = Math.cos(angle);
+  return {x: x * cosine - y * sine, y: x * sine + y * cosine};
+}
+
+/** Where north points on the screen, in radians clockwise from up. */
+export function getNorthAngle({azimuthDeg = 0}: MapCamera): number {
+  'worklet';
+  return -azimuthDeg * RADIANS_PER_DEGREE;
+}
+
 export function getMetresPerDp({lat, zoom}: MapCamera): number {
   'worklet';
   const parallelLengthM =
@@ -67,17 +83,18 @@ export function toScreenOffset(camera: MapCamera, position: Position): Point {
   const centre = toWorld(camera);
   const {x, y} = toWorld(position);
   const scale = 2 ** camera.zoom;
-  return {x: (x - centre.x) * scale, y: (y - centre.y) * scale};
+  return rotatePoint(
+    {x: (x - centre.x) * scale, y: (y - centre.y) * scale},
+    getNorthAngle(camera),
+  );
 }
 
 export function fromScreenOffset(camera: MapCamera, offset: Point): Position {
   'worklet';
   const centre = toWorld(camera);
   const scale = 2 ** camera.zoom;
-  return fromWorld({
-    x: centre.x + offset.x / scale,
-    y: centre.y + offset.y / scale,
-  });
+  const {x, y} = rotatePoint(offset, -getNorthAngle(camera));
+  return fromWorld({x: centre.x + x / scale, y: centre.y + y / scale});
 }
 
 /** The camera at `zoom` in which `position` appears at `offset` from the centre. */
@@ -85,14 +102,15 @@ export function anchorCamera(
   position: Position,
   offset: Point,
   zoom: number,
+  azimuthDeg = 0,
 ): MapCamera {
   'worklet';
   const clampedZoom = clamp(zoom, MIN_ZOOM, MAX_ZOOM);
   const {lat, lon} = fromScreenOffset(
-    {lat: position.lat, lon: position.lon, zoom: clampedZoom},
+    {lat: position.lat, lon: position.lon, zoom: clampedZoom, azimuthDeg},
     {x: -offset.x, y: -offset.y},
   );
-  return {lat, lon, zoom: clampedZoom};
+  return {lat, lon, zoom: clampedZoom, azimuthDeg};
 }
 
 /** Changes the zoom and keeps the position at `focalOffset` where it is. */
@@ -106,13 +124,14 @@ export function zoomCamera(
     fromScreenOffset(camera, focalOffset),
     focalOffset,
     camera.zoom + zoomDelta,
+    camera.azimuthDeg,
   );
 }
 
 /** Moves the map's content by `delta` dp. */
 export function panCamera(camera: MapCamera, delta: Point): MapCamera {
   'worklet';
-  return anchorCamera(camera, delta, camera.zoom);
+  return anchorCamera(camera, delta, camera.zoom, camera.azimuthDeg);
 }
 
 export function padInsets(insets: Insets, paddingDp: number): Insets {
@@ -161,11 +180,18 @@ export function fitCamera(
   );
 }
 
-export function getVisibleBounds(camera: MapCamera, size: Size): Bounds {
-  const x = size.width / 2;
-  const y = size.height / 2;
-  const northWest = fromScreenOffset(camera, {x: -x, y: -y});
-  const southEast = fromScreenOffset(camera, {x, y});
+/** Encloses the viewport, also when it is rotated. */
+export function getVisibleBounds(
+  camera: MapCamera,
+  {width, height}: Size,
+): Bounds {
+  const sine = Math.abs(Math.sin(getNorthAngle(camera)));
+  const cosine = Math.abs(Math.cos(getNorthAngle(camera)));
+  const x = (width * cosine + height * sine) / 2;
+  const y = (width * sine + height * cosine) / 2;
+  const northUpCamera = {...camera, azimuthDeg: 0};
+  const northWest = fromScreenOffset(northUpCamera, {x: -x, y: -y});
+  const southEast = fromScreenOffset(northUpCamera, {x, y});
   return {
     south: southEast.lat,
     west: northWest.lon,

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {dateSchema, latitudeSchema, longitudeSchema} from './fields';
 import {positionSchema} from './position';
+import {MAX_DEPTH_M} from './readingLimits';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 500;
@@ -41,7 +42,7 @@ export const spotFieldsSchema = spotSchema
   .omit({id: true, createdAt: true, updatedAt: true})
   .extend({
     name: nameSchema,
-    depthM: z.number().nonnegative().nullable(),
+    depthM: z.number().nonnegative().max(MAX_DEPTH_M).nullable(),
     notes: z.string().max(MAX_NOTES_LENGTH),
   });
 

@@ -3,6 +3,7 @@ import {logEvent} from '../models/log';
 import {type AreaServices, createAreaServices} from './areas';
 import {type BoatServices, createBoatServices} from './boat';
 import {restoreBoats} from './boat/restoreBoats';
+import {type CastingServices, createCastingServices} from './casting';
 import {Disposer} from './common/Disposer';
 import {createDeviceServices, type DeviceServices} from './connection';
 import {followDevicePosition} from './connection/followDevicePosition';
@@ -24,6 +25,7 @@ export type Services = CoreServices &
   DepthMapServices &
   MapServices &
   AreaServices &
+  CastingServices &
   OperationServices &
   TransferServices;
 
@@ -59,6 +61,7 @@ function addFeatureServices(core: CoreServices): Services {
     ...withRods,
     ...createFirmwareServices(withSonar, () => operations.getActiveOperation()),
     ...createMapServices(withSonar),
+    ...createCastingServices(core),
     ...createAreaServices(withSonar),
   };
   const operations: OperationServices = createOperationServices(features);

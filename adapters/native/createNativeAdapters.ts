@@ -7,6 +7,7 @@ import {appStateAdapter} from './appState';
 import {NativeBleAdapter} from './ble/NativeBleAdapter';
 import {readBuildConfig, readYandexSettings} from './buildSettings';
 import {clipboardAdapter} from './clipboard';
+import {compassAdapter} from './compass';
 import {documentAdapter} from './documents';
 import {fileAdapter} from './files';
 import {hapticAdapter} from './haptics';
@@ -36,6 +37,7 @@ export function createNativeAdapters(): Adapters {
     photos: photoAdapter,
     http: httpAdapter,
     location: locationAdapter,
+    compass: compassAdapter,
     permissions: permissionAdapter,
     clipboard: clipboardAdapter,
     keepAwake: keepAwakeAdapter,

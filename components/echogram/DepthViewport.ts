@@ -12,6 +12,8 @@ import type {Ping} from '../../models/ping';
 const EASING_TIME_CONSTANT_MS = 110;
 /** The easing ends when both edges are within this share of the span. */
 const SETTLED_FRACTION = 0.002;
+/** A picture that would have less left hides its buttons. */
+const MIN_UNCOVERED_FRACTION = 0.48;
 
 interface DepthViewportState {
   /** What is on the screen now. */
@@ -26,6 +28,9 @@ export class DepthViewport {
     isAuto: true,
   }));
   private autoRangeM: number | null = null;
+
+  /** `coveredHeight` is what buttons cover of the picture's lower edge, in dp. */
+  constructor(private readonly coveredHeight = 0) {}
 
   zoom(scale: number, focusFraction: number): void {
     this.store.setState(({depthWindow}) => ({
@@ -50,12 +55,14 @@ export class DepthViewport {
     visiblePings: readonly Ping[],
     transducerOffsetM: number,
     elapsedMs: number,
+    pictureHeight: number,
   ): void {
     const isFirstRange = this.autoRangeM === null;
     this.autoRangeM = getAutoRangeM(
       visiblePings,
       this.autoRangeM,
       transducerOffsetM,
+      Math.max(MIN_UNCOVERED_FRACTION, 1 - this.coveredHeight / pictureHeight),
     );
     const bottomM = this.autoRangeM ?? DEFAULT_RANGE_M;
     const {depthWindow, isAuto} = this.store.getState();

@@ -11,7 +11,7 @@ import {
 import {GestureTouchable} from '../generic/buttons/GestureTouchable';
 import {AppText} from '../generic/display/AppText';
 import {Icon, type IconName} from '../generic/display/Icon';
-import {HARDNESS_STRIP_HEIGHT} from './echogramLayout';
+import {BUTTON_ROW_HEIGHT} from './echogramLayout';
 
 /** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
 const MIN_PICTURE_HEIGHT = 116;
@@ -41,6 +41,7 @@ export function EchogramButton({
   const contentColor = isActive ? 'onAccent' : color;
   return (
     <GestureTouchable
+      containerStyle={styles.container}
       style={[styles.button, isActive && {backgroundColor: colors[color]}]}
       {...touchableProps}>
       <Icon name={icon} size={22} color={contentColor} />
@@ -48,6 +49,7 @@ export function EchogramButton({
         variant="label"
         color={isActive ? 'onAccent' : 'text'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
         style={styles.caption}>
         {caption}
@@ -76,18 +78,17 @@ const useStyles = createThemedStyles(({colors}) => ({
   hidden: {display: 'none'},
   row: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    bottom: HARDNESS_STRIP_HEIGHT + SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    bottom: BUTTON_ROW_HEIGHT - TOUCH_TARGET,
     flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
+  container: {minWidth: TOUCH_TARGET, flexShrink: 1},
   button: {
-    minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.lg,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,

@@ -92,6 +92,7 @@ export class EchogramPresenter {
       this.getVisiblePings(appearance.layout.columnCount),
       appearance.transducerOffsetM,
       Math.max(FRAME_INTERVAL_MS, performance.now() - this.lastFrameMs),
+      appearance.layout.height,
     );
     const {depthWindow} = this.viewport.store.getState();
     this.showFrame({

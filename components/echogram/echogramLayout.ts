@@ -3,6 +3,8 @@ const ECHO_COLUMN_WIDTH = 1.5;
 const PROFILE_COLUMN_WIDTH = 6;
 const SCOPE_WIDTH = 20;
 export const HARDNESS_STRIP_HEIGHT = 8;
+/** What the row of buttons covers of the picture's lower edge. */
+export const BUTTON_ROW_HEIGHT = 60;
 /** The A-scope and the axis labels, which overlays keep clear of. */
 export const AXIS_WIDTH = 80;
 

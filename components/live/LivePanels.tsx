@@ -1,63 +1,97 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useLayout} from '../generic/hooks/useLayout';
 import {LiveMap} from '../map/LiveMap';
+import {useRods} from '../queries/useRods';
+import {BoatChips} from './boat/BoatChips';
 import {BoatDashboard} from './boat/BoatDashboard';
 import {BoatPanel} from './boat/BoatPanel';
+import {RodRow} from './boat/RodRow';
 import {useJoystickRowStyle} from './boat/useJoystickRowStyle';
+import {MapPanel} from './MapPanel';
 import {SonarPanel} from './SonarPanel';
 import {LiveNotices} from './status/LiveNotices';
 import {useLiveLayout} from './useLiveLayout';
-import {useSaveSpotHere} from './useSaveSpotHere';
 
 const PHONE_PANEL_WIDTH = 392;
 const TABLET_PANEL_WIDTH = 440;
 const TABLET_PANEL_HEIGHT = 240;
 /** Of the window's height; the panel's content sets a minimum. */
 const PHONE_PANEL_HEIGHT_FRACTION = 0.26;
+/** In less height, as under an alert on a small phone, the rods give way to the controls and the depth. */
+const MIN_HEIGHT_FOR_RODS = {portrait: 340, landscape: 208};
 
-/** The main panel keeps its position in the tree, so rotation does not remount the echogram or the map. */
 export function LivePanels(): ReactElement {
-  const layout = useLiveLayout();
   const {isLandscape} = useLayout();
-  const rowStyle = useJoystickRowStyle();
-  const saveSpotHere = useSaveSpotHere('sonar');
-  if (layout === 'boat') {
-    return (
-      <>
-        <LiveNotices />
-        <BoatDashboard isRow={isLandscape} />
-      </>
-    );
-  }
+  const [height, setHeight] = useState(Infinity);
+  const hasRoom =
+    height >= MIN_HEIGHT_FOR_RODS[isLandscape ? 'landscape' : 'portrait'];
+  const hasRods = useRods().length > 0 && hasRoom;
   return (
-    <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>
-      <View style={styles.fill}>
-        <LiveNotices />
-        {layout === 'map' || layout === 'boatAndMap' ? (
-          <LiveMap />
-        ) : (
-          <SonarPanel onSaveSpot={saveSpotHere} />
-        )}
-      </View>
-      {layout === 'sonarAndBoat' && <SidePanel />}
-      {layout === 'sonarAndMap' && (
-        <View style={styles.map}>
-          <LiveMap />
-        </View>
-      )}
-      {layout === 'boatAndMap' && (
-        <View style={isLandscape ? styles.fill : styles.tabletDashboard}>
-          <BoatDashboard isRow={false} />
-        </View>
-      )}
+    <View
+      style={styles.fill}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <Panels hasRods={hasRods} />
     </View>
   );
 }
 
+/** The main panel keeps its position in the tree, so rotation does not remount the echogram or the map. */
+function Panels({hasRods}: {hasRods: boolean}): ReactElement {
+  const layout = useLiveLayout();
+  const {isLandscape, isTablet} = useLayout();
+  const rowStyle = useJoystickRowStyle();
+  if (layout === 'boat') {
+    return (
+      <>
+        <LiveNotices />
+        <BoatDashboard isRow={isLandscape} hasRods={hasRods} />
+      </>
+    );
+  }
+  const MainPanel =
+    layout === 'map' || layout === 'mapAndBoat' || layout === 'mapAndCompass'
+      ? MapPanel
+      : SonarPanel;
+  const hasSidePanel = layout === 'sonarAndBoat' || layout === 'mapAndBoat';
+  const hasPanelReadouts = isTablet || !hasRods;
+  return (
+    <>
+      <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>
+        <View style={styles.fill}>
+          <LiveNotices />
+          <MainPanel>
+            {hasSidePanel && !hasPanelReadouts && <BoatChips />}
+          </MainPanel>
+        </View>
+        {hasSidePanel && (
+          <SidePanel hasRods={hasRods} hasReadouts={hasPanelReadouts} />
+        )}
+        {layout === 'sonarAndMap' && (
+          <View style={styles.map}>
+            <LiveMap />
+          </View>
+        )}
+        {layout === 'mapAndCompass' && (
+          <View
+            style={isLandscape ? styles.tabletColumn : styles.tabletDashboard}>
+            <BoatDashboard isRow={false} hasRods={hasRods} />
+          </View>
+        )}
+      </View>
+      {layout === 'sonarAndMap' && hasRods && <RodRow isLast />}
+    </>
+  );
+}
+
+interface SidePanelProps {
+  hasRods: boolean;
+  hasReadouts: boolean;
+}
+
 /** A tablet has a map beside the controls. */
-function SidePanel(): ReactElement {
+function SidePanel(panelProps: SidePanelProps): ReactElement {
   const {isLandscape, isTablet, height} = useLayout();
   const rowStyle = useJoystickRowStyle();
   const tabletStyle = isLandscape ? styles.tabletColumn : styles.tabletRow;
@@ -72,7 +106,10 @@ function SidePanel(): ReactElement {
           <LiveMap />
         </View>
       )}
-      <BoatPanel style={isTablet ? styles.tabletPanel : styles.phonePanel} />
+      <BoatPanel
+        {...panelProps}
+        style={isTablet ? styles.tabletPanel : styles.phonePanel}
+      />
     </View>
   );
 }
@@ -81,7 +118,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   map: {flex: 0.85},
   phonePanel: {flexGrow: 1, flexShrink: 1},
-  phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '58%'},
+  phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '56%'},
   tabletColumn: {width: TABLET_PANEL_WIDTH},
   tabletRow: {minHeight: 300},
   tabletPanel: {width: TABLET_PANEL_WIDTH, minHeight: TABLET_PANEL_HEIGHT},

@@ -1,35 +1,22 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles, InstrumentTheme} from '../../stylesheets';
-import {useServices} from '../generic/hooks/useServices';
-import {useSettings} from '../generic/hooks/useSettings';
+import {createThemedStyles} from '../../stylesheets';
+import {useLayout} from '../generic/hooks/useLayout';
+import {InstrumentScreen} from '../generic/layout/InstrumentScreen';
 import {LiveLayoutSheet} from './LiveLayoutSheet';
 import {LivePanels} from './LivePanels';
 import {StatusStrip} from './status/StatusStrip';
-import {useIsSonarShown} from './useLiveLayout';
+import {useHasBoatGps, useIsSonarShown} from './useLiveLayout';
 import {useNightThemeToggle} from './useNightThemeToggle';
 import {LayoutButton, NightThemeButton} from './ViewControls';
 
 export function LiveScreen(): ReactElement {
-  useKeepAwakeSetting();
   return (
-    <InstrumentTheme>
+    <InstrumentScreen>
       <LiveContent />
-    </InstrumentTheme>
-  );
-}
-
-function useKeepAwakeSetting(): void {
-  const {keepAwake} = useServices();
-  const isEnabled = useSettings(settings => settings.keepAwake);
-  useFocusEffect(
-    useCallback(
-      () => (isEnabled ? keepAwake.acquire() : undefined),
-      [isEnabled, keepAwake],
-    ),
+    </InstrumentScreen>
   );
 }
 
@@ -37,6 +24,9 @@ function LiveContent(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasSonar = useIsSonarShown();
+  const {isTablet} = useLayout();
+  // A tablet shows the map and the compass together.
+  const hasLayoutChoice = (useHasBoatGps() && !isTablet) || hasSonar;
   const toggleNightTheme = useNightThemeToggle();
   const [isSheetVisible, setSheetVisible] = useState(false);
 
@@ -52,7 +42,9 @@ function LiveContent(): ReactElement {
       ]}>
       <StatusStrip>
         <NightThemeButton onPress={toggleNightTheme} />
-        {hasSonar && <LayoutButton onPress={() => setSheetVisible(true)} />}
+        {hasLayoutChoice && (
+          <LayoutButton onPress={() => setSheetVisible(true)} />
+        )}
       </StatusStrip>
       <LivePanels />
       <LiveLayoutSheet

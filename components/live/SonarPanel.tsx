@@ -1,19 +1,17 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {createThemedStyles} from '../../stylesheets';
 import {useServices} from '../generic/hooks/useServices';
 import {LiveEchogram} from './sonar/LiveEchogram';
+import {useSaveSpotHere} from './useSaveSpotHere';
 
-interface SonarPanelProps {
-  onSaveSpot(): void;
-}
-
-/** The live sonar with its readouts and buttons. It fills its parent, and is empty without an active sonar. */
+/** The live sonar with its readouts and buttons. It fills its parent, and is empty without an active sonar. `children` are further chips. */
 export const SonarPanel = memo(function SonarPanel({
-  onSaveSpot,
-}: SonarPanelProps): ReactElement {
+  children,
+}: PropsWithChildren): ReactElement {
+  const saveSpotHere = useSaveSpotHere('sonar');
   const styles = useStyles();
   const source = useStore(useServices().sonar.store, state => state.source);
   return (
@@ -22,8 +20,9 @@ export const SonarPanel = memo(function SonarPanel({
         <LiveEchogram
           key={source.deviceId}
           source={source}
-          onSaveSpot={onSaveSpot}
-        />
+          onSaveSpot={saveSpotHere}>
+          {children}
+        </LiveEchogram>
       )}
     </View>
   );

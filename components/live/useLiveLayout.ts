@@ -12,7 +12,8 @@ import {useSettings} from '../generic/hooks/useSettings';
 /** A lower phone window cannot hold both the boat's controls and the autopilot bar's lost link message. */
 const MIN_WINDOW_HEIGHT_FOR_LOST_LINK = 800;
 
-export type LiveLayout = Settings['liveLayout'] | 'boat' | 'boatAndMap' | 'map';
+export type LiveLayout =
+  Settings['liveLayout'] | 'boat' | 'mapAndCompass' | 'map';
 
 export function useIsSonarShown(): boolean {
   const sonarMode = useSettings(settings => settings.sonarMode);
@@ -23,6 +24,10 @@ export function useIsSonarShown(): boolean {
   return sonarMode && isActive;
 }
 
+export function useHasBoatGps(): boolean {
+  return useBoat(boat => boat !== null && getBoatControls(boat.device).hasGps);
+}
+
 export function useLiveLayout(): LiveLayout {
   const {height, isLandscape, isTablet} = useLayout();
   const liveLayout = useSettings(settings => settings.liveLayout);
@@ -30,14 +35,16 @@ export function useLiveLayout(): LiveLayout {
   const hasMission = useHasMission();
   const isLinked = useBoat(isConnected);
   const isLinkDown = useBoat(boat => boat !== null && !isConnected(boat));
-  const hasGps = useBoat(
-    boat => boat !== null && getBoatControls(boat.device).hasGps,
-  );
+  const hasTrack = useHasBoatGps() || hasMission;
+  const isMapChosen = liveLayout === 'mapAndBoat' && (isSonarShown || hasTrack);
 
   // The controls are disabled without a link, so they are hidden.
   const isLowWindow = !isTablet && height < MIN_WINDOW_HEIGHT_FOR_LOST_LINK;
   if (hasMission && !isLinked && isLowWindow) {
-    return isSonarShown ? 'sonar' : 'map';
+    return isSonarShown && !isMapChosen ? 'sonar' : 'map';
+  }
+  if (isMapChosen) {
+    return isTablet ? 'mapAndCompass' : 'mapAndBoat';
   }
   if (isSonarShown) {
     // The link notices would leave no room for the Record button.
@@ -48,5 +55,5 @@ export function useLiveLayout(): LiveLayout {
       liveLayout === 'sonarAndBoat';
     return isCrowded ? 'sonar' : liveLayout;
   }
-  return isTablet && (hasGps || hasMission) ? 'boatAndMap' : 'boat';
+  return isTablet && hasTrack ? 'mapAndCompass' : 'boat';
 }

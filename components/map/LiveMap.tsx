@@ -1,7 +1,12 @@
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
+import {SPACING} from '../../stylesheets';
+import {ReadoutChip} from '../echogram/ReadoutChip';
 import {useServices} from '../generic/hooks/useServices';
+import {useSettings} from '../generic/hooks/useSettings';
 import {useDepthMap} from '../queries/useDepthMap';
 import {useActiveAreas} from '../queries/useMapAreas';
 import {useRecord} from '../queries/useRecord';
@@ -11,13 +16,21 @@ import {useAreaDraftShapes} from './content/useAreaDraftShapes';
 import {useDepthOverlay} from './content/useDepthOverlay';
 import {useLiveContent} from './content/useLiveContent';
 import {useWaterBounds} from './content/useWaterBounds';
-import {ButtonColumn, FollowButton, ZoomButtons} from './view/CameraButtons';
+import {TargetChip} from './TargetChip';
+import {useTargetSpot} from './useTargetSpot';
+import {
+  BUTTON_COLUMN_WIDTH_DP,
+  ButtonColumn,
+  OrientationButton,
+  ZoomButtons,
+} from './view/CameraButtons';
 import {MapPlaceholder} from './view/MapPlaceholder';
 import {MapView} from './view/MapView';
 import {useMapViewport} from './view/useMapViewport';
 
-/** The current water, following the boat. It fills its parent. */
-export function LiveMap(): ReactElement {
+/** The current water, following the boat. It fills its parent, and `children` are readings at its top left. */
+export function LiveMap({children}: PropsWithChildren): ReactElement {
+  const {t} = useTranslation();
   const {currentWater} = useServices();
   const waterId = useStore(currentWater.store, state => state.waterId);
   const water = useRecord('waters', waterId);
@@ -26,28 +39,65 @@ export function LiveMap(): ReactElement {
   const {spots, isPending} = useSpots();
   const {baitMarkers, boat, homePosition, missionShapes} = useLiveContent();
   const areaDraft = useAreaDraftShapes({isTraceOnly: true});
+  const target = useTargetSpot(spots, boat);
+  const headingUp = useSettings(settings => settings.headingUp);
   const {map} = depthMap;
   const viewport = useMapViewport({
     initialFocus: 'boat',
     contentBounds: useWaterBounds({water, map, areas, spots, homePosition}),
     boatPosition: boat?.marker.position,
+    headingDeg: headingUp ? boat?.marker.rotationDeg : null,
   });
   return (
-    <MapView
-      viewport={viewport}
-      overlay={useDepthOverlay(map)}
-      areas={areas}
-      spots={spots}
-      baitMarkers={baitMarkers}
-      boat={boat}
-      homePosition={homePosition}
-      shapeLayers={{areaDraft, route: missionShapes}}
-      onLongPress={useAddSpot(depthMap)}
-      placeholder={<MapPlaceholder isLoading={isPending} />}>
-      <ButtonColumn>
-        <FollowButton viewport={viewport} />
-        <ZoomButtons viewport={viewport} />
-      </ButtonColumn>
-    </MapView>
+    <View style={styles.fill}>
+      <MapView
+        viewport={viewport}
+        overlay={useDepthOverlay(map)}
+        areas={areas}
+        spots={spots}
+        selectedSpotId={target.spot?.id}
+        onSpotPress={target.toggleSpot}
+        baitMarkers={baitMarkers}
+        boat={boat}
+        homePosition={homePosition}
+        shapeLayers={{track: target.shapes, areaDraft, route: missionShapes}}
+        onLongPress={useAddSpot(depthMap)}
+        placeholder={<MapPlaceholder isLoading={isPending} />}>
+        <ButtonColumn>
+          <OrientationButton viewport={viewport} />
+          <ZoomButtons viewport={viewport} />
+        </ButtonColumn>
+      </MapView>
+      <View style={styles.overlay}>
+        <View style={styles.readings}>{children}</View>
+        {target.spot ? (
+          <TargetChip name={target.spot.name} distanceM={target.distanceM} />
+        ) : (
+          boat &&
+          spots.length > 0 && (
+            <ReadoutChip icon="gesture-tap" text={t('live.map.chooseSpot')} />
+          )
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  overlay: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: BUTTON_COLUMN_WIDTH_DP + SPACING.xs,
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    pointerEvents: 'none',
+  },
+  readings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+});

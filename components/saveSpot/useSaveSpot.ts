@@ -7,7 +7,7 @@ export interface SpotDraft {
   position: Position;
   depthM: number | null;
   /** Where the position came from; the sheet names it. */
-  source: 'boat' | 'sonar' | 'phone' | 'map' | 'ping';
+  source: 'boat' | 'sonar' | 'phone' | 'map' | 'ping' | 'cast';
   /** The other device's position, which the sheet offers as a choice. */
   alternative?: SpotDraft;
 }

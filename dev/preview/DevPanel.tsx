@@ -12,6 +12,7 @@ import {ACTIVATION_CODES} from '../simulators/activationCodes';
 import type {SimulatedDevices} from '../simulators/createSimulation';
 import {FAILURE_NAMES} from '../simulators/failures';
 import {ArduPilotControls} from './ArduPilotControls';
+import {CompassControls} from './CompassControls';
 import {PanelButton, PanelChoice, PanelGroup} from './PanelControls';
 
 const TIME_SCALES = ['1×', '5×', '20×'];
@@ -73,6 +74,7 @@ export function DevPanel({controls}: {controls: DevControls}): ReactElement {
         />
       </PanelGroup>
       <ArduPilotControls boat={simulation.devices.ardupilotBoat} />
+      <CompassControls compass={controls.compass} />
       <PanelGroup title="Simulation speed">
         <PanelChoice
           options={TIME_SCALES}

@@ -17,8 +17,16 @@ function toPosition({lat, lon}: Point): Position {
   return {lat, lon};
 }
 
-function toCamera({point, zoom}: {point: Point; zoom: number}): MapCamera {
-  return {...toPosition(point), zoom};
+function toCamera({
+  point,
+  zoom,
+  azimuth,
+}: {
+  point: Point;
+  zoom: number;
+  azimuth: number;
+}): MapCamera {
+  return {...toPosition(point), zoom, azimuthDeg: azimuth};
 }
 
 function toLogoPaddingPx(insetDp: number): number {
@@ -40,12 +48,20 @@ export function YandexMapView({
   const layer = useStore(store, content => content.layer);
   // iOS applies `initialRegion` again whenever it changes.
   const [initialRequest] = useState(cameraRequest);
+  const {azimuthDeg: initialAzimuthDeg, ...initialRegion} =
+    initialRequest.camera;
 
   useEffect(() => {
     if (cameraRequest !== initialRequest) {
       const {camera, isAnimated} = cameraRequest;
       const durationS = isAnimated ? CAMERA_ANIMATION_S : 0;
-      map.current?.setCenter(toPosition(camera), camera.zoom, 0, 0, durationS);
+      map.current?.setCenter(
+        toPosition(camera),
+        camera.zoom,
+        camera.azimuthDeg ?? 0,
+        0,
+        durationS,
+      );
     }
   }, [cameraRequest, initialRequest]);
 
@@ -54,7 +70,7 @@ export function YandexMapView({
     <Yamap
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRequest.camera}
+      initialRegion={{...initialRegion, azimuth: initialAzimuthDeg}}
       mapType={layer === 'satellite' ? 'satellite' : 'vector'}
       nightMode={isDark}
       interactiveDisabled={!isInteractive}

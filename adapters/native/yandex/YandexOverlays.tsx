@@ -73,8 +73,8 @@ const Pin = memo(function Pin({
       // MapKit draws one image pixel per screen pixel.
       scale={(icon.sizeDp * PixelRatio.get()) / icon.sizePx}
       anchor={icon.anchor}
-      rotated
-      heading={rotationDeg}
+      rotated={rotationDeg !== null}
+      heading={rotationDeg ?? 0}
       zIndex={getZIndex(layer, zIndex)}
       handled={false}
     />

@@ -9,8 +9,14 @@ export interface Stat {
   value: string;
 }
 
+interface StatRowProps {
+  stats: readonly Stat[];
+  /** For reading at arm's length. */
+  isLarge?: boolean;
+}
+
 /** A few labelled values side by side. */
-export function StatRow({stats}: {stats: readonly Stat[]}): ReactElement {
+export function StatRow({stats, isLarge = false}: StatRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -20,7 +26,7 @@ export function StatRow({stats}: {stats: readonly Stat[]}): ReactElement {
           accessible
           accessibilityLabel={`${label}: ${value}`}
           style={styles.stat}>
-          <AppText variant="reading">{value}</AppText>
+          <AppText variant={isLarge ? 'title' : 'reading'}>{value}</AppText>
           <AppText variant="caption" color="secondaryText" align="center">
             {label}
           </AppText>

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
+  Fragment,
   type PropsWithChildren,
   type ReactElement,
   useId,
@@ -9,9 +10,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 
 import {
   createThemedStyles,
+  InstrumentTheme,
   RADIUS,
   SPACING,
   THEMES,
@@ -43,7 +46,16 @@ interface SheetProps extends PropsWithChildren {
  */
 export function Sheet({visible, ...props}: SheetProps): ReactElement | null {
   const isFocused = useIsFocused();
-  return visible && isFocused ? <OpenSheet {...props} /> : null;
+  const isOverInstrument = useStore(
+    useOverlayStore(),
+    state => state.isOverInstrument,
+  );
+  const Theme = isOverInstrument ? InstrumentTheme : Fragment;
+  return visible && isFocused ? (
+    <Theme>
+      <OpenSheet {...props} />
+    </Theme>
+  ) : null;
 }
 
 /** Lists the sheet in the overlay store while it is mounted. */

@@ -19,6 +19,8 @@ interface OverlayState {
   confirmation: (Confirmation & {resolve(isConfirmed: boolean): void}) | null;
   /** The open sheets, from the lowest to the topmost. */
   sheetIds: string[];
+  /** The focused screen is dark in the light theme too, and so are the sheets over it. */
+  isOverInstrument: boolean;
 }
 
 export const [OverlayProvider, useOverlayStore] =
@@ -26,4 +28,5 @@ export const [OverlayProvider, useOverlayStore] =
     toast: null,
     confirmation: null,
     sheetIds: [],
+    isOverInstrument: false,
   });

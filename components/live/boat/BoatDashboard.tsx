@@ -15,14 +15,26 @@ import {ControlGrid} from './ControlGrid';
 import {Joystick} from './Joystick';
 import {MainDial} from './MainDial';
 import {ReadoutRow} from './ReadoutRow';
+import {RodRow} from './RodRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 /** In a lower window, a second row of readouts would take the compass's space. */
 const MIN_SECOND_ROW_WINDOW_HEIGHT = 720;
 
+interface DashboardProps {
+  hasBoat: boolean;
+  hasRods: boolean;
+}
+
 /** The boat's controls with the whole screen to themselves. */
-export function BoatDashboard({isRow}: {isRow: boolean}): ReactElement {
+export function BoatDashboard({
+  isRow,
+  hasRods,
+}: {
+  isRow: boolean;
+  hasRods: boolean;
+}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   // During a mission the autopilot bar offers to reconnect.
@@ -31,9 +43,12 @@ export function BoatDashboard({isRow}: {isRow: boolean}): ReactElement {
   return (
     <View accessibilityLabel={t('live.boat.panel')} style={styles.fill}>
       {isRow ? (
-        <RowDashboard hasBoat={hasBoat} />
+        <>
+          <RowDashboard hasBoat={hasBoat} />
+          {hasRods && <RodRow isLast />}
+        </>
       ) : (
-        <ColumnDashboard hasBoat={hasBoat} />
+        <ColumnDashboard hasBoat={hasBoat} hasRods={hasRods} />
       )}
     </View>
   );
@@ -53,7 +68,7 @@ function RowDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   );
 }
 
-function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
+function ColumnDashboard({hasBoat, hasRods}: DashboardProps): ReactElement {
   const styles = useStyles();
   const rowStyle = useJoystickRowStyle();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
@@ -86,7 +101,13 @@ function ColumnDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
       ) : (
         <ConnectPrompt />
       )}
-      <View style={[styles.controls, rowStyle]}>
+      {hasRods && <RodRow />}
+      <View
+        style={[
+          styles.controls,
+          hasRods && styles.controlsUnderRods,
+          rowStyle,
+        ]}>
         <ControlGrid preferredRowCount={3} hasSaveSpot />
         <Joystick />
       </View>
@@ -124,6 +145,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     padding: SPACING.md,
     backgroundColor: colors.surface,
   },
+  controlsUnderRods: {flexBasis: 0},
   instruments: {flex: 1, padding: SPACING.md, overflow: 'hidden'},
   // The round dial reaches between the two readouts of a row.
   raisedDial: {marginTop: -SPACING.xl},

@@ -4,40 +4,53 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
+import {useIsSonarShown} from '../useLiveLayout';
 import {ConnectBoatButton} from './ConnectBoatButton';
 import {ControlGrid} from './ControlGrid';
 import {Joystick} from './Joystick';
 import {ReadoutRow} from './ReadoutRow';
+import {RodRow} from './RodRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
-/** The compact controls that share the screen with the sonar. */
-export function BoatPanel({
-  style,
-}: {
+interface BoatPanelProps {
+  hasRods: boolean;
+  hasReadouts: boolean;
   style?: StyleProp<ViewStyle>;
-}): ReactElement {
+}
+
+/** The compact controls that share the screen with the sonar or the map. */
+export function BoatPanel({
+  hasRods,
+  hasReadouts,
+  style,
+}: BoatPanelProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const rowStyle = useJoystickRowStyle();
   const hasBoat = useBoat(boat => boat !== null);
+  const hasSonar = useIsSonarShown();
   return (
-    <View
-      accessibilityLabel={t('live.boat.panel')}
-      style={[styles.panel, rowStyle, style]}>
-      <ControlGrid preferredRowCount={2} hasSaveSpot={false}>
-        {hasBoat ? (
-          <ReadoutRow names={['heading', 'home']} />
-        ) : (
-          <ConnectBoatButton />
-        )}
-      </ControlGrid>
-      <Joystick />
+    <View accessibilityLabel={t('live.boat.panel')} style={style}>
+      {hasRods && <RodRow />}
+      <View style={[styles.controls, rowStyle]}>
+        <ControlGrid preferredRowCount={2} hasSaveSpot={!hasSonar}>
+          {hasBoat ? (
+            hasReadouts && <ReadoutRow names={['heading', 'home']} />
+          ) : (
+            <ConnectBoatButton />
+          )}
+        </ControlGrid>
+        {/* A new joystick starts at zero: the tile for Save spot moves it from under the finger. */}
+        <Joystick key={String(hasSonar)} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  panel: {
+  controls: {
+    flexGrow: 1,
+    flexShrink: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

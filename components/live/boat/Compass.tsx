@@ -1,49 +1,27 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import Svg, {Path} from 'react-native-svg';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {AT_HOME_DISTANCE_M} from '../../../models/home';
-import {
-  createThemedStyles,
-  DISABLED_OPACITY,
-  useTheme,
-} from '../../../stylesheets';
+import {createThemedStyles, DISABLED_OPACITY} from '../../../stylesheets';
+import {CompassCard, HeadingMark} from '../../casting/CompassCard';
+import {useAnimatedAngle} from '../../casting/useAnimatedAngle';
 import {Icon} from '../../generic/display/Icon';
 import {useFormatter} from '../../generic/hooks/useFormatter';
-import {CompassCard} from './CompassCard';
 import {DialReading} from './DialReading';
 import {useBoatReadings} from './useBoatReadings';
 
 const TURN_DURATION_MS = 600;
 const HOME_MARKER_SIZE = 28;
 
-/** Follows `angleDeg` the short way round. */
-function useAnimatedAngle(angleDeg: number): SharedValue<number> {
-  const angle = useSharedValue(angleDeg);
-  useEffect(() => {
-    const turnCount = Math.round((angle.get() - angleDeg) / 360);
-    angle.set(
-      withTiming(angleDeg + 360 * turnCount, {duration: TURN_DURATION_MS}),
-    );
-  }, [angle, angleDeg]);
-  return angle;
-}
-
 /** The bow is at the top, so the Home marker shows which way to steer. */
 export function Compass({size}: {size: number}): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const styles = useStyles();
   const formatter = useFormatter();
   const {headingDeg, homeDistanceM, homeBearingDeg} = useBoatReadings();
-  const cardAngle = useAnimatedAngle(-(headingDeg ?? 0));
+  const cardAngle = useAnimatedAngle(-(headingDeg ?? 0), TURN_DURATION_MS);
   const cardStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${cardAngle.get()}deg`}],
   }));
@@ -56,13 +34,7 @@ export function Compass({size}: {size: number}): ReactElement {
         style={[styles.layer, headingDeg === null && styles.stale, cardStyle]}>
         <CompassCard size={size} />
       </Animated.View>
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 200 200"
-        style={styles.layer}>
-        <Path d="M100 0l8 17l-8 -4l-8 4z" fill={colors.text} />
-      </Svg>
+      <HeadingMark size={size} />
       {isOutsideHomeRadius &&
         headingDeg !== null &&
         homeBearingDeg !== null && (
@@ -91,7 +63,7 @@ function HomeMarker({
   radius: number;
 }): ReactElement {
   const styles = useStyles();
-  const angle = useAnimatedAngle(angleDeg);
+  const angle = useAnimatedAngle(angleDeg, TURN_DURATION_MS);
   const markerStyle = useAnimatedStyle(() => ({
     transform: [
       {rotate: `${angle.get()}deg`},

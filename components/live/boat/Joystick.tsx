@@ -18,9 +18,9 @@ import {
 import {useBoat} from '../../autopilot/useBoat';
 import {AppText} from '../../generic/display/AppText';
 import {useServices} from '../../generic/hooks/useServices';
+import {SquareFrame} from '../../generic/layout/SquareFrame';
 import {JoystickDial} from './JoystickDial';
 import {JoystickLock} from './JoystickLock';
-import {SquareFrame} from './SquareFrame';
 import {useJoystickGesture} from './useJoystickGesture';
 
 const MIN_SIZE = 124;

@@ -3,9 +3,9 @@ import type {StyleProp, ViewStyle} from 'react-native';
 
 import {getBoatControls} from '../../../models/boatControls';
 import {useBoat} from '../../autopilot/useBoat';
+import {SquareFrame} from '../../generic/layout/SquareFrame';
 import {BatteryGauge} from './BatteryGauge';
 import {Compass} from './Compass';
-import {SquareFrame} from './SquareFrame';
 
 const MIN_LEGIBLE_SIZE = 128;
 const MAX_SIZE = 420;

@@ -1,4 +1,10 @@
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -10,6 +16,7 @@ import {
   EchogramButton,
   EchogramButtonRow,
 } from '../../echogram/EchogramButtons';
+import {BUTTON_ROW_HEIGHT} from '../../echogram/echogramLayout';
 import {useSavePingSpot} from '../../echogram/useSavePingSpot';
 import {useServices} from '../../generic/hooks/useServices';
 import {LiveReadouts, PausedReadouts} from './LiveReadouts';
@@ -23,11 +30,12 @@ interface LiveEchogramProps {
 export function LiveEchogram({
   source,
   onSaveSpot,
-}: LiveEchogramProps): ReactElement {
+  children,
+}: PropsWithChildren<LiveEchogramProps>): ReactElement {
   const {hasEcho, hasFish, transducerOffsetM} = source;
   const {t} = useTranslation();
   const {history} = useServices().sonar;
-  const [viewport] = useState(() => new DepthViewport());
+  const [viewport] = useState(() => new DepthViewport(BUTTON_ROW_HEIGHT));
   const isPaused = useStore(history.store, state => state.isPaused);
   const isEmpty = useStore(history.store, state => state.isEmpty);
   const savePingSpot = useSavePingSpot(transducerOffsetM);
@@ -90,7 +98,9 @@ export function LiveEchogram({
         </>
       ) : (
         <>
-          <LiveReadouts isConnected={source.state === 'connected'} />
+          <LiveReadouts isConnected={source.state === 'connected'}>
+            {children}
+          </LiveReadouts>
           <EchogramButtonRow>
             <RecordButton />
             <EchogramButton

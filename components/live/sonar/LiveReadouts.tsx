@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
@@ -13,21 +13,24 @@ import {useServices} from '../../generic/hooks/useServices';
 import {useDepthAnnouncements} from './useDepthAnnouncements';
 
 /** Dims a picture that has stopped, so that it never looks live. */
+export function StoppedScrim(): ReactElement {
+  return <View style={useStyles().scrim} />;
+}
+
 export function LiveReadouts({
   isConnected,
-}: {
-  isConnected: boolean;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{isConnected: boolean}>): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {depthM, tempC, speedMps, isReceiving} = useStore(
     useServices().sonar.store,
   );
   useDepthAnnouncements(depthM);
   return (
     <>
-      {!isReceiving && <View style={styles.scrim} />}
+      {!isReceiving && <StoppedScrim />}
       <Readouts depthM={depthM} tempC={tempC} speedMps={speedMps}>
+        {children}
         {!isReceiving && <NoSignalChip isConnected={isConnected} />}
         {isReceiving && depthM === null && (
           <ReadoutChip icon="magnify" text={t('sonar.noBottom')} />

@@ -28,7 +28,7 @@ export function getZIndex({kind}: MapMarker): number {
 }
 
 export function toPin(marker: MapMarker, colors: MapColors): MapPin {
-  const {id, kind, position, rotationDeg = 0} = marker;
+  const {id, kind, position, rotationDeg = null} = marker;
   return {
     id,
     position: {lat: position.lat, lon: position.lon},

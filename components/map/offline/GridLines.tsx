@@ -4,6 +4,7 @@ import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 
 import {
   getMetresPerDp,
+  getNorthAngle,
   toScreenOffset,
   type MapCamera,
 } from '../../../models/mapCamera';
@@ -13,6 +14,7 @@ const CELLS_PER_MAJOR_LINE = 5;
 
 const GRID_EFFECT = Skia.RuntimeEffect.Make(`
 uniform float2 origin;
+uniform float2 east;
 uniform float spacing;
 uniform float4 background;
 uniform float4 minorColor;
@@ -25,7 +27,8 @@ float getCoverage(float2 point, float period) {
 }
 
 half4 main(float2 position) {
-  float2 point = position - origin;
+  float2 south = float2(-east.y, east.x);
+  float2 point = float2(dot(position, east), dot(position, south)) - origin;
   float4 color = mix(background, minorColor, getCoverage(point, spacing));
   float major = getCoverage(point, spacing * ${CELLS_PER_MAJOR_LINE}.0);
   return half4(mix(color, majorColor, major));
@@ -56,9 +59,11 @@ export const GridLines = memo(function GridLines({
     const anchor = {lat: Math.round(lat * 4) / 4, lon: Math.round(lon), zoom};
     const spacing = spacingM / getMetresPerDp(anchor);
     const period = spacing * CELLS_PER_MAJOR_LINE;
-    const {x, y} = toScreenOffset(camera.get(), anchor);
+    const {x, y} = toScreenOffset({lat, lon, zoom}, anchor);
     const origin = [x % period, y % period];
-    return {origin, spacing, background, minorColor, majorColor};
+    const angle = getNorthAngle(camera.get());
+    const east = [Math.cos(angle), Math.sin(angle)];
+    return {origin, east, spacing, background, minorColor, majorColor};
   });
   return (
     GRID_EFFECT && (

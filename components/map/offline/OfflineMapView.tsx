@@ -5,6 +5,7 @@ import {withTiming} from 'react-native-reanimated';
 
 import type {MapViewProps} from '../../../adapters/map';
 import type {MapContentProps} from '../../../adapters/mapContent';
+import {getTurnDeg} from '../../../models/angle';
 import {ChartCanvas, type ChartCanvasProps} from './ChartCanvas';
 import {
   MOVE_TIMING,
@@ -29,7 +30,15 @@ export function OfflineMapView({
   const gesture = useMapGestures(gestureOptions);
 
   useLayoutEffect(() => {
-    const target = {...cameraRequest.camera};
+    const target = {azimuthDeg: 0, ...cameraRequest.camera};
+    const start = camera.get();
+    // The same direction within 180° of the target, so that the map turns the short way round.
+    camera.set({
+      ...start,
+      azimuthDeg:
+        target.azimuthDeg +
+        getTurnDeg(target.azimuthDeg, start.azimuthDeg ?? 0),
+    });
     camera.set(
       cameraRequest.isAnimated ? withTiming(target, MOVE_TIMING) : target,
     );

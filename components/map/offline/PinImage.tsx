@@ -10,7 +10,11 @@ import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 
 import type {MapPin} from '../../../adapters/map';
 import {RADIANS_PER_DEGREE} from '../../../models/geometry';
-import {toScreenOffset, type MapCamera} from '../../../models/mapCamera';
+import {
+  getNorthAngle,
+  toScreenOffset,
+  type MapCamera,
+} from '../../../models/mapCamera';
 import {getIconImage} from '../content/markerIcons';
 
 const SAMPLING = {filter: FilterMode.Linear, mipmap: MipmapMode.None};
@@ -23,9 +27,12 @@ export const PinImage = memo(function PinImage({
   pin: MapPin;
 }): ReactElement {
   const {lat, lon} = position;
-  const rotate = rotationDeg * RADIANS_PER_DEGREE;
   const transform = useDerivedValue<Transforms3d>(() => {
     const {x, y} = toScreenOffset(camera.get(), {lat, lon});
+    const rotate =
+      rotationDeg === null
+        ? 0
+        : getNorthAngle(camera.get()) + rotationDeg * RADIANS_PER_DEGREE;
     return [{translateX: x}, {translateY: y}, {rotate}];
   });
   return (

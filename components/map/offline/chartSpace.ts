@@ -8,6 +8,7 @@ import {
 } from '../../../models/geometry';
 import {
   getMetresPerDp,
+  getNorthAngle,
   toScreenOffset,
   type MapCamera,
 } from '../../../models/mapCamera';
@@ -42,7 +43,8 @@ export function useChartSpace(
   const transform = useDerivedValue<Transforms3d>(() => {
     const {x, y} = toScreenOffset(camera.get(), {lat, lon});
     const scale = 1 / getMetresPerDp({lat, lon, zoom: camera.get().zoom});
-    return [{translateX: x}, {translateY: y}, {scale}];
+    const rotate = getNorthAngle(camera.get());
+    return [{translateX: x}, {translateY: y}, {rotate}, {scale}];
   });
   return {transform, unitsPerDp};
 }

@@ -6,6 +6,8 @@ import {useStore} from 'zustand';
 import {MAX_ZOOM, MIN_ZOOM} from '../../../models/mapCamera';
 import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {RoundButton} from '../../generic/buttons/RoundButton';
+import {useServices} from '../../generic/hooks/useServices';
+import {useSettings} from '../../generic/hooks/useSettings';
 import {FOOTER_HEIGHT_DP} from './MapFooter';
 import type {MapViewport} from './MapViewport';
 
@@ -69,6 +71,31 @@ export function FollowButton({
       }
     />
   ) : null;
+}
+
+/** Heading up applies only to a followed boat, so Follow replaces it after a pan. */
+export function OrientationButton({
+  viewport,
+}: {
+  viewport: MapViewport;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {settings} = useServices();
+  const headingUp = useSettings(state => state.headingUp);
+  const isFollowing = useStore(
+    viewport.store,
+    state => state.focus.type === 'boat' && state.boatPosition !== null,
+  );
+  return isFollowing ? (
+    <RoundButton
+      icon={headingUp ? 'navigation' : 'compass-outline'}
+      accessibilityLabel={t('live.map.headingUp')}
+      selected={headingUp}
+      onPress={() => settings.update({headingUp: !headingUp})}
+    />
+  ) : (
+    <FollowButton viewport={viewport} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -17,6 +17,7 @@ import {
 import {createThemedStyles, TOUCH_TARGET} from '../../../stylesheets';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import type {MapMarker} from '../content/mapMarker';
+import {MARKER_SHAPES} from '../content/markerShapes';
 import {AnchoredView} from './AnchoredView';
 import {useStableCallback} from './useStableCallback';
 
@@ -41,6 +42,7 @@ function DragHandle({
   const touchStart = useSharedValue<Point>({x: 0, y: 0});
   const translation = useSharedValue<Point | null>(null);
   const {id, position} = marker;
+  const {upwardOffsetDp} = MARKER_SHAPES[marker.kind];
   const handlePress = useStableCallback(() => marker.onPress?.());
   const handleDrop = useStableCallback((shift: Point) => {
     const {x, y} = toScreenOffset(camera.get(), position);
@@ -75,7 +77,10 @@ function DragHandle({
     const shift = translation.get();
     return {
       opacity: shift ? 1 : 0,
-      transform: [{translateX: shift?.x ?? 0}, {translateY: shift?.y ?? 0}],
+      transform: [
+        {translateX: shift?.x ?? 0},
+        {translateY: (shift?.y ?? 0) + upwardOffsetDp},
+      ],
     };
   });
 
@@ -83,6 +88,7 @@ function DragHandle({
     <AnchoredView
       camera={camera}
       position={position}
+      upwardOffsetDp={upwardOffsetDp}
       width={TOUCH_TARGET}
       height={TOUCH_TARGET}>
       <GestureDetector gesture={gesture}>

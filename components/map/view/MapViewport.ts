@@ -2,6 +2,7 @@ import {shallow} from 'zustand/shallow';
 import {createStore} from 'zustand/vanilla';
 
 import type {CameraRequest} from '../../../adapters/map';
+import {getTurnDeg} from '../../../models/angle';
 import {getBounds, type Point} from '../../../models/geometry';
 import {
   anchorCamera,
@@ -31,6 +32,10 @@ const MIN_CENTRING_ZOOM = 15.5;
 /** Smaller corrections are skipped, so that a growing depth map does not keep the camera moving. */
 const MIN_FIT_SHIFT_DP = 10;
 const MIN_FIT_ZOOM_CHANGE = 0.06;
+/** A boat yaws by less than this on a straight course. */
+const MIN_TURN_DEG = 4;
+/** Heading up, the boat stays near the centre, so that the water ahead is in view. */
+const MAX_HEADING_UP_OFFSET = 0.08;
 
 /** What the camera keeps in view until the user moves the map. */
 export type MapFocus =
@@ -43,6 +48,8 @@ export interface ViewportLayout {
   insets: Insets;
   contentBounds: Bounds | null;
   boatPosition: Position | null;
+  /** The heading that points up while the boat is followed; null is north up. */
+  headingDeg: number | null;
   /** Encloses the points of the route or area that is being marked. */
   draftBounds: Bounds | null;
 }
@@ -61,6 +68,7 @@ export class MapViewport {
     insets: NO_INSETS,
     contentBounds: null,
     boatPosition: null,
+    headingDeg: null,
     draftBounds: null,
     focus: {type: 'content'},
     camera: null,
@@ -176,13 +184,17 @@ export class MapViewport {
   }
 
   private applyFocus(): void {
-    const {focus, camera, contentBounds, boatPosition} = this.store.getState();
+    const {focus, camera, contentBounds, boatPosition, headingDeg} =
+      this.store.getState();
     if (focus.type === 'bounds') {
       this.fitBounds(focus.bounds);
     } else if (focus.type === 'position') {
       this.keepInView(focus.position, MAX_SELECTION_OFFSET);
     } else if (focus.type === 'boat' && boatPosition) {
-      this.keepInView(boatPosition, MAX_BOAT_OFFSET);
+      this.keepInView(
+        boatPosition,
+        headingDeg === null ? MAX_BOAT_OFFSET : MAX_HEADING_UP_OFFSET,
+      );
     } else if (contentBounds && (focus.type === 'content' || !camera)) {
       this.fitBounds(contentBounds);
     }
@@ -205,14 +217,20 @@ export class MapViewport {
   }
 
   private keepInView(position: Position, maxOffset: number): void {
-    const {camera, size, insets} = this.store.getState();
+    const {camera, size, insets, headingDeg} = this.store.getState();
     if (!size) {
       return;
     }
     const area = getFreeArea(size, insets);
     if (camera) {
       const {x, y} = toScreenOffset(camera, position);
+      const {azimuthDeg = 0} = camera;
+      const isAligned =
+        headingDeg === null
+          ? azimuthDeg === 0
+          : Math.abs(getTurnDeg(azimuthDeg, headingDeg)) < MIN_TURN_DEG;
       if (
+        isAligned &&
         Math.abs(x - area.x) < area.width * maxOffset &&
         Math.abs(y - area.y) < area.height * maxOffset
       ) {
@@ -221,7 +239,7 @@ export class MapViewport {
     }
     const zoom =
       camera && camera.zoom >= MIN_CENTRING_ZOOM ? camera.zoom : DEFAULT_ZOOM;
-    this.moveTo(anchorCamera(position, area, zoom));
+    this.moveTo(anchorCamera(position, area, zoom, headingDeg ?? 0));
   }
 
   private moveTo(camera: MapCamera): void {

@@ -6,7 +6,11 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import {getMetresPerDp, type MapCamera} from '../../../models/mapCamera';
+import {
+  getMetresPerDp,
+  getNorthAngle,
+  type MapCamera,
+} from '../../../models/mapCamera';
 import {getScaleDistanceM} from '../../../models/mapScale';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/display/AppText';
@@ -40,18 +44,21 @@ export function ScaleBar({camera, settledCamera}: ScaleBarProps): ReactElement {
       opacity: width > MAX_BAR_WIDTH_DP ? 0 : 1,
     };
   });
+  const northStyle = useAnimatedStyle(() => ({
+    transform: [{rotate: `${getNorthAngle(camera.get()).toFixed(3)}rad`}],
+  }));
   return (
     <View
       accessible
       accessibilityRole="image"
       accessibilityLabel={t('map.controls.scale', {distance})}
       style={styles.container}>
-      <View style={styles.north}>
+      <Animated.View style={[styles.north, northStyle]}>
         <Icon name="navigation" size={12} />
         <AppText allowFontScaling={false} style={styles.text}>
           {t('map.controls.north')}
         </AppText>
-      </View>
+      </Animated.View>
       <View>
         <AppText
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}

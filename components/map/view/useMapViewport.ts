@@ -10,6 +10,8 @@ interface Options {
   /** For a map whose controls never move. */
   insets?: Insets;
   boatPosition?: Position | null;
+  /** Rotates the map so that this heading points up. */
+  headingDeg?: number | null;
 }
 
 export function useMapViewport({
@@ -17,13 +19,15 @@ export function useMapViewport({
   contentBounds,
   insets,
   boatPosition = null,
+  headingDeg = null,
 }: Options): MapViewport {
   const [viewport] = useState(
     () => new MapViewport({type: initialFocus}, insets),
   );
   useEffect(() => {
     viewport.setLayout('boatPosition', boatPosition);
+    viewport.setLayout('headingDeg', headingDeg);
     viewport.setLayout('contentBounds', contentBounds);
-  }, [viewport, boatPosition, contentBounds]);
+  }, [viewport, boatPosition, headingDeg, contentBounds]);
   return viewport;
 }

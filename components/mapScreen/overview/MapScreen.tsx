@@ -134,7 +134,7 @@ export function MapScreen(): ReactElement {
       overlay={overlay}
       areas={content.areas}
       spots={content.spots}
-      selectedSpotId={panelContent.spot?.id}
+      selectedSpotId={panel?.type === 'moveSpot' ? null : panelContent.spot?.id}
       markers={markers}
       baitMarkers={content.baitMarkers}
       movingMarker={phoneMarker}

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
+import {SpotByWrapsSheet} from '../../casting/SpotByWrapsSheet';
 import type {IconName} from '../../generic/display/Icon';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {useSettings} from '../../generic/hooks/useSettings';
@@ -27,6 +28,7 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
   const {isLandscape} = useLayout();
   const boat = useAutopilotBoat();
   const sonarMode = useSettings(settings => settings.sonarMode);
+  const [isWrapsSheetOpen, setIsWrapsSheetOpen] = useState(false);
 
   const renderTool = (
     label: string,
@@ -63,6 +65,15 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
         label={t('map.tools.spot')}
         onPress={controls.selectCentre}
       />
+      <MapChip
+        isStacked={!isLandscape}
+        icon="map-marker-distance"
+        label={t('casting.add.action')}
+        onPress={() => setIsWrapsSheetOpen(true)}
+      />
+      {isWrapsSheetOpen && (
+        <SpotByWrapsSheet onClose={() => setIsWrapsSheetOpen(false)} />
+      )}
       {boat &&
         renderTool(t('map.tools.route'), 'map-marker-path', () =>
           createRouteEditorPanel(null),

@@ -29,6 +29,7 @@ export interface TripPanel {
 /** The card or tool that is open over the map; it decides what a tap does. */
 export type MapPanel =
   | {type: 'spot'; spotId: string}
+  | {type: 'moveSpot'; spotId: string; position: Position}
   | {type: 'point'; position: Position}
   | {type: 'home'}
   | {type: 'route'; routeId: string}

@@ -82,7 +82,10 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     if (editor) {
       return;
     }
-    if (draft === null) {
+    if (panel?.type === 'moveSpot') {
+      viewport.setFocus({type: 'position', position: {lat, lon}});
+      setPanel({...panel, position: {lat, lon}});
+    } else if (draft === null) {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel(card);
     } else if (canSetPoint(draft)) {
@@ -96,8 +99,9 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     }
   };
 
-  const selectPosition = (position: Position): void =>
-    handleSelection(position, {type: 'point', position});
+  const selectPosition = useStableCallback((position: Position) =>
+    handleSelection(position, {type: 'point', position}),
+  );
 
   useBackButton(isLayersOpen || panel !== null, () => {
     if (isLayersOpen) {

@@ -31,7 +31,7 @@ export interface PanelContent {
 
 /** What the open panel adds to the map. */
 export function usePanelContent(
-  {panel, editDraft}: MapPanelControls,
+  {panel, editDraft, selectPosition}: MapPanelControls,
   spots: readonly Spot[],
 ): PanelContent {
   const {t} = useTranslation();
@@ -44,11 +44,12 @@ export function usePanelContent(
 
   const request = panel?.type === 'trip' ? panel.request : null;
   const tripSpotId = request?.kind === 'sendBoat' ? request.spotId : null;
-  const spotId = panel?.type === 'spot' ? panel.spotId : tripSpotId;
+  const isSpotPanel = panel?.type === 'spot' || panel?.type === 'moveSpot';
+  const spotId = isSpotPanel ? panel.spotId : tripSpotId;
   const spot = spots.find(({id}) => id === spotId) ?? null;
   const isRecordMissing =
     (panel?.type === 'route' && route === null) ||
-    (panel?.type === 'spot' && spot === null);
+    (isSpotPanel && spot === null);
 
   return useMemo(() => {
     const content = {
@@ -66,6 +67,16 @@ export function usePanelContent(
     }
     if (panel?.type === 'point') {
       const marker = createCursorMarker(panel.position, t('map.markers.point'));
+      return {...content, markers: [marker]};
+    }
+    if (panel?.type === 'moveSpot') {
+      const marker: MapMarker = {
+        id: 'movedSpot',
+        kind: 'selectedSpot',
+        position: panel.position,
+        accessibilityLabel: t('casting.move.action'),
+        onDrag: selectPosition,
+      };
       return {...content, markers: [marker]};
     }
     const draft = getDraft(panel);
@@ -100,6 +111,7 @@ export function usePanelContent(
     request,
     hopperCount,
     editDraft,
+    selectPosition,
     colors,
     t,
   ]);

@@ -9,6 +9,7 @@ import type {PanelContent} from '../overview/usePanelContent';
 import type {TripPreview} from '../overview/useTripPreview';
 import type {DraftProps} from './DraftPoints';
 import {HomeCard} from './HomeCard';
+import {MoveSpotCard} from './MoveSpotCard';
 import {PointCard} from './PointCard';
 import {RouteCard} from './RouteCard';
 import {RouteEditor} from './RouteEditor';
@@ -49,7 +50,25 @@ export function OpenPanel({
           <SpotCard
             spot={spot}
             depthMap={content.depthMap}
+            onMove={() =>
+              setPanel({
+                type: 'moveSpot',
+                spotId: spot.id,
+                position: {lat: spot.lat, lon: spot.lon},
+              })
+            }
             onClose={closePanel}
+          />
+        )
+      );
+    case 'moveSpot':
+      return (
+        spot && (
+          <MoveSpotCard
+            spot={spot}
+            position={panel.position}
+            depthMap={content.depthMap}
+            onClose={() => setPanel({type: 'spot', spotId: spot.id})}
           />
         )
       );

@@ -7,16 +7,15 @@ import type {Position} from '../../../models/position';
 import {isConnected} from '../../../services/connection/selectors';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {useBoat} from '../../autopilot/useBoat';
+import {CastingFigures} from '../../casting/CastingFigures';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
-import {StatRow} from '../../generic/display/StatRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {useAddSpot} from '../../map/content/useAddSpot';
 import type {DepthMapView} from '../../queries/useDepthMap';
 import {PanelCard} from './PanelCard';
-import {useHomeStats} from './useHomeStats';
 import {useMoveHome} from './useMoveHome';
 
 const HARDNESS_NAMES = ['soft', 'medium', 'hard'] as const;
@@ -54,7 +53,10 @@ export function PointCard({
     ({chart}) => !chart?.findObstacleAt(position),
   );
   const canSend = hasAutopilot && isOpenWater;
-  const homeStats = useHomeStats(position);
+  const hasHome = useStore(
+    useServices().home.store,
+    state => state.homePosition !== null,
+  );
 
   const hasDepths = sonarMode && depthMap.map !== null;
   const depth = depthMap.getDepth(position);
@@ -76,22 +78,24 @@ export function PointCard({
           ...(levelM === 0 ? [] : [t('map.card.today')]),
         ]
       : [];
-  const stats = [...homeStats];
-  if (hardness !== null) {
-    stats.unshift({
-      label: t('map.card.bottom'),
-      value: t(`map.card.hardness.${getHardnessName(hardness)}`),
-    });
-  }
+  const bottomStats =
+    hardness === null
+      ? []
+      : [
+          {
+            label: t('map.card.bottom'),
+            value: t(`map.card.hardness.${getHardnessName(hardness)}`),
+          },
+        ];
 
   return (
     <PanelCard
       title={hasDepths ? reading : t('map.markers.point')}
       subtitle={[...notes, formatter.formatCoordinates(position)].join(' · ')}
       onClose={onClose}>
-      {stats.length > 0 && <StatRow stats={stats} />}
+      <CastingFigures target={position} leadingStats={bottomStats} />
       <ButtonRow>
-        {homeStats.length > 0 && (
+        {hasHome && (
           <Button
             variant="secondary"
             label={t('map.home.moveHere')}

@@ -3,25 +3,27 @@ import {useTranslation} from 'react-i18next';
 
 import type {Spot} from '../../../models/spot';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
-import {Button} from '../../generic/buttons/Button';
+import {AimButton} from '../../casting/AimButton';
+import {CastingFigures} from '../../casting/CastingFigures';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
-import {StatRow} from '../../generic/display/StatRow';
+import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import type {DepthMapView} from '../../queries/useDepthMap';
 import {useAutopilotBoat} from '../overview/useAutopilotBoat';
 import {PanelCard} from './PanelCard';
-import {useHomeStats} from './useHomeStats';
 
 interface SpotCardProps {
   spot: Spot;
   depthMap: DepthMapView;
+  onMove(): void;
   onClose(): void;
 }
 
 export function SpotCard({
   spot,
   depthMap,
+  onMove,
   onClose,
 }: SpotCardProps): ReactElement {
   const {t} = useTranslation();
@@ -30,26 +32,45 @@ export function SpotCard({
   const hasAutopilot = useAutopilotBoat() !== null;
   const depthM = spot.depthM ?? depthMap.getDepth(spot, 0)?.depthM ?? null;
   const todayDepthM = depthMap.getTodayDepthM(spot);
-  const stats = [
-    {
-      label: t(todayDepthM === null ? 'map.card.depth' : 'map.card.today'),
-      value: formatter.formatDepth(todayDepthM ?? depthM),
-    },
-    ...useHomeStats(spot),
-  ];
+  const depthStat = {
+    label: t(todayDepthM === null ? 'map.card.depth' : 'map.card.today'),
+    value: formatter.formatDepth(todayDepthM ?? depthM),
+  };
   return (
-    <PanelCard title={spot.name} subtitle={spot.notes} onClose={onClose}>
-      <StatRow stats={stats} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('map.card.details')}
-          onPress={() =>
-            openTab('RecordsTab', {screen: 'SpotDetail', params: {id: spot.id}})
-          }
-        />
-        {hasAutopilot && <SendBoatButton target={spot} />}
-      </ButtonRow>
+    <PanelCard
+      title={spot.name}
+      subtitle={spot.notes}
+      actions={
+        <>
+          <RoundButton
+            variant="plain"
+            color="accent"
+            icon="cursor-move"
+            accessibilityLabel={t('casting.move.action')}
+            onPress={onMove}
+          />
+          <RoundButton
+            variant="plain"
+            color="accent"
+            icon="information-outline"
+            accessibilityLabel={t('map.card.details')}
+            onPress={() =>
+              openTab('RecordsTab', {
+                screen: 'SpotDetail',
+                params: {id: spot.id},
+              })
+            }
+          />
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <AimButton spotId={spot.id} />
+          {hasAutopilot && <SendBoatButton target={spot} />}
+        </ButtonRow>
+      }
+      onClose={onClose}>
+      <CastingFigures target={spot} leadingStats={[depthStat]} />
     </PanelCard>
   );
 }

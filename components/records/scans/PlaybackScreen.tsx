@@ -12,8 +12,9 @@ import type {Scan} from '../../../models/scan';
 import {ScanPlayer} from '../../../services/scans/playback/ScanPlayer';
 import {ScanFileError} from '../../../services/scans/storage/ScanFileError';
 import type {ScanReader} from '../../../services/scans/storage/ScanReader';
-import {createThemedStyles, InstrumentTheme} from '../../../stylesheets';
+import {createThemedStyles} from '../../../stylesheets';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {InstrumentScreen} from '../../generic/layout/InstrumentScreen';
 import {LoadingState} from '../../generic/states/LoadingState';
 import type {RootScreenProps} from '../../navigation';
 import {RecordLoader} from '../RecordLoader';
@@ -26,13 +27,13 @@ export function PlaybackScreen({
   route,
 }: RootScreenProps<'Playback'>): ReactElement {
   return (
-    <InstrumentTheme>
+    <InstrumentScreen>
       <Background>
         <RecordLoader kind="scans" id={route.params.scanId}>
           {scan => <ScanPlayback scan={scan} />}
         </RecordLoader>
       </Background>
-    </InstrumentTheme>
+    </InstrumentScreen>
   );
 }
 

@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
+import type {BottomType} from '../../../models/spot';
 import {useServices} from '../../generic/hooks/useServices';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import {useToast} from '../../generic/overlays/useToast';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 import {type SpotDraft, useSpotDraftStore} from '../../saveSpot/useSaveSpot';
 import {WaterField} from '../WaterPicker';
+import {BottomTypeField} from './BottomTypeField';
 import {SpotPositionField} from './SpotPositionField';
 
 /** Shows the sheet that `useSaveSpot` opens. */
@@ -38,6 +40,7 @@ function SaveSpotSheet({
   const options = draft.alternative ? [draft, draft.alternative] : [draft];
   const [optionIndex, setOptionIndex] = useState(0);
   const {position, depthM} = options[optionIndex] ?? draft;
+  const [bottomType, setBottomType] = useState<BottomType | null>(null);
   /** Undefined until the user picks a water. */
   const [chosenWaterId, setChosenWaterId] = useState<string | null>();
   // Keyed by this opening, so that the suggested name is never one from a cached count.
@@ -61,7 +64,7 @@ function SaveSpotSheet({
       ...position,
       name,
       depthM,
-      bottomType: null,
+      bottomType,
       notes: '',
       waterId,
     });
@@ -92,6 +95,7 @@ function SaveSpotSheet({
           onChange={setChosenWaterId}
         />
       </View>
+      <BottomTypeField value={bottomType} onChange={setBottomType} />
     </NameSheet>
   );
 }

@@ -2,14 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
-import {getDistanceM} from '../../../models/geometry';
 import {isRouteValid, type Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
-import {StatRow} from '../../generic/display/StatRow';
+import {AimButton} from '../../casting/AimButton';
+import {CastingFigures} from '../../casting/CastingFigures';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -63,9 +62,8 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const {records, home} = useServices();
+  const {records} = useServices();
   const waterName = useWaterName(spot.waterId);
-  const homePosition = useStore(home.store, state => state.homePosition);
   const {data: routes = []} = useRecordQuery(
     'routes',
     ['withSpot', spot.id],
@@ -73,7 +71,6 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
   );
   const todayDepthM = useDepthMap(spot.waterId).getTodayDepthM(spot);
   const spots = useMemo(() => [spot], [spot]);
-  const homeDistanceM = homePosition && getDistanceM(homePosition, spot);
 
   return (
     <DetailScreen
@@ -82,25 +79,16 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
       onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
       map={{waterId: spot.waterId, spots, target: {spotId: spot.id}}}
       footer={<SendBoatButton target={spot} />}>
-      <StatRow
-        stats={[
+      <CastingFigures
+        target={spot}
+        leadingStats={[
           {
             label: t('records.depth'),
             value: formatter.formatDepth(spot.depthM),
           },
-          {
-            label: t('records.spot.fromHome'),
-            value: formatter.formatDistance(homeDistanceM),
-          },
-          {
-            label: t('records.spot.wraps'),
-            value:
-              homeDistanceM === null
-                ? MISSING_VALUE
-                : formatter.formatWrapCount(homeDistanceM),
-          },
         ]}
       />
+      <AimButton spotId={spot.id} />
       <Section>
         {todayDepthM !== null && (
           <ValueRow

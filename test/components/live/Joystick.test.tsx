@@ -23,50 +23,54 @@ function getKnobTransform() {
   return getAnimatedStyle(screen.getByTestId('joystickKnob')).transform;
 }
 
-describe('while driving', () => {
-  let finger;
+describe.each(['sonarAndBoat', 'mapAndBoat'])(
+  'while driving in the view %s',
+  liveLayout => {
+    let finger;
 
-  beforeEach(async () => {
-    finger = await pushJoystick();
-    expect(physics.throttle).toBe(1);
-  });
+    beforeEach(async () => {
+      await runInApp(() => app.services.settings.update({liveLayout}));
+      finger = await pushJoystick();
+      expect(physics.throttle).toBe(1);
+    });
 
-  it('sends zero when the gesture is cancelled', async () => {
-    await finger.cancel();
-    expect(physics.throttle).toBe(0);
-  });
+    it('sends zero when the gesture is cancelled', async () => {
+      await finger.cancel();
+      expect(physics.throttle).toBe(0);
+    });
 
-  it('sends zero on leaving Live', async () => {
-    await openTab('Records');
-    expect(physics.throttle).toBe(0);
-  });
+    it('sends zero on leaving Live', async () => {
+      await openTab('Records');
+      expect(physics.throttle).toBe(0);
+    });
 
-  it('ignores the held touch after rotation', async () => {
-    await setWindowSize(LANDSCAPE);
-    await finger.moveAgain();
-    await advanceTime(300);
-    expect(physics.throttle).toBe(0);
-  });
+    it('ignores the held touch after rotation', async () => {
+      await setWindowSize(LANDSCAPE);
+      await finger.moveAgain();
+      await advanceTime(300);
+      expect(physics.throttle).toBe(0);
+    });
 
-  it('is centred after rotation', async () => {
-    expect(getKnobTransform()[1].translateY).toBeLessThan(0);
-    await setWindowSize(LANDSCAPE);
-    await advanceTime(300);
-    expect(getKnobTransform()).toEqual([{translateX: 0}, {translateY: 0}]);
-  });
+    it('is centred after rotation', async () => {
+      expect(getKnobTransform()[1].translateY).toBeLessThan(0);
+      await setWindowSize(LANDSCAPE);
+      await advanceTime(300);
+      expect(getKnobTransform()).toEqual([{translateX: 0}, {translateY: 0}]);
+    });
 
-  it('sends zero when Sonar Mode replaces the panel', async () => {
-    await press('Sonar Mode', 'switch');
-    expect(physics.throttle).toBe(0);
-  });
+    it('sends zero when Sonar Mode replaces the panel', async () => {
+      await press('Sonar Mode', 'switch');
+      expect(physics.throttle).toBe(0);
+    });
 
-  it('keeps driving while the lights are switched on', async () => {
-    await press('Lights', 'switch');
-    await advanceTime(1000);
-    expect(app.device.boat.lightsOn).toBe(true);
-    expect(physics.throttle).toBe(1);
-  });
-});
+    it('keeps driving while the lights are switched on', async () => {
+      await press('Lights', 'switch');
+      await advanceTime(1000);
+      expect(app.device.boat.lightsOn).toBe(true);
+      expect(physics.throttle).toBe(1);
+    });
+  },
+);
 
 describe('an accessibility action', () => {
   async function runAction(actionName) {

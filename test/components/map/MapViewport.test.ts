@@ -78,3 +78,42 @@ test('a rotation fits the points that are being marked', () => {
 
   expect(getCamera().zoom).toBeCloseTo(zoom + 1);
 });
+
+describe('heading up', () => {
+  function followBoat(headingDeg) {
+    const result = createViewport();
+    result.viewport.setLayout('boatPosition', unproject({x: 0, y: 0}));
+    result.viewport.followBoat();
+    result.viewport.setLayout('headingDeg', headingDeg);
+    return result;
+  }
+
+  it('shows what lies ahead above the boat', () => {
+    const {x, y} = toScreenOffset(
+      followBoat(90).getCamera(),
+      unproject({x: 50, y: 0}),
+    );
+    expect(x).toBeCloseTo(0);
+    expect(y).toBeLessThan(0);
+  });
+
+  it('ignores yaw across north', () => {
+    const {viewport, getCamera} = followBoat(180);
+    viewport.setLayout('headingDeg', 359);
+    viewport.setLayout('headingDeg', 1);
+    expect(getCamera().azimuthDeg).toBe(359);
+  });
+
+  it('does not turn a map that the user has moved', () => {
+    const {viewport, getCamera} = followBoat(90);
+    viewport.panBy({x: 50, y: 0});
+    viewport.setLayout('headingDeg', 180);
+    expect(getCamera().azimuthDeg).toBe(90);
+  });
+
+  it('returns to north when it is switched off', () => {
+    const {viewport, getCamera} = followBoat(90);
+    viewport.setLayout('headingDeg', null);
+    expect(getCamera().azimuthDeg).toBe(0);
+  });
+});

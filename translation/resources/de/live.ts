@@ -89,4 +89,9 @@ export const live: Translation['live'] = {
     armed: 'Bereit',
     disarmLabel: 'Motoren sichern',
   },
+  map: {
+    headingUp: 'Fahrtrichtung oben',
+    chooseSpot: 'Spot antippen',
+    toSpot: 'Bis {{name}}: {{distance}}',
+  },
 };

@@ -115,8 +115,6 @@ export const map: Translation['map'] = {
   },
   card: {
     depth: 'Tiefe',
-    fromHome: 'Ab Home',
-    wraps: 'Wraps',
     bottom: 'Grund',
     hardness: {
       soft: 'Weich',

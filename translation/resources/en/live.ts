@@ -87,4 +87,9 @@ export const live = {
     armed: 'Armed',
     disarmLabel: 'Disarm motors',
   },
+  map: {
+    headingUp: 'Heading up',
+    chooseSpot: 'Tap a spot',
+    toSpot: 'To {{name}}: {{distance}}',
+  },
 };

@@ -109,8 +109,6 @@ export const map = {
   },
   card: {
     depth: 'Depth',
-    fromHome: 'From Home',
-    wraps: 'Wraps',
     bottom: 'Bottom',
     hardness: {
       soft: 'Soft',

@@ -88,4 +88,9 @@ export const live: Translation['live'] = {
     armed: 'Armado',
     disarmLabel: 'Desarmar los motores',
   },
+  map: {
+    headingUp: 'Rumbo arriba',
+    chooseSpot: 'Toca un punto',
+    toSpot: 'Hasta {{name}}: {{distance}}',
+  },
 };

@@ -112,8 +112,6 @@ export const map: Translation['map'] = {
   },
   card: {
     depth: 'Profundidad',
-    fromHome: 'A la base',
-    wraps: 'Vueltas',
     bottom: 'Fondo',
     hardness: {
       soft: 'Blando',

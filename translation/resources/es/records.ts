@@ -70,6 +70,7 @@ export const records: Translation['records'] = {
       phone: 'Tu posición',
       map: 'Lugar del mapa',
       ping: 'Posición de este pulso',
+      cast: 'Por vueltas y rumbo',
     },
     notes: 'Notas',
     notesError: 'Las notas admiten hasta {{max}} caracteres.',
@@ -90,9 +91,7 @@ export const records: Translation['records'] = {
     longitude: 'Longitud',
     latitudeError: 'Escribe grados entre −90 y 90.',
     longitudeError: 'Escribe grados entre −180 y 180.',
-    fromHome: 'A la base',
     depthToday: 'Profundidad hoy',
-    wraps: 'Vueltas',
     deleteMessage: 'El punto y sus notas se eliminan para siempre.',
     deleteFromRoutes: 'También se quita de estas rutas: {{routes}}.',
     invalidatesRoutes:

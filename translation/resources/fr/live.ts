@@ -13,8 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Sondeur et commandes',
     sonar: 'Sondeur en plein écran',
     sonarAndMap: 'Sondeur et carte',
-    mapAndBoat: 'Carte et commandes du bateau',
-    boat: 'Compas et commandes du bateau',
+    mapAndBoat: 'Carte et commandes',
+    boat: 'Compas et commandes',
   },
   status: {
     noDevice: 'Non connecté',
@@ -88,5 +88,10 @@ export const live: Translation['live'] = {
     hint: 'Éloignez-vous des hélices, puis maintenez pour armer.',
     armed: 'Armé',
     disarmLabel: 'Désarmer les moteurs',
+  },
+  map: {
+    headingUp: 'Cap en haut',
+    chooseSpot: 'Touchez un spot',
+    toSpot: 'Jusqu’à {{name}}\u00A0: {{distance}}',
   },
 };

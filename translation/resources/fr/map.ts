@@ -115,8 +115,6 @@ export const map: Translation['map'] = {
   },
   card: {
     depth: 'Profondeur',
-    fromHome: 'De la base',
-    wraps: 'Tours',
     bottom: 'Fond',
     hardness: {
       soft: 'Mou',

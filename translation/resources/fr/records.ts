@@ -71,6 +71,7 @@ export const records: Translation['records'] = {
       phone: 'Votre position',
       map: 'Point sur la carte',
       ping: 'Position de ce ping',
+      cast: 'Par tours et azimut',
     },
     notes: 'Notes',
     notesError: 'Limitez les notes à {{max}} caractères.',
@@ -91,9 +92,7 @@ export const records: Translation['records'] = {
     longitude: 'Longitude',
     latitudeError: 'Saisissez des degrés entre −90 et 90.',
     longitudeError: 'Saisissez des degrés entre −180 et 180.',
-    fromHome: 'De la base',
     depthToday: 'Profondeur du jour',
-    wraps: 'Tours',
     deleteMessage: 'Le spot et ses notes sont supprimés définitivement.',
     deleteFromRoutes: 'Il est aussi retiré de ces parcours\u00A0: {{routes}}.',
     invalidatesRoutes:

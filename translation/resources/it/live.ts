@@ -13,8 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Ecoscandaglio e comandi',
     sonar: 'Ecoscandaglio a schermo intero',
     sonarAndMap: 'Ecoscandaglio e mappa',
-    mapAndBoat: 'Mappa e comandi della barca',
-    boat: 'Bussola e comandi della barca',
+    mapAndBoat: 'Mappa e comandi',
+    boat: 'Bussola e comandi',
   },
   status: {
     noDevice: 'Non collegato',
@@ -88,5 +88,10 @@ export const live: Translation['live'] = {
     hint: 'Stai lontano dalle eliche, poi tieni premuto per armare.',
     armed: 'Armato',
     disarmLabel: 'Disarma i motori',
+  },
+  map: {
+    headingUp: 'Prua in alto',
+    chooseSpot: 'Tocca uno spot',
+    toSpot: 'Fino a {{name}}: {{distance}}',
   },
 };

@@ -114,8 +114,6 @@ export const map: Translation['map'] = {
   },
   card: {
     depth: 'Profondità',
-    fromHome: 'Dalla base',
-    wraps: 'Giri',
     bottom: 'Fondale',
     hardness: {
       soft: 'Molle',

@@ -73,6 +73,7 @@ export const records: Translation['records'] = {
       phone: 'La tua posizione',
       map: 'Punto sulla mappa',
       ping: 'Posizione di questo ping',
+      cast: 'Con giri e direzione',
     },
     notes: 'Note',
     notesError: 'Le note possono avere al massimo {{max}} caratteri.',
@@ -93,9 +94,7 @@ export const records: Translation['records'] = {
     longitude: 'Longitudine',
     latitudeError: 'Inserisci gradi tra −90 e 90.',
     longitudeError: 'Inserisci gradi tra −180 e 180.',
-    fromHome: 'Dalla base',
     depthToday: 'Profondità oggi',
-    wraps: 'Giri',
     deleteMessage: 'Lo spot e le sue note vengono eliminati per sempre.',
     deleteFromRoutes: 'Viene rimosso anche da queste rotte: {{routes}}.',
     invalidatesRoutes:

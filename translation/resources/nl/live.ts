@@ -13,8 +13,8 @@ export const live: Translation['live'] = {
     sonarAndBoat: 'Fishfinder en bootbesturing',
     sonar: 'Fishfinder op volledig scherm',
     sonarAndMap: 'Fishfinder en kaart',
-    mapAndBoat: 'Kaart en bootbediening',
-    boat: 'Kompas en bootbediening',
+    mapAndBoat: 'Kaart en bootbesturing',
+    boat: 'Kompas en bootbesturing',
   },
   status: {
     noDevice: 'Niet verbonden',
@@ -88,5 +88,10 @@ export const live: Translation['live'] = {
     hint: 'Blijf uit de buurt van de schroeven en houd ingedrukt om vrij te geven.',
     armed: 'Gereed',
     disarmLabel: 'Motoren blokkeren',
+  },
+  map: {
+    headingUp: 'Koers boven',
+    chooseSpot: 'Tik op een stek',
+    toSpot: 'Tot {{name}}: {{distance}}',
   },
 };

@@ -113,8 +113,6 @@ export const map: Translation['map'] = {
   },
   card: {
     depth: 'Diepte',
-    fromHome: 'Van Home',
-    wraps: 'Wraps',
     bottom: 'Bodem',
     hardness: {
       soft: 'Zacht',

@@ -12,6 +12,7 @@ import {
   EchogramButton,
   EchogramButtonRow,
 } from '../../../echogram/EchogramButtons';
+import {BUTTON_ROW_HEIGHT} from '../../../echogram/echogramLayout';
 import {Readouts} from '../../../echogram/Readouts';
 import {useSavePingSpot} from '../../../echogram/useSavePingSpot';
 
@@ -34,7 +35,7 @@ export function PlaybackEchogram({
 }: PlaybackEchogramProps): ReactElement {
   const {hasEcho, transducerOffsetM} = scan;
   const {t} = useTranslation();
-  const [viewport] = useState(() => new DepthViewport());
+  const [viewport] = useState(() => new DepthViewport(BUTTON_ROW_HEIGHT));
   const savePingSpot = useSavePingSpot(transducerOffsetM);
 
   const selectPing = useCallback(

@@ -1,9 +1,10 @@
 import {range} from 'd3-array';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Svg, {Circle, G, Line, Text} from 'react-native-svg';
+import {StyleSheet} from 'react-native';
+import Svg, {Circle, G, Line, Path, Text} from 'react-native-svg';
 
-import {useTheme} from '../../../stylesheets';
+import {useTheme} from '../../stylesheets';
 
 const TICK_STEP_DEG = 5;
 const CARDINAL_NAMES = ['north', 'east', 'south', 'west'] as const;
@@ -49,3 +50,17 @@ export const CompassCard = memo(function CompassCard({
     </Svg>
   );
 });
+
+/** The fixed pointer at the top of a compass. */
+export function HeadingMark({size}: {size: number}): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 200 200"
+      style={StyleSheet.absoluteFill}>
+      <Path d="M100 0l8 17l-8 -4l-8 4z" fill={colors.text} />
+    </Svg>
+  );
+}

@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../generic/buttons/Button';
+
+export function AimButton({spotId}: {spotId: string}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="secondary"
+      icon="compass-outline"
+      label={t('casting.aim.title')}
+      onPress={() => navigation.navigate('SpotAim', {id: spotId})}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getBoatControls} from '../../../models/boatControls';
+import {useBoat} from '../../autopilot/useBoat';
+import {ReadoutChip} from '../../echogram/ReadoutChip';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useBoatReadings} from './useBoatReadings';
+
+/** The boat panel's readouts, shown on the picture while the rods take their height. */
+export function BoatChips(): ReactElement | null {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  const {headingDeg, homeDistanceM} = useBoatReadings();
+  const heading = formatter.formatBearing(headingDeg);
+  const distance = formatter.formatDistance(homeDistanceM);
+  return hasGps ? (
+    <>
+      <ReadoutChip
+        icon="compass-outline"
+        text={heading}
+        accessibilityLabel={`${t('live.boat.heading')}: ${heading}`}
+      />
+      <ReadoutChip
+        icon="home"
+        text={distance}
+        accessibilityLabel={`${t('live.boat.home')}: ${distance}`}
+      />
+    </>
+  ) : null;
+}

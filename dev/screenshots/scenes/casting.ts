@@ -1,0 +1,122 @@
+import type {SimulatedCompassState} from '../../adapters/simulatedCompass';
+import type {Scene, SceneContext} from '../Scene';
+import {setFailure} from '../setFailure';
+
+function setCompass(
+  {preview}: SceneContext,
+  state: Partial<SimulatedCompassState>,
+): Promise<void> {
+  return preview.evaluate(
+    ({compass}, changes) => compass.store.setState(changes),
+    state,
+  );
+}
+
+/** Leaves the mouse on the element, whose touches may pass through to the map. */
+async function pressMouseOn(
+  {preview: {page}}: SceneContext,
+  label: string | RegExp,
+): Promise<{x: number; y: number}> {
+  const box = await page
+    .getByLabel(label)
+    .filter({visible: true})
+    .last()
+    .boundingBox();
+  if (!box) {
+    throw new Error(`No visible element has the label ${label}`);
+  }
+  const centre = {x: box.x + box.width / 2, y: box.y + box.height / 2};
+  await page.mouse.move(centre.x, centre.y);
+  await page.mouse.down();
+  return centre;
+}
+
+async function tapSpot(context: SceneContext, name: RegExp): Promise<void> {
+  await pressMouseOn(context, name);
+  await context.preview.page.mouse.up();
+}
+
+export const scenes: Record<string, Scene> = {
+  async aim(context) {
+    const {preview, t, capture} = context;
+    await preview.evaluate(({loadSampleData}) => loadSampleData());
+    await preview.openTab(t('common.tabs.records'));
+    await preview.press(/^Gravel bar/);
+    await preview.waitForText(/^\d+°$/);
+    await capture('casting-spot-page');
+    await setCompass(context, {headingDeg: 20});
+    await preview.press(t('casting.aim.title'));
+    await preview.waitForText(/^\d+°$/);
+    await capture('casting-aim', {night: true});
+    await setCompass(context, {mode: 'uncalibrated'});
+    await capture('casting-uncalibrated');
+    await setFailure(context, 'permissionDenied', true);
+    await preview.evaluate(({services}) =>
+      services.location.requestPermission(),
+    );
+    await capture('casting-denied');
+  },
+
+  async editSpots(context) {
+    const {preview, t, capture} = context;
+    await preview.evaluate(({loadSampleData}) => loadSampleData());
+    await preview.openTab(t('common.tabs.map'));
+    await setCompass(context, {headingDeg: 25});
+    await preview.press(t('casting.add.action'));
+    await preview.fillField(t('casting.wraps'), '22');
+    await preview.press(t('casting.add.useHeading', {bearing: '25°'}));
+    await capture('casting-by-wraps', {night: true});
+    await preview.press(t('casting.add.next'));
+    await preview.press(t('records.spot.bottomTypes.clay'), 'radio');
+    await preview.fillField(t('common.name'), 'Clay patch');
+    await capture('casting-save-spot', {night: true});
+    await preview.press(t('common.save'));
+    await preview
+      .getByText(t('records.spot.savedToast', {name: 'Clay patch'}))
+      .waitFor();
+    await tapSpot(context, /^Clay patch/);
+    await capture('casting-spot-card', {night: true});
+    await preview.press(t('casting.move.action'));
+    await preview.page.waitForTimeout(1000);
+    const {x, y} = await pressMouseOn(context, t('casting.move.action'));
+    await preview.page.mouse.move(x + 30, y - 40, {steps: 4});
+    await preview.page.mouse.up();
+    await capture('casting-move-spot', {night: true});
+  },
+
+  async driveByMap(context) {
+    const {preview, t, capture} = context;
+    await preview.evaluate(async ({loadSampleData, connectDevice}) => {
+      await loadSampleData();
+      await connectDevice('fullBoat');
+    });
+    await preview.openTab(t('common.tabs.live'));
+    const {x, y} = await pressMouseOn(context, t('live.joystick.label'));
+    await preview.page.mouse.move(x, y - 80, {steps: 2});
+    await preview.evaluate(({simulation, setTimeScale}) => {
+      simulation.devices.fullBoat.boat.physics.headingDeg = 335;
+      setTimeScale(10);
+    });
+    await preview.page.waitForFunction(
+      'leadlineDev.services.home.store.getState().trail.length > 0 && leadlineDev.services.sonar.history.scrollIndex > 450',
+    );
+    await preview.page.mouse.up();
+    await preview.evaluate(({setTimeScale}) => setTimeScale(1));
+    await capture('drive-sonar', {night: true});
+    await preview.press(t('live.view.title'));
+    await preview.press(t('live.view.mapAndBoat'), 'radio');
+    await preview.press(t('live.map.headingUp'));
+    await preview.page.waitForTimeout(1000);
+    await tapSpot(context, /Gravel bar/);
+    await capture('drive-map', {night: true});
+    await preview.press(t('live.sonarMode'), 'switch');
+    await capture('drive-map-sonar-mode-off');
+    await preview.press(t('live.sonarMode'), 'switch');
+    await setFailure(context, 'gpsLoss', true);
+    await preview.waitForText(t('map.markers.staleBoatCaption'));
+    await capture('drive-map-without-fix');
+    await setFailure(context, 'signalLoss', true);
+    await preview.getByRole('button', t('live.notices.reconnect')).waitFor();
+    await capture('drive-map-connection-lost');
+  },
+};
