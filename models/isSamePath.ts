@@ -1,4 +1,4 @@
-import {least, pairs, range} from 'd3-array';
+import {pairs, range} from 'd3-array';
 
 import {getDistanceM} from './geometry';
 import {interpolate} from './math';
@@ -7,7 +7,7 @@ import type {Position} from './position';
 
 /** A boat that is back at Home can lie this far from where it started the last time. */
 const MAX_OFFSET_M = 6;
-const SAMPLE_SPACING_M = 1;
+const SAMPLE_SPACING_M = 2;
 
 function samplePath(path: readonly Position[]): Position[] {
   return pairs(path)
@@ -27,34 +27,41 @@ export function isSamePath(
   chart: ObstacleSource,
 ): boolean {
   const [samples, otherSamples] = [path, otherPath].map(samplePath);
-  const getOffsetM = ([index, otherIndex]: number[]): number =>
-    getDistanceM(samples[index], otherSamples[otherIndex]);
-  // A start on the bank lies in an obstacle, which is then entered in one direction only.
-  const isSeparated = ([index, otherIndex]: number[]): boolean =>
-    !!chart.findObstacleAhead(samples[index], otherSamples[otherIndex]) &&
-    !!chart.findObstacleAhead(otherSamples[otherIndex], samples[index]);
-  const isInRange = ([index, otherIndex]: number[]): boolean =>
-    index < samples.length && otherIndex < otherSamples.length;
-  const findNextIndexes = ([index, otherIndex]: number[]):
-    number[] | undefined =>
-    least(
-      [
-        [index + 1, otherIndex + 1],
-        [index + 1, otherIndex],
-        [index, otherIndex + 1],
-      ].filter(isInRange),
-      getOffsetM,
+  const isBeside = (first: Position, second: Position): boolean =>
+    getDistanceM(first, second) <= MAX_OFFSET_M &&
+    // A start on the bank lies in an obstacle, which is then entered in one direction only.
+    !(
+      chart.findObstacleAhead(first, second) &&
+      chart.findObstacleAhead(second, first)
     );
 
-  let indexes: number[] | undefined = [0, 0];
-  for (; indexes; indexes = findNextIndexes(indexes)) {
-    if (
-      !isInRange(indexes) ||
-      getOffsetM(indexes) > MAX_OFFSET_M ||
-      isSeparated(indexes)
-    ) {
-      return false;
+  // A depth-first search over the pairs of indexes, which decides the discrete Fréchet distance.
+  const visitedKeys = new Set<number>();
+  const stack = [[0, 0]];
+  while (stack.length > 0) {
+    const [index, otherIndex] = stack.pop()!;
+    const [sample, otherSample] = [
+      samples.at(index),
+      otherSamples.at(otherIndex),
+    ];
+    const key = index * otherSamples.length + otherIndex;
+    if (!sample || !otherSample || visitedKeys.has(key)) {
+      continue;
+    }
+    visitedKeys.add(key);
+    if (isBeside(sample, otherSample)) {
+      if (
+        index === samples.length - 1 &&
+        otherIndex === otherSamples.length - 1
+      ) {
+        return true;
+      }
+      stack.push(
+        [index, otherIndex + 1],
+        [index + 1, otherIndex],
+        [index + 1, otherIndex + 1],
+      );
     }
   }
-  return true;
+  return false;
 }

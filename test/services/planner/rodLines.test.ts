@@ -149,6 +149,23 @@ describe('isSamePath', () => {
     ).toBe(false);
   });
 
+  test('accepts a way out and back to a spot that has moved 4 m', async () => {
+    const usedPath = toPath([
+      [0, 0],
+      [0, 22],
+      [0, 0],
+    ]);
+    const path = toPath([
+      [0, 0.7],
+      [0.9, 18.9],
+      [4, 22],
+      [1.9, 18.3],
+      [0, 0],
+    ]);
+
+    expect(isSamePath(path, usedPath, await createTestChart())).toBe(true);
+  });
+
   test('rejects a path 4 m away on the other side of a jetty', async () => {
     const jetty = createRectangle('exclusionZone', -0.5, -5, 0.5, 10);
     const [west, east] = [-2, 2].map(x =>
