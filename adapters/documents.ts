@@ -10,6 +10,12 @@ export interface PickedDocument {
 export interface DocumentAdapter {
   /** Null when the user cancels. */
   pick(): Promise<PickedDocument | null>;
+  /** Empty when the user cancels. */
+  pickMany(): Promise<PickedDocument[]>;
+  /** Reports each file that another app opens with this one, once; also the one that launched it. Returns the unsubscribe function. */
+  onOpen(listener: (url: string) => void): () => void;
+  /** `url` is from `onOpen`. */
+  getOpenedDocument(url: string): PickedDocument;
   /** Offers the file at a `FileAdapter` path under `exports/`; false when the user cancels. */
   share(path: string, mimeType: string): Promise<boolean>;
   /** Copies the file at a `FileAdapter` path to where the user chooses; false when the user cancels. */

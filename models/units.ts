@@ -1,6 +1,7 @@
 import type {DepthUnit, DistanceUnit, SpeedUnit, TempUnit} from './settings';
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
+export const BYTES_PER_GIGABYTE = 1000 * BYTES_PER_MEGABYTE;
 export const FEET_PER_METRE = 3.2808;
 export const METRES_PER_MILE = 1609.344;
 const METRES_PER_YARD = 0.9144;

@@ -5,9 +5,11 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import {Linking} from 'react-native';
 import Share from 'react-native-share';
 
-import type {DocumentAdapter} from '../documents';
+import {logWarning} from '../../models/log';
+import type {DocumentAdapter, PickedDocument} from '../documents';
 import {
   getParentPath,
   toAbsolutePath,
@@ -52,23 +54,73 @@ async function catchCancellation<Result>(
   }
 }
 
+interface DocumentMetadata {
+  name?: string | null;
+  size?: number | null;
+}
+
+function toDocument({
+  uri,
+  name,
+  size,
+}: DocumentMetadata & {uri: string}): PickedDocument {
+  return {
+    name: name ?? '',
+    sizeBytes: size ?? null,
+    // On Android the library treats copying an empty file as an error.
+    copyTo: path =>
+      size === 0
+        ? fileAdapter.write(path, new Uint8Array(0))
+        : writeToPath(path, targetPath => copyDocument(uri, targetPath)),
+  };
+}
+
+async function pickDocuments(
+  allowMultiSelection: boolean,
+): Promise<PickedDocument[]> {
+  // No type filter: providers disagree on the media types of GPX, CSV and backup files.
+  const documents = await catchCancellation(
+    pick({mode: 'import', allowMultiSelection}),
+  );
+  return documents?.map(toDocument) ?? [];
+}
+
+/** The system keeps reporting the launch URL, also to a screen that mounts again. */
+const reportedUrls = new Set<string>();
+
 export const documentAdapter: DocumentAdapter = {
-  pick: async () => {
-    // No type filter: providers disagree on the media types of GPX, CSV and backup files.
-    const documents = await catchCancellation(pick({mode: 'import'}));
-    if (!documents) {
-      return null;
-    }
-    const [{uri, name, size}] = documents;
-    return {
-      name: name ?? '',
-      sizeBytes: size,
-      // On Android the library treats copying an empty file as an error.
-      copyTo: path =>
-        size === 0
-          ? fileAdapter.write(path, new Uint8Array(0))
-          : writeToPath(path, targetPath => copyDocument(uri, targetPath)),
+  pick: async () => (await pickDocuments(false)).at(0) ?? null,
+
+  pickMany: () => pickDocuments(true),
+
+  onOpen: listener => {
+    let isSubscribed = true;
+    const reportUrl = (url: string): void => {
+      if (isSubscribed && /^(file|content):/.test(url)) {
+        reportedUrls.add(url);
+        listener(url);
+      }
     };
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      reportUrl(url),
+    );
+    Linking.getInitialURL().then(
+      url => url && !reportedUrls.has(url) && reportUrl(url),
+      (error: unknown) => logWarning('Reading the launch URL failed', error),
+    );
+    return () => {
+      isSubscribed = false;
+      subscription.remove();
+    };
+  },
+
+  // iOS passes a copy under the file's name. Android's content URI has no name, so MainActivity.kt appends the metadata.
+  getOpenedDocument: url => {
+    const [uri, fragment] = url.split('#');
+    const metadata = fragment
+      ? (JSON.parse(decodeURIComponent(fragment)) as DocumentMetadata)
+      : {name: decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1))};
+    return toDocument({...metadata, uri});
   },
 
   save: async (path, mimeType) => {

@@ -22,6 +22,7 @@ import {SpotEditScreen} from '../records/spots/SpotEditScreen';
 import {SettingsStack} from '../settings';
 import {BackupScreen} from '../transfer/BackupScreen';
 import {ImportScreen} from '../transfer/ImportScreen';
+import {useOpenedDocuments} from '../transfer/useOpenedDocuments';
 import {TabBar} from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -30,6 +31,7 @@ const Root = createNativeStackNavigator<RootStackParams>();
 const NO_HEADER = {headerShown: false};
 
 function TabNavigator(): ReactElement {
+  useOpenedDocuments();
   const {boat, sonar} = useServices().connections.store.getState();
   return (
     <Tabs.Navigator

@@ -28,6 +28,7 @@ export function ImportFindings({
     {kind: 'spots', count: plan.spots.length},
     {kind: 'routes', count: plan.routes.length},
     {kind: 'mapAreas', count: resolveAreas(plan.areas, areaKind).length},
+    {kind: 'scans', count: plan.tracks.length},
     {kind: 'soundings', count: soundingCount + interpolatedCount},
   ] as const;
   const stats: Stat[] = counts
@@ -43,7 +44,18 @@ export function ImportFindings({
     });
   }
 
+  const offsets = new Set(
+    plan.tracks
+      .filter(track => track.transducerOffsetM > 0)
+      .map(track => formatter.formatDepth(track.transducerOffsetM)),
+  );
   const notes = [
+    plan.tracks.some(track => track.echoLog?.maxRangeM) &&
+      t('importFormats.echoes'),
+    plan.tracks.some(track => track.soundings.count === 0) &&
+      t('importFormats.unmapped'),
+    offsets.size > 0 &&
+      t('importFormats.transducerOffset', {offset: [...offsets].join(' / ')}),
     interpolatedCount > 0 &&
       t('transfer.import.interpolated', {count: interpolatedCount}),
     plan.tracks.some(track => track.startedAt === null) &&

@@ -1,23 +1,42 @@
+import {groups} from 'd3-array';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../../models/spot';
-import type {ImportPlan} from '../../services/transfer/import/planImport';
-import type {ItemGroup} from '../../services/transfer/import/SkipLog';
+import type {ImportPreview} from '../../services/transfer/import/ImportService';
+import {
+  MAX_EXAMPLE_COUNT,
+  type ItemGroup,
+} from '../../services/transfer/import/SkipLog';
 import {SPACING} from '../../stylesheets';
 import {AppText} from '../generic/display/AppText';
 import {Icon, type IconName} from '../generic/display/Icon';
 import {Section} from '../generic/layout/Section';
-import {getSkippedText} from './transferText';
+import {getRefusalText, getSkippedText} from './transferText';
 
 /** What an import would leave out or shorten, and why. */
-export function ImportOmissions({plan}: {plan: ImportPlan}): ReactElement {
+export function ImportOmissions({plan}: {plan: ImportPreview}): ReactElement {
   const {t} = useTranslation();
+  const refusals = groups(plan.refusedFiles, file =>
+    getRefusalText(t, file.refusal),
+  );
   return (
     <>
-      {plan.skipped.length > 0 && (
+      {refusals.length + plan.skipped.length > 0 && (
         <Section title={t('transfer.import.skippedTitle')}>
+          {refusals.map(([text, files]) => (
+            <OmissionRow
+              key={text}
+              icon="file-alert-outline"
+              text={text}
+              group={{
+                count: files.length,
+                lines: [],
+                names: files.slice(0, MAX_EXAMPLE_COUNT).map(file => file.name),
+              }}
+            />
+          ))}
           {plan.skipped.map(group => (
             <OmissionRow
               key={group.reason}
@@ -51,7 +70,7 @@ export function ImportOmissions({plan}: {plan: ImportPlan}): ReactElement {
 interface OmissionRowProps {
   icon: IconName;
   text: string;
-  group: ItemGroup<string>;
+  group: Omit<ItemGroup<string>, 'reason'>;
 }
 
 function OmissionRow({icon, text, group}: OmissionRowProps): ReactElement {

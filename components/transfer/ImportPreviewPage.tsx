@@ -6,7 +6,7 @@ import type {DepthUnit} from '../../models/settings';
 import {nameSchema} from '../../models/spot';
 import type {ImportOptions} from '../../services/transfer/import/commitImport';
 import type {ImportPreview} from '../../services/transfer/import/ImportService';
-import {SPACING} from '../../stylesheets';
+import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
 import {Button} from '../generic/buttons/Button';
 import {ButtonRow} from '../generic/buttons/ButtonRow';
 import {AppText} from '../generic/display/AppText';
@@ -17,7 +17,8 @@ import {useServices} from '../generic/hooks/useServices';
 import {Screen} from '../generic/layout/Screen';
 import {Section} from '../generic/layout/Section';
 import {Banner} from '../generic/states/Banner';
-import {AreaPreview} from './AreaPreview';
+import {AreaKindChoice} from './AreaKindChoice';
+import {ImportMap} from './ImportMap';
 import {ImportFindings} from './ImportFindings';
 import {ImportOmissions} from './ImportOmissions';
 import {ImportResultPage} from './ImportResultPage';
@@ -25,6 +26,8 @@ import {LongRouteChoice} from './LongRouteChoice';
 import {TaskProgress} from './TaskProgress';
 import {useTransferTask} from './useTransferTask';
 import {WaterChoice} from './WaterChoice';
+
+const MAP_ASPECT_RATIO = 1.7;
 
 interface ImportPreviewPageProps {
   preview: ImportPreview;
@@ -38,7 +41,8 @@ export function ImportPreviewPage({
 }: ImportPreviewPageProps): ReactElement {
   const {t} = useTranslation();
   const {importer} = useServices();
-  const {isShort} = useLayout();
+  const styles = useStyles();
+  const {isLandscape, isShort} = useLayout();
   const [options, setOptions] = useState<ImportOptions>({
     water: preview.suggestedWater,
     longRoutes: 'split',
@@ -67,24 +71,29 @@ export function ImportPreviewPage({
     );
   }
 
-  const {fileName, spots, routes, areas, tracks} = preview;
+  const {fileName, fileCount, spots, routes, areas, tracks} = preview;
   const hasNewRecords =
     spots.length + routes.length + areas.length + tracks.length > 0;
   const hasDuplicates = preview.skipped.some(({reason}) =>
     reason.startsWith('duplicate'),
   );
+  const hasPositions =
+    spots.length + routes.length + areas.length > 0 ||
+    tracks.some(track => track.soundings.count > 0);
+  const map = hasPositions && <ImportMap plan={preview} options={options} />;
   const isWaterValid =
     options.water.type !== 'new' ||
     nameSchema.safeParse(options.water.name).success;
+  const failure = importing.errorText && (
+    <Banner
+      tone="danger"
+      title={t('transfer.import.failedTitle')}
+      message={importing.errorText}
+    />
+  );
   const footer = (
     <>
-      {importing.errorText && (
-        <Banner
-          tone="danger"
-          title={t('transfer.import.failedTitle')}
-          message={importing.errorText}
-        />
-      )}
+      {!isShort && failure}
       <ButtonRow>
         <Button
           variant={hasNewRecords ? 'secondary' : 'primary'}
@@ -104,17 +113,22 @@ export function ImportPreviewPage({
 
   // On a short screen the buttons follow the choices, which a fixed footer would hide.
   return (
-    <Screen footer={isShort ? null : footer}>
+    <Screen footer={isShort ? null : footer} aside={isLandscape && map}>
+      {isShort && failure}
       <View style={styles.file}>
-        <Icon name="file-outline" color="accent" />
+        <Icon
+          name={fileCount > 1 ? 'file-multiple-outline' : 'file-outline'}
+          color="accent"
+        />
         <AppText
           variant="heading"
           accessibilityRole="header"
           numberOfLines={2}
           style={styles.fileName}>
-          {fileName}
+          {fileCount > 1 ? t('importFormats.fileCount', {fileCount}) : fileName}
         </AppText>
       </View>
+      {!isLandscape && map && <View style={styles.map}>{map}</View>}
       {hasNewRecords ? (
         <ImportFindings plan={preview} options={options} />
       ) : (
@@ -126,13 +140,11 @@ export function ImportPreviewPage({
           )}
         />
       )}
-      {areas.length > 0 && (
-        <AreaPreview
-          areas={areas}
-          options={options}
-          onKindChange={areaKind => updateOptions({areaKind})}
-        />
-      )}
+      <AreaKindChoice
+        areas={areas}
+        value={options.areaKind}
+        onChange={areaKind => updateOptions({areaKind})}
+      />
       {hasNewRecords && preview.isDepthUnitAssumed && (
         <Section title={t('transfer.import.unitTitle')}>
           <SegmentedControl<DepthUnit>
@@ -155,7 +167,7 @@ export function ImportPreviewPage({
         value={options.longRoutes}
         onChange={longRoutes => updateOptions({longRoutes})}
       />
-      {hasNewRecords && (
+      {hasPositions && (
         <WaterChoice
           preview={preview}
           value={options.water}
@@ -167,8 +179,15 @@ export function ImportPreviewPage({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   file: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   fileName: {flex: 1},
   hint: {marginTop: SPACING.xs},
-});
+  map: {
+    aspectRatio: MAP_ASPECT_RATIO,
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
+}));

@@ -19,13 +19,16 @@ export function ImportResultPage({
 }: ImportResultPageProps): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
-  const {spotCount, routeCount, areaCount, soundingCount, waterId} = result;
+  const {spotCount, routeCount, areaCount, scanCount, soundingCount, waterId} =
+    result;
   const records = getCountsText(t, {
     spots: spotCount,
     routes: routeCount,
     mapAreas: areaCount,
+    scans: scanCount,
     soundings: soundingCount,
   });
+  const otherKind = routeCount > 0 ? 'routes' : 'scans';
   const action = waterId
     ? {
         label: t('transfer.import.showOnMap'),
@@ -37,7 +40,7 @@ export function ImportResultPage({
         onPress: () =>
           openTab('RecordsTab', {
             screen: 'RecordList',
-            params: {kind: spotCount > 0 ? 'spots' : 'routes'},
+            params: {kind: spotCount > 0 ? 'spots' : otherKind},
           }),
       };
   return (

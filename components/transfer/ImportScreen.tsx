@@ -1,6 +1,8 @@
-import type {ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import type {ImportPreview} from '../../services/transfer/import/ImportService';
 import {useServices} from '../generic/hooks/useServices';
 import {Screen} from '../generic/layout/Screen';
 import {EmptyState} from '../generic/states/EmptyState';
@@ -9,43 +11,74 @@ import {ImportPreviewPage} from './ImportPreviewPage';
 import {TaskProgress} from './TaskProgress';
 import {useTransferTask} from './useTransferTask';
 
-export function ImportScreen(): ReactElement {
+export function ImportScreen({
+  route,
+}: {
+  route: {params?: {documentUrl: string}};
+}): ReactElement {
   const {t} = useTranslation();
   const {adapters, importer} = useServices();
-  const reading = useTransferTask(async startTask => {
-    const document = await adapters.documents.pick();
-    return document && importer.createPreview(document, startTask());
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const reading = useTransferTask(async (startTask, url: string | null) => {
+    const documents =
+      url === null
+        ? await adapters.documents.pickMany()
+        : [adapters.documents.getOpenedDocument(url)];
+    if (documents.length > 0) {
+      setPreview(await importer.createPreview(documents, startTask()));
+    }
   });
-  const chooseFile = (): void => reading.start();
+  const chooseFile = (): void => reading.start(null);
 
-  if (reading.status) {
-    return (
-      <Screen>
-        <TaskProgress
-          label={t('transfer.import.reading')}
-          status={reading.status}
-        />
-      </Screen>
-    );
-  }
-  if (reading.errorText) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="file-alert-outline"
-          title={t('transfer.import.refusedTitle')}
-          message={reading.errorText}
-          action={{
-            label: t('transfer.import.chooseAnother'),
-            onPress: chooseFile,
-          }}
-        />
-      </Screen>
-    );
-  }
-  return reading.result ? (
-    <ImportPreviewPage preview={reading.result} onChooseFile={chooseFile} />
-  ) : (
-    <ImportIntro onChooseFile={chooseFile} />
+  const documentUrl = route.params?.documentUrl;
+  const readOpenedDocument = useEffectEvent(reading.start);
+  useEffect(() => {
+    if (documentUrl) {
+      readOpenedDocument(documentUrl);
+    }
+  }, [documentUrl]);
+  useEffect(
+    () => (preview ? () => void importer.discard(preview) : undefined),
+    [importer, preview],
+  );
+
+  const isCovered = reading.status !== null || reading.errorText !== null;
+  return (
+    <>
+      {reading.status && (
+        <Screen>
+          <TaskProgress
+            label={t('transfer.import.reading')}
+            status={reading.status}
+          />
+        </Screen>
+      )}
+      {reading.errorText !== null && (
+        <Screen>
+          <EmptyState
+            icon="file-alert-outline"
+            title={t('transfer.import.refusedTitle')}
+            message={reading.errorText}
+            action={{
+              label: t('transfer.import.chooseAnother'),
+              onPress: chooseFile,
+            }}
+          />
+        </Screen>
+      )}
+      {/* It stays mounted, so that its choices survive a change of file that is cancelled. */}
+      {preview && (
+        <View style={isCovered ? styles.hidden : styles.page}>
+          <ImportPreviewPage
+            key={preview.sourceDirectory}
+            preview={preview}
+            onChooseFile={chooseFile}
+          />
+        </View>
+      )}
+      {!preview && !isCovered && <ImportIntro onChooseFile={chooseFile} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({page: {flex: 1}, hidden: {display: 'none'}});

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 
 import {DiskFullError} from '../../adapters/storage';
 import {RECORD_KIND_NAMES} from '../../models/recordKinds';
-import {BYTES_PER_MEGABYTE} from '../../models/units';
+import {BYTES_PER_GIGABYTE, BYTES_PER_MEGABYTE} from '../../models/units';
 import {
   MAX_OUTLINE_POINT_COUNT,
   MAX_ROUTE_POINT_COUNT,
@@ -48,12 +48,19 @@ export function getTransferErrorText(t: TFunction, error: unknown): string {
     : t('transfer.errors.other');
 }
 
-function getRefusalText(t: TFunction, refusal: Refusal): string {
+export function getRefusalText(t: TFunction, refusal: Refusal): string {
   switch (refusal.reason) {
     case 'fileTooLarge':
       return t('transfer.errors.fileTooLarge', {
         megabytes: refusal.limitBytes / BYTES_PER_MEGABYTE,
       });
+    case 'logTooLarge':
+    case 'archiveTooLarge':
+      return t(`transfer.errors.${refusal.reason}`, {
+        gigabytes: Math.floor(refusal.limitBytes / BYTES_PER_GIGABYTE),
+      });
+    case 'foreignFormat':
+      return t(`importFormats.foreign.${refusal.format}`);
     case 'missingColumn':
       return t('transfer.errors.missingColumn', {
         column: t(`transfer.columns.${refusal.column}`),

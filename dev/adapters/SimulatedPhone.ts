@@ -1,3 +1,4 @@
+import type {PickedDocument} from '../../adapters/documents';
 import type {Adapters} from '../../adapters';
 import type {FileAdapter} from '../../adapters/storage';
 import type {HapticEffect} from '../../adapters/system';
@@ -34,13 +35,15 @@ export class SimulatedPhone {
   readonly sharedFiles: DocumentFile[] = [];
   readonly savedFiles: DocumentFile[] = [];
   /** What the user chooses in the file picker; by default the file saved last, or else shared last. */
-  pickFile = async (): Promise<DocumentFile | null> =>
+  pickFile = async (): Promise<DocumentFile | DocumentFile[] | null> =>
     this.savedFiles.at(-1) ?? this.sharedFiles.at(-1) ?? null;
 
   private isForeground = true;
   private readonly foregroundChanges = new Emitter<boolean>();
   private isInteractive = true;
   private readonly interactiveChanges = new Emitter<boolean>();
+  private readonly openedFiles: DocumentFile[] = [];
+  private readonly openedUrls = new Emitter<string>();
   private readonly exportedFiles = new Emitter<DocumentFile>();
   readonly onExport = this.exportedFiles.subscribe;
 
@@ -121,6 +124,11 @@ export class SimulatedPhone {
     setTimeout(() => this.setForeground(true), 500);
   }
 
+  /** Opens `file` from another app. Its URL is its index. */
+  openFile(file: DocumentFile): void {
+    this.openedUrls.emit(String(this.openedFiles.push(file) - 1));
+  }
+
   private createDocumentAdapter(files: FileAdapter): Adapters['documents'] {
     const exportFile = async (
       path: string,
@@ -134,17 +142,18 @@ export class SimulatedPhone {
       this.exportedFiles.emit(file);
       return true;
     };
+    const toDocument = ({name, bytes}: DocumentFile): PickedDocument => ({
+      name,
+      sizeBytes: bytes.length,
+      copyTo: path => files.write(path, bytes),
+    });
+    const pickMany = async (): Promise<PickedDocument[]> =>
+      [(await this.pickFile()) ?? []].flat().map(toDocument);
     return {
-      pick: async () => {
-        const file = await this.pickFile();
-        return (
-          file && {
-            name: file.name,
-            sizeBytes: file.bytes.length,
-            copyTo: path => files.write(path, file.bytes),
-          }
-        );
-      },
+      pick: async () => (await pickMany()).at(0) ?? null,
+      pickMany,
+      onOpen: this.openedUrls.subscribe,
+      getOpenedDocument: url => toDocument(this.openedFiles[Number(url)]),
       share: path => exportFile(path, this.sharedFiles),
       save: path => exportFile(path, this.savedFiles),
     };

@@ -3,19 +3,21 @@ import type {DevControls} from '../devControls';
 
 export const READY_EVENT = 'leadlineReady';
 
-function pickBrowserFile(): Promise<DocumentFile | null> {
+function pickBrowserFiles(): Promise<DocumentFile[]> {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.oncancel = () => resolve(null);
-    input.onchange = async () => {
-      const file = input.files?.[0];
+    input.multiple = true;
+    input.oncancel = () => resolve([]);
+    input.onchange = () =>
       resolve(
-        file
-          ? {name: file.name, bytes: new Uint8Array(await file.arrayBuffer())}
-          : null,
+        Promise.all(
+          Array.from(input.files ?? [], async file => ({
+            name: file.name,
+            bytes: new Uint8Array(await file.arrayBuffer()),
+          })),
+        ),
       );
-    };
     input.click();
   });
 }
@@ -30,7 +32,7 @@ function downloadFile({name, bytes}: DocumentFile): void {
 
 /** Connects the file dialogs to the browser, and hands the controls to the frame. */
 export function publishControls(controls: DevControls): void {
-  controls.phone.pickFile = pickBrowserFile;
+  controls.phone.pickFile = pickBrowserFiles;
   controls.phone.onExport(downloadFile);
   globalThis.leadlineDev = controls;
   window.parent.dispatchEvent(new CustomEvent(READY_EVENT, {detail: controls}));

@@ -1,4 +1,3 @@
-import {ExpiringValue} from '../ExpiringValue';
 import {getDepthReading, type DepthReading} from './depth';
 import type {Message} from './messages';
 
@@ -23,9 +22,7 @@ export class Sounder {
   /** Another component on the link sends depths, which the autopilot may not be reading. */
   isExternal = false;
 
-  private readonly lastReading = new ExpiringValue<DepthReading>(
-    SOURCE_TIMEOUT_MS,
-  );
+  private lastReading: DepthReading | null = null;
   private lastReadingAtMs = performance.now();
   private lastSoundingAtMs = -Infinity;
 
@@ -35,20 +32,25 @@ export class Sounder {
 
   /**
    * Null for anything but a new sounding. The boat repeats its last reading without the time of measurement, so a reading
-   * is new only if it differs, or has outlasted those repeats.
+   * is new only if it differs, or has outlasted those repeats. A log passes its own clock as `nowMs`.
    */
-  extractSounding(message: Message): DepthReading | null {
+  extractSounding(
+    message: Message,
+    nowMs = performance.now(),
+  ): DepthReading | null {
     const reading = getDepthReading(message);
-    const lastReading = this.lastReading.get();
+    const lastReading =
+      nowMs - this.lastReadingAtMs <= SOURCE_TIMEOUT_MS
+        ? this.lastReading
+        : null;
     if (
       !reading ||
       (lastReading && !isFromCurrentSource(reading, lastReading))
     ) {
       return null;
     }
-    const nowMs = performance.now();
     this.hasReported = true;
-    this.lastReading.set(reading);
+    this.lastReading = reading;
     this.lastReadingAtMs = nowMs;
     if (
       reading.depthM === lastReading?.depthM &&

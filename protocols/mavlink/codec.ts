@@ -105,7 +105,8 @@ export function getFrameByteCount(header: Uint8Array): number | null {
   );
 }
 
-function parseFrame(bytes: Uint8Array): DecodedMessage | null {
+/** Null when the whole frame in `bytes` fails its checksum. */
+export function parseFrame(bytes: Uint8Array): DecodedMessage | null {
   const isV1 = bytes[0] === V1_START_BYTE;
   const payloadStart = isV1 ? V1_HEADER_BYTE_COUNT : V2_HEADER_BYTE_COUNT;
   const payloadEnd = payloadStart + bytes[1];

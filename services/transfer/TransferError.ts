@@ -2,18 +2,34 @@ import type {SkippedItems} from './import/SkipLog';
 
 export type ColumnName = 'lat' | 'lon' | 'depth';
 
+/** A format that is recognised, but not read. */
+export type ForeignFormat =
+  | 'garminAdm'
+  | 'garminFit'
+  | 'garminQdc'
+  | 'garminRsd'
+  | 'humminbirdDat'
+  | 'humminbirdHwr'
+  | 'lowranceSlg'
+  | 'lowranceUsr';
+
 /** Why a file or an operation was refused, with the values that the message names. */
 export type Refusal =
-  | {reason: 'fileTooLarge'; limitBytes: number}
+  | {
+      reason: 'fileTooLarge' | 'logTooLarge' | 'archiveTooLarge';
+      limitBytes: number;
+    }
   | {
       reason:
         | 'tooManySoundings'
         | 'tooManyRecords'
         | 'tooManyAreas'
         | 'tooManyPoints'
-        | 'tooManyWaters';
+        | 'tooManyWaters'
+        | 'tooManyFiles';
       limit: number;
     }
+  | {reason: 'foreignFormat'; format: ForeignFormat}
   | {reason: 'missingColumn'; column: ColumnName}
   | {reason: 'duplicateColumn'; first: string; second: string}
   | {reason: 'unknownDepthUnit' | 'projectedCoordinates'; header: string}
@@ -25,6 +41,11 @@ export type Refusal =
         | 'emptyFile'
         | 'notUtf8'
         | 'archive'
+        | 'damagedArchive'
+        | 'protectedArchive'
+        | 'damagedLog'
+        | 'noDownwardBeam'
+        | 'echoesAlone'
         | 'malformedJson'
         | 'tooDeeplyNested'
         | 'elementTooLarge'

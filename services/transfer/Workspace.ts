@@ -4,6 +4,8 @@ import {SerialQueue} from '../common/SerialQueue';
 import type {CoreServices} from '../core';
 
 export const STAGING_DIRECTORY = 'staging';
+/** Holds each preview's files until it is committed or discarded. */
+export const IMPORT_DIRECTORY = 'imports';
 const EXPORT_DIRECTORY = 'exports';
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -76,11 +78,12 @@ export class Workspace {
   async removeTemporaryFiles(): Promise<void> {
     await this.core.journal.recover();
     await this.removeDirectory(STAGING_DIRECTORY);
+    await this.removeDirectory(IMPORT_DIRECTORY);
     await this.removeDirectory(EXPORT_DIRECTORY);
   }
 
   /** A leftover file must not turn a finished transfer into a failed one. */
-  private async removeDirectory(directory: string): Promise<void> {
+  async removeDirectory(directory: string): Promise<void> {
     try {
       await this.core.adapters.files.remove(directory);
     } catch (error) {

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {readTlog} from '../../dev/tools/logs/readTlog';
+import {readTlog} from '../../protocols/mavlink/TlogDecoder';
 import {summarizeMavlinkLog} from '../../dev/tools/logs/summarizeLog';
 import {Emitter} from '../../models/emitter';
 import {Autopilot} from '../../protocols/mavlink/Autopilot';

@@ -1,7 +1,7 @@
 import {getDepthReading} from '../../../protocols/mavlink/depth';
 import {Telemetry} from '../../../protocols/mavlink/Telemetry';
 import {NmeaDecoder} from '../../../protocols/nmea/NmeaDecoder';
-import {readTlog} from './readTlog';
+import {readTlog} from '../../../protocols/mavlink/TlogDecoder';
 
 export class LogSummary {
   /** Valid messages, including those of types that the app does not use. */

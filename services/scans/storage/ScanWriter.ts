@@ -1,4 +1,5 @@
 import type {FileAdapter} from '../../../adapters/storage';
+import {concatenateBytes} from '../../../models/concatenateBytes';
 import {estimateHardness} from '../../../models/hardness';
 import type {Scan} from '../../../models/scan';
 import type {SonarFrame} from '../../../models/sonarFrame';
@@ -15,18 +16,6 @@ import {
   INDEX_FILE_HEADER,
 } from './scanFormat';
 import {ScanSummarizer, type ScanSummary} from './ScanSummarizer';
-
-function concatenateRecords(records: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    records.reduce((length, record) => length + record.length, 0),
-  );
-  let offset = 0;
-  for (const record of records) {
-    bytes.set(record, offset);
-    offset += record.length;
-  }
-  return bytes;
-}
 
 /** Creates a scan's frame file and index, and appends to them. */
 export class ScanWriter {
@@ -66,7 +55,7 @@ export class ScanWriter {
     const records = this.pendingRecords;
     this.pendingRecords = [];
     return this.enqueueBatch(startOffset => ({
-      records: concatenateRecords(records),
+      records: concatenateBytes(records),
       entries: encodeIndexEntries(records, startOffset),
     }));
   }

@@ -6,7 +6,7 @@ import {
   listAttachmentFiles,
 } from '../../../models/attachment';
 import type {Task} from '../../common/Task';
-import {readText} from '../readText';
+import {openSourceFile, readText} from '../import/sourceFile';
 import {TransferError} from '../TransferError';
 import {STAGING_DIRECTORY} from '../Workspace';
 import type {BackupEntry} from './backupFormat';
@@ -92,7 +92,7 @@ async function readContents(
 ): Promise<BackupContents> {
   let contents = null as BackupContents | null;
   let partialLine = '';
-  await readText(files, path, task, text => {
+  await readText(await openSourceFile(files, path), {task}, text => {
     const lines = text.split('\n');
     lines[0] = partialLine + lines[0];
     partialLine = lines.pop() ?? '';

@@ -1,9 +1,11 @@
+import {v4 as createUuid} from 'uuid';
+
 import type {PickedDocument} from '../../../adapters/documents';
 import {containsPosition, type MapAreaKind} from '../../../models/mapArea';
 import {toPosition} from '../../../models/position';
 import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
-import type {Workspace} from '../Workspace';
+import {IMPORT_DIRECTORY, type Workspace} from '../Workspace';
 import {guessInnerKind} from './areaKinds';
 import {
   commitImport,
@@ -11,13 +13,20 @@ import {
   type ImportResult,
 } from './commitImport';
 import {fitName, getBaseName} from './fitText';
+import {assertImportSize} from './formats';
 import {groupByWater} from './groupByWater';
-import {assertImportSize, parseFile} from './parseFile';
+import {parseFiles, type RefusedFile} from './parseFile';
 import {isOnWater} from './planAreas';
 import {planImport, type ImportPlan} from './planImport';
 import type {WaterTarget} from './saveRecords';
+import {openSourceFile, type SourceFile} from './sourceFile';
 
 export interface ImportPreview extends ImportPlan {
+  /** How many were chosen; `fileName` is the first one's. */
+  fileCount: number;
+  refusedFiles: RefusedFile[];
+  /** Holds the copies from which `commit` reads the echoes. */
+  sourceDirectory: string;
   suggestedWater: WaterTarget;
   suggestedWaterName: string;
   suggestedAreaKind: MapAreaKind;
@@ -29,49 +38,80 @@ export class ImportService {
     private readonly dependencies: CoreServices & {workspace: Workspace},
   ) {}
 
-  /** Rejects with a `TransferError` when the file is refused. */
+  /** Rejects with a `TransferError` when every file is refused. Pass the result to `commit` or `discard`. */
   async createPreview(
-    document: PickedDocument,
+    documents: PickedDocument[],
     task: Task,
   ): Promise<ImportPreview> {
-    const {adapters, records, workspace} = this.dependencies;
-    assertImportSize(document.sizeBytes);
-    const file = await workspace.run(async () =>
-      parseFile(adapters.files, await workspace.stageDocument(document), task),
-    );
+    const {adapters, workspace} = this.dependencies;
+    documents.forEach(assertImportSize);
+    const sourceDirectory = `${IMPORT_DIRECTORY}/${createUuid()}`;
+    return workspace.run(async () => {
+      try {
+        const files: SourceFile[] = [];
+        for (const [index, document] of documents.entries()) {
+          const path = `${sourceDirectory}/${index}`;
+          await document.copyTo(path);
+          await task.checkpoint();
+          files.push(await openSourceFile(adapters.files, path, document.name));
+        }
+        return {...(await this.readFiles(files, task)), sourceDirectory};
+      } catch (error) {
+        await workspace.removeDirectory(sourceDirectory);
+        throw error;
+      }
+    });
+  }
+
+  /** After a failure or a cancel, it can be called again with the same preview. */
+  commit(
+    preview: ImportPreview,
+    options: ImportOptions,
+    task: Task,
+  ): Promise<ImportResult> {
+    const {adapters, journal, records, workspace} = this.dependencies;
+    return workspace.run(async () => {
+      const result = await commitImport(
+        {files: adapters.files, records, journal},
+        preview,
+        options,
+        task,
+      );
+      await workspace.removeDirectory(preview.sourceDirectory);
+      return result;
+    });
+  }
+
+  discard({sourceDirectory}: ImportPreview): Promise<void> {
+    const {workspace} = this.dependencies;
+    return workspace.run(() => workspace.removeDirectory(sourceDirectory));
+  }
+
+  private async readFiles(
+    files: SourceFile[],
+    task: Task,
+  ): Promise<Omit<ImportPreview, 'sourceDirectory'>> {
+    const {adapters, records} = this.dependencies;
+    const [{name}] = files;
+    const contents = await parseFiles(files, task);
     const plan = await planImport(
       {files: adapters.files, records},
-      file,
-      document.name,
+      contents,
+      name,
       task,
     );
     const outermost = plan.areas.find(
       ({kind}) => kind === null || kind === 'shoreline',
     );
-    const suggestedWaterName =
-      outermost?.name || fitName(getBaseName(document.name));
+    const suggestedWaterName = outermost?.name || fitName(getBaseName(name));
     return {
       ...plan,
+      fileCount: files.length,
+      refusedFiles: contents.refusedFiles,
       suggestedWaterName,
       suggestedAreaKind: await this.suggestAreaKind(plan),
       suggestedWater: await this.suggestWater(plan, suggestedWaterName, task),
     };
-  }
-
-  commit(
-    plan: ImportPlan,
-    options: ImportOptions,
-    task: Task,
-  ): Promise<ImportResult> {
-    const {adapters, journal, records, workspace} = this.dependencies;
-    return workspace.run(() =>
-      commitImport(
-        {files: adapters.files, records, journal},
-        plan,
-        options,
-        task,
-      ),
-    );
   }
 
   /** All areas go to one water; spots and scans may span many. */

@@ -4,6 +4,7 @@ const ROW_REASONS = [
   'unreadableValue',
   'extraCells',
   'invalidSentence',
+  'damagedPart',
   'positionOutOfRange',
   'noPosition',
   'noDepth',
@@ -12,12 +13,13 @@ const ROW_REASONS = [
   'spotWithoutPosition',
 ] as const;
 
-const MAX_EXAMPLE_COUNT = 3;
+export const MAX_EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 80;
 
 export type SkipReason =
   | (typeof ROW_REASONS)[number]
   | 'trackWithoutDepth'
+  | 'missionCommand'
   | 'routeTooShort'
   | 'routeTooLong'
   | 'routeWithInvalidPoint'

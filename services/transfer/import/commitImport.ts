@@ -33,6 +33,7 @@ export interface ImportResult {
   spotCount: number;
   routeCount: number;
   areaCount: number;
+  scanCount: number;
   soundingCount: number;
   /** Null when the records were assigned by position. */
   waterId: string | null;
@@ -111,6 +112,7 @@ export function commitImport(
       spotCount: plan.spots.length,
       routeCount: routes.length,
       areaCount: areas.length,
+      scanCount: scans.length,
       soundingCount,
       waterId,
     };

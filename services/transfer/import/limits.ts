@@ -1,7 +1,12 @@
 import {BYTES_PER_MEGABYTE} from '../../../models/units';
 
+/** Binary logs, archives, and what they unpack to. It is the largest file on a plotter's FAT32 card. */
+export const MAX_LOG_BYTES = 2 ** 32;
+/** In all archives of one import. */
+export const MAX_FILE_COUNT = 1000;
+/** Text files. */
 export const MAX_IMPORT_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
-/** GeoJSON and KMZ, which are parsed and unpacked in one step. */
+/** GeoJSON and missions, which are parsed in one step. */
 export const MAX_UNSTREAMED_BYTES = 5 * BYTES_PER_MEGABYTE;
 /** Per track, rows without a position included. */
 export const MAX_SOUNDING_COUNT = 2_000_000;

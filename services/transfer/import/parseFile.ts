@@ -1,55 +1,115 @@
+import {sum} from 'd3-array';
+
 import type {FileAdapter} from '../../../adapters/storage';
 import type {Task} from '../../common/Task';
-import {BACKUP_SIGNATURE} from '../backup/backupFormat';
-import {type ByteSource, readText} from '../readText';
-import {TransferError} from '../TransferError';
-import {CsvParser} from './csv/CsvParser';
-import {detectLayout} from './csv/detectLayout';
-import {GeoJsonParser} from './GeoJsonParser';
-import {MAX_IMPORT_FILE_BYTES} from './limits';
-import {NmeaLogParser} from './NmeaLogParser';
-import type {FormatParser, ParsedFile} from './parsedFile';
-import {readKmz} from './readKmz';
+import {TransferError, type Refusal} from '../TransferError';
+import {ArchiveOpener} from './archive/ArchiveOpener';
+import {attachEchoFiles} from './deeper/attachEchoFiles';
+import {detectFormat, isArchive, readHead, type FileHead} from './formats';
+import {MergedContents} from './MergedContents';
+import type {ParsedFile} from './parsedFile';
 import {SkipLog} from './SkipLog';
-import {GpxParser} from './xml/GpxParser';
-import {KmlParser} from './xml/KmlParser';
+import {
+  getFileName,
+  openSourceFile,
+  type SourceFile,
+  type StreamContext,
+} from './sourceFile';
 
-type FileFormat = 'gpx' | 'kml' | 'geojson' | 'csv' | 'nmea';
-
-const HEAD_BYTES = 8 * 1024;
-const ZIP_SIGNATURE = 'PK\x03\x04';
-const XML_ROOT_PATTERN = /<(?:\w+:)?(gpx|kml)[\s>]/i;
-const NMEA_SENTENCE_PATTERN = /[$!][A-Z]{5},/;
-
-/** Null is a size that is not known yet. */
-export function assertImportSize(sizeBytes: number | null): void {
-  if (sizeBytes !== null && sizeBytes > MAX_IMPORT_FILE_BYTES) {
-    throw new TransferError({
-      reason: 'fileTooLarge',
-      limitBytes: MAX_IMPORT_FILE_BYTES,
-    });
-  }
+export interface RefusedFile {
+  name: string;
+  refusal: Refusal;
 }
 
-/** Reads a GPX, KML, KMZ, GeoJSON, CSV or NMEA file. Rejects with a `TransferError` unless it holds something to import. */
+export interface ParsedFiles extends ParsedFile {
+  /** The files that were left out, while others could be read. */
+  refusedFiles: RefusedFile[];
+}
+
 export async function parseFile(
   files: FileAdapter,
   path: string,
   task: Task,
-): Promise<ParsedFile> {
-  assertImportSize(await files.getSize(path));
-  const head = new TextDecoder().decode(await files.read(path, 0, HEAD_BYTES));
-  const isArchive = head.startsWith(ZIP_SIGNATURE);
-  const format = isArchive ? 'kml' : detectFormat(head);
-  const skipLog = new SkipLog();
-  const parser = createParser(format, head, skipLog);
-  const source = isArchive ? toByteSource(await readKmz(files, path)) : files;
-  await readText(source, path, task, (text, fraction) => {
-    parser.write(text);
-    task.setProgress(fraction);
-  });
+): Promise<ParsedFiles> {
+  return parseFiles([await openSourceFile(files, path)], task);
+}
 
-  const contents = await parser.finish(task);
+/** Reads files, and the files in archives, as one. Rejects with a `TransferError` unless one holds something to import. */
+export async function parseFiles(
+  files: SourceFile[],
+  task: Task,
+): Promise<ParsedFiles> {
+  const archives = new ArchiveOpener(task);
+  const contents = new MergedContents();
+  const refusedFiles: RefusedFile[] = [];
+  const addProgress = task.trackProgress(1);
+  let hasArchive = false;
+
+  /** `share` is the part of the progress that `group` accounts for. */
+  async function readGroup(
+    group: SourceFile[],
+    share: number,
+    nestingLevel: number,
+  ): Promise<void> {
+    const sharePerByte =
+      share /
+      sum(group, file => file.sizeBytes + (file.echoFile?.sizeBytes ?? 0));
+    for (const file of group) {
+      await task.checkpoint();
+      const result = await readFile(file, nestingLevel, {
+        task,
+        onBytesRead: byteCount => addProgress(byteCount * sharePerByte),
+      });
+      if (Array.isArray(result)) {
+        hasArchive = true;
+        await readGroup(
+          result,
+          file.sizeBytes * sharePerByte,
+          nestingLevel + 1,
+        );
+      } else if (result) {
+        contents.add(getFileName(file), result);
+      }
+    }
+  }
+
+  /** An archive gives its files, and a refused file null. */
+  async function readFile(
+    file: SourceFile,
+    nestingLevel: number,
+    context: StreamContext,
+  ): Promise<ParsedFile | SourceFile[] | null> {
+    try {
+      const head = await readHead(file, task);
+      return isArchive(head)
+        ? await archives.listFiles(file, nestingLevel)
+        : await readContents(head, context);
+    } catch (error) {
+      if (!(error instanceof TransferError)) {
+        throw error;
+      }
+      refusedFiles.push({name: getFileName(file), refusal: error.refusal});
+      return null;
+    }
+  }
+
+  await readGroup(attachEchoFiles(files), 1, 0);
+  if (contents.isEmpty) {
+    // A stray file in an archive must not hide why the intended one was refused.
+    const refusedFile = refusedFiles.find(
+      ({refusal}) => !hasArchive || refusal.reason !== 'unknownFormat',
+    );
+    throw new TransferError(refusedFile?.refusal ?? {reason: 'archive'});
+  }
+  return {...contents.toParsedFile(), refusedFiles};
+}
+
+async function readContents(
+  head: FileHead,
+  context: StreamContext,
+): Promise<ParsedFile> {
+  const skipLog = new SkipLog();
+  const contents = await detectFormat(head).read(head, {...context, skipLog});
   const skipped = skipLog.list();
   const {spots, routes, tracks, areas = []} = contents;
   if (spots.length + routes.length + tracks.length + areas.length === 0) {
@@ -59,54 +119,4 @@ export async function parseFile(
     });
   }
   return {...contents, skipped};
-}
-
-function toByteSource(bytes: Uint8Array): ByteSource {
-  return {
-    getSize: async () => bytes.length,
-    read: async (_, offset, length) => bytes.subarray(offset, offset + length),
-  };
-}
-
-/** Detects the format from the content, because pickers and mail apps rename files. */
-function detectFormat(head: string): FileFormat {
-  if (head.trim() === '') {
-    throw new TransferError({reason: 'emptyFile'});
-  }
-  if (head.startsWith(BACKUP_SIGNATURE)) {
-    throw new TransferError({reason: 'backupFile'});
-  }
-  if (head.trimStart().startsWith('{') && !NMEA_SENTENCE_PATTERN.test(head)) {
-    return 'geojson';
-  }
-  const rootName = XML_ROOT_PATTERN.exec(head)?.[1].toLowerCase();
-  if (rootName === 'gpx' || rootName === 'kml') {
-    return rootName;
-  }
-  if (NMEA_SENTENCE_PATTERN.test(head)) {
-    return 'nmea';
-  }
-  if (head.includes('\0')) {
-    throw new TransferError({reason: 'notUtf8'});
-  }
-  return 'csv';
-}
-
-function createParser(
-  format: FileFormat,
-  head: string,
-  skipLog: SkipLog,
-): FormatParser {
-  switch (format) {
-    case 'gpx':
-      return new GpxParser(skipLog);
-    case 'kml':
-      return new KmlParser(skipLog);
-    case 'geojson':
-      return new GeoJsonParser(skipLog);
-    case 'nmea':
-      return new NmeaLogParser(skipLog);
-    case 'csv':
-      return new CsvParser(detectLayout(head), skipLog);
-  }
 }

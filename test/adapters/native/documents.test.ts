@@ -11,6 +11,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import {Linking} from 'react-native';
 import Share from 'react-native-share';
 
 import {documentAdapter} from '../../../adapters/native/documents';
@@ -135,4 +136,42 @@ test('a save that resolves with an error rejects', async () => {
   await expect(
     documentAdapter.save('staging/a.csv', 'text/csv'),
   ).rejects.toThrow('No output stream found');
+});
+
+describe('a file that another app opens', () => {
+  async function listLaunchUrls(url) {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+    const urls = [];
+    documentAdapter.onOpen(openedUrl => urls.push(openedUrl));
+    await Promise.resolve();
+    return urls;
+  }
+
+  test('is reported at a cold start', async () => {
+    expect(await listLaunchUrls('content://mail/1')).toEqual([
+      'content://mail/1',
+    ]);
+  });
+
+  test('is not reported again to a later subscriber', async () => {
+    await listLaunchUrls('content://mail/2');
+    expect(await listLaunchUrls('content://mail/2')).toEqual([]);
+  });
+
+  test('is reported while the app runs', async () => {
+    const addEventListener = jest.spyOn(Linking, 'addEventListener');
+    const urls = await listLaunchUrls(null);
+    addEventListener.mock.lastCall[1]({url: 'file:///Inbox/a.gpx'});
+    expect(urls).toEqual(['file:///Inbox/a.gpx']);
+  });
+
+  test.each([
+    ['iOS', 'file:///Documents/Inbox/%C3%89tang%20%231.gpx'],
+    [
+      'Android',
+      `content://mail/3#${encodeURIComponent('{"name":"Étang #1.gpx"}')}`,
+    ],
+  ])('has its name on %s', (_, url) => {
+    expect(documentAdapter.getOpenedDocument(url).name).toBe('Étang #1.gpx');
+  });
 });

@@ -4,6 +4,7 @@ import {
   createBowlCsv,
   createGpx,
   createZigzagRoute,
+  toBytes,
 } from '../../services/transfer/support';
 import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
 import {openSettingsRow, pauseFileMethod, setPickedFile} from './support';
@@ -142,5 +143,45 @@ test('an import can be retried after a full disk', async () => {
   await press('Import');
   app.files.isDiskFull = false;
   await press('Import');
-  expect(screen.getByText('Added: 25 depth readings')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Added: 1 scan, 25 depth readings'),
+  ).toBeOnTheScreen();
+});
+
+describe('the preview keeps its choices', () => {
+  beforeEach(async () => {
+    await chooseFile('Mill pond.csv', createBowlCsv(4));
+    await fillField('Name of the water', 'Top lake');
+  });
+
+  test('when the picker of Change file is cancelled', async () => {
+    app.phone.pickFile = async () => null;
+    await press('Change file');
+    expect(screen.getByDisplayValue('Top lake')).toBeVisible();
+  });
+
+  test('when reading the other file is cancelled', async () => {
+    const resume = pauseFileMethod(app, 'read');
+    await chooseFile('plotter.gpx', GPX, 'Change file');
+    await press('Cancel');
+    await runInApp(resume);
+    expect(screen.getByDisplayValue('Top lake')).toBeVisible();
+  });
+});
+
+test('a refused file among several is listed with its advice', async () => {
+  app.phone.pickFile = async () => [
+    {name: 'plotter.gpx', bytes: toBytes(GPX)},
+    {name: 'USERDATA.ADM', bytes: new Uint8Array(64)},
+  ];
+  await press('Choose a file');
+  expect(screen.getByText('USERDATA.ADM')).toBeOnTheScreen();
+  expect(screen.getByText(/Garmin ADM.*GPX/)).toBeOnTheScreen();
+});
+
+test('a file that another app opens is previewed', async () => {
+  await runInApp(() =>
+    app.phone.openFile({name: 'mail.gpx', bytes: toBytes(GPX)}),
+  );
+  expect(await screen.findByText('mail.gpx')).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ export function createDocument({files}, name, content) {
 
 export function previewContent(app, name, content) {
   return app.services.importer.createPreview(
-    createDocument(app, name, content),
+    [createDocument(app, name, content)],
     new Task(),
   );
 }

@@ -54,11 +54,11 @@ export const transfer: Translation['transfer'] = {
     waypointFormatsHint:
       'Spots, Routen und Tiefenspuren aus Kartenplottern, Navionics oder Google Earth',
     csvFormat: 'CSV',
-    csvFormatHint:
-      'Deeper-Exporte oder jede Tabelle mit Breitengrad, Längengrad und Tiefe',
-    nmeaFormat: 'NMEA-Log',
+    csvFormatHint: 'Jede Tabelle mit Breite, Länge und Tiefe',
+    nmeaFormat: 'NMEA- und ArduPilot-Logs',
     nmeaFormatHint: 'Von einem Echolot aufgezeichnete Tiefen und Positionen',
-    sizeLimit: 'Dateien dürfen bis zu {{megabytes}} MB groß sein.',
+    sizeLimit:
+      'Mehrere Dateien auf einmal oder als ZIP sind möglich. Sonaraufzeichnungen und ZIPs dürfen bis {{gigabytes}}\u00A0GB groß sein, andere Dateien bis {{megabytes}}\u00A0MB.',
     chooseFile: 'Datei wählen',
     changeFile: 'Datei ändern',
     chooseAnother: 'Andere Datei wählen',
@@ -117,6 +117,14 @@ export const transfer: Translation['transfer'] = {
     separateWaters: 'Jeweils zum eigenen Gewässer',
     separateWatersHint:
       'Scans über 1\u00A0km von deinen Gewässern bekommen ein neues',
+    depthGroup: 'Tiefen und Echos',
+    placeGroup: 'Spots, Routen und Zonen',
+    lowranceFormats: 'Lowrance SL2 und SL3',
+    lowranceFormatsHint: 'Sonaraufzeichnungen von der Speicherkarte, mit Echos',
+    deeperFormat: 'Deeper',
+    deeperFormatHint: 'Das ZIP „Scandaten“ aus der Deeper-App, mit Echos',
+    missionFormat: 'ArduPilot-Mission',
+    missionFormatHint: 'Eine .waypoints-Datei aus Mission Planner',
   },
   skipped: {
     unreadableValue_one:
@@ -180,6 +188,12 @@ export const transfer: Translation['transfer'] = {
     duplicateArea_other: '{{count, number}} Umrisse, die du schon hast',
     depthContour_one: '{{count, number}} Tiefenlinie',
     depthContour_other: '{{count, number}} Tiefenlinien',
+    damagedPart_one: '{{count, number}} beschädigter Teil der Aufzeichnung',
+    damagedPart_other: '{{count, number}} beschädigte Teile der Aufzeichnung',
+    missionCommand_one:
+      '{{count, number}} Missionsbefehl, der kein Wegpunkt ist',
+    missionCommand_other:
+      '{{count, number}} Missionsbefehle, die keine Wegpunkte sind',
   },
   textChanges: {
     spotNameShortened_one:
@@ -273,9 +287,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Die Datei ist kein UTF-8-Text. Speichere sie erneut als UTF-8 (in Excel „CSV UTF-8“).',
     archive:
-      'Das ist eine gepackte Datei wie ZIP oder eine Excel-Arbeitsmappe. Entpacke sie oder speichere sie als GPX, KML oder CSV.',
+      'Diese gepackte Datei enthält nichts, was Leadline liest. Ist es eine Tabelle, speichere sie als CSV.',
     unknownFormat:
-      'Das ist weder eine GPX-, KML-, GeoJSON- oder NMEA-Datei noch eine Tabelle mit Spalten für Breitengrad, Längengrad und Tiefe.',
+      'Leadline kennt diese Dateiart nicht. Exportiere deine Daten als GPX oder als CSV-Tabelle mit Breite, Länge und Tiefe.',
     missingHeader:
       'Der Tabelle fehlen Spaltenüberschriften. Füge eine erste Zeile wie lat,lon,depth hinzu.',
     missingColumn:
@@ -332,5 +346,21 @@ export const transfer: Translation['transfer'] = {
       'Die Tabelle enthält Höhen über dem Meer, keine Tiefen. Exportiere sie mit einer Tiefenspalte.',
     tooManyWaters:
       'Die Tracks liegen auf über {{limit, number}} verschiedenen Gewässern. Exportiere sie in kleineren Teilen.',
+    logTooLarge:
+      'Die Datei ist größer als {{gigabytes}}\u00A0GB. Exportiere sie in kleineren Teilen.',
+    archiveTooLarge:
+      'Entpackt sind das mehr als {{gigabytes}}\u00A0GB. Entpacke die Dateien und importiere sie in kleineren Gruppen.',
+    tooManyFiles:
+      'Das ZIP enthält über {{limit, number}} Dateien. Entpacke es und importiere sie in kleineren Gruppen.',
+    damagedArchive:
+      'Die gepackte Datei ist beschädigt oder unvollständig. Lade oder kopiere sie noch einmal.',
+    protectedArchive:
+      'Dieses ZIP hat ein Passwort oder ist so gepackt, dass Leadline es nicht öffnen kann. Entpacke es zuerst.',
+    damagedLog:
+      'Diese Aufzeichnung ist beschädigt, keine Messung ist verwendbar. Kopiere sie noch einmal vom Gerät.',
+    noDownwardBeam:
+      'Diese Aufzeichnung hat nur Seiten- oder 3D-Ansichten. Zeichne mit dem normalen Sonar oder DownScan auf.',
+    echoesAlone:
+      'Das sind Deeper-Echos ohne ihre Tiefen. Wähle das ganze ZIP oder sonar.csv zusammen mit bathymetry.csv.',
   },
 };

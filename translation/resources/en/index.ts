@@ -7,6 +7,7 @@ import {catches} from './catches';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
+import {importFormats} from './importFormats';
 import {live} from './live';
 import {map} from './map';
 import {playback} from './playback';
@@ -26,6 +27,7 @@ export const en = {
   common,
   devices,
   firmware,
+  importFormats,
   live,
   map,
   playback,

@@ -52,11 +52,11 @@ export const transfer = {
     waypointFormatsHint:
       'Spots, routes and depth tracks from chart plotters, Navionics or Google Earth',
     csvFormat: 'CSV',
-    csvFormatHint:
-      'Deeper exports, or any table with latitude, longitude and depth',
-    nmeaFormat: 'NMEA log',
+    csvFormatHint: 'Any table with latitude, longitude and depth',
+    nmeaFormat: 'NMEA and ArduPilot logs',
     nmeaFormatHint: 'Depths and positions logged from a sounder',
-    sizeLimit: 'Files can be up to {{megabytes}} MB.',
+    sizeLimit:
+      'Choose several files at once, or a ZIP of them. Sonar logs and ZIPs can be up to {{gigabytes}}\u00A0GB, other files {{megabytes}}\u00A0MB.',
     chooseFile: 'Choose a file',
     changeFile: 'Change file',
     chooseAnother: 'Choose another file',
@@ -109,6 +109,15 @@ export const transfer = {
       'Banks, islands and no-go areas from Google Earth, OpenStreetMap or QGIS',
     separateWaters: 'Each to its own water',
     separateWatersHint: 'Scans over 1\u00A0km from your waters get a new one',
+    depthGroup: 'Depths and echoes',
+    placeGroup: 'Spots, routes and areas',
+    lowranceFormats: 'Lowrance SL2 and SL3',
+    lowranceFormatsHint: 'Sonar logs from the memory card, with their echoes',
+    deeperFormat: 'Deeper',
+    deeperFormatHint:
+      'The “Scan data” ZIP from the Deeper app, with its echoes',
+    missionFormat: 'ArduPilot mission',
+    missionFormatHint: 'A .waypoints file from Mission Planner',
   },
   skipped: {
     unreadableValue_one:
@@ -172,6 +181,12 @@ export const transfer = {
     duplicateArea_other: '{{count, number}} outlines that you already have',
     depthContour_one: '{{count, number}} depth contour',
     depthContour_other: '{{count, number}} depth contours',
+    damagedPart_one: '{{count, number}} damaged part of the log',
+    damagedPart_other: '{{count, number}} damaged parts of the log',
+    missionCommand_one:
+      '{{count, number}} mission command that is not a waypoint',
+    missionCommand_other:
+      '{{count, number}} mission commands that are not waypoints',
   },
   textChanges: {
     spotNameShortened_one:
@@ -263,9 +278,9 @@ export const transfer = {
     notUtf8:
       'The file is not UTF-8 text. Save it again as UTF-8 (in Excel, “CSV UTF-8”).',
     archive:
-      'This is a packed file, such as ZIP or an Excel workbook. Unpack it, or save it as GPX, KML or CSV.',
+      'This packed file holds nothing that Leadline reads. If it is a spreadsheet, save it as CSV.',
     unknownFormat:
-      'This is not a GPX, KML, GeoJSON or NMEA file, or a table with latitude, longitude and depth columns.',
+      'Leadline does not know this kind of file. Export your data as GPX, or as a CSV table with latitude, longitude and depth.',
     missingHeader:
       'The table has no headings that say which column is which. Add a first row such as lat,lon,depth.',
     missingColumn:
@@ -318,5 +333,21 @@ export const transfer = {
       'The table has heights above sea level, not depths. Export it with a depth column.',
     tooManyWaters:
       'The tracks lie on over {{limit, number}} different waters. Export them in smaller parts.',
+    logTooLarge:
+      'The file is over the {{gigabytes}}\u00A0GB limit. Export it in smaller parts.',
+    archiveTooLarge:
+      'Unpacked, this is over the {{gigabytes}}\u00A0GB limit. Unpack it and import the files in smaller groups.',
+    tooManyFiles:
+      'The ZIP holds over {{limit, number}} files. Unpack it and import them in smaller groups.',
+    damagedArchive:
+      'The packed file is damaged or incomplete. Download or copy it again.',
+    protectedArchive:
+      'This ZIP has a password, or is packed in a way that Leadline cannot open. Unpack it first.',
+    damagedLog:
+      'This log is damaged, and no reading in it can be used. Copy it from the device again.',
+    noDownwardBeam:
+      'This log has only side or 3D views. Record with the normal sonar or DownScan switched on.',
+    echoesAlone:
+      'These are Deeper’s echoes without their depths. Choose the whole ZIP, or sonar.csv together with bathymetry.csv.',
   },
 };

@@ -54,11 +54,11 @@ export const transfer: Translation['transfer'] = {
     waypointFormatsHint:
       'Puntos, rutas y recorridos con profundidad de plóteres, Navionics o Google Earth',
     csvFormat: 'CSV',
-    csvFormatHint:
-      'Exportaciones de Deeper o cualquier tabla con latitud, longitud y profundidad',
-    nmeaFormat: 'Registro NMEA',
+    csvFormatHint: 'Cualquier tabla con latitud, longitud y profundidad',
+    nmeaFormat: 'Registros NMEA y ArduPilot',
     nmeaFormatHint: 'Profundidades y posiciones registradas por una sonda',
-    sizeLimit: 'Los archivos pueden ocupar hasta {{megabytes}} MB.',
+    sizeLimit:
+      'Elige varios archivos a la vez, o un ZIP. Los registros de sonda y los ZIP pueden tener hasta {{gigabytes}}\u00A0GB; los demás, {{megabytes}}\u00A0MB.',
     chooseFile: 'Elegir un archivo',
     changeFile: 'Cambiar archivo',
     chooseAnother: 'Elegir otro archivo',
@@ -116,6 +116,16 @@ export const transfer: Translation['transfer'] = {
     separateWaters: 'Cada uno a su lago',
     separateWatersHint:
       'Los sondeos a más de 1\u00A0km de tus lagos crean uno nuevo',
+    depthGroup: 'Profundidades y ecos',
+    placeGroup: 'Puntos, rutas y zonas',
+    lowranceFormats: 'Lowrance SL2 y SL3',
+    lowranceFormatsHint:
+      'Registros de sonda de la tarjeta de memoria, con sus ecos',
+    deeperFormat: 'Deeper',
+    deeperFormatHint:
+      'El ZIP de datos de escaneo de la app Deeper, con sus ecos',
+    missionFormat: 'Misión de ArduPilot',
+    missionFormatHint: 'Un archivo .waypoints de Mission Planner',
   },
   skipped: {
     unreadableValue_one:
@@ -181,6 +191,12 @@ export const transfer: Translation['transfer'] = {
     duplicateArea_other: '{{count, number}} contornos que ya tienes',
     depthContour_one: '{{count, number}} isóbata',
     depthContour_other: '{{count, number}} isóbatas',
+    damagedPart_one: '{{count, number}} parte dañada del registro',
+    damagedPart_other: '{{count, number}} partes dañadas del registro',
+    missionCommand_one:
+      '{{count, number}} orden de misión que no es un waypoint',
+    missionCommand_other:
+      '{{count, number}} órdenes de misión que no son waypoints',
   },
   textChanges: {
     spotNameShortened_one:
@@ -271,9 +287,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'El archivo no es texto UTF-8. Guárdalo de nuevo como UTF-8 (en Excel, «CSV UTF-8»).',
     archive:
-      'Es un archivo comprimido, como ZIP o un libro de Excel. Descomprímelo o guárdalo como GPX, KML o CSV.',
+      'Este archivo comprimido no contiene nada que Leadline lea. Si es una hoja de cálculo, guárdala como CSV.',
     unknownFormat:
-      'No es un archivo GPX, KML, GeoJSON o NMEA, ni una tabla con columnas de latitud, longitud y profundidad.',
+      'Leadline no conoce este tipo de archivo. Exporta tus datos como GPX, o como tabla CSV con latitud, longitud y profundidad.',
     missingHeader:
       'La tabla no tiene encabezados de columna. Añade una primera fila como lat,lon,depth.',
     missingColumn:
@@ -328,5 +344,21 @@ export const transfer: Translation['transfer'] = {
       'La tabla tiene alturas sobre el nivel del mar, no profundidades. Expórtala con una columna de profundidad.',
     tooManyWaters:
       'Los tracks están en más de {{limit, number}} lagos distintos. Expórtalos en partes más pequeñas.',
+    logTooLarge:
+      'El archivo supera el límite de {{gigabytes}}\u00A0GB. Expórtalo en partes más pequeñas.',
+    archiveTooLarge:
+      'Descomprimido supera el límite de {{gigabytes}}\u00A0GB. Descomprímelo e importa los archivos en grupos más pequeños.',
+    tooManyFiles:
+      'El ZIP contiene más de {{limit, number}} archivos. Descomprímelo e impórtalos en grupos más pequeños.',
+    damagedArchive:
+      'El archivo comprimido está dañado o incompleto. Descárgalo o cópialo de nuevo.',
+    protectedArchive:
+      'Este ZIP tiene contraseña, o una compresión que Leadline no puede abrir. Descomprímelo primero.',
+    damagedLog:
+      'Este registro está dañado y ninguna lectura sirve. Cópialo de nuevo desde el dispositivo.',
+    noDownwardBeam:
+      'Este registro solo tiene vistas laterales o 3D. Graba con la sonda normal o DownScan.',
+    echoesAlone:
+      'Son los ecos de Deeper sin sus profundidades. Elige el ZIP entero, o sonar.csv junto con bathymetry.csv.',
   },
 };

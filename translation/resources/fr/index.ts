@@ -8,6 +8,7 @@ import {catches} from './catches';
 import {common} from './common';
 import {devices} from './devices';
 import {firmware} from './firmware';
+import {importFormats} from './importFormats';
 import {live} from './live';
 import {map} from './map';
 import {playback} from './playback';
@@ -27,6 +28,7 @@ export const fr: Translation = {
   common,
   devices,
   firmware,
+  importFormats,
   live,
   map,
   playback,

@@ -54,11 +54,11 @@ export const transfer: Translation['transfer'] = {
     waypointFormatsHint:
       'Spots, parcours et traces de profondeur issus de traceurs, de Navionics ou de Google Earth',
     csvFormat: 'CSV',
-    csvFormatHint:
-      'Exports Deeper, ou tout tableau avec latitude, longitude et profondeur',
-    nmeaFormat: 'Journal NMEA',
+    csvFormatHint: 'Tout tableau avec latitude, longitude et profondeur',
+    nmeaFormat: 'Journaux NMEA et ArduPilot',
     nmeaFormatHint: 'Profondeurs et positions enregistrées par un sondeur',
-    sizeLimit: 'Les fichiers peuvent atteindre {{megabytes}} Mo.',
+    sizeLimit:
+      'Choisissez plusieurs fichiers à la fois, ou un ZIP. Les enregistrements sonar et les ZIP peuvent faire {{gigabytes}}\u00A0Go, les autres fichiers {{megabytes}}\u00A0Mo.',
     chooseFile: 'Choisir un fichier',
     changeFile: 'Changer de fichier',
     chooseAnother: 'Choisir un autre fichier',
@@ -118,6 +118,16 @@ export const transfer: Translation['transfer'] = {
     separateWaters: 'Chacun à son plan d’eau',
     separateWatersHint:
       'Les scans à plus de 1\u00A0km de vos plans d’eau en créent un nouveau',
+    depthGroup: 'Profondeurs et échos',
+    placeGroup: 'Spots, parcours et zones',
+    lowranceFormats: 'Lowrance SL2 et SL3',
+    lowranceFormatsHint:
+      'Enregistrements sonar de la carte mémoire, avec leurs échos',
+    deeperFormat: 'Deeper',
+    deeperFormatHint:
+      'Le ZIP des données de scan de l’appli Deeper, avec ses échos',
+    missionFormat: 'Mission ArduPilot',
+    missionFormatHint: 'Un fichier .waypoints de Mission Planner',
   },
   skipped: {
     unreadableValue_one:
@@ -185,6 +195,13 @@ export const transfer: Translation['transfer'] = {
     duplicateArea_other: '{{count, number}} contours que vous avez déjà',
     depthContour_one: '{{count, number}} isobathe',
     depthContour_other: '{{count, number}} isobathes',
+    damagedPart_one: '{{count, number}} partie endommagée de l’enregistrement',
+    damagedPart_other:
+      '{{count, number}} parties endommagées de l’enregistrement',
+    missionCommand_one:
+      '{{count, number}} commande de mission qui n’est pas un point de passage',
+    missionCommand_other:
+      '{{count, number}} commandes de mission qui ne sont pas des points de passage',
   },
   textChanges: {
     spotNameShortened_one:
@@ -278,9 +295,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Le fichier n’est pas du texte UTF-8. Réenregistrez-le en UTF-8 (dans Excel, «\u00A0CSV UTF-8\u00A0»).',
     archive:
-      'C’est un fichier compressé, comme un ZIP ou un classeur Excel. Décompressez-le ou enregistrez-le en GPX, KML ou CSV.',
+      'Ce fichier compressé ne contient rien que Leadline sache lire. Si c’est un classeur, enregistrez-le en CSV.',
     unknownFormat:
-      'Ce n’est ni un fichier GPX, KML, GeoJSON ou NMEA, ni un tableau avec des colonnes de latitude, longitude et profondeur.',
+      'Leadline ne connaît pas ce type de fichier. Exportez vos données en GPX, ou en tableau CSV avec latitude, longitude et profondeur.',
     missingHeader:
       'Le tableau n’a pas d’en-têtes de colonnes. Ajoutez une première ligne comme lat,lon,depth.',
     missingColumn:
@@ -339,5 +356,21 @@ export const transfer: Translation['transfer'] = {
       'Le tableau contient des altitudes, pas des profondeurs. Exportez-le avec une colonne de profondeur.',
     tooManyWaters:
       'Les traces couvrent plus de {{limit, number}} plans d’eau. Exportez-les en plusieurs parties.',
+    logTooLarge:
+      'Le fichier dépasse la limite de {{gigabytes}}\u00A0Go. Exportez-le en plusieurs parties.',
+    archiveTooLarge:
+      'Décompressé, le contenu dépasse {{gigabytes}}\u00A0Go. Décompressez-le et importez les fichiers par petits groupes.',
+    tooManyFiles:
+      'Le ZIP contient plus de {{limit, number}} fichiers. Décompressez-le et importez-les par petits groupes.',
+    damagedArchive:
+      'Le fichier compressé est endommagé ou incomplet. Téléchargez-le ou copiez-le à nouveau.',
+    protectedArchive:
+      'Ce ZIP a un mot de passe, ou une compression que Leadline ne peut pas ouvrir. Décompressez-le d’abord.',
+    damagedLog:
+      'Cet enregistrement est endommagé et aucune mesure n’est utilisable. Copiez-le à nouveau depuis l’appareil.',
+    noDownwardBeam:
+      'Cet enregistrement n’a que des vues latérales ou 3D. Enregistrez avec le sondeur classique ou DownScan.',
+    echoesAlone:
+      'Ce sont les échos Deeper sans leurs profondeurs. Choisissez le ZIP entier, ou sonar.csv avec bathymetry.csv.',
   },
 };

@@ -54,11 +54,11 @@ export const transfer: Translation['transfer'] = {
     waypointFormatsHint:
       'Spot, rotte e tracce di profondità da plotter, Navionics o Google Earth',
     csvFormat: 'CSV',
-    csvFormatHint:
-      'Esportazioni Deeper o qualsiasi tabella con latitudine, longitudine e profondità',
-    nmeaFormat: 'Log NMEA',
+    csvFormatHint: 'Qualsiasi tabella con latitudine, longitudine e profondità',
+    nmeaFormat: 'Log NMEA e ArduPilot',
     nmeaFormatHint: 'Profondità e posizioni registrate da un ecoscandaglio',
-    sizeLimit: 'I file possono arrivare a {{megabytes}} MB.',
+    sizeLimit:
+      'Scegli più file insieme, o uno ZIP. Le registrazioni sonar e gli ZIP possono arrivare a {{gigabytes}}\u00A0GB, gli altri file a {{megabytes}}\u00A0MB.',
     chooseFile: 'Scegli un file',
     changeFile: 'Cambia file',
     chooseAnother: 'Scegli un altro file',
@@ -114,6 +114,16 @@ export const transfer: Translation['transfer'] = {
     separateWaters: 'Ognuna al suo lago',
     separateWatersHint:
       'Le scansioni a più di 1\u00A0km dai tuoi laghi ne creano uno nuovo',
+    depthGroup: 'Profondità ed echi',
+    placeGroup: 'Spot, rotte e aree',
+    lowranceFormats: 'Lowrance SL2 e SL3',
+    lowranceFormatsHint:
+      'Registrazioni sonar dalla scheda di memoria, con gli echi',
+    deeperFormat: 'Deeper',
+    deeperFormatHint:
+      'Lo ZIP dei dati di scansione dell’app Deeper, con gli echi',
+    missionFormat: 'Missione ArduPilot',
+    missionFormatHint: 'Un file .waypoints di Mission Planner',
   },
   skipped: {
     unreadableValue_one:
@@ -177,6 +187,13 @@ export const transfer: Translation['transfer'] = {
     duplicateArea_other: '{{count, number}} contorni che hai già',
     depthContour_one: '{{count, number}} isobata',
     depthContour_other: '{{count, number}} isobate',
+    damagedPart_one: '{{count, number}} parte danneggiata della registrazione',
+    damagedPart_other:
+      '{{count, number}} parti danneggiate della registrazione',
+    missionCommand_one:
+      '{{count, number}} comando di missione che non è un waypoint',
+    missionCommand_other:
+      '{{count, number}} comandi di missione che non sono waypoint',
   },
   textChanges: {
     spotNameShortened_one:
@@ -268,9 +285,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Il file non è testo UTF-8. Salvalo di nuovo come UTF-8 (in Excel, “CSV UTF-8”).',
     archive:
-      'È un file compresso, come ZIP o una cartella di lavoro Excel. Estrailo o salvalo come GPX, KML o CSV.',
+      'Questo file compresso non contiene nulla che Leadline legga. Se è un foglio di calcolo, salvalo come CSV.',
     unknownFormat:
-      'Non è un file GPX, KML, GeoJSON o NMEA, né una tabella con colonne di latitudine, longitudine e profondità.',
+      'Leadline non conosce questo tipo di file. Esporta i dati in GPX, o in una tabella CSV con latitudine, longitudine e profondità.',
     missingHeader:
       'La tabella non ha intestazioni di colonna. Aggiungi una prima riga come lat,lon,depth.',
     missingColumn:
@@ -325,5 +342,21 @@ export const transfer: Translation['transfer'] = {
       'La tabella contiene quote sul livello del mare, non profondità. Esportala con una colonna di profondità.',
     tooManyWaters:
       'Le tracce si trovano su oltre {{limit, number}} laghi diversi. Esportale in parti più piccole.',
+    logTooLarge:
+      'Il file supera il limite di {{gigabytes}}\u00A0GB. Esportalo in parti più piccole.',
+    archiveTooLarge:
+      'Una volta estratto supera il limite di {{gigabytes}}\u00A0GB. Estrailo e importa i file in gruppi più piccoli.',
+    tooManyFiles:
+      'Lo ZIP contiene più di {{limit, number}} file. Estrailo e importali in gruppi più piccoli.',
+    damagedArchive:
+      'Il file compresso è danneggiato o incompleto. Scaricalo o copialo di nuovo.',
+    protectedArchive:
+      'Questo ZIP ha una password, o una compressione che Leadline non può aprire. Prima estrailo.',
+    damagedLog:
+      'Questa registrazione è danneggiata e nessuna lettura è utilizzabile. Copiala di nuovo dal dispositivo.',
+    noDownwardBeam:
+      'Questa registrazione ha solo viste laterali o 3D. Registra con il sonar normale o DownScan.',
+    echoesAlone:
+      'Sono gli echi Deeper senza le profondità. Scegli l’intero ZIP, o sonar.csv insieme a bathymetry.csv.',
   },
 };

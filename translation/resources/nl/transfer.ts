@@ -54,11 +54,11 @@ export const transfer: Translation['transfer'] = {
     waypointFormatsHint:
       'Stekken, routes en dieptesporen uit kaartplotters, Navionics of Google Earth',
     csvFormat: 'CSV',
-    csvFormatHint:
-      'Deeper-exports of elke tabel met breedtegraad, lengtegraad en diepte',
-    nmeaFormat: 'NMEA-log',
+    csvFormatHint: 'Elke tabel met breedtegraad, lengtegraad en diepte',
+    nmeaFormat: 'NMEA- en ArduPilot-logs',
     nmeaFormatHint: 'Dieptes en posities, vastgelegd door een dieptemeter',
-    sizeLimit: 'Bestanden mogen maximaal {{megabytes}} MB zijn.',
+    sizeLimit:
+      'Kies meerdere bestanden tegelijk, of een ZIP. Sonarlogs en ZIP’s mogen {{gigabytes}}\u00A0GB groot zijn, andere bestanden {{megabytes}}\u00A0MB.',
     chooseFile: 'Kies een bestand',
     changeFile: 'Ander bestand',
     chooseAnother: 'Kies een ander bestand',
@@ -118,6 +118,14 @@ export const transfer: Translation['transfer'] = {
     separateWaters: 'Elk bij het eigen water',
     separateWatersHint:
       'Scans op meer dan 1\u00A0km van je wateren krijgen een nieuw water',
+    depthGroup: 'Dieptes en echo’s',
+    placeGroup: 'Stekken, routes en zones',
+    lowranceFormats: 'Lowrance SL2 en SL3',
+    lowranceFormatsHint: 'Sonarlogs van de geheugenkaart, met echo’s',
+    deeperFormat: 'Deeper',
+    deeperFormatHint: 'De ZIP met scangegevens uit de Deeper-app, met echo’s',
+    missionFormat: 'ArduPilot-missie',
+    missionFormatHint: 'Een .waypoints-bestand uit Mission Planner',
   },
   skipped: {
     unreadableValue_one:
@@ -181,6 +189,11 @@ export const transfer: Translation['transfer'] = {
     duplicateArea_other: '{{count, number}} omtrekken die je al hebt',
     depthContour_one: '{{count, number}} dieptelijn',
     depthContour_other: '{{count, number}} dieptelijnen',
+    damagedPart_one: '{{count, number}} beschadigd deel van de log',
+    damagedPart_other: '{{count, number}} beschadigde delen van de log',
+    missionCommand_one: '{{count, number}} missieopdracht die geen waypoint is',
+    missionCommand_other:
+      '{{count, number}} missieopdrachten die geen waypoints zijn',
   },
   textChanges: {
     spotNameShortened_one:
@@ -273,9 +286,9 @@ export const transfer: Translation['transfer'] = {
     notUtf8:
       'Het bestand is geen UTF-8-tekst. Sla het opnieuw op als UTF-8 (in Excel ‘CSV UTF-8’).',
     archive:
-      'Dit is een ingepakt bestand, zoals ZIP of een Excel-werkmap. Pak het uit of sla het op als GPX, KML of CSV.',
+      'Dit ingepakte bestand bevat niets wat Leadline leest. Is het een spreadsheet, sla het dan op als CSV.',
     unknownFormat:
-      'Dit is geen GPX-, KML-, GeoJSON- of NMEA-bestand en ook geen tabel met kolommen voor breedtegraad, lengtegraad en diepte.',
+      'Leadline kent dit soort bestand niet. Exporteer je gegevens als GPX, of als CSV-tabel met breedtegraad, lengtegraad en diepte.',
     missingHeader:
       'De tabel heeft geen kolomkoppen. Voeg een eerste rij toe, zoals lat,lon,depth.',
     missingColumn:
@@ -332,5 +345,21 @@ export const transfer: Translation['transfer'] = {
       'De tabel bevat hoogtes boven zeeniveau, geen dieptes. Exporteer hem met een dieptekolom.',
     tooManyWaters:
       'De tracks liggen op meer dan {{limit, number}} verschillende wateren. Exporteer ze in kleinere delen.',
+    logTooLarge:
+      'Het bestand is groter dan {{gigabytes}}\u00A0GB. Exporteer het in kleinere delen.',
+    archiveTooLarge:
+      'Uitgepakt is dit meer dan {{gigabytes}}\u00A0GB. Pak het uit en importeer de bestanden in kleinere groepen.',
+    tooManyFiles:
+      'De ZIP bevat meer dan {{limit, number}} bestanden. Pak hem uit en importeer ze in kleinere groepen.',
+    damagedArchive:
+      'Het ingepakte bestand is beschadigd of onvolledig. Download of kopieer het opnieuw.',
+    protectedArchive:
+      'Deze ZIP heeft een wachtwoord of is zo ingepakt dat Leadline hem niet kan openen. Pak hem eerst uit.',
+    damagedLog:
+      'Deze log is beschadigd en geen meting is bruikbaar. Kopieer hem opnieuw van het apparaat.',
+    noDownwardBeam:
+      'Deze log heeft alleen zij- of 3D-beelden. Neem op met de gewone sonar of DownScan.',
+    echoesAlone:
+      'Dit zijn Deeper-echo’s zonder hun dieptes. Kies de hele ZIP, of sonar.csv samen met bathymetry.csv.',
   },
 };

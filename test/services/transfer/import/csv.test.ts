@@ -231,7 +231,7 @@ describe('an ambiguous or unusable file', () => {
     ['lat,lon,depth\n', {reason: 'nothingFound', skipped: null}],
     ['Dear diary', {reason: 'unknownFormat'}],
     [' \n', {reason: 'emptyFile'}],
-    ['PK\x03\x04', {reason: 'archive'}],
+    ['PK\x03\x04', {reason: 'damagedArchive'}],
     ['LEADLINE-BACKUP 1 2\n{}', {reason: 'backupFile'}],
   ])('%j is refused with its cause', async (text, expected) => {
     expect(await getRefusal(parseContent(text))).toMatchObject(expected);
