@@ -5,10 +5,16 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {DeviceKind, Feature} from '../models/device';
-import type {RecordQuery} from '../services/database/RecordTable';
+import type {RecordFilter, RecordQuery} from '../services/database/RecordTable';
 
 /** The record kinds that have a segment in Records, in the segments' order. */
-export const LISTED_KINDS = ['spots', 'scans', 'routes', 'waters'] as const;
+export const LISTED_KINDS = [
+  'spots',
+  'scans',
+  'routes',
+  'waters',
+  'catches',
+] as const;
 
 export type ListedKind = (typeof LISTED_KINDS)[number];
 
@@ -26,17 +32,24 @@ export type MapStackParams = {
 /** A swipe moves between the records that `query` lists. */
 export type RecordDetailParams = {id: string; query?: RecordQuery};
 
+export type StatisticsFilter = Pick<RecordFilter, 'waterId' | 'year'>;
+
 export type RecordsStackParams = {
-  RecordList: {kind?: ListedKind; waterId?: string | null} | undefined;
+  RecordList:
+    ({kind?: ListedKind; spotId?: string} & StatisticsFilter) | undefined;
   SpotDetail: RecordDetailParams;
   ScanDetail: RecordDetailParams;
   RouteDetail: RecordDetailParams;
   WaterDetail: RecordDetailParams;
+  CatchDetail: RecordDetailParams;
+  Statistics: StatisticsFilter;
+  VisitList: Pick<RecordFilter, 'waterId'>;
+  VisitDetail: RecordDetailParams;
 };
 
 export type RecordDetailScreen = Exclude<
   keyof RecordsStackParams,
-  'RecordList'
+  'RecordList' | 'Statistics' | 'VisitList'
 >;
 
 export type DevicesStackParams = {
@@ -67,6 +80,9 @@ export type RootStackParams = {
   SpotAim: {id: string};
   SpotEdit: {id: string};
   ScanEdit: {id: string};
+  CatchAdd: undefined;
+  CatchEdit: {id: string};
+  Photos: {catchId: string; index: number};
   Playback: {scanId: string};
   ScanProfile: {scanId: string};
   Compare: {scanIds: [string, string]};

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {dateSchema, latitudeSchema, longitudeSchema} from './fields';
 import {rodNumberSchema} from './rod';
+import type {Spot} from './spot';
 
 export const catchRecordSchema = z.object({
   id: z.string(),
@@ -25,3 +26,36 @@ export const catchRecordSchema = z.object({
 
 /** One fish. */
 export type CatchRecord = z.infer<typeof catchRecordSchema>;
+
+/** A catch about which only the time is known. */
+export function createEmptyCatch(id: string, timeMs: number): CatchRecord {
+  return {
+    id,
+    caughtAt: new Date(timeMs).toISOString(),
+    lat: null,
+    lon: null,
+    waterId: null,
+    spotId: null,
+    launchSiteId: null,
+    rodNumber: null,
+    depthM: null,
+    waterTempC: null,
+    baitDurationS: null,
+    species: '',
+    weightKg: null,
+    bait: '',
+    notes: '',
+  };
+}
+
+/** What a catch takes from its spot. */
+export function getSpotFields(
+  spot: Spot | null,
+): Pick<CatchRecord, 'spotId' | 'lat' | 'lon' | 'depthM'> {
+  return {
+    spotId: spot?.id ?? null,
+    lat: spot?.lat ?? null,
+    lon: spot?.lon ?? null,
+    depthM: spot?.depthM ?? null,
+  };
+}

@@ -1,7 +1,7 @@
 import {getScanTiming, type Scan} from './scan';
 
-/** Scans with a longer pause between them belong to different visits. */
-const MAX_VISIT_PAUSE_MS = 8 * 3_600_000;
+/** Scans with a longer pause between them get separate levels, even within one visit. */
+const MAX_GROUP_PAUSE_MS = 8 * 3_600_000;
 /** A level counts as today's for this long after its scan. */
 const MAX_LEVEL_AGE_MS = 24 * 3_600_000;
 
@@ -22,8 +22,8 @@ export type LevelScan = Pick<
 export interface ScanLevel {
   levelM: number;
   /**
-   * `reference`: the first visit, which defines the level 0. `estimated`: found from the
-   * overlap with other visits. `unknown`: too little overlap, so `levelM` is 0.
+   * `reference`: the first level group, which defines the level 0. `estimated`: found from the
+   * overlap with other groups. `unknown`: too little overlap, so `levelM` is 0.
    */
   source: 'typed' | 'reference' | 'estimated' | 'unknown';
 }
@@ -60,32 +60,30 @@ function hasOwnTimes(scan: LevelScan): boolean {
   return getScanTiming(scan) === 'absolute';
 }
 
-function continuesVisit(previous: LevelScan, scan: LevelScan): boolean {
+function continuesGroup(previous: LevelScan, scan: LevelScan): boolean {
   const pauseMs = Date.parse(scan.startedAt) - getEndMs(previous);
   return (
     previous.deviceId === scan.deviceId &&
-    pauseMs <= MAX_VISIT_PAUSE_MS &&
+    pauseMs <= MAX_GROUP_PAUSE_MS &&
     (scan.deviceId !== null ||
       (pauseMs >= 0 && hasOwnTimes(previous) && hasOwnTimes(scan)))
   );
 }
 
-/** Groups a water's scans, oldest first, into visits: one sonar's scans without a long pause, which share a level. */
-export function groupIntoVisits<Item extends LevelScan>(
-  scans: Item[],
-): Item[][] {
-  const visits: Item[][] = [];
-  const latestVisits = new Map<string | null, Item[]>();
+/** Groups a water's scans, oldest first, into level groups: one sonar's scans without a long pause, which share a level. */
+export function groupByLevel<Item extends LevelScan>(scans: Item[]): Item[][] {
+  const groups: Item[][] = [];
+  const latestGroups = new Map<string | null, Item[]>();
   for (const scan of scans) {
-    const visit = latestVisits.get(scan.deviceId);
-    if (visit && continuesVisit(visit[visit.length - 1], scan)) {
-      visit.push(scan);
+    const group = latestGroups.get(scan.deviceId);
+    if (group && continuesGroup(group[group.length - 1], scan)) {
+      group.push(scan);
     } else {
-      visits.push([scan]);
-      latestVisits.set(scan.deviceId, visits[visits.length - 1]);
+      groups.push([scan]);
+      latestGroups.set(scan.deviceId, groups[groups.length - 1]);
     }
   }
-  return visits;
+  return groups;
 }
 
 /** The level of the newest of `scans`, given oldest first, that has one and is from the last day. */

@@ -4,6 +4,7 @@ import {type AreaServices, createAreaServices} from './areas';
 import {type BoatServices, createBoatServices} from './boat';
 import {restoreBoats} from './boat/restoreBoats';
 import {type CastingServices, createCastingServices} from './casting';
+import {type CatchServices, createCatchServices} from './catches';
 import {Disposer} from './common/Disposer';
 import {createDeviceServices, type DeviceServices} from './connection';
 import {followDevicePosition} from './connection/followDevicePosition';
@@ -21,6 +22,7 @@ export type Services = CoreServices &
   SonarServices &
   BoatServices &
   RodServices &
+  CatchServices &
   FirmwareServices &
   DepthMapServices &
   MapServices &
@@ -42,6 +44,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     await services.areaEditor.load();
     await services.launchSites.restore();
     await services.rods.load();
+    await services.visits.load();
     await restoreBoats(services);
     return services;
   } catch (error) {
@@ -59,6 +62,7 @@ function addFeatureServices(core: CoreServices): Services {
   const withRods = {...withBoat, ...createRodServices(withBoat)};
   const features = {
     ...withRods,
+    ...createCatchServices(withRods),
     ...createFirmwareServices(withSonar, () => operations.getActiveOperation()),
     ...createMapServices(withSonar),
     ...createCastingServices(core),

@@ -10,6 +10,7 @@ import {logEvent} from '../../models/log';
 import {createThemedStyles, useTheme} from '../../stylesheets';
 import {createNavigationTheme} from '../../stylesheets/libraryThemes';
 import {BoatOverlay} from '../autopilot/BoatOverlay';
+import {LogCatchHost} from '../catches/LogCatchHost';
 import {useServices} from '../generic/hooks/useServices';
 import {AccessibilityLayer} from '../generic/overlays/AccessibilityLayer';
 import {ConfirmationHost} from '../generic/overlays/useConfirm';
@@ -52,6 +53,7 @@ export function AppShell(): ReactElement {
               <BoatOverlay />
               <RecordingOverlay />
               <SaveSpotHost />
+              <LogCatchHost />
               <ConfirmationHost />
             </Portal.Host>
             <ToastHost />

@@ -14,6 +14,9 @@ import {LiveStack} from '../live';
 import {MapStack} from '../mapScreen';
 import type {RootStackParams, TabParams} from '../navigation';
 import {RecordsStack} from '../records';
+import {CatchAddScreen} from '../records/catches/form/CatchAddScreen';
+import {CatchEditScreen} from '../records/catches/form/CatchEditScreen';
+import {PhotosScreen} from '../records/catches/photos/PhotosScreen';
 import {CompareScreen} from '../records/scans/CompareScreen';
 import {PlaybackScreen} from '../records/scans/PlaybackScreen';
 import {ScanEditScreen} from '../records/scans/ScanEditScreen';
@@ -83,6 +86,17 @@ export function RootNavigator(): ReactElement {
         component={ScanEditScreen}
         options={{title: t('records.scan.edit')}}
       />
+      <Root.Screen
+        name="CatchAdd"
+        component={CatchAddScreen}
+        options={{title: t('catches.add')}}
+      />
+      <Root.Screen
+        name="CatchEdit"
+        component={CatchEditScreen}
+        options={{title: t('catches.edit')}}
+      />
+      <Root.Screen name="Photos" component={PhotosScreen} />
       <Root.Screen name="Playback" component={PlaybackScreen} />
       <Root.Screen
         name="ScanProfile"

@@ -40,6 +40,8 @@ interface RecordMapProps {
   route?: {waypoints: readonly Position[]};
   scan?: Scan;
   cursorPosition?: Position | null;
+  /** The camera fits the cursor, for a record that has only a position. */
+  isCursorFramed?: boolean;
 }
 
 /** A non-interactive map of a scan, a route, one spot or a whole water. It fills its parent and ignores touches. */
@@ -51,6 +53,7 @@ export function RecordMap({
   route,
   scan,
   cursorPosition,
+  isCursorFramed = false,
 }: RecordMapProps): ReactElement {
   const {t} = useTranslation();
   const colors = useMapColors();
@@ -64,8 +67,9 @@ export function RecordMap({
   const singleSpot = spots.length === 1 && !isWholeWater ? spots[0] : null;
 
   const waterBounds = useWaterBounds({water, map, areas, spots});
+  const framedPosition = isCursorFramed ? cursorPosition : singleSpot;
   const framedPositions =
-    waypoints ?? (singleSpot && !scan ? [singleSpot] : []);
+    waypoints ?? (framedPosition && !scan ? [framedPosition] : []);
   const viewport = useMapViewport({
     initialFocus: 'content',
     insets: INSETS,

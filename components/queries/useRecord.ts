@@ -1,21 +1,14 @@
-import type {Route} from '../../models/route';
-import type {Scan} from '../../models/scan';
-import type {Water} from '../../models/water';
+import type {RecordKind, RecordModels} from '../../models/recordKinds';
+import {getTable} from '../../services/database/Records';
 import {useRecordQuery} from './useRecordQuery';
 
-interface Models {
-  routes: Route;
-  scans: Scan;
-  waters: Water;
-}
-
 /** Null without an `id`, while loading, and once the record is deleted. */
-export function useRecord<Name extends keyof Models>(
-  tableName: Name,
+export function useRecord<Kind extends RecordKind>(
+  kind: Kind,
   id: string | null,
-): Models[Name] | null {
-  const {data} = useRecordQuery(tableName, ['get', id], async records =>
-    id === null ? null : records[tableName].get(id),
+): RecordModels[Kind] | null {
+  const {data} = useRecordQuery(kind, ['get', id], async records =>
+    id === null ? null : getTable(records, kind).get(id),
   );
-  return (data ?? null) as Models[Name] | null;
+  return data ?? null;
 }

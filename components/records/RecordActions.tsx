@@ -15,7 +15,8 @@ import {ExportSheet} from '../transfer/ExportSheet';
 
 interface RecordActionsProps {
   name: string;
-  exportScope: ComponentProps<typeof ExportSheet>['scope'];
+  /** Without it, the record has no Export row. */
+  exportScope?: ComponentProps<typeof ExportSheet>['scope'];
   /** Names what is deleted with the record. */
   deleteMessage: string;
   onDelete(): Promise<void>;
@@ -52,22 +53,26 @@ export function RecordActions({
   return (
     <View>
       {children}
-      <ListRow
-        icon="export-variant"
-        title={t('records.export')}
-        onPress={() => setIsExporting(true)}
-      />
+      {exportScope && (
+        <>
+          <ListRow
+            icon="export-variant"
+            title={t('records.export')}
+            onPress={() => setIsExporting(true)}
+          />
+          <ExportSheet
+            scope={exportScope}
+            visible={isExporting}
+            onClose={() => setIsExporting(false)}
+          />
+        </>
+      )}
       <ListRow
         icon="trash-can-outline"
         tone="danger"
         title={t('common.delete')}
         trailing={null}
         onPress={deleteRecord}
-      />
-      <ExportSheet
-        scope={exportScope}
-        visible={isExporting}
-        onClose={() => setIsExporting(false)}
       />
     </View>
   );

@@ -2,23 +2,22 @@ import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {RecordModels} from '../../models/recordKinds';
+import type {RecordKind, RecordModels} from '../../models/recordKinds';
 import {getTable} from '../../services/database/Records';
 import {Screen} from '../generic/layout/Screen';
 import {EmptyState} from '../generic/states/EmptyState';
 import {LoadingState} from '../generic/states/LoadingState';
-import type {ListedKind} from '../navigation';
 import {useRecordQuery} from '../queries/useRecordQuery';
-import {LIST_DEFINITIONS} from './listDefinitions';
+import {LoadFailure} from './LoadFailure';
 
-interface RecordLoaderProps<Kind extends ListedKind> {
+interface RecordLoaderProps<Kind extends RecordKind> {
   kind: Kind;
   id: string;
   children(record: RecordModels[Kind]): ReactElement;
 }
 
 /** Shows the loading, failed and deleted states of a screen about one record. */
-export function RecordLoader<Kind extends ListedKind>({
+export function RecordLoader<Kind extends RecordKind>({
   kind,
   id,
   children,
@@ -29,6 +28,7 @@ export function RecordLoader<Kind extends ListedKind>({
     data: record,
     isPending,
     isError,
+    isSuccess,
     refetch,
   } = useRecordQuery(kind, ['get', id], records =>
     getTable(records, kind).get(id),
@@ -38,17 +38,16 @@ export function RecordLoader<Kind extends ListedKind>({
   }
   return (
     <Screen>
-      {isPending ? (
-        <LoadingState />
-      ) : (
+      {isPending && <LoadingState />}
+      {isError && <LoadFailure onRetry={refetch} />}
+      {isSuccess && (
         <EmptyState
-          icon={LIST_DEFINITIONS[kind].icon}
-          message={t(isError ? 'common.loadFailed' : 'records.missing')}
-          action={
-            isError
-              ? {label: t('common.retry'), onPress: refetch}
-              : {label: t('records.backToRecords'), onPress: navigation.goBack}
-          }
+          icon="trash-can-outline"
+          message={t('records.missing')}
+          action={{
+            label: t('records.backToRecords'),
+            onPress: navigation.goBack,
+          }}
         />
       )}
     </Screen>

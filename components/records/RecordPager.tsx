@@ -5,11 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
-import type {RecordModels} from '../../models/recordKinds';
+import type {RecordKind, RecordModels} from '../../models/recordKinds';
 import {getTable} from '../../services/database/Records';
 import {RoundButton} from '../generic/buttons/RoundButton';
 import type {
-  ListedKind,
   RecordDetailParams,
   RecordDetailScreen,
   RecordsStackParams,
@@ -27,14 +26,14 @@ type DetailNavigation = NativeStackNavigationProp<
   RecordDetailScreen
 >;
 
-interface RecordPagerProps<Kind extends ListedKind> {
+interface RecordPagerProps<Kind extends RecordKind> {
   kind: Kind;
   params: RecordDetailParams;
   children(record: RecordModels[Kind]): ReactElement;
 }
 
 /** Shows one record of a list and moves to its neighbours, by a swipe or by buttons in the header. */
-export function RecordPager<Kind extends ListedKind>({
+export function RecordPager<Kind extends RecordKind>({
   kind,
   params: {id, query},
   children,

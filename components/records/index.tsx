@@ -7,10 +7,14 @@ import {
   STACK_OPTIONS,
 } from '../generic/layout/stackOptions';
 import type {RecordsStackParams} from '../navigation';
+import {CatchDetailScreen} from './catches/CatchDetailScreen';
 import {RecordListScreen} from './list/RecordListScreen';
 import {RouteDetailScreen} from './routes/RouteDetailScreen';
 import {ScanDetailScreen} from './scans/ScanDetailScreen';
 import {SpotDetailScreen} from './spots/SpotDetailScreen';
+import {StatisticsScreen} from './statistics/StatisticsScreen';
+import {VisitDetailScreen} from './visits/VisitDetailScreen';
+import {VisitListScreen} from './visits/VisitListScreen';
 import {WaterDetailScreen} from './waters/WaterDetailScreen';
 
 const Stack = createNativeStackNavigator<RecordsStackParams>();
@@ -43,6 +47,26 @@ export function RecordsStack(): ReactElement {
         name="WaterDetail"
         component={WaterDetailScreen}
         options={{title: t('records.kinds.waters')}}
+      />
+      <Stack.Screen
+        name="CatchDetail"
+        component={CatchDetailScreen}
+        options={{title: t('records.kinds.catches')}}
+      />
+      <Stack.Screen
+        name="Statistics"
+        component={StatisticsScreen}
+        options={{title: t('catches.statistics.title')}}
+      />
+      <Stack.Screen
+        name="VisitList"
+        component={VisitListScreen}
+        options={{title: t('catches.visits.title')}}
+      />
+      <Stack.Screen
+        name="VisitDetail"
+        component={VisitDetailScreen}
+        options={{title: t('catches.visits.title')}}
       />
     </Stack.Navigator>
   );

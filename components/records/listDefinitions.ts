@@ -4,6 +4,7 @@ import type {RecordModels} from '../../models/recordKinds';
 import type {RecordSort} from '../../services/database/RecordTable';
 import type {IconName} from '../generic/display/Icon';
 import type {ListedKind, RecordDetailScreen} from '../navigation';
+import {CatchRow} from './catches/CatchRow';
 import {
   RouteRow,
   type RowProps,
@@ -22,7 +23,7 @@ interface ListDefinition<Model> {
   /** The date that groups the rows by month; without it they are not grouped. */
   getDate?(record: Model): string;
   /** What the empty list offers. */
-  emptyAction: 'openMap' | 'openLive' | 'createWater';
+  emptyAction: 'openMap' | 'openLive' | 'createWater' | 'addCatch';
 }
 
 /** How Records shows each kind. */
@@ -59,5 +60,13 @@ export const LIST_DEFINITIONS: {
     detailScreen: 'WaterDetail',
     sorts: ['newest', 'name'],
     emptyAction: 'createWater',
+  },
+  catches: {
+    icon: 'fish',
+    Row: CatchRow,
+    detailScreen: 'CatchDetail',
+    sorts: ['newest', 'weight', 'depth'],
+    getDate: record => record.caughtAt,
+    emptyAction: 'addCatch',
   },
 };

@@ -11,7 +11,7 @@ import type {
   ExportScope,
   ScopeContents,
 } from '../../services/transfer/export/loadScope';
-import {Icon, type IconName} from '../generic/display/Icon';
+import {Icon} from '../generic/display/Icon';
 import {useServices} from '../generic/hooks/useServices';
 import {ListRow} from '../generic/layout/ListRow';
 import {Section} from '../generic/layout/Section';
@@ -23,11 +23,17 @@ import {TaskProgress} from './TaskProgress';
 import {getCountsText} from './transferText';
 import {useTransferTask} from './useTransferTask';
 
-const FORMAT_ICONS: Record<ExportFormat, IconName> = {
-  gpx: 'map-marker-path',
-  csv: 'table',
-  geojson: 'map-outline',
-};
+/** `kinds` are the records that a format is made from. */
+const FORMATS = {
+  gpx: {
+    icon: 'map-marker-path',
+    kinds: ['spots', 'routes'],
+    emptyReason: 'noSpots',
+  },
+  csv: {icon: 'table', kinds: ['scans'], emptyReason: 'noScans'},
+  geojson: {icon: 'map-outline', kinds: ['scans'], emptyReason: 'noScans'},
+  catchesCsv: {icon: 'fish', kinds: ['catches'], emptyReason: 'noCatches'},
+} as const;
 
 interface ExportSheetProps {
   scope: ExportScope;
@@ -99,7 +105,7 @@ function ExportChoices({
         {EXPORT_FORMATS[scope.type].map(format => (
           <ListRow
             key={format}
-            icon={FORMAT_ICONS[format]}
+            icon={FORMATS[format].icon}
             title={t(`transfer.export.${format}`)}
             {...describeFormat(t, format, contents.data)}
             trailing={
@@ -116,17 +122,15 @@ function ExportChoices({
 function describeFormat(
   t: TFunction,
   format: ExportFormat,
-  {spots, routes, scans}: ScopeContents,
+  contents: ScopeContents,
 ): {subtitle: string; disabled: boolean} {
+  const {kinds, emptyReason} = FORMATS[format];
   const records = getCountsText(
     t,
-    format === 'gpx'
-      ? {spots: spots.length, routes: routes.length}
-      : {scans: scans.length},
+    Object.fromEntries(kinds.map(kind => [kind, contents[kind].length])),
   );
   if (records === '') {
-    const reason = format === 'gpx' ? 'noSpots' : 'noScans';
-    return {subtitle: t(`transfer.export.${reason}`), disabled: true};
+    return {subtitle: t(`transfer.export.${emptyReason}`), disabled: true};
   }
   return {
     subtitle: t(`transfer.export.${format}Hint`, {records}),

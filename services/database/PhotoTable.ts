@@ -11,4 +11,9 @@ export class PhotoTable extends RecordTable<'photos', Photo> {
       fromRow: row => row,
     });
   }
+
+  /** Oldest first. */
+  listByCatch(catchId: string): Promise<Photo[]> {
+    return this.select('WHERE catchId = ? ORDER BY createdAt, id', [catchId]);
+  }
 }

@@ -151,8 +151,11 @@ export const MIGRATIONS: readonly string[] = [
     launchSiteId TEXT REFERENCES launchSites ON DELETE SET NULL,
     startedAt TEXT NOT NULL,
     lastActivityAt TEXT NOT NULL,
-    endedAt TEXT
+    endedAt TEXT,
+    waterTempC REAL,
+    waterTempAt TEXT
   );
+  CREATE INDEX visitsByDate ON visits (startedAt, id);
   CREATE INDEX visitsByWater ON visits (waterId, startedAt, id);
 
   CREATE TABLE catches (
@@ -171,11 +174,16 @@ export const MIGRATIONS: readonly string[] = [
     weightKg REAL,
     bait TEXT NOT NULL,
     notes TEXT NOT NULL,
-    searchText TEXT NOT NULL
+    searchText TEXT NOT NULL,
+    speciesKey TEXT NOT NULL,
+    baitKey TEXT NOT NULL
   );
   CREATE INDEX catchesByDate ON catches (caughtAt, id);
   CREATE INDEX catchesByWater ON catches (waterId, caughtAt, id);
   CREATE INDEX catchesBySpot ON catches (spotId);
+  CREATE INDEX catchesByWeight ON catches (weightKg, id);
+  CREATE INDEX catchesByDepth ON catches (depthM, id);
+  CREATE INDEX catchesBySpecies ON catches (speciesKey, weightKg DESC, caughtAt);
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,

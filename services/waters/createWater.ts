@@ -1,7 +1,8 @@
 import type {FileAdapter} from '../../adapters/storage';
 import {getDistanceM} from '../../models/geometry';
 import {logEvent} from '../../models/log';
-import type {Position} from '../../models/position';
+import {type Position, toPosition} from '../../models/position';
+import {getVisitFilter} from '../../models/visit';
 import {WATER_RADIUS_M, type Water} from '../../models/water';
 import type {Records} from '../database/Records';
 import {readFirstPosition} from '../scans/storage/readFirstPosition';
@@ -40,9 +41,14 @@ export async function createWater(
     for (const id of scanIds) {
       await tables.scans.update(id, changes);
     }
-    for (const table of [tables.spots, tables.launchSites]) {
+    for (const table of [
+      tables.spots,
+      tables.launchSites,
+      tables.baitDrops,
+      tables.catches,
+    ]) {
       for (const record of await table.list({waterId: null})) {
-        if (isOnWater(record)) {
+        if (isOnWater(toPosition(record))) {
           await table.update(record.id, changes);
         }
       }
@@ -50,6 +56,14 @@ export async function createWater(
     for (const route of await tables.routes.list({waterId: null})) {
       if (isOnWater(route.waypoints.at(0))) {
         await tables.routes.update(route.id, changes);
+      }
+    }
+    // A visit has no position, and follows its records.
+    for (const visit of await tables.visits.list({waterId: null})) {
+      for (const table of [tables.scans, tables.baitDrops, tables.catches]) {
+        if ((await table.count({...getVisitFilter(visit), ...changes})) > 0) {
+          await tables.visits.update(visit.id, changes);
+        }
       }
     }
     return water;

@@ -1,4 +1,4 @@
-import {findTodayLevelM, groupIntoVisits} from '../../models/waterLevel';
+import {findTodayLevelM, groupByLevel} from '../../models/waterLevel';
 
 const HOUR_MS = 3_600_000;
 
@@ -13,7 +13,7 @@ function createScan(startHour, fields = {}) {
   };
 }
 
-describe('groupIntoVisits', () => {
+describe('groupByLevel', () => {
   const imported = {deviceId: null};
   const untimed = {deviceId: null, frameCount: HOUR_MS / 100 + 1};
 
@@ -39,8 +39,8 @@ describe('groupIntoVisits', () => {
       createScan(0, untimed),
       createScan(2, untimed),
     ],
-  ])('counts %s as %d', (_, visitCount, ...scans) => {
-    expect(groupIntoVisits(scans)).toHaveLength(visitCount);
+  ])('counts %s as %d', (_, groupCount, ...scans) => {
+    expect(groupByLevel(scans)).toHaveLength(groupCount);
   });
 });
 

@@ -52,3 +52,13 @@ test.each([
 ])('%i ms is shown as %s', (milliseconds, expected) => {
   expect(metric.formatDuration(milliseconds)).toBe(expected);
 });
+
+test.each([
+  [12.35, '12,35 kg', '27 lb 4 oz'],
+  [13.6, '13,6 kg', '30 lb'],
+])('%d kg is %s or %s', (weightKg, ...expected) => {
+  expect([
+    metric.formatWeight(weightKg),
+    imperial.formatWeight(weightKg),
+  ]).toEqual(expected);
+});

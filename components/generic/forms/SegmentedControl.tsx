@@ -6,10 +6,14 @@ import {
   RADIUS,
   SPACING,
   TOUCH_TARGET,
+  TYPOGRAPHY,
 } from '../../../stylesheets';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../display/AppText';
 import {Icon, type IconName} from '../display/Icon';
+
+/** With more, the labels fit 360 dp at 130% text size only in the compact style. */
+const MAX_REGULAR_OPTION_COUNT = 4;
 
 export interface Option<Value> {
   value: Value;
@@ -34,6 +38,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = options.length > MAX_REGULAR_OPTION_COUNT;
   return (
     <View
       accessibilityRole="radiogroup"
@@ -50,13 +55,18 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}>
+            style={[
+              styles.segment,
+              isCompact && styles.compactSegment,
+              isSelected && styles.selectedSegment,
+            ]}>
             {option.icon && <Icon name={option.icon} size={20} color={color} />}
             <AppText
               variant="label"
               color={color}
               align="center"
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={1.3}
+              style={isCompact && styles.compactLabel}>
               {option.label}
             </AppText>
           </Touchable>
@@ -82,5 +92,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     padding: SPACING.xs,
     borderRadius: RADIUS,
   },
+  compactSegment: {paddingHorizontal: 2},
+  compactLabel: {fontSize: TYPOGRAPHY.caption.fontSize},
   selectedSegment: {backgroundColor: colors.accent},
 }));

@@ -10,6 +10,7 @@ import {Sheet} from '../../generic/overlays/Sheet';
 import type {ListedKind} from '../../navigation';
 import {useWaters} from '../../queries/useWaters';
 import {LIST_DEFINITIONS} from '../listDefinitions';
+import {YearChips} from '../YearChips';
 
 interface FilterSheetProps {
   kind: ListedKind;
@@ -43,6 +44,15 @@ export function FilterSheet({
           onChange={sort => onChange({sort})}
         />
       </Section>
+      {LIST_DEFINITIONS[kind].getDate && (
+        <Section title={t('catches.year')}>
+          <YearChips
+            kind={kind}
+            year={query.year}
+            onChange={year => onChange({year})}
+          />
+        </Section>
+      )}
       {hasParentKind(kind, 'waters') && (
         <Section title={t('records.water')}>
           {waterOptions.map(({id, name}) => (

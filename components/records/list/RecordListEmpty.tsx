@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -20,6 +21,7 @@ export function RecordListEmpty({
   onCreateWater,
 }: RecordListEmptyProps): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   if (isFiltered) {
     return (
@@ -35,6 +37,10 @@ export function RecordListEmpty({
     openMap: {label: t('records.openMap'), onPress: () => openTab('MapTab')},
     openLive: {label: t('records.openLive'), onPress: () => openTab('LiveTab')},
     createWater: {label: t('records.waters.create'), onPress: onCreateWater},
+    addCatch: {
+      label: t('catches.add'),
+      onPress: () => navigation.navigate('CatchAdd'),
+    },
   };
   return (
     <EmptyState

@@ -5,12 +5,12 @@ import {StyleSheet, View} from 'react-native';
 
 import type {RecordQuery} from '../../../services/database/RecordTable';
 import {SPACING} from '../../../stylesheets';
-import {Button} from '../../generic/buttons/Button';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {SegmentedControl} from '../../generic/forms/SegmentedControl';
 import {PageTitle} from '../../generic/layout/Screen';
 import {LISTED_KINDS, type ListedKind} from '../../navigation';
-import {useWaterName} from '../../queries/useWaters';
+import {CatchLinks} from '../catches/CatchLinks';
+import {FilterButtons} from './FilterButtons';
 import {SearchField} from './SearchField';
 
 interface RecordListHeaderProps {
@@ -31,7 +31,6 @@ export function RecordListHeader({
 }: RecordListHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const waterName = useWaterName(query.waterId);
 
   return (
     <View style={styles.header}>
@@ -73,15 +72,9 @@ export function RecordListHeader({
           onPress={() => onOpenSheet('filter')}
         />
       </View>
-      {query.waterId !== undefined && (
-        <Button
-          variant="secondary"
-          icon="close"
-          label={waterName ?? t('records.noWater')}
-          accessibilityLabel={t('records.allWaters')}
-          onPress={() => onQueryChange({waterId: undefined})}
-          style={styles.filterChip}
-        />
+      <FilterButtons filter={query} onChange={onQueryChange} />
+      {kind === 'catches' && (
+        <CatchLinks waterId={query.waterId} year={query.year} />
       )}
     </View>
   );
@@ -90,5 +83,4 @@ export function RecordListHeader({
 const styles = StyleSheet.create({
   header: {gap: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs},
-  filterChip: {alignSelf: 'flex-start'},
 });

@@ -1,15 +1,17 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shallow} from 'zustand/shallow';
 
 import {hasParentKind} from '../../../models/recordKinds';
-import type {RecordQuery} from '../../../services/database/RecordTable';
+import type {RecordFilter} from '../../../services/database/RecordTable';
 import {useServices} from '../../generic/hooks/useServices';
 import {NameSheet} from '../../generic/overlays/NameSheet';
-import {EmptyState} from '../../generic/states/EmptyState';
 import {LoadingState} from '../../generic/states/LoadingState';
 import type {RecordsScreenProps} from '../../navigation';
 import {ExportSheet} from '../../transfer/ExportSheet';
+import {CatchListFooter} from '../catches/CatchListFooter';
 import {LIST_DEFINITIONS} from '../listDefinitions';
+import {LoadFailure} from '../LoadFailure';
 import {FilterSheet} from './FilterSheet';
 import {RecordListEmpty} from './RecordListEmpty';
 import {RecordListFooter} from './RecordListFooter';
@@ -19,6 +21,13 @@ import {RecordListLayout} from './RecordListLayout';
 import {useListState} from './useListState';
 import {useRecordPages} from './useRecordPages';
 
+const NO_FILTER: RecordFilter = {
+  search: '',
+  waterId: undefined,
+  spotId: undefined,
+  year: undefined,
+};
+
 type SheetName = 'filter' | 'export' | 'newWater';
 
 export function RecordListScreen({
@@ -27,17 +36,18 @@ export function RecordListScreen({
 }: RecordsScreenProps<'RecordList'>): ReactElement {
   const {t} = useTranslation();
   const {currentWater} = useServices();
-  const [{kind, waterId, search, sort, comparedIds}, updateList] = useListState(
-    route.params,
-  );
+  const [{kind, waterId, spotId, year, search, sort, comparedIds}, updateList] =
+    useListState(route.params);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const query: RecordQuery = {
+  const filter: RecordFilter = {
     search,
-    sort,
     waterId: hasParentKind(kind, 'waters') ? waterId : undefined,
+    spotId,
+    year: LIST_DEFINITIONS[kind].getDate ? year : undefined,
   };
+  const query = {...filter, sort};
   const {items, totalCount, status, loadMore, retry} = useRecordPages(
     kind,
     query,
@@ -59,40 +69,37 @@ export function RecordListScreen({
 
   const emptyStates = {
     pending: <LoadingState />,
-    error: (
-      <EmptyState
-        icon="database-alert-outline"
-        message={t('common.loadFailed')}
-        action={{label: t('common.retry'), onPress: retry}}
-      />
-    ),
+    error: <LoadFailure onRetry={retry} />,
     success: (
       <RecordListEmpty
         kind={kind}
-        isFiltered={search !== '' || query.waterId !== undefined}
-        onClearFilter={() => updateList({search: '', waterId: undefined})}
+        isFiltered={!shallow(filter, NO_FILTER)}
+        onClearFilter={() => updateList(NO_FILTER)}
         onCreateWater={() => setOpenSheet('newWater')}
       />
     ),
   };
 
-  const footer = totalCount > 0 && (
-    <RecordListFooter
-      kind={kind}
-      totalCount={totalCount}
-      isComparing={comparedIds !== null}
-      onToggleComparing={() =>
-        updateList({comparedIds: comparedIds ? null : []})
-      }
-      onCreateWater={() => setOpenSheet('newWater')}
-    />
-  );
+  const footer =
+    kind === 'catches' ? (
+      <CatchListFooter filter={filter} totalCount={totalCount} />
+    ) : (
+      <RecordListFooter
+        kind={kind}
+        totalCount={totalCount}
+        isComparing={comparedIds !== null}
+        onToggleComparing={() =>
+          updateList({comparedIds: comparedIds ? null : []})
+        }
+        onCreateWater={() => setOpenSheet('newWater')}
+      />
+    );
 
   return (
     <>
       <RecordListLayout
         waterId={query.waterId}
-        footer={footer}
+        footer={totalCount > 0 && footer}
         data={items}
         renderItem={({item, index}) => (
           <RecordListItem
@@ -110,7 +117,12 @@ export function RecordListScreen({
             kind={kind}
             query={query}
             onKindChange={nextKind =>
-              updateList({kind: nextKind, sort: 'newest', comparedIds: null})
+              updateList({
+                kind: nextKind,
+                spotId: undefined,
+                sort: 'newest',
+                comparedIds: null,
+              })
             }
             onQueryChange={updateList}
             onOpenSheet={setOpenSheet}
@@ -127,7 +139,7 @@ export function RecordListScreen({
         />
       )}
       <ExportSheet
-        scope={{type: 'all'}}
+        scope={kind === 'catches' ? {type: 'catches', filter} : {type: 'all'}}
         visible={openSheet === 'export'}
         onClose={closeSheet}
       />

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {getPathLengthM} from '../../../models/geometry';
@@ -8,8 +7,8 @@ import {isRouteValid, type Route} from '../../../models/route';
 import {getSurfaceDepthM, type Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
 import type {Water} from '../../../models/water';
-import {AppText} from '../../generic/display/AppText';
 import {Icon} from '../../generic/display/Icon';
+import {joinDetails} from '../../generic/display/joinDetails';
 import {Pill} from '../../generic/display/Pill';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -17,6 +16,7 @@ import {ListRow} from '../../generic/layout/ListRow';
 import {useWaterName} from '../../queries/useWaters';
 import {getScanDurationMs, getScanTitle} from '../scans/scanText';
 import {useWaterCounts} from '../waters/useWaterCounts';
+import {RowValues} from './RowValues';
 import {IconThumbnail, ProfileThumbnail, RouteThumbnail} from './thumbnails';
 
 export interface RowProps<Model> {
@@ -24,31 +24,6 @@ export interface RowProps<Model> {
   /** Set while the list is picking records. */
   checked?: boolean;
   onPress(): void;
-}
-
-function joinDetails(...details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-function RowValues({
-  value,
-  detail,
-}: {
-  value: string;
-  detail?: string | null;
-}): ReactElement {
-  return (
-    <View style={styles.values}>
-      <AppText variant="strong" style={styles.digits}>
-        {value}
-      </AppText>
-      {detail && (
-        <AppText variant="caption" color="secondaryText" style={styles.digits}>
-          {detail}
-        </AppText>
-      )}
-    </View>
-  );
 }
 
 export function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
@@ -186,8 +161,3 @@ export function WaterRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  values: {alignItems: 'flex-end'},
-  digits: {fontVariant: ['tabular-nums']},
-});

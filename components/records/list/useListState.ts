@@ -13,9 +13,9 @@ interface ListState extends RecordQuery {
 
 function createListState({
   kind = 'spots',
-  waterId,
+  ...filter
 }: ListParams = {}): ListState {
-  return {kind, waterId, search: '', sort: 'newest', comparedIds: null};
+  return {kind, ...filter, search: '', sort: 'newest', comparedIds: null};
 }
 
 /** New `params` reset the state, so that an earlier search cannot hide the records that a link leads to. */

@@ -1,31 +1,30 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 
+import type {RecordKind, RecordModels} from '../../../models/recordKinds';
 import {getTable} from '../../../services/database/Records';
 import type {
   RecordPage,
   RecordQuery,
 } from '../../../services/database/RecordTable';
 import {useServices} from '../../generic/hooks/useServices';
-import type {ListedKind} from '../../navigation';
-import type {ListedRecord} from '../listDefinitions';
 
-interface RecordPages {
-  items: ListedRecord[];
+interface RecordPages<Model> {
+  items: Model[];
   totalCount: number;
   status: 'pending' | 'error' | 'success';
   loadMore(): void;
   retry(): void;
 }
 
-export function useRecordPages(
-  kind: ListedKind,
+export function useRecordPages<Kind extends RecordKind>(
+  kind: Kind,
   query: RecordQuery,
-): RecordPages {
+): RecordPages<RecordModels[Kind]> {
   const table = getTable(useServices().records, kind);
   const pages = useInfiniteQuery({
     queryKey: [kind, 'pages', query],
     initialPageParam: 0,
-    queryFn: ({pageParam: offset}): Promise<RecordPage<ListedRecord>> =>
+    queryFn: ({pageParam: offset}): Promise<RecordPage<RecordModels[Kind]>> =>
       table.readPage(query, offset),
     getNextPageParam: page => page.nextOffset,
     // The rows stay while a search narrows them, but never serve as another kind's placeholder.

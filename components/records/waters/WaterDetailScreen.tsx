@@ -42,7 +42,11 @@ function WaterDetail({water}: {water: Water}): ReactElement {
     state => state.waterId === waterId,
   );
   const counts = useWaterCounts(waterId);
-  const {mapAreas: areaCount = 0} = useRecordCounts(['mapAreas'], {waterId});
+  const {
+    mapAreas: areaCount = 0,
+    catches: catchCount = 0,
+    visits: visitCount = 0,
+  } = useRecordCounts(['mapAreas', 'catches', 'visits'], {waterId});
   const openTab = useOpenTab();
   const map = useWaterMap(waterId);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -59,6 +63,7 @@ function WaterDetail({water}: {water: Water}): ReactElement {
         exportScope={{type: 'water', id: waterId}}
         deleteMessage={[
           t('records.waters.deleteMessage'),
+          ...(catchCount > 0 ? [t('catches.keptAfterDelete')] : []),
           ...(areaCount > 0 ? [t('records.waters.deleteAreasMessage')] : []),
         ].join(' ')}
         onDelete={() => records.waters.remove(waterId)}>
@@ -72,6 +77,13 @@ function WaterDetail({water}: {water: Water}): ReactElement {
             onPress={() => navigation.push('RecordList', {kind, waterId})}
           />
         ))}
+        <ListRow
+          icon="tent"
+          title={t('catches.visits.title')}
+          valueText={formatter.formatNumber(visitCount)}
+          trailing={<Pill label={formatter.formatNumber(visitCount)} />}
+          onPress={() => navigation.push('VisitList', {waterId})}
+        />
         <ListRow
           icon="vector-polygon"
           title={t('areas.title')}

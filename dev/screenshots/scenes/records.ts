@@ -4,7 +4,7 @@ import type {Scene, SceneContext} from '../Scene';
 
 async function openFirstRecord(
   {preview}: SceneContext,
-  kind: ListedKind,
+  kind: Exclude<ListedKind, 'catches'>,
 ): Promise<void> {
   const name = await preview.evaluate(
     async ({services}, table) =>

@@ -1,5 +1,5 @@
 import {
-  groupIntoVisits,
+  groupByLevel,
   hasTypedLevel,
   type LevelScan,
   type ScanLevel,
@@ -96,7 +96,7 @@ export function* estimateLevels(
       ? {levelM: scan.levelOffsetM, source: 'typed'}
       : {levelM: 0, source: scan.cells.size > 0 ? 'reference' : 'unknown'};
   }
-  const [firstGroup = [], ...laterGroups] = groupIntoVisits(
+  const [firstGroup = [], ...laterGroups] = groupByLevel(
     scans.filter(scan => scan.cells.size > 0),
   );
   let visits = yield* listVisits(laterGroups);

@@ -13,24 +13,27 @@ import {TextFileWriter} from '../TextFileWriter';
 import {TransferError} from '../TransferError';
 import type {Workspace} from '../Workspace';
 import {loadScope, type ExportScope, type ScopeContents} from './loadScope';
+import {writeCatchesCsv} from './writeCatchesCsv';
 import {writeContoursGeoJson} from './writeContoursGeoJson';
 import {writeGpx} from './writeGpx';
 import {CSV_HEADER, writeSoundingsCsv} from './writeSoundingsCsv';
 
-const MIME_TYPES = {
-  gpx: 'application/gpx+xml',
-  csv: 'text/csv',
-  geojson: 'application/geo+json',
+const FILE_TYPES = {
+  gpx: {extension: 'gpx', mimeType: 'application/gpx+xml'},
+  csv: {extension: 'csv', mimeType: 'text/csv'},
+  geojson: {extension: 'geojson', mimeType: 'application/geo+json'},
+  catchesCsv: {extension: 'catches.csv', mimeType: 'text/csv'},
 };
 
-export type ExportFormat = keyof typeof MIME_TYPES;
+export type ExportFormat = keyof typeof FILE_TYPES;
 
 export const EXPORT_FORMATS: Record<ExportScope['type'], ExportFormat[]> = {
-  all: ['gpx', 'csv'],
+  all: ['gpx', 'csv', 'catchesCsv'],
+  catches: ['catchesCsv'],
   spot: ['gpx'],
   route: ['gpx'],
   scan: ['csv'],
-  water: ['gpx', 'csv', 'geojson'],
+  water: ['gpx', 'csv', 'geojson', 'catchesCsv'],
 };
 
 export interface ExportResult {
@@ -60,8 +63,12 @@ export class ExportService {
     task: Task,
   ): Promise<ExportResult> {
     const {adapters, records, workspace} = this.dependencies;
-    const {title, spots, routes, scans} = await loadScope(records, scope, task);
-    const file = {title, extension: format, mimeType: MIME_TYPES[format]};
+    const {title, spots, routes, scans, catches} = await loadScope(
+      records,
+      scope,
+      task,
+    );
+    const file = {title, ...FILE_TYPES[format]};
     let unreadableScanCount = 0;
     const isShared = await workspace.shareFile(file, async path => {
       const writer = new TextFileWriter(adapters.files, path, task);
@@ -71,6 +78,9 @@ export class ExportService {
       } else if (format === 'csv') {
         unreadableScanCount = await this.writeScans(writer, scans, task);
         assertHasItems(scans.length - unreadableScanCount);
+      } else if (format === 'catchesCsv') {
+        assertHasItems(catches.length);
+        await writeCatchesCsv(writer, catches, records);
       } else {
         await this.writeContours(writer, scope, task);
       }

@@ -1,12 +1,16 @@
+import type {CatchRecord} from '../../../models/catchRecord';
 import {isRouteValid, type Route} from '../../../models/route';
 import type {Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
 import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
+import type {RecordFilter} from '../../database/RecordTable';
 import {listAll} from '../listAll';
 
 export type ExportScope =
-  {type: 'all'} | {type: 'spot' | 'route' | 'scan' | 'water'; id: string};
+  | {type: 'all'}
+  | {type: 'catches'; filter: RecordFilter}
+  | {type: 'spot' | 'route' | 'scan' | 'water'; id: string};
 
 /** The records that a scope covers. */
 export interface ScopeContents {
@@ -16,6 +20,7 @@ export interface ScopeContents {
   routes: Route[];
   /** Finished scans with at least one depth. */
   scans: Scan[];
+  catches: CatchRecord[];
 }
 
 export async function loadScope(
@@ -28,6 +33,7 @@ export async function loadScope(
     spots: [],
     routes: [],
     scans: [],
+    catches: [],
     ...(await findRecords(tables, scope, task)),
   };
   return {
@@ -58,6 +64,11 @@ async function findRecords(
       ? {title: scan.name || scan.startedAt.slice(0, 10), scans: [scan]}
       : {};
   }
+  if (scope.type === 'catches') {
+    return {
+      catches: (await listAll(tables.catches, task, scope.filter)).reverse(),
+    };
+  }
   const waterId = scope.type === 'all' ? undefined : scope.id;
   const water = waterId ? await tables.waters.get(waterId) : null;
   // Oldest first, so that times in the file ascend.
@@ -66,5 +77,6 @@ async function findRecords(
     spots: (await listAll(tables.spots, task, {waterId})).reverse(),
     routes: (await listAll(tables.routes, task, {waterId})).reverse(),
     scans: (await listAll(tables.scans, task, {waterId})).reverse(),
+    catches: (await listAll(tables.catches, task, {waterId})).reverse(),
   };
 }

@@ -30,7 +30,6 @@ export const catches: Translation['catches'] = {
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Persönlicher Rekord',
   best: 'Schwerster {{weight}}',
-  totalWeight: '{{weight}} gesamt',
   year: 'Jahr',
   allYears: 'Alle Jahre',
   allSpots: 'Alle Spots',
@@ -83,6 +82,7 @@ export const catches: Translation['catches'] = {
     bySpecies: 'Nach Art',
     peak: 'Meiste: {{name}}',
     showList: 'Diese Fänge zeigen',
+    showMore: 'Mehr zeigen',
   },
   visits: {
     title: 'Ansitze',
@@ -102,10 +102,6 @@ export const catches: Translation['catches'] = {
     endMessage:
       'Deine Ruten gelten als eingeholt. Was du als Nächstes am Gewässer tust, beginnt einen neuen Ansitz.',
     deleteMessage: 'Seine Scans, Futtermarken und Fänge bleiben.',
-  },
-  export: {
-    title: 'Fänge (CSV)',
-    hint: '{{records}} mit Positionen, für Tabellenprogramme',
-    empty: 'Es gibt keine Fänge zum Exportieren',
+    since: 'Seit',
   },
 };

@@ -43,6 +43,8 @@ export const transfer: Translation['transfer'] = {
     depthRange: 'Tiefe',
     mapAreas_one: 'Zone',
     mapAreas_other: 'Zonen',
+    catches_one: 'Fang',
+    catches_other: 'Fänge',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Wird abgebrochen…',
@@ -232,6 +234,9 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} Scan wurde ausgelassen, weil seine Datei beschädigt ist.',
     unreadableScans_other:
       '{{count, number}} Scans wurden ausgelassen, weil ihre Dateien beschädigt sind.',
+    catchesCsv: 'Fänge (CSV)',
+    catchesCsvHint: '{{records}} mit Positionen, für Tabellenprogramme',
+    noCatches: 'Es gibt keine Fänge zum Exportieren',
   },
   backup: {
     title: 'Backup',

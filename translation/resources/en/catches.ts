@@ -28,7 +28,6 @@ export const catches = {
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Personal best',
   best: 'Best {{weight}}',
-  totalWeight: '{{weight}} in all',
   year: 'Year',
   allYears: 'All years',
   allSpots: 'All spots',
@@ -80,6 +79,7 @@ export const catches = {
     bySpecies: 'By species',
     peak: 'Most: {{name}}',
     showList: 'Show these catches',
+    showMore: 'Show more',
   },
   visits: {
     title: 'Visits',
@@ -99,10 +99,6 @@ export const catches = {
     endMessage:
       'Your rods count as reeled in. What you do next at a water starts a new visit.',
     deleteMessage: 'Its scans, bait marks and catches stay.',
-  },
-  export: {
-    title: 'Catches (CSV)',
-    hint: '{{records}} with their positions, for spreadsheets',
-    empty: 'There are no catches to export',
+    since: 'Since',
   },
 };

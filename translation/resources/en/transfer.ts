@@ -41,6 +41,8 @@ export const transfer = {
     depthRange: 'Depth',
     mapAreas_one: 'Area',
     mapAreas_other: 'Areas',
+    catches_one: 'Catch',
+    catches_other: 'Catches',
   },
   percent: '{{value}}%',
   cancelling: 'Cancelling…',
@@ -224,6 +226,9 @@ export const transfer = {
       '{{count, number}} scan was left out because its file is damaged.',
     unreadableScans_other:
       '{{count, number}} scans were left out because their files are damaged.',
+    catchesCsv: 'Catches (CSV)',
+    catchesCsvHint: '{{records}} with positions, for spreadsheets',
+    noCatches: 'There are no catches to export',
   },
   backup: {
     title: 'Backup',

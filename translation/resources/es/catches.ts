@@ -30,7 +30,6 @@ export const catches: Translation['catches'] = {
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Récord personal',
   best: 'Récord {{weight}}',
-  totalWeight: '{{weight}} en total',
   year: 'Año',
   allYears: 'Todos los años',
   allSpots: 'Todos los puntos',
@@ -83,6 +82,7 @@ export const catches: Translation['catches'] = {
     bySpecies: 'Por especie',
     peak: 'Pico: {{name}}',
     showList: 'Ver estas capturas',
+    showMore: 'Mostrar más',
   },
   visits: {
     title: 'Salidas',
@@ -101,10 +101,6 @@ export const catches: Translation['catches'] = {
     endMessage:
       'Tus cañas cuentan como recogidas. Lo próximo que hagas en un lago inicia una nueva salida.',
     deleteMessage: 'Sus sondeos, marcas de cebado y capturas se conservan.',
-  },
-  export: {
-    title: 'Capturas (CSV)',
-    hint: '{{records}} con su posición, para hojas de cálculo',
-    empty: 'No hay capturas que exportar',
+    since: 'Desde',
   },
 };

@@ -43,6 +43,8 @@ export const transfer: Translation['transfer'] = {
     depthRange: 'Profundidad',
     mapAreas_one: 'Zona',
     mapAreas_other: 'Zonas',
+    catches_one: 'Captura',
+    catches_other: 'Capturas',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Cancelando…',
@@ -233,6 +235,9 @@ export const transfer: Translation['transfer'] = {
       'Se ha omitido {{count, number}} sondeo porque su archivo está dañado.',
     unreadableScans_other:
       'Se han omitido {{count, number}} sondeos porque sus archivos están dañados.',
+    catchesCsv: 'Capturas (CSV)',
+    catchesCsvHint: '{{records}} con las posiciones, para hojas de cálculo',
+    noCatches: 'No hay capturas que exportar',
   },
   backup: {
     title: 'Copia de seguridad',

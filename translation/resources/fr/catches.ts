@@ -30,7 +30,6 @@ export const catches: Translation['catches'] = {
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Record personnel',
   best: 'Record {{weight}}',
-  totalWeight: '{{weight}} au total',
   year: 'Année',
   allYears: 'Toutes les années',
   allSpots: 'Tous les spots',
@@ -85,6 +84,7 @@ export const catches: Translation['catches'] = {
     bySpecies: 'Par espèce',
     peak: 'Pic\u00A0: {{name}}',
     showList: 'Voir ces prises',
+    showMore: 'Afficher plus',
   },
   visits: {
     title: 'Sorties',
@@ -104,10 +104,6 @@ export const catches: Translation['catches'] = {
     endMessage:
       'Vos cannes sont considérées comme relevées. Votre prochaine action au bord de l’eau ouvre une nouvelle sortie.',
     deleteMessage: 'Ses scans, repères d’amorçage et prises sont conservés.',
-  },
-  export: {
-    title: 'Prises (CSV)',
-    hint: '{{records}} avec leur position, pour les tableurs',
-    empty: 'Aucune prise à exporter',
+    since: 'Depuis',
   },
 };

@@ -43,6 +43,8 @@ export const transfer: Translation['transfer'] = {
     depthRange: 'Profondeur',
     mapAreas_one: 'Zone',
     mapAreas_other: 'Zones',
+    catches_one: 'Prise',
+    catches_other: 'Prises',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Annulation…',
@@ -239,6 +241,9 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} scan a été ignoré, car son fichier est endommagé.',
     unreadableScans_other:
       '{{count, number}} scans ont été ignorés, car leurs fichiers sont endommagés.',
+    catchesCsv: 'Prises (CSV)',
+    catchesCsvHint: '{{records}} avec les positions, pour les tableurs',
+    noCatches: 'Aucune prise à exporter',
   },
   backup: {
     title: 'Sauvegarde',

@@ -30,7 +30,6 @@ export const catches: Translation['catches'] = {
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Record personale',
   best: 'Record {{weight}}',
-  totalWeight: '{{weight}} in totale',
   year: 'Anno',
   allYears: 'Tutti gli anni',
   allSpots: 'Tutti gli spot',
@@ -82,6 +81,7 @@ export const catches: Translation['catches'] = {
     bySpecies: 'Per specie',
     peak: 'Picco: {{name}}',
     showList: 'Mostra queste catture',
+    showMore: 'Mostra altro',
   },
   visits: {
     title: 'Uscite',
@@ -101,10 +101,6 @@ export const catches: Translation['catches'] = {
     endMessage:
       'Le tue canne risultano recuperate. La prossima azione sul lago avvia una nuova uscita.',
     deleteMessage: 'Scansioni, punti di pasturazione e catture restano.',
-  },
-  export: {
-    title: 'Catture (CSV)',
-    hint: '{{records}} con la posizione, per i fogli di calcolo',
-    empty: 'Non ci sono catture da esportare',
+    since: 'Dalle',
   },
 };

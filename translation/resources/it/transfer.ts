@@ -43,6 +43,8 @@ export const transfer: Translation['transfer'] = {
     depthRange: 'Profondità',
     mapAreas_one: 'Area',
     mapAreas_other: 'Aree',
+    catches_one: 'Cattura',
+    catches_other: 'Catture',
   },
   percent: '{{value}}%',
   cancelling: 'Annullamento…',
@@ -231,6 +233,9 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} scansione è stata esclusa perché il file è danneggiato.',
     unreadableScans_other:
       '{{count, number}} scansioni sono state escluse perché i file sono danneggiati.',
+    catchesCsv: 'Catture (CSV)',
+    catchesCsvHint: '{{records}} con le posizioni, per i fogli di calcolo',
+    noCatches: 'Non ci sono catture da esportare',
   },
   backup: {
     title: 'Backup',

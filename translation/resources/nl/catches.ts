@@ -30,7 +30,6 @@ export const catches: Translation['catches'] = {
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Persoonlijk record',
   best: 'Zwaarste {{weight}}',
-  totalWeight: '{{weight}} totaal',
   year: 'Jaar',
   allYears: 'Alle jaren',
   allSpots: 'Alle stekken',
@@ -84,6 +83,7 @@ export const catches: Translation['catches'] = {
     bySpecies: 'Per soort',
     peak: 'Meeste: {{name}}',
     showList: 'Deze vangsten tonen',
+    showMore: 'Meer tonen',
   },
   visits: {
     title: 'Sessies',
@@ -103,10 +103,6 @@ export const catches: Translation['catches'] = {
     endMessage:
       'Je hengels gelden als binnengehaald. Wat je daarna aan het water doet, begint een nieuwe sessie.',
     deleteMessage: 'De scans, voermarkeringen en vangsten blijven.',
-  },
-  export: {
-    title: 'Vangsten (CSV)',
-    hint: '{{records}} met positie, voor spreadsheets',
-    empty: 'Er zijn geen vangsten om te exporteren',
+    since: 'Sinds',
   },
 };

@@ -43,6 +43,8 @@ export const transfer: Translation['transfer'] = {
     depthRange: 'Diepte',
     mapAreas_one: 'Zone',
     mapAreas_other: 'Zones',
+    catches_one: 'Vangst',
+    catches_other: 'Vangsten',
   },
   percent: '{{value}}%',
   cancelling: 'Annuleren…',
@@ -230,6 +232,9 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} scan is overgeslagen omdat het bestand beschadigd is.',
     unreadableScans_other:
       '{{count, number}} scans zijn overgeslagen omdat de bestanden beschadigd zijn.',
+    catchesCsv: 'Vangsten (CSV)',
+    catchesCsvHint: '{{records}} met posities, voor spreadsheets',
+    noCatches: 'Er zijn geen vangsten om te exporteren',
   },
   backup: {
     title: 'Back-up',

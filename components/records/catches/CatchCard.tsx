@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {CatchRecord} from '../../../models/catchRecord';
+import {createThemedStyles, RADIUS, SPACING} from '../../../stylesheets';
+import {Button} from '../../generic/buttons/Button';
+import {AppText} from '../../generic/display/AppText';
+import {joinDetails} from '../../generic/display/joinDetails';
+import {Pill} from '../../generic/display/Pill';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useWaterName} from '../../queries/useWaters';
+import {PhotoGallery} from './photos/PhotoGallery';
+import {useIsPersonalBest} from './useIsPersonalBest';
+
+interface CatchCardProps {
+  record: CatchRecord;
+  onEdit(): void;
+}
+
+/** The photos, the weight and the time of a catch. */
+export function CatchCard({record, onEdit}: CatchCardProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const isPersonalBest = useIsPersonalBest(record.id);
+  const waterName = useWaterName(record.waterId);
+  return (
+    <View style={styles.card}>
+      <PhotoGallery catchId={record.id} />
+      <View style={styles.body}>
+        {record.weightKg !== null && (
+          <View style={styles.weightRow}>
+            <AppText variant="title">
+              {formatter.formatWeight(record.weightKg)}
+            </AppText>
+            {isPersonalBest && (
+              <Pill
+                tone="warning"
+                icon="trophy"
+                label={t('catches.personalBest')}
+              />
+            )}
+          </View>
+        )}
+        <AppText color="secondaryText">
+          {joinDetails(formatter.formatDateTime(record.caughtAt), waterName)}
+        </AppText>
+        {record.weightKg === null && record.species === '' && (
+          <Button
+            icon="weight"
+            label={t('catches.addWeight')}
+            onPress={onEdit}
+            style={styles.editButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+  body: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  weightRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  editButton: {marginTop: SPACING.md},
+}));

@@ -1,0 +1,75 @@
+import {skipToken, useQuery} from '@tanstack/react-query';
+import {type ReactElement, useState} from 'react';
+import {
+  Image,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import type {Photo} from '../../../../models/photo';
+import {createThemedStyles, withOpacity} from '../../../../stylesheets';
+import {Icon} from '../../../generic/display/Icon';
+import {useServices} from '../../../generic/hooks/useServices';
+
+const NIGHT_FILTER_OPACITY = 0.72;
+
+interface PhotoImageProps {
+  /** Without one, a fish symbol takes its place. */
+  photo: Photo | undefined;
+  resizeMode?: 'cover' | 'contain';
+  iconSize?: number;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The night theme puts a dark red filter over it. A file that cannot be shown gets a symbol. */
+export function PhotoImage({
+  photo,
+  resizeMode = 'cover',
+  iconSize,
+  style,
+}: PhotoImageProps): ReactElement {
+  const styles = useStyles();
+  const {photos} = useServices().adapters;
+  const {data: uri, isError} = useQuery({
+    queryKey: ['photoUri', photo?.filePath],
+    queryFn: photo ? () => photos.getUri(photo.filePath) : skipToken,
+  });
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasFailed = isError || uri === failedUri;
+  return (
+    <View style={[styles.frame, style]}>
+      {!photo && <Icon name="fish" size={iconSize} color="accent" />}
+      {hasFailed && (
+        <Icon name="image-off-outline" size={iconSize} color="secondaryText" />
+      )}
+      {uri !== undefined && !hasFailed && (
+        <>
+          <Image
+            source={{uri}}
+            resizeMode={resizeMode}
+            onError={() => setFailedUri(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[StyleSheet.absoluteFill, styles.filter]} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, name}) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  filter: {
+    backgroundColor: withOpacity(
+      colors.separator,
+      name === 'night' ? NIGHT_FILTER_OPACITY : 0,
+    ),
+  },
+}));

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {CatchTotals} from '../../../models/catchStatistics';
+import {createThemedStyles, RADIUS, SPACING} from '../../../stylesheets';
+import {Touchable} from '../../generic/buttons/Touchable';
+import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
+import {StatRow} from '../../generic/display/StatRow';
+import {useFormatter} from '../../generic/hooks/useFormatter';
+
+interface TotalsCardProps {
+  totals: CatchTotals;
+  onOpenList(): void;
+}
+
+export function TotalsCard({
+  totals,
+  onOpenList,
+}: TotalsCardProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const countText = t('records.totals.catches', {count: totals.catchCount});
+  return (
+    <View style={styles.card}>
+      <Touchable
+        accessibilityLabel={countText}
+        accessibilityHint={t('catches.statistics.showList')}
+        onPress={onOpenList}
+        style={styles.header}>
+        <Icon name="fish" size={36} color="onNavigationBar" />
+        <AppText variant="title" color="onNavigationBar" style={styles.count}>
+          {countText}
+        </AppText>
+        <Icon name="chevron-right" color="onNavigationBar" />
+      </Touchable>
+      {totals.totalWeightKg !== null && (
+        <StatRow
+          stats={(['total', 'mean', 'max'] as const).map(name => ({
+            label: t(`catches.statistics.${name}`),
+            value: formatter.formatWeight(totals[`${name}WeightKg`]),
+          }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    backgroundColor: colors.navigationBar,
+  },
+  count: {flex: 1},
+}));
