@@ -10,6 +10,7 @@ import {connectAndAcquireFix} from './connectSimulatedDevice';
 import {createDevEnvironment} from './createDevEnvironment';
 import type {DevControls} from './devControls';
 import {MIN_TABLET_SIDE} from './preview/screenInsets';
+import {drawFishPhoto} from './sampleData/drawFishPhoto';
 import {loadSampleData} from './sampleData/loadSampleData';
 
 interface DevAppOptions {
@@ -38,6 +39,8 @@ async function createHost({
     keyValue: AsyncStorage,
     phone: createPhoneProfile(languageTag),
   });
+  let photoCount = 0;
+  environment.camera.takePhoto = () => drawFishPhoto(photoCount++);
   const host = new ServiceHost(environment.adapters);
   host.store.subscribe(({services}) => {
     if (services) {

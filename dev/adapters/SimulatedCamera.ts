@@ -7,15 +7,15 @@ import type {FailureStore} from '../simulators/failures';
 /** Stands in for the camera and the photo picker. */
 export class SimulatedCamera {
   /** Returns the JPEG file that the user takes or chooses. By default the user cancels. */
-  takePhoto: (maxSidePx: number) => Uint8Array | null = () => null;
+  takePhoto: () => Uint8Array | null = () => null;
 
   createAdapter(files: FileAdapter, failures: FailureStore): PhotoAdapter {
     return {
-      pick: async (source, maxSidePx) => {
+      pick: async source => {
         if (source === 'camera' && failures.getState().permissionDenied) {
           throw new CameraDeniedError('The camera permission is denied');
         }
-        return this.takePhoto(maxSidePx);
+        return this.takePhoto();
       },
       getUri: async path =>
         `data:image/jpeg;base64,${fromByteArray(await files.read(path, 0, Infinity))}`,

@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import type {Waypoint} from '../../models/route';
 import type {Scan} from '../../models/scan';
 import type {Spot} from '../../models/spot';
+import type {CatchServices} from '../../services/catches';
 import type {CoreServices} from '../../services/core';
 import type {Tables} from '../../services/database/Records';
 import {getBottom, LANDMARKS} from '../simulators/lake/lake';
@@ -13,6 +14,7 @@ import {
   SAMPLE_SPOTS,
   SAMPLE_WATER_NAME,
 } from './sampleRecords';
+import {saveSampleVisits} from './saveSampleVisits';
 import {writeSampleScan} from './writeSampleScan';
 
 function createSpots(waterId: string): Spot[] {
@@ -60,15 +62,17 @@ async function saveRecords(
   for (const scan of scans) {
     await tables.scans.save({...scan, waterId});
   }
+  await saveSampleVisits(tables, waterId, spots);
   return waterId;
 }
 
-/** Adds the simulators' lake, surveyed, with spots and routes. Does nothing when it is already there. */
+/** Adds the simulators' lake, surveyed, with spots, routes and catches. Does nothing when it is already there. */
 export async function loadSampleData({
   adapters,
   currentWater,
+  photoLibrary,
   records,
-}: CoreServices): Promise<void> {
+}: CoreServices & CatchServices): Promise<void> {
   if ((await records.waters.count({search: SAMPLE_WATER_NAME})) > 0) {
     return;
   }
@@ -79,4 +83,10 @@ export async function loadSampleData({
   await currentWater.switchTo(
     await records.transaction(tables => saveRecords(tables, scans)),
   );
+  for (const {id} of (await records.catches.listPersonalBests()).slice(0, 3)) {
+    const jpeg = await photoLibrary.pick('library');
+    if (jpeg) {
+      await photoLibrary.add(id, jpeg);
+    }
+  }
 }
