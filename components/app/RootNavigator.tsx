@@ -21,6 +21,7 @@ import {CompareScreen} from '../records/scans/CompareScreen';
 import {PlaybackScreen} from '../records/scans/PlaybackScreen';
 import {ScanEditScreen} from '../records/scans/ScanEditScreen';
 import {ScanProfileScreen} from '../records/scans/ScanProfileScreen';
+import {SpotAimScreen} from '../records/spots/SpotAimScreen';
 import {SpotEditScreen} from '../records/spots/SpotEditScreen';
 import {SettingsStack} from '../settings';
 import {BackupScreen} from '../transfer/BackupScreen';
@@ -75,6 +76,11 @@ export function RootNavigator(): ReactElement {
         name="BoatCheck"
         component={BoatCheckScreen}
         options={{title: t('boatCheck.title')}}
+      />
+      <Root.Screen
+        name="SpotAim"
+        component={SpotAimScreen}
+        options={{title: t('casting.aim.title')}}
       />
       <Root.Screen
         name="SpotEdit"

@@ -5,6 +5,7 @@ import type {Spot} from '../../../models/spot';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {AimButton} from '../../casting/AimButton';
 import {CastingFigures} from '../../casting/CastingFigures';
+import {SpotCatches} from '../../catches/SpotCatches';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useFormatter} from '../../generic/hooks/useFormatter';
@@ -71,6 +72,7 @@ export function SpotCard({
       }
       onClose={onClose}>
       <CastingFigures target={spot} leadingStats={[depthStat]} />
+      <SpotCatches spotId={spot.id} />
     </PanelCard>
   );
 }

@@ -9,12 +9,14 @@ import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {AimButton} from '../../casting/AimButton';
 import {CastingFigures} from '../../casting/CastingFigures';
+import {SpotCatches} from '../../catches/SpotCatches';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {CopyableRow} from '../../generic/layout/CopyableRow';
 import {Section} from '../../generic/layout/Section';
 import type {RecordsScreenProps} from '../../navigation';
+import {useCatchCounts} from '../../queries/useCatchCounts';
 import {useDepthMap} from '../../queries/useDepthMap';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 import {useWaterName} from '../../queries/useWaters';
@@ -36,6 +38,7 @@ function getDeleteMessage(
   t: TFunction,
   spotId: string,
   routes: Route[],
+  hasCatches: boolean,
 ): string {
   const joinNames = (list: Route[]): string =>
     list.map(route => route.name).join(', ');
@@ -53,6 +56,7 @@ function getDeleteMessage(
       t('records.spot.deleteFromRoutes', {routes: joinNames(routes)}),
     invalidated.length > 0 &&
       t('records.spot.invalidatesRoutes', {routes: joinNames(invalidated)}),
+    hasCatches && t('catches.keptAfterDelete'),
   ]
     .filter(Boolean)
     .join(' ');
@@ -70,6 +74,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
     () => records.routes.listBySpot(spot.id),
   );
   const todayDepthM = useDepthMap(spot.waterId).getTodayDepthM(spot);
+  const hasCatches = Boolean(useCatchCounts()[spot.id]);
   const spots = useMemo(() => [spot], [spot]);
 
   return (
@@ -89,6 +94,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
         ]}
       />
       <AimButton spotId={spot.id} />
+      <SpotCatches spotId={spot.id} />
       <Section>
         {todayDepthM !== null && (
           <ValueRow
@@ -124,7 +130,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
       <RecordActions
         name={spot.name}
         exportScope={{type: 'spot', id: spot.id}}
-        deleteMessage={getDeleteMessage(t, spot.id, routes)}
+        deleteMessage={getDeleteMessage(t, spot.id, routes, hasCatches)}
         onDelete={() => records.spots.remove(spot.id)}
       />
     </DetailScreen>
