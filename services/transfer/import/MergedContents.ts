@@ -5,6 +5,7 @@ import {fitName, getBaseName} from './fitText';
 import {
   MAX_OUTLINE_COUNT,
   MAX_RECORD_COUNT,
+  MAX_SHAPE_POINT_COUNT,
   MAX_SOUNDING_COUNT,
 } from './limits';
 import type {ParsedFile} from './parsedFile';
@@ -14,7 +15,8 @@ import {MAX_EXAMPLE_COUNT} from './SkipLog';
 export class MergedContents {
   private readonly parts: {fileName: string; file: ParsedFile}[] = [];
   private recordCount = 0;
-  private areaCount = 0;
+  private outlineCount = 0;
+  private pointCount = 0;
   private soundingCount = 0;
 
   get isEmpty(): boolean {
@@ -26,14 +28,20 @@ export class MergedContents {
     const {spots, routes, tracks, areas = []} = file;
     this.parts.push({fileName, file});
     this.recordCount += spots.length + routes.length + tracks.length;
-    this.areaCount += areas.length;
+    const outlines = areas.flatMap(area => [area.corners, ...area.holes]);
+    this.outlineCount += outlines.length;
+    this.pointCount += sum(
+      [...outlines, ...routes.map(route => route.points)],
+      points => points.length,
+    );
     this.soundingCount += sum(
       tracks,
       ({echoLog, soundings}) => echoLog?.frameCount ?? soundings.count,
     );
     for (const [reason, count, limit] of [
       ['tooManyRecords', this.recordCount, MAX_RECORD_COUNT],
-      ['tooManyAreas', this.areaCount, MAX_OUTLINE_COUNT],
+      ['tooManyAreas', this.outlineCount, MAX_OUTLINE_COUNT],
+      ['tooManyPoints', this.pointCount, MAX_SHAPE_POINT_COUNT],
       ['tooManySoundings', this.soundingCount, MAX_SOUNDING_COUNT],
     ] as const) {
       if (count > limit) {
