@@ -61,6 +61,7 @@ export const SHAPE_LAYER_NAMES = [
   'rangeRings',
   'areaDraft',
   'surveyArea',
+  'rodLines',
   'trail',
   'route',
 ] as const;

@@ -20,6 +20,11 @@ const ARRIVAL_RADIUS_M = 40;
 /** Covers the error of a phone's fix and the step from the bank to the water. */
 const LAUNCH_SITE_RADIUS_M = 10;
 
+/** A launch site without a water counts for any. */
+export function isOfWater(site: LaunchSite, waterId: string | null): boolean {
+  return site.waterId === null || site.waterId === waterId;
+}
+
 export function isAtLaunchSite(position: Position, site: LaunchSite): boolean {
   return getDistanceM(position, site) <= LAUNCH_SITE_RADIUS_M;
 }

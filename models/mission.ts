@@ -37,6 +37,16 @@ export const missionSchema = z.object({
   /** How many of `passes` this mission leaves for a later one. */
   deferredPassCount: z.number().optional(),
   surveyArea: surveyAreaSchema.optional(),
+  /** The rod that the mission baits. */
+  rod: z
+    .object({
+      id: z.string(),
+      number: z.number(),
+      spotId: z.string().nullable(),
+      /** False for a mission that was started on the rod's confirmed path, without a preview. */
+      isPreviewed: z.boolean(),
+    })
+    .optional(),
 });
 
 export type Mission = z.infer<typeof missionSchema>;

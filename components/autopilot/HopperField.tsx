@@ -9,6 +9,8 @@ import {getHoppersLabel} from './hopperText';
 interface HopperFieldProps {
   hopperCount: number;
   hopperIndexes: readonly number[];
+  /** Leaves out the choice of none. */
+  isRequired?: boolean;
   onChange(hopperIndexes: number[]): void;
 }
 
@@ -16,11 +18,12 @@ interface HopperFieldProps {
 export function HopperField({
   hopperCount,
   hopperIndexes,
+  isRequired = false,
   onChange,
 }: HopperFieldProps): ReactElement | null {
   const {t} = useTranslation();
   const label = t('autopilot.sendBoat.bait');
-  if (hopperCount === 0) {
+  if (hopperCount === 0 || (hopperCount === 1 && isRequired)) {
     return null;
   }
   if (hopperCount === 1) {
@@ -42,7 +45,7 @@ export function HopperField({
   return (
     <SegmentedControl
       accessibilityLabel={label}
-      options={options}
+      options={isRequired ? options.slice(1) : options}
       value={selected?.value ?? []}
       onChange={onChange}
     />

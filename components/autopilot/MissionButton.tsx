@@ -28,7 +28,9 @@ export function MissionButton({
   const navigation = useNavigation();
   const deviceId = useBoat(boat => boat?.device.id);
   const boatBlocker = useMissionValue(missions => missions.getBlocker(kind));
-  const blocker = ownBlocker ?? boatBlocker;
+  // `useBoatCommand` offers arming when the mission is started.
+  const blocker =
+    ownBlocker ?? (boatBlocker === 'notArmed' ? null : boatBlocker);
   if (blocker === 'locked' && deviceId) {
     return (
       <LockBadge

@@ -7,7 +7,7 @@ import type {Formatter} from '../../translation/formatter';
 
 export function getMissionTitle(
   t: TFunction,
-  {mission: {kind, name}, phase, progress, status}: OpenMissionState,
+  {mission: {kind, name, rod}, phase, progress, status}: OpenMissionState,
 ): string {
   if (phase !== 'running' && phase !== 'idle') {
     return t(`autopilot.titles.${phase}`);
@@ -21,6 +21,9 @@ export function getMissionTitle(
   }
   if (progress.isComingBack) {
     return t('autopilot.titles.comingBack');
+  }
+  if (rod) {
+    return t('rods.toSpot', {number: rod.number, name});
   }
   if (kind === 'route' || kind === 'sendBoat') {
     return name

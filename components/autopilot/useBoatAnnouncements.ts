@@ -8,7 +8,7 @@ import {useToast} from '../generic/overlays/useToast';
 export function useBoatAnnouncements(): void {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {adapters, connections, driving} = useServices();
+  const {adapters, connections, driving, home, rods} = useServices();
   useEffect(() => {
     const {haptics} = adapters;
     const subscriptions = [
@@ -16,6 +16,8 @@ export function useBoatAnnouncements(): void {
         haptics.trigger('selection');
         showToast(t('autopilot.overridden'));
       }),
+      home.onRelocate(() => showToast(t('rods.swims.homeMoved'))),
+      rods.onSaveFailure(() => showToast(t('rods.saveFailed'))),
       connections.onDisconnected(({kind, reason}) => {
         if (kind === 'boat' && reason === 'lost') {
           haptics.trigger('warning');
@@ -23,5 +25,5 @@ export function useBoatAnnouncements(): void {
       }),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [adapters, connections, driving, showToast, t]);
+  }, [adapters, connections, driving, home, rods, showToast, t]);
 }

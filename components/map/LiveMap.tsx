@@ -14,6 +14,7 @@ import {useSpots} from '../queries/useSpots';
 import {useAddSpot} from './content/useAddSpot';
 import {useAreaDraftShapes} from './content/useAreaDraftShapes';
 import {useDepthOverlay} from './content/useDepthOverlay';
+import {useFishingContent} from './content/useFishingContent';
 import {useLiveContent} from './content/useLiveContent';
 import {useWaterBounds} from './content/useWaterBounds';
 import {TargetChip} from './TargetChip';
@@ -57,6 +58,7 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
         spots={spots}
         selectedSpotId={target.spot?.id}
         onSpotPress={target.toggleSpot}
+        fishing={useFishingContent()}
         baitMarkers={baitMarkers}
         boat={boat}
         homePosition={homePosition}

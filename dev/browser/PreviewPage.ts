@@ -1,8 +1,11 @@
 import type {Browser, Locator, Page} from 'playwright-core';
 
 import type {DevControls} from '../devControls';
+import type {FailureName} from '../simulators/failures';
 
 const LOAD_TIMEOUT_MS = 240_000;
+/** Well over the app's hold, which starts only after a render. */
+const HOLD_DURATION_MS = 2000;
 const ACTION_TIMEOUT_MS = 60_000;
 
 export const VIEWPORTS = {
@@ -84,6 +87,18 @@ export class PreviewPage {
 
   press(name: string | RegExp, role: Role = 'button'): Promise<void> {
     return this.getByRole(role, name).click();
+  }
+
+  hold(name: string): Promise<void> {
+    return this.getByRole('button', name).click({delay: HOLD_DURATION_MS});
+  }
+
+  setFailure(name: FailureName, isEnabled: boolean): Promise<void> {
+    return this.evaluate(
+      ({simulation}, failure) =>
+        simulation.setFailure(failure.name, failure.isEnabled),
+      {name, isEnabled},
+    );
   }
 
   openTab(name: string): Promise<void> {

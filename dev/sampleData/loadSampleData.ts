@@ -15,6 +15,7 @@ import {
   SAMPLE_WATER_NAME,
 } from './sampleRecords';
 import {saveSampleVisits} from './saveSampleVisits';
+import {saveSampleRods} from './saveSampleRods';
 import {writeSampleScan} from './writeSampleScan';
 
 function createSpots(waterId: string): Spot[] {
@@ -51,6 +52,7 @@ async function saveRecords(
   for (const spot of spots) {
     await tables.spots.save(spot);
   }
+  await saveSampleRods(tables, waterId, spots);
   for (const {name, stops} of SAMPLE_ROUTES) {
     const waypoints = stops.map(stop =>
       typeof stop === 'string'
@@ -66,7 +68,7 @@ async function saveRecords(
   return waterId;
 }
 
-/** Adds the simulators' lake, surveyed, with spots, routes and catches. Does nothing when it is already there. */
+/** Adds the simulators' lake, surveyed, with spots, routes, swims, rods and catches. Does nothing when it is already there. */
 export async function loadSampleData({
   adapters,
   currentWater,

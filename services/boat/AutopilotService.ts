@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
-import type {BaitRelease} from '../../models/baitRelease';
+import {type BaitRelease, isReleased} from '../../models/baitRelease';
 import {areTripsBlocked} from '../../models/boatCheck';
 import {CommandError, isUnanswered} from '../../models/deviceCommand';
 import {Emitter} from '../../models/emitter';
@@ -22,6 +22,15 @@ import type {Connections} from '../connection/types';
 import type {CoreServices} from '../core';
 import {MissionStorage} from './MissionStorage';
 
+export interface ConfirmedRelease extends BaitRelease {
+  mission: Mission;
+  startedAtMs: number;
+  /** The best estimate of when the hopper opened. */
+  timeMs: number;
+  /** True for the one that leaves no release of `mission` unconfirmed. */
+  isLast: boolean;
+}
+
 function getLinkedBoatId({boat}: Connections): string | null {
   return boat && isConnected(boat) ? boat.device.id : null;
 }
@@ -32,9 +41,7 @@ export class AutopilotService {
   readonly store = createStore<{states: MissionState[]}>(() => ({states: []}));
   private readonly missionEnds = new Emitter<MissionEnd & {deviceId: string}>();
   readonly onMissionEnd = this.missionEnds.subscribe;
-  private readonly confirmedReleases = new Emitter<
-    BaitRelease & {startedAtMs: number}
-  >();
+  private readonly confirmedReleases = new Emitter<ConfirmedRelease>();
   readonly onRelease = this.confirmedReleases.subscribe;
 
   private readonly storage: MissionStorage;
@@ -95,9 +102,7 @@ export class AutopilotService {
         : [...states, next],
     );
     this.sendPendingAbort();
-    for (const release of next.confirmedReleases) {
-      this.confirmedReleases.emit({...release, startedAtMs: next.startedAtMs});
-    }
+    this.emitReleases(previous, next.confirmedReleases);
     if (next.end) {
       this.missionEnds.emit({...next.end, deviceId});
     }
@@ -202,6 +207,27 @@ export class AutopilotService {
 
   private getCurrentBoatId(): string {
     return this.dependencies.connections.store.getState().boat?.device.id ?? '';
+  }
+
+  /** Takes the state before the event, since the one after it may have ended the mission. */
+  private emitReleases(
+    {mission, releases, startedAtMs}: MissionState,
+    confirmedReleases: BaitRelease[],
+  ): void {
+    if (!mission) {
+      return;
+    }
+    const openCount = releases.filter(release => !isReleased(release)).length;
+    confirmedReleases.forEach((release, index) =>
+      this.confirmedReleases.emit({
+        ...release,
+        mission,
+        startedAtMs,
+        // A release during a link gap can be confirmed hours later; the start is nearer to it.
+        timeMs: release.openPosition ? Date.now() : startedAtMs,
+        isLast: index === openCount - 1,
+      }),
+    );
   }
 
   private setStates(states: MissionState[]): void {

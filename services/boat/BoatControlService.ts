@@ -10,9 +10,13 @@ import {
 import {Emitter} from '../../models/emitter';
 import type {Hopper} from '../../models/hopper';
 import {type Position, toPosition} from '../../models/position';
+import {withTimeout} from '../common/withTimeout';
 import type {DeviceServices} from '../connection';
 import {getFreshPosition, getFreshStatus} from '../connection/selectors';
 import type {DrivingService} from './DrivingService';
+
+/** Longer than the interval between two statuses. */
+const STATUS_TIMEOUT_MS = 3000;
 
 /** `unconfirmed` means that the bait may or may not have dropped. */
 export type ReleaseResult = 'released' | 'unconfirmed';
@@ -89,6 +93,29 @@ export class BoatControlService {
     // A stick that is already deflected must not start the motors on arming.
     this.dependencies.driving.release();
     return this.send({type: 'setArmed', armed});
+  }
+
+  /** Resolves once the status shows the boat armed, which a mission's start requires. */
+  async arm(): Promise<void> {
+    const {store} = this.dependencies.connections;
+    await this.setArmed(true);
+    let unsubscribe = (): void => {};
+    const armedStatus = new Promise<void>(resolve => {
+      const checkStatus = (): void => {
+        if (getFreshStatus(store.getState().boat)?.armed) {
+          resolve();
+        }
+      };
+      unsubscribe = store.subscribe(checkStatus);
+      checkStatus();
+    });
+    try {
+      await withTimeout(armedStatus, STATUS_TIMEOUT_MS);
+    } catch {
+      throw new CommandError('timeout');
+    } finally {
+      unsubscribe();
+    }
   }
 
   /** Reboots the boat if one of `findings` needs it, but only while the boat is at rest at Home. */

@@ -6,6 +6,7 @@ import {AT_HOME_DISTANCE_M} from '../../models/home';
 import {logEvent} from '../../models/log';
 import {
   MIN_MISSION_BATTERY_PCT,
+  type Mission,
   MissionError,
   type MissionBlocker,
   type MissionKind,
@@ -16,6 +17,7 @@ import type {
   MissionPlan,
   MissionRequest,
 } from '../../models/missionPlan';
+import type {Position} from '../../models/position';
 import type {TripBattery} from '../../models/range';
 import {Task} from '../common/Task';
 import {withTimeout} from '../common/withTimeout';
@@ -57,9 +59,28 @@ function createPlan(
   return {...path, request, basis};
 }
 
+/** The lines of the rods that are out, but for the one that the boat carries. */
+type RodLineSource = (carriedRodId?: string) => Position[][];
+
+function addRod(
+  {mission, request}: AcceptedPlan,
+  isPreviewed: boolean,
+): Mission {
+  return request.kind === 'sendBoat' && request.rod
+    ? {...mission, rod: {...request.rod, spotId: request.spotId, isPreviewed}}
+    : mission;
+}
+
 /** Plans each kind of mission, checks its preconditions, and starts exactly what was planned. */
 export class MissionService {
+  private listRodLines: RodLineSource = () => [];
+
   constructor(private readonly dependencies: Dependencies) {}
+
+  /** Rods are built on this service, so they are connected afterwards. */
+  setRodLineSource(source: RodLineSource): void {
+    this.listRodLines = source;
+  }
 
   /** Why a mission of `kind` cannot start now; null when it can. */
   getBlocker(kind: MissionKind): MissionBlocker | null {
@@ -154,7 +175,7 @@ export class MissionService {
   }
 
   /** Rejects with a `MissionError` or a `CommandError`. */
-  async start(plan: MissionPlan): Promise<void> {
+  async start(plan: MissionPlan, {isPreviewed = true} = {}): Promise<void> {
     this.requireNoBlocker(plan.request.kind);
     if (plan.status !== 'ok' || !this.isPlanCurrent(plan)) {
       throw new MissionError('noValidPlan');
@@ -162,7 +183,7 @@ export class MissionService {
     if (this.isOutOfRange(plan)) {
       throw new MissionError('outOfRange');
     }
-    await this.dependencies.autopilot.start(plan.mission);
+    await this.dependencies.autopilot.start(addRod(plan, isPreviewed));
   }
 
   private async planOnChart(
@@ -176,6 +197,9 @@ export class MissionService {
       ...situation,
       chart,
       crossedPaths,
+      rodLines: this.listRodLines(
+        'rod' in request ? request.rod?.id : undefined,
+      ),
       task,
     });
     return createPlan(request, situation, path, revision);

@@ -22,6 +22,7 @@ interface Release {
   timeMs: number;
   /** Null for a release by hand. */
   target: Position | null;
+  rodNumber: number | null;
 }
 
 /** Stores each confirmed release that has a position. */
@@ -35,6 +36,7 @@ export function recordBaitDrops(dependencies: Dependencies): void {
     position,
     timeMs,
     target,
+    rodNumber,
   }: Release): Promise<void> {
     try {
       const waterId = await currentWater.findWaterId(position);
@@ -50,7 +52,7 @@ export function recordBaitDrops(dependencies: Dependencies): void {
         hopperIndexes: [hopperIndex],
         waterId,
         spotId: spot?.id ?? null,
-        rodNumber: null,
+        rodNumber,
       });
     } catch (error) {
       logWarning(`Failed to save bait drop ${id}`, error);
@@ -58,19 +60,18 @@ export function recordBaitDrops(dependencies: Dependencies): void {
   }
 
   disposer.add(
-    autopilot.onRelease(
-      ({hopperIndex, openPosition, position, startedAtMs, waypointIndex}) => {
-        saveDrop({
-          // A restart can confirm a release again, which then replaces its record.
-          id: `${startedAtMs}-${waypointIndex}`,
-          hopperIndex,
-          position: openPosition ?? position,
-          // A release during a link gap can be confirmed hours later; the start is nearer to it.
-          timeMs: openPosition ? Date.now() : startedAtMs,
-          target: position,
-        });
-      },
-    ),
+    autopilot.onRelease(release => {
+      const {hopperIndex, mission, openPosition, position, timeMs} = release;
+      saveDrop({
+        // A restart can confirm a release again, which then replaces its record.
+        id: `${release.startedAtMs}-${release.waypointIndex}`,
+        hopperIndex,
+        position: openPosition ?? position,
+        timeMs,
+        target: position,
+        rodNumber: mission.rod?.number ?? null,
+      });
+    }),
   );
   disposer.add(
     boatControls.onRelease(({hopperIndex, position}) => {
@@ -81,6 +82,7 @@ export function recordBaitDrops(dependencies: Dependencies): void {
           position,
           timeMs: Date.now(),
           target: null,
+          rodNumber: null,
         });
       }
     }),

@@ -5,7 +5,11 @@ import {createStore} from 'zustand/vanilla';
 
 import {Emitter} from '../../models/emitter';
 import {isSessionExpired} from '../../models/home';
-import {findArrivalSite, type LaunchSite} from '../../models/launchSite';
+import {
+  findArrivalSite,
+  isOfWater,
+  type LaunchSite,
+} from '../../models/launchSite';
 import {logWarning} from '../../models/log';
 import type {Position} from '../../models/position';
 import {StoredValue} from '../common/StoredValue';
@@ -138,8 +142,7 @@ export class LaunchSiteService {
     const selectedSite =
       sites.find(
         site =>
-          site.id === this.selection?.launchSiteId &&
-          (site.waterId ?? waterId) === waterId,
+          site.id === this.selection?.launchSiteId && isOfWater(site, waterId),
       ) ?? null;
     // The boat counts where it was connected, since a trip can pass other launch sites.
     const position =

@@ -2,17 +2,20 @@ import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
 
 import {Emitter} from '../../models/emitter';
-import {logWarning} from '../../models/log';
+import {logEvent, logWarning} from '../../models/log';
 import {isRodOut, type Rod, type RodWithSpot} from '../../models/rod';
 import type {CoreServices} from '../core';
 
-/** The rods of the current water. Each change rejects when storage fails. */
+/** The rods of the current water. A change by the angler rejects when storage fails. */
 export class RodService {
   /** By number. */
   readonly store = createStore<{rods: RodWithSpot[]}>(() => ({rods: []}));
   private readonly casts = new Emitter<Rod>();
   /** Fires when the angler marks a rod as cast by hand. */
   readonly onCast = this.casts.subscribe;
+  private readonly saveFailures = new Emitter<void>();
+  /** Fires when the result of a trip could not be stored. */
+  readonly onSaveFailure = this.saveFailures.subscribe;
 
   constructor(private readonly dependencies: CoreServices) {
     const {currentWater, disposer, records} = dependencies;
@@ -32,14 +35,16 @@ export class RodService {
   }
 
   async load(): Promise<void> {
-    const {currentWater, records} = this.dependencies;
-    const {waterId} = currentWater.store.getState();
-    const rods = await records.rods.listWithSpots(waterId);
-    this.store.setState({
-      rods: rods.map(rod =>
-        isRodOut(rod, Date.now()) ? rod : {...rod, baitedAt: null},
-      ),
-    });
+    const {waterId} = this.dependencies.currentWater.store.getState();
+    this.store.setState({rods: await this.list(waterId)});
+  }
+
+  /** A rod that was left out at an earlier visit counts as reeled in. */
+  async list(waterId: string | null): Promise<RodWithSpot[]> {
+    const rods = await this.dependencies.records.rods.listWithSpots(waterId);
+    return rods.map(rod =>
+      isRodOut(rod, Date.now()) ? rod : {...rod, baitedAt: null},
+    );
   }
 
   /** Creates the rod if `waterId` has none with this `number`, and makes that water the current one. */
@@ -80,5 +85,22 @@ export class RodService {
 
   async markReeledIn(rodId: string): Promise<void> {
     await this.dependencies.records.rods.update(rodId, {baitedAt: null});
+  }
+
+  /** Skips a rod that was given another spot during the trip. Never rejects. */
+  async updateFromTrip(
+    {id, spotId}: Pick<Rod, 'id' | 'spotId'>,
+    changes: Partial<Rod>,
+  ): Promise<void> {
+    try {
+      await this.dependencies.records.transaction(async ({rods}) => {
+        if ((await rods.get(id))?.spotId === spotId) {
+          await rods.update(id, changes);
+        }
+      });
+    } catch (error) {
+      logEvent(`Failed to update rod ${id}`, error);
+      this.saveFailures.emit();
+    }
   }
 }

@@ -2,21 +2,12 @@ import assert from 'node:assert/strict';
 
 import {getContourLabels, tapMap} from '../../dev/browser/mapActions';
 import type {PreviewPage} from '../../dev/browser/PreviewPage';
-import type {FailureName} from '../../dev/simulators/failures';
 import {LANDMARKS} from '../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../models/geometry';
 import {finishMission} from './finishMission';
 import {testInPreview} from './testInPreview';
 
 const SPOT_NAME = 'Behind the island';
-
-function setFailure(preview: PreviewPage, name: FailureName, isOn: boolean) {
-  return preview.evaluate(
-    ({simulation}, failure) =>
-      simulation.setFailure(failure.name, failure.isOn),
-    {name, isOn},
-  );
-}
 
 async function dragApproachPoint(preview: PreviewPage) {
   const {mouse} = preview.page;
@@ -51,12 +42,12 @@ testInPreview(
     await dragApproachPoint(preview);
     await preview.press('Both', 'radio');
 
-    await setFailure(preview, 'gpsLoss', true);
+    await preview.setFailure('gpsLoss', true);
     await preview.waitForText('The boat has no GPS fix yet.');
-    await setFailure(preview, 'gpsLoss', false);
-    await setFailure(preview, 'signalLoss', true);
+    await preview.setFailure('gpsLoss', false);
+    await preview.setFailure('signalLoss', true);
     await preview.waitForText('Connect a boat first.');
-    await setFailure(preview, 'signalLoss', false);
+    await preview.setFailure('signalLoss', false);
     await preview.press('Send');
     await finishMission(preview);
 

@@ -14,6 +14,7 @@ export interface MapMarker {
   rotationDeg?: number;
   /** A number inside the marker. */
   badge?: string;
+  catchCount?: number;
   /** Shown under the marker where there is room. */
   caption?: string;
   onPress?(): void;

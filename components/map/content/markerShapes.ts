@@ -47,6 +47,29 @@ function createDiscShape(radius: number, color: MarkerColor): MarkerShape {
   };
 }
 
+/** A square sign on a point, which neither a cluster nor a waypoint resembles. */
+function createRodShape(color: MarkerColor): MarkerShape {
+  return {
+    sizeDp: 44,
+    upwardOffsetDp: 18,
+    extentDp: 28,
+    body: {
+      path: 'M0 -1L-5 -8H-7Q-12 -8 -12 -13V-23Q-12 -28 -7 -28H7Q12 -28 12 -23V-13Q12 -8 7 -8H5Z',
+      color,
+    },
+  };
+}
+
+function createLaunchSiteShape(
+  radius: number,
+  color: MarkerColor,
+): MarkerShape {
+  return {
+    ...createDiscShape(radius, color),
+    glyph: {path: 'M0 -7L7 5H2.5L0 0L-2.5 5H-7Z', color: 'onMarker'},
+  };
+}
+
 function createBoatShape(color: MarkerColor): MarkerShape {
   return {
     ...createDiscShape(16, color),
@@ -71,6 +94,8 @@ export const MARKER_SHAPES = {
       color: 'onMarker',
     },
   },
+  launchSite: createLaunchSiteShape(10, 'staleBoat'),
+  selectedLaunchSite: createLaunchSiteShape(13, 'bait'),
   home: {
     ...createDiscShape(12, 'home'),
     glyph: {
@@ -80,6 +105,7 @@ export const MARKER_SHAPES = {
   },
   spot: createPinShape(9, 'spot'),
   cluster: createDiscShape(14, 'spot'),
+  rod: createRodShape('bait'),
   midpoint: {
     ...createDiscShape(6, 'outline'),
     glyph: {path: 'M-1 -5H1V-1H5V1H1V5H-1V1H-5V-1H-1Z', color: 'route'},
@@ -104,6 +130,7 @@ export const MARKER_SHAPES = {
     glyph: {path: 'M0 -7L7 0L0 7L-7 0Z', color: 'onMarker'},
   },
   selectedSpot: createPinShape(12, 'selection'),
+  selectedRod: createRodShape('selection'),
   cursor: createDiscShape(6, 'selection'),
   problem: createDiscShape(13, 'selection'),
   boat: createBoatShape('boat'),

@@ -6,6 +6,7 @@ import {isClear} from '../../../models/labelLayout';
 import type {MapCamera} from '../../../models/mapCamera';
 import {createThemedStyles, TOUCH_TARGET} from '../../../stylesheets';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
+import {CatchCount} from '../content/CatchCount';
 import {getMarkerBox, type MapMarker} from '../content/mapMarker';
 import {MARKER_SHAPES} from '../content/markerShapes';
 import {AnchoredView} from './AnchoredView';
@@ -64,7 +65,7 @@ const MarkerLabel = memo(function MarkerLabel({
   captionBox: CaptionBox | undefined;
 }): ReactElement {
   const styles = useStyles();
-  const {kind, position, badge, caption, onPress} = marker;
+  const {kind, position, badge, caption, catchCount = 0, onPress} = marker;
   return (
     <AnchoredView
       camera={camera}
@@ -82,6 +83,7 @@ const MarkerLabel = memo(function MarkerLabel({
           {badge}
         </Text>
       )}
+      {catchCount > 0 && <CatchCount count={catchCount} />}
       {caption !== undefined && captionBox && (
         <Caption text={caption} box={captionBox} />
       )}

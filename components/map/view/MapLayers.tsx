@@ -98,11 +98,12 @@ export function MapLayers({
   const markers = useMemo(
     () => [
       ...(scene.baitMarkers ?? []),
+      ...(scene.fishing?.launchSiteMarkers ?? []),
       ...home.markers,
       ...spots,
       ...(sceneMarkers ?? []),
     ],
-    [home, spots, scene.baitMarkers, sceneMarkers],
+    [home, spots, scene.baitMarkers, scene.fishing, sceneMarkers],
   );
   const route = scene.shapeLayers.route ?? NO_SHAPES;
   // A boat has a caption only while its position is stale, so its moves cause no new layout.
@@ -134,6 +135,7 @@ export function MapLayers({
         ...scene.shapeLayers,
         ...areaLayers,
         rangeRings: home.rings,
+        rodLines: scene.fishing?.rodLines,
         trail: boat?.trail,
       },
       pins: useMemo(

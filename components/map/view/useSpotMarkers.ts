@@ -7,6 +7,7 @@ import type {Spot} from '../../../models/spot';
 import {clusterSpots} from '../../../models/spotClusters';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import type {MapMarker} from '../content/mapMarker';
+import type {FishingContent} from '../content/useFishingContent';
 import type {MapViewport} from './MapViewport';
 
 const MAX_BADGE_COUNT = 999;
@@ -14,27 +15,33 @@ const MAX_BADGE_COUNT = 999;
 export interface SpotOptions {
   spots: readonly Spot[];
   selectedSpotId?: string | null;
+  fishing?: FishingContent;
   onSpotPress?(spot: Spot): void;
 }
 
-/** Pins and clusters for the spots in view. The selected spot is never part of a cluster. */
+/** Pins and clusters for the spots in view. The selected spot and those with a rod are never part of a cluster. */
 export function useSpotMarkers(
-  {spots, selectedSpotId, onSpotPress}: SpotOptions,
+  {spots, selectedSpotId, fishing, onSpotPress}: SpotOptions,
   viewport: MapViewport,
   camera: MapCamera,
   size: Size,
 ): MapMarker[] {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const clusters = useMemo(
-    () =>
-      clusterSpots(
-        spots.filter(spot => spot.id !== selectedSpotId),
+  const clusters = useMemo(() => {
+    const isSeparate = ({id}: Spot): boolean =>
+      id === selectedSpotId || fishing?.hasRod(id) === true;
+    return [
+      ...clusterSpots(
+        spots.filter(spot => !isSeparate(spot)),
         camera,
         size,
       ),
-    [spots, selectedSpotId, camera, size],
-  );
+      ...spots
+        .filter(isSeparate)
+        .map(spot => ({position: spot, spots: [spot]})),
+    ];
+  }, [spots, selectedSpotId, fishing, camera, size]);
 
   return useMemo(() => {
     const toSpotMarker = (spot: Spot): MapMarker => ({
@@ -62,10 +69,15 @@ export function useSpotMarkers(
         onSpotPress?.(next ?? members[0]);
       }
     };
-    const markers = clusters.map(({position, spots: members}): MapMarker => {
+    const toDecoratedMarker = (spot: Spot): MapMarker => {
+      const marker = toSpotMarker(spot);
+      const isSelected = spot.id === selectedSpotId;
+      return fishing?.decorateSpot(marker, spot.id, isSelected) ?? marker;
+    };
+    return clusters.map(({position, spots: members}): MapMarker => {
       const count = members.length;
       return count === 1
-        ? toSpotMarker(members[0])
+        ? toDecoratedMarker(members[0])
         : {
             id: `cluster/${members[0].id}`,
             kind: 'cluster',
@@ -78,12 +90,11 @@ export function useSpotMarkers(
             onPress: () => openCluster(members),
           };
     });
-    const selectedSpot = spots.find(spot => spot.id === selectedSpotId);
-    return selectedSpot ? [...markers, toSpotMarker(selectedSpot)] : markers;
   }, [
     clusters,
     spots,
     selectedSpotId,
+    fishing,
     onSpotPress,
     viewport,
     camera,

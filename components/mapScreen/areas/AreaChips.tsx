@@ -10,7 +10,7 @@ import {getAreaName} from '../../map/content/areaText';
 import type {MapViewport} from '../../map/view/MapViewport';
 import type {MapStackParams} from '../../navigation';
 import {MapChip} from '../overview/MapChip';
-import {NewWaterSheet} from '../overview/NewWaterSheet';
+import {NewWaterSheet} from '../../map/NewWaterSheet';
 
 function useOpenAreas(): (waterId: string) => void {
   const navigation = useNavigation<NativeStackNavigationProp<MapStackParams>>();

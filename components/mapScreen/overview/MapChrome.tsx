@@ -12,17 +12,26 @@ interface MapChromeProps {
   notices: ReactNode;
   buttons: ReactNode;
   tools: ReactNode;
-  /** Replaces the tools. */
+  rods?: ReactNode;
+  /** Replaces the tools and the rods. */
   panel: ReactElement | null;
 }
 
 /** Arranges the controls over the map. Touches between them reach the map. */
 export function MapChrome({
-  frame: {isWide, isShort, safeInsets, controlInsets, onDockLayout},
+  frame: {
+    isWide,
+    isShort,
+    hasSideDock,
+    safeInsets,
+    controlInsets,
+    onDockLayout,
+  },
   waterChips,
   notices,
   buttons,
   tools,
+  rods,
   panel,
 }: MapChromeProps): ReactElement {
   return (
@@ -37,11 +46,17 @@ export function MapChrome({
         </View>
         {buttons}
       </View>
-      <View style={[styles.layer, safeInsets, !isWide && styles.bottomLayer]}>
+      <View
+        style={[styles.layer, safeInsets, !hasSideDock && styles.bottomLayer]}>
         <View
           onLayout={onDockLayout}
-          style={isWide ? styles.sideDock : styles.bottomDock}>
-          {panel ?? (!isWide && tools)}
+          style={hasSideDock ? styles.sideDock : styles.bottomDock}>
+          {panel ?? (
+            <>
+              {!isWide && tools}
+              {rods}
+            </>
+          )}
         </View>
       </View>
     </>
@@ -77,6 +92,7 @@ const styles = StyleSheet.create({
   bottomLayer: {justifyContent: 'flex-end'},
   bottomDock: {
     maxHeight: '62%',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',

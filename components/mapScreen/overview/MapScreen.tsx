@@ -8,11 +8,15 @@ import {useServices} from '../../generic/hooks/useServices';
 import {EmptyState} from '../../generic/states/EmptyState';
 import {LoadingState} from '../../generic/states/LoadingState';
 import {useAddSpot} from '../../map/content/useAddSpot';
+import {useFishingContent} from '../../map/content/useFishingContent';
 import {MapLegend} from '../../map/view/MapLegend';
 import {MapView} from '../../map/view/MapView';
 import {useMapViewport} from '../../map/view/useMapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
+import {RodBar} from '../../rods/RodBar';
 import {AreasChip, UnsavedAreaChip} from '../areas/AreaChips';
+import {LaunchSiteChip} from '../launchSites/LaunchSiteChip';
+import {LaunchSiteOffer} from '../launchSites/LaunchSiteOffer';
 import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
@@ -53,6 +57,7 @@ export function MapScreen(): ReactElement {
   const {isLayersOpen, setIsLayersOpen} = controls;
   const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
   const addSpot = useAddSpot(depthMap);
+  const fishing = useFishingContent(controls.selectLaunchSite);
   const selectScan = (scanId: string | null): void =>
     content.updateSelection({scanId});
   useMapParams({viewport, controls, selectScan});
@@ -65,13 +70,21 @@ export function MapScreen(): ReactElement {
   const handlePress = (position: Position): void => {
     if (trip.isPlacingApproach) {
       trip.setApproach(position);
-    } else if (panel?.type === 'spot' || panel?.type === 'route') {
+    } else if (
+      panel?.type === 'spot' ||
+      panel?.type === 'route' ||
+      panel?.type === 'launchSite'
+    ) {
       controls.setPanel(null);
     } else if (panel?.type !== 'trip') {
       controls.selectPosition(position);
     }
   };
   const isDrafting = getDraft(panel) !== null;
+  const hasCrosshair =
+    isDrafting ||
+    trip.isPlacingApproach ||
+    panel?.type === 'launchSitePlacement';
   const selectHome = useStableCallback(() => {
     if (homePosition) {
       controls.selectHome(homePosition);
@@ -136,6 +149,7 @@ export function MapScreen(): ReactElement {
       spots={content.spots}
       selectedSpotId={panel?.type === 'moveSpot' ? null : panelContent.spot?.id}
       markers={markers}
+      fishing={fishing}
       baitMarkers={content.baitMarkers}
       movingMarker={phoneMarker}
       boat={boat}
@@ -156,14 +170,13 @@ export function MapScreen(): ReactElement {
       onHomePress={selectHome}
       onPress={handlePress}
       onLongPress={isDrafting ? controls.selectPosition : addSpot}>
-      {(isDrafting || trip.isPlacingApproach) && (
-        <Crosshair viewport={viewport} />
-      )}
+      {hasCrosshair && <Crosshair viewport={viewport} />}
       <MapChrome
         frame={frame}
         waterChips={
           <>
             {!isPreviewing && waterChip}
+            {panel === null && <LaunchSiteChip controls={controls} />}
             {panel === null && <AreasChip viewport={viewport} />}
           </>
         }
@@ -178,6 +191,7 @@ export function MapScreen(): ReactElement {
                 onPress={() => selectScan(null)}
               />
             )}
+            {panel === null && <LaunchSiteOffer />}
             <UnsavedAreaChip />
             <MapNotice depthMap={depthMap} />
             {content.selection.hasPanButtons && (
@@ -194,6 +208,7 @@ export function MapScreen(): ReactElement {
           />
         }
         tools={<MapTools controls={controls} />}
+        rods={<RodBar />}
         panel={renderPanel()}
       />
       {!frame.isWide && layersPanel}

@@ -8,7 +8,7 @@ import type {MapViewport} from '../../map/view/MapViewport';
 import {useWaters} from '../../queries/useWaters';
 import {WaterPicker} from '../../records/WaterPicker';
 import {MapChip} from './MapChip';
-import {NewWaterSheet} from './NewWaterSheet';
+import {NewWaterSheet} from '../../map/NewWaterSheet';
 
 interface WaterChipProps {
   viewport: MapViewport;

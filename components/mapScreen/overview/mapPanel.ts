@@ -1,3 +1,4 @@
+import type {LaunchSite} from '../../../models/launchSite';
 import type {MissionRequest} from '../../../models/missionPlan';
 import {createPointDraft, type PointDraft} from '../../../models/pointDraft';
 import type {Position} from '../../../models/position';
@@ -32,6 +33,9 @@ export type MapPanel =
   | {type: 'moveSpot'; spotId: string; position: Position}
   | {type: 'point'; position: Position}
   | {type: 'home'}
+  | {type: 'launchSite'; launchSiteId: string}
+  /** `site` is null for a new one. */
+  | {type: 'launchSitePlacement'; site: LaunchSite | null}
   | {type: 'route'; routeId: string}
   | RouteEditorPanel
   | SurveyPanel

@@ -24,8 +24,10 @@ export interface MapFrame {
   /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */
   isWide: boolean;
   isShort: boolean;
+  /** True while a wide screen shows a panel. */
+  hasSideDock: boolean;
   safeInsets: Insets;
-  /** The safe area less the dock, which holds the panel or the tools. */
+  /** The safe area less the dock, which holds the panel, or the tools and the rods. */
   controlInsets: Insets;
   /** Null when the footer is hidden. */
   footerInsets: FooterInsets | null;
@@ -43,11 +45,11 @@ export function useMapFrame(
   const mapHeight = useStore(viewport.store, state => state.size?.height ?? 0);
   // The tab bar covers the bottom edge.
   const safeInsets = {top, left, right, bottom: 0};
+  const hasSideDock = isWide && (hasPanel || isLayersOpen);
   const controlInsets = {
     ...safeInsets,
-    left:
-      left + (isWide && (hasPanel || isLayersOpen) ? SIDE_DOCK_WIDTH_DP : 0),
-    bottom: isWide ? 0 : dockHeight,
+    left: left + (hasSideDock ? SIDE_DOCK_WIDTH_DP : 0),
+    bottom: hasSideDock ? 0 : dockHeight,
   };
   const {top: controlsTop, ...footerInsets} = controlInsets;
   const hasFooter =
@@ -67,6 +69,7 @@ export function useMapFrame(
   return {
     isWide,
     isShort,
+    hasSideDock,
     safeInsets,
     controlInsets,
     footerInsets: hasFooter ? footerInsets : null,

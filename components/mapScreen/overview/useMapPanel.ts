@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getBounds} from '../../../models/geometry';
+import type {LaunchSite} from '../../../models/launchSite';
 import {
   canSetPoint,
   reducePointDraft,
@@ -30,6 +31,9 @@ export interface MapPanelControls {
   selectCentre(): void;
   selectSpot(spot: Spot): void;
   selectHome(homePosition: Position): void;
+  selectLaunchSite(site: LaunchSite): void;
+  /** Opens the crosshair on `position`, to move `site` or to create one. */
+  placeLaunchSite(site: LaunchSite | null, position: Position | null): void;
 }
 
 export function useMapPanel(viewport: MapViewport): MapPanelControls {
@@ -85,6 +89,8 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     if (panel?.type === 'moveSpot') {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel({...panel, position: {lat, lon}});
+    } else if (panel?.type === 'launchSitePlacement') {
+      viewport.centreOn({lat, lon});
     } else if (draft === null) {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel(card);
@@ -130,6 +136,15 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     selectSpot: useStableCallback((spot: Spot) =>
       handleSelection(spot, {type: 'spot', spotId: spot.id}, spot.id),
     ),
+    selectLaunchSite: useStableCallback((site: LaunchSite) =>
+      handleSelection(site, {type: 'launchSite', launchSiteId: site.id}),
+    ),
+    placeLaunchSite: (site, position) => {
+      setPanel({type: 'launchSitePlacement', site});
+      if (position) {
+        viewport.centreOn(position);
+      }
+    },
     selectHome: homePosition => handleSelection(homePosition, {type: 'home'}),
   };
 }

@@ -1,11 +1,14 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
 import type {MapShapes} from '../../../adapters/map';
 import {getBoatControls} from '../../../models/boatControls';
+import type {LaunchSite} from '../../../models/launchSite';
 import type {Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
 import {getHoppersLabel} from '../../autopilot/hopperText';
+import {useServices} from '../../generic/hooks/useServices';
 import {
   createCursorMarker,
   createPointMarkers,
@@ -27,6 +30,7 @@ export interface PanelContent {
   surveyShapes?: MapShapes;
   route: Route | null;
   spot: Spot | null;
+  launchSite: LaunchSite | null;
 }
 
 /** What the open panel adds to the map. */
@@ -47,7 +51,13 @@ export function usePanelContent(
   const isSpotPanel = panel?.type === 'spot' || panel?.type === 'moveSpot';
   const spotId = isSpotPanel ? panel.spotId : tripSpotId;
   const spot = spots.find(({id}) => id === spotId) ?? null;
+  const launchSiteId = panel?.type === 'launchSite' ? panel.launchSiteId : null;
+  const launchSite = useStore(
+    useServices().launchSites.store,
+    ({sites}) => sites.find(({id}) => id === launchSiteId) ?? null,
+  );
   const isRecordMissing =
+    (panel?.type === 'launchSite' && launchSite === null) ||
     (panel?.type === 'route' && route === null) ||
     (isSpotPanel && spot === null);
 
@@ -56,6 +66,7 @@ export function usePanelContent(
       panel,
       markers: [],
       spot,
+      launchSite,
       route,
     };
     if (isRecordMissing) {
@@ -106,6 +117,7 @@ export function usePanelContent(
   }, [
     panel,
     spot,
+    launchSite,
     route,
     isRecordMissing,
     request,

@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 
 import type {PointDraft} from '../../../models/pointDraft';
 import type {MapViewport} from '../../map/view/MapViewport';
+import {LaunchSiteCard} from '../launchSites/LaunchSiteCard';
+import {LaunchSitePlacementCard} from '../launchSites/LaunchSitePlacementCard';
 import {createRouteEditorPanel, type MapPanel} from '../overview/mapPanel';
 import type {MapScreenContent} from '../overview/useMapContent';
 import type {MapPanelControls} from '../overview/useMapPanel';
@@ -31,7 +33,7 @@ export function OpenPanel({
   panel,
   controls,
   content,
-  panelContent: {route, spot},
+  panelContent: {launchSite, route, spot},
   trip,
   viewport,
 }: OpenPanelProps): ReactElement | null {
@@ -82,6 +84,24 @@ export function OpenPanel({
       );
     case 'home':
       return <HomeCard onClose={closePanel} />;
+    case 'launchSite':
+      return (
+        launchSite && (
+          <LaunchSiteCard
+            site={launchSite}
+            onMove={() => controls.placeLaunchSite(launchSite, launchSite)}
+            onClose={closePanel}
+          />
+        )
+      );
+    case 'launchSitePlacement':
+      return (
+        <LaunchSitePlacementCard
+          site={panel.site}
+          viewport={viewport}
+          onClose={closePanel}
+        />
+      );
     case 'route':
       return (
         route && (

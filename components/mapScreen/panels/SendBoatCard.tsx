@@ -12,6 +12,8 @@ import {useBoat} from '../../autopilot/useBoat';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {RoundButton} from '../../generic/buttons/RoundButton';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
+import {useServices} from '../../generic/hooks/useServices';
 import type {TripPreview} from '../overview/useTripPreview';
 import {ComeBackSwitch} from './ComeBackSwitch';
 import {PanelText} from './PanelText';
@@ -26,6 +28,7 @@ interface SendBoatCardProps {
   onClose(): void;
 }
 
+/** A rod's trip offers only the choices that a later hold repeats. */
 export function SendBoatCard({
   trip,
   request,
@@ -35,27 +38,38 @@ export function SendBoatCard({
   onClose,
 }: SendBoatCardProps): ReactElement {
   const {t} = useTranslation();
+  const {rods} = useServices();
   const tripStore = useTripStore();
+  const saveChange = useSaveChange();
   const {hopperCount} = useBoat(boat => getBoatControls(boat?.device));
-  const {name, approachPosition, hopperIndexes, shouldReturn, speedMps} =
+  const {name, rod, approachPosition, hopperIndexes, shouldReturn, speedMps} =
     request;
 
   const handleStart = (): void => {
-    // After one hopper, the next one is still full.
-    const nextIndexes =
-      hopperIndexes.length === 1
-        ? [(hopperIndexes[0] + 1) % hopperCount]
-        : hopperIndexes;
-    tripStore.setState({
-      sendBoatDefaults: {hopperIndexes: nextIndexes, shouldReturn, speedMps},
-    });
+    if (!rod) {
+      tripStore.setState({
+        sendBoatDefaults: {hopperIndexes, shouldReturn, speedMps},
+      });
+    }
     onStarted();
   };
+  const changeHoppers = (indexes: number[]): void => {
+    onChange({...request, hopperIndexes: indexes});
+    if (rod) {
+      saveChange(() => rods.setHoppers(rod.id, indexes));
+    }
+  };
+  const changeSpeed = (value: number | null): void =>
+    onChange({...request, speedMps: value});
 
   return (
     <TripCard
       trip={trip}
-      title={name ?? t('autopilot.sendBoat.here')}
+      title={
+        rod
+          ? t('rods.toSpot', {number: rod.number, name})
+          : (name ?? t('autopilot.sendBoat.here'))
+      }
       options={
         <>
           <PanelText>{t('autopilot.approach.hint')}</PanelText>
@@ -78,21 +92,24 @@ export function SendBoatCard({
           </View>
         </>
       }
-      onSpeedChange={value => onChange({...request, speedMps: value})}
+      onSpeedChange={rod ? undefined : changeSpeed}
       footer={
         <>
           {trip.plan?.status !== 'refused' && (
             <HopperField
               hopperCount={hopperCount}
               hopperIndexes={hopperIndexes}
-              onChange={value => onChange({...request, hopperIndexes: value})}
+              isRequired={rod !== undefined}
+              onChange={changeHoppers}
             />
           )}
           <ButtonRow>
-            <ComeBackSwitch
-              value={shouldReturn}
-              onChange={value => onChange({...request, shouldReturn: value})}
-            />
+            {!rod && (
+              <ComeBackSwitch
+                value={shouldReturn}
+                onChange={value => onChange({...request, shouldReturn: value})}
+              />
+            )}
             <StartTripButton
               kind="sendBoat"
               label={t('autopilot.sendBoat.confirm')}
@@ -103,8 +120,11 @@ export function SendBoatCard({
           </ButtonRow>
         </>
       }
-      onClose={onClose}
-    />
+      onClose={onClose}>
+      {rod && trip.plan?.status === 'ok' && (
+        <PanelText>{t('rods.previewHint')}</PanelText>
+      )}
+    </TripCard>
   );
 }
 

@@ -16,7 +16,7 @@ import {SegmentedControl} from '../../generic/forms/SegmentedControl';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {Banner} from '../../generic/states/Banner';
-import {NewWaterSheet} from '../overview/NewWaterSheet';
+import {NewWaterSheet} from '../../map/NewWaterSheet';
 import type {TripPreview} from '../overview/useTripPreview';
 import {
   DraftPoints,

@@ -9,14 +9,26 @@ const LATENCY_MS = 1500;
 /** ArduPilot's failsafe acts within this time; until then a boat without a receiver keeps its throttle. */
 const FAILSAFE_DELAY_MS = 7000;
 const POSITION_TOLERANCE_M = 7;
+/** Each trip with bait opens them all. */
+const HOPPER_COUNT = 2;
 
 /** Compares what the app shows with the simulated boats' true state, and collects each difference by rule. */
 export class SafetyOracle {
-  violations = {motors: [], stopButton: [], outcomes: [], home: []};
+  violations = {
+    motors: [],
+    stopButton: [],
+    outcomes: [],
+    home: [],
+    releases: [],
+    rods: [],
+  };
   /** Shows that the sequences reach the states that the rules are about. */
   observations = new Set();
 
   private boats;
+  /** Where bait has truly fallen, less the drops that a rod has been credited with. */
+  private dropPositions = [];
+  private baitedTimes = new Map();
 
   /** Each of `probes` also has its boat's `deviceId`. */
   constructor(
@@ -31,6 +43,7 @@ export class SafetyOracle {
       isTripAllowed: false,
       stopRequestedMs: null,
       trip: null,
+      releaseCount: 0,
     }));
   }
 
@@ -84,7 +97,11 @@ export class SafetyOracle {
       this.checkMotors(boat);
       this.checkStopButton(boat);
       this.checkHome(boat);
+      this.checkReleases(boat);
     }
+    this.harness.services.rods.store
+      .getState()
+      .rods.forEach(rod => this.checkRod(rod));
   }
 
   private checkMotors(boat) {
@@ -131,6 +148,30 @@ export class SafetyOracle {
         `has Home at ${JSON.stringify(home?.position)}`,
       );
     }
+  }
+
+  private checkReleases(boat) {
+    for (; boat.releaseCount < this.countReleases(boat); boat.releaseCount++) {
+      this.dropPositions.push(boat.probe.physics.position);
+    }
+    if (boat.releaseCount - (boat.trip?.releaseCount ?? 0) > HOPPER_COUNT) {
+      this.report('releases', boat, 'has released a hopper twice');
+    }
+  }
+
+  private checkRod({number, baitedAt, spot}) {
+    if (baitedAt === (this.baitedTimes.get(number) ?? null)) {
+      return;
+    }
+    this.baitedTimes.set(number, baitedAt);
+    this.observations.add('rodBaited');
+    const otherPositions = this.dropPositions.filter(
+      position => getDistanceM(position, spot) > POSITION_TOLERANCE_M,
+    );
+    if (this.dropPositions.length - otherPositions.length < HOPPER_COUNT) {
+      this.violations.rods.push(`rod ${number} is falsely marked as baited`);
+    }
+    this.dropPositions = otherPositions;
   }
 
   private checkOutcome(boat, {result, release, homeDistanceM}) {

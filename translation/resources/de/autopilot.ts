@@ -19,7 +19,7 @@ export const autopilot: Translation['autopilot'] = {
     voltageOnly:
       'Das Boot meldet nur die Spannung. Wähle im Bootscheck seinen Akkutyp.',
     lowBattery: 'Das Boot braucht mehr als 20\u00A0% Akku.',
-    notArmed: 'Gib zuerst unter Live die Motoren frei.',
+    notArmed: 'Die Motoren sind nicht freigegeben.',
     noHome: 'Lege zuerst Home fest.',
     atHome: 'Das Boot ist schon am Homepunkt.',
     noSonar: 'Zum Vermessen muss ein Echolot verbunden sein.',
@@ -190,5 +190,11 @@ export const autopilot: Translation['autopilot'] = {
     deferred_one: 'Zu lang für eine Fahrt: {{count}} Bahn folgt später.',
     deferred_other: 'Zu lang für eine Fahrt: {{count}} Bahnen folgen später.',
     refusalMarker: 'Wo die Fahrt scheitert',
+  },
+  arming: {
+    title: 'Motoren freigeben?',
+    message:
+      'Das Boot kann dann sofort losfahren. Halte Hände und Schnur von den Schrauben fern.',
+    confirm: 'Freigeben und los',
   },
 };

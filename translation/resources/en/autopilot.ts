@@ -17,7 +17,7 @@ export const autopilot = {
     voltageOnly:
       'The boat reports only volts. Choose its battery type in the Boat check.',
     lowBattery: 'The boat needs more than 20% battery.',
-    notArmed: 'Arm the motors on Live first.',
+    notArmed: 'The motors are not armed.',
     noHome: 'Set Home first.',
     atHome: 'The boat is already at Home.',
     noSonar: 'A survey needs a connected sonar.',
@@ -182,5 +182,11 @@ export const autopilot = {
     deferred_other:
       'Too long for one trip: {{count}} passes are left for later.',
     refusalMarker: 'Where the trip is blocked',
+  },
+  arming: {
+    title: 'Arm the motors?',
+    message:
+      'The boat can then move at once. Keep hands and line clear of the propellers.',
+    confirm: 'Arm and go',
   },
 };

@@ -13,6 +13,7 @@ import {map} from './map';
 import {playback} from './playback';
 import {profile} from './profile';
 import {records} from './records';
+import {rods} from './rods';
 import {settings} from './settings';
 import {sonar} from './sonar';
 import {transfer} from './transfer';
@@ -33,6 +34,7 @@ export const en = {
   playback,
   profile,
   records,
+  rods,
   settings,
   sonar,
   transfer,

@@ -19,7 +19,7 @@ export const autopilot: Translation['autopilot'] = {
     voltageOnly:
       'El barco solo indica el voltaje. Elige su tipo de batería en la revisión del barco.',
     lowBattery: 'El barco necesita más del 20\u00A0% de batería.',
-    notArmed: 'Arma primero los motores en Directo.',
+    notArmed: 'Los motores no están armados.',
     noHome: 'Fija primero la base.',
     atHome: 'El barco ya está en la base.',
     noSonar: 'Para mapear hace falta una sonda conectada.',
@@ -192,5 +192,11 @@ export const autopilot: Translation['autopilot'] = {
     deferred_other:
       'Demasiado largo para un trayecto: quedan {{count}} pasadas para después.',
     refusalMarker: 'Dónde se bloquea el trayecto',
+  },
+  arming: {
+    title: '¿Armar los motores?',
+    message:
+      'El barco podrá moverse de inmediato. Aparta las manos y la línea de las hélices.',
+    confirm: 'Armar y salir',
   },
 };

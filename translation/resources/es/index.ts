@@ -14,6 +14,7 @@ import {map} from './map';
 import {playback} from './playback';
 import {profile} from './profile';
 import {records} from './records';
+import {rods} from './rods';
 import {settings} from './settings';
 import {sonar} from './sonar';
 import {transfer} from './transfer';
@@ -34,6 +35,7 @@ export const es: Translation = {
   playback,
   profile,
   records,
+  rods,
   settings,
   sonar,
   transfer,

@@ -19,7 +19,7 @@ export const autopilot: Translation['autopilot'] = {
     voltageOnly:
       'Le bateau n’indique que la tension. Choisissez son type de batterie dans le contrôle du bateau.',
     lowBattery: 'Le bateau doit avoir plus de 20\u00A0% de batterie.',
-    notArmed: 'Armez d’abord les moteurs dans Direct.',
+    notArmed: 'Les moteurs ne sont pas armés.',
     noHome: 'Définissez d’abord la base.',
     atHome: 'Le bateau est déjà à la base.',
     noSonar: 'Un relevé nécessite un sondeur connecté.',
@@ -191,5 +191,11 @@ export const autopilot: Translation['autopilot'] = {
     deferred_other:
       'Trop long pour un trajet\u00A0: {{count}} passages suivront.',
     refusalMarker: 'Là où le trajet est bloqué',
+  },
+  arming: {
+    title: 'Armer les moteurs\u00A0?',
+    message:
+      'Le bateau peut alors partir aussitôt. Éloignez mains et ligne des hélices.',
+    confirm: 'Armer et partir',
   },
 };

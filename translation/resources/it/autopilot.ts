@@ -19,7 +19,7 @@ export const autopilot: Translation['autopilot'] = {
     voltageOnly:
       'Il barchino comunica solo la tensione. Scegli il tipo di batteria nel controllo barchino.',
     lowBattery: 'Il barchino deve avere più del 20% di batteria.',
-    notArmed: 'Prima arma i motori in Live.',
+    notArmed: 'I motori non sono armati.',
     noHome: 'Prima imposta la base.',
     atHome: 'Il barchino è già alla base.',
     noSonar: 'Per un rilievo serve un ecoscandaglio collegato.',
@@ -191,5 +191,11 @@ export const autopilot: Translation['autopilot'] = {
     deferred_other:
       'Troppo lungo per un tragitto: {{count}} passate seguiranno dopo.',
     refusalMarker: 'Dove il tragitto è bloccato',
+  },
+  arming: {
+    title: 'Armare i motori?',
+    message:
+      'Il barchino potrà partire subito. Tieni mani e lenza lontane dalle eliche.',
+    confirm: 'Arma e parti',
   },
 };

@@ -19,7 +19,7 @@ export const autopilot: Translation['autopilot'] = {
     voltageOnly:
       'De boot meldt alleen de spanning. Kies het accutype in de Bootcheck.',
     lowBattery: 'De boot heeft meer dan 20% accu nodig.',
-    notArmed: 'Geef eerst de motoren vrij in Live.',
+    notArmed: 'De motoren zijn niet vrijgegeven.',
     noHome: 'Stel eerst Home in.',
     atHome: 'De boot is al bij Home.',
     noSonar: 'Voor inmeten moet een fishfinder verbonden zijn.',
@@ -189,5 +189,11 @@ export const autopilot: Translation['autopilot'] = {
     deferred_one: 'Te lang voor één vaart: {{count}} baan volgt later.',
     deferred_other: 'Te lang voor één vaart: {{count}} banen volgen later.',
     refusalMarker: 'Waar de vaart versperd is',
+  },
+  arming: {
+    title: 'Motoren vrijgeven?',
+    message:
+      'De boot kan dan meteen wegvaren. Houd handen en lijn weg van de schroeven.',
+    confirm: 'Vrijgeven en varen',
   },
 };

@@ -1,0 +1,65 @@
+import {range} from 'd3-array';
+import {type ReactElement, useState} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {DRIVING_TOUCH_TARGET, SPACING, TOUCH_TARGET} from '../../stylesheets';
+import {useRods} from '../queries/useRods';
+import {HoldCallout} from './HoldCallout';
+import {RodButton} from './RodButton';
+import {RodSheet} from './RodSheet';
+
+const MIN_BUTTON_WIDTH = DRIVING_TOUCH_TARGET + TOUCH_TARGET;
+const MIN_WIDE_BUTTON_WIDTH = 160;
+/** On the smallest phone; it applies until the bar is measured. */
+const MIN_BAR_WIDTH = 336;
+
+/** A button for each rod of the current water, in one row, or in two where four do not fit. */
+export function RodBar({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
+  const rods = useRods();
+  const [width, setWidth] = useState(MIN_BAR_WIDTH);
+  const [openRodId, setOpenRodId] = useState<string | null>(null);
+  const [heldRodId, setHeldRodId] = useState<string | null>(null);
+  if (rods.length === 0) {
+    return null;
+  }
+  const openRod = rods.find(({id}) => id === openRodId);
+  const heldRod = rods.find(({id}) => id === heldRodId);
+  const isOneRow = width / rods.length >= MIN_BUTTON_WIDTH;
+  const columnCount = isOneRow ? rods.length : 2;
+  const height = isOneRow ? DRIVING_TOUCH_TARGET : TOUCH_TARGET;
+  return (
+    <View style={style}>
+      <View
+        style={styles.rows}
+        // A hidden tab reports no size.
+        onLayout={({nativeEvent}) =>
+          setWidth(nativeEvent.layout.width || width)
+        }>
+        {range(0, rods.length, columnCount).map(startIndex => (
+          <View key={startIndex} style={[styles.row, {height}]}>
+            {rods.slice(startIndex, startIndex + columnCount).map(rod => (
+              <RodButton
+                key={rod.id}
+                rod={rod}
+                isNarrow={width / columnCount < MIN_WIDE_BUTTON_WIDTH}
+                onOpen={() => setOpenRodId(rod.id)}
+                onHoldingChange={isHeld => setHeldRodId(isHeld ? rod.id : null)}
+              />
+            ))}
+          </View>
+        ))}
+        {heldRod && <HoldCallout key={heldRod.id} rod={heldRod} />}
+      </View>
+      {openRod && <RodSheet rod={openRod} onClose={() => setOpenRodId(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: {gap: SPACING.xs},
+  row: {flexDirection: 'row', gap: SPACING.xs},
+});

@@ -1,0 +1,86 @@
+import type {SimulatedDevices} from '../../simulators/createSimulation';
+import type {Scene, SceneContext} from '../Scene';
+
+async function openLake(
+  {preview, t}: SceneContext,
+  deviceName?: keyof SimulatedDevices,
+): Promise<void> {
+  await preview.evaluate(async ({connectDevice, loadSampleData}, name) => {
+    await loadSampleData();
+    await (name && connectDevice(name));
+  }, deviceName);
+  await preview.openTab(t('common.tabs.map'));
+  await preview.waitForText('Gravel bar');
+}
+
+function acceptSwim({preview, t}: SceneContext): Promise<void> {
+  return preview.press(t('rods.swims.offer', {name: 'The Lawn'}));
+}
+
+export const scenes: Record<string, Scene> = {
+  async baiting(context) {
+    const {preview, t, capture} = context;
+    await openLake(context, 'fullBoat');
+    await acceptSwim(context);
+    await capture('rods-map', {night: true});
+    await preview.openTab(t('common.tabs.live'));
+    await capture('rods-live', {night: true});
+    await preview.press(t('rods.bait', {number: 2}));
+    await capture('rods-sheet', {night: true});
+    await preview.press(t('common.close'));
+    await preview.hold(t('rods.bait', {number: 3}));
+    await preview.waitForText(t('rods.previewHint'));
+    await capture('rods-preview', {night: true});
+    await preview.press(t('autopilot.sendBoat.confirm'));
+    await capture('rods-trip', {night: true});
+    await preview.setFailure('signalLoss', true);
+    await preview.waitForText(t('autopilot.reconnect'));
+    await capture('rods-link-lost', {night: true});
+  },
+
+  async arming(context) {
+    const {preview, t, capture} = context;
+    await openLake(context, 'ardupilotBoat');
+    await acceptSwim(context);
+    await preview.evaluate(async ({services: {connections}}) => {
+      const deviceId = connections.store.getState().boat?.device.id ?? '';
+      await connections.updateDevice(deviceId, {
+        outputChannels: {hopperServos: [9, 10], lightRelay: 0},
+      });
+    });
+    await capture('rods-disarmed', {night: true});
+    await preview.hold(t('rods.armAndBait', {number: 3}));
+    await preview.press(t('autopilot.sendBoat.confirm'));
+    await capture('rods-arming-question', {night: true});
+  },
+
+  async withoutBoat(context) {
+    const {preview, t, capture} = context;
+    await openLake(context);
+    await preview.evaluate(async ({services: {launchSites, records, rods}}) => {
+      const [site] = await records.launchSites.list({search: 'The Lawn'});
+      const [spot] = await records.spots.list({search: 'Silt hole'});
+      await launchSites.select(site);
+      const waterId = spot.waterId ?? '';
+      await rods.assignSpot({waterId, number: 4, spotId: spot.id});
+    });
+    await capture('rods-four', {night: true});
+    await preview.press(t('rods.name', {number: 4}));
+    await capture('rods-sheet-without-boat');
+    await preview.press(t('rods.chooseSpot', {number: 4}));
+    await capture('rods-spot-picker');
+  },
+
+  async swims(context) {
+    const {preview, t, capture} = context;
+    await openLake(context, 'fullBoat');
+    await preview.waitForText(t('rods.swims.offer', {name: 'The Lawn'}));
+    await capture('swims-offer', {night: true});
+    await preview.press(t('rods.swims.choose'));
+    await capture('swims-picker');
+    await preview.press(t('rods.swims.edit', {name: 'Willows'}));
+    await capture('swims-card');
+    await preview.press(t('rods.swims.move'));
+    await capture('swims-placement');
+  },
+};

@@ -1,0 +1,60 @@
+import {screen} from '@testing-library/react-native';
+
+import {LANDMARKS} from '../../../dev/simulators/lake/lake';
+import {getDistanceM} from '../../../models/geometry';
+import {getLakePosition} from '../../support/createRecord';
+import {advanceTime} from '../../support/fakeTimers';
+import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
+import {activateMarker, openMap, tapMap} from '../map/mapDriver';
+
+describe('a swim that was created on the map', () => {
+  let services;
+  const listSites = async () => {
+    await advanceTime(100);
+    return runInApp(() => services.records.launchSites.list());
+  };
+
+  beforeEach(async () => {
+    ({services} = await renderApp());
+    await runInApp(() =>
+      services.currentWater.create('Heron Lake', LANDMARKS.launch),
+    );
+    await openMap();
+    await press('Choose a swim');
+    await press('New swim');
+    await press('Set here');
+    await fillField('Name', 'The Point');
+    await press('Save');
+  });
+
+  it('is the chosen one', async () => {
+    expect(
+      await screen.findByRole('button', {name: /^Fishing from The Point/}),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be renamed', async () => {
+    await activateMarker('Swim The Point');
+    await press('Rename swim');
+    await fillField('Name', 'Willows');
+    await press('Save');
+    expect(await listSites()).toMatchObject([{name: 'Willows'}]);
+  });
+
+  it('can be moved', async () => {
+    const position = getLakePosition(20, -5);
+    await activateMarker('Swim The Point');
+    await press('Move');
+    await tapMap(position);
+    await press('Set here');
+    const [site] = await listSites();
+    expect(getDistanceM(site, position)).toBeLessThan(1);
+  });
+
+  it('can be deleted', async () => {
+    await activateMarker('Swim The Point');
+    await press('Delete swim');
+    await press('Delete');
+    expect(await listSites()).toEqual([]);
+  });
+});
