@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 
 import {useTheme} from '../../stylesheets';
+import {Icon} from '../generic/display/Icon';
 import {CompassCard, HeadingMark} from './CompassCard';
 import {useAnimatedAngle} from './useAnimatedAngle';
 
@@ -57,7 +58,24 @@ export function AimDial({
           </Svg>
         )}
       </Animated.View>
+      {bearingDeg === null && (
+        <View style={styles.centre}>
+          <Icon
+            name="map-marker-radius-outline"
+            size={size / 4}
+            color="secondaryText"
+          />
+        </View>
+      )}
       {headingDeg !== null && <HeadingMark size={size} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  centre: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

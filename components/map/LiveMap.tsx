@@ -20,14 +20,17 @@ import {useWaterBounds} from './content/useWaterBounds';
 import {TargetChip} from './TargetChip';
 import {useTargetSpot} from './useTargetSpot';
 import {
-  BUTTON_COLUMN_WIDTH_DP,
   ButtonColumn,
   OrientationButton,
   ZoomButtons,
 } from './view/CameraButtons';
+import {FOOTER_HEIGHT_DP} from './view/MapFooter';
 import {MapPlaceholder} from './view/MapPlaceholder';
 import {MapView} from './view/MapView';
 import {useMapViewport} from './view/useMapViewport';
+
+/** What the readings and the target's chip cover. */
+const INSETS = {top: 64, right: 0, bottom: FOOTER_HEIGHT_DP, left: 0};
 
 /** The current water, following the boat. It fills its parent, and `children` are readings at its top left. */
 export function LiveMap({children}: PropsWithChildren): ReactElement {
@@ -42,12 +45,15 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
   const areaDraft = useAreaDraftShapes({isTraceOnly: true});
   const target = useTargetSpot(spots, boat);
   const headingUp = useSettings(settings => settings.headingUp);
+  const knownHeadingDeg =
+    boat?.marker.kind === 'boat' ? boat.marker.rotationDeg : undefined;
   const {map} = depthMap;
   const viewport = useMapViewport({
     initialFocus: 'boat',
     contentBounds: useWaterBounds({water, map, areas, spots, homePosition}),
     boatPosition: boat?.marker.position,
-    headingDeg: headingUp ? boat?.marker.rotationDeg : null,
+    headingDeg: headingUp ? knownHeadingDeg : null,
+    insets: INSETS,
   });
   return (
     <View style={styles.fill}>
@@ -70,8 +76,8 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
           <ZoomButtons viewport={viewport} />
         </ButtonColumn>
       </MapView>
-      <View style={styles.overlay}>
-        <View style={styles.readings}>{children}</View>
+      <View style={styles.readings}>{children}</View>
+      <View style={styles.target}>
         {target.spot ? (
           <TargetChip name={target.spot.name} distanceM={target.distanceM} />
         ) : (
@@ -87,19 +93,21 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  overlay: {
+  // Both leave the middle free, where the water ahead is.
+  readings: {
     position: 'absolute',
     top: SPACING.sm,
     left: SPACING.sm,
-    right: BUTTON_COLUMN_WIDTH_DP + SPACING.xs,
     alignItems: 'flex-start',
     gap: SPACING.xs,
     pointerEvents: 'none',
   },
-  readings: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.xs,
+  target: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    width: '58%',
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
   },
 });

@@ -12,6 +12,7 @@ export const VIEWPORTS = {
   phone: {width: 390, height: 844},
   small: {width: 360, height: 640},
   landscape: {width: 844, height: 390},
+  smallLandscape: {width: 640, height: 360},
   tablet: {width: 1180, height: 820},
 };
 

@@ -31,7 +31,7 @@ const {values: flags, positionals} = parseArgs({
 const [outputDirectory] = positionals;
 if (!outputDirectory) {
   console.error(
-    'Usage: npm run capture-screenshots -- DIRECTORY [--scenes REGEX] [--viewports phone,small,landscape,tablet] [--themes light,dark,night] [--language TAG] [--text-scale N] [--pixel-ratio N]',
+    'Usage: npm run capture-screenshots -- DIRECTORY [--scenes REGEX] [--viewports phone,small,landscape,smallLandscape,tablet] [--themes light,dark,night] [--language TAG] [--text-scale N] [--pixel-ratio N]',
   );
   process.exit(2);
 }

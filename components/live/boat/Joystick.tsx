@@ -16,11 +16,10 @@ import {
   withOpacity,
 } from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
-import {AppText} from '../../generic/display/AppText';
 import {useServices} from '../../generic/hooks/useServices';
 import {SquareFrame} from '../../generic/layout/SquareFrame';
 import {JoystickDial} from './JoystickDial';
-import {JoystickLock} from './JoystickLock';
+import {ArmingLock, JoystickLock} from './JoystickLock';
 import {useJoystickGesture} from './useJoystickGesture';
 
 const MIN_SIZE = 124;
@@ -48,14 +47,21 @@ export function Joystick(): ReactElement | null {
       ? boat?.device.id
       : undefined,
   );
+  const isDisarmed = useBoat(
+    boat => isConnected(boat) && boat?.status?.armed === false,
+  );
   return hasJoystick ? (
     <SquareFrame minSize={MIN_SIZE} maxSize={MAX_SIZE}>
       {size => (
         <>
-          <JoystickPad size={size} isBlocked={blockedDeviceId !== undefined} />
+          <JoystickPad
+            size={size}
+            isBlocked={blockedDeviceId !== undefined || isDisarmed}
+          />
           {blockedDeviceId && (
             <JoystickLock deviceId={blockedDeviceId} padSize={size} />
           )}
+          {isDisarmed && !blockedDeviceId && <ArmingLock padSize={size} />}
         </>
       )}
     </SquareFrame>
@@ -73,8 +79,7 @@ function JoystickPad({size, isBlocked}: JoystickPadProps): ReactElement {
   const {driving} = useServices();
   const isDriving = useStore(driving.store, state => state.isDriving);
   const isLinked = useBoat(isConnected);
-  const isDisarmed = useBoat(boat => boat?.status?.armed === false);
-  const isEnabled = isLinked && !isBlocked && !isDisarmed;
+  const isEnabled = isLinked && !isBlocked;
 
   const knobSize = Math.max(DRIVING_TOUCH_TARGET, size * KNOB_FRACTION);
   const travel = (size - knobSize) / 2;
@@ -119,16 +124,6 @@ function JoystickPad({size, isBlocked}: JoystickPadProps): ReactElement {
             <View style={[styles.grip, {borderRadius: knobSize / 2}]} />
           )}
         </Animated.View>
-        {isLinked && !isBlocked && isDisarmed && (
-          <AppText
-            variant="label"
-            color="warning"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.disarmedLabel}>
-            {t('live.joystick.disarmed')}
-          </AppText>
-        )}
       </View>
     </GestureDetector>
   );
@@ -143,5 +138,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: withOpacity(colors.onAccent, 0.25),
   },
-  disarmedLabel: {position: 'absolute', width: '50%'},
 }));

@@ -2,11 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {createThemedStyles, SPACING} from '../../../stylesheets';
+import {
+  createThemedStyles,
+  SPACING,
+  type ThemeColors,
+} from '../../../stylesheets';
+import {useBoatCommand} from '../../autopilot/useBoatCommand';
+import {useRequestArming} from '../../autopilot/useRequestArming';
 import {useBoatCheck} from '../../devices/check/useBoatCheck';
 import {Touchable} from '../../generic/buttons/Touchable';
 import {AppText} from '../../generic/display/AppText';
-import {Icon} from '../../generic/display/Icon';
+import {Icon, type IconName} from '../../generic/display/Icon';
 
 const SIZE_FRACTION = 0.7;
 
@@ -21,20 +27,67 @@ export function JoystickLock({
   padSize,
 }: JoystickLockProps): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isChecking = useBoatCheck(deviceId).verdict === 'checking';
-  const size = padSize * SIZE_FRACTION;
-  const color = isChecking ? 'secondaryText' : 'danger';
   return (
-    <Touchable
+    <KnobCover
+      padSize={padSize}
+      icon={isChecking ? 'shield-search' : 'lock'}
+      color={isChecking ? 'secondaryText' : 'danger'}
+      label={t(`boatCheck.joystick.${isChecking ? 'checking' : 'locked'}`)}
       accessibilityLabel={t('boatCheck.joystick.label')}
       onPress={() => navigation.navigate('BoatCheck', {deviceId})}
+    />
+  );
+}
+
+/** Covers the knob while the motors are disarmed, and offers to arm them. */
+export function ArmingLock({padSize}: {padSize: number}): ReactElement {
+  const {t} = useTranslation();
+  const requestArming = useRequestArming();
+  const runCommand = useBoatCommand();
+  return (
+    <KnobCover
+      padSize={padSize}
+      icon="fan-off"
+      color="warning"
+      label={t('live.arming.armLabel')}
+      accessibilityLabel={t('live.joystick.disarmed')}
+      onPress={() =>
+        runCommand(async () => {
+          await requestArming();
+        })
+      }
+    />
+  );
+}
+
+interface KnobCoverProps {
+  padSize: number;
+  icon: IconName;
+  color: keyof ThemeColors;
+  label: string;
+  accessibilityLabel: string;
+  onPress(): void;
+}
+
+function KnobCover({
+  padSize,
+  icon,
+  color,
+  label,
+  ...touchableProps
+}: KnobCoverProps): ReactElement {
+  const styles = useStyles();
+  const size = padSize * SIZE_FRACTION;
+  return (
+    <Touchable
+      {...touchableProps}
       style={[
         styles.lock,
         {width: size, height: size, borderRadius: size / 2},
       ]}>
-      <Icon name={isChecking ? 'shield-search' : 'lock'} color={color} />
+      <Icon name={icon} color={color} />
       <AppText
         variant="label"
         align="center"
@@ -42,7 +95,7 @@ export function JoystickLock({
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1}
         style={styles.label}>
-        {t(`boatCheck.joystick.${isChecking ? 'checking' : 'locked'}`)}
+        {label}
       </AppText>
     </Touchable>
   );

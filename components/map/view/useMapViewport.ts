@@ -10,7 +10,7 @@ interface Options {
   /** For a map whose controls never move. */
   insets?: Insets;
   boatPosition?: Position | null;
-  /** Rotates the map so that this heading points up. */
+  /** The heading that points up. Null is north up, and undefined keeps the last one. */
   headingDeg?: number | null;
 }
 
@@ -19,14 +19,16 @@ export function useMapViewport({
   contentBounds,
   insets,
   boatPosition = null,
-  headingDeg = null,
+  headingDeg,
 }: Options): MapViewport {
   const [viewport] = useState(
     () => new MapViewport({type: initialFocus}, insets),
   );
   useEffect(() => {
     viewport.setLayout('boatPosition', boatPosition);
-    viewport.setLayout('headingDeg', headingDeg);
+    if (headingDeg !== undefined) {
+      viewport.setLayout('headingDeg', headingDeg);
+    }
     viewport.setLayout('contentBounds', contentBounds);
   }, [viewport, boatPosition, headingDeg, contentBounds]);
   return viewport;

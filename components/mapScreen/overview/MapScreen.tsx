@@ -1,8 +1,9 @@
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Position} from '../../../models/position';
+import {SpotByWrapsSheet} from '../../casting/SpotByWrapsSheet';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {EmptyState} from '../../generic/states/EmptyState';
@@ -58,6 +59,8 @@ export function MapScreen(): ReactElement {
   const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
   const addSpot = useAddSpot(depthMap);
   const fishing = useFishingContent(controls.selectLaunchSite);
+  // Not in the tools, which a rotation mounts again.
+  const [isWrapsSheetOpen, setIsWrapsSheetOpen] = useState(false);
   const selectScan = (scanId: string | null): void =>
     content.updateSelection({scanId});
   useMapParams({viewport, controls, selectScan});
@@ -207,11 +210,19 @@ export function MapScreen(): ReactElement {
             onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
           />
         }
-        tools={<MapTools controls={controls} />}
+        tools={
+          <MapTools
+            controls={controls}
+            onAddByWraps={() => setIsWrapsSheetOpen(true)}
+          />
+        }
         rods={<RodBar />}
         panel={renderPanel()}
       />
       {!frame.isWide && layersPanel}
+      {isWrapsSheetOpen && (
+        <SpotByWrapsSheet onClose={() => setIsWrapsSheetOpen(false)} />
+      )}
     </MapView>
   );
 }

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
-import {SpotByWrapsSheet} from '../../casting/SpotByWrapsSheet';
 import type {IconName} from '../../generic/display/Icon';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {useSettings} from '../../generic/hooks/useSettings';
@@ -19,16 +18,19 @@ import type {MapPanelControls} from './useMapPanel';
 
 interface MapToolsProps {
   controls: MapPanelControls;
+  onAddByWraps(): void;
 }
 
-/** Add spot, and the two tools that need Autopilot. A locked one leads to Activation. */
-export function MapTools({controls}: MapToolsProps): ReactElement {
+/** The two ways to add a spot, and the two tools that need Autopilot. A locked one leads to Activation. */
+export function MapTools({
+  controls,
+  onAddByWraps,
+}: MapToolsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isLandscape} = useLayout();
   const boat = useAutopilotBoat();
   const sonarMode = useSettings(settings => settings.sonarMode);
-  const [isWrapsSheetOpen, setIsWrapsSheetOpen] = useState(false);
 
   const renderTool = (
     label: string,
@@ -69,11 +71,8 @@ export function MapTools({controls}: MapToolsProps): ReactElement {
         isStacked={!isLandscape}
         icon="map-marker-distance"
         label={t('casting.add.action')}
-        onPress={() => setIsWrapsSheetOpen(true)}
+        onPress={onAddByWraps}
       />
-      {isWrapsSheetOpen && (
-        <SpotByWrapsSheet onClose={() => setIsWrapsSheetOpen(false)} />
-      )}
       {boat &&
         renderTool(t('map.tools.route'), 'map-marker-path', () =>
           createRouteEditorPanel(null),

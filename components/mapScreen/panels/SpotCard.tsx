@@ -11,6 +11,7 @@ import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import type {DepthMapView} from '../../queries/useDepthMap';
+import {RodAssignment} from '../../rods/RodAssignment';
 import {useAutopilotBoat} from '../overview/useAutopilotBoat';
 import {PanelCard} from './PanelCard';
 
@@ -72,6 +73,7 @@ export function SpotCard({
       }
       onClose={onClose}>
       <CastingFigures target={spot} leadingStats={[depthStat]} />
+      <RodAssignment spot={spot} />
       <SpotCatches spotId={spot.id} />
     </PanelCard>
   );

@@ -10,6 +10,7 @@ import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {AimButton} from '../../casting/AimButton';
 import {CastingFigures} from '../../casting/CastingFigures';
 import {SpotCatches} from '../../catches/SpotCatches';
+import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -20,6 +21,7 @@ import {useCatchCounts} from '../../queries/useCatchCounts';
 import {useDepthMap} from '../../queries/useDepthMap';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 import {useWaterName} from '../../queries/useWaters';
+import {RodAssignment} from '../../rods/RodAssignment';
 import {DetailScreen} from '../DetailScreen';
 import {RecordActions} from '../RecordActions';
 import {RecordPager} from '../RecordPager';
@@ -83,7 +85,12 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
       editLabel={t('common.edit')}
       onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
       map={{waterId: spot.waterId, spots, target: {spotId: spot.id}}}
-      footer={<SendBoatButton target={spot} />}>
+      footer={
+        <ButtonRow>
+          <AimButton spotId={spot.id} />
+          <SendBoatButton target={spot} />
+        </ButtonRow>
+      }>
       <CastingFigures
         target={spot}
         leadingStats={[
@@ -93,7 +100,7 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
           },
         ]}
       />
-      <AimButton spotId={spot.id} />
+      <RodAssignment spot={spot} />
       <SpotCatches spotId={spot.id} />
       <Section>
         {todayDepthM !== null && (

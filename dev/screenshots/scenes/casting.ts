@@ -86,10 +86,21 @@ export const scenes: Record<string, Scene> = {
 
   async driveByMap(context) {
     const {preview, t, capture} = context;
-    await preview.evaluate(async ({loadSampleData, connectDevice}) => {
-      await loadSampleData();
-      await connectDevice('fullBoat');
-    });
+    await preview.evaluate(
+      async ({loadSampleData, connectDevice, services}) => {
+        await loadSampleData();
+        const waterId = services.currentWater.store.getState().waterId ?? '';
+        const spots = await services.records.spots.list({waterId});
+        for (const number of [1, 2, 3]) {
+          await services.rods.assignSpot({
+            waterId,
+            number,
+            spotId: spots[number].id,
+          });
+        }
+        await connectDevice('fullBoat');
+      },
+    );
     await preview.openTab(t('common.tabs.live'));
     const {x, y} = await pressMouseOn(context, t('live.joystick.label'));
     await preview.page.mouse.move(x, y - 80, {steps: 2});
@@ -103,6 +114,8 @@ export const scenes: Record<string, Scene> = {
     await preview.page.mouse.up();
     await preview.evaluate(({setTimeScale}) => setTimeScale(1));
     await capture('drive-sonar', {night: true});
+    await preview.press(t('sonar.pause'));
+    await capture('drive-sonar-paused');
     await preview.press(t('live.view.title'));
     await preview.press(t('live.view.mapAndBoat'), 'radio');
     await preview.press(t('live.map.headingUp'));

@@ -6,9 +6,11 @@ import {createProjection, getDistanceM} from '../../../models/geometry';
 import {advanceTime} from '../../support/fakeTimers';
 import {
   fillField,
+  LANDSCAPE,
   press,
   renderApp,
   runInApp,
+  setWindowSize,
   waitForText,
 } from '../../support/renderApp';
 import {activateMarker, dragMarker, openMap} from '../map/mapDriver';
@@ -48,6 +50,19 @@ test("a spot's card measures from the phone without a boat", async () => {
   for (const label of ['From here: 73 m', 'Wraps: 20.0', 'Bearing: 90°']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+});
+
+test("a spot's card measures from the chosen swim", async () => {
+  await openSpotCard();
+  await runInApp(async () => {
+    await app.services.currentWater.create('Mill Pond', LANDMARKS.launch);
+    await app.services.launchSites.create(
+      'Peg 3',
+      unproject({x: 73.152, y: 40}),
+    );
+  });
+  expect(await screen.findByLabelText('From swim: 40 m')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bearing: 180°')).toBeOnTheScreen();
 });
 
 describe('Aim', () => {
@@ -91,6 +106,7 @@ describe('a spot by wraps', () => {
     await fillField('Wraps', wraps);
     await fillField('Bearing', bearing);
     await fillField('Depth (m), if you know it', '2,4');
+    await setWindowSize(LANDSCAPE);
     await press('Next');
   }
 

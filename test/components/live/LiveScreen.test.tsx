@@ -169,3 +169,15 @@ it('returns from the night theme to the previous one', async () => {
   await press('Day theme');
   expect(services.settings.store.getState().theme).toBe('dark');
 });
+
+test("a disarmed boat's joystick arms it after a confirmation", async () => {
+  const {device} = await openLive('ardupilotBoat');
+  await advanceTime(5000);
+  await press('Motors disarmed');
+  expect(screen.getByLabelText('Joystick')).toBeDisabled();
+
+  await press('Arm and go');
+  await advanceTime(1500);
+  await pushJoystick();
+  expect(device.boat.physics.throttle).toBeGreaterThan(0);
+});
