@@ -4,8 +4,13 @@ import {registerRootComponent} from 'expo';
 
 import {createNativeAdapters} from './adapters/native/createNativeAdapters';
 import {App} from './App';
+import {createNotificationTranslator} from './components/alerts/createNotificationTranslator';
 import {ServiceHost} from './services/ServiceHost';
 
-const host = new ServiceHost(createNativeAdapters());
+const adapters = createNativeAdapters();
+const host = new ServiceHost({
+  ...adapters,
+  notificationTranslator: createNotificationTranslator(adapters.phone),
+});
 
 registerRootComponent(() => <App host={host} />);

@@ -1,3 +1,9 @@
+import type {
+  ForegroundServiceAdapter,
+  NotificationAdapter,
+  NotificationTranslator,
+  SoundAdapter,
+} from './background';
 import type {CompassAdapter} from './compass';
 import type {DocumentAdapter} from './documents';
 import type {HttpAdapter} from './http';
@@ -35,7 +41,11 @@ export interface Adapters {
   clipboard: ClipboardAdapter;
   keepAwake: KeepAwakeAdapter;
   haptics: HapticAdapter;
+  sound: SoundAdapter;
   appState: AppStateAdapter;
+  foregroundService: ForegroundServiceAdapter;
+  notifications: NotificationAdapter;
+  notificationTranslator: NotificationTranslator;
   network: NetworkAdapter;
   systemSettings: SystemSettingsAdapter;
   /** Null in a build without a map API key. */

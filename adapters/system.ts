@@ -11,7 +11,7 @@ export interface LocationAdapter {
 }
 
 /** `bluetooth` covers everything that a scan needs on this platform, location included. */
-export type PermissionName = 'bluetooth' | 'location';
+export type PermissionName = 'bluetooth' | 'location' | 'notifications';
 
 export interface PermissionAdapter {
   isGranted(name: PermissionName): Promise<boolean>;

@@ -59,6 +59,7 @@ export type DevicesStackParams = {
 
 export type SettingsStackParams = {
   SettingsOverview: undefined;
+  Sounds: undefined;
   About: undefined;
   Licenses: undefined;
 };

@@ -1,13 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {type FC, Suspense, use} from 'react';
 import {Dimensions} from 'react-native';
+import {createStore, type StoreApi, useStore} from 'zustand';
 
 import {sqliteAdapter} from '../adapters/native/sqlite';
 import type {PhoneProfile} from '../adapters/system';
 import {App} from '../App';
 import {ServiceHost} from '../services/ServiceHost';
 import {connectAndAcquireFix} from './connectSimulatedDevice';
-import {createDevEnvironment} from './createDevEnvironment';
+import {
+  createDevEnvironment,
+  type DevEnvironment,
+} from './createDevEnvironment';
 import type {DevControls} from './devControls';
 import {MIN_TABLET_SIDE} from './preview/screenInsets';
 import {drawFishPhoto} from './sampleData/drawFishPhoto';
@@ -30,17 +34,10 @@ function createPhoneProfile(languageTag: string): PhoneProfile {
   };
 }
 
-async function createHost({
-  languageTag,
-  onReady,
-}: DevAppOptions): Promise<ServiceHost> {
-  const environment = await createDevEnvironment({
-    sqlite: sqliteAdapter,
-    keyValue: AsyncStorage,
-    phone: createPhoneProfile(languageTag),
-  });
-  let photoCount = 0;
-  environment.camera.takePhoto = () => drawFishPhoto(photoCount++);
+function startHost(
+  environment: DevEnvironment,
+  onReady: DevAppOptions['onReady'],
+): ServiceHost {
   const host = new ServiceHost(environment.adapters);
   host.store.subscribe(({services}) => {
     if (services) {
@@ -60,10 +57,37 @@ async function createHost({
   return host;
 }
 
+/** The store holds null while the simulated phone has killed the app. The simulated devices carry on. */
+async function createHostStore({
+  languageTag,
+  onReady,
+}: DevAppOptions): Promise<StoreApi<{host: ServiceHost | null}>> {
+  const environment = await createDevEnvironment({
+    sqlite: sqliteAdapter,
+    keyValue: AsyncStorage,
+    phone: createPhoneProfile(languageTag),
+  });
+  let photoCount = 0;
+  environment.camera.takePhoto = () => drawFishPhoto(photoCount++);
+  environment.phone.process.timers.install();
+  const store = createStore<{host: ServiceHost | null}>(() => ({
+    host: startHost(environment, onReady),
+  }));
+  environment.phone.store.subscribe(({isKilled}, previous) => {
+    if (isKilled !== previous.isKilled) {
+      store.setState({host: isKilled ? null : startHost(environment, onReady)});
+    }
+  });
+  return store;
+}
+
 /** Starts the real app on stand-in adapters, and returns its root component. */
 export function createDevApp(options: DevAppOptions): FC {
-  const pendingHost = createHost(options);
-  const DevApp: FC = () => <App host={use(pendingHost)} />;
+  const pendingStore = createHostStore(options);
+  const DevApp: FC = () => {
+    const {host} = useStore(use(pendingStore));
+    return host && <App host={host} />;
+  };
   return () => (
     <Suspense>
       <DevApp />

@@ -1,4 +1,5 @@
 import type {Adapters} from '../adapters';
+import {createNotificationTranslator} from '../components/alerts/createNotificationTranslator';
 import {version} from '../package.json';
 import {createHttpAdapter} from './adapters/httpAdapter';
 import {SimulatedCamera} from './adapters/SimulatedCamera';
@@ -38,12 +39,13 @@ export async function createDevEnvironment(
     await host.sqlite.open('dev-files.db'),
   );
   const adapters: Adapters = {
-    ...simulation.adapters,
+    ...phone.process.wrapTransports(simulation.adapters),
     ...phone.createAdapters(files),
     compass,
     files,
     http: createHttpAdapter(files),
     photos: camera.createAdapter(files, simulation.failures),
+    notificationTranslator: createNotificationTranslator(host.phone),
     onlineMap: null,
     config: {
       appVersion: version,

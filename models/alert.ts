@@ -1,3 +1,4 @@
+import type {BackgroundRestriction} from './background';
 import type {FailsafeCause} from './boatStatus';
 import type {DeviceKind} from './device';
 import type {Hazard} from './hazard';
@@ -26,6 +27,13 @@ type AlertCause =
   | {kind: 'noFix'}
   /** The joystick is taking the boat towards `hazard`. */
   | {kind: 'hazardAhead'; hazard: Hazard}
+  | {kind: 'linkLost'; name: string}
+  /** A `linkLost` alert has ended in the background. */
+  | {kind: 'linkRestored'; name: string; durationMs: number}
+  | {kind: 'shallowWater'; limitM: number}
+  | {kind: 'backgroundRestricted'; restriction: BackgroundRestriction}
+  /** The angler has left the app during an operation, in spite of a restriction. */
+  | {kind: 'suspended'}
   | {kind: 'tripEnd'; outcome: TripOutcome}
   | ({kind: 'surveyEnd'; passes: SurveyPass[]} & Pick<
       Mission,

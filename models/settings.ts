@@ -22,6 +22,10 @@ const storedSettingsSchema = z.object({
   weightUnit: z.enum(['kg', 'lb']).nullable().catch(null),
   wrapLengthM: wrapLengthSchema.catch(DEFAULT_WRAP_LENGTH_M),
   keepAwake: z.boolean().catch(true),
+  tripSounds: z.boolean().catch(true),
+  depthAlarm: z.boolean().catch(false),
+  depthAlarmM: z.number().positive().catch(1),
+  fishAlarm: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark', 'night']).catch('system'),
   joystickSide: z.enum(['left', 'right']).catch('right'),
   liveLayout: z

@@ -1,6 +1,7 @@
 import type {Adapters} from '../adapters';
 import {logEvent} from '../models/log';
 import {type AreaServices, createAreaServices} from './areas';
+import {type BackgroundServices, createBackgroundServices} from './background';
 import {type BoatServices, createBoatServices} from './boat';
 import {restoreBoats} from './boat/restoreBoats';
 import {type CastingServices, createCastingServices} from './casting';
@@ -8,6 +9,7 @@ import {type CatchServices, createCatchServices} from './catches';
 import {Disposer} from './common/Disposer';
 import {createDeviceServices, type DeviceServices} from './connection';
 import {followDevicePosition} from './connection/followDevicePosition';
+import {restoreLinks} from './connection/restoreLinks';
 import {type CoreServices, createCoreServices} from './core';
 import {createDepthMapServices, type DepthMapServices} from './depthMap';
 import {createFirmwareServices, type FirmwareServices} from './firmware';
@@ -29,7 +31,8 @@ export type Services = CoreServices &
   AreaServices &
   CastingServices &
   OperationServices &
-  TransferServices;
+  TransferServices &
+  BackgroundServices;
 
 /** Builds every service, each area on the ones before it, and recovers what the last run left unfinished. */
 export async function createServices(adapters: Adapters): Promise<Services> {
@@ -45,7 +48,12 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     await services.launchSites.restore();
     await services.rods.load();
     await services.visits.load();
+    await services.notificationPermission.load();
     await restoreBoats(services);
+    await restoreLinks(
+      services,
+      services.visits.store.getState().visit !== null,
+    );
     return services;
   } catch (error) {
     logEvent('Starting the services failed', error);
@@ -70,5 +78,9 @@ function addFeatureServices(core: CoreServices): Services {
   };
   const operations: OperationServices = createOperationServices(features);
   const withOperations = {...features, ...operations};
-  return {...withOperations, ...createTransferServices(withOperations)};
+  const withTransfer = {
+    ...withOperations,
+    ...createTransferServices(withOperations),
+  };
+  return {...withTransfer, ...createBackgroundServices(withTransfer)};
 }

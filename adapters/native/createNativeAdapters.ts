@@ -15,16 +15,24 @@ import {httpAdapter} from './http';
 import {keepAwakeAdapter} from './keepAwake';
 import {locationAdapter} from './location';
 import {createNetworkAdapter} from './network';
+import {
+  createForegroundServiceAdapter,
+  createNotificationAdapter,
+} from './notifications';
 import {permissionAdapter} from './permissions';
 import {phoneProfile} from './phoneProfile';
 import {photoAdapter} from './photos';
+import {createSoundAdapter} from './sound';
 import {sqliteAdapter} from './sqlite';
 import {createSystemSettingsAdapter} from './systemSettings';
 import {createTcpAdapter} from './tcp';
 import {createUdpAdapter} from './udp';
 import {createYandexAdapter} from './yandex/createYandexAdapter';
 
-export function createNativeAdapters(): Adapters {
+export function createNativeAdapters(): Omit<
+  Adapters,
+  'notificationTranslator'
+> {
   const yandexSettings = readYandexSettings();
   return {
     ble: new NativeBleAdapter(),
@@ -42,7 +50,10 @@ export function createNativeAdapters(): Adapters {
     clipboard: clipboardAdapter,
     keepAwake: keepAwakeAdapter,
     haptics: hapticAdapter,
+    sound: createSoundAdapter(),
     appState: appStateAdapter,
+    foregroundService: createForegroundServiceAdapter(),
+    notifications: createNotificationAdapter(),
     network: createNetworkAdapter(),
     systemSettings: createSystemSettingsAdapter(),
     onlineMap: yandexSettings && createYandexAdapter(yandexSettings),

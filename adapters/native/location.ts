@@ -1,3 +1,4 @@
+import {AppState, Platform} from 'react-native';
 import Geolocation, {
   type GeoPosition,
   type GeoWatchOptions,
@@ -16,6 +17,8 @@ const WATCH_OPTIONS: GeoWatchOptions = {
   fastestInterval: 1000,
   // Android's fused provider starts asynchronously, so a quick stop would leave it running.
   forceLocationManager: true,
+  // The library allows background updates when Info.plist has the `location` mode.
+  showsBackgroundLocationIndicator: true,
 };
 
 export const locationAdapter: LocationAdapter = {
@@ -57,8 +60,13 @@ export const locationAdapter: LocationAdapter = {
     function scheduleRestart(): void {
       clearTimeout(restartTimer);
       restartTimer = setTimeout(() => {
-        stopWatch();
-        startWatch();
+        // On iOS the running watch is what keeps the app alive in the background, and a new one would not.
+        if (Platform.OS === 'ios' && AppState.currentState === 'background') {
+          scheduleRestart();
+        } else {
+          stopWatch();
+          startWatch();
+        }
       }, RESTART_DELAY_MS);
     }
 

@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
 import {
   checkMultiple,
   type Permission,
@@ -11,7 +12,7 @@ import type {PermissionAdapter, PermissionName} from '../system';
 
 const ANDROID_12_API_LEVEL = 31;
 
-function getRequiredPermissions(name: PermissionName): Permission[] {
+function getRequiredPermissions(name: 'bluetooth' | 'location'): Permission[] {
   const {ANDROID, IOS} = PERMISSIONS;
   if (Platform.OS !== 'android') {
     return [name === 'bluetooth' ? IOS.BLUETOOTH : IOS.LOCATION_WHEN_IN_USE];
@@ -24,6 +25,10 @@ function getRequiredPermissions(name: PermissionName): Permission[] {
 }
 
 async function isGranted(name: PermissionName): Promise<boolean> {
+  if (name === 'notifications') {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
+    return authorizationStatus === AuthorizationStatus.AUTHORIZED;
+  }
   const statuses = await checkMultiple(getRequiredPermissions(name));
   return Object.values(statuses).every(status => status === RESULTS.GRANTED);
 }
@@ -35,6 +40,11 @@ export const permissionAdapter: PermissionAdapter = {
     // Each reconnection comes here, and must not repeat a location prompt that the user declined.
     if (await isGranted(name)) {
       return true;
+    }
+    if (name === 'notifications') {
+      // The handler of react-native-permissions would link Apple's push registration.
+      await notifee.requestPermission({badge: false, carPlay: false});
+      return isGranted(name);
     }
     // Connecting a boat asks for location too, but a scan that does not need it works without it.
     await requestMultiple([

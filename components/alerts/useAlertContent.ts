@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import type {Alert} from '../../models/alert';
 import {countOpenPasses} from '../../models/surveyCoverage';
-import {getOutcomeText} from '../autopilot/missionText';
 import {useTripStore} from '../autopilot/tripStore';
 import {useFormatter} from '../generic/hooks/useFormatter';
 import {useServices} from '../generic/hooks/useServices';
 import {useToast} from '../generic/overlays/useToast';
+import {getAlertMessage} from './getAlertMessage';
+import {useRequestPermission} from './useRequestPermission';
 
 export interface AlertAction {
   label: string;
@@ -26,12 +27,11 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
   const {alerts, home} = useServices();
   const tripStore = useTripStore();
   const showToast = useToast();
+  const requestPermission = useRequestPermission();
   return useCallback(
     alert => {
-      const createContent = (
-        message: string,
-        ...actions: AlertAction[]
-      ): AlertContent => ({
+      const message = getAlertMessage(t, formatter, alert);
+      const createContent = (...actions: AlertAction[]): AlertContent => ({
         message,
         actions: [
           ...actions,
@@ -48,33 +48,21 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
       };
 
       switch (alert.kind) {
-        case 'lowBattery':
-          return createContent(
-            t(`alerts.lowBattery.${alert.deviceKind}`, {
-              name: alert.name,
-              percentage: alert.percentage,
-            }),
-          );
-        case 'failsafe':
-          return createContent(t(`alerts.failsafe.${alert.cause}`));
-        case 'noFix':
-          return createContent(t('alerts.noFix'));
-        case 'hazardAhead':
-          return createContent(t(`alerts.hazardAhead.${alert.hazard}`));
-        case 'tripEnd':
-          return createContent(getOutcomeText(t, formatter, alert.outcome));
+        case 'backgroundRestricted':
+          return alert.restriction === 'noLocation'
+            ? createContent({
+                label: t('background.allowLocation'),
+                onPress: () => requestPermission('location'),
+              })
+            : createContent();
         case 'surveyEnd': {
           const {passes, surveyArea, deferredPassCount} = alert;
-          const counts = {count: countOpenPasses(passes), total: passes.length};
-          if (counts.count === 0) {
-            return createContent(t('autopilot.outcomes.surveyed'));
+          if (!surveyArea || countOpenPasses(passes) === 0) {
+            return createContent();
           }
-          const [message, label] = deferredPassCount
-            ? [t('map.survey.passesLeft', counts), t('map.survey.continue')]
-            : [t('alerts.missedPasses', counts), t('alerts.runMissedPasses')];
-          if (!surveyArea) {
-            return createContent(message);
-          }
+          const label = deferredPassCount
+            ? t('map.survey.continue')
+            : t('alerts.runMissedPasses');
           const onPress = (): void => {
             alerts.acknowledge(alert);
             tripStore.setState({
@@ -86,13 +74,11 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
               },
             });
           };
-          return createContent(message, {label, onPress});
+          return createContent({label, onPress});
         }
         case 'homeUnconfirmed':
           return {
-            message: t('autopilot.home.message', {
-              distance: formatter.formatDistance(alert.distanceM),
-            }),
+            message,
             actions: [
               {label: t('autopilot.home.keep'), onPress: () => home.confirm()},
               {
@@ -103,18 +89,10 @@ export function useAlertContent(): (alert: Alert) => AlertContent {
               },
             ],
           };
-        case 'recordingWithoutPosition':
-          return createContent(t('alerts.recording.noPosition'));
-        case 'recordingFailed': {
-          const {failure, hasSavedScan} = alert;
-          const key =
-            hasSavedScan || failure === 'deferred'
-              ? failure
-              : (`${failure}Discarded` as const);
-          return createContent(t(`alerts.recording.${key}`));
-        }
+        default:
+          return createContent();
       }
     },
-    [alerts, formatter, home, tripStore, showToast, t],
+    [alerts, formatter, home, requestPermission, tripStore, showToast, t],
   );
 }

@@ -21,18 +21,31 @@ import {ServicesContext} from '../generic/hooks/useServices';
 import {OverlayProvider} from '../generic/overlays/overlayStore';
 import {createRecordQueryClient} from '../queries/useRecordQuery';
 import {SpotDraftProvider} from '../saveSpot/useSaveSpot';
+import {pauseStoresInBackground} from './pauseStoresInBackground';
 
 export function AppProviders({
-  services,
+  services: runningServices,
   children,
 }: PropsWithChildren<{services: Services}>): ReactElement {
   const {t, i18n} = useTranslation();
+  const services = useMemo(
+    () => pauseStoresInBackground(runningServices),
+    [runningServices],
+  );
 
   const [queryClient] = useState(createRecordQueryClient);
   useEffect(() => {
-    const unsubscribe = services.records.onChange(tableName =>
-      queryClient.invalidateQueries({queryKey: [tableName]}),
-    );
+    const changedTables = new Set<string>();
+    const invalidateQueries = (): void => {
+      changedTables.forEach(tableName =>
+        queryClient.invalidateQueries({queryKey: [tableName]}),
+      );
+      changedTables.clear();
+    };
+    const unsubscribe = services.records.onChange(tableName => {
+      changedTables.add(tableName);
+      services.lifecycle.runInForeground(invalidateQueries);
+    });
     return () => {
       unsubscribe();
       queryClient.clear();

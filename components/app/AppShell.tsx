@@ -9,6 +9,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {logEvent} from '../../models/log';
 import {createThemedStyles, useTheme} from '../../stylesheets';
 import {createNavigationTheme} from '../../stylesheets/libraryThemes';
+import {NotificationOffer} from '../alerts/NotificationOffer';
 import {BoatOverlay} from '../autopilot/BoatOverlay';
 import {LogCatchHost} from '../catches/LogCatchHost';
 import {useServices} from '../generic/hooks/useServices';
@@ -54,6 +55,7 @@ export function AppShell(): ReactElement {
               <RecordingOverlay />
               <SaveSpotHost />
               <LogCatchHost />
+              <NotificationOffer />
               <ConfirmationHost />
             </Portal.Host>
             <ToastHost />

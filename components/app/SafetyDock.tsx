@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, InstrumentTheme, SPACING} from '../../stylesheets';
 import {AlertBar, usePersistentAlerts} from '../alerts/AlertBar';
-import {useAlertFeedback} from '../alerts/useAlertFeedback';
+import {useInfoToasts} from '../alerts/useInfoToasts';
 import {AutopilotBar} from '../autopilot/AutopilotBar';
 import {useHasMission} from '../autopilot/useHasMission';
 import {useLayout} from '../generic/hooks/useLayout';
@@ -13,7 +13,7 @@ import {useLayout} from '../generic/hooks/useLayout';
 export function SafetyDock(): ReactElement | null {
   const hasMission = useHasMission();
   const hasAlert = usePersistentAlerts().length > 0;
-  useAlertFeedback();
+  useInfoToasts();
   return hasMission || hasAlert ? (
     <InstrumentTheme>
       <DockContent hasAlert={hasAlert} hasMission={hasMission} />

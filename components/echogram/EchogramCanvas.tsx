@@ -15,6 +15,7 @@ import {
 import {scheduleOnUI} from 'react-native-worklets';
 
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
+import {useServices} from '../generic/hooks/useServices';
 import type {DepthViewport} from './DepthViewport';
 import {MAX_SCROLL_LAG_COLUMNS, type EchogramAppearance} from './drawing/scene';
 import {EchogramPresenter, type EchogramFrame} from './EchogramPresenter';
@@ -35,6 +36,7 @@ export const EchogramCanvas = memo(function EchogramCanvas({
   viewport,
   appearance,
 }: EchogramCanvasProps): ReactElement {
+  const {lifecycle} = useServices();
   const [emptyPicture] = useState(() => createPicture(() => undefined));
   const scrollingPicture = useSharedValue(emptyPicture);
   const fixedPicture = useSharedValue(emptyPicture);
@@ -81,8 +83,11 @@ export const EchogramCanvas = memo(function EchogramCanvas({
         );
       }
     };
-    const presenter = new EchogramPresenter(source, viewport, frame =>
-      scheduleOnUI(showFrame, frame),
+    const presenter = new EchogramPresenter(
+      source,
+      viewport,
+      lifecycle,
+      frame => scheduleOnUI(showFrame, frame),
     );
     presenterRef.current = presenter;
     return () => {
@@ -92,6 +97,7 @@ export const EchogramCanvas = memo(function EchogramCanvas({
   }, [
     source,
     viewport,
+    lifecycle,
     emptyPicture,
     scrollingPicture,
     fixedPicture,

@@ -3,6 +3,7 @@ import {range} from 'd3-array';
 import type {Unsubscribe} from '../../models/emitter';
 import {interpolate} from '../../models/math';
 import type {Ping} from '../../models/ping';
+import type {Lifecycle} from '../../services/core/Lifecycle';
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import type {DepthViewport} from './DepthViewport';
 import {
@@ -27,7 +28,7 @@ export interface EchogramFrame {
   scrollDurationMs: number | null;
 }
 
-/** Records new pictures when the source or the viewport changes, at most about 60 times a second and outside React. */
+/** Records new pictures when the source or the viewport changes, at most about 60 times a second, outside React and only in the foreground. */
 export class EchogramPresenter {
   private readonly renderer = new EchogramRenderer();
   private readonly subscriptions: Unsubscribe[];
@@ -43,6 +44,7 @@ export class EchogramPresenter {
   constructor(
     private readonly source: EchogramSource,
     private readonly viewport: DepthViewport,
+    private readonly lifecycle: Lifecycle,
     private readonly showFrame: (frame: EchogramFrame) => void,
   ) {
     this.subscriptions = [
@@ -51,6 +53,10 @@ export class EchogramPresenter {
         this.requestFrame();
       }),
       viewport.store.subscribe(() => this.requestFrame()),
+      lifecycle.store.subscribe(() => {
+        this.hasJumped = true;
+        this.requestFrame();
+      }),
     ];
   }
 
@@ -72,13 +78,13 @@ export class EchogramPresenter {
   }
 
   private requestFrame(): void {
-    if (this.frameRequest === null) {
+    if (this.frameRequest === null && this.lifecycle.isForeground()) {
       this.lastFrameMs = performance.now();
       this.frameRequest = requestAnimationFrame(() => {
         this.frameRequest = null;
         if (performance.now() - this.lastDrawMs < MIN_REDRAW_INTERVAL_MS) {
           this.requestFrame();
-        } else if (this.appearance) {
+        } else if (this.appearance && this.lifecycle.isForeground()) {
           this.lastDrawMs = performance.now();
           this.drawFrame(this.appearance);
         }

@@ -26,17 +26,19 @@ export interface DepthMapView extends DepthMapState {
 
 /** A water's depth map, kept up to date while the component is mounted. */
 export function useDepthMap(waterId: string | null): DepthMapView {
-  const {depthMaps} = useServices();
+  const {depthMaps, lifecycle} = useServices();
   const subscribe = useCallback(
     (onChange: () => void) => {
       const handle = waterId === null ? null : depthMaps.acquire(waterId);
-      const unsubscribe = handle?.store.subscribe(onChange);
+      const unsubscribe =
+        handle &&
+        lifecycle.subscribeInForeground(handle.store.subscribe, onChange);
       return () => {
         unsubscribe?.();
         handle?.release();
       };
     },
-    [depthMaps, waterId],
+    [depthMaps, lifecycle, waterId],
   );
   const state = useSyncExternalStore(subscribe, () =>
     waterId === null ? NO_WATER_STATE : depthMaps.getState(waterId),

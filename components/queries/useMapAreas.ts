@@ -2,6 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useMemo, useState} from 'react';
 
 import {isAreaActive, type MapArea} from '../../models/mapArea';
+import {useServices} from '../generic/hooks/useServices';
 import {useRecordQuery} from './useRecordQuery';
 
 /** A single timer to the expiry would be late after the phone has slept. */
@@ -19,6 +20,7 @@ export function useMapAreas(waterId: string | null): UseQueryResult<MapArea[]> {
 /** The areas of a water that limit the boat now. The result changes when one expires. */
 export function useActiveAreas(waterId: string | null): readonly MapArea[] {
   const {data = NO_AREAS, dataUpdatedAt} = useMapAreas(waterId);
+  const {lifecycle} = useServices();
   const [checkedAtMs, setCheckedAtMs] = useState(Date.now);
   const areas = useMemo(
     () =>
@@ -32,11 +34,14 @@ export function useActiveAreas(waterId: string | null): readonly MapArea[] {
       return undefined;
     }
     const timer = setInterval(() => {
-      if (!areas.every(area => isAreaActive(area, Date.now()))) {
+      if (
+        lifecycle.isForeground() &&
+        !areas.every(area => isAreaActive(area, Date.now()))
+      ) {
         setCheckedAtMs(Date.now());
       }
     }, EXPIRY_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [areas]);
+  }, [areas, lifecycle]);
   return areas;
 }

@@ -43,6 +43,11 @@ export function SettingsScreen({
               value={keepAwake}
               onChange={value => settings.update({keepAwake: value})}
             />
+            <ListRow
+              icon="bell-ring-outline"
+              title={t('background.settings.title')}
+              onPress={() => navigation.navigate('Sounds')}
+            />
             <OptionRow
               name="joystickSide"
               icon="gamepad-circle-outline"

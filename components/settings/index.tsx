@@ -10,6 +10,7 @@ import type {SettingsStackParams} from '../navigation';
 import {AboutScreen} from './AboutScreen';
 import {LicensesScreen} from './LicensesScreen';
 import {SettingsScreen} from './SettingsScreen';
+import {SoundsScreen} from './SoundsScreen';
 
 const Stack = createNativeStackNavigator<SettingsStackParams>();
 
@@ -21,6 +22,11 @@ export function SettingsStack(): ReactElement {
         name="SettingsOverview"
         component={SettingsScreen}
         options={{...BRANDED_HEADER_OPTIONS, title: t('settings.title')}}
+      />
+      <Stack.Screen
+        name="Sounds"
+        component={SoundsScreen}
+        options={{title: t('background.settings.title')}}
       />
       <Stack.Screen
         name="About"

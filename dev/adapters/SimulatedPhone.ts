@@ -1,10 +1,24 @@
 import type {PickedDocument} from '../../adapters/documents';
 import type {Adapters} from '../../adapters';
+import type {
+  NotificationActionId,
+  NotificationContent,
+} from '../../adapters/background';
 import type {FileAdapter} from '../../adapters/storage';
-import type {HapticEffect} from '../../adapters/system';
+import type {
+  HapticEffect,
+  LocationAdapter,
+  PermissionAdapter,
+  PermissionName,
+} from '../../adapters/system';
 import {Emitter} from '../../models/emitter';
 import type {Position} from '../../models/position';
+import type {SoundName} from '../../models/sound';
+import {markExternal} from '../simulators/externalCallbacks';
 import type {FailureStore} from '../simulators/failures';
+import {createBackgroundStandIns} from './phone/createBackgroundStandIns';
+import {createPhoneStore, type PhoneState} from './phone/phoneStore';
+import {SimulatedProcess} from './phone/SimulatedProcess';
 
 const FIX_INTERVAL_MS = 1000;
 
@@ -18,19 +32,25 @@ type SystemAdapters = Pick<
   | 'appState'
   | 'clipboard'
   | 'documents'
+  | 'foregroundService'
   | 'haptics'
   | 'keepAwake'
   | 'location'
   | 'network'
+  | 'notifications'
   | 'permissions'
+  | 'sound'
   | 'systemSettings'
 >;
 
 /** Stands in for the phone's system services, and records what the app asked of them. */
 export class SimulatedPhone {
+  readonly store = createPhoneStore();
+  readonly process = new SimulatedProcess(this.store);
   clipboardText = '';
   isKeptAwake = false;
   readonly hapticEffects: HapticEffect[] = [];
+  readonly playedSounds: SoundName[] = [];
   readonly openedSettings: ('app' | 'wifi' | 'bluetooth')[] = [];
   readonly sharedFiles: DocumentFile[] = [];
   readonly savedFiles: DocumentFile[] = [];
@@ -38,12 +58,12 @@ export class SimulatedPhone {
   pickFile = async (): Promise<DocumentFile | DocumentFile[] | null> =>
     this.savedFiles.at(-1) ?? this.sharedFiles.at(-1) ?? null;
 
-  private isForeground = true;
-  private readonly foregroundChanges = new Emitter<boolean>();
+  private foregroundChanges = new Emitter<boolean>();
   private isInteractive = true;
-  private readonly interactiveChanges = new Emitter<boolean>();
   private readonly openedFiles: DocumentFile[] = [];
   private readonly openedUrls = new Emitter<string>();
+  private interactiveChanges = new Emitter<boolean>();
+  private notificationActions = new Emitter<NotificationActionId>();
   private readonly exportedFiles = new Emitter<DocumentFile>();
   readonly onExport = this.exportedFiles.subscribe;
 
@@ -51,10 +71,21 @@ export class SimulatedPhone {
     private readonly failures: FailureStore,
     /** Null is no fix. */
     public position: Position | null,
-  ) {}
+  ) {
+    this.store.subscribe(({sound}, previous) => {
+      if (sound && sound !== previous.sound) {
+        this.playedSounds.push(sound.name);
+      }
+    });
+  }
 
+  /** False locks the phone. True opens the app, which after `kill` is a new process that needs new services. */
   setForeground(isForeground: boolean): void {
-    this.isForeground = isForeground;
+    this.store.setState(({isKilled}) => ({
+      isForeground,
+      isKilled: isKilled && !isForeground,
+    }));
+    this.process.timers.fireOverdue();
     this.setInteractive(isForeground);
     this.foregroundChanges.emit(isForeground);
   }
@@ -65,15 +96,56 @@ export class SimulatedPhone {
     this.interactiveChanges.emit(isInteractive);
   }
 
+  /** Ends the process without notice, so no cleanup runs. `process.timers` must be installed. */
+  kill(): void {
+    this.foregroundChanges = new Emitter();
+    this.interactiveChanges = new Emitter();
+    this.notificationActions = new Emitter();
+    this.isKeptAwake = false;
+    this.store.setState({
+      isKilled: true,
+      isForeground: false,
+      service: null,
+      hasLocationSession: false,
+      sound: null,
+    });
+  }
+
+  setPermission(
+    name: PermissionName,
+    state: PhoneState['permissions'][PermissionName],
+  ): void {
+    this.store.setState(({permissions}) => ({
+      permissions: {...permissions, [name]: state},
+    }));
+  }
+
+  /** What the lock screen shows. */
+  getNotifications(): NotificationContent[] {
+    const {notifications, permissions, service} = this.store.getState();
+    return permissions.notifications === 'granted'
+      ? Object.values(notifications).concat(service?.content ?? [])
+      : [];
+  }
+
+  pressAction(actionId: NotificationActionId): void {
+    if (!this.getNotifications().some(({action}) => action?.id === actionId)) {
+      throw new Error(`No notification has action ${actionId}`);
+    }
+    this.notificationActions.emit(actionId);
+  }
+
   createAdapters(files: FileAdapter): SystemAdapters {
-    const isGranted = async (): Promise<boolean> =>
-      !this.failures.getState().permissionDenied;
     return {
+      ...createBackgroundStandIns(this.store, listener =>
+        this.notificationActions.subscribe(listener),
+      ),
       appState: {
-        isForeground: () => this.isForeground,
-        onChange: this.foregroundChanges.subscribe,
+        isForeground: () => this.store.getState().isForeground,
+        onChange: listener => this.foregroundChanges.subscribe(listener),
         isInteractive: () => this.isInteractive,
-        onInteractiveChange: this.interactiveChanges.subscribe,
+        onInteractiveChange: listener =>
+          this.interactiveChanges.subscribe(listener),
       },
       clipboard: {
         setText: text => {
@@ -87,15 +159,7 @@ export class SimulatedPhone {
           this.isKeptAwake = enabled;
         },
       },
-      location: {
-        watch: listener => {
-          const timer = setInterval(
-            () => this.position && listener({...this.position, accuracyM: 4}),
-            FIX_INTERVAL_MS,
-          );
-          return () => clearInterval(timer);
-        },
-      },
+      location: this.createLocationAdapter(),
       network: {
         isOnline: () => !this.failures.getState().offline,
         onChange: listener =>
@@ -105,7 +169,7 @@ export class SimulatedPhone {
             }
           }),
       },
-      permissions: {isGranted, request: isGranted},
+      permissions: this.createPermissionAdapter(),
       systemSettings: {
         canOpenRadioSettings: true,
         openAppSettings: () => this.openSettings('app'),
@@ -121,7 +185,54 @@ export class SimulatedPhone {
   ): Promise<void> {
     this.openedSettings.push(page);
     this.setForeground(false);
-    setTimeout(() => this.setForeground(true), 500);
+    setTimeout(
+      markExternal(() => this.setForeground(true)),
+      500,
+    );
+  }
+
+  private createPermissionAdapter(): PermissionAdapter {
+    const isGranted = async (name: PermissionName): Promise<boolean> =>
+      this.store.getState().permissions[name] === 'granted' &&
+      (name === 'notifications' || !this.failures.getState().permissionDenied);
+    return {
+      isGranted,
+      request: name => {
+        if (this.store.getState().permissions[name] === 'unasked') {
+          this.setPermission(name, 'granted');
+        }
+        return isGranted(name);
+      },
+    };
+  }
+
+  private createLocationAdapter(): LocationAdapter {
+    const hasAccess = (): boolean => {
+      const {hasLocationSession, isForeground, platform, service} =
+        this.store.getState();
+      const hasBackgroundAccess =
+        platform === 'ios'
+          ? hasLocationSession
+          : service?.types.includes('location') === true;
+      return isForeground || hasBackgroundAccess;
+    };
+    return {
+      watch: listener => {
+        const reportFix = (): void => {
+          if (this.position && hasAccess()) {
+            listener({...this.position, accuracyM: 4});
+          }
+        };
+        const timer = setInterval(reportFix, FIX_INTERVAL_MS);
+        this.store.setState(({isForeground}) => ({
+          hasLocationSession: isForeground,
+        }));
+        return () => {
+          clearInterval(timer);
+          this.store.setState({hasLocationSession: false});
+        };
+      },
+    };
   }
 
   /** Opens `file` from another app. Its URL is its index. */

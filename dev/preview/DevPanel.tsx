@@ -14,6 +14,7 @@ import {FAILURE_NAMES} from '../simulators/failures';
 import {ArduPilotControls} from './ArduPilotControls';
 import {CompassControls} from './CompassControls';
 import {PanelButton, PanelChoice, PanelGroup} from './PanelControls';
+import {PhoneControls} from './PhoneControls';
 
 const TIME_SCALES = ['1×', '5×', '20×'];
 
@@ -22,7 +23,6 @@ export function DevPanel({controls}: {controls: DevControls}): ReactElement {
   const failures = useStore(simulation.failures);
   const [timeScale, setTimeScale] = useState(TIME_SCALES[0]);
   const [serverMode, setServerMode] = useState<FirmwareServerMode>('matching');
-  const [isBackground, setIsBackground] = useState(false);
   const [message, setMessage] = useState('');
 
   const runTask = (label: string, task: () => Promise<void>): void => {
@@ -64,15 +64,8 @@ export function DevPanel({controls}: {controls: DevControls}): ReactElement {
             onClick={() => simulation.setFailure(name, !failures[name])}
           />
         ))}
-        <PanelButton
-          name="app in background"
-          isPressed={isBackground}
-          onClick={() => {
-            phone.setForeground(isBackground);
-            setIsBackground(!isBackground);
-          }}
-        />
       </PanelGroup>
+      <PhoneControls phone={phone} />
       <ArduPilotControls boat={simulation.devices.ardupilotBoat} />
       <CompassControls compass={controls.compass} />
       <PanelGroup title="Simulation speed">

@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 
 import type {DevControls} from '../devControls';
 import {DevPanel} from './DevPanel';
+import {LockScreen} from './LockScreen';
 import {PanelChoice, PanelGroup} from './PanelControls';
 import {READY_EVENT} from './publishControls';
 
@@ -48,6 +49,12 @@ export function PreviewFrame(): ReactElement {
     (page.width - PANEL_WIDTH - PAGE_MARGIN) / width,
     (page.height - PAGE_MARGIN) / height,
   );
+  const screenStyle = {
+    width,
+    height,
+    borderWidth: BEZEL_WIDTH,
+    transform: `scale(${scale})`,
+  };
 
   return (
     <div className="preview">
@@ -55,13 +62,9 @@ export function PreviewFrame(): ReactElement {
         <iframe
           title="Leadline"
           src={`/?app&language=${languageTag}`}
-          style={{
-            width,
-            height,
-            borderWidth: BEZEL_WIDTH,
-            transform: `scale(${scale})`,
-          }}
+          style={screenStyle}
         />
+        {controls && <LockScreen phone={controls.phone} style={screenStyle} />}
       </main>
       <aside style={{width: PANEL_WIDTH}}>
         <h1>Leadline preview</h1>

@@ -101,11 +101,31 @@
         align-items: center;
         justify-content: center;
       }
-      .preview iframe {
+      .preview iframe,
+      .lock-screen {
         flex: none;
         border: solid #000;
         border-radius: 28px;
         background: #000;
+      }
+      .lock-screen {
+        position: absolute;
+        display: flex;
+        flex-direction: column;
+        align-items: center;
+        justify-content: center;
+        gap: 12px;
+        background: linear-gradient(#0b2233, #070d12);
+        font-size: 15px;
+      }
+      .lock-screen time {
+        font-size: 56px;
+      }
+      .lock-screen article {
+        width: 290px;
+        padding: 12px 16px;
+        border-radius: 16px;
+        background: #ffffff1f;
       }
       .preview aside {
         flex: none;

@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../../models/emitter';
+import {markExternal} from './externalCallbacks';
 
 const TICK_INTERVAL_MS = 25;
 /** Bounds the catch-up work after the thread was suspended. */
@@ -26,7 +27,10 @@ export class SimulationClock {
     const task = {callback, intervalMs, dueMs: this.nowMs + intervalMs};
     if (this.tasks.size === 0) {
       this.lastTickMs = performance.now();
-      this.timer = setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
+      this.timer = setInterval(
+        markExternal(() => this.handleTick()),
+        TICK_INTERVAL_MS,
+      );
     }
     this.tasks.add(task);
     return () => {

@@ -18,6 +18,9 @@ export class AlertService {
   private readonly raisedAlerts = new Emitter<Alert>();
   /** Fires when an alert begins, and not when its values change. */
   readonly onRaise = this.raisedAlerts.subscribe;
+  private readonly hiddenAlerts = new Emitter<AlertKey>();
+  /** Fires when an alert ends or is acknowledged. */
+  readonly onHide = this.hiddenAlerts.subscribe;
 
   private readonly activeAlerts = new Map<string, Alert>();
   private readonly acknowledgedIds = new Set<string>();
@@ -42,6 +45,7 @@ export class AlertService {
     this.acknowledgedIds.delete(id);
     if (this.activeAlerts.delete(id)) {
       this.publishAlerts();
+      this.hiddenAlerts.emit(key);
     }
   }
 
@@ -50,6 +54,7 @@ export class AlertService {
     if (this.activeAlerts.has(id)) {
       this.acknowledgedIds.add(id);
       this.publishAlerts();
+      this.hiddenAlerts.emit(key);
     }
   }
 

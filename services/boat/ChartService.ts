@@ -105,9 +105,7 @@ export class ChartService {
   reload(): void {
     this.build?.task.cancel();
     this.build = null;
-    if (this.centre) {
-      this.startBuild();
-    }
+    this.dependencies.lifecycle.runInForeground(this.buildAhead);
     this.store.setState(({revision}) => ({revision: revision + 1}));
   }
 
@@ -142,9 +140,16 @@ export class ChartService {
       !this.build &&
       performance.now() - this.buildTimeMs >= SOUNDINGS_INTERVAL_MS
     ) {
-      this.startBuild();
+      this.dependencies.lifecycle.runInForeground(this.buildAhead);
     }
   }
+
+  /** Nobody drives or plans in the background, where only `load` builds a chart. */
+  private readonly buildAhead = (): void => {
+    if (this.centre && !this.build) {
+      this.startBuild();
+    }
+  };
 
   private startBuild(): NonNullable<typeof this.build> {
     const task = new Task();

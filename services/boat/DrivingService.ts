@@ -165,7 +165,7 @@ export class DrivingService {
   }
 
   private suspend(): void {
-    // Timers stop in the background, so the repeats of a recent zero will not be sent either.
+    // Timers can stop in the background, so the repeats of a recent zero may not be sent either.
     const wasDriving =
       this.store.getState().isDriving || this.remainingZeroCount > 0;
     this.release();

@@ -10,7 +10,6 @@ import {CorrectionService} from './CorrectionService';
 import {CrossedWater} from './CrossedWater';
 import {DrivingService} from './DrivingService';
 import {HomeService} from './HomeService';
-import {keepAwakeUnderWay} from './keepAwakeUnderWay';
 import {MissionService} from './MissionService';
 import {monitorBatteries} from './monitorBatteries';
 import {raiseBoatAlerts} from './raiseBoatAlerts';
@@ -51,7 +50,6 @@ export function createBoatServices(
   const surveys = new SurveyStorage(dependencies);
   const withBoat = {...dependencies, autopilot, driving, home};
   new SurveyRecorder({...withBoat, surveys});
-  keepAwakeUnderWay(withBoat);
   raiseBoatAlerts(withBoat);
   raiseHazardAlerts({...withBoat, charts});
   recordBaitDrops({...withBoat, boatControls});

@@ -16,6 +16,7 @@ import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
 import {Emitter, type Unsubscribe} from '../../models/emitter';
 import {logEvent, logWarning} from '../../models/log';
 import type {DeviceLink} from '../../protocols/DeviceLink';
+import type {Lifecycle} from '../core/Lifecycle';
 import type {DeviceTable} from '../database/DeviceTable';
 import {ConnectionSession} from './ConnectionSession';
 import {MonitoredLink} from './MonitoredLink';
@@ -30,7 +31,8 @@ import type {
 } from './types';
 
 interface Dependencies {
-  adapters: Pick<Adapters, 'appState' | 'permissions'>;
+  adapters: Pick<Adapters, 'permissions'>;
+  lifecycle: Lifecycle;
   devices: DeviceTable;
   createLink(protocol: ProtocolId): DeviceLink;
 }
@@ -61,11 +63,16 @@ export class ConnectionManager {
       this.store.subscribe((next, previous) =>
         this.emitConnected(next, previous),
       ),
-      dependencies.adapters.appState.onChange(isForeground =>
-        this.sessions.forEach(session =>
-          isForeground ? session.enterForeground() : session.enterBackground(),
-        ),
+      dependencies.lifecycle.onSuspendedChange(isSuspended =>
+        this.sessions.forEach(session => session.setSuspended(isSuspended)),
       ),
+      dependencies.lifecycle.store.subscribe(({isForeground}, previous) => {
+        if (isForeground !== previous.isForeground) {
+          this.sessions.forEach(session =>
+            isForeground ? session.retryIfLost() : session.saveLastReading(),
+          );
+        }
+      }),
     ];
   }
 
@@ -106,6 +113,11 @@ export class ConnectionManager {
     if (session.wasLost || isConnected(session.connection)) {
       this.disconnected.emit({kind, reason: 'user'});
     }
+  }
+
+  /** Closes every link without an event. They count as lost, and are retried when the app returns. */
+  closeUntilForeground(): void {
+    this.sessions.forEach(session => session.closeWithoutRetries());
   }
 
   /** Removes the device's record; its scans stay. */
@@ -206,7 +218,7 @@ export class ConnectionManager {
     this.disconnect(kind);
     const session = new ConnectionSession(device, {
       createLink: protocol => this.createLink(protocol),
-      isForeground: () => this.dependencies.adapters.appState.isForeground(),
+      isSuspended: () => this.dependencies.lifecycle.isSuspended(),
       isLinkRequired: () => this.isLinkRequired(device.id),
       saveDevice: changedDevice => this.saveInBackground(changedDevice),
       onChange: connection => this.store.setState({[kind]: connection}),

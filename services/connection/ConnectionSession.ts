@@ -16,7 +16,7 @@ import type {Connection} from './types';
 
 export interface SessionDependencies {
   createLink(protocol: ProtocolId): MonitoredLink;
-  isForeground(): boolean;
+  isSuspended(): boolean;
   /** While this is true, the retries do not end. */
   isLinkRequired(): boolean;
   saveDevice(device: Device): void;
@@ -35,7 +35,7 @@ interface Attempt {
  * The state machine of one device: disconnected → connecting → connected → lost,
  * then connected after a successful retry or disconnected after the last one.
  *
- * No timer runs in the background. Android suspends timers there and fires the overdue ones on return,
+ * No timer is set while the app is suspended. The system fires the overdue ones on return,
  * which would mark a working link lost and use up the retries.
  */
 export class ConnectionSession {
@@ -112,7 +112,7 @@ export class ConnectionSession {
       onStatusStale: () => this.update({status: this.getStaleStatus()}),
       onLost: () => this.handleLoss(),
     });
-    link.setMonitoring(this.dependencies.isForeground());
+    link.setMonitoring(!this.dependencies.isSuspended());
     this.update({device, state: 'connected', failure: null});
     this.dependencies.saveDevice(device);
     if (link.latestStatus) {
@@ -131,18 +131,29 @@ export class ConnectionSession {
     this.dependencies.saveDevice(this.connection.device);
   }
 
-  enterBackground(): void {
-    this.retrySchedule.stop();
-    this.link?.setMonitoring(false);
-    this.saveLastReading();
+  setSuspended(isSuspended: boolean): void {
+    this.link?.setMonitoring(!isSuspended);
+    if (isSuspended) {
+      this.retrySchedule.stop();
+    } else {
+      // The age of the last status is unknown, so it is stale until the next one arrives.
+      this.update({status: this.getStaleStatus()});
+      this.retryIfLost();
+    }
   }
 
-  enterForeground(): void {
-    // The age of the last status is unknown, so it is stale until the next one arrives.
-    this.update({status: this.getStaleStatus()});
-    this.link?.setMonitoring(true);
+  retryIfLost(): void {
     if (this.connection.state === 'lost') {
       this.startRetries();
+    }
+  }
+
+  closeWithoutRetries(): void {
+    this.saveLastReading();
+    this.release();
+    if (this.connection.state !== 'disconnected') {
+      this.wasLost = true;
+      this.update({state: 'lost', status: this.getStaleStatus()});
     }
   }
 
@@ -211,7 +222,7 @@ export class ConnectionSession {
   }
 
   private startRetries(): void {
-    if (this.dependencies.isForeground()) {
+    if (!this.dependencies.isSuspended()) {
       this.retrySchedule.restart();
       this.retry();
     }
@@ -238,7 +249,7 @@ export class ConnectionSession {
     this.saveLastReading();
     this.release();
     this.wasLost = true;
-    if (this.dependencies.isForeground()) {
+    if (!this.dependencies.isSuspended()) {
       this.retrySchedule.restart();
     }
     this.update({state: 'lost', status: this.getStaleStatus()});

@@ -13,12 +13,14 @@ export interface DeviceServices {
 export function createDeviceServices({
   adapters,
   disposer,
+  lifecycle,
   records,
 }: CoreServices): DeviceServices {
   const createLink = (protocol: ProtocolId): DeviceLink =>
     createDeviceLink(protocol, adapters);
   const connections = new ConnectionManager({
     adapters,
+    lifecycle,
     devices: records.devices,
     createLink,
   });

@@ -11,6 +11,13 @@ export function hasConnectedDevice({boat, sonar}: Connections): boolean {
   return isConnected(boat) || isConnected(sonar);
 }
 
+/** The connections that are up or being retried, the boat's first. */
+export function getLinks({boat, sonar}: Connections): Connection[] {
+  return [boat, sonar]
+    .filter(connection => connection !== null)
+    .filter(({state}) => state === 'connected' || state === 'lost');
+}
+
 export function findConnection(
   {boat, sonar}: Connections,
   deviceId: string,

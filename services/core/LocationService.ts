@@ -8,7 +8,7 @@ import {
   LivePositionFilter,
   MAX_CARRIED_SPEED_MPS,
 } from '../../models/positionFilter';
-import {SharedResource} from '../common/SharedResource';
+import type {Lifecycle} from './Lifecycle';
 
 const FIX_TIMEOUT_MS = 20_000;
 /** A cell tower or Wi-Fi estimate is too coarse to mark a spot. */
@@ -26,25 +26,40 @@ interface LocationState {
   isGranted: boolean;
 }
 
+interface Holder {
+  includesBackground: boolean;
+}
+
 /** The phone's own position. The receiver runs only while a caller holds it. */
 export class LocationService {
   readonly store = createStore<LocationState>(() => ({
     fix: null,
     isGranted: false,
   }));
-  /** Never prompts; the watcher starts when the permission is granted. */
-  readonly acquire = new SharedResource(() => this.watchWhileGranted()).acquire;
+  /** Holds the receiver while the app is on screen. Never prompts; the watcher starts when the permission is granted. */
+  readonly acquire = (): Unsubscribe =>
+    this.addHolder({includesBackground: false});
+  /** Like `acquire`, and also for as long as the app runs in the background. */
+  readonly acquireInBackground = (): Unsubscribe =>
+    this.addHolder({includesBackground: true});
+  readonly dispose: Unsubscribe;
 
+  private readonly holders = new Set<Holder>();
+  private stopWatcher: Unsubscribe | null = null;
   private readonly positionFilter = new LivePositionFilter(
     MAX_CARRIED_SPEED_MPS,
   );
 
   constructor(
-    private readonly adapters: Pick<
-      Adapters,
-      'location' | 'permissions' | 'appState'
-    >,
-  ) {}
+    private readonly adapters: Pick<Adapters, 'location' | 'permissions'>,
+    private readonly lifecycle: Lifecycle,
+  ) {
+    this.dispose = lifecycle.store.subscribe(() => {
+      this.updateWatcher();
+      // The user can change the permission in the system settings while the app is in the background.
+      void this.refreshPermission();
+    });
+  }
 
   getPosition(): Position | null {
     const {fix} = this.store.getState();
@@ -53,8 +68,12 @@ export class LocationService {
 
   async requestPermission(): Promise<boolean> {
     const isGranted = await this.adapters.permissions.request('location');
-    this.store.setState({isGranted});
+    this.setGranted(isGranted);
     return isGranted;
+  }
+
+  async refreshPermission(): Promise<void> {
+    this.setGranted(await this.adapters.permissions.isGranted('location'));
   }
 
   /** Prompts for the permission if needed. Rejects with a `LocationError`. */
@@ -87,35 +106,33 @@ export class LocationService {
     });
   }
 
-  private watchWhileGranted(): Unsubscribe {
-    const {appState, permissions} = this.adapters;
-    let stopWatcher: Unsubscribe | null = null;
-    const updateWatcher = (): void => {
-      const shouldWatch =
-        this.store.getState().isGranted && appState.isForeground();
-      if (shouldWatch) {
-        stopWatcher ??= this.startWatcher();
-      } else if (stopWatcher) {
-        // Cleared first, because stopping updates the store and so calls this function again.
-        const stop = stopWatcher;
-        stopWatcher = null;
-        stop();
-      }
-    };
-    // The user can change the permission in the system settings while the app is in the background.
-    const refreshPermission = async (): Promise<void> => {
-      updateWatcher();
-      this.store.setState({isGranted: await permissions.isGranted('location')});
-    };
-    const subscriptions = [
-      this.store.subscribe(updateWatcher),
-      appState.onChange(refreshPermission),
-    ];
-    refreshPermission();
+  private addHolder(holder: Holder): Unsubscribe {
+    this.holders.add(holder);
+    this.updateWatcher();
+    void this.refreshPermission();
     return () => {
-      subscriptions.forEach(unsubscribe => unsubscribe());
-      stopWatcher?.();
+      this.holders.delete(holder);
+      this.updateWatcher();
     };
+  }
+
+  private setGranted(isGranted: boolean): void {
+    this.store.setState({isGranted});
+    this.updateWatcher();
+  }
+
+  private updateWatcher(): void {
+    const {holders, lifecycle} = this;
+    const isNeeded = lifecycle.isForeground()
+      ? holders.size > 0
+      : !lifecycle.isSuspended() &&
+        [...holders].some(holder => holder.includesBackground);
+    if (isNeeded && this.store.getState().isGranted) {
+      this.stopWatcher ??= this.startWatcher();
+    } else {
+      this.stopWatcher?.();
+      this.stopWatcher = null;
+    }
   }
 
   private startWatcher(): Unsubscribe {

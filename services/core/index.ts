@@ -58,7 +58,8 @@ export async function createCoreServices(
   });
   const lifecycle = new Lifecycle(adapters.appState);
   disposer.add(lifecycle.dispose);
-  const location = new LocationService(adapters);
+  const location = new LocationService(adapters, lifecycle);
+  disposer.add(location.dispose);
   return {
     adapters,
     alerts: new AlertService(),

@@ -16,6 +16,7 @@ export function createDepthMapServices({
   connections,
   currentWater,
   disposer,
+  lifecycle,
   recorder,
   records,
   scanLibrary,
@@ -40,10 +41,12 @@ export function createDepthMapServices({
   void depthMaps.removeDeletedScans();
   const locator = new MapLocator({files: adapters.files, records, depthMaps});
   currentWater.setLocator(locator);
+  // No map is built in the background. On return it reads what the scan files have gained.
+  const reloadScans = (): void => depthMaps.handleScansChange();
   disposer.add(
     records.onChange(tableName => {
       if (tableName === 'scans') {
-        depthMaps.handleScansChange();
+        lifecycle.runInForeground(reloadScans);
         locator.handleScansChange();
       } else if (tableName === 'mapAreas') {
         depthMaps.handleAreasChange();
@@ -54,7 +57,11 @@ export function createDepthMapServices({
     settings.store.subscribe(() => depthMaps.handleSettingsChange()),
   );
   disposer.add(
-    recorder.onSoundings(event => depthMaps.handleLiveSoundings(event)),
+    recorder.onSoundings(event =>
+      lifecycle.isForeground()
+        ? depthMaps.handleLiveSoundings(event)
+        : lifecycle.runInForeground(reloadScans),
+    ),
   );
   return {depthMaps, scanSeries: new ScanSeriesService({scanLibrary})};
 }

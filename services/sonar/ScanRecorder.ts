@@ -164,7 +164,6 @@ export class ScanRecorder {
     if (source && isSourceLive(source)) {
       this.capture ??= this.createCapture(intent, source);
     }
-    // The retries of a lost link run only in the foreground.
     this.setKeepAwake(this.capture !== null || source?.state === 'lost');
     this.store.setState({
       isActive: true,

@@ -1,7 +1,6 @@
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 
-import type {AppStateAdapter} from '../../adapters/system';
 import type {BoatStatus} from '../../models/boatStatus';
 import type {DeviceKind} from '../../models/device';
 import {Emitter, type Unsubscribe} from '../../models/emitter';
@@ -12,6 +11,7 @@ import type {SonarFrame} from '../../models/sonarFrame';
 import type {ConnectionManager} from '../connection/ConnectionManager';
 import {getFreshStatus} from '../connection/selectors';
 import type {FrameEvent} from '../connection/types';
+import type {Lifecycle} from '../core/Lifecycle';
 import type {LocationService} from '../core/LocationService';
 import {LiveHistory} from './LiveHistory';
 import {PingClock} from './PingClock';
@@ -34,8 +34,8 @@ export interface SonarState {
 
 interface Dependencies {
   connections: Pick<ConnectionManager, 'store' | 'onFrame' | 'onStatus'>;
-  appState: AppStateAdapter;
-  location: Pick<LocationService, 'acquire' | 'getPosition'>;
+  lifecycle: Lifecycle;
+  location: Pick<LocationService, 'acquireInBackground' | 'getPosition'>;
 }
 
 /** The device whose GPS receiver locates the sonar. */
@@ -69,15 +69,15 @@ export class SonarService {
   private releaseLocation: Unsubscribe | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    const {appState, connections} = dependencies;
+    const {connections, lifecycle} = dependencies;
     this.subscriptions = [
       connections.store.subscribe(() => this.updateSource()),
       connections.onFrame(event => this.handleFrame(event)),
       connections.onStatus(({kind}) => {
         this.statusArrivalMs[kind] = performance.now();
       }),
-      appState.onChange(isForeground => {
-        if (isForeground) {
+      lifecycle.onSuspendedChange(isSuspended => {
+        if (!isSuspended) {
           // `performance.now()` stands still while the phone sleeps, so the last ping's age is unknown.
           this.latestPing = undefined;
           this.publishReadouts();
@@ -122,7 +122,7 @@ export class SonarService {
     this.releaseLocation?.();
     this.releaseLocation =
       isSourceLive(source) && source?.positionSource === 'phone'
-        ? location.acquire()
+        ? location.acquireInBackground()
         : null;
     this.store.setState({source});
     this.publishReadouts();
@@ -164,7 +164,7 @@ export class SonarService {
     return framePosition ?? (status && toPosition(status));
   }
 
-  /** Checks the age itself: in the background no timer marks a status stale, and pings are still recorded. */
+  /** Checks the age itself: while the app is suspended no timer marks a status stale, and pings can still arrive. */
   private getReceiverStatus(source: SonarSource): BoatStatus | null {
     const kind = getReceiverKind(source);
     return performance.now() - this.statusArrivalMs[kind] <= MAX_FIX_AGE_MS

@@ -19,11 +19,12 @@ export function createSonarServices({
   disposer,
   journal,
   keepAwake,
+  lifecycle,
   location,
   records: {scans},
   settings,
 }: CoreServices & DeviceServices): SonarServices {
-  const sonar = new SonarService({appState, connections, location});
+  const sonar = new SonarService({connections, lifecycle, location});
   const recorder = new ScanRecorder({
     sonar,
     files,

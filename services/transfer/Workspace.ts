@@ -1,3 +1,5 @@
+import {createStore} from 'zustand/vanilla';
+
 import type {PickedDocument} from '../../adapters/documents';
 import {logWarning} from '../../models/log';
 import {SerialQueue} from '../common/SerialQueue';
@@ -17,6 +19,8 @@ interface OutputFile {
 
 /** Runs one transfer at a time, and owns the temporary files of all of them. */
 export class Workspace {
+  /** `isWorking` keeps the app running in the background. */
+  readonly store = createStore(() => ({isWorking: false}));
   private readonly queue = new SerialQueue();
 
   constructor(private readonly core: CoreServices) {}
@@ -25,10 +29,12 @@ export class Workspace {
   run<Result>(work: () => Promise<Result>): Promise<Result> {
     return this.queue.run(async () => {
       const releaseKeepAwake = this.core.keepAwake.acquire();
+      this.store.setState({isWorking: true});
       try {
         return await work();
       } finally {
         releaseKeepAwake();
+        this.store.setState({isWorking: false});
         await this.removeDirectory(STAGING_DIRECTORY);
       }
     });
@@ -70,6 +76,8 @@ export class Workspace {
     const path = `${STAGING_DIRECTORY}/${getFileName(file)}`;
     return this.run(async () => {
       await write(path);
+      // The system's dialog can stay open for hours, and its copy needs no timer.
+      this.store.setState({isWorking: false});
       return this.core.adapters.documents.save(path, file.mimeType);
     });
   }

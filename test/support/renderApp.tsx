@@ -67,6 +67,7 @@ export async function renderApp({
   adapters = {},
   environment = undefined,
   windowSize = PORTRAIT,
+  wrapper = undefined,
 } = {}) {
   environment ??= await createTestEnvironment(adapters);
   if (!setTimeout.clock) {
@@ -75,7 +76,7 @@ export async function renderApp({
   await setWindowSize(windowSize);
 
   const host = new ServiceHost(environment.adapters);
-  let {unmount} = render(<App host={host} />);
+  let {unmount} = render(<App host={host} />, {wrapper});
   const {services} = await runInApp(() => waitForValue(host.store.subscribe));
   const closeApp = () =>
     runInApp(() => {

@@ -6,22 +6,27 @@ import {useStore} from 'zustand';
 
 import {TOUCH_TARGET, useTheme} from '../../../stylesheets';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useServices} from '../hooks/useServices';
 import {type Toast, useOverlayStore} from './overlayStore';
 
 const MIN_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
 
+/** A toast from the background waits for the app's return. */
 export function useToast(): (
   message: string,
   action?: Toast['action'],
 ) => void {
   const store = useOverlayStore();
+  const {lifecycle} = useServices();
   return useCallback(
     (message, action) =>
-      store.setState(({toast}) => ({
-        toast: {id: (toast?.id ?? 0) + 1, message, action},
-      })),
-    [store],
+      lifecycle.runInForeground(() =>
+        store.setState(({toast}) => ({
+          toast: {id: (toast?.id ?? 0) + 1, message, action},
+        })),
+      ),
+    [lifecycle, store],
   );
 }
 

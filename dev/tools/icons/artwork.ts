@@ -21,6 +21,7 @@ export const SPLASH_LOGO_DP = 120;
 /** An adaptive icon's canvas; launchers show at most the middle 72. */
 export const ICON_CANVAS_SIZE = 108;
 export const ICON_VISIBLE_SIZE = 72;
+export const NOTIFICATION_ICON_DP = 24;
 
 function createMark(size: number): Layer {
   const color = THEMES.light.colors.onNavigationBar;
@@ -49,6 +50,7 @@ function createWater([shallow, middle, deep]: string[]): Layer {
 
 export const SPLASH_MARK = createMark(SPLASH_LOGO_DP);
 export const ICON_MARK = createMark(50);
+export const NOTIFICATION_MARK = createMark(NOTIFICATION_ICON_DP);
 export const LIGHT_WATER = createWater([
   THEMES.light.colors.navigationBar,
   '#095C90',

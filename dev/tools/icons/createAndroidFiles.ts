@@ -4,6 +4,8 @@ import {
   ICON_MARK,
   type Layer,
   LIGHT_WATER,
+  NOTIFICATION_ICON_DP,
+  NOTIFICATION_MARK,
   type Shape,
   SPLASH_MARK,
 } from './artwork';
@@ -56,6 +58,10 @@ export function createAndroidFiles(): Record<string, string> {
     [`${drawables}/ic_launcher_foreground.xml`]: formatVector(
       ICON_MARK,
       ICON_CANVAS_SIZE,
+    ),
+    [`${drawables}/ic_notification.xml`]: formatVector(
+      NOTIFICATION_MARK,
+      NOTIFICATION_ICON_DP,
     ),
     [`${drawables}/splash_logo.xml`]: formatVector(
       SPLASH_MARK,

@@ -3,6 +3,7 @@ import './allowSkiaGradients';
 import {DepthViewport} from '../../../components/echogram/DepthViewport';
 import {EchogramPresenter} from '../../../components/echogram/EchogramPresenter';
 import {LiveHistory} from '../../../services/sonar/LiveHistory';
+import {createLifecycle} from '../../fakes/createLifecycle';
 import {createPings} from '../../support/createFrames';
 import {createScene} from './renderScene';
 
@@ -17,8 +18,11 @@ beforeEach(() => {
   history = new LiveHistory();
   viewport = new DepthViewport();
   frames = [];
-  presenter = new EchogramPresenter(history, viewport, frame =>
-    frames.push(frame),
+  presenter = new EchogramPresenter(
+    history,
+    viewport,
+    createLifecycle(),
+    frame => frames.push(frame),
   );
   presenter.setAppearance(createScene([]));
   pushPings(10);

@@ -118,6 +118,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     });
 
     it('keeps the screen awake only while driving', async () => {
+      await harness.services.settings.update({keepAwake: false});
       harness.drive();
       expect(harness.phone.isKeptAwake).toBe(true);
       harness.services.driving.release();
@@ -299,6 +300,7 @@ describe.each(CASES)('boat safety: $protocol on $link', testCase => {
     });
 
     it('keeps the screen awake until the mission ends', async () => {
+      await harness.services.settings.update({keepAwake: false});
       expect(harness.phone.isKeptAwake).toBe(true);
       harness.services.autopilot.stop();
       await waitUntil(() => harness.getPhase() === 'idle');

@@ -149,7 +149,7 @@ describe('a lost link', () => {
   });
 });
 
-describe('in the background', () => {
+describe('while the app is suspended', () => {
   it('runs no timer', () => {
     fixture.setForeground(false);
     fixture.getLink().emitStatus();

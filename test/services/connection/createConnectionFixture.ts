@@ -1,10 +1,10 @@
 import {createSqlJsAdapter} from '../../../dev/adapters/sqlJsAdapter';
 import {ConnectionError} from '../../../models/connectionError';
-import {Emitter} from '../../../models/emitter';
 import {ConnectionManager} from '../../../services/connection/ConnectionManager';
 import {openDatabase} from '../../../services/database/openDatabase';
 import {createRecords} from '../../../services/database/Records';
 import {FakeDeviceLink} from '../../fakes/FakeDeviceLink';
+import {createLifecycle} from '../../fakes/createLifecycle';
 
 export const BOAT_ADDRESS = {
   protocol: 'leadline',
@@ -36,11 +36,9 @@ export const SONAR_INFO = {
 /** A `ConnectionManager` on fake links. `respond` supplies the result of each connection attempt. */
 export async function createConnectionFixture() {
   const records = createRecords(await openDatabase(await createSqlJsAdapter()));
-  const appStateChanges = new Emitter();
-  let isForeground = true;
   const fixture = {
     records,
-    appStateChanges,
+    lifecycle: createLifecycle(),
     links: [],
     events: [],
     isPermissionGranted: true,
@@ -51,17 +49,13 @@ export async function createConnectionFixture() {
     failAttempts(failure = 'unreachable') {
       fixture.respond = () => Promise.reject(new ConnectionError(failure));
     },
-    setForeground(value) {
-      isForeground = value;
-      appStateChanges.emit(value);
+    setForeground(isForeground) {
+      fixture.lifecycle.store.setState({isForeground});
     },
   };
   fixture.connections = new ConnectionManager({
+    lifecycle: fixture.lifecycle,
     adapters: {
-      appState: {
-        isForeground: () => isForeground,
-        onChange: appStateChanges.subscribe,
-      },
       permissions: {request: async () => fixture.isPermissionGranted},
     },
     devices: records.devices,

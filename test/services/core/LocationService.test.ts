@@ -1,3 +1,4 @@
+import {Lifecycle} from '../../../services/core/Lifecycle';
 import {LocationService} from '../../../services/core/LocationService';
 import {createTestEnvironment} from '../../support/createTestEnvironment';
 import {ACQUISITION_MS} from '../../support/fixDurations';
@@ -7,7 +8,10 @@ let location;
 
 beforeEach(async () => {
   environment = await createTestEnvironment();
-  location = new LocationService(environment.adapters);
+  location = new LocationService(
+    environment.adapters,
+    new Lifecycle(environment.adapters.appState),
+  );
   jest.useFakeTimers();
 });
 

@@ -69,7 +69,8 @@ test('the soundings events cover every frame once, in order', async () => {
 });
 
 test('the screen stays awake only during the recording', async () => {
-  const {recorder, phone} = await startRecording([]);
+  const {recorder, phone, settings} = await startRecording([]);
+  await settings.update({keepAwake: false});
   expect(phone.isKeptAwake).toBe(true);
   await recorder.stop();
   expect(phone.isKeptAwake).toBe(false);

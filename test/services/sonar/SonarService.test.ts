@@ -62,8 +62,9 @@ test('a steady depth that is repeated every 3.4 s stays on screen', async () => 
 });
 
 test('a reading from before the phone slept is not shown on return', async () => {
-  const {sonar, phone, sendFrames} = await startSonar();
+  const {lifecycle, sonar, phone, sendFrames} = await startSonar();
   await sendFrames([createFrame()]);
+  lifecycle.store.setState({backgroundMode: null});
   // performance.now() stands still during sleep, so no time passes here.
   phone.setForeground(false);
   phone.setForeground(true);

@@ -38,4 +38,10 @@ export const alerts: Translation['alerts'] = {
     exclusionZone: 'Das Boot fährt auf eine Sperrzone zu.',
     exclusionLine: 'Das Boot kreuzt gleich eine Schnur.',
   },
+  linkLost: {
+    trip: '{{name}} antwortet nicht mehr.',
+    recording: '{{name}} antwortet während der Aufnahme nicht mehr.',
+  },
+  linkRestored: '{{name}} ist nach {{duration}} ohne Kontakt wieder verbunden.',
+  shallowWater: 'Flachwasser: weniger als {{depth}}.',
 };

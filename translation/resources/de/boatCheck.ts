@@ -88,7 +88,7 @@ export const boatCheck: Translation['boatCheck'] = {
   },
   failsafe: {
     title: 'Wenn die Verbindung abreißt',
-    hint: 'Auch wenn sich dein Handy sperrt oder du Leadline verlässt. Lass die App also offen, solange das Boot draußen ist.',
+    hint: 'Auch wenn Leadline beendet wird oder dein Handy-Akku leer ist.',
     action: 'Das Boot fährt seinen Weg zurück oder stoppt notfalls',
   },
   joystick: {

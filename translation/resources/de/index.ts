@@ -2,6 +2,7 @@ import type {Translation} from '../en';
 import {alerts} from './alerts';
 import {areas} from './areas';
 import {autopilot} from './autopilot';
+import {background} from './background';
 import {boatCheck} from './boatCheck';
 import {casting} from './casting';
 import {catches} from './catches';
@@ -23,6 +24,7 @@ export const de: Translation = {
   alerts,
   areas,
   autopilot,
+  background,
   boatCheck,
   casting,
   catches,

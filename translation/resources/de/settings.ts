@@ -7,7 +7,7 @@ export const settings: Translation['settings'] = {
   sonarModeHint: 'Ist er aus, siehst du nur die Bootssteuerung, ohne Echolot.',
   keepAwake: 'Bildschirm anlassen',
   keepAwakeHint:
-    'Solange verbunden. Beim Fahren und Aufnehmen bleibt er immer an.',
+    'Solange verbunden. Beim Steuern, auf Fahrten und beim Aufnehmen bleibt er immer an.',
   joystickSide: 'Joystick-Seite',
   sides: {
     left: 'Links',

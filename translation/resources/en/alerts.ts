@@ -33,4 +33,11 @@ export const alerts = {
     exclusionZone: 'The boat is heading for a no-go area.',
     exclusionLine: 'The boat is about to cross a line.',
   },
+  linkLost: {
+    trip: '{{name}} has stopped answering.',
+    recording: '{{name}} has stopped answering during the recording.',
+  },
+  linkRestored:
+    '{{name}} is connected again after {{duration}} without contact.',
+  shallowWater: 'Shallow water: less than {{depth}}.',
 };

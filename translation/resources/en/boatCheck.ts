@@ -85,7 +85,7 @@ export const boatCheck = {
   },
   failsafe: {
     title: 'If the connection drops',
-    hint: 'Also when your phone locks or you leave Leadline, so keep the app open while the boat is out.',
+    hint: 'Also when Leadline is closed or your phone’s battery runs out.',
     action: 'The boat retraces its way, or stops if it cannot',
   },
   joystick: {

@@ -1,6 +1,7 @@
 import {alerts} from './alerts';
 import {areas} from './areas';
 import {autopilot} from './autopilot';
+import {background} from './background';
 import {boatCheck} from './boatCheck';
 import {casting} from './casting';
 import {catches} from './catches';
@@ -22,6 +23,7 @@ export const en = {
   alerts,
   areas,
   autopilot,
+  background,
   boatCheck,
   casting,
   catches,

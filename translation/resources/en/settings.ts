@@ -5,7 +5,7 @@ export const settings = {
   sonarModeHint: 'Off hides the sonar tools and leaves the boat controls.',
   keepAwake: 'Keep screen awake',
   keepAwakeHint:
-    'While connected. It always stays on while driving or recording.',
+    'While connected. It always stays on while driving, on a trip or recording.',
   joystickSide: 'Joystick side',
   sides: {
     left: 'Left',

@@ -36,4 +36,11 @@ export const alerts: Translation['alerts'] = {
     exclusionZone: 'El barco va hacia una zona prohibida.',
     exclusionLine: 'El barco está a punto de cruzar una línea.',
   },
+  linkLost: {
+    trip: '{{name}} ha dejado de responder.',
+    recording: '{{name}} ha dejado de responder durante la grabación.',
+  },
+  linkRestored:
+    '{{name}} vuelve a estar conectado tras {{duration}} sin contacto.',
+  shallowWater: 'Poca profundidad: menos de {{depth}}.',
 };

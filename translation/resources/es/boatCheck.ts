@@ -87,7 +87,7 @@ export const boatCheck: Translation['boatCheck'] = {
   },
   failsafe: {
     title: 'Si se corta la conexión',
-    hint: 'También si el móvil se bloquea o sales de Leadline, así que mantén la app abierta mientras el barco esté fuera.',
+    hint: 'También si Leadline se cierra o el móvil se queda sin batería.',
     action: 'El barco vuelve por donde fue o, si no puede, se para',
   },
   joystick: {

@@ -6,7 +6,8 @@ export const settings: Translation['settings'] = {
   sonarMode: 'Modo sonda',
   sonarModeHint: 'Apagado, oculta la sonda y deja los mandos del barco.',
   keepAwake: 'Pantalla siempre encendida',
-  keepAwakeHint: 'Mientras haya conexión. Al pilotar o grabar nunca se apaga.',
+  keepAwakeHint:
+    'Mientras haya conexión. Al pilotar, en un trayecto o al grabar nunca se apaga.',
   joystickSide: 'Lado del joystick',
   sides: {
     left: 'Izquierda',

@@ -38,4 +38,10 @@ export const alerts: Translation['alerts'] = {
     exclusionZone: 'Le bateau se dirige vers une zone interdite.',
     exclusionLine: 'Le bateau va croiser une ligne.',
   },
+  linkLost: {
+    trip: '{{name}} ne répond plus.',
+    recording: '{{name}} a cessé de répondre pendant l’enregistrement.',
+  },
+  linkRestored: '{{name}} est reconnecté après {{duration}} sans contact.',
+  shallowWater: 'Haut-fond\u00A0: moins de {{depth}}.',
 };

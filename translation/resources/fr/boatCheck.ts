@@ -88,7 +88,7 @@ export const boatCheck: Translation['boatCheck'] = {
   },
   failsafe: {
     title: 'Si la connexion est coupée',
-    hint: 'Aussi si le téléphone se verrouille ou si vous quittez Leadline\u00A0: gardez l’app ouverte tant que le bateau est sur l’eau.',
+    hint: 'Aussi si Leadline est fermé ou si la batterie du téléphone est vide.',
     action: 'Le bateau rebrousse chemin, ou à défaut s’arrête',
   },
   joystick: {

@@ -8,7 +8,7 @@ export const settings: Translation['settings'] = {
     'Désactivé, il masque le sondeur et laisse les commandes du bateau.',
   keepAwake: 'Garder l’écran allumé',
   keepAwakeHint:
-    'Pendant la connexion. Il reste toujours allumé en pilotage ou en enregistrement.',
+    'Pendant la connexion. Il reste toujours allumé en pilotage, en trajet ou en enregistrement.',
   joystickSide: 'Côté du joystick',
   sides: {
     left: 'Gauche',

@@ -38,4 +38,11 @@ export const alerts: Translation['alerts'] = {
     exclusionZone: 'Il barchino va verso una zona vietata.',
     exclusionLine: 'Il barchino sta per incrociare una lenza.',
   },
+  linkLost: {
+    trip: '{{name}} non risponde più.',
+    recording: '{{name}} ha smesso di rispondere durante la registrazione.',
+  },
+  linkRestored:
+    '{{name}} è di nuovo connesso dopo {{duration}} senza contatto.',
+  shallowWater: 'Acqua bassa: meno di {{depth}}.',
 };

@@ -89,7 +89,7 @@ export const boatCheck: Translation['boatCheck'] = {
   },
   failsafe: {
     title: 'Se la connessione cade',
-    hint: 'Anche se il telefono si blocca o esci da Leadline: tieni l’app aperta finché il barchino è fuori.',
+    hint: 'Anche se Leadline viene chiuso o il telefono si scarica.',
     action: 'Il barchino torna sui suoi passi, o altrimenti si ferma',
   },
   joystick: {

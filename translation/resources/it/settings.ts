@@ -8,7 +8,7 @@ export const settings: Translation['settings'] = {
     'Se è spenta, nasconde l’ecoscandaglio e lascia i comandi del barchino.',
   keepAwake: 'Schermo sempre acceso',
   keepAwakeHint:
-    'Durante la connessione. Mentre guidi o registri resta comunque acceso.',
+    'Finché c’è connessione. Resta sempre acceso durante guida, tragitti e registrazioni.',
   joystickSide: 'Lato del joystick',
   sides: {
     left: 'Sinistra',

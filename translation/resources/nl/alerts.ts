@@ -38,4 +38,10 @@ export const alerts: Translation['alerts'] = {
     exclusionZone: 'De boot vaart op een verboden zone af.',
     exclusionLine: 'De boot kruist zo een lijn.',
   },
+  linkLost: {
+    trip: '{{name}} reageert niet meer.',
+    recording: '{{name}} reageert niet meer tijdens de opname.',
+  },
+  linkRestored: '{{name}} is weer verbonden na {{duration}} zonder contact.',
+  shallowWater: 'Ondiep water: minder dan {{depth}}.',
 };

@@ -87,7 +87,7 @@ export const boatCheck: Translation['boatCheck'] = {
   },
   failsafe: {
     title: 'Als de verbinding wegvalt',
-    hint: 'Ook als je telefoon vergrendelt of je Leadline verlaat, dus houd de app open zolang de boot op het water is.',
+    hint: 'Ook als Leadline wordt afgesloten of je telefoon leeg raakt.',
     action: 'De boot vaart zijn weg terug, of stopt als dat niet kan',
   },
   joystick: {

@@ -7,7 +7,7 @@ export const settings: Translation['settings'] = {
   sonarModeHint: 'Uit verbergt de fishfinder en laat de bootbesturing staan.',
   keepAwake: 'Scherm aan laten',
   keepAwakeHint:
-    'Zolang er verbinding is. Tijdens varen of opnemen blijft het altijd aan.',
+    'Zolang er verbinding is. Bij sturen, een vaart of een opname blijft het altijd aan.',
   joystickSide: 'Kant van de joystick',
   sides: {
     left: 'Links',

@@ -17,6 +17,17 @@
   <!-- expo-image-picker declares CAMERA. Before Android 10, it opens the camera only with this permission too. -->
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:node="replace" />
 
+  <!-- The foreground service's types. connectedDevice also needs a radio permission, and Bluetooth's can be refused. -->
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
+  <uses-permission android:name="android.permission.CHANGE_NETWORK_STATE" />
+
+  <!-- notify-kit adds these, but the app schedules no notification and leaves Do Not Disturb alone. -->
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:node="remove" />
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
+
   <!-- The file libraries add these, but the app uses only its own directories and the system picker. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
@@ -84,5 +95,15 @@
         <data android:mimeType="text/plain" />
       </intent-filter>
     </activity>
+
+    <service
+      android:name="app.notifee.core.ForegroundService"
+      android:foregroundServiceType="connectedDevice|dataSync|location" />
+
+    <!-- These would start the app without the user. -->
+    <receiver android:name="app.notifee.core.AlarmPermissionBroadcastReceiver" tools:node="remove" />
+    <receiver android:name="app.notifee.core.BlockStateBroadcastReceiver" tools:node="remove" />
+    <receiver android:name="app.notifee.core.NotificationAlarmReceiver" tools:node="remove" />
+    <receiver android:name="app.notifee.core.RebootBroadcastReceiver" tools:node="remove" />
   </application>
 </manifest>

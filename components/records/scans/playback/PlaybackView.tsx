@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Scan} from '../../../../models/scan';
 import type {ScanPlayer} from '../../../../services/scans/playback/ScanPlayer';
 import {useLayout} from '../../../generic/hooks/useLayout';
+import {useServices} from '../../../generic/hooks/useServices';
 import {PlaybackEchogram} from './PlaybackEchogram';
 import {ScanOverview} from './ScanOverview';
 import {TransportBar} from './TransportBar';
@@ -15,15 +16,17 @@ interface PlaybackViewProps {
   player: ScanPlayer;
 }
 
-/** Starts playing when it appears, and pauses when another screen covers it. */
+/** Starts playing when it appears, and pauses when another screen or app covers it. */
 export function PlaybackView({scan, player}: PlaybackViewProps): ReactElement {
   const {isLandscape} = useLayout();
+  const {appState} = useServices().adapters;
   const insets = useSafeAreaInsets();
   useEffect(() => {
     player.seekToFrame(0);
     player.play();
   }, [player]);
   useFocusEffect(useCallback(() => () => player.pause(), [player]));
+  useEffect(() => appState.onChange(() => player.pause()), [appState, player]);
   return (
     <View
       style={[

@@ -4,8 +4,8 @@ import {useServices} from '../generic/hooks/useServices';
 import {useToast} from '../generic/overlays/useToast';
 import {useAlertContent} from './useAlertContent';
 
-/** Vibrates when an alert begins, and shows an `info` alert as a toast once the app is on screen. */
-export function useAlertFeedback(): void {
+/** Shows an `info` alert as a toast once the app is on screen. */
+export function useInfoToasts(): void {
   const {adapters, alerts} = useServices();
   const showToast = useToast();
   const getContent = useAlertContent();
@@ -23,10 +23,7 @@ export function useAlertFeedback(): void {
     };
     showInfoAlerts();
     const subscriptions = [
-      alerts.onRaise(({severity}) => {
-        adapters.haptics.trigger(severity === 'info' ? 'success' : 'warning');
-        showInfoAlerts();
-      }),
+      alerts.onRaise(showInfoAlerts),
       adapters.appState.onChange(showInfoAlerts),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,0 +1,115 @@
+import {createStore} from 'zustand/vanilla';
+
+import {
+  type BackgroundRestriction,
+  getBackgroundTimeoutMs,
+  hasWork,
+  type Workload,
+} from '../../models/background';
+import {logEvent} from '../../models/log';
+import {SerialQueue} from '../common/SerialQueue';
+import {AndroidKeepAlive} from './AndroidKeepAlive';
+import {type BackgroundDependencies, getWorkload} from './getWorkload';
+import {IosKeepAlive} from './IosKeepAlive';
+import type {KeepAlive} from './KeepAlive';
+
+/** For the figures in the notification. Android drops updates that come too fast. */
+const REFRESH_INTERVAL_MS = 5000;
+
+/** Keeps the app running off screen while it has work, and ends that after a timeout. */
+export class BackgroundService {
+  readonly store = createStore<{restriction: BackgroundRestriction | null}>(
+    () => ({restriction: null}),
+  );
+
+  private readonly keepAlive: KeepAlive;
+  private readonly queue = new SerialQueue();
+  private lastRequest = {key: '', timeMs: -Infinity};
+  private timeoutMs: number | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  /** True from the timeout until the app returns. */
+  private hasTimedOut = false;
+
+  constructor(private readonly dependencies: BackgroundDependencies) {
+    const {adapters, connections, disposer, lifecycle, location, workspace} =
+      dependencies;
+    this.keepAlive = adapters.foregroundService.isSupported
+      ? new AndroidKeepAlive(dependencies)
+      : new IosKeepAlive(dependencies);
+    disposer.add(() => this.applyWorkload(null));
+    disposer.add(() => clearTimeout(this.timer));
+    for (const {store} of [connections, lifecycle, location, workspace]) {
+      disposer.add(store.subscribe(() => this.update()));
+    }
+    disposer.add(dependencies.onOperationChange(() => this.update()));
+  }
+
+  private update(): void {
+    const {autopilot, lifecycle, location} = this.dependencies;
+    const isForeground = lifecycle.isForeground();
+    this.hasTimedOut &&= !isForeground;
+    const workload = getWorkload(this.dependencies);
+    const isNeeded = hasWork(workload) && !this.hasTimedOut;
+    this.setTimeoutMs(
+      isNeeded && !isForeground ? getBackgroundTimeoutMs(workload) : null,
+    );
+
+    const key = JSON.stringify(
+      isNeeded && [
+        workload,
+        isForeground,
+        location.store.getState().isGranted,
+        autopilot.getMissionState().phase,
+      ],
+    );
+    const timeMs = performance.now();
+    if (
+      key !== this.lastRequest.key ||
+      timeMs - this.lastRequest.timeMs >= REFRESH_INTERVAL_MS
+    ) {
+      this.lastRequest = {key, timeMs};
+      void this.applyWorkload(isNeeded ? workload : null);
+    }
+  }
+
+  private applyWorkload(workload: Workload | null): Promise<void> {
+    const {lifecycle, location} = this.dependencies;
+    return this.queue.run(async () => {
+      if (workload && lifecycle.isForeground()) {
+        // The Bluetooth prompt asks for location too, without the service's knowledge.
+        await location.refreshPermission();
+      }
+      const {mode, restriction} = await this.keepAlive.apply(workload);
+      if (mode !== lifecycle.store.getState().backgroundMode) {
+        logEvent(`The background mode is ${mode ?? 'off'}`);
+        lifecycle.store.setState({backgroundMode: mode});
+      }
+      if (restriction !== this.store.getState().restriction) {
+        this.store.setState({restriction});
+      }
+    });
+  }
+
+  /** An unchanged `timeoutMs` leaves the timer running. */
+  private setTimeoutMs(timeoutMs: number | null): void {
+    if (timeoutMs === this.timeoutMs) {
+      return;
+    }
+    this.timeoutMs = timeoutMs;
+    clearTimeout(this.timer);
+    if (timeoutMs !== null) {
+      this.timer = setTimeout(() => this.handleTimeout(), timeoutMs);
+    }
+  }
+
+  private async handleTimeout(): Promise<void> {
+    const {connections, driving, lifecycle} = this.dependencies;
+    await driving.holdNearHome();
+    if (!lifecycle.isForeground()) {
+      logEvent('Background work timed out');
+      this.hasTimedOut = true;
+      connections.closeUntilForeground();
+      this.update();
+    }
+  }
+}

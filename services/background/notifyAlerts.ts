@@ -1,0 +1,46 @@
+import {type Alert, getAlertId} from '../../models/alert';
+import {logEvent} from '../../models/log';
+import {SerialQueue} from '../common/SerialQueue';
+import type {CoreServices} from '../core';
+
+/** Shows a notification for each alert that begins in the background, until it ends or the app returns. */
+export function notifyAlerts(dependencies: CoreServices): void {
+  const {adapters, alerts, disposer, lifecycle, settings} = dependencies;
+  const {appState, notifications, notificationTranslator} = adapters;
+  // The native calls run on several threads, so a cancellation could overtake its notification.
+  const queue = new SerialQueue();
+
+  function enqueueCall(call: () => Promise<void>): void {
+    queue.run(call).catch(error => logEvent('A notification failed', error));
+  }
+
+  function showAlert(alert: Alert): Promise<void> {
+    return notifications.show(
+      getAlertId(alert),
+      notificationTranslator.describeAlert(alert, settings.store.getState()),
+    );
+  }
+
+  function cancelAllInForeground(): void {
+    if (lifecycle.isForeground()) {
+      enqueueCall(() => notifications.cancelAll());
+    }
+  }
+
+  cancelAllInForeground();
+  disposer.add(appState.onChange(cancelAllInForeground));
+  disposer.add(
+    alerts.onRaise(alert => {
+      if (!lifecycle.isForeground()) {
+        enqueueCall(() => showAlert(alert));
+      }
+    }),
+  );
+  disposer.add(
+    alerts.onHide(key => {
+      if (!lifecycle.isForeground()) {
+        enqueueCall(() => notifications.cancel(getAlertId(key)));
+      }
+    }),
+  );
+}

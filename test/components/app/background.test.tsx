@@ -1,0 +1,115 @@
+import {Skia} from '@shopify/react-native-skia';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
+
+import {connectDevice} from '../../support/connectDevice';
+import {getLakePosition} from '../../support/createRecord';
+import {createTestEnvironment} from '../../support/createTestEnvironment';
+import {advanceTime} from '../../support/fakeTimers';
+import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
+import {sendBoat} from '../../support/startMission';
+import '../echogram/allowSkiaGradients';
+import {createSurveyedWater, layOutMaps} from '../map/mapDriver';
+
+const OFFER_TITLE = 'Put your phone away';
+
+async function renderOnPhone(platform, permissions) {
+  const environment = await createTestEnvironment();
+  environment.phone.store.setState(state => ({
+    platform,
+    permissions: {...state.permissions, ...permissions},
+  }));
+  return renderApp({environment});
+}
+
+function layOutEchogram() {
+  return runInApp(() =>
+    fireEvent(screen.getByLabelText('Sonar picture'), 'layout', {
+      nativeEvent: {layout: {width: 390, height: 300}},
+    }),
+  );
+}
+
+describe.each([
+  ['Live', layOutEchogram],
+  ['Map', layOutMaps],
+])('with %s open', (tabName, layOutPictures) => {
+  it('does no UI work until the app returns', async () => {
+    const onCommit = jest.fn();
+    const app = await renderApp({
+      wrapper: ({children}) => (
+        <Profiler id="app" onRender={onCommit}>
+          {children}
+        </Profiler>
+      ),
+    });
+    const {phone, services, simulation} = app;
+    await connectDevice(app, 'fullBoat');
+    await createSurveyedWater(app);
+    const recordPicture = jest.spyOn(Skia, 'PictureRecorder').mockClear();
+    await openTab(tabName);
+    await layOutPictures();
+    await runInApp(() => {
+      services.recorder.start();
+      const target = getLakePosition(0, 17);
+      return sendBoat(services, {target, hopperIndexes: [0]});
+    });
+    await advanceTime(1000);
+    expect(recordPicture).toHaveBeenCalled();
+
+    await runInApp(() => phone.setForeground(false));
+    onCommit.mockClear();
+    recordPicture.mockClear();
+    await advanceTime(20_000);
+    simulation.setFailure('signalLoss', true);
+    await advanceTime(12_000);
+    expect(onCommit).not.toHaveBeenCalled();
+    expect(recordPicture).not.toHaveBeenCalled();
+
+    await runInApp(() => phone.setForeground(true));
+    expect(screen.getByText(/has stopped answering/)).toBeOnTheScreen();
+  });
+});
+
+describe('the notification permission', () => {
+  it('is explained with the first connection', async () => {
+    const app = await renderOnPhone('android', {notifications: 'unasked'});
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+    await connectDevice(app, 'basicBoat');
+    expect(app.phone.getNotifications()).toEqual([]);
+    await press('Allow notifications');
+    expect(app.phone.getNotifications()).toHaveLength(1);
+  });
+
+  it('is not offered again after Not now', async () => {
+    const app = await renderOnPhone('android', {notifications: 'unasked'});
+    await connectDevice(app, 'basicBoat');
+    await press('Not now');
+    await connectDevice(await app.restart(), 'basicBoat');
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  it('leads to the system settings after a refusal', async () => {
+    const {phone} = await renderOnPhone('ios', {notifications: 'refused'});
+    await openTab('Settings');
+    await press('Sounds and alarms');
+    await press('Allow notifications');
+    await press('Open settings');
+    expect(phone.openedSettings).toEqual(['app']);
+  });
+});
+
+it('asks for location when an iPhone connects by Wi-Fi', async () => {
+  const app = await renderOnPhone('ios', {location: 'unasked'});
+  await connectDevice(app, 'wifiSonar');
+  await press('Allow location');
+  expect(screen.queryByText(/^Keep Leadline on screen/)).toBeNull();
+});
+
+it('tests an alarm from Settings', async () => {
+  const {phone} = await renderApp();
+  await openTab('Settings');
+  await press('Sounds and alarms');
+  await press('Play: Boat stuck');
+  expect(phone.playedSounds).toEqual(['stuck']);
+});
