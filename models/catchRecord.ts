@@ -59,3 +59,22 @@ export function getSpotFields(
     depthM: spot?.depthM ?? null,
   };
 }
+
+/** A catch that moves from one water to another leaves its launch site, and its spot with what it took from that. */
+export function getWaterChanges(
+  record: CatchRecord,
+  waterId: string | null,
+): Partial<CatchRecord> {
+  if (
+    record.waterId === null ||
+    waterId === null ||
+    waterId === record.waterId
+  ) {
+    return {waterId};
+  }
+  return {
+    waterId,
+    launchSiteId: null,
+    ...(record.spotId !== null && getSpotFields(null)),
+  };
+}

@@ -13,6 +13,7 @@ export function getWaterTempC({depthM, tempC}: SonarState): number | null {
 
 /** Keeps the last reading with the visit, because the boat is switched off when a fish bites. */
 export function recordWaterTemperature({
+  currentWater,
   disposer,
   records,
   sonar,
@@ -22,9 +23,10 @@ export function recordWaterTemperature({
   disposer.add(
     sonar.store.subscribe(state => {
       const {visit} = visits.store.getState();
+      const {waterId} = currentWater.store.getState();
       const waterTempC = getWaterTempC(state);
       const isDue = performance.now() - savedAtMs >= SAVE_INTERVAL_MS;
-      if (visit && waterTempC !== null && isDue) {
+      if (visit?.waterId === waterId && waterTempC !== null && isDue) {
         savedAtMs = performance.now();
         records.visits
           .update(visit.id, {waterTempC, waterTempAt: new Date().toISOString()})

@@ -27,6 +27,7 @@ export class CatchTable extends RecordTable<'catches', CatchRow> {
     super(session, {
       kind: 'catches',
       sortColumns: {newest: 'caughtAt', weight: 'weightKg', depth: 'depthM'},
+      isSpotSearched: true,
       toColumns: record => ({
         ...record,
         searchText: toSearchText(

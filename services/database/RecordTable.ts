@@ -37,12 +37,15 @@ export interface RecordPage<Model> {
 /** The first page is one screenful, so that a list opens equally fast at any length. */
 const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 60;
+const TEXT_MATCH = 'instr(searchText, ?)';
 const MAX_DATE = '9999-12-31';
 
 export interface TableDefinition<Kind extends RecordKind, Row> {
   kind: Kind;
   /** A sort that a table lacks falls back to `newest`. */
   sortColumns: {newest: string} & Partial<Record<RecordSort, string>>;
+  /** A search also matches the text of the record's spot, as it does that of its water. */
+  isSpotSearched?: boolean;
   /** Result columns beside the table's own. */
   extraColumns?: string;
   toColumns(model: RecordModels[Kind]): Record<string, SqlValue>;
@@ -110,11 +113,21 @@ export class RecordTable<Kind extends RecordKind, Row = unknown> {
   /** The years that have a record, in the phone's time zone, newest first. */
   async listYears(): Promise<number[]> {
     const {kind, sortColumns} = this.definition;
-    const rows = await this.session.read<{year: string}>(
-      `SELECT DISTINCT strftime('%Y', ${sortColumns.newest}, 'localtime') AS year
-       FROM ${kind} ORDER BY year DESC`,
-    );
-    return rows.map(row => Number(row.year));
+    const years: number[] = [];
+    // One index lookup for each year; converting every row to local time is slow.
+    for (let before = MAX_DATE; ;) {
+      const [{date}] = await this.session.read<{date: string | null}>(
+        `SELECT MAX(${sortColumns.newest}) AS date FROM ${kind} WHERE ${sortColumns.newest} < ?`,
+        [before],
+      );
+      if (date === null) {
+        return years;
+      }
+      const year = new Date(date).getFullYear();
+      years.push(year);
+      const {from} = getYearPeriod(year);
+      before = from < date ? from : date;
+    }
   }
 
   /** Only for a kind with an attachment. */
@@ -213,12 +226,17 @@ export class RecordTable<Kind extends RecordKind, Row = unknown> {
     const parameters: SqlValue[] = [];
     const searchText = toSearchText(search?.trim() ?? '');
     if (searchText !== '') {
-      const waterIdColumn =
-        this.definition.kind === 'waters' ? 'id' : 'waterId';
-      conditions.push(
-        `(instr(searchText, ?) OR ${waterIdColumn} IN (SELECT id FROM waters WHERE instr(searchText, ?)))`,
-      );
-      parameters.push(searchText, searchText);
+      const {kind, isSpotSearched} = this.definition;
+      const waterIdColumn = kind === 'waters' ? 'id' : 'waterId';
+      const matches = [
+        TEXT_MATCH,
+        `${waterIdColumn} IN (SELECT id FROM waters WHERE ${TEXT_MATCH})`,
+      ];
+      if (isSpotSearched) {
+        matches.push(`spotId IN (SELECT id FROM spots WHERE ${TEXT_MATCH})`);
+      }
+      conditions.push(`(${matches.join(' OR ')})`);
+      parameters.push(...matches.map(() => searchText));
     }
     if (waterId !== undefined) {
       conditions.push('waterId IS ?');

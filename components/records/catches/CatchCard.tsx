@@ -6,8 +6,8 @@ import type {CatchRecord} from '../../../models/catchRecord';
 import {createThemedStyles, RADIUS, SPACING} from '../../../stylesheets';
 import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
+import {Icon} from '../../generic/display/Icon';
 import {joinDetails} from '../../generic/display/joinDetails';
-import {Pill} from '../../generic/display/Pill';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useWaterName} from '../../queries/useWaters';
 import {PhotoGallery} from './photos/PhotoGallery';
@@ -35,11 +35,12 @@ export function CatchCard({record, onEdit}: CatchCardProps): ReactElement {
               {formatter.formatWeight(record.weightKg)}
             </AppText>
             {isPersonalBest && (
-              <Pill
-                tone="warning"
-                icon="trophy"
-                label={t('catches.personalBest')}
-              />
+              <View style={styles.badge}>
+                <Icon name="trophy" size={16} color="onAccent" />
+                <AppText variant="label" color="onAccent">
+                  {t('catches.personalBest')}
+                </AppText>
+              </View>
             )}
           </View>
         )}
@@ -73,6 +74,15 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingBottom: SPACING.xs,
+  },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: SPACING.xl,
+    backgroundColor: colors.warning,
   },
   editButton: {marginTop: SPACING.md},
 }));

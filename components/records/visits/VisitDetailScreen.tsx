@@ -49,7 +49,7 @@ function VisitDetail({visit}: {visit: Visit}): ReactElement {
   const waterName = useWaterName(visit.waterId);
   const launchSite = useRecord('launchSites', visit.launchSiteId);
   const totals = useCatchTotals(getVisitFilter(visit));
-  const [lastScan = null] = useVisitRecords('scans', visit);
+  const [lastScan = null] = useVisitRecords(visit).scans;
   const level = useScanLevel(lastScan);
   const isUnfinished = visit.endedAt === null;
   return (
@@ -90,7 +90,7 @@ function VisitDetail({visit}: {visit: Visit}): ReactElement {
         )}
         {visit.waterTempC !== null && (
           <ValueRow
-            label={t('catches.waterTemp')}
+            label={t('catches.visits.temperature')}
             value={formatter.formatTemperature(visit.waterTempC)}
           />
         )}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {sort} from 'd3-array';
+import {groups, sort} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 
 import type {Visit} from '../../../models/visit';
@@ -29,7 +29,8 @@ export function useTimeline(visit: Visit): TimelineEntry[] {
   const formatter = useFormatter();
   const navigation =
     useNavigation<RecordsScreenProps<'VisitDetail'>['navigation']>();
-  const scans = useVisitRecords('scans', visit).map<TimelineEntry>(scan => ({
+  const records = useVisitRecords(visit);
+  const scans = records.scans.map<TimelineEntry>(scan => ({
     id: scan.id,
     time: scan.startedAt,
     icon: 'radar',
@@ -37,35 +38,35 @@ export function useTimeline(visit: Visit): TimelineEntry[] {
     detail:
       scan.endedAt === null
         ? t('records.scan.recording')
-        : formatter.formatDuration(getScanDurationMs(scan)),
+        : formatter.formatHoursAndMinutes(getScanDurationMs(scan)),
     onPress: () => navigation.push('ScanDetail', {id: scan.id}),
   }));
-  const drops = useVisitRecords('baitDrops', visit).map<TimelineEntry>(
-    drop => ({
-      id: drop.id,
-      time: drop.releasedAt,
-      icon: 'grain',
-      title: t('catches.visits.baitReleased'),
-      rodNumber: drop.rodNumber,
-      spotId: drop.spotId,
-    }),
-  );
-  const catches = useVisitRecords('catches', visit).map<TimelineEntry>(
-    record => ({
-      id: record.id,
-      time: record.caughtAt,
-      icon: 'fish',
-      title: joinDetails(
-        getCatchTitle(t, record),
-        record.weightKg !== null && formatter.formatWeight(record.weightKg),
-      ),
-      detail: record.bait,
-      rodNumber: record.rodNumber,
-      spotId: record.spotId,
-      isHighlighted: true,
-      onPress: () => navigation.push('CatchDetail', {id: record.id}),
-    }),
-  );
+  // Each hopper of one release has its own record.
+  const drops = groups(
+    records.baitDrops,
+    drop => `${drop.spotId} ${formatter.formatDateTime(drop.releasedAt)}`,
+  ).map<TimelineEntry>(([, [drop]]) => ({
+    id: drop.id,
+    time: drop.releasedAt,
+    icon: 'grain',
+    title: t('catches.visits.baitReleased'),
+    rodNumber: drop.rodNumber,
+    spotId: drop.spotId,
+  }));
+  const catches = records.catches.map<TimelineEntry>(record => ({
+    id: record.id,
+    time: record.caughtAt,
+    icon: 'fish',
+    title: joinDetails(
+      getCatchTitle(t, record),
+      record.weightKg !== null && formatter.formatWeight(record.weightKg),
+    ),
+    detail: record.bait,
+    rodNumber: record.rodNumber,
+    spotId: record.spotId,
+    isHighlighted: true,
+    onPress: () => navigation.push('CatchDetail', {id: record.id}),
+  }));
   const entries: TimelineEntry[] = [
     {
       id: 'start',

@@ -1,16 +1,28 @@
-import type {RecordModels} from '../../../models/recordKinds';
+import type {BaitDrop} from '../../../models/baitDrop';
+import type {CatchRecord} from '../../../models/catchRecord';
+import type {Scan} from '../../../models/scan';
 import {getVisitFilter, type Visit} from '../../../models/visit';
-import {getTable} from '../../../services/database/Records';
+import {listVisitScans} from '../../../services/catches/listVisitScans';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 
+interface VisitRecords {
+  scans: Scan[];
+  baitDrops: BaitDrop[];
+  catches: CatchRecord[];
+}
+
 /** Newest first; empty while they load. */
-export function useVisitRecords<Kind extends 'scans' | 'baitDrops' | 'catches'>(
-  kind: Kind,
-  visit: Visit,
-): RecordModels[Kind][] {
+export function useVisitRecords(visit: Visit): VisitRecords {
   const filter = getVisitFilter(visit);
-  const {data = []} = useRecordQuery(kind, ['list', filter], records =>
-    getTable(records, kind).list(filter),
+  const key = ['ofVisit', filter];
+  const {data: scans = []} = useRecordQuery('scans', key, records =>
+    listVisitScans(records, visit),
   );
-  return data;
+  const {data: baitDrops = []} = useRecordQuery('baitDrops', key, records =>
+    records.baitDrops.list(filter),
+  );
+  const {data: catches = []} = useRecordQuery('catches', key, records =>
+    records.catches.list(filter),
+  );
+  return {scans, baitDrops, catches};
 }

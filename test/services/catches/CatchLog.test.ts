@@ -167,3 +167,10 @@ test('moving a spot leaves its catches where they were caught', async () => {
   await records.spots.update(app.spot.id, getLakePosition(40, 40));
   expect(await records.catches.list()).toEqual([record]);
 });
+
+test("a temperature from another water is not the visit's", async () => {
+  await castRod(app);
+  await app.services.currentWater.create('River', null);
+  app.services.sonar.store.setState({depthM: 2, tempC: 9});
+  expect(await records.visits.list()).toMatchObject([{waterTempC: null}]);
+});

@@ -132,3 +132,7 @@ test('the bests follow the filter', async () => {
 test('earlier entries are listed once, the latest first', async () => {
   expect(await catches.listEntries('bait')).toEqual(['Worm', 'mais']);
 });
+
+test("a search matches the name of a catch's spot", async () => {
+  expect(await catches.listIds({search: 'reed'})).toEqual(['b', 'a']);
+});

@@ -103,5 +103,6 @@ export const catches: Translation['catches'] = {
       'Deine Ruten gelten als eingeholt. Was du als Nächstes am Gewässer tust, beginnt einen neuen Ansitz.',
     deleteMessage: 'Seine Scans, Futtermarken und Fänge bleiben.',
     since: 'Seit',
+    temperature: 'Temperatur',
   },
 };

@@ -100,5 +100,6 @@ export const catches = {
       'Your rods count as reeled in. What you do next at a water starts a new visit.',
     deleteMessage: 'Its scans, bait marks and catches stay.',
     since: 'Since',
+    temperature: 'Temperature',
   },
 };

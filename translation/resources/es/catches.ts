@@ -102,5 +102,6 @@ export const catches: Translation['catches'] = {
       'Tus cañas cuentan como recogidas. Lo próximo que hagas en un lago inicia una nueva salida.',
     deleteMessage: 'Sus sondeos, marcas de cebado y capturas se conservan.',
     since: 'Desde',
+    temperature: 'Temperatura',
   },
 };

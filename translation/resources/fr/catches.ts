@@ -105,5 +105,6 @@ export const catches: Translation['catches'] = {
       'Vos cannes sont considérées comme relevées. Votre prochaine action au bord de l’eau ouvre une nouvelle sortie.',
     deleteMessage: 'Ses scans, repères d’amorçage et prises sont conservés.',
     since: 'Depuis',
+    temperature: 'Température',
   },
 };

@@ -102,5 +102,6 @@ export const catches: Translation['catches'] = {
       'Le tue canne risultano recuperate. La prossima azione sul lago avvia una nuova uscita.',
     deleteMessage: 'Scansioni, punti di pasturazione e catture restano.',
     since: 'Dalle',
+    temperature: 'Temperatura',
   },
 };

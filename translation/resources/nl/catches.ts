@@ -104,5 +104,6 @@ export const catches: Translation['catches'] = {
       'Je hengels gelden als binnengehaald. Wat je daarna aan het water doet, begint een nieuwe sessie.',
     deleteMessage: 'De scans, voermarkeringen en vangsten blijven.',
     since: 'Sinds',
+    temperature: 'Temperatuur',
   },
 };

@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type CatchFormError, MAX_WEIGHT_KG} from '../../../../models/catchForm';
-import {type CatchRecord, getSpotFields} from '../../../../models/catchRecord';
+import {
+  type CatchRecord,
+  getSpotFields,
+  getWaterChanges,
+} from '../../../../models/catchRecord';
 import {toPosition} from '../../../../models/position';
 import {MAX_ROD_COUNT} from '../../../../models/rod';
 import {MAX_NOTES_LENGTH} from '../../../../models/spot';
@@ -38,13 +42,6 @@ export function CatchEditor({initial, onSave}: CatchEditorProps): ReactElement {
     useCatchForm(initial);
   const getError = (error: CatchFormError, message: string): string | null =>
     errors.includes(error) ? message : null;
-
-  // The spot and the swim belong to the previous water.
-  const changeWater = (waterId: string | null): void => {
-    if (waterId !== record.waterId) {
-      updateRecord({waterId, spotId: null, launchSiteId: null});
-    }
-  };
 
   return (
     <EditScreen
@@ -106,7 +103,7 @@ export function CatchEditor({initial, onSave}: CatchEditorProps): ReactElement {
         <WaterField
           waterId={record.waterId}
           position={toPosition(record)}
-          onChange={changeWater}
+          onChange={waterId => updateRecord(getWaterChanges(record, waterId))}
         />
         <SpotField
           waterId={record.waterId}

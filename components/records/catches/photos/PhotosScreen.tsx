@@ -7,7 +7,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {clamp} from '../../../../models/math';
 import type {Photo} from '../../../../models/photo';
 import {sharePhoto} from '../../../../services/transfer/sharePhoto';
-import {createThemedStyles, SPACING} from '../../../../stylesheets';
+import {
+  createThemedStyles,
+  InstrumentTheme,
+  SPACING,
+} from '../../../../stylesheets';
 import {RoundButton} from '../../../generic/buttons/RoundButton';
 import {useLayout} from '../../../generic/hooks/useLayout';
 import {useServices} from '../../../generic/hooks/useServices';
@@ -18,7 +22,15 @@ import {PhotoImage} from './PhotoImage';
 import {usePhotos} from './usePhotos';
 
 /** A catch's photos at full size, in a pager. */
-export function PhotosScreen({
+export function PhotosScreen(props: RootScreenProps<'Photos'>): ReactElement {
+  return (
+    <InstrumentTheme>
+      <PhotoPager {...props} />
+    </InstrumentTheme>
+  );
+}
+
+function PhotoPager({
   navigation,
   route: {params},
 }: RootScreenProps<'Photos'>): ReactElement | null {

@@ -52,6 +52,10 @@ export class File {
     return fs.existsSync(this.path);
   }
 
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
   create() {
     fs.writeFileSync(this.path, '', {flag: 'wx'});
   }
