@@ -13,6 +13,8 @@ import {TrackBuilder, type TrackRow} from './TrackBuilder';
 import {allocateColumns, growColumns, sliceColumns} from './trackColumns';
 
 const INITIAL_CAPACITY = 16;
+/** Each batch is encoded in one step, and is one write to storage. */
+const BATCH_FRAME_COUNT = 128;
 
 /** Everything about a sonar log's pings but their echoes, which are too large to keep in memory. */
 export class PingTable {
@@ -51,8 +53,21 @@ export class PingTable {
     };
   }
 
-  /** Call it after `finish`. */
-  getFrame(index: number, {echo, rangeM}: Echo): SonarFrame {
+  /** After `finish`, the returned function takes each ping's echo in turn, and passes the frames on in batches. */
+  createFrameSink(
+    onFrames: (frames: SonarFrame[]) => Promise<void>,
+  ): (echo: Echo) => Promise<void> {
+    const batch: SonarFrame[] = [];
+    let nextIndex = 0;
+    return async echo => {
+      batch.push(this.getFrame(nextIndex++, echo));
+      if (batch.length === BATCH_FRAME_COUNT || nextIndex === this.count) {
+        await onFrames(batch.splice(0));
+      }
+    };
+  }
+
+  private getFrame(index: number, {echo, rangeM}: Echo): SonarFrame {
     const {lat, lon, depthM, tempC, timeMs} = this.getRow(index);
     return {
       t: timeMs,

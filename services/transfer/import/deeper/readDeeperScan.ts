@@ -1,6 +1,5 @@
 import {bisectCenter} from 'd3-array';
 
-import type {SonarFrame} from '../../../../models/sonarFrame';
 import type {EchoLog, FileContents} from '../parsedFile';
 import type {PingTable} from '../PingTable';
 import {
@@ -21,7 +20,6 @@ import {EchoScaleEstimator, type EchoScale} from './EchoScaleEstimator';
 import {readBathymetry} from './readBathymetry';
 
 const CHUNK_BYTES = 16 * 1024;
-const BATCH_FRAME_COUNT = 50;
 /** Under half the time between two pings. */
 const MAX_TIME_DIFFERENCE_MS = 30;
 
@@ -111,22 +109,17 @@ function createFrameReader(
 ): EchoLog['readFrames'] {
   const gain = 255 / scale.maxIntensity;
   return async (task, onFrames) => {
-    const batch: SonarFrame[] = [];
+    const addFrame = pings.createFrameSink(onFrames);
     let nextIndex = 0;
-    const addFrame = async (echo: Echo): Promise<void> => {
-      batch.push(pings.getFrame(nextIndex++, echo));
-      if (batch.length === BATCH_FRAME_COUNT || nextIndex === pings.count) {
-        await onFrames(batch.splice(0));
-      }
-    };
     const addFramesWithoutEcho = async (endIndex: number): Promise<void> => {
-      while (nextIndex < endIndex) {
+      for (; nextIndex < endIndex; nextIndex++) {
         await addFrame(NO_ECHO);
       }
     };
     await forEachEcho(echoFile, timesMs, {task}, async (index, samples) => {
       await addFramesWithoutEcho(index);
       await addFrame(resampleEcho(toLoggedEcho(samples, scale), gain));
+      nextIndex++;
     });
     await addFramesWithoutEcho(pings.count);
   };

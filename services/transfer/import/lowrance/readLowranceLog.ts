@@ -62,14 +62,13 @@ function createFrameReader(
 ): EchoLog['readFrames'] {
   return (task, onFrames) => {
     const decoder = new LowranceDecoder();
-    let index = 0;
-    return forEachChunk(file, {task}, CHUNK_BYTES, chunk =>
-      onFrames(
-        decoder
-          .push(chunk)
-          .filter(frame => frame.channel === channel)
-          .map(frame => pings.getFrame(index++, resampleEcho(frame))),
-      ),
-    );
+    const addFrame = pings.createFrameSink(onFrames);
+    return forEachChunk(file, {task}, CHUNK_BYTES, async chunk => {
+      for (const frame of decoder.push(chunk)) {
+        if (frame.channel === channel) {
+          await addFrame(resampleEcho(frame));
+        }
+      }
+    });
   };
 }
