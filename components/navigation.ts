@@ -87,7 +87,8 @@ export type RootStackParams = {
   Playback: {scanId: string};
   ScanProfile: {scanId: string};
   Compare: {scanIds: [string, string]};
-  Import: undefined;
+  /** `documentUrl` is a file that another app has opened with this one. */
+  Import: {documentUrl: string} | undefined;
   Backup: undefined;
 };
 

@@ -6,16 +6,13 @@ import type {ImportPreview} from '../../services/transfer/import/ImportService';
 import {useServices} from '../generic/hooks/useServices';
 import {Screen} from '../generic/layout/Screen';
 import {EmptyState} from '../generic/states/EmptyState';
+import type {RootScreenProps} from '../navigation';
 import {ImportIntro} from './ImportIntro';
 import {ImportPreviewPage} from './ImportPreviewPage';
 import {TaskProgress} from './TaskProgress';
 import {useTransferTask} from './useTransferTask';
 
-export function ImportScreen({
-  route,
-}: {
-  route: {params?: {documentUrl: string}};
-}): ReactElement {
+export function ImportScreen({route}: RootScreenProps<'Import'>): ReactElement {
   const {t} = useTranslation();
   const {adapters, importer} = useServices();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
