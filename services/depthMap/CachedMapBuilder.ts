@@ -124,7 +124,8 @@ export class CachedMapBuilder {
       recordedSize > LEVEL_GROWTH_FACTOR * this.levelInput.recordedSize
     ) {
       levels = await runSteps(estimateLevels(reducedScans), () => onStep(0));
-      this.levelInput = {scansKey: scansKey ?? '', recordedSize};
+      const isComplete = scansKey !== null && this.cells.areAllReadable;
+      this.levelInput = {scansKey: isComplete ? scansKey : '', recordedSize};
     }
     await runSteps(
       this.builder.update(reducedScans, levels, includesHardness),

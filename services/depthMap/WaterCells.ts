@@ -1,9 +1,10 @@
+import {CancelledError} from '../../models/cancellation';
+import {logEvent} from '../../models/log';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import type {Task} from '../common/Task';
 import type {ScanLibrary} from '../scans/ScanLibrary';
-import {ScanFileError} from '../scans/storage/ScanFileError';
 import type {SoundingsEvent} from '../sonar/Recording';
 import type {CellCache} from './cache/CellCache';
 import type {ReducedScan} from './levels/estimateLevels';
@@ -74,7 +75,8 @@ export class WaterCells {
     }
     for (const scan of scans) {
       const {id, frameCount} = scan;
-      if (this.completeScans.get(id)?.frameCount === frameCount) {
+      const complete = this.completeScans.get(id);
+      if (complete?.frameCount === frameCount && complete.isReadable) {
         await onRead(frameCount);
         continue;
       }
@@ -132,10 +134,12 @@ export class WaterCells {
       }
       return true;
     } catch (error) {
-      if (error instanceof ScanFileError) {
-        return false;
+      if (error instanceof CancelledError) {
+        throw error;
       }
-      throw error;
+      // A failed map would refuse every trip. Without this scan, its water counts as unsurveyed.
+      logEvent('Reading a scan for a depth map failed', error);
+      return false;
     }
   }
 }

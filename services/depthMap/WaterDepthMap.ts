@@ -95,7 +95,7 @@ export class WaterDepthMap {
       : null;
   }
 
-  /** For searching a whole lake, at any level above the reference level. Null where the map is unpainted. */
+  /** As drawn, at any level above the reference level. Null where the map is unpainted. */
   getGridDepth(position: Position, levelM: number): MapDepth | null {
     return this.source?.builder.getGridDepth(position, levelM) ?? null;
   }
@@ -241,6 +241,7 @@ export class WaterDepthMap {
     const isStale =
       source.state.scansKey !== scansKey ||
       source.state.shoreKey !== shoreKey ||
+      (mustRead && !source.cells.areAllReadable) ||
       (includesHardness && !source.state.includesHardness);
     if (isStale) {
       this.store.setState({status: 'building', progress: 0});

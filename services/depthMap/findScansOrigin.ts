@@ -1,9 +1,9 @@
+import {CancelledError} from '../../models/cancellation';
 import type {Position} from '../../models/position';
 import type {Scan} from '../../models/scan';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import type {Task} from '../common/Task';
 import type {ScanLibrary} from '../scans/ScanLibrary';
-import {ScanFileError} from '../scans/storage/ScanFileError';
 import {findOrigin} from './reduction/ScanReducer';
 
 /** An origin for the projection, from the first of `scans` that is readable and has a fix. */
@@ -29,7 +29,7 @@ export async function findScansOrigin(
         }
       }
     } catch (error) {
-      if (!(error instanceof ScanFileError)) {
+      if (error instanceof CancelledError) {
         throw error;
       }
     }

@@ -106,6 +106,32 @@ test('a missing scan file does not affect the other scans', async () => {
   expect((await services.depthMaps.load(waterId)).areaM2).toBe(map.areaM2);
 });
 
+describe('a scan whose reading fails', () => {
+  async function addFailingScan() {
+    const {services, waterId, handle, map} = await openSurveyedWater();
+    handle.release();
+    const open = jest
+      .spyOn(services.scanLibrary, 'open')
+      .mockRejectedValue(new Error('I/O error'));
+    await createScan(services, toFrames(createSurvey(80, 10)), {waterId});
+    const loadAreaM2 = async () =>
+      (await services.depthMaps.load(waterId)).areaM2;
+    return {open, loadAreaM2, earlierAreaM2: map.areaM2};
+  }
+
+  test('leaves the map of the other scans', async () => {
+    const {loadAreaM2, earlierAreaM2} = await addFailingScan();
+    expect(await loadAreaM2()).toBe(earlierAreaM2);
+  });
+
+  test('is mapped once it can be read', async () => {
+    const {open, loadAreaM2, earlierAreaM2} = await addFailingScan();
+    await loadAreaM2();
+    open.mockRestore();
+    expect(await loadAreaM2()).toBeGreaterThan(earlierAreaM2);
+  });
+});
+
 test('a storage error fails only the current build', async () => {
   const {services, waterId, map} = await openSurveyedWater();
   const list = jest
