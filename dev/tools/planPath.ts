@@ -1,11 +1,18 @@
 // Prints the app's plan for a trip or a survey as JSON.
 import {parseArgs} from 'node:util';
 
-import type {PlannedPath, Refusal} from '../../models/plan';
+import {sum} from 'd3-array';
+
+import type {
+  Refusal,
+  SurveyPartPlan,
+  SurveyRequest,
+  TripPlan,
+} from '../../models/plan';
 import {type Position, positionSchema} from '../../models/position';
 import {parseDecimal} from '../../models/units';
 import {Task} from '../../services/common/Task';
-import {createChart} from '../../services/planner/Chart';
+import {type Chart, createChart} from '../../services/planner/Chart';
 import {planSurveyPart} from '../../services/planner/planSurveyPart';
 import {planTrip} from '../../services/planner/planTrip';
 import {buildDepthMap} from '../depthMap/buildDepthMap';
@@ -18,6 +25,11 @@ const USAGE =
   'Usage: npm run -s plan-path -- [SOUNDINGS...] [--areas AREAS.geojson] --from LAT,LON (--to LAT,LON | --survey AREA.geojson --spacing METRES)';
 const MAX_WAYPOINT_COUNT = 250;
 const MIN_SPACING_M = 0.5;
+
+type PrintedPlan = Pick<
+  TripPlan,
+  'status' | 'waypoints' | 'lengthM' | 'unsurveyedLengthM'
+>;
 
 function parsePosition(option: string, text: string): Position {
   const [lat, lon, ...rest] = text.split(',').map(parseDecimal);
@@ -39,7 +51,50 @@ function joinNegativeValues(args: string[]): string[] {
   });
 }
 
-async function createPlan(): Promise<(PlannedPath & {status: 'ok'}) | Refusal> {
+/** Joins the parts, each of which is one mission from the start and back to it. */
+async function planWholeSurvey(
+  chart: Chart,
+  request: SurveyRequest,
+): Promise<PrintedPlan | Refusal> {
+  const parts: SurveyPartPlan[] = [];
+  for (
+    let last = parts.at(-1);
+    last?.remainingPassCount !== 0;
+    last = parts.at(-1)
+  ) {
+    const passes = last?.passes.map((pass, index) => ({
+      ...pass,
+      isRecorded:
+        pass.isRecorded || parts[parts.length - 1].passIndexes.includes(index),
+    }));
+    const part = await planSurveyPart(chart, {...request, passes}, new Task());
+    if (part.status === 'ok') {
+      parts.push(part);
+    } else if (last) {
+      console.error(
+        `${last.remainingPassCount} passes are left out: ${part.reason}`,
+      );
+      break;
+    } else {
+      return part;
+    }
+  }
+  if (parts.length > 1) {
+    const counts = parts.map(({waypoints}) => waypoints.length).join(', ');
+    console.error(`${parts.length} parts, with ${counts} waypoints`);
+  }
+  return {
+    status: 'ok',
+    waypoints: [
+      request.start,
+      ...parts.flatMap(({waypoints}) => waypoints.slice(1)),
+    ],
+    lengthM: sum(parts, part => part.lengthM),
+    unsurveyedLengthM: sum(parts, part => part.unsurveyedLengthM),
+  };
+}
+
+async function createPlan(): Promise<PrintedPlan | Refusal> {
   const {positionals, values} = parseArgs({
     args: joinNegativeValues(process.argv.slice(2)),
     allowPositionals: true,
@@ -84,17 +139,7 @@ async function createPlan(): Promise<(PlannedPath & {status: 'ok'}) | Refusal> {
     );
   }
   const {outline} = surveyArea;
-  const plan = await planSurveyPart(
-    chart,
-    {...request, home: start, outline, spacingM},
-    task,
-  );
-  if (plan.status === 'ok' && plan.remainingPassCount > 0) {
-    console.error(
-      `${plan.remainingPassCount} of ${plan.passes.length} passes remain for later parts`,
-    );
-  }
-  return plan;
+  return planWholeSurvey(chart, {...request, home: start, outline, spacingM});
 }
 
 async function printPlan(): Promise<void> {

@@ -9,8 +9,8 @@ const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'plan-path-'));
 
 afterAll(() => fs.rmSync(directory, {recursive: true}));
 
-/** A square of about 45 m, 110 m north of the start. */
-function writeSquare(kind) {
+/** A square of about `scale` × 45 m, 110 m north of the start. */
+function writeSquare(kind, scale = 1) {
   const ring = [
     [-1, -1],
     [1, -1],
@@ -18,8 +18,8 @@ function writeSquare(kind) {
     [-1, 1],
     [-1, -1],
   ].map(([east, north]) => [
-    START.lon + 0.0002 * east,
-    START.lat + 0.001 + 0.0002 * north,
+    START.lon + 0.0002 * scale * east,
+    START.lat + 0.001 + 0.0002 * scale * north,
   ]);
   const filePath = path.join(directory, `${kind}.geojson`);
   const feature = {
@@ -89,6 +89,19 @@ test('prints a survey that ends at the start', () => {
 
   expect(waypoints.length).toBeGreaterThanOrEqual(10);
   expect(waypoints.at(-1)).toEqual(START);
+});
+
+test('prints every part of a survey that exceeds one mission', () => {
+  const {stdout, stderr} = runPlanPath(
+    '--survey',
+    writeSquare('survey', 4),
+    '--spacing',
+    '1',
+  );
+
+  const areaM2 = 148 * 178;
+  expect(JSON.parse(stdout).lengthM).toBeGreaterThan(0.98 * areaM2);
+  expect(stderr).toContain('2 parts');
 });
 
 test('rejects an area of an unknown kind', () => {
