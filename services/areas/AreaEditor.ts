@@ -40,6 +40,8 @@ export interface AreaEditorState {
   trace: Trace | null;
   /** The longest stretch that a trace bridged without fixes. */
   gapM: number | null;
+  /** The edge that closed a trace far from its start, until the corners change. */
+  closingGapM: number | null;
 }
 
 const IDLE_STATE: AreaEditorState = {
@@ -48,6 +50,7 @@ const IDLE_STATE: AreaEditorState = {
   selectedIndex: null,
   trace: null,
   gapM: null,
+  closingGapM: null,
 };
 
 /** Holds the one area that is being marked. It outlives its screen, so that the boat can be driven meanwhile, and a restart. */
@@ -155,7 +158,11 @@ export class AreaEditor {
     const {history} = this.store.getState();
     const corners = history.at(-1);
     if (corners) {
-      this.store.setState({history: history.slice(0, -1), selectedIndex: null});
+      this.store.setState({
+        history: history.slice(0, -1),
+        selectedIndex: null,
+        closingGapM: null,
+      });
       this.updateDraft(
         corners.length === 0 ? {corners, isTraced: false} : {corners},
       );
@@ -183,8 +190,9 @@ export class AreaEditor {
     const {draft, trace} = this.store.getState();
     this.stopTrace();
     if (draft && trace && trace.positions.length > 0) {
+      const corners = listDraftCorners(draft, trace);
       const steps = reduceOutline(
-        {kind: draft.kind, corners: listDraftCorners(draft, trace)},
+        {kind: draft.kind, corners},
         TRACE_TOLERANCE_M,
       );
       let step = steps.next();
@@ -192,6 +200,10 @@ export class AreaEditor {
         step = steps.next();
       }
       this.spliceCorners(0, draft.corners.length, step.value);
+      const closingGapM = getDistanceM(corners[0], corners[corners.length - 1]);
+      if (isClosedKind(draft.kind) && closingGapM > MAX_TRACE_STEP_M) {
+        this.store.setState({closingGapM});
+      }
     }
   }
 
@@ -253,6 +265,7 @@ export class AreaEditor {
       corners.splice(index, removedCount, ...added);
       this.store.setState({
         history: [...history, draft.corners],
+        closingGapM: null,
         selectedIndex: null,
       });
       this.updateDraft({corners});

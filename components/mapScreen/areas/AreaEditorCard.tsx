@@ -44,7 +44,9 @@ export function AreaEditorCard({
   const formatter = useFormatter();
   const confirm = useConfirm();
   const {areaEditor} = useServices();
-  const {history, selectedIndex, trace, gapM} = useStore(areaEditor.store);
+  const {history, selectedIndex, trace, gapM, closingGapM} = useStore(
+    areaEditor.store,
+  );
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
   const save = useMutation({mutationFn: () => areaEditor.saveDraft()});
   const count = draft.corners.length;
@@ -170,6 +172,13 @@ export function AreaEditorCard({
           {gapM !== null && (
             <PanelText color="warning">
               {t('areas.trace.gap', {distance: formatter.formatDistance(gapM)})}
+            </PanelText>
+          )}
+          {closingGapM !== null && (
+            <PanelText color="warning">
+              {t('areas.trace.closingGap', {
+                distance: formatter.formatDistance(closingGapM),
+              })}
             </PanelText>
           )}
           {renderSave()}

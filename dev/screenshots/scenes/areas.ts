@@ -5,6 +5,7 @@ import {
 } from '../../browser/mapActions';
 import {createSampleAreas} from '../../sampleData/sampleAreas';
 import {SAMPLE_WATER_NAME} from '../../sampleData/sampleRecords';
+import {LAKE_PROJECTION} from '../../simulators/lake/lake';
 import type {Scene, SceneContext} from '../Scene';
 import {setPickedFile} from './transfer';
 
@@ -110,6 +111,67 @@ export const scenes: Record<string, Scene> = {
     );
     await preview.waitForText(t('areas.trace.noFix.boat'));
     await capture('areas-trace-lost');
+  },
+
+  async walking(context) {
+    const {preview, t, capture} = context;
+    const walk = (points: ({x: number; y: number} | null)[]): Promise<void> =>
+      preview.evaluate(
+        async ({phone}, positions) => {
+          for (const position of positions) {
+            phone.position = position;
+            await new Promise(resolve => setTimeout(() => resolve(null), 2000));
+          }
+        },
+        points.map(point => point && LAKE_PROJECTION.unproject(point)),
+      );
+    await openSampleLake(context, []);
+    await preview.press(t('areas.tool'));
+    await preview.press(t('areas.add'));
+    await preview.press(new RegExp(`^${t('areas.kinds.shoreline')}`));
+    await preview.press(t('areas.trace.walk'));
+    await preview.waitForText(t('areas.trace.hints.phone'));
+    await walk([{x: 15, y: -140}, {x: 30, y: -138}, null]);
+    await preview.waitForText(t('areas.trace.noFix.phone'));
+    await capture('areas-walk-lost');
+    await walk([{x: 45, y: -118}]);
+    await preview.waitForText(t('areas.trace.hints.phone'));
+    await walk([
+      {x: 40, y: -102},
+      {x: 25, y: -98},
+    ]);
+    await preview.press(t('areas.trace.finish'));
+    await capture('areas-walked');
+    await preview.press(t('areas.corners.next'));
+    await preview.press(t('areas.corners.insertAfter', {number: 1}));
+    await capture('areas-corner-added');
+    await preview.press(t('areas.corners.remove'));
+    await preview.evaluate(({services: {records}}) => {
+      records.transaction = () => Promise.reject(new Error('Disk I/O error'));
+    });
+    await preview.press(t('common.save'));
+    await preview.waitForText(t('common.saveFailed'));
+    await capture('areas-save-failed');
+  },
+
+  async unreadable(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context, []);
+    await preview.evaluate(({services: {charts, depthMaps}}) => {
+      depthMaps.loadDepthGrid = () =>
+        Promise.reject(new Error('Disk I/O error'));
+      charts.reload();
+    });
+    await tapMap(preview, preview.getByRole('button', /^Drop-off/));
+    await preview.press(t('autopilot.sendBoat.action'));
+    await preview.waitForText(t('autopilot.refusals.chartUnavailable'));
+    await capture('trip-chart-unavailable');
+    await preview.evaluate(({services}) =>
+      Reflect.deleteProperty(services.depthMaps, 'loadDepthGrid'),
+    );
+    await preview.press(t('common.retry'));
+    await preview.waitForText(t('autopilot.preview.leastDepth'));
+    await capture('trip-chart-retried');
   },
 
   async import({preview, t, capture}) {

@@ -290,6 +290,12 @@ describe('walking the bank', () => {
     expect(screen.getByText(/GPS was missing for 25 m/)).toBeTruthy();
   });
 
+  test('reports that it ended far from its start', async () => {
+    await walk(await startWalk(), SQUARE.slice(1, 3));
+    await press('Finish');
+    expect(screen.getByText(/ended 57 m from its start/)).toBeTruthy();
+  });
+
   test('survives a restart', async () => {
     const first = await startWalk();
     await walk(first, SQUARE.slice(1, 3));

@@ -60,6 +60,8 @@ export const areas: Translation['areas'] = {
       boat: 'Keine Position vom Boot. Lass es so lange warten.',
     },
     gap: 'Auf {{distance}} fehlte GPS. Prüfe dort das gerade Stück.',
+    closingGap:
+      'Die Spur endete {{distance}} vom Start, daher schließt eine Gerade sie.',
   },
   expiry: {
     title: 'Wie lange es gilt',

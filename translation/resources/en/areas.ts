@@ -55,6 +55,8 @@ export const areas = {
       boat: 'No position from the boat. Let it wait until there is one.',
     },
     gap: 'GPS was missing for {{distance}}. Check the straight stretch there.',
+    closingGap:
+      'The trace ended {{distance}} from its start, so a straight line closes it.',
   },
   expiry: {
     title: 'How long it applies',

@@ -58,6 +58,8 @@ export const areas: Translation['areas'] = {
       boat: 'El barco no da su posición. Déjalo quieto hasta que llegue.',
     },
     gap: 'Faltó el GPS durante {{distance}}. Revisa ese tramo recto.',
+    closingGap:
+      'El trazado acabó a {{distance}} del inicio, así que lo cierra una recta.',
   },
   expiry: {
     title: 'Cuánto dura',

@@ -60,6 +60,8 @@ export const areas: Translation['areas'] = {
       boat: 'Aucune position du bateau. Laissez-le sur place en attendant.',
     },
     gap: 'Le GPS a manqué sur {{distance}}. Vérifiez la portion droite.',
+    closingGap:
+      'Le tracé s’arrête à {{distance}} de son départ\u00A0: une ligne droite le ferme.',
   },
   expiry: {
     title: 'Durée de validité',

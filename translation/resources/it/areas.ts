@@ -59,6 +59,8 @@ export const areas: Translation['areas'] = {
       boat: 'Nessuna posizione dal barchino. Tienilo fermo finché arriva.',
     },
     gap: 'Il GPS è mancato per {{distance}}. Controlla il tratto rettilineo.',
+    closingGap:
+      'La traccia è finita a {{distance}} dall’inizio: la chiude una linea retta.',
   },
   expiry: {
     title: 'Per quanto vale',

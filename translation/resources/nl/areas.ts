@@ -59,6 +59,8 @@ export const areas: Translation['areas'] = {
       boat: 'Geen positie van de boot. Laat hem zolang stilliggen.',
     },
     gap: 'Over {{distance}} ontbrak gps. Controleer het rechte stuk daar.',
+    closingGap:
+      'Het spoor eindigde {{distance}} van het begin; een rechte lijn sluit het.',
   },
   expiry: {
     title: 'Hoelang het geldt',
