@@ -16,7 +16,7 @@ export const MIN_MISSION_BATTERY_PCT = 20;
 /** From farther away, the straight line to the next waypoint is a path that nobody has checked. */
 const MAX_RESUME_OFFSET_M = 15;
 /** Below this the boat is turning or drifting, and its speed predicts nothing. */
-const MIN_CRUISE_SPEED_MPS = 0.3;
+export const MIN_CRUISE_SPEED_MPS = 0.3;
 
 const MISSION_KINDS = ['route', 'sendBoat', 'return', 'survey'] as const;
 export type MissionKind = (typeof MISSION_KINDS)[number];

@@ -51,8 +51,7 @@ export interface PlanBasis {
   deviceId: string;
   start: Position;
   homePosition: Position;
-  /** Null for a retraced trail, which needs no chart. */
-  chartRevision: number | null;
+  chartRevision: number;
 }
 
 export interface AcceptedPath {

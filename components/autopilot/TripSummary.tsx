@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useStore} from 'zustand';
 
 import {
   type AcceptedPlan,
@@ -17,6 +18,7 @@ import {useServices} from '../generic/hooks/useServices';
 import {Banner} from '../generic/states/Banner';
 import {useMissionValue} from './useMissionValue';
 
+/** Until the boat has shown its own on a trip. */
 const TYPICAL_SPEED_MPS = 1.2;
 /** Passes never reach the corners of an outline. */
 const MIN_FULL_COVERAGE = 0.9;
@@ -88,7 +90,9 @@ function TripFigures({plan}: {plan: AcceptedPlan}): ReactElement {
   const neededPct = useMissionValue(
     missions => missions.estimateBattery(plan)?.neededPct ?? null,
   );
-  const speedMps = plan.mission.speedMps ?? TYPICAL_SPEED_MPS;
+  const {range} = useServices();
+  const cruiseSpeedMps = useStore(range.store, state => state.cruiseSpeedMps);
+  const speedMps = plan.mission.speedMps ?? cruiseSpeedMps ?? TYPICAL_SPEED_MPS;
   const figures = {
     time: t('autopilot.preview.minutes', {
       minutes: Math.ceil(getDrivenLengthM(plan) / speedMps / 60),

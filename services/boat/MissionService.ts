@@ -53,7 +53,7 @@ function createPlan(
   request: MissionRequest,
   {device, start, homePosition}: BoatSituation,
   path: MissionPath,
-  chartRevision: number | null,
+  chartRevision: number,
 ): MissionPlan {
   const basis = {deviceId: device.id, start, homePosition, chartRevision};
   return {...path, request, basis};
@@ -155,7 +155,7 @@ export class MissionService {
       situation?.device.id === basis.deviceId &&
       getDistanceM(situation.start, basis.start) <= MAX_PLAN_DRIFT_M &&
       getDistanceM(situation.homePosition, basis.homePosition) === 0 &&
-      (basis.chartRevision ?? revision) === revision
+      basis.chartRevision === revision
     );
   }
 
@@ -222,7 +222,8 @@ export class MissionService {
       return plan;
     }
     const situation = this.requireSituation('return');
-    return createPlan(request, situation, retraceTrail(situation), null);
+    const {revision} = charts.store.getState();
+    return createPlan(request, situation, retraceTrail(situation), revision);
   }
 
   private getSituation(): BoatSituation | null {

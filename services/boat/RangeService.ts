@@ -1,3 +1,4 @@
+import {median} from 'd3-array';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 
@@ -9,6 +10,7 @@ import {
   consumptionSampleSchema,
 } from '../../models/consumptionMeter';
 import type {Device} from '../../models/device';
+import {MIN_CRUISE_SPEED_MPS} from '../../models/mission';
 import {toPosition} from '../../models/position';
 import {
   type Consumption,
@@ -26,10 +28,14 @@ import type {CoreServices} from '../core';
 import type {AutopilotService} from './AutopilotService';
 import type {DrivingService} from './DrivingService';
 
+/** The cruise speed is the median of a trip's readings, taken each time that it has this many more. */
+const SPEED_READING_COUNT = 15;
+
 const historySchema = z.object({
   /** The pack's type and capacity; samples of another pack do not apply. */
   packKey: z.string(),
   samples: z.array(consumptionSampleSchema),
+  cruiseSpeedMps: z.number().positive().optional(),
 });
 
 type History = z.infer<typeof historySchema>;
@@ -50,6 +56,8 @@ interface Dependencies extends CoreServices, DeviceServices {
 export interface RangeState {
   /** Of the connected boat; null without enough history, or without a battery level. */
   estimate: {consumption: Consumption; batteryPct: number} | null;
+  /** What the connected boat showed on its last trip without a chosen speed; null before the first. */
+  cruiseSpeedMps: number | null;
 }
 
 export function selectRangeM({estimate}: RangeState): number | null {
@@ -60,13 +68,17 @@ export function getPackKey({packType, packCapacityMah}: Device): string {
   return [packType, packCapacityMah].join('/');
 }
 
-/** Learns each boat's consumption, and estimates how far the connected one can go. */
+/** Learns each boat's consumption and cruise speed, and estimates how far the connected one can go. */
 export class RangeService {
-  readonly store = createStore<RangeState>(() => ({estimate: null}));
+  readonly store = createStore<RangeState>(() => ({
+    estimate: null,
+    cruiseSpeedMps: null,
+  }));
 
   private readonly storedHistories: StoredValue<Record<string, History>>;
   private histories = new Map<string, History>();
   private measurement: Measurement | null = null;
+  private tripSpeedsMps: number[] = [];
 
   constructor(private readonly dependencies: Dependencies) {
     const {adapters, connections, disposer} = dependencies;
@@ -79,7 +91,8 @@ export class RangeService {
       connections.onStatus(({kind, status}) => {
         const {boat} = connections.store.getState();
         if (kind === 'boat' && boat) {
-          this.measure(boat.device, status);
+          this.measureConsumption(boat.device, status);
+          this.measureSpeed(boat.device, status);
         }
       }),
     );
@@ -141,14 +154,28 @@ export class RangeService {
     return this.measurement;
   }
 
-  private measure(device: Device, status: BoatStatus): void {
+  private measureSpeed(device: Device, {speedMps}: BoatStatus): void {
+    const {phase, mission} = this.dependencies.autopilot.getMissionState();
+    if (phase !== 'running' || mission?.speedMps !== undefined) {
+      this.tripSpeedsMps = [];
+    } else if (speedMps !== null && speedMps >= MIN_CRUISE_SPEED_MPS) {
+      this.tripSpeedsMps.push(speedMps);
+      if (this.tripSpeedsMps.length % SPEED_READING_COUNT === 0) {
+        this.updateHistory(device, {
+          cruiseSpeedMps: median(this.tripSpeedsMps),
+        });
+      }
+    }
+  }
+
+  private measureConsumption(device: Device, status: BoatStatus): void {
     const position = toPosition(status);
     const batteryPct = getLowestBatteryPct(device, status);
     if (!position || batteryPct === null || status.speedMps === null) {
       return;
     }
     const measurement = this.getMeasurement(device);
-    const {meter, packKey} = measurement;
+    const {meter} = measurement;
     const previousOpenSample = meter.openSample;
     const {phase, progress} = this.dependencies.autopilot.getMissionState();
     const finalSample = meter.add({
@@ -171,9 +198,18 @@ export class RangeService {
     const {openSample} = meter;
     if (openSample && openSample.endPct !== previousOpenSample?.endPct) {
       const samples = trimSamples([...measurement.finalSamples, openSample]);
-      this.histories.set(device.id, {packKey, samples});
-      this.save();
+      this.updateHistory(device, {samples});
     }
+  }
+
+  private updateHistory(device: Device, changes: Partial<History>): void {
+    this.histories.set(device.id, {
+      ...this.histories.get(device.id),
+      packKey: getPackKey(device),
+      samples: this.getSamples(device),
+      ...changes,
+    });
+    this.save();
   }
 
   private updateEstimate(): void {
@@ -183,11 +219,10 @@ export class RangeService {
       boat && estimateConsumption(this.getSamples(boat.device));
     const estimate =
       consumption && batteryPct !== null ? {consumption, batteryPct} : null;
-    if (
-      JSON.stringify(estimate) !==
-      JSON.stringify(this.store.getState().estimate)
-    ) {
-      this.store.setState({estimate});
+    const history = boat && this.histories.get(boat.device.id);
+    const state = {estimate, cruiseSpeedMps: history?.cruiseSpeedMps ?? null};
+    if (JSON.stringify(state) !== JSON.stringify(this.store.getState())) {
+      this.store.setState(state);
     }
   }
 

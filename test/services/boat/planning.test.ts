@@ -189,6 +189,28 @@ describe('with a known range', () => {
   });
 });
 
+describe("the boat's cruise speed", () => {
+  const getSpeedMps = () =>
+    harness.services.range.store.getState().cruiseSpeedMps;
+
+  it('is what it showed on a trip before a restart', async () => {
+    await driveRoute([0, 20], [0, 40]);
+    await harness.restartApp();
+    await harness.connect();
+    expect(getSpeedMps()).toBeCloseTo(1.5, 1);
+  });
+
+  it('is not taken from a trip with a speed of its own', async () => {
+    const plan = await planSendBoat({
+      target: getLakePosition(0, 15),
+      speedMps: 0.5,
+    });
+    await waitUntilSettled(missions.start(plan));
+    await waitUntil(() => harness.getPhase() === 'idle', 300_000);
+    expect(getSpeedMps()).toBeNull();
+  });
+});
+
 describe('a refusal', () => {
   it('gives the obstacle that a target lies in', async () => {
     await createArea(0, 60, {kind: 'island'});
@@ -252,6 +274,14 @@ describe('Return', () => {
     expect(
       getDistanceM(harness.boat.physics.position, LANDMARKS.launch),
     ).toBeLessThan(2);
+  });
+
+  it('is outdated by an area that is drawn while it shows the retraced trail', async () => {
+    await driveRoute([0, 20], [0, 40]);
+    await createArea(0, 40);
+    const plan = await planReturn();
+    await createArea(0, 15);
+    expect(missions.isPlanCurrent(plan)).toBe(false);
   });
 
   it('works from inside a no-go area', async () => {
