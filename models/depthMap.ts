@@ -74,8 +74,19 @@ export interface MapDepth {
   isMeasured: boolean;
 }
 
-/** Square arrays of nodes, row by row from the south-west corner. Neighbouring tiles share their border nodes. */
-export interface DepthGridTile {
+/** What a tile's nodes do not show. Positions are in metres from the origin. */
+export interface TileHazards {
+  /** `[x0, y0, depth0, x1, ...]`: where the bottom may be shallower than the nodes around it say. */
+  ridgePoints: Float32Array;
+  /**
+   * Painted circles without a sounding, in which a steep bank could reach the surface.
+   * Five numbers each: x, y, radius, and the x and y of the shallowest sounding on its rim.
+   */
+  gaps: Float32Array;
+}
+
+/** Square arrays of nodes, row by row from the south-west corner. */
+export interface DepthGridTile extends TileHazards {
   /** Of the first node, in nodes from the origin. */
   firstColumn: number;
   firstRow: number;
@@ -87,7 +98,7 @@ export interface DepthGridTile {
   measuredCoverage: Int8Array;
 }
 
-/** The nodes that a map is drawn from. Immutable. */
+/** A map's nodes before smoothing, for the planner. Immutable. */
 export interface DepthGrid {
   origin: Position;
   nodeSpacingM: number;
@@ -148,6 +159,9 @@ const ROUND_INTERVALS: Record<DepthUnit, [number, number][]> = {
     [200, 5],
   ],
 };
+
+/** Natural banks are no steeper, so land is at least depth / slope away from a sounding. */
+export const MAX_BANK_SLOPE = 0.5;
 
 /** Soundings beyond this depth are left out of maps. */
 export const MAX_MAPPED_DEPTH_M = 1000;

@@ -1,3 +1,5 @@
+import {pairs, range} from 'd3-array';
+
 import {createProjection, getDistanceM} from './geometry';
 import type {Obstacle, ObstacleHit, ObstacleKind, ObstacleSource} from './plan';
 import type {Position} from './position';
@@ -11,10 +13,14 @@ const MIN_SPEED_MPS = 0.25;
 const MIN_BASELINE_M = 0.7;
 /** The angler brings the boat this near to Home on purpose, whatever the bank is like there. */
 const LAUNCH_RADIUS_M = 10;
+/** The suspect water along a bank reaches this far out. */
+const SUSPECT_LAUNCH_RADIUS_M = 30;
+const SUSPECT_STEP_M = 1;
 /** How far past an ignored edge the search continues. */
 const EDGE_STEP_M = 0.2;
 
-export type Hazard = 'land' | 'shallow' | 'exclusionZone' | 'exclusionLine';
+export type Hazard =
+  'land' | 'suspectedLand' | 'shallow' | 'exclusionZone' | 'exclusionLine';
 
 const HAZARDS: Record<ObstacleKind, Hazard> = {
   shoreline: 'land',
@@ -56,11 +62,11 @@ export function findHazardAhead(
   const currentObstacle = chart.findObstacleAt(position);
   const isLeavingBank =
     currentObstacle !== null && HAZARDS[currentObstacle.kind] === 'land';
+  const isNearHome = (other: Position, radiusM: number): boolean =>
+    homePosition !== null && getDistanceM(other, homePosition) <= radiusM;
   const isIgnored = (hit: ObstacleHit): boolean =>
     (isLeavingBank && hit.kind === 'shallow') ||
-    (isGround(hit) &&
-      homePosition !== null &&
-      getDistanceM(hit.position, homePosition) <= LAUNCH_RADIUS_M);
+    (isGround(hit) && isNearHome(hit.position, LAUNCH_RADIUS_M));
 
   const lookaheadM = speedMps * LOOKAHEAD_S + MARGIN_M;
   let searchedM = 0;
@@ -69,10 +75,22 @@ export function findHazardAhead(
       getPositionAhead(searchedM),
       getPositionAhead(lookaheadM),
     );
-    if (!hit || !isIgnored(hit)) {
-      return hit && HAZARDS[hit.kind];
+    if (!hit) {
+      break;
+    }
+    if (!isIgnored(hit)) {
+      return HAZARDS[hit.kind];
     }
     searchedM += hit.distanceM + EDGE_STEP_M;
   }
-  return null;
+  // As with an obstacle, only entering suspect water counts.
+  const entersSuspectWater = pairs(
+    range(0, lookaheadM, SUSPECT_STEP_M).map(getPositionAhead),
+  ).some(
+    ([previous, next]) =>
+      chart.isSuspectAt(next) &&
+      !chart.isSuspectAt(previous) &&
+      !isNearHome(next, SUSPECT_LAUNCH_RADIUS_M),
+  );
+  return entersSuspectWater ? 'suspectedLand' : null;
 }

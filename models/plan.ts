@@ -34,6 +34,7 @@ export interface ObstacleHit extends Obstacle {
 export interface ObstacleSource {
   findObstacleAt(position: Position): Obstacle | null;
   findObstacleAhead(from: Position, to: Position): ObstacleHit | null;
+  isSuspectAt(position: Position): boolean;
 }
 
 /** `suspect` is unmeasured water where the soundings around it suggest land or a shallow. */

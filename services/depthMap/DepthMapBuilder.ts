@@ -24,7 +24,6 @@ import {
   summarizeSurface,
 } from './summarizeSurface';
 import {NODE_SPACING_M, TILE_NODE_COUNT} from './surface/grid';
-import {SMOOTH_NODE_COUNT} from './surface/smoothField';
 import {createShore} from './surface/Shore';
 import {Surface} from './surface/Surface';
 
@@ -185,7 +184,7 @@ export class DepthMapBuilder {
     return {...drawnDepth, depthM: Math.max(0, depthM)};
   }
 
-  /** The depth on the drawn 3 m grid at any water level, fast enough to search a whole lake. Null where unpainted. */
+  /** The depth on the drawn 3 m grid at any water level, which rounds off a narrow crest. Null where unpainted. */
   getGridDepth(position: Position, levelM: number): MapDepth | null {
     const sample = this.depth.getDrawnSample(this.projection.project(position));
     return (
@@ -201,12 +200,15 @@ export class DepthMapBuilder {
     return {
       origin: this.origin,
       nodeSpacingM: NODE_SPACING_M,
-      tileNodeCount: SMOOTH_NODE_COUNT,
-      tiles: this.depth.listSmoothedTiles().map(({address, field}) => ({
-        firstColumn: address.column * TILE_NODE_COUNT,
-        firstRow: address.row * TILE_NODE_COUNT,
-        ...field,
-      })),
+      tileNodeCount: TILE_NODE_COUNT,
+      tiles: [...this.depth.tiles.values()].map(
+        ({address, raster, hazards}) => ({
+          firstColumn: address.column * TILE_NODE_COUNT,
+          firstRow: address.row * TILE_NODE_COUNT,
+          ...raster,
+          ...hazards,
+        }),
+      ),
       levelM,
     };
   }

@@ -25,8 +25,8 @@ import {
 } from './chart/areaBorders';
 import {DepthRaster} from './chart/DepthRaster';
 import {EdgeIndex} from './chart/EdgeIndex';
-import {findRisks} from './chart/findRisks';
-import {scanRaster} from './chart/scanRaster';
+import {findRisks, RISKS} from './chart/findRisks';
+import {scanRaster, SOURCES} from './chart/scanRaster';
 import {traceShallows} from './chart/traceShallows';
 
 const CHART_RADIUS_M = 5000;
@@ -95,6 +95,20 @@ export class Chart {
     return area ?? (shallowCount % 2 === 1 ? SHALLOW : null);
   }
 
+  /** Whether it is unmeasured, and the soundings around it suggest land or a shallow. */
+  isSuspectAt(position: Position): boolean {
+    return this.isSuspectAtPoint(this.projection.project(position));
+  }
+
+  isSuspectAtPoint({x, y}: Point): boolean {
+    const {depths} = this;
+    const node = depths?.raster.findNearestNode(x, y) ?? -1;
+    return (
+      depths?.risks[node] === RISKS.land &&
+      depths.sources[node] === SOURCES.unsurveyed
+    );
+  }
+
   /** The first obstacle that the straight line enters, without clearance. Leaving one is no hit. */
   findObstacleAhead(from: Position, to: Position): ObstacleHit | null {
     const {project, unproject} = this.projection;
@@ -159,7 +173,12 @@ export class Chart {
     const isCharted = ({x, y}: Point): boolean =>
       this.borders.findEdgeWithin(x, y, CHARTED_LAND_M, isLand) !== null ||
       this.borders.findEdgeWithin(x, y, CHARTED_SHALLOW_M, isShallow) !== null;
-    const risks = await findRisks(raster, scan, {minDepthM, isCharted}, task);
+    const risks = await findRisks(
+      raster,
+      scan,
+      {minDepthM, isCharted, tiles: grid.tiles},
+      task,
+    );
     const {minX, minY, maxX, maxY} = raster.bounds;
     this.extent.push({x: minX, y: minY}, {x: maxX, y: maxY});
     this.depths = {raster, sources: scan.sources, risks, minDepthM};

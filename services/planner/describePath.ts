@@ -21,19 +21,23 @@ const CROSSED_HALF_WIDTH_M = 2;
 
 /** Null for measured or crossed water. */
 function getStretchKind(
-  {depths}: Chart,
+  chart: Chart,
   tracks: EdgeIndex,
   {x, y}: Point,
   depth: MapDepth | null,
 ): StretchKind | null {
-  if (depth?.isMeasured || tracks.findEdgeWithin(x, y, CROSSED_HALF_WIDTH_M)) {
+  const {depths} = chart;
+  const node = depths?.raster.findNearestNode(x, y) ?? -1;
+  const isInGap =
+    depths?.risks[node] === RISKS.gap &&
+    depths.sources[node] === SOURCES.unsurveyed;
+  if (
+    (depth?.isMeasured && !isInGap) ||
+    tracks.findEdgeWithin(x, y, CROSSED_HALF_WIDTH_M)
+  ) {
     return null;
   }
-  const node = depths?.raster.findNearestNode(x, y) ?? -1;
-  if (
-    depths?.risks[node] === RISKS.land &&
-    depths.sources[node] === SOURCES.unsurveyed
-  ) {
+  if (chart.isSuspectAtPoint({x, y})) {
     return 'suspect';
   }
   return depth ? 'interpolated' : 'unsurveyed';

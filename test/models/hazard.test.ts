@@ -5,6 +5,7 @@ import {getLakePosition} from '../support/createRecord';
 /** The boat travels north at 1.5 m/s from the launch; `edges` holds each obstacle's kind and distance to the north. */
 function findHazard(edges, {currentKind = null, homePosition = null} = {}) {
   const chart = {
+    isSuspectAt: () => false,
     findObstacleAt: () => currentKind && {kind: currentKind},
     findObstacleAhead: (from, to) =>
       edges

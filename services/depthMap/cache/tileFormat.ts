@@ -10,10 +10,12 @@ import {
   type EncodedFile,
 } from './cacheFormat';
 
-const VERTEX_FIELD_COUNT = 6;
+const VERTEX_FIELD_COUNT = 9;
 
 export interface TileHeader extends Pick<TileState, 'address' | 'sourceKey'> {
   vertexCount: number;
+  ridgePointsLength: number;
+  gapsLength: number;
   smoothed: Omit<SurfaceTile, 'field'> | null;
 }
 
@@ -30,25 +32,32 @@ function readField(file: CacheFileReader<unknown>, nodeCount: number): Field {
 }
 
 export function encodeTile(tile: TileState): EncodedFile {
-  const {address, sourceKey, vertices, raster} = tile;
+  const {address, sourceKey, vertices, raster, hazards} = tile;
   const header: TileHeader = {
     address,
     sourceKey,
     vertexCount: vertices.length,
+    ridgePointsLength: hazards.ridgePoints.length,
+    gapsLength: hazards.gaps.length,
     smoothed: null,
   };
   const arrays = [
     new Float32Array(
-      vertices.flatMap(({x, y, value, depthM, isDetail, isSparse}) => [
+      vertices.flatMap(({x, y, value, depthM, isDetail, isSparse, top}) => [
         x,
         y,
         value,
         depthM,
         Number(isDetail),
         Number(isSparse),
+        top?.x ?? NaN,
+        top?.y ?? NaN,
+        top?.depthM ?? NaN,
       ]),
     ),
     ...listArrays(raster),
+    hazards.ridgePoints,
+    hazards.gaps,
   ];
   if (tile.smoothed) {
     const {field, ...statistics} = tile.smoothed;
@@ -70,6 +79,13 @@ export function decodeTile(file: CacheFileReader<TileHeader>): TileState {
       depthM: fields[offset + 3],
       isDetail: fields[offset + 4] === 1,
       isSparse: fields[offset + 5] === 1,
+      top: Number.isNaN(fields[offset + 6])
+        ? undefined
+        : {
+            x: fields[offset + 6],
+            y: fields[offset + 7],
+            depthM: fields[offset + 8],
+          },
     });
   }
   return {
@@ -77,6 +93,10 @@ export function decodeTile(file: CacheFileReader<TileHeader>): TileState {
     sourceKey,
     vertices,
     raster: readField(file, TILE_NODE_COUNT),
+    hazards: {
+      ridgePoints: file.readFloats(file.header.ridgePointsLength),
+      gaps: file.readFloats(file.header.gapsLength),
+    },
     smoothed: smoothed && {
       ...smoothed,
       field: readField(file, SMOOTH_NODE_COUNT),

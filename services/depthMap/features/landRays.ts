@@ -1,10 +1,11 @@
 // The passes beside a peninsula may be too far out to sense it. The ones that ran into its tip show where it lies.
 import {min} from 'd3-array';
 
+import {MAX_BANK_SLOPE} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import {clamp} from '../../../models/math';
 import {getSeparationM} from '../filters/Sample';
-import {type Land, MAX_BANK_SLOPE} from '../surface/findLand';
+import type {Land} from '../surface/findLand';
 import type {Vertex} from '../surface/mergeCells';
 import {getCircumcircle} from '../surface/triangulate';
 import type {Peak} from './findPeaks';

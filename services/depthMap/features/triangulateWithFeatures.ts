@@ -15,6 +15,9 @@ export function triangulateWithFeatures(
     land: mesh.land.concat(
       findLandOnRays(mesh.interpolatedTriangles, landRays),
     ),
+    // An island between two passes can look like a bar, whose breaklines then fill its gap.
+    gaps: (breaklineVertices.length > 0 ? triangulate(vertices, area) : mesh)
+      .gaps,
     uncertainAreas,
   };
 }

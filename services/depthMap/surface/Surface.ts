@@ -1,10 +1,15 @@
-import type {Rectangle} from '../../../models/depthMap';
+import type {Rectangle, TileHazards} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import {FeatureFinder, listChangedAreas} from '../features/FeatureFinder';
 import {triangulateWithFeatures} from '../features/triangulateWithFeatures';
 import type {ScanCells} from '../reduction/ScanCells';
 import {clipToShore, shoalToShore} from './applyShore';
-import {areFieldsEqual, findChangedNodes} from './compareFields';
+import {
+  areFieldsEqual,
+  areHazardsEqual,
+  findChangedNodes,
+} from './compareFields';
+import {findTileHazards, NO_HAZARDS} from './findTileHazards';
 import {
   EMPTY_RASTER,
   expandRectangle,
@@ -52,6 +57,7 @@ export interface TileState {
   sourceKey: string;
   vertices: Vertex[];
   raster: Field;
+  hazards: TileHazards;
   /** Null when nothing is painted. */
   smoothed: SurfaceTile | null;
 }
@@ -192,6 +198,7 @@ export class Surface {
       sourceKey: this.shore.key,
       vertices: [],
       raster: EMPTY_RASTER,
+      hazards: NO_HAZARDS,
       smoothed: null,
     };
     this.tiles.set(key, {...tile, ...changes});
@@ -255,7 +262,25 @@ export class Surface {
       this.updateTile(address, {raster});
       addTiles(staleTiles, changes, PADDING_NODE_COUNT * NODE_SPACING_M);
     }
+    if (this.quantity === 'depth') {
+      this.updateHazards(address, mesh);
+    }
     yield progress;
     return changes;
+  }
+
+  private updateHazards(address: TileAddress, mesh: Mesh): void {
+    const tile = this.tiles.get(getTileKey(address));
+    if (tile) {
+      const hazards = findTileHazards(
+        mesh,
+        tile.vertices,
+        tile.raster.values,
+        getTileRectangle(address),
+      );
+      if (!areHazardsEqual(tile.hazards, hazards)) {
+        this.updateTile(address, {hazards});
+      }
+    }
   }
 }

@@ -1,4 +1,4 @@
-import type {Rectangle} from '../../../models/depthMap';
+import type {Rectangle, TileHazards} from '../../../models/depthMap';
 import {
   createEmptyRectangle,
   EMPTY_RASTER,
@@ -22,6 +22,17 @@ export function areFieldsEqual(first: Field, second: Field): boolean {
     const bits = toBits(second[name]);
     return toBits(first[name]).every((value, node) => value === bits[node]);
   });
+}
+
+export function areHazardsEqual(
+  first: TileHazards,
+  second: TileHazards,
+): boolean {
+  return (['ridgePoints', 'gaps'] as const).every(
+    name =>
+      first[name].length === second[name].length &&
+      first[name].every((value, index) => value === second[name][index]),
+  );
 }
 
 /** The bounds of the nodes that differ between two rasters of the tile that covers `rectangle`. */

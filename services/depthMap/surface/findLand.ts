@@ -1,10 +1,9 @@
 // A Delaunay triangle's circumcircle holds no sounding. It is land when the bottom around it rises towards it.
+import {MAX_BANK_SLOPE} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import type {Vertex} from './mergeCells';
 import {getNextEdge, type Triangulation} from './Triangulation';
 
-/** Natural banks are no steeper, so land is at least depth / slope away from a sounding. */
-export const MAX_BANK_SLOPE = 0.5;
 const MIN_LAND_RADIUS_M = 5;
 /** Vertices this close are neighbours on a track. */
 const MAX_TRACK_EDGE_M = 8;

@@ -8,6 +8,8 @@ import {
   CELL_FIELD_COUNT,
   CELL_HARDNESS,
   CELL_SIZE_M,
+  CELL_X,
+  CELL_Y,
 } from '../reduction/ScanCells';
 import {averageInSquares, type Square} from './averageInSquares';
 import type {TileAddress} from './grid';
@@ -22,6 +24,8 @@ export interface Vertex extends Point {
   isDetail: boolean;
   /** It fills a gap or is among scattered soundings, where a gap is no sign of land. */
   isSparse: boolean;
+  /** The square's shallowest cell, unless its cells are all alike. */
+  top?: Point & {depthM: number};
 }
 
 export interface CellSource {
@@ -41,6 +45,8 @@ const MIN_DENSE_CELL_COUNT = 200;
 const MIN_TRACK_WEIGHT = 1.2;
 /** Bounds the time of one triangulation where many scans disagree. */
 const MAX_VERTEX_COUNT = 900;
+/** A square whose depths have a smaller standard deviation has no top. */
+const MIN_TOP_DEVIATION_M = 0.03;
 /** Keeps a hardness of 0 or 1 inside the bands. */
 const HARDNESS_MARGIN = 1e-3;
 const MAX_HARDNESS =
@@ -65,12 +71,43 @@ function concatenateSources(sources: CellSource[]): Float32Array {
   return merged;
 }
 
+function findTop(
+  {offsets, variance}: Square,
+  records: Float32Array,
+): Vertex['top'] {
+  if (variance < MIN_TOP_DEVIATION_M * MIN_TOP_DEVIATION_M) {
+    return undefined;
+  }
+  let top = offsets[0];
+  for (let index = 1; index < offsets.length; index++) {
+    if (records[offsets[index] + CELL_DEPTH] < records[top + CELL_DEPTH]) {
+      top = offsets[index];
+    }
+  }
+  return {
+    x: records[top + CELL_X],
+    y: records[top + CELL_Y],
+    depthM: records[top + CELL_DEPTH],
+  };
+}
+
 function toVertex(
-  {x, y, value, depthM, weight}: Square,
+  square: Square,
+  records: Float32Array,
   isDetail: boolean,
   isScattered: boolean,
 ): Vertex {
-  return {x, y, value, depthM, isDetail, isSparse: isScattered || weight < 1};
+  const {x, y, value, depthM, weight} = square;
+  const isSparse = isScattered || weight < 1;
+  return {
+    x,
+    y,
+    value,
+    depthM,
+    isDetail,
+    isSparse,
+    top: findTop(square, records),
+  };
 }
 
 /** Averages the scans' cells in one tile: in large squares where the bottom is even, and in small ones where it is steep. */
@@ -131,7 +168,7 @@ export function mergeCells(
       ) {
         unevenSquares.push(square);
       } else {
-        vertices.push(toVertex(square, isDetail, isScattered));
+        vertices.push(toVertex(square, records, isDetail, isScattered));
       }
     }
     if (unevenSquares.length > maxSplitCount) {
@@ -139,7 +176,7 @@ export function mergeCells(
       vertices.push(
         ...unevenSquares
           .splice(maxSplitCount)
-          .map(square => toVertex(square, true, isScattered)),
+          .map(square => toVertex(square, records, true, isScattered)),
       );
     }
     offsets = unevenSquares.flatMap(square => square.offsets);

@@ -17,6 +17,7 @@ import {getNextEdge, type Triangulation} from './Triangulation';
 export const MAX_GAP_M = 60;
 /** The same for the area that counts as measured: passes 20 m apart, with GPS jitter. */
 export const MAX_MEASURED_GAP_M = 28;
+const MIN_COARSE_GAP_RADIUS_M = 7;
 /** Soundings up to this far apart are joined even when they form no triangle. */
 const MAX_TRACK_STEP_M = 25;
 /** Up to this distance, the track between them counts as measured. */
@@ -31,6 +32,11 @@ const UNPAINTED = 1;
 const INTERPOLATED = 2;
 const MEASURED = 3;
 
+export interface Gap extends Circle {
+  /** The shallowest sounding on its rim. */
+  shallowest: Vertex;
+}
+
 /** Triangles have three vertices each, and edges two. */
 export interface Mesh {
   measuredTriangles: Vertex[];
@@ -41,6 +47,8 @@ export interface Mesh {
   /** The corners of the interpolated triangles and edges, around which the depth is measured. */
   gapVertices: Vertex[];
   land: Land[];
+  /** The painted circles without a sounding that have room for land, though no bank shows it. */
+  gaps: Gap[];
   /** They count as interpolated, however close the soundings are. */
   uncertainAreas?: Circle[];
 }
@@ -53,6 +61,7 @@ export function createMesh(): Mesh {
     interpolatedEdges: [],
     gapVertices: [],
     land: [],
+    gaps: [],
   };
 }
 
@@ -124,6 +133,19 @@ export function createTriangulation(
       );
 }
 
+/** Averaging in the largest squares leaves small circles without a vertex even where the soundings are dense. */
+function isUnsounded(
+  a: Vertex,
+  b: Vertex,
+  c: Vertex,
+  {radiusM}: Circle,
+): boolean {
+  return (
+    radiusM >= MIN_COARSE_GAP_RADIUS_M ||
+    (a.isDetail && b.isDetail && c.isDetail)
+  );
+}
+
 function addEdges(
   mesh: Mesh,
   {vertices, triangles, halfedges}: Triangulation,
@@ -186,11 +208,20 @@ export function triangulate(points: Vertex[], area: Rectangle): Mesh {
     const c = vertices[triangles[edge + 2]];
     const circle = getCircumcircle(a, b, c);
     const isBridged = circle.radiusM <= MAX_GAP_M / 2;
+    const hasRoom = mayHoldLand(a, b, c, circle.radiusM);
     const land =
-      mayHoldLand(a, b, c, circle.radiusM) &&
-      findLand(triangulation, banks, edge, circle, isBridged);
+      hasRoom && findLand(triangulation, banks, edge, circle, isBridged);
     if (land) {
       mesh.land.push(land);
+    } else if (hasRoom && isBridged && isUnsounded(a, b, c, circle)) {
+      const shallower = a.depthM < b.depthM ? a : b;
+      const {x, y, radiusM} = circle;
+      mesh.gaps.push({
+        x,
+        y,
+        radiusM,
+        shallowest: shallower.depthM < c.depthM ? shallower : c,
+      });
     }
     if (!isBridged) {
       kinds[edge / 3] = UNPAINTED;

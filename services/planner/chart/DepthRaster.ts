@@ -5,7 +5,7 @@ import type {Point} from '../../../models/geometry';
 import type {Task} from '../../common/Task';
 
 /** Unpainted nodes around the tiles, for the suspect water beyond the survey's edge. */
-const PADDING_NODE_COUNT = 20;
+const PADDING_NODE_COUNT = 22;
 const UNPAINTED = -45;
 
 /** The tiles of a depth grid in one array per quantity, row by row from the south-west corner. */
@@ -16,6 +16,8 @@ export class DepthRaster {
   readonly rowCount: number;
   readonly bounds: Rectangle;
   readonly values: Float32Array;
+  /** `values`, made shallow enough that no ridge between two nodes reads too deep. */
+  readonly leastValues: Float32Array;
   readonly coverage: Int8Array;
   readonly measuredCoverage: Int8Array;
 
@@ -42,6 +44,17 @@ export class DepthRaster {
         target += raster.columnCount;
       }
     }
+    raster.leastValues.set(raster.values);
+    for (const {ridgePoints} of grid.tiles) {
+      await task.checkpoint();
+      for (let index = 0; index < ridgePoints.length; index += 3) {
+        raster.limitDepth(
+          ridgePoints[index],
+          ridgePoints[index + 1],
+          ridgePoints[index + 2],
+        );
+      }
+    }
     return raster;
   }
 
@@ -63,6 +76,7 @@ export class DepthRaster {
     };
     const nodeCount = this.columnCount * this.rowCount;
     this.values = new Float32Array(nodeCount).fill(NaN);
+    this.leastValues = new Float32Array(nodeCount);
     this.coverage = new Int8Array(nodeCount).fill(UNPAINTED);
     this.measuredCoverage = new Int8Array(nodeCount).fill(UNPAINTED);
   }
@@ -86,7 +100,7 @@ export class DepthRaster {
       : (row | 0) * this.columnCount + (column | 0);
   }
 
-  /** As the map draws it; null where that is unpainted. */
+  /** Null where the map is unpainted. */
   getDepth(x: number, y: number): MapDepth | null {
     const {spacingM, columnCount} = this;
     const south = this.findNearestNode(x - spacingM / 2, y - spacingM / 2);
@@ -96,12 +110,42 @@ export class DepthRaster {
     const sample = (nodes: ArrayLike<number>): number =>
       (nodes[south] * (1 - east) + nodes[south + 1] * east) * (1 - up) +
       (nodes[north] * (1 - east) + nodes[north + 1] * east) * up;
-    const depthM = sample(this.values) + this.levelM;
+    const depthM = sample(this.leastValues) + this.levelM;
     return sample(this.coverage) > 0 && !Number.isNaN(depthM)
       ? {
           depthM: Math.max(0, depthM),
           isMeasured: sample(this.measuredCoverage) > 0,
         }
       : null;
+  }
+
+  /** Raises the deeper nodes around `x, y` until the value between them is at most `value`. */
+  private limitDepth(x: number, y: number, value: number): void {
+    const {spacingM, columnCount, leastValues} = this;
+    const south = this.findNearestNode(x - spacingM / 2, y - spacingM / 2);
+    const east = x / spacingM - Math.floor(x / spacingM);
+    const up = y / spacingM - Math.floor(y / spacingM);
+    const nodes = [
+      south,
+      south + 1,
+      south + columnCount,
+      south + columnCount + 1,
+    ];
+    let deeperSum = 0;
+    let shallowerSum = 0;
+    for (let corner = 0; corner < 4; corner++) {
+      const weight =
+        (corner % 2 ? east : 1 - east) * (corner > 1 ? up : 1 - up);
+      const difference = weight * (leastValues[nodes[corner]] - value);
+      deeperSum += difference > 0 ? difference : 0;
+      shallowerSum -= difference < 0 ? difference : 0;
+    }
+    for (let corner = 0; corner < 4 && deeperSum > shallowerSum; corner++) {
+      const difference = leastValues[nodes[corner]] - value;
+      if (difference > 0) {
+        leastValues[nodes[corner]] =
+          value + (difference * shallowerSum) / deeperSum;
+      }
+    }
   }
 }

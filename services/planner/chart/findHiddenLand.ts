@@ -1,4 +1,5 @@
-// The map bridges gaps of up to 60 m with interpolated depths, which can paint over an island.
+// The map bridges gaps of up to 60 m, which can paint over an island.
+import type {TileHazards} from '../../../models/depthMap';
 import type {Task} from '../../common/Task';
 import type {DepthRaster} from './DepthRaster';
 
@@ -6,6 +7,11 @@ import type {DepthRaster} from './DepthRaster';
 const MAX_SUMMIT_SURPLUS_M = 0.75;
 const MIN_SUMMIT_HEIGHT_M = 0.7;
 const SUMMIT_REACH = 14;
+/** The passes beside an island show only its foot, which is a summit of lesser height. */
+const MIN_GAP_HEIGHT_M = 0.15;
+const MIN_GAP_HEIGHT_SHARE = 0.1;
+/** The water this near to the soundings around such a gap stays trusted, so that a path can follow the passes. */
+const SOUNDED_MARGIN_M = 2.5;
 /** A gap has room for an island if a bank of this slope, starting `BANK_OFFSET_M` inside it, would become too shallow. */
 const BANK_SLOPE = 0.12;
 const BANK_OFFSET_M = 5;
@@ -18,16 +24,20 @@ const DEEP_NODE_STRIDE = 3;
 /** How far the interpolated surroundings of a hole or of hidden land count as part of it. */
 const MAX_SPREAD_NODE_COUNT = 7;
 
-function isSummit({values, columnCount}: DepthRaster, node: number): boolean {
+function isSummit(
+  {values, columnCount}: DepthRaster,
+  node: number,
+  minHeightM: number,
+): boolean {
   const isDeeperTowards = (step: number): boolean => {
     for (let count = 2; count <= SUMMIT_REACH; count += 2) {
-      if (values[node + count * step] >= values[node] + MIN_SUMMIT_HEIGHT_M) {
+      if (values[node + count * step] >= values[node] + minHeightM) {
         return true;
       }
     }
     return false;
   };
-  return [1, columnCount].some(
+  return [1, columnCount, columnCount - 1, columnCount + 1].some(
     step => isDeeperTowards(step) && isDeeperTowards(-step),
   );
 }
@@ -74,12 +84,38 @@ export async function findHiddenLand(
     if (
       column % stride === 0 &&
       ((node - column) / columnCount) % stride === 0 &&
-      ((stride === 1 && isSummit(raster, node)) ||
+      ((stride === 1 && isSummit(raster, node, MIN_SUMMIT_HEIGHT_M)) ||
         isEncircled(raster, node, surplusM))
     ) {
       found.push(node);
     }
   });
+  return found;
+}
+
+/** The gaps of `tiles` beside which a pass runs over a summit, each as its centre and its untrusted radius. */
+export async function findRaisedGaps(
+  raster: DepthRaster,
+  tiles: TileHazards[],
+  isUncharted: (node: number) => boolean,
+  task: Task,
+): Promise<{node: number; radiusM: number}[]> {
+  const found: {node: number; radiusM: number}[] = [];
+  for (const {gaps} of tiles) {
+    await task.checkpoint();
+    for (let index = 0; index < gaps.length; index += 5) {
+      const node = raster.findNearestNode(gaps[index], gaps[index + 1]);
+      const rimNode = raster.findNearestNode(gaps[index + 3], gaps[index + 4]);
+      const depthM = raster.values[rimNode] + raster.levelM;
+      const minHeightM = Math.max(
+        MIN_GAP_HEIGHT_M,
+        MIN_GAP_HEIGHT_SHARE * depthM,
+      );
+      if (isSummit(raster, rimNode, minHeightM) && isUncharted(node)) {
+        found.push({node, radiusM: gaps[index + 2] - SOUNDED_MARGIN_M});
+      }
+    }
+  }
   return found;
 }
 

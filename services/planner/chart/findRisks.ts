@@ -1,25 +1,52 @@
 // The map leaves land unpainted, like water that nobody has surveyed. This tells the two apart.
-import {sum} from 'd3-array';
+import {range, sum} from 'd3-array';
 
+import {MAX_BANK_SLOPE, type TileHazards} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import type {Task} from '../../common/Task';
 import type {DepthRaster} from './DepthRaster';
-import {findHiddenLand, spreadOverInterpolated} from './findHiddenLand';
+import {
+  findHiddenLand,
+  findRaisedGaps,
+  spreadOverInterpolated,
+} from './findHiddenLand';
 import {findHoles, type Span} from './findHoles';
+import {findRises} from './findRises';
 import {listRimNodes, type RimNode} from './findShoals';
-import {MAX_COVERAGE, type RasterScan, SOURCES} from './scanRaster';
+import {
+  COVERAGE_PER_M,
+  MAX_COVERAGE,
+  type RasterScan,
+  SOURCES,
+} from './scanRaster';
 
-/** `gap`: in or near a gap in the survey that may hold land. `land`: the soundings suggest land or a shallow. */
-export const RISKS = {none: 0, gap: 1, land: 2} as const;
+/**
+ * `outerRise` to `innerRise`: ever nearer to a rise at the painted edge. `gap`: in or near a gap
+ * in the survey that may hold land. `land`: the soundings suggest land or a shallow.
+ */
+export const RISKS = {
+  none: 0,
+  outerRise: 1,
+  middleRise: 2,
+  innerRise: 3,
+  gap: 4,
+  land: 5,
+} as const;
+
+/** The farther from a rise, the less likely its land reaches there. Wider zones push paths onto banks that nobody has drawn. */
+const RISE_ZONES = [
+  {risk: RISKS.outerRise, radiusM: 60},
+  {risk: RISKS.middleRise, radiusM: 45},
+  {risk: RISKS.innerRise, radiusM: 25},
+];
 
 /** Half-widths in nodes of the rows of a disc. A risk spreads about 10 m. */
 const RISK_DISC = [1, 2, 3, 3, 3, 2, 1];
-/** Unpainted water within about 15 m of a measured shallow is probably the bank. */
+/** Unpainted water within about 15 m of a measured shallow is probably the bank. So is that beside a rise to almost the minimum depth. */
 const BANK_DISC = [2, 3, 4, 5, 5, 5, 5, 5, 4, 3, 2];
+const MAX_BANK_SURPLUS_M = 0.5;
 /** Within about 7 m of suspected land, the paint beyond the outermost soundings counts for nothing. */
 const DISTRUST_DISC = [1, 2, 2, 2, 1];
-/** Water counts as measured for 5 m beside a track, which is too far towards hidden land. */
-const NEIGHBOUR_DISC = [0, 1, 0];
 /** The map bridges a smaller gap unless it takes it for land. */
 const MIN_OPEN_HOLE_AREA_M2 = 1900;
 /** A hole is land when this share of its rim shoals towards it. */
@@ -29,6 +56,13 @@ interface Hole {
   spans: Span[];
   rimNodes: number[];
   isLand: boolean;
+}
+
+function createDisc({spacingM}: DepthRaster, radiusM: number): number[] {
+  const radius = radiusM / spacingM;
+  return range(-Math.floor(radius), radius).map(row =>
+    Math.floor(Math.sqrt(radius * radius - row * row)),
+  );
 }
 
 function forEachDiscRow(
@@ -82,7 +116,11 @@ async function classifyHoles(
 export async function findRisks(
   raster: DepthRaster,
   scan: RasterScan,
-  options: {minDepthM: number; isCharted(point: Point): boolean},
+  options: {
+    minDepthM: number;
+    tiles: TileHazards[];
+    isCharted(point: Point): boolean;
+  },
   task: Task,
 ): Promise<Uint8Array> {
   const {sources} = scan;
@@ -105,22 +143,52 @@ export async function findRisks(
   // The map also cuts the corners of a hole with interpolated paint.
   const untrustedNodes = await spreadOverInterpolated(
     raster,
-    hiddenNodes.concat(openRimNodes),
+    hiddenNodes.filter(isUncharted).concat(openRimNodes),
     task,
   );
   const shoalNodes = rim
     .map(({shoalNode}) => shoalNode)
     .filter(node => node >= 0);
-  await task.forEachIndex(untrustedNodes.length, index =>
-    forEachDiscRow(
-      raster,
-      untrustedNodes[index],
-      NEIGHBOUR_DISC,
-      (start, end) => sources.fill(SOURCES.unsurveyed, start, end),
-    ),
-  );
+  // The map calls 5 m beside a track measured. Towards hidden land, only as much counts as the steepest bank leaves deep enough.
+  const distrustBank = (start: number, end: number): void => {
+    for (let node = start; node < end; node++) {
+      const distanceM =
+        (MAX_COVERAGE - raster.measuredCoverage[node]) / COVERAGE_PER_M +
+        raster.spacingM / 2;
+      const depthM = raster.values[node] + raster.levelM;
+      if (depthM - MAX_BANK_SLOPE * distanceM < options.minDepthM) {
+        sources[node] = SOURCES.unsurveyed;
+      }
+    }
+  };
+  await task.forEachIndex(untrustedNodes.length, index => {
+    sources[untrustedNodes[index]] = SOURCES.unsurveyed;
+    forEachDiscRow(raster, untrustedNodes[index], DISTRUST_DISC, distrustBank);
+  });
 
   const risks = new Uint8Array(sources.length);
+  const rises = (await findRises(raster, rim, task)).filter(isUncharted);
+  for (const {risk, radiusM} of RISE_ZONES) {
+    const disc = createDisc(raster, radiusM);
+    await task.forEachIndex(rises.length, index =>
+      forEachDiscRow(raster, rises[index], disc, (start, end) =>
+        risks.fill(risk, start, end),
+      ),
+    );
+  }
+  const raisedGaps = await findRaisedGaps(
+    raster,
+    options.tiles,
+    isUncharted,
+    task,
+  );
+  await task.forEachIndex(raisedGaps.length, index => {
+    const {node, radiusM} = raisedGaps[index];
+    forEachDiscRow(raster, node, createDisc(raster, radiusM), (start, end) => {
+      sources.fill(SOURCES.unsurveyed, start, end);
+      risks.fill(RISKS.gap, start, end);
+    });
+  });
   const distrustFringe = (start: number, end: number): void => {
     for (let node = start; node < end; node++) {
       if (raster.coverage[node] < MAX_COVERAGE) {
@@ -160,9 +228,10 @@ export async function findRisks(
       risks[node] = scan.paintMask[node] ? risks[node] : RISKS.land;
     }
   };
-  const shallowFringe = scan.measuredShallowNodes.filter(
-    node => raster.coverage[node] < MAX_COVERAGE / 2,
-  );
+  const maxBankValue = options.minDepthM + MAX_BANK_SURPLUS_M - raster.levelM;
+  const shallowFringe = scan.measuredShallowNodes
+    .filter(node => raster.coverage[node] < MAX_COVERAGE / 2)
+    .concat(rises.filter(node => raster.values[node] < maxBankValue));
   await task.forEachIndex(shallowFringe.length, index =>
     forEachDiscRow(raster, shallowFringe[index], BANK_DISC, markUnpainted),
   );

@@ -7,6 +7,7 @@ export const SOURCES = {unsurveyed: 0, interpolated: 1, measured: 2} as const;
 /** The paint reaches 5 m beyond the outermost soundings, where there may be land. Only the first 2.2 m count. */
 const MIN_TRUSTED_COVERAGE = 28;
 export const MAX_COVERAGE = 50;
+export const COVERAGE_PER_M = 10;
 const ROWS_PER_STEP = 8;
 
 export interface RasterScan {
@@ -28,7 +29,7 @@ export async function scanRaster(
   minDepthM: number,
   task: Task,
 ): Promise<RasterScan> {
-  const {values, coverage, measuredCoverage} = raster;
+  const {leastValues: values, coverage, measuredCoverage} = raster;
   const {interpolated, measured} = SOURCES;
   const minValue = minDepthM - raster.levelM;
   const scan: RasterScan = {

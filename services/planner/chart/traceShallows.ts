@@ -13,7 +13,7 @@ export async function traceShallows(
   minDepthM: number,
   task: Task,
 ): Promise<Point[][]> {
-  const {values, measuredCoverage, columnCount} = raster;
+  const {leastValues: values, measuredCoverage, columnCount} = raster;
   const minValue = minDepthM - raster.levelM;
   const shallowMask = new Uint8Array(values.length);
   await task.forEachIndex(shallowNodes.length, index => {

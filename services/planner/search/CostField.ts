@@ -9,14 +9,20 @@ import {RISKS} from '../chart/findRisks';
 import {SOURCES} from '../chart/scanRaster';
 
 /** The cost of a metre, by risk and then by source: unsurveyed, interpolated, measured. Crossed water costs 1. */
-const WEIGHTS = {
+export const WEIGHTS = {
   outbound: [
     [2, 1.1, 1],
+    [2.5, 1.1, 1],
+    [4, 1.1, 1],
+    [6, 1.1, 1],
     [50, 1.8, 1.4],
     [50, 1.8, 1.8],
   ],
   homeward: [
     [10, 10, 1],
+    [12, 10, 1],
+    [20, 10, 1],
+    [30, 10, 1],
     [50, 10, 1.4],
     [50, 10, 1.8],
   ],

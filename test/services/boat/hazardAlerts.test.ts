@@ -166,3 +166,21 @@ it('warns of water that a survey measured as too shallow', async () => {
   expect(getDepthM()).toBeGreaterThan(2);
   await waitUntil(() => getDepthM() < 2, 15_000);
 });
+
+it('warns of an island that only the survey suggests', async () => {
+  const {boat, drive, getAlerts, services} = await connectBoat();
+  boat.device.sonar.stop();
+  await waitUntilSettled(surveyLake(services));
+  await waitUntilSettled(services.charts.load());
+  boat.physics.headingDeg = getBearingDeg(LANDMARKS.launch, LANDMARKS.island);
+  drive();
+  await waitUntil(
+    () =>
+      boat.physics.isAground ||
+      getAlerts().some(({hazard}) => hazard === 'suspectedLand'),
+    120_000,
+  );
+  await advanceTime(5000);
+  expect(boat.physics.isAground).toBe(false);
+  await waitUntil(() => boat.physics.isAground, 20_000);
+});

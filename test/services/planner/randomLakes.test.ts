@@ -1,6 +1,8 @@
-import {max, min, pairs, range, sum} from 'd3-array';
+import {max, min, pairs, range} from 'd3-array';
 
+import {WEIGHTS} from '../../../services/planner/search/CostField';
 import {projection} from '../../models/localPositions';
+import {drawOneSidedLake, drawStraddledLake} from './hiddenIslands';
 import {
   createDraw,
   drawPoint,
@@ -11,7 +13,11 @@ import {
   listSeeds,
   SURVEYED_RADIUS_M,
 } from './randomLakes';
-import {findLeastCost, findShortestLength} from './referencePlanners';
+import {
+  findCheapestPath,
+  findShortestLength,
+  getPathCost,
+} from './referencePlanners';
 import {
   createTestChart,
   listSoundings,
@@ -34,6 +40,7 @@ const ROUNDING_M = 0.02;
 /** A channel must be 10.3 m wide to be found. */
 const SURE_CLEARANCE_M = 5.15;
 const MAX_RATIO = 1.1;
+const DRAUGHT_M = 0.2;
 
 describe('a lake with drawn areas', () => {
   test.each(listSeeds(60))(
@@ -126,7 +133,8 @@ describe('a lake with drawn areas', () => {
   );
 });
 
-test.each(listSeeds(12))(
+// The last seed's shortest way is a channel between two drawn islands.
+test.each([...listSeeds(12), 120_000])(
   'a survey of deep water does not lengthen the path between drawn areas: seed %i',
   async seed => {
     const draw = createDraw(seed);
@@ -235,40 +243,50 @@ describe('a lake with only a survey', () => {
       const segments = listSegments(shapes);
       const chart = await createTestChart({shapes, soundings});
       const isHomeward = seed % 2 === 0;
-      // The table in docs/navigation.md, over the chart's classification of the water.
+      const weights = WEIGHTS[isHomeward ? 'homeward' : 'outbound'];
       const getWeight = point => {
         const {raster, sources, risks} = chart.depths;
         const {x, y} = chart.projection.project(projection.unproject(point));
         const node = raster.findNearestNode(x, y);
-        if (risks[node] > 0) {
-          return [50, isHomeward ? 10 : 1.8, risks[node] === 1 ? 1.4 : 1.8][
-            sources[node]
-          ];
-        }
-        return (isHomeward ? [10, 10, 1] : [2, 1.1, 1])[sources[node] ?? 0];
+        return weights[risks[node] ?? 0][sources[node] ?? 0];
       };
 
       const plan = await planTestTrip(chart, from, isHomeward ? [] : [to], {
         home: isHomeward ? to : null,
       });
 
-      const cost = sum(
-        pairs(samplePoints(plan.points, 0.25)),
-        ([a, b]) => getLength(a, b) * getWeight(a),
-      );
-      const leastCost = findLeastCost(
-        point =>
-          getClearance(point, segments) < CLEARANCE_M
-            ? Infinity
-            : getWeight(point),
+      const isFree = point => getClearance(point, segments) >= SURE_CLEARANCE_M;
+      const cheapest = findCheapestPath(
+        {getWeight, isFree},
         from,
         to,
         SURVEYED_RADIUS_M + 60,
       );
-      expect(leastCost).toBeLessThan(Infinity);
-      expect(cost).toBeLessThanOrEqual(MAX_RATIO * leastCost);
+      expect(getPathCost(plan.points, getWeight)).toBeLessThanOrEqual(
+        MAX_RATIO * getPathCost(cheapest, getWeight),
+      );
     },
   );
+});
+
+describe.each([
+  ['surveyed on one side', drawOneSidedLake],
+  ['between two passes', drawStraddledLake],
+])('an undrawn island %s', (_, drawLake) => {
+  test.each(listSeeds(24))('is passed afloat: seed %i', async seed => {
+    const {soundings, from, to, getDepthM} = drawLake(seed);
+
+    const plan = await planTestTrip(
+      await createTestChart({soundings}),
+      from,
+      [to],
+      {home: from},
+    );
+
+    expect(min(samplePoints(plan.points, 0.5), getDepthM)).toBeGreaterThan(
+      DRAUGHT_M,
+    );
+  });
 });
 
 describe('a survey of a concave outline with islands', () => {

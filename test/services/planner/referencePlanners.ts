@@ -1,5 +1,5 @@
 // Slow planners to compare with, which share no code with the planner.
-import {range} from 'd3-array';
+import {pairs, range, sum} from 'd3-array';
 import FlatQueue from 'flatqueue';
 
 import {
@@ -67,61 +67,85 @@ const GRID_STEPS = range(-3, 4)
   .flatMap(dx => range(-3, 4).map(dy => ({dx, dy})))
   .filter(({dx, dy}) => getDivisor(dx, dy) === 1);
 
-/** The least cost on a 1.5 m grid with 32 directions, within `radiusM` of 0,0. `getWeight` is Infinity where forbidden. */
-export function findLeastCost(getWeight, from, to, radiusM) {
-  const size = Math.ceil((2 * radiusM) / GRID_SPACING_M);
-  const toIndex = value => Math.round((value + radiusM) / GRID_SPACING_M);
-  const weights = new Float64Array(size * size);
-  const getNodeWeight = (column, row) =>
-    column < 0 || row < 0 || column >= size || row >= size
-      ? Infinity
-      : (weights[row * size + column] ||= getWeight({
-          x: column * GRID_SPACING_M - radiusM,
-          y: row * GRID_SPACING_M - radiusM,
-        }));
-  const [goalColumn, goalRow] = [toIndex(to.x), toIndex(to.y)];
-  const costs = new Float64Array(size * size).fill(Infinity);
-  const isVisited = new Uint8Array(size * size);
+const COST_STEP_M = 0.1;
+
+export function getPathCost(points, getWeight) {
+  return sum(pairs(points), ([a, b]) => {
+    const count = Math.ceil(getLength(a, b) / COST_STEP_M);
+    let total = 0;
+    for (let step = 0.5; step < count; step++) {
+      total += getWeight({
+        x: a.x + ((b.x - a.x) * step) / count,
+        y: a.y + ((b.y - a.y) * step) / count,
+      });
+    }
+    return (total / count) * getLength(a, b);
+  });
+}
+
+/** The cheapest path on a 1.5 m grid with 32 directions, within `radiusM` of 0,0, over the nodes that are `isFree`. */
+export function findCheapestPath({getWeight, isFree}, from, to, radiusM) {
+  const nodes = new Map();
+  const getNode = (column, row) => {
+    const key = 10_000 * column + row;
+    if (!nodes.has(key)) {
+      const x = from.x + column * GRID_SPACING_M;
+      const y = from.y + row * GRID_SPACING_M;
+      const weight = getWeight({x, y});
+      const isUniform = GRID_STEPS.every(
+        ({dx, dy}) => getWeight({x: x + dx, y: y + dy}) === weight,
+      );
+      const isClosed =
+        Math.max(Math.abs(x), Math.abs(y)) > radiusM || !isFree({x, y});
+      nodes.set(key, {
+        x,
+        y,
+        column,
+        row,
+        weight,
+        isUniform,
+        isClosed,
+        cost: Infinity,
+        parent: null,
+      });
+    }
+    return nodes.get(key);
+  };
+  const start = Object.assign(getNode(0, 0), {cost: 0, isClosed: false});
+  const goal = {...to, cost: Infinity};
+  const tracePath = node => (node ? [...tracePath(node.parent), node] : []);
   const queue = new FlatQueue();
-  const start = toIndex(from.y) * size + toIndex(from.x);
-  costs[start] = 0;
   queue.push(start, 0);
   while (queue.length > 0) {
     const node = queue.pop();
-    const column = node % size;
-    const row = Math.floor(node / size);
-    if (column === goalColumn && row === goalRow) {
-      return costs[node];
+    if (node === goal) {
+      return tracePath(goal);
     }
-    if (isVisited[node]) {
+    if (node.isClosed) {
       continue;
     }
-    isVisited[node] = 1;
-    for (const {dx, dy} of GRID_STEPS) {
-      const next = node + dy * size + dx;
-      if (isVisited[next] !== 0) {
+    node.isClosed = true;
+    const neighbours = GRID_STEPS.map(({dx, dy}) =>
+      getNode(node.column + dx, node.row + dy),
+    );
+    if (getLength(node, goal) < 3 * GRID_SPACING_M) {
+      neighbours.push(goal);
+    }
+    for (const next of neighbours) {
+      const lengthM = getLength(node, next);
+      if (next.isClosed || node.cost + lengthM >= next.cost) {
         continue;
       }
-      const count = Math.max(Math.abs(dx), Math.abs(dy));
-      let total =
-        (getNodeWeight(column, row) + getNodeWeight(column + dx, row + dy)) / 2;
-      for (let step = 1; step < count; step++) {
-        total += getNodeWeight(
-          column + Math.round((dx * step) / count),
-          row + Math.round((dy * step) / count),
-        );
-      }
       const cost =
-        costs[node] +
-        (total / count) * GRID_SPACING_M * Math.sqrt(dx * dx + dy * dy);
-      if (cost < costs[next]) {
-        costs[next] = cost;
-        const remaining = Math.sqrt(
-          (goalColumn - column - dx) ** 2 + (goalRow - row - dy) ** 2,
-        );
-        queue.push(next, cost + GRID_SPACING_M * remaining);
+        node.cost +
+        (node.isUniform && next.isUniform
+          ? (lengthM * (node.weight + next.weight)) / 2
+          : getPathCost([node, next], getWeight));
+      if (cost < next.cost) {
+        Object.assign(next, {cost, parent: node});
+        queue.push(next, cost + getLength(next, goal));
       }
     }
   }
-  return Infinity;
+  return null;
 }

@@ -37,6 +37,8 @@ export const alerts: Translation['alerts'] = {
     shallow: 'Das Boot fährt auf eine Untiefe zu.',
     exclusionZone: 'Das Boot fährt auf eine Sperrzone zu.',
     exclusionLine: 'Das Boot kreuzt gleich eine Schnur.',
+    suspectedLand:
+      'Die Tiefen deuten auf Land oder eine Untiefe vor dem Boot hin.',
   },
   linkLost: {
     trip: '{{name}} antwortet nicht mehr.',

@@ -32,6 +32,7 @@ export const alerts = {
     shallow: 'The boat is heading for a shallow.',
     exclusionZone: 'The boat is heading for a no-go area.',
     exclusionLine: 'The boat is about to cross a line.',
+    suspectedLand: 'The depths suggest land or a shallow ahead of the boat.',
   },
   linkLost: {
     trip: '{{name}} has stopped answering.',

@@ -35,6 +35,8 @@ export const alerts: Translation['alerts'] = {
     shallow: 'El barco va hacia un bajío.',
     exclusionZone: 'El barco va hacia una zona prohibida.',
     exclusionLine: 'El barco está a punto de cruzar una línea.',
+    suspectedLand:
+      'Las profundidades sugieren tierra o un bajío delante del barco.',
   },
   linkLost: {
     trip: '{{name}} ha dejado de responder.',

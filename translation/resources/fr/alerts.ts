@@ -37,6 +37,8 @@ export const alerts: Translation['alerts'] = {
     shallow: 'Le bateau se dirige vers un haut-fond.',
     exclusionZone: 'Le bateau se dirige vers une zone interdite.',
     exclusionLine: 'Le bateau va croiser une ligne.',
+    suspectedLand:
+      'Les profondeurs laissent supposer la terre ou un haut-fond devant le bateau.',
   },
   linkLost: {
     trip: '{{name}} ne répond plus.',

@@ -37,6 +37,8 @@ export const alerts: Translation['alerts'] = {
     shallow: 'Il barchino va verso una secca.',
     exclusionZone: 'Il barchino va verso una zona vietata.',
     exclusionLine: 'Il barchino sta per incrociare una lenza.',
+    suspectedLand:
+      'Le profondità fanno pensare a terra o a una secca davanti al barchino.',
   },
   linkLost: {
     trip: '{{name}} non risponde più.',

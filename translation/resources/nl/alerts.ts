@@ -37,6 +37,7 @@ export const alerts: Translation['alerts'] = {
     shallow: 'De boot vaart op een ondiepte af.',
     exclusionZone: 'De boot vaart op een verboden zone af.',
     exclusionLine: 'De boot kruist zo een lijn.',
+    suspectedLand: 'De dieptes wijzen op land of een ondiepte voor de boot.',
   },
   linkLost: {
     trip: '{{name}} reageert niet meer.',
