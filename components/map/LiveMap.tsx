@@ -20,6 +20,7 @@ import {useWaterBounds} from './content/useWaterBounds';
 import {TargetChip} from './TargetChip';
 import {useTargetSpot} from './useTargetSpot';
 import {
+  BUTTON_COLUMN_WIDTH_DP,
   ButtonColumn,
   OrientationButton,
   ZoomButtons,
@@ -31,6 +32,8 @@ import {useMapViewport} from './view/useMapViewport';
 
 /** What the readings and the target's chip cover. */
 const INSETS = {top: 64, right: 0, bottom: FOOTER_HEIGHT_DP, left: 0};
+/** On a lower map a second column of buttons would cover the boat. */
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS_DP = 176;
 
 /** The current water, following the boat. It fills its parent, and `children` are readings at its top left. */
 export function LiveMap({children}: PropsWithChildren): ReactElement {
@@ -55,6 +58,10 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
     headingDeg: headingUp ? knownHeadingDeg : null,
     insets: INSETS,
   });
+  const hasZoomButtons = useStore(
+    viewport.store,
+    ({size}) => (size?.height ?? 0) >= MIN_HEIGHT_FOR_ZOOM_BUTTONS_DP,
+  );
   return (
     <View style={styles.fill}>
       <MapView
@@ -71,9 +78,9 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
         shapeLayers={{track: target.shapes, areaDraft, route: missionShapes}}
         onLongPress={useAddSpot(depthMap)}
         placeholder={<MapPlaceholder isLoading={isPending} />}>
-        <ButtonColumn>
+        <ButtonColumn hasFooter={false}>
           <OrientationButton viewport={viewport} />
-          <ZoomButtons viewport={viewport} />
+          {hasZoomButtons && <ZoomButtons viewport={viewport} />}
         </ButtonColumn>
       </MapView>
       <View style={styles.readings}>{children}</View>
@@ -104,9 +111,9 @@ const styles = StyleSheet.create({
   },
   target: {
     position: 'absolute',
-    right: SPACING.sm,
+    right: BUTTON_COLUMN_WIDTH_DP + SPACING.xs,
     bottom: SPACING.sm,
-    width: '58%',
+    width: '46%',
     alignItems: 'flex-end',
     pointerEvents: 'none',
   },

@@ -51,7 +51,7 @@ export function ArmingLock({padSize}: {padSize: number}): ReactElement {
       padSize={padSize}
       icon="fan-off"
       color="warning"
-      label={t('live.arming.armLabel')}
+      label={t('live.joystick.tapToArm')}
       accessibilityLabel={t('live.joystick.disarmed')}
       onPress={() =>
         runCommand(async () => {

@@ -2,15 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {isRouteValid, type Route} from '../../../models/route';
 import type {Spot} from '../../../models/spot';
+import {SPACING} from '../../../stylesheets';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {AimButton} from '../../casting/AimButton';
 import {CastingFigures} from '../../casting/CastingFigures';
 import {SpotCatches} from '../../catches/SpotCatches';
-import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -86,10 +87,14 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
       onEdit={() => navigation.navigate('SpotEdit', {id: spot.id})}
       map={{waterId: spot.waterId, spots, target: {spotId: spot.id}}}
       footer={
-        <ButtonRow>
-          <AimButton spotId={spot.id} />
-          <SendBoatButton target={spot} />
-        </ButtonRow>
+        <View style={styles.actions}>
+          <View>
+            <AimButton spotId={spot.id} />
+          </View>
+          <View style={styles.mainAction}>
+            <SendBoatButton target={spot} />
+          </View>
+        </View>
       }>
       <CastingFigures
         target={spot}
@@ -143,3 +148,9 @@ function SpotDetail({spot}: {spot: Spot}): ReactElement {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // One row at any text size, so that the figures stay in view on a small phone.
+  actions: {flexDirection: 'row', gap: SPACING.sm},
+  mainAction: {flex: 1},
+});

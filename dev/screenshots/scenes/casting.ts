@@ -2,6 +2,8 @@ import type {SimulatedCompassState} from '../../adapters/simulatedCompass';
 import type {Scene, SceneContext} from '../Scene';
 import {setFailure} from '../setFailure';
 
+const CAMERA_SETTLE_MS = 3000;
+
 function setCompass(
   {preview}: SceneContext,
   state: Partial<SimulatedCompassState>,
@@ -17,6 +19,7 @@ async function pressMouseOn(
   {preview: {page}}: SceneContext,
   label: string | RegExp,
 ): Promise<{x: number; y: number}> {
+  await page.waitForTimeout(CAMERA_SETTLE_MS);
   const box = await page
     .getByLabel(label)
     .filter({visible: true})
@@ -77,7 +80,6 @@ export const scenes: Record<string, Scene> = {
     await tapSpot(context, /^Clay patch/);
     await capture('casting-spot-card', {night: true});
     await preview.press(t('casting.move.action'));
-    await preview.page.waitForTimeout(1000);
     const {x, y} = await pressMouseOn(context, t('casting.move.action'));
     await preview.page.mouse.move(x + 30, y - 40, {steps: 4});
     await preview.page.mouse.up();
@@ -86,21 +88,10 @@ export const scenes: Record<string, Scene> = {
 
   async driveByMap(context) {
     const {preview, t, capture} = context;
-    await preview.evaluate(
-      async ({loadSampleData, connectDevice, services}) => {
-        await loadSampleData();
-        const waterId = services.currentWater.store.getState().waterId ?? '';
-        const spots = await services.records.spots.list({waterId});
-        for (const number of [1, 2, 3]) {
-          await services.rods.assignSpot({
-            waterId,
-            number,
-            spotId: spots[number].id,
-          });
-        }
-        await connectDevice('fullBoat');
-      },
-    );
+    await preview.evaluate(async ({loadSampleData, connectDevice}) => {
+      await loadSampleData();
+      await connectDevice('fullBoat');
+    });
     await preview.openTab(t('common.tabs.live'));
     const {x, y} = await pressMouseOn(context, t('live.joystick.label'));
     await preview.page.mouse.move(x, y - 80, {steps: 2});
@@ -119,11 +110,15 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('live.view.title'));
     await preview.press(t('live.view.mapAndBoat'), 'radio');
     await preview.press(t('live.map.headingUp'));
-    await preview.page.waitForTimeout(1000);
-    await tapSpot(context, /Gravel bar/);
+    await tapSpot(context, /^Gravel bar,/);
     await capture('drive-map', {night: true});
     await preview.press(t('live.sonarMode'), 'switch');
     await capture('drive-map-sonar-mode-off');
+    await preview.press(t('live.view.title'));
+    await preview.press(t('live.view.boat'), 'radio');
+    await capture('drive-compass');
+    await preview.press(t('live.view.title'));
+    await preview.press(t('live.view.mapAndBoat'), 'radio');
     await preview.press(t('live.sonarMode'), 'switch');
     await setFailure(context, 'gpsLoss', true);
     await preview.waitForText(t('map.markers.staleBoatCaption'));

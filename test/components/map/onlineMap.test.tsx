@@ -177,7 +177,7 @@ describe('the grid is the fallback, with pins, track and boat', () => {
 
   test('when the network is lost, at the same camera', async () => {
     const {simulation} = await openLake(createFakeOnlineMap());
-    const camera = {...getLakePosition(5, 20), zoom: 17};
+    const camera = {...getLakePosition(5, 20), zoom: 17, azimuthDeg: 0};
     await runInApp(() => {
       getOnlineViewProps().onCameraChange({camera, isGesture: true});
       getOnlineViewProps().onCameraIdle(camera);

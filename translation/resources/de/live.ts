@@ -70,6 +70,7 @@ export const live: Translation['live'] = {
     right: 'Nach rechts',
     stop: 'Motoren stoppen',
     disarmed: 'Motoren gesichert',
+    tapToArm: 'Freigeben',
   },
   hopper: {
     single: 'Futter abwerfen',

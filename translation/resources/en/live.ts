@@ -68,6 +68,7 @@ export const live = {
     right: 'Turn right',
     stop: 'Stop motors',
     disarmed: 'Motors disarmed',
+    tapToArm: 'Tap to arm',
   },
   hopper: {
     single: 'Release bait',

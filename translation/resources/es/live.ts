@@ -69,6 +69,7 @@ export const live: Translation['live'] = {
     right: 'Girar a la derecha',
     stop: 'Parar los motores',
     disarmed: 'Motores desarmados',
+    tapToArm: 'Toca para armar',
   },
   hopper: {
     single: 'Soltar el cebo',

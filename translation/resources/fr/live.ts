@@ -70,6 +70,7 @@ export const live: Translation['live'] = {
     right: 'Virer à droite',
     stop: 'Arrêter les moteurs',
     disarmed: 'Moteurs désarmés',
+    tapToArm: 'Touchez pour armer',
   },
   hopper: {
     single: 'Larguer l’amorce',

@@ -70,6 +70,7 @@ export const live: Translation['live'] = {
     right: 'Vira a destra',
     stop: 'Ferma i motori',
     disarmed: 'Motori disarmati',
+    tapToArm: 'Tocca per armare',
   },
   hopper: {
     single: 'Sgancia la pastura',

@@ -70,6 +70,7 @@ export const live: Translation['live'] = {
     right: 'Naar rechts',
     stop: 'Motoren stoppen',
     disarmed: 'Motoren geblokkeerd',
+    tapToArm: 'Vrijgeven',
   },
   hopper: {
     single: 'Voer lossen',
