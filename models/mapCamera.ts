@@ -57,7 +57,7 @@ function fromWorld({x, y}: Point): Position {
 }
 
 /** `angle` is in radians, clockwise on the screen. */
-function rotatePoint({x, y}: Point, angle: number): Point {
+export function rotatePoint({x, y}: Point, angle: number): Point {
   'worklet';
   const sine = Math.sin(angle);
   const cosine = Math.cos(angle);

@@ -10,6 +10,8 @@ import {
 } from '../../../models/labelLayout';
 import {
   getMetresPerDp,
+  getNorthAngle,
+  rotatePoint,
   type MapCamera,
   type Size,
 } from '../../../models/mapCamera';
@@ -73,8 +75,13 @@ export function pickContourLabels(
     .map(anchor => ({
       anchor,
       box: {
-        x: (anchor.x - centre.x) / metresPerDp,
-        y: (centre.y - anchor.y) / metresPerDp,
+        ...rotatePoint(
+          {
+            x: (anchor.x - centre.x) / metresPerDp,
+            y: (centre.y - anchor.y) / metresPerDp,
+          },
+          getNorthAngle(camera),
+        ),
         ...TYPICAL_LABEL_SIZE,
       },
     }))

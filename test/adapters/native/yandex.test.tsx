@@ -265,3 +265,31 @@ describe('overlays', () => {
     expect(getProps('Polygon')[0]).toBe(polygonProps);
   });
 });
+
+describe('a rotated map', () => {
+  const camera = {...CAMERA, azimuthDeg: 250};
+
+  test("gets the request's azimuth", () => {
+    renderMap().updateProps({cameraRequest: {camera, isAnimated: false}});
+    expect(setCenter).toHaveBeenCalledWith(POINTS[0], 17, 250, 0, 0);
+  });
+
+  test('reports its azimuth', () => {
+    const {props} = renderMap();
+    fireEvent(getMap(), 'cameraPositionChangeEnd', {
+      nativeEvent: {point: POINTS[0], zoom: 17, azimuth: 250},
+    });
+    expect(props.onCameraIdle).toHaveBeenCalledWith(camera);
+  });
+
+  test('turns only the pins that have a direction', () => {
+    renderMap(renderer => {
+      renderer.addPin(createPin('spot', {rotationDeg: null}));
+      renderer.setBoat(createPin('boat', {rotationDeg: 0}));
+    });
+    expect(getProps('Marker').map(marker => marker.rotated)).toEqual([
+      false,
+      true,
+    ]);
+  });
+});
