@@ -135,6 +135,7 @@ function DepthLimitRow(): ReactElement {
   const stepM = fromDepthUnit(DEPTH_STEPS[depthUnit], depthUnit);
   return (
     <StepperRow
+      icon="ruler"
       name={t('background.settings.depthLimit')}
       valueText={formatter.formatDepth(depthAlarmM)}
       value={Math.round(depthAlarmM / stepM)}

@@ -6,7 +6,7 @@ import type {Vehicle} from './Vehicle';
 const IDLE_DURATION_MS = 1000;
 
 /**
- * Puts an idle boat near Home in HOLD, where no failsafe acts: a locked phone must not start the motors of a boat that is being
+ * Puts an idle boat near Home in HOLD, where no failsafe acts: a lost link must not start the motors of a boat that is being
  * lifted out. Out on the water the mode is kept, so that the failsafe brings the boat back.
  */
 export class IdleHold {

@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 
 import {RoundButton} from '../../generic/buttons/RoundButton';
+import type {IconName} from '../../generic/display/Icon';
 import {ListRow} from '../../generic/layout/ListRow';
 
 interface StepperRowProps {
+  icon?: IconName;
   name: string;
   valueText: string;
   value: number;
@@ -14,6 +16,7 @@ interface StepperRowProps {
 }
 
 export function StepperRow({
+  icon,
   name,
   valueText,
   value,
@@ -24,6 +27,7 @@ export function StepperRow({
 }: StepperRowProps): ReactElement {
   return (
     <ListRow
+      icon={icon}
       title={name}
       subtitle={valueText}
       trailing={

@@ -32,7 +32,7 @@ async function driveBoat(durationMs) {
   harness.services.driving.release();
 }
 
-/** A locked phone sends no heartbeat. */
+/** The system may suspend or kill the app once the phone is locked, which ends the heartbeats. */
 async function lockPhone() {
   harness.phone.setForeground(false);
   await advanceTime(100);
