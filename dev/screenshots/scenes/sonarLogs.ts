@@ -37,7 +37,7 @@ export const scenes: Record<string, Scene> = {
     });
     await openFile(preview, 'Mill pond.zip', card);
     await preview.waitForText(t('transfer.import.skippedTitle'));
-    await capture('import-preview-archive');
+    await capture('import-preview-archive', {night: true});
 
     // Slow writes leave time to cancel, and to fill the storage midway.
     await preview.evaluate(({files}) => {
@@ -57,8 +57,7 @@ export const scenes: Record<string, Scene> = {
 
     await preview.evaluate(({files}) => void (files.isDiskFull = false));
     await preview.press(t('transfer.import.submit'));
-    await preview.press(t('transfer.import.showOnMap'));
-    await capture('import-log-on-map');
+    await preview.waitForText(t('transfer.import.doneTitle'));
   },
 
   async logWithoutGps({preview, t, capture}) {

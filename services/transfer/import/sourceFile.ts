@@ -21,6 +21,8 @@ export interface SourceFile {
 export interface StreamContext {
   task: Task;
   onBytesRead?(byteCount: number): void;
+  /** Ends the reading before the end of the file. */
+  isFinished?(): boolean;
 }
 
 export interface ReadContext extends StreamContext {
@@ -70,7 +72,7 @@ export async function readRange(
 /** Passes the whole file to `visit` in chunks of at most `chunkBytes`, with a checkpoint before each. */
 export async function forEachChunk(
   file: SourceFile,
-  {task, onBytesRead}: StreamContext,
+  {task, onBytesRead, isFinished}: StreamContext,
   chunkBytes: number,
   visit: (chunk: Uint8Array) => void | Promise<void>,
 ): Promise<void> {
@@ -81,6 +83,9 @@ export async function forEachChunk(
       chunkBytes,
     );
     onBytesRead?.(bytes.length);
+    if (isFinished?.()) {
+      return;
+    }
   }
 }
 

@@ -11,7 +11,7 @@ const LOCAL_HEADER_BYTES = 30;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 /** Deflate expands at most a thousandfold, so one step stays short whatever the archive holds. */
-const INFLATE_BYTES = 256;
+const INFLATE_BYTES = 128;
 /** A reader can write to storage for each chunk, so smaller ones are joined. */
 const CHUNK_BYTES = 64 * 1024;
 /** Twice the longest block that Deflate emits in one piece. fflate would keep buffering what follows the stream's end. */

@@ -79,9 +79,12 @@ export class LowranceDecoder {
   private previousOffsetMs: number | null = null;
   private fixTimeMs = -Infinity;
 
+  /** True once the rest of the file counts as damaged. */
+  readonly isFinished = (): boolean => this.searchedBytes > MAX_SEARCH_BYTES;
+
   /** Returns the frames that `chunk` completes. */
   push(chunk: Uint8Array): LowranceFrame[] {
-    if (this.searchedBytes > MAX_SEARCH_BYTES) {
+    if (this.isFinished()) {
       return [];
     }
     this.pending = concatenateBytes([this.pending, chunk]);

@@ -5,7 +5,7 @@ import {getRangeM, resampleEcho} from '../resampleEcho';
 import {forEachChunk, type ReadContext, type SourceFile} from '../sourceFile';
 import {LowranceDecoder} from './LowranceDecoder';
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
 /** Channels 0 to 2, the best first: the primary beam, the secondary one and DownScan. */
 const DOWNWARD_CHANNEL_COUNT = 3;
 /** A beam with a smaller share of the fullest beam's pings was switched off for most of the log. */
@@ -22,8 +22,9 @@ export async function readLowranceLog(
     maxRangeM: 0,
   }));
   const decoder = new LowranceDecoder();
+  const {isFinished} = decoder;
   let hasFrames = false;
-  await forEachChunk(file, context, CHUNK_BYTES, chunk => {
+  await forEachChunk(file, {...context, isFinished}, CHUNK_BYTES, chunk => {
     for (const frame of decoder.push(chunk)) {
       const {channel, position, depthM, tempC, timeMs} = frame;
       const beam = beams.at(channel);
@@ -62,8 +63,9 @@ function createFrameReader(
 ): EchoLog['readFrames'] {
   return (task, onFrames) => {
     const decoder = new LowranceDecoder();
+    const {isFinished} = decoder;
     const addFrame = pings.createFrameSink(onFrames);
-    return forEachChunk(file, {task}, CHUNK_BYTES, async chunk => {
+    return forEachChunk(file, {task, isFinished}, CHUNK_BYTES, async chunk => {
       for (const frame of decoder.push(chunk)) {
         if (frame.channel === channel) {
           await addFrame(resampleEcho(frame));

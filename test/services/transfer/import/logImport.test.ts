@@ -4,6 +4,7 @@ import {writeLowranceLog} from '../../../../dev/logWriters/writeLowranceLog';
 import {CancelledError} from '../../../../models/cancellation';
 import {Task} from '../../../../services/common/Task';
 import {ScanReader} from '../../../../services/scans/storage/ScanReader';
+import {parseFile} from '../../../../services/transfer/import/parseFile';
 import {createTestServices} from '../../../support/createTestServices';
 import {
   createCancellingTask,
@@ -43,6 +44,13 @@ test('a stored log has a hardness for each ping', async () => {
   await commitPreview();
   const frames = await readStoredFrames();
   expect(frames.filter(frame => frame.hardness > 0)).toHaveLength(200);
+});
+
+test('a stored log gives its water a depth map with hardness', async () => {
+  const {waterId} = await commitPreview();
+  const map = await app.services.depthMaps.load(waterId);
+  expect(map.deepestPoint.depthM).toBeCloseTo(5.8, 0);
+  expect(map.hasHardness).toBe(true);
 });
 
 test('a second import of a log is a duplicate', async () => {
@@ -101,4 +109,18 @@ test('a log over 4 GB is refused before it is copied', async () => {
       app.services.importer.createPreview([document], new Task()),
     ),
   ).toMatchObject({reason: 'logTooLarge'});
+});
+
+test('a log that ends in gigabytes of zeros is not read to its end', async () => {
+  let lastOffset = 0;
+  const files = {
+    getSize: async () => 2 ** 32,
+    read: async (_, offset, length) => {
+      lastOffset = offset;
+      return Buffer.concat([LOG.subarray(offset)], length);
+    },
+  };
+  const {skipped} = await parseFile(files, 'log', new Task());
+  expect(skipped).toMatchObject([{reason: 'damagedPart'}]);
+  expect(lastOffset).toBeLessThan(10e6);
 });
