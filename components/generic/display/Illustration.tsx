@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useId} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, ClipPath, Defs, G, Path} from 'react-native-svg';
 
@@ -13,17 +13,18 @@ const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 /** A lake in section, with an icon hanging from the line that sounds it. */
 export function Illustration({icon}: {icon: IconName}): ReactElement {
   const {colors} = useTheme();
+  const clipId = useId();
   const {height} = useWindowDimensions();
   const size = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? SMALL_SIZE : FULL_SIZE;
   return (
     <View style={{width: size, height: size}} aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 144 144">
         <Defs>
-          <ClipPath id="illustrationCircle">
+          <ClipPath id={clipId}>
             <Circle cx={72} cy={72} r={72} />
           </ClipPath>
         </Defs>
-        <G clipPath="url(#illustrationCircle)">
+        <G clipPath={`url(#${clipId})`}>
           <Circle cx={72} cy={72} r={72} fill={colors.surface} />
           <Path
             d="M0 34q12-7 24 0t24 0 24 0 24 0 24 0 24 0V144H0z"

@@ -65,7 +65,7 @@ export function SegmentedControl<Value>({
               variant="label"
               color={color}
               align="center"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={isCompact ? 1.15 : 1.3}
               style={isCompact && styles.compactLabel}>
               {option.label}
             </AppText>
