@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {shallow} from 'zustand/vanilla/shallow';
 
 import type {KeyValueAdapter} from '../../adapters/storage';
 import {
@@ -55,6 +56,17 @@ const storedStateSchema = z.object({
   isDismissed: z.boolean(),
 });
 
+const STORED_FIELDS = storedStateSchema.keyof().options;
+
+/** Each status copies the releases, so their values stand for them. */
+function listStoredValues(state: MissionState): unknown[] {
+  return STORED_FIELDS.flatMap<unknown>(field =>
+    field === 'releases'
+      ? state.releases.flatMap(Object.values)
+      : [state[field]],
+  );
+}
+
 /** A state with one hopper per waypoint. Its evidence was not per hopper, so the boat's next status supplies it. */
 const singleHopperStateSchema = storedStateSchema
   .omit({releases: true, startedAtMs: true})
@@ -75,6 +87,7 @@ export class MissionStorage {
   private readonly storedStates: StoredValue<
     z.infer<typeof storedStateSchema>[]
   >;
+  private savedValues: unknown[] | null = null;
   private savedJson = '[]';
   private lastSave = Promise.resolve(true);
 
@@ -102,13 +115,21 @@ export class MissionStorage {
   save(states: MissionState[]): void {
     const openStates = states
       .map(state => reduceMission(state, {type: 'linkClosed'}))
-      .filter(state => state.mission)
-      .map(state => storedStateSchema.parse(state));
-    const json = JSON.stringify(openStates);
+      .filter(state => state.mission);
+    // This runs for each status, and a mission can have hundreds of waypoints.
+    const values = openStates.flatMap(listStoredValues);
+    if (shallow(values, this.savedValues)) {
+      return;
+    }
+    this.savedValues = values;
+    const storedStates = openStates.map(state =>
+      storedStateSchema.parse(state),
+    );
+    const json = JSON.stringify(storedStates);
     if (json !== this.savedJson) {
       this.savedJson = json;
       this.lastSave = this.storedStates.save(
-        openStates.length > 0 ? openStates : null,
+        storedStates.length > 0 ? storedStates : null,
       );
     }
   }
