@@ -62,16 +62,21 @@ export function getExtent(points: readonly Point[]): [Point, Point] {
   return [low, high];
 }
 
+/** Where `point` projects onto the line: 0 at `from`, 1 at `to`, and outside that range beyond them. */
+export function getLineFraction(point: Point, from: Point, to: Point): number {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const dotProduct = (point.x - from.x) * dx + (point.y - from.y) * dy;
+  return dotProduct / (dx * dx + dy * dy || 1);
+}
+
 export function findNearestOnSegment(
   point: Point,
   from: Point,
   to: Point,
 ): Point {
-  const dx = to.x - from.x;
-  const dy = to.y - from.y;
-  const dotProduct = (point.x - from.x) * dx + (point.y - from.y) * dy;
-  const fraction = clamp(dotProduct / (dx * dx + dy * dy || 1), 0, 1);
-  return {x: from.x + fraction * dx, y: from.y + fraction * dy};
+  const fraction = clamp(getLineFraction(point, from, to), 0, 1);
+  return interpolatePoint(from, to, fraction);
 }
 
 /** Great-circle distance. */

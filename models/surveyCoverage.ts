@@ -1,7 +1,14 @@
 import {least, pairs, sort} from 'd3-array';
 import {z} from 'zod';
 
-import {createProjection, getDistanceM, type Point} from './geometry';
+import {
+  createProjection,
+  getDistanceM,
+  getLineFraction,
+  getPointDistanceM,
+  interpolatePoint,
+  type Point,
+} from './geometry';
 import {type Position, positionSchema} from './position';
 
 export const SURVEY_SPACINGS_M = [3, 5, 10, 20] as const;
@@ -59,26 +66,21 @@ export class SurveyCoverage {
   }
 
   addSounding(position: Position): void {
-    const {x, y} = this.project(position);
-    const projections = this.lines.map(({from, to, lengthM, distancesM}) => {
-      const [unitX, unitY] = [
-        (to.x - from.x) / lengthM,
-        (to.y - from.y) / lengthM,
-      ];
-      const alongM = (x - from.x) * unitX + (y - from.y) * unitY;
-      const offsetM = Math.abs((x - from.x) * unitY - (y - from.y) * unitX);
-      return {distancesM, lengthM, alongM, offsetM};
-    });
-    // Passes on either side of an island share a line.
-    const matches = projections.filter(
-      ({alongM, lengthM}) => alongM >= 0 && alongM <= lengthM,
-    );
+    const point = this.project(position);
+    const matches = this.lines
+      .map(line => {
+        const fraction = getLineFraction(point, line.from, line.to);
+        const linePoint = interpolatePoint(line.from, line.to, fraction);
+        return {line, fraction, offsetM: getPointDistanceM(point, linePoint)};
+      })
+      // Passes on either side of an island share a line.
+      .filter(({fraction}) => fraction >= 0 && fraction <= 1);
     const nearest = least(matches, ({offsetM}) => offsetM);
     for (const match of matches) {
-      const {alongM, distancesM, offsetM} = match;
+      const {line, fraction, offsetM} = match;
       const maxOffsetM = match === nearest ? MAX_OFFSET_M : SHARED_OFFSET_M;
       if (offsetM <= maxOffsetM) {
-        distancesM.push(alongM);
+        line.distancesM.push(fraction * line.lengthM);
       }
     }
   }
