@@ -7,6 +7,7 @@ import {sqliteAdapter} from '../adapters/native/sqlite';
 import type {PhoneProfile} from '../adapters/system';
 import {App} from '../App';
 import {ServiceHost} from '../services/ServiceHost';
+import {SqlFileAdapter} from './adapters/SqlFileAdapter';
 import {connectAndAcquireFix} from './connectSimulatedDevice';
 import {
   createDevEnvironment,
@@ -62,11 +63,14 @@ async function createHostStore({
   languageTag,
   onReady,
 }: DevAppOptions): Promise<StoreApi<{host: ServiceHost | null}>> {
-  const environment = await createDevEnvironment({
-    sqlite: sqliteAdapter,
-    keyValue: AsyncStorage,
-    phone: createPhoneProfile(languageTag),
-  });
+  const environment = createDevEnvironment(
+    {
+      sqlite: sqliteAdapter,
+      keyValue: AsyncStorage,
+      phone: createPhoneProfile(languageTag),
+    },
+    await SqlFileAdapter.create(await sqliteAdapter.open('dev-files.db')),
+  );
   let photoCount = 0;
   environment.camera.takePhoto = () => drawFishPhoto(photoCount++);
   environment.phone.process.timers.install();

@@ -2,13 +2,13 @@ import type {Adapters} from '../adapters';
 import {createNotificationTranslator} from '../components/alerts/createNotificationTranslator';
 import {version} from '../package.json';
 import {createHttpAdapter} from './adapters/httpAdapter';
+import {MemoryFileAdapter} from './adapters/MemoryFileAdapter';
 import {SimulatedCamera} from './adapters/SimulatedCamera';
 import {
   createSimulatedCompass,
   type SimulatedCompass,
 } from './adapters/simulatedCompass';
 import {SimulatedPhone} from './adapters/SimulatedPhone';
-import {SqlFileAdapter} from './adapters/SqlFileAdapter';
 import {
   FIRMWARE_SERVER_PORT,
   getFirmwareUrlTemplate,
@@ -24,20 +24,18 @@ export interface DevEnvironment {
   phone: SimulatedPhone;
   camera: SimulatedCamera;
   compass: SimulatedCompass;
-  files: SqlFileAdapter;
+  files: MemoryFileAdapter;
 }
 
 /** The stand-ins that the dev entries and the tests hand to `App`, around the storage that each of them has. */
-export async function createDevEnvironment(
+export function createDevEnvironment(
   host: Pick<Adapters, 'sqlite' | 'keyValue' | 'phone'>,
-): Promise<DevEnvironment> {
+  files = new MemoryFileAdapter(),
+): DevEnvironment {
   const simulation = createSimulation();
   const phone = new SimulatedPhone(simulation.failures, LANDMARKS.launch);
   const camera = new SimulatedCamera();
   const compass = createSimulatedCompass();
-  const files = await SqlFileAdapter.create(
-    await host.sqlite.open('dev-files.db'),
-  );
   const adapters: Adapters = {
     ...phone.process.wrapTransports(simulation.adapters),
     ...phone.createAdapters(files),

@@ -6,7 +6,7 @@ import {addCleanup} from './cleanup';
 /** A fresh install on a simulated phone; `adapterOverrides` replaces whole adapters. */
 export async function createTestEnvironment(adapterOverrides = {}) {
   const sqlite = await createSqlJsAdapter();
-  const environment = await createDevEnvironment({
+  const environment = createDevEnvironment({
     sqlite,
     keyValue: createMemoryKeyValueAdapter(),
     phone: {isTablet: false, languageTags: ['en-GB'], regionCode: 'DE'},
