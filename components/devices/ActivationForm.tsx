@@ -10,7 +10,6 @@ import {
   normalizeActivationCode,
 } from '../../models/activationCode';
 import type {Device, Feature} from '../../models/device';
-import {isConnected} from '../../services/connection/selectors';
 import {SPACING} from '../../stylesheets';
 import {Button} from '../generic/buttons/Button';
 import {AppText} from '../generic/display/AppText';
@@ -20,7 +19,7 @@ import {getCommandErrorText} from '../generic/states/getCommandErrorText';
 import {ConnectPrompt} from './ConnectPrompt';
 import {HardwareIdRow} from './HardwareIdRow';
 import {IllustratedPage} from './IllustratedPage';
-import {useConnection} from './useDevice';
+import {useLinkState} from './useDevice';
 
 const CODE_PLACEHOLDER = formatActivationCode(
   'X'.repeat(ACTIVATION_CODE_LENGTH),
@@ -37,7 +36,7 @@ export function ActivationForm({
 }: ActivationFormProps): ReactElement {
   const {t} = useTranslation();
   const {connections} = useServices();
-  const canSend = isConnected(useConnection(device.id));
+  const canSend = useLinkState(device.id).state === 'connected';
   const [code, setCode] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const activation = useMutation({

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
@@ -32,13 +32,32 @@ export function BatteryBadge({
   reading,
   isStale = false,
 }: BatteryBadgeProps): ReactElement {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const unit = useSettings(settings => settings.batteryUnit);
   const packs = getBatteryPacks(device, reading);
+
+  /** Falls back to the other unit when the device gives only that one. */
+  function formatPack({percentage, voltageV}: BatteryPack): string {
+    if (voltageV !== null && (unit === 'V' || percentage === null)) {
+      return t('devices.battery.voltage', {
+        value: formatter.formatNumber(voltageV, 1),
+      });
+    }
+    return percentage === null
+      ? MISSING_VALUE
+      : t('devices.battery.percentage', {
+          value: formatter.formatNumber(percentage),
+        });
+  }
+
   return (
     <View style={styles.badge}>
       {packs.map((pack, index) => (
         <PackReading
           key={SIDES[index]}
-          pack={pack}
+          value={formatPack(pack)}
+          percentage={pack.percentage}
           side={packs.length > 1 ? SIDES[index] : null}
           isStale={isStale}
         />
@@ -47,35 +66,23 @@ export function BatteryBadge({
   );
 }
 
-/** Falls back to the other unit when the device gives only that one. */
-function usePackText({percentage, voltageV}: BatteryPack): string {
-  const {t} = useTranslation();
-  const formatter = useFormatter();
-  const unit = useSettings(settings => settings.batteryUnit);
-  if (voltageV !== null && (unit === 'V' || percentage === null)) {
-    return t('devices.battery.voltage', {
-      value: formatter.formatNumber(voltageV, 1),
-    });
-  }
-  return percentage === null
-    ? MISSING_VALUE
-    : t('devices.battery.percentage', {
-        value: formatter.formatNumber(percentage),
-      });
-}
-
 interface PackReadingProps {
-  pack: BatteryPack;
+  value: string;
+  percentage: number | null;
   side: (typeof SIDES)[number] | null;
   isStale: boolean;
 }
 
-function PackReading({pack, side, isStale}: PackReadingProps): ReactElement {
+const PackReading = memo(function PackReading({
+  value,
+  percentage,
+  side,
+  isStale,
+}: PackReadingProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const value = usePackText(pack);
   const text = side ? t(`devices.battery.${side}`, {value}) : value;
-  const isLow = isBatteryLow(pack.percentage);
+  const isLow = isBatteryLow(percentage);
   const liveColor = isLow ? 'danger' : 'text';
   const color = isStale ? 'secondaryText' : liveColor;
   return (
@@ -108,7 +115,7 @@ function PackReading({pack, side, isStale}: PackReadingProps): ReactElement {
         <Rect
           x={2.5}
           y={2.5}
-          width={(FULL_BAR_WIDTH * (pack.percentage ?? 0)) / 100}
+          width={(FULL_BAR_WIDTH * (percentage ?? 0)) / 100}
           height={8}
           rx={1.5}
           fill={colors[color]}
@@ -126,7 +133,7 @@ function PackReading({pack, side, isStale}: PackReadingProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},

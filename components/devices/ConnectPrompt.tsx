@@ -5,7 +5,7 @@ import type {Device} from '../../models/device';
 import {Banner} from '../generic/states/Banner';
 import {FailureBanner} from './FailureBanner';
 import {useConnectionActions} from './useConnectionActions';
-import {useConnection} from './useDevice';
+import {useLinkState} from './useDevice';
 
 interface ConnectPromptProps {
   device: Device;
@@ -18,9 +18,8 @@ export function ConnectPrompt({
   message,
 }: ConnectPromptProps): ReactElement | null {
   const {t} = useTranslation();
-  const connection = useConnection(device.id);
+  const {state, failure} = useLinkState(device.id);
   const {connect} = useConnectionActions();
-  const state = connection?.state ?? 'disconnected';
   if (state === 'connected') {
     return null;
   }
@@ -36,8 +35,8 @@ export function ConnectPrompt({
             : undefined
         }
       />
-      {state === 'disconnected' && connection?.failure && (
-        <FailureBanner device={device} failure={connection.failure} />
+      {state === 'disconnected' && failure && (
+        <FailureBanner device={device} failure={failure} />
       )}
     </>
   );

@@ -2,23 +2,15 @@ import type {ReactElement} from 'react';
 
 import {type Device, hasCapability} from '../../models/device';
 import {getFreshStatus} from '../../services/connection/selectors';
-import type {Connection} from '../../services/connection/types';
 import {BatteryBadge} from './BatteryBadge';
-
-interface DeviceBatteryProps {
-  device: Device;
-  connection: Connection | null;
-}
+import {useConnection} from './useDevice';
 
 /** The live level, or else the last one that was read. */
-export function DeviceBattery({
-  device,
-  connection,
-}: DeviceBatteryProps): ReactElement | null {
+export function DeviceBattery({device}: {device: Device}): ReactElement | null {
+  const status = getFreshStatus(useConnection(device.id));
   if (!hasCapability(device, 'battery')) {
     return null;
   }
-  const status = getFreshStatus(connection);
   return (
     <BatteryBadge
       device={device}

@@ -1,4 +1,5 @@
 import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
 import type {Device} from '../../models/device';
 import {findConnection} from '../../services/connection/selectors';
@@ -9,6 +10,22 @@ import {useRecordQuery} from '../queries/useRecordQuery';
 export function useConnection(deviceId: string): Connection | null {
   return useStore(useServices().connections.store, connections =>
     findConnection(connections, deviceId),
+  );
+}
+
+/** Unlike `useConnection`, this does not render again for each status. */
+export function useLinkState(
+  deviceId: string,
+): Pick<Connection, 'state' | 'failure'> {
+  return useStore(
+    useServices().connections.store,
+    useShallow(connections => {
+      const connection = findConnection(connections, deviceId);
+      return {
+        state: connection?.state ?? 'disconnected',
+        failure: connection?.failure ?? null,
+      };
+    }),
   );
 }
 

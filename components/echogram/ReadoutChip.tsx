@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {createThemedStyles, SPACING, type ThemeColors} from '../../stylesheets';
@@ -12,7 +12,7 @@ interface ReadoutChipProps {
   color?: keyof ThemeColors;
 }
 
-export function ReadoutChip({
+export const ReadoutChip = memo(function ReadoutChip({
   icon,
   text,
   accessibilityLabel = text,
@@ -34,7 +34,7 @@ export function ReadoutChip({
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   chip: {

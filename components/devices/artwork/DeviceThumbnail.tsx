@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
@@ -10,7 +10,7 @@ interface DeviceThumbnailProps {
   size?: number;
 }
 
-export function DeviceThumbnail({
+export const DeviceThumbnail = memo(function DeviceThumbnail({
   shape,
   size = 68,
 }: DeviceThumbnailProps): ReactElement {
@@ -36,7 +36,7 @@ export function DeviceThumbnail({
       </Svg>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   frame: {

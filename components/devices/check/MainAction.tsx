@@ -8,7 +8,7 @@ import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {useServices} from '../../generic/hooks/useServices';
 import {useConnectionActions} from '../useConnectionActions';
-import {useConnection} from '../useDevice';
+import {useLinkState} from '../useDevice';
 import type {BoatCheck} from './useBoatCheck';
 
 interface MainActionProps {
@@ -21,7 +21,7 @@ export function MainAction({device, check}: MainActionProps): ReactElement {
   const {goBack} = useNavigation();
   const {corrections} = useServices();
   const {connect} = useConnectionActions();
-  const state = useConnection(device.id)?.state ?? 'disconnected';
+  const {state} = useLinkState(device.id);
   const findings = check.correctableFindings;
   if (state !== 'connected') {
     const isConnecting = state !== 'disconnected';

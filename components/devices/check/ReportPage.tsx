@@ -7,7 +7,7 @@ import {SPACING} from '../../../stylesheets';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {Screen} from '../../generic/layout/Screen';
 import {FailureBanner} from '../FailureBanner';
-import {useConnection} from '../useDevice';
+import {useLinkState} from '../useDevice';
 import {BoatFacts} from './BoatFacts';
 import {MainAction} from './MainAction';
 import {OutcomeBanner} from './OutcomeBanner';
@@ -24,7 +24,7 @@ interface ReportPageProps {
 export function ReportPage({device, outcome}: ReportPageProps): ReactElement {
   const {isLandscape} = useLayout();
   const check = useBoatCheck(device.id);
-  const connection = useConnection(device.id);
+  const {state, failure} = useLinkState(device.id);
   const action = <MainAction device={device} check={check} />;
   const card = <VerdictCard verdict={check.verdict} />;
   return (
@@ -40,8 +40,8 @@ export function ReportPage({device, outcome}: ReportPageProps): ReactElement {
       }>
       {!isLandscape && card}
       {outcome && <OutcomeBanner outcome={outcome} check={check} />}
-      {connection?.state === 'disconnected' && connection.failure && (
-        <FailureBanner device={device} failure={connection.failure} />
+      {state === 'disconnected' && failure && (
+        <FailureBanner device={device} failure={failure} />
       )}
       <ProblemList device={device} problems={check.problems} />
       <BoatFacts device={device} />

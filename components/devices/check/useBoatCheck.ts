@@ -1,14 +1,17 @@
-import {useEffect, useState} from 'react';
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {useEffect, useRef, useState} from 'react';
+import {useStore} from 'zustand';
 
 import {
   type BoatCheckReport,
   createBoatCheckReport,
 } from '../../../models/boatCheckReport';
 import {
+  findConnection,
   getFreshStatus,
-  isConnected,
 } from '../../../services/connection/selectors';
-import {useConnection} from '../useDevice';
+import {useServices} from '../../generic/hooks/useServices';
+import {useLinkState} from '../useDevice';
 import type {Verdict} from './verdicts';
 
 const READ_TIMEOUT_MS = 15_000;
@@ -34,14 +37,25 @@ function useHasTimedOut(isWaiting: boolean): boolean {
   return hasTimedOut;
 }
 
+/** Keeps its identity while statuses repeat the same findings. */
+function useReport(deviceId: string): BoatCheckReport | null {
+  const lastReport = useRef<BoatCheckReport | null>(null);
+  return useStore(useServices().connections.store, connections => {
+    const connection = findConnection(connections, deviceId);
+    const report =
+      connection &&
+      createBoatCheckReport(connection.device, getFreshStatus(connection));
+    lastReport.current = replaceEqualDeep(lastReport.current, report);
+    return lastReport.current;
+  });
+}
+
 /** A report comes only from a live status, because the settings can change while there is no link. */
 export function useBoatCheck(deviceId: string): BoatCheck {
-  const connection = useConnection(deviceId);
-  const report =
-    connection &&
-    createBoatCheckReport(connection.device, getFreshStatus(connection));
-  const hasTimedOut = useHasTimedOut(isConnected(connection) && !report);
-  if (!isConnected(connection)) {
+  const isLinked = useLinkState(deviceId).state === 'connected';
+  const report = useReport(deviceId);
+  const hasTimedOut = useHasTimedOut(isLinked && !report);
+  if (!isLinked) {
     return {...EMPTY_REPORT, verdict: 'disconnected'};
   }
   if (!report) {

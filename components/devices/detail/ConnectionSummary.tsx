@@ -27,7 +27,7 @@ export function ConnectionSummary({device}: {device: Device}): ReactElement {
           <DeviceThumbnail shape={device.kind} size={96} />
           <View style={styles.state}>
             <ConnectionPill state={state} />
-            <DeviceBattery device={device} connection={connection} />
+            <DeviceBattery device={device} />
             {state !== 'connected' && (
               <AppText variant="caption" color="secondaryText">
                 {t('devices.lastSeen', {

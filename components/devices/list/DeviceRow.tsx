@@ -16,7 +16,7 @@ import {ConnectionPill} from '../ConnectionPill';
 import {DeviceBattery} from '../DeviceBattery';
 import {FailureBanner} from '../FailureBanner';
 import {useConnectionActions} from '../useConnectionActions';
-import {useConnection} from '../useDevice';
+import {useLinkState} from '../useDevice';
 
 interface DeviceRowProps {
   device: Device;
@@ -32,9 +32,8 @@ export function DeviceRow({
   const formatter = useFormatter();
   const styles = useStyles();
   const {isTablet} = useLayout();
-  const connection = useConnection(device.id);
+  const {state, failure} = useLinkState(device.id);
   const {connect, disconnect} = useConnectionActions();
-  const state = connection?.state ?? 'disconnected';
   const isConnected = state === 'connected';
   const {name, model, firmware} = device;
   return (
@@ -71,9 +70,7 @@ export function DeviceRow({
                 })}
               </AppText>
             )}
-            {isConnected && (
-              <DeviceBattery device={device} connection={connection} />
-            )}
+            {isConnected && <DeviceBattery device={device} />}
             <ConnectionPill state={state} />
           </View>
         </Touchable>
@@ -95,9 +92,9 @@ export function DeviceRow({
           />
         )}
       </View>
-      {state === 'disconnected' && connection?.failure && (
+      {state === 'disconnected' && failure && (
         <>
-          <FailureBanner device={device} failure={connection.failure} />
+          <FailureBanner device={device} failure={failure} />
           <Button
             icon="refresh"
             label={t('devices.reconnect')}

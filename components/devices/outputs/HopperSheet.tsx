@@ -12,7 +12,6 @@ import {
   isTravelSufficient,
   replaceHopperTravel,
 } from '../../../models/hopper';
-import {isConnected} from '../../../services/connection/selectors';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {AppText} from '../../generic/display/AppText';
@@ -24,7 +23,7 @@ import {useConfirmDiscard} from '../../generic/overlays/useConfirmDiscard';
 import {useToast} from '../../generic/overlays/useToast';
 import {Banner} from '../../generic/states/Banner';
 import {getCommandErrorText} from '../../generic/states/getCommandErrorText';
-import {useConnection} from '../useDevice';
+import {useLinkState} from '../useDevice';
 import {PositionSlider} from './PositionSlider';
 import {ServoDial} from './ServoDial';
 import {StepperRow} from './StepperRow';
@@ -50,7 +49,7 @@ export function HopperSheet({
   const {boatControls, connections} = useServices();
   const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
-  const isLinked = isConnected(useConnection(device.id));
+  const isLinked = useLinkState(device.id).state === 'connected';
   const savedHopper = getHoppers(channels)[hopperIndex];
   const [hopper, setHopper] = useState(savedHopper);
 

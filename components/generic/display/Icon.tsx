@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 
 import {type ThemeColors, useTheme} from '../../../stylesheets';
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = 'text',
@@ -29,4 +29,4 @@ export function Icon({
       aria-hidden
     />
   );
-}
+});
