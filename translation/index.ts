@@ -12,6 +12,8 @@ declare module 'i18next' {
   }
 }
 
+const FALLBACK_LANGUAGE = 'en';
+
 interface TextTree {
   [key: string]: string | TextTree;
 }
@@ -31,17 +33,27 @@ function addManyPlurals(tree: TextTree): TextTree {
   return result;
 }
 
+function getLanguage(languageTag: string): string {
+  return languageTag.split('-')[0];
+}
+
 /** Uses the first of the phone's languages that the app has; its full tag also selects number and date formats. */
 export function createTranslator(languageTags: readonly string[]): i18n {
+  const languageTag =
+    languageTags.find(tag => getLanguage(tag) in TRANSLATIONS) ??
+    FALLBACK_LANGUAGE;
+  const usedLanguages = [getLanguage(languageTag), FALLBACK_LANGUAGE];
   const translator = createInstance();
   translator.init({
-    lng: languageTags.find(tag => tag.split('-')[0] in TRANSLATIONS) ?? 'en',
-    fallbackLng: 'en',
+    lng: languageTag,
+    fallbackLng: FALLBACK_LANGUAGE,
     resources: Object.fromEntries(
-      Object.entries(TRANSLATIONS).map(([language, translation]) => [
-        language,
-        {translation: addManyPlurals(translation)},
-      ]),
+      Object.entries(TRANSLATIONS)
+        .filter(([language]) => usedLanguages.includes(language))
+        .map(([language, translation]) => [
+          language,
+          {translation: addManyPlurals(translation)},
+        ]),
     ),
     initAsync: false,
     // React renders strings as text, so escaping would show entities.
