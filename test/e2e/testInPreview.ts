@@ -4,12 +4,14 @@ import {test} from 'node:test';
 import {launchBrowser} from '../../dev/browser/launchBrowser';
 import {PreviewPage} from '../../dev/browser/PreviewPage';
 
+const TEST_TIMEOUT_MS = 600_000;
+
 /** Runs `task` on a fresh install, and also fails on any uncaught error in the page. */
 export function testInPreview(
   name: string,
   task: (preview: PreviewPage) => Promise<void>,
 ) {
-  test(name, async context => {
+  test(name, {timeout: TEST_TIMEOUT_MS}, async context => {
     const browser = await launchBrowser();
     context.after(() => browser.close());
     const preview = await PreviewPage.open(browser);

@@ -38,6 +38,7 @@ test("its positions are gpsdecode's", () => {
     input: bytes,
     encoding: 'utf8',
     maxBuffer: 2 ** 26,
+    timeout: 60_000,
   })
     .split('\n')
     .filter(line => line.includes('"class":"TPV"'))

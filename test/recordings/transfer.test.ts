@@ -92,6 +92,7 @@ describe('gpsbabel reads our GPX', () => {
         input: Buffer.concat(chunks),
         encoding: 'utf8',
         env: {...process.env, LC_ALL: 'C.UTF-8'},
+        timeout: 60_000,
       },
     );
     return Papa.parse(csv, {
