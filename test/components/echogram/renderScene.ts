@@ -1,10 +1,12 @@
 import './allowSkiaGradients';
 
-import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
+import {AlphaType, ClipOp, ColorType, Skia} from '@shopify/react-native-skia';
 
 import {EchogramRenderer} from '../../../components/echogram/drawing/EchogramRenderer';
 import {getEchogramLayout} from '../../../components/echogram/echogramLayout';
 import {PALETTES} from '../../../stylesheets/palettes';
+
+const TILE_SIZE = 10;
 
 /** Maps echo level to grey unchanged, so that a test can read levels from pixels. */
 const LINEAR_PALETTE = {
@@ -38,23 +40,38 @@ export function createScene(
   };
 }
 
-/** Draws both layers on a Skia surface. `getPixel` returns red, green and blue. */
+/** `getPixel` returns red, green and blue. It draws only the tiles that it reads, because shaders are slow without a GPU. */
 export function renderScene(scene, renderer = new EchogramRenderer()) {
-  const {width, height} = scene.layout;
-  const surface = Skia.Surface.Make(width, height);
   const {scrolling, fixed} = renderer.record(scene);
-  surface.getCanvas().drawPicture(scrolling);
-  surface.getCanvas().drawPicture(fixed);
-  const image = surface.makeImageSnapshot();
-  const bytes = image.readPixels(0, 0, {
-    width,
-    height,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-  const getPixel = (x, y) => {
-    const offset = (Math.floor(y) * width + Math.floor(x)) * 4;
-    return [...bytes.subarray(offset, offset + 3)];
-  };
-  return {image, getPixel};
+  const {width, height} = scene.layout;
+  const canvas = Skia.Surface.Make(width, height).getCanvas();
+  const tiles = new Map();
+
+  function drawTile(left, top) {
+    const size = {width: TILE_SIZE, height: TILE_SIZE};
+    canvas.save();
+    canvas.clipRect({x: left, y: top, ...size}, ClipOp.Intersect, false);
+    canvas.drawPicture(scrolling);
+    canvas.drawPicture(fixed);
+    canvas.restore();
+    return canvas.readPixels(left, top, {
+      ...size,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Unpremul,
+    });
+  }
+
+  function getPixel(x, y) {
+    const [left, top] = [x, y].map(
+      value => Math.floor(value / TILE_SIZE) * TILE_SIZE,
+    );
+    const tileKey = `${left},${top}`;
+    if (!tiles.has(tileKey)) {
+      tiles.set(tileKey, drawTile(left, top));
+    }
+    const offset = (Math.floor(y - top) * TILE_SIZE + Math.floor(x - left)) * 4;
+    return [...tiles.get(tileKey).subarray(offset, offset + 3)];
+  }
+
+  return {getPixel};
 }
