@@ -217,4 +217,19 @@ module.exports = tseslint.config(
     rules: {'@typescript-eslint/no-require-imports': 'off', 'no-undef': 'off'},
   },
   {files: ['test/**'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  {
+    files: ['test/**'],
+    ignores: ['test/adapters/**', 'test/support/setUpReactNative.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['mock', 'doMock', 'resetModules'].map(property => ({
+          object: 'jest',
+          property,
+          message:
+            'In `npm test`, the files outside test/adapters share a module registry.',
+        })),
+      ],
+    },
+  },
 );

@@ -1,15 +1,7 @@
-// These have their own commands.
-const SEPARATE_DIRECTORIES = ['ardupilot', 'e2e', 'recordings'];
-
-// Only these load React Native and Skia. Transfer needs Expo's TextDecoder, as on the phone.
-const REACT_NATIVE_DIRECTORIES = [
-  'acceptance',
-  'adapters',
-  'components',
-  'services/map',
-  'services/transfer',
-  'stylesheets',
-];
+const {
+  REACT_NATIVE_DIRECTORIES,
+  SEPARATE_DIRECTORIES,
+} = require('./test/support/testDirectories');
 
 // These packages ship Flow or rely on Expo's Babel preset.
 const BABEL_PACKAGES = [
@@ -55,6 +47,8 @@ const toPathPatterns = directories =>
   directories.map(directory => `<rootDir>/test/${directory}/`);
 
 const common = {
+  clearMocks: true,
+  restoreMocks: true,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
@@ -76,11 +70,23 @@ const common = {
   // Reading a global inside Jest's sandbox is many times slower than reading a variable.
   sandboxInjectedGlobals: [
     'Array',
+    'Boolean',
+    'DataView',
     'Error',
+    'Float32Array',
+    'Float64Array',
+    'Infinity',
+    'JSON',
+    'Map',
     'Math',
     'Number',
     'Object',
+    'Promise',
+    'Reflect',
+    'Set',
+    'String',
     'Uint8Array',
+    'Uint8ClampedArray',
   ],
 };
 
@@ -105,6 +111,10 @@ module.exports = {
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/react-native-skia/jestSetup.js',
         '<rootDir>/test/support/setUpReactNative.ts',
+      ],
+      setupFilesAfterEnv: [
+        ...common.setupFilesAfterEnv,
+        '<rootDir>/test/support/resetReactNative.ts',
       ],
       testMatch: toPathPatterns(REACT_NATIVE_DIRECTORIES).map(
         directory => `${directory}**/*.test.{ts,tsx}`,
