@@ -25,6 +25,8 @@ type AlertCause =
   | {kind: 'failsafe'; cause: FailsafeCause}
   /** The boat is under way without a position. */
   | {kind: 'noFix'}
+  /** The boat discards readings deeper than `limitM`, and has just met one. */
+  | {kind: 'depthLimit'; limitM: number}
   /** The joystick is taking the boat towards `hazard`. */
   | {kind: 'hazardAhead'; hazard: Hazard}
   | {kind: 'linkLost'; name: string}

@@ -45,6 +45,8 @@ export interface BoatStatus extends OptionalPosition, BatteryReading {
   failsafe: FailsafeAction;
   /** The result of the Boat check, most important first. Empty without the `failsafe` capability. */
   findings: Finding[];
+  /** The boat's own depth limit, while it has recently hidden a deeper reading. */
+  exceededDepthLimitM: number | null;
   rssi: number | null;
 }
 
@@ -69,6 +71,7 @@ export const EMPTY_STATUS: BoatStatus = {
   armed: null,
   failsafe: 'unknown',
   findings: [],
+  exceededDepthLimitM: null,
   rssi: null,
 };
 

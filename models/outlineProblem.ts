@@ -68,28 +68,33 @@ export function removeRepeatedCorners(
   });
 }
 
-/** Sweeps from west to east, so an edge is compared only with those that overlap it in x. */
+/** Sweeps from west to east, so an edge is compared only with those that overlap it. */
 export function findSelfCrossing(corners: Position[]): SelfCrossing | null {
   if (corners.length < 4) {
     return null;
   }
   const {project, unproject} = createProjection(corners[0]);
-  const getWest = ({from, to}: Edge): number => Math.min(from.x, to.x);
   const edges = sort(
     getEdges(corners.map(project)).map(([from, to], index) => ({
       from,
       to,
       index,
+      west: Math.min(from.x, to.x),
+      south: Math.min(from.y, to.y),
+      north: Math.max(from.y, to.y),
     })),
-    getWest,
+    edge => edge.west,
   );
   for (const [order, edge] of edges.entries()) {
     const east = Math.max(edge.from.x, edge.to.x);
     for (
       let next = order + 1;
-      next < edges.length && getWest(edges[next]) <= east;
+      next < edges.length && edges[next].west <= east;
       next++
     ) {
+      if (edges[next].south > edge.north || edges[next].north < edge.south) {
+        continue;
+      }
       const indexGap = Math.abs(edge.index - edges[next].index);
       const isAdjacent = indexGap === 1 || indexGap === edges.length - 1;
       const crossing = isAdjacent ? null : intersectEdges(edge, edges[next]);

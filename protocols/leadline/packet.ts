@@ -1,4 +1,4 @@
-import crc32 from 'crc/calculators/crc32';
+import {buf as crc32} from 'crc-32';
 
 import {FrameScanner} from '../FrameScanner';
 

@@ -1,3 +1,4 @@
+import {ExpiringValue} from '../ExpiringValue';
 import {getDepthReading, type DepthReading} from './depth';
 import type {Message} from './messages';
 
@@ -5,6 +6,8 @@ const SOURCE_TIMEOUT_MS = 3000;
 /** Longer than the 3 s for which the boat repeats the last reading of a silent sounder. */
 const MAX_REPEAT_DURATION_MS = 3200;
 const SILENCE_TIMEOUT_MS = 5000;
+/** Spans the shallow end of a survey pass, so that the angler is told once. */
+const EXCEEDED_LIMIT_TIMEOUT_MS = 120_000;
 
 /** A boat reports each depth in two messages, and may have several sounders. WATER_DEPTH is preferred for its temperature. */
 function isFromCurrentSource(
@@ -21,6 +24,10 @@ export class Sounder {
   hasReported = false;
   /** Another component on the link sends depths, which the autopilot may not be reading. */
   isExternal = false;
+  /** The boat's depth limit, while it has recently hidden a reading. */
+  readonly exceededLimitM = new ExpiringValue<number>(
+    EXCEEDED_LIMIT_TIMEOUT_MS,
+  );
 
   private lastReading: DepthReading | null = null;
   private lastReadingAtMs = performance.now();
@@ -39,6 +46,9 @@ export class Sounder {
     nowMs = performance.now(),
   ): DepthReading | null {
     const reading = getDepthReading(message);
+    if (reading?.exceededLimitM) {
+      this.exceededLimitM.set(reading.exceededLimitM);
+    }
     const lastReading =
       nowMs - this.lastReadingAtMs <= SOURCE_TIMEOUT_MS
         ? this.lastReading

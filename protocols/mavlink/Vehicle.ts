@@ -164,6 +164,7 @@ export class Vehicle {
         hasPosition: telemetry.getPosition() !== null,
         wasArmedAwayFromHome: this.home.wasArmedAway === true,
       }),
+      exceededDepthLimitM: this.sounder.exceededLimitM.get(),
       findings: this.boatCheck.getFindings(),
     };
   }

@@ -46,11 +46,21 @@ export function raiseBoatAlerts(dependencies: Dependencies): void {
     }
   }
 
+  function updateDepthLimitAlert({status}: MissionState): void {
+    const limitM = status?.exceededDepthLimitM;
+    if (limitM) {
+      alerts.raise({kind: 'depthLimit', severity: 'warning', limitM});
+    } else {
+      alerts.clear({kind: 'depthLimit'});
+    }
+  }
+
   disposer.add(
     autopilot.store.subscribe(() => {
       const state = autopilot.getMissionState();
       updateFixAlert(state);
       updateFailsafeAlert(state);
+      updateDepthLimitAlert(state);
     }),
   );
 }

@@ -50,6 +50,7 @@ export type Refusal =
         | 'tooDeeplyNested'
         | 'elementTooLarge'
         | 'positiveElevations'
+        | 'catchLog'
         | 'unknownFormat'
         | 'missingHeader'
         | 'backupFile'

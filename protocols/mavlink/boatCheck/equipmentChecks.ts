@@ -1,6 +1,7 @@
 import {getLowVoltageV} from '../../../models/battery';
 import {getHoppers} from '../../../models/hopper';
 import {FAILSAFE_ACTION, ORIENTATION_DOWN} from '../constants';
+import {SOUNDER_RANGE_M} from '../depth';
 import type {ParameterReader} from '../Parameters';
 import {getServoParameterNames, getServoUse} from '../servos';
 import {
@@ -17,7 +18,6 @@ const FACTORY_CAPACITY_MAH = 3300;
 const LOW_VOLTAGE_TOLERANCE = 0.1;
 const SOUNDER_TYPE = {MAVLINK: 10, NMEA: 17, PING: 23};
 const MIN_SOUNDER_RANGE_M = 20;
-const SOUNDER_RANGE_M = 100;
 const RELAY_FUNCTION = {NONE: 0, RELAY: 1};
 const NO_PIN = -1;
 

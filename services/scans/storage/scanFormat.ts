@@ -1,5 +1,5 @@
 // Byte layout of a scan's two files; docs/data-formats.md describes it. All numbers are little-endian.
-import crc32 from 'crc/calculators/crc32';
+import {buf as crc32} from 'crc-32';
 
 import type {Ping} from '../../../models/ping';
 import {

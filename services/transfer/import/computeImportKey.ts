@@ -1,4 +1,4 @@
-import crc32 from 'crc/calculators/crc32';
+import {buf as crc32} from 'crc-32';
 
 import type {Task} from '../../common/Task';
 import type {Soundings} from '../../../models/soundings';
@@ -13,7 +13,7 @@ export async function computeImportKey(
   const parts = [count];
   for (const {buffer, byteOffset, byteLength} of [lat, lon, depthM]) {
     const bytes = new Uint8Array(buffer, byteOffset, byteLength);
-    let checksum: number | undefined;
+    let checksum = 0;
     await task.forEachBatch(
       bytes.length,
       (start, end) => {
@@ -21,7 +21,7 @@ export async function computeImportKey(
       },
       BATCH_BYTES,
     );
-    parts.push((checksum ?? 0) >>> 0);
+    parts.push(checksum >>> 0);
   }
   return parts.map(part => part.toString(16)).join('-');
 }

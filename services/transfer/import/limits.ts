@@ -6,7 +6,7 @@ export const MAX_LOG_BYTES = 2 ** 32;
 export const MAX_FILE_COUNT = 1000;
 /** Text files. */
 export const MAX_IMPORT_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
-/** GeoJSON and missions, which are parsed in one step. */
+/** Missions, which are parsed in one step. */
 export const MAX_UNSTREAMED_BYTES = 5 * BYTES_PER_MEGABYTE;
 /** Per track, rows without a position included. */
 export const MAX_SOUNDING_COUNT = 2_000_000;

@@ -37,15 +37,17 @@ export function normalizeValue(text: string): string {
 
 /** Accepts a decimal point or comma and an exponent. NaN when `text` is not a number. */
 export function parseNumber(text: string): number {
-  // Nearly every value is a plain decimal, which the engine parses fastest. It also reads blanks, `0x10` and `Infinity`.
-  const value = Number(text);
-  const isPlain =
-    value < 0 || text[1] === '.' || (text[0] > '0' && text[0] <= '9');
-  if (isPlain && Number.isFinite(value)) {
-    return value;
-  }
   if (text === '') {
     return NaN;
+  }
+  // Nearly every value is a plain decimal, which the engine parses fastest. Only for those do its two parsers agree.
+  let value = parseFloat(text);
+  if (value !== +text) {
+    const pointText = text.replace(',', '.');
+    value = parseFloat(pointText) === +pointText ? +pointText : NaN;
+  }
+  if (Number.isFinite(value)) {
+    return value;
   }
   // A CSV parser keeps the quotes of a cell that follows a space.
   const unquoted = normalizeValue(text).replace(/^"(.*)"$/, '$1');

@@ -144,3 +144,9 @@ describe('the quality of the fix', () => {
     expect(sounder.status.satelliteCount).toBeNull();
   });
 });
+
+test('an impossible depth is a frame without a bottom', async () => {
+  const sounder = await connectManualSounder();
+  await sounder.writeLine('$SDDBT,,f,4294967.0,M,,F');
+  expect(sounder.frames.at(-1).depthM).toBeNull();
+});

@@ -46,4 +46,6 @@ export const alerts: Translation['alerts'] = {
   },
   linkRestored: '{{name}} ist nach {{duration}} ohne Kontakt wieder verbunden.',
   shallowWater: 'Flachwasser: weniger als {{depth}}.',
+  depthLimit:
+    'Das Boot blendet Tiefen über {{depth}} aus. Erhöhe seine Tiefengrenze, um hier zu kartieren.',
 };

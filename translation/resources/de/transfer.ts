@@ -367,5 +367,7 @@ export const transfer: Translation['transfer'] = {
       'Diese Aufzeichnung hat nur Seiten- oder 3D-Ansichten. Zeichne mit dem normalen Sonar oder DownScan auf.',
     echoesAlone:
       'Das sind Deeper-Echos ohne ihre Tiefen. Wähle das ganze ZIP oder sonar.csv zusammen mit bathymetry.csv.',
+    catchLog:
+      'Das ist ein Fangbuch für Tabellenprogramme. Nutze ein Backup, um deine Fänge auf ein anderes Handy zu übertragen.',
   },
 };

@@ -41,4 +41,6 @@ export const alerts = {
   linkRestored:
     '{{name}} is connected again after {{duration}} without contact.',
   shallowWater: 'Shallow water: less than {{depth}}.',
+  depthLimit:
+    'The boat hides depths over {{depth}}. Raise its depth limit to map this water.',
 };

@@ -354,5 +354,7 @@ export const transfer = {
       'This log has only side or 3D views. Record with the normal sonar or DownScan switched on.',
     echoesAlone:
       'These are Deeper’s echoes without their depths. Choose the whole ZIP, or sonar.csv together with bathymetry.csv.',
+    catchLog:
+      'This is a catch log for spreadsheets. To move your catches to another phone, use a backup.',
   },
 };

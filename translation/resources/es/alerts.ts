@@ -45,4 +45,6 @@ export const alerts: Translation['alerts'] = {
   linkRestored:
     '{{name}} vuelve a estar conectado tras {{duration}} sin contacto.',
   shallowWater: 'Poca profundidad: menos de {{depth}}.',
+  depthLimit:
+    'El barco oculta las profundidades de más de {{depth}}. Sube su límite para cartografiar aquí.',
 };

@@ -365,5 +365,7 @@ export const transfer: Translation['transfer'] = {
       'Este registro solo tiene vistas laterales o 3D. Graba con la sonda normal o DownScan.',
     echoesAlone:
       'Son los ecos de Deeper sin sus profundidades. Elige el ZIP entero, o sonar.csv junto con bathymetry.csv.',
+    catchLog:
+      'Es un diario de capturas para hojas de cálculo. Para pasar tus capturas a otro teléfono, usa una copia de seguridad.',
   },
 };

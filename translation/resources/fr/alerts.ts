@@ -46,4 +46,6 @@ export const alerts: Translation['alerts'] = {
   },
   linkRestored: '{{name}} est reconnecté après {{duration}} sans contact.',
   shallowWater: 'Haut-fond\u00A0: moins de {{depth}}.',
+  depthLimit:
+    'Le bateau masque les profondeurs de plus de {{depth}}. Relevez sa limite pour cartographier ici.',
 };

@@ -377,5 +377,7 @@ export const transfer: Translation['transfer'] = {
       'Cet enregistrement n’a que des vues latérales ou 3D. Enregistrez avec le sondeur classique ou DownScan.',
     echoesAlone:
       'Ce sont les échos Deeper sans leurs profondeurs. Choisissez le ZIP entier, ou sonar.csv avec bathymetry.csv.',
+    catchLog:
+      'Ceci est un carnet de prises pour tableur. Pour transférer vos prises sur un autre téléphone, utilisez une sauvegarde.',
   },
 };

@@ -47,4 +47,6 @@ export const alerts: Translation['alerts'] = {
   linkRestored:
     '{{name}} è di nuovo connesso dopo {{duration}} senza contatto.',
   shallowWater: 'Acqua bassa: meno di {{depth}}.',
+  depthLimit:
+    'Il barchino nasconde le profondità oltre {{depth}}. Alza il suo limite per mappare qui.',
 };

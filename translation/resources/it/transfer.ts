@@ -363,5 +363,7 @@ export const transfer: Translation['transfer'] = {
       'Questa registrazione ha solo viste laterali o 3D. Registra con il sonar normale o DownScan.',
     echoesAlone:
       'Sono gli echi Deeper senza le profondità. Scegli l’intero ZIP, o sonar.csv insieme a bathymetry.csv.',
+    catchLog:
+      'Questo è un diario delle catture per fogli di calcolo. Per spostare le catture su un altro telefono, usa un backup.',
   },
 };

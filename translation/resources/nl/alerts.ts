@@ -45,4 +45,6 @@ export const alerts: Translation['alerts'] = {
   },
   linkRestored: '{{name}} is weer verbonden na {{duration}} zonder contact.',
   shallowWater: 'Ondiep water: minder dan {{depth}}.',
+  depthLimit:
+    'De boot verbergt dieptes van meer dan {{depth}}. Verhoog de dieptelimiet om hier te karteren.',
 };

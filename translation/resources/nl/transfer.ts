@@ -366,5 +366,7 @@ export const transfer: Translation['transfer'] = {
       'Deze log heeft alleen zij- of 3D-beelden. Neem op met de gewone sonar of DownScan.',
     echoesAlone:
       'Dit zijn Deeper-echo’s zonder hun dieptes. Kies de hele ZIP, of sonar.csv samen met bathymetry.csv.',
+    catchLog:
+      'Dit is een vangstlogboek voor spreadsheets. Gebruik een back-up om je vangsten naar een andere telefoon over te zetten.',
   },
 };

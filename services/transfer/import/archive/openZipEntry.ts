@@ -1,4 +1,4 @@
-import crc32 from 'crc/calculators/crc32';
+import {buf as crc32} from 'crc-32';
 import {Inflate} from 'fflate';
 
 import {concatenateBytes} from '../../../../models/concatenateBytes';
@@ -29,8 +29,7 @@ export function openZipEntry(archive: SourceFile, entry: ZipEntry): SourceFile {
       for await (const bytes of joinChunks(unpackEntry(archive, entry, task))) {
         const end = offset + bytes.length;
         if (!isVerified) {
-          // The library takes a previous value of 0 for its internal state.
-          checksum = crc32(bytes, checksum || undefined);
+          checksum = crc32(bytes, checksum);
           isVerified = end === entry.sizeBytes && checksum === entry.checksum;
         }
         if (end >= entry.sizeBytes && !isVerified) {

@@ -34,6 +34,10 @@ export function parseHeader(
   units: string[],
   rows: string[][],
 ): ColumnLayout {
+  // The app's catch log has positions and depths too, which would add spots or a scan.
+  if (cells.includes('caught_at')) {
+    throw new TransferError({reason: 'catchLog'});
+  }
   const columns = matchColumns(cells);
   const findAll = (...roles: ColumnRole[]): Column[] =>
     columns.filter(({role}) => roles.includes(role));

@@ -22,6 +22,9 @@ export function parseTimeCell(
   {unit, isUtc}: TimeFormat,
   dateText = '',
 ): number {
+  if (dateText === '' && text.includes(':')) {
+    return parseDateTime(text, isUtc);
+  }
   const value = parseGroupedNumber(text, unit === 'ms');
   if (unit === 'clock' || Number.isNaN(value)) {
     const clock = text.trim().replace(/^(\d\d)(\d\d)(\d\d)\b/, '$1:$2:$3');

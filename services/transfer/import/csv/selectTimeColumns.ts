@@ -7,6 +7,8 @@ import {isSerialDate, parseTimeCell, type TimeFormat} from './parseTimeCell';
 
 /** No sounder pings 100 times a second, so numbers that are closer together count days. */
 const MIN_STEP_S = 0.01;
+/** Of time columns, and of date columns: each pair is tried on every row. */
+const MAX_CANDIDATE_COUNT = 4;
 const COMPACT_CLOCK_PATTERN = /^([01]\d|2[0-3])[0-5]\d[0-5]\d([.,]\d+)?$/;
 const ZONE_PATTERN = /(z|utc|gmt|[+-]\d\d(:?\d\d)?)$/i;
 
@@ -18,8 +20,12 @@ export function selectTimeColumns(
   columns: Column[],
   rows: string[][],
 ): TimeColumns | undefined {
-  const dates = columns.filter(({role}) => role === 'date');
-  const times = columns.filter(({role}) => role === 'time');
+  const dates = columns
+    .filter(({role}) => role === 'date')
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const times = columns
+    .filter(({role}) => role === 'time')
+    .slice(0, MAX_CANDIDATE_COUNT);
   const candidates = [...times, ...dates].flatMap(column => {
     const {index, isUtc} = column;
     const single = {index, isUtc, unit: detectUnit(column, rows)};

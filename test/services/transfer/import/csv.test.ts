@@ -229,6 +229,10 @@ describe('an ambiguous or unusable file', () => {
       {reason: 'unclosedQuote', line: 3},
     ],
     ['lat,lon,depth\n', {reason: 'nothingFound', skipped: null}],
+    [
+      'caught_at,species,spot,lat,lon,depth_m\n,Carp,Dam,48,9,2',
+      {reason: 'catchLog'},
+    ],
     ['Dear diary', {reason: 'unknownFormat'}],
     [' \n', {reason: 'emptyFile'}],
     ['PK\x03\x04', {reason: 'damagedArchive'}],
