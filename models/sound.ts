@@ -41,6 +41,7 @@ export function getAlertSound(alert: Alert): SoundName | null {
     case 'suspended':
       return 'warning';
     case 'backgroundRestricted':
+    case 'depthLimit':
     case 'homeUnconfirmed':
     case 'linkRestored':
       return null;

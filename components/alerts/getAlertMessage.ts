@@ -33,8 +33,9 @@ export function getAlertMessage(
         name: alert.name,
         duration: formatter.formatDuration(alert.durationMs),
       });
+    case 'depthLimit':
     case 'shallowWater':
-      return t('alerts.shallowWater', {
+      return t(`alerts.${alert.kind}`, {
         depth: formatter.formatDepth(alert.limitM),
       });
     case 'backgroundRestricted':

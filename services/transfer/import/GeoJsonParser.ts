@@ -8,7 +8,7 @@ import {PropertyReader, type FeatureFields} from './PropertyReader';
 import {MAX_OUTLINE_COUNT, MAX_OUTLINE_POINT_COUNT} from './limits';
 import type {FileContents, FormatParser} from './parsedFile';
 import {toIsoDate} from './parseTime';
-import {RecordCollector} from './RecordCollector';
+import {parsePosition, RecordCollector} from './RecordCollector';
 import type {SkipLog} from './SkipLog';
 import {TrackBuilder} from './TrackBuilder';
 
@@ -36,10 +36,10 @@ export class GeoJsonParser implements FormatParser {
 
   async finish(task: Task): Promise<FileContents> {
     const root = toObject(parseJson(this.splitter.rootText));
-    if (typeof root.type !== 'string') {
+    if (getType(root) === '') {
       throw new TransferError({reason: 'unknownFormat'});
     }
-    if (root.type !== 'FeatureCollection') {
+    if (getType(root) !== 'featurecollection') {
       await this.readFeature(root, task);
     }
     for (const text of this.featureTexts) {
@@ -59,7 +59,7 @@ export class GeoJsonParser implements FormatParser {
     task: Task,
   ): Promise<void> {
     return this.readGeometry(
-      feature.type === 'Feature' ? feature.geometry : feature,
+      getType(feature) === 'feature' ? feature.geometry : feature,
       this.propertyReader.read(toObject(feature.properties)),
       task,
     );
@@ -71,15 +71,16 @@ export class GeoJsonParser implements FormatParser {
     fields: FeatureFields,
     task: Task,
   ): Promise<void> {
+    const {coordinates, geometries} = toObject(geometry);
     // A feature without a geometry is a place whose address was never located.
-    const {type = 'Point', coordinates, geometries} = toObject(geometry);
-    const isMulti = typeof type === 'string' && type.startsWith('Multi');
-    const partType = isMulti ? type.slice('Multi'.length) : type;
+    const type = geometry ? getType(geometry) : 'point';
+    const isMulti = type.startsWith('multi');
+    const partType = isMulti ? type.slice('multi'.length) : type;
     for (const part of isMulti ? toArray(coordinates) : [coordinates]) {
       await task.checkpoint();
-      if (partType === 'Point') {
+      if (partType === 'point') {
         this.addPoint(parsePoint(part), fields);
-      } else if (partType === 'GeometryCollection') {
+      } else if (partType === 'geometrycollection') {
         for (const member of toArray(geometries)) {
           await this.readGeometry(member, fields, task);
         }
@@ -112,24 +113,24 @@ export class GeoJsonParser implements FormatParser {
   }
 
   private async addShape(
-    type: unknown,
+    type: string,
     coordinates: unknown,
     {name, notes, kind, depthM}: FeatureFields,
     task: Task,
   ): Promise<void> {
     const {records} = this;
-    if (type === 'LineString' && !kind && Number.isFinite(depthM)) {
+    if (type === 'linestring' && !kind && Number.isFinite(depthM)) {
       this.skipLog.add('depthContour', name);
       return;
     }
     records.countRecord();
-    if (type === 'Polygon') {
+    if (type === 'polygon') {
       const rings = [];
       for (const ring of toArray(coordinates).slice(0, MAX_OUTLINE_COUNT + 1)) {
         rings.push(await parsePath(ring, task));
       }
       records.addArea(name, kind, rings);
-    } else if (type !== 'LineString') {
+    } else if (type !== 'linestring') {
       this.skipLog.add('unsupportedShape', name);
     } else if (kind) {
       records.addArea(name, kind, [await parsePath(coordinates, task)]);
@@ -157,8 +158,18 @@ function toObject(value: unknown): Record<string, unknown> {
     : {};
 }
 
+/** In lower case, because writers differ in it. */
+function getType(value: unknown): string {
+  const {type} = toObject(value);
+  return typeof type === 'string' ? type.trim().toLowerCase() : '';
+}
+
+/** Converters from CSV write numbers as strings. */
 function parsePoint(value: unknown): Position | null {
   const {0: lon, 1: lat} = toArray(value);
+  if (typeof lat === 'string' && typeof lon === 'string') {
+    return parsePosition(lat, lon);
+  }
   return typeof lat === 'number' && typeof lon === 'number'
     ? toPosition({lat, lon})
     : null;

@@ -19,14 +19,13 @@ export class CsvRowReader {
   }
 
   end(): void {
-    this.readRows(this.pendingText, true);
+    this.readRows(`${this.pendingText}\n`, true);
   }
 
   private readRows(text: string, isLast: boolean): void {
     // A carriage return at the very end may be half of a CRLF.
     const input = text.replace(/\r\n|\r(?!$)/g, '\n');
-    const end = isLast ? input.length : input.lastIndexOf('\n') + 1;
-    const lines = input.slice(0, end);
+    const lines = input.slice(0, input.lastIndexOf('\n') + 1);
     const cursor = lines.includes('"')
       ? this.readQuotedRows(lines)
       : this.readPlainRows(lines);

@@ -80,13 +80,17 @@ export interface HeaderMatch {
   isUtc: boolean;
 }
 
-/** What a CSV column or a GeoJSON property holds; null when the app does not use it. */
-export function matchHeader(header: string): HeaderMatch | null {
-  const key = header
+export function normalizeHeader(header: string): string {
+  return header
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '')
     .replace(/^(gps|gnss|position)/, '');
+}
+
+/** What a CSV column or a GeoJSON property holds; null when the app does not use it. */
+export function matchHeader(header: string): HeaderMatch | null {
+  const key = normalizeHeader(header);
   for (const [rank, [role, pattern]] of HEADER_PATTERNS.entries()) {
     const match = pattern.exec(key);
     if (match) {

@@ -5,7 +5,7 @@ import {TransferError, type ColumnName} from '../../TransferError';
 import {findMetresPerUnit, parseDegrees} from '../parseValues';
 import {getCell, type Column, type ColumnLayout} from './csvLayout';
 import {isListOfSpots} from './isListOfSpots';
-import {matchHeader, type ColumnRole} from './matchHeader';
+import {matchHeader, normalizeHeader, type ColumnRole} from './matchHeader';
 import {selectTimeColumns} from './selectTimeColumns';
 
 /** Later columns, such as a ping's echo samples, are not read. */
@@ -34,8 +34,9 @@ export function parseHeader(
   units: string[],
   rows: string[][],
 ): ColumnLayout {
+  const keys = cells.map(normalizeHeader);
   // The app's catch log has positions and depths too, which would add spots or a scan.
-  if (cells.includes('caught_at')) {
+  if (keys.includes('caughtat')) {
     throw new TransferError({reason: 'catchLog'});
   }
   const columns = matchColumns(cells);
@@ -62,7 +63,7 @@ export function parseHeader(
     .filter(point => !Number.isNaN(point.lat));
   // An export from before the last column, `scan`, is ours too.
   const isOwnExport = CSV_COLUMNS.slice(0, -1).every(item =>
-    cells.includes(item),
+    keys.includes(normalizeHeader(item)),
   );
   return {
     cellCount: cells.length,
@@ -76,8 +77,8 @@ export function parseHeader(
       name: !depth || isListOfSpots(points) ? name : undefined,
       notes: findAll('notes').at(0)?.index,
       ...(isOwnExport && {
-        hardness: cells.indexOf('hardness'),
-        scan: cells.indexOf('scan'),
+        hardness: keys.indexOf('hardness'),
+        scan: keys.indexOf('scan'),
       }),
     },
     time: selectTimeColumns(

@@ -184,3 +184,14 @@ describe('a table with names', () => {
     ).toMatchObject({spotCount: 0, soundingCount: 6});
   });
 });
+
+test.each([
+  ['carriage returns', text => text.replace(/\n/g, '\r')],
+  ['upper-case headers', text => text.toUpperCase()],
+  ['spaces after the commas', text => text.replace(/,/g, ', ')],
+])('our export keeps its scans apart with %s', async (_, rewrite) => {
+  const text =
+    'lat,lon,depth_m,temperature_c,hardness,time,scan\n48,9,2,,,,1\n49,9,3,,,,2\n49,9,4,,,,2\n';
+  const {tracks} = await parseContent(rewrite(text));
+  expect(tracks.map(track => track.soundings.count)).toEqual([1, 2]);
+});

@@ -124,3 +124,13 @@ test('features are split the same for any chunk length', () => {
     {seed: 1},
   );
 });
+
+test.each([
+  ['a type in lower case', 'point', [9, 48]],
+  ['coordinates as strings', 'Point', ['9.0', '48.0']],
+])('a point is read with %s', async (_, type, coordinates) => {
+  const {spots} = await parseContent(
+    createCollection(createFeature(type, coordinates)),
+  );
+  expect(spots).toMatchObject([{lat: 48, lon: 9}]);
+});

@@ -1,4 +1,5 @@
 import {formatSentence} from '../../../../protocols/nmea/sentence';
+import {summarizeTracks} from '../../../../services/transfer/import/summarizeFile';
 import {listRows, parseContent} from '../support';
 
 function formatFix(time, minutes, date = '150324') {
@@ -33,6 +34,14 @@ test('the transducer offset goes to the scan and not into the depths', async () 
     formatDepth(2.5),
   );
   expect(tracks[0]).toMatchObject({transducerOffsetM: 0.3, maxDepthM: 2.5});
+});
+
+test("the preview's depths include the transducer offset", async () => {
+  const {tracks} = await parseLog(
+    formatFix('100000', '06.0000'),
+    formatDepth(2.5),
+  );
+  expect(summarizeTracks(tracks, 'm').maxDepthM).toBe(2.8);
 });
 
 test('further readings are spread up to the next fix, also across midnight', async () => {
