@@ -136,7 +136,12 @@ const PackReading = memo(function PackReading({
 });
 
 const styles = StyleSheet.create({
-  badge: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+  },
   pack: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   value: {fontVariant: ['tabular-nums']},
 });

@@ -14,8 +14,8 @@ function setCompass(
   );
 }
 
-/** Leaves the mouse on the element, whose touches may pass through to the map. */
-async function pressMouseOn(
+/** Touches pass through a marker to the map, so it is pressed by position. */
+async function findCentre(
   {preview: {page}}: SceneContext,
   label: string | RegExp,
 ): Promise<{x: number; y: number}> {
@@ -28,15 +28,25 @@ async function pressMouseOn(
   if (!box) {
     throw new Error(`No visible element has the label ${label}`);
   }
-  const centre = {x: box.x + box.width / 2, y: box.y + box.height / 2};
-  await page.mouse.move(centre.x, centre.y);
-  await page.mouse.down();
-  return centre;
+  return {x: box.x + box.width / 2, y: box.y + box.height / 2};
 }
 
 async function tapSpot(context: SceneContext, name: RegExp): Promise<void> {
-  await pressMouseOn(context, name);
-  await context.preview.page.mouse.up();
+  const {x, y} = await findCentre(context, name);
+  await context.preview.page.mouse.click(x, y);
+}
+
+/** Leaves the mouse button down. */
+async function dragUp(
+  context: SceneContext,
+  label: string,
+  distance: number,
+): Promise<void> {
+  const {mouse} = context.preview.page;
+  const {x, y} = await findCentre(context, label);
+  await mouse.move(x, y);
+  await mouse.down();
+  await mouse.move(x, y - distance, {steps: 4});
 }
 
 export const scenes: Record<string, Scene> = {
@@ -80,8 +90,7 @@ export const scenes: Record<string, Scene> = {
     await tapSpot(context, /^Clay patch/);
     await capture('casting-spot-card', {night: true});
     await preview.press(t('casting.move.action'));
-    const {x, y} = await pressMouseOn(context, t('casting.move.action'));
-    await preview.page.mouse.move(x + 30, y - 40, {steps: 4});
+    await dragUp(context, t('casting.move.action'), 30);
     await preview.page.mouse.up();
     await capture('casting-move-spot', {night: true});
   },
@@ -93,8 +102,7 @@ export const scenes: Record<string, Scene> = {
       await connectDevice('fullBoat');
     });
     await preview.openTab(t('common.tabs.live'));
-    const {x, y} = await pressMouseOn(context, t('live.joystick.label'));
-    await preview.page.mouse.move(x, y - 80, {steps: 2});
+    await dragUp(context, t('live.joystick.label'), 80);
     await preview.evaluate(({simulation, setTimeScale}) => {
       simulation.devices.fullBoat.boat.physics.headingDeg = 335;
       setTimeScale(10);

@@ -56,9 +56,9 @@ test("a spot's card measures from the chosen swim", async () => {
   await openSpotCard();
   await runInApp(async () => {
     await app.services.currentWater.create('Mill Pond', LANDMARKS.launch);
-    await app.services.launchSites.create(
-      'Peg 3',
-      unproject({x: 73.152, y: 40}),
+    const {launchSites} = app.services;
+    await launchSites.select(
+      await launchSites.create('Peg 3', unproject({x: 73.152, y: 40})),
     );
   });
   expect(await screen.findByLabelText('From swim: 40 m')).toBeOnTheScreen();

@@ -179,5 +179,5 @@ test("a disarmed boat's joystick arms it after a confirmation", async () => {
   await press('Arm and go');
   await advanceTime(1500);
   await pushJoystick();
-  expect(device.boat.physics.throttle).toBeGreaterThan(0);
+  expect(device.rover.physics.throttle).toBeGreaterThan(0);
 });

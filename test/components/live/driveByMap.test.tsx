@@ -9,7 +9,7 @@ import {getCastTarget} from '../../../models/casting';
 import {THEMES} from '../../../stylesheets';
 import {advanceTime} from '../../support/fakeTimers';
 import {press, runInApp} from '../../support/renderApp';
-import {activateMarker, getCamera, layOutMaps} from '../map/mapDriver';
+import {getCamera, layOutMaps, tapMap} from '../map/mapDriver';
 import {loseLink, openLive, pushJoystick} from './liveHelpers';
 
 let app, physics;
@@ -67,9 +67,10 @@ test("Heading up turns the map to the boat's true heading", async () => {
 });
 
 test('the distance to the chosen spot goes with the GPS fix', async () => {
+  const position = getCastTarget(physics.position, 40, 0);
   await runInApp(() =>
     app.services.records.spots.create({
-      ...getCastTarget(app.services.home.store.getState().homePosition, 40, 0),
+      ...position,
       name: 'Bar',
       depthM: null,
       bottomType: null,
@@ -77,7 +78,10 @@ test('the distance to the chosen spot goes with the GPS fix', async () => {
       waterId: null,
     }),
   );
-  await activateMarker('Bar');
+  physics.headingDeg = 250;
+  await press('Heading up');
+  await advanceTime(2000);
+  await tapMap(position);
   expect(screen.getByLabelText(/^To Bar: (39|40|41) m$/)).toBeOnTheScreen();
 
   app.simulation.setFailure('gpsLoss', true);
