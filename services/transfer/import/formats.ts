@@ -17,7 +17,7 @@ import {GeoJsonParser} from './GeoJsonParser';
 import {
   MAX_IMPORT_FILE_BYTES,
   MAX_LOG_BYTES,
-  MAX_UNSTREAMED_BYTES,
+  MAX_MISSION_BYTES,
 } from './limits';
 import {LowranceDecoder} from './lowrance/LowranceDecoder';
 import {readLowranceLog} from './lowrance/readLowranceLog';
@@ -86,7 +86,7 @@ const FORMATS: ImportFormat[] = [
   parseText(
     ({text}) => text.startsWith('QGC WPL'),
     skipLog => new MissionParser(skipLog),
-    MAX_UNSTREAMED_BYTES,
+    MAX_MISSION_BYTES,
   ),
   parseText(
     ({text, isBinary}) =>

@@ -7,7 +7,7 @@ export const MAX_FILE_COUNT = 1000;
 /** Text files. */
 export const MAX_IMPORT_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
 /** Missions, which are parsed in one step. */
-export const MAX_UNSTREAMED_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const MAX_MISSION_BYTES = 5 * BYTES_PER_MEGABYTE;
 /** Per track, rows without a position included. */
 export const MAX_SOUNDING_COUNT = 2_000_000;
 /** Spots, routes, outlines and tracks together, per file. */
