@@ -14,13 +14,15 @@ export function HoldCallout({rod}: {rod: RodWithSpot}): ReactElement {
   const {action, hoppers, spotName} = useRodText(rod);
   return (
     <View aria-hidden style={styles.callout}>
-      <HoldFill direction="right" />
       <Icon name="gesture-tap-hold" size={28} />
       <View style={styles.lines}>
         <AppText variant="strong">{action}</AppText>
         <AppText variant="detail" numberOfLines={1}>
           {hoppers} · {spotName}
         </AppText>
+        <View style={styles.track}>
+          <HoldFill variant="bar" />
+        </View>
       </View>
     </View>
   );
@@ -41,8 +43,14 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.background,
-    overflow: 'hidden',
     pointerEvents: 'none',
   },
   lines: {flex: 1},
+  track: {
+    height: SPACING.md,
+    marginTop: SPACING.sm,
+    borderRadius: SPACING.md / 2,
+    backgroundColor: colors.separator,
+    overflow: 'hidden',
+  },
 }));

@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexDirection: 'row',
     borderRadius: RADIUS,
     backgroundColor: colors.raisedSurface,
-    boxShadow: `0 0 0 1px ${colors.separator}`,
+    boxShadow: `inset 0 0 0 1px ${colors.separator}`,
     overflow: 'hidden',
   },
   rod: {flex: 1},

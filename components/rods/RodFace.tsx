@@ -40,7 +40,7 @@ function Line(props: ComponentProps<typeof AppText>): ReactElement {
     <AppText
       variant="label"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.1}
+      allowFontScaling={false}
       {...props}
     />
   );
@@ -65,7 +65,7 @@ export function RodFace({rod, text, isNarrow}: RodFaceProps): ReactElement {
       {text.spotName}
     </Line>
   );
-  const detail = text.hoppers ?? text.wraps;
+  const detail = text.hoppers ?? (isNarrow ? text.wrapCount : text.wraps);
   const detailLine = detail && (
     <Line color="accent" style={[styles.small, styles.shrinking]}>
       {detail}
@@ -79,7 +79,12 @@ export function RodFace({rod, text, isNarrow}: RodFaceProps): ReactElement {
         {status}
       </View>
       {armingLine || spotLine}
-      {detailLine}
+      <View style={styles.row}>
+        {detail && !text.hoppers && (
+          <Icon name="map-marker-distance" size={14} color="accent" />
+        )}
+        {detailLine}
+      </View>
     </View>
   ) : (
     <View style={styles.wideFace}>

@@ -23,6 +23,7 @@ export interface RodText {
   action: string | null;
   /** Null without a launch site. */
   wraps: string | null;
+  wrapCount: string | null;
 }
 
 function useNowMs(): number {
@@ -66,6 +67,7 @@ export function useRodText(rod: RodWithSpot): RodText {
       getRodHopperIndexes(rod, boat.hopperCount),
       boat.hopperCount,
     );
+  const distanceM = launchSite && spot && getDistanceM(launchSite, spot);
   return {
     spotName,
     elapsed:
@@ -81,9 +83,7 @@ export function useRodText(rod: RodWithSpot): RodText {
     action:
       hoppers &&
       t(boat?.needsArming ? 'rods.armAndBait' : 'rods.bait', {number}),
-    wraps:
-      launchSite &&
-      spot &&
-      formatter.formatWraps(getDistanceM(launchSite, spot)),
+    wraps: distanceM === null ? null : formatter.formatWraps(distanceM),
+    wrapCount: distanceM === null ? null : formatter.formatWrapCount(distanceM),
   };
 }

@@ -119,14 +119,14 @@ export class RodTripService {
     plan: MissionPlan,
     shouldArm: boolean,
   ): Promise<void> {
-    const {boatControls, missions} = this.dependencies;
+    const {autopilot, boatControls, missions} = this.dependencies;
     try {
       if (shouldArm) {
         await boatControls.arm();
       }
       await missions.start(plan, {isPreviewed: false});
     } catch (error) {
-      if (shouldArm) {
+      if (shouldArm && autopilot.getMissionState().phase === 'idle') {
         await boatControls
           .setArmed(false)
           .catch(cause => logEvent('Disarming the boat again failed', cause));

@@ -14,9 +14,10 @@ export const HOLD_DURATION_MS = 800;
 
 /** Fills its parent over the duration of a hold, starting when it is mounted. */
 export function HoldFill({
-  direction = 'up',
+  variant = 'background',
 }: {
-  direction?: 'up' | 'right';
+  /** `background` rises behind a label; `bar` is opaque, and grows to the right. */
+  variant?: 'background' | 'bar';
 }): ReactElement {
   const styles = useStyles();
   const progress = useSharedValue(0);
@@ -31,16 +32,17 @@ export function HoldFill({
   }, [progress]);
   const fillStyle = useAnimatedStyle(() => ({
     transform: [
-      direction === 'up' ? {scaleY: progress.get()} : {scaleX: progress.get()},
+      variant === 'bar' ? {scaleX: progress.get()} : {scaleY: progress.get()},
     ],
   }));
-  return <Animated.View style={[styles.fill, fillStyle]} />;
+  return <Animated.View style={[styles.fill, styles[variant], fillStyle]} />;
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
   fill: {
     ...StyleSheet.absoluteFill,
     transformOrigin: 'left bottom',
-    backgroundColor: withOpacity(colors.accent, 0.45),
   },
+  background: {backgroundColor: withOpacity(colors.accent, 0.55)},
+  bar: {backgroundColor: colors.accent},
 }));

@@ -59,13 +59,15 @@ const MarkerLabel = memo(function MarkerLabel({
   camera,
   marker,
   captionBox,
+  catchCount,
 }: {
   camera: SharedValue<MapCamera>;
   marker: MapMarker;
   captionBox: CaptionBox | undefined;
+  catchCount: number | undefined;
 }): ReactElement {
   const styles = useStyles();
-  const {kind, position, badge, caption, catchCount = 0, onPress} = marker;
+  const {kind, position, badge, caption, onPress} = marker;
   return (
     <AnchoredView
       camera={camera}
@@ -83,7 +85,7 @@ const MarkerLabel = memo(function MarkerLabel({
           {badge}
         </Text>
       )}
-      {catchCount > 0 && <CatchCount count={catchCount} />}
+      {catchCount !== undefined && <CatchCount count={catchCount} />}
       {caption !== undefined && captionBox && (
         <Caption text={caption} box={captionBox} />
       )}
@@ -166,6 +168,7 @@ export function LabelOverlay({
           camera={camera}
           marker={marker}
           captionBox={findCaptionBox(marker)}
+          catchCount={layout.catchCounts.get(marker.id)}
         />
       ))}
     </View>

@@ -11,6 +11,7 @@ import {
 } from '../../../models/labelLayout';
 import {toScreenOffset} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
+import {CATCH_COUNT_BOX} from '../content/CatchCount';
 import {getMarkerBox, getZIndex, type MapMarker} from '../content/mapMarker';
 import {
   CAPTION_STYLE,
@@ -21,6 +22,7 @@ import {pickContourLabels, type LabelView} from './pickContourLabels';
 
 const CAPTION_GAP_DP = 2;
 const MAX_CAPTION_COUNT = 40;
+const BADGE_SIZE = {width: 10, height: 12};
 
 /** The sides of a marker where its caption may go, in order of preference. */
 const CAPTION_SIDES: Point[] = [
@@ -60,6 +62,8 @@ export interface LabelContent {
 
 export interface LabelLayout {
   captions: Map<string, CaptionBox>;
+  /** By marker ID. */
+  catchCounts: Map<string, number>;
   numericLabels: PositionedLabel[];
 }
 
@@ -85,6 +89,30 @@ export function toViewportBox(captionBox: Box, markerBox: Box): Box {
     x: markerBox.x + captionBox.x,
     y: markerBox.y + captionBox.y,
   };
+}
+
+/** Leaves out a count that would cover another marker's number, and adds the others' boxes to `obstacles`. */
+function layOutCatchCounts(
+  markers: MapMarker[],
+  {camera}: LabelView,
+  obstacles: Box[],
+): LabelLayout['catchCounts'] {
+  const catchCounts: LabelLayout['catchCounts'] = new Map();
+  const numberedMarkers = markers.filter(({badge}) => badge !== undefined);
+  for (const marker of markers) {
+    if (!marker.catchCount) {
+      continue;
+    }
+    const box = toViewportBox(CATCH_COUNT_BOX, getMarkerBox(marker, camera));
+    const numberBoxes = numberedMarkers
+      .filter(other => other !== marker)
+      .map(other => ({...getMarkerBox(other, camera), ...BADGE_SIZE}));
+    if (isClear(box, numberBoxes)) {
+      obstacles.push(box);
+      catchCounts.set(marker.id, marker.catchCount);
+    }
+  }
+  return catchCounts;
 }
 
 /** Adds the box of each shown caption to `obstacles`. */
@@ -129,6 +157,7 @@ export function layOutLabels(
 ): LabelLayout {
   const {camera} = view;
   const obstacles = markers.map(marker => getMarkerBox(marker, camera));
+  const catchCounts = layOutCatchCounts(markers, view, obstacles);
   const captions = layOutCaptions(markers, view, obstacles);
   const polylines = routeLines.map(line =>
     line.map(position => toScreenOffset(camera, position)),
@@ -147,5 +176,9 @@ export function layOutLabels(
       ...estimateLabelSize(label.text, NUMERIC_LABEL_STYLE),
     },
   }));
-  return {captions, numericLabels: selectFreeLabels(candidates, obstacles)};
+  return {
+    captions,
+    catchCounts,
+    numericLabels: selectFreeLabels(candidates, obstacles),
+  };
 }

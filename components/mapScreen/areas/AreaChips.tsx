@@ -35,6 +35,7 @@ export function AreasChip({viewport}: {viewport: MapViewport}): ReactElement {
   return (
     <>
       <MapChip
+        isStacked
         icon="vector-polygon"
         label={t('areas.tool')}
         onPress={() =>

@@ -1,5 +1,6 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
 import type {LaunchSite} from '../../../models/launchSite';
 import type {Position} from '../../../models/position';
@@ -31,6 +32,15 @@ export function LaunchSitePlacementCard({
   const saveChange = useSaveChange();
   const {locatePhone, isLocating} = useLocatePhone(viewport);
   const [newPosition, setNewPosition] = useState<Position | null>(null);
+
+  // This card's height moves the crosshair, and the viewport only keeps its position in view.
+  const insets = useStore(viewport.store, state => state.insets);
+  useEffect(() => {
+    const {focus} = viewport.store.getState();
+    if (focus.type === 'position') {
+      viewport.centreOn(focus.position);
+    }
+  }, [insets, viewport]);
 
   const placeSite = (): void => {
     const position = viewport.getCentre();

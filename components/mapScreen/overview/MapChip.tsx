@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {createThemedStyles, SPACING, TOUCH_TARGET} from '../../../stylesheets';
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../../stylesheets';
 import {Touchable} from '../../generic/buttons/Touchable';
 import {AppText} from '../../generic/display/AppText';
 import {Icon, type IconName} from '../../generic/display/Icon';
@@ -36,7 +41,7 @@ export function MapChip({
       <AppText
         variant="label"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={isStacked ? 1 : MAX_LABEL_FONT_SCALE}
         style={[styles.label, isStacked && styles.stackedLabel]}>
         {label}
       </AppText>
@@ -63,15 +68,17 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.overlay,
   },
   stackedChip: {
-    minWidth: 96,
+    minWidth: TOUCH_TARGET,
+    maxWidth: 104,
+    flexGrow: 1,
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 0,
     paddingVertical: 5,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.sm,
-    borderRadius: SPACING.lg,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS,
   },
   label: {flexShrink: 1},
-  stackedLabel: {fontSize: 13, lineHeight: 17},
+  stackedLabel: {fontSize: 12, lineHeight: 16},
 }));

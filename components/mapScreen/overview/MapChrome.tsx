@@ -21,7 +21,7 @@ interface MapChromeProps {
 export function MapChrome({
   frame: {
     isWide,
-    isShort,
+    hasTwoButtonColumns,
     hasSideDock,
     safeInsets,
     controlInsets,
@@ -37,7 +37,8 @@ export function MapChrome({
   return (
     <>
       <View style={[styles.layer, controlInsets]}>
-        <View style={[styles.header, isShort && styles.shortHeader]}>
+        <View
+          style={[styles.header, hasTwoButtonColumns && styles.narrowHeader]}>
           <View style={styles.chips}>
             <View style={styles.waterChips}>{waterChips}</View>
             {notices}
@@ -74,8 +75,7 @@ const styles = StyleSheet.create({
     marginRight: BUTTON_COLUMN_WIDTH_DP,
     pointerEvents: 'box-none',
   },
-  // The buttons can need a second column.
-  shortHeader: {marginRight: 2 * BUTTON_COLUMN_WIDTH_DP},
+  narrowHeader: {marginRight: 2 * BUTTON_COLUMN_WIDTH_DP},
   chips: {
     flex: 1,
     alignItems: 'flex-start',

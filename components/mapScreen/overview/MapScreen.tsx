@@ -180,7 +180,6 @@ export function MapScreen(): ReactElement {
           <>
             {!isPreviewing && waterChip}
             {panel === null && <LaunchSiteChip controls={controls} />}
-            {panel === null && <AreasChip viewport={viewport} />}
           </>
         }
         notices={
@@ -213,8 +212,9 @@ export function MapScreen(): ReactElement {
         tools={
           <MapTools
             controls={controls}
-            onAddByWraps={() => setIsWrapsSheetOpen(true)}
-          />
+            onAddByWraps={() => setIsWrapsSheetOpen(true)}>
+            <AreasChip viewport={viewport} />
+          </MapTools>
         }
         rods={<RodBar />}
         panel={renderPanel()}

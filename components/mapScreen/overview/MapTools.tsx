@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
+import {useHasMission} from '../../autopilot/useHasMission';
 import type {IconName} from '../../generic/display/Icon';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {useSettings} from '../../generic/hooks/useSettings';
+import {useRods} from '../../queries/useRods';
 import {MapChip} from './MapChip';
 import {
   createRouteEditorPanel,
@@ -16,21 +18,31 @@ import {
 import {useAutopilotBoat} from './useAutopilotBoat';
 import type {MapPanelControls} from './useMapPanel';
 
+/** A lower window has no room for the tools, the rods and the autopilot bar below the map. */
+const MIN_HEIGHT_FOR_THREE_BARS_DP = 700;
+
 interface MapToolsProps {
   controls: MapPanelControls;
   onAddByWraps(): void;
 }
 
-/** The two ways to add a spot, and the two tools that need Autopilot. A locked one leads to Activation. */
+/** The two ways to add a spot, `children`, and the two tools that need Autopilot. A locked one leads to Activation. */
 export function MapTools({
   controls,
   onAddByWraps,
-}: MapToolsProps): ReactElement {
+  children,
+}: PropsWithChildren<MapToolsProps>): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isLandscape} = useLayout();
   const boat = useAutopilotBoat();
   const sonarMode = useSettings(settings => settings.sonarMode);
+  const {height, isLandscape} = useLayout();
+  const hasMission = useHasMission();
+  const hasRods = useRods().length > 0;
+  const isLow = !isLandscape && height < MIN_HEIGHT_FOR_THREE_BARS_DP;
+  if (isLow && hasMission && hasRods) {
+    return null;
+  }
 
   const renderTool = (
     label: string,
@@ -39,7 +51,7 @@ export function MapTools({
   ): ReactElement =>
     boat?.access === 'locked' ? (
       <MapChip
-        isStacked={!isLandscape}
+        isStacked
         icon="lock"
         label={label}
         accessibilityLabel={t('common.unlockFeature', {feature: label})}
@@ -52,7 +64,7 @@ export function MapTools({
       />
     ) : (
       <MapChip
-        isStacked={!isLandscape}
+        isStacked
         icon={icon}
         label={label}
         onPress={() => controls.setPanel(createPanel())}
@@ -62,17 +74,18 @@ export function MapTools({
   return (
     <View style={styles.tools}>
       <MapChip
-        isStacked={!isLandscape}
+        isStacked
         icon="map-marker-plus"
         label={t('map.tools.spot')}
         onPress={controls.selectCentre}
       />
       <MapChip
-        isStacked={!isLandscape}
+        isStacked
         icon="map-marker-distance"
         label={t('casting.add.action')}
         onPress={onAddByWraps}
       />
+      {children}
       {boat &&
         renderTool(t('map.tools.route'), 'map-marker-path', () =>
           createRouteEditorPanel(null),
@@ -88,7 +101,7 @@ const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
 });

@@ -8,6 +8,7 @@ import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {BUTTON_COLUMN_WIDTH_DP} from '../../map/view/CameraButtons';
 import {
+  FOOTER_HEIGHT_DP,
   TALL_FOOTER_HEIGHT_DP,
   type FooterInsets,
 } from '../../map/view/MapFooter';
@@ -20,12 +21,17 @@ const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
 /** With less of the map above a panel, the footer is hidden to leave room for the selection. */
 const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
 
+/** What the six round buttons need above the dock to fit one column. */
+const BUTTON_COLUMN_HEIGHT_DP =
+  6 * CHIP_ROW_HEIGHT_DP + SPACING.sm + FOOTER_HEIGHT_DP;
+
 export interface MapFrame {
   /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */
   isWide: boolean;
   isShort: boolean;
   /** True while a wide screen shows a panel. */
   hasSideDock: boolean;
+  hasTwoButtonColumns: boolean;
   safeInsets: Insets;
   /** The safe area less the dock, which holds the panel, or the tools and the rods. */
   controlInsets: Insets;
@@ -70,6 +76,9 @@ export function useMapFrame(
     isWide,
     isShort,
     hasSideDock,
+    hasTwoButtonColumns:
+      isShort ||
+      (!hasPanel && mapHeight - top - dockHeight < BUTTON_COLUMN_HEIGHT_DP),
     safeInsets,
     controlInsets,
     footerInsets: hasFooter ? footerInsets : null,

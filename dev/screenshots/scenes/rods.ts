@@ -5,10 +5,16 @@ async function openLake(
   {preview, t}: SceneContext,
   deviceName?: keyof SimulatedDevices,
 ): Promise<void> {
-  await preview.evaluate(async ({connectDevice, loadSampleData}, name) => {
-    await loadSampleData();
-    await (name && connectDevice(name));
-  }, deviceName);
+  await preview.evaluate(
+    async ({connectDevice, loadSampleData, services}, name) => {
+      await loadSampleData();
+      await services.depthMaps.load(
+        services.currentWater.store.getState().waterId ?? '',
+      );
+      await (name && connectDevice(name));
+    },
+    deviceName,
+  );
   await preview.openTab(t('common.tabs.map'));
   await preview.waitForText('Gravel bar');
 }
@@ -34,7 +40,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('autopilot.sendBoat.confirm'));
     await capture('rods-trip', {night: true});
     await preview.setFailure('signalLoss', true);
-    await preview.waitForText(t('autopilot.reconnect'));
+    await preview.waitForText(t('autopilot.lost.failsafe'));
     await capture('rods-link-lost', {night: true});
   },
 
