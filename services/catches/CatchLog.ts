@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import type {CatchRecord} from '../../models/catchRecord';
-import type {Rod} from '../../models/rod';
+import type {RodWithSpot} from '../../models/rod';
 import type {Tables} from '../database/Records';
 import {
   type CatchDraft,
@@ -21,11 +21,8 @@ export class CatchLog {
 
   constructor(private readonly dependencies: DraftDependencies) {}
 
-  /** Never rejects. */
-  async openDraft(rod: Rod | null): Promise<void> {
-    this.store.setState({
-      draft: await createCatchDraft(this.dependencies, rod),
-    });
+  openDraft(rod: RodWithSpot | null): void {
+    this.store.setState({draft: createCatchDraft(this.dependencies, rod)});
   }
 
   closeDraft(): void {

@@ -1,8 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import {type CatchRecord, createEmptyCatch} from '../../models/catchRecord';
-import {logEvent} from '../../models/log';
-import type {Rod} from '../../models/rod';
+import type {Rod, RodWithSpot} from '../../models/rod';
 import type {Spot} from '../../models/spot';
 import {isTimedOut, type Visit} from '../../models/visit';
 import type {CoreServices} from '../core';
@@ -25,26 +24,20 @@ export interface CatchDraft {
   waterTempAt: string | null;
 }
 
-/** A fish on `rod` now, with only the values that have evidence. Never rejects. */
-export async function createCatchDraft(
+/** A fish on `rod` now, with only the values that have evidence. It reads no storage, which can be busy or failing. */
+export function createCatchDraft(
   dependencies: DraftDependencies,
-  rod: Rod | null,
-): Promise<CatchDraft> {
-  const {currentWater, launchSites, location, records, sonar, visits} =
-    dependencies;
+  rod: RodWithSpot | null,
+): CatchDraft {
+  const {currentWater, launchSites, location, sonar, visits} = dependencies;
   const nowMs = Date.now();
-  const spot = rod?.spotId
-    ? await records.spots.get(rod.spotId).catch(logReadFailure)
-    : null;
-  const phonePosition = location.getPosition();
-  const waterId =
-    rod?.waterId ??
-    (await currentWater.findWaterId(phonePosition).catch(logReadFailure));
+  const unfinishedVisit = visits.store.getState().visit;
+  const {waterId} = rod ?? unfinishedVisit ?? currentWater.store.getState();
+  const visit = unfinishedVisit?.waterId === waterId ? unfinishedVisit : null;
   const {selectedSite} = launchSites.store.getState();
   const site = selectedSite?.waterId === waterId ? selectedSite : null;
-  const position = spot ?? phonePosition ?? site;
-  const unfinishedVisit = visits.store.getState().visit;
-  const visit = unfinishedVisit?.waterId === waterId ? unfinishedVisit : null;
+  const spot = rod?.spot ?? null;
+  const position = spot ?? location.getPosition() ?? site;
   const liveTempC = getWaterTempC(sonar.store.getState());
   const {waterTempC, waterTempAt} =
     liveTempC === null &&
@@ -68,11 +61,6 @@ export async function createCatchDraft(
       baitDurationS: rod && visit && getBaitDurationS(rod, visit, nowMs),
     },
   };
-}
-
-function logReadFailure(error: unknown): null {
-  logEvent('Failed to read a value of a catch', error);
-  return null;
 }
 
 /** At today's level if the water's map is open and knows it; a fish does not wait for a map. */

@@ -80,7 +80,10 @@ export function reportVisitActivity(dependencies: Dependencies): void {
         );
       }
     }),
-    rods.onCast(({waterId}) => reportAtWater(waterId, Date.now())),
+    rods.onCast(
+      ({waterId, baitedAt}) =>
+        baitedAt && reportAtWater(waterId, Date.parse(baitedAt)),
+    ),
     // A launch site can also be selected at home, to plan from it.
     launchSites.onSelect(site => {
       const position = location.getPosition() ?? getBoatPosition();

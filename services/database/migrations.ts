@@ -179,11 +179,12 @@ export const MIGRATIONS: readonly string[] = [
     baitKey TEXT NOT NULL
   );
   CREATE INDEX catchesByDate ON catches (caughtAt, id);
-  CREATE INDEX catchesByWater ON catches (waterId, caughtAt, id);
-  CREATE INDEX catchesBySpot ON catches (spotId);
+  CREATE INDEX catchesByWater ON catches (waterId, caughtAt, id, weightKg);
+  CREATE INDEX catchesBySpot ON catches (spotId, weightKg);
+  CREATE INDEX catchesByBait ON catches (baitKey, bait, weightKg);
   CREATE INDEX catchesByWeight ON catches (weightKg, id);
   CREATE INDEX catchesByDepth ON catches (depthM, id);
-  CREATE INDEX catchesBySpecies ON catches (speciesKey, weightKg DESC, caughtAt);
+  CREATE INDEX catchesBySpecies ON catches (speciesKey, weightKg DESC, caughtAt, species);
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,

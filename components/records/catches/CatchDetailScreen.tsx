@@ -98,7 +98,7 @@ function CatchDetail({record}: {record: CatchRecord}): ReactElement {
         )}
         {visit && (
           <ListRow
-            icon="tent"
+            icon="timeline-clock-outline"
             title={t('catches.visits.visit')}
             subtitle={formatter.formatDateTime(visit.startedAt)}
             onPress={() => navigation.push('VisitDetail', {id: visit.id})}

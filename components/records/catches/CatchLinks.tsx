@@ -21,7 +21,7 @@ export function CatchLinks({waterId, year}: StatisticsFilter): ReactElement {
       />
       <Button
         variant="secondary"
-        icon="tent"
+        icon="timeline-clock-outline"
         label={t('catches.visits.title')}
         onPress={() => navigation.navigate('VisitList', {waterId})}
       />

@@ -23,22 +23,34 @@ export function TotalsCard({
   const styles = useStyles();
   const formatter = useFormatter();
   const countText = t('records.totals.catches', {count: totals.catchCount});
+  const totalText =
+    totals.totalWeightKg === null
+      ? undefined
+      : t('catches.statistics.totalWeight', {
+          weight: formatter.formatWeight(totals.totalWeightKg),
+        });
   return (
     <View style={styles.card}>
       <Touchable
         accessibilityLabel={countText}
+        aria-valuetext={totalText}
         accessibilityHint={t('catches.statistics.showList')}
         onPress={onOpenList}
         style={styles.header}>
         <Icon name="fish" size={36} color="onNavigationBar" />
-        <AppText variant="title" color="onNavigationBar" style={styles.count}>
-          {countText}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="title" color="onNavigationBar">
+            {countText}
+          </AppText>
+          {totalText && (
+            <AppText color="onNavigationBarMuted">{totalText}</AppText>
+          )}
+        </View>
         <Icon name="chevron-right" color="onNavigationBar" />
       </Touchable>
       {totals.totalWeightKg !== null && (
         <StatRow
-          stats={(['total', 'mean', 'max'] as const).map(name => ({
+          stats={(['mean', 'max'] as const).map(name => ({
             label: t(`catches.statistics.${name}`),
             value: formatter.formatWeight(totals[`${name}WeightKg`]),
           }))}
@@ -61,5 +73,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     padding: SPACING.lg,
     backgroundColor: colors.navigationBar,
   },
-  count: {flex: 1},
+  text: {flex: 1},
 }));

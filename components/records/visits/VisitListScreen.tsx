@@ -33,7 +33,7 @@ export function VisitListScreen({
     error: <LoadFailure onRetry={retry} />,
     success: (
       <EmptyState
-        icon="tent"
+        icon="timeline-clock-outline"
         message={t('catches.visits.empty')}
         action={{label: t('records.openMap'), onPress: () => openTab('MapTab')}}
       />
@@ -71,7 +71,7 @@ function VisitRow({record: visit, onPress}: RowProps<Visit>): ReactElement {
       title={useWaterName(visit.waterId) ?? t('records.noWater')}
       subtitle={formatter.formatDateTime(visit.startedAt)}
       valueText={durationText ? countText : t('catches.visits.unfinished')}
-      leading={<IconThumbnail icon="tent" />}
+      leading={<IconThumbnail icon="timeline-clock-outline" />}
       trailing={
         durationText ? (
           <RowValues value={countText} detail={durationText} />

@@ -71,7 +71,7 @@ export function useTimeline(visit: Visit): TimelineEntry[] {
     {
       id: 'start',
       time: visit.startedAt,
-      icon: 'tent',
+      icon: 'flag-outline',
       title: t('catches.visits.started'),
     },
     ...sort([...scans, ...drops, ...catches], entry => entry.time),

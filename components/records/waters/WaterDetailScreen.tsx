@@ -78,7 +78,7 @@ function WaterDetail({water}: {water: Water}): ReactElement {
           />
         ))}
         <ListRow
-          icon="tent"
+          icon="timeline-clock-outline"
           title={t('catches.visits.title')}
           valueText={formatter.formatNumber(visitCount)}
           trailing={<Pill label={formatter.formatNumber(visitCount)} />}

@@ -89,6 +89,9 @@ export const scenes: Record<string, Scene> = {
       const [rod] = await services.records.rods.list({spotId});
       await services.rods.markCast(rod.id);
     });
+    await preview.page.waitForFunction(
+      () => leadlineDev.services.visits.store.getState().visit,
+    );
     await preview.setFailure('gpsLoss', true);
     await preview.openTab(t('common.tabs.map'));
     await preview.press(t('catches.fishOnRod', {number: 2}));

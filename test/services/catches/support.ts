@@ -23,7 +23,7 @@ export async function setUpRod({currentWater, records, rods}) {
   const water = await currentWater.create('Mill Pond', getLakePosition(0, 0));
   const spot = await createSpot(records, {waterId: water.id});
   await rods.assignSpot({waterId: water.id, number: 2, spotId: spot.id});
-  const [rod] = await records.rods.list();
+  const [rod] = await records.rods.listWithSpots(water.id);
   return {water, spot, rod};
 }
 

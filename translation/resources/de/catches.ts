@@ -83,6 +83,7 @@ export const catches: Translation['catches'] = {
     peak: 'Meiste: {{name}}',
     showList: 'Diese Fänge zeigen',
     showMore: 'Mehr zeigen',
+    totalWeight: '{{weight}} insgesamt',
   },
   visits: {
     title: 'Ansitze',

@@ -80,6 +80,7 @@ export const catches = {
     peak: 'Most: {{name}}',
     showList: 'Show these catches',
     showMore: 'Show more',
+    totalWeight: '{{weight}} in all',
   },
   visits: {
     title: 'Visits',

@@ -83,6 +83,7 @@ export const catches: Translation['catches'] = {
     peak: 'Pico: {{name}}',
     showList: 'Ver estas capturas',
     showMore: 'Mostrar más',
+    totalWeight: '{{weight}} en total',
   },
   visits: {
     title: 'Salidas',

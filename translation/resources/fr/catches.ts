@@ -85,6 +85,7 @@ export const catches: Translation['catches'] = {
     peak: 'Pic\u00A0: {{name}}',
     showList: 'Voir ces prises',
     showMore: 'Afficher plus',
+    totalWeight: '{{weight}} au total',
   },
   visits: {
     title: 'Sorties',

@@ -82,6 +82,7 @@ export const catches: Translation['catches'] = {
     peak: 'Picco: {{name}}',
     showList: 'Mostra queste catture',
     showMore: 'Mostra altro',
+    totalWeight: '{{weight}} in totale',
   },
   visits: {
     title: 'Uscite',

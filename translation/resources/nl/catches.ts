@@ -84,6 +84,7 @@ export const catches: Translation['catches'] = {
     peak: 'Meeste: {{name}}',
     showList: 'Deze vangsten tonen',
     showMore: 'Meer tonen',
+    totalWeight: '{{weight}} in totaal',
   },
   visits: {
     title: 'Sessies',

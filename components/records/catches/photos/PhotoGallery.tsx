@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Touchable} from '../../../generic/buttons/Touchable';
-import {useLayout} from '../../../generic/hooks/useLayout';
 import {PhotoImage} from './PhotoImage';
 import {usePhotos} from './usePhotos';
 
-const COVER_HEIGHT_FRACTION = 0.3;
 const THUMBNAIL_HEIGHT = 84;
 const GAP = 2;
 
@@ -20,7 +18,6 @@ export function PhotoGallery({
 }): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const coverHeight = useLayout().height * COVER_HEIGHT_FRACTION;
   const photos = usePhotos(catchId) ?? [];
   if (photos.length === 0) {
     return null;
@@ -35,11 +32,7 @@ export function PhotoGallery({
             total: photos.length,
           })}
           onPress={() => navigation.navigate('Photos', {catchId, index})}
-          style={
-            index === 0
-              ? [styles.cover, {height: coverHeight}]
-              : styles.thumbnail
-          }>
+          style={index === 0 ? styles.cover : styles.thumbnail}>
           <PhotoImage photo={photo} style={styles.image} />
         </Touchable>
       ))}
@@ -49,7 +42,7 @@ export function PhotoGallery({
 
 const styles = StyleSheet.create({
   gallery: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
-  cover: {width: '100%'},
+  cover: {width: '100%', aspectRatio: 3 / 2},
   thumbnail: {flexGrow: 1, flexBasis: '30%', height: THUMBNAIL_HEIGHT},
   image: {flex: 1},
 });
