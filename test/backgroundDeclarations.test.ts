@@ -62,7 +62,7 @@ test('the libraries add only permissions that the app uses', () => {
   ]);
 });
 
-test('no broadcast can start the app', () => {
+test("the libraries' broadcast receivers are removed", () => {
   expect(listMergedNames('receiver')).toEqual([]);
 });
 

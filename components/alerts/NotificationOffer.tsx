@@ -13,19 +13,21 @@ import {useLayout} from '../generic/hooks/useLayout';
 import {useServices} from '../generic/hooks/useServices';
 import {Sheet} from '../generic/overlays/Sheet';
 
-/** Gives the reason for the system's notification prompt, with the first connection. */
+/** Gives the reason for the system's notification prompt, with the first connection that would survive a lock. */
 export function NotificationOffer(): ReactElement {
   const {t} = useTranslation();
   const {isLandscape} = useLayout();
-  const {adapters, connections, notificationPermission} = useServices();
+  const {adapters, background, connections, notificationPermission} =
+    useServices();
   const isConnected = useStore(connections.store, hasConnectedDevice);
+  const {restriction} = useStore(background.store);
   const isDue = useStore(
     notificationPermission.store,
     ({isGranted, wasOffered}) => !isGranted && !wasOffered,
   );
   return (
     <Sheet
-      visible={isDue && isConnected}
+      visible={isDue && isConnected && restriction === null}
       title={t('background.offer.title')}
       onClose={() => notificationPermission.markOffered()}>
       <View style={[styles.body, isLandscape && styles.row]}>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {CancelledError} from '../../models/cancellation';
 import {Task} from '../../services/common/Task';
+import {useServices} from '../generic/hooks/useServices';
 import {getTransferErrorText} from './transferText';
 
 export interface TaskStatus {
@@ -31,6 +32,7 @@ export function useTransferTask<Result, Input = void>(
   work: (startTask: () => Task, input: Input) => Promise<Result>,
 ): TransferTask<Input, Result> {
   const {t} = useTranslation();
+  const {lifecycle} = useServices();
   const [progress, setProgress] = useState<number | null>(null);
   const [isCancelling, setIsCancelling] = useState(false);
   const taskRef = useRef<Task | null>(null);
@@ -38,12 +40,14 @@ export function useTransferTask<Result, Input = void>(
 
   const {mutate, reset, isPending, data, error} = useMutation({
     mutationFn: (input: Input) => {
-      const task = new Task(setProgress);
+      const task = new Task(fraction =>
+        lifecycle.runInForeground(() => setProgress(fraction)),
+      );
       taskRef.current = task;
       return work(() => {
         setProgress(0);
         return task;
-      }, input);
+      }, input).finally(() => lifecycle.waitForForeground());
     },
     onSettled: () => {
       taskRef.current = null;

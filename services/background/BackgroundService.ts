@@ -36,7 +36,7 @@ export class BackgroundService {
     this.keepAlive = adapters.foregroundService.isSupported
       ? new AndroidKeepAlive(dependencies)
       : new IosKeepAlive(dependencies);
-    disposer.add(() => this.applyWorkload(null));
+    disposer.add(() => this.queue.run(() => this.applyWorkload(null)));
     disposer.add(() => clearTimeout(this.timer));
     for (const {store} of [connections, lifecycle, location, workspace]) {
       disposer.add(store.subscribe(() => this.update()));
@@ -48,14 +48,13 @@ export class BackgroundService {
     const {autopilot, lifecycle, location} = this.dependencies;
     const isForeground = lifecycle.isForeground();
     this.hasTimedOut &&= !isForeground;
-    const workload = getWorkload(this.dependencies);
-    const isNeeded = hasWork(workload) && !this.hasTimedOut;
+    const workload = this.getDueWorkload();
     this.setTimeoutMs(
-      isNeeded && !isForeground ? getBackgroundTimeoutMs(workload) : null,
+      workload && !isForeground ? getBackgroundTimeoutMs(workload) : null,
     );
 
     const key = JSON.stringify(
-      isNeeded && [
+      workload && [
         workload,
         isForeground,
         location.store.getState().isGranted,
@@ -68,26 +67,30 @@ export class BackgroundService {
       timeMs - this.lastRequest.timeMs >= REFRESH_INTERVAL_MS
     ) {
       this.lastRequest = {key, timeMs};
-      void this.applyWorkload(isNeeded ? workload : null);
+      // Read again, because a switch of boats passes through a state without a link, and a stop in the background is final.
+      void this.queue.run(() => this.applyWorkload(this.getDueWorkload()));
     }
   }
 
-  private applyWorkload(workload: Workload | null): Promise<void> {
+  private getDueWorkload(): Workload | null {
+    const workload = getWorkload(this.dependencies);
+    return hasWork(workload) && !this.hasTimedOut ? workload : null;
+  }
+
+  private async applyWorkload(workload: Workload | null): Promise<void> {
     const {lifecycle, location} = this.dependencies;
-    return this.queue.run(async () => {
-      if (workload && lifecycle.isForeground()) {
-        // The Bluetooth prompt asks for location too, without the service's knowledge.
-        await location.refreshPermission();
-      }
-      const {mode, restriction} = await this.keepAlive.apply(workload);
-      if (mode !== lifecycle.store.getState().backgroundMode) {
-        logEvent(`The background mode is ${mode ?? 'off'}`);
-        lifecycle.store.setState({backgroundMode: mode});
-      }
-      if (restriction !== this.store.getState().restriction) {
-        this.store.setState({restriction});
-      }
-    });
+    if (workload && lifecycle.isForeground()) {
+      // The Bluetooth prompt asks for location too, which `LocationService` does not see.
+      await location.refreshPermission();
+    }
+    const {mode, restriction} = await this.keepAlive.apply(workload);
+    if (mode !== lifecycle.store.getState().backgroundMode) {
+      logEvent(`The background mode is ${mode ?? 'off'}`);
+      lifecycle.store.setState({backgroundMode: mode});
+    }
+    if (restriction !== this.store.getState().restriction) {
+      this.store.setState({restriction});
+    }
   }
 
   /** An unchanged `timeoutMs` leaves the timer running. */

@@ -14,25 +14,33 @@ export function notifyAlerts(dependencies: CoreServices): void {
     queue.run(call).catch(error => logEvent('A notification failed', error));
   }
 
-  function showAlert(alert: Alert): Promise<void> {
-    return notifications.show(
-      getAlertId(alert),
-      notificationTranslator.describeAlert(alert, settings.store.getState()),
+  function showAlert(alert: Alert): void {
+    enqueueCall(() =>
+      notifications.show(
+        getAlertId(alert),
+        notificationTranslator.describeAlert(alert, settings.store.getState()),
+      ),
     );
   }
 
-  function cancelAllInForeground(): void {
-    if (lifecycle.isForeground()) {
+  function handleAppState(isForeground: boolean): void {
+    if (isForeground) {
       enqueueCall(() => notifications.cancelAll());
+    } else {
+      // Their alarm may still sound, and the notification is what silences it.
+      alerts.store
+        .getState()
+        .alerts.filter(({severity}) => severity === 'safety')
+        .forEach(showAlert);
     }
   }
 
-  cancelAllInForeground();
-  disposer.add(appState.onChange(cancelAllInForeground));
+  handleAppState(lifecycle.isForeground());
+  disposer.add(appState.onChange(handleAppState));
   disposer.add(
     alerts.onRaise(alert => {
       if (!lifecycle.isForeground()) {
-        enqueueCall(() => showAlert(alert));
+        showAlert(alert);
       }
     }),
   );

@@ -9,7 +9,8 @@ export function soundAlerts(
   sounds: SoundService,
 ): void {
   const {adapters, alerts, autopilot, boatControls, connections} = dependencies;
-  const {disposer, driving, getActiveOperation, settings} = dependencies;
+  const {disposer, driving, getActiveOperation, lifecycle, settings} =
+    dependencies;
   let hasLinkAlarmSounded = false;
 
   /** Only a boat that is out by itself is worth waking the angler for. */
@@ -57,6 +58,8 @@ export function soundAlerts(
       hasLinkAlarmSounded &&= kind !== 'boat';
     }),
     adapters.notifications.onAction(() => sounds.silence()),
+    // No timer would end the alarm of a suspended app.
+    lifecycle.onSuspendedChange(() => sounds.silence()),
     adapters.appState.onChange(isForeground => {
       if (isForeground) {
         sounds.silence();

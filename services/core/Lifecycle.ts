@@ -60,6 +60,10 @@ export class Lifecycle {
     }
   }
 
+  waitForForeground(): Promise<void> {
+    return new Promise(resolve => this.runInForeground(resolve));
+  }
+
   /** Subscribes `listener`, but merges all events in the background into one on return. */
   subscribeInForeground(
     subscribe: (listener: () => void) => Unsubscribe,

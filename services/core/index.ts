@@ -54,7 +54,14 @@ export async function createCoreServices(
 
   const keepAwake = new SharedResource(() => {
     adapters.keepAwake.setEnabled(true);
-    return () => adapters.keepAwake.setEnabled(false);
+    // On Android the flag belongs to the activity, which a swipe from Recents replaces.
+    const unsubscribe = adapters.appState.onChange(() =>
+      adapters.keepAwake.setEnabled(true),
+    );
+    return () => {
+      unsubscribe();
+      adapters.keepAwake.setEnabled(false);
+    };
   });
   const lifecycle = new Lifecycle(adapters.appState);
   disposer.add(lifecycle.dispose);

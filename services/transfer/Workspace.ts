@@ -65,6 +65,8 @@ export class Workspace {
         throw error;
       }
     });
+    // Android drops a dialog that is opened from the background.
+    await this.core.lifecycle.waitForForeground();
     return this.core.adapters.documents.share(path, file.mimeType);
   }
 
@@ -78,6 +80,7 @@ export class Workspace {
       await write(path);
       // The system's dialog can stay open for hours, and its copy needs no timer.
       this.store.setState({isWorking: false});
+      await this.core.lifecycle.waitForForeground();
       return this.core.adapters.documents.save(path, file.mimeType);
     });
   }

@@ -7,15 +7,15 @@ export const scenes: Record<string, Scene> = {
       phone.kill();
       phone.store.setState({platform: 'ios'});
       phone.setPermission('notifications', 'refused');
-      phone.setPermission('location', 'refused');
+      phone.setPermission('location', 'unasked');
       phone.setForeground(true);
     });
     await preview.openTab(t('common.tabs.live'));
     await preview.evaluate(({connectDevice}) => connectDevice('wifiSonar'));
+    await capture('background-restricted');
+    await preview.press(t('background.allowLocation'));
     await capture('notification-offer', {night: true});
     await preview.press(t('background.offer.decline'));
-    await capture('background-restricted');
-    await preview.press(t('alerts.acknowledge'));
     await preview.openTab(t('common.tabs.settings'));
     await preview.press(t('background.settings.title'));
     await capture('sounds-refused');

@@ -1,4 +1,4 @@
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 
 const nativeModule = {
   startObserving: jest.fn(),
@@ -62,6 +62,15 @@ test('the watch restarts after an error', () => {
   emitFix(0);
   expect(nativeModule.startObserving).toHaveBeenCalledTimes(2);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('iOS keeps its watch after an error in the background', () => {
+  const {currentState} = AppState;
+  AppState.currentState = 'background';
+  DeviceEventEmitter.emit('geolocationError', {code: 2});
+  jest.advanceTimersByTime(RESTART_DELAY_MS);
+  AppState.currentState = currentState;
+  expect(nativeModule.stopObserving).not.toHaveBeenCalled();
 });
 
 test('a watch that recovers from an error is not restarted', () => {

@@ -3,13 +3,16 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 
 import {connectDevice} from '../../support/connectDevice';
+import {createFrames} from '../../support/createFrames';
 import {getLakePosition} from '../../support/createRecord';
+import {createScan} from '../../support/createScan';
 import {createTestEnvironment} from '../../support/createTestEnvironment';
 import {advanceTime} from '../../support/fakeTimers';
 import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 import {sendBoat} from '../../support/startMission';
 import '../echogram/allowSkiaGradients';
 import {createSurveyedWater, layOutMaps} from '../map/mapDriver';
+import {openSettingsRow} from '../transfer/support';
 
 const OFFER_TITLE = 'Put your phone away';
 
@@ -20,6 +23,18 @@ async function renderOnPhone(platform, permissions) {
     permissions: {...state.permissions, ...permissions},
   }));
   return renderApp({environment});
+}
+
+async function renderProfiledApp() {
+  const onCommit = jest.fn();
+  const app = await renderApp({
+    wrapper: ({children}) => (
+      <Profiler id="app" onRender={onCommit}>
+        {children}
+      </Profiler>
+    ),
+  });
+  return {...app, onCommit};
 }
 
 function layOutEchogram() {
@@ -35,15 +50,8 @@ describe.each([
   ['Map', layOutMaps],
 ])('with %s open', (tabName, layOutPictures) => {
   it('does no UI work until the app returns', async () => {
-    const onCommit = jest.fn();
-    const app = await renderApp({
-      wrapper: ({children}) => (
-        <Profiler id="app" onRender={onCommit}>
-          {children}
-        </Profiler>
-      ),
-    });
-    const {phone, services, simulation} = app;
+    const app = await renderProfiledApp();
+    const {onCommit, phone, services, simulation} = app;
     await connectDevice(app, 'fullBoat');
     await createSurveyedWater(app);
     const recordPicture = jest.spyOn(Skia, 'PictureRecorder').mockClear();
@@ -69,6 +77,25 @@ describe.each([
     await runInApp(() => phone.setForeground(true));
     expect(screen.getByText(/has stopped answering/)).toBeOnTheScreen();
   });
+});
+
+it("renders a backup's outcome only on return", async () => {
+  const {onCommit, phone, services} = await renderProfiledApp();
+  await runInApp(() => createScan(services, createFrames(12)));
+  await openSettingsRow('Back up and restore');
+  // The backup waits behind this until the phone is locked.
+  services.workspace.run(
+    () => new Promise(resolve => setTimeout(resolve, 3000)),
+  );
+  await press('Save');
+  await advanceTime(2000);
+  await runInApp(() => phone.setForeground(false));
+  onCommit.mockClear();
+  await advanceTime(5000);
+  expect(onCommit).not.toHaveBeenCalled();
+
+  await runInApp(() => phone.setForeground(true));
+  expect(screen.getByText(/^Backup made/)).toBeOnTheScreen();
 });
 
 describe('the notification permission', () => {

@@ -106,6 +106,23 @@ describe('an alarm', () => {
   });
 });
 
+it('offers Silence for an alarm that began before the lock', async () => {
+  app = await startOnTrip();
+  app.setSignalLoss(true);
+  await advanceTime(12_000);
+  await app.lock(100);
+  app.phone.pressAction('silence');
+  expect(app.getPhone().sound).toBeNull();
+});
+
+it('ends an alarm with the service, after which no timer would', async () => {
+  app = await startWithBoat();
+  app.services.sounds.startAlarm('battery', 'lowBattery');
+  app.setSignalLoss(true);
+  await app.lock(MAX_ALARM_DURATION_MS + 1000);
+  expect(app.getPhone().sound).toBeNull();
+});
+
 describe('no alarm sounds', () => {
   it('for a link that the first retry restores', async () => {
     app = await startOnTrip();

@@ -31,7 +31,9 @@ it('leaves an armed ArduPilot boat at rest after the idle timeout', async () => 
   const app = await startWithBoat({protocol: 'mavlink'});
   await app.lock(IDLE_TIMEOUT_MS + 8000);
   expect(app.getLinkState()).toBe('lost');
+  await app.unlock();
   expect(app.boat.isManeuvering()).toBe(false);
+  expect(app.phone.playedSounds).toEqual([]);
 });
 
 describe('the idle timeout does not apply', () => {

@@ -17,3 +17,11 @@ it('lets the screen sleep when the setting is off', async () => {
   await services.settings.update({keepAwake: false});
   expect(phone.isKeptAwake).toBe(false);
 });
+
+it("sets the flag again on Android's next activity", async () => {
+  const app = await startWithBoat();
+  await app.lock();
+  app.phone.isKeptAwake = false;
+  await app.unlock();
+  expect(app.phone.isKeptAwake).toBe(true);
+});

@@ -8,8 +8,8 @@ import {
   waitUntil,
   waitUntilSettled,
 } from '../../support/fakeTimers';
-import {runSurvey} from '../../support/startMission';
-import {FULL_AHEAD} from '../boat/boatHarness';
+import {runRoute, runSurvey} from '../../support/startMission';
+import {createBoatProbe, FULL_AHEAD, LONG_ROUTE} from '../boat/boatHarness';
 import {startOnTrip, startPhone, startWithBoat} from './startPhone';
 
 const CORNERS = [
@@ -79,6 +79,21 @@ describe("Android's notification", () => {
     app.setSignalLoss(false);
     await advanceTime(10_000);
     expect(app.boat.isOnAutopilot()).toBe(false);
+  });
+
+  it('stops a second boat that is on a trip', async () => {
+    const app = await startOnTrip();
+    const secondBoat = createBoatProbe('mavlink', app.simulation);
+    await app.connect(secondBoat.device);
+    await waitUntilSettled(secondBoat.prepare(app.services));
+    await advanceTime(2000);
+    await waitUntilSettled(runRoute(app.services, LONG_ROUTE));
+    await app.lock(2000);
+    expect(app.boat.isOnAutopilot()).toBe(true);
+    app.phone.pressAction('stop');
+    await advanceTime(20_000);
+    expect(app.boat.isOnAutopilot()).toBe(false);
+    expect(app.phone.process.isSuspended()).toBe(false);
   });
 
   it('shows the progress of a trip', async () => {
@@ -195,6 +210,20 @@ it('finishes a transfer on Android', async () => {
   await advanceTime();
   await app.lock(2000);
   expect(stepCount).toBe(10);
+});
+
+it.each([
+  ['saveFile', 'savedFiles'],
+  ['shareFile', 'sharedFiles'],
+])("%s opens the system's dialog only on return", async (method, list) => {
+  const app = await startPhone();
+  app.services.workspace[method]({title: 'Backup', extension: 'bin'}, path =>
+    app.adapters.files.write(path, new Uint8Array(1)),
+  );
+  await app.lock(1000);
+  expect(app.phone[list]).toHaveLength(0);
+  await app.unlock();
+  expect(app.phone[list]).toHaveLength(1);
 });
 
 describe('the depth map of a recording', () => {
