@@ -2,7 +2,7 @@ import type {SimulatedCompassState} from '../../adapters/simulatedCompass';
 import type {Scene, SceneContext} from '../Scene';
 import {setFailure} from '../setFailure';
 
-const CAMERA_SETTLE_MS = 3000;
+const CAMERA_SETTLE_MS = 1500;
 
 function setCompass(
   {preview}: SceneContext,
@@ -88,11 +88,13 @@ export const scenes: Record<string, Scene> = {
       .getByText(t('records.spot.savedToast', {name: 'Clay patch'}))
       .waitFor();
     await tapSpot(context, /^Clay patch/);
+    await preview.getByRole('button', t('casting.move.action')).waitFor();
     await capture('casting-spot-card', {night: true});
     await preview.press(t('casting.move.action'));
     await dragUp(context, t('casting.move.action'), 30);
     await preview.page.mouse.up();
     await capture('casting-move-spot', {night: true});
+    await preview.press(t('common.save'));
   },
 
   async driveByMap(context) {
@@ -119,6 +121,9 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('live.view.mapAndBoat'), 'radio');
     await preview.press(t('live.map.headingUp'));
     await tapSpot(context, /^Gravel bar,/);
+    await preview
+      .getByText(t('live.map.chooseSpot'))
+      .waitFor({state: 'hidden'});
     await capture('drive-map', {night: true});
     await preview.press(t('live.sonarMode'), 'switch');
     await capture('drive-map-sonar-mode-off');

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {advanceTime} from '../../support/fakeTimers';
-import {openTab, press, runInApp} from '../../support/renderApp';
+import {press, runInApp} from '../../support/renderApp';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {
   holdButton,
