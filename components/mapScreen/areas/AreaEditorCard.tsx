@@ -119,12 +119,6 @@ export function AreaEditorCard({
     }
     return (
       <>
-        {!isLandKind(draft.kind) && (
-          <ExpiryChoice
-            expiresAt={draft.expiresAt}
-            onChange={expiresAt => areaEditor.updateDraft({expiresAt})}
-          />
-        )}
         {save.isError && (
           <Banner tone="danger" message={t('common.saveFailed')} />
         )}
@@ -164,11 +158,11 @@ export function AreaEditorCard({
           />
         </>
       }
+      footer={selectedIndex === null && renderSave()}
       onClose={closeEditor}>
       <CornerButtons {...cornerProps} />
       {selectedIndex === null && (
         <>
-          {canTrace && <TraceButtons />}
           {gapM !== null && (
             <PanelText color="warning">
               {t('areas.trace.gap', {distance: formatter.formatDistance(gapM)})}
@@ -181,7 +175,13 @@ export function AreaEditorCard({
               })}
             </PanelText>
           )}
-          {renderSave()}
+          {canTrace && <TraceButtons />}
+          {!problem && !isLandKind(draft.kind) && (
+            <ExpiryChoice
+              expiresAt={draft.expiresAt}
+              onChange={expiresAt => areaEditor.updateDraft({expiresAt})}
+            />
+          )}
         </>
       )}
       {isDetailsOpen && (
