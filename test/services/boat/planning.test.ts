@@ -227,7 +227,12 @@ describe('a refusal', () => {
     ['invalidRoute', planRoute([0, 20])],
     [
       'missingHopper',
-      {waypoints: [TARGET, TARGET].map(p => ({...p, hopperIndexes: [2]}))},
+      {
+        waypoints: [TARGET, getLakePosition(9, 9)].map(p => ({
+          ...p,
+          hopperIndexes: [2],
+        })),
+      },
     ],
   ])('of a route is %s', async (reason, route) => {
     const waypoints = route.waypoints.map(p => ({hopperIndexes: [], ...p}));
@@ -278,7 +283,9 @@ describe('Return', () => {
 
   it('is outdated by an area that is drawn while it shows the retraced trail', async () => {
     await driveRoute([0, 20], [0, 40]);
-    await createArea(0, 40);
+    const {charts, depthMaps} = harness.services;
+    jest.spyOn(depthMaps, 'loadDepthGrid').mockRejectedValue(new Error());
+    charts.reload();
     const plan = await planReturn();
     await createArea(0, 15);
     expect(missions.isPlanCurrent(plan)).toBe(false);
