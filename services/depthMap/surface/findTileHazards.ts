@@ -8,7 +8,7 @@ import type {Gap, Mesh} from './triangulate';
 const MIN_RIDGE_HEIGHT_M = 0.04;
 const EDGE_SAMPLE_SPACING_M = 2;
 /** Neighbouring triangles have almost the same circle, so one per square of this size is kept. */
-const GAP_SQUARE_SIZE_M = 6;
+const GAP_SQUARE_SIZE_M = 4;
 const LAST_NODE = TILE_NODE_COUNT - 1;
 
 export const NO_HAZARDS: TileHazards = {

@@ -1,15 +1,19 @@
 // The map bridges gaps of up to 60 m, which can paint over an island.
+import {range} from 'd3-array';
+
 import type {TileHazards} from '../../../models/depthMap';
 import type {Task} from '../../common/Task';
 import type {DepthRaster} from './DepthRaster';
+import type {Span} from './findHoles';
 
 /** A summit is at most this much deeper than the minimum, with deeper water on two opposite sides. */
 const MAX_SUMMIT_SURPLUS_M = 0.75;
 const MIN_SUMMIT_HEIGHT_M = 0.7;
 const SUMMIT_REACH = 14;
+const SUMMIT_STRIDE = 4;
 /** The passes beside an island show only its foot, which is a summit of lesser height. */
-const MIN_GAP_HEIGHT_M = 0.15;
-const MIN_GAP_HEIGHT_SHARE = 0.1;
+const MIN_GAP_HEIGHT_M = 0.2;
+const MIN_GAP_HEIGHT_SHARE = 0.12;
 /** The water this near to the soundings around such a gap stays trusted, so that a path can follow the passes. */
 const SOUNDED_MARGIN_M = 2.5;
 /** A gap has room for an island if a bank of this slope, starting `BANK_OFFSET_M` inside it, would become too shallow. */
@@ -24,21 +28,30 @@ const DEEP_NODE_STRIDE = 3;
 /** How far the interpolated surroundings of a hole or of hidden land count as part of it. */
 const MAX_SPREAD_NODE_COUNT = 7;
 
+function reachesValue(
+  values: Float32Array,
+  node: number,
+  step: number,
+  value: number,
+): boolean {
+  for (let count = 2; count <= SUMMIT_REACH; count += SUMMIT_STRIDE) {
+    if (values[node + count * step] >= value) {
+      return true;
+    }
+  }
+  return false;
+}
+
 function isSummit(
   {values, columnCount}: DepthRaster,
   node: number,
   minHeightM: number,
 ): boolean {
-  const isDeeperTowards = (step: number): boolean => {
-    for (let count = 2; count <= SUMMIT_REACH; count += 2) {
-      if (values[node + count * step] >= values[node] + minHeightM) {
-        return true;
-      }
-    }
-    return false;
-  };
+  const value = values[node] + minHeightM;
   return [1, columnCount, columnCount - 1, columnCount + 1].some(
-    step => isDeeperTowards(step) && isDeeperTowards(-step),
+    step =>
+      reachesValue(values, node, step, value) &&
+      reachesValue(values, node, -step, value),
   );
 }
 
@@ -93,30 +106,54 @@ export async function findHiddenLand(
   return found;
 }
 
-/** The gaps of `tiles` beside which a pass runs over a summit, each as its centre and its untrusted radius. */
+function listCircleSpans(
+  raster: DepthRaster,
+  x: number,
+  y: number,
+  radiusM: number,
+): Span[] {
+  const {spacingM} = raster;
+  const roundUp = (coordinate: number): number =>
+    Math.ceil(coordinate / spacingM) * spacingM;
+  return range(roundUp(y - radiusM), y + radiusM, spacingM).map(rowY => {
+    const halfM = Math.sqrt(Math.max(0, radiusM ** 2 - (rowY - y) ** 2));
+    return {
+      start: raster.findNearestNode(roundUp(x - halfM), rowY),
+      end: raster.findNearestNode(roundUp(x + halfM), rowY),
+    };
+  });
+}
+
+/** The nodes in those gaps of `tiles` beside which a pass runs over a summit. */
 export async function findRaisedGaps(
   raster: DepthRaster,
   tiles: TileHazards[],
   isUncharted: (node: number) => boolean,
   task: Task,
-): Promise<{node: number; radiusM: number}[]> {
-  const found: {node: number; radiusM: number}[] = [];
+): Promise<Span[]> {
+  const spans: Span[] = [];
   for (const {gaps} of tiles) {
     await task.checkpoint();
     for (let index = 0; index < gaps.length; index += 5) {
-      const node = raster.findNearestNode(gaps[index], gaps[index + 1]);
+      const x = gaps[index];
+      const y = gaps[index + 1];
       const rimNode = raster.findNearestNode(gaps[index + 3], gaps[index + 4]);
       const depthM = raster.values[rimNode] + raster.levelM;
       const minHeightM = Math.max(
         MIN_GAP_HEIGHT_M,
         MIN_GAP_HEIGHT_SHARE * depthM,
       );
-      if (isSummit(raster, rimNode, minHeightM) && isUncharted(node)) {
-        found.push({node, radiusM: gaps[index + 2] - SOUNDED_MARGIN_M});
+      if (
+        isSummit(raster, rimNode, minHeightM) &&
+        isUncharted(raster.findNearestNode(x, y))
+      ) {
+        spans.push(
+          ...listCircleSpans(raster, x, y, gaps[index + 2] - SOUNDED_MARGIN_M),
+        );
       }
     }
   }
-  return found;
+  return spans;
 }
 
 /** The interpolated nodes among `seeds` and connected to them. */

@@ -109,6 +109,42 @@ async function classifyHoles(
   });
 }
 
+/** Marks `nodes` as unsurveyed, and the measured water beside them that the steepest bank would leave too shallow. */
+async function distrustNodes(
+  raster: DepthRaster,
+  sources: Uint8Array,
+  nodes: number[],
+  minDepthM: number,
+  task: Task,
+): Promise<void> {
+  const {values, measuredCoverage, columnCount, levelM, spacingM} = raster;
+  const distrustBank = (start: number, end: number): void => {
+    for (let node = start; node < end; node++) {
+      if (sources[node]) {
+        const distanceM =
+          (MAX_COVERAGE - measuredCoverage[node]) / COVERAGE_PER_M +
+          spacingM / 2;
+        if (values[node] + levelM - MAX_BANK_SLOPE * distanceM < minDepthM) {
+          sources[node] = SOURCES.unsurveyed;
+        }
+      }
+    }
+  };
+  await task.forEachIndex(nodes.length, index => {
+    sources[nodes[index]] = SOURCES.unsurveyed;
+  });
+  const borderNodes = nodes.filter(
+    node =>
+      sources[node - 1] ||
+      sources[node + 1] ||
+      sources[node - columnCount] ||
+      sources[node + columnCount],
+  );
+  await task.forEachIndex(borderNodes.length, index =>
+    forEachDiscRow(raster, borderNodes[index], DISTRUST_DISC, distrustBank),
+  );
+}
+
 /**
  * One of `RISKS` per node. Sets `scan.sources` to unsurveyed where the paint cannot be trusted.
  * A risk does not spread from where `isCharted`, since the clearance covers that.
@@ -149,22 +185,7 @@ export async function findRisks(
   const shoalNodes = rim
     .map(({shoalNode}) => shoalNode)
     .filter(node => node >= 0);
-  // The map calls 5 m beside a track measured. Towards hidden land, only as much counts as the steepest bank leaves deep enough.
-  const distrustBank = (start: number, end: number): void => {
-    for (let node = start; node < end; node++) {
-      const distanceM =
-        (MAX_COVERAGE - raster.measuredCoverage[node]) / COVERAGE_PER_M +
-        raster.spacingM / 2;
-      const depthM = raster.values[node] + raster.levelM;
-      if (depthM - MAX_BANK_SLOPE * distanceM < options.minDepthM) {
-        sources[node] = SOURCES.unsurveyed;
-      }
-    }
-  };
-  await task.forEachIndex(untrustedNodes.length, index => {
-    sources[untrustedNodes[index]] = SOURCES.unsurveyed;
-    forEachDiscRow(raster, untrustedNodes[index], DISTRUST_DISC, distrustBank);
-  });
+  await distrustNodes(raster, sources, untrustedNodes, options.minDepthM, task);
 
   const risks = new Uint8Array(sources.length);
   const rises = (await findRises(raster, rim, task)).filter(isUncharted);
@@ -183,11 +204,9 @@ export async function findRisks(
     task,
   );
   await task.forEachIndex(raisedGaps.length, index => {
-    const {node, radiusM} = raisedGaps[index];
-    forEachDiscRow(raster, node, createDisc(raster, radiusM), (start, end) => {
-      sources.fill(SOURCES.unsurveyed, start, end);
-      risks.fill(RISKS.gap, start, end);
-    });
+    const {start, end} = raisedGaps[index];
+    sources.fill(SOURCES.unsurveyed, start, end);
+    risks.fill(RISKS.gap, start, end);
   });
   const distrustFringe = (start: number, end: number): void => {
     for (let node = start; node < end; node++) {

@@ -82,6 +82,7 @@ export class CostField {
   /** No point costs less. */
   readonly minWeight: number;
 
+  private readonly hasTracks: boolean;
   private readonly weights: number[][];
   private readonly rodLines: EdgeIndex | null;
   private readonly isInSurvey: CostOptions['isInSurvey'];
@@ -89,6 +90,7 @@ export class CostField {
   constructor({direction, depths, tracks, rodLines, isInSurvey}: CostOptions) {
     this.rodLines = rodLines && !rodLines.isEmpty ? rodLines : null;
     this.tracks = tracks;
+    this.hasTracks = !tracks.isEmpty;
     this.depths = depths;
     this.isInSurvey = isInSurvey;
     this.weights = WEIGHTS[direction];
@@ -129,22 +131,25 @@ export class CostField {
   }
 
   isCrossed(x: number, y: number): boolean {
-    return this.tracks.findEdgeWithin(x, y, CROSSED_HALF_WIDTH_M) !== null;
+    return (
+      this.hasTracks &&
+      this.tracks.findEdgeWithin(x, y, CROSSED_HALF_WIDTH_M) !== null
+    );
   }
 
-  /** Cuts the leg wherever the nearest node of the map changes, so that it cannot clip a dear one for free. */
-  getLegCost(from: Point, to: Point): number {
+  /** Cuts the leg wherever the nearest node of the map changes, so that it cannot clip a dear one for free. Stops once it exceeds `maxCost`. */
+  getLegCost(from: Point, to: Point, maxCost = Infinity): number {
     const lengthM = getPointDistanceM(from, to);
     const dx = to.x - from.x;
     const dy = to.y - from.y;
     // All in fractions of the leg.
-    const maxStep = this.tracks.isEmpty ? 1 : TRACK_SAMPLE_SPACING_M / lengthM;
+    const maxStep = this.hasTracks ? TRACK_SAMPLE_SPACING_M / lengthM : 1;
     const columnStep = NODE_SPACING_M / Math.abs(dx);
     const rowStep = NODE_SPACING_M / Math.abs(dy);
     let columnEnd = findFirstCut(from.x, dx);
     let rowEnd = findFirstCut(from.y, dy);
     let total = 0;
-    for (let start = 0; start < 1;) {
+    for (let start = 0; start < 1 && total * lengthM <= maxCost;) {
       const end = Math.min(1, columnEnd, rowEnd, start + maxStep);
       const middle = (start + end) / 2;
       total +=

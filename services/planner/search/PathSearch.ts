@@ -150,7 +150,7 @@ export class PathSearch {
         node.cost +
         (isUniform
           ? (lengthM * (node.weight + next.weight)) / 2
-          : this.options.costs.getLegCost(node, next));
+          : this.options.costs.getLegCost(node, next, next.cost - node.cost));
       if (cost < next.cost && this.isEdgeClear(node, next, lengthM)) {
         const goalX = this.goal.x - next.x;
         const goalY = this.goal.y - next.y;
