@@ -23,7 +23,9 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('settings.import'));
     await setPickedFile(preview, 'Leadline.csv', createExport());
     await preview.press(t('transfer.import.chooseFile'));
-    await preview.press(t('transfer.import.separateWaters'));
+    await preview.page
+      .getByText(t('transfer.import.newWater'), {exact: true})
+      .scrollIntoViewIfNeeded();
     await capture('import-several-waters');
   },
 };
