@@ -1,6 +1,6 @@
-import {createServices} from '../../../services/createServices';
 import {addCleanup} from '../../support/cleanup';
 import {createTestEnvironment} from '../../support/createTestEnvironment';
+import {createTestServices} from '../../support/createTestServices';
 import {
   advanceTime,
   installFakeTimers,
@@ -30,9 +30,8 @@ export async function startPhone({
 
   const boat = createBoatProbe(protocol, simulation);
   const app = {
-    ...environment,
+    ...(await createTestServices({environment})),
     boat,
-    services: await createServices(adapters),
     getPhone: () => phone.store.getState(),
     getLinkState: (kind = 'boat') =>
       app.services.connections.store.getState()[kind]?.state,
@@ -47,7 +46,10 @@ export async function startPhone({
       const {isKilled} = app.getPhone();
       phone.setForeground(true);
       if (isKilled) {
-        app.services = await waitUntilSettled(createServices(adapters));
+        const launch = await waitUntilSettled(
+          createTestServices({environment}),
+        );
+        app.services = launch.services;
       }
       await advanceTime(3000);
     },
@@ -56,7 +58,6 @@ export async function startPhone({
       await advanceTime(ACQUISITION_MS);
     },
   };
-  addCleanup(() => app.services.disposer.dispose());
   return app;
 }
 
