@@ -20,10 +20,10 @@ function getProjectName(filePath) {
 }
 
 /**
- * Defines the tests of every `batchCount`th file of a Jest project, starting at `batchIndex`.
- * They share one module registry, so the app is loaded and optimised once instead of once per file.
+ * Defines the tests of each file of the Jest project `projectName`, under the file's path.
+ * The files share one module registry, so the app is loaded and optimised once instead of once per file.
  */
-export function describeBatch({projectName, batchIndex = 0, batchCount = 1}) {
+export function describeBatch(projectName) {
   const filePaths = readdirSync(TEST_DIRECTORY, {recursive: true})
     .filter(
       filePath =>
@@ -34,8 +34,7 @@ export function describeBatch({projectName, batchIndex = 0, batchCount = 1}) {
         ]) &&
         getProjectName(filePath) === projectName,
     )
-    .sort()
-    .filter((_, index) => index % batchCount === batchIndex);
+    .sort();
 
   describe.each(filePaths)('%s', filePath => {
     require(path.join(TEST_DIRECTORY, filePath));

@@ -12,7 +12,7 @@ module.exports = {
     ...project,
     rootDir,
     testMatch: [
-      `<rootDir>/test/batches/${project.displayName}*.batch.ts`,
+      `<rootDir>/test/batches/${project.displayName}.batch.ts`,
       ...ISOLATED_DIRECTORIES.map(
         directory => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`,
       ),

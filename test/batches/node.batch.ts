@@ -1,3 +1,3 @@
 import {describeBatch} from './describeBatch';
 
-describeBatch({projectName: 'node'});
+describeBatch('node');

@@ -1,0 +1,3 @@
+import {describeBatch} from './describeBatch';
+
+describeBatch('react-native');
