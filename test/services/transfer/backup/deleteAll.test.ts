@@ -2,7 +2,7 @@ import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
 import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import {getLakePosition} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
-import {installFakeTimers} from '../../../support/fakeTimers';
+import {installFakeTimers, waitUntilSettled} from '../../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../../support/fixDurations';
 import {sendBoat} from '../../../support/startMission';
 import {getRefusal, takeSnapshot} from '../support';
@@ -21,8 +21,10 @@ beforeEach(async () => {
   app = await createFilledApp();
   services = app.services;
   backup = await createBackupBytes(app);
-  installFakeTimers({advanceTimers: true});
-  await connectSimulatedDevice(services, app.simulation, 'fullBoat');
+  installFakeTimers();
+  await waitUntilSettled(
+    connectSimulatedDevice(services, app.simulation, 'fullBoat'),
+  );
   await jest.advanceTimersByTimeAsync(ACQUISITION_MS);
   await flushPromises();
 });
@@ -108,9 +110,7 @@ test.each([
   ['restore', () => restoreBackupBytes(app, backup)],
   ['delete all data', () => deleteAllData(services)],
 ])('%s does not disconnect a boat on a mission', async (_, run) => {
-  await sendBoat(services, {
-    target: getLakePosition(0, 40),
-  });
+  await waitUntilSettled(sendBoat(services, {target: getLakePosition(0, 40)}));
   expect(await getRefusal(run())).toEqual({reason: 'mission'});
   expect(services.connections.store.getState().boat.state).toBe('connected');
 });

@@ -1,7 +1,7 @@
 import {connectSimulatedDevice} from '../../../../dev/connectSimulatedDevice';
 import {getLakePosition} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
-import {installFakeTimers} from '../../../support/fakeTimers';
+import {installFakeTimers, waitUntilSettled} from '../../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../../support/fixDurations';
 import {
   createBackupBytes,
@@ -127,8 +127,10 @@ describe('Home', () => {
   test('needs confirmation when the boat connects far from it', async () => {
     const app = await createTestServices();
     await restoreBackupBytes(app, backup);
-    installFakeTimers({advanceTimers: true});
-    await connectSimulatedDevice(app.services, app.simulation, 'fullBoat');
+    installFakeTimers();
+    await waitUntilSettled(
+      connectSimulatedDevice(app.services, app.simulation, 'fullBoat'),
+    );
     await jest.advanceTimersByTimeAsync(ACQUISITION_MS);
     expect(app.services.home.store.getState().isConfirmed).toBe(false);
   });
