@@ -8,6 +8,8 @@ const rootDir = path.join(__dirname, '../..');
 module.exports = {
   ...config,
   rootDir,
+  // One for each batch. A further worker would only transform the same modules again.
+  maxWorkers: config.projects.length,
   projects: config.projects.map(project => ({
     ...project,
     rootDir,
