@@ -1,9 +1,8 @@
 import {toValidReading} from '../../../models/readingLimits';
-import {
-  MAX_ECHO_SAMPLE_COUNT,
-  type SonarFrame,
-} from '../../../models/sonarFrame';
+import type {SonarFrame} from '../../../models/sonarFrame';
 
+/** A step of 2.6 cm at a range of 20 m. An import's time and storage grow with it. */
+const MAX_SAMPLE_COUNT = 768;
 /** Less than any sounder shows. */
 const MIN_SPAN_M = 0.1;
 
@@ -41,15 +40,15 @@ export function resampleEcho(logged: LoggedEcho, gain = 1): Echo {
   if (rangeM === 0) {
     return NO_ECHO;
   }
-  const count = Math.min(samples.length, MAX_ECHO_SAMPLE_COUNT);
+  const count = Math.min(samples.length, MAX_SAMPLE_COUNT);
   const samplesPerMetre = samples.length / (rangeM - upperLimitM);
   const step = (rangeM * samplesPerMetre) / count;
   const firstPosition = step / 2 - upperLimitM * samplesPerMetre;
-  const echo = new Uint8Array(count);
+  const echo = new Uint8ClampedArray(count);
   // Above a zoomed view's upper limit, the echo stays 0.
   const start = Math.max(0, Math.ceil(-firstPosition / step));
   for (let index = start; index < count; index++) {
     echo[index] = samples[(firstPosition + index * step) | 0] * gain;
   }
-  return {echo, rangeM};
+  return {echo: new Uint8Array(echo.buffer), rangeM};
 }

@@ -6,7 +6,6 @@ import {
   getRangeM,
   NO_ECHO,
   resampleEcho,
-  type Echo,
   type LoggedEcho,
 } from '../resampleEcho';
 import {
