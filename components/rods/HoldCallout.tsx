@@ -8,12 +8,22 @@ import {AppText} from '../generic/display/AppText';
 import {Icon} from '../generic/display/Icon';
 import {useRodText} from './useRodText';
 
+const BESIDE_WIDTH = 320;
+
+interface HoldCalloutProps {
+  rod: RodWithSpot;
+  /** For a column of buttons, which has no room above it. */
+  isBeside: boolean;
+}
+
 /** The thumb covers the button that it holds, so the action and its progress are repeated above the bar. */
-export function HoldCallout({rod}: {rod: RodWithSpot}): ReactElement {
+export function HoldCallout({rod, isBeside}: HoldCalloutProps): ReactElement {
   const styles = useStyles();
   const {action, hoppers, spotName} = useRodText(rod);
   return (
-    <View aria-hidden style={styles.callout}>
+    <View
+      aria-hidden
+      style={[styles.callout, isBeside ? styles.beside : styles.above]}>
       <Icon name="gesture-tap-hold" size={28} />
       <View style={styles.lines}>
         <AppText variant="strong">{action}</AppText>
@@ -31,13 +41,9 @@ export function HoldCallout({rod}: {rod: RodWithSpot}): ReactElement {
 const useStyles = createThemedStyles(({colors}) => ({
   callout: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginBottom: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADIUS,
     borderWidth: 2,
@@ -45,6 +51,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
+  above: {left: 0, right: 0, bottom: '100%', marginBottom: SPACING.sm},
+  beside: {top: 0, left: '100%', width: BESIDE_WIDTH, marginLeft: SPACING.sm},
   lines: {flex: 1},
   track: {
     height: SPACING.md,

@@ -13,7 +13,7 @@ const MIN_WIDE_BUTTON_WIDTH = 160;
 /** On the smallest phone; it applies until the bar is measured. */
 const MIN_BAR_WIDTH = 336;
 
-/** A button for each rod of the current water, in one row, or in two where four do not fit. */
+/** A button for each rod of the current water, in as few rows as its width allows. */
 export function RodBar({
   style,
 }: {
@@ -29,7 +29,9 @@ export function RodBar({
   const openRod = rods.find(({id}) => id === openRodId);
   const heldRod = rods.find(({id}) => id === heldRodId);
   const isOneRow = width / rods.length >= MIN_BUTTON_WIDTH;
-  const columnCount = isOneRow ? rods.length : 2;
+  const isColumn = width < 2 * MIN_BUTTON_WIDTH;
+  const wrappedColumnCount = isColumn ? 1 : 2;
+  const columnCount = isOneRow ? rods.length : wrappedColumnCount;
   const height = isOneRow ? DRIVING_TOUCH_TARGET : TOUCH_TARGET;
   return (
     <View style={style}>
@@ -52,7 +54,9 @@ export function RodBar({
             ))}
           </View>
         ))}
-        {heldRod && <HoldCallout key={heldRod.id} rod={heldRod} />}
+        {heldRod && (
+          <HoldCallout key={heldRod.id} rod={heldRod} isBeside={isColumn} />
+        )}
       </View>
       {openRod && <RodSheet rod={openRod} onClose={() => setOpenRodId(null)} />}
     </View>

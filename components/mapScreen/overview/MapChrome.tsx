@@ -3,7 +3,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
 import {BUTTON_COLUMN_WIDTH_DP} from '../../map/view/CameraButtons';
-import {SIDE_DOCK_WIDTH_DP, type MapFrame} from './useMapFrame';
+import {
+  ROD_COLUMN_WIDTH_DP,
+  SIDE_DOCK_WIDTH_DP,
+  type MapFrame,
+} from './useMapFrame';
 
 interface MapChromeProps {
   frame: MapFrame;
@@ -22,6 +26,7 @@ export function MapChrome({
   frame: {
     isWide,
     hasTwoButtonColumns,
+    hasRodColumn,
     hasSideDock,
     safeInsets,
     controlInsets,
@@ -43,15 +48,19 @@ export function MapChrome({
             <View style={styles.waterChips}>{waterChips}</View>
             {notices}
           </View>
-          {isWide && !panel && tools}
+          {isWide && !hasSideDock && tools}
         </View>
+        {hasRodColumn && <View style={styles.lowTools}>{tools}</View>}
         {buttons}
       </View>
       <View
         style={[styles.layer, safeInsets, !hasSideDock && styles.bottomLayer]}>
         <View
           onLayout={onDockLayout}
-          style={hasSideDock ? styles.sideDock : styles.bottomDock}>
+          style={[
+            hasSideDock ? styles.sideDock : styles.bottomDock,
+            hasRodColumn && styles.rodColumn,
+          ]}>
           {panel ?? (
             <>
               {!isWide && tools}
@@ -89,6 +98,14 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  lowTools: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: 2 * BUTTON_COLUMN_WIDTH_DP + SPACING.sm,
+    bottom: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  rodColumn: {width: ROD_COLUMN_WIDTH_DP},
   bottomLayer: {justifyContent: 'flex-end'},
   bottomDock: {
     maxHeight: '62%',

@@ -13,8 +13,10 @@ import {
   type FooterInsets,
 } from '../../map/view/MapFooter';
 import type {MapViewport} from '../../map/view/MapViewport';
+import {useRods} from '../../queries/useRods';
 
 export const SIDE_DOCK_WIDTH_DP = 352;
+export const ROD_COLUMN_WIDTH_DP = 184;
 /** How much of the window's height a low sheet covers above the tab bar. */
 const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
@@ -29,7 +31,8 @@ export interface MapFrame {
   /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */
   isWide: boolean;
   isShort: boolean;
-  /** True while a wide screen shows a panel. */
+  /** On a short screen the rods take the side dock, and the tools replace the footer. */
+  hasRodColumn: boolean;
   hasSideDock: boolean;
   hasTwoButtonColumns: boolean;
   safeInsets: Insets;
@@ -51,10 +54,14 @@ export function useMapFrame(
   const mapHeight = useStore(viewport.store, state => state.size?.height ?? 0);
   // The tab bar covers the bottom edge.
   const safeInsets = {top, left, right, bottom: 0};
-  const hasSideDock = isWide && (hasPanel || isLayersOpen);
+  const hasRods = useRods().length > 0;
+  const hasSidePanel = isWide && (hasPanel || isLayersOpen);
+  const hasRodColumn = isShort && hasRods && !hasSidePanel;
+  const hasSideDock = hasSidePanel || hasRodColumn;
+  const dockWidth = hasRodColumn ? ROD_COLUMN_WIDTH_DP : SIDE_DOCK_WIDTH_DP;
   const controlInsets = {
     ...safeInsets,
-    left: left + (hasSideDock ? SIDE_DOCK_WIDTH_DP : 0),
+    left: left + (hasSideDock ? dockWidth : 0),
     bottom: hasSideDock ? 0 : dockHeight,
   };
   const {top: controlsTop, ...footerInsets} = controlInsets;
@@ -75,13 +82,14 @@ export function useMapFrame(
   return {
     isWide,
     isShort,
+    hasRodColumn,
     hasSideDock,
     hasTwoButtonColumns:
       isShort ||
       (!hasPanel && mapHeight - top - dockHeight < BUTTON_COLUMN_HEIGHT_DP),
     safeInsets,
     controlInsets,
-    footerInsets: hasFooter ? footerInsets : null,
+    footerInsets: hasFooter && !hasRodColumn ? footerInsets : null,
     onDockLayout: event => setDockHeight(event.nativeEvent.layout.height),
   };
 }
