@@ -1,0 +1,70 @@
+import {clamp} from '../../../models/math';
+import {MIN_WEED_HEIGHT_M, type Weed} from '../../../models/weed';
+import type {EchoProfile} from './echoProfile';
+
+// Thresholds are fractions of the profile's contrast.
+const BOTTOM_FRACTION = 0.75;
+const MIN_WEED_FRACTION = 0.1;
+const MAX_WEED_FRACTION = 0.33;
+const WEED_TO_NOISE = 3;
+/** Weed is attached to the bottom; an echo above more open water is not. */
+const MAX_GAP_M = 0.15;
+/** Rooted plants do not grow deeper. A weak layer there is fluid mud. */
+const MAX_CANOPY_DEPTH_M = 10;
+/** The edge of the beam reaches a slope first, by this fraction of the depth. */
+const BEAM_SPREAD_FRACTION = 0.04;
+
+/** The top cell of the layer above `endIndex` in which most cells exceed `threshold`. */
+function findLayerTop(
+  {cells, cellHeightM, startIndex}: EchoProfile,
+  endIndex: number,
+  threshold: number,
+): number {
+  const maxDeficit = MAX_GAP_M / cellHeightM;
+  let topIndex = endIndex;
+  let deficit = 0;
+  for (
+    let index = endIndex - 1;
+    index >= startIndex && deficit < maxDeficit;
+    index--
+  ) {
+    deficit += cells[index] > threshold ? -1 : 1;
+    if (deficit < 0) {
+      topIndex = index;
+      deficit = 0;
+    }
+  }
+  return topIndex;
+}
+
+/** The reported depth is only a start: it can be the top of weed, and it lags on a slope. */
+function findBottomIndex(profile: EchoProfile): number {
+  const {cells, depthIndex, waterLevel, contrast} = profile;
+  const threshold = waterLevel + BOTTOM_FRACTION * contrast;
+  let index = depthIndex;
+  while (cells[index] + cells[index + 1] < 2 * threshold) {
+    index++;
+  }
+  return findLayerTop(profile, index + 1, threshold);
+}
+
+/** Weed is the layer on the bottom that is stronger than water and weaker than ground. Null when its top is hidden in the surface clutter. */
+export function findWeed(profile: EchoProfile): Weed | null {
+  const {cellHeightM, startIndex, waterLevel, noise, contrast} = profile;
+  const bottomIndex = findBottomIndex(profile);
+  const margin = clamp(
+    WEED_TO_NOISE * noise,
+    MIN_WEED_FRACTION * contrast,
+    MAX_WEED_FRACTION * contrast,
+  );
+  const topIndex = findLayerTop(profile, bottomIndex, waterLevel + margin);
+  if (topIndex <= startIndex) {
+    return null;
+  }
+  const bottomM = bottomIndex * cellHeightM;
+  const heightM = (bottomIndex - topIndex) * cellHeightM;
+  const isWeed =
+    heightM >= Math.max(MIN_WEED_HEIGHT_M, BEAM_SPREAD_FRACTION * bottomM) &&
+    bottomM - heightM <= MAX_CANOPY_DEPTH_M;
+  return {bottomM, heightM: isWeed ? heightM : 0};
+}
