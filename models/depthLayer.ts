@@ -8,13 +8,19 @@ export interface BandRange {
   toIndex: number;
 }
 
-/** The colour of each band of a depth or hardness map. */
+/** The colour of each band of a depth, hardness or weed map. */
 export interface BandScale {
   /** Lower limit of each band, ascending by `interval`. */
   levels: number[];
   interval: number;
   colors: string[];
   highlight: BandRange | null;
+}
+
+/** Translucent; the colours of the steepest slopes that face away from the light and towards it. */
+export interface ReliefColors {
+  shadow: string;
+  light: string;
 }
 
 /** A depth map with its colours, as both renderers draw it. */
@@ -26,6 +32,8 @@ export interface DepthLayer {
   majorContourColor: string;
   /** Translucent; it is painted over the bands where they are interpolated. */
   interpolatedColor: string;
+  /** Shades the bands on the offline renderer. */
+  reliefColors?: ReliefColors;
 }
 
 /** Keeps a value that equals a level, within rounding error, in the band that starts there. */

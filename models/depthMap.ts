@@ -58,6 +58,8 @@ export interface MapTile {
   labels: ContourLabel[];
   /** The painted parts that bridge a gap in the survey. */
   interpolatedAreas: Polygon[];
+  /** The values that were contoured: a square grid over `rectangle` and its border, row by row from the south-west. */
+  nodes: Float32Array;
 }
 
 export interface ContourScale {

@@ -39,6 +39,7 @@ const storedSettingsSchema = z.object({
   onlineMap: z.enum(['unasked', 'allowed', 'declined']).catch('unasked'),
   mapLayer: z.enum(['map', 'satellite']).catch('map'),
   depthOverlay: z.enum(['depth', 'hardness', 'off']).catch('depth'),
+  shadedRelief: z.boolean().catch(true),
   depthLevel: z.enum(['reference', 'today']).catch('reference'),
 });
 

@@ -12,6 +12,12 @@ export interface MapColors {
   depthRamp: string[];
   /** Soft to hard. */
   hardnessRamp: string[];
+  /** Low to tall. */
+  weedRamp: string[];
+  weedFree: string;
+  /** Surveyed without echoes, so that weed is unknown. */
+  noEchoes: string;
+  relief: {shadow: string; light: string};
   /** Bands outside a highlighted range, shallow to deep. */
   mutedRamp: string[];
   highlight: string;
@@ -64,6 +70,10 @@ const light: MapColors = {
     '#16296B',
   ],
   hardnessRamp: ['#4A3728', '#86603C', '#C08F4C', '#E6C274', '#FBF0C0'],
+  weedRamp: ['#A5D66F', '#3F9E4D', '#0B4A2B'],
+  weedFree: '#F7E9BE',
+  noEchoes: '#AEB9C2',
+  relief: {shadow: '#06142BC7', light: '#FFFFFFB3'},
   mutedRamp: ['#DCE3E7', '#8495A3'],
   highlight: '#F5459B',
   interpolated: '#DDE4E88C',
@@ -112,6 +122,10 @@ const dark: MapColors = {
     '#182C70',
   ],
   hardnessRamp: ['#43322A', '#785638', '#AD8045', '#D2AF68', '#EBDFAE'],
+  weedRamp: ['#86BA55', '#328A43', '#0B4A2B'],
+  weedFree: '#CDBE92',
+  noEchoes: '#4A5A67',
+  relief: {shadow: '#020812D1', light: '#EAF2F899'},
   mutedRamp: ['#4A5A67', '#1C2A36'],
   interpolated: '#8E9BA58C',
   minorContour: '#04101A4D',
@@ -138,6 +152,10 @@ const night: MapColors = {
   exclusionFill: '#0000008C',
   depthRamp: ['#A83A26', '#7D2216', '#52120C', '#260605'],
   hardnessRamp: ['#260605', '#66190F', '#A83A26'],
+  weedRamp: ['#7D2216', '#D14B34'],
+  weedFree: '#450F0A',
+  noEchoes: '#170403',
+  relief: {shadow: '#000000E6', light: '#F0533F99'},
   mutedRamp: ['#2E0A07', '#140403'],
   highlight: '#B8402B',
   // Lighter, because darker would read as deeper.

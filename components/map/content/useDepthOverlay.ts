@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {findBandIndex, type DepthLayer} from '../../../models/depthLayer';
 import type {DepthMap, MapTile} from '../../../models/depthMap';
 import type {Settings} from '../../../models/settings';
+import type {MapColors} from '../../../stylesheets/mapColors';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {useMapColors} from '../useMapColors';
 import {createDepthScale, createHardnessScale} from './bandScales';
@@ -51,6 +52,28 @@ function listHardnessTiles({hardnessTiles, tiles}: DepthMap): MapTile[] {
   ];
 }
 
+/** The depth bands in shaded relief. */
+export function createDepthLayer(
+  map: DepthMap,
+  colors: MapColors,
+  highlight: DepthHighlight | null = null,
+): DepthLayer {
+  const bands = {levels: map.levelsM, interval: map.intervalM};
+  const range = highlight && {
+    fromIndex: findBandIndex(bands, highlight.fromM),
+    toIndex: findBandIndex(bands, highlight.toM),
+  };
+  return {
+    origin: map.origin,
+    tiles: map.tiles,
+    scale: createDepthScale(bands, range, colors),
+    minorContourColor: colors.minorContour,
+    majorContourColor: colors.majorContour,
+    interpolatedColor: colors.interpolated,
+    reliefColors: colors.relief,
+  };
+}
+
 /** The layer that the settings select; null with Sonar Mode off. A water without hardness shows its depth. */
 export function useDepthOverlay(
   map: DepthMap | null,
@@ -60,36 +83,24 @@ export function useDepthOverlay(
   const selection = useSettings(({sonarMode, depthOverlay}) =>
     sonarMode ? depthOverlay : 'off',
   );
+  const hasRelief = useSettings(settings => settings.shadedRelief);
   return useMemo(() => {
     if (map === null || selection === 'off') {
       return null;
     }
-    const base = {
-      origin: map.origin,
-      minorContourColor: colors.minorContour,
-      majorContourColor: colors.majorContour,
-      interpolatedColor: colors.interpolated,
-    };
+    const {levelM} = map;
+    const shadedLayer = createDepthLayer(map, colors, highlight);
+    const flatLayer = {...shadedLayer, reliefColors: undefined};
     if (selection === 'hardness' && map.hasHardness) {
       const layer = {
-        ...base,
+        ...flatLayer,
         tiles: listHardnessTiles(map),
         scale: createHardnessScale(colors),
         minorContourColor: colors.minorBareContour,
         majorContourColor: colors.majorBareContour,
       };
-      return {kind: 'hardness', layer, levelM: map.levelM};
+      return {kind: 'hardness', layer, levelM};
     }
-    const bands = {levels: map.levelsM, interval: map.intervalM};
-    const range = highlight && {
-      fromIndex: findBandIndex(bands, highlight.fromM),
-      toIndex: findBandIndex(bands, highlight.toM),
-    };
-    const scale = createDepthScale(bands, range, colors);
-    return {
-      kind: 'depth',
-      layer: {...base, tiles: map.tiles, scale},
-      levelM: map.levelM,
-    };
-  }, [map, selection, highlight, colors]);
+    return {kind: 'depth', layer: hasRelief ? shadedLayer : flatLayer, levelM};
+  }, [map, selection, hasRelief, highlight, colors]);
 }

@@ -9,7 +9,9 @@ import {createStore} from 'zustand/vanilla';
 import {getBandColor, type DepthLayer} from '../../../models/depthLayer';
 import type {MapTile} from '../../../models/depthMap';
 import {Task} from '../../../services/common/Task';
+import {shadeRelief} from '../../../services/depthMap/shadeRelief';
 import {createNorthingConverter} from './chartSpace';
+import {createReliefPalette, drawRelief, type TileRelief} from './drawRelief';
 import {createPath, disposeLater, type SkiaResource} from './skiaResources';
 
 interface TilePaths {
@@ -24,8 +26,9 @@ export interface TileDrawing {
   key: string;
   paths: TilePaths;
   bandsPicture: SkPicture;
-  /** The colours that `bandsPicture` was recorded with. */
+  // What `bandsPicture` was recorded with.
   colorKey: string;
+  shades: Int8Array | undefined;
 }
 
 interface DepthDrawingState {
@@ -52,13 +55,21 @@ function createTilePaths(tile: MapTile, {origin}: DepthLayer): TilePaths {
   };
 }
 
-function recordBands({bands, bounds}: TilePaths, colors: string[]): SkPicture {
+function recordBands(
+  {bands, bounds}: TilePaths,
+  colors: string[],
+  relief: TileRelief | undefined,
+): SkPicture {
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording(bounds);
   const paint = Skia.Paint();
   // Antialiasing would show the tile borders; the contours smooth the band edges instead.
   paint.setAntiAlias(false);
   bands.forEach((band, index) => {
+    // The interpolated area fades the relief too. The first band covers all that is painted.
+    if (relief && index === bands.length - 1) {
+      drawRelief(canvas, bands[0], bounds, relief);
+    }
     paint.setColor(Skia.Color(colors[index]));
     canvas.drawPath(band, paint);
   });
@@ -73,7 +84,7 @@ function listResources({paths, bandsPicture}: TileDrawing): SkiaResource[] {
   return [...bands, minorContours, majorContours, bandsPicture];
 }
 
-/** The Skia objects of a depth layer. It converts only the tiles whose geometry or colours changed. */
+/** The Skia objects of a depth layer. It converts only the tiles whose geometry, colours or relief changed. */
 export class DepthDrawing {
   readonly store = createStore<DepthDrawingState>(() => ({
     layer: null,
@@ -94,32 +105,44 @@ export class DepthDrawing {
       return;
     }
     const drawings = new Map<MapTile, TileDrawing>();
+    const tilesByKey = new Map(layer.tiles.map(tile => [tile.key, tile]));
+    const palette =
+      layer.reliefColors && createReliefPalette(layer.reliefColors);
     for (const tile of layer.tiles) {
       await task.checkpoint();
       if (task !== this.latestTask) {
         return;
       }
-      drawings.set(tile, this.drawTile(tile, layer));
+      const relief = palette && {
+        palette,
+        shades: shadeRelief(tile, tilesByKey),
+      };
+      drawings.set(tile, this.drawTile(tile, layer, relief));
     }
     this.publish(layer, drawings);
   }
 
-  private drawTile(tile: MapTile, layer: DepthLayer): TileDrawing {
+  private drawTile(
+    tile: MapTile,
+    layer: DepthLayer,
+    relief: TileRelief | undefined,
+  ): TileDrawing {
     const colors = [
       ...tile.bands.map(({level}) => getBandColor(layer.scale, level)),
       layer.interpolatedColor,
     ];
-    const colorKey = colors.join();
+    const colorKey = JSON.stringify([colors, layer.reliefColors]);
+    const shades = relief?.shades;
     const previous = this.drawings.get(tile);
-    if (previous?.colorKey === colorKey) {
+    if (previous?.colorKey === colorKey && previous.shades === shades) {
       return previous;
     }
     if (previous) {
       this.replacedResources.push(previous.bandsPicture);
     }
     const paths = previous?.paths ?? createTilePaths(tile, layer);
-    const bandsPicture = recordBands(paths, colors);
-    const drawing = {key: tile.key, paths, bandsPicture, colorKey};
+    const bandsPicture = recordBands(paths, colors, relief);
+    const drawing = {key: tile.key, paths, bandsPicture, colorKey, shades};
     this.drawings.set(tile, drawing);
     return drawing;
   }

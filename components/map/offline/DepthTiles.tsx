@@ -21,7 +21,7 @@ interface Props {
   tiles: TileDrawing[];
 }
 
-function TileGroup({camera, layer, tiles}: Props): ReactElement {
+export function TileGroup({camera, layer, tiles}: Props): ReactElement {
   const {transform, unitsPerDp} = useChartSpace(camera, layer.origin);
   const widthUnit = useDerivedValue(
     () =>

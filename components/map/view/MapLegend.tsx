@@ -16,7 +16,7 @@ const TICK_WIDTH_DP = 40;
 const LEGEND_WIDTH_DP = 232;
 
 /** The band edges to label: multiples of a round number of intervals, as fractions of the bar. */
-function listTicks({levels, interval}: BandScale): {
+export function listTicks({levels, interval}: BandScale): {
   levelM: number;
   fraction: number;
 }[] {

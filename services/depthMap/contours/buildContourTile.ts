@@ -81,5 +81,6 @@ export function buildContourTile(
     interpolatedAreas: hasInterpolatedNodes
       ? traceInterpolatedAreas(field, rectangle)
       : [],
+    nodes: field.values,
   };
 }

@@ -1,0 +1,137 @@
+import {shallow} from 'zustand/vanilla/shallow';
+
+import type {MapTile} from '../../models/depthMap';
+import {
+  expandRectangle,
+  getTileKey,
+  listTilesIn,
+  NODE_SPACING_M,
+  TILE_NODE_COUNT,
+} from './surface/grid';
+import {SMOOTH_NODE_COUNT} from './surface/smoothField';
+
+export const MAX_SHADE = 127;
+
+/** In nodes. Together they blur by about 8 m, which leaves the lake's broad shape. */
+const BLUR_STRIDES = [2, 3];
+/** The reach of the blur, and one node for the gradient. */
+const MARGIN = BLUR_STRIDES[0] + BLUR_STRIDES[1] + 1;
+const SIZE = SMOOTH_NODE_COUNT + 2 * MARGIN;
+
+// Neighbouring passes disagree by these errors, so detail below them would show the survey's tracks.
+const DEPTH_ERROR_M = 0.05;
+const POSITION_ERROR_M = 0.8;
+
+// Shade per unit of the broad slope, per unit of the detail's slope, and per metre of the detail's height.
+const BROAD_SLOPE_GAIN = 9;
+const DETAIL_SLOPE_GAIN = 14;
+const DETAIL_HEIGHT_GAIN = 2.5;
+
+/** The nodes of a tile and its eight neighbours, row by row from the south-west. */
+type Neighbourhood = (Float32Array | undefined)[];
+
+const cache = new WeakMap<
+  Float32Array,
+  {neighbourhood: Neighbourhood; shades: Int8Array}
+>();
+
+/** The middle tile's depths with a margin; NaN where there are none. */
+function createWindow(neighbourhood: Neighbourhood): Float32Array {
+  const depthsM = new Float32Array(SIZE * SIZE).fill(NaN);
+  neighbourhood.forEach((nodes, index) => {
+    const columnOffset = MARGIN + ((index % 3) - 1) * TILE_NODE_COUNT;
+    const rowOffset = MARGIN + (Math.floor(index / 3) - 1) * TILE_NODE_COUNT;
+    const firstColumn = Math.max(0, -columnOffset);
+    const endColumn = Math.min(SMOOTH_NODE_COUNT, SIZE - columnOffset);
+    const endRow = Math.min(SMOOTH_NODE_COUNT, SIZE - rowOffset);
+    for (let row = Math.max(0, -rowOffset); nodes && row < endRow; row++) {
+      const start = row * SMOOTH_NODE_COUNT;
+      depthsM.set(
+        nodes.subarray(start + firstColumn, start + endColumn),
+        (row + rowOffset) * SIZE + columnOffset + firstColumn,
+      );
+    }
+  });
+  return depthsM;
+}
+
+/**
+ * A node beside a NaN keeps its value, so that a slope stays straight up to the map's edge.
+ * Rows wrap around, which affects only the margin.
+ */
+function blurAlong(input: Float32Array, step: number): Float32Array {
+  const output = input.slice();
+  for (let node = step, end = input.length - step; node < end; node++) {
+    const sum = input[node - step] + 2 * input[node] + input[node + step];
+    // False for NaN, without a call per node.
+    if (sum < Infinity) {
+      output[node] = sum / 4;
+    }
+  }
+  return output;
+}
+
+/** The height of each node above the broad shape, faded out where survey errors can explain it. */
+function extractDetail(
+  depthsM: Float32Array,
+  broadM: Float32Array,
+): Float32Array {
+  const detailM = new Float32Array(depthsM.length);
+  const errorPerStep = POSITION_ERROR_M / (2 * NODE_SPACING_M);
+  const start = (MARGIN - 1) * SIZE;
+  for (let node = start, end = depthsM.length - start; node < end; node++) {
+    const heightM = broadM[node] - depthsM[node];
+    const errorXM = (broadM[node + 1] - broadM[node - 1]) * errorPerStep;
+    const errorYM = (broadM[node + SIZE] - broadM[node - SIZE]) * errorPerStep;
+    const ratio =
+      (heightM * heightM) /
+      (DEPTH_ERROR_M * DEPTH_ERROR_M + errorXM * errorXM + errorYM * errorYM);
+    detailM[node] = (heightM * ratio * ratio) / (1 + ratio * ratio) || 0;
+  }
+  return detailM;
+}
+
+function computeShades(depthsM: Float32Array): Int8Array {
+  const broadM = BLUR_STRIDES.reduce(
+    (input, stride) => blurAlong(blurAlong(input, stride), stride * SIZE),
+    depthsM,
+  );
+  const detailM = extractDetail(depthsM, broadM);
+  const shades = new Int8Array(SMOOTH_NODE_COUNT ** 2);
+  const diagonalM = 2 * Math.SQRT2 * NODE_SPACING_M;
+  for (let row = 0, target = 0; row < SMOOTH_NODE_COUNT; row++) {
+    let node = (row + MARGIN) * SIZE + MARGIN;
+    for (const end = node + SMOOTH_NODE_COUNT; node < end; node++) {
+      const northWest = node + SIZE - 1;
+      const southEast = node - SIZE + 1;
+      // The height term shows a bar that points at the light, and so has no lit side.
+      const light =
+        (BROAD_SLOPE_GAIN * (broadM[northWest] - broadM[southEast]) +
+          DETAIL_SLOPE_GAIN * (detailM[southEast] - detailM[northWest])) /
+          diagonalM +
+        DETAIL_HEIGHT_GAIN * detailM[node];
+      shades[target++] =
+        (MAX_SHADE * light) / (light < 0 ? 1 - light : 1 + light);
+    }
+  }
+  return shades;
+}
+
+/**
+ * The light from the north-west on each of `tile.nodes`, from `-MAX_SHADE` to `MAX_SHADE`; 0 on level bottom.
+ * Neighbours agree on their shared nodes. The result keeps its identity while the nodes around it do.
+ */
+export function shadeRelief(
+  tile: MapTile,
+  tilesByKey: ReadonlyMap<string, MapTile>,
+): Int8Array {
+  const neighbourhood = listTilesIn(
+    expandRectangle(tile.rectangle, NODE_SPACING_M),
+  ).map(address => tilesByKey.get(getTileKey(address))?.nodes);
+  let entry = cache.get(tile.nodes);
+  if (!entry || !shallow(entry.neighbourhood, neighbourhood)) {
+    entry = {neighbourhood, shades: computeShades(createWindow(neighbourhood))};
+    cache.set(tile.nodes, entry);
+  }
+  return entry.shades;
+}
