@@ -84,7 +84,9 @@ export type RootStackParams = {
   CatchAdd: undefined;
   CatchEdit: {id: string};
   Photos: {catchId: string; index: number};
-  Playback: {scanId: string};
+  /** With `frameIndex`, it opens paused at that ping. */
+  Playback: {scanId: string; frameIndex?: number};
+  Terrain: {waterId: string};
   ScanProfile: {scanId: string};
   Compare: {scanIds: [string, string]};
   /** `documentUrl` is a file that another app has opened with this one. */

@@ -26,6 +26,7 @@ import {
 import {NODE_SPACING_M, TILE_NODE_COUNT} from './surface/grid';
 import {createShore} from './surface/Shore';
 import {Surface} from './surface/Surface';
+import type {SurfaceTile} from './surface/SurfaceTile';
 
 /** A band excludes its upper limit. */
 const MAX_BAND_FRACTION = 0.99;
@@ -193,6 +194,11 @@ export class DepthMapBuilder {
         isMeasured: sample.isMeasured,
       }
     );
+  }
+
+  /** The smoothed depths that the contours are traced from. */
+  listDrawnTiles(): SurfaceTile[] {
+    return this.depth.listSmoothedTiles();
   }
 
   /** A snapshot, which later updates do not change. */

@@ -23,6 +23,7 @@ import {findScansOrigin} from './findScansOrigin';
 import {PreviewTimer} from './PreviewTimer';
 import {findOrigin} from './reduction/ScanReducer';
 import {runSteps} from './steps';
+import type {SurfaceTile} from './surface/SurfaceTile';
 
 /** Part of the progress bar that reading the scans takes. */
 const READING_SHARE = 0.6;
@@ -98,6 +99,11 @@ export class WaterDepthMap {
   /** As drawn, at any level above the reference level. Null where the map is unpainted. */
   getGridDepth(position: Position, levelM: number): MapDepth | null {
     return this.source?.builder.getGridDepth(position, levelM) ?? null;
+  }
+
+  /** For the 3D view: the drawn depths, below the reference level. */
+  listDrawnTiles(): SurfaceTile[] {
+    return this.source?.builder.listDrawnTiles() ?? [];
   }
 
   /** For the planner: at today's level, or at the reference level while that is unknown. Null without a scan. */
