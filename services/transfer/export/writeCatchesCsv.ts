@@ -2,13 +2,12 @@ import type {CatchRecord} from '../../../models/catchRecord';
 import {toPoundsAndOunces} from '../../../models/weight';
 import type {Tables} from '../../database/Records';
 import type {TextFileWriter} from '../TextFileWriter';
+import {isConvertibleText} from './isConvertibleText';
 
 /** Excel reads a file without it in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const HEADER =
   'caught_at,local_time,species,weight_kg,weight_lb,weight_oz,bait,water,swim,spot,rod,lat,lon,depth_m,temperature_c,bait_duration_min,notes';
-/** Text that a spreadsheet would run as a formula, or turn into a number or a date. */
-const CONVERTIBLE_TEXT = /^\s*[=+\-@]|^[\t\r]|^\s*[\d.][\d\s.,:/%eE+-]*$/;
 
 export async function writeCatchesCsv(
   writer: TextFileWriter,
@@ -57,7 +56,7 @@ export async function writeCatchesCsv(
 
 /** Quotes do not keep a spreadsheet from converting a cell; a leading apostrophe does. */
 function quoteText(text: string): string {
-  const prefix = CONVERTIBLE_TEXT.test(text) ? "'" : '';
+  const prefix = isConvertibleText(text) ? "'" : '';
   return text && `"${prefix}${text.replaceAll('"', '""')}"`;
 }
 

@@ -34,10 +34,7 @@ export class MergedContents {
       [...outlines, ...routes.map(route => route.points)],
       points => points.length,
     );
-    this.soundingCount += sum(
-      tracks,
-      ({echoLog, soundings}) => echoLog?.frameCount ?? soundings.count,
-    );
+    this.soundingCount += sum(tracks, track => track.soundings.count);
     for (const [reason, count, limit] of [
       ['tooManyRecords', this.recordCount, MAX_RECORD_COUNT],
       ['tooManyAreas', this.outlineCount, MAX_OUTLINE_COUNT],

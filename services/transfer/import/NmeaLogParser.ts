@@ -9,8 +9,9 @@ import type {
 import type {Task} from '../../common/Task';
 import type {FileContents, FormatParser} from './parsedFile';
 import {DAY_MS, toIsoDate} from './parseTime';
+import type {TrackRow} from './RowTable';
 import type {SkipLog} from './SkipLog';
-import {TrackBuilder, type TrackRow} from './TrackBuilder';
+import {TrackBuilder} from './TrackBuilder';
 
 /** A repeater or a second receiver sends its fixes up to this late. */
 const MAX_TALKER_LAG_MS = 60_000;

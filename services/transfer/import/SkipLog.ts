@@ -50,13 +50,7 @@ export class ItemLog<Reason> {
 
   /** `example` is a line number or a name. */
   add(reason: Reason, example?: number | string): void {
-    const group = this.groups.get(reason) ?? {
-      reason,
-      count: 0,
-      lines: [],
-      names: [],
-    };
-    this.groups.set(reason, group);
+    const group = this.getGroup(reason);
     group.count++;
     if (example && group.count <= MAX_EXAMPLE_COUNT) {
       if (typeof example === 'number') {
@@ -67,9 +61,24 @@ export class ItemLog<Reason> {
     }
   }
 
+  addCount(reason: Reason, count: number): void {
+    if (count > 0) {
+      this.getGroup(reason).count += count;
+    }
+  }
+
   /** The largest group comes first. */
   list(): ItemGroup<Reason>[] {
     return [...this.groups.values()].sort((a, b) => b.count - a.count);
+  }
+
+  private getGroup(reason: Reason): ItemGroup<Reason> {
+    let group = this.groups.get(reason);
+    if (!group) {
+      group = {reason, count: 0, lines: [], names: []};
+      this.groups.set(reason, group);
+    }
+    return group;
   }
 }
 

@@ -1,36 +1,28 @@
 import {MAX_DEPTH_M, toValidReading} from '../../../models/readingLimits';
-import {SOUNDING_BATCH_SIZE, type Soundings} from '../../../models/soundings';
+import {
+  NOMINAL_PING_INTERVAL_MS,
+  SOUNDING_BATCH_SIZE,
+  type Soundings,
+} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import {TransferError} from '../TransferError';
 import {computeImportKey} from './computeImportKey';
-import {convertToElapsedTime} from './convertToElapsedTime';
+import {ElapsedClock} from './ElapsedClock';
+import {ExtentsBuilder, type TrackExtents} from './ExtentsBuilder';
 import {interpolatePositions} from './interpolatePositions';
-import {MAX_SOUNDING_COUNT} from './limits';
-import {measureTrack} from './measureTrack';
-import type {EchoLog, ParsedTrack} from './parsedFile';
+import type {ParsedTrack} from './parsedFile';
 import {toIsoDate} from './parseTime';
+import {RowTable, type TrackRow} from './RowTable';
 import type {SkipLog, SkipReason} from './SkipLog';
-import {allocateColumns, growColumns, sliceColumns} from './trackColumns';
+import {sliceColumns} from './trackColumns';
 
-const INITIAL_CAPACITY = 16;
 /** Above this share, depths of the rarer sign cannot be dismissed as error codes or land. */
 const MAX_OPPOSITE_SIGN_SHARE = 0.1;
 const NEAR_FREEZING_TEMP_C = 1;
 
-/** One row of a file. A missing value is NaN. */
-export interface TrackRow {
-  lat: number;
-  lon: number;
-  depthM: number;
-  tempC: number;
-  timeMs: number;
-  hardness?: number;
-}
-
 /** Turns a file's rows into one track: settles the depth sign, fills in positions and drops unusable rows. */
 export class TrackBuilder {
-  private rows = allocateColumns(INITIAL_CAPACITY);
-  private rowCount = 0;
+  private readonly rows = new RowTable();
   private positiveCount = 0;
   private negativeCount = 0;
   private isNearFreezing = false;
@@ -46,24 +38,9 @@ export class TrackBuilder {
   }
 
   /** A row without a depth is kept for now, since its fix can locate its neighbours. */
-  add({lat, lon, depthM, tempC, timeMs, hardness = NaN}: TrackRow): void {
-    if (this.rowCount === MAX_SOUNDING_COUNT) {
-      throw new TransferError({
-        reason: 'tooManySoundings',
-        limit: MAX_SOUNDING_COUNT,
-      });
-    }
-    if (this.rowCount === this.rows.count) {
-      this.rows = growColumns(this.rows);
-    }
-    const {rows} = this;
-    const index = this.rowCount++;
-    rows.lat[index] = lat;
-    rows.lon[index] = lon;
-    rows.depthM[index] = depthM;
-    rows.tempC[index] = toValidReading('waterTempC', tempC) ?? NaN;
-    rows.hardness[index] = hardness;
-    rows.timeMs[index] = timeMs;
+  add(row: TrackRow): void {
+    const {depthM, tempC} = row;
+    this.rows.add(row);
     if (depthM > 0 && depthM <= MAX_DEPTH_M) {
       this.positiveCount++;
     } else if (depthM < 0 && depthM >= -MAX_DEPTH_M) {
@@ -75,37 +52,36 @@ export class TrackBuilder {
       tempC !== 0;
   }
 
-  /** Null when no row is usable. With `echoLog` every row is stored, so the times and the key cover them all. */
-  async finish(
-    name: string,
-    task: Task,
-    echoLog?: EchoLog,
-  ): Promise<ParsedTrack | null> {
-    const rows = sliceColumns(this.rows, 0, this.rowCount);
+  /** Null when no row is usable. */
+  async finish(name: string, task: Task): Promise<ParsedTrack | null> {
+    const rows = this.rows.getColumns();
+    const {count, timeMs} = rows;
     const isInterpolated = await interpolatePositions(rows, task);
-    const {startMs, hasTimes} = await convertToElapsedTime(rows.timeMs, task);
-    const logKey = echoLog && (await computeImportKey(rows, task));
-    const logDurationMs = rows.timeMs[rows.count - 1];
-    const {soundings, interpolatedCount, firstMs} =
+    const clock = new ElapsedClock();
+    await task.forEachIndex(count, index => {
+      timeMs[index] = clock.advance(timeMs[index]);
+    });
+    const {startMs, hasTimes} = clock.getTimeAxis();
+    if (!hasTimes) {
+      await task.forEachIndex(count, index => {
+        timeMs[index] = index * NOMINAL_PING_INTERVAL_MS;
+      });
+    }
+    const {soundings, extents, interpolatedCount, firstMs} =
       await this.removeUnusableRows(rows, isInterpolated, task);
-    if ((echoLog ? rows : soundings).count === 0) {
+    if (soundings.count === 0) {
       return null;
     }
-
-    const startedAtMs = echoLog ? startMs : startMs + (hasTimes ? firstMs : 0);
-    const durationMs = echoLog
-      ? logDurationMs
-      : soundings.timeMs[soundings.count - 1];
     return {
       name,
       soundings,
-      echoLog,
+      soundingCount: soundings.count,
       interpolatedCount,
-      ...(await measureTrack(soundings, task)),
+      ...extents,
       transducerOffsetM: 0,
-      startedAt: toIsoDate(startedAtMs),
-      durationMs: hasTimes ? durationMs : null,
-      importKey: logKey ?? (await computeImportKey(soundings, task)),
+      startedAt: toIsoDate(startMs + (hasTimes ? firstMs : 0)),
+      durationMs: hasTimes ? timeMs[soundings.count - 1] : null,
+      importKey: await computeImportKey(soundings, task),
     };
   }
 
@@ -116,6 +92,7 @@ export class TrackBuilder {
     task: Task,
   ): Promise<{
     soundings: Soundings;
+    extents: TrackExtents;
     interpolatedCount: number;
     firstMs: number;
   }> {
@@ -123,6 +100,7 @@ export class TrackBuilder {
     const depthSign = this.inferDepthSign();
     // Writers put 0 where they have no temperature. Water that is at 0 °C also gives readings close to it.
     const placeholderTempC = this.isNearFreezing ? NaN : 0;
+    const extents = new ExtentsBuilder();
     let count = 0;
     let interpolatedCount = 0;
     let firstMs = 0;
@@ -140,9 +118,13 @@ export class TrackBuilder {
         lat[count] = lat[index];
         lon[count] = lon[index];
         depthM[count] = signedDepthM;
-        tempC[count] = tempC[index] === placeholderTempC ? NaN : tempC[index];
+        tempC[count] =
+          tempC[index] === placeholderTempC
+            ? NaN
+            : (toValidReading('waterTempC', tempC[index]) ?? NaN);
         hardness[count] = hardness[index];
         timeMs[count] = timeMs[index] - firstMs;
+        extents.add(lat[count], lon[count], signedDepthM, tempC[count]);
         count++;
         interpolatedCount += isInterpolated[index];
       }
@@ -150,6 +132,7 @@ export class TrackBuilder {
     await task.forEachBatch(rows.count, compactRange, SOUNDING_BATCH_SIZE);
     return {
       soundings: sliceColumns(rows, 0, count),
+      extents: extents.getExtents(),
       interpolatedCount,
       firstMs,
     };
@@ -175,7 +158,7 @@ export class TrackBuilder {
   }
 }
 
-function getSkipReason(lat: number, depthM: number): SkipReason | null {
+export function getSkipReason(lat: number, depthM: number): SkipReason | null {
   if (depthM > MAX_DEPTH_M || depthM < -MAX_DEPTH_M) {
     return 'depthOutOfRange';
   }

@@ -70,11 +70,11 @@ export function commitImport(
 ): Promise<ImportResult> {
   const routes = resolveRoutes(plan.routes, options.longRoutes);
   const areas = resolveAreas(plan.areas, options.areaKind);
-  const soundingCount = sum(plan.tracks, track => track.soundings.count);
+  const soundingCount = sum(plan.tracks, track => track.soundingCount);
   const addProgress = task.trackProgress(
     sum(
       plan.tracks,
-      track => track.echoLog?.frameCount ?? track.soundings.count,
+      track => track.echoLog?.frameCount ?? track.soundingCount,
     ) +
       (plan.spots.length + routes.length + areas.length + plan.tracks.length) *
         SOUNDINGS_PER_RECORD,

@@ -3,6 +3,21 @@ import type {Task} from '../../common/Task';
 import {MAX_INTERPOLATION_GAP_MS} from './limits';
 import type {Soundings} from '../../../models/soundings';
 
+/** In [0, 1]. NaN when `timeMs` is not between the two fixes, or they are too far apart. */
+export function getGapFraction(
+  timeMs: number,
+  fromMs: number,
+  toMs: number,
+): number {
+  const gapMs = toMs - fromMs;
+  const fraction = (timeMs - fromMs) / gapMs;
+  return Math.abs(gapMs) <= MAX_INTERPOLATION_GAP_MS &&
+    fraction >= 0 &&
+    fraction <= 1
+    ? fraction
+    : NaN;
+}
+
 /**
  * Gives each timed row between two fixes the position that its time implies.
  * Returns 1 for each row that got one, else 0.
@@ -26,14 +41,8 @@ export async function interpolatePositions(
     if (to === index) {
       from = index;
     } else if (from >= 0 && to >= 0) {
-      const gapMs = timeMs[to] - timeMs[from];
-      // NaN when a time is missing or the two fixes share one, which fails every comparison.
-      const fraction = (timeMs[index] - timeMs[from]) / gapMs;
-      if (
-        Math.abs(gapMs) <= MAX_INTERPOLATION_GAP_MS &&
-        fraction >= 0 &&
-        fraction <= 1
-      ) {
+      const fraction = getGapFraction(timeMs[index], timeMs[from], timeMs[to]);
+      if (fraction >= 0) {
         lat[index] = interpolate(lat[from], lat[to], fraction);
         lon[index] = interpolate(lon[from], lon[to], fraction);
         isInterpolated[index] = 1;

@@ -8,7 +8,7 @@ export const MAX_FILE_COUNT = 1000;
 export const MAX_IMPORT_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
 /** Missions, which are parsed in one step. */
 export const MAX_MISSION_BYTES = 5 * BYTES_PER_MEGABYTE;
-/** Per track, rows without a position included. */
+/** Rows that are held in memory, those without a position included. A Lowrance log is streamed, and has no such limit. */
 export const MAX_SOUNDING_COUNT = 2_000_000;
 /** Spots, routes, outlines and tracks together, per file. */
 export const MAX_RECORD_COUNT = 20_000;

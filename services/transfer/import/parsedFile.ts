@@ -3,7 +3,7 @@ import type {Position} from '../../../models/position';
 import type {BottomType} from '../../../models/spot';
 import type {Task} from '../../common/Task';
 import type {SonarFrame} from '../../../models/sonarFrame';
-import type {TrackExtents} from './measureTrack';
+import type {TrackExtents} from './ExtentsBuilder';
 import type {SkippedItems} from './SkipLog';
 import type {Soundings} from '../../../models/soundings';
 
@@ -46,8 +46,9 @@ export interface EchoLog {
 
 export interface ParsedTrack extends TrackExtents {
   name: string;
-  /** Each has a position and a positive depth. Only a track with an `echoLog` can have none. */
+  /** Each has a position and a positive depth. With an `echoLog` they are an even sample, and can be none. */
   soundings: Soundings;
+  soundingCount: number;
   /** Stored instead of `soundings`. */
   echoLog?: EchoLog;
   interpolatedCount: number;

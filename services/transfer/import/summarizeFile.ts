@@ -85,7 +85,7 @@ function countSoundings(
   const interpolatedCount = sum(tracks, track => track.interpolatedCount);
   return {
     soundingCount:
-      sum(tracks, track => track.soundings.count) - interpolatedCount,
+      sum(tracks, track => track.soundingCount) - interpolatedCount,
     interpolatedCount,
   };
 }

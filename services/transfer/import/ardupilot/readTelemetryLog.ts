@@ -96,9 +96,7 @@ export async function readTelemetryLog(
   const track = await builder.finish('', context.task);
   // Every radio link garbles a few records, which is not why a log has no depths.
   if (track) {
-    await context.task.forEachIndex(damagedPartCount, () =>
-      context.skipLog.add('damagedPart'),
-    );
+    context.skipLog.addCount('damagedPart', damagedPartCount);
   }
   return {spots: [], routes: [], tracks: track ? [track] : []};
 }

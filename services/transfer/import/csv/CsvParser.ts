@@ -11,8 +11,9 @@ import {
   toCelsius,
 } from '../parseValues';
 import {RecordCollector} from '../RecordCollector';
+import type {TrackRow} from '../RowTable';
 import type {SkipLog} from '../SkipLog';
-import {TrackBuilder, type TrackRow} from '../TrackBuilder';
+import {TrackBuilder} from '../TrackBuilder';
 import {getCell, normalizeCells, type CsvLayout} from './csvLayout';
 import {CsvRowReader} from './CsvRowReader';
 import {readTimeMs} from './selectTimeColumns';

@@ -105,16 +105,19 @@ function isNumber(cell: string): boolean {
   return !Number.isNaN(parseNumber(cell));
 }
 
+function isUnixTime(cell: string): boolean {
+  const value = parseGroupedNumber(cell, true);
+  return isEpochTime(value) || isEpochTime(value * 1000);
+}
+
 /** Keeps a title such as "Latitude, longitude, depth" and a header such as "depth (m)" from being split at spaces. */
 function isBareWord(cell: string): boolean {
   return /^[^(,;[][^,;]*$/.test(cell);
 }
 
-/** Deeper writes latitude, longitude and depth in metres, then Unix milliseconds and temperature in either order. */
+/** Deeper writes latitude, longitude and depth in metres, then Unix time and temperature in either order. */
 function matchDeeperRow(cells: string[]): ColumnLayout | null {
-  const time = [3, 4].find(index =>
-    isEpochTime(parseGroupedNumber(getCell(cells, index), true)),
-  );
+  const time = [3, 4].find(index => isUnixTime(getCell(cells, index)));
   const hasValidValues =
     cells.slice(0, 3).every(cell => cell.trim() === '' || isNumber(cell)) &&
     cells.slice(5).every(cell => cell.trim() === '');

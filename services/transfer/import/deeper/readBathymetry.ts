@@ -1,8 +1,8 @@
 import {TransferError} from '../../TransferError';
 import {isEpochTime} from '../parseTime';
 import {parseNumber} from '../parseValues';
-import {PingTable} from '../PingTable';
 import {parsePosition} from '../RecordCollector';
+import {RowTable} from '../RowTable';
 import {readText, type ReadContext, type SourceFile} from '../sourceFile';
 
 const MAX_LINE_LENGTH = 10_000;
@@ -14,9 +14,8 @@ const MAX_LINE_LENGTH = 10_000;
 export async function readBathymetry(
   file: SourceFile,
   context: ReadContext,
-): Promise<{pings: PingTable; timesMs: number[]}> {
-  const pings = new PingTable();
-  const timesMs: number[] = [];
+): Promise<RowTable> {
+  const pings = new RowTable();
   let lineNumber = 0;
   const addLine = (line: string): void => {
     lineNumber++;
@@ -27,7 +26,6 @@ export async function readBathymetry(
       const {lat = NaN, lon = NaN} = parsePosition(latText, lonText) ?? {};
       const tempC = values.find(value => value !== timeMs) ?? NaN;
       pings.add({lat, lon, depthM, tempC, timeMs});
-      timesMs.push(timeMs);
     } else if (lineNumber > 1 && line.trim() !== '') {
       context.skipLog.add('unreadableValue', lineNumber);
     }
@@ -46,5 +44,5 @@ export async function readBathymetry(
   if (pings.count === 0) {
     throw new TransferError({reason: 'damagedLog'});
   }
-  return {pings, timesMs};
+  return pings;
 }

@@ -1,13 +1,15 @@
 import {bisectCenter} from 'd3-array';
 
-import type {EchoLog, FileContents} from '../parsedFile';
-import type {PingTable} from '../PingTable';
+import {EchoTrackBuilder, type PingReader} from '../EchoTrackBuilder';
+import type {FileContents} from '../parsedFile';
 import {
   getRangeM,
   NO_ECHO,
   resampleEcho,
   type LoggedEcho,
 } from '../resampleEcho';
+import type {RowTable} from '../RowTable';
+import {SkipLog} from '../SkipLog';
 import {
   forEachChunk,
   type ReadContext,
@@ -27,7 +29,7 @@ type EchoVisitor = (
   samples: Uint16Array,
 ) => void | Promise<void>;
 
-/** Reads the two files of Deeper's "Scan data" export as one track. The echoes are read again when they are stored. */
+/** Reads the two files of Deeper's "Scan data" export as one track. Both are read again when they are stored. */
 export async function readDeeperScan(
   file: SourceFile,
   context: ReadContext,
@@ -36,12 +38,12 @@ export async function readDeeperScan(
   if (!echoFile) {
     throw new Error(`File ${file.name} has no echoFile`);
   }
-  const {pings, timesMs} = await readBathymetry(file, context);
+  const pings = await readBathymetry(file, context);
   const estimator = new EchoScaleEstimator();
   let longestSamples: Uint16Array = new Uint16Array(0);
   const unmatchedCount = await forEachEcho(
     echoFile,
-    timesMs,
+    pings,
     context,
     (pingIndex, samples) => {
       const {depthM} = pings.getRow(pingIndex);
@@ -51,17 +53,19 @@ export async function readDeeperScan(
       }
     },
   );
-  await context.task.forEachIndex(unmatchedCount, () =>
-    context.skipLog.add('noDepth'),
-  );
+  context.skipLog.addCount('noDepth', unmatchedCount);
 
+  const track = new EchoTrackBuilder();
+  await context.task.forEachIndex(pings.count, index =>
+    track.add(pings.getRow(index)),
+  );
   const scale = estimator.getScale();
-  return pings.finish(
+  return track.finish(
     {
       maxRangeM: getRangeM(toLoggedEcho(longestSamples, scale)),
-      readFrames: createFrameReader(echoFile, {pings, timesMs}, scale),
+      readPings: createPingReader(file, echoFile, scale),
     },
-    context,
+    context.skipLog,
   );
 }
 
@@ -73,10 +77,11 @@ function toLoggedEcho(samples: Uint16Array, scale: EchoScale): LoggedEcho {
 /** Visits each echo that has a ping at its time, in the pings' order. Returns the number of other echoes. */
 async function forEachEcho(
   echoFile: SourceFile,
-  timesMs: number[],
+  pings: RowTable,
   context: StreamContext,
   visit: EchoVisitor,
 ): Promise<number> {
+  const timesMs = pings.getColumns().timeMs;
   const decoder = new EchoRowDecoder();
   let nextIndex = 0;
   let unmatchedCount = 0;
@@ -101,25 +106,25 @@ async function forEachEcho(
   return unmatchedCount;
 }
 
-function createFrameReader(
+function createPingReader(
+  file: SourceFile,
   echoFile: SourceFile,
-  {pings, timesMs}: {pings: PingTable; timesMs: number[]},
   scale: EchoScale,
-): EchoLog['readFrames'] {
+): PingReader {
   const gain = 255 / scale.maxIntensity;
-  return async (task, onFrames) => {
-    const addFrame = pings.createFrameSink(onFrames);
+  return async (task, onPing) => {
+    const pings = await readBathymetry(file, {task, skipLog: new SkipLog()});
     let nextIndex = 0;
-    const addFramesWithoutEcho = async (endIndex: number): Promise<void> => {
-      for (; nextIndex < endIndex; nextIndex++) {
-        await addFrame(NO_ECHO);
+    const addPingsWithoutEcho = async (endIndex: number): Promise<void> => {
+      while (nextIndex < endIndex) {
+        await onPing(pings.getRow(nextIndex++), NO_ECHO);
       }
     };
-    await forEachEcho(echoFile, timesMs, {task}, async (index, samples) => {
-      await addFramesWithoutEcho(index);
-      await addFrame(resampleEcho(toLoggedEcho(samples, scale), gain));
-      nextIndex++;
+    await forEachEcho(echoFile, pings, {task}, async (index, samples) => {
+      await addPingsWithoutEcho(index);
+      const echo = resampleEcho(toLoggedEcho(samples, scale), gain);
+      await onPing(pings.getRow(nextIndex++), echo);
     });
-    await addFramesWithoutEcho(pings.count);
+    await addPingsWithoutEcho(pings.count);
   };
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../../models/position';
 import {isEpochTime} from '../parseTime';
 import type {LoggedEcho} from '../resampleEcho';
+import type {TrackRow} from '../RowTable';
 
 const FILE_HEADER_BYTES = 8;
 const METRES_PER_FOOT = 0.3048;
@@ -57,14 +58,9 @@ const SL3_LAYOUT: FrameLayout = {
   time: 124,
 };
 
-/** The readings are as in the file, and can be impossible. */
-export interface LowranceFrame extends LoggedEcho {
+/** The readings are as in the file, and can be impossible. An undated log's `timeMs` counts from its first frame. */
+export interface LowranceFrame extends TrackRow, LoggedEcho {
   channel: number;
-  /** Unix time in a dated log, and otherwise from its first frame. */
-  timeMs: number;
-  position: Position | null;
-  depthM: number;
-  tempC: number;
 }
 
 /** Splits an SL2 or SL3 file into frames, and finds the next frame after damage. */
@@ -132,11 +128,13 @@ export class LowranceDecoder {
       this.fixTimeMs = this.timeMs;
     }
     const hasFix = this.timeMs - this.fixTimeMs <= MAX_FIX_AGE_MS;
+    const position = hasFix ? decodePosition(frame, layout) : null;
     const sampleCount = frame.getUint16(layout.sampleCount, true);
     return {
       channel: frame.getUint16(layout.channel, true),
       timeMs: this.timeMs,
-      position: hasFix ? decodePosition(frame, layout) : null,
+      lat: position?.lat ?? NaN,
+      lon: position?.lon ?? NaN,
       depthM: frame.getFloat32(layout.depth, true) * METRES_PER_FOOT,
       tempC: frame.getFloat32(layout.temperature, true),
       upperLimitM: frame.getFloat32(layout.upperLimit, true) * METRES_PER_FOOT,

@@ -1,9 +1,14 @@
 import {TransferError} from '../../TransferError';
-import type {EchoLog, FileContents} from '../parsedFile';
-import {PingTable} from '../PingTable';
+import {EchoTrackBuilder, type PingReader} from '../EchoTrackBuilder';
+import type {FileContents} from '../parsedFile';
 import {getRangeM, resampleEcho} from '../resampleEcho';
-import {forEachChunk, type ReadContext, type SourceFile} from '../sourceFile';
-import {LowranceDecoder} from './LowranceDecoder';
+import {
+  forEachChunk,
+  type ReadContext,
+  type SourceFile,
+  type StreamContext,
+} from '../sourceFile';
+import {LowranceDecoder, type LowranceFrame} from './LowranceDecoder';
 
 const CHUNK_BYTES = 32 * 1024;
 /** Channels 0 to 2, the best first: the primary beam, the secondary one and DownScan. */
@@ -18,59 +23,54 @@ export async function readLowranceLog(
 ): Promise<FileContents> {
   const beams = Array.from({length: DOWNWARD_CHANNEL_COUNT}, (_, channel) => ({
     channel,
-    pings: new PingTable(),
+    track: new EchoTrackBuilder(),
     maxRangeM: 0,
   }));
-  const decoder = new LowranceDecoder();
-  const {isFinished} = decoder;
   let hasFrames = false;
-  await forEachChunk(file, {...context, isFinished}, CHUNK_BYTES, chunk => {
-    for (const frame of decoder.push(chunk)) {
-      const {channel, position, depthM, tempC, timeMs} = frame;
-      const beam = beams.at(channel);
+  const damagedPartCount = await readFrames(file, context, frames => {
+    for (const frame of frames) {
+      const beam = beams.at(frame.channel);
       hasFrames = true;
       if (beam) {
-        const {lat = NaN, lon = NaN} = position ?? {};
-        beam.pings.add({lat, lon, depthM, tempC, timeMs});
+        beam.track.add(frame);
         beam.maxRangeM = Math.max(beam.maxRangeM, getRangeM(frame));
       }
     }
   });
 
-  const maxCount = Math.max(...beams.map(({pings}) => pings.count));
-  const beam = beams.find(({pings}) => pings.count > maxCount * MIN_PING_SHARE);
+  const maxCount = Math.max(...beams.map(({track}) => track.pingCount));
+  const beam = beams.find(
+    ({track}) => track.pingCount > maxCount * MIN_PING_SHARE,
+  );
   if (!beam) {
     throw new TransferError({
       reason: hasFrames ? 'noDownwardBeam' : 'damagedLog',
     });
   }
-  await context.task.forEachIndex(decoder.damagedPartCount, () =>
-    context.skipLog.add('damagedPart'),
-  );
-  return beam.pings.finish(
-    {
-      maxRangeM: beam.maxRangeM,
-      readFrames: createFrameReader(file, beam.channel, beam.pings),
-    },
-    context,
-  );
-}
-
-function createFrameReader(
-  file: SourceFile,
-  channel: number,
-  pings: PingTable,
-): EchoLog['readFrames'] {
-  return (task, onFrames) => {
-    const decoder = new LowranceDecoder();
-    const {isFinished} = decoder;
-    const addFrame = pings.createFrameSink(onFrames);
-    return forEachChunk(file, {task, isFinished}, CHUNK_BYTES, async chunk => {
-      for (const frame of decoder.push(chunk)) {
+  context.skipLog.addCount('damagedPart', damagedPartCount);
+  const {channel, track, maxRangeM} = beam;
+  const readPings: PingReader = async (task, onPing) => {
+    await readFrames(file, {task}, async frames => {
+      for (const frame of frames) {
         if (frame.channel === channel) {
-          await addFrame(resampleEcho(frame));
+          await onPing(frame, resampleEcho(frame));
         }
       }
     });
   };
+  return track.finish({maxRangeM, readPings}, context.skipLog);
+}
+
+/** Returns the number of damaged parts. */
+async function readFrames(
+  file: SourceFile,
+  context: StreamContext,
+  onFrames: (frames: LowranceFrame[]) => void | Promise<void>,
+): Promise<number> {
+  const decoder = new LowranceDecoder();
+  const {isFinished} = decoder;
+  await forEachChunk(file, {...context, isFinished}, CHUNK_BYTES, chunk =>
+    onFrames(decoder.push(chunk)),
+  );
+  return decoder.damagedPartCount;
 }
