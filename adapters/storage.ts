@@ -27,8 +27,10 @@ export interface FileRange {
  */
 export interface FileAdapter {
   write(path: string, bytes: Uint8Array): Promise<void>;
-  /** Creates the file if it is missing. Call it serially per file. */
+  /** Creates the file if it is missing. Call it serially per file. The phone converts `bytes` to base64, at about 0.1 s per MB. */
   append(path: string, bytes: Uint8Array): Promise<void>;
+  /** As `append`, but without conversion, for imports and exports. */
+  appendBulk(path: string, bytes: Uint8Array): Promise<void>;
   /** Appends a part of another file without conversion. Returns the byte count, which is short at the end of `source`. */
   appendRange(path: string, source: FileRange): Promise<number>;
   /** Returns fewer than `length` bytes at the end of the file. Rejects when the file is missing. */

@@ -1,4 +1,11 @@
-import {exists, moveFile, readDir, stat} from '@dr.pogodin/react-native-fs';
+import {
+  appendFile,
+  exists,
+  moveFile,
+  readDir,
+  stat,
+} from '@dr.pogodin/react-native-fs';
+import {fromByteArray} from 'base64-js';
 import {File, FileMode} from 'expo-file-system';
 import {deleteAsync} from 'expo-file-system/legacy';
 import {Platform} from 'react-native';
@@ -70,7 +77,12 @@ function writeBytes(
 export const fileAdapter: FileAdapter = {
   write: (path, bytes) => writeBytes(path, bytes, FileMode.Truncate),
 
-  append: (path, bytes) => writeBytes(path, bytes, FileMode.Append),
+  append: (path, bytes) =>
+    writeToPath(path, absolutePath =>
+      appendFile(absolutePath, fromByteArray(bytes), 'base64'),
+    ),
+
+  appendBulk: (path, bytes) => writeBytes(path, bytes, FileMode.Append),
 
   appendRange: async (path, source) => {
     const bytes = await readBytes(source.path, source.offset, source.length);

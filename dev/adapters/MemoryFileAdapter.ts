@@ -23,6 +23,10 @@ export class MemoryFileAdapter implements FileAdapter {
     this.addChunk(path, new Uint8Array(bytes));
   }
 
+  appendBulk(path: string, bytes: Uint8Array): Promise<void> {
+    return this.append(path, bytes);
+  }
+
   async appendRange(path: string, source: FileRange): Promise<number> {
     const bytes = await this.read(source.path, source.offset, source.length);
     await this.append(path, bytes);

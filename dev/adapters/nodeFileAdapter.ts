@@ -33,14 +33,17 @@ export function createNodeFileAdapter(rootDirectory: string): FileAdapter {
     }
   }
 
+  const appendBytes: FileAdapter['append'] = async (filePath, bytes) =>
+    fs.appendFileSync(prepareWritePath(filePath), bytes);
+
   return {
     write: async (filePath, bytes) =>
       fs.writeFileSync(prepareWritePath(filePath), bytes),
-    append: async (filePath, bytes) =>
-      fs.appendFileSync(prepareWritePath(filePath), bytes),
+    append: appendBytes,
+    appendBulk: appendBytes,
     appendRange: async (filePath, source) => {
       const bytes = readBytes(source.path, source.offset, source.length);
-      fs.appendFileSync(prepareWritePath(filePath), bytes);
+      await appendBytes(filePath, bytes);
       return bytes.length;
     },
     read: async (filePath, offset, length) =>

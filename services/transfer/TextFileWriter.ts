@@ -25,6 +25,6 @@ export class TextFileWriter {
   async flush(): Promise<void> {
     const bytes = this.encoder.encode(this.pendingText);
     this.pendingText = '';
-    await this.files.append(this.path, bytes);
+    await this.files.appendBulk(this.path, bytes);
   }
 }

@@ -81,7 +81,7 @@ describe('gpsbabel reads our GPX', () => {
 
   async function convertToRows(kindFlag) {
     const chunks = [];
-    const files = {append: async (_, bytes) => chunks.push(bytes)};
+    const files = {appendBulk: async (_, bytes) => chunks.push(bytes)};
     const writer = new TextFileWriter(files, 'export.gpx', new Task());
     await writeGpx(writer, spots, [route], async id => spots[id]);
     await writer.flush();

@@ -30,6 +30,7 @@ export class ScanWriter {
   constructor(
     private readonly files: FileAdapter,
     readonly filePath: string,
+    private readonly appendMethod: 'append' | 'appendBulk' = 'append',
   ) {}
 
   /** From the first to the last appended frame. */
@@ -88,8 +89,11 @@ export class ScanWriter {
       const {records, entries} = encode(this.fileSize);
       if (records.length > 0) {
         // Frames go first: the index can be rebuilt from them.
-        await this.files.append(this.filePath, records);
-        await this.files.append(getIndexPath(this.filePath), entries);
+        await this.files[this.appendMethod](this.filePath, records);
+        await this.files[this.appendMethod](
+          getIndexPath(this.filePath),
+          entries,
+        );
         this.fileSize += records.length;
       }
       const soundings = knownSoundings ?? decodeSoundings(entries);

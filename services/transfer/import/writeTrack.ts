@@ -21,7 +21,7 @@ export async function writeTrack(
   {scanId, track, depthScale, onRowsWritten}: WriteTrackOptions,
   task: Task,
 ): Promise<Omit<Scan, 'waterId'>> {
-  const writer = new ScanWriter(files, getScanFilePath(scanId));
+  const writer = new ScanWriter(files, getScanFilePath(scanId), 'appendBulk');
   if (track.echoLog) {
     await track.echoLog.readFrames(task, async frames => {
       frames.forEach(frame => writer.append(frame));

@@ -3,6 +3,7 @@ import './fakes/mockFileLibraries';
 import fs from 'node:fs';
 
 import {
+  appendFile,
   CachesDirectoryPath,
   DocumentDirectoryPath,
   getFSInfo,
@@ -89,6 +90,20 @@ test('append extends an existing file', async () => {
   expect(await files.read('scans/b', 0, 10)).toEqual(Uint8Array.of(1, 2));
 });
 
+test('append goes through react-native-fs', async () => {
+  appendFile.mockClear();
+  await files.append('scans/b', BYTES);
+  expect(appendFile).toHaveBeenCalledTimes(1);
+});
+
+test('appendBulk extends a file without base64', async () => {
+  appendFile.mockClear();
+  await files.appendBulk('scans/b', Uint8Array.of(1));
+  await files.appendBulk('scans/b', Uint8Array.of(2));
+  expect(await files.read('scans/b', 0, 10)).toEqual(Uint8Array.of(1, 2));
+  expect(appendFile).not.toHaveBeenCalled();
+});
+
 test('a range past the end of its source gives the shorter byte count', async () => {
   await files.write('scans/a', BYTES);
   expect(
@@ -155,7 +170,9 @@ test('a path that leaves the data directory is refused', async () => {
 });
 
 test("Android's ENOSPC is a full disk", async () => {
-  failNextWrite(new Error('write failed: ENOSPC (No space left on device)'));
+  appendFile.mockRejectedValueOnce(
+    new Error('write failed: ENOSPC (No space left on device)'),
+  );
   await expect(files.append('scans/a', BYTES)).rejects.toThrow(DiskFullError);
 });
 

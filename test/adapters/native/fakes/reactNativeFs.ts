@@ -19,6 +19,11 @@ export const mkdir = async directory =>
 export const readDir = async directory =>
   fs.readdirSync(directory, {withFileTypes: true});
 
+export const appendFile = jest.fn(
+  async (filePath, contents, encoding = 'utf8') =>
+    fs.appendFileSync(filePath, contents, encoding),
+);
+
 export async function moveFile(fromPath, toPath) {
   fs.accessSync(fromPath);
   if (Platform.OS === 'ios' && fs.existsSync(toPath)) {
