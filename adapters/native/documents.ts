@@ -1,4 +1,10 @@
 import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  readDir,
+} from '@dr.pogodin/react-native-fs';
+import {
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
@@ -7,6 +13,7 @@ import {
 } from '@react-native-documents/picker';
 import {Linking} from 'react-native';
 import Share from 'react-native-share';
+import {validate as isUuid} from 'uuid';
 
 import {logWarning} from '../../models/log';
 import type {DocumentAdapter, PickedDocument} from '../documents';
@@ -19,14 +26,27 @@ import {
 import {fileAdapter, moveReplacing, removeIfPresent} from './files';
 
 const FILE_SCHEME = 'file://';
+const COPY_FILE_NAME = 'document';
+/** iOS copies a file that another app opens to here, and never removes it. */
+const INBOX_DIRECTORY = `${DocumentDirectoryPath}/Inbox`;
+
+/** The library copies only into a new directory with a UUID as its name, and leaves a partial copy there when it fails. */
+async function removeCopyDirectories(): Promise<void> {
+  for (const {name} of await readDir(CachesDirectoryPath)) {
+    const directory = `${CachesDirectoryPath}/${name}`;
+    if (isUuid(name) && (await exists(`${directory}/${COPY_FILE_NAME}`))) {
+      await removeIfPresent(directory);
+    }
+  }
+}
 
 async function copyDocument(uri: string, targetPath: string): Promise<void> {
-  // The library copies only into a new directory of its own.
   const [copy] = await keepLocalCopy({
-    files: [{uri, fileName: 'document'}],
+    files: [{uri, fileName: COPY_FILE_NAME}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
+    await removeCopyDirectories();
     throw new Error(`Copying ${uri} failed: ${copy.copyError}`);
   }
   const copyPath = decodeURIComponent(copy.localUri.slice(FILE_SCHEME.length));
@@ -55,15 +75,12 @@ async function catchCancellation<Result>(
 }
 
 interface DocumentMetadata {
+  uri: string;
   name?: string | null;
   size?: number | null;
 }
 
-function toDocument({
-  uri,
-  name,
-  size,
-}: DocumentMetadata & {uri: string}): PickedDocument {
+function toDocument({uri, name, size}: DocumentMetadata): PickedDocument {
   return {
     name: name ?? '',
     sizeBytes: size ?? null,
@@ -114,13 +131,21 @@ export const documentAdapter: DocumentAdapter = {
     };
   },
 
-  // iOS passes a copy under the file's name. Android's content URI has no name, so MainActivity.kt appends the metadata.
-  getOpenedDocument: url => {
+  // iOS passes one copy under the file's name. MainActivity.kt lists Android's files in the fragment.
+  getOpenedDocuments: url => {
     const [uri, fragment] = url.split('#');
-    const metadata = fragment
-      ? (JSON.parse(decodeURIComponent(fragment)) as DocumentMetadata)
-      : {name: decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1))};
-    return toDocument({...metadata, uri});
+    const documents = fragment
+      ? (JSON.parse(decodeURIComponent(fragment)) as DocumentMetadata[])
+      : [{uri, name: decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1))}];
+    return documents.map(toDocument);
+  },
+
+  removeAbandonedCopies: async () => {
+    await removeCopyDirectories();
+    // The file that launched the app is still to be read.
+    if ((await exists(INBOX_DIRECTORY)) && !(await Linking.getInitialURL())) {
+      await removeIfPresent(INBOX_DIRECTORY);
+    }
   },
 
   save: async (path, mimeType) => {

@@ -20,7 +20,7 @@ export function ImportScreen({route}: RootScreenProps<'Import'>): ReactElement {
     const documents =
       url === null
         ? await adapters.documents.pickMany()
-        : [adapters.documents.getOpenedDocument(url)];
+        : adapters.documents.getOpenedDocuments(url);
     if (documents.length > 0) {
       setPreview(await importer.createPreview(documents, startTask()));
     }

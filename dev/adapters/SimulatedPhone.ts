@@ -264,7 +264,8 @@ export class SimulatedPhone {
       pick: async () => (await pickMany()).at(0) ?? null,
       pickMany,
       onOpen: this.openedUrls.subscribe,
-      getOpenedDocument: url => toDocument(this.openedFiles[Number(url)]),
+      getOpenedDocuments: url => [toDocument(this.openedFiles[Number(url)])],
+      removeAbandonedCopies: async () => undefined,
       share: path => exportFile(path, this.sharedFiles),
       save: path => exportFile(path, this.savedFiles),
     };

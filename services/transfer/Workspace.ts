@@ -91,6 +91,11 @@ export class Workspace {
     await this.removeDirectory(STAGING_DIRECTORY);
     await this.removeDirectory(IMPORT_DIRECTORY);
     await this.removeDirectory(EXPORT_DIRECTORY);
+    await this.core.adapters.documents
+      .removeAbandonedCopies()
+      .catch((error: unknown) =>
+        logWarning('Failed to remove document copies', error),
+      );
   }
 
   /** A leftover file must not turn a finished transfer into a failed one. */

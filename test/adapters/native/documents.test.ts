@@ -1,6 +1,7 @@
 import './fakes/mockFileLibraries';
 
 import fs from 'node:fs';
+import path from 'node:path';
 
 import {
   CachesDirectoryPath,
@@ -27,6 +28,18 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
 }));
 
+const COPY_DIRECTORY = `${CachesDirectoryPath}/0F8FAD5B-D9CB-469F-A165-70867728950E`;
+const INBOX_PATH = `${DocumentDirectoryPath}/Inbox/Lake.gpx`;
+
+function writeFile(filePath, contents = 'abc') {
+  fs.mkdirSync(path.dirname(filePath), {recursive: true});
+  fs.writeFileSync(filePath, contents);
+}
+
+beforeEach(() => {
+  fs.mkdirSync(CachesDirectoryPath, {recursive: true});
+});
+
 function pickDocument(contents) {
   pick.mockResolvedValue([
     {uri: 'content://documents/7', name: 'Lake.gpx', size: contents.length},
@@ -35,13 +48,11 @@ function pickDocument(contents) {
     if (contents === '') {
       return [{status: 'error', copyError: 'No data was copied'}];
     }
-    const directory = `${CachesDirectoryPath}/unique directory`;
-    fs.mkdirSync(directory, {recursive: true});
-    fs.writeFileSync(`${directory}/${fileName}`, contents);
+    writeFile(`${COPY_DIRECTORY}/${fileName}`, contents);
     return [
       {
         status: 'success',
-        localUri: encodeURI(`file://${directory}/${fileName}`),
+        localUri: encodeURI(`file://${COPY_DIRECTORY}/${fileName}`),
       },
     ];
   });
@@ -80,6 +91,40 @@ test('a copy that resolves with ENOSPC rejects as a full disk', async () => {
   await expect(document.copyTo('staging/document')).rejects.toThrow(
     DiskFullError,
   );
+});
+
+test('a copy that fills the disk is removed', async () => {
+  const document = await pickDocument('abc');
+  keepLocalCopy.mockImplementation(async ({files: [{fileName}]}) => {
+    writeFile(`${COPY_DIRECTORY}/${fileName}`);
+    return [{status: 'error', copyError: 'write failed: ENOSPC'}];
+  });
+  await expect(document.copyTo('staging/document')).rejects.toThrow();
+  expect(fs.readdirSync(CachesDirectoryPath)).toEqual([]);
+});
+
+describe('removeAbandonedCopies', () => {
+  test.each([
+    [
+      'removes a copy that a kill interrupted',
+      `${COPY_DIRECTORY}/document`,
+      null,
+      false,
+    ],
+    ["keeps another library's file", `${COPY_DIRECTORY}/a.jpg`, null, true],
+    ['removes an opened file that was never read', INBOX_PATH, null, false],
+    [
+      'keeps the file that launched the app',
+      INBOX_PATH,
+      `file://${INBOX_PATH}`,
+      true,
+    ],
+  ])('%s', async (_, filePath, launchUrl, isKept) => {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl);
+    writeFile(filePath);
+    await documentAdapter.removeAbandonedCopies();
+    expect(fs.existsSync(filePath)).toBe(isKept);
+  });
 });
 
 test('cancelling the picker gives null', async () => {
@@ -165,13 +210,22 @@ describe('a file that another app opens', () => {
     expect(urls).toEqual(['file:///Inbox/a.gpx']);
   });
 
-  test.each([
-    ['iOS', 'file:///Documents/Inbox/%C3%89tang%20%231.gpx'],
-    [
-      'Android',
-      `content://mail/3#${encodeURIComponent('{"name":"Étang #1.gpx"}')}`,
-    ],
-  ])('has its name on %s', (_, url) => {
-    expect(documentAdapter.getOpenedDocument(url).name).toBe('Étang #1.gpx');
+  test('has its name on iOS', () => {
+    const url = 'file:///Documents/Inbox/%C3%89tang%20%231.gpx';
+    expect(documentAdapter.getOpenedDocuments(url)).toMatchObject([
+      {name: 'Étang #1.gpx'},
+    ]);
+  });
+
+  test('comes with the files that Android shares together with it', () => {
+    const fragment = JSON.stringify([
+      {uri: 'content://mail/3', name: 'Étang #1.gpx'},
+      {uri: 'content://mail/4', name: 'Chart.sl2', size: 9},
+    ]);
+    const url = `content://mail/3#${encodeURIComponent(fragment)}`;
+    expect(documentAdapter.getOpenedDocuments(url)).toMatchObject([
+      {name: 'Étang #1.gpx', sizeBytes: null},
+      {name: 'Chart.sl2', sizeBytes: 9},
+    ]);
   });
 });
