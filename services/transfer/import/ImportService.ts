@@ -5,6 +5,7 @@ import {containsPosition, type MapAreaKind} from '../../../models/mapArea';
 import {toPosition} from '../../../models/position';
 import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
+import {TransferError} from '../TransferError';
 import {IMPORT_DIRECTORY, type Workspace} from '../Workspace';
 import {guessInnerKind} from './areaKinds';
 import {
@@ -13,7 +14,7 @@ import {
   type ImportResult,
 } from './commitImport';
 import {fitName, getBaseName} from './fitText';
-import {assertImportSize} from './formats';
+import {findSizeRefusal} from './formats';
 import {groupByWater} from './groupByWater';
 import {parseFiles, type RefusedFile} from './parseFile';
 import {isOnWater} from './planAreas';
@@ -22,7 +23,7 @@ import type {WaterTarget} from './saveRecords';
 import {openSourceFile, type SourceFile} from './sourceFile';
 
 export interface ImportPreview extends ImportPlan {
-  /** How many were chosen; `fileName` is the first one's. */
+  /** How many were read; `fileName` is the first one's. */
   fileCount: number;
   refusedFiles: RefusedFile[];
   /** Holds the copies from which `commit` reads the echoes. */
@@ -44,18 +45,28 @@ export class ImportService {
     task: Task,
   ): Promise<ImportPreview> {
     const {adapters, workspace} = this.dependencies;
-    documents.forEach(assertImportSize);
     const sourceDirectory = `${IMPORT_DIRECTORY}/${createUuid()}`;
     return workspace.run(async () => {
       try {
         const files: SourceFile[] = [];
+        const oversizedFiles: RefusedFile[] = [];
         for (const [index, document] of documents.entries()) {
+          const refusal = findSizeRefusal(document);
+          if (refusal) {
+            oversizedFiles.push({name: document.name, refusal});
+            continue;
+          }
           const path = `${sourceDirectory}/${index}`;
           await document.copyTo(path);
           await task.checkpoint();
           files.push(await openSourceFile(adapters.files, path, document.name));
         }
-        return {...(await this.readFiles(files, task)), sourceDirectory};
+        if (files.length === 0) {
+          throw new TransferError(oversizedFiles[0].refusal);
+        }
+        const preview = await this.readFiles(files, task);
+        preview.refusedFiles.push(...oversizedFiles);
+        return {...preview, sourceDirectory};
       } catch (error) {
         await workspace.removeDirectory(sourceDirectory);
         throw error;

@@ -1,4 +1,4 @@
-import {MAX_DEPTH_M, toValidReading} from '../../../models/readingLimits';
+import {MAX_DEPTH_M} from '../../../models/readingLimits';
 import {
   NOMINAL_PING_INTERVAL_MS,
   SOUNDING_BATCH_SIZE,
@@ -14,18 +14,18 @@ import type {ParsedTrack} from './parsedFile';
 import {toIsoDate} from './parseTime';
 import {RowTable, type TrackRow} from './RowTable';
 import type {SkipLog, SkipReason} from './SkipLog';
+import {TemperatureFilter} from './TemperatureFilter';
 import {sliceColumns} from './trackColumns';
 
 /** Above this share, depths of the rarer sign cannot be dismissed as error codes or land. */
 const MAX_OPPOSITE_SIGN_SHARE = 0.1;
-const NEAR_FREEZING_TEMP_C = 1;
 
 /** Turns a file's rows into one track: settles the depth sign, fills in positions and drops unusable rows. */
 export class TrackBuilder {
   private readonly rows = new RowTable();
+  private readonly temperatures = new TemperatureFilter();
   private positiveCount = 0;
   private negativeCount = 0;
-  private isNearFreezing = false;
 
   /** With `isElevation` the depths are heights of the bed, so only negative ones count from the surface. */
   constructor(
@@ -41,15 +41,12 @@ export class TrackBuilder {
   add(row: TrackRow): void {
     const {depthM, tempC} = row;
     this.rows.add(row);
+    this.temperatures.add(tempC);
     if (depthM > 0 && depthM <= MAX_DEPTH_M) {
       this.positiveCount++;
     } else if (depthM < 0 && depthM >= -MAX_DEPTH_M) {
       this.negativeCount++;
     }
-    this.isNearFreezing ||=
-      tempC < NEAR_FREEZING_TEMP_C &&
-      tempC > -NEAR_FREEZING_TEMP_C &&
-      tempC !== 0;
   }
 
   /** Null when no row is usable. */
@@ -98,8 +95,6 @@ export class TrackBuilder {
   }> {
     const {lat, lon, depthM, tempC, hardness, timeMs} = rows;
     const depthSign = this.inferDepthSign();
-    // Writers put 0 where they have no temperature. Water that is at 0 °C also gives readings close to it.
-    const placeholderTempC = this.isNearFreezing ? NaN : 0;
     const extents = new ExtentsBuilder();
     let count = 0;
     let interpolatedCount = 0;
@@ -118,10 +113,7 @@ export class TrackBuilder {
         lat[count] = lat[index];
         lon[count] = lon[index];
         depthM[count] = signedDepthM;
-        tempC[count] =
-          tempC[index] === placeholderTempC
-            ? NaN
-            : (toValidReading('waterTempC', tempC[index]) ?? NaN);
+        tempC[count] = this.temperatures.toReading(tempC[index]);
         hardness[count] = hardness[index];
         timeMs[count] = timeMs[index] - firstMs;
         extents.add(lat[count], lon[count], signedDepthM, tempC[count]);

@@ -162,7 +162,9 @@ function parseText(
   return {
     matches,
     read: async (head, context) => {
-      assertTextSize(head.file.sizeBytes, limitBytes);
+      if (head.file.sizeBytes > limitBytes) {
+        throw new TransferError({reason: 'fileTooLarge', limitBytes});
+      }
       const parser = createParser(context.skipLog, head);
       await readText(head.file, context, text => parser.write(text));
       return parser.finish(context.task);
@@ -190,31 +192,29 @@ function refuseForeign(
 }
 
 /** What can be refused before a file is copied or read. A null size is not known yet. */
-export function assertImportSize({
+export function findSizeRefusal({
   name,
   sizeBytes,
 }: {
   name: string;
   sizeBytes: number | null;
-}): void {
-  if (TEXT_NAME_PATTERN.test(name) && !ECHO_FILE_NAME_PATTERN.test(name)) {
-    assertTextSize(sizeBytes ?? 0, MAX_IMPORT_FILE_BYTES);
-  } else if ((sizeBytes ?? 0) > MAX_LOG_BYTES) {
-    throw new TransferError({reason: 'logTooLarge', limitBytes: MAX_LOG_BYTES});
-  }
-}
-
-function assertTextSize(sizeBytes: number, limitBytes: number): void {
-  if (sizeBytes > limitBytes) {
-    throw new TransferError({reason: 'fileTooLarge', limitBytes});
-  }
+}): Refusal | null {
+  const isText =
+    TEXT_NAME_PATTERN.test(name) && !ECHO_FILE_NAME_PATTERN.test(name);
+  const limitBytes = isText ? MAX_IMPORT_FILE_BYTES : MAX_LOG_BYTES;
+  return (sizeBytes ?? 0) > limitBytes
+    ? {reason: isText ? 'fileTooLarge' : 'logTooLarge', limitBytes}
+    : null;
 }
 
 export async function readHead(
   file: SourceFile,
   task: Task,
 ): Promise<FileHead> {
-  assertImportSize(file);
+  const refusal = findSizeRefusal(file);
+  if (refusal) {
+    throw new TransferError(refusal);
+  }
   const bytes = await readRange(file, {offset: 0, length: HEAD_BYTES}, task);
   const latin1 = strFromU8(bytes, true);
   const controlCount = latin1.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;

@@ -17,7 +17,6 @@ import {
   getBaseName,
   truncateText,
 } from './fitText';
-import {isTrackStored} from './isTrackStored';
 import type {
   ParsedArea,
   ParsedFile,
@@ -29,6 +28,7 @@ import {planAreas, type PlannedArea} from './planAreas';
 import {getPathKey, getSpotKey} from './recordKeys';
 import {ItemLog, SkipLog, type ItemGroup, type SkippedItems} from './SkipLog';
 import {splitRoute} from './splitRoute';
+import {StoredScans} from './StoredScans';
 
 export type TextChange =
   | 'spotNameShortened'
@@ -188,14 +188,19 @@ class ImportPlanner {
 
   async planTracks(tracks: ParsedTrack[]): Promise<ParsedTrack[]> {
     const keys = new Set<string>();
-    const storedScans =
+    const scans =
       tracks.length > 0 ? await listAll(this.tables.scans, this.task) : [];
+    const storedScans = new StoredScans(this.files, this.task);
+    scans.reverse();
+    await this.task.forEachIndex(scans.length, index =>
+      storedScans.add(scans[index]),
+    );
     const plannedTracks: ParsedTrack[] = [];
     for (const [index, track] of tracks.entries()) {
       await this.task.checkpoint();
       if (
         keys.has(track.importKey) ||
-        (await isTrackStored(this.files, storedScans, track, this.task))
+        (await storedScans.containsTrack(track))
       ) {
         this.skipLog.add('duplicateScan', fitName(track.name));
       } else {

@@ -80,6 +80,13 @@ test.each([
   '1/2',
   '3-4',
   '1e5',
+  'May 5',
+  '5. März',
+  'Sept-24',
+  '5 pm',
+  '£5',
+  '(3)',
+  'TRUE',
 ])('the text %j stays text in a spreadsheet', async text => {
   const water = await records.waters.create('Pond', null);
   await records.waters.update(water.id, {name: text});
@@ -94,6 +101,14 @@ test.each([
     new Array(4).fill(`'${text}`),
   );
 });
+
+test.each(['15mm boilie', 'Peg 5', 'Mayfly 2', 'May'])(
+  'the text %j gets no apostrophe',
+  async bait => {
+    await saveCatch(records, {bait});
+    expect(await exportRows()).toMatchObject([{bait}]);
+  },
+);
 
 test('the file is marked as UTF-8', async () => {
   await saveCatch(records);

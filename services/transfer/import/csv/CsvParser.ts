@@ -21,16 +21,17 @@ import {readTimeMs} from './selectTimeColumns';
 /** Spreadsheet errors such as #REF! and #N/A are not comments. */
 const COMMENT_PATTERN = /^\s*#(?![A-Z0-9/]+[!?]?\s*$)/;
 const MISSING_VALUE_PATTERN = /^(|-|nan|#?n\/?a|null|none)$/i;
-/** In an export from before the `scan` column, a longer pause is the only sign of the next scan. */
+// In an export from before the `scan` column, a larger step is the only sign of the next scan.
 const MAX_SCAN_PAUSE_MS = 5 * 60_000;
+const MAX_SCAN_STEP_DEG = 0.01;
 
 /** Reads a table as spots or as one track; the app's own export has a track for each scan. */
 export class CsvParser implements FormatParser {
   private readonly rowReader: CsvRowReader;
   private readonly records: RecordCollector;
   private readonly tracks = new Map<string, TrackBuilder>();
-  private previousTimeMs = NaN;
-  private pauseCount = 0;
+  private previousRow: TrackRow | null = null;
+  private scanBreakCount = 0;
 
   constructor(
     private readonly layout: CsvLayout,
@@ -144,19 +145,19 @@ export class CsvParser implements FormatParser {
   /** A ping without a fix is not interpolated, because its scan's own map leaves it out too. */
   private addExportedRow(row: TrackRow, cells: string[]): void {
     const {columns} = this.layout;
-    const pauseMs = row.timeMs - this.previousTimeMs;
-    this.previousTimeMs = row.timeMs;
-    this.pauseCount += pauseMs < 0 || pauseMs > MAX_SCAN_PAUSE_MS ? 1 : 0;
     if (Number.isNaN(row.lat)) {
       this.skipLog.add('noPosition');
       return;
     }
+    if (this.previousRow && isScanBreak(this.previousRow, row)) {
+      this.scanBreakCount++;
+    }
+    this.previousRow = row;
     const hardness = parseNumber(getCell(cells, columns.hardness));
     row.hardness = toValidReading('hardness', hardness) ?? NaN;
     this.records.countSounding();
-    this.getTrack(getCell(cells, columns.scan) || `${this.pauseCount}`).add(
-      row,
-    );
+    const scanKey = getCell(cells, columns.scan) || `${this.scanBreakCount}`;
+    this.getTrack(scanKey).add(row);
   }
 
   private getTrack(key: string): TrackBuilder {
@@ -169,6 +170,14 @@ export class CsvParser implements FormatParser {
     }
     return track;
   }
+}
+
+function isScanBreak(previous: TrackRow, row: TrackRow): boolean {
+  const pauseMs = row.timeMs - previous.timeMs;
+  const stepDeg = Math.hypot(row.lat - previous.lat, row.lon - previous.lon);
+  return (
+    pauseMs < 0 || pauseMs > MAX_SCAN_PAUSE_MS || stepDeg > MAX_SCAN_STEP_DEG
+  );
 }
 
 /** A CSV parser keeps the quotes of a cell that follows a space. */

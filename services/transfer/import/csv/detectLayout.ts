@@ -9,8 +9,7 @@ import {
   type ColumnLayout,
   type CsvLayout,
 } from './csvLayout';
-import {matchHeader} from './matchHeader';
-import {findMissingColumns, parseHeader} from './parseHeader';
+import {findMissingColumns, findNameIndex, parseHeader} from './parseHeader';
 
 /** The comma comes late because it is also a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ',', ' '];
@@ -32,6 +31,8 @@ export function detectLayout(head: string): CsvLayout {
     .filter(({text}) => /[a-z\d]/i.test(text));
   let missingColumn: ColumnName | null = null;
   let hasNumericRow = false;
+  // It can also be a title block above a table with depths.
+  let spotHeader: {index: number; delimiter: string} | null = null;
 
   for (const [index, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
     const delimiters = DELIMITERS.filter(item => line.text.includes(item));
@@ -54,11 +55,17 @@ export function detectLayout(head: string): CsvLayout {
         }
         if (missingColumns.length === 1) {
           missingColumn = missingColumns[0];
+          if (missingColumn === 'depth' && findNameIndex(cells) >= 0) {
+            spotHeader ??= {index, delimiter};
+          }
         }
       }
     }
   }
 
+  if (spotHeader) {
+    return readTableStart(lines.slice(spotHeader.index), spotHeader.delimiter);
+  }
   if (missingColumn) {
     throw new TransferError({reason: 'missingColumn', column: missingColumn});
   }
@@ -95,10 +102,8 @@ function readTableStart(lines: Line[], delimiter: string): CsvLayout {
 
 /** A row without numbers that has a name is a spot without a position. */
 function isUnitsRow(header: string[], cells: string[]): boolean {
-  const nameIndex = header.findIndex(
-    cell => matchHeader(cell)?.role === 'name',
-  );
-  return !/\d/.test(cells.join()) && !/[a-z]/i.test(getCell(cells, nameIndex));
+  const name = getCell(cells, findNameIndex(header));
+  return !/\d/.test(cells.join()) && !/\p{L}/u.test(name);
 }
 
 function isNumber(cell: string): boolean {

@@ -36,10 +36,6 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['depth', /^beamdistance(.{0,6})$/],
   ['depth', /^rangefinder(.{0,6})$/],
   [
-    'elevation',
-    /^(?:(?:bottom|bed)elev(?:ation)?|elev(?:ation)?(?:bottom|bed))(.{0,6})$/,
-  ],
-  [
     'latHemisphere',
     /^(?:ns|lat(?:itude)?(?:ns|hemisphere|hem|direction|dir|ref))$/,
   ],
@@ -61,6 +57,10 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ],
   ['date', /^(?:utc|gmt|local)?(?:date|datum|data|fecha)(?:utc|gmt|local)?$/],
   ['depth', /^z(?:depth)?(?!one)(.{0,6})$/],
+  [
+    'elevation',
+    /^(?:(?:bottom|bed)elev(?:ation)?|elev(?:ation)?(?:bottom|bed))(.{0,6})$/,
+  ],
   [
     'name',
     /^(?:(?:spot|waypoint)?name|spot|waypoint|title|label|nom|nome|nombre|naam)$/,

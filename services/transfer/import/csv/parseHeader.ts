@@ -10,11 +10,10 @@ import {selectTimeColumns} from './selectTimeColumns';
 
 /** Later columns, such as a ping's echo samples, are not read. */
 const MAX_COLUMN_COUNT = 200;
-/** A list of spots has names in place of depths. */
 const REQUIRED_COLUMNS: [ColumnName, ...ColumnRole[]][] = [
   ['lat'],
   ['lon'],
-  ['depth', 'elevation', 'name'],
+  ['depth', 'elevation'],
 ];
 
 /** The required columns that `cells` lacks as a header row. */
@@ -25,8 +24,13 @@ export function findMissingColumns(cells: string[]): ColumnName[] {
   ).map(([name]) => name);
 }
 
+/** -1 when the header row `cells` has no name column. */
+export function findNameIndex(cells: string[]): number {
+  return matchColumns(cells).find(({role}) => role === 'name')?.index ?? -1;
+}
+
 /**
- * Reads a header row that has every required column; throws when it can be read in more than one way.
+ * Reads a header row with positions, and with depths or names; throws when it can be read in more than one way.
  * `units` is the row of units under it, if any, and `rows` are the first data rows.
  */
 export function parseHeader(
@@ -61,6 +65,10 @@ export function parseHeader(
       lon: parseDegrees(getCell(row, lon)),
     }))
     .filter(point => !Number.isNaN(point.lat));
+  const isSpotList = isListOfSpots(points, depth !== undefined);
+  if (!depth && !isSpotList) {
+    throw new TransferError({reason: 'missingColumn', column: 'depth'});
+  }
   // An export from before the last column, `scan`, is ours too.
   const isOwnExport = CSV_COLUMNS.slice(0, -1).every(item =>
     keys.includes(normalizeHeader(item)),
@@ -74,7 +82,7 @@ export function parseHeader(
       latHemisphere: findAll('latHemisphere').at(0)?.index,
       lonHemisphere: findAll('lonHemisphere').at(0)?.index,
       temperature: temperature?.index,
-      name: !depth || isListOfSpots(points) ? name : undefined,
+      name: isSpotList ? name : undefined,
       notes: findAll('notes').at(0)?.index,
       ...(isOwnExport && {
         hardness: keys.indexOf('hardness'),

@@ -98,6 +98,7 @@ describe('temperatures', () => {
     ['omit a 0 among warm readings', [0, 17.5, 0, 18], 17.5],
     ['are absent when all are 0', [0, 0], null],
     ['keep a 0 under ice', [0.25, 0, 0.5], 0],
+    ['are absent when they can be °F', [41, 44.5, 47], null],
     ['omit what water cannot have', [-15, 58, 12], 12],
   ])('%s', async (_, cells, minTempC) => {
     expect(await summarizeContent(createCsv('temp', cells))).toMatchObject({
@@ -117,6 +118,11 @@ describe('depths', () => {
     expect(await summarizeContent(text)).toMatchObject({maxDepthM: 3.5});
   });
 
+  test('come from z before a bottom elevation', async () => {
+    const text = 'x,y,z,Bed elevation\n9,48,3.5,412.5';
+    expect(await summarizeContent(text)).toMatchObject({maxDepthM: 3.5});
+  });
+
   test('do not come from positive bottom elevations', async () => {
     const text = 'Longitude,Latitude,Bottom elevation (m)\n9,48,412.5';
     expect(await getRefusal(parseContent(text))).toEqual({
@@ -125,14 +131,19 @@ describe('depths', () => {
   });
 });
 
-test.each(['2024-06-14T05:30:00Z', '1718343000'])(
-  "a table without a header is not Deeper's with the time %s",
-  async time => {
-    expect(await getRefusal(parseContent(`9.1,48.1,2.5,${time}`))).toEqual({
-      reason: 'missingHeader',
-    });
-  },
-);
+test("a table without a header is not Deeper's with a written time", async () => {
+  const text = '9.1,48.1,2.5,2024-06-14T05:30:00Z';
+  expect(await getRefusal(parseContent(text))).toEqual({
+    reason: 'missingHeader',
+  });
+});
+
+test("a table without a header is Deeper's with Unix seconds", async () => {
+  expect(await summarizeContent('48.1,9.1,2.5,1718343000')).toMatchObject({
+    south: 48.1,
+    startedAt: '2024-06-14T05:30:00.000Z',
+  });
+});
 
 describe('a table with names', () => {
   function createNamedCsv(getName, stepDeg) {
@@ -157,6 +168,25 @@ describe('a table with names', () => {
     });
   });
 
+  test('is refused when it is a track whose depth column is unknown', async () => {
+    const text = createNamedCsv(() => 'Morning', 1e-5).replace(
+      'depth_m',
+      'dpt',
+    );
+    expect(await getRefusal(parseContent(text))).toEqual({
+      reason: 'missingColumn',
+      column: 'depth',
+    });
+  });
+
+  test('is a title when a table with depths follows', async () => {
+    const text = 'Name,Lat,Lon\nMill Pond,48,9\n\nlat,lon,depth\n48.1,9,2';
+    expect(await summarizeContent(text)).toMatchObject({
+      spotCount: 0,
+      soundingCount: 1,
+    });
+  });
+
   test('lists a spot without a position', async () => {
     const {skipped} = await parseContent('name,lat,lon\nDam,,\nLilies,48,9');
     expect(skipped).toMatchObject([
@@ -177,6 +207,7 @@ describe('a table with names', () => {
   test.each([
     ['serial numbers that lie close together', index => `P${index}`, 1e-5],
     ["a track's name in each row", () => 'Morning', 1e-3],
+    ['hexadecimal IDs', index => `${'abcdef'[index]}3f9`, 1e-5],
     ['one remark', index => (index === 2 ? 'Snag' : ''), 1e-3],
   ])('gives soundings for %s', async (_, getName, stepDeg) => {
     expect(

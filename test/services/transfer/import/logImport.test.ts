@@ -124,3 +124,16 @@ test('a log that ends in gigabytes of zeros is not read to its end', async () =>
   expect(skipped).toMatchObject([{reason: 'damagedPart'}]);
   expect(lastOffset).toBeLessThan(10e6);
 });
+
+test('a log over 4 GB does not refuse the files that were chosen with it', async () => {
+  const documents = [
+    {name: 'a.sl2', sizeBytes: 2 ** 32 + 1},
+    createDocument(app, 'b.sl2', LOG),
+  ];
+  expect(
+    await app.services.importer.createPreview(documents, new Task()),
+  ).toMatchObject({
+    tracks: [{name: 'b'}],
+    refusedFiles: [{name: 'a.sl2', refusal: {reason: 'logTooLarge'}}],
+  });
+});

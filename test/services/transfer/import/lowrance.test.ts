@@ -114,3 +114,50 @@ test('a log whose frame sizes are all false is refused', async () => {
   PINGS.forEach((_, index) => setFrameSize(bytes, index, 0));
   expect(await getRefusal(parseLog(bytes))).toEqual({reason: 'damagedLog'});
 });
+
+describe('a long log', () => {
+  const pings = createPings(4500);
+  let track;
+  beforeAll(async () => {
+    track = await parseLog(writeLowranceLog(pings, {sampleCount: 8}));
+  });
+
+  test('keeps only a sample of its soundings in memory', () => {
+    expect(track.soundings.count).toBeLessThan(2000);
+  });
+
+  test('has a sample that reaches its end', () => {
+    expect(track.soundings.timeMs.at(-1)).toBeGreaterThan(449_000);
+  });
+
+  test('counts every sounding', () => {
+    expect(track.soundingCount).toBe(4500);
+  });
+
+  test('stores every ping', () => {
+    expect(track.frames.map(frame => frame.t)).toEqual(
+      pings.map(ping => ping.offsetMs),
+    );
+  });
+});
+
+test.each([
+  [20, 0],
+  [40, 370],
+])(
+  'a GPS outage of %i s leaves %i pings without a position',
+  async (outageS, expectedCount) => {
+    const pings = createPings(500).map((ping, index) =>
+      index >= 10 && index < 10 + outageS * 10
+        ? {...ping, position: null}
+        : ping,
+    );
+    const {frames, soundingCount} = await parseLog(
+      writeLowranceLog(pings, {sampleCount: 8}),
+    );
+    expect(frames.filter(frame => frame.lat === null)).toHaveLength(
+      expectedCount,
+    );
+    expect(soundingCount).toBe(500 - expectedCount);
+  },
+);
