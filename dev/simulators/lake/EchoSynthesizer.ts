@@ -20,6 +20,10 @@ const MAX_BEAM_RADIUS_M = 3.5;
 /** A fish is reported if it passes within this fraction of the beam's radius. */
 const DETECTION_RADIUS_FRACTION = 0.55;
 
+export function getBeamRadiusM(depthM: number): number {
+  return Math.min(0.7 + 0.4 * depthM, MAX_BEAM_RADIUS_M);
+}
+
 /** Produces the pings of one transducer on the simulated lake. The same calls give the same frames. */
 export class EchoSynthesizer {
   private readonly column: EchoColumn;
@@ -28,7 +32,7 @@ export class EchoSynthesizer {
   /** Horizontal distance of each fish in the beam at the previous ping; null once it is reported. */
   private fishDistancesM = new Map<string, number | null>();
 
-  constructor(sampleCount: number) {
+  constructor(sampleCount: number, private readonly seed = 0) {
     this.column = new EchoColumn(sampleCount);
   }
 
@@ -58,7 +62,7 @@ export class EchoSynthesizer {
   }
 
   private getRandom(channel: number): number {
-    return hashToUnit(this.pingIndex, channel, 30);
+    return hashToUnit(this.pingIndex, channel, 30 + this.seed);
   }
 
   private updateRange(depthM: number): void {
@@ -131,7 +135,7 @@ export class EchoSynthesizer {
       timeMs,
     )) {
       const fishDepthM = relativeDepth * bottomDepthM;
-      const beamRadiusM = Math.min(0.7 + 0.4 * fishDepthM, MAX_BEAM_RADIUS_M);
+      const beamRadiusM = getBeamRadiusM(fishDepthM);
       const distanceM = Math.hypot(x - point.x, y - point.y);
       const offAxis = distanceM / beamRadiusM;
       if (offAxis > 1) {

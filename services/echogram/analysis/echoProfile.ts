@@ -6,7 +6,10 @@ const CELL_HEIGHT_M = 0.05;
 const BOTTOM_SEARCH_M = 2;
 /** Noise changes with depth, so open water is measured near the bottom. */
 const WATER_SEARCH_M = 4;
-const WATER_WINDOW_CELL_COUNT = 6;
+/** Open water is the quietest stretch with this share of the searched cells. */
+const WATER_WINDOW_FRACTION = 0.16;
+const MIN_WATER_CELL_COUNT = 6;
+const BOTTOM_CELL_COUNT = 3;
 /** A bottom echo exceeds the water by this many standard deviations of its noise. */
 const MIN_CONTRAST_TO_NOISE = 3.5;
 
@@ -100,17 +103,18 @@ export function createEchoProfile({
     Math.floor(echo.length / cellLength),
   );
   const cells = averageCells(echo, cellLength, cellCount);
-  const bottom = findExtremeWindow(cells, [depthIndex, cellCount], 3, 1);
+  const bottom = findExtremeWindow(cells, [depthIndex, cellCount], BOTTOM_CELL_COUNT, 1);
+  const waterCellCount = Math.max(MIN_WATER_CELL_COUNT, Math.floor(WATER_WINDOW_FRACTION * (depthIndex - waterIndex)));
   const water = findExtremeWindow(
     cells,
     [waterIndex, depthIndex],
-    WATER_WINDOW_CELL_COUNT,
+    waterCellCount,
     -1,
   );
   const noise = getDeviation(
     echo,
     water.index * cellLength,
-    WATER_WINDOW_CELL_COUNT * cellLength,
+    waterCellCount * cellLength,
   );
   const waterLevel = water.level;
   // -Infinity when either range is shorter than its window.

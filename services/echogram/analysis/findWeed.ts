@@ -11,6 +11,10 @@ const WEED_TO_NOISE = 3;
 const MAX_GAP_M = 0.15;
 /** Rooted plants do not grow deeper. A weak layer there is fluid mud. */
 const MAX_CANOPY_DEPTH_M = 10;
+/** An echo starts this far above its reflector. */
+const PULSE_RISE_M = 0.05;
+/** A strong layer that starts further above the reported depth can be ground or dense weed. */
+const MAX_DEPTH_ERROR_M = 0.3;
 /** The edge of the beam reaches a slope first, by this fraction of the depth. */
 const BEAM_SPREAD_FRACTION = 0.04;
 
@@ -48,9 +52,9 @@ function findBottomIndex(profile: EchoProfile): number {
   return findLayerTop(profile, index + 1, threshold);
 }
 
-/** Weed is the layer on the bottom that is stronger than water and weaker than ground. Null when its top is hidden in the surface clutter. */
+/** Weed is the layer on the bottom that is stronger than water and weaker than ground. Null when either of its edges is uncertain. */
 export function findWeed(profile: EchoProfile): Weed | null {
-  const {cellHeightM, startIndex, waterLevel, noise, contrast} = profile;
+  const {cellHeightM, startIndex, depthIndex, waterLevel, noise, contrast} = profile;
   const bottomIndex = findBottomIndex(profile);
   const margin = clamp(
     WEED_TO_NOISE * noise,
@@ -58,11 +62,11 @@ export function findWeed(profile: EchoProfile): Weed | null {
     MAX_WEED_FRACTION * contrast,
   );
   const topIndex = findLayerTop(profile, bottomIndex, waterLevel + margin);
-  if (topIndex <= startIndex) {
+  if (topIndex <= startIndex || (depthIndex - bottomIndex) * cellHeightM > MAX_DEPTH_ERROR_M) {
     return null;
   }
   const bottomM = bottomIndex * cellHeightM;
-  const heightM = (bottomIndex - topIndex) * cellHeightM;
+  const heightM = (bottomIndex - topIndex) * cellHeightM - PULSE_RISE_M;
   const isWeed =
     heightM >= Math.max(MIN_WEED_HEIGHT_M, BEAM_SPREAD_FRACTION * bottomM) &&
     bottomM - heightM <= MAX_CANOPY_DEPTH_M;
