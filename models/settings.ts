@@ -36,6 +36,7 @@ const storedSettingsSchema = z.object({
   gain: z.number().min(0).max(1).catch(0.5),
   noiseFilter: z.number().min(0).max(1).catch(0.3),
   fishIcons: z.boolean().catch(true),
+  weedMarks: z.boolean().catch(true),
   onlineMap: z.enum(['unasked', 'allowed', 'declined']).catch('unasked'),
   mapLayer: z.enum(['map', 'satellite']).catch('map'),
   depthOverlay: z.enum(['depth', 'hardness', 'off']).catch('depth'),

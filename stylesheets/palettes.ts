@@ -14,6 +14,7 @@ export interface Palette {
   /** Fish, the cursor and the bottom pointer. */
   marker: string;
   markerOutline: string;
+  weed: {fill: string; edge: string};
   /** For sonars without echo columns. */
   profile: {
     /** Top to bottom, like `ground`. */
@@ -42,6 +43,7 @@ export const PALETTES: Record<PaletteName, Palette> = {
     hardnessRamp: MAP_COLORS.dark.hardnessRamp,
     marker: '#FFFFFF',
     markerOutline: '#03102B',
+    weed: {fill: '#0B7A34', edge: '#A8F58C'},
     profile: {
       water: ['#0F6FC0', '#07307D', '#03102B'],
       ground: ['#F08A24', '#B8401A', '#4A130F'],
@@ -65,6 +67,7 @@ export const PALETTES: Record<PaletteName, Palette> = {
     hardnessRamp: MAP_COLORS.light.hardnessRamp,
     marker: '#0C1B26',
     markerOutline: '#FFFFFF',
+    weed: {fill: '#5FC463', edge: '#0C5420'},
     profile: {
       water: ['#FFFFFF', '#CFE9FB', '#8EC6F0'],
       ground: ['#E3B866', '#B57F3C', '#6B4423'],
@@ -85,6 +88,7 @@ export const PALETTES: Record<PaletteName, Palette> = {
     hardnessRamp: MAP_COLORS.night.hardnessRamp,
     marker: '#E8705F',
     markerOutline: '#000000',
+    weed: {fill: '#2A0705', edge: '#BD3622'},
     profile: {
       water: ['#1A0403', '#000000'],
       ground: ['#7A1A10', '#400C08', '#1A0403'],
@@ -104,6 +108,7 @@ export const PALETTES: Record<PaletteName, Palette> = {
     hardnessRamp: ['#2A2E32', '#FFFFFF'],
     marker: '#FFFFFF',
     markerOutline: '#050607',
+    weed: {fill: '#2A2E32', edge: '#E9ECEF'},
     profile: {
       water: ['#2A2E32', '#050607'],
       ground: ['#9AA1A8', '#5A6066', '#25282B'],

@@ -9,7 +9,7 @@ import {clamp} from '../../models/math';
 import {useTheme} from '../../stylesheets';
 import {PALETTES} from '../../stylesheets/palettes';
 import {useFormatter} from '../generic/hooks/useFormatter';
-import type {DepthViewport} from './DepthViewport';
+import type {DepthViewport} from '../../services/echogram/DepthViewport';
 import {HARDNESS_STRIP_HEIGHT, type EchogramLayout} from './echogramLayout';
 import {usePaletteName} from './usePaletteName';
 
@@ -36,16 +36,20 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
   const {colors} = useTheme();
   const palette = PALETTES[usePaletteName()];
   const formatter = useFormatter();
-  const depthWindow = useStore(viewport.store, state => state.depthWindow);
+  const {depthWindow, mode} = useStore(viewport.store);
   const {ticks, fractionDigits} = getDepthTicks(
     depthWindow.topM,
     depthWindow.bottomM,
     formatter.depthUnit,
     clamp(height / TICK_SPACING, MIN_TICK_COUNT, MAX_TICK_COUNT),
   );
+  // In bottom lock, the ticks are heights above the bottom.
   const chips = ticks
+    .filter(({depthM}) => mode !== 'bottomLock' || depthM <= 0)
     .map(({depthM}) => ({
-      label: formatter.formatDepth(depthM, fractionDigits),
+      label:
+        (depthM < 0 ? '+' : '') +
+        formatter.formatDepth(Math.abs(depthM), fractionDigits),
       y: getDepthY(depthWindow, depthM, height),
     }))
     .filter(

@@ -6,7 +6,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import {DepthAxis} from './DepthAxis';
-import type {DepthViewport} from './DepthViewport';
+import type {DepthViewport} from '../../services/echogram/DepthViewport';
 import {EchogramCanvas} from './EchogramCanvas';
 import {getEchogramLayout} from './echogramLayout';
 import {useEchogramAppearance} from './useEchogramAppearance';
@@ -17,6 +17,8 @@ interface EchogramProps {
   viewport: DepthViewport;
   /** False draws a bottom profile from the depths alone. */
   hasEcho: boolean;
+  /** An `EchogramButtonRow` covers the lower edge. */
+  hasButtons?: boolean;
   transducerOffsetM: number;
   onSelectPing?(index: number): void;
 }
@@ -26,6 +28,7 @@ export function Echogram({
   source,
   viewport,
   hasEcho,
+  hasButtons,
   transducerOffsetM,
   onSelectPing,
 }: EchogramProps): ReactElement {
@@ -33,8 +36,8 @@ export function Echogram({
   const isFocused = useIsFocused();
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const layout = useMemo(
-    () => getEchogramLayout(width, height, hasEcho),
-    [width, height, hasEcho],
+    () => getEchogramLayout(width, height, hasEcho, hasButtons),
+    [width, height, hasEcho, hasButtons],
   );
   const appearance = useEchogramAppearance(layout, transducerOffsetM);
   const gesture = useEchogramGestures({source, viewport, layout, onSelectPing});

@@ -15,6 +15,7 @@ import {BUTTON_ROW_HEIGHT} from './echogramLayout';
 
 /** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
 const MIN_PICTURE_HEIGHT = 116;
+const MAX_BUTTON_WIDTH = 68;
 
 interface EchogramButtonProps {
   icon: IconName;
@@ -82,10 +83,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     right: SPACING.sm,
     bottom: BUTTON_ROW_HEIGHT - TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  container: {minWidth: TOUCH_TARGET, flexShrink: 1},
+  container: {width: TOUCH_TARGET, maxWidth: MAX_BUTTON_WIDTH, flexGrow: 1},
   button: {
     height: TOUCH_TARGET,
     paddingHorizontal: SPACING.xs,

@@ -16,7 +16,7 @@ import {scheduleOnUI} from 'react-native-worklets';
 
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import {useServices} from '../generic/hooks/useServices';
-import type {DepthViewport} from './DepthViewport';
+import type {DepthViewport} from '../../services/echogram/DepthViewport';
 import {MAX_SCROLL_LAG_COLUMNS, type EchogramAppearance} from './drawing/scene';
 import {EchogramPresenter, type EchogramFrame} from './EchogramPresenter';
 import {createScrollEasing} from './redrawRate';

@@ -5,7 +5,7 @@ import {interpolate} from '../../models/math';
 import type {Ping} from '../../models/ping';
 import type {Lifecycle} from '../../services/core/Lifecycle';
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
-import type {DepthViewport} from './DepthViewport';
+import type {DepthViewport} from '../../services/echogram/DepthViewport';
 import {
   EchogramRenderer,
   type EchogramLayers,
@@ -64,6 +64,7 @@ export class EchogramPresenter {
     if (appearance.layout !== this.appearance?.layout) {
       this.hasJumped = true;
       this.source.setColumnCount(appearance.layout.columnCount);
+      this.viewport.setUncoveredFraction(appearance.layout.uncoveredFraction);
     }
     this.appearance = appearance;
     this.requestFrame();
@@ -98,9 +99,8 @@ export class EchogramPresenter {
       this.getVisiblePings(appearance.layout.columnCount),
       appearance.transducerOffsetM,
       Math.max(FRAME_INTERVAL_MS, performance.now() - this.lastFrameMs),
-      appearance.layout.height,
     );
-    const {depthWindow} = this.viewport.store.getState();
+    const {depthWindow, mode} = this.viewport.store.getState();
     this.showFrame({
       layers: this.renderer.record({
         ...appearance,
@@ -108,6 +108,7 @@ export class EchogramPresenter {
         scrollIndex,
         cursorIndex,
         depthWindow,
+        isBottomLocked: mode === 'bottomLock',
       }),
       scrollIndex,
       columnWidth: appearance.layout.columnWidth,

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {clamp} from '../../models/math';
 import {SPACING} from '../../stylesheets';
 import {useFormatter} from '../generic/hooks/useFormatter';
+import {useSettings} from '../generic/hooks/useSettings';
 import {DepthLabel} from './DepthLabel';
 import {AXIS_WIDTH} from './echogramLayout';
 import {ReadoutChip} from './ReadoutChip';
@@ -19,6 +20,7 @@ interface ReadoutsProps {
   depthM: number | null;
   tempC: number | null;
   speedMps?: number | null;
+  weedHeightM?: number | null;
 }
 
 /** The readings at the top left of an echogram, sized to its height. `children` are further chips. */
@@ -26,10 +28,12 @@ export function Readouts({
   depthM,
   tempC,
   speedMps = null,
+  weedHeightM,
   children,
 }: PropsWithChildren<ReadoutsProps>): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const showsWeed = useSettings(settings => settings.weedMarks);
   const [height, setHeight] = useState(0);
   const isRow = height > 0 && height < MIN_STACKED_HEIGHT;
   const temperature = formatter.formatTemperature(tempC);
@@ -62,6 +66,12 @@ export function Readouts({
           />
         )}
         {children}
+        {showsWeed && !!weedHeightM && (
+          <ReadoutChip
+            icon="grass"
+            text={t('sonar.weed', {height: formatter.formatDepth(weedHeightM)})}
+          />
+        )}
       </View>
     </View>
   );

@@ -16,12 +16,15 @@ export interface EchogramLayout {
   columnWidth: number;
   columnCount: number;
   hasEcho: boolean;
+  /** The share of the height above the buttons. */
+  uncoveredFraction: number;
 }
 
 export function getEchogramLayout(
   width: number,
   height: number,
   hasEcho: boolean,
+  hasButtons = false,
 ): EchogramLayout {
   const plotWidth = hasEcho ? width - SCOPE_WIDTH : width;
   const columnWidth = hasEcho ? ECHO_COLUMN_WIDTH : PROFILE_COLUMN_WIDTH;
@@ -32,6 +35,7 @@ export function getEchogramLayout(
     columnWidth,
     columnCount: Math.ceil(plotWidth / columnWidth),
     hasEcho,
+    uncoveredFraction: hasButtons ? 1 - BUTTON_ROW_HEIGHT / height : 1,
   };
 }
 

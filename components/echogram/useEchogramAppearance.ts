@@ -1,6 +1,7 @@
 import {Roboto_700Bold} from '@expo-google-fonts/roboto/700Bold';
 import {useFont} from '@shopify/react-native-skia';
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {PALETTES} from '../../stylesheets/palettes';
 import {useFormatter} from '../generic/hooks/useFormatter';
@@ -9,17 +10,19 @@ import type {EchogramAppearance} from './drawing/scene';
 import type {EchogramLayout} from './echogramLayout';
 import {usePaletteName} from './usePaletteName';
 
-const FISH_LABEL_FONT_SIZE = 12;
+const LABEL_FONT_SIZE = 12;
 
 export function useEchogramAppearance(
   layout: EchogramLayout,
   transducerOffsetM: number,
 ): EchogramAppearance {
+  const {t} = useTranslation();
   const palette = PALETTES[usePaletteName()];
   const gain = useSettings(settings => settings.gain);
   const noiseFilter = useSettings(settings => settings.noiseFilter);
   const showsFish = useSettings(settings => settings.fishIcons);
-  const font = useFont(Roboto_700Bold, FISH_LABEL_FONT_SIZE);
+  const showsWeed = useSettings(settings => settings.weedMarks);
+  const font = useFont(Roboto_700Bold, LABEL_FONT_SIZE);
   const formatter = useFormatter();
   return useMemo(
     () => ({
@@ -28,9 +31,14 @@ export function useEchogramAppearance(
       gain,
       noiseFilter,
       transducerOffsetM,
-      fishLabels: showsFish
-        ? {font, format: depthM => formatter.formatDepthValue(depthM)}
-        : null,
+      showsFish,
+      showsWeed,
+      labels: font && {
+        font,
+        formatDepth: depthM => formatter.formatDepthValue(depthM),
+        formatGap: durationMs =>
+          t('sonar.gap', {duration: formatter.formatDuration(durationMs)}),
+      },
     }),
     [
       layout,
@@ -39,8 +47,10 @@ export function useEchogramAppearance(
       noiseFilter,
       transducerOffsetM,
       showsFish,
+      showsWeed,
       font,
       formatter,
+      t,
     ],
   );
 }

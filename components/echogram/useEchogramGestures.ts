@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
-import type {DepthViewport} from './DepthViewport';
+import type {DepthViewport} from '../../services/echogram/DepthViewport';
 import {getPingIndex, type EchogramLayout} from './echogramLayout';
 
 const DRAG_THRESHOLD = 8;

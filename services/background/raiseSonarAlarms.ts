@@ -55,7 +55,7 @@ export function raiseSonarAlarms(
     }
   }
 
-  function handlePing({fish}: Ping): void {
+  function handlePing({fish, arches = []}: Ping): void {
     const {depthAlarm, depthAlarmM, fishAlarm, sonarMode} =
       settings.store.getState();
     const isArmed = sonarMode && (depthAlarm || fishAlarm) && !isSonarAtHome();
@@ -64,7 +64,7 @@ export function raiseSonarAlarms(
     } else {
       resetDepthAlarm();
     }
-    if (isArmed && fishAlarm && fish.length > 0) {
+    if (isArmed && fishAlarm && fish.length + arches.length > 0) {
       if (performance.now() - lastFishMs >= FISH_GAP_MS) {
         sounds.playOnce('fish');
       }

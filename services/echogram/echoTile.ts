@@ -1,6 +1,6 @@
 // Packs pings into the bytes of a one-channel texture, one ping per row.
 import {clamp} from '../../models/math';
-import type {Ping, PingSequence} from '../../models/ping';
+import {getGroundDepthM, type Ping, type PingSequence} from '../../models/ping';
 import {MAX_ECHO_SAMPLE_COUNT} from '../../models/sonarFrame';
 
 /** Small, because the newest tile is uploaded again with each ping. */
@@ -13,16 +13,30 @@ export const RANGE_CM_OFFSET = 0;
 export const SAMPLE_COUNT_OFFSET = 2;
 /** 1–255, or 0 when unknown. */
 export const HARDNESS_OFFSET = 4;
+/** 16 bits; 0 without a bottom lock. */
+export const GROUND_CM_OFFSET = 5;
+/** In steps of `WEED_STEP_M`. */
+export const WEED_HEIGHT_OFFSET = 7;
+export const WEED_STEP_M = 0.02;
 export const SAMPLES_OFFSET = 8;
 export const TILE_ROW_BYTES = SAMPLES_OFFSET + MAX_ECHO_SAMPLE_COUNT;
 export const TILE_BYTES = TILE_ROW_COUNT * TILE_ROW_BYTES;
 
+function writeUint16(bytes: Uint8Array, offset: number, value: number): void {
+  const field = clamp(Math.round(value), 0, 0xffff);
+  bytes[offset] = field >> 8;
+  bytes[offset + 1] = field & 0xff;
+}
+
 function writeRow(bytes: Uint8Array, offset: number, ping: Ping): void {
-  const rangeCm = clamp(Math.round(ping.rangeM * 100), 0, 0xffff);
-  bytes[offset + RANGE_CM_OFFSET] = rangeCm >> 8;
-  bytes[offset + RANGE_CM_OFFSET + 1] = rangeCm & 0xff;
-  bytes[offset + SAMPLE_COUNT_OFFSET] = ping.echo.length >> 8;
-  bytes[offset + SAMPLE_COUNT_OFFSET + 1] = ping.echo.length & 0xff;
+  const groundM = getGroundDepthM(ping) ?? 0;
+  writeUint16(bytes, offset + RANGE_CM_OFFSET, ping.rangeM * 100);
+  writeUint16(bytes, offset + SAMPLE_COUNT_OFFSET, ping.echo.length);
+  writeUint16(bytes, offset + GROUND_CM_OFFSET, groundM * 100);
+  bytes[offset + WEED_HEIGHT_OFFSET] = Math.min(
+    0xff,
+    Math.round((ping.weed?.heightM ?? 0) / WEED_STEP_M),
+  );
   bytes[offset + HARDNESS_OFFSET] =
     ping.hardness === null ? 0 : 1 + Math.round(ping.hardness * 254);
   bytes.set(ping.echo, offset + SAMPLES_OFFSET);

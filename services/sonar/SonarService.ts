@@ -5,7 +5,12 @@ import type {BoatStatus} from '../../models/boatStatus';
 import type {DeviceKind} from '../../models/device';
 import {Emitter, type Unsubscribe} from '../../models/emitter';
 import {estimateHardness} from '../../models/hardness';
-import {getReading, type Ping, type SonarReading} from '../../models/ping';
+import {
+  getReading,
+  MAX_PING_INTERVAL_MS,
+  type Ping,
+  type SonarReading,
+} from '../../models/ping';
 import {MAX_FIX_AGE_MS, toPosition, type Position} from '../../models/position';
 import type {SonarFrame} from '../../models/sonarFrame';
 import type {ConnectionManager} from '../connection/ConnectionManager';
@@ -13,13 +18,13 @@ import {getFreshStatus} from '../connection/selectors';
 import type {FrameEvent} from '../connection/types';
 import type {Lifecycle} from '../core/Lifecycle';
 import type {LocationService} from '../core/LocationService';
+import {EchoAnalyzer} from '../echogram/analysis/EchoAnalyzer';
+import {DepthViewport} from '../echogram/DepthViewport';
 import {LiveHistory} from './LiveHistory';
 import {PingClock} from './PingClock';
 import {isSourceLive, selectSonarSource, type SonarSource} from './sonarSource';
 
 const READOUT_INTERVAL_MS = 250;
-/** An ArduPilot boat over a steady depth gives a new sounding only every 3.4 s. */
-const MAX_PING_AGE_MS = 4000;
 
 export interface SonarState {
   /** Null when no connected device has a sonar. It keeps its identity while unchanged. */
@@ -30,6 +35,7 @@ export interface SonarState {
   depthM: number | null;
   tempC: number | null;
   speedMps: number | null;
+  weedHeightM: number | null;
 }
 
 interface Dependencies {
@@ -51,14 +57,18 @@ export class SonarService {
     depthM: null,
     tempC: null,
     speedMps: null,
+    weedHeightM: null,
   }));
   readonly history = new LiveHistory();
+  /** Live's zoom lasts as long as the sonar, also while its panel is hidden. */
+  readonly viewport = new DepthViewport();
 
   private readonly pings = new Emitter<Ping>();
   readonly onPing = this.pings.subscribe;
 
   private readonly clock = new PingClock();
   private readonly subscriptions: Unsubscribe[];
+  private analyzer = new EchoAnalyzer({findsArches: false});
   private latestPing: Ping | undefined;
   private latestArrivalMs = 0;
   private readonly statusArrivalMs: Record<DeviceKind, number> = {
@@ -100,7 +110,7 @@ export class SonarService {
   }
 
   private getFreshPing(): Ping | undefined {
-    return performance.now() - this.latestArrivalMs <= MAX_PING_AGE_MS
+    return performance.now() - this.latestArrivalMs <= MAX_PING_INTERVAL_MS
       ? this.latestPing
       : undefined;
   }
@@ -115,7 +125,9 @@ export class SonarService {
     const isSameDevice = source?.deviceId === previous?.deviceId;
     if (!isSameDevice) {
       this.history.clear();
+      this.viewport.reset();
     }
+    this.analyzer = new EchoAnalyzer({findsArches: !source?.hasFish});
     if (!isSameDevice || !isSourceLive(source)) {
       this.latestPing = undefined;
     }
@@ -137,6 +149,7 @@ export class SonarService {
     this.latestArrivalMs = performance.now();
     const ping: Ping = {
       ...frame,
+      ...this.analyzer.analyze(frame),
       t: this.clock.advance(frame.t, this.latestArrivalMs),
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
@@ -183,6 +196,7 @@ export class SonarService {
       depthM,
       tempC,
       speedMps: status?.speedMps ?? null,
+      weedHeightM: this.getFreshPing()?.weed?.heightM ?? null,
     });
     if (!isReceiving) {
       this.stopReadoutTimer();

@@ -7,7 +7,7 @@ import {SwitchRow} from '../../generic/forms/SwitchRow';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {Sheet} from '../../generic/overlays/Sheet';
-import type {DepthViewport} from '../DepthViewport';
+import type {DepthViewport} from '../../../services/echogram/DepthViewport';
 import {EchogramButton} from '../EchogramButtons';
 import {LevelRow} from './LevelRow';
 import {PalettePicker} from './PalettePicker';
@@ -16,17 +16,18 @@ import {RangeRow} from './RangeRow';
 interface DisplayControlsProps {
   viewport: DepthViewport;
   hasEcho: boolean;
-  hasFish: boolean;
+  /** The sonar reports fish itself. */
+  hasFish?: boolean;
 }
 
-function FishIconRow(): ReactElement {
+function MarkRow({name}: {name: 'fishIcons' | 'weedMarks'}): ReactElement {
   const {t} = useTranslation();
   const {settings} = useServices();
   return (
     <SwitchRow
-      title={t('sonar.display.fishIcons')}
-      value={useSettings(state => state.fishIcons)}
-      onChange={fishIcons => settings.update({fishIcons})}
+      title={t(`sonar.display.${name}`)}
+      value={useSettings(state => state[name])}
+      onChange={value => settings.update({[name]: value})}
     />
   );
 }
@@ -39,7 +40,7 @@ export function DisplayControls({
 }: DisplayControlsProps): ReactElement {
   const {t} = useTranslation();
   const [isSheetVisible, setSheetVisible] = useState(false);
-  const isAuto = useStore(viewport.store, state => state.isAuto);
+  const mode = useStore(viewport.store, state => state.mode);
   return (
     <>
       <EchogramButton
@@ -48,13 +49,13 @@ export function DisplayControls({
         accessibilityLabel={t('sonar.display.title')}
         onPress={() => setSheetVisible(true)}
       />
-      {!isAuto && !isSheetVisible && (
+      {mode !== 'auto' && !isSheetVisible && (
         <EchogramButton
           icon="arrow-expand-vertical"
           color="accent"
           caption={t('sonar.display.auto')}
           accessibilityLabel={t('sonar.display.autoRange')}
-          onPress={() => viewport.setAuto(true)}
+          onPress={() => viewport.setMode('auto')}
         />
       )}
       <Sheet
@@ -67,7 +68,16 @@ export function DisplayControls({
           {hasEcho && <LevelRow name="gain" />}
           {hasEcho && <LevelRow name="noiseFilter" />}
           <RangeRow viewport={viewport} />
-          {hasFish && <FishIconRow />}
+          {hasEcho && (
+            <SwitchRow
+              title={t('sonar.display.bottomLock')}
+              subtitle={t('sonar.display.bottomLockHint')}
+              value={mode === 'bottomLock'}
+              onChange={isOn => viewport.setMode(isOn ? 'bottomLock' : 'auto')}
+            />
+          )}
+          {(hasEcho || hasFish) && <MarkRow name="fishIcons" />}
+          {hasEcho && <MarkRow name="weedMarks" />}
         </View>
       </Sheet>
     </>

@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useFormatter} from '../../generic/hooks/useFormatter';
-import type {DepthViewport} from '../DepthViewport';
+import type {DepthViewport} from '../../../services/echogram/DepthViewport';
 import {DisplayRow} from './DisplayRow';
 
 const ZOOM_STEP = 1.4;
@@ -16,24 +16,24 @@ const PAN_STEP = 0.25;
 export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {depthWindow, isAuto} = useStore(viewport.store);
+  const {depthWindow, mode} = useStore(viewport.store);
   const {topM, bottomM} = depthWindow;
+  const isAuto = mode === 'auto';
+  const values = {
+    auto: t('sonar.display.auto'),
+    manual: t('sonar.display.rangeValue', {
+      top: formatter.formatDepthValue(topM),
+      bottom: formatter.formatDepth(bottomM),
+    }),
+    bottomLock: `+${formatter.formatDepth(-topM)}`,
+  };
   return (
-    <DisplayRow
-      label={t('sonar.display.range')}
-      value={
-        isAuto
-          ? t('sonar.display.auto')
-          : t('sonar.display.rangeValue', {
-              top: formatter.formatDepthValue(topM),
-              bottom: formatter.formatDepth(bottomM),
-            })
-      }>
+    <DisplayRow label={t('sonar.display.range')} value={values[mode]}>
       <RoundButton
         icon="arrow-expand-vertical"
         accessibilityLabel={t('sonar.display.autoRange')}
         selected={isAuto}
-        onPress={() => viewport.setAuto(!isAuto)}
+        onPress={() => viewport.setMode(isAuto ? 'manual' : 'auto')}
       />
       <RoundButton
         icon="magnify-minus-outline"
@@ -51,13 +51,14 @@ export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
         icon="arrow-up"
         variant="plain"
         accessibilityLabel={t('sonar.display.shallower')}
-        disabled={topM === 0}
+        disabled={topM <= 0}
         onPress={() => viewport.pan(-PAN_STEP)}
       />
       <RoundButton
         icon="arrow-down"
         variant="plain"
         accessibilityLabel={t('sonar.display.deeper')}
+        disabled={mode === 'bottomLock'}
         onPress={() => viewport.pan(PAN_STEP)}
       />
     </DisplayRow>

@@ -36,7 +36,8 @@ function getCommonUniforms(scene: EchogramScene): number[] {
   const {topM, bottomM} = scene.depthWindow;
   return [
     ...Skia.Color(scene.palette.background),
-    topM - scene.transducerOffsetM,
+    scene.isBottomLocked ? topM : topM - scene.transducerOffsetM,
+    Number(scene.isBottomLocked),
     (bottomM - topM) / scene.layout.height,
     2 ** ((scene.gain - 0.5) * GAIN_OCTAVES),
     scene.noiseFilter * MAX_NOISE_LEVEL,
@@ -71,6 +72,8 @@ export class EchoPainter {
       ...getCommonUniforms(scene),
       columnWidth,
       height - HARDNESS_STRIP_HEIGHT,
+      ...Skia.Color(scene.showsWeed ? scene.palette.weed.fill : 'transparent'),
+      ...Skia.Color(scene.palette.weed.edge),
     ];
     const bounds = {x: 0, y: 0, width: TILE_PING_COUNT * columnWidth, height};
     const paint = scope.createPaint({});

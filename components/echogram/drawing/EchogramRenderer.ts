@@ -2,6 +2,7 @@ import {Skia, type SkCanvas, type SkPicture} from '@shopify/react-native-skia';
 
 import {drawBottomProfile} from './drawBottomProfile';
 import {drawFish} from './drawFish';
+import {drawGaps} from './drawGaps';
 import {DrawingScope} from './DrawingScope';
 import {drawMarkers} from './drawMarkers';
 import {EchoPainter} from './EchoPainter';
@@ -9,7 +10,7 @@ import {MAX_SCROLL_LAG_COLUMNS, type EchogramScene} from './scene';
 
 /** The receiver disposes of both pictures. */
 export interface EchogramLayers {
-  /** The pings and fish, which the view moves sideways between two recordings. */
+  /** The pings, gaps and fish, which the view moves sideways between two recordings. */
   scrolling: SkPicture;
   /** The A-scope and the markers, drawn over them. */
   fixed: SkPicture;
@@ -31,6 +32,7 @@ export class EchogramRenderer {
         } else {
           drawBottomProfile(canvas, scene, scope);
         }
+        drawGaps(canvas, scene, scope);
         drawFish(canvas, scene, scope);
       }),
       fixed: recordPicture(scene, (canvas, scope) => {

@@ -7,7 +7,12 @@ import {
 } from '@shopify/react-native-skia';
 
 import type {DrawingScope} from './DrawingScope';
-import {getDrawnRange, getSceneX, getSceneY, type EchogramScene} from './scene';
+import {
+  getBottomY,
+  getDrawnRange,
+  getSceneX,
+  type EchogramScene,
+} from './scene';
 
 const BOTTOM_LINE_WIDTH = 2.5;
 /** Faint copies of the bottom line shade the ground below it. */
@@ -25,10 +30,8 @@ function getBottomRuns(scene: EchogramScene): SkPoint[][] {
   let run: SkPoint[] = [];
   // One ping past the edge lets the curve leave the view at its true slope.
   for (let index = startIndex; index <= endIndex + 1; index++) {
-    const depthM =
-      index <= endIndex ? (scene.pings.get(index)?.depthM ?? null) : null;
-    if (depthM !== null) {
-      const y = getSceneY(scene, depthM);
+    const y = index <= endIndex ? getBottomY(scene, index) : null;
+    if (y !== null) {
       if (run.length === 0) {
         run.push({x: getSceneX(scene, index), y});
       }

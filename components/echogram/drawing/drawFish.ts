@@ -2,12 +2,21 @@ import type {SkCanvas, SkPathBuilder} from '@shopify/react-native-skia';
 
 import type {FishTarget} from '../../../models/sonarFrame';
 import type {DrawingScope} from './DrawingScope';
+import {drawLabel} from './drawLabel';
 import {getDrawnRange, getSceneX, getSceneY, type EchogramScene} from './scene';
 
 const FISH_LENGTHS = {1: 16, 2: 23, 3: 31};
 /** A fish is reported by several pings in a row; a report this close to an earlier one gets no icon. */
 const CLEARANCE = {width: 30, height: 24};
 const LABEL_GAP = 4;
+/** A visible arch can end to the right of the view. */
+const LOOK_AHEAD_PING_COUNT = 64;
+
+interface FishMark {
+  target: FishTarget;
+  x: number;
+  y: number;
+}
 
 /** A fish facing right, centred on (x, y). */
 function addFish(
@@ -35,22 +44,43 @@ function addFish(
     .close();
 }
 
-/** Looks only at earlier pings, so an icon stays as the picture scrolls. */
-function isRepeated(
-  scene: EchogramScene,
+/** The sonar's own fish and the arches, in the order of their reports. */
+function listMarks(scene: EchogramScene): FishMark[] {
+  const {startIndex, endIndex} = getDrawnRange(scene);
+  const marks: FishMark[] = [];
+  const addMark = (target: FishTarget, index: number): void => {
+    const y = getSceneY(scene, index, target.depthM);
+    if (y !== null && index < endIndex) {
+      marks.push({target, x: getSceneX(scene, index + 0.5), y});
+    }
+  };
+  for (
+    let index = startIndex;
+    index < endIndex + LOOK_AHEAD_PING_COUNT;
+    index++
+  ) {
+    const ping = scene.pings.get(index);
+    ping?.fish.forEach(target => addMark(target, index));
+    ping?.arches?.forEach(arch => addMark(arch, index - arch.delayPingCount));
+  }
+  return marks;
+}
+
+/** Looks only at earlier reports, so an icon stays as the picture scrolls. */
+function isFirstReport(
+  {x, y}: FishMark,
   index: number,
-  target: FishTarget,
+  marks: FishMark[],
 ): boolean {
-  const y = getSceneY(scene, target.depthM);
-  const isNear = (other: FishTarget): boolean =>
-    Math.abs(getSceneY(scene, other.depthM) - y) < CLEARANCE.height;
-  const pingCount = Math.ceil(CLEARANCE.width / scene.layout.columnWidth);
-  for (let earlier = index - 1; earlier >= index - pingCount; earlier--) {
-    if (scene.pings.get(earlier)?.fish.some(isNear)) {
-      return true;
+  for (let earlier = index - 1; earlier >= 0; earlier--) {
+    if (
+      Math.abs(marks[earlier].x - x) <= CLEARANCE.width &&
+      Math.abs(marks[earlier].y - y) < CLEARANCE.height
+    ) {
+      return false;
     }
   }
-  return scene.pings.get(index)?.fish.find(isNear) !== target;
+  return true;
 }
 
 export function drawFish(
@@ -58,39 +88,26 @@ export function drawFish(
   scene: EchogramScene,
   scope: DrawingScope,
 ): void {
-  if (!scene.fishLabels) {
+  const {showsFish, labels} = scene;
+  if (!showsFish) {
     return;
   }
-  const {font, format} = scene.fishLabels;
-  const {startIndex, endIndex} = getDrawnRange(scene);
   const paints = scope.createMarkerPaints(scene.palette);
   const eyePaint = scope.createPaint({color: scene.palette.markerOutline});
-  for (let index = startIndex; index < endIndex; index++) {
-    scene.pings.get(index)?.fish.forEach(target => {
-      if (isRepeated(scene, index, target)) {
-        return;
-      }
-      const x = getSceneX(scene, index + 0.5);
-      const y = getSceneY(scene, target.depthM);
-      const length = FISH_LENGTHS[target.size];
-      const path = scope.createPath(builder => addFish(builder, x, y, length));
-      paints.forEach(paint => canvas.drawPath(path, paint));
-      canvas.drawCircle(
-        x + 0.3 * length,
-        y - 0.04 * length,
-        0.045 * length,
-        eyePaint,
-      );
-      if (font) {
-        const label = format(target.depthM + scene.transducerOffsetM);
-        const width = font
-          .getGlyphWidths(font.getGlyphIDs(label))
-          .reduce((sum, glyphWidth) => sum + glyphWidth, 0);
-        const baseline = y - 0.25 * length - LABEL_GAP;
-        paints.forEach(paint =>
-          canvas.drawText(label, x - width / 2, baseline, paint, font),
-        );
-      }
-    });
+  for (const {target, x, y} of listMarks(scene).filter(isFirstReport)) {
+    const length = FISH_LENGTHS[target.size];
+    const path = scope.createPath(builder => addFish(builder, x, y, length));
+    paints.forEach(paint => canvas.drawPath(path, paint));
+    canvas.drawCircle(
+      x + 0.3 * length,
+      y - 0.04 * length,
+      0.045 * length,
+      eyePaint,
+    );
+    if (labels) {
+      const label = labels.formatDepth(target.depthM + scene.transducerOffsetM);
+      const baseline = {x, y: y - 0.25 * length - LABEL_GAP};
+      drawLabel(canvas, label, baseline, labels.font, paints);
+    }
   }
 }

@@ -1,7 +1,12 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 
 import type {DrawingScope} from './DrawingScope';
-import {getFocusIndex, getSceneX, getSceneY, type EchogramScene} from './scene';
+import {
+  getBottomY,
+  getFocusIndex,
+  getSceneX,
+  type EchogramScene,
+} from './scene';
 
 const POINTER_SIZE = 7;
 const CURSOR_WIDTH = 1.5;
@@ -14,8 +19,7 @@ export function drawMarkers(
   scope: DrawingScope,
 ): void {
   const {layout, palette, cursorIndex} = scene;
-  const depthM = scene.pings.get(getFocusIndex(scene))?.depthM ?? null;
-  const y = depthM === null ? null : getSceneY(scene, depthM);
+  const y = getBottomY(scene, getFocusIndex(scene));
 
   if (cursorIndex !== null) {
     const x = getSceneX(scene, cursorIndex + 0.5);

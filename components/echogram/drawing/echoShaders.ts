@@ -1,10 +1,13 @@
 // Coordinates and decoded fields are `float` (highp): `half` cannot hold a sample index or a 16-bit field on a phone.
 // The texture is grey, which passes unchanged through a conversion between sRGB and Display P3.
 import {
+  GROUND_CM_OFFSET,
   HARDNESS_OFFSET,
   RANGE_CM_OFFSET,
   SAMPLE_COUNT_OFFSET,
   SAMPLES_OFFSET,
+  WEED_HEIGHT_OFFSET,
+  WEED_STEP_M,
 } from '../../../services/echogram/echoTile';
 
 const COMMON_SKSL = `
@@ -15,8 +18,9 @@ uniform shader nearestTile;
 uniform shader ramp;
 uniform shader hardnessRamp;
 uniform float4 background;
-// Below the transducer, at y = 0.
+// At y = 0: below the transducer, or below the ping's ground when bottomLock is 1.
 uniform float topM;
+uniform float bottomLock;
 uniform float metresPerDp;
 uniform float gainFactor;
 uniform float noiseLevel;
@@ -33,11 +37,16 @@ float readUint16(float offset, float row) {
   return readByte(offset, row) * 256.0 + readByte(offset + 1.0, row);
 }
 
+float readGroundM(float row) {
+  return readUint16(${GROUND_CM_OFFSET}.0, row) * 0.01;
+}
+
 // Returns the echo level at y, the coverage (0 outside the ping's own range) and the sample count.
 float3 readEcho(float row, float y) {
   float rangeM = readUint16(${RANGE_CM_OFFSET}.0, row) * 0.01;
   float sampleCount = readUint16(${SAMPLE_COUNT_OFFSET}.0, row);
-  float fraction = (topM + y * metresPerDp) / max(rangeM, 0.01);
+  float originM = bottomLock > 0.5 ? readGroundM(row) : 0.0;
+  float fraction = (originM + topM + y * metresPerDp) / max(rangeM, 0.01);
   float position = fraction * sampleCount;
   float last = max(sampleCount - 0.5, 0.5);
   // Two filtered reads average the neighbouring samples, which calms speckle and aliasing.
@@ -45,6 +54,8 @@ float3 readEcho(float row, float y) {
     readSample(clamp(position - 0.5, 0.5, last), row) +
     readSample(clamp(position + 0.5, 0.5, last), row));
   float coverage = step(0.5, sampleCount) * step(0.0, fraction) * step(fraction, 1.0);
+  // Bottom lock cannot position a ping that has no depth.
+  coverage *= 1.0 - bottomLock * step(originM, 0.0);
   // The echo fades out over the end of the range instead of stopping at a hard edge.
   return float3(level * (1.0 - 0.75 * smoothstep(0.88, 1.0, fraction)), coverage, sampleCount);
 }
@@ -59,6 +70,29 @@ float adjustLevel(float level) {
 export const COLUMNS_SKSL = `${COMMON_SKSL}
 uniform float columnWidth;
 uniform float stripTop;
+// Its alpha is 0 when weed is not marked.
+uniform float4 weedFill;
+uniform float4 weedEdge;
+
+// The y of the weed's top and of its base.
+float2 readWeed(float row) {
+  float heightM = readByte(${WEED_HEIGHT_OFFSET}.0, row) * ${WEED_STEP_M};
+  float baseM = (1.0 - bottomLock) * readGroundM(row) - topM;
+  return float2(baseM - heightM, baseM) / metresPerDp;
+}
+
+// A tint with stems and an edge, so that weed shows without its colour. The stems' period divides the width of a tile.
+half4 markWeed(half4 color, float2 point, float row, float blend) {
+  float2 weed = mix(readWeed(row), readWeed(row + 1.0), blend);
+  float below = point.y - weed.x;
+  float coverage = clamp(below + 0.5, 0.0, 1.0) * clamp(weed.y - point.y - 0.5, 0.0, 1.0);
+  float sway = 1.2 * sin((weed.y - point.y) * 0.22);
+  float stem = 1.0 - smoothstep(0.3, 1.0, abs(mod(point.x + sway, 6.0) - 3.0));
+  float edge = 1.0 - smoothstep(1.5, 2.5, below);
+  half3 tinted = mix(color.rgb, half3(weedFill.rgb), 0.78);
+  half3 marked = mix(tinted, half3(weedEdge.rgb), half(max(edge, 0.4 * stem)));
+  return half4(mix(color.rgb, marked, half(coverage)), color.a);
+}
 
 half4 main(float2 point) {
   float column = point.x / columnWidth;
@@ -79,6 +113,9 @@ half4 main(float2 point) {
   float rejection = min(1.0, 3.0 * noiseLevel) * previous.y * current.y;
   level = mix(level, min(previous.x, current.x), rejection);
   half4 color = ramp.eval(float2(adjustLevel(level), 0.0));
+  if (weedFill.a > 0.0) {
+    color = markWeed(color, point, row, fract(column));
+  }
   // Hatching marks what the sonar did not measure. Its period divides the width of a tile.
   float hatch = 1.0 - smoothstep(0.4, 1.0, abs(mod(point.x + point.y, 8.0) - 4.0));
   float isPinged = step(0.5, current.z);

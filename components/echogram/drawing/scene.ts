@@ -1,7 +1,7 @@
 import type {SkFont} from '@shopify/react-native-skia';
 
 import {getDepthY, type DepthWindow} from '../../../models/depthWindow';
-import type {PingSequence} from '../../../models/ping';
+import {getGroundDepthM, type PingSequence} from '../../../models/ping';
 import type {Palette} from '../../../stylesheets/palettes';
 import {getColumnX, type EchogramLayout} from '../echogramLayout';
 
@@ -15,8 +15,14 @@ export interface EchogramAppearance {
   gain: number;
   noiseFilter: number;
   transducerOffsetM: number;
-  /** Null hides the fish icons. */
-  fishLabels: {font: SkFont | null; format(depthM: number): string} | null;
+  showsFish: boolean;
+  showsWeed: boolean;
+  /** Null until the font has loaded. */
+  labels: {
+    font: SkFont;
+    formatDepth(depthM: number): string;
+    formatGap(durationMs: number): string;
+  } | null;
 }
 
 export interface EchogramScene extends EchogramAppearance {
@@ -24,6 +30,8 @@ export interface EchogramScene extends EchogramAppearance {
   scrollIndex: number;
   cursorIndex: number | null;
   depthWindow: DepthWindow;
+  /** `depthWindow` is then measured from each ping's ground. */
+  isBottomLocked: boolean;
 }
 
 /** The pings to draw, from `startIndex` up to but excluding `endIndex`. */
@@ -45,13 +53,25 @@ export function getSceneX(scene: EchogramScene, index: number): number {
   return getColumnX(scene.layout, scene.scrollIndex, index);
 }
 
-/** `rawDepthM` is below the transducer, while the axis is below the surface. */
-export function getSceneY(scene: EchogramScene, rawDepthM: number): number {
-  return getDepthY(
-    scene.depthWindow,
-    rawDepthM + scene.transducerOffsetM,
-    scene.layout.height,
-  );
+/** The y of a depth below the transducer in the ping at `index`. Null in bottom lock if that ping has no depth. */
+export function getSceneY(
+  scene: EchogramScene,
+  index: number,
+  rawDepthM: number,
+): number | null {
+  const ping = scene.pings.get(index);
+  const originM = scene.isBottomLocked
+    ? ping && getGroundDepthM(ping)
+    : -scene.transducerOffsetM;
+  return typeof originM === 'number'
+    ? getDepthY(scene.depthWindow, rawDepthM - originM, scene.layout.height)
+    : null;
+}
+
+/** Null without a bottom lock. */
+export function getBottomY(scene: EchogramScene, index: number): number | null {
+  const depthM = scene.pings.get(index)?.depthM ?? null;
+  return depthM === null ? null : getSceneY(scene, index, depthM);
 }
 
 /** The ping that the A-scope and the bottom pointer show. */

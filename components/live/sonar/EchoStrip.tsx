@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 
 import type {SonarSource} from '../../../services/sonar/sonarSource';
 import {SPACING} from '../../../stylesheets';
-import {DepthViewport} from '../../echogram/DepthViewport';
+import {DepthViewport} from '../../../services/echogram/DepthViewport';
 import {Echogram} from '../../echogram/Echogram';
 import {EchogramButton} from '../../echogram/EchogramButtons';
 import {useServices} from '../../generic/hooks/useServices';

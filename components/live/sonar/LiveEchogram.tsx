@@ -1,7 +1,6 @@
 import {
   useCallback,
   useEffect,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -9,14 +8,12 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {SonarSource} from '../../../services/sonar/sonarSource';
-import {DepthViewport} from '../../echogram/DepthViewport';
 import {DisplayControls} from '../../echogram/display/DisplayControls';
 import {Echogram} from '../../echogram/Echogram';
 import {
   EchogramButton,
   EchogramButtonRow,
 } from '../../echogram/EchogramButtons';
-import {BUTTON_ROW_HEIGHT} from '../../echogram/echogramLayout';
 import {useSavePingSpot} from '../../echogram/useSavePingSpot';
 import {useServices} from '../../generic/hooks/useServices';
 import {LiveReadouts, PausedReadouts} from './LiveReadouts';
@@ -34,8 +31,7 @@ export function LiveEchogram({
 }: PropsWithChildren<LiveEchogramProps>): ReactElement {
   const {hasEcho, hasFish, transducerOffsetM} = source;
   const {t} = useTranslation();
-  const {history} = useServices().sonar;
-  const [viewport] = useState(() => new DepthViewport(BUTTON_ROW_HEIGHT));
+  const {history, viewport} = useServices().sonar;
   const isPaused = useStore(history.store, state => state.isPaused);
   const isEmpty = useStore(history.store, state => state.isEmpty);
   const savePingSpot = useSavePingSpot(transducerOffsetM);
@@ -54,12 +50,17 @@ export function LiveEchogram({
     [history, savePingSpot],
   );
 
+  const displayControls = (
+    <DisplayControls viewport={viewport} hasEcho={hasEcho} hasFish={hasFish} />
+  );
+
   return (
     <>
       <Echogram
         source={history}
         viewport={viewport}
         hasEcho={hasEcho}
+        hasButtons
         transducerOffsetM={transducerOffsetM}
         onSelectPing={isPaused ? saveSpotAt : undefined}
       />
@@ -94,6 +95,7 @@ export function LiveEchogram({
               accessibilityLabel={t('sonar.later')}
               onPress={() => history.stepCursor(1)}
             />
+            {displayControls}
           </EchogramButtonRow>
         </>
       ) : (
@@ -116,11 +118,7 @@ export function LiveEchogram({
               accessibilityLabel={t('sonar.saveSpot')}
               onPress={onSaveSpot}
             />
-            <DisplayControls
-              viewport={viewport}
-              hasEcho={hasEcho}
-              hasFish={hasFish}
-            />
+            {displayControls}
           </EchogramButtonRow>
         </>
       )}

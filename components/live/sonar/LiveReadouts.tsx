@@ -22,14 +22,18 @@ export function LiveReadouts({
   children,
 }: PropsWithChildren<{isConnected: boolean}>): ReactElement {
   const {t} = useTranslation();
-  const {depthM, tempC, speedMps, isReceiving} = useStore(
+  const {depthM, tempC, speedMps, weedHeightM, isReceiving} = useStore(
     useServices().sonar.store,
   );
   useDepthAnnouncements(depthM);
   return (
     <>
       {!isReceiving && <StoppedScrim />}
-      <Readouts depthM={depthM} tempC={tempC} speedMps={speedMps}>
+      <Readouts
+        depthM={depthM}
+        tempC={tempC}
+        speedMps={speedMps}
+        weedHeightM={weedHeightM}>
         {children}
         {!isReceiving && <NoSignalChip isConnected={isConnected} />}
         {isReceiving && depthM === null && (
@@ -67,7 +71,7 @@ export function PausedReadouts({
   const {depthM, tempC} = getReading(ping, transducerOffsetM);
   useDepthAnnouncements(depthM);
   return (
-    <Readouts depthM={depthM} tempC={tempC}>
+    <Readouts depthM={depthM} tempC={tempC} weedHeightM={ping?.weed?.heightM}>
       <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
       <ReadoutChip icon="gesture-tap" text={t('sonar.pausedHint')} />
     </Readouts>

@@ -20,6 +20,7 @@ import type {RootScreenProps} from '../../navigation';
 import {RecordLoader} from '../RecordLoader';
 import {PlaybackFailure} from './playback/PlaybackFailure';
 import {PlaybackView} from './playback/PlaybackView';
+import {useFindsArches} from './playback/useFindsArches';
 import {useScanReader} from './playback/useScanReader';
 import {getScanTitle} from './scanText';
 
@@ -47,6 +48,7 @@ function ScanPlayback({scan}: {scan: Scan}): ReactElement {
   useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 
   const {data: reader, error, refetch} = useScanReader(scan);
+  const findsArches = useFindsArches(scan);
   if (error) {
     return error instanceof ScanFileError ? (
       <PlaybackFailure reason={error.failure} />
@@ -54,24 +56,38 @@ function ScanPlayback({scan}: {scan: Scan}): ReactElement {
       <PlaybackFailure reason="unreadable" onRetry={refetch} />
     );
   }
-  if (!reader) {
+  if (!reader || findsArches === undefined) {
     return <LoadingState />;
   }
   return reader.frameCount === 0 ? (
     <PlaybackFailure reason="empty" />
   ) : (
-    <OpenedScan scan={scan} reader={reader} onRetry={refetch} />
+    <OpenedScan
+      scan={scan}
+      reader={reader}
+      findsArches={findsArches}
+      onRetry={refetch}
+    />
   );
 }
 
 interface OpenedScanProps {
   scan: Scan;
   reader: ScanReader;
+  findsArches: boolean;
   onRetry(): void;
 }
 
-function OpenedScan({scan, reader, onRetry}: OpenedScanProps): ReactElement {
-  const player = useMemo(() => new ScanPlayer(reader), [reader]);
+function OpenedScan({
+  scan,
+  reader,
+  findsArches,
+  onRetry,
+}: OpenedScanProps): ReactElement {
+  const player = useMemo(
+    () => new ScanPlayer(reader, {findsArches}),
+    [reader, findsArches],
+  );
   const hasFailed = useStore(player.store, state => state.hasFailed);
   return hasFailed ? (
     <PlaybackFailure reason="unreadable" onRetry={onRetry} />

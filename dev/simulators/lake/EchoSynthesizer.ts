@@ -32,7 +32,10 @@ export class EchoSynthesizer {
   /** Horizontal distance of each fish in the beam at the previous ping; null once it is reported. */
   private fishDistancesM = new Map<string, number | null>();
 
-  constructor(sampleCount: number, private readonly seed = 0) {
+  constructor(
+    sampleCount: number,
+    private readonly seed = 0,
+  ) {
     this.column = new EchoColumn(sampleCount);
   }
 

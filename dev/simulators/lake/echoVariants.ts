@@ -32,7 +32,9 @@ export const ECHO_VARIANTS = {
     const burstM = frame.rangeM * hashToUnit(frame.t, 1);
     return hashToUnit(frame.t, 0) < 0.2
       ? mapEcho(frame, (level, depthM) =>
-          Math.abs(depthM - burstM) < 1 ? Math.max(level, 100 + level / 2) : level,
+          Math.abs(depthM - burstM) < 1
+            ? Math.max(level, 100 + level / 2)
+            : level,
         )
       : frame;
   },

@@ -45,8 +45,14 @@ function simulatePass(
   return range(-PASS_LENGTH_M / 2, PASS_LENGTH_M / 2, stepM).flatMap(
     (offsetM, index) => {
       const point = {
-        x: x + getRandom(3, -1, 1) * area.halfWidthM + offsetM * Math.sin(headingRad),
-        y: y + getRandom(4, -1, 1) * area.halfHeightM + offsetM * Math.cos(headingRad),
+        x:
+          x +
+          getRandom(3, -1, 1) * area.halfWidthM +
+          offsetM * Math.sin(headingRad),
+        y:
+          y +
+          getRandom(4, -1, 1) * area.halfHeightM +
+          offsetM * Math.cos(headingRad),
       };
       const position = LAKE_PROJECTION.unproject(point);
       const bottom = getBottom(position);
@@ -61,7 +67,10 @@ function simulatePass(
   );
 }
 
-function getShare<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
+function getShare<Item>(
+  items: Item[],
+  isMatch: (item: Item) => boolean,
+): number {
   return mean(items, item => Number(isMatch(item))) ?? NaN;
 }
 
@@ -90,7 +99,10 @@ export function scoreWeed(
 }
 
 /** The fish in the beam whose range is within the tolerance of `depthM`, the best match first. */
-function findFishIds({frame, point, bottom}: ScoredPing, depthM: number): string[] {
+function findFishIds(
+  {frame, point, bottom}: ScoredPing,
+  depthM: number,
+): string[] {
   return findNearbyFish(point, frame.t)
     .flatMap(({id, x, y, relativeDepth}) => {
       const fishDepthM = relativeDepth * bottom.depthM;

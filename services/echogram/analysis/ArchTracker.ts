@@ -49,7 +49,10 @@ export class ArchTracker {
     this.traces = this.traces.filter(trace => {
       const last = trace.points[trace.points.length - 1];
       const age = pingIndex - last.pingIndex;
-      const index = findNearestIndex(unmatched, last.depthM + trace.slope * age);
+      const index = findNearestIndex(
+        unmatched,
+        last.depthM + trace.slope * age,
+      );
       if (index !== -1) {
         extendTrace(trace, unmatched.splice(index, 1)[0], pingIndex);
       } else if (age > Math.min(MAX_MISS_COUNT, trace.points.length - 1)) {
@@ -95,7 +98,8 @@ function toArch(
   return (
     apex && {
       depthM: apex.depthM,
-      size: strength >= LARGE_STRENGTH ? 3 : strength >= MEDIUM_STRENGTH ? 2 : 1,
+      size:
+        strength >= LARGE_STRENGTH ? 3 : strength >= MEDIUM_STRENGTH ? 2 : 1,
       delayPingCount: pingIndex - apex.pingIndex,
     }
   );

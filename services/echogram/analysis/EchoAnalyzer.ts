@@ -6,13 +6,17 @@ import {findTargets} from './findTargets';
 import {findWeed} from './findWeed';
 import {WeedFilter} from './WeedFilter';
 
+export interface AnalysisOptions {
+  /** False for a sonar that reports fish itself. */
+  findsArches: boolean;
+}
+
 /** Finds weed and fish in consecutive frames. It looks only backwards, so Live and playback agree. */
 export class EchoAnalyzer {
   private readonly weedFilter = new WeedFilter();
   private readonly archTracker = new ArchTracker();
 
-  /** `findsArches` is false for a sonar that reports fish itself. */
-  constructor(private readonly options: {findsArches: boolean}) {}
+  constructor(private readonly options: AnalysisOptions) {}
 
   analyze(frame: SonarFrame): EchoAnalysis {
     const profile = createEchoProfile(frame);

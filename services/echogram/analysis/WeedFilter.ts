@@ -5,7 +5,7 @@ const MAX_AGE_MS = 2000;
 /** Interference reaches the bottom in fewer of the pings. */
 const MIN_WEED_SHARE = 0.7;
 /** Most pings miss the tips of the stems. */
-const HEIGHT_QUANTILE = 0.6;
+const HEIGHT_QUANTILE = 0.75;
 
 /** Confirms each ping's weed with the pings just before it. */
 export class WeedFilter {

@@ -103,8 +103,16 @@ export function createEchoProfile({
     Math.floor(echo.length / cellLength),
   );
   const cells = averageCells(echo, cellLength, cellCount);
-  const bottom = findExtremeWindow(cells, [depthIndex, cellCount], BOTTOM_CELL_COUNT, 1);
-  const waterCellCount = Math.max(MIN_WATER_CELL_COUNT, Math.floor(WATER_WINDOW_FRACTION * (depthIndex - waterIndex)));
+  const bottom = findExtremeWindow(
+    cells,
+    [depthIndex, cellCount],
+    BOTTOM_CELL_COUNT,
+    1,
+  );
+  const waterCellCount = Math.max(
+    MIN_WATER_CELL_COUNT,
+    Math.floor(WATER_WINDOW_FRACTION * (depthIndex - waterIndex)),
+  );
   const water = findExtremeWindow(
     cells,
     [waterIndex, depthIndex],

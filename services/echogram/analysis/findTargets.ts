@@ -3,7 +3,7 @@ import type {EchoProfile} from './echoProfile';
 /** Above it lie the transducer's ringing and the bubbles of waves. */
 const MIN_DEPTH_M = 0.7;
 /** A target exceeds the water above it by both of these. */
-const MIN_RISE_TO_NOISE = 2.5;
+const MIN_RISE_TO_NOISE = 2;
 const MIN_RISE_FRACTION = 0.1;
 /** One pulse covers this many cells. */
 const PULSE_CELL_COUNT = 3;
@@ -41,7 +41,12 @@ export function findTargets(
     }
     const upper = cells[index - 1];
     const lower = cells[index + 1];
-    if (peak <= upper || peak <= cells[index - 2] || peak < lower || peak < cells[index + 2]) {
+    if (
+      peak <= upper ||
+      peak <= cells[index - 2] ||
+      peak < lower ||
+      peak < cells[index + 2]
+    ) {
       continue;
     }
     const level = (peak + Math.max(upper, lower)) / 2;

@@ -4,7 +4,7 @@ import type {EchoProfile} from './echoProfile';
 
 // Thresholds are fractions of the profile's contrast.
 const BOTTOM_FRACTION = 0.75;
-const MIN_WEED_FRACTION = 0.1;
+const MIN_WEED_FRACTION = 0.08;
 const MAX_WEED_FRACTION = 0.33;
 const WEED_TO_NOISE = 3;
 /** Weed is attached to the bottom; an echo above more open water is not. */
@@ -54,7 +54,8 @@ function findBottomIndex(profile: EchoProfile): number {
 
 /** Weed is the layer on the bottom that is stronger than water and weaker than ground. Null when either of its edges is uncertain. */
 export function findWeed(profile: EchoProfile): Weed | null {
-  const {cellHeightM, startIndex, depthIndex, waterLevel, noise, contrast} = profile;
+  const {cellHeightM, startIndex, depthIndex, waterLevel, noise, contrast} =
+    profile;
   const bottomIndex = findBottomIndex(profile);
   const margin = clamp(
     WEED_TO_NOISE * noise,
@@ -62,7 +63,10 @@ export function findWeed(profile: EchoProfile): Weed | null {
     MAX_WEED_FRACTION * contrast,
   );
   const topIndex = findLayerTop(profile, bottomIndex, waterLevel + margin);
-  if (topIndex <= startIndex || (depthIndex - bottomIndex) * cellHeightM > MAX_DEPTH_ERROR_M) {
+  if (
+    topIndex <= startIndex ||
+    (depthIndex - bottomIndex) * cellHeightM > MAX_DEPTH_ERROR_M
+  ) {
     return null;
   }
   const bottomM = bottomIndex * cellHeightM;

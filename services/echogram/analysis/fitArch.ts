@@ -1,16 +1,20 @@
 import {mean, sum} from 'd3-array';
 
+import {clamp} from '../../../models/math';
+
 /** The end of the longer limb lies this far below the apex. */
 const MIN_SAG_M = 0.06;
 /** The curvature must exceed this many of its standard errors. */
 const MIN_CURVATURE_SCORE = 3;
+/** A tilted transducer shows one limb, which can start this share of its length after the apex. */
+const MAX_APEX_OFFSET_FRACTION = 0.25;
 
 export interface TracePoint {
   pingIndex: number;
   depthM: number;
 }
 
-/** The apex of the least-squares parabola through at least 4 `points`. Null unless they clearly arch, with the apex among them. */
+/** The apex of the least-squares parabola through at least 4 `points`. Null unless they clearly arch. */
 export function fitArch(points: readonly TracePoint[]): TracePoint | null {
   const count = points.length;
   const meanIndex = mean(points, point => point.pingIndex) ?? 0;
@@ -25,18 +29,22 @@ export function fitArch(points: readonly TracePoint[]): TracePoint | null {
   const slope = sum(xs, (x, index) => x * ys[index]) / xSquareSum;
   const curvature = sum(qs, (q, index) => q * ys[index]) / qSquareSum;
   const residualVariance =
-    sum(ys, (y, index) => (y - slope * xs[index] - curvature * qs[index]) ** 2) /
+    sum(
+      ys,
+      (y, index) => (y - slope * xs[index] - curvature * qs[index]) ** 2,
+    ) /
     (count - 3);
 
   const apexX = (skew - slope / curvature) / 2;
   const limbs = [apexX - xs[0], xs[count - 1] - apexX];
   const isArch =
-    curvature > MIN_CURVATURE_SCORE * Math.sqrt(residualVariance / qSquareSum) &&
-    Math.min(...limbs) >= 0 &&
+    curvature >
+      MIN_CURVATURE_SCORE * Math.sqrt(residualVariance / qSquareSum) &&
+    Math.min(...limbs) >= -MAX_APEX_OFFSET_FRACTION * count &&
     curvature * Math.max(...limbs) ** 2 >= MIN_SAG_M;
   return isArch
     ? {
-        pingIndex: Math.round(meanIndex + apexX),
+        pingIndex: Math.round(meanIndex + clamp(apexX, xs[0], xs[count - 1])),
         depthM: meanDepthM - curvature * (apexX ** 2 + xSquareSum / count),
       }
     : null;

@@ -5,6 +5,7 @@ import {logEvent} from '../../../models/log';
 import {clamp} from '../../../models/math';
 import type {Ping} from '../../../models/ping';
 import {SerialQueue} from '../../common/SerialQueue';
+import type {AnalysisOptions} from '../../echogram/analysis/EchoAnalyzer';
 import type {
   EchogramChange,
   EchogramSource,
@@ -59,8 +60,11 @@ export class ScanPlayer implements EchogramSource {
   /** Where a drag has asked the cursor to be, between two pings. */
   private dragIndex: number | null = null;
 
-  constructor(private readonly reader: ScanReader) {
-    this.pings = new PingBlockCache(reader);
+  constructor(
+    private readonly reader: ScanReader,
+    options: AnalysisOptions,
+  ) {
+    this.pings = new PingBlockCache(reader, options);
   }
 
   get durationMs(): number {

@@ -1,10 +1,6 @@
 import type {Task} from '../../common/Task';
-import {createEchoProfile} from '../../echogram/analysis/echoProfile';
-import {findWeed} from '../../echogram/analysis/findWeed';
-import {
-  WEED_WINDOW_PING_COUNT,
-  WeedFilter,
-} from '../../echogram/analysis/WeedFilter';
+import {EchoAnalyzer} from '../../echogram/analysis/EchoAnalyzer';
+import {WEED_WINDOW_PING_COUNT} from '../../echogram/analysis/WeedFilter';
 import type {ScanReader} from '../storage/ScanReader';
 
 const BLOCK_PING_COUNT = 64;
@@ -22,15 +18,13 @@ export async function readWeedHeights(
   const firstIndex = Math.max(0, start - WEED_WINDOW_PING_COUNT);
   const endIndex = Math.min(start + count, reader.frameCount);
   const heightsM = new Float32Array(Math.max(0, endIndex - firstIndex));
-  const weedFilter = new WeedFilter();
+  const analyzer = new EchoAnalyzer({findsArches: false});
   await task.forEachBatch(
     heightsM.length,
     async (offset, end) => {
       const pings = await reader.readFrames(firstIndex + offset, end - offset);
       pings.forEach((ping, index) => {
-        const profile = createEchoProfile(ping);
-        const weed = weedFilter.filter(ping.t, profile && findWeed(profile));
-        heightsM[offset + index] = weed?.heightM ?? NaN;
+        heightsM[offset + index] = analyzer.analyze(ping).weed?.heightM ?? NaN;
       });
     },
     BLOCK_PING_COUNT,

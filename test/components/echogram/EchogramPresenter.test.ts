@@ -1,6 +1,6 @@
 import './allowSkiaGradients';
 
-import {DepthViewport} from '../../../components/echogram/DepthViewport';
+import {DepthViewport} from '../../../services/echogram/DepthViewport';
 import {EchogramPresenter} from '../../../components/echogram/EchogramPresenter';
 import {LiveHistory} from '../../../services/sonar/LiveHistory';
 import {createLifecycle} from '../../fakes/createLifecycle';
@@ -90,7 +90,7 @@ test('a zoomed range ignores the bottom until it is automatic again', () => {
   pushPings(10, 4.5);
   jest.advanceTimersByTime(2000);
   expect(viewport.store.getState().depthWindow).toEqual({topM: 1, bottomM: 3});
-  viewport.setAuto(true);
+  viewport.setMode('auto');
   jest.advanceTimersByTime(2000);
   expect(viewport.store.getState().depthWindow).toEqual({topM: 0, bottomM: 6});
 });

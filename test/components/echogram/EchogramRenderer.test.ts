@@ -137,13 +137,12 @@ test('the A-scope and the pointer show the ping under the cursor', () => {
 });
 
 describe('fish icons', () => {
-  const fishLabels = {font: null, format: String};
   const createFishPings = (size, indexes = [100]) =>
     createPings(200, index => ({
       fish: indexes.includes(index) ? [{depthM: 1.5, size}] : [],
     }));
 
-  function measureIcon(pings, overrides = {fishLabels}) {
+  function measureIcon(pings, overrides = {}) {
     const {getPixel} = renderScene(createScene(pings, overrides));
     return Array.from({length: 280}, (_, x) => getPixel(x, 30)).filter(
       pixel => `${pixel}` === `${MARKER}`,
@@ -165,9 +164,78 @@ describe('fish icons', () => {
     );
   });
 
-  test('can be hidden', () => {
-    expect(measureIcon(createFishPings(3), {fishLabels: null})).toBe(0);
+  test('lie at the apex of an arch that a later ping reports', () => {
+    const arch = {depthM: 1.5, size: 2, delayPingCount: 40};
+    const scene = createScene(
+      createPings(200, index => ({arches: index === 140 ? [arch] : []})),
+    );
+    expect(renderScene(scene).getPixel(getX(scene, 100), 30)).toEqual(MARKER);
   });
+
+  test('can be hidden', () => {
+    expect(measureIcon(createFishPings(3), {showsFish: false})).toBe(0);
+  });
+});
+
+describe('weed', () => {
+  function findMarkedDepths(depthM, overrides = {}) {
+    const weed = {bottomM: 3, heightM: 1};
+    const scene = createScene(
+      createPings(200, () => ({depthM, weed})),
+      overrides,
+    );
+    const {getPixel} = renderScene(scene);
+    return [1.8, 2.2, 2.8, 3.2].filter(pixelDepthM => {
+      const [red, green] = getPixel(100, pixelDepthM * PIXELS_PER_METRE);
+      return green > red;
+    });
+  }
+
+  test.each([3, 2])(
+    'is marked from the ground up at a reported depth of %i m',
+    depthM => {
+      expect(findMarkedDepths(depthM)).toEqual([2.2, 2.8]);
+    },
+  );
+
+  test('can be left unmarked', () => {
+    expect(findMarkedDepths(3, {showsWeed: false})).toEqual([]);
+  });
+});
+
+describe('bottom lock', () => {
+  const scene = createScene(
+    createPings(200, index => ({
+      depthM: index < 100 ? 4 : 6,
+      fish: index === 150 ? [{depthM: 5, size: 2}] : [],
+    })),
+    {
+      isBottomLocked: true,
+      depthWindow: {topM: -3, bottomM: 1},
+      transducerOffsetM: 0.5,
+    },
+  );
+
+  test('levels the bottom', () => {
+    const {getPixel} = renderScene(scene);
+    expect(
+      [50, 120].map(index => findBottomY(getPixel, getX(scene, index))),
+    ).toEqual([150, 150]);
+  });
+
+  test('draws a fish at its height above the bottom', () => {
+    expect(renderScene(scene).getPixel(getX(scene, 150), 100)).toEqual(MARKER);
+  });
+});
+
+test('a gap in the pings is marked between its two sides', () => {
+  const scene = createScene(
+    createPings(200, index => ({t: index * 100 + (index < 100 ? 0 : 5000)})),
+  );
+  const {getPixel} = renderScene(scene);
+  expect(
+    [95, 100, 105].map(index => getPixel(getX(scene, index), 30)[0]),
+  ).toEqual([WATER_LEVEL, 255, WATER_LEVEL]);
 });
 
 describe('the bottom profile of a sonar without echoes', () => {

@@ -19,6 +19,7 @@ const LINEAR_PALETTE = {
   background: '#0000FF',
   marker: '#FF0000',
   markerOutline: '#FF0000',
+  weed: {fill: '#00FF00', edge: '#00FF00'},
 };
 
 export function createScene(
@@ -31,7 +32,10 @@ export function createScene(
     gain: 0.5,
     noiseFilter: 0,
     transducerOffsetM: 0,
-    fishLabels: null,
+    showsFish: true,
+    showsWeed: true,
+    labels: null,
+    isBottomLocked: false,
     pings: {get: index => pings[index]},
     scrollIndex: pings.length,
     cursorIndex: null,

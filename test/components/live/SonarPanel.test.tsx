@@ -180,6 +180,26 @@ describe('the depth range', () => {
     expect(getScene().depthWindow.topM).toBeGreaterThan(0);
   });
 
+  it('keeps its zoom while Sonar Mode is off', async () => {
+    const {services} = await openLive();
+    await press('Display');
+    await press('Zoom in');
+    await runInApp(() => services.settings.update({sonarMode: false}));
+    expect(screen.queryByLabelText('Sonar picture')).toBeNull();
+    await runInApp(() => services.settings.update({sonarMode: true}));
+    await press('Display');
+    expect(screen.getByText('1.2–5.5 m')).toBeOnTheScreen();
+  });
+
+  it('locks the bottom of a paused picture', async () => {
+    const {sendFrames, getScene} = await openLive();
+    await sendFrames(createFrames(10));
+    await press('Pause picture');
+    await press('Display');
+    await press(/^Bottom lock/, 'switch');
+    expect(getScene()).toMatchObject({isBottomLocked: true, cursorIndex: 9});
+  });
+
   it('returns to automatic after a zoom', async () => {
     const {sendFrames, getScene} = await openLive();
     await sendFrames(createFrames(10));
@@ -197,12 +217,14 @@ it('applies the Display settings to the picture', async () => {
   await press('Display');
   await press('Day', 'radio');
   await press('Fish icons', 'switch');
+  await press('Mark weed', 'switch');
   await runInApp(() =>
     fireEvent(screen.getByLabelText('Gain'), 'valueChange', 0.8),
   );
   expect(getScene()).toMatchObject({
     palette: {background: '#F4F9FD'},
-    fishLabels: null,
+    showsFish: false,
+    showsWeed: false,
     gain: 0.8,
   });
 });

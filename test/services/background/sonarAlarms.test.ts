@@ -1,3 +1,4 @@
+import {createArch, createTraceFrames} from '../../support/createEchoes';
 import {createFrame} from '../../support/createFrames';
 import {advanceTime} from '../../support/fakeTimers';
 import {startSonar} from '../sonar/startSonar';
@@ -65,6 +66,19 @@ it('sounds once for each fish that passes', async () => {
   ];
   expect(await getSounds({fishAlarm: true}, runs)).toEqual(['fish', 'fish']);
 });
+
+it.each([
+  ['sounds', ['sonar', 'echo'], ['fish']],
+  ['does not sound', ['sonar', 'echo', 'fish'], []],
+])(
+  '%s for an arch with the capabilities %j',
+  async (_, capabilities, expectedSounds) => {
+    const app = await startSonar({capabilities});
+    await app.settings.update({fishAlarm: true});
+    await app.sendFrames(createTraceFrames(30, createArch(12, 1.5)));
+    expect(app.phone.playedSounds).toEqual(expectedSounds);
+  },
+);
 
 it('rests while the boat is at Home', async () => {
   const app = await startWithBoat({hasPings: true});

@@ -55,6 +55,9 @@ export const sonar: Translation['sonar'] = {
     shallower: 'Flacheres Wasser zeigen',
     deeper: 'Tieferes Wasser zeigen',
     fishIcons: 'Fischsymbole',
+    weedMarks: 'Kraut markieren',
+    bottomLock: 'Grund fixieren',
+    bottomLockHint: 'Nahansicht über geglättetem Grund.',
   },
   recording: {
     saved: 'Scan gespeichert',
@@ -74,4 +77,6 @@ export const sonar: Translation['sonar'] = {
     recovered_other:
       '{{count}} unterbrochene Scans wurden gerettet. Du findest sie im Logbuch.',
   },
+  weed: 'Kraut {{height}}',
+  gap: 'Lücke {{duration}}',
 };

@@ -53,6 +53,9 @@ export const sonar = {
     shallower: 'Show shallower water',
     deeper: 'Show deeper water',
     fishIcons: 'Fish icons',
+    weedMarks: 'Mark weed',
+    bottomLock: 'Bottom lock',
+    bottomLockHint: 'A close view above a flat bottom.',
   },
   recording: {
     saved: 'Scan saved',
@@ -69,4 +72,6 @@ export const sonar = {
     recovered_other:
       '{{count}} interrupted scans were recovered. Find them in Records.',
   },
+  weed: 'Weed {{height}}',
+  gap: 'Gap {{duration}}',
 };

@@ -55,6 +55,9 @@ export const sonar: Translation['sonar'] = {
     shallower: 'Ver menos profundidad',
     deeper: 'Ver más profundidad',
     fishIcons: 'Iconos de peces',
+    weedMarks: 'Marcar las algas',
+    bottomLock: 'Fijar el fondo',
+    bottomLockHint: 'Vista cercana sobre un fondo aplanado.',
   },
   recording: {
     saved: 'Sondeo guardado',
@@ -74,4 +77,6 @@ export const sonar: Translation['sonar'] = {
     recovered_other:
       'Se han recuperado {{count}} sondeos interrumpidos. Están en el Diario.',
   },
+  weed: 'Algas {{height}}',
+  gap: 'Corte {{duration}}',
 };

@@ -55,6 +55,9 @@ export const sonar: Translation['sonar'] = {
     shallower: 'Voir moins profond',
     deeper: 'Voir plus profond',
     fishIcons: 'Icônes de poissons',
+    weedMarks: 'Marquer les herbiers',
+    bottomLock: 'Verrouillage du fond',
+    bottomLockHint: 'Vue rapprochée sur un fond aplani.',
   },
   recording: {
     saved: 'Scan enregistré',
@@ -74,4 +77,6 @@ export const sonar: Translation['sonar'] = {
     recovered_other:
       '{{count}} scans interrompus ont été récupérés. Ils sont dans le Carnet.',
   },
+  weed: 'Herbier {{height}}',
+  gap: 'Coupure {{duration}}',
 };

@@ -55,6 +55,9 @@ export const sonar: Translation['sonar'] = {
     shallower: 'Mostra acqua più bassa',
     deeper: 'Mostra acqua più profonda',
     fishIcons: 'Icone dei pesci',
+    weedMarks: 'Evidenzia gli erbai',
+    bottomLock: 'Blocco del fondo',
+    bottomLockHint: 'Vista ravvicinata su un fondo spianato.',
   },
   recording: {
     saved: 'Scansione salvata',
@@ -75,4 +78,6 @@ export const sonar: Translation['sonar'] = {
     recovered_other:
       'Sono state recuperate {{count}} scansioni interrotte. Le trovi nel Diario.',
   },
+  weed: 'Erbaio {{height}}',
+  gap: 'Interruzione {{duration}}',
 };

@@ -55,6 +55,9 @@ export const sonar: Translation['sonar'] = {
     shallower: 'Ondieper water tonen',
     deeper: 'Dieper water tonen',
     fishIcons: 'Vissymbolen',
+    weedMarks: 'Wier markeren',
+    bottomLock: 'Bodem vastzetten',
+    bottomLockHint: 'Close-up boven een vlakke bodem.',
   },
   recording: {
     saved: 'Scan opgeslagen',
@@ -72,4 +75,6 @@ export const sonar: Translation['sonar'] = {
     recovered_other:
       '{{count}} onderbroken scans zijn hersteld. Je vindt ze in Logboek.',
   },
+  weed: 'Wier {{height}}',
+  gap: 'Onderbreking {{duration}}',
 };

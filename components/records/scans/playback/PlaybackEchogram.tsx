@@ -5,14 +5,13 @@ import {useStore} from 'zustand';
 import {getReading} from '../../../../models/ping';
 import type {Scan} from '../../../../models/scan';
 import type {ScanPlayer} from '../../../../services/scans/playback/ScanPlayer';
-import {DepthViewport} from '../../../echogram/DepthViewport';
+import {DepthViewport} from '../../../../services/echogram/DepthViewport';
 import {DisplayControls} from '../../../echogram/display/DisplayControls';
 import {Echogram} from '../../../echogram/Echogram';
 import {
   EchogramButton,
   EchogramButtonRow,
 } from '../../../echogram/EchogramButtons';
-import {BUTTON_ROW_HEIGHT} from '../../../echogram/echogramLayout';
 import {Readouts} from '../../../echogram/Readouts';
 import {useSavePingSpot} from '../../../echogram/useSavePingSpot';
 
@@ -26,7 +25,9 @@ interface PlaybackEchogramProps {
 function PlaybackReadouts({scan, player}: PlaybackEchogramProps): ReactElement {
   const ping = useStore(player.store, state => state.ping);
   const {depthM, tempC} = getReading(ping, scan.transducerOffsetM);
-  return <Readouts depthM={depthM} tempC={tempC} />;
+  return (
+    <Readouts depthM={depthM} tempC={tempC} weedHeightM={ping?.weed?.heightM} />
+  );
 }
 
 export function PlaybackEchogram({
@@ -35,7 +36,7 @@ export function PlaybackEchogram({
 }: PlaybackEchogramProps): ReactElement {
   const {hasEcho, transducerOffsetM} = scan;
   const {t} = useTranslation();
-  const [viewport] = useState(() => new DepthViewport(BUTTON_ROW_HEIGHT));
+  const [viewport] = useState(() => new DepthViewport());
   const savePingSpot = useSavePingSpot(transducerOffsetM);
 
   const selectPing = useCallback(
@@ -57,6 +58,7 @@ export function PlaybackEchogram({
         source={player}
         viewport={viewport}
         hasEcho={hasEcho}
+        hasButtons
         transducerOffsetM={transducerOffsetM}
         onSelectPing={selectPing}
       />
@@ -80,11 +82,7 @@ export function PlaybackEchogram({
           accessibilityLabel={t('sonar.savePausedSpot')}
           onPress={saveSpot}
         />
-        <DisplayControls
-          viewport={viewport}
-          hasEcho={hasEcho}
-          hasFish={hasEcho}
-        />
+        <DisplayControls viewport={viewport} hasEcho={hasEcho} />
       </EchogramButtonRow>
     </>
   );

@@ -9,7 +9,9 @@ async function createPlayer(frameCount, getFields = () => ({})) {
   const {files} = await writeScan(
     createFrames(frameCount, index => ({sampleCount: 4, ...getFields(index)})),
   );
-  const player = new ScanPlayer(await ScanReader.open(files, FILE_PATH));
+  const player = new ScanPlayer(await ScanReader.open(files, FILE_PATH), {
+    findsArches: true,
+  });
   jest.useFakeTimers();
   player.setColumnCount(COLUMN_COUNT);
   await player.seekToFrame(0);
