@@ -16,7 +16,7 @@ export const launchSiteSchema = positionSchema.extend({
 export type LaunchSite = z.infer<typeof launchSiteSchema>;
 
 /** A phone or a boat this near has arrived at a launch site. */
-const ARRIVAL_RADIUS_M = 40;
+export const ARRIVAL_RADIUS_M = 40;
 /** Covers the error of a phone's fix and the step from the bank to the water. */
 const LAUNCH_SITE_RADIUS_M = 10;
 

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
 import type {DeviceWaypoint} from './deviceCommand';
-import {positionSchema} from './position';
+import {getDistanceM} from './geometry';
+import {type Position, positionSchema} from './position';
 
 export const missionWaypointSchema = positionSchema.extend({
   /** The hoppers that the boat releases on arrival, in this order. */
@@ -35,4 +36,11 @@ export function toMissionIndex(
     return deviceCount > deviceIndex;
   });
   return index < 0 ? waypoints.length : index;
+}
+
+/** A waypoint at a spot has the spot's own position, apart from rounding. */
+const SPOT_TOLERANCE_M = 0.1;
+
+export function isWaypointAtSpot(waypoint: Position, spot: Position): boolean {
+  return getDistanceM(waypoint, spot) <= SPOT_TOLERANCE_M;
 }

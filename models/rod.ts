@@ -21,6 +21,8 @@ export const rodSchema = z.object({
   hopperIndexes: hopperIndexesSchema,
   /** Null while no bait is out. */
   baitedAt: dateSchema.nullable(),
+  /** Where the spot was at `baitedAt`. The bait stays there when the spot is moved or deleted. */
+  baitPosition: positionSchema.nullable(),
   /** The last path that the angler saw in a preview, and by which the boat then delivered the bait. */
   confirmedPath: z.array(positionSchema).nullable(),
 });
@@ -41,14 +43,17 @@ export function getRodHopperIndexes(rod: Rod, hopperCount: number): number[] {
   return indexes.length > 0 ? indexes : range(hopperCount);
 }
 
-/** From `origin` to the spot of each rod that is out. */
+/** From `origin` to the bait of each rod that is out. */
 export function listRodLines(
-  rods: readonly RodWithSpot[],
+  rods: readonly Rod[],
   origin: Position | null,
 ): Position[][] {
-  return rods.flatMap(({baitedAt, spot}) =>
-    origin && spot && baitedAt && getDistanceM(origin, spot) <= WATER_RADIUS_M
-      ? [[origin, spot].map(({lat, lon}) => ({lat, lon}))]
+  return rods.flatMap(({baitedAt, baitPosition}) =>
+    origin &&
+    baitedAt &&
+    baitPosition &&
+    getDistanceM(origin, baitPosition) <= WATER_RADIUS_M
+      ? [[{lat: origin.lat, lon: origin.lon}, baitPosition]]
       : [],
   );
 }

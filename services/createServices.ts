@@ -48,6 +48,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     await services.launchSites.restore();
     await services.rods.load();
     await services.visits.load();
+    await services.catchLog.restoreDraft();
     await services.notificationPermission.load();
     await restoreBoats(services);
     await restoreLinks(

@@ -12,7 +12,10 @@ import {
 import {toPoundsAndOunces} from '../models/weight';
 
 export const MISSING_VALUE = '–';
-const SQUARE_METRES_PER_HECTARE = 10_000;
+const LARGE_AREA_UNITS = {
+  m: {symbol: 'ha', areaM2: 10_000},
+  yd: {symbol: 'ac', areaM2: 4046.8564224},
+};
 const LONG_DISTANCE_UNITS = {
   m: {symbol: 'km', lengthM: 1000},
   yd: {symbol: 'mi', lengthM: METRES_PER_MILE},
@@ -146,9 +149,11 @@ export class Formatter {
   }
 
   formatArea(squareMetres: number): string {
-    return squareMetres < SQUARE_METRES_PER_HECTARE
-      ? `${this.formatNumber(squareMetres)} m²`
-      : `${this.formatNumber(squareMetres / SQUARE_METRES_PER_HECTARE, 1)} ha`;
+    const {distanceUnit} = this.units;
+    const {symbol, areaM2} = LARGE_AREA_UNITS[distanceUnit];
+    return squareMetres < areaM2
+      ? `${this.formatNumber(squareMetres * toDistanceUnit(1, distanceUnit) ** 2)} ${distanceUnit}²`
+      : `${this.formatNumber(squareMetres / areaM2, 1)} ${symbol}`;
   }
 
   formatSpeed(metresPerSecond: number | null): string {

@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,15 +16,14 @@ import {Icon} from '../generic/display/Icon';
 import {joinDetails} from '../generic/display/joinDetails';
 import {StatRow} from '../generic/display/StatRow';
 import {useFormatter} from '../generic/hooks/useFormatter';
-import {useOpenTab} from '../generic/hooks/useOpenTab';
 import {useServices} from '../generic/hooks/useServices';
 import {Sheet} from '../generic/overlays/Sheet';
 import {useConfirm} from '../generic/overlays/useConfirm';
-import {useToast} from '../generic/overlays/useToast';
 import {Banner} from '../generic/states/Banner';
 import {listConditions} from './catchText';
+import {useSaveDraft} from './useSaveDraft';
 
-/** Shows the sheet that `useLogCatch` opens. */
+/** Shows the open draft of `CatchLog`. */
 export function LogCatchHost(): ReactElement | null {
   const draft = useStore(useServices().catchLog.store, state => state.draft);
   return draft && <LogCatchSheet key={draft.record.id} draft={draft} />;
@@ -35,33 +33,16 @@ function LogCatchSheet({draft}: {draft: CatchDraft}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const {adapters, catchLog} = useServices();
+  const {catchLog} = useServices();
   const confirm = useConfirm();
-  const openTab = useOpenTab();
-  const showToast = useToast();
-  const {record, spotName, waterTempAt} = draft;
+  const save = useSaveDraft();
+  const {record, spotName, waterTempAt, hasSaveFailed} = draft;
   const conditions = listConditions(t, formatter, record, waterTempAt);
-
-  const save = useMutation({
-    mutationFn: () => catchLog.saveLanded(record),
-    onSuccess: () => {
-      catchLog.closeDraft();
-      adapters.haptics.trigger('success');
-      showToast(t('catches.saved'), {
-        label: t('catches.addDetails'),
-        onPress: () =>
-          openTab('RecordsTab', {
-            screen: 'CatchDetail',
-            params: {id: record.id},
-          }),
-      });
-    },
-  });
 
   const requestClose = async (): Promise<void> => {
     const mayDiscard =
-      save.isIdle ||
-      (save.isError &&
+      !save.isPending &&
+      (!hasSaveFailed ||
         (await confirm({
           title: t('catches.discardTitle'),
           message: t('catches.discardMessage'),
@@ -96,14 +77,14 @@ function LogCatchSheet({draft}: {draft: CatchDraft}): ReactElement {
         </View>
       </View>
       {conditions.length > 0 && <StatRow stats={conditions} />}
-      {save.isError && (
+      {hasSaveFailed && !save.isPending && (
         <Banner tone="danger" message={t('common.saveFailed')} />
       )}
       <Button
         icon="check"
         label={t('catches.save')}
         loading={save.isPending}
-        onPress={save.mutate}
+        onPress={() => save.mutate(draft)}
         style={styles.saveButton}
       />
     </Sheet>

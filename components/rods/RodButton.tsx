@@ -7,7 +7,6 @@ import type {Spot} from '../../models/spot';
 import {createThemedStyles, RADIUS, TOUCH_TARGET} from '../../stylesheets';
 import {useTripStore} from '../autopilot/tripStore';
 import {useBoatCommand} from '../autopilot/useBoatCommand';
-import {useLogCatch} from '../catches/useLogCatch';
 import {GestureTouchable} from '../generic/buttons/GestureTouchable';
 import {useHold} from '../generic/buttons/useHold';
 import {AppText} from '../generic/display/AppText';
@@ -33,10 +32,9 @@ export function RodButton({
 }: RodButtonProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {adapters, rodTrips} = useServices();
+  const {adapters, catchLog, rodTrips} = useServices();
   const tripStore = useTripStore();
   const runCommand = useBoatCommand();
-  const logCatch = useLogCatch();
   const text = useRodText(rod);
   const mayArm = useRodBoat()?.needsArming === true;
   const {number, spot} = rod;
@@ -78,7 +76,7 @@ export function RodButton({
       <GestureTouchable
         accessibilityLabel={t('catches.fishOnRod', {number})}
         containerStyle={styles.fish}
-        onPress={() => logCatch(rod)}>
+        onPress={() => catchLog.openDraft(rod)}>
         <Icon name="fish" size={22} color="accent" />
         <AppText
           variant="label"

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
+import {toPosition} from '../../models/position';
 import type {Spot} from '../../models/spot';
 import type {Tables} from '../../services/database/Records';
 import {LAKE_PROJECTION} from '../simulators/lake/lake';
@@ -32,16 +33,18 @@ export async function saveSampleRods(
     });
   }
   for (const [index, rod] of SAMPLE_RODS.entries()) {
+    const spot = spots.find(({name}) => name === rod.spotName);
     await tables.rods.save({
       id: createUuid(),
       number: index + 1,
       waterId,
-      spotId: spots.find(({name}) => name === rod.spotName)?.id ?? null,
+      spotId: spot?.id ?? null,
       hopperIndexes: rod.hopperIndexes,
       baitedAt:
         rod.baitAgeMin === null
           ? null
           : new Date(Date.now() - 60_000 * rod.baitAgeMin).toISOString(),
+      baitPosition: spot ? toPosition(spot) : null,
       confirmedPath: null,
     });
   }

@@ -67,7 +67,8 @@ export async function saveSampleVisits(
       const {species, maxWeightKg} = getNext(FISH);
       const baitingHour = BAITING_HOUR + rodNumber / 8;
       const biteHour = getNext(BITE_HOURS);
-      await tables.baitDrops.create({
+      await tables.baitDrops.save({
+        id: createUuid(),
         lat: spot.lat,
         lon: spot.lon,
         releasedAt: getTime(baitingHour),

@@ -39,6 +39,12 @@ function getLinkedBoatId({boat}: Connections): string | null {
 export class AutopilotService {
   /** One entry per boat, because a boat stays under way when the app connects another. */
   readonly store = createStore<{states: MissionState[]}>(() => ({states: []}));
+  private readonly starts = new Emitter<{
+    mission: Mission;
+    startedAtMs: number;
+  }>();
+  /** Fires when the boat has the mission's waypoints and is sent `go`. */
+  readonly onStart = this.starts.subscribe;
   private readonly missionEnds = new Emitter<MissionEnd & {deviceId: string}>();
   readonly onMissionEnd = this.missionEnds.subscribe;
   private readonly confirmedReleases = new Emitter<ConfirmedRelease>();
@@ -116,7 +122,8 @@ export class AutopilotService {
       const state = this.getMissionState(deviceId);
       return state.mission === mission && !state.stop;
     };
-    this.dispatch({type: 'startRequested', mission, startedAtMs: Date.now()});
+    const startedAtMs = Date.now();
+    this.dispatch({type: 'startRequested', mission, startedAtMs});
     let isGoSent = false;
     try {
       await Promise.all([
@@ -131,6 +138,7 @@ export class AutopilotService {
         throw new CommandError('disconnected');
       }
       isGoSent = true;
+      this.starts.emit({mission, startedAtMs});
       await this.sendTransition('go', 'running');
     } catch (error) {
       if (isCurrent()) {

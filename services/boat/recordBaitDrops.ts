@@ -1,14 +1,11 @@
 import {v4 as createUuid} from 'uuid';
 
-import {getDistanceM} from '../../models/geometry';
 import {logWarning} from '../../models/log';
+import {isWaypointAtSpot} from '../../models/missionWaypoint';
 import type {Position} from '../../models/position';
 import type {CoreServices} from '../core';
 import type {AutopilotService} from './AutopilotService';
 import type {BoatControlService} from './BoatControlService';
-
-/** A waypoint at a spot has the spot's own position. */
-const SPOT_TOLERANCE_M = 0.1;
 
 interface Dependencies extends CoreServices {
   autopilot: AutopilotService;
@@ -42,8 +39,8 @@ export function recordBaitDrops(dependencies: Dependencies): void {
       const waterId = await currentWater.findWaterId(position);
       const spot =
         target &&
-        (await records.spots.list({waterId})).find(
-          candidate => getDistanceM(candidate, target) <= SPOT_TOLERANCE_M,
+        (await records.spots.list({waterId})).find(candidate =>
+          isWaypointAtSpot(target, candidate),
         );
       await records.baitDrops.save({
         id,

@@ -2,9 +2,11 @@ import {createStore} from 'zustand/vanilla';
 
 import type {CatchRecord} from '../../models/catchRecord';
 import type {RodWithSpot} from '../../models/rod';
+import {StoredValue} from '../common/StoredValue';
 import type {Tables} from '../database/Records';
 import {
   type CatchDraft,
+  catchDraftSchema,
   createCatchDraft,
   type DraftDependencies,
 } from './createCatchDraft';
@@ -14,30 +16,54 @@ const MAX_ON_SITE_DELAY_MS = 30 * 60_000;
 
 /** Saves and deletes catches, with their effects on rods, visits and photos. */
 export class CatchLog {
-  /** The fish that is being logged. It is kept here, so that it outlasts a reload of the screens. */
+  /** The fish that is being logged. It survives a restart. */
   readonly store = createStore<{draft: CatchDraft | null}>(() => ({
     draft: null,
   }));
 
-  constructor(private readonly dependencies: DraftDependencies) {}
+  private readonly storedDraft: StoredValue<CatchDraft>;
+
+  constructor(private readonly dependencies: DraftDependencies) {
+    const {keyValue} = dependencies.adapters;
+    this.storedDraft = new StoredValue(
+      keyValue,
+      'catchDraft',
+      catchDraftSchema,
+    );
+  }
+
+  /** Reopens a draft that the last run neither saved nor discarded. */
+  async restoreDraft(): Promise<void> {
+    const draft = await this.storedDraft.load();
+    if (draft) {
+      const saved = await this.dependencies.records.catches.get(
+        draft.record.id,
+      );
+      this.setDraft(saved ? null : draft);
+    }
+  }
+
+  createDraft(rod: RodWithSpot | null): CatchDraft {
+    return createCatchDraft(this.dependencies, rod);
+  }
 
   openDraft(rod: RodWithSpot | null): void {
-    this.store.setState({draft: createCatchDraft(this.dependencies, rod)});
+    this.setDraft(this.createDraft(rod));
   }
 
   closeDraft(): void {
-    this.store.setState({draft: null});
+    this.setDraft(null);
   }
 
-  /** Saves a fish that was just caught. Its rod no longer counts as baited. */
-  async saveLanded(record: CatchRecord): Promise<void> {
-    const {records, visits} = this.dependencies;
-    const {waterId} = await records.transaction(async tables => {
-      await clearBait(tables, record);
-      return saveCatch(tables, record);
-    });
-    const timeMs = Date.parse(record.caughtAt);
-    await visits.reportActivity({waterId, timeMs});
+  /** Rejects when storage fails, and `draft` is then the open one. */
+  async saveDraft(draft: CatchDraft): Promise<void> {
+    try {
+      await this.saveLanded(draft.record);
+    } catch (error) {
+      this.setDraft({...draft, hasSaveFailed: true});
+      throw error;
+    }
+    this.closeDraft();
   }
 
   /** Saves a catch that was added by hand, for any date. */
@@ -61,9 +87,28 @@ export class CatchLog {
       () => records.catches.remove(id),
     );
   }
+
+  private setDraft(draft: CatchDraft | null): void {
+    this.store.setState({draft});
+    this.storedDraft.save(draft);
+  }
+
+  /** Saves a fish that was just caught. Its rod no longer counts as baited. */
+  private async saveLanded(record: CatchRecord): Promise<void> {
+    const {records, visits} = this.dependencies;
+    const {waterId} = await records.transaction(async tables => {
+      await clearBait(tables, record);
+      return saveCatch(tables, record);
+    });
+    await visits.reportActivity({
+      waterId,
+      timeMs: Date.parse(record.caughtAt),
+      stayDurationMs: 1000 * (record.baitDurationS ?? 0),
+    });
+  }
 }
 
-/** A water, spot or swim that has been deleted meanwhile becomes null. */
+/** A water, spot or launch site that has been deleted meanwhile becomes null. */
 async function saveCatch(
   tables: Tables,
   record: CatchRecord,

@@ -9,17 +9,22 @@ import type {RodServices} from '../rods';
 
 /** An action's record is dated a moment before the action is reported. */
 const START_MARGIN_MS = 1000;
+/** More than fit into the time that a rod counts as out. */
+const RECENT_VISIT_COUNT = 10;
 
 /** Something that the angler did at a water. */
 export interface Activity {
   waterId: string | null;
   timeMs: number;
+  /** For a fish, how long its bait was out. The angler has stayed that long, whatever timed out meanwhile. */
+  stayDurationMs?: number;
 }
 
 /** Starts a visit with the first activity at a water, and ends it by hand, on a timeout or at another water. */
 export class VisitService {
   /** The unfinished visit. */
   readonly store = createStore<{visit: Visit | null}>(() => ({visit: null}));
+  private recentVisits: Visit[] = [];
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: CoreServices & RodServices) {
@@ -35,6 +40,9 @@ export class VisitService {
   async load(): Promise<void> {
     const {records} = this.dependencies;
     try {
+      this.recentVisits = await records.visits.list({
+        limit: RECENT_VISIT_COUNT,
+      });
       const visit = await records.visits.findUnfinished();
       const isOver = visit && isTimedOut(visit.lastActivityAt, Date.now());
       this.store.setState({visit: isOver ? null : visit});
@@ -46,14 +54,22 @@ export class VisitService {
     }
   }
 
+  /** Whether the angler has been active at another water than `waterId` after `time`. */
+  hasLeftSince(waterId: string, time: string): boolean {
+    return this.recentVisits.some(
+      visit => visit.waterId !== waterId && visit.lastActivityAt > time,
+    );
+  }
+
   /** Never rejects: after a failed write, the next activity starts the visit. */
   async reportActivity(activity: Activity): Promise<void> {
     const site = this.dependencies.launchSites.store.getState().selectedSite;
     const launchSiteId = site?.waterId === activity.waterId ? site.id : null;
     try {
-      await this.dependencies.records.transaction(({visits}) =>
-        applyActivity(visits, activity, launchSiteId),
-      );
+      await this.dependencies.records.transaction(async ({visits}) => {
+        await applyActivity(visits, activity, launchSiteId);
+        await mergeStay(visits, activity);
+      });
       await this.load();
     } catch (error) {
       logEvent('Failed to save the visit', error);
@@ -117,4 +133,24 @@ async function applyActivity(
     waterTempC: null,
     waterTempAt: null,
   });
+}
+
+/** Merges the visits during `stayDurationMs` into the unfinished one. */
+async function mergeStay(
+  visits: VisitTable,
+  {waterId, timeMs, stayDurationMs}: Activity,
+): Promise<void> {
+  if (!stayDurationMs) {
+    return;
+  }
+  const startMs = timeMs - stayDurationMs - START_MARGIN_MS;
+  const [latest, ...earlierVisits] = (
+    await visits.list({waterId, limit: RECENT_VISIT_COUNT})
+  ).filter(visit => Date.parse(visit.lastActivityAt) >= startMs);
+  for (const {id, startedAt} of earlierVisits) {
+    if (latest.endedAt === null && Date.parse(latest.startedAt) <= timeMs) {
+      await visits.remove(id);
+      await visits.update(latest.id, {startedAt});
+    }
+  }
 }

@@ -1,9 +1,13 @@
 import {v4 as createUuid} from 'uuid';
+import {z} from 'zod';
 
-import {type CatchRecord, createEmptyCatch} from '../../models/catchRecord';
-import type {Rod, RodWithSpot} from '../../models/rod';
+import {catchRecordSchema, createEmptyCatch} from '../../models/catchRecord';
+import {dateSchema} from '../../models/fields';
+import {getDistanceM} from '../../models/geometry';
+import type {Position} from '../../models/position';
+import {isRodOut, type Rod, type RodWithSpot} from '../../models/rod';
 import type {Spot} from '../../models/spot';
-import {isTimedOut, type Visit} from '../../models/visit';
+import {isTimedOut} from '../../models/visit';
 import type {CoreServices} from '../core';
 import type {DepthMapServices} from '../depthMap';
 import type {RodServices} from '../rods';
@@ -16,13 +20,19 @@ export type DraftDependencies = CoreServices &
   SonarServices &
   DepthMapServices & {visits: VisitService};
 
-export interface CatchDraft {
+/** A spot that was moved less than this since the baiting was only corrected. */
+const MAX_SPOT_OFFSET_M = 10;
+
+export const catchDraftSchema = z.object({
   /** It already has its ID, so saving it twice stores one catch. */
-  record: CatchRecord;
-  spotName: string | null;
+  record: catchRecordSchema,
+  spotName: z.string().nullable(),
   /** When the temperature was measured; null when it is live or unknown. */
-  waterTempAt: string | null;
-}
+  waterTempAt: dateSchema.nullable(),
+  hasSaveFailed: z.boolean(),
+});
+
+export type CatchDraft = z.infer<typeof catchDraftSchema>;
 
 /** A fish on `rod` now, with only the values that have evidence. It reads no storage, which can be busy or failing. */
 export function createCatchDraft(
@@ -36,8 +46,15 @@ export function createCatchDraft(
   const visit = unfinishedVisit?.waterId === waterId ? unfinishedVisit : null;
   const {selectedSite} = launchSites.store.getState();
   const site = selectedSite?.waterId === waterId ? selectedSite : null;
-  const spot = rod?.spot ?? null;
-  const position = spot ?? location.getPosition() ?? site;
+  const bait = rod && findBait(dependencies, rod, nowMs);
+  const position =
+    bait?.position ?? rod?.spot ?? location.getPosition() ?? site;
+  const spot =
+    rod?.spot &&
+    position &&
+    getDistanceM(rod.spot, position) <= MAX_SPOT_OFFSET_M
+      ? rod.spot
+      : null;
   const liveTempC = getWaterTempC(sonar.store.getState());
   const {waterTempC, waterTempAt} =
     liveTempC === null &&
@@ -48,6 +65,7 @@ export function createCatchDraft(
   return {
     spotName: spot?.name ?? null,
     waterTempAt,
+    hasSaveFailed: false,
     record: {
       ...createEmptyCatch(createUuid(), nowMs),
       lat: position?.lat ?? null,
@@ -58,7 +76,7 @@ export function createCatchDraft(
       rodNumber: rod?.number ?? null,
       depthM: spot && getSpotDepthM(dependencies, spot),
       waterTempC,
-      baitDurationS: rod && visit && getBaitDurationS(rod, visit, nowMs),
+      baitDurationS: bait?.durationS ?? null,
     },
   };
 }
@@ -73,15 +91,20 @@ function getSpotDepthM(
   return (levelM ? map?.getDepth(spot, levelM)?.depthM : null) ?? spot.depthM;
 }
 
-/** A time from before the visit is left over from packing up. */
-function getBaitDurationS(
-  {baitedAt}: Rod,
-  visit: Visit,
+/** Null for a rod that is reeled in, or whose `baitedAt` is left over from packing up. */
+function findBait(
+  {visits}: DraftDependencies,
+  rod: Rod,
   nowMs: number,
-): number | null {
-  if (baitedAt === null || baitedAt < visit.startedAt) {
+): {position: Position | null; durationS: number | null} | null {
+  const {baitedAt, baitPosition, waterId} = rod;
+  if (
+    !baitedAt ||
+    !isRodOut(rod, nowMs) ||
+    visits.hasLeftSince(waterId, baitedAt)
+  ) {
     return null;
   }
   const durationS = Math.round((nowMs - Date.parse(baitedAt)) / 1000);
-  return durationS < 0 ? null : durationS;
+  return {position: baitPosition, durationS: durationS < 0 ? null : durationS};
 }

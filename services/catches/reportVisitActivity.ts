@@ -48,14 +48,9 @@ export function reportVisitActivity(dependencies: Dependencies): void {
 
   let recordingReportMs = -Infinity;
   const subscriptions = [
-    autopilot.store.subscribe((next, previous) => {
-      const [isStarting, wasStarting] = [next, previous].map(({states}) =>
-        states.some(({phase}) => phase === 'starting'),
-      );
-      if (isStarting && !wasStarting) {
-        reportAtPosition(getBoatPosition(), Date.now());
-      }
-    }),
+    autopilot.onStart(({startedAtMs}) =>
+      reportAtPosition(getBoatPosition(), startedAtMs),
+    ),
     autopilot.onRelease(({openPosition}) =>
       reportAtPosition(openPosition, Date.now()),
     ),

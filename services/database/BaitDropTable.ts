@@ -1,6 +1,4 @@
-import {v4 as createUuid} from 'uuid';
-
-import type {BaitDrop, BaitDropFields} from '../../models/baitDrop';
+import type {BaitDrop} from '../../models/baitDrop';
 import type {SqlSession} from './Database';
 import {RecordTable} from './RecordTable';
 
@@ -19,22 +17,6 @@ export class BaitDropTable extends RecordTable<'baitDrops', BaitDropRow> {
         ...row,
         hopperIndexes: JSON.parse(row.hopperIndexes) as number[],
       }),
-    });
-  }
-
-  /** A spot or water that was deleted during the trip becomes null. */
-  create(fields: BaitDropFields): Promise<BaitDrop> {
-    return this.session.transaction(async session => {
-      const [parentIds] = await session.read<
-        Pick<BaitDrop, 'waterId' | 'spotId'>
-      >(
-        `SELECT (SELECT id FROM waters WHERE id = ?) AS waterId,
-                (SELECT id FROM spots WHERE id = ?) AS spotId`,
-        [fields.waterId, fields.spotId],
-      );
-      const drop = {...fields, ...parentIds, id: createUuid()};
-      await this.upsert(session, drop);
-      return drop;
     });
   }
 }

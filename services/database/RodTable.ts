@@ -3,10 +3,8 @@ import type {SqlSession} from './Database';
 import {RecordTable} from './RecordTable';
 import {SpotTable} from './SpotTable';
 
-type RodRow = Omit<Rod, 'hopperIndexes' | 'confirmedPath'> & {
-  hopperIndexes: string;
-  confirmedPath: string;
-};
+type JsonColumn = 'hopperIndexes' | 'baitPosition' | 'confirmedPath';
+type RodRow = Omit<Rod, JsonColumn> & Record<JsonColumn, string>;
 
 export class RodTable extends RecordTable<'rods', RodRow> {
   constructor(session: SqlSession) {
@@ -16,11 +14,13 @@ export class RodTable extends RecordTable<'rods', RodRow> {
       toColumns: rod => ({
         ...rod,
         hopperIndexes: JSON.stringify(rod.hopperIndexes),
+        baitPosition: JSON.stringify(rod.baitPosition),
         confirmedPath: JSON.stringify(rod.confirmedPath),
       }),
       fromRow: row => ({
         ...row,
         hopperIndexes: JSON.parse(row.hopperIndexes) as Rod['hopperIndexes'],
+        baitPosition: JSON.parse(row.baitPosition) as Rod['baitPosition'],
         confirmedPath: JSON.parse(row.confirmedPath) as Rod['confirmedPath'],
       }),
     });

@@ -141,6 +141,7 @@ export const MIGRATIONS: readonly string[] = [
     spotId TEXT REFERENCES spots ON DELETE SET NULL,
     hopperIndexes TEXT NOT NULL,
     baitedAt TEXT,
+    baitPosition TEXT NOT NULL,
     confirmedPath TEXT NOT NULL,
     UNIQUE (waterId, number)
   );

@@ -113,6 +113,13 @@ export class LaunchSiteService {
     }
   }
 
+  /** Selects a backup's launch site, which requests no Home and starts no visit. */
+  async restoreSelection(launchSiteId: string | null): Promise<void> {
+    await this.setSelection(
+      launchSiteId === null ? null : {launchSiteId, homeRequestedAtMs: null},
+    );
+  }
+
   /** `site` is not suggested again until the app closes. */
   dismissSuggestion(site: LaunchSite): void {
     this.dismissedIds.add(site.id);

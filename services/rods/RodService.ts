@@ -3,8 +3,10 @@ import {createStore} from 'zustand/vanilla';
 
 import {Emitter} from '../../models/emitter';
 import {logEvent, logWarning} from '../../models/log';
+import {toPosition} from '../../models/position';
 import {isRodOut, type Rod, type RodWithSpot} from '../../models/rod';
 import type {CoreServices} from '../core';
+import type {Tables} from '../database/Records';
 
 /** The rods of the current water. A change by the angler rejects when storage fails. */
 export class RodService {
@@ -18,7 +20,7 @@ export class RodService {
   readonly onSaveFailure = this.saveFailures.subscribe;
 
   constructor(private readonly dependencies: CoreServices) {
-    const {currentWater, disposer, records} = dependencies;
+    const {adapters, currentWater, disposer, records} = dependencies;
     const reload = (): void =>
       void this.load().catch(error =>
         logWarning('Failed to read the rods', error),
@@ -32,6 +34,8 @@ export class RodService {
     );
     // A change of a spot is announced for its rods too.
     disposer.add(records.onChange(kind => kind === 'rods' && reload()));
+    // A bait can expire while the phone sleeps.
+    disposer.add(adapters.appState.onChange(reload));
   }
 
   async load(): Promise<void> {
@@ -64,6 +68,7 @@ export class RodService {
           spotId,
           hopperIndexes: rod?.hopperIndexes ?? [],
           baitedAt: null,
+          baitPosition: null,
           confirmedPath: null,
         });
       }
@@ -77,7 +82,9 @@ export class RodService {
 
   async markCast(rodId: string): Promise<void> {
     const baitedAt = new Date().toISOString();
-    const rod = await this.dependencies.records.rods.update(rodId, {baitedAt});
+    const rod = await this.dependencies.records.transaction(tables =>
+      saveCast(tables, rodId, baitedAt),
+    );
     if (rod) {
       this.casts.emit(rod);
     }
@@ -103,4 +110,26 @@ export class RodService {
       this.saveFailures.emit();
     }
   }
+}
+
+async function saveCast(
+  {baitDrops, rods, spots}: Tables,
+  rodId: string,
+  baitedAt: string,
+): Promise<Rod | null> {
+  const rod = await rods.get(rodId);
+  const spot = rod?.spotId ? await spots.get(rod.spotId) : null;
+  const baitPosition = spot && toPosition(spot);
+  if (rod && baitPosition) {
+    await baitDrops.save({
+      id: createUuid(),
+      ...baitPosition,
+      releasedAt: baitedAt,
+      hopperIndexes: [],
+      waterId: rod.waterId,
+      spotId: rod.spotId,
+      rodNumber: rod.number,
+    });
+  }
+  return rods.update(rodId, {baitedAt, baitPosition});
 }

@@ -11,9 +11,11 @@ import {
   type SendBoatRequest,
 } from '../../models/missionPlan';
 import {isOnMission} from '../../models/missionState';
+import {isWaypointAtSpot} from '../../models/missionWaypoint';
 import {getRodHopperIndexes, type Rod} from '../../models/rod';
 import type {Spot} from '../../models/spot';
 import type {BoatServices} from '../boat';
+import {armAndRun} from '../boat/armAndRun';
 import {Task} from '../common/Task';
 import {withTimeout} from '../common/withTimeout';
 import type {DeviceServices} from '../connection';
@@ -64,10 +66,14 @@ export class RodTripService {
     this.store.setState({startingRodId: rod.id});
     try {
       const plan = await this.planInTime(this.createRequest(rod, spot));
-      if (!plan || !this.isConfirmed(plan, rod)) {
+      if (!plan || !this.isConfirmed(plan, rod, spot)) {
         return 'needsPreview';
       }
-      await this.startPlan(plan, blocker === 'notArmed');
+      const startPlan = (): Promise<void> =>
+        this.dependencies.missions.start(plan, {isPreviewed: false});
+      await (blocker === 'notArmed'
+        ? armAndRun(this.dependencies, startPlan)
+        : startPlan());
       return 'started';
     } finally {
       this.store.setState({startingRodId: null});
@@ -97,7 +103,11 @@ export class RodTripService {
     }
   }
 
-  private isConfirmed(plan: MissionPlan, {confirmedPath}: Rod): boolean {
+  private isConfirmed(
+    plan: MissionPlan,
+    {confirmedPath}: Rod,
+    spot: Spot,
+  ): boolean {
     const {charts, missions} = this.dependencies;
     const chart = charts.getCurrent()?.chart;
     if (plan.status !== 'ok' || !confirmedPath || !chart) {
@@ -110,28 +120,9 @@ export class RodTripService {
       missions.isPlanCurrent(plan) &&
       !missions.isOutOfRange(plan) &&
       suspectM <= MAX_IGNORED_STRETCH_M &&
+      // `isSamePath` allows an offset that would put a margin spot on the bank.
+      confirmedPath.some(waypoint => isWaypointAtSpot(waypoint, spot)) &&
       isSamePath(plan.mission.waypoints, confirmedPath, chart)
     );
-  }
-
-  /** A boat that was armed for a trip which then did not start is disarmed again. */
-  private async startPlan(
-    plan: MissionPlan,
-    shouldArm: boolean,
-  ): Promise<void> {
-    const {autopilot, boatControls, missions} = this.dependencies;
-    try {
-      if (shouldArm) {
-        await boatControls.arm();
-      }
-      await missions.start(plan, {isPreviewed: false});
-    } catch (error) {
-      if (shouldArm && autopilot.getMissionState().phase === 'idle') {
-        await boatControls
-          .setArmed(false)
-          .catch(cause => logEvent('Disarming the boat again failed', cause));
-      }
-      throw error;
-    }
   }
 }

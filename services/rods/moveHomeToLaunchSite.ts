@@ -1,4 +1,5 @@
-import {isAtLaunchSite} from '../../models/launchSite';
+import {getDistanceM} from '../../models/geometry';
+import {ARRIVAL_RADIUS_M, isAtLaunchSite} from '../../models/launchSite';
 import {toPosition} from '../../models/position';
 import type {BoatServices} from '../boat';
 import type {DeviceServices} from '../connection';
@@ -34,7 +35,15 @@ export function moveHomeToLaunchSite(dependencies: Dependencies): void {
       const isAtRest =
         !driving.store.getState().isDriving &&
         (status.speedMps ?? 0) <= MAX_REST_SPEED_MPS;
-      if (!isAtRest || !isAtLaunchSite(position, selectedSite)) {
+      const phonePosition = dependencies.location.getPosition();
+      const isPhoneElsewhere =
+        phonePosition !== null &&
+        getDistanceM(phonePosition, selectedSite) > ARRIVAL_RADIUS_M;
+      if (
+        !isAtRest ||
+        isPhoneElsewhere ||
+        !isAtLaunchSite(position, selectedSite)
+      ) {
         return;
       }
       const {homePosition, isConfirmed} = home.store.getState();

@@ -13,11 +13,21 @@ export function recordRodTrips({
   rods,
 }: Dependencies): void {
   disposer.add(
-    autopilot.onRelease(({mission: {rod, waypoints}, isLast, timeMs}) => {
+    autopilot.onStart(({mission: {rod}}) => {
+      // The rig is in the hopper, so the earlier bait has been reeled in.
+      if (rod) {
+        rods.updateFromTrip(rod, {baitedAt: null});
+      }
+    }),
+  );
+  disposer.add(
+    autopilot.onRelease(({mission, isLast, position, timeMs}) => {
+      const {rod, waypoints} = mission;
       if (rod && isLast) {
         const confirmedPath = waypoints.map(({lat, lon}) => ({lat, lon}));
         rods.updateFromTrip(rod, {
           baitedAt: new Date(timeMs).toISOString(),
+          baitPosition: position,
           // Otherwise the small differences between repeated trips would add up unseen.
           ...(rod.isPreviewed && {confirmedPath}),
         });

@@ -62,3 +62,13 @@ test.each([
     imperial.formatWeight(weightKg),
   ]).toEqual(expected);
 });
+
+test.each([
+  ['DE', '836 m²', '4.0 ha'],
+  ['GB', '1,000 yd²', '10.0 ac'],
+])('region %s has areas such as %s, %s', (regionCode, ...expected) => {
+  const formatter = new Formatter(t, 'en', getDefaultSettings(regionCode));
+  expect([836.1, 40_469].map(areaM2 => formatter.formatArea(areaM2))).toEqual(
+    expected,
+  );
+});

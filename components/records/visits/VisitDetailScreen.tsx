@@ -9,7 +9,6 @@ import {
   VISIT_TIMEOUT_HOURS,
 } from '../../../models/visit';
 import {MISSING_VALUE} from '../../../translation/formatter';
-import {useLogCatch} from '../../catches/useLogCatch';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {AppText} from '../../generic/display/AppText';
@@ -112,9 +111,8 @@ function VisitDetail({visit}: {visit: Visit}): ReactElement {
 
 function VisitButtons({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
-  const {visits} = useServices();
+  const {catchLog, visits} = useServices();
   const confirm = useConfirm();
-  const logCatch = useLogCatch();
   const showToast = useToast();
   const end = useMutation({
     mutationFn: async () => {
@@ -136,7 +134,11 @@ function VisitButtons({visit}: {visit: Visit}): ReactElement {
         label={t('catches.visits.end')}
         onPress={end.mutate}
       />
-      <Button icon="fish" label={t('catches.fish')} onPress={logCatch} />
+      <Button
+        icon="fish"
+        label={t('catches.fish')}
+        onPress={() => catchLog.openDraft(null)}
+      />
     </ButtonRow>
   );
 }

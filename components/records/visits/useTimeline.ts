@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {groups, sort} from 'd3-array';
+import {sort} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 
+import {isCast, mergeHopperDrops} from '../../../models/baitDrop';
 import type {Visit} from '../../../models/visit';
 import {getCatchTitle} from '../../catches/catchText';
 import type {IconName} from '../../generic/display/Icon';
@@ -41,18 +42,16 @@ export function useTimeline(visit: Visit): TimelineEntry[] {
         : formatter.formatHoursAndMinutes(getScanDurationMs(scan)),
     onPress: () => navigation.push('ScanDetail', {id: scan.id}),
   }));
-  // Each hopper of one release has its own record.
-  const drops = groups(
-    records.baitDrops,
-    drop => `${drop.spotId} ${formatter.formatDateTime(drop.releasedAt)}`,
-  ).map<TimelineEntry>(([, [drop]]) => ({
-    id: drop.id,
-    time: drop.releasedAt,
-    icon: 'grain',
-    title: t('catches.visits.baitReleased'),
-    rodNumber: drop.rodNumber,
-    spotId: drop.spotId,
-  }));
+  const drops = mergeHopperDrops(records.baitDrops).map<TimelineEntry>(
+    drop => ({
+      id: drop.id,
+      time: drop.releasedAt,
+      icon: isCast(drop) ? 'hook' : 'grain',
+      title: t(isCast(drop) ? 'rods.markCast' : 'catches.visits.baitReleased'),
+      rodNumber: drop.rodNumber,
+      spotId: drop.spotId,
+    }),
+  );
   const catches = records.catches.map<TimelineEntry>(record => ({
     id: record.id,
     time: record.caughtAt,

@@ -4,6 +4,7 @@ import type {CoreServices} from '../../core';
 import type {DepthMapServices} from '../../depthMap';
 import type {FirmwareServices} from '../../firmware';
 import type {OperationServices} from '../../operations';
+import type {RodServices} from '../../rods';
 import type {SonarServices} from '../../sonar';
 import type {Workspace} from '../Workspace';
 
@@ -11,6 +12,7 @@ export type BackupDependencies = CoreServices &
   DeviceServices &
   SonarServices &
   BoatServices &
+  RodServices &
   FirmwareServices &
   OperationServices &
   DepthMapServices & {workspace: Workspace};

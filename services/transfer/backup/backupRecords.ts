@@ -24,14 +24,16 @@ export interface BackupRecord {
 const settingsLineSchema = z.object({
   type: z.literal('settings'),
   value: settingsSchema,
-  // The first release neither writes nor reads these two, so they need no new format version.
+  // The first release neither writes nor reads these, so they need no new format version.
   currentWaterId: z.string().nullable().default(null),
+  launchSiteId: z.string().nullable().default(null),
   homes: z.array(homeSchema).default([]),
 });
 
 export interface BackupContents {
   settings: Settings;
   currentWaterId: string | null;
+  launchSiteId: string | null;
   homes: Home[];
   records: BackupRecord[];
 }

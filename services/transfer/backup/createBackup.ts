@@ -18,6 +18,7 @@ export async function createBackup(
     adapters,
     currentWater,
     home,
+    launchSites,
     recorder,
     records,
     settings,
@@ -42,6 +43,7 @@ export async function createBackup(
     const contents = {
       settings: settings.store.getState(),
       currentWaterId: currentWater.store.getState().waterId,
+      launchSiteId: launchSites.store.getState().selectedSite?.id ?? null,
       homes: home.listHomes(),
       records: await records.transaction(tables =>
         listAllRecords(tables, task),

@@ -27,6 +27,7 @@ export function restoreBackup(
     currentWater,
     depthMaps,
     home,
+    launchSites,
     records,
     settings,
     workspace,
@@ -62,6 +63,7 @@ export function restoreBackup(
     if (currentWaterId !== null && (await records.waters.get(currentWaterId))) {
       await currentWater.switchTo(currentWaterId);
     }
+    await launchSites.restoreSelection(contents.launchSiteId);
     await home.mergeHomes(contents.homes);
     await depthMaps.clearCache();
     return true;

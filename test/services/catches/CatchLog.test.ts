@@ -1,5 +1,6 @@
 import {connectAndAcquireFix} from '../../../dev/connectSimulatedDevice';
 import {getLakePosition} from '../../support/createRecord';
+import {createTestServices} from '../../support/createTestServices';
 import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
 import {
   castRod,
@@ -21,6 +22,16 @@ async function openDraft() {
   const [rod] = await records.rods.listWithSpots(app.water.id);
   catchLog.openDraft(rod);
   return catchLog.store.getState().draft;
+}
+
+function reportActivity(waterId) {
+  return app.services.visits.reportActivity({waterId, timeMs: Date.now()});
+}
+
+async function readDraftAfterRestart() {
+  await advanceTime();
+  const {services} = await createTestServices({environment: app});
+  return services.catchLog.store.getState().draft;
 }
 
 /** Returns the temperature that the sonar showed before it was switched off. */
@@ -55,19 +66,49 @@ describe('a draft', () => {
     expect((await openDraft()).record.baitDurationS).toBe(27_000);
   });
 
-  test('has no bait time from an earlier visit', async () => {
+  test('has the bait time of a rod that was left alone for two nights', async () => {
     await castRod(app);
-    skipHours(30);
-    await app.services.visits.reportActivity({
-      waterId: app.water.id,
-      timeMs: Date.now(),
-    });
+    skipHours(40);
+    await app.services.visits.load();
+    expect((await openDraft()).record.baitDurationS).toBe(40 * 3600);
+  });
+
+  test('has no bait time from last weekend', async () => {
+    await castRod(app);
+    skipHours(5 * 24);
     expect((await openDraft()).record.baitDurationS).toBeNull();
   });
 
+  test('has no bait time from before a visit to another water', async () => {
+    await castRod(app);
+    skipHours(5);
+    await reportActivity((await records.waters.create('River', null)).id);
+    skipHours(5);
+    await reportActivity(app.water.id);
+    expect((await openDraft()).record.baitDurationS).toBeNull();
+  });
+
+  test.each([
+    ['moved', id => records.spots.update(id, getLakePosition(90, 90))],
+    ['deleted', id => records.spots.remove(id)],
+  ])(
+    'has only the position of a bait whose spot was %s',
+    async (_, changeSpot) => {
+      await castRod(app);
+      await changeSpot(app.spot.id);
+      const {lat, lon} = app.spot;
+      expect((await openDraft()).record).toMatchObject({
+        lat,
+        lon,
+        spotId: null,
+        depthM: null,
+      });
+    },
+  );
+
   test('has no bait time from before the previous fish', async () => {
     await castRod(app);
-    await catchLog.saveLanded((await openDraft()).record);
+    await catchLog.add((await openDraft()).record);
     skipHours(1);
     expect((await openDraft()).record.baitDurationS).toBeNull();
   });
@@ -115,17 +156,14 @@ describe('a draft', () => {
 
   test('is stored once when it is saved twice', async () => {
     const {record} = await openDraft();
-    await Promise.all([
-      catchLog.saveLanded(record),
-      catchLog.saveLanded(record),
-    ]);
+    await Promise.all([catchLog.add(record), catchLog.add(record)]);
     expect(await records.catches.list()).toEqual([record]);
   });
 
   test('is saved after its spot has been deleted', async () => {
     const {record} = await openDraft();
     await records.spots.remove(app.spot.id);
-    await catchLog.saveLanded(record);
+    await catchLog.add(record);
     expect(await records.catches.list()).toEqual([{...record, spotId: null}]);
   });
 });
@@ -134,15 +172,46 @@ test('a failed save leaves the rod baited', async () => {
   await castRod(app);
   const {record} = await openDraft();
   await setDatabaseReadOnly(app, true);
-  await expect(catchLog.saveLanded(record)).rejects.toThrow('readonly');
+  await expect(catchLog.add(record)).rejects.toThrow('readonly');
   expect((await records.rods.get(app.rod.id)).baitedAt).not.toBeNull();
+});
+
+test('a fish whose save failed is offered again after a restart', async () => {
+  const draft = await openDraft();
+  await setDatabaseReadOnly(app, true);
+  await expect(catchLog.saveDraft(draft)).rejects.toThrow('readonly');
+  await setDatabaseReadOnly(app, false);
+  expect(await readDraftAfterRestart()).toEqual({
+    ...draft,
+    hasSaveFailed: true,
+  });
+});
+
+test('a fish that was saved just before a kill is not offered again', async () => {
+  await catchLog.add((await openDraft()).record);
+  expect(await readDraftAfterRestart()).toBeNull();
+});
+
+test('a fish on a rod that was out for three nights makes them one visit', async () => {
+  await reportActivity(app.water.id);
+  skipHours(48);
+  await castRod(app);
+  const [{startedAt}, earlierVisit] = await records.visits.list();
+  skipHours(24);
+  await reportActivity(app.water.id);
+  skipHours(40);
+  await catchLog.add((await openDraft()).record);
+  expect(await records.visits.list()).toMatchObject([
+    {startedAt, endedAt: null},
+    earlierVisit,
+  ]);
 });
 
 test('a rod that was baited again before the save stays baited', async () => {
   const {record} = await openDraft();
   skipHours(0.2);
   await castRod(app);
-  await catchLog.saveLanded(record);
+  await catchLog.add(record);
   expect((await records.rods.get(app.rod.id)).baitedAt).not.toBeNull();
 });
 
@@ -155,7 +224,7 @@ test.each([
   const site = await launchSites.create('The Point', getLakePosition(0, 0));
   await waitUntilSettled(launchSites.select(site));
   const {record} = await openDraft();
-  await catchLog.saveLanded(record);
+  await catchLog.add(record);
   expect(record[field]).not.toBeNull();
   await records[kind].remove(record[field]);
   expect(await records.catches.list()).toEqual([{...record, [field]: null}]);
@@ -163,7 +232,7 @@ test.each([
 
 test('moving a spot leaves its catches where they were caught', async () => {
   const {record} = await openDraft();
-  await catchLog.saveLanded(record);
+  await catchLog.add(record);
   await records.spots.update(app.spot.id, getLakePosition(40, 40));
   expect(await records.catches.list()).toEqual([record]);
 });

@@ -15,6 +15,9 @@ async function createAppWithPhoto(jpeg = createJpeg()) {
 test.each([
   ['Exif', [0xe1, `Exif GPSLatitude ${'5'.repeat(300)}`]],
   ['IPTC', [0xed, 'Sub-location Mill Pond']],
+  ['comment', [0xfe, '52.1 N 1.3 W']],
+  ['Content Credentials', [0xeb, 'JP jumb c2pa exif:GPSLatitude']],
+  ['multi-picture', [0xe2, 'MPF']],
 ])('a stored photo has no %s segment', async (_, segment) => {
   const colorProfile = [0xe2, 'ICC_PROFILE'];
   const {files, photo} = await createAppWithPhoto(
@@ -22,6 +25,27 @@ test.each([
   );
   expect(await files.read(photo.filePath, 0, Infinity)).toEqual(
     createJpeg(colorProfile),
+  );
+});
+
+test('a stored photo has nothing after its image', async () => {
+  const trailer = createJpeg([0xe1, 'Exif GPSLatitude']);
+  const {files, photo} = await createAppWithPhoto(
+    Uint8Array.from([...createJpeg(), ...trailer]),
+  );
+  expect(await files.read(photo.filePath, 0, Infinity)).toEqual(createJpeg());
+});
+
+test('a progressive photo loses only the metadata between its scans', async () => {
+  const stuffedByteAndRestart = [0xff, 0x00, 0xff, 0xd0, 7];
+  const firstScan = [...createJpeg().slice(0, -2), ...stuffedByteAndRestart];
+  const xmp = [0xff, 0xe1, 0, 5, ...Buffer.from('GPS')];
+  const secondScan = [0xff, 0xda, 0, 2, 4, 5, 0xff, 0xd9];
+  const {files, photo} = await createAppWithPhoto(
+    Uint8Array.from([...firstScan, ...xmp, ...secondScan]),
+  );
+  expect(await files.read(photo.filePath, 0, Infinity)).toEqual(
+    Uint8Array.from([...firstScan, ...secondScan]),
   );
 });
 

@@ -201,3 +201,10 @@ test('naming the water of a visit assigns the visit to it', async () => {
   const water = await services.currentWater.create('New Pit', position);
   expect(await records.visits.list()).toMatchObject([{waterId: water.id}]);
 });
+
+test('a cast by hand belongs to its visit', async () => {
+  await castRod(app);
+  expect(
+    await records.baitDrops.list(getVisitFilter(getVisit())),
+  ).toMatchObject([{rodNumber: 2, spotId: app.spot.id, hopperIndexes: []}]);
+});

@@ -1,3 +1,4 @@
+import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
 import {
   advanceTime,
@@ -67,6 +68,29 @@ describe.each(PROTOCOLS)('a known rod on a %s boat', protocol => {
     harness.services.autopilot.stop();
     await harness.finishTrip();
     expect([countReleases(), isBaited()]).toEqual([0, false]);
+  });
+
+  it('loses its earlier bait to a trip that was stopped on the way', async () => {
+    await waitUntilSettled(harness.services.rods.markCast(harness.getRod().id));
+    await harness.hold();
+    await advanceTime(3000);
+    harness.services.autopilot.stop();
+    await harness.finishTrip();
+    expect([countReleases(), isBaited()]).toEqual([0, false]);
+  });
+
+  it('has its fish where the bait fell, though the spot was moved during the trip', async () => {
+    const {catchLog, records} = harness.services;
+    await harness.hold();
+    await waitUntilSettled(
+      records.spots.update(harness.getRod().spotId, getLakePosition(30, 30)),
+    );
+    await waitForRelease();
+    const releasePosition = {...harness.boat.physics.position};
+    await harness.finishTrip();
+    catchLog.openDraft(harness.getRod());
+    const {record} = catchLog.store.getState().draft;
+    expect(getDistanceM(record, releasePosition)).toBeLessThan(3);
   });
 
   it('is not baited by a trip that is refused for lack of a fix', async () => {

@@ -141,6 +141,15 @@ describe.each(PROTOCOLS)('Home of a %s boat', protocol => {
     expect(getHomeOffsetM(LANDMARKS.launch)).toBeLessThan(1);
   });
 
+  it('stays when the boat rests at a launch site across the water from the phone', async () => {
+    jest
+      .spyOn(harness.services.location, 'getPosition')
+      .mockReturnValue(NEAR_BANK);
+    await selectNewSite(OTHER_BANK);
+    await driveNorth(48);
+    expect(getHomeOffsetM(LANDMARKS.launch)).toBeLessThan(1);
+  });
+
   it('stays when a trip ends in front of the launch site', async () => {
     await selectNewSite(OTHER_BANK);
     const target = getLakePosition(0, 50);

@@ -30,9 +30,9 @@ function addNoGoArea({services}, northM) {
   );
 }
 
-async function moveSpot(harness, position) {
+async function updateSpot(harness, changes) {
   await waitUntilSettled(
-    harness.services.records.spots.update(harness.getRod().spotId, position),
+    harness.services.records.spots.update(harness.getRod().spotId, changes),
   );
   await advanceTime(100);
 }
@@ -111,10 +111,30 @@ describe.each(PROTOCOLS)('one hold on a %s boat', protocol => {
 
 it('previews a path that small changes have taken away from the confirmed one', async () => {
   const harness = await connectWithKnownRod('leadline');
-  await moveSpot(harness, getLakePosition(4, 22));
+  await updateSpot(harness, {approachPosition: getLakePosition(4, 11)});
   expect(await harness.hold()).toBe('started');
   await harness.finishTrip();
-  await moveSpot(harness, getLakePosition(8, 22));
+  await updateSpot(harness, {approachPosition: getLakePosition(8, 11)});
+  await expectPreviewOnly(harness);
+});
+
+it('previews the trip to a spot that was moved 4 m', async () => {
+  const harness = await connectWithKnownRod('leadline');
+  await updateSpot(harness, getLakePosition(0, 26));
+  await expectPreviewOnly(harness);
+});
+
+it("previews the detour round a neighbour's line that was drawn just now", async () => {
+  const harness = await connectWithKnownRod('leadline', getLakePosition(0, 36));
+  await waitUntilSettled(
+    harness.services.records.mapAreas.create({
+      waterId: harness.getRod().waterId,
+      kind: 'exclusionLine',
+      name: '',
+      corners: [getLakePosition(-20, 18), getLakePosition(0.5, 18)],
+      expiresAt: null,
+    }),
+  );
   await expectPreviewOnly(harness);
 });
 
@@ -187,7 +207,7 @@ describe('one hold on a disarmed boat', () => {
   });
 
   it('does not arm for a preview', async () => {
-    await moveSpot(harness, getLakePosition(20, 22));
+    await updateSpot(harness, getLakePosition(20, 22));
     await expectPreviewOnly(harness, {mayArm: true});
     expect(isArmed()).toBe(false);
   });

@@ -138,6 +138,24 @@ test('a photo is restored on a new phone', async () => {
   expect(await files.read(filePath, 0, Infinity)).toEqual(createJpeg());
 });
 
+test('a restore removes the file of a photo that is newer than the backup', async () => {
+  const {id} = await saveCatch(records);
+  await app.services.photoLibrary.add(id, createJpeg());
+  const expectedNames = await app.files.list('photos');
+  const backup = await createBackupBytes(app);
+  await app.services.photoLibrary.add(id, createJpeg());
+  await restoreBackupBytes(app, backup);
+  expect(await app.files.list('photos')).toEqual(expectedNames);
+});
+
+test('the selected launch site is restored without a request to move Home', async () => {
+  const site = await app.services.launchSites.create('Dam', {lat: 52, lon: 13});
+  await app.services.launchSites.select(site);
+  const {launchSites} = (await restoreOnNewPhone()).services;
+  expect(launchSites.store.getState().selectedSite).toEqual(site);
+  expect(launchSites.isHomeRequested).toBe(false);
+});
+
 test("restoring this minute's catch starts no visit", async () => {
   await saveCatch(records);
   const {services} = await restoreOnNewPhone();

@@ -52,6 +52,7 @@ async function addFishingRecords({services, files}, waterId, spot) {
     spotId: spot.id,
     hopperIndexes: [1],
     baitedAt: '2026-06-01T05:00:00.000Z',
+    baitPosition: getLakePosition(10, 40),
     confirmedPath: [getLakePosition(0, 0), getLakePosition(10, 40)],
   });
   await records.visits.save({
@@ -123,7 +124,8 @@ export async function createFilledApp() {
     corners: [getLakePosition(40, 0), getLakePosition(60, 80)],
     expiresAt: '2026-06-02T05:00:00.000Z',
   });
-  await records.baitDrops.create({
+  await records.baitDrops.save({
+    id: 'drop-1',
     ...getLakePosition(10, 41),
     releasedAt: '2026-06-01T05:00:00.000Z',
     hopperIndexes: [0, 1],
