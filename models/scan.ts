@@ -40,14 +40,29 @@ export const scanSchema = z.object({
   levelOffsetM: z.number(),
   /** Tells a typed 0 from a level that the depth map is to find. */
   isLevelTyped: z.boolean().default(false),
+  /** Set on a scan from a shared water. */
+  sharedLevel: z
+    .object({
+      /** Height of the water above the sender's reference level. */
+      levelM: z.number(),
+      /** Equal for the scans whose `levelM` count from the same reference. */
+      referenceKey: z.string(),
+      receivedAt: dateSchema,
+    })
+    .optional(),
   transducerOffsetM: z.number(),
   /** Up to 48 depths from start to end, for list rows. */
   thumbnailDepthsM: z.array(z.number()),
-  /** Content hash of imported soundings, so that a second import adds nothing. */
+  /** Content hash of imported soundings, or a shared scan's `getScanKey`, so that a second import adds nothing. */
   importKey: z.string().nullable(),
 });
 
 export type Scan = z.infer<typeof scanSchema>;
+
+/** Identifies a scan on every phone that it has been shared with. */
+export function getScanKey({id, importKey}: Scan): string {
+  return importKey ?? id;
+}
 
 /** An import from before database 4 has no `timing`, and shows by its nominal duration that its file had no times. */
 export function getScanTiming(

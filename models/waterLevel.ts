@@ -1,3 +1,5 @@
+import {group as groupBy, min, sort} from 'd3-array';
+
 import {getScanTiming, type Scan} from './scan';
 
 /** Scans with a longer pause between them get separate levels, even within one visit. */
@@ -15,6 +17,7 @@ export type LevelScan = Pick<
   | 'frameCount'
   | 'levelOffsetM'
   | 'isLevelTyped'
+  | 'sharedLevel'
   | 'transducerOffsetM'
 >;
 
@@ -23,7 +26,7 @@ export interface ScanLevel {
   levelM: number;
   /**
    * `reference`: the first level group, which defines the level 0. `estimated`: found from the
-   * overlap with other groups. `unknown`: too little overlap, so `levelM` is 0.
+   * overlap with other groups. `unknown`: too little overlap, so `levelM` is 0, or what its sender had.
    */
   source: 'typed' | 'reference' | 'estimated' | 'unknown';
 }
@@ -35,6 +38,13 @@ export function hasTypedLevel(scan: LevelScan): boolean {
   return scan.isLevelTyped || scan.levelOffsetM !== 0;
 }
 
+/** A scan's level before its group is compared with the others. */
+export function getStatedLevelM(scan: LevelScan): number {
+  return hasTypedLevel(scan)
+    ? scan.levelOffsetM
+    : (scan.sharedLevel?.levelM ?? 0);
+}
+
 /** `levels` can be older than `scan`, or be those of another water. */
 export function getScanLevel(scan: LevelScan, levels: ScanLevels): ScanLevel {
   if (hasTypedLevel(scan)) {
@@ -43,7 +53,7 @@ export function getScanLevel(scan: LevelScan, levels: ScanLevels): ScanLevel {
   const level: ScanLevel | undefined = levels[scan.id];
   return level && level.source !== 'typed'
     ? level
-    : {levelM: 0, source: 'unknown'};
+    : {levelM: getStatedLevelM(scan), source: 'unknown'};
 }
 
 /** A copy whose `levelOffsetM` is the level that the depth map uses. It is not for storing. */
@@ -84,6 +94,23 @@ export function groupByLevel<Item extends LevelScan>(scans: Item[]): Item[][] {
     }
   }
   return groups;
+}
+
+/**
+ * The sets of scans that the depth map raises or lowers as one: each own level group, and the shared scans
+ * with one reference. Shared ones are ordered by their arrival, so that they never displace the water's reference.
+ */
+export function groupByReference<Item extends LevelScan>(
+  scans: Item[],
+): Item[][] {
+  const groups = [
+    ...groupBy(scans, scan => scan.sharedLevel?.referenceKey),
+  ].flatMap(([key, members]) =>
+    key === undefined ? groupByLevel(members) : [members],
+  );
+  return sort(groups, members =>
+    min(members, scan => scan.sharedLevel?.receivedAt ?? scan.startedAt),
+  );
 }
 
 /** The level of the newest of `scans`, given oldest first, that has one and is from the last day. */

@@ -4,9 +4,10 @@ import {RecordTable, toSearchText} from './RecordTable';
 
 type ScanRow = Omit<
   Scan,
-  'hasEcho' | 'isLevelTyped' | 'thumbnailDepthsM' | 'timing'
+  'hasEcho' | 'isLevelTyped' | 'thumbnailDepthsM' | 'timing' | 'sharedLevel'
 > & {
   timing: ScanTiming | null;
+  sharedLevel: string | null;
   searchText: string;
   hasEcho: number;
   isLevelTyped: number;
@@ -26,6 +27,7 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
         ...scan,
         searchText: toSearchText(scan.name),
         timing: scan.timing ?? null,
+        sharedLevel: scan.sharedLevel ? JSON.stringify(scan.sharedLevel) : null,
         hasEcho: Number(scan.hasEcho),
         isLevelTyped: scan.isLevelTyped ? 1 : 0,
         thumbnailDepthsM: JSON.stringify(scan.thumbnailDepthsM),
@@ -33,6 +35,7 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
       fromRow: ({searchText, ...row}) => ({
         ...row,
         timing: row.timing ?? undefined,
+        sharedLevel: row.sharedLevel ? JSON.parse(row.sharedLevel) : undefined,
         hasEcho: row.hasEcho === 1,
         isLevelTyped: row.isLevelTyped === 1,
         thumbnailDepthsM: JSON.parse(row.thumbnailDepthsM),

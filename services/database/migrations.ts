@@ -196,6 +196,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX photosByCatch ON photos (catchId);
 
   ALTER TABLE scans ADD COLUMN timing TEXT;
+  ALTER TABLE scans ADD COLUMN sharedLevel TEXT;
   DROP INDEX scansByImportKey;
   `,
 ];
