@@ -91,6 +91,7 @@ export type RootStackParams = {
   Compare: {scanIds: [string, string]};
   /** `documentUrl` is a file that another app has opened with this one. */
   Import: {documentUrl: string} | undefined;
+  ShareWater: {waterId: string};
   Backup: undefined;
 };
 

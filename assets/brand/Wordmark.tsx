@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
 
 import {LogoShapes} from './Logo';
-import {LETTERS_PATH} from './paths';
+import {LETTERS_PATH, LETTERS_STROKE_WIDTH, WORDMARK_WIDTH} from './paths';
 
-const WIDTH = 224;
 const HEIGHT = 48;
 
 export function Wordmark({
@@ -16,14 +15,14 @@ export function Wordmark({
 }): ReactElement {
   return (
     <Svg
-      width={(height * WIDTH) / HEIGHT}
+      width={(height * WORDMARK_WIDTH) / HEIGHT}
       height={height}
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      viewBox={`0 0 ${WORDMARK_WIDTH} ${HEIGHT}`}>
       <LogoShapes color={color} />
       <Path
         d={LETTERS_PATH}
         stroke={color}
-        strokeWidth={4.6}
+        strokeWidth={LETTERS_STROKE_WIDTH}
         strokeLinecap="round"
         strokeLinejoin="round"
         fill="none"

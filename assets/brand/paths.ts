@@ -4,6 +4,8 @@ export const LINE_WIDTH = 3.4;
 export const LEAD_PATH =
   'M24 20c2 0 3.2 2 4.6 5.5 1.7 4.2 4.4 8 4.4 12a9 9 0 0 1-18 0c0-4 2.7-7.8 4.4-12C20.8 22 22 20 24 20z';
 
+export const WORDMARK_WIDTH = 224;
+export const LETTERS_STROKE_WIDTH = 4.6;
 /** "leadline" as stroked letters, to the right of the mark. */
 export const LETTERS_PATH = [
   'M56 9v30',

@@ -26,6 +26,7 @@ import {SpotEditScreen} from '../records/spots/SpotEditScreen';
 import {SettingsStack} from '../settings';
 import {BackupScreen} from '../transfer/BackupScreen';
 import {ImportScreen} from '../transfer/ImportScreen';
+import {ShareWaterScreen} from '../transfer/sharing/ShareWaterScreen';
 import {useOpenedDocuments} from '../transfer/useOpenedDocuments';
 import {TabBar} from './TabBar';
 
@@ -118,6 +119,11 @@ export function RootNavigator(): ReactElement {
         name="Import"
         component={ImportScreen}
         options={{title: t('transfer.import.title')}}
+      />
+      <Root.Screen
+        name="ShareWater"
+        component={ShareWaterScreen}
+        options={{title: t('sharing.title')}}
       />
       <Root.Screen
         name="Backup"

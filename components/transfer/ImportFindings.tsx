@@ -17,7 +17,7 @@ interface ImportFindingsProps {
 /** What an import would add. */
 export function ImportFindings({
   plan,
-  options: {areaKind, depthUnit},
+  options: {areaKind, depthUnit, water},
 }: ImportFindingsProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -26,6 +26,7 @@ export function ImportFindings({
 
   const counts = [
     {kind: 'spots', count: plan.spots.length},
+    {kind: 'launchSites', count: plan.launchSites.length},
     {kind: 'routes', count: plan.routes.length},
     {kind: 'mapAreas', count: resolveAreas(plan.areas, areaKind).length},
     {kind: 'scans', count: plan.tracks.length},
@@ -54,6 +55,9 @@ export function ImportFindings({
       t('importFormats.echoes'),
     plan.tracks.some(track => track.soundings.count === 0) &&
       t('importFormats.unmapped'),
+    plan.tracks.some(track => track.sharedLevel) &&
+      water.type === 'existing' &&
+      t('sharing.importNote'),
     offsets.size > 0 &&
       t('importFormats.transducerOffset', {offset: [...offsets].join(' / ')}),
     interpolatedCount > 0 &&

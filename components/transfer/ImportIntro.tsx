@@ -31,6 +31,7 @@ const FORMAT_GROUPS = [
       {key: 'waypointFormats', icon: 'map-marker-path'},
       {key: 'areaFormats', icon: 'vector-polygon'},
       {key: 'missionFormat', icon: 'ferry'},
+      {key: 'sharedFormat', icon: 'share-variant-outline'},
     ],
   },
 ] as const;

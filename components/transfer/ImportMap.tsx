@@ -21,6 +21,7 @@ import {useMapColors} from '../map/useMapColors';
 import {MapView} from '../map/view/MapView';
 import {useMapViewport} from '../map/view/useMapViewport';
 import {useActiveAreas} from '../queries/useMapAreas';
+import {createNamedMarkers} from './createNamedMarkers';
 
 const INSETS = {top: 8, right: 0, bottom: 8, left: 0};
 /** Of all tracks together. */
@@ -47,7 +48,7 @@ export function ImportMap({
     () => [...storedAreas, ...resolveAreas(plan.areas, areaKind)],
     [storedAreas, plan, areaKind],
   );
-  const {spots, shapeLayers, contentBounds} = useMemo(() => {
+  const {spots, markers, shapeLayers, contentBounds} = useMemo(() => {
     const track = createTrackLayer(plan.tracks, colors);
     const route = mergeShapes(
       plan.routes
@@ -56,9 +57,14 @@ export function ImportMap({
     );
     return {
       spots: plan.spots.map(toSpot),
+      markers: createNamedMarkers(
+        'launchSite',
+        plan.launchSites.slice(0, MAX_PATH_COUNT),
+      ),
       shapeLayers: {track, route},
       contentBounds: getBounds([
         ...plan.spots,
+        ...plan.launchSites,
         ...plan.areas.flatMap(area => area.corners),
         ...[...track.lines, ...route.lines].flatMap(line => line.points),
       ]),
@@ -77,6 +83,7 @@ export function ImportMap({
         overlay={null}
         areas={areas}
         spots={spots}
+        markers={markers}
         shapeLayers={shapeLayers}
         placeholder={null}
       />

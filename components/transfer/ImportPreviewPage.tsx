@@ -71,15 +71,17 @@ export function ImportPreviewPage({
     );
   }
 
-  const {fileName, fileCount, spots, routes, areas, tracks} = preview;
-  const hasNewRecords =
-    spots.length + routes.length + areas.length + tracks.length > 0;
+  const {fileName, fileCount, spots, launchSites, routes, areas, tracks} =
+    preview;
+  const hasShapes = [spots, launchSites, routes, areas].some(
+    records => records.length > 0,
+  );
+  const hasNewRecords = hasShapes || tracks.length > 0;
   const hasDuplicates = preview.skipped.some(({reason}) =>
     reason.startsWith('duplicate'),
   );
   const hasPositions =
-    spots.length + routes.length + areas.length > 0 ||
-    tracks.some(track => track.soundings.count > 0);
+    hasShapes || tracks.some(track => track.soundings.count > 0);
   const map = hasPositions && <ImportMap plan={preview} options={options} />;
   const isWaterValid =
     options.water.type !== 'new' ||

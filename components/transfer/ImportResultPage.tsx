@@ -23,6 +23,7 @@ export function ImportResultPage({
     result;
   const records = getCountsText(t, {
     spots: spotCount,
+    launchSites: result.launchSiteCount,
     routes: routeCount,
     mapAreas: areaCount,
     scans: scanCount,

@@ -61,6 +61,8 @@ export function getRefusalText(t: TFunction, refusal: Refusal): string {
       });
     case 'foreignFormat':
       return t(`importFormats.foreign.${refusal.format}`);
+    case 'sharedWater':
+      return t(`sharing.errors.${refusal.problem}`);
     case 'missingColumn':
       return t('transfer.errors.missingColumn', {
         column: t(`transfer.columns.${refusal.column}`),

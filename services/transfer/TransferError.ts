@@ -30,6 +30,17 @@ export type Refusal =
       limit: number;
     }
   | {reason: 'foreignFormat'; format: ForeignFormat}
+  | {
+      reason: 'sharedWater';
+      problem:
+        | 'newer'
+        | 'truncated'
+        | 'corrupt'
+        | 'notAlone'
+        | 'notBackup'
+        | 'tooLarge'
+        | 'empty';
+    }
   | {reason: 'missingColumn'; column: ColumnName}
   | {reason: 'duplicateColumn'; first: string; second: string}
   | {reason: 'unknownDepthUnit' | 'projectedCoordinates'; header: string}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -6,6 +7,7 @@ import type {Settings} from '../../../models/settings';
 import {SwitchRow} from '../../generic/forms/SwitchRow';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
+import {ShareWaterRow} from '../../transfer/sharing/ShareWaterRow';
 import type {MapScreenContent} from '../overview/useMapContent';
 import {BackgroundOptions} from './BackgroundOptions';
 import {HighlightOptions} from './HighlightOptions';
@@ -32,6 +34,7 @@ export function LayerOptions({
   content: MapScreenContent;
 }): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {settings} = useServices();
   const sonarMode = useSettings(state => state.sonarMode);
   const selectedOverlay = useSettings(state => state.depthOverlay);
@@ -72,6 +75,11 @@ export function LayerOptions({
         scanId={selection.scanId}
         onChange={scanId => updateSelection({scanId})}
       />
+      {water && (
+        <ShareWaterRow
+          onPress={() => navigation.navigate('ShareWater', {waterId: water.id})}
+        />
+      )}
     </>
   );
 }

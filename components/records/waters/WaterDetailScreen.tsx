@@ -12,6 +12,7 @@ import {ListRow} from '../../generic/layout/ListRow';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import type {RecordsScreenProps} from '../../navigation';
 import {useRecordCounts} from '../../queries/useRecordQuery';
+import {ShareWaterRow} from '../../transfer/sharing/ShareWaterRow';
 import {DetailScreen} from '../DetailScreen';
 import {LIST_DEFINITIONS} from '../listDefinitions';
 import {RecordActions} from '../RecordActions';
@@ -101,6 +102,9 @@ function WaterDetail({water}: {water: Water}): ReactElement {
             onPress={() => currentWater.select(waterId)}
           />
         )}
+        <ShareWaterRow
+          onPress={() => navigation.navigate('ShareWater', {waterId})}
+        />
       </RecordActions>
       {isRenaming && (
         <NameSheet

@@ -1,5 +1,6 @@
 import {
-  groupByLevel,
+  getStatedLevelM,
+  groupByReference,
   hasTypedLevel,
   type LevelScan,
   type ScanLevel,
@@ -19,7 +20,7 @@ export interface ReducedScan extends LevelScan {
 /** The scans of one visit that have no typed level. */
 interface Visit {
   scans: ReducedScan[];
-  /** Of another scan of the visit. */
+  /** Of another scan of the visit, less the level that its sender had. */
   typedLevelM: number | undefined;
   grid: DepthGrid;
   tileKeys: Set<string>;
@@ -31,9 +32,9 @@ function* addScans(
   grid: DepthGrid,
   scans: ReducedScan[],
 ): Generator<void, DepthGrid> {
-  for (const {cells, transducerOffsetM, levelOffsetM} of scans) {
-    for (const {records} of cells.values()) {
-      grid.addCells(records, transducerOffsetM - levelOffsetM);
+  for (const scan of scans) {
+    for (const {records} of scan.cells.values()) {
+      grid.addCells(records, scan.transducerOffsetM - getStatedLevelM(scan));
       yield;
     }
   }
@@ -44,10 +45,12 @@ function* listVisits(scanGroups: ReducedScan[][]): Generator<void, Visit[]> {
   const visits: Visit[] = [];
   for (const group of scanGroups) {
     const scans = group.filter(scan => !hasTypedLevel(scan));
+    const typed = group.find(hasTypedLevel);
     if (scans.length > 0) {
       visits.push({
         scans,
-        typedLevelM: group.find(hasTypedLevel)?.levelOffsetM,
+        typedLevelM:
+          typed && typed.levelOffsetM - (typed.sharedLevel?.levelM ?? 0),
         grid: yield* addScans(new DepthGrid(), scans),
         tileKeys: new Set(scans.flatMap(scan => [...scan.cells.keys()])),
         isComparable: true,
@@ -60,6 +63,18 @@ function* listVisits(scanGroups: ReducedScan[][]): Generator<void, Visit[]> {
 /** To whole centimetres, so that a small change of the reference rebuilds few tiles. */
 function roundLevel(levelM: number): number {
   return Math.abs(levelM) < MIN_LEVEL_M ? 0 : Math.round(levelM * 100) / 100;
+}
+
+/** The level that a scan has as a part of the reference. */
+function getInitialLevel(scan: ReducedScan): ScanLevel {
+  const levelM = getStatedLevelM(scan);
+  if (hasTypedLevel(scan)) {
+    return {levelM, source: 'typed'};
+  }
+  if (scan.cells.size === 0) {
+    return {levelM, source: 'unknown'};
+  }
+  return {levelM, source: levelM === 0 ? 'reference' : 'estimated'};
 }
 
 /** The oldest visit that overlaps the reference, or else the oldest of all. */
@@ -92,11 +107,9 @@ export function* estimateLevels(
 ): Generator<void, ScanLevels> {
   const levels: Record<string, ScanLevel> = {};
   for (const scan of scans) {
-    levels[scan.id] = hasTypedLevel(scan)
-      ? {levelM: scan.levelOffsetM, source: 'typed'}
-      : {levelM: 0, source: scan.cells.size > 0 ? 'reference' : 'unknown'};
+    levels[scan.id] = getInitialLevel(scan);
   }
-  const [firstGroup = [], ...laterGroups] = groupByLevel(
+  const [firstGroup = [], ...laterGroups] = groupByReference(
     scans.filter(scan => scan.cells.size > 0),
   );
   let visits = yield* listVisits(laterGroups);
@@ -110,7 +123,12 @@ export function* estimateLevels(
   ]);
   while (visits.length > 0) {
     const [visit, level] = yield* findNextLevel(visits, reference);
-    visit.scans.forEach(scan => (levels[scan.id] = level));
+    for (const scan of visit.scans) {
+      levels[scan.id] = {
+        ...level,
+        levelM: level.levelM + getStatedLevelM(scan),
+      };
+    }
     reference.addGrid(visit.grid, -level.levelM);
     visits = visits.filter(other => other !== visit);
     for (const other of visits) {

@@ -39,6 +39,7 @@ const FISH_OFFSET = 43;
 const FISH_BYTES = 5;
 const MAX_FISH_COUNT = 255;
 const CHECKSUM_BYTES = 4;
+export const MIN_RECORD_BYTES = getRecordLength(0, 0);
 export const MAX_RECORD_BYTES = getRecordLength(
   MAX_FISH_COUNT,
   MAX_ECHO_SAMPLE_COUNT,

@@ -1,27 +1,21 @@
-// docs/import-export.md describes the layout: a preamble, a manifest, then the bytes of each entry.
 import {z} from 'zod';
 
-export const BACKUP_SIGNATURE = 'LEADLINE-BACKUP';
-export const BACKUP_FORMAT_VERSION = 3;
-/** The preamble is one line that is shorter than this. */
-export const MAX_PREAMBLE_BYTES = 128;
-export const MAX_MANIFEST_BYTES = 8_000_000;
-export const RECORDS_PATH = 'records.jsonl';
+import {entrySchema, type ContainerFormat} from './container';
 
-export const entrySchema = z.object({
-  path: z.string(),
-  sizeBytes: z.int().nonnegative(),
-  sha256: z.string(),
-});
+const backupEntrySchema = entrySchema.extend({sha256: z.string()});
 
-export type BackupEntry = z.infer<typeof entrySchema>;
+export type BackupEntry = z.infer<typeof backupEntrySchema>;
 
-export interface Manifest {
-  createdAt: string;
-  /** In the order of their bytes; the records come first. */
-  entries: BackupEntry[];
-}
-
-export function formatPreamble(manifestBytes: number): string {
-  return `${BACKUP_SIGNATURE} ${BACKUP_FORMAT_VERSION} ${manifestBytes}\n`;
-}
+export const BACKUP_FORMAT: ContainerFormat<BackupEntry> = {
+  signature: 'LEADLINE-BACKUP',
+  version: 3,
+  entrySchema: backupEntrySchema,
+  // Whatever the app stored must be restorable.
+  maxLineLength: Infinity,
+  refusals: {
+    foreign: {reason: 'notBackup'},
+    newer: {reason: 'newerBackup'},
+    truncated: {reason: 'truncatedBackup'},
+    corrupt: {reason: 'corruptBackup'},
+  },
+};

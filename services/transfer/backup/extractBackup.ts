@@ -6,18 +6,20 @@ import {
   listAttachmentFiles,
 } from '../../../models/attachment';
 import type {Task} from '../../common/Task';
-import {openSourceFile, readText} from '../import/sourceFile';
+import {openSourceFile} from '../import/sourceFile';
+import {SHARED_WATER_FORMAT} from '../sharing/sharedWaterFormat';
 import {TransferError} from '../TransferError';
 import {STAGING_DIRECTORY} from '../Workspace';
-import type {BackupEntry} from './backupFormat';
+import {BACKUP_FORMAT, type BackupEntry} from './backupFormat';
 import {
   listAttachments,
   parseRecordLine,
   parseSettingsLine,
   type BackupContents,
 } from './backupRecords';
+import {parseOrRefuse} from './container';
 import {copyBytes} from './copyBytes';
-import {parseOrRefuse, readManifest} from './readManifest';
+import {hasSignature, readLines, readManifest} from './readContainer';
 
 export interface StagedFile {
   stagedPath: string;
@@ -40,9 +42,13 @@ export async function extractBackup(
   path: string,
   task: Task,
 ): Promise<ExtractedBackup> {
+  const file = await openSourceFile(files, path);
+  if (await hasSignature(file, SHARED_WATER_FORMAT, task)) {
+    throw new TransferError({reason: 'sharedWater', problem: 'notBackup'});
+  }
   const {createdAt, entries, dataOffset} = await readManifest(
-    files,
-    path,
+    file,
+    BACKUP_FORMAT,
     task,
   );
   const onBytesCopied = task.trackProgress(
@@ -91,23 +97,17 @@ async function readContents(
   task: Task,
 ): Promise<BackupContents> {
   let contents = null as BackupContents | null;
-  let partialLine = '';
-  await readText(await openSourceFile(files, path), {task}, text => {
-    const lines = text.split('\n');
-    lines[0] = partialLine + lines[0];
-    partialLine = lines.pop() ?? '';
-    for (const line of lines) {
+  const entry = await openSourceFile(files, path);
+  await readLines(entry, BACKUP_FORMAT, task, line =>
+    parseOrRefuse(BACKUP_FORMAT, () => {
       if (contents) {
-        contents.records.push(parseOrRefuse(() => parseRecordLine(line)));
+        contents.records.push(parseRecordLine(line));
       } else {
-        contents = {
-          ...parseOrRefuse(() => parseSettingsLine(line)),
-          records: [],
-        };
+        contents = {...parseSettingsLine(line), records: []};
       }
-    }
-  });
-  if (partialLine !== '' || !contents) {
+    }),
+  );
+  if (!contents) {
     throw createCorruptError();
   }
   return contents;

@@ -1,22 +1,15 @@
-import {sum} from 'd3-array';
-
 import type {FileAdapter} from '../../../adapters/storage';
 import {listAttachmentFiles} from '../../../models/attachment';
 import type {Task} from '../../common/Task';
 import {TextFileWriter} from '../TextFileWriter';
 import {STAGING_DIRECTORY} from '../Workspace';
-import {
-  formatPreamble,
-  RECORDS_PATH,
-  type BackupEntry,
-  type Manifest,
-} from './backupFormat';
+import {BACKUP_FORMAT, type BackupEntry} from './backupFormat';
 import {
   formatLines,
   listAttachments,
   type BackupContents,
 } from './backupRecords';
-import {copyBytes} from './copyBytes';
+import {RECORDS_PATH, writeContainer} from './container';
 
 const STAGED_RECORDS_PATH = `${STAGING_DIRECTORY}/${RECORDS_PATH}`;
 
@@ -34,35 +27,18 @@ export async function writeBackup(
       listAttachmentFiles(type, filePath),
     ),
   ];
-  const entries: BackupEntry[] = [];
+  const sources: {entry: BackupEntry; fromPath: string}[] = [];
   for (const entryPath of entryPaths) {
     await task.checkpoint();
-    const sourcePath = getSourcePath(entryPath);
-    const sizeBytes = await files.getSize(sourcePath);
+    const fromPath = getSourcePath(entryPath);
+    const sizeBytes = await files.getSize(fromPath);
     if (sizeBytes !== null) {
-      const sha256 = await files.computeSha256(sourcePath);
-      entries.push({path: entryPath, sizeBytes, sha256});
+      const sha256 = await files.computeSha256(fromPath);
+      sources.push({entry: {path: entryPath, sizeBytes, sha256}, fromPath});
     }
   }
-
-  const encoder = new TextEncoder();
-  const manifest: Manifest = {createdAt: new Date().toISOString(), entries};
-  const manifestBytes = encoder.encode(`${JSON.stringify(manifest)}\n`);
-  await files.write(path, encoder.encode(formatPreamble(manifestBytes.length)));
-  await files.append(path, manifestBytes);
-
-  const onBytesCopied = task.trackProgress(
-    sum(entries, entry => entry.sizeBytes),
-  );
-  for (const {path: entryPath, sizeBytes} of entries) {
-    const fromPath = getSourcePath(entryPath);
-    await copyBytes(
-      files,
-      {fromPath, offset: 0, sizeBytes, toPath: path, onBytesCopied},
-      task,
-    );
-  }
-  return entries.map(entry => entry.path);
+  await writeContainer(files, {format: BACKUP_FORMAT, sources, path}, task);
+  return sources.map(({entry}) => entry.path);
 }
 
 function getSourcePath(entryPath: string): string {

@@ -6,6 +6,7 @@ import {toPosition} from '../../../models/position';
 import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
 import {TransferError} from '../TransferError';
+import {findSameWater} from '../sharing/findSameWater';
 import {IMPORT_DIRECTORY, type Workspace} from '../Workspace';
 import {guessInnerKind} from './areaKinds';
 import {
@@ -16,6 +17,7 @@ import {
 import {fitName, getBaseName} from './fitText';
 import {findSizeRefusal} from './formats';
 import {groupByWater} from './groupByWater';
+import type {FileContents} from './parsedFile';
 import {parseFiles, type RefusedFile} from './parseFile';
 import {isOnWater} from './planAreas';
 import {planImport, type ImportPlan} from './planImport';
@@ -114,15 +116,28 @@ export class ImportService {
     const outermost = plan.areas.find(
       ({kind}) => kind === null || kind === 'shoreline',
     );
-    const suggestedWaterName = outermost?.name || fitName(getBaseName(name));
+    const suggestedWaterName =
+      contents.waterName || outermost?.name || fitName(getBaseName(name));
     return {
       ...plan,
       fileCount: files.length,
       refusedFiles: contents.refusedFiles,
       suggestedWaterName,
       suggestedAreaKind: await this.suggestAreaKind(plan),
-      suggestedWater: await this.suggestWater(plan, suggestedWaterName, task),
+      suggestedWater: await (contents.waterName === undefined
+        ? this.suggestWater(plan, suggestedWaterName, task)
+        : this.suggestSameWater(contents, suggestedWaterName, task)),
     };
+  }
+
+  private async suggestSameWater(
+    contents: FileContents,
+    name: string,
+    task: Task,
+  ): Promise<WaterTarget> {
+    const {records} = this.dependencies;
+    const waterId = await findSameWater(records, contents, task);
+    return waterId ? {type: 'existing', waterId} : {type: 'new', name};
   }
 
   /** All areas go to one water; spots and scans may span many. */

@@ -51,6 +51,10 @@ export class MergedContents {
     if (this.parts.length === 1) {
       return this.parts[0].file;
     }
+    // One import has one target water, so it could merge two lakes.
+    if (this.parts.some(({file}) => file.waterName !== undefined)) {
+      throw new TransferError({reason: 'sharedWater', problem: 'notAlone'});
+    }
     const files = this.parts.map(({fileName, file}) =>
       applyFileName(file, fileName),
     );

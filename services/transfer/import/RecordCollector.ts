@@ -70,6 +70,7 @@ export class RecordCollector {
     name: string,
     kind: MapAreaKind | null,
     rings: (Position | null)[][],
+    id?: string,
   ): void {
     this.outlineCount += rings.length;
     assertCount(this.outlineCount, MAX_OUTLINE_COUNT, 'tooManyAreas');
@@ -84,12 +85,17 @@ export class RecordCollector {
       this.skipLog.add('areaTooSmall', name);
     } else {
       rings.forEach(ring => this.countPoints(ring));
-      this.areas.push({name, kind, corners, holes});
+      this.areas.push({id, name, kind, corners, holes});
     }
   }
 
   /** A route with an invalid point is skipped whole: the boat would take a path that nobody planned. */
-  addRoute(name: string, notes: string, positions: (Position | null)[]): void {
+  addRoute(
+    name: string,
+    notes: string,
+    positions: (Position | null)[],
+    id?: string,
+  ): void {
     const points = positions.filter(position => position !== null);
     if (positions.length > MAX_ROUTE_POINT_COUNT) {
       this.skipLog.add('routeTooLong', name);
@@ -99,7 +105,7 @@ export class RecordCollector {
       this.skipLog.add('routeTooShort', name);
     } else {
       this.countPoints(points);
-      this.routes.push({name, notes, points});
+      this.routes.push({id, name, notes, points});
     }
   }
 

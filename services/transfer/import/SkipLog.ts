@@ -31,6 +31,7 @@ export type SkipReason =
   | 'depthContour'
   | 'duplicateArea'
   | 'duplicateSpot'
+  | 'duplicateLaunchSite'
   | 'duplicateRoute'
   | 'duplicateScan';
 

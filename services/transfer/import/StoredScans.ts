@@ -1,5 +1,5 @@
 import type {FileAdapter} from '../../../adapters/storage';
-import type {Scan} from '../../../models/scan';
+import {getScanKey, type Scan} from '../../../models/scan';
 import {SOUNDING_BATCH_SIZE, type Soundings} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import {ScanFileError} from '../../scans/storage/ScanFileError';
@@ -22,7 +22,7 @@ interface RowSearch {
 
 /** Tells whether a track's soundings are stored already. */
 export class StoredScans {
-  private readonly importKeys = new Set<string | null>();
+  private readonly importKeys = new Set<string>();
   private readonly spans: {scan: Scan; startMs: number; endMs: number}[] = [];
 
   constructor(
@@ -32,7 +32,7 @@ export class StoredScans {
 
   /** Add the oldest scan first. */
   add(scan: Scan): void {
-    this.importKeys.add(scan.importKey);
+    this.importKeys.add(getScanKey(scan));
     this.spans.push({
       scan,
       startMs: Date.parse(scan.startedAt),

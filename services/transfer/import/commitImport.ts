@@ -31,6 +31,7 @@ export interface ImportOptions {
 
 export interface ImportResult {
   spotCount: number;
+  launchSiteCount: number;
   routeCount: number;
   areaCount: number;
   scanCount: number;
@@ -50,14 +51,14 @@ function resolveRoutes(
   routes: PlannedRoute[],
   longRoutes: LongRouteHandling,
 ): NewRecords['routes'] {
-  return routes.flatMap(({name, parts, simplified}) => {
+  return routes.flatMap(({id, name, parts, simplified}) => {
     if (simplified && longRoutes === 'split') {
       return parts.map((points, index) => ({
         name: fitName(name, ` ${index + 1}/${parts.length}`),
         points,
       }));
     }
-    return [{name, points: simplified?.points ?? parts[0]}];
+    return [{id, name, points: simplified?.points ?? parts[0]}];
   });
 }
 
@@ -68,6 +69,7 @@ export function commitImport(
   options: ImportOptions,
   task: Task,
 ): Promise<ImportResult> {
+  const {launchSites} = plan;
   const routes = resolveRoutes(plan.routes, options.longRoutes);
   const areas = resolveAreas(plan.areas, options.areaKind);
   const soundingCount = sum(plan.tracks, track => track.soundingCount);
@@ -76,7 +78,7 @@ export function commitImport(
       plan.tracks,
       track => track.echoLog?.frameCount ?? track.soundingCount,
     ) +
-      (plan.spots.length + routes.length + areas.length + plan.tracks.length) *
+      [plan.spots, launchSites, routes, areas, plan.tracks].flat().length *
         SOUNDINGS_PER_RECORD,
   );
   const spots = plan.spots.map(spot => ({
@@ -100,7 +102,7 @@ export function commitImport(
     const waterId = await records.transaction(tables =>
       saveRecords(
         tables,
-        {spots, routes, areas, scans},
+        {spots, launchSites, routes, areas, scans},
         {
           target: options.water,
           onRecordSaved: () => addProgress(SOUNDINGS_PER_RECORD),
@@ -110,6 +112,7 @@ export function commitImport(
     );
     return {
       spotCount: plan.spots.length,
+      launchSiteCount: launchSites.length,
       routeCount: routes.length,
       areaCount: areas.length,
       scanCount: scans.length,

@@ -2,7 +2,9 @@ import {strFromU8} from 'fflate';
 
 import {readTlog} from '../../../protocols/mavlink/TlogDecoder';
 import type {Task} from '../../common/Task';
-import {BACKUP_SIGNATURE} from '../backup/backupFormat';
+import {BACKUP_FORMAT} from '../backup/backupFormat';
+import {readSharedWater} from '../sharing/readSharedWater';
+import {SHARED_WATER_FORMAT} from '../sharing/sharedWaterFormat';
 import {
   TransferError,
   type ForeignFormat,
@@ -69,7 +71,13 @@ const UTF16_PATTERN =
  */
 const FORMATS: ImportFormat[] = [
   refuse({reason: 'emptyFile'}, ({text}) => text.trim() === ''),
-  refuse({reason: 'backupFile'}, ({text}) => text.startsWith(BACKUP_SIGNATURE)),
+  refuse({reason: 'backupFile'}, ({text}) =>
+    text.startsWith(BACKUP_FORMAT.signature),
+  ),
+  {
+    matches: ({text}) => text.startsWith(SHARED_WATER_FORMAT.signature),
+    read: ({file}, context) => readSharedWater(file, context),
+  },
   {
     matches: isLowranceLog,
     read: ({file}, context) => readLowranceLog(file, context),

@@ -1,4 +1,5 @@
 import type {MapAreaKind} from '../../../models/mapArea';
+import type {Ping} from '../../../models/ping';
 import type {Position} from '../../../models/position';
 import type {BottomType} from '../../../models/spot';
 import type {Task} from '../../common/Task';
@@ -8,8 +9,15 @@ import type {SkippedItems} from './SkipLog';
 import type {Soundings} from '../../../models/soundings';
 
 /** Names and notes are as in the file: they can be empty or over the app's limits. */
-export interface ParsedSpot extends Position {
+export interface ParsedRecord {
+  /** Only a shared water has IDs. */
+  id?: string;
   name: string;
+}
+
+export type ParsedLaunchSite = ParsedRecord & Position;
+
+export interface ParsedSpot extends ParsedRecord, Position {
   notes: string;
   depthM: number | null;
   bottomType: BottomType | null;
@@ -18,14 +26,12 @@ export interface ParsedSpot extends Position {
   isDepthUnitAssumed?: boolean;
 }
 
-export interface ParsedRoute {
-  name: string;
+export interface ParsedRoute extends ParsedRecord {
   notes: string;
   points: Position[];
 }
 
-export interface ParsedArea {
-  name: string;
+export interface ParsedArea extends ParsedRecord {
   /** Null when the file does not say. */
   kind: MapAreaKind | null;
   corners: Position[];
@@ -37,10 +43,10 @@ export interface EchoLog {
   /** The number of frames that `readFrames` delivers. */
   frameCount: number;
   maxRangeM: number;
-  /** Passes every ping in order, in small batches; also those without a depth or a position. */
+  /** Passes every ping in order, in small batches; also those without a depth or a position. An absent hardness is estimated. */
   readFrames(
     task: Task,
-    onFrames: (frames: SonarFrame[]) => Promise<void>,
+    onFrames: (frames: (SonarFrame & Partial<Ping>)[]) => Promise<void>,
   ): Promise<void>;
 }
 
@@ -58,8 +64,9 @@ export interface ParsedTrack extends TrackExtents {
   startedAt: string | null;
   /** Null when the rows have no times, or are not in time order. */
   durationMs: number | null;
-  /** Hash of the positions and depths. */
+  /** Hash of the positions and depths, or the key of a shared scan. */
   importKey: string;
+  sharedLevel?: {levelM: number; referenceKey: string};
   /** The app wrote the file, so the track can be a stored scan with rounded values and its offsets applied. */
   isOwnExport?: boolean;
   /** The file names no depth unit, so the depths were read as metres. */
@@ -72,6 +79,9 @@ export interface FileContents {
   /** Absent in a format without polygons. */
   areas?: ParsedArea[];
   tracks: ParsedTrack[];
+  /** These two are set by a shared water. */
+  waterName?: string;
+  launchSites?: ParsedLaunchSite[];
 }
 
 export interface ParsedFile extends FileContents {

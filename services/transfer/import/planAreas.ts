@@ -16,22 +16,21 @@ import type {Position} from '../../../models/position';
 import type {Task} from '../../common/Task';
 import {guessInnerKind} from './areaKinds';
 import {collapseWhitespace, fitName} from './fitText';
-import type {ParsedArea} from './parsedFile';
+import type {ParsedArea, ParsedRecord} from './parsedFile';
 import type {SkipLog} from './SkipLog';
 
 const MIN_TOLERANCE_M = 0.1;
 /** A larger outline is another version of the same shoreline. */
 const MAX_INNER_AREA_RATIO = 0.7;
 
-export interface PlannedArea {
-  name: string;
+export interface PlannedArea extends ParsedRecord {
   /** Null for an outermost polygon that the file does not explain; the user chooses. */
   kind: MapAreaKind | null;
   corners: Position[];
   holes: Position[][];
 }
 
-export type ImportedArea = AreaOutline & {name: string};
+export type ImportedArea = AreaOutline & ParsedRecord;
 
 interface Context {
   /** Whether an area with these corners is stored already, or came earlier in the file. */
@@ -143,7 +142,7 @@ export async function planAreas(
       context.skipLog.add('duplicateArea', name);
       areas.push(...holes.map(hole => ({...createIsland(hole), holes: []})));
     } else {
-      areas.push({name, kind, corners, holes});
+      areas.push({id: parsed.id, name, kind, corners, holes});
     }
   }
   return areas;
@@ -154,9 +153,9 @@ export function resolveAreas(
   areas: PlannedArea[],
   unknownKind: MapAreaKind,
 ): ImportedArea[] {
-  return areas.flatMap(({name, kind: knownKind, corners, holes}) => {
+  return areas.flatMap(({kind: knownKind, holes, ...area}) => {
     const kind = knownKind ?? unknownKind;
     const islands = kind === 'shoreline' ? holes.map(createIsland) : [];
-    return [{name, kind, corners}, ...islands];
+    return [{...area, kind}, ...islands];
   });
 }

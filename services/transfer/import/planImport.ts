@@ -11,6 +11,7 @@ import type {Task} from '../../common/Task';
 import type {Tables} from '../../database/Records';
 import {runSteps} from '../../depthMap/steps';
 import {listAll} from '../listAll';
+import {omitStoredRecords} from '../sharing/omitStoredRecords';
 import {
   collapseWhitespace,
   fitName,
@@ -20,6 +21,8 @@ import {
 import type {
   ParsedArea,
   ParsedFile,
+  ParsedLaunchSite,
+  ParsedRecord,
   ParsedRoute,
   ParsedSpot,
   ParsedTrack,
@@ -37,8 +40,7 @@ export type TextChange =
   | 'routeNotesDropped'
   | 'areaSimplified';
 
-export interface PlannedRoute {
-  name: string;
+export interface PlannedRoute extends ParsedRecord {
   /** One part when the route is within the waypoint limit. */
   parts: Position[][];
   /** Null when the route is within the waypoint limit. */
@@ -49,6 +51,7 @@ export interface PlannedRoute {
 export interface ImportPlan {
   fileName: string;
   spots: ParsedSpot[];
+  launchSites: ParsedLaunchSite[];
   routes: PlannedRoute[];
   areas: PlannedArea[];
   tracks: ParsedTrack[];
@@ -59,7 +62,7 @@ export interface ImportPlan {
 
 export async function planImport(
   {files, records}: {files: FileAdapter; records: Tables},
-  file: ParsedFile,
+  parsedFile: ParsedFile,
   fileName: string,
   task: Task,
 ): Promise<ImportPlan> {
@@ -69,9 +72,14 @@ export async function planImport(
     getBaseName(fileName),
     task,
   );
+  const file =
+    parsedFile.waterName === undefined
+      ? parsedFile
+      : await omitStoredRecords(records, parsedFile, planner.skipLog, task);
   return {
     fileName,
     spots: await planner.planSpots(file.spots),
+    launchSites: await planner.planLaunchSites(file.launchSites ?? []),
     routes: await planner.planRoutes(file.routes),
     areas: await planner.planAreas(file.areas ?? []),
     tracks: await planner.planTracks(file.tracks),
@@ -126,6 +134,27 @@ class ImportPlanner {
     return plannedSpots;
   }
 
+  /** A launch site is a duplicate when its position and name match. */
+  async planLaunchSites(
+    sites: ParsedLaunchSite[],
+  ): Promise<ParsedLaunchSite[]> {
+    const storedSites =
+      sites.length > 0 ? await listAll(this.tables.launchSites, this.task) : [];
+    const keys = new Set(storedSites.map(site => getSpotKey(site, site.name)));
+    const plannedSites: ParsedLaunchSite[] = [];
+    await this.task.forEachIndex(sites.length, index => {
+      const site = {...sites[index], name: this.getName(index, sites)};
+      const key = getSpotKey(site, site.name);
+      if (keys.has(key)) {
+        this.skipLog.add('duplicateLaunchSite', site.name);
+      } else {
+        keys.add(key);
+        plannedSites.push(site);
+      }
+    });
+    return plannedSites;
+  }
+
   /** A route is a duplicate when its path is stored, whether whole, simplified or split. */
   async planRoutes(routes: ParsedRoute[]): Promise<PlannedRoute[]> {
     const keys = new Set<string>();
@@ -157,7 +186,7 @@ class ImportPlanner {
       if (route.notes !== '') {
         this.textChanges.add('routeNotesDropped', name);
       }
-      plannedRoutes.push({name, parts, simplified});
+      plannedRoutes.push({id: route.id, name, parts, simplified});
     }
     return plannedRoutes;
   }

@@ -7,7 +7,12 @@ import type {Tables} from '../../database/Records';
 import {listAll} from '../listAll';
 import {findNearestWaters} from './findNearestWaters';
 import {groupByWater} from './groupByWater';
-import type {ParsedSpot, ParsedTrack} from './parsedFile';
+import type {
+  ParsedLaunchSite,
+  ParsedRecord,
+  ParsedSpot,
+  ParsedTrack,
+} from './parsedFile';
 import type {ImportedArea} from './planAreas';
 import {getPositionKey} from './recordKeys';
 import {getStartPosition} from './trackColumns';
@@ -20,7 +25,8 @@ export type WaterTarget =
 
 export interface NewRecords {
   spots: ParsedSpot[];
-  routes: {name: string; points: Position[]}[];
+  launchSites: ParsedLaunchSite[];
+  routes: (ParsedRecord & {points: Position[]})[];
   /** These need a target water. */
   areas: ImportedArea[];
   scans: {scan: Omit<Scan, 'waterId'>; track: ParsedTrack}[];
@@ -29,7 +35,7 @@ export interface NewRecords {
 /** Call it inside a transaction. Returns the water that got all records, if one did. */
 export async function saveRecords(
   tables: Tables,
-  {spots, routes, areas, scans}: NewRecords,
+  {spots, launchSites, routes, areas, scans}: NewRecords,
   {target, onRecordSaved}: {target: WaterTarget; onRecordSaved(): void},
   task: Task,
 ): Promise<string | null> {
@@ -38,6 +44,7 @@ export async function saveRecords(
     ...tracks.flatMap(track => getStartPosition(track.soundings) ?? []),
     ...areas.map(({corners}) => corners[0]),
     ...spots,
+    ...launchSites,
     ...routes.map(({points}) => points[0]),
   ];
   const targetId = await prepareWater(tables, target, positions.at(0));
@@ -64,7 +71,7 @@ export async function saveRecords(
       ? await loadSpotIds(tables, task)
       : new Map<string, string>();
   for (const {isDepthUnitAssumed, ...spot} of spots) {
-    const id = createUuid();
+    const id = await chooseId(tables.spots, spot.id);
     await tables.spots.save({
       ...spot,
       id,
@@ -76,13 +83,27 @@ export async function saveRecords(
     spotIds.set(getPositionKey(spot), id);
     await finishRecord();
   }
-  for (const {name, points} of routes) {
-    await tables.routes.create({
+  for (const site of launchSites) {
+    await tables.launchSites.save({
+      ...site,
+      id: await chooseId(tables.launchSites, site.id),
+      waterId: getWaterId(site),
+      createdAt: now,
+    });
+    await finishRecord();
+  }
+  for (const {id, name, points} of routes) {
+    await tables.routes.save({
+      id: await chooseId(tables.routes, id),
       name,
+      shouldReturn: false,
+      speedMps: null,
+      createdAt: new Date().toISOString(),
       waterId: getWaterId(points[0]),
       waypoints: points.map(point => ({
         ...point,
         spotId: spotIds.get(getPositionKey(point)) ?? null,
+        hopperIndexes: [],
       })),
     });
     await finishRecord();
@@ -91,7 +112,13 @@ export async function saveRecords(
     if (targetId === null) {
       throw new Error(`Areas cannot be saved to the target "${target.type}"`);
     }
-    await tables.mapAreas.create({...area, waterId: targetId, expiresAt: null});
+    await tables.mapAreas.save({
+      ...area,
+      id: await chooseId(tables.mapAreas, area.id),
+      waterId: targetId,
+      expiresAt: null,
+      createdAt: new Date().toISOString(),
+    });
     await finishRecord();
   }
   for (const {scan, track} of scans) {
@@ -102,6 +129,14 @@ export async function saveRecords(
     await finishRecord();
   }
   return targetId;
+}
+
+/** A shared record keeps its ID, unless saving it would overwrite a record that came after the preview. */
+async function chooseId(
+  table: {get(id: string): Promise<unknown>},
+  sharedId: string | undefined,
+): Promise<string> {
+  return sharedId && !(await table.get(sharedId)) ? sharedId : createUuid();
 }
 
 /** Creates the target water if it is new; null when records are assigned by position. */

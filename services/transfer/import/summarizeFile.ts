@@ -57,6 +57,9 @@ export function summarizeTracks(
 export function summarizeFile(file: ParsedFile): FileSummary {
   const {tracks, areas = []} = file;
   const durationsMs = tracks.flatMap(track => track.durationMs ?? []);
+  const echoLogs = tracks.flatMap(({echoLog}) =>
+    echoLog?.maxRangeM ? echoLog : [],
+  );
   return {
     spotCount: file.spots.length,
     routeCount: file.routes.length,
@@ -70,8 +73,8 @@ export function summarizeFile(file: ParsedFile): FileSummary {
       durationsMs.length > 0 ? roundReading(sum(durationsMs) / 1000) : null,
     minTempC: roundReading(min(tracks, track => track.minTempC)),
     maxTempC: roundReading(max(tracks, track => track.maxTempC)),
-    echoFrameCount: sum(tracks, track => track.echoLog?.frameCount),
-    maxRangeM: roundReading(max(tracks, track => track.echoLog?.maxRangeM)),
+    echoFrameCount: sum(echoLogs, log => log.frameCount),
+    maxRangeM: roundReading(max(echoLogs, log => log.maxRangeM)),
     south: roundDegrees(min(tracks, track => track.bounds?.south)),
     west: roundDegrees(min(tracks, track => track.bounds?.west)),
     north: roundDegrees(max(tracks, track => track.bounds?.north)),

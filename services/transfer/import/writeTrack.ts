@@ -24,7 +24,7 @@ export async function writeTrack(
   const writer = new ScanWriter(files, getScanFilePath(scanId), 'appendBulk');
   if (track.echoLog) {
     await track.echoLog.readFrames(task, async frames => {
-      frames.forEach(frame => writer.append(frame));
+      frames.forEach(frame => writer.append(frame, frame.hardness));
       await task.checkpoint();
       await writer.flush();
       onRowsWritten(frames.length);
@@ -45,7 +45,8 @@ export async function writeTrack(
     );
   }
 
-  const startedAt = track.startedAt ?? new Date().toISOString();
+  const now = new Date().toISOString();
+  const startedAt = track.startedAt ?? now;
   return {
     ...writer.getSummary(),
     id: scanId,
@@ -60,6 +61,7 @@ export async function writeTrack(
     filePath: writer.filePath,
     levelOffsetM: 0,
     isLevelTyped: false,
+    sharedLevel: track.sharedLevel && {...track.sharedLevel, receivedAt: now},
     transducerOffsetM: track.transducerOffsetM,
     importKey: track.importKey,
   };

@@ -45,6 +45,8 @@ export const transfer: Translation['transfer'] = {
     mapAreas_other: 'Zonen',
     catches_one: 'Fang',
     catches_other: 'Fänge',
+    launchSites_one: 'Angelplatz',
+    launchSites_other: 'Angelplätze',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Wird abgebrochen…',
@@ -127,6 +129,8 @@ export const transfer: Translation['transfer'] = {
     deeperFormatHint: 'Das ZIP „Scandaten“ aus der Deeper-App, mit Echos',
     missionFormat: 'ArduPilot-Mission',
     missionFormatHint: 'Eine .waypoints-Datei aus Mission Planner',
+    sharedFormat: 'Geteiltes Gewässer',
+    sharedFormatHint: 'Tiefenkarte und Spots von Freunden mit Leadline',
   },
   skipped: {
     unreadableValue_one:
@@ -196,6 +200,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} Missionsbefehl, der kein Wegpunkt ist',
     missionCommand_other:
       '{{count, number}} Missionsbefehle, die keine Wegpunkte sind',
+    duplicateLaunchSite_one: '{{count, number}} schon vorhandener Angelplatz',
+    duplicateLaunchSite_other: '{{count, number}} schon vorhandene Angelplätze',
   },
   textChanges: {
     spotNameShortened_one:

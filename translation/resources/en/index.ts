@@ -16,6 +16,7 @@ import {profile} from './profile';
 import {records} from './records';
 import {rods} from './rods';
 import {settings} from './settings';
+import {sharing} from './sharing';
 import {sonar} from './sonar';
 import {transfer} from './transfer';
 
@@ -38,6 +39,7 @@ export const en = {
   records,
   rods,
   settings,
+  sharing,
   sonar,
   transfer,
 };

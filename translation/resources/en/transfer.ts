@@ -43,6 +43,8 @@ export const transfer = {
     mapAreas_other: 'Areas',
     catches_one: 'Catch',
     catches_other: 'Catches',
+    launchSites_one: 'Swim',
+    launchSites_other: 'Swims',
   },
   percent: '{{value}}%',
   cancelling: 'Cancelling…',
@@ -120,6 +122,8 @@ export const transfer = {
       'The “Scan data” ZIP from the Deeper app, with its echoes',
     missionFormat: 'ArduPilot mission',
     missionFormatHint: 'A .waypoints file from Mission Planner',
+    sharedFormat: 'Shared water',
+    sharedFormatHint: 'A friend’s depth map and spots from Leadline',
   },
   skipped: {
     unreadableValue_one:
@@ -189,6 +193,8 @@ export const transfer = {
       '{{count, number}} mission command that is not a waypoint',
     missionCommand_other:
       '{{count, number}} mission commands that are not waypoints',
+    duplicateLaunchSite_one: '{{count, number}} swim that you already have',
+    duplicateLaunchSite_other: '{{count, number}} swims that you already have',
   },
   textChanges: {
     spotNameShortened_one:

@@ -17,6 +17,7 @@ import {profile} from './profile';
 import {records} from './records';
 import {rods} from './rods';
 import {settings} from './settings';
+import {sharing} from './sharing';
 import {sonar} from './sonar';
 import {transfer} from './transfer';
 
@@ -39,6 +40,7 @@ export const es: Translation = {
   records,
   rods,
   settings,
+  sharing,
   sonar,
   transfer,
 };

@@ -45,6 +45,8 @@ export const transfer: Translation['transfer'] = {
     mapAreas_other: 'Zonas',
     catches_one: 'Captura',
     catches_other: 'Capturas',
+    launchSites_one: 'Puesto',
+    launchSites_other: 'Puestos',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Cancelando…',
@@ -128,6 +130,8 @@ export const transfer: Translation['transfer'] = {
       'El ZIP de datos de escaneo de la app Deeper, con sus ecos',
     missionFormat: 'Misión de ArduPilot',
     missionFormatHint: 'Un archivo .waypoints de Mission Planner',
+    sharedFormat: 'Lago compartido',
+    sharedFormatHint: 'El mapa y los puntos de un amigo, desde Leadline',
   },
   skipped: {
     unreadableValue_one:
@@ -199,6 +203,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} orden de misión que no es un waypoint',
     missionCommand_other:
       '{{count, number}} órdenes de misión que no son waypoints',
+    duplicateLaunchSite_one: '{{count, number}} puesto que ya tienes',
+    duplicateLaunchSite_other: '{{count, number}} puestos que ya tienes',
   },
   textChanges: {
     spotNameShortened_one:

@@ -45,6 +45,8 @@ export const transfer: Translation['transfer'] = {
     mapAreas_other: 'Zones',
     catches_one: 'Prise',
     catches_other: 'Prises',
+    launchSites_one: 'Poste',
+    launchSites_other: 'Postes',
   },
   percent: '{{value}}\u00A0%',
   cancelling: 'Annulation…',
@@ -130,6 +132,8 @@ export const transfer: Translation['transfer'] = {
       'Le ZIP des données de scan de l’appli Deeper, avec ses échos',
     missionFormat: 'Mission ArduPilot',
     missionFormatHint: 'Un fichier .waypoints de Mission Planner',
+    sharedFormat: 'Plan d’eau partagé',
+    sharedFormatHint: 'La carte et les spots d’un ami, depuis Leadline',
   },
   skipped: {
     unreadableValue_one:
@@ -204,6 +208,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} commande de mission qui n’est pas un point de passage',
     missionCommand_other:
       '{{count, number}} commandes de mission qui ne sont pas des points de passage',
+    duplicateLaunchSite_one: '{{count, number}} poste que vous avez déjà',
+    duplicateLaunchSite_other: '{{count, number}} postes que vous avez déjà',
   },
   textChanges: {
     spotNameShortened_one:

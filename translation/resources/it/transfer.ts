@@ -45,6 +45,8 @@ export const transfer: Translation['transfer'] = {
     mapAreas_other: 'Aree',
     catches_one: 'Cattura',
     catches_other: 'Catture',
+    launchSites_one: 'Postazione',
+    launchSites_other: 'Postazioni',
   },
   percent: '{{value}}%',
   cancelling: 'Annullamento…',
@@ -126,6 +128,8 @@ export const transfer: Translation['transfer'] = {
       'Lo ZIP dei dati di scansione dell’app Deeper, con gli echi',
     missionFormat: 'Missione ArduPilot',
     missionFormatHint: 'Un file .waypoints di Mission Planner',
+    sharedFormat: 'Lago condiviso',
+    sharedFormatHint: 'La mappa e gli spot di un amico, da Leadline',
   },
   skipped: {
     unreadableValue_one:
@@ -196,6 +200,8 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} comando di missione che non è un waypoint',
     missionCommand_other:
       '{{count, number}} comandi di missione che non sono waypoint',
+    duplicateLaunchSite_one: '{{count, number}} postazione che hai già',
+    duplicateLaunchSite_other: '{{count, number}} postazioni che hai già',
   },
   textChanges: {
     spotNameShortened_one:

@@ -45,6 +45,8 @@ export const transfer: Translation['transfer'] = {
     mapAreas_other: 'Zones',
     catches_one: 'Vangst',
     catches_other: 'Vangsten',
+    launchSites_one: 'Oeverstek',
+    launchSites_other: 'Oeverstekken',
   },
   percent: '{{value}}%',
   cancelling: 'Annuleren…',
@@ -128,6 +130,8 @@ export const transfer: Translation['transfer'] = {
     deeperFormatHint: 'De ZIP met scangegevens uit de Deeper-app, met echo’s',
     missionFormat: 'ArduPilot-missie',
     missionFormatHint: 'Een .waypoints-bestand uit Mission Planner',
+    sharedFormat: 'Gedeeld water',
+    sharedFormatHint: 'De dieptekaart en stekken van een vriend, uit Leadline',
   },
   skipped: {
     unreadableValue_one:
@@ -196,6 +200,8 @@ export const transfer: Translation['transfer'] = {
     missionCommand_one: '{{count, number}} missieopdracht die geen waypoint is',
     missionCommand_other:
       '{{count, number}} missieopdrachten die geen waypoints zijn',
+    duplicateLaunchSite_one: '{{count, number}} oeverstek die je al hebt',
+    duplicateLaunchSite_other: '{{count, number}} oeverstekken die je al hebt',
   },
   textChanges: {
     spotNameShortened_one:

@@ -1,0 +1,234 @@
+import {max, min, pairs, range} from 'd3-array';
+
+import {getDistanceM} from '../../../../models/geometry';
+import {
+  createMapArea,
+  createRoute,
+  createSpot,
+  getLakePosition,
+} from '../../../support/createRecord';
+import {listFrames} from '../import/logSupport';
+import {parseContent} from '../support';
+import {
+  createSender,
+  createSharedBytes,
+  recordScan,
+  unpackFile,
+} from './support';
+
+const DATE = '2025-06-01T04:00:00.000Z';
+/** No two of them, and none of the sender's other positions, have a coordinate in common. */
+const SECRETS = Object.fromEntries(
+  ['spot', 'approach', 'site', 'home', 'catch', 'bait', 'rod', 'line'].map(
+    (name, index) => [
+      name,
+      getLakePosition(-40.3 - index * 7, 7.3 + index * 7),
+    ],
+  ),
+);
+
+async function addSecretRecords({services, waterId, scan, spots}) {
+  const {records, home} = services;
+  const spot = await createSpot(records, {
+    ...SECRETS.spot,
+    name: 'SECRET spot',
+    waterId,
+  });
+  await records.spots.update(spots[0].id, {approachPosition: SECRETS.approach});
+  await records.scans.update(scan.id, {name: 'SECRET', deviceId: 'SECRET'});
+  await records.launchSites.save({
+    ...SECRETS.site,
+    id: 'SECRET-site',
+    name: 'SECRET swim',
+    waterId,
+    createdAt: DATE,
+  });
+  await records.rods.save({
+    id: 'SECRET-rod',
+    number: 1,
+    waterId,
+    spotId: spots[0].id,
+    hopperIndexes: [0],
+    baitedAt: DATE,
+    confirmedPath: [SECRETS.rod],
+  });
+  await records.catches.save({
+    ...SECRETS.catch,
+    id: 'SECRET-catch',
+    caughtAt: DATE,
+    waterId,
+    spotId: spots[0].id,
+    species: 'SECRET',
+    bait: 'SECRET',
+    notes: 'SECRET',
+  });
+  await records.baitDrops.save({
+    id: 'SECRET-bait',
+    rodNumber: 1,
+    ...SECRETS.bait,
+    releasedAt: DATE,
+    hopperIndexes: [0],
+    waterId,
+    spotId: spots[0].id,
+  });
+  await createMapArea(records, waterId, {
+    kind: 'exclusionLine',
+    corners: [SECRETS.site, SECRETS.line],
+    expiresAt: '2099-01-01T00:00:00.000Z',
+  });
+  await home.mergeHomes([
+    {deviceId: 'SECRET', position: SECRETS.home, setAtMs: 1, trail: []},
+  ]);
+  return spot;
+}
+
+/** Its selected route passes every kind of secret position. */
+async function createSenderWithSecrets() {
+  const app = await createSender();
+  const spot = await addSecretRecords(app);
+  const route = await createRoute(app.services.records, [], {
+    waterId: app.waterId,
+    waypoints: [
+      ...app.route.waypoints,
+      {...SECRETS.spot, spotId: spot.id},
+      {...SECRETS.bait, spotId: null, hopperIndexes: [0]},
+      ...['spot', 'approach', 'site', 'home'].map(name => ({
+        ...SECRETS[name],
+        spotId: null,
+      })),
+    ],
+  });
+  return {...app, spot, selectedIds: [...app.selectedIds, route.id]};
+}
+
+/** Looks for each coordinate as a double, and as text to 10 cm. */
+function containsPosition(bytes, {lat, lon}) {
+  return [lat, lon].some(
+    value =>
+      bytes.includes(Buffer.from(Float64Array.of(value).buffer)) ||
+      bytes.includes(value.toFixed(10).slice(0, -4)),
+  );
+}
+
+async function readSharedPings(app, options = {}) {
+  const {tracks} = await parseContent(await createSharedBytes(app, options));
+  return (await Promise.all(tracks.map(listFrames))).flat();
+}
+
+describe.each([false, true])('with includeEchoes %s', includeEchoes => {
+  test('the bytes hold no secret position', async () => {
+    const app = await createSenderWithSecrets();
+    const water = await app.services.records.waters.get(app.waterId);
+    const positions = {...SECRETS, water, selectedSpot: app.spots[0]};
+
+    const bytes = await createSharedBytes(app, {includeEchoes});
+
+    expect(
+      Object.keys(positions).filter(name =>
+        containsPosition(bytes, positions[name]),
+      ),
+    ).toEqual(['selectedSpot']);
+  });
+
+  test('the bytes hold no secret text', async () => {
+    const app = await createSenderWithSecrets();
+
+    const bytes = await createSharedBytes(app, {includeEchoes});
+
+    const texts = ['SECRET', app.spot.id, 'depthUnit', 'hopper', 'The Point'];
+    expect(texts.filter(text => bytes.includes(text))).toEqual(['The Point']);
+  });
+
+  test('a scan has no ping near its start or its end', async () => {
+    const pings = await readSharedPings(await createSender(), {includeEchoes});
+
+    for (const end of [getLakePosition(0, 0), getLakePosition(32, 50)]) {
+      expect(min(pings, ping => getDistanceM(ping, end))).toBeGreaterThan(9.9);
+    }
+  });
+
+  describe('a stop of two minutes', () => {
+    const points = [
+      ...range(40).map(y => [0, y]),
+      ...range(120).map(index => [Math.sin(index / 9) / 2, 40]),
+      ...range(41, 80).map(y => [0, y]),
+    ];
+
+    test('leaves no cluster of pings', async () => {
+      const app = await createSender({points});
+
+      const pings = await readSharedPings(app, {includeEchoes});
+
+      const stepsM = pairs(pings, getDistanceM);
+      expect(min(stepsM)).toBeGreaterThan(0.9);
+      expect(max(stepsM)).toBeLessThan(3);
+    });
+
+    test('leaves no pause in the times', async () => {
+      const app = await createSender({points});
+
+      const pings = await readSharedPings(app, {includeEchoes});
+
+      expect(new Set(pairs(pings, (a, b) => b.t - a.t))).toEqual(
+        new Set([1000]),
+      );
+    });
+  });
+});
+
+test('a line has only the fields of the format', async () => {
+  const bytes = await createSharedBytes(await createSenderWithSecrets());
+
+  const {lines} = unpackFile(bytes);
+
+  expect(
+    Object.fromEntries(
+      lines.map(({type, ...line}) => [type, Object.keys(line).join(' ')]),
+    ),
+  ).toEqual({
+    water: 'name',
+    spot: 'id name lat lon depthM bottomType notes',
+    launchSite: 'id name lat lon',
+    route: 'id name waypoints',
+    area: 'id name kind corners',
+    scan: 'key startedAt isTimed frameCount transducerOffsetM levelM referenceKey',
+  });
+});
+
+test('without a selection, the file holds only the map', async () => {
+  const bytes = await createSharedBytes(await createSender(), {
+    selectedIds: [],
+  });
+
+  const types = unpackFile(bytes).lines.map(line => line.type);
+  expect(types).toEqual(['water', 'area', 'scan']);
+});
+
+test('a route with one selected spot is left out', async () => {
+  const app = await createSender();
+
+  const bytes = await createSharedBytes(app, {
+    selectedIds: [app.route.id, app.spots[0].id],
+  });
+
+  expect(bytes.includes(app.route.name)).toBe(false);
+});
+
+test('a scan that was recorded on one spot is left out', async () => {
+  const app = await createSender();
+  const points = range(60).map(index => [70 + Math.sin(index) * 2, 90]);
+  await recordScan(app, app.waterId, {points, day: 2});
+
+  const {scans} = unpackFile(await createSharedBytes(app));
+
+  expect(scans).toHaveLength(1);
+});
+
+test('a slow drift keeps a sounding every few metres', async () => {
+  const app = await createSender({points: range(0, 60, 0.1).map(y => [0, y])});
+
+  const pings = await readSharedPings(app);
+
+  expect(pings.length).toBeGreaterThan(5);
+  expect(max(pairs(pings, getDistanceM))).toBeLessThan(7);
+});
