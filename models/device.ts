@@ -55,6 +55,8 @@ const capabilitySchema = z.enum([
 const deviceInfoSchema = z.object({
   /** Hardware ID. */
   id: z.string(),
+  /** The device has no serial number, so every unit of its type has this `id`. */
+  isIdShared: z.boolean().optional(),
   kind: z.enum(DEVICE_KINDS),
   model: z.string(),
   /** Empty when the protocol reports no version. */
@@ -122,6 +124,8 @@ const batteryReadingSchema = z.object({
 export type BatteryReading = z.infer<typeof batteryReadingSchema>;
 
 export const deviceSchema = deviceInfoSchema.extend({
+  /** The shared ID, on each unit but the first, whose `id` it is. */
+  reportedId: z.string().optional(),
   name: z.string(),
   transport: z.enum(['ble', 'wifi']),
   address: addressSchema,
@@ -218,9 +222,33 @@ export function createDevice(
   return {
     ...(savedDevice ?? {...getDefaultSettings(info), lastBattery: null}),
     ...info,
+    id: savedDevice?.id ?? info.id,
     address,
     transport: getTransport(address.endpoint.type),
     lastConnectedAt: new Date().toISOString(),
+  };
+}
+
+export function getReportedId(device: Device): string {
+  return device.reportedId ?? device.id;
+}
+
+/** The record of one more unit that reports the same ID as `savedUnits`. */
+export function createAdditionalUnit(
+  info: DeviceInfo,
+  address: DeviceAddress,
+  savedUnits: Device[],
+): Device {
+  const savedIds = new Set(savedUnits.map(({id}) => id));
+  let unitNumber = 2;
+  while (savedIds.has(`${info.id}#${unitNumber}`)) {
+    unitNumber++;
+  }
+  return {
+    ...createDevice(info, address, null),
+    id: `${info.id}#${unitNumber}`,
+    reportedId: info.id,
+    name: `${info.model} ${unitNumber}`,
   };
 }
 

@@ -48,6 +48,8 @@ export type FirmwareFailure =
   | FirmwareBlocker
   | 'noUpdateAddress'
   | 'offline'
+  /** The phone has a network, which may be a device's own Wi-Fi without internet. */
+  | 'serverUnreachable'
   | 'serverError'
   /** The record is malformed, for another model, or names a URL that is not allowed. */
   | 'invalidRecord'
@@ -59,7 +61,9 @@ export type FirmwareFailure =
   | 'deviceBusy'
   /** The device still runs its previous firmware. */
   | 'transferFailed'
-  /** The device may have installed the image, but has not reported its version since. */
+  /** The link ended at the commit, which may not have arrived. */
+  | 'commitUnanswered'
+  /** The device acknowledged the commit, but has not reported its version since. */
   | 'unconfirmed';
 
 export class FirmwareError extends Error {

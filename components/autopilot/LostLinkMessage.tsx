@@ -47,6 +47,11 @@ export function LostLinkMessage({state}: {state: MissionState}): ReactElement {
       <AppText variant="label" color="warning" accessibilityRole="alert">
         {title}
       </AppText>
+      {connection?.failure === 'bluetoothOff' && (
+        <AppText variant="caption" color="danger" accessibilityRole="alert">
+          {t('devices.failures.bluetoothOff.title')}
+        </AppText>
+      )}
       {stopMessage ? (
         <AppText variant="caption" color="danger" accessibilityRole="alert">
           {stopMessage}

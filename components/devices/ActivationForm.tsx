@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -16,10 +15,12 @@ import {AppText} from '../generic/display/AppText';
 import {TextField} from '../generic/forms/TextField';
 import {useServices} from '../generic/hooks/useServices';
 import {getCommandErrorText} from '../generic/states/getCommandErrorText';
+import {getDeviceShape} from './artwork/deviceShapes';
 import {ConnectPrompt} from './ConnectPrompt';
 import {HardwareIdRow} from './HardwareIdRow';
 import {IllustratedPage} from './IllustratedPage';
 import {useLinkState} from './useDevice';
+import {useDeviceCommand} from './useDeviceCommand';
 
 const CODE_PLACEHOLDER = formatActivationCode(
   'X'.repeat(ACTIVATION_CODE_LENGTH),
@@ -39,9 +40,9 @@ export function ActivationForm({
   const canSend = useLinkState(device.id).state === 'connected';
   const [code, setCode] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const activation = useMutation({
-    mutationFn: () => connections.send(device.kind, {type: 'activate', code}),
-  });
+  const activation = useDeviceCommand(device.id, () =>
+    connections.send(device.kind, {type: 'activate', code}),
+  );
   const featureName = t(`common.features.${feature}`);
   const problem = findActivationCodeProblem(code);
   const counts = {entered: code.length, total: ACTIVATION_CODE_LENGTH};
@@ -68,7 +69,7 @@ export function ActivationForm({
 
   return (
     <IllustratedPage
-      shape={device.kind}
+      shape={getDeviceShape(device)}
       link="locked"
       title={t('devices.activation.heading', {feature: featureName})}
       message={t(`devices.activation.benefits.${feature}`)}

@@ -5,6 +5,7 @@ import {getFeatureAccess} from '../../models/device';
 import {Button} from '../generic/buttons/Button';
 import type {RootScreenProps} from '../navigation';
 import {ActivationForm} from './ActivationForm';
+import {getDeviceShape} from './artwork/deviceShapes';
 import {IllustratedPage} from './IllustratedPage';
 import {WithDevice} from './WithDevice';
 
@@ -20,7 +21,7 @@ export function ActivationScreen({
         getFeatureAccess(device, feature) === 'active' ? (
           <IllustratedPage
             centered
-            shape={device.kind}
+            shape={getDeviceShape(device)}
             link="connected"
             title={t('devices.activation.activeTitle', {
               feature: t(`common.features.${feature}`),

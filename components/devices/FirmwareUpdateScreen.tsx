@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {type ReactElement, useEffect, useEffectEvent} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -11,6 +11,7 @@ import {Screen} from '../generic/layout/Screen';
 import {useConfirm} from '../generic/overlays/useConfirm';
 import {LoadingState} from '../generic/states/LoadingState';
 import type {RootScreenProps} from '../navigation';
+import {getDeviceShape} from './artwork/deviceShapes';
 import {UpdateFailure} from './firmware/UpdateFailure';
 import {UpdateOffer} from './firmware/UpdateOffer';
 import {UpdateProgress} from './firmware/UpdateProgress';
@@ -21,17 +22,24 @@ function useConfirmLeaving(state: FirmwareState): void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  usePreventRemove(state.phase === 'installing', async ({data}) => {
-    const isCommitted =
-      state.phase === 'installing' && state.stage === 'verify';
+  const isInstalling = state.phase === 'installing';
+  const isCommitted = isInstalling && state.stage === 'verify';
+  const questionRef = useRef<AbortController>(null);
+  // What an open question promises is no longer true in the next stage.
+  useEffect(() => questionRef.current?.abort(), [isInstalling, isCommitted]);
+  usePreventRemove(isInstalling, async ({data}) => {
     const textKey = isCommitted ? 'leave' : 'stop';
-    const isConfirmed = await confirm({
-      title: t(`firmware.${textKey}.title`),
-      message: t(`firmware.${textKey}.message`),
-      confirmLabel: t(`firmware.${textKey}.confirm`),
-      cancelLabel: t('firmware.keepUpdating'),
-      destructive: !isCommitted,
-    });
+    questionRef.current = new AbortController();
+    const isConfirmed = await confirm(
+      {
+        title: t(`firmware.${textKey}.title`),
+        message: t(`firmware.${textKey}.message`),
+        confirmLabel: t(`firmware.${textKey}.confirm`),
+        cancelLabel: t('firmware.keepUpdating'),
+        destructive: !isCommitted,
+      },
+      questionRef.current.signal,
+    );
     if (isConfirmed) {
       navigation.dispatch(data.action);
     }
@@ -73,12 +81,13 @@ function FirmwareUpdate({device}: {device: Device}): ReactElement {
       return <UpdateProgress device={device} state={state} onCancel={goBack} />;
     case 'failed':
       return <UpdateFailure device={device} state={state} onBack={goBack} />;
+    case 'noRelease':
     case 'upToDate':
     case 'installed':
       return (
         <IllustratedPage
           centered
-          shape={device.kind}
+          shape={getDeviceShape(device)}
           link="connected"
           title={t(`firmware.${state.phase}Title`)}
           message={t(`firmware.${state.phase}Message`, {

@@ -2,7 +2,10 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
 import type {Device} from '../../models/device';
-import {findConnection} from '../../services/connection/selectors';
+import {
+  findConnection,
+  getLinkState,
+} from '../../services/connection/selectors';
 import type {Connection} from '../../services/connection/types';
 import {useServices} from '../generic/hooks/useServices';
 import {useRecordQuery} from '../queries/useRecordQuery';
@@ -17,15 +20,15 @@ export function useConnection(deviceId: string): Connection | null {
 export function useLinkState(
   deviceId: string,
 ): Pick<Connection, 'state' | 'failure'> {
+  const {store, candidateStore} = useServices().connections;
+  const candidate = useStore(candidateStore, candidates =>
+    findConnection(candidates, deviceId),
+  );
   return useStore(
-    useServices().connections.store,
-    useShallow(connections => {
-      const connection = findConnection(connections, deviceId);
-      return {
-        state: connection?.state ?? 'disconnected',
-        failure: connection?.failure ?? null,
-      };
-    }),
+    store,
+    useShallow(connections =>
+      getLinkState(findConnection(connections, deviceId) ?? candidate),
+    ),
   );
 }
 

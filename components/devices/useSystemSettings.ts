@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 
 import {useServices} from '../generic/hooks/useServices';
+import {useConnectionActions} from './useConnectionActions';
 
 export type SettingsPage =
   'openAppSettings' | 'openBluetoothSettings' | 'openWifiSettings';
@@ -11,8 +12,9 @@ export type SettingsPage =
  */
 export function useSystemSettings(
   onReturn: () => void,
-): (page: SettingsPage) => void {
+): (page: SettingsPage) => Promise<void> {
   const {appState, systemSettings} = useServices().adapters;
+  const {confirmWifiChange} = useConnectionActions();
   const isSettingsOpen = useRef(false);
   const handleAppState = useEffectEvent((isForeground: boolean) => {
     if (isForeground && isSettingsOpen.current) {
@@ -24,7 +26,10 @@ export function useSystemSettings(
     () => appState.onChange(isForeground => handleAppState(isForeground)),
     [appState],
   );
-  return page => {
+  return async page => {
+    if (page === 'openWifiSettings' && !(await confirmWifiChange())) {
+      return;
+    }
     isSettingsOpen.current = true;
     void systemSettings[page]();
   };

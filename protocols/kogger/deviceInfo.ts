@@ -1,6 +1,8 @@
 import type {DeviceAddress, DeviceInfo} from '../../models/device';
 import {getEndpointId} from '../getEndpointId';
 
+const UNPROGRAMMED_SERIAL_NUMBERS = [0, 0xffffffff];
+
 const MODEL_BY_BOARD_ID = new Map([
   [1, 'Kogger 2D-Enhanced'],
   [3, 'Kogger 2D-Base'],
@@ -20,6 +22,7 @@ export function createDeviceInfo(
       serialNumber > 0
         ? `KOGGER-${boardId}-${serialNumber}`
         : getEndpointId({protocol: 'kogger', endpoint}),
+    isIdShared: UNPROGRAMMED_SERIAL_NUMBERS.includes(serialNumber),
     kind: 'sonar',
     model: MODEL_BY_BOARD_ID.get(boardId) ?? 'Kogger',
     firmware,

@@ -14,7 +14,7 @@ const MIN_AUTOPILOT_FIRMWARE = '4.5.0';
 /** Well inside what autopilot boards store, with room for release items. */
 export const MAX_WAYPOINT_COUNT = 250;
 
-export type Identity = Pick<DeviceInfo, 'id' | 'firmware'>;
+export type Identity = Pick<DeviceInfo, 'id' | 'isIdShared' | 'firmware'>;
 
 export interface Equipment {
   hasSounder: boolean;
@@ -31,11 +31,10 @@ export function getIdentity(
   {uid, uid2, flightSwVersion}: Message<'AUTOPILOT_VERSION'>,
   endpoint: DeviceAddress['endpoint'],
 ): Identity {
+  const hardwareId = toHexId(uid2) || toHexId(uid);
   return {
-    id:
-      toHexId(uid2) ||
-      toHexId(uid) ||
-      getEndpointId({protocol: 'mavlink', endpoint}),
+    id: hardwareId || getEndpointId({protocol: 'mavlink', endpoint}),
+    isIdShared: !hardwareId,
     firmware: [24, 16, 8]
       .map(shift => (flightSwVersion >>> shift) & 0xff)
       .join('.'),

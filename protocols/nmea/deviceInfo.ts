@@ -23,6 +23,7 @@ export function createDeviceInfo(
       protocol: 'nmea',
       endpoint: isDeeper ? DEEPER_ENDPOINT : endpoint,
     }),
+    isIdShared: true,
     kind: 'sonar',
     model: isDeeper ? 'Deeper' : 'NMEA 0183',
     firmware: '',

@@ -3,8 +3,8 @@ import {createStore} from 'zustand/vanilla';
 import type {Adapters} from '../../adapters';
 import {ConnectionError} from '../../models/connectionError';
 import {
-  createDevice,
   DEVICE_KINDS,
+  getReportedId,
   isSameAddress,
   type Device,
   type DeviceAddress,
@@ -19,10 +19,12 @@ import type {DeviceLink} from '../../protocols/DeviceLink';
 import type {Lifecycle} from '../core/Lifecycle';
 import type {DeviceTable} from '../database/DeviceTable';
 import {ConnectionSession} from './ConnectionSession';
+import {identifyDevice} from './identifyDevice';
 import {MonitoredLink} from './MonitoredLink';
 import {requireBluetoothPermission} from './requireBluetoothPermission';
 import {isConnected} from './selectors';
 import type {
+  AddressOptions,
   ConnectedEvent,
   Connections,
   DisconnectedEvent,
@@ -40,6 +42,11 @@ interface Dependencies {
 /** Holds one boat connection and one sonar connection. */
 export class ConnectionManager {
   readonly store = createStore<Connections>(() => ({boat: null, sonar: null}));
+  /** The attempts to switch to another saved device. The connected one keeps its link until that one answers. */
+  readonly candidateStore = createStore<Connections>(() => ({
+    boat: null,
+    sonar: null,
+  }));
 
   private readonly frames = new Emitter<FrameEvent>();
   private readonly statuses = new Emitter<StatusEvent>();
@@ -53,6 +60,7 @@ export class ConnectionManager {
   readonly onDisconnected = this.disconnected.subscribe;
 
   private readonly sessions = new Map<DeviceKind, ConnectionSession>();
+  private readonly candidates = new Map<DeviceKind, ConnectionSession>();
   /** Links to new addresses, whose kind is unknown until the device answers. */
   private readonly pendingLinks = new Set<MonitoredLink>();
   private readonly subscriptions: Unsubscribe[];
@@ -78,16 +86,16 @@ export class ConnectionManager {
 
   /**
    * Connects a saved device, or saves and connects whichever device answers at an address.
-   * It replaces a connection of the same kind. Rejects with a `ConnectionError`.
-   * `signal` cancels a connection to an address; `disconnect` cancels one to a saved device.
+   * Once that answers, it replaces the connected device of the same kind. Rejects with a `ConnectionError`.
+   * `options.signal` cancels a connection to an address; `disconnectDevice` cancels one to a saved device.
    */
   connect(
     target: Device | DeviceAddress,
-    signal?: AbortSignal,
+    options: AddressOptions = {},
   ): Promise<Device> {
     return 'id' in target
       ? this.connectSavedDevice(target)
-      : this.connectAddress(target, signal);
+      : this.connectAddress(target, options);
   }
 
   /** Treats the link to `device` as just lost: retries now, and then on the usual schedule. */
@@ -101,6 +109,7 @@ export class ConnectionManager {
   }
 
   disconnect(kind: DeviceKind): void {
+    this.discardCandidate(kind);
     const session = this.sessions.get(kind);
     if (!session) {
       return;
@@ -115,6 +124,17 @@ export class ConnectionManager {
     }
   }
 
+  /** Ends the link to device `id` or the attempt at one, and leaves any other device connected. */
+  disconnectDevice(id: string): void {
+    for (const kind of DEVICE_KINDS) {
+      if (this.sessions.get(kind)?.connection.device.id === id) {
+        this.disconnect(kind);
+      } else if (this.candidates.get(kind)?.connection.device.id === id) {
+        this.discardCandidate(kind);
+      }
+    }
+  }
+
   /** Closes every link without an event. They count as lost, and are retried when the app returns. */
   closeUntilForeground(): void {
     this.sessions.forEach(session => session.closeWithoutRetries());
@@ -122,10 +142,7 @@ export class ConnectionManager {
 
   /** Removes the device's record; its scans stay. */
   async forget(id: string): Promise<void> {
-    const session = this.findSession(device => device.id === id);
-    if (session) {
-      this.disconnect(session.connection.device.kind);
-    }
+    this.disconnectDevice(id);
     await this.dependencies.devices.remove(id);
   }
 
@@ -139,6 +156,10 @@ export class ConnectionManager {
   }
 
   send(kind: DeviceKind, command: DeviceCommand): Promise<void> {
+    if (command.type === 'go') {
+      // A late answer must not take the link from a boat that has since left.
+      this.discardCandidate(kind);
+    }
     const result =
       this.sessions.get(kind)?.send(command) ??
       Promise.reject(new CommandError('disconnected'));
@@ -150,28 +171,50 @@ export class ConnectionManager {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.pendingLinks.forEach(link => link.close());
     this.pendingLinks.clear();
+    DEVICE_KINDS.forEach(kind => this.discardCandidate(kind));
     this.sessions.forEach(session => session.release());
     this.sessions.clear();
   }
 
   private async connectSavedDevice(device: Device): Promise<Device> {
-    const session = this.getOrCreateSession(device);
-    await session.connect(() => this.requirePermission(device.address));
+    const current = this.store.getState()[device.kind];
+    const otherDevice =
+      current?.state === 'connected' && current.device.id !== device.id
+        ? current.device
+        : null;
+    // Units with a shared ID cannot be told apart, so the user's choice decides.
+    const isSwitch =
+      otherDevice !== null &&
+      getReportedId(otherDevice) !== getReportedId(device);
+    const session = isSwitch
+      ? this.getOrCreateCandidate(device)
+      : this.getOrCreateSession(device);
+    await session.connect(async () => {
+      // A device accepts one link, so a second one would end the first.
+      if (isSwitch && isSameAddress(otherDevice.address, device.address)) {
+        throw new ConnectionError('differentDevice');
+      }
+      await this.requirePermission(device.address);
+    });
     return session.connection.device;
   }
 
   private async connectAddress(
     address: DeviceAddress,
-    signal?: AbortSignal,
+    {signal, chooseDevice}: AddressOptions,
   ): Promise<Device> {
     const findSession = (): ConnectionSession | undefined =>
       this.findSession(device => isSameAddress(device.address, address));
-    const existingSession = findSession();
-    if (existingSession?.connection.state === 'connected') {
-      return existingSession.connection.device;
+    const existing = findSession()?.connection;
+    if (existing?.state === 'connected') {
+      if (!existing.device.isIdShared || !chooseDevice) {
+        return existing.device;
+      }
+      // A retry may have reached another unit under this one's name.
+      this.disconnect(existing.device.kind);
     }
     // A device accepts one link, so retries to this address would compete with the new one.
-    existingSession?.stopConnecting('unreachable');
+    findSession()?.stopConnecting('unreachable');
 
     const link = this.createLink(address.protocol);
     const cancel = (): void => {
@@ -186,11 +229,15 @@ export class ConnectionManager {
         getBoatSettings: () =>
           findSession()?.connection.device ?? {outputChannels: null},
       });
-      const savedDevice = await this.dependencies.devices.get(info.id);
+      const device = await identifyDevice(
+        this.dependencies.devices,
+        info,
+        address,
+        chooseDevice,
+      );
       if (!this.pendingLinks.delete(link)) {
         throw new ConnectionError('unreachable');
       }
-      const device = createDevice(info, address, savedDevice);
       this.getOrCreateSession(device).attach(link, device);
       return device;
     } catch (error) {
@@ -216,25 +263,65 @@ export class ConnectionManager {
       return existingSession;
     }
     this.disconnect(kind);
-    const session = new ConnectionSession(device, {
+    const session = this.createSession(device);
+    this.sessions.set(kind, session);
+    return session;
+  }
+
+  private getOrCreateCandidate(device: Device): ConnectionSession {
+    const existingCandidate = this.candidates.get(device.kind);
+    if (existingCandidate?.connection.device.id === device.id) {
+      return existingCandidate;
+    }
+    this.discardCandidate(device.kind);
+    const candidate = this.createSession(device);
+    this.candidates.set(device.kind, candidate);
+    return candidate;
+  }
+
+  private discardCandidate(kind: DeviceKind): void {
+    this.candidates.get(kind)?.release();
+    this.candidates.delete(kind);
+    this.candidateStore.setState({[kind]: null});
+  }
+
+  /** A candidate that has connected replaces the session of its kind. */
+  private publishConnection(session: ConnectionSession): void {
+    const {connection} = session;
+    const {kind} = connection.device;
+    if (this.candidates.get(kind) === session) {
+      if (!isConnected(connection)) {
+        this.candidateStore.setState({[kind]: connection});
+        return;
+      }
+      this.candidates.delete(kind);
+      this.disconnect(kind);
+      this.sessions.set(kind, session);
+    }
+    this.store.setState({[kind]: connection});
+  }
+
+  private createSession(device: Device): ConnectionSession {
+    const {kind} = device;
+    const session: ConnectionSession = new ConnectionSession(device, {
       createLink: protocol => this.createLink(protocol),
       isSuspended: () => this.dependencies.lifecycle.isSuspended(),
-      isLinkRequired: () => this.isLinkRequired(device.id),
+      isLinkRequired: () =>
+        this.sessions.get(kind) === session && this.isLinkRequired(device.id),
       saveDevice: changedDevice => this.saveInBackground(changedDevice),
-      onChange: connection => this.store.setState({[kind]: connection}),
+      onChange: () => this.publishConnection(session),
       onFrame: frame => this.frames.emit({kind, frame}),
       onStatus: status => this.statuses.emit({kind, status}),
       onLost: () => this.disconnected.emit({kind, reason: 'lost'}),
     });
-    this.sessions.set(kind, session);
     return session;
   }
 
   private findSession(
     predicate: (device: Device) => boolean,
   ): ConnectionSession | undefined {
-    return [...this.sessions.values()].find(session =>
-      predicate(session.connection.device),
+    return [...this.sessions.values(), ...this.candidates.values()].find(
+      session => predicate(session.connection.device),
     );
   }
 

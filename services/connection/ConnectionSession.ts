@@ -3,7 +3,12 @@ import {
   ConnectionError,
   type ConnectionFailure,
 } from '../../models/connectionError';
-import {createDevice, type Device, type ProtocolId} from '../../models/device';
+import {
+  createDevice,
+  getReportedId,
+  type Device,
+  type ProtocolId,
+} from '../../models/device';
 import {CommandError, type DeviceCommand} from '../../models/deviceCommand';
 import {logEvent} from '../../models/log';
 import {toPosition} from '../../models/position';
@@ -68,8 +73,8 @@ export class ConnectionSession {
     };
   }
 
-  /** Rejects with a `ConnectionError`, as `requirePermission` may. During `lost` it is one extra retry. */
-  async connect(requirePermission?: () => Promise<void>): Promise<void> {
+  /** Rejects with a `ConnectionError`, as `checkPreconditions` may. During `lost` it is one extra retry. */
+  async connect(checkPreconditions?: () => Promise<void>): Promise<void> {
     if (this.connection.state === 'connected') {
       return;
     }
@@ -80,7 +85,7 @@ export class ConnectionSession {
       const link = this.dependencies.createLink(
         this.connection.device.address.protocol,
       );
-      this.attempt = {link, result: this.runAttempt(link, requirePermission)};
+      this.attempt = {link, result: this.runAttempt(link, checkPreconditions)};
     }
     await this.attempt.result;
   }
@@ -108,7 +113,7 @@ export class ConnectionSession {
       onFrame: frame =>
         this.dependencies.onFrame(this.positionFilter.filterFrame(frame)),
       onStatus: status => this.handleStatus(status),
-      onInfo: info => this.updateDevice(info),
+      onInfo: info => this.updateDevice({...info, id: device.id}),
       onStatusStale: () => this.update({status: this.getStaleStatus()}),
       onLost: () => this.handleLoss(),
     });
@@ -190,11 +195,11 @@ export class ConnectionSession {
 
   private async runAttempt(
     link: MonitoredLink,
-    requirePermission?: () => Promise<void>,
+    checkPreconditions?: () => Promise<void>,
   ): Promise<void> {
-    const {id, address, kind} = this.connection.device;
+    const {address, kind} = this.connection.device;
     try {
-      await requirePermission?.();
+      await checkPreconditions?.();
       const info = await link.connect({
         endpoint: address.endpoint,
         getBoatSettings: () => this.connection.device,
@@ -202,7 +207,7 @@ export class ConnectionSession {
       if (link.isClosed) {
         throw new ConnectionError('unreachable');
       }
-      if (info.id !== id) {
+      if (info.id !== getReportedId(this.connection.device)) {
         throw new ConnectionError('differentDevice');
       }
       this.attempt = null;

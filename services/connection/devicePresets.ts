@@ -1,4 +1,5 @@
-import type {DevicePreset} from '../../models/devicePreset';
+import {type Device, isSameAddress} from '../../models/device';
+import type {DevicePreset, DevicePresetId} from '../../models/devicePreset';
 import {KOGGER_PRESETS} from '../../protocols/kogger/presets';
 import {LEADLINE_SONAR_ENDPOINT} from '../../protocols/leadline/endpoints';
 import {
@@ -36,3 +37,17 @@ export const OUTPUT_CHANNEL_RANGES = {
   hopperServo: SERVO_OUTPUT_RANGE,
   lightRelay: RELAY_RANGE,
 };
+
+/** Among the presets of one protocol and kind, the default address decides; the last one is the generic one. */
+export function getPresetId({address, kind}: Device): DevicePresetId {
+  const presets = DEVICE_PRESETS.filter(
+    preset => preset.protocol === address.protocol && preset.kind === kind,
+  );
+  const preset = presets.find(({options, protocol}) =>
+    options.some(
+      ({endpoint}) =>
+        endpoint.type !== 'ble' && isSameAddress({protocol, endpoint}, address),
+    ),
+  );
+  return (preset ?? presets.at(-1) ?? DEVICE_PRESETS[0]).id;
+}

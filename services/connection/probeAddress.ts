@@ -1,6 +1,7 @@
 import type {Device, DeviceAddress} from '../../models/device';
 import type {ConnectionManager} from './ConnectionManager';
 import {getConnectionFailure} from './getConnectionFailure';
+import type {AddressOptions} from './types';
 
 const PROBE_INTERVAL_MS = 2000;
 const PROBE_DURATION_MS = 6000;
@@ -24,12 +25,13 @@ function waitForNextProbe(signal: AbortSignal): Promise<void> {
 export async function probeAddress(
   connections: Pick<ConnectionManager, 'connect'>,
   address: DeviceAddress,
-  signal: AbortSignal,
+  options: AddressOptions & {signal: AbortSignal},
 ): Promise<Device> {
+  const {signal} = options;
   const deadlineMs = performance.now() + PROBE_DURATION_MS;
   for (;;) {
     try {
-      return await connections.connect(address, signal);
+      return await connections.connect(address, options);
     } catch (error) {
       const isTransient =
         address.endpoint.type !== 'ble' &&

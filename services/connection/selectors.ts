@@ -1,5 +1,6 @@
 import {getLowestBatteryPct} from '../../models/battery';
 import type {BoatStatus} from '../../models/boatStatus';
+import type {Device} from '../../models/device';
 import {toPosition, type Position} from '../../models/position';
 import type {Connection, Connections} from './types';
 
@@ -47,5 +48,24 @@ export function getFreshBatteryPct(
   return (
     connection &&
     getLowestBatteryPct(connection.device, getFreshStatus(connection))
+  );
+}
+
+/** What the screens show. Retries that cannot succeed until the user acts, as with Bluetooth off, count as `disconnected`. */
+export function getLinkState(
+  connection: Connection | null,
+): Pick<Connection, 'state' | 'failure'> {
+  const {state = 'disconnected', failure = null} = connection ?? {};
+  const needsUserAction = failure !== null && failure !== 'unreachable';
+  return {state: needsUserAction ? 'disconnected' : state, failure};
+}
+
+/** The connected device that a change of Wi-Fi network would disconnect; the boat, if there are two. */
+export function findWifiDevice(connections: Connections): Device | null {
+  return (
+    getLinks(connections)
+      .filter(isConnected)
+      .map(({device}) => device)
+      .find(({transport}) => transport === 'wifi') ?? null
   );
 }

@@ -24,6 +24,12 @@ export interface Connection {
 /** An entry is null until the user connects a device of that kind, and after the user disconnects it. */
 export type Connections = Record<DeviceKind, Connection | null>;
 
+export interface AddressOptions {
+  signal?: AbortSignal;
+  /** Asks which of the saved units with a shared ID has answered; null is a new one. The default is the last one used. */
+  chooseDevice?(savedUnits: Device[]): Promise<Device | null>;
+}
+
 export interface FrameEvent {
   kind: DeviceKind;
   frame: SonarFrame;

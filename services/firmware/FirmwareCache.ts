@@ -4,6 +4,7 @@ import {
   parseFirmwareInfo,
   type FirmwareInfo,
 } from '../../models/firmware';
+import type {DeviceTable} from '../database/DeviceTable';
 
 export const FIRMWARE_DIRECTORY = 'firmware';
 const DOWNLOAD_PATH = `${FIRMWARE_DIRECTORY}/download.part`;
@@ -20,6 +21,7 @@ function getRecordKey(model: string): string {
 export class FirmwareCache {
   constructor(
     private readonly adapters: Pick<Adapters, 'files' | 'keyValue'>,
+    private readonly devices: DeviceTable,
   ) {}
 
   /** The record of the kept image of `model`, if that image is intact. */
@@ -28,9 +30,13 @@ export class FirmwareCache {
     return info && (await this.hasImage(info)) ? info : null;
   }
 
-  /** Hashes the file on each call, so that damage in storage never reaches a device. */
-  hasImage(info: FirmwareInfo): Promise<boolean> {
-    return this.matchesRecord(getImagePath(info), info);
+  /** Records an intact image as that of `info.model`, whichever model it was downloaded for. False without one. */
+  async retainImage(info: FirmwareInfo): Promise<boolean> {
+    const hasImage = await this.hasImage(info);
+    if (hasImage) {
+      await this.saveRecord(info);
+    }
+    return hasImage;
   }
 
   /** Keeps what `download` writes at its path only if the size and SHA-256 match `info`. */
@@ -38,7 +44,7 @@ export class FirmwareCache {
     info: FirmwareInfo,
     download: (path: string) => Promise<void>,
   ): Promise<void> {
-    const {files, keyValue} = this.adapters;
+    const {files} = this.adapters;
     try {
       // Creates the directory, and truncates what an interrupted download left.
       await files.write(DOWNLOAD_PATH, new Uint8Array());
@@ -46,15 +52,40 @@ export class FirmwareCache {
       if (!(await this.matchesRecord(DOWNLOAD_PATH, info))) {
         throw new FirmwareError('hashMismatch');
       }
-      const previousInfo = await this.readRecord(info.model);
-      if (previousInfo) {
-        await files.remove(getImagePath(previousInfo));
-      }
+      // A damaged copy may exist.
+      await files.remove(getImagePath(info));
       await files.move(DOWNLOAD_PATH, getImagePath(info));
-      await keyValue.setItem(getRecordKey(info.model), JSON.stringify(info));
+      await this.saveRecord(info);
     } finally {
       await files.remove(DOWNLOAD_PATH);
     }
+  }
+
+  /** Also removes the model's previous image, unless a saved device still needs it. */
+  private async saveRecord(info: FirmwareInfo): Promise<void> {
+    const {files, keyValue} = this.adapters;
+    const previousInfo = await this.readRecord(info.model);
+    await keyValue.setItem(getRecordKey(info.model), JSON.stringify(info));
+    if (
+      previousInfo &&
+      previousInfo.sha256 !== info.sha256 &&
+      !(await this.isImageReferenced(previousInfo))
+    ) {
+      await files.remove(getImagePath(previousInfo));
+    }
+  }
+
+  private async isImageReferenced({sha256}: FirmwareInfo): Promise<boolean> {
+    const devices = await this.devices.list();
+    const records = await Promise.all(
+      devices.map(({model}) => this.readRecord(model)),
+    );
+    return records.some(record => record?.sha256 === sha256);
+  }
+
+  /** Hashes the file on each call, so that damage in storage never reaches a device. */
+  private hasImage(info: FirmwareInfo): Promise<boolean> {
+    return this.matchesRecord(getImagePath(info), info);
   }
 
   private async readRecord(model: string): Promise<FirmwareInfo | null> {

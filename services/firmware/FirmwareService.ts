@@ -19,6 +19,7 @@ import {logEvent} from '../../models/log';
 import type {Operation} from '../../models/operation';
 import {SerialQueue} from '../common/SerialQueue';
 import type {ConnectionManager} from '../connection/ConnectionManager';
+import type {DeviceTable} from '../database/DeviceTable';
 import {commitImage} from './commitImage';
 import {FirmwareCache} from './FirmwareCache';
 import {FirmwareSource} from './FirmwareSource';
@@ -26,7 +27,7 @@ import {getFirmwareBlocker} from './getFirmwareBlocker';
 import {transferImage} from './transferImage';
 
 export type FirmwareState =
-  | {phase: 'idle' | 'checking' | 'upToDate'}
+  | {phase: 'idle' | 'checking' | 'upToDate' | 'noRelease'}
   | {phase: 'available'; info: FirmwareInfo; isDownloaded: boolean}
   /** A download for a later installation. */
   | {phase: 'downloading'; info: FirmwareInfo; progress: number}
@@ -39,8 +40,7 @@ export type FirmwareState =
       progress: number;
     }
   | {phase: 'installed'; info: FirmwareInfo}
-  /** `info` is null when the check itself failed. */
-  | {phase: 'failed'; info: FirmwareInfo | null; failure: FirmwareFailure};
+  | {phase: 'failed'; failure: FirmwareFailure};
 
 interface Dependencies {
   adapters: Pick<
@@ -48,6 +48,7 @@ interface Dependencies {
     'config' | 'files' | 'http' | 'keyValue' | 'network'
   >;
   connections: ConnectionManager;
+  devices: DeviceTable;
   keepAwake: {acquire(): Unsubscribe};
   getActiveOperation(): Operation | null;
 }
@@ -83,20 +84,25 @@ export class FirmwareService {
   private readonly source: FirmwareSource;
   private readonly cache: FirmwareCache;
   private controller: AbortController | null = null;
+  /** The initial state of the last operation. */
+  private lastRequest: FirmwareState = {phase: 'idle'};
   private readonly queue = new SerialQueue();
 
   constructor(private readonly dependencies: Dependencies) {
     this.source = new FirmwareSource(dependencies.adapters);
-    this.cache = new FirmwareCache(dependencies.adapters);
+    this.cache = new FirmwareCache(dependencies.adapters, dependencies.devices);
   }
 
   check(device: Device): Promise<void> {
     return this.runOperation({phase: 'checking'}, async ({signal}) => {
       const info = await this.findLatestInfo(device, signal);
+      if (!info) {
+        return {phase: 'noRelease'};
+      }
       if (!isNewerVersion(info.version, device.firmware)) {
         return {phase: 'upToDate'};
       }
-      const isDownloaded = await this.cache.hasImage(info);
+      const isDownloaded = await this.cache.retainImage(info);
       return {phase: 'available', info, isDownloaded};
     });
   }
@@ -144,12 +150,17 @@ export class FirmwareService {
     );
   }
 
-  /** Installs `info` again if that is possible and still necessary; otherwise a new check shows what is missing. */
-  retry(device: Device, info: FirmwareInfo | null): Promise<void> {
-    const isNeeded = info && isNewerVersion(info.version, device.firmware);
-    return isNeeded && !this.getBlocker(device)
-      ? this.install(device, info)
-      : this.check(device);
+  /** Repeats the last operation. If an installation is no longer possible or necessary, a new check shows why. */
+  retry(device: Device): Promise<void> {
+    const request = this.lastRequest;
+    if (request.phase === 'downloading') {
+      return this.download(request.info);
+    }
+    const canInstall =
+      request.phase === 'installing' &&
+      isNewerVersion(request.info.version, device.firmware) &&
+      !this.getBlocker(device);
+    return canInstall ? this.install(device, request.info) : this.check(device);
   }
 
   /** An image that has not been committed leaves the device on its previous firmware. */
@@ -171,7 +182,7 @@ export class FirmwareService {
       }
     };
     publish(initialState);
-    const info = 'info' in initialState ? initialState.info : null;
+    this.lastRequest = initialState;
 
     // The queue lets a cancelled operation finish with the download file and the link first.
     return this.queue.run(async () => {
@@ -184,7 +195,7 @@ export class FirmwareService {
           `Firmware operation failed while ${initialState.phase}`,
           error,
         );
-        publish({phase: 'failed', info, failure: toFirmwareFailure(error)});
+        publish({phase: 'failed', failure: toFirmwareFailure(error)});
       } finally {
         releaseKeepAwake();
       }
@@ -195,7 +206,7 @@ export class FirmwareService {
   private async findLatestInfo(
     device: Device,
     signal: AbortSignal,
-  ): Promise<FirmwareInfo> {
+  ): Promise<FirmwareInfo | null> {
     try {
       return await this.source.fetchInfo(device.model, signal);
     } catch (error) {
@@ -212,7 +223,7 @@ export class FirmwareService {
     signal: AbortSignal,
     onProgress: (fraction: number) => void,
   ): Promise<void> {
-    if (!(await this.cache.hasImage(info))) {
+    if (!(await this.cache.retainImage(info))) {
       await this.cache.addImage(info, path =>
         this.source.downloadImage(info, path, onProgress, signal),
       );

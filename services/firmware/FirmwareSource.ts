@@ -14,6 +14,13 @@ import {Watchdog} from '../connection/Watchdog';
 const RECORD_TIMEOUT_MS = 15_000;
 const DOWNLOAD_STALL_TIMEOUT_MS = 20_000;
 const HTTP_OK = 200;
+const NO_RELEASE_STATUSES = [204, 404];
+
+function requireOkStatus(status: number): void {
+  if (status !== HTTP_OK) {
+    throw new FirmwareError('serverError');
+  }
+}
 
 interface RequestControl {
   signal: AbortSignal;
@@ -27,7 +34,11 @@ export class FirmwareSource {
     private readonly adapters: Pick<Adapters, 'config' | 'http' | 'network'>,
   ) {}
 
-  async fetchInfo(model: string, signal: AbortSignal): Promise<FirmwareInfo> {
+  /** Null when the server has no release for `model`. */
+  async fetchInfo(
+    model: string,
+    signal: AbortSignal,
+  ): Promise<FirmwareInfo | null> {
     const {config, http} = this.adapters;
     const url = config.firmwareUrlTemplate?.replace(
       '{model}',
@@ -36,10 +47,18 @@ export class FirmwareSource {
     if (!url || !http.isUrlAllowed(url)) {
       throw new FirmwareError('noUpdateAddress');
     }
-    const {body} = await this.sendRequest(
-      {timeoutMs: RECORD_TIMEOUT_MS, timeoutFailure: 'serverError', signal},
+    const {status, body} = await this.sendRequest(
+      {
+        timeoutMs: RECORD_TIMEOUT_MS,
+        timeoutFailure: 'serverUnreachable',
+        signal,
+      },
       control => http.getText(url, control.signal),
     );
+    if (NO_RELEASE_STATUSES.includes(status)) {
+      return null;
+    }
+    requireOkStatus(status);
     const info = parseFirmwareInfo(body);
     if (!info || info.model !== model || !http.isUrlAllowed(info.url)) {
       throw new FirmwareError('invalidRecord');
@@ -57,7 +76,7 @@ export class FirmwareSource {
     onProgress: Listener<number>,
     signal: AbortSignal,
   ): Promise<void> {
-    await this.sendRequest(
+    const {status} = await this.sendRequest(
       {
         timeoutMs: DOWNLOAD_STALL_TIMEOUT_MS,
         timeoutFailure: 'downloadStalled',
@@ -76,9 +95,10 @@ export class FirmwareSource {
           },
         }),
     );
+    requireOkStatus(status);
   }
 
-  private async sendRequest<Response extends {status: number}>(
+  private async sendRequest<Response>(
     options: {
       timeoutMs: number;
       timeoutFailure: FirmwareFailure;
@@ -89,8 +109,7 @@ export class FirmwareSource {
     if (!this.adapters.network.isOnline()) {
       throw new FirmwareError('offline');
     }
-    // A device's own Wi-Fi counts as online, so a network failure is reported as `offline` too.
-    let failure: FirmwareFailure = 'offline';
+    let failure: FirmwareFailure = 'serverUnreachable';
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     const fail = (reason: FirmwareFailure): void => {
@@ -102,10 +121,9 @@ export class FirmwareSource {
     );
     options.signal.addEventListener('abort', abort);
     watchdog.restart();
-    let response: Response;
     try {
       throwIfAborted(options.signal);
-      response = await request({
+      return await request({
         signal: controller.signal,
         restartTimeout: () => watchdog.restart(),
         fail,
@@ -118,9 +136,5 @@ export class FirmwareSource {
       watchdog.stop();
       options.signal.removeEventListener('abort', abort);
     }
-    if (response.status !== HTTP_OK) {
-      throw new FirmwareError('serverError');
-    }
-    return response;
   }
 }

@@ -17,7 +17,13 @@ export async function commitImage(
   const cleanups: (() => void)[] = [];
   try {
     await new Promise<void>((resolve, reject) => {
-      const stopWaiting = (): void => reject(new FirmwareError('unconfirmed'));
+      let isAcknowledged = false;
+      const stopWaiting = (): void =>
+        reject(
+          new FirmwareError(
+            isAcknowledged ? 'unconfirmed' : 'commitUnanswered',
+          ),
+        );
       const timer = setTimeout(stopWaiting, RESTART_TIMEOUT_MS);
       signal.addEventListener('abort', stopWaiting);
       let hasRestarted = false;
@@ -38,11 +44,16 @@ export async function commitImage(
         }),
       );
       // Without an acknowledgement the device may still have installed the image; its version decides.
-      connections.send(device.kind, {type: 'firmwareCommit'}).catch(error => {
-        if (!isUnanswered(error)) {
-          reject(error);
-        }
-      });
+      connections.send(device.kind, {type: 'firmwareCommit'}).then(
+        () => {
+          isAcknowledged = true;
+        },
+        error => {
+          if (!isUnanswered(error)) {
+            reject(error);
+          }
+        },
+      );
     });
   } finally {
     cleanups.forEach(cleanup => cleanup());

@@ -8,12 +8,19 @@ export interface FirmwareServices {
 }
 
 export function createFirmwareServices(
-  {adapters, connections, disposer, keepAwake}: CoreServices & DeviceServices,
+  {
+    adapters,
+    connections,
+    disposer,
+    keepAwake,
+    records,
+  }: CoreServices & DeviceServices,
   getActiveOperation: () => Operation | null,
 ): FirmwareServices {
   const firmware = new FirmwareService({
     adapters,
     connections,
+    devices: records.devices,
     keepAwake,
     getActiveOperation,
   });

@@ -7,12 +7,12 @@ import {useStore} from 'zustand';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {useServices} from '../../generic/hooks/useServices';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {FailurePage} from './FailurePage';
 import {HelpButton} from './HelpButton';
 import type {ConnectScreenProps} from './navigation';
 import {PeripheralRow} from './PeripheralRow';
-import {PRESET_SHAPES} from './presetShapes';
 
 export function BluetoothScanScreen({
   navigation,

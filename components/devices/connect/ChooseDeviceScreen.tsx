@@ -7,23 +7,23 @@ import {DEVICE_PRESETS} from '../../../services/connection/devicePresets';
 import {useLayout} from '../../generic/hooks/useLayout';
 import {ListRow} from '../../generic/layout/ListRow';
 import {Screen} from '../../generic/layout/Screen';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {KindSections} from '../KindSections';
 import {useConnectionActions} from '../useConnectionActions';
 import type {ConnectScreenProps} from './navigation';
-import {PRESET_SHAPES} from './presetShapes';
 
 export function ChooseDeviceScreen({
   navigation,
   route,
 }: ConnectScreenProps<'ChooseDevice'>): ReactElement {
   const {t} = useTranslation();
-  const {confirmInterruption} = useConnectionActions();
+  const {interruptOperation} = useConnectionActions();
   const {isTablet} = useLayout();
   const kinds = route.params.kind ? [route.params.kind] : DEVICE_KINDS;
 
   const selectPreset = async (preset: DevicePreset): Promise<void> => {
-    if (await confirmInterruption(preset.kind)) {
+    if (await interruptOperation(preset.kind)) {
       const isBluetoothOnly = preset.options.every(
         option => option.endpoint.type === 'ble',
       );

@@ -8,6 +8,7 @@ import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {BoatCheckRow} from '../check/BoatCheckRow';
 import {useBoatCheck} from '../check/useBoatCheck';
 import {FeatureRows} from '../FeatureRows';
@@ -15,7 +16,6 @@ import {IllustratedPage} from '../IllustratedPage';
 import {OutputChannelsSection} from '../outputs/OutputChannelsSection';
 import {WithDevice} from '../WithDevice';
 import type {ConnectScreenProps} from './navigation';
-import {PRESET_SHAPES} from './presetShapes';
 
 /** Leads to the Boat check while that blocks driving or trips, and otherwise to Live. */
 function NextButton({deviceId}: {deviceId: string}): ReactElement {

@@ -8,10 +8,11 @@ import {probeAddress} from '../../../services/connection/probeAddress';
 import {Button} from '../../generic/buttons/Button';
 import {useServices} from '../../generic/hooks/useServices';
 import {LoadingState} from '../../generic/states/LoadingState';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {FailurePage} from './FailurePage';
 import type {ConnectScreenProps} from './navigation';
-import {PRESET_SHAPES} from './presetShapes';
+import {type UnitChoice, UnitChoicePage} from './UnitChoicePage';
 
 export function ConnectingScreen({
   navigation,
@@ -21,6 +22,7 @@ export function ConnectingScreen({
   const {connections} = useServices();
   const {preset, address} = route.params;
   const [failure, setFailure] = useState<ConnectionFailure | null>(null);
+  const [unitChoice, setUnitChoice] = useState<UnitChoice | null>(null);
 
   // Clearing `failure` starts the next attempt; leaving the screen cancels it.
   useEffect(() => {
@@ -28,13 +30,18 @@ export function ConnectingScreen({
       return;
     }
     const controller = new AbortController();
-    probeAddress(connections, address, controller.signal).then(
+    probeAddress(connections, address, {
+      signal: controller.signal,
+      chooseDevice: savedUnits =>
+        new Promise(onChoose => setUnitChoice({savedUnits, onChoose})),
+    }).then(
       device =>
         navigation.reset({
           routes: [{name: 'Connected', params: {preset, deviceId: device.id}}],
         }),
       error => {
         if (!controller.signal.aborted) {
+          setUnitChoice(null);
           setFailure(getConnectionFailure(error));
         }
       },
@@ -52,6 +59,9 @@ export function ConnectingScreen({
         onRetry={() => setFailure(null)}
       />
     );
+  }
+  if (unitChoice) {
+    return <UnitChoicePage {...unitChoice} />;
   }
   return (
     <IllustratedPage

@@ -6,10 +6,10 @@ import {type DeviceAddress, getTransport} from '../../../models/device';
 import type {DevicePresetId} from '../../../models/devicePreset';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {useFailureAdvice} from '../useFailureAdvice';
 import {HelpButton} from './HelpButton';
-import {PRESET_SHAPES} from './presetShapes';
 
 interface FailurePageProps {
   presetId: DevicePresetId;

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../generic/buttons/Button';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import type {ConnectScreenProps} from './navigation';
 import {NumberedList} from './NumberedList';
-import {PRESET_SHAPES} from './presetShapes';
 
 const PRESET_TIPS = ['firstTip', 'secondTip', 'thirdTip'] as const;
 

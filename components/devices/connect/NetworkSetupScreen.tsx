@@ -1,23 +1,26 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
 import {
   type ConnectionOption,
   hostSchema,
   portSchema,
 } from '../../../models/devicePreset';
+import {findWifiDevice} from '../../../services/connection/selectors';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {AppText} from '../../generic/display/AppText';
 import {SegmentedControl} from '../../generic/forms/SegmentedControl';
 import {useServices} from '../../generic/hooks/useServices';
+import {Banner} from '../../generic/states/Banner';
+import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {useSystemSettings} from '../useSystemSettings';
 import {type AddressDraft, AddressFields} from './AddressFields';
 import {HelpButton} from './HelpButton';
 import type {ConnectScreenProps} from './navigation';
 import {NumberedList} from './NumberedList';
-import {PRESET_SHAPES} from './presetShapes';
 
 function getDefaultDraft({endpoint}: ConnectionOption): AddressDraft {
   return endpoint.type === 'ble'
@@ -30,14 +33,25 @@ export function NetworkSetupScreen({
   route,
 }: ConnectScreenProps<'NetworkSetup'>): ReactElement {
   const {t} = useTranslation();
-  const {canOpenRadioSettings} = useServices().adapters.systemSettings;
+  const {adapters, connections} = useServices();
+  const {canOpenRadioSettings} = adapters.systemSettings;
+  const wifiDevice = useStore(connections.store, findWifiDevice);
   const {preset} = route.params;
   const [option, setOption] = useState(preset.options[0]);
-  // Only edited fields, so that a typed address survives a change of option.
-  const [edits, setEdits] = useState<Partial<AddressDraft>>({});
+  const [draft, setDraft] = useState(getDefaultDraft(option));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {endpoint} = option;
-  const draft = {...getDefaultDraft(option), ...edits};
+
+  // An edited field survives only between options that share its default, such as UDP and TCP on one host.
+  const selectOption = (nextOption: ConnectionOption): void => {
+    const previous = getDefaultDraft(option);
+    const next = getDefaultDraft(nextOption);
+    setOption(nextOption);
+    setDraft({
+      host: next.host === previous.host ? draft.host : next.host,
+      port: next.port === previous.port ? draft.port : next.port,
+    });
+  };
 
   const submitAddress = (): void => {
     if (endpoint.type === 'ble') {
@@ -82,7 +96,13 @@ export function NetworkSetupScreen({
             label: t(`devices.flow.options.${value.id}`),
           }))}
           value={option}
-          onChange={setOption}
+          onChange={selectOption}
+        />
+      )}
+      {wifiDevice && !isBluetooth && (
+        <Banner
+          tone="warning"
+          message={t('devices.wifiChange.message', {name: wifiDevice.name})}
         />
       )}
       <NumberedList
@@ -113,7 +133,7 @@ export function NetworkSetupScreen({
             draft={draft}
             exampleHost={endpoint.host}
             showsErrors={isSubmitted}
-            onChange={changes => setEdits({...edits, ...changes})}
+            onChange={changes => setDraft({...draft, ...changes})}
           />
         </>
       )}

@@ -7,24 +7,24 @@ import {SPACING} from '../../../stylesheets';
 import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {getDeviceShape} from '../artwork/deviceShapes';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {ConnectionPill} from '../ConnectionPill';
 import {DeviceBattery} from '../DeviceBattery';
 import {FailureBanner} from '../FailureBanner';
 import {useConnectionActions} from '../useConnectionActions';
-import {useConnection} from '../useDevice';
+import {useLinkState} from '../useDevice';
 
 export function ConnectionSummary({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const connection = useConnection(device.id);
+  const {state, failure} = useLinkState(device.id);
   const {connect, disconnect} = useConnectionActions();
-  const state = connection?.state ?? 'disconnected';
   return (
     <>
       <View style={styles.summary}>
         <View style={styles.identity}>
-          <DeviceThumbnail shape={device.kind} size={96} />
+          <DeviceThumbnail shape={getDeviceShape(device)} size={96} />
           <View style={styles.state}>
             <ConnectionPill state={state} />
             <DeviceBattery device={device} />
@@ -39,7 +39,7 @@ export function ConnectionSummary({device}: {device: Device}): ReactElement {
         </View>
         {state === 'disconnected' ? (
           <Button
-            label={t(connection ? 'devices.reconnect' : 'devices.connect')}
+            label={t(failure ? 'devices.reconnect' : 'devices.connect')}
             onPress={() => connect(device)}
             style={styles.action}
           />
@@ -49,13 +49,13 @@ export function ConnectionSummary({device}: {device: Device}): ReactElement {
             label={t(
               state === 'connecting' ? 'common.cancel' : 'devices.disconnect',
             )}
-            onPress={() => disconnect(device.kind)}
+            onPress={() => disconnect(device)}
             style={styles.action}
           />
         )}
       </View>
-      {state === 'disconnected' && connection?.failure && (
-        <FailureBanner device={device} failure={connection.failure} />
+      {state === 'disconnected' && failure && (
+        <FailureBanner device={device} failure={failure} />
       )}
     </>
   );

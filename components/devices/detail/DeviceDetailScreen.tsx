@@ -12,6 +12,7 @@ import {
   MAX_MIN_DEPTH_M,
 } from '../../../models/device';
 import {DEFAULT_MIN_DEPTH_M} from '../../../models/plan';
+import {getPresetId} from '../../../services/connection/devicePresets';
 import {EditButton} from '../../generic/buttons/EditButton';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useServices} from '../../generic/hooks/useServices';
@@ -41,7 +42,7 @@ function AboutSection({device}: {device: Device}): ReactElement {
   return (
     <Section title={t(`devices.kinds.${device.kind}`)}>
       <ValueRow label={t('devices.detail.model')} value={device.model} />
-      <HardwareIdRow id={device.id} />
+      {!device.isIdShared && <HardwareIdRow id={device.id} />}
       <ValueRow
         label={t('devices.detail.connection')}
         value={
@@ -58,13 +59,23 @@ function AboutSection({device}: {device: Device}): ReactElement {
           value={device.firmware}
         />
       )}
-      {hasCapability(device, 'firmwareUpdate') && (
+      {hasCapability(device, 'firmwareUpdate') ? (
         <ListRow
           icon="update"
           title={t('devices.detail.checkForUpdate')}
           onPress={() =>
             navigation.navigate('FirmwareUpdate', {deviceId: device.id})
           }
+        />
+      ) : (
+        <ListRow
+          icon="update"
+          title={t('devices.detail.noUpdate')}
+          subtitle={t(
+            getPresetId(device) === 'ardupilotBoat'
+              ? 'devices.detail.updateByGroundStation'
+              : 'devices.detail.updateByMaker',
+          )}
         />
       )}
     </Section>

@@ -7,12 +7,14 @@ import type {FirmwareState} from '../../../services/firmware/FirmwareService';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {useServices} from '../../generic/hooks/useServices';
+import {getDeviceShape} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {useFailureText} from './useFailureText';
 
 const SERVER_FAILURES: FirmwareFailure[] = [
   'noUpdateAddress',
   'offline',
+  'serverUnreachable',
   'serverError',
   'invalidRecord',
   'imageTooLarge',
@@ -28,7 +30,7 @@ interface UpdateFailureProps {
 
 export function UpdateFailure({
   device,
-  state: {failure, info},
+  state: {failure},
   onBack,
 }: UpdateFailureProps): ReactElement {
   const {t} = useTranslation();
@@ -37,7 +39,7 @@ export function UpdateFailure({
   return (
     <IllustratedPage
       centered
-      shape={device.kind}
+      shape={getDeviceShape(device)}
       link={SERVER_FAILURES.includes(failure) ? 'serverFailed' : 'failed'}
       {...getFailureText(failure)}
       footer={
@@ -51,7 +53,7 @@ export function UpdateFailure({
             <Button
               icon="refresh"
               label={t('common.retry')}
-              onPress={() => firmware.retry(device, info)}
+              onPress={() => firmware.retry(device)}
             />
           )}
         </ButtonRow>

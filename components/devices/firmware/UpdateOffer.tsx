@@ -17,6 +17,7 @@ import {useActiveOperation} from '../../generic/hooks/useActiveOperation';
 import {useServices} from '../../generic/hooks/useServices';
 import {Section} from '../../generic/layout/Section';
 import {Banner} from '../../generic/states/Banner';
+import {getDeviceShape} from '../artwork/deviceShapes';
 import {ConnectPrompt} from '../ConnectPrompt';
 import {IllustratedPage} from '../IllustratedPage';
 import {useFailureText} from './useFailureText';
@@ -44,7 +45,7 @@ export function UpdateOffer({
   const needsDownloadFirst = device.transport === 'wifi' && !isDownloaded;
   return (
     <IllustratedPage
-      shape={device.kind}
+      shape={getDeviceShape(device)}
       link="updating"
       title={t('firmware.availableTitle', {name: device.name})}
       message={

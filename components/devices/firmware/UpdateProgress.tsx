@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,8 +10,12 @@ import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {ProgressBar} from '../../generic/display/ProgressBar';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {getDeviceShape} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {StageList} from '../StageList';
+
+/** Cancel replaces Install on the screen, so it would receive the second tap of a double tap. */
+const CANCEL_DELAY_MS = 500;
 
 interface UpdateProgressProps {
   device: Device;
@@ -27,9 +31,14 @@ export function UpdateProgress({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const isInstalling = state.phase === 'installing';
+  const [canCancel, setCanCancel] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), CANCEL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <IllustratedPage
-      shape={device.kind}
+      shape={getDeviceShape(device)}
       link="updating"
       title={t(`firmware.${state.phase}Title`, {version: state.info.version})}
       message={isInstalling ? t('firmware.keepOpen') : undefined}
@@ -37,6 +46,7 @@ export function UpdateProgress({
         <Button
           variant="secondary"
           label={t('common.cancel')}
+          disabled={!canCancel}
           onPress={onCancel}
         />
       }>

@@ -11,6 +11,7 @@ import {AppText} from '../../generic/display/AppText';
 import {Icon} from '../../generic/display/Icon';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useLayout} from '../../generic/hooks/useLayout';
+import {getDeviceShape} from '../artwork/deviceShapes';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {ConnectionPill} from '../ConnectionPill';
 import {DeviceBattery} from '../DeviceBattery';
@@ -46,7 +47,10 @@ export function DeviceRow({
           accessibilityHint={t(`devices.states.${state}`)}
           onPress={isConnected ? onOpenDetail : () => connect(device)}
           style={styles.summary}>
-          <DeviceThumbnail shape={device.kind} size={isTablet ? 112 : 76} />
+          <DeviceThumbnail
+            shape={getDeviceShape(device)}
+            size={isTablet ? 112 : 76}
+          />
           <View style={styles.text}>
             <View style={styles.line}>
               <AppText variant="strong" style={styles.name}>
@@ -80,7 +84,7 @@ export function DeviceRow({
             variant="plain"
             color="accent"
             accessibilityLabel={t('common.cancel')}
-            onPress={() => disconnect(device.kind)}
+            onPress={() => disconnect(device)}
           />
         ) : (
           <RoundButton

@@ -24,6 +24,7 @@ import {useToast} from '../../generic/overlays/useToast';
 import {Banner} from '../../generic/states/Banner';
 import {getCommandErrorText} from '../../generic/states/getCommandErrorText';
 import {useLinkState} from '../useDevice';
+import {useDeviceCommand} from '../useDeviceCommand';
 import {PositionSlider} from './PositionSlider';
 import {ServoDial} from './ServoDial';
 import {StepperRow} from './StepperRow';
@@ -53,7 +54,9 @@ export function HopperSheet({
   const savedHopper = getHoppers(channels)[hopperIndex];
   const [hopper, setHopper] = useState(savedHopper);
 
-  const test = useMutation({mutationFn: () => boatControls.testHopper(hopper)});
+  const test = useDeviceCommand(device.id, () =>
+    boatControls.testHopper(hopper),
+  );
   const save = useMutation({
     mutationFn: () =>
       connections.updateDevice(device.id, {

@@ -8,14 +8,23 @@ import {AppText} from '../display/AppText';
 import {type Confirmation, useOverlayStore} from './overlayStore';
 import {Sheet} from './Sheet';
 
-/** The returned function asks a question and resolves to true if the user agrees. */
-export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+/** The returned function asks a question and resolves to true if the user agrees. `signal` withdraws the question. */
+export function useConfirm(): (
+  confirmation: Confirmation,
+  signal?: AbortSignal,
+) => Promise<boolean> {
   const store = useOverlayStore();
   return useCallback(
-    confirmation =>
+    (confirmation, signal) =>
       new Promise(resolve => {
         store.getState().confirmation?.resolve(false);
         store.setState({confirmation: {...confirmation, resolve}});
+        signal?.addEventListener('abort', () => {
+          if (store.getState().confirmation?.resolve === resolve) {
+            store.setState({confirmation: null});
+            resolve(false);
+          }
+        });
       }),
     [store],
   );

@@ -4,7 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {DeviceKind} from '../../../models/device';
-import {isConnected} from '../../../services/connection/selectors';
+import {
+  getLinkState,
+  isConnected,
+} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {useHasMission} from '../../autopilot/useHasMission';
 import {useConnectionActions} from '../../devices/useConnectionActions';
@@ -41,10 +44,12 @@ function LinkNotice({kind}: {kind: DeviceKind}): ReactElement | null {
   const connection = useStore(connections.store, ({[kind]: entry}) =>
     isConnected(entry) ? null : entry,
   );
-  if (!connection || connection.state === 'connected') {
+  const {state, failure} = getLinkState(connection);
+  if (!connection || state === 'connected') {
     return null;
   }
-  const {state, device} = connection;
+  const {device} = connection;
+  const messageKey = failure === 'bluetoothOff' ? failure : state;
   const reconnect = {
     label: t('live.notices.reconnect'),
     onPress: () => connect(device),
@@ -52,7 +57,7 @@ function LinkNotice({kind}: {kind: DeviceKind}): ReactElement | null {
   return (
     <Notice
       {...LINK_STYLES[state]}
-      message={t(`live.notices.${state}`, {name: device.name})}
+      message={t(`live.notices.${messageKey}`, {name: device.name})}
       action={state === 'connecting' ? undefined : reconnect}
     />
   );

@@ -291,7 +291,7 @@ export const scenes: Record<string, Scene> = {
     ] as const) {
       await preview.evaluate(
         ({services}, state) => services.firmware.store.setState(state, true),
-        {phase: 'failed', info: null, failure} as const,
+        {phase: 'failed', failure} as const,
       );
       await captureState(context, name, `firmware.failures.${failure}.title`);
     }

@@ -85,3 +85,16 @@ it('offers to connect a disconnected device first', async () => {
   await press('Connect');
   expect(screen.getByRole('button', {name: 'Activate'})).toBeEnabled();
 });
+
+it('withdraws "not connected" after the reconnection', async () => {
+  boat.disconnectOnCommand(({type}) => type === 'activate');
+  await submitCode(ACTIVATION_CODES.autopilot);
+  await advanceTime(500);
+  expect(screen.getByText('The device is not connected.')).toBeOnTheScreen();
+
+  await advanceTime(6000);
+
+  expect(
+    screen.queryByText('The device is not connected.'),
+  ).not.toBeOnTheScreen();
+});

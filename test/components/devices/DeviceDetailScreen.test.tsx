@@ -124,9 +124,12 @@ describe('output channels', () => {
   });
 });
 
-it('offers no update check for a device without that capability', async () => {
-  await openDetail('deeperSonar');
+it.each([
+  ['deeperSonar', /maker’s app/],
+  ['ardupilotBoat', /Mission Planner/],
+])('says where %s gets its updates', async (deviceName, expected) => {
+  await openDetail(deviceName);
 
-  expect(screen.getByText('Hardware ID')).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
   expect(screen.queryByText('Check for update')).toBeNull();
 });

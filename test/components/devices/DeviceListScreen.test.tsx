@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {DeviceShape} from '../../../components/devices/artwork/DeviceShape';
 import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
@@ -62,4 +63,38 @@ test('replacing an idle boat whose failsafe would start its motors asks first', 
   await openTab('Devices');
   await press('Connect BB-1');
   expect(screen.getByText(/failsafe may start its motors/)).toBeOnTheScreen();
+});
+
+it('shows that a switched-off boat does not answer beside the connected one', async () => {
+  const app = await renderApp();
+  await connectDevice(app, 'lockedBoat');
+  await connectDevice(app, 'basicBoat');
+  app.simulation.devices.lockedBoat.isReachable = false;
+
+  await press('Connect BB-2 Lite');
+
+  expect(screen.getByText('No answer')).toBeOnTheScreen();
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+});
+
+it.each(['Devices', 'Live'])(
+  '%s names switched-off Bluetooth at the first retry',
+  async tab => {
+    const app = await renderApp();
+    await connectDevice(app, 'basicBoat');
+    await openTab(tab);
+
+    await runInApp(() => app.simulation.setFailure('bluetoothOff', true));
+    await advanceTime(5500);
+
+    expect(screen.getByText(/Bluetooth is off/)).toBeOnTheScreen();
+    expect(screen.queryByText('Lost, retrying…')).not.toBeOnTheScreen();
+  },
+);
+
+it('draws a Kogger as the connect flow does', async () => {
+  await connectDevice(await renderApp(), 'koggerSonar');
+  await screen.findByText('Connected');
+
+  expect(screen.UNSAFE_getByType(DeviceShape).props.name).toBe('sounder');
 });

@@ -6,7 +6,7 @@ import {
   createFirmwareEnvironment,
   waitForRequests,
 } from '../../support/createFirmwareEnvironment';
-import {advanceTime} from '../../support/fakeTimers';
+import {advanceTime, waitUntil} from '../../support/fakeTimers';
 import {press, renderApp, runInApp} from '../../support/renderApp';
 
 let app;
@@ -28,6 +28,12 @@ async function pressAndWaitForRequests(name) {
 async function startInstallation() {
   await pressAndWaitForRequests('Check for update');
   await pressAndWaitForRequests('Install');
+}
+
+async function requestCancellation() {
+  await startInstallation();
+  await advanceTime(600);
+  await press('Cancel');
 }
 
 it('shows both versions and the release notes', async () => {
@@ -74,8 +80,7 @@ it('shows the failure message after a disconnect in mid-transfer', async () => {
 });
 
 it('continues the transfer when the user declines to leave', async () => {
-  await startInstallation();
-  await press('Cancel');
+  await requestCancellation();
   await press('Keep updating');
   await advanceTime(10_000);
 
@@ -83,11 +88,26 @@ it('continues the transfer when the user declines to leave', async () => {
 });
 
 it('stops the transfer when the user confirms leaving', async () => {
-  await startInstallation();
-  await press('Cancel');
+  await requestCancellation();
   await press('Stop update');
   await advanceTime(10_000);
 
   expect(screen.getByText('Check for update')).toBeOnTheScreen();
   expect(boat.firmware.installedImage).toBeNull();
+});
+
+it('withdraws the offer to stop once the device has the image', async () => {
+  await requestCancellation();
+  expect(screen.getByText('Stop the update?')).toBeOnTheScreen();
+
+  await waitUntil(() => boat.firmware.installedImage, 10_000, 250);
+
+  expect(screen.queryByText('Stop the update?')).not.toBeOnTheScreen();
+});
+
+it('ignores the second tap of a double tap on Install', async () => {
+  await startInstallation();
+  await press('Cancel');
+
+  expect(screen.queryByText('Stop the update?')).not.toBeOnTheScreen();
 });

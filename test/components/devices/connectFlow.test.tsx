@@ -1,7 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
+import {connectDevice} from '../../support/connectDevice';
 import {advanceTime} from '../../support/fakeTimers';
-import {fillField, press, renderApp} from '../../support/renderApp';
+import {
+  fillField,
+  press,
+  renderApp,
+  runInApp,
+  waitForText,
+} from '../../support/renderApp';
 
 let app;
 
@@ -98,6 +105,42 @@ describe('Wi-Fi', () => {
     expect(connect).toHaveBeenCalledWith('127.0.0.1', 9000);
   });
 
+  it("replaces an edited address with the range extender's", async () => {
+    await press('Deeper');
+    await fillField('IP address', '127.0.0.1');
+    await press('Range extender', 'radio');
+
+    expect(screen.getByDisplayValue('192.168.12.1')).toBeOnTheScreen();
+  });
+
+  it('keeps an edited address from UDP to TCP', async () => {
+    await press('ArduPilot boat');
+    await fillField('IP address', '127.0.0.1');
+    await press('Wi-Fi (TCP)', 'radio');
+
+    expect(screen.getByDisplayValue('127.0.0.1')).toBeOnTheScreen();
+  });
+
+  it("asks before the phone leaves a connected boat's Wi-Fi", async () => {
+    await connectDevice(app, 'ardupilotBoat');
+    await press('Deeper');
+    await press('Open Wi-Fi settings');
+    expect(app.phone.openedSettings).toEqual([]);
+
+    await press('Change Wi-Fi');
+    expect(app.phone.openedSettings).toEqual(['wifi']);
+  });
+
+  it('asks which Deeper has answered', async () => {
+    await connectDevice(app, 'deeperSonar');
+    await press('Deeper');
+    await press('Connect');
+    await waitForText('Which one is this?');
+    await press('Add as a new device');
+
+    expect(await screen.findByText('Deeper 2 is connected')).toBeOnTheScreen();
+  });
+
   it('shows the error beside an invalid port', async () => {
     await press('Wi-Fi sonar');
     await fillField('Port', '70000');
@@ -132,4 +175,14 @@ describe('Wi-Fi', () => {
       app.services.connections.store.getState()[kind].device.address.protocol,
     ).toBe(protocol);
   });
+});
+
+it('disconnects a recording boat when the user confirms Disconnect', async () => {
+  await connectDevice(app, 'fullBoat');
+  await runInApp(() => app.services.recorder.start());
+  await press('Bluetooth bait boat');
+  await press('Disconnect');
+  await advanceTime(500);
+
+  expect(app.simulation.devices.fullBoat.isConnected).toBe(false);
 });

@@ -55,7 +55,11 @@ describe('identity', () => {
     const version = {uid: [0], uid2: [0], flightSwVersion: 0x040500ff};
     expect(
       getIdentity(version, {type: 'udp', host: '127.0.0.1', port: 14550}),
-    ).toEqual({id: 'MAVLINK-127.0.0.1:14550', firmware: '4.5.0'});
+    ).toEqual({
+      id: 'MAVLINK-127.0.0.1:14550',
+      isIdShared: true,
+      firmware: '4.5.0',
+    });
   });
 
   test('firmware that cannot report the end of a mission has no autopilot', () => {

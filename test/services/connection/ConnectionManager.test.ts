@@ -84,7 +84,9 @@ describe('connecting to an address', () => {
   it('closes the link when the signal aborts', async () => {
     fixture.respond = neverRespond;
     const controller = new AbortController();
-    const result = connections.connect(BOAT_ADDRESS, controller.signal);
+    const result = connections.connect(BOAT_ADDRESS, {
+      signal: controller.signal,
+    });
 
     controller.abort();
 

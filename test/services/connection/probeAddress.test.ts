@@ -5,9 +5,9 @@ import {BOAT_ADDRESS, SONAR_ADDRESS} from './createConnectionFixture';
 function startProbe(address, failure = 'unreachable') {
   const connect = jest.fn().mockRejectedValue(new ConnectionError(failure));
   const controller = new AbortController();
-  const outcome = probeAddress({connect}, address, controller.signal).catch(
-    error => error.failure,
-  );
+  const outcome = probeAddress({connect}, address, {
+    signal: controller.signal,
+  }).catch(error => error.failure);
   return {connect, controller, outcome};
 }
 

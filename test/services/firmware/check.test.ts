@@ -1,3 +1,7 @@
+import {
+  createFirmwareImage,
+  createFirmwareInfo,
+} from '../../../dev/firmwareServer/firmwareRelease';
 import {MAX_FIRMWARE_SIZE_BYTES} from '../../../models/firmware';
 import {waitForState} from '../../support/realTimeWaits';
 import {createFirmwareFixture} from './createFirmwareFixture';
@@ -40,10 +44,17 @@ describe('check', () => {
     expect(getText).not.toHaveBeenCalled();
   });
 
-  it('reports a network failure as offline', async () => {
-    fixture.adapters.http.getText = () => Promise.reject(new Error('No route'));
+  it('reports a refused connection as an unreachable server', async () => {
+    fixture.adapters.http.getText = () =>
+      Promise.reject(new Error('ECONNREFUSED'));
 
-    expect((await fixture.checkForUpdate()).failure).toBe('offline');
+    expect((await fixture.checkForUpdate()).failure).toBe('serverUnreachable');
+  });
+
+  it.each([204, 404])('reports status %i as no release', async status => {
+    fixture.adapters.http.getText = async () => ({status, body: ''});
+
+    expect((await fixture.checkForUpdate()).phase).toBe('noRelease');
   });
 
   it('reports an error status', async () => {
@@ -58,7 +69,7 @@ describe('check', () => {
     const result = fixture.checkForUpdate();
     await jest.advanceTimersByTimeAsync(15_000);
 
-    expect((await result).failure).toBe('serverError');
+    expect((await result).failure).toBe('serverUnreachable');
   });
 
   it('reports a build without an update address', async () => {
@@ -92,6 +103,19 @@ describe('download', () => {
     },
   );
 
+  it('is retried without an installation', async () => {
+    const {info} = await fixture.checkForUpdate();
+    fixture.server.setMode('error');
+    await fixture.firmware.download(info);
+    fixture.server.setMode('matching');
+
+    const retry = fixture.firmware.retry(fixture.device);
+    expect(getState().phase).toBe('downloading');
+
+    await retry;
+    expect(fixture.getFirmwareCommands()).toEqual([]);
+  });
+
   it('is cancelled after 20 s without progress', async () => {
     const {info} = await fixture.checkForUpdate();
     fixture.server.setMode('stalled');
@@ -123,5 +147,57 @@ describe('download', () => {
     await fixture.firmware.download(info);
 
     expect(getState()).toMatchObject({phase: 'available', isDownloaded: true});
+  });
+});
+
+describe('an image that two models share', () => {
+  let otherDevice;
+
+  async function checkOtherDevice() {
+    await fixture.firmware.check(otherDevice);
+    return fixture.firmware.store.getState();
+  }
+
+  beforeEach(async () => {
+    otherDevice = {...fixture.device, id: 'other', model: 'WS-1'};
+    await fixture.services.records.devices.save(otherDevice);
+    await fixture.firmware.download((await fixture.checkForUpdate()).info);
+    expect((await checkOtherDevice()).isDownloaded).toBe(true);
+  });
+
+  it('is offered offline to the model that did not download it', async () => {
+    fixture.simulation.setFailure('offline', true);
+
+    expect((await checkOtherDevice()).phase).toBe('available');
+  });
+
+  describe('after one model has downloaded a newer image', () => {
+    const image = createFirmwareImage(1000);
+
+    function downloadNewerImage({model}) {
+      return fixture.firmware.download(
+        createFirmwareInfo(model, image, fixture.server.origin),
+      );
+    }
+
+    beforeEach(() => {
+      fixture.adapters.http.download = async (url, path) => {
+        await fixture.files.write(path, image);
+        return {status: 200};
+      };
+      return downloadNewerImage(fixture.device);
+    });
+
+    it('stays available to the other model', async () => {
+      fixture.simulation.setFailure('offline', true);
+
+      expect((await checkOtherDevice()).phase).toBe('available');
+    });
+
+    it('is removed once the other model has the newer image too', async () => {
+      await downloadNewerImage(otherDevice);
+
+      expect(await fixture.files.list('firmware')).toHaveLength(1);
+    });
   });
 });

@@ -135,6 +135,10 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Das kannst du prüfen',
     wifiTip:
       'Meldet dein Handy, das Netz habe kein Internet, bleib trotzdem verbunden. Erlaube Leadline auf dem iPhone in den Einstellungen „Lokales Netzwerk“.',
+    unitTitle: 'Welches Gerät ist das?',
+    unitMessage:
+      'Es sendet keine Seriennummer, daher kann Leadline zwei davon nicht unterscheiden.',
+    newUnit: 'Als neues Gerät hinzufügen',
   },
   presets: {
     leadlineBoat: {
@@ -257,6 +261,11 @@ export const devices: Translation['devices'] = {
     minDepthField: 'Mindesttiefe ({{unit}})',
     minDepthHint:
       'Der Tiefgang des Boots plus Reserve für Kraut. Gilt dort, wo die Tiefenkarte Messwerte hat.',
+    noUpdate: 'Firmware-Updates',
+    updateByGroundStation:
+      'Leadline kann ArduPilot nicht installieren. Aktualisiere es per USB mit einer Bodenstation wie Mission Planner.',
+    updateByMaker:
+      'Leadline kann dieses Gerät nicht aktualisieren. Nutze die App des Herstellers.',
   },
   outputs: {
     title: 'Futterluken und Licht',
@@ -350,5 +359,11 @@ export const devices: Translation['devices'] = {
     estimate: 'Etwa {{distance}} mit dieser Ladung',
     unknown:
       'Erscheint nach den ersten Fahrten, solange das Boot verbunden ist',
+  },
+  wifiChange: {
+    title: 'WLAN wechseln?',
+    message:
+      '{{name}} ist über WLAN verbunden. Ein anderes Netz trennt diese Verbindung.',
+    confirm: 'WLAN wechseln',
   },
 };

@@ -121,5 +121,18 @@ export const firmware: Translation['firmware'] = {
       message:
         'Es hat das Update, sich aber nicht wieder verbunden. Lass es eingeschaltet, verbinde es erneut und prüfe die Firmware-Version.',
     },
+    serverUnreachable: {
+      title: 'Der Update-Server antwortet nicht',
+      message:
+        'Ist dein Handy im WLAN eines Geräts, verlasse es, lade das Update und verbinde dich zum Installieren wieder. Sonst versuche es später erneut.',
+    },
+    commitUnanswered: {
+      title: 'Verbindung beim letzten Schritt verloren',
+      message:
+        'Das Gerät hat vielleicht noch die bisherige Firmware. Lass es eingeschaltet, verbinde es erneut und prüfe die Firmware-Version.',
+    },
   },
+  noReleaseTitle: 'Kein Update verfügbar',
+  noReleaseMessage:
+    'Der Update-Server hat keine Firmware für {{name}}. Es bleibt bei {{version}}.',
 };

@@ -37,6 +37,8 @@ export const live: Translation['live'] = {
     reconnect: 'Neu verbinden',
     sonarLocked: 'Das Echolot ist auf diesem Gerät gesperrt.',
     activate: 'Aktivieren',
+    bluetoothOff:
+      'Bluetooth ist aus. Schalte es ein, um {{name}} wieder zu verbinden.',
   },
   boat: {
     panel: 'Bootssteuerung',

@@ -129,6 +129,10 @@ export const devices = {
     helpTitle: 'Things to check',
     wifiTip:
       'If your phone says that the network has no internet, stay connected. On an iPhone, allow Local Network for Leadline in Settings.',
+    unitTitle: 'Which one is this?',
+    unitMessage:
+      'It sends no serial number, so Leadline cannot tell two of them apart.',
+    newUnit: 'Add as a new device',
   },
   presets: {
     leadlineBoat: {
@@ -246,6 +250,10 @@ export const devices = {
     minDepthField: 'Minimum depth ({{unit}})',
     minDepthHint:
       'The boat’s draught, plus room for weed. It applies where the depth map has soundings.',
+    noUpdate: 'Firmware updates',
+    updateByGroundStation:
+      'Leadline cannot install ArduPilot. Update it by USB with a ground station such as Mission Planner.',
+    updateByMaker: 'Leadline cannot update this device. Use its maker’s app.',
   },
   outputs: {
     title: 'Hoppers and lights',
@@ -334,5 +342,11 @@ export const devices = {
     title: 'Range',
     estimate: 'About {{distance}} on this charge',
     unknown: 'Shown while connected, after the first few trips',
+  },
+  wifiChange: {
+    title: 'Change Wi-Fi network?',
+    message:
+      '{{name}} is connected over Wi-Fi. Joining another network disconnects it.',
+    confirm: 'Change Wi-Fi',
   },
 };

@@ -114,5 +114,18 @@ export const firmware = {
       message:
         'It has the update but has not reconnected. Leave it switched on, connect it again and check its firmware version.',
     },
+    serverUnreachable: {
+      title: 'The update server did not answer',
+      message:
+        'If your phone is on a device’s Wi-Fi, leave it, download the update, then reconnect to install. Otherwise try again later.',
+    },
+    commitUnanswered: {
+      title: 'Connection lost at the last step',
+      message:
+        'The device may still have its previous firmware. Leave it switched on, connect it again and check its firmware version.',
+    },
   },
+  noReleaseTitle: 'No update available',
+  noReleaseMessage:
+    'The update server has no firmware for {{name}}. It keeps {{version}}.',
 };

@@ -35,6 +35,7 @@ export const live = {
     reconnect: 'Reconnect',
     sonarLocked: 'Sonar is locked on this device.',
     activate: 'Activate',
+    bluetoothOff: 'Bluetooth is off. Turn it on to reconnect {{name}}.',
   },
   boat: {
     panel: 'Boat controls',

@@ -133,6 +133,10 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Qué comprobar',
     wifiTip:
       'Si el móvil dice que la red no tiene internet, mantén la conexión. En un iPhone, permite Red local a Leadline en Ajustes.',
+    unitTitle: '¿Qué equipo es?',
+    unitMessage:
+      'No envía número de serie, así que Leadline no puede distinguir dos iguales.',
+    newUnit: 'Añadir como equipo nuevo',
   },
   presets: {
     leadlineBoat: {
@@ -251,6 +255,11 @@ export const devices: Translation['devices'] = {
     minDepthField: 'Profundidad mínima ({{unit}})',
     minDepthHint:
       'El calado del barco, más un margen para las algas. Se aplica donde el mapa tiene sondeos.',
+    noUpdate: 'Actualizaciones de firmware',
+    updateByGroundStation:
+      'Leadline no puede instalar ArduPilot. Actualízalo por USB con una estación de tierra como Mission Planner.',
+    updateByMaker:
+      'Leadline no puede actualizar este equipo. Usa la app del fabricante.',
   },
   outputs: {
     title: 'Tolvas y luces',
@@ -338,5 +347,11 @@ export const devices: Translation['devices'] = {
     title: 'Autonomía',
     estimate: 'Unos {{distance}} con esta carga',
     unknown: 'Aparece tras los primeros viajes, con el barco conectado',
+  },
+  wifiChange: {
+    title: '¿Cambiar de red wifi?',
+    message:
+      '{{name}} está conectado por wifi. Si te unes a otra red, se desconecta.',
+    confirm: 'Cambiar de wifi',
   },
 };

@@ -118,5 +118,18 @@ export const firmware: Translation['firmware'] = {
       message:
         'Tiene la actualización, pero no se ha reconectado. Déjalo encendido, conéctalo de nuevo y comprueba su versión de firmware.',
     },
+    serverUnreachable: {
+      title: 'El servidor de actualizaciones no responde',
+      message:
+        'Si el móvil está en el wifi de un equipo, sal de él, descarga la actualización y reconecta para instalarla. Si no, inténtalo más tarde.',
+    },
+    commitUnanswered: {
+      title: 'Conexión perdida en el último paso',
+      message:
+        'Puede que el equipo siga con el firmware anterior. Déjalo encendido, conéctalo de nuevo y comprueba su versión de firmware.',
+    },
   },
+  noReleaseTitle: 'No hay ninguna actualización',
+  noReleaseMessage:
+    'El servidor de actualizaciones no tiene firmware para {{name}}. Sigue con la versión {{version}}.',
 };

@@ -36,6 +36,8 @@ export const live: Translation['live'] = {
     reconnect: 'Reconectar',
     sonarLocked: 'La sonda está bloqueada en este equipo.',
     activate: 'Activar',
+    bluetoothOff:
+      'El Bluetooth está apagado. Actívalo para reconectar {{name}}.',
   },
   boat: {
     panel: 'Mandos del barco',

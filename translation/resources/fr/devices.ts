@@ -137,6 +137,10 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Points à vérifier',
     wifiTip:
       'Si le téléphone signale que le réseau n’a pas Internet, restez connecté. Sur iPhone, autorisez Réseau local pour Leadline dans Réglages.',
+    unitTitle: 'De quel appareil s’agit-il\u00A0?',
+    unitMessage:
+      'Il n’envoie pas de numéro de série, Leadline ne peut donc pas en distinguer deux.',
+    newUnit: 'Ajouter comme nouvel appareil',
   },
   presets: {
     leadlineBoat: {
@@ -258,6 +262,11 @@ export const devices: Translation['devices'] = {
     minDepthField: 'Profondeur minimale ({{unit}})',
     minDepthHint:
       'Le tirant d’eau du bateau, plus une marge pour les herbiers. Vaut là où la carte a des sondes.',
+    noUpdate: 'Mises à jour du firmware',
+    updateByGroundStation:
+      'Leadline ne peut pas installer ArduPilot. Mettez-le à jour par USB avec une station sol comme Mission Planner.',
+    updateByMaker:
+      'Leadline ne peut pas mettre cet appareil à jour. Utilisez l’appli du fabricant.',
   },
   outputs: {
     title: 'Trémies et feux',
@@ -351,5 +360,11 @@ export const devices: Translation['devices'] = {
     estimate: 'Environ {{distance}} avec cette charge',
     unknown:
       'Affichée après les premiers trajets, quand le bateau est connecté',
+  },
+  wifiChange: {
+    title: 'Changer de réseau Wi-Fi\u00A0?',
+    message:
+      '{{name}} est connecté en Wi-Fi. Rejoindre un autre réseau coupe cette connexion.',
+    confirm: 'Changer de Wi-Fi',
   },
 };

@@ -118,5 +118,18 @@ export const firmware: Translation['firmware'] = {
       message:
         'Il a reçu la mise à jour mais ne s’est pas reconnecté. Laissez-le allumé, reconnectez-le et vérifiez la version de son firmware.',
     },
+    serverUnreachable: {
+      title: 'Le serveur de mises à jour ne répond pas',
+      message:
+        'Si le téléphone est sur le Wi-Fi d’un appareil, quittez-le, téléchargez la mise à jour, puis reconnectez-vous pour l’installer. Sinon, réessayez plus tard.',
+    },
+    commitUnanswered: {
+      title: 'Connexion perdue à la dernière étape',
+      message:
+        'L’appareil a peut-être encore son ancien firmware. Laissez-le allumé, reconnectez-le et vérifiez la version de son firmware.',
+    },
   },
+  noReleaseTitle: 'Aucune mise à jour disponible',
+  noReleaseMessage:
+    'Le serveur de mises à jour n’a aucun firmware pour {{name}}. La version {{version}} reste en place.',
 };

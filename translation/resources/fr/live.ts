@@ -37,6 +37,8 @@ export const live: Translation['live'] = {
     reconnect: 'Reconnecter',
     sonarLocked: 'Le sondeur est verrouillé sur cet appareil.',
     activate: 'Activer',
+    bluetoothOff:
+      'Le Bluetooth est désactivé. Activez-le pour reconnecter {{name}}.',
   },
   boat: {
     panel: 'Commandes du bateau',

@@ -135,6 +135,10 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Cosa controllare',
     wifiTip:
       'Se il telefono dice che la rete non ha Internet, mantieni la connessione. Su iPhone, consenti Rete locale a Leadline in Impostazioni.',
+    unitTitle: 'Quale dispositivo è?',
+    unitMessage:
+      'Non invia un numero di serie, quindi Leadline non può distinguerne due.',
+    newUnit: 'Aggiungi come nuovo dispositivo',
   },
   presets: {
     leadlineBoat: {
@@ -256,6 +260,11 @@ export const devices: Translation['devices'] = {
     minDepthField: 'Profondità minima ({{unit}})',
     minDepthHint:
       'Il pescaggio del barchino, più un margine per le alghe. Vale dove la mappa ha misure.',
+    noUpdate: 'Aggiornamenti firmware',
+    updateByGroundStation:
+      'Leadline non può installare ArduPilot. Aggiornalo via USB con una stazione di terra come Mission Planner.',
+    updateByMaker:
+      'Leadline non può aggiornare questo dispositivo. Usa l’app del produttore.',
   },
   outputs: {
     title: 'Vasche e luci',
@@ -345,5 +354,11 @@ export const devices: Translation['devices'] = {
     title: 'Autonomia',
     estimate: 'Circa {{distance}} con questa carica',
     unknown: 'Appare dopo i primi viaggi, con il barchino connesso',
+  },
+  wifiChange: {
+    title: 'Cambiare rete Wi-Fi?',
+    message:
+      '{{name}} è collegato via Wi-Fi. Passare a un’altra rete lo scollega.',
+    confirm: 'Cambia Wi-Fi',
   },
 };

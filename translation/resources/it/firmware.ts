@@ -119,5 +119,18 @@ export const firmware: Translation['firmware'] = {
       message:
         'Ha ricevuto l’aggiornamento ma non si è ricollegato. Lascialo acceso, collegalo di nuovo e controlla la versione del firmware.',
     },
+    serverUnreachable: {
+      title: 'Il server degli aggiornamenti non risponde',
+      message:
+        'Se il telefono è sul Wi-Fi di un dispositivo, esci, scarica l’aggiornamento e ricollegati per installarlo. Altrimenti riprova più tardi.',
+    },
+    commitUnanswered: {
+      title: 'Connessione persa all’ultimo passaggio',
+      message:
+        'Il dispositivo potrebbe avere ancora il firmware precedente. Lascialo acceso, collegalo di nuovo e controlla la versione del firmware.',
+    },
   },
+  noReleaseTitle: 'Nessun aggiornamento disponibile',
+  noReleaseMessage:
+    'Il server degli aggiornamenti non ha firmware per {{name}}. Resta la versione {{version}}.',
 };

@@ -37,6 +37,7 @@ export const live: Translation['live'] = {
     reconnect: 'Ricollega',
     sonarLocked: 'L’ecoscandaglio è bloccato su questo dispositivo.',
     activate: 'Attiva',
+    bluetoothOff: 'Il Bluetooth è spento. Attivalo per ricollegare {{name}}.',
   },
   boat: {
     panel: 'Comandi del barchino',

@@ -134,6 +134,10 @@ export const devices: Translation['devices'] = {
     helpTitle: 'Controleer dit',
     wifiTip:
       'Meldt je telefoon dat het netwerk geen internet heeft, blijf dan verbonden. Sta op een iPhone in Instellingen Lokaal netwerk toe voor Leadline.',
+    unitTitle: 'Welk apparaat is dit?',
+    unitMessage:
+      'Het stuurt geen serienummer, dus Leadline kan er geen twee uit elkaar houden.',
+    newUnit: 'Toevoegen als nieuw apparaat',
   },
   presets: {
     leadlineBoat: {
@@ -254,6 +258,11 @@ export const devices: Translation['devices'] = {
     minDepthField: 'Minimale diepte ({{unit}})',
     minDepthHint:
       'De diepgang van de boot, plus marge voor wier. Geldt waar de dieptekaart metingen heeft.',
+    noUpdate: 'Firmware-updates',
+    updateByGroundStation:
+      'Leadline kan ArduPilot niet installeren. Werk het via USB bij met een grondstation zoals Mission Planner.',
+    updateByMaker:
+      'Leadline kan dit apparaat niet bijwerken. Gebruik de app van de fabrikant.',
   },
   outputs: {
     title: 'Voerbakken en licht',
@@ -343,5 +352,11 @@ export const devices: Translation['devices'] = {
     title: 'Actieradius',
     estimate: 'Ongeveer {{distance}} met deze lading',
     unknown: 'Verschijnt na de eerste tochten, zolang de boot verbonden is',
+  },
+  wifiChange: {
+    title: 'Van wifinetwerk wisselen?',
+    message:
+      '{{name}} is via wifi verbonden. Een ander netwerk verbreekt die verbinding.',
+    confirm: 'Wifi wisselen',
   },
 };

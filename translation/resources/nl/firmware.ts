@@ -120,5 +120,18 @@ export const firmware: Translation['firmware'] = {
       message:
         'Het heeft de update, maar is niet opnieuw verbonden. Laat het aanstaan, verbind opnieuw en controleer de firmwareversie.',
     },
+    serverUnreachable: {
+      title: 'De updateserver antwoordt niet',
+      message:
+        'Zit je telefoon op de wifi van een apparaat, verlaat die dan, download de update en verbind opnieuw om te installeren. Probeer het anders later opnieuw.',
+    },
+    commitUnanswered: {
+      title: 'Verbinding verbroken bij de laatste stap',
+      message:
+        'Het apparaat heeft misschien nog de vorige firmware. Laat het aanstaan, verbind opnieuw en controleer de firmwareversie.',
+    },
   },
+  noReleaseTitle: 'Geen update beschikbaar',
+  noReleaseMessage:
+    'De updateserver heeft geen firmware voor {{name}}. Versie {{version}} blijft staan.',
 };

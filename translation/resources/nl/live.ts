@@ -37,6 +37,8 @@ export const live: Translation['live'] = {
     reconnect: 'Herverbinden',
     sonarLocked: 'De fishfinder is op dit apparaat vergrendeld.',
     activate: 'Activeren',
+    bluetoothOff:
+      'Bluetooth staat uit. Zet het aan om {{name}} opnieuw te verbinden.',
   },
   boat: {
     panel: 'Bootbesturing',

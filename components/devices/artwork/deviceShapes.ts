@@ -1,5 +1,7 @@
+import type {Device} from '../../../models/device';
 import type {DevicePresetId} from '../../../models/devicePreset';
-import type {ShapeName} from '../artwork/DeviceShape';
+import {getPresetId} from '../../../services/connection/devicePresets';
+import type {ShapeName} from './DeviceShape';
 
 export const PRESET_SHAPES: Record<DevicePresetId, ShapeName> = {
   leadlineBoat: 'boat',
@@ -9,3 +11,7 @@ export const PRESET_SHAPES: Record<DevicePresetId, ShapeName> = {
   kogger: 'sounder',
   nmeaSounder: 'sounder',
 };
+
+export function getDeviceShape(device: Device): ShapeName {
+  return PRESET_SHAPES[getPresetId(device)];
+}
