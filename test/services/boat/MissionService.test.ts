@@ -150,6 +150,7 @@ describe('at launch', () => {
     await harness.startRoute();
     await harness.loseLink();
     harness.services.autopilot.dispatch({type: 'dismissed'});
+    await harness.endVisit();
     await harness.restartApp();
     expect(harness.getConnection()).toBeNull();
   });
@@ -225,6 +226,7 @@ describe('at launch', () => {
       await waitUntil(() => harness.getPhase() === 'running');
       harness.services.autopilot.stop();
       await waitUntil(() => harness.getPhase() === 'idle');
+      await harness.endVisit();
       await harness.restartApp();
       expect(harness.getConnection()).toBeNull();
     });

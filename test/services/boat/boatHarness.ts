@@ -127,6 +127,11 @@ export async function connectBoat(protocol = 'leadline') {
       simulation.setFailure('signalLoss', false);
       await waitUntil(() => harness.getConnection().status?.connected);
     },
+    /** A launch reconnects while a visit is unfinished, and each trip starts one. */
+    endVisit() {
+      const {visits} = harness.services;
+      return waitUntilSettled(visits.end(visits.store.getState().visit));
+    },
     /** Closes the app, runs `whileClosed`, and launches it on the same stored data. */
     async restartApp(whileClosed = () => {}) {
       await waitUntilSettled(harness.services.disposer.dispose());

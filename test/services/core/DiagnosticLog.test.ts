@@ -17,6 +17,7 @@ describe('after a trip with a lost link', () => {
     harness.services.autopilot.stop();
     await harness.restoreLink();
     await waitUntil(() => harness.getPhase() === 'idle');
+    await harness.endVisit();
     await harness.restartApp();
     text = await harness.services.diagnosticLog.getText();
   });
