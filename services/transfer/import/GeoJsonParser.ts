@@ -8,6 +8,7 @@ import {PropertyReader, type FeatureFields} from './PropertyReader';
 import {MAX_OUTLINE_COUNT, MAX_OUTLINE_POINT_COUNT} from './limits';
 import type {FileContents, FormatParser} from './parsedFile';
 import {toIsoDate} from './parseTime';
+import {expandRuns, parseFeature} from './positionRuns';
 import {parsePosition, RecordCollector} from './RecordCollector';
 import type {SkipLog} from './SkipLog';
 import {TrackBuilder} from './TrackBuilder';
@@ -35,7 +36,7 @@ export class GeoJsonParser implements FormatParser {
   }
 
   async finish(task: Task): Promise<FileContents> {
-    const root = toObject(parseJson(this.splitter.rootText));
+    const root = toObject(await parseFeature(this.splitter.rootText, task));
     if (getType(root) === '') {
       throw new TransferError({reason: 'unknownFormat'});
     }
@@ -43,7 +44,7 @@ export class GeoJsonParser implements FormatParser {
       await this.readFeature(root, task);
     }
     for (const text of this.featureTexts) {
-      await this.readFeature(toObject(parseJson(text)), task);
+      await this.readFeature(toObject(await parseFeature(text, task)), task);
     }
     const contents = await this.records.finish(task);
     const {isDepthUnitAssumed} = this;
@@ -76,7 +77,8 @@ export class GeoJsonParser implements FormatParser {
     const type = geometry ? getType(geometry) : 'point';
     const isMulti = type.startsWith('multi');
     const partType = isMulti ? type.slice('multi'.length) : type;
-    for (const part of isMulti ? toArray(coordinates) : [coordinates]) {
+    const parts = isMulti ? expandRuns(toArray(coordinates)) : [coordinates];
+    for (const part of parts) {
       await task.checkpoint();
       if (partType === 'point') {
         this.addPoint(parsePoint(part), fields);
@@ -140,14 +142,6 @@ export class GeoJsonParser implements FormatParser {
   }
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new TransferError({reason: 'malformedJson'}, {cause});
-  }
-}
-
 function toArray(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
 }
@@ -180,8 +174,12 @@ async function parsePath(
   value: unknown,
   task: Task,
 ): Promise<(Position | null)[]> {
-  await task.checkpoint();
-  return toArray(value)
-    .slice(0, MAX_OUTLINE_POINT_COUNT + 1)
-    .map(parsePoint);
+  const positions: (Position | null)[] = [];
+  for (const point of expandRuns(toArray(value))) {
+    await task.checkpoint();
+    if (positions.push(parsePoint(point)) > MAX_OUTLINE_POINT_COUNT) {
+      break;
+    }
+  }
+  return positions;
 }

@@ -12,14 +12,15 @@ import {getPositionKey} from './recordKeys';
 import {getStartPosition} from './trackColumns';
 
 /** The tracks of one water. */
-export interface TrackGroup {
+interface TrackGroup {
   /** Undefined when none of the stored waters is in range. */
   waterId: string | undefined;
   position: Position;
+  bounds: Bounds;
   tracks: ParsedTrack[];
 }
 
-/** A track with no stored water in range joins a track that comes near it. One without positions is in no group. */
+/** A track with no stored water in range joins a group that comes near it. One without positions is in no group. */
 export async function groupByWater(
   tables: Tables,
   tracks: ParsedTrack[],
@@ -27,34 +28,37 @@ export async function groupByWater(
 ): Promise<TrackGroup[]> {
   const starts = tracks.flatMap(track => {
     const position = getStartPosition(track.soundings);
-    return position ? {track, position} : [];
+    const {bounds} = track;
+    return position && bounds ? {track, position, bounds} : [];
   });
   const waterIds = await findNearestWaters(
     tables,
     starts.map(start => start.position),
     task,
   );
-  const items = starts
-    .map(start => ({
-      ...start,
-      waterId: waterIds.get(getPositionKey(start.position)),
-    }))
-    .sort((a, b) => Number(!a.waterId) - Number(!b.waterId));
+  const getWaterId = (position: Position): string | undefined =>
+    waterIds.get(getPositionKey(position));
+  const assigned: typeof starts = [];
+  const unassigned: typeof starts = [];
+  await task.forEachIndex(starts.length, index => {
+    const start = starts[index];
+    (getWaterId(start.position) ? assigned : unassigned).push(start);
+  });
 
   const groups: TrackGroup[] = [];
-  for (const {track, position, waterId} of items) {
+  for (const {track, position, bounds} of assigned.concat(unassigned)) {
     await task.checkpoint();
+    const waterId = getWaterId(position);
     const group = groups.find(candidate =>
       waterId
         ? candidate.waterId === waterId
-        : candidate.tracks.some(other =>
-            areInRange(track.bounds, other.bounds),
-          ),
+        : areInRange(bounds, candidate.bounds),
     );
     if (group) {
       group.tracks.push(track);
+      group.bounds = mergeBounds(group.bounds, bounds);
     } else {
-      groups.push({waterId, position, tracks: [track]});
+      groups.push({waterId, position, bounds, tracks: [track]});
       if (groups.length > MAX_WATER_COUNT) {
         throw new TransferError({
           reason: 'tooManyWaters',
@@ -66,10 +70,16 @@ export async function groupByWater(
   return groups;
 }
 
-function areInRange(first: Bounds | null, second: Bounds | null): boolean {
-  if (!first || !second) {
-    return false;
-  }
+function mergeBounds(first: Bounds, second: Bounds): Bounds {
+  return {
+    south: Math.min(first.south, second.south),
+    west: Math.min(first.west, second.west),
+    north: Math.max(first.north, second.north),
+    east: Math.max(first.east, second.east),
+  };
+}
+
+function areInRange(first: Bounds, second: Bounds): boolean {
   const nearest = clampPosition({lat: second.south, lon: second.west}, first);
   return (
     getDistanceM(nearest, clampPosition(nearest, second)) <= WATER_RADIUS_M

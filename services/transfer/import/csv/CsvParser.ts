@@ -53,14 +53,11 @@ export class CsvParser implements FormatParser {
     this.rowReader.end();
     const {metresPerUnit, isOwnExport} = this.layout;
     const contents = await this.records.finish(task);
-    return {
-      ...contents,
-      tracks: contents.tracks.map(track => ({
-        ...track,
-        isOwnExport,
-        isDepthUnitAssumed: metresPerUnit === null,
-      })),
-    };
+    for (const track of contents.tracks) {
+      track.isOwnExport = isOwnExport;
+      track.isDepthUnitAssumed = metresPerUnit === null;
+    }
+    return contents;
   }
 
   private addRow(cells: string[], line: number): void {

@@ -134,3 +134,15 @@ test.each([
   );
   expect(spots).toMatchObject([{lat: 48, lon: 9}]);
 });
+
+test('a feature that is parsed in steps keeps its values', async () => {
+  const ring = Array.from({length: 3000}, (_, index) => [
+    9 + Math.cos(index / 478) / 100,
+    48 + Math.sin(index / 478) / 100,
+  ]);
+  const feature = createFeature('Polygon', [ring], {name: '"[1,2],[3,4]'});
+  const {areas} = await parseContent(JSON.stringify(feature, null, 4));
+  expect(areas).toMatchObject([
+    {name: '"[1,2],[3,4]', corners: ring.map(([lon, lat]) => ({lat, lon}))},
+  ]);
+});
