@@ -59,7 +59,12 @@ export interface BackgroundStatus {
   operation: Workload['operation'];
   mission: OpenMissionState | null;
   recordedMs: number;
-  links: {name: string; isConnected: boolean; batteryPct: number | null}[];
+  links: {
+    name: string;
+    isConnected: boolean;
+    isLost: boolean;
+    batteryPct: number | null;
+  }[];
 }
 
 /** Translates for the services, which hold no text and must not depend on a render. */

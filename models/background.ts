@@ -11,19 +11,19 @@ export type BackgroundRestriction = 'noLocation' | 'noService';
 
 export const IDLE_TIMEOUT_MINUTES = 15;
 /** A boat that finishes a survey out of range can be silent for longer than the idle timeout. */
-export const UNREACHABLE_TIMEOUT_MINUTES = 60;
+export const AWAY_TIMEOUT_MINUTES = 60;
 
 /** Everything that decides whether the app must run off screen. */
 export interface Workload {
-  /** A device is connected, or its link is being retried. */
+  /** A device is connected, connecting or being retried. */
   hasLink: boolean;
   hasBluetoothLink: boolean;
   hasNetworkLink: boolean;
-  /** The boat's link is being retried, or else the sonar's. */
-  isRetrying: boolean;
   operation: Operation | 'transfer' | null;
-  /** The boat is away from Home, or a sonar without a boat has an alarm set. */
-  isMonitoring: boolean;
+  /** The boat is under way, a sonar alarm is armed, or an operation other than a mission runs. */
+  isBusy: boolean;
+  /** A boat is away from Home, or on a mission, which may be paused or out of reach. */
+  isBoatAway: boolean;
 }
 
 export function hasWork({hasLink, operation}: Workload): boolean {
@@ -32,12 +32,9 @@ export function hasWork({hasLink, operation}: Workload): boolean {
 
 /** How long `workload` may keep the app running off screen; null is for as long as it lasts. */
 export function getBackgroundTimeoutMs({
-  operation,
-  isRetrying,
-  isMonitoring,
+  isBusy,
+  isBoatAway,
 }: Workload): number | null {
-  if (operation === 'mission' && isRetrying) {
-    return UNREACHABLE_TIMEOUT_MINUTES * 60_000;
-  }
-  return operation || isMonitoring ? null : IDLE_TIMEOUT_MINUTES * 60_000;
+  const minutes = isBoatAway ? AWAY_TIMEOUT_MINUTES : IDLE_TIMEOUT_MINUTES;
+  return isBusy ? null : minutes * 60_000;
 }

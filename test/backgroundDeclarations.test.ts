@@ -14,9 +14,11 @@ const findMatches = (text, pattern) =>
 
 const manifest = readText('android/app/src/main/AndroidManifest.xml');
 const plist = readText('ios/Leadline/Info.plist');
-const libraryManifests = LIBRARIES.map(name =>
-  readText(`node_modules/${name}/android/src/main/AndroidManifest.xml`),
-).join();
+const libraryManifests = [...LIBRARIES, 'expo-image-picker', 'expo-location']
+  .map(name =>
+    readText(`node_modules/${name}/android/src/main/AndroidManifest.xml`),
+  )
+  .join();
 
 /** The names of the libraries' elements that the app's manifest does not remove. */
 function listMergedNames(tag) {
@@ -24,7 +26,9 @@ function listMergedNames(tag) {
   return findMatches(
     libraryManifests,
     new RegExp(`<${tag}\\s+android:name="([\\w.]+)"`, 'g'),
-  ).filter(name => !removedNames.includes(name));
+  ).filter(
+    name => !removedNames.some(removedName => removedName.endsWith(name)),
+  );
 }
 
 test("the library's service has exactly the types that the app starts", () => {
@@ -52,18 +56,29 @@ test('the libraries add only permissions that the app uses', () => {
       .map(name => name.replace('android.permission.', ''))
       .sort(),
   ).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
+    'CAMERA',
     'FOREGROUND_SERVICE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'VIBRATE',
     'WAKE_LOCK',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
 test("the libraries' broadcast receivers are removed", () => {
   expect(listMergedNames('receiver')).toEqual([]);
+});
+
+test('the libraries add only services that the app uses', () => {
+  expect(listMergedNames('service')).toEqual([
+    'app.notifee.core.ReceiverService',
+    'app.notifee.core.ForegroundService',
+  ]);
 });
 
 test.each(LIBRARIES)('%s links no Google service', name => {
@@ -85,9 +100,10 @@ test("the notification's icon exists", () => {
 test.each([
   ['react-native-notify-kit', 'PARTIAL_WAKE_LOCK'],
   ['expo-audio', 'USAGE_ALARM'],
-])('the installed version of %s is patched with %s', (name, constant) => {
+  ['expo-audio', 'shouldRouteThroughEarpiece?.let'],
+])('the installed version of %s is patched with %s', (name, code) => {
   expect(readText(`patches/${name}+${dependencies[name]}.patch`)).toContain(
-    constant,
+    code,
   );
 });
 

@@ -16,7 +16,9 @@ function getStatusTitle(
   {operation, mission, recordedMs, links}: BackgroundStatus,
 ): string {
   if (links.length > 0 && !links[0].isConnected) {
-    return t('background.status.lost');
+    return t(
+      links[0].isLost ? 'background.status.lost' : 'devices.states.connecting',
+    );
   }
   if (mission) {
     return getMissionTitle(t, mission);
@@ -42,8 +44,8 @@ function getStatusBody(
   if (mission?.stop && !isConnected) {
     return t('autopilot.lost.stopUndelivered');
   }
-  const parts = links.map(({name, isConnected, batteryPct}) => {
-    if (!isConnected) {
+  const parts = links.map(({name, isLost, batteryPct}) => {
+    if (isLost) {
       return t('background.status.reconnecting', {name});
     }
     return batteryPct === null
@@ -63,7 +65,7 @@ export function createNotificationTranslator(
   let current: {languages: string; translator: i18n} | null = null;
 
   /** Android changes the language without restarting JavaScript. */
-  function getTools(settings: Settings): [TFunction, Formatter] {
+  function getLocalization(settings: Settings): [TFunction, Formatter] {
     const {languageTags} = phone;
     const languages = languageTags.join();
     if (current?.languages !== languages) {
@@ -75,7 +77,7 @@ export function createNotificationTranslator(
 
   return {
     describeStatus: (status, settings) => {
-      const [t, formatter] = getTools(settings);
+      const [t, formatter] = getLocalization(settings);
       return {
         channelName: t('background.channels.status'),
         title: getStatusTitle(t, status),
@@ -84,7 +86,7 @@ export function createNotificationTranslator(
       };
     },
     describeAlert: (alert, settings) => {
-      const [t, formatter] = getTools(settings);
+      const [t, formatter] = getLocalization(settings);
       return {
         channelName: t('background.channels.alerts'),
         title: t(`background.alertTitles.${alert.severity}`),

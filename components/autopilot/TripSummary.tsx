@@ -27,7 +27,8 @@ const MIN_FULL_COVERAGE = 0.9;
 export function TripSummary({plan}: {plan: MissionPlan}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {charts} = useServices();
+  const {background, charts} = useServices();
+  const {restriction} = useStore(background.store);
   if (plan.status === 'refused') {
     const {reason, obstacleKind = 'island'} = plan;
     return (
@@ -78,6 +79,9 @@ export function TripSummary({plan}: {plan: MissionPlan}): ReactElement {
           icon="progress-clock"
           text={t('autopilot.preview.deferred', {count: deferredPassCount})}
         />
+      )}
+      {restriction && (
+        <TripNote icon="alert-outline" text={t('background.keepOnScreen')} />
       )}
     </>
   );

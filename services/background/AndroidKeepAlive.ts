@@ -9,6 +9,7 @@ import {
 } from '../connection/selectors';
 import type {BackgroundDependencies} from './getWorkload';
 import {type KeepAlive, type KeepAliveResult, NO_KEEP_ALIVE} from './KeepAlive';
+import type {NotificationPermission} from './NotificationPermission';
 
 /** Holds the foreground service, and keeps its notification current. */
 export class AndroidKeepAlive implements KeepAlive {
@@ -16,7 +17,10 @@ export class AndroidKeepAlive implements KeepAlive {
   private service: {types: ServiceType[]; key: string} | null = null;
   private wasRefused = false;
 
-  constructor(private readonly dependencies: BackgroundDependencies) {}
+  constructor(
+    private readonly dependencies: BackgroundDependencies,
+    private readonly notificationPermission: NotificationPermission,
+  ) {}
 
   async apply(workload: Workload | null): Promise<KeepAliveResult> {
     try {
@@ -46,7 +50,9 @@ export class AndroidKeepAlive implements KeepAlive {
       this.getStatus(workload),
       settings.store.getState(),
     );
-    const key = JSON.stringify([content, types]);
+    // Android drops a notification that precedes its permission, so a grant posts it again.
+    const {isGranted} = this.notificationPermission.store.getState();
+    const key = JSON.stringify([content, types, isGranted]);
     if (key !== this.service?.key) {
       await adapters.foregroundService.run(content, types);
       this.service = {types, key};
@@ -82,6 +88,7 @@ export class AndroidKeepAlive implements KeepAlive {
       links: getLinks(connections.store.getState()).map(connection => ({
         name: connection.device.name,
         isConnected: isConnected(connection),
+        isLost: connection.state === 'lost',
         batteryPct: getFreshBatteryPct(connection),
       })),
     };

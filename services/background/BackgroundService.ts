@@ -7,11 +7,13 @@ import {
   type Workload,
 } from '../../models/background';
 import {logEvent} from '../../models/log';
+import {mayMoveWithoutLink} from '../../models/missionState';
 import {SerialQueue} from '../common/SerialQueue';
 import {AndroidKeepAlive} from './AndroidKeepAlive';
 import {type BackgroundDependencies, getWorkload} from './getWorkload';
 import {IosKeepAlive} from './IosKeepAlive';
 import type {KeepAlive} from './KeepAlive';
+import type {NotificationPermission} from './NotificationPermission';
 
 /** For the figures in the notification. Android drops updates that come too fast. */
 const REFRESH_INTERVAL_MS = 5000;
@@ -30,15 +32,23 @@ export class BackgroundService {
   /** True from the timeout until the app returns. */
   private hasTimedOut = false;
 
-  constructor(private readonly dependencies: BackgroundDependencies) {
+  constructor(
+    private readonly dependencies: BackgroundDependencies,
+    private readonly notificationPermission: NotificationPermission,
+  ) {
     const {adapters, connections, disposer, lifecycle, location, workspace} =
       dependencies;
     this.keepAlive = adapters.foregroundService.isSupported
-      ? new AndroidKeepAlive(dependencies)
+      ? new AndroidKeepAlive(dependencies, notificationPermission)
       : new IosKeepAlive(dependencies);
     disposer.add(() => this.queue.run(() => this.applyWorkload(null)));
-    disposer.add(() => clearTimeout(this.timer));
-    for (const {store} of [connections, lifecycle, location, workspace]) {
+    for (const {store} of [
+      connections,
+      lifecycle,
+      location,
+      notificationPermission,
+      workspace,
+    ]) {
       disposer.add(store.subscribe(() => this.update()));
     }
     disposer.add(dependencies.onOperationChange(() => this.update()));
@@ -49,15 +59,12 @@ export class BackgroundService {
     const isForeground = lifecycle.isForeground();
     this.hasTimedOut &&= !isForeground;
     const workload = this.getDueWorkload();
-    this.setTimeoutMs(
-      workload && !isForeground ? getBackgroundTimeoutMs(workload) : null,
-    );
-
     const key = JSON.stringify(
       workload && [
         workload,
         isForeground,
         location.store.getState().isGranted,
+        this.notificationPermission.store.getState().isGranted,
         autopilot.getMissionState().phase,
       ],
     );
@@ -79,7 +86,11 @@ export class BackgroundService {
 
   private async applyWorkload(workload: Workload | null): Promise<void> {
     const {lifecycle, location} = this.dependencies;
-    if (workload && lifecycle.isForeground()) {
+    const isForeground = lifecycle.isForeground();
+    this.setTimeoutMs(
+      workload && !isForeground ? getBackgroundTimeoutMs(workload) : null,
+    );
+    if (workload && isForeground) {
       // The Bluetooth prompt asks for location too, which `LocationService` does not see.
       await location.refreshPermission();
     }
@@ -106,13 +117,21 @@ export class BackgroundService {
   }
 
   private async handleTimeout(): Promise<void> {
-    const {connections, driving, lifecycle} = this.dependencies;
+    const {autopilot, connections, driving} = this.dependencies;
+    const {timeoutMs} = this;
     await driving.holdNearHome();
-    if (!lifecycle.isForeground()) {
-      logEvent('Background work timed out');
-      this.hasTimedOut = true;
-      connections.closeUntilForeground();
-      this.update();
+    if (timeoutMs !== this.timeoutMs) {
+      return;
     }
+    const boat = autopilot.getMissionState();
+    if (boat.status && mayMoveWithoutLink(boat)) {
+      // Closing the link would start the motors. The next refresh restarts the timer.
+      this.setTimeoutMs(null);
+      return;
+    }
+    logEvent('Background work timed out');
+    this.hasTimedOut = true;
+    connections.closeUntilForeground();
+    this.update();
   }
 }

@@ -30,7 +30,7 @@ export class SoundService {
     }
   }
 
-  /** Repeats the sound until `stopAlarm` with the same `id`, `silence` or `MAX_ALARM_DURATION_MS`. */
+  /** Repeats the sound until `stopAlarm` with the same `id`, `stopAll` or `MAX_ALARM_DURATION_MS`. */
   startAlarm(id: string, name: SoundName): void {
     this.removeAlarm(id);
     const timer = setTimeout(() => this.stopAlarm(id), MAX_ALARM_DURATION_MS);
@@ -43,15 +43,15 @@ export class SoundService {
     this.playNewestAlarm();
   }
 
-  /** Stops every alarm. */
-  silence(): void {
-    this.alarms.forEach((_, id) => this.removeAlarm(id));
-    this.playNewestAlarm();
+  hasAlarm(id: string): boolean {
+    return this.alarms.has(id);
   }
 
-  dispose(): void {
-    this.silence();
-    clearTimeout(this.queueTimer);
+  stopAll(): void {
+    this.alarms.forEach((_, id) => this.removeAlarm(id));
+    if (this.playingAlarm || this.queuedNames.length > 0) {
+      this.setPlayingAlarm(undefined);
+    }
   }
 
   private removeAlarm(id: string): void {
@@ -62,11 +62,15 @@ export class SoundService {
   private playNewestAlarm(): void {
     const alarm = [...this.alarms.values()].at(-1);
     if (alarm !== this.playingAlarm) {
-      this.playingAlarm = alarm;
-      clearTimeout(this.queueTimer);
-      this.queuedNames = [];
-      this.setSound(alarm?.name, true);
+      this.setPlayingAlarm(alarm);
     }
+  }
+
+  private setPlayingAlarm(alarm: Alarm | undefined): void {
+    this.playingAlarm = alarm;
+    clearTimeout(this.queueTimer);
+    this.queuedNames = [];
+    this.setSound(alarm?.name, true);
   }
 
   private playQueue(): void {

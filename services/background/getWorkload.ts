@@ -1,11 +1,13 @@
 import type {Workload} from '../../models/background';
+import {isUnderWay} from '../../models/boatStatus';
 import {getDistanceM} from '../../models/geometry';
 import type {BoatServices} from '../boat';
 import type {DeviceServices} from '../connection';
-import {getLinks} from '../connection/selectors';
+import {getFreshStatus, getLinks} from '../connection/selectors';
 import type {CoreServices} from '../core';
 import type {OperationServices} from '../operations';
 import type {SonarServices} from '../sonar';
+import {isSourceLive} from '../sonar/sonarSource';
 import type {TransferServices} from '../transfer';
 
 /** Covers a boat that lies on the bank beside Home, and the drift of its fix. */
@@ -34,25 +36,40 @@ export function isBoatAtHome({
   );
 }
 
-export function getWorkload(dependencies: BackgroundDependencies): Workload {
-  const {connections, getActiveOperation, settings, sonar, workspace} =
-    dependencies;
-  const links = getLinks(connections.store.getState());
-  const endpointTypes = links.map(({device}) => device.address.endpoint.type);
+/** The depth and fish alarms are disarmed on a boat at Home, where it is always shallow. */
+export function isSonarAlarmArmed(
+  dependencies: BackgroundDependencies,
+): boolean {
+  const {settings, sonar} = dependencies;
   const {depthAlarm, fishAlarm, sonarMode} = settings.store.getState();
-  const hasSonarAlarm =
+  const {source} = sonar.store.getState();
+  const isOnBoat = source?.kind === 'boat' || source?.positionSource === 'boat';
+  return (
     sonarMode &&
     (depthAlarm || fishAlarm) &&
-    sonar.store.getState().source?.access === 'active';
-  const isAtHome = isBoatAtHome(dependencies);
+    isSourceLive(source) &&
+    !(isOnBoat && isBoatAtHome(dependencies))
+  );
+}
+
+export function getWorkload(dependencies: BackgroundDependencies): Workload {
+  const {connections, getActiveOperation, recorder, workspace} = dependencies;
+  const links = getLinks(connections.store.getState());
+  const endpointTypes = links.map(({device}) => device.address.endpoint.type);
+  const boatStatus = getFreshStatus(connections.store.getState().boat);
+  const operation = getActiveOperation();
+  const isTransferring = workspace.store.getState().isWorking;
   return {
     hasLink: links.length > 0,
     hasBluetoothLink: endpointTypes.includes('ble'),
     hasNetworkLink: endpointTypes.some(type => type !== 'ble'),
-    isRetrying: links[0]?.state === 'lost',
-    operation:
-      getActiveOperation() ??
-      (workspace.store.getState().isWorking ? 'transfer' : null),
-    isMonitoring: isAtHome === null ? hasSonarAlarm : !isAtHome,
+    operation: operation ?? (isTransferring ? 'transfer' : null),
+    isBusy:
+      isTransferring ||
+      operation === 'firmwareUpdate' ||
+      recorder.store.getState().scanId !== null ||
+      (boatStatus !== null && isUnderWay(boatStatus)) ||
+      isSonarAlarmArmed(dependencies),
+    isBoatAway: operation === 'mission' || isBoatAtHome(dependencies) === false,
   };
 }

@@ -35,19 +35,19 @@ function handleStopAction({
 export function createBackgroundServices(
   dependencies: BackgroundDependencies,
 ): BackgroundServices {
-  const background = new BackgroundService(dependencies);
+  const notificationPermission = new NotificationPermission(dependencies);
+  const background = new BackgroundService(
+    dependencies,
+    notificationPermission,
+  );
   const sounds = new SoundService(dependencies.adapters.sound);
-  dependencies.disposer.add(() => sounds.dispose());
+  dependencies.disposer.add(() => sounds.stopAll());
   handleStopAction(dependencies);
   keepScreenAwake(dependencies, background);
-  notifyAlerts(dependencies);
+  notifyAlerts(dependencies, sounds);
   soundAlerts(dependencies, sounds);
   raiseLinkAlerts(dependencies);
   raiseRestrictionAlerts(dependencies, background);
   raiseSonarAlarms(dependencies, sounds);
-  return {
-    background,
-    notificationPermission: new NotificationPermission(dependencies),
-    sounds,
-  };
+  return {background, notificationPermission, sounds};
 }

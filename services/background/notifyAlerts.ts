@@ -2,9 +2,13 @@ import {type Alert, getAlertId} from '../../models/alert';
 import {logEvent} from '../../models/log';
 import {SerialQueue} from '../common/SerialQueue';
 import type {CoreServices} from '../core';
+import type {SoundService} from './SoundService';
 
 /** Shows a notification for each alert that begins in the background, until it ends or the app returns. */
-export function notifyAlerts(dependencies: CoreServices): void {
+export function notifyAlerts(
+  dependencies: CoreServices,
+  sounds: SoundService,
+): void {
   const {adapters, alerts, disposer, lifecycle, settings} = dependencies;
   const {appState, notifications, notificationTranslator} = adapters;
   // The native calls run on several threads, so a cancellation could overtake its notification.
@@ -27,10 +31,10 @@ export function notifyAlerts(dependencies: CoreServices): void {
     if (isForeground) {
       enqueueCall(() => notifications.cancelAll());
     } else {
-      // Their alarm may still sound, and the notification is what silences it.
+      // Off screen, only its notification can silence an alarm.
       alerts.store
         .getState()
-        .alerts.filter(({severity}) => severity === 'safety')
+        .alerts.filter(alert => sounds.hasAlarm(getAlertId(alert)))
         .forEach(showAlert);
     }
   }

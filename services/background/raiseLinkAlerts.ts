@@ -33,10 +33,14 @@ export function raiseLinkAlerts(dependencies: BackgroundDependencies): void {
     return isRecording ? 'warning' : null;
   }
 
-  function getDelayMs(deviceId: string): number {
+  /** Without Bluetooth data, iOS would suspend the app before a delayed alert. */
+  function isSuspensionImminent(): boolean {
     const {isForeground, backgroundMode} = lifecycle.store.getState();
-    if (!isForeground && backgroundMode === 'bluetooth') {
-      // iOS would suspend the app before a later alert.
+    return !isForeground && backgroundMode === 'bluetooth';
+  }
+
+  function getDelayMs(deviceId: string): number {
+    if (isSuspensionImminent()) {
       return 0;
     }
     const lastEndMs = lastAlertEndMs.get(deviceId) ?? -Infinity;
@@ -103,6 +107,13 @@ export function raiseLinkAlerts(dependencies: BackgroundDependencies): void {
   }
 
   disposer.add(() => losses.forEach(({timer}) => clearTimeout(timer)));
+  disposer.add(
+    lifecycle.store.subscribe(() => {
+      if (isSuspensionImminent()) {
+        losses.forEach(raiseAlert);
+      }
+    }),
+  );
   disposer.add(dependencies.onOperationChange(endIrrelevantLosses));
   disposer.add(
     connections.onDisconnected(({kind, reason}) =>

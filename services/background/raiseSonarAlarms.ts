@@ -1,5 +1,5 @@
 import type {Ping} from '../../models/ping';
-import {type BackgroundDependencies, isBoatAtHome} from './getWorkload';
+import {type BackgroundDependencies, isSonarAlarmArmed} from './getWorkload';
 import type {SoundService} from './SoundService';
 
 const DEPTH_ALERT = {kind: 'shallowWater'} as const;
@@ -10,7 +10,7 @@ const HYSTERESIS_M = 0.2;
 /** One fish, or one shoal, stays in the beam for many pings. */
 const FISH_GAP_MS = 3000;
 
-/** The depth alarm and the fish alarm. Both rest while the boat is at Home, where it is always shallow. */
+/** The depth alarm and the fish alarm. */
 export function raiseSonarAlarms(
   dependencies: BackgroundDependencies,
   sounds: SoundService,
@@ -20,13 +20,6 @@ export function raiseSonarAlarms(
   /** Since when the readings have contradicted `isShallow`. */
   let changeStartMs: number | null = null;
   let lastFishMs = -Infinity;
-
-  function isSonarAtHome(): boolean {
-    const {source} = sonar.store.getState();
-    const isOnBoat =
-      source?.kind === 'boat' || source?.positionSource === 'boat';
-    return isOnBoat && isBoatAtHome(dependencies) === true;
-  }
 
   function setShallow(value: boolean): void {
     isShallow = value;
@@ -56,9 +49,8 @@ export function raiseSonarAlarms(
   }
 
   function handlePing({fish, arches = []}: Ping): void {
-    const {depthAlarm, depthAlarmM, fishAlarm, sonarMode} =
-      settings.store.getState();
-    const isArmed = sonarMode && (depthAlarm || fishAlarm) && !isSonarAtHome();
+    const {depthAlarm, depthAlarmM, fishAlarm} = settings.store.getState();
+    const isArmed = isSonarAlarmArmed(dependencies);
     if (isArmed && depthAlarm) {
       checkDepth(depthAlarmM);
     } else {

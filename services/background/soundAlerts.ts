@@ -3,6 +3,9 @@ import {getAlertSound, type SoundName} from '../../models/sound';
 import {type BackgroundDependencies, isBoatAtHome} from './getWorkload';
 import type {SoundService} from './SoundService';
 
+/** The boat reports its link failsafe this soon after the link is back, as part of the same incident. */
+const FAILSAFE_REPORT_WINDOW_MS = 10_000;
+
 /** Gives each alert and each bait release its sound, and ends an alarm when the angler has noticed it. */
 export function soundAlerts(
   dependencies: BackgroundDependencies,
@@ -11,15 +14,15 @@ export function soundAlerts(
   const {adapters, alerts, autopilot, boatControls, connections} = dependencies;
   const {disposer, driving, getActiveOperation, lifecycle, settings} =
     dependencies;
-  let hasLinkAlarmSounded = false;
+  let linkIncidentEndMs = -Infinity;
 
   /** Only a boat that is out by itself is worth waking the angler for. */
   function shouldRepeat({kind, severity}: Alert): boolean {
     const isSteering =
       kind === 'hazardAhead' || driving.store.getState().isDriving;
-    const isMoored =
+    const isIdleAtHome =
       isBoatAtHome(dependencies) && getActiveOperation() !== 'mission';
-    return severity === 'safety' && !isSteering && !isMoored;
+    return severity === 'safety' && !isSteering && !isIdleAtHome;
   }
 
   function playTripCue(name: SoundName): void {
@@ -31,16 +34,21 @@ export function soundAlerts(
   function handleAlert(alert: Alert): void {
     adapters.haptics.trigger(alert.severity === 'info' ? 'success' : 'warning');
     const name = getAlertSound(alert);
-    // The boat reports its link failsafe once the link is back, which is the same incident.
     const isRepetition =
       alert.kind === 'failsafe' &&
       alert.cause === 'link' &&
-      hasLinkAlarmSounded;
+      performance.now() < linkIncidentEndMs;
     if (name === null || isRepetition) {
       return;
     }
-    hasLinkAlarmSounded ||= name === 'linkLost';
-    if (shouldRepeat(alert)) {
+    if (name === 'linkLost') {
+      linkIncidentEndMs = Infinity;
+    }
+    if (lifecycle.isSuspended()) {
+      // No timer has ended the previous sound.
+      sounds.stopAll();
+    }
+    if (shouldRepeat(alert) && !lifecycle.isSuspended()) {
       sounds.startAlarm(getAlertId(alert), name);
     } else if (alert.severity === 'info') {
       playTripCue(name);
@@ -54,15 +62,20 @@ export function soundAlerts(
     alerts.onHide(key => sounds.stopAlarm(getAlertId(key))),
     autopilot.onRelease(() => playTripCue('release')),
     boatControls.onRelease(() => playTripCue('release')),
-    connections.onDisconnected(({kind}) => {
-      hasLinkAlarmSounded &&= kind !== 'boat';
+    connections.onConnected(({kind}) => {
+      if (kind === 'boat') {
+        linkIncidentEndMs = Math.min(
+          linkIncidentEndMs,
+          performance.now() + FAILSAFE_REPORT_WINDOW_MS,
+        );
+      }
     }),
-    adapters.notifications.onAction(() => sounds.silence()),
+    adapters.notifications.onAction(() => sounds.stopAll()),
     // No timer would end the alarm of a suspended app.
-    lifecycle.onSuspendedChange(() => sounds.silence()),
+    lifecycle.onSuspendedChange(() => sounds.stopAll()),
     adapters.appState.onChange(isForeground => {
       if (isForeground) {
-        sounds.silence();
+        sounds.stopAll();
       }
     }),
   ];

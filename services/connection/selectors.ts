@@ -12,11 +12,11 @@ export function hasConnectedDevice({boat, sonar}: Connections): boolean {
   return isConnected(boat) || isConnected(sonar);
 }
 
-/** The connections that are up or being retried, the boat's first. */
+/** The connections that are up, connecting or being retried, the boat's first. */
 export function getLinks({boat, sonar}: Connections): Connection[] {
   return [boat, sonar]
     .filter(connection => connection !== null)
-    .filter(({state}) => state === 'connected' || state === 'lost');
+    .filter(({state}) => state !== 'disconnected');
 }
 
 export function findConnection(

@@ -1,5 +1,6 @@
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 
+import {useServices} from '../hooks/useServices';
 import type {GestureTouchableProps} from './GestureTouchable';
 import {HOLD_DURATION_MS, HoldFill} from './HoldFill';
 
@@ -57,13 +58,17 @@ interface HoldProgressProps {
 function HoldProgress(props: HoldProgressProps): ReactElement {
   // A hold does what the button said when the finger went down.
   const [{onPressedChange, onComplete}] = useState(props);
+  const {appState} = useServices().adapters;
   useEffect(() => {
     onPressedChange(true);
     const timer = setTimeout(onComplete, HOLD_DURATION_MS);
+    // The timer also runs on a locked phone, and the touch's cancellation can come later.
+    const unsubscribe = appState.onInteractiveChange(() => clearTimeout(timer));
     return () => {
+      unsubscribe();
       clearTimeout(timer);
       onPressedChange(false);
     };
-  }, [onPressedChange, onComplete]);
+  }, [appState, onPressedChange, onComplete]);
   return <HoldFill />;
 }

@@ -14,7 +14,8 @@ function isKeptRunning(state: PhoneState): boolean {
   }
   return state.platform === 'android'
     ? state.service !== null
-    : state.hasLocationSession || state.sound !== null;
+    : (state.hasLocationSession && state.permissions.location === 'granted') ||
+        state.sound !== null;
 }
 
 /** When each platform lets the app's process run. A suspended process sends and receives nothing. */

@@ -19,7 +19,8 @@ function createServiceStandIn(store: PhoneStore): ForegroundServiceAdapter {
       if (types.includes('location') && permissions.location !== 'granted') {
         throw new Error('Service type location needs its permission');
       }
-      store.setState({service: {content, types}});
+      const isShown = permissions.notifications === 'granted';
+      store.setState({service: {content: isShown ? content : null, types}});
     },
     stop: async () => {
       if (!store.getState().service) {

@@ -16,7 +16,8 @@ export interface PhoneState {
   permissions: Record<PermissionName, (typeof PERMISSION_STATES)[number]>;
   isForeground: boolean;
   isKilled: boolean;
-  service: {content: NotificationContent; types: ServiceType[]} | null;
+  /** `content` is null when Android has dropped it for lack of the permission. */
+  service: {content: NotificationContent | null; types: ServiceType[]} | null;
   /** A location watcher runs that was started in the foreground. */
   hasLocationSession: boolean;
   sound: {name: SoundName; isLooping: boolean} | null;

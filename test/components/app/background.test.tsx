@@ -11,6 +11,7 @@ import {advanceTime} from '../../support/fakeTimers';
 import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 import {sendBoat} from '../../support/startMission';
 import '../echogram/allowSkiaGradients';
+import {openLive, touchButton} from '../live/liveHelpers';
 import {createSurveyedWater, layOutMaps} from '../map/mapDriver';
 import {openSettingsRow} from '../transfer/support';
 
@@ -96,6 +97,14 @@ it("renders a backup's outcome only on return", async () => {
 
   await runInApp(() => phone.setForeground(true));
   expect(screen.getByText(/^Backup made/)).toBeOnTheScreen();
+});
+
+it('cancels a hold that a lock interrupts', async () => {
+  const {device, phone} = await openLive();
+  await touchButton('Release left hopper');
+  await runInApp(() => phone.setForeground(false));
+  await advanceTime(2000);
+  expect(device.boat.releaseCounts).toEqual([0, 0]);
 });
 
 describe('the notification permission', () => {

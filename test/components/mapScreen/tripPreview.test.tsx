@@ -58,6 +58,17 @@ it('says how much of the way is not surveyed', async () => {
   expect(screen.getByText(/^\d+ m not surveyed/)).toBeOnTheScreen();
 });
 
+it('says before the trip that a lock would cut the link', async () => {
+  await runInApp(() => app.services.connections.disconnect('boat'));
+  app.adapters.foregroundService.run = () =>
+    Promise.reject(new Error('ForegroundServiceStartNotAllowedException'));
+  await connectDevice(app, 'fullBoat');
+  await openPreview();
+  expect(
+    screen.getByText('Keep Leadline on screen during the trip.'),
+  ).toBeOnTheScreen();
+});
+
 it('refuses a spot on an island, with the reason and the position', async () => {
   await openPreview();
   await drawArea('island', 40);

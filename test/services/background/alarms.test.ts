@@ -123,6 +123,42 @@ it('ends an alarm with the service, after which no timer would', async () => {
   expect(app.getPhone().sound).toBeNull();
 });
 
+it('shows no notification at a lock for an alarm that has ended', async () => {
+  app = await startOnTrip();
+  app.setSignalLoss(true);
+  await app.lock(12_000);
+  await app.unlock();
+  await app.lock(100);
+  expect(app.getPhone().notifications).toEqual({});
+});
+
+it('sounds for a Bluetooth link that is lost just before iOS locks', async () => {
+  app = await startOnTrip({platform: 'ios', refusedPermissions: ['location']});
+  app.setSignalLoss(true);
+  await waitUntil(() => app.getLinkState() === 'lost');
+  await app.lock(20_000);
+  expect(app.phone.playedSounds).toEqual(['linkLost']);
+});
+
+it('plays an alarm once when no timer could end it', async () => {
+  app = await startOnTrip({isServiceRefused: true});
+  app.simulation.setFailure('lowBattery', true);
+  await app.lock(9000);
+  expect(app.getPhone().sound).toEqual({name: 'lowBattery', isLooping: false});
+});
+
+it('sounds a link failsafe long after a lost link', async () => {
+  app = await startOnTrip();
+  await interruptLink(15_000);
+  await advanceTime(20_000);
+  app.services.alerts.raise({
+    kind: 'failsafe',
+    severity: 'safety',
+    cause: 'link',
+  });
+  expect(app.phone.playedSounds).toEqual(['linkLost', 'failsafe']);
+});
+
 describe('no alarm sounds', () => {
   it('for a link that the first retry restores', async () => {
     app = await startOnTrip();

@@ -1,12 +1,17 @@
 import {
+  AWAY_TIMEOUT_MINUTES,
   IDLE_TIMEOUT_MINUTES,
-  UNREACHABLE_TIMEOUT_MINUTES,
 } from '../../../models/background';
 import {advanceTime, waitUntilSettled} from '../../support/fakeTimers';
-import {FULL_AHEAD} from '../boat/boatHarness';
-import {startOnTrip, startPhone, startWithBoat} from './startPhone';
+import {
+  startOnTrip,
+  startOnTwoTrips,
+  startPhone,
+  startWithBoat,
+} from './startPhone';
 
 const IDLE_TIMEOUT_MS = IDLE_TIMEOUT_MINUTES * 60_000;
+const AWAY_TIMEOUT_MS = AWAY_TIMEOUT_MINUTES * 60_000;
 
 describe.each(['android', 'ios'])('an idle boat at Home on %s', platform => {
   it('keeps the app running until the idle timeout', async () => {
@@ -39,11 +44,31 @@ it('leaves an armed ArduPilot boat at rest after the idle timeout', async () => 
 describe('the idle timeout does not apply', () => {
   it('to a boat out on the water', async () => {
     const app = await startWithBoat();
-    app.services.driving.beginTouch();
-    app.services.driving.move(FULL_AHEAD);
-    await advanceTime(20_000);
+    await app.drive(20_000);
     await app.lock(IDLE_TIMEOUT_MS + 1000);
     expect(app.getLinkState()).toBe('connected');
+  });
+
+  it('to a boat whose failsafe would start its motors', async () => {
+    const app = await startWithBoat({protocol: 'mavlink'});
+    const {rover} = app.boat.device;
+    app.services.connections.disconnect('boat');
+    rover.parameters.setAll({FS_OPTIONS: 1});
+    await app.connect();
+    await app.lock(5000);
+    const {mode} = rover;
+    await advanceTime(IDLE_TIMEOUT_MS + 20_000);
+    expect(rover.mode).toBe(mode);
+  });
+
+  it("to a sonar's alarm while the boat is at Home", async () => {
+    const app = await startWithBoat();
+    const {wifiSonar} = app.simulation.devices;
+    await app.connect(wifiSonar);
+    wifiSonar.sonar.stop();
+    await app.services.settings.update({fishAlarm: true});
+    await app.lock(IDLE_TIMEOUT_MS + 1000);
+    expect(app.getLinkState('sonar')).toBe('connected');
   });
 
   it('to a recording', async () => {
@@ -75,9 +100,26 @@ describe('the service ends', () => {
     app.setSignalLoss(true);
     await app.lock(5000);
     app.simulation.dispose();
-    await advanceTime(UNREACHABLE_TIMEOUT_MINUTES * 60_000 - 10_000);
+    await advanceTime(AWAY_TIMEOUT_MS - 10_000);
     expect(app.getPhone().service).not.toBeNull();
     await advanceTime(10_000);
+    expect(app.getPhone().service).toBeNull();
+  });
+
+  it('when two boats on trips stay unreachable', async () => {
+    const app = await startOnTwoTrips();
+    app.setSignalLoss(true);
+    await app.lock(10_000);
+    app.simulation.dispose();
+    await advanceTime(AWAY_TIMEOUT_MS);
+    expect(app.getPhone().service).toBeNull();
+  });
+
+  it('when a paused boat is left away from Home', async () => {
+    const app = await startOnTrip();
+    await advanceTime(20_000);
+    await waitUntilSettled(app.services.autopilot.pause());
+    await app.lock(AWAY_TIMEOUT_MS + 5000);
     expect(app.getPhone().service).toBeNull();
   });
 

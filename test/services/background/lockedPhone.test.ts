@@ -9,8 +9,13 @@ import {
   waitUntilSettled,
 } from '../../support/fakeTimers';
 import {runRoute, runSurvey} from '../../support/startMission';
-import {createBoatProbe, FULL_AHEAD, LONG_ROUTE} from '../boat/boatHarness';
-import {startOnTrip, startPhone, startWithBoat} from './startPhone';
+import {FULL_AHEAD, LONG_ROUTE} from '../boat/boatHarness';
+import {
+  startOnTrip,
+  startOnTwoTrips,
+  startPhone,
+  startWithBoat,
+} from './startPhone';
 
 const CORNERS = [
   [-10, 7],
@@ -45,11 +50,17 @@ describe.each([
     expect(countOpenPasses(passes)).toBe(0);
   });
 
+  it('starts a trip that is still being planned at the lock', async () => {
+    const app = await startWithBoat(options);
+    const start = runRoute(app.services, LONG_ROUTE);
+    await app.lock(15_000);
+    await start;
+    expect(app.boat.isOnAutopilot()).toBe(true);
+  });
+
   it('stops the motors that the joystick was driving', async () => {
     const app = await startWithBoat(options);
-    app.services.driving.beginTouch();
-    app.services.driving.move(FULL_AHEAD);
-    await advanceTime(2000);
+    await app.drive(2000);
     await app.lock(500);
     app.services.driving.move(FULL_AHEAD);
     await advanceTime(10_000);
@@ -82,12 +93,7 @@ describe("Android's notification", () => {
   });
 
   it('stops a second boat that is on a trip', async () => {
-    const app = await startOnTrip();
-    const secondBoat = createBoatProbe('mavlink', app.simulation);
-    await app.connect(secondBoat.device);
-    await waitUntilSettled(secondBoat.prepare(app.services));
-    await advanceTime(2000);
-    await waitUntilSettled(runRoute(app.services, LONG_ROUTE));
+    const app = await startOnTwoTrips();
     await app.lock(2000);
     expect(app.boat.isOnAutopilot()).toBe(true);
     app.phone.pressAction('stop');
@@ -112,6 +118,13 @@ describe("Android's notification", () => {
     app.setSignalLoss(true);
     await app.lock(4000);
     expect(app.getPhone().service.content.title).toBe('Connection lost');
+  });
+
+  it('appears once its permission is granted', async () => {
+    const app = await startWithBoat({refusedPermissions: ['notifications']});
+    app.phone.setPermission('notifications', 'granted');
+    await app.lock(100);
+    expect(app.phone.getNotifications()).toHaveLength(1);
   });
 
   it('has no Stop without a trip', async () => {
@@ -154,6 +167,30 @@ describe.each([
   });
 });
 
+it.each([
+  ['trip', services => waitUntilSettled(runRoute(services, LONG_ROUTE))],
+  ['recording', services => services.recorder.start()],
+])('repeats an acknowledged restriction for a %s', async (_, start) => {
+  const app = await startWithBoat({
+    platform: 'ios',
+    protocol: 'mavlink',
+    ...NO_LOCATION,
+  });
+  app.services.alerts.acknowledge({kind: 'backgroundRestricted'});
+  await start(app.services);
+  expect(app.getAlertKinds()).toEqual(['backgroundRestricted']);
+});
+
+it('explains on return that iOS has lost the location permission', async () => {
+  const app = await startOnTrip({platform: 'ios', protocol: 'mavlink'});
+  await app.lock(20_000);
+  app.phone.setPermission('location', 'refused');
+  await advanceTime(16_000);
+  expect(app.boat.isManeuvering()).toBe(true);
+  await app.unlock();
+  expect(app.getAlertKinds()).toContain('backgroundRestricted');
+});
+
 describe('a Wi-Fi device on iOS without location', () => {
   let app;
 
@@ -166,6 +203,12 @@ describe('a Wi-Fi device on iOS without location', () => {
 
   it('keeps the screen awake in spite of the setting', () => {
     expect(app.phone.isKeptAwake).toBe(true);
+  });
+
+  it('calls back an angler who relies on the depth alarm', async () => {
+    await app.services.settings.update({depthAlarm: true});
+    await app.lock(100);
+    expect(app.getAlertKinds()).toContain('suspended');
   });
 
   it('works locked once location is granted', async () => {
@@ -187,6 +230,22 @@ it.each(['android', 'ios'])(
     await connections.updateDevice(id, {positionSource: 'phone'});
     await app.lock(20_000);
     expect(sonar.getReading().position).toEqual(app.phone.position);
+  },
+);
+
+it.each(['android', 'ios'])(
+  'keeps a link that is still connecting when %s locks',
+  async platform => {
+    const app = await startWithBoat({platform, protocol: 'mavlink'});
+    const {connections} = app.services;
+    const {device} = connections.store.getState().boat;
+    connections.disconnect('boat');
+    await advanceTime(1000);
+    connections.connect(device);
+    await advanceTime(1);
+    expect(app.getLinkState()).toBe('connecting');
+    await app.lock(20_000);
+    expect(app.phone.process.isSuspended()).toBe(false);
   },
 );
 

@@ -8,7 +8,7 @@ import {
 } from '../../support/fakeTimers';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {runRoute} from '../../support/startMission';
-import {createBoatProbe, LONG_ROUTE} from '../boat/boatHarness';
+import {createBoatProbe, FULL_AHEAD, LONG_ROUTE} from '../boat/boatHarness';
 
 /** All services on a phone that stops their timers as its platform would. The Leadline boat is on Bluetooth, the MAVLink one on Wi-Fi. */
 export async function startPhone({
@@ -57,6 +57,11 @@ export async function startPhone({
       await waitUntilSettled(app.services.connections.connect(device.address));
       await advanceTime(ACQUISITION_MS);
     },
+    async drive(durationMs) {
+      app.services.driving.beginTouch();
+      app.services.driving.move(FULL_AHEAD);
+      await advanceTime(durationMs);
+    },
   };
   return app;
 }
@@ -76,5 +81,16 @@ export async function startOnTrip(options = {}) {
   const app = await startWithBoat(options);
   await waitUntilSettled(runRoute(app.services, LONG_ROUTE));
   await advanceTime(3000);
+  return app;
+}
+
+/** `app.boat` is the first boat; the second has the link. */
+export async function startOnTwoTrips() {
+  const app = await startOnTrip();
+  const secondBoat = createBoatProbe('mavlink', app.simulation);
+  await app.connect(secondBoat.device);
+  await waitUntilSettled(secondBoat.prepare(app.services));
+  await advanceTime(2000);
+  await waitUntilSettled(runRoute(app.services, LONG_ROUTE));
   return app;
 }

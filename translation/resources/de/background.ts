@@ -77,4 +77,5 @@ export const background: Translation['background'] = {
     fish: 'Fisch',
   },
   refused: 'Du kannst das in den Handy-Einstellungen erlauben.',
+  keepOnScreen: 'Lass Leadline während der Fahrt geöffnet.',
 };

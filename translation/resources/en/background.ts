@@ -74,4 +74,5 @@ export const background = {
     fish: 'Fish',
   },
   refused: 'You can allow this in your phone’s settings.',
+  keepOnScreen: 'Keep Leadline on screen during the trip.',
 };

@@ -78,4 +78,5 @@ export const background: Translation['background'] = {
     fish: 'Pez',
   },
   refused: 'Puedes permitirlo en los ajustes del móvil.',
+  keepOnScreen: 'Mantén Leadline en pantalla durante el trayecto.',
 };

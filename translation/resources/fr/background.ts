@@ -77,4 +77,5 @@ export const background: Translation['background'] = {
     fish: 'Poisson',
   },
   refused: 'Vous pouvez l’autoriser dans les réglages du téléphone.',
+  keepOnScreen: 'Gardez Leadline à l’écran pendant le trajet.',
 };

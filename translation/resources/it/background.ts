@@ -78,4 +78,5 @@ export const background: Translation['background'] = {
     fish: 'Pesce',
   },
   refused: 'Puoi consentirlo nelle impostazioni del telefono.',
+  keepOnScreen: 'Tieni Leadline sullo schermo durante il tragitto.',
 };

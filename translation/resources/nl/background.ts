@@ -77,4 +77,5 @@ export const background: Translation['background'] = {
     fish: 'Vis',
   },
   refused: 'Je kunt dit toestaan in je telefooninstellingen.',
+  keepOnScreen: 'Houd Leadline tijdens de vaart in beeld.',
 };

@@ -101,6 +101,11 @@
       android:name="app.notifee.core.ForegroundService"
       android:foregroundServiceType="connectedDevice|dataSync|location" />
 
+    <!-- expo-location's service is for background tasks; the app uses only its compass. -->
+    <service android:name="expo.modules.location.services.LocationTaskService" tools:node="remove" />
+    <!-- With this, expo-image-picker has Google Play download a photo picker. Older phones use the file picker instead. -->
+    <service android:name="com.google.android.gms.metadata.ModuleDependencies" tools:node="remove" />
+
     <!-- These would start the app without the user. -->
     <receiver android:name="app.notifee.core.AlarmPermissionBroadcastReceiver" tools:node="remove" />
     <receiver android:name="app.notifee.core.BlockStateBroadcastReceiver" tools:node="remove" />
