@@ -24,7 +24,14 @@ export type LiveStackParams = {
 
 export type MapStackParams = {
   MapOverview:
-    | {waterId?: string; spotId?: string; scanId?: string; routeId?: string}
+    | {
+        waterId?: string;
+        spotId?: string;
+        scanId?: string;
+        routeId?: string;
+        /** Opens the route in the editor instead of previewing its trip. */
+        isEditing?: boolean;
+      }
     | undefined;
   MapAreas: {waterId: string};
 };

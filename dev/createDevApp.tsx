@@ -17,6 +17,7 @@ import type {DevControls} from './devControls';
 import {MIN_TABLET_SIDE} from './preview/screenInsets';
 import {drawFishPhoto} from './sampleData/drawFishPhoto';
 import {loadSampleData} from './sampleData/loadSampleData';
+import {persistDevices} from './simulators/persistDevices';
 
 interface DevAppOptions {
   languageTag: string;
@@ -71,6 +72,7 @@ async function createHostStore({
     },
     await SqlFileAdapter.create(await sqliteAdapter.open('dev-files.db')),
   );
+  await persistDevices(environment.simulation, AsyncStorage);
   let photoCount = 0;
   environment.camera.takePhoto = () => drawFishPhoto(photoCount++);
   environment.phone.process.timers.install();

@@ -27,6 +27,8 @@ const storedSettingsSchema = z.object({
   depthAlarmM: z.number().positive().catch(1),
   fishAlarm: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark', 'night']).catch('system'),
+  /** What the moon button returns to. */
+  dayTheme: z.enum(['system', 'light', 'dark']).catch('system'),
   joystickSide: z.enum(['left', 'right']).catch('right'),
   liveLayout: z
     .enum(['sonarAndBoat', 'sonar', 'sonarAndMap', 'mapAndBoat'])
@@ -69,4 +71,14 @@ export function getDefaultSettings(regionCode: string): Settings {
     speedUnit: YARD_REGIONS.includes(regionCode) ? 'mph' : 'km/h',
     tempUnit: FAHRENHEIT_REGIONS.includes(regionCode) ? 'F' : 'C',
   });
+}
+
+/** The changes that switch to `theme` and remember the day theme that it replaces. */
+export function getThemeChanges(
+  settings: Settings,
+  theme: Settings['theme'],
+): Partial<Settings> {
+  return settings.theme === 'night'
+    ? {theme}
+    : {theme, dayTheme: settings.theme};
 }

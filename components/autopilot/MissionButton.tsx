@@ -2,12 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import type {MissionBlocker, MissionKind} from '../../models/mission';
 import {SPACING} from '../../stylesheets';
 import {Button, type ButtonProps} from '../generic/buttons/Button';
 import {LockBadge} from '../generic/buttons/LockBadge';
 import {AppText} from '../generic/display/AppText';
+import {useServices} from '../generic/hooks/useServices';
 import {useBoat} from './useBoat';
 import {useMissionValue} from './useMissionValue';
 
@@ -17,7 +19,7 @@ interface MissionButtonProps extends Omit<ButtonProps, 'style'> {
   ownBlocker?: MissionBlocker | null;
 }
 
-/** Starts a mission, or says why it cannot. A locked Autopilot leads to Activation. */
+/** Starts a mission, or says why it cannot. A locked Autopilot or sonar leads to Activation. */
 export function MissionButton({
   kind,
   ownBlocker,
@@ -27,6 +29,9 @@ export function MissionButton({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const deviceId = useBoat(boat => boat?.device.id);
+  const lockedSonarId = useStore(useServices().sonar.store, ({source}) =>
+    source?.access === 'locked' ? source.deviceId : null,
+  );
   const boatBlocker = useMissionValue(missions => missions.getBlocker(kind));
   // `useBoatCommand` offers arming when the mission is started.
   const blocker =
@@ -38,6 +43,16 @@ export function MissionButton({
         feature="autopilot"
         label={buttonProps.label}
       />
+    );
+  }
+  if (blocker === 'noSonar' && lockedSonarId) {
+    return (
+      <View style={styles.container}>
+        <LockBadge deviceId={lockedSonarId} feature="sonar" />
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t('live.notices.sonarLocked')}
+        </AppText>
+      </View>
     );
   }
   return (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
+import {getThemeChanges} from '../../models/settings';
 import type {Settings} from '../../models/settings';
 import type {IconName} from '../generic/display/Icon';
 import {type Option, SegmentedControl} from '../generic/forms/SegmentedControl';
@@ -143,7 +144,11 @@ export function SettingsScreen({
                 },
               ]}
               value={theme}
-              onChange={value => settings.update({theme: value})}
+              onChange={value =>
+                settings.update(
+                  getThemeChanges(settings.store.getState(), value),
+                )
+              }
             />
           </Section>
           <Section title={t('settings.data')}>

@@ -1,6 +1,9 @@
 // The part of the firmware server that the app's dev entry imports, so it uses no Node module.
 
-export const FIRMWARE_SERVER_PORT = 8082;
+/** The prefix makes the bundler pass the value to the app too. */
+export const FIRMWARE_SERVER_PORT = Number(
+  process.env.EXPO_PUBLIC_FIRMWARE_SERVER_PORT || 8082,
+);
 
 export const FIRMWARE_SERVER_MODES = [
   'matching',

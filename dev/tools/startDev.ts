@@ -2,7 +2,7 @@ import {FIRMWARE_SERVER_PORT} from '../firmwareServer/firmwareServerApi';
 import {startFirmwareServer} from '../firmwareServer/startFirmwareServer';
 import {startMetro} from './startMetro';
 
-const METRO_PORT = 8081;
+const METRO_PORT = Number(process.env.PREVIEW_PORT || 8081);
 
 async function startDev(): Promise<void> {
   await startFirmwareServer(FIRMWARE_SERVER_PORT);

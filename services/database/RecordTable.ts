@@ -52,12 +52,20 @@ export interface TableDefinition<Kind extends RecordKind, Row> {
   fromRow(row: Row): RecordModels[Kind];
 }
 
-/** SQLite folds case for ASCII only, so searching and sorting use this stored form. */
+/** SQLite folds case for ASCII only, so searching uses this stored form. */
 export function toSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+}
+
+/** Sorts Spot 2 before Spot 10 as plain text: each number is prefixed with its digit count. */
+export function toSortKey(name: string): string {
+  return toSearchText(name).replace(
+    /0*(\d+)/g,
+    (_, digits: string) => String(digits.length).padStart(2, '0') + digits,
+  );
 }
 
 /** The statements that all tables share. Identifiers come from the definition; values are always bound. */

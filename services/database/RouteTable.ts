@@ -7,11 +7,12 @@ import {
   type Waypoint,
 } from '../../models/route';
 import type {SqlSession} from './Database';
-import {RecordTable, toSearchText} from './RecordTable';
+import {RecordTable, toSearchText, toSortKey} from './RecordTable';
 
 type RouteRow = Omit<Route, 'waypoints' | 'shouldReturn'> & {
   shouldReturn: number;
   searchText: string;
+  sortKey: string;
   waypointsJson: string;
 };
 
@@ -28,14 +29,15 @@ export class RouteTable extends RecordTable<'routes', RouteRow> {
   constructor(session: SqlSession) {
     super(session, {
       kind: 'routes',
-      sortColumns: {newest: 'createdAt', name: 'searchText'},
+      sortColumns: {newest: 'createdAt', name: 'sortKey'},
       extraColumns: WAYPOINTS_COLUMN,
       toColumns: ({waypoints, ...route}) => ({
         ...route,
         shouldReturn: Number(route.shouldReturn),
         searchText: toSearchText(route.name),
+        sortKey: toSortKey(route.name),
       }),
-      fromRow: ({searchText, waypointsJson, ...route}) => ({
+      fromRow: ({searchText, sortKey, waypointsJson, ...route}) => ({
         ...route,
         shouldReturn: route.shouldReturn === 1,
         waypoints: JSON.parse(waypointsJson) as Waypoint[],
@@ -55,7 +57,7 @@ export class RouteTable extends RecordTable<'routes', RouteRow> {
 
   listBySpot(spotId: string): Promise<Route[]> {
     return this.select(
-      'WHERE id IN (SELECT routeId FROM waypoints WHERE spotId = ?) ORDER BY searchText',
+      'WHERE id IN (SELECT routeId FROM waypoints WHERE spotId = ?) ORDER BY sortKey',
       [spotId],
     );
   }

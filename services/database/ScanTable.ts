@@ -1,6 +1,6 @@
 import type {Scan, ScanTiming} from '../../models/scan';
 import type {SqlSession} from './Database';
-import {RecordTable, toSearchText} from './RecordTable';
+import {RecordTable, toSearchText, toSortKey} from './RecordTable';
 
 type ScanRow = Omit<
   Scan,
@@ -9,6 +9,7 @@ type ScanRow = Omit<
   timing: ScanTiming | null;
   sharedLevel: string | null;
   searchText: string;
+  sortKey: string;
   hasEcho: number;
   isLevelTyped: number;
   thumbnailDepthsM: string;
@@ -20,19 +21,20 @@ export class ScanTable extends RecordTable<'scans', ScanRow> {
       kind: 'scans',
       sortColumns: {
         newest: 'startedAt',
-        name: 'searchText',
+        name: 'sortKey',
         depth: 'maxDepthM',
       },
       toColumns: scan => ({
         ...scan,
         searchText: toSearchText(scan.name),
+        sortKey: toSortKey(scan.name),
         timing: scan.timing ?? null,
         sharedLevel: scan.sharedLevel ? JSON.stringify(scan.sharedLevel) : null,
         hasEcho: Number(scan.hasEcho),
         isLevelTyped: scan.isLevelTyped ? 1 : 0,
         thumbnailDepthsM: JSON.stringify(scan.thumbnailDepthsM),
       }),
-      fromRow: ({searchText, ...row}) => ({
+      fromRow: ({searchText, sortKey, ...row}) => ({
         ...row,
         timing: row.timing ?? undefined,
         sharedLevel: row.sharedLevel ? JSON.parse(row.sharedLevel) : undefined,

@@ -3,10 +3,11 @@ import {v4 as createUuid} from 'uuid';
 import {toPosition} from '../../models/position';
 import {type Spot, type SpotFields, spotFieldsSchema} from '../../models/spot';
 import type {SqlSession} from './Database';
-import {RecordTable, toSearchText} from './RecordTable';
+import {RecordTable, toSearchText, toSortKey} from './RecordTable';
 
 type SpotRow = Omit<Spot, 'approachPosition'> & {
   searchText: string;
+  sortKey: string;
   approachLat: number | null;
   approachLon: number | null;
 };
@@ -15,14 +16,15 @@ export class SpotTable extends RecordTable<'spots', SpotRow> {
   constructor(session: SqlSession) {
     super(session, {
       kind: 'spots',
-      sortColumns: {newest: 'createdAt', name: 'searchText', depth: 'depthM'},
+      sortColumns: {newest: 'createdAt', name: 'sortKey', depth: 'depthM'},
       toColumns: ({approachPosition, ...spot}) => ({
         ...spot,
         approachLat: approachPosition?.lat ?? null,
         approachLon: approachPosition?.lon ?? null,
         searchText: toSearchText(`${spot.name}\n${spot.notes}`),
+        sortKey: toSortKey(spot.name),
       }),
-      fromRow: ({searchText, approachLat, approachLon, ...spot}) => ({
+      fromRow: ({searchText, sortKey, approachLat, approachLon, ...spot}) => ({
         ...spot,
         approachPosition: toPosition({lat: approachLat, lon: approachLon}),
       }),

@@ -5,9 +5,9 @@ import type {Position} from '../../models/position';
 import {nameSchema} from '../../models/spot';
 import {type Water, WATER_RADIUS_M} from '../../models/water';
 import type {SqlSession} from './Database';
-import {RecordTable, toSearchText} from './RecordTable';
+import {RecordTable, toSearchText, toSortKey} from './RecordTable';
 
-type WaterRow = Water & {searchText: string};
+type WaterRow = Water & {searchText: string; sortKey: string};
 
 // A large lake extends as far as its spots do.
 const LOCATIONS = `(
@@ -19,9 +19,13 @@ export class WaterTable extends RecordTable<'waters', WaterRow> {
   constructor(session: SqlSession) {
     super(session, {
       kind: 'waters',
-      sortColumns: {newest: 'createdAt', name: 'searchText'},
-      toColumns: water => ({...water, searchText: toSearchText(water.name)}),
-      fromRow: ({searchText, ...water}) => water,
+      sortColumns: {newest: 'createdAt', name: 'sortKey'},
+      toColumns: water => ({
+        ...water,
+        searchText: toSearchText(water.name),
+        sortKey: toSortKey(water.name),
+      }),
+      fromRow: ({searchText, sortKey, ...water}) => water,
     });
   }
 

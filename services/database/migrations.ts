@@ -1,5 +1,34 @@
+import type {SqlConnection} from '../../adapters/storage';
+import {toSortKey} from './RecordTable';
+
+/** SQL, or a function where stored rows need values that SQL cannot compute. */
+export type Migration = string | ((connection: SqlConnection) => Promise<void>);
+
+async function addSortKeys(connection: SqlConnection): Promise<void> {
+  for (const table of ['waters', 'spots', 'routes', 'scans', 'launchSites']) {
+    await connection.execute(
+      `ALTER TABLE ${table} ADD COLUMN sortKey TEXT NOT NULL DEFAULT ''`,
+    );
+    const rows = await connection.query<{id: string; name: string}>(
+      `SELECT id, name FROM ${table}`,
+    );
+    const keys = rows.map(({id, name}) => [id, toSortKey(name)]);
+    // One statement for all rows, because each one is a call into native code.
+    await connection.query(
+      `UPDATE ${table} SET sortKey = entry.value FROM json_each(?) AS entry WHERE ${table}.id = entry.key`,
+      [JSON.stringify(Object.fromEntries(keys))],
+    );
+  }
+  await connection.execute(`
+    DROP INDEX spotsByName;
+    DROP INDEX scansByName;
+    CREATE INDEX spotsByName ON spots (sortKey, id);
+    CREATE INDEX scansByName ON scans (sortKey, id);
+  `);
+}
+
 /** Entry `n` upgrades `user_version` from `n` to `n + 1`. Never edit a released entry; append a new one. */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
   `
   CREATE TABLE devices (
     id TEXT PRIMARY KEY,
@@ -120,7 +149,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX baitDropsByWater ON baitDrops (waterId, releasedAt, id);
   CREATE INDEX baitDropsBySpot ON baitDrops (spotId);
   `,
-  `
+  async connection => {
+    await connection.execute(`
   ALTER TABLE baitDrops ADD COLUMN rodNumber INTEGER;
 
   CREATE TABLE launchSites (
@@ -198,5 +228,7 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE scans ADD COLUMN timing TEXT;
   ALTER TABLE scans ADD COLUMN sharedLevel TEXT;
   DROP INDEX scansByImportKey;
-  `,
+  `);
+    await addSortKeys(connection);
+  },
 ];

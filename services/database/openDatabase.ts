@@ -1,6 +1,6 @@
 import type {SqlConnection, SqliteAdapter} from '../../adapters/storage';
 import {Database, runInTransaction} from './Database';
-import {MIGRATIONS} from './migrations';
+import {type Migration, MIGRATIONS} from './migrations';
 
 export const DATABASE_NAME = 'leadline.db';
 
@@ -15,7 +15,7 @@ export class DatabaseOpenError extends Error {
 
 export async function openDatabase(
   sqlite: SqliteAdapter,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Database> {
   const connection = await sqlite.open(DATABASE_NAME);
   try {
@@ -33,7 +33,7 @@ export async function openDatabase(
 /** All pending migrations share one transaction, so a failure leaves the previous release's schema. */
 async function migrateSchema(
   connection: SqlConnection,
-  migrations: readonly string[],
+  migrations: readonly Migration[],
 ): Promise<void> {
   const [{user_version: version}] = await connection.query<{
     user_version: number;
@@ -47,7 +47,9 @@ async function migrateSchema(
   try {
     await runInTransaction(connection, async () => {
       for (const migration of migrations.slice(version)) {
-        await connection.execute(migration);
+        await (typeof migration === 'string'
+          ? connection.execute(migration)
+          : migration(connection));
       }
       await connection.execute(`PRAGMA user_version = ${migrations.length}`);
     });

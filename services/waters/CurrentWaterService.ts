@@ -76,6 +76,20 @@ export class CurrentWaterService {
     await this.storedId.save(waterId);
   }
 
+  /** Switches to a water that encloses `position` or is in range of it, preferably the current one, or else to none. */
+  async switchToWaterAt(position: Position): Promise<void> {
+    const waterIds = [
+      ...(await this.records.mapAreas.findEnclosingWaterIds(position)),
+      ...(await this.records.waters.findNearbyIds(position)),
+    ];
+    const {waterId} = this.store.getState();
+    await this.switchTo(
+      waterIds.find(id => id === waterId) ??
+        waterIds.at(0) ??
+        (await this.findMappedWaterId(position, null)),
+    );
+  }
+
   /** Creates a water with the unassigned records around `position`, and makes it the current one. */
   async create(name: string, position: Position | null): Promise<Water> {
     const water = await createWater(

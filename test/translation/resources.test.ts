@@ -61,3 +61,11 @@ test.each([
   const {t} = createTranslator([languageTag]);
   expect(t('records.totals.waters', {count: 1_000_000})).toBe(expected);
 });
+
+test('Italian does not name Sonar Mode like a power-saving mode', () => {
+  expect(
+    listEntries(TRANSLATIONS.it).filter(([, text]) =>
+      /modalità eco\b/i.test(text),
+    ),
+  ).toEqual([]);
+});

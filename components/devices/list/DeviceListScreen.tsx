@@ -11,6 +11,7 @@ import {
   type DeviceKind,
 } from '../../../models/device';
 import {hasConnectedDevice} from '../../../services/connection/selectors';
+import {toSortKey} from '../../../services/database/RecordTable';
 import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {useLayout} from '../../generic/hooks/useLayout';
@@ -37,7 +38,7 @@ export function DeviceListScreen({
     // A stable order, so that a row does not move when its device connects.
     (await records.devices.list()).sort(
       (first, second) =>
-        first.name.localeCompare(second.name) ||
+        toSortKey(first.name).localeCompare(toSortKey(second.name)) ||
         first.id.localeCompare(second.id),
     ),
   );

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps} from 'react-native';
 
 import {
   type TextVariant,
@@ -25,6 +25,7 @@ export function AppText({
   return (
     <Text
       style={[
+        styles.text,
         TYPOGRAPHY[variant],
         {color: colors[color], textAlign: align},
         style,
@@ -33,3 +34,6 @@ export function AppText({
     />
   );
 }
+
+// A word that is wider than its row breaks instead of widening the row.
+const styles = StyleSheet.create({text: {minWidth: 0}});

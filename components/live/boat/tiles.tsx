@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getFreshStatus} from '../../../services/connection/selectors';
@@ -7,7 +7,8 @@ import {useBoat} from '../../autopilot/useBoat';
 import {useBoatCommand} from '../../autopilot/useBoatCommand';
 import {useMissionValue} from '../../autopilot/useMissionValue';
 import {useRequestReturn} from '../../autopilot/useRequestReturn';
-import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {OutputChannelsSheet} from '../../devices/outputs/OutputChannelsSheet';
+import {useDevice} from '../../devices/useDevice';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSaveSpotHere} from '../useSaveSpotHere';
 import {ControlTile} from './ControlTile';
@@ -117,15 +118,22 @@ export function SaveSpotTile(): ReactElement {
 
 export function OutputSetupTile({deviceId}: {deviceId: string}): ReactElement {
   const {t} = useTranslation();
-  const openTab = useOpenTab();
+  const device = useDevice(deviceId);
+  const [isEditing, setIsEditing] = useState(false);
   return (
-    <ControlTile
-      icon="tune-variant"
-      label={t('live.boat.setUpOutputs')}
-      accessibilityLabel={t('live.boat.setUpOutputsLabel')}
-      onPress={() =>
-        openTab('DevicesTab', {screen: 'DeviceDetail', params: {deviceId}})
-      }
-    />
+    <>
+      <ControlTile
+        icon="tune-variant"
+        label={t('live.boat.setUpOutputs')}
+        accessibilityLabel={t('live.boat.setUpOutputsLabel')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && device && (
+        <OutputChannelsSheet
+          device={device}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
   );
 }

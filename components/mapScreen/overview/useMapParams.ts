@@ -13,6 +13,7 @@ import {useToast} from '../../generic/overlays/useToast';
 import type {MapViewport} from '../../map/view/MapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
 import type {MapStackParams} from '../../navigation';
+import {createRouteEditorPanel} from './mapPanel';
 import type {MapPanelControls} from './useMapPanel';
 
 type Params = NonNullable<MapStackParams['MapOverview']>;
@@ -36,6 +37,7 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
     spotId,
     scanId,
     routeId,
+    isEditing,
   }: Params): Promise<void> => {
     if (!(await controls.replacePanel(null))) {
       return;
@@ -43,20 +45,25 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
     const spot = spotId ? await records.spots.get(spotId) : null;
     const scan = scanId ? await records.scans.get(scanId) : null;
     const route = routeId ? await records.routes.get(routeId) : null;
+    const track = scan ? (await scanSeries.load(scan)).track : [];
+    const positions = spot ? [spot] : (route?.waypoints ?? track);
     const shownWaterId = waterId ?? (spot ?? scan ?? route)?.waterId;
     if (shownWaterId) {
       await currentWater.switchTo(shownWaterId);
+    } else if (positions.length > 0) {
+      await currentWater.switchToWaterAt(positions[0]);
     }
     selectScan(scan?.id ?? null);
     if (spot) {
       controls.setPanel({type: 'spot', spotId: spot.id});
-      viewport.fitPositions([spot]);
     } else if (route) {
-      controls.setPanel({type: 'route', routeId: route.id});
-      viewport.fitPositions(route.waypoints);
-    } else {
-      viewport.fitPositions(scan ? (await scanSeries.load(scan)).track : []);
+      controls.setPanel(
+        isEditing
+          ? createRouteEditorPanel(route)
+          : {type: 'route', routeId: route.id},
+      );
     }
+    viewport.fitPositions(positions);
   };
 
   const handleParams = useStableCallback((request: Params) => {

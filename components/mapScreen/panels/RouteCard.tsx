@@ -7,7 +7,6 @@ import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {useServices} from '../../generic/hooks/useServices';
 import {useToast} from '../../generic/overlays/useToast';
-import {useAutopilotBoat} from '../overview/useAutopilotBoat';
 import type {TripPreview} from '../overview/useTripPreview';
 import {ComeBackSwitch} from './ComeBackSwitch';
 import {PanelText} from './PanelText';
@@ -33,7 +32,6 @@ export function RouteCard({
   const {records} = useServices();
   const showToast = useToast();
   const summarizeRoute = useRouteSummary();
-  const canEdit = useAutopilotBoat()?.access === 'active';
   const {plan, isPlanning} = trip;
   const updateRoute = (
     fields: Partial<Pick<Route, 'shouldReturn' | 'speedMps'>>,
@@ -54,14 +52,12 @@ export function RouteCard({
       onSpeedChange={speedMps => updateRoute({speedMps})}
       footer={
         <ButtonRow>
-          {canEdit && (
-            <Button
-              variant="secondary"
-              icon="pencil-outline"
-              label={t('common.edit')}
-              onPress={onEdit}
-            />
-          )}
+          <Button
+            variant="secondary"
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={onEdit}
+          />
           <StartTripButton
             {...{plan, isPlanning, onStarted}}
             kind="route"

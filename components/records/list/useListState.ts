@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import type {RecordQuery} from '../../../services/database/RecordTable';
 import type {ListedKind, RecordsStackParams} from '../../navigation';
+import {useValidFilter} from '../../queries/useRecord';
 
 type ListParams = RecordsStackParams['RecordList'];
 
@@ -28,5 +29,8 @@ export function useListState(
     setAppliedParams(params);
     setState(createListState(params));
   }
-  return [state, changes => setState(current => ({...current, ...changes}))];
+  return [
+    useValidFilter(state),
+    changes => setState(current => ({...current, ...changes})),
+  ];
 }

@@ -40,7 +40,10 @@ function RouteDetail({route}: {route: Route}): ReactElement {
   const {id, name, waypoints, waterId} = route;
   const isValid = isRouteValid(route);
   const openOnMap = (): void =>
-    openTab('MapTab', {screen: 'MapOverview', params: {routeId: id}});
+    openTab('MapTab', {
+      screen: 'MapOverview',
+      params: {routeId: id, isEditing: true},
+    });
 
   return (
     <DetailScreen

@@ -9,6 +9,7 @@ import {Screen} from '../../generic/layout/Screen';
 import {EmptyState} from '../../generic/states/EmptyState';
 import {LoadingState} from '../../generic/states/LoadingState';
 import type {RecordsScreenProps} from '../../navigation';
+import {useValidFilter} from '../../queries/useRecord';
 import {useWaters} from '../../queries/useWaters';
 import {LoadFailure} from '../LoadFailure';
 import {YearChips} from '../YearChips';
@@ -21,7 +22,8 @@ export function StatisticsScreen({
   const {t} = useTranslation();
   const {catches} = useServices().records;
   const waters = useWaters();
-  const [filter, setFilter] = useState(route.params);
+  const [chosenFilter, setFilter] = useState(route.params);
+  const filter = useValidFilter(chosenFilter);
   const isFiltered = filter.waterId !== undefined || filter.year !== undefined;
   const {data, isPending, isError, refetch} = useQuery({
     queryKey: ['catches', 'statistics', filter],

@@ -12,6 +12,7 @@ import {Screen} from '../../generic/layout/Screen';
 import {EmptyState} from '../../generic/states/EmptyState';
 import {LoadingState} from '../../generic/states/LoadingState';
 import type {RecordsScreenProps} from '../../navigation';
+import {useValidFilter} from '../../queries/useRecord';
 import {useRecordCounts} from '../../queries/useRecordQuery';
 import {useWaterName} from '../../queries/useWaters';
 import type {RowProps} from '../list/recordRows';
@@ -23,10 +24,11 @@ import {getVisitDurationText} from './getVisitDurationText';
 
 export function VisitListScreen({
   navigation,
-  route: {params: query},
+  route: {params},
 }: RecordsScreenProps<'VisitList'>): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
+  const query = useValidFilter(params);
   const {items, status, loadMore, retry} = useRecordPages('visits', query);
   const emptyStates = {
     pending: <LoadingState />,

@@ -160,14 +160,60 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('common.cancel'));
 
     await preview.openTab(t('common.tabs.devices'));
-    await setFailure(context, 'bluetoothOff', true);
+    await preview.evaluate(({simulation: {devices}}) => {
+      devices.lockedBoat.isReachable = false;
+      devices.fullBoat.isReachable = false;
+    });
+    await preview.press(t('devices.connectNamed', {name: 'BB-2 Lite'}));
+    await captureState(
+      context,
+      'devices-switch-failed',
+      'devices.failures.unreachableBluetooth.title',
+    );
+    await preview.evaluate(({simulation}) =>
+      simulation.devices.fullBoat.disconnect(),
+    );
     await captureState(context, 'devices-lost', 'devices.states.lost');
+    await setFailure(context, 'bluetoothOff', true);
     await preview.press(t('devices.connectNamed', {name: 'BB-2 Lite'}));
     await captureState(
       context,
       'devices-failed',
       'devices.failures.bluetoothOff.title',
     );
+  },
+
+  async secondDeeper(context) {
+    const {preview, t} = context;
+    await connectDevice(context, 'deeperSonar');
+    await connectDevice(context, 'ardupilotBoat');
+    await preview.press(t('devices.scan'));
+    await preview.press(t('devices.presets.deeper.title'));
+    await captureState(
+      context,
+      'connect-wifi-in-use',
+      'devices.flow.setupTitle',
+    );
+    await preview.press(t('devices.openWifiSettings'));
+    await captureState(
+      context,
+      'connect-wifi-change',
+      'devices.wifiChange.title',
+    );
+    await preview.press(t('common.cancel'));
+    await preview.press(t('devices.connect'));
+    await captureState(context, 'connect-which-unit', 'devices.flow.unitTitle');
+    await preview.press(t('devices.flow.newUnit'));
+    await preview.press(t('common.done'));
+    await preview.press(t('devices.detailsOf', {name: 'Deeper 2'}));
+    await captureState(
+      context,
+      'device-detail-deeper',
+      'devices.detail.updateByMaker',
+    );
+    await preview.openTab(t('common.tabs.live'));
+    await preview.press(t('live.boat.setUpOutputsLabel'));
+    await captureState(context, 'live-outputs', 'devices.outputs.hint');
   },
 
   async activation(context) {
@@ -286,6 +332,8 @@ export const scenes: Record<string, Scene> = {
     await preview.waitForText(t('firmware.notes'));
     for (const [name, failure] of [
       ['firmware-no-update-address', 'noUpdateAddress'],
+      ['firmware-server-unreachable', 'serverUnreachable'],
+      ['firmware-commit-unanswered', 'commitUnanswered'],
       ['firmware-device-busy', 'deviceBusy'],
       ['firmware-unconfirmed', 'unconfirmed'],
     ] as const) {

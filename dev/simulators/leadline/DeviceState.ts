@@ -4,6 +4,7 @@ import {
   hasCapability,
 } from '../../../models/device';
 import type {DeviceCommand} from '../../../models/deviceCommand';
+import {Emitter} from '../../../models/emitter';
 import type {Position} from '../../../models/position';
 import type {ReportedStatus} from '../../../protocols/leadline/messages';
 import {drainBattery} from '../drainBattery';
@@ -17,6 +18,7 @@ import {SimulatedSonar} from './SimulatedSonar';
 /** What a device is and measures, apart from its connection. */
 export class DeviceState {
   info: DeviceInfo;
+  readonly infoChanges = new Emitter<DeviceInfo>();
   readonly boat: SimulatedBoat;
   readonly sonar: SimulatedSonar;
   readonly firmware = new FirmwareReceiver();
@@ -32,6 +34,11 @@ export class DeviceState {
     this.battery = model.battery;
     this.boat = new SimulatedBoat(model.info, context);
     this.sonar = new SimulatedSonar(model.sonar, this.boat.physics, context);
+  }
+
+  updateInfo(changes: Partial<DeviceInfo>): void {
+    this.info = {...this.info, ...changes};
+    this.infoChanges.emit(this.info);
   }
 
   /** Without `batteryPct` the device reports voltages only. Shows in the next status. */

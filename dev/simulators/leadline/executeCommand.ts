@@ -40,11 +40,9 @@ function activateFeature(device: DeviceState, code: string): void {
   const features = Object.keys(ACTIVATION_CODES) as Feature[];
   const feature = features.find(name => ACTIVATION_CODES[name] === code);
   refuseUnless(feature, 'invalidCode');
-  const {info} = device;
-  device.info = {
-    ...info,
-    entitlements: {...info.entitlements, [feature]: 'active'},
-  };
+  device.updateInfo({
+    entitlements: {...device.info.entitlements, [feature]: 'active'},
+  });
 }
 
 function checkPreconditions(device: DeviceState, {type}: CommandMessage): void {
@@ -110,7 +108,7 @@ export function executeCommand(
     case 'firmwareChunk':
       return firmware.writeChunk(command);
     case 'firmwareCommit':
-      device.info = {...device.info, firmware: firmware.commit().version};
+      device.updateInfo({firmware: firmware.commit().version});
       return;
   }
 }

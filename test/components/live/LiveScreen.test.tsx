@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
+import {connectDevice} from '../../support/connectDevice';
 import {advanceTime} from '../../support/fakeTimers';
-import {press, runInApp} from '../../support/renderApp';
+import {openTab, press, runInApp} from '../../support/renderApp';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {
   holdButton,
@@ -168,6 +169,28 @@ it('returns from the night theme to the previous one', async () => {
   expect(services.settings.store.getState().theme).toBe('night');
   await press('Day theme');
   expect(services.settings.store.getState().theme).toBe('dark');
+});
+
+it('returns to the previous theme after a restart too', async () => {
+  const app = await openLive();
+  await runInApp(() => app.services.settings.update({theme: 'dark'}));
+  await press('Night theme');
+  const restartedApp = await app.restart();
+  await connectDevice(restartedApp, 'fullBoat');
+  await openTab('Live');
+  await press('Day theme');
+  expect(restartedApp.services.settings.store.getState().theme).toBe('dark');
+});
+
+it('sets up the outputs without leaving Live', async () => {
+  await openLive('ardupilotBoat');
+  await press('Set up hoppers and lights');
+  await press('2', 'radio');
+  await press('Save');
+  await advanceTime(2000);
+  expect(
+    screen.getByRole('button', {name: 'Release left hopper'}),
+  ).toBeOnTheScreen();
 });
 
 test("a disarmed boat's joystick arms it after a confirmation", async () => {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {ACTIVATION_CODES} from '../../../dev/simulators/activationCodes';
 import {createProjection} from '../../../models/geometry';
 import {connectDevice} from '../../support/connectDevice';
 import {
@@ -183,6 +184,23 @@ describe('the Survey tool', () => {
     await press('10 m', 'radio');
 
     expect(screen.getByText(/^4 passes, 10 m apart/)).toBeTruthy();
+  });
+
+  test('leads to Activation while the sonar is locked', async () => {
+    const app = await renderApp();
+    await connectDevice(app, 'lockedBoat');
+    await runInApp(() =>
+      app.services.connections.send('boat', {
+        type: 'activate',
+        code: ACTIVATION_CODES.autopilot,
+      }),
+    );
+    await openMap();
+    await press('Survey');
+
+    await press('Sonar is locked. Activate it');
+
+    expect(screen.getByLabelText('Activation code')).toBeOnTheScreen();
   });
 
   test('explains an area whose sides cross', async () => {

@@ -176,3 +176,18 @@ test('a deleted water leaves its spots unassigned', async () => {
   await press('Delete');
   expect((await records.spots.get(spot.id)).waterId).toBeNull();
 });
+
+test('a list drops its filter when that water is deleted', async () => {
+  const water = await runInApp(() => records.waters.create('Mill Pond', null));
+  await runInApp(() => createSpot(records, {waterId: water.id}));
+  await press('Waters', 'radio');
+  await press('Mill Pond');
+  await press('1 spot');
+  await runInApp(() => records.waters.remove(water.id));
+  expect(
+    await screen.findByRole('button', {name: 'Reed bed'}),
+  ).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', {name: 'All waters'}),
+  ).not.toBeOnTheScreen();
+});

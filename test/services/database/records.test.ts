@@ -24,6 +24,10 @@ describe('spots', () => {
     expect(await records.spots.get(spot.id)).toEqual(spot);
   });
 
+  test('a depth of 99,999 m is refused', async () => {
+    await expect(createSpot(records, {depthM: 99_999})).rejects.toThrow();
+  });
+
   test.each(['', '   ', 'x'.repeat(41)])(
     'the name %p is refused',
     async name => {

@@ -4,8 +4,8 @@ export const live: Translation['live'] = {
   connectBoat: 'Collega un barchino',
   connectBoatMessage:
     'Accendi il barchino e collegalo per guidarlo e pasturare.',
-  sonarMode: 'Modalità eco',
-  sonarModeShort: 'Eco',
+  sonarMode: 'Modalità sonar',
+  sonarModeShort: 'Sonar',
   nightTheme: 'Tema notte',
   dayTheme: 'Tema giorno',
   view: {

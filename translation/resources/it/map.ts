@@ -78,7 +78,7 @@ export const map: Translation['map'] = {
     hardness: 'Durezza',
     off: 'No',
     sonarModeOff:
-      'Attiva la Modalità eco in Opzioni per vedere le profondità sulla mappa.',
+      'Attiva la Modalità sonar in Opzioni per vedere le profondità sulla mappa.',
     noDepthMap:
       'Registra una scansione su questo lago per disegnarne la batimetria.',
     noHardness: 'Per la durezza serve una scansione registrata con gli echi.',

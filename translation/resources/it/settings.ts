@@ -3,7 +3,7 @@ import type {Translation} from '../en';
 export const settings: Translation['settings'] = {
   title: 'Opzioni',
   onTheWater: 'A pesca',
-  sonarMode: 'Modalità eco',
+  sonarMode: 'Modalità sonar',
   sonarModeHint:
     'Se è spenta, nasconde l’ecoscandaglio e lascia i comandi del barchino.',
   keepAwake: 'Schermo sempre acceso',

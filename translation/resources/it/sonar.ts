@@ -72,7 +72,7 @@ export const sonar: Translation['sonar'] = {
     linkLost: 'Scansione salvata. La registrazione attende l’ecoscandaglio.',
     sourceChanged:
       'La registrazione continua con {{name}}, in una nuova scansione.',
-    sonarModeOff: 'La registrazione è in pausa finché non riattivi Eco.',
+    sonarModeOff: 'La registrazione è in pausa finché non riattivi Sonar.',
     recovered_one:
       'È stata recuperata una scansione interrotta. La trovi nel Diario.',
     recovered_other:
