@@ -47,15 +47,17 @@ export function PictureHeader({
         maxWidthDp={WORDMARK_X - 2 * MARGIN_DP}
         color={colors.text}
       />
-      <PictureText
-        text={subtitle}
-        x={MARGIN_DP}
-        y={61}
-        anchor="start"
-        fontSize={13}
-        maxWidthDp={PICTURE_WIDTH_DP - 2 * MARGIN_DP}
-        color={colors.secondaryText}
-      />
+      {subtitle !== null && (
+        <PictureText
+          text={subtitle}
+          x={MARGIN_DP}
+          y={61}
+          anchor="start"
+          fontSize={13}
+          maxWidthDp={PICTURE_WIDTH_DP - 2 * MARGIN_DP}
+          color={colors.secondaryText}
+        />
+      )}
       <Group transform={WORDMARK_TRANSFORM} color={colors.accent}>
         <Path path={LEAD_PATH} />
         <Group style="stroke" strokeCap="round" strokeJoin="round">

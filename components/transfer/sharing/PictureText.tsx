@@ -4,6 +4,7 @@ import {
   Paragraph,
   Skia,
   StrokeJoin,
+  useTypeface,
   type SkParagraph,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
@@ -12,13 +13,12 @@ import {createContext, use, useEffect, useMemo, type ReactElement} from 'react';
 import {disposeLater} from '../../map/offline/skiaResources';
 import {PICTURE_COLORS, PICTURE_WIDTH_DP} from './createPictureScene';
 
+const FONT_FAMILY = 'Picture';
 const HALO_WIDTH_DP = 3;
 /** Wider than any name, so that no line wraps. */
 const LAYOUT_WIDTH_DP = 4000;
 const ANCHOR_FRACTIONS = {start: 0, middle: 0.5, end: 1};
 
-/** A paragraph takes other scripts from the system's fonts. */
-export const PICTURE_FONTS = {Picture: [Roboto_700Bold]};
 export const FontContext = createContext<SkTypefaceFontProvider | undefined>(
   undefined,
 );
@@ -36,6 +36,19 @@ interface PictureTextProps {
   hasHalo?: boolean;
 }
 
+/** Null while loading. On a phone, a paragraph takes other scripts from the system's fonts. */
+export function usePictureFonts(): SkTypefaceFontProvider | null {
+  const typeface = useTypeface(Roboto_700Bold);
+  return useMemo(() => {
+    if (!typeface) {
+      return null;
+    }
+    const fonts = Skia.TypefaceFontProvider.Make();
+    fonts.registerFont(typeface, FONT_FAMILY);
+    return fonts;
+  }, [typeface]);
+}
+
 function createParagraph(
   fonts: SkTypefaceFontProvider | undefined,
   text: string,
@@ -46,7 +59,7 @@ function createParagraph(
   paint.setStyle(style.paintStyle);
   paint.setStrokeWidth(HALO_WIDTH_DP);
   paint.setStrokeJoin(StrokeJoin.Round);
-  const fontFamilies = Object.keys(PICTURE_FONTS);
+  const fontFamilies = [FONT_FAMILY];
   const builder = Skia.ParagraphBuilder.Make({maxLines: 1}, fonts);
   builder.pushStyle({fontFamilies, fontSize: style.fontSize}, paint);
   builder.addText(text);

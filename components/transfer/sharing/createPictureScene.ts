@@ -17,7 +17,6 @@ import type {Bounds} from '../../../models/position';
 import type {SelectableRecords} from '../../../services/transfer/sharing/selectRecords';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import type {Formatter} from '../../../translation/formatter';
-import {joinDetails} from '../../generic/display/joinDetails';
 import {createAreaLayers, type AreaLayers} from '../../map/content/areaShapes';
 import {formatLevel} from '../../map/content/formatLevel';
 import {getCorners} from '../../map/content/getCorners';
@@ -51,7 +50,7 @@ export interface PictureContent extends SelectableRecords {
 /** Everything that a picture shows. Points are in dp from the map's centre. */
 export interface PictureScene extends AreaLayers {
   title: string;
-  subtitle: string;
+  subtitle: string | null;
   heightDp: number;
   mapSize: Size;
   camera: MapCamera;
@@ -142,14 +141,12 @@ export function createPictureScene(
   return {
     ...createAreaLayers(areas, PICTURE_COLORS, false),
     title: name,
-    subtitle: joinDetails(
+    subtitle:
       depth &&
-        t('sharing.picture.summary', {
-          area: formatter.formatArea(depth.map.areaM2),
-          depth: formatter.formatDepth(depth.map.deepestPoint.depthM),
-        }),
-      formatter.formatMonth(new Date().toISOString()),
-    ),
+      t('sharing.picture.summary', {
+        area: formatter.formatArea(depth.map.areaM2),
+        depth: formatter.formatDepth(depth.map.deepestPoint.depthM),
+      }),
     heightDp:
       HEADER_HEIGHT_DP + mapSize.height + (depth ? LEGEND_HEIGHT_DP : 0),
     mapSize,

@@ -1,4 +1,3 @@
-import {useFonts} from '@shopify/react-native-skia';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
@@ -13,7 +12,7 @@ import {createDepthLayer} from '../../map/content/useDepthOverlay';
 import {DepthDrawing} from '../../map/offline/DepthDrawing';
 import {createPictureScene, PICTURE_COLORS} from './createPictureScene';
 import type {Picture} from './MapPicture';
-import {PICTURE_FONTS} from './PictureText';
+import {usePictureFonts} from './PictureText';
 
 /** Null until it is ready, and while there is nothing to draw. */
 export function usePicture(
@@ -23,7 +22,7 @@ export function usePicture(
 ): Picture | null {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const fonts = useFonts(PICTURE_FONTS);
+  const fonts = usePictureFonts();
   const depth = useMemo(
     () => map && {map, layer: createDepthLayer(map, PICTURE_COLORS)},
     [map],

@@ -3,6 +3,7 @@ import type {Position} from '../../../models/position';
 import {SOUNDING_BATCH_SIZE} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import type {ScanReader} from '../../scans/storage/ScanReader';
+import {isNear} from './isNear';
 
 /** A scan starts and ends at Home, a swim or a spot. */
 const END_RADIUS_M = 10;
@@ -11,6 +12,9 @@ const STEP_LENGTH_M = 1.5;
 const MAX_STEP_DURATION_MS = 5000;
 /** A slow drift and a sparse log keep their soundings at this spacing. */
 const SLOW_SPACING_M = 5;
+/** Of a track's length to its reach: 2 for straight out and back, and far more for a survey. */
+const MAX_TRIP_DETOUR_RATIO = 4;
+const TARGET_RADIUS_M = 8;
 
 /** Ping indexes `[start, end)`. */
 export interface PingRange {
@@ -51,9 +55,66 @@ function forEachFix(
   return task.forEachBatch(reader.frameCount, visitBatch, SOUNDING_BATCH_SIZE);
 }
 
-/** The pings of a scan without those at its two ends and those at rest, which would mark Home and the angler's spots. */
+/** A part of a track between two visits to the scan's ends. */
+class Excursion {
+  /** Without the pings at rest. */
+  readonly ranges: PingRange[] = [];
+  private stepStart: Fix;
+  private lastSelected: Fix;
+  private farthest: Fix;
+  private reachM = 0;
+  private lengthM = 0;
+
+  constructor(private readonly start: Fix) {
+    this.stepStart = start;
+    this.lastSelected = start;
+    this.farthest = start;
+  }
+
+  addFix(fix: Fix): void {
+    const {stepStart} = this;
+    if (getDistanceM(stepStart, fix) < STEP_LENGTH_M) {
+      return;
+    }
+    if (fix.timeMs - stepStart.timeMs <= MAX_STEP_DURATION_MS) {
+      this.selectRange(stepStart.index, fix);
+    } else if (getDistanceM(this.lastSelected, fix) >= SLOW_SPACING_M) {
+      this.selectRange(fix.index, fix);
+    }
+    this.stepStart = fix;
+  }
+
+  /** Whether its shape points at one of `targets`: it leads directly there, or comes from there. */
+  isTripTo(targets: Position[], scanEnds: Position[]): boolean {
+    return (
+      this.lengthM <= MAX_TRIP_DETOUR_RATIO * this.reachM &&
+      [this.farthest, ...scanEnds].some(position =>
+        targets.some(target => isNear(target, position, TARGET_RADIUS_M)),
+      )
+    );
+  }
+
+  private selectRange(start: number, lastFix: Fix): void {
+    const previous = this.ranges.at(-1);
+    if (previous && start <= previous.end) {
+      previous.end = lastFix.index + 1;
+    } else {
+      this.ranges.push({start, end: lastFix.index + 1});
+    }
+    this.lengthM += getDistanceM(this.lastSelected, lastFix);
+    this.lastSelected = lastFix;
+    const distanceM = getDistanceM(this.start, lastFix);
+    if (distanceM > this.reachM) {
+      this.reachM = distanceM;
+      this.farthest = lastFix;
+    }
+  }
+}
+
+/** The pings of a scan without those that would mark Home or a spot: at its two ends, at rest, and on trips to `secretTargets`. */
 export async function selectPings(
   reader: ScanReader,
+  secretTargets: Position[],
   task: Task,
 ): Promise<PingRange[]> {
   const ends: Fix[] = [];
@@ -62,33 +123,25 @@ export async function selectPings(
     ends[1] = fix;
   });
 
-  const ranges: PingRange[] = [];
-  const addRange = (start: number, end: number): void => {
-    const last = ranges.at(-1);
-    if (last && start <= last.end) {
-      last.end = end;
-    } else {
-      ranges.push({start, end});
-    }
-  };
-  let stepStart: Fix | null = null;
-  let lastSelected = ends[0];
+  const excursions: Excursion[] = [];
+  let current: Excursion | null = null;
   await forEachFix(reader, task, fix => {
-    if (ends.some(end => getDistanceM(end, fix) < END_RADIUS_M)) {
-      stepStart = null;
-      return;
+    if (ends.some(end => isNear(end, fix, END_RADIUS_M))) {
+      current = null;
+    } else if (current) {
+      current.addFix(fix);
+    } else {
+      current = new Excursion(fix);
+      excursions.push(current);
     }
-    if (stepStart && getDistanceM(stepStart, fix) < STEP_LENGTH_M) {
-      return;
-    }
-    if (stepStart && fix.timeMs - stepStart.timeMs <= MAX_STEP_DURATION_MS) {
-      addRange(stepStart.index, fix.index + 1);
-      lastSelected = fix;
-    } else if (getDistanceM(lastSelected, fix) >= SLOW_SPACING_M) {
-      addRange(fix.index, fix.index + 1);
-      lastSelected = fix;
-    }
-    stepStart = fix;
   });
-  return ranges;
+
+  const rangeLists: PingRange[][] = [];
+  for (const excursion of excursions) {
+    await task.checkpoint();
+    if (!excursion.isTripTo(secretTargets, ends)) {
+      rangeLists.push(excursion.ranges);
+    }
+  }
+  return rangeLists.flat();
 }

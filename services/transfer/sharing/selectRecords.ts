@@ -1,4 +1,3 @@
-import {getDistanceM, METRES_PER_DEGREE} from '../../../models/geometry';
 import type {LaunchSite} from '../../../models/launchSite';
 import type {MapArea} from '../../../models/mapArea';
 import type {Position} from '../../../models/position';
@@ -9,9 +8,13 @@ import type {BoatServices} from '../../boat';
 import type {Task} from '../../common/Task';
 import type {CoreServices} from '../../core';
 import {listAll} from '../listAll';
+import {isNear} from './isNear';
 
 /** A waypoint this near to a position gives it away. */
 const SECRET_RADIUS_M = 5;
+
+/** Secret unless the record with its `id` is selected. */
+type SecretPosition = Position & {id?: string | null};
 
 export interface SelectableRecords {
   spots: Spot[];
@@ -26,8 +29,9 @@ export interface WaterContents extends SelectableRecords {
   areas: MapArea[];
   /** Finished scans with a depth, oldest first. */
   scans: Scan[];
-  /** Each is secret unless the record with its `id` is selected. */
-  secretPositions: (Position & {id?: string})[];
+  secretPositions: SecretPosition[];
+  /** Those that a boat is sent to: spots and bait drops. */
+  secretTargets: SecretPosition[];
 }
 
 export async function loadWaterContents(
@@ -41,6 +45,11 @@ export async function loadWaterContents(
   const launchSites = await listAll(records.launchSites, task);
   const areas = await listAll(records.mapAreas, task, filter);
   const scans = await listAll(records.scans, task, filter);
+  const baitDrops = await listAll(records.baitDrops, task, filter);
+  const secretTargets = [
+    ...spots,
+    ...baitDrops.map(({lat, lon, spotId}) => ({lat, lon, id: spotId})),
+  ];
   return {
     name: (await records.waters.get(waterId))?.name ?? '',
     spots: spots.filter(spot => spot.waterId === waterId),
@@ -50,8 +59,9 @@ export async function loadWaterContents(
     scans: scans
       .filter(scan => scan.endedAt !== null && scan.maxDepthM !== null)
       .reverse(),
+    secretTargets,
     secretPositions: [
-      ...spots,
+      ...secretTargets,
       ...launchSites,
       ...spots.flatMap(spot => spot.approachPosition ?? []),
       ...home.listHomes().map(({position}) => position),
@@ -69,12 +79,11 @@ export function countRecords({
   return [spots, launchSites, routes, areas, scans].flat().length;
 }
 
-function isNear(first: Position, second: Position): boolean {
-  // The first comparison rules out nearly every pair cheaply.
-  return (
-    Math.abs(first.lat - second.lat) * METRES_PER_DEGREE <= SECRET_RADIUS_M &&
-    getDistanceM(first, second) <= SECRET_RADIUS_M
-  );
+export function omitSelected(
+  secrets: SecretPosition[],
+  selectedIds: ReadonlySet<string>,
+): Position[] {
+  return secrets.filter(({id}) => !id || !selectedIds.has(id));
 }
 
 /** Keeps the waypoints at selected spots, and the plain ones that neither release bait nor lie at a secret position. */
@@ -83,11 +92,11 @@ export function removeSecretWaypoints(
   {secretPositions}: WaterContents,
   selectedIds: ReadonlySet<string>,
 ): Route {
-  const secrets = secretPositions.filter(({id}) => !id || !selectedIds.has(id));
+  const secrets = omitSelected(secretPositions, selectedIds);
   const waypoints = route.waypoints.filter(waypoint =>
     waypoint.spotId === null
       ? waypoint.hopperIndexes.length === 0 &&
-        !secrets.some(secret => isNear(secret, waypoint))
+        !secrets.some(secret => isNear(secret, waypoint, SECRET_RADIUS_M))
       : selectedIds.has(waypoint.spotId),
   );
   return {...route, waypoints};

@@ -1,7 +1,7 @@
 import type {Task} from '../../common/Task';
 import type {BackupDependencies} from '../backup/BackupDependencies';
 import type {ExportResult} from '../export/ExportService';
-import {loadWaterContents, selectRecords} from './selectRecords';
+import {loadWaterContents, omitSelected, selectRecords} from './selectRecords';
 import {writeSharedWater} from './writeSharedWater';
 
 const FILE_TYPE = {
@@ -30,6 +30,7 @@ export async function shareWater(
     const water = {
       ...contents,
       ...selectRecords(contents, selectedIds),
+      secretTargets: omitSelected(contents.secretTargets, selectedIds),
       levels: await depthMaps.loadLevels(waterId),
       includeEchoes,
     };

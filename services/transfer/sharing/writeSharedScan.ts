@@ -4,6 +4,7 @@ import type {FileAdapter} from '../../../adapters/storage';
 import {concatenateBytes} from '../../../models/concatenateBytes';
 import {clamp} from '../../../models/math';
 import type {Ping} from '../../../models/ping';
+import type {Position} from '../../../models/position';
 import type {Task} from '../../common/Task';
 import {encodeRecord, FRAME_FILE_HEADER} from '../../scans/storage/scanFormat';
 import type {ScanReader} from '../../scans/storage/ScanReader';
@@ -17,6 +18,7 @@ const NO_SAMPLES = new Uint8Array(0);
 interface Options {
   reader: ScanReader;
   path: string;
+  secretTargets: Position[];
   includeEchoes: boolean;
   onFramesRead(frameCount: number): void;
 }
@@ -44,10 +46,10 @@ async function readPingsWithoutEchoes(
 /** Writes the pings that `selectPings` allows as a frame file whose clock skips the others. `startMs` is the first one's time in the scan. */
 export async function writeSharedScan(
   files: FileAdapter,
-  {reader, path, includeEchoes, onFramesRead}: Options,
+  {reader, path, secretTargets, includeEchoes, onFramesRead}: Options,
   task: Task,
 ): Promise<{frameCount: number; startMs: number}> {
-  const ranges = await selectPings(reader, task);
+  const ranges = await selectPings(reader, secretTargets, task);
   let rangeIndex = 0;
   let sourceTimeMs = 0;
   let timeMs: number | null = null;

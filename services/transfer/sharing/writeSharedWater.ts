@@ -106,7 +106,7 @@ async function assertImportable(
 
 async function stageScans(
   {files, scanLibrary}: Dependencies,
-  {scans, levels, includeEchoes}: SharedWater,
+  {scans, levels, secretTargets, includeEchoes}: SharedWater,
   task: Task,
 ): Promise<StagedScans> {
   const staged: StagedScans = {sources: [], scans: [], unreadableCount: 0};
@@ -117,7 +117,13 @@ async function stageScans(
     const path = `${STAGING_DIRECTORY}/${entryPath}`;
     try {
       const reader = await scanLibrary.open(scan);
-      const options = {reader, path, includeEchoes, onFramesRead};
+      const options = {
+        reader,
+        path,
+        secretTargets,
+        includeEchoes,
+        onFramesRead,
+      };
       const {frameCount, startMs} = await writeSharedScan(files, options, task);
       if (frameCount > 0) {
         const sizeBytes = (await files.getSize(path)) ?? 0;

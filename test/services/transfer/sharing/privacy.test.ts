@@ -224,6 +224,36 @@ test('a scan that was recorded on one spot is left out', async () => {
   expect(scans).toHaveLength(1);
 });
 
+describe.each([
+  ['out and back', [...range(60), ...range(60, -1, -1)]],
+  ['one way', range(61)],
+])('a recorded trip %s to a spot', (_, northings) => {
+  test.each([
+    ['is left out', false, 0],
+    ['is shared with that spot', true, 1],
+  ])('%s', async (__, isSelected, scanCount) => {
+    const app = await createSender({points: northings.map(y => [-50, y])});
+    const {id} = await createSpot(app.services.records, {
+      ...getLakePosition(-48, 61),
+      waterId: app.waterId,
+    });
+
+    const bytes = await createSharedBytes(app, {
+      selectedIds: isSelected ? [id] : [],
+    });
+
+    expect(unpackFile(bytes).scans).toHaveLength(scanCount);
+  });
+});
+
+test('a survey has no gap that marks an unselected spot', async () => {
+  const app = await createSender();
+
+  const pings = await readSharedPings(app, {selectedIds: []});
+
+  expect(pings).toEqual(await readSharedPings(app));
+});
+
 test('a slow drift keeps a sounding every few metres', async () => {
   const app = await createSender({points: range(0, 60, 0.1).map(y => [0, y])});
 
