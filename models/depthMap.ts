@@ -2,6 +2,7 @@ import type {Point} from './geometry';
 import type {Bounds, Position} from './position';
 import type {DepthUnit} from './settings';
 import {fromDepthUnit, toDepthUnit} from './units';
+import {MIN_WEED_HEIGHT_M} from './weed';
 
 /** `[x0, y0, x1, y1, ...]` in metres east and north of `DepthMap.origin`. */
 export type Coordinates = number[];
@@ -25,7 +26,7 @@ export interface Rectangle {
  * without antialiasing, which would show the tile borders.
  */
 export interface Band {
-  /** Lower limit of the band: metres of depth, or hardness in [0, 1). */
+  /** Lower limit of the band: metres of depth or of weed, or hardness in [0, 1). */
   level: number;
   polygons: Polygon[];
 }
@@ -130,6 +131,14 @@ export interface DepthMap {
   deepestPoint: Position & {depthM: number};
 }
 
+/** What is mapped beside the depth, and built only while something shows it. */
+export type BottomQuantity = 'hardness' | 'weed';
+
+/** The first band is clean ground. */
+export const WEED_SCALE: ContourScale = {
+  interval: MIN_WEED_HEIGHT_M,
+  majorStep: 1,
+};
 export const HARDNESS_SCALE: ContourScale = {interval: 0.2, majorStep: 1};
 export const HARDNESS_LEVELS = [0, 1, 2, 3, 4].map(
   index => index * HARDNESS_SCALE.interval,

@@ -4,6 +4,7 @@ import type {SonarFrame} from './sonarFrame';
 const BOTTOM_WINDOW_M = 0.3;
 const SOFT_INTENSITY = 120;
 const HARD_INTENSITY = 240;
+const HARDNESS_NAMES = ['soft', 'medium', 'hard'] as const;
 
 /**
  * Relative bottom hardness in [0, 1], from the mean strength of the first bottom return.
@@ -33,4 +34,11 @@ export function estimateHardness({
     0,
     1,
   );
+}
+
+export function getHardnessName(
+  hardness: number,
+): (typeof HARDNESS_NAMES)[number] {
+  const {length} = HARDNESS_NAMES;
+  return HARDNESS_NAMES[Math.min(length - 1, Math.floor(hardness * length))];
 }

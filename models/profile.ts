@@ -8,11 +8,17 @@ import type {ProfilePoint, ScanSeries} from './scanSeries';
 export type ProfileAxis = 'distanceM' | 'timeMs' | 'frameIndex';
 
 /** A point of a drawn profile. */
-export interface ProfileSample {
+export interface DepthSample {
   /** In the unit of the axis; never decreases. */
   x: number;
   /** With the profile's depth offset. */
   depthM: number | null;
+  /** The depth bridges a gap in a survey. */
+  isEstimated?: boolean;
+}
+
+/** A point of a scan's profile. */
+export interface ProfileSample extends DepthSample {
   point: ProfilePoint;
 }
 
@@ -20,7 +26,7 @@ export interface ProfileSample {
 const MIN_TRACK_LENGTH_M = 10;
 const DIFFERENCE_SAMPLE_COUNT = 200;
 
-const sampleBisector = bisector((sample: ProfileSample) => sample.x);
+const sampleBisector = bisector((sample: DepthSample) => sample.x);
 
 function hasTrack({lengthM}: ScanSeries): boolean {
   return lengthM >= MIN_TRACK_LENGTH_M;
@@ -61,7 +67,7 @@ export function createProfileSamples(
   }));
 }
 
-export function getProfileEnd(samples: ProfileSample[]): number {
+export function getProfileEnd(samples: DepthSample[]): number {
   return samples.at(-1)?.x ?? 0;
 }
 
@@ -78,7 +84,7 @@ export function findNearestIndex(samples: ProfileSample[], x: number): number {
 
 /** The depth of the drawn line; null beyond its ends and in its gaps. */
 export function interpolateDepthM(
-  samples: ProfileSample[],
+  samples: DepthSample[],
   x: number,
 ): number | null {
   const index = sampleBisector.left(samples, x);

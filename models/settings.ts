@@ -41,7 +41,7 @@ const storedSettingsSchema = z.object({
   weedMarks: z.boolean().catch(true),
   onlineMap: z.enum(['unasked', 'allowed', 'declined']).catch('unasked'),
   mapLayer: z.enum(['map', 'satellite']).catch('map'),
-  depthOverlay: z.enum(['depth', 'hardness', 'off']).catch('depth'),
+  depthOverlay: z.enum(['depth', 'hardness', 'weed', 'off']).catch('depth'),
   shadedRelief: z.boolean().catch(true),
   depthLevel: z.enum(['reference', 'today']).catch('reference'),
 });

@@ -66,7 +66,7 @@ export function LiveMap({children}: PropsWithChildren): ReactElement {
     <View style={styles.fill}>
       <MapView
         viewport={viewport}
-        overlay={useDepthOverlay(map)}
+        overlay={useDepthOverlay(depthMap)}
         areas={areas}
         spots={spots}
         selectedSpotId={target.spot?.id}

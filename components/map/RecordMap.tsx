@@ -58,10 +58,11 @@ export function RecordMap({
   const {t} = useTranslation();
   const colors = useMapColors();
   const water = useRecord('waters', waterId);
-  const {map, status} = useDepthMap(waterId);
+  const depthMap = useDepthMap(waterId);
+  const {map, status} = depthMap;
   const waterAreas = useActiveAreas(waterId);
   const areas = shownAreas ?? waterAreas;
-  const overlay = useDepthOverlay(map);
+  const overlay = useDepthOverlay(depthMap);
   const track = useScanTrack(scan ?? null, overlay);
   const waypoints = route?.waypoints;
   const singleSpot = spots.length === 1 && !isWholeWater ? spots[0] : null;

@@ -100,10 +100,12 @@ export class CachedMapBuilder {
     };
     for (const entry of entries) {
       const tile = await this.tileCache.readTile(entry);
+      const surface =
+        entry.quantity === 'depth' ? builder.depth : builder.hardness;
       if (tile) {
-        builder[entry.quantity].tiles.set(getTileKey(tile.address), tile);
+        surface.tiles.set(getTileKey(tile.address), tile);
       } else {
-        builder[entry.quantity].invalidateTile(entry.address);
+        surface.invalidateTile(entry.address);
         this.state.scansKey = null;
       }
       await onTile();

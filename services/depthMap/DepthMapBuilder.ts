@@ -25,7 +25,7 @@ import {
 } from './summarizeSurface';
 import {NODE_SPACING_M, TILE_NODE_COUNT} from './surface/grid';
 import {createShore} from './surface/Shore';
-import {Surface} from './surface/Surface';
+import {Surface, type SurfaceScan} from './surface/Surface';
 import type {SurfaceTile} from './surface/SurfaceTile';
 
 /** A band excludes its upper limit. */
@@ -51,6 +51,17 @@ function toBounds(area: Rectangle, {unproject}: Projection): Bounds {
     north: northEast.lat,
     east: northEast.lon,
   };
+}
+
+export function toSurfaceScans(
+  scans: ReducedScan[],
+  levels: ScanLevels,
+): SurfaceScan[] {
+  return scans.map(scan => ({
+    key: `${scan.id}:${scan.frameCount}`,
+    cells: scan.cells,
+    depthOffsetM: scan.transducerOffsetM - levels[scan.id].levelM,
+  }));
 }
 
 /**
@@ -87,11 +98,7 @@ export class DepthMapBuilder {
     levels: ScanLevels,
     includeHardness: boolean,
   ): Generator<number> {
-    const surfaceScans = scans.map(scan => ({
-      key: `${scan.id}:${scan.frameCount}`,
-      cells: scan.cells,
-      depthOffsetM: scan.transducerOffsetM - levels[scan.id].levelM,
-    }));
+    const surfaceScans = toSurfaceScans(scans, levels);
     const depthShare = includeHardness ? 0.5 : 1;
     yield* scaleProgress(this.depth.update(surfaceScans), 0, depthShare);
     if (includeHardness) {
@@ -102,7 +109,7 @@ export class DepthMapBuilder {
     this.summary = summarizeSurface(
       this.depth.listSmoothedTiles(),
       scans.some(({cells}) =>
-        [...cells.values()].some(tile => tile.hasHardness),
+        [...cells.values()].some(tile => tile.hasAttribute),
       ),
     );
   }

@@ -1,4 +1,4 @@
-import type {DepthGrid, DepthMap} from '../../models/depthMap';
+import type {BottomQuantity, DepthGrid, DepthMap} from '../../models/depthMap';
 import {logEvent} from '../../models/log';
 import type {ScanLevels} from '../../models/waterLevel';
 import {SerialQueue} from '../common/SerialQueue';
@@ -21,7 +21,12 @@ const MAX_IDLE_MAP_COUNT = 3;
 
 export interface DepthMapHandle extends Pick<
   WaterDepthMap,
-  'store' | 'getDepth' | 'getGridDepth' | 'getDepthGrid' | 'getHardness'
+  | 'store'
+  | 'getDepth'
+  | 'getGridDepth'
+  | 'getDepthGrid'
+  | 'getHardness'
+  | 'getWeedHeightM'
 > {
   release(): void;
 }
@@ -39,7 +44,11 @@ export class DepthMapService {
 
   constructor(private readonly dependencies: DepthMapDependencies) {}
 
-  acquire(waterId: string): DepthMapHandle {
+  /** The map includes `quantities` until the handle is released. */
+  acquire(
+    waterId: string,
+    quantities: readonly BottomQuantity[] = [],
+  ): DepthMapHandle {
     const entry = this.entries.get(waterId) ?? {
       waterMap: new WaterDepthMap(waterId, this.dependencies),
       userCount: 0,
@@ -48,6 +57,7 @@ export class DepthMapService {
     this.entries.set(waterId, entry);
     const {waterMap} = entry;
     entry.userCount++;
+    const releaseQuantities = waterMap.acquireQuantities(quantities);
     void waterMap.reloadScans();
 
     let isReleased = false;
@@ -58,10 +68,12 @@ export class DepthMapService {
         waterMap.getGridDepth(position, levelM),
       getDepthGrid: () => waterMap.getDepthGrid(),
       getHardness: position => waterMap.getHardness(position),
+      getWeedHeightM: position => waterMap.getWeedHeightM(position),
       release: () => {
         if (!isReleased) {
           isReleased = true;
           entry.userCount--;
+          releaseQuantities();
           this.evictIdleMaps(MAX_IDLE_MAP_COUNT);
         }
       },

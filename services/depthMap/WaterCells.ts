@@ -5,12 +5,20 @@ import type {Scan} from '../../models/scan';
 import {SOUNDING_BATCH_SIZE} from '../../models/soundings';
 import type {Task} from '../common/Task';
 import type {ScanLibrary} from '../scans/ScanLibrary';
+import type {ScanReader} from '../scans/storage/ScanReader';
 import type {SoundingsEvent} from '../sonar/Recording';
 import type {CellCache} from './cache/CellCache';
 import type {ReducedScan} from './levels/estimateLevels';
 import type {ScanCells} from './reduction/ScanCells';
 import {ScanReducer} from './reduction/ScanReducer';
 import {runSteps} from './steps';
+
+type AttributeReader = (
+  reader: ScanReader,
+  start: number,
+  count: number,
+  task: Task,
+) => Promise<Float32Array>;
 
 /** A scan that is being recorded or read. */
 interface OpenScan {
@@ -33,6 +41,8 @@ export class WaterCells {
     private readonly origin: Position,
     private readonly scanLibrary: Pick<ScanLibrary, 'open'>,
     private readonly cache: CellCache,
+    /** Without it, the cells' attribute is hardness. */
+    private readonly readAttributes?: AttributeReader,
   ) {}
 
   /** False when a scan's file could not be read, which may change. */
@@ -101,7 +111,7 @@ export class WaterCells {
       readCount: 0,
     };
     this.openScans.set(scan.id, open);
-    const isReadable = await this.readSoundings(scan, open, onRead);
+    const isReadable = await this.readSoundings(scan, open, task, onRead);
     if (scan.endedAt === null) {
       return;
     }
@@ -119,6 +129,7 @@ export class WaterCells {
   private async readSoundings(
     scan: Scan,
     open: OpenScan,
+    task: Task,
     onRead: (soundingCount: number) => Promise<void>,
   ): Promise<boolean> {
     try {
@@ -128,7 +139,13 @@ export class WaterCells {
           open.readCount,
           SOUNDING_BATCH_SIZE,
         );
-        open.reducer.add(soundings);
+        const attributes = await this.readAttributes?.(
+          reader,
+          open.readCount,
+          soundings.count,
+          task,
+        );
+        open.reducer.add(soundings, attributes);
         open.readCount += soundings.count;
         await onRead(soundings.count);
       }

@@ -3,7 +3,12 @@ import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 
 import type {FileAdapter} from '../../adapters/storage';
-import type {DepthGrid, DepthMap, MapDepth} from '../../models/depthMap';
+import type {
+  BottomQuantity,
+  DepthGrid,
+  DepthMap,
+  MapDepth,
+} from '../../models/depthMap';
 import {logEvent} from '../../models/log';
 import {type AreaOutline, isLandKind} from '../../models/mapArea';
 import type {Position} from '../../models/position';
@@ -22,13 +27,12 @@ import type {DrawOptions} from './DepthMapBuilder';
 import {findScansOrigin} from './findScansOrigin';
 import {PreviewTimer} from './PreviewTimer';
 import {findOrigin} from './reduction/ScanReducer';
-import {runSteps} from './steps';
+import {PROGRESS_STEP, runSteps} from './steps';
 import type {SurfaceTile} from './surface/SurfaceTile';
+import {IDLE_WEED_STATE, WeedMap, type WeedMapState} from './WeedMap';
 
 /** Part of the progress bar that reading the scans takes. */
 const READING_SHARE = 0.6;
-/** Each report renders the map's screen. */
-const PROGRESS_STEP = 0.05;
 
 export interface DepthMapState {
   /** A live recording extends a `ready` map without a `building` phase. */
@@ -39,6 +43,9 @@ export interface DepthMapState {
   levels: ScanLevels;
   /** Above the reference level; null unless a scan of the last day gives it. */
   todayLevelM: number | null;
+  /** Whether any of the water's scans has echoes. */
+  hasEchoes: boolean;
+  weed: WeedMapState;
 }
 
 export const INITIAL_STATE: DepthMapState = {
@@ -47,6 +54,8 @@ export const INITIAL_STATE: DepthMapState = {
   map: null,
   levels: {},
   todayLevelM: null,
+  hasEchoes: false,
+  weed: IDLE_WEED_STATE,
 };
 
 export interface DepthMapDependencies {
@@ -63,7 +72,14 @@ export interface DepthMapDependencies {
 export class WaterDepthMap {
   readonly store = createStore<DepthMapState>(() => INITIAL_STATE);
 
+  /** How many users show each quantity. */
+  private readonly userCounts: Record<BottomQuantity, number> = {
+    hardness: 0,
+    weed: 0,
+  };
+
   private readonly files: CacheFiles;
+  private readonly weedMap: WeedMap;
   /** Null until a scan with a position gives the map an origin. */
   private source: CachedMapBuilder | null = null;
   /** Oldest first. */
@@ -83,6 +99,9 @@ export class WaterDepthMap {
     private readonly dependencies: DepthMapDependencies,
   ) {
     this.files = new CacheFiles(dependencies.files, waterId);
+    this.weedMap = new WeedMap(dependencies.scanLibrary, this.files, weed =>
+      this.store.setState({weed}),
+    );
   }
 
   /** What a tap reads, by default at the level of the published map. Null where it is unpainted. */
@@ -115,6 +134,21 @@ export class WaterDepthMap {
 
   getHardness(position: Position): number | null {
     return this.source?.builder.getHardness(position) ?? null;
+  }
+
+  getWeedHeightM(position: Position): number | null {
+    return this.weedMap.getHeightM(position);
+  }
+
+  /** Updates build `quantities` too, until the returned function is called. */
+  acquireQuantities(quantities: readonly BottomQuantity[]): () => void {
+    quantities.forEach(quantity => this.userCounts[quantity]++);
+    return () => {
+      quantities.forEach(quantity => this.userCounts[quantity]--);
+      if (this.userCounts.weed === 0) {
+        void this.weedMap.stop();
+      }
+    };
   }
 
   /** The published map, or the same at the reference level when that shows another. */
@@ -157,6 +191,7 @@ export class WaterDepthMap {
     this.isDisposed = true;
     this.task.cancel();
     await this.runningUpdates;
+    await this.weedMap.stop();
   }
 
   private async runUpdates(): Promise<void> {
@@ -203,6 +238,7 @@ export class WaterDepthMap {
       await this.updateSource(this.source, mustRead);
     } else if (mustRead) {
       this.store.setState({...INITIAL_STATE, status: 'ready', progress: 1});
+      await this.weedMap.stop();
       await this.files.removeAll();
     }
   }
@@ -216,7 +252,7 @@ export class WaterDepthMap {
       return origin && this.createSource(origin);
     }
     const source = new CachedMapBuilder(index.origin, scanLibrary, this.files);
-    const {includeHardness} = this.getDrawOptions();
+    const includeHardness = this.needsHardness();
     const timer = new PreviewTimer();
     this.source = source;
     await source.restore(index, {includeHardness, focus: getFocus()}, () =>
@@ -242,7 +278,7 @@ export class WaterDepthMap {
   ): Promise<void> {
     const {scans, scansKey, shoreKey} = this;
     source.builder.setShore(shoreKey, this.shoreOutlines);
-    const {includeHardness: includesHardness} = this.getDrawOptions();
+    const includesHardness = this.needsHardness();
     const isRecording = scans.some(scan => scan.endedAt === null);
     const isStale =
       source.state.scansKey !== scansKey ||
@@ -261,6 +297,14 @@ export class WaterDepthMap {
       );
     }
     await this.publish(source, {status: 'ready', progress: 1});
+    if (this.userCounts.weed > 0) {
+      this.weedMap.requestUpdate({
+        origin: source.builder.origin,
+        scans,
+        levels: source.state.levels,
+        shore: source.builder.depth.shore,
+      });
+    }
 
     const origin = source.builder.findCloserOrigin();
     if (origin) {
@@ -297,6 +341,12 @@ export class WaterDepthMap {
     return findTodayLevelM(this.scans, levels, Date.now());
   }
 
+  private needsHardness(): boolean {
+    return (
+      this.userCounts.hardness > 0 || this.getDrawOptions().includeHardness
+    );
+  }
+
   private getDrawOptions(): DrawOptions {
     const {depthUnit, depthOverlay, depthLevel} =
       this.dependencies.settings.store.getState();
@@ -320,6 +370,7 @@ export class WaterDepthMap {
       map,
       levels: state.levels,
       todayLevelM: this.getTodayLevelM(),
+      hasEchoes: this.scans.some(scan => scan.hasEcho),
     };
     if (!shallow(this.store.getState(), next)) {
       this.store.setState(next);

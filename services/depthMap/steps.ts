@@ -1,5 +1,8 @@
 // Long computations are generators that yield between short steps, and set no timer themselves.
 
+/** The least progress to report, since each report renders the map's screen. */
+export const PROGRESS_STEP = 0.05;
+
 /** Maps the progress of `steps` onto the range from `start` to `end`. */
 export function* scaleProgress<Result>(
   steps: Generator<number, Result>,

@@ -5,8 +5,16 @@ import {
   type BandRange,
   type BandScale,
 } from '../../../models/depthLayer';
-import {HARDNESS_LEVELS, HARDNESS_SCALE} from '../../../models/depthMap';
+import {
+  HARDNESS_LEVELS,
+  HARDNESS_SCALE,
+  WEED_SCALE,
+} from '../../../models/depthMap';
 import type {MapColors} from '../../../stylesheets/mapColors';
+
+/** Taller weed has the last band's colour. */
+const WEED_BAND_COUNT = 6;
+export const NO_ECHOES_LEVEL = -WEED_SCALE.interval;
 
 function sampleRamp(ramp: string[], count: number): string[] {
   const stops = ramp.map((_, index) => index / (ramp.length - 1));
@@ -38,5 +46,22 @@ export function createHardnessScale(colors: MapColors): BandScale {
     interval: HARDNESS_SCALE.interval,
     highlight: null,
     colors: sampleRamp(colors.hardnessRamp, HARDNESS_LEVELS.length),
+  };
+}
+
+/** A band for water without echoes, one for clean ground, and then the heights of weed. */
+export function createWeedScale(colors: MapColors): BandScale {
+  const {interval} = WEED_SCALE;
+  const bandColors = [
+    colors.noEchoes,
+    colors.weedFree,
+    ...sampleRamp(colors.weedRamp, WEED_BAND_COUNT),
+  ];
+  return {
+    levels: bandColors.map((_, index) => NO_ECHOES_LEVEL + index * interval),
+    interval,
+    // The online map then never merges clean ground with another band.
+    highlight: {fromIndex: 1, toIndex: 1},
+    colors: bandColors,
   };
 }

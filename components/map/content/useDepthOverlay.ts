@@ -5,8 +5,14 @@ import type {DepthMap, MapTile} from '../../../models/depthMap';
 import type {Settings} from '../../../models/settings';
 import type {MapColors} from '../../../stylesheets/mapColors';
 import {useSettings} from '../../generic/hooks/useSettings';
+import {useDepthMap, type DepthMapView} from '../../queries/useDepthMap';
 import {useMapColors} from '../useMapColors';
-import {createDepthScale, createHardnessScale} from './bandScales';
+import {
+  createDepthScale,
+  createHardnessScale,
+  createWeedScale,
+  NO_ECHOES_LEVEL,
+} from './bandScales';
 
 /** The lower limits of the first and last highlighted bands, in metres, which stay valid when the levels change. */
 export interface DepthHighlight {
@@ -21,8 +27,14 @@ export interface DepthOverlay {
   levelM: number;
 }
 
+const WEED_QUANTITIES = ['weed'] as const;
+
 const bandTiles = new WeakMap<MapTile, MapTile>();
 const contourTiles = new WeakMap<MapTile, MapTile>();
+const weedLayerTiles = new WeakMap<
+  MapTile,
+  {weedTile: MapTile | undefined; tile: MapTile}
+>();
 
 /** A derived tile keeps its identity as long as its source, so that it is converted once. */
 function deriveTile(
@@ -52,6 +64,24 @@ function listHardnessTiles({hardnessTiles, tiles}: DepthMap): MapTile[] {
   ];
 }
 
+/** Weed bands under the depth contours, on a band that shows wherever the survey has no echoes. */
+function listWeedTiles({tiles}: DepthMap, weedTiles: MapTile[]): MapTile[] {
+  const weedTilesByKey = new Map(weedTiles.map(tile => [tile.key, tile]));
+  return tiles.map(depthTile => {
+    const weedTile = weedTilesByKey.get(depthTile.key);
+    let entry = weedLayerTiles.get(depthTile);
+    if (!entry || entry.weedTile !== weedTile) {
+      const bands = [
+        {...depthTile.bands[0], level: NO_ECHOES_LEVEL},
+        ...(weedTile?.bands ?? []),
+      ];
+      entry = {weedTile, tile: {...depthTile, bands, interpolatedAreas: []}};
+      weedLayerTiles.set(depthTile, entry);
+    }
+    return entry.tile;
+  });
+}
+
 /** The depth bands in shaded relief. */
 export function createDepthLayer(
   map: DepthMap,
@@ -74,9 +104,9 @@ export function createDepthLayer(
   };
 }
 
-/** The layer that the settings select; null with Sonar Mode off. A water without hardness shows its depth. */
+/** The layer that the settings select; null with Sonar Mode off. It is the depth while there is no hardness or weed to show. */
 export function useDepthOverlay(
-  map: DepthMap | null,
+  {waterId, map, hasEchoes}: DepthMapView,
   highlight: DepthHighlight | null = null,
 ): DepthOverlay | null {
   const colors = useMapColors();
@@ -84,6 +114,10 @@ export function useDepthOverlay(
     sonarMode ? depthOverlay : 'off',
   );
   const hasRelief = useSettings(settings => settings.shadedRelief);
+  const weedTiles = useDepthMap(
+    selection === 'weed' && hasEchoes ? waterId : null,
+    WEED_QUANTITIES,
+  ).weed.tiles;
   return useMemo(() => {
     if (map === null || selection === 'off') {
       return null;
@@ -91,16 +125,27 @@ export function useDepthOverlay(
     const {levelM} = map;
     const shadedLayer = createDepthLayer(map, colors, highlight);
     const flatLayer = {...shadedLayer, reliefColors: undefined};
+    const bottomLayer = {
+      ...flatLayer,
+      minorContourColor: colors.minorBareContour,
+      majorContourColor: colors.majorBareContour,
+    };
     if (selection === 'hardness' && map.hasHardness) {
       const layer = {
-        ...flatLayer,
+        ...bottomLayer,
         tiles: listHardnessTiles(map),
         scale: createHardnessScale(colors),
-        minorContourColor: colors.minorBareContour,
-        majorContourColor: colors.majorBareContour,
       };
       return {kind: 'hardness', layer, levelM};
     }
+    if (weedTiles) {
+      const layer = {
+        ...bottomLayer,
+        tiles: listWeedTiles(map, weedTiles),
+        scale: createWeedScale(colors),
+      };
+      return {kind: 'weed', layer, levelM};
+    }
     return {kind: 'depth', layer: hasRelief ? shadedLayer : flatLayer, levelM};
-  }, [map, selection, hasRelief, highlight, colors]);
+  }, [map, weedTiles, selection, hasRelief, highlight, colors]);
 }

@@ -1,5 +1,5 @@
 import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
-import {useSharedValue} from 'react-native-reanimated';
+import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
 import type {CameraRequest, ShapeLayers} from '../../../adapters/map';
@@ -47,6 +47,8 @@ export interface MapScene extends SpotOptions, HomeOptions {
   boat?: BoatContent | null;
   /** The depth map, the areas, the range rings and the trail follow from the other fields. */
   shapeLayers: ShapeLayers;
+  /** Views that follow the camera, above the markers. */
+  renderTool?(camera: SharedValue<MapCamera>): ReactNode;
   legend?: ReactNode;
   /** Keeps the scale bar and the legend clear of panels; null hides them. */
   footerInsets?: FooterInsets | null;
@@ -186,6 +188,7 @@ export function MapLayers({
         layout={labelLayout}
       />
       <DragHandles camera={camera} markers={markers} />
+      {scene.renderTool?.(camera)}
       {size.height >= MIN_HEIGHT_FOR_FOOTER_DP &&
         scene.footerInsets !== null && (
           <MapFooter insets={scene.footerInsets}>

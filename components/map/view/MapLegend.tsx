@@ -38,24 +38,90 @@ function LegendText({children}: {children: string}): ReactElement {
   );
 }
 
-/** What the colours alone do not say. */
-function useLegendNotes(overlay: DepthOverlay | null): {
-  estimated: string | null;
-  level: string | null;
-} {
+interface LegendNote {
+  text: string;
+  accessibilityLabel?: string;
+  /** Painted over each other. */
+  swatchColors?: string[];
+}
+
+interface LegendContent {
+  accessibilityLabel: string;
+  colors: string[];
+  /** Names the two ends of the bar, in place of depth ticks. */
+  endLabels?: string[];
+  /** What the bar alone does not say. */
+  notes: LegendNote[];
+}
+
+function useLegendContent(
+  overlay: DepthOverlay | null,
+  {levels, interval, colors}: BandScale,
+): LegendContent {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const hasEstimates = overlay?.layer.tiles.some(
-    tile => tile.interpolatedAreas.length > 0,
+  const notes: LegendNote[] = [];
+  if (overlay?.layer.tiles.some(tile => tile.interpolatedAreas.length > 0)) {
+    notes.push({
+      text: t('map.legend.estimated'),
+      accessibilityLabel: t('map.legend.estimatedLabel'),
+      swatchColors: [
+        colors[Math.floor(colors.length / 2)],
+        overlay.layer.interpolatedColor,
+      ],
+    });
+  }
+  if (overlay?.levelM) {
+    const level = formatter.formatWaterLevel(overlay.levelM);
+    notes.push({text: t('map.legend.today', {level})});
+  }
+  if (overlay?.kind === 'hardness') {
+    return {
+      accessibilityLabel: t('map.legend.hardness'),
+      colors,
+      endLabels: [t('map.legend.soft'), t('map.legend.hard')],
+      notes,
+    };
+  }
+  if (overlay?.kind === 'weed') {
+    const [noEchoesColor, weedFreeColor, ...weedColors] = colors;
+    const from = formatter.formatDepth(interval);
+    const to = formatter.formatDepth(levels[levels.length - 1]);
+    return {
+      accessibilityLabel: t('map.legend.weed', {from, to}),
+      colors: weedColors,
+      endLabels: [t('map.weed.height', {height: from}), `${to}+`],
+      notes: [
+        {text: t('map.weed.none'), swatchColors: [weedFreeColor]},
+        {text: t('map.weed.noEchoes'), swatchColors: [noEchoesColor]},
+        ...notes,
+      ],
+    };
+  }
+  const accessibilityLabel = t('map.legend.depth', {
+    from: formatter.formatDepth(levels[0]),
+    to: formatter.formatDepth(levels[0] + levels.length * interval),
+  });
+  return {accessibilityLabel, colors, notes};
+}
+
+function Note({text, swatchColors}: LegendNote): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.note}>
+      {swatchColors && (
+        <View style={styles.swatch}>
+          {swatchColors.map(backgroundColor => (
+            <View
+              key={backgroundColor}
+              style={[StyleSheet.absoluteFill, {backgroundColor}]}
+            />
+          ))}
+        </View>
+      )}
+      <LegendText>{text}</LegendText>
+    </View>
   );
-  return {
-    estimated: hasEstimates ? t('map.legend.estimated') : null,
-    level: overlay?.levelM
-      ? t('map.legend.today', {
-          level: formatter.formatWaterLevel(overlay.levelM),
-        })
-      : null,
-  };
 }
 
 export function MapLegend({
@@ -66,48 +132,26 @@ export function MapLegend({
   overlay: DepthOverlay | null;
   scale: BandScale;
 }): ReactElement {
-  const {t} = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
-  const {levels, interval, colors} = scale;
-  const isDepth = overlay?.kind !== 'hardness';
-  const {estimated, level} = useLegendNotes(overlay);
-  const depthLabel = t('map.legend.depth', {
-    from: formatter.formatDepth(levels[0]),
-    to: formatter.formatDepth(levels[0] + levels.length * interval),
-  });
+  const {accessibilityLabel, colors, endLabels, notes} = useLegendContent(
+    overlay,
+    scale,
+  );
   return (
     <View
       accessible
       accessibilityRole="image"
       accessibilityLabel={[
-        isDepth ? depthLabel : t('map.legend.hardness'),
-        estimated && t('map.legend.estimatedLabel'),
-        level,
-      ]
-        .filter(Boolean)
-        .join('. ')}
-      style={[styles.legend, isDepth && styles.depthLegend]}>
-      {(estimated ?? level) !== null && (
+        accessibilityLabel,
+        ...notes.map(note => note.accessibilityLabel ?? note.text),
+      ].join('. ')}
+      style={[styles.legend, !endLabels && styles.depthLegend]}>
+      {notes.length > 0 && (
         <View style={styles.notes}>
-          {estimated !== null && (
-            <View style={styles.note}>
-              <View
-                style={[
-                  styles.swatch,
-                  {backgroundColor: colors[Math.floor(colors.length / 2)]},
-                ]}>
-                <View
-                  style={[
-                    styles.step,
-                    {backgroundColor: overlay?.layer.interpolatedColor},
-                  ]}
-                />
-              </View>
-              <LegendText>{estimated}</LegendText>
-            </View>
-          )}
-          {level !== null && <LegendText>{level}</LegendText>}
+          {notes.map(note => (
+            <Note key={note.text} {...note} />
+          ))}
         </View>
       )}
       <View style={styles.row}>
@@ -117,24 +161,20 @@ export function MapLegend({
               <View key={index} style={[styles.step, {backgroundColor}]} />
             ))}
           </View>
-          {isDepth ? (
-            <View style={styles.ticks}>
-              {listTicks(scale).map(({levelM, fraction}) => (
+          <View style={styles.ticks}>
+            {endLabels?.map(label => (
+              <LegendText key={label}>{label}</LegendText>
+            )) ??
+              listTicks(scale).map(({levelM, fraction}) => (
                 <View
                   key={levelM}
                   style={[styles.tick, {left: `${fraction * 100}%`}]}>
                   <LegendText>{formatLevel(levelM, formatter)}</LegendText>
                 </View>
               ))}
-            </View>
-          ) : (
-            <View style={styles.ticks}>
-              <LegendText>{t('map.legend.soft')}</LegendText>
-              <LegendText>{t('map.legend.hard')}</LegendText>
-            </View>
-          )}
+          </View>
         </View>
-        {isDepth && <LegendText>{formatter.depthUnit}</LegendText>}
+        {!endLabels && <LegendText>{formatter.depthUnit}</LegendText>}
       </View>
     </View>
   );

@@ -41,6 +41,7 @@ const MAX_HEADING_UP_OFFSET = 0.08;
 export type MapFocus =
   | {type: 'content' | 'boat' | 'none'}
   | {type: 'bounds'; bounds: Bounds}
+  | {type: 'positions'; positions: readonly Position[]}
   | {type: 'position'; position: Position};
 
 export interface ViewportLayout {
@@ -127,6 +128,11 @@ export class MapViewport {
     this.setFocus(bounds ? {type: 'bounds', bounds} : {type: 'content'});
   }
 
+  /** Keeps `positions` in view, and moves the camera only when one of them is not. */
+  revealPositions(positions: readonly Position[]): void {
+    this.setFocus({type: 'positions', positions});
+  }
+
   centreOn(position: Position): void {
     this.store.setState({focus: {type: 'position', position}});
     this.keepInView(position, 0);
@@ -188,6 +194,14 @@ export class MapViewport {
       this.store.getState();
     if (focus.type === 'bounds') {
       this.fitBounds(focus.bounds);
+    } else if (focus.type === 'positions') {
+      const bounds = getBounds(focus.positions);
+      if (
+        bounds &&
+        !focus.positions.every(position => this.isInFreeArea(position))
+      ) {
+        this.fitBounds(bounds);
+      }
     } else if (focus.type === 'position') {
       this.keepInView(focus.position, MAX_SELECTION_OFFSET);
     } else if (focus.type === 'boat' && boatPosition) {
@@ -198,6 +212,19 @@ export class MapViewport {
     } else if (contentBounds && (focus.type === 'content' || !camera)) {
       this.fitBounds(contentBounds);
     }
+  }
+
+  private isInFreeArea(position: Position): boolean {
+    const {camera, size, insets} = this.store.getState();
+    if (!camera || !size) {
+      return false;
+    }
+    const area = getFreeArea(size, padInsets(insets, FIT_PADDING_DP));
+    const {x, y} = toScreenOffset(camera, position);
+    return (
+      Math.abs(x - area.x) <= area.width / 2 &&
+      Math.abs(y - area.y) <= area.height / 2
+    );
   }
 
   private fitBounds(bounds: Bounds): void {

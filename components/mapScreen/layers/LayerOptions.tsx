@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {DepthMap} from '../../../models/depthMap';
 import type {Settings} from '../../../models/settings';
 import {SwitchRow} from '../../generic/forms/SwitchRow';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {ShareWaterRow} from '../../transfer/sharing/ShareWaterRow';
+import type {DepthMapView} from '../../queries/useDepthMap';
 import type {MapScreenContent} from '../overview/useMapContent';
 import {BackgroundOptions} from './BackgroundOptions';
 import {HighlightOptions} from './HighlightOptions';
@@ -17,13 +17,22 @@ import {TrackOptions} from './TrackOptions';
 
 function getOverlayLimitation(
   sonarMode: boolean,
-  map: DepthMap | null,
-): 'sonarModeOff' | 'noDepthMap' | 'noHardness' | null {
+  {map, hasEchoes}: DepthMapView,
+):
+  | 'sonarModeOff'
+  | 'noDepthMap'
+  | 'noHardness'
+  | 'weedNeedsEchoes'
+  | 'noEchoes'
+  | null {
   if (!sonarMode) {
     return 'sonarModeOff';
   }
   if (map === null) {
     return 'noDepthMap';
+  }
+  if (!hasEchoes) {
+    return map.hasHardness ? 'weedNeedsEchoes' : 'noEchoes';
   }
   return map.hasHardness ? null : 'noHardness';
 }
@@ -38,7 +47,10 @@ export function LayerOptions({
   const {settings} = useServices();
   const sonarMode = useSettings(state => state.sonarMode);
   const selectedOverlay = useSettings(state => state.depthOverlay);
-  const limitation = getOverlayLimitation(sonarMode, depthMap.map);
+  const hasRelief = useSettings(state => state.shadedRelief);
+  const limitation = getOverlayLimitation(sonarMode, depthMap);
+  const canShowWeed = sonarMode && depthMap.map !== null && depthMap.hasEchoes;
+  const shownOverlay = overlay?.kind ?? (sonarMode ? selectedOverlay : 'off');
   return (
     <>
       <LayerChoice<Settings['depthOverlay']>
@@ -48,18 +60,29 @@ export function LayerOptions({
           {
             value: 'hardness',
             label: t('map.layers.hardness'),
-            disabled: limitation !== null,
+            disabled: !sonarMode || !depthMap.map?.hasHardness,
           },
+          {value: 'weed', label: t('map.layers.weed'), disabled: !canShowWeed},
           {value: 'off', label: t('map.layers.off'), disabled: !sonarMode},
         ]}
-        value={overlay?.kind ?? (sonarMode ? selectedOverlay : 'off')}
+        // The depth stands in for the weed while its echoes are read.
+        value={
+          canShowWeed && selectedOverlay === 'weed' ? 'weed' : shownOverlay
+        }
         onChange={depthOverlay => settings.update({depthOverlay})}
         reason={limitation && t(`map.layers.${limitation}`)}>
         {overlay?.kind === 'depth' && (
-          <HighlightOptions
-            scale={overlay.layer.scale}
-            onChange={highlight => updateSelection({highlight})}
-          />
+          <>
+            <SwitchRow
+              title={t('map.layers.relief')}
+              value={hasRelief}
+              onChange={shadedRelief => settings.update({shadedRelief})}
+            />
+            <HighlightOptions
+              scale={overlay.layer.scale}
+              onChange={highlight => updateSelection({highlight})}
+            />
+          </>
         )}
       </LayerChoice>
       {overlay && <LevelOptions todayLevelM={depthMap.todayLevelM} />}

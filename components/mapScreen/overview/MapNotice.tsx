@@ -32,7 +32,11 @@ export function MapNotice({
   const {t} = useTranslation();
   const onlineStatus = useStore(useServices().onlineMap.store).status;
   const sonarMode = useSettings(settings => settings.sonarMode);
-  if (sonarMode && depthMap.status === 'failed') {
+  const isWeedSelected = useSettings(
+    settings => settings.depthOverlay === 'weed',
+  );
+  const {weed} = depthMap;
+  if (sonarMode && (depthMap.status === 'failed' || weed.status === 'failed')) {
     return (
       <MapChip
         icon="alert-circle-outline"
@@ -50,6 +54,15 @@ export function MapNotice({
         text={t('map.notices.building', {percent})}
       />
     );
+  }
+  if (weed.status === 'building' && depthMap.hasEchoes) {
+    const percent = Math.round(weed.progress * 100);
+    return (
+      <Notice icon="progress-clock" text={t('map.weed.searching', {percent})} />
+    );
+  }
+  if (sonarMode && isWeedSelected && depthMap.map && !depthMap.hasEchoes) {
+    return <Notice icon="information-outline" text={t('map.weed.unknown')} />;
   }
   return onlineStatus === 'offline' || onlineStatus === 'failed' ? (
     <Notice icon="cloud-off-outline" text={t(`map.notices.${onlineStatus}`)} />

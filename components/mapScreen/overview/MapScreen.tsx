@@ -21,6 +21,7 @@ import {LaunchSiteOffer} from '../launchSites/LaunchSiteOffer';
 import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
+import {RulerOverlay} from '../ruler/RulerOverlay';
 import {Crosshair} from './Crosshair';
 import {MapButtons} from './MapButtons';
 import {MapChip} from './MapChip';
@@ -87,14 +88,18 @@ export function MapScreen(): ReactElement {
   const hasCrosshair =
     isDrafting ||
     trip.isPlacingApproach ||
+    panel?.type === 'ruler' ||
     panel?.type === 'launchSitePlacement';
   const selectHome = useStableCallback(() => {
     if (homePosition) {
       controls.selectHome(homePosition);
     }
   });
-  // Neither the water's chip nor the legend may cover a trip's path.
-  const isPreviewing = panel?.type === 'trip' || panel?.type === 'route';
+  // Neither the water's chip nor the legend may cover a trip's path or the ruler.
+  const isPreviewing =
+    panel?.type === 'trip' ||
+    panel?.type === 'ruler' ||
+    panel?.type === 'route';
   const legendScale = overlay?.layer.scale ?? track?.scale;
   // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
   const hasLegend =
@@ -162,6 +167,11 @@ export function MapScreen(): ReactElement {
         surveyArea: panelContent.surveyShapes,
         route: trip.shapes ?? panelContent.routeShapes ?? content.missionShapes,
       }}
+      renderTool={camera =>
+        panel?.type === 'ruler' && (
+          <RulerOverlay ruler={panel.ruler} {...{camera, viewport}} />
+        )
+      }
       legend={
         hasLegend &&
         legendScale && <MapLegend overlay={overlay} scale={legendScale} />

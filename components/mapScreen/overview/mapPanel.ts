@@ -4,6 +4,7 @@ import {createPointDraft, type PointDraft} from '../../../models/pointDraft';
 import type {Position} from '../../../models/position';
 import {MAX_ROUTE_WAYPOINT_COUNT, type Route} from '../../../models/route';
 import {SURVEY_SPACINGS_M} from '../../../models/surveyCoverage';
+import type {RulerStore} from '../ruler/rulerStore';
 
 const MAX_CORNER_COUNT = 30;
 
@@ -32,6 +33,7 @@ export type MapPanel =
   | {type: 'spot'; spotId: string}
   | {type: 'moveSpot'; spotId: string; position: Position}
   | {type: 'point'; position: Position}
+  | {type: 'ruler'; ruler: RulerStore}
   | {type: 'home'}
   | {type: 'launchSite'; launchSiteId: string}
   /** `site` is null for a new one. */

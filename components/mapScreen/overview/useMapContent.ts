@@ -64,7 +64,7 @@ export function useMapContent(shownWaterId?: string): MapScreenContent {
   );
   const water = useRecord('waters', waterId);
   const depthMap = useDepthMap(waterId);
-  const overlay = useDepthOverlay(depthMap.map, selection.highlight);
+  const overlay = useDepthOverlay(depthMap, selection.highlight);
   const areas = useActiveAreas(waterId);
   const {spots, isPending, isError, refetch} = useSpots();
   const scan = useRecord('scans', selection.scanId);

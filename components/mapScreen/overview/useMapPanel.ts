@@ -14,6 +14,7 @@ import {useConfirm} from '../../generic/overlays/useConfirm';
 import {useToast} from '../../generic/overlays/useToast';
 import type {MapViewport} from '../../map/view/MapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
+import {createRulerStore} from '../ruler/rulerStore';
 import {getDraft, type MapPanel} from './mapPanel';
 import {useBackButton} from './useBackButton';
 
@@ -32,6 +33,8 @@ export interface MapPanelControls {
   selectSpot(spot: Spot): void;
   selectHome(homePosition: Position): void;
   selectLaunchSite(site: LaunchSite): void;
+  /** Without `end`, the angler draws the line out from `start`. */
+  openRuler(start: Position, end?: Position): void;
   /** Opens the crosshair on `position`, to move `site` or to create one. */
   placeLaunchSite(site: LaunchSite | null, position: Position | null): void;
 }
@@ -91,6 +94,9 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
       setPanel({...panel, position: {lat, lon}});
     } else if (panel?.type === 'launchSitePlacement') {
       viewport.centreOn({lat, lon});
+    } else if (panel?.type === 'ruler') {
+      panel.ruler.setState({end: {lat, lon}});
+      viewport.revealPositions([panel.ruler.getState().start, {lat, lon}]);
     } else if (draft === null) {
       viewport.setFocus({type: 'position', position: {lat, lon}});
       setPanel(card);
@@ -139,6 +145,12 @@ export function useMapPanel(viewport: MapViewport): MapPanelControls {
     selectLaunchSite: useStableCallback((site: LaunchSite) =>
       handleSelection(site, {type: 'launchSite', launchSiteId: site.id}),
     ),
+    openRuler: (start, end) => {
+      setPanel({type: 'ruler', ruler: createRulerStore(start, end ?? start)});
+      if (end) {
+        viewport.fitPositions([start, end]);
+      }
+    },
     placeLaunchSite: (site, position) => {
       setPanel({type: 'launchSitePlacement', site});
       if (position) {

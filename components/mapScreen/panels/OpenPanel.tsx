@@ -9,6 +9,7 @@ import type {MapScreenContent} from '../overview/useMapContent';
 import type {MapPanelControls} from '../overview/useMapPanel';
 import type {PanelContent} from '../overview/usePanelContent';
 import type {TripPreview} from '../overview/useTripPreview';
+import {RulerCard} from '../ruler/RulerCard';
 import type {DraftProps} from './DraftPoints';
 import {HomeCard} from './HomeCard';
 import {MoveSpotCard} from './MoveSpotCard';
@@ -52,6 +53,7 @@ export function OpenPanel({
           <SpotCard
             spot={spot}
             depthMap={content.depthMap}
+            onMeasure={controls.openRuler}
             onMove={() =>
               setPanel({
                 type: 'moveSpot',
@@ -79,6 +81,16 @@ export function OpenPanel({
         <PointCard
           position={panel.position}
           depthMap={content.depthMap}
+          onMeasure={controls.openRuler}
+          onClose={closePanel}
+        />
+      );
+    case 'ruler':
+      return (
+        <RulerCard
+          ruler={panel.ruler}
+          depthMap={content.depthMap}
+          onPlaceAtCrosshair={controls.selectCentre}
           onClose={closePanel}
         />
       );

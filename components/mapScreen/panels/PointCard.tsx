@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {getFeatureAccess} from '../../../models/device';
+import {getHardnessName} from '../../../models/hardness';
 import type {Position} from '../../../models/position';
 import {isConnected} from '../../../services/connection/selectors';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
@@ -10,24 +11,20 @@ import {useBoat} from '../../autopilot/useBoat';
 import {CastingFigures} from '../../casting/CastingFigures';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
 import {useAddSpot} from '../../map/content/useAddSpot';
+import {useWeedText} from '../../map/content/useWeedText';
 import type {DepthMapView} from '../../queries/useDepthMap';
 import {PanelCard} from './PanelCard';
 import {useMoveHome} from './useMoveHome';
 
-const HARDNESS_NAMES = ['soft', 'medium', 'hard'] as const;
-
-function getHardnessName(hardness: number): (typeof HARDNESS_NAMES)[number] {
-  const {length} = HARDNESS_NAMES;
-  return HARDNESS_NAMES[Math.min(length - 1, Math.floor(hardness * length))];
-}
-
 interface PointCardProps {
   position: Position;
   depthMap: DepthMapView;
+  onMeasure(start: Position): void;
   onClose(): void;
 }
 
@@ -35,6 +32,7 @@ interface PointCardProps {
 export function PointCard({
   position,
   depthMap,
+  onMeasure,
   onClose,
 }: PointCardProps): ReactElement {
   const {t} = useTranslation();
@@ -70,12 +68,14 @@ export function PointCard({
             : 'map.card.estimatedReading',
           {depth: formatter.formatDepth(depth.depthM)},
         );
+  const weedText = useWeedText(depthMap, position);
   const levelM = depthMap.map?.levelM ?? 0;
   const notes =
     hasDepths && depth
       ? [
           t(depth.isMeasured ? 'map.card.measured' : 'map.card.estimated'),
           ...(levelM === 0 ? [] : [t('map.card.today')]),
+          ...(weedText === null ? [] : [weedText]),
         ]
       : [];
   const bottomStats =
@@ -92,6 +92,15 @@ export function PointCard({
     <PanelCard
       title={hasDepths ? reading : t('map.markers.point')}
       subtitle={[...notes, formatter.formatCoordinates(position)].join(' · ')}
+      actions={
+        <RoundButton
+          variant="plain"
+          color="accent"
+          icon="ruler"
+          accessibilityLabel={t('ruler.measureFromHere')}
+          onPress={() => onMeasure(position)}
+        />
+      }
       onClose={onClose}>
       <CastingFigures target={position} leadingStats={bottomStats} />
       <ButtonRow>

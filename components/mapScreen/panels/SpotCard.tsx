@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {measureCast} from '../../../models/casting';
+import type {Position} from '../../../models/position';
 import type {Spot} from '../../../models/spot';
 import {SendBoatButton} from '../../autopilot/SendBoatButton';
 import {AimButton} from '../../casting/AimButton';
 import {CastingFigures} from '../../casting/CastingFigures';
+import {useCastingOrigin} from '../../casting/useCastingOrigin';
 import {SpotCatches} from '../../catches/SpotCatches';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {RoundButton} from '../../generic/buttons/RoundButton';
@@ -18,6 +21,7 @@ import {PanelCard} from './PanelCard';
 interface SpotCardProps {
   spot: Spot;
   depthMap: DepthMapView;
+  onMeasure(start: Position, end?: Position): void;
   onMove(): void;
   onClose(): void;
 }
@@ -25,6 +29,7 @@ interface SpotCardProps {
 export function SpotCard({
   spot,
   depthMap,
+  onMeasure,
   onMove,
   onClose,
 }: SpotCardProps): ReactElement {
@@ -38,12 +43,24 @@ export function SpotCard({
     label: t(todayDepthM === null ? 'map.card.depth' : 'map.card.today'),
     value: formatter.formatDepth(todayDepthM ?? depthM),
   };
+  const origin = useCastingOrigin()?.position;
+  const measureCastLine = (): void =>
+    origin && measureCast(origin, spot).lineLengthM !== null
+      ? onMeasure(origin, spot)
+      : onMeasure(spot);
   return (
     <PanelCard
       title={spot.name}
       subtitle={spot.notes}
       actions={
         <>
+          <RoundButton
+            variant="plain"
+            color="accent"
+            icon="ruler"
+            accessibilityLabel={t('ruler.measureToSpot')}
+            onPress={measureCastLine}
+          />
           <RoundButton
             variant="plain"
             color="accent"

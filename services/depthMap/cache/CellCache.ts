@@ -37,7 +37,11 @@ function splitIntoParts(cells: ScanCells): TileCells[][] {
 
 /** The cells of a water's finished scans on disk, so that their pings are read only once. */
 export class CellCache {
-  constructor(private readonly files: CacheFiles) {}
+  constructor(
+    private readonly files: CacheFiles,
+    /** Tells apart the files of a scan's cells with different attributes. */
+    private readonly partPrefix = '',
+  ) {}
 
   /** Null unless every part is intact and from the same scan and origin. */
   async read(
@@ -95,6 +99,8 @@ export class CellCache {
   }
 
   private getPath(scan: Scan, part: number): string {
-    return this.files.getPath(`${toFileName(scan.id)}.${part}${SUFFIX}`);
+    return this.files.getPath(
+      `${toFileName(scan.id)}.${this.partPrefix}${part}${SUFFIX}`,
+    );
   }
 }

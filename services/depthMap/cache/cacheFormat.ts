@@ -2,7 +2,7 @@
 import {strFromU8, strToU8} from 'fflate';
 
 /** Raise it whenever a stage computes or stores something else; files of another version are rebuilt. */
-export const CACHE_VERSION = 5;
+export const CACHE_VERSION = 6;
 
 const WORD_BYTES = 4;
 const PREFIX_WORD_COUNT = 3;

@@ -77,8 +77,8 @@ export class RestFilter implements SampleSink {
     }
     if (this.isRest) {
       const {x, y, depthM, samples} = this;
-      const hardness = mean(samples, sample => sample.hardness) ?? NaN;
-      this.output.add({...samples[0], x, y, depthM, hardness, weight: 1});
+      const attribute = mean(samples, sample => sample.attribute) ?? NaN;
+      this.output.add({...samples[0], x, y, depthM, attribute, weight: 1});
     }
     this.isRest = false;
     this.count = 0;

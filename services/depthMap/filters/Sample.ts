@@ -4,7 +4,8 @@ import type {Point} from '../../../models/geometry';
 export interface Sample extends Point {
   timeMs: number;
   depthM: number;
-  hardness: number;
+  /** What is mapped beside the depth: hardness, or the height of weed. */
+  attribute: number;
   /** 1 for a ping, and less for a sample that fills a gap. */
   weight: number;
 }

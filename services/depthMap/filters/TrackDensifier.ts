@@ -72,7 +72,7 @@ export class TrackDensifier implements SampleSink {
         y: interpolate(from.y, to.y, fraction),
         timeMs: interpolate(from.timeMs, to.timeMs, fraction),
         depthM: interpolate(from.depthM, to.depthM, fraction),
-        hardness: interpolate(from.hardness, to.hardness, fraction),
+        attribute: interpolate(from.attribute, to.attribute, fraction),
         weight: FILL_WEIGHT,
       });
     }

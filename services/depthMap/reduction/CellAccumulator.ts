@@ -3,7 +3,7 @@ import {getTileKey, type TileAddress} from '../surface/grid';
 import {
   CELL_DEPTH,
   CELL_FIELD_COUNT,
-  CELL_HARDNESS,
+  CELL_ATTRIBUTE,
   CELL_SIZE_M,
   CELL_WEIGHT,
   CELL_X,
@@ -22,8 +22,8 @@ interface CellSums {
   y: number;
   depthM: number;
   weight: number;
-  hardness: number;
-  hardnessWeight: number;
+  attribute: number;
+  attributeWeight: number;
 }
 
 interface TileSums {
@@ -35,19 +35,19 @@ interface TileSums {
 
 function encodeTile({address, cells}: TileSums, revision: number): TileCells {
   const records = new Float32Array(cells.size * CELL_FIELD_COUNT);
-  let hasHardness = false;
+  let hasAttribute = false;
   let offset = 0;
-  cells.forEach(({x, y, depthM, weight, hardness, hardnessWeight}) => {
+  cells.forEach(({x, y, depthM, weight, attribute, attributeWeight}) => {
     records[offset + CELL_X] = x / weight;
     records[offset + CELL_Y] = y / weight;
     records[offset + CELL_DEPTH] = depthM / weight;
-    records[offset + CELL_HARDNESS] =
-      hardnessWeight > 0 ? hardness / hardnessWeight : NaN;
+    records[offset + CELL_ATTRIBUTE] =
+      attributeWeight > 0 ? attribute / attributeWeight : NaN;
     records[offset + CELL_WEIGHT] = weight < 1 ? weight : 1;
-    hasHardness ||= hardnessWeight > 0;
+    hasAttribute ||= attributeWeight > 0;
     offset += CELL_FIELD_COUNT;
   });
-  return {address, revision, hasHardness, records};
+  return {address, revision, hasAttribute, records};
 }
 
 /** Averages one scan's samples into cells. */
@@ -60,7 +60,7 @@ export class CellAccumulator implements SampleStore {
   private firstColumn = 0;
   private firstRow = 0;
 
-  add({x, y, depthM, hardness, weight}: Sample): void {
+  add({x, y, depthM, attribute, weight}: Sample): void {
     const column = Math.floor(x / CELL_SIZE_M);
     const row = Math.floor(y / CELL_SIZE_M);
     const tile = this.getTile(column, row);
@@ -80,15 +80,15 @@ export class CellAccumulator implements SampleStore {
         y: y * weight,
         depthM: depthM * weight,
         weight,
-        hardness: 0,
-        hardnessWeight: 0,
+        attribute: 0,
+        attributeWeight: 0,
       };
       tile.changedCellCount++;
       tile.cells.set(index, cell);
     }
-    if (hardness >= 0) {
-      cell.hardness += hardness * weight;
-      cell.hardnessWeight += weight;
+    if (attribute >= 0) {
+      cell.attribute += attribute * weight;
+      cell.attributeWeight += weight;
     }
   }
 

@@ -9,7 +9,8 @@ export const CELL_X = 0;
 export const CELL_Y = 1;
 /** Raw, without the scan's offsets. */
 export const CELL_DEPTH = 2;
-export const CELL_HARDNESS = 3;
+/** Hardness, or the height of weed; NaN where it is unknown. */
+export const CELL_ATTRIBUTE = 3;
 /** 1 for a cell with a ping, so that a scan counts once however slowly it passed. */
 export const CELL_WEIGHT = 4;
 export const CELL_FIELD_COUNT = 5;
@@ -19,7 +20,7 @@ export interface TileCells {
   address: TileAddress;
   /** Changes with the records while the scan is incomplete; 0 for a complete scan. */
   revision: number;
-  hasHardness: boolean;
+  hasAttribute: boolean;
   records: Float32Array;
 }
 

@@ -42,10 +42,11 @@ export class ScanReducer {
     private readonly isImported: boolean,
   ) {}
 
-  add(soundings: Soundings): void {
+  /** `attributes` is parallel to `soundings`. */
+  add(soundings: Soundings, attributes = soundings.hardness): void {
     for (let start = 0; start < soundings.count; start += SOUNDING_BATCH_SIZE) {
       const end = Math.min(soundings.count, start + SOUNDING_BATCH_SIZE);
-      this.addBatch(this.projectSoundings(soundings, start, end));
+      this.addBatch(this.projectSoundings(soundings, attributes, start, end));
     }
   }
 
@@ -72,7 +73,8 @@ export class ScanReducer {
   }
 
   private projectSoundings(
-    {lat, lon, timeMs, depthM, hardness}: Soundings,
+    {lat, lon, timeMs, depthM}: Soundings,
+    attributes: Float32Array,
     start: number,
     end: number,
   ): Sample[] {
@@ -88,7 +90,7 @@ export class ScanReducer {
         y: (lat[index] - originLat) * metresPerLat,
         timeMs: timeMs[index],
         depthM: depthM[index],
-        hardness: hardness[index],
+        attribute: attributes[index],
         weight: 1,
       };
     }

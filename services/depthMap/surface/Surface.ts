@@ -138,6 +138,10 @@ export class Surface {
         address,
         other => this.tiles.get(other)?.raster,
       );
+      if (field && this.quantity === 'weed') {
+        // Weed is too patchy to estimate across a gap.
+        field.coverage = field.measuredCoverage;
+      }
       const before = this.tiles.get(key)?.smoothed;
       if (!before || !field || !areFieldsEqual(before.field, field)) {
         this.updateTile(address, {
@@ -175,8 +179,8 @@ export class Surface {
     );
     for (const {key: scanKey, cells, depthOffsetM} of scans) {
       const scanSourceKey = `${scanKey}@${depthOffsetM}#`;
-      cells.forEach(({address, revision, hasHardness, records}, key) => {
-        if (hasHardness || this.quantity === 'depth') {
+      cells.forEach(({address, revision, hasAttribute, records}, key) => {
+        if (hasAttribute || this.quantity === 'depth') {
           const input = inputs.get(key) ?? {
             address,
             sourceKey: this.shore.key,

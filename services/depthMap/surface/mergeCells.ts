@@ -1,12 +1,16 @@
 import {sum} from 'd3-array';
 
-import {HARDNESS_LEVELS, HARDNESS_SCALE} from '../../../models/depthMap';
+import {
+  type BottomQuantity,
+  HARDNESS_LEVELS,
+  HARDNESS_SCALE,
+} from '../../../models/depthMap';
 import type {Point} from '../../../models/geometry';
 import {clamp} from '../../../models/math';
 import {
   CELL_DEPTH,
   CELL_FIELD_COUNT,
-  CELL_HARDNESS,
+  CELL_ATTRIBUTE,
   CELL_SIZE_M,
   CELL_X,
   CELL_Y,
@@ -14,7 +18,7 @@ import {
 import {averageInSquares, type Square} from './averageInSquares';
 import type {TileAddress} from './grid';
 
-export type Quantity = 'depth' | 'hardness';
+export type Quantity = 'depth' | BottomQuantity;
 
 /** The mean of all scans in a square. Depths are below the reference level. */
 export interface Vertex extends Point {
@@ -47,10 +51,10 @@ const MIN_TRACK_WEIGHT = 1.2;
 const MAX_VERTEX_COUNT = 900;
 /** A square whose depths have a smaller standard deviation has no top. */
 const MIN_TOP_DEVIATION_M = 0.03;
-/** Keeps a hardness of 0 or 1 inside the bands. */
-const HARDNESS_MARGIN = 1e-3;
+/** Keeps an attribute of 0, and a hardness of 1, inside the bands. */
+const ATTRIBUTE_MARGIN = 1e-3;
 const MAX_HARDNESS =
-  HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - HARDNESS_MARGIN;
+  HARDNESS_LEVELS.length * HARDNESS_SCALE.interval - ATTRIBUTE_MARGIN;
 
 /** One array of records, with the scans' offsets applied. */
 function concatenateSources(sources: CellSource[]): Float32Array {
@@ -117,17 +121,16 @@ export function mergeCells(
   quantity: Quantity,
 ): Vertex[] {
   const records = concatenateSources(sources);
-  const valueField = quantity === 'depth' ? CELL_DEPTH : CELL_HARDNESS;
+  const valueField = quantity === 'depth' ? CELL_DEPTH : CELL_ATTRIBUTE;
   let offsets: number[] = [];
   for (let offset = 0; offset < records.length; offset += CELL_FIELD_COUNT) {
     if (quantity === 'depth') {
       offsets.push(offset);
-    } else if (records[offset + CELL_HARDNESS] >= 0) {
-      const hardness = records[offset + CELL_HARDNESS];
-      records[offset + CELL_HARDNESS] = clamp(
-        hardness,
-        HARDNESS_MARGIN,
-        MAX_HARDNESS,
+    } else if (records[offset + CELL_ATTRIBUTE] >= 0) {
+      records[offset + CELL_ATTRIBUTE] = clamp(
+        records[offset + CELL_ATTRIBUTE],
+        ATTRIBUTE_MARGIN,
+        quantity === 'hardness' ? MAX_HARDNESS : Infinity,
       );
       offsets.push(offset);
     }
@@ -135,8 +138,9 @@ export function mergeCells(
 
   const vertices: Vertex[] = [];
   let isScattered = false;
+  // The largest squares would hide a clearing in weed, which the depth does not show.
   const levels = SQUARE_LEVELS.slice(
-    offsets.length < MIN_DENSE_CELL_COUNT ? 1 : 0,
+    quantity === 'weed' || offsets.length < MIN_DENSE_CELL_COUNT ? 1 : 0,
   );
   for (const {sizeM, maxDeviationM} of levels) {
     const squares = averageInSquares(

@@ -15,7 +15,7 @@ function runFilter(Filter, fieldsList) {
       y: 0,
       timeMs: 1000 * index,
       depthM: 3,
-      hardness: NaN,
+      attribute: NaN,
       weight: 1,
       ...fields,
     }),

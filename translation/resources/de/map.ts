@@ -44,6 +44,7 @@ export const map: Translation['map'] = {
     hardness: 'Farben der Bodenhärte von weich bis hart',
     soft: 'Weich',
     hard: 'Hart',
+    weed: 'Farben der Krauthöhe von {{from}} bis über {{to}}',
   },
   water: {
     switch: 'Gewässer: {{name}}. Anderes wählen',
@@ -107,6 +108,10 @@ export const map: Translation['map'] = {
     noTrack: 'Keine',
     panButtons: 'Pfeiltasten',
     panButtonsHint: 'Die Karte ohne Ziehen verschieben.',
+    weed: 'Kraut',
+    relief: 'Schattiertes Relief',
+    weedNeedsEchoes: 'Für Kraut braucht es einen Scan mit Echos.',
+    noEchoes: 'Für Härte und Kraut braucht es einen Scan mit Echos.',
   },
   tools: {
     spot: 'Neuer Spot',
@@ -176,5 +181,12 @@ export const map: Translation['map'] = {
     passesLeft_one: '{{count}} von {{total}} Bahnen der Vermessung fehlt noch.',
     passesLeft_other:
       '{{count}} von {{total}} Bahnen der Vermessung fehlen noch.',
+  },
+  weed: {
+    height: 'Kraut {{height}}',
+    none: 'Kein Kraut',
+    noEchoes: 'Keine Echos',
+    searching: 'Suche nach Kraut … {{percent}}\u00A0%',
+    unknown: 'Kraut unbekannt: Diese Scans haben keine Echos',
   },
 };

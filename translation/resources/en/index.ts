@@ -15,6 +15,7 @@ import {playback} from './playback';
 import {profile} from './profile';
 import {records} from './records';
 import {rods} from './rods';
+import {ruler} from './ruler';
 import {settings} from './settings';
 import {sharing} from './sharing';
 import {sonar} from './sonar';
@@ -38,6 +39,7 @@ export const en = {
   profile,
   records,
   rods,
+  ruler,
   settings,
   sharing,
   sonar,

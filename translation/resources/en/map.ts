@@ -41,6 +41,7 @@ export const map = {
     hardness: 'Bottom hardness colours from soft to hard',
     soft: 'Soft',
     hard: 'Hard',
+    weed: 'Weed colours from {{from}} to over {{to}} high',
   },
   water: {
     switch: 'Water: {{name}}. Choose another',
@@ -101,6 +102,10 @@ export const map = {
     noTrack: 'None',
     panButtons: 'Arrow buttons',
     panButtonsHint: 'Move the map without dragging.',
+    weed: 'Weed',
+    relief: 'Shaded relief',
+    weedNeedsEchoes: 'Weed needs a scan that was recorded with echoes.',
+    noEchoes: 'Hardness and weed need a scan that was recorded with echoes.',
   },
   tools: {
     spot: 'Add spot',
@@ -171,5 +176,12 @@ export const map = {
       '{{count}} of the survey’s {{total}} passes is still to do.',
     passesLeft_other:
       '{{count}} of the survey’s {{total}} passes are still to do.',
+  },
+  weed: {
+    height: 'Weed {{height}}',
+    none: 'No weed',
+    noEchoes: 'No echoes',
+    searching: 'Looking for weed… {{percent}}%',
+    unknown: 'Weed is unknown: these scans have no echoes',
   },
 };

@@ -16,6 +16,7 @@ import {playback} from './playback';
 import {profile} from './profile';
 import {records} from './records';
 import {rods} from './rods';
+import {ruler} from './ruler';
 import {settings} from './settings';
 import {sharing} from './sharing';
 import {sonar} from './sonar';
@@ -39,6 +40,7 @@ export const es: Translation = {
   profile,
   records,
   rods,
+  ruler,
   settings,
   sharing,
   sonar,

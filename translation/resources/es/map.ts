@@ -43,6 +43,7 @@ export const map: Translation['map'] = {
     hardness: 'Colores de dureza del fondo, de blando a duro',
     soft: 'Blando',
     hard: 'Duro',
+    weed: 'Colores de altura de las algas, de {{from}} a más de {{to}}',
   },
   water: {
     switch: 'Lago: {{name}}. Elegir otro',
@@ -104,6 +105,11 @@ export const map: Translation['map'] = {
     noTrack: 'Ninguno',
     panButtons: 'Botones de flecha',
     panButtonsHint: 'Mueve el mapa sin arrastrarlo.',
+    weed: 'Algas',
+    relief: 'Relieve sombreado',
+    weedNeedsEchoes: 'Para las algas hace falta un sondeo grabado con ecos.',
+    noEchoes:
+      'Para la dureza y las algas hace falta un sondeo grabado con ecos.',
   },
   tools: {
     spot: 'Punto',
@@ -172,5 +178,12 @@ export const map: Translation['map'] = {
     continue: 'Continuar el mapeo',
     passesLeft_one: 'Falta {{count}} de las {{total}} pasadas del mapeo.',
     passesLeft_other: 'Faltan {{count}} de las {{total}} pasadas del mapeo.',
+  },
+  weed: {
+    height: 'Algas {{height}}',
+    none: 'Sin algas',
+    noEchoes: 'Sin ecos',
+    searching: 'Buscando algas… {{percent}}\u00A0%',
+    unknown: 'Sin datos de algas: estos sondeos no tienen ecos',
   },
 };

@@ -44,6 +44,7 @@ export const map: Translation['map'] = {
     hardness: 'Couleurs de dureté du fond, de mou à dur',
     soft: 'Mou',
     hard: 'Dur',
+    weed: 'Couleurs de hauteur des herbiers, de {{from}} à plus de {{to}}',
   },
   water: {
     switch: 'Plan d’eau\u00A0: {{name}}. En choisir un autre',
@@ -107,6 +108,12 @@ export const map: Translation['map'] = {
     noTrack: 'Aucune',
     panButtons: 'Boutons fléchés',
     panButtonsHint: 'Déplacez la carte sans la faire glisser.',
+    weed: 'Herbier',
+    relief: 'Relief ombré',
+    weedNeedsEchoes:
+      'Les herbiers nécessitent un scan enregistré avec les échos.',
+    noEchoes:
+      'La dureté et les herbiers nécessitent un scan enregistré avec les échos.',
   },
   tools: {
     spot: 'Spot',
@@ -176,5 +183,12 @@ export const map: Translation['map'] = {
     passesLeft_one: 'Il reste {{count}} passage sur les {{total}} du relevé.',
     passesLeft_other:
       'Il reste {{count}} passages sur les {{total}} du relevé.',
+  },
+  weed: {
+    height: 'Herbier {{height}}',
+    none: 'Sans herbier',
+    noEchoes: 'Sans échos',
+    searching: 'Recherche des herbiers… {{percent}}\u00A0%',
+    unknown: 'Herbiers inconnus\u00A0: ces scans n’ont pas d’échos',
   },
 };

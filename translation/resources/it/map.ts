@@ -44,6 +44,7 @@ export const map: Translation['map'] = {
     hardness: 'Colori di durezza del fondale, da molle a duro',
     soft: 'Molle',
     hard: 'Duro',
+    weed: 'Colori di altezza degli erbai, da {{from}} a oltre {{to}}',
   },
   water: {
     switch: 'Lago: {{name}}. Scegline un altro',
@@ -106,6 +107,12 @@ export const map: Translation['map'] = {
     noTrack: 'Nessuna',
     panButtons: 'Pulsanti freccia',
     panButtonsHint: 'Sposta la mappa senza trascinarla.',
+    weed: 'Erbai',
+    relief: 'Rilievo ombreggiato',
+    weedNeedsEchoes:
+      'Per gli erbai serve una scansione registrata con gli echi.',
+    noEchoes:
+      'Per durezza ed erbai serve una scansione registrata con gli echi.',
   },
   tools: {
     spot: 'Nuovo spot',
@@ -174,5 +181,12 @@ export const map: Translation['map'] = {
     continue: 'Continua il rilievo',
     passesLeft_one: 'Manca {{count}} passata su {{total}} del rilievo.',
     passesLeft_other: 'Mancano {{count}} passate su {{total}} del rilievo.',
+  },
+  weed: {
+    height: 'Erbaio {{height}}',
+    none: 'Senza erbai',
+    noEchoes: 'Senza echi',
+    searching: 'Ricerca degli erbai… {{percent}}%',
+    unknown: 'Erbai sconosciuti: queste scansioni non hanno echi',
   },
 };

@@ -43,6 +43,7 @@ export const map: Translation['map'] = {
     hardness: 'Kleuren voor bodemhardheid van zacht tot hard',
     soft: 'Zacht',
     hard: 'Hard',
+    weed: 'Kleuren voor wierhoogte van {{from}} tot meer dan {{to}}',
   },
   water: {
     switch: 'Water: {{name}}. Kies een ander',
@@ -105,6 +106,10 @@ export const map: Translation['map'] = {
     noTrack: 'Geen',
     panButtons: 'Pijlknoppen',
     panButtonsHint: 'Verschuif de kaart zonder te slepen.',
+    weed: 'Wier',
+    relief: 'Schaduwreliëf',
+    weedNeedsEchoes: 'Voor wier is een scan met echo’s nodig.',
+    noEchoes: 'Voor hardheid en wier is een scan met echo’s nodig.',
   },
   tools: {
     spot: 'Nieuwe stek',
@@ -173,5 +178,12 @@ export const map: Translation['map'] = {
     continue: 'Verder inmeten',
     passesLeft_one: 'Nog {{count}} van de {{total}} banen in te meten.',
     passesLeft_other: 'Nog {{count}} van de {{total}} banen in te meten.',
+  },
+  weed: {
+    height: 'Wier {{height}}',
+    none: 'Geen wier',
+    noEchoes: 'Geen echo’s',
+    searching: 'Wier zoeken… {{percent}}%',
+    unknown: 'Wier onbekend: deze scans hebben geen echo’s',
   },
 };

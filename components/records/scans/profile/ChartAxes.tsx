@@ -7,6 +7,7 @@ import {clamp} from '../../../../models/math';
 import type {ProfileAxis} from '../../../../models/profile';
 import {useTheme} from '../../../../stylesheets';
 import {useFormatter} from '../../../generic/hooks/useFormatter';
+import {useSettings} from '../../../generic/hooks/useSettings';
 import {
   type ChartScale,
   formatAxisValue,
@@ -16,8 +17,12 @@ import {
 } from './chartScale';
 
 const FONT_SIZE = 12;
-const FONT_FAMILY = Platform.select({ios: 'System', default: 'sans-serif'});
+export const FONT_FAMILY = Platform.select({
+  ios: 'System',
+  default: 'sans-serif',
+});
 const DEPTH_TICK_SPACING = 60;
+const MIN_DEPTH_TICK_COUNT = 4;
 const AXIS_TICK_SPACING = 76;
 /** Keeps the steps of a track over 1 km at the 0.1 km that its labels show. */
 const MAX_AXIS_TICK_COUNT = 10;
@@ -33,18 +38,23 @@ interface ChartAxesProps {
 export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
   const formatter = useFormatter();
   const {colors} = useTheme();
+  const distanceUnit = useSettings(settings => settings.distanceUnit);
   const right = scale.left + scale.width;
   const bottom = scale.top + scale.height;
   const {ticks, fractionDigits} = getDepthTicks(
     0,
     scale.maxDepthM,
     formatter.depthUnit,
-    Math.round(scale.height / DEPTH_TICK_SPACING),
+    Math.max(
+      MIN_DEPTH_TICK_COUNT,
+      Math.round(scale.height / DEPTH_TICK_SPACING),
+    ),
   );
   const axisTicks = getAxisTicks(
     axis,
     scale.endX,
     clamp(Math.floor(scale.width / AXIS_TICK_SPACING), 2, MAX_AXIS_TICK_COUNT),
+    distanceUnit,
   ).filter(value => toChartX(scale, value) <= right - HALF_LABEL_WIDTH);
   const textProps = {
     fill: colors.secondaryText,

@@ -1,10 +1,10 @@
-import {type Area, area} from 'd3-shape';
 import {type ReactElement, useId} from 'react';
 import {Defs, G, LinearGradient, Path, Stop} from 'react-native-svg';
 
-import type {ProfileSample} from '../../../../models/profile';
+import type {DepthSample} from '../../../../models/profile';
 import {type ThemeColors, useTheme} from '../../../../stylesheets';
-import {type ChartScale, toChartX, toChartY} from './chartScale';
+import {createProfilePaths} from './chartPaths';
+import type {ChartScale} from './chartScale';
 
 export interface LineStyle {
   color: keyof ThemeColors;
@@ -15,9 +15,10 @@ export interface LineStyle {
 export const FIRST_LINE_STYLE: LineStyle = {color: 'accent'};
 export const SECOND_LINE_STYLE: LineStyle = {color: 'warning', dashes: [7, 5]};
 export const LINE_WIDTH = 2;
+const ESTIMATE_DASHES = [1, 5];
 
 interface ChartLineProps {
-  samples: ProfileSample[];
+  samples: DepthSample[];
   lineStyle: LineStyle;
   scale: ChartScale;
 }
@@ -31,14 +32,7 @@ export function ChartLine({
   const {colors} = useTheme();
   const stroke = colors[color];
   const gradientId = useId();
-  const createArea = (baseY: number): Area<ProfileSample> =>
-    area<ProfileSample>()
-      .defined(sample => sample.depthM !== null)
-      .x(sample => toChartX(scale, sample.x))
-      .y0(baseY)
-      .y1(sample => toChartY(scale, sample.depthM ?? 0));
-  const water = createArea(scale.top);
-  const ground = createArea(scale.top + scale.height);
+  const paths = createProfilePaths(samples, scale);
   return (
     <G>
       {!dashes && (
@@ -49,23 +43,19 @@ export function ChartLine({
               <Stop offset={1} stopColor={stroke} stopOpacity={0.45} />
             </LinearGradient>
           </Defs>
-          <Path
-            d={ground(samples) ?? ''}
-            fill={colors.warning}
-            fillOpacity={0.12}
-          />
-          <Path d={water(samples) ?? ''} fill={`url(#${gradientId})`} />
+          <Path d={paths.ground} fill={colors.warning} fillOpacity={0.12} />
+          <Path d={paths.water} fill={`url(#${gradientId})`} />
         </>
       )}
-      <Path
-        d={water.lineY1()(samples) ?? ''}
+      <G
         fill="none"
         stroke={stroke}
         strokeWidth={LINE_WIDTH}
-        strokeDasharray={dashes}
         strokeLinejoin="round"
-        strokeLinecap="round"
-      />
+        strokeLinecap="round">
+        <Path d={paths.measuredLine} strokeDasharray={dashes} />
+        <Path d={paths.estimatedLine} strokeDasharray={ESTIMATE_DASHES} />
+      </G>
     </G>
   );
 }

@@ -7,7 +7,7 @@ import {clamp} from '../../../../models/math';
 import {
   interpolateDepthM,
   type ProfileAxis,
-  type ProfileSample,
+  type DepthSample,
 } from '../../../../models/profile';
 import {createThemedStyles, useTheme} from '../../../../stylesheets';
 import {ChartAxes} from './ChartAxes';
@@ -20,20 +20,30 @@ const LINE_STYLES = [FIRST_LINE_STYLE, SECOND_LINE_STYLE];
 
 interface ProfileChartProps {
   /** One or two. Keep the array's identity between renders. */
-  profiles: ProfileSample[][];
+  profiles: DepthSample[][];
   axis: ProfileAxis;
   accessibilityLabel: string;
   cursorX?: number;
   /** Called with the axis value under the finger. */
   onCursorMove?(x: number): void;
+  /** SVG elements over the profiles. Keep the function's identity between renders. */
+  renderDetails?(scale: ChartScale): ReactElement;
 }
 
-type PlotProps = Pick<ProfileChartProps, 'profiles' | 'axis'> & {
+type PlotProps = Pick<
+  ProfileChartProps,
+  'profiles' | 'axis' | 'renderDetails'
+> & {
   scale: ChartScale;
 };
 
 /** Apart from the cursor, so that moving the cursor does not draw the paths again. */
-const Plot = memo(function Plot({profiles, axis, scale}: PlotProps) {
+const Plot = memo(function Plot({
+  profiles,
+  axis,
+  scale,
+  renderDetails,
+}: PlotProps) {
   return (
     <Svg
       width={MARGIN.left + scale.width + MARGIN.right}
@@ -47,6 +57,7 @@ const Plot = memo(function Plot({profiles, axis, scale}: PlotProps) {
           scale={scale}
         />
       ))}
+      {renderDetails?.(scale)}
     </Svg>
   );
 });
@@ -90,6 +101,7 @@ export function ProfileChart({
   accessibilityLabel,
   cursorX,
   onCursorMove,
+  renderDetails,
 }: ProfileChartProps): ReactElement {
   const styles = useStyles();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
@@ -128,7 +140,7 @@ export function ProfileChart({
         style={styles.chart}>
         {scale && (
           <View style={styles.content}>
-            <Plot profiles={profiles} axis={axis} scale={scale} />
+            <Plot {...{profiles, axis, scale, renderDetails}} />
             {cursorX !== undefined && (
               <Cursor profiles={profiles} scale={scale} x={cursorX} />
             )}

@@ -3,8 +3,10 @@ import {max, range, ticks} from 'd3-array';
 import {
   getProfileEnd,
   type ProfileAxis,
-  type ProfileSample,
+  type DepthSample,
 } from '../../../../models/profile';
+import type {DistanceUnit} from '../../../../models/settings';
+import {fromDistanceUnit, toDistanceUnit} from '../../../../models/units';
 import type {Formatter} from '../../../../translation/formatter';
 
 const TIME_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600];
@@ -23,7 +25,7 @@ export interface ChartScale {
 }
 
 export function getDataRange(
-  profiles: ProfileSample[][],
+  profiles: DepthSample[][],
 ): Pick<ChartScale, 'endX' | 'maxDepthM'> {
   const deepestM = max(profiles.flat(), sample => sample.depthM) ?? 0;
   return {
@@ -45,8 +47,14 @@ export function getAxisTicks(
   axis: ProfileAxis,
   end: number,
   count: number,
+  unit: DistanceUnit,
 ): number[] {
-  if (axis !== 'timeMs') {
+  if (axis === 'distanceM') {
+    return ticks(0, toDistanceUnit(end, unit), count)
+      .filter(Number.isInteger)
+      .map(value => fromDistanceUnit(value, unit));
+  }
+  if (axis === 'frameIndex') {
     return ticks(0, end, count).filter(Number.isInteger);
   }
   const minStepS = end / 1000 / count;
