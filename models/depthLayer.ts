@@ -30,7 +30,7 @@ export interface DepthLayer {
   scale: BandScale;
   minorContourColor: string;
   majorContourColor: string;
-  /** Translucent; it is painted over the bands where they are interpolated. */
+  /** Translucent; it hatches the bands where they are interpolated, or covers them on the online map. */
   interpolatedColor: string;
   /** Shades the bands on the offline renderer. */
   reliefColors?: ReliefColors;

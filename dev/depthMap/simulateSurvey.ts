@@ -86,7 +86,10 @@ export function toScenePosition(
 }
 
 /** The errors of `count` consecutive fixes. */
-export function listFixErrors(count: number, options: SurveyOptions): Point[] {
+export function listFixErrors(
+  count: number,
+  options: Omit<SurveyOptions, 'headingDeg' | 'speedMps' | 'depthNoiseM'>,
+): Point[] {
   const random = createRandom(options.seed);
   const fixRateHz = Math.min(options.fixRateHz, options.pingRateHz);
   const retention = Math.exp(-1 / fixRateHz / options.positionDriftS);

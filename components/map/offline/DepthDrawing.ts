@@ -16,8 +16,8 @@ import {createPath, disposeLater, type SkiaResource} from './skiaResources';
 
 interface TilePaths {
   bounds: SkRect;
-  /** The bands, and then the interpolated area that covers them. */
   bands: SkPath[];
+  interpolatedArea: SkPath;
   minorContours: SkPath;
   majorContours: SkPath;
 }
@@ -46,10 +46,8 @@ function createTilePaths(tile: MapTile, {origin}: DepthLayer): TilePaths {
   const y = convertY(maxY);
   return {
     bounds: {x: minX, y, width: maxX - minX, height: convertY(minY) - y},
-    bands: [
-      ...tile.bands.map(band => band.polygons),
-      tile.interpolatedAreas,
-    ].map(polygons => createPath(polygons.flat(), convertY)),
+    bands: tile.bands.map(band => createPath(band.polygons.flat(), convertY)),
+    interpolatedArea: createPath(tile.interpolatedAreas.flat(), convertY),
     minorContours: createPath(listLines(false), convertY),
     majorContours: createPath([...listLines(true), ...tile.outlines], convertY),
   };
@@ -66,13 +64,13 @@ function recordBands(
   // Antialiasing would show the tile borders; the contours smooth the band edges instead.
   paint.setAntiAlias(false);
   bands.forEach((band, index) => {
-    // The interpolated area fades the relief too. The first band covers all that is painted.
-    if (relief && index === bands.length - 1) {
-      drawRelief(canvas, bands[0], bounds, relief);
-    }
     paint.setColor(Skia.Color(colors[index]));
     canvas.drawPath(band, paint);
   });
+  if (relief) {
+    // The first band covers all that is painted.
+    drawRelief(canvas, bands[0], bounds, relief);
+  }
   const picture = recorder.finishRecordingAsPicture();
   paint.dispose();
   recorder.dispose();
@@ -80,8 +78,14 @@ function recordBands(
 }
 
 function listResources({paths, bandsPicture}: TileDrawing): SkiaResource[] {
-  const {bands, minorContours, majorContours} = paths;
-  return [...bands, minorContours, majorContours, bandsPicture];
+  const {bands, interpolatedArea, minorContours, majorContours} = paths;
+  return [
+    ...bands,
+    interpolatedArea,
+    minorContours,
+    majorContours,
+    bandsPicture,
+  ];
 }
 
 /** The Skia objects of a depth layer. It converts only the tiles whose geometry, colours or relief changed. */

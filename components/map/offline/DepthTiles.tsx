@@ -8,6 +8,7 @@ import type {MapCamera} from '../../../models/mapCamera';
 import {clamp} from '../../../models/math';
 import {useChartSpace} from './chartSpace';
 import {DepthDrawing, type TileDrawing} from './DepthDrawing';
+import {Hatching} from './Hatching';
 
 const MINOR_CONTOUR_WIDTH_DP = 0.7;
 const MAJOR_CONTOUR_WIDTH_DP = 1;
@@ -40,6 +41,13 @@ export function TileGroup({camera, layer, tiles}: Props): ReactElement {
       {tiles.map(({key, bandsPicture}) => (
         <Picture key={key} picture={bandsPicture} />
       ))}
+      {/* A faded patch would look like a lit hump. */}
+      <Group antiAlias={false}>
+        <Hatching color={layer.interpolatedColor} unitsPerDp={unitsPerDp} />
+        {tiles.map(({key, paths}) => (
+          <Path key={key} path={paths.interpolatedArea} />
+        ))}
+      </Group>
       <Group
         style="stroke"
         strokeJoin="bevel"

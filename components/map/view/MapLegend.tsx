@@ -8,12 +8,15 @@ import {AppText} from '../../generic/display/AppText';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {formatLevel} from '../content/formatLevel';
 import type {DepthOverlay} from '../content/useDepthOverlay';
+import {EstimateFill} from './EstimateFill';
 import {MAX_LABEL_FONT_SCALE} from './labelMetrics';
 
 const MAX_TICK_COUNT = 5;
 const TICK_STEPS = [1, 2, 4, 5, 10, 20];
 const TICK_WIDTH_DP = 40;
 const LEGEND_WIDTH_DP = 232;
+/** A band that is dark enough to show the hatching. */
+const ESTIMATE_SWATCH_FRACTION = 0.75;
 
 /** The band edges to label: multiples of a round number of intervals, as fractions of the bar. */
 export function listTicks({levels, interval}: BandScale): {
@@ -41,8 +44,8 @@ function LegendText({children}: {children: string}): ReactElement {
 interface LegendNote {
   text: string;
   accessibilityLabel?: string;
-  /** Painted over each other. */
-  swatchColors?: string[];
+  swatchColor?: string;
+  isEstimate?: boolean;
 }
 
 interface LegendContent {
@@ -65,10 +68,8 @@ function useLegendContent(
     notes.push({
       text: t('map.legend.estimated'),
       accessibilityLabel: t('map.legend.estimatedLabel'),
-      swatchColors: [
-        colors[Math.floor(colors.length / 2)],
-        overlay.layer.interpolatedColor,
-      ],
+      swatchColor: colors[Math.floor(colors.length * ESTIMATE_SWATCH_FRACTION)],
+      isEstimate: true,
     });
   }
   if (overlay?.levelM) {
@@ -92,8 +93,8 @@ function useLegendContent(
       colors: weedColors,
       endLabels: [t('map.weed.height', {height: from}), `${to}+`],
       notes: [
-        {text: t('map.weed.none'), swatchColors: [weedFreeColor]},
-        {text: t('map.weed.noEchoes'), swatchColors: [noEchoesColor]},
+        {text: t('map.weed.none'), swatchColor: weedFreeColor},
+        {text: t('map.weed.noEchoes'), swatchColor: noEchoesColor},
         ...notes,
       ],
     };
@@ -105,18 +106,13 @@ function useLegendContent(
   return {accessibilityLabel, colors, notes};
 }
 
-function Note({text, swatchColors}: LegendNote): ReactElement {
+function Note({text, swatchColor, isEstimate}: LegendNote): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.note}>
-      {swatchColors && (
-        <View style={styles.swatch}>
-          {swatchColors.map(backgroundColor => (
-            <View
-              key={backgroundColor}
-              style={[StyleSheet.absoluteFill, {backgroundColor}]}
-            />
-          ))}
+      {swatchColor !== undefined && (
+        <View style={[styles.swatch, {backgroundColor: swatchColor}]}>
+          {isEstimate && <EstimateFill />}
         </View>
       )}
       <LegendText>{text}</LegendText>

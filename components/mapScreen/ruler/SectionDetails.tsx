@@ -55,6 +55,15 @@ function GapMark({
   const {colors} = useTheme();
   const {x, width} = toSpan(scale, gap);
   const text = t(GAP_TEXT_KEYS[gap.kind]);
+  const textLength = text.length * LABEL_CHARACTER_WIDTH;
+  const textProps = {
+    textAnchor: 'middle',
+    fill: colors.text,
+    fontSize: LABEL_FONT_SIZE,
+    fontFamily: FONT_FAMILY,
+  } as const;
+  const isTextVertical =
+    gap.kind === 'unsurveyed' && width >= LABEL_HEIGHT && width < textLength;
   return (
     <G>
       {gap.kind === 'unsurveyed' && (
@@ -75,14 +84,18 @@ function GapMark({
         rx={3}
         fill={colors.separator}
       />
-      {width >= text.length * LABEL_CHARACTER_WIDTH && (
+      {width >= textLength && (
         <Text
           x={x + width / 2}
           y={scale.top - (LABEL_HEIGHT - LABEL_FONT_SIZE)}
-          textAnchor="middle"
-          fill={colors.text}
-          fontSize={LABEL_FONT_SIZE}
-          fontFamily={FONT_FAMILY}>
+          {...textProps}>
+          {text}
+        </Text>
+      )}
+      {isTextVertical && (
+        <Text
+          transform={`translate(${x + width / 2 + LABEL_FONT_SIZE / 3} ${scale.top + scale.height / 2}) rotate(-90)`}
+          {...textProps}>
           {text}
         </Text>
       )}

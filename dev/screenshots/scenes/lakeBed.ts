@@ -20,7 +20,11 @@ async function openRulerTo(
 export const scenes: Record<string, Scene> = {
   async weedAndRuler(context) {
     const {preview, t, capture} = context;
-    await preview.evaluate(({loadSampleData}) => loadSampleData());
+    await preview.evaluate(async ({loadSampleData, services}) => {
+      await loadSampleData();
+      const [water] = await services.records.waters.list();
+      await services.depthMaps.load(water.id);
+    });
     await preview.openTab(t('common.tabs.map'));
     await getContourLabels(preview).first().waitFor();
     await capture('map-relief', {night: true});
