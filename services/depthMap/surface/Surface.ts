@@ -246,7 +246,11 @@ export class Surface {
     yield progress;
     const mesh = this.triangulateArea(rectangle, features);
     yield progress;
-    const raster = rasterize(mesh, rectangle);
+    // Doubt about the depth beside a crest is none about the weed there.
+    const raster = rasterize(
+      this.quantity === 'weed' ? {...mesh, uncertainAreas: []} : mesh,
+      rectangle,
+    );
     if (this.shore.rings.length > 0) {
       yield progress;
       if (this.quantity === 'depth') {

@@ -117,3 +117,25 @@ describe('heading up', () => {
     expect(getCamera().azimuthDeg).toBe(0);
   });
 });
+
+describe('revealed positions', () => {
+  const positions = [unproject({x: 0, y: -90}), unproject({x: 20, y: 40})];
+
+  test('leave the camera alone while they are in view', () => {
+    const {viewport, getCamera} = createViewport();
+    const camera = getCamera();
+
+    viewport.revealPositions(positions);
+
+    expect(getCamera()).toBe(camera);
+  });
+
+  test('move out from under a panel that grows', () => {
+    const {viewport, getCamera} = createViewport();
+    viewport.revealPositions(positions);
+
+    viewport.setLayout('insets', {top: 0, right: 0, bottom: 400, left: 0});
+
+    expect(toScreenOffset(getCamera(), positions[0]).y).toBeLessThan(0);
+  });
+});
