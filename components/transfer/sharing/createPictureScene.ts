@@ -4,7 +4,6 @@ import type {MapPin, MapShapes} from '../../../adapters/map';
 import type {DepthLayer} from '../../../models/depthLayer';
 import type {DepthMap} from '../../../models/depthMap';
 import {getBounds, type Point} from '../../../models/geometry';
-import type {AreaOutline} from '../../../models/mapArea';
 import {
   fitCamera,
   toScreenOffset,
@@ -14,7 +13,10 @@ import {
 import {getScaleDistanceM} from '../../../models/mapScale';
 import {clamp} from '../../../models/math';
 import type {Bounds} from '../../../models/position';
-import type {SelectableRecords} from '../../../services/transfer/sharing/selectRecords';
+import {
+  selectRecords,
+  type WaterContents,
+} from '../../../services/transfer/sharing/selectRecords';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import type {Formatter} from '../../../translation/formatter';
 import {createAreaLayers, type AreaLayers} from '../../map/content/areaShapes';
@@ -37,13 +39,13 @@ const MAX_MAP_HEIGHT_DP = 720;
 /** The bottom has room for the scale bar and the north mark. */
 const MAP_INSETS = {top: 32, right: MARGIN_DP, bottom: 56, left: MARGIN_DP};
 
-export interface PictureLabel extends Point {
+interface PictureLabel extends Point {
   text: string;
 }
 
-export interface PictureContent extends SelectableRecords {
-  name: string;
-  areas: AreaOutline[];
+interface PictureContent {
+  contents: WaterContents;
+  selectedIds: ReadonlySet<string>;
   depth: {map: DepthMap; layer: DepthLayer} | null;
 }
 
@@ -109,10 +111,12 @@ function createLegend(
 
 /** Null when there is nothing to draw. */
 export function createPictureScene(
-  {name, depth, areas, spots, launchSites, routes}: PictureContent,
+  {contents, selectedIds, depth}: PictureContent,
   t: TFunction,
   formatter: Formatter,
 ): PictureScene | null {
+  const {name, areas} = contents;
+  const {spots, launchSites, routes} = selectRecords(contents, selectedIds);
   const markers = [
     ...createNamedMarkers('launchSite', launchSites),
     ...createNamedMarkers('spot', spots),

@@ -33,11 +33,10 @@ export function usePicture(
   useEffect(() => () => void drawing.update(null), [drawing]);
   const {tiles, layer: drawnLayer} = useStore(drawing.store);
 
-  const scene = useMemo(() => {
-    const {name, areas} = contents;
-    const records = selectRecords(contents, selectedIds);
-    return createPictureScene({name, areas, depth, ...records}, t, formatter);
-  }, [contents, depth, selectedIds, t, formatter]);
+  const scene = useMemo(
+    () => createPictureScene({contents, selectedIds, depth}, t, formatter),
+    [contents, depth, selectedIds, t, formatter],
+  );
   return useMemo(
     () =>
       scene && fonts && drawnLayer === layer ? {scene, tiles, fonts} : null,

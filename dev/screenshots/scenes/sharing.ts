@@ -1,11 +1,19 @@
 import type {PreviewPage} from '../../browser/PreviewPage';
+import {createSampleAreas} from '../../sampleData/sampleAreas';
+import {SAMPLE_WATER_NAME} from '../../sampleData/sampleRecords';
 import {openSampleRecords} from '../openSampleRecords';
 import type {Scene, SceneContext} from '../Scene';
 
 async function openShareScreen(context: SceneContext): Promise<void> {
   const {preview, t} = context;
   await openSampleRecords(context, 'waters');
-  await preview.press(/Heron Lake/);
+  await preview.evaluate(async ({services: {records}}, areas) => {
+    const [{id: waterId}] = await records.waters.list();
+    for (const area of areas) {
+      await records.mapAreas.create({...area, waterId});
+    }
+  }, createSampleAreas());
+  await preview.press(new RegExp(SAMPLE_WATER_NAME));
   await preview.press(t('sharing.title'));
   await preview
     .getByRole('button', t('sharing.sharePicture'))
