@@ -26,8 +26,8 @@ import {createNamedMarkers} from './createNamedMarkers';
 const INSETS = {top: 8, right: 0, bottom: 8, left: 0};
 /** Of all tracks together. */
 const MAX_TRACK_POINT_COUNT = 2000;
-/** On an online map each line is a native view, and a track in depth colours has up to 200. */
-const MAX_COLORED_TRACK_COUNT = 5;
+/** On an online map each line is a native view. */
+const MAX_SECTION_COUNT = 1000;
 const MAX_PATH_COUNT = 200;
 
 interface ImportMapProps {
@@ -110,10 +110,8 @@ function createTrackLayer(tracks: ParsedTrack[], colors: MapColors): MapShapes {
   }
   const {interval} = chooseDepthScale(maxDepthM - minDepthM, 'm');
   const levels = listLevels(minDepthM, maxDepthM, interval);
-  const scale =
-    tracks.length <= MAX_COLORED_TRACK_COUNT
-      ? createDepthScale({levels, interval}, null, colors)
-      : null;
+  const scale = createDepthScale({levels, interval}, null, colors);
+  const maxSectionCount = MAX_SECTION_COUNT / shownTracks.length;
   return mergeShapes(
     shownTracks.map(({soundings, transducerOffsetM}) => {
       const {count, timeMs, lat, lon, depthM} = soundings;
@@ -128,7 +126,7 @@ function createTrackLayer(tracks: ParsedTrack[], colors: MapColors): MapShapes {
       }));
       return createTrackShapes(
         points,
-        {scale, depthOffsetM: transducerOffsetM},
+        {scale, depthOffsetM: transducerOffsetM, maxSectionCount},
         colors,
       );
     }),

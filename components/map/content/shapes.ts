@@ -117,7 +117,11 @@ export function createRingShapes(
 /** `depthOffsetM` brings the scan's raw depths to the level that `scale` uses. */
 export function createTrackShapes(
   track: readonly TrackPoint[],
-  {scale, depthOffsetM}: {scale: BandScale | null; depthOffsetM: number},
+  {
+    scale,
+    depthOffsetM,
+    maxSectionCount = MAX_TRACK_SECTION_COUNT,
+  }: {scale: BandScale | null; depthOffsetM: number; maxSectionCount?: number},
   colors: MapColors,
 ): MapShapes {
   if (track.length < 2) {
@@ -127,7 +131,7 @@ export function createTrackShapes(
     scale && depthM !== null
       ? getBandColor(scale, depthM + depthOffsetM)
       : colors.staleBoat;
-  const minSectionLength = Math.ceil(track.length / MAX_TRACK_SECTION_COUNT);
+  const minSectionLength = Math.ceil(track.length / maxSectionCount);
   const lines = [
     createLine('track/casing', track, {
       color: colors.trackCasing,

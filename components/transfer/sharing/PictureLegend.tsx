@@ -1,6 +1,7 @@
 import {Group, Rect, rect, rrect} from '@shopify/react-native-skia';
 import type {ReactElement} from 'react';
 
+import {Hatching} from '../../map/offline/Hatching';
 import {
   MARGIN_DP,
   PICTURE_WIDTH_DP,
@@ -41,7 +42,9 @@ export function PictureLegend({
             fontSize={FONT_SIZE}
           />
           <Rect {...SWATCH} color={colors[Math.floor(colors.length / 2)]} />
-          <Rect {...SWATCH} color={interpolatedColor} />
+          <Rect {...SWATCH}>
+            <Hatching color={interpolatedColor} />
+          </Rect>
         </>
       )}
       {/* Each step lies under the next, so that no seam shows between them. */}

@@ -9,7 +9,7 @@ import {PICTURE_WIDTH_DP} from './createPictureScene';
 import {MapPicture, type Picture} from './MapPicture';
 
 /** Dims the preview to red, which keeps night vision. */
-const NIGHT_TINT = '#8F2416';
+const NIGHT_TINT = '#66190F';
 
 /** Fits the picture into its parent. */
 export const PicturePreview = memo(function PicturePreview({

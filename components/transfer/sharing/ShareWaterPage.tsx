@@ -26,7 +26,7 @@ import {RecordChecklist} from './RecordChecklist';
 import {usePicture} from './usePicture';
 
 const PICTURE_TYPE = {extension: 'jpg', mimeType: 'image/jpeg'};
-const PREVIEW_HEIGHT_SHARE = 0.38;
+const PREVIEW_HEIGHT_SHARE = 0.32;
 
 interface ShareWaterPageProps {
   waterId: string;
