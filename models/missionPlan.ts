@@ -8,6 +8,8 @@ import type {TrailWarning} from './trail';
 export const TRIP_SPEEDS_MPS = [0.5, 1, 1.5] as const;
 /** A shorter stretch lies within the error of the boat's fix. */
 export const MAX_IGNORED_STRETCH_M = 5;
+/** A longer leg leads to a spot or route of another water, and so into the bank. */
+export const MAX_LEG_M = 2000;
 
 /** Beyond the margin of crossed water, a longer stretch has room for a jetty. */
 const MAX_UNSEEN_STRETCH_M = 1;

@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {isOnMission, type OpenMissionState} from '../../models/missionState';
+import type {Connection} from '../../services/connection/types';
 import {SPACING} from '../../stylesheets';
 import {useConnectionActions} from '../devices/useConnectionActions';
 import {useConnection, useDevice} from '../devices/useDevice';
@@ -27,8 +28,6 @@ export function AutopilotBar(): ReactElement {
 }
 
 function MissionRow({state}: {state: OpenMissionState}): ReactElement {
-  const {t} = useTranslation();
-  const {autopilot} = useServices();
   const {deviceId, phase} = state;
   const linkState = useConnection(deviceId)?.state ?? 'disconnected';
   const isLinkDown = linkState !== 'connected';
@@ -41,26 +40,45 @@ function MissionRow({state}: {state: OpenMissionState}): ReactElement {
           <MissionSummary state={state} />
         )}
       </View>
-      <View style={[styles.actions, isLinkDown && styles.lostActions]}>
-        {isLinkDown && <DismissButton deviceId={deviceId} />}
-        {linkState === 'disconnected' && (
-          <ReconnectButton deviceId={deviceId} />
-        )}
-        {(phase === 'running' || phase === 'paused') && (
-          <PauseButton isPaused={phase === 'paused'} />
-        )}
-        <BarButton
-          isDanger
-          icon="stop"
-          label={t(
-            phase === 'stopping' ? 'autopilot.stopping' : 'autopilot.stop',
-          )}
-          onPress={() => autopilot.stop(deviceId)}
-        />
-      </View>
+      <MissionButtons {...{deviceId, linkState, phase}} />
     </View>
   );
 }
+
+interface MissionButtonsProps extends Pick<
+  OpenMissionState,
+  'deviceId' | 'phase'
+> {
+  linkState: Connection['state'];
+}
+
+/** Memoised, because each status renders the row. */
+const MissionButtons = memo(function MissionButtons({
+  deviceId,
+  linkState,
+  phase,
+}: MissionButtonsProps): ReactElement {
+  const {t} = useTranslation();
+  const {autopilot} = useServices();
+  const isLinkDown = linkState !== 'connected';
+  return (
+    <View style={[styles.actions, isLinkDown && styles.lostActions]}>
+      {isLinkDown && <DismissButton deviceId={deviceId} />}
+      {linkState === 'disconnected' && <ReconnectButton deviceId={deviceId} />}
+      {(phase === 'running' || phase === 'paused') && (
+        <PauseButton isPaused={phase === 'paused'} />
+      )}
+      <BarButton
+        isDanger
+        icon="stop"
+        label={t(
+          phase === 'stopping' ? 'autopilot.stopping' : 'autopilot.stop',
+        )}
+        onPress={() => autopilot.stop(deviceId)}
+      />
+    </View>
+  );
+});
 
 function PauseButton({isPaused}: {isPaused: boolean}): ReactElement {
   const {t} = useTranslation();

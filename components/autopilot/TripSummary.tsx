@@ -8,6 +8,7 @@ import {
   getDrivenLengthM,
   getStretchLengthM,
   MAX_IGNORED_STRETCH_M,
+  MAX_LEG_M,
   type MissionPlan,
 } from '../../models/missionPlan';
 import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
@@ -36,6 +37,7 @@ export function TripSummary({plan}: {plan: MissionPlan}): ReactElement {
         tone="danger"
         message={t(`autopilot.refusals.${reason}`, {
           where: t(`autopilot.obstacles.${obstacleKind}`),
+          distance: formatter.formatDistance(MAX_LEG_M),
         })}
         action={
           reason === 'chartUnavailable'

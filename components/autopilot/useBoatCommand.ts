@@ -33,9 +33,7 @@ export function useBoatCommand(): (action: () => Promise<void>) => void {
         if (!needsArming(error)) {
           throw error;
         }
-        if (await requestArming()) {
-          await action();
-        }
+        await requestArming(action);
       })
       .catch(showError);
   };

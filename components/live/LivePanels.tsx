@@ -1,7 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {MAX_ROD_COUNT} from '../../models/rod';
 import {useLayout} from '../generic/hooks/useLayout';
 import {LiveMap} from '../map/LiveMap';
 import {useRods} from '../queries/useRods';
@@ -22,16 +21,12 @@ const TABLET_PANEL_HEIGHT = 240;
 const PHONE_PANEL_HEIGHT_FRACTION = 0.26;
 /** In less height, as under an alert on a small phone, the rods give way to the controls and the depth. */
 const MIN_HEIGHT_FOR_RODS = {portrait: 340, landscape: 208};
-/** What a phone needs more for a full set of rods. */
-const SECOND_ROD_ROW_HEIGHT = 40;
 
 export function LivePanels(): ReactElement {
   const {isLandscape} = useLayout();
   const [height, setHeight] = useState(Infinity);
   const rodCount = useRods().length;
-  const minHeight =
-    MIN_HEIGHT_FOR_RODS[isLandscape ? 'landscape' : 'portrait'] +
-    (rodCount === MAX_ROD_COUNT ? SECOND_ROD_ROW_HEIGHT : 0);
+  const minHeight = MIN_HEIGHT_FOR_RODS[isLandscape ? 'landscape' : 'portrait'];
   const hasRods = rodCount > 0 && height >= minHeight;
   return (
     <View

@@ -1,24 +1,22 @@
-import {range} from 'd3-array';
 import {type ReactElement, useState} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {DRIVING_TOUCH_TARGET, SPACING, TOUCH_TARGET} from '../../stylesheets';
 import {useRods} from '../queries/useRods';
 import {HoldCallout} from './HoldCallout';
 import {RodButton} from './RodButton';
 import {RodSheet} from './RodSheet';
+import {SharedFishButton} from './SharedFishButton';
 
+const COLUMN_PITCH = TOUCH_TARGET + SPACING.xs;
+/** With its own Fish. */
 const MIN_BUTTON_WIDTH = DRIVING_TOUCH_TARGET + TOUCH_TARGET;
 const MIN_WIDE_BUTTON_WIDTH = 160;
 /** On the smallest phone; it applies until the bar is measured. */
 const MIN_BAR_WIDTH = 336;
 
-/** A button for each rod of the current water, in as few rows as its width allows. */
-export function RodBar({
-  style,
-}: {
-  style?: StyleProp<ViewStyle>;
-}): ReactElement | null {
+/** A button for each rod of the current water, in one row, or in a column where it is narrow. */
+export function RodBar(): ReactElement | null {
   const rods = useRods();
   const [width, setWidth] = useState(MIN_BAR_WIDTH);
   const [openRodId, setOpenRodId] = useState<string | null>(null);
@@ -28,32 +26,33 @@ export function RodBar({
   }
   const openRod = rods.find(({id}) => id === openRodId);
   const heldRod = rods.find(({id}) => id === heldRodId);
-  const isOneRow = width / rods.length >= MIN_BUTTON_WIDTH;
   const isColumn = width < 2 * MIN_BUTTON_WIDTH;
-  const wrappedColumnCount = isColumn ? 1 : 2;
-  const columnCount = isOneRow ? rods.length : wrappedColumnCount;
-  const height = isOneRow ? DRIVING_TOUCH_TARGET : TOUCH_TARGET;
+  const buttonWidth = isColumn ? width : width / rods.length;
+  const hasFishButtons = buttonWidth >= MIN_BUTTON_WIDTH;
   return (
-    <View style={style}>
+    <View>
       <View
-        style={styles.rows}
+        style={[
+          styles.buttons,
+          isColumn
+            ? {height: rods.length * COLUMN_PITCH - SPACING.xs}
+            : styles.row,
+        ]}
         // A hidden tab reports no size.
         onLayout={({nativeEvent}) =>
           setWidth(nativeEvent.layout.width || width)
         }>
-        {range(0, rods.length, columnCount).map(startIndex => (
-          <View key={startIndex} style={[styles.row, {height}]}>
-            {rods.slice(startIndex, startIndex + columnCount).map(rod => (
-              <RodButton
-                key={rod.id}
-                rod={rod}
-                isNarrow={width / columnCount < MIN_WIDE_BUTTON_WIDTH}
-                onOpen={() => setOpenRodId(rod.id)}
-                onHoldingChange={isHeld => setHeldRodId(isHeld ? rod.id : null)}
-              />
-            ))}
-          </View>
+        {rods.map(rod => (
+          <RodButton
+            key={rod.id}
+            rod={rod}
+            isNarrow={buttonWidth < MIN_WIDE_BUTTON_WIDTH}
+            hasFishButton={hasFishButtons}
+            onOpen={() => setOpenRodId(rod.id)}
+            onHoldingChange={isHeld => setHeldRodId(isHeld ? rod.id : null)}
+          />
         ))}
+        {!hasFishButtons && <SharedFishButton rods={rods} />}
         {heldRod && (
           <HoldCallout key={heldRod.id} rod={heldRod} isBeside={isColumn} />
         )}
@@ -64,6 +63,6 @@ export function RodBar({
 }
 
 const styles = StyleSheet.create({
-  rows: {gap: SPACING.xs},
-  row: {flexDirection: 'row', gap: SPACING.xs},
+  buttons: {gap: SPACING.xs},
+  row: {flexDirection: 'row', height: DRIVING_TOUCH_TARGET},
 });

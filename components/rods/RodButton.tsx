@@ -4,34 +4,35 @@ import {View} from 'react-native';
 
 import type {RodWithSpot} from '../../models/rod';
 import type {Spot} from '../../models/spot';
-import {createThemedStyles, RADIUS, TOUCH_TARGET} from '../../stylesheets';
 import {useTripStore} from '../autopilot/tripStore';
 import {useBoatCommand} from '../autopilot/useBoatCommand';
 import {GestureTouchable} from '../generic/buttons/GestureTouchable';
 import {useHold} from '../generic/buttons/useHold';
-import {AppText} from '../generic/display/AppText';
-import {Icon} from '../generic/display/Icon';
 import {useServices} from '../generic/hooks/useServices';
+import {FishButton} from './FishButton';
 import {RodFace} from './RodFace';
 import {useRodBoat} from './useRodBoat';
+import {useRodCardStyles} from './useRodCardStyles';
 import {useRodText} from './useRodText';
 
 interface RodButtonProps {
   rod: RodWithSpot;
   isNarrow: boolean;
+  hasFishButton: boolean;
   onOpen(): void;
   onHoldingChange(isHolding: boolean): void;
 }
 
-/** A hold sends the boat with the rod, and a tap opens it. Fish sits beside it. */
+/** A hold sends the boat with the rod, and a tap opens it. */
 export function RodButton({
   rod,
   isNarrow,
+  hasFishButton,
   onOpen,
   onHoldingChange,
 }: RodButtonProps): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const styles = useRodCardStyles();
   const {adapters, catchLog, rodTrips} = useServices();
   const tripStore = useTripStore();
   const runCommand = useBoatCommand();
@@ -53,7 +54,7 @@ export function RodButton({
   });
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, styles.row]}>
       <GestureTouchable
         accessibilityLabel={text.action ?? t('rods.name', {number})}
         accessibilityHint={[
@@ -64,7 +65,7 @@ export function RodButton({
         ]
           .filter(Boolean)
           .join('. ')}
-        containerStyle={styles.rod}
+        containerStyle={styles.face}
         {...(canHold ? hold.touchableProps : {onPress: onOpen})}>
         {isPressed => (
           <>
@@ -73,37 +74,13 @@ export function RodButton({
           </>
         )}
       </GestureTouchable>
-      <GestureTouchable
-        accessibilityLabel={t('catches.fishOnRod', {number})}
-        containerStyle={styles.fish}
-        onPress={() => catchLog.openDraft(rod)}>
-        <Icon name="fish" size={22} color="accent" />
-        <AppText
-          variant="label"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.fishLabel}>
-          {t('catches.fish')}
-        </AppText>
-      </GestureTouchable>
+      {hasFishButton && (
+        <FishButton
+          accessibilityLabel={t('catches.fishOnRod', {number})}
+          style={styles.divider}
+          onPress={() => catchLog.openDraft(rod)}
+        />
+      )}
     </View>
   );
 }
-
-const useStyles = createThemedStyles(({colors}) => ({
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    borderRadius: RADIUS,
-    backgroundColor: colors.raisedSurface,
-    boxShadow: `inset 0 0 0 1px ${colors.separator}`,
-    overflow: 'hidden',
-  },
-  rod: {flex: 1},
-  fish: {
-    width: TOUCH_TARGET,
-    borderLeftWidth: 1,
-    borderColor: colors.separator,
-  },
-  fishLabel: {fontSize: 11, lineHeight: 14},
-}));

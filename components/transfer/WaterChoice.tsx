@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {MAX_NAME_LENGTH, nameSchema} from '../../models/spot';
+import {WATER_RADIUS_M} from '../../models/water';
 import type {ImportPreview} from '../../services/transfer/import/ImportService';
 import type {WaterTarget} from '../../services/transfer/import/saveRecords';
 import {SPACING} from '../../stylesheets';
 import {ChoiceRow} from '../generic/forms/ChoiceRow';
 import {TextField} from '../generic/forms/TextField';
+import {useFormatter} from '../generic/hooks/useFormatter';
 import {Section} from '../generic/layout/Section';
 import {Sheet} from '../generic/overlays/Sheet';
 import {useWaters} from '../queries/useWaters';
@@ -24,6 +26,7 @@ export function WaterChoice({
   onChange,
 }: WaterChoiceProps): ReactElement {
   const {t} = useTranslation();
+  const formatter = useFormatter();
   const [isListVisible, setIsListVisible] = useState(false);
   const [name, setName] = useState(preview.suggestedWaterName);
   const waters = useWaters();
@@ -45,7 +48,9 @@ export function WaterChoice({
         <ChoiceRow
           icon="map-marker-radius-outline"
           title={t(`transfer.import.${nearestKey}`)}
-          subtitle={t(`transfer.import.${nearestKey}Hint`)}
+          subtitle={t(`transfer.import.${nearestKey}Hint`, {
+            distance: formatter.formatDistance(WATER_RADIUS_M),
+          })}
           selected={value.type === 'nearest'}
           onPress={() => onChange({type: 'nearest'})}
         />

@@ -4,14 +4,15 @@ import {getBoatControls} from '../../models/boatControls';
 import {type Device, hasCapability} from '../../models/device';
 import {getDistanceM, getPathLengthM} from '../../models/geometry';
 import {type Mission, toMissionWaypoint} from '../../models/mission';
-import type {
-  AcceptedPath,
-  MissionPath,
-  MissionRequest,
-  RefusedPath,
-  RouteRequest,
-  SendBoatRequest,
-  SurveyMissionRequest,
+import {
+  type AcceptedPath,
+  MAX_LEG_M,
+  type MissionPath,
+  type MissionRequest,
+  type RefusedPath,
+  type RouteRequest,
+  type SendBoatRequest,
+  type SurveyMissionRequest,
 } from '../../models/missionPlan';
 import type {MissionWaypoint} from '../../models/missionWaypoint';
 import {findOutlineProblem} from '../../models/outlineProblem';
@@ -24,8 +25,6 @@ import type {Chart} from '../planner/Chart';
 import {planSurveyPart} from '../planner/planSurveyPart';
 import {planTrip} from '../planner/planTrip';
 
-/** A longer leg leads to a spot or route of another water, and so into the bank. */
-const MAX_LEG_M = 2000;
 /** The share of the range that one part of a survey may use, since its turns cost more than a straight run. */
 const SURVEY_RANGE_FRACTION = 0.8;
 

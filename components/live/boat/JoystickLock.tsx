@@ -53,11 +53,7 @@ export function ArmingLock({padSize}: {padSize: number}): ReactElement {
       color="warning"
       label={t('live.joystick.tapToArm')}
       accessibilityLabel={t('live.joystick.disarmed')}
-      onPress={() =>
-        runCommand(async () => {
-          await requestArming();
-        })
-      }
+      onPress={() => runCommand(requestArming)}
     />
   );
 }

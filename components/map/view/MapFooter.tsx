@@ -11,27 +11,38 @@ export const TALL_FOOTER_HEIGHT_DP = 60;
 /** On a lower map the footer would cover the content. */
 export const MIN_HEIGHT_FOR_FOOTER_DP = 160;
 
-export type FooterInsets = Omit<Insets, 'top'>;
+/** With a `width` in place of `right`, the scale bar lies above the legend. */
+export type FooterInsets =
+  Omit<Insets, 'top'> | {left: number; bottom: number; width: number};
 
 /** The row of the scale bar and the legend. */
 export function MapFooter({
   insets,
   children,
 }: PropsWithChildren<{insets?: FooterInsets}>): ReactElement {
-  return <View style={[styles.footer, insets]}>{children}</View>;
+  const isColumn = insets && 'width' in insets;
+  return (
+    <View
+      style={[styles.footer, isColumn ? styles.column : styles.row, insets]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
     left: 0,
-    right: 0,
     bottom: 0,
+    padding: SPACING.sm,
+    pointerEvents: 'none',
+  },
+  row: {
+    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    padding: SPACING.sm,
-    pointerEvents: 'none',
   },
+  column: {alignItems: 'flex-start', gap: SPACING.xs, paddingRight: 0},
 });

@@ -179,6 +179,7 @@ export function MapLegend({
 const useStyles = createThemedStyles(({colors}) => ({
   legend: {
     width: LEGEND_WIDTH_DP,
+    maxWidth: '100%',
     flexShrink: 1,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,

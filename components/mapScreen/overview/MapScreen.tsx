@@ -14,10 +14,10 @@ import {MapLegend} from '../../map/view/MapLegend';
 import {MapView} from '../../map/view/MapView';
 import {useMapViewport} from '../../map/view/useMapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
+import {LaunchSiteOffer} from '../../rods/LaunchSiteOffer';
 import {RodBar} from '../../rods/RodBar';
 import {AreasChip, UnsavedAreaChip} from '../areas/AreaChips';
 import {LaunchSiteChip} from '../launchSites/LaunchSiteChip';
-import {LaunchSiteOffer} from '../launchSites/LaunchSiteOffer';
 import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
@@ -174,6 +174,7 @@ export function MapScreen(): ReactElement {
       }
       legend={
         hasLegend &&
+        frame.hasLegendSpace &&
         legendScale && <MapLegend overlay={overlay} scale={legendScale} />
       }
       footerInsets={frame.footerInsets}

@@ -22,6 +22,8 @@ const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
 /** With less of the map above a panel, the footer is hidden to leave room for the selection. */
 const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
+/** What the footer needs under the column of rods. */
+const MIN_HEIGHT_UNDER_RODS_DP = {scaleBar: 36, withLegend: 84};
 
 /** What the six round buttons need above the dock to fit one column. */
 const BUTTON_COLUMN_HEIGHT_DP =
@@ -31,7 +33,7 @@ export interface MapFrame {
   /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */
   isWide: boolean;
   isShort: boolean;
-  /** On a short screen the rods take the side dock, and the tools replace the footer. */
+  /** On a short screen the rods take the side dock, and the tools the lower edge. */
   hasRodColumn: boolean;
   hasSideDock: boolean;
   hasTwoButtonColumns: boolean;
@@ -40,6 +42,7 @@ export interface MapFrame {
   controlInsets: Insets;
   /** Null when the footer is hidden. */
   footerInsets: FooterInsets | null;
+  hasLegendSpace: boolean;
   onDockLayout(event: LayoutChangeEvent): void;
 }
 
@@ -67,6 +70,12 @@ export function useMapFrame(
   const {top: controlsTop, ...footerInsets} = controlInsets;
   const hasFooter =
     isWide || !hasPanel || mapHeight - dockHeight >= MIN_HEIGHT_ABOVE_PANEL_DP;
+  const heightUnderRods = mapHeight - top - dockHeight;
+  const rodFooterInsets =
+    heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.scaleBar
+      ? {left, bottom: 0, width: ROD_COLUMN_WIDTH_DP}
+      : null;
+  const rowFooterInsets = hasFooter ? footerInsets : null;
   const footerHeight = hasFooter ? TALL_FOOTER_HEIGHT_DP : 0;
   // The user watches the map change while the layers sheet is open.
   const sheetHeight =
@@ -89,7 +98,8 @@ export function useMapFrame(
       (!hasPanel && mapHeight - top - dockHeight < BUTTON_COLUMN_HEIGHT_DP),
     safeInsets,
     controlInsets,
-    footerInsets: hasFooter && !hasRodColumn ? footerInsets : null,
+    footerInsets: hasRodColumn ? rodFooterInsets : rowFooterInsets,
+    hasLegendSpace: !hasRodColumn || heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.withLegend,
     onDockLayout: event => setDockHeight(event.nativeEvent.layout.height),
   };
 }

@@ -19,15 +19,26 @@ async function openLake(
   await preview.waitForText('Gravel bar');
 }
 
-function acceptSwim({preview, t}: SceneContext): Promise<void> {
+function acceptLaunchSite({preview, t}: SceneContext): Promise<void> {
   return preview.press(t('rods.swims.offer', {name: 'The Lawn'}));
+}
+
+function addFourthRod({preview}: SceneContext): Promise<void> {
+  return preview.evaluate(async ({services: {launchSites, records, rods}}) => {
+    const [site] = await records.launchSites.list({search: 'The Lawn'});
+    const [spot] = await records.spots.list({search: 'Silt hole'});
+    await launchSites.select(site);
+    const waterId = spot.waterId ?? '';
+    await rods.assignSpot({waterId, number: 4, spotId: spot.id});
+    await rods.load();
+  });
 }
 
 export const scenes: Record<string, Scene> = {
   async baiting(context) {
     const {preview, t, capture} = context;
     await openLake(context, 'fullBoat');
-    await acceptSwim(context);
+    await acceptLaunchSite(context);
     await capture('rods-map', {night: true});
     await preview.openTab(t('common.tabs.live'));
     await capture('rods-live', {night: true});
@@ -47,7 +58,7 @@ export const scenes: Record<string, Scene> = {
   async arming(context) {
     const {preview, t, capture} = context;
     await openLake(context, 'ardupilotBoat');
-    await acceptSwim(context);
+    await acceptLaunchSite(context);
     await preview.evaluate(async ({services: {connections}}) => {
       const deviceId = connections.store.getState().boat?.device.id ?? '';
       await connections.updateDevice(deviceId, {
@@ -63,18 +74,25 @@ export const scenes: Record<string, Scene> = {
   async withoutBoat(context) {
     const {preview, t, capture} = context;
     await openLake(context);
-    await preview.evaluate(async ({services: {launchSites, records, rods}}) => {
-      const [site] = await records.launchSites.list({search: 'The Lawn'});
-      const [spot] = await records.spots.list({search: 'Silt hole'});
-      await launchSites.select(site);
-      const waterId = spot.waterId ?? '';
-      await rods.assignSpot({waterId, number: 4, spotId: spot.id});
-    });
+    await addFourthRod(context);
     await capture('rods-four', {night: true});
     await preview.press(t('rods.name', {number: 4}));
     await capture('rods-sheet-without-boat');
     await preview.press(t('rods.chooseSpot', {number: 4}));
     await capture('rods-spot-picker');
+  },
+
+  async fourRods(context) {
+    const {preview, t, capture} = context;
+    await openLake(context, 'fullBoat');
+    await preview.openTab(t('common.tabs.live'));
+    await capture('swims-offer-live', {night: true});
+    await addFourthRod(context);
+    await capture('rods-four-live', {night: true});
+    await preview.openTab(t('common.tabs.map'));
+    await capture('rods-four-map', {night: true});
+    await preview.press(t('catches.fish'));
+    await capture('rods-four-fish', {night: true});
   },
 
   async swims(context) {

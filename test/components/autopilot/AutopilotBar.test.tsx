@@ -35,6 +35,14 @@ it('has Stop on every tab', async () => {
   }
 });
 
+it('does not render Stop for a status', async () => {
+  await startRoute();
+  const getProps = () => screen.getByText('Stop').props;
+  const props = getProps();
+  await advanceTime(2000);
+  expect(getProps() === props).toBe(true);
+});
+
 it('pauses', async () => {
   const {device} = await startRoute();
   await press('Pause autopilot');

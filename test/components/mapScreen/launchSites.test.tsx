@@ -5,6 +5,7 @@ import {getDistanceM} from '../../../models/geometry';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
+import {openLive} from '../live/liveHelpers';
 import {activateMarker, openMap, tapMap} from '../map/mapDriver';
 
 describe('a swim that was created on the map', () => {
@@ -57,4 +58,14 @@ describe('a swim that was created on the map', () => {
     await press('Delete');
     expect(await listSites()).toEqual([]);
   });
+});
+
+it('offers the launch site on Live when the boat is connected there', async () => {
+  const {launchSites} = (await openLive('fullBoat')).services;
+  const site = await runInApp(() =>
+    launchSites.create('Dam', LANDMARKS.launch),
+  );
+  await advanceTime(100);
+  await press('Fish from Dam');
+  expect(launchSites.store.getState().selectedSite).toEqual(site);
 });

@@ -107,6 +107,19 @@ it('offers arming in the preview of a new path', async () => {
   expect(app.boat.getReleaseCounts()).toEqual([1, 0]);
 });
 
+it('disarms again when the trip of a preview does not start', async () => {
+  const {boat} = await openWithBoat('mavlink', {isPathConfirmed: false});
+  boat.device.shouldDropMessage = ({name}) =>
+    name.startsWith('MISSION_REQUEST');
+  await touchButton('Arm the motors and bait rod 1');
+  await waitForText(/^Next time/);
+  await press('Send');
+  await press('Arm and go');
+  await waitUntil(() => boat.device.rover.isArmed);
+  await advanceTime(15_000);
+  expect(boat.device.rover.isArmed).toBe(false);
+});
+
 it('opens the rod on a tap instead of sending the boat', async () => {
   const {boat} = await openWithBoat('leadline');
   await holdButton('Bait rod 1', TAP_DURATION_MS);
@@ -151,6 +164,20 @@ describe('without a boat', () => {
     await press(/^Save/);
     expect(await runInApp(() => services.records.catches.list())).toMatchObject(
       [{rodNumber: 1, spotId: getRod(services, 1).spotId}],
+    );
+  });
+
+  it('logs a fish on one of four rods in two touches', async () => {
+    await runInApp(async () => {
+      for (const number of [2, 3, 4]) {
+        await addRod(services, number, getLakePosition(10 * number, 8));
+      }
+    });
+    await holdButton('Fish', TAP_DURATION_MS);
+    await press('Fish on rod 3');
+    await waitForText('Add details');
+    expect(await runInApp(() => services.records.catches.list())).toMatchObject(
+      [{rodNumber: 3, spotId: getRod(services, 3).spotId}],
     );
   });
 

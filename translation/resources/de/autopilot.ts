@@ -138,7 +138,7 @@ export const autopilot: Translation['autopilot'] = {
   refusals: {
     invalidRoute: 'Eine Route braucht 2 bis 20 Wegpunkte.',
     tooFar:
-      'Das sind über 2\u00A0km am Stück. Prüfe, ob das Ziel auf diesem Gewässer liegt.',
+      'Das sind über {{distance}} am Stück. Prüfe, ob das Ziel auf diesem Gewässer liegt.',
     targetObstructed: 'Der markierte Punkt liegt {{where}}.',
     startObstructed:
       'Laut Karte liegt das Boot {{where}}. Steuere es zuerst ins offene Wasser.',

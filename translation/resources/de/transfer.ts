@@ -94,7 +94,7 @@ export const transfer: Translation['transfer'] = {
     waterTitle: 'Hinzufügen zu',
     nearestWater: 'Nächstgelegenes Gewässer',
     nearestWaterHint:
-      'Was über 1 km von deinen Gewässern entfernt ist, bleibt ohne Zuordnung',
+      'Was über {{distance}} von deinen Gewässern entfernt ist, bleibt ohne Zuordnung',
     noWater: 'Kein Gewässer',
     noWaterHint: 'Du kannst sie später zuordnen',
     changeWater: 'Tippe, um ein anderes Gewässer zu wählen',

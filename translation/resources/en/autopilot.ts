@@ -129,7 +129,8 @@ export const autopilot = {
   },
   refusals: {
     invalidRoute: 'A route needs 2 to 20 waypoints.',
-    tooFar: 'That is over 2 km in one stretch. Check that it is on this water.',
+    tooFar:
+      'That is over {{distance}} in one stretch. Check that it is on this water.',
     targetObstructed: 'The marked point is {{where}}.',
     startObstructed:
       'By the map, the boat is {{where}}. Steer it into open water first.',

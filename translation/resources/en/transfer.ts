@@ -87,7 +87,8 @@ export const transfer = {
     simplifyHint: 'Cuts corners by up to {{distance}} to fit {{max}} points',
     waterTitle: 'Add to',
     nearestWater: 'The nearest water',
-    nearestWaterHint: 'Anything over 1 km from your waters stays unassigned',
+    nearestWaterHint:
+      'Anything over {{distance}} from your waters stays unassigned',
     noWater: 'No water',
     noWaterHint: 'You can assign them later',
     changeWater: 'Tap to choose another water',

@@ -138,7 +138,7 @@ export const autopilot: Translation['autopilot'] = {
   refusals: {
     invalidRoute: 'Una ruta necesita de 2 a 20 waypoints.',
     tooFar:
-      'Son más de 2\u00A0km en un solo tramo. Comprueba que esté en este lago.',
+      'Son más de {{distance}} en un solo tramo. Comprueba que esté en este lago.',
     targetObstructed: 'El punto marcado está {{where}}.',
     startObstructed:
       'Según el mapa, el barco está {{where}}. Llévalo primero a aguas abiertas.',

@@ -93,7 +93,7 @@ export const transfer: Translation['transfer'] = {
     waterTitle: 'Añadir a',
     nearestWater: 'El lago más cercano',
     nearestWaterHint:
-      'Lo que esté a más de 1 km de tus lagos queda sin asignar',
+      'Lo que esté a más de {{distance}} de tus lagos queda sin asignar',
     noWater: 'Sin lago',
     noWaterHint: 'Puedes asignarlos más tarde',
     changeWater: 'Toca para elegir otro lago',

@@ -138,7 +138,7 @@ export const autopilot: Translation['autopilot'] = {
   refusals: {
     invalidRoute: 'Un parcours doit compter de 2 à 20 étapes.',
     tooFar:
-      'Cela fait plus de 2\u00A0km d’une traite. Vérifiez que c’est bien sur ce plan d’eau.',
+      'Cela fait plus de {{distance}} d’une traite. Vérifiez que c’est bien sur ce plan d’eau.',
     targetObstructed: 'Le point marqué est {{where}}.',
     startObstructed:
       'D’après la carte, le bateau est {{where}}. Menez-le d’abord en eau libre.',

@@ -95,7 +95,7 @@ export const transfer: Translation['transfer'] = {
     waterTitle: 'Ajouter à',
     nearestWater: 'Le plan d’eau le plus proche',
     nearestWaterHint:
-      'Ce qui est à plus de 1 km de vos plans d’eau reste non classé',
+      'Ce qui est à plus de {{distance}} de vos plans d’eau reste non classé',
     noWater: 'Aucun plan d’eau',
     noWaterHint: 'Vous pourrez les classer plus tard',
     changeWater: 'Touchez pour choisir un autre plan d’eau',

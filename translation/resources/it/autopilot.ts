@@ -136,7 +136,7 @@ export const autopilot: Translation['autopilot'] = {
   refusals: {
     invalidRoute: 'Una rotta deve avere da 2 a 20 waypoint.',
     tooFar:
-      'Sono più di 2\u00A0km in un solo tratto. Controlla che si trovi in questo lago.',
+      'Sono più di {{distance}} in un solo tratto. Controlla che si trovi in questo lago.',
     targetObstructed: 'Il punto segnato è {{where}}.',
     startObstructed:
       'Secondo la mappa, il barchino è {{where}}. Portalo prima in acque libere.',

@@ -92,7 +92,7 @@ export const transfer: Translation['transfer'] = {
     waterTitle: 'Aggiungi a',
     nearestWater: 'Il lago più vicino',
     nearestWaterHint:
-      'Ciò che dista più di 1 km dai tuoi laghi resta non assegnato',
+      'Ciò che dista più di {{distance}} dai tuoi laghi resta non assegnato',
     noWater: 'Nessun lago',
     noWaterHint: 'Puoi assegnarli più tardi',
     changeWater: 'Tocca per scegliere un altro lago',

@@ -137,7 +137,7 @@ export const autopilot: Translation['autopilot'] = {
   refusals: {
     invalidRoute: 'Een route heeft 2 tot 20 waypoints nodig.',
     tooFar:
-      'Dat is meer dan 2\u00A0km in één stuk. Controleer of het op dit water ligt.',
+      'Dat is meer dan {{distance}} in één stuk. Controleer of het op dit water ligt.',
     targetObstructed: 'Het gemarkeerde punt ligt {{where}}.',
     startObstructed:
       'Volgens de kaart ligt de boot {{where}}. Stuur hem eerst naar open water.',

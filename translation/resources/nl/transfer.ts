@@ -95,7 +95,7 @@ export const transfer: Translation['transfer'] = {
     waterTitle: 'Toevoegen aan',
     nearestWater: 'Het dichtstbijzijnde water',
     nearestWaterHint:
-      'Wat meer dan 1 km van je wateren ligt, wordt niet toegewezen',
+      'Wat meer dan {{distance}} van je wateren ligt, wordt niet toegewezen',
     noWater: 'Geen water',
     noWaterHint: 'Je kunt ze later toewijzen',
     changeWater: 'Tik om een ander water te kiezen',

@@ -1,21 +1,25 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useStore} from 'zustand';
 
-import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
-import {Button} from '../../generic/buttons/Button';
-import {RoundButton} from '../../generic/buttons/RoundButton';
-import {useServices} from '../../generic/hooks/useServices';
+import {SPACING, TOUCH_TARGET} from '../../stylesheets';
+import {Button} from '../generic/buttons/Button';
+import {RoundButton} from '../generic/buttons/RoundButton';
+import {useServices} from '../generic/hooks/useServices';
 
 /** Offers the launch site that the angler has arrived at. */
-export function LaunchSiteOffer(): ReactElement | null {
+export function LaunchSiteOffer({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const {t} = useTranslation();
   const {launchSites} = useServices();
   const site = useStore(launchSites.store, state => state.suggestedSite);
   return (
     site && (
-      <View accessibilityLiveRegion="polite" style={styles.row}>
+      <View accessibilityLiveRegion="polite" style={[styles.row, style]}>
         <Button
           icon="tent"
           label={t('rods.swims.offer', {name: site.name})}
