@@ -99,7 +99,8 @@ export function useMapFrame(
     safeInsets,
     controlInsets,
     footerInsets: hasRodColumn ? rodFooterInsets : rowFooterInsets,
-    hasLegendSpace: !hasRodColumn || heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.withLegend,
+    hasLegendSpace:
+      !hasRodColumn || heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.withLegend,
     onDockLayout: event => setDockHeight(event.nativeEvent.layout.height),
   };
 }
