@@ -21,14 +21,30 @@ export class ExtentsBuilder {
 
   /** `tempC` can be NaN, which a comparison ignores and `Math.min` would not. */
   add(lat: number, lon: number, depthM: number, tempC: number): void {
-    this.south = lat < this.south ? lat : this.south;
-    this.north = lat > this.north ? lat : this.north;
-    this.west = lon < this.west ? lon : this.west;
-    this.east = lon > this.east ? lon : this.east;
-    this.minDepthM = depthM < this.minDepthM ? depthM : this.minDepthM;
-    this.maxDepthM = depthM > this.maxDepthM ? depthM : this.maxDepthM;
-    this.minTempC = tempC < this.minTempC ? tempC : this.minTempC;
-    this.maxTempC = tempC > this.maxTempC ? tempC : this.maxTempC;
+    if (lat < this.south) {
+      this.south = lat;
+    }
+    if (lat > this.north) {
+      this.north = lat;
+    }
+    if (lon < this.west) {
+      this.west = lon;
+    }
+    if (lon > this.east) {
+      this.east = lon;
+    }
+    if (depthM < this.minDepthM) {
+      this.minDepthM = depthM;
+    }
+    if (depthM > this.maxDepthM) {
+      this.maxDepthM = depthM;
+    }
+    if (tempC < this.minTempC) {
+      this.minTempC = tempC;
+    }
+    if (tempC > this.maxTempC) {
+      this.maxTempC = tempC;
+    }
   }
 
   getExtents(): TrackExtents {

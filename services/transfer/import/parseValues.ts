@@ -40,9 +40,12 @@ export function parseNumber(text: string): number {
   if (text === '') {
     return NaN;
   }
-  // Nearly every value is a plain decimal, which the engine parses fastest. Only for those do its two parsers agree.
-  let value = parseFloat(text);
-  if (value !== +text) {
+  // `+` also reads blank and hexadecimal text, but as an integer on which `parseFloat` disagrees.
+  let value = +text;
+  if (value % 1) {
+    return value;
+  }
+  if (value !== parseFloat(text)) {
     const pointText = text.replace(',', '.');
     value = parseFloat(pointText) === +pointText ? +pointText : NaN;
   }

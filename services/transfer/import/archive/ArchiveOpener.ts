@@ -12,9 +12,9 @@ import {readZipDirectory} from './readZipDirectory';
 const MAX_NESTING_LEVEL = 1;
 /** Excel's and OpenDocument's files are ZIP archives with these entries. */
 const OFFICE_ENTRY_NAMES = ['[Content_Types].xml', 'mimetype'];
-/** Hidden files, macOS's metadata and a KMZ's icons, which nobody means to import. */
+/** Hidden files, macOS's metadata, a README and a KMZ's icons, which nobody means to import. */
 const IGNORED_NAME_PATTERN =
-  /(^|\/)(\.[^./]|__MACOSX\/)|\.(png|jpe?g|gif|bmp|svg)$/i;
+  /(^|\/)(\.[^./]|__MACOSX\/|readme(\.\w+)?$)|\.(png|jpe?g|gif|bmp|svg)$/i;
 
 /** Lists the files in the archives of one import, within limits that hold for all of them together. */
 export class ArchiveOpener {

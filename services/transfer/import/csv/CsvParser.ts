@@ -81,15 +81,27 @@ export class CsvParser implements FormatParser {
     const latText = cells[columns.lat] ?? '';
     const lonText = cells[columns.lon] ?? '';
     const depthText = getCell(cells, columns.depth);
-    const lat = parseDegrees(latText + getCell(cells, columns.latHemisphere));
-    const lon = parseDegrees(lonText + getCell(cells, columns.lonHemisphere));
+    const {latHemisphere, lonHemisphere} = columns;
+    const lat = parseDegrees(
+      latHemisphere === undefined
+        ? latText
+        : latText + getCell(cells, latHemisphere),
+    );
+    const lon = parseDegrees(
+      lonHemisphere === undefined
+        ? lonText
+        : lonText + getCell(cells, lonHemisphere),
+    );
     const depthM = parseDepthM(depthText, metresPerUnit ?? 1);
     const isComplete = !Number.isNaN(lat + lon + depthM);
     // A spot can be named "#1 by the reeds".
-    const isSpotName = columns.name === 0 && !Number.isNaN(lat);
+    const startsWithValue =
+      (columns.lat === 0 || columns.name === 0) && !Number.isNaN(lat);
     if (
       (!isComplete && cells.every(isBlank)) ||
-      (!isSpotName && cells[0].includes('#') && COMMENT_PATTERN.test(cells[0]))
+      (!startsWithValue &&
+        cells[0].includes('#') &&
+        COMMENT_PATTERN.test(cells[0]))
     ) {
       return null;
     }

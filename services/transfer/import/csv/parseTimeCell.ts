@@ -5,6 +5,7 @@ import {parseGroupedNumber} from '../parseValues';
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 /** A spreadsheet saves a Unix time as 1.71472E+12, which is up to an hour off. */
 const ROUNDED_PATTERN = /^\s*\d[.,]\d{0,8}e\+/i;
+const UNIX_MS_LENGTH = 13;
 
 export interface TimeFormat {
   /** Of a number that is no Unix time. `clock` is hhmmss, and `day` is a spreadsheet's serial date. */
@@ -22,6 +23,12 @@ export function parseTimeCell(
   {unit, isUtc}: TimeFormat,
   dateText = '',
 ): number {
+  // The usual value, Unix milliseconds, needs none of the checks below.
+  const unixMs =
+    text.length === UNIX_MS_LENGTH && text[1] !== '.' ? +text : NaN;
+  if (isEpochTime(unixMs)) {
+    return unixMs;
+  }
   if (dateText === '' && text.includes(':')) {
     return parseDateTime(text, isUtc);
   }

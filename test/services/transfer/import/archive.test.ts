@@ -35,7 +35,13 @@ describe.each([
   ['several files', FILES],
   [
     'the files in a ZIP',
-    {'all.zip': zipSync({lake: FILES, '__MACOSX/lake/._spots.gpx': KML})},
+    {
+      'all.zip': zipSync({
+        lake: FILES,
+        '__MACOSX/lake/._spots.gpx': KML,
+        README: KML,
+      }),
+    },
   ],
 ])('%s', (_, files) => {
   test('give the spots of each', async () => {
