@@ -4,6 +4,8 @@ export interface AttachmentType {
   extension: string;
   /** Appended to `filePath` to name the files that can be rebuilt from it. */
   derivedSuffixes: readonly string[];
+  /** The same for files that are deleted with it, but are in no backup. */
+  cacheSuffixes: readonly string[];
 }
 
 export function getAttachmentPath(type: AttachmentType, name: string): string {

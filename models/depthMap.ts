@@ -125,6 +125,8 @@ export interface DepthMap {
   levelM: number;
   /** A round number in the user's depth unit. */
   intervalM: number;
+  /** As in `ContourScale`. */
+  majorStep: number;
   /** Lower limit of each band from the shallowest to the deepest, for colours and the legend. */
   levelsM: number[];
   areaM2: number;

@@ -22,6 +22,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 export function areOverlapping(first: Box, second: Box): boolean {
+  'worklet';
   return (
     Math.abs(first.x - second.x) * 2 < first.width + second.width &&
     Math.abs(first.y - second.y) * 2 < first.height + second.height
@@ -29,6 +30,7 @@ export function areOverlapping(first: Box, second: Box): boolean {
 }
 
 export function isClear(box: Box, obstacles: readonly Box[]): boolean {
+  'worklet';
   return !obstacles.some(obstacle => areOverlapping(obstacle, box));
 }
 

@@ -10,6 +10,7 @@ export const PHOTO_ATTACHMENT: AttachmentType = {
   directory: 'photos',
   extension: 'jpg',
   derivedSuffixes: [],
+  cacheSuffixes: [],
 };
 
 export const photoSchema = z.object({

@@ -6,10 +6,12 @@ import {NOMINAL_PING_INTERVAL_MS} from './soundings';
 
 export const MIN_SCAN_FRAME_COUNT = 10;
 export const SCAN_INDEX_SUFFIX = '.index';
+export const SCAN_BOUNDS_SUFFIX = '.bounds';
 export const SCAN_ATTACHMENT: AttachmentType = {
   directory: 'scans',
   extension: 'scan',
   derivedSuffixes: [SCAN_INDEX_SUFFIX],
+  cacheSuffixes: [SCAN_BOUNDS_SUFFIX],
 };
 
 /** What is known of the pings' times: date and time, only the time since the first ping, or nothing. */

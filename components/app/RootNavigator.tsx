@@ -24,6 +24,7 @@ import {ScanProfileScreen} from '../records/scans/ScanProfileScreen';
 import {SpotAimScreen} from '../records/spots/SpotAimScreen';
 import {SpotEditScreen} from '../records/spots/SpotEditScreen';
 import {SettingsStack} from '../settings';
+import {TerrainScreen} from '../terrain/TerrainScreen';
 import {BackupScreen} from '../transfer/BackupScreen';
 import {ImportScreen} from '../transfer/ImportScreen';
 import {ShareWaterScreen} from '../transfer/sharing/ShareWaterScreen';
@@ -105,6 +106,7 @@ export function RootNavigator(): ReactElement {
       />
       <Root.Screen name="Photos" component={PhotosScreen} />
       <Root.Screen name="Playback" component={PlaybackScreen} />
+      <Root.Screen name="Terrain" component={TerrainScreen} />
       <Root.Screen
         name="ScanProfile"
         component={ScanProfileScreen}

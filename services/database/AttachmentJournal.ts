@@ -62,7 +62,10 @@ export class AttachmentJournal {
           .filter(
             path => isAttachmentPath(attachment, path) && !usedPaths.has(path),
           )
-          .flatMap(path => listAttachmentFiles(attachment, path));
+          .flatMap(path => [
+            ...listAttachmentFiles(attachment, path),
+            ...attachment.cacheSuffixes.map(suffix => path + suffix),
+          ]);
         for (const path of unusedFiles) {
           await this.adapters.files.remove(path);
         }

@@ -149,6 +149,7 @@ export class DepthMapBuilder {
       hasHardness: summary.hasHardness,
       levelM,
       intervalM: scale.interval,
+      majorStep: scale.majorStep,
       levelsM: listLevels(minDepthM, maxDepthM, scale.interval),
       areaM2: summary.areaM2,
       deepestPoint: {

@@ -2,6 +2,7 @@ import {type Position, toPosition} from '../../models/position';
 import type {DeviceServices} from '../connection';
 import type {CoreServices} from '../core';
 import {ScanSeriesService} from '../scans/profiles/ScanSeriesService';
+import {PingFinder} from '../scans/search/PingFinder';
 import type {SonarServices} from '../sonar';
 import {DepthMapService} from './DepthMapService';
 import {MapLocator} from './MapLocator';
@@ -9,6 +10,7 @@ import {MapLocator} from './MapLocator';
 export interface DepthMapServices {
   depthMaps: DepthMapService;
   scanSeries: ScanSeriesService;
+  pingFinder: PingFinder;
 }
 
 export function createDepthMapServices({
@@ -63,5 +65,9 @@ export function createDepthMapServices({
         : lifecycle.runInForeground(reloadScans),
     ),
   );
-  return {depthMaps, scanSeries: new ScanSeriesService({scanLibrary})};
+  return {
+    depthMaps,
+    scanSeries: new ScanSeriesService({scanLibrary}),
+    pingFinder: new PingFinder({files: adapters.files, scanLibrary}),
+  };
 }

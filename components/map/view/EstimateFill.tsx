@@ -12,12 +12,16 @@ const HATCH_PATH = range(1, 5)
   .join('');
 
 /** Covers a legend's swatch as the current renderer covers estimated depths. */
-export function EstimateFill(): ReactElement {
+export function EstimateFill({
+  isAlwaysHatched,
+}: {
+  isAlwaysHatched: boolean;
+}): ReactElement {
   const {interpolated} = useMapColors();
   const {status} = useStore(useServices().onlineMap.store);
   return (
     <Svg width="100%" height="100%">
-      {status === 'ready' ? (
+      {status === 'ready' && !isAlwaysHatched ? (
         <Rect width="100%" height="100%" fill={interpolated} />
       ) : (
         <Path

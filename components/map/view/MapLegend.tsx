@@ -106,13 +106,18 @@ function useLegendContent(
   return {accessibilityLabel, colors, notes};
 }
 
-function Note({text, swatchColor, isEstimate}: LegendNote): ReactElement {
+function Note({
+  text,
+  swatchColor,
+  isEstimate,
+  isAlwaysHatched,
+}: LegendNote & {isAlwaysHatched: boolean}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.note}>
       {swatchColor !== undefined && (
         <View style={[styles.swatch, {backgroundColor: swatchColor}]}>
-          {isEstimate && <EstimateFill />}
+          {isEstimate && <EstimateFill isAlwaysHatched={isAlwaysHatched} />}
         </View>
       )}
       <LegendText>{text}</LegendText>
@@ -123,10 +128,13 @@ function Note({text, swatchColor, isEstimate}: LegendNote): ReactElement {
 export function MapLegend({
   overlay,
   scale,
+  isAlwaysHatched = false,
 }: {
   /** Null when the scale is that of a track. */
   overlay: DepthOverlay | null;
   scale: BandScale;
+  /** For a picture that the online map never draws. */
+  isAlwaysHatched?: boolean;
 }): ReactElement {
   const formatter = useFormatter();
   const styles = useStyles();
@@ -146,7 +154,7 @@ export function MapLegend({
       {notes.length > 0 && (
         <View style={styles.notes}>
           {notes.map(note => (
-            <Note key={note.text} {...note} />
+            <Note key={note.text} {...note} isAlwaysHatched={isAlwaysHatched} />
           ))}
         </View>
       )}

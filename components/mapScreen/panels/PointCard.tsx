@@ -18,6 +18,7 @@ import {useSettings} from '../../generic/hooks/useSettings';
 import {useAddSpot} from '../../map/content/useAddSpot';
 import {useWeedText} from '../../map/content/useWeedText';
 import type {DepthMapView} from '../../queries/useDepthMap';
+import {NearbyPings} from './NearbyPings';
 import {PanelCard} from './PanelCard';
 import {useMoveHome} from './useMoveHome';
 
@@ -122,6 +123,9 @@ export function PointCard({
         />
         {canSend && <SendBoatButton target={position} />}
       </ButtonRow>
+      {sonarMode && (
+        <NearbyPings waterId={depthMap.waterId} position={position} />
+      )}
     </PanelCard>
   );
 }

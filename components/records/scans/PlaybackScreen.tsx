@@ -31,7 +31,9 @@ export function PlaybackScreen({
     <InstrumentScreen>
       <Background>
         <RecordLoader kind="scans" id={route.params.scanId}>
-          {scan => <ScanPlayback scan={scan} />}
+          {scan => (
+            <ScanPlayback scan={scan} frameIndex={route.params.frameIndex} />
+          )}
         </RecordLoader>
       </Background>
     </InstrumentScreen>
@@ -42,7 +44,12 @@ function Background({children}: PropsWithChildren): ReactElement {
   return <View style={useStyles().background}>{children}</View>;
 }
 
-function ScanPlayback({scan}: {scan: Scan}): ReactElement {
+interface ScanPlaybackProps {
+  scan: Scan;
+  frameIndex?: number;
+}
+
+function ScanPlayback({scan, frameIndex}: ScanPlaybackProps): ReactElement {
   const navigation = useNavigation();
   const title = getScanTitle(useFormatter(), scan);
   useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
@@ -64,6 +71,7 @@ function ScanPlayback({scan}: {scan: Scan}): ReactElement {
   ) : (
     <OpenedScan
       scan={scan}
+      frameIndex={frameIndex}
       reader={reader}
       findsArches={findsArches}
       onRetry={refetch}
@@ -71,8 +79,7 @@ function ScanPlayback({scan}: {scan: Scan}): ReactElement {
   );
 }
 
-interface OpenedScanProps {
-  scan: Scan;
+interface OpenedScanProps extends ScanPlaybackProps {
   reader: ScanReader;
   findsArches: boolean;
   onRetry(): void;
@@ -80,6 +87,7 @@ interface OpenedScanProps {
 
 function OpenedScan({
   scan,
+  frameIndex,
   reader,
   findsArches,
   onRetry,
@@ -92,7 +100,7 @@ function OpenedScan({
   return hasFailed ? (
     <PlaybackFailure reason="unreadable" onRetry={onRetry} />
   ) : (
-    <PlaybackView scan={scan} player={player} />
+    <PlaybackView scan={scan} frameIndex={frameIndex} player={player} />
   );
 }
 

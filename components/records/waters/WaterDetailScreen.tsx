@@ -12,6 +12,7 @@ import {ListRow} from '../../generic/layout/ListRow';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import type {RecordsScreenProps} from '../../navigation';
 import {useRecordCounts} from '../../queries/useRecordQuery';
+import {TerrainRow} from '../../terrain/TerrainRow';
 import {ShareWaterRow} from '../../transfer/sharing/ShareWaterRow';
 import {DetailScreen} from '../DetailScreen';
 import {LIST_DEFINITIONS} from '../listDefinitions';
@@ -68,6 +69,7 @@ function WaterDetail({water}: {water: Water}): ReactElement {
           ...(areaCount > 0 ? [t('records.waters.deleteAreasMessage')] : []),
         ].join(' ')}
         onDelete={() => records.waters.remove(waterId)}>
+        <TerrainRow onPress={() => navigation.navigate('Terrain', {waterId})} />
         {counts.map(({kind, count}) => (
           <ListRow
             key={kind}

@@ -11,6 +11,7 @@ import {createSpot, getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
 import {openTab, renderApp, runInApp} from '../../support/renderApp';
+import {countCalls, spyOnRendering} from '../../support/spyOnRendering';
 import {
   createSurveyedWater,
   getCamera,
@@ -49,21 +50,6 @@ async function openCrowdedLake() {
 
 function getLabelLayout() {
   return screen.UNSAFE_getByType(LabelOverlay).props.layout;
-}
-
-function countCalls(spies) {
-  return spies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
-}
-
-/** Every component that renders creates its elements through these functions. */
-function spyOnRendering() {
-  const runtime = require('react/jsx-runtime');
-  const devRuntime = require('react/jsx-dev-runtime');
-  return [
-    jest.spyOn(runtime, 'jsx').mockClear(),
-    jest.spyOn(runtime, 'jsxs').mockClear(),
-    jest.spyOn(devRuntime, 'jsxDEV').mockClear(),
-  ];
 }
 
 function spyOnGeometry() {

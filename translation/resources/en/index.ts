@@ -19,6 +19,7 @@ import {ruler} from './ruler';
 import {settings} from './settings';
 import {sharing} from './sharing';
 import {sonar} from './sonar';
+import {terrain} from './terrain';
 import {transfer} from './transfer';
 
 export const en = {
@@ -43,6 +44,7 @@ export const en = {
   settings,
   sharing,
   sonar,
+  terrain,
   transfer,
 };
 

@@ -20,6 +20,7 @@ import {ruler} from './ruler';
 import {settings} from './settings';
 import {sharing} from './sharing';
 import {sonar} from './sonar';
+import {terrain} from './terrain';
 import {transfer} from './transfer';
 
 export const fr: Translation = {
@@ -44,5 +45,6 @@ export const fr: Translation = {
   settings,
   sharing,
   sonar,
+  terrain,
   transfer,
 };

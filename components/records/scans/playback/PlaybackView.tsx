@@ -14,17 +14,25 @@ import {TransportBar} from './TransportBar';
 interface PlaybackViewProps {
   scan: Scan;
   player: ScanPlayer;
+  /** Opens paused at this ping. */
+  frameIndex?: number;
 }
 
 /** Starts playing when it appears, and pauses when another screen or app covers it. */
-export function PlaybackView({scan, player}: PlaybackViewProps): ReactElement {
+export function PlaybackView({
+  scan,
+  player,
+  frameIndex,
+}: PlaybackViewProps): ReactElement {
   const {isLandscape} = useLayout();
   const {appState} = useServices().adapters;
   const insets = useSafeAreaInsets();
   useEffect(() => {
-    player.seekToFrame(0);
-    player.play();
-  }, [player]);
+    player.seekToFrame(frameIndex ?? 0);
+    if (frameIndex === undefined) {
+      player.play();
+    }
+  }, [player, frameIndex]);
   useFocusEffect(useCallback(() => () => player.pause(), [player]));
   useEffect(() => appState.onChange(() => player.pause()), [appState, player]);
   return (
