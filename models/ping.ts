@@ -5,7 +5,8 @@ import {MIN_WEED_HEIGHT_M, type Weed} from './weed';
 
 /** An ArduPilot boat over a steady depth gives a new sounding only every 3.4 s. */
 export const MAX_PING_INTERVAL_MS = 4000;
-const MAX_ECHO_INTERVAL_MS = 1500;
+/** As long as the silence that marks a link lost. After a shorter one, the pings have often only been delayed. */
+const MAX_ECHO_INTERVAL_MS = 3000;
 /** A log that keeps only one ping in many seconds has no gap between each two. */
 const MIN_GAP_RATIO = 3;
 

@@ -15,7 +15,7 @@ import {BUTTON_ROW_HEIGHT} from './echogramLayout';
 
 /** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
 const MIN_PICTURE_HEIGHT = 116;
-const MAX_BUTTON_WIDTH = 68;
+const MAX_BUTTON_WIDTH = 64;
 
 interface EchogramButtonProps {
   icon: IconName;

@@ -1,9 +1,13 @@
 import {PALETTE_NAMES} from '../../../models/settings';
+import {LAKE_PROJECTION} from '../../simulators/lake/lake';
 import {fillSonarHistory} from '../fillSonarHistory';
 import type {Scene} from '../Scene';
 
+const WEED_EDGE = LAKE_PROJECTION.unproject({x: -48, y: -122});
+const WEED_PING_COUNT = 130;
+
 export const scenes: Record<string, Scene> = {
-  /** A sonar that reports no fish leaves the weed bed, and loses its link on the way. */
+  /** A sonar that reports no fish loses its link, and regains it at the weed bed. */
   async weedAndArches({preview, t, capture}) {
     await preview.evaluate(async ({connectDevice, services}) => {
       await services.settings.update({liveLayout: 'sonar'});
@@ -15,14 +19,20 @@ export const scenes: Record<string, Scene> = {
     );
     await preview.openTab(t('common.tabs.live'));
     await preview.waitForText(t('sonar.states.noSignal'));
-    await preview.evaluate(({simulation}) =>
-      simulation.setFailure('signalLoss', false),
+    await preview.evaluate(
+      ({services: {sonar}, simulation}, {position, pingCount}) => {
+        const endIndex = sonar.history.scrollIndex + pingCount;
+        simulation.devices.koggerSonar.carrier.physics.position = position;
+        simulation.setFailure('signalLoss', false);
+        sonar.onPing(() => {
+          if (sonar.history.scrollIndex === endIndex) {
+            sonar.history.pause();
+          }
+        });
+      },
+      {position: WEED_EDGE, pingCount: WEED_PING_COUNT},
     );
-    await preview
-      .getByText(t('sonar.states.noSignal'))
-      .waitFor({state: 'hidden'});
-    await fillSonarHistory(preview, 250);
-    await preview.press(t('sonar.pause'));
+    await preview.waitForText(t('sonar.pausedHint'));
     for (const palette of [...PALETTE_NAMES].reverse()) {
       await preview.evaluate(
         ({services}, name) => services.settings.update({palette: name}),

@@ -27,6 +27,13 @@ export const ECHO_VARIANTS = {
     ...frame,
     depthM: frame.depthM && frame.depthM - weedHeightM,
   }),
+  /** Open water in 30% of the weed, in holes of 0.1 m. */
+  sparseWeed: (frame, {depthM: bottomM, weedHeightM}) =>
+    mapEcho(frame, (level, depthM) => {
+      const isWeed = depthM < bottomM - 0.05 && depthM > bottomM - weedHeightM;
+      const isHole = hashToUnit(frame.t, Math.floor(depthM / 0.1)) < 0.3;
+      return isWeed && isHole ? Math.min(level, 55) : level;
+    }),
   /** A burst of 2 m in every fifth ping. */
   interference: frame => {
     const burstM = frame.rangeM * hashToUnit(frame.t, 1);

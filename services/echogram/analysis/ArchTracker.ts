@@ -7,8 +7,10 @@ const GATE_M = 0.12;
 const SLOPE_POINT_COUNT = 6;
 const MAX_MISS_COUNT = 2;
 /** Noise and interference seldom repeat at one depth for as many pings. */
-const MIN_POINT_COUNT = 7;
+const MIN_POINT_COUNT = 5;
 const MIN_HIT_SHARE = 0.7;
+/** A faint trace needs more pings than a strong one. */
+const MIN_STRENGTH_SUM = 2.8;
 /** A longer trace is a layer, such as a thermocline. */
 const MAX_POINT_COUNT = 256;
 const MEDIUM_STRENGTH = 0.7;
@@ -18,7 +20,8 @@ interface Trace {
   points: TracePoint[];
   /** In metres per ping. */
   slope: number;
-  strength: number;
+  maxStrength: number;
+  strengthSum: number;
   isLayer: boolean;
 }
 
@@ -28,7 +31,8 @@ function extendTrace(trace: Trace, target: Target, pingIndex: number): void {
   // The added pings damp the slope of a short trace, which is mostly noise.
   trace.slope =
     (target.depthM - earlier.depthM) / (pingIndex - earlier.pingIndex + 1);
-  trace.strength = Math.max(trace.strength, target.strength);
+  trace.maxStrength = Math.max(trace.maxStrength, target.strength);
+  trace.strengthSum += target.strength;
   if (points.push({pingIndex, depthM: target.depthM}) > MAX_POINT_COUNT) {
     points.shift();
     trace.isLayer = true;
@@ -66,7 +70,7 @@ export class ArchTracker {
     });
     for (const {depthM, strength} of unmatched) {
       const points = [{pingIndex, depthM}];
-      this.traces.push({points, slope: 0, strength, isLayer: false});
+      this.traces.push({points, slope: 0, maxStrength: strength, strengthSum: strength, isLayer: false});
     }
     return arches;
   }
@@ -86,20 +90,26 @@ function findNearestIndex(targets: readonly Target[], depthM: number): number {
   return nearestIndex;
 }
 
-function toArch(
-  {points, strength, isLayer}: Trace,
-  pingIndex: number,
-): Arch | null {
+function getSize(strength: number): Arch['size'] {
+  if (strength >= LARGE_STRENGTH) {
+    return 3;
+  }
+  return strength >= MEDIUM_STRENGTH ? 2 : 1;
+}
+
+function toArch(trace: Trace, pingIndex: number): Arch | null {
+  const {points} = trace;
   const pingCount =
     points[points.length - 1].pingIndex - points[0].pingIndex + 1;
-  const minPointCount = Math.max(MIN_POINT_COUNT, MIN_HIT_SHARE * pingCount);
-  const apex =
-    isLayer || points.length < minPointCount ? null : fitArch(points);
+  const isCandidate =
+    !trace.isLayer &&
+    trace.strengthSum >= MIN_STRENGTH_SUM &&
+    points.length >= Math.max(MIN_POINT_COUNT, MIN_HIT_SHARE * pingCount);
+  const apex = isCandidate ? fitArch(points) : null;
   return (
     apex && {
       depthM: apex.depthM,
-      size:
-        strength >= LARGE_STRENGTH ? 3 : strength >= MEDIUM_STRENGTH ? 2 : 1,
+      size: getSize(trace.maxStrength),
       delayPingCount: pingIndex - apex.pingIndex,
     }
   );

@@ -7,8 +7,10 @@ const BOTTOM_FRACTION = 0.75;
 const MIN_WEED_FRACTION = 0.08;
 const MAX_WEED_FRACTION = 0.33;
 const WEED_TO_NOISE = 3;
-/** Weed is attached to the bottom; an echo above more open water is not. */
-const MAX_GAP_M = 0.15;
+/** Sparse weed has holes, but an echo above more open water is not attached to the bottom. */
+const MAX_GAP_M = 0.25;
+/** The height of hole that each metre of weed above it can bridge. */
+const WEED_HOLE_RATIO = 1.9;
 /** Rooted plants do not grow deeper. A weak layer there is fluid mud. */
 const MAX_CANOPY_DEPTH_M = 10;
 /** An echo starts this far above its reflector. */
@@ -18,11 +20,12 @@ const MAX_DEPTH_ERROR_M = 0.3;
 /** The edge of the beam reaches a slope first, by this fraction of the depth. */
 const BEAM_SPREAD_FRACTION = 0.04;
 
-/** The top cell of the layer above `endIndex` in which most cells exceed `threshold`. */
+/** The top cell of the layer above `endIndex` that has under `holeRatio` weaker cells for each one above `threshold`. */
 function findLayerTop(
   {cells, cellHeightM, startIndex}: EchoProfile,
   endIndex: number,
   threshold: number,
+  holeRatio: number,
 ): number {
   const maxDeficit = MAX_GAP_M / cellHeightM;
   let topIndex = endIndex;
@@ -32,7 +35,9 @@ function findLayerTop(
     index >= startIndex && deficit < maxDeficit;
     index--
   ) {
-    deficit += cells[index] > threshold ? -1 : 1;
+    // A single cell above the threshold is speckle.
+    const isFilled = cells[index] > threshold && (cells[index - 1] > threshold || cells[index + 1] > threshold);
+    deficit += isFilled ? -holeRatio : 1;
     if (deficit < 0) {
       topIndex = index;
       deficit = 0;
@@ -49,7 +54,7 @@ function findBottomIndex(profile: EchoProfile): number {
   while (cells[index] + cells[index + 1] < 2 * threshold) {
     index++;
   }
-  return findLayerTop(profile, index + 1, threshold);
+  return findLayerTop(profile, index + 1, threshold, 1);
 }
 
 /** Weed is the layer on the bottom that is stronger than water and weaker than ground. Null when either of its edges is uncertain. */
@@ -62,7 +67,7 @@ export function findWeed(profile: EchoProfile): Weed | null {
     MIN_WEED_FRACTION * contrast,
     MAX_WEED_FRACTION * contrast,
   );
-  const topIndex = findLayerTop(profile, bottomIndex, waterLevel + margin);
+  const topIndex = findLayerTop(profile, bottomIndex, waterLevel + margin, WEED_HOLE_RATIO);
   if (
     topIndex <= startIndex ||
     (depthIndex - bottomIndex) * cellHeightM > MAX_DEPTH_ERROR_M

@@ -4,8 +4,9 @@ import {clamp} from '../../../models/math';
 
 /** The end of the longer limb lies this far below the apex. */
 const MIN_SAG_M = 0.06;
-/** The curvature must exceed this many of its standard errors. */
-const MIN_CURVATURE_SCORE = 3;
+/** The curvature must exceed this many of its standard errors, and more for few points, as in Student's t-test. */
+const MIN_CURVATURE_SCORE = 2.5;
+const SMALL_SAMPLE_SCORE = 24;
 /** A tilted transducer shows one limb, which can start this share of its length after the apex. */
 const MAX_APEX_OFFSET_FRACTION = 0.25;
 
@@ -28,18 +29,20 @@ export function fitArch(points: readonly TracePoint[]): TracePoint | null {
   const qSquareSum = sum(qs, q => q * q);
   const slope = sum(xs, (x, index) => x * ys[index]) / xSquareSum;
   const curvature = sum(qs, (q, index) => q * ys[index]) / qSquareSum;
+  const degreesOfFreedom = count - 3;
   const residualVariance =
     sum(
       ys,
       (y, index) => (y - slope * xs[index] - curvature * qs[index]) ** 2,
     ) /
-    (count - 3);
+    degreesOfFreedom;
+  const minScore = MIN_CURVATURE_SCORE + SMALL_SAMPLE_SCORE / degreesOfFreedom ** 2;
 
   const apexX = (skew - slope / curvature) / 2;
   const limbs = [apexX - xs[0], xs[count - 1] - apexX];
   const isArch =
     curvature >
-      MIN_CURVATURE_SCORE * Math.sqrt(residualVariance / qSquareSum) &&
+      minScore * Math.sqrt(residualVariance / qSquareSum) &&
     Math.min(...limbs) >= -MAX_APEX_OFFSET_FRACTION * count &&
     curvature * Math.max(...limbs) ** 2 >= MIN_SAG_M;
   return isArch
