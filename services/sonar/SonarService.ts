@@ -18,8 +18,9 @@ import {getFreshStatus} from '../connection/selectors';
 import type {FrameEvent} from '../connection/types';
 import type {Lifecycle} from '../core/Lifecycle';
 import type {LocationService} from '../core/LocationService';
-import {EchoAnalyzer} from '../echogram/analysis/EchoAnalyzer';
+import type {SettingsService} from '../core/SettingsService';
 import {DepthViewport} from '../echogram/DepthViewport';
+import {LiveAnalysis} from './LiveAnalysis';
 import {LiveHistory} from './LiveHistory';
 import {PingClock} from './PingClock';
 import {isSourceLive, selectSonarSource, type SonarSource} from './sonarSource';
@@ -41,6 +42,7 @@ export interface SonarState {
 interface Dependencies {
   connections: Pick<ConnectionManager, 'store' | 'onFrame' | 'onStatus'>;
   lifecycle: Lifecycle;
+  settings: Pick<SettingsService, 'store'>;
   location: Pick<LocationService, 'acquireInBackground' | 'getPosition'>;
 }
 
@@ -68,7 +70,7 @@ export class SonarService {
 
   private readonly clock = new PingClock();
   private readonly subscriptions: Unsubscribe[];
-  private analyzer = new EchoAnalyzer({findsArches: false});
+  private readonly analysis: LiveAnalysis;
   private latestPing: Ping | undefined;
   private latestArrivalMs = 0;
   private readonly statusArrivalMs: Record<DeviceKind, number> = {
@@ -80,6 +82,7 @@ export class SonarService {
 
   constructor(private readonly dependencies: Dependencies) {
     const {connections, lifecycle} = dependencies;
+    this.analysis = new LiveAnalysis(dependencies);
     this.subscriptions = [
       connections.store.subscribe(() => this.updateSource()),
       connections.onFrame(event => this.handleFrame(event)),
@@ -127,7 +130,9 @@ export class SonarService {
       this.history.clear();
       this.viewport.reset();
     }
-    this.analyzer = new EchoAnalyzer({findsArches: !source?.hasFish});
+    if (!isSameDevice || source?.hasFish !== previous?.hasFish) {
+      this.analysis.reset({findsArches: !source?.hasFish});
+    }
     if (!isSameDevice || !isSourceLive(source)) {
       this.latestPing = undefined;
     }
@@ -149,12 +154,12 @@ export class SonarService {
     this.latestArrivalMs = performance.now();
     const ping: Ping = {
       ...frame,
-      ...this.analyzer.analyze(frame),
       t: this.clock.advance(frame.t, this.latestArrivalMs),
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
       hardness: estimateHardness(frame),
     };
+    this.analysis.annotate(ping);
     this.latestPing = ping;
     this.history.push(ping);
     this.pings.emit(ping);

@@ -24,7 +24,7 @@ export function createSonarServices({
   records: {scans},
   settings,
 }: CoreServices & DeviceServices): SonarServices {
-  const sonar = new SonarService({connections, lifecycle, location});
+  const sonar = new SonarService({connections, lifecycle, location, settings});
   const recorder = new ScanRecorder({
     sonar,
     files,

@@ -59,7 +59,9 @@ async function recordOverTcp(frames) {
   await recorder.stop();
 
   const [scan] = await records.scans.list();
-  const player = new ScanPlayer(await scanLibrary.open(scan));
+  const player = new ScanPlayer(await scanLibrary.open(scan), {
+    findsArches: true,
+  });
   player.setColumnCount(COLUMN_COUNT);
   await player.seekToFrame(0);
   return {scan, player};

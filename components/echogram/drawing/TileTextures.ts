@@ -9,6 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type {Ping, PingSequence} from '../../../models/ping';
+import type {Weed} from '../../../models/weed';
 import {
   TILE_BYTES,
   TILE_PING_COUNT,
@@ -20,20 +21,21 @@ import {
 interface Tile {
   /** With linear, then with nearest filtering. */
   shaders: SkShader[];
-  /** The ping of each row, to detect a change. */
-  rowPings: (Ping | undefined)[];
+  /** Each row's weed, which a ping can get later, or else its ping, to detect a change. */
+  rowKeys: (Weed | Ping | undefined)[];
 }
 
 function disposeTile(tile: Tile): void {
   tile.shaders.forEach(shader => shader.dispose());
 }
 
-function getRowPings(pings: PingSequence, tileIndex: number): Tile['rowPings'] {
-  const rowPings = [];
+function getRowKeys(pings: PingSequence, tileIndex: number): Tile['rowKeys'] {
+  const rowKeys = [];
   for (let row = 0; row < TILE_ROW_COUNT; row++) {
-    rowPings.push(pings.get(tileIndex * TILE_PING_COUNT - 1 + row));
+    const ping = pings.get(tileIndex * TILE_PING_COUNT - 1 + row);
+    rowKeys.push(ping?.weed ?? ping);
   }
-  return rowPings;
+  return rowKeys;
 }
 
 /** The textures of the visible tiles. A tile is uploaded again only when its pings change. */
@@ -43,9 +45,9 @@ export class TileTextures {
   private readonly bytes = new Uint8Array(TILE_BYTES);
 
   getShaders(pings: PingSequence, tileIndex: number): SkShader[] {
-    const rowPings = getRowPings(pings, tileIndex);
+    const rowKeys = getRowKeys(pings, tileIndex);
     const tile = this.tiles.get(tileIndex);
-    if (tile?.rowPings.every((ping, row) => ping === rowPings[row])) {
+    if (tile?.rowKeys.every((key, row) => key === rowKeys[row])) {
       return tile.shaders;
     }
     writeEchoTile(pings, tileIndex, this.bytes);
@@ -53,7 +55,7 @@ export class TileTextures {
     if (tile) {
       disposeTile(tile);
     }
-    this.tiles.set(tileIndex, {shaders, rowPings});
+    this.tiles.set(tileIndex, {shaders, rowKeys});
     return shaders;
   }
 

@@ -83,12 +83,15 @@ float2 readWeed(float row) {
 
 // A tint with stems and an edge, so that weed shows without its colour. The stems' period divides the width of a tile.
 half4 markWeed(half4 color, float2 point, float row, float blend) {
-  float2 weed = mix(readWeed(row), readWeed(row + 1.0), blend);
+  float2 previous = readWeed(row);
+  float2 current = readWeed(row + 1.0);
+  float2 weed = mix(previous, current, blend);
+  float slope = (current.x - previous.x) / columnWidth;
   float below = point.y - weed.x;
   float coverage = clamp(below + 0.5, 0.0, 1.0) * clamp(weed.y - point.y - 0.5, 0.0, 1.0);
   float sway = 1.2 * sin((weed.y - point.y) * 0.22);
   float stem = 1.0 - smoothstep(0.3, 1.0, abs(mod(point.x + sway, 6.0) - 3.0));
-  float edge = 1.0 - smoothstep(1.5, 2.5, below);
+  float edge = 1.0 - smoothstep(1.0, 2.0, below / length(float2(1.0, slope)));
   half3 tinted = mix(color.rgb, half3(weedFill.rgb), 0.78);
   half3 marked = mix(tinted, half3(weedEdge.rgb), half(max(edge, 0.4 * stem)));
   return half4(mix(color.rgb, marked, half(coverage)), color.a);

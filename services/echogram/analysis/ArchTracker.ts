@@ -70,7 +70,13 @@ export class ArchTracker {
     });
     for (const {depthM, strength} of unmatched) {
       const points = [{pingIndex, depthM}];
-      this.traces.push({points, slope: 0, maxStrength: strength, strengthSum: strength, isLayer: false});
+      this.traces.push({
+        points,
+        slope: 0,
+        maxStrength: strength,
+        strengthSum: strength,
+        isLayer: false,
+      });
     }
     return arches;
   }

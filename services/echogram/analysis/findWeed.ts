@@ -36,7 +36,9 @@ function findLayerTop(
     index--
   ) {
     // A single cell above the threshold is speckle.
-    const isFilled = cells[index] > threshold && (cells[index - 1] > threshold || cells[index + 1] > threshold);
+    const isFilled =
+      cells[index] > threshold &&
+      (cells[index - 1] > threshold || cells[index + 1] > threshold);
     deficit += isFilled ? -holeRatio : 1;
     if (deficit < 0) {
       topIndex = index;
@@ -67,7 +69,12 @@ export function findWeed(profile: EchoProfile): Weed | null {
     MIN_WEED_FRACTION * contrast,
     MAX_WEED_FRACTION * contrast,
   );
-  const topIndex = findLayerTop(profile, bottomIndex, waterLevel + margin, WEED_HOLE_RATIO);
+  const topIndex = findLayerTop(
+    profile,
+    bottomIndex,
+    waterLevel + margin,
+    WEED_HOLE_RATIO,
+  );
   if (
     topIndex <= startIndex ||
     (depthIndex - bottomIndex) * cellHeightM > MAX_DEPTH_ERROR_M

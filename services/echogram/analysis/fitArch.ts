@@ -34,15 +34,14 @@ export function fitArch(points: readonly TracePoint[]): TracePoint | null {
     sum(
       ys,
       (y, index) => (y - slope * xs[index] - curvature * qs[index]) ** 2,
-    ) /
-    degreesOfFreedom;
-  const minScore = MIN_CURVATURE_SCORE + SMALL_SAMPLE_SCORE / degreesOfFreedom ** 2;
+    ) / degreesOfFreedom;
+  const minScore =
+    MIN_CURVATURE_SCORE + SMALL_SAMPLE_SCORE / degreesOfFreedom ** 2;
 
   const apexX = (skew - slope / curvature) / 2;
   const limbs = [apexX - xs[0], xs[count - 1] - apexX];
   const isArch =
-    curvature >
-      minScore * Math.sqrt(residualVariance / qSquareSum) &&
+    curvature > minScore * Math.sqrt(residualVariance / qSquareSum) &&
     Math.min(...limbs) >= -MAX_APEX_OFFSET_FRACTION * count &&
     curvature * Math.max(...limbs) ** 2 >= MIN_SAG_M;
   return isArch
