@@ -15,7 +15,6 @@ import {BUTTON_ROW_HEIGHT} from './echogramLayout';
 
 /** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
 const MIN_PICTURE_HEIGHT = 116;
-const MAX_BUTTON_WIDTH = 64;
 
 interface EchogramButtonProps {
   icon: IconName;
@@ -87,7 +86,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  container: {width: TOUCH_TARGET, maxWidth: MAX_BUTTON_WIDTH, flexGrow: 1},
+  container: {minWidth: TOUCH_TARGET},
   button: {
     height: TOUCH_TARGET,
     paddingHorizontal: SPACING.xs,
