@@ -86,7 +86,7 @@ export const scenes: Record<string, Scene> = {
     const {preview, t, capture} = context;
     await openLake(context, 'fullBoat');
     await preview.openTab(t('common.tabs.live'));
-    await capture('swims-offer-live', {night: true});
+    await capture('launch-sites-offer-live', {night: true});
     await addFourthRod(context);
     await capture('rods-four-live', {night: true});
     await preview.openTab(t('common.tabs.map'));
@@ -95,16 +95,16 @@ export const scenes: Record<string, Scene> = {
     await capture('rods-four-fish', {night: true});
   },
 
-  async swims(context) {
+  async launchSites(context) {
     const {preview, t, capture} = context;
     await openLake(context, 'fullBoat');
     await preview.waitForText(t('rods.swims.offer', {name: 'The Lawn'}));
-    await capture('swims-offer', {night: true});
+    await capture('launch-sites-offer', {night: true});
     await preview.press(t('rods.swims.choose'));
-    await capture('swims-picker');
+    await capture('launch-sites-picker');
     await preview.press(t('rods.swims.edit', {name: 'Willows'}));
-    await capture('swims-card');
+    await capture('launch-sites-card');
     await preview.press(t('rods.swims.move'));
-    await capture('swims-placement');
+    await capture('launch-sites-placement');
   },
 };

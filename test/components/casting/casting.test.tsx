@@ -65,6 +65,22 @@ test("a spot's card measures from the chosen swim", async () => {
   expect(screen.getByLabelText('Bearing: 180°')).toBeOnTheScreen();
 });
 
+test.each([
+  ['at this water', 40, 'From Home: 40 m'],
+  ['at another water', 20_000, 'From here: 73 m'],
+])("a spot's card with a Home %s", async (_, northM, expectedLabel) => {
+  await openSpotCard();
+  await runInApp(async () => {
+    const position = unproject({x: 73.152, y: northM});
+    await app.services.currentWater.create('Mill Pond', LANDMARKS.launch);
+    await app.services.home.mergeHomes([
+      {deviceId: 'boat', position, setAtMs: Date.now(), trail: []},
+    ]);
+  });
+  await advanceTime(FIRST_FIX_MS);
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 describe('Aim', () => {
   it('leads the angler onto the bearing', async () => {
     await openSpotCard();

@@ -160,7 +160,7 @@ export class SafetyOracle {
   }
 
   private checkRod({number, baitedAt, spot}) {
-    if (baitedAt === (this.baitedTimes.get(number) ?? null)) {
+    if (baitedAt === null || baitedAt === this.baitedTimes.get(number)) {
       return;
     }
     this.baitedTimes.set(number, baitedAt);
