@@ -7,7 +7,7 @@ import {BYTES_PER_MEGABYTE} from '../../../models/units';
 import type {FileSizes} from '../../../services/transfer/sharing/estimateFileBytes';
 import type {WaterContents} from '../../../services/transfer/sharing/selectRecords';
 import {shareWater} from '../../../services/transfer/sharing/shareWater';
-import {RADIUS, SPACING} from '../../../stylesheets';
+import {RADIUS} from '../../../stylesheets';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {SwitchRow} from '../../generic/forms/SwitchRow';

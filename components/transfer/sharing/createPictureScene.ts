@@ -22,7 +22,7 @@ import type {Formatter} from '../../../translation/formatter';
 import {createAreaLayers, type AreaLayers} from '../../map/content/areaShapes';
 import {formatLevel} from '../../map/content/formatLevel';
 import {getCorners} from '../../map/content/getCorners';
-import {getMarkerBox, toPin, type MapMarker} from '../../map/content/mapMarker';
+import {getMarkerBox, toPin} from '../../map/content/mapMarker';
 import {createRouteShapes} from '../../map/content/shapes';
 import {layOutLabels, toViewportBox} from '../../map/view/layOutLabels';
 import {listTicks} from '../../map/view/MapLegend';

@@ -3,10 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {DepthMap} from '../../../models/depthMap';
-import {
-  selectRecords,
-  type WaterContents,
-} from '../../../services/transfer/sharing/selectRecords';
+import type {WaterContents} from '../../../services/transfer/sharing/selectRecords';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {createDepthLayer} from '../../map/content/useDepthOverlay';
 import {DepthDrawing} from '../../map/offline/DepthDrawing';

@@ -50,6 +50,7 @@ async function addSecretRecords({services, waterId, scan, spots}) {
     spotId: spots[0].id,
     hopperIndexes: [0],
     baitedAt: DATE,
+    baitPosition: SECRETS.rod,
     confirmedPath: [SECRETS.rod],
   });
   await records.catches.save({
