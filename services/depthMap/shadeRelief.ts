@@ -12,20 +12,24 @@ import {SMOOTH_NODE_COUNT} from './surface/smoothField';
 
 export const MAX_SHADE = 127;
 
-/** In nodes. Together they blur by about 8 m, which leaves the lake's broad shape. */
-const BLUR_STRIDES = [2, 3];
-/** The reach of the blur, and one node for the gradient. */
-const MARGIN = BLUR_STRIDES[0] + BLUR_STRIDES[1] + 1;
+/** In nodes. Together they blur by about 11 m, which leaves the lake's broad shape. */
+const BLUR_STRIDES = [2, 5];
+/** The reach of the blur, and one node for each of the two gradients. */
+const MARGIN = BLUR_STRIDES[0] + BLUR_STRIDES[1] + 2;
 const SIZE = SMOOTH_NODE_COUNT + 2 * MARGIN;
 
 // Neighbouring passes disagree by these errors, so detail below them would show the survey's tracks.
-const DEPTH_ERROR_M = 0.05;
-const POSITION_ERROR_M = 0.8;
+const DEPTH_ERROR_M = 0.045;
+const POSITION_ERROR_M = 1.5;
+/** Also hides the false trough that the blur leaves at the foot of each slope. */
+const HOLLOW_ERROR_M = 0.18;
+/** The detail approaches this height, so that a drop-off is not all black and white. */
+const MAX_DETAIL_M = 0.15;
 
 // Shade per unit of the broad slope, per unit of the detail's slope, and per metre of the detail's height.
-const BROAD_SLOPE_GAIN = 9;
-const DETAIL_SLOPE_GAIN = 14;
-const DETAIL_HEIGHT_GAIN = 2.5;
+const BROAD_SLOPE_GAIN = 17;
+const DETAIL_SLOPE_GAIN = 60;
+const DETAIL_HEIGHT_GAIN = 4.5;
 
 /** The nodes of a tile and its eight neighbours, row by row from the south-west. */
 type Neighbourhood = (Float32Array | undefined)[];
@@ -83,10 +87,13 @@ function extractDetail(
     const heightM = broadM[node] - depthsM[node];
     const errorXM = (broadM[node + 1] - broadM[node - 1]) * errorPerStep;
     const errorYM = (broadM[node + SIZE] - broadM[node - SIZE]) * errorPerStep;
+    const errorM = heightM < 0 ? HOLLOW_ERROR_M : DEPTH_ERROR_M;
     const ratio =
       (heightM * heightM) /
-      (DEPTH_ERROR_M * DEPTH_ERROR_M + errorXM * errorXM + errorYM * errorYM);
-    detailM[node] = (heightM * ratio * ratio) / (1 + ratio * ratio) || 0;
+      (errorM * errorM + errorXM * errorXM + errorYM * errorYM);
+    const confidence = (ratio * ratio) / (1 + ratio * ratio);
+    const compression = 1 + (heightM < 0 ? -heightM : heightM) / MAX_DETAIL_M;
+    detailM[node] = (heightM * confidence) / compression || 0;
   }
   return detailM;
 }

@@ -2,7 +2,7 @@ import {getContourLabels, tapMap} from '../../browser/mapActions';
 import type {Scene, SceneContext} from '../Scene';
 
 async function openRulerTo(
-  {preview, t}: SceneContext,
+  {preview, t, capture}: SceneContext,
   spotName: RegExp,
 ): Promise<void> {
   await preview.press(t('map.controls.fit'));
@@ -13,6 +13,7 @@ async function openRulerTo(
       .getByRole('button', {name: spotName})
       .first(),
   );
+  await capture('ruler-entry');
   await preview.press(t('ruler.measureToSpot'));
   await preview.getByRole('img', t('ruler.chart')).waitFor();
 }
