@@ -61,6 +61,8 @@ export interface MapTile {
   interpolatedAreas: Polygon[];
   /** The values that were contoured: a square grid over `rectangle` and its border, row by row from the south-west. */
   nodes: Float32Array;
+  /** 1 for each of `nodes` in `interpolatedAreas`, else 0; null when there is none. */
+  interpolatedNodes: Int8Array | null;
 }
 
 export interface ContourScale {

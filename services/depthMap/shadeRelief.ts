@@ -19,8 +19,12 @@ const MARGIN = BLUR_STRIDES[0] + BLUR_STRIDES[1] + 2;
 const SIZE = SMOOTH_NODE_COUNT + 2 * MARGIN;
 
 // Neighbouring passes disagree by these errors, so detail below them would show the survey's tracks.
-const DEPTH_ERROR_M = 0.045;
+const DEPTH_ERROR_M = 0.04;
 const POSITION_ERROR_M = 1.5;
+/** Added beside a gap in the survey, where no other pass confirms a pass's level. */
+const GAP_ERROR_M = 0.1;
+/** It applies in full where this share of the nodes nearby is interpolated. */
+const FULL_GAP_SHARE = 0.03;
 /** Also hides the false trough that the blur leaves at the foot of each slope. */
 const HOLLOW_ERROR_M = 0.18;
 /** The detail approaches this height, so that a drop-off is not all black and white. */
@@ -28,21 +32,28 @@ const MAX_DETAIL_M = 0.15;
 
 // Shade per unit of the broad slope, per unit of the detail's slope, and per metre of the detail's height.
 const BROAD_SLOPE_GAIN = 17;
-const DETAIL_SLOPE_GAIN = 60;
-const DETAIL_HEIGHT_GAIN = 4.5;
+const DETAIL_SLOPE_GAIN = 70;
+const DETAIL_HEIGHT_GAIN = 5;
+/** Darkens both sides of a bar that points at the light, and so has no side in shadow. */
+const CROSS_SLOPE_GAIN = 30;
 
-/** The nodes of a tile and its eight neighbours, row by row from the south-west. */
-type Neighbourhood = (Float32Array | undefined)[];
+/** A tile and its eight neighbours, row by row from the south-west. */
+type Neighbourhood = (MapTile | undefined)[];
 
 const cache = new WeakMap<
   Float32Array,
-  {neighbourhood: Neighbourhood; shades: Int8Array}
+  {inputs: (Float32Array | undefined)[]; shades: Int8Array}
 >();
 
-/** The middle tile's depths with a margin; NaN where there are none. */
-function createWindow(neighbourhood: Neighbourhood): Float32Array {
-  const depthsM = new Float32Array(SIZE * SIZE).fill(NaN);
-  neighbourhood.forEach((nodes, index) => {
+/** One grid of the middle tile with a margin; `fillValue` where there is none. */
+function createWindow(
+  neighbourhood: Neighbourhood,
+  gridName: 'nodes' | 'interpolatedNodes',
+  fillValue: number,
+): Float32Array {
+  const values = new Float32Array(SIZE * SIZE).fill(fillValue);
+  neighbourhood.forEach((tile, index) => {
+    const nodes = tile?.[gridName];
     const columnOffset = MARGIN + ((index % 3) - 1) * TILE_NODE_COUNT;
     const rowOffset = MARGIN + (Math.floor(index / 3) - 1) * TILE_NODE_COUNT;
     const firstColumn = Math.max(0, -columnOffset);
@@ -50,13 +61,13 @@ function createWindow(neighbourhood: Neighbourhood): Float32Array {
     const endRow = Math.min(SMOOTH_NODE_COUNT, SIZE - rowOffset);
     for (let row = Math.max(0, -rowOffset); nodes && row < endRow; row++) {
       const start = row * SMOOTH_NODE_COUNT;
-      depthsM.set(
+      values.set(
         nodes.subarray(start + firstColumn, start + endColumn),
         (row + rowOffset) * SIZE + columnOffset + firstColumn,
       );
     }
   });
-  return depthsM;
+  return values;
 }
 
 /**
@@ -75,10 +86,18 @@ function blurAlong(input: Float32Array, step: number): Float32Array {
   return output;
 }
 
+function blurWindow(values: Float32Array): Float32Array {
+  return BLUR_STRIDES.reduce(
+    (input, stride) => blurAlong(blurAlong(input, stride), stride * SIZE),
+    values,
+  );
+}
+
 /** The height of each node above the broad shape, faded out where survey errors can explain it. */
 function extractDetail(
   depthsM: Float32Array,
   broadM: Float32Array,
+  gapShares: Float32Array,
 ): Float32Array {
   const detailM = new Float32Array(depthsM.length);
   const errorPerStep = POSITION_ERROR_M / (2 * NODE_SPACING_M);
@@ -87,7 +106,10 @@ function extractDetail(
     const heightM = broadM[node] - depthsM[node];
     const errorXM = (broadM[node + 1] - broadM[node - 1]) * errorPerStep;
     const errorYM = (broadM[node + SIZE] - broadM[node - SIZE]) * errorPerStep;
-    const errorM = heightM < 0 ? HOLLOW_ERROR_M : DEPTH_ERROR_M;
+    const gapWeight =
+      gapShares[node] < FULL_GAP_SHARE ? gapShares[node] / FULL_GAP_SHARE : 1;
+    const errorM =
+      heightM < 0 ? HOLLOW_ERROR_M : DEPTH_ERROR_M + gapWeight * GAP_ERROR_M;
     const ratio =
       (heightM * heightM) /
       (errorM * errorM + errorXM * errorXM + errorYM * errorYM);
@@ -98,12 +120,13 @@ function extractDetail(
   return detailM;
 }
 
-function computeShades(depthsM: Float32Array): Int8Array {
-  const broadM = BLUR_STRIDES.reduce(
-    (input, stride) => blurAlong(blurAlong(input, stride), stride * SIZE),
-    depthsM,
+function computeShades(neighbourhood: Neighbourhood): Int8Array {
+  const depthsM = createWindow(neighbourhood, 'nodes', NaN);
+  const broadM = blurWindow(depthsM);
+  const gapShares = blurWindow(
+    createWindow(neighbourhood, 'interpolatedNodes', 0),
   );
-  const detailM = extractDetail(depthsM, broadM);
+  const detailM = extractDetail(depthsM, broadM, gapShares);
   const shades = new Int8Array(SMOOTH_NODE_COUNT ** 2);
   const diagonalM = 2 * Math.SQRT2 * NODE_SPACING_M;
   for (let row = 0, target = 0; row < SMOOTH_NODE_COUNT; row++) {
@@ -111,10 +134,11 @@ function computeShades(depthsM: Float32Array): Int8Array {
     for (const end = node + SMOOTH_NODE_COUNT; node < end; node++) {
       const northWest = node + SIZE - 1;
       const southEast = node - SIZE + 1;
-      // The height term shows a bar that points at the light, and so has no lit side.
+      const crossStepM = detailM[node + SIZE + 1] - detailM[node - SIZE - 1];
       const light =
         (BROAD_SLOPE_GAIN * (broadM[northWest] - broadM[southEast]) +
-          DETAIL_SLOPE_GAIN * (detailM[southEast] - detailM[northWest])) /
+          DETAIL_SLOPE_GAIN * (detailM[southEast] - detailM[northWest]) -
+          CROSS_SLOPE_GAIN * (crossStepM < 0 ? -crossStepM : crossStepM)) /
           diagonalM +
         DETAIL_HEIGHT_GAIN * detailM[node];
       shades[target++] =
@@ -134,10 +158,11 @@ export function shadeRelief(
 ): Int8Array {
   const neighbourhood = listTilesIn(
     expandRectangle(tile.rectangle, NODE_SPACING_M),
-  ).map(address => tilesByKey.get(getTileKey(address))?.nodes);
+  ).map(address => tilesByKey.get(getTileKey(address)));
+  const inputs = neighbourhood.map(neighbour => neighbour?.nodes);
   let entry = cache.get(tile.nodes);
-  if (!entry || !shallow(entry.neighbourhood, neighbourhood)) {
-    entry = {neighbourhood, shades: computeShades(createWindow(neighbourhood))};
+  if (!entry || !shallow(entry.inputs, inputs)) {
+    entry = {inputs, shades: computeShades(neighbourhood)};
     cache.set(tile.nodes, entry);
   }
   return entry.shades;

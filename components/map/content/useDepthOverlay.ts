@@ -65,7 +65,10 @@ function listHardnessTiles({hardnessTiles, tiles}: DepthMap): MapTile[] {
 }
 
 /** Weed bands under the depth contours, on a band that shows wherever the survey has no echoes. */
-function listWeedTiles({tiles}: DepthMap, weedTiles: MapTile[]): MapTile[] {
+export function listWeedTiles(
+  {tiles}: DepthMap,
+  weedTiles: MapTile[],
+): MapTile[] {
   const weedTilesByKey = new Map(weedTiles.map(tile => [tile.key, tile]));
   return tiles.map(depthTile => {
     const weedTile = weedTilesByKey.get(depthTile.key);

@@ -52,7 +52,7 @@ export function CrossSection({
   const cursorPosition = getSegmentPosition({start, end}, cursorFraction);
 
   const profiles = useMemo(() => {
-    // A tap's depth takes a triangulation, which only the cursor can afford.
+    // A tap's depth takes a triangulation, which is too slow for a drag.
     const gridReader = {...depthMap, getDepth: depthMap.getGridDepth};
     return [sampleCrossSection(gridReader, {start, end})];
   }, [depthMap, start, end]);

@@ -21,7 +21,7 @@ export function CursorReading({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const weedText = useWeedText(depthMap, position);
-  const mapDepth = depthMap.getDepth(position);
+  const mapDepth = depthMap.getGridDepth(position);
   if (mapDepth === null) {
     return (
       <AppText variant="label" color="secondaryText" align="center">

@@ -82,5 +82,12 @@ export function buildContourTile(
       ? traceInterpolatedAreas(field, rectangle)
       : [],
     nodes: field.values,
+    interpolatedNodes: hasInterpolatedNodes
+      ? field.coverage.map((painted, node) =>
+          painted > 0 && field.measuredCoverage[node] < -MIN_INTERPOLATED_WIDTH
+            ? 1
+            : 0,
+        )
+      : null,
   };
 }

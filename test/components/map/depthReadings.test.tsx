@@ -69,7 +69,7 @@ test('the map shows depths at today’s level on request', async () => {
   await press('Close');
   expect(
     await screen.findByLabelText(
-      /Faded colours are estimated\. Today −0\.40\sm$/,
+      /Some depths are estimated\. Today −0\.40\sm$/,
     ),
   ).toBeOnTheScreen();
   await tapMap(toLakePosition(10, 30));

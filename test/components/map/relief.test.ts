@@ -110,6 +110,16 @@ test.each([
   );
 });
 
+test('a pass that reads 12 cm too shallow between two gaps leaves no ridge', async () => {
+  const {map} = buildSurveyMap([
+    createSurvey(SIZE_M, 33, ({x}) => (Math.abs(x - 99) < 1 ? 3.08 : 3.2)),
+  ]);
+
+  const getLuma = await drawLayer(createOneColorLayer(map));
+
+  expect(getContrast(OFFSETS_M.map(x => getLuma(x, 60)))).toBeLessThan(0.06);
+});
+
 test('a slope has no seam between tiles', async () => {
   const map = buildMap(({x, y}) => 2 + 0.04 * x + 0.01 * y);
 

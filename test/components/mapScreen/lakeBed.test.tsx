@@ -6,7 +6,7 @@ import {getDistanceM} from '../../../models/geometry';
 import {createSpot} from '../../support/createRecord';
 import {createScan} from '../../support/createScan';
 import {advanceTime} from '../../support/fakeTimers';
-import {press, renderApp, runInApp} from '../../support/renderApp';
+import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
 import {activateMarker, dragMarker, openMap, tapMap} from '../map/mapDriver';
 
 const SOUTH = LAKE_PROJECTION.unproject({x: -52, y: -132});
@@ -57,6 +57,7 @@ describe('the ruler', () => {
     await press('New swim');
     await tapMap(SOUTH);
     await press('Set here');
+    await fillField('Name', 'The Point');
     await press('Save');
     await advanceTime(100);
 

@@ -38,7 +38,7 @@ export const map: Translation['map'] = {
   },
   legend: {
     estimated: 'Geschätzt',
-    estimatedLabel: 'Blasse Farben sind geschätzt',
+    estimatedLabel: 'Manche Tiefen sind geschätzt',
     today: 'Heute {{level}}',
     depth: 'Tiefenfarben von {{from}} bis {{to}}',
     hardness: 'Farben der Bodenhärte von weich bis hart',

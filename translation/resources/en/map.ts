@@ -35,7 +35,7 @@ export const map = {
   },
   legend: {
     estimated: 'Estimated',
-    estimatedLabel: 'Faded colours are estimated',
+    estimatedLabel: 'Some depths are estimated',
     today: 'Today {{level}}',
     depth: 'Depth colours from {{from}} to {{to}}',
     hardness: 'Bottom hardness colours from soft to hard',

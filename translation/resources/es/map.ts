@@ -37,7 +37,7 @@ export const map: Translation['map'] = {
   },
   legend: {
     estimated: 'Estimado',
-    estimatedLabel: 'Los colores atenuados son estimados',
+    estimatedLabel: 'Algunas profundidades son estimadas',
     today: 'Hoy {{level}}',
     depth: 'Colores de profundidad de {{from}} a {{to}}',
     hardness: 'Colores de dureza del fondo, de blando a duro',

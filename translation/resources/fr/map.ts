@@ -38,7 +38,7 @@ export const map: Translation['map'] = {
   },
   legend: {
     estimated: 'Estimé',
-    estimatedLabel: 'Les couleurs pâles sont estimées',
+    estimatedLabel: 'Certaines profondeurs sont estimées',
     today: 'Aujourd’hui {{level}}',
     depth: 'Couleurs de profondeur de {{from}} à {{to}}',
     hardness: 'Couleurs de dureté du fond, de mou à dur',

@@ -38,7 +38,7 @@ export const map: Translation['map'] = {
   },
   legend: {
     estimated: 'Stimato',
-    estimatedLabel: 'I colori sbiaditi sono stimati',
+    estimatedLabel: 'Alcune profondità sono stimate',
     today: 'Oggi {{level}}',
     depth: 'Colori di profondità da {{from}} a {{to}}',
     hardness: 'Colori di durezza del fondale, da molle a duro',

@@ -37,7 +37,7 @@ export const map: Translation['map'] = {
   },
   legend: {
     estimated: 'Geschat',
-    estimatedLabel: 'Vage kleuren zijn geschat',
+    estimatedLabel: 'Sommige diepten zijn geschat',
     today: 'Vandaag {{level}}',
     depth: 'Dieptekleuren van {{from}} tot {{to}}',
     hardness: 'Kleuren voor bodemhardheid van zacht tot hard',
