@@ -33,9 +33,9 @@ const MAX_DETAIL_M = 0.15;
 // Shade per unit of the broad slope, per unit of the detail's slope, and per metre of the detail's height.
 const BROAD_SLOPE_GAIN = 17;
 const DETAIL_SLOPE_GAIN = 70;
-const DETAIL_HEIGHT_GAIN = 5;
+const DETAIL_HEIGHT_GAIN = 5.5;
 /** Darkens both sides of a bar that points at the light, and so has no side in shadow. */
-const CROSS_SLOPE_GAIN = 30;
+const CROSS_SLOPE_GAIN = 38;
 
 /** A tile and its eight neighbours, row by row from the south-west. */
 type Neighbourhood = (MapTile | undefined)[];
