@@ -125,6 +125,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: SPACING.md,
   },
   text: {flex: 1, alignItems: 'flex-start', gap: 2},
-  line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  name: {flexShrink: 1},
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  name: {flexShrink: 1, minWidth: 0},
 }));

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {Text, type TextProps} from 'react-native';
 
 import {
   type TextVariant,
@@ -25,7 +25,6 @@ export function AppText({
   return (
     <Text
       style={[
-        styles.text,
         TYPOGRAPHY[variant],
         {color: colors[color], textAlign: align},
         style,
@@ -34,6 +33,3 @@ export function AppText({
     />
   );
 }
-
-// A word that is wider than its row breaks instead of widening the row.
-const styles = StyleSheet.create({text: {minWidth: 0}});

@@ -125,7 +125,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingBottom: SPACING.xl,
   },
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  title: {flex: 1},
+  // Without `minWidth`, a long word widens the row instead of breaking.
+  title: {flex: 1, minWidth: 0},
   footer: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,

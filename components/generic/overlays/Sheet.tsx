@@ -153,7 +153,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingRight: SPACING.xs,
     paddingTop: SPACING.sm,
   },
-  title: {flex: 1, paddingVertical: SPACING.sm},
+  title: {flex: 1, minWidth: 0, paddingVertical: SPACING.sm},
   content: {
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
