@@ -9,7 +9,7 @@ import {LAKE_PROJECTION} from '../../simulators/lake/lake';
 import type {Scene, SceneContext} from '../Scene';
 import {setPickedFile} from './transfer';
 
-async function openSampleLake(
+export async function openSampleLake(
   {preview, t}: SceneContext,
   areas = createSampleAreas(),
 ): Promise<void> {

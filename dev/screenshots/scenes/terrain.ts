@@ -1,20 +1,11 @@
-import {getContourLabels} from '../../browser/mapActions';
 import {LAKE_PROJECTION} from '../../simulators/lake/lake';
-import type {Scene, SceneContext} from '../Scene';
-
-async function openSampleMap({preview, t}: SceneContext): Promise<void> {
-  await preview.evaluate(async ({loadSampleData, connectDevice}) => {
-    await loadSampleData();
-    await connectDevice('fullBoat');
-  });
-  await preview.openTab(t('common.tabs.map'));
-  await getContourLabels(preview).first().waitFor();
-}
+import type {Scene} from '../Scene';
+import {openSampleLake} from './areas';
 
 export const scenes: Record<string, Scene> = {
   async view(context) {
     const {preview, t, capture} = context;
-    await openSampleMap(context);
+    await openSampleLake(context);
     await preview.press(t('map.controls.layers'));
     await preview.press(t('terrain.title'));
     await preview.waitForText(t('terrain.hint'));
@@ -38,7 +29,7 @@ export const scenes: Record<string, Scene> = {
 
   async nearbyPings(context) {
     const {preview, t, capture} = context;
-    await openSampleMap(context);
+    await openSampleLake(context);
     await preview.press(t('map.tools.spot'));
     await preview.press(t('terrain.pings.show'));
     await capture('map-pings');
