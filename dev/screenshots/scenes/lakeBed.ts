@@ -1,33 +1,20 @@
 import {getContourLabels, tapMap} from '../../browser/mapActions';
 import type {Scene, SceneContext} from '../Scene';
 
-async function openRulerTo(
-  {preview, t, capture}: SceneContext,
-  spotName: RegExp,
-): Promise<void> {
-  await preview.press(t('map.controls.fit'));
-  await tapMap(
-    preview,
-    preview.page
-      .getByTestId('map')
-      .getByRole('button', {name: spotName})
-      .first(),
-  );
-  await capture('ruler-entry');
-  await preview.press(t('ruler.measureToSpot'));
-  await preview.getByRole('img', t('ruler.chart')).waitFor();
+async function openMappedLake({preview, t}: SceneContext): Promise<void> {
+  await preview.evaluate(async ({loadSampleData, services}) => {
+    await loadSampleData();
+    const [water] = await services.records.waters.list();
+    await services.depthMaps.load(water.id);
+  });
+  await preview.openTab(t('common.tabs.map'));
+  await getContourLabels(preview).first().waitFor();
 }
 
 export const scenes: Record<string, Scene> = {
-  async weedAndRuler(context) {
+  async layers(context) {
     const {preview, t, capture} = context;
-    await preview.evaluate(async ({loadSampleData, services}) => {
-      await loadSampleData();
-      const [water] = await services.records.waters.list();
-      await services.depthMaps.load(water.id);
-    });
-    await preview.openTab(t('common.tabs.map'));
-    await getContourLabels(preview).first().waitFor();
+    await openMappedLake(context);
     await capture('map-relief', {night: true});
     await preview.press(t('map.controls.layers'));
     await capture('map-relief-switch');
@@ -35,19 +22,15 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('common.close'));
     await preview.waitForText(t('map.weed.none'));
     await capture('map-weed', {night: true});
+  },
 
-    await openRulerTo(context, /Behind the island/);
-    await capture('ruler-gaps');
-    await preview.press(t('common.close'));
-    await preview.evaluate(({services}) =>
-      services.settings.update({depthOverlay: 'depth'}),
-    );
-    await openRulerTo(context, /Weed edge/);
-    await tapMap(
-      preview,
-      preview.getByRole('img', t('ruler.end', {letter: 'B'})),
-      {x: -28, y: -10},
-    );
-    await capture('ruler-weed', {night: true});
+  async ruler(context) {
+    const {preview, t, capture} = context;
+    await openMappedLake(context);
+    await tapMap(preview, preview.getByRole('button', /^Sunken tree/));
+    await capture('ruler-entry');
+    await preview.press(t('ruler.measureToSpot'));
+    await preview.waitForText(t('map.weed.noEchoes'));
+    await capture('ruler', {night: true});
   },
 };
