@@ -117,6 +117,8 @@ describe('sweden_dropoff over TCP', () => {
         pings: player.pings,
         scrollIndex: COLUMN_COUNT + 10,
         depthWindow: DEPTH_WINDOW,
+        showsFish: false,
+        showsWeed: false,
       });
       const {getPixel} = renderScene(scene);
       return frames.map((_, index) => {
