@@ -10,6 +10,7 @@ import {createRecords} from '../../../services/database/Records';
 import version1Records from '../../fixtures/database-v1.json';
 import version2Records from '../../fixtures/database-v2.json';
 import version3Records from '../../fixtures/database-v3.json';
+import version4Records from '../../fixtures/database-v4.json';
 
 async function openFixture(version) {
   const sqlite = await createSqlJsAdapter();
@@ -37,6 +38,7 @@ describe.each([
   [1, version1Records],
   [2, version2Records],
   [3, version3Records],
+  [4, version4Records],
 ])('the committed version %d database', (version, expectedRecords) => {
   test.each(Object.keys(expectedRecords))(
     'has its %s whole',

@@ -8,6 +8,7 @@ import {Task} from '../../../../services/common/Task';
 import {createBackup} from '../../../../services/transfer/backup/createBackup';
 import {deleteAllData} from '../../../../services/transfer/backup/deleteAllData';
 import version3Records from '../../../fixtures/database-v3.json';
+import version4Records from '../../../fixtures/database-v4.json';
 import {crashAtCall} from '../../../support/crashAtCall';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
@@ -147,17 +148,23 @@ test('the backup fixture of format version 1 restores', async () => {
   expect(frames.filter(frame => frame.echo.length > 0)).toHaveLength(11);
 });
 
-test('the backup fixture of format version 2 restores', async () => {
-  const app = await createTestServices();
-  await restoreBackupBytes(
-    app,
-    fs.readFileSync(
-      path.join(__dirname, '../../../fixtures/backup-v2.leadline'),
-    ),
-  );
-  // Both fixtures were written from the same records.
-  expect(await takeSnapshot(app)).toMatchObject(version3Records);
-});
+// Each backup fixture was written from the same records as a database fixture.
+test.each([
+  [2, version3Records],
+  [3, version4Records],
+])(
+  'the backup fixture of format version %d restores',
+  async (version, expectedRecords) => {
+    const app = await createTestServices();
+    await restoreBackupBytes(
+      app,
+      fs.readFileSync(
+        path.join(__dirname, `../../../fixtures/backup-v${version}.leadline`),
+      ),
+    );
+    expect(await takeSnapshot(app)).toMatchObject(expectedRecords);
+  },
+);
 
 describe('existing data stays whole', () => {
   let app;
