@@ -118,7 +118,11 @@ export function groupSamples<Kind>(
   return ranges;
 }
 
-export function listSectionGaps(samples: SectionSample[]): SectionGap[] {
+/** Echoes count as missing only once all scans have been searched for weed. */
+export function listSectionGaps(
+  samples: SectionSample[],
+  isWeedMapped: boolean,
+): SectionGap[] {
   return groupSamples(samples, ({depthM, isEstimated, weedHeightM}) => {
     if (depthM === null) {
       return 'unsurveyed';
@@ -126,6 +130,6 @@ export function listSectionGaps(samples: SectionSample[]): SectionGap[] {
     if (isEstimated) {
       return 'estimated';
     }
-    return weedHeightM === null ? 'noEchoes' : null;
+    return isWeedMapped && weedHeightM === null ? 'noEchoes' : null;
   });
 }

@@ -46,7 +46,10 @@ test('the sample count of a long segment is bounded', () => {
 });
 
 test('each stretch that is not fully known is a gap', () => {
-  const gaps = listSectionGaps(sampleCrossSection(READER, createSegment(80)));
+  const gaps = listSectionGaps(
+    sampleCrossSection(READER, createSegment(80)),
+    true,
+  );
 
   expect(
     gaps.map(({kind, fromM, toM}) => [
@@ -59,6 +62,15 @@ test('each stretch that is not fully known is a gap', () => {
     ['noEchoes', 40, 60],
     ['estimated', 60, 80],
   ]);
+});
+
+test('echoes that are still being read are not missing', () => {
+  const gaps = listSectionGaps(
+    sampleCrossSection(READER, createSegment(80)),
+    false,
+  );
+
+  expect(gaps.map(({kind}) => kind)).toEqual(['unsurveyed', 'estimated']);
 });
 
 test.each([

@@ -28,7 +28,6 @@ const QUANTITIES = ['hardness', 'weed'] as const;
 const MAX_CURSOR_STEP_COUNT = 150;
 const CHART_HEIGHT_FRACTION = 0.18;
 const MIN_CHART_HEIGHT = 116;
-const SIDE_CHART_HEIGHT = 160;
 
 interface CrossSectionProps {
   ruler: RulerStore;
@@ -42,7 +41,7 @@ export function CrossSection({
 }: CrossSectionProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {height, isLandscape} = useLayout();
+  const {height} = useLayout();
   const distanceUnit = useSettings(settings => settings.distanceUnit);
   const depthMap = useDepthMap(waterId, QUANTITIES);
   const addSpot = useAddSpot(depthMap);
@@ -56,11 +55,12 @@ export function CrossSection({
     const gridReader = {...depthMap, getDepth: depthMap.getGridDepth};
     return [sampleCrossSection(gridReader, {start, end})];
   }, [depthMap, start, end]);
+  const isWeedMapped = depthMap.weed.status === 'ready';
   const renderDetails = useCallback(
     (scale: ChartScale) => (
-      <SectionDetails samples={profiles[0]} scale={scale} />
+      <SectionDetails samples={profiles[0]} {...{isWeedMapped, scale}} />
     ),
-    [profiles],
+    [profiles, isWeedMapped],
   );
   const moveCursor = (distanceM: number): void =>
     ruler.setState({cursorFraction: clamp(distanceM / lengthM, 0, 1)});
@@ -68,9 +68,10 @@ export function CrossSection({
     Math.ceil(lengthM / MAX_CURSOR_STEP_COUNT),
     distanceUnit,
   );
-  const chartHeight = isLandscape
-    ? SIDE_CHART_HEIGHT
-    : Math.max(MIN_CHART_HEIGHT, CHART_HEIGHT_FRACTION * height);
+  const chartHeight = Math.max(
+    MIN_CHART_HEIGHT,
+    CHART_HEIGHT_FRACTION * height,
+  );
 
   return (
     <>

@@ -32,6 +32,7 @@ const GAP_TEXT_KEYS = {
 
 interface SectionDetailsProps {
   samples: SectionSample[];
+  isWeedMapped: boolean;
   scale: ChartScale;
 }
 
@@ -106,6 +107,7 @@ function GapMark({
 /** What a cross-section adds to a profile: weed, a hardness strip in the map's colours, and what is unknown. */
 export function SectionDetails({
   samples,
+  isWeedMapped,
   scale,
 }: SectionDetailsProps): ReactElement {
   const colors = useMapColors();
@@ -125,7 +127,7 @@ export function SectionDetails({
           fill={range.kind}
         />
       ))}
-      {listSectionGaps(samples).map((gap, index) => (
+      {listSectionGaps(samples, isWeedMapped).map((gap, index) => (
         <GapMark key={index} gap={gap} scale={scale} />
       ))}
     </G>

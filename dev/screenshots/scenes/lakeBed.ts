@@ -1,4 +1,8 @@
-import {getContourLabels, tapMap} from '../../browser/mapActions';
+import {
+  getContourLabels,
+  tapMap,
+  waitUntilStationary,
+} from '../../browser/mapActions';
 import type {Scene, SceneContext} from '../Scene';
 
 async function openMappedLake({preview, t}: SceneContext): Promise<void> {
@@ -27,7 +31,10 @@ export const scenes: Record<string, Scene> = {
   async ruler(context) {
     const {preview, t, capture} = context;
     await openMappedLake(context);
-    await tapMap(preview, preview.getByRole('button', /^Sunken tree/));
+    const spot = preview.getByRole('button', /^Sunken tree/);
+    // The camera moves a second time when the dock has been measured.
+    await waitUntilStationary(preview, spot);
+    await tapMap(preview, spot);
     await capture('ruler-entry');
     await preview.press(t('ruler.measureToSpot'));
     await preview.waitForText(t('map.weed.noEchoes'));
