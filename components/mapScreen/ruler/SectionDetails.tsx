@@ -10,9 +10,9 @@ import {
 } from '../../../models/crossSection';
 import {getBandColor} from '../../../models/depthLayer';
 import {useTheme} from '../../../stylesheets';
+import {FONT_FAMILY} from '../../../stylesheets/fontFamily';
 import {createHardnessScale} from '../../map/content/bandScales';
 import {useMapColors} from '../../map/useMapColors';
-import {FONT_FAMILY} from '../../records/scans/profile/ChartAxes';
 import {
   type ChartScale,
   toChartX,

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Platform} from 'react-native';
 import {G, Line, Text} from 'react-native-svg';
 
 import {getDepthTicks} from '../../../../models/depthTicks';
 import {clamp} from '../../../../models/math';
 import type {ProfileAxis} from '../../../../models/profile';
 import {useTheme} from '../../../../stylesheets';
+import {FONT_FAMILY} from '../../../../stylesheets/fontFamily';
 import {useFormatter} from '../../../generic/hooks/useFormatter';
 import {useSettings} from '../../../generic/hooks/useSettings';
 import {
@@ -17,10 +17,6 @@ import {
 } from './chartScale';
 
 const FONT_SIZE = 12;
-export const FONT_FAMILY = Platform.select({
-  ios: 'System',
-  default: 'sans-serif',
-});
 const DEPTH_TICK_SPACING = 60;
 const MIN_DEPTH_TICK_COUNT = 4;
 const AXIS_TICK_SPACING = 76;
