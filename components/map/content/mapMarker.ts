@@ -2,6 +2,7 @@ import type {MapPin} from '../../../adapters/map';
 import type {Box} from '../../../models/labelLayout';
 import {toScreenOffset, type MapCamera} from '../../../models/mapCamera';
 import type {Position} from '../../../models/position';
+import type {BottomType} from '../../../models/spot';
 import type {MapColors} from '../../../stylesheets/mapColors';
 import {getMarkerIcon} from './markerIcons';
 import {MARKER_SHAPES, type MarkerKind} from './markerShapes';
@@ -12,6 +13,7 @@ export interface MapMarker {
   position: Position;
   accessibilityLabel: string;
   rotationDeg?: number;
+  bottomType?: BottomType | null;
   /** A number inside the marker. */
   badge?: string;
   catchCount?: number;
@@ -33,7 +35,7 @@ export function toPin(marker: MapMarker, colors: MapColors): MapPin {
   return {
     id,
     position: {lat: position.lat, lon: position.lon},
-    icon: getMarkerIcon(kind, colors),
+    icon: getMarkerIcon(kind, colors, marker.bottomType),
     rotationDeg,
     zIndex: getZIndex(marker),
   };

@@ -2,6 +2,7 @@ import {
   BlurStyle,
   PaintStyle,
   Skia,
+  StrokeCap,
   StrokeJoin,
   type SkCanvas,
   type SkImage,
@@ -10,14 +11,16 @@ import {
 import {PixelRatio} from 'react-native';
 
 import type {MapIcon} from '../../../adapters/map';
+import type {BottomType} from '../../../models/spot';
 import type {MapColors} from '../../../stylesheets/mapColors';
+import {BOTTOM_SYMBOLS, SYMBOL_DISC_RADIUS} from './bottomSymbols';
 import {MARKER_SHAPES, type MarkerKind, type MarkerShape} from './markerShapes';
 
 const OUTLINE_WIDTH_DP = 2;
 const SHADOW_SIGMA_DP = 1.2;
 
 // A few small images per theme, kept while the app runs.
-const iconsByTheme = new Map<MapColors, Partial<Record<MarkerKind, MapIcon>>>();
+const iconsByTheme = new Map<MapColors, Record<string, MapIcon>>();
 const imagesByIcon = new Map<MapIcon, SkImage>();
 
 function drawSvgPath(
@@ -44,10 +47,30 @@ function configureOutline(paint: SkPaint): void {
   paint.setStrokeJoin(StrokeJoin.Round);
 }
 
+function drawBottomSymbol(
+  canvas: SkCanvas,
+  bottomType: BottomType,
+  {centreY, radius}: NonNullable<MarkerShape['symbolDisc']>,
+  color: string,
+): void {
+  const {path, strokeWidth} = BOTTOM_SYMBOLS[bottomType];
+  const scale = radius / SYMBOL_DISC_RADIUS;
+  canvas.save();
+  canvas.translate(0, centreY);
+  canvas.scale(scale, scale);
+  drawSvgPath(canvas, path, color, paint => {
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(strokeWidth);
+    paint.setStrokeCap(StrokeCap.Round);
+  });
+  canvas.restore();
+}
+
 function drawMarker(
   canvas: SkCanvas,
-  {body, glyph, halo}: MarkerShape,
+  {body, glyph, halo, symbolDisc}: MarkerShape,
   colors: MapColors,
+  bottomType: BottomType | null,
 ): void {
   if (halo) {
     drawSvgPath(canvas, halo.path, colors[halo.color]);
@@ -64,12 +87,18 @@ function drawMarker(
   blur.dispose();
   drawSvgPath(canvas, body.path, colors.outline, configureOutline);
   drawSvgPath(canvas, body.path, colors[body.color]);
-  if (glyph) {
+  if (bottomType && symbolDisc) {
+    drawBottomSymbol(canvas, bottomType, symbolDisc, colors.onMarker);
+  } else if (glyph) {
     drawSvgPath(canvas, glyph.path, colors[glyph.color]);
   }
 }
 
-function createIcon(shape: MarkerShape, colors: MapColors): MapIcon {
+function createIcon(
+  shape: MarkerShape,
+  colors: MapColors,
+  bottomType: BottomType | null,
+): MapIcon {
   const {sizeDp, upwardOffsetDp} = shape;
   const sizePx = PixelRatio.getPixelSizeForLayoutSize(sizeDp);
   const surface = Skia.Surface.Make(sizePx, sizePx);
@@ -80,7 +109,7 @@ function createIcon(shape: MarkerShape, colors: MapColors): MapIcon {
   canvas.clear(Skia.Color('transparent'));
   canvas.scale(sizePx / sizeDp, sizePx / sizeDp);
   canvas.translate(sizeDp / 2, sizeDp / 2 + upwardOffsetDp);
-  drawMarker(canvas, shape, colors);
+  drawMarker(canvas, shape, colors, bottomType);
   const image = surface.makeImageSnapshot();
   surface.dispose();
 
@@ -91,10 +120,18 @@ function createIcon(shape: MarkerShape, colors: MapColors): MapIcon {
   return icon;
 }
 
-export function getMarkerIcon(kind: MarkerKind, colors: MapColors): MapIcon {
+export function getMarkerIcon(
+  kind: MarkerKind,
+  colors: MapColors,
+  bottomType: BottomType | null = null,
+): MapIcon {
   const icons = iconsByTheme.get(colors) ?? {};
   iconsByTheme.set(colors, icons);
-  return (icons[kind] ??= createIcon(MARKER_SHAPES[kind], colors));
+  return (icons[`${kind}/${bottomType}`] ??= createIcon(
+    MARKER_SHAPES[kind],
+    colors,
+    bottomType,
+  ));
 }
 
 export function getIconImage(icon: MapIcon): SkImage | null {

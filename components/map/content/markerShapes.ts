@@ -14,6 +14,8 @@ export interface MarkerShape {
   extentDp: number;
   body: {path: string; color: MarkerColor};
   glyph?: {path: string; color: MarkerColor};
+  /** The disc in which a bottom type's symbol replaces `glyph`. */
+  symbolDisc?: {centreY: number; radius: number};
   halo?: {path: string; color: MarkerColor};
 }
 
@@ -35,6 +37,7 @@ function createPinShape(radius: number, color: MarkerColor): MarkerShape {
     extentDp: 2.8 * radius,
     body: {path, color},
     glyph: {path: describeCircle(0.38 * radius, centreY), color: 'onMarker'},
+    symbolDisc: {centreY, radius},
   };
 }
 
@@ -103,7 +106,7 @@ export const MARKER_SHAPES = {
       color: 'onMarker',
     },
   },
-  spot: createPinShape(9, 'spot'),
+  spot: createPinShape(10, 'spot'),
   cluster: createDiscShape(14, 'spot'),
   rod: createRodShape('bait'),
   midpoint: {
@@ -129,7 +132,7 @@ export const MARKER_SHAPES = {
     ...createDiscShape(12, 'route'),
     glyph: {path: 'M0 -7L7 0L0 7L-7 0Z', color: 'onMarker'},
   },
-  selectedSpot: createPinShape(12, 'selection'),
+  selectedSpot: createPinShape(13, 'selection'),
   selectedRod: createRodShape('selection'),
   cursor: createDiscShape(6, 'selection'),
   problem: createDiscShape(13, 'selection'),

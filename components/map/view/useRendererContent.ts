@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useLayoutEffect, useRef} from 'react';
 
 import {
   SHAPE_LAYER_NAMES,
@@ -43,7 +43,8 @@ export function useRendererContent(
   }, [renderer, shapeLayers]);
 
   const addedPins = useRef(new Map<string, MapPin>());
-  useEffect(() => {
+  // Before the paint, because this render already holds the pins' captions.
+  useLayoutEffect(() => {
     const previousPins = addedPins.current;
     addedPins.current = new Map(pins.map(pin => [pin.id, pin]));
     for (const id of previousPins.keys()) {

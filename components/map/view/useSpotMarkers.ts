@@ -48,6 +48,7 @@ export function useSpotMarkers(
       id: `spot/${spot.id}`,
       kind: spot.id === selectedSpotId ? 'selectedSpot' : 'spot',
       position: spot,
+      bottomType: spot.bottomType,
       caption: spot.name,
       accessibilityLabel:
         spot.depthM === null
