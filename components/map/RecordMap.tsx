@@ -100,7 +100,7 @@ export function RecordMap({
       <MapView
         viewport={viewport}
         isInteractive={false}
-        overlay={overlay}
+        overlay={track?.backdrop ?? overlay}
         areas={areas}
         spots={spots}
         selectedSpotId={singleSpot?.id}

@@ -48,8 +48,5 @@ export async function tapMap(
 }
 
 export function getContourLabels(preview: PreviewPage): Locator {
-  // A range ring's label has a unit, and a contour's has none.
-  return preview.page
-    .getByTestId('map-numeric-label')
-    .filter({hasText: /^[\d.,]+$/, visible: true});
+  return preview.page.getByTestId('map-contour-label').filter({visible: true});
 }

@@ -60,6 +60,7 @@ testInPreview(
     assert.ok(getDistanceM(atSpot.position, atSpot.spot) < 3);
     assert.deepEqual(atSpot.releaseCounts, [1, 0]);
 
+    await preview.press('Centre the map');
     await preview.press('Fit to water');
     await tapMap(preview, home);
     await preview.press('Return to Home');

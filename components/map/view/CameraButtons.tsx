@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {MAX_ZOOM, MIN_ZOOM} from '../../../models/mapCamera';
-import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
+import {createThemedStyles, SPACING, TOUCH_TARGET} from '../../../stylesheets';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
@@ -19,6 +19,7 @@ export function ButtonColumn({
   hasFooter = true,
   children,
 }: PropsWithChildren<{hasFooter?: boolean}>): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.column, hasFooter && styles.aboveFooter]}>
       {children}
@@ -28,16 +29,19 @@ export function ButtonColumn({
 
 export function ZoomButtons({viewport}: {viewport: MapViewport}): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const zoom = useStore(viewport.store, state => state.camera?.zoom);
   return (
-    <View style={styles.group}>
+    <View style={styles.zoomButtons}>
       <RoundButton
+        variant="plain"
         icon="plus"
         accessibilityLabel={t('map.controls.zoomIn')}
         disabled={zoom === MAX_ZOOM}
         onPress={() => viewport.zoomBy(1)}
       />
       <RoundButton
+        variant="plain"
         icon="minus"
         accessibilityLabel={t('map.controls.zoomOut')}
         disabled={zoom === MIN_ZOOM}
@@ -47,7 +51,7 @@ export function ZoomButtons({viewport}: {viewport: MapViewport}): ReactElement {
   );
 }
 
-export function FollowButton({
+function FollowButton({
   viewport,
 }: {
   viewport: MapViewport;
@@ -57,18 +61,11 @@ export function FollowButton({
     viewport.store,
     state => state.boatPosition !== null,
   );
-  const isFollowing = useStore(
-    viewport.store,
-    state => state.focus.type === 'boat',
-  );
   return hasBoat ? (
     <RoundButton
       icon="navigation-variant"
       accessibilityLabel={t('map.controls.follow')}
-      selected={isFollowing}
-      onPress={() =>
-        isFollowing ? viewport.releaseFocus() : viewport.followBoat()
-      }
+      onPress={() => viewport.followBoat()}
     />
   ) : null;
 }
@@ -98,7 +95,7 @@ export function OrientationButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   column: {
     ...StyleSheet.absoluteFill,
     flexWrap: 'wrap-reverse',
@@ -108,5 +105,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   aboveFooter: {bottom: FOOTER_HEIGHT_DP},
-  group: {gap: SPACING.sm, pointerEvents: 'box-none'},
-});
+  zoomButtons: {
+    width: TOUCH_TARGET,
+    alignItems: 'center',
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.overlay,
+  },
+}));

@@ -10,6 +10,7 @@ import {CatchCount} from '../content/CatchCount';
 import {getMarkerBox, type MapMarker} from '../content/mapMarker';
 import {MARKER_SHAPES} from '../content/markerShapes';
 import {AnchoredView} from './AnchoredView';
+import {ContourLabel} from './ContourLabel';
 import {
   CAPTION_STYLE,
   NUMERIC_LABEL_STYLE,
@@ -95,7 +96,7 @@ const MarkerLabel = memo(function MarkerLabel({
 
 const NumericLabelText = memo(function NumericLabelText({
   camera,
-  label: {text, position, box},
+  label: {kind, text, position, box},
 }: {
   camera: SharedValue<MapCamera>;
   label: PositionedLabel;
@@ -108,13 +109,16 @@ const NumericLabelText = memo(function NumericLabelText({
       width={2 * box.width}
       height={box.height}
       aria-hidden>
-      <Text
-        testID="map-numeric-label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={[styles.label, styles.numericLabel]}>
-        {text}
-      </Text>
+      {kind === 'contour' ? (
+        <ContourLabel text={text} size={box} />
+      ) : (
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={[styles.label, styles.rangeLabel]}>
+          {text}
+        </Text>
+      )}
     </AnchoredView>
   );
 });
@@ -176,7 +180,11 @@ export function LabelOverlay({
 }
 
 const useStyles = createThemedStyles(({name}) => ({
-  overlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   badge: {fontSize: 12, fontWeight: '700', color: MAP_COLORS[name].onMarker},
   captionFrame: {position: 'absolute', width: MAX_LABEL_WIDTH_DP},
   label: {
@@ -188,5 +196,5 @@ const useStyles = createThemedStyles(({name}) => ({
     backgroundColor: MAP_COLORS[name].labelBackground,
   },
   caption: {...CAPTION_STYLE, borderRadius: 5},
-  numericLabel: {...NUMERIC_LABEL_STYLE, borderRadius: 4},
+  rangeLabel: {...NUMERIC_LABEL_STYLE, borderRadius: 4},
 }));

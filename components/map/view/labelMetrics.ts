@@ -24,8 +24,12 @@ export const NUMERIC_LABEL_STYLE = {
   paddingHorizontal: 3,
 };
 
+export function getLabelFontScale(): number {
+  return Math.min(PixelRatio.getFontScale(), MAX_LABEL_FONT_SCALE);
+}
+
 export function estimateLabelSize(text: string, style: LabelStyle): Size {
-  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_LABEL_FONT_SCALE);
+  const fontScale = getLabelFontScale();
   // One spare character allows for short labels of wide letters.
   const textWidth = estimateTextWidth(`${text} `, style.fontSize * fontScale);
   return {

@@ -1,8 +1,9 @@
-import {least, sort} from 'd3-array';
+import {sort} from 'd3-array';
 
 import type {DepthLayer} from '../../../models/depthLayer';
 import type {Point} from '../../../models/geometry';
 import {
+  areOverlapping,
   isClear,
   isCrossedBy,
   isInside,
@@ -38,6 +39,7 @@ const CAPTION_SIDES: Point[] = [
 
 /** A number on the map: the depth of a contour, or the radius of a range ring. */
 export interface NumericLabel {
+  kind: 'contour' | 'range';
   text: string;
   position: Position;
 }
@@ -115,7 +117,7 @@ function layOutCatchCounts(
   return catchCounts;
 }
 
-/** Adds the box of each shown caption to `obstacles`. */
+/** A caption shows only whole and with its marker. Adds the box of each shown one to `obstacles`. */
 function layOutCaptions(
   markers: MapMarker[],
   {camera, freeArea}: LabelView,
@@ -129,19 +131,21 @@ function layOutCaptions(
   );
   for (const {marker, box} of ordered) {
     const {id, caption} = marker;
-    if (caption === undefined || captions.size === MAX_CAPTION_COUNT) {
+    const markerMiddle = {...box, width: 0, height: box.height / 2};
+    if (
+      caption === undefined ||
+      !areOverlapping(markerMiddle, freeArea) ||
+      captions.size === MAX_CAPTION_COUNT
+    ) {
       continue;
     }
-    const options = CAPTION_SIDES.map(side => {
+    const best = CAPTION_SIDES.map(side => {
       const offset = getCaptionBox(box, caption, side);
       return {offset, viewportBox: toViewportBox(offset, box)};
-    }).filter(({viewportBox}) => isClear(viewportBox, obstacles));
-    // A marker in the free area gets a whole caption or none; one further out gets the side nearest to the view.
-    const best = isInside(box, freeArea)
-      ? options.find(({viewportBox}) => isInside(viewportBox, freeArea))
-      : least(options, ({viewportBox}) =>
-          Math.hypot(viewportBox.x - freeArea.x, viewportBox.y - freeArea.y),
-        );
+    }).find(
+      ({viewportBox}) =>
+        isInside(viewportBox, freeArea) && isClear(viewportBox, obstacles),
+    );
     if (best) {
       obstacles.push(best.viewportBox);
       captions.set(id, best.offset);
@@ -166,7 +170,11 @@ export function layOutLabels(
     isClear(box, obstacles) && !polylines.some(line => isCrossedBy(box, line));
   const contourLabels = contours
     ? pickContourLabels(contours.layer, view, isFree).map(
-        ({level, position}) => ({text: contours.formatLevel(level), position}),
+        ({level, position}): NumericLabel => ({
+          kind: 'contour',
+          text: contours.formatLevel(level),
+          position,
+        }),
       )
     : [];
   const candidates = [...numericLabels, ...contourLabels].map(label => ({

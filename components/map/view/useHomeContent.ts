@@ -46,12 +46,12 @@ export function useHomeContent(
     const {x, y} = project(fromScreenOffset(camera, freeArea));
     const angle =
       Math.hypot(x, y) < MIN_LABEL_DIRECTION_M ? Math.PI / 2 : Math.atan2(y, x);
-    const numericLabels = radiiM.map(radiusM => {
+    const numericLabels = radiiM.map((radiusM): NumericLabel => {
       const position = unproject({
         x: radiusM * Math.cos(angle),
         y: radiusM * Math.sin(angle),
       });
-      return {text: formatter.formatDistance(radiusM), position};
+      return {kind: 'range', text: formatter.formatDistance(radiusM), position};
     });
     const marker: MapMarker = {
       id: 'home',

@@ -2,13 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RoundButton} from '../../generic/buttons/RoundButton';
-import {
-  ButtonColumn,
-  FollowButton,
-  ZoomButtons,
-} from '../../map/view/CameraButtons';
+import {ButtonColumn, ZoomButtons} from '../../map/view/CameraButtons';
 import type {MapViewport} from '../../map/view/MapViewport';
-import {useLocatePhone} from './useLocatePhone';
+import {CentreButton} from './CentreButton';
 
 interface MapButtonsProps {
   viewport: MapViewport;
@@ -16,6 +12,8 @@ interface MapButtonsProps {
   isCompact: boolean;
   hasFooter: boolean;
   onLayersPress(): void;
+  /** Adds a button for it, while the row of tools is hidden. */
+  onAddSpot?(): void;
 }
 
 export function MapButtons({
@@ -23,9 +21,9 @@ export function MapButtons({
   isCompact,
   hasFooter,
   onLayersPress,
+  onAddSpot,
 }: MapButtonsProps): ReactElement {
   const {t} = useTranslation();
-  const {locatePhone, isLocating} = useLocatePhone(viewport);
   return (
     <ButtonColumn hasFooter={hasFooter}>
       <RoundButton
@@ -34,21 +32,13 @@ export function MapButtons({
         onPress={onLayersPress}
       />
       <ZoomButtons viewport={viewport} />
-      {!isCompact && (
-        <>
-          <RoundButton
-            icon="fit-to-screen-outline"
-            accessibilityLabel={t('map.controls.fit')}
-            onPress={() => viewport.setFocus({type: 'content'})}
-          />
-          <RoundButton
-            icon="crosshairs-gps"
-            accessibilityLabel={t('map.controls.locate')}
-            selected={isLocating}
-            onPress={locatePhone}
-          />
-          <FollowButton viewport={viewport} />
-        </>
+      {!isCompact && <CentreButton viewport={viewport} />}
+      {!isCompact && onAddSpot && (
+        <RoundButton
+          icon="map-marker-plus"
+          accessibilityLabel={t('map.tools.spot')}
+          onPress={onAddSpot}
+        />
       )}
     </ButtonColumn>
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Position} from '../../../models/position';
+import {useHasMission} from '../../autopilot/useHasMission';
 import {SpotByWrapsSheet} from '../../casting/SpotByWrapsSheet';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -31,10 +32,12 @@ import {MapNotice} from './MapNotice';
 import {getDraft} from './mapPanel';
 import {MapTools} from './MapTools';
 import {PanButtons} from './PanButtons';
+import {useHasToolRow} from './useHasToolRow';
 import {useMapContent} from './useMapContent';
 import {useMapFrame} from './useMapFrame';
 import {useMapPanel} from './useMapPanel';
 import {useMapParams} from './useMapParams';
+import {useMissionFocus} from './useMissionFocus';
 import {usePanelContent} from './usePanelContent';
 import {useTripPreview} from './useTripPreview';
 import {WaterChip} from './WaterChip';
@@ -58,6 +61,8 @@ export function MapScreen(): ReactElement {
   const hasPanel = panel !== null || needsConsent;
   const {isLayersOpen, setIsLayersOpen} = controls;
   const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
+  const hasMission = useHasMission();
+  const hasToolRow = useHasToolRow();
   const addSpot = useAddSpot(depthMap);
   const fishing = useFishingContent(controls.selectLaunchSite);
   // Not in the tools, which a rotation mounts again.
@@ -65,6 +70,7 @@ export function MapScreen(): ReactElement {
   const selectScan = (scanId: string | null): void =>
     content.updateSelection({scanId});
   useMapParams({viewport, controls, selectScan});
+  useMissionFocus(controls, viewport);
 
   const trip = useTripPreview(controls, panelContent, viewport);
   const markers = useMemo(
@@ -152,7 +158,7 @@ export function MapScreen(): ReactElement {
   return (
     <MapView
       viewport={viewport}
-      overlay={overlay}
+      overlay={track?.backdrop ?? overlay}
       areas={content.areas}
       spots={content.spots}
       selectedSpotId={panel?.type === 'moveSpot' ? null : panelContent.spot?.id}
@@ -204,7 +210,7 @@ export function MapScreen(): ReactElement {
                 onPress={() => selectScan(null)}
               />
             )}
-            {panel === null && <LaunchSiteOffer />}
+            {panel === null && !hasMission && <LaunchSiteOffer />}
             <UnsavedAreaChip />
             <MapNotice depthMap={depthMap} />
             {content.selection.hasPanButtons && (
@@ -218,14 +224,17 @@ export function MapScreen(): ReactElement {
             isCompact={hasPanel && !frame.isWide}
             hasFooter={frame.footerInsets !== null}
             onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
+            onAddSpot={hasToolRow ? undefined : controls.selectCentre}
           />
         }
         tools={
-          <MapTools
-            controls={controls}
-            onAddByWraps={() => setIsWrapsSheetOpen(true)}>
-            <AreasChip viewport={viewport} />
-          </MapTools>
+          hasToolRow && (
+            <MapTools
+              controls={controls}
+              onAddByWraps={() => setIsWrapsSheetOpen(true)}>
+              <AreasChip viewport={viewport} />
+            </MapTools>
+          )
         }
         rods={<RodBar />}
         panel={renderPanel()}

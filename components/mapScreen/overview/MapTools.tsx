@@ -4,11 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
-import {useHasMission} from '../../autopilot/useHasMission';
 import type {IconName} from '../../generic/display/Icon';
-import {useLayout} from '../../generic/hooks/useLayout';
 import {useSettings} from '../../generic/hooks/useSettings';
-import {useRods} from '../../queries/useRods';
 import {MapChip} from './MapChip';
 import {
   createRouteEditorPanel,
@@ -17,9 +14,6 @@ import {
 } from './mapPanel';
 import {useAutopilotBoat} from './useAutopilotBoat';
 import type {MapPanelControls} from './useMapPanel';
-
-/** A lower window has no room for the tools, the rods and the autopilot bar below the map. */
-const MIN_HEIGHT_FOR_THREE_BARS_DP = 700;
 
 interface MapToolsProps {
   controls: MapPanelControls;
@@ -31,18 +25,11 @@ export function MapTools({
   controls,
   onAddByWraps,
   children,
-}: PropsWithChildren<MapToolsProps>): ReactElement | null {
+}: PropsWithChildren<MapToolsProps>): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const boat = useAutopilotBoat();
   const sonarMode = useSettings(settings => settings.sonarMode);
-  const {height, isLandscape} = useLayout();
-  const hasMission = useHasMission();
-  const hasRods = useRods().length > 0;
-  const isLow = !isLandscape && height < MIN_HEIGHT_FOR_THREE_BARS_DP;
-  if (isLow && hasMission && hasRods) {
-    return null;
-  }
 
   const renderTool = (
     label: string,

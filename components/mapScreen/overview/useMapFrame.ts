@@ -25,9 +25,9 @@ const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
 /** What the footer needs under the column of rods. */
 const MIN_HEIGHT_UNDER_RODS_DP = {scaleBar: 36, withLegend: 84};
 
-/** What the six round buttons need above the dock to fit one column. */
+/** What the four buttons need above the dock to fit one column. */
 const BUTTON_COLUMN_HEIGHT_DP =
-  6 * CHIP_ROW_HEIGHT_DP + SPACING.sm + FOOTER_HEIGHT_DP;
+  4 * CHIP_ROW_HEIGHT_DP + SPACING.sm + FOOTER_HEIGHT_DP;
 
 export interface MapFrame {
   /** Panels are docked at the left of a wide screen, and at the bottom of a narrow one. */

@@ -51,6 +51,8 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.controls.zoomIn'));
     await capture('map-spot', {night: true});
     await preview.press(t('common.close'));
+    await preview.press(t('map.controls.centre'));
+    await capture('map-centre');
     await preview.press(t('map.controls.fit'));
     await preview.press(t('map.tools.spot'));
     await capture('map-point');
@@ -78,6 +80,15 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('common.close'));
     await preview.waitForText('m');
     await capture('map-track');
+  },
+
+  async track(context) {
+    const {preview, t, capture} = context;
+    await openSampleLake(context);
+    await preview.press(t('map.controls.layers'));
+    await preview.press('Whole lake', 'radio');
+    await preview.press(t('common.close'));
+    await capture('map-track-over-depths', {night: true});
   },
 
   async level(context) {

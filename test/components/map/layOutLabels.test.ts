@@ -72,6 +72,12 @@ test('a caption that the edge would cut is dropped', () => {
   expect(captions.has('spot')).toBe(false);
 });
 
+test('a marker beyond the edge of the screen has no caption', () => {
+  const {captions} = layOut({markers: [createMarker('outside', 220, 0)]});
+
+  expect(captions.has('outside')).toBe(false);
+});
+
 test('a contour label does not overlap a route', () => {
   const tiles = [
     {

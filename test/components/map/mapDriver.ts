@@ -96,10 +96,10 @@ export function listDrawnElements(type) {
     .map(node => node.props);
 }
 
-export function listNumericLabelTexts() {
+export function listContourLabelTexts() {
   return screen
-    .queryAllByTestId('map-numeric-label', {includeHiddenElements: true})
-    .map(label => label.props.children);
+    .queryAllByTestId('map-contour-label', {includeHiddenElements: true})
+    .map(label => label.find(node => node.props.content).props.content);
 }
 
 /** Stores a scan of north-south passes over the simulated lake, `halfSizeM` each way from its centre. */

@@ -5,6 +5,7 @@ import {
   getIconImage,
 } from '../../../components/map/content/markerIcons';
 import {INITIALIZATION_TIMEOUT_MS} from '../../../services/map/OnlineMapService';
+import {BOTTOM_TYPES} from '../../../models/spot';
 import {MAX_DEPTH_OBJECT_COUNT} from '../../../services/map/simplifyShapes';
 import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {createFakeOnlineMap} from '../../fakes/createFakeOnlineMap';
@@ -75,6 +76,33 @@ describe('the online map', () => {
     expect(
       depthMap.polygons.length + depthMap.lines.length,
     ).toBeLessThanOrEqual(MAX_DEPTH_OBJECT_COUNT);
+  });
+
+  test('receives a different icon for each bottom type', async () => {
+    const onlineMap = createFakeOnlineMap();
+    const {services, spot} = await openLake(onlineMap);
+    const iconUris = new Set();
+
+    for (const bottomType of [null, ...BOTTOM_TYPES]) {
+      await runInApp(() =>
+        services.records.spots.update(spot.id, {bottomType}),
+      );
+      const {pins} = onlineMap.getContent();
+      iconUris.add(pins.find(({id}) => id === `spot/${spot.id}`).icon.uri);
+    }
+
+    expect(iconUris.size).toBe(BOTTOM_TYPES.length + 1);
+  });
+
+  test('receives no depth band in a colour of the track', async () => {
+    const onlineMap = createFakeOnlineMap();
+    await openLake(onlineMap);
+    await advanceTime(5000);
+
+    const {track, depthMap} = onlineMap.getContent().shapeLayers;
+    const bandColors = new Set(depthMap.polygons.map(({color}) => color));
+    expect(bandColors.size).toBeGreaterThan(3);
+    expect(track.lines.some(({color}) => bandColors.has(color))).toBe(false);
   });
 
   test('is not given an unchanged pin again', async () => {

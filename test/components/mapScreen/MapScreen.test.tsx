@@ -30,7 +30,7 @@ import {
   getCamera,
   layOutMaps,
   listDrawnElements,
-  listNumericLabelTexts,
+  listContourLabelTexts,
   longPressMap,
   MAP_SIZE,
   openMap,
@@ -121,7 +121,7 @@ describe('the depth map', () => {
   test('has labelled contours', async () => {
     await openSurveyedLake();
 
-    expect(listNumericLabelTexts()).toContain('4');
+    expect(listContourLabelTexts()).toContain('4');
   });
 
   test('has a legend', async () => {
@@ -136,7 +136,7 @@ describe('the depth map', () => {
     await runInApp(() => services.settings.update({sonarMode: false}));
 
     expect(listDrawnElements('skPicture')).toEqual([]);
-    expect(listNumericLabelTexts()).toEqual([]);
+    expect(listContourLabelTexts()).toEqual([]);
     expect(screen.queryByLabelText(/^Depth colours/)).toBeNull();
   });
 
@@ -146,8 +146,8 @@ describe('the depth map', () => {
     await runInApp(() => services.settings.update({depthUnit: 'ft'}));
     await advanceTime(2000);
 
-    expect(listNumericLabelTexts()).toContain('10');
-    expect(listNumericLabelTexts().join('')).toMatch(/^\d+$/);
+    expect(listContourLabelTexts()).toContain('10');
+    expect(listContourLabelTexts().join('')).toMatch(/^\d+$/);
   });
 
   test('gives the depth at a tap', async () => {
@@ -292,6 +292,7 @@ describe('spots', () => {
 describe('the boat and Home', () => {
   test('Follow boat keeps it in view', async () => {
     const {simulation} = await openWithBoat();
+    await press('Centre the map');
     await press('Follow boat');
 
     simulation.devices.fullBoat.setPosition(LANDMARKS.behindIsland);
@@ -342,6 +343,37 @@ describe('the boat and Home', () => {
       expectedDistanceM,
       0,
     );
+  });
+});
+
+describe('Return from the card of Home', () => {
+  const boatPosition = getLakePosition(0, 30);
+
+  beforeEach(async () => {
+    await openWithBoat([boatPosition]);
+    await activateMarker(/^Reed bed/);
+    await press('Send boat');
+    await screen.findByLabelText(/^Time/);
+    await press('Send');
+    await advanceTime(45_000);
+    await activateMarker('Home');
+    await press('Zoom in');
+    await press('Zoom in');
+    await press('Return to Home');
+    await advanceTime(1000);
+    await finishCameraMove();
+  });
+
+  test('closes the card', () => {
+    expect(screen.getByRole('button', {name: 'Stop'})).toBeTruthy();
+    expect(screen.queryByRole('button', {name: 'Return to Home'})).toBeNull();
+  });
+
+  test('fits the whole trip', () => {
+    expect([boatPosition, LANDMARKS.launch].map(isInView)).toEqual([
+      true,
+      true,
+    ]);
   });
 });
 

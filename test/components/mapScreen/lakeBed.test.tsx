@@ -61,6 +61,7 @@ describe('the ruler', () => {
     await press('Save');
     await advanceTime(100);
 
+    await press('Centre the map');
     await press('Fit to water');
     await activateMarker(/^Reed bed/);
     await press('Ruler and cross-section');

@@ -203,3 +203,11 @@ describe('without a boat', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('leaves Add spot as the only tool of the map during a trip', async () => {
+  await openWithBoat('leadline');
+  await holdButton('Bait rod 1');
+  await advanceTime(1000);
+  expect(screen.getByRole('button', {name: 'Add spot'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Route'})).toBeNull();
+});

@@ -35,6 +35,7 @@ export const map: Translation['map'] = {
     panWest: 'Nach Westen',
     scale: 'Maßstab: {{distance}}. Norden ist oben.',
     north: 'N',
+    centre: 'Karte zentrieren',
   },
   legend: {
     estimated: 'Geschätzt',

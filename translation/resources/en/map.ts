@@ -32,6 +32,7 @@ export const map = {
     panWest: 'Move west',
     scale: 'Scale: {{distance}}. North is up.',
     north: 'N',
+    centre: 'Centre the map',
   },
   legend: {
     estimated: 'Estimated',

@@ -34,6 +34,7 @@ export const map: Translation['map'] = {
     panWest: 'Mover al oeste',
     scale: 'Escala: {{distance}}. El norte está arriba.',
     north: 'N',
+    centre: 'Centrar el mapa',
   },
   legend: {
     estimated: 'Estimado',

@@ -35,6 +35,7 @@ export const map: Translation['map'] = {
     panWest: 'Vers l’ouest',
     scale: 'Échelle\u00A0: {{distance}}. Le nord est en haut.',
     north: 'N',
+    centre: 'Centrer la carte',
   },
   legend: {
     estimated: 'Estimé',

@@ -35,6 +35,7 @@ export const map: Translation['map'] = {
     panWest: 'Sposta a ovest',
     scale: 'Scala: {{distance}}. Il nord è in alto.',
     north: 'N',
+    centre: 'Centra la mappa',
   },
   legend: {
     estimated: 'Stimato',

@@ -34,6 +34,7 @@ export const map: Translation['map'] = {
     panWest: 'Naar het westen',
     scale: 'Schaal: {{distance}}. Het noorden is boven.',
     north: 'N',
+    centre: 'Kaart centreren',
   },
   legend: {
     estimated: 'Geschat',
