@@ -23,6 +23,7 @@ interface TerrainChromeProps {
   controls: CameraControls;
   /** Null shows a hint. */
   readingText: string | null;
+  limitText: string | null;
   onReadCentre(): void;
   dragMode: DragMode;
   onDragModeChange(dragMode: DragMode): void;
@@ -34,6 +35,7 @@ export function TerrainChrome({
   overlay,
   controls,
   readingText,
+  limitText,
   onReadCentre,
   ...dragProps
 }: TerrainChromeProps): ReactElement {
@@ -52,6 +54,9 @@ export function TerrainChrome({
           </AppText>
           {terrain.isPartial && (
             <AppText variant="caption">{t('terrain.partial')}</AppText>
+          )}
+          {limitText !== null && (
+            <AppText variant="caption">{limitText}</AppText>
           )}
         </View>
         <ButtonColumn hasFooter={false}>

@@ -63,7 +63,11 @@ export function TerrainExplorer({
     map.origin,
     areas,
   );
-  const recordMarkers = useTerrainMarkers(waterId, map.origin, settledView);
+  const {markers: recordMarkers, limitText} = useTerrainMarkers(
+    waterId,
+    map.origin,
+    settledView,
+  );
   const markers = useMemo(
     () => (marker ? [marker, ...recordMarkers] : recordMarkers),
     [marker, recordMarkers],
@@ -100,6 +104,7 @@ export function TerrainExplorer({
         overlay={overlay}
         controls={controls}
         readingText={text}
+        limitText={limitText}
         onReadCentre={() =>
           readDepth(settledView, getViewportCentre(settledView))
         }

@@ -14,22 +14,28 @@ import {useServices} from '../generic/hooks/useServices';
 import type {MapMarker} from '../map/content/mapMarker';
 import {useSpots} from '../queries/useSpots';
 
+const MAX_SITE_MARKER_COUNT = MAX_MARKER_COUNT / 2;
+
+interface TerrainMarkers {
+  markers: MapMarker[];
+  /** Null when every launch site of the water has a marker. */
+  limitText: string | null;
+}
+
 /** A water's launch sites and its spots around `view`. Spots cluster until they fit the limit of a frame. */
 export function useTerrainMarkers(
   waterId: string,
   origin: Position,
   view: TerrainView,
-): MapMarker[] {
+): TerrainMarkers {
   const {t} = useTranslation();
   const {spots} = useSpots();
   const {sites, selectedSite} = useStore(useServices().launchSites.store);
   return useMemo(() => {
     const centre = createProjection(origin).unproject(view.camera);
-    const siteMarkers = sort(
-      sites.filter(site => isOfWater(site, waterId)),
-      site => getDistanceM(site, centre),
-    )
-      .slice(0, MAX_MARKER_COUNT / 2)
+    const waterSites = sites.filter(site => isOfWater(site, waterId));
+    const siteMarkers = sort(waterSites, site => getDistanceM(site, centre))
+      .slice(0, MAX_SITE_MARKER_COUNT)
       .map((site): MapMarker => ({
         id: `launchSite/${site.id}`,
         kind: site === selectedSite ? 'selectedLaunchSite' : 'launchSite',
@@ -71,6 +77,15 @@ export function useTerrainMarkers(
               }),
             },
     );
-    return [...spotMarkers, ...siteMarkers];
+    return {
+      markers: [...spotMarkers, ...siteMarkers],
+      limitText:
+        siteMarkers.length < waterSites.length
+          ? t('terrain.nearestSites', {
+              shown: siteMarkers.length,
+              total: waterSites.length,
+            })
+          : null,
+    };
   }, [waterId, origin, view, spots, sites, selectedSite, t]);
 }

@@ -148,6 +148,27 @@ test("a tap reads the flat map's depth", async () => {
   expect(await screen.findByText(`${depthM.toFixed(1)} m deep`)).toBeTruthy();
 });
 
+test('the view says when it omits launch sites', async () => {
+  const {services, water} = await openTerrain();
+
+  await runInApp(async () => {
+    for (let index = 0; index < 25; index++) {
+      await services.records.launchSites.save({
+        id: `site-${index}`,
+        name: `Peg ${index}`,
+        ...getLakePosition(2 * index, -30),
+        waterId: water.id,
+        createdAt: water.createdAt,
+      });
+    }
+  });
+  await waitForText('Peg 0');
+
+  expect(
+    screen.queryByText('Showing the nearest 20 of 25 swims'),
+  ).not.toBeNull();
+});
+
 describe('during a trip', () => {
   async function openDuringTrip() {
     const app = await openTerrain();

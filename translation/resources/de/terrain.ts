@@ -43,4 +43,5 @@ export const terrain: Translation['terrain'] = {
     distance: '{{distance}} entfernt',
     unreadable: 'Nicht jeder Scan war lesbar',
   },
+  nearestSites: 'Gezeigt: die nächsten {{shown}} von {{total}} Angelplätzen',
 };

@@ -41,4 +41,5 @@ export const terrain = {
     distance: '{{distance}} away',
     unreadable: 'Not every scan could be read',
   },
+  nearestSites: 'Showing the nearest {{shown}} of {{total}} swims',
 };

@@ -43,4 +43,5 @@ export const terrain: Translation['terrain'] = {
     distance: 'a {{distance}}',
     unreadable: 'No se pudieron leer todos los sondeos',
   },
+  nearestSites: 'Los {{shown}} puestos más cercanos de {{total}}',
 };

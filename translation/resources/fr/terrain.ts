@@ -43,4 +43,5 @@ export const terrain: Translation['terrain'] = {
     distance: 'à {{distance}}',
     unreadable: 'Certains scans sont illisibles',
   },
+  nearestSites: 'Les {{shown}} postes les plus proches sur {{total}}',
 };

@@ -43,4 +43,5 @@ export const terrain: Translation['terrain'] = {
     distance: 'a {{distance}}',
     unreadable: 'Alcune scansioni non sono leggibili',
   },
+  nearestSites: 'Le {{shown}} postazioni più vicine su {{total}}',
 };

@@ -43,4 +43,5 @@ export const terrain: Translation['terrain'] = {
     distance: 'op {{distance}}',
     unreadable: 'Niet elke scan was leesbaar',
   },
+  nearestSites: 'De dichtstbijzijnde {{shown}} van {{total}} oeverstekken',
 };
