@@ -2,7 +2,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DepthMap} from '../../../models/depthMap';
 import {BYTES_PER_MEGABYTE} from '../../../models/units';
 import type {FileSizes} from '../../../services/transfer/sharing/estimateFileBytes';
 import type {WaterContents} from '../../../services/transfer/sharing/selectRecords';
@@ -18,12 +17,14 @@ import {ListRow} from '../../generic/layout/ListRow';
 import {Screen} from '../../generic/layout/Screen';
 import {useToast} from '../../generic/overlays/useToast';
 import {Banner} from '../../generic/states/Banner';
+import {LoadingState} from '../../generic/states/LoadingState';
 import {TaskProgress} from '../TaskProgress';
 import {useTransferTask} from '../useTransferTask';
 import {encodePicture, type Picture} from './MapPicture';
 import {PicturePreview} from './PicturePreview';
 import {RecordChecklist} from './RecordChecklist';
 import {usePicture} from './usePicture';
+import {useSharedMap} from './useSharedMap';
 
 const PICTURE_TYPE = {extension: 'jpg', mimeType: 'image/jpeg'};
 const PREVIEW_HEIGHT_SHARE = 0.32;
@@ -31,14 +32,12 @@ const PREVIEW_HEIGHT_SHARE = 0.32;
 interface ShareWaterPageProps {
   waterId: string;
   contents: WaterContents;
-  map: DepthMap | null;
   fileSizes: FileSizes;
 }
 
 export function ShareWaterPage({
   waterId,
   contents,
-  map,
   fileSizes,
 }: ShareWaterPageProps): ReactElement {
   const {t} = useTranslation();
@@ -50,7 +49,8 @@ export function ShareWaterPage({
     new Set(),
   );
   const [includeEchoes, setIncludeEchoes] = useState(false);
-  const picture = usePicture(contents, map, selectedIds);
+  const sharedMap = useSharedMap(waterId, contents);
+  const picture = usePicture(contents, sharedMap.data, selectedIds);
 
   const sharing = useTransferTask(async (startTask, item: Picture | 'file') => {
     if (item === 'file') {
@@ -84,7 +84,13 @@ export function ShareWaterPage({
     return formatter.formatNumber(megabytes, megabytes < 10 ? 1 : 0);
   };
   const {withEchoes, withoutEchoes} = fileSizes;
-  const preview = <PicturePreview picture={picture} />;
+  const preview = sharedMap.isPending ? (
+    <LoadingState />
+  ) : (
+    <PicturePreview picture={picture} />
+  );
+  const errorText =
+    sharing.errorText ?? (sharedMap.isError && t('common.loadFailed'));
   const header = (
     <>
       {!isLandscape && (
@@ -119,9 +125,7 @@ export function ShareWaterPage({
   );
   const footer = (
     <>
-      {sharing.errorText && (
-        <Banner tone="danger" message={sharing.errorText} />
-      )}
+      {errorText && <Banner tone="danger" message={errorText} />}
       <ButtonRow>
         <Button
           variant="secondary"

@@ -29,7 +29,6 @@ export function ShareWaterScreen({
       const contents = await loadWaterContents(services, waterId, new Task());
       return {
         contents,
-        map: await services.depthMaps.load(waterId),
         fileSizes: await estimateFileBytes(services.adapters.files, contents),
       };
     },

@@ -11,10 +11,10 @@ import {createPictureScene, PICTURE_COLORS} from './createPictureScene';
 import type {Picture} from './MapPicture';
 import {usePictureFonts} from './PictureText';
 
-/** Null until it is ready, and while there is nothing to draw. */
+/** Null until it is ready, and while there is nothing to draw. `map` is undefined while it is built. */
 export function usePicture(
   contents: WaterContents,
-  map: DepthMap | null,
+  map: DepthMap | null | undefined,
   selectedIds: ReadonlySet<string>,
 ): Picture | null {
   const {t} = useTranslation();
@@ -31,7 +31,10 @@ export function usePicture(
   const {tiles, layer: drawnLayer} = useStore(drawing.store);
 
   const scene = useMemo(
-    () => createPictureScene({contents, selectedIds, depth}, t, formatter),
+    () =>
+      depth === undefined
+        ? null
+        : createPictureScene({contents, selectedIds, depth}, t, formatter),
     [contents, depth, selectedIds, t, formatter],
   );
   return useMemo(

@@ -1,5 +1,6 @@
 import {getDistanceM} from '../../../models/geometry';
 import type {Position} from '../../../models/position';
+import {PathSimplifier} from '../../../models/simplifyPath';
 import {SOUNDING_BATCH_SIZE} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import type {ScanReader} from '../../scans/storage/ScanReader';
@@ -15,6 +16,11 @@ const SLOW_SPACING_M = 5;
 /** Of a track's length to its reach: 2 for straight out and back, and far more for a survey. */
 const MAX_TRIP_DETOUR_RATIO = 4;
 const TARGET_RADIUS_M = 8;
+/** A track that deviates this far from a straight line has a corner. */
+const CORNER_TOLERANCE_M = 3;
+/** These two limit the cost of a survey. The steps cover 3 km or more. */
+const MAX_TRIP_STEP_COUNT = 2000;
+const MAX_TRIP_CORNER_COUNT = 32;
 
 /** Ping indexes `[start, end)`. */
 export interface PingRange {
@@ -59,6 +65,7 @@ function forEachFix(
 class Excursion {
   /** Without the pings at rest. */
   readonly ranges: PingRange[] = [];
+  private readonly path: Position[];
   private stepStart: Fix;
   private lastSelected: Fix;
   private farthest: Fix;
@@ -66,6 +73,7 @@ class Excursion {
   private lengthM = 0;
 
   constructor(private readonly start: Fix) {
+    this.path = [start];
     this.stepStart = start;
     this.lastSelected = start;
     this.farthest = start;
@@ -84,14 +92,19 @@ class Excursion {
     this.stepStart = fix;
   }
 
-  /** Whether its shape points at one of `targets`: it leads directly there, or comes from there. */
+  /** Whether its shape points at one of `targets`: it leads directly there, turns there, or comes from there. */
   isTripTo(targets: Position[], scanEnds: Position[]): boolean {
     return (
       this.lengthM <= MAX_TRIP_DETOUR_RATIO * this.reachM &&
-      [this.farthest, ...scanEnds].some(position =>
+      [this.farthest, ...scanEnds, ...this.listCorners()].some(position =>
         targets.some(target => isNear(target, position, TARGET_RADIUS_M)),
       )
     );
+  }
+
+  private listCorners(): Position[] {
+    const simplifier = new PathSimplifier(this.path, MAX_TRIP_CORNER_COUNT);
+    return simplifier.simplify(CORNER_TOLERANCE_M).points.slice(1, -1);
   }
 
   private selectRange(start: number, lastFix: Fix): void {
@@ -103,6 +116,9 @@ class Excursion {
     }
     this.lengthM += getDistanceM(this.lastSelected, lastFix);
     this.lastSelected = lastFix;
+    if (this.path.length < MAX_TRIP_STEP_COUNT) {
+      this.path.push(lastFix);
+    }
     const distanceM = getDistanceM(this.start, lastFix);
     if (distanceM > this.reachM) {
       this.reachM = distanceM;

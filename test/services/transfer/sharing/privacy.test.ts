@@ -1,6 +1,9 @@
 import {max, min, pairs, range} from 'd3-array';
 
 import {getDistanceM} from '../../../../models/geometry';
+import {Task} from '../../../../services/common/Task';
+import {buildSharedMap} from '../../../../services/transfer/sharing/buildSharedMap';
+import {loadWaterContents} from '../../../../services/transfer/sharing/selectRecords';
 import {
   createMapArea,
   createRoute,
@@ -10,8 +13,10 @@ import {
 import {listFrames} from '../import/logSupport';
 import {parseContent} from '../support';
 import {
+  createAppWithWater,
   createSender,
   createSharedBytes,
+  listPassPoints,
   recordScan,
   unpackFile,
 } from './support';
@@ -244,6 +249,78 @@ describe.each([
     });
 
     expect(unpackFile(bytes).scans).toHaveLength(scanCount);
+  });
+});
+
+test('a round trip that turns at an unselected spot is left out', async () => {
+  const points = [
+    ...range(40).map(x => [-100 - x, 0]),
+    ...range(80).map(y => [-140 + y / 2, y]),
+    ...range(80, -1, -1).map(y => [-100, y]),
+  ];
+  const app = await createSender({points});
+  const createSpotAt = (x, y) =>
+    createSpot(app.services.records, {
+      ...getLakePosition(x, y),
+      waterId: app.waterId,
+    });
+  await createSpotAt(-141, 1);
+  const farthestSpot = await createSpotAt(-100, 80);
+
+  const bytes = await createSharedBytes(app, {selectedIds: [farthestSpot.id]});
+
+  expect(unpackFile(bytes).scans).toHaveLength(0);
+});
+
+describe('the depth map of the picture', () => {
+  async function createSenderWithoutShoreline(scanOptions) {
+    const app = await createAppWithWater();
+    await recordScan(app, app.waterId, scanOptions);
+    return app;
+  }
+
+  async function buildMap({services, waterId}) {
+    const contents = await loadWaterContents(services, waterId, new Task());
+    return buildSharedMap(services, waterId, contents, new Task());
+  }
+
+  test.each([
+    ['a trip to', [...range(150), ...range(150, -1, -1)].map(y => [0, y])],
+    ['a scan on', range(60).map(i => [Math.sin(i) * 3, 150 + Math.cos(i) * 3])],
+  ])('does not show %s a spot', async (_, points) => {
+    const app = await createSenderWithoutShoreline();
+    const {services, waterId} = app;
+    await createSpot(services.records, {...getLakePosition(0, 150), waterId});
+    await recordScan(app, waterId, {points, day: 2});
+
+    const {bounds} = await buildMap(app);
+
+    expect(bounds.north).toBeLessThan(getLakePosition(0, 70).lat);
+  });
+
+  test('has the depths of the own map', async () => {
+    const app = await createSenderWithoutShoreline({
+      points: [
+        ...listPassPoints(),
+        ...range(32, -1, -1).map(x => [x, x * 1.5]),
+      ],
+      transducerOffsetM: 0.4,
+      levelM: 0.7,
+      levelOffsetM: 0.7,
+    });
+    const ownMap = await app.services.depthMaps.load(app.waterId);
+
+    const {deepestPoint} = await buildMap(app);
+
+    expect(deepestPoint.depthM).toBeCloseTo(ownMap.deepestPoint.depthM, 1);
+  });
+
+  test('skips a scan whose file is missing', async () => {
+    const app = await createSenderWithoutShoreline();
+    const scan = await recordScan(app, app.waterId, {day: 2});
+    await app.files.remove(scan.filePath);
+
+    expect((await buildMap(app)).areaM2).toBeGreaterThan(1000);
   });
 });
 
