@@ -21,6 +21,8 @@ const CORNER_TOLERANCE_M = 3;
 /** These two limit the cost of a survey. The steps cover 3 km or more. */
 const MAX_TRIP_STEP_COUNT = 2000;
 const MAX_TRIP_CORNER_COUNT = 32;
+/** A winding trip has up to this many corners for each one where it stops at a target. */
+const MAX_CORNERS_PER_VISIT = 8;
 
 /** Ping indexes `[start, end)`. */
 export interface PingRange {
@@ -61,11 +63,16 @@ function forEachFix(
   return task.forEachBatch(reader.frameCount, visitBatch, SOUNDING_BATCH_SIZE);
 }
 
+function isNearAny(position: Position, others: Position[]): boolean {
+  return others.some(other => isNear(other, position, TARGET_RADIUS_M));
+}
+
 /** A part of a track between two visits to the scan's ends. */
 class Excursion {
   /** Without the pings at rest. */
   readonly ranges: PingRange[] = [];
   private readonly path: Position[];
+  private readonly stops: Position[] = [];
   private stepStart: Fix;
   private lastSelected: Fix;
   private farthest: Fix;
@@ -86,24 +93,40 @@ class Excursion {
     }
     if (fix.timeMs - stepStart.timeMs <= MAX_STEP_DURATION_MS) {
       this.selectRange(stepStart.index, fix);
-    } else if (getDistanceM(this.lastSelected, fix) >= SLOW_SPACING_M) {
-      this.selectRange(fix.index, fix);
+    } else {
+      if (this.path.length < MAX_TRIP_STEP_COUNT) {
+        this.stops.push(stepStart);
+      }
+      if (getDistanceM(this.lastSelected, fix) >= SLOW_SPACING_M) {
+        this.selectRange(fix.index, fix);
+      }
     }
     this.stepStart = fix;
   }
 
-  /** Whether its shape points at one of `targets`: it leads directly there, turns there, or comes from there. */
+  /** Whether its shape points at one of `targets`: it leads there, turns there, or comes from there. */
   isTripTo(targets: Position[], scanEnds: Position[]): boolean {
+    const corners = this.listCorners();
+    if (this.lengthM <= MAX_TRIP_DETOUR_RATIO * this.reachM) {
+      return [this.farthest, ...scanEnds, ...corners].some(position =>
+        isNearAny(position, targets),
+      );
+    }
+    const isSurvey =
+      this.path.length === MAX_TRIP_STEP_COUNT ||
+      corners.length > MAX_TRIP_CORNER_COUNT;
+    const visitCount = corners.filter(
+      corner => isNearAny(corner, targets) && isNearAny(corner, this.stops),
+    ).length;
     return (
-      this.lengthM <= MAX_TRIP_DETOUR_RATIO * this.reachM &&
-      [this.farthest, ...scanEnds, ...this.listCorners()].some(position =>
-        targets.some(target => isNear(target, position, TARGET_RADIUS_M)),
-      )
+      !isSurvey &&
+      visitCount > 0 &&
+      corners.length <= MAX_CORNERS_PER_VISIT * visitCount
     );
   }
 
   private listCorners(): Position[] {
-    const simplifier = new PathSimplifier(this.path, MAX_TRIP_CORNER_COUNT);
+    const simplifier = new PathSimplifier(this.path, MAX_TRIP_CORNER_COUNT + 2);
     return simplifier.simplify(CORNER_TOLERANCE_M).points.slice(1, -1);
   }
 

@@ -272,6 +272,41 @@ test('a round trip that turns at an unselected spot is left out', async () => {
   expect(unpackFile(bytes).scans).toHaveLength(0);
 });
 
+describe('a long track that stops at an unselected spot', () => {
+  const stopPoints = range(10).map(() => [-100, 60]);
+  const listLegPoints = ([fromX, fromY], [toX, toY]) =>
+    range(0, 1, 1 / Math.hypot(toX - fromX, toY - fromY)).map(fraction => [
+      fromX + fraction * (toX - fromX),
+      fromY + fraction * (toY - fromY),
+    ]);
+  /** Passes of 60 m, the first of which ends at the spot. */
+  const listZigzagPoints = passCount => {
+    const corners = range(passCount + 1).map(i => [
+      -110 + 10 * i,
+      60 * (i % 2),
+    ]);
+    const [firstLeg, ...legs] = pairs(corners, listLegPoints);
+    return [...firstLeg, ...stopPoints, ...legs.flat()];
+  };
+
+  test.each([
+    ['is left out if it has few corners', 8, 0],
+    ['is shared if it is a survey', 14, 1],
+  ])('%s', async (_, passCount, scanCount) => {
+    const app = await createSender({
+      points: listZigzagPoints(passCount).map(([x, y]) => [x - 200, y]),
+    });
+    await createSpot(app.services.records, {
+      ...getLakePosition(-300, 60),
+      waterId: app.waterId,
+    });
+
+    const {scans} = unpackFile(await createSharedBytes(app));
+
+    expect(scans).toHaveLength(scanCount);
+  });
+});
+
 describe('the depth map of the picture', () => {
   async function createSenderWithoutShoreline(scanOptions) {
     const app = await createAppWithWater();
