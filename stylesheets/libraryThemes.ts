@@ -1,11 +1,16 @@
-import {
-  DefaultTheme,
-  type Theme as NavigationTheme,
-} from '@react-navigation/native';
+import type {Theme as NavigationTheme} from '@react-navigation/native';
 import {MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
 
 import {RADIUS} from './metrics';
 import {type Theme, withOpacity} from './themes';
+
+/** `System` is the typeface of a `Text` that names none. */
+const NAVIGATION_FONTS: NavigationTheme['fonts'] = {
+  regular: {fontFamily: 'System', fontWeight: '400'},
+  medium: {fontFamily: 'System', fontWeight: '600'},
+  bold: {fontFamily: 'System', fontWeight: '600'},
+  heavy: {fontFamily: 'System', fontWeight: '700'},
+};
 
 /** Our tokens travel inside Paper's theme, which its `Portal` passes on to sheets. */
 export type PaperTheme = MD3Theme & {tokens: Theme};
@@ -71,7 +76,7 @@ export function createNavigationTheme({
 }: Theme): NavigationTheme {
   return {
     dark: isDark,
-    fonts: DefaultTheme.fonts,
+    fonts: NAVIGATION_FONTS,
     colors: {
       primary: colors.onNavigationBar,
       background: colors.background,

@@ -17,7 +17,10 @@
       }
       #root {
         display: flex;
-        font-family: Roboto, system-ui, sans-serif;
+        /* SVG text inherits this, the stack that react-native-web gives `Text`. */
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica,
+          Arial, sans-serif;
       }
       /* A phone draws no focus ring. */
       input,
