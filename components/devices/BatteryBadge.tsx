@@ -83,8 +83,10 @@ const PackReading = memo(function PackReading({
   const {colors} = useTheme();
   const text = side ? t(`devices.battery.${side}`, {value}) : value;
   const isLow = isBatteryLow(percentage);
-  const liveColor = isLow ? 'danger' : 'text';
-  const color = isStale ? 'secondaryText' : liveColor;
+  const liveTone = isLow ? 'danger' : 'text';
+  const tone = isStale ? 'secondaryText' : liveTone;
+  // A low reading is inverted, because the night theme has one hue.
+  const color = isLow ? 'background' : tone;
   return (
     <View
       accessible
@@ -92,7 +94,10 @@ const PackReading = memo(function PackReading({
         isLow ? 'devices.battery.lowLabel' : 'devices.battery.label',
         {value: text},
       )}
-      style={styles.pack}>
+      style={[
+        styles.pack,
+        isLow && [styles.lowPack, {backgroundColor: colors[tone]}],
+      ]}>
       <Svg width={23} height={13} viewBox="0 0 23 13">
         <Rect
           x={0.75}
@@ -143,5 +148,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   pack: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  lowPack: {paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs},
   value: {fontVariant: ['tabular-nums']},
 });

@@ -2,7 +2,7 @@ import {least, range} from 'd3-array';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Svg, {Circle, Line} from 'react-native-svg';
+import Svg, {Circle, Line, Path} from 'react-native-svg';
 
 import {getBatteryPacks, isBatteryLow} from '../../../models/battery';
 import {getFreshStatus} from '../../../services/connection/selectors';
@@ -15,6 +15,9 @@ import {DialReading} from './DialReading';
 
 const SEGMENT_COUNT = 40;
 const SWEEP_DEG = 280;
+/** A warning triangle in the gap of the scale. */
+const WARNING_PATH =
+  'M0 62L13 85H-13ZM-1.3 70h2.6v8h-2.6ZM-1.3 80h2.6v2.6h-2.6Z';
 
 /** The level of the lower pack. */
 export function BatteryGauge({size}: {size: number}): ReactElement {
@@ -42,7 +45,8 @@ export function BatteryGauge({size}: {size: number}): ReactElement {
   const [value = MISSING_VALUE, detail = null] =
     unit === 'V' ? readings.reverse() : readings;
   const filledCount = ((percentage ?? 0) / 100) * SEGMENT_COUNT;
-  const fillColor = isBatteryLow(percentage) ? colors.danger : colors.success;
+  const isLow = isBatteryLow(percentage);
+  const fillColor = isLow ? colors.danger : colors.success;
 
   return (
     <>
@@ -64,6 +68,7 @@ export function BatteryGauge({size}: {size: number}): ReactElement {
             strokeLinecap="round"
           />
         ))}
+        {isLow && <Path d={WARNING_PATH} fill={fillColor} fillRule="evenodd" />}
       </Svg>
       <DialReading
         dialSize={size}
