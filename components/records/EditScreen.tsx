@@ -4,6 +4,7 @@ import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../generic/buttons/Button';
+import {Columns} from '../generic/layout/Columns';
 import {Screen} from '../generic/layout/Screen';
 import {useConfirmDiscard} from '../generic/overlays/useConfirmDiscard';
 import {Banner} from '../generic/states/Banner';
@@ -14,7 +15,7 @@ interface EditScreenProps {
   onSave: (() => Promise<unknown>) | null;
 }
 
-/** A form that goes back after saving, and asks before its changes are lost. */
+/** A form that goes back after saving, and asks before its changes are lost. In landscape, each child is a column. */
 export function EditScreen({
   isChanged,
   onSave,
@@ -38,6 +39,7 @@ export function EditScreen({
 
   return (
     <Screen
+      wide
       footer={
         <>
           {save.isError && (
@@ -51,7 +53,7 @@ export function EditScreen({
           />
         </>
       }>
-      {children}
+      <Columns>{children}</Columns>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {shareDiagnosticLog} from '../../services/transfer/shareDiagnosticLog';
 import {SPACING, useTheme} from '../../stylesheets';
 import {AppText} from '../generic/display/AppText';
 import {useServices} from '../generic/hooks/useServices';
+import {Columns} from '../generic/layout/Columns';
 import {ListRow} from '../generic/layout/ListRow';
 import {Screen} from '../generic/layout/Screen';
 import {Section} from '../generic/layout/Section';
@@ -28,7 +29,7 @@ export function AboutScreen({
     onError: () => showToast(t('settings.about.logFailed')),
   });
   return (
-    <Screen>
+    <Screen wide>
       <View style={styles.brand}>
         <Wordmark height={48} color={colors.accent} />
         <AppText variant="strong">
@@ -38,27 +39,34 @@ export function AboutScreen({
           {t('settings.about.tagline')}
         </AppText>
       </View>
-      <Section title={t('settings.about.privacy')}>
-        <View style={styles.statements}>
-          <Banner
-            icon="shield-check-outline"
-            message={t('settings.about.privacyLocal')}
+      <Columns>
+        <Section title={t('settings.about.privacy')}>
+          <View style={styles.statements}>
+            <Banner
+              icon="shield-check-outline"
+              message={t('settings.about.privacyLocal')}
+            />
+            <Banner icon="earth" message={t('settings.about.privacyMap')} />
+            <Banner
+              icon="update"
+              message={t('settings.about.privacyFirmware')}
+            />
+          </View>
+        </Section>
+        <Section>
+          <ListRow
+            icon="text-box-search-outline"
+            title={t('settings.about.shareLog')}
+            subtitle={t('settings.about.logHint')}
+            onPress={() => shareLog.mutate()}
           />
-          <Banner icon="earth" message={t('settings.about.privacyMap')} />
-          <Banner icon="update" message={t('settings.about.privacyFirmware')} />
-        </View>
-      </Section>
-      <ListRow
-        icon="text-box-search-outline"
-        title={t('settings.about.shareLog')}
-        subtitle={t('settings.about.logHint')}
-        onPress={() => shareLog.mutate()}
-      />
-      <ListRow
-        icon="license"
-        title={t('settings.about.licenses')}
-        onPress={() => navigation.navigate('Licenses')}
-      />
+          <ListRow
+            icon="license"
+            title={t('settings.about.licenses')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </Section>
+      </Columns>
     </Screen>
   );
 }

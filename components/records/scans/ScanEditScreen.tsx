@@ -99,61 +99,67 @@ function ScanForm({scan}: {scan: Scan}): ReactElement {
     <EditScreen
       isChanged={!shallow(form, initial)}
       onSave={isNameValid && isLevelValid ? saveScan : null}>
-      <TextField
-        label={t('common.name')}
-        placeholder={formatter.formatDateTime(scan.startedAt)}
-        value={form.name}
-        onChangeText={text => updateForm({name: text})}
-        hint={t('records.scan.nameHint')}
-        error={
-          isNameValid ? null : t('common.nameError', {max: MAX_NAME_LENGTH})
-        }
-      />
-      <SwitchRow
-        title={t('records.scan.findLevel')}
-        subtitle={t('records.scan.findLevelHint')}
-        value={!form.isLevelTyped}
-        onChange={isFound =>
-          isFound
-            ? updateForm({isLevelTyped: false, level: null})
-            : editLevel({})
-        }
-      />
-      <TextField
-        label={t('records.scan.levelOffsetField', {unit: formatter.depthUnit})}
-        keyboardType="decimal-pad"
-        selectTextOnFocus
-        value={level.text}
-        onChangeText={text => editLevel({text})}
-        hint={t('records.scan.levelOffsetHint')}
-        error={
-          isLevelValid
-            ? null
-            : t('records.scan.levelOffsetError', {
-                max: formatter.formatDepth(MAX_LEVEL_OFFSET_M, 0),
-              })
-        }
-      />
-      <SegmentedControl
-        accessibilityLabel={t('records.scan.levelOffset')}
-        options={[
-          {value: 1, label: t('records.scan.levelHigher')},
-          {value: -1, label: t('records.scan.levelLower')},
-        ]}
-        value={level.sign}
-        onChange={sign => editLevel({sign})}
-      />
-      {isLevelChanged && otherScans.length > 0 && (
-        <SwitchRow
-          title={t('records.scan.levelForVisit', {count: otherScans.length})}
-          value={form.appliesToVisit}
-          onChange={appliesToVisit => updateForm({appliesToVisit})}
+      <>
+        <TextField
+          label={t('common.name')}
+          placeholder={formatter.formatDateTime(scan.startedAt)}
+          value={form.name}
+          onChangeText={text => updateForm({name: text})}
+          hint={t('records.scan.nameHint')}
+          error={
+            isNameValid ? null : t('common.nameError', {max: MAX_NAME_LENGTH})
+          }
         />
-      )}
-      <WaterField
-        waterId={form.waterId}
-        onChange={waterId => updateForm({waterId})}
-      />
+        <WaterField
+          waterId={form.waterId}
+          onChange={waterId => updateForm({waterId})}
+        />
+      </>
+      <>
+        <SwitchRow
+          title={t('records.scan.findLevel')}
+          subtitle={t('records.scan.findLevelHint')}
+          value={!form.isLevelTyped}
+          onChange={isFound =>
+            isFound
+              ? updateForm({isLevelTyped: false, level: null})
+              : editLevel({})
+          }
+        />
+        <TextField
+          label={t('records.scan.levelOffsetField', {
+            unit: formatter.depthUnit,
+          })}
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          value={level.text}
+          onChangeText={text => editLevel({text})}
+          hint={t('records.scan.levelOffsetHint')}
+          error={
+            isLevelValid
+              ? null
+              : t('records.scan.levelOffsetError', {
+                  max: formatter.formatDepth(MAX_LEVEL_OFFSET_M, 0),
+                })
+          }
+        />
+        <SegmentedControl
+          accessibilityLabel={t('records.scan.levelOffset')}
+          options={[
+            {value: 1, label: t('records.scan.levelHigher')},
+            {value: -1, label: t('records.scan.levelLower')},
+          ]}
+          value={level.sign}
+          onChange={sign => editLevel({sign})}
+        />
+        {isLevelChanged && otherScans.length > 0 && (
+          <SwitchRow
+            title={t('records.scan.levelForVisit', {count: otherScans.length})}
+            value={form.appliesToVisit}
+            onChange={appliesToVisit => updateForm({appliesToVisit})}
+          />
+        )}
+      </>
     </EditScreen>
   );
 }

@@ -72,57 +72,64 @@ function SpotForm({spot}: {spot: Spot}): ReactElement {
     <EditScreen
       isChanged={!shallow(form, initial)}
       onSave={fields ? () => records.spots.update(spot.id, fields) : null}>
-      <TextField
-        label={t('common.name')}
-        value={form.name}
-        onChangeText={name => updateForm({name})}
-        error={getError('name', t('common.nameError', {max: MAX_NAME_LENGTH}))}
-      />
-      <TextField
-        multiline
-        label={t('records.spot.notes')}
-        value={form.notes}
-        onChangeText={notes => updateForm({notes})}
-        error={getError(
-          'notes',
-          t('records.spot.notesError', {max: MAX_NOTES_LENGTH}),
-        )}
-      />
-      <TextField
-        label={t('records.spot.depthField', {unit: formatter.depthUnit})}
-        keyboardType="decimal-pad"
-        value={form.depth}
-        onChangeText={depth => updateForm({depth})}
-        error={getError('depthM', t('records.spot.depthError'))}
-      />
-      <BottomTypeField
-        value={form.bottomType}
-        onChange={bottomType => updateForm({bottomType})}
-      />
-      {/* The decimal keypad has no minus sign. */}
-      <View style={styles.coordinates}>
+      <>
         <TextField
-          label={t('records.spot.latitude')}
-          keyboardType="numbers-and-punctuation"
-          value={form.lat}
-          onChangeText={lat => updateForm({lat})}
-          error={getError('lat', t('records.spot.latitudeError'))}
-          containerStyle={styles.coordinate}
+          label={t('common.name')}
+          value={form.name}
+          onChangeText={name => updateForm({name})}
+          error={getError(
+            'name',
+            t('common.nameError', {max: MAX_NAME_LENGTH}),
+          )}
         />
         <TextField
-          label={t('records.spot.longitude')}
-          keyboardType="numbers-and-punctuation"
-          value={form.lon}
-          onChangeText={lon => updateForm({lon})}
-          error={getError('lon', t('records.spot.longitudeError'))}
-          containerStyle={styles.coordinate}
+          multiline
+          label={t('records.spot.notes')}
+          value={form.notes}
+          onChangeText={notes => updateForm({notes})}
+          error={getError(
+            'notes',
+            t('records.spot.notesError', {max: MAX_NOTES_LENGTH}),
+          )}
         />
-      </View>
-      <WaterField
-        waterId={form.waterId}
-        position={spot}
-        onChange={waterId => updateForm({waterId})}
-      />
+        <TextField
+          label={t('records.spot.depthField', {unit: formatter.depthUnit})}
+          keyboardType="decimal-pad"
+          value={form.depth}
+          onChangeText={depth => updateForm({depth})}
+          error={getError('depthM', t('records.spot.depthError'))}
+        />
+      </>
+      <>
+        <BottomTypeField
+          value={form.bottomType}
+          onChange={bottomType => updateForm({bottomType})}
+        />
+        {/* The decimal keypad has no minus sign. */}
+        <View style={styles.coordinates}>
+          <TextField
+            label={t('records.spot.latitude')}
+            keyboardType="numbers-and-punctuation"
+            value={form.lat}
+            onChangeText={lat => updateForm({lat})}
+            error={getError('lat', t('records.spot.latitudeError'))}
+            containerStyle={styles.coordinate}
+          />
+          <TextField
+            label={t('records.spot.longitude')}
+            keyboardType="numbers-and-punctuation"
+            value={form.lon}
+            onChangeText={lon => updateForm({lon})}
+            error={getError('lon', t('records.spot.longitudeError'))}
+            containerStyle={styles.coordinate}
+          />
+        </View>
+        <WaterField
+          waterId={form.waterId}
+          position={spot}
+          onChange={waterId => updateForm({waterId})}
+        />
+      </>
     </EditScreen>
   );
 }

@@ -47,109 +47,113 @@ export function CatchEditor({initial, onSave}: CatchEditorProps): ReactElement {
     <EditScreen
       isChanged={isChanged}
       onSave={errors.length === 0 ? () => onSave(record) : null}>
-      <NumberFields
-        labels={{
-          whole: t('catches.form.weight', {unit: weightUnit}),
-          ...(weightUnit === 'lb' && {ounces: t('catches.form.ounces')}),
-        }}
-        keyboardType="decimal-pad"
-        values={form.weight}
-        onChange={weight => updateForm({weight})}
-        error={
-          getError('ounces', t('catches.form.ouncesError')) ??
-          getError(
-            'weight',
-            t('catches.form.weightError', {
-              max: formatter.formatWeight(MAX_WEIGHT_KG),
-            }),
-          )
-        }
-      />
-      {(['species', 'bait'] as const).map(field => (
-        <SuggestionField
-          key={field}
-          field={field}
-          value={form[field]}
-          isInvalid={errors.includes(field)}
-          onChange={text => updateForm({[field]: text})}
-        />
-      ))}
-      {/* Fields, because the system's date dialog would cover Stop. */}
-      <NumberFields
-        labels={{
-          day: t('catches.form.day'),
-          month: t('catches.form.month'),
-          year: t('catches.year'),
-        }}
-        keyboardType="number-pad"
-        values={form.time}
-        onChange={time => updateForm({time})}
-        error={getError('date', t('catches.form.dateError'))}
-      />
-      <NumberFields
-        labels={{
-          hour: t('catches.form.hour'),
-          minute: t('catches.form.minute'),
-        }}
-        keyboardType="number-pad"
-        values={form.time}
-        onChange={time => updateForm({time})}
-        error={
-          getError('time', t('catches.form.timeError')) ??
-          getError('futureTime', t('catches.form.futureError'))
-        }
-      />
-      <View>
-        <WaterField
-          waterId={record.waterId}
-          position={toPosition(record)}
-          onChange={waterId => updateRecord(getWaterChanges(record, waterId))}
-        />
-        <SpotField
-          waterId={record.waterId}
-          spotId={record.spotId}
-          onChange={spot => updateRecord(getSpotFields(spot))}
-        />
-      </View>
-      <View style={styles.rodField}>
-        <AppText variant="label" color="accent" aria-hidden>
-          {t('catches.rod')}
-        </AppText>
-        <SegmentedControl
-          accessibilityLabel={t('catches.rod')}
-          options={[{value: null, label: t('catches.noRod')}, ...ROD_OPTIONS]}
-          value={record.rodNumber}
-          onChange={rodNumber => updateRecord({rodNumber})}
-        />
-      </View>
-      <View style={styles.row}>
-        <TextField
-          label={t('records.spot.depthField', {unit: depthUnit})}
+      <>
+        <NumberFields
+          labels={{
+            whole: t('catches.form.weight', {unit: weightUnit}),
+            ...(weightUnit === 'lb' && {ounces: t('catches.form.ounces')}),
+          }}
           keyboardType="decimal-pad"
-          value={form.depth}
-          onChangeText={depth => updateForm({depth})}
-          error={getError('depth', t('records.spot.depthError'))}
-          containerStyle={styles.cell}
+          values={form.weight}
+          onChange={weight => updateForm({weight})}
+          error={
+            getError('ounces', t('catches.form.ouncesError')) ??
+            getError(
+              'weight',
+              t('catches.form.weightError', {
+                max: formatter.formatWeight(MAX_WEIGHT_KG),
+              }),
+            )
+          }
         />
+        {(['species', 'bait'] as const).map(field => (
+          <SuggestionField
+            key={field}
+            field={field}
+            value={form[field]}
+            isInvalid={errors.includes(field)}
+            onChange={text => updateForm({[field]: text})}
+          />
+        ))}
+        {/* Fields, because the system's date dialog would cover Stop. */}
+        <NumberFields
+          labels={{
+            day: t('catches.form.day'),
+            month: t('catches.form.month'),
+            year: t('catches.year'),
+          }}
+          keyboardType="number-pad"
+          values={form.time}
+          onChange={time => updateForm({time})}
+          error={getError('date', t('catches.form.dateError'))}
+        />
+        <NumberFields
+          labels={{
+            hour: t('catches.form.hour'),
+            minute: t('catches.form.minute'),
+          }}
+          keyboardType="number-pad"
+          values={form.time}
+          onChange={time => updateForm({time})}
+          error={
+            getError('time', t('catches.form.timeError')) ??
+            getError('futureTime', t('catches.form.futureError'))
+          }
+        />
+      </>
+      <>
+        <View>
+          <WaterField
+            waterId={record.waterId}
+            position={toPosition(record)}
+            onChange={waterId => updateRecord(getWaterChanges(record, waterId))}
+          />
+          <SpotField
+            waterId={record.waterId}
+            spotId={record.spotId}
+            onChange={spot => updateRecord(getSpotFields(spot))}
+          />
+        </View>
+        <View style={styles.rodField}>
+          <AppText variant="label" color="accent" aria-hidden>
+            {t('catches.rod')}
+          </AppText>
+          <SegmentedControl
+            accessibilityLabel={t('catches.rod')}
+            options={[{value: null, label: t('catches.noRod')}, ...ROD_OPTIONS]}
+            value={record.rodNumber}
+            onChange={rodNumber => updateRecord({rodNumber})}
+          />
+        </View>
+        <View style={styles.row}>
+          <TextField
+            label={t('records.spot.depthField', {unit: depthUnit})}
+            keyboardType="decimal-pad"
+            value={form.depth}
+            onChangeText={depth => updateForm({depth})}
+            error={getError('depth', t('records.spot.depthError'))}
+            containerStyle={styles.cell}
+          />
+          <TextField
+            label={t('catches.form.waterTemp', {unit: tempUnit})}
+            keyboardType="decimal-pad"
+            value={form.waterTemp}
+            onChangeText={waterTemp => updateForm({waterTemp})}
+            error={getError('waterTemp', t('catches.form.waterTempError'))}
+            containerStyle={styles.cell}
+          />
+        </View>
         <TextField
-          label={t('catches.form.waterTemp', {unit: tempUnit})}
-          keyboardType="decimal-pad"
-          value={form.waterTemp}
-          onChangeText={waterTemp => updateForm({waterTemp})}
-          error={getError('waterTemp', t('catches.form.waterTempError'))}
-          containerStyle={styles.cell}
+          multiline
+          label={t('records.spot.notes')}
+          value={form.notes}
+          onChangeText={notes => updateForm({notes})}
+          error={getError(
+            'notes',
+            t('records.spot.notesError', {max: MAX_NOTES_LENGTH}),
+          )}
         />
-      </View>
-      <TextField
-        multiline
-        label={t('records.spot.notes')}
-        value={form.notes}
-        onChangeText={notes => updateForm({notes})}
-        error={getError(
-          'notes',
-          t('records.spot.notesError', {max: MAX_NOTES_LENGTH}),
-        )}
-      />
+      </>
     </EditScreen>
   );
 }
