@@ -12,6 +12,7 @@ import {
 } from '../../../models/device';
 import {hasConnectedDevice} from '../../../services/connection/selectors';
 import {toSortKey} from '../../../services/database/RecordTable';
+import {SPACING} from '../../../stylesheets';
 import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {useLayout} from '../../generic/hooks/useLayout';
@@ -24,6 +25,7 @@ import type {DevicesStackParams} from '../../navigation';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 import {LakeScene} from '../artwork/LakeScene';
 import {KindSections} from '../KindSections';
+import {DevicelessSection} from './DevicelessSection';
 import {DeviceRow} from './DeviceRow';
 
 export function DeviceListScreen({
@@ -31,7 +33,7 @@ export function DeviceListScreen({
 }: NativeStackScreenProps<DevicesStackParams, 'DeviceList'>): ReactElement {
   const {t} = useTranslation();
   const rootNavigation = useNavigation();
-  const {isShort, isTablet} = useLayout();
+  const {isLandscape, isShort, isTablet} = useLayout();
   const openTab = useOpenTab();
   const isLive = useStore(useServices().connections.store, hasConnectedDevice);
   const query = useRecordQuery('devices', ['listByName'], async records =>
@@ -57,20 +59,31 @@ export function DeviceListScreen({
           />
         )}
         {query.isSuccess && (
-          <EmptyState
-            illustration={
-              <View style={[styles.scene, isTablet && styles.tabletScene]}>
-                <LakeScene shape="boat" link="searching" />
-              </View>
-            }
-            title={t('devices.emptyTitle')}
-            message={t('devices.emptyMessage')}
-            action={{
-              label: t('devices.connectDevice'),
-              icon: 'plus',
-              onPress: openConnectFlow,
-            }}
-          />
+          <View style={[styles.empty, isLandscape && styles.emptyRow]}>
+            <View style={isLandscape && styles.cell}>
+              {' '}
+              <EmptyState
+                illustration={
+                  !isShort && (
+                    <View
+                      style={[styles.scene, isTablet && styles.tabletScene]}>
+                      <LakeScene shape="boat" link="searching" />
+                    </View>
+                  )
+                }
+                title={t('devices.emptyTitle')}
+                message={t('devices.emptyMessage')}
+                action={{
+                  label: t('devices.connectDevice'),
+                  icon: 'plus',
+                  onPress: openConnectFlow,
+                }}
+              />
+            </View>
+            <View style={isLandscape && styles.cell}>
+              <DevicelessSection />
+            </View>
+          </View>
         )}
       </Screen>
     );
@@ -123,7 +136,10 @@ export function DeviceListScreen({
 }
 
 const styles = StyleSheet.create({
-  scene: {width: 300, maxWidth: '100%'},
+  empty: {marginVertical: 'auto', gap: SPACING.sm},
+  emptyRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl},
+  cell: {flex: 1},
+  scene: {width: 220, maxWidth: '100%'},
   tabletScene: {width: 480},
   liveButton: {width: '100%', maxWidth: 400, alignSelf: 'center'},
 });

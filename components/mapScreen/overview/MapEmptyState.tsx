@@ -7,6 +7,7 @@ import {Button} from '../../generic/buttons/Button';
 import {Screen} from '../../generic/layout/Screen';
 import {EmptyState} from '../../generic/states/EmptyState';
 import type {MapViewport} from '../../map/view/MapViewport';
+import {ImportButton} from '../../transfer/ImportButton';
 import {useLocatePhone} from './useLocatePhone';
 
 /** Shown with no data and no fix; `children` go above it. */
@@ -30,6 +31,7 @@ export function MapEmptyState({
           onPress={locatePhone}
           style={styles.action}
         />
+        <ImportButton />
       </EmptyState>
     </Screen>
   );
@@ -37,5 +39,5 @@ export function MapEmptyState({
 
 const styles = StyleSheet.create({
   header: {alignItems: 'flex-start'},
-  action: {marginTop: SPACING.md, alignSelf: 'center'},
+  action: {marginTop: SPACING.md, alignSelf: 'center', minWidth: 200},
 });

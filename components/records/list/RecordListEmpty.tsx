@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import {EmptyState} from '../../generic/states/EmptyState';
 import type {ListedKind} from '../../navigation';
+import {ImportButton} from '../../transfer/ImportButton';
 import {LIST_DEFINITIONS} from '../listDefinitions';
 
 interface RecordListEmptyProps {
@@ -46,7 +47,8 @@ export function RecordListEmpty({
     <EmptyState
       icon={icon}
       message={t(`records.empty.${kind}`)}
-      action={actions[emptyAction]}
-    />
+      action={actions[emptyAction]}>
+      {kind !== 'catches' && <ImportButton />}
+    </EmptyState>
   );
 }

@@ -6,6 +6,7 @@ import {boatCheck} from './boatCheck';
 import {casting} from './casting';
 import {catches} from './catches';
 import {common} from './common';
+import {deviceless} from './deviceless';
 import {devices} from './devices';
 import {firmware} from './firmware';
 import {importFormats} from './importFormats';
@@ -31,6 +32,7 @@ export const en = {
   casting,
   catches,
   common,
+  deviceless,
   devices,
   firmware,
   importFormats,

@@ -7,6 +7,7 @@ import {boatCheck} from './boatCheck';
 import {casting} from './casting';
 import {catches} from './catches';
 import {common} from './common';
+import {deviceless} from './deviceless';
 import {devices} from './devices';
 import {firmware} from './firmware';
 import {importFormats} from './importFormats';
@@ -32,6 +33,7 @@ export const nl: Translation = {
   casting,
   catches,
   common,
+  deviceless,
   devices,
   firmware,
   importFormats,

@@ -1,0 +1,11 @@
+import type {Translation} from '../en';
+
+export const deviceless: Translation['deviceless'] = {
+  title: 'Geht auch ohne Gerät',
+  import: 'Datei importieren',
+  importHint: 'Tiefenkarten aus Echolot-Aufzeichnungen',
+  spots: 'Spots und Werfen',
+  spotsHint: 'Entfernung und Richtung auf der Karte',
+  catch: 'Fang eintragen',
+  catchHint: 'Gewicht, Köder und Fotos',
+};
