@@ -12,6 +12,7 @@ import type {MapStackParams} from '../navigation';
 
 const MAX_HEIGHT = 320;
 const WINDOW_HEIGHT_FRACTION = 0.28;
+const WHOLE_WATER_HEIGHT_FRACTION = 0.42;
 
 export type MapCardProps = ComponentProps<typeof RecordMap> & {
   /** What the Map tab shows after a tap. */
@@ -30,7 +31,9 @@ export function MapCard({
   const styles = useStyles();
   const openTab = useOpenTab();
   const {height} = useLayout();
-  const cardHeight = Math.min(MAX_HEIGHT, height * WINDOW_HEIGHT_FRACTION);
+  const cardHeight = mapProps.isWholeWater
+    ? height * WHOLE_WATER_HEIGHT_FRACTION
+    : Math.min(MAX_HEIGHT, height * WINDOW_HEIGHT_FRACTION);
   return (
     <Touchable
       accessibilityLabel={t('records.showOnMap')}

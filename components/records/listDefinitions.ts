@@ -5,13 +5,8 @@ import type {RecordSort} from '../../services/database/RecordTable';
 import type {IconName} from '../generic/display/Icon';
 import type {ListedKind, RecordDetailScreen} from '../navigation';
 import {CatchRow} from './catches/CatchRow';
-import {
-  RouteRow,
-  type RowProps,
-  ScanRow,
-  SpotRow,
-  WaterRow,
-} from './list/recordRows';
+import {RouteRow, type RowProps, ScanRow, SpotRow} from './list/recordRows';
+import {WaterCard} from './waters/WaterCard';
 
 export type ListedRecord = RecordModels[ListedKind];
 
@@ -56,7 +51,7 @@ export const LIST_DEFINITIONS: {
   },
   waters: {
     icon: 'waves',
-    Row: WaterRow,
+    Row: WaterCard,
     detailScreen: 'WaterDetail',
     sorts: ['newest', 'name'],
     emptyAction: 'createWater',

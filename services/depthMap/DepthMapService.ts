@@ -1,3 +1,4 @@
+import {throwIfAborted} from '../../models/cancellation';
 import type {BottomQuantity, DepthGrid, DepthMap} from '../../models/depthMap';
 import {logEvent} from '../../models/log';
 import type {ScanLevels} from '../../models/waterLevel';
@@ -41,6 +42,7 @@ export class DepthMapService {
   /** In order of last acquisition. */
   private readonly entries = new Map<string, Entry>();
   private readonly cacheCleanups = new SerialQueue();
+  private readonly queuedLoads = new SerialQueue();
 
   constructor(private readonly dependencies: DepthMapDependencies) {}
 
@@ -83,6 +85,14 @@ export class DepthMapService {
   /** The up-to-date map at the reference level, once. Null when nothing is surveyed. */
   load(waterId: string): Promise<DepthMap | null> {
     return this.readUpToDate(waterId, waterMap => waterMap.getReferenceMap());
+  }
+
+  /** As `load`, one water at a time, for a list. A load whose `signal` aborts while it is queued is skipped. */
+  loadQueued(waterId: string, signal: AbortSignal): Promise<DepthMap | null> {
+    return this.queuedLoads.run(() => {
+      throwIfAborted(signal);
+      return this.load(waterId);
+    });
   }
 
   /** The up-to-date grid at today's level, once. Null without a scan. */

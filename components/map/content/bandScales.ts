@@ -16,7 +16,7 @@ import type {MapColors} from '../../../stylesheets/mapColors';
 const WEED_BAND_COUNT = 6;
 export const NO_ECHOES_LEVEL = -WEED_SCALE.interval;
 
-function sampleRamp(ramp: string[], count: number): string[] {
+export function sampleRamp(ramp: string[], count: number): string[] {
   const stops = ramp.map((_, index) => index / (ramp.length - 1));
   return Array.from({length: count}, (_, index) =>
     interpolateColor(count > 1 ? index / (count - 1) : 0.5, stops, ramp),

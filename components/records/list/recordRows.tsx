@@ -1,23 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {getPathLengthM} from '../../../models/geometry';
 import {isRouteValid, type Route} from '../../../models/route';
 import {getSurfaceDepthM, type Scan} from '../../../models/scan';
 import type {Spot} from '../../../models/spot';
-import type {Water} from '../../../models/water';
 import {Icon} from '../../generic/display/Icon';
 import {joinDetails} from '../../generic/display/joinDetails';
 import {Pill} from '../../generic/display/Pill';
 import {useFormatter} from '../../generic/hooks/useFormatter';
-import {useServices} from '../../generic/hooks/useServices';
 import {ListRow} from '../../generic/layout/ListRow';
 import {useWaterName} from '../../queries/useWaters';
 import {getScanDurationMs, getScanTitle} from '../scans/scanText';
-import {useWaterCounts} from '../waters/useWaterCounts';
 import {RowValues} from './RowValues';
-import {IconThumbnail, ProfileThumbnail, RouteThumbnail} from './thumbnails';
+import {BottomThumbnail, ProfileThumbnail, RouteThumbnail} from './thumbnails';
 
 export interface RowProps<Model> {
   record: Model;
@@ -37,7 +33,7 @@ export function SpotRow({record: spot, onPress}: RowProps<Spot>): ReactElement {
         useWaterName(spot.waterId),
       )}
       valueText={formatter.formatDepth(spot.depthM)}
-      leading={<IconThumbnail icon="map-marker" />}
+      leading={<BottomThumbnail bottomType={spot.bottomType} />}
       trailing={
         <RowValues
           value={formatter.formatDepth(spot.depthM)}
@@ -130,32 +126,6 @@ export function RouteRow({
         ) : (
           <Pill tone="danger" icon="alert" label={t('records.route.invalid')} />
         )
-      }
-      onPress={onPress}
-    />
-  );
-}
-
-export function WaterRow({
-  record: water,
-  onPress,
-}: RowProps<Water>): ReactElement {
-  const {t} = useTranslation();
-  const isCurrent = useStore(
-    useServices().currentWater.store,
-    ({waterId}) => waterId === water.id,
-  );
-  const counts = useWaterCounts(water.id);
-  return (
-    <ListRow
-      title={water.name}
-      subtitle={joinDetails(
-        ...counts.map(({kind, count}) => t(`records.totals.${kind}`, {count})),
-      )}
-      valueText={isCurrent ? t('records.waters.current') : undefined}
-      leading={<IconThumbnail icon="waves" />}
-      trailing={
-        isCurrent ? <Pill label={t('records.waters.current')} /> : undefined
       }
       onPress={onPress}
     />

@@ -6,8 +6,10 @@ import Svg, {Circle, Path, Polyline} from 'react-native-svg';
 
 import {createProjection} from '../../../models/geometry';
 import type {Position} from '../../../models/position';
+import type {BottomType} from '../../../models/spot';
 import {createThemedStyles, SPACING, useTheme} from '../../../stylesheets';
 import {Icon, type IconName} from '../../generic/display/Icon';
+import {BOTTOM_SYMBOLS} from '../../map/content/bottomSymbols';
 
 const HEIGHT = 44;
 const PROFILE_WIDTH = 72;
@@ -20,6 +22,33 @@ export function IconThumbnail({icon}: {icon: IconName}): ReactElement {
   return (
     <View style={styles.tile}>
       <Icon name={icon} color="accent" />
+    </View>
+  );
+}
+
+/** The symbol that the spot's pin has on the map. */
+export function BottomThumbnail({
+  bottomType,
+}: {
+  bottomType: BottomType | null;
+}): ReactElement {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  if (bottomType === null) {
+    return <IconThumbnail icon="map-marker" />;
+  }
+  const {path, strokeWidth} = BOTTOM_SYMBOLS[bottomType];
+  return (
+    <View style={styles.tile}>
+      <Svg width={HEIGHT} height={HEIGHT} viewBox="-11 -11 22 22">
+        <Path
+          d={path}
+          stroke={colors.accent}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          fill="none"
+        />
+      </Svg>
     </View>
   );
 }
