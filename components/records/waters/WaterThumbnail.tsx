@@ -26,7 +26,7 @@ export const WaterThumbnail = memo(function WaterThumbnail({
   if (!thumbnail) {
     return (
       <View
-        style={[styles.placeholder, {height, backgroundColor: colors.water}]}>
+        style={[styles.placeholder, {height, backgroundColor: colors.background}]}>
         <Icon name="waves" size={40} color="accent" />
       </View>
     );
@@ -38,7 +38,7 @@ export const WaterThumbnail = memo(function WaterThumbnail({
   return (
     <View
       aria-hidden
-      style={{backgroundColor: shorelinePath ? colors.land : colors.water}}>
+      style={{backgroundColor: shorelinePath ? colors.land : colors.background}}>
       <Svg
         width="100%"
         height={height}
