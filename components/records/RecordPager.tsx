@@ -1,9 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import {type ReactElement, useCallback, useLayoutEffect} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useLayoutEffect,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 
 import type {RecordKind, RecordModels} from '../../models/recordKinds';
 import {getTable} from '../../services/database/Records';
@@ -15,11 +24,7 @@ import type {
 } from '../navigation';
 import {useRecordQuery} from '../queries/useRecordQuery';
 import {RecordLoader} from './RecordLoader';
-
-const SWIPE_DISTANCE = 60;
-const SCROLL_DISTANCE = 16;
-/** Leaves the screen's edge to the system's back gesture. */
-const EDGE_WIDTH = 32;
+import {usePageSwipe} from './usePageSwipe';
 
 type DetailNavigation = NativeStackNavigationProp<
   RecordsStackParams,
@@ -82,29 +87,58 @@ export function RecordPager<Kind extends RecordKind>({
     }
   }, [navigation, nextId, previousId, showRecord, t]);
 
-  const swipe = Gesture.Pan()
-    .withTestId('recordSwipe')
-    .runOnJS(true)
-    .hitSlop({left: -EDGE_WIDTH})
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
-    .onEnd(
-      ({translationX}, isCompleted) =>
-        isCompleted && showRecord(translationX < 0 ? nextId : previousId),
-    );
+  const {gesture, dragX, neighborId} = usePageSwipe({
+    id,
+    previousId,
+    nextId,
+    onChange: showRecord,
+  });
 
+  // The key keeps the neighbour mounted when it becomes the current page.
   return (
-    <GestureDetector gesture={swipe}>
-      <View style={styles.page}>
-        <RecordLoader kind={kind} id={id}>
-          {children}
-        </RecordLoader>
+    <GestureDetector gesture={gesture}>
+      <View style={styles.pager}>
+        {(neighborId ? [id, neighborId] : [id]).map(pageId => (
+          <Page
+            key={pageId}
+            pageOffset={siblingIds.indexOf(pageId) - index}
+            dragX={dragX}>
+            <RecordLoader kind={kind} id={pageId}>
+              {children}
+            </RecordLoader>
+          </Page>
+        ))}
       </View>
     </GestureDetector>
   );
 }
 
+interface PageProps {
+  /** In pages from the current one. */
+  pageOffset: number;
+  dragX: SharedValue<number> | null;
+}
+
+function Page({
+  pageOffset,
+  dragX,
+  children,
+}: PropsWithChildren<PageProps>): ReactElement {
+  const {width} = useWindowDimensions();
+  const position = useAnimatedStyle(() => ({
+    transform: [{translateX: pageOffset * width + (dragX?.get() ?? 0)}],
+  }));
+  return (
+    <Animated.View
+      aria-hidden={pageOffset !== 0}
+      style={[StyleSheet.absoluteFill, dragX && styles.draggedPage, position]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 const styles = StyleSheet.create({
-  page: {flex: 1},
+  pager: {flex: 1, overflow: 'hidden'},
+  draggedPage: {pointerEvents: 'none'},
   buttons: {flexDirection: 'row'},
 });

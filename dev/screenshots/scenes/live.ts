@@ -117,7 +117,7 @@ export const scenes: Record<string, Scene> = {
     await capture('live-locked');
     await openLive(context, 'basicBoat');
     await enableFailure(context, 'lowBattery');
-    await capture('live-basic-boat');
+    await capture('live-basic-boat', {night: true});
     await enableFailure(context, 'signalLoss');
     await preview.getByRole('button', t('live.notices.reconnect')).waitFor();
     await capture('live-connection-lost');

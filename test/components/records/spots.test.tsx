@@ -65,16 +65,23 @@ test('the water filter hides the spots of other waters', async () => {
   expect(screen.queryByText('Reed bed')).toBeNull();
 });
 
-test('a swipe shows the next spot', async () => {
+test.each([
+  ['a swipe shows the next spot', -120, 0, 'Gravel bar'],
+  ['a flick shows the next spot', -40, -900, 'Gravel bar'],
+  ['a short drag keeps the spot', -40, 0, 'Reed bed'],
+  ['a swipe before the first spot keeps it', 200, 0, 'Reed bed'],
+])('%s', async (_title, translationX, velocityX, expectedName) => {
   await press('Reed bed');
-  await runInApp(() =>
+  await runInApp(async () => {
     fireGestureHandler(getByGestureTestId('recordSwipe'), [
       {state: State.BEGAN},
       {state: State.ACTIVE},
-      {state: State.END, translationX: -120},
-    ]),
-  );
-  expect(screen.getByRole('header', {name: 'Gravel bar'})).toBeOnTheScreen();
+      {translationX},
+      {state: State.END, translationX, velocityX},
+    ]);
+    await jest.advanceTimersByTimeAsync(500);
+  });
+  expect(screen.getByRole('header', {name: expectedName})).toBeOnTheScreen();
 });
 
 test('coordinates are copied with decimal points', async () => {
