@@ -26,7 +26,10 @@ export const WaterThumbnail = memo(function WaterThumbnail({
   if (!thumbnail) {
     return (
       <View
-        style={[styles.placeholder, {height, backgroundColor: colors.background}]}>
+        style={[
+          styles.placeholder,
+          {height, backgroundColor: colors.background},
+        ]}>
         <Icon name="waves" size={40} color="accent" />
       </View>
     );
@@ -38,7 +41,9 @@ export const WaterThumbnail = memo(function WaterThumbnail({
   return (
     <View
       aria-hidden
-      style={{backgroundColor: shorelinePath ? colors.land : colors.background}}>
+      style={{
+        backgroundColor: shorelinePath ? colors.land : colors.background,
+      }}>
       <Svg
         width="100%"
         height={height}
