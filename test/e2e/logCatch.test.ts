@@ -39,8 +39,8 @@ testInPreview(
     });
     await preview.openTab('Map');
 
+    await tapWithThumb(preview, 'Fish');
     await tapWithThumb(preview, 'Fish on rod 2');
-    await tapWithThumb(preview, 'Save catch');
 
     await preview.waitForText('Catch saved');
     await preview.reload();
