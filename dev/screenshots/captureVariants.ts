@@ -22,6 +22,8 @@ async function applyTheme(
   await preview.page.emulateMedia({
     colorScheme: theme === 'light' ? 'light' : 'dark',
   });
+  // Chromium sends no change event if a render reads the media query before the next frame.
+  await preview.page.evaluate(() => new Promise(requestAnimationFrame));
   // The controls are missing after a failed start-up, whose screen follows the system theme.
   await preview.page.evaluate(
     setting =>
