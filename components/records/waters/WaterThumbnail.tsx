@@ -1,5 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
 import Svg, {Path} from 'react-native-svg';
 
 import {Icon} from '../../generic/display/Icon';
@@ -30,7 +31,11 @@ export const WaterThumbnail = memo(function WaterThumbnail({
           styles.placeholder,
           {height, backgroundColor: colors.background},
         ]}>
-        <Icon name="waves" size={40} color="accent" />
+        {thumbnail === null ? (
+          <Icon name="waves" size={40} color="accent" />
+        ) : (
+          <ActivityIndicator />
+        )}
       </View>
     );
   }

@@ -8,7 +8,7 @@ import {useServices} from '../../generic/hooks/useServices';
 import {useMapAreas} from '../../queries/useMapAreas';
 import {useRecordQuery} from '../../queries/useRecordQuery';
 
-/** Undefined until it is drawn, and null for a water with nothing to draw. It holds no depth map in memory. */
+/** Undefined until it is drawn, and null when there is nothing to draw or the map fails. It holds no depth map in memory. */
 export function useThumbnail(waterId: string): Thumbnail | null | undefined {
   const {depthMaps} = useServices();
   const {data: scanIds} = useRecordQuery(
@@ -26,7 +26,7 @@ export function useThumbnail(waterId: string): Thumbnail | null | undefined {
       (await records.spots.list({waterId})).map(({lat, lon}) => ({lat, lon})),
   );
   const {data: areas} = useMapAreas(waterId);
-  return useQuery({
+  const {data, isError} = useQuery({
     queryKey: ['thumbnail', waterId, scanIds, spots, areas],
     queryFn:
       scanIds && spots && areas
@@ -40,5 +40,6 @@ export function useThumbnail(waterId: string): Thumbnail | null | undefined {
             )
         : skipToken,
     placeholderData: keepPreviousData,
-  }).data;
+  });
+  return isError ? null : data;
 }
