@@ -34,7 +34,7 @@ export const WaterThumbnail = memo(function WaterThumbnail({
         {thumbnail === null ? (
           <Icon name="waves" size={40} color="accent" />
         ) : (
-          <ActivityIndicator />
+          <ActivityIndicator testID="loadingState" />
         )}
       </View>
     );
