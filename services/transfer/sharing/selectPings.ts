@@ -4,6 +4,7 @@ import {PathSimplifier} from '../../../models/simplifyPath';
 import {SOUNDING_BATCH_SIZE} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import type {ScanReader} from '../../scans/storage/ScanReader';
+import {hasParallelPasses} from './hasParallelPasses';
 import {isNear} from './isNear';
 
 /** A scan starts and ends at Home, a swim or a spot. */
@@ -107,6 +108,9 @@ class Excursion {
   /** Whether its shape points at one of `targets`: it leads there, turns there, or comes from there. */
   isTripTo(targets: Position[], scanEnds: Position[]): boolean {
     const corners = this.listCorners();
+    if (hasParallelPasses(corners)) {
+      return false;
+    }
     if (this.lengthM <= MAX_TRIP_DETOUR_RATIO * this.reachM) {
       return [this.farthest, ...scanEnds, ...corners].some(position =>
         isNearAny(position, targets),

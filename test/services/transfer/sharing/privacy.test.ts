@@ -272,13 +272,34 @@ test('a round trip that turns at an unselected spot is left out', async () => {
   expect(unpackFile(bytes).scans).toHaveLength(0);
 });
 
+function listLegPoints([fromX, fromY], [toX, toY]) {
+  return range(0, 1, 1 / Math.hypot(toX - fromX, toY - fromY)).map(fraction => [
+    fromX + fraction * (toX - fromX),
+    fromY + fraction * (toY - fromY),
+  ]);
+}
+
+test('a small survey with an unselected spot at a corner is shared', async () => {
+  const passEnds = range(8).map(index => [
+    [0, 3].includes(index % 4) ? -125 : -75,
+    80 + 10 * Math.floor(index / 2),
+  ]);
+  const corners = [[-100, 0], ...passEnds, [-100, 0]];
+  const app = await createSender({
+    points: pairs(corners, listLegPoints).flat(),
+  });
+  await createSpot(app.services.records, {
+    ...getLakePosition(-75, 110),
+    waterId: app.waterId,
+  });
+
+  const {scans} = unpackFile(await createSharedBytes(app));
+
+  expect(scans).toHaveLength(1);
+});
+
 describe('a long track that stops at an unselected spot', () => {
   const stopPoints = range(10).map(() => [-100, 60]);
-  const listLegPoints = ([fromX, fromY], [toX, toY]) =>
-    range(0, 1, 1 / Math.hypot(toX - fromX, toY - fromY)).map(fraction => [
-      fromX + fraction * (toX - fromX),
-      fromY + fraction * (toY - fromY),
-    ]);
   /** Passes of 60 m, the first of which ends at the spot. */
   const listZigzagPoints = passCount => {
     const corners = range(passCount + 1).map(i => [
