@@ -31,6 +31,10 @@ export const scenes: Record<string, Scene> = {
   async ruler(context) {
     const {preview, t, capture} = context;
     await openMappedLake(context);
+    await preview.evaluate(async ({services}) => {
+      const [site] = await services.records.launchSites.list({search: 'Lawn'});
+      await services.launchSites.select(site);
+    });
     const spot = preview.getByRole('button', /^Sunken tree/);
     // The camera moves a second time when the dock has been measured.
     await waitUntilStationary(preview, spot);
