@@ -79,6 +79,14 @@ export function findNearestOnSegment(
   return interpolatePoint(from, to, fraction);
 }
 
+/** `angle` is in radians, clockwise on the screen. */
+export function rotatePoint({x, y}: Point, angle: number): Point {
+  'worklet';
+  const sine = Math.sin(angle);
+  const cosine = Math.cos(angle);
+  return {x: x * cosine - y * sine, y: x * sine + y * cosine};
+}
+
 /** Great-circle distance. */
 export function getDistanceM(from: Position, to: Position): number {
   const haversine =

@@ -1,4 +1,9 @@
-import {METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Point} from './geometry';
+import {
+  METRES_PER_DEGREE,
+  type Point,
+  RADIANS_PER_DEGREE,
+  rotatePoint,
+} from './geometry';
 import {clamp} from './math';
 import type {Bounds, Position} from './position';
 
@@ -54,14 +59,6 @@ function fromWorld({x, y}: Point): Position {
     lat: clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT),
     lon: clamp((x / WORLD_SIZE_DP) * 360, -180, 180),
   };
-}
-
-/** `angle` is in radians, clockwise on the screen. */
-export function rotatePoint({x, y}: Point, angle: number): Point {
-  'worklet';
-  const sine = Math.sin(angle);
-  const cosine = Math.cos(angle);
-  return {x: x * cosine - y * sine, y: x * sine + y * cosine};
 }
 
 /** Where north points on the screen, in radians clockwise from up. */

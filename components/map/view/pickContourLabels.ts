@@ -2,7 +2,7 @@ import {groups, sort} from 'd3-array';
 
 import type {DepthLayer} from '../../../models/depthLayer';
 import type {ContourLabel} from '../../../models/depthMap';
-import {createProjection} from '../../../models/geometry';
+import {createProjection, rotatePoint} from '../../../models/geometry';
 import {
   areOverlapping,
   selectFreeLabels,
@@ -11,7 +11,6 @@ import {
 import {
   getMetresPerDp,
   getNorthAngle,
-  rotatePoint,
   type MapCamera,
   type Size,
 } from '../../../models/mapCamera';

@@ -6,6 +6,7 @@ import {
   getPointDistanceM,
   interpolatePoint,
   type Point,
+  rotatePoint,
 } from '../../../models/geometry';
 import {clamp} from '../../../models/math';
 import {CLEARANCE_M} from '../../../models/plan';
@@ -39,11 +40,6 @@ interface Layout {
   ring: Coordinates;
   levels: number[];
   passCount: number;
-}
-
-function rotatePoint({x, y}: Point, angle: number): Point {
-  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
-  return {x: x * cos - y * sin, y: x * sin + y * cos};
 }
 
 function listIntervals(ring: Coordinates, y: number): Interval[] {
