@@ -1,4 +1,4 @@
-// Backups and shared waters have one layout, which docs/import-export.md describes:
+// Backups and shared waters have one layout, which docs/data-formats.md describes:
 // a preamble, a manifest, then the bytes of each entry.
 import {sum} from 'd3-array';
 import {z} from 'zod';
