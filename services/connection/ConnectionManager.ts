@@ -19,10 +19,10 @@ import type {DeviceLink} from '../../protocols/DeviceLink';
 import type {Lifecycle} from '../core/Lifecycle';
 import type {DeviceTable} from '../database/DeviceTable';
 import {ConnectionSession} from './ConnectionSession';
-import {identifyDevice} from './identifyDevice';
+import {identifyDevice, listUnits} from './identifyDevice';
 import {MonitoredLink} from './MonitoredLink';
 import {requireBluetoothPermission} from './requireBluetoothPermission';
-import {isConnected} from './selectors';
+import {isConnected, isStale} from './selectors';
 import type {
   AddressOptions,
   ConnectedEvent,
@@ -38,6 +38,13 @@ interface Dependencies {
   devices: DeviceTable;
   createLink(protocol: ProtocolId): DeviceLink;
 }
+
+/** The commands that the app sends without an action of the user. */
+const AUTOMATIC_COMMAND_TYPES: DeviceCommand['type'][] = [
+  'holdNearHome',
+  'setHome',
+  'suspendDriving',
+];
 
 /** Holds one boat connection and one sonar connection. */
 export class ConnectionManager {
@@ -156,8 +163,8 @@ export class ConnectionManager {
   }
 
   send(kind: DeviceKind, command: DeviceCommand): Promise<void> {
-    if (command.type === 'go') {
-      // A late answer must not take the link from a boat that has since left.
+    if (!AUTOMATIC_COMMAND_TYPES.includes(command.type)) {
+      // A late answer must not take the link from a device that the user has since used.
       this.discardCandidate(kind);
     }
     const result =
@@ -178,20 +185,24 @@ export class ConnectionManager {
 
   private async connectSavedDevice(device: Device): Promise<Device> {
     const current = this.store.getState()[device.kind];
-    const otherDevice =
-      current?.state === 'connected' && current.device.id !== device.id
-        ? current.device
-        : null;
-    // Units with a shared ID cannot be told apart, so the user's choice decides.
+    const other =
+      isConnected(current) && current?.device.id !== device.id ? current : null;
+    const isAddressInUse =
+      other !== null && isSameAddress(other.device.address, device.address);
+    // With a shared ID or a stale link, only the user knows which device is at the address.
     const isSwitch =
-      otherDevice !== null &&
-      getReportedId(otherDevice) !== getReportedId(device);
+      other !== null &&
+      !(
+        isAddressInUse &&
+        (isStale(other) ||
+          getReportedId(other.device) === getReportedId(device))
+      );
     const session = isSwitch
       ? this.getOrCreateCandidate(device)
       : this.getOrCreateSession(device);
     await session.connect(async () => {
       // A device accepts one link, so a second one would end the first.
-      if (isSwitch && isSameAddress(otherDevice.address, device.address)) {
+      if (isSwitch && isAddressInUse) {
         throw new ConnectionError('differentDevice');
       }
       await this.requirePermission(device.address);
@@ -207,11 +218,21 @@ export class ConnectionManager {
       this.findSession(device => isSameAddress(device.address, address));
     const existing = findSession()?.connection;
     if (existing?.state === 'connected') {
-      if (!existing.device.isIdShared || !chooseDevice) {
-        return existing.device;
+      const {device} = existing;
+      if (!isStale(existing)) {
+        if (!device.isIdShared || !chooseDevice) {
+          return device;
+        }
+        // A retry may have reached another unit under this one's name.
+        const unit = await chooseDevice(
+          await listUnits(this.dependencies.devices, getReportedId(device)),
+        );
+        if (unit?.id === device.id) {
+          return device;
+        }
+        chooseDevice = async () => unit;
       }
-      // A retry may have reached another unit under this one's name.
-      this.disconnect(existing.device.kind);
+      this.disconnectDevice(device.id);
     }
     // A device accepts one link, so retries to this address would compete with the new one.
     findSession()?.stopConnecting('unreachable');
@@ -260,6 +281,7 @@ export class ConnectionManager {
     const {kind} = device;
     const existingSession = this.sessions.get(kind);
     if (existingSession?.connection.device.id === device.id) {
+      this.discardCandidate(kind);
       return existingSession;
     }
     this.disconnect(kind);

@@ -9,6 +9,15 @@ import {
 import type {DeviceTable} from '../database/DeviceTable';
 import type {AddressOptions} from './types';
 
+export async function listUnits(
+  devices: DeviceTable,
+  reportedId: string,
+): Promise<Device[]> {
+  return (await devices.list()).filter(
+    device => getReportedId(device) === reportedId,
+  );
+}
+
 /** The saved or new record of the device that has answered at `address` with `info`. */
 export async function identifyDevice(
   devices: DeviceTable,
@@ -16,9 +25,7 @@ export async function identifyDevice(
   address: DeviceAddress,
   chooseDevice: AddressOptions['chooseDevice'],
 ): Promise<Device> {
-  const savedUnits = (await devices.list()).filter(
-    device => getReportedId(device) === info.id,
-  );
+  const savedUnits = await listUnits(devices, info.id);
   if (!info.isIdShared || !chooseDevice || savedUnits.length === 0) {
     return createDevice(info, address, savedUnits.at(0) ?? null);
   }

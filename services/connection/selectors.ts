@@ -26,6 +26,11 @@ export function findConnection(
   return [boat, sonar].find(entry => entry?.device.id === deviceId) ?? null;
 }
 
+/** True once the last status is too old, as after a suspension. False before the first one. */
+export function isStale({status}: Connection): boolean {
+  return status?.connected === false;
+}
+
 /** Null when the status is stale or the link is down. */
 export function getFreshStatus(
   connection: Connection | null,
@@ -60,11 +65,13 @@ export function getLinkState(
   return {state: needsUserAction ? 'disconnected' : state, failure};
 }
 
-/** The connected device that a change of Wi-Fi network would disconnect; the boat, if there are two. */
+/** The device that a change of Wi-Fi network would put out of reach; the boat, if there are two. */
 export function findWifiDevice(connections: Connections): Device | null {
   return (
     getLinks(connections)
-      .filter(isConnected)
+      .filter(connection =>
+        ['connected', 'lost'].includes(getLinkState(connection).state),
+      )
       .map(({device}) => device)
       .find(({transport}) => transport === 'wifi') ?? null
   );

@@ -2,7 +2,7 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ConnectionFailure} from '../../../models/connectionError';
-import {formatEndpoint} from '../../../models/device';
+import {type Device, formatEndpoint} from '../../../models/device';
 import {getConnectionFailure} from '../../../services/connection/getConnectionFailure';
 import {probeAddress} from '../../../services/connection/probeAddress';
 import {Button} from '../../generic/buttons/Button';
@@ -33,7 +33,9 @@ export function ConnectingScreen({
     probeAddress(connections, address, {
       signal: controller.signal,
       chooseDevice: savedUnits =>
-        new Promise(onChoose => setUnitChoice({savedUnits, onChoose})),
+        new Promise<Device | null>(onChoose =>
+          setUnitChoice({savedUnits, onChoose}),
+        ).finally(() => setUnitChoice(null)),
     }).then(
       device =>
         navigation.reset({
@@ -41,7 +43,6 @@ export function ConnectingScreen({
         }),
       error => {
         if (!controller.signal.aborted) {
-          setUnitChoice(null);
           setFailure(getConnectionFailure(error));
         }
       },

@@ -131,12 +131,23 @@ describe('Wi-Fi', () => {
     expect(app.phone.openedSettings).toEqual(['wifi']);
   });
 
+  it("asks before the phone leaves a lost boat's Wi-Fi", async () => {
+    await connectDevice(app, 'ardupilotBoat');
+    app.simulation.setFailure('signalLoss', true);
+    await advanceTime(3500);
+    await press('Deeper');
+    await press('Open Wi-Fi settings');
+
+    expect(screen.getByText('Change Wi-Fi network?')).toBeOnTheScreen();
+  });
+
   it('asks which Deeper has answered', async () => {
     await connectDevice(app, 'deeperSonar');
     await press('Deeper');
     await press('Connect');
     await waitForText('Which one is this?');
     await press('Add as a new device');
+    await advanceTime(5000);
 
     expect(await screen.findByText('Deeper 2 is connected')).toBeOnTheScreen();
   });

@@ -70,6 +70,17 @@ describe('with a Deeper that release 1.0 stored', () => {
     expect(await listNames()).toEqual(['Chirp', 'Deeper 2', 'Deeper 3']);
   });
 
+  it('stays connected while the user has not chosen', async () => {
+    await connectAddress(async ([saved]) => saved);
+
+    void connections.connect(address, {
+      chooseDevice: () => new Promise(() => {}),
+    });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(connections.store.getState().sonar?.state).toBe('connected');
+  });
+
   it('connects as the Deeper that the user tapped', async () => {
     const second = await connectAddress(async () => null);
     await waitUntilSettled(

@@ -54,6 +54,12 @@ it("opens no second link to the connected boat's address", async () => {
 
 it.each([
   ['a mission starts', () => connections.send('boat', {type: 'go'})],
+  ['a mission resumes', () => connections.send('boat', {type: 'resume'})],
+  ['Stop is sent', () => connections.send('boat', {type: 'abort'})],
+  ['it is driven', () => connections.send('boat', {type: 'joystick'})],
+  ['it is updated', () => connections.send('boat', {type: 'firmwareBegin'})],
+  ['Stop retries it', () => connections.resume(fixture.getBoat().device)],
+  ['it is chosen again', () => connections.connect(fixture.getBoat().device)],
   ['the other one is forgotten', () => connections.forget('boat-2')],
 ])(
   'keeps the connected boat when %s during the attempt',
@@ -63,5 +69,39 @@ it.each([
 
     await expect(result).rejects.toThrow();
     expect(fixture.getBoat()).toMatchObject(FIRST_BOAT_CONNECTED);
+  },
+);
+
+it.each(['setHome', 'holdNearHome', 'suspendDriving'])(
+  'continues the attempt after the automatic command %s',
+  async type => {
+    const result = connections.connect(OTHER_BOAT);
+    await connections.send('boat', {type});
+
+    expect(await result).toMatchObject({id: 'boat-2'});
+  },
+);
+
+it('keeps the connected boat when one with its ID does not answer at another address', async () => {
+  fixture.failAttempts();
+
+  await expect(
+    connections.connect({...OTHER_BOAT, reportedId: 'boat-1'}),
+  ).rejects.toThrow();
+
+  expect(fixture.getBoat()).toMatchObject(FIRST_BOAT_CONNECTED);
+});
+
+it.each([
+  ['saved', {...OTHER_BOAT, address: BOAT_ADDRESS}],
+  ['new', BOAT_ADDRESS],
+])(
+  'finds a %s boat at the same address after a suspension, in which the network may have changed',
+  async (_, target) => {
+    fixture.getLink().emitStatus({connected: true});
+    fixture.setForeground(false);
+    fixture.setForeground(true);
+
+    expect(await connections.connect(target)).toMatchObject({id: 'boat-2'});
   },
 );

@@ -363,7 +363,7 @@ export const devices: Translation['devices'] = {
   wifiChange: {
     title: 'WLAN wechseln?',
     message:
-      '{{name}} ist über WLAN verbunden. Ein anderes Netz trennt diese Verbindung.',
+      '{{name}} nutzt WLAN. In einem anderen Netz ist das Gerät für Leadline nicht erreichbar.',
     confirm: 'WLAN wechseln',
   },
 };

@@ -346,7 +346,7 @@ export const devices = {
   wifiChange: {
     title: 'Change Wi-Fi network?',
     message:
-      '{{name}} is connected over Wi-Fi. Joining another network disconnects it.',
+      '{{name}} uses Wi-Fi. On another network, Leadline cannot reach it.',
     confirm: 'Change Wi-Fi',
   },
 };

@@ -351,7 +351,7 @@ export const devices: Translation['devices'] = {
   wifiChange: {
     title: '¿Cambiar de red wifi?',
     message:
-      '{{name}} está conectado por wifi. Si te unes a otra red, se desconecta.',
+      '{{name}} usa wifi. En otra red, Leadline no puede comunicarse con el dispositivo.',
     confirm: 'Cambiar de wifi',
   },
 };

@@ -364,7 +364,7 @@ export const devices: Translation['devices'] = {
   wifiChange: {
     title: 'Changer de réseau Wi-Fi\u00A0?',
     message:
-      '{{name}} est connecté en Wi-Fi. Rejoindre un autre réseau coupe cette connexion.',
+      '{{name}} utilise le Wi-Fi. Sur un autre réseau, Leadline ne peut pas joindre l’appareil.',
     confirm: 'Changer de Wi-Fi',
   },
 };

@@ -358,7 +358,7 @@ export const devices: Translation['devices'] = {
   wifiChange: {
     title: 'Cambiare rete Wi-Fi?',
     message:
-      '{{name}} è collegato via Wi-Fi. Passare a un’altra rete lo scollega.',
+      '{{name}} usa il Wi-Fi. Su un’altra rete Leadline non può raggiungere il dispositivo.',
     confirm: 'Cambia Wi-Fi',
   },
 };

@@ -356,7 +356,7 @@ export const devices: Translation['devices'] = {
   wifiChange: {
     title: 'Van wifinetwerk wisselen?',
     message:
-      '{{name}} is via wifi verbonden. Een ander netwerk verbreekt die verbinding.',
+      '{{name}} gebruikt wifi. Op een ander netwerk kan Leadline het apparaat niet bereiken.',
     confirm: 'Wifi wisselen',
   },
 };
