@@ -203,6 +203,19 @@ module.exports = tseslint.config(
     ...reactHooks.configs.flat.recommended,
   },
   {
+    files: ['App.tsx', 'components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          message:
+            'React Native reports an error for a string outside Text, even a space.',
+        },
+      ],
+    },
+  },
+  {
     files: ['App.tsx', 'components/**', 'stylesheets/**', 'translation/**'],
     rules: restrictImports(PHONE_LIBRARIES),
   },

@@ -61,7 +61,6 @@ export function DeviceListScreen({
         {query.isSuccess && (
           <View style={[styles.empty, isLandscape && styles.emptyRow]}>
             <View style={isLandscape && styles.cell}>
-              {' '}
               <EmptyState
                 illustration={
                   !isShort && (
