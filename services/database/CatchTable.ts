@@ -1,3 +1,5 @@
+import {sort} from 'd3-array';
+
 import type {CatchRecord} from '../../models/catchRecord';
 import type {
   CatchGroup,
@@ -6,7 +8,12 @@ import type {
   DepthCount,
 } from '../../models/catchStatistics';
 import type {SqlSession} from './Database';
-import {type RecordFilter, RecordTable, toSearchText} from './RecordTable';
+import {
+  type RecordFilter,
+  RecordTable,
+  toSearchText,
+  toSortKey,
+} from './RecordTable';
 
 type CatchRow = CatchRecord & {
   searchText: string;
@@ -65,16 +72,21 @@ export class CatchTable extends RecordTable<'catches', CatchRow> {
     };
   }
 
-  listGroups(
+  async listGroups(
     grouping: keyof typeof GROUPINGS,
     filter: RecordFilter = {},
   ): Promise<CatchGroup[]> {
     const [keyColumn, nameExpression] = GROUPINGS[grouping];
-    return this.aggregate(
+    const groups = await this.aggregate<CatchGroup>(
       `${keyColumn} AS key, ${nameExpression} AS name,
        COUNT(*) AS catchCount, MAX(weightKg) AS maxWeightKg`,
       filter,
-      `GROUP BY key HAVING key != '' ORDER BY catchCount DESC, name`,
+      `GROUP BY key HAVING key != ''`,
+    );
+    return sort(
+      groups,
+      group => -group.catchCount,
+      group => toSortKey(group.name),
     );
   }
 

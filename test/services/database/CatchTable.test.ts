@@ -136,3 +136,18 @@ test('earlier entries are listed once, the latest first', async () => {
 test("a search matches the name of a catch's spot", async () => {
   expect(await catches.listIds({search: 'reed'})).toEqual(['b', 'a']);
 });
+
+test('groups with equal counts are in the natural order of their names', async () => {
+  for (const bait of ['Boilie 20', 'Boilie 8']) {
+    await saveCatch(records, {id: bait, bait});
+  }
+
+  const groups = await catches.listGroups('bait');
+
+  expect(groups.map(({name}) => name)).toEqual([
+    'Maïs',
+    'Boilie 8',
+    'Boilie 20',
+    'Worm',
+  ]);
+});
