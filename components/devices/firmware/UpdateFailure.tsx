@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Device} from '../../../models/device';
@@ -9,6 +9,7 @@ import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {useServices} from '../../generic/hooks/useServices';
 import {getDeviceShape} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
+import {useLinkState} from '../useDevice';
 import {useFailureText} from './useFailureText';
 
 const SERVER_FAILURES: FirmwareFailure[] = [
@@ -36,6 +37,12 @@ export function UpdateFailure({
   const {t} = useTranslation();
   const {firmware} = useServices();
   const getFailureText = useFailureText();
+  const isLinked = useLinkState(device.id).state === 'connected';
+  useEffect(() => {
+    if (failure === 'notConnected' && isLinked) {
+      void firmware.check(device);
+    }
+  }, [device, failure, firmware, isLinked]);
   return (
     <IllustratedPage
       centered

@@ -111,3 +111,18 @@ it('ignores the second tap of a double tap on Install', async () => {
 
   expect(screen.queryByText('Stop the update?')).not.toBeOnTheScreen();
 });
+
+it('offers the update again when a link that ended during the download returns', async () => {
+  const {download} = app.adapters.http;
+  jest.spyOn(app.adapters.http, 'download').mockImplementation((...args) => {
+    app.services.connections.disconnect('boat');
+    return download(...args);
+  });
+  await startInstallation();
+  expect(screen.getByText('Not connected')).toBeOnTheScreen();
+
+  await connectDevice(app, 'basicBoat');
+  await act(() => waitForRequests(app.services.firmware));
+
+  expect(screen.getByRole('button', {name: 'Install'})).toBeEnabled();
+});
