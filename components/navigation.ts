@@ -5,6 +5,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {DeviceKind, Feature} from '../models/device';
+import type {Position} from '../models/position';
 import type {RecordFilter, RecordQuery} from '../services/database/RecordTable';
 
 /** The record kinds that have a segment in Records, in the segments' order. */
@@ -29,6 +30,8 @@ export type MapStackParams = {
         spotId?: string;
         scanId?: string;
         routeId?: string;
+        /** For a record that has no pin of its own. */
+        position?: Position;
         /** Opens the route in the editor instead of previewing its trip. */
         isEditing?: boolean;
       }

@@ -37,6 +37,7 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
     spotId,
     scanId,
     routeId,
+    position,
     isEditing,
   }: Params): Promise<void> => {
     if (!(await controls.replacePanel(null))) {
@@ -46,7 +47,8 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
     const scan = scanId ? await records.scans.get(scanId) : null;
     const route = routeId ? await records.routes.get(routeId) : null;
     const track = scan ? (await scanSeries.load(scan)).track : [];
-    const positions = spot ? [spot] : (route?.waypoints ?? track);
+    const point = spot ?? position;
+    const positions = point ? [point] : (route?.waypoints ?? track);
     const shownWaterId = waterId ?? (spot ?? scan ?? route)?.waterId;
     if (shownWaterId) {
       await currentWater.switchTo(shownWaterId);
@@ -62,6 +64,8 @@ export function useMapParams({viewport, controls, selectScan}: Options): void {
           ? createRouteEditorPanel(route)
           : {type: 'route', routeId: route.id},
       );
+    } else if (position) {
+      controls.setPanel({type: 'point', position});
     }
     viewport.fitPositions(positions);
   };

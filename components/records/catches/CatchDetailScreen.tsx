@@ -69,7 +69,10 @@ function CatchDetail({record}: {record: CatchRecord}): ReactElement {
           waterId,
           cursorPosition: position,
           isCursorFramed: true,
-          target: spotId === null ? {waterId: waterId ?? undefined} : {spotId},
+          target:
+            spotId === null
+              ? {waterId: waterId ?? undefined, position}
+              : {spotId},
         }
       }>
       <Section>

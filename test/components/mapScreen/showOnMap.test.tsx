@@ -6,6 +6,7 @@ import {
   getLakePosition,
 } from '../../support/createRecord';
 import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
+import {saveCatch} from '../../services/catches/support';
 import {layOutMaps} from '../map/mapDriver';
 
 const WATER_CHIP = {name: 'Water: Mill Pond. Choose another'};
@@ -31,6 +32,21 @@ test('a spot without a water keeps the water that it lies on', async () => {
   await showUnassignedSpot(getLakePosition(0, 30));
 
   expect(screen.getByRole('button', WATER_CHIP)).toBeOnTheScreen();
+});
+
+test("a distant catch without a water does not keep the current water's name", async () => {
+  const {currentWater, records} = (await renderApp()).services;
+  await runInApp(() => currentWater.create('Mill Pond', getLakePosition(0, 0)));
+  await runInApp(() =>
+    saveCatch(records, {species: 'Tench', ...getLakePosition(0, 50_000)}),
+  );
+  await openTab('Records');
+  await press('Catches', 'radio');
+  await press(/Tench/);
+  await press('Show on map');
+  await layOutMaps();
+
+  expect(screen.getByText('Name this water')).toBeOnTheScreen();
 });
 
 test('Edit on map opens the editor without a boat', async () => {
