@@ -4,6 +4,7 @@ import {registerRootComponent} from 'expo';
 import {PreviewFrame} from './preview/PreviewFrame';
 import {publishControls} from './preview/publishControls';
 import {simulateSafeArea} from './preview/simulateSafeArea';
+import {publishTextControls} from './preview/textControls';
 
 const parameters = new URLSearchParams(location.search);
 
@@ -13,7 +14,9 @@ async function startApp(): Promise<void> {
   const {createDevApp} = await import('./createDevApp');
   const languageTag = parameters.get('language') ?? navigator.language;
   registerRootComponent(createDevApp({languageTag, onReady: publishControls}));
-  simulateSafeArea(document.getElementById('root')!);
+  const root = document.getElementById('root')!;
+  simulateSafeArea(root);
+  publishTextControls(root);
 }
 
 // The frame shows the app in an iframe, which gives it a window of the device's size.

@@ -19,6 +19,8 @@ export const VIEWPORTS = {
 export interface PreviewOptions {
   languageTag?: string;
   deviceScaleFactor?: number;
+  /** Runs before the app loads. */
+  preparePage?(page: Page): Promise<void>;
 }
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -34,7 +36,11 @@ export class PreviewPage {
 
   static async open(
     browser: Browser,
-    {languageTag = 'en-NZ', deviceScaleFactor = 1}: PreviewOptions = {},
+    {
+      languageTag = 'en-NZ',
+      deviceScaleFactor = 1,
+      preparePage,
+    }: PreviewOptions = {},
   ): Promise<PreviewPage> {
     const page = await browser.newPage({
       viewport: VIEWPORTS.phone,
@@ -45,6 +51,7 @@ export class PreviewPage {
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
     // tsx wraps named functions in this helper, also those that are passed to the page.
     await page.addInitScript('globalThis.__name = value => value');
+    await preparePage?.(page);
     const preview = new PreviewPage(page);
     await preview.loadApp(() =>
       page.goto(`${process.env.PREVIEW_URL}/?app&language=${languageTag}`, {

@@ -1,12 +1,26 @@
-import {findSafeAreaProviders} from './findSafeAreaProviders';
+import type {Metrics} from 'react-native-safe-area-context';
+
+import {findComponents, type MountedComponent} from './reactTree';
 import {getOverlap, getScreenInsets, hasNotch} from './screenInsets';
+
+interface ProviderProps {
+  onInsetsChange(event: {nativeEvent: Metrics}): void;
+}
+
+function findSafeAreaProviders(
+  root: HTMLElement,
+): MountedComponent<ProviderProps>[] {
+  return findComponents<ProviderProps>(root, 'onInsetsChange');
+}
 
 function reportInsets(root: HTMLElement): void {
   const screen = {width: innerWidth, height: innerHeight};
-  for (const {view, onInsetsChange} of findSafeAreaProviders(root)) {
+  for (const {view, props} of findSafeAreaProviders(root)) {
     const {x, y, width, height} = view.getBoundingClientRect();
     const frame = {x, y, width, height};
-    onInsetsChange({nativeEvent: {frame, insets: getOverlap(frame, screen)}});
+    props.onInsetsChange({
+      nativeEvent: {frame, insets: getOverlap(frame, screen)},
+    });
   }
 }
 

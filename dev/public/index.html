@@ -27,6 +27,10 @@
       textarea {
         outline: none;
       }
+      [data-scaled-text] {
+        font-size: calc(var(--font-size) * var(--fit-scale, 1)) !important;
+        line-height: var(--line-height) !important;
+      }
       .system-bars {
         position: fixed;
         inset: 0;

@@ -4,7 +4,7 @@ export interface SceneContext {
   preview: PreviewPage;
   /** The app's text for a translation key in the language being captured, for finding controls. */
   t(key: string, values?: Record<string, unknown>): string;
-  /** Saves the current screen in every size and theme, then returns to phone portrait in the light theme. */
+  /** Saves the current screen in every variant, then returns to phone portrait in the light theme. */
   capture(name: string, options?: {night?: boolean}): Promise<void>;
 }
 

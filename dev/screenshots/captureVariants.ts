@@ -1,53 +1,32 @@
+import fs from 'node:fs';
 import path from 'node:path';
+import {setTimeout as waitMs} from 'node:timers/promises';
 
-import {type PreviewPage, VIEWPORTS} from '../browser/PreviewPage';
-import type {ThemeName} from '../../stylesheets/themes';
+import type {Page} from 'playwright-core';
 
-/** Time for layout, and for Skia to draw at the new size. */
-const SETTLE_TIME_MS = 700;
+import {VIEWPORTS} from '../browser/PreviewPage';
+import {isEnglishText} from './isEnglishText';
+import {advanceClock, pauseClock, waitForLayout} from './pageClock';
+import {DEFAULT_LANGUAGE_TAG, type Variant} from './variants';
+
+/** Time for a transition to end, and for Skia to draw. */
+const SETTLE_TIME_MS = 900;
 /** After this time, the loading state is what the scene shows. */
 const LOADING_TIMEOUT_MS = 5000;
+/** A layout, the render that reacts to it, and the camera's move each take a step. */
+const RESIZE_STEPS_MS = [20, 20, 200, 400];
+/** Other text can change the layout, and a picture is then drawn again at its new size. */
+const TEXT_STEPS_MS = [20, 20, 20];
+const THEME_STEPS_MS = [20];
 
 export interface CaptureOptions {
   outputDirectory: string;
-  viewports: (keyof typeof VIEWPORTS)[];
-  themes: ThemeName[];
-  textScale: number;
+  variants: Variant[];
+  /** The state to which the page returns. */
+  sceneVariant: Variant;
 }
 
-async function applyTheme(
-  preview: PreviewPage,
-  theme: ThemeName,
-): Promise<void> {
-  await preview.page.emulateMedia({
-    colorScheme: theme === 'light' ? 'light' : 'dark',
-  });
-  // Chromium sends no change event if a render reads the media query before the next frame.
-  await preview.page.evaluate(() => new Promise(requestAnimationFrame));
-  // The controls are missing after a failed start-up, whose screen follows the system theme.
-  await preview.page.evaluate(
-    setting =>
-      globalThis.leadlineDev?.services.settings.update({theme: setting}),
-    theme === 'night' ? theme : ('system' as const),
-  );
-}
-
-/** A browser has no system text size, so this scales the text as a phone would. Icons keep their size. */
-function scaleText(preview: PreviewPage, textScale: number): Promise<void> {
-  return preview.page.evaluate(scale => {
-    for (const element of document.querySelectorAll<HTMLElement>(
-      'div[dir="auto"], h1, input, textarea',
-    )) {
-      if (
-        !getComputedStyle(element).fontFamily.includes('MaterialDesignIcons')
-      ) {
-        element.style.zoom = String(scale);
-      }
-    }
-  }, textScale);
-}
-
-function waitUntilLoaded({page}: PreviewPage): Promise<void> {
+function waitUntilLoaded(page: Page): Promise<void> {
   return page
     .getByTestId('loadingState')
     .filter({visible: true})
@@ -56,27 +35,77 @@ function waitUntilLoaded({page}: PreviewPage): Promise<void> {
     .catch(() => undefined);
 }
 
-export async function captureVariants(
-  preview: PreviewPage,
-  name: string,
-  {outputDirectory, viewports, themes, textScale}: CaptureOptions,
+async function applyVariant(
+  page: Page,
+  variant: Variant,
+  previous: Variant,
 ): Promise<void> {
-  const {page} = preview;
-  for (const viewport of viewports) {
-    await page.setViewportSize(VIEWPORTS[viewport]);
-    for (const theme of themes) {
-      await applyTheme(preview, theme);
-      await page.waitForTimeout(SETTLE_TIME_MS);
-      await waitUntilLoaded(preview);
-      if (textScale !== 1) {
-        await scaleText(preview, textScale);
-        await page.waitForTimeout(SETTLE_TIME_MS);
-      }
-      await page.screenshot({
-        path: path.join(outputDirectory, `${name}.${viewport}.${theme}.png`),
-      });
-    }
+  await page.evaluate(() => leadlineText.resetTextScale());
+  if (variant.theme !== previous.theme) {
+    await page.emulateMedia({
+      colorScheme: variant.theme === 'light' ? 'light' : 'dark',
+    });
+    // Chromium sends no change event if a render reads the media query before the next frame.
+    await waitForLayout(page);
+    // The controls are missing after a failed start-up, whose screen follows the system theme.
+    await page.evaluate(
+      theme => void globalThis.leadlineDev?.services.settings.update({theme}),
+      variant.theme === 'night' ? variant.theme : ('system' as const),
+    );
   }
-  await page.setViewportSize(VIEWPORTS.phone);
-  await applyTheme(preview, 'light');
+  if (variant.languageTag !== previous.languageTag) {
+    await page.evaluate(
+      languageTag => leadlineText.setLanguage(languageTag),
+      variant.languageTag,
+    );
+  }
+  if (variant.viewport !== previous.viewport) {
+    await page.setViewportSize(VIEWPORTS[variant.viewport]);
+    await advanceClock(page, RESIZE_STEPS_MS);
+  }
+}
+
+/**
+ * Saves the screen in each variant, and appends its truncated texts to `truncated.tsv`.
+ * The page's clock is paused meanwhile, so that every variant shows the same moment.
+ */
+export async function captureVariants(
+  page: Page,
+  name: string,
+  {outputDirectory, variants, sceneVariant}: CaptureOptions,
+): Promise<{hasUntranslatedText: boolean}> {
+  await waitUntilLoaded(page);
+  await waitMs(SETTLE_TIME_MS);
+  await pauseClock(page);
+
+  let hasUntranslatedText = false;
+  let previous = sceneVariant;
+  for (const variant of variants) {
+    await applyVariant(page, variant, previous);
+    const isSameText = variant.languageTag === previous.languageTag;
+    previous = variant;
+    await page.evaluate(
+      scale => leadlineText.setTextScale(scale),
+      variant.textScale,
+    );
+    await advanceClock(page, isSameText ? THEME_STEPS_MS : TEXT_STEPS_MS);
+
+    const fileName = `${name}.${variant.name}.png`;
+    await page.screenshot({path: path.join(outputDirectory, fileName)});
+    const texts = await page.evaluate(() => leadlineText.listVisibleTexts());
+    fs.appendFileSync(
+      path.join(outputDirectory, 'truncated.tsv'),
+      texts
+        .filter(({isTruncated}) => isTruncated)
+        .map(({text}) => `${fileName}\t${JSON.stringify(text)}\n`)
+        .join(''),
+    );
+    hasUntranslatedText ||=
+      variant.languageTag !== DEFAULT_LANGUAGE_TAG &&
+      texts.some(({text}) => isEnglishText(text));
+  }
+
+  await applyVariant(page, sceneVariant, previous);
+  await page.clock.resume();
+  return {hasUntranslatedText};
 }

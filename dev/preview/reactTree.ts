@@ -1,16 +1,15 @@
-import type {Metrics} from 'react-native-safe-area-context';
-
-export interface SafeAreaProviderHandle {
-  view: HTMLElement;
-  onInsetsChange(event: {nativeEvent: Metrics}): void;
-}
-
 /** The fields of React's internal tree that are read here. */
 interface Fiber {
   child: Fiber | null;
   sibling: Fiber | null;
   stateNode: unknown;
-  memoizedProps: Partial<SafeAreaProviderHandle> | null;
+  memoizedProps: Record<string, unknown> | null;
+}
+
+export interface MountedComponent<Props> {
+  props: Props;
+  /** The first element that it renders. */
+  view: HTMLElement;
 }
 
 function listFibers(parent: Fiber): Fiber[] {
@@ -29,18 +28,21 @@ function findView(fiber: Fiber): HTMLElement {
     : findView(fiber.child!);
 }
 
-/** Reads React's tree, because a provider leaves no mark on its DOM element. */
-export function findSafeAreaProviders(
+/** The components in `root` that have the prop `propName`. Reads React's tree, because the prop leaves no mark in the DOM. */
+export function findComponents<Props>(
   root: HTMLElement,
-): SafeAreaProviderHandle[] {
+  propName: keyof Props & string,
+): MountedComponent<Props>[] {
   const container = Object.entries(root).find(([key]) =>
     key.startsWith('__reactContainer$'),
   )?.[1] as {stateNode: {current: Fiber}} | undefined;
   if (!container) {
     throw new Error(`Element #${root.id} is not the container of a React root`);
   }
-  return listFibers(container.stateNode.current).flatMap(fiber => {
-    const onInsetsChange = fiber.memoizedProps?.onInsetsChange;
-    return onInsetsChange ? [{view: findView(fiber), onInsetsChange}] : [];
-  });
+  return listFibers(container.stateNode.current)
+    .filter(fiber => fiber.memoizedProps?.[propName])
+    .map(fiber => ({
+      props: fiber.memoizedProps as Props,
+      view: findView(fiber),
+    }));
 }
