@@ -20,11 +20,11 @@ export function useTerrain(
     queryKey: ['terrain', waterId],
     queryFn:
       map && status === 'ready'
-        ? () =>
+        ? ({signal}) =>
             buildTerrain(
               map,
               depthMaps.find(waterId)?.listDrawnTiles() ?? [],
-              new Task(),
+              Task.fromSignal(signal),
             )
         : skipToken,
     structuralSharing: false,

@@ -12,6 +12,13 @@ export class Task {
 
   constructor(private readonly onProgress?: (fraction: number) => void) {}
 
+  /** A task that `signal` cancels. */
+  static fromSignal(signal: AbortSignal): Task {
+    const task = new Task();
+    signal.addEventListener('abort', () => task.cancel());
+    return task;
+  }
+
   cancel(): void {
     this.controller.abort();
   }

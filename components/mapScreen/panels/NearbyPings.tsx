@@ -33,11 +33,8 @@ function useNearbyPings(
       position,
       scans.map(({id, name, frameCount}) => [id, name, frameCount]),
     ],
-    queryFn: ({signal}) => {
-      const task = new Task();
-      signal.addEventListener('abort', () => task.cancel());
-      return pingFinder.findNearestPings(scans, position, task);
-    },
+    queryFn: ({signal}) =>
+      pingFinder.findNearestPings(scans, position, Task.fromSignal(signal)),
     gcTime: 0,
   });
 }

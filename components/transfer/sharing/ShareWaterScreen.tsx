@@ -25,8 +25,12 @@ export function ShareWaterScreen({
   // It spans several tables, so it is read again each time that the screen opens.
   const {data, isError, refetch} = useQuery({
     queryKey: ['waterContents', waterId],
-    queryFn: async () => {
-      const contents = await loadWaterContents(services, waterId, new Task());
+    queryFn: async ({signal}) => {
+      const contents = await loadWaterContents(
+        services,
+        waterId,
+        Task.fromSignal(signal),
+      );
       return {
         contents,
         fileSizes: await estimateFileBytes(services.adapters.files, contents),

@@ -14,11 +14,8 @@ export function useSharedMap(
   const services = useServices();
   return useQuery({
     queryKey: ['sharedMap', waterId],
-    queryFn: ({signal}) => {
-      const task = new Task();
-      signal.addEventListener('abort', () => task.cancel());
-      return buildSharedMap(services, waterId, contents, task);
-    },
+    queryFn: ({signal}) =>
+      buildSharedMap(services, waterId, contents, Task.fromSignal(signal)),
     structuralSharing: false,
     gcTime: 0,
   });

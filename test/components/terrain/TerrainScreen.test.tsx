@@ -3,7 +3,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {LAKE_PROJECTION} from '../../../dev/simulators/lake/lake';
+import {CancelledError} from '../../../models/cancellation';
 import {createProjection, getDistanceM} from '../../../models/geometry';
+import {ExtrapolatedField} from '../../../services/terrain/ExtrapolatedField';
 import {
   createView,
   projectPoint,
@@ -11,7 +13,11 @@ import {
 import {connectDevice} from '../../support/connectDevice';
 import {createSpot, getLakePosition} from '../../support/createRecord';
 import {TERRAIN_SIZE} from '../../support/createTerrain';
-import {advanceTime} from '../../support/fakeTimers';
+import {
+  advanceTime,
+  waitUntil,
+  waitUntilSettled,
+} from '../../support/fakeTimers';
 import {
   openTab,
   press,
@@ -232,6 +238,22 @@ test('a closed view disposes its textures', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(image.ref.isDeleted()).toBe(true);
+});
+
+test('a closed view cancels its build', async () => {
+  const buildSpy = jest
+    .spyOn(ExtrapolatedField, 'create')
+    .mockReturnValue(new Promise(() => {}));
+  await createSurveyedWater(await renderApp(), 30);
+  await openFromRecords();
+  await waitUntil(() => buildSpy.mock.calls.length > 0);
+  const [, task] = buildSpy.mock.calls[0];
+
+  screen.unmount();
+
+  await expect(waitUntilSettled(task.checkpoint())).rejects.toThrow(
+    CancelledError,
+  );
 });
 
 test('a water without depths says how to get them', async () => {
