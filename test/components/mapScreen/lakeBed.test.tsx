@@ -72,7 +72,7 @@ describe('the ruler', () => {
   test('reads the weed under a cursor that is dragged on the map', async () => {
     await openWeedBed();
     await drawRuler(SOUTH, FAR_NORTH);
-    await screen.findByText(/ · No weed$/);
+    await screen.findByText(/ · Little or no weed$/);
 
     await dragMarker(
       'ruler/cursor',
@@ -112,7 +112,7 @@ describe('the ruler', () => {
     await drawRuler(SOUTH, FAR_NORTH);
 
     expect(await screen.findByText('No echoes')).toBeOnTheScreen();
-    expect(screen.queryByText(/No weed/)).toBeNull();
+    expect(screen.queryByText(/no weed/i)).toBeNull();
   });
 });
 
@@ -127,7 +127,7 @@ describe('the weed layer', () => {
 
     expect(
       await screen.findByRole('image', {
-        name: /^Weed colours.*No weed\. No echoes$/,
+        name: /^Weed colours.*Little or no weed\. No echoes$/,
       }),
     ).toBeOnTheScreen();
   });
@@ -140,6 +140,6 @@ describe('the weed layer', () => {
     expect(
       screen.getByText('Weed is unknown: these scans have no echoes'),
     ).toBeOnTheScreen();
-    expect(screen.queryByText('No weed')).toBeNull();
+    expect(screen.queryByText(/no weed/i)).toBeNull();
   });
 });

@@ -185,7 +185,7 @@ export const map: Translation['map'] = {
   },
   weed: {
     height: 'Kraut {{height}}',
-    none: 'Kein Kraut',
+    none: 'Kaum oder kein Kraut',
     noEchoes: 'Keine Echos',
     searching: 'Suche nach Kraut … {{percent}}\u00A0%',
     unknown: 'Kraut unbekannt: Diese Scans haben keine Echos',

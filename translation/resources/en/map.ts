@@ -180,7 +180,7 @@ export const map = {
   },
   weed: {
     height: 'Weed {{height}}',
-    none: 'No weed',
+    none: 'Little or no weed',
     noEchoes: 'No echoes',
     searching: 'Looking for weed… {{percent}}%',
     unknown: 'Weed is unknown: these scans have no echoes',

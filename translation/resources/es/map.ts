@@ -182,7 +182,7 @@ export const map: Translation['map'] = {
   },
   weed: {
     height: 'Algas {{height}}',
-    none: 'Sin algas',
+    none: 'Pocas algas o ninguna',
     noEchoes: 'Sin ecos',
     searching: 'Buscando algas… {{percent}}\u00A0%',
     unknown: 'Sin datos de algas: estos sondeos no tienen ecos',

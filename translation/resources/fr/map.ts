@@ -187,7 +187,7 @@ export const map: Translation['map'] = {
   },
   weed: {
     height: 'Herbier {{height}}',
-    none: 'Sans herbier',
+    none: 'Peu ou pas d’herbier',
     noEchoes: 'Sans échos',
     searching: 'Recherche des herbiers… {{percent}}\u00A0%',
     unknown: 'Herbiers inconnus\u00A0: ces scans n’ont pas d’échos',

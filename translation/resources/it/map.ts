@@ -185,7 +185,7 @@ export const map: Translation['map'] = {
   },
   weed: {
     height: 'Erbaio {{height}}',
-    none: 'Senza erbai',
+    none: 'Erbai radi o assenti',
     noEchoes: 'Senza echi',
     searching: 'Ricerca degli erbai… {{percent}}%',
     unknown: 'Erbai sconosciuti: queste scansioni non hanno echi',

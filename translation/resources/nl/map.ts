@@ -182,7 +182,7 @@ export const map: Translation['map'] = {
   },
   weed: {
     height: 'Wier {{height}}',
-    none: 'Geen wier',
+    none: 'Weinig of geen wier',
     noEchoes: 'Geen echo’s',
     searching: 'Wier zoeken… {{percent}}%',
     unknown: 'Wier onbekend: deze scans hebben geen echo’s',
