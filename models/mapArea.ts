@@ -2,8 +2,8 @@ import {z} from 'zod';
 
 import type {Coordinates} from './depthMap';
 import {dateSchema} from './fields';
-import {createProjection} from './geometry';
-import {getSignedArea, isInsideRing} from './polygon';
+import {createProjection, findNearestOnSegment} from './geometry';
+import {getEdges, getSignedArea, isInsideRing} from './polygon';
 import {type Position, positionSchema} from './position';
 
 export const MAP_AREA_KINDS = [
@@ -63,4 +63,20 @@ export function containsPosition(
   position: Position,
 ): boolean {
   return isClosedKind(kind) && isInsideRing(toRing(corners, position), 0, 0);
+}
+
+/** Whether `position` is inside the closed `area`, or within `marginM` of its outline. */
+export function isNearArea(
+  area: AreaOutline,
+  position: Position,
+  marginM: number,
+): boolean {
+  const {project} = createProjection(position);
+  return (
+    containsPosition(area, position) ||
+    getEdges(area.corners.map(project)).some(edge => {
+      const {x, y} = findNearestOnSegment({x: 0, y: 0}, ...edge);
+      return Math.hypot(x, y) <= marginM;
+    })
+  );
 }

@@ -5,6 +5,7 @@ import type {ImportResult} from '../../services/transfer/import/commitImport';
 import {Button} from '../generic/buttons/Button';
 import {useOpenTab} from '../generic/hooks/useOpenTab';
 import {Screen} from '../generic/layout/Screen';
+import {Banner} from '../generic/states/Banner';
 import {EmptyState} from '../generic/states/EmptyState';
 import {getCountsText} from './transferText';
 
@@ -46,6 +47,9 @@ export function ImportResultPage({
       };
   return (
     <Screen>
+      {result.isShorelineOmitted && (
+        <Banner message={t('sharing.shorelineOmitted')} />
+      )}
       <EmptyState
         icon="check"
         title={t('transfer.import.doneTitle')}

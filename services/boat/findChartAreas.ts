@@ -1,8 +1,4 @@
-import {min} from 'd3-array';
-
-import {createProjection, findNearestOnSegment} from '../../models/geometry';
-import {containsPosition, type MapArea} from '../../models/mapArea';
-import {getEdges} from '../../models/polygon';
+import {isNearArea, type MapArea} from '../../models/mapArea';
 import type {Position} from '../../models/position';
 import type {CoreServices} from '../core';
 
@@ -15,18 +11,6 @@ export interface ChartAreas {
   areas: MapArea[];
   /** True when the water has shorelines that were left out, which a boat that comes nearer needs. */
   hasDistantShoreline: boolean;
-}
-
-function isNearShoreline(shoreline: MapArea, position: Position): boolean {
-  const {project} = createProjection(position);
-  const distanceM = min(getEdges(shoreline.corners.map(project)), edge => {
-    const {x, y} = findNearestOnSegment(project(position), ...edge);
-    return Math.hypot(x, y);
-  });
-  return (
-    (distanceM ?? Infinity) <= MAX_BANK_DISTANCE_M ||
-    containsPosition(shoreline, position)
-  );
 }
 
 /** The areas that limit a boat at `position`, even while the angler has picked another water to look at. */
@@ -49,7 +33,9 @@ export async function findChartAreas(
   const shorelines = areas.filter(
     area => area.kind === 'shoreline' && area.waterId === waterId,
   );
-  const isOnWater = shorelines.some(area => isNearShoreline(area, position));
+  const isOnWater = shorelines.some(area =>
+    isNearArea(area, position, MAX_BANK_DISTANCE_M),
+  );
   return {
     waterId,
     areas: [

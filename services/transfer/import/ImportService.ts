@@ -4,10 +4,10 @@ import type {PickedDocument} from '../../../adapters/documents';
 import {containsPosition, type MapAreaKind} from '../../../models/mapArea';
 import {toPosition} from '../../../models/position';
 import type {Task} from '../../common/Task';
-import type {CoreServices} from '../../core';
+import type {BackupDependencies} from '../backup/BackupDependencies';
 import {TransferError} from '../TransferError';
 import {findSameWater} from '../sharing/findSameWater';
-import {IMPORT_DIRECTORY, type Workspace} from '../Workspace';
+import {IMPORT_DIRECTORY} from '../Workspace';
 import {guessInnerKind} from './areaKinds';
 import {
   commitImport,
@@ -37,9 +37,7 @@ export interface ImportPreview extends ImportPlan {
 
 /** Imports a file in two steps: a preview that changes nothing, then one transaction. */
 export class ImportService {
-  constructor(
-    private readonly dependencies: CoreServices & {workspace: Workspace},
-  ) {}
+  constructor(private readonly dependencies: BackupDependencies) {}
 
   /** Rejects with a `TransferError` when every file is refused. Pass the result to `commit` or `discard`. */
   async createPreview(
@@ -82,10 +80,11 @@ export class ImportService {
     options: ImportOptions,
     task: Task,
   ): Promise<ImportResult> {
-    const {adapters, journal, records, workspace} = this.dependencies;
+    const {adapters, journal, records, scanLibrary, workspace} =
+      this.dependencies;
     return workspace.run(async () => {
       const result = await commitImport(
-        {files: adapters.files, records, journal},
+        {files: adapters.files, records, journal, scanLibrary},
         preview,
         options,
         task,

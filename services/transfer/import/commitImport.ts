@@ -7,7 +7,9 @@ import type {DepthUnit} from '../../../models/settings';
 import type {Task} from '../../common/Task';
 import type {AttachmentJournal} from '../../database/AttachmentJournal';
 import type {Records} from '../../database/Records';
+import type {ScanLibrary} from '../../scans/ScanLibrary';
 import {getScanFilePath} from '../../scans/storage/scanFiles';
+import {omitClippingShorelines} from '../sharing/omitClippingShorelines';
 import {fitName} from './fitText';
 import {getDepthScale} from './getDepthScale';
 import {resolveAreas} from './planAreas';
@@ -36,6 +38,8 @@ export interface ImportResult {
   areaCount: number;
   scanCount: number;
   soundingCount: number;
+  /** True when a shared shoreline would have clipped the water's stored scans. */
+  isShorelineOmitted: boolean;
   /** Null when the records were assigned by position. */
   waterId: string | null;
 }
@@ -44,6 +48,7 @@ interface Dependencies {
   files: FileAdapter;
   records: Records;
   journal: AttachmentJournal;
+  scanLibrary: Pick<ScanLibrary, 'open'>;
 }
 
 /** The routes that would be saved. */
@@ -63,15 +68,24 @@ function resolveRoutes(
 }
 
 /** Adds everything in `plan`, or nothing when it fails or is cancelled. */
-export function commitImport(
-  {files, records, journal}: Dependencies,
+export async function commitImport(
+  {files, records, journal, scanLibrary}: Dependencies,
   plan: ImportPlan,
   options: ImportOptions,
   task: Task,
 ): Promise<ImportResult> {
   const {launchSites} = plan;
   const routes = resolveRoutes(plan.routes, options.longRoutes);
-  const areas = resolveAreas(plan.areas, options.areaKind);
+  const plannedAreas = resolveAreas(plan.areas, options.areaKind);
+  const areas =
+    options.water.type === 'existing'
+      ? await omitClippingShorelines(
+          {records, scanLibrary},
+          plannedAreas,
+          options.water.waterId,
+          task,
+        )
+      : plannedAreas;
   const soundingCount = sum(plan.tracks, track => track.soundingCount);
   const addProgress = task.trackProgress(
     sum(
@@ -117,6 +131,7 @@ export function commitImport(
       areaCount: areas.length,
       scanCount: scans.length,
       soundingCount,
+      isShorelineOmitted: areas.length < plannedAreas.length,
       waterId,
     };
   });

@@ -7,7 +7,7 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Datei teilen',
   fileTitle: 'Datei mit etwa {{size}}\u00A0MB',
   fileHint:
-    'Deine dauerhaften Zonen und die Tiefen entlang deiner Fahrten, ohne Start, Stopps und Ende.',
+    'Deine dauerhaften Zonen und die Tiefen entlang deiner Fahrten, ohne Start, Stopps und Ende. Eine Fahrt, die an einem nicht angehakten Spot wendet oder endet, entfällt, außer sie deckt eine Fläche ab.',
   echoes: 'Echos mitgeben',
   echoesHint: 'Für die Wiedergabe. Etwa {{size}}\u00A0MB mehr.',
   privacyTitle: 'Deine Spots bleiben geheim',
@@ -34,6 +34,8 @@ export const sharing: Translation['sharing'] = {
   },
   importNote:
     'Die Tiefen werden an deinen Wasserstand angepasst, sobald sie sich mit deinen Scans überschneiden.',
+  shorelineOmitted:
+    'Das geteilte Ufer wurde weggelassen, weil deine Scans darüber hinausreichen.',
   errors: {
     newer:
       'Dieses Gewässer stammt aus einer neueren Leadline-Version. Aktualisiere die App, um es zu importieren.',

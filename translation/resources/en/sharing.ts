@@ -5,7 +5,7 @@ export const sharing = {
   shareFile: 'Share file',
   fileTitle: 'File of about {{size}}\u00A0MB',
   fileHint:
-    'Your permanent areas, and the depths along your tracks without their starts, stops and ends.',
+    'Your permanent areas, and the depths along your tracks without their starts, stops and ends. A track that turns or ends at an unticked spot is left out, unless it covers an area.',
   echoes: 'Include echoes',
   echoesHint: 'For playback. Adds about {{size}}\u00A0MB.',
   privacyTitle: 'Your spots stay secret',
@@ -32,6 +32,8 @@ export const sharing = {
   },
   importNote:
     'The depths are matched to your water level once they overlap your own scans.',
+  shorelineOmitted:
+    'The shared bank was left out, because your own scans reach beyond it.',
   errors: {
     newer:
       'This water was shared from a newer Leadline. Update the app to import it.',

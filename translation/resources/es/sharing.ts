@@ -7,7 +7,7 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Enviar archivo',
   fileTitle: 'Archivo de unos {{size}}\u00A0MB',
   fileHint:
-    'Tus zonas permanentes y las profundidades de tus recorridos, sin salidas, paradas ni llegadas.',
+    'Tus zonas permanentes y las profundidades de tus recorridos, sin salidas, paradas ni llegadas. Se omite un recorrido que gira o termina en un punto sin marcar, salvo que cubra un área.',
   echoes: 'Incluir los ecos',
   echoesHint: 'Para la reproducción. Unos {{size}}\u00A0MB más.',
   privacyTitle: 'Tus puntos siguen siendo secretos',
@@ -33,6 +33,8 @@ export const sharing: Translation['sharing'] = {
   },
   importNote:
     'Las profundidades se ajustan a tu nivel del agua en cuanto se solapan con tus sondeos.',
+  shorelineOmitted:
+    'Se ha omitido la orilla compartida porque tus sondeos llegan más allá.',
   errors: {
     newer:
       'Este archivo es de una versión más reciente de Leadline. Actualiza la app para importarlo.',

@@ -7,7 +7,7 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Partager le fichier',
   fileTitle: 'Fichier d’environ {{size}}\u00A0Mo',
   fileHint:
-    'Vos zones permanentes et les profondeurs le long de vos traces, sans départs, arrêts ni arrivées.',
+    'Vos zones permanentes et les profondeurs le long de vos traces, sans départs, arrêts ni arrivées. Une trace qui tourne ou finit sur un spot non coché est omise, sauf si elle couvre une surface.',
   echoes: 'Inclure les échos',
   echoesHint: 'Pour la lecture. Environ {{size}}\u00A0Mo de plus.',
   privacyTitle: 'Vos spots restent secrets',
@@ -34,6 +34,8 @@ export const sharing: Translation['sharing'] = {
   },
   importNote:
     'Les profondeurs sont ajustées à votre niveau d’eau dès qu’elles recoupent vos scans.',
+  shorelineOmitted:
+    'La berge partagée a été omise, car vos scans vont au-delà.',
   errors: {
     newer:
       'Ce fichier provient d’une version plus récente de Leadline. Mettez l’app à jour pour l’importer.',

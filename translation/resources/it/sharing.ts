@@ -7,7 +7,7 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Invia file',
   fileTitle: 'File di circa {{size}}\u00A0MB',
   fileHint:
-    'Le tue aree permanenti e le profondità lungo le tue tracce, senza partenze, soste e arrivi.',
+    'Le tue aree permanenti e le profondità lungo le tue tracce, senza partenze, soste e arrivi. Una traccia che svolta o finisce su uno spot non spuntato viene esclusa, a meno che copra una superficie.',
   echoes: 'Includi gli echi',
   echoesHint: 'Per la riproduzione. Circa {{size}}\u00A0MB in più.',
   privacyTitle: 'I tuoi spot restano segreti',
@@ -33,6 +33,8 @@ export const sharing: Translation['sharing'] = {
   },
   importNote:
     'Le profondità vengono adattate al tuo livello dell’acqua appena si sovrappongono alle tue scansioni.',
+  shorelineOmitted:
+    'La riva condivisa è stata esclusa perché le tue scansioni vanno oltre.',
   errors: {
     newer:
       'Questo file è di una versione più recente di Leadline. Aggiorna l’app per importarlo.',

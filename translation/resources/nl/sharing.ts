@@ -7,7 +7,7 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Bestand delen',
   fileTitle: 'Bestand van ongeveer {{size}}\u00A0MB',
   fileHint:
-    'Je vaste zones en de dieptes langs je sporen, zonder begin, stops en einde.',
+    'Je vaste zones en de dieptes langs je sporen, zonder begin, stops en einde. Een spoor dat bij een niet-aangevinkte stek keert of eindigt, valt weg, tenzij het een gebied bestrijkt.',
   echoes: 'Echo’s meesturen',
   echoesHint: 'Om af te spelen. Ongeveer {{size}}\u00A0MB extra.',
   privacyTitle: 'Je stekken blijven geheim',
@@ -34,6 +34,8 @@ export const sharing: Translation['sharing'] = {
   },
   importNote:
     'De dieptes worden aan jouw waterpeil aangepast zodra ze je eigen scans overlappen.',
+  shorelineOmitted:
+    'De gedeelde oever is weggelaten, omdat je eigen scans er voorbij gaan.',
   errors: {
     newer:
       'Dit water komt van een nieuwere Leadline. Werk de app bij om het te importeren.',

@@ -3,7 +3,11 @@ import {readFileSync} from 'node:fs';
 import {zipSync} from 'fflate';
 
 import {summarizeFile} from '../../../../services/transfer/import/summarizeFile';
-import {createMapArea, getLakeRectangle} from '../../../support/createRecord';
+import {
+  createMapArea,
+  getLakePosition,
+  getLakeRectangle,
+} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
 import {
   exportText,
@@ -18,6 +22,7 @@ import {
   FILE_NAME,
   importSharedBytes,
   listAllIds,
+  listPassPoints,
   recordScan,
 } from './support';
 
@@ -186,6 +191,35 @@ test('the receiver’s own shoreline stays the only one', async () => {
   );
 
   expect(await records.mapAreas.list()).toEqual([shoreline]);
+});
+
+describe('a shared shoreline', () => {
+  async function importBesideOwnScan(west) {
+    const receiver = await createAppWithWater();
+    const {waterId, services} = receiver;
+    await recordScan(receiver, waterId, {points: listPassPoints(west), day: 9});
+    const bytes = await createSharedBytes(await createSender());
+    const result = await importSharedBytes(receiver, bytes);
+    return {result, map: await services.depthMaps.load(waterId)};
+  }
+
+  test('does not clip the receiver’s own depth map', async () => {
+    const {map} = await importBesideOwnScan(110);
+
+    expect(map.bounds.east).toBeGreaterThan(getLakePosition(140, 0).lon);
+  });
+
+  test.each([
+    ['is left out if the receiver has scanned beyond it', 110, 0],
+    ['is added if the receiver’s scan only touches it', 72, 1],
+  ])('%s', async (_, west, areaCount) => {
+    const {result} = await importBesideOwnScan(west);
+
+    expect(result).toMatchObject({
+      areaCount,
+      isShorelineOmitted: areaCount === 0,
+    });
+  });
 });
 
 test('it imports from a ZIP', async () => {
