@@ -6,8 +6,8 @@ import type {Position} from './position';
 const MIN_TOLERANCE_M = 0.01;
 const TOLERANCE_PRECISION = 1.02;
 
-export interface SimplifiedPath {
-  points: Position[];
+export interface SimplifiedPath<Item extends Position = Position> {
+  points: Item[];
   /** No original point is farther than this from the simplified path. */
   toleranceM: number;
 }
@@ -26,14 +26,14 @@ const deviationBisector = bisector((section: Section) => section.deviationM);
  * Douglas–Peucker that splits the worst section first, and stops one point past `maxPointCount`.
  * The recursive form, as in simplify-js, needs quadratic time and overflows the stack on a long zigzag.
  */
-export class PathSimplifier {
+export class PathSimplifier<Item extends Position> {
   private readonly points: Point[];
   /** Not yet split, by ascending deviation. */
   private readonly openSections: Section[] = [];
   private readonly splitSections: Section[] = [];
 
   constructor(
-    private readonly path: readonly Position[],
+    private readonly path: readonly Item[],
     private readonly maxPointCount: number,
   ) {
     this.points = path.map(createProjection(path[0]).project);
@@ -48,7 +48,7 @@ export class PathSimplifier {
   }
 
   /** A result with over `maxPointCount` points is incomplete, and only shows that `toleranceM` is too small. */
-  simplify(toleranceM: number): SimplifiedPath {
+  simplify(toleranceM: number): SimplifiedPath<Item> {
     const indexes = new Set([0, this.path.length - 1]);
     for (let splitIndex = 0; ; splitIndex++) {
       const section =
@@ -65,7 +65,7 @@ export class PathSimplifier {
   }
 
   /** The closest fit with both ends of the path, and at most `maxPointCount` points if that is 2 or more. */
-  fitToLimit(): SimplifiedPath {
+  fitToLimit(): SimplifiedPath<Item> {
     let lowM = MIN_TOLERANCE_M;
     let closest = this.simplify(getPathLengthM(this.path));
     while (closest.toleranceM > lowM * TOLERANCE_PRECISION) {

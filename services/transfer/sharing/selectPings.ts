@@ -1,10 +1,12 @@
-import {getDistanceM} from '../../../models/geometry';
+import {greatest, max} from 'd3-array';
+
+import {getDistanceM, getPathLengthM} from '../../../models/geometry';
 import type {Position} from '../../../models/position';
 import {PathSimplifier} from '../../../models/simplifyPath';
 import {SOUNDING_BATCH_SIZE} from '../../../models/soundings';
 import type {Task} from '../../common/Task';
 import type {ScanReader} from '../../scans/storage/ScanReader';
-import {hasParallelPasses} from './hasParallelPasses';
+import {findParallelPasses} from './findParallelPasses';
 import {isNear} from './isNear';
 
 /** A scan starts and ends at Home, a swim or a spot. */
@@ -19,11 +21,10 @@ const MAX_TRIP_DETOUR_RATIO = 4;
 const TARGET_RADIUS_M = 8;
 /** A track that deviates this far from a straight line has a corner. */
 const CORNER_TOLERANCE_M = 3;
-/** These two limit the cost of a survey. The steps cover 3 km or more. */
-const MAX_TRIP_STEP_COUNT = 2000;
-const MAX_TRIP_CORNER_COUNT = 32;
-/** A winding trip has up to this many corners for each one where it stops at a target. */
-const MAX_CORNERS_PER_VISIT = 8;
+/** Bounds the time and memory of one search for corners. The steps cover 3 km or more. */
+const MAX_STEP_COUNT = 2000;
+/** A winding track hides a target among more corners than this. */
+const MAX_CORNERS_PER_TARGET = 8;
 
 /** Ping indexes `[start, end)`. */
 export interface PingRange {
@@ -64,27 +65,39 @@ function forEachFix(
   return task.forEachBatch(reader.frameCount, visitBatch, SOUNDING_BATCH_SIZE);
 }
 
-function isNearAny(position: Position, others: Position[]): boolean {
-  return others.some(other => isNear(other, position, TARGET_RADIUS_M));
+/** Whether `path` points at `targets`: it is direct and turns or ends at one, or many of its corners lie at them. */
+function isTrip(
+  path: Position[],
+  ends: Position[],
+  targets: Position[],
+): boolean {
+  const corners = path.slice(1, -1);
+  const hitCount = [...new Set([...corners, ...ends])].filter(position =>
+    targets.some(target => isNear(target, position, TARGET_RADIUS_M)),
+  ).length;
+  const reachM = max(path, position => getDistanceM(path[0], position)) ?? 0;
+  return (
+    hitCount > 0 &&
+    (getPathLengthM(path) <= MAX_TRIP_DETOUR_RATIO * reachM ||
+      corners.length <= MAX_CORNERS_PER_TARGET * hitCount)
+  );
 }
 
 /** A part of a track between two visits to the scan's ends. */
 class Excursion {
   /** Without the pings at rest. */
-  readonly ranges: PingRange[] = [];
-  private readonly path: Position[];
-  private readonly stops: Position[] = [];
+  private readonly ranges: PingRange[] = [];
+  /** The start and the corners, up to the first of `steps`. */
+  private readonly path: Fix[];
+  private steps: Fix[];
   private stepStart: Fix;
   private lastSelected: Fix;
-  private farthest: Fix;
-  private reachM = 0;
-  private lengthM = 0;
 
-  constructor(private readonly start: Fix) {
+  constructor(start: Fix) {
     this.path = [start];
+    this.steps = [start];
     this.stepStart = start;
     this.lastSelected = start;
-    this.farthest = start;
   }
 
   addFix(fix: Fix): void {
@@ -94,44 +107,43 @@ class Excursion {
     }
     if (fix.timeMs - stepStart.timeMs <= MAX_STEP_DURATION_MS) {
       this.selectRange(stepStart.index, fix);
-    } else {
-      if (this.path.length < MAX_TRIP_STEP_COUNT) {
-        this.stops.push(stepStart);
-      }
-      if (getDistanceM(this.lastSelected, fix) >= SLOW_SPACING_M) {
-        this.selectRange(fix.index, fix);
-      }
+    } else if (getDistanceM(this.lastSelected, fix) >= SLOW_SPACING_M) {
+      this.selectRange(fix.index, fix);
     }
     this.stepStart = fix;
   }
 
-  /** Whether its shape points at one of `targets`: it leads there, turns there, or comes from there. */
-  isTripTo(targets: Position[], scanEnds: Position[]): boolean {
-    const corners = this.listCorners();
-    if (hasParallelPasses(corners)) {
-      return false;
+  /** Without trips to `targets`. Parallel passes stay whole, since a gap would mark a target. */
+  listSharedRanges(targets: Position[], scanEnds: Position[]): PingRange[] {
+    this.flushSteps();
+    const {path, ranges} = this;
+    const passes = findParallelPasses(path);
+    if (!passes) {
+      const farthest = greatest(path, fix => getDistanceM(path[0], fix));
+      const ends = [farthest ?? path[0], ...scanEnds];
+      return isTrip(path, ends, targets) ? [] : ranges;
     }
-    if (this.lengthM <= MAX_TRIP_DETOUR_RATIO * this.reachM) {
-      return [this.farthest, ...scanEnds, ...corners].some(position =>
-        isNearAny(position, targets),
-      );
-    }
-    const isSurvey =
-      this.path.length === MAX_TRIP_STEP_COUNT ||
-      corners.length > MAX_TRIP_CORNER_COUNT;
-    const visitCount = corners.filter(
-      corner => isNearAny(corner, targets) && isNearAny(corner, this.stops),
-    ).length;
-    return (
-      !isSurvey &&
-      visitCount > 0 &&
-      corners.length <= MAX_CORNERS_PER_VISIT * visitCount
-    );
+    const {firstIndex, lastIndex} = passes;
+    const wayOut = path.slice(0, firstIndex + 1);
+    const wayBack = path.slice(lastIndex);
+    const minStart = isTrip(wayOut, scanEnds, targets)
+      ? path[firstIndex].index
+      : 0;
+    const maxEnd = isTrip(wayBack, scanEnds, targets)
+      ? path[lastIndex].index + 1
+      : Infinity;
+    return ranges
+      .map(({start, end}) => ({
+        start: Math.max(start, minStart),
+        end: Math.min(end, maxEnd),
+      }))
+      .filter(({start, end}) => start < end);
   }
 
-  private listCorners(): Position[] {
-    const simplifier = new PathSimplifier(this.path, MAX_TRIP_CORNER_COUNT + 2);
-    return simplifier.simplify(CORNER_TOLERANCE_M).points.slice(1, -1);
+  private flushSteps(): void {
+    const simplifier = new PathSimplifier(this.steps, MAX_STEP_COUNT);
+    this.path.push(...simplifier.simplify(CORNER_TOLERANCE_M).points.slice(1));
+    this.steps = [this.lastSelected];
   }
 
   private selectRange(start: number, lastFix: Fix): void {
@@ -141,15 +153,9 @@ class Excursion {
     } else {
       this.ranges.push({start, end: lastFix.index + 1});
     }
-    this.lengthM += getDistanceM(this.lastSelected, lastFix);
     this.lastSelected = lastFix;
-    if (this.path.length < MAX_TRIP_STEP_COUNT) {
-      this.path.push(lastFix);
-    }
-    const distanceM = getDistanceM(this.start, lastFix);
-    if (distanceM > this.reachM) {
-      this.reachM = distanceM;
-      this.farthest = lastFix;
+    if (this.steps.push(lastFix) === MAX_STEP_COUNT) {
+      this.flushSteps();
     }
   }
 }
@@ -182,9 +188,7 @@ export async function selectPings(
   const rangeLists: PingRange[][] = [];
   for (const excursion of excursions) {
     await task.checkpoint();
-    if (!excursion.isTripTo(secretTargets, ends)) {
-      rangeLists.push(excursion.ranges);
-    }
+    rangeLists.push(excursion.listSharedRanges(secretTargets, ends));
   }
   return rangeLists.flat();
 }

@@ -46,6 +46,12 @@ describe('the Share water screen', () => {
     ).not.toBeChecked();
   });
 
+  test('says which tracks are left out', () => {
+    expect(
+      screen.getByText(/turns or ends at an unticked spot is left out/),
+    ).toBeOnTheScreen();
+  });
+
   test('shares only the selected spot', async () => {
     await press('Reed bed', 'checkbox');
 

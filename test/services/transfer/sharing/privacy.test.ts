@@ -298,6 +298,71 @@ test('a small survey with an unselected spot at a corner is shared', async () =>
   expect(scans).toHaveLength(1);
 });
 
+describe('a trip to an unselected spot that is joined to a survey', () => {
+  const spot = [-400, 200];
+  const listPassEnds = passCount =>
+    range(2 * passCount).map(index => [
+      [0, 3].includes(index % 4) ? -325 : -275,
+      80 + 10 * Math.floor(index / 2),
+    ]);
+
+  async function readPings(corners) {
+    const app = await createSender({
+      points: pairs(corners, listLegPoints).flat(),
+    });
+    await createSpot(app.services.records, {
+      ...getLakePosition(...spot),
+      waterId: app.waterId,
+    });
+    return readSharedPings(app);
+  }
+
+  const getMinDistanceM = (pings, point) =>
+    min(pings, ping => getDistanceM(ping, getLakePosition(...point)));
+
+  describe.each([
+    ['before it', [[-300, 0], spot, ...listPassEnds(4), [-300, 0]]],
+    ['after it', [[-300, 0], ...listPassEnds(4), spot, [-300, 0]]],
+    ['after it, one way', [[-300, 0], ...listPassEnds(4), spot]],
+    ['after 4 km', [[-300, 0], ...listPassEnds(70), spot, [-300, 0]]],
+  ])('%s', (_, corners) => {
+    test('is left out', async () => {
+      expect(getMinDistanceM(await readPings(corners), spot)).toBeGreaterThan(
+        70,
+      );
+    });
+
+    test('leaves every pass', async () => {
+      const pings = await readPings(corners);
+
+      const passEnds = corners.filter(([x, y]) => y > 0 && x !== spot[0]);
+      expect(max(passEnds, end => getMinDistanceM(pings, end))).toBeLessThan(3);
+    });
+  });
+});
+
+test.each([
+  ['turns', [[-235, 60]]],
+  ['ends', []],
+])(
+  'a winding trip that %s at an unselected spot without a stop is left out',
+  async (_, lastCorners) => {
+    const zigzag = range(6).map(index => [-310 + 10 * index, 60 * (index % 2)]);
+    const corners = [...zigzag, [-250, 0], ...lastCorners];
+    const app = await createSender({
+      points: pairs(corners, listLegPoints).flat(),
+    });
+    await createSpot(app.services.records, {
+      ...getLakePosition(-250, 0),
+      waterId: app.waterId,
+    });
+
+    const {scans} = unpackFile(await createSharedBytes(app));
+
+    expect(scans).toHaveLength(0);
+  },
+);
+
 describe('a long track that stops at an unselected spot', () => {
   const stopPoints = range(10).map(() => [-100, 60]);
   /** Passes of 60 m, the first of which ends at the spot. */
