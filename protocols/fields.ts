@@ -127,8 +127,13 @@ export function defineOptional<Value>(
 /** A count byte, then the items. */
 export function defineList<Item>(field: Field<Item>): Field<Item[]> {
   return {
-    read: cursor =>
-      Array.from({length: UINT8.read(cursor)}, () => field.read(cursor)),
+    read: cursor => {
+      const items: Item[] = [];
+      for (let count = UINT8.read(cursor); count > 0; count--) {
+        items.push(field.read(cursor));
+      }
+      return items;
+    },
     write: (cursor, items) => {
       UINT8.write(cursor, items.length);
       items.forEach(item => field.write(cursor, item));
@@ -136,7 +141,7 @@ export function defineList<Item>(field: Field<Item>): Field<Item[]> {
   };
 }
 
-/** A length, then the bytes. */
+/** A length, then the bytes. They are read as a view of the payload. */
 export function defineBytes(
   lengthField: Field<number>,
   maxByteCount: number,
@@ -146,7 +151,7 @@ export function defineBytes(
       const byteCount = lengthField.read(cursor);
       assertInRange(byteCount, 0, maxByteCount);
       const start = cursor.advance(byteCount);
-      return cursor.bytes.slice(start, start + byteCount);
+      return cursor.bytes.subarray(start, start + byteCount);
     },
     write: (cursor, bytes) => {
       assertInRange(bytes.length, 0, maxByteCount);
@@ -165,11 +170,12 @@ export const TEXT = mapField<Uint8Array, string>(
 /** The fields of `layout`, in the order of its keys. */
 export function defineStruct<Value>(layout: Layout<Value>): Field<Value> {
   const keys = Object.keys(layout) as (keyof Value)[];
+  const fields = keys.map(key => layout[key]);
   return {
     read: cursor => {
       const value = {} as Value;
-      for (const key of keys) {
-        value[key] = layout[key].read(cursor);
+      for (let index = 0; index < keys.length; index++) {
+        value[keys[index]] = fields[index].read(cursor);
       }
       return value;
     },

@@ -5,12 +5,12 @@ import {
   readDir,
   stat,
 } from '@dr.pogodin/react-native-fs';
-import {fromByteArray} from 'base64-js';
 import {File, FileMode} from 'expo-file-system';
 import {deleteAsync} from 'expo-file-system/legacy';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
+import {encodeBase64} from '../../models/encodeBase64';
 import type {FileAdapter} from '../storage';
 import {toAbsolutePath, toFileUri, writeToPath} from './filePaths';
 
@@ -79,7 +79,7 @@ export const fileAdapter: FileAdapter = {
 
   append: (path, bytes) =>
     writeToPath(path, absolutePath =>
-      appendFile(absolutePath, fromByteArray(bytes), 'base64'),
+      appendFile(absolutePath, encodeBase64(bytes), 'base64'),
     ),
 
   appendBulk: (path, bytes) => writeBytes(path, bytes, FileMode.Append),

@@ -26,6 +26,8 @@ import {PingClock} from './PingClock';
 import {isSourceLive, selectSonarSource, type SonarSource} from './sonarSource';
 
 const READOUT_INTERVAL_MS = 250;
+/** No screen shows the readouts then, and each timer wakes the thread. */
+const BACKGROUND_READOUT_INTERVAL_MS = 1000;
 
 export interface SonarState {
   /** Null when no connected device has a sonar. It keeps its identity while unchanged. */
@@ -96,6 +98,11 @@ export class SonarService {
           this.publishReadouts();
         }
       }),
+      lifecycle.store.subscribe(({isForeground}, previous) => {
+        if (isForeground !== previous.isForeground) {
+          this.restartReadouts();
+        }
+      }),
     ];
     this.updateSource();
   }
@@ -164,11 +171,7 @@ export class SonarService {
     this.history.push(ping);
     this.pings.emit(ping);
     if (this.readoutTimer === null) {
-      this.readoutTimer = setInterval(
-        () => this.publishReadouts(),
-        READOUT_INTERVAL_MS,
-      );
-      this.publishReadouts();
+      this.restartReadouts();
     }
   }
 
@@ -188,6 +191,17 @@ export class SonarService {
     return performance.now() - this.statusArrivalMs[kind] <= MAX_FIX_AGE_MS
       ? getFreshStatus(this.dependencies.connections.store.getState()[kind])
       : null;
+  }
+
+  private restartReadouts(): void {
+    this.stopReadoutTimer();
+    this.readoutTimer = setInterval(
+      () => this.publishReadouts(),
+      this.dependencies.lifecycle.isForeground()
+        ? READOUT_INTERVAL_MS
+        : BACKGROUND_READOUT_INTERVAL_MS,
+    );
+    this.publishReadouts();
   }
 
   private publishReadouts(): void {

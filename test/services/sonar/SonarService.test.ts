@@ -80,6 +80,31 @@ test('readouts update four times a second, however many pings arrive', async () 
   expect(listener).toHaveBeenCalledTimes(20);
 });
 
+describe('in the background', () => {
+  async function startInBackground() {
+    const fixture = await startSonar();
+    await fixture.sendFrames([createFrame({depthM: 3})]);
+    fixture.phone.setForeground(false);
+    await advanceTime();
+    return fixture;
+  }
+
+  test('readouts update once a second', async () => {
+    const {sonar, sendFrames} = await startInBackground();
+    const listener = jest.fn();
+    sonar.store.subscribe(listener);
+    await sendFrames(createFrames(50, index => ({depthM: 1 + index / 10})));
+    expect(listener).toHaveBeenCalledTimes(5);
+  });
+
+  test('the newest ping is shown at once on return', async () => {
+    const {sonar, phone, sendFrames} = await startInBackground();
+    await sendFrames([createFrame({depthM: 5})]);
+    phone.setForeground(true);
+    expect(sonar.store.getState().depthM).toBe(5);
+  });
+});
+
 describe('the source', () => {
   test('is the standalone sonar when the boat has one too', async () => {
     const {sonar, connectDevice, sendFrames} = await startSonar();
