@@ -5,7 +5,7 @@ import type {Position} from '../../models/position';
 import {
   type DepthMapState,
   INITIAL_STATE,
-} from '../../services/depthMap/WaterDepthMap';
+} from '../../services/depthMap/depthMapState';
 import {useServices} from '../generic/hooks/useServices';
 
 const NO_WATER_STATE: DepthMapState = {

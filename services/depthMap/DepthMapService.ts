@@ -10,12 +10,9 @@ import {
   listCachedWaterIds,
 } from './cache/CacheFiles';
 import {CellCache} from './cache/CellCache';
-import {
-  type DepthMapDependencies,
-  type DepthMapState,
-  INITIAL_STATE,
-  WaterDepthMap,
-} from './WaterDepthMap';
+import {type DepthMapState, INITIAL_STATE} from './depthMapState';
+import type {DepthMapDependencies} from './MapUpdater';
+import {WaterDepthMap} from './WaterDepthMap';
 
 /** Maps that stay in memory with no user, so that reopening one does not rebuild it. */
 const MAX_IDLE_MAP_COUNT = 3;

@@ -1,8 +1,5 @@
-import {sum} from 'd3-array';
-import {shallow} from 'zustand/vanilla/shallow';
-import {createStore} from 'zustand/vanilla';
+import type {StoreApi} from 'zustand/vanilla';
 
-import type {FileAdapter} from '../../adapters/storage';
 import type {
   BottomQuantity,
   DepthGrid,
@@ -10,105 +7,40 @@ import type {
   MapDepth,
 } from '../../models/depthMap';
 import {logEvent} from '../../models/log';
-import {type AreaOutline, isLandKind} from '../../models/mapArea';
 import type {Position} from '../../models/position';
-import type {Scan} from '../../models/scan';
-import {findTodayLevelM, type ScanLevels} from '../../models/waterLevel';
 import {Task} from '../common/Task';
-import type {SettingsService} from '../core/SettingsService';
-import type {MapAreaTable} from '../database/MapAreaTable';
-import type {ScanTable} from '../database/ScanTable';
-import type {ScanLibrary} from '../scans/ScanLibrary';
 import type {SoundingsEvent} from '../sonar/Recording';
-import {CacheFiles} from './cache/CacheFiles';
-import {TileCache} from './cache/TileCache';
-import {CachedMapBuilder, getScansKey, getShoreKey} from './CachedMapBuilder';
-import type {DrawOptions} from './DepthMapBuilder';
-import {findScansOrigin} from './findScansOrigin';
-import {PreviewTimer} from './PreviewTimer';
-import {findOrigin} from './reduction/ScanReducer';
-import {PROGRESS_STEP, runSteps} from './steps';
+import type {DepthMapBuilder} from './DepthMapBuilder';
+import type {DepthMapState} from './depthMapState';
+import {type DepthMapDependencies, MapUpdater} from './MapUpdater';
+import {runSteps} from './steps';
 import type {SurfaceTile} from './surface/SurfaceTile';
-import {IDLE_WEED_STATE, WeedMap, type WeedMapState} from './WeedMap';
 
-/** Part of the progress bar that reading the scans takes. */
-const READING_SHARE = 0.6;
-
-export interface DepthMapState {
-  /** A live recording extends a `ready` map without a `building` phase. */
-  status: 'building' | 'ready' | 'failed';
-  progress: number;
-  /** Null when nothing is surveyed. While `building`, the previous map or a part of the first one. */
-  map: DepthMap | null;
-  levels: ScanLevels;
-  /** Above the reference level; null unless a scan of the last day gives it. */
-  todayLevelM: number | null;
-  /** Whether any of the water's scans has echoes. */
-  hasEchoes: boolean;
-  weed: WeedMapState;
-}
-
-export const INITIAL_STATE: DepthMapState = {
-  status: 'building',
-  progress: 0,
-  map: null,
-  levels: {},
-  todayLevelM: null,
-  hasEchoes: false,
-  weed: IDLE_WEED_STATE,
-};
-
-export interface DepthMapDependencies {
-  files: FileAdapter;
-  scans: Pick<ScanTable, 'list'>;
-  mapAreas: Pick<MapAreaTable, 'list'>;
-  scanLibrary: Pick<ScanLibrary, 'open'>;
-  settings: Pick<SettingsService, 'store'>;
-  /** The position around which a map should appear first. */
-  getFocus(): Position | null;
-}
-
-/** Keeps one water's map in step with its scans, its shore and the settings, one update at a time. */
+/** One water's map: it answers queries, and runs the updates one at a time. */
 export class WaterDepthMap {
-  readonly store = createStore<DepthMapState>(() => INITIAL_STATE);
+  readonly store: StoreApi<DepthMapState>;
 
-  /** How many users show each quantity. */
-  private readonly userCounts: Record<BottomQuantity, number> = {
-    hardness: 0,
-    weed: 0,
-  };
-
-  private readonly files: CacheFiles;
-  private readonly weedMap: WeedMap;
-  /** Null until a scan with a position gives the map an origin. */
-  private source: CachedMapBuilder | null = null;
-  /** Oldest first. */
-  private scans: Scan[] = [];
-  private scansKey = '';
-  private shoreOutlines: AreaOutline[] = [];
-  private shoreKey = '';
-  private areScansStale = true;
-  private liveEvents: SoundingsEvent[] = [];
+  private readonly updater: MapUpdater;
   private isUpdateRequested = false;
   private runningUpdates: Promise<void> | null = null;
-  private task = new Task();
   private isDisposed = false;
 
-  constructor(
-    private readonly waterId: string,
-    private readonly dependencies: DepthMapDependencies,
-  ) {
-    this.files = new CacheFiles(dependencies.files, waterId);
-    this.weedMap = new WeedMap(dependencies.scanLibrary, this.files, weed =>
-      this.store.setState({weed}),
-    );
+  constructor(waterId: string, dependencies: DepthMapDependencies) {
+    this.updater = new MapUpdater(waterId, dependencies, () => {
+      this.isUpdateRequested = true;
+    });
+    this.store = this.updater.store;
+  }
+
+  private get builder(): DepthMapBuilder | undefined {
+    return this.updater.source?.builder;
   }
 
   /** What a tap reads, by default at the level of the published map. Null where it is unpainted. */
   getDepth(position: Position, levelM?: number): MapDepth | null {
     const {map} = this.store.getState();
-    return map && this.source
-      ? this.source.builder.getDepth(position, {
+    return map && this.builder
+      ? this.builder.getDepth(position, {
           intervalM: map.intervalM,
           levelM: levelM ?? map.levelM,
         })
@@ -117,56 +49,50 @@ export class WaterDepthMap {
 
   /** As drawn, at any level above the reference level. Null where the map is unpainted. */
   getGridDepth(position: Position, levelM: number): MapDepth | null {
-    return this.source?.builder.getGridDepth(position, levelM) ?? null;
+    return this.builder?.getGridDepth(position, levelM) ?? null;
   }
 
   /** For the 3D view: the drawn depths, below the reference level. */
   listDrawnTiles(): SurfaceTile[] {
-    return this.source?.builder.listDrawnTiles() ?? [];
+    return this.builder?.listDrawnTiles() ?? [];
   }
 
   /** For the planner: at today's level, or at the reference level while that is unknown. Null without a scan. */
   getDepthGrid(): DepthGrid | null {
     return (
-      this.source?.builder.getDepthGrid(this.getTodayLevelM() ?? 0) ?? null
+      this.builder?.getDepthGrid(this.updater.getTodayLevelM() ?? 0) ?? null
     );
   }
 
   getHardness(position: Position): number | null {
-    return this.source?.builder.getHardness(position) ?? null;
+    return this.builder?.getHardness(position) ?? null;
   }
 
   getWeedHeightM(position: Position): number | null {
-    return this.weedMap.getHeightM(position);
+    return this.updater.weedMap.getHeightM(position);
   }
 
   /** Updates build `quantities` too, until the returned function is called. */
   acquireQuantities(quantities: readonly BottomQuantity[]): () => void {
-    quantities.forEach(quantity => this.userCounts[quantity]++);
-    return () => {
-      quantities.forEach(quantity => this.userCounts[quantity]--);
-      if (this.userCounts.weed === 0) {
-        void this.weedMap.stop();
-      }
-    };
+    return this.updater.acquireQuantities(quantities);
   }
 
   /** The published map, or the same at the reference level when that shows another. */
   async getReferenceMap(): Promise<DepthMap | null> {
     const {map} = this.store.getState();
-    if (!map || map.levelM === 0 || !this.source) {
+    if (!map || map.levelM === 0 || !this.builder) {
       return map;
     }
     const task = new Task();
     return runSteps(
-      this.source.builder.draw({...this.getDrawOptions(), levelM: 0}),
+      this.builder.draw({...this.updater.getDrawOptions(), levelM: 0}),
       () => task.checkpoint(),
     );
   }
 
   /** Compares the map with the stored scans and areas. Resolves when it is up to date or has failed. */
   reloadScans(): Promise<void> {
-    this.areScansStale = true;
+    this.updater.invalidateScans();
     if (this.store.getState().status === 'failed') {
       this.store.setState({status: 'building', progress: 0});
     }
@@ -174,8 +100,7 @@ export class WaterDepthMap {
   }
 
   addLiveSoundings(event: SoundingsEvent): void {
-    if (this.scans.some(scan => scan.id === event.scan.id)) {
-      this.liveEvents.push(event);
+    if (this.updater.queueLiveSoundings(event)) {
       void this.requestUpdate();
     }
   }
@@ -189,207 +114,23 @@ export class WaterDepthMap {
   /** Resolves when the map no longer writes to its cache. */
   async dispose(): Promise<void> {
     this.isDisposed = true;
-    this.task.cancel();
+    this.updater.cancelUpdate();
     await this.runningUpdates;
-    await this.weedMap.stop();
+    await this.updater.weedMap.stop();
   }
 
   private async runUpdates(): Promise<void> {
     do {
       this.isUpdateRequested = false;
       try {
-        await this.update();
+        await this.updater.update();
       } catch (error) {
         if (!this.isDisposed) {
           logEvent('Building a depth map failed', error);
         }
-        // The builder may have stopped half way, so the next update starts from the cache.
-        this.source = null;
-        this.areScansStale = true;
-        this.store.setState({status: 'failed'});
+        this.updater.handleFailure();
       }
     } while (this.isUpdateRequested && !this.isDisposed);
     this.runningUpdates = null;
-  }
-
-  private async update(): Promise<void> {
-    this.task = new Task(progress => this.reportProgress(progress));
-    for (const event of this.liveEvents.splice(0)) {
-      this.areScansStale ||= this.source
-        ? !this.source.cells.addLive(event)
-        : findOrigin(event.soundings) !== null;
-    }
-    const mustRead = this.areScansStale;
-    if (mustRead) {
-      this.areScansStale = false;
-      const {scans, mapAreas} = this.dependencies;
-      this.scans = (await scans.list({waterId: this.waterId})).reverse();
-      this.scansKey = getScansKey(this.scans);
-      const areas = await mapAreas.list({waterId: this.waterId});
-      this.shoreOutlines = areas.filter(area => isLandKind(area.kind));
-      this.shoreKey = getShoreKey(this.shoreOutlines);
-    }
-    if (this.scans.length === 0) {
-      this.source = null;
-    } else if (mustRead) {
-      this.source ??= await this.openSource();
-    }
-    if (this.source) {
-      await this.updateSource(this.source, mustRead);
-    } else if (mustRead) {
-      this.store.setState({...INITIAL_STATE, status: 'ready', progress: 1});
-      await this.weedMap.stop();
-      await this.files.removeAll();
-    }
-  }
-
-  /** Restores what the cache holds, and shows it while it loads. */
-  private async openSource(): Promise<CachedMapBuilder | null> {
-    const {scanLibrary, getFocus} = this.dependencies;
-    const index = await new TileCache(this.files).readIndex();
-    if (!index) {
-      const origin = await findScansOrigin(this.scans, scanLibrary, this.task);
-      return origin && this.createSource(origin);
-    }
-    const source = new CachedMapBuilder(index.origin, scanLibrary, this.files);
-    const includeHardness = this.needsHardness();
-    const timer = new PreviewTimer();
-    this.source = source;
-    await source.restore(index, {includeHardness, focus: getFocus()}, () =>
-      this.task
-        .checkpoint()
-        .then(() => timer.runIfDue(() => this.publish(source))),
-    );
-    await this.publish(source);
-    return source;
-  }
-
-  /** Its empty index keeps the origin, so that an interrupted first build continues from its cells. */
-  private async createSource(origin: Position): Promise<CachedMapBuilder> {
-    const {scanLibrary} = this.dependencies;
-    const source = new CachedMapBuilder(origin, scanLibrary, this.files);
-    await source.save(this.scans, this.task);
-    return source;
-  }
-
-  private async updateSource(
-    source: CachedMapBuilder,
-    mustRead: boolean,
-  ): Promise<void> {
-    const {scans, scansKey, shoreKey} = this;
-    source.builder.setShore(shoreKey, this.shoreOutlines);
-    const includesHardness = this.needsHardness();
-    const isRecording = scans.some(scan => scan.endedAt === null);
-    const isStale =
-      source.state.scansKey !== scansKey ||
-      source.state.shoreKey !== shoreKey ||
-      (mustRead && !source.cells.areAllReadable) ||
-      (includesHardness && !source.state.includesHardness);
-    if (isStale) {
-      this.store.setState({status: 'building', progress: 0});
-    }
-    if (isStale || (isRecording && mustRead)) {
-      await this.readCells(source, includesHardness);
-    }
-    if (isStale || isRecording) {
-      await source.build(scans, {scansKey, includesHardness}, progress =>
-        this.endStep(READING_SHARE + (1 - READING_SHARE) * progress),
-      );
-    }
-    await this.publish(source, {status: 'ready', progress: 1});
-    if (this.userCounts.weed > 0) {
-      this.weedMap.requestUpdate({
-        origin: source.builder.origin,
-        scans,
-        levels: source.state.levels,
-        shore: source.builder.depth.shore,
-      });
-    }
-
-    const origin = source.builder.findCloserOrigin();
-    if (origin) {
-      this.source = await this.createSource(origin);
-      this.isUpdateRequested = true;
-    } else if (isStale && !isRecording) {
-      await source.save(scans, this.task);
-    }
-  }
-
-  /** A map that has nothing to show yet fills in meanwhile. */
-  private async readCells(
-    source: CachedMapBuilder,
-    includesHardness: boolean,
-  ): Promise<void> {
-    const {scans, task} = this;
-    const timer = source.builder.summary ? null : new PreviewTimer();
-    const totalCount = sum(scans, scan => scan.frameCount);
-    let readCount = 0;
-    await source.cells.read(scans, task, async soundingCount => {
-      readCount += soundingCount;
-      await this.endStep(READING_SHARE * Math.min(1, readCount / totalCount));
-      await timer?.runIfDue(async () => {
-        await source.build(scans, {scansKey: null, includesHardness}, () =>
-          task.checkpoint(),
-        );
-        await this.publish(source);
-      });
-    });
-  }
-
-  private getTodayLevelM(): number | null {
-    const levels = this.source?.state.levels ?? {};
-    return findTodayLevelM(this.scans, levels, Date.now());
-  }
-
-  private needsHardness(): boolean {
-    return (
-      this.userCounts.hardness > 0 || this.getDrawOptions().includeHardness
-    );
-  }
-
-  private getDrawOptions(): DrawOptions {
-    const {depthUnit, depthOverlay, depthLevel} =
-      this.dependencies.settings.store.getState();
-    return {
-      depthUnit,
-      includeHardness: depthOverlay === 'hardness',
-      levelM: depthLevel === 'today' ? (this.getTodayLevelM() ?? 0) : 0,
-    };
-  }
-
-  private async publish(
-    {builder, state}: CachedMapBuilder,
-    changes: Partial<DepthMapState> = {},
-  ): Promise<void> {
-    const map = await runSteps(builder.draw(this.getDrawOptions()), () =>
-      this.task.checkpoint(),
-    );
-    const next = {
-      ...this.store.getState(),
-      ...changes,
-      map,
-      levels: state.levels,
-      todayLevelM: this.getTodayLevelM(),
-      hasEchoes: this.scans.some(scan => scan.hasEcho),
-    };
-    if (!shallow(this.store.getState(), next)) {
-      this.store.setState(next);
-    }
-  }
-
-  /** The joystick shares this thread, so a long build yields to it. */
-  private endStep(progress: number): Promise<void> {
-    this.task.setProgress(progress);
-    return this.task.checkpoint();
-  }
-
-  private reportProgress(progress: number): void {
-    const state = this.store.getState();
-    if (
-      state.status === 'building' &&
-      progress >= state.progress + PROGRESS_STEP
-    ) {
-      this.store.setState({progress});
-    }
   }
 }
