@@ -1,4 +1,5 @@
 import type {Bounds} from '../../../models/position';
+import {createEmptyRectangle, includePoint} from '../../depthMap/surface/grid';
 
 /** Each is null when no sounding has that value. */
 export interface TrackExtents {
@@ -10,10 +11,8 @@ export interface TrackExtents {
 }
 
 export class ExtentsBuilder {
-  private south = Infinity;
-  private north = -Infinity;
-  private west = Infinity;
-  private east = -Infinity;
+  /** Longitude as x, latitude as y. */
+  private readonly area = createEmptyRectangle();
   private minDepthM = Infinity;
   private maxDepthM = -Infinity;
   private minTempC = Infinity;
@@ -21,18 +20,7 @@ export class ExtentsBuilder {
 
   /** `tempC` can be NaN, which a comparison ignores and `Math.min` would not. */
   add(lat: number, lon: number, depthM: number, tempC: number): void {
-    if (lat < this.south) {
-      this.south = lat;
-    }
-    if (lat > this.north) {
-      this.north = lat;
-    }
-    if (lon < this.west) {
-      this.west = lon;
-    }
-    if (lon > this.east) {
-      this.east = lon;
-    }
+    includePoint(this.area, lon, lat);
     if (depthM < this.minDepthM) {
       this.minDepthM = depthM;
     }
@@ -48,7 +36,7 @@ export class ExtentsBuilder {
   }
 
   getExtents(): TrackExtents {
-    const {south, west, north, east} = this;
+    const {minY: south, minX: west, maxY: north, maxX: east} = this.area;
     return {
       minDepthM: toFinite(this.minDepthM),
       maxDepthM: toFinite(this.maxDepthM),
