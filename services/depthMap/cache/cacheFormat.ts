@@ -22,9 +22,11 @@ function countWords(byteCount: number): number {
 
 /** FNV-1a over whole words, which takes a quarter of the steps of a CRC. The shift carries high bits down. */
 function computeChecksum(words: Int32Array): number {
+  const {imul} = Math;
+  const {length} = words;
   let hash = FNV_OFFSET;
-  for (let index = 1; index < words.length; index++) {
-    hash = Math.imul(hash ^ words[index] ^ (hash >> 16), FNV_PRIME);
+  for (let index = 1; index < length; index++) {
+    hash = imul(hash ^ words[index] ^ (hash >> 16), FNV_PRIME);
   }
   return hash;
 }

@@ -32,6 +32,8 @@ export interface Block extends Point {
 /** A coarse picture of the bottom, for comparing visits. */
 export class DepthGrid {
   private readonly blocks = new Map<number, Block>();
+  /** For each key, the blocks of its row within `SEARCH_RADIUS`, from west to east. */
+  private readonly rowNeighbours = new Map<number, Block[]>();
 
   listBlocks(): Block[] {
     return [...this.blocks.values()];
@@ -40,7 +42,8 @@ export class DepthGrid {
   /** Leaves out the cells that only fill a gap. */
   addCells(records: Float32Array, depthOffsetM: number): void {
     const step = CELL_STRIDE * CELL_FIELD_COUNT;
-    for (let offset = 0; offset < records.length; offset += step) {
+    const {length} = records;
+    for (let offset = 0; offset < length; offset += step) {
       if (records[offset + CELL_WEIGHT] === 1) {
         const x = records[offset + CELL_X];
         const y = records[offset + CELL_Y];
@@ -61,11 +64,9 @@ export class DepthGrid {
   listNeighbours({key}: Block): Block[] {
     const neighbours: Block[] = [];
     for (let row = -SEARCH_RADIUS; row <= SEARCH_RADIUS; row++) {
-      for (let column = -SEARCH_RADIUS; column <= SEARCH_RADIUS; column++) {
-        const block = this.blocks.get(key + column + KEYS_PER_ROW * row);
-        if (block) {
-          neighbours.push(block);
-        }
+      const blocks = this.rowNeighbours.get(key + KEYS_PER_ROW * row);
+      if (blocks) {
+        neighbours.push(...blocks);
       }
     }
     return neighbours;
@@ -79,7 +80,28 @@ export class DepthGrid {
       block.y += (y - block.y) / count;
       block.depthM += (depthM - block.depthM) / count;
     } else {
-      this.blocks.set(key, {key, x, y, depthM, count: 1});
+      this.addBlock({key, x, y, depthM, count: 1});
+    }
+  }
+
+  private addBlock(block: Block): void {
+    const {key} = block;
+    this.blocks.set(key, block);
+    for (
+      let other = key - SEARCH_RADIUS;
+      other <= key + SEARCH_RADIUS;
+      other++
+    ) {
+      const blocks = this.rowNeighbours.get(other);
+      if (blocks) {
+        let index = blocks.length;
+        for (; index > 0 && blocks[index - 1].key > key; index--) {
+          blocks[index] = blocks[index - 1];
+        }
+        blocks[index] = block;
+      } else {
+        this.rowNeighbours.set(other, [block]);
+      }
     }
   }
 }
@@ -93,7 +115,11 @@ interface Plane {
   leverage: number;
 }
 
-function fitPlane(point: Point, blocks: Block[], isLocal: boolean): Plane {
+function fitPlane(
+  {x: pointX, y: pointY}: Point,
+  blocks: Block[],
+  isLocal: boolean,
+): Plane {
   let weightSum = 0;
   let sumX = 0;
   let sumY = 0;
@@ -105,8 +131,8 @@ function fitPlane(point: Point, blocks: Block[], isLocal: boolean): Plane {
   let sumYDepth = 0;
   for (let index = 0; index < blocks.length; index++) {
     const {x: blockX, y: blockY, depthM} = blocks[index];
-    const x = blockX - point.x;
-    const y = blockY - point.y;
+    const x = blockX - pointX;
+    const y = blockY - pointY;
     const closeness = 1 / (x * x + y * y + WEIGHT_DAMPING_M2);
     const weight = isLocal ? closeness * closeness * closeness : closeness;
     const weightedX = weight * x;
@@ -134,7 +160,7 @@ function fitPlane(point: Point, blocks: Block[], isLocal: boolean): Plane {
   const slopeY = (varianceX * depthByY - covariance * depthByX) / determinant;
   return {
     depthM: meanDepthM - slopeX * meanX - slopeY * meanY,
-    slope: Math.hypot(slopeX, slopeY),
+    slope: Math.sqrt(slopeX * slopeX + slopeY * slopeY),
     leverage:
       (varianceY * meanX * meanX -
         2 * covariance * meanX * meanY +
@@ -149,8 +175,7 @@ export function predictDepthM(point: Point, blocks: Block[]): number | null {
   if (wide.slope > MAX_SLOPE) {
     return null;
   }
-  const plane = [fitPlane(point, blocks, true), wide].find(
-    ({leverage}) => leverage <= MAX_LEVERAGE,
-  );
-  return plane?.depthM ?? null;
+  const local = fitPlane(point, blocks, true);
+  const plane = local.leverage <= MAX_LEVERAGE ? local : wide;
+  return plane.leverage <= MAX_LEVERAGE ? plane.depthM : null;
 }
