@@ -32,6 +32,8 @@ export class RingTracer {
   private readonly bandIndexes = new Int8Array(SIZE * SIZE).fill(FRAME);
   /** Per node, the bands whose ring has crossed the edge to its east. */
   private readonly visitedBands = new Int32Array(SIZE * SIZE);
+  /** The nodes that are in a higher band than their eastern neighbour. Every ring passes one. */
+  private readonly startNodes: number[] = [];
 
   /** `levels` ascend in steps of `interval`, and the first band also holds all lower values. */
   constructor(
@@ -41,21 +43,28 @@ export class RingTracer {
     interval: number,
   ) {
     const {values, coverage} = field;
-    const {bandIndexes} = this;
+    const {bandIndexes, startNodes} = this;
     const firstLevel = levels[0];
     const lastBand = Math.min(levels.length - 1, MAX_BAND_INDEX);
     let source = 0;
     for (let row = 1; row <= SMOOTH_NODE_COUNT; row++) {
-      const end = row * SIZE + SMOOTH_NODE_COUNT;
-      for (let node = row * SIZE + 1; node <= end; node++, source++) {
-        if (coverage[source] <= 0) {
-          bandIndexes[node] = UNPAINTED;
-        } else {
-          const band = lastBand && (values[source] - firstLevel) / interval;
-          // The assignment truncates `band` to an integer.
-          bandIndexes[node] = band > lastBand ? lastBand : band > 0 ? band : 0;
+      const start = row * SIZE + 1;
+      const end = start + SMOOTH_NODE_COUNT;
+      let westBand = UNPAINTED;
+      bandIndexes.fill(UNPAINTED, start, end);
+      for (let node = start; node < end; node++, source++) {
+        let band = UNPAINTED;
+        if (coverage[source] > 0) {
+          const index = lastBand && (values[source] - firstLevel) / interval;
+          band = index > lastBand ? lastBand : index > 0 ? index | 0 : 0;
+          bandIndexes[node] = band;
         }
+        if (westBand > band) {
+          startNodes.push(node - 1);
+        }
+        westBand = band;
       }
+      startNodes.push(end - 1);
     }
   }
 
@@ -63,12 +72,9 @@ export class RingTracer {
   traceRings(): Ring[][] {
     const {bandIndexes, visitedBands} = this;
     const rings = this.levels.map((): Ring[] => []);
-    const endNode = SIZE * (SIZE - 1);
-    let eastBand = FRAME;
-    for (let node = SIZE; node < endNode; node++) {
-      let band = eastBand;
-      eastBand = bandIndexes[node + 1];
-      for (; band > eastBand && band >= 0; band--) {
+    for (const node of this.startNodes) {
+      const eastBand = bandIndexes[node + 1];
+      for (let band = bandIndexes[node]; band > eastBand && band >= 0; band--) {
         if ((visitedBands[node] & (1 << band)) === 0) {
           rings[band].push(this.traceRing(node, band));
         }

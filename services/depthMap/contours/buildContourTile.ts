@@ -25,21 +25,29 @@ export interface ContourOptions extends ContourScale {
 /** Keeps the rounding of two nearly equal edges from leaving slivers between them. */
 const MIN_INTERPOLATED_WIDTH = 0.5 * COVERAGE_PER_M;
 
-function traceInterpolatedAreas(field: Field, rectangle: Rectangle): Polygon[] {
-  const {values, coverage, measuredCoverage} = field;
-  const interpolated = new Int8Array(coverage.length);
-  for (let node = 0; node < coverage.length; node++) {
+function traceInterpolatedAreas(
+  {values, coverage, measuredCoverage}: Field,
+  rectangle: Rectangle,
+): Pick<MapTile, 'interpolatedAreas' | 'interpolatedNodes'> {
+  const interpolatedCoverage = coverage.slice();
+  const interpolatedNodes = new Int8Array(coverage.length);
+  for (let node = 0, count = coverage.length; node < count; node++) {
     const painted = coverage[node];
     const unmeasured = -MIN_INTERPOLATED_WIDTH - measuredCoverage[node];
-    interpolated[node] = painted < unmeasured ? painted : unmeasured;
+    if (unmeasured < painted) {
+      interpolatedCoverage[node] = unmeasured;
+    }
+    if (unmeasured > 0 && painted > 0) {
+      interpolatedNodes[node] = 1;
+    }
   }
   const [rings] = new RingTracer(
-    {values, coverage: interpolated},
+    {values, coverage: interpolatedCoverage},
     rectangle,
     [0],
     1,
   ).traceRings();
-  return groupIntoPolygons(rings);
+  return {interpolatedAreas: groupIntoPolygons(rings), interpolatedNodes};
 }
 
 /** Turns a tile's nodes into drawable geometry. */
@@ -78,16 +86,9 @@ export function buildContourTile(
     contours,
     outlines,
     labels: createLabelCandidates(contours, outlines),
-    interpolatedAreas: hasInterpolatedNodes
-      ? traceInterpolatedAreas(field, rectangle)
-      : [],
     nodes: field.values,
-    interpolatedNodes: hasInterpolatedNodes
-      ? field.coverage.map((painted, node) =>
-          painted > 0 && field.measuredCoverage[node] < -MIN_INTERPOLATED_WIDTH
-            ? 1
-            : 0,
-        )
-      : null,
+    ...(hasInterpolatedNodes
+      ? traceInterpolatedAreas(field, rectangle)
+      : {interpolatedAreas: [], interpolatedNodes: null}),
   };
 }

@@ -17,9 +17,9 @@ export class PositionInterpolator implements SampleSink {
 
   add(sample: Sample): void {
     const {lastFix} = this;
+    const {x} = sample;
     const isNewFix =
-      !Number.isNaN(sample.x) &&
-      (sample.x !== lastFix?.x || sample.y !== lastFix.y);
+      !Number.isNaN(x) && (x !== lastFix?.x || sample.y !== lastFix.y);
     if (!isNewFix) {
       this.bufferSample(sample);
       return;

@@ -16,36 +16,38 @@ import {
 /** While a scan grows, a tile is worth rebuilding after this many cells came or went. */
 const MIN_CHANGED_CELL_COUNT = 4;
 
-/** Weighted sums. */
-interface CellSums {
-  x: number;
-  y: number;
-  depthM: number;
-  weight: number;
-  attribute: number;
-  attributeWeight: number;
-}
+/** A cell's weighted sums have the fields of its record, and then this one. */
+const ATTRIBUTE_WEIGHT = CELL_FIELD_COUNT;
 
 interface TileSums {
   address: TileAddress;
-  /** By row and column; the keys are unique within one tile. */
-  cells: Map<number, CellSums>;
+  /** Flat, because an object per cell makes garbage collection slow. */
+  sums: number[];
+  /** Into `sums`, by row and column; the keys are unique within one tile. */
+  offsets: Map<number, number>;
   changedCellCount: number;
 }
 
-function encodeTile({address, cells}: TileSums, revision: number): TileCells {
-  const records = new Float32Array(cells.size * CELL_FIELD_COUNT);
+function encodeTile(
+  {address, sums, offsets}: TileSums,
+  revision: number,
+): TileCells {
+  const records = new Float32Array(offsets.size * CELL_FIELD_COUNT);
   let hasAttribute = false;
-  let offset = 0;
-  cells.forEach(({x, y, depthM, weight, attribute, attributeWeight}) => {
-    records[offset + CELL_X] = x / weight;
-    records[offset + CELL_Y] = y / weight;
-    records[offset + CELL_DEPTH] = depthM / weight;
-    records[offset + CELL_ATTRIBUTE] =
-      attributeWeight > 0 ? attribute / attributeWeight : NaN;
-    records[offset + CELL_WEIGHT] = weight < 1 ? weight : 1;
+  let target = 0;
+  offsets.forEach(source => {
+    const weight = sums[source + CELL_WEIGHT];
+    const attributeWeight = sums[source + ATTRIBUTE_WEIGHT];
+    records[target + CELL_X] = sums[source + CELL_X] / weight;
+    records[target + CELL_Y] = sums[source + CELL_Y] / weight;
+    records[target + CELL_DEPTH] = sums[source + CELL_DEPTH] / weight;
+    records[target + CELL_ATTRIBUTE] =
+      attributeWeight > 0
+        ? sums[source + CELL_ATTRIBUTE] / attributeWeight
+        : NaN;
+    records[target + CELL_WEIGHT] = weight < 1 ? weight : 1;
     hasAttribute ||= attributeWeight > 0;
-    offset += CELL_FIELD_COUNT;
+    target += CELL_FIELD_COUNT;
   });
   return {address, revision, hasAttribute, records};
 }
@@ -63,32 +65,37 @@ export class CellAccumulator implements SampleStore {
   add({x, y, depthM, attribute, weight}: Sample): void {
     const column = Math.floor(x / CELL_SIZE_M);
     const row = Math.floor(y / CELL_SIZE_M);
-    const tile = this.getTile(column, row);
+    const tileColumn = column - this.firstColumn;
+    const tileRow = row - this.firstRow;
+    const tile =
+      this.currentTile &&
+      tileColumn >= 0 &&
+      tileColumn < CELLS_PER_TILE &&
+      tileRow >= 0 &&
+      tileRow < CELLS_PER_TILE
+        ? this.currentTile
+        : this.enterTile(column, row);
+    const {sums, offsets} = tile;
     const index = row * CELLS_PER_TILE + column;
-    let cell = tile.cells.get(index);
-    if (cell) {
-      cell.x += x * weight;
-      cell.y += y * weight;
-      cell.depthM += depthM * weight;
-      if ((cell.weight += weight) === 0) {
-        tile.changedCellCount++;
-        tile.cells.delete(index);
-      }
-    } else {
-      cell = {
-        x: x * weight,
-        y: y * weight,
-        depthM: depthM * weight,
-        weight,
-        attribute: 0,
-        attributeWeight: 0,
-      };
+    let offset = offsets.get(index);
+    if (offset === undefined) {
+      offset = sums.length;
+      // In the order of the fields.
+      sums.push(x * weight, y * weight, depthM * weight, 0, weight, 0);
       tile.changedCellCount++;
-      tile.cells.set(index, cell);
+      offsets.set(index, offset);
+    } else {
+      sums[offset + CELL_X] += x * weight;
+      sums[offset + CELL_Y] += y * weight;
+      sums[offset + CELL_DEPTH] += depthM * weight;
+      if ((sums[offset + CELL_WEIGHT] += weight) === 0) {
+        tile.changedCellCount++;
+        offsets.delete(index);
+      }
     }
     if (attribute >= 0) {
-      cell.attribute += attribute * weight;
-      cell.attributeWeight += weight;
+      sums[offset + CELL_ATTRIBUTE] += attribute * weight;
+      sums[offset + ATTRIBUTE_WEIGHT] += weight;
     }
   }
 
@@ -117,18 +124,7 @@ export class CellAccumulator implements SampleStore {
     return cells;
   }
 
-  private getTile(cellColumn: number, cellRow: number): TileSums {
-    const column = cellColumn - this.firstColumn;
-    const row = cellRow - this.firstRow;
-    if (
-      this.currentTile &&
-      column >= 0 &&
-      column < CELLS_PER_TILE &&
-      row >= 0 &&
-      row < CELLS_PER_TILE
-    ) {
-      return this.currentTile;
-    }
+  private enterTile(cellColumn: number, cellRow: number): TileSums {
     const address = {
       column: Math.floor(cellColumn / CELLS_PER_TILE),
       row: Math.floor(cellRow / CELLS_PER_TILE),
@@ -136,7 +132,8 @@ export class CellAccumulator implements SampleStore {
     const key = getTileKey(address);
     const tile = this.tiles.get(key) ?? {
       address,
-      cells: new Map(),
+      sums: [],
+      offsets: new Map(),
       changedCellCount: 0,
     };
     this.tiles.set(key, tile);

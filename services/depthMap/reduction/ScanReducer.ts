@@ -64,7 +64,9 @@ export class ScanReducer {
   private addBatch(samples: Sample[]): void {
     const {trackFilters, cells} = this;
     if (!this.isImported || isPingOrder(samples)) {
-      samples.forEach(sample => trackFilters.add(sample));
+      for (let index = 0; index < samples.length; index++) {
+        trackFilters.add(samples[index]);
+      }
     } else {
       samples
         .filter(sample => hasMappableDepth(sample) && !Number.isNaN(sample.x))

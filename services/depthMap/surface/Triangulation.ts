@@ -5,6 +5,7 @@ export interface Triangulation {
   vertices: Vertex[];
   triangles: Uint32Array;
   halfedges: Int32Array;
+  maxDepthM: number;
 }
 
 export function getNextEdge(edge: number): number {

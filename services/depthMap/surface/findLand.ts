@@ -65,7 +65,8 @@ function findBank(
   let slope = 0;
   let edge = startEdge;
   do {
-    const neighbour = vertices[triangles[getNextEdge(edge)]];
+    const oppositeEdge = halfedges[edge];
+    const neighbour = vertices[triangles[oppositeEdge]];
     const dx = x - neighbour.x;
     const dy = y - neighbour.y;
     const lengthSquared = dx * dx + dy * dy;
@@ -82,7 +83,7 @@ function findBank(
         );
       }
     }
-    edge = getNextEdge(halfedges[edge]);
+    edge = getNextEdge(oppositeEdge);
   } while (edge !== startEdge);
   const length =
     slope < MIN_BANK_SLOPE ? 0 : Math.hypot(directionX, directionY);
@@ -135,7 +136,8 @@ function findOutwardEdge(
   let bestAlignment = 0.5;
   let edge = startEdge;
   do {
-    const neighbour = vertices[triangles[getNextEdge(edge)]];
+    const oppositeEdge = halfedges[edge];
+    const neighbour = vertices[triangles[oppositeEdge]];
     const dx = neighbour.x - x;
     const dy = neighbour.y - y;
     const outwardM = dx * outwardX + dy * outwardY;
@@ -146,7 +148,7 @@ function findOutwardEdge(
         bestAlignment = outwardM / lengthM;
       }
     }
-    edge = getNextEdge(halfedges[edge]);
+    edge = getNextEdge(oppositeEdge);
   } while (edge !== startEdge);
   return outwardEdge;
 }
@@ -172,23 +174,37 @@ function findOuterDepthM(
   return depthM;
 }
 
+/** How much shallower `depthM` is than `outerDepthM`, as a share of at most 1. */
+function getShoaling(depthM: number, outerDepthM: number): number {
+  const differenceM = outerDepthM - depthM;
+  return differenceM / ((depthM > 0 ? depthM : 0) + Math.abs(differenceM));
+}
+
 /** Whether the passes on the rim of a gap are shallower than those farther out. One of them may be level. */
 function isShoaling(
   triangulation: Triangulation,
   firstEdge: number,
   circle: Circle,
 ): boolean {
-  const {vertices, triangles} = triangulation;
+  const {vertices, triangles, maxDepthM} = triangulation;
   const isAvoided = circle.radiusM >= MIN_AVOIDED_RADIUS_M;
   const minShoaling = isAvoided ? MIN_AVOIDED_SHOALING : MIN_SHOALING;
+  // This bound rules out most gaps without a search for their outer depths.
+  let maxShoaling = 0;
+  for (let edge = firstEdge; edge < firstEdge + 3; edge++) {
+    maxShoaling += getShoaling(vertices[triangles[edge]].depthM, maxDepthM) / 3;
+  }
+  if (maxShoaling < minShoaling) {
+    return false;
+  }
   let shoaling = 0;
   for (let edge = firstEdge; edge < firstEdge + 3; edge++) {
     const {depthM, isSparse} = vertices[triangles[edge]];
-    const differenceM = findOuterDepthM(triangulation, edge, circle) - depthM;
-    if (isSparse || !(differenceM > -2 * DEPTH_NOISE_M)) {
+    const outerDepthM = findOuterDepthM(triangulation, edge, circle);
+    if (isSparse || !(outerDepthM - depthM > -2 * DEPTH_NOISE_M)) {
       return false;
     }
-    shoaling += differenceM / (Math.max(0, depthM) + Math.abs(differenceM)) / 3;
+    shoaling += getShoaling(depthM, outerDepthM) / 3;
     // Each remaining corner adds at most a third.
     if (shoaling + (firstEdge + 2 - edge) / 3 < minShoaling) {
       return false;

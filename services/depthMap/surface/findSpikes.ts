@@ -8,11 +8,13 @@ const SPIKE_DEPTH_RATIO = 3;
  * Lone false bottoms: vertices far deeper than all their neighbours. The depth
  * filter cannot see them among scattered soundings, which form no track.
  */
-export function findSpikes({vertices, triangles}: Triangulation): Set<Vertex> {
-  const isDeep = (vertex: Vertex): boolean =>
-    vertex.depthM >= MIN_FALSE_BOTTOM_DEPTH_M;
+export function findSpikes({
+  vertices,
+  triangles,
+  maxDepthM,
+}: Triangulation): Set<Vertex> {
   const spikes = new Set<Vertex>();
-  if (!vertices.some(isDeep)) {
+  if (maxDepthM < MIN_FALSE_BOTTOM_DEPTH_M) {
     return spikes;
   }
   const deepestNeighboursM = new Float64Array(vertices.length);
@@ -25,7 +27,7 @@ export function findSpikes({vertices, triangles}: Triangulation): Set<Vertex> {
   vertices.forEach((vertex, index) => {
     const neighbourM = deepestNeighboursM[index];
     if (
-      isDeep(vertex) &&
+      vertex.depthM >= MIN_FALSE_BOTTOM_DEPTH_M &&
       neighbourM > 0 &&
       vertex.depthM > SPIKE_DEPTH_RATIO * neighbourM
     ) {

@@ -37,8 +37,8 @@ function findRidgePoints(
     }
     const south = (row | 0) * TILE_NODE_COUNT + (column | 0);
     const north = south + TILE_NODE_COUNT;
-    const east = column % 1;
-    const up = row % 1;
+    const east = column - (column | 0);
+    const up = row - (row | 0);
     // The last squares end on the next tile's nodes, so their points are all kept.
     const gridDepthM =
       column >= LAST_NODE || row >= LAST_NODE
@@ -86,21 +86,19 @@ function findRidgePoints(
 }
 
 function thinGaps(gaps: Gap[], rectangle: Rectangle): Float32Array {
-  const kept = new Map<number, number[]>();
+  const kept = new Map<number, Gap>();
   for (const gap of gaps) {
     if (containsPoint(rectangle, gap)) {
       const column = Math.floor(gap.x / GAP_SQUARE_SIZE_M);
       const row = Math.floor(gap.y / GAP_SQUARE_SIZE_M);
-      kept.set(row * TILE_NODE_COUNT + column, [
-        gap.x,
-        gap.y,
-        gap.radiusM,
-        gap.shallowest.x,
-        gap.shallowest.y,
-      ]);
+      kept.set(row * TILE_NODE_COUNT + column, gap);
     }
   }
-  return new Float32Array([...kept.values()].flat());
+  const fields: number[] = [];
+  kept.forEach(({x, y, radiusM, shallowest}) =>
+    fields.push(x, y, radiusM, shallowest.x, shallowest.y),
+  );
+  return new Float32Array(fields);
 }
 
 /** `vertices` and the raster `values` are those of the tile that covers `rectangle`. */

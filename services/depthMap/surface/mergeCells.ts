@@ -123,7 +123,8 @@ export function mergeCells(
   const records = concatenateSources(sources);
   const valueField = quantity === 'depth' ? CELL_DEPTH : CELL_ATTRIBUTE;
   let offsets: number[] = [];
-  for (let offset = 0; offset < records.length; offset += CELL_FIELD_COUNT) {
+  const {length} = records;
+  for (let offset = 0; offset < length; offset += CELL_FIELD_COUNT) {
     if (quantity === 'depth') {
       offsets.push(offset);
     } else if (records[offset + CELL_ATTRIBUTE] >= 0) {

@@ -32,37 +32,41 @@ function getLastNode(offsetM: number): number {
   return Math.min(LAST_NODE, Math.floor(offsetM / NODE_SPACING_M));
 }
 
-/** Scanline fill with the plane through three vertices. */
+/** Scanline fill of `values` with the plane through three vertices, and of `coverage` with its maximum. */
 function fillTriangle(
-  {values, coverage, measuredCoverage}: Field,
+  values: Float32Array,
+  coverage: Int8Array,
   {minX, minY}: Rectangle,
-  isMeasured: boolean,
   a: Vertex,
   b: Vertex,
   c: Vertex,
 ): void {
-  const south = a.y <= b.y && a.y <= c.y ? a : b.y <= c.y ? b : c;
-  const north = a.y > b.y && a.y > c.y ? a : b.y > c.y ? b : c;
+  const {y: aY} = a;
+  const {y: bY} = b;
+  const {y: cY} = c;
+  const south = aY <= bY && aY <= cY ? a : bY <= cY ? b : c;
+  const north = aY > bY && aY > cY ? a : bY > cY ? b : c;
   const middle =
     a !== south && a !== north ? a : b !== south && b !== north ? b : c;
+  const {x: southX, y: southY, value: southValue} = south;
   // In node spacings: the southern vertex in the tile, and the others relative to it.
-  const southRow = (south.y - minY) / NODE_SPACING_M;
-  const northY = (north.y - south.y) / NODE_SPACING_M;
+  const southRow = (southY - minY) / NODE_SPACING_M;
+  const northY = (north.y - southY) / NODE_SPACING_M;
   const firstRow = southRow > 0 ? Math.ceil(southRow) : 0;
   const rowLimit = southRow + northY;
   if (firstRow > rowLimit) {
     return;
   }
-  const southColumn = (south.x - minX) / NODE_SPACING_M;
-  const northX = (north.x - south.x) / NODE_SPACING_M;
-  const middleX = (middle.x - south.x) / NODE_SPACING_M;
-  const middleY = (middle.y - south.y) / NODE_SPACING_M;
-  const middleValue = middle.value - south.value;
-  const northValue = north.value - south.value;
+  const southColumn = (southX - minX) / NODE_SPACING_M;
+  const northX = (north.x - southX) / NODE_SPACING_M;
+  const middleX = (middle.x - southX) / NODE_SPACING_M;
+  const middleY = (middle.y - southY) / NODE_SPACING_M;
+  const middleValue = middle.value - southValue;
+  const northValue = north.value - southValue;
   const determinant = middleX * northY - middleY * northX;
   const slopeX = (middleValue * northY - northValue * middleY) / determinant;
   const slopeY = (northValue * middleX - middleValue * northX) / determinant;
-  const westValue = south.value - slopeX * southColumn;
+  const westValue = southValue - slopeX * southColumn;
 
   for (let row = firstRow; row <= rowLimit && row <= LAST_NODE; row++) {
     const y = row - southRow;
@@ -75,14 +79,14 @@ function fillTriangle(
     // The tolerance keeps a node on a shared edge from being missed by both triangles.
     const west = (determinant > 0 ? longEdge : shortEdge) - 1e-6;
     const east = determinant > 0 ? shortEdge : longEdge;
+    const rowValue = westValue + slopeY * y;
+    const lastColumn =
+      east >= LAST_NODE ? LAST_NODE : east >= 0 ? east | 0 : -1;
     let column = west > 0 ? (west | 0) + 1 : 0;
-    for (; column <= east && column <= LAST_NODE; column++) {
+    for (; column <= lastColumn; column++) {
       const node = row * TILE_NODE_COUNT + column;
-      values[node] = westValue + slopeY * y + slopeX * column;
+      values[node] = rowValue + slopeX * column;
       coverage[node] = MAX_COVERAGE;
-      if (isMeasured) {
-        measuredCoverage[node] = MAX_COVERAGE;
-      }
     }
   }
 }
@@ -108,10 +112,10 @@ function extendEdge(
     const y = row * NODE_SPACING_M - offsetY;
     for (let column = firstColumn; column <= lastColumn; column++) {
       const node = row * TILE_NODE_COUNT + column;
-      if (coverage[node] === MAX_COVERAGE) {
+      const nearestM = (MAX_COVERAGE - coverage[node]) / COVERAGE_PER_M;
+      if (nearestM === 0) {
         continue;
       }
-      const nearestM = (MAX_COVERAGE - coverage[node]) / COVERAGE_PER_M;
       const x = column * NODE_SPACING_M - offsetX;
       const projected = (x * dx + y * dy) / lengthSquared;
       const fraction = projected < 0 ? 0 : projected > 1 ? 1 : projected;
@@ -202,16 +206,15 @@ function markInterpolated(
 }
 
 function fillTriangles(
-  field: Field,
+  {values, coverage}: Field,
   rectangle: Rectangle,
-  isMeasured: boolean,
   corners: Vertex[],
 ): void {
   for (let index = 0; index < corners.length; index += 3) {
     fillTriangle(
-      field,
+      values,
+      coverage,
       rectangle,
-      isMeasured,
       corners[index],
       corners[index + 1],
       corners[index + 2],
@@ -233,8 +236,9 @@ function extendEdges(
 /** Samples `mesh` at the nodes of the tile that covers `rectangle`. */
 export function rasterize(mesh: Mesh, rectangle: Rectangle): Field {
   const field = createField(TILE_NODE_COUNT);
-  fillTriangles(field, rectangle, true, mesh.measuredTriangles);
-  fillTriangles(field, rectangle, false, mesh.interpolatedTriangles);
+  fillTriangles(field, rectangle, mesh.measuredTriangles);
+  field.measuredCoverage.set(field.coverage);
+  fillTriangles(field, rectangle, mesh.interpolatedTriangles);
   extendEdges(field, rectangle, true, mesh.measuredEdges);
   extendEdges(field, rectangle, false, mesh.interpolatedEdges);
   mesh.gapVertices.forEach(vertex =>

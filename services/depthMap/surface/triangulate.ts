@@ -114,16 +114,21 @@ export function createTriangulation(
 ): Triangulation {
   const vertices = points.concat(createFrame(area));
   const coordinates = new Int32Array(2 * vertices.length);
+  let maxDepthM = -Infinity;
   for (let index = 0; index < vertices.length; index++) {
-    const x = (vertices[index].x * COORDINATE_UNITS_PER_M) | 0;
-    const y = (vertices[index].y * COORDINATE_UNITS_PER_M) | 0;
+    const vertex = vertices[index];
+    const x = (vertex.x * COORDINATE_UNITS_PER_M) | 0;
+    const y = (vertex.y * COORDINATE_UNITS_PER_M) | 0;
     // Regular passes have many equally good triangulations. A fixed jitter makes every build choose the same.
     const jitter = Math.imul(x ^ (y << 7), JITTER_MULTIPLIER) >> 26;
     coordinates[2 * index] = x + (jitter & 7);
     coordinates[2 * index + 1] = y + (jitter >> 3);
+    if (vertex.depthM > maxDepthM) {
+      maxDepthM = vertex.depthM;
+    }
   }
   const {triangles, halfedges} = new Delaunator(coordinates);
-  const triangulation = {vertices, triangles, halfedges};
+  const triangulation = {vertices, triangles, halfedges, maxDepthM};
   const spikes = findSpikes(triangulation);
   return spikes.size === 0
     ? triangulation
@@ -193,9 +198,10 @@ export function triangulate(points: Vertex[], area: Rectangle): Mesh {
   const outcodes = getOutcodes(vertices, area);
   const banks: BankCache = new Array(vertices.length);
   const mesh = createMesh();
-  const kinds = new Uint8Array(triangles.length / 3).fill(OUTSIDE_AREA);
+  const edgeCount = triangles.length;
+  const kinds = new Uint8Array(edgeCount / 3).fill(OUTSIDE_AREA);
   const unpaintedEdges: number[] = [];
-  for (let edge = 0; edge < triangles.length; edge += 3) {
+  for (let edge = 0; edge < edgeCount; edge += 3) {
     if (
       outcodes[triangles[edge]] &
       outcodes[triangles[edge + 1]] &
