@@ -90,14 +90,15 @@ export class DepthRaster {
 
   /** -1 outside the raster. */
   findNearestNode(x: number, y: number): number {
-    const column = x / this.spacingM - this.firstColumn + 0.5;
-    const row = y / this.spacingM - this.firstRow + 0.5;
+    const {spacingM, columnCount} = this;
+    const column = x / spacingM - this.firstColumn + 0.5;
+    const row = y / spacingM - this.firstRow + 0.5;
     return column < 0 ||
       row < 0 ||
-      column >= this.columnCount ||
+      column >= columnCount ||
       row >= this.rowCount
       ? -1
-      : (row | 0) * this.columnCount + (column | 0);
+      : (row | 0) * columnCount + (column | 0);
   }
 
   /** Null where the map is unpainted. */

@@ -125,17 +125,34 @@ export class EdgeIndex<Owner = unknown> {
   isLegWithin(from: Point, to: Point, distanceM: number): boolean {
     const leg = createEdge(from, to, null);
     const limit = Math.min(distanceM, LEG_REACH_M) ** 2;
-    const sideLimit = Math.sqrt(limit * leg.lengthSquared);
-    for (const edges of this.listBucketsAlong(leg)) {
+    const {x, y, dx, dy, lengthSquared} = leg;
+    // The distance, and the edges' positions across and along the leg, are multiplied by its length.
+    const margin = Math.sqrt(limit * lengthSquared);
+    const maxAlong = lengthSquared + margin;
+    const buckets = this.listBucketsAlong(leg);
+    for (let bucket = 0; bucket < buckets.length; bucket++) {
+      const edges = buckets[bucket];
       for (let index = 0; index < edges.length; index++) {
         const edge = edges[index];
-        const startSide = leg.dx * (edge.y - leg.y) - leg.dy * (edge.x - leg.x);
-        const endSide = startSide + leg.dx * edge.dy - leg.dy * edge.dx;
-        const isBeside =
-          (startSide > sideLimit && endSide > sideLimit) ||
-          (startSide < -sideLimit && endSide < -sideLimit);
+        const offsetX = edge.x - x;
+        const offsetY = edge.y - y;
+        const startSide = dx * offsetY - dy * offsetX;
+        const endSide = startSide + dx * edge.dy - dy * edge.dx;
         if (
-          !isBeside &&
+          startSide > margin
+            ? endSide > margin
+            : startSide < -margin && endSide < -margin
+        ) {
+          continue;
+        }
+        const startAlong = dx * offsetX + dy * offsetY;
+        const endAlong = startAlong + dx * edge.dx + dy * edge.dy;
+        const isPastEnd =
+          startAlong > maxAlong
+            ? endAlong > maxAlong
+            : startAlong < -margin && endAlong < -margin;
+        if (
+          !isPastEnd &&
           (getSquaredDistance(edge.x, edge.y, leg) < limit ||
             getSquaredDistance(edge.x + edge.dx, edge.y + edge.dy, leg) <
               limit ||

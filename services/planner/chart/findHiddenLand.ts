@@ -131,6 +131,21 @@ export async function findRaisedGaps(
   isUncharted: (node: number) => boolean,
   task: Task,
 ): Promise<Span[]> {
+  // Neighbouring gaps share their shallowest sounding.
+  const summits = new Map<number, boolean>();
+  const isSummitNode = (node: number): boolean => {
+    let result = summits.get(node);
+    if (result === undefined) {
+      const depthM = raster.values[node] + raster.levelM;
+      result = isSummit(
+        raster,
+        node,
+        Math.max(MIN_GAP_HEIGHT_M, MIN_GAP_HEIGHT_SHARE * depthM),
+      );
+      summits.set(node, result);
+    }
+    return result;
+  };
   const spans: Span[] = [];
   for (const {gaps} of tiles) {
     await task.checkpoint();
@@ -138,15 +153,7 @@ export async function findRaisedGaps(
       const x = gaps[index];
       const y = gaps[index + 1];
       const rimNode = raster.findNearestNode(gaps[index + 3], gaps[index + 4]);
-      const depthM = raster.values[rimNode] + raster.levelM;
-      const minHeightM = Math.max(
-        MIN_GAP_HEIGHT_M,
-        MIN_GAP_HEIGHT_SHARE * depthM,
-      );
-      if (
-        isSummit(raster, rimNode, minHeightM) &&
-        isUncharted(raster.findNearestNode(x, y))
-      ) {
+      if (isSummitNode(rimNode) && isUncharted(raster.findNearestNode(x, y))) {
         spans.push(
           ...listCircleSpans(raster, x, y, gaps[index + 2] - SOUNDED_MARGIN_M),
         );

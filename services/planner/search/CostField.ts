@@ -139,22 +139,21 @@ export class CostField {
 
   /** Cuts the leg wherever the nearest node of the map changes, so that it cannot clip a dear one for free. Stops once it exceeds `maxCost`. */
   getLegCost(from: Point, to: Point, maxCost = Infinity): number {
+    const {x, y} = from;
     const lengthM = getPointDistanceM(from, to);
-    const dx = to.x - from.x;
-    const dy = to.y - from.y;
+    const dx = to.x - x;
+    const dy = to.y - y;
     // All in fractions of the leg.
     const maxStep = this.hasTracks ? TRACK_SAMPLE_SPACING_M / lengthM : 1;
     const columnStep = NODE_SPACING_M / Math.abs(dx);
     const rowStep = NODE_SPACING_M / Math.abs(dy);
-    let columnEnd = findFirstCut(from.x, dx);
-    let rowEnd = findFirstCut(from.y, dy);
+    let columnEnd = findFirstCut(x, dx);
+    let rowEnd = findFirstCut(y, dy);
     let total = 0;
     for (let start = 0; start < 1 && total * lengthM <= maxCost;) {
       const end = Math.min(1, columnEnd, rowEnd, start + maxStep);
       const middle = (start + end) / 2;
-      total +=
-        (end - start) *
-        this.getWeight(from.x + middle * dx, from.y + middle * dy);
+      total += (end - start) * this.getWeight(x + middle * dx, y + middle * dy);
       columnEnd += end === columnEnd ? columnStep : 0;
       rowEnd += end === rowEnd ? rowStep : 0;
       start = end;

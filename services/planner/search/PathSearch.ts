@@ -4,7 +4,7 @@ import type {Point} from '../../../models/geometry';
 import type {Task} from '../../common/Task';
 import type {CostField} from './CostField';
 import type {FreeSpace} from './FreeSpace';
-import {isSimilar, SearchGraph, type SearchNode} from './SearchGraph';
+import {areWeightsSimilar, SearchGraph, type SearchNode} from './SearchGraph';
 
 /** The cell itself and 16 directions, which make a path at most 2.8% longer than a straight line. */
 const COLUMN_STEPS = [0, 1, 1, 0, -1, -1, -1, 0, 1, 2, 1, -1, -2, -2, -1, 1, 2];
@@ -77,7 +77,7 @@ export class PathSearch {
   }
 
   private visitNodes(): void {
-    const {graph, goal, queue} = this;
+    const {goal, queue} = this;
     for (let count = 0; count < NODES_PER_STEP && !goal.isClosed;) {
       const node = queue.pop();
       if (!node) {
@@ -92,25 +92,35 @@ export class PathSearch {
         this.exitPaths.push(tracePath(node));
         continue;
       }
-      const cells: SearchNode[][] = [];
-      let isUniform = true;
-      for (let step = 0; step < COLUMN_STEPS.length; step++) {
-        const nodes = graph.getNodes(
-          node.column + COLUMN_STEPS[step],
-          node.row + ROW_STEPS[step],
-        );
-        cells.push(nodes);
-        for (let index = 0; isUniform && index < nodes.length; index++) {
-          isUniform = isSimilar(node, nodes[index]);
+      this.visitNeighbours(node);
+    }
+  }
+
+  private visitNeighbours(node: SearchNode): void {
+    const {graph} = this;
+    const {column, row, weight} = node;
+    const openNodes: SearchNode[] = [];
+    let isUniform = true;
+    for (let step = 0; step < COLUMN_STEPS.length; step++) {
+      const nodes = graph.getNodes(
+        column + COLUMN_STEPS[step],
+        row + ROW_STEPS[step],
+      );
+      for (let index = 0; index < nodes.length; index++) {
+        const other = nodes[index];
+        isUniform &&=
+          other.isUniform &&
+          (other.weight === weight || areWeightsSimilar(weight, other.weight));
+        if (!other.isClosed) {
+          openNodes.push(other);
         }
       }
-      if (node.links) {
-        this.relaxEdges(node, node.links, false);
-      }
-      for (let step = 0; step < cells.length; step++) {
-        this.relaxEdges(node, cells[step], isUniform);
-      }
     }
+    if (node.links) {
+      const openLinks = node.links.filter(link => !link.isClosed);
+      this.relaxEdges(node, openLinks, false);
+    }
+    this.relaxEdges(node, openNodes, isUniform);
   }
 
   private isEdgeClear(
@@ -134,24 +144,23 @@ export class PathSearch {
     neighbours: SearchNode[],
     isUniform: boolean,
   ): void {
+    const {x, y, weight, cost: startCost} = node;
     for (let index = 0; index < neighbours.length; index++) {
       const next = neighbours[index];
-      if (next.isClosed) {
-        continue;
-      }
-      const dx = next.x - node.x;
-      const dy = next.y - node.y;
+      const {weight: nextWeight, cost: maxCost} = next;
+      const dx = next.x - x;
+      const dy = next.y - y;
       const lengthM = Math.sqrt(dx * dx + dy * dy);
-      const leastWeight = node.weight < next.weight ? node.weight : next.weight;
-      if (node.cost + lengthM * leastWeight >= next.cost) {
+      const leastWeight = weight < nextWeight ? weight : nextWeight;
+      if (startCost + lengthM * leastWeight >= maxCost) {
         continue;
       }
       const cost =
-        node.cost +
+        startCost +
         (isUniform
-          ? (lengthM * (node.weight + next.weight)) / 2
-          : this.options.costs.getLegCost(node, next, next.cost - node.cost));
-      if (cost < next.cost && this.isEdgeClear(node, next, lengthM)) {
+          ? (lengthM * (weight + nextWeight)) / 2
+          : this.options.costs.getLegCost(node, next, maxCost - startCost));
+      if (cost < maxCost && this.isEdgeClear(node, next, lengthM)) {
         const goalX = this.goal.x - next.x;
         const goalY = this.goal.y - next.y;
         const remainingM = Math.sqrt(goalX * goalX + goalY * goalY);

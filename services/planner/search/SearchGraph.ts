@@ -246,11 +246,8 @@ export class SearchGraph {
   }
 }
 
-/** Whether the water around `other` has about the weight of `node`. */
-export function isSimilar(node: SearchNode, other: SearchNode): boolean {
+export function areWeightsSimilar(first: number, second: number): boolean {
   return (
-    other.isUniform &&
-    node.weight <= other.weight * MAX_UNIFORM_RATIO &&
-    other.weight <= node.weight * MAX_UNIFORM_RATIO
+    first <= second * MAX_UNIFORM_RATIO && second <= first * MAX_UNIFORM_RATIO
   );
 }
