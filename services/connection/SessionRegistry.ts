@@ -103,7 +103,9 @@ export class SessionRegistry {
   discardCandidate(kind: DeviceKind): void {
     this.candidates.get(kind)?.release();
     this.candidates.delete(kind);
-    this.candidateStore.setState({[kind]: null});
+    if (this.candidateStore.getState()[kind]) {
+      this.candidateStore.setState({[kind]: null});
+    }
   }
 
   disconnect(kind: DeviceKind): void {
