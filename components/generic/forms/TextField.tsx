@@ -18,7 +18,7 @@ import {AppText} from '../display/AppText';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTextInputTheme} from './useTextInputTheme';
 
-interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string | null;
   hint?: string;
