@@ -8,9 +8,9 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useSaveChange} from '../generic/hooks/useSaveChange';
 import {ListRow} from '../generic/layout/ListRow';
 import {useConfirm} from '../generic/overlays/useConfirm';
-import {useToast} from '../generic/overlays/useToast';
 import {ExportSheet} from '../transfer/ExportSheet';
 
 interface RecordActionsProps {
@@ -33,7 +33,7 @@ export function RecordActions({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const saveChange = useSaveChange(t('records.deleteFailed'));
   const [isExporting, setIsExporting] = useState(false);
 
   const deleteRecord = async (): Promise<void> => {
@@ -44,9 +44,7 @@ export function RecordActions({
       destructive: true,
     });
     if (isConfirmed) {
-      await onDelete().then(navigation.goBack, () =>
-        showToast(t('records.deleteFailed')),
-      );
+      saveChange(() => onDelete().then(navigation.goBack));
     }
   };
 

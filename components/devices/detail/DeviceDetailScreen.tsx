@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -15,6 +14,7 @@ import {DEFAULT_MIN_DEPTH_M} from '../../../models/plan';
 import {getPresetId} from '../../../services/connection/devicePresets';
 import {EditButton} from '../../generic/buttons/EditButton';
 import {ValueRow} from '../../generic/display/ValueRow';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {Columns} from '../../generic/layout/Columns';
 import {ListRow} from '../../generic/layout/ListRow';
@@ -22,7 +22,6 @@ import {Screen} from '../../generic/layout/Screen';
 import {Section} from '../../generic/layout/Section';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import {useConfirm} from '../../generic/overlays/useConfirm';
-import {useToast} from '../../generic/overlays/useToast';
 import type {DevicesStackParams} from '../../navigation';
 import {BatterySection} from '../battery/BatterySection';
 import {BoatCheckRow} from '../check/BoatCheckRow';
@@ -88,12 +87,7 @@ function ForgetRow({device}: {device: Device}): ReactElement {
   const {connections} = useServices();
   const {confirmDisconnect} = useConnectionActions();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const forget = useMutation({
-    mutationFn: () => connections.forget(device.id),
-    onSuccess: () => navigation.goBack(),
-    onError: () => showToast(t('common.saveFailed')),
-  });
+  const saveChange = useSaveChange();
   const requestForget = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: t('devices.detail.forgetTitle', {name: device.name}),
@@ -102,7 +96,7 @@ function ForgetRow({device}: {device: Device}): ReactElement {
       destructive: true,
     });
     if (isConfirmed && (await confirmDisconnect(device))) {
-      forget.mutate();
+      saveChange(() => connections.forget(device.id).then(navigation.goBack));
     }
   };
   return (

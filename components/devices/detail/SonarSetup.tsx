@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,6 +8,7 @@ import {
   type PositionSource,
 } from '../../../models/device';
 import {ChoiceRow} from '../../generic/forms/ChoiceRow';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {Section} from '../../generic/layout/Section';
 import {useToast} from '../../generic/overlays/useToast';
@@ -18,22 +18,22 @@ function PositionSourceSection({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
   const {adapters, connections} = useServices();
   const showToast = useToast();
-  const select = useMutation({
-    mutationFn: async (positionSource: PositionSource) => {
-      if (
-        positionSource !== 'phone' ||
-        (await adapters.permissions.request('location'))
-      ) {
-        await connections.updateDevice(device.id, {positionSource});
-      } else {
-        showToast(t('common.locationErrors.permissionDenied'), {
-          label: t('common.openSettings'),
-          onPress: () => adapters.systemSettings.openAppSettings(),
-        });
-      }
-    },
-    onError: () => showToast(t('common.saveFailed')),
-  });
+  const saveChange = useSaveChange();
+  const selectSource = async (
+    positionSource: PositionSource,
+  ): Promise<void> => {
+    if (
+      positionSource !== 'phone' ||
+      (await adapters.permissions.request('location'))
+    ) {
+      await connections.updateDevice(device.id, {positionSource});
+    } else {
+      showToast(t('common.locationErrors.permissionDenied'), {
+        label: t('common.openSettings'),
+        onPress: () => adapters.systemSettings.openAppSettings(),
+      });
+    }
+  };
   return (
     <Section title={t('devices.detail.positionSource')}>
       {getPositionSources(device).map(source => (
@@ -42,7 +42,7 @@ function PositionSourceSection({device}: {device: Device}): ReactElement {
           title={t(`devices.detail.positionSources.${source}.title`)}
           subtitle={t(`devices.detail.positionSources.${source}.subtitle`)}
           selected={device.positionSource === source}
-          onPress={() => select.mutate(source)}
+          onPress={() => saveChange(() => selectSource(source))}
         />
       ))}
     </Section>

@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 
 import {useToast} from '../overlays/useToast';
 
-/** The returned function runs a write that has no form of its own, and says so if it fails. */
-export function useSaveChange(): (save: () => Promise<unknown>) => void {
+/** The returned function runs a write that has no form of its own, and logs and shows its failure. */
+export function useSaveChange(
+  failureText?: string,
+): (save: () => Promise<unknown>) => void {
   const {t} = useTranslation();
   const showToast = useToast();
   return useMutation({
     mutationFn: (save: () => Promise<unknown>) => save(),
-    onError: () => showToast(t('common.saveFailed')),
+    onError: () => showToast(failureText ?? t('common.saveFailed')),
   }).mutate;
 }

@@ -9,10 +9,10 @@ import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
 import {ChoiceRow} from '../../generic/forms/ChoiceRow';
 import {TextField} from '../../generic/forms/TextField';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {useConfirm} from '../../generic/overlays/useConfirm';
 import {Sheet} from '../../generic/overlays/Sheet';
-import {useToast} from '../../generic/overlays/useToast';
 import {AREA_ICONS, getAreaName} from '../../map/content/areaText';
 
 function NameField({
@@ -49,7 +49,7 @@ export function AreaDetailsSheet({
   const {t} = useTranslation();
   const {areaEditor} = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const saveChange = useSaveChange(t('records.deleteFailed'));
 
   const deleteArea = async (): Promise<void> => {
     onClose();
@@ -60,9 +60,7 @@ export function AreaDetailsSheet({
       destructive: true,
     });
     if (isConfirmed) {
-      await areaEditor
-        .deleteArea()
-        .catch(() => showToast(t('records.deleteFailed')));
+      saveChange(() => areaEditor.deleteArea());
     }
   };
 

@@ -12,8 +12,8 @@ import {
 } from '../../../models/missionPlan';
 import {useTripStore} from '../../autopilot/tripStore';
 import {type TripPlanState, useTripPlan} from '../../autopilot/useTripPlan';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
-import {useToast} from '../../generic/overlays/useToast';
 import type {MapMarker} from '../../map/content/mapMarker';
 import {createTripShapes} from '../../map/content/tripShapes';
 import {useMapColors} from '../../map/useMapColors';
@@ -79,7 +79,7 @@ export function useTripPreview(
 ): TripPreview {
   const {t} = useTranslation();
   const colors = useMapColors();
-  const showToast = useToast();
+  const saveChange = useSaveChange();
   const {records} = useServices();
   const request = usePanelRequest(panelContent);
   // Planning for a hidden map would take the thread from the joystick.
@@ -105,10 +105,9 @@ export function useTripPreview(
     }
     controls.setPanel({type: 'trip', request: {...request, approachPosition}});
     viewport.fitPositions(plan ? listPlanPositions(plan) : [request.target]);
-    if (request.spotId !== null) {
-      records.spots
-        .update(request.spotId, {approachPosition})
-        .catch(() => showToast(t('common.saveFailed')));
+    const {spotId} = request;
+    if (spotId !== null) {
+      saveChange(() => records.spots.update(spotId, {approachPosition}));
     }
   });
 

@@ -5,8 +5,8 @@ import {isRouteValid, type Route} from '../../../models/route';
 import {StartTripButton} from '../../autopilot/StartTripButton';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
-import {useToast} from '../../generic/overlays/useToast';
 import type {TripPreview} from '../overview/useTripPreview';
 import {ComeBackSwitch} from './ComeBackSwitch';
 import {PanelText} from './PanelText';
@@ -30,15 +30,12 @@ export function RouteCard({
 }: RouteCardProps): ReactElement {
   const {t} = useTranslation();
   const {records} = useServices();
-  const showToast = useToast();
+  const saveChange = useSaveChange();
   const summarizeRoute = useRouteSummary();
   const {plan, isPlanning} = trip;
   const updateRoute = (
     fields: Partial<Pick<Route, 'shouldReturn' | 'speedMps'>>,
-  ): void =>
-    void records.routes
-      .update(route.id, fields)
-      .catch(() => showToast(t('common.saveFailed')));
+  ): void => saveChange(() => records.routes.update(route.id, fields));
 
   return (
     <TripCard

@@ -2,16 +2,15 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getPathLengthM} from '../../../models/geometry';
-import {logEvent} from '../../../models/log';
 import {isRouteValid, type Route} from '../../../models/route';
 import {GoButton} from '../../autopilot/GoButton';
 import {StatRow} from '../../generic/display/StatRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {ListRow} from '../../generic/layout/ListRow';
 import {NameSheet} from '../../generic/overlays/NameSheet';
-import {useToast} from '../../generic/overlays/useToast';
 import {Banner} from '../../generic/states/Banner';
 import type {RecordsScreenProps} from '../../navigation';
 import {DetailScreen} from '../DetailScreen';
@@ -34,7 +33,7 @@ function RouteDetail({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const openTab = useOpenTab();
-  const showToast = useToast();
+  const saveChange = useSaveChange();
   const {routes} = useServices().records;
   const [isRenaming, setIsRenaming] = useState(false);
   const {id, name, waypoints, waterId} = route;
@@ -85,10 +84,7 @@ function RouteDetail({route}: {route: Route}): ReactElement {
           waterId={waterId}
           position={waypoints[0]}
           onChange={nextWaterId =>
-            routes.update(id, {waterId: nextWaterId}).catch(error => {
-              logEvent('Failed to save a route', error);
-              showToast(t('common.saveFailed'));
-            })
+            saveChange(() => routes.update(id, {waterId: nextWaterId}))
           }
         />
         <ListRow

@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,10 +14,10 @@ import {AppText} from '../../generic/display/AppText';
 import {StatRow} from '../../generic/display/StatRow';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {Screen} from '../../generic/layout/Screen';
 import {useConfirm} from '../../generic/overlays/useConfirm';
-import {useToast} from '../../generic/overlays/useToast';
 import type {RecordsScreenProps} from '../../navigation';
 import {useCatchTotals} from '../../queries/useCatchTotals';
 import {useRecord} from '../../queries/useRecord';
@@ -113,26 +112,23 @@ function VisitButtons({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
   const {catchLog, visits} = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const end = useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await confirm({
-        title: t('catches.visits.endTitle'),
-        message: t('catches.visits.endMessage'),
-        confirmLabel: t('catches.visits.end'),
-      });
-      if (isConfirmed) {
-        await visits.end(visit);
-      }
-    },
-    onError: () => showToast(t('common.saveFailed')),
-  });
+  const saveChange = useSaveChange();
+  const endVisit = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('catches.visits.endTitle'),
+      message: t('catches.visits.endMessage'),
+      confirmLabel: t('catches.visits.end'),
+    });
+    if (isConfirmed) {
+      saveChange(() => visits.end(visit));
+    }
+  };
   return (
     <ButtonRow>
       <Button
         variant="secondary"
         label={t('catches.visits.end')}
-        onPress={end.mutate}
+        onPress={endVisit}
       />
       <Button
         icon="fish"

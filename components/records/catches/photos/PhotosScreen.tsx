@@ -14,6 +14,7 @@ import {
 } from '../../../../stylesheets';
 import {RoundButton} from '../../../generic/buttons/RoundButton';
 import {useLayout} from '../../../generic/hooks/useLayout';
+import {useSaveChange} from '../../../generic/hooks/useSaveChange';
 import {useServices} from '../../../generic/hooks/useServices';
 import {useConfirm} from '../../../generic/overlays/useConfirm';
 import {useToast} from '../../../generic/overlays/useToast';
@@ -39,6 +40,7 @@ function PhotoPager({
   const services = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
+  const saveChange = useSaveChange(t('records.deleteFailed'));
   const insets = useSafeAreaInsets();
   const {width} = useLayout();
   const pager = useRef<FlatList<Photo>>(null);
@@ -68,10 +70,12 @@ function PhotoPager({
       destructive: true,
     });
     if (isConfirmed) {
-      await services.photoLibrary.remove(photos[index]).then(
-        () => total === 1 && navigation.goBack(),
-        () => showToast(t('records.deleteFailed')),
-      );
+      saveChange(async () => {
+        await services.photoLibrary.remove(photos[index]);
+        if (total === 1) {
+          navigation.goBack();
+        }
+      });
     }
   };
   const showPage = (nextIndex: number): void =>
