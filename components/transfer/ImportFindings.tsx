@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ImportOptions} from '../../services/transfer/import/commitImport';
 import {resolveAreas} from '../../services/transfer/import/planAreas';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
-import {summarizeTracks} from '../../services/transfer/import/summarizeFile';
+import {summarizeTracks} from '../../services/transfer/import/summarizeTracks';
 import {AppText} from '../generic/display/AppText';
 import {StatRow, type Stat} from '../generic/display/StatRow';
 import {useFormatter} from '../generic/hooks/useFormatter';

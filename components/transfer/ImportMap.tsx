@@ -13,7 +13,7 @@ import type {
 } from '../../services/transfer/import/parsedFile';
 import {resolveAreas} from '../../services/transfer/import/planAreas';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
-import {summarizeTracks} from '../../services/transfer/import/summarizeFile';
+import {summarizeTracks} from '../../services/transfer/import/summarizeTracks';
 import type {MapColors} from '../../stylesheets/mapColors';
 import {createDepthScale} from '../map/content/bandScales';
 import {createRouteShapes, createTrackShapes} from '../map/content/shapes';

@@ -1,8 +1,8 @@
 // Runs the app's importer on a file and prints what it found as JSON.
-import {summarizeFile} from '../../services/transfer/import/summarizeFile';
 import {parseLocalFile} from '../adapters/parseLocalFile';
 import {reportFailure} from './reportFailure';
 import {resolveFile} from './resolveFile';
+import {summarizeFile} from './summarizeFile';
 
 async function inspectFile([filePath]: string[]): Promise<void> {
   if (!filePath) {

@@ -1,12 +1,12 @@
 import {readFileSync} from 'node:fs';
 
 import {parseLocalFile} from '../../dev/adapters/parseLocalFile';
+import {summarizeFile} from '../../dev/tools/summarizeFile';
 import {readTlog} from '../../protocols/mavlink/TlogDecoder';
 import {summarizeNmeaLog} from '../../dev/tools/logs/summarizeLog';
 import {Sounder} from '../../protocols/mavlink/Sounder';
 import {GATEWAY_TCP_ENDPOINT} from '../../protocols/nmea/endpoints';
 import {NmeaSession} from '../../protocols/nmea/NmeaSession';
-import {summarizeFile} from '../../services/transfer/import/summarizeFile';
 import {getRecordingPath} from './getRecordingPath';
 
 const getCasePath = name => getRecordingPath(`importCases/${name}`);

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import {greatest, mean, range} from 'd3-array';
 
 import {parseLocalFile} from '../../dev/adapters/parseLocalFile';
-import {summarizeFile} from '../../services/transfer/import/summarizeFile';
+import {summarizeFile} from '../../dev/tools/summarizeFile';
 import {
   listFrames,
   parseNamedFiles,

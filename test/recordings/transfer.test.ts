@@ -4,10 +4,10 @@ import path from 'node:path';
 import Papa from 'papaparse';
 
 import {createNodeFileAdapter} from '../../dev/adapters/nodeFileAdapter';
+import {summarizeFile} from '../../dev/tools/summarizeFile';
 import {Task} from '../../services/common/Task';
 import {writeGpx} from '../../services/transfer/export/writeGpx';
 import {parseFile} from '../../services/transfer/import/parseFile';
-import {summarizeFile} from '../../services/transfer/import/summarizeFile';
 import {TextFileWriter} from '../../services/transfer/TextFileWriter';
 import {getRecordingPath} from './getRecordingPath';
 

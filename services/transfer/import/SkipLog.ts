@@ -1,23 +1,19 @@
 import {truncateText} from './fitText';
 
-const ROW_REASONS = [
-  'unreadableValue',
-  'extraCells',
-  'invalidSentence',
-  'damagedPart',
-  'positionOutOfRange',
-  'noPosition',
-  'noDepth',
-  'depthOutOfRange',
-  'oppositeSign',
-  'spotWithoutPosition',
-] as const;
-
 export const MAX_EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 80;
 
 export type SkipReason =
-  | (typeof ROW_REASONS)[number]
+  | 'unreadableValue'
+  | 'extraCells'
+  | 'invalidSentence'
+  | 'damagedPart'
+  | 'positionOutOfRange'
+  | 'noPosition'
+  | 'noDepth'
+  | 'depthOutOfRange'
+  | 'oppositeSign'
+  | 'spotWithoutPosition'
   | 'trackWithoutDepth'
   | 'missionCommand'
   | 'routeTooShort'
@@ -84,10 +80,3 @@ export class ItemLog<Reason> {
 }
 
 export class SkipLog extends ItemLog<SkipReason> {}
-
-/** Counts single rows and points, as opposed to whole routes and tracks. */
-export function countSkippedRows(skipped: SkippedItems[]): number {
-  return skipped
-    .filter(({reason}) => ROW_REASONS.some(rowReason => rowReason === reason))
-    .reduce((sum, {count}) => sum + count, 0);
-}

@@ -2,10 +2,10 @@ import {range} from 'd3-array';
 
 import {SqlFileAdapter} from '../../../dev/adapters/SqlFileAdapter';
 import {createSqlJsAdapter} from '../../../dev/adapters/sqlJsAdapter';
+import {summarizeFile} from '../../../dev/tools/summarizeFile';
 import {RECORD_KIND_NAMES} from '../../../models/recordKinds';
 import {Task} from '../../../services/common/Task';
 import {parseFile} from '../../../services/transfer/import/parseFile';
-import {summarizeFile} from '../../../services/transfer/import/summarizeFile';
 
 export function toBytes(content) {
   return typeof content === 'string'

@@ -1,4 +1,4 @@
-import {summarizeFile} from '../../../../services/transfer/import/summarizeFile';
+import {summarizeFile} from '../../../../dev/tools/summarizeFile';
 import {getRefusal, listRows, parseContent} from '../support';
 
 const CLEAN = 'lat,lon,depth\n52.1,-1.5,2.5\n52.2,-1.6,3.25\n';

@@ -1,5 +1,5 @@
 import {formatSentence} from '../../../../protocols/nmea/sentence';
-import {summarizeTracks} from '../../../../services/transfer/import/summarizeFile';
+import {summarizeTracks} from '../../../../services/transfer/import/summarizeTracks';
 import {listRows, parseContent} from '../support';
 
 function formatFix(time, minutes, date = '150324') {

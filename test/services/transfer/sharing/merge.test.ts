@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 
 import {zipSync} from 'fflate';
 
-import {summarizeFile} from '../../../../services/transfer/import/summarizeFile';
+import {summarizeFile} from '../../../../dev/tools/summarizeFile';
 import {
   createMapArea,
   getLakePosition,

@@ -1,21 +1,29 @@
 import {max, min, sum} from 'd3-array';
 
-import {getSurfaceDepthM} from '../../../models/scan';
-import type {DepthUnit} from '../../../models/settings';
-import {getDepthScale} from './getDepthScale';
-import type {ParsedFile, ParsedTrack} from './parsedFile';
-import {countSkippedRows} from './SkipLog';
+import type {ParsedFile} from '../../services/transfer/import/parsedFile';
+import type {SkipReason} from '../../services/transfer/import/SkipLog';
+import {
+  countSoundings,
+  roundReading,
+  type TrackSummary,
+} from '../../services/transfer/import/summarizeTracks';
 
-export interface TrackSummary {
-  /** Rows with their own fix. */
-  soundingCount: number;
-  interpolatedCount: number;
-  minDepthM: number | null;
-  maxDepthM: number | null;
-}
+/** Of single rows and points, as opposed to whole routes and tracks. */
+const ROW_REASONS: SkipReason[] = [
+  'unreadableValue',
+  'extraCells',
+  'invalidSentence',
+  'damagedPart',
+  'positionOutOfRange',
+  'noPosition',
+  'noDepth',
+  'depthOutOfRange',
+  'oppositeSign',
+  'spotWithoutPosition',
+];
 
 /** A value that the file does not have is null. */
-export interface FileSummary extends TrackSummary {
+interface FileSummary extends TrackSummary {
   spotCount: number;
   routeCount: number;
   areaCount: number;
@@ -32,27 +40,6 @@ export interface FileSummary extends TrackSummary {
   east: number | null;
 }
 
-/** Depths are below the surface, as the stored scans will show them. */
-export function summarizeTracks(
-  tracks: ParsedTrack[],
-  depthUnit: DepthUnit,
-): TrackSummary {
-  const getDepthM = (track: ParsedTrack, depth: number | null): number | null =>
-    getSurfaceDepthM(
-      depth && depth * getDepthScale(track, depthUnit),
-      track.transducerOffsetM,
-    );
-  return {
-    ...countSoundings(tracks),
-    minDepthM: roundReading(
-      min(tracks, track => getDepthM(track, track.minDepthM)),
-    ),
-    maxDepthM: roundReading(
-      max(tracks, track => getDepthM(track, track.maxDepthM)),
-    ),
-  };
-}
-
 /** Depths are as the file has them, without a transducer offset. */
 export function summarizeFile(file: ParsedFile): FileSummary {
   const {tracks, areas = []} = file;
@@ -64,7 +51,9 @@ export function summarizeFile(file: ParsedFile): FileSummary {
     spotCount: file.spots.length,
     routeCount: file.routes.length,
     areaCount: sum(areas, area => 1 + area.holes.length),
-    skippedRowCount: countSkippedRows(file.skipped),
+    skippedRowCount: sum(file.skipped, ({reason, count}) =>
+      ROW_REASONS.includes(reason) ? count : 0,
+    ),
     ...countSoundings(tracks),
     minDepthM: roundReading(min(tracks, track => track.minDepthM)),
     maxDepthM: roundReading(max(tracks, track => track.maxDepthM)),
@@ -80,22 +69,6 @@ export function summarizeFile(file: ParsedFile): FileSummary {
     north: roundDegrees(max(tracks, track => track.bounds?.north)),
     east: roundDegrees(max(tracks, track => track.bounds?.east)),
   };
-}
-
-function countSoundings(
-  tracks: ParsedTrack[],
-): Pick<TrackSummary, 'soundingCount' | 'interpolatedCount'> {
-  const interpolatedCount = sum(tracks, track => track.interpolatedCount);
-  return {
-    soundingCount:
-      sum(tracks, track => track.soundingCount) - interpolatedCount,
-    interpolatedCount,
-  };
-}
-
-/** Readings are stored as 32-bit floats, which print 0.52 as 0.5199999809. */
-function roundReading(value: number | undefined): number | null {
-  return value === undefined ? null : Number(value.toFixed(3));
 }
 
 function roundDegrees(value: number | undefined): number | null {
