@@ -6,7 +6,7 @@ export const PALETTE_NAMES = ['classic', 'day', 'night', 'greyscale'] as const;
 const DEFAULT_WRAP_LENGTH_M = 3.6576;
 export const MIN_WRAP_LENGTH_M = 1;
 export const MAX_WRAP_LENGTH_M = 10;
-export const wrapLengthSchema = z
+const wrapLengthSchema = z
   .number()
   .min(MIN_WRAP_LENGTH_M)
   .max(MAX_WRAP_LENGTH_M);

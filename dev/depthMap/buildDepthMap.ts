@@ -39,9 +39,7 @@ export interface BuildResult {
 }
 
 /** Runs `steps` to their end without yielding. */
-export function completeSteps<Result>(
-  steps: Generator<unknown, Result>,
-): Result {
+function completeSteps<Result>(steps: Generator<unknown, Result>): Result {
   let step = steps.next();
   while (!step.done) {
     step = steps.next();

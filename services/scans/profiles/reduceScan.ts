@@ -9,10 +9,8 @@ import {yieldToEventLoop} from '../../common/yieldToEventLoop';
 import type {ScanReader} from '../storage/ScanReader';
 import {Odometer} from './Odometer';
 
-/** About one bucket per point of a tablet's width. */
+/** About one per point of a tablet's width. Each keeps its first, shallowest and deepest sounding. */
 const BUCKET_COUNT = 600;
-/** Each bucket keeps its first, shallowest and deepest sounding; the last one keeps its end too. */
-export const MAX_PROFILE_POINT_COUNT = 3 * BUCKET_COUNT + 1;
 
 /** Indexes of the soundings that stand for those from `start` to `end` (exclusive). */
 function selectIndexes(
