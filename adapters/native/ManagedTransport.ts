@@ -20,12 +20,12 @@ export function waitUntilSettled(
   timeoutMs: number,
 ): Promise<void> {
   return new Promise(resolve => {
-    const finish = (): void => {
+    const finishWait = (): void => {
       clearTimeout(timer);
       resolve();
     };
-    const timer = setTimeout(finish, timeoutMs);
-    promise.then(finish, finish);
+    const timer = setTimeout(finishWait, timeoutMs);
+    promise.then(finishWait, finishWait);
   });
 }
 

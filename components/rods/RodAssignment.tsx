@@ -39,7 +39,7 @@ export function RodAssignment({spot}: {spot: Spot}): ReactElement {
     spotRods.find(rod => rod.number === number);
   const openRod = sheet?.type === 'rod' && findRod(sheet.number);
 
-  const assignInWater = async (
+  const assignRodOfWater = async (
     number: number,
     waterId: string,
   ): Promise<void> => {
@@ -63,7 +63,7 @@ export function RodAssignment({spot}: {spot: Spot}): ReactElement {
     if (waterId === null) {
       setSheet({type: 'newWater', number});
     } else {
-      await assignInWater(number, waterId);
+      await assignRodOfWater(number, waterId);
     }
   };
 
@@ -98,7 +98,7 @@ export function RodAssignment({spot}: {spot: Spot}): ReactElement {
         <NewWaterSheet
           position={spot}
           onCreated={({id}) =>
-            saveChange(() => assignInWater(sheet.number, id))
+            saveChange(() => assignRodOfWater(sheet.number, id))
           }
           onClose={closeSheet}
         />

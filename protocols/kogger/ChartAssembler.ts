@@ -9,7 +9,7 @@ const MAX_SAMPLE_COUNT = 16_384;
 const LENGTH_HISTORY_COUNT = 8;
 
 /** Keeps the strongest sample of each group, so that a thin echo survives. */
-function downsample(samples: Uint8Array, factor: number): Uint8Array {
+function downsampleEcho(samples: Uint8Array, factor: number): Uint8Array {
   const echo = new Uint8Array(Math.ceil(samples.length / factor));
   for (let echoIndex = 0, index = 0; index < samples.length; echoIndex++) {
     const end = Math.min(index + factor, samples.length);
@@ -65,7 +65,7 @@ export class ChartAssembler {
     const echo =
       factor === 1
         ? this.samples.slice(0, sampleCount)
-        : downsample(this.samples.subarray(0, sampleCount), factor);
+        : downsampleEcho(this.samples.subarray(0, sampleCount), factor);
     this.samples.fill(0, 0, sampleCount);
     return {echo, rangeM: (echo.length * factor * resolutionMm) / 1000};
   }

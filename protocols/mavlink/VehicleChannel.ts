@@ -144,16 +144,16 @@ export class VehicleChannel {
   wait(durationMs: number): Promise<void> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
-        this.delayCancellers.delete(cancel);
+        this.delayCancellers.delete(cancelWait);
         resolve();
       }, durationMs);
-      const cancel = (): void => {
+      const cancelWait = (): void => {
         clearTimeout(timer);
         reject(new CommandError('disconnected'));
       };
-      this.delayCancellers.add(cancel);
+      this.delayCancellers.add(cancelWait);
       if (this.isClosed) {
-        cancel();
+        cancelWait();
       }
     });
   }

@@ -47,7 +47,7 @@ interface Context extends BoatSituation {
   task: Task;
 }
 
-function refuse(
+function createRefusedPath(
   reason: RefusedPath['reason'],
   position: Position | null,
 ): RefusedPath {
@@ -59,7 +59,7 @@ function toRefusedPath(refusal: Refusal, {homePosition}: Context): RefusedPath {
   const isHome =
     reason === 'targetObstructed' && getDistanceM(position, homePosition) < 0.5;
   return {
-    ...refuse(isHome ? 'homeObstructed' : reason, position),
+    ...createRefusedPath(isHome ? 'homeObstructed' : reason, position),
     obstacleKind: 'obstacle' in refusal ? refusal.obstacle?.kind : undefined,
   };
 }
@@ -116,10 +116,10 @@ function checkTargets(
   const {hopperCount} = getBoatControls(device);
   for (const [index, target] of targets.entries()) {
     if (getDistanceM(targets[index - 1] ?? start, target) > MAX_LEG_M) {
-      return refuse('tooFar', target);
+      return createRefusedPath('tooFar', target);
     }
     if (target.hopperIndexes.some(hopperIndex => hopperIndex >= hopperCount)) {
-      return refuse('missingHopper', target);
+      return createRefusedPath('missingHopper', target);
     }
   }
   return null;
@@ -162,7 +162,7 @@ async function planTargets(
 ): Promise<MissionPath> {
   const {chart, crossedPaths, device, homePosition, start, task} = context;
   if (request.kind === 'route' && !isRouteValid(request)) {
-    return refuse('invalidRoute', null);
+    return createRefusedPath('invalidRoute', null);
   }
   const targets = listTargets(request);
   const refusal = checkTargets(targets, context);
@@ -211,13 +211,13 @@ async function planSurvey(
   const {corners, spacingM, waterId, passes} = request;
   const problem = findOutlineProblem({kind: 'shoreline', corners});
   if (problem) {
-    return refuse(
+    return createRefusedPath(
       'invalidOutline',
       'position' in problem ? problem.position : null,
     );
   }
   if (corners.every(corner => getDistanceM(start, corner) > MAX_LEG_M)) {
-    return refuse('tooFar', corners[0]);
+    return createRefusedPath('tooFar', corners[0]);
   }
   const plan = await planSurveyPart(
     chart,

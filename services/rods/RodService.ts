@@ -21,21 +21,21 @@ export class RodService {
 
   constructor(private readonly dependencies: CoreServices) {
     const {adapters, currentWater, disposer, records} = dependencies;
-    const reload = (): void =>
+    const reloadRods = (): void =>
       void this.load().catch(error =>
         logWarning('Failed to read the rods', error),
       );
     disposer.add(
       currentWater.store.subscribe(({waterId}, previous) => {
         if (waterId !== previous.waterId) {
-          reload();
+          reloadRods();
         }
       }),
     );
     // A change of a spot is announced for its rods too.
-    disposer.add(records.onChange(kind => kind === 'rods' && reload()));
+    disposer.add(records.onChange(kind => kind === 'rods' && reloadRods()));
     // A bait can expire while the phone sleeps.
-    disposer.add(adapters.appState.onChange(reload));
+    disposer.add(adapters.appState.onChange(reloadRods));
   }
 
   async load(): Promise<void> {

@@ -11,7 +11,7 @@ function createOutline(points, kind = 'shoreline') {
   return {kind, corners: points.map(([x, y]) => getLakePosition(x, y))};
 }
 
-function reduce(outline) {
+function completeReduction(outline) {
   const steps = reduceOutline(outline, 1);
   let step = steps.next();
   while (!step.done) {
@@ -101,7 +101,7 @@ test.each(range(20))(
       100 * Math.cos(angle) + 5 * (random() - 0.5),
       100 * Math.sin(angle) + 5 * (random() - 0.5),
     ]);
-    const outline = reduce(createOutline(points));
+    const outline = completeReduction(createOutline(points));
     expect(findOutlineProblem(outline)).toBeNull();
     expect(
       getEnclosedAreaM2(outline.corners) / (Math.PI * 100 ** 2),
@@ -110,7 +110,7 @@ test.each(range(20))(
 );
 
 test('a large loop is left for the user to correct', () => {
-  expect(findOutlineProblem(reduce(createOutline(BOW_TIE))).reason).toBe(
-    'selfCrossing',
-  );
+  expect(
+    findOutlineProblem(completeReduction(createOutline(BOW_TIE))).reason,
+  ).toBe('selfCrossing');
 });

@@ -17,7 +17,7 @@ function createBoat({stepPct = 1, sagPct = 0} = {}) {
   const samples = [];
   const boat = {chargePct: 95, northM: 0, nowMs: 0, currentSagPct: 0};
 
-  function run(
+  function simulatePeriod(
     durationS,
     {speedMps = 0, isPowered = false, drainPct = 0, isLinked = true} = {},
   ) {
@@ -42,18 +42,23 @@ function createBoat({stepPct = 1, sagPct = 0} = {}) {
     }
   }
 
-  function drive(distanceM, options) {
+  function driveDistance(distanceM, options) {
     const drainPct = (PCT_PER_KM * distanceM) / 1000;
-    run(distanceM, {speedMps: 1, isPowered: true, drainPct, ...options});
+    simulatePeriod(distanceM, {
+      speedMps: 1,
+      isPowered: true,
+      drainPct,
+      ...options,
+    });
   }
 
-  run(10);
+  simulatePeriod(10);
   return Object.assign(boat, {
-    run,
-    drive,
+    simulatePeriod,
+    driveDistance,
     makeTrip(distanceM) {
-      drive(distanceM);
-      run(90);
+      driveDistance(distanceM);
+      simulatePeriod(90);
     },
     getConsumption: () =>
       estimateConsumption(
@@ -100,52 +105,52 @@ describe('the consumption', () => {
   });
 
   it.each([
-    ['idling', boat => boat.run(3600, {drainPct: 20})],
+    ['idling', boat => boat.simulatePeriod(3600, {drainPct: 20})],
     [
       'holding a position',
-      boat => boat.run(900, {isPowered: true, drainPct: 20}),
+      boat => boat.simulatePeriod(900, {isPowered: true, drainPct: 20}),
     ],
-    ['being carried', boat => boat.run(600, {speedMps: 1.2})],
+    ['being carried', boat => boat.simulatePeriod(600, {speedMps: 1.2})],
     [
       'a trip with a link gap',
       boat => {
-        boat.drive(20);
-        boat.drive(200, {isLinked: false, speedMps: 0, drainPct: 15});
-        boat.drive(20);
+        boat.driveDistance(20);
+        boat.driveDistance(200, {isLinked: false, speedMps: 0, drainPct: 15});
+        boat.driveDistance(20);
       },
     ],
     [
       'a fuller pack straight after a trip',
       boat => {
-        boat.drive(400);
-        boat.run(10);
+        boat.driveDistance(400);
+        boat.simulatePeriod(10);
         boat.chargePct = 100;
       },
     ],
     [
       'an emptier pack after a link gap',
       boat => {
-        boat.drive(400);
-        boat.run(10);
-        boat.run(20, {isLinked: false, drainPct: 30});
+        boat.driveDistance(400);
+        boat.simulatePeriod(10);
+        boat.simulatePeriod(20, {isLinked: false, drainPct: 30});
       },
     ],
   ])('is not distorted by %s', (_, disturb) => {
     const boat = createBoat();
     boat.makeTrip(400);
     disturb(boat);
-    boat.run(90);
+    boat.simulatePeriod(90);
     boat.makeTrip(400);
     expectTrueRate(boat);
   });
 
   it('forgets an earlier pack', () => {
     const boat = createBoat();
-    boat.drive(1000, {drainPct: 60});
+    boat.driveDistance(1000, {drainPct: 60});
     range(2).forEach(() => {
-      boat.run(90);
+      boat.simulatePeriod(90);
       boat.chargePct = 100;
-      boat.run(10);
+      boat.simulatePeriod(10);
       boat.makeTrip(3000);
     });
     expectTrueRate(boat);

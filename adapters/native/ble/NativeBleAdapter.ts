@@ -75,7 +75,7 @@ export class NativeBleAdapter implements BleAdapter {
     const manager = await this.getPoweredManager();
     // A cancellation that is still running would end the new connection.
     await this.disconnections.get(peripheralId);
-    const disconnect = (): void => {
+    const disconnectDevice = (): void => {
       this.disconnections.set(
         peripheralId,
         // It rejects when the device has already disconnected.
@@ -86,9 +86,9 @@ export class NativeBleAdapter implements BleAdapter {
       const device = await manager.connectToDevice(peripheralId, {
         timeout: CONNECT_TIMEOUT_MS,
       });
-      return await openBleTransport(device, profile, disconnect);
+      return await openBleTransport(device, profile, disconnectDevice);
     } catch (cause) {
-      disconnect();
+      disconnectDevice();
       throw toConnectionError(cause);
     }
   }

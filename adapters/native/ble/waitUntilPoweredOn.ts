@@ -6,15 +6,15 @@ export const STATE_TIMEOUT_MS = 5000;
 
 function readSettledState(manager: BleManager): Promise<State> {
   return new Promise(resolve => {
-    const finish = (state: State): void => {
+    const finishWait = (state: State): void => {
       clearTimeout(timer);
       subscription.remove();
       resolve(state);
     };
-    const timer = setTimeout(() => finish(State.Unknown), STATE_TIMEOUT_MS);
+    const timer = setTimeout(() => finishWait(State.Unknown), STATE_TIMEOUT_MS);
     const subscription = manager.onStateChange(state => {
       if (state !== State.Unknown && state !== State.Resetting) {
-        finish(state);
+        finishWait(state);
       }
     }, true);
   });

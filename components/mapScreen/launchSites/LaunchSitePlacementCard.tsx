@@ -42,7 +42,7 @@ export function LaunchSitePlacementCard({
     }
   }, [insets, viewport]);
 
-  const placeSite = (): void => {
+  const confirmPosition = (): void => {
     const position = viewport.getCentre();
     if (site && position) {
       const {lat, lon} = position;
@@ -65,7 +65,7 @@ export function LaunchSitePlacementCard({
           loading={isLocating}
           onPress={locatePhone}
         />
-        <Button label={t('rods.swims.place')} onPress={placeSite} />
+        <Button label={t('rods.swims.place')} onPress={confirmPosition} />
       </ButtonRow>
       {newPosition && (
         <NameSheet

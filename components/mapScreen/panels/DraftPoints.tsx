@@ -95,7 +95,7 @@ export function SelectedPointActions({
 }: DraftProps & {index: number}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const reorderTo = (toIndex: number): void =>
+  const reorderPoint = (toIndex: number): void =>
     onEdit({type: 'reorder', fromIndex: index, toIndex});
   return (
     <View style={styles.row}>
@@ -106,13 +106,13 @@ export function SelectedPointActions({
         icon="arrow-left"
         accessibilityLabel={t('map.draft.earlier')}
         disabled={index === 0}
-        onPress={() => reorderTo(index - 1)}
+        onPress={() => reorderPoint(index - 1)}
       />
       <RoundButton
         icon="arrow-right"
         accessibilityLabel={t('map.draft.later')}
         disabled={index === draft.points.length - 1}
-        onPress={() => reorderTo(index + 1)}
+        onPress={() => reorderPoint(index + 1)}
       />
       <RoundButton
         icon="trash-can-outline"

@@ -115,7 +115,9 @@ export const scenes: Record<string, Scene> = {
 
   async walking(context) {
     const {preview, t, capture} = context;
-    const walk = (points: ({x: number; y: number} | null)[]): Promise<void> =>
+    const movePhoneAlong = (
+      points: ({x: number; y: number} | null)[],
+    ): Promise<void> =>
       preview.evaluate(
         async ({phone}, positions) => {
           for (const position of positions) {
@@ -131,12 +133,12 @@ export const scenes: Record<string, Scene> = {
     await preview.press(new RegExp(`^${t('areas.kinds.shoreline')}`));
     await preview.press(t('areas.trace.walk'));
     await preview.waitForText(t('areas.trace.hints.phone'));
-    await walk([{x: 15, y: -140}, {x: 30, y: -138}, null]);
+    await movePhoneAlong([{x: 15, y: -140}, {x: 30, y: -138}, null]);
     await preview.waitForText(t('areas.trace.noFix.phone'));
     await capture('areas-walk-lost');
-    await walk([{x: 45, y: -118}]);
+    await movePhoneAlong([{x: 45, y: -118}]);
     await preview.waitForText(t('areas.trace.hints.phone'));
-    await walk([
+    await movePhoneAlong([
       {x: 40, y: -102},
       {x: 25, y: -98},
     ]);

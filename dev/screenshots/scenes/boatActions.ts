@@ -45,10 +45,10 @@ export const scenes: Record<string, Scene> = {
     }));
     await preview.evaluate(async ({services, setTimeScale}, tripWaypoints) => {
       const {autopilot} = services;
-      const wait = (durationMs: number): Promise<void> =>
+      const waitForDuration = (durationMs: number): Promise<void> =>
         new Promise(resolve => setTimeout(resolve, durationMs));
       // The consumption is measured from one rest to the next.
-      await wait(6000);
+      await waitForDuration(6000);
       await autopilot.start({
         kind: 'route',
         name: null,
@@ -61,11 +61,11 @@ export const scenes: Record<string, Scene> = {
         autopilot.getMissionState().progress?.waypointIndex !== 7;
         count++
       ) {
-        await wait(100);
+        await waitForDuration(100);
       }
       setTimeScale(1);
       autopilot.stop();
-      await wait(8000);
+      await waitForDuration(8000);
     }, waypoints);
     await preview.openTab(t('common.tabs.map'));
     await preview.waitForText('Gravel bar');

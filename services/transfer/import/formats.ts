@@ -70,8 +70,8 @@ const UTF16_PATTERN =
  * only a binary format without a reliable signature also goes by its extension.
  */
 const FORMATS: ImportFormat[] = [
-  refuse({reason: 'emptyFile'}, ({text}) => text.trim() === ''),
-  refuse({reason: 'backupFile'}, ({text}) =>
+  createRefusedFormat({reason: 'emptyFile'}, ({text}) => text.trim() === ''),
+  createRefusedFormat({reason: 'backupFile'}, ({text}) =>
     text.startsWith(BACKUP_FORMAT.signature),
   ),
   {
@@ -90,7 +90,9 @@ const FORMATS: ImportFormat[] = [
     matches: ({file}) => file.echoFile !== undefined,
     read: ({file}, context) => readDeeperScan(file, context),
   },
-  refuse({reason: 'echoesAlone'}, ({text}) => /^\d{13}(,\d+){100}/.test(text)),
+  createRefusedFormat({reason: 'echoesAlone'}, ({text}) =>
+    /^\d{13}(,\d+){100}/.test(text),
+  ),
   parseText(
     ({text}) => text.startsWith('QGC WPL'),
     skipLog => new MissionParser(skipLog),
@@ -118,22 +120,24 @@ const FORMATS: ImportFormat[] = [
     ({isBinary}) => !isBinary,
     (skipLog, {text}) => new CsvParser(detectLayout(text), skipLog),
   ),
-  refuse({reason: 'notUtf8'}, ({latin1}) => UTF16_PATTERN.test(latin1)),
-  refuse({reason: 'damagedLog'}, ({file}) =>
+  createRefusedFormat({reason: 'notUtf8'}, ({latin1}) =>
+    UTF16_PATTERN.test(latin1),
+  ),
+  createRefusedFormat({reason: 'damagedLog'}, ({file}) =>
     /\.(sl2|sl3|tlog)$/i.test(file.name),
   ),
-  refuseForeign('garminFit', /\.fit$/i, /^[^]{8}\.FIT/),
-  refuseForeign('garminAdm', /\.adm$/i, /^[^]{16}DSKIMG/),
-  refuseForeign('garminRsd', /\.rsd$/i, /^[^]{0,8}\x7c\x4b\x26\xd9/),
-  refuseForeign('garminQdc', /\.q[dc]c$/i),
-  refuseForeign('humminbirdHwr', /\.(hwr|ht)$/i, /^\x02[\x02\x03]\0\x24/),
-  refuseForeign(
+  createForeignFormat('garminFit', /\.fit$/i, /^[^]{8}\.FIT/),
+  createForeignFormat('garminAdm', /\.adm$/i, /^[^]{16}DSKIMG/),
+  createForeignFormat('garminRsd', /\.rsd$/i, /^[^]{0,8}\x7c\x4b\x26\xd9/),
+  createForeignFormat('garminQdc', /\.q[dc]c$/i),
+  createForeignFormat('humminbirdHwr', /\.(hwr|ht)$/i, /^\x02[\x02\x03]\0\x24/),
+  createForeignFormat(
     'humminbirdDat',
     /\.(dat|son|idx)$/i,
     /^(\xc0\xde\xab\x21|\xc1[^]{63}$|\xc3[^]{95}$)/,
   ),
-  refuseForeign('lowranceSlg', /\.slg$/i),
-  refuseForeign('lowranceUsr', /\.usr$/i, /^[\x02-\x06]\0[\0\n]\0/),
+  createForeignFormat('lowranceSlg', /\.slg$/i),
+  createForeignFormat('lowranceUsr', /\.usr$/i, /^[\x02-\x06]\0[\0\n]\0/),
 ];
 
 /** The header gives the format, 2 or 3, as that of a USR file does. The first frame starts with its own offset, 8. */
@@ -180,19 +184,19 @@ function parseText(
   };
 }
 
-function refuse(
+function createRefusedFormat(
   refusal: Refusal,
   matches: ImportFormat['matches'],
 ): ImportFormat {
   return {matches, read: () => Promise.reject(new TransferError(refusal))};
 }
 
-function refuseForeign(
+function createForeignFormat(
   format: ForeignFormat,
   namePattern: RegExp,
   signature?: RegExp,
 ): ImportFormat {
-  return refuse(
+  return createRefusedFormat(
     {reason: 'foreignFormat', format},
     ({file, latin1}) =>
       namePattern.test(file.name) || signature?.test(latin1) === true,

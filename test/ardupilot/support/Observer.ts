@@ -154,11 +154,11 @@ export class Observer {
     };
     this.samples.push(sample);
     this.lastSampleTimeMs = performance.now();
-    const describe = state =>
+    const describeState = state =>
       state &&
       `${state.mode}, ${state.isArmed ? 'armed' : 'disarmed'}, motor ${state.throttle ? 'on' : 'off'}, hopper ${state.hopperPulseUs} µs`;
-    if (describe(sample) !== describe(previous)) {
-      this.log(`boat is ${describe(sample)}`);
+    if (describeState(sample) !== describeState(previous)) {
+      this.log(`boat is ${describeState(sample)}`);
     }
   }
 }

@@ -94,7 +94,7 @@ async function saveCorners(app) {
 }
 
 /** Moves the phone in steps of 5 m a second. */
-async function walk({phone}, points) {
+async function movePhoneAlong({phone}, points) {
   for (const [x, y] of points) {
     const from = project(phone.position);
     const stepCount = Math.max(1, Math.hypot(x - from.x, y - from.y) / 5);
@@ -260,7 +260,7 @@ describe('a saved outline', () => {
 describe('walking the bank', () => {
   test('gives the corners of the walk', async () => {
     const app = await startWalk();
-    await walk(app, SQUARE.slice(1));
+    await movePhoneAlong(app, SQUARE.slice(1));
     await press('Finish');
     expect(await saveCorners(app)).toEqual(SQUARE);
   });
@@ -291,14 +291,14 @@ describe('walking the bank', () => {
   });
 
   test('reports that it ended far from its start', async () => {
-    await walk(await startWalk(), SQUARE.slice(1, 3));
+    await movePhoneAlong(await startWalk(), SQUARE.slice(1, 3));
     await press('Finish');
     expect(screen.getByText(/ended 57 m from its start/)).toBeTruthy();
   });
 
   test('survives a restart', async () => {
     const first = await startWalk();
-    await walk(first, SQUARE.slice(1, 3));
+    await movePhoneAlong(first, SQUARE.slice(1, 3));
     const app = await first.restart();
     await openMap();
     await press('Not saved: Bank');

@@ -31,7 +31,7 @@ describe('releaseHopper', () => {
 });
 
 describe('a correction that needs a reboot', () => {
-  const correct = () =>
+  const correctFinding = () =>
     waitUntilSettled(
       harness.services.boatControls.correctFindings([{code: 'rebootPending'}]),
     );
@@ -41,7 +41,7 @@ describe('a correction that needs a reboot', () => {
   });
 
   it('ends with the boat connected again', async () => {
-    expect(await correct()).toBe('rebooting');
+    expect(await correctFinding()).toBe('rebooting');
     await waitUntil(() => harness.getConnection().state === 'lost');
     await waitUntil(() => harness.getConnection().state === 'connected');
     expect(harness.boat.device.rover.rebootCount).toBe(1);
@@ -52,7 +52,7 @@ describe('a correction that needs a reboot', () => {
     await advanceTime(15_000);
     harness.services.driving.release();
     await advanceTime(5000);
-    expect(await correct()).toBe('rebootPostponed');
+    expect(await correctFinding()).toBe('rebootPostponed');
     expect(harness.boat.device.rover).toMatchObject({
       isArmed: true,
       rebootCount: 0,

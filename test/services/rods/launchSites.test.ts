@@ -19,7 +19,7 @@ const getState = () => harness.services.launchSites.store.getState();
 const getHomeOffsetM = position =>
   getDistanceM(harness.getHome().homePosition, position);
 
-async function connect(protocol = 'leadline') {
+async function connectOnLake(protocol = 'leadline') {
   harness = await connectBoat(protocol);
   harness.boat.device.sonar?.stop();
   await harness.services.currentWater.create('Heron Lake', LANDMARKS.launch);
@@ -53,7 +53,7 @@ async function driveNorth(northM) {
 }
 
 describe('the selected launch site', () => {
-  beforeEach(() => connect());
+  beforeEach(() => connectOnLake());
 
   it('survives a restart', async () => {
     const site = await selectNewSite(NEAR_BANK);
@@ -84,7 +84,7 @@ describe('the selected launch site', () => {
 });
 
 describe('the suggested launch site', () => {
-  beforeEach(() => connect());
+  beforeEach(() => connectOnLake());
 
   it('is the nearest one', async () => {
     await addSite(getLakePosition(25, -6));
@@ -115,7 +115,7 @@ it('suggests no neighbour that is hardly nearer than the selected launch site', 
 });
 
 describe.each(PROTOCOLS)('Home of a %s boat', protocol => {
-  beforeEach(() => connect(protocol));
+  beforeEach(() => connectOnLake(protocol));
 
   it('stays while the boat has not been at the selected launch site', async () => {
     await selectNewSite(OTHER_BANK);
