@@ -153,6 +153,15 @@ test('a deleted spot leaves the list', async () => {
   expect(await screen.findByText('1 spot')).toBeOnTheScreen();
 });
 
+test('a failed deletion logs its cause', async () => {
+  jest.spyOn(records.spots, 'remove').mockRejectedValue(new Error('I/O error'));
+  await press('Gravel bar');
+  await press('Delete');
+  await press('Delete');
+  await screen.findByText(/^Could not delete/);
+  expect(await app.services.diagnosticLog.getText()).toContain('I/O error');
+});
+
 test('the depth sort puts the deepest spot first', async () => {
   await runInApp(() => records.spots.update(spots[0].id, {depthM: 9}));
   await press('Sort and filter');
