@@ -107,8 +107,17 @@ test.each([
   );
 });
 
-test('expo-audio is compiled, because its prebuilt library lacks the patch', () => {
-  expect(expo.autolinking.android.buildFromSource).toContain('expo-audio');
+test.each(['expo-audio', 'expo-location'])(
+  '%s is compiled, because its prebuilt library lacks the patch',
+  name => {
+    expect(expo.autolinking.android.buildFromSource).toContain(name);
+  },
+);
+
+test("the compass's request to Google Play services is patched out", () => {
+  expect(
+    readText(`patches/expo-location+${dependencies['expo-location']}.patch`),
+  ).toMatch(/^-\s+mLocationProvider\.requestLocationUpdates\(/m);
 });
 
 test('iOS has exactly the background modes that the adapters use', () => {

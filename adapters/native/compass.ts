@@ -32,6 +32,7 @@ function useScreenRotationDeg(): number {
   return rotationDeg;
 }
 
+/** On Android, expo-location is patched to take the declination from the system's last fix, without Google Play services. */
 export const compassAdapter: CompassAdapter = {
   watch: listener => {
     let isStopped = false;

@@ -46,7 +46,7 @@ export class CompassService {
           : null;
     };
     const subscriptions = [
-      // iOS has a true heading only while it has a position.
+      // A true heading needs a position, and the compass requests none.
       location.acquire(),
       location.store.subscribe(({isGranted}, previous) => {
         if (isGranted !== previous.isGranted) {

@@ -59,6 +59,11 @@ test('a denied compass starts once the permission is granted', async () => {
   expect(getState().status).toBe('ready');
 });
 
+test('the receiver runs, because true north needs a fix', async () => {
+  await startCompass();
+  expect(app.phone.store.getState().hasLocationSession).toBe(true);
+});
+
 test('the sensor is off in the background', async () => {
   await startCompass();
   app.phone.setForeground(false);
