@@ -2,15 +2,16 @@ import {max, sum} from 'd3-array';
 
 import type {Note, Score} from './scores';
 
-/** Twice the highest harmonic, and no more, because the files ship with the app. */
-const SAMPLE_RATE_HZ = 11_025;
+/** Keeps the highest harmonic below the cutoff of the phone's resampler. */
+const SAMPLE_RATE_HZ = 16_000;
 const HEADER_BYTES = 44;
 /** A note that starts or ends faster clicks. */
 const FADE_MS = 6;
 
+/** Each `peak` leaves 1 dB of headroom, because resampling can overshoot. */
 const VOICES = {
-  alarm: {harmonicGains: [1, 0.2, 0.33], decayRate: 0, peak: 0.98},
-  cue: {harmonicGains: [1, 0.2], decayRate: 3, peak: 0.33},
+  alarm: {harmonicGains: [1, 0.2, 0.33], decayRate: 0, peak: 0.89},
+  cue: {harmonicGains: [1, 0.2], decayRate: 2, peak: 0.6},
 };
 
 function getNoteSample(

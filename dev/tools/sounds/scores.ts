@@ -8,7 +8,7 @@ export interface Note {
 }
 
 export interface Score {
-  /** An alarm is sustained and at full scale; a cue decays like a bell, at a third of it. */
+  /** An alarm is sustained and near full scale; a cue is quieter and decays like a bell. */
   voice: 'alarm' | 'cue';
   /** An alarm's includes the pause before it repeats. */
   durationMs: number;
@@ -33,7 +33,7 @@ function createCue(...notes: Note[]): Score {
   return {voice: 'cue', durationMs: Math.max(...endTimesMs), notes};
 }
 
-/** Each has its own rhythm and contour. A phone's speaker gives little below 500 Hz. */
+/** Each has its own rhythm and contour. A phone's speaker gives little below 800 Hz. */
 export const SCORES: Record<SoundName, Score> = {
   // A two-tone siren.
   linkLost: createAlarm(
@@ -43,14 +43,14 @@ export const SCORES: Record<SoundName, Score> = {
     ]),
   ),
   // Two blasts of a horn.
-  stuck: createAlarm(createNote(0, 400, 520), createNote(500, 400, 520)),
+  stuck: createAlarm(createNote(0, 400, 830), createNote(500, 400, 830)),
   // A rising whoop.
-  failsafe: createAlarm(createNote(0, 950, 600, 1600)),
+  failsafe: createAlarm(createNote(0, 950, 800, 2000)),
   // Three falling steps.
   lowBattery: createAlarm(
-    createNote(0, 200, 1400),
-    createNote(260, 200, 1050),
-    createNote(520, 380, 700),
+    createNote(0, 200, 2090),
+    createNote(260, 200, 1570),
+    createNote(520, 380, 1050),
   ),
   // Rapid beeps, like a parking sensor.
   shallow: createAlarm(
@@ -58,13 +58,13 @@ export const SCORES: Record<SoundName, Score> = {
       createNote(startMs, 90, 1760),
     ),
   ),
-  warning: createCue(createNote(0, 260, 880), createNote(220, 420, 622)),
+  warning: createCue(createNote(0, 260, 1568), createNote(220, 420, 1175)),
   arrival: createCue(
-    createNote(0, 200, 784),
-    createNote(140, 200, 988),
-    createNote(280, 450, 1319),
+    createNote(0, 200, 1047),
+    createNote(140, 200, 1319),
+    createNote(280, 550, 2093),
   ),
   // A drop of water.
-  release: createCue(createNote(0, 220, 550, 1700)),
-  fish: createCue(createNote(0, 90, 1568), createNote(110, 130, 1568)),
+  release: createCue(createNote(0, 160, 900, 2400)),
+  fish: createCue(createNote(0, 70, 2637), createNote(160, 130, 2637)),
 };
