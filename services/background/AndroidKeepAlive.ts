@@ -2,6 +2,7 @@ import type {BackgroundStatus, ServiceType} from '../../adapters/background';
 import type {Workload} from '../../models/background';
 import {logEvent} from '../../models/log';
 import {isOnMission} from '../../models/missionState';
+import {withTimeout} from '../common/withTimeout';
 import {
   getFreshBatteryPct,
   getLinks,
@@ -10,6 +11,9 @@ import {
 import type {BackgroundDependencies} from './getWorkload';
 import {type KeepAlive, type KeepAliveResult, NO_KEEP_ALIVE} from './KeepAlive';
 import type {NotificationPermission} from './NotificationPermission';
+
+/** The library reports some failed starts only in its log. Android itself allows a start no longer. */
+const START_TIMEOUT_MS = 10_000;
 
 /** Holds the foreground service, and keeps its notification current. */
 export class AndroidKeepAlive implements KeepAlive {
@@ -54,7 +58,10 @@ export class AndroidKeepAlive implements KeepAlive {
     const {isGranted} = this.notificationPermission.store.getState();
     const key = JSON.stringify([content, types, isGranted]);
     if (key !== this.service?.key) {
-      await adapters.foregroundService.run(content, types);
+      await withTimeout(
+        adapters.foregroundService.run(content, types),
+        START_TIMEOUT_MS,
+      );
       this.service = {types, key};
       this.wasRefused = false;
     }

@@ -181,6 +181,16 @@ it.each([
   expect(app.getAlertKinds()).toEqual(['backgroundRestricted']);
 });
 
+it('warns of a service that Android accepts but never starts', async () => {
+  const app = await startPhone({isServiceRefused: true});
+  jest
+    .spyOn(app.adapters.foregroundService, 'run')
+    .mockReturnValueOnce(new Promise(() => {}));
+  await app.connect(app.simulation.devices.wifiSonar);
+  await advanceTime(10_000);
+  expect(app.getAlertKinds()).toEqual(['backgroundRestricted']);
+});
+
 it('explains on return that iOS has lost the location permission', async () => {
   const app = await startOnTrip({platform: 'ios', protocol: 'mavlink'});
   await app.lock(20_000);
