@@ -40,6 +40,16 @@ export class Workspace {
     });
   }
 
+  /** Call it in `run` before a dialog, which can stay open for hours. Resolves once the app is on screen. */
+  pauseForDialog(): Promise<void> {
+    this.store.setState({isWorking: false});
+    return this.core.lifecycle.waitForForeground();
+  }
+
+  resumeAfterDialog(): void {
+    this.store.setState({isWorking: true});
+  }
+
   /** Copies a picked document into the staging directory and returns its path. */
   async stageDocument(document: PickedDocument): Promise<string> {
     const path = `${STAGING_DIRECTORY}/document`;
@@ -78,9 +88,8 @@ export class Workspace {
     const path = `${STAGING_DIRECTORY}/${getFileName(file)}`;
     return this.run(async () => {
       await write(path);
-      // The system's dialog can stay open for hours, and its copy needs no timer.
-      this.store.setState({isWorking: false});
-      await this.core.lifecycle.waitForForeground();
+      // The system's copy needs no timer, so the work does not resume.
+      await this.pauseForDialog();
       return this.core.adapters.documents.save(path, file.mimeType);
     });
   }

@@ -41,6 +41,7 @@ export function restoreBackup(
       task,
     );
     await adapters.files.remove(path);
+    await workspace.pauseForDialog();
     const isConfirmed = await confirm({
       createdAt,
       backupCounts: countByKind(contents.records),
@@ -54,6 +55,7 @@ export function restoreBackup(
       return false;
     }
 
+    workspace.resumeAfterDialog();
     await task.checkpoint();
     await disconnectDevices(dependencies);
     await replaceRecords(dependencies, contents.records, stagedFiles, task);
