@@ -3,13 +3,8 @@ import type {StoreApi} from 'zustand/vanilla';
 import type {Lifecycle} from '../../services/core/Lifecycle';
 import type {Services} from '../../services/createServices';
 
-interface StatefulService {
-  store: StoreApi<unknown>;
-}
-
-function hasStore(service: object): service is StatefulService {
-  return 'store' in service;
-}
+/** A service names its stores `store` or `…Store`. */
+const STORE_KEY_PATTERN = /^store$|Store$/;
 
 function createPausingStore(
   store: StoreApi<unknown>,
@@ -28,13 +23,15 @@ function createPausingStore(
   };
 }
 
-function replaceStore(
-  service: StatefulService,
-  store: StoreApi<unknown>,
-): StatefulService {
+function pauseStores(service: object, lifecycle: Lifecycle): object {
+  const stores = new Map<string | symbol, StoreApi<unknown>>(
+    Object.entries(service)
+      .filter(([key]) => STORE_KEY_PATTERN.test(key))
+      .map(([key, store]) => [key, createPausingStore(store, lifecycle)]),
+  );
   return new Proxy(service, {
     get: (_, key) => {
-      const value = key === 'store' ? store : Reflect.get(service, key);
+      const value = stores.get(key) ?? Reflect.get(service, key);
       // Methods run on the service itself, whose own subscriptions must not pause.
       const isMethod =
         typeof value === 'function' && !Object.hasOwn(service, key);
@@ -44,16 +41,14 @@ function replaceStore(
 }
 
 /**
- * The services as screens see them: each `store` notifies only in the foreground, and once on return.
+ * The services as screens see them: each store notifies only in the foreground, and once on return.
  * Hiding the tree with `Activity` would instead run every effect's cleanup, which cancels imports and connection attempts.
  */
 export function pauseStoresInBackground(services: Services): Services {
   const {lifecycle} = services;
   const entries = Object.entries(services).map(([name, service]) => [
     name,
-    hasStore(service)
-      ? replaceStore(service, createPausingStore(service.store, lifecycle))
-      : service,
+    'store' in service ? pauseStores(service, lifecycle) : service,
   ]);
   return {
     ...Object.fromEntries(entries),

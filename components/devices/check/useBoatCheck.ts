@@ -1,5 +1,5 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {useEffect, useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useStore} from 'zustand';
 
 import {
@@ -10,6 +10,7 @@ import {
   findConnection,
   getFreshStatus,
 } from '../../../services/connection/selectors';
+import {useHasTimedOut} from '../../generic/hooks/useHasTimedOut';
 import {useServices} from '../../generic/hooks/useServices';
 import {useLinkState} from '../useDevice';
 import type {Verdict} from './verdicts';
@@ -21,21 +22,6 @@ export interface BoatCheck extends BoatCheckReport {
 }
 
 const EMPTY_REPORT: BoatCheckReport = {problems: [], correctableFindings: []};
-
-function useHasTimedOut(isWaiting: boolean): boolean {
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-  useEffect(() => {
-    if (!isWaiting) {
-      return;
-    }
-    const timer = setTimeout(() => setHasTimedOut(true), READ_TIMEOUT_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasTimedOut(false);
-    };
-  }, [isWaiting]);
-  return hasTimedOut;
-}
 
 /** Keeps its identity while statuses repeat the same findings. */
 function useReport(deviceId: string): BoatCheckReport | null {
@@ -54,7 +40,7 @@ function useReport(deviceId: string): BoatCheckReport | null {
 export function useBoatCheck(deviceId: string): BoatCheck {
   const isLinked = useLinkState(deviceId).state === 'connected';
   const report = useReport(deviceId);
-  const hasTimedOut = useHasTimedOut(isLinked && !report);
+  const hasTimedOut = useHasTimedOut(READ_TIMEOUT_MS, isLinked && !report);
   if (!isLinked) {
     return {...EMPTY_REPORT, verdict: 'disconnected'};
   }

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,6 +10,7 @@ import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {ProgressBar} from '../../generic/display/ProgressBar';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useHasTimedOut} from '../../generic/hooks/useHasTimedOut';
 import {getDeviceShape} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {StageList} from '../StageList';
@@ -31,11 +32,7 @@ export function UpdateProgress({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const isInstalling = state.phase === 'installing';
-  const [canCancel, setCanCancel] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setCanCancel(true), CANCEL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const canCancel = useHasTimedOut(CANCEL_DELAY_MS);
   return (
     <IllustratedPage
       shape={getDeviceShape(device)}

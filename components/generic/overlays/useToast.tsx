@@ -34,12 +34,16 @@ export function useToast(): (
 export function ToastHost(): ReactElement | null {
   const store = useOverlayStore();
   const toast = useStore(store, state => state.toast);
+  const {lifecycle} = useServices();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message ?? null);
   if (!toast) {
     return null;
   }
+  // On the app's return a newer toast can come first.
+  const hideToast = (): void =>
+    store.setState(state => (state.toast === toast ? {toast: null} : state));
   return (
     <View style={[styles.container, {top: insets.top}]}>
       <Snackbar
@@ -58,7 +62,7 @@ export function ToastHost(): ReactElement | null {
         duration={
           MIN_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS
         }
-        onDismiss={() => store.setState({toast: null})}
+        onDismiss={() => lifecycle.runInForeground(hideToast)}
         wrapperStyle={[styles.wrapper, !toast.action && styles.narrowWrapper]}>
         {toast.message}
       </Snackbar>
