@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import {SPACING} from '../../stylesheets';
 import {Button} from '../generic/buttons/Button';
 import {AppText} from '../generic/display/AppText';
 import {ProgressBar} from '../generic/display/ProgressBar';
+import {useServices} from '../generic/hooks/useServices';
+import {Banner} from '../generic/states/Banner';
 import type {TaskStatus} from './useTransferTask';
 
 const MAX_WIDTH = 400;
@@ -18,6 +21,7 @@ interface TaskProgressProps {
 export function TaskProgress({label, status}: TaskProgressProps): ReactElement {
   const {t} = useTranslation();
   const {progress, isCancelling, cancel} = status;
+  const {willSuspend} = useStore(useServices().background.store);
   return (
     <View style={styles.container}>
       <AppText variant="title" color="accent" align="center" aria-hidden>
@@ -30,6 +34,12 @@ export function TaskProgress({label, status}: TaskProgressProps): ReactElement {
         accessibilityLiveRegion="polite">
         {isCancelling ? t('transfer.cancelling') : label}
       </AppText>
+      {willSuspend && (
+        <Banner
+          icon="cellphone-lock"
+          message={t('background.transferPauses')}
+        />
+      )}
       <Button
         variant="secondary"
         label={t('common.cancel')}

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {shallow} from 'zustand/vanilla/shallow';
 
 import {
   type BackgroundRestriction,
@@ -18,11 +19,18 @@ import type {NotificationPermission} from './NotificationPermission';
 /** For the figures in the notification. Android drops updates that come too fast. */
 const REFRESH_INTERVAL_MS = 5000;
 
+interface BackgroundState {
+  restriction: BackgroundRestriction | null;
+  /** There is work, and nothing keeps the app running for it off screen. */
+  willSuspend: boolean;
+}
+
 /** Keeps the app running off screen while it has work, and ends that after a timeout. */
 export class BackgroundService {
-  readonly store = createStore<{restriction: BackgroundRestriction | null}>(
-    () => ({restriction: null}),
-  );
+  readonly store = createStore<BackgroundState>(() => ({
+    restriction: null,
+    willSuspend: false,
+  }));
 
   private readonly keepAlive: KeepAlive;
   private readonly queue = new SerialQueue();
@@ -99,8 +107,12 @@ export class BackgroundService {
       logEvent(`The background mode is ${mode ?? 'off'}`);
       lifecycle.store.setState({backgroundMode: mode});
     }
-    if (restriction !== this.store.getState().restriction) {
-      this.store.setState({restriction});
+    const state = {
+      restriction,
+      willSuspend: workload !== null && mode === null,
+    };
+    if (!shallow(state, this.store.getState())) {
+      this.store.setState(state);
     }
   }
 

@@ -38,7 +38,13 @@ export function raiseRestrictionAlerts(
     }
   }
 
-  disposer.add(background.store.subscribe(updateRestrictionAlert));
+  disposer.add(
+    background.store.subscribe(({restriction}, previous) => {
+      if (restriction !== previous.restriction) {
+        updateRestrictionAlert();
+      }
+    }),
+  );
   disposer.add(dependencies.onOperationChange(handleOperationChange));
   disposer.add(adapters.appState.onChange(handleAppState));
 }

@@ -18,6 +18,7 @@ import {useSettings} from '../../generic/hooks/useSettings';
 import {LaunchSiteOffer} from '../../rods/LaunchSiteOffer';
 import {BoatCheckNotice} from './BoatCheckNotice';
 import {Notice} from './Notice';
+import {RestrictionNote} from './RestrictionNote';
 
 const LINK_STYLES = {
   connecting: {icon: 'sync', tone: 'accent'},
@@ -32,6 +33,7 @@ export function LiveNotices(): ReactElement {
   const boatId = useBoat(boat => boat?.device.id);
   return (
     <>
+      <RestrictionNote />
       {!hasMission && <LinkNotice kind="boat" />}
       {sonarMode && <LinkNotice kind="sonar" />}
       {boatId && <BoatCheckNotice key={boatId} deviceId={boatId} />}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {createThemedStyles, SPACING} from '../../../stylesheets';
+import {useRestrictionNote} from '../../alerts/useRestrictionNote';
 import {AppText} from '../../generic/display/AppText';
 import {Icon, type IconName} from '../../generic/display/Icon';
 import {useServices} from '../../generic/hooks/useServices';
@@ -23,12 +24,24 @@ function Notice({icon, text}: {icon: IconName; text: string}): ReactElement {
   );
 }
 
-/** Why the map shows less than the user might expect. */
-export function MapNotice({
-  depthMap,
-}: {
+interface MapNoticeProps {
   depthMap: DepthMapView;
-}): ReactElement | null {
+}
+
+export function MapNotice({depthMap}: MapNoticeProps): ReactElement {
+  const restrictionNote = useRestrictionNote();
+  return (
+    <>
+      {restrictionNote && (
+        <Notice icon="cellphone-lock" text={restrictionNote} />
+      )}
+      <ContentNotice depthMap={depthMap} />
+    </>
+  );
+}
+
+/** Why the map shows less than the user might expect. */
+function ContentNotice({depthMap}: MapNoticeProps): ReactElement | null {
   const {t} = useTranslation();
   const onlineStatus = useStore(useServices().onlineMap.store).status;
   const sonarMode = useSettings(settings => settings.sonarMode);

@@ -21,6 +21,38 @@ export const scenes: Record<string, Scene> = {
     await capture('sounds-refused');
   },
 
+  async restricted({preview, t, capture}) {
+    await preview.evaluate(({phone}) => {
+      phone.kill();
+      phone.store.setState({platform: 'ios'});
+      phone.setPermission('location', 'refused');
+      phone.setForeground(true);
+    });
+    await preview.openTab(t('common.tabs.live'));
+    await preview.evaluate(async ({connectDevice, loadSampleData}) => {
+      await loadSampleData();
+      await connectDevice('fullBoat');
+      await connectDevice('wifiSonar');
+    });
+    await preview.press(t('alerts.acknowledge'));
+    await preview.waitForText(t('background.restrictionNote'));
+    await capture('background-restricted-live', {night: true});
+    await preview.openTab(t('common.tabs.map'));
+    await capture('background-restricted-map');
+
+    await preview.evaluate(({files, services}) => {
+      services.connections.disconnect('boat');
+      services.connections.disconnect('sonar');
+      // Holds the progress screen still.
+      files.appendRange = () => new Promise(() => undefined);
+    });
+    await preview.openTab(t('common.tabs.settings'));
+    await preview.press(t('settings.backup'));
+    await preview.press(t('common.save'));
+    await preview.waitForText(t('background.transferPauses'));
+    await capture('background-restricted-backup');
+  },
+
   async sounds({preview, t, capture}) {
     await preview.openTab(t('common.tabs.settings'));
     await preview.press(t('background.settings.title'));

@@ -12,10 +12,11 @@ import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
 import {sendBoat} from '../../support/startMission';
 import '../echogram/allowSkiaGradients';
 import {openLive, touchButton} from '../live/liveHelpers';
-import {createSurveyedWater, layOutMaps} from '../map/mapDriver';
-import {openSettingsRow} from '../transfer/support';
+import {createSurveyedWater, layOutMaps, openMap} from '../map/mapDriver';
+import {openSettingsRow, pauseFileMethod} from '../transfer/support';
 
 const OFFER_TITLE = 'Put your phone away';
+const RESTRICTION_NOTE = 'Stay in Leadline during trips and recordings.';
 
 async function renderOnPhone(platform, permissions) {
   const environment = await createTestEnvironment();
@@ -97,6 +98,69 @@ it("renders a backup's outcome only on return", async () => {
 
   await runInApp(() => phone.setForeground(true));
   expect(screen.getByText(/^Backup made/)).toBeOnTheScreen();
+});
+
+it('does not render when a toast times out', async () => {
+  const {onCommit, phone, services} = await renderProfiledApp();
+  await runInApp(() =>
+    services.scanLibrary.store.setState({recoveredCount: 1}),
+  );
+  await runInApp(() => phone.setForeground(false));
+  onCommit.mockClear();
+  await advanceTime(10_000);
+  expect(onCommit).not.toHaveBeenCalled();
+});
+
+it('shows a toast from the background after an older one has timed out', async () => {
+  const app = await renderApp();
+  const {phone, services} = app;
+  await connectDevice(app, 'wifiSonar');
+  await runInApp(() => {
+    services.recorder.start();
+    services.scanLibrary.store.setState({recoveredCount: 1});
+  });
+  await runInApp(() => phone.setForeground(false));
+  await advanceTime(2000);
+  await runInApp(() => services.recorder.stop());
+  await advanceTime(8000);
+  await runInApp(() => phone.setForeground(true));
+  expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
+});
+
+it.each([
+  ['ios', 1],
+  ['android', 0],
+])(
+  "a backup's progress on %s has %i note of a pause",
+  async (platform, count) => {
+    const app = await renderOnPhone(platform);
+    await openSettingsRow('Back up and restore');
+    pauseFileMethod(app, 'remove');
+    await press('Share');
+    expect(screen.queryAllByText(/This pauses while/)).toHaveLength(count);
+  },
+);
+
+describe('before a trip or recording', () => {
+  it.each([
+    ['Live', () => openTab('Live')],
+    ['Map', openMap],
+  ])('%s shows an acknowledged restriction', async (_, openScreen) => {
+    const app = await renderOnPhone('ios', {location: 'refused'});
+    await runInApp(() =>
+      app.services.currentWater.create('Pond', getLakePosition(0, 0)),
+    );
+    await connectDevice(app, 'wifiSonar');
+    await openScreen();
+    expect(screen.queryByText(RESTRICTION_NOTE)).toBeNull();
+    await press('OK');
+    expect(screen.getByText(RESTRICTION_NOTE)).toBeOnTheScreen();
+  });
+
+  it('Live has no note without a restriction', async () => {
+    await openLive('wifiSonar');
+    expect(screen.queryByText(RESTRICTION_NOTE)).toBeNull();
+  });
 });
 
 it('cancels a hold that a lock interrupts', async () => {

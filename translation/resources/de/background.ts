@@ -78,4 +78,7 @@ export const background: Translation['background'] = {
   },
   refused: 'Du kannst das in den Handy-Einstellungen erlauben.',
   keepOnScreen: 'Lass Leadline während der Fahrt geöffnet.',
+  restrictionNote: 'Bei Fahrt und Aufnahme in Leadline bleiben.',
+  transferPauses:
+    'Lass Leadline geöffnet; der Bildschirm bleibt an. Sperrst du das Handy oder wechselst die App, pausiert der Vorgang, bis du zurückkommst.',
 };

@@ -75,4 +75,7 @@ export const background = {
   },
   refused: 'You can allow this in your phone’s settings.',
   keepOnScreen: 'Keep Leadline on screen during the trip.',
+  restrictionNote: 'Stay in Leadline during trips and recordings.',
+  transferPauses:
+    'Keep Leadline open; the screen stays on. This pauses while your phone is locked or you use another app, and carries on when you return.',
 };

@@ -79,4 +79,7 @@ export const background: Translation['background'] = {
   },
   refused: 'Puedes permitirlo en los ajustes del móvil.',
   keepOnScreen: 'Mantén Leadline en pantalla durante el trayecto.',
+  restrictionNote: 'Sigue en Leadline en trayectos y grabaciones.',
+  transferPauses:
+    'Mantén Leadline abierto; la pantalla sigue encendida. Si bloqueas el móvil o cambias de app, el proceso se pausa y continúa cuando vuelves.',
 };

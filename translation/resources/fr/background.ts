@@ -78,4 +78,7 @@ export const background: Translation['background'] = {
   },
   refused: 'Vous pouvez l’autoriser dans les réglages du téléphone.',
   keepOnScreen: 'Gardez Leadline à l’écran pendant le trajet.',
+  restrictionNote: 'Trajet ou enregistrement\u00A0: restez dans Leadline.',
+  transferPauses:
+    'Gardez Leadline ouvert\u00A0; l’écran reste allumé. Si vous verrouillez le téléphone ou changez d’application, l’opération reprend à votre retour.',
 };

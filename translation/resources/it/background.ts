@@ -79,4 +79,7 @@ export const background: Translation['background'] = {
   },
   refused: 'Puoi consentirlo nelle impostazioni del telefono.',
   keepOnScreen: 'Tieni Leadline sullo schermo durante il tragitto.',
+  restrictionNote: 'Resta in Leadline durante tragitti e registrazioni.',
+  transferPauses:
+    'Tieni aperto Leadline; lo schermo resta acceso. Se blocchi il telefono o cambi app, l’operazione si ferma e riprende al tuo ritorno.',
 };

@@ -78,4 +78,7 @@ export const background: Translation['background'] = {
   },
   refused: 'Je kunt dit toestaan in je telefooninstellingen.',
   keepOnScreen: 'Houd Leadline tijdens de vaart in beeld.',
+  restrictionNote: 'Blijf in Leadline tijdens vaart en opname.',
+  transferPauses:
+    'Houd Leadline open; het scherm blijft aan. Vergrendel je de telefoon of wissel je van app, dan pauzeert dit tot je terugkomt.',
 };
