@@ -14,9 +14,9 @@ const SETTLE_TIME_MS = 900;
 /** After this time, the loading state is what the scene shows. */
 const LOADING_TIMEOUT_MS = 5000;
 /** A layout, the render that reacts to it, and the camera's move each take a step. */
-const RESIZE_STEPS_MS = [20, 20, 200, 400];
+const RESIZE_STEPS_MS = [20, 200, 400];
 /** Other text can change the layout, and a picture is then drawn again at its new size. */
-const TEXT_STEPS_MS = [20, 20, 20];
+const TEXT_STEPS_MS = [20, 20];
 const THEME_STEPS_MS = [20];
 
 export interface CaptureOptions {

@@ -3,6 +3,9 @@ import type {Page} from 'playwright-core';
 /** Without a GPU, drawing the echogram at the display's rate takes a whole core. */
 const FRAME_INTERVAL_MS = 200;
 
+/** A new echogram picture passes through this many frames on its way to the canvas. */
+const FRAMES_PER_STEP = 5;
+
 declare global {
   var runAnimationFrame: () => void;
 }
@@ -51,7 +54,7 @@ export function waitForLayout(page: Page): Promise<void> {
   );
 }
 
-/** Runs the paused page for one layout and one animation frame per step. */
+/** Runs the paused page for each step: one layout, its timers, and the frames that follow from them. */
 export async function advanceClock(
   page: Page,
   stepsMs: number[],
@@ -59,6 +62,11 @@ export async function advanceClock(
   for (const stepMs of stepsMs) {
     await waitForLayout(page);
     await page.clock.fastForward(stepMs);
-    await page.evaluate(() => runAnimationFrame());
+    await page.evaluate(async frameCount => {
+      for (let index = 0; index < frameCount; index++) {
+        runAnimationFrame();
+        await scheduler.yield();
+      }
+    }, FRAMES_PER_STEP);
   }
 }
