@@ -16,11 +16,16 @@ async function findFreePort(): Promise<number> {
 /** Runs `task` with `PREVIEW_URL` set: to the server that it already names, or to one started for the task. */
 export async function withPreviewServer<Result>(
   task: () => Promise<Result>,
+  {isProduction = false} = {},
 ): Promise<Result> {
   if (process.env.PREVIEW_URL) {
     return task();
   }
-  const metro = await startMetro(await findFreePort(), 'ignore');
+  const metro = await startMetro(
+    await findFreePort(),
+    'ignore',
+    isProduction ? ['--no-dev'] : [],
+  );
   process.env.PREVIEW_URL = metro.url;
   try {
     // The first load bundles the app; later ones are fast.

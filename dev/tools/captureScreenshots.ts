@@ -72,7 +72,7 @@ async function runWorker(queue: SceneRun[]): Promise<void> {
   }
 }
 
-withPreviewServer(async () => {
+async function captureScreenshots(): Promise<void> {
   fs.mkdirSync(outputDirectory, {recursive: true});
   const queue = await listRuns();
   await Promise.all(
@@ -80,4 +80,7 @@ withPreviewServer(async () => {
       runWorker(queue),
     ),
   );
-});
+}
+
+// React's development build takes about half as long again to render the variants.
+withPreviewServer(captureScreenshots, {isProduction: true});

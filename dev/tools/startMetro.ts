@@ -16,6 +16,7 @@ export interface MetroServer {
 export async function startMetro(
   port: number,
   stdio: 'inherit' | 'ignore',
+  expoFlags: string[] = [],
 ): Promise<MetroServer> {
   fs.copyFileSync(
     require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
@@ -29,6 +30,7 @@ export async function startMetro(
       '--localhost',
       '--port',
       String(port),
+      ...expoFlags,
     ],
     {
       cwd: DEV_DIRECTORY,
