@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 
 import type {Water} from '../../../models/water';
 import {createThemedStyles, RADIUS, SPACING} from '../../../stylesheets';
+import {MISSING_VALUE} from '../../../translation/formatter';
 import {Touchable} from '../../generic/buttons/Touchable';
 import {AppText} from '../../generic/display/AppText';
 import {joinDetails} from '../../generic/display/joinDetails';
@@ -25,8 +26,9 @@ export function WaterCard({
     ({waterId}) => waterId === water.id,
   );
   const countsText = joinDetails(
-    ...useWaterCounts(water.id).map(({kind, count}) =>
-      t(`records.totals.${kind}`, {count}),
+    ...useWaterCounts(water.id).map(
+      ({kind, count}) =>
+        count !== undefined && t(`records.totals.${kind}`, {count}),
     ),
   );
   return (
@@ -45,7 +47,7 @@ export function WaterCard({
           {isCurrent && <Pill label={t('records.waters.current')} />}
         </View>
         <AppText variant="caption" color="secondaryText">
-          {countsText}
+          {countsText || MISSING_VALUE}
         </AppText>
       </View>
     </Touchable>

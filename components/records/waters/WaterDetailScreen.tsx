@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Water} from '../../../models/water';
+import {MISSING_VALUE} from '../../../translation/formatter';
 import {Pill} from '../../generic/display/Pill';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
@@ -45,13 +46,15 @@ function WaterDetail({water}: {water: Water}): ReactElement {
   );
   const counts = useWaterCounts(waterId);
   const {
-    mapAreas: areaCount = 0,
-    catches: catchCount = 0,
-    visits: visitCount = 0,
+    mapAreas: areaCount,
+    catches: catchCount,
+    visits: visitCount,
   } = useRecordCounts(['mapAreas', 'catches', 'visits'], {waterId});
   const openTab = useOpenTab();
   const map = useWaterMap(waterId);
   const [isRenaming, setIsRenaming] = useState(false);
+  const formatCount = (count: number | undefined): string =>
+    count === undefined ? MISSING_VALUE : formatter.formatNumber(count);
 
   return (
     <DetailScreen
@@ -65,8 +68,8 @@ function WaterDetail({water}: {water: Water}): ReactElement {
         exportScope={{type: 'water', id: waterId}}
         deleteMessage={[
           t('records.waters.deleteMessage'),
-          ...(catchCount > 0 ? [t('catches.keptAfterDelete')] : []),
-          ...(areaCount > 0 ? [t('records.waters.deleteAreasMessage')] : []),
+          ...(catchCount ? [t('catches.keptAfterDelete')] : []),
+          ...(areaCount ? [t('records.waters.deleteAreasMessage')] : []),
         ].join(' ')}
         onDelete={() => records.waters.remove(waterId)}>
         <TerrainRow onPress={() => navigation.navigate('Terrain', {waterId})} />
@@ -75,23 +78,27 @@ function WaterDetail({water}: {water: Water}): ReactElement {
             key={kind}
             icon={LIST_DEFINITIONS[kind].icon}
             title={t(`records.kinds.${kind}`)}
-            accessibilityLabel={t(`records.totals.${kind}`, {count})}
-            trailing={<Pill label={formatter.formatNumber(count)} />}
+            accessibilityLabel={
+              count === undefined
+                ? undefined
+                : t(`records.totals.${kind}`, {count})
+            }
+            trailing={<Pill label={formatCount(count)} />}
             onPress={() => navigation.push('RecordList', {kind, waterId})}
           />
         ))}
         <ListRow
           icon="timeline-clock-outline"
           title={t('catches.visits.title')}
-          valueText={formatter.formatNumber(visitCount)}
-          trailing={<Pill label={formatter.formatNumber(visitCount)} />}
+          valueText={formatCount(visitCount)}
+          trailing={<Pill label={formatCount(visitCount)} />}
           onPress={() => navigation.push('VisitList', {waterId})}
         />
         <ListRow
           icon="vector-polygon"
           title={t('areas.title')}
-          valueText={formatter.formatNumber(areaCount)}
-          trailing={<Pill label={formatter.formatNumber(areaCount)} />}
+          valueText={formatCount(areaCount)}
+          trailing={<Pill label={formatCount(areaCount)} />}
           onPress={() =>
             openTab('MapTab', {screen: 'MapAreas', params: {waterId}})
           }

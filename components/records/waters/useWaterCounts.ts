@@ -6,9 +6,10 @@ const WATER_CONTENT_KINDS = LISTED_KINDS.filter(kind =>
   hasParentKind(kind, 'waters'),
 );
 
+/** A count is undefined until it has been read. */
 export function useWaterCounts(
   waterId: string,
-): {kind: ListedKind; count: number}[] {
+): {kind: ListedKind; count: number | undefined}[] {
   const counts = useRecordCounts(WATER_CONTENT_KINDS, {waterId});
-  return WATER_CONTENT_KINDS.map(kind => ({kind, count: counts[kind] ?? 0}));
+  return WATER_CONTENT_KINDS.map(kind => ({kind, count: counts[kind]}));
 }

@@ -140,6 +140,18 @@ test('a water leads to its own spots', async () => {
   expect(screen.queryByRole('button', {name: 'Outside'})).toBeNull();
 });
 
+test('a water shows no count before it has been read', async () => {
+  await runInApp(() => records.waters.create('Mill Pond', null));
+  jest.spyOn(records.spots, 'count').mockReturnValue(new Promise(() => {}));
+
+  await press('Waters', 'radio');
+  expect(await screen.findByText(/0 scans/)).not.toHaveTextContent(/0 spots/);
+  await press('Mill Pond');
+  expect(screen.getByRole('button', {name: 'Spots'})).not.toHaveTextContent(
+    /0/,
+  );
+});
+
 test('a water shows the progress of its depth map', async () => {
   const water = await runInApp(() => records.waters.create('Mill Pond', null));
   await press('Waters', 'radio');
