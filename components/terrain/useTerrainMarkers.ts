@@ -10,7 +10,9 @@ import type {Position} from '../../models/position';
 import {clusterSpots, type SpotCluster} from '../../models/spotClusters';
 import {MAX_MARKER_COUNT} from '../../services/terrain/annotations';
 import type {TerrainView} from '../../services/terrain/terrainCamera';
+import {useFormatter} from '../generic/hooks/useFormatter';
 import {useServices} from '../generic/hooks/useServices';
+import {createSpotMarker} from '../map/content/createSpotMarker';
 import type {MapMarker} from '../map/content/mapMarker';
 import {useSpots} from '../queries/useSpots';
 
@@ -29,6 +31,7 @@ export function useTerrainMarkers(
   view: TerrainView,
 ): TerrainMarkers {
   const {t} = useTranslation();
+  const formatter = useFormatter();
   const {spots} = useSpots();
   const {sites, selectedSite} = useStore(useServices().launchSites.store);
   return useMemo(() => {
@@ -60,13 +63,7 @@ export function useTerrainMarkers(
     const spotMarkers = clusterAt(0).map(
       ({position, spots: [first, ...others]}): MapMarker =>
         others.length === 0
-          ? {
-              id: `spot/${first.id}`,
-              kind: 'spot',
-              position: first,
-              caption: first.name,
-              accessibilityLabel: first.name,
-            }
+          ? createSpotMarker(first, t, formatter)
           : {
               id: `cluster/${first.id}`,
               kind: 'cluster',
@@ -87,5 +84,5 @@ export function useTerrainMarkers(
             })
           : null,
     };
-  }, [waterId, origin, view, spots, sites, selectedSite, t]);
+  }, [waterId, origin, view, spots, sites, selectedSite, t, formatter]);
 }

@@ -3,12 +3,13 @@ import type {MapMarker} from '../map/content/mapMarker';
 
 export function createNamedMarkers(
   kind: MapMarker['kind'],
-  records: (Position & {name: string})[],
+  records: (Position & {name: string} & Pick<MapMarker, 'bottomType'>)[],
 ): MapMarker[] {
-  return records.map(({name, lat, lon}, index) => ({
+  return records.map(({name, lat, lon, bottomType}, index) => ({
     id: `${kind}/${index}`,
     kind,
     position: {lat, lon},
+    bottomType,
     caption: name,
     accessibilityLabel: name,
   }));

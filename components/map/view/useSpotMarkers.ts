@@ -6,6 +6,7 @@ import {MAX_ZOOM, type MapCamera, type Size} from '../../../models/mapCamera';
 import type {Spot} from '../../../models/spot';
 import {clusterSpots} from '../../../models/spotClusters';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {createSpotMarker} from '../content/createSpotMarker';
 import type {MapMarker} from '../content/mapMarker';
 import type {FishingContent} from '../content/useFishingContent';
 import type {MapViewport} from './MapViewport';
@@ -45,18 +46,8 @@ export function useSpotMarkers(
 
   return useMemo(() => {
     const toSpotMarker = (spot: Spot): MapMarker => ({
-      id: `spot/${spot.id}`,
+      ...createSpotMarker(spot, t, formatter),
       kind: spot.id === selectedSpotId ? 'selectedSpot' : 'spot',
-      position: spot,
-      bottomType: spot.bottomType,
-      caption: spot.name,
-      accessibilityLabel:
-        spot.depthM === null
-          ? spot.name
-          : t('map.markers.spot', {
-              name: spot.name,
-              depth: formatter.formatDepth(spot.depthM),
-            }),
       onPress: onSpotPress && (() => onSpotPress(spot)),
     });
     // Spots that no zoom separates are selected from their cluster one at a time.

@@ -12,13 +12,13 @@ const CAPTION_GAP_DP = 3;
 
 /** The caption goes above the icon, clear of the line to the bottom. Where the map is unpainted there is no line. */
 export function toDrawnMarker(
-  {kind, position, caption}: MapMarker,
+  {kind, position, caption, bottomType}: MapMarker,
   {map, field}: Terrain,
   colors: MapColors,
 ): DrawnMarker {
   const {x, y} = createProjection(map.origin).project(position);
   const {sizeDp, extentDp, upwardOffsetDp} = MARKER_SHAPES[kind];
-  const icon = getMarkerIcon(kind, colors);
+  const icon = getMarkerIcon(kind, colors, bottomType);
   const captionSize = caption
     ? estimateLabelSize(caption, CAPTION_STYLE)
     : null;
