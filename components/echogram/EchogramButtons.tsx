@@ -58,7 +58,7 @@ export function EchogramButton({
   );
 }
 
-/** The row of buttons along the bottom of an echogram. */
+/** The row of buttons along the bottom of an echogram. A second row would cover the bed, so the last buttons are left out where they do not fit. */
 export function EchogramButtonRow({children}: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const [hasRoom, setHasRoom] = useState(true);
@@ -79,17 +79,19 @@ const useStyles = createThemedStyles(({colors}) => ({
   row: {
     position: 'absolute',
     left: SPACING.sm,
-    right: SPACING.sm,
+    right: 0,
     bottom: BUTTON_ROW_HEIGHT - TOUCH_TARGET,
     flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
+    height: TOUCH_TARGET,
+    flexWrap: 'wrap',
+    overflow: 'hidden',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
   container: {minWidth: TOUCH_TARGET},
   button: {
     height: TOUCH_TARGET,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: SPACING.lg,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,

@@ -1,3 +1,4 @@
+import {max} from 'd3-array';
 import {createStore} from 'zustand/vanilla';
 
 import {DEFAULT_RANGE_M, getAutoRangeM} from '../../models/autoRange';
@@ -18,6 +19,8 @@ const MIN_UNCOVERED_FRACTION = 0.48;
 const LOCK_HEIGHT_M = {initial: 3, min: 0.75, max: 12};
 /** Where a locked bottom lies in the uncovered part of the picture. */
 const LOCK_POSITION_FRACTION = 0.88;
+/** Room between the bottom and the buttons in a manual range. */
+const MANUAL_CLEARANCE_FACTOR = 1.06;
 
 type RangeMode = 'auto' | 'manual' | 'bottomLock';
 
@@ -34,6 +37,8 @@ export class DepthViewport {
     mode: 'auto',
   }));
   private autoRangeM: number | null = null;
+  /** The user's range, which `depthWindow` extends while the bottom would lie under the buttons. */
+  private manualWindow = this.store.getState().depthWindow;
   private uncoveredFraction = 1;
 
   zoom(scale: number, focusFraction: number): void {
@@ -41,20 +46,15 @@ export class DepthViewport {
     if (mode === 'bottomLock') {
       this.lockBottom(-depthWindow.topM / scale);
     } else {
-      this.store.setState({
-        depthWindow: zoomWindow(depthWindow, scale, focusFraction),
-        mode: 'manual',
-      });
+      this.changeManualWindow(window =>
+        zoomWindow(window, scale, focusFraction),
+      );
     }
   }
 
   pan(heightFraction: number): void {
-    const {depthWindow, mode} = this.store.getState();
-    if (mode !== 'bottomLock') {
-      this.store.setState({
-        depthWindow: panWindow(depthWindow, heightFraction),
-        mode: 'manual',
-      });
+    if (this.store.getState().mode !== 'bottomLock') {
+      this.changeManualWindow(window => panWindow(window, heightFraction));
     }
   }
 
@@ -67,6 +67,7 @@ export class DepthViewport {
     } else {
       this.store.setState({mode});
     }
+    this.manualWindow = this.store.getState().depthWindow;
   }
 
   reset(): void {
@@ -83,7 +84,7 @@ export class DepthViewport {
     }
   }
 
-  /** Eases the automatic range towards the depths of `visiblePings`. Each step updates the store, until it has settled. */
+  /** Eases the range towards the depths of `visiblePings`. Each step updates the store, until it has settled. */
   followBottom(
     visiblePings: readonly Ping[],
     transducerOffsetM: number,
@@ -96,25 +97,67 @@ export class DepthViewport {
       transducerOffsetM,
       this.uncoveredFraction,
     );
-    const bottomM = this.autoRangeM ?? DEFAULT_RANGE_M;
     const {depthWindow, mode} = this.store.getState();
+    if (mode === 'bottomLock') {
+      return;
+    }
+    const target =
+      mode === 'auto'
+        ? {topM: 0, bottomM: this.autoRangeM ?? DEFAULT_RANGE_M}
+        : this.extendManualWindow(visiblePings, transducerOffsetM);
     const distanceM = Math.max(
-      depthWindow.topM,
-      Math.abs(depthWindow.bottomM - bottomM),
+      Math.abs(depthWindow.topM - target.topM),
+      Math.abs(depthWindow.bottomM - target.bottomM),
     );
-    if (mode !== 'auto' || distanceM === 0) {
+    if (distanceM === 0) {
       return;
     }
     const fraction = 1 - Math.exp(-elapsedMs / EASING_TIME_CONSTANT_MS);
+    const isSettled =
+      distanceM < (target.bottomM - target.topM) * SETTLED_FRACTION;
     this.store.setState({
       depthWindow:
-        isFirstRange || distanceM < bottomM * SETTLED_FRACTION
-          ? {topM: 0, bottomM}
+        isFirstRange || isSettled
+          ? target
           : {
-              topM: interpolate(depthWindow.topM, 0, fraction),
-              bottomM: interpolate(depthWindow.bottomM, bottomM, fraction),
+              topM: interpolate(depthWindow.topM, target.topM, fraction),
+              bottomM: interpolate(
+                depthWindow.bottomM,
+                target.bottomM,
+                fraction,
+              ),
             },
     });
+  }
+
+  /** Changes the shown window too, so that it follows a gesture without easing. */
+  private changeManualWindow(
+    change: (window: DepthWindow) => DepthWindow,
+  ): void {
+    const {depthWindow, mode} = this.store.getState();
+    this.manualWindow = change(
+      mode === 'manual' ? this.manualWindow : depthWindow,
+    );
+    this.store.setState({depthWindow: change(depthWindow), mode: 'manual'});
+  }
+
+  /** `manualWindow`, made deep enough that each bottom within it lies above the buttons. */
+  private extendManualWindow(
+    visiblePings: readonly Ping[],
+    transducerOffsetM: number,
+  ): DepthWindow {
+    const {topM, bottomM} = this.manualWindow;
+    const deepestM = max(visiblePings, ({depthM}) =>
+      depthM !== null && depthM + transducerOffsetM <= bottomM
+        ? depthM + transducerOffsetM
+        : undefined,
+    );
+    const uncoveredSpanM = Math.min(
+      bottomM - topM,
+      ((deepestM ?? topM) - topM) * MANUAL_CLEARANCE_FACTOR,
+    );
+    const extendedBottomM = topM + uncoveredSpanM / this.uncoveredFraction;
+    return {topM, bottomM: Math.max(bottomM, extendedBottomM)};
   }
 
   private lockBottom(requestedHeightM: number): void {

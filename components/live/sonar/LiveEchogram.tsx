@@ -68,7 +68,12 @@ export function LiveEchogram({
         <>
           <PausedReadouts transducerOffsetM={transducerOffsetM} />
           <EchogramButtonRow>
-            <RecordButton />
+            <EchogramButton
+              icon="chevron-left"
+              caption={t('sonar.captions.earlier')}
+              accessibilityLabel={t('sonar.earlier')}
+              onPress={() => history.stepCursor(-1)}
+            />
             <EchogramButton
               isActive
               icon="play"
@@ -78,24 +83,19 @@ export function LiveEchogram({
               onPress={() => history.resume()}
             />
             <EchogramButton
-              icon="map-marker-plus"
-              caption={t('sonar.captions.saveSpot')}
-              accessibilityLabel={t('sonar.savePausedSpot')}
-              onPress={() => savePingSpot(history.store.getState().cursorPing)}
-            />
-            <EchogramButton
-              icon="chevron-left"
-              caption={t('sonar.captions.earlier')}
-              accessibilityLabel={t('sonar.earlier')}
-              onPress={() => history.stepCursor(-1)}
-            />
-            <EchogramButton
               icon="chevron-right"
               caption={t('sonar.captions.later')}
               accessibilityLabel={t('sonar.later')}
               onPress={() => history.stepCursor(1)}
             />
+            <EchogramButton
+              icon="map-marker-plus"
+              caption={t('sonar.captions.saveSpot')}
+              accessibilityLabel={t('sonar.savePausedSpot')}
+              onPress={() => savePingSpot(history.store.getState().cursorPing)}
+            />
             {displayControls}
+            <RecordButton />
           </EchogramButtonRow>
         </>
       ) : (

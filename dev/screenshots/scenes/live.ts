@@ -85,6 +85,8 @@ export const scenes: Record<string, Scene> = {
       .getByText(t('autopilot.outcomes.stopped'))
       .waitFor({state: 'hidden'});
     await capture('live', {night: true});
+    await preview.press(t('sonar.pause'));
+    await capture('live-paused');
     await updateSettings(context, {sonarMode: false});
     await capture('live-sonar-mode-off', {night: true});
   },

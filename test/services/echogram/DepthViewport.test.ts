@@ -22,6 +22,40 @@ test.each([120, 160, 220, 420])(
   },
 );
 
+describe('a manual range of 0 to 6 m', () => {
+  const HEIGHT = 420;
+  let viewport;
+
+  function showBottom(depthM) {
+    viewport.followBottom(
+      createPings(10, () => ({depthM})),
+      0,
+      5000,
+    );
+    return viewport.store.getState().depthWindow;
+  }
+
+  beforeEach(() => {
+    viewport = new DepthViewport();
+    viewport.setUncoveredFraction(1 - BUTTON_ROW_HEIGHT / HEIGHT);
+    viewport.setMode('manual');
+  });
+
+  test.each([5.2, 5.6, 5.95])(
+    'shows a bed at %d m above the buttons',
+    depthM => {
+      expect(getDepthY(showBottom(depthM), depthM, HEIGHT)).toBeLessThan(
+        HEIGHT - BUTTON_ROW_HEIGHT,
+      );
+    },
+  );
+
+  test.each([3, 9])('is as chosen again once the bed is at %d m', depthM => {
+    showBottom(5.6);
+    expect(showBottom(depthM)).toEqual({topM: 0, bottomM: 6});
+  });
+});
+
 describe('bottom lock', () => {
   let viewport;
   const getWindow = () => viewport.store.getState().depthWindow;
