@@ -13,15 +13,20 @@ export interface SkiaResource {
   dispose(): void;
 }
 
-/** Frames that are already queued still draw a replaced resource, however late they run, so the delay counts frames. */
-export function disposeLater(
-  resources: SkiaResource[],
-  frameCount = DISPOSAL_DELAY_FRAME_COUNT,
-): void {
+export function runAfterFrames(frameCount: number, callback: () => void): void {
   if (frameCount === 0) {
-    resources.forEach(resource => resource.dispose());
-  } else if (resources.length > 0) {
-    requestAnimationFrame(() => disposeLater(resources, frameCount - 1));
+    callback();
+  } else {
+    requestAnimationFrame(() => runAfterFrames(frameCount - 1, callback));
+  }
+}
+
+/** Frames that are already queued still draw a replaced resource, however late they run, so the delay counts frames. */
+export function disposeLater(resources: SkiaResource[]): void {
+  if (resources.length > 0) {
+    runAfterFrames(DISPOSAL_DELAY_FRAME_COUNT, () =>
+      resources.forEach(resource => resource.dispose()),
+    );
   }
 }
 

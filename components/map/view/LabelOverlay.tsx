@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, Text, View, type FlexAlignType} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
@@ -9,6 +9,7 @@ import {MAP_COLORS} from '../../../stylesheets/mapColors';
 import {CatchCount} from '../content/CatchCount';
 import {getMarkerBox, type MapMarker} from '../content/mapMarker';
 import {MARKER_SHAPES} from '../content/markerShapes';
+import {runAfterFrames} from '../offline/skiaResources';
 import {AnchoredView} from './AnchoredView';
 import {ContourLabel} from './ContourLabel';
 import {
@@ -25,6 +26,8 @@ import {
 } from './layOutLabels';
 
 const ACTIVATE_ACTIONS = [{name: 'activate'}];
+/** A renderer draws a new pin this much later than React shows a view. */
+const PIN_DELAY_FRAME_COUNT = 3;
 
 /** Aligns a caption towards its marker. */
 function getAlignment({side}: CaptionBox): FlexAlignType {
@@ -36,6 +39,11 @@ function getAlignment({side}: CaptionBox): FlexAlignType {
 
 function Caption({text, box}: {text: string; box: CaptionBox}): ReactElement {
   const styles = useStyles();
+  const [isPinDrawn, setIsPinDrawn] = useState(false);
+  useEffect(
+    () => runAfterFrames(PIN_DELAY_FRAME_COUNT, () => setIsPinDrawn(true)),
+    [],
+  );
   // The box is only an estimate, so the frame has spare width on the side away from the marker.
   const centreX =
     box.x + (Math.sign(box.side.x) * (MAX_LABEL_WIDTH_DP - box.width)) / 2;
@@ -43,6 +51,7 @@ function Caption({text, box}: {text: string; box: CaptionBox}): ReactElement {
     left: TOUCH_TARGET / 2 + centreX - MAX_LABEL_WIDTH_DP / 2,
     top: TOUCH_TARGET / 2 + box.y - box.height / 2,
     alignItems: getAlignment(box),
+    opacity: isPinDrawn ? 1 : 0,
   };
   return (
     <View style={[styles.captionFrame, frame]}>

@@ -117,12 +117,32 @@ function layOutCatchCounts(
   return catchCounts;
 }
 
-/** A caption shows only whole and with its marker. Adds the box of each shown one to `obstacles`. */
+/** The first side of `markerBox` on which `caption` is whole and covers no obstacle. */
+function findCaptionBox(
+  markerBox: Box,
+  caption: string,
+  freeArea: Box,
+  obstacles: Box[],
+): CaptionBox | undefined {
+  return CAPTION_SIDES.map(side =>
+    getCaptionBox(markerBox, caption, side),
+  ).find(offset => {
+    const viewportBox = toViewportBox(offset, markerBox);
+    return isInside(viewportBox, freeArea) && isClear(viewportBox, obstacles);
+  });
+}
+
+/**
+ * A caption shows only whole and with its marker. Adds the box of each shown one to `obstacles`.
+ * Bait lies at its spot, so a name with no other room covers `baitBoxes`, and no date shows at a spot without its name.
+ */
 function layOutCaptions(
   markers: MapMarker[],
   {camera, freeArea}: LabelView,
   obstacles: Box[],
+  baitBoxes: Box[],
 ): LabelLayout['captions'] {
+  const namelessBoxes: Box[] = [];
   const captions: LabelLayout['captions'] = new Map();
   const ordered = sort(
     markers.map(marker => ({marker, box: getMarkerBox(marker, camera)})),
@@ -139,16 +159,18 @@ function layOutCaptions(
     ) {
       continue;
     }
-    const best = CAPTION_SIDES.map(side => {
-      const offset = getCaptionBox(box, caption, side);
-      return {offset, viewportBox: toViewportBox(offset, box)};
-    }).find(
-      ({viewportBox}) =>
-        isInside(viewportBox, freeArea) && isClear(viewportBox, obstacles),
-    );
-    if (best) {
-      obstacles.push(best.viewportBox);
-      captions.set(id, best.offset);
+    const isBait = marker.kind === 'baitDrop';
+    if (isBait && !isClear(box, namelessBoxes)) {
+      continue;
+    }
+    const captionBox =
+      findCaptionBox(box, caption, freeArea, [...obstacles, ...baitBoxes]) ??
+      (isBait ? undefined : findCaptionBox(box, caption, freeArea, obstacles));
+    if (captionBox) {
+      obstacles.push(toViewportBox(captionBox, box));
+      captions.set(id, captionBox);
+    } else {
+      namelessBoxes.push(box);
     }
   }
   return captions;
@@ -160,9 +182,15 @@ export function layOutLabels(
   view: LabelView,
 ): LabelLayout {
   const {camera} = view;
-  const obstacles = markers.map(marker => getMarkerBox(marker, camera));
+  const listBoxes = (isBait: boolean): Box[] =>
+    markers
+      .filter(({kind}) => (kind === 'baitDrop') === isBait)
+      .map(marker => getMarkerBox(marker, camera));
+  const obstacles = listBoxes(false);
+  const baitBoxes = listBoxes(true);
   const catchCounts = layOutCatchCounts(markers, view, obstacles);
-  const captions = layOutCaptions(markers, view, obstacles);
+  const captions = layOutCaptions(markers, view, obstacles, baitBoxes);
+  obstacles.push(...baitBoxes);
   const polylines = routeLines.map(line =>
     line.map(position => toScreenOffset(camera, position)),
   );

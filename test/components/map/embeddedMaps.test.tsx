@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
@@ -11,7 +11,7 @@ import {
 import {advanceTime} from '../../support/fakeTimers';
 import {RELOCATION_MS} from '../../support/fixDurations';
 import {openTab, press, renderApp, runInApp} from '../../support/renderApp';
-import {finishCameraMove, getCamera, layOutMaps} from './mapDriver';
+import {finishCameraMove, getCamera, layOutMaps, MAP_SIZE} from './mapDriver';
 
 test('the map on Live follows the boat', async () => {
   const app = await renderApp();
@@ -47,4 +47,19 @@ test('the map of a route frames its numbered waypoints', async () => {
     screen.getAllByLabelText(/^Waypoint \d$/, {includeHiddenElements: true}),
   ).toHaveLength(2);
   expect(getDistanceM(getCamera(), getLakePosition(0, 50))).toBeLessThan(1);
+});
+
+test("a spot's name waits for the frames in which its pin is drawn", async () => {
+  const {records} = (await renderApp()).services;
+  await runInApp(() => createSpot(records));
+  await openTab('Map');
+  const map = await screen.findByTestId('map');
+
+  await act(async () =>
+    fireEvent(map, 'layout', {nativeEvent: {layout: MAP_SIZE}}),
+  );
+  expect(screen.getByText('Reed bed')).not.toBeVisible();
+
+  await finishCameraMove();
+  expect(screen.getByText('Reed bed')).toBeVisible();
 });

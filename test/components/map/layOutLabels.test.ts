@@ -111,6 +111,40 @@ test('a caption with no free side is dropped', () => {
   expect(captions.has('enclosed')).toBe(false);
 });
 
+describe('a rod with a bait mark and neighbours beside and above it', () => {
+  const neighbours = [
+    [0, -35],
+    [40, -8],
+    [-40, -8],
+  ].map(([x, y]) => ({
+    ...createMarker(`${x},${y}`, x, y),
+    caption: undefined,
+  }));
+  const createMarkers = name => [
+    {...createMarker('bait', 0, 0, 'baitDrop'), caption: '9 Jan'},
+    {...createMarker('rod', 0, 0, 'rod'), caption: name},
+    ...neighbours,
+  ];
+
+  test('keeps its name', () => {
+    const {captions} = layOut({markers: createMarkers('Gravel bar')});
+
+    expect([...captions.keys()]).toEqual(['rod']);
+  });
+
+  test('shows no date where its name does not fit', () => {
+    const markers = createMarkers('A long spot name');
+    const freeArea = {x: 0, y: 0, width: 80, height: 400};
+
+    const {captions} = layOutLabels(
+      {markers, numericLabels: [], routeLines: [], contours: null},
+      {...view, freeArea},
+    );
+
+    expect(captions.size).toBe(0);
+  });
+});
+
 test('a numeric label that overlaps a pin, a caption or another label is dropped', () => {
   const numericLabels = [
     [0, -12],
