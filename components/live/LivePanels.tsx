@@ -1,15 +1,22 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
+import {SPACING} from '../../stylesheets';
+import {useHasMission} from '../autopilot/useHasMission';
 import {useLayout} from '../generic/hooks/useLayout';
+import {useServices} from '../generic/hooks/useServices';
 import {LiveMap} from '../map/LiveMap';
+import {BUTTON_COLUMN_WIDTH_DP} from '../map/view/CameraButtons';
 import {useRods} from '../queries/useRods';
 import {BoatChips} from './boat/BoatChips';
 import {BoatDashboard} from './boat/BoatDashboard';
 import {BoatPanel} from './boat/BoatPanel';
 import {RodRow} from './boat/RodRow';
 import {useJoystickRowStyle} from './boat/useJoystickRowStyle';
+import {LiveLaunchSiteOffer} from './LiveLaunchSiteOffer';
 import {MapPanel} from './MapPanel';
+import {NoDevicePanel} from './NoDevicePanel';
 import {SonarPanel} from './SonarPanel';
 import {LiveNotices} from './status/LiveNotices';
 import {useLiveLayout} from './useLiveLayout';
@@ -17,22 +24,28 @@ import {useLiveLayout} from './useLiveLayout';
 const PHONE_PANEL_WIDTH = 392;
 const TABLET_PANEL_WIDTH = 440;
 const TABLET_PANEL_HEIGHT = 240;
+const FLOATING_OFFER_WIDTH = 164;
 /** Of the window's height; the panel's content sets a minimum. */
 const PHONE_PANEL_HEIGHT_FRACTION = 0.26;
 /** In less height, as under an alert on a small phone, the rods give way to the controls and the depth. */
 const MIN_HEIGHT_FOR_RODS = {portrait: 340, landscape: 208};
 
 export function LivePanels(): ReactElement {
-  const {isLandscape} = useLayout();
-  const [height, setHeight] = useState(Infinity);
+  const window = useLayout();
+  const [size, setSize] = useState({width: 0, height: Infinity});
   const rodCount = useRods().length;
+  // During a rotation the window changes before `size`, and the rods must keep their open sheet.
+  const isLandscape = size.width > (window.width + window.height) / 2;
   const minHeight = MIN_HEIGHT_FOR_RODS[isLandscape ? 'landscape' : 'portrait'];
-  const hasRods = rodCount > 0 && height >= minHeight;
+  const hasRods = rodCount > 0 && size.height >= minHeight;
   return (
     <View
+      testID="liveArea"
       style={styles.fill}
       // A hidden tab reports no size.
-      onLayout={event => setHeight(event.nativeEvent.layout.height || height)}>
+      onLayout={({nativeEvent: {layout}}) =>
+        setSize(layout.height ? layout : size)
+      }>
       <Panels hasRods={hasRods} />
     </View>
   );
@@ -43,10 +56,25 @@ function Panels({hasRods}: {hasRods: boolean}): ReactElement {
   const layout = useLiveLayout();
   const {isLandscape, isTablet} = useLayout();
   const rowStyle = useJoystickRowStyle();
+  const hasDevice = useStore(
+    useServices().connections.store,
+    ({boat, sonar}) => boat !== null || sonar !== null,
+  );
+  const hasMission = useHasMission();
+  if (!hasDevice && !hasMission) {
+    return (
+      <>
+        <LiveLaunchSiteOffer style={styles.stackedOffer} />
+        <NoDevicePanel />
+        {hasRods && <RodRow isLast />}
+      </>
+    );
+  }
   if (layout === 'boat') {
     return (
       <>
         <LiveNotices />
+        <LiveLaunchSiteOffer style={styles.stackedOffer} />
         <BoatDashboard isRow={isLandscape} hasRods={hasRods} />
       </>
     );
@@ -56,15 +84,25 @@ function Panels({hasRods}: {hasRods: boolean}): ReactElement {
       ? MapPanel
       : SonarPanel;
   const hasSidePanel = layout === 'sonarAndBoat' || layout === 'mapAndBoat';
-  const hasPanelReadouts = isTablet || !hasRods;
+  // The rods and the autopilot bar take the readouts' height, not the picture's.
+  const hasPanelReadouts =
+    isTablet || !(hasRods || (hasMission && !isLandscape));
   return (
     <>
       <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>
         <View style={styles.fill}>
           <LiveNotices />
-          <MainPanel>
-            {hasSidePanel && !hasPanelReadouts && <BoatChips />}
-          </MainPanel>
+          <View style={styles.fill}>
+            <MainPanel>
+              {hasSidePanel && !hasPanelReadouts && <BoatChips />}
+            </MainPanel>
+            <LiveLaunchSiteOffer
+              style={[
+                styles.floatingOffer,
+                MainPanel === MapPanel && styles.mapOffer,
+              ]}
+            />
+          </View>
         </View>
         {hasSidePanel && (
           <SidePanel hasRods={hasRods} hasReadouts={hasPanelReadouts} />
@@ -98,7 +136,9 @@ function SidePanel(panelProps: SidePanelProps): ReactElement {
   const tabletStyle = isLandscape ? styles.tabletColumn : styles.tabletRow;
   const phoneStyle = isLandscape
     ? styles.phoneColumn
-    : {minHeight: height * PHONE_PANEL_HEIGHT_FRACTION};
+    : (panelProps.hasReadouts || panelProps.hasRods) && {
+        minHeight: height * PHONE_PANEL_HEIGHT_FRACTION,
+      };
   return (
     <View
       style={isTablet ? [tabletStyle, !isLandscape && rowStyle] : phoneStyle}>
@@ -118,6 +158,15 @@ function SidePanel(panelProps: SidePanelProps): ReactElement {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   map: {flex: 0.85},
+  stackedOffer: {alignSelf: 'center', margin: SPACING.xs},
+  // Beside the depth and over the surface clutter, so that the picture keeps its height.
+  floatingOffer: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.xs,
+    maxWidth: FLOATING_OFFER_WIDTH,
+  },
+  mapOffer: {right: BUTTON_COLUMN_WIDTH_DP + SPACING.xs},
   phonePanel: {flexGrow: 1, flexShrink: 1},
   phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '56%'},
   tabletColumn: {width: TABLET_PANEL_WIDTH},

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {useStore} from 'zustand';
 
-import {SPACING, TOUCH_TARGET} from '../../stylesheets';
-import {Button} from '../generic/buttons/Button';
+import {createThemedStyles, SPACING, TOUCH_TARGET} from '../../stylesheets';
 import {RoundButton} from '../generic/buttons/RoundButton';
+import {Touchable} from '../generic/buttons/Touchable';
+import {AppText} from '../generic/display/AppText';
 import {useServices} from '../generic/hooks/useServices';
 
 /** Offers the launch site that the angler has arrived at. */
@@ -15,33 +16,44 @@ export function LaunchSiteOffer({
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {launchSites} = useServices();
   const site = useStore(launchSites.store, state => state.suggestedSite);
+  if (!site) {
+    return null;
+  }
+  const label = t('rods.swims.offer', {name: site.name});
   return (
-    site && (
-      <View accessibilityLiveRegion="polite" style={[styles.row, style]}>
-        <Button
-          icon="tent"
-          label={t('rods.swims.offer', {name: site.name})}
-          onPress={() => launchSites.select(site)}
-          style={styles.button}
-        />
-        <RoundButton
-          icon="close"
-          accessibilityLabel={t('rods.swims.dismiss')}
-          onPress={() => launchSites.dismissSuggestion(site)}
-        />
-      </View>
-    )
+    <View accessibilityLiveRegion="polite" style={[styles.offer, style]}>
+      <Touchable
+        accessibilityLabel={label}
+        onPress={() => launchSites.select(site)}
+        style={styles.button}>
+        <AppText
+          variant="label"
+          color="onAccent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.1}>
+          {label}
+        </AppText>
+      </Touchable>
+      <RoundButton
+        icon="close"
+        variant="plain"
+        color="onAccent"
+        accessibilityLabel={t('rods.swims.dismiss')}
+        onPress={() => launchSites.dismissSuggestion(site)}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
+const useStyles = createThemedStyles(({colors}) => ({
+  offer: {
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.accent,
   },
-  button: {flexShrink: 1, borderRadius: TOUCH_TARGET / 2},
-});
+  button: {flexShrink: 1, justifyContent: 'center', paddingLeft: SPACING.lg},
+}));

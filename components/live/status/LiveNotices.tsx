@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import type {DeviceKind} from '../../../models/device';
@@ -9,13 +8,11 @@ import {
   getLinkState,
   isConnected,
 } from '../../../services/connection/selectors';
-import {SPACING} from '../../../stylesheets';
 import {useBoat} from '../../autopilot/useBoat';
 import {useHasMission} from '../../autopilot/useHasMission';
 import {useConnectionActions} from '../../devices/useConnectionActions';
 import {useServices} from '../../generic/hooks/useServices';
 import {useSettings} from '../../generic/hooks/useSettings';
-import {LaunchSiteOffer} from '../../rods/LaunchSiteOffer';
 import {BoatCheckNotice} from './BoatCheckNotice';
 import {Notice} from './Notice';
 import {RestrictionNote} from './RestrictionNote';
@@ -38,7 +35,6 @@ export function LiveNotices(): ReactElement {
       {sonarMode && <LinkNotice kind="sonar" />}
       {boatId && <BoatCheckNotice key={boatId} deviceId={boatId} />}
       {sonarMode && <SonarLockNotice />}
-      {!hasMission && <LaunchSiteOffer style={styles.offer} />}
     </>
   );
 }
@@ -93,7 +89,3 @@ function SonarLockNotice(): ReactElement | null {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  offer: {justifyContent: 'center', padding: SPACING.xs},
-});

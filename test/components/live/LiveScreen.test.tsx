@@ -2,7 +2,13 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
 import {advanceTime} from '../../support/fakeTimers';
-import {openTab, press, runInApp} from '../../support/renderApp';
+import {
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+  waitForText,
+} from '../../support/renderApp';
 import {ACQUISITION_MS} from '../../support/fixDurations';
 import {
   holdButton,
@@ -203,4 +209,26 @@ test("a disarmed boat's joystick arms it after a confirmation", async () => {
   await advanceTime(1500);
   await pushJoystick();
   expect(device.rover.physics.throttle).toBeGreaterThan(0);
+});
+
+describe('without a device', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openTab('Live');
+  });
+
+  it.each([
+    'Connect a boat',
+    'Import a file',
+    'Spots and casting',
+    'Log a catch',
+  ])('offers %s', name => {
+    expect(screen.getByRole('button', {name})).toBeEnabled();
+  });
+
+  it("saves a spot at the phone's position", async () => {
+    await press('Save spot here');
+    await waitForText(/Your position/);
+    expect(screen.getByText(/Your position/)).toBeOnTheScreen();
+  });
 });

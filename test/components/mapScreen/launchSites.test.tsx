@@ -2,10 +2,11 @@ import {screen} from '@testing-library/react-native';
 
 import {LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
+import {ARRIVAL_RADIUS_M} from '../../../models/launchSite';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime} from '../../support/fakeTimers';
 import {fillField, press, renderApp, runInApp} from '../../support/renderApp';
-import {openLive} from '../live/liveHelpers';
+import {openLive, pushJoystick} from '../live/liveHelpers';
 import {activateMarker, openMap, tapMap} from '../map/mapDriver';
 
 describe('a swim that was created on the map', () => {
@@ -68,4 +69,21 @@ it('offers the launch site on Live when the boat is connected there', async () =
   await advanceTime(100);
   await press('Fish from Dam');
   expect(launchSites.store.getState().selectedSite).toEqual(site);
+});
+
+it('withdraws the offer from Live while the boat is out', async () => {
+  const app = await openLive('fullBoat');
+  await runInApp(() =>
+    app.services.launchSites.create('Dam', LANDMARKS.launch),
+  );
+  await advanceTime(100);
+  expect(screen.getByText('Fish from Dam')).toBeOnTheScreen();
+
+  await pushJoystick();
+  await advanceTime(45_000);
+
+  expect(
+    getDistanceM(app.device.boat.physics.position, LANDMARKS.launch),
+  ).toBeGreaterThan(ARRIVAL_RADIUS_M);
+  expect(screen.queryByText('Fish from Dam')).toBeNull();
 });
