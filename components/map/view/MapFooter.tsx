@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Insets} from '../../../models/mapCamera';
@@ -11,20 +11,32 @@ export const TALL_FOOTER_HEIGHT_DP = 60;
 /** On a lower map the footer would cover the content. */
 export const MIN_HEIGHT_FOR_FOOTER_DP = 160;
 
-/** With a `width` in place of `right`, the scale bar lies above the legend. */
-export type FooterInsets =
-  Omit<Insets, 'top'> | {left: number; bottom: number; width: number};
+/** With a `width` in place of `right`, the scale bar lies above the legend, or at `scaleBarPosition`. */
+export type FooterInsets = Pick<Insets, 'left' | 'bottom'> & {
+  scaleBarPosition?: Pick<Insets, 'left' | 'bottom'>;
+} & ({right: number} | {width: number});
 
-/** The row of the scale bar and the legend. */
+const NO_INSETS: FooterInsets = {left: 0, right: 0, bottom: 0};
+
+interface MapFooterProps {
+  insets?: FooterInsets;
+  scaleBar: ReactElement;
+  legend: ReactNode;
+}
+
 export function MapFooter({
-  insets,
-  children,
-}: PropsWithChildren<{insets?: FooterInsets}>): ReactElement {
-  const isColumn = insets && 'width' in insets;
+  insets: {scaleBarPosition, ...insets} = NO_INSETS,
+  scaleBar,
+  legend,
+}: MapFooterProps): ReactElement {
+  const isColumn = 'width' in insets;
   return (
     <View
       style={[styles.footer, isColumn ? styles.column : styles.row, insets]}>
-      {children}
+      <View style={scaleBarPosition && [styles.detached, scaleBarPosition]}>
+        {scaleBar}
+      </View>
+      {legend}
     </View>
   );
 }
@@ -32,17 +44,16 @@ export function MapFooter({
 const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
-    left: 0,
-    bottom: 0,
     padding: SPACING.sm,
     pointerEvents: 'none',
   },
   row: {
-    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  // The width keeps the footer's own from squeezing the scale bar.
+  detached: {position: 'absolute', width: '100%', alignItems: 'flex-start'},
   column: {alignItems: 'flex-start', gap: SPACING.xs, paddingRight: 0},
 });

@@ -191,10 +191,13 @@ export function MapLayers({
       {scene.renderTool?.(camera)}
       {size.height >= MIN_HEIGHT_FOR_FOOTER_DP &&
         scene.footerInsets !== null && (
-          <MapFooter insets={scene.footerInsets}>
-            <ScaleBar camera={camera} settledCamera={settledCamera} />
-            {scene.legend}
-          </MapFooter>
+          <MapFooter
+            insets={scene.footerInsets}
+            scaleBar={
+              <ScaleBar camera={camera} settledCamera={settledCamera} />
+            }
+            legend={scene.legend}
+          />
         )}
     </>
   );

@@ -129,12 +129,15 @@ export function MapLegend({
   overlay,
   scale,
   isAlwaysHatched = false,
+  isCompact = false,
 }: {
   /** Null when the scale is that of a track. */
   overlay: DepthOverlay | null;
   scale: BandScale;
   /** For a picture that the online map never draws. */
   isAlwaysHatched?: boolean;
+  /** Leaves the notes to screen readers. */
+  isCompact?: boolean;
 }): ReactElement {
   const formatter = useFormatter();
   const styles = useStyles();
@@ -151,7 +154,7 @@ export function MapLegend({
         ...notes.map(note => note.accessibilityLabel ?? note.text),
       ].join('. ')}
       style={[styles.legend, !endLabels && styles.depthLegend]}>
-      {notes.length > 0 && (
+      {notes.length > 0 && !isCompact && (
         <View style={styles.notes}>
           {notes.map(note => (
             <Note key={note.text} {...note} isAlwaysHatched={isAlwaysHatched} />

@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {ButtonColumn, ZoomButtons} from '../../map/view/CameraButtons';
 import type {MapViewport} from '../../map/view/MapViewport';
 import {CentreButton} from './CentreButton';
+
+/** On a lower map the zoom buttons fit under no other, so they go last, or there would be three columns. */
+const MIN_HEIGHT_FOR_STACKED_ZOOM_DP = 240;
 
 interface MapButtonsProps {
   viewport: MapViewport;
@@ -24,6 +28,10 @@ export function MapButtons({
   onAddSpot,
 }: MapButtonsProps): ReactElement {
   const {t} = useTranslation();
+  const isLow = useStore(
+    viewport.store,
+    ({size}) => (size?.height ?? Infinity) < MIN_HEIGHT_FOR_STACKED_ZOOM_DP,
+  );
   return (
     <ButtonColumn hasFooter={hasFooter}>
       <RoundButton
@@ -31,8 +39,9 @@ export function MapButtons({
         accessibilityLabel={t('map.controls.layers')}
         onPress={onLayersPress}
       />
-      <ZoomButtons viewport={viewport} />
+      {!isLow && <ZoomButtons viewport={viewport} />}
       {!isCompact && <CentreButton viewport={viewport} />}
+      {isLow && <ZoomButtons viewport={viewport} />}
       {!isCompact && onAddSpot && (
         <RoundButton
           icon="map-marker-plus"

@@ -30,6 +30,7 @@ export function MapChrome({
     hasSideDock,
     safeInsets,
     controlInsets,
+    onHeaderLayout,
     onDockLayout,
   },
   waterChips,
@@ -43,6 +44,8 @@ export function MapChrome({
     <>
       <View style={[styles.layer, controlInsets]}>
         <View
+          testID="mapHeader"
+          onLayout={onHeaderLayout}
           style={[styles.header, hasTwoButtonColumns && styles.narrowHeader]}>
           <View style={styles.chips}>
             <View style={styles.waterChips}>{waterChips}</View>
@@ -56,6 +59,7 @@ export function MapChrome({
       <View
         style={[styles.layer, safeInsets, !hasSideDock && styles.bottomLayer]}>
         <View
+          testID="mapDock"
           onLayout={onDockLayout}
           style={[
             hasSideDock ? styles.sideDock : styles.bottomDock,

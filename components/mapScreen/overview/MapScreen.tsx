@@ -180,8 +180,13 @@ export function MapScreen(): ReactElement {
       }
       legend={
         hasLegend &&
-        frame.hasLegendSpace &&
-        legendScale && <MapLegend overlay={overlay} scale={legendScale} />
+        legendScale && (
+          <MapLegend
+            overlay={overlay}
+            scale={legendScale}
+            isCompact={frame.isLegendCompact}
+          />
+        )
       }
       footerInsets={frame.footerInsets}
       placeholder={renderPlaceholder()}

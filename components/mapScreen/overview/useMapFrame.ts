@@ -20,10 +20,17 @@ export const ROD_COLUMN_WIDTH_DP = 184;
 /** How much of the window's height a low sheet covers above the tab bar. */
 const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
+/** For a pin and its catch count, which stand above their position. A short screen cannot spare it. */
+const PIN_CLEARANCE_DP = 24;
 /** With less of the map above a panel, the footer is hidden to leave room for the selection. */
 const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
-/** What the footer needs under the column of rods. */
-const MIN_HEIGHT_UNDER_RODS_DP = {scaleBar: 36, withLegend: 84};
+/** What the legend needs under the column of rods: without its notes, and whole with the scale bar. */
+const MIN_HEIGHT_UNDER_RODS_DP = {legend: 36, footer: 84};
+/** Beside the rods and above the tools. */
+const SCALE_BAR_POSITION = {
+  left: ROD_COLUMN_WIDTH_DP + SPACING.sm,
+  bottom: TALL_FOOTER_HEIGHT_DP,
+};
 
 /** What the four buttons need above the dock to fit one column. */
 const BUTTON_COLUMN_HEIGHT_DP =
@@ -42,7 +49,9 @@ export interface MapFrame {
   controlInsets: Insets;
   /** Null when the footer is hidden. */
   footerInsets: FooterInsets | null;
-  hasLegendSpace: boolean;
+  /** The legend has no room for its notes. */
+  isLegendCompact: boolean;
+  onHeaderLayout(event: LayoutChangeEvent): void;
   onDockLayout(event: LayoutChangeEvent): void;
 }
 
@@ -54,6 +63,7 @@ export function useMapFrame(
   const {isLandscape: isWide, isShort, height} = useLayout();
   const {top, left, right} = useSafeAreaInsets();
   const [dockHeight, setDockHeight] = useState(CHIP_ROW_HEIGHT_DP);
+  const [headerHeight, setHeaderHeight] = useState(CHIP_ROW_HEIGHT_DP);
   const mapHeight = useStore(viewport.store, state => state.size?.height ?? 0);
   // The tab bar covers the bottom edge.
   const safeInsets = {top, left, right, bottom: 0};
@@ -71,9 +81,16 @@ export function useMapFrame(
   const hasFooter =
     isWide || !hasPanel || mapHeight - dockHeight >= MIN_HEIGHT_ABOVE_PANEL_DP;
   const heightUnderRods = mapHeight - top - dockHeight;
+  const isLegendCompact =
+    hasRodColumn && heightUnderRods < MIN_HEIGHT_UNDER_RODS_DP.footer;
   const rodFooterInsets =
-    heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.scaleBar
-      ? {left, bottom: 0, width: ROD_COLUMN_WIDTH_DP}
+    heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.legend
+      ? {
+          left,
+          bottom: 0,
+          width: ROD_COLUMN_WIDTH_DP,
+          scaleBarPosition: isLegendCompact ? SCALE_BAR_POSITION : undefined,
+        }
       : null;
   const rowFooterInsets = hasFooter ? footerInsets : null;
   const footerHeight = hasFooter ? TALL_FOOTER_HEIGHT_DP : 0;
@@ -82,7 +99,7 @@ export function useMapFrame(
     isLayersOpen && !isWide ? height * SHEET_HEIGHT_FRACTION : 0;
   useEffect(() => {
     viewport.setLayout('insets', {
-      top: controlsTop + CHIP_ROW_HEIGHT_DP,
+      top: controlsTop + headerHeight + (isShort ? 0 : PIN_CLEARANCE_DP),
       left: controlInsets.left,
       right: controlInsets.right + BUTTON_COLUMN_WIDTH_DP,
       bottom: Math.max(controlInsets.bottom + footerHeight, sheetHeight),
@@ -99,8 +116,10 @@ export function useMapFrame(
     safeInsets,
     controlInsets,
     footerInsets: hasRodColumn ? rodFooterInsets : rowFooterInsets,
-    hasLegendSpace:
-      !hasRodColumn || heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.withLegend,
+    isLegendCompact,
+    // A hidden tab reports no size.
+    onHeaderLayout: event =>
+      setHeaderHeight(event.nativeEvent.layout.height || headerHeight),
     onDockLayout: event => setDockHeight(event.nativeEvent.layout.height),
   };
 }

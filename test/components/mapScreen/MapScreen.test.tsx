@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   getBottom,
@@ -374,6 +374,19 @@ describe('Return from the card of Home', () => {
       true,
       true,
     ]);
+  });
+
+  test('keeps a pin at its end below two rows of chips', async () => {
+    const [headerHeight, pinHeight] = [120, 28];
+    await runInApp(() =>
+      fireEvent(screen.getByTestId('mapHeader'), 'layout', {
+        nativeEvent: {layout: {height: headerHeight}},
+      }),
+    );
+    await finishCameraMove();
+
+    const {y} = toScreenOffset(getCamera(), boatPosition);
+    expect(MAP_SIZE.height / 2 + y - pinHeight).toBeGreaterThan(headerHeight);
   });
 });
 

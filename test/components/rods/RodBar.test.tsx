@@ -6,11 +6,19 @@ import {addRod, getRod, planRodTrip} from '../../services/rods/rodActions';
 import {connectDevice} from '../../support/connectDevice';
 import {getLakePosition} from '../../support/createRecord';
 import {advanceTime, waitUntil} from '../../support/fakeTimers';
-import {press, renderApp, runInApp, waitForText} from '../../support/renderApp';
+import {
+  openTab,
+  press,
+  renderApp,
+  runInApp,
+  setWindowSize,
+  waitForText,
+} from '../../support/renderApp';
 import {holdButton, touchButton} from '../live/liveHelpers';
-import {activateMarker, openMap} from '../map/mapDriver';
+import {activateMarker, createSurveyedWater, openMap} from '../map/mapDriver';
 
 const SMALL_PHONE = {width: 360, height: 640};
+const SMALL_LANDSCAPE = {width: 640, height: 360};
 const DEVICE_NAMES = {leadline: 'fullBoat', mavlink: 'ardupilotBoat'};
 const TAP_DURATION_MS = 100;
 
@@ -210,4 +218,39 @@ it('leaves Add spot as the only tool of the map during a trip', async () => {
   await advanceTime(1000);
   expect(screen.getByRole('button', {name: 'Add spot'})).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Route'})).toBeNull();
+});
+
+function reportLayout(testId, layout) {
+  return runInApp(() =>
+    fireEvent(screen.getByTestId(testId), 'layout', {nativeEvent: {layout}}),
+  );
+}
+
+it("keeps a rod's sheet open on Live when the phone turns upright", async () => {
+  await connectDevice(await renderWithRod(), 'wifiSonar');
+  await setWindowSize(SMALL_LANDSCAPE);
+  await openTab('Live');
+  await reportLayout('liveArea', {width: 640, height: 216});
+  await holdButton('Rod 1', TAP_DURATION_MS);
+
+  await setWindowSize(SMALL_PHONE);
+
+  expect(screen.getByText('Remove rod')).toBeOnTheScreen();
+});
+
+it('leaves the legend and the scale bar on a small map with four rods', async () => {
+  const app = await renderApp({windowSize: SMALL_LANDSCAPE});
+  await createSurveyedWater(app, 30);
+  await runInApp(async () => {
+    for (const number of [1, 2, 3, 4]) {
+      await addRod(app.services, number, getLakePosition(10 * number, 8));
+    }
+  });
+  await openMap();
+
+  await reportLayout('map', {width: 640, height: 264});
+  await reportLayout('mapDock', {height: 220});
+
+  expect(screen.getByRole('image', {name: /^Depth/})).toBeOnTheScreen();
+  expect(screen.getByRole('image', {name: /cale/})).toBeOnTheScreen();
 });
