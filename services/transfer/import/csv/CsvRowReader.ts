@@ -58,15 +58,28 @@ export class CsvRowReader {
       windowLength = 2 * (end - cursor);
       cursor += length;
       if (errorCode === 'InvalidQuotes') {
-        // Read as an opening quote, the one in `"big" fish` would swallow the rows up to the next quote.
-        const [lineText] = text.slice(cursor, end).split('\n', 1);
-        this.onRow(lineText.split(this.delimiter), this.line++);
-        cursor += lineText.length + 1;
+        cursor = this.readStrayQuoteRows(text, cursor);
         windowLength = 0;
       } else if (end === text.length) {
         break;
       }
     }
+    return cursor;
+  }
+
+  /**
+   * Read as an opening quote, the one in `"big" fish` would swallow the rows up to the next quote.
+   * Also reads the rows after it that are like it, since starting the parser costs far more than a row.
+   * Returns the offset after them.
+   */
+  private readStrayQuoteRows(text: string, start: number): number {
+    let cursor = start;
+    let lineText = getLine(text, cursor);
+    do {
+      this.onRow(lineText.split(this.delimiter), this.line++);
+      cursor += lineText.length + 1;
+      lineText = getLine(text, cursor);
+    } while (hasStrayQuote(lineText, this.delimiter));
     return cursor;
   }
 
@@ -90,6 +103,20 @@ export class CsvRowReader {
     });
     return errorCode ? {length, errorCode} : {length: text.length};
   }
+}
+
+/** `text` ends with a line break. Empty when `start` is its length. */
+function getLine(text: string, start: number): string {
+  return text.slice(start, Math.max(start, text.indexOf('\n', start)));
+}
+
+/** Whether the line's first quote opens a cell, and text follows the second in that cell. */
+function hasStrayQuote(lineText: string, delimiter: string): boolean {
+  const [before, , after = ''] = lineText.split('"', 3);
+  return (
+    (before === '' || before.endsWith(delimiter)) &&
+    after.split(delimiter, 1)[0].trim() !== ''
+  );
 }
 
 function countLineBreaks(text: string, start: number, end: number): number {
