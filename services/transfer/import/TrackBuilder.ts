@@ -101,8 +101,9 @@ export class TrackBuilder {
     let firstMs = 0;
     const compactRange = (start: number, end: number): void => {
       for (let index = start; index < end; index++) {
+        const rowLat = lat[index];
         const signedDepthM = depthM[index] * depthSign;
-        const skipReason = getSkipReason(lat[index], signedDepthM);
+        const skipReason = getSkipReason(rowLat, signedDepthM);
         if (skipReason) {
           this.skipLog.add(skipReason);
           continue;
@@ -110,13 +111,16 @@ export class TrackBuilder {
         if (count === 0) {
           firstMs = timeMs[index];
         }
-        lat[count] = lat[index];
-        lon[count] = lon[index];
+        if (count < index) {
+          lat[count] = rowLat;
+          lon[count] = lon[index];
+          hardness[count] = hardness[index];
+        }
+        const readingC = this.temperatures.toReading(tempC[index]);
         depthM[count] = signedDepthM;
-        tempC[count] = this.temperatures.toReading(tempC[index]);
-        hardness[count] = hardness[index];
+        tempC[count] = readingC;
         timeMs[count] = timeMs[index] - firstMs;
-        extents.add(lat[count], lon[count], signedDepthM, tempC[count]);
+        extents.add(rowLat, lon[count], signedDepthM, readingC);
         count++;
         interpolatedCount += isInterpolated[index];
       }
