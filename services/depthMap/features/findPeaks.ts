@@ -65,7 +65,9 @@ function isLocalMinimum(details: Vertex[], index: number): boolean {
   const count = details.length;
   for (let step = 1; step < count; step++) {
     const other =
-      details[(index + (step & 1 ? count - (step + 1) / 2 : step / 2)) % count];
+      details[
+        (index + (step & 1 ? count - 1 - (step >> 1) : step >> 1)) % count
+      ];
     if (other.depthM < depthM) {
       const dx = other.x - x;
       const dy = other.y - y;
@@ -103,17 +105,26 @@ function findTrackDirection(peak: Vertex, nearby: Vertex[]): Point | null {
     : null;
 }
 
-/** `peak` and the vertices of its pass in `direction`, nearest first. */
-function listTrack(peak: Vertex, nearby: Vertex[], direction: Point): Vertex[] {
-  const getAlongM = ({x, y}: Point): number =>
-    (x - peak.x) * direction.x + (y - peak.y) * direction.y;
-  const ahead = nearby.filter(
-    vertex =>
-      Math.abs(
-        (vertex.x - peak.x) * direction.y - (vertex.y - peak.y) * direction.x,
-      ) <= TRACK_HALF_WIDTH_M && getAlongM(vertex) > 0,
-  );
-  return [peak, ...ahead.sort((a, b) => getAlongM(a) - getAlongM(b))];
+/** `peak` and the vertices of its pass, nearest first: along `axis`, and against it. */
+function listTracks(peak: Vertex, nearby: Vertex[], axis: Point): Vertex[][] {
+  const {x, y} = peak;
+  const {x: axisX, y: axisY} = axis;
+  const onPass: {vertex: Vertex; alongM: number}[] = [];
+  for (let index = 0; index < nearby.length; index++) {
+    const vertex = nearby[index];
+    const dx = vertex.x - x;
+    const dy = vertex.y - y;
+    if (Math.abs(dx * axisY - dy * axisX) <= TRACK_HALF_WIDTH_M) {
+      onPass.push({vertex, alongM: dx * axisX + dy * axisY});
+    }
+  }
+  return [1, -1].map(sign => [
+    peak,
+    ...onPass
+      .filter(({alongM}) => sign * alongM > 0)
+      .sort((a, b) => sign * (a.alongM - b.alongM))
+      .map(({vertex}) => vertex),
+  ]);
 }
 
 /** The top's edge lies between two vertices, where the slope below them would reach the top's depth. */
@@ -181,7 +192,7 @@ function describePeak(vertex: Vertex, listNearby: ListNearby): Peak | null {
   }
   const nearby = listNearby(vertex, PEAK_REACH_M);
   const directions = [axis, {x: -axis.x, y: -axis.y}];
-  const tracks = directions.map(way => listTrack(vertex, nearby, way));
+  const tracks = listTracks(vertex, nearby, axis);
   const sides = tracks.map(findSide);
   const aheadIndex = sides[1] ? 0 : 1;
   const behind = sides[1 - aheadIndex];

@@ -12,9 +12,6 @@ const SORT_KEYS = ['x', 'y', 'depthM'] as const;
 
 /** On a track, `first` and `third` are the farthest apart of three consecutive points. */
 function isTrackStep(first: Point, second: Point, third: Point): boolean {
-  if (isWithin(second, third, MAX_JITTER_M)) {
-    return true;
-  }
   const stepM = getSeparationM(second, third);
   const spanM = getSeparationM(first, third);
   return spanM >= stepM && spanM >= getSeparationM(first, second);
@@ -60,7 +57,10 @@ export function isPingOrder(samples: Sample[]): boolean {
   const fixes = samples.filter(sample => !Number.isNaN(sample.x));
   let offTrackCount = 0;
   for (let index = 2; index < fixes.length; index++) {
-    if (!isTrackStep(fixes[index - 2], fixes[index - 1], fixes[index])) {
+    if (
+      !isWithin(fixes[index - 1], fixes[index], MAX_JITTER_M) &&
+      !isTrackStep(fixes[index - 2], fixes[index - 1], fixes[index])
+    ) {
       offTrackCount++;
     }
   }

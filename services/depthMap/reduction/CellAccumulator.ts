@@ -18,25 +18,31 @@ const MIN_CHANGED_CELL_COUNT = 4;
 
 /** A cell's weighted sums have the fields of its record, and then this one. */
 const ATTRIBUTE_WEIGHT = CELL_FIELD_COUNT;
+const SUM_FIELD_COUNT = CELL_FIELD_COUNT + 1;
+const NO_OFFSET = -1;
 
 interface TileSums {
   address: TileAddress;
-  /** Flat, because an object per cell makes garbage collection slow. */
+  /** Flat, because an object per cell makes garbage collection slow. A removed cell stays, with weight 0. */
   sums: number[];
-  /** Into `sums`, by row and column; the keys are unique within one tile. */
-  offsets: Map<number, number>;
+  /** Into `sums` for each cell of the tile, row by row. */
+  offsets: Int32Array;
+  cellCount: number;
   changedCellCount: number;
 }
 
 function encodeTile(
-  {address, sums, offsets}: TileSums,
+  {address, sums, cellCount}: TileSums,
   revision: number,
 ): TileCells {
-  const records = new Float32Array(offsets.size * CELL_FIELD_COUNT);
+  const records = new Float32Array(cellCount * CELL_FIELD_COUNT);
   let hasAttribute = false;
   let target = 0;
-  offsets.forEach(source => {
+  for (let source = 0; source < sums.length; source += SUM_FIELD_COUNT) {
     const weight = sums[source + CELL_WEIGHT];
+    if (weight === 0) {
+      continue;
+    }
     const attributeWeight = sums[source + ATTRIBUTE_WEIGHT];
     records[target + CELL_X] = sums[source + CELL_X] / weight;
     records[target + CELL_Y] = sums[source + CELL_Y] / weight;
@@ -48,7 +54,7 @@ function encodeTile(
     records[target + CELL_WEIGHT] = weight < 1 ? weight : 1;
     hasAttribute ||= attributeWeight > 0;
     target += CELL_FIELD_COUNT;
-  });
+  }
   return {address, revision, hasAttribute, records};
 }
 
@@ -65,32 +71,38 @@ export class CellAccumulator implements SampleStore {
   add({x, y, depthM, attribute, weight}: Sample): void {
     const column = Math.floor(x / CELL_SIZE_M);
     const row = Math.floor(y / CELL_SIZE_M);
-    const tileColumn = column - this.firstColumn;
-    const tileRow = row - this.firstRow;
-    const tile =
-      this.currentTile &&
-      tileColumn >= 0 &&
-      tileColumn < CELLS_PER_TILE &&
-      tileRow >= 0 &&
-      tileRow < CELLS_PER_TILE
-        ? this.currentTile
-        : this.enterTile(column, row);
+    let tile = this.currentTile;
+    let tileColumn = column - this.firstColumn;
+    let tileRow = row - this.firstRow;
+    if (
+      !tile ||
+      tileColumn < 0 ||
+      tileColumn >= CELLS_PER_TILE ||
+      tileRow < 0 ||
+      tileRow >= CELLS_PER_TILE
+    ) {
+      tile = this.enterTile(column, row);
+      tileColumn = column - this.firstColumn;
+      tileRow = row - this.firstRow;
+    }
     const {sums, offsets} = tile;
-    const index = row * CELLS_PER_TILE + column;
-    let offset = offsets.get(index);
-    if (offset === undefined) {
+    const index = tileRow * CELLS_PER_TILE + tileColumn;
+    let offset = offsets[index];
+    if (offset === NO_OFFSET) {
       offset = sums.length;
       // In the order of the fields.
       sums.push(x * weight, y * weight, depthM * weight, 0, weight, 0);
       tile.changedCellCount++;
-      offsets.set(index, offset);
+      tile.cellCount++;
+      offsets[index] = offset;
     } else {
       sums[offset + CELL_X] += x * weight;
       sums[offset + CELL_Y] += y * weight;
       sums[offset + CELL_DEPTH] += depthM * weight;
       if ((sums[offset + CELL_WEIGHT] += weight) === 0) {
         tile.changedCellCount++;
-        offsets.delete(index);
+        tile.cellCount--;
+        offsets[index] = NO_OFFSET;
       }
     }
     if (attribute >= 0) {
@@ -133,7 +145,8 @@ export class CellAccumulator implements SampleStore {
     const tile = this.tiles.get(key) ?? {
       address,
       sums: [],
-      offsets: new Map(),
+      offsets: new Int32Array(CELLS_PER_TILE ** 2).fill(NO_OFFSET),
+      cellCount: 0,
       changedCellCount: 0,
     };
     this.tiles.set(key, tile);

@@ -82,7 +82,9 @@ function findRidgePoints(
     const {x, y, depthM} = vertex.top ?? vertex;
     checkPoint(x, y, depthM);
   }
-  return new Float32Array([...points.values()].flat());
+  const fields: number[] = [];
+  points.forEach(point => fields.push(...point));
+  return new Float32Array(fields);
 }
 
 function thinGaps(gaps: Gap[], rectangle: Rectangle): Float32Array {

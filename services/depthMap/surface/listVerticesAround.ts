@@ -72,13 +72,13 @@ export function listVerticesAround(
       const {minX, minY, maxX, maxY} = areas[index];
       for (let position = 0; position < list.length; position++) {
         const vertex = list[position];
-        const {x, y} = vertex;
+        const {x} = vertex;
         // Most vertices fail this test, so it is made without a call.
         if (
           x >= minX &&
           x <= maxX &&
-          y >= minY &&
-          y <= maxY &&
+          vertex.y >= minY &&
+          vertex.y <= maxY &&
           (index === 0 || !containsPoint(areas[index - 1], vertex))
         ) {
           result.push(vertex);

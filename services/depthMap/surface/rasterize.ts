@@ -54,7 +54,7 @@ function fillTriangle(
   const northY = (north.y - southY) / NODE_SPACING_M;
   const firstRow = southRow > 0 ? Math.ceil(southRow) : 0;
   const rowLimit = southRow + northY;
-  if (firstRow > rowLimit) {
+  if (firstRow > rowLimit || firstRow > LAST_NODE) {
     return;
   }
   const southColumn = (southX - minX) / NODE_SPACING_M;
@@ -112,10 +112,11 @@ function extendEdge(
     const y = row * NODE_SPACING_M - offsetY;
     for (let column = firstColumn; column <= lastColumn; column++) {
       const node = row * TILE_NODE_COUNT + column;
-      const nearestM = (MAX_COVERAGE - coverage[node]) / COVERAGE_PER_M;
-      if (nearestM === 0) {
+      const nodeCoverage = coverage[node];
+      if (nodeCoverage === MAX_COVERAGE) {
         continue;
       }
+      const nearestM = (MAX_COVERAGE - nodeCoverage) / COVERAGE_PER_M;
       const x = column * NODE_SPACING_M - offsetX;
       const projected = (x * dx + y * dy) / lengthSquared;
       const fraction = projected < 0 ? 0 : projected > 1 ? 1 : projected;
@@ -146,13 +147,15 @@ function forEachNodeInCircle(
   const firstColumn = getFirstNode(offsetX - radiusM);
   const lastColumn = getLastNode(offsetX + radiusM);
   const lastRow = getLastNode(offsetY + radiusM);
+  const radiusSquared = radiusM * radiusM;
   for (let row = getFirstNode(offsetY - radiusM); row <= lastRow; row++) {
     const y = row * NODE_SPACING_M - offsetY;
+    const ySquared = y * y;
     for (let column = firstColumn; column <= lastColumn; column++) {
       const x = column * NODE_SPACING_M - offsetX;
-      const distanceM = Math.sqrt(x * x + y * y);
-      if (distanceM < radiusM) {
-        visit(row * TILE_NODE_COUNT + column, distanceM);
+      const distanceSquared = x * x + ySquared;
+      if (distanceSquared < radiusSquared) {
+        visit(row * TILE_NODE_COUNT + column, Math.sqrt(distanceSquared));
       }
     }
   }

@@ -2,6 +2,7 @@ import {
   createField,
   type Field,
   getTileKey,
+  MAX_COVERAGE,
   TILE_NODE_COUNT,
   type TileAddress,
 } from './grid';
@@ -132,7 +133,11 @@ export function smoothField(
       }
     }
   }
-  if (window.coverage.every(coverage => coverage <= 0)) {
+  // The native search settles most tiles.
+  if (
+    !window.coverage.includes(MAX_COVERAGE) &&
+    window.coverage.every(coverage => coverage <= 0)
+  ) {
     return null;
   }
   return {
