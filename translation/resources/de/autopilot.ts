@@ -21,13 +21,13 @@ export const autopilot: Translation['autopilot'] = {
     lowBattery: 'Das Boot braucht mehr als 20\u00A0% Akku.',
     notArmed: 'Die Motoren sind nicht freigegeben.',
     noHome: 'Lege zuerst Home fest.',
-    atHome: 'Das Boot ist schon am Homepunkt.',
+    atHome: 'Das Boot ist schon bei Home.',
     noSonar: 'Zum Vermessen muss ein Echolot verbunden sein.',
     unsafeSettings:
       'Die Einstellungen des Boots sind für eine Fahrt nicht sicher. Korrigiere sie im Bootscheck.',
     homeUnconfirmed: 'Gib zuerst an, ob sich Home geändert hat.',
     offPath:
-      'Das Boot hat seinen Weg verlassen und kann nicht sicher fortsetzen. Tippe auf Stopp und starte neu.',
+      'Das Boot hat seinen Weg verlassen und kann nicht sicher weiterfahren. Tippe auf Stopp und starte eine neue Fahrt.',
     outOfRange: 'Der Akku reicht bei dieser Fahrt nicht für den Rückweg.',
     noValidPlan:
       'Der Weg hat sich gerade geändert. Prüfe ihn und versuche es erneut.',
@@ -86,7 +86,7 @@ export const autopilot: Translation['autopilot'] = {
     awayFromHome:
       'Die Fahrt ist zu Ende, das Boot ist {{distance}} von Home entfernt.',
     finished: 'Die Fahrt ist zu Ende. Sieh nach, wo das Boot ist.',
-    stuck: 'Das Boot sitzt vielleicht fest. Motoren gestoppt. Setze zurück.',
+    stuck: 'Das Boot sitzt evtl. fest. Motoren gestoppt. Fahre rückwärts.',
   },
   overridden: 'Autopilot pausiert. Du steuerst.',
   sendBoat: {
@@ -114,9 +114,9 @@ export const autopilot: Translation['autopilot'] = {
       'Der Hinweg hat mehr Kurven, als das Boot speichern kann. Es kürzt deshalb einige ab.',
     confirm: 'So zurückfahren',
     obstructed:
-      'Die Karte zeigt keinen freien Weg nach Home. Dies ist der Hinweg rückwärts; prüfe ihn zuerst.',
+      'Die Karte zeigt keinen freien Weg zu Home. Dies ist der Hinweg rückwärts; prüfe ihn zuerst.',
     unchecked:
-      'Das Boot fährt den Hinweg zurück und kann ein Sperrgebiet oder eine Schnur kreuzen. Prüfe den Weg zuerst.',
+      'Das Boot fährt den Hinweg zurück und kann eine Sperrzone oder eine Schnur kreuzen. Prüfe den Weg zuerst.',
   },
   home: {
     message: 'Das Boot ist {{distance}} von Home entfernt. Neuer Angelplatz?',
@@ -129,11 +129,11 @@ export const autopilot: Translation['autopilot'] = {
   releases: {
     released: 'Das Futter wurde abgeworfen.',
     refused:
-      'Das Boot hat die Futterklappe nicht geöffnet, es wurde kein Futter abgeworfen.',
+      'Das Boot hat die Futterluke nicht geöffnet, es wurde kein Futter abgeworfen.',
     unconfirmed:
-      'Der Futterabwurf wurde nicht bestätigt. Prüfe die Futterklappe.',
+      'Der Futterabwurf wurde nicht bestätigt. Prüfe die Futterluke.',
     partial:
-      'Bestätigte Futterabwürfe: {{number}} von {{total}}. Prüfe die Futterklappen.',
+      'Bestätigte Futterabwürfe: {{number}} von {{total}}. Prüfe die Futterluken.',
   },
   refusals: {
     invalidRoute: 'Eine Route braucht 2 bis 20 Wegpunkte.',

@@ -56,7 +56,7 @@ export const autopilot = {
     unknownFailsafe: 'Connection lost — the boat may still be moving',
     lastSeen: 'Last seen {{distance}} from Home, bearing {{bearing}}',
     stopUndelivered:
-      'The boat has not confirmed Stop. It goes out as soon as the connection is back.',
+      'The boat has not confirmed Stop. Stop is sent as soon as the connection is back.',
     dismiss: 'Hide',
     dismissTitle: 'Hide the autopilot bar?',
     dismissMessage:

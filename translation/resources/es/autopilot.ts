@@ -27,7 +27,7 @@ export const autopilot: Translation['autopilot'] = {
       'Los ajustes del barco no son seguros para un trayecto. Corrígelos en la revisión del barco.',
     homeUnconfirmed: 'Indica primero si la base ha cambiado.',
     offPath:
-      'El barco ha dejado su recorrido y no puede reanudar con seguridad. Páralo e inicia otro trayecto.',
+      'El barco se ha salido del recorrido y no puede seguir con seguridad. Toca Parar e inicia otro trayecto.',
     outOfRange: 'La batería no alcanzaría para volver de este trayecto.',
     noValidPlan:
       'El recorrido acaba de cambiar. Revísalo y vuelve a intentarlo.',
@@ -61,7 +61,7 @@ export const autopilot: Translation['autopilot'] = {
     lastSeen:
       'Visto por última vez a {{distance}} de la base, dirección {{bearing}}',
     stopUndelivered:
-      'El barco no ha confirmado la orden de parar. Saldrá en cuanto vuelva la conexión.',
+      'El barco no ha confirmado la orden de parar. La orden se enviará al reconectar.',
     dismiss: 'Ocultar',
     dismissTitle: '¿Ocultar la barra del autopiloto?',
     dismissMessage:
@@ -124,7 +124,7 @@ export const autopilot: Translation['autopilot'] = {
       'El barco está a {{distance}} de la base. ¿Has cambiado de puesto?',
     move: 'Fijar la base aquí',
     keep: 'Mantener la base',
-    moveToLaunch: 'Fijar la base en la salida',
+    moveToLaunch: 'Base en el lugar de salida',
   },
   openBoatCheck: 'Abrir la revisión del barco',
   noFix: 'Esperando el GPS',
@@ -151,11 +151,11 @@ export const autopilot: Translation['autopilot'] = {
     noPasses:
       'El barco no puede alcanzar ninguna pasada aquí. Marca más agua abierta.',
     invalidOutline:
-      'El contorno se cruza o es demasiado pequeño. Marca las esquinas en orden.',
+      'El contorno se cruza o es demasiado pequeño. Marca los vértices en orden.',
     missingHopper:
       'El waypoint marcado abre una tolva que este barco no tiene.',
     chartUnavailable:
-      'No se pudo leer el mapa de estas aguas, así que no se puede comprobar el camino.',
+      'No se pudo leer el mapa de este lago, así que no se puede comprobar el camino.',
   },
   obstacles: {
     shoreline: 'en tierra',
@@ -184,7 +184,7 @@ export const autopilot: Translation['autopilot'] = {
     battery: 'Batería, con vuelta',
     unsurveyed: '{{distance}} sin mapear (a trazos). Comprueba que esté libre.',
     suspect:
-      '{{distance}} sin mapear (a trazos); las profundidades cercanas sugieren tierra o un bajo.',
+      '{{distance}} sin mapear (a trazos); las profundidades cercanas sugieren tierra o un bajío.',
     coverage:
       'Las pasadas cubren el {{percentage}}\u00A0% del área. El barco evita el resto.',
     deferred_one:

@@ -45,7 +45,7 @@ export const autopilot: Translation['autopilot'] = {
     stopping: 'Arrêt du bateau…',
     maneuvers: {
       return: 'Le bateau revient de lui-même',
-      positionHold: 'Le bateau tient sa position aux moteurs',
+      positionHold: 'Le bateau tient sa position au moteur',
       other: 'Le bateau se dirige seul',
     },
     goingOut: 'En route',
@@ -57,9 +57,9 @@ export const autopilot: Translation['autopilot'] = {
     failsafe: 'Connexion perdue – le bateau suit son failsafe',
     noFailsafe: 'Connexion perdue – sans failsafe, le bateau continue',
     unknownFailsafe: 'Connexion perdue – le bateau avance peut-être encore',
-    lastSeen: 'Vu en dernier à {{distance}} de la base, relèvement {{bearing}}',
+    lastSeen: 'Dernière position à {{distance}} de la base, azimut {{bearing}}',
     stopUndelivered:
-      'Le bateau n’a pas confirmé le stop. Il partira dès le retour de la connexion.',
+      'Le bateau n’a pas confirmé Stop. L’ordre sera envoyé dès la reconnexion.',
     dismiss: 'Masquer',
     dismissTitle: 'Masquer la barre du pilote auto\u00A0?',
     dismissMessage:
@@ -72,7 +72,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'Il est réglé pour tenir sa position.',
     },
     stopNeedsLink:
-      'Le bateau n’a pas confirmé le stop. Reconnectez-le pour l’envoyer.',
+      'Le bateau n’a pas confirmé Stop. Reconnectez-le pour envoyer l’ordre.',
   },
   outcomes: {
     arrived: 'Le bateau est arrivé.',
@@ -86,7 +86,7 @@ export const autopilot: Translation['autopilot'] = {
       'Le trajet est terminé et le bateau est à {{distance}} de la base.',
     finished: 'Le trajet est terminé. Vérifiez où est le bateau.',
     stuck:
-      'Le bateau est peut-être coincé\u00A0: moteurs coupés. Essayez de reculer.',
+      'Bateau peut-être coincé\u00A0: moteurs coupés. Tentez la marche arrière.',
   },
   overridden: 'Pilote auto en pause. Vous avez la barre.',
   sendBoat: {
@@ -123,17 +123,17 @@ export const autopilot: Translation['autopilot'] = {
       'Le bateau est à {{distance}} de la base. Avez-vous changé de poste\u00A0?',
     move: 'Placer la base ici',
     keep: 'Garder la base',
-    moveToLaunch: 'Placer la base au départ',
+    moveToLaunch: 'Base au point de départ',
   },
   openBoatCheck: 'Ouvrir le contrôle du bateau',
   noFix: 'En attente du GPS',
   releases: {
     released: 'L’amorce a été larguée.',
     refused:
-      'Le bateau a refusé d’ouvrir la trappe\u00A0: aucune amorce n’a été larguée.',
-    unconfirmed: 'Le largage n’a pas été confirmé. Vérifiez la trappe.',
+      'Le bateau a refusé d’ouvrir la trémie\u00A0: aucune amorce n’a été larguée.',
+    unconfirmed: 'Le largage n’a pas été confirmé. Vérifiez la trémie.',
     partial:
-      'Largages confirmés\u00A0: {{number}} sur {{total}}. Vérifiez les trappes.',
+      'Largages confirmés\u00A0: {{number}} sur {{total}}. Vérifiez les trémies.',
   },
   refusals: {
     invalidRoute: 'Un parcours doit compter de 2 à 20 étapes.',
@@ -149,9 +149,9 @@ export const autopilot: Translation['autopilot'] = {
     tooLong:
       'La batterie est trop faible pour un passage et le retour. Rechargez-la.',
     noPasses:
-      'Le bateau ne peut atteindre aucun passage ici. Marquez plus d’eau libre.',
+      'Le bateau ne peut atteindre aucun passage ici. Marquez davantage d’eau libre.',
     invalidOutline:
-      'Le contour se croise ou est trop petit. Marquez les coins dans l’ordre.',
+      'Le contour se croise ou est trop petit. Marquez les angles dans l’ordre.',
     missingHopper: 'L’étape marquée ouvre une trémie que ce bateau n’a pas.',
     chartUnavailable:
       'La carte de ce plan d’eau est illisible\u00A0: le trajet ne peut pas être vérifié.',

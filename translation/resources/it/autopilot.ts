@@ -17,14 +17,14 @@ export const autopilot: Translation['autopilot'] = {
     batteryUnknown:
       'Il barchino non ha comunicato il livello della batteria. Controlla il sensore della batteria.',
     voltageOnly:
-      'Il barchino comunica solo la tensione. Scegli il tipo di batteria nel controllo barchino.',
+      'Il barchino comunica solo la tensione. Scegli il tipo di batteria nel controllo del barchino.',
     lowBattery: 'Il barchino deve avere più del 20% di batteria.',
     notArmed: 'I motori non sono armati.',
     noHome: 'Prima imposta la base.',
     atHome: 'Il barchino è già alla base.',
     noSonar: 'Per un rilievo serve un ecoscandaglio collegato.',
     unsafeSettings:
-      'Le impostazioni del barchino non sono sicure per un tragitto. Correggile nel controllo barchino.',
+      'Le impostazioni del barchino non sono sicure per un tragitto. Correggile nel controllo del barchino.',
     homeUnconfirmed: 'Prima indica se la base è cambiata.',
     offPath:
       'Il barchino ha lasciato il percorso e non può riprendere in sicurezza. Tocca Stop e avvia un nuovo tragitto.',
@@ -59,7 +59,7 @@ export const autopilot: Translation['autopilot'] = {
     lastSeen:
       'Ultima posizione a {{distance}} dalla base, direzione {{bearing}}',
     stopUndelivered:
-      'Il barchino non ha confermato lo stop. Partirà appena torna la connessione.',
+      'Il barchino non ha confermato Stop. Il comando sarà inviato alla riconnessione.',
     dismiss: 'Nascondi',
     dismissTitle: 'Nascondere la barra dell’autopilota?',
     dismissMessage:
@@ -72,7 +72,7 @@ export const autopilot: Translation['autopilot'] = {
       positionHold: 'È impostato per mantenere la posizione.',
     },
     stopNeedsLink:
-      'Il barchino non ha confermato lo stop. Ricollegalo per inviarlo.',
+      'Il barchino non ha confermato Stop. Ricollegalo per inviare il comando.',
   },
   outcomes: {
     arrived: 'Il barchino è arrivato.',
@@ -111,7 +111,7 @@ export const autopilot: Translation['autopilot'] = {
     gaps: 'Una parte dell’andata non è stata registrata, quindi il barchino la farà in linea retta.',
     simplified:
       'L’andata ha più curve di quante il barchino possa memorizzarne, quindi ne taglierà alcune.',
-    confirm: 'Rientra da qui',
+    confirm: 'Rientra così',
     obstructed:
       'La mappa non mostra vie libere verso la base. Questo ripercorre l’andata: controllalo prima.',
     unchecked:
@@ -149,11 +149,11 @@ export const autopilot: Translation['autopilot'] = {
     noPasses:
       'Qui il barchino non può raggiungere alcuna passata. Segna più acqua libera.',
     invalidOutline:
-      'Il contorno si incrocia o è troppo piccolo. Segna gli angoli in ordine.',
+      'Il contorno si incrocia o è troppo piccolo. Segna i vertici in ordine.',
     missingHopper:
       'Il waypoint segnato apre una vasca che questo barchino non ha.',
     chartUnavailable:
-      'Impossibile leggere la mappa di queste acque, quindi il percorso non può essere verificato.',
+      'Impossibile leggere la mappa di questo lago, quindi il percorso non può essere verificato.',
   },
   obstacles: {
     shoreline: 'sulla terraferma',
@@ -163,10 +163,10 @@ export const autopilot: Translation['autopilot'] = {
     shallow: 'in acqua troppo bassa per il barchino',
   },
   approach: {
-    title: 'Punto di accesso',
+    title: 'Punto d’ingresso',
     hint: 'Per arrivare da un lato, trascina l’anello sul percorso o tocca la mappa.',
-    set: 'Accedi da qui',
-    remove: 'Rimuovi il punto di accesso',
+    set: 'Entra da qui',
+    remove: 'Rimuovi il punto d’ingresso',
   },
   preview: {
     open: 'Vedi tragitto',

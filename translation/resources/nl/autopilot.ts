@@ -57,9 +57,9 @@ export const autopilot: Translation['autopilot'] = {
     failsafe: 'Verbinding weg – de boot volgt zijn failsafe',
     noFailsafe: 'Verbinding weg – de boot heeft geen failsafe en vaart door',
     unknownFailsafe: 'Verbinding weg – de boot vaart misschien nog',
-    lastSeen: 'Laatst gezien op {{distance}} van Home, peiling {{bearing}}',
+    lastSeen: 'Laatst gezien op {{distance}} van Home, richting {{bearing}}',
     stopUndelivered:
-      'De boot heeft Stop niet bevestigd. Het wordt verstuurd zodra de verbinding terug is.',
+      'De boot heeft Stop niet bevestigd. De opdracht volgt zodra de verbinding terug is.',
     dismiss: 'Verbergen',
     dismissTitle: 'Autopilootbalk verbergen?',
     dismissMessage:
@@ -89,11 +89,11 @@ export const autopilot: Translation['autopilot'] = {
   },
   overridden: 'Autopiloot gepauzeerd. Jij stuurt.',
   sendBoat: {
-    action: 'Boot sturen',
+    action: 'Uitvaren',
     bait: 'Voer lossen bij aankomst',
     returnAfter: 'Daarna terugkomen',
-    confirm: 'Sturen',
-    here: 'Hierheen sturen',
+    confirm: 'Start',
+    here: 'Hierheen varen',
   },
   hoppers: {
     single: 'Voer',
@@ -115,14 +115,14 @@ export const autopilot: Translation['autopilot'] = {
     obstructed:
       'De kaart toont geen vrije weg naar Home. Dit volgt de heenweg terug, dus controleer die eerst.',
     unchecked:
-      'De boot vaart de heenweg terug en kan een verboden gebied of een lijn kruisen. Controleer dit eerst.',
+      'De boot vaart de heenweg terug en kan een verboden zone of een lijn kruisen. Controleer dit eerst.',
   },
   home: {
     message:
-      'De boot ligt {{distance}} van Home. Zit je op een andere visplek?',
+      'De boot ligt {{distance}} van Home. Zit je op een andere oeverstek?',
     move: 'Home hier zetten',
     keep: 'Home behouden',
-    moveToLaunch: 'Home bij het vertrek zetten',
+    moveToLaunch: 'Home op vertrekpunt zetten',
   },
   openBoatCheck: 'Bootcheck openen',
   noFix: 'Wacht op gps',
@@ -152,7 +152,7 @@ export const autopilot: Translation['autopilot'] = {
     invalidOutline:
       'De omtrek kruist zichzelf of is te klein. Markeer de hoeken op volgorde.',
     missingHopper:
-      'Het gemarkeerde waypoint opent een voerklep die deze boot niet heeft.',
+      'Het gemarkeerde waypoint opent een voerbak die deze boot niet heeft.',
     chartUnavailable:
       'De kaart van dit water kon niet worden gelezen, dus de weg is niet te controleren.',
   },
