@@ -21,7 +21,7 @@ export const alerts: Translation['alerts'] = {
   },
   failsafe: {
     link: 'Failsafe: Das Boot hat die Verbindung verloren.',
-    radio: 'Failsafe: Das Boot hat die Fernsteuerung verloren.',
+    radio: 'Failsafe: Das Boot empfängt die Fernsteuerung nicht.',
     battery: 'Failsafe: Der Akku des Boots ist schwach.',
     gps: 'Failsafe: Das Boot hat keine Position. Steuere von Hand.',
     fence: 'Failsafe: Das Boot hat seinen Geozaun überquert.',

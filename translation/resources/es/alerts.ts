@@ -20,7 +20,7 @@ export const alerts: Translation['alerts'] = {
   },
   failsafe: {
     link: 'Failsafe: el barco perdió la conexión.',
-    radio: 'Failsafe: el barco perdió el mando.',
+    radio: 'Failsafe: el barco no recibe la emisora.',
     battery: 'Failsafe: la batería del barco está baja.',
     gps: 'Failsafe: posición perdida. Pilota a mano.',
     fence: 'Failsafe: el barco cruzó su cerca virtual.',

@@ -21,7 +21,7 @@ export const alerts: Translation['alerts'] = {
   },
   failsafe: {
     link: 'Failsafe\u00A0: le bateau a perdu la connexion.',
-    radio: 'Failsafe\u00A0: le bateau a perdu sa radiocommande.',
+    radio: 'Failsafe\u00A0: signal de la radiocommande perdu.',
     battery: 'Failsafe\u00A0: la batterie du bateau est faible.',
     gps: 'Failsafe\u00A0: position perdue. Pilotez à la main.',
     fence: 'Failsafe\u00A0: le bateau a franchi sa barrière virtuelle.',
@@ -47,5 +47,5 @@ export const alerts: Translation['alerts'] = {
   linkRestored: '{{name}} est reconnecté après {{duration}} sans contact.',
   shallowWater: 'Haut-fond\u00A0: moins de {{depth}}.',
   depthLimit:
-    'Le bateau masque les profondeurs de plus de {{depth}}. Relevez sa limite pour cartographier ici.',
+    'Le bateau masque les profondeurs de plus de {{depth}}. Augmentez sa limite pour cartographier ici.',
 };

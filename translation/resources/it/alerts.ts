@@ -21,16 +21,16 @@ export const alerts: Translation['alerts'] = {
   },
   failsafe: {
     link: 'Failsafe: il barchino ha perso la connessione.',
-    radio: 'Failsafe: il barchino ha perso il radiocomando.',
-    battery: 'Failsafe: la batteria del barchino è scarica.',
+    radio: 'Failsafe: segnale del radiocomando perso.',
+    battery: 'Failsafe: batteria del barchino quasi scarica.',
     gps: 'Failsafe: posizione persa. Guida a mano.',
     fence: 'Failsafe: il barchino ha superato il recinto virtuale.',
   },
   noFix: 'Il barchino non ha una posizione GPS affidabile.',
   missedPasses_one:
-    '{{count}} passaggio su {{total}} non è stato registrato per intero.',
+    '{{count}} passata su {{total}} non è stata registrata per intero.',
   missedPasses_other:
-    '{{count}} passaggi su {{total}} non sono stati registrati per intero.',
+    '{{count}} passate su {{total}} non sono state registrate per intero.',
   runMissedPasses: 'Ripeti',
   hazardAhead: {
     land: 'Il barchino va verso terra.',
@@ -45,7 +45,7 @@ export const alerts: Translation['alerts'] = {
     recording: '{{name}} ha smesso di rispondere durante la registrazione.',
   },
   linkRestored:
-    '{{name}} è di nuovo connesso dopo {{duration}} senza contatto.',
+    '{{name}} è di nuovo collegato dopo {{duration}} senza contatto.',
   shallowWater: 'Acqua bassa: meno di {{depth}}.',
   depthLimit:
     'Il barchino nasconde le profondità oltre {{depth}}. Alza il suo limite per mappare qui.',

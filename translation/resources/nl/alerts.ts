@@ -20,11 +20,11 @@ export const alerts: Translation['alerts'] = {
       'De scan kon niet worden afgerond. Maak opslagruimte vrij en herstart Leadline om hem te herstellen.',
   },
   failsafe: {
-    link: 'Failsafe: de boot verloor de verbinding.',
-    radio: 'Failsafe: de boot verloor zijn zender.',
+    link: 'Failsafe: de boot is de verbinding kwijt.',
+    radio: 'Failsafe: geen signaal van de handzender.',
     battery: 'Failsafe: de accu van de boot is bijna leeg.',
     gps: 'Failsafe: positie kwijt. Stuur met de hand.',
-    fence: 'Failsafe: de boot ging over zijn geofence.',
+    fence: 'Failsafe: de boot is buiten zijn geofence.',
   },
   noFix: 'De boot heeft geen betrouwbare gps-positie.',
   missedPasses_one:
@@ -36,8 +36,8 @@ export const alerts: Translation['alerts'] = {
     land: 'De boot vaart op land af.',
     shallow: 'De boot vaart op een ondiepte af.',
     exclusionZone: 'De boot vaart op een verboden zone af.',
-    exclusionLine: 'De boot kruist zo een lijn.',
-    suspectedLand: 'De dieptes wijzen op land of een ondiepte voor de boot.',
+    exclusionLine: 'De boot dreigt een lijn te kruisen.',
+    suspectedLand: 'De dieptes wijzen op land of een ondiepte vóór de boot.',
   },
   linkLost: {
     trip: '{{name}} reageert niet meer.',
