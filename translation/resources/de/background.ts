@@ -23,9 +23,9 @@ export const background: Translation['background'] = {
   silence: 'Stummschalten',
   restrictions: {
     noLocation:
-      'Lass Leadline geöffnet. Ohne Standortzugriff reißt die WLAN-Verbindung beim Sperren ab.',
+      'Lass Leadline im Vordergrund. Ohne Standortzugriff reißt die WLAN-Verbindung beim Sperren ab.',
     noService:
-      'Lass Leadline geöffnet. Dein Handy lässt es nicht im Hintergrund laufen.',
+      'Lass Leadline im Vordergrund. Dein Handy lässt es nicht im Hintergrund laufen.',
   },
   allowLocation: 'Standort erlauben',
   suspended:
@@ -77,7 +77,7 @@ export const background: Translation['background'] = {
     fish: 'Fisch',
   },
   refused: 'Du kannst das in den Handy-Einstellungen erlauben.',
-  keepOnScreen: 'Lass Leadline während der Fahrt geöffnet.',
+  keepOnScreen: 'Lass Leadline bei der Fahrt im Vordergrund.',
   restrictionNote: 'Bei Fahrt und Aufnahme in Leadline bleiben.',
   transferPauses:
     'Lass Leadline geöffnet; der Bildschirm bleibt an. Sperrst du das Handy oder wechselst die App, pausiert der Vorgang, bis du zurückkommst.',

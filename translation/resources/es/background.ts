@@ -60,9 +60,9 @@ export const background: Translation['background'] = {
     cues: 'Probar los sonidos cortos',
     volume: {
       alarm:
-        'Todos suenan también en silencio, al volumen de alarma del móvil.',
+        'Todos suenan también en modo silencio, al volumen de alarma del móvil.',
       media:
-        'Todos suenan también en silencio, al volumen de la música. Súbelo antes de dormir.',
+        'Todos suenan también en modo silencio, al volumen de la música. Súbelo antes de dormir.',
     },
     play: 'Reproducir: {{name}}',
   },

@@ -66,8 +66,8 @@ export const background: Translation['background'] = {
     play: 'Écouter\u00A0: {{name}}',
   },
   sounds: {
-    linkLost: 'Connexion perdue en trajet',
-    stuck: 'Bateau bloqué',
+    linkLost: 'Connexion perdue en route',
+    stuck: 'Bateau coincé',
     failsafe: 'Failsafe ou pas de GPS',
     lowBattery: 'Batterie faible',
     shallow: 'Haut-fond ou obstacle',

@@ -6,7 +6,7 @@ export const background: Translation['background'] = {
     alerts: 'Avvisi',
   },
   status: {
-    connected: 'Connesso',
+    connected: 'Collegato',
     lost: 'Connessione persa',
     recording: 'Registrazione · {{minutes}}\u00A0min',
     firmwareUpdate: 'Aggiornamento del firmware',
@@ -60,15 +60,15 @@ export const background: Translation['background'] = {
     cues: 'Prova i suoni brevi',
     volume: {
       alarm:
-        'Tutti i suoni si sentono anche in silenzioso, al volume della sveglia del telefono.',
+        'Tutti i suoni si sentono anche in modalità silenziosa, al volume della sveglia del telefono.',
       media:
-        'Tutti i suoni si sentono anche in silenzioso, al volume della musica. Alzalo prima di dormire.',
+        'Tutti i suoni si sentono anche in modalità silenziosa, al volume della musica. Alzalo prima di dormire.',
     },
     play: 'Riproduci: {{name}}',
   },
   sounds: {
     linkLost: 'Connessione persa in tragitto',
-    stuck: 'Barchino bloccato',
+    stuck: 'Barchino incagliato',
     failsafe: 'Failsafe o GPS assente',
     lowBattery: 'Batteria scarica',
     shallow: 'Acqua bassa o ostacolo',
