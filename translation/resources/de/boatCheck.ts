@@ -69,7 +69,7 @@ export const boatCheck: Translation['boatCheck'] = {
     rebootPostponed: {
       title: 'Das Boot wurde nicht neu gestartet',
       message:
-        'Leadline startet es nur neu, wenn es still am Homepunkt liegt. Hol es heran und korrigiere erneut, oder schalte es aus und ein.',
+        'Leadline startet es nur neu, wenn es still bei Home liegt. Hol es heran und korrigiere erneut, oder schalte es aus und ein.',
     },
     refused: {
       title: 'Das Boot hat nicht alles angenommen',

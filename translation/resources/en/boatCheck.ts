@@ -166,7 +166,7 @@ export const boatCheck = {
     packCapacityMismatch: {
       title: 'The battery percentage is wrong',
       message:
-        'The boat counts with another battery size than the one you entered.',
+        'The boat is set to a different battery size from the one you entered.',
     },
     batteryFailsafeOff: {
       title: 'A flat battery would strand it',

@@ -143,7 +143,7 @@ export const boatCheck: Translation['boatCheck'] = {
     poweredAfterMission: {
       title: 'Los motores siguen en marcha tras un trayecto',
       message:
-        'Las hélices podrían girar sobre tu puesto o mientras sacas el barco.',
+        'Las hélices podrían girar sobre tu punto o mientras sacas el barco.',
     },
     frameNotBoat: {
       title: 'Está configurado como un coche',

@@ -74,7 +74,7 @@ export const boatCheck: Translation['boatCheck'] = {
     refused: {
       title: 'Le bateau n’a pas tout accepté',
       message:
-        'Éteignez-le, rallumez-le et réessayez. Sinon, son fabricant a peut-être verrouillé les réglages.',
+        'Éteignez-le, rallumez-le et réessayez. Si cela échoue, son fabricant a peut-être verrouillé les réglages.',
     },
     interrupted: {
       title: 'La correction a été interrompue',
@@ -103,7 +103,7 @@ export const boatCheck: Translation['boatCheck'] = {
         'Il ignore le joystick de ce téléphone et ne remarquerait pas une coupure de connexion.',
     },
     linkFailsafeOff: {
-      title: 'Le bateau pourrait s’enfuir',
+      title: 'Le bateau pourrait vous échapper',
       message:
         'Si la connexion est coupée, il continue moteurs en marche et vous ne pouvez pas l’arrêter.',
     },
@@ -170,7 +170,7 @@ export const boatCheck: Translation['boatCheck'] = {
     packCapacityMismatch: {
       title: 'Le pourcentage de batterie est faux',
       message:
-        'Le bateau compte avec une autre capacité que celle que vous avez saisie.',
+        'Le bateau se base sur une autre capacité que celle que vous avez saisie.',
     },
     batteryFailsafeOff: {
       title: 'Une batterie vide le laisserait en panne',

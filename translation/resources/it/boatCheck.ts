@@ -99,7 +99,7 @@ export const boatCheck: Translation['boatCheck'] = {
   },
   problems: {
     groundStationId: {
-      title: 'Il barchino ascolta un altro comando',
+      title: 'Il barchino obbedisce a un altro controller',
       message:
         'Ignora il joystick di questo telefono e non si accorgerebbe se la connessione cadesse.',
     },
@@ -163,7 +163,7 @@ export const boatCheck: Translation['boatCheck'] = {
         'Senza il tipo, il barchino non sa quando è quasi scarica e deve rientrare.',
     },
     packCapacityUnknown: {
-      title: 'Quanto è grande la batteria?',
+      title: 'Che capacità ha la batteria?',
       message:
         'Il barchino conta da un valore di fabbrica, quindi la percentuale può essere sbagliata.',
     },

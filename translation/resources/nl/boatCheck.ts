@@ -158,7 +158,7 @@ export const boatCheck: Translation['boatCheck'] = {
     packTypeUnknown: {
       title: 'Welke accu zit in de boot?',
       message:
-        'Zonder het type weet de boot niet wanneer hij bijna leeg is en terug moet komen.',
+        'Zonder het type weet de boot niet wanneer de accu bijna leeg is en hij terug moet komen.',
     },
     packCapacityUnknown: {
       title: 'Hoe groot is de accu?',
