@@ -9,20 +9,20 @@ export const importFormats: Translation['importFormats'] = {
     garminFit:
       'Parece un archivo FIT de Garmin, que Leadline no lee. Ábrelo en Garmin Connect o BaseCamp y expórtalo como GPX.',
     garminAdm:
-      'Parece un archivo ADM de Garmin, que Leadline no lee. En el plotter, abre los datos de usuario, elige el tipo de archivo GPX y guarda en la tarjeta.',
+      'Parece un archivo ADM de Garmin, que Leadline no lee. En el plóter, abre los datos de usuario, elige el tipo de archivo GPX y guarda en la tarjeta.',
     garminRsd:
-      'Parece un archivo RSD de Garmin, que Leadline no lee. En el plotter, abre los datos de usuario, elige el tipo de archivo GPX y guarda en la tarjeta. Los tracks de ese archivo llevan tus profundidades.',
+      'Parece un archivo RSD de Garmin, que Leadline no lee. En el plóter, abre los datos de usuario, elige el tipo de archivo GPX y guarda en la tarjeta. Los tracks de ese archivo llevan tus profundidades.',
     garminQdc:
-      'Parece un archivo QDC de Garmin Quickdraw, que Leadline no lee. En el plotter, abre los datos de usuario, elige el tipo de archivo GPX y guarda en la tarjeta. Los tracks de ese archivo llevan tus profundidades.',
+      'Parece un archivo QDC de Garmin Quickdraw, que Leadline no lee. En el plóter, abre los datos de usuario, elige el tipo de archivo GPX y guarda en la tarjeta. Los tracks de ese archivo llevan tus profundidades.',
     humminbirdHwr:
       'Parece un archivo HWR de Humminbird, que Leadline no lee. Exporta los datos de navegación a la tarjeta, ábrelos en HumminbirdPC y guárdalos como GPX.',
     humminbirdDat:
       'Parece un archivo DAT/SON de Humminbird, que Leadline no lee. Exporta los datos de navegación a la tarjeta, ábrelos en HumminbirdPC y guárdalos como GPX. Los tracks de ese archivo llevan tus profundidades.',
     lowranceUsr:
-      'Parece un archivo USR de Lowrance, que Leadline no lee. En el plotter, exporta de nuevo waypoints, rutas y tracks en formato GPX.',
+      'Parece un archivo USR de Lowrance, que Leadline no lee. En el plóter, exporta de nuevo waypoints, rutas y tracks en formato GPX.',
     lowranceSlg:
-      'Parece un archivo SLG de Lowrance, que Leadline no lee. Graba en SL2 o SL3, o exporta tus tracks del plotter como GPX.',
+      'Parece un archivo SLG de Lowrance, que Leadline no lee. Graba en SL2 o SL3, o exporta tus tracks del plóter como GPX.',
   },
   transducerOffset:
-    'Las profundidades incluyen el desfase del transductor de {{offset}}.',
+    'Las profundidades incluyen el calado del transductor ({{offset}}).',
 };

@@ -25,5 +25,5 @@ export const importFormats: Translation['importFormats'] = {
       'Sembra un file SLG di Lowrance, che Leadline non legge. Registra in SL2 o SL3, oppure esporta le tracce dal plotter come GPX.',
   },
   transducerOffset:
-    'Le profondità includono l’offset del trasduttore di {{offset}}.',
+    'Le profondità includono l’immersione del trasduttore ({{offset}}).',
 };

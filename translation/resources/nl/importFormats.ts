@@ -9,20 +9,20 @@ export const importFormats: Translation['importFormats'] = {
     garminFit:
       'Dit lijkt op een FIT-bestand van Garmin. Leadline leest dit formaat niet. Open het in Garmin Connect of BaseCamp en exporteer het als GPX.',
     garminAdm:
-      'Dit lijkt op een ADM-bestand van Garmin. Leadline leest dit formaat niet. Open op de plotter de gebruikersgegevens, kies bestandstype GPX en sla op de kaart op.',
+      'Dit lijkt op een ADM-bestand van Garmin. Leadline leest dit formaat niet. Open op de plotter de gebruikersgegevens, kies bestandstype GPX en sla het op de geheugenkaart op.',
     garminRsd:
-      'Dit lijkt op een RSD-bestand van Garmin. Leadline leest dit formaat niet. Open op de plotter de gebruikersgegevens, kies bestandstype GPX en sla op de kaart op. De tracks daarin bevatten je dieptes.',
+      'Dit lijkt op een RSD-bestand van Garmin. Leadline leest dit formaat niet. Open op de plotter de gebruikersgegevens, kies bestandstype GPX en sla het op de geheugenkaart op. De tracks daarin bevatten je dieptes.',
     garminQdc:
-      'Dit lijkt op een QDC-bestand van Garmin Quickdraw. Leadline leest dit formaat niet. Open op de plotter de gebruikersgegevens, kies bestandstype GPX en sla op de kaart op. De tracks daarin bevatten je dieptes.',
+      'Dit lijkt op een QDC-bestand van Garmin Quickdraw. Leadline leest dit formaat niet. Open op de plotter de gebruikersgegevens, kies bestandstype GPX en sla het op de geheugenkaart op. De tracks daarin bevatten je dieptes.',
     humminbirdHwr:
-      'Dit lijkt op een HWR-bestand van Humminbird. Leadline leest dit formaat niet. Exporteer de navigatiegegevens naar de kaart, open ze in HumminbirdPC en sla ze op als GPX.',
+      'Dit lijkt op een HWR-bestand van Humminbird. Leadline leest dit formaat niet. Exporteer de navigatiegegevens naar de geheugenkaart, open ze in HumminbirdPC en sla ze op als GPX.',
     humminbirdDat:
-      'Dit lijkt op een DAT/SON-bestand van Humminbird. Leadline leest dit formaat niet. Exporteer de navigatiegegevens naar de kaart, open ze in HumminbirdPC en sla ze op als GPX. De tracks daarin bevatten je dieptes.',
+      'Dit lijkt op een DAT/SON-bestand van Humminbird. Leadline leest dit formaat niet. Exporteer de navigatiegegevens naar de geheugenkaart, open ze in HumminbirdPC en sla ze op als GPX. De tracks daarin bevatten je dieptes.',
     lowranceUsr:
       'Dit lijkt op een USR-bestand van Lowrance. Leadline leest dit formaat niet. Exporteer op de plotter je waypoints, routes en trails opnieuw, als GPX.',
     lowranceSlg:
       'Dit lijkt op een SLG-bestand van Lowrance. Leadline leest dit formaat niet. Neem op als SL2 of SL3, of exporteer je trails van de plotter als GPX.',
   },
   transducerOffset:
-    'De dieptes zijn inclusief de transducercorrectie van {{offset}}.',
+    'De dieptes zijn inclusief de transducerdiepte van {{offset}}.',
 };
