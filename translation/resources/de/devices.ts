@@ -151,7 +151,7 @@ export const devices: Translation['devices'] = {
       secondTip:
         'Ein Boot verbindet sich immer nur mit einem Handy. Trenne es von allen anderen.',
       thirdTip:
-        'Hier erscheinen nur Boote mit Leadline-Protokoll. Ein Boot, das nur eine Funkfernbedienung hat, lässt sich nicht verbinden.',
+        'Hier erscheinen nur Boote mit Leadline-Protokoll. Ein Boot, das nur eine Fernsteuerung hat, lässt sich nicht verbinden.',
     },
     ardupilotBoat: {
       title: 'ArduPilot-Boot',

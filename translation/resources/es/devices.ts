@@ -149,13 +149,14 @@ export const devices: Translation['devices'] = {
       secondTip:
         'Un barco solo se conecta a un móvil a la vez. Desconéctalo de los demás.',
       thirdTip:
-        'Aquí solo aparecen los barcos con el protocolo Leadline. Un barco que solo tiene mando de radio no puede conectarse.',
+        'Aquí solo aparecen los barcos con el protocolo Leadline. Un barco que solo tiene emisora no puede conectarse.',
     },
     ardupilotBoat: {
       title: 'Barco ArduPilot',
       description: 'Autopiloto Rover con puente wifi o Bluetooth',
       powerStep: 'Enciende el barco y espera a que arranque el autopiloto.',
-      joinStep: 'Conéctate al wifi del puente del barco, como DroneBridge.',
+      joinStep:
+        'Conéctate a la red del puente wifi del barco, como DroneBridge.',
       firstTip:
         'El autopiloto debe usar ArduPilot Rover, con MAVLink en el puerto del puente y a sus mismos baudios.',
       secondTip:
@@ -346,12 +347,12 @@ export const devices: Translation['devices'] = {
   range: {
     title: 'Autonomía',
     estimate: 'Unos {{distance}} con esta carga',
-    unknown: 'Aparece tras los primeros viajes, con el barco conectado',
+    unknown: 'Aparece tras los primeros trayectos, con el barco conectado',
   },
   wifiChange: {
     title: '¿Cambiar de red wifi?',
     message:
-      '{{name}} usa wifi. En otra red, Leadline no puede comunicarse con el dispositivo.',
+      '{{name}} usa wifi. En otra red, Leadline no puede comunicarse con el equipo.',
     confirm: 'Cambiar de wifi',
   },
 };

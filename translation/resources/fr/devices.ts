@@ -160,7 +160,7 @@ export const devices: Translation['devices'] = {
       description: 'Pilote auto Rover avec pont Wi-Fi ou Bluetooth',
       powerStep: 'Allumez le bateau et laissez son pilote auto démarrer.',
       joinStep:
-        'Rejoignez le Wi-Fi du pont du bateau, par exemple DroneBridge.',
+        'Rejoignez le réseau du pont Wi-Fi du bateau, par exemple DroneBridge.',
       firstTip:
         'Le pilote auto doit utiliser ArduPilot Rover, avec MAVLink sur le port relié au pont, au même débit en bauds.',
       secondTip:
@@ -237,7 +237,7 @@ export const devices: Translation['devices'] = {
       },
       boat: {
         title: 'Le bateau amorceur',
-        subtitle: 'Quand votre bateau l’emporte',
+        subtitle: 'Quand il est monté sur le bateau',
       },
       phone: {
         title: 'Ce téléphone',
@@ -261,12 +261,12 @@ export const devices: Translation['devices'] = {
     minDepthSubtitle: 'Les trajets contournent les eaux moins profondes',
     minDepthField: 'Profondeur minimale ({{unit}})',
     minDepthHint:
-      'Le tirant d’eau du bateau, plus une marge pour les herbiers. Vaut là où la carte a des sondes.',
+      'Le tirant d’eau du bateau, plus une marge pour les herbiers. S’applique là où la carte a des mesures.',
     noUpdate: 'Mises à jour du firmware',
     updateByGroundStation:
-      'Leadline ne peut pas installer ArduPilot. Mettez-le à jour par USB avec une station sol comme Mission Planner.',
+      'Leadline ne peut pas installer ArduPilot. Mettez-le à jour par USB avec une station au sol comme Mission Planner.',
     updateByMaker:
-      'Leadline ne peut pas mettre cet appareil à jour. Utilisez l’appli du fabricant.',
+      'Leadline ne peut pas mettre cet appareil à jour. Utilisez l’app du fabricant.',
   },
   outputs: {
     title: 'Trémies et feux',

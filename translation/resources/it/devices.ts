@@ -259,7 +259,7 @@ export const devices: Translation['devices'] = {
     minDepthSubtitle: 'I tragitti evitano l’acqua più bassa',
     minDepthField: 'Profondità minima ({{unit}})',
     minDepthHint:
-      'Il pescaggio del barchino, più un margine per le alghe. Vale dove la mappa ha misure.',
+      'Il pescaggio del barchino, più un margine per gli erbai. Vale dove la mappa ha misure.',
     noUpdate: 'Aggiornamenti firmware',
     updateByGroundStation:
       'Leadline non può installare ArduPilot. Aggiornalo via USB con una stazione di terra come Mission Planner.',
@@ -353,7 +353,7 @@ export const devices: Translation['devices'] = {
   range: {
     title: 'Autonomia',
     estimate: 'Circa {{distance}} con questa carica',
-    unknown: 'Appare dopo i primi viaggi, con il barchino connesso',
+    unknown: 'Appare dopo i primi tragitti, con il barchino collegato',
   },
   wifiChange: {
     title: 'Cambiare rete Wi-Fi?',

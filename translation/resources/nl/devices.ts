@@ -173,7 +173,7 @@ export const devices: Translation['devices'] = {
       secondTip:
         'Wifi gaat niet door water. Houd de bovenkant van de fishfinder boven water.',
       thirdTip:
-        'Je telefoon is misschien naar een ander netwerk overgeschakeld. Kijk op welk hij zit.',
+        'Je telefoon is misschien naar een ander netwerk overgeschakeld. Kijk op welk netwerk hij zit.',
     },
     deeper: {
       title: 'Deeper',
@@ -205,7 +205,7 @@ export const devices: Translation['devices'] = {
       powerStep: 'Zet de dieptemeter en zijn NMEA 0183-uitvoer aan.',
       joinStep: 'Verbind met de wifi van de dieptemeter of zijn gateway.',
       firstTip:
-        'In de handleiding of netwerkinstellingen staan het adres, de poort en of hij UDP of TCP gebruikt. Kies TCP als beide kan: een iPhone ontvangt geen UDP-broadcasts.',
+        'In de handleiding of netwerkinstellingen staan het adres, de poort en of hij UDP of TCP gebruikt. Kies TCP als beide kunnen: een iPhone ontvangt geen UDP-broadcasts.',
       secondTip:
         'Hij moet de diepte als DBT of DPT versturen. Voor dieptekaarten is ook een positie nodig: zijn eigen of die van je telefoon.',
       thirdTip:
@@ -346,12 +346,12 @@ export const devices: Translation['devices'] = {
     tooClose: 'Open en dicht zijn bijna gelijk. Zet ze verder uit elkaar.',
     test: 'Testen',
     notStored:
-      'De boot heeft de gesloten stand niet opgeslagen. Open de bootcheck.',
+      'De boot heeft de gesloten stand niet opgeslagen. Open de Bootcheck.',
   },
   range: {
     title: 'Actieradius',
     estimate: 'Ongeveer {{distance}} met deze lading',
-    unknown: 'Verschijnt na de eerste tochten, zolang de boot verbonden is',
+    unknown: 'Verschijnt na de eerste vaarten, zolang de boot verbonden is',
   },
   wifiChange: {
     title: 'Van wifinetwerk wisselen?',
