@@ -187,7 +187,7 @@ export const map: Translation['map'] = {
     height: 'Kraut {{height}}',
     none: 'Kaum oder kein Kraut',
     noEchoes: 'Keine Echos',
-    searching: 'Suche nach Kraut … {{percent}}\u00A0%',
+    searching: 'Suche nach Kraut… {{percent}}\u00A0%',
     unknown: 'Kraut unbekannt: Diese Scans haben keine Echos',
   },
 };

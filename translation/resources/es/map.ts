@@ -18,7 +18,7 @@ export const map: Translation['map'] = {
     phone: 'Tu posición',
     point: 'Lugar elegido',
     waypoint: 'Waypoint {{number}}',
-    corner: 'Esquina {{number}}',
+    corner: 'Vértice {{number}}',
     baitDrop: 'Cebo soltado: {{time}}',
   },
   controls: {
@@ -140,7 +140,7 @@ export const map: Translation['map'] = {
     hint: 'El barco vuelve aquí. Para mover la base, toca el nuevo lugar en el mapa.',
     confirmTitle: '¿Mover la base?',
     confirmMessage:
-      'La base se mueve {{distance}}. El barco volverá allí, así que asegúrate de que esté en agua despejada.',
+      'La base se mueve {{distance}}. El barco volverá allí, así que asegúrate de que esté en aguas abiertas.',
     confirm: 'Mover la base',
     moved: 'Base movida',
   },
@@ -170,7 +170,7 @@ export const map: Translation['map'] = {
   },
   survey: {
     title: 'Mapeo',
-    hint: 'Toca tres o más esquinas alrededor de la zona que quieres mapear.',
+    hint: 'Toca tres o más vértices alrededor de la zona que quieres mapear.',
     spacing: 'Distancia entre pasadas',
     summary_one: '{{count}} pasada · {{distance}}',
     summary_other: '{{count}} pasadas, cada {{spacing}} · {{distance}}',

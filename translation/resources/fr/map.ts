@@ -19,7 +19,7 @@ export const map: Translation['map'] = {
     phone: 'Votre position',
     point: 'Point choisi',
     waypoint: 'Étape {{number}}',
-    corner: 'Coin {{number}}',
+    corner: 'Angle {{number}}',
     baitDrop: 'Amorce larguée\u00A0: {{time}}',
   },
   controls: {
@@ -174,7 +174,7 @@ export const map: Translation['map'] = {
   },
   survey: {
     title: 'Relevé',
-    hint: 'Touchez au moins trois coins autour de la zone à sonder.',
+    hint: 'Touchez au moins trois angles autour de la zone à sonder.',
     spacing: 'Écart entre les passages',
     summary_one: '{{count}} passage · {{distance}}',
     summary_other: '{{count}} passages, tous les {{spacing}} · {{distance}}',

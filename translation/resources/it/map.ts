@@ -19,7 +19,7 @@ export const map: Translation['map'] = {
     phone: 'La tua posizione',
     point: 'Punto scelto',
     waypoint: 'Waypoint {{number}}',
-    corner: 'Angolo {{number}}',
+    corner: 'Vertice {{number}}',
     baitDrop: 'Pastura sganciata: {{time}}',
   },
   controls: {
@@ -173,7 +173,7 @@ export const map: Translation['map'] = {
   },
   survey: {
     title: 'Rilievo',
-    hint: 'Tocca almeno tre angoli attorno alla zona da rilevare.',
+    hint: 'Tocca almeno tre vertici attorno alla zona da rilevare.',
     spacing: 'Distanza tra le passate',
     summary_one: '{{count}} passata · {{distance}}',
     summary_other: '{{count}} passate, ogni {{spacing}} · {{distance}}',

@@ -38,7 +38,7 @@ export const map: Translation['map'] = {
   },
   legend: {
     estimated: 'Geschat',
-    estimatedLabel: 'Sommige diepten zijn geschat',
+    estimatedLabel: 'Sommige dieptes zijn geschat',
     today: 'Vandaag {{level}}',
     depth: 'Dieptekleuren van {{from}} tot {{to}}',
     hardness: 'Kleuren voor bodemhardheid van zacht tot hard',
@@ -83,7 +83,7 @@ export const map: Translation['map'] = {
     noDepthMap: 'Neem op dit water een scan op om de dieptekaart te tekenen.',
     noHardness: 'Voor hardheid is een scan met echo’s nodig.',
     level: {
-      title: 'Diepten bij',
+      title: 'Dieptes bij',
       reference: 'Normaal peil',
       today: 'Peil vandaag',
       unknown:
@@ -122,7 +122,7 @@ export const map: Translation['map'] = {
     bottom: 'Bodem',
     hardness: {
       soft: 'Zacht',
-      medium: 'Middel',
+      medium: 'Matig',
       hard: 'Hard',
     },
     details: 'Details',
@@ -137,10 +137,10 @@ export const map: Translation['map'] = {
   home: {
     moveHere: 'Home hier zetten',
     moveToBoat: 'Naar de boot verplaatsen',
-    hint: 'Hier keert de boot terug. Tik op de nieuwe plek op de kaart om Home te verplaatsen.',
+    hint: 'Hierheen keert de boot terug. Tik op de nieuwe plek op de kaart om Home te verplaatsen.',
     confirmTitle: 'Home verplaatsen?',
     confirmMessage:
-      'Home verschuift {{distance}}. De boot keert daar terug, dus zorg dat het op open water ligt.',
+      'Home verschuift {{distance}}. De boot keert daarheen terug, dus zorg dat het op open water ligt.',
     confirm: 'Home verplaatsen',
     moved: 'Home verplaatst',
   },
