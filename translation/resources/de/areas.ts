@@ -52,7 +52,7 @@ export const areas: Translation['areas'] = {
     finish: 'Fertig',
     progress: 'Aufzeichnung · {{distance}}',
     hints: {
-      phone: 'Geh am Rand entlang und lass Leadline geöffnet.',
+      phone: 'Geh am Rand entlang und lass Leadline im Vordergrund.',
       boat: 'Fahre mit dem Boot am Rand entlang und schließe dann hier ab.',
     },
     noFix: {

@@ -4,7 +4,7 @@ export const areas: Translation['areas'] = {
   title: 'Orillas y zonas prohibidas',
   tool: 'Zonas',
   empty:
-    'Marca la orilla, las islas y los sitios que evitar. El piloto automático los rodeará.',
+    'Marca la orilla, las islas y los sitios que evitar. El autopiloto los rodeará.',
   add: 'Añadir una zona',
   import: 'Desde un archivo',
   importHint: 'KML, KMZ o GeoJSON',
@@ -73,6 +73,6 @@ export const areas: Translation['areas'] = {
   details: {
     title: 'Nombre y tipo',
     name: 'Nombre (opcional)',
-    deleteMessage: 'El piloto automático dejará de tenerla en cuenta.',
+    deleteMessage: 'El autopiloto dejará de tenerla en cuenta.',
   },
 };

@@ -29,8 +29,8 @@ export const areas: Translation['areas'] = {
     selected:
       'Angle {{number}} sur {{total}}. Déplacez-le ou touchez sa nouvelle place.',
     add: 'Ajouter',
-    addLabel: 'Ajouter un angle sous la mire',
-    move: 'Vers la mire',
+    addLabel: 'Ajouter un angle sous le viseur',
+    move: 'Au viseur',
     previous: 'Angle précédent',
     next: 'Angle suivant',
     insertAfter: 'Ajouter un angle après l’angle {{number}}',

@@ -55,7 +55,7 @@ export const areas: Translation['areas'] = {
       boat: 'Guida il barchino lungo il bordo, poi torna qui per finire.',
     },
     noFix: {
-      phone: 'In attesa di un buon segnale GPS. Resta fermo finché arriva.',
+      phone: 'In attesa di un buon segnale GPS. Non muoverti finché arriva.',
       boat: 'Nessuna posizione dal barchino. Tienilo fermo finché arriva.',
     },
     gap: 'Il GPS è mancato per {{distance}}. Controlla il tratto rettilineo.',

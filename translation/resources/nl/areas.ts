@@ -29,7 +29,7 @@ export const areas: Translation['areas'] = {
     selected:
       'Hoek {{number}} van {{total}}. Sleep hem of tik op de nieuwe plek.',
     add: 'Hoek zetten',
-    addLabel: 'Hoek zetten op het dradenkruis',
+    addLabel: 'Hoek zetten op het richtkruis',
     move: 'Naar kruis',
     previous: 'Vorige hoek',
     next: 'Volgende hoek',
@@ -37,7 +37,7 @@ export const areas: Translation['areas'] = {
     remove: 'Deze hoek verwijderen',
   },
   problems: {
-    tooFewCorners: 'Tik op volgorde {{min}} of meer hoeken op de kaart.',
+    tooFewCorners: 'Tik op volgorde {{min}} of meer hoeken aan op de kaart.',
     tooManyCorners:
       'Een omtrek kan tot {{max, number}} hoeken hebben. Verwijder er een paar.',
     tooSmall: 'Deze omtrek omsluit niets. Zet de hoeken verder uit elkaar.',
