@@ -54,5 +54,5 @@ export const rods: Translation['rods'] = {
     place: 'Fijar aquí',
     homeMoved: 'La base está ahora en tu puesto.',
   },
-  saveFailed: 'No se pudo guardar el viaje de la caña. Libera espacio.',
+  saveFailed: 'No se pudo guardar el trayecto de la caña. Libera espacio.',
 };

@@ -53,5 +53,5 @@ export const rods: Translation['rods'] = {
     place: 'Imposta qui',
     homeMoved: 'La base ora è alla tua postazione.',
   },
-  saveFailed: 'Il viaggio della canna non è stato salvato. Libera spazio.',
+  saveFailed: 'Il tragitto della canna non è stato salvato. Libera spazio.',
 };

@@ -9,7 +9,7 @@ export const rods: Translation['rods'] = {
   bait: 'Hengel {{number}} uitvaren',
   armAndBait: 'Motoren vrijgeven en hengel {{number}} uitvaren',
   armPrefix: 'Vrijgave',
-  holdHint: 'Houd de knop van de hengel ingedrukt om de boot te sturen.',
+  holdHint: 'Houd de knop van de hengel ingedrukt om uit te varen.',
   toSpot: 'Hengel {{number}} naar {{name}}',
   previewHint: 'De volgende keer is ingedrukt houden genoeg voor deze weg.',
   catchCount_one: '{{count}} vangst',
