@@ -32,7 +32,7 @@ export const records: Translation['records'] = {
     routes: 'Aún no hay rutas: dibuja una con la herramienta Ruta en Mapa',
     waters:
       'Aún no hay lagos: añade uno para reunir sus puntos, sondeos y batimetría',
-    catches: 'Aún no hay capturas — anota una desde su caña o añádela aquí',
+    catches: 'Aún no hay capturas: anota una desde su caña o añádela aquí',
   },
   openLive: 'Abrir Directo',
   openMap: 'Abrir Mapa',

@@ -33,7 +33,7 @@ export const records: Translation['records'] = {
     routes: 'Aucun parcours – tracez-en un avec l’outil Parcours dans Carte',
     waters:
       'Aucun plan d’eau – ajoutez un lac pour réunir ses spots, ses scans et sa bathymétrie',
-    catches: 'Aucune prise — notez-en une depuis sa canne, ou ajoutez-la ici',
+    catches: 'Aucune prise – notez-en une depuis sa canne, ou ajoutez-la ici',
   },
   openLive: 'Ouvrir Direct',
   openMap: 'Ouvrir Carte',
@@ -122,7 +122,7 @@ export const records: Translation['records'] = {
       typed: '{{level}} (saisi par vous)',
       reference: 'Habituel (fixé par la première sortie)',
       estimated: '{{level}} (déduit de vos autres scans)',
-      unknown: 'Inconnu : trop peu de recoupement avec les autres sorties',
+      unknown: 'Inconnu\u00A0: trop peu de recoupement avec les autres sorties',
     },
     findLevel: 'Trouver le niveau automatiquement',
     findLevelHint: 'Là où cette sortie croise vos autres scans.',

@@ -35,7 +35,7 @@ export const records: Translation['records'] = {
     waters:
       'Ancora nessun lago – aggiungine uno per raccogliere spot, scansioni e batimetria',
     catches:
-      'Ancora nessuna cattura — registrala dalla sua canna o aggiungila qui',
+      'Ancora nessuna cattura – registrala dalla sua canna o aggiungila qui',
   },
   openLive: 'Apri Live',
   openMap: 'Apri Mappa',

@@ -34,7 +34,7 @@ export const records: Translation['records'] = {
     waters:
       'Nog geen wateren – voeg een water toe om de stekken, scans en dieptekaart te bundelen',
     catches:
-      'Nog geen vangsten — noteer er een bij de hengel of voeg er hier een toe',
+      'Nog geen vangsten – noteer er een bij de hengel of voeg er hier een toe',
   },
   openLive: 'Live openen',
   openMap: 'Kaart openen',
@@ -120,14 +120,14 @@ export const records: Translation['records'] = {
     levelSources: {
       pending: 'Wordt bepaald…',
       typed: '{{level}} (door jou ingevoerd)',
-      reference: 'Normaal (bepaald door het eerste bezoek)',
+      reference: 'Normaal (bepaald door de eerste sessie)',
       estimated: '{{level}} (afgeleid uit je andere scans)',
-      unknown: 'Onbekend: te weinig overlap met andere bezoeken',
+      unknown: 'Onbekend: te weinig overlap met andere sessies',
     },
     findLevel: 'Peil automatisch bepalen',
-    findLevelHint: 'Waar dit bezoek je andere scans kruist.',
-    levelForVisit_one: 'Ook voor de andere scan van dit bezoek',
-    levelForVisit_other: 'Ook voor de {{count}} andere scans van dit bezoek',
+    findLevelHint: 'Waar deze sessie je andere scans kruist.',
+    levelForVisit_one: 'Ook voor de andere scan van deze sessie',
+    levelForVisit_other: 'Ook voor de {{count}} andere scans van deze sessie',
     levelHigher: 'Boven normaal',
     levelLower: 'Onder normaal',
     usualLevel: 'Normaal',
