@@ -55,7 +55,7 @@ export const catches: Translation['catches'] = {
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
     share: 'Foto teilen',
-    shareFailed: 'Das Foto konnte nicht geteilt werden. Versuch es erneut.',
+    shareFailed: 'Das Foto konnte nicht geteilt werden. Versuche es erneut.',
     delete: 'Foto löschen',
     deleteTitle: 'Dieses Foto löschen?',
     deleteMessage: 'Es wird endgültig aus Leadline gelöscht. Der Fang bleibt.',
@@ -63,7 +63,7 @@ export const catches: Translation['catches'] = {
     deniedMessage:
       'Erlaube sie in den Einstellungen deines Handys oder wähle ein vorhandenes Foto.',
     pickFailed:
-      'Das Foto konnte nicht gelesen werden. Versuch es erneut oder wähle ein anderes.',
+      'Das Foto konnte nicht gelesen werden. Versuche es erneut oder wähle ein anderes.',
   },
   statistics: {
     title: 'Statistik',
@@ -89,7 +89,7 @@ export const catches: Translation['catches'] = {
     title: 'Ansitze',
     visit: 'Ansitz',
     empty:
-      'Noch keine Ansitze — einer beginnt von selbst, wenn du am Gewässer scannst, fütterst oder fängst',
+      'Noch keine Ansitze – einer beginnt von selbst, wenn du am Gewässer scannst, fütterst oder fängst',
     unfinished: 'Läuft',
     timeline: 'Verlauf',
     started: 'Ansitz begonnen',

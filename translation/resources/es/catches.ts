@@ -62,7 +62,7 @@ export const catches: Translation['catches'] = {
       'Se elimina de Leadline para siempre. La captura se conserva.',
     deniedTitle: 'Leadline no puede usar la cámara',
     deniedMessage:
-      'Permítela en los ajustes del teléfono o elige una foto que ya tengas.',
+      'Permítela en los ajustes del móvil o elige una foto que ya tengas.',
     pickFailed: 'No se pudo leer la foto. Inténtalo de nuevo o elige otra.',
   },
   statistics: {
@@ -88,7 +88,8 @@ export const catches: Translation['catches'] = {
   visits: {
     title: 'Salidas',
     visit: 'Salida',
-    empty: 'Aún no hay salidas — empieza sola cuando sondeas, cebas o capturas',
+    empty:
+      'Aún no hay salidas: cada una empieza sola cuando sondeas, cebas o capturas',
     unfinished: 'En curso',
     timeline: 'Cronología',
     started: 'Inicio de la salida',
@@ -96,7 +97,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Cebo soltado',
     scan: 'Sondeo',
     timeoutHint:
-      'La salida termina sola tras {{hours}} horas sin sondeos, viajes, lances ni capturas.',
+      'La salida termina sola tras {{hours}} horas sin sondeos, trayectos, lances ni capturas.',
     end: 'Terminar la salida',
     endTitle: '¿Terminar esta salida?',
     endMessage:

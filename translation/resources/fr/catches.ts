@@ -69,7 +69,7 @@ export const catches: Translation['catches'] = {
   statistics: {
     title: 'Statistiques',
     empty:
-      'Notez quelques poissons pour voir où, quand et avec quoi vous prenez.',
+      'Notez quelques prises pour voir où, quand et avec quoi vous prenez du poisson.',
     total: 'Total',
     mean: 'Moyenne',
     max: 'Plus lourd',
@@ -91,7 +91,7 @@ export const catches: Translation['catches'] = {
     title: 'Sorties',
     visit: 'Sortie',
     empty:
-      'Aucune sortie — elle commence d’elle-même dès que vous sondez, amorcez ou prenez un poisson',
+      'Aucune sortie – elle commence d’elle-même dès que vous sondez, amorcez ou prenez un poisson',
     unfinished: 'En cours',
     timeline: 'Déroulé',
     started: 'Début de la sortie',

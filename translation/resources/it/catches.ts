@@ -88,7 +88,7 @@ export const catches: Translation['catches'] = {
     title: 'Uscite',
     visit: 'Uscita',
     empty:
-      'Ancora nessuna uscita — inizia da sola quando scandagli, pasturi o catturi',
+      'Ancora nessuna uscita – inizia da sola quando scandagli, pasturi o catturi',
     unfinished: 'In corso',
     timeline: 'Cronologia',
     started: 'Inizio dell’uscita',
@@ -96,7 +96,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Pastura sganciata',
     scan: 'Scansione',
     timeoutHint:
-      'L’uscita termina da sola dopo {{hours}} ore senza scansioni, viaggi, lanci o catture.',
+      'L’uscita termina da sola dopo {{hours}} ore senza scansioni, tragitti, lanci o catture.',
     end: 'Termina l’uscita',
     endTitle: 'Terminare questa uscita?',
     endMessage:

@@ -9,7 +9,7 @@ export const catches: Translation['catches'] = {
   addWeight: 'Soort en gewicht invullen',
   detailsLater: 'Soort, gewicht en foto’s kunnen later.',
   discardTitle: 'Deze vangst weggooien?',
-  discardMessage: 'Ze is niet opgeslagen.',
+  discardMessage: 'De vangst is niet opgeslagen.',
   keptAfterDelete: 'De vangsten blijven, met hun positie.',
   add: 'Vangst toevoegen',
   edit: 'Vangst bewerken',
@@ -25,7 +25,7 @@ export const catches: Translation['catches'] = {
   rodNumber: 'Hengel\u00A0{{number}}',
   waterTemp: 'Water',
   waterTempAt: 'Water om {{time}}',
-  baitOut: 'Aas lag',
+  baitOut: 'Ligtijd',
   hoursMinutes: '{{hours}}\u00A0u {{minutes}}\u00A0min',
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Persoonlijk record',
@@ -59,7 +59,7 @@ export const catches: Translation['catches'] = {
     delete: 'Foto verwijderen',
     deleteTitle: 'Deze foto verwijderen?',
     deleteMessage:
-      'Ze wordt definitief uit Leadline verwijderd. De vangst blijft.',
+      'De foto wordt definitief uit Leadline verwijderd. De vangst blijft.',
     deniedTitle: 'Leadline mag de camera niet gebruiken',
     deniedMessage:
       'Sta het toe in de instellingen van je telefoon of kies een bestaande foto.',
@@ -90,7 +90,7 @@ export const catches: Translation['catches'] = {
     title: 'Sessies',
     visit: 'Sessie',
     empty:
-      'Nog geen sessies — er begint er vanzelf een als je scant, voert of vangt',
+      'Nog geen sessies – er begint er vanzelf een als je scant, voert of vangt',
     unfinished: 'Bezig',
     timeline: 'Tijdlijn',
     started: 'Sessie begonnen',
@@ -102,7 +102,7 @@ export const catches: Translation['catches'] = {
     end: 'Sessie beëindigen',
     endTitle: 'Deze sessie beëindigen?',
     endMessage:
-      'Je hengels gelden als binnengehaald. Wat je daarna aan het water doet, begint een nieuwe sessie.',
+      'Je hengels gelden als binnengedraaid. Wat je daarna aan het water doet, begint een nieuwe sessie.',
     deleteMessage: 'De scans, voermarkeringen en vangsten blijven.',
     since: 'Sinds',
     temperature: 'Temperatuur',
