@@ -7,7 +7,7 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Datei teilen',
   fileTitle: 'Datei mit etwa {{size}}\u00A0MB',
   fileHint:
-    'Deine dauerhaften Zonen und die Tiefen entlang deiner Fahrten, ohne Start, Stopps und Ende. Eine Fahrt, die an einem nicht angehakten Spot wendet oder endet, entfällt, außer sie deckt eine Fläche ab.',
+    'Deine dauerhaften Zonen und die Tiefen entlang deiner Spuren, ohne Start, Stopps und Ende. Eine Spur, die an einem nicht angehakten Spot wendet oder endet, entfällt, außer sie deckt eine Fläche ab.',
   echoes: 'Echos mitgeben',
   echoesHint: 'Für die Wiedergabe. Etwa {{size}}\u00A0MB mehr.',
   privacyTitle: 'Deine Spots bleiben geheim',

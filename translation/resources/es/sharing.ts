@@ -7,12 +7,12 @@ export const sharing: Translation['sharing'] = {
   shareFile: 'Enviar archivo',
   fileTitle: 'Archivo de unos {{size}}\u00A0MB',
   fileHint:
-    'Tus zonas permanentes y las profundidades de tus recorridos, sin salidas, paradas ni llegadas. Se omite un recorrido que gira o termina en un punto sin marcar, salvo que cubra un área.',
+    'Tus zonas permanentes y las profundidades de tus recorridos, sin inicios, paradas ni finales. Se omite un recorrido que gira o termina en un punto no seleccionado, salvo que cubra un área.',
   echoes: 'Incluir los ecos',
   echoesHint: 'Para la reproducción. Unos {{size}}\u00A0MB más.',
   privacyTitle: 'Tus puntos siguen siendo secretos',
   privacyHint:
-    'Solo se incluyen los puntos, puestos y rutas que marques. Las capturas y las cañas, nunca.',
+    'Solo se incluyen los puntos, puestos y rutas que selecciones. Las capturas y las cañas, nunca.',
   kinds: {
     spots: 'Puntos',
     launchSites: 'Puestos',
@@ -20,9 +20,9 @@ export const sharing: Translation['sharing'] = {
   },
   selectAll: 'Marcar todo',
   selectNone: 'Desmarcar todo',
-  routeNeedsSpots: 'Revelaría lugares secretos. Marca primero sus puntos.',
-  routeShortened_one: 'Sin {{count}} punto en un lugar secreto',
-  routeShortened_other: 'Sin {{count}} puntos en lugares secretos',
+  routeNeedsSpots: 'Revelaría lugares secretos. Selecciona primero sus puntos.',
+  routeShortened_one: 'Sin {{count}} waypoint en un lugar secreto',
+  routeShortened_other: 'Sin {{count}} waypoints en lugares secretos',
   emptyTitle: 'Aún no hay nada que compartir',
   emptyMessage: 'Primero graba aquí un sondeo o guarda un punto.',
   failedTitle: 'Ahora no se puede compartir',
@@ -46,7 +46,7 @@ export const sharing: Translation['sharing'] = {
     notBackup:
       'Es un lago compartido, no una copia de seguridad. Impórtalo desde Ajustes.',
     tooLarge:
-      'Un archivo admite hasta 4\u00A0GB, 200 zonas y 20.000 registros. Quita los ecos o comparte menos.',
-    empty: 'El archivo estaría vacío. Marca primero un punto o un puesto.',
+      'Un archivo admite hasta 4\u00A0GB, 200 zonas y 20.000 entradas. Quita los ecos o comparte menos.',
+    empty: 'El archivo estaría vacío. Selecciona primero un punto o un puesto.',
   },
 };

@@ -35,7 +35,7 @@ export const sharing: Translation['sharing'] = {
   importNote:
     'De dieptes worden aan jouw waterpeil aangepast zodra ze je eigen scans overlappen.',
   shorelineOmitted:
-    'De gedeelde oever is weggelaten, omdat je eigen scans er voorbij gaan.',
+    'De gedeelde oever is weggelaten, omdat je eigen scans verder reiken.',
   errors: {
     newer:
       'Dit water komt van een nieuwere Leadline. Werk de app bij om het te importeren.',
