@@ -11,7 +11,7 @@ export const sonar: Translation['sonar'] = {
   record: 'Registra',
   stopRecording: 'Ferma registrazione',
   stopWaiting: 'Ferma la registrazione, in attesa dell’ecoscandaglio',
-  pause: 'Ferma l’immagine',
+  pause: 'Pausa immagine',
   resume: 'Torna al live',
   paused: 'In pausa',
   pausedHint: 'Tocca per salvare uno spot',
@@ -23,14 +23,14 @@ export const sonar: Translation['sonar'] = {
   captions: {
     record: 'Registra',
     waiting: 'In attesa',
-    pause: 'Ferma',
+    pause: 'Pausa',
     resume: 'Live',
     saveSpot: 'Spot',
     earlier: 'Prima',
     later: 'Dopo',
   },
   states: {
-    noSignal: 'Nessun segnale eco',
+    noSignal: 'Nessun segnale sonar',
     waiting: 'Nessuna lettura. L’ecoscandaglio è in acqua?',
   },
   display: {
