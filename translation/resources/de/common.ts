@@ -33,7 +33,7 @@ export const common: Translation['common'] = {
   unlockFeature: '{{feature}} ist gesperrt. Jetzt aktivieren',
   features: {sonar: 'Echolot', autopilot: 'Autopilot'},
   wraps: '{{value}} Wraps',
-  locating: 'Deine Position wird ermittelt …',
+  locating: 'Deine Position wird ermittelt…',
   locationErrors: {
     permissionDenied:
       'Erlaube Leadline in den Handy-Einstellungen den Standortzugriff, um deine Position zu nutzen.',
@@ -58,7 +58,8 @@ export const common: Translation['common'] = {
       'Das Gerät antwortet nicht. Geh näher heran und versuche es erneut.',
     unsafeSettings:
       'Die Einstellungen des Boots sind noch nicht sicher. Öffne den Bootscheck.',
-    hopperUnusable: 'Diese Futterluke kann nicht öffnen. Öffne den Bootscheck.',
+    hopperUnusable:
+      'Diese Futterluke lässt sich nicht öffnen. Öffne den Bootscheck.',
     cancelled: 'Vor dem Start gestoppt.',
     disconnected: 'Das Gerät ist nicht verbunden.',
     deviceMessage: 'Das Gerät hat abgelehnt: {{message}}',

@@ -58,8 +58,8 @@ export const common: Translation['common'] = {
     timeout:
       'Het apparaat antwoordt niet. Ga dichterbij staan en probeer het opnieuw.',
     unsafeSettings:
-      'De instellingen van de boot zijn nog niet veilig. Open de bootcheck.',
-    hopperUnusable: 'Deze voerbak kan niet open. Open de bootcheck.',
+      'De instellingen van de boot zijn nog niet veilig. Open de Bootcheck.',
+    hopperUnusable: 'Deze voerbak kan niet open. Open de Bootcheck.',
     cancelled: 'Gestopt voor de start.',
     disconnected: 'Het apparaat is niet verbonden.',
     deviceMessage: 'Het apparaat heeft geweigerd: {{message}}',
