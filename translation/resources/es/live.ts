@@ -82,7 +82,7 @@ export const live: Translation['live'] = {
     hint: 'Mantén pulsado para soltar el cebo.',
     released: 'Cebo soltado.',
     unconfirmed:
-      'El barco no ha confirmado la descarga. Puede que haya soltado el cebo.',
+      'El barco no ha confirmado la suelta. Puede que haya soltado el cebo.',
   },
   arming: {
     arm: 'Armar',
