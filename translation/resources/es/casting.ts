@@ -33,7 +33,7 @@ export const casting: Translation['casting'] = {
       'Permite la ubicación para medir desde aquí o elige un puesto en el mapa.',
     compassDenied: 'La brújula necesita tu ubicación para encontrar el norte.',
     noFix:
-      'Esperando al GPS del móvil. Sal a cielo abierto o elige un puesto en el mapa.',
+      'Esperando el GPS del móvil. Sal a cielo abierto o elige un puesto en el mapa.',
     inaccurateFix: 'GPS débil: tu posición puede desviarse {{accuracy}}.',
     unavailable: 'Tu móvil no da lecturas de brújula. Usa una brújula de mano.',
     uncalibrated:
@@ -44,7 +44,7 @@ export const casting: Translation['casting'] = {
     title: 'Añadir punto por vueltas',
     wrapsError: 'Introduce más de 0, hasta {{max}}.',
     bearingHint: 'Grados, norte verdadero',
-    useHeading: 'Usar adonde apunto: {{bearing}}',
+    useHeading: 'Usar la brújula: {{bearing}}',
     depthField: 'Profundidad ({{unit}}), si la sabes',
     next: 'Siguiente',
   },

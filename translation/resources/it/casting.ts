@@ -47,7 +47,7 @@ export const casting: Translation['casting'] = {
     title: 'Aggiungi spot con i giri',
     wrapsError: 'Inserisci più di 0, fino a {{max}}.',
     bearingHint: 'Gradi dal nord vero',
-    useHeading: 'Usa dove punto: {{bearing}}',
+    useHeading: 'Usa la bussola: {{bearing}}',
     depthField: 'Profondità ({{unit}}), se la conosci',
     next: 'Avanti',
   },

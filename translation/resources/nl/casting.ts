@@ -44,7 +44,7 @@ export const casting: Translation['casting'] = {
     action: 'Via wraps',
     title: 'Stek toevoegen via wraps',
     wrapsError: 'Voer meer dan 0 in, tot {{max}}.',
-    bearingHint: 'Graden vanaf ware noorden',
+    bearingHint: 'Graden vanaf het ware noorden',
     useHeading: 'Kompas overnemen: {{bearing}}',
     depthField: 'Diepte ({{unit}}), indien bekend',
     next: 'Volgende',
