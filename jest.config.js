@@ -13,7 +13,7 @@ const BABEL_PACKAGES = [
 ];
 
 // These packages ship ES modules or JSX, but no Flow.
-const ESBUILD_PACKAGES = [
+const TYPESCRIPT_PACKAGES = [
   'react-native-(?!ble-plx|blob-util|tcp-socket|udp)[^/]*',
   '@react-native-[^/]*',
   '@react-navigation',
@@ -32,7 +32,7 @@ const ESBUILD_PACKAGES = [
 ];
 
 // These and their tests need no Babel plugin: neither worklets on a UI thread nor a hoisted `jest.mock`.
-const ESBUILD_DIRECTORIES = [
+const TYPESCRIPT_DIRECTORIES = [
   'dev',
   'models',
   'protocols',
@@ -41,7 +41,8 @@ const ESBUILD_DIRECTORIES = [
 ];
 
 const ROOT_PATTERN = __dirname.replace(/[^\w/]/g, '\\$&');
-const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuildTransformer.js';
+const TYPESCRIPT_TRANSFORMER =
+  '<rootDir>/test/support/typescriptTransformer.js';
 
 const toPathPatterns = directories =>
   directories.map(directory => `<rootDir>/test/${directory}/`);
@@ -51,10 +52,10 @@ const common = {
   restoreMocks: true,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {
-    [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
-      ESBUILD_TRANSFORMER,
-    [`^${ROOT_PATTERN}/(test/)?(${ESBUILD_DIRECTORIES.join('|')})/.*\\.ts$`]:
-      ESBUILD_TRANSFORMER,
+    [`/node_modules/(${TYPESCRIPT_PACKAGES.join('|')})/.*\\.(mjs|[jt]sx?)$`]:
+      TYPESCRIPT_TRANSFORMER,
+    [`^${ROOT_PATTERN}/(test/)?(${TYPESCRIPT_DIRECTORIES.join('|')})/.*\\.ts$`]:
+      TYPESCRIPT_TRANSFORMER,
     // Without the engine, the preset compiles classes and async functions down to ES5, unlike on the phone.
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -62,7 +63,7 @@ const common = {
     ],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
+    `/node_modules/(?!(${[...BABEL_PACKAGES, ...TYPESCRIPT_PACKAGES].join('|')})/)`,
     // Large, and already CommonJS.
     '/react-native/Libraries/Renderer/implementations/',
     '/expo/virtual/streams',
