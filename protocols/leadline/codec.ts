@@ -13,13 +13,16 @@ const TYPES_BY_CODE = new Map(
   MESSAGE_TYPES.map(type => [MESSAGE_DEFINITIONS[type].typeCode, type]),
 );
 
+/** Shared by all messages, because allocating a buffer costs more than encoding one. */
+const payloadCursor = new Cursor(new Uint8Array(MAX_PAYLOAD_BYTES));
+
 /** `sequence` is 0 unless the message expects or is a reply. Throws a `RangeError` if a value does not fit its field. */
 export function encodeMessage(message: Message, sequence = 0): Uint8Array {
   const {typeCode} = MESSAGE_DEFINITIONS[message.type];
   const body: Field<object> = MESSAGE_DEFINITIONS[message.type].body;
-  const cursor = new Cursor(new Uint8Array(MAX_PAYLOAD_BYTES));
-  body.write(cursor, message);
-  const payload = cursor.bytes.subarray(0, cursor.offset);
+  payloadCursor.offset = 0;
+  body.write(payloadCursor, message);
+  const payload = payloadCursor.bytes.subarray(0, payloadCursor.offset);
   return encodePacket({version: PROTOCOL_VERSION, typeCode, sequence, payload});
 }
 

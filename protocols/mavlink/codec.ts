@@ -30,13 +30,24 @@ const CRC_CONTRIBUTIONS = new Set(
   Array.from({length: 256}, (_, byte) => crc16kermit(Uint8Array.of(byte), 0)),
 );
 
-function getFields(name: MessageName): [string, Field<unknown>][] {
-  return Object.entries(MESSAGES[name].fields);
+const FIELDS = Object.fromEntries(
+  Object.entries(MESSAGES).map(([name, {fields}]) => [
+    name,
+    Object.entries<Field<unknown>>(fields),
+  ]),
+);
+
+/** Shared by all messages, because allocating a buffer costs more than coding one. */
+const payloadCursor = new Cursor(new Uint8Array(MAX_PAYLOAD_BYTE_COUNT));
+
+function resetPayloadCursor(): Cursor {
+  payloadCursor.bytes.fill(0);
+  payloadCursor.offset = 0;
+  return payloadCursor;
 }
 
-/** `bytes` is a frame up to its checksum. */
-function getFrameCrc(bytes: Uint8Array): number {
-  return crc16kermit(bytes.subarray(1), INITIAL_CRC);
+function getFrameCrc(frame: Uint8Array, payloadEnd: number): number {
+  return crc16kermit(frame.slice(1, payloadEnd), INITIAL_CRC);
 }
 
 /** The checksum ends with a byte that is specific to the message type. */
@@ -55,20 +66,20 @@ function decodePayload(
   payload: Uint8Array,
 ): Message {
   // MAVLink 2 drops trailing zeros, and MAVLink 1 has no extension fields.
-  const paddedPayload = new Uint8Array(MAX_PAYLOAD_BYTE_COUNT);
-  paddedPayload.set(payload);
-  const cursor = new Cursor(paddedPayload);
+  const cursor = resetPayloadCursor();
+  cursor.bytes.set(payload);
   const message: Record<string, unknown> = {name, sender};
-  for (const [key, field] of getFields(name)) {
+  for (const [key, field] of FIELDS[name]) {
     message[key] = field.read(cursor);
   }
   return message as Message;
 }
 
+/** The result is valid until the next message is encoded or decoded. */
 function encodePayload(message: OutgoingMessage): Uint8Array {
-  const cursor = new Cursor(new Uint8Array(MAX_PAYLOAD_BYTE_COUNT));
+  const cursor = resetPayloadCursor();
   const values: Record<string, unknown> = message;
-  for (const [key, field] of getFields(message.name)) {
+  for (const [key, field] of FIELDS[message.name]) {
     if (values[key] === undefined) {
       // Reading moves past the field, which stays zero.
       field.read(cursor);
@@ -115,7 +126,7 @@ export function parseFrame(bytes: Uint8Array): DecodedMessage | null {
     : {systemId: bytes[5], componentId: bytes[6]};
   const id = isV1 ? bytes[5] : bytes[7] | (bytes[8] << 8) | (bytes[9] << 16);
   const checksum = bytes[payloadEnd] | (bytes[payloadEnd + 1] << 8);
-  const frameCrc = getFrameCrc(bytes.subarray(0, payloadEnd));
+  const frameCrc = getFrameCrc(bytes, payloadEnd);
 
   const name = MESSAGE_NAMES_BY_ID.get(id);
   if (!name) {
@@ -124,7 +135,7 @@ export function parseFrame(bytes: Uint8Array): DecodedMessage | null {
       : null;
   }
   return checksum === getChecksum(frameCrc, name)
-    ? decodePayload(name, sender, bytes.subarray(payloadStart, payloadEnd))
+    ? decodePayload(name, sender, bytes.slice(payloadStart, payloadEnd))
     : null;
 }
 
@@ -153,7 +164,7 @@ export class MavlinkEncoder {
     frame.set([V2_START_BYTE, payload.length, 0, 0, this.sequence]);
     frame.set([systemId, componentId, id, id >> 8, id >> 16], 5);
     frame.set(payload, V2_HEADER_BYTE_COUNT);
-    const frameCrc = getFrameCrc(frame.subarray(0, payloadEnd));
+    const frameCrc = getFrameCrc(frame, payloadEnd);
     const checksum = getChecksum(frameCrc, message.name);
     frame.set([checksum, checksum >> 8], payloadEnd);
     this.sequence = (this.sequence + 1) % 256;
