@@ -49,9 +49,11 @@ export function selectUnits({
   };
 }
 
+/** Creating an Intl formatter is slow on Hermes. Date formats are not shared, because each keeps the time zone that it was created in. */
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
 /** Turns SI values into text in the user's language and units. Null is shown as a dash. */
 export class Formatter {
-  private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   constructor(
@@ -69,16 +71,15 @@ export class Formatter {
   }
 
   formatNumber(value: number, fractionDigits = 0, useGrouping = true): string {
-    const key = `${fractionDigits},${useGrouping}`;
-    // Creating an Intl formatter is slow on Hermes.
+    const key = `${this.locale},${fractionDigits},${useGrouping}`;
     const format =
-      this.numberFormats.get(key) ??
+      numberFormats.get(key) ??
       new Intl.NumberFormat(this.locale, {
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
         useGrouping,
       });
-    this.numberFormats.set(key, format);
+    numberFormats.set(key, format);
     return format.format(value);
   }
 

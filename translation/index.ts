@@ -33,6 +33,20 @@ function addManyPlurals(tree: TextTree): TextTree {
   return result;
 }
 
+/** The screens and the notifications each have a translator. */
+const resourcesByLanguage = new Map<string, {translation: TextTree}>();
+
+function getResource(
+  language: string,
+  translation: TextTree,
+): {translation: TextTree} {
+  const resource = resourcesByLanguage.get(language) ?? {
+    translation: addManyPlurals(translation),
+  };
+  resourcesByLanguage.set(language, resource);
+  return resource;
+}
+
 function getLanguage(languageTag: string): string {
   return languageTag.split('-')[0];
 }
@@ -52,7 +66,7 @@ export function createTranslator(languageTags: readonly string[]): i18n {
         .filter(([language]) => usedLanguages.includes(language))
         .map(([language, translation]) => [
           language,
-          {translation: addManyPlurals(translation)},
+          getResource(language, translation),
         ]),
     ),
     initAsync: false,
