@@ -3,10 +3,10 @@ import {render, screen} from '@testing-library/react-native';
 import {App} from '../../../App';
 import {DATABASE_NAME} from '../../../services/database/openDatabase';
 import {ServiceHost} from '../../../services/ServiceHost';
-import {createTestEnvironment} from '../../support/createTestEnvironment';
+import {createFreshInstall} from '../../support/createTestEnvironment';
 
 async function renderAppOnDatabase(sql) {
-  const {adapters} = await createTestEnvironment();
+  const {adapters} = await createFreshInstall();
   await (await adapters.sqlite.open(DATABASE_NAME)).execute(sql);
   // The app logs the cause of a failed start-up.
   console.error.mockImplementation(() => undefined);
