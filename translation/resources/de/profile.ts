@@ -12,7 +12,7 @@ export const profile: Translation['profile'] = {
   time: 'Zeit',
   temperature: 'Wasser',
   noPosition: 'Ein Spot braucht eine GPS-Position, und dieser Ping hat keine.',
-  noDepth: 'Kein Grund',
+  noDepth: 'Kein Boden',
   compare: {
     title: 'Vergleichen',
     chart: 'Tiefenprofile beider Scans',

@@ -29,7 +29,7 @@ export const profile: Translation['profile'] = {
     noOverlap: 'Niets te vergelijken',
     reverse: 'B omkeren',
     reverseHint: 'Voor een lijn die je in de andere richting hebt gevaren.',
-    byTime: 'Op tijd weergegeven, omdat een scan geen gps-spoor heeft.',
+    byTime: 'Weergegeven naar tijd, omdat een scan geen gps-spoor heeft.',
     byPing:
       'Per ping weergegeven, omdat de scans geen spoor of tijden gemeen hebben.',
     levelCorrected: 'Dieptes zijn omgerekend naar het normale waterpeil.',
