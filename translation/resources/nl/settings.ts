@@ -4,7 +4,7 @@ export const settings: Translation['settings'] = {
   title: 'Instellingen',
   onTheWater: 'Aan het water',
   sonarMode: 'Sonarmodus',
-  sonarModeHint: 'Uit verbergt de fishfinder en laat de bootbesturing staan.',
+  sonarModeHint: 'Staat dit uit, dan zie je alleen de bootbesturing.',
   keepAwake: 'Scherm aan laten',
   keepAwakeHint:
     'Zolang er verbinding is. Bij sturen, een vaart of een opname blijft het altijd aan.',
@@ -53,6 +53,6 @@ export const settings: Translation['settings'] = {
     logHint:
       'Recente fouten, verbindingen en vaarten, zonder posities. Wordt nooit vanzelf verstuurd.',
     logFailed:
-      'Het logboek kon niet worden gedeeld. Maak ruimte vrij en probeer het opnieuw.',
+      'Het diagnoselogboek kon niet worden gedeeld. Maak ruimte vrij en probeer het opnieuw.',
   },
 };
