@@ -14,14 +14,14 @@ export const firmware: Translation['firmware'] = {
   downloaded: 'Descargada',
   install: 'Instalar',
   installHint:
-    'Necesita al menos un {{percentage}}\u00A0% de batería. Trae el equipo a la orilla y mantén Leadline abierta.',
+    'Necesita al menos un {{percentage}}\u00A0% de batería. Trae el equipo a la orilla y mantén Leadline abierto.',
   download: 'Descargar para luego',
   downloadHint:
     'El wifi de un equipo no tiene internet. Descarga ahora la actualización y conéctate después para instalarla.',
   downloadingTitle: 'Descargando {{version}}',
   installingTitle: 'Instalando {{version}}',
   progress: 'Progreso de la actualización',
-  keepOpen: 'Mantén Leadline abierta y el móvil cerca del equipo.',
+  keepOpen: 'Mantén Leadline abierto y el móvil cerca del equipo.',
   stages: {
     download: 'Descargar y comprobar el archivo',
     transfer: 'Transferirlo al equipo',
@@ -60,7 +60,7 @@ export const firmware: Translation['firmware'] = {
     batteryUnknown: {
       title: 'Nivel de batería desconocido',
       message:
-        'El equipo no ha indicado su batería. Para actualizar hace falta al menos un {{percentage}}\u00A0%.',
+        'El equipo no ha indicado su nivel de batería. Para actualizar hace falta al menos un {{percentage}}\u00A0%.',
     },
     lowBattery: {
       title: 'Batería demasiado baja',

@@ -9,7 +9,7 @@ export const firmware: Translation['firmware'] = {
   installedVersion: 'Installée',
   availableVersion: 'Disponible',
   notes: 'Nouveautés',
-  size: '{{size}} Mo',
+  size: '{{size}}\u00A0Mo',
   toDownload: 'À télécharger',
   downloaded: 'Téléchargée',
   install: 'Installer',
@@ -89,7 +89,7 @@ export const firmware: Translation['firmware'] = {
     imageTooLarge: {
       title: 'Mise à jour refusée',
       message:
-        'La mise à jour dépasse les {{maxSize}} Mo que Leadline peut installer. Rien n’a été envoyé à votre appareil.',
+        'La mise à jour dépasse les {{maxSize}}\u00A0Mo que Leadline peut installer. Rien n’a été envoyé à votre appareil.',
     },
     downloadStalled: {
       title: 'Le téléchargement s’est arrêté',

@@ -14,14 +14,14 @@ export const firmware: Translation['firmware'] = {
   downloaded: 'Scaricato',
   install: 'Installa',
   installHint:
-    'Batteria minima: {{percentage}}%. Porta il dispositivo a riva e tieni Leadline aperta.',
+    'Batteria minima: {{percentage}}%. Porta il dispositivo a riva e tieni Leadline aperto.',
   download: 'Scarica per dopo',
   downloadHint:
     'Il Wi-Fi di un dispositivo non ha Internet. Scarica ora l’aggiornamento, poi collegati per installarlo.',
   downloadingTitle: 'Download di {{version}}',
   installingTitle: 'Installazione di {{version}}',
   progress: 'Avanzamento dell’aggiornamento',
-  keepOpen: 'Tieni Leadline aperta e il telefono vicino al dispositivo.',
+  keepOpen: 'Tieni Leadline aperto e il telefono vicino al dispositivo.',
   stages: {
     download: 'Download e controllo del file',
     transfer: 'Trasferimento al dispositivo',

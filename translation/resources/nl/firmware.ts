@@ -39,7 +39,7 @@ export const firmware: Translation['firmware'] = {
     confirm: 'Update stoppen',
   },
   leave: {
-    title: 'Verlaten voor de controle?',
+    title: 'Verlaten vóór de controle?',
     message:
       'Het apparaat maakt het zelf af. Laat het aanstaan en controleer daarna de firmwareversie.',
     confirm: 'Verlaten',
