@@ -356,7 +356,7 @@ export const transfer: Translation['transfer'] = {
     positiveElevations:
       'Die Tabelle enthält Höhen über dem Meer, keine Tiefen. Exportiere sie mit einer Tiefenspalte.',
     tooManyWaters:
-      'Die Tracks liegen auf über {{limit, number}} verschiedenen Gewässern. Exportiere sie in kleineren Teilen.',
+      'Die Spuren liegen auf über {{limit, number}} verschiedenen Gewässern. Exportiere sie in kleineren Teilen.',
     logTooLarge:
       'Die Datei ist größer als {{gigabytes}}\u00A0GB. Exportiere sie in kleineren Teilen.',
     archiveTooLarge:

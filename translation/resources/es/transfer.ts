@@ -343,7 +343,7 @@ export const transfer: Translation['transfer'] = {
     other:
       'No se pudo leer o escribir el archivo. Comprueba el espacio libre del móvil y vuelve a intentarlo.',
     tooManyAreas:
-      'El archivo tiene más de {{limit, number}} contornos. Exporta solo tus aguas.',
+      'El archivo tiene más de {{limit, number}} contornos. Exporta solo tu lago.',
     malformedJson: 'El archivo está dañado o incompleto. Vuelve a exportarlo.',
     tooManyPoints:
       'Las rutas y los contornos del archivo tienen más de {{limit, number}} puntos. Expórtalo en partes más pequeñas.',
@@ -354,7 +354,7 @@ export const transfer: Translation['transfer'] = {
     positiveElevations:
       'La tabla tiene alturas sobre el nivel del mar, no profundidades. Expórtala con una columna de profundidad.',
     tooManyWaters:
-      'Los tracks están en más de {{limit, number}} lagos distintos. Expórtalos en partes más pequeñas.',
+      'Los recorridos están en más de {{limit, number}} lagos distintos. Expórtalos en partes más pequeñas.',
     logTooLarge:
       'El archivo supera el límite de {{gigabytes}}\u00A0GB. Expórtalo en partes más pequeñas.',
     archiveTooLarge:
@@ -372,6 +372,6 @@ export const transfer: Translation['transfer'] = {
     echoesAlone:
       'Son los ecos de Deeper sin sus profundidades. Elige el ZIP entero, o sonar.csv junto con bathymetry.csv.',
     catchLog:
-      'Es un diario de capturas para hojas de cálculo. Para pasar tus capturas a otro teléfono, usa una copia de seguridad.',
+      'Es un diario de capturas para hojas de cálculo. Para pasar tus capturas a otro móvil, usa una copia de seguridad.',
   },
 };

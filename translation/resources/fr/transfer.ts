@@ -129,7 +129,7 @@ export const transfer: Translation['transfer'] = {
       'Enregistrements sonar de la carte mémoire, avec leurs échos',
     deeperFormat: 'Deeper',
     deeperFormatHint:
-      'Le ZIP des données de scan de l’appli Deeper, avec ses échos',
+      'Le ZIP des données de scan de l’app Deeper, avec ses échos',
     missionFormat: 'Mission ArduPilot',
     missionFormatHint: 'Un fichier .waypoints de Mission Planner',
     sharedFormat: 'Plan d’eau partagé',
@@ -205,9 +205,9 @@ export const transfer: Translation['transfer'] = {
     damagedPart_other:
       '{{count, number}} parties endommagées de l’enregistrement',
     missionCommand_one:
-      '{{count, number}} commande de mission qui n’est pas un point de passage',
+      '{{count, number}} commande de mission qui n’est pas une étape',
     missionCommand_other:
-      '{{count, number}} commandes de mission qui ne sont pas des points de passage',
+      '{{count, number}} commandes de mission qui ne sont pas des étapes',
     duplicateLaunchSite_one: '{{count, number}} poste que vous avez déjà',
     duplicateLaunchSite_other: '{{count, number}} postes que vous avez déjà',
   },
@@ -297,7 +297,7 @@ export const transfer: Translation['transfer'] = {
   },
   errors: {
     fileTooLarge:
-      'Le fichier dépasse la limite de {{megabytes}} Mo. Exportez-le en plusieurs parties.',
+      'Le fichier dépasse la limite de {{megabytes}}\u00A0Mo. Exportez-le en plusieurs parties.',
     tooManySoundings:
       'Le fichier dépasse la limite de mesures de profondeur ({{limit, number}}). Exportez-le en plusieurs parties.',
     tooManyRecords:

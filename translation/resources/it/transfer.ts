@@ -341,7 +341,7 @@ export const transfer: Translation['transfer'] = {
     other:
       'Impossibile leggere o scrivere il file. Controlla lo spazio libero del telefono e riprova.',
     tooManyAreas:
-      'Il file ha oltre {{limit, number}} contorni. Esporta solo le tue acque.',
+      'Il file ha oltre {{limit, number}} contorni. Esporta solo il tuo lago.',
     malformedJson: 'Il file è danneggiato o incompleto. Esportalo di nuovo.',
     tooManyPoints:
       'Le rotte e i contorni del file hanno oltre {{limit, number}} punti. Esportalo in parti più piccole.',

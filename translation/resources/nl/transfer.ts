@@ -355,7 +355,7 @@ export const transfer: Translation['transfer'] = {
     positiveElevations:
       'De tabel bevat hoogtes boven zeeniveau, geen dieptes. Exporteer hem met een dieptekolom.',
     tooManyWaters:
-      'De tracks liggen op meer dan {{limit, number}} verschillende wateren. Exporteer ze in kleinere delen.',
+      'De sporen liggen op meer dan {{limit, number}} verschillende wateren. Exporteer ze in kleinere delen.',
     logTooLarge:
       'Het bestand is groter dan {{gigabytes}}\u00A0GB. Exporteer het in kleinere delen.',
     archiveTooLarge:
