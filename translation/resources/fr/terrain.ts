@@ -12,8 +12,8 @@ export const terrain: Translation['terrain'] = {
   orbit: {
     left: 'Tourner dans le sens horaire',
     right: 'Tourner dans le sens antihoraire',
-    up: 'Voir plus de côté',
-    down: 'Voir de plus haut',
+    up: 'Voir davantage de côté',
+    down: 'Voir davantage du dessus',
   },
   pan: {
     left: 'Aller à gauche',

@@ -22,12 +22,12 @@ export const terrain: Translation['terrain'] = {
     down: 'Naar achteren',
   },
   exaggeration: {
-    less: 'Diepten minder uitrekken',
-    more: 'Diepten meer uitrekken',
-    value: 'Diepten zijn {{factor}} keer uitgerekt',
+    less: 'Dieptes minder uitrekken',
+    more: 'Dieptes meer uitrekken',
+    value: 'Dieptes zijn {{factor}} keer uitgerekt',
   },
   empty: {
-    title: 'Geen diepten om te tonen',
+    title: 'Geen dieptes om te tonen',
     message:
       'Neem een scan met gps-posities op of importeer er een om dit water in 3D te zien.',
   },
@@ -39,7 +39,7 @@ export const terrain: Translation['terrain'] = {
     title: 'Hier opgenomen echo’s',
     show: 'Echo bekijken',
     searching: 'Echo’s zoeken…',
-    none: 'Geen opgenomen binnen {{distance}}',
+    none: 'Niets opgenomen binnen {{distance}}',
     distance: 'op {{distance}}',
     unreadable: 'Niet elke scan was leesbaar',
   },
