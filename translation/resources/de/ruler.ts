@@ -4,7 +4,7 @@ export const ruler: Translation['ruler'] = {
   title: 'Lineal',
   measureFromHere: 'Von hier messen',
   measureToSpot: 'Lineal und Querschnitt',
-  hint: 'Ziehe B über das Wasser oder tippe auf das Ende der Linie.',
+  hint: 'Ziehe B über das Wasser oder tippe dorthin, wo die Linie enden soll.',
   end: 'Ende {{letter}} des Lineals',
   cursor: 'Cursor auf dem Lineal',
   cursorAt: 'Cursor {{length}}',

@@ -9,7 +9,7 @@ export const ruler: Translation['ruler'] = {
   cursor: 'Cursor en la regla',
   cursorAt: 'Cursor {{length}}',
   swapEnds: 'Intercambiar A y B',
-  moveEnd: 'Mover B a la cruz',
+  moveEnd: 'Mover B a la mira',
   chart: 'Sección de A a B',
   unsurveyed: 'Sin mapear',
   estimatedDepth: 'Unos {{depth}}',

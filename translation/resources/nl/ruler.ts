@@ -9,7 +9,7 @@ export const ruler: Translation['ruler'] = {
   cursor: 'Cursor op de liniaal',
   cursorAt: 'Cursor {{length}}',
   swapEnds: 'A en B omwisselen',
-  moveEnd: 'B naar het kruis verplaatsen',
+  moveEnd: 'B naar het richtkruis verplaatsen',
   chart: 'Doorsnede van A naar B',
   unsurveyed: 'Niet gemeten',
   estimatedDepth: 'Ca. {{depth}}',
