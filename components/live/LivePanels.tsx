@@ -26,7 +26,7 @@ const TABLET_PANEL_WIDTH = 440;
 const TABLET_PANEL_HEIGHT = 240;
 const FLOATING_OFFER_WIDTH = 164;
 /** Of the window's height; the panel's content sets a minimum. */
-const PHONE_PANEL_HEIGHT_FRACTION = 0.26;
+const PHONE_PANEL_HEIGHT_FRACTION = 0.24;
 /** In less height, as under an alert on a small phone, the rods give way to the controls and the depth. */
 const MIN_HEIGHT_FOR_RODS = {portrait: 340, landscape: 208};
 
