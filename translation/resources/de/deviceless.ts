@@ -5,7 +5,7 @@ export const deviceless: Translation['deviceless'] = {
   import: 'Datei importieren',
   importHint: 'Tiefenkarten aus Echolot-Aufzeichnungen',
   spots: 'Spots und Werfen',
-  spotsHint: 'Entfernung und Richtung auf der Karte',
+  spotsHint: 'Entfernung und Peilung auf der Karte',
   catch: 'Fang eintragen',
   catchHint: 'Gewicht, Köder und Fotos',
 };

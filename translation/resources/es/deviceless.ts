@@ -1,7 +1,7 @@
 import type {Translation} from '../en';
 
 export const deviceless: Translation['deviceless'] = {
-  title: 'Funciona sin dispositivo',
+  title: 'Funciona sin equipos',
   import: 'Importar un archivo',
   importHint: 'Mapas de profundidad desde registros de sonda',
   spots: 'Puntos y lance',

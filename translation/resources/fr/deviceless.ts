@@ -3,7 +3,7 @@ import type {Translation} from '../en';
 export const deviceless: Translation['deviceless'] = {
   title: 'Fonctionne sans appareil',
   import: 'Importer un fichier',
-  importHint: 'Cartes de profondeur à partir de relevés',
+  importHint: 'Bathymétrie depuis des logs de sondeur',
   spots: 'Spots et lancer',
   spotsHint: 'Distance et direction sur la carte',
   catch: 'Noter une prise',
