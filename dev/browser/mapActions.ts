@@ -29,22 +29,27 @@ export async function waitUntilStationary(
   } while (!isDeepStrictEqual(box, previousBox));
 }
 
-/** Taps the map `x` px right of and `y` px below the centre of `target`. Markers ignore pointer events. */
-export async function tapMap(
+export async function getStationaryCentre(
   preview: PreviewPage,
   target: Locator,
-  {x = 0, y = 0} = {},
-): Promise<void> {
+): Promise<{x: number; y: number}> {
   await target.waitFor();
   await waitUntilStationary(preview, target);
   const box = await target.boundingBox();
   if (box === null) {
     throw new Error(`${target} has no bounding box`);
   }
-  await preview.page.mouse.click(
-    box.x + box.width / 2 + x,
-    box.y + box.height / 2 + y,
-  );
+  return {x: box.x + box.width / 2, y: box.y + box.height / 2};
+}
+
+/** Taps the map `x` px right of and `y` px below the centre of `target`. Markers ignore pointer events. */
+export async function tapMap(
+  preview: PreviewPage,
+  target: Locator,
+  {x = 0, y = 0} = {},
+): Promise<void> {
+  const centre = await getStationaryCentre(preview, target);
+  await preview.page.mouse.click(centre.x + x, centre.y + y);
 }
 
 export function getContourLabels(preview: PreviewPage): Locator {

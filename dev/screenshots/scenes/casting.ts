@@ -1,8 +1,13 @@
+import type {Locator} from 'playwright-core';
+
 import type {SimulatedCompassState} from '../../adapters/simulatedCompass';
+import {getStationaryCentre, tapMap} from '../../browser/mapActions';
+import {LAKE_PROJECTION} from '../../simulators/lake/lake';
 import type {Scene, SceneContext} from '../Scene';
 import {setFailure} from '../setFailure';
 
-const CAMERA_SETTLE_MS = 1500;
+/** Near enough to the gravel bar for the map to show it. */
+const DRIVE_END = LAKE_PROJECTION.unproject({x: -20, y: -88});
 
 function setCompass(
   {preview}: SceneContext,
@@ -14,26 +19,8 @@ function setCompass(
   );
 }
 
-/** Touches pass through a marker to the map, so it is pressed by position. */
-async function findCentre(
-  {preview: {page}}: SceneContext,
-  label: string | RegExp,
-): Promise<{x: number; y: number}> {
-  await page.waitForTimeout(CAMERA_SETTLE_MS);
-  const box = await page
-    .getByLabel(label)
-    .filter({visible: true})
-    .last()
-    .boundingBox();
-  if (!box) {
-    throw new Error(`No visible element has the label ${label}`);
-  }
-  return {x: box.x + box.width / 2, y: box.y + box.height / 2};
-}
-
-async function tapSpot(context: SceneContext, name: RegExp): Promise<void> {
-  const {x, y} = await findCentre(context, name);
-  await context.preview.page.mouse.click(x, y);
+function getByLabel({preview}: SceneContext, label: string | RegExp): Locator {
+  return preview.page.getByLabel(label).filter({visible: true}).last();
 }
 
 /** Leaves the mouse button down. */
@@ -43,10 +30,37 @@ async function dragUp(
   distance: number,
 ): Promise<void> {
   const {mouse} = context.preview.page;
-  const {x, y} = await findCentre(context, label);
+  const {x, y} = await getStationaryCentre(
+    context.preview,
+    getByLabel(context, label),
+  );
   await mouse.move(x, y);
   await mouse.down();
   await mouse.move(x, y - distance, {steps: 4});
+}
+
+/** Holds the joystick forward until the simulated boat has passed `DRIVE_END`. */
+async function driveTowardsGravelBar(context: SceneContext): Promise<void> {
+  const {preview, t} = context;
+  await preview.evaluate(({simulation}) => {
+    simulation.devices.fullBoat.boat.physics.headingDeg = 335;
+  });
+  await dragUp(context, t('live.joystick.label'), 80);
+  await preview.evaluate(
+    ({services, simulation, setTimeScale}, endLat) =>
+      new Promise<void>(resolve => {
+        setTimeScale(10);
+        const unsubscribe = services.sonar.onPing(() => {
+          if (simulation.devices.fullBoat.boat.physics.position.lat >= endLat) {
+            setTimeScale(1);
+            unsubscribe();
+            resolve();
+          }
+        });
+      }),
+    DRIVE_END.lat,
+  );
+  await preview.page.mouse.up();
 }
 
 export const scenes: Record<string, Scene> = {
@@ -87,7 +101,7 @@ export const scenes: Record<string, Scene> = {
     await preview
       .getByText(t('records.spot.savedToast', {name: 'Clay patch'}))
       .waitFor();
-    await tapSpot(context, /^Clay patch/);
+    await tapMap(preview, getByLabel(context, /^Clay patch/));
     await preview.getByRole('button', t('casting.move.action')).waitFor();
     await capture('casting-spot-card', {night: true});
     await preview.press(t('casting.move.action'));
@@ -104,23 +118,14 @@ export const scenes: Record<string, Scene> = {
       await connectDevice('fullBoat');
     });
     await preview.openTab(t('common.tabs.live'));
-    await dragUp(context, t('live.joystick.label'), 80);
-    await preview.evaluate(({simulation, setTimeScale}) => {
-      simulation.devices.fullBoat.boat.physics.headingDeg = 335;
-      setTimeScale(10);
-    });
-    await preview.page.waitForFunction(
-      'leadlineDev.services.home.store.getState().trail.length > 0 && leadlineDev.services.sonar.history.scrollIndex > 450',
-    );
-    await preview.page.mouse.up();
-    await preview.evaluate(({setTimeScale}) => setTimeScale(1));
+    await driveTowardsGravelBar(context);
     await capture('drive-sonar', {night: true});
     await preview.press(t('sonar.pause'));
     await capture('drive-sonar-paused');
     await preview.press(t('live.view.title'));
     await preview.press(t('live.view.mapAndBoat'), 'radio');
     await preview.press(t('live.map.headingUp'));
-    await tapSpot(context, /^Gravel bar,/);
+    await tapMap(preview, getByLabel(context, /^Gravel bar,/));
     await preview
       .getByText(t('live.map.chooseSpot'))
       .waitFor({state: 'hidden'});
