@@ -12,6 +12,7 @@ import {SPACING} from '../../stylesheets';
 import {Button} from '../generic/buttons/Button';
 import {TextField} from '../generic/forms/TextField';
 import {useFormatter} from '../generic/hooks/useFormatter';
+import {Columns} from '../generic/layout/Columns';
 import {Sheet} from '../generic/overlays/Sheet';
 import {useConfirmDiscard} from '../generic/overlays/useConfirmDiscard';
 import {useSaveSpot} from '../saveSpot/useSaveSpot';
@@ -85,63 +86,69 @@ function CastForm({onChange, onSubmitted}: CastFormProps): ReactElement {
   };
 
   return (
-    <>
-      <OriginChoice
-        isPhonePreferred={isPhonePreferred}
-        onChange={setIsPhonePreferred}
-      />
-      <View style={styles.row}>
+    <Columns isInSheet>
+      <>
+        <OriginChoice
+          isPhonePreferred={isPhonePreferred}
+          onChange={setIsPhonePreferred}
+        />
+        <View style={styles.row}>
+          <TextField
+            label={t('casting.wraps')}
+            hint={`× ${formatter.formatDepth(wrapLengthM, 2)}`}
+            error={getError(
+              'distanceM',
+              t('casting.add.wrapsError', {
+                max: Math.floor(MAX_LINE_LENGTH_M / wrapLengthM),
+              }),
+            )}
+            inputMode="decimal"
+            value={form.wraps}
+            onChangeText={wraps => updateForm({wraps})}
+            containerStyle={styles.field}
+          />
+          <TextField
+            label={t('casting.bearing')}
+            hint={t('casting.add.bearingHint')}
+            error={getError(
+              'bearingDeg',
+              t('casting.rangeError', {min: '0°', max: '360°'}),
+            )}
+            inputMode="numeric"
+            value={form.bearing}
+            onChangeText={bearing => updateForm({bearing})}
+            containerStyle={styles.field}
+          />
+        </View>
+        {headingDeg !== null && (
+          <Button
+            variant="secondary"
+            icon="compass-outline"
+            label={t('casting.add.useHeading', {
+              bearing: formatter.formatBearing(headingDeg),
+            })}
+            onPress={() =>
+              updateForm({bearing: String(Math.round(headingDeg))})
+            }
+          />
+        )}
+        <SensorNotice origin={origin} compassStatus={status} />
+      </>
+      <>
         <TextField
-          label={t('casting.wraps')}
-          hint={`× ${formatter.formatDepth(wrapLengthM, 2)}`}
-          error={getError(
-            'distanceM',
-            t('casting.add.wrapsError', {
-              max: Math.floor(MAX_LINE_LENGTH_M / wrapLengthM),
-            }),
-          )}
+          label={t('casting.add.depthField', {unit: depthUnit})}
+          error={getError('depthM', t('records.spot.depthError'))}
           inputMode="decimal"
-          value={form.wraps}
-          onChangeText={wraps => updateForm({wraps})}
-          containerStyle={styles.field}
+          value={form.depth}
+          onChangeText={depth => updateForm({depth})}
         />
-        <TextField
-          label={t('casting.bearing')}
-          hint={t('casting.add.bearingHint')}
-          error={getError(
-            'bearingDeg',
-            t('casting.rangeError', {min: '0°', max: '360°'}),
-          )}
-          inputMode="numeric"
-          value={form.bearing}
-          onChangeText={bearing => updateForm({bearing})}
-          containerStyle={styles.field}
-        />
-      </View>
-      {headingDeg !== null && (
         <Button
-          variant="secondary"
-          icon="compass-outline"
-          label={t('casting.add.useHeading', {
-            bearing: formatter.formatBearing(headingDeg),
-          })}
-          onPress={() => updateForm({bearing: String(Math.round(headingDeg))})}
+          label={t('casting.add.next')}
+          disabled={origin === null}
+          onPress={submitForm}
         />
-      )}
-      <SensorNotice origin={origin} compassStatus={status} />
-      <TextField
-        label={t('casting.add.depthField', {unit: depthUnit})}
-        error={getError('depthM', t('records.spot.depthError'))}
-        inputMode="decimal"
-        value={form.depth}
-        onChangeText={depth => updateForm({depth})}
-      />
-      <Button
-        label={t('casting.add.next')}
-        disabled={origin === null}
-        onPress={submitForm}
-      />
-    </>
+      </>
+    </Columns>
   );
 }
 

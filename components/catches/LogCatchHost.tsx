@@ -16,6 +16,7 @@ import {Icon} from '../generic/display/Icon';
 import {joinDetails} from '../generic/display/joinDetails';
 import {StatRow} from '../generic/display/StatRow';
 import {useFormatter} from '../generic/hooks/useFormatter';
+import {useLayout} from '../generic/hooks/useLayout';
 import {useServices} from '../generic/hooks/useServices';
 import {Sheet} from '../generic/overlays/Sheet';
 import {useConfirm} from '../generic/overlays/useConfirm';
@@ -38,6 +39,9 @@ function LogCatchSheet({draft}: {draft: CatchDraft}): ReactElement {
   const save = useSaveDraft();
   const {record, spotName, waterTempAt, hasSaveFailed} = draft;
   const conditions = listConditions(t, formatter, record, waterTempAt);
+  const isErrorShown = hasSaveFailed && !save.isPending;
+  // On a short screen, the error and the conditions together push Save out of view.
+  const areConditionsHidden = useLayout().isShort && isErrorShown;
 
   const requestClose = async (): Promise<void> => {
     const mayDiscard =
@@ -76,8 +80,10 @@ function LogCatchSheet({draft}: {draft: CatchDraft}): ReactElement {
           </AppText>
         </View>
       </View>
-      {conditions.length > 0 && <StatRow stats={conditions} />}
-      {hasSaveFailed && !save.isPending && (
+      {conditions.length > 0 && !areConditionsHidden && (
+        <StatRow stats={conditions} />
+      )}
+      {isErrorShown && (
         <Banner tone="danger" message={t('common.saveFailed')} />
       )}
       <Button

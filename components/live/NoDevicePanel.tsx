@@ -14,30 +14,25 @@ import {EmptyState} from '../generic/states/EmptyState';
 import {ConnectBoatButton} from './boat/ConnectBoatButton';
 import {useSaveSpotHere} from './useSaveSpotHere';
 
-/** In a lower window the illustration would push the links out of view. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
-
 /** Live with neither a boat nor a sonar. */
 export function NoDevicePanel(): ReactElement {
   const {t} = useTranslation();
-  const {height, isLandscape} = useLayout();
+  const {isLandscape, isTall} = useLayout();
   const saveSpotHere = useSaveSpotHere('boat');
   return (
     <ScrollView
       contentContainerStyle={[styles.content, isLandscape && styles.row]}>
       <View style={isLandscape && styles.cell}>
         <EmptyState
-          icon={height >= MIN_ILLUSTRATED_WINDOW_HEIGHT ? 'ferry' : undefined}
+          icon={isTall ? 'ferry' : undefined}
           message={t('live.connectBoatMessage')}>
-          <View style={styles.actions}>
-            <ConnectBoatButton />
-            <Button
-              variant="secondary"
-              icon="map-marker-plus-outline"
-              label={t('live.boat.saveSpotHere')}
-              onPress={saveSpotHere}
-            />
-          </View>
+          <ConnectBoatButton />
+          <Button
+            variant="secondary"
+            icon="map-marker-plus-outline"
+            label={t('live.boat.saveSpotHere')}
+            onPress={saveSpotHere}
+          />
         </EmptyState>
       </View>
       <View style={isLandscape && styles.cell}>
@@ -63,10 +58,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   cell: {flex: 1},
-  actions: {
-    alignSelf: 'center',
-    minWidth: 200,
-    marginTop: SPACING.sm,
-    gap: SPACING.sm,
-  },
 });

@@ -26,12 +26,13 @@ export function DetailScreen({
   footer,
   children,
 }: PropsWithChildren<DetailScreenProps>): ReactElement {
-  const {isLandscape} = useLayout();
+  const {isLandscape, isShort} = useLayout();
   return (
     <Screen
       title={title}
       actions={<EditButton accessibilityLabel={editLabel} onPress={onEdit} />}
       aside={map && isLandscape && <MapCard {...map} isPane />}
+      isFooterAside={isShort && map !== null}
       footer={footer}>
       {header}
       {map && !isLandscape && <MapCard {...map} />}

@@ -4,6 +4,7 @@ import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../generic/buttons/Button';
+import {AppText} from '../generic/display/AppText';
 import {Columns} from '../generic/layout/Columns';
 import {Screen} from '../generic/layout/Screen';
 import {useConfirmDiscard} from '../generic/overlays/useConfirmDiscard';
@@ -46,11 +47,16 @@ export function EditScreen({
             <Banner tone="danger" message={t('common.saveFailed')} />
           )}
           <Button
-            label={onSave ? t('common.save') : t('records.fixFields')}
+            label={t('common.save')}
             disabled={!onSave}
             loading={save.isPending}
             onPress={save.mutate}
           />
+          {!onSave && (
+            <AppText variant="caption" color="secondaryText" align="center">
+              {t('records.fixFields')}
+            </AppText>
+          )}
         </>
       }>
       <Columns>{children}</Columns>

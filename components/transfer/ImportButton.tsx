@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {Button} from '../generic/buttons/Button';
 
@@ -15,11 +14,6 @@ export function ImportButton(): ReactElement {
       icon="tray-arrow-down"
       label={t('deviceless.import')}
       onPress={() => navigation.navigate('Import')}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {alignSelf: 'center', minWidth: 200},
-});

@@ -37,5 +37,10 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderBottomColor: colors.separator,
   },
   label: {width: '34%', paddingVertical: SPACING.sm},
-  value: {flex: 1, paddingVertical: SPACING.sm, fontVariant: ['tabular-nums']},
+  value: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: SPACING.sm,
+    fontVariant: ['tabular-nums'],
+  },
 }));

@@ -2,6 +2,8 @@ import {useWindowDimensions} from 'react-native';
 
 import {useServices} from './useServices';
 
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
 export interface Layout {
   width: number;
   height: number;
@@ -9,6 +11,8 @@ export interface Layout {
   isTablet: boolean;
   /** A phone in landscape, where height is scarce. */
   isShort: boolean;
+  /** High enough for an illustration above a page's controls. */
+  isTall: boolean;
 }
 
 export function useLayout(): Layout {
@@ -21,5 +25,6 @@ export function useLayout(): Layout {
     isLandscape,
     isTablet,
     isShort: isLandscape && !isTablet,
+    isTall: height >= MIN_TALL_WINDOW_HEIGHT,
   };
 }

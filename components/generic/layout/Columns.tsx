@@ -4,13 +4,22 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../stylesheets';
 import {useLayout} from '../hooks/useLayout';
 
+interface ColumnsProps {
+  /** For a sheet, which is no wider on a tablet: splits only on a phone in landscape. */
+  isInSheet?: boolean;
+}
+
 /** One column per child in landscape, and a single column in portrait. */
-export function Columns({children}: PropsWithChildren): ReactElement {
-  const {isLandscape} = useLayout();
+export function Columns({
+  isInSheet = false,
+  children,
+}: PropsWithChildren<ColumnsProps>): ReactElement {
+  const {isLandscape, isShort} = useLayout();
+  const isSplit = isInSheet ? isShort : isLandscape;
   return (
-    <View style={isLandscape ? styles.row : styles.stack}>
+    <View style={isSplit ? styles.row : styles.stack}>
       {Children.map(children, child => (
-        <View style={[styles.stack, isLandscape && styles.cell]}>{child}</View>
+        <View style={[styles.stack, isSplit && styles.cell]}>{child}</View>
       ))}
     </View>
   );

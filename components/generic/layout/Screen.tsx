@@ -34,6 +34,8 @@ interface ScreenProps {
   wide?: boolean;
   /** Fills the right half of the screen and does not scroll. */
   aside?: ReactNode;
+  /** Puts `footer` below `aside`, which leaves the full height to the content. */
+  isFooterAside?: boolean;
 }
 
 /** A page: padded, clear of the safe areas, and limited to a readable width. */
@@ -44,6 +46,7 @@ export function Screen({
   scrollable = true,
   wide = false,
   aside,
+  isFooterAside = false,
   children,
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
@@ -58,6 +61,11 @@ export function Screen({
       {title !== undefined && <PageTitle title={title}>{actions}</PageTitle>}
       {children}
     </>
+  );
+  const footerBar = footer && !isFooterHidden && (
+    <View style={styles.footer}>
+      <View style={[column, styles.footerContent]}>{footer}</View>
+    </View>
   );
   return (
     <View
@@ -78,13 +86,14 @@ export function Screen({
         ) : (
           <View style={[column, styles.pane]}>{content}</View>
         )}
-        {footer && !isFooterHidden && (
-          <View style={styles.footer}>
-            <View style={[column, styles.footerContent]}>{footer}</View>
-          </View>
-        )}
+        {!isFooterAside && footerBar}
       </View>
-      {aside && <View style={styles.pane}>{aside}</View>}
+      {aside && (
+        <View style={styles.pane}>
+          {aside}
+          {isFooterAside && footerBar}
+        </View>
+      )}
     </View>
   );
 }

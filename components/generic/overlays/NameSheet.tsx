@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {MAX_NAME_LENGTH, nameSchema} from '../../../models/spot';
 import {SingleFieldForm} from '../forms/SingleFieldForm';
+import {Columns} from '../layout/Columns';
 import {Sheet} from './Sheet';
 import {useConfirmDiscard} from './useConfirmDiscard';
 
@@ -14,7 +15,7 @@ interface NameSheetProps {
   onClose(): void;
 }
 
-/** Asks for one name; `children` go above the field. Mount it to open it. */
+/** Asks for one name; `children` go before the field. Mount it to open it. */
 export function NameSheet({
   title,
   initialName,
@@ -30,22 +31,31 @@ export function NameSheet({
       onClose();
     }
   };
+  const form = (
+    <SingleFieldForm
+      label={t('common.name')}
+      error={t('common.nameError', {max: MAX_NAME_LENGTH})}
+      initialText={initialName}
+      parseText={text => nameSchema.safeParse(text).data ?? null}
+      autoFocus={initialName === ''}
+      returnKeyType="done"
+      onChangeText={name => {
+        typedName.current = name;
+      }}
+      onSave={onSave}
+      onSaved={onClose}
+    />
+  );
   return (
     <Sheet visible title={title} onClose={requestClose}>
-      {children}
-      <SingleFieldForm
-        label={t('common.name')}
-        error={t('common.nameError', {max: MAX_NAME_LENGTH})}
-        initialText={initialName}
-        parseText={text => nameSchema.safeParse(text).data ?? null}
-        autoFocus={initialName === ''}
-        returnKeyType="done"
-        onChangeText={name => {
-          typedName.current = name;
-        }}
-        onSave={onSave}
-        onSaved={onClose}
-      />
+      {children ? (
+        <Columns isInSheet>
+          <>{children}</>
+          {form}
+        </Columns>
+      ) : (
+        form
+      )}
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ interface EmptyStateProps {
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 }
 
-/** An empty, error or result state; `children` follow the action. In landscape the picture moves beside the text. */
+/** An empty, error or result state; `children` are further buttons. In landscape the picture moves beside the text. */
 export function EmptyState({
   icon,
   illustration,
@@ -38,8 +38,12 @@ export function EmptyState({
         <AppText color="secondaryText" align="center">
           {message}
         </AppText>
-        {action && <Button {...action} style={styles.action} />}
-        {children}
+        {(action || children) && (
+          <View style={styles.actions}>
+            {action && <Button {...action} />}
+            {children}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -59,5 +63,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: {width: 320, maxWidth: '100%', gap: SPACING.sm},
-  action: {marginTop: SPACING.md, alignSelf: 'center', minWidth: 200},
+  actions: {
+    alignSelf: 'center',
+    minWidth: 200,
+    maxWidth: '100%',
+    marginTop: SPACING.md,
+    gap: SPACING.sm,
+  },
 });

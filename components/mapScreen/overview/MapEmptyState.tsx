@@ -2,7 +2,6 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../../stylesheets';
 import {Button} from '../../generic/buttons/Button';
 import {Screen} from '../../generic/layout/Screen';
 import {EmptyState} from '../../generic/states/EmptyState';
@@ -29,7 +28,6 @@ export function MapEmptyState({
           label={t('map.empty.showPosition')}
           loading={isLocating}
           onPress={locatePhone}
-          style={styles.action}
         />
         <ImportButton />
       </EmptyState>
@@ -39,5 +37,4 @@ export function MapEmptyState({
 
 const styles = StyleSheet.create({
   header: {alignItems: 'flex-start'},
-  action: {marginTop: SPACING.md, alignSelf: 'center', minWidth: 200},
 });

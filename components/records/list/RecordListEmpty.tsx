@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useLayout} from '../../generic/hooks/useLayout';
 import {useOpenTab} from '../../generic/hooks/useOpenTab';
 import {EmptyState} from '../../generic/states/EmptyState';
 import type {ListedKind} from '../../navigation';
@@ -24,10 +25,11 @@ export function RecordListEmpty({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const {isTall} = useLayout();
   if (isFiltered) {
     return (
       <EmptyState
-        icon="magnify"
+        icon={isTall ? 'magnify' : undefined}
         message={t('records.noMatches')}
         action={{label: t('records.showAll'), onPress: onClearFilter}}
       />
@@ -45,7 +47,7 @@ export function RecordListEmpty({
   };
   return (
     <EmptyState
-      icon={icon}
+      icon={isTall ? icon : undefined}
       message={t(`records.empty.${kind}`)}
       action={actions[emptyAction]}>
       {kind !== 'catches' && <ImportButton />}

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,11 +6,13 @@ import type {RecordQuery} from '../../../services/database/RecordTable';
 import {SPACING} from '../../../stylesheets';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {SegmentedControl} from '../../generic/forms/SegmentedControl';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {PageTitle} from '../../generic/layout/Screen';
 import {LISTED_KINDS, type ListedKind} from '../../navigation';
 import {CatchLinks} from '../catches/CatchLinks';
 import {FilterButtons} from './FilterButtons';
 import {SearchField} from './SearchField';
+import {TransferButtons} from './TransferButtons';
 
 interface RecordListHeaderProps {
   kind: ListedKind;
@@ -30,26 +31,18 @@ export function RecordListHeader({
   onOpenSheet,
 }: RecordListHeaderProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {isShort} = useLayout();
 
   return (
-    <View style={styles.header}>
-      <PageTitle title={t('records.title')}>
-        <RoundButton
-          icon="tray-arrow-down"
-          variant="plain"
-          color="accent"
-          accessibilityLabel={t('records.import')}
-          onPress={() => navigation.navigate('Import')}
-        />
-        <RoundButton
-          icon="export-variant"
-          variant="plain"
-          color="accent"
-          accessibilityLabel={t('records.export')}
-          onPress={() => onOpenSheet('export')}
-        />
-      </PageTitle>
+    <View style={isShort ? styles.shortHeader : styles.header}>
+      {!isShort && (
+        <PageTitle title={t('records.title')}>
+          <TransferButtons
+            color="accent"
+            onExport={() => onOpenSheet('export')}
+          />
+        </PageTitle>
+      )}
       <SegmentedControl
         accessibilityLabel={t('records.title')}
         options={LISTED_KINDS.map(value => ({
@@ -82,5 +75,6 @@ export function RecordListHeader({
 
 const styles = StyleSheet.create({
   header: {gap: SPACING.md},
+  shortHeader: {gap: SPACING.xs},
   row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs},
 });

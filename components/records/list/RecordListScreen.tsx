@@ -1,9 +1,10 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallow} from 'zustand/shallow';
 
 import {hasParentKind} from '../../../models/recordKinds';
 import type {RecordFilter} from '../../../services/database/RecordTable';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {useServices} from '../../generic/hooks/useServices';
 import {NameSheet} from '../../generic/overlays/NameSheet';
 import {LoadingState} from '../../generic/states/LoadingState';
@@ -18,6 +19,7 @@ import {RecordListFooter} from './RecordListFooter';
 import {RecordListHeader} from './RecordListHeader';
 import {RecordListItem} from './RecordListItem';
 import {RecordListLayout} from './RecordListLayout';
+import {TransferButtons} from './TransferButtons';
 import {useListState} from './useListState';
 import {useRecordPages} from './useRecordPages';
 
@@ -40,6 +42,21 @@ export function RecordListScreen({
     useListState(route.params);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+
+  // A short screen has no room for the title row, so its buttons move into the navigation bar.
+  const {isShort} = useLayout();
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: isShort
+        ? () => (
+            <TransferButtons
+              color="onNavigationBar"
+              onExport={() => setOpenSheet('export')}
+            />
+          )
+        : undefined,
+    });
+  }, [isShort, navigation]);
 
   const filter: RecordFilter = {
     search,

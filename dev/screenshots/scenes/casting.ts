@@ -3,6 +3,7 @@ import type {Locator} from 'playwright-core';
 import type {SimulatedCompassState} from '../../adapters/simulatedCompass';
 import {getStationaryCentre, tapMap} from '../../browser/mapActions';
 import {LAKE_PROJECTION} from '../../simulators/lake/lake';
+import {openSampleRecords} from '../openSampleRecords';
 import type {Scene, SceneContext} from '../Scene';
 import {setFailure} from '../setFailure';
 
@@ -66,8 +67,7 @@ async function driveTowardsGravelBar(context: SceneContext): Promise<void> {
 export const scenes: Record<string, Scene> = {
   async aim(context) {
     const {preview, t, capture} = context;
-    await preview.evaluate(({loadSampleData}) => loadSampleData());
-    await preview.openTab(t('common.tabs.records'));
+    await openSampleRecords(context, 'spots');
     await preview.press(/^Gravel bar/);
     await preview.waitForText(/^\d+°$/);
     await capture('casting-spot-page');
@@ -86,12 +86,15 @@ export const scenes: Record<string, Scene> = {
 
   async editSpots(context) {
     const {preview, t, capture} = context;
-    await preview.evaluate(({loadSampleData}) => loadSampleData());
+    await openSampleRecords(context, 'spots');
     await preview.openTab(t('common.tabs.map'));
     await setCompass(context, {headingDeg: 25});
     await preview.press(t('casting.add.action'));
     await preview.fillField(t('casting.wraps'), '22');
     await preview.press(t('casting.add.useHeading', {bearing: '25°'}));
+    await preview
+      .getByRole('button', t('casting.add.next'))
+      .click({trial: true});
     await capture('casting-by-wraps', {night: true});
     await preview.press(t('casting.add.next'));
     await preview.press(t('records.spot.bottomTypes.clay'), 'radio');
