@@ -11,10 +11,7 @@ import {
 import {GestureTouchable} from '../generic/buttons/GestureTouchable';
 import {AppText} from '../generic/display/AppText';
 import {Icon, type IconName} from '../generic/display/Icon';
-import {BUTTON_ROW_HEIGHT} from './echogramLayout';
-
-/** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
-const MIN_PICTURE_HEIGHT = 116;
+import {BUTTON_ROW_HEIGHT, MIN_HEIGHT_FOR_BUTTONS} from './echogramLayout';
 
 interface EchogramButtonProps {
   icon: IconName;
@@ -65,7 +62,7 @@ export function EchogramButtonRow({children}: PropsWithChildren): ReactElement {
   return (
     <View
       onLayout={({nativeEvent}) =>
-        setHasRoom(nativeEvent.layout.height >= MIN_PICTURE_HEIGHT)
+        setHasRoom(nativeEvent.layout.height >= MIN_HEIGHT_FOR_BUTTONS)
       }
       style={[StyleSheet.absoluteFill, styles.picture]}>
       <View style={[styles.row, !hasRoom && styles.hidden]}>{children}</View>

@@ -5,6 +5,9 @@ import {createThemedStyles, SPACING, type ThemeColors} from '../../stylesheets';
 import {AppText} from '../generic/display/AppText';
 import {Icon, type IconName} from '../generic/display/Icon';
 
+/** Of a one-line chip, at every text size. */
+export const CHIP_HEIGHT = 24;
+
 interface ReadoutChipProps {
   icon: IconName;
   text: string;
@@ -28,7 +31,7 @@ export const ReadoutChip = memo(function ReadoutChip({
       <AppText
         variant="label"
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={styles.text}>
         {text}
       </AppText>
@@ -39,12 +42,13 @@ export const ReadoutChip = memo(function ReadoutChip({
 const useStyles = createThemedStyles(({colors}) => ({
   chip: {
     maxWidth: '100%',
+    minHeight: CHIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingLeft: 6,
     paddingRight: SPACING.sm,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: SPACING.md,
     backgroundColor: colors.overlay,
   },

@@ -5,6 +5,8 @@ const SCOPE_WIDTH = 20;
 export const HARDNESS_STRIP_HEIGHT = 8;
 /** What the row of buttons covers of the picture's lower edge. */
 export const BUTTON_ROW_HEIGHT = 60;
+/** In a lower picture, as under an alert on a small phone, the buttons would cover the depth. */
+export const MIN_HEIGHT_FOR_BUTTONS = 116;
 /** The A-scope and the axis labels, which overlays keep clear of. */
 export const AXIS_WIDTH = 80;
 

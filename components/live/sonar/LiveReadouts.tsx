@@ -30,15 +30,21 @@ export function LiveReadouts({
     <>
       {!isReceiving && <StoppedScrim />}
       <Readouts
+        hasButtons
+        statusChip={
+          isReceiving ? (
+            depthM === null && (
+              <ReadoutChip icon="magnify" text={t('sonar.noBottom')} />
+            )
+          ) : (
+            <NoSignalChip isConnected={isConnected} />
+          )
+        }
         depthM={depthM}
         tempC={tempC}
         speedMps={speedMps}
         weedHeightM={weedHeightM}>
         {children}
-        {!isReceiving && <NoSignalChip isConnected={isConnected} />}
-        {isReceiving && depthM === null && (
-          <ReadoutChip icon="magnify" text={t('sonar.noBottom')} />
-        )}
       </Readouts>
     </>
   );
@@ -71,8 +77,14 @@ export function PausedReadouts({
   const {depthM, tempC} = getReading(ping, transducerOffsetM);
   useDepthAnnouncements(depthM);
   return (
-    <Readouts depthM={depthM} tempC={tempC} weedHeightM={ping?.weed?.heightM}>
-      <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
+    <Readouts
+      hasButtons
+      statusChip={
+        <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
+      }
+      depthM={depthM}
+      tempC={tempC}
+      weedHeightM={ping?.weed?.heightM}>
       <ReadoutChip icon="gesture-tap" text={t('sonar.pausedHint')} />
     </Readouts>
   );
