@@ -29,6 +29,8 @@ const FLOATING_OFFER_WIDTH = 164;
 const PHONE_PANEL_HEIGHT_FRACTION = 0.24;
 /** In less height, as under an alert on a small phone, the rods give way to the controls and the depth. */
 const MIN_HEIGHT_FOR_RODS = {portrait: 340, landscape: 208};
+/** In less height, the boat panel's readouts become chips on the picture. */
+const MIN_HEIGHT_FOR_READOUTS = {portrait: 440, landscape: 208};
 
 export function LivePanels(): ReactElement {
   const window = useLayout();
@@ -36,8 +38,10 @@ export function LivePanels(): ReactElement {
   const rodCount = useRods().length;
   // During a rotation the window changes before `size`, and the rods must keep their open sheet.
   const isLandscape = size.width > (window.width + window.height) / 2;
-  const minHeight = MIN_HEIGHT_FOR_RODS[isLandscape ? 'landscape' : 'portrait'];
-  const hasRods = rodCount > 0 && size.height >= minHeight;
+  const orientation = isLandscape ? 'landscape' : 'portrait';
+  const hasRods =
+    rodCount > 0 && size.height >= MIN_HEIGHT_FOR_RODS[orientation];
+  const isLow = size.height < MIN_HEIGHT_FOR_READOUTS[orientation];
   return (
     <View
       testID="liveArea"
@@ -46,13 +50,18 @@ export function LivePanels(): ReactElement {
       onLayout={({nativeEvent: {layout}}) =>
         setSize(layout.height ? layout : size)
       }>
-      <Panels hasRods={hasRods} />
+      <Panels hasRods={hasRods} isLow={isLow} />
     </View>
   );
 }
 
+interface PanelsProps {
+  hasRods: boolean;
+  isLow: boolean;
+}
+
 /** The main panel keeps its position in the tree, so rotation does not remount the echogram or the map. */
-function Panels({hasRods}: {hasRods: boolean}): ReactElement {
+function Panels({hasRods, isLow}: PanelsProps): ReactElement {
   const layout = useLiveLayout();
   const {isLandscape, isTablet} = useLayout();
   const rowStyle = useJoystickRowStyle();
@@ -84,9 +93,9 @@ function Panels({hasRods}: {hasRods: boolean}): ReactElement {
       ? MapPanel
       : SonarPanel;
   const hasSidePanel = layout === 'sonarAndBoat' || layout === 'mapAndBoat';
-  // The rods and the autopilot bar take the readouts' height, not the picture's.
+  // The rods and the dock take the readouts' height, not the picture's.
   const hasPanelReadouts =
-    isTablet || !(hasRods || (hasMission && !isLandscape));
+    isTablet || !(hasRods || isLow || (hasMission && !isLandscape));
   return (
     <>
       <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>

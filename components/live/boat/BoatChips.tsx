@@ -7,7 +7,7 @@ import {ReadoutChip} from '../../echogram/ReadoutChip';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useBoatReadings} from './useBoatReadings';
 
-/** The boat panel's readouts, shown on the picture while the rods take their height. */
+/** The boat panel's readouts, shown on the picture while the panel has no height for them. */
 export function BoatChips(): ReactElement | null {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -18,14 +18,14 @@ export function BoatChips(): ReactElement | null {
   return hasGps ? (
     <>
       <ReadoutChip
-        icon="compass-outline"
-        text={heading}
-        accessibilityLabel={`${t('live.boat.heading')}: ${heading}`}
-      />
-      <ReadoutChip
         icon="home"
         text={distance}
         accessibilityLabel={`${t('live.boat.home')}: ${distance}`}
+      />
+      <ReadoutChip
+        icon="compass-outline"
+        text={heading}
+        accessibilityLabel={`${t('live.boat.heading')}: ${heading}`}
       />
     </>
   ) : null;

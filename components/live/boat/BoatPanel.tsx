@@ -33,7 +33,10 @@ export function BoatPanel({
     <View accessibilityLabel={t('live.boat.panel')} style={style}>
       {hasRods && <RodRow />}
       <View style={[styles.controls, rowStyle]}>
-        <ControlGrid preferredRowCount={2} hasSaveSpot={!hasSonar}>
+        {/* Without a boat, the Connect button takes the height of a row. */}
+        <ControlGrid
+          preferredRowCount={hasBoat ? 2 : 1}
+          hasSaveSpot={!hasSonar}>
           {hasBoat ? (
             hasReadouts && <ReadoutRow names={['heading', 'home']} />
           ) : (
