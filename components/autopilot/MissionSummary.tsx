@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {OpenMissionState} from '../../models/missionState';
 import {getFreshPosition} from '../../services/connection/selectors';
@@ -9,6 +10,9 @@ import {useAnnouncement} from '../generic/hooks/useAnnouncement';
 import {useFormatter} from '../generic/hooks/useFormatter';
 import {getMissionTitle, getRemainingText} from './missionText';
 import {useBoat} from './useBoat';
+
+/** The summary has about 140 dp beside the buttons of a small phone. */
+const MAX_FONT_SCALE = 1.15;
 
 export function MissionSummary({
   state,
@@ -23,7 +27,11 @@ export function MissionSummary({
   useAnnouncement(title);
   return (
     <>
-      <AppText variant="label" numberOfLines={progress ? 1 : 2}>
+      <AppText
+        variant="label"
+        numberOfLines={progress ? 2 : 3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}>
         {title}
       </AppText>
       {progress && (
@@ -33,15 +41,25 @@ export function MissionSummary({
         />
       )}
       {progress && hasFix && (
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {getRemainingText(t, formatter, progress)}
         </AppText>
       )}
       {!hasFix && (
-        <AppText variant="caption" color="warning" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color="warning"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('autopilot.noFix')}
         </AppText>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({title: {lineHeight: 17}});

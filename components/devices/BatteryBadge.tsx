@@ -17,6 +17,8 @@ import {useFormatter} from '../generic/hooks/useFormatter';
 import {useSettings} from '../generic/hooks/useSettings';
 
 const FULL_BAR_WIDTH = 15;
+/** Two packs stay on one line of Live's status strip. */
+const MAX_FONT_SCALE = 1.15;
 const SIDES = ['left', 'right'] as const;
 
 interface BatteryBadgeProps {
@@ -133,7 +135,11 @@ const PackReading = memo(function PackReading({
           />
         )}
       </Svg>
-      <AppText variant="label" color={color} style={styles.value}>
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.value}>
         {text}
       </AppText>
     </View>
@@ -145,7 +151,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
   },
   pack: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   lowPack: {paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs},
