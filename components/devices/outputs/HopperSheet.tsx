@@ -29,9 +29,6 @@ import {PositionSlider} from './PositionSlider';
 import {ServoDial} from './ServoDial';
 import {StepperRow} from './StepperRow';
 
-/** In a lower window, the dial would push Test out of view. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
-
 interface HopperSheetProps {
   device: Device;
   channels: OutputChannels;
@@ -46,7 +43,7 @@ export function HopperSheet({
   onClose,
 }: HopperSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {height} = useLayout();
+  const {isTall} = useLayout();
   const {boatControls, connections} = useServices();
   const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
@@ -81,38 +78,8 @@ export function HopperSheet({
 
   const isValid = isTravelSufficient(hopper);
   const durationName = t('devices.hopper.duration');
-  return (
-    <Sheet
-      visible
-      title={t('devices.outputs.hopper', {number: hopperIndex + 1})}
-      onClose={requestClose}>
-      <AppText color="secondaryText">
-        {t(isLinked ? 'devices.hopper.hint' : 'devices.hopper.notConnected')}
-      </AppText>
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ServoDial travel={hopper} />}
-      <View>
-        <Columns>
-          <PositionSlider
-            position="closed"
-            pulseUs={hopper.closedPulseUs}
-            onChange={closedPulseUs => updateHopper({closedPulseUs})}
-          />
-          <PositionSlider
-            position="open"
-            pulseUs={hopper.openPulseUs}
-            onChange={openPulseUs => updateHopper({openPulseUs})}
-          />
-        </Columns>
-        <StepperRow
-          name={durationName}
-          valueText={t('devices.hopper.seconds', {count: hopper.openDurationS})}
-          value={hopper.openDurationS}
-          range={HOPPER_DURATION_RANGE_S}
-          decreaseLabel={t('devices.hopper.decrease', {name: durationName})}
-          increaseLabel={t('devices.hopper.increase', {name: durationName})}
-          onChange={openDurationS => updateHopper({openDurationS})}
-        />
-      </View>
+  const footer = (
+    <>
       {!isValid && (
         <Banner tone="warning" message={t('devices.hopper.tooClose')} />
       )}
@@ -138,6 +105,41 @@ export function HopperSheet({
           onPress={save.mutate}
         />
       </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet
+      visible
+      title={t('devices.outputs.hopper', {number: hopperIndex + 1})}
+      footer={footer}
+      onClose={requestClose}>
+      <AppText color="secondaryText">
+        {t(isLinked ? 'devices.hopper.hint' : 'devices.hopper.notConnected')}
+      </AppText>
+      {isTall && <ServoDial travel={hopper} />}
+      <View>
+        <Columns isInSheet>
+          <PositionSlider
+            position="closed"
+            pulseUs={hopper.closedPulseUs}
+            onChange={closedPulseUs => updateHopper({closedPulseUs})}
+          />
+          <PositionSlider
+            position="open"
+            pulseUs={hopper.openPulseUs}
+            onChange={openPulseUs => updateHopper({openPulseUs})}
+          />
+        </Columns>
+        <StepperRow
+          name={durationName}
+          valueText={t('devices.hopper.seconds', {count: hopper.openDurationS})}
+          value={hopper.openDurationS}
+          range={HOPPER_DURATION_RANGE_S}
+          decreaseLabel={t('devices.hopper.decrease', {name: durationName})}
+          increaseLabel={t('devices.hopper.increase', {name: durationName})}
+          onChange={openDurationS => updateHopper({openDurationS})}
+        />
+      </View>
     </Sheet>
   );
 }

@@ -73,8 +73,28 @@ export function OutputChannelsSheet({
     decreaseLabel: t('devices.outputs.decrease', {name}),
     increaseLabel: t('devices.outputs.increase', {name}),
   });
+  const footer = (
+    <>
+      {hasDuplicate && (
+        <Banner tone="warning" message={t('devices.outputs.duplicate')} />
+      )}
+      {save.isError && (
+        <Banner tone="danger" message={t('common.saveFailed')} />
+      )}
+      <Button
+        label={t('common.save')}
+        disabled={hasDuplicate}
+        loading={save.isPending}
+        onPress={save.mutate}
+      />
+    </>
+  );
   return (
-    <Sheet visible title={t('devices.outputs.title')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('devices.outputs.title')}
+      footer={footer}
+      onClose={onClose}>
       <AppText color="secondaryText">{t('devices.outputs.hint')}</AppText>
       <Section title={t('devices.outputs.hoppers')}>
         <SegmentedControl
@@ -103,18 +123,6 @@ export function OutputChannelsSheet({
           onChange={value => setLightRelay(value === NO_RELAY ? null : value)}
         />
       </View>
-      {hasDuplicate && (
-        <Banner tone="warning" message={t('devices.outputs.duplicate')} />
-      )}
-      {save.isError && (
-        <Banner tone="danger" message={t('common.saveFailed')} />
-      )}
-      <Button
-        label={t('common.save')}
-        disabled={hasDuplicate}
-        loading={save.isPending}
-        onPress={save.mutate}
-      />
     </Sheet>
   );
 }

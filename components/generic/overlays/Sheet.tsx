@@ -3,6 +3,7 @@ import {
   Fragment,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
   useId,
   useLayoutEffect,
 } from 'react';
@@ -38,6 +39,8 @@ interface SheetProps extends PropsWithChildren {
   onClose(): void;
   /** Leaves the picture behind it undimmed and at least half visible. */
   low?: boolean;
+  /** Stays visible while the content scrolls; holds the main action. */
+  footer?: ReactNode;
 }
 
 /**
@@ -76,6 +79,7 @@ function OpenSheet({
   title,
   onClose,
   low = false,
+  footer,
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const {t} = useTranslation();
@@ -84,6 +88,7 @@ function OpenSheet({
   const sideInset = Math.max(insets.left, insets.right);
   const safeWidth = useWindowDimensions().width - 2 * sideInset;
   const sheetId = useSheetId();
+  const bottomPadding = {paddingBottom: SPACING.lg + insets.bottom};
 
   // A field behind the sheet would keep the keyboard. This runs before the Portal mounts the sheet's own fields.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -118,12 +123,12 @@ function OpenSheet({
           </View>
           <FormScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={[
-              styles.content,
-              {paddingBottom: SPACING.lg + insets.bottom},
-            ]}>
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}>
             {children}
           </FormScrollView>
+          {footer && (
+            <View style={[styles.footer, bottomPadding]}>{footer}</View>
+          )}
         </AccessibilityLayer>
       </Modal>
     </Portal>
@@ -159,4 +164,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
   },
+  footer: {gap: SPACING.sm, padding: SPACING.lg},
 }));

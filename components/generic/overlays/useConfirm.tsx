@@ -41,24 +41,27 @@ export function ConfirmationHost(): ReactElement | null {
     store.setState({confirmation: null});
     confirmation.resolve(isConfirmed);
   };
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={confirmation.cancelLabel ?? t('common.cancel')}
+        onPress={() => submitAnswer(false)}
+      />
+      <Button
+        variant={confirmation.destructive ? 'danger' : 'primary'}
+        label={confirmation.confirmLabel}
+        onPress={() => submitAnswer(true)}
+      />
+    </ButtonRow>
+  );
   return (
     <Sheet
       visible
       title={confirmation.title}
+      footer={footer}
       onClose={() => submitAnswer(false)}>
       <AppText color="secondaryText">{confirmation.message}</AppText>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={confirmation.cancelLabel ?? t('common.cancel')}
-          onPress={() => submitAnswer(false)}
-        />
-        <Button
-          variant={confirmation.destructive ? 'danger' : 'primary'}
-          label={confirmation.confirmLabel}
-          onPress={() => submitAnswer(true)}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }
