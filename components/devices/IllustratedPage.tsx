@@ -11,6 +11,7 @@ import {LakeScene} from './artwork/LakeScene';
 import type {LinkState} from './artwork/LinkShape';
 
 const MAX_COLUMN_WIDTH = 480;
+const COMPACT_SCENE_HEIGHT = 120;
 
 interface IllustratedPageProps {
   shape: ShapeName;
@@ -33,30 +34,30 @@ export function IllustratedPage({
   centered = false,
   children,
 }: PropsWithChildren<IllustratedPageProps>): ReactElement {
-  const {isLandscape, isShort, isTablet} = useLayout();
+  const {isLandscape, isShort, isTablet, isTall} = useLayout();
   // The keyboard leaves no room for the scene above a text field.
   const isSceneHidden = useIsKeyboardVisible() && !isLandscape;
   const align = centered && !isLandscape ? 'center' : 'left';
+  const isRow = isLandscape && isTablet;
+  const scene = <LakeScene shape={shape} link={link} />;
   return (
-    <Screen wide footer={isShort || isTablet ? undefined : footer}>
+    <Screen
+      wide
+      footer={!isTablet && footer}
+      aside={isShort && <View style={styles.aside}>{scene}</View>}
+      isFooterAside={isShort}>
       <View
         style={[
-          isLandscape ? styles.row : styles.column,
+          isRow ? styles.row : styles.column,
           (centered || isTablet) && styles.centered,
-          isLandscape && isTablet && styles.tabletRow,
         ]}>
-        {!isSceneHidden && (
-          <View style={[styles.content, isLandscape && styles.sideScene]}>
-            <LakeScene shape={shape} link={link} />
-            {isShort && footer}
+        {!isShort && !isSceneHidden && (
+          <View
+            style={isRow ? styles.sideScene : !isTall && styles.compactScene}>
+            {scene}
           </View>
         )}
-        <View
-          style={[
-            styles.content,
-            isLandscape && styles.sideContent,
-            isLandscape && centered && styles.centered,
-          ]}>
+        <View style={[styles.content, isRow && styles.sideContent]}>
           <View style={styles.heading} accessibilityLiveRegion="polite">
             <AppText
               variant={isTablet ? 'title' : 'heading'}
@@ -85,8 +86,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: SPACING.xl,
   },
-  row: {flexDirection: 'row', gap: SPACING.xl},
-  tabletRow: {alignItems: 'center', gap: 2 * SPACING.xl},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 2 * SPACING.xl},
+  aside: {flex: 1, justifyContent: 'center', padding: SPACING.lg},
+  compactScene: {height: COMPACT_SCENE_HEIGHT},
   centered: {marginVertical: 'auto'},
   sideScene: {flex: 5},
   sideContent: {flex: 6},

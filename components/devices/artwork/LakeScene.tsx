@@ -50,7 +50,11 @@ export function LakeScene({shape, link}: LakeSceneProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.frame} aria-hidden>
-      <Svg width="100%" height="100%" viewBox="0 0 320 160">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 320 160"
+        preserveAspectRatio="xMidYMin slice">
         <Path
           d="M96 94c8-14 22-14 28-7 6-14 26-14 32-2 8-6 18-4 22 2 10-16 30-14 36-4 10-16 34-16 42-2 8-12 24-12 30-2 8-12 24-14 34-6v21z"
           fill={colors.secondaryText}
@@ -83,6 +87,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   frame: {
     width: '100%',
     aspectRatio: 2,
+    flexShrink: 1,
+    alignSelf: 'center',
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: colors.surface,

@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import type {Device} from '../../../models/device';
 import {useServices} from '../../generic/hooks/useServices';
 import type {RootScreenProps} from '../../navigation';
+import {getDeviceShape} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
 import {StageList} from '../StageList';
 import {WithDevice} from '../WithDevice';
@@ -24,7 +25,7 @@ function BoatCheckPage({device}: {device: Device}): ReactElement {
   const {stages, stage} = correction;
   return (
     <IllustratedPage
-      shape="boat"
+      shape={getDeviceShape(device)}
       link={stage === 'reconnect' ? 'searching' : 'updating'}
       title={t('boatCheck.progress.title')}
       message={t('boatCheck.progress.message')}>

@@ -7,6 +7,7 @@ import {SPACING} from '../../../stylesheets';
 import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {getDeviceShape} from '../artwork/deviceShapes';
 import {DeviceThumbnail} from '../artwork/DeviceThumbnail';
 import {ConnectionPill} from '../ConnectionPill';
@@ -18,13 +19,16 @@ import {useLinkState} from '../useDevice';
 export function ConnectionSummary({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const {isShort} = useLayout();
   const {state, failure} = useLinkState(device.id);
   const {connect, disconnect} = useConnectionActions();
   return (
     <>
       <View style={styles.summary}>
-        <View style={styles.identity}>
-          <DeviceThumbnail shape={getDeviceShape(device)} size={96} />
+        <View style={[styles.identity, isShort && styles.shortIdentity]}>
+          {!isShort && (
+            <DeviceThumbnail shape={getDeviceShape(device)} size={96} />
+          )}
           <View style={styles.state}>
             <ConnectionPill state={state} />
             <DeviceBattery device={device} />
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.lg,
   },
+  shortIdentity: {flexBasis: 168},
   state: {flex: 1, alignItems: 'flex-start', gap: SPACING.sm},
   action: {flexGrow: 1},
 });

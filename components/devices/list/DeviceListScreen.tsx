@@ -49,7 +49,7 @@ export function DeviceListScreen({
 
   if (devices.length === 0) {
     return (
-      <Screen wide title={t('devices.title')}>
+      <Screen wide title={isShort ? undefined : t('devices.title')}>
         {query.isPending && <LoadingState />}
         {query.isError && (
           <EmptyState
@@ -59,7 +59,12 @@ export function DeviceListScreen({
           />
         )}
         {query.isSuccess && (
-          <View style={[styles.empty, isLandscape && styles.emptyRow]}>
+          <View
+            style={[
+              styles.empty,
+              isLandscape && styles.emptyRow,
+              isShort && styles.shortEmptyRow,
+            ]}>
             <View style={isLandscape && styles.cell}>
               <EmptyState
                 illustration={
@@ -137,6 +142,7 @@ export function DeviceListScreen({
 const styles = StyleSheet.create({
   empty: {marginVertical: 'auto', gap: SPACING.sm},
   emptyRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl},
+  shortEmptyRow: {alignItems: 'flex-start', gap: SPACING.sm},
   cell: {flex: 1},
   scene: {width: 220, maxWidth: '100%'},
   tabletScene: {width: 480},
