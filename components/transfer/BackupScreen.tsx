@@ -37,7 +37,7 @@ export function BackupScreen(): ReactElement {
   const services = useServices();
   const {adapters, recorder} = services;
   const formatter = useFormatter();
-  const {isTablet} = useLayout();
+  const {isShort, isTablet} = useLayout();
   const confirm = useConfirm();
   const blocker = useActiveOperation();
   const isRecording = useStore(recorder.store, state => state.scanId !== null);
@@ -116,7 +116,7 @@ export function BackupScreen(): ReactElement {
           message={restore.errorText}
         />
       )}
-      <RecordTotals />
+      {!isShort && <RecordTotals />}
       <View style={styles.columns}>
         <BackupAction
           icon="shield-check-outline"
@@ -156,6 +156,7 @@ export function BackupScreen(): ReactElement {
           />
         </BackupAction>
       </View>
+      {isShort && <RecordTotals />}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import {resolveAreas} from '../../services/transfer/import/planAreas';
 import type {ImportPlan} from '../../services/transfer/import/planImport';
 import {summarizeTracks} from '../../services/transfer/import/summarizeTracks';
 import type {MapColors} from '../../stylesheets/mapColors';
+import {useLayout} from '../generic/hooks/useLayout';
 import {createDepthScale} from '../map/content/bandScales';
 import {createRouteShapes, createTrackShapes} from '../map/content/shapes';
 import {useMapColors} from '../map/useMapColors';
@@ -41,6 +42,7 @@ export function ImportMap({
   options: {areaKind, water},
 }: ImportMapProps): ReactElement {
   const colors = useMapColors();
+  const {isTablet} = useLayout();
   const storedAreas = useActiveAreas(
     water.type === 'existing' ? water.waterId : null,
   );
@@ -86,6 +88,8 @@ export function ImportMap({
         markers={markers}
         shapeLayers={shapeLayers}
         placeholder={null}
+        // On a phone's small preview, the scale bar would cover names.
+        footerInsets={isTablet ? undefined : null}
       />
     </View>
   );

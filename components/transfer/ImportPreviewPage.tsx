@@ -113,9 +113,11 @@ export function ImportPreviewPage({
     </>
   );
 
-  // On a short screen the buttons follow the choices, which a fixed footer would hide.
   return (
-    <Screen footer={isShort ? null : footer} aside={isLandscape && map}>
+    <Screen
+      footer={footer}
+      aside={isLandscape && map}
+      isFooterAside={isShort && hasPositions}>
       {isShort && failure}
       <View style={styles.file}>
         <Icon
@@ -176,7 +178,6 @@ export function ImportPreviewPage({
           onChange={water => updateOptions({water})}
         />
       )}
-      {isShort && footer}
     </Screen>
   );
 }
