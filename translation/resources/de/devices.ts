@@ -179,12 +179,12 @@ export const devices: Translation['devices'] = {
     },
     deeper: {
       title: 'Deeper',
-      description: 'PRO+ 2, CHIRP+ oder CHIRP+ 2',
+      description: 'PRO+\u00A02, CHIRP+ oder CHIRP+\u00A02',
       powerStep: 'Leg den Deeper ins Wasser, um ihn zu wecken.',
       joinStep:
         'Verbinde dich mit dem WLAN des Deepers oder deines Range Extenders.',
       firstTip:
-        'Nur PRO+ 2, CHIRP+ und CHIRP+ 2 geben die Tiefe an andere Apps weiter. Aktualisiere deinen in der Deeper-App und schließe sie dann.',
+        'Nur PRO+\u00A02, CHIRP+ und CHIRP+\u00A02 geben die Tiefe an andere Apps weiter. Aktualisiere deinen in der Deeper-App und schließe sie dann.',
       secondTip:
         'Im Trockenen schaltet sich ein Deeper ab. Lass ihn also im Wasser.',
       thirdTip:

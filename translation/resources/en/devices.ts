@@ -171,11 +171,11 @@ export const devices = {
     },
     deeper: {
       title: 'Deeper',
-      description: 'PRO+ 2, CHIRP+ or CHIRP+ 2',
+      description: 'PRO+\u00A02, CHIRP+ or CHIRP+\u00A02',
       powerStep: 'Put the Deeper in the water to wake it.',
       joinStep: 'Join the Deeper’s Wi-Fi, or your range extender’s.',
       firstTip:
-        'Only the PRO+ 2, CHIRP+ and CHIRP+ 2 share their depth with other apps. Update yours in Deeper’s app, then close that app.',
+        'Only the PRO+\u00A02, CHIRP+ and CHIRP+\u00A02 share their depth with other apps. Update yours in Deeper’s app, then close that app.',
       secondTip: 'A Deeper sleeps when it is dry, so leave it in the water.',
       thirdTip:
         'It shares depth, temperature and position, but no echoes. Leadline draws the bottom as a line.',

@@ -176,11 +176,11 @@ export const devices: Translation['devices'] = {
     },
     deeper: {
       title: 'Deeper',
-      description: 'PRO+ 2, CHIRP+ o CHIRP+ 2',
+      description: 'PRO+\u00A02, CHIRP+ o CHIRP+\u00A02',
       powerStep: 'Mete la Deeper en el agua para activarla.',
       joinStep: 'Conéctate al wifi de la Deeper o de tu repetidor.',
       firstTip:
-        'Solo la PRO+ 2, la CHIRP+ y la CHIRP+ 2 comparten la profundidad con otras apps. Actualiza la tuya en la app de Deeper y luego ciérrala.',
+        'Solo la PRO+\u00A02, la CHIRP+ y la CHIRP+\u00A02 comparten la profundidad con otras apps. Actualiza la tuya en la app de Deeper y luego ciérrala.',
       secondTip: 'Una Deeper se apaga en seco, así que déjala en el agua.',
       thirdTip:
         'Envía profundidad, temperatura y posición, pero no ecos. Leadline dibuja el fondo como una línea.',

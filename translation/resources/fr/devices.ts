@@ -181,11 +181,11 @@ export const devices: Translation['devices'] = {
     },
     deeper: {
       title: 'Deeper',
-      description: 'PRO+ 2, CHIRP+ ou CHIRP+ 2',
+      description: 'PRO+\u00A02, CHIRP+ ou CHIRP+\u00A02',
       powerStep: 'Mettez le Deeper à l’eau pour le réveiller.',
       joinStep: 'Rejoignez le Wi-Fi du Deeper ou de votre amplificateur.',
       firstTip:
-        'Seuls les PRO+ 2, CHIRP+ et CHIRP+ 2 partagent la profondeur avec d’autres apps. Mettez le vôtre à jour dans l’app Deeper, puis fermez-la.',
+        'Seuls les PRO+\u00A02, CHIRP+ et CHIRP+\u00A02 partagent la profondeur avec d’autres apps. Mettez le vôtre à jour dans l’app Deeper, puis fermez-la.',
       secondTip:
         'Un Deeper se met en veille au sec\u00A0: laissez-le dans l’eau.',
       thirdTip:

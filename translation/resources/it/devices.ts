@@ -179,11 +179,11 @@ export const devices: Translation['devices'] = {
     },
     deeper: {
       title: 'Deeper',
-      description: 'PRO+ 2, CHIRP+ o CHIRP+ 2',
+      description: 'PRO+\u00A02, CHIRP+ o CHIRP+\u00A02',
       powerStep: 'Metti il Deeper in acqua per attivarlo.',
       joinStep: 'Collegati al Wi-Fi del Deeper o del tuo range extender.',
       firstTip:
-        'Solo PRO+ 2, CHIRP+ e CHIRP+ 2 condividono la profondità con altre app. Aggiorna il tuo nell’app Deeper, poi chiudila.',
+        'Solo PRO+\u00A02, CHIRP+ e CHIRP+\u00A02 condividono la profondità con altre app. Aggiorna il tuo nell’app Deeper, poi chiudila.',
       secondTip:
         'All’asciutto un Deeper va in standby, quindi lascialo in acqua.',
       thirdTip:

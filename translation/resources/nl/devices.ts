@@ -177,11 +177,11 @@ export const devices: Translation['devices'] = {
     },
     deeper: {
       title: 'Deeper',
-      description: 'PRO+ 2, CHIRP+ of CHIRP+ 2',
+      description: 'PRO+\u00A02, CHIRP+ of CHIRP+\u00A02',
       powerStep: 'Leg de Deeper in het water om hem te wekken.',
       joinStep: 'Verbind met de wifi van de Deeper of van je range extender.',
       firstTip:
-        'Alleen de PRO+ 2, CHIRP+ en CHIRP+ 2 delen hun diepte met andere apps. Werk de jouwe bij in de Deeper-app en sluit die daarna.',
+        'Alleen de PRO+\u00A02, CHIRP+ en CHIRP+\u00A02 delen hun diepte met andere apps. Werk de jouwe bij in de Deeper-app en sluit die daarna.',
       secondTip:
         'Een droge Deeper gaat in slaapstand, dus laat hem in het water.',
       thirdTip:
