@@ -91,7 +91,11 @@ export async function captureVariants(
     await advanceClock(page, isSameText ? THEME_STEPS_MS : TEXT_STEPS_MS);
 
     const fileName = `${name}.${variant.name}.png`;
-    await page.screenshot({path: path.join(outputDirectory, fileName)});
+    await page.screenshot({
+      path: path.join(outputDirectory, fileName),
+      // The paused clock does not end a button's CSS transition between two themes.
+      animations: 'disabled',
+    });
     const texts = await page.evaluate(() => leadlineText.listVisibleTexts());
     fs.appendFileSync(
       path.join(outputDirectory, 'truncated.tsv'),
