@@ -1,6 +1,7 @@
 import type {Coordinates, Rectangle} from '../../../models/depthMap';
-import {type Field, NODE_SPACING_M} from '../surface/grid';
+import {NODE_SPACING_M} from '../surface/grid';
 import {SMOOTH_NODE_COUNT} from '../surface/smoothField';
+import {type BandGrid, FRAME, SIZE, UNPAINTED} from './bandGrid';
 
 /** What bounds a band at a vertex of its ring. */
 export type VertexKind = 'contour' | 'outline' | 'tileBorder';
@@ -10,12 +11,11 @@ export interface Ring {
   kinds: VertexKind[];
 }
 
-/** A frame of nodes outside every band closes the rings along the tile's border. */
-const SIZE = SMOOTH_NODE_COUNT + 2;
-const FRAME = -2;
-const UNPAINTED = -1;
-/** `visitedBands` has one bit per band. */
-const MAX_BAND_INDEX = 30;
+/** Places a vertex between two nodes of a smoothed field. */
+interface NodeSource {
+  values: Float32Array;
+  getCoverage(node: number): number;
+}
 
 // East, north, west, south: each direction is a left turn from the one before.
 const STEP_X = [1, 0, -1, 0];
@@ -29,50 +29,22 @@ const EAST = 0;
  * scanning the grid once per level, so the cost is that of the output.
  */
 export class RingTracer {
-  private readonly bandIndexes = new Int8Array(SIZE * SIZE).fill(FRAME);
   /** Per node, the bands whose ring has crossed the edge to its east. */
   private readonly visitedBands = new Int32Array(SIZE * SIZE);
-  /** The nodes that are in a higher band than their eastern neighbour. Every ring passes one. */
-  private readonly startNodes: number[] = [];
 
-  /** `levels` ascend in steps of `interval`, and the first band also holds all lower values. */
   constructor(
-    private readonly field: Pick<Field, 'values' | 'coverage'>,
+    private readonly grid: BandGrid,
+    private readonly source: NodeSource,
     private readonly rectangle: Rectangle,
     private readonly levels: number[],
-    interval: number,
-  ) {
-    const {values, coverage} = field;
-    const {bandIndexes, startNodes} = this;
-    const firstLevel = levels[0];
-    const lastBand = Math.min(levels.length - 1, MAX_BAND_INDEX);
-    let source = 0;
-    for (let row = 1; row <= SMOOTH_NODE_COUNT; row++) {
-      const start = row * SIZE + 1;
-      const end = start + SMOOTH_NODE_COUNT;
-      let westBand = UNPAINTED;
-      bandIndexes.fill(UNPAINTED, start, end);
-      for (let node = start; node < end; node++, source++) {
-        let band = UNPAINTED;
-        if (coverage[source] > 0) {
-          const index = lastBand && (values[source] - firstLevel) / interval;
-          band = index > lastBand ? lastBand : index > 0 ? index | 0 : 0;
-          bandIndexes[node] = band;
-        }
-        if (westBand > band) {
-          startNodes.push(node - 1);
-        }
-        westBand = band;
-      }
-      startNodes.push(end - 1);
-    }
-  }
+  ) {}
 
   /** For each level, the rings around the nodes at or above it, with the inside on their left. */
   traceRings(): Ring[][] {
-    const {bandIndexes, visitedBands} = this;
+    const {bandIndexes, startNodes} = this.grid;
+    const {visitedBands} = this;
     const rings = this.levels.map((): Ring[] => []);
-    for (const node of this.startNodes) {
+    for (const node of startNodes) {
       const eastBand = bandIndexes[node + 1];
       for (let band = bandIndexes[node]; band > eastBand && band >= 0; band--) {
         if ((visitedBands[node] & (1 << band)) === 0) {
@@ -85,7 +57,8 @@ export class RingTracer {
 
   /** Walks the grid edges that lead from an inside node, in `direction`, to an outside one. */
   private traceRing(startNode: number, band: number): Ring {
-    const {bandIndexes, visitedBands} = this;
+    const {bandIndexes} = this.grid;
+    const {visitedBands} = this;
     const ring: Ring = {coordinates: [], kinds: []};
     let node = startNode;
     let direction = EAST;
@@ -94,21 +67,26 @@ export class RingTracer {
         visitedBands[node] |= 1 << band;
       }
       const left = (direction + 1) % 4;
-      const ahead = node + STEPS[left];
-      const diagonal = ahead + STEPS[direction];
-      this.addVertex(ring, node, direction, band);
+      const outwardStep = STEPS[direction];
+      const forwardStep = STEPS[left];
+      const ahead = node + forwardStep;
+      const diagonal = ahead + outwardStep;
+      const outsideBand = bandIndexes[node + outwardStep];
+      this.addVertex(ring, node, direction, band, outsideBand);
       if (bandIndexes[ahead] < band) {
         direction = left;
       } else if (bandIndexes[diagonal] < band) {
         node = ahead;
         // Along the tile's border only the ends of a straight run are vertices.
         while (
-          bandIndexes[node + STEPS[direction]] === FRAME &&
-          bandIndexes[node + STEPS[left]] >= band &&
+          outsideBand === FRAME &&
+          bandIndexes[node + forwardStep] >= band &&
           node !== startNode
         ) {
-          visitedBands[node] |= direction === EAST ? 1 << band : 0;
-          node += STEPS[left];
+          if (direction === EAST) {
+            visitedBands[node] |= 1 << band;
+          }
+          node += forwardStep;
         }
       } else {
         node = diagonal;
@@ -123,25 +101,27 @@ export class RingTracer {
     node: number,
     direction: number,
     band: number,
+    outsideBand: number,
   ): void {
     const column = (node % SIZE) - 1;
     const row = (node - column - 1) / SIZE - 1;
-    const outsideBand = this.bandIndexes[node + STEPS[direction]];
     let kind: VertexKind = 'tileBorder';
     let fraction = 0;
     if (outsideBand !== FRAME) {
-      const {values, coverage} = this.field;
+      const {values, getCoverage} = this.source;
       const inside = row * SMOOTH_NODE_COUNT + column;
       const outside = inside + FIELD_STEPS[direction];
       const level = this.levels[band];
+      const insideValue = values[inside];
+      const outsideValue = values[outside];
       kind = 'contour';
       fraction =
-        band > 0 && values[outside] < level
-          ? (values[inside] - level) / (values[inside] - values[outside])
+        band > 0 && outsideValue < level
+          ? (insideValue - level) / (insideValue - outsideValue)
           : 1;
       if (outsideBand === UNPAINTED) {
-        const edgeFraction =
-          coverage[inside] / (coverage[inside] - coverage[outside]);
+        const coverage = getCoverage(inside);
+        const edgeFraction = coverage / (coverage - getCoverage(outside));
         if (edgeFraction <= fraction) {
           kind = 'outline';
           fraction = edgeFraction;

@@ -3,7 +3,6 @@ import {
   type ContourScale,
   listLevels,
   type MapTile,
-  type Polygon,
   type Rectangle,
 } from '../../../models/depthMap';
 import {
@@ -13,6 +12,7 @@ import {
   getTileRectangle,
 } from '../surface/grid';
 import type {SurfaceTile} from '../surface/SurfaceTile';
+import {classifyField, classifyMask} from './bandGrid';
 import {createLabelCandidates} from './createLabelCandidates';
 import {extractLines, groupIntoPolygons} from './rings';
 import {RingTracer} from './RingTracer';
@@ -29,23 +29,22 @@ function traceInterpolatedAreas(
   {values, coverage, measuredCoverage}: Field,
   rectangle: Rectangle,
 ): Pick<MapTile, 'interpolatedAreas' | 'interpolatedNodes'> {
-  const interpolatedCoverage = coverage.slice();
   const interpolatedNodes = new Int8Array(coverage.length);
   for (let node = 0, count = coverage.length; node < count; node++) {
-    const painted = coverage[node];
-    const unmeasured = -MIN_INTERPOLATED_WIDTH - measuredCoverage[node];
-    if (unmeasured < painted) {
-      interpolatedCoverage[node] = unmeasured;
-    }
-    if (unmeasured > 0 && painted > 0) {
+    if (
+      coverage[node] > 0 &&
+      measuredCoverage[node] < -MIN_INTERPOLATED_WIDTH
+    ) {
       interpolatedNodes[node] = 1;
     }
   }
+  const getCoverage = (node: number): number =>
+    Math.min(coverage[node], -MIN_INTERPOLATED_WIDTH - measuredCoverage[node]);
   const [rings] = new RingTracer(
-    {values, coverage: interpolatedCoverage},
+    classifyMask(interpolatedNodes),
+    {values, getCoverage},
     rectangle,
     [0],
-    1,
   ).traceRings();
   return {interpolatedAreas: groupIntoPolygons(rings), interpolatedNodes};
 }
@@ -61,11 +60,12 @@ export function buildContourTile(
     Math.max(0, maxValue + valueOffset),
     interval,
   );
+  const fieldLevels = levels.map(level => level - valueOffset);
   const rings = new RingTracer(
-    field,
+    classifyField(field, fieldLevels, interval),
+    {values: field.values, getCoverage: node => field.coverage[node]},
     rectangle,
-    levels.map(level => level - valueOffset),
-    interval,
+    fieldLevels,
   ).traceRings();
   const contours = levels
     .map((level, index): Contour => ({

@@ -41,16 +41,15 @@ export function createSurfaceTile(
     const y = minY + row * NODE_SPACING_M;
     let firstColumn = -1;
     let lastColumn = -1;
+    let rowNodeCount = 0;
     for (let column = 0; column < SMOOTH_NODE_COUNT; column++, node++) {
       if (coverage[node] <= 0) {
         continue;
       }
-      firstColumn = firstColumn < 0 ? column : firstColumn;
-      lastColumn = column;
-      // The last row and column count towards the neighbouring tiles.
-      if (row < TILE_NODE_COUNT && column < TILE_NODE_COUNT) {
-        paintedNodeCount++;
+      if (rowNodeCount++ === 0) {
+        firstColumn = column;
       }
+      lastColumn = column;
       hasInterpolatedNodes ||= measuredCoverage[node] <= 0;
       const value = values[node];
       if (value < minValue) {
@@ -60,6 +59,11 @@ export function createSurfaceTile(
         maxValue = value;
         maxPoint = {x: minX + column * NODE_SPACING_M, y};
       }
+    }
+    // The last row and column count towards the neighbouring tiles.
+    if (row < TILE_NODE_COUNT) {
+      paintedNodeCount +=
+        rowNodeCount - (lastColumn === TILE_NODE_COUNT ? 1 : 0);
     }
     if (firstColumn >= 0) {
       includePoint(paintedArea, minX + firstColumn * NODE_SPACING_M, y);

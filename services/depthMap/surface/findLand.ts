@@ -220,13 +220,13 @@ export function mayHoldLand(
   c: Vertex,
   radiusM: number,
 ): boolean {
+  if (!(radiusM >= MIN_LAND_RADIUS_M)) {
+    return false;
+  }
   const maxDepthM =
     MAX_BANK_SLOPE *
     (radiusM < MAX_LAND_RADIUS_M ? radiusM : MAX_LAND_RADIUS_M);
-  return (
-    radiusM >= MIN_LAND_RADIUS_M &&
-    (a.depthM < maxDepthM || b.depthM < maxDepthM || c.depthM < maxDepthM)
-  );
+  return a.depthM < maxDepthM || b.depthM < maxDepthM || c.depthM < maxDepthM;
 }
 
 /** `circle` is the triangle's circumcircle, and `isBridged` says whether the triangle is painted. */

@@ -53,14 +53,16 @@ function findRidgePoints(
     }
   };
   const checkEdge = (from: Vertex, to: Vertex): void => {
-    const dx = to.x - from.x;
-    const dy = to.y - from.y;
+    const {x, y, depthM} = from;
+    const dx = to.x - x;
+    const dy = to.y - y;
+    const depthStepM = to.depthM - depthM;
     const step = EDGE_SAMPLE_SPACING_M / Math.sqrt(dx * dx + dy * dy);
     for (let fraction = 0; fraction < 1; fraction += step) {
       checkPoint(
-        from.x + fraction * dx,
-        from.y + fraction * dy,
-        from.depthM + fraction * (to.depthM - from.depthM),
+        x + fraction * dx,
+        y + fraction * dy,
+        depthM + fraction * depthStepM,
       );
     }
   };

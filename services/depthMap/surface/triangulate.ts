@@ -96,16 +96,17 @@ function getOutcodes(vertices: Vertex[], area: Rectangle): Uint8Array {
 }
 
 export function getCircumcircle(a: Vertex, b: Vertex, c: Vertex): Circle {
-  const bx = b.x - a.x;
-  const by = b.y - a.y;
-  const cx = c.x - a.x;
-  const cy = c.y - a.y;
+  const {x: ax, y: ay} = a;
+  const bx = b.x - ax;
+  const by = b.y - ay;
+  const cx = c.x - ax;
+  const cy = c.y - ay;
   const bSquared = bx * bx + by * by;
   const cSquared = cx * cx + cy * cy;
   const scale = 0.5 / (bx * cy - by * cx);
   const x = (cy * bSquared - by * cSquared) * scale;
   const y = (bx * cSquared - cx * bSquared) * scale;
-  return {x: a.x + x, y: a.y + y, radiusM: Math.sqrt(x * x + y * y)};
+  return {x: ax + x, y: ay + y, radiusM: Math.sqrt(x * x + y * y)};
 }
 
 export function createTriangulation(
@@ -202,26 +203,27 @@ export function triangulate(points: Vertex[], area: Rectangle): Mesh {
   const kinds = new Uint8Array(edgeCount / 3).fill(OUTSIDE_AREA);
   const unpaintedEdges: number[] = [];
   for (let edge = 0; edge < edgeCount; edge += 3) {
-    if (
-      outcodes[triangles[edge]] &
-      outcodes[triangles[edge + 1]] &
-      outcodes[triangles[edge + 2]]
-    ) {
+    const aIndex = triangles[edge];
+    const bIndex = triangles[edge + 1];
+    const cIndex = triangles[edge + 2];
+    const outcode = outcodes[aIndex];
+    if (outcode !== 0 && outcode & outcodes[bIndex] & outcodes[cIndex]) {
       continue;
     }
-    const a = vertices[triangles[edge]];
-    const b = vertices[triangles[edge + 1]];
-    const c = vertices[triangles[edge + 2]];
+    const a = vertices[aIndex];
+    const b = vertices[bIndex];
+    const c = vertices[cIndex];
     const circle = getCircumcircle(a, b, c);
-    const isBridged = circle.radiusM <= MAX_GAP_M / 2;
-    const hasRoom = mayHoldLand(a, b, c, circle.radiusM);
+    const {radiusM} = circle;
+    const isBridged = radiusM <= MAX_GAP_M / 2;
+    const hasRoom = mayHoldLand(a, b, c, radiusM);
     const land =
       hasRoom && findLand(triangulation, banks, edge, circle, isBridged);
     if (land) {
       mesh.land.push(land);
     } else if (hasRoom && isBridged && isUnsounded(a, b, c, circle)) {
       const shallower = a.depthM < b.depthM ? a : b;
-      const {x, y, radiusM} = circle;
+      const {x, y} = circle;
       mesh.gaps.push({
         x,
         y,
@@ -232,7 +234,7 @@ export function triangulate(points: Vertex[], area: Rectangle): Mesh {
     if (!isBridged) {
       kinds[edge / 3] = UNPAINTED;
       unpaintedEdges.push(edge, edge + 1, edge + 2);
-    } else if (circle.radiusM <= MAX_MEASURED_GAP_M / 2) {
+    } else if (radiusM <= MAX_MEASURED_GAP_M / 2) {
       kinds[edge / 3] = MEASURED;
       mesh.measuredTriangles.push(a, b, c);
     } else {
