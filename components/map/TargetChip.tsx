@@ -23,7 +23,10 @@ export function TargetChip({name, distanceM}: TargetChipProps): ReactElement {
       accessibilityLabel={t('live.map.toSpot', {name, distance})}
       style={styles.chip}>
       <Icon name="map-marker" size={20} color="accent" />
-      <AppText variant="reading" maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="reading"
+        maxFontSizeMultiplier={1.3}
+        style={styles.distance}>
         {distance}
       </AppText>
       <AppText
@@ -47,5 +50,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.overlay,
   },
+  distance: {flexShrink: 0},
   name: {flexShrink: 1, paddingHorizontal: SPACING.xs},
 }));

@@ -7,7 +7,7 @@ import {SquareFrame} from '../../generic/layout/SquareFrame';
 import {BatteryGauge} from './BatteryGauge';
 import {Compass} from './Compass';
 
-const MIN_LEGIBLE_SIZE = 128;
+const MIN_LEGIBLE_SIZE = 112;
 const MAX_SIZE = 420;
 
 /** The compass, or the battery on a boat without GPS. It is hidden when the controls need the space. */

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {
   getVisitFilter,
   type Visit,
   VISIT_TIMEOUT_HOURS,
 } from '../../../models/visit';
+import {SPACING} from '../../../stylesheets';
 import {MISSING_VALUE} from '../../../translation/formatter';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
@@ -14,6 +15,7 @@ import {AppText} from '../../generic/display/AppText';
 import {StatRow} from '../../generic/display/StatRow';
 import {ValueRow} from '../../generic/display/ValueRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {Screen} from '../../generic/layout/Screen';
@@ -50,9 +52,18 @@ function VisitDetail({visit}: {visit: Visit}): ReactElement {
   const [lastScan = null] = useVisitRecords(visit).scans;
   const level = useScanLevel(lastScan);
   const isUnfinished = visit.endedAt === null;
+  const {isLandscape} = useLayout();
+  const timeline = <Timeline visit={visit} />;
   return (
     <Screen
       title={waterName ?? t('catches.visits.visit')}
+      aside={
+        isLandscape && (
+          <ScrollView contentContainerStyle={styles.timelinePane}>
+            {timeline}
+          </ScrollView>
+        )
+      }
       footer={isUnfinished && <VisitButtons visit={visit} />}>
       <StatRow
         stats={[
@@ -76,7 +87,7 @@ function VisitDetail({visit}: {visit: Visit}): ReactElement {
           },
         ]}
       />
-      <Timeline visit={visit} />
+      {!isLandscape && timeline}
       {isUnfinished && (
         <AppText variant="detail" color="secondaryText">
           {t('catches.visits.timeoutHint', {hours: VISIT_TIMEOUT_HOURS})}
@@ -138,3 +149,5 @@ function VisitButtons({visit}: {visit: Visit}): ReactElement {
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({timelinePane: {padding: SPACING.lg}});

@@ -88,20 +88,23 @@ export const scenes: Record<string, Scene> = {
     await capture('records-waters');
     await openFirstRecord(context, 'waters');
     await capture('water-detail');
-    // A real build ends before the capture does.
-    await preview.evaluate(async ({services}) => {
-      const [water] = await services.records.waters.list();
-      services.depthMaps
-        .find(water.id)
-        ?.store.setState({status: 'building', progress: 0.4, map: null});
+    // A build that waits for its scans lasts through every variant.
+    const failBuild = await preview.page.evaluateHandle(async () => {
+      const {records, depthMaps} = leadlineDev.services;
+      const [water] = await records.waters.list();
+      const waterMap = depthMaps.find(water.id)!;
+      await waterMap.requestUpdate();
+      let rejectScans: (error: Error) => void;
+      const scans = new Promise<never>((_resolve, reject) => {
+        rejectScans = reject;
+      });
+      records.scans.list = () => scans;
+      void waterMap.reloadScans();
+      waterMap.store.setState({status: 'building', progress: 0.4, map: null});
+      return () => rejectScans(new Error('expected read failure'));
     });
     await capture('water-detail-building');
-    await preview.evaluate(async ({services: {records, depthMaps}}) => {
-      const [water] = await records.waters.list();
-      records.scans.list = () =>
-        Promise.reject(new Error('expected read failure'));
-      await depthMaps.find(water.id)?.reloadScans();
-    });
+    await failBuild.evaluate(rejectScans => rejectScans());
     await preview.waitForText(t('map.notices.buildFailed'));
     await capture('water-detail-failed');
   },

@@ -18,7 +18,7 @@ export const casting: Translation['casting'] = {
   wraps: 'Wraps',
   bearing: 'Peilung',
   aim: {
-    title: 'Anpeilen',
+    title: 'Peilen',
     onTarget: 'Auf Linie',
     turnLeft: '{{degrees}}° nach links',
     turnRight: '{{degrees}}° nach rechts',
