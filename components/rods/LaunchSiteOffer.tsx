@@ -55,5 +55,10 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: colors.accent,
   },
-  button: {flexShrink: 1, justifyContent: 'center', paddingLeft: SPACING.lg},
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACING.lg,
+  },
 }));

@@ -7,6 +7,7 @@ import {useStore} from 'zustand';
 import {getDistanceM} from '../../../models/geometry';
 import {isOfWater, type LaunchSite} from '../../../models/launchSite';
 import {TOUCH_TARGET} from '../../../stylesheets';
+import {useHasMission} from '../../autopilot/useHasMission';
 import {Button} from '../../generic/buttons/Button';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {AppText} from '../../generic/display/AppText';
@@ -15,6 +16,7 @@ import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
 import {Sheet} from '../../generic/overlays/Sheet';
 import {useLaunchSite} from '../../queries/useLaunchSite';
+import {LaunchSiteOffer} from '../../rods/LaunchSiteOffer';
 import {MapChip} from '../overview/MapChip';
 import type {MapPanelControls} from '../overview/useMapPanel';
 
@@ -22,21 +24,27 @@ interface LaunchSiteChipProps {
   controls: MapPanelControls;
 }
 
-/** Names the selected launch site and switches it. */
+/** Names the selected launch site and switches it. The offer of another replaces it until that is answered. */
 export function LaunchSiteChip({controls}: LaunchSiteChipProps): ReactElement {
   const {t} = useTranslation();
   const name = useLaunchSite()?.name;
   const [isOpen, setIsOpen] = useState(false);
+  const {suggestedSite} = useStore(useServices().launchSites.store);
+  const hasMission = useHasMission();
   return (
     <>
-      <MapChip
-        icon="tent"
-        label={name ?? t('rods.swims.swim')}
-        accessibilityLabel={
-          name ? t('rods.swims.switch', {name}) : t('rods.swims.choose')
-        }
-        onPress={() => setIsOpen(true)}
-      />
+      {suggestedSite && !hasMission ? (
+        <LaunchSiteOffer style={styles.offer} />
+      ) : (
+        <MapChip
+          icon="tent"
+          label={name ?? t('rods.swims.swim')}
+          accessibilityLabel={
+            name ? t('rods.swims.switch', {name}) : t('rods.swims.choose')
+          }
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       {isOpen && (
         <LaunchSitePicker
           controls={controls}
@@ -126,6 +134,8 @@ function LaunchSitePicker({
 }
 
 const styles = StyleSheet.create({
+  // It wraps its text before it takes a second row of chips.
+  offer: {flexBasis: 164, flexGrow: 1, maxWidth: 232},
   row: {flexDirection: 'row', alignItems: 'center'},
   choice: {flex: 1},
   lastChoice: {marginRight: TOUCH_TARGET},

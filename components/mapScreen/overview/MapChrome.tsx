@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   waterChips: {
-    maxWidth: '100%',
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Position} from '../../../models/position';
-import {useHasMission} from '../../autopilot/useHasMission';
 import {SpotByWrapsSheet} from '../../casting/SpotByWrapsSheet';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import {useServices} from '../../generic/hooks/useServices';
@@ -15,7 +14,6 @@ import {MapLegend} from '../../map/view/MapLegend';
 import {MapView} from '../../map/view/MapView';
 import {useMapViewport} from '../../map/view/useMapViewport';
 import {useStableCallback} from '../../map/view/useStableCallback';
-import {LaunchSiteOffer} from '../../rods/LaunchSiteOffer';
 import {RodBar} from '../../rods/RodBar';
 import {AreasChip, UnsavedAreaChip} from '../areas/AreaChips';
 import {LaunchSiteChip} from '../launchSites/LaunchSiteChip';
@@ -61,7 +59,6 @@ export function MapScreen(): ReactElement {
   const hasPanel = panel !== null || needsConsent;
   const {isLayersOpen, setIsLayersOpen} = controls;
   const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
-  const hasMission = useHasMission();
   const hasToolRow = useHasToolRow();
   const addSpot = useAddSpot(depthMap);
   const fishing = useFishingContent(controls.selectLaunchSite);
@@ -106,6 +103,8 @@ export function MapScreen(): ReactElement {
     panel?.type === 'trip' ||
     panel?.type === 'ruler' ||
     panel?.type === 'route';
+  // The chips leave the map in view while its layers are chosen.
+  const hasChips = !isPreviewing && !isLayersOpen;
   const legendScale = overlay?.layer.scale ?? track?.scale;
   // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
   const hasLegend =
@@ -199,10 +198,12 @@ export function MapScreen(): ReactElement {
       <MapChrome
         frame={frame}
         waterChips={
-          <>
-            {!isPreviewing && waterChip}
-            {panel === null && <LaunchSiteChip controls={controls} />}
-          </>
+          hasChips && (
+            <>
+              {waterChip}
+              {panel === null && <LaunchSiteChip controls={controls} />}
+            </>
+          )
         }
         notices={
           <>
@@ -215,7 +216,6 @@ export function MapScreen(): ReactElement {
                 onPress={() => selectScan(null)}
               />
             )}
-            {panel === null && !hasMission && <LaunchSiteOffer />}
             <UnsavedAreaChip />
             <MapNotice depthMap={depthMap} />
             {content.selection.hasPanButtons && (

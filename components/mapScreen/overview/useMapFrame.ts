@@ -20,7 +20,7 @@ export const ROD_COLUMN_WIDTH_DP = 184;
 /** How much of the window's height a low sheet covers above the tab bar. */
 const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
-/** For a pin and its catch count, which stand above their position. A short screen cannot spare it. */
+/** For a pin and its catch count, which stand above their position. On a short screen they may reach under the chips. */
 const PIN_CLEARANCE_DP = 24;
 /** With less of the map above a panel, the footer is hidden to leave room for the selection. */
 const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
@@ -97,9 +97,12 @@ export function useMapFrame(
   // The user watches the map change while the layers sheet is open.
   const sheetHeight =
     isLayersOpen && !isWide ? height * SHEET_HEIGHT_FRACTION : 0;
+  const topClearance = isShort
+    ? Math.max(headerHeight, PIN_CLEARANCE_DP + SPACING.sm)
+    : headerHeight + PIN_CLEARANCE_DP;
   useEffect(() => {
     viewport.setLayout('insets', {
-      top: controlsTop + headerHeight + (isShort ? 0 : PIN_CLEARANCE_DP),
+      top: controlsTop + topClearance,
       left: controlInsets.left,
       right: controlInsets.right + BUTTON_COLUMN_WIDTH_DP,
       bottom: Math.max(controlInsets.bottom + footerHeight, sheetHeight),

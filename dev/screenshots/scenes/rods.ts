@@ -100,6 +100,7 @@ export const scenes: Record<string, Scene> = {
     await openLake(context, 'fullBoat');
     await preview.waitForText(t('rods.swims.offer', {name: 'The Lawn'}));
     await capture('launch-sites-offer', {night: true});
+    await preview.press(t('rods.swims.dismiss'));
     await preview.press(t('rods.swims.choose'));
     await capture('launch-sites-picker');
     await preview.press(t('rods.swims.edit', {name: 'Willows'}));

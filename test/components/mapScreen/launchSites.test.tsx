@@ -71,6 +71,17 @@ it('offers the launch site on Live when the boat is connected there', async () =
   expect(launchSites.store.getState().selectedSite).toEqual(site);
 });
 
+it('offers the choice of launch sites on the map once the offer is declined', async () => {
+  const {launchSites} = (await openLive('fullBoat')).services;
+  await runInApp(() => launchSites.create('Dam', LANDMARKS.launch));
+  await openMap();
+  expect(screen.queryByRole('button', {name: 'Choose a swim'})).toBeNull();
+
+  await press('Not this swim');
+
+  expect(screen.getByRole('button', {name: 'Choose a swim'})).toBeOnTheScreen();
+});
+
 it('withdraws the offer from Live while the boat is out', async () => {
   const app = await openLive('fullBoat');
   await runInApp(() =>
