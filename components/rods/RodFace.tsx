@@ -88,17 +88,17 @@ export function RodFace({rod, text, isNarrow}: RodFaceProps): ReactElement {
     </View>
   ) : (
     <View style={styles.wideFace}>
-      <RodNumber rod={rod} size={26} />
+      <View style={styles.leading}>
+        <RodNumber rod={rod} size={22} />
+        {status}
+      </View>
       <View style={styles.lines}>
-        <View style={styles.row}>
-          {status}
-          {spotLine}
-        </View>
+        {spotLine}
+        {armingLine}
         <View style={styles.row}>
           {text.hoppers && !needsArming && (
             <Icon name="gesture-tap-hold" size={14} color="accent" />
           )}
-          {armingLine}
           {detailLine}
         </View>
       </View>
@@ -112,10 +112,11 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: 6,
+    gap: SPACING.xs,
+    paddingLeft: SPACING.xs,
     paddingRight: 2,
   },
+  leading: {minWidth: 34, alignItems: 'center'},
   lines: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs - 1},
   elapsed: {flexShrink: 0, fontWeight: '700', letterSpacing: -0.3},
