@@ -206,7 +206,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  note: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  note: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   swatch: {
     width: 16,
     height: 10,
@@ -226,5 +231,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     marginLeft: -TICK_WIDTH_DP / 2,
     alignItems: 'center',
   },
-  text: {fontSize: 11, lineHeight: 13, fontWeight: '600'},
+  text: {flexShrink: 1, fontSize: 11, lineHeight: 13, fontWeight: '600'},
 }));

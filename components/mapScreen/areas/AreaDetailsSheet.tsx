@@ -64,8 +64,24 @@ export function AreaDetailsSheet({
     }
   };
 
+  const footer = (
+    <ButtonRow>
+      {draft.areaId !== null && (
+        <Button
+          variant="dangerSecondary"
+          label={t('common.delete')}
+          onPress={deleteArea}
+        />
+      )}
+      <Button label={t('common.done')} onPress={onClose} />
+    </ButtonRow>
+  );
   return (
-    <Sheet visible title={t('areas.details.title')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('areas.details.title')}
+      footer={footer}
+      onClose={onClose}>
       <NameField
         initialName={draft.name}
         onChange={name => areaEditor.updateDraft({name})}
@@ -83,16 +99,6 @@ export function AreaDetailsSheet({
           ))}
         </View>
       )}
-      <ButtonRow>
-        {draft.areaId !== null && (
-          <Button
-            variant="dangerSecondary"
-            label={t('common.delete')}
-            onPress={deleteArea}
-          />
-        )}
-        <Button label={t('common.done')} onPress={onClose} />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {MAP_AREA_KINDS, type MapArea} from '../../../models/mapArea';
 import {Button} from '../../generic/buttons/Button';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {useServices} from '../../generic/hooks/useServices';
 import {ListRow} from '../../generic/layout/ListRow';
 import {Sheet} from '../../generic/overlays/Sheet';
@@ -34,6 +35,7 @@ export function AreaListCard({
 }: AreaListCardProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const {isLandscape} = useLayout();
   const navigation = useNavigation();
   const {areaEditor} = useServices();
   const {data: areas, isError, refetch} = useMapAreas(waterId);
@@ -64,7 +66,7 @@ export function AreaListCard({
         onPress={() => setIsAdding(true)}
       />
       {areas && areas.length > 0 && (
-        <ScrollView nestedScrollEnabled style={styles.list}>
+        <ScrollView nestedScrollEnabled style={!isLandscape && styles.list}>
           {sort(areas, area => MAP_AREA_KINDS.indexOf(area.kind)).map(area => (
             <ListRow
               key={area.id}
@@ -105,5 +107,5 @@ export function AreaListCard({
   );
 }
 
-// Two and a half rows show that the list scrolls, and leave the map in view.
+// Two and a half rows show that the list scrolls, and leave the map above it in view.
 const styles = StyleSheet.create({list: {maxHeight: 168}});

@@ -14,6 +14,8 @@ import {AppText} from '../../generic/display/AppText';
 interface PanelCardProps {
   title: string;
   subtitle?: string;
+  /** Shrinks the title and subtitle to one line each, so that changing readings never resize the card. */
+  hasReadings?: boolean;
   /** Buttons before Close. */
   actions?: ReactNode;
   /** Stays in view while the body scrolls. */
@@ -25,6 +27,7 @@ interface PanelCardProps {
 export function PanelCard({
   title,
   subtitle,
+  hasReadings = false,
   actions,
   footer,
   onClose,
@@ -39,11 +42,16 @@ export function PanelCard({
           <AppText
             variant="heading"
             accessibilityRole="header"
-            numberOfLines={2}>
+            numberOfLines={hasReadings ? 1 : 2}
+            adjustsFontSizeToFit={hasReadings}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="secondaryText" numberOfLines={3}>
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={hasReadings ? 1 : 3}
+              adjustsFontSizeToFit={hasReadings}>
               {subtitle}
             </AppText>
           )}

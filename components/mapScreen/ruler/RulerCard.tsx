@@ -55,6 +55,7 @@ export function RulerCard({
 
   return (
     <PanelCard
+      hasReadings={hasLine}
       title={hasLine ? formatLength(lengthM) : t('ruler.title')}
       subtitle={
         hasSection
