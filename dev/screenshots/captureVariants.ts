@@ -11,6 +11,8 @@ import {DEFAULT_LANGUAGE_TAG, type Variant} from './variants';
 
 /** Time for a transition to end, and for Skia to draw. */
 const SETTLE_TIME_MS = 900;
+/** Ends a camera move that a busy machine started late. */
+const SETTLE_STEPS_MS = [20, 400];
 /** After this time, the loading state is what the scene shows. */
 const LOADING_TIMEOUT_MS = 5000;
 /** A layout, the render that reacts to it, and the camera's move each take a step. */
@@ -77,6 +79,7 @@ export async function captureVariants(
   await waitUntilLoaded(page);
   await waitMs(SETTLE_TIME_MS);
   await pauseClock(page);
+  await advanceClock(page, SETTLE_STEPS_MS);
 
   let hasUntranslatedText = false;
   let previous = sceneVariant;

@@ -66,11 +66,7 @@ function startMission(
 /** Starts the route and skips ahead, so that the sonar picture and the trail are filled. */
 async function runRoute(context: SceneContext): Promise<void> {
   await startMission(context, ROUTE);
-  await context.preview.evaluate(async ({setTimeScale}) => {
-    setTimeScale(15);
-    await new Promise(resolve => setTimeout(resolve, 5000));
-    setTimeScale(1);
-  });
+  await fillSonarHistory(context.preview, ECHO_PING_COUNT);
 }
 
 export const scenes: Record<string, Scene> = {
@@ -174,7 +170,8 @@ export const scenes: Record<string, Scene> = {
     await runRoute(context);
     await enableFailure(context, 'lowBattery');
     await enableFailure(context, 'gpsLoss');
-    await preview.waitForText(t('alerts.noFix'));
+    await preview.waitForText(t('autopilot.noFix'));
+    await preview.waitForText('+1');
     await capture('alerts-during-mission', {night: true});
     await preview.openTab(t('common.tabs.map'));
     await capture('map-without-fix');
