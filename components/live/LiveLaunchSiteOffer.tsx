@@ -3,13 +3,13 @@ import {useStore} from 'zustand';
 
 import {getDistanceM} from '../../models/geometry';
 import {ARRIVAL_RADIUS_M} from '../../models/launchSite';
-import {getFreshPosition} from '../../services/connection/selectors';
+import {isConnected} from '../../services/connection/selectors';
 import {useBoat} from '../autopilot/useBoat';
 import {useHasMission} from '../autopilot/useHasMission';
 import {useServices} from '../generic/hooks/useServices';
 import {LaunchSiteOffer} from '../rods/LaunchSiteOffer';
 
-/** Hidden while the boat is out, when the angler needs the whole picture. */
+/** Hidden while the boat is out or its link is down, when the angler needs the whole picture. */
 export function LiveLaunchSiteOffer(
   offerProps: ComponentProps<typeof LaunchSiteOffer>,
 ): ReactElement | null {
@@ -17,10 +17,13 @@ export function LiveLaunchSiteOffer(
   const site = useStore(launchSites.store, state => state.suggestedSite);
   const hasMission = useHasMission();
   const isBoatOut = useBoat(boat => {
-    const position = getFreshPosition(boat);
+    const position = boat?.lastPosition;
     return (
       !!site && !!position && getDistanceM(position, site) > ARRIVAL_RADIUS_M
     );
   });
-  return hasMission || isBoatOut ? null : <LaunchSiteOffer {...offerProps} />;
+  const isLinkDown = useBoat(boat => boat !== null && !isConnected(boat));
+  return hasMission || isBoatOut || isLinkDown ? null : (
+    <LaunchSiteOffer {...offerProps} />
+  );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -8,7 +8,6 @@ import {useLayout} from '../generic/hooks/useLayout';
 import {useServices} from '../generic/hooks/useServices';
 import {LiveMap} from '../map/LiveMap';
 import {BUTTON_COLUMN_WIDTH_DP} from '../map/view/CameraButtons';
-import {useRods} from '../queries/useRods';
 import {BoatChips} from './boat/BoatChips';
 import {BoatDashboard} from './boat/BoatDashboard';
 import {BoatPanel} from './boat/BoatPanel';
@@ -19,6 +18,7 @@ import {MapPanel} from './MapPanel';
 import {NoDevicePanel} from './NoDevicePanel';
 import {SonarPanel} from './SonarPanel';
 import {LiveNotices} from './status/LiveNotices';
+import {useLiveArea} from './useLiveArea';
 import {useLiveLayout} from './useLiveLayout';
 
 const PHONE_PANEL_WIDTH = 392;
@@ -27,30 +27,12 @@ const TABLET_PANEL_HEIGHT = 240;
 const FLOATING_OFFER_WIDTH = 164;
 /** Of the window's height; the panel's content sets a minimum. */
 const PHONE_PANEL_HEIGHT_FRACTION = 0.24;
-/** In less height, as under an alert on a small phone, the rods give way to the controls and the depth. */
-const MIN_HEIGHT_FOR_RODS = {portrait: 340, landscape: 208};
-/** In less height, the boat panel's readouts become chips on the picture. */
-const MIN_HEIGHT_FOR_READOUTS = {portrait: 440, landscape: 208};
 
 export function LivePanels(): ReactElement {
-  const window = useLayout();
-  const [size, setSize] = useState({width: 0, height: Infinity});
-  const rodCount = useRods().length;
-  // During a rotation the window changes before `size`, and the rods must keep their open sheet.
-  const isLandscape = size.width > (window.width + window.height) / 2;
-  const orientation = isLandscape ? 'landscape' : 'portrait';
-  const hasRods =
-    rodCount > 0 && size.height >= MIN_HEIGHT_FOR_RODS[orientation];
-  const isLow = size.height < MIN_HEIGHT_FOR_READOUTS[orientation];
+  const {onLayout, ...panelsProps} = useLiveArea();
   return (
-    <View
-      testID="liveArea"
-      style={styles.fill}
-      // A hidden tab reports no size.
-      onLayout={({nativeEvent: {layout}}) =>
-        setSize(layout.height ? layout : size)
-      }>
-      <Panels hasRods={hasRods} isLow={isLow} />
+    <View testID="liveArea" style={styles.fill} onLayout={onLayout}>
+      <Panels {...panelsProps} />
     </View>
   );
 }
@@ -84,7 +66,7 @@ function Panels({hasRods, isLow}: PanelsProps): ReactElement {
       <>
         <LiveNotices />
         <LiveLaunchSiteOffer style={styles.stackedOffer} />
-        <BoatDashboard isRow={isLandscape} hasRods={hasRods} />
+        <DashboardArea />
       </>
     );
   }
@@ -130,6 +112,17 @@ function Panels({hasRods, isLow}: PanelsProps): ReactElement {
       </View>
       {layout === 'sonarAndMap' && hasRods && <RodRow isLast />}
     </>
+  );
+}
+
+/** Measured below the notices, which would otherwise push the joystick under the rods. */
+function DashboardArea(): ReactElement {
+  const {isLandscape} = useLayout();
+  const {hasRods, onLayout} = useLiveArea();
+  return (
+    <View testID="dashboardArea" style={styles.fill} onLayout={onLayout}>
+      <BoatDashboard isRow={isLandscape} hasRods={hasRods} />
+    </View>
   );
 }
 

@@ -238,6 +238,18 @@ it("keeps a rod's sheet open on Live when the phone turns upright", async () => 
   expect(screen.getByText('Remove rod')).toBeOnTheScreen();
 });
 
+it('gives the height of the rods to the joystick under a notice', async () => {
+  await connectDevice(await renderWithRod(), 'lockedBoat');
+  await setWindowSize(SMALL_LANDSCAPE);
+  await openTab('Live');
+  await reportLayout('liveArea', {width: 640, height: 216});
+  expect(screen.getByRole('button', {name: /^Rod 1/})).toBeOnTheScreen();
+
+  await reportLayout('dashboardArea', {width: 640, height: 168});
+
+  expect(screen.queryByRole('button', {name: /^Rod 1/})).toBeNull();
+});
+
 it('leaves the legend and the scale bar on a small map with four rods', async () => {
   const app = await renderApp({windowSize: SMALL_LANDSCAPE});
   await createSurveyedWater(app, 30);
