@@ -2,10 +2,12 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {isConnected} from '../../services/connection/selectors';
 import {createThemedStyles, InstrumentTheme, SPACING} from '../../stylesheets';
 import {AlertBar, usePersistentAlerts} from '../alerts/AlertBar';
 import {useInfoToasts} from '../alerts/useInfoToasts';
 import {AutopilotBar} from '../autopilot/AutopilotBar';
+import {useBoat} from '../autopilot/useBoat';
 import {useHasMission} from '../autopilot/useHasMission';
 import {useLayout} from '../generic/hooks/useLayout';
 
@@ -30,12 +32,14 @@ function DockContent({hasAlert, hasMission}: DockContentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {isLandscape} = useLayout();
-  const partStyle = [styles.part, isLandscape && styles.column];
+  // The lost link message and its buttons need the whole width.
+  const isRow = useBoat(isConnected) && isLandscape;
+  const partStyle = [styles.part, isRow && styles.column];
   return (
     <View
       style={[
         styles.dock,
-        isLandscape && styles.columns,
+        isRow && styles.columns,
         {
           paddingLeft: SPACING.md + insets.left,
           paddingRight: SPACING.md + insets.right,
