@@ -26,7 +26,10 @@ export function ComeBackSwitch({
       onPress={() => onChange(!value)}
       style={styles.row}>
       <SwitchIndicator value={value} />
-      <AppText variant="label" style={styles.label}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}>
         {t('autopilot.preview.comeBack')}
       </AppText>
     </Touchable>

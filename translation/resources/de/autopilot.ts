@@ -175,7 +175,7 @@ export const autopilot: Translation['autopilot'] = {
     planning: 'Weg wird gesucht…',
     lengths: '{{out}} hin, {{back}} zurück',
     options: 'Fahrtoptionen',
-    comeBack: 'Zurück',
+    comeBack: 'Rückfahrt',
     speed: 'Tempo',
     ownSpeed: 'Normal',
     time: 'Dauer',

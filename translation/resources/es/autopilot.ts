@@ -99,8 +99,8 @@ export const autopilot: Translation['autopilot'] = {
   },
   hoppers: {
     single: 'Cebo',
-    left: 'Cebo I',
-    right: 'Cebo D',
+    left: 'Cebo izq.',
+    right: 'Cebo der.',
     numbered: 'Cebo {{number}}',
     none: 'Sin cebo',
     both: 'Ambos',
