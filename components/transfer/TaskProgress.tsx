@@ -11,7 +11,7 @@ import {useServices} from '../generic/hooks/useServices';
 import {Banner} from '../generic/states/Banner';
 import type {TaskStatus} from './useTransferTask';
 
-const MAX_WIDTH = 400;
+const MAX_WIDTH = 560;
 
 interface TaskProgressProps {
   label: string;
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
   },
   cancel: {marginTop: SPACING.sm, alignSelf: 'center', minWidth: 200},
 });
