@@ -33,11 +33,11 @@ interface ReadoutsProps {
   weedHeightM?: number | null;
   /** An `EchogramButtonRow` covers the lower edge. */
   hasButtons?: boolean;
-  /** A chip that qualifies the depth, and is never left out. */
+  /** Says why there is no depth. It may wrap, and is never left out. */
   statusChip?: ReactNode;
 }
 
-/** The readings at the top left of an echogram, sized to its height. `children` are further chips. */
+/** The readings at the top left of an echogram, sized to its height. `children` are chips that go before the sonar's own. */
 export function Readouts({
   depthM,
   tempC,
@@ -72,6 +72,7 @@ export function Readouts({
       <View style={styles.chipArea}>
         {statusChip}
         <ChipRows>
+          {children}
           {tempC !== null && (
             <ReadoutChip
               icon="thermometer"
@@ -86,7 +87,6 @@ export function Readouts({
               accessibilityLabel={t('sonar.speed', {speed})}
             />
           )}
-          {children}
           {showsWeed && !!weedHeightM && (
             <ReadoutChip
               icon="grass"
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: SPACING.md,
+    left: SPACING.sm,
     right: AXIS_WIDTH,
     paddingTop: SPACING.sm,
     alignItems: 'flex-start',

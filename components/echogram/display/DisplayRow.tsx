@@ -1,42 +1,49 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type DimensionValue, StyleSheet, View} from 'react-native';
 
-import {SPACING, TOUCH_TARGET} from '../../../stylesheets';
+import {SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/display/AppText';
+
+const MAX_FONT_SCALE = 1.15;
 
 interface DisplayRowProps {
   label: string;
   value: string;
+  controlsWidth: DimensionValue;
 }
 
 /** A setting's name and value beside its controls. */
 export function DisplayRow({
   label,
   value,
+  controlsWidth,
   children,
 }: PropsWithChildren<DisplayRowProps>): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="caption" color="secondaryText" style={styles.value}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {label}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.value}>
           {value}
         </AppText>
       </View>
-      <View style={styles.controls}>{children}</View>
+      <View style={[styles.controls, {width: controlsWidth}]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  text: {minWidth: 84, paddingRight: SPACING.xs},
+  text: {flexGrow: 1, paddingRight: SPACING.xs},
   value: {fontVariant: ['tabular-nums']},
   controls: {
-    flex: 1,
-    minWidth: 5 * TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
   },
 });

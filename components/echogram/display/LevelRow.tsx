@@ -20,6 +20,7 @@ export function LevelRow({name}: {name: 'gain' | 'noiseFilter'}): ReactElement {
   return (
     <DisplayRow
       label={label}
+      controlsWidth="60%"
       value={t('sonar.display.percent', {value: Math.round(level * 100)})}>
       <Slider
         accessibilityLabel={label}

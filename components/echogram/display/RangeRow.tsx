@@ -2,11 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import {TOUCH_TARGET} from '../../../stylesheets';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {useFormatter} from '../../generic/hooks/useFormatter';
 import type {DepthViewport} from '../../../services/echogram/DepthViewport';
 import {DisplayRow} from './DisplayRow';
 
+const BUTTON_COUNT = 5;
 const ZOOM_STEP = 1.4;
 /** Where the automatic range puts the bottom, so that zooming keeps it in view. */
 const ZOOM_FOCUS_FRACTION = 0.7;
@@ -28,7 +30,10 @@ export function RangeRow({viewport}: {viewport: DepthViewport}): ReactElement {
     bottomLock: `+${formatter.formatDepth(-topM)}`,
   };
   return (
-    <DisplayRow label={t('sonar.display.range')} value={values[mode]}>
+    <DisplayRow
+      label={t('sonar.display.range')}
+      value={values[mode]}
+      controlsWidth={BUTTON_COUNT * TOUCH_TARGET}>
       <RoundButton
         icon="arrow-expand-vertical"
         accessibilityLabel={t('sonar.display.autoRange')}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getBoatControls} from '../../../models/boatControls';
+import {isConnected} from '../../../services/connection/selectors';
 import {useBoat} from '../../autopilot/useBoat';
 import {ReadoutChip} from '../../echogram/ReadoutChip';
 import {useFormatter} from '../../generic/hooks/useFormatter';
@@ -11,11 +12,13 @@ import {useBoatReadings} from './useBoatReadings';
 export function BoatChips(): ReactElement | null {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
+  const hasReadings = useBoat(
+    boat => isConnected(boat) && getBoatControls(boat?.device).hasGps,
+  );
   const {headingDeg, homeDistanceM} = useBoatReadings();
   const heading = formatter.formatBearing(headingDeg);
   const distance = formatter.formatDistance(homeDistanceM);
-  return hasGps ? (
+  return hasReadings ? (
     <>
       <ReadoutChip
         icon="home"

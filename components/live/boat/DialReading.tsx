@@ -22,7 +22,7 @@ export function DialReading({
   detail,
 }: DialReadingProps): ReactElement {
   const fontSize = Math.round(dialSize * VALUE_HEIGHT_FRACTION);
-  const textProps = {align: 'center', allowFontScaling: false} as const;
+  const textProps = {align: 'center', maxFontSizeMultiplier: 1} as const;
   return (
     <View accessible accessibilityLabel={`${label}: ${value}`}>
       <AppText variant="caption" color="secondaryText" {...textProps}>

@@ -79,12 +79,10 @@ export function PausedReadouts({
   return (
     <Readouts
       hasButtons
-      statusChip={
-        <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
-      }
       depthM={depthM}
       tempC={tempC}
       weedHeightM={ping?.weed?.heightM}>
+      <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
       <ReadoutChip icon="gesture-tap" text={t('sonar.pausedHint')} />
     </Readouts>
   );

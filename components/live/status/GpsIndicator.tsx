@@ -14,6 +14,8 @@ import {AppText} from '../../generic/display/AppText';
 import {Icon} from '../../generic/display/Icon';
 import {useServices} from '../../generic/hooks/useServices';
 
+const TEXT_PROPS = {variant: 'label', maxFontSizeMultiplier: 1.15} as const;
+
 interface GpsIndicatorProps {
   connection: Connection;
   hasLabel: boolean;
@@ -61,9 +63,9 @@ export function GpsIndicator({
         size={18}
         color={hasFix ? 'success' : 'warning'}
       />
-      {hasLabel && <AppText variant="label">{t('live.status.gps')}</AppText>}
+      {hasLabel && <AppText {...TEXT_PROPS}>{t('live.status.gps')}</AppText>}
       {satelliteCount !== null && (
-        <AppText variant="label" style={styles.count}>
+        <AppText {...TEXT_PROPS} style={styles.count}>
           {satelliteCount}
         </AppText>
       )}

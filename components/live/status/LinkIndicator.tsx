@@ -43,7 +43,11 @@ export function LinkIndicator({
       style={styles.indicator}>
       <Icon name={device.kind === 'boat' ? 'ferry' : 'radar'} size={18} />
       {hasName && (
-        <AppText variant="label" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={styles.name}>
           {name}
         </AppText>
       )}
@@ -77,7 +81,7 @@ function SignalBars({level}: {level: number}): ReactElement {
 
 const useStyles = createThemedStyles(({colors}) => ({
   indicator: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  name: {maxWidth: 120},
+  name: {maxWidth: 132},
   bars: {flexDirection: 'row', alignItems: 'flex-end', gap: 1.5},
   bar: {width: 3, borderRadius: 1, backgroundColor: colors.separator},
   activeBar: {backgroundColor: colors.success},
