@@ -75,6 +75,6 @@ export function RecordListHeader({
 
 const styles = StyleSheet.create({
   header: {gap: SPACING.md},
-  shortHeader: {gap: SPACING.xs},
+  shortHeader: {gap: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs},
 });

@@ -104,7 +104,9 @@ export const scenes: Record<string, Scene> = {
     await preview
       .getByText(t('records.spot.savedToast', {name: 'Clay patch'}))
       .waitFor();
-    await tapMap(preview, getByLabel(context, /^Clay patch/));
+    await preview.openTab(t('common.tabs.records'));
+    await preview.press(/^Clay patch/);
+    await preview.press(t('records.showOnMap'));
     await preview.getByRole('button', t('casting.move.action')).waitFor();
     await capture('casting-spot-card', {night: true});
     await preview.press(t('casting.move.action'));

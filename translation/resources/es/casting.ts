@@ -12,7 +12,7 @@ export const casting: Translation['casting'] = {
   origin: 'Medir desde',
   from: {
     launchSite: 'Del puesto',
-    home: 'A la base',
+    home: 'Desde la base',
     phone: 'Desde aquí',
   },
   wraps: 'Vueltas',
