@@ -53,6 +53,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     borderRadius: TOUCH_TARGET / 2,
+    // Deep water has the same colour.
+    boxShadow: `0 0 0 1px ${colors.onAccent}`,
     backgroundColor: colors.accent,
   },
   button: {

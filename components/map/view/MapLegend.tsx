@@ -16,7 +16,7 @@ const TICK_STEPS = [1, 2, 4, 5, 10, 20];
 const TICK_WIDTH_DP = 40;
 const LEGEND_WIDTH_DP = 232;
 /** A band that is dark enough to show the hatching. */
-const ESTIMATE_SWATCH_FRACTION = 0.75;
+const ESTIMATE_SWATCH_FRACTIONS = {depth: 0.75, hardness: 0.25};
 
 /** The band edges to label: multiples of a round number of intervals, as fractions of the bar. */
 export function listTicks({levels, interval}: BandScale): {
@@ -65,10 +65,14 @@ function useLegendContent(
   const formatter = useFormatter();
   const notes: LegendNote[] = [];
   if (overlay?.layer.tiles.some(tile => tile.interpolatedAreas.length > 0)) {
+    const fraction =
+      ESTIMATE_SWATCH_FRACTIONS[
+        overlay.kind === 'hardness' ? 'hardness' : 'depth'
+      ];
     notes.push({
       text: t('map.legend.estimated'),
       accessibilityLabel: t('map.legend.estimatedLabel'),
-      swatchColor: colors[Math.floor(colors.length * ESTIMATE_SWATCH_FRACTION)],
+      swatchColor: colors[Math.floor(colors.length * fraction)],
       isEstimate: true,
     });
   }

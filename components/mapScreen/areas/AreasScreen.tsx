@@ -36,9 +36,10 @@ export function AreasScreen({
   const waterId = draft?.waterId ?? params.waterId;
   const content = useMapContent(waterId);
   const {boat, phoneMarker} = content;
-  const tracedPosition = (
-    trace?.source === 'phone' ? phoneMarker : boat?.marker
-  )?.position;
+  // Without a fix, the end of the trace stays in view.
+  const tracedPosition =
+    (trace?.source === 'phone' ? phoneMarker : boat?.marker)?.position ??
+    trace?.positions.at(-1);
   const viewport = useMapViewport({
     initialFocus: 'content',
     contentBounds: content.bounds,
@@ -148,15 +149,14 @@ export function AreasScreen({
       {isDrawing && <Crosshair viewport={viewport} />}
       <MapChrome
         frame={frame}
-        waterChips={null}
-        notices={
+        chips={
           content.selection.hasPanButtons && <PanButtons viewport={viewport} />
         }
         buttons={
           <MapButtons
             viewport={viewport}
             isCompact={!frame.isWide}
-            hasFooter={frame.footerInsets !== null}
+            hasLegend={false}
             onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
           />
         }

@@ -14,7 +14,8 @@ interface MapButtonsProps {
   viewport: MapViewport;
   /** Leaves only layers and zoom, when a panel takes much of the height. */
   isCompact: boolean;
-  hasFooter: boolean;
+  /** The legend lies under the buttons. */
+  hasLegend: boolean;
   onLayersPress(): void;
   /** Adds a button for it, while the row of tools is hidden. */
   onAddSpot?(): void;
@@ -23,7 +24,7 @@ interface MapButtonsProps {
 export function MapButtons({
   viewport,
   isCompact,
-  hasFooter,
+  hasLegend,
   onLayersPress,
   onAddSpot,
 }: MapButtonsProps): ReactElement {
@@ -33,7 +34,7 @@ export function MapButtons({
     ({size}) => (size?.height ?? Infinity) < MIN_HEIGHT_FOR_STACKED_ZOOM_DP,
   );
   return (
-    <ButtonColumn hasFooter={hasFooter}>
+    <ButtonColumn hasFooter={hasLegend}>
       <RoundButton
         icon="layers-outline"
         accessibilityLabel={t('map.controls.layers')}

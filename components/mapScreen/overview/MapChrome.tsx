@@ -11,9 +11,8 @@ import {
 
 interface MapChromeProps {
   frame: MapFrame;
-  waterChips: ReactNode;
-  /** Stacked under the water's chips. */
-  notices: ReactNode;
+  /** Fill rows along the top edge. */
+  chips: ReactNode;
   buttons: ReactNode;
   tools: ReactNode;
   rods?: ReactNode;
@@ -33,8 +32,7 @@ export function MapChrome({
     onHeaderLayout,
     onDockLayout,
   },
-  waterChips,
-  notices,
+  chips,
   buttons,
   tools,
   rods,
@@ -47,10 +45,7 @@ export function MapChrome({
           testID="mapHeader"
           onLayout={onHeaderLayout}
           style={[styles.header, hasTwoButtonColumns && styles.narrowHeader]}>
-          <View style={styles.chips}>
-            <View style={styles.waterChips}>{waterChips}</View>
-            {notices}
-          </View>
+          <View style={styles.chips}>{chips} </View>
           {isWide && !hasSideDock && tools}
         </View>
         {hasRodColumn && <View style={styles.lowTools}>{tools}</View>}
@@ -91,12 +86,7 @@ const styles = StyleSheet.create({
   narrowHeader: {marginRight: 2 * BUTTON_COLUMN_WIDTH_DP},
   chips: {
     flex: 1,
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  waterChips: {
-    alignSelf: 'stretch',
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,

@@ -103,8 +103,9 @@ export function MapScreen(): ReactElement {
     panel?.type === 'trip' ||
     panel?.type === 'ruler' ||
     panel?.type === 'route';
-  // The chips leave the map in view while its layers are chosen.
-  const hasChips = !isPreviewing && !isLayersOpen;
+  // Nor the lake while layers are chosen, nor a trip on a short screen.
+  const hasWaterChip =
+    !isPreviewing && !isLayersOpen && (hasToolRow || !frame.isShort);
   const legendScale = overlay?.layer.scale ?? track?.scale;
   // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
   const hasLegend =
@@ -197,16 +198,12 @@ export function MapScreen(): ReactElement {
       {hasCrosshair && <Crosshair viewport={viewport} />}
       <MapChrome
         frame={frame}
-        waterChips={
-          hasChips && (
-            <>
-              {waterChip}
-              {panel === null && <LaunchSiteChip controls={controls} />}
-            </>
-          )
-        }
-        notices={
+        chips={
           <>
+            {hasWaterChip && waterChip}
+            {hasWaterChip && !hasPanel && (
+              <LaunchSiteChip controls={controls} />
+            )}
             {scanName && (
               <MapChip
                 icon="chart-timeline-variant"
@@ -227,7 +224,9 @@ export function MapScreen(): ReactElement {
           <MapButtons
             viewport={viewport}
             isCompact={hasPanel && !frame.isWide}
-            hasFooter={frame.footerInsets !== null}
+            hasLegend={
+              hasLegend && frame.footerInsets !== null && !frame.hasRodColumn
+            }
             onLayersPress={() => setIsLayersOpen(!isLayersOpen)}
             onAddSpot={hasToolRow ? undefined : controls.selectCentre}
           />

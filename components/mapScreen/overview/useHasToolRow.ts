@@ -6,9 +6,9 @@ import {useRods} from '../../queries/useRods';
 const MIN_HEIGHT_FOR_THREE_BARS_DP = 870;
 
 export function useHasToolRow(): boolean {
-  const {height, isLandscape} = useLayout();
+  const {height, isLandscape, isShort} = useLayout();
   const hasMission = useHasMission();
   const hasRods = useRods().length > 0;
-  const isLow = !isLandscape && height < MIN_HEIGHT_FOR_THREE_BARS_DP;
+  const isLow = isLandscape ? isShort : height < MIN_HEIGHT_FOR_THREE_BARS_DP;
   return !(isLow && hasMission && hasRods);
 }

@@ -14,6 +14,7 @@ import {
 } from '../../map/view/MapFooter';
 import type {MapViewport} from '../../map/view/MapViewport';
 import {useRods} from '../../queries/useRods';
+import {useHasToolRow} from './useHasToolRow';
 
 export const SIDE_DOCK_WIDTH_DP = 352;
 export const ROD_COLUMN_WIDTH_DP = 184;
@@ -25,12 +26,7 @@ const PIN_CLEARANCE_DP = 24;
 /** With less of the map above a panel, the footer is hidden to leave room for the selection. */
 const MIN_HEIGHT_ABOVE_PANEL_DP = 280;
 /** What the legend needs under the column of rods: without its notes, and whole with the scale bar. */
-const MIN_HEIGHT_UNDER_RODS_DP = {legend: 36, footer: 84};
-/** Beside the rods and above the tools. */
-const SCALE_BAR_POSITION = {
-  left: ROD_COLUMN_WIDTH_DP + SPACING.sm,
-  bottom: TALL_FOOTER_HEIGHT_DP,
-};
+const MIN_HEIGHT_UNDER_RODS_DP = {legend: 36, footer: 90};
 
 /** What the four buttons need above the dock to fit one column. */
 const BUTTON_COLUMN_HEIGHT_DP =
@@ -83,17 +79,24 @@ export function useMapFrame(
   const heightUnderRods = mapHeight - top - dockHeight;
   const isLegendCompact =
     hasRodColumn && heightUnderRods < MIN_HEIGHT_UNDER_RODS_DP.footer;
+  const toolsHeight = useHasToolRow() ? TALL_FOOTER_HEIGHT_DP : SPACING.sm;
+  // Beside the rods and above the tools.
+  const scaleBarPosition = {
+    left: ROD_COLUMN_WIDTH_DP + SPACING.sm,
+    bottom: toolsHeight,
+  };
   const rodFooterInsets =
     heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.legend
       ? {
           left,
           bottom: 0,
           width: ROD_COLUMN_WIDTH_DP,
-          scaleBarPosition: isLegendCompact ? SCALE_BAR_POSITION : undefined,
+          scaleBarPosition: isLegendCompact ? scaleBarPosition : undefined,
         }
       : null;
   const rowFooterInsets = hasFooter ? footerInsets : null;
-  const footerHeight = hasFooter ? TALL_FOOTER_HEIGHT_DP : 0;
+  const rowFooterHeight = hasFooter ? TALL_FOOTER_HEIGHT_DP : 0;
+  const footerHeight = hasRodColumn ? toolsHeight : rowFooterHeight;
   // The user watches the map change while the layers sheet is open.
   const sheetHeight =
     isLayersOpen && !isWide ? height * SHEET_HEIGHT_FRACTION : 0;

@@ -102,27 +102,29 @@ export function PointCard({
           onPress={() => onMeasure(position)}
         />
       }
+      footer={
+        <ButtonRow>
+          <Button
+            variant={canSend ? 'secondary' : 'primary'}
+            icon="map-marker-plus"
+            label={t('map.card.saveSpot')}
+            onPress={() => {
+              onClose();
+              addSpot(position);
+            }}
+          />
+          {canSend && <SendBoatButton target={position} />}
+        </ButtonRow>
+      }
       onClose={onClose}>
       <CastingFigures target={position} leadingStats={bottomStats} />
-      <ButtonRow>
-        {hasHome && (
-          <Button
-            variant="secondary"
-            label={t('map.home.moveHere')}
-            onPress={() => moveHome(position)}
-          />
-        )}
+      {hasHome && (
         <Button
-          variant={canSend ? 'secondary' : 'primary'}
-          icon="map-marker-plus"
-          label={t('map.card.saveSpot')}
-          onPress={() => {
-            onClose();
-            addSpot(position);
-          }}
+          variant="secondary"
+          label={t('map.home.moveHere')}
+          onPress={() => moveHome(position)}
         />
-        {canSend && <SendBoatButton target={position} />}
-      </ButtonRow>
+      )}
       {sonarMode && (
         <NearbyPings waterId={depthMap.waterId} position={position} />
       )}

@@ -17,6 +17,7 @@ import type {DepthMapView} from '../../queries/useDepthMap';
 import {RodAssignment} from '../../rods/RodAssignment';
 import {useAutopilotBoat} from '../overview/useAutopilotBoat';
 import {PanelCard} from './PanelCard';
+import {PanelText} from './PanelText';
 
 interface SpotCardProps {
   spot: Spot;
@@ -51,7 +52,6 @@ export function SpotCard({
   return (
     <PanelCard
       title={spot.name}
-      subtitle={spot.notes}
       actions={
         <>
           <RoundButton
@@ -91,6 +91,7 @@ export function SpotCard({
       onClose={onClose}>
       <CastingFigures target={spot} leadingStats={[depthStat]} />
       <RodAssignment spot={spot} />
+      {Boolean(spot.notes) && <PanelText>{spot.notes}</PanelText>}
       <SpotCatches spotId={spot.id} />
     </PanelCard>
   );

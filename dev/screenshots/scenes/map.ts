@@ -1,16 +1,8 @@
-import {getContourLabels, tapMap} from '../../browser/mapActions';
+import {tapMap} from '../../browser/mapActions';
 import {SAMPLE_ROUTES, SAMPLE_SPOTS} from '../../sampleData/sampleRecords';
 import {LAKE_PROJECTION} from '../../simulators/lake/lake';
 import type {Scene, SceneContext} from '../Scene';
-
-async function openSampleLake({preview, t}: SceneContext): Promise<void> {
-  await preview.evaluate(async ({loadSampleData, connectDevice}) => {
-    await loadSampleData();
-    await connectDevice('fullBoat');
-  });
-  await preview.openTab(t('common.tabs.map'));
-  await getContourLabels(preview).first().waitFor();
-}
+import {openSampleLake} from './areas';
 
 /** Each offset is in px from Home. */
 async function tapNearHome(
@@ -43,7 +35,7 @@ export const scenes: Record<string, Scene> = {
 
   async cards(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await capture('map', {night: true});
     const spotName = new RegExp(`^${SAMPLE_SPOTS[0].name}`);
     await tapMap(preview, preview.getByRole('button', spotName));
@@ -63,7 +55,7 @@ export const scenes: Record<string, Scene> = {
 
   async layers(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.press(t('map.controls.layers'));
     await preview.press(t('map.layers.highlight'), 'switch');
     await capture('map-layers');
@@ -79,12 +71,13 @@ export const scenes: Record<string, Scene> = {
     await preview.press('Whole lake', 'radio');
     await preview.press(t('common.close'));
     await preview.waitForText('m');
+    await preview.press(t('rods.swims.dismiss'));
     await capture('map-track');
   },
 
   async track(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.press(t('map.controls.layers'));
     await preview.press('Whole lake', 'radio');
     await preview.press(t('common.close'));
@@ -93,7 +86,7 @@ export const scenes: Record<string, Scene> = {
 
   async level(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.evaluate(async ({services: {records}}) => {
       const [scan] = await records.scans.list({search: 'after rain'});
       const now = new Date().toISOString();
@@ -112,7 +105,7 @@ export const scenes: Record<string, Scene> = {
 
   async route(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.press(t('map.tools.route'));
     await capture('map-route-new');
     await preview.press(t('map.route.saved'));
@@ -134,7 +127,7 @@ export const scenes: Record<string, Scene> = {
 
   async consent(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.evaluate(({services}) => {
       // The preview has no map SDK, so this stands in for one that fails to start.
       const throwError = (): never => {
@@ -155,7 +148,7 @@ export const scenes: Record<string, Scene> = {
 
   async survey(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.press(t('map.tools.survey'));
     await tapNearHome(context, [-50, -25], [25, -25], [20, -85], [-55, -85]);
     await capture('map-survey');
@@ -166,7 +159,7 @@ export const scenes: Record<string, Scene> = {
 
   async sendBehindIsland(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await tapMap(preview, preview.getByRole('button', /^Behind the island/));
     await preview.press(t('autopilot.sendBoat.action'));
     await preview.press(t('autopilot.hoppers.both'), 'radio');
@@ -184,7 +177,7 @@ export const scenes: Record<string, Scene> = {
 
   async refusedTrip(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.evaluate(
       ({services: {currentWater, records}}, corners) =>
         records.mapAreas.create({
@@ -210,7 +203,7 @@ export const scenes: Record<string, Scene> = {
 
   async disconnected(context) {
     const {preview, t, capture} = context;
-    await openSampleLake(context);
+    await openSampleLake(context, []);
     await preview.evaluate(({simulation}) =>
       simulation.setFailure('signalLoss', true),
     );

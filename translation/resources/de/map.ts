@@ -65,7 +65,7 @@ export const map: Translation['map'] = {
     title: 'Online-Karte zeigen?',
     message:
       'Sie kommt von Yandex, das dann sieht, welches Gebiet du ansiehst. Ohne sie siehst du ein Raster mit all deinen Spots und Tiefen. Du kannst das in den Optionen ändern.',
-    allow: 'Online-Karte zeigen',
+    allow: 'Karte zeigen',
     decline: 'Raster behalten',
   },
   layers: {

@@ -64,7 +64,7 @@ export const map: Translation['map'] = {
     title: '¿Mostrar el mapa en línea?',
     message:
       'Procede de Yandex, que podrá ver la zona que miras. Sin él tienes una cuadrícula con todos tus puntos y profundidades. Puedes cambiarlo en Ajustes.',
-    allow: 'Mostrar el mapa',
+    allow: 'Ver mapa',
     decline: 'Dejar la cuadrícula',
   },
   layers: {

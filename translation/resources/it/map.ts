@@ -65,7 +65,7 @@ export const map: Translation['map'] = {
     title: 'Mostrare la mappa online?',
     message:
       'Proviene da Yandex, che così vede la zona che guardi. Senza, hai una griglia con tutti i tuoi spot e le profondità. Puoi cambiare scelta in Opzioni.',
-    allow: 'Mostra mappa online',
+    allow: 'Mostra la mappa',
     decline: 'Tieni la griglia',
   },
   layers: {

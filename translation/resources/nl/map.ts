@@ -64,7 +64,7 @@ export const map: Translation['map'] = {
     title: 'Online kaart tonen?',
     message:
       'Die komt van Yandex, dat dan ziet welk gebied je bekijkt. Zonder krijg je een raster met al je stekken en dieptes. Je kunt dit wijzigen in Instellingen.',
-    allow: 'Online kaart tonen',
+    allow: 'Kaart tonen',
     decline: 'Raster houden',
   },
   layers: {
