@@ -205,6 +205,9 @@ export const scenes: Record<string, Scene> = {
       simulation.setFailure('signalLoss', false),
     );
     await preview.getByRole('button', t('alerts.runMissedPasses')).waitFor();
+    await preview
+      .getByRole('button', t('sonar.recording.play'))
+      .waitFor({state: 'hidden'});
     await capture('alert-missed-passes');
     await preview.press(t('alerts.runMissedPasses'));
     await capture('missed-passes');
