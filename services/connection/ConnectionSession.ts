@@ -143,6 +143,11 @@ export class ConnectionSession {
     } else {
       // The age of the last status is unknown, so it is stale until the next one arrives.
       this.update({status: this.getStaleStatus()});
+      const {kind, address} = this.connection.device;
+      // A UDP socket survives a change of network, and would take another boat at that address for this one.
+      if (this.link && kind === 'boat' && address.endpoint.type === 'udp') {
+        this.handleLoss();
+      }
       this.retryIfLost();
     }
   }

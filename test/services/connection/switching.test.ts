@@ -105,3 +105,33 @@ it.each([
     expect(await connections.connect(target)).toMatchObject({id: 'boat-2'});
   },
 );
+
+describe('a boat on UDP after a suspension', () => {
+  beforeEach(async () => {
+    connections.disconnect('boat');
+    fixture.respond = () => BOAT_INFO;
+    await connections.connect({
+      protocol: 'mavlink',
+      endpoint: {type: 'udp', host: '127.0.0.1', port: 14550},
+    });
+    fixture.setForeground(false);
+  });
+
+  it('is not connected when another boat answers at its address', async () => {
+    fixture.respond = () => OTHER_INFO;
+    fixture.setForeground(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fixture.getBoat()).toMatchObject({
+      state: 'lost',
+      failure: 'differentDevice',
+    });
+  });
+
+  it('is connected at once when it answers itself', async () => {
+    fixture.setForeground(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fixture.getBoat()).toMatchObject(FIRST_BOAT_CONNECTED);
+  });
+});
