@@ -11,7 +11,7 @@ import {LakeScene} from './artwork/LakeScene';
 import type {LinkState} from './artwork/LinkShape';
 
 const MAX_COLUMN_WIDTH = 480;
-const COMPACT_SCENE_HEIGHT = 120;
+const COMPACT_SCENE_HEIGHT = 132;
 
 interface IllustratedPageProps {
   shape: ShapeName;

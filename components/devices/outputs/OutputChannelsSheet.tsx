@@ -9,6 +9,7 @@ import {Button} from '../../generic/buttons/Button';
 import {AppText} from '../../generic/display/AppText';
 import {SegmentedControl} from '../../generic/forms/SegmentedControl';
 import {useServices} from '../../generic/hooks/useServices';
+import {Columns} from '../../generic/layout/Columns';
 import {Section} from '../../generic/layout/Section';
 import {Sheet} from '../../generic/overlays/Sheet';
 import {Banner} from '../../generic/states/Banner';
@@ -96,33 +97,38 @@ export function OutputChannelsSheet({
       footer={footer}
       onClose={onClose}>
       <AppText color="secondaryText">{t('devices.outputs.hint')}</AppText>
-      <Section title={t('devices.outputs.hoppers')}>
-        <SegmentedControl
-          accessibilityLabel={t('devices.outputs.hoppers')}
-          options={HOPPER_COUNTS.map(value => ({value, label: String(value)}))}
-          value={hopperServos.length}
-          onChange={setHopperCount}
-        />
-      </Section>
-      <View>
-        {hopperServos.map((servo, index) => (
-          <StepperRow
-            key={index}
-            {...getLabels(t('devices.outputs.hopper', {number: index + 1}))}
-            valueText={t('devices.outputs.servo', {number: servo})}
-            value={servo}
-            range={OUTPUT_CHANNEL_RANGES.hopperServo}
-            onChange={value => setHopperServo(index, value)}
+      <Columns isInSheet>
+        <Section title={t('devices.outputs.hoppers')}>
+          <SegmentedControl
+            accessibilityLabel={t('devices.outputs.hoppers')}
+            options={HOPPER_COUNTS.map(value => ({
+              value,
+              label: String(value),
+            }))}
+            value={hopperServos.length}
+            onChange={setHopperCount}
           />
-        ))}
-        <StepperRow
-          {...getLabels(t('devices.outputs.lights'))}
-          valueText={getRelayText(t, lightRelay)}
-          value={lightRelay ?? NO_RELAY}
-          range={{...OUTPUT_CHANNEL_RANGES.lightRelay, min: NO_RELAY}}
-          onChange={value => setLightRelay(value === NO_RELAY ? null : value)}
-        />
-      </View>
+        </Section>
+        <View>
+          {hopperServos.map((servo, index) => (
+            <StepperRow
+              key={index}
+              {...getLabels(t('devices.outputs.hopper', {number: index + 1}))}
+              valueText={t('devices.outputs.servo', {number: servo})}
+              value={servo}
+              range={OUTPUT_CHANNEL_RANGES.hopperServo}
+              onChange={value => setHopperServo(index, value)}
+            />
+          ))}
+          <StepperRow
+            {...getLabels(t('devices.outputs.lights'))}
+            valueText={getRelayText(t, lightRelay)}
+            value={lightRelay ?? NO_RELAY}
+            range={{...OUTPUT_CHANNEL_RANGES.lightRelay, min: NO_RELAY}}
+            onChange={value => setLightRelay(value === NO_RELAY ? null : value)}
+          />
+        </View>
+      </Columns>
     </Sheet>
   );
 }
