@@ -18,16 +18,23 @@ interface LiveArea {
 /** What fits in the view that takes `onLayout`, which spans the window's width. */
 export function useLiveArea(): LiveArea {
   const window = useLayout();
-  const [size, setSize] = useState({width: 0, height: Infinity});
+  const [size, setSize] = useState({height: Infinity, isLandscape: false});
   const rodCount = useRods().length;
-  // During a rotation the window changes before `size`, and the rods must keep their open sheet.
-  const isLandscape = size.width > (window.width + window.height) / 2;
-  const orientation = isLandscape ? 'landscape' : 'portrait';
+  // The window changes before `size`, and the rods must keep their open sheet meanwhile.
+  const orientation = size.isLandscape ? 'landscape' : 'portrait';
   return {
     hasRods: rodCount > 0 && size.height >= MIN_HEIGHT_FOR_RODS[orientation],
     isLow: size.height < MIN_HEIGHT_FOR_READOUTS[orientation],
-    // A hidden tab reports no size.
-    onLayout: ({nativeEvent: {layout}}) =>
-      setSize(layout.height ? layout : size),
+    onLayout: ({
+      nativeEvent: {
+        layout: {width, height},
+      },
+    }) => {
+      // A hidden tab reports no size.
+      if (height) {
+        const isLandscape = width > (window.width + window.height) / 2;
+        setSize({height, isLandscape});
+      }
+    },
   };
 }

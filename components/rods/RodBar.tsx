@@ -52,7 +52,7 @@ export function RodBar(): ReactElement | null {
             onHoldingChange={isHeld => setHeldRodId(isHeld ? rod.id : null)}
           />
         ))}
-        {!hasFishButtons && <SharedFishButton rods={rods} />}
+        <SharedFishButton rods={rods} isHidden={hasFishButtons} />
         {heldRod && (
           <HoldCallout key={heldRod.id} rod={heldRod} isBeside={isColumn} />
         )}

@@ -14,8 +14,17 @@ import {RodNumber} from './RodNumber';
 import {useRodCardStyles} from './useRodCardStyles';
 import {useRodText} from './useRodText';
 
+interface SharedFishButtonProps {
+  rods: RodWithSpot[];
+  /** Hides the button only, so that its sheet stays open through a rotation. */
+  isHidden: boolean;
+}
+
 /** One Fish for all `rods`. Choosing the rod saves the catch, so that it still takes two touches. */
-export function SharedFishButton({rods}: {rods: RodWithSpot[]}): ReactElement {
+export function SharedFishButton({
+  rods,
+  isHidden,
+}: SharedFishButtonProps): ReactElement {
   const {t} = useTranslation();
   const styles = useRodCardStyles();
   const {catchLog} = useServices();
@@ -27,11 +36,13 @@ export function SharedFishButton({rods}: {rods: RodWithSpot[]}): ReactElement {
   };
   return (
     <>
-      <FishButton
-        accessibilityLabel={t('catches.fish')}
-        style={styles.card}
-        onPress={() => setIsOpen(true)}
-      />
+      {!isHidden && (
+        <FishButton
+          accessibilityLabel={t('catches.fish')}
+          style={styles.card}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <Sheet
         visible={isOpen}
         title={t('catches.save')}
