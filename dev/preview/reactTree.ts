@@ -28,10 +28,11 @@ function findView(fiber: Fiber): HTMLElement {
     : findView(fiber.child!);
 }
 
-/** The components in `root` that have the prop `propName`. Reads React's tree, because the prop leaves no mark in the DOM. */
+/** The components in `root` whose prop `propName` is truthy, or equals `value` if given. Reads React's tree, because the prop leaves no mark in the DOM. */
 export function findComponents<Props>(
   root: HTMLElement,
   propName: keyof Props & string,
+  value?: Props[typeof propName],
 ): MountedComponent<Props>[] {
   const container = Object.entries(root).find(([key]) =>
     key.startsWith('__reactContainer$'),
@@ -40,7 +41,10 @@ export function findComponents<Props>(
     throw new Error(`Element #${root.id} is not the container of a React root`);
   }
   return listFibers(container.stateNode.current)
-    .filter(fiber => fiber.memoizedProps?.[propName])
+    .filter(fiber => {
+      const prop = fiber.memoizedProps?.[propName];
+      return value === undefined ? prop : prop === value;
+    })
     .map(fiber => ({
       props: fiber.memoizedProps as Props,
       view: findView(fiber),

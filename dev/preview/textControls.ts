@@ -50,17 +50,17 @@ function resetTextScale(root: HTMLElement): void {
 function setTextScale(root: HTMLElement, textScale: number): void {
   resetTextScale(root);
   const limits = findComponents<TextProps>(root, 'maxFontSizeMultiplier');
+  const fixedTexts = findComponents<TextProps>(root, 'allowFontScaling', false);
   const sizes = listTextElements(root).map(element => {
     const {fontSize, lineHeight} = getComputedStyle(element);
     const limit = limits.find(({view}) => view.contains(element));
+    const isFixed = fixedTexts.some(({view}) => view.contains(element));
+    const maxScale = isFixed ? 1 : limit?.props.maxFontSizeMultiplier;
     return {
       element,
       fontSize,
       lineHeight,
-      scale: Math.min(
-        textScale,
-        limit?.props.maxFontSizeMultiplier ?? textScale,
-      ),
+      scale: Math.min(textScale, maxScale ?? textScale),
     };
   });
   for (const {element, fontSize, lineHeight, scale} of sizes) {

@@ -168,8 +168,8 @@ export const scenes: Record<string, Scene> = {
     await capture('trip-send-boat', {night: true});
     await preview.press(t('autopilot.preview.options'));
     await tapMap(preview, preview.getByRole('button', /^Behind the island/), {
-      x: -10,
-      y: -40,
+      x: 25,
+      y: 55,
     });
     await preview.getByRole('button', t('autopilot.approach.remove')).waitFor();
     await capture('trip-options');
