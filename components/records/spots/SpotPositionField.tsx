@@ -1,13 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/display/AppText';
 import type {IconName} from '../../generic/display/Icon';
 import {ChoiceRow} from '../../generic/forms/ChoiceRow';
 import {useFormatter} from '../../generic/hooks/useFormatter';
-import {useLayout} from '../../generic/hooks/useLayout';
 import {ListRow} from '../../generic/layout/ListRow';
 import type {SpotDraft} from '../../saveSpot/useSaveSpot';
 
@@ -30,7 +28,6 @@ export function SpotPositionField({
 }: SpotPositionFieldProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {isLandscape} = useLayout();
   if (options.length === 1) {
     const [{source, position, depthM}] = options;
     return (
@@ -47,29 +44,21 @@ export function SpotPositionField({
     );
   }
   return (
-    <View style={isLandscape && styles.row}>
+    <View>
       {options.map(({source, position, depthM}, index) => (
-        <View key={source} style={isLandscape && styles.column}>
-          <ChoiceRow
-            icon={
-              isLandscape ? undefined : (SOURCE_ICONS[source] ?? 'map-marker')
-            }
-            title={t(`records.spot.sources.${source}`)}
-            subtitle={
-              depthM === null
-                ? formatter.formatCoordinates(position)
-                : formatter.formatDepth(depthM)
-            }
-            selected={index === selectedIndex}
-            onPress={() => onChange(index)}
-          />
-        </View>
+        <ChoiceRow
+          key={source}
+          icon={SOURCE_ICONS[source] ?? 'map-marker'}
+          title={t(`records.spot.sources.${source}`)}
+          subtitle={
+            depthM === null
+              ? formatter.formatCoordinates(position)
+              : formatter.formatDepth(depthM)
+          }
+          selected={index === selectedIndex}
+          onPress={() => onChange(index)}
+        />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.xl},
-  column: {flex: 1},
-});
