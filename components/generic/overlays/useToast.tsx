@@ -63,6 +63,7 @@ export function ToastHost(): ReactElement | null {
           MIN_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS
         }
         onDismiss={() => lifecycle.runInForeground(hideToast)}
+        style={[styles.toast, {borderColor: theme.colors.secondaryText}]}
         wrapperStyle={[styles.wrapper, !toast.action && styles.narrowWrapper]}>
         {toast.message}
       </Snackbar>
@@ -78,6 +79,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // The light theme's toast is as dark as Live.
+  toast: {borderWidth: StyleSheet.hairlineWidth},
   wrapper: {
     position: 'relative',
     maxWidth: 480,

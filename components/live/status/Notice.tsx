@@ -38,6 +38,7 @@ export function Notice({
       <AppText
         variant="caption"
         accessibilityRole="alert"
+        maxFontSizeMultiplier={1.15}
         style={styles.message}>
         {message}
       </AppText>

@@ -32,9 +32,9 @@ export const live: Translation['live'] = {
   },
   notices: {
     connecting: '{{name}} wird verbunden…',
-    lost: 'Verbindung zu {{name}} verloren. Neuer Versuch…',
+    lost: '{{name}} getrennt. Neuer Versuch…',
     disconnected: '{{name}} ist getrennt.',
-    reconnect: 'Neu verbinden',
+    reconnect: 'Verbinden',
     sonarLocked: 'Das Echolot ist auf diesem Gerät gesperrt.',
     activate: 'Aktivieren',
     bluetoothOff:
