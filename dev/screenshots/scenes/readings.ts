@@ -27,6 +27,7 @@ export const scenes: Record<string, Scene> = {
 
   async satellites(context) {
     await openLive(context, 'ardupilotBoat');
+    await context.preview.press(context.t('live.sonarMode'), 'switch');
     await context.capture('live-satellites');
   },
 
