@@ -31,19 +31,16 @@ interface ReadoutsProps {
   tempC: number | null;
   speedMps?: number | null;
   weedHeightM?: number | null;
-  /** An `EchogramButtonRow` covers the lower edge. */
-  hasButtons?: boolean;
   /** Says why there is no depth. It may wrap, and is never left out. */
   statusChip?: ReactNode;
 }
 
-/** The readings at the top left of an echogram, sized to its height. `children` are chips that go before the sonar's own. */
+/** The readings at the top left of an echogram, sized to its height and clear of its buttons. `children` are chips that go before the sonar's own. */
 export function Readouts({
   depthM,
   tempC,
   speedMps = null,
   weedHeightM,
-  hasButtons = false,
   statusChip,
   children,
 }: PropsWithChildren<ReadoutsProps>): ReactElement {
@@ -52,7 +49,7 @@ export function Readouts({
   const showsWeed = useSettings(settings => settings.weedMarks);
   const [height, setHeight] = useState(0);
   const paddingBottom =
-    hasButtons && height >= MIN_HEIGHT_FOR_BUTTONS ? BUTTON_ROW_HEIGHT : 0;
+    height >= MIN_HEIGHT_FOR_BUTTONS ? BUTTON_ROW_HEIGHT : 0;
   const isRow =
     height > 0 && height - SPACING.sm - paddingBottom < MIN_STACKED_HEIGHT;
   const temperature = formatter.formatTemperature(tempC);

@@ -30,7 +30,6 @@ export function LiveReadouts({
     <>
       {!isReceiving && <StoppedScrim />}
       <Readouts
-        hasButtons
         statusChip={
           isReceiving ? (
             depthM === null && (
@@ -77,11 +76,7 @@ export function PausedReadouts({
   const {depthM, tempC} = getReading(ping, transducerOffsetM);
   useDepthAnnouncements(depthM);
   return (
-    <Readouts
-      hasButtons
-      depthM={depthM}
-      tempC={tempC}
-      weedHeightM={ping?.weed?.heightM}>
+    <Readouts depthM={depthM} tempC={tempC} weedHeightM={ping?.weed?.heightM}>
       <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
       <ReadoutChip icon="gesture-tap" text={t('sonar.pausedHint')} />
     </Readouts>

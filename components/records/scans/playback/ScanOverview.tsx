@@ -66,7 +66,7 @@ export function ScanOverview({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  sidebar: {width: '33%', gap: SPACING.sm, padding: SPACING.sm},
+  sidebar: {width: '37%', gap: SPACING.sm, padding: SPACING.sm},
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -19,6 +19,8 @@ import {
 const FONT_SIZE = 12;
 const DEPTH_TICK_SPACING = 60;
 const MIN_DEPTH_TICK_COUNT = 4;
+/** Keeps the labels of a low chart apart. */
+const MIN_DEPTH_TICK_SPACING = 22;
 const AXIS_TICK_SPACING = 76;
 /** Keeps the steps of a track over 1 km at the 0.1 km that its labels show. */
 const MAX_AXIS_TICK_COUNT = 10;
@@ -42,7 +44,7 @@ export function ChartAxes({scale, axis}: ChartAxesProps): ReactElement {
     scale.maxDepthM,
     formatter.depthUnit,
     Math.max(
-      MIN_DEPTH_TICK_COUNT,
+      Math.min(MIN_DEPTH_TICK_COUNT, scale.height / MIN_DEPTH_TICK_SPACING),
       Math.round(scale.height / DEPTH_TICK_SPACING),
     ),
   );
