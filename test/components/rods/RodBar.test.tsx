@@ -243,11 +243,11 @@ it('gives the height of the rods to the joystick under a notice', async () => {
   await setWindowSize(SMALL_LANDSCAPE);
   await openTab('Live');
   await reportLayout('liveArea', {width: 640, height: 216});
-  expect(screen.getByRole('button', {name: /^Rod 1/})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Fish on rod 1'})).toBeOnTheScreen();
 
   await reportLayout('dashboardArea', {width: 640, height: 168});
 
-  expect(screen.queryByRole('button', {name: /^Rod 1/})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Fish on rod 1'})).toBeNull();
 });
 
 it('leaves the legend and the scale bar on a small map with four rods', async () => {
