@@ -68,6 +68,10 @@ export const scenes: Record<string, Scene> = {
       simulation.setFailure('signalLoss', true),
     );
     await preview.waitForText(t('sonar.states.noSignal'));
+    await preview.waitForText(t('sonar.captions.waiting'));
+    await preview
+      .getByText(t('sonar.recording.linkLost'))
+      .waitFor({state: 'hidden'});
     await capture('sonar-lost');
   },
 
