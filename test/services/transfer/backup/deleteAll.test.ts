@@ -18,10 +18,11 @@ let services;
 let backup;
 
 beforeEach(async () => {
+  // One fake clock throughout, so that no real timer of the setup fires during a test.
+  installFakeTimers();
   app = await createFilledApp();
   services = app.services;
-  backup = await createBackupBytes(app);
-  installFakeTimers();
+  backup = await waitUntilSettled(createBackupBytes(app));
   await waitUntilSettled(
     connectSimulatedDevice(services, app.simulation, 'fullBoat'),
   );

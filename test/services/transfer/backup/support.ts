@@ -20,7 +20,10 @@ import {createBowlCsv, createDocument, importContent} from '../support';
 
 /** Uses fake timers, because the simulated link drops the frames that exceed its bandwidth. */
 async function recordScan({services, simulation}) {
-  installFakeTimers();
+  const hasRealTimers = !setTimeout.clock;
+  if (hasRealTimers) {
+    installFakeTimers();
+  }
   const {sonar} = simulation.devices.fullBoat;
   sonar.stop();
   await waitUntilSettled(
@@ -32,7 +35,9 @@ async function recordScan({services, simulation}) {
   await services.recorder.stop();
   services.connections.disconnect('boat');
   await advanceTime();
-  jest.useRealTimers();
+  if (hasRealTimers) {
+    jest.useRealTimers();
+  }
 }
 
 async function addFishingRecords({services, files}, waterId, spot) {
