@@ -11,12 +11,24 @@ import {
   waitUntil,
   waitUntilSettled,
 } from './fakeTimers';
-import {waitForValue} from './realTimeWaits';
 
 const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
 const QUERY_INTERVAL_MS = 500;
+const FRAME_INTERVAL_MS = 16;
+
+/** Reanimated's own mock runs 1,000 animation frames per second of fake time. */
+function mockAnimationFrames() {
+  jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation(callback =>
+      setTimeout(
+        () => callback(performance.now()),
+        FRAME_INTERVAL_MS - (performance.now() % FRAME_INTERVAL_MS),
+      ),
+    );
+}
 
 /** Calls services from a test, advancing the fake timers until `task` settles. */
 export async function runInApp(task) {
@@ -73,11 +85,12 @@ export async function renderApp({
   if (!setTimeout.clock) {
     installFakeTimers();
   }
+  mockAnimationFrames();
   await setWindowSize(windowSize);
 
   const host = new ServiceHost(environment.adapters);
   let {unmount} = render(<App host={host} />, {wrapper});
-  const {services} = await runInApp(() => waitForValue(host.store.subscribe));
+  const {services} = await runInApp(() => new Promise(host.store.subscribe));
   const closeApp = () =>
     runInApp(() => {
       unmount();
