@@ -1,5 +1,6 @@
 import {createDevice} from '../../../models/device';
 import {addCleanup} from '../../support/cleanup';
+import {advanceTime, installFakeTimers} from '../../support/fakeTimers';
 import {
   BOAT_ADDRESS,
   BOAT_INFO,
@@ -108,6 +109,7 @@ it.each([
 
 describe('a boat on UDP after a suspension', () => {
   beforeEach(async () => {
+    installFakeTimers();
     connections.disconnect('boat');
     fixture.respond = () => BOAT_INFO;
     await connections.connect({
@@ -120,7 +122,7 @@ describe('a boat on UDP after a suspension', () => {
   it('is not connected when another boat answers at its address', async () => {
     fixture.respond = () => OTHER_INFO;
     fixture.setForeground(true);
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTime();
 
     expect(fixture.getBoat()).toMatchObject({
       state: 'lost',
@@ -130,7 +132,7 @@ describe('a boat on UDP after a suspension', () => {
 
   it('is connected at once when it answers itself', async () => {
     fixture.setForeground(true);
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTime();
 
     expect(fixture.getBoat()).toMatchObject(FIRST_BOAT_CONNECTED);
   });
