@@ -135,6 +135,7 @@ const PHONE_LIBRARIES = [
   'expo-file-system/legacy',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-location',
   'expo-sqlite',
   'react-native-ble-plx',
   'react-native-blob-util',
