@@ -210,7 +210,7 @@ export const devices: Translation['devices'] = {
       firstTip:
         'Adresse, Port und ob es UDP oder TCP nutzt, stehen in seiner Anleitung oder seinen Netzwerkeinstellungen. Wähle TCP, wenn es beides kann: Ein iPhone empfängt keine UDP-Broadcasts.',
       secondTip:
-        'Es muss die Tiefe als DBT oder DPT senden. Für Tiefenkarten braucht es auch eine Position: die eigene oder die deines Handys.',
+        'Es muss die Tiefe als DBT, DBS oder DPT senden. Für Tiefenkarten braucht es auch eine Position: die eigene oder die deines Handys.',
       thirdTip:
         'NMEA überträgt keine Echos. Leadline zeichnet den Grund als Linie.',
     },

@@ -62,7 +62,7 @@ export const transfer: Translation['transfer'] = {
     nmeaFormat: 'NMEA- und ArduPilot-Logs',
     nmeaFormatHint: 'Von einem Echolot aufgezeichnete Tiefen und Positionen',
     sizeLimit:
-      'Mehrere Dateien auf einmal oder als ZIP sind möglich. Sonaraufzeichnungen und ZIPs dürfen bis {{gigabytes}}\u00A0GB groß sein, andere Dateien bis {{megabytes}}\u00A0MB.',
+      'Mehrere Dateien auf einmal oder als ZIP sind möglich. Sonaraufzeichnungen und ZIPs dürfen bis {{gigabytes}}\u00A0GB groß sein, CSV- und GPX-Dateien bis {{megabytes}}\u00A0MB.',
     chooseFile: 'Datei wählen',
     changeFile: 'Datei ändern',
     chooseAnother: 'Andere Datei wählen',

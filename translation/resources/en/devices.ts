@@ -200,7 +200,7 @@ export const devices = {
       firstTip:
         'Its manual or network settings give the address, the port, and whether it uses UDP or TCP. Choose TCP if it has both: an iPhone cannot receive UDP broadcasts.',
       secondTip:
-        'It must send depth as DBT or DPT. For depth maps it also needs a position, its own or your phone’s.',
+        'It must send depth as DBT, DBS or DPT. For depth maps it also needs a position, its own or your phone’s.',
       thirdTip: 'NMEA carries no echoes. Leadline draws the bottom as a line.',
     },
   },

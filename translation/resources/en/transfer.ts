@@ -60,7 +60,7 @@ export const transfer = {
     nmeaFormat: 'NMEA and ArduPilot logs',
     nmeaFormatHint: 'Depths and positions logged from a sounder',
     sizeLimit:
-      'Choose several files at once, or a ZIP of them. Sonar logs and ZIPs can be up to {{gigabytes}}\u00A0GB, other files {{megabytes}}\u00A0MB.',
+      'Choose several files at once, or a ZIP of them. Sonar logs and ZIPs can be up to {{gigabytes}}\u00A0GB, CSV and GPX files {{megabytes}}\u00A0MB.',
     chooseFile: 'Choose a file',
     changeFile: 'Change file',
     chooseAnother: 'Choose another file',

@@ -205,7 +205,7 @@ export const devices: Translation['devices'] = {
       firstTip:
         'Su manual o sus ajustes de red indican la dirección, el puerto y si usa UDP o TCP. Elige TCP si tiene ambos: un iPhone no recibe difusiones UDP.',
       secondTip:
-        'Debe enviar la profundidad como DBT o DPT. Para las batimetrías también necesita una posición, la suya o la del móvil.',
+        'Debe enviar la profundidad como DBT, DBS o DPT. Para las batimetrías también necesita una posición, la suya o la del móvil.',
       thirdTip:
         'NMEA no transmite ecos. Leadline dibuja el fondo como una línea.',
     },

@@ -62,7 +62,7 @@ export const transfer: Translation['transfer'] = {
     nmeaFormat: 'Registros NMEA y ArduPilot',
     nmeaFormatHint: 'Profundidades y posiciones registradas por una sonda',
     sizeLimit:
-      'Elige varios archivos a la vez, o un ZIP. Los registros de sonda y los ZIP pueden tener hasta {{gigabytes}}\u00A0GB; los demás, {{megabytes}}\u00A0MB.',
+      'Elige varios archivos a la vez, o un ZIP. Los registros de sonda y los ZIP pueden tener hasta {{gigabytes}}\u00A0GB; los CSV y GPX, {{megabytes}}\u00A0MB.',
     chooseFile: 'Elegir un archivo',
     changeFile: 'Cambiar archivo',
     chooseAnother: 'Elegir otro archivo',

@@ -211,7 +211,7 @@ export const devices: Translation['devices'] = {
       firstTip:
         'Sa notice ou ses réglages réseau indiquent l’adresse, le port et s’il utilise UDP ou TCP. Choisissez TCP s’il propose les deux\u00A0: un iPhone ne reçoit pas les diffusions UDP.',
       secondTip:
-        'Il doit envoyer la profondeur en DBT ou DPT. Pour la bathymétrie, il faut aussi une position\u00A0: la sienne ou celle du téléphone.',
+        'Il doit envoyer la profondeur en DBT, DBS ou DPT. Pour la bathymétrie, il faut aussi une position\u00A0: la sienne ou celle du téléphone.',
       thirdTip:
         'Le NMEA ne transmet pas les échos. Leadline trace le fond sous forme de ligne.',
     },

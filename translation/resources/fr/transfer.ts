@@ -62,7 +62,7 @@ export const transfer: Translation['transfer'] = {
     nmeaFormat: 'Journaux NMEA et ArduPilot',
     nmeaFormatHint: 'Profondeurs et positions enregistrées par un sondeur',
     sizeLimit:
-      'Choisissez plusieurs fichiers à la fois, ou un ZIP. Les enregistrements sonar et les ZIP peuvent faire {{gigabytes}}\u00A0Go, les autres fichiers {{megabytes}}\u00A0Mo.',
+      'Choisissez plusieurs fichiers à la fois, ou un ZIP. Les enregistrements sonar et les ZIP peuvent faire {{gigabytes}}\u00A0Go, les CSV et GPX {{megabytes}}\u00A0Mo.',
     chooseFile: 'Choisir un fichier',
     changeFile: 'Changer de fichier',
     chooseAnother: 'Choisir un autre fichier',

@@ -209,7 +209,7 @@ export const devices: Translation['devices'] = {
       firstTip:
         'Il manuale o le impostazioni di rete indicano indirizzo, porta e se usa UDP o TCP. Se li ha entrambi scegli TCP: un iPhone non riceve i broadcast UDP.',
       secondTip:
-        'Deve inviare la profondità come DBT o DPT. Per le batimetrie serve anche una posizione, la sua o quella del telefono.',
+        'Deve inviare la profondità come DBT, DBS o DPT. Per le batimetrie serve anche una posizione, la sua o quella del telefono.',
       thirdTip:
         'NMEA non trasmette gli echi. Leadline disegna il fondale come una linea.',
     },

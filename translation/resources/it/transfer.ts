@@ -62,7 +62,7 @@ export const transfer: Translation['transfer'] = {
     nmeaFormat: 'Log NMEA e ArduPilot',
     nmeaFormatHint: 'Profondità e posizioni registrate da un ecoscandaglio',
     sizeLimit:
-      'Scegli più file insieme, o uno ZIP. Le registrazioni sonar e gli ZIP possono arrivare a {{gigabytes}}\u00A0GB, gli altri file a {{megabytes}}\u00A0MB.',
+      'Scegli più file insieme, o uno ZIP. Le registrazioni sonar e gli ZIP possono arrivare a {{gigabytes}}\u00A0GB, i CSV e i GPX a {{megabytes}}\u00A0MB.',
     chooseFile: 'Scegli un file',
     changeFile: 'Cambia file',
     chooseAnother: 'Scegli un altro file',

@@ -207,7 +207,7 @@ export const devices: Translation['devices'] = {
       firstTip:
         'In de handleiding of netwerkinstellingen staan het adres, de poort en of hij UDP of TCP gebruikt. Kies TCP als beide kunnen: een iPhone ontvangt geen UDP-broadcasts.',
       secondTip:
-        'Hij moet de diepte als DBT of DPT versturen. Voor dieptekaarten is ook een positie nodig: zijn eigen of die van je telefoon.',
+        'Hij moet de diepte als DBT, DBS of DPT versturen. Voor dieptekaarten is ook een positie nodig: zijn eigen of die van je telefoon.',
       thirdTip:
         'NMEA bevat geen echo’s. Leadline tekent de bodem als een lijn.',
     },

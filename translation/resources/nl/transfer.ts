@@ -62,7 +62,7 @@ export const transfer: Translation['transfer'] = {
     nmeaFormat: 'NMEA- en ArduPilot-logs',
     nmeaFormatHint: 'Dieptes en posities, vastgelegd door een dieptemeter',
     sizeLimit:
-      'Kies meerdere bestanden tegelijk, of een ZIP. Sonarlogs en ZIP’s mogen {{gigabytes}}\u00A0GB groot zijn, andere bestanden {{megabytes}}\u00A0MB.',
+      'Kies meerdere bestanden tegelijk, of een ZIP. Sonarlogs en ZIP’s mogen {{gigabytes}}\u00A0GB groot zijn, CSV- en GPX-bestanden {{megabytes}}\u00A0MB.',
     chooseFile: 'Kies een bestand',
     changeFile: 'Ander bestand',
     chooseAnother: 'Kies een ander bestand',
