@@ -15,8 +15,6 @@ const MAX_LABEL_COUNT = 24;
 const LABEL_SPACING_DP = 64;
 const LABEL_SIZE = {width: 28, height: 16};
 const MAJOR_LABEL_WEIGHT = 3;
-/** A caption can reach into the viewport from a marker this far outside. */
-const MARKER_MARGIN_DP = 80;
 
 /** A marker floats on the surface, above its point on the bottom. */
 export interface MarkerAnchor extends TerrainPoint {
@@ -85,7 +83,7 @@ export async function pickLabelAnchors(
   return anchors.slice(0, MAX_LABEL_COUNT);
 }
 
-/** Text gives way to icons and to earlier text. */
+/** Text gives way to icons and to earlier text, and a caption shows only whole. */
 export function layOutAnnotations(
   view: TerrainView,
   markerAnchors: MarkerAnchor[],
@@ -109,6 +107,9 @@ export function layOutAnnotations(
     }
     return isFree;
   };
+  const isWhole = ({x, y, width, height}: Box): boolean =>
+    isInViewport(view, {x: x - width / 2, y: y - height / 2}, 0) &&
+    isInViewport(view, {x: x + width / 2, y: y + height / 2}, 0);
 
   const markers = markerAnchors.map((anchor, index): MarkerLayout => {
     const point = points[index];
@@ -120,7 +121,7 @@ export function layOutAnnotations(
       isBottomVisible: anchor.depthM > 0 && visibleDepthM === anchor.depthM,
       hasCaption:
         anchor.captionBox !== null &&
-        isInViewport(view, point, MARKER_MARGIN_DP) &&
+        isWhole(moveBox(anchor.captionBox, point)) &&
         reserveBox(moveBox(anchor.captionBox, point)),
     };
   });

@@ -88,6 +88,17 @@ test('of two captions that overlap, the first is shown', async () => {
   expect(markers.map(marker => marker.hasCaption)).toEqual([true, false]);
 });
 
+test('a caption that the edge of the viewport would cut is hidden', async () => {
+  const {getView, getBottomPoint} = await createTerrain();
+  const view = getView();
+  const captionBox = {x: 0, y: -25, width: view.size.width, height: 17};
+  const anchor = {...getBottomPoint(20, 30), iconBox: BOX, captionBox};
+
+  const {markers} = layOutAnnotations(view, [anchor], []);
+
+  expect(markers[0].hasCaption).toBe(false);
+});
+
 test('anchoring the camera on the bottom leaves the picture unchanged', async () => {
   const {getView, getBottomPoint} = await createTerrain();
   const point = getBottomPoint(40, 20);
