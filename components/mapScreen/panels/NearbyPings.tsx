@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import type {Position} from '../../../models/position';
 import {getEndedAt, getScanTiming, type Scan} from '../../../models/scan';
@@ -108,18 +109,19 @@ export function NearbyPings({
         }
       />
       <Sheet
-        low
         visible={isListOpen}
         title={t('terrain.pings.title')}
         onClose={() => setIsListOpen(false)}>
-        {pings.slice(0, MAX_LISTED_PING_COUNT).map(ping => (
-          <ListRow
-            key={ping.scan.id}
-            title={formatPingDate(ping)}
-            subtitle={joinDetails(describePing(ping), ping.scan.name)}
-            onPress={() => openPlayback(ping)}
-          />
-        ))}
+        <View>
+          {pings.slice(0, MAX_LISTED_PING_COUNT).map(ping => (
+            <ListRow
+              key={ping.scan.id}
+              title={formatPingDate(ping)}
+              subtitle={joinDetails(describePing(ping), ping.scan.name)}
+              onPress={() => openPlayback(ping)}
+            />
+          ))}
+        </View>
       </Sheet>
     </>
   );
