@@ -37,6 +37,15 @@ function waitUntilLoaded(page: Page): Promise<void> {
     .catch(() => undefined);
 }
 
+function getRedrawSteps(variant: Variant, previous: Variant): number[] {
+  if (variant.textScale !== 1) {
+    return RESIZE_STEPS_MS;
+  }
+  return variant.languageTag === previous.languageTag
+    ? THEME_STEPS_MS
+    : TEXT_STEPS_MS;
+}
+
 async function applyVariant(
   page: Page,
   variant: Variant,
@@ -85,13 +94,13 @@ export async function captureVariants(
   let previous = sceneVariant;
   for (const variant of variants) {
     await applyVariant(page, variant, previous);
-    const isSameText = variant.languageTag === previous.languageTag;
+    const stepsMs = getRedrawSteps(variant, previous);
     previous = variant;
     await page.evaluate(
       scale => leadlineText.setTextScale(scale),
       variant.textScale,
     );
-    await advanceClock(page, isSameText ? THEME_STEPS_MS : TEXT_STEPS_MS);
+    await advanceClock(page, stepsMs);
 
     const fileName = `${name}.${variant.name}.png`;
     await page.screenshot({

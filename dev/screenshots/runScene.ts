@@ -20,6 +20,7 @@ export interface SceneRun {
   variants: Variant[];
   /** The captures to take, or all of them. */
   captureNames?: string[];
+  isRetry?: boolean;
 }
 
 interface RunOptions {
@@ -37,6 +38,7 @@ function listLanguageRuns(run: SceneRun, captureNames: string[]): SceneRun[] {
         variant => variant.languageTag === languageTag,
       ),
       captureNames,
+      isRetry: false,
     }));
 }
 

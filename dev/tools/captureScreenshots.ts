@@ -64,7 +64,12 @@ async function runWorker(queue: SceneRun[]): Promise<void> {
         console.log(`Captured ${label}`);
       } catch (error) {
         console.error(`Scene ${label} failed:`, error);
-        process.exitCode = 1;
+        // A scene runs in real time, so a busy machine can make it miss a state.
+        if (run.isRetry) {
+          process.exitCode = 1;
+        } else {
+          queue.unshift({...run, isRetry: true});
+        }
       }
     }
   } finally {
