@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import type {Position} from '../../../models/position';
 import {SpotByWrapsSheet} from '../../casting/SpotByWrapsSheet';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {useServices} from '../../generic/hooks/useServices';
 import {EmptyState} from '../../generic/states/EmptyState';
 import {LoadingState} from '../../generic/states/LoadingState';
@@ -59,6 +60,7 @@ export function MapScreen(): ReactElement {
   const hasPanel = panel !== null || needsConsent;
   const {isLayersOpen, setIsLayersOpen} = controls;
   const frame = useMapFrame(viewport, {hasPanel, isLayersOpen});
+  const {isTall} = useLayout();
   const hasToolRow = useHasToolRow();
   const addSpot = useAddSpot(depthMap);
   const fishing = useFishingContent(controls.selectLaunchSite);
@@ -103,9 +105,8 @@ export function MapScreen(): ReactElement {
     panel?.type === 'trip' ||
     panel?.type === 'ruler' ||
     panel?.type === 'route';
-  // Nor the lake while layers are chosen, nor a trip on a short screen.
-  const hasWaterChip =
-    !isPreviewing && !isLayersOpen && (hasToolRow || !frame.isShort);
+  // Nor the lake while layers are chosen, nor a trip on a low screen.
+  const hasWaterChip = !isPreviewing && !isLayersOpen && (hasToolRow || isTall);
   const legendScale = overlay?.layer.scale ?? track?.scale;
   // Beside a panel on a short screen, the legend would lie in the middle of the map's lower edge.
   const hasLegend =

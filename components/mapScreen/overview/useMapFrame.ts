@@ -79,7 +79,11 @@ export function useMapFrame(
   const heightUnderRods = mapHeight - top - dockHeight;
   const isLegendCompact =
     hasRodColumn && heightUnderRods < MIN_HEIGHT_UNDER_RODS_DP.footer;
-  const toolsHeight = useHasToolRow() ? TALL_FOOTER_HEIGHT_DP : SPACING.sm;
+  const hasToolRow = useHasToolRow();
+  // Add spot joins the buttons while the tools are hidden.
+  const buttonsHeight =
+    BUTTON_COLUMN_HEIGHT_DP + (hasToolRow ? 0 : CHIP_ROW_HEIGHT_DP);
+  const toolsHeight = hasToolRow ? TALL_FOOTER_HEIGHT_DP : SPACING.sm;
   // Beside the rods and above the tools.
   const scaleBarPosition = {
     left: ROD_COLUMN_WIDTH_DP + SPACING.sm,
@@ -117,8 +121,7 @@ export function useMapFrame(
     hasRodColumn,
     hasSideDock,
     hasTwoButtonColumns:
-      isShort ||
-      (!hasPanel && mapHeight - top - dockHeight < BUTTON_COLUMN_HEIGHT_DP),
+      isShort || (!hasPanel && mapHeight - top - dockHeight < buttonsHeight),
     safeInsets,
     controlInsets,
     footerInsets: hasRodColumn ? rodFooterInsets : rowFooterInsets,
