@@ -9,7 +9,7 @@ import {PICTURE_WIDTH_DP} from './createPictureScene';
 import {MapPicture, type Picture} from './MapPicture';
 
 /** Dims the preview to red, which keeps night vision. */
-const NIGHT_TINT = '#66190F';
+const NIGHT_TINT = '#A83A26';
 
 /** Fits the picture into its parent. */
 export const PicturePreview = memo(function PicturePreview({
@@ -40,7 +40,13 @@ export const PicturePreview = memo(function PicturePreview({
             colorSpace="srgb"
             style={{width: PICTURE_WIDTH_DP * scale, height: heightDp * scale}}>
             <MapPicture {...picture} scale={scale} />
-            {isNight && <Fill color={NIGHT_TINT} blendMode="multiply" />}
+            {isNight && (
+              <>
+                {/* Without desaturation, the tint turns every blue black. */}
+                <Fill color="black" blendMode="saturation" />
+                <Fill color={NIGHT_TINT} blendMode="multiply" />
+              </>
+            )}
           </Canvas>
         ) : (
           <Icon name="map-outline" size={48} color="secondaryText" />

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import type {Photo} from '../../../../models/photo';
-import {createThemedStyles, withOpacity} from '../../../../stylesheets';
+import {createThemedStyles, useTheme} from '../../../../stylesheets';
 import {Icon} from '../../../generic/display/Icon';
 import {useServices} from '../../../generic/hooks/useServices';
 
@@ -31,6 +31,7 @@ export function PhotoImage({
   style,
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
+  const {colors, name: themeName} = useTheme();
   const {photos} = useServices().adapters;
   const {data: uri, isError} = useQuery({
     queryKey: ['photoUri', photo?.filePath],
@@ -52,24 +53,27 @@ export function PhotoImage({
             onError={() => setFailedUri(uri)}
             style={StyleSheet.absoluteFill}
           />
-          <View style={[StyleSheet.absoluteFill, styles.filter]} />
+          {/* A tinted copy covers the photo, but not its letterbox. */}
+          {themeName === 'night' && (
+            <Image
+              source={{uri}}
+              resizeMode={resizeMode}
+              tintColor={colors.separator}
+              style={[StyleSheet.absoluteFill, styles.filter]}
+            />
+          )}
         </>
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({colors, name}) => ({
+const useStyles = createThemedStyles(({colors}) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  filter: {
-    backgroundColor: withOpacity(
-      colors.separator,
-      name === 'night' ? NIGHT_FILTER_OPACITY : 0,
-    ),
-  },
+  filter: {opacity: NIGHT_FILTER_OPACITY},
 }));
