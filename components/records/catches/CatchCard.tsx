@@ -9,6 +9,7 @@ import {AppText} from '../../generic/display/AppText';
 import {Icon} from '../../generic/display/Icon';
 import {joinDetails} from '../../generic/display/joinDetails';
 import {useFormatter} from '../../generic/hooks/useFormatter';
+import {useLayout} from '../../generic/hooks/useLayout';
 import {useWaterName} from '../../queries/useWaters';
 import {PhotoGallery} from './photos/PhotoGallery';
 import {useIsPersonalBest} from './useIsPersonalBest';
@@ -23,10 +24,11 @@ export function CatchCard({record, onEdit}: CatchCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
+  const {isShort} = useLayout();
   const isPersonalBest = useIsPersonalBest(record.id);
   const waterName = useWaterName(record.waterId);
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isShort && styles.weightFirst]}>
       <PhotoGallery catchId={record.id} />
       <View style={styles.body}>
         {record.weightKg !== null && (
@@ -66,6 +68,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },
+  weightFirst: {flexDirection: 'column-reverse'},
   body: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   weightRow: {
     flexDirection: 'row',
