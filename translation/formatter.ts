@@ -181,12 +181,13 @@ export class Formatter {
 
   formatHoursAndMinutes(milliseconds: number): string {
     const minutes = Math.max(0, Math.floor(milliseconds / 60_000));
-    return minutes < 60
-      ? this.t('catches.minutes', {minutes})
-      : this.t('catches.hoursMinutes', {
-          hours: Math.floor(minutes / 60),
-          minutes: minutes % 60,
-        });
+    const hours = Math.floor(minutes / 60);
+    if (hours === 0) {
+      return this.t('catches.minutes', {minutes});
+    }
+    return minutes % 60 === 0
+      ? this.t('catches.wholeHours', {hours})
+      : this.t('catches.hoursMinutes', {hours, minutes: minutes % 60});
   }
 
   /** Always with decimal points, which other map apps expect. */
@@ -225,7 +226,9 @@ export class Formatter {
   }
 
   formatDateTime(isoDate: string): string {
-    return `${this.formatDate(isoDate)}, ${this.formatTime(isoDate)}`;
+    // A non-breaking space keeps "am" or "pm" on the time's line.
+    const time = this.formatTime(isoDate).replace(' ', '\u00A0');
+    return `${this.formatDate(isoDate)}, ${time}`;
   }
 
   private formatWithOptions(

@@ -3,6 +3,7 @@ import {FlatList} from 'react-native';
 
 import licenses from '../../assets/licenses.json';
 import {AppText} from '../generic/display/AppText';
+import {joinDetails} from '../generic/display/joinDetails';
 import {ListRow} from '../generic/layout/ListRow';
 import {Screen} from '../generic/layout/Screen';
 import {Sheet} from '../generic/overlays/Sheet';
@@ -19,7 +20,7 @@ export function LicensesScreen(): ReactElement {
         renderItem={({item}) => (
           <ListRow
             title={item.name}
-            subtitle={`${item.version} · ${item.license}`}
+            subtitle={joinDetails(item.version, item.license)}
             onPress={() => setOpenEntry(item)}
           />
         )}

@@ -214,6 +214,7 @@ function OptionRow<Name extends keyof Settings>({
           options={options}
           value={value}
           onChange={next => settings.update({[name]: next})}
+          isInline
           style={styles.options}
         />
       }

@@ -72,3 +72,11 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  [0, '0\u00A0min'],
+  [61, '1\u00A0h 1\u00A0min'],
+  [27 * 60, '27\u00A0h'],
+])('a duration of %i minutes is %s', (minutes, expected) => {
+  expect(metric.formatHoursAndMinutes(minutes * 60_000)).toBe(expected);
+});

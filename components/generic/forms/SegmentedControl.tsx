@@ -27,6 +27,8 @@ interface SegmentedControlProps<Value> {
   options: readonly Option<NoInfer<Value>>[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
+  /** Pads the labels of a control that is only as wide as its content. */
+  isInline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +37,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isInline = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -57,6 +60,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isInline && styles.inlineSegment,
               isCompact && styles.compactSegment,
               isSelected && styles.selectedSegment,
             ]}>
@@ -92,6 +96,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     padding: SPACING.xs,
     borderRadius: RADIUS,
   },
+  inlineSegment: {paddingHorizontal: SPACING.sm},
   compactSegment: {paddingHorizontal: 2},
   compactLabel: {fontSize: TYPOGRAPHY.caption.fontSize},
   selectedSegment: {backgroundColor: colors.accent},

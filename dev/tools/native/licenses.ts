@@ -10,7 +10,7 @@ export const LICENSES_PATH = path.join(ROOT_DIRECTORY, 'assets/licenses.json');
 const COPYRIGHT_LINE_PATTERN = /^[ #*_]*Copyright .*$/gm;
 const NOTICES_DIRECTORY = path.join(__dirname, 'notices');
 
-/** A row of the Licences screen. */
+/** A row of the Licences screen. `version` and `license` are untranslated identifiers, empty when there is none. */
 export interface LicenseEntry {
   name: string;
   version: string;
@@ -28,12 +28,12 @@ function readOtherEntries(): LicenseEntry[] {
     {
       name: 'Yandex MapKit',
       version: '4.25.0',
-      license: 'Yandex terms of use',
+      license: '',
       text: readText(NOTICES_DIRECTORY, 'yandexMapKit.txt'),
     },
     {
       name: 'Roboto',
-      version: 'font',
+      version: '',
       license: 'OFL-1.1',
       text: readText(
         ROOT_DIRECTORY,
@@ -42,7 +42,7 @@ function readOtherEntries(): LicenseEntry[] {
     },
     {
       name: 'Material Design Icons',
-      version: 'font',
+      version: '',
       license: 'Apache-2.0',
       text: readText(NOTICES_DIRECTORY, 'materialDesignIcons.txt'),
     },

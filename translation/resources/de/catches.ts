@@ -26,6 +26,7 @@ export const catches: Translation['catches'] = {
   waterTemp: 'Wasser',
   waterTempAt: 'Wasser um {{time}}',
   baitOut: 'Liegezeit',
+  wholeHours: '{{hours}}\u00A0h',
   hoursMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Persönlicher Rekord',

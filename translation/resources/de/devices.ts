@@ -19,7 +19,7 @@ export const devices: Translation['devices'] = {
   states: {
     connected: 'Verbunden',
     connecting: 'Verbindet…',
-    lost: 'Verloren, neuer Versuch…',
+    lost: 'Verloren, suche…',
     disconnected: 'Nicht verbunden',
   },
   modelAndFirmware: '{{model}} · Firmware {{firmware}}',
@@ -115,8 +115,8 @@ export const devices: Translation['devices'] = {
     options: {
       bluetooth: 'Bluetooth',
       wifi: 'WLAN',
-      udp: 'WLAN (UDP)',
-      tcp: 'WLAN (TCP)',
+      udp: 'WLAN UDP',
+      tcp: 'WLAN TCP',
       rangeExtender: 'Range Extender',
     },
     bluetoothStep: 'Schalte Bluetooth ein und halte dein Handy nah ans Boot.',

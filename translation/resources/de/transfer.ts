@@ -76,8 +76,7 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} Messung hatte keinen GPS-Fix und wird zwischen die benachbarten Positionen gesetzt.',
     interpolated_other:
       '{{count, number}} Messungen hatten keinen GPS-Fix und werden zwischen die benachbarten Positionen gesetzt.',
-    undated:
-      'Die Datei hat kein eindeutiges Datum, ihr Scan bekommt das heutige.',
+    undated: 'Scans ohne eindeutiges Datum in der Datei bekommen das heutige.',
     unitTitle: 'Einheit der Tiefen in dieser Datei',
     unitHint: 'Die Datei nennt sie nicht. Prüfe die Tiefen oben.',
     metres: 'Meter',

@@ -24,6 +24,7 @@ export const catches = {
   waterTemp: 'Water',
   waterTempAt: 'Water at {{time}}',
   baitOut: 'Bait out',
+  wholeHours: '{{hours}}\u00A0h',
   hoursMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Personal best',

@@ -74,7 +74,7 @@ export const transfer = {
       '{{count, number}} reading had no GPS fix and is placed between the fixes around it.',
     interpolated_other:
       '{{count, number}} readings had no GPS fix and are placed between the fixes around them.',
-    undated: 'The file has no clear date, so its scan gets today’s.',
+    undated: 'Scans without a clear date in the file get today’s.',
     unitTitle: 'Depths in this file are in',
     unitHint: 'The file does not say. Check the depths above.',
     metres: 'Metres',

@@ -75,8 +75,7 @@ export const transfer: Translation['transfer'] = {
       '{{count, number}} lectura no tenía señal GPS y se sitúa entre las posiciones vecinas.',
     interpolated_other:
       '{{count, number}} lecturas no tenían señal GPS y se sitúan entre las posiciones vecinas.',
-    undated:
-      'El archivo no tiene una fecha clara, así que su sondeo lleva la de hoy.',
+    undated: 'Los sondeos sin fecha clara en el archivo llevan la de hoy.',
     unitTitle: 'Las profundidades del archivo están en',
     unitHint: 'El archivo no lo indica. Comprueba las profundidades de arriba.',
     metres: 'Metros',

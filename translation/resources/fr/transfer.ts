@@ -77,7 +77,7 @@ export const transfer: Translation['transfer'] = {
     interpolated_other:
       '{{count, number}} mesures sans position GPS sont placées entre les positions voisines.',
     undated:
-      'Le fichier n’a pas de date claire\u00A0: son scan prend celle du jour.',
+      'Les scans sans date claire dans le fichier prennent celle du jour.',
     unitTitle: 'Les profondeurs du fichier sont en',
     unitHint:
       'Le fichier ne le précise pas. Vérifiez les profondeurs ci-dessus.',

@@ -26,6 +26,7 @@ export const catches: Translation['catches'] = {
   waterTemp: 'Acqua',
   waterTempAt: 'Acqua, ore {{time}}',
   baitOut: 'Attesa',
+  wholeHours: '{{hours}}\u00A0h',
   hoursMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Record personale',

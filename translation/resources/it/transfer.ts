@@ -76,7 +76,7 @@ export const transfer: Translation['transfer'] = {
     interpolated_other:
       '{{count, number}} letture senza segnale GPS vengono collocate tra le posizioni vicine.',
     undated:
-      'Il file non ha una data chiara, quindi la scansione prende quella di oggi.',
+      'Le scansioni senza una data chiara nel file prendono quella di oggi.',
     unitTitle: 'Le profondità del file sono in',
     unitHint: 'Il file non lo dice. Controlla le profondità qui sopra.',
     metres: 'Metri',

@@ -26,6 +26,7 @@ export const catches: Translation['catches'] = {
   waterTemp: 'Water',
   waterTempAt: 'Water om {{time}}',
   baitOut: 'Ligtijd',
+  wholeHours: '{{hours}}\u00A0u',
   hoursMinutes: '{{hours}}\u00A0u {{minutes}}\u00A0min',
   minutes: '{{minutes}}\u00A0min',
   personalBest: 'Persoonlijk record',

@@ -77,7 +77,7 @@ export const transfer: Translation['transfer'] = {
     interpolated_other:
       '{{count, number}} metingen hadden geen gps-fix en worden tussen de omliggende posities geplaatst.',
     undated:
-      'Het bestand heeft geen duidelijke datum, dus de scan krijgt die van vandaag.',
+      'Scans zonder duidelijke datum in het bestand krijgen die van vandaag.',
     unitTitle: 'De dieptes in dit bestand zijn in',
     unitHint: 'Dat staat niet in het bestand. Controleer de dieptes hierboven.',
     metres: 'Meter',
