@@ -1,19 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {AreaDraft} from '../../../models/areaDraft';
 import {isClosedKind, MAP_AREA_KINDS} from '../../../models/mapArea';
 import {MAX_NAME_LENGTH} from '../../../models/spot';
 import {Button} from '../../generic/buttons/Button';
 import {ButtonRow} from '../../generic/buttons/ButtonRow';
-import {ChoiceRow} from '../../generic/forms/ChoiceRow';
+import {SegmentedControl} from '../../generic/forms/SegmentedControl';
 import {TextField} from '../../generic/forms/TextField';
 import {useSaveChange} from '../../generic/hooks/useSaveChange';
 import {useServices} from '../../generic/hooks/useServices';
 import {useConfirm} from '../../generic/overlays/useConfirm';
 import {Sheet} from '../../generic/overlays/Sheet';
-import {AREA_ICONS, getAreaName} from '../../map/content/areaText';
+import {getAreaName} from '../../map/content/areaText';
 
 function NameField({
   initialName,
@@ -87,17 +86,15 @@ export function AreaDetailsSheet({
         onChange={name => areaEditor.updateDraft({name})}
       />
       {isClosedKind(draft.kind) && (
-        <View>
-          {MAP_AREA_KINDS.filter(isClosedKind).map(kind => (
-            <ChoiceRow
-              key={kind}
-              icon={AREA_ICONS[kind]}
-              title={t(`areas.kinds.${kind}`)}
-              selected={kind === draft.kind}
-              onPress={() => areaEditor.updateDraft({kind})}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          accessibilityLabel={t('areas.details.title')}
+          options={MAP_AREA_KINDS.filter(isClosedKind).map(kind => ({
+            value: kind,
+            label: t(`areas.kinds.${kind}`),
+          }))}
+          value={draft.kind}
+          onChange={kind => areaEditor.updateDraft({kind})}
+        />
       )}
     </Sheet>
   );
