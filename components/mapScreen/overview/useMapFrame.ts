@@ -120,8 +120,9 @@ export function useMapFrame(
     isShort,
     hasRodColumn,
     hasSideDock,
-    hasTwoButtonColumns:
-      isShort || (!hasPanel && mapHeight - top - dockHeight < buttonsHeight),
+    hasTwoButtonColumns: hasRodColumn
+      ? mapHeight - top < buttonsHeight - FOOTER_HEIGHT_DP
+      : isShort || (!hasPanel && mapHeight - top - dockHeight < buttonsHeight),
     safeInsets,
     controlInsets,
     footerInsets: hasRodColumn ? rodFooterInsets : rowFooterInsets,
