@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: SPACING.sm,
-    right: AXIS_WIDTH,
+    right: AXIS_WIDTH - SPACING.sm,
     paddingTop: SPACING.sm,
     alignItems: 'flex-start',
     pointerEvents: 'none',

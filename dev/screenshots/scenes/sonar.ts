@@ -64,13 +64,13 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('sonar.earlier'));
     await capture('sonar-paused');
     await preview.press(t('sonar.resume'));
+    await preview.press(t('sonar.stopRecording'));
     await preview.evaluate(({simulation}) =>
       simulation.setFailure('signalLoss', true),
     );
     await preview.waitForText(t('sonar.states.noSignal'));
-    await preview.waitForText(t('sonar.captions.waiting'));
     await preview
-      .getByText(t('sonar.recording.linkLost'))
+      .getByText(t('sonar.recording.saved'))
       .waitFor({state: 'hidden'});
     await capture('sonar-lost');
   },
