@@ -13,7 +13,7 @@ import {createThemedStyles, useTheme} from '../../../../stylesheets';
 import {Icon} from '../../../generic/display/Icon';
 import {useServices} from '../../../generic/hooks/useServices';
 
-const NIGHT_FILTER_OPACITY = 0.72;
+const NIGHT_PHOTO_OPACITY = 0.28;
 
 interface PhotoImageProps {
   /** Without one, a fish symbol takes its place. */
@@ -23,7 +23,7 @@ interface PhotoImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The night theme puts a dark red filter over it. A file that cannot be shown gets a symbol. */
+/** The night theme dims it to dark red. A file that cannot be shown gets a symbol. */
 export function PhotoImage({
   photo,
   resizeMode = 'cover',
@@ -32,6 +32,7 @@ export function PhotoImage({
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
   const {colors, name: themeName} = useTheme();
+  const isNight = themeName === 'night';
   const {photos} = useServices().adapters;
   const {data: uri, isError} = useQuery({
     queryKey: ['photoUri', photo?.filePath],
@@ -47,21 +48,21 @@ export function PhotoImage({
       )}
       {uri !== undefined && !hasFailed && (
         <>
-          <Image
-            source={{uri}}
-            resizeMode={resizeMode}
-            onError={() => setFailedUri(uri)}
-            style={StyleSheet.absoluteFill}
-          />
-          {/* A tinted copy covers the photo, but not its letterbox. */}
-          {themeName === 'night' && (
+          {/* A tinted copy leaves the letterbox black. It lies below, so the photo is dim whichever loads first. */}
+          {isNight && (
             <Image
               source={{uri}}
               resizeMode={resizeMode}
               tintColor={colors.separator}
-              style={[StyleSheet.absoluteFill, styles.filter]}
+              style={StyleSheet.absoluteFill}
             />
           )}
+          <Image
+            source={{uri}}
+            resizeMode={resizeMode}
+            onError={() => setFailedUri(uri)}
+            style={[StyleSheet.absoluteFill, isNight && styles.nightPhoto]}
+          />
         </>
       )}
     </View>
@@ -75,5 +76,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  filter: {opacity: NIGHT_FILTER_OPACITY},
+  nightPhoto: {opacity: NIGHT_PHOTO_OPACITY},
 }));
