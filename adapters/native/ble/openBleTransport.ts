@@ -1,10 +1,11 @@
-import {fromByteArray, toByteArray} from 'base64-js';
+import {toByteArray} from 'base64-js';
 import {
   type Characteristic,
   ConnectionPriority,
   type Device,
 } from 'react-native-ble-plx';
 
+import {encodeBase64} from '../../../models/encodeBase64';
 import {ConnectionError} from '../../../models/connectionError';
 import type {BleProfile, ByteTransport} from '../../transport';
 import {ManagedTransport} from '../ManagedTransport';
@@ -52,7 +53,7 @@ async function writeChunk(
   characteristic: Characteristic,
   bytes: Uint8Array,
 ): Promise<void> {
-  const value = fromByteArray(bytes);
+  const value = encodeBase64(bytes);
   // Waiting for the response keeps stale joystick commands from queueing in the phone's Bluetooth stack.
   await (characteristic.isWritableWithResponse
     ? characteristic.writeWithResponse(value)
