@@ -50,7 +50,7 @@ export const scenes: Record<string, Scene> = {
   async chart(context) {
     const {preview, t, capture} = context;
     await openSampleLake(context);
-    await capture('areas-chart', {night: true});
+    await capture('areas-chart');
     await preview.press(t('areas.tool'));
     await capture('areas-list');
     await preview.press(new RegExp(`^${t('areas.kinds.exclusionLine')}`));
@@ -81,7 +81,7 @@ export const scenes: Record<string, Scene> = {
     await capture('areas-crossing');
     await preview.press(t('map.draft.undo'));
     await preview.press(t('areas.corners.next'));
-    await capture('areas-corner', {night: true});
+    await capture('areas-corner');
     await preview.press(t('areas.details.title'));
     await capture('areas-details');
     await preview.press(t('common.done'));
@@ -185,6 +185,6 @@ export const scenes: Record<string, Scene> = {
     await capture('areas-import');
     await preview.press(t('transfer.import.submit'));
     await preview.press(t('transfer.import.showOnMap'));
-    await capture('areas-unsurveyed', {night: true});
+    await capture('areas-unsurveyed');
   },
 };

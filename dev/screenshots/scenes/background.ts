@@ -14,7 +14,7 @@ export const scenes: Record<string, Scene> = {
     await preview.evaluate(({connectDevice}) => connectDevice('wifiSonar'));
     await capture('background-restricted');
     await preview.press(t('background.allowLocation'));
-    await capture('notification-offer', {night: true});
+    await capture('notification-offer');
     await preview.press(t('background.offer.decline'));
     await preview.openTab(t('common.tabs.settings'));
     await preview.press(t('background.settings.title'));
@@ -36,7 +36,7 @@ export const scenes: Record<string, Scene> = {
     });
     await preview.press(t('alerts.acknowledge'));
     await preview.waitForText(t('background.restrictionNote'));
-    await capture('background-restricted-live', {night: true});
+    await capture('background-restricted-live');
     await preview.openTab(t('common.tabs.map'));
     await capture('background-restricted-map');
 
@@ -57,7 +57,7 @@ export const scenes: Record<string, Scene> = {
     await preview.openTab(t('common.tabs.settings'));
     await preview.press(t('background.settings.title'));
     await preview.press(t('background.settings.depthAlarm'), 'switch');
-    await capture('sounds', {night: true});
+    await capture('sounds');
     await preview
       .getByText(t('background.sounds.fish'))
       .scrollIntoViewIfNeeded();
@@ -81,6 +81,6 @@ export const scenes: Record<string, Scene> = {
       simulation.setFailure('signalLoss', true),
     );
     await preview.waitForText(t('alerts.linkLost.trip', {name: 'BB-2'}));
-    await capture('alert-link-lost', {night: true});
+    await capture('alert-link-lost');
   },
 };

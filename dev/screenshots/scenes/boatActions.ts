@@ -24,7 +24,7 @@ export const scenes: Record<string, Scene> = {
       connections.onStatus(raiseAlert);
     });
     await preview.waitForText(t('alerts.hazardAhead.exclusionZone'));
-    await capture('alert-hazard', {night: true});
+    await capture('alert-hazard');
   },
 
   async baitAndRange(context) {
@@ -69,7 +69,7 @@ export const scenes: Record<string, Scene> = {
     }, waypoints);
     await preview.openTab(t('common.tabs.map'));
     await preview.waitForText('Gravel bar');
-    await capture('map-bait-drops', {night: true});
+    await capture('map-bait-drops');
     await preview.press(t('alerts.acknowledge'));
     await preview.evaluate(({services}) =>
       services.settings.update({sonarMode: false}),

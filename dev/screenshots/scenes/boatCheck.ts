@@ -58,7 +58,7 @@ async function captureTitle(
   key: string,
 ): Promise<void> {
   await preview.waitForText(t(`boatCheck.${key}.title`));
-  await capture(`boat-check-${name}`, {night: true});
+  await capture(`boat-check-${name}`);
 }
 
 export const scenes: Record<string, Scene> = {
@@ -73,7 +73,7 @@ export const scenes: Record<string, Scene> = {
     await captureTitle(context, 'connect-flow', 'verdicts.driving');
     await preview.press(t('common.done'));
     await preview.openTab(t('common.tabs.live'));
-    await capture('live-driving-blocked', {night: true});
+    await capture('live-driving-blocked');
     await preview.press(t('boatCheck.joystick.label'));
     await captureTitle(context, 'driving-blocked', 'verdicts.driving');
 
@@ -189,7 +189,7 @@ export const scenes: Record<string, Scene> = {
     await openDetail(context);
     await capture('device-detail-ardupilot');
     await preview.press(t('devices.outputs.hopper', {number: 1}));
-    await capture('hopper', {night: true});
+    await capture('hopper');
     await preview.press(t('common.close'));
     await preview.evaluate(({services}) =>
       services.connections.disconnect('boat'),

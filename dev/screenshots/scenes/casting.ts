@@ -74,7 +74,7 @@ export const scenes: Record<string, Scene> = {
     await setCompass(context, {headingDeg: 20});
     await preview.press(t('casting.aim.title'));
     await preview.waitForText(/^\d+°$/);
-    await capture('casting-aim', {night: true});
+    await capture('casting-aim');
     await setCompass(context, {mode: 'uncalibrated'});
     await capture('casting-uncalibrated');
     await setFailure(context, 'permissionDenied', true);
@@ -95,11 +95,11 @@ export const scenes: Record<string, Scene> = {
     await preview
       .getByRole('button', t('casting.add.next'))
       .click({trial: true});
-    await capture('casting-by-wraps', {night: true});
+    await capture('casting-by-wraps');
     await preview.press(t('casting.add.next'));
     await preview.press(t('records.spot.bottomTypes.clay'), 'radio');
     await preview.fillField(t('common.name'), 'Clay patch');
-    await capture('casting-save-spot', {night: true});
+    await capture('casting-save-spot');
     await preview.press(t('common.save'));
     await preview
       .getByText(t('records.spot.savedToast', {name: 'Clay patch'}))
@@ -108,11 +108,11 @@ export const scenes: Record<string, Scene> = {
     await preview.press(/^Clay patch/);
     await preview.press(t('records.showOnMap'));
     await preview.getByRole('button', t('casting.move.action')).waitFor();
-    await capture('casting-spot-card', {night: true});
+    await capture('casting-spot-card');
     await preview.press(t('casting.move.action'));
     await dragUp(context, t('casting.move.action'), 30);
     await preview.page.mouse.up();
-    await capture('casting-move-spot', {night: true});
+    await capture('casting-move-spot');
     await preview.press(t('common.save'));
   },
 
@@ -124,7 +124,7 @@ export const scenes: Record<string, Scene> = {
     });
     await preview.openTab(t('common.tabs.live'));
     await driveTowardsGravelBar(context);
-    await capture('drive-sonar', {night: true});
+    await capture('drive-sonar');
     await preview.press(t('sonar.pause'));
     await capture('drive-sonar-paused');
     await preview.press(t('live.view.title'));
@@ -134,7 +134,7 @@ export const scenes: Record<string, Scene> = {
     await preview
       .getByText(t('live.map.chooseSpot'))
       .waitFor({state: 'hidden'});
-    await capture('drive-map', {night: true});
+    await capture('drive-map');
     await preview.press(t('live.sonarMode'), 'switch');
     await capture('drive-map-sonar-mode-off');
     await preview.press(t('live.view.title'));

@@ -41,7 +41,7 @@ export const scenes: Record<string, Scene> = {
       .getByRole('button', {name: 'Mirror carp'})
       .first()
       .click();
-    await capture('catch-detail', {night: true});
+    await capture('catch-detail');
     await preview.press(t('catches.photos.camera'));
     await preview.press(t('catches.photos.position', {number: 2, total: 2}));
     await capture('catch-photos');
@@ -63,7 +63,7 @@ export const scenes: Record<string, Scene> = {
     const {preview, t, capture} = context;
     await openSampleRecords(context, 'catches');
     await preview.press(t('catches.statistics.title'));
-    await capture('statistics', {night: true});
+    await capture('statistics');
     await scrollTo(context, t('catches.statistics.byMonth'));
     await capture('statistics-months');
     await scrollTo(context, t('catches.statistics.bySpot'));
@@ -95,11 +95,11 @@ export const scenes: Record<string, Scene> = {
     await preview.setFailure('gpsLoss', true);
     await preview.openTab(t('common.tabs.map'));
     await preview.press(t('catches.fishOnRod', {number: 2}));
-    await capture('catch-log', {night: true});
+    await capture('catch-log');
     await setStorageFull(context, true);
     await preview.press(t('catches.save'));
     await preview.waitForText(t('common.saveFailed'));
-    await capture('catch-log-failed', {night: true});
+    await capture('catch-log-failed');
     await setStorageFull(context, false);
     await preview.press(t('catches.save'));
     await preview.press(t('catches.addDetails'));
@@ -110,6 +110,6 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('common.retry'));
     await capture('catch-logged');
     await preview.press(t('catches.visits.visit'));
-    await capture('visit-unfinished', {night: true});
+    await capture('visit-unfinished');
   },
 };

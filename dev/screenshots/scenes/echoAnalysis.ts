@@ -44,7 +44,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('sonar.display.bottomLock'), 'switch');
     await capture('bottom-lock-display');
     await preview.press(t('common.close'));
-    await capture('bottom-lock-paused', {night: true});
+    await capture('bottom-lock-paused');
     await preview.press(t('sonar.resume'));
     await capture('bottom-lock');
   },

@@ -19,13 +19,13 @@ export const scenes: Record<string, Scene> = {
   async layers(context) {
     const {preview, t, capture} = context;
     await openMappedLake(context);
-    await capture('map-relief', {night: true});
+    await capture('map-relief');
     await preview.press(t('map.controls.layers'));
     await capture('map-relief-switch');
     await preview.press(t('map.layers.weed'), 'radio');
     await preview.press(t('common.close'));
     await preview.waitForText(t('map.weed.none'));
-    await capture('map-weed', {night: true});
+    await capture('map-weed');
   },
 
   async ruler(context) {
@@ -42,6 +42,6 @@ export const scenes: Record<string, Scene> = {
     await capture('ruler-entry');
     await preview.press(t('ruler.measureToSpot'));
     await preview.waitForText(t('map.weed.noEchoes'));
-    await capture('ruler', {night: true});
+    await capture('ruler');
   },
 };

@@ -74,17 +74,17 @@ export const scenes: Record<string, Scene> = {
     const {preview, t, capture} = context;
     await openLive(context, 'fullBoat');
     await runRoute(context);
-    await capture('live-autopilot', {night: true});
+    await capture('live-autopilot');
     await preview.press(t('autopilot.stop'));
     await preview.press(t('live.boat.lights'), 'switch');
     await preview
       .getByText(t('autopilot.outcomes.stopped'))
       .waitFor({state: 'hidden'});
-    await capture('live', {night: true});
+    await capture('live');
     await preview.press(t('sonar.pause'));
     await capture('live-paused');
     await updateSettings(context, {sonarMode: false});
-    await capture('live-sonar-mode-off', {night: true});
+    await capture('live-sonar-mode-off');
   },
 
   async layouts(context) {
@@ -115,7 +115,7 @@ export const scenes: Record<string, Scene> = {
     await capture('live-locked');
     await openLive(context, 'basicBoat');
     await enableFailure(context, 'lowBattery');
-    await capture('live-basic-boat', {night: true});
+    await capture('live-basic-boat');
     await enableFailure(context, 'signalLoss');
     await preview.getByRole('button', t('live.notices.reconnect')).waitFor();
     await capture('live-connection-lost');
@@ -141,7 +141,7 @@ export const scenes: Record<string, Scene> = {
     await runRoute(context);
     await enableFailure(context, 'signalLoss');
     await preview.waitForText(t('autopilot.lost.failsafe'));
-    await capture('autopilot-connection-lost', {night: true});
+    await capture('autopilot-connection-lost');
     await preview.press(t('autopilot.stop'));
     await preview.evaluate(({services}) =>
       services.connections.disconnect('boat'),
@@ -161,7 +161,7 @@ export const scenes: Record<string, Scene> = {
       })),
     });
     await preview.waitForText(t('autopilot.outcomes.stuck'));
-    await capture('alert-stuck', {night: true});
+    await capture('alert-stuck');
   },
 
   async alertsDuringMission(context) {
@@ -172,7 +172,7 @@ export const scenes: Record<string, Scene> = {
     await enableFailure(context, 'gpsLoss');
     await preview.waitForText(t('autopilot.noFix'));
     await preview.waitForText('+1');
-    await capture('alerts-during-mission', {night: true});
+    await capture('alerts-during-mission');
     await preview.openTab(t('common.tabs.map'));
     await capture('map-without-fix');
   },

@@ -36,12 +36,12 @@ export const scenes: Record<string, Scene> = {
   async cards(context) {
     const {preview, t, capture} = context;
     await openSampleLake(context, []);
-    await capture('map', {night: true});
+    await capture('map');
     const spotName = new RegExp(`^${SAMPLE_SPOTS[0].name}`);
     await tapMap(preview, preview.getByRole('button', spotName));
     await preview.waitForText(SAMPLE_SPOTS[0].notes);
     await preview.press(t('map.controls.zoomIn'));
-    await capture('map-spot', {night: true});
+    await capture('map-spot');
     await preview.press(t('common.close'));
     await preview.press(t('map.controls.centre'));
     await capture('map-centre');
@@ -60,7 +60,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.layers.highlight'), 'switch');
     await capture('map-layers');
     await preview.press(t('common.close'));
-    await capture('map-highlight', {night: true});
+    await capture('map-highlight');
     await preview.press(t('map.controls.layers'));
     await preview.press(t('map.layers.hardness'), 'radio');
     await preview.press(t('common.close'));
@@ -81,7 +81,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.controls.layers'));
     await preview.press('Whole lake', 'radio');
     await preview.press(t('common.close'));
-    await capture('map-track-over-depths', {night: true});
+    await capture('map-track-over-depths');
   },
 
   async level(context) {
@@ -96,7 +96,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.layers.level.today'), 'radio');
     await capture('map-level-options');
     await preview.press(t('common.close'));
-    await capture('map-level-today', {night: true});
+    await capture('map-level-today');
     const spotName = new RegExp(`^${SAMPLE_SPOTS[0].name}`);
     await tapMap(preview, preview.getByRole('button', spotName));
     await preview.waitForText(t('map.card.today'));
@@ -122,7 +122,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('autopilot.go'));
     await preview.waitForText(t('autopilot.stop'));
     await preview.evaluate(({simulation}) => simulation.clock.advance(60_000));
-    await capture('map-autopilot', {night: true});
+    await capture('map-autopilot');
   },
 
   async consent(context) {
@@ -165,7 +165,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('autopilot.hoppers.both'), 'radio');
     await preview.press(t('autopilot.sendBoat.returnAfter'), 'switch');
     await preview.waitForText(t('autopilot.preview.time'));
-    await capture('trip-send-boat', {night: true});
+    await capture('trip-send-boat');
     await preview.press(t('autopilot.preview.options'));
     await tapMap(preview, preview.getByRole('button', /^Behind the island/), {
       x: 25,
@@ -198,7 +198,7 @@ export const scenes: Record<string, Scene> = {
     await preview
       .getByRole('img', t('autopilot.preview.refusalMarker'))
       .waitFor();
-    await capture('trip-refused', {night: true});
+    await capture('trip-refused');
   },
 
   async disconnected(context) {
@@ -208,7 +208,7 @@ export const scenes: Record<string, Scene> = {
       simulation.setFailure('signalLoss', true),
     );
     await preview.waitForText(t('map.markers.staleBoatCaption'));
-    await capture('map-boat-lost', {night: true});
+    await capture('map-boat-lost');
     await preview.evaluate(({services}) =>
       services.settings.update({sonarMode: false}),
     );

@@ -20,7 +20,7 @@ export const scenes: Record<string, Scene> = {
     const {preview, t, capture} = context;
     await openLive(context, 'fullBoat', 'deeperSonar');
     await fillSonarHistory(preview, 60);
-    await capture('live-two-devices', {night: true});
+    await capture('live-two-devices');
     await preview.press(t('sonar.saveSpot'));
     await capture('save-spot-two-positions');
   },
@@ -39,7 +39,7 @@ export const scenes: Record<string, Scene> = {
 
     await setFailure(context, 'signalLoss', true);
     await preview.waitForText(t('sonar.recording.linkLost'));
-    await capture('recording-waiting', {night: true});
+    await capture('recording-waiting');
     await setFailure(context, 'signalLoss', false);
     await preview
       .getByText(t('sonar.captions.waiting'))

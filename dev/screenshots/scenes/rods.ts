@@ -39,20 +39,20 @@ export const scenes: Record<string, Scene> = {
     const {preview, t, capture} = context;
     await openLake(context, 'fullBoat');
     await acceptLaunchSite(context);
-    await capture('rods-map', {night: true});
+    await capture('rods-map');
     await preview.openTab(t('common.tabs.live'));
-    await capture('rods-live', {night: true});
+    await capture('rods-live');
     await preview.press(t('rods.bait', {number: 2}));
-    await capture('rods-sheet', {night: true});
+    await capture('rods-sheet');
     await preview.press(t('common.close'));
     await preview.hold(t('rods.bait', {number: 3}));
     await preview.waitForText(t('rods.previewHint'));
-    await capture('rods-preview', {night: true});
+    await capture('rods-preview');
     await preview.press(t('autopilot.sendBoat.confirm'));
-    await capture('rods-trip', {night: true});
+    await capture('rods-trip');
     await preview.setFailure('signalLoss', true);
     await preview.waitForText(t('autopilot.lost.failsafe'));
-    await capture('rods-link-lost', {night: true});
+    await capture('rods-link-lost');
   },
 
   async arming(context) {
@@ -65,17 +65,17 @@ export const scenes: Record<string, Scene> = {
         outputChannels: {hopperServos: [9, 10], lightRelay: 0},
       });
     });
-    await capture('rods-disarmed', {night: true});
+    await capture('rods-disarmed');
     await preview.hold(t('rods.armAndBait', {number: 3}));
     await preview.press(t('autopilot.sendBoat.confirm'));
-    await capture('rods-arming-question', {night: true});
+    await capture('rods-arming-question');
   },
 
   async withoutBoat(context) {
     const {preview, t, capture} = context;
     await openLake(context);
     await addFourthRod(context);
-    await capture('rods-four', {night: true});
+    await capture('rods-four');
     await preview.press(t('rods.name', {number: 4}));
     await capture('rods-sheet-without-boat');
     await preview.press(t('rods.chooseSpot', {number: 4}));
@@ -86,20 +86,20 @@ export const scenes: Record<string, Scene> = {
     const {preview, t, capture} = context;
     await openLake(context, 'fullBoat');
     await preview.openTab(t('common.tabs.live'));
-    await capture('launch-sites-offer-live', {night: true});
+    await capture('launch-sites-offer-live');
     await addFourthRod(context);
-    await capture('rods-four-live', {night: true});
+    await capture('rods-four-live');
     await preview.openTab(t('common.tabs.map'));
-    await capture('rods-four-map', {night: true});
+    await capture('rods-four-map');
     await preview.press(t('catches.fish'));
-    await capture('rods-four-fish', {night: true});
+    await capture('rods-four-fish');
   },
 
   async launchSites(context) {
     const {preview, t, capture} = context;
     await openLake(context, 'fullBoat');
     await preview.waitForText(t('rods.swims.offer', {name: 'The Lawn'}));
-    await capture('launch-sites-offer', {night: true});
+    await capture('launch-sites-offer');
     await preview.press(t('rods.swims.dismiss'));
     await preview.press(t('rods.swims.choose'));
     await capture('launch-sites-picker');

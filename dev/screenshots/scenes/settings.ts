@@ -3,7 +3,7 @@ import type {Scene} from '../Scene';
 export const scenes: Record<string, Scene> = {
   overview: async ({preview, t, capture}) => {
     await preview.openTab(t('common.tabs.settings'));
-    await capture('settings', {night: true});
+    await capture('settings');
     await preview
       .getByRole('button', t('settings.about.title'))
       .scrollIntoViewIfNeeded();

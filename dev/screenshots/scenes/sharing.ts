@@ -39,7 +39,7 @@ export const scenes: Record<string, Scene> = {
   async shareWater(context) {
     const {preview, t, capture} = context;
     await openShareScreen(context);
-    await capture('share-water', {night: true});
+    await capture('share-water');
     for (const kind of ['spots', 'launchSites', 'routes']) {
       await preview.press(
         `${t(`sharing.kinds.${kind}`)}: ${t('sharing.selectAll')}`,

@@ -48,9 +48,9 @@ export const scenes: Record<string, Scene> = {
   async live(context) {
     const {preview, t, capture} = context;
     await openLive(context, 'wifiSonar', ECHO_PING_COUNT);
-    await capture('sonar-recording', {night: true});
+    await capture('sonar-recording');
     await preview.press(t('sonar.display.title'));
-    await capture('sonar-display', {night: true});
+    await capture('sonar-display');
     await preview.press(t('sonar.display.palettes.day'), 'radio');
     await preview.press(t('sonar.display.zoomIn'));
     await preview.press(t('common.close'));
@@ -79,12 +79,12 @@ export const scenes: Record<string, Scene> = {
     await openLive(context, 'wifiSonar', ECHO_PING_COUNT);
     await openPlayback(context);
     await skipAhead(context);
-    await context.capture('playback', {night: true});
+    await context.capture('playback');
   },
 
   async bottomProfile(context) {
     await openLive(context, 'deeperSonar', PROFILE_PING_COUNT);
-    await context.capture('sonar-bottom-profile', {night: true});
+    await context.capture('sonar-bottom-profile');
     await openPlayback(context);
     await skipAhead(context);
     await context.capture('playback-bottom-profile');

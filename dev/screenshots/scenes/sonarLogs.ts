@@ -37,7 +37,7 @@ export const scenes: Record<string, Scene> = {
     });
     await openFile(preview, 'Mill pond.zip', card);
     await preview.waitForText(t('transfer.import.skippedTitle'));
-    await capture('import-preview-archive', {night: true});
+    await capture('import-preview-archive');
 
     // Slow writes leave time to cancel, and to fill the storage midway.
     await preview.evaluate(({files}) => {

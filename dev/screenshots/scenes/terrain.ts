@@ -9,7 +9,7 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('map.controls.layers'));
     await preview.press(t('terrain.title'));
     await preview.waitForText(t('terrain.hint'));
-    await capture('terrain', {night: true});
+    await capture('terrain');
 
     await preview.press(t('terrain.orbit.right'));
     await preview.press(t('terrain.orbit.up'));
