@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {ManagedTransport} from '../../../adapters/native/ManagedTransport';
 import {installFakeTimers} from '../../support/fakeTimers';
 

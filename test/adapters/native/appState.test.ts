@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {AppState} from 'react-native';
 
 import {appStateAdapter} from '../../../adapters/native/appState';

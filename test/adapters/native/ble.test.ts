@@ -1,3 +1,4 @@
+/** @jest-environment node */
 // Imported first, because the library reads its native module on import.
 import {waitForValue} from '../../support/realTimeWaits';
 import {

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {watchHeadingAsync} from 'expo-location';
 
 import {compassAdapter} from '../../../adapters/native/compass';

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {trigger} from 'react-native-haptic-feedback';
 
 import {hapticAdapter} from '../../../adapters/native/haptics';

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 
 const nativeModule = {

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import NetInfo from '@react-native-community/netinfo';
 
 import {createNetworkAdapter} from '../../../adapters/native/network';

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 // Runs the library's own JavaScript, with its validation, on a fake native module.
 import {createNotificationTranslator} from '../../../components/alerts/createNotificationTranslator';
 import {getDefaultSettings} from '../../../models/settings';

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import './fakes/mockFileLibraries';
 
 import fs from 'node:fs';

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {Linking} from 'react-native';
 
 import {createSystemSettingsAdapter} from '../../../adapters/native/systemSettings';

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import net from 'node:net';
 
 import {createTcpAdapter} from '../../../adapters/native/tcp';

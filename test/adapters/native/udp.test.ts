@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import dgram from 'node:dgram';
 import {EventEmitter} from 'node:events';
 

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {PixelRatio} from 'react-native';
 import {setCenter, YamapInstance} from 'react-native-yamap-plus';
