@@ -34,21 +34,26 @@ function writeSquare(kind, scale = 1) {
   return filePath;
 }
 
+function runCommand([program, ...programArgs], args) {
+  return spawnSync(program, [...programArgs, '--from', '-33.9,18.4', ...args], {
+    cwd: DEV_DIRECTORY,
+    encoding: 'utf8',
+    timeout: 60_000,
+  });
+}
+
+function runNpmScript(...args) {
+  return runCommand(['npm', 'run', '-s', 'plan-path', '--'], args);
+}
+
+/** Starts one Node process, whereas the npm script starts three. */
 function runPlanPath(...args) {
-  return spawnSync(
-    'npm',
-    ['run', '-s', 'plan-path', '--', '--from', '-33.9,18.4', ...args],
-    {
-      cwd: DEV_DIRECTORY,
-      encoding: 'utf8',
-      timeout: 60_000,
-    },
-  );
+  return runCommand(['node', '--import', 'tsx', 'tools/planPath.ts'], args);
 }
 
 test('prints a path around an island', () => {
   const plan = JSON.parse(
-    runPlanPath('--areas', writeSquare('island'), '--to', '-33.898,18.4')
+    runNpmScript('--areas', writeSquare('island'), '--to', '-33.898,18.4')
       .stdout,
   );
 
