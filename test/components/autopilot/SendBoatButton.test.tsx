@@ -8,9 +8,10 @@ import {
   press,
   runInApp,
   setWindowSize,
+  waitForText,
 } from '../../support/renderApp';
-import {openLive} from '../live/liveHelpers';
 import {activateMarker, layOutMaps} from '../map/mapDriver';
+import {openLiveWithoutEcho} from './openTrip';
 
 async function openPreview({services}) {
   await runInApp(() =>
@@ -31,11 +32,11 @@ async function openPreview({services}) {
 
 describe('after a trip with the left hopper and a return', () => {
   beforeEach(async () => {
-    await openPreview(await openLive());
+    await openPreview(await openLiveWithoutEcho());
     await press('Bait L', 'radio');
     await press('Come back afterwards', 'switch');
     await press('Send');
-    await advanceTime(60_000);
+    await waitForText(/The boat is back/, 60_000);
     await activateMarker(/^Reed bed/);
     await press('Send boat');
   });
@@ -52,13 +53,13 @@ describe('after a trip with the left hopper and a return', () => {
 });
 
 it('keeps its preview open on rotation', async () => {
-  await openPreview(await openLive());
+  await openPreview(await openLiveWithoutEcho());
   await setWindowSize(LANDSCAPE);
   expect(screen.getByRole('button', {name: 'Send'})).toBeOnTheScreen();
 });
 
 it('releases the only hopper of a boat by a switch', async () => {
-  const app = await openLive();
+  const app = await openLiveWithoutEcho();
   const {id} = app.services.connections.store.getState().boat.device;
   await runInApp(() =>
     app.services.connections.updateDevice(id, {hopperCount: 1}),

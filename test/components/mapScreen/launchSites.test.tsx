@@ -84,6 +84,7 @@ it('offers the choice of launch sites on the map once the offer is declined', as
 
 it('withdraws the offer from Live while the boat is out', async () => {
   const app = await openLive('fullBoat');
+  app.device.sonar.stop();
   await runInApp(() =>
     app.services.launchSites.create('Dam', LANDMARKS.launch),
   );

@@ -18,6 +18,7 @@ let harness;
 
 beforeEach(async () => {
   harness = await connectBoat();
+  harness.boat.device.sonar.stop();
 });
 
 function expectHomeAt(position) {

@@ -50,6 +50,7 @@ describe.each(PROTOCOLS)('%s', protocol => {
 
   beforeEach(async () => {
     harness = await connectBoat(protocol);
+    harness.boat.device.sonar?.stop();
   });
 
   describe('releases', () => {
