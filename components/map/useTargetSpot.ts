@@ -27,8 +27,7 @@ export function useTargetSpot(
     () => spots.find(({id}) => id === spotId) ?? null,
     [spots, spotId],
   );
-  const boatPosition =
-    boat && boat.marker.kind !== 'staleBoat' ? boat.marker.position : null;
+  const boatPosition = boat && !boat.isStale ? boat.marker.position : null;
   const shapes = useMemo(() => {
     const points = spot && boatPosition ? [spot, boatPosition] : [];
     const style = {color: colors.selection, widthDp: 2, dashDp: 6};

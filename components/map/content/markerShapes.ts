@@ -142,6 +142,10 @@ export const MARKER_SHAPES = {
     ...createBoatShape('staleBoat'),
     glyph: {path: 'M0 -7L5.5 6.5L0 3.5L-5.5 6.5Z', color: 'onMarker'},
   },
+  staleBoatWithoutHeading: {
+    ...createDiscShape(9, 'staleBoat'),
+    glyph: {path: describeCircle(4), color: 'onMarker'},
+  },
 } satisfies Record<string, MarkerShape>;
 
 export type MarkerKind = keyof typeof MARKER_SHAPES;

@@ -16,6 +16,7 @@ import {useBaitMarkers} from './useBaitMarkers';
 
 export interface BoatContent {
   marker: MapMarker;
+  isStale: boolean;
   trail: MapShapes;
 }
 
@@ -61,16 +62,19 @@ export function useLiveContent(): LiveContent {
     }
     const {lat, lon, headingDeg, isStale} = pose;
     const liveKind = headingDeg === null ? 'boatWithoutHeading' : 'boat';
+    const staleKind =
+      headingDeg === null ? 'staleBoatWithoutHeading' : 'staleBoat';
     const label = t(isStale ? 'map.markers.staleBoat' : 'map.markers.boat');
     return {
       marker: {
         id: 'boat',
-        kind: isStale ? 'staleBoat' : liveKind,
+        kind: isStale ? staleKind : liveKind,
         position: {lat, lon},
         rotationDeg: headingDeg ?? 0,
         accessibilityLabel: label,
         caption: isStale ? t('map.markers.staleBoatCaption') : undefined,
       },
+      isStale,
       trail: createTrailShapes(trail, colors),
     };
   }, [pose, trail, colors, t]);
