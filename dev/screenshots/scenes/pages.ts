@@ -3,7 +3,7 @@ import type {Scene} from '../Scene';
 
 export const scenes: Record<string, Scene> = {
   noDevice: async ({preview, t, capture}) => {
-    for (const tab of ['devices', 'live', 'map', 'records']) {
+    for (const tab of ['devices', 'live', 'records']) {
       await preview.openTab(t(`common.tabs.${tab}`));
       await capture(`no-device-${tab}`);
     }
