@@ -14,7 +14,7 @@ export const map: Translation['map'] = {
     cluster_other: '{{count}} spots',
     boat: 'Bateau',
     staleBoat: 'Dernière position du bateau',
-    staleBoatCaption: 'Dernière position',
+    staleBoatCaption: 'Dernière pos.',
     home: 'Base',
     phone: 'Votre position',
     point: 'Point choisi',
