@@ -325,7 +325,7 @@ describe('the end of a recording', () => {
 });
 
 describe('a recording on a weak link', () => {
-  const LINK_LOST = 'Scan saved. Recording waits for the sonar.';
+  const LINK_LOST = 'Scan saved. Waiting for sonar.';
 
   async function recordUntilLinkIsLost({simulation, sendFrames}) {
     await sendFrames(createFrames(20));

@@ -68,7 +68,7 @@ export const sonar: Translation['sonar'] = {
     savedInParts: 'Aufnahme als {{number}} Scans gespeichert.',
     lastPartTooShort: 'Die letzten Sekunden waren zu kurz zum Speichern.',
     savedFirstPart: 'Der Scan ist gespeichert.',
-    linkLost: 'Scan gespeichert. Die Aufnahme wartet aufs Echolot.',
+    linkLost: 'Gespeichert. Warte auf Echolot.',
     sourceChanged: 'Die Aufnahme geht mit {{name}} als neuer Scan weiter.',
     sonarModeOff:
       'Die Aufnahme pausiert, bis du „Echolot“ wieder einschaltest.',

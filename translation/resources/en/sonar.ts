@@ -65,7 +65,7 @@ export const sonar = {
     savedInParts: 'Recording saved as {{number}} scans.',
     lastPartTooShort: 'The last few seconds were too short to keep.',
     savedFirstPart: 'The scan is saved.',
-    linkLost: 'Scan saved. Recording waits for the sonar.',
+    linkLost: 'Scan saved. Waiting for sonar.',
     sourceChanged: 'Recording goes on with {{name}}, as a new scan.',
     sonarModeOff: 'Recording is paused until you switch Sonar on again.',
     recovered_one: 'An interrupted scan was recovered. Find it in Records.',

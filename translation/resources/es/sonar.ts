@@ -68,7 +68,7 @@ export const sonar: Translation['sonar'] = {
     lastPartTooShort:
       'Los últimos segundos eran demasiado cortos para guardarse.',
     savedFirstPart: 'El sondeo está guardado.',
-    linkLost: 'Sondeo guardado. La grabación espera a la sonda.',
+    linkLost: 'Guardado. Esperando la sonda.',
     sourceChanged: 'La grabación sigue con {{name}}, en un sondeo nuevo.',
     sonarModeOff:
       'La grabación está en pausa hasta que vuelvas a activar Sonda.',

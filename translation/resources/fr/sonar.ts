@@ -68,7 +68,7 @@ export const sonar: Translation['sonar'] = {
     lastPartTooShort:
       'Les dernières secondes étaient trop courtes pour être conservées.',
     savedFirstPart: 'Le scan est enregistré.',
-    linkLost: 'Scan conservé. L’enregistrement attend le sondeur.',
+    linkLost: 'Conservé. Attente du sondeur.',
     sourceChanged:
       'L’enregistrement continue avec {{name}}, dans un nouveau scan.',
     sonarModeOff:

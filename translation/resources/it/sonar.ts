@@ -69,7 +69,7 @@ export const sonar: Translation['sonar'] = {
     lastPartTooShort:
       'Gli ultimi secondi erano troppo brevi per essere salvati.',
     savedFirstPart: 'La scansione è salvata.',
-    linkLost: 'Scansione salvata. La registrazione attende l’ecoscandaglio.',
+    linkLost: 'Salvata. In attesa del sonar.',
     sourceChanged:
       'La registrazione continua con {{name}}, in una nuova scansione.',
     sonarModeOff: 'La registrazione è in pausa finché non riattivi Sonar.',

@@ -68,7 +68,7 @@ export const sonar: Translation['sonar'] = {
     savedInParts: 'Opname opgeslagen als {{number}} scans.',
     lastPartTooShort: 'De laatste seconden waren te kort om op te slaan.',
     savedFirstPart: 'De scan is opgeslagen.',
-    linkLost: 'Scan opgeslagen. De opname wacht op de fishfinder.',
+    linkLost: 'Opgeslagen. Wacht op sonar.',
     sourceChanged: 'De opname gaat verder met {{name}}, als nieuwe scan.',
     sonarModeOff: 'De opname is gepauzeerd tot je Sonar weer aanzet.',
     recovered_one: 'Een onderbroken scan is hersteld. Je vindt hem in Logboek.',
