@@ -120,7 +120,7 @@ function DashboardArea(): ReactElement {
   const {isLandscape} = useLayout();
   const {hasRods, onLayout} = useLiveArea();
   return (
-    <View testID="dashboardArea" style={styles.fill} onLayout={onLayout}>
+    <View testID="dashboardArea" style={styles.dashboard} onLayout={onLayout}>
       <BoatDashboard isRow={isLandscape} hasRods={hasRods} />
     </View>
   );
@@ -160,6 +160,8 @@ function SidePanel(panelProps: SidePanelProps): ReactElement {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   map: {flex: 0.85},
+  // Under an alert in a low window, the tiles would otherwise cover the notice.
+  dashboard: {flex: 1, overflow: 'hidden'},
   stackedOffer: {alignSelf: 'center', margin: SPACING.xs},
   // Beside the depth and over the surface clutter, so that the picture keeps its height.
   floatingOffer: {
