@@ -6,7 +6,7 @@ import {
   getDistanceM,
   getPathLengthM,
 } from './geometry';
-import {clamp} from './math';
+import {clamp, interpolate} from './math';
 import {type MissionWaypoint, missionWaypointSchema} from './missionWaypoint';
 import {type OptionalPosition, type Position, toPosition} from './position';
 import {surveyAreaSchema, surveyPassSchema} from './surveyCoverage';
@@ -17,6 +17,8 @@ export const MIN_MISSION_BATTERY_PCT = 20;
 const MAX_RESUME_OFFSET_M = 15;
 /** Below this the boat is turning or drifting, and its speed predicts nothing. */
 export const MIN_CRUISE_SPEED_MPS = 0.3;
+/** The share of a drop in speed that each status passes on to the cruise speed. */
+const SLOWDOWN_SMOOTHING = 0.05;
 
 const MISSION_KINDS = ['route', 'sendBoat', 'return', 'survey'] as const;
 export type MissionKind = (typeof MISSION_KINDS)[number];
@@ -100,6 +102,8 @@ export interface MissionProgress {
   remainingM: number;
   /** Null while the boat is not under way. */
   remainingMs: number | null;
+  /** Follows a higher speed at once and a lower one slowly, so that a turn hardly changes `remainingMs`. */
+  cruiseSpeedMps: number;
   /** In [0, 1]. */
   fraction: number;
 }
@@ -135,6 +139,7 @@ export function computeProgress(
     waypointIndex: number | null;
     speedMps: number | null;
   },
+  previous?: MissionProgress | null,
 ): MissionProgress | null {
   if (waypoints.length < 2 || boat.waypointIndex === null) {
     return null;
@@ -150,12 +155,19 @@ export function computeProgress(
     getPathLengthM(waypoints.slice(waypointIndex, endIndex));
   const lengthM = getPathLengthM(waypoints.slice(startIndex, endIndex));
   const speedMps = boat.speedMps ?? 0;
+  const cruiseSpeedMps = Math.max(
+    speedMps,
+    interpolate(previous?.cruiseSpeedMps ?? 0, speedMps, SLOWDOWN_SMOOTHING),
+  );
   return {
     isComingBack,
     waypointIndex,
     remainingM,
     remainingMs:
-      speedMps >= MIN_CRUISE_SPEED_MPS ? (remainingM / speedMps) * 1000 : null,
+      speedMps >= MIN_CRUISE_SPEED_MPS
+        ? (remainingM / cruiseSpeedMps) * 1000
+        : null,
+    cruiseSpeedMps,
     fraction: lengthM > 0 ? clamp(1 - remainingM / lengthM, 0, 1) : 1,
   };
 }

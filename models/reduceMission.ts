@@ -239,7 +239,11 @@ function followBoat(
   const position = toPosition(status);
   const waypointIndex = toMissionIndex(mission.waypoints, status.waypointIndex);
   const progress = position
-    ? computeProgress(mission, {...status, position, waypointIndex})
+    ? computeProgress(
+        mission,
+        {...status, position, waypointIndex},
+        previous.progress,
+      )
     : previous.progress && {...previous.progress, remainingMs: null};
   const state: MissionState = {
     ...previous,

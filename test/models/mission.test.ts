@@ -12,6 +12,7 @@ describe('computeProgress', () => {
       waypointIndex: 1,
       remainingM: expect.closeTo(80, 1),
       remainingMs: expect.closeTo(40_000, -2),
+      cruiseSpeedMps: 2,
       fraction: expect.closeTo(0.2, 2),
     });
   });
@@ -34,6 +35,24 @@ describe('computeProgress', () => {
   it('gives no time for a stationary boat', () => {
     const progress = computeProgress(MISSION, {...BOAT, speedMps: 0});
     expect(progress.remainingMs).toBeNull();
+  });
+
+  it('hardly lengthens the time while the boat slows for a turn', () => {
+    const cruising = computeProgress(MISSION, BOAT);
+    const turning = computeProgress(
+      MISSION,
+      {...BOAT, speedMps: 0.4},
+      cruising,
+    );
+    expect(turning.remainingMs).toBeLessThan(1.1 * cruising.remainingMs);
+  });
+
+  it('follows a speed that stays lower', () => {
+    let progress = computeProgress(MISSION, BOAT);
+    for (let statusIndex = 0; statusIndex < 120; statusIndex++) {
+      progress = computeProgress(MISSION, {...BOAT, speedMps: 1}, progress);
+    }
+    expect(progress.remainingMs).toBeCloseTo(80_000, -3);
   });
 
   it.each([
