@@ -48,7 +48,7 @@ export const settings: Translation['settings'] = {
       'Wenn du die Online-Karte einschaltest, sieht Yandex, welches Gebiet du ansiehst.',
     privacyFirmware:
       'Die Suche nach einem Firmware-Update sendet den Modellnamen des Geräts an den Server des Herstellers, und nur, wenn du sie antippst.',
-    licenses: 'Open-Source-Lizenzen',
+    licenses: 'Lizenzen',
     shareLog: 'Diagnoseprotokoll teilen',
     logHint:
       'Letzte Fehler, Verbindungen und Fahrten, ohne Positionen. Wird nie von selbst gesendet.',

@@ -45,7 +45,7 @@ export const settings = {
       'If you turn on the online map, Yandex sees the area that you view.',
     privacyFirmware:
       'Checking for a firmware update sends the device’s model name to its maker’s server, and only when you tap.',
-    licenses: 'Open-source licences',
+    licenses: 'Licences',
     shareLog: 'Share diagnostic log',
     logHint:
       'Recent errors, connections and trips, without positions. Never sent by itself.',

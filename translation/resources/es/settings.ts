@@ -46,7 +46,7 @@ export const settings: Translation['settings'] = {
     privacyMap: 'Si activas el mapa en línea, Yandex ve la zona que miras.',
     privacyFirmware:
       'Al buscar una actualización de firmware se envía el modelo del equipo al servidor del fabricante, y solo cuando tú lo pides.',
-    licenses: 'Licencias de código abierto',
+    licenses: 'Licencias',
     shareLog: 'Compartir el registro de diagnóstico',
     logHint:
       'Errores, conexiones y trayectos recientes, sin posiciones. Nunca se envía solo.',

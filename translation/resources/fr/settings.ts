@@ -49,7 +49,7 @@ export const settings: Translation['settings'] = {
       'Si vous activez la carte en ligne, Yandex voit la zone que vous consultez.',
     privacyFirmware:
       'La recherche d’une mise à jour envoie le nom du modèle au serveur du fabricant, et seulement à votre demande.',
-    licenses: 'Licences open source',
+    licenses: 'Licences',
     shareLog: 'Partager le journal de diagnostic',
     logHint:
       'Erreurs, connexions et trajets récents, sans positions. Jamais envoyé automatiquement.',

@@ -47,7 +47,7 @@ export const settings: Translation['settings'] = {
     privacyMap: 'Se attivi la mappa online, Yandex vede la zona che guardi.',
     privacyFirmware:
       'La ricerca di aggiornamenti invia il nome del modello al server del produttore, e solo quando lo chiedi tu.',
-    licenses: 'Licenze open source',
+    licenses: 'Licenze',
     shareLog: 'Condividi il registro diagnostico',
     logHint:
       'Errori, connessioni e tragitti recenti, senza posizioni. Mai inviato da solo.',

@@ -48,7 +48,7 @@ export const settings: Translation['settings'] = {
       'Als je de online kaart aanzet, ziet Yandex welk gebied je bekijkt.',
     privacyFirmware:
       'Bij het zoeken naar een firmware-update gaat de modelnaam van het apparaat naar de server van de fabrikant, en alleen als jij erop tikt.',
-    licenses: 'Opensourcelicenties',
+    licenses: 'Licenties',
     shareLog: 'Diagnoselogboek delen',
     logHint:
       'Recente fouten, verbindingen en vaarten, zonder posities. Wordt nooit vanzelf verstuurd.',
