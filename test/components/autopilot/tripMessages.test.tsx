@@ -106,6 +106,17 @@ describe('a trip', () => {
     expect(screen.getByLabelText('Last boat position')).toBeOnTheScreen();
   });
 
+  it('draws no arrow at the last position without a heading', async () => {
+    await sendBoatNorth(app, 220);
+    await openMap();
+    app.simulation.setFailure('gpsLoss', true);
+    await advanceTime(2000);
+    const [{props}] = screen.UNSAFE_root.findAll(
+      node => node.props.marker?.id === 'boat',
+    );
+    expect(props.marker.kind).toBe('staleBoatWithoutHeading');
+  });
+
   it('says that the boat continues without a link', async () => {
     await sendBoatNorth(app, 220);
     await advanceTime(2000);
