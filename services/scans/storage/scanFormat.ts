@@ -127,8 +127,8 @@ export function encodeSoundings(
   return {records, entries};
 }
 
-/** The record that starts at `offset`; null when it is incomplete or fails its checksum. */
-export function readRecord(
+/** The record that starts at `offset`, whatever its checksum; null when it is incomplete. */
+export function readUnverifiedRecord(
   bytes: Uint8Array,
   offset: number,
 ): Uint8Array | null {
@@ -139,13 +139,24 @@ export function readRecord(
   const view = createView(remainder);
   const sampleCount = view.getUint16(SAMPLE_COUNT_OFFSET, true);
   const length = getRecordLength(view.getUint8(FISH_COUNT_OFFSET), sampleCount);
-  if (sampleCount > MAX_ECHO_SAMPLE_COUNT || length > remainder.length) {
+  return sampleCount > MAX_ECHO_SAMPLE_COUNT || length > remainder.length
+    ? null
+    : remainder.subarray(0, length);
+}
+
+/** The record that starts at `offset`; null when it is incomplete or fails its checksum. */
+export function readRecord(
+  bytes: Uint8Array,
+  offset: number,
+): Uint8Array | null {
+  const record = readUnverifiedRecord(bytes, offset);
+  if (!record) {
     return null;
   }
-  const checksumOffset = length - CHECKSUM_BYTES;
-  return crc32(remainder.subarray(0, checksumOffset)) ===
-    view.getInt32(checksumOffset, true)
-    ? remainder.subarray(0, length)
+  const checksumOffset = record.length - CHECKSUM_BYTES;
+  return crc32(record.subarray(0, checksumOffset)) ===
+    createView(record).getInt32(checksumOffset, true)
+    ? record
     : null;
 }
 

@@ -9,6 +9,7 @@ import {
   HEADER_BYTES,
   MAX_RECORD_BYTES,
   readRecord,
+  readUnverifiedRecord,
 } from '../../scans/storage/scanFormat';
 import {ExtentsBuilder} from '../import/ExtentsBuilder';
 import type {ParsedTrack} from '../import/parsedFile';
@@ -54,6 +55,7 @@ function sanitizePing(ping: Ping): Ping {
 async function readPings(
   entry: SourceFile,
   context: StreamContext,
+  readNextRecord: typeof readRecord,
   onPings: (pings: Ping[]) => void | Promise<void>,
 ): Promise<void> {
   const headerRange = {offset: 0, length: HEADER_BYTES};
@@ -66,8 +68,8 @@ async function readPings(
   await forEachChunk(entry, context, CHUNK_BYTES, chunk => {
     bytes = concatenateBytes([bytes, chunk]);
     const pings: Ping[] = [];
-    let record = readRecord(bytes, offset);
-    for (; record; record = readRecord(bytes, offset)) {
+    let record = readNextRecord(bytes, offset);
+    for (; record; record = readNextRecord(bytes, offset)) {
       const ping = decodeRecord(record);
       assertIntact(ping.t >= timeMs && ping.t <= MAX_DURATION_MS);
       timeMs = ping.t;
@@ -94,7 +96,7 @@ export async function readSharedScan(
   let soundingCount = 0;
   let durationMs = 0;
   let maxRangeM = 0;
-  await readPings(entry, context, pings => {
+  await readPings(entry, context, readRecord, pings => {
     frameCount += pings.length;
     for (const {t, lat, lon, depthM, tempC, echo, rangeM} of pings) {
       durationMs = t;
@@ -121,7 +123,9 @@ export async function readSharedScan(
     echoLog: {
       frameCount,
       maxRangeM,
-      readFrames: (task, onFrames) => readPings(entry, {task}, onFrames),
+      // The pass above has verified this copy, and a checksum is a quarter of the import's time.
+      readFrames: (task, onFrames) =>
+        readPings(entry, {task}, readUnverifiedRecord, onFrames),
     },
     ...extents.getExtents(),
     interpolatedCount: 0,
