@@ -142,8 +142,10 @@ export const MARKER_SHAPES = {
     ...createBoatShape('staleBoat'),
     glyph: {path: 'M0 -7L5.5 6.5L0 3.5L-5.5 6.5Z', color: 'onMarker'},
   },
+  // It has the arrow's extent, which keeps its caption clear of Home's marker.
   staleBoatWithoutHeading: {
-    ...createDiscShape(9, 'staleBoat'),
+    ...createBoatShape('staleBoat'),
+    body: {path: describeCircle(9), color: 'staleBoat'},
     glyph: {path: describeCircle(4), color: 'onMarker'},
   },
 } satisfies Record<string, MarkerShape>;
