@@ -21,9 +21,14 @@ export function createTripShapes(
     lines: [
       ...createCasedLine('trip/back', wayBack, {color, widthDp: 2}, colors),
       ...createCasedLine('trip/out', wayOut, {color, widthDp}, colors),
-      ...stretches.map(({positions}, index) =>
+      // Each lies on a solid line, or the dashes of the way back would fill the gaps of the way out.
+      ...stretches.flatMap(({positions}, index) => [
+        createLine(`trip/stretch/${index}/base`, positions, {
+          color,
+          widthDp: gapStyle.widthDp,
+        }),
         createLine(`trip/stretch/${index}`, positions, gapStyle),
-      ),
+      ]),
     ],
   };
 }
