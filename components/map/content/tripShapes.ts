@@ -1,7 +1,15 @@
 import type {MapShapes} from '../../../adapters/map';
 import type {AcceptedPlan} from '../../../models/missionPlan';
+import type {Position} from '../../../models/position';
 import type {MapColors} from '../../../stylesheets/mapColors';
 import {createCasedLine, createLine} from './shapes';
+
+/** Dashes start at a line's first point, so those of the way back would fill the gaps of the way out. */
+function orientNorthward(positions: readonly Position[]): readonly Position[] {
+  const [first, last] = [positions[0], positions[positions.length - 1]];
+  const isNorthward = (last.lat - first.lat || last.lon - first.lon) >= 0;
+  return isNorthward ? positions : [...positions].reverse();
+}
 
 /** The whole path of a plan. Dashes mark the unsurveyed parts, so that they show in the night theme too. */
 export function createTripShapes(
@@ -21,14 +29,13 @@ export function createTripShapes(
     lines: [
       ...createCasedLine('trip/back', wayBack, {color, widthDp: 2}, colors),
       ...createCasedLine('trip/out', wayOut, {color, widthDp}, colors),
-      // Each lies on a solid line, or the dashes of the way back would fill the gaps of the way out.
-      ...stretches.flatMap(({positions}, index) => [
-        createLine(`trip/stretch/${index}/base`, positions, {
-          color,
-          widthDp: gapStyle.widthDp,
-        }),
-        createLine(`trip/stretch/${index}`, positions, gapStyle),
-      ]),
+      ...stretches.map(({positions}, index) =>
+        createLine(
+          `trip/stretch/${index}`,
+          orientNorthward(positions),
+          gapStyle,
+        ),
+      ),
     ],
   };
 }

@@ -4,7 +4,7 @@ import {getPosition} from '../../models/localPositions';
 
 const [HOME, START, END, SPOT] = [0, 40, 48, 100].map(y => getPosition(0, y));
 
-it('covers the dashes of the way out before drawing those of the way back', () => {
+it('starts the dashes of the way out and the way back at the same end', () => {
   const {lines} = createTripShapes(
     {
       mission: {kind: 'sendBoat', waypoints: [HOME, SPOT, HOME], turnIndex: 1},
@@ -13,11 +13,6 @@ it('covers the dashes of the way out before drawing those of the way back', () =
     MAP_COLORS.light,
   );
 
-  const [outDashes, cover, backDashes] = lines.slice(-3);
-  expect(cover).toMatchObject({
-    points: backDashes.points,
-    widthDp: outDashes.widthDp,
-    color: MAP_COLORS.light.route,
-    dashDp: 0,
-  });
+  const [outDashes, backDashes] = lines.filter(({dashDp}) => dashDp > 0);
+  expect(backDashes.points).toEqual(outDashes.points);
 });
