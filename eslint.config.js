@@ -209,7 +209,8 @@ module.exports = tseslint.config(
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          selector:
+            'JSXElement > JSXExpressionContainer > Literal, JSXText[value=/^ +$/]',
           message:
             'React Native reports an error for a string outside Text, even a space.',
         },

@@ -45,7 +45,7 @@ export function MapChrome({
           testID="mapHeader"
           onLayout={onHeaderLayout}
           style={[styles.header, hasTwoButtonColumns && styles.narrowHeader]}>
-          <View style={styles.chips}>{chips} </View>
+          <View style={styles.chips}>{chips}</View>
           {isWide && !hasSideDock && tools}
         </View>
         {hasRodColumn && <View style={styles.lowTools}>{tools}</View>}
