@@ -18,7 +18,6 @@ import {ReadoutRow} from './ReadoutRow';
 import {RodRow} from './RodRow';
 import {useJoystickRowStyle} from './useJoystickRowStyle';
 
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 /** In a lower window, a second row of readouts would take the compass's space. */
 const MIN_SECOND_ROW_WINDOW_HEIGHT = 720;
 
@@ -118,10 +117,10 @@ function ColumnDashboard({hasBoat, hasRods}: DashboardProps): ReactElement {
 function ConnectPrompt(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {height} = useLayout();
+  const {isTall} = useLayout();
   return (
     <View style={styles.prompt}>
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration icon="ferry" />}
+      {isTall && <Illustration icon="ferry" />}
       <AppText color="secondaryText" align="center">
         {t('live.connectBoatMessage')}
       </AppText>
