@@ -30,7 +30,7 @@ export class AddressConnector {
 
   async connect(
     address: DeviceAddress,
-    {signal, chooseDevice}: AddressOptions,
+    {signal, chooseDevice, beforeReplace}: AddressOptions,
   ): Promise<Device> {
     const {createLink, devices, registry} = this.dependencies;
     const findSession = (): ConnectionSession | undefined =>
@@ -70,6 +70,10 @@ export class AddressConnector {
           findSession()?.connection.device ?? {outputChannels: null},
       });
       const device = await identifyDevice(devices, info, address, chooseDevice);
+      const current = registry.getSession(device.kind)?.connection.device;
+      if (current && current.id !== device.id && !signal?.aborted) {
+        await beforeReplace?.(device.kind);
+      }
       if (!this.pendingLinks.delete(link)) {
         throw new ConnectionError('unreachable');
       }

@@ -28,6 +28,8 @@ export interface AddressOptions {
   signal?: AbortSignal;
   /** Asks which of the saved units with a shared ID has answered; null is a new one. The default is the last one used. */
   chooseDevice?(savedUnits: Device[]): Promise<Device | null>;
+  /** Awaited before the device that has answered replaces another of `kind`. Aborting `signal` in it keeps that one. */
+  beforeReplace?(kind: DeviceKind): Promise<void>;
 }
 
 export interface FrameEvent {

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ConnectionFailure} from '../../../models/connectionError';
@@ -10,6 +10,7 @@ import {useServices} from '../../generic/hooks/useServices';
 import {LoadingState} from '../../generic/states/LoadingState';
 import {PRESET_SHAPES} from '../artwork/deviceShapes';
 import {IllustratedPage} from '../IllustratedPage';
+import {useConnectionActions} from '../useConnectionActions';
 import {FailurePage} from './FailurePage';
 import type {ConnectScreenProps} from './navigation';
 import {type UnitChoice, UnitChoicePage} from './UnitChoicePage';
@@ -20,6 +21,9 @@ export function ConnectingScreen({
 }: ConnectScreenProps<'Connecting'>): ReactElement {
   const {t} = useTranslation();
   const {connections} = useServices();
+  const confirmReplace = useEffectEvent(
+    useConnectionActions().interruptOperation,
+  );
   const {preset, address} = route.params;
   const [failure, setFailure] = useState<ConnectionFailure | null>(null);
   const [unitChoice, setUnitChoice] = useState<UnitChoice | null>(null);
@@ -36,6 +40,13 @@ export function ConnectingScreen({
         new Promise<Device | null>(onChoose =>
           setUnitChoice({savedUnits, onChoose}),
         ).finally(() => setUnitChoice(null)),
+      // Stop can have taken the link back since the user was asked at the flow's start.
+      beforeReplace: async kind => {
+        if (!(await confirmReplace(kind))) {
+          controller.abort();
+          navigation.goBack();
+        }
+      },
     }).then(
       device =>
         navigation.reset({

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {connectDevice} from '../../support/connectDevice';
 import {advanceTime} from '../../support/fakeTimers';
+import {ACQUISITION_MS} from '../../support/fixDurations';
 import {
   fillField,
   press,
@@ -9,6 +10,7 @@ import {
   runInApp,
   waitForText,
 } from '../../support/renderApp';
+import {sendBoatNorth} from '../autopilot/openTrip';
 
 let app;
 
@@ -196,4 +198,36 @@ it('disconnects a recording boat when the user confirms Disconnect', async () =>
   await advanceTime(500);
 
   expect(app.simulation.devices.fullBoat.isConnected).toBe(false);
+});
+
+describe('a boat that answers while another is owed its Stop', () => {
+  let firstBoat;
+
+  beforeEach(async () => {
+    firstBoat = app.simulation.devices.fullBoat;
+    await connectDevice(app, 'fullBoat');
+    firstBoat.sonar.stop();
+    await advanceTime(ACQUISITION_MS);
+    await sendBoatNorth(app, 220);
+    await press('ArduPilot boat');
+    await press('Disconnect');
+    app.simulation.setFailure('bluetoothOff', true);
+    await press('Stop');
+    await press('Connect');
+    await advanceTime(5000);
+  });
+
+  it('leaves the link for that Stop after Cancel', async () => {
+    await press('Cancel');
+    app.simulation.setFailure('bluetoothOff', false);
+    await advanceTime(7000);
+
+    expect(firstBoat.boat.autopilot.state).toBe('aborted');
+  });
+
+  it('takes the link after Disconnect', async () => {
+    await press('Disconnect');
+
+    expect(await screen.findByText(/ is connected$/)).toBeOnTheScreen();
+  });
 });
