@@ -18,7 +18,7 @@ export function App({host}: {host: ServiceHost}): ReactElement {
   const [translator] = useState(() =>
     createTranslator(host.adapters.phone.languageTags),
   );
-  const {services, error} = useStore(host.store);
+  const {services, failure} = useStore(host.store);
   return (
     <GestureHandlerRootView>
       <StatusBar barStyle="light-content" />
@@ -29,7 +29,7 @@ export function App({host}: {host: ServiceHost}): ReactElement {
               <AppShell />
             </AppProviders>
           ) : (
-            <StartupScreen error={error} onRetry={() => host.retry()} />
+            <StartupScreen failure={failure} onRetry={() => host.retry()} />
           )}
         </I18nextProvider>
       </SafeAreaProvider>

@@ -1,12 +1,19 @@
 import {createStore} from 'zustand/vanilla';
 
 import type {Adapters} from '../adapters';
+import type {Settings} from '../models/settings';
+import {SettingsService} from './core/SettingsService';
 import {createServices, type Services} from './createServices';
+
+export interface StartFailure {
+  error: Error;
+  /** The user's choice, which the screen cannot read without the services. */
+  theme: Settings['theme'];
+}
 
 interface HostState {
   services: Services | null;
-  /** Why the last start failed. */
-  error: Error | null;
+  failure: StartFailure | null;
 }
 
 /**
@@ -16,7 +23,7 @@ interface HostState {
 export class ServiceHost {
   readonly store = createStore<HostState>(() => ({
     services: null,
-    error: null,
+    failure: null,
   }));
 
   constructor(readonly adapters: Adapters) {
@@ -25,8 +32,8 @@ export class ServiceHost {
 
   /** Does nothing unless the last start failed. */
   retry(): void {
-    if (this.store.getState().error) {
-      this.store.setState({error: null});
+    if (this.store.getState().failure) {
+      this.store.setState({failure: null});
       this.start();
     }
   }
@@ -36,7 +43,10 @@ export class ServiceHost {
       this.store.setState({services: await createServices(this.adapters)});
     } catch (error) {
       console.error('createServices failed:', error);
-      this.store.setState({error: error as Error});
+      const settings = new SettingsService(this.adapters);
+      await settings.load();
+      const {theme} = settings.store.getState();
+      this.store.setState({failure: {error: error as Error, theme}});
     }
   }
 }

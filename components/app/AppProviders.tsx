@@ -7,7 +7,6 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
@@ -22,6 +21,7 @@ import {OverlayProvider} from '../generic/overlays/overlayStore';
 import {createRecordQueryClient} from '../queries/useRecordQuery';
 import {SpotDraftProvider} from '../saveSpot/useSaveSpot';
 import {pauseStoresInBackground} from './pauseStoresInBackground';
+import {useThemeName} from './useThemeName';
 
 export function AppProviders({
   services: runningServices,
@@ -58,10 +58,8 @@ export function AppProviders({
     [t, i18n.language, units],
   );
 
-  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const chosenTheme = useStore(
-    services.settings.store,
-    settings => settings.theme,
+  const themeName = useThemeName(
+    useStore(services.settings.store, settings => settings.theme),
   );
 
   return (
@@ -69,12 +67,7 @@ export function AppProviders({
       <QueryClientProvider client={queryClient}>
         <FormatterContext value={formatter}>
           <OverlayProvider>
-            <PaperProvider
-              theme={
-                PAPER_THEMES[
-                  chosenTheme === 'system' ? systemTheme : chosenTheme
-                ]
-              }>
+            <PaperProvider theme={PAPER_THEMES[themeName]}>
               <TripProvider>
                 <SpotDraftProvider>{children}</SpotDraftProvider>
               </TripProvider>

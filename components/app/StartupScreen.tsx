@@ -1,33 +1,36 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useColorScheme, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 
 import {Logo} from '../../assets/brand/Logo';
 import {DatabaseOpenError} from '../../services/database/openDatabase';
+import type {StartFailure} from '../../services/ServiceHost';
 import {PAPER_THEMES, THEMES} from '../../stylesheets';
 import {FailureScreen} from './FailureScreen';
+import {useThemeName} from './useThemeName';
 
 interface StartupScreenProps {
-  error: Error | null;
+  failure: StartFailure | null;
   onRetry(): void;
 }
 
 /** Continues the splash screen while the records open, or says why they could not. */
 export function StartupScreen({
-  error,
+  failure,
   onRetry,
 }: StartupScreenProps): ReactElement {
   const {t} = useTranslation();
-  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const themeName = useThemeName(failure?.theme ?? 'system');
   const {colors} = THEMES[themeName];
-  if (!error) {
+  if (!failure) {
     return (
       <View style={[styles.splash, {backgroundColor: colors.navigationBar}]}>
         <Logo size={120} color={colors.onNavigationBar} />
       </View>
     );
   }
+  const {error} = failure;
   const isNewerVersion =
     error instanceof DatabaseOpenError && error.failure === 'newerVersion';
   return (

@@ -58,7 +58,7 @@ async function applyVariant(
     });
     // Chromium sends no change event if a render reads the media query before the next frame.
     await waitForLayout(page);
-    // The controls are missing after a failed start-up, whose screen follows the system theme.
+    // The controls are missing after a failed start-up.
     await page.evaluate(
       theme => void globalThis.leadlineDev?.services.settings.update({theme}),
       variant.theme === 'night' ? variant.theme : ('system' as const),

@@ -1,5 +1,17 @@
 import {DATABASE_NAME} from '../../../services/database/openDatabase';
-import type {Scene} from '../Scene';
+import type {Scene, SceneContext} from '../Scene';
+
+async function restartWithNewerDatabase({
+  preview,
+  t,
+}: SceneContext): Promise<void> {
+  await preview.evaluate(async ({adapters}, databaseName) => {
+    const database = await adapters.sqlite.open(databaseName);
+    await database.execute('PRAGMA user_version = 999');
+  }, DATABASE_NAME);
+  await preview.page.reload();
+  await preview.waitForText(t('common.recovery.startTitle'));
+}
 
 export const scenes: Record<string, Scene> = {
   recovery: async ({preview, t, capture}) => {
@@ -17,13 +29,17 @@ export const scenes: Record<string, Scene> = {
     await capture('app-recovery');
   },
 
-  startup: async ({preview, t, capture}) => {
-    await preview.evaluate(async ({adapters}, databaseName) => {
-      const database = await adapters.sqlite.open(databaseName);
-      await database.execute('PRAGMA user_version = 999');
-    }, DATABASE_NAME);
-    await preview.page.reload();
-    await preview.waitForText(t('common.recovery.startTitle'));
-    await capture('app-startup-failed');
+  startup: async context => {
+    await restartWithNewerDatabase(context);
+    await context.capture('app-startup-failed');
+  },
+
+  // The variants cannot change the theme without the services.
+  startupAtNight: async context => {
+    await context.preview.evaluate(({services}) =>
+      services.settings.update({theme: 'night'}),
+    );
+    await restartWithNewerDatabase(context);
+    await context.capture('app-startup-failed-night');
   },
 };

@@ -1,12 +1,15 @@
 import {render, screen} from '@testing-library/react-native';
 
 import {App} from '../../../App';
+import {SettingsService} from '../../../services/core/SettingsService';
 import {DATABASE_NAME} from '../../../services/database/openDatabase';
 import {ServiceHost} from '../../../services/ServiceHost';
+import {THEMES} from '../../../stylesheets';
 import {createFreshInstall} from '../../support/createTestEnvironment';
 
-async function renderAppOnDatabase(sql) {
+async function renderAppOnDatabase(sql, settings = {}) {
   const {adapters} = await createFreshInstall();
+  await new SettingsService(adapters).update(settings);
   await (await adapters.sqlite.open(DATABASE_NAME)).execute(sql);
   // The app logs the cause of a failed start-up.
   console.error.mockImplementation(() => undefined);
@@ -34,4 +37,11 @@ test('the cause of a failed start-up is logged', async () => {
     'createServices failed:',
     expect.objectContaining({failure: 'newerVersion'}),
   );
+});
+
+test('a failed start-up keeps the night theme', async () => {
+  await renderAppOnDatabase('PRAGMA user_version = 999', {theme: 'night'});
+  expect(
+    await screen.findByText(/saved by a newer Leadline/, {}, {timeout: 30_000}),
+  ).toHaveStyle({color: THEMES.night.colors.secondaryText});
 });
