@@ -125,10 +125,12 @@ export class PreviewPage {
     const failure = this.page
       .waitForEvent('pageerror', {timeout: 0})
       .then(error => Promise.reject(error));
+    // The services start before the navigator, whose first tab depends on what is connected by then.
     const ready = navigate().then(() =>
-      this.page.waitForFunction('globalThis.leadlineDev !== undefined', null, {
-        timeout: LOAD_TIMEOUT_MS,
-      }),
+      this.page
+        .getByRole('tab', {includeHidden: true})
+        .first()
+        .waitFor({state: 'attached', timeout: LOAD_TIMEOUT_MS}),
     );
     await Promise.race([ready, failure]);
   }

@@ -15,7 +15,10 @@ export function testInPreview(
     const browser = await launchBrowser();
     context.after(() => browser.close());
     const preview = await PreviewPage.open(browser);
-    await task(preview);
+    await task(preview).catch(async error => {
+      context.diagnostic(await preview.page.locator('body').ariaSnapshot());
+      throw error;
+    });
     assert.deepEqual(preview.errors, []);
   });
 }
