@@ -18,7 +18,10 @@ import {TripProvider} from '../autopilot/tripStore';
 import {FormatterContext} from '../generic/hooks/useFormatter';
 import {ServicesContext} from '../generic/hooks/useServices';
 import {OverlayProvider} from '../generic/overlays/overlayStore';
-import {createRecordQueryClient} from '../queries/useRecordQuery';
+import {
+  createRecordQueryClient,
+  invalidateTable,
+} from '../queries/useRecordQuery';
 import {SpotDraftProvider} from '../saveSpot/useSaveSpot';
 import {pauseStoresInBackground} from './pauseStoresInBackground';
 import {useThemeName} from './useThemeName';
@@ -38,7 +41,7 @@ export function AppProviders({
     const changedTables = new Set<string>();
     const invalidateQueries = (): void => {
       changedTables.forEach(tableName =>
-        queryClient.invalidateQueries({queryKey: [tableName]}),
+        invalidateTable(queryClient, tableName),
       );
       changedTables.clear();
     };

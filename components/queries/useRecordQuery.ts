@@ -29,6 +29,16 @@ export function createRecordQueryClient(): QueryClient {
   });
 }
 
+export async function invalidateTable(
+  queryClient: QueryClient,
+  tableName: string,
+): Promise<void> {
+  const filters = {queryKey: [tableName]};
+  // Invalidation alone keeps a first read that is in flight, which may predate the change.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
 /**
  * Reads records, and reads again when the table of `kind` changes. `key` must identify the query within the table.
  * @example useRecordQuery('spots', ['get', id], records => records.spots.get(id))
