@@ -37,6 +37,15 @@ function waitUntilLoaded(page: Page): Promise<void> {
     .catch(() => undefined);
 }
 
+/** The header's back arrow is an image, which a busy server sends late. */
+async function waitForImages(page: Page): Promise<void> {
+  for (const request of await page.requests()) {
+    if (request.resourceType() === 'image') {
+      await request.response();
+    }
+  }
+}
+
 function getRedrawSteps(variant: Variant, previous: Variant): number[] {
   if (variant.textScale !== 1) {
     return RESIZE_STEPS_MS;
@@ -86,6 +95,7 @@ export async function captureVariants(
   {outputDirectory, variants, sceneVariant}: CaptureOptions,
 ): Promise<{hasUntranslatedText: boolean}> {
   await waitUntilLoaded(page);
+  await waitForImages(page);
   await waitMs(SETTLE_TIME_MS);
   await pauseClock(page);
   await advanceClock(page, SETTLE_STEPS_MS);
