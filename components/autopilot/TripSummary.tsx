@@ -15,6 +15,7 @@ import {createThemedStyles, RADIUS, SPACING} from '../../stylesheets';
 import {AppText} from '../generic/display/AppText';
 import {Icon, type IconName} from '../generic/display/Icon';
 import {useFormatter} from '../generic/hooks/useFormatter';
+import {useLayout} from '../generic/hooks/useLayout';
 import {useServices} from '../generic/hooks/useServices';
 import {Banner} from '../generic/states/Banner';
 import {useMissionValue} from './useMissionValue';
@@ -23,6 +24,11 @@ import {useMissionValue} from './useMissionValue';
 const TYPICAL_SPEED_MPS = 1.2;
 /** Passes never reach the corners of an outline. */
 const MIN_FULL_COVERAGE = 0.9;
+/** They replace the labels where the figures share one line. No icon says "least depth". */
+const FIGURE_ICONS: Partial<Record<string, IconName>> = {
+  time: 'clock-outline',
+  battery: 'battery-arrow-down-outline',
+};
 
 /** The figures and warnings of a plan, or why it was refused. */
 export function TripSummary({plan}: {plan: MissionPlan}): ReactElement {
@@ -96,6 +102,7 @@ function TripFigures({plan}: {plan: AcceptedPlan}): ReactElement {
   const neededPct = useMissionValue(
     missions => missions.estimateBattery(plan)?.neededPct ?? null,
   );
+  const {isTall} = useLayout();
   const {range} = useServices();
   const cruiseSpeedMps = useStore(range.store, state => state.cruiseSpeedMps);
   const speedMps = plan.mission.speedMps ?? cruiseSpeedMps ?? TYPICAL_SPEED_MPS;
@@ -107,19 +114,27 @@ function TripFigures({plan}: {plan: AcceptedPlan}): ReactElement {
     ...(neededPct !== null && {battery: `${neededPct}%`}),
   };
   return (
-    <View style={styles.figures}>
-      {(Object.keys(figures) as (keyof typeof figures)[]).map(name => (
-        <View
-          key={name}
-          accessible
-          accessibilityLabel={`${t(`autopilot.preview.${name}`)}: ${figures[name]}`}
-          style={styles.figure}>
-          <AppText variant="strong">{figures[name]}</AppText>
-          <AppText variant="caption" color="secondaryText" align="center">
-            {t(`autopilot.preview.${name}`)}
-          </AppText>
-        </View>
-      ))}
+    <View style={isTall ? styles.figures : styles.inlineFigures}>
+      {(Object.keys(figures) as (keyof typeof figures)[]).map(name => {
+        const label = t(`autopilot.preview.${name}`);
+        const icon = isTall ? undefined : FIGURE_ICONS[name];
+        return (
+          <View
+            key={name}
+            accessible
+            accessibilityLabel={`${label}: ${figures[name]}`}
+            style={isTall ? styles.figure : styles.inlineFigure}>
+            {icon ? (
+              <Icon name={icon} size={20} color="secondaryText" />
+            ) : (
+              <AppText variant="caption" color="secondaryText" align="center">
+                {label}
+              </AppText>
+            )}
+            <AppText variant="strong">{figures[name]}</AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -145,7 +160,20 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },
-  figure: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
+  inlineFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
+  },
+  inlineFigure: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -160,21 +160,21 @@ export function AreaEditorCard({
       }
       footer={selectedIndex === null && renderSave()}
       onClose={closeEditor}>
+      {selectedIndex === null && gapM !== null && (
+        <PanelText color="warning">
+          {t('areas.trace.gap', {distance: formatter.formatDistance(gapM)})}
+        </PanelText>
+      )}
+      {selectedIndex === null && closingGapM !== null && (
+        <PanelText color="warning">
+          {t('areas.trace.closingGap', {
+            distance: formatter.formatDistance(closingGapM),
+          })}
+        </PanelText>
+      )}
       <CornerButtons {...cornerProps} />
       {selectedIndex === null && (
         <>
-          {gapM !== null && (
-            <PanelText color="warning">
-              {t('areas.trace.gap', {distance: formatter.formatDistance(gapM)})}
-            </PanelText>
-          )}
-          {closingGapM !== null && (
-            <PanelText color="warning">
-              {t('areas.trace.closingGap', {
-                distance: formatter.formatDistance(closingGapM),
-              })}
-            </PanelText>
-          )}
           {canTrace && <TraceButtons />}
           {!problem && !isLandKind(draft.kind) && (
             <ExpiryChoice

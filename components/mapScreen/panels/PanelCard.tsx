@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {
   createThemedStyles,
@@ -10,6 +10,7 @@ import {
 } from '../../../stylesheets';
 import {RoundButton} from '../../generic/buttons/RoundButton';
 import {AppText} from '../../generic/display/AppText';
+import {useLayout} from '../../generic/hooks/useLayout';
 
 interface PanelCardProps {
   title: string;
@@ -35,10 +36,14 @@ export function PanelCard({
 }: PropsWithChildren<PanelCardProps>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isShort} = useLayout();
+  const spacing = isShort ? denseSpacing : regularSpacing;
   return (
     <View style={styles.card}>
-      <View style={styles.header}>
-        <View accessibilityLiveRegion="polite" style={styles.titles}>
+      <View style={[styles.header, spacing.header]}>
+        <View
+          accessibilityLiveRegion="polite"
+          style={[styles.titles, spacing.titles]}>
           <AppText
             variant="heading"
             accessibilityRole="header"
@@ -72,11 +77,16 @@ export function PanelCard({
         style={styles.body}
         contentContainerStyle={[
           styles.content,
+          spacing.content,
           Boolean(footer) && styles.aboveFooter,
         ]}>
         {children}
       </ScrollView>
-      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.content, spacing.content, spacing.footer]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -91,15 +101,27 @@ const useStyles = createThemedStyles(({colors}) => ({
     boxShadow: `0 2px 12px -4px ${colors.backdrop}`,
   },
   header: {
-    minHeight: TOUCH_TARGET + SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  titles: {flex: 1, paddingVertical: SPACING.sm},
+  titles: {flex: 1},
   body: {flexGrow: 0},
-  content: {gap: SPACING.sm, padding: SPACING.md, paddingTop: 0},
+  content: {paddingHorizontal: SPACING.md},
   aboveFooter: {paddingBottom: 0},
-  footer: {paddingTop: SPACING.sm},
 }));
+
+function createSpacingStyles(
+  gap: number,
+): Record<'header' | 'titles' | 'content' | 'footer', ViewStyle> {
+  return StyleSheet.create({
+    header: {minHeight: TOUCH_TARGET + gap},
+    titles: {paddingVertical: gap},
+    content: {gap, paddingBottom: gap + SPACING.xs},
+    footer: {paddingTop: gap},
+  });
+}
+
+const regularSpacing = createSpacingStyles(SPACING.sm);
+const denseSpacing = createSpacingStyles(SPACING.xs);

@@ -94,33 +94,31 @@ export function SendBoatCard({
       }
       onSpeedChange={rod ? undefined : changeSpeed}
       footer={
-        <>
-          {trip.plan?.status !== 'refused' && (
-            <HopperField
-              hopperCount={hopperCount}
-              hopperIndexes={hopperIndexes}
-              isRequired={rod !== undefined}
-              onChange={changeHoppers}
+        <ButtonRow>
+          {!rod && (
+            <ComeBackSwitch
+              value={shouldReturn}
+              onChange={value => onChange({...request, shouldReturn: value})}
             />
           )}
-          <ButtonRow>
-            {!rod && (
-              <ComeBackSwitch
-                value={shouldReturn}
-                onChange={value => onChange({...request, shouldReturn: value})}
-              />
-            )}
-            <StartTripButton
-              kind="sendBoat"
-              label={t('autopilot.sendBoat.confirm')}
-              plan={trip.plan}
-              isPlanning={trip.isPlanning}
-              onStarted={handleStart}
-            />
-          </ButtonRow>
-        </>
+          <StartTripButton
+            kind="sendBoat"
+            label={t('autopilot.sendBoat.confirm')}
+            plan={trip.plan}
+            isPlanning={trip.isPlanning}
+            onStarted={handleStart}
+          />
+        </ButtonRow>
       }
       onClose={onClose}>
+      {trip.plan?.status !== 'refused' && (
+        <HopperField
+          hopperCount={hopperCount}
+          hopperIndexes={hopperIndexes}
+          isRequired={rod !== undefined}
+          onChange={changeHoppers}
+        />
+      )}
       {rod && trip.plan?.status === 'ok' && (
         <PanelText>{t('rods.previewHint')}</PanelText>
       )}
