@@ -40,6 +40,9 @@ export interface MapColors {
   onMarker: string;
   trackCasing: string;
   route: string;
+  /** The band along a trip's unsurveyed stretch, and that band's border and dashes. */
+  caution: string;
+  onCaution: string;
   surveyArea: string;
   home: string;
   rangeRing: string;
@@ -91,6 +94,8 @@ const light: MapColors = {
   onMarker: '#FFFFFF',
   trackCasing: '#0C1B26',
   route: '#B5179E',
+  caution: '#FFE014',
+  onCaution: '#0C1B26',
   surveyArea: '#B5179E26',
   home: '#17784A',
   rangeRing: '#0C1B2680',
@@ -174,6 +179,8 @@ const night: MapColors = {
   onMarker: '#000000',
   trackCasing: '#D9604F',
   route: '#F0533F',
+  caution: '#FF7A66',
+  onCaution: '#000000',
   surveyArea: '#F0533F26',
   home: '#D9604F',
   rangeRing: '#E8705F73',

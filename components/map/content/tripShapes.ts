@@ -1,8 +1,14 @@
-import type {MapShapes} from '../../../adapters/map';
+import type {MapLine, MapShapes} from '../../../adapters/map';
 import type {AcceptedPlan} from '../../../models/missionPlan';
 import type {Position} from '../../../models/position';
 import type {MapColors} from '../../../stylesheets/mapColors';
 import {createCasedLine, createLine} from './shapes';
+
+/** So much wider than the path that a stretch shorter than one dash still shows. */
+const CAUTION_BAND_WIDTH_DP = 11;
+const CAUTION_BORDER_WIDTH_DP = 1.5;
+
+type LineStyle = Parameters<typeof createLine>[2];
 
 /** Dashes start at a line's first point, so those of the way back would fill the gaps of the way out. */
 function orientNorthward(positions: readonly Position[]): readonly Position[] {
@@ -11,7 +17,23 @@ function orientNorthward(positions: readonly Position[]): readonly Position[] {
   return isNorthward ? positions : [...positions].reverse();
 }
 
-/** The whole path of a plan. Dashes mark the unsurveyed parts, so that they show in the night theme too. */
+/** From the lowest line up. Width and dashes carry the cue, so that it shows in the night theme too. */
+function listStretchStyles(isSurvey: boolean, colors: MapColors): LineStyle[] {
+  // A survey's passes are mostly unsurveyed, and their bands would cover the whole area.
+  if (isSurvey) {
+    return [{color: colors.outline, widthDp: 1.2, dashDp: 7}];
+  }
+  return [
+    {
+      color: colors.onCaution,
+      widthDp: CAUTION_BAND_WIDTH_DP + 2 * CAUTION_BORDER_WIDTH_DP,
+    },
+    {color: colors.caution, widthDp: CAUTION_BAND_WIDTH_DP},
+    {color: colors.onCaution, widthDp: 2.5, dashDp: 5},
+  ];
+}
+
+/** The whole path of a plan, with its unsurveyed stretches marked. */
 export function createTripShapes(
   {mission, stretches}: AcceptedPlan,
   colors: MapColors,
@@ -19,23 +41,27 @@ export function createTripShapes(
   const {waypoints, kind, turnIndex = waypoints.length - 1} = mission;
   const widthDp = kind === 'survey' ? 2 : 4;
   const color = colors.route;
-  const gapStyle = {color: colors.outline, widthDp: 0.6 * widthDp, dashDp: 7};
   const [wayOut, wayBack] = [
     waypoints.slice(0, turnIndex + 1),
     waypoints.slice(turnIndex),
   ];
+  // Ordered by style, so that adjacent stretches join into one band on either renderer.
+  const stretchLines = listStretchStyles(kind === 'survey', colors).flatMap(
+    (style, styleIndex): MapLine[] =>
+      stretches.map(({positions}, index) =>
+        createLine(
+          `trip/stretch/${index}/${styleIndex}`,
+          orientNorthward(positions),
+          style,
+        ),
+      ),
+  );
   return {
     polygons: [],
     lines: [
       ...createCasedLine('trip/back', wayBack, {color, widthDp: 2}, colors),
       ...createCasedLine('trip/out', wayOut, {color, widthDp}, colors),
-      ...stretches.map(({positions}, index) =>
-        createLine(
-          `trip/stretch/${index}`,
-          orientNorthward(positions),
-          gapStyle,
-        ),
-      ),
+      ...stretchLines,
     ],
   };
 }

@@ -1,17 +1,41 @@
+import {greatest, min} from 'd3-array';
 import type {TFunction} from 'i18next';
 
+import {getSegmentPosition} from '../../../models/crossSection';
+import {
+  createProjection,
+  findNearestOnSegment,
+  getPointDistanceM,
+} from '../../../models/geometry';
+import type {Stretch} from '../../../models/plan';
 import type {Position} from '../../../models/position';
 import type {MissionPlan, MissionRequest} from '../../../models/missionPlan';
 import {createCursorMarker} from '../../map/content/createPointMarkers';
 import type {MapMarker} from '../../map/content/mapMarker';
 
-/** The handle for a new approach point lies this far along the last leg. */
-const HANDLE_FRACTION = 0.6;
+/** How far along the last leg the handle for a new approach point may lie, in order of preference. */
+const HANDLE_FRACTIONS = [0.6, 0.45, 0.75, 0.3];
+/** As a fraction of the way out. This far from a stretch, the handle does not cover it on a small phone. */
+const HANDLE_CLEARANCE_FRACTION = 0.15;
 
 interface Options {
   request: MissionRequest | null;
   plan: MissionPlan | null;
   onApproachDrag(position: Position): void;
+}
+
+function getStretchDistanceM(position: Position, {positions}: Stretch): number {
+  const origin = {x: 0, y: 0};
+  const points = positions.map(createProjection(position).project);
+  const distancesM = points
+    .slice(1)
+    .map((to, index) =>
+      getPointDistanceM(
+        origin,
+        findNearestOnSegment(origin, points[index], to),
+      ),
+    );
+  return min(distancesM) ?? Infinity;
 }
 
 function findHandlePosition(plan: MissionPlan | null): Position | null {
@@ -20,10 +44,23 @@ function findHandlePosition(plan: MissionPlan | null): Position | null {
   }
   const {waypoints, turnIndex = waypoints.length - 1} = plan.mission;
   const [from, to] = waypoints.slice(turnIndex - 1);
-  return {
-    lat: from.lat + (to.lat - from.lat) * HANDLE_FRACTION,
-    lon: from.lon + (to.lon - from.lon) * HANDLE_FRACTION,
-  };
+  const clearanceM = HANDLE_CLEARANCE_FRACTION * plan.outboundLengthM;
+  const candidates = HANDLE_FRACTIONS.map(fraction =>
+    getSegmentPosition({start: from, end: to}, fraction),
+  );
+  return (
+    greatest(candidates, (position: Position) =>
+      // Rounded, so that candidates on a stretch tie.
+      Math.round(
+        Math.min(
+          clearanceM,
+          ...plan.stretches.map(stretch =>
+            getStretchDistanceM(position, stretch),
+          ),
+        ),
+      ),
+    ) ?? null
+  );
 }
 
 /** A trip's unsaved target, its approach point, and the position that it was refused for. */

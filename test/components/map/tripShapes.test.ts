@@ -16,3 +16,22 @@ it('starts the dashes of the way out and the way back at the same end', () => {
   const [outDashes, backDashes] = lines.filter(({dashDp}) => dashDp > 0);
   expect(backDashes.points).toEqual(outDashes.points);
 });
+
+it.each(['light', 'dark', 'night'])(
+  'marks a stretch with a solid band over twice as wide as the path in the %s theme',
+  themeName => {
+    const colors = MAP_COLORS[themeName];
+    const {lines} = createTripShapes(
+      {
+        mission: {kind: 'sendBoat', waypoints: [HOME, SPOT]},
+        stretches: [{positions: [START, END]}],
+      },
+      colors,
+    );
+
+    const path = lines.find(({color}) => color === colors.route);
+    const band = lines.find(({color}) => color === colors.caution);
+    expect(band).toMatchObject({points: [START, END], dashDp: 0});
+    expect(band.widthDp).toBeGreaterThan(2 * path.widthDp);
+  },
+);
