@@ -4,6 +4,7 @@ import {memo, useEffect, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 
+import type {Box} from '../../models/labelLayout';
 import type {Size} from '../../models/mapCamera';
 import {layOutAnnotations} from '../../services/terrain/annotations';
 import {createView} from '../../services/terrain/terrainCamera';
@@ -25,6 +26,8 @@ interface TerrainCanvasProps
   extends SceneInput, Pick<CameraControls, 'camera' | 'field'> {
   detail: SharedValue<TerrainDetail>;
   markers: MapMarker[];
+  /** Text keeps clear of these. */
+  controlBoxes: Box[];
   size: Size;
 }
 
@@ -46,6 +49,7 @@ export const TerrainCanvas = memo(function TerrainCanvas({
   field,
   detail,
   markers,
+  controlBoxes,
   size,
   ...sceneInput
 }: TerrainCanvasProps): ReactElement {
@@ -60,7 +64,7 @@ export const TerrainCanvas = memo(function TerrainCanvas({
   const frame = useDerivedValue(() => {
     const view = createView(camera.get(), field.get(), size);
     const {mesh, labels} = detail.get();
-    const layout = layOutAnnotations(view, drawnMarkers, labels);
+    const layout = layOutAnnotations(view, drawnMarkers, labels, controlBoxes);
     return {
       layout,
       picture: recordFrame({

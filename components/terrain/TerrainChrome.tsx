@@ -14,10 +14,11 @@ import {BUTTON_COLUMN_WIDTH_DP, ButtonColumn} from '../map/view/CameraButtons';
 import {MapLegend} from '../map/view/MapLegend';
 import {ExaggerationStepper} from './ExaggerationStepper';
 import {ArrowButtons, ResetButton, TerrainZoomButtons} from './TerrainButtons';
+import type {ChromeLayoutHandlers} from './useControlBoxes';
 import type {CameraControls} from './useTerrainCamera';
 import type {DragMode} from './useTerrainGestures';
 
-interface TerrainChromeProps {
+interface TerrainChromeProps extends ChromeLayoutHandlers {
   terrain: Terrain;
   overlay: DepthOverlay;
   controls: CameraControls;
@@ -37,6 +38,8 @@ export function TerrainChrome({
   readingText,
   limitText,
   onReadCentre,
+  onBodyLayout,
+  onReadingLayout,
   ...dragProps
 }: TerrainChromeProps): ReactElement {
   const {t} = useTranslation();
@@ -47,8 +50,8 @@ export function TerrainChrome({
   const arrowButtons = <ArrowButtons controls={controls} {...dragProps} />;
   return (
     <View style={[styles.chrome, {left, right, bottom}]}>
-      <View style={styles.body}>
-        <View style={styles.reading}>
+      <View onLayout={onBodyLayout} style={styles.body}>
+        <View onLayout={onReadingLayout} style={styles.reading}>
           <AppText variant={readingText === null ? 'caption' : 'heading'}>
             {readingText ?? t('terrain.hint')}
           </AppText>

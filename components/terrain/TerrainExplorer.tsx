@@ -22,6 +22,7 @@ import type {DepthMapView} from '../queries/useDepthMap';
 import {NO_AREAS, useMapAreas} from '../queries/useMapAreas';
 import {TerrainCanvas} from './TerrainCanvas';
 import {TerrainChrome} from './TerrainChrome';
+import {useControlBoxes} from './useControlBoxes';
 import {useDepthReading} from './useDepthReading';
 import {useTerrainCamera} from './useTerrainCamera';
 import {useTerrainDetail} from './useTerrainDetail';
@@ -72,6 +73,7 @@ export function TerrainExplorer({
     () => (marker ? [marker, ...recordMarkers] : recordMarkers),
     [marker, recordMarkers],
   );
+  const {controlBoxes, ...layoutHandlers} = useControlBoxes(size);
   const [dragMode, setDragMode] = useState<DragMode>('orbit');
   const handlePress = useStableCallback(
     (screenPoint: Point, camera: TerrainCamera) =>
@@ -95,11 +97,13 @@ export function TerrainExplorer({
             field={controls.field}
             detail={detail}
             markers={markers}
+            controlBoxes={controlBoxes}
             size={size}
           />
         </View>
       </GestureDetector>
       <TerrainChrome
+        {...layoutHandlers}
         terrain={terrain}
         overlay={overlay}
         controls={controls}

@@ -83,11 +83,12 @@ export async function pickLabelAnchors(
   return anchors.slice(0, MAX_LABEL_COUNT);
 }
 
-/** Text gives way to icons and to earlier text, and a caption shows only whole. */
+/** Text gives way to `controlBoxes`, to icons and to earlier text, and a caption shows only whole. */
 export function layOutAnnotations(
   view: TerrainView,
   markerAnchors: MarkerAnchor[],
   labelAnchors: TerrainPoint[],
+  controlBoxes?: Box[],
 ): AnnotationLayout {
   'worklet';
   const points = markerAnchors.map(anchor => projectPoint(view, anchor, 0));
@@ -97,9 +98,9 @@ export function layOutAnnotations(
     width,
     height,
   });
-  const boxes = markerAnchors.map(({iconBox}, index) =>
-    moveBox(iconBox, points[index]),
-  );
+  const boxes = markerAnchors
+    .map(({iconBox}, index) => moveBox(iconBox, points[index]))
+    .concat(controlBoxes ?? []);
   const reserveBox = (box: Box): boolean => {
     const isFree = isClear(box, boxes);
     if (isFree) {

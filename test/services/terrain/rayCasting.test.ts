@@ -88,6 +88,19 @@ test('of two captions that overlap, the first is shown', async () => {
   expect(markers.map(marker => marker.hasCaption)).toEqual([true, false]);
 });
 
+test('a caption under a control is hidden', async () => {
+  const {getView, getBottomPoint} = await createTerrain();
+  const view = getView();
+  const captionBox = {x: 0, y: -25, width: 100, height: 17};
+  const anchor = {...getBottomPoint(50, 30), iconBox: BOX, captionBox};
+  const {x, y} = projectPoint(view, anchor, 0);
+  const controlBox = {...BOX, x: x + 50, y: y - 25};
+
+  const {markers} = layOutAnnotations(view, [anchor], [], [controlBox]);
+
+  expect(markers[0].hasCaption).toBe(false);
+});
+
 test('a caption that the edge of the viewport would cut is hidden', async () => {
   const {getView, getBottomPoint} = await createTerrain();
   const view = getView();
