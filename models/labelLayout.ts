@@ -1,4 +1,4 @@
-import {findNearestOnSegment, type Point} from './geometry';
+import type {Point} from './geometry';
 import type {Size} from './mapCamera';
 
 const NARROW_CHARACTER_EM = 0.58;
@@ -57,10 +57,22 @@ export function isInside(inner: Box, outer: Box): boolean {
   );
 }
 
-/** Tests the point of each segment that is nearest to the box's centre. */
+/** A segment misses `box` if their bounds are apart, or if all corners lie on one side of it. */
 export function isCrossedBy(box: Box, polyline: readonly Point[]): boolean {
   return polyline.slice(1).some((to, index) => {
-    const nearest = findNearestOnSegment(box, polyline[index], to);
-    return areOverlapping(box, {...nearest, width: 0, height: 0});
+    const from = polyline[index];
+    const [dx, dy] = [to.x - from.x, to.y - from.y];
+    const bounds = {
+      x: from.x + dx / 2,
+      y: from.y + dy / 2,
+      width: Math.abs(dx),
+      height: Math.abs(dy),
+    };
+    const cross = dx * (box.y - from.y) - dy * (box.x - from.x);
+    return (
+      areOverlapping(box, bounds) &&
+      2 * Math.abs(cross) <=
+        bounds.width * box.height + bounds.height * box.width
+    );
   });
 }

@@ -3,7 +3,7 @@ import type {DistanceUnit} from './settings';
 import {fromDistanceUnit, toDistanceUnit} from './units';
 
 const ROUND_MANTISSAS = [5, 2, 1];
-const MAX_SCALE_BAR_DP = 90;
+export const MAX_SCALE_BAR_DP = 90;
 const RING_COUNT = 4;
 /** In the distance unit. */
 const MIN_RING_STEP = 10;

@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {Insets} from '../../../models/mapCamera';
+import type {Box} from '../../../models/labelLayout';
+import type {Insets, Size} from '../../../models/mapCamera';
 import {SPACING} from '../../../stylesheets';
 
 /** What the footer covers of the map. */
@@ -17,6 +18,24 @@ export type FooterInsets = Pick<Insets, 'left' | 'bottom'> & {
 } & ({right: number} | {width: number});
 
 const NO_INSETS: FooterInsets = {left: 0, right: 0, bottom: 0};
+
+/** In dp from the centre of a map of `mapSize`. Null in a column, which lies outside the free area. */
+export function getScaleBarBox(
+  barSize: Size,
+  mapSize: Size,
+  insets = NO_INSETS,
+): Box | null {
+  if ('width' in insets && !insets.scaleBarPosition) {
+    return null;
+  }
+  const {left = SPACING.sm, bottom = SPACING.sm} =
+    insets.scaleBarPosition ?? {};
+  return {
+    ...barSize,
+    x: insets.left + left + (barSize.width - mapSize.width) / 2,
+    y: (mapSize.height - barSize.height) / 2 - insets.bottom - bottom,
+  };
+}
 
 interface MapFooterProps {
   insets?: FooterInsets;

@@ -20,14 +20,16 @@ import {useMapColors} from '../useMapColors';
 import {DragHandles} from './DragHandles';
 import {findPressedMarker} from './findPressedMarker';
 import {LabelOverlay} from './LabelOverlay';
+import type {ToolShape} from './layOutLabels';
 import {
+  getScaleBarBox,
   MapFooter,
   MIN_HEIGHT_FOR_FOOTER_DP,
   type FooterInsets,
 } from './MapFooter';
 import {OfflineSurface, OnlineSurface} from './mapSurfaces';
 import type {MapViewport} from './MapViewport';
-import {ScaleBar} from './ScaleBar';
+import {SCALE_BAR_SIZE, ScaleBar} from './ScaleBar';
 import {useHomeContent, type HomeOptions} from './useHomeContent';
 import {useLabelLayout} from './useLabelLayout';
 import {useSpotMarkers, type SpotOptions} from './useSpotMarkers';
@@ -49,6 +51,8 @@ export interface MapScene extends SpotOptions, HomeOptions {
   shapeLayers: ShapeLayers;
   /** Views that follow the camera, above the markers. */
   renderTool?(camera: SharedValue<MapCamera>): ReactNode;
+  /** Labels keep clear of it. */
+  toolShape?: ToolShape | null;
   legend?: ReactNode;
   /** Keeps the scale bar and the legend clear of panels; null hides them. */
   footerInsets?: FooterInsets | null;
@@ -95,7 +99,9 @@ export function MapLayers({
   );
   const insets = useStore(viewport.store, state => state.insets);
   const freeArea = useMemo(() => getFreeArea(size, insets), [size, insets]);
-  const home = useHomeContent(scene, settledCamera, freeArea);
+  const route = scene.shapeLayers.route ?? NO_SHAPES;
+  const hasRoute = route.lines.length > 0;
+  const home = useHomeContent(scene, settledCamera, freeArea, hasRoute);
   const spots = useSpotMarkers(scene, viewport, settledCamera, loadedSize);
   const markers = useMemo(
     () => [
@@ -107,7 +113,6 @@ export function MapLayers({
     ],
     [home, spots, scene.baitMarkers, scene.fishing, sceneMarkers],
   );
-  const route = scene.shapeLayers.route ?? NO_SHAPES;
   // A boat has a caption only while its position is stale, so its moves cause no new layout.
   const staleBoatMarker =
     boat?.marker.caption === undefined ? null : boat.marker;
@@ -115,10 +120,25 @@ export function MapLayers({
     () => (staleBoatMarker ? [...markers, staleBoatMarker] : markers),
     [markers, staleBoatMarker],
   );
+  const {footerInsets} = scene;
+  const hasFooter =
+    size.height >= MIN_HEIGHT_FOR_FOOTER_DP && footerInsets !== null;
+  const {x: barX, y: barY} =
+    (hasFooter && getScaleBarBox(SCALE_BAR_SIZE, size, footerInsets)) || {};
+  // Keyed by its coordinates, because `footerInsets` is a new object in each render.
+  const controlBoxes = useMemo(
+    () =>
+      barX === undefined || barY === undefined
+        ? []
+        : [{x: barX, y: barY, ...SCALE_BAR_SIZE}],
+    [barX, barY],
+  );
   const labelLayout = useLabelLayout(
     {
       markers: labelledMarkers,
       numericLabels: home.numericLabels,
+      toolShape: scene.toolShape,
+      controlBoxes,
       overlay,
       route,
     },
@@ -189,16 +209,13 @@ export function MapLayers({
       />
       <DragHandles camera={camera} markers={markers} />
       {scene.renderTool?.(camera)}
-      {size.height >= MIN_HEIGHT_FOR_FOOTER_DP &&
-        scene.footerInsets !== null && (
-          <MapFooter
-            insets={scene.footerInsets}
-            scaleBar={
-              <ScaleBar camera={camera} settledCamera={settledCamera} />
-            }
-            legend={scene.legend}
-          />
-        )}
+      {hasFooter && (
+        <MapFooter
+          insets={footerInsets}
+          scaleBar={<ScaleBar camera={camera} settledCamera={settledCamera} />}
+          legend={scene.legend}
+        />
+      )}
     </>
   );
 }

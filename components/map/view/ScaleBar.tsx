@@ -10,8 +10,9 @@ import {
   getMetresPerDp,
   getNorthAngle,
   type MapCamera,
+  type Size,
 } from '../../../models/mapCamera';
-import {getScaleDistanceM} from '../../../models/mapScale';
+import {getScaleDistanceM, MAX_SCALE_BAR_DP} from '../../../models/mapScale';
 import {createThemedStyles, SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/display/AppText';
 import {Icon} from '../../generic/display/Icon';
@@ -20,6 +21,9 @@ import {MAX_LABEL_FONT_SCALE} from './labelMetrics';
 
 /** Zoomed in past this width during a pinch, the bar hides until the gesture ends. */
 const MAX_BAR_WIDTH_DP = 130;
+
+/** The most that it covers at rest, with the north mark and the padding. */
+export const SCALE_BAR_SIZE: Size = {width: MAX_SCALE_BAR_DP + 36, height: 34};
 
 interface ScaleBarProps {
   camera: SharedValue<MapCamera>;

@@ -53,11 +53,20 @@ export interface CaptionBox extends Box {
   side: Point;
 }
 
+/** What a tool draws above the labels. */
+export interface ToolShape {
+  line: Position[];
+  handles: {position: Position; sizeDp: number}[];
+}
+
 export interface LabelContent {
   markers: MapMarker[];
   numericLabels: NumericLabel[];
-  /** Contour labels must not overlap these, where they would look like waypoint numbers. */
+  /** Numeric labels must not overlap these, where they would look like waypoint numbers or hide a stretch. Captions avoid them if they can. */
   routeLines: Position[][];
+  toolShape?: ToolShape | null;
+  /** Controls inside the free area, in dp from the viewport's centre. */
+  controlBoxes?: Box[];
   /** The layer whose contours get labels. */
   contours: {layer: DepthLayer; formatLevel(level: number): string} | null;
 }
@@ -117,19 +126,27 @@ function layOutCatchCounts(
   return catchCounts;
 }
 
-/** The first side of `markerBox` on which `caption` is whole and covers no obstacle. */
+type BoxPredicate = (box: Box) => boolean;
+
+/** The first side of `markerBox` that passes `isFree` and the earliest possible one of `preferences`. */
 function findCaptionBox(
   markerBox: Box,
   caption: string,
-  freeArea: Box,
-  obstacles: Box[],
+  isFree: BoxPredicate,
+  preferences: BoxPredicate[],
 ): CaptionBox | undefined {
-  return CAPTION_SIDES.map(side =>
+  const freeBoxes = CAPTION_SIDES.map(side =>
     getCaptionBox(markerBox, caption, side),
-  ).find(offset => {
-    const viewportBox = toViewportBox(offset, markerBox);
-    return isInside(viewportBox, freeArea) && isClear(viewportBox, obstacles);
-  });
+  ).filter(offset => isFree(toViewportBox(offset, markerBox)));
+  for (const isPreferred of preferences) {
+    const captionBox = freeBoxes.find(offset =>
+      isPreferred(toViewportBox(offset, markerBox)),
+    );
+    if (captionBox) {
+      return captionBox;
+    }
+  }
+  return undefined;
 }
 
 /**
@@ -141,7 +158,16 @@ function layOutCaptions(
   {camera, freeArea}: LabelView,
   obstacles: Box[],
   baitBoxes: Box[],
+  {isOffTool, isOffRoute}: Record<'isOffTool' | 'isOffRoute', BoxPredicate>,
 ): LabelLayout['captions'] {
+  const isFree: BoxPredicate = box =>
+    isInside(box, freeArea) && isClear(box, obstacles) && isOffTool(box);
+  const isOffBait: BoxPredicate = box => isClear(box, baitBoxes);
+  const baitPreferences = [
+    (box: Box) => isOffBait(box) && isOffRoute(box),
+    isOffBait,
+  ];
+  const namePreferences = [...baitPreferences, isOffRoute, () => true];
   const namelessBoxes: Box[] = [];
   const captions: LabelLayout['captions'] = new Map();
   const ordered = sort(
@@ -163,9 +189,8 @@ function layOutCaptions(
     if (isBait && !isClear(box, namelessBoxes)) {
       continue;
     }
-    const captionBox =
-      findCaptionBox(box, caption, freeArea, [...obstacles, ...baitBoxes]) ??
-      (isBait ? undefined : findCaptionBox(box, caption, freeArea, obstacles));
+    const preferences = isBait ? baitPreferences : namePreferences;
+    const captionBox = findCaptionBox(box, caption, isFree, preferences);
     if (captionBox) {
       obstacles.push(toViewportBox(captionBox, box));
       captions.set(id, captionBox);
@@ -176,9 +201,27 @@ function layOutCaptions(
   return captions;
 }
 
+/** The predicate is true for a box that none of `lines` crosses. */
+function createLinePredicate(
+  lines: Position[][],
+  {camera}: LabelView,
+): BoxPredicate {
+  const polylines = lines.map(line =>
+    line.map(position => toScreenOffset(camera, position)),
+  );
+  return box => !polylines.some(line => isCrossedBy(box, line));
+}
+
 /** Markers take precedence over captions, and captions over numeric labels. */
 export function layOutLabels(
-  {markers, numericLabels, routeLines, contours}: LabelContent,
+  {
+    markers,
+    numericLabels,
+    routeLines,
+    toolShape,
+    controlBoxes = [],
+    contours,
+  }: LabelContent,
   view: LabelView,
 ): LabelLayout {
   const {camera} = view;
@@ -186,16 +229,26 @@ export function layOutLabels(
     markers
       .filter(({kind}) => (kind === 'baitDrop') === isBait)
       .map(marker => getMarkerBox(marker, camera));
-  const obstacles = listBoxes(false);
+  const handleBoxes = (toolShape?.handles ?? []).map(({position, sizeDp}) => ({
+    ...toScreenOffset(camera, position),
+    width: sizeDp,
+    height: sizeDp,
+  }));
+  const obstacles = [...listBoxes(false), ...handleBoxes, ...controlBoxes];
+  const isOffTool = createLinePredicate(
+    toolShape ? [toolShape.line] : [],
+    view,
+  );
+  const isOffRoute = createLinePredicate(routeLines, view);
   const baitBoxes = listBoxes(true);
   const catchCounts = layOutCatchCounts(markers, view, obstacles);
-  const captions = layOutCaptions(markers, view, obstacles, baitBoxes);
+  const captions = layOutCaptions(markers, view, obstacles, baitBoxes, {
+    isOffTool,
+    isOffRoute,
+  });
   obstacles.push(...baitBoxes);
-  const polylines = routeLines.map(line =>
-    line.map(position => toScreenOffset(camera, position)),
-  );
   const isFree = (box: Box): boolean =>
-    isClear(box, obstacles) && !polylines.some(line => isCrossedBy(box, line));
+    isClear(box, obstacles) && isOffTool(box) && isOffRoute(box);
   const contourLabels = contours
     ? pickContourLabels(contours.layer, view, isFree).map(
         ({level, position}): NumericLabel => ({
@@ -215,6 +268,9 @@ export function layOutLabels(
   return {
     captions,
     catchCounts,
-    numericLabels: selectFreeLabels(candidates, obstacles),
+    numericLabels: selectFreeLabels(
+      candidates.filter(({box}) => isFree(box)),
+      obstacles,
+    ),
   };
 }

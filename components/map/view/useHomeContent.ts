@@ -27,12 +27,15 @@ interface HomeContent {
 const NO_HOME: HomeContent = {markers: [], rings: NO_SHAPES, numericLabels: []};
 /** Closer to the middle of the view than this, Home gives no useful direction for the ring labels. */
 const MIN_LABEL_DIRECTION_M = 5;
+/** A fitted route runs from Home through the middle of the view, so the labels turn away from it. */
+const ROUTE_LABEL_OFFSET_RAD = Math.PI / 8;
 
 /** Home's marker and range rings, which are labelled on the side that faces the middle of the view. */
 export function useHomeContent(
   {homePosition, onHomePress}: HomeOptions,
   camera: MapCamera,
   freeArea: Point,
+  hasRoute: boolean,
 ): HomeContent {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -44,8 +47,9 @@ export function useHomeContent(
     const radiiM = listRingRadiiM(camera, formatter.units.distanceUnit);
     const {project, unproject} = createProjection(homePosition);
     const {x, y} = project(fromScreenOffset(camera, freeArea));
-    const angle =
+    const centreAngle =
       Math.hypot(x, y) < MIN_LABEL_DIRECTION_M ? Math.PI / 2 : Math.atan2(y, x);
+    const angle = centreAngle - (hasRoute ? ROUTE_LABEL_OFFSET_RAD : 0);
     const numericLabels = radiiM.map((radiusM): NumericLabel => {
       const position = unproject({
         x: radiusM * Math.cos(angle),
@@ -62,5 +66,14 @@ export function useHomeContent(
     };
     const rings = createRingShapes(homePosition, radiiM, colors);
     return {markers: [marker], rings, numericLabels};
-  }, [homePosition, onHomePress, camera, freeArea, colors, formatter, t]);
+  }, [
+    homePosition,
+    onHomePress,
+    camera,
+    freeArea,
+    hasRoute,
+    colors,
+    formatter,
+    t,
+  ]);
 }

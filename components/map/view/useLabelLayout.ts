@@ -11,13 +11,13 @@ import {
 } from './layOutLabels';
 import type {LabelView} from './pickContourLabels';
 
-interface Content extends Pick<LabelContent, 'markers' | 'numericLabels'> {
+interface Content extends Omit<LabelContent, 'routeLines' | 'contours'> {
   overlay: DepthOverlay | null;
   route: MapShapes;
 }
 
 export function useLabelLayout(
-  {markers, numericLabels, overlay, route}: Content,
+  {markers, numericLabels, toolShape, controlBoxes, overlay, route}: Content,
   {camera, size, freeArea}: LabelView,
 ): LabelLayout {
   const formatter = useFormatter();
@@ -28,12 +28,14 @@ export function useLabelLayout(
     };
     const routeLines = route.lines.map(line => line.points);
     return layOutLabels(
-      {markers, numericLabels, routeLines, contours},
+      {markers, numericLabels, routeLines, toolShape, controlBoxes, contours},
       {camera, size, freeArea},
     );
   }, [
     markers,
     numericLabels,
+    toolShape,
+    controlBoxes,
     overlay,
     route,
     camera,

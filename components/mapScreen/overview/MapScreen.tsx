@@ -22,6 +22,7 @@ import {LayersPanel} from '../layers/LayersPanel';
 import {ConsentCard} from '../panels/ConsentCard';
 import {OpenPanel} from '../panels/OpenPanel';
 import {RulerOverlay} from '../ruler/RulerOverlay';
+import {useRulerShape} from '../ruler/useRulerShape';
 import {Crosshair} from './Crosshair';
 import {MapButtons} from './MapButtons';
 import {MapChip} from './MapChip';
@@ -75,6 +76,9 @@ export function MapScreen(): ReactElement {
   const markers = useMemo(
     () => [...panelContent.markers, ...trip.markers],
     [panelContent.markers, trip.markers],
+  );
+  const rulerShape = useRulerShape(
+    panel?.type === 'ruler' ? panel.ruler : null,
   );
   const handlePress = (position: Position): void => {
     if (trip.isPlacingApproach) {
@@ -179,6 +183,7 @@ export function MapScreen(): ReactElement {
           <RulerOverlay ruler={panel.ruler} {...{camera, viewport}} />
         )
       }
+      toolShape={rulerShape}
       legend={
         hasLegend &&
         legendScale && (

@@ -21,8 +21,8 @@ import type {RulerStore} from './rulerStore';
 /** The line is a view of this length that a transform stretches, so a pan needs no layout. */
 const LINE_LENGTH_DP = 256;
 const LINE_WIDTH_DP = 5;
-const END_SIZE_DP = 26;
-const CURSOR_SIZE_DP = 18;
+export const END_SIZE_DP = 26;
+export const CURSOR_SIZE_DP = 18;
 const END_LETTERS = {start: 'A', end: 'B'};
 
 interface RulerOverlayProps {

@@ -27,9 +27,13 @@ function layOut({
   numericLabels = [],
   routeLines = [],
   tiles = [],
+  ...content
 }) {
   const contours = {layer: createDepthLayer(tiles), formatLevel: String};
-  return layOutLabels({markers, numericLabels, routeLines, contours}, view);
+  return layOutLabels(
+    {markers, numericLabels, routeLines, contours, ...content},
+    view,
+  );
 }
 
 test('of two captions that collide, the selected spot keeps the side below', () => {
@@ -96,6 +100,42 @@ test('a contour label does not overlap a route', () => {
   ).toHaveLength(0);
 });
 
+describe('a caption leaves the side below its marker', () => {
+  const toPosition = ([x, y]) => fromScreenOffset(camera, {x, y});
+  // It cuts only the lower left corner of the caption's box.
+  const line = [
+    [-100, -30],
+    [0, 70],
+  ].map(toPosition);
+  const handles = [{position: toPosition([-40, 20]), sizeDp: 26}];
+
+  test.each([
+    ['a route', {routeLines: [line]}],
+    ["a tool's line", {toolShape: {line, handles: []}}],
+    ["a tool's handle", {toolShape: {line: [], handles}}],
+    ['a control', {controlBoxes: [{x: 0, y: 30, width: 120, height: 34}]}],
+  ])('for %s', (_, content) => {
+    const markers = [createMarker('spot', 0, 0)];
+
+    const {captions} = layOut({markers, ...content});
+
+    expect(captions.get('spot').side).toEqual({x: 1, y: 0});
+  });
+});
+
+test('a caption with no other side lies on a route', () => {
+  const routeLines = [-40, -12, 12].map(y =>
+    [-200, 200].map(x => fromScreenOffset(camera, {x, y})),
+  );
+
+  const {captions} = layOut({
+    markers: [createMarker('spot', 0, 0)],
+    routeLines,
+  });
+
+  expect(captions.has('spot')).toBe(true);
+});
+
 test('a caption with no free side is dropped', () => {
   const neighbours = [
     [0, 35],
@@ -159,6 +199,19 @@ test('a numeric label that overlaps a pin, a caption or another label is dropped
   const layout = layOut({markers: [createMarker('spot', 0, 0)], numericLabels});
 
   expect(layout.numericLabels.map(label => label.text)).toEqual(['2']);
+});
+
+test('a range label on a route is dropped', () => {
+  const [start, position, end] = [200, 0, -200].map(y =>
+    fromScreenOffset(camera, {x: 0, y}),
+  );
+
+  const layout = layOut({
+    numericLabels: [{kind: 'range', text: '50 m', position}],
+    routeLines: [[start, end]],
+  });
+
+  expect(layout.numericLabels).toEqual([]);
 });
 
 test('contour labels do not overlap', () => {

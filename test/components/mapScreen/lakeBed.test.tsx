@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {LabelOverlay} from '../../../components/map/view/LabelOverlay';
 import {surveyWeedBed} from '../../../dev/depthMap/scoreWeedMap';
 import {LAKE_PROJECTION, LANDMARKS} from '../../../dev/simulators/lake/lake';
 import {getDistanceM} from '../../../models/geometry';
@@ -48,6 +49,17 @@ describe('the ruler', () => {
     await drawRuler(SOUTH, NORTH);
 
     expect(screen.getByText(/^40\sm · 10\.9 wraps$/)).toBeOnTheScreen();
+  });
+
+  test("moves a spot's name off a dragged line", async () => {
+    const {records} = await openWeedBed();
+    await runInApp(() => createSpot(records, NORTH));
+
+    await drawRuler(SOUTH, FAR_NORTH);
+
+    const {captions} = screen.UNSAFE_getByType(LabelOverlay).props.layout;
+    const sides = [...captions.values()].map(({side}) => Math.abs(side.x));
+    expect(sides).toEqual([1]);
   });
 
   test('runs from the swim to a spot', async () => {
