@@ -83,6 +83,11 @@ export class Formatter {
     return format.format(value);
   }
 
+  /** A no-break space keeps `unit` on the value's line. */
+  formatQuantity(value: number, unit: string, fractionDigits = 0): string {
+    return `${this.formatNumber(value, fractionDigits)}\u00A0${unit}`;
+  }
+
   /** The number alone, in the user's unit. */
   formatDepthValue(metres: number | null, fractionDigits = 1): string {
     return metres === null
@@ -93,7 +98,7 @@ export class Formatter {
   formatDepth(metres: number | null, fractionDigits = 1): string {
     return metres === null
       ? MISSING_VALUE
-      : `${this.formatDepthValue(metres, fractionDigits)} ${this.depthUnit}`;
+      : this.formatQuantity(toDepthUnit(metres, this.depthUnit), this.depthUnit, fractionDigits);
   }
 
   /** A water level above or below the usual one, with its sign. */
@@ -104,7 +109,7 @@ export class Formatter {
   formatTemperature(celsius: number | null): string {
     return celsius === null
       ? MISSING_VALUE
-      : `${this.formatNumber(toTempUnit(celsius, this.tempUnit), 1)} °${this.tempUnit}`;
+      : this.formatQuantity(toTempUnit(celsius, this.tempUnit), `°${this.tempUnit}`, 1);
   }
 
   formatDistance(metres: number | null, fractionDigits = 0): string {
@@ -114,8 +119,8 @@ export class Formatter {
     const {distanceUnit} = this.units;
     const {symbol, lengthM} = LONG_DISTANCE_UNITS[distanceUnit];
     return metres < lengthM
-      ? `${this.formatNumber(toDistanceUnit(metres, distanceUnit), fractionDigits)} ${distanceUnit}`
-      : `${this.formatNumber(metres / lengthM, 1)} ${symbol}`;
+      ? this.formatQuantity(toDistanceUnit(metres, distanceUnit), distanceUnit, fractionDigits)
+      : this.formatQuantity(metres / lengthM, symbol, 1);
   }
 
   formatAccuracy(metres: number | null): string {
@@ -143,25 +148,26 @@ export class Formatter {
     }
     if (this.units.weightUnit === 'kg') {
       const fractionDigits = Math.round(100 * weightKg) % 10 === 0 ? 1 : 2;
-      return `${this.formatNumber(weightKg, fractionDigits)} kg`;
+      return this.formatQuantity(weightKg, 'kg', fractionDigits);
     }
     const {pounds, ounces} = toPoundsAndOunces(weightKg);
-    return `${this.formatNumber(pounds)} lb${ounces > 0 ? ` ${ounces} oz` : ''}`;
+    const poundsText = this.formatQuantity(pounds, 'lb');
+ return ounces > 0 ? `${poundsText} ${this.formatQuantity(ounces, 'oz')}` : poundsText;
   }
 
   formatArea(squareMetres: number): string {
     const {distanceUnit} = this.units;
     const {symbol, areaM2} = LARGE_AREA_UNITS[distanceUnit];
     return squareMetres < areaM2
-      ? `${this.formatNumber(squareMetres * toDistanceUnit(1, distanceUnit) ** 2)} ${distanceUnit}²`
-      : `${this.formatNumber(squareMetres / areaM2, 1)} ${symbol}`;
+      ? this.formatQuantity(squareMetres * toDistanceUnit(1, distanceUnit) ** 2, `${distanceUnit}²`)
+      : this.formatQuantity(squareMetres / areaM2, symbol, 1);
   }
 
   formatSpeed(metresPerSecond: number | null): string {
     const {speedUnit} = this.units;
     return metresPerSecond === null
       ? MISSING_VALUE
-      : `${this.formatNumber(toSpeedUnit(metresPerSecond, speedUnit), 1)} ${speedUnit}`;
+      : this.formatQuantity(toSpeedUnit(metresPerSecond, speedUnit), speedUnit, 1);
   }
 
   formatBearing(degrees: number | null): string {

@@ -21,13 +21,13 @@ testInPreview(
     await preview.press('Done');
     await preview.openTab('Live');
 
-    await page.getByLabel(/^Home: 0 m$/).waitFor();
+    await page.getByLabel(/^Home: 0\sm$/).waitFor();
     await preview.press('Record');
     const {x, y} = await getCenter(preview.getByRole('slider', 'Joystick'));
     await page.mouse.move(x, y);
     await page.mouse.down();
     await page.mouse.move(x, y - 100, {steps: 4});
-    await page.getByLabel(/^Home: ([5-9]|\d\d) m$/).waitFor();
+    await page.getByLabel(/^Home: ([5-9]|\d\d)\sm$/).waitFor();
     await page.mouse.up();
     await page.waitForFunction(`${BOAT}.physics.throttle === 0`);
     await preview.press(/^Stop recording/);
@@ -112,7 +112,7 @@ testInPreview(
       [-20, 20].map(x => LAKE_PROJECTION.unproject({x, y: -118})),
     );
     await preview.openTab('Live');
-    await page.getByLabel(/^Home: 0 m$/).waitFor();
+    await page.getByLabel(/^Home: 0\sm$/).waitFor();
     const joystick = preview.getByRole('slider', 'Joystick');
     const {x, y} = await getCenter(joystick);
     await page.mouse.move(x, y);

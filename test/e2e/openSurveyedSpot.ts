@@ -26,14 +26,14 @@ export async function openSurveyedSpot(preview: PreviewPage) {
     await tapMap(preview, home, corner);
   }
   await preview.press('10 m', 'radio');
-  await preview.waitForText(/^4 passes, 10 m apart/);
+  await preview.waitForText(/^4 passes, 10\sm apart/);
   assert.equal(await getContourLabels(preview).count(), 0);
   await preview.press('Preview trip');
   await preview.press('Start survey');
   await finishMission(preview);
 
   await tapMap(preview, getContourLabels(preview).first());
-  await preview.waitForText(/^[\d.,]+ m deep$/);
+  await preview.waitForText(/^[\d.,]+\sm deep$/);
   await preview.press('Save spot');
   await preview.fillField('Name', 'Ledge');
   await preview.press('Save');

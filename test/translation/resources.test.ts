@@ -36,6 +36,17 @@ test.each(['en', ...LANGUAGES])('%s has no empty text', language => {
   ).toEqual([]);
 });
 
+test.each(['en', ...LANGUAGES])(
+  '%s has a no-break space between a value and its unit',
+  language => {
+    expect(
+      listEntries(TRANSLATIONS[language]).filter(([, text]) =>
+        /(}}|\d) (%|k?m|ft|h|min|V|m?Ah|[MG][Bo])(?![\p{L}’])/u.test(text),
+      ),
+    ).toEqual([]);
+  },
+);
+
 test('the first supported language of the phone is used', () => {
   expect(createTranslator(['sv-SE', 'de-AT', 'en-GB']).t('common.cancel')).toBe(
     'Abbrechen',

@@ -56,7 +56,7 @@ export function BatterySection({
           title={t('devices.packCapacity.title')}
           subtitle={
             packCapacityMah
-              ? `${formatter.formatNumber(packCapacityMah)} mAh`
+              ? formatter.formatQuantity(packCapacityMah, 'mAh')
               : t('devices.battery.notSet')
           }
           onPress={() => setSheetName('capacity')}

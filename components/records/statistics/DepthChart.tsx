@@ -27,7 +27,7 @@ export function DepthChart({
   }
   const fractionDigits = Number.isInteger(bands[0].to - bands[0].from) ? 0 : 1;
   const bars = bands.map(({from, to, catchCount}) => ({
-    name: `${formatter.formatNumber(from, fractionDigits)}–${formatter.formatNumber(to, fractionDigits)} ${formatter.depthUnit}`,
+    name: `${formatter.formatNumber(from, fractionDigits)}–${formatter.formatQuantity(to, formatter.depthUnit, fractionDigits)}`,
     catchCount,
   }));
   const maxCount = getMaxCount(bars);

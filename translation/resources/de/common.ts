@@ -32,7 +32,7 @@ export const common: Translation['common'] = {
   locked: 'Gesperrt',
   unlockFeature: '{{feature}} ist gesperrt. Jetzt aktivieren',
   features: {sonar: 'Echolot', autopilot: 'Autopilot'},
-  wraps: '{{value}} Wraps',
+  wraps: '{{value}}\u00A0Wraps',
   locating: 'Deine Position wird ermittelt…',
   locationErrors: {
     permissionDenied:

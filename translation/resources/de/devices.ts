@@ -48,7 +48,7 @@ export const devices: Translation['devices'] = {
     left: 'L {{value}}',
     right: 'R {{value}}',
     percentage: '{{value}}\u00A0%',
-    voltage: '{{value}} V',
+    voltage: '{{value}}\u00A0V',
     label: 'Akku {{value}}',
     lowLabel: 'Akku schwach, {{value}}',
     title: 'Akku',

@@ -9,7 +9,7 @@ export const firmware: Translation['firmware'] = {
   installedVersion: 'Installiert',
   availableVersion: 'Verfügbar',
   notes: 'Das ist neu',
-  size: '{{size}} MB',
+  size: '{{size}}\u00A0MB',
   toDownload: 'Download',
   downloaded: 'Heruntergeladen',
   install: 'Installieren',
@@ -91,7 +91,7 @@ export const firmware: Translation['firmware'] = {
     imageTooLarge: {
       title: 'Update abgelehnt',
       message:
-        'Das Update ist größer als die {{maxSize}} MB, die Leadline installieren kann. An dein Gerät wurde nichts gesendet.',
+        'Das Update ist größer als die {{maxSize}}\u00A0MB, die Leadline installieren kann. An dein Gerät wurde nichts gesendet.',
     },
     downloadStalled: {
       title: 'Download abgebrochen',

@@ -288,7 +288,7 @@ export const transfer: Translation['transfer'] = {
   },
   errors: {
     fileTooLarge:
-      'Die Datei ist größer als die erlaubten {{megabytes}} MB. Exportiere sie in kleineren Teilen.',
+      'Die Datei ist größer als die erlaubten {{megabytes}}\u00A0MB. Exportiere sie in kleineren Teilen.',
     tooManySoundings:
       'Die Datei hat mehr als {{limit, number}} Tiefenmessungen. Exportiere sie in kleineren Teilen.',
     tooManyRecords:

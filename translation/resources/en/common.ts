@@ -28,7 +28,7 @@ export const common = {
   locked: 'Locked',
   unlockFeature: '{{feature}} is locked. Activate it',
   features: {sonar: 'Sonar', autopilot: 'Autopilot'},
-  wraps: '{{value}} wraps',
+  wraps: '{{value}}\u00A0wraps',
   locating: 'Finding your position…',
   locationErrors: {
     permissionDenied:

@@ -44,7 +44,7 @@ export const devices = {
     left: 'L {{value}}',
     right: 'R {{value}}',
     percentage: '{{value}}%',
-    voltage: '{{value}} V',
+    voltage: '{{value}}\u00A0V',
     label: 'Battery {{value}}',
     lowLabel: 'Battery low, {{value}}',
     title: 'Battery',

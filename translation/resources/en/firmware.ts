@@ -7,7 +7,7 @@ export const firmware = {
   installedVersion: 'Installed',
   availableVersion: 'Available',
   notes: 'What’s new',
-  size: '{{size}} MB',
+  size: '{{size}}\u00A0MB',
   toDownload: 'Download',
   downloaded: 'Downloaded',
   install: 'Install',
@@ -86,7 +86,7 @@ export const firmware = {
     imageTooLarge: {
       title: 'Update refused',
       message:
-        'The update is larger than the {{maxSize}} MB that Leadline can install. Nothing was sent to your device.',
+        'The update is larger than the {{maxSize}}\u00A0MB that Leadline can install. Nothing was sent to your device.',
     },
     downloadStalled: {
       title: 'The download stopped',

@@ -281,7 +281,7 @@ export const transfer = {
   },
   errors: {
     fileTooLarge:
-      'The file is over the {{megabytes}} MB limit. Export it in smaller parts.',
+      'The file is over the {{megabytes}}\u00A0MB limit. Export it in smaller parts.',
     tooManySoundings:
       'The file has over {{limit, number}} depth readings. Export it in smaller parts.',
     tooManyRecords:

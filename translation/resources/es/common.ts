@@ -30,7 +30,7 @@ export const common: Translation['common'] = {
   locked: 'Bloqueado',
   unlockFeature: '{{feature}}: función bloqueada. Actívala',
   features: {sonar: 'Sonda', autopilot: 'Autopiloto'},
-  wraps: '{{value}} vueltas',
+  wraps: '{{value}}\u00A0vueltas',
   locating: 'Buscando tu posición…',
   locationErrors: {
     permissionDenied:

@@ -47,7 +47,7 @@ export const devices: Translation['devices'] = {
     left: 'I {{value}}',
     right: 'D {{value}}',
     percentage: '{{value}}\u00A0%',
-    voltage: '{{value}} V',
+    voltage: '{{value}}\u00A0V',
     label: 'Batería {{value}}',
     lowLabel: 'Batería baja, {{value}}',
     title: 'Batería',

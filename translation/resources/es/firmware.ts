@@ -9,7 +9,7 @@ export const firmware: Translation['firmware'] = {
   installedVersion: 'Instalada',
   availableVersion: 'Disponible',
   notes: 'Novedades',
-  size: '{{size}} MB',
+  size: '{{size}}\u00A0MB',
   toDownload: 'Descarga',
   downloaded: 'Descargada',
   install: 'Instalar',
@@ -89,7 +89,7 @@ export const firmware: Translation['firmware'] = {
     imageTooLarge: {
       title: 'Actualización rechazada',
       message:
-        'La actualización supera los {{maxSize}} MB que Leadline puede instalar. No se ha enviado nada a tu equipo.',
+        'La actualización supera los {{maxSize}}\u00A0MB que Leadline puede instalar. No se ha enviado nada a tu equipo.',
     },
     downloadStalled: {
       title: 'La descarga se ha detenido',

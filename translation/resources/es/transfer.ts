@@ -288,7 +288,7 @@ export const transfer: Translation['transfer'] = {
   },
   errors: {
     fileTooLarge:
-      'El archivo supera el límite de {{megabytes}} MB. Expórtalo en partes más pequeñas.',
+      'El archivo supera el límite de {{megabytes}}\u00A0MB. Expórtalo en partes más pequeñas.',
     tooManySoundings:
       'El archivo tiene más de {{limit, number}} lecturas de profundidad. Expórtalo en partes más pequeñas.',
     tooManyRecords:

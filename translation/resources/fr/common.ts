@@ -31,7 +31,7 @@ export const common: Translation['common'] = {
   locked: 'Verrouillé',
   unlockFeature: '{{feature}} verrouillé. Activer',
   features: {sonar: 'Sondeur', autopilot: 'Pilote auto'},
-  wraps: '{{value}} tours',
+  wraps: '{{value}}\u00A0tours',
   locating: 'Recherche de votre position…',
   locationErrors: {
     permissionDenied:

@@ -47,7 +47,7 @@ export const devices: Translation['devices'] = {
     left: 'G {{value}}',
     right: 'D {{value}}',
     percentage: '{{value}}\u00A0%',
-    voltage: '{{value}} V',
+    voltage: '{{value}}\u00A0V',
     label: 'Batterie {{value}}',
     lowLabel: 'Batterie faible, {{value}}',
     title: 'Batterie',

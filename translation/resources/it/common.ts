@@ -30,7 +30,7 @@ export const common: Translation['common'] = {
   locked: 'Bloccato',
   unlockFeature: '{{feature}} bloccato. Attivalo',
   features: {sonar: 'Ecoscandaglio', autopilot: 'Autopilota'},
-  wraps: '{{value}} giri',
+  wraps: '{{value}}\u00A0giri',
   locating: 'Ricerca della tua posizione…',
   locationErrors: {
     permissionDenied:

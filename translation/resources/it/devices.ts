@@ -48,7 +48,7 @@ export const devices: Translation['devices'] = {
     left: 'SX {{value}}',
     right: 'DX {{value}}',
     percentage: '{{value}}%',
-    voltage: '{{value}} V',
+    voltage: '{{value}}\u00A0V',
     label: 'Batteria {{value}}',
     lowLabel: 'Batteria scarica, {{value}}',
     title: 'Batteria',

@@ -9,7 +9,7 @@ export const firmware: Translation['firmware'] = {
   installedVersion: 'Installata',
   availableVersion: 'Disponibile',
   notes: 'Novità',
-  size: '{{size}} MB',
+  size: '{{size}}\u00A0MB',
   toDownload: 'Download',
   downloaded: 'Scaricato',
   install: 'Installa',
@@ -90,7 +90,7 @@ export const firmware: Translation['firmware'] = {
     imageTooLarge: {
       title: 'Aggiornamento rifiutato',
       message:
-        'L’aggiornamento supera il limite di {{maxSize}} MB di Leadline. Al dispositivo non è stato inviato nulla.',
+        'L’aggiornamento supera il limite di {{maxSize}}\u00A0MB di Leadline. Al dispositivo non è stato inviato nulla.',
     },
     downloadStalled: {
       title: 'Il download si è fermato',

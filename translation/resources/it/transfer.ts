@@ -287,7 +287,7 @@ export const transfer: Translation['transfer'] = {
   },
   errors: {
     fileTooLarge:
-      'Il file supera il limite di {{megabytes}} MB. Esportalo in parti più piccole.',
+      'Il file supera il limite di {{megabytes}}\u00A0MB. Esportalo in parti più piccole.',
     tooManySoundings:
       'Il file ha più di {{limit, number}} letture di profondità. Esportalo in parti più piccole.',
     tooManyRecords:

@@ -32,7 +32,7 @@ export const common: Translation['common'] = {
   locked: 'Op slot',
   unlockFeature: '{{feature}} is vergrendeld. Nu activeren',
   features: {sonar: 'Fishfinder', autopilot: 'Autopiloot'},
-  wraps: '{{value}} wraps',
+  wraps: '{{value}}\u00A0wraps',
   locating: 'Je positie wordt bepaald…',
   locationErrors: {
     permissionDenied:

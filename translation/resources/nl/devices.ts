@@ -47,7 +47,7 @@ export const devices: Translation['devices'] = {
     left: 'L {{value}}',
     right: 'R {{value}}',
     percentage: '{{value}}%',
-    voltage: '{{value}} V',
+    voltage: '{{value}}\u00A0V',
     label: 'Accu {{value}}',
     lowLabel: 'Accu bijna leeg, {{value}}',
     title: 'Accu',

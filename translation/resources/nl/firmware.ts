@@ -9,7 +9,7 @@ export const firmware: Translation['firmware'] = {
   installedVersion: 'Geïnstalleerd',
   availableVersion: 'Beschikbaar',
   notes: 'Wat is er nieuw',
-  size: '{{size}} MB',
+  size: '{{size}}\u00A0MB',
   toDownload: 'Download',
   downloaded: 'Gedownload',
   install: 'Installeren',
@@ -91,7 +91,7 @@ export const firmware: Translation['firmware'] = {
     imageTooLarge: {
       title: 'Update geweigerd',
       message:
-        'De update is groter dan de {{maxSize}} MB die Leadline kan installeren. Er is niets naar je apparaat gestuurd.',
+        'De update is groter dan de {{maxSize}}\u00A0MB die Leadline kan installeren. Er is niets naar je apparaat gestuurd.',
     },
     downloadStalled: {
       title: 'De download is gestopt',

@@ -288,7 +288,7 @@ export const transfer: Translation['transfer'] = {
   },
   errors: {
     fileTooLarge:
-      'Het bestand is groter dan de limiet van {{megabytes}} MB. Exporteer het in kleinere delen.',
+      'Het bestand is groter dan de limiet van {{megabytes}}\u00A0MB. Exporteer het in kleinere delen.',
     tooManySoundings:
       'Het bestand heeft meer dan {{limit, number}} dieptemetingen. Exporteer het in kleinere delen.',
     tooManyRecords:
