@@ -65,7 +65,7 @@ function RouteDetail({route}: {route: Route}): ReactElement {
             value: formatter.formatDistance(getPathLengthM(waypoints)),
           },
           {
-            label: t('records.route.waypoints'),
+            label: t('records.route.waypoints', {count: waypoints.length}),
             value: formatter.formatNumber(waypoints.length),
           },
           {

@@ -136,7 +136,8 @@ export const records: Translation['records'] = {
     compareHint: 'Wähle zwei Scans zum Vergleichen.',
   },
   route: {
-    waypoints: 'Wegpunkte',
+    waypoints_one: 'Wegpunkt',
+    waypoints_other: 'Wegpunkte',
     waypointCount_one: '{{count}} Wegpunkt',
     waypointCount_other: '{{count}} Wegpunkte',
     waypoint: 'Wegpunkt {{number}}',

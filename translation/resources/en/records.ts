@@ -133,7 +133,8 @@ export const records = {
     compareHint: 'Pick two scans to compare.',
   },
   route: {
-    waypoints: 'Waypoints',
+    waypoints_one: 'Waypoint',
+    waypoints_other: 'Waypoints',
     waypointCount_one: '{{count}} waypoint',
     waypointCount_other: '{{count}} waypoints',
     waypoint: 'Waypoint {{number}}',

@@ -137,7 +137,8 @@ export const records: Translation['records'] = {
     compareHint: 'Elige dos sondeos para compararlos.',
   },
   route: {
-    waypoints: 'Waypoints',
+    waypoints_one: 'Waypoint',
+    waypoints_other: 'Waypoints',
     waypointCount_one: '{{count}} waypoint',
     waypointCount_other: '{{count}} waypoints',
     waypoint: 'Waypoint {{number}}',

@@ -138,7 +138,8 @@ export const records: Translation['records'] = {
     compareHint: 'Choisissez deux scans à comparer.',
   },
   route: {
-    waypoints: 'Étapes',
+    waypoints_one: 'Étape',
+    waypoints_other: 'Étapes',
     waypointCount_one: '{{count}} étape',
     waypointCount_other: '{{count}} étapes',
     waypoint: 'Étape {{number}}',

@@ -141,7 +141,8 @@ export const records: Translation['records'] = {
     compareHint: 'Scegli due scansioni da confrontare.',
   },
   route: {
-    waypoints: 'Waypoint',
+    waypoints_one: 'Waypoint',
+    waypoints_other: 'Waypoint',
     waypointCount_one: '{{count}} waypoint',
     waypointCount_other: '{{count}} waypoint',
     waypoint: 'Waypoint {{number}}',

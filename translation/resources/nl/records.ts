@@ -137,7 +137,8 @@ export const records: Translation['records'] = {
     compareHint: 'Kies twee scans om te vergelijken.',
   },
   route: {
-    waypoints: 'Waypoints',
+    waypoints_one: 'Waypoint',
+    waypoints_other: 'Waypoints',
     waypointCount_one: '{{count}} waypoint',
     waypointCount_other: '{{count}} waypoints',
     waypoint: 'Waypoint {{number}}',
