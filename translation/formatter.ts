@@ -98,7 +98,11 @@ export class Formatter {
   formatDepth(metres: number | null, fractionDigits = 1): string {
     return metres === null
       ? MISSING_VALUE
-      : this.formatQuantity(toDepthUnit(metres, this.depthUnit), this.depthUnit, fractionDigits);
+      : this.formatQuantity(
+          toDepthUnit(metres, this.depthUnit),
+          this.depthUnit,
+          fractionDigits,
+        );
   }
 
   /** A water level above or below the usual one, with its sign. */
@@ -109,7 +113,11 @@ export class Formatter {
   formatTemperature(celsius: number | null): string {
     return celsius === null
       ? MISSING_VALUE
-      : this.formatQuantity(toTempUnit(celsius, this.tempUnit), `°${this.tempUnit}`, 1);
+      : this.formatQuantity(
+          toTempUnit(celsius, this.tempUnit),
+          `°${this.tempUnit}`,
+          1,
+        );
   }
 
   formatDistance(metres: number | null, fractionDigits = 0): string {
@@ -119,7 +127,11 @@ export class Formatter {
     const {distanceUnit} = this.units;
     const {symbol, lengthM} = LONG_DISTANCE_UNITS[distanceUnit];
     return metres < lengthM
-      ? this.formatQuantity(toDistanceUnit(metres, distanceUnit), distanceUnit, fractionDigits)
+      ? this.formatQuantity(
+          toDistanceUnit(metres, distanceUnit),
+          distanceUnit,
+          fractionDigits,
+        )
       : this.formatQuantity(metres / lengthM, symbol, 1);
   }
 
@@ -152,14 +164,19 @@ export class Formatter {
     }
     const {pounds, ounces} = toPoundsAndOunces(weightKg);
     const poundsText = this.formatQuantity(pounds, 'lb');
- return ounces > 0 ? `${poundsText} ${this.formatQuantity(ounces, 'oz')}` : poundsText;
+    return ounces > 0
+      ? `${poundsText} ${this.formatQuantity(ounces, 'oz')}`
+      : poundsText;
   }
 
   formatArea(squareMetres: number): string {
     const {distanceUnit} = this.units;
     const {symbol, areaM2} = LARGE_AREA_UNITS[distanceUnit];
     return squareMetres < areaM2
-      ? this.formatQuantity(squareMetres * toDistanceUnit(1, distanceUnit) ** 2, `${distanceUnit}²`)
+      ? this.formatQuantity(
+          squareMetres * toDistanceUnit(1, distanceUnit) ** 2,
+          `${distanceUnit}²`,
+        )
       : this.formatQuantity(squareMetres / areaM2, symbol, 1);
   }
 
@@ -167,7 +184,11 @@ export class Formatter {
     const {speedUnit} = this.units;
     return metresPerSecond === null
       ? MISSING_VALUE
-      : this.formatQuantity(toSpeedUnit(metresPerSecond, speedUnit), speedUnit, 1);
+      : this.formatQuantity(
+          toSpeedUnit(metresPerSecond, speedUnit),
+          speedUnit,
+          1,
+        );
   }
 
   formatBearing(degrees: number | null): string {

@@ -41,7 +41,7 @@ test.each(['en', ...LANGUAGES])(
   language => {
     expect(
       listEntries(TRANSLATIONS[language]).filter(([, text]) =>
-        /(}}|\d) (%|k?m|ft|h|min|V|m?Ah|[MG][Bo])(?![\p{L}’])/u.test(text),
+        /(\}\}|\d) (%|k?m|ft|h|min|V|m?Ah|[MG][Bo])(?![\p{L}’])/u.test(text),
       ),
     ).toEqual([]);
   },

@@ -68,7 +68,9 @@ function VisitDetail({visit}: {visit: Visit}): ReactElement {
       <StatRow
         stats={[
           {
-            label: t('transfer.labels.catches', {count: totals?.catchCount ?? 0}),
+            label: t('transfer.labels.catches', {
+              count: totals?.catchCount ?? 0,
+            }),
             value: totals
               ? formatter.formatNumber(totals.catchCount)
               : MISSING_VALUE,

@@ -146,7 +146,10 @@ it('announces the depth when it changes, at most every five seconds', async () =
   for (const depthM of [3, 3.1, 4, 5, 5, 5, 5]) {
     await sendFrames(createFrames(1, () => ({depthM})));
   }
-  expect(announce.mock.calls).toEqual([['Depth 3.0\u00A0m'], ['Depth 5.0\u00A0m']]);
+  expect(announce.mock.calls).toEqual([
+    ['Depth 3.0\u00A0m'],
+    ['Depth 5.0\u00A0m'],
+  ]);
 });
 
 describe('the depth range', () => {

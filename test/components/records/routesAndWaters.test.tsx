@@ -38,6 +38,7 @@ test('an invalid route says so and offers no Go', async () => {
   await press('Routes', 'radio');
   await press('Margins');
   expect(screen.getByText(/cannot run/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Waypoint: 1')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Preview trip'})).toBeNull();
 });
 
