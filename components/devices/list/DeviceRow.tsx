@@ -97,14 +97,13 @@ export function DeviceRow({
         )}
       </View>
       {state === 'disconnected' && failure && (
-        <>
-          <FailureBanner device={device} failure={failure} />
+        <FailureBanner device={device} failure={failure}>
           <Button
             icon="refresh"
             label={t('devices.reconnect')}
             onPress={() => connect(device)}
           />
-        </>
+        </FailureBanner>
       )}
     </View>
   );

@@ -1,7 +1,14 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter, ScrollView, TextInput} from 'react-native';
+import {
+  DeviceEventEmitter,
+  ScrollView,
+  Text,
+  TextInput,
+  View,
+} from 'react-native';
 
 import {FormScrollView} from '../../../../components/generic/forms/FormScrollView';
+import {ScrollIntoView} from '../../../../components/generic/layout/ScrollIntoView';
 
 test('scrolls the focused field above the keyboard', () => {
   const field = {measureLayout: (_, onSuccess) => onSuccess(0, 500, 300, 48)};
@@ -15,4 +22,33 @@ test('scrolls the focused field above the keyboard', () => {
 
   // The field's lower edge, 548, and a margin of 32 end at the viewport's height.
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({y: 280});
+});
+
+test.each([
+  ['below the viewport', 500, 100, 308],
+  ['higher than the viewport', 500, 400, 492],
+  ['in view', 100, 100, 0],
+])('shows a failure that is %s', (_name, y, height, expectedOffset) => {
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((_, onSuccess) => onSuccess(0, y, 300, height));
+  render(
+    <FormScrollView testID="form">
+      <ScrollIntoView>
+        <Text>No answer</Text>
+      </ScrollIntoView>
+    </FormScrollView>,
+  );
+
+  fireEvent(screen.getByTestId('form'), 'layout', {
+    nativeEvent: {layout: {height: 300}},
+  });
+  fireEvent(screen.getByText('No answer'), 'layout', {
+    nativeEvent: {layout: {height}},
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: expectedOffset,
+    animated: false,
+  });
 });
