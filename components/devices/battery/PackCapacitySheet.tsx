@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {PACK_CAPACITY_RANGE_MAH} from '../../../models/battery';
 import type {Device} from '../../../models/device';
-import {SingleFieldForm} from '../../generic/forms/SingleFieldForm';
 import {useServices} from '../../generic/hooks/useServices';
-import {Sheet} from '../../generic/overlays/Sheet';
+import {SingleFieldSheet} from '../../generic/overlays/SingleFieldSheet';
 
 interface PackCapacitySheetProps {
   device: Device;
@@ -25,19 +24,18 @@ export function PackCapacitySheet({
   const {t} = useTranslation();
   const {connections} = useServices();
   return (
-    <Sheet visible title={t('devices.packCapacity.title')} onClose={onClose}>
-      <SingleFieldForm
-        label={t('devices.packCapacity.field')}
-        hint={t('devices.packCapacity.hint')}
-        error={t('devices.packCapacity.error', {...PACK_CAPACITY_RANGE_MAH})}
-        initialText={String(device.packCapacityMah ?? '')}
-        parseText={parseCapacityMah}
-        inputMode="numeric"
-        onSave={packCapacityMah =>
-          connections.updateDevice(device.id, {packCapacityMah})
-        }
-        onSaved={onClose}
-      />
-    </Sheet>
+    <SingleFieldSheet
+      title={t('devices.packCapacity.title')}
+      label={t('devices.packCapacity.field')}
+      hint={t('devices.packCapacity.hint')}
+      error={t('devices.packCapacity.error', {...PACK_CAPACITY_RANGE_MAH})}
+      initialText={String(device.packCapacityMah ?? '')}
+      parseText={parseCapacityMah}
+      inputMode="numeric"
+      onSave={packCapacityMah =>
+        connections.updateDevice(device.id, {packCapacityMah})
+      }
+      onClose={onClose}
+    />
   );
 }

@@ -3,10 +3,9 @@ import {type ReactElement, useState} from 'react';
 import {fromDepthUnit, parseDecimal} from '../../../models/units';
 import {AppText} from '../display/AppText';
 import {Icon, type IconName} from '../display/Icon';
-import {SingleFieldForm} from './SingleFieldForm';
 import {useFormatter} from '../hooks/useFormatter';
 import {ListRow} from '../layout/ListRow';
-import {Sheet} from '../overlays/Sheet';
+import {SingleFieldSheet} from '../overlays/SingleFieldSheet';
 
 interface LengthRowProps {
   icon?: IconName;
@@ -62,18 +61,17 @@ export function LengthRow({
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <Sheet visible title={title} onClose={closeSheet}>
-          <SingleFieldForm
-            label={fieldLabel}
-            hint={hint}
-            error={rangeError}
-            initialText={formatter.formatDepthValue(valueM, 2)}
-            parseText={parseLengthM}
-            inputMode="decimal"
-            onSave={onSave}
-            onSaved={closeSheet}
-          />
-        </Sheet>
+        <SingleFieldSheet
+          title={title}
+          label={fieldLabel}
+          hint={hint}
+          error={rangeError}
+          initialText={formatter.formatDepthValue(valueM, 2)}
+          parseText={parseLengthM}
+          inputMode="decimal"
+          onSave={onSave}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -1,10 +1,8 @@
-import {type PropsWithChildren, type ReactElement, useRef} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {MAX_NAME_LENGTH, nameSchema} from '../../../models/spot';
-import {SingleFieldForm} from '../forms/SingleFieldForm';
-import {Columns} from '../layout/Columns';
-import {Sheet} from './Sheet';
+import {SingleFieldSheet} from './SingleFieldSheet';
 import {useConfirmDiscard} from './useConfirmDiscard';
 
 interface NameSheetProps {
@@ -25,37 +23,19 @@ export function NameSheet({
 }: PropsWithChildren<NameSheetProps>): ReactElement {
   const {t} = useTranslation();
   const confirmDiscard = useConfirmDiscard();
-  const typedName = useRef(initialName);
-  const requestClose = async (): Promise<void> => {
-    if (typedName.current === initialName || (await confirmDiscard())) {
-      onClose();
-    }
-  };
-  const form = (
-    <SingleFieldForm
+  return (
+    <SingleFieldSheet
+      title={title}
       label={t('common.name')}
       error={t('common.nameError', {max: MAX_NAME_LENGTH})}
       initialText={initialName}
       parseText={text => nameSchema.safeParse(text).data ?? null}
       autoFocus={initialName === ''}
       returnKeyType="done"
-      onChangeText={name => {
-        typedName.current = name;
-      }}
+      confirmDiscard={confirmDiscard}
       onSave={onSave}
-      onSaved={onClose}
-    />
-  );
-  return (
-    <Sheet visible title={title} onClose={requestClose}>
-      {children ? (
-        <Columns isInSheet>
-          <>{children}</>
-          {form}
-        </Columns>
-      ) : (
-        form
-      )}
-    </Sheet>
+      onClose={onClose}>
+      {children}
+    </SingleFieldSheet>
   );
 }
