@@ -1,11 +1,15 @@
-import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {Fragment, type ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import type {Device} from '../../../models/device';
 import type {CorrectionOutcome} from '../../../services/boat/CorrectionService';
 import {SPACING} from '../../../stylesheets';
 import {useLayout} from '../../generic/hooks/useLayout';
+import {Columns} from '../../generic/layout/Columns';
 import {Screen} from '../../generic/layout/Screen';
+import {getDeviceShape} from '../artwork/deviceShapes';
+import {LakeScene} from '../artwork/LakeScene';
+import type {LinkState} from '../artwork/LinkShape';
 import {FailureBanner} from '../FailureBanner';
 import {useLinkState} from '../useDevice';
 import {BoatFacts} from './BoatFacts';
@@ -14,6 +18,15 @@ import {OutcomeBanner} from './OutcomeBanner';
 import {ProblemList} from './ProblemList';
 import {useBoatCheck} from './useBoatCheck';
 import {VerdictCard} from './VerdictCard';
+import type {Verdict} from './verdicts';
+
+/** On a tablet, the lake scene fills the pane of a verdict that lists no problems. */
+const SCENE_LINKS: Partial<Record<Verdict, LinkState>> = {
+  passed: 'connected',
+  checking: 'searching',
+  unreadable: 'failed',
+  disconnected: 'failed',
+};
 
 interface ReportPageProps {
   device: Device;
@@ -22,33 +35,46 @@ interface ReportPageProps {
 
 /** One page for every verdict, so that an open sheet keeps its input when the link drops. */
 export function ReportPage({device, outcome}: ReportPageProps): ReactElement {
-  const {isLandscape} = useLayout();
+  const {isLandscape, isShort, isTablet} = useLayout();
   const check = useBoatCheck(device.id);
   const {state, failure} = useLinkState(device.id);
-  const action = <MainAction device={device} check={check} />;
   const card = <VerdictCard verdict={check.verdict} />;
+  const sceneLink = SCENE_LINKS[check.verdict];
+  // A phone in landscape has its second pane in `aside`.
+  const Panes = isTablet ? Columns : Fragment;
   return (
     <Screen
-      footer={!isLandscape && action}
+      wide
+      footer={
+        <View style={styles.action}>
+          <MainAction device={device} check={check} />
+        </View>
+      }
       aside={
-        isLandscape && (
-          <ScrollView contentContainerStyle={styles.aside}>
-            {card}
-            {action}
-          </ScrollView>
+        isShort && (
+          <ScrollView contentContainerStyle={styles.aside}>{card}</ScrollView>
         )
-      }>
-      {!isLandscape && card}
-      {outcome && <OutcomeBanner outcome={outcome} check={check} />}
-      {state === 'disconnected' && failure && (
-        <FailureBanner device={device} failure={failure} />
-      )}
-      <ProblemList device={device} problems={check.problems} />
-      <BoatFacts device={device} />
+      }
+      isFooterAside={isShort}>
+      <Panes>
+        <>
+          {!isShort && card}
+          {outcome && <OutcomeBanner outcome={outcome} check={check} />}
+          {state === 'disconnected' && failure && (
+            <FailureBanner device={device} failure={failure} />
+          )}
+          <ProblemList device={device} problems={check.problems} />
+          {isTablet && isLandscape && sceneLink && (
+            <LakeScene shape={getDeviceShape(device)} link={sceneLink} />
+          )}
+        </>
+        <BoatFacts device={device} />
+      </Panes>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  aside: {gap: SPACING.md, padding: SPACING.lg},
+  aside: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  action: {width: '100%', maxWidth: 480, alignSelf: 'center', gap: SPACING.sm},
 });

@@ -36,6 +36,13 @@ function useReport(deviceId: string): BoatCheckReport | null {
   });
 }
 
+/** A problem that locks driving or trips takes precedence over a pending reboot. */
+function getVerdict({problems}: BoatCheckReport): Verdict {
+  const verdict = problems.at(0)?.blocks ?? 'passed';
+  const isRebootPending = problems.some(({code}) => code === 'rebootPending');
+  return verdict === 'nothing' && isRebootPending ? 'rebootPending' : verdict;
+}
+
 /** A report comes only from a live status, because the settings can change while there is no link. */
 export function useBoatCheck(deviceId: string): BoatCheck {
   const isLinked = useLinkState(deviceId).state === 'connected';
@@ -47,5 +54,5 @@ export function useBoatCheck(deviceId: string): BoatCheck {
   if (!report) {
     return {...EMPTY_REPORT, verdict: hasTimedOut ? 'unreadable' : 'checking'};
   }
-  return {...report, verdict: report.problems.at(0)?.blocks ?? 'passed'};
+  return {...report, verdict: getVerdict(report)};
 }

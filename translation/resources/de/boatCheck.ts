@@ -32,6 +32,11 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Fast geschafft',
       message: 'Was noch offen ist, kann dir den Ansitz verderben.',
     },
+    rebootPending: {
+      title: 'Neustart nötig',
+      message:
+        'Die Korrektur ist erst abgeschlossen, wenn das Boot neu gestartet ist.',
+    },
     passed: {
       title: 'Alles in Ordnung',
       message: 'In den Einstellungen des Boots gibt es nichts zu korrigieren.',

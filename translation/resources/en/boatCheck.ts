@@ -29,6 +29,10 @@ export const boatCheck = {
       title: 'Almost there',
       message: 'What is left could still spoil a session.',
     },
+    rebootPending: {
+      title: 'Restart needed',
+      message: 'The correction is not finished until the boat has restarted.',
+    },
     passed: {
       title: 'All good',
       message: 'Leadline found nothing to correct in the boat’s settings.',

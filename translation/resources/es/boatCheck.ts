@@ -31,6 +31,10 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Casi listo',
       message: 'Lo que queda aún podría estropearte la jornada.',
     },
+    rebootPending: {
+      title: 'Falta reiniciar',
+      message: 'La corrección no termina hasta que el barco se reinicie.',
+    },
     passed: {
       title: 'Todo en orden',
       message: 'Leadline no ha encontrado nada que corregir en los ajustes.',

@@ -31,6 +31,11 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Presque prêt',
       message: 'Ce qui reste pourrait encore gâcher une session.',
     },
+    rebootPending: {
+      title: 'Redémarrage requis',
+      message:
+        'La correction ne sera terminée qu’après le redémarrage du bateau.',
+    },
     passed: {
       title: 'Tout est bon',
       message:

@@ -32,6 +32,10 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Quasi pronto',
       message: 'Ciò che resta può ancora rovinarti la pescata.',
     },
+    rebootPending: {
+      title: 'Serve un riavvio',
+      message: 'La correzione è completa solo dopo il riavvio del barchino.',
+    },
     passed: {
       title: 'Tutto a posto',
       message:

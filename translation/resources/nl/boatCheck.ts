@@ -31,6 +31,10 @@ export const boatCheck: Translation['boatCheck'] = {
       title: 'Bijna klaar',
       message: 'Wat nog overblijft, kan je sessie verpesten.',
     },
+    rebootPending: {
+      title: 'Herstart nodig',
+      message: 'De correctie is pas klaar als de boot opnieuw is opgestart.',
+    },
     passed: {
       title: 'Alles in orde',
       message: 'Leadline vond niets om te herstellen in de instellingen.',

@@ -169,6 +169,7 @@ describe('a correction', () => {
     await pressCorrect();
 
     await waitForText('The boat has not restarted');
+    await waitForText('Restart needed');
     expect(rover.rebootCount).toBe(0);
   });
 
