@@ -1,4 +1,9 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../stylesheets';
@@ -12,6 +17,20 @@ import type {LinkState} from './artwork/LinkShape';
 
 const MAX_COLUMN_WIDTH = 480;
 const COMPACT_SCENE_HEIGHT = 132;
+/** A lower pane, which includes its padding, crops the device out of the scene. */
+const MIN_SCENE_PANE_HEIGHT = 112;
+
+/** Takes the height that the buttons leave, and stays empty if that is too little. */
+function ScenePane({children}: PropsWithChildren): ReactElement {
+  const [height, setHeight] = useState(Infinity);
+  return (
+    <View
+      style={styles.aside}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      {height >= MIN_SCENE_PANE_HEIGHT && children}
+    </View>
+  );
+}
 
 interface IllustratedPageProps {
   shape: ShapeName;
@@ -44,7 +63,7 @@ export function IllustratedPage({
     <Screen
       wide
       footer={!isTablet && footer}
-      aside={isShort && <View style={styles.aside}>{scene}</View>}
+      aside={isShort && <ScenePane>{scene}</ScenePane>}
       isFooterAside={isShort}>
       <View
         style={[

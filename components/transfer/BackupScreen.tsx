@@ -175,18 +175,19 @@ function BackupBanner({missingFileCounts}: BackupResult): ReactElement {
   );
 }
 
+/** The warnings come first, because the end of the text may need scrolling. */
 function getConfirmationText(t: TFunction, preview: RestorePreview): string {
   const currentRecords = getCountsText(t, preview.currentCounts);
   const backupRecords =
     getCountsText(t, preview.backupCounts) || t('transfer.backup.settingsOnly');
   const missingRecords = getCountsText(t, preview.missingFileCounts);
   return [
-    t('transfer.backup.confirmContents', {records: backupRecords}),
-    missingRecords &&
-      t('transfer.backup.missingFiles', {records: missingRecords}),
     currentRecords
       ? t('transfer.backup.confirmLoss', {records: currentRecords})
       : t('transfer.backup.confirmSettings'),
+    missingRecords &&
+      t('transfer.backup.missingFiles', {records: missingRecords}),
+    t('transfer.backup.confirmContents', {records: backupRecords}),
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -204,21 +205,24 @@ function BackupAction({
   message,
   children,
 }: PropsWithChildren<BackupActionProps>): ReactElement {
+  // In a short window, the buttons precede the message to stay in view below a banner.
+  const {isShort} = useLayout();
   return (
     <View style={styles.action}>
       <View style={styles.heading}>
         <Icon name={icon} color="accent" />
         <AppText
-          variant="heading"
+          variant={isShort ? 'strong' : 'heading'}
           accessibilityRole="header"
           style={styles.title}>
           {title}
         </AppText>
       </View>
+      {isShort && children}
       <AppText color="secondaryText" style={styles.message}>
         {message}
       </AppText>
-      {children}
+      {!isShort && children}
     </View>
   );
 }

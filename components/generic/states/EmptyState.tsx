@@ -1,11 +1,15 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
 import {Button, type ButtonProps} from '../buttons/Button';
 import {AppText} from '../display/AppText';
 import type {IconName} from '../display/Icon';
 import {Illustration} from '../display/Illustration';
+
+const TEXT_WIDTH = 320;
+/** In a lower window the text takes more width, so that the action below it stays in view. */
+const MIN_NARROW_TEXT_WINDOW_HEIGHT = 480;
 
 interface EmptyStateProps {
   /** Shown in the standard illustration. */
@@ -26,10 +30,13 @@ export function EmptyState({
   action,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
+  const isTextWide =
+    useWindowDimensions().height < MIN_NARROW_TEXT_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
       {illustration ?? (icon && <Illustration icon={icon} />)}
-      <View style={styles.text}>
+      <View
+        style={[styles.text, isTextWide ? styles.wideText : styles.narrowText]}>
         {title !== undefined && (
           <AppText variant="heading" align="center" accessibilityRole="header">
             {title}
@@ -62,7 +69,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  text: {width: 320, maxWidth: '100%', gap: SPACING.sm},
+  text: {gap: SPACING.sm},
+  narrowText: {width: TEXT_WIDTH, maxWidth: '100%'},
+  wideText: {flexBasis: TEXT_WIDTH, flexGrow: 1, flexShrink: 1, maxWidth: 500},
   actions: {
     alignSelf: 'center',
     minWidth: 200,

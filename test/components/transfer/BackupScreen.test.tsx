@@ -64,17 +64,17 @@ describe('Backup', () => {
     test('a restore warns before it replaces anything', async () => {
       await press('Choose a backup');
       expect(
-        screen.getByText(/In the backup.*files were missing.*1 scan/s),
+        screen.getByText(/files were missing.*1 scan.*In the backup/s),
       ).toBeOnTheScreen();
     });
   });
 
-  test('a restore first names the restored and the deleted records', async () => {
+  test('a restore first names the deleted records, then the restored ones', async () => {
     await press('Share');
     await runInApp(() => createSpot(records, {name: 'Newer'}));
     await press('Choose a backup');
     expect(
-      screen.getByText(/In the backup: 1 spot\..*will be deleted: 2 spots/s),
+      screen.getByText(/will be deleted: 2 spots.*In the backup: 1 spot\./s),
     ).toBeOnTheScreen();
   });
 
