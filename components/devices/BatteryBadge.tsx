@@ -26,6 +26,8 @@ interface BatteryBadgeProps {
   reading: BatteryReading | null;
   /** Greys out a reading that is no longer live. */
   isStale?: boolean;
+  /** Puts R below L. */
+  isStacked?: boolean;
 }
 
 /** One pack, or L and R, in the user's unit. */
@@ -33,6 +35,7 @@ export function BatteryBadge({
   device,
   reading,
   isStale = false,
+  isStacked = false,
 }: BatteryBadgeProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -54,7 +57,7 @@ export function BatteryBadge({
   }
 
   return (
-    <View style={styles.badge}>
+    <View style={isStacked ? styles.stackedBadge : styles.badge}>
       {packs.map((pack, index) => (
         <PackReading
           key={SIDES[index]}
@@ -153,6 +156,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
   },
+  stackedBadge: {alignItems: 'flex-start', gap: 2},
   pack: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   lowPack: {paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs},
   value: {fontVariant: ['tabular-nums']},

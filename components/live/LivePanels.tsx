@@ -11,6 +11,7 @@ import {BUTTON_COLUMN_WIDTH_DP} from '../map/view/CameraButtons';
 import {BoatChips} from './boat/BoatChips';
 import {BoatDashboard} from './boat/BoatDashboard';
 import {BoatPanel} from './boat/BoatPanel';
+import {Joystick} from './boat/Joystick';
 import {RodRow} from './boat/RodRow';
 import {useJoystickRowStyle} from './boat/useJoystickRowStyle';
 import {LiveLaunchSiteOffer} from './LiveLaunchSiteOffer';
@@ -63,11 +64,15 @@ function Panels({hasRods, isLow}: PanelsProps): ReactElement {
   }
   if (layout === 'boat') {
     return (
-      <>
-        <LiveNotices />
-        <LiveLaunchSiteOffer style={styles.stackedOffer} />
-        <DashboardArea />
-      </>
+      <View style={[styles.fill, isLandscape && rowStyle]}>
+        <View style={styles.fill}>
+          <LiveNotices />
+          <LiveLaunchSiteOffer style={styles.stackedOffer} />
+          <DashboardArea />
+        </View>
+        {/* Beside the notices and the rods, which therefore take none of its height. */}
+        {isLandscape && <Joystick style={styles.joystickColumn} />}
+      </View>
     );
   }
   const MainPanel =
@@ -75,9 +80,9 @@ function Panels({hasRods, isLow}: PanelsProps): ReactElement {
       ? MapPanel
       : SonarPanel;
   const hasSidePanel = layout === 'sonarAndBoat' || layout === 'mapAndBoat';
-  // The rods and the dock take the readouts' height, not the picture's.
-  const hasPanelReadouts =
-    isTablet || !(hasRods || isLow || (hasMission && !isLandscape));
+  // The picture keeps its height: the rods replace the readouts, and the autopilot bar replaces both.
+  const isCompact = hasMission && !isLandscape && !isTablet;
+  const hasPanelReadouts = isTablet || !(hasRods || isLow || isCompact);
   return (
     <>
       <View testID="livePanels" style={[styles.fill, isLandscape && rowStyle]}>
@@ -96,7 +101,10 @@ function Panels({hasRods, isLow}: PanelsProps): ReactElement {
           </View>
         </View>
         {hasSidePanel && (
-          <SidePanel hasRods={hasRods} hasReadouts={hasPanelReadouts} />
+          <SidePanel
+            hasRods={hasRods && !isCompact}
+            hasReadouts={hasPanelReadouts}
+          />
         )}
         {layout === 'sonarAndMap' && (
           <View style={styles.map}>
@@ -115,7 +123,7 @@ function Panels({hasRods, isLow}: PanelsProps): ReactElement {
   );
 }
 
-/** Measured below the notices, which would otherwise push the joystick under the rods. */
+/** Measured below the notices, which would otherwise push the controls under the rods. */
 function DashboardArea(): ReactElement {
   const {isLandscape} = useLayout();
   const {hasRods, onLayout} = useLiveArea();
@@ -162,6 +170,7 @@ const styles = StyleSheet.create({
   map: {flex: 0.85},
   // Under an alert in a low window, the tiles would otherwise cover the notice.
   dashboard: {flex: 1, overflow: 'hidden'},
+  joystickColumn: {flex: 0.38, margin: SPACING.sm},
   stackedOffer: {alignSelf: 'center', margin: SPACING.xs},
   // Beside the depth and over the surface clutter, so that the picture keeps its height.
   floatingOffer: {
@@ -172,7 +181,8 @@ const styles = StyleSheet.create({
   },
   mapOffer: {right: BUTTON_COLUMN_WIDTH_DP + SPACING.xs},
   phonePanel: {flexGrow: 1, flexShrink: 1},
-  phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '56%'},
+  // At 640 dp, this fits three columns of tiles beside the paused picture's six buttons.
+  phoneColumn: {width: PHONE_PANEL_WIDTH, maxWidth: '53.8%'},
   tabletColumn: {width: TABLET_PANEL_WIDTH},
   tabletRow: {minHeight: 300},
   tabletPanel: {width: TABLET_PANEL_WIDTH, minHeight: TABLET_PANEL_HEIGHT},

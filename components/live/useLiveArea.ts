@@ -15,7 +15,7 @@ interface LiveArea {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-/** What fits in the view that takes `onLayout`, which spans the window's width. */
+/** What fits in the view that takes `onLayout`, which spans the window's width in portrait and most of it in landscape. */
 export function useLiveArea(): LiveArea {
   const window = useLayout();
   const [size, setSize] = useState({height: Infinity, isLandscape: false});
@@ -32,7 +32,8 @@ export function useLiveArea(): LiveArea {
     }) => {
       // A hidden tab reports no size.
       if (height) {
-        const isLandscape = width > (window.width + window.height) / 2;
+        const isLandscape =
+          Math.floor(width) > Math.ceil(Math.min(window.width, window.height));
         setSize({height, isLandscape});
       }
     },

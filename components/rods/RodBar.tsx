@@ -1,12 +1,15 @@
 import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {DRIVING_TOUCH_TARGET, SPACING, TOUCH_TARGET} from '../../stylesheets';
 import {useRods} from '../queries/useRods';
+import {FishButton} from './FishButton';
+import {FishSheet} from './FishSheet';
 import {HoldCallout} from './HoldCallout';
 import {RodButton} from './RodButton';
 import {RodSheet} from './RodSheet';
-import {SharedFishButton} from './SharedFishButton';
+import {useRodCardStyles} from './useRodCardStyles';
 
 const COLUMN_PITCH = TOUCH_TARGET + SPACING.xs;
 /** With its own Fish. */
@@ -17,10 +20,13 @@ const MIN_BAR_WIDTH = 336;
 
 /** A button for each rod of the current water, in one row, or in a column where it is narrow. */
 export function RodBar(): ReactElement | null {
+  const {t} = useTranslation();
+  const cardStyles = useRodCardStyles();
   const rods = useRods();
   const [width, setWidth] = useState(MIN_BAR_WIDTH);
   const [openRodId, setOpenRodId] = useState<string | null>(null);
   const [heldRodId, setHeldRodId] = useState<string | null>(null);
+  const [isFishSheetVisible, setFishSheetVisible] = useState(false);
   if (rods.length === 0) {
     return null;
   }
@@ -52,12 +58,22 @@ export function RodBar(): ReactElement | null {
             onHoldingChange={isHeld => setHeldRodId(isHeld ? rod.id : null)}
           />
         ))}
-        <SharedFishButton rods={rods} isHidden={hasFishButtons} />
+        {!hasFishButtons && (
+          <FishButton
+            accessibilityLabel={t('catches.fish')}
+            style={cardStyles.card}
+            onPress={() => setFishSheetVisible(true)}
+          />
+        )}
         {heldRod && (
           <HoldCallout key={heldRod.id} rod={heldRod} isBeside={isColumn} />
         )}
       </View>
       {openRod && <RodSheet rod={openRod} onClose={() => setOpenRodId(null)} />}
+      <FishSheet
+        visible={isFishSheetVisible}
+        onClose={() => setFishSheetVisible(false)}
+      />
     </View>
   );
 }

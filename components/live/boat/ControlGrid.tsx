@@ -10,6 +10,7 @@ import {useBoat} from '../../autopilot/useBoat';
 import {HopperTile} from './HopperTile';
 import {
   ArmingTile,
+  FishTile,
   LightsTile,
   OutputSetupTile,
   ReturnTile,
@@ -19,18 +20,23 @@ import {
 const MAX_TILE_HEIGHT = 88;
 
 interface ControlGridProps {
-  /** A third column is added when the tiles need more rows than this. */
+  /** Columns are added, up to `maxColumnCount`, when the tiles need more rows than this. */
   preferredRowCount: number;
+  maxColumnCount?: number;
   /** Rendered above the tiles, at their width. */
   children?: ReactNode;
   /** False when the sonar panel is on screen with its own Save spot. */
   hasSaveSpot: boolean;
+  /** Adds a Fish tile, unless that takes more than `preferredRowCount` rows. */
+  onFishPress?(): void;
 }
 
 /** The tiles that this boat's capabilities call for. */
 export function ControlGrid({
   preferredRowCount,
+  maxColumnCount = 3,
   hasSaveSpot,
+  onFishPress,
   children,
 }: ControlGridProps): ReactElement {
   const deviceId = useBoat(boat => boat?.device.id);
@@ -55,11 +61,14 @@ export function ControlGrid({
     controls.hasArming && <ArmingTile key="arming" disabled={disabled} />,
     hasSaveSpot && <SaveSpotTile key="saveSpot" />,
   ].filter(Boolean);
+  if (onFishPress && tiles.length < preferredRowCount * maxColumnCount) {
+    tiles.push(<FishTile key="fish" onPress={onFishPress} />);
+  }
 
   const columnCount = clamp(
     Math.ceil(tiles.length / preferredRowCount),
     tiles.length > 2 ? 2 : 1,
-    3,
+    maxColumnCount,
   );
   const minWidth =
     columnCount * (DRIVING_TOUCH_TARGET + SPACING.sm) - SPACING.sm;

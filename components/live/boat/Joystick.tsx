@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useStore} from 'zustand';
@@ -40,7 +45,11 @@ const ACTIONS = [
 ] as const;
 
 /** Fills the space that it is given; absent on a boat that cannot be driven from the app. */
-export function Joystick(): ReactElement | null {
+export function Joystick({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const {hasJoystick} = useBoat(boat => getBoatControls(boat?.device));
   const blockedDeviceId = useBoat(boat =>
     isConnected(boat) && isDrivingBlocked(boat?.status)
@@ -51,7 +60,7 @@ export function Joystick(): ReactElement | null {
     boat => isConnected(boat) && boat?.status?.armed === false,
   );
   return hasJoystick ? (
-    <SquareFrame minSize={MIN_SIZE} maxSize={MAX_SIZE}>
+    <SquareFrame minSize={MIN_SIZE} maxSize={MAX_SIZE} style={style}>
       {size => (
         <>
           <JoystickPad

@@ -16,7 +16,7 @@ export function RodRow({isLast = false}: {isLast?: boolean}): ReactElement {
 
 const useStyles = createThemedStyles(({colors}) => ({
   row: {
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.sm,
     backgroundColor: colors.surface,
   },

@@ -116,6 +116,19 @@ export function SaveSpotTile(): ReactElement {
   );
 }
 
+export function FishTile({onPress}: {onPress(): void}): ReactElement {
+  const {t} = useTranslation();
+  const label = t('catches.fish');
+  return (
+    <ControlTile
+      icon="fish"
+      label={label}
+      accessibilityLabel={label}
+      onPress={onPress}
+    />
+  );
+}
+
 export function OutputSetupTile({deviceId}: {deviceId: string}): ReactElement {
   const {t} = useTranslation();
   const device = useDevice(deviceId);

@@ -61,6 +61,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   stackedSwitch: {
     flexDirection: 'column',
     gap: 0,
-    paddingHorizontal: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.xs,
   },
 }));

@@ -1,5 +1,8 @@
 import type {SimulatedDevices} from '../../simulators/createSimulation';
+import {fillSonarHistory} from '../fillSonarHistory';
 import type {Scene, SceneContext} from '../Scene';
+
+const PING_COUNT = 300;
 
 async function openLake(
   {preview, t}: SceneContext,
@@ -53,6 +56,25 @@ export const scenes: Record<string, Scene> = {
     await preview.setFailure('signalLoss', true);
     await preview.waitForText(t('autopilot.lost.failsafe'));
     await capture('rods-link-lost');
+  },
+
+  async twoDevices(context) {
+    const {preview, t, capture} = context;
+    await openLake(context, 'fullBoat');
+    await acceptLaunchSite(context);
+    await preview.evaluate(({connectDevice}) => connectDevice('wifiSonar'));
+    await preview.openTab(t('common.tabs.live'));
+    await fillSonarHistory(preview, PING_COUNT);
+    await capture('rods-live-two-devices');
+    await preview.hold(t('rods.bait', {number: 3}));
+    await preview.press(t('autopilot.sendBoat.confirm'));
+    await preview.getByRole('button', t('autopilot.pause')).waitFor();
+    await preview.openTab(t('common.tabs.live'));
+    await preview.press(t('autopilot.pause'));
+    await capture('rods-live-trip');
+    await preview.press(t('sonar.record'));
+    await preview.press(t('sonar.pause'));
+    await capture('rods-live-paused-recording');
   },
 
   async arming(context) {

@@ -45,9 +45,11 @@ export async function touchButton(name) {
 
 export async function holdButton(name, durationMs = 1000) {
   await touchButton(name);
+  // Read once: the test ID is unregistered if another tab's button with this name unmounts.
+  const gesture = getByGestureTestId(name);
   await advanceTime(durationMs);
-  await callGestureCallback(name, 'onStart');
-  await callGestureCallback(name, 'onFinalize');
+  await runInApp(() => gesture.handlers.onStart({}));
+  await runInApp(() => gesture.handlers.onFinalize({}));
 }
 
 /** Puts a finger on the pad, `y` below its top edge. */

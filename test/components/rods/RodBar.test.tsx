@@ -220,6 +220,23 @@ it('leaves Add spot as the only tool of the map during a trip', async () => {
   expect(screen.queryByRole('button', {name: 'Route'})).toBeNull();
 });
 
+it('logs a fish on Live during a trip, when a tile replaces the rods', async () => {
+  const {services} = await openWithBoat('leadline');
+  await holdButton('Bait rod 1');
+  await advanceTime(1000);
+  await openTab('Live');
+  expect(screen.queryByRole('button', {name: 'Fish on rod 1'})).toBeNull();
+
+  await holdButton('Fish', TAP_DURATION_MS);
+  await press('Stop');
+  await advanceTime(1000);
+  await press('Fish on rod 1');
+  await waitForText('Add details');
+  expect(await runInApp(() => services.records.catches.list())).toMatchObject([
+    {rodNumber: 1},
+  ]);
+});
+
 function reportLayout(testId, layout) {
   return runInApp(() =>
     fireEvent(screen.getByTestId(testId), 'layout', {nativeEvent: {layout}}),
@@ -238,14 +255,14 @@ it("keeps a rod's sheet open on Live when the phone turns upright", async () => 
   expect(screen.getByText('Remove rod')).toBeOnTheScreen();
 });
 
-it('gives the height of the rods to the joystick under a notice', async () => {
+it('gives the height of the rods to the tiles under a notice', async () => {
   await connectDevice(await renderWithRod(), 'lockedBoat');
   await setWindowSize(SMALL_LANDSCAPE);
   await openTab('Live');
   await reportLayout('liveArea', {width: 640, height: 216});
   expect(screen.getByRole('button', {name: 'Fish on rod 1'})).toBeOnTheScreen();
 
-  await reportLayout('dashboardArea', {width: 640, height: 168});
+  await reportLayout('dashboardArea', {width: 452, height: 168});
 
   expect(screen.queryByRole('button', {name: 'Fish on rod 1'})).toBeNull();
 });

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -9,52 +9,34 @@ import {joinDetails} from '../generic/display/joinDetails';
 import {useServices} from '../generic/hooks/useServices';
 import {ListRow} from '../generic/layout/ListRow';
 import {Sheet} from '../generic/overlays/Sheet';
-import {FishButton} from './FishButton';
+import {useRods} from '../queries/useRods';
 import {RodNumber} from './RodNumber';
-import {useRodCardStyles} from './useRodCardStyles';
 import {useRodText} from './useRodText';
 
-interface SharedFishButtonProps {
-  rods: RodWithSpot[];
-  /** Hides the button only, so that its sheet stays open through a rotation. */
-  isHidden: boolean;
+interface FishSheetProps {
+  visible: boolean;
+  onClose(): void;
 }
 
-/** One Fish for all `rods`. Choosing the rod saves the catch, so that it still takes two touches. */
-export function SharedFishButton({
-  rods,
-  isHidden,
-}: SharedFishButtonProps): ReactElement {
+/** For a Fish button that all rods share. Choosing the rod saves the catch, so that it still takes two touches. */
+export function FishSheet({visible, onClose}: FishSheetProps): ReactElement {
   const {t} = useTranslation();
-  const styles = useRodCardStyles();
   const {catchLog} = useServices();
+  const rods = useRods();
   const save = useSaveDraft();
-  const [isOpen, setIsOpen] = useState(false);
   const saveCatch = (rod: RodWithSpot): void => {
-    setIsOpen(false);
+    onClose();
     save.mutate(catchLog.createDraft(rod));
   };
   return (
-    <>
-      {!isHidden && (
-        <FishButton
-          accessibilityLabel={t('catches.fish')}
-          style={styles.card}
-          onPress={() => setIsOpen(true)}
-        />
-      )}
-      <Sheet
-        visible={isOpen}
-        title={t('catches.save')}
-        onClose={() => setIsOpen(false)}>
-        <AppText color="secondaryText">{t('catches.detailsLater')}</AppText>
-        <View>
-          {rods.map(rod => (
-            <RodChoice key={rod.id} rod={rod} onPress={() => saveCatch(rod)} />
-          ))}
-        </View>
-      </Sheet>
-    </>
+    <Sheet visible={visible} title={t('catches.save')} onClose={onClose}>
+      <AppText color="secondaryText">{t('catches.detailsLater')}</AppText>
+      <View>
+        {rods.map(rod => (
+          <RodChoice key={rod.id} rod={rod} onPress={() => saveCatch(rod)} />
+        ))}
+      </View>
+    </Sheet>
   );
 }
 
