@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -20,13 +20,16 @@ import {useJoystickRowStyle} from './useJoystickRowStyle';
 
 /** In a lower window, a second row of readouts would take the compass's space. */
 const MIN_SECOND_ROW_WINDOW_HEIGHT = 720;
+/** In less height, the readouts go beside the tiles. */
+const MIN_HEIGHT_FOR_STACKED_READOUTS = 196;
+const MIN_HEIGHT_FOR_TWO_TILE_ROWS = 136;
 
 interface DashboardProps {
   hasBoat: boolean;
   hasRods: boolean;
 }
 
-/** The boat's controls with the whole screen to themselves. */
+/** The boat's controls with the whole screen to themselves. With `isRow`, the parent renders the joystick. */
 export function BoatDashboard({
   isRow,
   hasRods,
@@ -56,13 +59,33 @@ export function BoatDashboard({
 function RowDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   const styles = useStyles();
   const rowStyle = useJoystickRowStyle();
+  const [height, setHeight] = useState(Infinity);
+  const isStacked = height >= MIN_HEIGHT_FOR_STACKED_READOUTS;
+  const isOneRow = height < MIN_HEIGHT_FOR_TWO_TILE_ROWS;
+  const readouts = hasBoat && (
+    <ReadoutRow names={['heading', 'speed']} isColumn={!isStacked} />
+  );
   return (
-    <View style={[styles.fill, styles.wideControls, rowStyle]}>
-      <ControlGrid preferredRowCount={2} hasSaveSpot>
-        {hasBoat && <ReadoutRow names={['heading', 'speed']} />}
+    <View
+      testID="rowDashboard"
+      // A hidden tab reports no size.
+      onLayout={({nativeEvent}) =>
+        setHeight(nativeEvent.layout.height || height)
+      }
+      style={[
+        styles.fill,
+        styles.wideControls,
+        !isStacked && styles.lowControls,
+        rowStyle,
+      ]}>
+      <ControlGrid
+        preferredRowCount={isOneRow ? 1 : 2}
+        maxColumnCount={isOneRow ? Infinity : undefined}
+        hasSaveSpot>
+        {isStacked && readouts}
       </ControlGrid>
+      {!isStacked && readouts}
       {hasBoat ? <MainDial /> : <ConnectPrompt />}
-      <Joystick />
     </View>
   );
 }
@@ -132,10 +155,10 @@ function ConnectPrompt(): ReactElement {
 const useStyles = createThemedStyles(({colors}) => ({
   fill: {flex: 1},
   wideControls: {
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
   },
+  lowControls: {paddingVertical: SPACING.xs},
   controls: {
     flexBasis: '38%',
     minHeight: 220,

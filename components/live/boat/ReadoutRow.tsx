@@ -16,18 +16,22 @@ type ReadoutName =
 const MAX_FONT_SCALE = 1.2;
 /** Of the two lines at the default text size, without the spacing below the value. */
 const MIN_LEGIBLE_HEIGHT = 40;
+const MIN_LEGIBLE_WIDTH = 64;
+const COLUMN_WIDTH = 96;
 const EDGE_ALIGNMENTS = ['left', 'right'] as const;
 
 interface ReadoutRowProps {
   names: [ReadoutName] | [ReadoutName, ReadoutName];
   /** Pushes the two readouts to the edges. */
   isSpread?: boolean;
+  isColumn?: boolean;
 }
 
 /** Absent on a boat without GPS, which has none of these readings. */
 export function ReadoutRow({
   names,
   isSpread = false,
+  isColumn = false,
 }: ReadoutRowProps): ReactElement | null {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -36,8 +40,11 @@ export function ReadoutRow({
   const rangeM = useRangeM();
   const {hasGps} = useBoat(boat => getBoatControls(boat?.device));
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const [height, setHeight] = useState(Infinity);
-  const isClipped = height < MIN_LEGIBLE_HEIGHT * fontScale;
+  const [size, setSize] = useState({width: Infinity, height: Infinity});
+  const lineCount = isColumn ? names.length : 1;
+  const isClipped =
+    size.width < MIN_LEGIBLE_WIDTH ||
+    size.height < lineCount * MIN_LEGIBLE_HEIGHT * fontScale;
   if (!hasGps) {
     return null;
   }
@@ -54,8 +61,12 @@ export function ReadoutRow({
   };
   return (
     <View
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.row, isClipped && styles.hidden]}>
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      style={[
+        styles.row,
+        isColumn && styles.column,
+        isClipped && styles.hidden,
+      ]}>
       {names.map((name, index) => (
         <Readout
           key={name}
@@ -99,6 +110,12 @@ function Readout({label, value, align}: ReadoutProps): ReactElement {
 const styles = StyleSheet.create({
   // On a very short screen the readouts are hidden, so that the buttons fit.
   row: {flexDirection: 'row', flexShrink: 1, overflow: 'hidden'},
+  column: {flexDirection: 'column', width: COLUMN_WIDTH},
   hidden: {opacity: 0},
-  readout: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},
+  readout: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '45%',
+    justifyContent: 'center',
+  },
 });

@@ -115,6 +115,7 @@ export const scenes: Record<string, Scene> = {
     await capture('live-locked');
     await openLive(context, 'basicBoat');
     await enableFailure(context, 'lowBattery');
+    await preview.getByRole('button', t('alerts.acknowledge')).waitFor();
     await capture('live-basic-boat');
     await enableFailure(context, 'signalLoss');
     await preview.getByRole('button', t('live.notices.reconnect')).waitFor();
