@@ -1,16 +1,18 @@
 import {type ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Snackbar} from 'react-native-paper';
+import {Snackbar, Text, useTheme as usePaperTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
-import {TOUCH_TARGET, useTheme} from '../../../stylesheets';
+import {SPACING, TOUCH_TARGET, useTheme} from '../../../stylesheets';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useServices} from '../hooks/useServices';
 import {type Toast, useOverlayStore} from './overlayStore';
 
 const MIN_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
+/** Two lines at this scale are no higher than a header. */
+const MAX_FONT_SCALE = 1.1;
 
 /** A toast from the background waits for the app's return. */
 export function useToast(): (
@@ -36,6 +38,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useStore(store, state => state.toast);
   const {lifecycle} = useServices();
   const theme = useTheme();
+  const paperColors = usePaperTheme().colors;
   const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message ?? null);
   if (!toast) {
@@ -64,8 +67,14 @@ export function ToastHost(): ReactElement | null {
         }
         onDismiss={() => lifecycle.runInForeground(hideToast)}
         style={[styles.toast, {borderColor: theme.colors.secondaryText}]}
+        contentStyle={styles.content}
         wrapperStyle={[styles.wrapper, !toast.action && styles.narrowWrapper]}>
-        {toast.message}
+        <Text
+          variant="bodyMedium"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{color: paperColors.inverseOnSurface}}>
+          {toast.message}
+        </Text>
       </Snackbar>
     </View>
   );
@@ -80,7 +89,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // The light theme's toast is as dark as Live.
-  toast: {borderWidth: StyleSheet.hairlineWidth},
+  toast: {marginVertical: 0, borderWidth: StyleSheet.hairlineWidth},
+  content: {marginVertical: SPACING.xs, justifyContent: 'center'},
   wrapper: {
     position: 'relative',
     maxWidth: 480,
