@@ -44,8 +44,8 @@ export const devices: Translation['devices'] = {
       'Sin conexión, el failsafe puede arrancar los motores. Desármalos antes para que el barco no se mueva.',
   },
   battery: {
-    left: 'I {{value}}',
-    right: 'D {{value}}',
+    left: 'Izq {{value}}',
+    right: 'Der {{value}}',
     percentage: '{{value}}\u00A0%',
     voltage: '{{value}}\u00A0V',
     label: 'Batería {{value}}',
