@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
+import type {Box} from '../../models/labelLayout';
 import type {EchogramSource} from '../../services/echogram/EchogramSource';
 import {DepthAxis} from './DepthAxis';
 import type {DepthViewport} from '../../services/echogram/DepthViewport';
@@ -19,6 +20,8 @@ interface EchogramProps {
   hasEcho: boolean;
   /** An `EchogramButtonRow` covers the lower edge. */
   hasButtons?: boolean;
+  /** From `Readouts`. */
+  readoutBoxes?: Box[];
   transducerOffsetM: number;
   onSelectPing?(index: number): void;
 }
@@ -29,6 +32,7 @@ export function Echogram({
   viewport,
   hasEcho,
   hasButtons,
+  readoutBoxes,
   transducerOffsetM,
   onSelectPing,
 }: EchogramProps): ReactElement {
@@ -39,7 +43,11 @@ export function Echogram({
     () => getEchogramLayout(width, height, hasEcho, hasButtons),
     [width, height, hasEcho, hasButtons],
   );
-  const appearance = useEchogramAppearance(layout, transducerOffsetM);
+  const appearance = useEchogramAppearance(
+    layout,
+    transducerOffsetM,
+    readoutBoxes,
+  );
   const gesture = useEchogramGestures({source, viewport, layout, onSelectPing});
   const isDrawn = isFocused && layout.plotWidth > 0 && height > 0;
   return (

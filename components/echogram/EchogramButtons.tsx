@@ -13,6 +13,10 @@ import {AppText} from '../generic/display/AppText';
 import {Icon, type IconName} from '../generic/display/Icon';
 import {BUTTON_ROW_HEIGHT, MIN_HEIGHT_FOR_BUTTONS} from './echogramLayout';
 
+/** The gap between buttons is inside their touch targets, so that six fit in a narrow picture. */
+const BUTTON_INSET = 2;
+const MAX_BUTTON_WIDTH = 60;
+
 interface EchogramButtonProps {
   icon: IconName;
   /** One short word under the icon. */
@@ -75,20 +79,24 @@ const useStyles = createThemedStyles(({colors}) => ({
   hidden: {display: 'none'},
   row: {
     position: 'absolute',
-    left: SPACING.sm,
+    left: SPACING.sm - BUTTON_INSET,
     right: 0,
     bottom: BUTTON_ROW_HEIGHT - TOUCH_TARGET,
     flexDirection: 'row',
     height: TOUCH_TARGET,
     flexWrap: 'wrap',
     overflow: 'hidden',
-    gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  container: {minWidth: TOUCH_TARGET},
+  container: {
+    flexBasis: TOUCH_TARGET,
+    flexGrow: 1,
+    maxWidth: MAX_BUTTON_WIDTH,
+    paddingHorizontal: BUTTON_INSET,
+  },
   button: {
     height: TOUCH_TARGET,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     borderRadius: SPACING.lg,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,

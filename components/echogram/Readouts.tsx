@@ -1,12 +1,16 @@
 import {
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 
+import type {Point} from '../../models/geometry';
+import type {Box} from '../../models/labelLayout';
+import type {Size} from '../../models/mapCamera';
 import {clamp} from '../../models/math';
 import {SPACING} from '../../stylesheets';
 import {useFormatter} from '../generic/hooks/useFormatter';
@@ -25,6 +29,9 @@ const MAX_FONT_SIZE = 96;
 const CHIP_GAP = SPACING.xs;
 /** In less height above the buttons, the chips go beside the depth. */
 const MIN_STACKED_HEIGHT = MIN_FONT_SIZE + CHIP_HEIGHT;
+/** In less, the status chip goes beside the depth, and leaves the only row to the readings. */
+const MIN_TWO_ROW_HEIGHT = MIN_STACKED_HEIGHT + CHIP_GAP + CHIP_HEIGHT;
+const NO_SIZE = {width: 0, height: 0};
 
 interface ReadoutsProps {
   depthM: number | null;
@@ -33,6 +40,8 @@ interface ReadoutsProps {
   weedHeightM?: number | null;
   /** Says why there is no depth. It may wrap, and is never left out. */
   statusChip?: ReactNode;
+  /** Reports what the depth and the chips cover of the picture; it must be stable. */
+  onBoxesChange(readoutBoxes: Box[]): void;
 }
 
 /** The readings at the top left of an echogram, sized to its height and clear of its buttons. `children` are chips that go before the sonar's own. */
@@ -42,33 +51,54 @@ export function Readouts({
   speedMps = null,
   weedHeightM,
   statusChip,
+  onBoxesChange,
   children,
 }: PropsWithChildren<ReadoutsProps>): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const showsWeed = useSettings(settings => settings.weedMarks);
   const [height, setHeight] = useState(0);
+  const [depthSize, setDepthSize] = useState(NO_SIZE);
+  const [chipOrigin, setChipOrigin] = useState({x: 0, y: 0});
+  const [chipSize, setChipSize] = useState(NO_SIZE);
+  useEffect(
+    () =>
+      onBoxesChange([
+        createBox({x: 0, y: SPACING.sm}, depthSize),
+        createBox(chipOrigin, chipSize),
+      ]),
+    [depthSize, chipOrigin, chipSize, onBoxesChange],
+  );
   const paddingBottom =
     height >= MIN_HEIGHT_FOR_BUTTONS ? BUTTON_ROW_HEIGHT : 0;
-  const isRow =
-    height > 0 && height - SPACING.sm - paddingBottom < MIN_STACKED_HEIGHT;
+  const freeHeight = height - SPACING.sm - paddingBottom;
+  const isRow = height > 0 && freeHeight < MIN_STACKED_HEIGHT;
+  const isStatusBeside =
+    height > 0 && !isRow && freeHeight < MIN_TWO_ROW_HEIGHT;
   const temperature = formatter.formatTemperature(tempC);
   const speed = formatter.formatSpeed(speedMps);
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={[styles.readouts, {paddingBottom}, isRow && styles.row]}>
-      <DepthLabel
-        depthM={depthM}
-        fontSize={clamp(
-          height * FONT_SIZE_PER_HEIGHT,
-          MIN_FONT_SIZE,
-          MAX_FONT_SIZE,
-        )}
-      />
-      <View style={styles.chipArea}>
-        {statusChip}
-        <ChipRows>
+      <View
+        onLayout={event => setDepthSize(event.nativeEvent.layout)}
+        style={styles.depthRow}>
+        <DepthLabel
+          depthM={depthM}
+          fontSize={clamp(
+            height * FONT_SIZE_PER_HEIGHT,
+            MIN_FONT_SIZE,
+            MAX_FONT_SIZE,
+          )}
+        />
+        {isStatusBeside && <View style={styles.status}>{statusChip}</View>}
+      </View>
+      <View
+        onLayout={event => setChipOrigin(event.nativeEvent.layout)}
+        style={styles.chipArea}>
+        {!isStatusBeside && statusChip}
+        <ChipRows onLayout={event => setChipSize(event.nativeEvent.layout)}>
           {children}
           {tempC !== null && (
             <ReadoutChip
@@ -98,8 +128,23 @@ export function Readouts({
   );
 }
 
+/** Converts `origin`, the top left corner within the readouts, to the picture's coordinates. */
+function createBox(origin: Point, {width, height}: Size): Box {
+  return {
+    x: SPACING.sm + origin.x + width / 2,
+    y: origin.y + height / 2,
+    width,
+    height,
+  };
+}
+
 /** Fills the remaining height, and leaves out the rows that do not fit whole. */
-function ChipRows({children}: PropsWithChildren): ReactElement {
+function ChipRows({
+  onLayout,
+  children,
+}: PropsWithChildren<{
+  onLayout(event: LayoutChangeEvent): void;
+}>): ReactElement {
   const [height, setHeight] = useState(0);
   const rowHeight = CHIP_HEIGHT + CHIP_GAP;
   const rowCount = Math.floor((height + CHIP_GAP) / rowHeight);
@@ -107,7 +152,9 @@ function ChipRows({children}: PropsWithChildren): ReactElement {
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={styles.rowArea}>
-      <View style={[styles.rows, {maxHeight: rowCount * rowHeight}]}>
+      <View
+        onLayout={onLayout}
+        style={[styles.rows, {maxHeight: rowCount * rowHeight}]}>
         {children}
       </View>
     </View>
@@ -126,6 +173,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   row: {flexDirection: 'row'},
+  depthRow: {flexDirection: 'row', maxWidth: '100%'},
+  status: {flexShrink: 1},
   chipArea: {
     flex: 1,
     alignSelf: 'stretch',
@@ -134,6 +183,8 @@ const styles = StyleSheet.create({
   },
   rowArea: {flex: 1, alignSelf: 'stretch'},
   rows: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     overflow: 'hidden',

@@ -3,6 +3,7 @@ import {useFont} from '@shopify/react-native-skia';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Box} from '../../models/labelLayout';
 import {PALETTES} from '../../stylesheets/palettes';
 import {useFormatter} from '../generic/hooks/useFormatter';
 import {useSettings} from '../generic/hooks/useSettings';
@@ -15,6 +16,7 @@ const LABEL_FONT_SIZE = 12;
 export function useEchogramAppearance(
   layout: EchogramLayout,
   transducerOffsetM: number,
+  readoutBoxes?: Box[],
 ): EchogramAppearance {
   const {t} = useTranslation();
   const palette = PALETTES[usePaletteName()];
@@ -33,6 +35,7 @@ export function useEchogramAppearance(
       transducerOffsetM,
       showsFish,
       showsWeed,
+      readoutBoxes,
       labels: font && {
         font,
         formatDepth: depthM => formatter.formatDepthValue(depthM),
@@ -48,6 +51,7 @@ export function useEchogramAppearance(
       transducerOffsetM,
       showsFish,
       showsWeed,
+      readoutBoxes,
       font,
       formatter,
       t,

@@ -1,5 +1,6 @@
 import type {SkCanvas, SkPathBuilder} from '@shopify/react-native-skia';
 
+import {isClear} from '../../../models/labelLayout';
 import type {FishTarget} from '../../../models/sonarFrame';
 import type {DrawingScope} from './DrawingScope';
 import {drawLabel} from './drawLabel';
@@ -9,6 +10,8 @@ const FISH_LENGTHS = {1: 16, 2: 23, 3: 31};
 /** A fish is reported by several pings in a row; a report this close to an earlier one gets no icon. */
 const CLEARANCE = {width: 30, height: 24};
 const LABEL_GAP = 4;
+/** Of the digits; the width allows for the scroll between two recordings. */
+const LABEL_SIZE = {width: 36, height: 10};
 /** A visible arch can end to the right of the view. */
 const LOOK_AHEAD_PING_COUNT = 64;
 
@@ -83,6 +86,24 @@ function isFirstReport(
   return true;
 }
 
+/** The label's baseline: above the fish, or below it where the readouts cover that. Undefined if they cover both. */
+function findBaselineY(
+  {readoutBoxes = []}: EchogramScene,
+  {target, x, y}: FishMark,
+): number | undefined {
+  const offset = 0.25 * FISH_LENGTHS[target.size] + LABEL_GAP;
+  return [y - offset, y + offset + LABEL_SIZE.height].find(baselineY =>
+    isClear(
+      {
+        x,
+        y: baselineY - LABEL_SIZE.height / 2,
+        ...LABEL_SIZE,
+      },
+      readoutBoxes,
+    ),
+  );
+}
+
 export function drawFish(
   canvas: SkCanvas,
   scene: EchogramScene,
@@ -94,7 +115,8 @@ export function drawFish(
   }
   const paints = scope.createMarkerPaints(scene.palette);
   const eyePaint = scope.createPaint({color: scene.palette.markerOutline});
-  for (const {target, x, y} of listMarks(scene).filter(isFirstReport)) {
+  for (const mark of listMarks(scene).filter(isFirstReport)) {
+    const {target, x, y} = mark;
     const length = FISH_LENGTHS[target.size];
     const path = scope.createPath(builder => addFish(builder, x, y, length));
     paints.forEach(paint => canvas.drawPath(path, paint));
@@ -104,10 +126,10 @@ export function drawFish(
       0.045 * length,
       eyePaint,
     );
-    if (labels) {
+    const baselineY = findBaselineY(scene, mark);
+    if (labels && baselineY !== undefined) {
       const label = labels.formatDepth(target.depthM + scene.transducerOffsetM);
-      const baseline = {x, y: y - 0.25 * length - LABEL_GAP};
-      drawLabel(canvas, label, baseline, labels.font, paints);
+      drawLabel(canvas, label, {x, y: baselineY}, labels.font, paints);
     }
   }
 }

@@ -1,6 +1,7 @@
 import type {SkFont} from '@shopify/react-native-skia';
 
 import {getDepthY, type DepthWindow} from '../../../models/depthWindow';
+import type {Box} from '../../../models/labelLayout';
 import {getGroundDepthM, type PingSequence} from '../../../models/ping';
 import type {Palette} from '../../../stylesheets/palettes';
 import {getColumnX, type EchogramLayout} from '../echogramLayout';
@@ -17,6 +18,8 @@ export interface EchogramAppearance {
   transducerOffsetM: number;
   showsFish: boolean;
   showsWeed: boolean;
+  /** The areas under the depth and the chips, which the fish labels avoid. */
+  readoutBoxes?: Box[];
   /** Null until the font has loaded. */
   labels: {
     font: SkFont;

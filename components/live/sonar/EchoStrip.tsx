@@ -13,6 +13,8 @@ import {useSaveSpotHere} from '../useSaveSpotHere';
 import {StoppedScrim} from './LiveReadouts';
 import {RecordButton} from './RecordButton';
 
+const BUTTONS_WIDTH = 128;
+
 /** A low echogram under the map, with its buttons beside it. */
 export function EchoStrip({source}: {source: SonarSource}): ReactElement {
   const {t} = useTranslation();
@@ -49,8 +51,8 @@ const styles = StyleSheet.create({
   buttons: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    width: BUTTONS_WIDTH,
+    paddingHorizontal: SPACING.xs,
   },
   picture: {flex: 1, overflow: 'hidden'},
 });

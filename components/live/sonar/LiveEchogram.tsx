@@ -1,12 +1,14 @@
 import {
   useCallback,
   useEffect,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import type {Box} from '../../../models/labelLayout';
 import type {SonarSource} from '../../../services/sonar/sonarSource';
 import {DisplayControls} from '../../echogram/display/DisplayControls';
 import {Echogram} from '../../echogram/Echogram';
@@ -35,6 +37,7 @@ export function LiveEchogram({
   const isPaused = useStore(history.store, state => state.isPaused);
   const isEmpty = useStore(history.store, state => state.isEmpty);
   const savePingSpot = useSavePingSpot(transducerOffsetM);
+  const [readoutBoxes, setReadoutBoxes] = useState<Box[]>();
 
   // A panel that appears again must not show an old picture.
   useEffect(() => () => history.resume(), [history]);
@@ -61,13 +64,18 @@ export function LiveEchogram({
         viewport={viewport}
         hasEcho={hasEcho}
         hasButtons
+        readoutBoxes={readoutBoxes}
         transducerOffsetM={transducerOffsetM}
         onSelectPing={isPaused ? saveSpotAt : undefined}
       />
       {isPaused ? (
         <>
-          <PausedReadouts transducerOffsetM={transducerOffsetM} />
+          <PausedReadouts
+            onBoxesChange={setReadoutBoxes}
+            transducerOffsetM={transducerOffsetM}
+          />
           <EchogramButtonRow>
+            <RecordButton />
             <EchogramButton
               icon="chevron-left"
               caption={t('sonar.captions.earlier')}
@@ -95,12 +103,13 @@ export function LiveEchogram({
               onPress={() => savePingSpot(history.store.getState().cursorPing)}
             />
             {displayControls}
-            <RecordButton />
           </EchogramButtonRow>
         </>
       ) : (
         <>
-          <LiveReadouts isConnected={source.state === 'connected'}>
+          <LiveReadouts
+            onBoxesChange={setReadoutBoxes}
+            isConnected={source.state === 'connected'}>
             {children}
           </LiveReadouts>
           <EchogramButtonRow>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
+import type {Box} from '../../../models/labelLayout';
 import {getReading} from '../../../models/ping';
 import {createThemedStyles, withOpacity} from '../../../stylesheets';
 import {ReadoutChip} from '../../echogram/ReadoutChip';
@@ -19,8 +20,12 @@ export function StoppedScrim(): ReactElement {
 
 export function LiveReadouts({
   isConnected,
+  onBoxesChange,
   children,
-}: PropsWithChildren<{isConnected: boolean}>): ReactElement {
+}: PropsWithChildren<{
+  isConnected: boolean;
+  onBoxesChange(readoutBoxes: Box[]): void;
+}>): ReactElement {
   const {t} = useTranslation();
   const {depthM, tempC, speedMps, weedHeightM, isReceiving} = useStore(
     useServices().sonar.store,
@@ -39,6 +44,7 @@ export function LiveReadouts({
             <NoSignalChip isConnected={isConnected} />
           )
         }
+        onBoxesChange={onBoxesChange}
         depthM={depthM}
         tempC={tempC}
         speedMps={speedMps}
@@ -67,8 +73,10 @@ function NoSignalChip({isConnected}: {isConnected: boolean}): ReactElement {
 /** The ping under the cursor, labelled so that it is not taken for a live reading. */
 export function PausedReadouts({
   transducerOffsetM,
+  onBoxesChange,
 }: {
   transducerOffsetM: number;
+  onBoxesChange(readoutBoxes: Box[]): void;
 }): ReactElement {
   const {t} = useTranslation();
   const {history} = useServices().sonar;
@@ -76,7 +84,11 @@ export function PausedReadouts({
   const {depthM, tempC} = getReading(ping, transducerOffsetM);
   useDepthAnnouncements(depthM);
   return (
-    <Readouts depthM={depthM} tempC={tempC} weedHeightM={ping?.weed?.heightM}>
+    <Readouts
+      onBoxesChange={onBoxesChange}
+      depthM={depthM}
+      tempC={tempC}
+      weedHeightM={ping?.weed?.heightM}>
       <ReadoutChip icon="pause" color="warning" text={t('sonar.paused')} />
       <ReadoutChip icon="gesture-tap" text={t('sonar.pausedHint')} />
     </Readouts>

@@ -1,3 +1,5 @@
+import {readFileSync} from 'node:fs';
+
 import {Skia} from '@shopify/react-native-skia';
 
 import {EchogramRenderer} from '../../../components/echogram/drawing/EchogramRenderer';
@@ -170,6 +172,27 @@ describe('fish icons', () => {
       createPings(200, index => ({arches: index === 140 ? [arch] : []})),
     );
     expect(renderScene(scene).getPixel(getX(scene, 100), 30)).toEqual(MARKER);
+  });
+
+  test.each([
+    ['above without chips', undefined, [true, false]],
+    ['below when chips cover that', {y: 10, height: 24}, [false, true]],
+    ['nowhere when chips cover both', {y: 30, height: 60}, [false, false]],
+  ])('have their label %s', (_, chipSpan, expected) => {
+    const fontBytes = readFileSync(
+      require.resolve('@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf'),
+    );
+    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
+      Skia.Data.fromBytes(fontBytes),
+    );
+    const scene = createScene(createFishPings(2), {
+      readoutBoxes: chipSpan && [{x: 160, width: 320, ...chipSpan}],
+      labels: {font: Skia.Font(typeface, 12), formatDepth: () => '8'},
+    });
+    const {getPixel} = renderScene(scene);
+    expect(
+      [16, 46].map(y => `${getPixel(getX(scene, 100), y)}` === `${MARKER}`),
+    ).toEqual(expected);
   });
 
   test('can be hidden', () => {

@@ -2,6 +2,7 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import type {Box} from '../../../../models/labelLayout';
 import {getReading} from '../../../../models/ping';
 import type {Scan} from '../../../../models/scan';
 import type {ScanPlayer} from '../../../../services/scans/playback/ScanPlayer';
@@ -22,11 +23,22 @@ interface PlaybackEchogramProps {
   player: ScanPlayer;
 }
 
-function PlaybackReadouts({scan, player}: PlaybackEchogramProps): ReactElement {
+function PlaybackReadouts({
+  scan,
+  player,
+  onBoxesChange,
+}: PlaybackEchogramProps & {
+  onBoxesChange(readoutBoxes: Box[]): void;
+}): ReactElement {
   const ping = useStore(player.store, state => state.ping);
   const {depthM, tempC} = getReading(ping, scan.transducerOffsetM);
   return (
-    <Readouts depthM={depthM} tempC={tempC} weedHeightM={ping?.weed?.heightM} />
+    <Readouts
+      onBoxesChange={onBoxesChange}
+      depthM={depthM}
+      tempC={tempC}
+      weedHeightM={ping?.weed?.heightM}
+    />
   );
 }
 
@@ -38,6 +50,7 @@ export function PlaybackEchogram({
   const {t} = useTranslation();
   const [viewport] = useState(() => new DepthViewport());
   const savePingSpot = useSavePingSpot(transducerOffsetM);
+  const [readoutBoxes, setReadoutBoxes] = useState<Box[]>();
 
   const selectPing = useCallback(
     (index: number) => {
@@ -59,10 +72,15 @@ export function PlaybackEchogram({
         viewport={viewport}
         hasEcho={hasEcho}
         hasButtons
+        readoutBoxes={readoutBoxes}
         transducerOffsetM={transducerOffsetM}
         onSelectPing={selectPing}
       />
-      <PlaybackReadouts scan={scan} player={player} />
+      <PlaybackReadouts
+        scan={scan}
+        player={player}
+        onBoxesChange={setReadoutBoxes}
+      />
       <EchogramButtonRow>
         <EchogramButton
           icon="rewind-10"
