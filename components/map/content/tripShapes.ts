@@ -1,5 +1,8 @@
 import type {MapLine, MapShapes} from '../../../adapters/map';
-import type {AcceptedPlan} from '../../../models/missionPlan';
+import {
+  type AcceptedPlan,
+  getStretchLengthM,
+} from '../../../models/missionPlan';
 import type {Position} from '../../../models/position';
 import type {MapColors} from '../../../stylesheets/mapColors';
 import {createCasedLine, createLine} from './shapes';
@@ -7,6 +10,8 @@ import {createCasedLine, createLine} from './shapes';
 /** So much wider than the path that a stretch shorter than one dash still shows. */
 const CAUTION_BAND_WIDTH_DP = 11;
 const CAUTION_BORDER_WIDTH_DP = 1.5;
+/** With a larger share of a survey unsurveyed, the bands would hide its passes. */
+const MAX_BANDED_SURVEY_FRACTION = 0.25;
 
 type LineStyle = Parameters<typeof createLine>[2];
 
@@ -18,9 +23,14 @@ function orientNorthward(positions: readonly Position[]): readonly Position[] {
 }
 
 /** From the lowest line up. Width and dashes carry the cue, so that it shows in the night theme too. */
-function listStretchStyles(isSurvey: boolean, colors: MapColors): LineStyle[] {
-  // A survey's passes are mostly unsurveyed, and their bands would cover the whole area.
-  if (isSurvey) {
+function listStretchStyles(
+  {mission, stretches, outboundLengthM}: AcceptedPlan,
+  colors: MapColors,
+): LineStyle[] {
+  if (
+    mission.kind === 'survey' &&
+    getStretchLengthM(stretches) > MAX_BANDED_SURVEY_FRACTION * outboundLengthM
+  ) {
     return [{color: colors.outline, widthDp: 1.2, dashDp: 7}];
   }
   return [
@@ -35,9 +45,10 @@ function listStretchStyles(isSurvey: boolean, colors: MapColors): LineStyle[] {
 
 /** The whole path of a plan, with its unsurveyed stretches marked. */
 export function createTripShapes(
-  {mission, stretches}: AcceptedPlan,
+  plan: AcceptedPlan,
   colors: MapColors,
 ): MapShapes {
+  const {mission, stretches} = plan;
   const {waypoints, kind, turnIndex = waypoints.length - 1} = mission;
   const widthDp = kind === 'survey' ? 2 : 4;
   const color = colors.route;
@@ -46,7 +57,7 @@ export function createTripShapes(
     waypoints.slice(turnIndex),
   ];
   // Ordered by style, so that adjacent stretches join into one band on either renderer.
-  const stretchLines = listStretchStyles(kind === 'survey', colors).flatMap(
+  const stretchLines = listStretchStyles(plan, colors).flatMap(
     (style, styleIndex): MapLine[] =>
       stretches.map(({positions}, index) =>
         createLine(

@@ -35,3 +35,24 @@ it.each(['light', 'dark', 'night'])(
     expect(band.widthDp).toBeGreaterThan(2 * path.widthDp);
   },
 );
+
+it.each([
+  [8, true],
+  [90, false],
+])(
+  'a survey of 100 m with %d m unsurveyed has a band: %s',
+  (lengthM, hasBand) => {
+    const {lines} = createTripShapes(
+      {
+        mission: {kind: 'survey', waypoints: [HOME, SPOT]},
+        outboundLengthM: 100,
+        stretches: [{positions: [HOME, getPosition(0, lengthM)], lengthM}],
+      },
+      MAP_COLORS.light,
+    );
+
+    expect(lines.some(({color}) => color === MAP_COLORS.light.caution)).toBe(
+      hasBand,
+    );
+  },
+);
