@@ -269,7 +269,10 @@ export function layOutLabels(
     captions,
     catchCounts,
     numericLabels: selectFreeLabels(
-      candidates.filter(({box}) => isFree(box)),
+      candidates.filter(
+        ({kind, box}) =>
+          isFree(box) && (kind !== 'range' || isInside(box, view.freeArea)),
+      ),
       obstacles,
     ),
   };

@@ -214,6 +214,16 @@ test('a range label on a route is dropped', () => {
   expect(layout.numericLabels).toEqual([]);
 });
 
+test('a range label that the edge would cut is dropped', () => {
+  const position = fromScreenOffset(camera, {x: 195, y: 0});
+
+  const layout = layOut({
+    numericLabels: [{kind: 'range', text: '50 m', position}],
+  });
+
+  expect(layout.numericLabels).toEqual([]);
+});
+
 test('contour labels do not overlap', () => {
   const labels = Array.from({length: 40}, (_, x) => ({
     x,
