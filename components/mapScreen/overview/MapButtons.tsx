@@ -12,7 +12,7 @@ const MIN_HEIGHT_FOR_STACKED_ZOOM_DP = 240;
 
 interface MapButtonsProps {
   viewport: MapViewport;
-  /** Leaves only layers and zoom, when a panel takes much of the height. */
+  /** Leaves only layers and zoom, when a panel or the legend takes much of the height. */
   isCompact: boolean;
   /** The legend lies under the buttons. */
   hasLegend: boolean;

@@ -3,11 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../stylesheets';
 import {BUTTON_COLUMN_WIDTH_DP} from '../../map/view/CameraButtons';
-import {
-  ROD_COLUMN_WIDTH_DP,
-  SIDE_DOCK_WIDTH_DP,
-  type MapFrame,
-} from './useMapFrame';
+import type {MapFrame} from './useMapFrame';
 
 interface MapChromeProps {
   frame: MapFrame;
@@ -26,7 +22,9 @@ export function MapChrome({
     isWide,
     hasTwoButtonColumns,
     hasRodColumn,
+    hasRodRow,
     hasSideDock,
+    sideDockWidth,
     safeInsets,
     controlInsets,
     onHeaderLayout,
@@ -52,14 +50,19 @@ export function MapChrome({
         {buttons}
       </View>
       <View
-        style={[styles.layer, safeInsets, !hasSideDock && styles.bottomLayer]}>
+        style={[
+          styles.layer,
+          safeInsets,
+          (!hasSideDock || hasRodRow) && styles.bottomLayer,
+        ]}>
         <View
           testID="mapDock"
           onLayout={onDockLayout}
-          style={[
-            hasSideDock ? styles.sideDock : styles.bottomDock,
-            hasRodColumn && styles.rodColumn,
-          ]}>
+          style={
+            hasSideDock
+              ? [styles.sideDock, {width: sideDockWidth}]
+              : styles.bottomDock
+          }>
           {panel ?? (
             <>
               {!isWide && tools}
@@ -99,7 +102,6 @@ const styles = StyleSheet.create({
     bottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  rodColumn: {width: ROD_COLUMN_WIDTH_DP},
   bottomLayer: {justifyContent: 'flex-end'},
   bottomDock: {
     maxHeight: '62%',
@@ -109,7 +111,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sideDock: {
-    width: SIDE_DOCK_WIDTH_DP,
     maxHeight: '100%',
     paddingLeft: SPACING.sm,
     paddingVertical: SPACING.sm,

@@ -229,7 +229,7 @@ export function MapScreen(): ReactElement {
         buttons={
           <MapButtons
             viewport={viewport}
-            isCompact={hasPanel && !frame.isWide}
+            isCompact={frame.isWide ? frame.isShort && isLayersOpen : hasPanel}
             hasLegend={
               hasLegend && frame.footerInsets !== null && !frame.hasRodColumn
             }

@@ -16,8 +16,9 @@ import type {MapViewport} from '../../map/view/MapViewport';
 import {useRods} from '../../queries/useRods';
 import {useHasToolRow} from './useHasToolRow';
 
-export const SIDE_DOCK_WIDTH_DP = 352;
-export const ROD_COLUMN_WIDTH_DP = 184;
+const SIDE_DOCK_WIDTH_DP = 352;
+const ROD_COLUMN_WIDTH_DP = 184;
+const ROD_COLUMN_PITCH_DP = TOUCH_TARGET + SPACING.xs;
 /** How much of the window's height a low sheet covers above the tab bar. */
 const SHEET_HEIGHT_FRACTION = 0.44;
 const CHIP_ROW_HEIGHT_DP = TOUCH_TARGET + SPACING.sm;
@@ -38,7 +39,10 @@ export interface MapFrame {
   isShort: boolean;
   /** On a short screen the rods take the side dock, and the tools the lower edge. */
   hasRodColumn: boolean;
+  /** The autopilot bar leaves too little height to stack the rods, so they form a row at the side dock's lower edge. */
+  hasRodRow: boolean;
   hasSideDock: boolean;
+  sideDockWidth: number;
   hasTwoButtonColumns: boolean;
   safeInsets: Insets;
   /** The safe area less the dock, which holds the panel, or the tools and the rods. */
@@ -63,14 +67,20 @@ export function useMapFrame(
   const mapHeight = useStore(viewport.store, state => state.size?.height ?? 0);
   // The tab bar covers the bottom edge.
   const safeInsets = {top, left, right, bottom: 0};
-  const hasRods = useRods().length > 0;
+  const rodCount = useRods().length;
+  const hasToolRow = useHasToolRow();
   const hasSidePanel = isWide && (hasPanel || isLayersOpen);
-  const hasRodColumn = isShort && hasRods && !hasSidePanel;
+  const hasRodColumn = isShort && rodCount > 0 && !hasSidePanel;
   const hasSideDock = hasSidePanel || hasRodColumn;
-  const dockWidth = hasRodColumn ? ROD_COLUMN_WIDTH_DP : SIDE_DOCK_WIDTH_DP;
+  const hasRodRow =
+    hasRodColumn &&
+    !hasToolRow &&
+    mapHeight - top < rodCount * ROD_COLUMN_PITCH_DP + SPACING.sm;
+  const sideDockWidth =
+    hasRodColumn && !hasRodRow ? ROD_COLUMN_WIDTH_DP : SIDE_DOCK_WIDTH_DP;
   const controlInsets = {
     ...safeInsets,
-    left: left + (hasSideDock ? dockWidth : 0),
+    left: left + (hasSideDock ? sideDockWidth : 0),
     bottom: hasSideDock ? 0 : dockHeight,
   };
   const {top: controlsTop, ...footerInsets} = controlInsets;
@@ -79,22 +89,21 @@ export function useMapFrame(
   const heightUnderRods = mapHeight - top - dockHeight;
   const isLegendCompact =
     hasRodColumn && heightUnderRods < MIN_HEIGHT_UNDER_RODS_DP.footer;
-  const hasToolRow = useHasToolRow();
   // Add spot joins the buttons while the tools are hidden.
   const buttonsHeight =
     BUTTON_COLUMN_HEIGHT_DP + (hasToolRow ? 0 : CHIP_ROW_HEIGHT_DP);
   const toolsHeight = hasToolRow ? TALL_FOOTER_HEIGHT_DP : SPACING.sm;
   // Beside the rods and above the tools.
   const scaleBarPosition = {
-    left: ROD_COLUMN_WIDTH_DP + SPACING.sm,
+    left: sideDockWidth + SPACING.sm,
     bottom: toolsHeight,
   };
   const rodFooterInsets =
     heightUnderRods >= MIN_HEIGHT_UNDER_RODS_DP.legend
       ? {
           left,
-          bottom: 0,
-          width: ROD_COLUMN_WIDTH_DP,
+          bottom: hasRodRow ? dockHeight - SPACING.sm : 0,
+          width: sideDockWidth,
           scaleBarPosition: isLegendCompact ? scaleBarPosition : undefined,
         }
       : null;
@@ -107,11 +116,15 @@ export function useMapFrame(
   const topClearance = isShort
     ? Math.max(headerHeight, PIN_CLEARANCE_DP + SPACING.sm)
     : headerHeight + PIN_CLEARANCE_DP;
+  const hasTwoButtonColumns = hasRodColumn
+    ? mapHeight - top < buttonsHeight - FOOTER_HEIGHT_DP
+    : isShort || (!hasPanel && mapHeight - top - dockHeight < buttonsHeight);
+  const buttonColumnCount = hasRodColumn && hasTwoButtonColumns ? 2 : 1;
   useEffect(() => {
     viewport.setLayout('insets', {
       top: controlsTop + topClearance,
       left: controlInsets.left,
-      right: controlInsets.right + BUTTON_COLUMN_WIDTH_DP,
+      right: controlInsets.right + buttonColumnCount * BUTTON_COLUMN_WIDTH_DP,
       bottom: Math.max(controlInsets.bottom + footerHeight, sheetHeight),
     });
   });
@@ -119,10 +132,10 @@ export function useMapFrame(
     isWide,
     isShort,
     hasRodColumn,
+    hasRodRow,
     hasSideDock,
-    hasTwoButtonColumns: hasRodColumn
-      ? mapHeight - top < buttonsHeight - FOOTER_HEIGHT_DP
-      : isShort || (!hasPanel && mapHeight - top - dockHeight < buttonsHeight),
+    sideDockWidth,
+    hasTwoButtonColumns,
     safeInsets,
     controlInsets,
     footerInsets: hasRodColumn ? rodFooterInsets : rowFooterInsets,
