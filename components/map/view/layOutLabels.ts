@@ -242,10 +242,22 @@ export function layOutLabels(
   const isOffRoute = createLinePredicate(routeLines, view);
   const baitBoxes = listBoxes(true);
   const catchCounts = layOutCatchCounts(markers, view, obstacles);
-  const captions = layOutCaptions(markers, view, obstacles, baitBoxes, {
-    isOffTool,
-    isOffRoute,
-  });
+  const uncoveredMarkers = markers.filter(marker =>
+    isClear(
+      {...getMarkerBox(marker, camera), width: 0, height: 0},
+      controlBoxes,
+    ),
+  );
+  const captions = layOutCaptions(
+    uncoveredMarkers,
+    view,
+    obstacles,
+    baitBoxes,
+    {
+      isOffTool,
+      isOffRoute,
+    },
+  );
   obstacles.push(...baitBoxes);
   const isFree = (box: Box): boolean =>
     isClear(box, obstacles) && isOffTool(box) && isOffRoute(box);

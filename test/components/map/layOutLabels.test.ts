@@ -82,6 +82,15 @@ test('a marker beyond the edge of the screen has no caption', () => {
   expect(captions.has('outside')).toBe(false);
 });
 
+test('a marker under a control has no caption', () => {
+  const {captions} = layOut({
+    markers: [createMarker('covered', 0, 0)],
+    controlBoxes: [{x: 0, y: -10, width: 120, height: 34}],
+  });
+
+  expect(captions.has('covered')).toBe(false);
+});
+
 test('a contour label does not overlap a route', () => {
   const tiles = [
     {
