@@ -284,6 +284,10 @@ export const scenes: Record<string, Scene> = {
     await preview.press(t('common.retry'));
     await captureState(context, 'firmware-available', 'firmware.notes');
     await setFailure(context, 'lowBattery', true);
+    // The alert bar takes height from the page.
+    await preview.waitForText(
+      new RegExp(t('alerts.lowBattery.boat', {name: '.+', percentage: '\\d+'})),
+    );
     await captureFailure('firmware-low-battery', 'lowBattery');
     await setFailure(context, 'lowBattery', false);
     await preview.press(t('firmware.install'));

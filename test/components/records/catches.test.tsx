@@ -150,6 +150,7 @@ test("a visit's timeline leaves out a catch from before it", async () => {
   await press('Visit');
   await screen.findByRole('button', {name: 'Tench · 3.0 kg'});
   expect(screen.queryByRole('button', {name: 'Bream'})).toBeNull();
+  expect(screen.getByLabelText('Catch: 1')).toBeOnTheScreen();
 });
 
 test.each([
