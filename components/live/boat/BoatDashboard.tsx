@@ -21,7 +21,7 @@ import {useJoystickRowStyle} from './useJoystickRowStyle';
 /** In a lower window, a second row of readouts would take the compass's space. */
 const MIN_SECOND_ROW_WINDOW_HEIGHT = 720;
 /** In less height, the readouts go beside the tiles. */
-const MIN_HEIGHT_FOR_STACKED_READOUTS = 196;
+const MIN_HEIGHT_FOR_STACKED_READOUTS = 208;
 const MIN_HEIGHT_FOR_TWO_TILE_ROWS = 136;
 
 interface DashboardProps {
@@ -67,7 +67,6 @@ function RowDashboard({hasBoat}: {hasBoat: boolean}): ReactElement {
   );
   return (
     <View
-      testID="rowDashboard"
       // A hidden tab reports no size.
       onLayout={({nativeEvent}) =>
         setHeight(nativeEvent.layout.height || height)

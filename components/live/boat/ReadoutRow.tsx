@@ -17,7 +17,7 @@ const MAX_FONT_SCALE = 1.2;
 /** Of the two lines at the default text size, without the spacing below the value. */
 const MIN_LEGIBLE_HEIGHT = 40;
 const MIN_LEGIBLE_WIDTH = 64;
-const COLUMN_WIDTH = 96;
+const COLUMN_WIDTH = 100;
 const EDGE_ALIGNMENTS = ['left', 'right'] as const;
 
 interface ReadoutRowProps {
