@@ -69,7 +69,10 @@ export function EchogramButtonRow({children}: PropsWithChildren): ReactElement {
         setHasRoom(nativeEvent.layout.height >= MIN_HEIGHT_FOR_BUTTONS)
       }
       style={[StyleSheet.absoluteFill, styles.picture]}>
-      <View style={[styles.row, !hasRoom && styles.hidden]}>{children}</View>
+      <View style={[styles.row, !hasRoom && styles.hidden]}>
+        {children}
+        <View style={styles.spacer} />
+      </View>
     </View>
   );
 }
@@ -94,6 +97,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     maxWidth: MAX_BUTTON_WIDTH,
     paddingHorizontal: BUTTON_INSET,
   },
+  // Takes most of the spare width, so that four buttons end before a narrow picture's axis.
+  spacer: {flexGrow: 14, pointerEvents: 'none'},
   button: {
     height: TOUCH_TARGET,
     paddingHorizontal: 1,
