@@ -7,6 +7,7 @@ import type {Box} from '../../models/labelLayout';
 import {PALETTES} from '../../stylesheets/palettes';
 import {useFormatter} from '../generic/hooks/useFormatter';
 import {useSettings} from '../generic/hooks/useSettings';
+import {listAxisChips} from './axisChips';
 import type {EchogramAppearance} from './drawing/scene';
 import type {EchogramLayout} from './echogramLayout';
 import {usePaletteName} from './usePaletteName';
@@ -39,6 +40,7 @@ export function useEchogramAppearance(
       labels: font && {
         font,
         formatDepth: depthM => formatter.formatDepthValue(depthM),
+        listAxisBoxes: scene => listAxisChips(scene, formatter),
         formatGap: durationMs =>
           t('sonar.gap', {duration: formatter.formatDuration(durationMs)}),
       },

@@ -1,6 +1,6 @@
 import type {SkCanvas, SkPathBuilder} from '@shopify/react-native-skia';
 
-import {isClear} from '../../../models/labelLayout';
+import {type Box, isClear} from '../../../models/labelLayout';
 import type {FishTarget} from '../../../models/sonarFrame';
 import type {DrawingScope} from './DrawingScope';
 import {drawLabel} from './drawLabel';
@@ -86,10 +86,10 @@ function isFirstReport(
   return true;
 }
 
-/** The label's baseline: above the fish, or below it where the readouts cover that. Undefined if they cover both. */
+/** The label's baseline: above the fish, or below it where `obstacles` cover that. Undefined if they cover both. */
 function findBaselineY(
-  {readoutBoxes = []}: EchogramScene,
   {target, x, y}: FishMark,
+  obstacles: Box[],
 ): number | undefined {
   const offset = 0.25 * FISH_LENGTHS[target.size] + LABEL_GAP;
   return [y - offset, y + offset + LABEL_SIZE.height].find(baselineY =>
@@ -99,7 +99,7 @@ function findBaselineY(
         y: baselineY - LABEL_SIZE.height / 2,
         ...LABEL_SIZE,
       },
-      readoutBoxes,
+      obstacles,
     ),
   );
 }
@@ -109,12 +109,13 @@ export function drawFish(
   scene: EchogramScene,
   scope: DrawingScope,
 ): void {
-  const {showsFish, labels} = scene;
+  const {showsFish, labels, readoutBoxes = []} = scene;
   if (!showsFish) {
     return;
   }
   const paints = scope.createMarkerPaints(scene.palette);
   const eyePaint = scope.createPaint({color: scene.palette.markerOutline});
+  const obstacles = [...readoutBoxes, ...(labels?.listAxisBoxes(scene) ?? [])];
   for (const mark of listMarks(scene).filter(isFirstReport)) {
     const {target, x, y} = mark;
     const length = FISH_LENGTHS[target.size];
@@ -126,7 +127,7 @@ export function drawFish(
       0.045 * length,
       eyePaint,
     );
-    const baselineY = findBaselineY(scene, mark);
+    const baselineY = findBaselineY(mark, obstacles);
     if (labels && baselineY !== undefined) {
       const label = labels.formatDepth(target.depthM + scene.transducerOffsetM);
       drawLabel(canvas, label, {x, y: baselineY}, labels.font, paints);

@@ -24,6 +24,7 @@ export interface EchogramAppearance {
   labels: {
     font: SkFont;
     formatDepth(depthM: number): string;
+    listAxisBoxes(scene: EchogramScene): Box[];
     formatGap(durationMs: number): string;
   } | null;
 }

@@ -187,7 +187,11 @@ describe('fish icons', () => {
     );
     const scene = createScene(createFishPings(2), {
       readoutBoxes: chipSpan && [{x: 160, width: 320, ...chipSpan}],
-      labels: {font: Skia.Font(typeface, 12), formatDepth: () => '8'},
+      labels: {
+        font: Skia.Font(typeface, 12),
+        formatDepth: () => '8',
+        listAxisBoxes: () => [],
+      },
     });
     const {getPixel} = renderScene(scene);
     expect(
