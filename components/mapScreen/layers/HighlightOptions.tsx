@@ -41,7 +41,7 @@ function LimitStepper({
           {t(`map.layers.${limit}.label`)}
         </AppText>
         <AppText variant="strong">
-          {`${formatLevel(levelM, formatter)} ${formatter.depthUnit}`}
+          {`${formatLevel(levelM, formatter)}\u00A0${formatter.depthUnit}`}
         </AppText>
       </View>
       <RoundButton
