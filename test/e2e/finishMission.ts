@@ -8,12 +8,19 @@ export async function finishMission(preview: PreviewPage) {
   await preview.getByRole('button', 'Pause autopilot').waitFor();
   await preview.evaluate(
     async ({services, simulation}, {stepMs, maxDurationMs}) => {
+      let queuedFrameCount = 0;
+      simulation.devices.fullBoat.sonar.onFrame(() => queuedFrameCount++);
+      services.connections.onFrame(() => queuedFrameCount--);
       for (let timeMs = 0; timeMs < maxDurationMs; timeMs += stepMs) {
-        if (services.autopilot.getMissionState().mission === null) {
+        const {mission} = services.autopilot.getMissionState();
+        if (mission === null) {
           return;
         }
         simulation.clock.advance(stepMs);
-        await new Promise(resolve => setTimeout(resolve, 20));
+        // Statuses overtake queued frames, so a survey would end before its passes have arrived.
+        do {
+          await new Promise(resolve => setTimeout(resolve, 20));
+        } while (mission.kind === 'survey' && queuedFrameCount > 0);
       }
       throw new Error(`The mission did not end within ${maxDurationMs} ms`);
     },

@@ -31,6 +31,7 @@ export async function openSurveyedSpot(preview: PreviewPage) {
   await preview.press('Preview trip');
   await preview.press('Start survey');
   await finishMission(preview);
+  await preview.waitForText('Survey finished.');
 
   await tapMap(preview, getContourLabels(preview).first());
   await preview.waitForText(/^[\d.,]+\sm deep$/);
