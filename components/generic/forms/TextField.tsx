@@ -3,7 +3,6 @@ import {
   type StyleProp,
   TextInput,
   type TextInputProps,
-  View,
   type ViewStyle,
 } from 'react-native';
 
@@ -16,6 +15,7 @@ import {
 } from '../../../stylesheets';
 import {AppText} from '../display/AppText';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {ScrollIntoView} from '../layout/ScrollIntoView';
 import {useTextInputTheme} from './useTextInputTheme';
 
 export interface TextFieldProps extends TextInputProps {
@@ -40,7 +40,10 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error ?? null);
   return (
-    <View style={[styles.container, containerStyle]}>
+    <ScrollIntoView
+      // A multiline field can be higher than the viewport, and would scroll away from its caret.
+      isEnabled={Boolean(error) && !inputProps.multiline}
+      style={[styles.container, containerStyle]}>
       <AppText variant="label" color="accent" aria-hidden>
         {label}
       </AppText>
@@ -72,7 +75,7 @@ export function TextField({
           {error ?? hint}
         </AppText>
       )}
-    </View>
+    </ScrollIntoView>
   );
 }
 

@@ -5,6 +5,7 @@ import {createThemedStyles, SPACING} from '../../../../stylesheets';
 import {AppText} from '../../../generic/display/AppText';
 import {TextField} from '../../../generic/forms/TextField';
 import {useAnnouncement} from '../../../generic/hooks/useAnnouncement';
+import {ScrollIntoView} from '../../../generic/layout/ScrollIntoView';
 
 interface NumberFieldsProps<Name extends string> {
   /** The fields to show, in this order. */
@@ -26,7 +27,7 @@ export function NumberFields<Name extends string>({
   const styles = useStyles();
   useAnnouncement(error);
   return (
-    <View style={styles.container}>
+    <ScrollIntoView isEnabled={error !== null} style={styles.container}>
       <View style={styles.row}>
         {(Object.entries(labels) as [Name, string][]).map(([name, label]) => (
           <TextField
@@ -46,7 +47,7 @@ export function NumberFields<Name extends string>({
           {error}
         </AppText>
       )}
-    </View>
+    </ScrollIntoView>
   );
 }
 

@@ -6,9 +6,12 @@ import {
   TextInput,
   View,
 } from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
 
 import {FormScrollView} from '../../../../components/generic/forms/FormScrollView';
+import {TextField} from '../../../../components/generic/forms/TextField';
 import {ScrollIntoView} from '../../../../components/generic/layout/ScrollIntoView';
+import {PAPER_THEMES} from '../../../../stylesheets';
 
 test('scrolls the focused field above the keyboard', () => {
   const field = {measureLayout: (_, onSuccess) => onSuccess(0, 500, 300, 48)};
@@ -49,6 +52,34 @@ test.each([
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
     y: expectedOffset,
+    animated: false,
+  });
+});
+
+test('scrolls to a field only if it has an error', () => {
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((_, onSuccess) => onSuccess(0, 500, 300, 100));
+  const createForm = error => (
+    <ThemeProvider theme={PAPER_THEMES.light}>
+      <FormScrollView testID="form">
+        <TextField label="Latitude" error={error} />
+      </FormScrollView>
+    </ThemeProvider>
+  );
+  render(createForm(null));
+  fireEvent(screen.getByTestId('form'), 'layout', {
+    nativeEvent: {layout: {height: 300}},
+  });
+  fireEvent(screen.getByLabelText('Latitude'), 'layout', {
+    nativeEvent: {layout: {height: 100}},
+  });
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+
+  screen.rerender(createForm('Out of range'));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: 308,
     animated: false,
   });
 });
