@@ -1,11 +1,14 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {CameraDeniedError, type PhotoSource} from '../../../../adapters/photos';
+import {SPACING} from '../../../../stylesheets';
 import {Button} from '../../../generic/buttons/Button';
 import {ButtonRow} from '../../../generic/buttons/ButtonRow';
 import {useServices} from '../../../generic/hooks/useServices';
+import {ScrollIntoView} from '../../../generic/layout/ScrollIntoView';
 import {Banner} from '../../../generic/states/Banner';
 
 const SOURCES = [
@@ -31,27 +34,31 @@ export function AddPhoto({catchId}: {catchId: string}): ReactElement {
   };
   return (
     <>
-      {isDenied && (
-        <Banner
-          tone="warning"
-          icon="camera-off-outline"
-          title={t('catches.photos.deniedTitle')}
-          message={t('catches.photos.deniedMessage')}
-          action={{label: t('common.openSettings'), onPress: openSettings}}
-        />
-      )}
-      {pick.isError && !isDenied && (
-        <Banner tone="danger" message={t('catches.photos.pickFailed')} />
-      )}
-      {save.isError && (
-        <Banner
-          tone="danger"
-          message={t('common.saveFailed')}
-          action={{
-            label: t('common.retry'),
-            onPress: () => save.mutate(save.variables),
-          }}
-        />
+      {(pick.isError || save.isError) && (
+        <ScrollIntoView style={styles.failures}>
+          {isDenied && (
+            <Banner
+              tone="warning"
+              icon="camera-off-outline"
+              title={t('catches.photos.deniedTitle')}
+              message={t('catches.photos.deniedMessage')}
+              action={{label: t('common.openSettings'), onPress: openSettings}}
+            />
+          )}
+          {pick.isError && !isDenied && (
+            <Banner tone="danger" message={t('catches.photos.pickFailed')} />
+          )}
+          {save.isError && (
+            <Banner
+              tone="danger"
+              message={t('common.saveFailed')}
+              action={{
+                label: t('common.retry'),
+                onPress: () => save.mutate(save.variables),
+              }}
+            />
+          )}
+        </ScrollIntoView>
       )}
       <ButtonRow>
         {SOURCES.map(({source, icon}) => (
@@ -70,3 +77,5 @@ export function AddPhoto({catchId}: {catchId: string}): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({failures: {gap: SPACING.lg}});
