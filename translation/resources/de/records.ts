@@ -30,7 +30,8 @@ export const records: Translation['records'] = {
     spots: 'Noch keine Spots – merke dir einen unter Live oder Karte',
     scans:
       'Noch keine Scans – tippe unter Live auf „Aufnahme“, während das Echolot läuft',
-    routes: 'Noch keine Routen – zeichne eine auf der Karte mit „Route“',
+    routes:
+      'Noch keine Routen – hat dein Boot einen Autopiloten, zeichne eine auf der Karte',
     waters:
       'Noch keine Gewässer – lege eins an für Spots, Scans und Tiefenkarte',
     catches: 'Noch keine Fänge – trag einen an seiner Rute oder hier ein',

@@ -27,7 +27,7 @@ export const records = {
   empty: {
     spots: 'No spots yet — save one from Live or Map',
     scans: 'No scans yet — tap Record on Live while the sonar runs',
-    routes: 'No routes yet — draw one with the Route tool on Map',
+    routes: 'No routes yet — if your boat has Autopilot, draw one on Map',
     waters:
       'No waters yet — add a lake to collect its spots, scans and depth map',
     catches: 'No catches yet — log one from its rod, or add one here',

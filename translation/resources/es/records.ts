@@ -29,7 +29,8 @@ export const records: Translation['records'] = {
   empty: {
     spots: 'Aún no hay puntos: marca uno desde Directo o Mapa',
     scans: 'Aún no hay sondeos: toca Grabar en Directo con la sonda en marcha',
-    routes: 'Aún no hay rutas: dibuja una con la herramienta Ruta en Mapa',
+    routes:
+      'Aún no hay rutas: si tu barco tiene autopiloto, dibuja una en Mapa',
     waters:
       'Aún no hay lagos: añade uno para reunir sus puntos, sondeos y batimetría',
     catches: 'Aún no hay capturas: anota una desde su caña o añádela aquí',

@@ -30,7 +30,8 @@ export const records: Translation['records'] = {
     spots: 'Aucun spot – marquez-en un depuis Direct ou Carte',
     scans:
       'Aucun scan – touchez Enregistrer dans Direct pendant que le sondeur tourne',
-    routes: 'Aucun parcours – tracez-en un avec l’outil Parcours dans Carte',
+    routes:
+      'Aucun parcours – avec un bateau à pilote auto, tracez-en un dans Carte',
     waters:
       'Aucun plan d’eau – ajoutez un lac pour réunir ses spots, ses scans et sa bathymétrie',
     catches: 'Aucune prise – notez-en une depuis sa canne, ou ajoutez-la ici',

@@ -31,7 +31,7 @@ export const records: Translation['records'] = {
     scans:
       'Ancora nessuna scansione – tocca Registra in Live con l’ecoscandaglio in funzione',
     routes:
-      'Ancora nessuna rotta – disegnane una con lo strumento Rotta in Mappa',
+      'Ancora nessuna rotta – se il barchino ha l’autopilota, disegnane una in Mappa',
     waters:
       'Ancora nessun lago – aggiungine uno per raccogliere spot, scansioni e batimetria',
     catches:

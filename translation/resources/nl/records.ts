@@ -30,7 +30,8 @@ export const records: Translation['records'] = {
     spots: 'Nog geen stekken – sla er een op in Live of Kaart',
     scans:
       'Nog geen scans – tik in Live op Opnemen terwijl de fishfinder aanstaat',
-    routes: 'Nog geen routes – teken er een met Route op de Kaart',
+    routes:
+      'Nog geen routes – heeft je boot een autopiloot, teken er dan een op de Kaart',
     waters:
       'Nog geen wateren – voeg een water toe om de stekken, scans en dieptekaart te bundelen',
     catches:
