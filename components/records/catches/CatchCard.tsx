@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingBottom: SPACING.xs,
   },
   badge: {

@@ -98,7 +98,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Futter abgeworfen',
     scan: 'Scan',
     timeoutHint:
-      'Der Ansitz endet von selbst nach {{hours}} Stunden ohne Scan, Fahrt, Wurf oder Fang.',
+      'Der Ansitz endet von selbst nach {{hours}}\u00A0Stunden ohne Scan, Fahrt, Wurf oder Fang.',
     end: 'Ansitz beenden',
     endTitle: 'Diesen Ansitz beenden?',
     endMessage:

@@ -95,7 +95,7 @@ export const catches = {
     baitReleased: 'Bait released',
     scan: 'Scan',
     timeoutHint:
-      'The visit ends by itself after {{hours}} hours without a scan, trip, cast or catch.',
+      'The visit ends by itself after {{hours}}\u00A0hours without a scan, trip, cast or catch.',
     end: 'End visit',
     endTitle: 'End this visit?',
     endMessage:

@@ -98,7 +98,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Cebo soltado',
     scan: 'Sondeo',
     timeoutHint:
-      'La salida termina sola tras {{hours}} horas sin sondeos, trayectos, lances ni capturas.',
+      'La salida termina sola tras {{hours}}\u00A0horas sin sondeos, trayectos, lances ni capturas.',
     end: 'Terminar la salida',
     endTitle: '¿Terminar esta salida?',
     endMessage:

@@ -100,7 +100,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Amorce larguée',
     scan: 'Scan',
     timeoutHint:
-      'La sortie se termine d’elle-même après {{hours}} heures sans scan, trajet, lancer ni prise.',
+      'La sortie se termine d’elle-même après {{hours}}\u00A0heures sans scan, trajet, lancer ni prise.',
     end: 'Terminer la sortie',
     endTitle: 'Terminer cette sortie\u00A0?',
     endMessage:

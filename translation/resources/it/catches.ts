@@ -97,7 +97,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Pastura sganciata',
     scan: 'Scansione',
     timeoutHint:
-      'L’uscita termina da sola dopo {{hours}} ore senza scansioni, tragitti, lanci o catture.',
+      'L’uscita termina da sola dopo {{hours}}\u00A0ore senza scansioni, tragitti, lanci o catture.',
     end: 'Termina l’uscita',
     endTitle: 'Terminare questa uscita?',
     endMessage:

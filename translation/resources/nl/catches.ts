@@ -99,7 +99,7 @@ export const catches: Translation['catches'] = {
     baitReleased: 'Voer gelost',
     scan: 'Scan',
     timeoutHint:
-      'De sessie eindigt vanzelf na {{hours}} uur zonder scan, vaart, worp of vangst.',
+      'De sessie eindigt vanzelf na {{hours}}\u00A0uur zonder scan, vaart, worp of vangst.',
     end: 'Sessie beëindigen',
     endTitle: 'Deze sessie beëindigen?',
     endMessage:
