@@ -57,22 +57,60 @@ export function isInside(inner: Box, outer: Box): boolean {
   );
 }
 
-/** A segment misses `box` if their bounds are apart, or if all corners lie on one side of it. */
-export function isCrossedBy(box: Box, polyline: readonly Point[]): boolean {
-  return polyline.slice(1).some((to, index) => {
+/** A straight part of a line, with its bounds, in dp. */
+export interface ScreenSegment {
+  from: Point;
+  to: Point;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export function listSegments(polyline: readonly Point[]): ScreenSegment[] {
+  return polyline.slice(1).map((to, index) => {
     const from = polyline[index];
-    const [dx, dy] = [to.x - from.x, to.y - from.y];
-    const bounds = {
-      x: from.x + dx / 2,
-      y: from.y + dy / 2,
-      width: Math.abs(dx),
-      height: Math.abs(dy),
+    return {
+      from,
+      to,
+      left: Math.min(from.x, to.x),
+      right: Math.max(from.x, to.x),
+      top: Math.min(from.y, to.y),
+      bottom: Math.max(from.y, to.y),
     };
-    const cross = dx * (box.y - from.y) - dy * (box.x - from.x);
-    return (
-      areOverlapping(box, bounds) &&
-      2 * Math.abs(cross) <=
-        bounds.width * box.height + bounds.height * box.width
-    );
   });
+}
+
+/** False if all corners of `box` lie on one side of the unbounded line through `segment`. */
+function isOnLine(box: Box, {from, to}: ScreenSegment): boolean {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const cross = dx * (box.y - from.y) - dy * (box.x - from.x);
+  return (
+    2 * Math.abs(cross) <= Math.abs(dx) * box.height + Math.abs(dy) * box.width
+  );
+}
+
+/** Runs for each label candidate and each segment of a survey, so it compares the bounds first and allocates nothing. */
+export function isCrossedBy(
+  box: Box,
+  segments: readonly ScreenSegment[],
+): boolean {
+  const left = box.x - box.width / 2;
+  const right = box.x + box.width / 2;
+  const top = box.y - box.height / 2;
+  const bottom = box.y + box.height / 2;
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index];
+    if (
+      segment.top < bottom &&
+      segment.bottom > top &&
+      segment.left < right &&
+      segment.right > left &&
+      isOnLine(box, segment)
+    ) {
+      return true;
+    }
+  }
+  return false;
 }

@@ -7,6 +7,7 @@ import {
   isClear,
   isCrossedBy,
   isInside,
+  listSegments,
   selectFreeLabels,
   type Box,
 } from '../../../models/labelLayout';
@@ -206,10 +207,14 @@ function createLinePredicate(
   lines: Position[][],
   {camera}: LabelView,
 ): BoxPredicate {
-  const polylines = lines.map(line =>
-    line.map(position => toScreenOffset(camera, position)),
+  // A casing or a band repeats the points of its line.
+  const distinctLines = new Map(
+    lines.map(line => [JSON.stringify(line), line]),
   );
-  return box => !polylines.some(line => isCrossedBy(box, line));
+  const segments = [...distinctLines.values()].flatMap(line =>
+    listSegments(line.map(position => toScreenOffset(camera, position))),
+  );
+  return box => !isCrossedBy(box, segments);
 }
 
 /** Markers take precedence over captions, and captions over numeric labels. */
