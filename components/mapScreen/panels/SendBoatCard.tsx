@@ -94,31 +94,33 @@ export function SendBoatCard({
       }
       onSpeedChange={rod ? undefined : changeSpeed}
       footer={
-        <ButtonRow>
-          {!rod && (
-            <ComeBackSwitch
-              value={shouldReturn}
-              onChange={value => onChange({...request, shouldReturn: value})}
+        <>
+          {trip.plan?.status !== 'refused' && (
+            <HopperField
+              hopperCount={hopperCount}
+              hopperIndexes={hopperIndexes}
+              isRequired={rod !== undefined}
+              onChange={changeHoppers}
             />
           )}
-          <StartTripButton
-            kind="sendBoat"
-            label={t('autopilot.sendBoat.confirm')}
-            plan={trip.plan}
-            isPlanning={trip.isPlanning}
-            onStarted={handleStart}
-          />
-        </ButtonRow>
+          <ButtonRow>
+            {!rod && (
+              <ComeBackSwitch
+                value={shouldReturn}
+                onChange={value => onChange({...request, shouldReturn: value})}
+              />
+            )}
+            <StartTripButton
+              kind="sendBoat"
+              label={t('autopilot.sendBoat.confirm')}
+              plan={trip.plan}
+              isPlanning={trip.isPlanning}
+              onStarted={handleStart}
+            />
+          </ButtonRow>
+        </>
       }
       onClose={onClose}>
-      {trip.plan?.status !== 'refused' && (
-        <HopperField
-          hopperCount={hopperCount}
-          hopperIndexes={hopperIndexes}
-          isRequired={rod !== undefined}
-          onChange={changeHoppers}
-        />
-      )}
       {rod && trip.plan?.status === 'ok' && (
         <PanelText>{t('rods.previewHint')}</PanelText>
       )}

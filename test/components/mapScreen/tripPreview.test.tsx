@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {getDistanceM} from '../../../models/geometry';
 import {connectDevice} from '../../support/connectDevice';
@@ -164,6 +164,16 @@ it('sends the boat to a tapped position with both hoppers', async () => {
   await press('Send');
   await advanceTime(30_000);
   expect(boat.releaseCounts).toEqual([1, 1]);
+});
+
+it('keeps the hopper choice outside the scrolling body, like Send', async () => {
+  await openPreview();
+  let body = screen.getByLabelText(/^Time/);
+  while (body.type !== 'RCTScrollView') {
+    body = body.parent;
+  }
+  expect(screen.getByRole('radio', {name: 'Both'})).toBeOnTheScreen();
+  expect(within(body).queryByRole('radio')).toBeNull();
 });
 
 it('runs a route with a release and the way back', async () => {
