@@ -53,6 +53,8 @@ export interface MapScene extends SpotOptions, HomeOptions {
   renderTool?(camera: SharedValue<MapCamera>): ReactNode;
   /** Labels keep clear of it. */
   toolShape?: ToolShape | null;
+  /** The screen shows a `Crosshair` above the map. */
+  hasCrosshair?: boolean;
   legend?: ReactNode;
   /** Keeps the scale bar and the legend clear of panels; null hides them. */
   footerInsets?: FooterInsets | null;
@@ -139,6 +141,7 @@ export function MapLayers({
       numericLabels: home.numericLabels,
       toolShape: scene.toolShape,
       controlBoxes,
+      hasCrosshair: scene.hasCrosshair,
       overlay,
       route,
     },

@@ -25,6 +25,7 @@ import {pickContourLabels, type LabelView} from './pickContourLabels';
 const CAPTION_GAP_DP = 2;
 const MAX_CAPTION_COUNT = 40;
 const BADGE_SIZE = {width: 10, height: 12};
+const CROSSHAIR_SIZE = {width: 18, height: 18};
 
 /** The sides of a marker where its caption may go, in order of preference. */
 const CAPTION_SIDES: Point[] = [
@@ -68,6 +69,8 @@ export interface LabelContent {
   toolShape?: ToolShape | null;
   /** Controls inside the free area, in dp from the viewport's centre. */
   controlBoxes?: Box[];
+  /** Numeric labels then keep clear of the centre of the free area. */
+  hasCrosshair?: boolean;
   /** The layer whose contours get labels. */
   contours: {layer: DepthLayer; formatLevel(level: number): string} | null;
 }
@@ -225,6 +228,7 @@ export function layOutLabels(
     routeLines,
     toolShape,
     controlBoxes = [],
+    hasCrosshair,
     contours,
   }: LabelContent,
   view: LabelView,
@@ -264,6 +268,9 @@ export function layOutLabels(
     },
   );
   obstacles.push(...baitBoxes);
+  if (hasCrosshair) {
+    obstacles.push({...view.freeArea, ...CROSSHAIR_SIZE});
+  }
   const isFree = (box: Box): boolean =>
     isClear(box, obstacles) && isOffTool(box) && isOffRoute(box);
   const contourLabels = contours

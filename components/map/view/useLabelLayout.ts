@@ -17,7 +17,15 @@ interface Content extends Omit<LabelContent, 'routeLines' | 'contours'> {
 }
 
 export function useLabelLayout(
-  {markers, numericLabels, toolShape, controlBoxes, overlay, route}: Content,
+  {
+    markers,
+    numericLabels,
+    toolShape,
+    controlBoxes,
+    hasCrosshair,
+    overlay,
+    route,
+  }: Content,
   {camera, size, freeArea}: LabelView,
 ): LabelLayout {
   const formatter = useFormatter();
@@ -28,7 +36,15 @@ export function useLabelLayout(
     };
     const routeLines = route.lines.map(line => line.points);
     return layOutLabels(
-      {markers, numericLabels, routeLines, toolShape, controlBoxes, contours},
+      {
+        markers,
+        numericLabels,
+        routeLines,
+        toolShape,
+        controlBoxes,
+        hasCrosshair,
+        contours,
+      },
       {camera, size, freeArea},
     );
   }, [
@@ -36,6 +52,7 @@ export function useLabelLayout(
     numericLabels,
     toolShape,
     controlBoxes,
+    hasCrosshair,
     overlay,
     route,
     camera,

@@ -144,6 +144,7 @@ export function AreasScreen({
           <MapEmptyState viewport={viewport} />
         )
       }
+      hasCrosshair={isDrawing}
       hasDoubleTap={!isDrawing}
       onPress={handlePress}>
       {isDrawing && <Crosshair viewport={viewport} />}

@@ -184,6 +184,7 @@ export function MapScreen(): ReactElement {
         )
       }
       toolShape={rulerShape}
+      hasCrosshair={hasCrosshair}
       legend={
         hasLegend &&
         legendScale && (

@@ -91,6 +91,13 @@ test('a marker under a control has no caption', () => {
   expect(captions.has('covered')).toBe(false);
 });
 
+test('a range label is not under the crosshair', () => {
+  const numericLabels = [{kind: 'range', text: '20 m', position: camera}];
+
+  expect(layOut({numericLabels}).numericLabels).toHaveLength(1);
+  expect(layOut({numericLabels, hasCrosshair: true}).numericLabels).toEqual([]);
+});
+
 test('a contour label does not overlap a route', () => {
   const tiles = [
     {
