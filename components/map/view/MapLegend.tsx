@@ -172,7 +172,7 @@ export function MapLegend({
               <View key={index} style={[styles.step, {backgroundColor}]} />
             ))}
           </View>
-          <View style={styles.ticks}>
+          <View style={[styles.ticks, endLabels && styles.endLabels]}>
             {endLabels?.map(label => (
               <LegendText key={label}>{label}</LegendText>
             )) ??
@@ -228,11 +228,12 @@ const useStyles = createThemedStyles(({colors}) => ({
   scale: {flex: 1, gap: 1},
   bar: {height: 10, flexDirection: 'row', borderRadius: 2, overflow: 'hidden'},
   step: {flex: 1},
-  ticks: {minHeight: 14, flexDirection: 'row', justifyContent: 'space-between'},
+  ticks: {minHeight: 14, flexDirection: 'row'},
+  endLabels: {justifyContent: 'space-between'},
+  // The margins cancel the width, so each tick starts at the row's left edge and still sets its height.
   tick: {
-    position: 'absolute',
     width: TICK_WIDTH_DP,
-    marginLeft: -TICK_WIDTH_DP / 2,
+    marginHorizontal: -TICK_WIDTH_DP / 2,
     alignItems: 'center',
   },
   text: {flexShrink: 1, fontSize: 11, lineHeight: 13, fontWeight: '600'},
