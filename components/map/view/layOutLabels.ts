@@ -106,23 +106,25 @@ export function toViewportBox(captionBox: Box, markerBox: Box): Box {
   };
 }
 
-/** Leaves out a count that would cover another marker's number, and adds the others' boxes to `obstacles`. */
+/** Leaves out a count that would cover another marker's number or the cursor, and adds the others' boxes to `obstacles`. */
 function layOutCatchCounts(
   markers: MapMarker[],
   {camera}: LabelView,
   obstacles: Box[],
 ): LabelLayout['catchCounts'] {
   const catchCounts: LabelLayout['catchCounts'] = new Map();
-  const numberedMarkers = markers.filter(({badge}) => badge !== undefined);
+  const protectedMarkers = markers.filter(
+    ({badge, kind}) => badge !== undefined || kind === 'cursor',
+  );
   for (const marker of markers) {
     if (!marker.catchCount) {
       continue;
     }
     const box = toViewportBox(CATCH_COUNT_BOX, getMarkerBox(marker, camera));
-    const numberBoxes = numberedMarkers
+    const protectedBoxes = protectedMarkers
       .filter(other => other !== marker)
       .map(other => ({...getMarkerBox(other, camera), ...BADGE_SIZE}));
-    if (isClear(box, numberBoxes)) {
+    if (isClear(box, protectedBoxes)) {
       obstacles.push(box);
       catchCounts.set(marker.id, marker.catchCount);
     }
@@ -182,11 +184,7 @@ function layOutCaptions(
   for (const {marker, box} of ordered) {
     const {id, caption} = marker;
     const markerMiddle = {...box, width: 0, height: box.height / 2};
-    if (
-      caption === undefined ||
-      !areOverlapping(markerMiddle, freeArea) ||
-      captions.size === MAX_CAPTION_COUNT
-    ) {
+    if (caption === undefined || captions.size === MAX_CAPTION_COUNT) {
       continue;
     }
     const isBait = marker.kind === 'baitDrop';
@@ -194,7 +192,9 @@ function layOutCaptions(
       continue;
     }
     const preferences = isBait ? baitPreferences : namePreferences;
-    const captionBox = findCaptionBox(box, caption, isFree, preferences);
+    const captionBox =
+      areOverlapping(markerMiddle, freeArea) &&
+      findCaptionBox(box, caption, isFree, preferences);
     if (captionBox) {
       obstacles.push(toViewportBox(captionBox, box));
       captions.set(id, captionBox);

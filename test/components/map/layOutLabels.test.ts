@@ -201,6 +201,23 @@ describe('a rod with a bait mark and neighbours beside and above it', () => {
   });
 });
 
+test('a bait mark shows no date while its rod is beyond the edge', () => {
+  const markers = [
+    createMarker('bait', 0, -392, 'baitDrop'),
+    createMarker('rod', 0, -392, 'rod'),
+  ];
+
+  expect(layOut({markers}).captions.size).toBe(0);
+});
+
+test('a catch count does not cover the selected position', () => {
+  const spot = {...createMarker('spot', 0, 0), catchCount: 16};
+  const cursor = createMarker('cursor', 20, -27, 'cursor');
+
+  expect(layOut({markers: [spot]}).catchCounts.size).toBe(1);
+  expect(layOut({markers: [spot, cursor]}).catchCounts.size).toBe(0);
+});
+
 test('a numeric label that overlaps a pin, a caption or another label is dropped', () => {
   const numericLabels = [
     [0, -12],
