@@ -83,7 +83,7 @@ export async function pickLabelAnchors(
   return anchors.slice(0, MAX_LABEL_COUNT);
 }
 
-/** Text gives way to `controlBoxes`, to icons and to earlier text, and a caption shows only whole. */
+/** Text gives way to `controlBoxes`, to icons and to earlier text, and a depth label also to the markers' lines. A caption shows only whole. */
 export function layOutAnnotations(
   view: TerrainView,
   markerAnchors: MarkerAnchor[],
@@ -126,6 +126,9 @@ export function layOutAnnotations(
         reserveBox(moveBox(anchor.captionBox, point)),
     };
   });
+  for (const {x, y, lineEndY} of markers) {
+    boxes.push({x, y: (y + lineEndY) / 2, width: 0, height: lineEndY - y});
+  }
   const labels = labelAnchors.map(anchor => {
     const point = projectPoint(view, anchor, anchor.depthM);
     const isVisible =

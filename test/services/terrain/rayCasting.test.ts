@@ -74,6 +74,17 @@ test("a marker's line ends at the crest that hides its foot", async () => {
   expect(Math.abs(errorDp) / (view.dpPerM * view.dropPerM)).toBeLessThan(0.4);
 });
 
+test("a depth label on a marker's line is hidden", async () => {
+  const {getView, getBottomPoint} = await createTerrain();
+  const view = getView();
+  const point = getBottomPoint(50, 30);
+  const iconBox = {x: 0, y: -50, width: 10, height: 10};
+  const marker = {...point, iconBox, captionBox: null};
+
+  expect(layOutAnnotations(view, [], [point]).labels).not.toEqual([null]);
+  expect(layOutAnnotations(view, [marker], [point]).labels).toEqual([null]);
+});
+
 test('of two captions that overlap, the first is shown', async () => {
   const {getView, getBottomPoint} = await createTerrain();
   const captionBox = {x: 0, y: -25, width: 100, height: 17};
