@@ -40,7 +40,7 @@ interface ReadoutsProps {
   weedHeightM?: number | null;
   /** Says why there is no depth. It may wrap, and is never left out. */
   statusChip?: ReactNode;
-  /** Reports what the depth and the chips cover of the picture; it must be stable. */
+  /** Reports what the depth and the chips, in this order, cover of the picture; it must be stable. */
   onBoxesChange(readoutBoxes: Box[]): void;
 }
 

@@ -1,6 +1,6 @@
 import type {SkCanvas, SkPathBuilder} from '@shopify/react-native-skia';
 
-import {type Box, isClear} from '../../../models/labelLayout';
+import {areOverlapping, type Box, isClear} from '../../../models/labelLayout';
 import type {FishTarget} from '../../../models/sonarFrame';
 import type {DrawingScope} from './DrawingScope';
 import {drawLabel} from './drawLabel';
@@ -86,22 +86,18 @@ function isFirstReport(
   return true;
 }
 
-/** The label's baseline: above the fish, or below it where `obstacles` cover that. Undefined if they cover both. */
-function findBaselineY(
-  {target, x, y}: FishMark,
-  obstacles: Box[],
-): number | undefined {
-  const offset = 0.25 * FISH_LENGTHS[target.size] + LABEL_GAP;
-  return [y - offset, y + offset + LABEL_SIZE.height].find(baselineY =>
-    isClear(
-      {
-        x,
-        y: baselineY - LABEL_SIZE.height / 2,
-        ...LABEL_SIZE,
-      },
-      obstacles,
-    ),
-  );
+function getIconBox({target, x, y}: FishMark): Box {
+  const length = FISH_LENGTHS[target.size];
+  return {x, y, width: length, height: length / 2};
+}
+
+/** Above the fish, or below it where the top edge or `obstacles` prevent that. Undefined if neither is free. */
+function findLabelBox(mark: FishMark, obstacles: Box[]): Box | undefined {
+  const {x, y, height} = getIconBox(mark);
+  const offset = (height + LABEL_SIZE.height) / 2 + LABEL_GAP;
+  return [y - offset, y + offset]
+    .map(labelY => ({x, y: labelY, ...LABEL_SIZE}))
+    .find(box => box.y >= box.height / 2 && isClear(box, obstacles));
 }
 
 export function drawFish(
@@ -115,8 +111,17 @@ export function drawFish(
   }
   const paints = scope.createMarkerPaints(scene.palette);
   const eyePaint = scope.createPaint({color: scene.palette.markerOutline});
-  const obstacles = [...readoutBoxes, ...(labels?.listAxisBoxes(scene) ?? [])];
-  for (const mark of listMarks(scene).filter(isFirstReport)) {
+  // An icon has the colour of the depth's digits, and would merge with them.
+  const [depthBox] = readoutBoxes;
+  const marks = listMarks(scene)
+    .filter(isFirstReport)
+    .filter(mark => !depthBox || !areOverlapping(getIconBox(mark), depthBox));
+  const obstacles = [
+    ...readoutBoxes,
+    ...(labels?.listAxisBoxes(scene) ?? []),
+    ...marks.map(getIconBox),
+  ];
+  for (const mark of marks) {
     const {target, x, y} = mark;
     const length = FISH_LENGTHS[target.size];
     const path = scope.createPath(builder => addFish(builder, x, y, length));
@@ -127,8 +132,10 @@ export function drawFish(
       0.045 * length,
       eyePaint,
     );
-    const baselineY = findBaselineY(mark, obstacles);
-    if (labels && baselineY !== undefined) {
+    const labelBox = findLabelBox(mark, obstacles);
+    if (labels && labelBox) {
+      obstacles.push(labelBox);
+      const baselineY = labelBox.y + labelBox.height / 2;
       const label = labels.formatDepth(target.depthM + scene.transducerOffsetM);
       drawLabel(canvas, label, {x, y: baselineY}, labels.font, paints);
     }

@@ -18,7 +18,7 @@ export interface EchogramAppearance {
   transducerOffsetM: number;
   showsFish: boolean;
   showsWeed: boolean;
-  /** The areas under the depth and the chips, which the fish labels avoid. */
+  /** The area under the depth, then that under the chips. Fish icons avoid the first, and their labels both. */
   readoutBoxes?: Box[];
   /** Null until the font has loaded. */
   labels: {
