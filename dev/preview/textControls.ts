@@ -9,6 +9,8 @@ const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, h1, input, textarea';
 const SCALED_ATTRIBUTE = 'data-scaled-text';
 const MIN_FIT_SCALE = 0.5;
 const FIT_SCALE_STEP = 0.05;
+/** The resolution of Chromium's layout. */
+const LAYOUT_UNIT_PX = 1 / 64;
 
 /** What the screenshots can change about the text of the running app, and read of it. */
 export interface TextControls {
@@ -32,10 +34,22 @@ function listTextElements(root: HTMLElement): HTMLElement[] {
   );
 }
 
+/** `scrollWidth` is rounded, but a fraction of a pixel is enough for an ellipsis. */
+function hasSubpixelOverflow(element: HTMLElement): boolean {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  return (
+    getComputedStyle(element).whiteSpace === 'nowrap' &&
+    range.getBoundingClientRect().width >
+      element.getBoundingClientRect().width + LAYOUT_UNIT_PX / 2
+  );
+}
+
 function isTruncated(element: HTMLElement): boolean {
   return (
     getComputedStyle(element).overflowX !== 'visible' &&
     (element.scrollWidth > element.clientWidth ||
+      hasSubpixelOverflow(element) ||
       // A glyph may overhang a tight line by a few pixels.
       element.scrollHeight > 1.2 * element.clientHeight)
   );
