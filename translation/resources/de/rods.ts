@@ -11,7 +11,7 @@ export const rods: Translation['rods'] = {
   armPrefix: 'Freigabe',
   holdHint: 'Halte die Taste der Rute, um das Boot zu schicken.',
   toSpot: 'Rute {{number}} zu {{name}}',
-  previewHint: 'Nächstes Mal reicht Halten für diesen Weg.',
+  previewHint: 'Für den Weg reicht künftig Halten.',
   catchCount_one: '{{count}} Fang',
   catchCount_other: '{{count}} Fänge',
   markCast: 'Ausgeworfen',
