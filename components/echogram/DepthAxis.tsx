@@ -18,9 +18,14 @@ const SVG_WIDTH = 104;
 interface DepthAxisProps {
   viewport: DepthViewport;
   layout: EchogramLayout;
+  buttonsEndX?: number;
 }
 
-export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
+export function DepthAxis({
+  viewport,
+  layout,
+  buttonsEndX,
+}: DepthAxisProps): ReactElement {
   const {plotWidth, height, hasEcho} = layout;
   const svgLeft = layout.width - SVG_WIDTH;
   const edgeX = plotWidth - svgLeft;
@@ -31,6 +36,7 @@ export function DepthAxis({viewport, layout}: DepthAxisProps): ReactElement {
   const chips = listAxisChips(
     {layout, depthWindow, isBottomLocked: mode === 'bottomLock'},
     formatter,
+    buttonsEndX,
   );
   return (
     <View aria-hidden style={styles.axis}>

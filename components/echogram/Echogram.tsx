@@ -20,6 +20,8 @@ interface EchogramProps {
   hasEcho: boolean;
   /** An `EchogramButtonRow` covers the lower edge. */
   hasButtons?: boolean;
+  /** From `EchogramButtonRow`. */
+  buttonsEndX?: number;
   /** From `Readouts`. */
   readoutBoxes?: Box[];
   transducerOffsetM: number;
@@ -32,6 +34,7 @@ export function Echogram({
   viewport,
   hasEcho,
   hasButtons,
+  buttonsEndX,
   readoutBoxes,
   transducerOffsetM,
   onSelectPing,
@@ -71,7 +74,11 @@ export function Echogram({
               viewport={viewport}
               appearance={appearance}
             />
-            <DepthAxis viewport={viewport} layout={layout} />
+            <DepthAxis
+              viewport={viewport}
+              layout={layout}
+              buttonsEndX={buttonsEndX}
+            />
           </>
         )}
       </View>

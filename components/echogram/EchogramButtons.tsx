@@ -16,6 +16,7 @@ import {BUTTON_ROW_HEIGHT, MIN_HEIGHT_FOR_BUTTONS} from './echogramLayout';
 /** The gap between buttons is inside their touch targets, so that six fit in a narrow picture. */
 const BUTTON_INSET = 2;
 const MAX_BUTTON_WIDTH = 60;
+const ROW_LEFT = SPACING.sm - BUTTON_INSET;
 
 interface EchogramButtonProps {
   icon: IconName;
@@ -59,8 +60,16 @@ export function EchogramButton({
   );
 }
 
+interface EchogramButtonRowProps {
+  /** Reports the last button's right edge in the picture, or infinity if the row is full. */
+  onEndXChange?(buttonsEndX: number): void;
+}
+
 /** The row of buttons along the bottom of an echogram. A second row would cover the bed, so the last buttons are left out where they do not fit. */
-export function EchogramButtonRow({children}: PropsWithChildren): ReactElement {
+export function EchogramButtonRow({
+  onEndXChange,
+  children,
+}: PropsWithChildren<EchogramButtonRowProps>): ReactElement {
   const styles = useStyles();
   const [hasRoom, setHasRoom] = useState(true);
   return (
@@ -71,7 +80,15 @@ export function EchogramButtonRow({children}: PropsWithChildren): ReactElement {
       style={[StyleSheet.absoluteFill, styles.picture]}>
       <View style={[styles.row, !hasRoom && styles.hidden]}>
         {children}
-        <View style={styles.spacer} />
+        <View
+          // In a full row, the spacer wraps to a second line.
+          onLayout={({nativeEvent: {layout}}) =>
+            onEndXChange?.(
+              layout.y > 0 ? Infinity : ROW_LEFT + layout.x - BUTTON_INSET,
+            )
+          }
+          style={styles.spacer}
+        />
       </View>
     </View>
   );
@@ -82,7 +99,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   hidden: {display: 'none'},
   row: {
     position: 'absolute',
-    left: SPACING.sm - BUTTON_INSET,
+    left: ROW_LEFT,
     right: 0,
     bottom: BUTTON_ROW_HEIGHT - TOUCH_TARGET,
     flexDirection: 'row',

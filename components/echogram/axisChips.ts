@@ -4,7 +4,7 @@ import type {Box} from '../../models/labelLayout';
 import {clamp} from '../../models/math';
 import type {Formatter} from '../../translation/formatter';
 import type {EchogramScene} from './drawing/scene';
-import {HARDNESS_STRIP_HEIGHT} from './echogramLayout';
+import {BUTTON_ROW_HEIGHT, HARDNESS_STRIP_HEIGHT} from './echogramLayout';
 
 const TICK_SPACING = 70;
 const MIN_TICK_COUNT = 4;
@@ -15,7 +15,7 @@ const CHIP_HEIGHT = 20;
 const CHIP_PADDING = 6;
 const CHARACTER_WIDTH = 6.6;
 
-/** The depth axis's labels, with their boxes in the picture's coordinates. */
+/** The depth axis's labels, with their boxes in the picture's coordinates. Those under the buttons, which end at `buttonsEndX`, are left out. */
 export function listAxisChips(
   {
     layout: {plotWidth, height},
@@ -23,6 +23,7 @@ export function listAxisChips(
     isBottomLocked,
   }: Pick<EchogramScene, 'layout' | 'depthWindow' | 'isBottomLocked'>,
   formatter: Formatter,
+  buttonsEndX = 0,
 ): (Box & {label: string})[] {
   const {ticks, fractionDigits} = getDepthTicks(
     depthWindow.topM,
@@ -50,5 +51,10 @@ export function listAxisChips(
       ({y}) =>
         y > CHIP_HEIGHT / 2 &&
         y < height - HARDNESS_STRIP_HEIGHT - CHIP_HEIGHT / 2,
+    )
+    .filter(
+      ({x, y, width}) =>
+        x - width / 2 >= buttonsEndX ||
+        y + CHIP_HEIGHT / 2 <= height - BUTTON_ROW_HEIGHT,
     );
 }

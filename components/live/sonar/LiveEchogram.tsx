@@ -38,6 +38,7 @@ export function LiveEchogram({
   const isEmpty = useStore(history.store, state => state.isEmpty);
   const savePingSpot = useSavePingSpot(transducerOffsetM);
   const [readoutBoxes, setReadoutBoxes] = useState<Box[]>();
+  const [buttonsEndX, setButtonsEndX] = useState(0);
 
   // A panel that appears again must not show an old picture.
   useEffect(() => () => history.resume(), [history]);
@@ -64,6 +65,7 @@ export function LiveEchogram({
         viewport={viewport}
         hasEcho={hasEcho}
         hasButtons
+        buttonsEndX={buttonsEndX}
         readoutBoxes={readoutBoxes}
         transducerOffsetM={transducerOffsetM}
         onSelectPing={isPaused ? saveSpotAt : undefined}
@@ -74,7 +76,7 @@ export function LiveEchogram({
             onBoxesChange={setReadoutBoxes}
             transducerOffsetM={transducerOffsetM}
           />
-          <EchogramButtonRow>
+          <EchogramButtonRow onEndXChange={setButtonsEndX}>
             <RecordButton />
             <EchogramButton
               icon="chevron-left"
@@ -112,7 +114,7 @@ export function LiveEchogram({
             isConnected={source.state === 'connected'}>
             {children}
           </LiveReadouts>
-          <EchogramButtonRow>
+          <EchogramButtonRow onEndXChange={setButtonsEndX}>
             <RecordButton />
             <EchogramButton
               icon="pause"
