@@ -1,4 +1,4 @@
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import type {Device} from '../../../models/device';
@@ -40,8 +40,6 @@ export function ReportPage({device, outcome}: ReportPageProps): ReactElement {
   const {state, failure} = useLinkState(device.id);
   const card = <VerdictCard verdict={check.verdict} />;
   const sceneLink = SCENE_LINKS[check.verdict];
-  // A phone in landscape has its second pane in `aside`.
-  const Panes = isTablet ? Columns : Fragment;
   return (
     <Screen
       wide
@@ -56,7 +54,8 @@ export function ReportPage({device, outcome}: ReportPageProps): ReactElement {
         )
       }
       isFooterAside={isShort}>
-      <Panes>
+      {/* A phone in landscape has its second pane in `aside`. */}
+      <Columns isStacked={isShort}>
         <>
           {!isShort && card}
           {outcome && <OutcomeBanner outcome={outcome} check={check} />}
@@ -69,7 +68,7 @@ export function ReportPage({device, outcome}: ReportPageProps): ReactElement {
           )}
         </>
         <BoatFacts device={device} />
-      </Panes>
+      </Columns>
     </Screen>
   );
 }
