@@ -98,9 +98,10 @@ export function DeviceRow({
       </View>
       {state === 'disconnected' && failure && (
         <FailureBanner device={device} failure={failure}>
+          {/* Scrolling to the failure can move the row's name out of view. */}
           <Button
             icon="refresh"
-            label={t('devices.reconnect')}
+            label={t('devices.reconnectNamed', {name})}
             onPress={() => connect(device)}
           />
         </FailureBanner>

@@ -25,7 +25,7 @@ describe('a lost link', () => {
   it('can be reconnected after the retries end', async () => {
     await advanceTime(60_000);
     app.simulation.setFailure('signalLoss', false);
-    await press('Reconnect');
+    await press('Reconnect BB-1');
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 });

@@ -30,6 +30,7 @@ export const devices: Translation['devices'] = {
   detailsOf: 'Details zu {{name}}',
   connect: 'Verbinden',
   reconnect: 'Neu verbinden',
+  reconnectNamed: '{{name}} neu verbinden',
   disconnect: 'Trennen',
   openWifiSettings: 'WLAN-Einstellungen öffnen',
   openBluetoothSettings: 'Bluetooth-Einstellungen',

@@ -27,6 +27,7 @@ export const devices = {
   detailsOf: 'Details of {{name}}',
   connect: 'Connect',
   reconnect: 'Reconnect',
+  reconnectNamed: 'Reconnect {{name}}',
   disconnect: 'Disconnect',
   openWifiSettings: 'Open Wi-Fi settings',
   openBluetoothSettings: 'Bluetooth settings',

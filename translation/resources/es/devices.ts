@@ -30,6 +30,7 @@ export const devices: Translation['devices'] = {
   detailsOf: 'Detalles de {{name}}',
   connect: 'Conectar',
   reconnect: 'Reconectar',
+  reconnectNamed: 'Reconectar {{name}}',
   disconnect: 'Desconectar',
   openWifiSettings: 'Abrir ajustes de wifi',
   openBluetoothSettings: 'Ajustes de Bluetooth',

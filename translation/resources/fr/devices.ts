@@ -30,6 +30,7 @@ export const devices: Translation['devices'] = {
   detailsOf: 'Détails de {{name}}',
   connect: 'Connecter',
   reconnect: 'Reconnecter',
+  reconnectNamed: 'Reconnecter {{name}}',
   disconnect: 'Déconnecter',
   openWifiSettings: 'Ouvrir les réglages Wi-Fi',
   openBluetoothSettings: 'Réglages Bluetooth',

@@ -30,6 +30,7 @@ export const devices: Translation['devices'] = {
   detailsOf: 'Dettagli di {{name}}',
   connect: 'Collega',
   reconnect: 'Ricollega',
+  reconnectNamed: 'Ricollega {{name}}',
   disconnect: 'Scollega',
   openWifiSettings: 'Apri impostazioni Wi-Fi',
   openBluetoothSettings: 'Impostazioni Bluetooth',

@@ -30,6 +30,7 @@ export const devices: Translation['devices'] = {
   detailsOf: 'Details van {{name}}',
   connect: 'Verbinden',
   reconnect: 'Herverbinden',
+  reconnectNamed: '{{name}} herverbinden',
   disconnect: 'Verbreken',
   openWifiSettings: 'Wifi-instellingen openen',
   openBluetoothSettings: 'Bluetooth-instellingen',
