@@ -6,6 +6,7 @@ import {hostSchema, portSchema} from '../../../models/devicePreset';
 import {SPACING} from '../../../stylesheets';
 import {AppText} from '../../generic/display/AppText';
 import {TextField} from '../../generic/forms/TextField';
+import {ScrollIntoView} from '../../generic/layout/ScrollIntoView';
 
 export interface AddressDraft {
   host: string;
@@ -31,7 +32,9 @@ export function AddressFields({
   const isPortInvalid =
     showsErrors && !portSchema.safeParse(draft.port).success;
   return (
-    <View style={styles.container}>
+    <ScrollIntoView
+      isEnabled={isHostInvalid || isPortInvalid}
+      style={styles.container}>
       <View style={styles.fields}>
         <TextField
           label={t('devices.flow.host')}
@@ -58,7 +61,7 @@ export function AddressFields({
       <AppText variant="caption" color="secondaryText">
         {t('devices.flow.addressHint')}
       </AppText>
-    </View>
+    </ScrollIntoView>
   );
 }
 
