@@ -95,7 +95,7 @@ export function BackupScreen(): ReactElement {
     );
   }
   return (
-    <Screen>
+    <Screen wide>
       {isTablet && (
         <View style={styles.illustration}>
           <Illustration icon="shield-check-outline" />
