@@ -49,15 +49,25 @@ export function useLiveContent(): LiveContent {
   const {t} = useTranslation();
   const colors = useMapColors();
   const {autopilot, connections, home} = useServices();
-  const pose = useStore(connections.store, useShallow(selectPose));
+  const connectionPose = useStore(connections.store, useShallow(selectPose));
   const {homePosition, trail} = useStore(home.store);
-  const waypoints = useStore(
+  const [waypoints, missionDeviceId] = useStore(
     autopilot.store,
-    ({states}) => states.findLast(isOnMission)?.mission.waypoints,
+    useShallow(({states}) => {
+      const state = states.findLast(isOnMission);
+      return [state?.mission.waypoints, state?.deviceId] as const;
+    }),
   );
+  // After a disconnect or a restart, only its trail knows where a boat on a mission was.
+  const trailEnd = missionDeviceId
+    ? home.getHome(missionDeviceId)?.trail.at(-1)
+    : undefined;
 
   const boat = useMemo((): BoatContent | null => {
-    if (pose === null) {
+    const pose =
+      connectionPose ??
+      (trailEnd && {...trailEnd, headingDeg: null, isStale: true});
+    if (!pose) {
       return null;
     }
     const {lat, lon, headingDeg, isStale} = pose;
@@ -77,7 +87,7 @@ export function useLiveContent(): LiveContent {
       isStale,
       trail: createTrailShapes(trail, colors),
     };
-  }, [pose, trail, colors, t]);
+  }, [connectionPose, trailEnd, trail, colors, t]);
   const missionShapes = useMemo(
     () => createRouteShapes(waypoints ?? [], colors),
     [waypoints, colors],

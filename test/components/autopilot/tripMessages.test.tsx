@@ -106,6 +106,14 @@ describe('a trip', () => {
     expect(screen.getByLabelText('Last boat position')).toBeOnTheScreen();
   });
 
+  it('keeps the last position on the map after a disconnect', async () => {
+    await sendBoatNorth(app, 220);
+    await advanceTime(5000);
+    await openMap();
+    await runInApp(() => app.services.connections.disconnect('boat'));
+    expect(screen.getByLabelText('Last boat position')).toBeOnTheScreen();
+  });
+
   it('draws no arrow at the last position without a heading', async () => {
     await sendBoatNorth(app, 220);
     await openMap();
