@@ -12,6 +12,7 @@ import version4Records from '../../../fixtures/database-v4.json';
 import {crashAtCall} from '../../../support/crashAtCall';
 import {createSpot} from '../../../support/createRecord';
 import {createTestServices} from '../../../support/createTestServices';
+import {installFakeTimers} from '../../../support/fakeTimers';
 import {
   createBowlCsv,
   createCancellingTask,
@@ -155,6 +156,11 @@ test.each([
 ])(
   'the backup fixture of format version %d restores',
   async (version, expectedRecords) => {
+    // After its timeout, the app would end the fixture's open visit.
+    installFakeTimers({
+      now: Date.parse(version4Records.visits[0].lastActivityAt),
+      advanceTimers: true,
+    });
     const app = await createTestServices();
     await restoreBackupBytes(
       app,
