@@ -200,7 +200,7 @@ it('disconnects a recording boat when the user confirms Disconnect', async () =>
   expect(app.simulation.devices.fullBoat.isConnected).toBe(false);
 });
 
-describe('a boat that answers while another is owed its Stop', () => {
+describe('a boat that answers while another has an unconfirmed Stop', () => {
   let firstBoat;
 
   beforeEach(async () => {
@@ -217,7 +217,7 @@ describe('a boat that answers while another is owed its Stop', () => {
     await advanceTime(5000);
   });
 
-  it('leaves the link for that Stop after Cancel', async () => {
+  it('lets that Stop be delivered after Cancel', async () => {
     await press('Cancel');
     app.simulation.setFailure('bluetoothOff', false);
     await advanceTime(7000);

@@ -108,7 +108,9 @@ describe("Android's notification", () => {
     expect(app.phone.getNotifications()).toMatchObject([
       {
         title: 'Following Far margin',
-        body: expect.stringMatching(/^\d+\sm · .* left · BB-2: battery \d+%$/),
+        body: expect.stringMatching(
+          /^\d+\u00A0m · .* left · BB-2: battery \d+%$/,
+        ),
       },
     ]);
   });
